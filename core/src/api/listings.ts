@@ -1,0 +1,3 @@
+import type { RouteTable } from "./contract";
+
+export const listingRoutes = {} as const satisfies RouteTable;

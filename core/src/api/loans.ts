@@ -1,0 +1,48 @@
+import { z } from "zod";
+import { PROGRAMS, PURPOSES } from "../loan/kinds";
+import { LOAN_STATUSES } from "../loan/status";
+import type { RouteTable } from "./contract";
+import { id, instant, pageOf, pageQuery } from "./fields";
+
+/** What everyone on a loan may see of it. The figures are null until Submit. */
+export const loanSchema = z.object({
+    id,
+    borrowerId: id,
+    borrowerName: z.string(),
+    agentId: id.nullable(),
+    agentConsent: z.boolean(),
+    officerId: id,
+    purpose: z.enum(PURPOSES),
+    program: z.enum(PROGRAMS),
+    amount: z.number().nullable(),
+    price: z.number().nullable(),
+    downPayment: z.number().nullable(),
+    status: z.enum(LOAN_STATUSES),
+    letterMaxPrice: z.number().nullable(),
+    letterMinDown: z.number().nullable(),
+    currentMilestone: z.string().nullable(),
+    /** Open and rejected ones: those that wait for the borrower. */
+    openConditions: z.number(),
+    submittedConditions: z.number(),
+    clearedConditions: z.number(),
+    requestedLetters: z.number(),
+    createdAt: instant,
+    submittedAt: instant.nullable(),
+    updatedAt: instant,
+});
+export type Loan = z.infer<typeof loanSchema>;
+
+export const loanRoutes = {
+    "POST /loans": {
+        summary: "Start a draft. A borrower who has a draft gets that one.",
+        access: ["borrower"],
+        body: z.object({}),
+        response: loanSchema,
+    },
+    "GET /loans": {
+        summary: "The loans that the user may see, newest first",
+        query: pageQuery,
+        response: pageOf(loanSchema),
+    },
+    "GET /loans/:id": { summary: "One loan", response: loanSchema },
+} as const satisfies RouteTable;

@@ -1,0 +1,63 @@
+import { z } from "zod";
+import type { RouteTable } from "./contract";
+import { done, id, instant, pageOf, pageQuery } from "./fields";
+
+export const POLL_SECONDS = 30;
+
+export const NOTIFICATION_TYPES = [
+    "milestone",
+    "condition",
+    "document",
+    "letter",
+    "message",
+    "news",
+    "listing",
+    "partner",
+] as const;
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+export const notificationSchema = z.object({
+    id,
+    userId: id,
+    type: z.enum(NOTIFICATION_TYPES),
+    /** The loan (milestone, message), condition, document, letter, post, saved search or partner. */
+    refId: id,
+    loanId: id.nullable(),
+    title: z.string(),
+    body: z.string(),
+    read: z.boolean(),
+    createdAt: instant,
+});
+export type Notification = z.infer<typeof notificationSchema>;
+
+export const notificationRoutes = {
+    "GET /notifications": {
+        summary:
+            "What is new or changed after `since`, oldest first, held for up to `wait` seconds. " +
+            "With no `since`, the latest page.",
+        query: pageQuery.extend({
+            since: z
+                .string()
+                .regex(/^\d{0,15}$/, "Use the last nextCursor")
+                .optional(),
+            wait: z.coerce.number("Give seconds").min(0).optional(),
+        }),
+        response: z.object({
+            items: z.array(notificationSchema),
+            nextCursor: z.string(),
+            unread: z.number(),
+            /** Rises when the user gains or loses a loan, so that cached copies are checked again. */
+            accessVersion: z.number(),
+        }),
+    },
+    "GET /notifications/inbox": {
+        summary: "Every notification, newest first",
+        query: pageQuery,
+        response: pageOf(notificationSchema),
+    },
+    "POST /notifications/read": {
+        summary: "Mark these as read, or those about `refId`, or all",
+        body: z.object({ ids: z.array(id).max(200).optional(), refId: id.optional() }),
+        response: done,
+    },
+} as const satisfies RouteTable;

@@ -1,0 +1,44 @@
+import type { z } from "zod";
+import { accountRoutes } from "./accounts";
+import { applicationRoutes } from "./application";
+import { conditionRoutes } from "./conditions";
+import { documentRoutes } from "./documents";
+import { letterRoutes } from "./letters";
+import { listingRoutes } from "./listings";
+import { loanRoutes } from "./loans";
+import { messageRoutes } from "./messages";
+import { milestoneRoutes } from "./milestones";
+import { newsRoutes } from "./news";
+import { notificationRoutes } from "./notifications";
+import { partnerRoutes } from "./partners";
+import { scenarioRoutes } from "./scenarios";
+
+/** Every route of the API. The app imports only the types below, never this value. */
+export const routes = {
+    ...accountRoutes,
+    ...notificationRoutes,
+    ...loanRoutes,
+    ...applicationRoutes,
+    ...milestoneRoutes,
+    ...conditionRoutes,
+    ...documentRoutes,
+    ...letterRoutes,
+    ...partnerRoutes,
+    ...scenarioRoutes,
+    ...messageRoutes,
+    ...listingRoutes,
+    ...newsRoutes,
+};
+
+export type Routes = typeof routes;
+export type RouteKey = keyof Routes;
+
+type Part = "query" | "body" | "form" | "response";
+
+/** A part of a route as its sender writes it. */
+export type Sent<Key extends RouteKey, Name extends Part> =
+    Routes[Key] extends Record<Name, infer Schema> ? z.input<Schema> : undefined;
+
+/** A part of a route after validation. */
+export type Received<Key extends RouteKey, Name extends Part> =
+    Routes[Key] extends Record<Name, infer Schema> ? z.output<Schema> : undefined;

@@ -1,0 +1,30 @@
+/** A whole number of cents. The API and the forms speak dollars; arithmetic and tables use this. */
+export type Cents = number;
+
+export const MIN_AMOUNT = 1;
+export const MAX_AMOUNT = 100_000_000;
+
+export function toCents(dollars: number): Cents {
+    return Math.round(dollars * 100);
+}
+
+export function toDollars(cents: Cents): number {
+    return cents / 100;
+}
+
+export function isWholeCents(dollars: number): boolean {
+    return toDollars(toCents(dollars)) === dollars;
+}
+
+/** `$1,798.65`, or `$300,000` when there are no cents and `showCents` is not "always". */
+export function formatDollars(dollars: number, showCents: "auto" | "always" = "auto"): string {
+    const cents = Math.abs(toCents(dollars));
+    const whole = String(Math.floor(cents / 100)).replace(/\B(?=(\d{3})+$)/g, ",");
+    const rest = cents % 100;
+    const fraction = rest > 0 || showCents === "always" ? `.${String(rest).padStart(2, "0")}` : "";
+    return `${dollars < 0 && cents > 0 ? "-" : ""}$${whole}${fraction}`;
+}
+
+export function formatCents(cents: Cents, showCents: "auto" | "always" = "auto"): string {
+    return formatDollars(toDollars(cents), showCents);
+}

@@ -1,0 +1,37 @@
+export const STATUS_ORDER = [
+    "draft",
+    "submitted",
+    "processing",
+    "approved",
+    "clear_to_close",
+    "closed",
+] as const;
+export const LOAN_STATUSES = [...STATUS_ORDER, "withdrawn", "denied"] as const;
+export type LoanStatus = (typeof LOAN_STATUSES)[number];
+
+export const STATUS_NAMES: Record<LoanStatus, string> = {
+    draft: "Draft",
+    submitted: "Submitted",
+    processing: "Processing",
+    approved: "Approved",
+    clear_to_close: "Clear to close",
+    closed: "Closed",
+    withdrawn: "Withdrawn",
+    denied: "Denied",
+};
+
+export const FINAL_STATUSES: readonly LoanStatus[] = ["closed", "withdrawn", "denied"];
+export const OPEN_STATUSES: readonly LoanStatus[] = LOAN_STATUSES.filter(
+    (status) => !isFinal(status),
+);
+
+export function isFinal(status: LoanStatus): boolean {
+    return FINAL_STATUSES.includes(status);
+}
+
+/** Where an officer may move a loan: one step on, or out. Only the borrower moves a draft. */
+export function officerMoves(status: LoanStatus): LoanStatus[] {
+    if (status === "draft" || isFinal(status)) return [];
+    const next = LOAN_STATUSES[LOAN_STATUSES.indexOf(status) + 1];
+    return [next, "withdrawn", "denied"];
+}

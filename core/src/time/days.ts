@@ -1,0 +1,40 @@
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+
+/** A calendar day as `YYYY-MM-DD`. It has no time zone, so it reads the same everywhere. */
+export type Day = string;
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+const calendars = new Map<string | undefined, Intl.DateTimeFormat>();
+
+/** The day on which an instant falls in a time zone, or in the device's own. */
+export function dayOf(instant: Date | string, timeZone?: string): Day {
+    const calendar =
+        calendars.get(timeZone) ??
+        new Intl.DateTimeFormat("en-US", {
+            timeZone,
+            year: "numeric",
+            month: "2-digit",
+            day: "2-digit",
+        });
+    calendars.set(timeZone, calendar);
+    const [month, day, year] = calendar.format(new Date(instant)).split("/");
+    return `${year}-${month}-${day}`;
+}
+
+export function shiftDay(day: Day, days: number): Day {
+    return new Date(Date.parse(day) + days * DAY).toISOString().slice(0, 10);
+}
+
+export function daysBetween(from: Day, to: Day): number {
+    return (Date.parse(to) - Date.parse(from)) / DAY;
+}
+
+/** `Jan 23, 2027`, or `January 23, 2027` in the long style. */
+export function formatDay(day: Day, style: "short" | "long" = "short"): string {
+    return format(parseISO(day), style === "long" ? "MMMM d, yyyy" : "MMM d, yyyy");
+}
