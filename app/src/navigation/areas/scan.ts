@@ -1,0 +1,7 @@
+import type { Area } from "../area";
+
+export type ScanScreens = {
+    Scan: { loanId: string; conditionId?: string };
+};
+
+export const scanArea: Area<ScanScreens> = {};
