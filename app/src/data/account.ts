@@ -1,0 +1,107 @@
+import type { Session, User } from "@mortgage/core/api/accounts";
+import { AppState } from "react-native";
+import { keepAppOffline, watchNetwork } from "@/device/network";
+import { readSecret, removeSecret, writeSecret } from "@/device/vault";
+import { queryClient } from "./cache";
+import "./cacheOnDisk";
+import { notificationChannel } from "./channel";
+import { request } from "./client";
+import "./jobKinds";
+import { onResume, useConnection } from "./online";
+import "./outbox";
+import { beginVisit, currentVisit, endVisit, useSession, wipeParts } from "./session";
+import { decodeStored, encodeStored, SAVE_FAILED, wipeStored } from "./storage";
+
+const SIGN_OUT_PATIENCE_MS = 3000;
+
+let watching = false;
+let leaving: Promise<unknown> = Promise.resolve();
+
+function keepSession(session: Session): Promise<void> {
+    return writeSecret("session", encodeStored("session", session));
+}
+
+function leave(expiredEmail: string | null): void {
+    endVisit();
+    useSession.setState({ status: "signedOut", user: null, expiredEmail });
+}
+
+async function enter({ token, user }: Session): Promise<void> {
+    const expire = (): void => {
+        leave(user.email);
+        // If this fails, the dead token meets another 401 at the next start.
+        leaving = removeSecret("session").catch(() => {});
+    };
+    try {
+        const visit = await beginVisit({ userId: user.id, token, expire });
+        if (visit.ended.aborted) return;
+    } catch (error) {
+        endVisit();
+        throw error;
+    }
+    await notificationChannel.register();
+    useSession.setState({ status: "signedIn", user, expiredEmail: null });
+}
+
+function watchDevice(): void {
+    watching = true;
+    watchNetwork((connected) => useConnection.setState({ connected }));
+    AppState.addEventListener("change", (state) => {
+        useConnection.setState({ foreground: state !== "background" });
+    });
+    onResume(() => void queryClient.invalidateQueries({}, { cancelRefetch: false }));
+    keepAppOffline();
+}
+
+/** Opens what the phone holds, with no wait for the network. Call it again after `unreadable`. */
+export async function startData(): Promise<void> {
+    if (!watching) watchDevice();
+    try {
+        const kept = await readSecret("session");
+        if (!kept) return leave(null);
+        await enter(decodeStored<Session>("session", kept));
+    } catch {
+        return useSession.setState({ status: "unreadable" });
+    }
+    request("GET /me").then(setUser, () => {});
+}
+
+/** Takes the reply of `POST /auth/verify` or `POST /setup`. */
+export async function signIn(session: Session): Promise<void> {
+    await leaving;
+    await keepSession(session).catch(() => Promise.reject(new Error(SAVE_FAILED)));
+    await enter(session);
+}
+
+/** Takes a newer copy of the signed-in user. */
+export function setUser(user: User): void {
+    const visit = currentVisit();
+    if (visit?.userId !== user.id) return;
+    if (JSON.stringify(user) === JSON.stringify(useSession.getState().user)) return;
+    useSession.setState({ user });
+    // The next start fetches the profile again, so a failure here loses nothing.
+    keepSession({ token: visit.token, user }).catch(() => {});
+}
+
+/**
+ * Ends the sign-in and wipes all that the phone holds for this user, unsent work included: ask
+ * first if `useUnsentCount()` is above zero. It works offline, except with `everywhere`.
+ */
+export async function signOut({ everywhere = false } = {}): Promise<void> {
+    const visit = currentVisit();
+    if (visit) {
+        await request("POST /auth/sign-out", {
+            body: { everywhere },
+            patienceMs: everywhere ? undefined : SIGN_OUT_PATIENCE_MS,
+        }).catch((error) => {
+            if (everywhere && !visit.ended.aborted) throw error;
+        });
+    }
+    leave(null);
+    const wiping = Promise.all([
+        removeSecret("session"),
+        visit && wipeParts(visit.userId).finally(() => wipeStored(visit.userId)),
+    ]);
+    leaving = wiping.catch(() => {});
+    await wiping;
+}

@@ -1,0 +1,139 @@
+import type { Notification } from "@mortgage/core/api/notifications";
+import { create } from "zustand";
+import { dropLostLoans, refresh, refreshLoan, refreshWhere } from "./cache";
+import { type Reply, request } from "./client";
+import { backoff, useConnection } from "./online";
+import { addUserPart, currentVisit, type Visit } from "./session";
+import { createStoredState } from "./storedState";
+
+const HOLD_SECONDS = 30;
+/** Keeps a proxy that answers held polls at once from making a busy loop. */
+const LEAST_EMPTY_POLL_MS = 1000;
+const LONGEST_RETRY_MS = 10_000;
+
+export interface NotificationChannel {
+    register(): Promise<void>;
+    /** Every new or changed notification. The user's own actions come as already read. */
+    onEvent(callback: (event: Notification) => void): () => void;
+}
+
+const useUnread = create<{ count: number }>(() => ({ count: 0 }));
+const checkedAccess = createStoredState<number | null>("access", null);
+const listeners = new Set<(event: Notification) => void>();
+let polling: Visit | null = null;
+
+export function useUnreadCount(): number {
+    return useUnread(({ count }) => count);
+}
+
+/** Marks these, or those about `refId`, or all as read. */
+export async function markNotificationsRead(
+    which: { ids?: string[]; refId?: string } = {},
+): Promise<void> {
+    await request("POST /notifications/read", { body: which });
+    void refresh("GET /notifications/inbox");
+    useUnread.setState({ count: (await request("GET /notifications")).unread });
+}
+
+function refreshFor(events: Notification[]): void {
+    const loans = new Set<string | null>();
+    const topics = new Set(["notifications"]);
+    for (const { type, loanId } of events) {
+        if (type === "news") topics.add("news");
+        else if (type === "message") topics.add("threads");
+        else if (type === "listing") topics.add("listings").add("saved-searches");
+        else loans.add(loanId);
+    }
+    if (loans.size > 0) void refreshLoan(loans.size === 1 ? [...loans][0] : null);
+    void refreshWhere(([topic]) => topics.has(topic as string));
+}
+
+async function checkAccess(accessVersion: number): Promise<void> {
+    const { status, value } = checkedAccess.useStore.getState();
+    if (value === accessVersion) return;
+    if (status === "unreadable") await checkedAccess.reset();
+    const firstSignIn = status === "ready" && value === null;
+    if (firstSignIn || (await dropLostLoans())) await checkedAccess.update(() => accessVersion);
+}
+
+function deliver(reply: Reply<"GET /notifications">, isFirst: boolean): void {
+    useUnread.setState({ count: reply.unread });
+    void checkAccess(reply.accessVersion);
+    if (isFirst || reply.items.length === 0) return;
+    refreshFor(reply.items);
+    for (const event of reply.items) for (const listener of listeners) listener(event);
+}
+
+/** Aborts when the visit ends or the connection changes, including when another request fails. */
+function untilInterrupted(visit: Visit, held: boolean): AbortController {
+    const controller = new AbortController();
+    const abort = (): void => controller.abort();
+    const stop = useConnection.subscribe((now, before) => {
+        const moved = now.connected !== before.connected || now.foreground !== before.foreground;
+        if (moved || (held && !now.reachable)) abort();
+    });
+    visit.ended.addEventListener("abort", abort);
+    controller.signal.addEventListener("abort", () => {
+        stop();
+        visit.ended.removeEventListener("abort", abort);
+    });
+    return controller;
+}
+
+function pause(signal: AbortSignal, ms?: number): Promise<void> {
+    return new Promise((resolve) => {
+        if (signal.aborted) return resolve();
+        const timer = ms === undefined ? undefined : setTimeout(resolve, ms);
+        signal.addEventListener("abort", () => resolve(clearTimeout(timer)));
+    });
+}
+
+async function poll(visit: Visit): Promise<void> {
+    let since: string | undefined;
+    let failures = 0;
+    while (!visit.ended.aborted) {
+        const { connected, reachable, listening, foreground } = useConnection.getState();
+        // After a failure the poll is not held: its reply is what takes the Offline banner down.
+        const held = since !== undefined && reachable && listening;
+        const wait = held ? HOLD_SECONDS : 0;
+        const round = untilInterrupted(visit, held);
+        const { signal } = round;
+        const began = Date.now();
+        try {
+            if (connected && foreground) {
+                const patienceMs = (wait + 15) * 1000;
+                const query = { since, wait };
+                const reply = await request("GET /notifications", { query, signal, patienceMs });
+                useConnection.setState({ listening: true });
+                deliver(reply, since === undefined);
+                since = reply.nextCursor;
+                failures = 0;
+                if (held && reply.items.length === 0) {
+                    await pause(signal, began + LEAST_EMPTY_POLL_MS - Date.now());
+                }
+            } else await pause(signal);
+        } catch {
+            if (!signal.aborted) {
+                useConnection.setState({ listening: false });
+                await pause(signal, Math.min(backoff(++failures), LONGEST_RETRY_MS));
+            }
+        }
+        round.abort();
+    }
+}
+
+/** Held polls against our own server. A push service would be another `NotificationChannel`. */
+export const notificationChannel: NotificationChannel = {
+    async register() {
+        const visit = currentVisit();
+        if (!visit || polling === visit) return;
+        polling = visit;
+        void poll(visit);
+    },
+    onEvent(callback) {
+        listeners.add(callback);
+        return () => void listeners.delete(callback);
+    },
+};
+
+addUserPart({ close: () => useUnread.setState({ count: 0 }) });

@@ -1,0 +1,81 @@
+import type { Page } from "@mortgage/core/api/fields";
+import type { RouteKey } from "@mortgage/core/api/routes";
+import {
+    type InfiniteData,
+    keepPreviousData,
+    useInfiniteQuery,
+    type UseInfiniteQueryResult,
+    useQuery,
+    type UseQueryResult,
+} from "@tanstack/react-query";
+import { useMemo } from "react";
+import { type KeyParts, keyOf } from "./cache";
+import { type Input, type Reply, send, type Trailing } from "./client";
+
+interface QueryChoices {
+    loanId?: string;
+    enabled?: boolean;
+    staleTime?: number;
+    /** Keep showing the last result while one for a new filter loads. */
+    keepPrevious?: boolean;
+    /** False keeps it off the disk, and drops it when its screen closes. */
+    persist?: boolean;
+}
+
+type PageOf<Key extends RouteKey> = Extract<Reply<Key>, Page<unknown>>;
+
+export type PagedQuery<Key extends RouteKey> = UseInfiniteQueryResult<InfiniteData<PageOf<Key>>> & {
+    items: PageOf<Key>["items"];
+    /** For a list's `onEndReached`. */
+    loadMore: () => void;
+};
+
+function sharedOptions({ enabled, staleTime, keepPrevious, persist }: QueryChoices): object {
+    return {
+        enabled,
+        ...(staleTime !== undefined && { staleTime }),
+        ...(keepPrevious && { placeholderData: keepPreviousData }),
+        ...(persist === false && { gcTime: 0, meta: { persist } }),
+    };
+}
+
+/** The cached reply first, then a fresh one. Offline, `data` and `error` can both be set. */
+export function useApiQuery<Key extends RouteKey>(
+    route: Key,
+    ...[given]: Trailing<Input<Key> & QueryChoices>
+): UseQueryResult<Reply<Key>> {
+    const options = (given ?? {}) as KeyParts & QueryChoices;
+    return useQuery({
+        ...sharedOptions(options),
+        queryKey: keyOf(route, options),
+        queryFn: ({ signal }) => send(route, { ...options, signal }) as Promise<Reply<Key>>,
+    });
+}
+
+/** The same for a route that answers `{items, nextCursor}`. */
+export function usePagedQuery<Key extends RouteKey>(
+    route: Key,
+    ...[given]: Trailing<Input<Key> & QueryChoices>
+): PagedQuery<Key> {
+    const options = (given ?? {}) as KeyParts & QueryChoices;
+    const result = useInfiniteQuery({
+        ...sharedOptions(options),
+        queryKey: [...keyOf(route, options), "pages"],
+        queryFn: ({ signal, pageParam: cursor }) => {
+            const query = { ...options.query, cursor: cursor ?? undefined };
+            return send(route, { ...options, query, signal }) as Promise<PageOf<Key>>;
+        },
+        initialPageParam: null as string | null,
+        getNextPageParam: (page) => page.nextCursor,
+    });
+    const pages = result.data?.pages;
+    const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+    const loadMore = (): void => {
+        // `cancelRefetch: false` waits for a reload that is under way, and adds no page itself.
+        const next = (): ReturnType<typeof result.fetchNextPage> =>
+            result.fetchNextPage({ cancelRefetch: false });
+        if (!result.hasNextPage || result.isFetchingNextPage) return;
+        void (result.isFetching ? next().then(next) : next());
+    };
+    return { ...result, items, loadMore } as PagedQuery<Key>;
+}

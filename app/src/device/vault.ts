@@ -1,0 +1,79 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from "expo-crypto";
+import * as SecureStore from "expo-secure-store";
+
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+const keys = new Map<string, Promise<AESEncryptionKey>>();
+
+export function readSecret(name: string): Promise<string | null> {
+    return SecureStore.getItemAsync(name, KEYCHAIN);
+}
+
+export function writeSecret(name: string, value: string): Promise<void> {
+    return SecureStore.setItemAsync(name, value, KEYCHAIN);
+}
+
+export function removeSecret(name: string): Promise<void> {
+    return SecureStore.deleteItemAsync(name, KEYCHAIN);
+}
+
+async function loadKey(owner: string): Promise<AESEncryptionKey> {
+    const kept = await readSecret(`key.${owner}`);
+    if (kept) return AESEncryptionKey.import(kept, "hex");
+    const key = await AESEncryptionKey.generate();
+    await writeSecret(`key.${owner}`, await key.encoded("hex"));
+    return key;
+}
+
+function keyOf(owner: string): Promise<AESEncryptionKey> {
+    let key = keys.get(owner);
+    if (!key) {
+        key = loadKey(owner);
+        keys.set(owner, key);
+        key.catch(() => keys.delete(owner));
+    }
+    return key;
+}
+
+/** AES-256-GCM under the owner's key: nonce, ciphertext, tag. */
+export async function sealBytes(owner: string, plain: Uint8Array): Promise<Uint8Array> {
+    return (await aesEncryptAsync(plain, await keyOf(owner))).combined();
+}
+
+export async function unsealBytes(owner: string, sealed: Uint8Array): Promise<Uint8Array> {
+    return aesDecryptAsync(AESSealedData.fromCombined(sealed), await keyOf(owner));
+}
+
+export async function writeRecord(owner: string, name: string, text: string): Promise<void> {
+    const sealed = await aesEncryptAsync(new TextEncoder().encode(text), await keyOf(owner));
+    // Two parts, because on Android `fromParts` reads base64 and `fromCombined` does not.
+    const nonce = await sealed.iv("base64");
+    const body = await sealed.ciphertext({ includeTag: true, encoding: "base64" });
+    await AsyncStorage.setItem(`${owner}/${name}`, `${nonce}.${body}`);
+}
+
+export async function readRecord(owner: string, name: string): Promise<string | null> {
+    const kept = await AsyncStorage.getItem(`${owner}/${name}`);
+    if (kept === null) return null;
+    const [nonce, body] = kept.split(".");
+    const sealed = AESSealedData.fromParts(nonce, body, 16);
+    return new TextDecoder().decode(await aesDecryptAsync(sealed, await keyOf(owner)));
+}
+
+export function removeRecord(owner: string, name: string): Promise<void> {
+    return AsyncStorage.removeItem(`${owner}/${name}`);
+}
+
+export async function listRecords(owner: string): Promise<string[]> {
+    return (await AsyncStorage.getAllKeys())
+        .filter((key) => key.startsWith(`${owner}/`))
+        .map((key) => key.slice(owner.length + 1));
+}
+
+/** Removes the owner's records, then their key, which makes their sealed files unreadable too. */
+export async function destroyOwner(owner: string): Promise<void> {
+    await Promise.all((await listRecords(owner)).map((name) => removeRecord(owner, name)));
+    keys.delete(owner);
+    await removeSecret(`key.${owner}`);
+}
