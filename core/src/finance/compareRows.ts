@@ -1,0 +1,167 @@
+import type { ComparedLoan, CompareResult } from "./compare";
+import { countOf, formatMonths, formatRate } from "./format";
+import type { CompareInputs } from "./inputs";
+import { worstPayment } from "./tradeOff";
+
+export interface Cell {
+    text: string;
+    isBest: boolean;
+}
+
+export interface Row {
+    label: string;
+    /** The label in everyday words. */
+    hint?: string;
+    /** The figure that its section is about. */
+    isMain?: boolean;
+    cells: Cell[];
+}
+
+export interface Section {
+    title: string;
+    rows: Row[];
+}
+
+interface RowRule extends Omit<Row, "cells"> {
+    value: (loan: ComparedLoan) => number;
+    format?: (value: number) => string;
+    best?: "lowest" | "highest";
+    /** Left out when it would be zero for every loan. */
+    optional?: boolean;
+}
+
+/** Marks the best figure among loans that keep their program's rules, unless they all tie. */
+function bestOf(loans: ComparedLoan[], { value, best }: RowRule): boolean[] {
+    const values = loans.filter(({ problems }) => problems.length === 0).map(value);
+    const [least, most] = [Math.min(...values), Math.max(...values)];
+    const winner = best === "lowest" ? least : most;
+    return loans.map(
+        (loan) => !!best && least < most && loan.problems.length === 0 && value(loan) === winner,
+    );
+}
+
+function paymentRules(hasArm: boolean): RowRule[] {
+    const part = (label: string, value: RowRule["value"]): RowRule => ({
+        label,
+        value,
+        best: "lowest",
+        optional: true,
+    });
+    const armRules: RowRule[] = [
+        {
+            label: "Expected payment after year 5",
+            hint: "If the ARM's index stays where it is today",
+            value: (loan) =>
+                loan.total - loan.principalAndInterest + loan.expectedPrincipalAndInterest,
+            best: "lowest",
+        },
+        {
+            label: "Worst payment after year 5",
+            hint: "If the ARM's rate rises as far as it may",
+            value: worstPayment,
+            best: "lowest",
+        },
+    ];
+    return [
+        { label: "Monthly payment", isMain: true, value: ({ total }) => total, best: "lowest" },
+        part("Principal and interest", (loan) => loan.principalAndInterest),
+        part("Mortgage insurance", (loan) => loan.mortgageInsurance),
+        part("Property tax", (loan) => loan.tax),
+        part("Home insurance", (loan) => loan.insurance),
+        part("HOA dues", (loan) => loan.hoa),
+        ...(hasArm ? armRules : []),
+    ];
+}
+
+function closingRules(isPurchase: boolean): RowRule[] {
+    return [
+        {
+            label: "Cash to close",
+            hint: isPurchase ? "Down payment and closing costs" : "Closing costs",
+            isMain: true,
+            value: (loan) => loan.cashToClose,
+            best: "lowest",
+        },
+        { label: isPurchase ? "Down payment" : "Equity", value: (loan) => loan.downPayment },
+        { label: "Points", value: (loan) => loan.pointsCost, best: "lowest", optional: true },
+        {
+            label: "Loan amount",
+            hint: "With any program fee",
+            value: (loan) => loan.loanAmount,
+            best: "lowest",
+        },
+        { label: "Program fee", value: (loan) => loan.upfrontFee, best: "lowest", optional: true },
+    ];
+}
+
+function costRules(span: string): RowRule[] {
+    return [
+        {
+            label: `Cost over ${span}`,
+            hint: "Interest, mortgage insurance and fees",
+            isMain: true,
+            value: (loan) => loan.horizonCost,
+            best: "lowest",
+        },
+        {
+            label: `Equity after ${span}`,
+            hint: "What you own, at today's price",
+            value: (loan) => loan.horizonEquity,
+            best: "highest",
+        },
+        {
+            label: "Interest rate",
+            value: ({ rate }) => rate,
+            format: (rate) => formatRate(rate),
+            best: "lowest",
+        },
+        {
+            label: "APR",
+            hint: "The rate with fees and mortgage insurance",
+            value: ({ apr }) => apr,
+            format: (apr) => `${apr.toFixed(3)}%`,
+            best: "lowest",
+        },
+        {
+            label: "Mortgage insurance ends after",
+            value: (loan) => loan.mortgageInsuranceMonths,
+            format: (months) => (months === 0 ? "None" : formatMonths(months, "short")),
+            best: "lowest",
+            optional: true,
+        },
+        {
+            label: "Mortgage insurance in all",
+            value: (loan) => loan.mortgageInsuranceTotal,
+            best: "lowest",
+            optional: true,
+        },
+        { label: "Lifetime interest", value: (loan) => loan.totalInterest, best: "lowest" },
+    ];
+}
+
+/** The comparison as a table, for the screen and the PDF alike. */
+export function compareSections(
+    { purpose }: Pick<CompareInputs, "purpose">,
+    { options: loans, horizonYears }: CompareResult,
+    formatMoney: (dollars: number) => string,
+): Section[] {
+    const section = (title: string, rules: RowRule[]): Section => ({
+        title,
+        rows: rules
+            .filter(({ optional, value }) => !optional || loans.some((loan) => value(loan) !== 0))
+            .map((rule) => {
+                const { label, hint, isMain, value, format = formatMoney } = rule;
+                const best = bestOf(loans, rule);
+                const cells = loans.map((loan, index) => ({
+                    text: format(value(loan)),
+                    isBest: best[index],
+                }));
+                return { label, hint, isMain, cells };
+            }),
+    });
+    return [
+        section("Each month", paymentRules(loans.some(({ program }) => program === "arm5_6"))),
+        section("At closing", closingRules(purpose !== "refinance")),
+        section("Over time", costRules(countOf(horizonYears, "year"))),
+    ];
+}
