@@ -3,6 +3,8 @@ import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } fro
 import * as SecureStore from "expo-secure-store";
 
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const NONCE_CHARACTERS = 16;
+const TAG_BYTES = 16;
 
 const keys = new Map<string, Promise<AESEncryptionKey>>();
 
@@ -47,17 +49,15 @@ export async function unsealBytes(owner: string, sealed: Uint8Array): Promise<Ui
 
 export async function writeRecord(owner: string, name: string, text: string): Promise<void> {
     const sealed = await aesEncryptAsync(new TextEncoder().encode(text), await keyOf(owner));
-    // Two parts, because on Android `fromParts` reads base64 and `fromCombined` does not.
-    const nonce = await sealed.iv("base64");
-    const body = await sealed.ciphertext({ includeTag: true, encoding: "base64" });
-    await AsyncStorage.setItem(`${owner}/${name}`, `${nonce}.${body}`);
+    await AsyncStorage.setItem(`${owner}/${name}`, await sealed.combined("base64"));
 }
 
 export async function readRecord(owner: string, name: string): Promise<string | null> {
     const kept = await AsyncStorage.getItem(`${owner}/${name}`);
     if (kept === null) return null;
-    const [nonce, body] = kept.split(".");
-    const sealed = AESSealedData.fromParts(nonce, body, 16);
+    // On Android `fromParts` reads base64, and `fromCombined` does not.
+    const nonce = kept.slice(0, NONCE_CHARACTERS);
+    const sealed = AESSealedData.fromParts(nonce, kept.slice(NONCE_CHARACTERS), TAG_BYTES);
     return new TextDecoder().decode(await aesDecryptAsync(sealed, await keyOf(owner)));
 }
 

@@ -1,0 +1,26 @@
+const path = require("node:path");
+
+const ALSO_TRANSFORMED = ["lucide-react-native", "@gorhom", "@material", "@noble"];
+
+function project(platform) {
+    const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+    const [, { caller }] = preset.transform["\\.[jt]sx?$"];
+    const babel = ["babel-jest", { caller, configFile: require.resolve("./babel.config.js") }];
+    const [packages, ...ignored] = preset.transformIgnorePatterns;
+    return {
+        ...preset,
+        rootDir: path.dirname(require.resolve("./package.json")),
+        testMatch: ["<rootDir>/**/*.test.ts?(x)"],
+        resolver: "<rootDir>/test/resolver.js",
+        moduleNameMapper: { ...preset.moduleNameMapper, "^@/(.*)$": "<rootDir>/src/$1" },
+        transform: { ...preset.transform, "\\.[jt]sx?$": babel, "\\.mjs$": babel },
+        transformIgnorePatterns: [
+            packages.replace("(?!(", `(?!(${ALSO_TRANSFORMED.join("|")}|`),
+            ...ignored,
+        ],
+        setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
+        setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+    };
+}
+
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000 };

@@ -1,0 +1,64 @@
+function blankPhone() {
+    return {
+        /** AsyncStorage. */
+        disk: new Map<string, string>(),
+        /** expo-secure-store. */
+        keychain: new Map<string, string>(),
+        connected: true,
+        failReads: false,
+        failWrites: false,
+        networkListeners: new Set<(state: { isConnected: boolean }) => void>(),
+    };
+}
+
+/** What outlives the app. It is global, so that `jest.resetModules()` can stand for a kill. */
+export const phone: ReturnType<typeof blankPhone> = ((globalThis as any).phone ??= blankPhone());
+
+export function setConnected(isConnected: boolean) {
+    phone.connected = isConnected;
+    for (const listener of phone.networkListeners) listener({ isConnected });
+}
+
+export function resetPhone() {
+    phone.disk.clear();
+    phone.keychain.clear();
+    phone.failReads = phone.failWrites = false;
+    setConnected(true);
+}
+
+function reading<Result>(read: () => Result) {
+    return phone.failReads ? Promise.reject(new Error("I/O error")) : Promise.resolve(read());
+}
+
+async function writing(write: () => unknown) {
+    if (phone.failWrites) throw new Error("database or disk is full");
+    write();
+}
+
+export const asyncStorage = {
+    getItem: (key: string) => reading(() => phone.disk.get(key) ?? null),
+    getAllKeys: () => reading(() => [...phone.disk.keys()]),
+    setItem: (key: string, value: string) => writing(() => phone.disk.set(key, value)),
+    removeItem: async (key: string) => void phone.disk.delete(key),
+};
+
+function checked(key: string) {
+    if (!/^[\w.-]+$/.test(key)) throw new Error("Invalid key provided to SecureStore");
+    return key;
+}
+
+export const secureStore = {
+    getItemAsync: (key: string) => reading(() => phone.keychain.get(checked(key)) ?? null),
+    setItemAsync: (key: string, value: string) =>
+        writing(() => phone.keychain.set(checked(key), value)),
+    deleteItemAsync: async (key: string) => void phone.keychain.delete(checked(key)),
+};
+
+export const netInfo = {
+    configure() {},
+    addEventListener(listener: (state: { isConnected: boolean }) => void) {
+        phone.networkListeners.add(listener);
+        listener({ isConnected: phone.connected });
+        return () => phone.networkListeners.delete(listener);
+    },
+};

@@ -1,0 +1,27 @@
+import { resetPhone } from "./phone";
+
+process.env.EXPO_PUBLIC_API_URL = "https://lender.example.com";
+
+jest.mock("@react-native-async-storage/async-storage", () => require("./phone").asyncStorage);
+jest.mock("@react-native-community/netinfo", () => require("./phone").netInfo);
+jest.mock("expo-secure-store", () => require("./phone").secureStore);
+jest.mock("expo-crypto", () => require("./nativeCrypto"));
+jest.mock("@gorhom/bottom-sheet", () => ({
+    __esModule: true,
+    ...require("@gorhom/bottom-sheet/mock"),
+}));
+jest.mock("react-native-keyboard-controller", () =>
+    require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+    "react-native-safe-area-context",
+    () => require("react-native-safe-area-context/jest/mock").default,
+);
+// No test may reach a network: a client that `fakeServer` has not taken over is offline.
+jest.mock("axios", () => {
+    const axios = jest.requireActual("axios");
+    axios.defaults.adapter = () => Promise.reject(new Error("Network Error"));
+    return axios;
+});
+
+beforeEach(resetPhone);
