@@ -1,3 +1,122 @@
+import { z } from "zod";
+import { CONSENT_NAMES } from "../loan/application/consents";
+import { oneOf } from "../loan/application/parts";
+import { applicationSchema } from "../loan/application/schema";
+import { STEP_KEYS, STEP_NAMES, STEPS, WHO } from "../loan/application/steps";
 import type { RouteTable } from "./contract";
+import { id, instant, optionalText } from "./fields";
+import { loanSchema } from "./loans";
 
-export const applicationRoutes = {} as const satisfies RouteTable;
+const step = z.literal(STEPS, "A step is a number from 1 to 6");
+const revision = z.int().min(0);
+const anyPayload = z.record(z.string(), z.unknown(), "The payload is an object");
+
+/** Which shape applies depends on the step, so the route checks it and this only documents it. */
+const payload = anyPayload.meta({
+    description: "The step's answers, in dollars. Until it is complete, any may be left out.",
+    anyOf: STEPS.map((number) => ({
+        title: `Step ${number}: ${STEP_NAMES[number]}`,
+        ...z.toJSONSchema(applicationSchema.shape[STEP_KEYS[number]], { io: "input" }),
+        $schema: undefined,
+    })),
+});
+
+const savedStep = z.object({
+    loanId: id,
+    step,
+    payload: anyPayload.describe("As it was sent, with each SSN masked"),
+    complete: z.boolean(),
+    revision,
+    updatedAt: instant,
+});
+export type SavedStep = z.infer<typeof savedStep>;
+
+const consentRecord = z.object({
+    kind: oneOf(CONSENT_NAMES),
+    who: z.enum(WHO),
+    name: z.string(),
+    version: z.string(),
+    text: z.string(),
+    givenAt: instant,
+});
+export type ConsentRecord = z.infer<typeof consentRecord>;
+
+const amendment = z.object({
+    id,
+    step,
+    officerName: z.string(),
+    note: z.string(),
+    changes: z.array(
+        z.object({
+            label: z.string(),
+            before: z.string().nullable(),
+            after: z.string().nullable(),
+        }),
+    ),
+    createdAt: instant,
+});
+export type Amendment = z.infer<typeof amendment>;
+
+const savedApplication = z.object({
+    items: z.array(savedStep).describe("The steps saved so far, in order"),
+    nextCursor: z.null(),
+    submittedAt: instant.nullable(),
+    consents: z.array(consentRecord),
+    amendments: z.array(amendment),
+});
+export type SavedApplication = z.infer<typeof savedApplication>;
+
+export const applicationRoutes = {
+    "GET /loans/:id/application": {
+        summary: "The application, for its borrower and, from Submit on, the officer",
+        query: z.object({ version: z.enum(["current", "signed"]).optional() }),
+        response: savedApplication,
+    },
+    "PUT /loans/:id/application/:step": {
+        summary: "Save step 1 to 6 of a draft. A step marked complete must be valid.",
+        body: z.object({
+            payload,
+            complete: z.boolean().default(false),
+            baseRevision: revision
+                .optional()
+                .describe("The revision that was edited, 0 for none. A newer one answers 409."),
+            edit: z
+                .object({ series: id, number: revision })
+                .optional()
+                .describe("Numbers a device's run of edits, so that a lost reply makes no conflict"),
+        }),
+        response: savedStep,
+    },
+    "POST /loans/:id/application/reuse": {
+        summary: "Fill a draft's empty steps from the last application, but for its declarations",
+        response: savedApplication,
+    },
+    "POST /loans/:id/submit": {
+        summary: "Submit a complete draft. Submitting again changes nothing.",
+        body: z
+            .object({
+                revisions: z
+                    .array(revision)
+                    .length(STEPS.length)
+                    .optional()
+                    .describe("Of the six steps as they were reviewed. Any other answers 409."),
+            })
+            .nullish(),
+        response: loanSchema,
+    },
+    "POST /loans/:id/amendments": {
+        summary: "Officer: correct a step after Submit. Of step 6, only the declarations change.",
+        body: z.object({
+            step,
+            payload,
+            baseRevision: revision.optional(),
+            note: optionalText(500).default(""),
+        }),
+        response: amendment,
+    },
+    "POST /loans/:id/application/ssn": {
+        summary: "Officer: reveal a borrower's SSN. The loan's history records it.",
+        body: z.object({ who: z.enum(WHO).default("borrower") }),
+        response: z.object({ ssn: z.string() }),
+    },
+} as const satisfies RouteTable;

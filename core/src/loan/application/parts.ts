@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { optionalText, text } from "../../api/fields";
+import { isMonth } from "./months";
 import { ssnDigits } from "./ssn";
 import { stateCode, STATES } from "./states";
 
@@ -38,10 +39,7 @@ export function between(least: number, most: number): z.ZodNumber {
 }
 
 const MONTH_HINT = "Enter a month and year, like 06/2021";
-export const month = z
-    .string(MONTH_HINT)
-    .regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/, MONTH_HINT)
-    .describe("YYYY-MM");
+export const month = z.string(MONTH_HINT).refine(isMonth, MONTH_HINT).describe("YYYY-MM");
 
 export const ssn = z
     .string("Enter all 9 digits")

@@ -1,0 +1,85 @@
+import { MAX_AMOUNT, toCents, toDollars, type Cents } from "../../finance/money";
+import { twelfthOf } from "../../finance/rounding";
+import type { PayPeriod } from "./choices";
+import type { Debt, Job, OwnedProperty } from "./schema";
+import type { Draft } from "./steps";
+
+const PERIODS_A_YEAR: Record<PayPeriod, number> = {
+    hour: 52,
+    week: 52,
+    fortnight: 26,
+    half_month: 24,
+    month: 12,
+    year: 1,
+};
+const COUNTED_SHARE_OF_RENT = 0.75;
+const ASSUMED_CARD_PAYMENT = 0.05;
+const FEW_PAYMENTS_LEFT = 10;
+
+/** A draft's figure, or 0 while it is blank, half typed or out of range. */
+export function figure(value: unknown): number {
+    return typeof value === "number" && value > 0 && value <= MAX_AMOUNT ? value : 0;
+}
+
+export function total(amounts: readonly unknown[]): number {
+    const cents = amounts.map((value) => (typeof value === "number" ? toCents(value) : 0));
+    return toDollars(cents.reduce((sum: Cents, each) => sum + each, 0));
+}
+
+function monthly(perYear: number): number {
+    return toDollars(twelfthOf(toCents(perYear)));
+}
+
+/** Dollars a month. */
+export interface JobIncome {
+    base: number;
+    overtime: number;
+    bonus: number;
+    commission: number;
+    total: number;
+}
+
+/** What a job pays, or paid, each month. A business's profit is its `base`. */
+export function jobIncome(job: Draft<Job>): JobIncome {
+    if (job.kind === "self_employed") {
+        const base = monthly(figure(job.profitPerYear));
+        return { base, overtime: 0, bonus: 0, commission: 0, total: base };
+    }
+    const hours = job.payPeriod === "hour" ? figure(job.hoursPerWeek) : 1;
+    const periods = job.payPeriod ? PERIODS_A_YEAR[job.payPeriod] : 0;
+    const parts = {
+        base: monthly(figure(job.pay) * hours * periods),
+        overtime: monthly(figure(job.overtimePerYear)),
+        bonus: monthly(figure(job.bonusPerYear)),
+        commission: monthly(figure(job.commissionPerYear)),
+    };
+    return { ...parts, total: total(Object.values(parts)) };
+}
+
+export function isCurrentJob(job: Draft<Job>): boolean {
+    return job.until === null || job.until === undefined;
+}
+
+/** The monthly payment as stated, or as assumed for a card that states none. */
+export function debtPayment(debt: Draft<Debt>): number {
+    return debt.kind === "revolving" && !figure(debt.payment)
+        ? total([figure(debt.balance) * ASSUMED_CARD_PAYMENT])
+        : figure(debt.payment);
+}
+
+/** Whether a debt's payment enters the debt ratio. */
+export function debtCounts(debt: Draft<Debt>): boolean {
+    const left = figure(debt.paymentsLeft);
+    const endsSoon = debt.kind === "installment" && left > 0 && left <= FEW_PAYMENTS_LEFT;
+    return !debt.paidOffAtClosing && !endsSoon;
+}
+
+/** What a kept property adds to income each month or, if negative, to debts. */
+export function netRent(property: Draft<OwnedProperty>): number {
+    if (property.plan === "pending_sale") return 0;
+    return total([
+        figure(property.rentPerMonth) * COUNTED_SHARE_OF_RENT,
+        -figure(property.mortgage?.payment),
+        -figure(property.costsPerMonth),
+    ]);
+}
