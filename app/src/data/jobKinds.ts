@@ -1,6 +1,7 @@
 // Modules that declare a job or a user part. They load at start-up, so keep them small.
 
 // Application
+import "./application/sync";
 
 // Documents
 
