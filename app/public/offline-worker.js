@@ -23,7 +23,8 @@ async function keepBuild() {
     }
     await shelf.put(ROOT, page);
     for (const { url } of await shelf.keys()) {
-        if (url !== ROOT && !wanted.has(new URL(url).pathname)) await shelf.delete(url, ANY_ENCODING);
+        if (url !== ROOT && !wanted.has(new URL(url).pathname))
+            await shelf.delete(url, ANY_ENCODING);
     }
 }
 

@@ -1,0 +1,95 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+import type { BrowserContextOptions, LaunchOptions, Page } from "@playwright/test";
+import { buildSync } from "esbuild";
+import { ROOT } from "./server";
+
+const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+/** CHROMIUM_PATH, else one on the PATH. Undefined leaves Playwright to use its own. */
+export function chromiumPath(): string | undefined {
+    const folders = (process.env.PATH ?? "").split(path.delimiter);
+    const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
+    return process.env.CHROMIUM_PATH || onPath.find((file) => existsSync(file));
+}
+
+/** The camera shows a test pattern, or the `.y4m` or `.mjpeg` file given. */
+export function launchOptions(cameraFile?: string): LaunchOptions {
+    return {
+        executablePath: chromiumPath(),
+        args: [
+            "--deny-permission-prompts",
+            "--use-fake-device-for-media-stream",
+            ...(cameraFile ? [`--use-file-for-fake-video-capture=${cameraFile}`] : []),
+        ],
+    };
+}
+
+export const PHONE: BrowserContextOptions = {
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: "en-US",
+    timezoneId: "America/Chicago",
+    reducedMotion: "reduce",
+};
+
+let storageCode: string | undefined;
+
+/** Runs `expression` in the page, with the app's own `vault` module at hand. */
+export function withVault<Result>(page: Page, expression: string): Promise<Result> {
+    storageCode ??= buildSync({
+        stdin: {
+            contents: `export * as vault from "./device/vault";
+                export { STORED_VERSIONS } from "./data/storageKeys";`,
+            resolveDir: path.join(ROOT, "app/src"),
+        },
+        resolveExtensions: [".web.ts", ".ts"],
+        tsconfigRaw: "{}",
+        bundle: true,
+        write: false,
+        globalName: "app",
+    }).outputFiles[0].text;
+    return page.evaluate(`(() => {
+        ${storageCode}
+        const { vault, STORED_VERSIONS } = app;
+        return ${expression};
+    })()`);
+}
+
+/** Leaves a sign-in in the browser's storage, as the app would, without loading the app. */
+export async function plantSession(
+    page: Page,
+    serverUrl: string,
+    { token, user }: { token: string; user: object },
+): Promise<void> {
+    await page.goto(`${serverUrl}/health`);
+    const stored = `{ version: STORED_VERSIONS.session, value: ${JSON.stringify({ token, user })} }`;
+    await withVault(page, `vault.writeSecret("session", JSON.stringify(${stored}))`);
+}
+
+/** Everything that the page has stored, as it lies there, for a test to search. */
+export function storedText(page: Page): Promise<string> {
+    return page.evaluate(async () => {
+        const settle = <Value>(asked: IDBRequest<Value>) =>
+            new Promise<Value>((resolve) => (asked.onsuccess = () => resolve(asked.result)));
+        const found = [JSON.stringify([localStorage, sessionStorage]), document.cookie];
+        for (const { name } of await indexedDB.databases()) {
+            const database = await settle(indexedDB.open(name!));
+            for (const table of Array.from(database.objectStoreNames)) {
+                const store = () => database.transaction(table).objectStore(table);
+                found.push(...(await settle(store().getAllKeys())).map(String));
+                for (const value of await settle(store().getAll())) {
+                    const isBytes =
+                        value instanceof Blob ||
+                        value instanceof ArrayBuffer ||
+                        ArrayBuffer.isView(value);
+                    found.push(
+                        isBytes ? await new Blob([value as Blob]).text() : JSON.stringify(value),
+                    );
+                }
+            }
+            database.close();
+        }
+        return found.join("\n");
+    });
+}

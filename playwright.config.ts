@@ -1,0 +1,14 @@
+import { defineConfig } from "@playwright/test";
+import { launchOptions } from "./e2e/support/browser";
+
+export default defineConfig({
+    testDir: "e2e",
+    fullyParallel: true,
+    workers: process.env.E2E_WORKERS ? Number(process.env.E2E_WORKERS) : "50%",
+    forbidOnly: Boolean(process.env.CI),
+    // Generous, because no test measures time: they only bound a hang on a busy machine.
+    timeout: 240_000,
+    expect: { timeout: 30_000 },
+    reporter: "list",
+    use: { launchOptions: launchOptions(), actionTimeout: 30_000 },
+});
