@@ -15,6 +15,7 @@ export default defineConfig({
                 test: {
                     name: "server",
                     include: ["server/**/*.test.ts"],
+                    globalSetup: "server/test/buildCommand.ts",
                     isolate: false,
                     testTimeout: 120_000,
                     hookTimeout: 120_000,

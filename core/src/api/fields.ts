@@ -58,7 +58,7 @@ export const phone = z
     )
     .regex(/^\d{10}$/, "Enter a 10-digit phone number");
 
-export const done = z.object({ ok: z.literal(true) });
+export const done = z.object({ ok: z.boolean() });
 
 export const errorBody = z.object({
     code: z.string(),

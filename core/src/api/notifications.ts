@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { RouteTable } from "./contract";
-import { done, id, instant, pageOf, pageQuery } from "./fields";
+import { done, id, instant, pageOf } from "./fields";
 
 export const POLL_SECONDS = 30;
 
@@ -30,16 +30,20 @@ export const notificationSchema = z.object({
 });
 export type Notification = z.infer<typeof notificationSchema>;
 
+const position = z
+    .string()
+    .regex(/^\d{1,15}$/, "Use the last nextCursor")
+    .transform(Number)
+    .optional();
+
 export const notificationRoutes = {
     "GET /notifications": {
         summary:
             "What is new or changed after `since`, oldest first, held for up to `wait` seconds. " +
             "With no `since`, the latest page.",
-        query: pageQuery.extend({
-            since: z
-                .string()
-                .regex(/^\d{0,15}$/, "Use the last nextCursor")
-                .optional(),
+        query: z.object({
+            since: position,
+            cursor: position,
             wait: z.coerce.number("Give seconds").min(0).optional(),
         }),
         response: z.object({
@@ -52,7 +56,7 @@ export const notificationRoutes = {
     },
     "GET /notifications/inbox": {
         summary: "Every notification, newest first",
-        query: pageQuery,
+        query: z.object({ cursor: position }),
         response: pageOf(notificationSchema),
     },
     "POST /notifications/read": {

@@ -2,6 +2,7 @@ import type { z } from "zod";
 import { accountRoutes } from "./accounts";
 import { applicationRoutes } from "./application";
 import { conditionRoutes } from "./conditions";
+import { deletionRoutes } from "./deletion";
 import { documentRoutes } from "./documents";
 import { letterRoutes } from "./letters";
 import { listingRoutes } from "./listings";
@@ -12,6 +13,7 @@ import { newsRoutes } from "./news";
 import { notificationRoutes } from "./notifications";
 import { partnerRoutes } from "./partners";
 import { scenarioRoutes } from "./scenarios";
+import { serviceRoutes } from "./service";
 
 /** Every route of the API. The app imports only the types below, never this value. */
 export const routes = {
@@ -28,6 +30,8 @@ export const routes = {
     ...messageRoutes,
     ...listingRoutes,
     ...newsRoutes,
+    ...deletionRoutes,
+    ...serviceRoutes,
 };
 
 export type Routes = typeof routes;

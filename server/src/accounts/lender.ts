@@ -1,0 +1,24 @@
+import type { Lender } from "@mortgage/core/api/accounts";
+import type { Db } from "../platform/database/types";
+import { readFact, writeFact } from "../platform/facts";
+
+/** What stands in until an officer gives the details. Whatever prints them leaves out blank ones. */
+const UNSET: Lender = {
+    name: "Mortgage Lending",
+    address: "",
+    nmls: "",
+    timeZone: "America/New_York",
+    regulator: "",
+};
+
+export function storedLender(db: Db): Promise<Lender | undefined> {
+    return readFact<Lender>(db, "lender");
+}
+
+export async function loadLender(db: Db): Promise<Lender> {
+    return (await storedLender(db)) ?? UNSET;
+}
+
+export function saveLender(db: Db, lender: Lender): Promise<void> {
+    return writeFact(db, "lender", lender);
+}

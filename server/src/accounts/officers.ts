@@ -1,0 +1,62 @@
+import { OPEN_STATUSES } from "@mortgage/core/loan/status";
+import type { Db } from "../platform/database/types";
+import { conflict } from "../platform/errors";
+import { claimFact, readFact } from "../platform/facts";
+import type { Services, Tx } from "../platform/services";
+import type { UserRow } from "./tables";
+import { activeUser, createUser, updateUser, userByEmail } from "./users";
+
+export const HAS_OFFICER = "hasOfficer";
+
+export function setupToken({ cipher }: Services): string {
+    return cipher.digest("set-up link");
+}
+
+/** The link that creates the first officer, for as long as there has been none. */
+export async function setupLink(services: Services): Promise<string | undefined> {
+    if (await readFact(services.db, HAS_OFFICER)) return undefined;
+    return `${services.publicUrl()}/app/setup?token=${setupToken(services)}`;
+}
+
+/** Adds an officer, or brings back one who was removed. */
+export async function addOfficer(
+    tx: Tx,
+    details: { name: string; email: string; nmls: string; phone?: string | null },
+): Promise<UserRow> {
+    await claimFact(tx.db, HAS_OFFICER, true);
+    const known = await userByEmail(tx.db, details.email);
+    if (!known) return createUser(tx, { ...details, role: "officer" });
+    if (known.role === "officer" && known.removedAt)
+        return updateUser(tx, known.id, { ...details, removedAt: null });
+    throw conflict(
+        "email_taken",
+        `That address already belongs to a${known.role === "borrower" ? "" : "n"} ${known.role}.`,
+    );
+}
+
+export function leastBusyOfficer(db: Db): Promise<UserRow | undefined> {
+    return db
+        .selectFrom("users")
+        .selectAll()
+        .where("role", "=", "officer")
+        .where("removedAt", "is", null)
+        .orderBy((eb) =>
+            eb
+                .selectFrom("loans")
+                .select(eb.fn.countAll().as("open"))
+                .whereRef("loans.officerId", "=", "users.id")
+                .where("status", "in", OPEN_STATUSES),
+        )
+        .orderBy("id")
+        .limit(1)
+        .executeTakeFirst();
+}
+
+/** The user's own officer, else their agent's active partner, else the one with the fewest open loans. */
+export async function officerFor(db: Db, user: UserRow): Promise<UserRow | undefined> {
+    return (
+        (await activeUser(db, user.officerId)) ??
+        (await activeUser(db, (await activeUser(db, user.agentId))?.officerId ?? null)) ??
+        leastBusyOfficer(db)
+    );
+}

@@ -1,0 +1,45 @@
+#!/usr/bin/env node
+import { Command } from "commander";
+import { version } from "../../../package.json";
+import { codeOf, CommandError, Refusal } from "../platform/errors";
+import { SETTING_NOTES } from "../platform/settings";
+import { demo } from "./demo";
+import { officerAdd } from "./officer";
+import { serve } from "./serve";
+
+// Whatever this process writes is its owner's alone.
+process.umask(0o077);
+
+const program = new Command("mortgage-lending")
+    .description("The server of the mortgage app, with the app's web build.")
+    .version(version)
+    .showHelpAfterError("Run it with --help to see how.")
+    .addHelpText(
+        "after",
+        `\nSettings, from the environment:\n${SETTING_NOTES.map(({ name, description }) => `  ${name.padEnd(22)}${description}`).join("\n")}`,
+    );
+
+program.command("serve").description("run the server").action(serve);
+program
+    .command("demo")
+    .description("run it in memory with invented data, on loopback only")
+    .action(demo);
+
+const officer = program.command("officer").description("add or remove a loan officer");
+officer
+    .command("add")
+    .description("add a loan officer, who then signs in with a mailed code")
+    .requiredOption("--email <address>")
+    .requiredOption("--name <name>")
+    .requiredOption("--nmls <id>")
+    .option("--phone <number>")
+    .action(officerAdd);
+
+try {
+    await program.parseAsync();
+} catch (error) {
+    if (error instanceof CommandError || error instanceof Refusal) console.error(error.message);
+    else if (codeOf(error)) console.error(`Could not finish: ${(error as Error).message}`);
+    else console.error(error);
+    process.exit(1);
+}

@@ -1,0 +1,3 @@
+import type { Area } from "../http/call";
+
+export const conditionsArea: Area = { routes() {} };

@@ -1,0 +1,65 @@
+import type { Readable } from "node:stream";
+import type { PathParams } from "@mortgage/core/api/contract";
+import type { Received, RouteKey, Routes, Sent } from "@mortgage/core/api/routes";
+import type { FastifyReply, FastifyRequest } from "fastify";
+import type { SignedIn } from "../accounts/tables";
+import type { Job } from "../platform/jobs";
+import type { Services, Tx } from "../platform/services";
+
+/** The services, for a signed-in user. */
+export type Ctx = Services & { user: SignedIn };
+/** A transaction, for a signed-in user. */
+export type UserTx = Tx & { user: SignedIn };
+
+export interface FileReply {
+    content: Buffer | string | Readable;
+    /** The route's `produces`, unless given. */
+    type?: string;
+    /** The name to save it under. */
+    name?: string;
+}
+
+export type Reply<Key extends RouteKey> = Routes[Key] extends { produces: string }
+    ? FileReply
+    : Sent<Key, "response">;
+
+type Caller<Key extends RouteKey> = Routes[Key] extends { access: "public" }
+    ? unknown
+    : { user: SignedIn };
+
+export interface Input<Key extends RouteKey> {
+    params: PathParams<Key>;
+    query: Received<Key, "query">;
+    body: Received<Key, "body">;
+    request: FastifyRequest;
+    reply: FastifyReply;
+}
+
+export type Handler<Key extends RouteKey> = (
+    ctx: (Key extends `GET ${string}` ? Services : Tx) & Caller<Key>,
+    input: Input<Key>,
+) => Promise<Reply<Key>>;
+
+export type Commit<Key extends RouteKey> = (
+    work: (tx: Tx & Caller<Key>) => Promise<Reply<Key>>,
+) => Promise<Reply<Key>>;
+
+export type StagedHandler<Key extends RouteKey> = (
+    ctx: Services & Caller<Key>,
+    input: Input<Key> & { commit: Commit<Key> },
+) => Promise<Reply<Key>>;
+
+export interface Api {
+    /** A GET reads. Any other method runs whole in one transaction, once for each Idempotency-Key. */
+    on<Key extends RouteKey>(key: Key, handler: Handler<Key>): void;
+    /** For slow work (files, hashing, PDFs), which must hold no transaction: do it, then `commit`. */
+    staged<Key extends RouteKey>(key: Key, handler: StagedHandler<Key>): void;
+}
+
+/** One part of the product, as the server takes it. */
+export interface Area {
+    routes(api: Api): void;
+    jobs?: Job[];
+    /** The keys of the files that its rows name, for backups and for the sweep of stray files. */
+    fileColumns?: [table: string, column: string][];
+}

@@ -1,0 +1,101 @@
+import { randomUUID } from "node:crypto";
+import type { ServerOptions } from "node:https";
+import helmet from "@fastify/helmet";
+import multipart from "@fastify/multipart";
+import rateLimit from "@fastify/rate-limit";
+import { MINUTE } from "@mortgage/core/time/days";
+import Fastify, {
+    LogController,
+    type FastifyBaseLogger,
+    type FastifyInstance,
+    type FastifyRequest,
+} from "fastify";
+import { notFound, Refusal } from "../platform/errors";
+import type { Services } from "../platform/services";
+import { isLoopback } from "../platform/settings";
+import { createApi } from "./api";
+import type { Area } from "./call";
+import { sendFailure } from "./failures";
+import { MAX_BODY_BYTES } from "./input";
+import { serveWebApp } from "./webApp";
+
+const CONTENT_POLICY = {
+    defaultSrc: ["'none'"],
+    scriptSrc: ["'self'"],
+    // React Native for Web writes its styles into the page.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    // Listing photos stand wherever the lender's data says.
+    imgSrc: ["'self'", "data:", "blob:", "https:"],
+    connectSrc: ["'self'", "data:", "blob:"],
+    frameSrc: ["blob:"],
+    fontSrc: ["'self'"],
+    manifestSrc: ["'self'"],
+    workerSrc: ["'self'"],
+    baseUri: ["'none'"],
+    formAction: ["'none'"],
+    frameAncestors: ["'none'"],
+};
+
+function cameInPlain(request: FastifyRequest): boolean {
+    return request.protocol !== "https" && !isLoopback(request.ip) && request.url !== "/health";
+}
+
+/** Takes an empty body for no body, as many clients send the JSON header on every request. */
+function acceptJsonOnly(app: FastifyInstance): void {
+    const parse = app.getDefaultJsonParser("error", "error");
+    app.removeAllContentTypeParsers();
+    app.addContentTypeParser<string>(
+        "application/json",
+        { parseAs: "string" },
+        (request, body, done) => (body ? void parse(request, body, done) : done(null)),
+    );
+}
+
+export async function buildServer(
+    services: Services,
+    areas: Area[],
+    { webRoot, tls }: { webRoot?: string; tls?: ServerOptions } = {},
+): Promise<FastifyInstance> {
+    const { TRUST_PROXY } = services.settings;
+    const app: FastifyInstance = Fastify({
+        https: tls ?? null,
+        loggerInstance: services.log as FastifyBaseLogger,
+        logController: new LogController({ disableRequestLogging: true }),
+        genReqId: () => randomUUID(),
+        trustProxy: TRUST_PROXY && ((_, hop) => hop === 0),
+        bodyLimit: MAX_BODY_BYTES,
+        requestTimeout: 10 * MINUTE,
+        frameworkErrors: sendFailure,
+        return503OnClosing: false,
+    });
+    acceptJsonOnly(app);
+    app.setErrorHandler(sendFailure);
+    app.setNotFoundHandler(() => Promise.reject(notFound("address")));
+    await app.register(helmet, {
+        contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+        strictTransportSecurity: Boolean(tls) || TRUST_PROXY,
+    });
+    await app.register(rateLimit, { global: false });
+    await app.register(multipart);
+
+    app.addHook("onRequest", (request, reply, done) => {
+        reply.raw.setHeader("cache-control", "no-store").setHeader("x-request-id", request.id);
+        done(
+            TRUST_PROXY && cameInPlain(request)
+                ? new Refusal(403, "plain_http", "Use https://.")
+                : undefined,
+        );
+    });
+    // The route's pattern is logged and never the address, which can hold a code or a search.
+    app.addHook("onResponse", (request, reply, done) => {
+        const route = `${request.method} ${request.routeOptions.url ?? "?"}`;
+        request.log.info({ route, status: reply.statusCode, ms: Math.round(reply.elapsedTime) });
+        done();
+    });
+    app.addHook("preClose", () => services.signals.close());
+
+    const api = createApi(app, services);
+    for (const area of areas) area.routes(api);
+    if (webRoot) await serveWebApp(app, webRoot);
+    return app;
+}

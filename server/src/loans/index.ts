@@ -1,0 +1,20 @@
+import { openLoan, visibleTo } from "../access";
+import type { Area } from "../http/call";
+import { mapPage, newestFirst } from "../platform/database/paging";
+import { startDraft } from "./start";
+import { presentLoan } from "./store";
+
+export const loansArea: Area = {
+    routes(api) {
+        api.on("POST /loans", async (tx) => presentLoan(await startDraft(tx)));
+
+        api.on("GET /loans", async ({ db, user }, { query }) => {
+            const loans = db.selectFrom("loans").selectAll().where(visibleTo(user));
+            return mapPage(await newestFirst(loans, "id", query.cursor), presentLoan);
+        });
+
+        api.on("GET /loans/:id", async (ctx, { params }) =>
+            presentLoan(await openLoan(ctx, params.id, "follow")),
+        );
+    },
+};

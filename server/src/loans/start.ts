@@ -1,0 +1,49 @@
+import { officerFor } from "../accounts/officers";
+import { lockUser } from "../accounts/users";
+import type { UserTx } from "../http/call";
+import { conflict } from "../platform/errors";
+import { newId } from "../platform/ids";
+import { openLoanOf, recordChange } from "./store";
+import type { LoanRow } from "./tables";
+
+export async function startDraft(tx: UserTx): Promise<LoanRow> {
+    const borrower = await lockUser(tx, tx.user.id);
+    const open = await openLoanOf(tx.db, borrower.id);
+    if (open?.status === "draft") return open;
+    if (open) throw conflict("loan_open", "You already have a loan in progress.");
+    const officer = await officerFor(tx.db, borrower);
+    if (!officer)
+        throw conflict("no_officer", "The lender has no loan officer yet. Try again later.");
+    const loan: LoanRow = {
+        id: newId(),
+        borrowerId: borrower.id,
+        borrowerName: borrower.name,
+        agentId: borrower.agentId,
+        agentConsent: 0,
+        officerId: officer.id,
+        purpose: "purchase",
+        program: "conventional30",
+        amountCents: null,
+        priceCents: null,
+        downPaymentCents: null,
+        status: "draft",
+        letterMaxPriceCents: null,
+        letterMinDownCents: null,
+        currentMilestone: null,
+        openConditions: 0,
+        submittedConditions: 0,
+        clearedConditions: 0,
+        requestedLetters: 0,
+        createdAt: tx.now(),
+        submittedAt: null,
+        updatedAt: tx.now(),
+    };
+    await tx.db.insertInto("loans").values(loan).execute();
+    await tx.db
+        .updateTable("users")
+        .set({ officerId: officer.id })
+        .where("id", "=", borrower.id)
+        .execute();
+    await recordChange(tx, loan.id, "Started the application");
+    return loan;
+}

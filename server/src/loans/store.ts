@@ -1,0 +1,58 @@
+import type { Loan } from "@mortgage/core/api/loans";
+import { toDollars, type Cents } from "@mortgage/core/finance/money";
+import { OPEN_STATUSES } from "@mortgage/core/loan/status";
+import type { Db } from "../platform/database/types";
+import { newId } from "../platform/ids";
+import type { Tx } from "../platform/services";
+import type { LoanRow } from "./tables";
+
+function dollars(cents: Cents | null): number | null {
+    return cents === null ? null : toDollars(cents);
+}
+
+export function presentLoan(row: LoanRow): Loan {
+    return {
+        ...row,
+        agentConsent: row.agentConsent === 1,
+        amount: dollars(row.amountCents),
+        price: dollars(row.priceCents),
+        downPayment: dollars(row.downPaymentCents),
+        letterMaxPrice: dollars(row.letterMaxPriceCents),
+        letterMinDown: dollars(row.letterMinDownCents),
+    };
+}
+
+export function openLoanOf(db: Db, borrowerId: string): Promise<LoanRow | undefined> {
+    return db
+        .selectFrom("loans")
+        .selectAll()
+        .where("borrowerId", "=", borrowerId)
+        .where("status", "in", OPEN_STATUSES)
+        .executeTakeFirst();
+}
+
+/** Stores the changes and applies them to `loan` too, so that every holder of the row sees them. */
+export async function updateLoan(
+    tx: Tx,
+    loan: LoanRow,
+    changes: Partial<LoanRow>,
+): Promise<LoanRow> {
+    const stamped = { ...changes, updatedAt: tx.now() };
+    await tx.db.updateTable("loans").set(stamped).where("id", "=", loan.id).execute();
+    return Object.assign(loan, stamped);
+}
+
+/** Adds a line to the loan's history, which the borrower and the officer read. */
+export async function recordChange(tx: Tx, loanId: string, summary: string): Promise<void> {
+    const id = newId();
+    await tx.db
+        .insertInto("history")
+        .values({
+            id,
+            loanId,
+            actorId: tx.actorId,
+            sealed: tx.cipher.seal({ summary }, id),
+            at: tx.now(),
+        })
+        .execute();
+}

@@ -1,0 +1,90 @@
+import type { Cents } from "@mortgage/core/finance/money";
+import type { Program, Purpose } from "@mortgage/core/loan/kinds";
+import type { LoanStatus } from "@mortgage/core/loan/status";
+import { sql } from "kysely";
+import type { Db, Flag } from "../platform/database/types";
+
+export interface LoanRow {
+    id: string;
+    borrowerId: string;
+    borrowerName: string;
+    agentId: string | null;
+    agentConsent: Flag;
+    officerId: string;
+    purpose: Purpose;
+    program: Program;
+    amountCents: Cents | null;
+    priceCents: Cents | null;
+    downPaymentCents: Cents | null;
+    status: LoanStatus;
+    letterMaxPriceCents: Cents | null;
+    letterMinDownCents: Cents | null;
+    /** This and the counts are kept by the areas that they sum up, so that lists need no joins. */
+    currentMilestone: string | null;
+    openConditions: number;
+    submittedConditions: number;
+    clearedConditions: number;
+    requestedLetters: number;
+    createdAt: string;
+    submittedAt: string | null;
+    updatedAt: string;
+}
+
+declare module "../platform/database/types" {
+    interface Tables {
+        loans: LoanRow;
+        history: { id: string; loanId: string; actorId: string | null; sealed: string; at: string };
+    }
+}
+
+export async function createLoanTables({ schema }: Db): Promise<void> {
+    await schema
+        .createTable("loans")
+        .addColumn("id", "text", (c) => c.primaryKey())
+        .addColumn("borrowerId", "text", (c) => c.notNull().references("users.id"))
+        .addColumn("borrowerName", "text", (c) => c.notNull())
+        .addColumn("agentId", "text", (c) => c.references("users.id"))
+        .addColumn("agentConsent", "integer", (c) => c.notNull())
+        .addColumn("officerId", "text", (c) => c.notNull().references("users.id"))
+        .addColumn("purpose", "text", (c) => c.notNull())
+        .addColumn("program", "text", (c) => c.notNull())
+        .addColumn("amountCents", "bigint")
+        .addColumn("priceCents", "bigint")
+        .addColumn("downPaymentCents", "bigint")
+        .addColumn("status", "text", (c) => c.notNull())
+        .addColumn("letterMaxPriceCents", "bigint")
+        .addColumn("letterMinDownCents", "bigint")
+        .addColumn("currentMilestone", "text")
+        .addColumn("openConditions", "integer", (c) => c.notNull())
+        .addColumn("submittedConditions", "integer", (c) => c.notNull())
+        .addColumn("clearedConditions", "integer", (c) => c.notNull())
+        .addColumn("requestedLetters", "integer", (c) => c.notNull())
+        .addColumn("createdAt", "text", (c) => c.notNull())
+        .addColumn("submittedAt", "text")
+        .addColumn("updatedAt", "text", (c) => c.notNull())
+        .execute();
+    for (const person of ["borrowerId", "agentId", "officerId"]) {
+        await schema.createIndex(`loansBy_${person}`).on("loans").columns([person, "id"]).execute();
+    }
+    await schema
+        .createIndex("loansByStatus")
+        .on("loans")
+        .columns(["officerId", "status", "id"])
+        .execute();
+    await schema
+        .createIndex("oneOpenLoan")
+        .unique()
+        .on("loans")
+        .column("borrowerId")
+        .where(sql<boolean>`status not in ('closed', 'withdrawn', 'denied')`)
+        .execute();
+    await schema
+        .createTable("history")
+        .addColumn("id", "text", (c) => c.primaryKey())
+        .addColumn("loanId", "text", (c) => c.notNull().references("loans.id").onDelete("cascade"))
+        .addColumn("actorId", "text", (c) => c.references("users.id"))
+        .addColumn("sealed", "text", (c) => c.notNull())
+        .addColumn("at", "text", (c) => c.notNull())
+        .execute();
+    await schema.createIndex("historyByLoan").on("history").columns(["loanId", "id"]).execute();
+}

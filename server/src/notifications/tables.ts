@@ -1,0 +1,61 @@
+import type { NotificationType } from "@mortgage/core/api/notifications";
+import { sql, type CreateIndexBuilder } from "kysely";
+import type { Db, Flag } from "../platform/database/types";
+
+export interface NotificationRow {
+    id: string;
+    userId: string;
+    /** Its place in the user's inbox. An update moves it to the end. */
+    position: number;
+    type: NotificationType;
+    refId: string;
+    loanId: string | null;
+    title: string;
+    body: string;
+    read: Flag;
+    /** When to mail it if it is still unread. Null once read or mailed. */
+    mailAt: string | null;
+    createdAt: string;
+}
+
+declare module "../platform/database/types" {
+    interface Tables {
+        notifications: NotificationRow;
+        /** Its row lock makes a user's positions commit in order, so that a poll skips none. */
+        inboxes: { userId: string; position: number; accessVersion: number };
+    }
+}
+
+export async function createNotificationTables({ schema }: Db): Promise<void> {
+    await schema
+        .createTable("inboxes")
+        .addColumn("userId", "text", (c) =>
+            c.primaryKey().references("users.id").onDelete("cascade"),
+        )
+        .addColumn("position", "bigint", (c) => c.notNull())
+        .addColumn("accessVersion", "integer", (c) => c.notNull())
+        .execute();
+    await schema
+        .createTable("notifications")
+        .addColumn("id", "text", (c) => c.primaryKey())
+        .addColumn("userId", "text", (c) => c.notNull().references("users.id").onDelete("cascade"))
+        .addColumn("position", "bigint", (c) => c.notNull())
+        .addColumn("type", "text", (c) => c.notNull())
+        .addColumn("refId", "text", (c) => c.notNull())
+        .addColumn("loanId", "text", (c) => c.references("loans.id").onDelete("cascade"))
+        .addColumn("title", "text", (c) => c.notNull())
+        .addColumn("body", "text", (c) => c.notNull())
+        .addColumn("read", "integer", (c) => c.notNull())
+        .addColumn("mailAt", "text")
+        .addColumn("createdAt", "text", (c) => c.notNull())
+        .execute();
+    const index = (name: string, ...columns: string[]): CreateIndexBuilder<string> =>
+        schema.createIndex(name).on("notifications").columns(columns);
+    await index("notificationsInOrder", "userId", "position").execute();
+    await index("notificationsByRef", "refId", "userId", "createdAt").execute();
+    await index("notificationsByLoan", "loanId").execute();
+    await index("notificationsUnread", "userId", "read", "mailAt").execute();
+    await index("notificationsToMail", "mailAt")
+        .where(sql<boolean>`"mailAt" is not null`)
+        .execute();
+}

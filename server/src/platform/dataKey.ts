@@ -1,0 +1,37 @@
+import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import { Cipher } from "./cipher";
+import type { Db } from "./database/types";
+import { CommandError } from "./errors";
+import { claimFact, readFact } from "./facts";
+import { newToken } from "./ids";
+import type { Settings } from "./settings";
+
+export const KEY_CHECK = "keyCheck";
+
+export function generatedKeyFile(settings: Settings): string {
+    return path.join(settings.DATA_DIR, "data.key");
+}
+
+/** The cipher for this data, once its key is shown to be the one that the data was written with. */
+export async function unlock(db: Db, settings: Settings): Promise<Cipher> {
+    const file = generatedKeyFile(settings);
+    // The transaction keeps two first starts from each generating a key.
+    return db.transaction().execute(async (trx) => {
+        if (!settings.DATA_KEY && !existsSync(file)) {
+            if (await readFact(trx, KEY_CHECK)) {
+                throw new CommandError(
+                    `This data is encrypted and its key is missing. Set DATA_KEY, or put ${file} back.`,
+                );
+            }
+            writeFileSync(file, `${newToken()}\n`, { mode: 0o600, flag: "wx", flush: true });
+        }
+        const cipher = new Cipher(settings.DATA_KEY ?? readFileSync(file, "utf8").trim());
+        await claimFact(trx, KEY_CHECK, cipher.digest(KEY_CHECK));
+        if ((await readFact(trx, KEY_CHECK)) !== cipher.digest(KEY_CHECK)) {
+            const source = settings.DATA_KEY ? "DATA_KEY" : file;
+            throw new CommandError(`${source} is not the key that this data was encrypted with.`);
+        }
+        return cipher;
+    });
+}

@@ -1,0 +1,38 @@
+import { createWriteStream } from "node:fs";
+import { mkdir, open, opendir, readFile, rm } from "node:fs/promises";
+import path from "node:path";
+import { pipeline } from "node:stream/promises";
+import type { Store } from "./store";
+
+async function syncFolder(folder: string): Promise<void> {
+    // Windows cannot open a folder, and needs no such step.
+    if (process.platform === "win32") return;
+    const handle = await open(folder);
+    await handle.sync().finally(() => handle.close());
+}
+
+export function folderStore(root: string): Store {
+    const fileOf = (key: string): string => path.join(root, key.slice(-2), key);
+    return {
+        async put(key, chunks) {
+            const file = fileOf(key);
+            if (await mkdir(path.dirname(file), { recursive: true, mode: 0o700 }))
+                await syncFolder(root);
+            try {
+                await pipeline(chunks, createWriteStream(file, { mode: 0o600, flush: true }));
+                await syncFolder(path.dirname(file));
+            } catch (error) {
+                await rm(file, { force: true });
+                throw error;
+            }
+        },
+        get: (key) => readFile(fileOf(key)),
+        remove: (key) => rm(fileOf(key), { force: true }),
+        async *keys() {
+            await mkdir(root, { recursive: true, mode: 0o700 });
+            for await (const entry of await opendir(root, { recursive: true })) {
+                if (entry.isFile()) yield entry.name;
+            }
+        },
+    };
+}

@@ -1,0 +1,3 @@
+import type { AccessCases } from "./cases";
+
+export default {} satisfies AccessCases;

@@ -1,0 +1,34 @@
+import accounts from "./accounts";
+import application from "./application";
+import conditions from "./conditions";
+import deletion from "./deletion";
+import documents from "./documents";
+import exported from "./exports";
+import letters from "./letters";
+import listings from "./listings";
+import loans from "./loans";
+import messages from "./messages";
+import milestones from "./milestones";
+import news from "./news";
+import notifications from "./notifications";
+import partners from "./partners";
+import scenarios from "./scenarios";
+import type { AccessCases } from "./cases";
+
+export const ACCESS_TABLE: AccessCases = {
+    ...accounts,
+    ...notifications,
+    ...loans,
+    ...application,
+    ...milestones,
+    ...conditions,
+    ...documents,
+    ...letters,
+    ...partners,
+    ...scenarios,
+    ...messages,
+    ...listings,
+    ...news,
+    ...exported,
+    ...deletion,
+};
