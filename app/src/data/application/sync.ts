@@ -158,12 +158,16 @@ export async function forgetDraft(): Promise<void> {
     letGo();
     await Promise.all([
         ...draftJobs.list().map(({ id }) => discardJob(id)),
-        drafts.update(({ generation }) => ({ ...NO_DRAFT, generation: generation + 1 })),
+        drafts.update(({ prefill, generation }) => ({
+            ...NO_DRAFT,
+            prefill,
+            generation: generation + 1,
+        })),
     ]);
 }
 
-/** Brings in what other devices saved. It gives the loan's id if that turns out to be submitted. */
-export async function pullDraft(): Promise<string | null> {
+/** Brings in what other devices saved. A draft that has gone or been submitted gives way to a new one. */
+export async function pullDraft(): Promise<void> {
     const hold = await holdDraft();
     const id = await ensureLoan(hold);
     let saved: SavedApplication;
@@ -174,12 +178,8 @@ export async function pullDraft(): Promise<string | null> {
         });
     } catch (error) {
         if (!isError(error, 404)) throw error;
-        if (hasUnsent(hold.read())) return queueSync().then(() => null);
-        await hold.update(({ prefill, generation }) => ({
-            ...NO_DRAFT,
-            prefill,
-            generation: generation + 1,
-        }));
+        if (hasUnsent(hold.read())) return queueSync();
+        await forgetDraft();
         return pullDraft();
     }
     if (!saved.submittedAt) {
@@ -188,9 +188,8 @@ export async function pullDraft(): Promise<string | null> {
         await hold.update((draft) => ({ ...draft, overtaken: true }));
     } else {
         await forgetDraft();
-        return id;
+        await pullDraft();
     }
-    return null;
 }
 
 /** Fills the empty steps from the borrower's last application. */

@@ -1,4 +1,6 @@
 import { formatDollars } from "../../finance/money";
+import { formatPhone } from "../../text/phone";
+import { formatSsn } from "../../text/ssn";
 import { formatDay } from "../../time/days";
 import { PROGRAM_NAMES } from "../kinds";
 import { formatAddress, fullName } from "./applicants";
@@ -8,7 +10,7 @@ import { DECLARATION_QUESTIONS } from "./declarations";
 import { isCurrentJob, jobIncome } from "./income";
 import { formatMonth } from "./months";
 import type { Declarations, Job, OwnedProperty, Residence } from "./schema";
-import { formatSsn, maskSsn } from "./ssn";
+import { maskSsn } from "./ssn";
 import {
     applicantKeys,
     STEP_NAMES,
@@ -61,10 +63,6 @@ function extra(value: number | string | undefined): Answer {
 
 function named<Key extends string>(table: Record<Key, string>, key?: Key | Key[]): string {
     return ([key ?? []].flat() as Key[]).map((each) => table[each]).join(", ");
-}
-
-function formatPhone(phone: string): string {
-    return phone.replace(/^(\d{3})(\d{3})(\d{4})$/, "($1) $2-$3");
 }
 
 function yesNo(answer: unknown): Answer {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { optionalText, text } from "../../api/fields";
-import { isMonth } from "./months";
+import { isMonth, NOT_A_MONTH } from "./months";
 import { ssnDigits } from "./ssn";
 import { stateCode, STATES } from "./states";
 
@@ -38,13 +38,12 @@ export function between(least: number, most: number): z.ZodNumber {
     return z.number(message).min(least, message).max(most, message);
 }
 
-const MONTH_HINT = "Enter a month and year, like 06/2021";
-export const month = z.string(MONTH_HINT).refine(isMonth, MONTH_HINT).describe("YYYY-MM");
+export const month = z.string(NOT_A_MONTH).refine(isMonth, NOT_A_MONTH).describe("YYYY-MM");
 
 export const ssn = z
-    .string("Enter all 9 digits")
+    .string("Enter all nine digits")
     .overwrite(ssnDigits)
-    .regex(/^(\d{9}|\*{3}-\*{2}-\d{4})$/, { error: "Enter all 9 digits", abort: true })
+    .regex(/^(\d{9}|\*{3}-\*{2}-\d{4})$/, { error: "Enter all nine digits", abort: true })
     .refine((digits) => !/^(000|666|\d{3}00|\d{5}0000)/.test(digits), "Check this number")
     .describe("SSN or ITIN. Replies mask it; sending the mask back keeps the stored number.");
 

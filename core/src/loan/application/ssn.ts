@@ -1,8 +1,9 @@
-const MASK = "***-**-";
+import { readSsn } from "../../text/ssn";
 
-/** Drops the dashes and spaces that people type or paste. A masked number is left alone. */
+/** Nine digits if the text holds them, and otherwise the text. */
 export function ssnDigits(typed: string): string {
-    return isMaskedSsn(typed) ? typed : typed.replace(/[\s.\u2010-\u2015-]/g, "");
+    const reading = readSsn(typed);
+    return "value" in reading ? reading.value : typed;
 }
 
 export function isMaskedSsn(value: unknown): boolean {
@@ -10,9 +11,5 @@ export function isMaskedSsn(value: unknown): boolean {
 }
 
 export function maskSsn(ssn: string): string {
-    return MASK + ssnDigits(ssn).slice(-4);
-}
-
-export function formatSsn(ssn: string): string {
-    return ssn.replace(/^(\d{3})(\d{2})(\d{4})$/, "$1-$2-$3");
+    return `***-**-${ssnDigits(ssn).slice(-4)}`;
 }

@@ -1,0 +1,35 @@
+import { formatDollars } from "@mortgage/core/finance/money";
+import { figure } from "@mortgage/core/loan/application/income";
+import type { Who } from "@mortgage/core/loan/application/steps";
+import type { Setting } from "./question";
+
+/** How questions speak of one borrower: "you" to the borrower, by name otherwise. */
+export interface Voice {
+    isUser: boolean;
+    you: string;
+    your: string;
+    Your: string;
+    doYou: string;
+}
+
+export function voiceFor({ answers, amending }: Setting, who: Who): Voice {
+    if (who === "borrower" && !amending) {
+        return { isUser: true, you: "you", your: "your", Your: "Your", doYou: "do you" };
+    }
+    const name = answers.people?.[who]?.firstName?.trim() || "the co-borrower";
+    const your = `${name}'s`;
+    const Your = your.replace(/^the /, "The ");
+    return { isUser: false, you: name, your, Your, doYou: `does ${name}` };
+}
+
+export function joined(...parts: (string | false | undefined)[]): string {
+    return parts.filter(Boolean).join(" · ");
+}
+
+export function dollarsOf(value: unknown): string | undefined {
+    return typeof value === "number" ? formatDollars(figure(value)) : undefined;
+}
+
+export function aMonth(value: unknown): string | undefined {
+    return figure(value) ? `${formatDollars(Math.round(figure(value)))}/mo` : undefined;
+}
