@@ -6,6 +6,7 @@ import "./application/sync";
 // Documents
 
 // Scenarios
+import "./tools/scenarios";
 
 // Letters
 
