@@ -1,3 +1,47 @@
+import { z } from "zod";
 import type { RouteTable } from "./contract";
+import { done, id, instant, pageOf, pageQuery, text } from "./fields";
 
-export const newsRoutes = {} as const satisfies RouteTable;
+export const newsForm = z.object({
+    title: text(140, "Enter a title"),
+    body: text(10_000, "Write the post"),
+});
+export type NewsForm = z.infer<typeof newsForm>;
+
+const postSchema = z.object({
+    id,
+    officerId: id,
+    officerName: z.string(),
+    title: z.string(),
+    /** Markdown. */
+    body: z.string(),
+    publishedAt: instant,
+    editedAt: instant.nullable(),
+});
+export type NewsPost = z.infer<typeof postSchema>;
+
+export const newsRoutes = {
+    "GET /news": {
+        summary: "An officer's own posts, or those of the user's officer, newest first",
+        query: pageQuery,
+        response: pageOf(postSchema),
+    },
+    "GET /news/latest": {
+        summary: "The heading of the newest post",
+        response: z.object({ post: postSchema.omit({ body: true }).nullable() }),
+    },
+    "GET /news/:id": { summary: "One post", response: postSchema },
+    "POST /news": {
+        summary: "Publish a post, and notify the officer's borrowers and partner agents",
+        access: ["officer"],
+        body: newsForm,
+        response: postSchema,
+    },
+    "PATCH /news/:id": {
+        summary: "Edit a post. Nobody is notified again.",
+        access: ["officer"],
+        body: newsForm.partial(),
+        response: postSchema,
+    },
+    "DELETE /news/:id": { summary: "Delete a post", access: ["officer"], response: done },
+} as const satisfies RouteTable;
