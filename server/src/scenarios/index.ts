@@ -1,3 +1,28 @@
+import { id } from "@mortgage/core/api/fields";
 import type { Area } from "../http/call";
+import { validate } from "../http/input";
+import { newId } from "../platform/ids";
+import { loadRateSheet, saveRateSheet } from "./rateSheet";
+import { deleteScenario, listScenarios, loadScenario, saveScenario } from "./store";
 
-export const scenariosArea: Area = { routes() {} };
+export const scenariosArea: Area = {
+    routes(api) {
+        api.on("POST /scenarios", (tx, { body }) => saveScenario(tx, newId(), body));
+        api.on("GET /scenarios", (ctx, { query }) => listScenarios(ctx, query.cursor));
+        api.on("GET /scenarios/:id", (ctx, { params }) => loadScenario(ctx, params.id));
+        api.on("PUT /scenarios/:id", (tx, { params, body }) =>
+            saveScenario(tx, validate(id, params.id), body),
+        );
+        api.on("DELETE /scenarios/:id", async (tx, { params }) => {
+            await deleteScenario(tx, params.id);
+            return { ok: true };
+        });
+
+        api.on("GET /rate-sheet", ({ db }) => loadRateSheet(db));
+        api.on("PUT /rate-sheet", async (tx, { body }) => {
+            const sheet = { ...body, updatedAt: tx.now() };
+            await saveRateSheet(tx.db, sheet);
+            return sheet;
+        });
+    },
+};

@@ -1,0 +1,97 @@
+import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/rateSheet";
+import { describe, expect, it } from "vitest";
+import { newTeam, serverForFile } from "../../test/server";
+
+const server = await serverForFile();
+const payment = {
+    kind: "payment",
+    name: "A loan",
+    inputs: { amount: 300_000, rate: 6, years: 30 },
+} as const;
+
+describe("a scenario", () => {
+    it.each([
+        ["payment", payment.inputs, { principalAndInterest: 1798.65, mortgageInsurance: 0 }],
+        [
+            "refi",
+            { oldPayment: 2000, newPayment: 1800, closingCosts: 4000 },
+            { monthlySavings: 200, breakEvenMonths: 20, lifetimeDifference: null },
+        ],
+        [
+            "afford",
+            { incomePerMonth: 5000, debtsPerMonth: 0, downPayment: 200_000, rate: 0, years: 30 },
+            { affordable: true, maxPayment: 1400, maxPrice: 704_001 },
+        ],
+        [
+            "compare",
+            { price: 300_000, options: [{ program: "va", downPayment: 0, rate: 6 }] },
+            { options: [{ loanAmount: 306_450, upfrontFee: 6450, mortgageInsuranceMonths: 0 }] },
+        ],
+    ])("of kind %s is worked out by the server", async (kind, inputs, result) => {
+        const user = await server.person("borrower");
+        const body: any = { kind, name: "Mine", inputs, result: { total: 1 } };
+        const saved = await user.call("POST /scenarios", { body });
+        expect(saved).toMatchObject({ kind, name: "Mine", ownerId: user.user.id, inputs, result });
+        expect((await user.call("GET /scenarios")).items).toEqual([saved]);
+    });
+
+    it("names the field at fault", async () => {
+        const user = await server.person("agent");
+        const options = [{ program: "fha" as const, downPayment: 300_000, rate: 6 }];
+        const reply = await user.attempt("POST /scenarios", {
+            body: { kind: "compare", name: "All cash", inputs: { price: 300_000, options } },
+        });
+        expect(reply.statusCode).toBe(400);
+        expect(reply.json().fields).toEqual({
+            "inputs.options.0.downPayment": "The down payment must be less than the price",
+        });
+    });
+
+    it("is saved under the caller's id, renamed in place, and deleted", async () => {
+        const { borrower, agent } = await newTeam(server);
+        const params = { id: "made-offline" };
+        const first = await borrower.call("PUT /scenarios/:id", { params, body: payment });
+        const second = await borrower.call("POST /scenarios", { body: payment });
+        await borrower.call("PUT /scenarios/:id", {
+            params,
+            body: { ...payment, name: "Renamed" },
+        });
+        await agent.call("PUT /scenarios/:id", { params, body: { ...payment, name: "Another's" } });
+
+        expect((await borrower.call("GET /scenarios")).items).toEqual([
+            second,
+            { ...first, name: "Renamed" },
+        ]);
+        await borrower.call("DELETE /scenarios/:id", { params });
+        expect((await borrower.call("GET /scenarios")).items).toEqual([second]);
+        expect((await agent.call("GET /scenarios/:id", { params })).name).toBe("Another's");
+    });
+
+    it("is listed page by page, and stored encrypted", async () => {
+        const user = await server.person("borrower");
+        const names = Array.from({ length: 53 }, (_, index) => `Plan ${index}`);
+        for (const name of names)
+            await user.call("POST /scenarios", { body: { ...payment, name } });
+
+        const page = await user.call("GET /scenarios");
+        const rest = await user.call("GET /scenarios", { query: { cursor: page.nextCursor! } });
+        expect([...page.items, ...rest.items].map(({ name }) => name)).toEqual(names.reverse());
+        const rows = await server.services.db.selectFrom("scenarios").selectAll().execute();
+        expect(JSON.stringify(rows)).not.toContain("Plan 1");
+    });
+});
+
+it("gives example rates until an officer saves a whole sheet", async () => {
+    const { officer, borrower } = await newTeam(server);
+    expect(await borrower.call("GET /rate-sheet")).toEqual(EXAMPLE_RATE_SHEET);
+
+    const partial: any = { ...EXAMPLE_RATE_SHEET, rates: { fha: 5 } };
+    expect((await officer.attempt("PUT /rate-sheet", { body: partial })).statusCode).toBe(400);
+
+    const rates = { ...EXAMPLE_RATE_SHEET.rates, fha: 5.875 };
+    await officer.call("PUT /rate-sheet", { body: { ...EXAMPLE_RATE_SHEET, rates } });
+    expect(await borrower.call("GET /rate-sheet")).toMatchObject({
+        rates,
+        updatedAt: expect.any(String),
+    });
+});
