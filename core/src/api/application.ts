@@ -100,8 +100,7 @@ export const applicationRoutes = {
                     .length(STEPS.length)
                     .optional()
                     .describe("Of the six steps as they were reviewed. Any other answers 409."),
-            })
-            .nullish(),
+            }),
         response: loanSchema,
     },
     "POST /loans/:id/amendments": {

@@ -1,3 +1,40 @@
-import type { AccessCases } from "./cases";
+import { sampleApplication } from "@mortgage/core/loan/application/samples";
+import { draftLoan, submittedLoan } from "../../src/application/demo";
+import { type AccessCases, onLoan, type World } from "./cases";
 
-export default {} satisfies AccessCases;
+const BORROWER_ALONE = { borrower: 200, agent: 404, officer: 404, stranger: 404 };
+
+const submitted = async ({ borrower }: World) => ({
+    params: { id: (await submittedLoan(borrower)).id },
+});
+
+export default {
+    "GET /loans/:id/application": { ...onLoan("borrower", "officer"), prepare: submitted },
+    "PUT /loans/:id/application/:step": {
+        ...BORROWER_ALONE,
+        prepare: async ({ borrower }) => ({
+            params: { id: (await borrower.call("POST /loans")).id, step: "1" },
+            body: { payload: { price: 300000 } },
+        }),
+    },
+    "POST /loans/:id/application/reuse": {
+        ...BORROWER_ALONE,
+        async prepare({ borrower, server }) {
+            const { id } = await submittedLoan(borrower);
+            await server.services.db.updateTable("loans").set({ status: "withdrawn" }).where("id", "=", id).execute();
+            return { params: { id: (await borrower.call("POST /loans")).id } };
+        },
+    },
+    "POST /loans/:id/submit": {
+        ...BORROWER_ALONE,
+        prepare: async ({ borrower }) => ({ params: { id: (await draftLoan(borrower)).id } }),
+    },
+    "POST /loans/:id/amendments": {
+        ...onLoan("officer"),
+        prepare: async (world) => ({
+            ...(await submitted(world)),
+            body: { step: 1, payload: sampleApplication("salaried", { price: 390000 }).property },
+        }),
+    },
+    "POST /loans/:id/application/ssn": { ...onLoan("officer"), prepare: submitted },
+} satisfies AccessCases;

@@ -1,0 +1,33 @@
+import type { Day } from "../../time/days";
+import { type Problems, stepProblems } from "./problems";
+import type { Application } from "./schema";
+import { applicantKeys, type ApplicationDraft, type Step, STEP_KEYS, type StepPayload } from "./steps";
+
+/** An officer's version of one step. What the borrowers agreed to and signed stays theirs. */
+export function withAmendedStep(
+    application: Application,
+    step: Step,
+    payload: StepPayload,
+): ApplicationDraft {
+    if (step !== 6) return { ...application, [STEP_KEYS[step]]: payload };
+    const sent: ApplicationDraft["statements"] = payload;
+    const corrected = applicantKeys(application).map((who) => [
+        who,
+        { ...application.statements[who], declarations: sent[who]?.declarations ?? {} },
+    ]);
+    return { ...application, statements: { ...application.statements, ...Object.fromEntries(corrected) } };
+}
+
+export function amendmentProblems(
+    before: Application,
+    step: Step,
+    draft: ApplicationDraft,
+    today: Day,
+): Problems {
+    if (applicantKeys(draft).length !== applicantKeys(before).length) {
+        return { "people.coBorrower": "Adding or removing a borrower takes a new application" };
+    }
+    // A corrected name no longer matches the signature, which stands all the same.
+    const problems = Object.entries(stepProblems(step, draft, today));
+    return Object.fromEntries(problems.filter(([path]) => !path.endsWith(".signature")));
+}

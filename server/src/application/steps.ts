@@ -1,0 +1,80 @@
+import { isDeepStrictEqual } from "node:util";
+import type { Received } from "@mortgage/core/api/routes";
+import { draftSchemas } from "@mortgage/core/loan/application/draftSchema";
+import { applicationSchema } from "@mortgage/core/loan/application/schema";
+import {
+    type Step,
+    STEP_KEYS,
+    type StepPayload,
+    STEPS,
+} from "@mortgage/core/loan/application/steps";
+import { openLoan } from "../access";
+import type { UserTx } from "../http/call";
+import { validate } from "../http/input";
+import type { LoanRow } from "../loans/tables";
+import { conflict, notFound, type Refusal } from "../platform/errors";
+import { unmask } from "./masking";
+import { readSteps, type StoredStep, writeStep } from "./store";
+
+type Save = Received<"PUT /loans/:id/application/:step", "body">;
+
+export function stepChanged(): Refusal {
+    return conflict("step_changed", "The application changed on another device. Check it again.");
+}
+
+export async function openDraft(tx: UserTx, loanId: string): Promise<LoanRow> {
+    const loan = await openLoan(tx, loanId, "own");
+    if (loan.status === "draft") return loan;
+    throw conflict(
+        "already_submitted",
+        "This application has been submitted. Ask your loan officer to change it.",
+    );
+}
+
+export function stepNumber(text: string): Step {
+    const step = STEPS.find((number) => String(number) === text);
+    if (!step) throw notFound("step");
+    return step;
+}
+
+/** The answers that a sent payload stands for: well shaped, with real SSNs for masked ones. */
+export function readPayload(step: Step, sent: StepPayload, stored?: StoredStep): StepPayload {
+    validate(draftSchemas[step], sent);
+    return step === 2 ? unmask(sent, stored?.payload) : sent;
+}
+
+export async function saveStep(tx: UserTx, loanId: string, step: Step, save: Save): Promise<StoredStep> {
+    const { baseRevision, edit } = save;
+    const stored = (await readSteps(tx, loanId)).find((each) => each.step === step);
+    const payload = readPayload(step, save.payload, stored);
+    const schema = applicationSchema.shape[STEP_KEYS[step]];
+    if (save.complete) validate(schema, save.payload);
+    // A mask that stood for no stored number leaves the step unfinished.
+    const complete = save.complete && schema.safeParse(payload).success;
+
+    if (stored) {
+        const isOwnRun = edit !== undefined && edit.series === stored.edit?.series;
+        if (isOwnRun && edit.number <= stored.edit!.number) return stored;
+        const isStale = baseRevision !== undefined && baseRevision !== stored.revision && !isOwnRun;
+        if (isStale && !isDeepStrictEqual(stored.payload, payload)) throw stepChanged();
+    }
+    const revision = (stored?.revision ?? 0) + 1;
+    return writeStep(tx, { loanId, step, payload, complete, revision, edit });
+}
+
+/** Copied answers count as unfinished, so that the borrower passes each one before signing again. */
+export async function reuseLastAnswers(tx: UserTx, draft: LoanRow): Promise<void> {
+    const last = await tx.db
+        .selectFrom("loans")
+        .select("id")
+        .where("borrowerId", "=", draft.borrowerId)
+        .where("submittedAt", "is not", null)
+        .orderBy("id", "desc")
+        .executeTakeFirst();
+    if (!last) throw conflict("no_application", "You have no earlier application.");
+    const begun = new Set((await readSteps(tx, draft.id)).map(({ step }) => step));
+    for (const { step, payload } of await readSteps(tx, last.id)) {
+        if (step === 6 || begun.has(step)) continue;
+        await writeStep(tx, { loanId: draft.id, step, payload, complete: false, revision: 1 });
+    }
+}

@@ -1,0 +1,106 @@
+import type { Amendment, ConsentRecord, SavedStep } from "@mortgage/core/api/application";
+import type { Application } from "@mortgage/core/loan/application/schema";
+import { draftFrom, type Step } from "@mortgage/core/loan/application/steps";
+import { flag } from "../platform/database/types";
+import { notFound } from "../platform/errors";
+import type { Services, Tx } from "../platform/services";
+
+/** A step with its real SSNs. Only `presentStep` makes it fit to send. */
+export interface StoredStep extends SavedStep {
+    edit?: { series: string; number: number };
+}
+
+export interface Submission {
+    original: Application;
+    consents: ConsentRecord[];
+    submittedAt: string;
+}
+
+function placeOf(loanId: string, part: Step | "signed"): string {
+    return `application/${loanId}/${part}`;
+}
+
+export async function readSteps({ db, cipher }: Services, loanId: string): Promise<StoredStep[]> {
+    const rows = await db
+        .selectFrom("applicationSteps")
+        .selectAll()
+        .where("loanId", "=", loanId)
+        .orderBy("step")
+        .execute();
+    return rows.map(({ sealed, complete, editSeries, editNumber, ...row }) => ({
+        ...row,
+        payload: cipher.open(sealed, placeOf(loanId, row.step)),
+        complete: complete === 1,
+        edit: editSeries ? { series: editSeries, number: editNumber ?? 0 } : undefined,
+    }));
+}
+
+export async function writeStep(tx: Tx, step: Omit<StoredStep, "updatedAt">): Promise<StoredStep> {
+    const { payload, complete, edit, ...rest } = step;
+    const row = {
+        ...rest,
+        sealed: tx.cipher.seal(payload, placeOf(step.loanId, step.step)),
+        complete: flag(complete),
+        editSeries: edit?.series ?? null,
+        editNumber: edit?.number ?? null,
+        updatedAt: tx.now(),
+    };
+    await tx.db
+        .insertInto("applicationSteps")
+        .values(row)
+        .onConflict((clash) => clash.columns(["loanId", "step"]).doUpdateSet(row))
+        .execute();
+    return { ...step, updatedAt: row.updatedAt };
+}
+
+export async function readSubmission(
+    { db, cipher }: Services,
+    loanId: string,
+): Promise<Submission | undefined> {
+    const row = await db
+        .selectFrom("submissions")
+        .select("sealed")
+        .where("loanId", "=", loanId)
+        .executeTakeFirst();
+    return row && cipher.open(row.sealed, placeOf(loanId, "signed"));
+}
+
+export async function writeSubmission(tx: Tx, loanId: string, submission: Submission): Promise<void> {
+    const sealed = tx.cipher.seal(submission, placeOf(loanId, "signed"));
+    await tx.db.insertInto("submissions").values({ loanId, sealed }).execute();
+}
+
+/** Oldest first. */
+export async function readAmendments({ db, cipher }: Services, loanId: string): Promise<Amendment[]> {
+    const rows = await db
+        .selectFrom("amendments")
+        .selectAll()
+        .where("loanId", "=", loanId)
+        .orderBy("id")
+        .execute();
+    return rows.map(({ id, sealed }) => cipher.open(sealed, id));
+}
+
+export async function writeAmendment(tx: Tx, loanId: string, amendment: Amendment): Promise<void> {
+    const { id } = amendment;
+    const sealed = tx.cipher.seal(amendment, id);
+    await tx.db.insertInto("amendments").values({ id, loanId, sealed }).execute();
+}
+
+export interface SubmittedApplication extends Submission {
+    /** As amended. */
+    application: Application;
+    amendments: Amendment[];
+}
+
+/** A submitted application with its real SSNs. The caller has checked the right to it. */
+export async function loadApplication(ctx: Services, loanId: string): Promise<SubmittedApplication> {
+    const submission = await readSubmission(ctx, loanId);
+    if (!submission) throw notFound("submitted application");
+    return {
+        ...submission,
+        // Submit and each amendment store their steps clean.
+        application: draftFrom(await readSteps(ctx, loanId)) as Application,
+        amendments: await readAmendments(ctx, loanId),
+    };
+}
