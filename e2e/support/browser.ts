@@ -2,7 +2,6 @@ import { existsSync } from "node:fs";
 import path from "node:path";
 import type { BrowserContextOptions, LaunchOptions, Page } from "@playwright/test";
 import { buildSync } from "esbuild";
-import { ROOT } from "./server";
 
 const NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
@@ -41,7 +40,7 @@ export function withVault<Result>(page: Page, expression: string): Promise<Resul
         stdin: {
             contents: `export * as vault from "./device/vault";
                 export { STORED_VERSIONS } from "./data/storageKeys";`,
-            resolveDir: path.join(ROOT, "app/src"),
+            resolveDir: path.join(import.meta.dirname, "../../app/src"),
         },
         resolveExtensions: [".web.ts", ".ts"],
         tsconfigRaw: "{}",

@@ -71,6 +71,7 @@ export async function makeLoan(
 /** Sets the server up, then makes fresh people on it through the real routes. */
 export async function peopleOf(server: TestServer) {
     const nobody = caller(server.url);
+    await nobody.call("GET /lender");
     await nobody.call("POST /setup", {
         body: {
             token: /setup\?token=(\S+)/.exec(server.log())![1],

@@ -1,87 +1,35 @@
-import { type ChildProcess, execFile, spawn } from "node:child_process";
-import { once } from "node:events";
-import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import path from "node:path";
-import { promisify } from "node:util";
+import { rmSync } from "node:fs";
+import { mailTo } from "../../server/test/outbox";
+import { type Env, runCommand, spawnServer } from "../../server/test/process";
 
-export const ROOT = path.join(import.meta.dirname, "../..");
-const CLI = path.join(ROOT, "dist/cli.js");
+export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
-export interface TestServer {
-    url: string;
-    dataDir: string;
-    /** All that it has printed. */
-    log(): string;
-    /** The text of each e-mail to this address, oldest first. */
-    mailTo(email: string): string[];
-    /** Runs another command on the same data, and gives what it printed. */
-    cli(...args: string[]): Promise<string>;
-    /** Kills it, keeping the data. `start` brings it back on the same port. */
-    kill(): Promise<void>;
-    start(): Promise<void>;
-    dispose(): Promise<void>;
-}
-
-function undoQuotedPrintable(mail: string): string {
-    return mail.replace(/=\r?\n/g, "").replace(/=3D/g, "=");
-}
-
-/** Starts the built server on a free loopback port, with a fresh data folder. */
-export async function startServer(
-    command: "serve" | "demo" = "serve",
-    settings: Record<string, string> = {},
-): Promise<TestServer> {
-    const dataDir = mkdtempSync(path.join(tmpdir(), "mortgage-e2e-"));
-    const env = { PATH: process.env.PATH, DATA_DIR: dataDir, PORT: "0", ...settings };
-    let child: ChildProcess;
-    let printed = "";
-
-    const server: TestServer = {
-        url: "",
+/** The built server on a free loopback port, with a fresh data folder. */
+export async function startServer(command: "serve" | "demo" = "serve", settings: Env = {}) {
+    let running = await spawnServer(settings, command);
+    const { url, dataDir } = running;
+    const env = { ...running.env, PORT: new URL(url).port };
+    return {
+        url,
         dataDir,
-        log: () => printed,
-        mailTo(email) {
-            const outbox = path.join(dataDir, "outbox");
-            return (existsSync(outbox) ? readdirSync(outbox).sort() : [])
-                .filter((name) => name.endsWith(".eml"))
-                .map((name) => undoQuotedPrintable(readFileSync(path.join(outbox, name), "utf8")))
-                .filter((mail) =>
-                    /^To: (.*)$/m
-                        .exec(mail)?.[1]
-                        .split(/[\s<>]/)
-                        .includes(email),
-                );
+        /** All that it has printed since it last started. */
+        log: () => running.printed.out + running.printed.err,
+        /** The text of each e-mail to this address, oldest first. */
+        mailTo: (email: string) => mailTo(dataDir, email).map((mail) => mail.replace(/=3D/g, "=")),
+        /** Runs another command on the same data, and gives what it printed. */
+        async cli(...args: string[]) {
+            const { code, out, err } = await runCommand(args, env);
+            if (code !== 0) throw new Error(`${args.join(" ")} failed: ${err}`);
+            return out;
         },
-        async cli(...args) {
-            return (await promisify(execFile)(process.execPath, [CLI, ...args], { env })).stdout;
-        },
+        /** Kills it, keeping the data. `start` brings it back on the same port. */
+        kill: () => running.stop("SIGKILL"),
         async start() {
-            const from = printed.length;
-            child = spawn(process.execPath, [CLI, command], { env });
-            server.url = await new Promise((resolve, reject) => {
-                let listening = false;
-                const read = (chunk: Buffer) => {
-                    printed += chunk;
-                    const found = !listening && /Listening on (\S+)\s/.exec(printed.slice(from));
-                    if (!found) return;
-                    listening = true;
-                    resolve(found[1]);
-                };
-                child.stdout!.on("data", read);
-                child.stderr!.on("data", read);
-                child.once("close", () => reject(new Error(`The server stopped:\n${printed}`)));
-            });
-            env.PORT = new URL(server.url).port;
-        },
-        async kill() {
-            if (child.kill("SIGKILL")) await once(child, "exit");
+            running = await spawnServer(env, command);
         },
         async dispose() {
-            await server.kill();
+            await running.stop("SIGKILL");
             rmSync(dataDir, { recursive: true, force: true });
         },
     };
-    await server.start();
-    return server;
 }
