@@ -83,7 +83,9 @@ export const applicationRoutes = {
             edit: z
                 .object({ series: id, number: revision })
                 .optional()
-                .describe("Numbers a device's run of edits, so that a lost reply makes no conflict"),
+                .describe(
+                    "Numbers a device's run of edits, so that a lost reply makes no conflict",
+                ),
         }),
         response: savedStep,
     },
@@ -93,14 +95,13 @@ export const applicationRoutes = {
     },
     "POST /loans/:id/submit": {
         summary: "Submit a complete draft. Submitting again changes nothing.",
-        body: z
-            .object({
-                revisions: z
-                    .array(revision)
-                    .length(STEPS.length)
-                    .optional()
-                    .describe("Of the six steps as they were reviewed. Any other answers 409."),
-            }),
+        body: z.object({
+            revisions: z
+                .array(revision)
+                .length(STEPS.length)
+                .optional()
+                .describe("Of the six steps as they were reviewed. Any other answers 409."),
+        }),
         response: loanSchema,
     },
     "POST /loans/:id/amendments": {

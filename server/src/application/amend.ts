@@ -34,7 +34,14 @@ export async function amend(tx: UserTx, loan: LoanRow, correction: Correction): 
 
     const payload = application[STEP_KEYS[step]];
     await writeStep(tx, { ...stored, payload, revision: stored.revision + 1 });
-    const amendment = { id: newId(), step, officerName: tx.user.name, note, changes, createdAt: tx.now() };
+    const amendment = {
+        id: newId(),
+        step,
+        officerName: tx.user.name,
+        note,
+        changes,
+        createdAt: tx.now(),
+    };
     await writeAmendment(tx, loan.id, amendment);
     await updateLoan(tx, loan, loanTerms(application));
     await recordChange(tx, loan.id, `Amended the application: ${STEP_NAMES[step]}`);

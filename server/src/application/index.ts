@@ -24,7 +24,13 @@ async function presentApplication(
         presentStep(signed ? { ...saved, payload: signed.original[STEP_KEYS[saved.step]] } : saved),
     );
     const amendments = await readAmendments(ctx, id);
-    return { items, nextCursor: null, submittedAt, consents: submission?.consents ?? [], amendments };
+    return {
+        items,
+        nextCursor: null,
+        submittedAt,
+        consents: submission?.consents ?? [],
+        amendments,
+    };
 }
 
 export const applicationArea: Area = {
@@ -60,7 +66,9 @@ export const applicationArea: Area = {
                 ctx,
                 async (tx) => {
                     const loan = await openLoan({ ...tx, user: ctx.user }, params.id, "manage");
-                    const person = (await loadApplication(tx, loan.id)).application.people[body.who];
+                    const person = (await loadApplication(tx, loan.id)).application.people[
+                        body.who
+                    ];
                     if (!person) throw notFound("co-borrower");
                     await recordChange(tx, loan.id, `Viewed the SSN of ${fullName(person)}`);
                     return { ssn: person.ssn };

@@ -43,7 +43,12 @@ export function readPayload(step: Step, sent: StepPayload, stored?: StoredStep):
     return step === 2 ? unmask(sent, stored?.payload) : sent;
 }
 
-export async function saveStep(tx: UserTx, loanId: string, step: Step, save: Save): Promise<StoredStep> {
+export async function saveStep(
+    tx: UserTx,
+    loanId: string,
+    step: Step,
+    save: Save,
+): Promise<StoredStep> {
     const { baseRevision, edit } = save;
     const stored = (await readSteps(tx, loanId)).find((each) => each.step === step);
     const payload = readPayload(step, save.payload, stored);

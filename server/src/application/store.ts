@@ -65,13 +65,20 @@ export async function readSubmission(
     return row && cipher.open(row.sealed, placeOf(loanId, "signed"));
 }
 
-export async function writeSubmission(tx: Tx, loanId: string, submission: Submission): Promise<void> {
+export async function writeSubmission(
+    tx: Tx,
+    loanId: string,
+    submission: Submission,
+): Promise<void> {
     const sealed = tx.cipher.seal(submission, placeOf(loanId, "signed"));
     await tx.db.insertInto("submissions").values({ loanId, sealed }).execute();
 }
 
 /** Oldest first. */
-export async function readAmendments({ db, cipher }: Services, loanId: string): Promise<Amendment[]> {
+export async function readAmendments(
+    { db, cipher }: Services,
+    loanId: string,
+): Promise<Amendment[]> {
     const rows = await db
         .selectFrom("amendments")
         .selectAll()
@@ -94,7 +101,10 @@ export interface SubmittedApplication extends Submission {
 }
 
 /** A submitted application with its real SSNs. The caller has checked the right to it. */
-export async function loadApplication(ctx: Services, loanId: string): Promise<SubmittedApplication> {
+export async function loadApplication(
+    ctx: Services,
+    loanId: string,
+): Promise<SubmittedApplication> {
     const submission = await readSubmission(ctx, loanId);
     if (!submission) throw notFound("submitted application");
     return {

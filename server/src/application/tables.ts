@@ -51,5 +51,9 @@ export async function createApplicationTables({ schema }: Db): Promise<void> {
         .addColumn("loanId", "text", ofLoan)
         .addColumn("sealed", "text", (c) => c.notNull())
         .execute();
-    await schema.createIndex("amendmentsByLoan").on("amendments").columns(["loanId", "id"]).execute();
+    await schema
+        .createIndex("amendmentsByLoan")
+        .on("amendments")
+        .columns(["loanId", "id"])
+        .execute();
 }

@@ -21,7 +21,11 @@ export default {
         ...BORROWER_ALONE,
         async prepare({ borrower, server }) {
             const { id } = await submittedLoan(borrower);
-            await server.services.db.updateTable("loans").set({ status: "withdrawn" }).where("id", "=", id).execute();
+            await server.services.db
+                .updateTable("loans")
+                .set({ status: "withdrawn" })
+                .where("id", "=", id)
+                .execute();
             return { params: { id: (await borrower.call("POST /loans")).id } };
         },
     },

@@ -1,7 +1,13 @@
 import type { Day } from "../../time/days";
 import { type Problems, stepProblems } from "./problems";
 import type { Application } from "./schema";
-import { applicantKeys, type ApplicationDraft, type Step, STEP_KEYS, type StepPayload } from "./steps";
+import {
+    applicantKeys,
+    type ApplicationDraft,
+    type Step,
+    STEP_KEYS,
+    type StepPayload,
+} from "./steps";
 
 /** An officer's version of one step. What the borrowers agreed to and signed stays theirs. */
 export function withAmendedStep(
@@ -15,7 +21,10 @@ export function withAmendedStep(
         who,
         { ...application.statements[who], declarations: sent[who]?.declarations ?? {} },
     ]);
-    return { ...application, statements: { ...application.statements, ...Object.fromEntries(corrected) } };
+    return {
+        ...application,
+        statements: { ...application.statements, ...Object.fromEntries(corrected) },
+    };
 }
 
 export function amendmentProblems(
