@@ -1,0 +1,103 @@
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactElement } from "react";
+import { Pressable, Text, View } from "react-native";
+import { layout, raised } from "@/styles/layout";
+import { themedStyles } from "@/styles/themedStyles";
+import { usePalette } from "@/theme/ThemeScope";
+import { RADIUS, SPACE, type Tone, TOUCH_TARGET, WHITE } from "@/theme/tokens";
+import { Glyph, type Icon } from "./Glyph";
+
+interface IconButtonProps {
+    icon: Icon;
+    /** What a screen reader says. */
+    label: string;
+    onPress: () => unknown;
+    kind?: "plain" | "raised" | "solid";
+    tone?: Tone;
+    size?: number;
+    /** A count on its corner. */
+    count?: number;
+    disabled?: boolean;
+}
+
+export function IconButton({
+    icon,
+    label,
+    onPress,
+    kind = "plain",
+    tone,
+    size = TOUCH_TARGET,
+    count = 0,
+    disabled,
+}: IconButtonProps): ReactElement {
+    const styles = useStyles();
+    const { colors, tones } = usePalette();
+    const color = kind === "solid" ? WHITE : tone ? tones[tone].ink : colors.text;
+    return (
+        <Pressable
+            role="button"
+            aria-label={label}
+            disabled={disabled}
+            onPress={() => onPress()}
+            style={({ pressed }) => [
+                styles.plain,
+                styles[kind],
+                { width: size, height: size },
+                pressed && layout.pressed,
+                disabled && styles.disabled,
+            ]}
+        >
+            <Glyph icon={icon} size={size > 50 ? 26 : 22} color={color} />
+            {count > 0 && (
+                <View aria-hidden style={styles.count}>
+                    <Text allowFontScaling={false} style={styles.countText}>
+                        {count > 99 ? "99+" : count}
+                    </Text>
+                </View>
+            )}
+        </Pressable>
+    );
+}
+
+export const ADD_BUTTON_ROOM = 96;
+
+/** The round button that floats over a list. Give the list `clearAddButton`. */
+export function AddButton(props: Pick<IconButtonProps, "label" | "onPress">): ReactElement {
+    return (
+        <View style={[layout.column, useStyles().floating]}>
+            <IconButton {...props} icon={Plus} kind="solid" size={56} />
+        </View>
+    );
+}
+
+const useStyles = themedStyles((theme) => ({
+    plain: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.pill },
+    raised: raised(theme),
+    solid: {
+        backgroundColor: theme.tones.accent.solid,
+        boxShadow: "0 4px 12px rgba(89, 92, 240, 0.35)",
+    },
+    disabled: { opacity: 0.4 },
+    floating: {
+        position: "absolute",
+        bottom: SPACE.gutter,
+        alignItems: "flex-end",
+        pointerEvents: "box-none",
+    },
+    count: {
+        position: "absolute",
+        top: -2,
+        right: -2,
+        minWidth: 20,
+        paddingHorizontal: 5,
+        borderRadius: RADIUS.pill,
+        backgroundColor: theme.tones.bad.solid,
+    },
+    countText: {
+        color: WHITE,
+        fontSize: 11,
+        lineHeight: 20,
+        fontWeight: "700",
+        textAlign: "center",
+    },
+}));

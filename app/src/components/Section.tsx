@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { layout } from "@/styles/layout";
+import { SPACE } from "@/theme/tokens";
+import { Button } from "./Button";
+import { Row, Stack } from "./Stack";
+import { Txt } from "./Txt";
+
+interface SectionProps {
+    title: string;
+    detail?: string;
+    /** A small uppercase title, as in settings. */
+    quiet?: boolean;
+    action?: { label: string; onPress: () => unknown; "aria-label"?: string };
+    children?: ReactNode;
+}
+
+export function Section({ title, detail, quiet, action, children }: SectionProps): ReactElement {
+    return (
+        <Stack style={styles.section}>
+            <Row>
+                <Stack gap="xs" style={layout.grow}>
+                    <Txt
+                        level={2}
+                        variant={quiet ? "eyebrow" : "section"}
+                        tone={quiet ? "secondary" : undefined}
+                    >
+                        {title}
+                    </Txt>
+                    {detail ? (
+                        <Txt variant="detail" tone="secondary">
+                            {detail}
+                        </Txt>
+                    ) : null}
+                </Stack>
+                {action && <Button {...action} kind="text" size="small" style={styles.action} />}
+            </Row>
+            {children}
+        </Stack>
+    );
+}
+
+const styles = StyleSheet.create({
+    section: { marginTop: SPACE.sm },
+    action: { marginVertical: -10, marginRight: -SPACE.sm, paddingHorizontal: SPACE.sm },
+});

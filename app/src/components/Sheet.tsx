@@ -1,0 +1,55 @@
+import X from "lucide-react-native/icons/x";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SheetFrame } from "@/device/SheetFrame";
+import { layout } from "@/styles/layout";
+import { COLUMN_WIDTH, SPACE } from "@/theme/tokens";
+import { confirmDiscard } from "./confirm";
+import { IconButton } from "./IconButton";
+import { RevealContext } from "./reveal";
+import { Row, Stack } from "./Stack";
+import { Txt } from "./Txt";
+
+export interface SheetProps {
+    open: boolean;
+    onClose: () => void;
+    title: string;
+    detail?: string;
+    /** Something has been typed, so closing asks first. */
+    dirty?: boolean;
+    children: ReactNode;
+}
+
+/** Its children exist only while it is open. End them with a `size="large"` Button. */
+export function Sheet({ open, onClose, title, detail, dirty, children }: SheetProps): ReactElement {
+    async function close(): Promise<void> {
+        if (!dirty || (await confirmDiscard())) onClose();
+    }
+    return (
+        <SheetFrame open={open} label={title} swipeable={!dirty} onClose={() => void close()}>
+            <Stack gap="lg" style={styles.content}>
+                <View>
+                    <Row style={styles.top}>
+                        <Txt variant="heading" level={2} style={layout.grow}>
+                            {title}
+                        </Txt>
+                        <IconButton icon={X} label="Close" tone="neutral" onPress={close} />
+                    </Row>
+                    {detail ? <Txt tone="secondary">{detail}</Txt> : null}
+                </View>
+                <RevealContext value={null}>{children}</RevealContext>
+            </Stack>
+        </SheetFrame>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: {
+        width: "100%",
+        maxWidth: COLUMN_WIDTH,
+        alignSelf: "center",
+        paddingHorizontal: SPACE.xl,
+        paddingBottom: SPACE.xl,
+    },
+    top: { marginRight: -SPACE.md },
+});

@@ -1,0 +1,99 @@
+import CloudAlert from "lucide-react-native/icons/cloud-alert";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import type { ReactElement, ReactNode } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { usePalette } from "@/theme/ThemeScope";
+import { SPACE, type Tone } from "@/theme/tokens";
+import { Button, type ButtonProps } from "./Button";
+import { type Icon, IconSquare } from "./Glyph";
+import { Stack } from "./Stack";
+import { Txt } from "./Txt";
+
+interface EmptyStateProps {
+    icon: Icon;
+    title: string;
+    message?: string;
+    tone?: Tone;
+    action?: ButtonProps;
+    children?: ReactNode;
+}
+
+export function EmptyState({
+    icon,
+    title,
+    message,
+    tone,
+    action,
+    children,
+}: EmptyStateProps): ReactElement {
+    return (
+        <View style={styles.middle}>
+            <IconSquare icon={icon} tone={tone} size={80} round />
+            <Stack gap="xs" style={styles.words}>
+                <Txt center variant="section" level={2}>
+                    {title}
+                </Txt>
+                {message ? (
+                    <Txt center tone="secondary">
+                        {message}
+                    </Txt>
+                ) : null}
+            </Stack>
+            {action && <Button style={styles.action} {...action} />}
+            {children}
+        </View>
+    );
+}
+
+export function LoadingState({ label = "Loading" }: { label?: string }): ReactElement {
+    return (
+        <View style={styles.middle}>
+            <ActivityIndicator
+                aria-label={label}
+                size="large"
+                color={usePalette().tones.accent.ink}
+            />
+        </View>
+    );
+}
+
+interface ErrorStateProps {
+    message: string;
+    onRetry?: () => unknown;
+}
+
+export function ErrorState({ message, onRetry }: ErrorStateProps): ReactElement {
+    return (
+        <EmptyState
+            icon={CloudAlert}
+            tone="bad"
+            title="This didn't load"
+            message={message}
+            action={onRetry && { label: "Try again", kind: "tinted", onPress: onRetry }}
+        />
+    );
+}
+
+export function OfflineState(): ReactElement {
+    return (
+        <EmptyState
+            icon={WifiOff}
+            tone="warn"
+            title="Nothing saved here yet"
+            message="This will load as soon as you are connected again."
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    middle: {
+        flexGrow: 1,
+        alignItems: "center",
+        justifyContent: "center",
+        gap: SPACE.lg,
+        paddingVertical: SPACE.xxl,
+        paddingHorizontal: SPACE.gutter,
+    },
+    words: { maxWidth: 320 },
+    action: { paddingHorizontal: SPACE.xl },
+});

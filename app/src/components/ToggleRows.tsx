@@ -1,0 +1,161 @@
+import Check from "lucide-react-native/icons/check";
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, type StyleProp, Switch, View, type ViewStyle } from "react-native";
+import { pressOnSpace } from "@/device/pressOnSpace";
+import { layout } from "@/styles/layout";
+import { themedStyles } from "@/styles/themedStyles";
+import { usePalette } from "@/theme/ThemeScope";
+import { RADIUS, SPACE, TOUCH_TARGET, WHITE } from "@/theme/tokens";
+import type { ChooserProps } from "./Chips";
+import { Glyph, type Icon, IconSquare } from "./Glyph";
+import { Row, Stack } from "./Stack";
+import { Txt } from "./Txt";
+
+export interface ToggleProps {
+    label: string;
+    detail?: string;
+    value: boolean;
+    onChange: (value: boolean) => void;
+    disabled?: boolean;
+}
+
+function Words({ label, detail }: Pick<ToggleProps, "label" | "detail">): ReactElement {
+    return (
+        <View style={layout.grow}>
+            <Txt style={useStyles().label}>{label}</Txt>
+            {detail ? (
+                <Txt variant="detail" tone="secondary">
+                    {detail}
+                </Txt>
+            ) : null}
+        </View>
+    );
+}
+
+export function SwitchRow({
+    label,
+    detail,
+    icon,
+    value,
+    onChange,
+    disabled,
+}: ToggleProps & { icon?: Icon }): ReactElement {
+    const { colors, tones } = usePalette();
+    return (
+        <Row style={useStyles().row}>
+            {icon && <IconSquare icon={icon} size={36} />}
+            <Words label={label} detail={detail} />
+            <Switch
+                aria-label={label}
+                value={value}
+                onValueChange={onChange}
+                disabled={disabled}
+                hitSlop={SPACE.md}
+                trackColor={{ false: colors.outline, true: tones.accent.solid }}
+                ios_backgroundColor={colors.outline}
+                thumbColor={WHITE}
+                {...{ activeThumbColor: WHITE }}
+            />
+        </Row>
+    );
+}
+
+interface MarkableProps {
+    role: "checkbox" | "radio";
+    checked: boolean;
+    disabled?: boolean;
+    onPress: () => void;
+    style?: StyleProp<ViewStyle>;
+    children: ReactNode;
+}
+
+function Markable({ checked, style, ...rest }: MarkableProps): ReactElement {
+    const styles = useStyles();
+    return (
+        <Pressable
+            {...rest}
+            {...pressOnSpace(rest.onPress)}
+            aria-checked={checked}
+            style={({ pressed }) => [
+                styles.row,
+                style,
+                (pressed || rest.disabled) && layout.pressed,
+            ]}
+        />
+    );
+}
+
+export function CheckRow({ label, detail, value, onChange, disabled }: ToggleProps): ReactElement {
+    const styles = useStyles();
+    return (
+        <Markable
+            role="checkbox"
+            checked={value}
+            disabled={disabled}
+            onPress={() => onChange(!value)}
+        >
+            <View style={[styles.mark, styles.box, value && styles.ticked]}>
+                {value && <Glyph icon={Check} size={16} color={WHITE} />}
+            </View>
+            <Words label={label} detail={detail} />
+        </Markable>
+    );
+}
+
+/** One choice among a few that need a sentence each. */
+export function RadioRows<Value>({
+    label,
+    options,
+    value,
+    onChange,
+}: ChooserProps<Value>): ReactElement {
+    const styles = useStyles();
+    return (
+        <Stack gap="sm" role="radiogroup" aria-label={label}>
+            {options.map((option) => {
+                const chosen = option.value === value;
+                return (
+                    <Markable
+                        key={String(option.value)}
+                        role="radio"
+                        checked={chosen}
+                        onPress={() => onChange(option.value)}
+                        style={[styles.option, chosen && styles.chosenOption]}
+                    >
+                        {option.icon && <IconSquare icon={option.icon} size={40} solid={chosen} />}
+                        <Words label={option.label} detail={option.detail} />
+                        <View style={[styles.mark, chosen && styles.dot]} />
+                    </Markable>
+                );
+            })}
+        </Stack>
+    );
+}
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+    row: { flexDirection: "row", alignItems: "center", gap: SPACE.md, minHeight: TOUCH_TARGET },
+    label: { fontWeight: "500" },
+    mark: {
+        width: 24,
+        height: 24,
+        alignItems: "center",
+        justifyContent: "center",
+        borderRadius: RADIUS.pill,
+        borderWidth: 1.5,
+        borderColor: colors.outline,
+        backgroundColor: colors.card,
+    },
+    box: { borderRadius: 7, alignSelf: "flex-start", marginVertical: 10 },
+    ticked: { backgroundColor: tones.accent.solid, borderColor: tones.accent.solid },
+    dot: { borderWidth: 7, borderColor: tones.accent.solid, backgroundColor: WHITE },
+    option: {
+        minHeight: 50,
+        paddingHorizontal: 14,
+        paddingVertical: SPACE.md,
+        borderRadius: RADIUS.field,
+        borderWidth: 1.5,
+        borderColor: colors.border,
+        backgroundColor: colors.card,
+    },
+    chosenOption: { borderColor: tones.accent.ink },
+}));

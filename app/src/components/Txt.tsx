@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { usePalette } from "@/theme/ThemeScope";
+import type { Tone } from "@/theme/tokens";
+
+const variants = StyleSheet.create({
+    score: { fontSize: 48, lineHeight: 56, fontWeight: "800", letterSpacing: -1 },
+    figure: { fontSize: 32, lineHeight: 40, fontWeight: "700", letterSpacing: -0.5 },
+    title: { fontSize: 26, lineHeight: 32, fontWeight: "700", letterSpacing: -0.3 },
+    heading: { fontSize: 20, lineHeight: 26, fontWeight: "700" },
+    section: { fontSize: 18, lineHeight: 24, fontWeight: "700" },
+    strong: { fontSize: 16, lineHeight: 22, fontWeight: "600" },
+    body: { fontSize: 15, lineHeight: 22 },
+    label: { fontSize: 14, lineHeight: 20, fontWeight: "600" },
+    detail: { fontSize: 13, lineHeight: 18 },
+    caption: { fontSize: 12, lineHeight: 16 },
+    eyebrow: {
+        fontSize: 13,
+        lineHeight: 18,
+        fontWeight: "600",
+        letterSpacing: 0.5,
+        textTransform: "uppercase",
+    },
+});
+
+export type TxtVariant = keyof typeof variants;
+
+/** Large type is already legible, and a figure must not break in two. */
+const MOST_GROWTH: Partial<Record<TxtVariant, number>> = { score: 1.1, figure: 1.3, title: 1.5 };
+
+export interface TxtProps extends TextProps {
+    variant?: TxtVariant;
+    tone?: Tone | "secondary";
+    center?: boolean;
+    /** Figures of equal width, for money. */
+    tabular?: boolean;
+    /** Announces it as a heading of this level. */
+    level?: 1 | 2 | 3;
+}
+
+export function Txt({
+    variant = "body",
+    tone,
+    center,
+    tabular,
+    level,
+    style,
+    ...rest
+}: TxtProps): ReactElement {
+    const { colors, tones } = usePalette();
+    const color = !tone ? colors.text : tone === "secondary" ? colors.secondary : tones[tone].ink;
+    return (
+        <Text
+            maxFontSizeMultiplier={MOST_GROWTH[variant]}
+            {...(level && { role: "heading", "aria-level": level })}
+            {...rest}
+            style={[
+                variants[variant],
+                { color },
+                center && styles.center,
+                tabular && styles.tabular,
+                style,
+            ]}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    center: { textAlign: "center" },
+    tabular: { fontVariant: ["tabular-nums"] },
+});

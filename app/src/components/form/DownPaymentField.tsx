@@ -1,0 +1,131 @@
+import { formatDollars, toDollars } from "@mortgage/core/finance/money";
+import { formatPercent, readAmount, readPercent } from "@mortgage/core/text/amounts";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { type FieldPath, type FieldValues, useWatch } from "react-hook-form";
+import { Pressable, View } from "react-native";
+import { themedStyles } from "@/styles/themedStyles";
+import { TOUCH_TARGET, WHITE } from "@/theme/tokens";
+import { Txt } from "../Txt";
+import { DOLLARS } from "./notations";
+import { type InputFieldProps, type Notation, TypedField } from "./TypedField";
+import { asNumber } from "./useTypedForm";
+
+interface DownPaymentFieldProps<Values extends FieldValues> extends InputFieldProps<Values> {
+    /** The name of the form's price field. */
+    priceName: FieldPath<NoInfer<Values>>;
+}
+
+const UNITS = [
+    { sign: "$", label: "Use dollars" },
+    { sign: "%", label: "Use percent" },
+] as const;
+
+function shareOf(price: number, percent: number): number {
+    return toDollars(Math.round(price * percent));
+}
+
+function notationFor(inPercent: boolean, price: number | undefined): Notation {
+    return {
+        read(text) {
+            if (!inPercent && !text.includes("%")) return readAmount(text);
+            const reading = readPercent(text);
+            if ("problem" in reading) return reading;
+            return price
+                ? { value: shareOf(price, reading.value) }
+                : { problem: "Enter the price first" };
+        },
+        show(value) {
+            if (!inPercent || typeof value === "string") return DOLLARS.show(value);
+            return price ? formatPercent((value / price) * 100).replace("%", "") : "";
+        },
+    };
+}
+
+/** Typed in dollars or percent. Its value is always dollars, and a percentage follows the price. */
+export function DownPaymentField<Values extends FieldValues>({
+    priceName,
+    hint,
+    ...props
+}: DownPaymentFieldProps<Values>): ReactElement {
+    const { form, name } = props;
+    const styles = useStyles();
+    const watched = useWatch({ control: form.control, name: [priceName, name] });
+    const [price, down] = (watched as unknown[]).map(asNumber);
+    const [inPercent, setInPercent] = useState(false);
+    const heldPercent = useRef<number | null>(null);
+
+    useEffect(() => {
+        if (!price || heldPercent.current === null) return;
+        form.setValue(name, shareOf(price, heldPercent.current) as never, { shouldDirty: true });
+        form.recheck(name, "change");
+    }, [form, name, price]);
+
+    function switchTo(percent: boolean): void {
+        heldPercent.current = percent && price && down !== undefined ? (down / price) * 100 : null;
+        setInPercent(percent);
+    }
+
+    const other =
+        !price || down === undefined
+            ? undefined
+            : inPercent
+              ? `That is ${formatDollars(down)}`
+              : `${formatPercent((down / price) * 100, 2)} of the price`;
+
+    return (
+        <TypedField
+            // What was being typed in one unit must not be shown as the other.
+            key={String(inPercent)}
+            inputMode="decimal"
+            autoComplete="off"
+            prefix={inPercent ? undefined : "$"}
+            hint={[other, hint].filter(Boolean).join(". ") || undefined}
+            notation={notationFor(inPercent, price)}
+            onChangeText={(text) => {
+                const reading = readPercent(text);
+                heldPercent.current = inPercent && "value" in reading ? reading.value : null;
+            }}
+            accessoryWidth={2 * TOUCH_TARGET}
+            accessory={
+                <View role="radiogroup" aria-label="Unit" style={styles.units}>
+                    {UNITS.map(({ sign, label }) => {
+                        const chosen = inPercent === (sign === "%");
+                        return (
+                            <Pressable
+                                key={sign}
+                                role="radio"
+                                aria-label={label}
+                                aria-checked={chosen}
+                                onPress={() => switchTo(sign === "%")}
+                                style={styles.target}
+                            >
+                                <Txt
+                                    center
+                                    variant="strong"
+                                    allowFontScaling={false}
+                                    style={[styles.unit, chosen && styles.chosen]}
+                                >
+                                    {sign}
+                                </Txt>
+                            </Pressable>
+                        );
+                    })}
+                </View>
+            }
+            {...props}
+        />
+    );
+}
+
+const useStyles = themedStyles(({ tones }) => ({
+    units: { flexDirection: "row" },
+    target: { width: TOUCH_TARGET, height: TOUCH_TARGET, padding: 3 },
+    unit: {
+        lineHeight: 38,
+        borderRadius: 8,
+        overflow: "hidden",
+        color: tones.neutral.onTint,
+        backgroundColor: tones.neutral.tint,
+    },
+    chosen: { color: WHITE, backgroundColor: tones.accent.solid },
+}));

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode, Ref } from "react";
+import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "@/device/announce";
+import { Row } from "../Stack";
+import { Txt } from "../Txt";
+
+interface FieldFrameProps {
+    /** Left out for a control that carries its own. */
+    label?: string;
+    hint?: string;
+    error?: string;
+    optional?: boolean;
+    /** The id of the hint or error, for the control's `aria-describedby`. */
+    noteId?: string;
+    ref?: Ref<View>;
+    children: ReactNode;
+}
+
+/** A label above a control, and its hint or error below. */
+export function FieldFrame({
+    label,
+    hint,
+    error,
+    optional,
+    noteId,
+    ref,
+    children,
+}: FieldFrameProps): ReactElement {
+    useAnnouncement(error && (label ? `${label}. ${error}` : error));
+    const note = error ?? hint;
+    return (
+        <View ref={ref} collapsable={false} style={styles.frame}>
+            {label ? (
+                <Row spread align="baseline" gap="sm">
+                    <Txt variant="label" style={styles.label}>
+                        {label}
+                    </Txt>
+                    {optional && (
+                        <Txt variant="caption" tone="secondary">
+                            Optional
+                        </Txt>
+                    )}
+                </Row>
+            ) : null}
+            {children}
+            {note ? (
+                <Txt
+                    key={error ? "error" : "hint"}
+                    id={noteId}
+                    role={error ? "alert" : undefined}
+                    variant="detail"
+                    tone={error ? "bad" : "secondary"}
+                >
+                    {note}
+                </Txt>
+            ) : null}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ frame: { gap: 6 }, label: { flexShrink: 1 } });

@@ -1,0 +1,7 @@
+export * from "./choices";
+export * from "./DownPaymentField";
+export * from "./FieldFrame";
+export * from "./inputs";
+export * from "./TextBox";
+export * from "./useField";
+export * from "./useTypedForm";

@@ -1,0 +1,93 @@
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import { type ReactElement, useState } from "react";
+import type { FieldValues } from "react-hook-form";
+import { Platform } from "react-native";
+import { IconButton } from "../IconButton";
+import { COUNT, DATE, DOLLARS, PERCENT, PHONE, SSN } from "./notations";
+import { type InputFieldProps, type Notation, TypedField } from "./TypedField";
+
+type Props<Values extends FieldValues> = InputFieldProps<Values>;
+
+const VERBATIM = { autoCorrect: false, autoCapitalize: "none", autoComplete: "off" } as const;
+
+/** The digits, with a slash among them. */
+const DATE_KEYS = Platform.select({
+    ios: { keyboardType: "numbers-and-punctuation" },
+    android: { keyboardType: "phone-pad" },
+    default: { inputMode: "numeric" },
+} as const);
+
+export function TextField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+    return <TypedField {...props} />;
+}
+
+export function MoneyField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+    return (
+        <TypedField {...VERBATIM} inputMode="decimal" prefix="$" notation={DOLLARS} {...props} />
+    );
+}
+
+export function PercentField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+    return (
+        <TypedField {...VERBATIM} inputMode="decimal" suffix="%" notation={PERCENT} {...props} />
+    );
+}
+
+export function IntegerField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+    return <TypedField {...VERBATIM} inputMode="numeric" notation={COUNT} {...props} />;
+}
+
+/** Its value is `YYYY-MM-DD`. */
+export function DateField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+    return (
+        <TypedField
+            {...VERBATIM}
+            {...DATE_KEYS}
+            placeholder="MM/DD/YYYY"
+            notation={DATE}
+            {...props}
+        />
+    );
+}
+
+export function PhoneField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+    return (
+        <TypedField {...VERBATIM} inputMode="tel" autoComplete="tel" notation={PHONE} {...props} />
+    );
+}
+
+export function EmailField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+    return <TypedField {...VERBATIM} inputMode="email" autoComplete="email" {...props} />;
+}
+
+function MaskedField<Values extends FieldValues>({
+    noun,
+    ...props
+}: Props<Values> & { noun: string; notation?: Notation }): ReactElement {
+    const [shown, setShown] = useState(false);
+    return (
+        <TypedField
+            {...VERBATIM}
+            secureTextEntry={!shown}
+            accessory={
+                <IconButton
+                    icon={shown ? EyeOff : Eye}
+                    tone="neutral"
+                    label={`${shown ? "Hide" : "Show"} ${noun}`}
+                    onPress={() => setShown(!shown)}
+                />
+            }
+            {...props}
+        />
+    );
+}
+
+/** Its value is nine digits. */
+export function SsnField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+    return <MaskedField noun="the digits" inputMode="numeric" notation={SSN} {...props} />;
+}
+
+export function PasswordField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+    return <MaskedField noun="what is typed" autoComplete="current-password" {...props} />;
+}

@@ -1,0 +1,103 @@
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig } from "react-native-toast-message";
+import { useAnnouncement } from "@/device/announce";
+import { layout } from "@/styles/layout";
+import { themedStyles } from "@/styles/themedStyles";
+import { RADIUS, SPACE, type Tone } from "@/theme/tokens";
+import { TONE_ICONS } from "./Banner";
+import { type Icon, IconSquare } from "./Glyph";
+import { Txt } from "./Txt";
+
+export interface ToastContent {
+    title: string;
+    body?: string;
+    /** `good` if left out. */
+    tone?: Tone;
+    icon?: Icon;
+    onPress?: () => void;
+}
+
+export function toast(content: ToastContent | string): void {
+    const props = typeof content === "string" ? { title: content } : content;
+    const lingers = props.onPress ?? props.body ?? props.tone === "bad";
+    Toast.show({ type: "app", props, visibilityTime: lingers ? 6000 : 3000 });
+}
+
+/** For an action that failed where there is no form to show it in. */
+export function toastError({ message }: { message: string }): void {
+    toast({ title: message, tone: "bad" });
+}
+
+export function hideToast(): void {
+    Toast.hide();
+}
+
+function ToastCard({ title, body, tone = "good", icon, onPress }: ToastContent): ReactElement {
+    const styles = useStyles();
+    useAnnouncement(body ? `${title}. ${body}` : title);
+    const content = (
+        <>
+            <IconSquare icon={icon ?? TONE_ICONS[tone]} tone={tone} size={32} solid round />
+            <View style={styles.words}>
+                <Txt variant="label">{title}</Txt>
+                {body ? (
+                    <Txt variant="detail" tone="secondary" numberOfLines={2}>
+                        {body}
+                    </Txt>
+                ) : null}
+            </View>
+        </>
+    );
+    if (!onPress) return <View style={[styles.card, styles.passive]}>{content}</View>;
+    return (
+        <Pressable
+            role="button"
+            style={({ pressed }) => [styles.card, pressed && layout.pressed]}
+            onPress={() => {
+                hideToast();
+                onPress();
+            }}
+        >
+            {content}
+        </Pressable>
+    );
+}
+
+const config: ToastConfig = {
+    app: ({ isVisible, props }) => (
+        <View
+            aria-live="polite"
+            testID="toast"
+            style={{ maxWidth: "100%", pointerEvents: "box-none" }}
+        >
+            {isVisible && <ToastCard {...props} />}
+        </View>
+    ),
+};
+
+export function ToastHost(): ReactElement {
+    return <Toast type="app" config={config} topOffset={useSafeAreaInsets().top + SPACE.sm} />;
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+    card: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: SPACE.md,
+        maxWidth: 440,
+        // Leaves the back button and the bell within reach.
+        marginHorizontal: 60,
+        paddingVertical: 10,
+        paddingLeft: SPACE.md,
+        paddingRight: SPACE.lg,
+        borderRadius: RADIUS.tile,
+        borderWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: colors.card,
+        boxShadow: "0 8px 28px rgba(15, 23, 42, 0.22)",
+    },
+    passive: { pointerEvents: "none" },
+    words: { flexShrink: 1 },
+}));

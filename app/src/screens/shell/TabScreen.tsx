@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { TabHeader, type TabHeaderProps } from "@/components/Headers";
+import { Screen, type ScreenBodyProps } from "@/components/Screen";
+import { useUnreadCount } from "@/data/channel";
+import { navigate } from "@/navigation/navigate";
+import { StatusBanners } from "./StatusBanners";
+
+type HeaderProps = Omit<TabHeaderProps, "unread" | "onBell">;
+
+function LiveHeader(props: HeaderProps): ReactElement {
+    return (
+        <TabHeader {...props} unread={useUnreadCount()} onBell={() => navigate("Notifications")} />
+    );
+}
+
+export function TabScreen({
+    eyebrow,
+    title,
+    action,
+    ...body
+}: HeaderProps & ScreenBodyProps): ReactElement {
+    return (
+        <Screen
+            {...body}
+            backdrop
+            aboveTabs
+            header={<LiveHeader eyebrow={eyebrow} title={title} action={action} />}
+            banners={<StatusBanners withRefused />}
+        />
+    );
+}
