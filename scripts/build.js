@@ -1,6 +1,8 @@
 // Builds the web app into dist/web and the command into dist/cli.js. Name `web` or `cli` to build one.
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
+import { promisify } from "node:util";
+import { brotliCompress, constants, gzip } from "node:zlib";
 import { build } from "esbuild";
 import { ROOT, run, whenChanged } from "./run.js";
 
@@ -16,6 +18,24 @@ const APP = [
     "babel.config.js",
     "metro.config.js",
 ];
+
+/**
+ * Writes a gzip and a Brotli copy beside each text file, for the server to send as they are.
+ * @param {string} folder
+ * @returns {Promise<void>}
+ */
+async function compress(folder) {
+    const names = readdirSync(folder, { recursive: true, encoding: "utf8" });
+    const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+    for (const name of names.filter((each) => /\.(js|css|html|json|svg)$/.test(each))) {
+        const file = path.join(folder, name);
+        writeFileSync(`${file}.gz`, await promisify(gzip)(readFileSync(file), { level: 9 }));
+        writeFileSync(
+            `${file}.br`,
+            await promisify(brotliCompress)(readFileSync(file), { params }),
+        );
+    }
+}
 
 if (only !== "web") {
     await whenChanged("dist/.cli-built", [...COMMON, "server/src"], async () => {
@@ -34,7 +54,12 @@ if (only !== "web") {
 }
 
 if (only !== "cli") {
-    await whenChanged("dist/.web-built", [...COMMON, ...APP.map((name) => `app/${name}`)], () => {
-        run("expo export --platform web --output-dir ../dist/web", { cwd: "app" });
-    });
+    await whenChanged(
+        "dist/.web-built",
+        [...COMMON, ...APP.map((name) => `app/${name}`)],
+        async () => {
+            run("expo export --platform web --output-dir ../dist/web", { cwd: "app" });
+            await compress(path.join(ROOT, "dist/web"));
+        },
+    );
 }

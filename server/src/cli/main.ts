@@ -3,6 +3,7 @@ import { Command } from "commander";
 import { version } from "../../../package.json";
 import { codeOf, CommandError, Refusal } from "../platform/errors";
 import { SETTING_NOTES } from "../platform/settings";
+import { backup, restore } from "./backup";
 import { demo } from "./demo";
 import { officerAdd } from "./officer";
 import { serve } from "./serve";
@@ -34,6 +35,15 @@ officer
     .requiredOption("--nmls <id>")
     .option("--phone <number>")
     .action(officerAdd);
+
+program
+    .command("backup <file>")
+    .description("write everything stored to one archive, also while the server runs")
+    .action(backup);
+program
+    .command("restore <file>")
+    .description("load an archive into an empty installation")
+    .action(restore);
 
 try {
     await program.parseAsync();

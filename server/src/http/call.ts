@@ -60,6 +60,6 @@ export interface Api {
 export interface Area {
     routes(api: Api): void;
     jobs?: Job[];
-    /** The keys of the files that its rows name, for backups and for the sweep of stray files. */
+    /** The columns that hold keys of stored files. A backup takes the files that they name. */
     fileColumns?: [table: string, column: string][];
 }

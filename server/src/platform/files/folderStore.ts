@@ -1,5 +1,5 @@
 import { createWriteStream } from "node:fs";
-import { mkdir, open, opendir, readFile, rm } from "node:fs/promises";
+import { mkdir, open, readFile, rm } from "node:fs/promises";
 import path from "node:path";
 import { pipeline } from "node:stream/promises";
 import type { Store } from "./store";
@@ -28,11 +28,5 @@ export function folderStore(root: string): Store {
         },
         get: (key) => readFile(fileOf(key)),
         remove: (key) => rm(fileOf(key), { force: true }),
-        async *keys() {
-            await mkdir(root, { recursive: true, mode: 0o700 });
-            for await (const entry of await opendir(root, { recursive: true })) {
-                if (entry.isFile()) yield entry.name;
-            }
-        },
     };
 }

@@ -20,7 +20,9 @@ export function s3Store(bucketUrl: string, settings: Settings): Store {
         if (!response?.ok) {
             await response?.body?.cancel();
             const message = `The store at S3_URL ${response ? `answered ${response.status}` : "cannot be reached"}.`;
-            throw Object.assign(new Error(message), { code: "STORE_FAILED" });
+            throw Object.assign(new Error(message), {
+                code: method === "GET" && response?.status === 404 ? "ENOENT" : "STORE_FAILED",
+            });
         }
         return Buffer.from(await response.arrayBuffer());
     }
@@ -30,13 +32,5 @@ export function s3Store(bucketUrl: string, settings: Settings): Store {
         put: async (key, chunks) => void (await send("PUT", `/${key}`, await buffer(chunks))),
         get: (key) => send("GET", `/${key}`),
         remove: async (key) => void (await send("DELETE", `/${key}`)),
-        async *keys() {
-            for (let after = "", more = true; more;) {
-                const listing = String(await send("GET", `?list-type=2&start-after=${after}`));
-                for (const [, key] of listing.matchAll(/<Key>([\w-]+)<\/Key>/g))
-                    yield (after = key);
-                more = listing.includes("<IsTruncated>true");
-            }
-        },
     };
 }

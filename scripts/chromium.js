@@ -1,0 +1,14 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+/**
+ * CHROMIUM_PATH, else one on the PATH. Undefined leaves Playwright to use its own.
+ * @returns {string | undefined}
+ */
+export function chromiumPath() {
+    const folders = (process.env.PATH ?? "").split(path.delimiter);
+    const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
+    return process.env.CHROMIUM_PATH || onPath.find((file) => existsSync(file));
+}
