@@ -1,8 +1,9 @@
 import { z } from "zod";
+import { MAX_DENIAL_REASONS } from "../loan/denial";
 import { PROGRAMS, PURPOSES } from "../loan/kinds";
 import { LOAN_STATUSES } from "../loan/status";
 import type { RouteTable } from "./contract";
-import { id, instant, pageOf, pageQuery } from "./fields";
+import { amount, amountOrZero, id, instant, pageOf, pageQuery, text } from "./fields";
 
 /** What everyone on a loan may see of it. The figures are null until Submit. */
 export const loanSchema = z.object({
@@ -28,9 +29,15 @@ export const loanSchema = z.object({
     requestedLetters: z.number(),
     createdAt: instant,
     submittedAt: instant.nullable(),
+    estimateSentAt: instant.nullable(),
     updatedAt: instant,
 });
 export type Loan = z.infer<typeof loanSchema>;
+
+export const denialReasons = z
+    .array(text(200, "Give the reason"), "Give the reasons as a list")
+    .min(1, "Give at least one reason")
+    .max(MAX_DENIAL_REASONS, `Give at most ${MAX_DENIAL_REASONS} reasons`);
 
 export const loanRoutes = {
     "POST /loans": {
@@ -45,4 +52,14 @@ export const loanRoutes = {
         response: pageOf(loanSchema),
     },
     "GET /loans/:id": { summary: "One loan", response: loanSchema },
+    "PATCH /loans/:id": {
+        summary: "Officer: move the loan one status on or end it, and set its letter limits",
+        body: z.object({
+            status: z.enum(LOAN_STATUSES, "That is not a status").optional(),
+            reasons: denialReasons.optional().describe("Required with the status `denied`"),
+            letterMaxPrice: amount.nullish(),
+            letterMinDown: amountOrZero.nullish(),
+        }),
+        response: loanSchema,
+    },
 } as const satisfies RouteTable;

@@ -1,3 +1,38 @@
+import { z } from "zod";
+import { MAX_MILESTONES, MILESTONE_STATUSES } from "../loan/milestones";
 import type { RouteTable } from "./contract";
+import { id, instant, pageOf, text } from "./fields";
 
-export const milestoneRoutes = {} as const satisfies RouteTable;
+export const milestoneSchema = z.object({
+    id,
+    loanId: id,
+    name: z.string(),
+    order: z.number(),
+    status: z.enum(MILESTONE_STATUSES),
+    doneAt: instant.nullable(),
+});
+export type Milestone = z.infer<typeof milestoneSchema>;
+
+export const milestoneForm = z.object({ name: text(60, "Name the milestone") });
+
+const place = "Give a place in the list, from 1";
+const order = z.int(place).min(1, place).max(MAX_MILESTONES, place);
+const list = pageOf(milestoneSchema);
+
+export const milestoneRoutes = {
+    "GET /loans/:id/milestones": { summary: "The loan's milestones, in order", response: list },
+    "POST /loans/:id/milestones": {
+        summary: "Officer: add a milestone, before the last one unless `order` says otherwise",
+        body: milestoneForm.extend({ order: order.optional() }),
+        response: list,
+    },
+    "PATCH /loans/:id/milestones/:milestoneId": {
+        summary: "Officer: rename, move, complete or reopen a milestone",
+        body: milestoneForm.extend({ order, done: z.boolean("Give true or false") }).partial(),
+        response: list,
+    },
+    "DELETE /loans/:id/milestones/:milestoneId": {
+        summary: "Officer: remove a milestone",
+        response: list,
+    },
+} as const satisfies RouteTable;

@@ -29,6 +29,11 @@ export function isFinal(status: LoanStatus): boolean {
     return FINAL_STATUSES.includes(status);
 }
 
+export function hasReached(status: LoanStatus, stage: LoanStatus): boolean {
+    const order: readonly LoanStatus[] = STATUS_ORDER;
+    return order.indexOf(status) >= order.indexOf(stage);
+}
+
 /** Where an officer may move a loan: one step on, or out. Only the borrower moves a draft. */
 export function officerMoves(status: LoanStatus): LoanStatus[] {
     if (status === "draft" || isFinal(status)) return [];

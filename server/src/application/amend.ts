@@ -6,6 +6,7 @@ import { finishDraft } from "@mortgage/core/loan/application/problems";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { draftFrom, STEP_KEYS, STEP_NAMES } from "@mortgage/core/loan/application/steps";
 import type { UserTx } from "../http/call";
+import { startEstimateClock } from "../loans/clocks";
 import { recordChange, updateLoan } from "../loans/store";
 import type { LoanRow } from "../loans/tables";
 import { notifyLoan } from "../notifications/notify";
@@ -44,6 +45,7 @@ export async function amend(tx: UserTx, loan: LoanRow, correction: Correction): 
     };
     await writeAmendment(tx, loan.id, amendment);
     await updateLoan(tx, loan, loanTerms(application));
+    await startEstimateClock(tx, loan, application);
     await recordChange(tx, loan.id, `Amended the application: ${STEP_NAMES[step]}`);
     notifyLoan(
         tx,

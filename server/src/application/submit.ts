@@ -9,8 +9,10 @@ import { loanFigures } from "@mortgage/core/loan/application/summary";
 import { type Day, dayOf } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
 import type { UserTx } from "../http/call";
+import { startEstimateClock } from "../loans/clocks";
 import { recordChange, updateLoan } from "../loans/store";
 import type { LoanRow } from "../loans/tables";
+import { startMilestones } from "../milestones/store";
 import { accessChanged, notifyLoan } from "../notifications/notify";
 import { flag } from "../platform/database/types";
 import { Refusal } from "../platform/errors";
@@ -80,6 +82,8 @@ export async function submit(tx: UserTx, loan: LoanRow, reviewed?: number[]): Pr
         submittedAt,
         agentConsent: flag(agentId),
     });
+    await startMilestones(tx, loan);
+    await startEstimateClock(tx, loan, application);
     await recordChange(tx, loan.id, "Signed and submitted the application");
     if (agentId) accessChanged(tx, agentId);
     const title = `${loan.borrowerName} submitted an application`;

@@ -1,8 +1,10 @@
-import { openLoan, visibleTo } from "../access";
+import { toCents } from "@mortgage/core/finance/money";
+import { openLoan, openLoanToChange, visibleTo } from "../access";
 import type { Area } from "../http/call";
 import { mapPage, newestFirst } from "../platform/database/paging";
+import { moveLoan } from "./moves";
 import { startDraft } from "./start";
-import { presentLoan } from "./store";
+import { presentLoan, updateLoan } from "./store";
 
 export const loansArea: Area = {
     routes(api) {
@@ -16,5 +18,14 @@ export const loansArea: Area = {
         api.on("GET /loans/:id", async (ctx, { params }) =>
             presentLoan(await openLoan(ctx, params.id, "follow")),
         );
+
+        api.on("PATCH /loans/:id", async (tx, { params, body }) => {
+            const loan = await openLoanToChange(tx, params.id, "manage");
+            const { status = loan.status, reasons, ...limits } = body;
+            for (const [name, dollars] of Object.entries(limits))
+                await updateLoan(tx, loan, { [`${name}Cents`]: dollars && toCents(dollars) });
+            if (status !== loan.status) await moveLoan(tx, loan, status, reasons);
+            return presentLoan(loan);
+        });
     },
 };

@@ -3,7 +3,7 @@ import { lockUser } from "../accounts/users";
 import type { UserTx } from "../http/call";
 import { conflict } from "../platform/errors";
 import { newId } from "../platform/ids";
-import { openLoanOf, recordChange } from "./store";
+import { openLoanOf, recordChange, searchable } from "./store";
 import type { LoanRow } from "./tables";
 
 export async function startDraft(tx: UserTx): Promise<LoanRow> {
@@ -18,6 +18,7 @@ export async function startDraft(tx: UserTx): Promise<LoanRow> {
         id: newId(),
         borrowerId: borrower.id,
         borrowerName: borrower.name,
+        searchName: searchable(borrower.name),
         agentId: borrower.agentId,
         agentConsent: 0,
         officerId: officer.id,
@@ -36,6 +37,9 @@ export async function startDraft(tx: UserTx): Promise<LoanRow> {
         requestedLetters: 0,
         createdAt: tx.now(),
         submittedAt: null,
+        estimateClockAt: null,
+        estimateSentAt: null,
+        withdrawalAskedAt: null,
         updatedAt: tx.now(),
     };
     await tx.db.insertInto("loans").values(loan).execute();

@@ -31,6 +31,14 @@ export function openLoanOf(db: Db, borrowerId: string): Promise<LoanRow | undefi
         .executeTakeFirst();
 }
 
+/** A name without case, accents or punctuation, so that "obrien" finds O’Brien. */
+export function searchable(name: string): string {
+    return name
+        .normalize("NFKD")
+        .toLowerCase()
+        .replace(/[^\p{L}\p{N}\s]/gu, "");
+}
+
 /** Stores the changes and applies them to `loan` too, so that every holder of the row sees them. */
 export async function updateLoan(
     tx: Tx,
@@ -38,6 +46,7 @@ export async function updateLoan(
     changes: Partial<LoanRow>,
 ): Promise<LoanRow> {
     const stamped = { ...changes, updatedAt: tx.now() };
+    if (changes.borrowerName !== undefined) stamped.searchName = searchable(changes.borrowerName);
     await tx.db.updateTable("loans").set(stamped).where("id", "=", loan.id).execute();
     return Object.assign(loan, stamped);
 }

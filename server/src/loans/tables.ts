@@ -8,6 +8,8 @@ export interface LoanRow {
     id: string;
     borrowerId: string;
     borrowerName: string;
+    /** The borrower's name as searches compare it. `updateLoan` keeps it. */
+    searchName: string;
     agentId: string | null;
     agentConsent: Flag;
     officerId: string;
@@ -27,6 +29,10 @@ export interface LoanRow {
     requestedLetters: number;
     createdAt: string;
     submittedAt: string | null;
+    /** When the application first named a property, which starts the Loan Estimate's clock. */
+    estimateClockAt: string | null;
+    estimateSentAt: string | null;
+    withdrawalAskedAt: string | null;
     updatedAt: string;
 }
 
@@ -34,6 +40,7 @@ declare module "../platform/database/types" {
     interface Tables {
         loans: LoanRow;
         history: { id: string; loanId: string; actorId: string | null; sealed: string; at: string };
+        denials: { loanId: string; sealed: string; at: string };
     }
 }
 
@@ -43,6 +50,7 @@ export async function createLoanTables({ schema }: Db): Promise<void> {
         .addColumn("id", "text", (c) => c.primaryKey())
         .addColumn("borrowerId", "text", (c) => c.notNull().references("users.id"))
         .addColumn("borrowerName", "text", (c) => c.notNull())
+        .addColumn("searchName", "text", (c) => c.notNull())
         .addColumn("agentId", "text", (c) => c.references("users.id"))
         .addColumn("agentConsent", "integer", (c) => c.notNull())
         .addColumn("officerId", "text", (c) => c.notNull().references("users.id"))
@@ -61,6 +69,9 @@ export async function createLoanTables({ schema }: Db): Promise<void> {
         .addColumn("requestedLetters", "integer", (c) => c.notNull())
         .addColumn("createdAt", "text", (c) => c.notNull())
         .addColumn("submittedAt", "text")
+        .addColumn("estimateClockAt", "text")
+        .addColumn("estimateSentAt", "text")
+        .addColumn("withdrawalAskedAt", "text")
         .addColumn("updatedAt", "text", (c) => c.notNull())
         .execute();
     for (const person of ["borrowerId", "agentId", "officerId"]) {
@@ -87,4 +98,12 @@ export async function createLoanTables({ schema }: Db): Promise<void> {
         .addColumn("at", "text", (c) => c.notNull())
         .execute();
     await schema.createIndex("historyByLoan").on("history").columns(["loanId", "id"]).execute();
+    await schema
+        .createTable("denials")
+        .addColumn("loanId", "text", (c) =>
+            c.primaryKey().references("loans.id").onDelete("cascade"),
+        )
+        .addColumn("sealed", "text", (c) => c.notNull())
+        .addColumn("at", "text", (c) => c.notNull())
+        .execute();
 }

@@ -1,3 +1,35 @@
+import type { LoanStatus } from "@mortgage/core/loan/status";
 import type { Db } from "../platform/database/types";
 
-export async function createMilestoneTables(_db: Db): Promise<void> {}
+export interface MilestoneRow {
+    id: string;
+    loanId: string;
+    name: string;
+    position: number;
+    /** The status that completes it. Those that the officer adds wait for them, or for closing. */
+    doneBy: LoanStatus;
+    doneAt: string | null;
+}
+
+declare module "../platform/database/types" {
+    interface Tables {
+        milestones: MilestoneRow;
+    }
+}
+
+export async function createMilestoneTables({ schema }: Db): Promise<void> {
+    await schema
+        .createTable("milestones")
+        .addColumn("id", "text", (c) => c.primaryKey())
+        .addColumn("loanId", "text", (c) => c.notNull().references("loans.id").onDelete("cascade"))
+        .addColumn("name", "text", (c) => c.notNull())
+        .addColumn("position", "integer", (c) => c.notNull())
+        .addColumn("doneBy", "text", (c) => c.notNull())
+        .addColumn("doneAt", "text")
+        .execute();
+    await schema
+        .createIndex("milestonesByLoan")
+        .on("milestones")
+        .columns(["loanId", "position"])
+        .execute();
+}
