@@ -1,0 +1,38 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { type ReactElement, useEffect } from "react";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { ConfirmHost } from "@/components/confirm";
+import { CrashGuard } from "@/components/CrashGuard";
+import { ToastHost } from "@/components/toast";
+import { startData } from "@/data/account";
+import { queryClient } from "@/data/cache";
+import { loadThemeChoice, useThemeChoice } from "@/data/preferences";
+import { DeviceRoot } from "@/device/DeviceRoot";
+import { Root } from "@/navigation/Root";
+import { AppTheme } from "@/theme/AppTheme";
+
+export default function App(): ReactElement | null {
+    const themeChoice = useThemeChoice();
+
+    useEffect(() => {
+        void loadThemeChoice();
+        void startData();
+    }, []);
+
+    if (!themeChoice) return null;
+    return (
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <QueryClientProvider client={queryClient}>
+                <AppTheme choice={themeChoice}>
+                    <DeviceRoot>
+                        <CrashGuard>
+                            <Root />
+                        </CrashGuard>
+                    </DeviceRoot>
+                    <ToastHost />
+                    <ConfirmHost />
+                </AppTheme>
+            </QueryClientProvider>
+        </SafeAreaProvider>
+    );
+}

@@ -1,0 +1,17 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta
+            name="viewport"
+            content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+        />
+        <meta name="color-scheme" content="light dark" />
+        <title>%WEB_TITLE%</title>
+        <link rel="stylesheet" href="/app/page.css" />
+    </head>
+    <body>
+        <noscript>This app needs JavaScript.</noscript>
+        <div id="root"></div>
+    </body>
+</html>

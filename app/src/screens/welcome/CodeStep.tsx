@@ -1,0 +1,71 @@
+import { signInCode } from "@mortgage/core/api/accounts";
+import MailCheck from "lucide-react-native/icons/mail-check";
+import type { ReactElement } from "react";
+import { z } from "zod";
+import { Button } from "@/components/Button";
+import { FormError, TextField, useTypedForm } from "@/components/form";
+import { ListCard } from "@/components/ListCard";
+import { toast } from "@/components/toast";
+import { signIn } from "@/data/account";
+import { request } from "@/data/client";
+import { useAction } from "@/data/mutations";
+import { StepScreen } from "./StepScreen";
+
+const schema = z.object({ code: signInCode });
+
+interface CodeStepProps {
+    email: string;
+    onBack: () => void;
+    /** The code is right, and the address has no account yet. */
+    onNewAccount: (code: string) => void;
+}
+
+export function CodeStep({ email, onBack, onNewAccount }: CodeStepProps): ReactElement {
+    const form = useTypedForm(schema, { code: "" });
+    const verify = useAction(
+        async (code: string) =>
+            signIn(await request("POST /auth/verify", { body: { email, code } })),
+        {
+            onError(error, code) {
+                if (error.code === "profile_required") onNewAccount(code);
+                else form.showError(error);
+            },
+        },
+    );
+    const resend = useAction(() => request("POST /auth/code", { body: { email } }), {
+        onError: form.showError,
+        onSuccess() {
+            form.reset();
+            toast("A new code is on its way");
+        },
+    });
+    const submit = form.submit(({ code }) => verify.run(code));
+
+    return (
+        <StepScreen
+            title="Check your e-mail"
+            onBack={onBack}
+            footer={<Button label="Continue" busy={verify.pending} onPress={submit} />}
+        >
+            <ListCard icon={MailCheck} title="We sent a code to" detail={email} />
+            <TextField
+                form={form}
+                name="code"
+                label="Six-digit code"
+                hint="It works for ten minutes. If it hasn't come, look in your junk folder."
+                big
+                autoFocus
+                inputMode="numeric"
+                autoComplete="one-time-code"
+                onDone={submit}
+            />
+            <FormError form={form} />
+            <Button
+                kind="text"
+                label="Send a new code"
+                busy={resend.pending}
+                onPress={() => resend.run()}
+            />
+        </StepScreen>
+    );
+}

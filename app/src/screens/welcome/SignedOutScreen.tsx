@@ -1,0 +1,17 @@
+import type { ReactElement } from "react";
+import { useSession } from "@/data/session";
+import { useOpenedLink } from "@/device/links";
+import { SetupScreen } from "./SetupScreen";
+import { UnreadableScreen } from "./UnreadableScreen";
+import { WelcomeScreen } from "./WelcomeScreen";
+
+export default function SignedOutScreen(): ReactElement {
+    const status = useSession((session) => session.status);
+    const url = useOpenedLink((link) => link.url) ?? "";
+    const setupToken = /\/setup\/?\?(?:.*&)?token=([\w-]+)/.exec(url)?.[1];
+    const inviteCode = /\/invite\/([\w-]+)/.exec(url)?.[1];
+
+    if (status === "unreadable") return <UnreadableScreen />;
+    if (setupToken) return <SetupScreen token={setupToken} />;
+    return <WelcomeScreen linkedCode={inviteCode} />;
+}

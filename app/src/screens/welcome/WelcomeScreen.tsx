@@ -1,0 +1,37 @@
+import { type ReactElement, useState } from "react";
+import { useSession } from "@/data/session";
+import { CodeStep } from "./CodeStep";
+import { EmailStep } from "./EmailStep";
+import { ProfileStep } from "./ProfileStep";
+
+type Step =
+    | { name: "email"; email: string }
+    | { name: "code"; email: string }
+    | { name: "profile"; email: string; code: string };
+
+export function WelcomeScreen({ linkedCode }: { linkedCode?: string }): ReactElement {
+    const expiredEmail = useSession((session) => session.expiredEmail);
+    const [step, setStep] = useState<Step>({ name: "email", email: expiredEmail ?? "" });
+    const startOver = (): void => setStep({ name: "email", email: step.email });
+
+    if (step.name === "profile") {
+        return <ProfileStep {...step} linkedCode={linkedCode} onBack={startOver} />;
+    }
+    if (step.name === "code") {
+        return (
+            <CodeStep
+                email={step.email}
+                onBack={startOver}
+                onNewAccount={(code) => setStep({ name: "profile", email: step.email, code })}
+            />
+        );
+    }
+    return (
+        <EmailStep
+            initialEmail={step.email}
+            expired={expiredEmail !== null}
+            linkedCode={linkedCode}
+            onCodeSent={(email) => setStep({ name: "code", email })}
+        />
+    );
+}
