@@ -1,3 +1,104 @@
+import { z } from "zod";
+import { INVITE_CODE_LENGTH, INVITE_KINDS, readInviteCode } from "../loan/invites";
+import { ROLES } from "../loan/kinds";
+import { contactSchema, userSchema } from "./accounts";
 import type { RouteTable } from "./contract";
+import { done, id, instant, optionalText, pageOf, pageQuery } from "./fields";
+import { loanSchema } from "./loans";
 
-export const partnerRoutes = {} as const satisfies RouteTable;
+export const inviteCode = z
+    .string("Enter the code")
+    .overwrite(readInviteCode)
+    .length(INVITE_CODE_LENGTH, `A code has ${INVITE_CODE_LENGTH} letters and digits`);
+
+export const inviteeName = optionalText(120).nullish();
+
+export const inviteSchema = z.object({
+    code: z.string(),
+    kind: z.enum(INVITE_KINDS),
+    fromUserId: id,
+    /** Whom it is meant for: a reminder that only its maker sees. */
+    name: z.string().nullable(),
+    link: z.string(),
+    expiresAt: instant,
+    usedBy: id.nullable(),
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+export const PARTNERSHIP_STATUSES = ["pending", "active", "ended"] as const;
+
+export const partnershipSchema = z.object({
+    id,
+    agentId: id,
+    officerId: id,
+    status: z.enum(PARTNERSHIP_STATUSES),
+    createdAt: instant,
+    /** The other of the two. */
+    partner: contactSchema,
+});
+export type Partnership = z.infer<typeof partnershipSchema>;
+
+export const clientSchema = z.object({
+    id,
+    name: z.string(),
+    /** Null until the client has both applied and consented. Which is missing stays private. */
+    loan: loanSchema.nullable(),
+});
+export type Client = z.infer<typeof clientSchema>;
+
+export const partnerRoutes = {
+    "POST /invites": {
+        summary: "Make a code that works once, for 14 days",
+        body: z.object({ kind: z.enum(INVITE_KINDS), name: inviteeName }),
+        response: inviteSchema,
+    },
+    "GET /invites": {
+        summary: "The user's codes that can still be used, newest first",
+        query: pageQuery,
+        response: pageOf(inviteSchema),
+    },
+    "GET /invites/:code": {
+        summary: "Who sent a code, and the role that may use it",
+        access: "public",
+        response: z.object({
+            kind: z.enum(INVITE_KINDS),
+            fromName: z.string(),
+            fromRole: z.enum(ROLES),
+            role: z.enum(["borrower", "agent"]).nullable(),
+        }),
+    },
+    "DELETE /invites/:code": { summary: "Cancel one's own unused code", response: done },
+    "POST /invites/:code/redeem": {
+        summary: "Use a code: a borrower is linked to its sender, an agent asks to be a partner",
+        response: z.object({ kind: z.enum(INVITE_KINDS), fromName: z.string(), user: userSchema }),
+    },
+    "GET /partnerships": {
+        summary: "The user's pending and active partnerships, newest first",
+        access: ["agent", "officer"],
+        query: pageQuery.extend({ status: z.enum(PARTNERSHIP_STATUSES).optional() }),
+        response: pageOf(partnershipSchema),
+    },
+    "PATCH /partnerships/:id": {
+        summary: "The officer accepts with `active`. Either declines or ends it with `ended`.",
+        access: ["agent", "officer"],
+        body: z.object({ status: z.enum(["active", "ended"]) }),
+        response: partnershipSchema,
+    },
+    "GET /clients": {
+        summary: "The agent's clients, newest first, each with the latest loan that they share",
+        access: ["agent"],
+        query: pageQuery,
+        response: pageOf(clientSchema),
+    },
+    "PUT /loans/:id/consent": {
+        summary: "Borrower: share a submitted loan with the agent, or stop",
+        body: z.object({ consent: z.boolean() }),
+        response: loanSchema,
+    },
+    "DELETE /me/agent": {
+        summary:
+            "Remove the agent, who loses every loan. To change agent, redeem the new one's code.",
+        access: ["borrower"],
+        response: userSchema,
+    },
+} as const satisfies RouteTable;

@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE } from "@mortgage/core/time/days";
 import type { Api } from "../http/call";
+import { findInvite, redeemInvite } from "../partners/invites";
 import { countAttempt, refundAttempt, type AttemptLimit } from "../platform/attempts";
 import { Refusal } from "../platform/errors";
 import { claimFact } from "../platform/facts";
@@ -31,7 +32,7 @@ export function signInRoutes(api: Api): void {
     });
 
     api.staged("POST /auth/verify", async (ctx, { body, request, commit }) => {
-        const { email, code, password = "", role, name } = body;
+        const { email, code, password = "", role, name, inviteCode } = body;
         await countAttempt(ctx, FAILURES_FROM_ADDRESS, request.ip);
         const known = await userByEmail(ctx.db, email);
         if (code) await checkCode(ctx, email, code);
@@ -43,6 +44,7 @@ export function signInRoutes(api: Api): void {
         await refundAttempt(ctx, FAILURES_FROM_ADDRESS, request.ip);
         if (known?.removedAt)
             throw new Refusal(403, "account_removed", "This account has been removed.");
+        const invite = inviteCode && (await findInvite(ctx, inviteCode, email));
 
         return commit(async (tx) => {
             if (code) await spendCode(tx, email, code);
@@ -56,7 +58,8 @@ export function signInRoutes(api: Api): void {
                     "profile_required",
                     "Tell us whether you are a borrower or an agent.",
                 );
-            return startSession(tx, user, code ? "code" : "password");
+            const linked = invite ? await redeemInvite(tx, user.id, invite) : user;
+            return startSession(tx, linked, code ? "code" : "password");
         });
     });
 

@@ -1,0 +1,95 @@
+import { formatDollars, toCents } from "../finance/money";
+import { formatDay, shiftDay, type Day } from "../time/days";
+import { isFinal, STATUS_NAMES, type LoanStatus } from "./status";
+
+export const LETTER_STATUSES = ["requested", "issued", "declined"] as const;
+export type LetterStatus = (typeof LETTER_STATUSES)[number];
+
+/** What a letter is worth today. The last three are the states of an issued one. */
+export const LETTER_STANDINGS = ["requested", "declined", "valid", "expired", "void"] as const;
+export type LetterStanding = (typeof LETTER_STANDINGS)[number];
+
+export const DEFAULT_LETTER_DAYS = 90;
+export const MAX_LETTER_DAYS = 180;
+
+/** Dollars. */
+export interface Offer {
+    price: number;
+    downPayment: number;
+}
+
+/** Dollars. With no `maxPrice` nothing is instant; with no `minDown` there is no minimum. */
+export interface LetterLimits {
+    maxPrice: number | null;
+    minDown: number | null;
+    /** How long letters last, and the limits with them. */
+    days: number;
+    /** The last day on which the limits hold. */
+    expiresOn: Day | null;
+}
+
+export type LetterOutcome =
+    | { kind: "instant"; expiresOn: Day }
+    | { kind: "officer"; reason: string }
+    | { kind: "refused"; reason: string };
+
+/** Why a loan in this status can have no new letter, if it can't. */
+export function whyNoLetters(status: LoanStatus): string | undefined {
+    if (status === "draft") return "Submit the application first. Then you can ask for letters.";
+    if (!isFinal(status)) return undefined;
+    return `This loan is ${STATUS_NAMES[status].toLowerCase()}, so it gets no more letters.`;
+}
+
+/** Why every request waits for the officer today, whatever its figures. */
+export function whyNotInstant(
+    status: LoanStatus,
+    { maxPrice, expiresOn }: LetterLimits,
+    today: Day,
+): string | undefined {
+    if (status === "submitted") return "The loan isn't in processing yet.";
+    if (maxPrice === null || expiresOn === null) return "No limits for instant letters are set.";
+    return today > expiresOn ? `The limits lapsed on ${formatDay(expiresOn)}.` : undefined;
+}
+
+/** The limit that an offer breaks, if any. */
+export function brokenLimit(
+    { price, downPayment }: Offer,
+    { maxPrice, minDown }: Pick<LetterLimits, "maxPrice" | "minDown">,
+): string | undefined {
+    if (maxPrice !== null && toCents(price) > toCents(maxPrice)) {
+        return `The price is above the approved ${formatDollars(maxPrice)}.`;
+    }
+    if (minDown !== null && toCents(downPayment) < toCents(minDown)) {
+        return `The down payment is below the approved ${formatDollars(minDown)}.`;
+    }
+    return undefined;
+}
+
+/** What becomes of a request. The sheet shows it while typing, and the server acts on it. */
+export function letterOutcome(
+    status: LoanStatus,
+    limits: LetterLimits,
+    offer: Offer,
+    today: Day,
+): LetterOutcome {
+    const refusal = whyNoLetters(status);
+    if (refusal) return { kind: "refused", reason: refusal };
+    const reason = whyNotInstant(status, limits, today) ?? brokenLimit(offer, limits);
+    if (reason) return { kind: "officer", reason };
+    const [expiresOn] = [shiftDay(today, limits.days), limits.expiresOn!].sort();
+    return { kind: "instant", expiresOn };
+}
+
+/** A letter is good through the whole of its last day. */
+export function letterStanding(
+    letter: { status: LetterStatus; expiresOn: Day | null; voidedAt: string | null },
+    today: Day,
+): LetterStanding {
+    if (letter.status !== "issued") return letter.status;
+    if (letter.voidedAt) return "void";
+    return today > letter.expiresOn! ? "expired" : "valid";
+}
+
+export function describeOffer({ price, downPayment }: Offer): string {
+    return `${formatDollars(price)} with ${formatDollars(downPayment)} down`;
+}

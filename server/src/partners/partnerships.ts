@@ -1,0 +1,140 @@
+import type { Partnership } from "@mortgage/core/api/partners";
+import type { UserRow } from "../accounts/tables";
+import { lockUser, updateUser } from "../accounts/users";
+import type { Api, Ctx, UserTx } from "../http/call";
+import { notify } from "../notifications/notify";
+import { newestFirst } from "../platform/database/paging";
+import { conflict, forbidden, notFound } from "../platform/errors";
+import { newId } from "../platform/ids";
+import type { Tx } from "../platform/services";
+import type { PartnershipRow } from "./tables";
+
+/** The column of a partnership that names this user. */
+export function sideOf(user: UserRow): "agentId" | "officerId" {
+    return user.role === "agent" ? "agentId" : "officerId";
+}
+
+function otherOf(user: UserRow, row: PartnershipRow): string {
+    return user.role === "agent" ? row.officerId : row.agentId;
+}
+
+async function withPartners({ db, user }: Ctx, rows: PartnershipRow[]): Promise<Partnership[]> {
+    if (rows.length === 0) return [];
+    const ids = rows.map((row) => otherOf(user, row));
+    const partners = await db.selectFrom("users").selectAll().where("id", "in", ids).execute();
+    return rows.map((row, at) => ({ ...row, partner: partners.find(({ id }) => id === ids[at])! }));
+}
+
+/** Call with the agent locked. */
+export async function requestPartnership(tx: Tx, agent: UserRow, officer: UserRow): Promise<void> {
+    const standing = await tx.db
+        .selectFrom("partnerships")
+        .select("status")
+        .where("agentId", "=", agent.id)
+        .where("officerId", "=", officer.id)
+        .where("status", "!=", "ended")
+        .executeTakeFirst();
+    if (standing) {
+        throw conflict(
+            "invite_not_needed",
+            standing.status === "active"
+                ? `You are already partners with ${officer.name}.`
+                : `Your request is already with ${officer.name}.`,
+        );
+    }
+    const id = newId();
+    await tx.db
+        .insertInto("partnerships")
+        .values({
+            id,
+            agentId: agent.id,
+            officerId: officer.id,
+            status: "pending",
+            createdAt: tx.now(),
+        })
+        .execute();
+    notify(tx, [officer.id], {
+        type: "partner",
+        refId: id,
+        title: "An agent asks to be your partner",
+        body: `Accept or decline ${agent.name} in Partners.`,
+    });
+}
+
+/** Loans that the two already share are untouched: only the borrower decides who sees those. */
+export async function endPartnership(tx: Tx, row: PartnershipRow, by: UserRow): Promise<void> {
+    await tx.db
+        .updateTable("partnerships")
+        .set({ status: "ended" })
+        .where("id", "=", row.id)
+        .execute();
+    if (row.status === "active") await updateUser(tx, row.agentId, { officerId: null });
+    const how = by.role === "agent" ? "withdrawn" : "declined";
+    notify(tx, [otherOf(by, row)], {
+        type: "partner",
+        refId: row.id,
+        ...(row.status === "active"
+            ? { title: "Partnership ended", body: `You are no longer partners with ${by.name}.` }
+            : { title: `Partner request ${how}`, body: `It was ${how} by ${by.name}.` }),
+    });
+}
+
+/** An agent has one partner at a time, so accepting ends the one before. */
+async function accept(tx: UserTx, row: PartnershipRow, agent: UserRow): Promise<void> {
+    if (tx.user.role !== "officer") throw forbidden("Only the loan officer can accept.");
+    const earlier = await tx.db
+        .selectFrom("partnerships")
+        .selectAll()
+        .where("agentId", "=", agent.id)
+        .where("status", "=", "active")
+        .executeTakeFirst();
+    if (earlier) await endPartnership(tx, earlier, agent);
+    await tx.db
+        .updateTable("partnerships")
+        .set({ status: "active" })
+        .where("id", "=", row.id)
+        .execute();
+    await updateUser(tx, agent.id, { officerId: row.officerId });
+    notify(tx, [agent.id], {
+        type: "partner",
+        refId: row.id,
+        title: "Partner request accepted",
+        body: `Clients whom you invite now go to ${tx.user.name}.`,
+    });
+}
+
+async function ownPartnership({ db, user }: Ctx, id: string): Promise<PartnershipRow> {
+    const row = await db
+        .selectFrom("partnerships")
+        .selectAll()
+        .where("id", "=", id)
+        .where(sideOf(user), "=", user.id)
+        .executeTakeFirst();
+    if (!row) throw notFound("partnership");
+    return row;
+}
+
+export function partnershipRoutes(api: Api): void {
+    api.on("GET /partnerships", async (ctx, { query }) => {
+        const own = ctx.db
+            .selectFrom("partnerships")
+            .selectAll()
+            .where(sideOf(ctx.user), "=", ctx.user.id)
+            .where("status", "in", query.status ? [query.status] : ["pending", "active"]);
+        const page = await newestFirst(own, "id", query.cursor);
+        return { ...page, items: await withPartners(ctx, page.items) };
+    });
+
+    api.on("PATCH /partnerships/:id", async (tx, { params, body: { status } }) => {
+        const agent = await lockUser(tx, (await ownPartnership(tx, params.id)).agentId);
+        const row = await ownPartnership(tx, params.id);
+        if (row.status !== status) {
+            if (row.status === "ended") {
+                throw conflict("partnership_ended", "That request is no longer open.");
+            }
+            if (status === "active") await accept(tx, row, agent);
+            else await endPartnership(tx, row, tx.user);
+        }
+        return (await withPartners(tx, [{ ...row, status }]))[0];
+    });
+}
