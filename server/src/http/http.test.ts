@@ -1,0 +1,82 @@
+import { expect, test } from "vitest";
+import { serverForFile, startServer } from "../../test/server";
+import { Caller } from "../demo/caller";
+
+const server = await serverForFile();
+const JSON_TYPE = { "content-type": "application/json" };
+
+test.each([
+    ["cut-off JSON", JSON_TYPE, '{"email":', 400],
+    ["a list", JSON_TYPE, "[]", 400],
+    ["nothing", JSON_TYPE, "", 400],
+    ["a prototype", JSON_TYPE, '{"__proto__":{"a":1}}', 400],
+    ["a NUL", JSON_TYPE, '{"email":"a@example.com","x":"\\u0000"}', 400],
+    [
+        "deep nesting",
+        JSON_TYPE,
+        `{"email":"a@example.com","x":${"[".repeat(100_000)}${"]".repeat(100_000)}}`,
+        400,
+    ],
+    ["too many bytes", JSON_TYPE, JSON.stringify({ email: "a".repeat(300_000) }), 413],
+    ["a web form", { "content-type": "application/x-www-form-urlencoded" }, "email=a", 415],
+])("%s is refused with a message", async (_, headers, payload, status) => {
+    const reply = await server.app.inject({ method: "POST", url: "/auth/code", headers, payload });
+    expect(reply.statusCode).toBe(status);
+    expect(reply.json()).toMatchObject({
+        code: expect.any(String),
+        message: expect.stringMatching(/^[A-Z]\w+:? /),
+    });
+});
+
+test.each(["/nowhere", "/loans/%E0%A4%A", `/loans/${"a".repeat(500)}`])(
+    "the address %.20s gets an error in the usual shape",
+    async (url) => {
+        const reply = await server.app.inject(url);
+        expect(Math.floor(reply.statusCode / 100)).toBe(4);
+        expect(Object.keys(reply.json())).toEqual(["code", "message"]);
+    },
+);
+
+test("a repeated Idempotency-Key returns the first result, also in a race, and is one user's alone", async () => {
+    const [one, other] = [await server.person("agent"), await server.person("agent")];
+    const invite = (who) =>
+        who.call("POST /invites", {
+            body: { kind: "client" },
+            headers: { "idempotency-key": "k" },
+        });
+    const replies = await Promise.all([invite(one), invite(one), invite(one)]);
+    expect(new Set([...replies, await invite(one)].map(({ code }) => code)).size).toBe(1);
+    expect((await invite(other)).code).not.toBe(replies[0].code);
+});
+
+test("replies are never cached and carry a request id and the content policy", async () => {
+    const { headers } = await (await server.person("borrower")).attempt("GET /me");
+    expect(headers).toMatchObject({
+        "cache-control": "no-store",
+        "x-request-id": expect.stringMatching(/^[\w-]{36}$/),
+        "content-security-policy": expect.stringContaining("script-src 'self';"),
+    });
+});
+
+test("each user has their own allowance of requests", async () => {
+    const limited = await startServer({ RATE_LIMIT: "500" });
+    const [eager, calm] = [await limited.person("agent"), await limited.person("agent")];
+    const replies = await Promise.all(Array.from({ length: 501 }, () => eager.attempt("GET /me")));
+    expect(replies.filter((reply) => reply.statusCode === 429)).toHaveLength(1);
+    expect((await calm.attempt("GET /me")).statusCode).toBe(200);
+    await limited.close();
+});
+
+test("behind a proxy, HSTS is sent and what reached the proxy in plain is refused", async () => {
+    const proxied = await startServer({
+        TRUST_PROXY: "true",
+        PUBLIC_URL: "https://loans.example.com",
+    });
+    const via = (protocol: string) =>
+        new Caller(proxied.app).attempt("GET /lender", {
+            headers: { "x-forwarded-for": "192.0.2.7", "x-forwarded-proto": protocol },
+        });
+    expect((await via("https")).headers["strict-transport-security"]).toContain("max-age=");
+    expect((await via("http")).json().code).toBe("plain_http");
+    await proxied.close();
+});
