@@ -29,7 +29,7 @@ test.each([
 });
 
 test.each(["/nowhere", "/loans/%E0%A4%A", `/loans/${"a".repeat(500)}`])(
-    "the address %.20s gets an error in the usual shape",
+    "odd address %# gets an error in the usual shape",
     async (url) => {
         const reply = await server.app.inject(url);
         expect(Math.floor(reply.statusCode / 100)).toBe(4);
