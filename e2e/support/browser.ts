@@ -1,16 +1,7 @@
-import { existsSync } from "node:fs";
 import path from "node:path";
 import type { BrowserContextOptions, LaunchOptions, Page } from "@playwright/test";
 import { buildSync } from "esbuild";
-
-const NAMES = ["chromium", "chromium-browser", "google-chrome"];
-
-/** CHROMIUM_PATH, else one on the PATH. Undefined leaves Playwright to use its own. */
-export function chromiumPath(): string | undefined {
-    const folders = (process.env.PATH ?? "").split(path.delimiter);
-    const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
-    return process.env.CHROMIUM_PATH || onPath.find((file) => existsSync(file));
-}
+import { chromiumPath } from "../../scripts/chromium.js";
 
 /** The camera shows a test pattern, or the `.y4m` or `.mjpeg` file given. */
 export function launchOptions(cameraFile?: string): LaunchOptions {

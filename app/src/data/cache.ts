@@ -53,6 +53,10 @@ export function keyOf(route: RouteKey, parts: KeyParts = {}): QueryKey {
     return [...start, route, parts.params ?? {}, parts.query ?? {}];
 }
 
+export function pagedKeyOf(route: RouteKey, parts?: KeyParts): QueryKey {
+    return [...keyOf(route, parts), "pages"];
+}
+
 /** Puts a reply where `useApiQuery` of the same route finds it. */
 export function setCached<Key extends RouteKey>(
     route: Key,

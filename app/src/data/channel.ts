@@ -26,26 +26,37 @@ export function useUnreadCount(): number {
     return useUnread(({ count }) => count);
 }
 
+/** After something was marked as read, of which a held poll is not told. */
+export async function refreshUnreadCount(): Promise<void> {
+    void refresh("GET /notifications/inbox");
+    useUnread.setState({ count: (await request("GET /notifications")).unread });
+}
+
 /** Marks these, or those about `refId`, or all as read. */
 export async function markNotificationsRead(
     which: { ids?: string[]; refId?: string } = {},
 ): Promise<void> {
     await request("POST /notifications/read", { body: which });
-    void refresh("GET /notifications/inbox");
-    useUnread.setState({ count: (await request("GET /notifications")).unread });
+    await refreshUnreadCount();
 }
 
 function refreshFor(events: Notification[]): void {
     const loans = new Set<string | null>();
+    const threads = new Set<unknown>();
     const topics = new Set(["notifications"]);
     for (const { type, loanId } of events) {
         if (type === "news") topics.add("news");
-        else if (type === "message") topics.add("threads");
+        else if (type === "message") threads.add(loanId);
         else if (type === "listing") topics.add("listings").add("saved-searches");
         else loans.add(loanId);
     }
     if (loans.size > 0) void refreshLoan(loans.size === 1 ? [...loans][0] : null);
-    void refreshWhere(([topic]) => topics.has(topic as string));
+    if (threads.size > 0) topics.add("threads");
+    void refreshWhere(
+        ([topic, loanId, route]) =>
+            topics.has(topic as string) ||
+            (threads.has(loanId) && route === "GET /loans/:id/messages"),
+    );
 }
 
 async function checkAccess(accessVersion: number): Promise<void> {

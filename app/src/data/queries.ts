@@ -9,7 +9,7 @@ import {
     type UseQueryResult,
 } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { type KeyParts, keyOf } from "./cache";
+import { type KeyParts, keyOf, pagedKeyOf } from "./cache";
 import { type Input, type Reply, send, type Trailing } from "./client";
 
 interface QueryChoices {
@@ -60,7 +60,7 @@ export function usePagedQuery<Key extends RouteKey>(
     const options = (given ?? {}) as KeyParts & QueryChoices;
     const result = useInfiniteQuery({
         ...sharedOptions(options),
-        queryKey: [...keyOf(route, options), "pages"],
+        queryKey: pagedKeyOf(route, options),
         queryFn: ({ signal, pageParam: cursor }) => {
             const query = { ...options.query, cursor: cursor ?? undefined };
             return send(route, { ...options, query, signal }) as Promise<PageOf<Key>>;

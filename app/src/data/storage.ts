@@ -7,19 +7,22 @@ import { STORED_VERSIONS, type StoredKey, type StoredName } from "./storageKeys"
 export const SAVE_FAILED = "This phone couldn't save your latest changes. Free up some space.";
 export const READ_FAILED = "This phone couldn't open what the app saved on it.";
 
-const useFailedSaves = create<{ records: string[] }>(() => ({ records: [] }));
+const RETRY_MS = 5000;
+
+const useFailedSaves = create<{ count: number }>(() => ({ count: 0 }));
+const retries = new Map<string, ReturnType<typeof setTimeout>>();
 
 /** A message for as long as some change is in memory only. */
 export function useSaveProblem(): string | null {
-    return useFailedSaves(({ records }) => (records.length > 0 ? SAVE_FAILED : null));
+    return useFailedSaves(({ count }) => (count > 0 ? SAVE_FAILED : null));
 }
 
-function noteSave(record: string, failed: boolean): void {
-    const { records } = useFailedSaves.getState();
-    if (records.includes(record) === failed) return;
-    useFailedSaves.setState({
-        records: failed ? [...records, record] : records.filter((other) => other !== record),
-    });
+/** Plans another try for a record, or with none, ends its failure. */
+function planRetry(record: string, retry?: () => void): void {
+    clearTimeout(retries.get(record));
+    if (retry) retries.set(record, setTimeout(retry, RETRY_MS));
+    else retries.delete(record);
+    useFailedSaves.setState({ count: retries.size });
 }
 
 function versionOf(key: StoredKey): number {
@@ -70,8 +73,10 @@ export function saveStored(owner: string, key: StoredKey, value: unknown): Promi
                 () => true,
                 () => false,
             );
+            // Anything asked of the record since then has made this value out of date.
+            const retry = (): unknown => turns.has(record) || saveStored(owner, key, entry.value);
             // The server holds all that the cache does, so that failure loses nothing.
-            noteSave(record, !saved && key !== "cache");
+            planRetry(record, saved || key === "cache" ? undefined : retry);
             return saved;
         }),
     };
@@ -83,7 +88,7 @@ export function removeStored(owner: string, key: StoredKey): Promise<void> {
     const record = `${owner}/${key}`;
     unwritten.delete(record);
     return inTurn(record, () => {
-        noteSave(record, false);
+        planRetry(record);
         return vault.removeRecord(owner, key);
     });
 }
@@ -96,7 +101,7 @@ export async function listStored(owner: string, name: StoredName): Promise<Store
 
 export async function wipeStored(owner: string): Promise<void> {
     await Promise.all(turns.values());
-    useFailedSaves.setState({ records: [] });
+    for (const record of retries.keys()) if (record.startsWith(`${owner}/`)) planRetry(record);
     await vault.destroyOwner(owner);
 }
 
