@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { AMENDMENT_NOTE_LENGTH } from "../loan/application/amendment";
 import { CONSENT_NAMES } from "../loan/application/consents";
 import { oneOf } from "../loan/application/parts";
 import { applicationSchema } from "../loan/application/schema";
@@ -110,7 +111,7 @@ export const applicationRoutes = {
             step,
             payload,
             baseRevision: revision.optional(),
-            note: optionalText(500).default(""),
+            note: optionalText(AMENDMENT_NOTE_LENGTH).default(""),
         }),
         response: amendment,
     },

@@ -16,6 +16,8 @@ export interface DraftStep {
     complete: boolean;
     /** The server's revision that this copy grew from, or 0. */
     revision: number;
+    /** It has been complete, so it is again as soon as its answers are valid. */
+    passed?: boolean;
     /** Present until the server has the latest edit. */
     unsent?: { series: string; number: number };
     /** What another device saved meanwhile. The step waits until the borrower chooses. */
@@ -25,6 +27,7 @@ export interface DraftStep {
 /** Where the wizard stands: a page and, if a sheet is open, the path of its card. */
 export interface Place {
     step: Step;
+    /** A page's id, or "review". */
     page: string;
     card?: string;
 }
@@ -68,7 +71,7 @@ function withStep(draft: StoredDraft, entry: DraftStep): StoredDraft {
 }
 
 function copyOf({ step, payload, complete, revision }: SavedStep): DraftStep {
-    return { step, payload, complete, revision };
+    return { step, payload, complete, revision, passed: complete };
 }
 
 /** The clock keeps numbers rising even if a kill forgets an edit that was already sent. */
@@ -86,7 +89,8 @@ export function withEdit(
     const old = draft.steps[edit.step];
     const same = old?.complete === edit.complete && sameJson(old.payload, edit.payload);
     if (same) return draft;
-    return withStep(draft, { revision: 0, ...old, ...edit, unsent: nextEdit(old?.unsent) });
+    const passed = edit.complete || old?.passed;
+    return withStep(draft, { revision: 0, ...old, ...edit, passed, unsent: nextEdit(old?.unsent) });
 }
 
 function sameJson(a: unknown, b: unknown): boolean {
@@ -100,7 +104,8 @@ export function withReceipt(draft: StoredDraft, sent: DraftStep, saved: SavedSte
     if (now.unsent?.number !== sent.unsent?.number) {
         return withStep(draft, { ...now, revision: saved.revision });
     }
-    return withStep(draft, copyOf(sent.complete ? saved : { ...saved, payload: sent.payload }));
+    const payload = sent.complete ? saved.payload : sent.payload;
+    return withStep(draft, { ...copyOf(saved), payload, passed: now.passed });
 }
 
 /** Takes the server's newer steps, except those with unsent edits: sending them tells if they clash. */

@@ -1,7 +1,7 @@
 import type { SavedApplication } from "@mortgage/core/api/application";
 import type { Loan } from "@mortgage/core/api/loans";
 import { type Step, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
-import { refreshLoan } from "../cache";
+import { refreshLoan, setCached } from "../cache";
 import { request } from "../client";
 import { ApiError, cancelledError } from "../errors";
 import { defineJob, flushLane } from "../jobs";
@@ -212,6 +212,7 @@ export async function submitDraft(): Promise<Loan> {
             params: { id },
             body: { revisions },
         });
+        setCached("GET /loans/:id", { params: { id } }, loan);
         void refreshLoan(id);
         return loan;
     } catch (error) {

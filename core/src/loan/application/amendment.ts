@@ -9,6 +9,8 @@ import {
     type StepPayload,
 } from "./steps";
 
+export const AMENDMENT_NOTE_LENGTH = 500;
+
 /** An officer's version of one step. What the borrowers agreed to and signed stays theirs. */
 export function withAmendedStep(
     application: Application,

@@ -29,7 +29,7 @@ function jobQuestions(job: Draft<Job>, path: string): Question[] {
         typed("month", `${path}.since`, "Started"),
         yesNo(`${path}.until`, "Still working there?", { yes: null, no: "" }),
         // It shares its answer with the question above, so hiding it would clear that too.
-        ...(isCurrentJob(job) ? [] : [typed("month", `${path}.until`, "Left")]),
+        ...(isCurrentJob(job) ? [] : [typed("month", `${path}.until`, "Left", { blank: "" })]),
         ...onlyIf(
             !ownsIt,
             typed("money", `${path}.pay`, "Base pay before tax"),

@@ -141,6 +141,13 @@ export function peoplePages(setting: Setting): Page[] {
         questions: [
             gate("people.coBorrower", "Who is borrowing", {
                 labels: ["With a co-borrower", "Just me"],
+                beforeNo: setting.answers.people?.coBorrower?.firstName
+                    ? {
+                          title: "Remove the co-borrower?",
+                          message: "Their details, income and signature will be deleted.",
+                          action: "Remove",
+                      }
+                    : undefined,
             }),
         ],
     };

@@ -1,4 +1,5 @@
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
+import type { Program } from "@mortgage/core/loan/kinds";
 import type { LucideIcon } from "lucide-react-native";
 import type { TextInputProps } from "react-native";
 
@@ -30,6 +31,8 @@ export interface TypedQuestion extends Asked {
     autoComplete?: TextInputProps["autoComplete"];
     /** Shares its line with the next question. */
     paired?: boolean;
+    /** What it stores while empty, where that differs from unanswered. */
+    blank?: string;
 }
 
 export interface ChoiceQuestion extends Asked {
@@ -45,6 +48,8 @@ export interface YesNoQuestion extends Asked {
     yes: unknown;
     no: unknown;
     labels?: [yes: string, no: string];
+    /** Asked before a no takes the place of a yes. */
+    beforeNo?: { title: string; message: string; action: string };
 }
 
 export interface TickQuestion extends Asked {
@@ -102,7 +107,7 @@ export interface Setting {
     amending?: boolean;
     /** Undefined until the server has said. */
     hasAgent?: boolean;
-    paymentFor: (program: string) => string | undefined;
+    paymentFor: (program: Program) => string | undefined;
 }
 
 export function typed(

@@ -1,0 +1,20 @@
+import type { Change } from "@mortgage/core/loan/application/changes";
+import type { ReactElement } from "react";
+import { Stack } from "@/components/Stack";
+import { Txt } from "@/components/Txt";
+import { ValueRow } from "@/components/ValueRow";
+
+interface ChangeListProps {
+    changes: Change[];
+    names?: [before: string, after: string];
+}
+
+export function ChangeList({ changes, names = ["Was", "Now"] }: ChangeListProps): ReactElement[] {
+    return changes.map(({ label, before, after }) => (
+        <Stack key={label} gap="xs">
+            <Txt variant="label">{label}</Txt>
+            <ValueRow label={names[0]} value={before ?? "Blank"} />
+            <ValueRow label={names[1]} value={after ?? "Blank"} />
+        </Stack>
+    ));
+}

@@ -1,0 +1,123 @@
+import { type ApplicationDraft, STEPS } from "@mortgage/core/loan/application/steps";
+import { useFocusEffect } from "@react-navigation/native";
+import History from "lucide-react-native/icons/history";
+import type { ReactElement } from "react";
+import { BackHandler, Platform } from "react-native";
+import { Banner } from "@/components/Banner";
+import { toast, toastError } from "@/components/toast";
+import { drafts, type Place, stepsOf } from "@/data/application/drafts";
+import { reuseLastAnswers } from "@/data/application/sync";
+import { useAction } from "@/data/mutations";
+import { useApiQuery } from "@/data/queries";
+import {
+    currentAnswers,
+    currentDraft,
+    draftBook,
+    goTo,
+    isDone,
+    keepStep,
+    placeToResume,
+    REVIEW,
+} from "./draftBook";
+import { PageScreen } from "./form/PageScreen";
+import { LiveSummary, useGaps } from "./LiveSummary";
+import { pageAsking } from "./questions/pages";
+import type { Page } from "./questions/question";
+import type { PagesFor } from "./usePages";
+import { WizardProgress } from "./WizardProgress";
+
+function ReuseOffer(): ReactElement | null {
+    const isBlank = drafts.useStore(({ value }) => stepsOf(value).every(({ step }) => step === 1));
+    const hasEarlier = useApiQuery("GET /loans").data?.items.some(({ submittedAt }) => submittedAt);
+    const reuse = useAction(reuseLastAnswers, {
+        onSuccess: () => toast("Your last answers are filled in. Check each one."),
+        onError: toastError,
+    });
+    if (!isBlank || !hasEarlier) return null;
+    return (
+        <Banner
+            icon={History}
+            title="You have applied here before"
+            message="Start from those answers, and change what is different."
+            action={{
+                label: "Use my last answers",
+                onPress: () => reuse.run(),
+                busy: reuse.pending,
+                disabled: !reuse.online,
+            }}
+        />
+    );
+}
+
+function Findings({ answers, page }: { answers: ApplicationDraft; page: Page }): ReactElement {
+    const gaps = useGaps(answers).filter(({ path }) => pageAsking([page], path));
+    return (
+        <>
+            {gaps.map(({ message }) => (
+                <Banner key={message} tone="warn" message={message} />
+            ))}
+            <LiveSummary answers={answers} />
+        </>
+    );
+}
+
+export function WizardPage({
+    place,
+    pagesFor,
+}: {
+    place: Place;
+    pagesFor: PagesFor;
+}): ReactElement {
+    const { step } = place;
+    const indexIn = (pages: Page[]): number =>
+        Math.max(
+            pages.findIndex(({ id }) => id === place.page),
+            0,
+        );
+    const pages = pagesFor(step, currentAnswers());
+    const index = indexIn(pages);
+    const isFirst = step === 1 && index === 0;
+
+    function back(): void {
+        if (index > 0) return goTo({ step, page: pages[index - 1].id });
+        const earlier = STEPS[step - 2];
+        goTo({ step: earlier, page: pagesFor(earlier, currentAnswers()).at(-1)!.id });
+    }
+
+    function forward(): void {
+        const following = pagesFor(step, currentAnswers())[index + 1];
+        if (following) return goTo({ step, page: following.id });
+        keepStep(step, currentAnswers(), true);
+        const open = STEPS.slice(step).find((later) => !isDone(later, currentDraft()));
+        goTo(open ? placeToResume(open, pagesFor) : REVIEW);
+    }
+
+    useFocusEffect(() => {
+        if (Platform.OS !== "android" || isFirst || place.card) return undefined;
+        const listener = BackHandler.addEventListener("hardwareBackPress", () => {
+            back();
+            return true;
+        });
+        return () => listener.remove();
+    });
+
+    return (
+        <PageScreen
+            step={step}
+            subtitle={`Step ${step} of ${STEPS.length}`}
+            book={draftBook(step)}
+            pageFor={(answers) => {
+                const all = pagesFor(step, answers);
+                return all[indexIn(all)];
+            }}
+            openCard={place.card}
+            onOpenCard={(card) => goTo({ ...place, card })}
+            onBack={isFirst ? undefined : back}
+            onContinue={forward}
+            onReview={() => goTo(REVIEW)}
+            pinned={<WizardProgress step={step} within={(index + 0.5) / pages.length} />}
+            above={isFirst && <ReuseOffer />}
+            below={(answers, page) => step < 6 && <Findings answers={answers} page={page} />}
+        />
+    );
+}

@@ -1,0 +1,68 @@
+import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
+import type { ReactElement } from "react";
+import { useFormState } from "react-hook-form";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { Sheet } from "@/components/Sheet";
+import { shown } from "../questions/pages";
+import type { CardsQuestion, Question } from "../questions/question";
+import { answerAt, fieldName } from "./answers";
+import { QuestionList } from "./QuestionList";
+import { type AnswerBook, type QuestionForm, useQuestionForm } from "./useQuestionForm";
+
+interface CardSheetProps {
+    book: AnswerBook;
+    answers: ApplicationDraft;
+    list: CardsQuestion;
+    path: string;
+    isNew: boolean;
+    onClose: () => void;
+    onRemove: () => void;
+}
+
+/** A long sheet's first error can be out of sight of its button. */
+function StillNeeded({
+    form,
+    questions,
+}: {
+    form: QuestionForm;
+    questions: Question[];
+}): ReactElement | null {
+    const { errors, isSubmitted } = useFormState({ control: form.control });
+    const labels = shown(questions)
+        .filter((question) => errors[fieldName(question)])
+        .map(({ label }) => label);
+    return isSubmitted && labels.length > 0 ? (
+        <Banner tone="warn" message={`Check above: ${labels.join(", ")}`} />
+    ) : null;
+}
+
+/** Edits one card in place, so that a kill in mid-field loses nothing. */
+export function CardSheet({
+    book,
+    answers,
+    list,
+    path,
+    isNew,
+    onClose,
+    onRemove,
+}: CardSheetProps): ReactElement {
+    const questionsFor = (draft: ApplicationDraft): Question[] =>
+        list.questions((answerAt(draft, path) ?? {}) as never, path);
+    const { form, current } = useQuestionForm(book, book.read(), questionsFor);
+    const questions = questionsFor(answers);
+    function save(): void {
+        book.write(current());
+        onClose();
+    }
+    return (
+        <Sheet open title={`${isNew ? "Add" : "Edit"} ${list.noun}`} onClose={onClose}>
+            <QuestionList form={form} questions={questions} />
+            <StillNeeded form={form} questions={questions} />
+            <Button size="large" label={`Save ${list.noun}`} onPress={form.submit(save)} />
+            {!isNew && (
+                <Button kind="text" danger label={`Remove ${list.noun}`} onPress={onRemove} />
+            )}
+        </Sheet>
+    );
+}

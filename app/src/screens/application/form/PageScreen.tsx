@@ -1,0 +1,98 @@
+import {
+    type ApplicationDraft,
+    type Step,
+    STEP_NAMES,
+} from "@mortgage/core/loan/application/steps";
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from "react";
+import { Button } from "@/components/Button";
+import { Columns } from "@/components/Columns";
+import { StackScreen } from "@/screens/shell/StackScreen";
+import { shown } from "../questions/pages";
+import type { Page } from "../questions/question";
+import { withKnown } from "./answers";
+import { CardList, cardsIn } from "./CardList";
+import { PageTitle } from "./PageTitle";
+import { QuestionList } from "./QuestionList";
+import { type AnswerBook, useQuestionForm } from "./useQuestionForm";
+
+interface PageScreenProps {
+    step: Step;
+    subtitle: string;
+    book: AnswerBook;
+    pageFor: (answers: ApplicationDraft) => Page;
+    openCard: string | undefined;
+    onOpenCard: (path: string | undefined) => void;
+    onBack: (() => void) | undefined;
+    onContinue: () => void;
+    onReview: () => void;
+    pinned?: ReactNode;
+    above?: ReactNode;
+    below?: (answers: ApplicationDraft, page: Page) => ReactNode;
+}
+
+/** One page of questions, for the wizard and for an amendment. Give each page its own key. */
+export function PageScreen(props: PageScreenProps): ReactElement {
+    const { pageFor, openCard, onOpenCard, onBack } = props;
+    const [answers, setAnswers] = useState(() =>
+        withKnown(props.book.read(), pageFor(props.book.read())),
+    );
+    const book: AnswerBook = {
+        ...props.book,
+        write(changed) {
+            props.book.write(changed);
+            setAnswers(changed);
+        },
+    };
+    const page = pageFor(answers);
+    const { form, current } = useQuestionForm(book, answers, (draft) => pageFor(draft).questions);
+    const settled = useDeferredValue(answers);
+
+    function advance(): void {
+        book.write(withKnown(current(), { ...page, known: unasked(page) }));
+        props.onContinue();
+    }
+    const isEmpty = shown(page.questions).every(
+        (question) => question.kind !== "cards" || cardsIn(answers, question).length === 0,
+    );
+
+    return (
+        <StackScreen
+            title={STEP_NAMES[props.step]}
+            subtitle={props.subtitle}
+            action={<Button kind="text" size="small" label="Review" onPress={props.onReview} />}
+            pinned={props.pinned}
+            footer={
+                <Columns least={100}>
+                    {onBack && <Button kind="outline" label="Back" onPress={onBack} />}
+                    <Button
+                        label={(isEmpty && page.skipLabel) || "Continue"}
+                        onPress={form.submit(advance)}
+                    />
+                </Columns>
+            }
+        >
+            {props.above}
+            <PageTitle title={page.title} intro={page.intro} why={page.why} />
+            <QuestionList
+                form={form}
+                questions={page.questions}
+                renderCards={(list) => (
+                    <CardList
+                        key={list.path}
+                        {...{ form, book, answers, list, openCard, onOpenCard }}
+                    />
+                )}
+            />
+            {props.below?.(settled, page)}
+        </StackScreen>
+    );
+}
+
+/** What a page knows without a field for it, and so would not otherwise save. */
+function unasked({ known = {}, questions }: Page): Page["known"] {
+    return Object.fromEntries(
+        Object.entries(known).filter(
+            ([path]) => !questions.some((question) => question.path === path),
+        ),
+    );
+}

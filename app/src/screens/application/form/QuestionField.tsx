@@ -1,0 +1,181 @@
+import { MOST_TYPED } from "@mortgage/core/loan/application/draftSchema";
+import { monthAsTyped, readMonth } from "@mortgage/core/loan/application/months";
+import { isMaskedSsn } from "@mortgage/core/loan/application/ssn";
+import { stateCode } from "@mortgage/core/loan/application/states";
+import { memo, type ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { Chip, Chips } from "@/components/Chips";
+import { confirm } from "@/components/confirm";
+import {
+    CheckField,
+    ChipsField,
+    DateField,
+    DownPaymentField,
+    EmailField,
+    FieldFrame,
+    IntegerField,
+    MoneyField,
+    PercentField,
+    PhoneField,
+    RadioField,
+    SsnField,
+    TextField,
+    useField,
+} from "@/components/form";
+import type { InputFieldProps, Notation } from "@/components/form/TypedField";
+import { Row } from "@/components/Stack";
+import type {
+    CardsQuestion,
+    ChoiceQuestion,
+    Question,
+    TypedKind,
+    YesNoQuestion,
+} from "../questions/question";
+import { fieldName, type FieldValues } from "./answers";
+import type { QuestionForm } from "./useQuestionForm";
+
+interface QuestionProps<Kind> {
+    form: QuestionForm;
+    question: Kind;
+}
+
+type InputProps = InputFieldProps<FieldValues>;
+
+const MONTH: Notation = { read: readMonth, show: (value) => monthAsTyped(String(value)) };
+const STATE: Notation = { read: (text) => ({ value: stateCode(text) }), show: String };
+
+/** A number that the server holds comes back masked. Typing replaces it whole. */
+function SsnInput(props: InputProps): ReactElement {
+    const { form, name } = props;
+    const isKept = isMaskedSsn(useWatch({ control: form.control, name }));
+    const kept = {
+        secureTextEntry: false,
+        selectTextOnFocus: true,
+        accessory: null,
+        hint: "Saved. Type over it to change it.",
+    };
+    return <SsnField {...props} {...(isKept && kept)} />;
+}
+
+const INPUTS: Record<TypedKind, (props: InputProps) => ReactElement> = {
+    text: (props) => (
+        <TextField autoCapitalize="words" autoCorrect={false} autoComplete="off" {...props} />
+    ),
+    money: MoneyField,
+    count: IntegerField,
+    percent: PercentField,
+    date: DateField,
+    month: (props) => <DateField placeholder="MM/YYYY" {...{ notation: MONTH }} {...props} />,
+    ssn: SsnInput,
+    phone: PhoneField,
+    email: EmailField,
+    digits: (props) => <TextField inputMode="numeric" autoComplete="off" {...props} />,
+    state: (props) => (
+        <TextField
+            autoCapitalize="characters"
+            autoCorrect={false}
+            {...{ notation: STATE }}
+            {...props}
+        />
+    ),
+};
+
+function YesNo({ form, question }: QuestionProps<YesNoQuestion>): ReactElement {
+    const { label, hint, labels: [yes, no] = ["Yes", "No"], beforeNo } = question;
+    const { value, error, change, viewRef } = useField({ form, name: fieldName(question) });
+    async function choose(answer: boolean): Promise<void> {
+        if (value && !answer && beforeNo && !(await confirm({ ...beforeNo, danger: true }))) return;
+        change(answer);
+    }
+    const options = [
+        { value: true, label: yes },
+        { value: false, label: no },
+    ];
+    return (
+        <FieldFrame {...{ label, hint, error }} ref={viewRef}>
+            <Chips label={label} options={options} value={value as boolean} onChange={choose} />
+        </FieldFrame>
+    );
+}
+
+/** Declining and answering rule each other out. */
+function toggled(chosen: string[], key: string): string[] {
+    if (chosen.includes(key)) return chosen.filter((other) => other !== key);
+    return key === "declined" ? [key] : [...chosen.filter((other) => other !== "declined"), key];
+}
+
+function Several({ form, question }: QuestionProps<ChoiceQuestion>): ReactElement {
+    const { label, hint, options } = question;
+    const { value, error, change, viewRef } = useField({ form, name: fieldName(question) });
+    const chosen = (value ?? []) as string[];
+    return (
+        <FieldFrame {...{ label, hint, error }} ref={viewRef}>
+            <Row wrap gap="sm" role="group" aria-label={label}>
+                {Object.entries(options).map(([key, words]) => (
+                    <Chip
+                        key={key}
+                        label={words}
+                        chosen={chosen.includes(key)}
+                        onPress={() => change(toggled(chosen, key))}
+                    />
+                ))}
+            </Row>
+        </FieldFrame>
+    );
+}
+
+function AnyQuestion({
+    form,
+    question,
+}: QuestionProps<Exclude<Question, CardsQuestion>>): ReactElement {
+    const field = { form, name: fieldName(question), label: question.label, hint: question.hint };
+    switch (question.kind) {
+        case "yesNo":
+            return <YesNo form={form} question={question} />;
+        case "several":
+            return <Several form={form} question={question} />;
+        case "choice": {
+            const { details } = question;
+            const options = Object.entries(question.options).map(([value, label]) => ({
+                value,
+                label,
+                detail: details?.[value],
+            }));
+            return details ? (
+                <RadioField {...field} options={options} />
+            ) : (
+                <ChipsField {...field} options={options} />
+            );
+        }
+        case "tick":
+            return <CheckField {...field} />;
+        case "downPayment":
+            return (
+                <DownPaymentField
+                    {...field}
+                    maxLength={MOST_TYPED}
+                    priceName={fieldName({ kind: "money", path: "property.price" })}
+                />
+            );
+        default: {
+            const Input = INPUTS[question.kind];
+            const { optional, autoComplete } = question;
+            return (
+                <Input
+                    {...field}
+                    optional={optional}
+                    maxLength={MOST_TYPED}
+                    {...(autoComplete && { autoComplete })}
+                />
+            );
+        }
+    }
+}
+
+/** Questions are made anew for each keystroke, so they are compared by what they say. */
+export const QuestionField = memo(
+    AnyQuestion,
+    (before, after) =>
+        before.form === after.form &&
+        JSON.stringify(before.question) === JSON.stringify(after.question),
+);

@@ -1,0 +1,96 @@
+import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
+import type { Page, Question, YesNoQuestion } from "../questions/question";
+
+type Tree = Record<string, unknown>;
+
+/** A form's fields by `fieldName`. It also remembers questions that no longer apply. */
+export type FieldValues = Record<string, unknown>;
+
+export function answerAt(answers: unknown, path: string): unknown {
+    return path.split(".").reduce((inner, key) => (inner as Tree | undefined)?.[key], answers);
+}
+
+function withValue(tree: unknown, [key, ...rest]: string[], value: unknown): unknown {
+    const inner =
+        rest.length > 0 ? withValue((tree as Tree | undefined)?.[key], rest, value) : value;
+    if (Array.isArray(tree))
+        return tree.map((item, index) => (String(index) === key ? inner : item));
+    const changed: Tree = { ...(tree as Tree), [key]: inner };
+    if (inner === undefined) delete changed[key];
+    return changed;
+}
+
+/** It makes the groups above the answer, even for a blank one, so that the blank is reported. */
+export function withAnswer(
+    answers: ApplicationDraft,
+    path: string,
+    value: unknown,
+): ApplicationDraft {
+    return withValue(answers, path.split("."), value) as ApplicationDraft;
+}
+
+export function withKnown(answers: ApplicationDraft, { known = {} }: Page): ApplicationDraft {
+    return Object.entries(known)
+        .filter(([path]) => answerAt(answers, path) === undefined)
+        .reduce((filled, [path, value]) => withAnswer(filled, path, value), answers);
+}
+
+/** Flat, since a yes or no and the answers under it would otherwise share one value. */
+export function fieldName({ path, kind }: Pick<Question, "path" | "kind">): string {
+    return path.replaceAll(".", "_") + (kind === "yesNo" ? "_asked" : "");
+}
+
+function saysYes({ yes }: YesNoQuestion, answer: unknown): boolean | undefined {
+    if (answer === undefined) return undefined;
+    return yes === null ? answer === null : Boolean(answer);
+}
+
+export function valuesFor(questions: Question[], answers: ApplicationDraft): FieldValues {
+    return Object.fromEntries(
+        questions
+            .filter(({ kind }) => kind !== "cards")
+            .map((question) => {
+                const answer = answerAt(answers, question.path);
+                return [
+                    fieldName(question),
+                    question.kind === "yesNo" ? saysYes(question, answer) : answer,
+                ];
+            }),
+    );
+}
+
+function answerFrom(question: Question, value: unknown, current: unknown): unknown {
+    if (question.hidden) return undefined;
+    if (question.kind === "cards") return current;
+    if (question.kind === "yesNo") {
+        if (value === undefined || value === saysYes(question, current)) return current;
+        return value ? question.yes : question.no;
+    }
+    const isBlank = value === null || value === undefined || String(value).trim() === "";
+    return isBlank ? ("blank" in question ? question.blank : undefined) : value;
+}
+
+/** Writes the fields into the answers. An answer can bring up more questions, so it goes round. */
+export function withFields(
+    answers: ApplicationDraft,
+    values: FieldValues,
+    questionsFor: (answers: ApplicationDraft) => Question[],
+): ApplicationDraft {
+    const asked = (questions: Question[]): string =>
+        questions.map(({ path, hidden }) => (hidden ? "" : path)).join();
+    const questions = questionsFor(answers);
+    const changed = questions.reduce((draft, question) => {
+        const current = answerAt(draft, question.path);
+        const answer = answerFrom(question, values[fieldName(question)], current);
+        const parent = question.path.replace(/\.\w+$/, "");
+        // What is under a no stays out, though its questions are still listed as shown.
+        const isClosed = questions.some(
+            (other) => other.kind === "yesNo" && other.path === parent && !answerAt(draft, parent),
+        );
+        const isAbsent = question.hidden && current === undefined;
+        return isClosed || isAbsent ? draft : withAnswer(draft, question.path, answer);
+    }, answers);
+    return asked(questionsFor(changed)) === asked(questions)
+        ? changed
+        : withFields(changed, values, questionsFor);
+}
