@@ -1,3 +1,99 @@
+import { z } from "zod";
+import { DOCUMENT_STATUSES, NOTICE_KINDS } from "../documents/kinds";
+import { ROLES } from "../loan/kinds";
+import { cornersField } from "../scan/cornersField";
 import type { RouteTable } from "./contract";
+import { done, id, instant, optionalText, pageOf, pageQuery } from "./fields";
 
-export const documentRoutes = {} as const satisfies RouteTable;
+export const documentSchema = z.object({
+    id,
+    loanId: id,
+    conditionId: id.nullable(),
+    uploaderId: id,
+    uploaderRole: z.enum(ROLES),
+    /** Null for someone who may not open the file. */
+    name: z.string().nullable(),
+    mime: z.string(),
+    sizeBytes: z.number(),
+    pages: z.number(),
+    status: z.enum(DOCUMENT_STATUSES),
+    rejectReason: z.string().nullable(),
+    /** For borrower and officer alone. */
+    rejectNote: z.string().nullable(),
+    /** Set on what the officer sent to the borrower, which is acknowledged and not reviewed. */
+    notice: z.enum(NOTICE_KINDS).nullable(),
+    acknowledgedAt: instant.nullable(),
+    createdAt: instant,
+});
+export type LoanDocument = z.infer<typeof documentSchema>;
+
+const uploadForm = z
+    .object({
+        loanId: id,
+        conditionId: id.optional(),
+        notice: z.enum(NOTICE_KINDS).optional().describe("Officer: send it to the borrower"),
+        attachment: z.stringbool().optional().describe("For a message, and listed nowhere else"),
+        corners: cornersField.optional(),
+    })
+    .refine(
+        ({ conditionId, notice, attachment }) =>
+            [conditionId, notice, attachment].filter(Boolean).length <= 1,
+        "Give only one of conditionId, notice and attachment",
+    );
+export type UploadForm = z.infer<typeof uploadForm>;
+
+export const rejectionFields = z.object({
+    reason: optionalText(300).nullish().describe("Needed to reject. The agent reads it."),
+    note: optionalText(2000).nullish().describe("For borrower and officer alone"),
+});
+
+export const documentRoutes = {
+    "POST /documents": {
+        summary: "Upload a PDF, JPEG, PNG or HEIC of up to 15 MB. The fields may come in any order.",
+        form: uploadForm,
+        response: documentSchema,
+    },
+    "GET /loans/:id/documents": {
+        summary: "A loan's documents, oldest first",
+        query: pageQuery.extend({
+            conditionId: id.optional(),
+            only: z.enum(["waiting", "notices"]).optional(),
+        }),
+        response: pageOf(documentSchema),
+    },
+    "GET /documents/:id": { summary: "One document", response: documentSchema },
+    "GET /documents/:id/file": {
+        summary: "The file. An agent gets only their own uploads.",
+        produces: "application/octet-stream",
+    },
+    "GET /documents/:id/pages/:page": {
+        summary: "A picture of one page, counted from 1",
+        produces: "image/jpeg",
+    },
+    "POST /documents/:id/review": {
+        summary: "Officer: accept or reject a document. A rejection is final.",
+        body: rejectionFields
+            .extend({ decision: z.enum(["accept", "reject"]) })
+            .refine(({ decision, reason }) => decision === "accept" || reason, {
+                message: "Choose or type a reason",
+                path: ["reason"],
+            }),
+        response: documentSchema,
+    },
+    "POST /documents/:id/acknowledge": {
+        summary: "Borrower: confirm receipt of a document that the officer sent",
+        response: documentSchema,
+    },
+    "DELETE /documents/:id": {
+        summary: "Remove one's own upload before it is reviewed or acknowledged",
+        response: done,
+    },
+    "GET /loans/:id/conditions/:conditionId/pdf": {
+        summary: "A condition's files as one PDF, without the rejected ones",
+        produces: "application/pdf",
+    },
+    "GET /loans/:id/documents/zip": {
+        summary: "A loan's documents in a folder for each condition, without the rejected ones",
+        produces: "application/zip",
+    },
+} as const satisfies RouteTable;

@@ -1,3 +1,81 @@
-import type { Area } from "../http/call";
+import { PAGE_SIZE } from "@mortgage/core/api/fields";
+import { openLoan, openLoanToChange } from "../access";
+import { findCondition } from "../conditions/store";
+import type { Area, Ctx } from "../http/call";
+import { mapPage, toPage } from "../platform/database/paging";
+import { conditionPdf, fileReply, loanZip, pageReply } from "./downloads";
+import { acknowledge, remove, review } from "./review";
+import { checkMayOpen, findDocument, presentDocument } from "./store";
+import type { DocumentRow } from "./tables";
+import { upload } from "./upload";
 
-export const documentsArea: Area = { routes() {} };
+async function documentToOpen(ctx: Ctx, id: string): Promise<DocumentRow> {
+    const { loan, row } = await findDocument(ctx, id, openLoan, "talk");
+    checkMayOpen(ctx, loan, row);
+    return row;
+}
+
+export const documentsArea: Area = {
+    fileColumns: [["documents", "storageKey"]],
+    routes(api) {
+        api.staged("POST /documents", upload);
+
+        api.on("GET /loans/:id/documents", async (ctx, { params, query }) => {
+            const loan = await openLoan(ctx, params.id, "follow");
+            const { cursor = "", conditionId, only } = query;
+            let rows = ctx.db
+                .selectFrom("documents")
+                .selectAll()
+                .where("loanId", "=", loan.id)
+                .where("attachment", "=", 0)
+                .where("id", ">", cursor)
+                .orderBy("id")
+                .limit(PAGE_SIZE + 1);
+            if (conditionId) rows = rows.where("conditionId", "=", conditionId);
+            if (only) rows = rows.where("notice", only === "notices" ? "is not" : "is", null);
+            if (only === "waiting") rows = rows.where("status", "=", "uploaded");
+            const page = toPage(await rows.execute(), (last) => last.id);
+            return mapPage(page, (row) => presentDocument(ctx, loan, row));
+        });
+
+        api.on("GET /documents/:id", async (ctx, { params }) => {
+            const { loan, row } = await findDocument(ctx, params.id, openLoan, "talk");
+            return presentDocument(ctx, loan, row);
+        });
+
+        api.on("GET /documents/:id/file", async (ctx, { params }) =>
+            fileReply(ctx, await documentToOpen(ctx, params.id)),
+        );
+
+        api.on("GET /documents/:id/pages/:page", async (ctx, { params }) =>
+            pageReply(ctx, await documentToOpen(ctx, params.id), params.page),
+        );
+
+        api.on("POST /documents/:id/review", async (tx, { params, body }) => {
+            const { loan, row } = await findDocument(tx, params.id, openLoanToChange, "manage");
+            await review(tx, loan, row, body);
+            return presentDocument(tx, loan, row);
+        });
+
+        api.on("POST /documents/:id/acknowledge", async (tx, { params }) => {
+            const { loan, row } = await findDocument(tx, params.id, openLoanToChange, "own");
+            await acknowledge(tx, loan, row);
+            return presentDocument(tx, loan, row);
+        });
+
+        api.on("DELETE /documents/:id", async (tx, { params }) => {
+            const { loan, row } = await findDocument(tx, params.id, openLoanToChange, "talk");
+            await remove(tx, loan, row);
+            return { ok: true };
+        });
+
+        api.on("GET /loans/:id/conditions/:conditionId/pdf", async (ctx, { params }) => {
+            const loan = await openLoan(ctx, params.id, "finances");
+            return conditionPdf(ctx, await findCondition(ctx, loan, params.conditionId));
+        });
+
+        api.on("GET /loans/:id/documents/zip", async (ctx, { params }) =>
+            loanZip(ctx, await openLoan(ctx, params.id, "finances")),
+        );
+    },
+};

@@ -1,0 +1,44 @@
+import type { LoanStatus } from "../loan/status";
+import type { Day } from "../time/days";
+
+/** In the order that lists show them. */
+export const CONDITION_STATUSES = ["rejected", "open", "submitted", "cleared"] as const;
+export type ConditionStatus = (typeof CONDITION_STATUSES)[number];
+
+export const MAX_CONDITIONS = 200;
+export const REMIND_DAYS_BEFORE = 1;
+
+/** All that an agent reads of a personal condition. */
+export const NEUTRAL_TITLE = "Supporting document";
+
+export function waitsForBorrower(status: ConditionStatus): boolean {
+    return status === "open" || status === "rejected";
+}
+
+interface Listed {
+    id: string;
+    status: ConditionStatus;
+    dueDate: Day | null;
+}
+
+/** Rejected ones first, then by due date, then in the order asked. */
+export function byUrgency(a: Listed, b: Listed): number {
+    const rank = ({ status, dueDate, id }: Listed): string =>
+        `${CONDITION_STATUSES.indexOf(status)} ${dueDate ?? "none"} ${id}`;
+    return rank(a) < rank(b) ? -1 : 1;
+}
+
+/** A rejection stands until a new upload, whatever else is accepted. */
+export function statusAfterReview(
+    status: ConditionStatus,
+    decision: "accept" | "reject",
+    stillWaiting: number,
+): ConditionStatus {
+    if (decision === "reject") return "rejected";
+    return status === "submitted" && stillWaiting === 0 ? "cleared" : status;
+}
+
+/** A lender may not require documents before the Loan Estimate, which an approval presupposes. */
+export function isVoluntary(loan: { status: LoanStatus; estimateSentAt: string | null }): boolean {
+    return !loan.estimateSentAt && (loan.status === "submitted" || loan.status === "processing");
+}

@@ -1,0 +1,46 @@
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_FILE_BYTES = 15 * MEGABYTE;
+/** PDF pages and photos of one condition, not counting rejected files. */
+export const MAX_CONDITION_PAGES = 20;
+/** For a file that answers no condition. */
+export const MAX_FILE_PAGES = 200;
+export const MAX_LOAN_FILES = 1000;
+export const MAX_MEGAPIXELS = 52;
+/** HEIC cannot be decoded a strip at a time, so it takes far more memory. */
+export const MAX_HEIC_MEGAPIXELS = 26;
+
+export function formatSize(bytes: number): string {
+    return bytes < MEGABYTE
+        ? `${Math.max(1, Math.round(bytes / 1024))} KB`
+        : `${Number((bytes / MEGABYTE).toFixed(1))} MB`;
+}
+
+export function formatPages(pages: number): string {
+    return pages === 1 ? "1 page" : `${pages} pages`;
+}
+
+/** Why a file is turned down, in the same words on the phone and from the server. */
+export const FILE_PROBLEMS = {
+    file_empty: "This file is empty. Download or scan it again.",
+    file_too_large: `This file is over ${formatSize(MAX_FILE_BYTES)}. Scan the pages instead, or split it into smaller files.`,
+    file_wrong_kind:
+        "This isn't a PDF, JPG or PNG. Save or print it as a PDF, or scan it, and send that.",
+    file_damaged: "This file is cut off or damaged. Download or scan it again.",
+    file_locked:
+        "This PDF needs a password to open. Open it, print it to a new PDF, and send that one.",
+    file_too_many_pixels:
+        "This photo has too many megapixels. Take it at the camera's normal size, or scan the page.",
+    file_too_many_pages: `This PDF has over ${MAX_FILE_PAGES} pages. Send only the pages that are needed.`,
+    file_too_complex: "This file is too complex to open. Print it to a new PDF, or scan it.",
+} as const;
+export type FileProblem = keyof typeof FILE_PROBLEMS;
+
+/** Why these pages don't fit a condition that already has `used`, or null if they do. */
+export function pageLimitProblem(used: number, adding: number): string | null {
+    const left = MAX_CONDITION_PAGES - used;
+    if (adding <= left) return null;
+    return left > 0
+        ? `This has ${formatPages(adding)}, and the item has room for ${left} of its ${MAX_CONDITION_PAGES}. Send only the pages that are needed.`
+        : `This item already has its ${MAX_CONDITION_PAGES} pages. Remove a file, or ask the loan officer to add another item.`;
+}

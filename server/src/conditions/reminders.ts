@@ -1,0 +1,49 @@
+import { waitsForBorrower } from "@mortgage/core/conditions/rules";
+import { isFinal } from "@mortgage/core/loan/status";
+import { dayOf, HOUR, MINUTE } from "@mortgage/core/time/days";
+import { loadLender } from "../accounts/lender";
+import type { Job } from "../platform/jobs";
+import { locksRows, transact, type Tx } from "../platform/services";
+import { announceCondition, dueWords } from "./announce";
+import { findCondition } from "./store";
+
+const MORNING = 8 * HOUR;
+
+async function remind(tx: Tx, loanId: string, id: string, today: string): Promise<void> {
+    const loan = await tx.db
+        .selectFrom("loans")
+        .selectAll()
+        .where("id", "=", loanId)
+        .$if(locksRows(tx), (query) => query.forNoKeyUpdate())
+        .executeTakeFirst();
+    const claimed = await tx.db
+        .updateTable("conditions")
+        .set({ remindOn: null })
+        .where("id", "=", id)
+        .where("remindOn", "<=", today)
+        .returning("id")
+        .executeTakeFirst();
+    if (!loan || !claimed || isFinal(loan.status)) return;
+    const condition = await findCondition(tx, loan, id);
+    if (!waitsForBorrower(condition.status)) return;
+    announceCondition(tx, loan, condition, "Reminder: a document is still open", {
+        detail: dueWords(loan, condition),
+    });
+}
+
+/** One reminder for each due date, on the lender's morning before it. */
+export const reminders: Job = {
+    name: "condition reminders",
+    every: 10 * MINUTE,
+    async run(services) {
+        const today = dayOf(services.now(-MORNING), (await loadLender(services.db)).timeZone);
+        const due = await services.db
+            .selectFrom("conditions")
+            .select(["id", "loanId"])
+            .where("remindOn", "<=", today)
+            .execute();
+        for (const { id, loanId } of due) {
+            await transact(services, (tx) => remind(tx, loanId, id, today));
+        }
+    },
+};

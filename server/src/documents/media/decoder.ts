@@ -1,0 +1,68 @@
+import { once } from "node:events";
+import { Worker } from "node:worker_threads";
+import { SECOND } from "@mortgage/core/time/days";
+import type { Answer, Tasks } from "./decoderThread";
+import { refuseFile } from "./refusal";
+import { oneAtATime } from "./turns";
+
+const MOST_TIME = 45 * SECOND;
+const MOST_GROWTH = 500 * 1024 * 1024;
+/** WebAssembly never gives memory back, so an idle thread is ended. */
+const REST_AFTER = 20 * SECOND;
+
+// A thread cannot load TypeScript, so the sources use the built one too.
+const THREAD = new URL(
+    import.meta.url.endsWith(".ts") ? "../../../../dist/decoderThread.js" : "./decoderThread.js",
+    import.meta.url,
+);
+
+const inTurn = oneAtATime();
+let thread: Worker | undefined;
+let rest: NodeJS.Timeout | undefined;
+
+function endThread(): void {
+    void thread?.terminate();
+    thread = undefined;
+}
+
+function startThread(): Worker {
+    // The decoders print scraps of a bad file, which must not reach the log.
+    const worker = new Worker(THREAD, { execArgv: [], stdout: true, stderr: true });
+    return worker.on("error", endThread);
+}
+
+async function ask(task: unknown[]): Promise<Answer> {
+    clearTimeout(rest);
+    const worker = (thread ??= startThread());
+    const overrun = new AbortController();
+    const [startedAt, memory] = [performance.now(), process.memoryUsage.rss()];
+    const watch = setInterval(() => {
+        const growth = process.memoryUsage.rss() - memory;
+        if (growth > MOST_GROWTH || performance.now() - startedAt > MOST_TIME) overrun.abort();
+    }, 50);
+    try {
+        worker.postMessage(task);
+        return (await once(worker, "message", { signal: overrun.signal }))[0];
+    } catch (error) {
+        if (overrun.signal.aborted) return { problem: "file_too_complex" };
+        throw error;
+    } finally {
+        clearInterval(watch);
+        worker.unref();
+        rest = setTimeout(endThread, REST_AFTER).unref();
+    }
+}
+
+/** Runs PDF and HEIC work off the event loop, and gives up on a file that takes too much. */
+export function decode<Name extends keyof Tasks>(
+    name: Name,
+    ...inputs: Parameters<Tasks[Name]>
+): Promise<Awaited<ReturnType<Tasks[Name]>>> {
+    return inTurn(async () => {
+        const answer = await ask([name, ...inputs]);
+        // A decoder that failed may be left in any state.
+        if (answer.problem && answer.problem !== "file_locked") endThread();
+        if (answer.problem) throw refuseFile(answer.problem);
+        return answer.value as never;
+    }) as never;
+}

@@ -1,0 +1,84 @@
+import type { LoanDocument } from "@mortgage/core/api/documents";
+import { hasRight, visibleTo } from "../access";
+import type { Ctx, UserTx } from "../http/call";
+import type { LoanRow } from "../loans/tables";
+import { forbidden, notFound } from "../platform/errors";
+import type { Services, Tx } from "../platform/services";
+import type { DocumentRow, DocumentWords } from "./tables";
+
+export function wordsOf({ cipher }: Services, row: DocumentRow): DocumentWords {
+    return cipher.open<DocumentWords>(row.sealed, row.id);
+}
+
+function mayOpen({ user }: Ctx, loan: LoanRow, row: DocumentRow): boolean {
+    return row.uploaderId === user.id || hasRight(user, loan, "finances");
+}
+
+export function presentDocument(ctx: Ctx, loan: LoanRow, row: DocumentRow): LoanDocument {
+    const { name, rejection } = wordsOf(ctx, row);
+    return {
+        ...row,
+        name: mayOpen(ctx, loan, row) ? name : null,
+        rejectReason: rejection?.reason ?? null,
+        rejectNote: (hasRight(ctx.user, loan, "finances") && rejection?.note) || null,
+    };
+}
+
+/** A document that the caller may know of, with its loan as `open` grants it. */
+export async function findDocument<Context extends Ctx>(
+    ctx: Context,
+    id: string,
+    open: (ctx: Context, loanId: string) => Promise<LoanRow>,
+): Promise<{ loan: LoanRow; row: DocumentRow }> {
+    const visible = await ctx.db
+        .selectFrom("loans")
+        .select("id")
+        .where("id", "=", (eb) => eb.selectFrom("documents").select("loanId").where("id", "=", id))
+        .where(visibleTo(ctx.user, "talk"))
+        .executeTakeFirst();
+    if (!visible) throw notFound("document");
+    const loan = await open(ctx, visible.id);
+    // Read again now that the loan is locked.
+    const row = await ctx.db
+        .selectFrom("documents")
+        .selectAll()
+        .where("id", "=", id)
+        .executeTakeFirst();
+    const known = row?.attachment
+        ? row.uploaderId === ctx.user.id
+        : hasRight(ctx.user, loan, "follow");
+    if (!row || !known) throw notFound("document");
+    return { loan, row };
+}
+
+export function checkMayOpen(ctx: Ctx, loan: LoanRow, row: DocumentRow): void {
+    if (!mayOpen(ctx, loan, row)) throw forbidden("You can open only the files that you uploaded.");
+}
+
+/** For a message: the sender's own upload to that loan, which answers no condition. */
+export async function claimAttachment(
+    tx: UserTx,
+    loan: LoanRow,
+    id: string,
+): Promise<DocumentRow | undefined> {
+    return tx.db
+        .updateTable("documents")
+        .set({ attachment: 1 })
+        .where("id", "=", id)
+        .where("loanId", "=", loan.id)
+        .where("uploaderId", "=", tx.user.id)
+        .where("conditionId", "is", null)
+        .where("notice", "is", null)
+        .returningAll()
+        .executeTakeFirst();
+}
+
+/** Deletes every document of a loan. The files go once that has committed. */
+export async function removeLoanFiles(tx: Tx, loanId: string): Promise<void> {
+    const rows = await tx.db
+        .deleteFrom("documents")
+        .where("loanId", "=", loanId)
+        .returning("storageKey")
+        .execute();
+    for (const { storageKey } of rows) tx.afterCommit.push(() => tx.files.remove(storageKey));
+}
