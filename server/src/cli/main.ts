@@ -5,6 +5,7 @@ import { codeOf, CommandError, Refusal } from "../platform/errors";
 import { SETTING_NOTES } from "../platform/settings";
 import { backup, restore } from "./backup";
 import { demo } from "./demo";
+import { listingsImport } from "./listings";
 import { officerAdd } from "./officer";
 import { serve } from "./serve";
 
@@ -35,6 +36,15 @@ officer
     .requiredOption("--nmls <id>")
     .option("--phone <number>")
     .action(officerAdd);
+
+program
+    .command("listings")
+    .description("manage the homes for sale")
+    .command("import <file>")
+    .description(
+        "add, update and remove listings from CSV or RESO JSON, also while the server runs",
+    )
+    .action(listingsImport);
 
 program
     .command("backup <file>")

@@ -1,3 +1,93 @@
-import type { Db } from "../platform/database/types";
+import type { Cents } from "@mortgage/core/finance/money";
+import type { HomeType, ListingStatus, SearchType } from "@mortgage/core/listings/search";
+import type { Db, Flag } from "../platform/database/types";
 
-export async function createListingTables(_db: Db): Promise<void> {}
+/** A home as a file describes it. Only homes that may be shown are stored. */
+export interface Home {
+    /** The file's own id for it, or else its address. A later file updates it by this. */
+    sourceKey: string;
+    address: string;
+    city: string;
+    state: string;
+    zip: string;
+    words: string;
+    price: Cents;
+    beds: number;
+    baths: number;
+    sqft: number | null;
+    type: HomeType;
+    photoUrl: string;
+    status: ListingStatus;
+}
+
+export interface ListingRow extends Home {
+    id: string;
+    updatedAt: string;
+}
+
+export interface SearchFilter {
+    location: string;
+    minPrice: Cents | null;
+    maxPrice: Cents | null;
+    minBeds: number | null;
+    type: SearchType;
+}
+
+export interface SavedSearchRow extends SearchFilter {
+    id: string;
+    ownerId: string;
+    alerts: Flag;
+    /** Matches that an import has stored and not yet announced, so that a crash loses no alert. */
+    newMatches: number;
+}
+
+declare module "../platform/database/types" {
+    interface Tables {
+        listings: ListingRow;
+        savedSearches: SavedSearchRow;
+    }
+}
+
+export async function createListingTables({ schema }: Db): Promise<void> {
+    await schema
+        .createTable("listings")
+        .addColumn("id", "text", (c) => c.primaryKey())
+        .addColumn("sourceKey", "text", (c) => c.notNull().unique())
+        .addColumn("address", "text", (c) => c.notNull())
+        .addColumn("city", "text", (c) => c.notNull())
+        .addColumn("state", "text", (c) => c.notNull())
+        .addColumn("zip", "text", (c) => c.notNull())
+        .addColumn("words", "text", (c) => c.notNull())
+        .addColumn("price", "bigint", (c) => c.notNull())
+        .addColumn("beds", "integer", (c) => c.notNull())
+        .addColumn("baths", "double precision", (c) => c.notNull())
+        .addColumn("sqft", "integer")
+        .addColumn("type", "text", (c) => c.notNull())
+        .addColumn("photoUrl", "text", (c) => c.notNull())
+        .addColumn("status", "text", (c) => c.notNull())
+        .addColumn("updatedAt", "text", (c) => c.notNull())
+        .execute();
+    // It holds everything that a search tests, so a search that finds little never reads the table.
+    await schema
+        .createIndex("listingsToSearch")
+        .on("listings")
+        .columns(["id", "price", "beds", "type", "words"])
+        .execute();
+    await schema
+        .createTable("savedSearches")
+        .addColumn("id", "text", (c) => c.primaryKey())
+        .addColumn("ownerId", "text", (c) => c.notNull().references("users.id").onDelete("cascade"))
+        .addColumn("location", "text", (c) => c.notNull())
+        .addColumn("minPrice", "bigint")
+        .addColumn("maxPrice", "bigint")
+        .addColumn("minBeds", "integer")
+        .addColumn("type", "text", (c) => c.notNull())
+        .addColumn("alerts", "integer", (c) => c.notNull())
+        .addColumn("newMatches", "integer", (c) => c.notNull())
+        .execute();
+    await schema
+        .createIndex("savedSearchesByOwner")
+        .on("savedSearches")
+        .columns(["ownerId", "id"])
+        .execute();
+}
