@@ -3,7 +3,8 @@ import { MAX_DENIAL_REASONS } from "../loan/denial";
 import { PROGRAMS, PURPOSES } from "../loan/kinds";
 import { LOAN_STATUSES } from "../loan/status";
 import type { RouteTable } from "./contract";
-import { amount, amountOrZero, id, instant, pageOf, pageQuery, text } from "./fields";
+import { id, instant, pageOf, pageQuery, text } from "./fields";
+import { letterLimitFields } from "./letters";
 
 /** What everyone on a loan may see of it. The figures are null until Submit. */
 export const loanSchema = z.object({
@@ -57,8 +58,7 @@ export const loanRoutes = {
         body: z.object({
             status: z.enum(LOAN_STATUSES, "That is not a status").optional(),
             reasons: denialReasons.optional().describe("Required with the status `denied`"),
-            letterMaxPrice: amount.nullish(),
-            letterMinDown: amountOrZero.nullish(),
+            ...letterLimitFields,
         }),
         response: loanSchema,
     },

@@ -33,7 +33,7 @@ export async function revokeLetter(tx: Tx, loan: LoanRow, row: LetterRow): Promi
     tellOfLetter(tx, loan, row.id, "Letter revoked", `The letter for ${offer} is now void.`);
 }
 
-/** For a loan that has just finished: waiting requests end, and unless it closed, letters are void. */
+/** Once a loan is finished its waiting requests end, and unless it closed, letters are void. */
 export async function voidLetters(tx: Tx, loan: LoanRow): Promise<void> {
     const reason = whyNoLetters(loan.status);
     if (!reason) return;

@@ -1,10 +1,10 @@
-import { toCents } from "@mortgage/core/finance/money";
 import { openLoan, openLoanToChange, visibleTo } from "../access";
 import type { Area } from "../http/call";
+import { setLetterLimits } from "../letters/limits";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import { moveLoan } from "./moves";
 import { startDraft } from "./start";
-import { presentLoan, updateLoan } from "./store";
+import { presentLoan } from "./store";
 
 export const loansArea: Area = {
     routes(api) {
@@ -22,8 +22,7 @@ export const loansArea: Area = {
         api.on("PATCH /loans/:id", async (tx, { params, body }) => {
             const loan = await openLoanToChange(tx, params.id, "manage");
             const { status = loan.status, reasons, ...limits } = body;
-            for (const [name, dollars] of Object.entries(limits))
-                await updateLoan(tx, loan, { [`${name}Cents`]: dollars && toCents(dollars) });
+            await setLetterLimits(tx, loan, limits);
             if (status !== loan.status) await moveLoan(tx, loan, status, reasons);
             return presentLoan(loan);
         });

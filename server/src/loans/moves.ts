@@ -1,5 +1,6 @@
 import { officerMoves, STATUS_NAMES, type LoanStatus } from "@mortgage/core/loan/status";
 import type { UserTx } from "../http/call";
+import { voidLetters } from "../letters/voiding";
 import { followStatus } from "../milestones/store";
 import { conflict, invalidField } from "../platform/errors";
 import { announce } from "./announce";
@@ -50,6 +51,7 @@ export async function moveLoan(
     }
     await updateLoan(tx, loan, { status });
     await followStatus(tx, loan);
+    await voidLetters(tx, loan);
     await recordChange(tx, loan.id, `Moved the loan to ${STATUS_NAMES[status]}`);
     announce(tx, loan, ...NEWS[status]!);
 }

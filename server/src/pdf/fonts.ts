@@ -1,0 +1,84 @@
+import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
+import type { create, Font } from "fontkit";
+
+const require = createRequire(import.meta.url);
+
+export const WEIGHTS = { regular: 400, bold: 600 } as const;
+export type Weight = keyof typeof WEIGHTS;
+
+const MAIN_FILES: Record<Weight, string> = {
+    regular: "@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf",
+    bold: "@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf",
+};
+
+/** Noto Sans families, tried in this order for what the main font lacks. */
+const FAMILIES = [
+    ...["arabic", "hebrew", "devanagari", "bengali", "tamil", "telugu", "kannada", "sinhala"],
+    ...["gujarati", "gurmukhi", "malayalam", "thai", "lao", "khmer"],
+    ...["armenian", "georgian", "ethiopic", "sc", "tc", "jp", "kr"],
+];
+
+/** Plain to look at, but it has nearly every character that the families lack. */
+const LAST_RESORT = "@fontsource/unifontex/files/unifontex-latin-400-normal.woff";
+
+/** One file of a family, which holds a part of its characters. */
+interface Slice {
+    file: string;
+    characters: RegExp;
+}
+
+function slicesOf(family: string): Slice[] {
+    const root = `@fontsource-variable/noto-sans-${family}`;
+    const ranges: Record<string, string> = require(`${root}/unicode.json`);
+    return Object.entries(ranges).map(([name, range]) => ({
+        file: `${root}/files/noto-sans-${family}-${name.replace(/[[\]]/g, "")}-wght-normal.woff2`,
+        characters: new RegExp(`^[${range.replace(/(?:,?U\+)?(\w+)/g, "\\u{$1}")}]`, "u"),
+    }));
+}
+
+/** pdfkit takes fonts of one name for the same font, so each slice and weight gets its own. */
+function atWeight(font: Font, wght: number, serial: number): Font {
+    const value = `${font.postscriptName}-${serial}`;
+    return Object.defineProperty(font.getVariation({ wght }), "postscriptName", { value });
+}
+
+/** Each font is read when a character first needs it, and kept for the life of the process. */
+export class Fonts {
+    private readonly opened = new Map<string, Font>();
+    private slices?: Slice[];
+
+    constructor(private readonly parse: typeof create) {}
+
+    main(weight: Weight): Font {
+        return this.load(MAIN_FILES[weight]);
+    }
+
+    /** The font that draws a letter with all its marks, if one does. */
+    find(letter: string, weight: Weight): Font | undefined {
+        const codes = [...letter.replace(/\p{Cf}/gu, "")].map((one) => one.codePointAt(0)!);
+        for (const font of this.candidates(letter, weight)) {
+            if (codes.every((code) => font.hasGlyphForCodePoint(code))) return font;
+        }
+        return undefined;
+    }
+
+    private *candidates(letter: string, weight: Weight): Generator<Font> {
+        // The main font has Devanagari letters too, but the family shapes them better.
+        if (!/\p{Script=Devanagari}/u.test(letter)) yield this.main(weight);
+        this.slices ??= FAMILIES.flatMap(slicesOf);
+        for (const { file, characters } of this.slices) {
+            if (characters.test(letter)) yield this.load(file, WEIGHTS[weight]);
+        }
+        yield this.load(LAST_RESORT);
+    }
+
+    private load(file: string, wght?: number): Font {
+        const key = `${file} ${wght}`;
+        if (!this.opened.has(key)) {
+            const font = this.parse(readFileSync(require.resolve(file))) as Font;
+            this.opened.set(key, wght ? atWeight(font, wght, this.opened.size) : font);
+        }
+        return this.opened.get(key)!;
+    }
+}
