@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import type { Received } from "@mortgage/core/api/routes";
 import { draftSchemas } from "@mortgage/core/loan/application/draftSchema";
+import { judgeSave } from "@mortgage/core/loan/application/revisions";
 import { applicationSchema } from "@mortgage/core/loan/application/schema";
 import {
     type Step,
@@ -49,7 +50,6 @@ export async function saveStep(
     step: Step,
     save: Save,
 ): Promise<StoredStep> {
-    const { baseRevision, edit } = save;
     const stored = (await readSteps(tx, loanId)).find((each) => each.step === step);
     const payload = readPayload(step, save.payload, stored);
     const schema = applicationSchema.shape[STEP_KEYS[step]];
@@ -57,14 +57,11 @@ export async function saveStep(
     // A mask that stood for no stored number leaves the step unfinished.
     const complete = save.complete && schema.safeParse(payload).success;
 
-    if (stored) {
-        const isOwnRun = edit !== undefined && edit.series === stored.edit?.series;
-        if (isOwnRun && edit.number <= stored.edit!.number) return stored;
-        const isStale = baseRevision !== undefined && baseRevision !== stored.revision && !isOwnRun;
-        if (isStale && !isDeepStrictEqual(stored.payload, payload)) throw stepChanged();
-    }
+    const standing = judgeSave(stored, save);
+    if (stored && standing === "repeat") return stored;
+    if (standing === "stale" && !isDeepStrictEqual(stored?.payload, payload)) throw stepChanged();
     const revision = (stored?.revision ?? 0) + 1;
-    return writeStep(tx, { loanId, step, payload, complete, revision, edit });
+    return writeStep(tx, { loanId, step, payload, complete, revision, edit: save.edit });
 }
 
 /** Copied answers count as unfinished, so that the borrower passes each one before signing again. */

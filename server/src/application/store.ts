@@ -1,4 +1,5 @@
 import type { Amendment, ConsentRecord, SavedStep } from "@mortgage/core/api/application";
+import type { Edit } from "@mortgage/core/loan/application/revisions";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { draftFrom, type Step } from "@mortgage/core/loan/application/steps";
 import { flag } from "../platform/database/types";
@@ -7,7 +8,7 @@ import type { Services, Tx } from "../platform/services";
 
 /** A step with its real SSNs. Only `presentStep` makes it fit to send. */
 export interface StoredStep extends SavedStep {
-    edit?: { series: string; number: number };
+    edit?: Edit;
 }
 
 export interface Submission {

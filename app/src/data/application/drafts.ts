@@ -1,4 +1,5 @@
 import type { SavedStep } from "@mortgage/core/api/application";
+import type { Edit } from "@mortgage/core/loan/application/revisions";
 import {
     type ApplicationDraft,
     draftFrom,
@@ -19,7 +20,7 @@ export interface DraftStep {
     /** It has been complete, so it is again as soon as its answers are valid. */
     passed?: boolean;
     /** Present until the server has the latest edit. */
-    unsent?: { series: string; number: number };
+    unsent?: Edit;
     /** What another device saved meanwhile. The step waits until the borrower chooses. */
     theirs?: SavedStep;
 }
@@ -75,7 +76,7 @@ function copyOf({ step, payload, complete, revision }: SavedStep): DraftStep {
 }
 
 /** The clock keeps numbers rising even if a kill forgets an edit that was already sent. */
-function nextEdit(last: DraftStep["unsent"]): DraftStep["unsent"] {
+function nextEdit(last?: Edit): Edit {
     return {
         series: last?.series ?? randomUUID(),
         number: Math.max(Date.now(), (last?.number ?? 0) + 1),
@@ -134,7 +135,7 @@ export function withChoice(draft: StoredDraft, step: Step, keep: "mine" | "their
 /** The same answers, to be sent whole as a new loan. */
 export function asNewLoan(draft: StoredDraft): StoredDraft {
     return stepsOf(draft)
-        .map((entry) => ({ ...entry, revision: 0, theirs: undefined, unsent: nextEdit(undefined) }))
+        .map((entry) => ({ ...entry, revision: 0, theirs: undefined, unsent: nextEdit() }))
         .reduce(withStep, { ...draft, loanId: null });
 }
 

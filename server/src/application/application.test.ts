@@ -1,0 +1,246 @@
+import { sampleApplication } from "@mortgage/core/loan/application/samples";
+import { draftFrom } from "@mortgage/core/loan/application/steps";
+import { describe, expect, test } from "vitest";
+import { newTeam, serverForFile } from "../../test/server";
+import { draftLoan, submittedLoan } from "./demo";
+import { loadApplication } from "./store";
+
+const server = await serverForFile();
+const sample = sampleApplication("salaried", { name: "Avery Stone" });
+
+async function withLoan(make = draftLoan, options = {}) {
+    const team = await newTeam(server);
+    const { id } = await make(team.borrower, options);
+    const params = { id };
+    return {
+        ...team,
+        id,
+        params,
+        put: (step: number, body: any) =>
+            team.borrower.attempt("PUT /loans/:id/application/:step", {
+                params: { id, step: String(step) },
+                body,
+            }),
+        read: async (version?: "signed") =>
+            draftFrom(
+                (
+                    await team.borrower.call("GET /loans/:id/application", {
+                        params,
+                        query: { version },
+                    })
+                ).items,
+            ),
+        submit: (body = {}) => team.borrower.attempt("POST /loans/:id/submit", { params, body }),
+        amend: (body: any) => team.officer.attempt("POST /loans/:id/amendments", { params, body }),
+        history: async () => {
+            const { db, cipher } = server.services;
+            const rows = await db
+                .selectFrom("history")
+                .selectAll()
+                .where("loanId", "=", id)
+                .execute();
+            return rows.map((row) => cipher.open<{ summary: string }>(row.sealed, row.id).summary);
+        },
+    };
+}
+
+describe("saving a step", () => {
+    test("a draft keeps half-typed text and foreign fields, but a complete step must be valid", async () => {
+        const { put, read } = await withLoan();
+        const payload = { price: "22.", note: "from another program" };
+        expect((await put(1, { payload })).json()).toMatchObject({ complete: false, revision: 2 });
+        const refused = await put(1, { payload: { ...sample.property, price: 0 }, complete: true });
+        expect(refused.json().fields).toEqual({ price: "Enter $1 or more" });
+        expect((await read()).property).toEqual(payload);
+    });
+
+    test.each([
+        [3, { borrower: { jobs: "none" } }, 400],
+        [5, { debts: Array(31).fill({}) }, 400],
+        [1, { program: "jumbo" }, 400],
+        [2, { borrower: { firstName: "a".repeat(501) } }, 400],
+        [1, [], 400],
+        [7, {}, 404],
+    ])("step %i refuses a misshapen payload", async (step, payload, status) => {
+        const { put } = await withLoan();
+        expect((await put(step, { payload })).statusCode).toBe(status);
+    });
+
+    test("of two devices editing one revision, exactly one wins", async () => {
+        const { put, read } = await withLoan();
+        const replies = await Promise.all(
+            [1, 2].map((price) => put(1, { payload: { price }, baseRevision: 1 })),
+        );
+        expect(replies.map((reply) => reply.statusCode).sort()).toEqual([200, 409]);
+        expect((await read()).property).toEqual(
+            replies.find((reply) => reply.statusCode === 200)!.json().payload,
+        );
+    });
+
+    test("a lost reply makes no conflict, and a late request undoes nothing", async () => {
+        const { put, read } = await withLoan();
+        for (const number of [1, 3, 2]) {
+            const body = {
+                payload: { price: number },
+                baseRevision: 1,
+                edit: { series: "phone", number },
+            };
+            expect((await put(1, body)).statusCode).toBe(200);
+        }
+        expect((await read()).property).toEqual({ price: 3 });
+    });
+
+    test("a masked SSN keeps the real one, and a mask that stands for none is not taken", async () => {
+        const { put, read, submit, id } = await withLoan();
+        const { people } = await read();
+        expect(people?.borrower?.ssn).toBe("***-**-8391");
+        await put(2, { payload: people, complete: true });
+        await submit();
+        expect((await loadApplication(server.services, id)).application.people.borrower.ssn).toBe(
+            "512448391",
+        );
+
+        const other = await withLoan();
+        const withSsn = (ssn: string) => ({ ...people, borrower: { ...people!.borrower, ssn } });
+        const saved = (
+            await other.put(2, { payload: withSsn("***-**-0001"), complete: true })
+        ).json();
+        expect(saved.complete).toBe(false);
+        expect((await other.submit()).json().fields).toHaveProperty(["people.borrower.ssn"]);
+        expect((await other.put(2, { payload: withSsn("512-44-83") })).body).not.toContain(
+            "512-44",
+        );
+    });
+
+    test("the OpenAPI document gives each step's fields", async () => {
+        const { paths } = (await server.app.inject("/openapi.json")).json();
+        const { schema } =
+            paths["/loans/{id}/application/{step}"].put.requestBody.content["application/json"];
+        const steps = schema.properties.payload.anyOf;
+        expect(steps).toHaveLength(6);
+        expect(steps[1].properties.borrower.required).toContain("ssn");
+        expect(JSON.stringify(steps)).not.toContain("$ref");
+    });
+});
+
+describe("Submit", () => {
+    test("happens once, fills the loan, keeps the consents and tells officer and agent", async () => {
+        const { borrower, officer, agent, params, submit, history, put } = await withLoan();
+        const replies = await Promise.all([submit(), submit(), submit()]);
+        for (const reply of replies) {
+            expect(reply.json()).toMatchObject({
+                status: "submitted",
+                amount: 342000,
+                price: 380000,
+                agentConsent: true,
+            });
+        }
+        expect((await history()).filter((line) => line.includes("submitted"))).toHaveLength(1);
+        const { consents, submittedAt } = await borrower.call("GET /loans/:id/application", {
+            params,
+        });
+        expect(consents.map(({ kind }) => kind)).toEqual([
+            "electronicRecords",
+            "creditCheck",
+            "shareWithAgent",
+            "signature",
+        ]);
+        expect(consents[0]).toMatchObject({
+            version: "2027-01",
+            name: "Avery Stone",
+            givenAt: submittedAt,
+        });
+        for (const person of [officer, agent]) {
+            const { items } = await person.call("GET /notifications");
+            expect(
+                items.filter(({ title }) => title.includes("submitted an application")),
+            ).toHaveLength(1);
+        }
+        expect((await put(1, { payload: {} })).json().code).toBe("already_submitted");
+    });
+
+    test("without consent the agent neither hears nor sees", async () => {
+        const { agent, params } = await withLoan(submittedLoan, { shareWithAgent: false });
+        expect((await agent.call("GET /notifications")).items).toEqual([]);
+        expect((await agent.attempt("GET /loans/:id", { params })).statusCode).toBe(404);
+    });
+
+    test("is refused for an unfinished step, a rule across steps, or answers that were not reviewed", async () => {
+        const { put, submit } = await withLoan();
+        expect((await submit({ revisions: [1, 1, 1, 1, 1, 0] })).json().code).toBe("step_changed");
+        await put(4, { payload: sample.assets, complete: false });
+        const borrower = { ...sample.statements.borrower, signature: "Someone Else" };
+        await put(6, { payload: { borrower }, complete: true });
+        expect((await submit()).json()).toMatchObject({
+            message: "Finish these steps first: Assets, Declarations and consent.",
+            fields: { "statements.borrower.signature": "Type the name as given: Avery Stone" },
+        });
+    });
+});
+
+describe("after Submit", () => {
+    test("an amendment changes the loan, keeps the original and tells the borrower", async () => {
+        const { amend, read, borrower, params } = await withLoan(submittedLoan);
+        const body = { step: 1, payload: { ...sample.property, price: 400000 }, baseRevision: 1 };
+        expect((await amend(body)).json().changes).toEqual([
+            { label: "The loan: Price", before: "$380,000", after: "$400,000" },
+            { label: "The loan: Loan amount", before: "$342,000", after: "$362,000" },
+        ]);
+        expect((await amend(body)).statusCode).toBe(409);
+        expect((await borrower.call("GET /loans/:id", { params })).amount).toBe(362000);
+        expect([(await read()).property?.price, (await read("signed")).property?.price]).toEqual([
+            400000, 380000,
+        ]);
+        const { items } = await borrower.call("GET /notifications");
+        expect(items).toContainEqual(
+            expect.objectContaining({ title: "Your application was amended" }),
+        );
+    });
+
+    test("a name or an SSN can be corrected, and the record never shows the number", async () => {
+        const { amend, read, officer, params, history } = await withLoan(submittedLoan);
+        const { people } = await read();
+        const borrower = { ...people!.borrower, lastName: "Stoner", ssn: "513-44-8391" };
+        const reply = await amend({ step: 2, payload: { ...people, borrower } });
+        expect(reply.json().changes).toHaveLength(2);
+        expect(reply.body).not.toMatch(/513-?44/);
+        expect(await officer.call("POST /loans/:id/application/ssn", { params })).toEqual({
+            ssn: "513448391",
+        });
+        expect(await history()).toContain("Viewed the SSN of Avery Stoner");
+    });
+
+    test("an officer cannot sign, consent or add a borrower", async () => {
+        const { amend, read } = await withLoan(submittedLoan);
+        const signed = sample.statements.borrower;
+        const borrower = {
+            ...signed,
+            signature: "Casey",
+            declarations: { ...signed.declarations, lawsuit: true },
+        };
+        await amend({ step: 6, payload: { borrower, shareWithAgent: false } });
+        expect((await read()).statements).toMatchObject({
+            shareWithAgent: true,
+            borrower: { signature: "Avery Stone", declarations: { lawsuit: true } },
+        });
+        const couple = await amend({
+            step: 2,
+            payload: sampleApplication("selfEmployedCouple").people,
+        });
+        expect(couple.json().message).toBe("Adding or removing a borrower takes a new application");
+    });
+
+    test("a new draft takes the last answers, SSN included, but no signature", async () => {
+        const { borrower, officer, params } = await withLoan(submittedLoan);
+        await officer.call("PATCH /loans/:id", { params, body: { status: "withdrawn" } });
+        const { id } = await draftLoan(borrower, { price: 500000 }, 1);
+        const { items } = await borrower.call("POST /loans/:id/application/reuse", {
+            params: { id },
+        });
+        expect(items.map(({ complete }) => complete)).toEqual([true, false, false, false, false]);
+        expect(draftFrom(items)).toMatchObject({
+            property: { price: 500000 },
+            people: { borrower: { ssn: "***-**-8391" } },
+        });
+    });
+});
