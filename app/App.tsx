@@ -9,6 +9,7 @@ import { queryClient } from "@/data/cache";
 import { loadThemeChoice, useThemeChoice } from "@/data/preferences";
 import { DeviceRoot } from "@/device/DeviceRoot";
 import { Root } from "@/navigation/Root";
+import { LockGate } from "@/screens/lock/LockGate";
 import { AppTheme } from "@/theme/AppTheme";
 
 export default function App(): ReactElement | null {
@@ -24,12 +25,14 @@ export default function App(): ReactElement | null {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <QueryClientProvider client={queryClient}>
                 <AppTheme choice={themeChoice}>
-                    <DeviceRoot>
-                        <CrashGuard>
-                            <Root />
-                        </CrashGuard>
-                    </DeviceRoot>
-                    <ToastHost />
+                    <LockGate>
+                        <DeviceRoot>
+                            <CrashGuard>
+                                <Root />
+                            </CrashGuard>
+                        </DeviceRoot>
+                        <ToastHost />
+                    </LockGate>
                     <ConfirmHost />
                 </AppTheme>
             </QueryClientProvider>

@@ -6,7 +6,7 @@ export const useOpenedLink = create<{ url: string | null }>(() => ({ url: getLin
 
 addEventListener("url", ({ url }) => useOpenedLink.setState({ url }));
 
-export function forgetOpenedLink(): void {
+export function forgetOpenedLink(_options?: { keepAddress: boolean }): void {
     useOpenedLink.setState({ url: null });
 }
 

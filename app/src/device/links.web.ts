@@ -2,8 +2,8 @@ import { create } from "zustand";
 
 export const useOpenedLink = create<{ url: string | null }>(() => ({ url: location.href }));
 
-export function forgetOpenedLink(): void {
-    history.replaceState(null, "", `${process.env.EXPO_BASE_URL}/`);
+export function forgetOpenedLink(options?: { keepAddress: boolean }): void {
+    if (!options?.keepAddress) history.replaceState(null, "", `${process.env.EXPO_BASE_URL}/`);
     useOpenedLink.setState({ url: null });
 }
 

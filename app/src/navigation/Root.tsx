@@ -1,13 +1,31 @@
-import type { ReactElement } from "react";
+import type { Role } from "@mortgage/core/loan/kinds";
+import { type ReactElement, useEffect } from "react";
+import { answerQuestion } from "@/components/confirm";
 import { useSession } from "@/data/session";
+import { forgetOpenedLink } from "@/device/links";
+import { useEventToasts } from "@/screens/notifications/useEventToasts";
 import { LazyScreen } from "./LazyScreen";
 import { SignedInNavigator } from "./SignedInNavigator";
 
 const SIGNED_OUT = { load: () => import("@/screens/welcome/SignedOutScreen") };
 
+function SignedIn({ role }: { role: Role }): ReactElement {
+    useEventToasts();
+    useEffect(
+        () =>
+            useSession.subscribe(({ user, expiredEmail }) => {
+                if (user) return;
+                answerQuestion(false);
+                // Whoever signs in next starts at home, unless the sign-in merely ran out.
+                forgetOpenedLink({ keepAddress: expiredEmail !== null });
+            }),
+        [],
+    );
+    return <SignedInNavigator role={role} />;
+}
+
 export function Root(): ReactElement | null {
     const { status, user } = useSession();
     if (status === "starting") return null;
-    if (!user) return <LazyScreen source={SIGNED_OUT} />;
-    return <SignedInNavigator key={user.id} role={user.role} />;
+    return user ? <SignedIn key={user.id} role={user.role} /> : <LazyScreen source={SIGNED_OUT} />;
 }

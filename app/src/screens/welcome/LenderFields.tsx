@@ -14,10 +14,11 @@ const ZONES = Object.entries({
     "Pacific/Guam": "Guam",
 }).map(([value, label]) => ({ value, label }));
 
-/** This phone's zone, if it is one of those offered. */
-export function localZone(): string | undefined {
-    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-    return ZONES.find(({ value }) => value === timeZone)?.value;
+/** It starts in this phone's zone, if that is one of those offered. */
+export function blankLender(): Lender {
+    const local = Intl.DateTimeFormat().resolvedOptions().timeZone;
+    const timeZone = ZONES.some(({ value }) => value === local) ? local : "";
+    return { name: "", address: "", nmls: "", regulator: "", timeZone };
 }
 
 /** For any form that holds the lender's details under `lender`. */

@@ -10,7 +10,7 @@ import { signIn } from "@/data/account";
 import { request } from "@/data/client";
 import { useAction } from "@/data/mutations";
 import { forgetOpenedLink } from "@/device/links";
-import { InviteNote } from "./InviteNote";
+import { InviteNote, useInvitePreview } from "./InviteNote";
 import { StepScreen } from "./StepScreen";
 
 const { role, inviteCode } = accountRoutes["POST /auth/verify"].body.shape;
@@ -41,7 +41,11 @@ interface ProfileStepProps {
 }
 
 export function ProfileStep({ email, code, linkedCode, onBack }: ProfileStepProps): ReactElement {
-    const form = useTypedForm(schema, { name: "", inviteCode: linkedCode ?? "" });
+    const form = useTypedForm(schema, {
+        role: useInvitePreview(linkedCode).data?.role,
+        name: "",
+        inviteCode: linkedCode ?? "",
+    });
     const create = useAction(
         async (profile: z.output<typeof schema>) => {
             const body = { ...profile, email, code, inviteCode: profile.inviteCode || undefined };
@@ -52,17 +56,37 @@ export function ProfileStep({ email, code, linkedCode, onBack }: ProfileStepProp
         },
         {
             onError(error) {
-                form.showError(error.code === "wrong_code" ? { message: CODE_EXPIRED } : error);
+                const { code: reason, message } = error;
+                if (reason === "wrong_code") form.showError({ message: CODE_EXPIRED });
+                else if (reason.startsWith("invite_"))
+                    form.showError({ message, fields: { inviteCode: message } });
+                else form.showError(error);
             },
         },
     );
     const submit = form.submit(create.run);
+    const inviteRefused = create.error?.code.startsWith("invite_");
 
     return (
         <StepScreen
             title="Tell us about you"
             onBack={onBack}
-            footer={<Button label="Create account" busy={create.pending} onPress={submit} />}
+            footer={
+                <>
+                    <Button label="Create account" busy={create.pending} onPress={submit} />
+                    {inviteRefused && (
+                        <Button
+                            kind="text"
+                            size="small"
+                            label="Continue without the invite"
+                            onPress={() => {
+                                form.setValue("inviteCode", "");
+                                return submit();
+                            }}
+                        />
+                    )}
+                </>
+            }
         >
             {linkedCode ? <InviteNote code={linkedCode} /> : null}
             <RadioField form={form} name="role" label="I am a" options={ROLES} />

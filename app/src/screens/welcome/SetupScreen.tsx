@@ -12,7 +12,7 @@ import { signIn } from "@/data/account";
 import { request } from "@/data/client";
 import { useAction } from "@/data/mutations";
 import { forgetOpenedLink } from "@/device/links";
-import { LenderFields, localZone } from "./LenderFields";
+import { blankLender, LenderFields } from "./LenderFields";
 
 const schema = accountRoutes["POST /setup"].body;
 
@@ -20,7 +20,7 @@ export function SetupScreen({ token }: { token: string }): ReactElement {
     const form = useTypedForm(schema, {
         token,
         officer: { name: "", email: "", nmls: "" },
-        lender: { name: "", address: "", nmls: "", regulator: "", timeZone: localZone() ?? "" },
+        lender: blankLender(),
     });
     const finish = useAction(
         async (body: z.output<typeof schema>) => {
@@ -38,7 +38,7 @@ export function SetupScreen({ token }: { token: string }): ReactElement {
                 <>
                     <FormError form={form} />
                     {finish.error?.code === "setup_closed" ? (
-                        <Button label="Go to sign-in" onPress={forgetOpenedLink} />
+                        <Button label="Go to sign-in" onPress={() => forgetOpenedLink()} />
                     ) : (
                         <Button
                             label="Finish set-up"

@@ -1,14 +1,19 @@
-// Draws the app's icon, splash mark and favicon into app/assets. Run it after changing the mark.
+// Draws the app's icon, splash mark and favicon into app/assets. Run it with tsx.
 import path from "node:path";
-import sharp from "sharp";
-import { readFileSync } from "node:fs";
-import { ROOT } from "./run.js";
+import { fileURLToPath } from "node:url";
+import sharp, { type Sharp } from "sharp";
+import mark from "../app/assets/mark.json";
 
-const assets = path.join(ROOT, "app/assets");
-const { house, tick } = JSON.parse(readFileSync(path.join(assets, "mark.json"), "utf8"));
+const assets = fileURLToPath(new URL("../app/assets", import.meta.url));
+
+interface Framing {
+    share: number;
+    /** The radius of the blue ground. With none, there is no ground. */
+    corner?: number;
+}
 
 /** The mark is drawn in a square of 100, and fills `share` of the picture. */
-function picture({ share, corner }) {
+function picture({ share, corner }: Framing): string {
     const ground = `<rect width="100" height="100" rx="${corner}" fill="url(#blue)"/>`;
     return `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="0 0 100 100">
         <linearGradient id="blue" x2="1" y2="1">
@@ -17,12 +22,12 @@ function picture({ share, corner }) {
         ${corner === undefined ? "" : ground}
         <g transform="translate(${50 - 50 * share} ${50 - 50 * share}) scale(${share})" fill="none"
             stroke="#fff" stroke-width="9" stroke-linecap="round" stroke-linejoin="round">
-            <path d="${house}"/><path d="${tick}"/>
+            <path d="${mark.house}"/><path d="${mark.tick}"/>
         </g>
     </svg>`;
 }
 
-const draw = (options) => sharp(Buffer.from(picture(options)));
+const draw = (options: Framing): Sharp => sharp(Buffer.from(picture(options)));
 
 // The App Store refuses an icon with transparency. Android crops the mark to its middle two thirds.
 await draw({ share: 0.62, corner: 0 }).removeAlpha().toFile(path.join(assets, "icon.png"));
