@@ -42,7 +42,10 @@ if (only !== "web") {
         const { dependencies } = JSON.parse(readFileSync(path.join(ROOT, "package.json"), "utf8"));
         await build({
             absWorkingDir: ROOT,
-            entryPoints: { cli: "server/src/cli/main.ts" },
+            entryPoints: {
+                cli: "server/src/cli/main.ts",
+                decoderThread: "server/src/documents/media/decoderThread.ts",
+            },
             outdir: "dist",
             bundle: true,
             platform: "node",

@@ -49,7 +49,8 @@ export const rejectionFields = z.object({
 
 export const documentRoutes = {
     "POST /documents": {
-        summary: "Upload a PDF, JPEG, PNG or HEIC of up to 15 MB. The fields may come in any order.",
+        summary:
+            "Upload a PDF, JPEG, PNG or HEIC of up to 15 MB. The fields may come in any order.",
         form: uploadForm,
         response: documentSchema,
     },

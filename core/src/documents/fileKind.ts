@@ -47,7 +47,9 @@ export function checkFile(bytes: Uint8Array): FileCheck {
     if (bytes.length > MAX_FILE_BYTES) return { problem: "file_too_large" };
     const kind = kindOf(bytes);
     if (!kind) return { problem: "file_wrong_kind" };
-    return kind === "application/pdf" && !pdfIsWhole(bytes) ? { problem: "file_damaged" } : { kind };
+    return kind === "application/pdf" && !pdfIsWhole(bytes)
+        ? { problem: "file_damaged" }
+        : { kind };
 }
 
 /** Text as one name that any system can save: no folders, hidden characters or reserved signs. */

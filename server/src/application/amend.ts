@@ -5,6 +5,7 @@ import { amendmentProblems, withAmendedStep } from "@mortgage/core/loan/applicat
 import { finishDraft } from "@mortgage/core/loan/application/problems";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { draftFrom, STEP_KEYS, STEP_NAMES } from "@mortgage/core/loan/application/steps";
+import { requestDocuments } from "../conditions/checklist";
 import type { UserTx } from "../http/call";
 import { startEstimateClock } from "../loans/clocks";
 import { recordChange, updateLoan } from "../loans/store";
@@ -46,6 +47,7 @@ export async function amend(tx: UserTx, loan: LoanRow, correction: Correction): 
     await writeAmendment(tx, loan.id, amendment);
     await updateLoan(tx, loan, loanTerms(application));
     await startEstimateClock(tx, loan, application);
+    await requestDocuments(tx, loan, application);
     await recordChange(tx, loan.id, `Amended the application: ${STEP_NAMES[step]}`);
     notifyLoan(
         tx,

@@ -8,6 +8,7 @@ import { draftFrom, STEP_KEYS, STEP_NAMES, STEPS } from "@mortgage/core/loan/app
 import { loanFigures } from "@mortgage/core/loan/application/summary";
 import { type Day, dayOf } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
+import { requestDocuments } from "../conditions/checklist";
 import type { UserTx } from "../http/call";
 import { startEstimateClock } from "../loans/clocks";
 import { recordChange, updateLoan } from "../loans/store";
@@ -84,6 +85,7 @@ export async function submit(tx: UserTx, loan: LoanRow, reviewed?: number[]): Pr
     });
     await startMilestones(tx, loan);
     await startEstimateClock(tx, loan, application);
+    await requestDocuments(tx, loan, application);
     await recordChange(tx, loan.id, "Signed and submitted the application");
     if (agentId) accessChanged(tx, agentId);
     const title = `${loan.borrowerName} submitted an application`;

@@ -39,7 +39,11 @@ export async function pageReply(
     }));
 }
 
-async function keptDocuments(services: Services, loanId: string, conditionId?: string): Promise<DocumentRow[]> {
+async function keptDocuments(
+    services: Services,
+    loanId: string,
+    conditionId?: string,
+): Promise<DocumentRow[]> {
     const rows = await services.db
         .selectFrom("documents")
         .selectAll()
@@ -55,7 +59,8 @@ async function keptDocuments(services: Services, loanId: string, conditionId?: s
 
 async function partsOf({ files }: Services, row: DocumentRow): Promise<PdfPart[]> {
     const bytes = await files.read(row.storageKey);
-    const light = row.mime === "application/pdf" && bytes.length <= row.pages * MOST_COPIED_PAGE_BYTES;
+    const light =
+        row.mime === "application/pdf" && bytes.length <= row.pages * MOST_COPIED_PAGE_BYTES;
     if (light && (await decode("canCopyPages", bytes, row.pages))) return [{ kind: "pdf", bytes }];
     const parts: PdfPart[] = [];
     for (let page = 1; page <= row.pages; page++) {
@@ -64,7 +69,10 @@ async function partsOf({ files }: Services, row: DocumentRow): Promise<PdfPart[]
     return parts;
 }
 
-export async function conditionPdf(services: Services, condition: StoredCondition): Promise<FileReply> {
+export async function conditionPdf(
+    services: Services,
+    condition: StoredCondition,
+): Promise<FileReply> {
     const rows = await keptDocuments(services, condition.loanId, condition.id);
     return joining(async () => {
         const parts: PdfPart[] = [];
@@ -80,7 +88,9 @@ export async function conditionPdf(services: Services, condition: StoredConditio
 /** Streams one file at a time. Entries are numbered, so that no two share a name. */
 export async function loanZip(services: Services, loan: LoanRow): Promise<FileReply> {
     const rows = await keptDocuments(services, loan.id);
-    const titles = new Map((await conditionsOf(services, loan.id)).map(({ id, title }) => [id, title]));
+    const titles = new Map(
+        (await conditionsOf(services, loan.id)).map(({ id, title }) => [id, title]),
+    );
     const zip = new ZipFile();
     const content = zip.outputStream as Readable;
     zip.on("error", (error) => content.destroy(error));

@@ -32,7 +32,10 @@ export async function review(
     { decision, reason, note }: Verdict,
 ): Promise<void> {
     if (row.notice || row.attachment) {
-        throw conflict("not_reviewed", "Only a document that was uploaded for the loan is reviewed.");
+        throw conflict(
+            "not_reviewed",
+            "Only a document that was uploaded for the loan is reviewed.",
+        );
     }
     if (row.status === "rejected") {
         throw conflict("already_reviewed", "This document was already rejected.");
@@ -48,7 +51,8 @@ export async function review(
     const summary = rejection ? `Rejected ${name}: ${rejection.reason}` : `Accepted ${name}`;
     await recordChange(tx, loan.id, summary);
     const title = rejection ? REJECTED : ACCEPTED;
-    if (!row.conditionId) return announceDocument(tx, loan, row, title, { body: rejection?.reason });
+    if (!row.conditionId)
+        return announceDocument(tx, loan, row, title, { body: rejection?.reason });
 
     const condition = await findCondition(tx, loan, row.conditionId);
     const { waiting } = (await talliesOf(tx.db, loan.id))(condition.id);
@@ -73,7 +77,8 @@ export async function acknowledge(tx: UserTx, loan: LoanRow, row: DocumentRow): 
 }
 
 export async function remove(tx: UserTx, loan: LoanRow, row: DocumentRow): Promise<void> {
-    if (row.uploaderId !== tx.user.id) throw forbidden("Only whoever uploaded a file can remove it.");
+    if (row.uploaderId !== tx.user.id)
+        throw forbidden("Only whoever uploaded a file can remove it.");
     if (row.attachment) throw conflict("in_a_message", "A message's file stays with the message.");
     if (row.status !== "uploaded") {
         const done = row.notice ? "received" : "reviewed";
@@ -88,6 +93,8 @@ export async function remove(tx: UserTx, loan: LoanRow, row: DocumentRow): Promi
     const condition = await findCondition(tx, loan, row.conditionId);
     if (condition.status !== "submitted") return;
     if ((await talliesOf(tx.db, loan.id))(condition.id).waiting > 0) return;
-    await updateCondition(tx, loan, condition, { status: condition.rejection ? "rejected" : "open" });
+    await updateCondition(tx, loan, condition, {
+        status: condition.rejection ? "rejected" : "open",
+    });
     announceCondition(tx, loan, condition, title, { toOfficer: true });
 }

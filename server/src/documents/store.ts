@@ -1,5 +1,5 @@
 import type { LoanDocument } from "@mortgage/core/api/documents";
-import { hasRight, visibleTo } from "../access";
+import { hasRight, visibleTo, type Right } from "../access";
 import type { Ctx, UserTx } from "../http/call";
 import type { LoanRow } from "../loans/tables";
 import { forbidden, notFound } from "../platform/errors";
@@ -28,7 +28,8 @@ export function presentDocument(ctx: Ctx, loan: LoanRow, row: DocumentRow): Loan
 export async function findDocument<Context extends Ctx>(
     ctx: Context,
     id: string,
-    open: (ctx: Context, loanId: string) => Promise<LoanRow>,
+    open: (ctx: Context, loanId: string, right: Right) => Promise<LoanRow>,
+    right: Right,
 ): Promise<{ loan: LoanRow; row: DocumentRow }> {
     const visible = await ctx.db
         .selectFrom("loans")
@@ -37,7 +38,7 @@ export async function findDocument<Context extends Ctx>(
         .where(visibleTo(ctx.user, "talk"))
         .executeTakeFirst();
     if (!visible) throw notFound("document");
-    const loan = await open(ctx, visible.id);
+    const loan = await open(ctx, visible.id, right);
     // Read again now that the loan is locked.
     const row = await ctx.db
         .selectFrom("documents")
@@ -69,6 +70,7 @@ export async function claimAttachment(
         .where("uploaderId", "=", tx.user.id)
         .where("conditionId", "is", null)
         .where("notice", "is", null)
+        .where("status", "=", "uploaded")
         .returningAll()
         .executeTakeFirst();
 }

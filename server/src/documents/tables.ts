@@ -55,6 +55,10 @@ export async function createDocumentTables({ schema }: Db): Promise<void> {
         .addColumn("createdAt", "text", (c) => c.notNull())
         .execute();
     await schema.createIndex("documentsByLoan").on("documents").columns(["loanId", "id"]).execute();
-    await schema.createIndex("documentsByCondition").on("documents").column("conditionId").execute();
+    await schema
+        .createIndex("documentsByCondition")
+        .on("documents")
+        .column("conditionId")
+        .execute();
     await schema.createIndex("documentsByFile").on("documents").column("storageKey").execute();
 }

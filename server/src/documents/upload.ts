@@ -43,10 +43,18 @@ async function turnAwayStranger(ctx: Ctx, { loanId }: Fields): Promise<void> {
     if (loanId) await openLoan(ctx, validate(FORM, { loanId }).loanId, "talk");
 }
 
-async function answerCondition(tx: UserTx, loan: LoanRow, id: string, pages: number): Promise<void> {
+async function answerCondition(
+    tx: UserTx,
+    loan: LoanRow,
+    id: string,
+    pages: number,
+): Promise<void> {
     const condition = await findCondition(tx, loan, id);
     if (condition.status === "cleared") {
-        throw conflict("condition_cleared", "This item is already cleared, so it takes no more files.");
+        throw conflict(
+            "condition_cleared",
+            "This item is already cleared, so it takes no more files.",
+        );
     }
     const problem = pageLimitProblem((await talliesOf(tx.db, loan.id))(id).pages, pages);
     if (problem) throw conflict("too_many_pages", problem);
@@ -111,7 +119,8 @@ export const upload: StagedHandler<"POST /documents"> = async (ctx, { request, c
     );
     const strays = new Set([key]);
     const checkWanted = (): void => {
-        if (request.socket.destroyed) throw new Refusal(400, "cancelled", "The upload was cancelled.");
+        if (request.socket.destroyed)
+            throw new Refusal(400, "cancelled", "The upload was cancelled.");
     };
     try {
         const form = await admit(ctx, fields);
@@ -121,7 +130,13 @@ export const upload: StagedHandler<"POST /documents"> = async (ctx, { request, c
             const { bytes, mime, pages } = await prepare(given, form.corners);
             const storageKey = bytes === given ? key : await files.save(bytes);
             strays.add(storageKey);
-            return { storageKey, mime, pages, sizeBytes: bytes.length, name: fileNameFor(name, mime) };
+            return {
+                storageKey,
+                mime,
+                pages,
+                sizeBytes: bytes.length,
+                name: fileNameFor(name, mime),
+            };
         });
         checkWanted();
         return await commit(async (tx) => {

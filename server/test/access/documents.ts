@@ -1,3 +1,46 @@
-import type { AccessCases } from "./cases";
+import { loanWithCondition, pdfOf } from "../documents";
+import { onLoan, type AccessCases, type World } from "./cases";
 
-export default {} satisfies AccessCases;
+const EVERYONE = onLoan("borrower", "agent", "officer");
+const NOT_THE_AGENT = onLoan("borrower", "officer");
+
+async function document(world: World) {
+    const { upload } = await loanWithCondition(world);
+    return { params: { id: (await upload()).id, page: "1" } };
+}
+
+async function answered(world: World) {
+    const { upload, params } = await loanWithCondition(world);
+    await upload();
+    return { params };
+}
+
+export default {
+    "POST /documents": {
+        ...EVERYONE,
+        prepare: async (world) => ({
+            form: { ...(await loanWithCondition(world)).target, file: await pdfOf() },
+        }),
+    },
+    "GET /loans/:id/documents": { ...EVERYONE, prepare: answered },
+    "GET /documents/:id": { ...EVERYONE, prepare: document },
+    "GET /documents/:id/file": { ...NOT_THE_AGENT, prepare: document },
+    "GET /documents/:id/pages/:page": { ...NOT_THE_AGENT, prepare: document },
+    "POST /documents/:id/review": {
+        ...onLoan("officer"),
+        prepare: async (world) => ({ ...(await document(world)), body: { decision: "accept" } }),
+    },
+    "POST /documents/:id/acknowledge": {
+        ...onLoan("borrower"),
+        async prepare(world) {
+            const { loan } = await loanWithCondition(world);
+            const { id } = await world.officer.call("POST /documents", {
+                form: { loanId: loan.id, notice: "loan_estimate", file: await pdfOf() },
+            });
+            return { params: { id } };
+        },
+    },
+    "DELETE /documents/:id": { ...onLoan("borrower"), prepare: document },
+    "GET /loans/:id/conditions/:conditionId/pdf": { ...NOT_THE_AGENT, prepare: answered },
+    "GET /loans/:id/documents/zip": { ...NOT_THE_AGENT, prepare: answered },
+} satisfies AccessCases;

@@ -16,6 +16,9 @@ export interface PdfPart {
 
 export type Answer = { value: unknown; problem?: undefined } | { problem: FileProblem };
 
+/** The library's own types leave out the sizes and `dispose`. */
+type HeicImages = (Omit<Pixels, "data"> & { decode(): Promise<Pixels> })[] & { dispose(): void };
+
 const LETTER_HEIGHT = 792;
 
 class Unfit extends Error {
@@ -63,7 +66,7 @@ function drawPage(bytes: Uint8Array, index: number, longestSide: number): Promis
 /** The decoder turns the photo upright itself, so its EXIF orientation must not be applied. */
 async function decodeHeic(bytes: Uint8Array): Promise<Pixels> {
     const { default: heic } = await import("heic-decode");
-    const images = await heic.all({ buffer: bytes });
+    const images = (await heic.all({ buffer: bytes })) as unknown as HeicImages;
     try {
         const [photo] = images;
         if (photo.width * photo.height > MAX_HEIC_MEGAPIXELS * 1e6) {

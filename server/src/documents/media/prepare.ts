@@ -50,7 +50,11 @@ async function preparePhoto(given: Buffer, kind: FileKind, corners?: Quad): Prom
     if (shrink < 1) photo.resize({ width: Math.ceil(width * shrink) });
     if (kind === "image/png") return { bytes: await photo.png().toBuffer(), mime: kind, pages: 1 };
     const bytes = await photo.jpeg({ quality: 88, optimiseCoding: false }).toBuffer();
-    return { bytes: corners ? await straighten(bytes, corners) : bytes, mime: "image/jpeg", pages: 1 };
+    return {
+        bytes: corners ? await straighten(bytes, corners) : bytes,
+        mime: "image/jpeg",
+        pages: 1,
+    };
 }
 
 /** An upload as it is kept. A PDF that needs no change comes back as the same buffer. */

@@ -1,0 +1,34 @@
+import { submittedLoan } from "../src/application/demo";
+import type { Person } from "../src/demo/caller";
+import { samplePdf } from "../src/documents/samples";
+
+export const pdfOf = (pages = 1) => samplePdf({ title: "Statement", pages });
+
+/** A submitted loan with one more condition, typed by the officer. */
+export async function loanWithCondition({
+    borrower,
+    officer,
+}: Record<"borrower" | "officer", Person>) {
+    const loan = await submittedLoan(borrower);
+    const condition = await officer.call("POST /loans/:id/conditions", {
+        params: { id: loan.id },
+        body: { title: "Survey" },
+    });
+    const target = { loanId: loan.id, conditionId: condition.id };
+    const params = { id: loan.id, conditionId: condition.id };
+    return {
+        loan,
+        target,
+        params,
+        upload: async (file?: File, who = borrower) =>
+            who.call("POST /documents", { form: { ...target, file: file ?? (await pdfOf()) } }),
+        attempt: (file: File, headers?: Record<string, string>) =>
+            borrower.attempt("POST /documents", { form: { ...target, file }, headers }),
+        condition: async (who = borrower) =>
+            (await who.call("GET /loans/:id/conditions", { params })).items.find(
+                ({ id }) => id === condition.id,
+            )!,
+        documents: async (who = borrower) =>
+            (await who.call("GET /loans/:id/documents", { params })).items,
+    };
+}
