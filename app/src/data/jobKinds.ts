@@ -4,6 +4,7 @@
 import "./application/sync";
 
 // Documents
+import "./documents/uploads";
 
 // Scenarios
 import "./tools/scenarios";

@@ -1,0 +1,68 @@
+import { randomUUID } from "expo-crypto";
+import { Directory, File, Paths } from "expo-file-system";
+
+export interface LentFile {
+    part: { uri: string; name: string; type: string } | globalThis.File;
+    giveBack: () => void;
+}
+
+const SENDING = "sending";
+const PICKED = "DocumentPicker";
+
+// iOS moves the app's folder at an update, so a path is worked out each time and never stored.
+function shelfOf(owner: string): Directory {
+    return new Directory(Paths.document, "queued", owner);
+}
+
+function removeIfThere(entry: File | Directory): void {
+    if (entry.exists) entry.delete();
+}
+
+function write(folder: Directory, name: string, bytes: Uint8Array): File {
+    folder.create({ intermediates: true, idempotent: true });
+    const file = new File(folder, name);
+    try {
+        file.write(bytes);
+    } catch (error) {
+        removeIfThere(file);
+        throw error;
+    }
+    return file;
+}
+
+export function readPicked(uri: string): Promise<Uint8Array> {
+    return new File(uri).bytes();
+}
+
+/** Deletes the picker's plain copy. A file anywhere else is the user's own. */
+export function releasePicked(uri: string): void {
+    if (uri.startsWith("file:") && uri.includes(`/${PICKED}/`)) removeIfThere(new File(uri));
+}
+
+export async function shelve(owner: string, name: string, bytes: Uint8Array): Promise<void> {
+    write(shelfOf(owner), name, bytes);
+}
+
+export async function readShelved(owner: string, name: string): Promise<Uint8Array | null> {
+    const file = new File(shelfOf(owner), name);
+    return file.exists ? file.bytes() : null;
+}
+
+export async function removeShelved(owner: string, name: string): Promise<void> {
+    removeIfThere(new File(shelfOf(owner), name));
+}
+
+export async function clearShelf(owner: string): Promise<void> {
+    removeIfThere(shelfOf(owner));
+}
+
+/** A phone sends a form's file only from disk, so a plain copy lasts as long as the request. */
+export function lendAsFormPart(bytes: Uint8Array, name: string, type: string): LentFile {
+    const file = write(new Directory(Paths.cache, SENDING), randomUUID(), bytes);
+    return { part: { uri: file.uri, name, type }, giveBack: () => removeIfThere(file) };
+}
+
+/** Deletes the plain copies that a kill left behind. */
+export function clearPlainCopies(): void {
+    for (const folder of [SENDING, PICKED]) removeIfThere(new Directory(Paths.cache, folder));
+}
