@@ -71,7 +71,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
             if (who) await plantSession(page, baseURL, who);
             context.on("weberror", (failure) => problems.push(String(failure.error().stack)));
             context.on("console", (message) => {
-                if (message.text().includes("Content Security")) problems.push(message.text());
+                // React logs what an error boundary has caught, and Chromium what the CSP refused.
+                const text = message.text();
+                if (/^\w*Error: |Content Security/.test(text)) problems.push(text);
             });
             await page.goto(`/app/${path}`);
             return page;

@@ -1,3 +1,58 @@
-import type { Db } from "../platform/database/types";
+import { sql } from "kysely";
+import type { Db, Flag } from "../platform/database/types";
 
-export async function createMessageTables(_db: Db): Promise<void> {}
+export interface MessageRow {
+    id: string;
+    loanId: string;
+    senderId: string;
+    /** The agent who may read it: the one who had access when it was sent, unless it is hidden. */
+    agentId: string | null;
+    hiddenFromAgent: Flag;
+    /** The text and the attachment's description. */
+    sealed: string;
+    attachmentKey: string | null;
+    clientId: string | null;
+    sentAt: string;
+}
+
+declare module "../platform/database/types" {
+    interface Tables {
+        messages: MessageRow;
+        /** The last message of a thread that a user has read. */
+        threadReads: { loanId: string; userId: string; messageId: string };
+    }
+}
+
+export async function createMessageTables({ schema }: Db): Promise<void> {
+    await schema
+        .createTable("messages")
+        .addColumn("id", "text", (c) => c.primaryKey())
+        .addColumn("loanId", "text", (c) => c.notNull().references("loans.id").onDelete("cascade"))
+        .addColumn("senderId", "text", (c) => c.notNull().references("users.id"))
+        .addColumn("agentId", "text")
+        .addColumn("hiddenFromAgent", "integer", (c) => c.notNull())
+        .addColumn("sealed", "text", (c) => c.notNull())
+        .addColumn("attachmentKey", "text")
+        .addColumn("clientId", "text")
+        .addColumn("sentAt", "text", (c) => c.notNull())
+        .execute();
+    await schema.createIndex("messagesByLoan").on("messages").columns(["loanId", "id"]).execute();
+    await schema
+        .createIndex("messagesForAgent")
+        .on("messages")
+        .columns(["loanId", "agentId", "id"])
+        .execute();
+    await schema
+        .createIndex("messagesByAttachment")
+        .on("messages")
+        .column("attachmentKey")
+        .where(sql<boolean>`"attachmentKey" is not null`)
+        .execute();
+    await schema
+        .createTable("threadReads")
+        .addColumn("loanId", "text", (c) => c.notNull().references("loans.id").onDelete("cascade"))
+        .addColumn("userId", "text", (c) => c.notNull().references("users.id").onDelete("cascade"))
+        .addColumn("messageId", "text", (c) => c.notNull())
+        .addPrimaryKeyConstraint("threadReadsKey", ["loanId", "userId"])
+        .execute();
+}

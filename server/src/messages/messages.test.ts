@@ -1,0 +1,176 @@
+import { expect, test } from "vitest";
+import { say, uploadAttachment } from "../../test/messages";
+import { newTeam, serverForFile } from "../../test/server";
+import { submittedLoan } from "../application/demo";
+import type { Person } from "../demo/caller";
+import type { LoanRow } from "../loans/tables";
+
+const server = await serverForFile();
+const { db } = server.services;
+
+async function newThread() {
+    const team = await newTeam(server);
+    return { ...team, id: (await submittedLoan(team.borrower)).id };
+}
+
+async function bodies(reader: Person, id: string) {
+    const { items } = await reader.call("GET /loans/:id/messages", { params: { id } });
+    return items.map(({ body }) => body).reverse();
+}
+
+const threads = async (reader: Person) => (await reader.call("GET /threads")).items;
+const notices = async (reader: Person) =>
+    (await reader.call("GET /notifications")).items.filter(({ type }) => type === "message");
+const changeLoan = (id: string, changes: Partial<LoanRow>) =>
+    db.updateTable("loans").set(changes).where("id", "=", id).execute();
+
+test("all three read one thread, and the others are told without its words", async () => {
+    const { borrower, agent, officer, id } = await newThread();
+    await say(borrower, id, "  My SSN is 123-45-6789 <b>\n'; 😀 ");
+    for (const reader of [borrower, agent, officer]) {
+        expect(await bodies(reader, id)).toEqual(["My SSN is 123-45-6789 <b>\n'; 😀"]);
+        expect(await notices(reader)).toMatchObject([{ refId: id, read: reader === borrower }]);
+    }
+    const stored = [db.selectFrom("messages"), db.selectFrom("notifications")];
+    const rows = await Promise.all(stored.map((table: any) => table.selectAll().execute()));
+    expect(JSON.stringify(rows)).not.toContain("123-45");
+});
+
+test("a repeat with the same key makes one message", async () => {
+    const { borrower, id } = await newThread();
+    const input = { params: { id }, body: { body: "1" }, headers: { "idempotency-key": "k" } };
+    await Promise.all([1, 2].map(() => borrower.call("POST /loans/:id/messages", input)));
+    expect(await bodies(borrower, id)).toEqual(["1"]);
+});
+
+test("a hidden message leaves no trace for the agent", async () => {
+    const { borrower, agent, officer, id } = await newThread();
+    const attachmentKey = await uploadAttachment(borrower, id);
+    const sent = await say(borrower, id, "About my pay", { hiddenFromAgent: true, attachmentKey });
+    const params = { id, messageId: sent.id };
+    const fileAs = (reader: Person) =>
+        reader.attempt("GET /loans/:id/messages/:messageId/attachment", { params });
+
+    expect([await bodies(agent, id), await notices(agent)]).toEqual([[], []]);
+    expect(await threads(agent)).toMatchObject([{ unread: 0, latest: null }]);
+    expect((await fileAs(agent)).statusCode).toBe(404);
+    expect(await bodies(officer, id)).toEqual(["About my pay"]);
+    expect((await fileAs(officer)).headers["content-disposition"]).toContain("Gift%20letter.png");
+    await expect(say(agent, id, "x", { hiddenFromAgent: true })).rejects.toThrow("403");
+});
+
+test("a sent message can be hidden later, unless the agent wrote it", async () => {
+    const { borrower, agent, officer, id } = await newThread();
+    const hide = ({ id: messageId }: { id: string }) =>
+        officer.call("POST /loans/:id/messages/:messageId/hide", { params: { id, messageId } });
+    const theirs = await say(agent, id, "Hello");
+    const before = (await agent.call("GET /notifications")).accessVersion;
+    await hide(await say(borrower, id, "I earn 90k"));
+
+    await expect(hide(theirs)).rejects.toThrow("403");
+    expect(await bodies(agent, id)).toEqual(["Hello"]);
+    expect(await threads(agent)).toMatchObject([{ unread: 0, latest: { preview: "Hello" } }]);
+    expect((await agent.call("GET /notifications")).accessVersion).toBeGreaterThan(before);
+});
+
+test("an agent sees only what was sent while they had access", async () => {
+    const { borrower, agent, id } = await newThread();
+    await say(borrower, id, "shared");
+    await changeLoan(id, { agentConsent: 0 });
+    await say(borrower, id, "in between");
+    await expect(bodies(agent, id)).rejects.toThrow("404");
+    expect(await threads(agent)).toEqual([]);
+    await changeLoan(id, { agentConsent: 1 });
+    await say(borrower, id, "shared again");
+    expect(await bodies(agent, id)).toEqual(["shared", "shared again"]);
+
+    const next = await server.person("agent");
+    await changeLoan(id, { agentId: next.user.id });
+    await say(borrower, id, "for the new agent");
+    expect(await bodies(next, id)).toEqual(["for the new agent"]);
+});
+
+test("a draft has its thread, which the officer finds once the borrower writes", async () => {
+    const { borrower, agent, officer } = await newTeam(server);
+    const { id } = await borrower.call("POST /loans");
+    const [own] = await threads(borrower);
+    expect(own.readers.map(({ role }) => role)).toEqual(["borrower", "officer"]);
+    expect(await threads(officer)).toEqual([]);
+
+    await say(borrower, id, "", { attachmentKey: await uploadAttachment(borrower, id) });
+    expect(await threads(officer)).toMatchObject([{ latest: { preview: "Gift letter.png" } }]);
+    await say(officer, id, "Thanks");
+    await expect(officer.call("GET /loans/:id", { params: { id } })).rejects.toThrow("404");
+
+    await submittedLoan(borrower);
+    expect(await bodies(agent, id)).toEqual([]);
+});
+
+test("nobody can attach someone else's file, or one from another loan", async () => {
+    const [one, other] = [await newThread(), await newThread()];
+    await changeLoan(other.id, { agentId: one.agent.user.id });
+    for (const attachmentKey of [
+        await uploadAttachment(one.borrower, one.id),
+        await uploadAttachment(one.agent, other.id),
+    ]) {
+        await expect(say(one.agent, one.id, "", { attachmentKey })).rejects.toThrow("you uploaded");
+    }
+});
+
+test("reading clears the unread mark and the notification, and never moves back", async () => {
+    const { borrower, officer, id } = await newThread();
+    const [first, second] = [await say(officer, id, "1"), await say(officer, id, "2")];
+    async function read({ id: messageId }: { id: string }) {
+        await borrower.call("POST /loans/:id/messages/read", {
+            params: { id },
+            body: { messageId },
+        });
+        return [(await threads(borrower))[0].unread, (await notices(borrower))[0].read];
+    }
+    expect([(await threads(borrower))[0].unread, (await threads(officer))[0].unread]).toEqual([
+        2, 0,
+    ]);
+    expect(await read(first)).toEqual([1, false]);
+    expect(await read(second)).toEqual([0, true]);
+    expect(await read(first)).toEqual([0, true]);
+});
+
+test("history pages back without a gap while new messages arrive", async () => {
+    const { borrower, id } = await newThread();
+    for (let n = 1; n <= 53; n++) await say(borrower, id, String(n));
+    const params = { id };
+    const newest = await borrower.call("GET /loans/:id/messages", { params });
+    await say(borrower, id, "54");
+    const query = { cursor: newest.nextCursor! };
+    const older = await borrower.call("GET /loans/:id/messages", { params, query });
+    expect([newest.items.at(-1)!, ...older.items].map(({ body }) => body)).toEqual([
+        "4",
+        "3",
+        "2",
+        "1",
+    ]);
+    expect(older.nextCursor).toBeNull();
+});
+
+test("threads come most recently active first, in pages", async () => {
+    const officer = await server.person("officer");
+    const ids: string[] = [];
+    for (let n = 0; n < 52; n++) {
+        const borrower = await server.person("borrower", { officerId: officer.user.id });
+        ids.unshift((await borrower.call("POST /loans")).id);
+        await say(borrower, ids[0], "Hello");
+    }
+    await say(officer, ids[51], "Sorry to keep you waiting");
+    const first = await officer.call("GET /threads");
+    const second = await officer.call("GET /threads", { query: { cursor: first.nextCursor! } });
+    const listed = [...first.items, ...second.items].map(({ loanId }) => loanId);
+    expect(listed).toEqual([ids[51], ...ids.slice(0, 51)]);
+});
+
+test.each([
+    ["   ", "Write a message or attach a file"],
+    ["x".repeat(4001), "Use 4000 characters or fewer"],
+])("an empty or overlong message is refused", async (text, message) => {
+    const { borrower, id } = await newThread();
+    await expect(say(borrower, id, text)).rejects.toThrow(message);
+});
