@@ -1,4 +1,5 @@
 import type { LoanDocument } from "@mortgage/core/api/documents";
+import { NOTICE_NAMES } from "@mortgage/core/documents/kinds";
 import { hasRight, visibleTo, type Right } from "../access";
 import type { Ctx, UserTx } from "../http/call";
 import type { LoanRow } from "../loans/tables";
@@ -83,4 +84,22 @@ export async function removeLoanFiles(tx: Tx, loanId: string): Promise<void> {
         .returning("storageKey")
         .execute();
     for (const { storageKey } of rows) tx.afterCommit.push(() => tx.files.remove(storageKey));
+}
+
+/** The oldest document from the officer that the borrower has yet to confirm. An agent gets none. */
+export async function noticeToConfirm(
+    ctx: Ctx,
+    loan: LoanRow,
+): Promise<{ id: string; name: string } | null> {
+    if (!hasRight(ctx.user, loan, "finances")) return null;
+    const row = await ctx.db
+        .selectFrom("documents")
+        .select(["id", "notice"])
+        .where("loanId", "=", loan.id)
+        .where("notice", "is not", null)
+        .where("acknowledgedAt", "is", null)
+        .orderBy("id")
+        .limit(1)
+        .executeTakeFirst();
+    return row?.notice ? { id: row.id, name: NOTICE_NAMES[row.notice] } : null;
 }
