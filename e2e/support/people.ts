@@ -118,7 +118,7 @@ export async function peopleOf(server: TestServer) {
             params: { id },
             body: { status: "active" },
         });
-        return { ...joined, user: await joined.call("GET /me") };
+        return Object.assign(joined, { user: await joined.call("GET /me") });
     }
 
     /** With an agent or an officer, their client. */
