@@ -2,8 +2,9 @@ import { z } from "zod";
 import { MAX_DENIAL_REASONS } from "../loan/denial";
 import { PROGRAMS, PURPOSES } from "../loan/kinds";
 import { LOAN_STATUSES } from "../loan/status";
+import { contactSchema } from "./accounts";
 import type { RouteTable } from "./contract";
-import { id, instant, pageOf, pageQuery, text } from "./fields";
+import { done, id, instant, pageOf, pageQuery, text } from "./fields";
 import { letterLimitFields } from "./letters";
 
 /** What everyone on a loan may see of it. The figures are null until Submit. */
@@ -40,6 +41,15 @@ export const denialReasons = z
     .min(1, "Give at least one reason")
     .max(MAX_DENIAL_REASONS, `Give at most ${MAX_DENIAL_REASONS} reasons`);
 
+const historyEntry = z.object({
+    id,
+    summary: z.string(),
+    /** Null for a command or the passing of time. */
+    actorName: z.string().nullable(),
+    at: instant,
+});
+export type HistoryEntry = z.infer<typeof historyEntry>;
+
 export const loanRoutes = {
     "POST /loans": {
         summary: "Start a draft. A borrower who has a draft gets that one.",
@@ -61,5 +71,51 @@ export const loanRoutes = {
             ...letterLimitFields,
         }),
         response: loanSchema,
+    },
+    "DELETE /loans/:id": {
+        summary: "Borrower: discard a draft, with its answers and its thread",
+        response: done,
+    },
+    "POST /loans/:id/withdrawal": {
+        summary: "Borrower: ask the officer to withdraw the loan",
+        response: done,
+    },
+    "DELETE /loans/:id/withdrawal": {
+        summary: "Borrower or officer: drop that request and go on with the loan",
+        response: done,
+    },
+    "POST /loans/:id/estimate-sent": {
+        summary: "Officer: record that the Loan Estimate went out",
+        response: loanSchema,
+    },
+    "GET /officers": {
+        summary: "The other officers, to whom a loan can be handed",
+        access: ["officer"],
+        response: pageOf(contactSchema),
+    },
+    "POST /loans/:id/handover": {
+        summary: "Officer: hand the loan and its borrower to another officer",
+        body: z.object({ officerId: id }),
+        response: done,
+    },
+    "GET /loans/:id/history": {
+        summary: "Borrower or officer: every change, with who and when, newest first",
+        query: pageQuery,
+        response: pageOf(historyEntry),
+    },
+    "GET /loans/:id/denial": {
+        summary: "Borrower or officer: the written notice of a denial",
+        response: z.object({
+            parts: z.array(z.object({ heading: z.string(), paragraphs: z.array(z.string()) })),
+        }),
+    },
+    "GET /loans/:id/denial/pdf": { summary: "That notice as a PDF", produces: "application/pdf" },
+    "GET /loans/:id/export/pdf": {
+        summary: "Officer: the application as a PDF. The loan's history records it.",
+        produces: "application/pdf",
+    },
+    "GET /loans/:id/export/mismo": {
+        summary: "Officer: the application as MISMO 3.4 XML. The loan's history records it.",
+        produces: "application/xml",
     },
 } as const satisfies RouteTable;

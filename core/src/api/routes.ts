@@ -4,6 +4,7 @@ import { applicationRoutes } from "./application";
 import { conditionRoutes } from "./conditions";
 import { deletionRoutes } from "./deletion";
 import { documentRoutes } from "./documents";
+import { homeRoutes } from "./home";
 import { letterRoutes } from "./letters";
 import { listingRoutes } from "./listings";
 import { loanRoutes } from "./loans";
@@ -12,6 +13,7 @@ import { milestoneRoutes } from "./milestones";
 import { newsRoutes } from "./news";
 import { notificationRoutes } from "./notifications";
 import { partnerRoutes } from "./partners";
+import { pipelineRoutes } from "./pipeline";
 import { scenarioRoutes } from "./scenarios";
 import { serviceRoutes } from "./service";
 
@@ -20,6 +22,8 @@ export const routes = {
     ...accountRoutes,
     ...notificationRoutes,
     ...loanRoutes,
+    ...homeRoutes,
+    ...pipelineRoutes,
     ...applicationRoutes,
     ...milestoneRoutes,
     ...conditionRoutes,

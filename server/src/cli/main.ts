@@ -6,7 +6,7 @@ import { SETTING_NOTES } from "../platform/settings";
 import { backup, restore } from "./backup";
 import { demo } from "./demo";
 import { listingsImport } from "./listings";
-import { officerAdd } from "./officer";
+import { officerAdd, officerRemove } from "./officer";
 import { serve } from "./serve";
 
 // Whatever this process writes is its owner's alone.
@@ -36,6 +36,12 @@ officer
     .requiredOption("--nmls <id>")
     .option("--phone <number>")
     .action(officerAdd);
+officer
+    .command("remove")
+    .description("end a loan officer's sign-ins and partnerships, and hand their loans over")
+    .requiredOption("--email <address>")
+    .option("--to <address>", "the officer who takes them (default: the least busy)")
+    .action(officerRemove);
 
 program
     .command("listings")

@@ -1,7 +1,9 @@
 import { email, nmlsId, personName, phone } from "@mortgage/core/api/fields";
+import { countOf } from "@mortgage/core/finance/format";
 import { z } from "zod";
 import { addOfficer } from "../accounts/officers";
 import { validate } from "../http/input";
+import { removeOfficer } from "../loans/handover";
 import { transact } from "../platform/services";
 import { withServices } from "./services";
 
@@ -15,5 +17,16 @@ export async function officerAdd(options: unknown): Promise<void> {
         console.log(
             `${details.name} is now a loan officer, and signs in with a code sent to ${details.email}.`,
         );
+    });
+}
+
+export async function officerRemove(options: unknown): Promise<void> {
+    const details = validate(z.object({ email, to: email.optional() }), options);
+    await withServices(async (services) => {
+        const { name, heirName, loans } = await transact(services, (tx) =>
+            removeOfficer(tx, details.email, details.to),
+        );
+        console.log(`${name} is no longer a loan officer, and is signed out everywhere.`);
+        if (loans > 0) console.log(`${heirName} has taken over ${countOf(loans, "loan")}.`);
     });
 }

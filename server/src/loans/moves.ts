@@ -1,9 +1,11 @@
+import { unclearedConditions } from "@mortgage/core/loan/needs";
 import { officerMoves, STATUS_NAMES, type LoanStatus } from "@mortgage/core/loan/status";
 import type { UserTx } from "../http/call";
 import { voidLetters } from "../letters/voiding";
 import { followStatus } from "../milestones/store";
 import { conflict, invalidField } from "../platform/errors";
 import { announce } from "./announce";
+import { recordDenial } from "./denial";
 import { recordChange, updateLoan } from "./store";
 import type { LoanRow } from "./tables";
 
@@ -25,7 +27,7 @@ function checkMove(loan: LoanRow, status: LoanStatus): void {
             `This loan's status is ${now}. It can move to ${next}, Withdrawn or Denied.`,
         );
     }
-    const uncleared = loan.openConditions + loan.submittedConditions;
+    const uncleared = unclearedConditions(loan);
     if (status === "clear_to_close" && uncleared > 0) {
         throw conflict(
             "conditions_uncleared",
@@ -43,11 +45,7 @@ export async function moveLoan(
     checkMove(loan, status);
     if (status === "denied") {
         if (!reasons) throw invalidField("reasons", "Give at least one reason for the denial.");
-        const sealed = tx.cipher.seal({ reasons: [...new Set(reasons)] }, loan.id);
-        await tx.db
-            .insertInto("denials")
-            .values({ loanId: loan.id, sealed, at: tx.now() })
-            .execute();
+        await recordDenial(tx, loan, reasons);
     }
     await updateLoan(tx, loan, { status });
     await followStatus(tx, loan);

@@ -35,6 +35,7 @@ export async function startDraft(tx: UserTx): Promise<LoanRow> {
         submittedConditions: 0,
         clearedConditions: 0,
         requestedLetters: 0,
+        needsOfficer: 0,
         createdAt: tx.now(),
         submittedAt: null,
         estimateClockAt: null,

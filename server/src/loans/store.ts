@@ -1,7 +1,9 @@
 import type { Loan } from "@mortgage/core/api/loans";
 import { toDollars, type Cents } from "@mortgage/core/finance/money";
+import { needsOf } from "@mortgage/core/loan/needs";
 import { OPEN_STATUSES } from "@mortgage/core/loan/status";
-import type { Db } from "../platform/database/types";
+import type { UserRow } from "../accounts/tables";
+import { flag, type Db } from "../platform/database/types";
 import { newId } from "../platform/ids";
 import type { Tx } from "../platform/services";
 import type { LoanRow } from "./tables";
@@ -45,7 +47,8 @@ export async function updateLoan(
     loan: LoanRow,
     changes: Partial<LoanRow>,
 ): Promise<LoanRow> {
-    const stamped = { ...changes, updatedAt: tx.now() };
+    const needsOfficer = flag(needsOf({ ...loan, ...changes }).length);
+    const stamped = { ...changes, needsOfficer, updatedAt: tx.now() };
     if (changes.borrowerName !== undefined) stamped.searchName = searchable(changes.borrowerName);
     await tx.db.updateTable("loans").set(stamped).where("id", "=", loan.id).execute();
     return Object.assign(loan, stamped);
@@ -64,4 +67,9 @@ export async function recordChange(tx: Tx, loanId: string, summary: string): Pro
             at: tx.now(),
         })
         .execute();
+}
+
+/** Someone whom a loan names, also after their account has gone. */
+export function personOn(db: Db, id: string): Promise<UserRow> {
+    return db.selectFrom("users").selectAll().where("id", "=", id).executeTakeFirstOrThrow();
 }

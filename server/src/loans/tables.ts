@@ -27,6 +27,8 @@ export interface LoanRow {
     submittedConditions: number;
     clearedConditions: number;
     requestedLetters: number;
+    /** Whether `needsOf` finds anything. `updateLoan` keeps it, so that an index can serve it. */
+    needsOfficer: Flag;
     createdAt: string;
     submittedAt: string | null;
     /** When the application first named a property, which starts the Loan Estimate's clock. */
@@ -43,6 +45,15 @@ declare module "../platform/database/types" {
         denials: { loanId: string; sealed: string; at: string };
     }
 }
+
+/** The officer's three also hold what a search compares, so that it reads no row that it skips. */
+const INDEXES = {
+    loansByBorrower: ["borrowerId", "id"],
+    loansByAgent: ["agentId", "id"],
+    loansByOfficer: ["officerId", "id", "status", "searchName"],
+    loansByStatus: ["officerId", "status", "id", "searchName"],
+    loansByNeed: ["officerId", "needsOfficer", "id", "status", "searchName"],
+};
 
 export async function createLoanTables({ schema }: Db): Promise<void> {
     await schema
@@ -67,6 +78,7 @@ export async function createLoanTables({ schema }: Db): Promise<void> {
         .addColumn("submittedConditions", "integer", (c) => c.notNull())
         .addColumn("clearedConditions", "integer", (c) => c.notNull())
         .addColumn("requestedLetters", "integer", (c) => c.notNull())
+        .addColumn("needsOfficer", "integer", (c) => c.notNull())
         .addColumn("createdAt", "text", (c) => c.notNull())
         .addColumn("submittedAt", "text")
         .addColumn("estimateClockAt", "text")
@@ -74,14 +86,9 @@ export async function createLoanTables({ schema }: Db): Promise<void> {
         .addColumn("withdrawalAskedAt", "text")
         .addColumn("updatedAt", "text", (c) => c.notNull())
         .execute();
-    for (const person of ["borrowerId", "agentId", "officerId"]) {
-        await schema.createIndex(`loansBy_${person}`).on("loans").columns([person, "id"]).execute();
+    for (const [name, columns] of Object.entries(INDEXES)) {
+        await schema.createIndex(name).on("loans").columns(columns).execute();
     }
-    await schema
-        .createIndex("loansByStatus")
-        .on("loans")
-        .columns(["officerId", "status", "id"])
-        .execute();
     await schema
         .createIndex("oneOpenLoan")
         .unique()

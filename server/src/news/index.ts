@@ -31,6 +31,11 @@ async function openPost(ctx: Ctx, id: string): Promise<NewsPost> {
         .executeTakeFirstOrThrow(() => notFound("post"));
 }
 
+export async function latestPost(ctx: Ctx): Promise<NewsPost | null> {
+    const newest = postsBy(ctx, await authorFor(ctx)).orderBy("newsPosts.id", "desc");
+    return (await newest.limit(1).executeTakeFirst()) ?? null;
+}
+
 /** The officer's borrowers and partner agents, and those agents' clients who have no officer yet. */
 async function audienceOf({ db, user }: Ctx): Promise<string[]> {
     const standing = db.selectFrom("users").select("id").where("removedAt", "is", null);
@@ -45,10 +50,7 @@ export const newsArea: Area = {
             newestFirst(postsBy(ctx, await authorFor(ctx)), "newsPosts.id", query.cursor),
         );
 
-        api.on("GET /news/latest", async (ctx) => {
-            const newest = postsBy(ctx, await authorFor(ctx)).orderBy("newsPosts.id", "desc");
-            return { post: (await newest.limit(1).executeTakeFirst()) ?? null };
-        });
+        api.on("GET /news/latest", async (ctx) => ({ post: await latestPost(ctx) }));
 
         api.on("GET /news/:id", (ctx, { params }) => openPost(ctx, params.id));
 

@@ -1,0 +1,38 @@
+import { z } from "zod";
+import type { RouteTable } from "./contract";
+import { day, id, instant } from "./fields";
+import { loanSchema } from "./loans";
+import { milestoneSchema } from "./milestones";
+
+const loanHome = z.object({
+    loan: loanSchema,
+    milestones: z.array(milestoneSchema),
+    officerName: z.string(),
+    condition: z
+        .object({ id, title: z.string(), rejected: z.boolean(), dueDate: day.nullable() })
+        .nullable()
+        .describe("The most pressing of those that wait for the borrower"),
+    disclosure: z
+        .object({ id, name: z.string() })
+        .nullable()
+        .describe("A document to acknowledge. Never given to an agent."),
+    validLetters: z.number(),
+    withdrawalAsked: z.boolean().describe("Always false for an agent"),
+});
+export type LoanHome = z.infer<typeof loanHome>;
+
+const home = z.object({
+    latest: loanHome.nullable().describe("The open loan, or else the last one"),
+    earlierLoans: z.number(),
+    news: z.object({ id, title: z.string(), publishedAt: instant }).nullable(),
+});
+export type Home = z.infer<typeof home>;
+
+export const homeRoutes = {
+    "GET /home": {
+        summary: "All that the borrower's first screen shows",
+        access: ["borrower"],
+        response: home,
+    },
+    "GET /loans/:id/home": { summary: "Where one loan stands", response: loanHome },
+} as const satisfies RouteTable;

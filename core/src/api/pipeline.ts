@@ -1,0 +1,53 @@
+import { z } from "zod";
+import { NEEDS, PIPELINE_VIEWS } from "../loan/needs";
+import { contactSchema } from "./accounts";
+import type { RouteTable } from "./contract";
+import { day, instant, optionalText, pageOf, pageQuery } from "./fields";
+import { loanSchema } from "./loans";
+import { milestoneSchema } from "./milestones";
+
+const pipelineLoan = loanSchema.extend({
+    needs: z.array(z.enum(NEEDS)),
+    /** Days in the lender's time zone. A due date is null once met, or before its clock starts. */
+    today: day,
+    estimateDue: day.nullable(),
+    decisionDue: day.nullable(),
+    withdrawalAskedAt: instant.nullable(),
+});
+export type PipelineLoan = z.infer<typeof pipelineLoan>;
+
+const percent = z.number().nullable();
+
+const overview = z.object({
+    loan: pipelineLoan,
+    milestones: z.array(milestoneSchema),
+    borrower: contactSchema,
+    /** Null unless the borrower shares the loan. */
+    agent: contactSchema.nullable(),
+    address: z.string().nullable(),
+    ratios: z.object({ ltv: percent, housingRatio: percent, debtRatio: percent }),
+});
+export type LoanOverview = z.infer<typeof overview>;
+
+const view = z.enum(PIPELINE_VIEWS, "That is not a view of the pipeline");
+
+export const pipelineRoutes = {
+    "GET /pipeline": {
+        summary: "The officer's loans: newest first, but oldest first where they wait for them",
+        access: ["officer"],
+        query: pageQuery.extend({
+            view: view.default("all"),
+            search: optionalText(100).default("").describe("Parts of the borrower's name"),
+        }),
+        response: pageOf(pipelineLoan),
+    },
+    "GET /pipeline/counts": {
+        summary: "How many loans each view holds",
+        access: ["officer"],
+        response: z.record(view, z.number()),
+    },
+    "GET /loans/:id/overview": {
+        summary: "Officer: the loan with its people, ratios and due dates",
+        response: overview,
+    },
+} as const satisfies RouteTable;

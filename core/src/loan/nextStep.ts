@@ -1,0 +1,74 @@
+import { isVoluntary } from "../conditions/rules";
+import { countOf } from "../finance/format";
+import { formatDay, type Day } from "../time/days";
+import type { Tallies } from "./needs";
+import { isFinal, type LoanStatus } from "./status";
+
+export interface Standing {
+    loan: Tallies & { estimateSentAt: string | null };
+    /** The most pressing of those that wait for the borrower, in words that the reader may see. */
+    condition: { title: string; rejected: boolean; dueDate: Day | null } | null;
+    /** A document from the lender whose receipt the borrower has not acknowledged. */
+    disclosure: { name: string } | null;
+    withdrawalAsked: boolean;
+}
+
+export interface NextStep {
+    /** Null once nobody has anything left to do. */
+    holder: "borrower" | "officer" | null;
+    title: string;
+    detail: string;
+    action?: "upload" | "acknowledge" | "notice";
+}
+
+const BY_STATUS: Record<LoanStatus, [title: string, detail: string]> = {
+    draft: ["Finish the application", "The loan officer sees it once it is submitted."],
+    submitted: ["Review the application", "Processing starts after this first look."],
+    processing: ["Decide on the loan", "The file is being checked. Nothing is missing for now."],
+    approved: ["Clear the loan to close", "It is approved, and no condition is left."],
+    clear_to_close: ["Arrange the closing", "All that remains is to sign."],
+    closed: ["The loan has closed", "Its documents and history stay here."],
+    withdrawn: ["The loan was withdrawn", "Nothing more will happen with it."],
+    denied: ["The loan was not approved", "The lender has sent a written notice."],
+};
+
+function uploadStep(
+    condition: NonNullable<Standing["condition"]>,
+    loan: Standing["loan"],
+): NextStep {
+    const waiting = loan.openConditions;
+    const asked = isVoluntary(loan) ? "Optional for now, and sending it early saves time." : "";
+    const notes = [
+        condition.rejected ? "The last upload was not accepted." : asked,
+        condition.dueDate && `Due ${formatDay(condition.dueDate)}.`,
+        waiting > 1 && `${waiting - 1} more after this.`,
+    ];
+    const detail = notes.filter(Boolean).join(" ") || "It is the last one.";
+    return { holder: "borrower", title: condition.title, detail, action: "upload" };
+}
+
+/** The one thing that the loan waits for, and who holds it. */
+export function nextStepOf({ loan, condition, disclosure, withdrawalAsked }: Standing): NextStep {
+    const [title, detail] = BY_STATUS[loan.status];
+    if (isFinal(loan.status))
+        return {
+            holder: null,
+            title,
+            detail,
+            ...(loan.status === "denied" && { action: "notice" }),
+        };
+    if (withdrawalAsked) {
+        const detail = "The loan stays open until the loan officer withdraws it.";
+        return { holder: "officer", title: "Confirm the withdrawal", detail };
+    }
+    if (disclosure) {
+        const detail = "Read it, then confirm that it reached you.";
+        return { holder: "borrower", title: disclosure.name, detail, action: "acknowledge" };
+    }
+    if (condition) return uploadStep(condition, loan);
+    if (loan.submittedConditions > 0) {
+        const detail = `${countOf(loan.submittedConditions, "condition")} sent in and waiting.`;
+        return { holder: "officer", title: "Review the documents", detail };
+    }
+    return { holder: loan.status === "draft" ? "borrower" : "officer", title, detail };
+}

@@ -1,0 +1,71 @@
+import { applicantsOf } from "@mortgage/core/loan/application/applicants";
+import { dayOf } from "@mortgage/core/time/days";
+import type { Deal } from "../deal";
+import { borrowerParty } from "./borrower";
+import { contactPoints } from "./contacts";
+import { financeTrees } from "./finances";
+import { loanTree, subjectTree } from "./loan";
+import { Links, toXml, type Tree } from "./tree";
+
+function licensedAs(role: string, nmls: string | null): Tree {
+    const license = { LicenseAuthorityLevelType: "Private", LicenseIdentifier: nmls };
+    return {
+        ROLE: {
+            LICENSES: nmls ? { LICENSE: { LICENSE_DETAIL: license } } : null,
+            ROLE_DETAIL: { PartyRoleType: role },
+        },
+    };
+}
+
+function originators({ lender, officer }: Deal): Tree[] {
+    return [
+        {
+            LEGAL_ENTITY: { LEGAL_ENTITY_DETAIL: { FullName: lender.name } },
+            ADDRESSES: { ADDRESS: { AddressLineText: lender.address } },
+            ROLES: licensedAs("LoanOriginationCompany", lender.nmls),
+        },
+        {
+            INDIVIDUAL: {
+                CONTACT_POINTS: contactPoints(officer),
+                NAME: { FullName: officer.name },
+            },
+            ROLES: licensedAs("LoanOriginator", officer.nmls),
+        },
+    ];
+}
+
+function dealTree(deal: Deal): Tree {
+    const { application } = deal;
+    const signedOn = dayOf(deal.submittedAt, deal.lender.timeZone);
+    const links = new Links();
+    const borrowers = applicantsOf(application).map((applicant) => ({
+        applicant,
+        label: links.label("BORROWER"),
+    }));
+    const labels = borrowers.map(({ label }) => label["@xlink:label"]);
+    const { ASSET, EXPENSE, LIABILITY } = financeTrees(links, application, labels);
+    const parties = borrowers.map(({ applicant, label }) =>
+        borrowerParty(links, applicant, label, signedOn),
+    );
+    return {
+        ASSETS: { ASSET },
+        COLLATERALS: { COLLATERAL: { SUBJECT_PROPERTY: subjectTree(application.property) } },
+        EXPENSES: { EXPENSE },
+        LIABILITIES: { LIABILITY },
+        LOANS: { LOAN: loanTree(deal.loanId, application, deal.rateSheet, signedOn) },
+        PARTIES: { PARTY: [...parties, ...originators(deal)] },
+        RELATIONSHIPS: { RELATIONSHIP: links.relationships },
+    };
+}
+
+/** The application as a MISMO 3.4 message, laid out as the ULAD mapping of Form 1003 has it. */
+export function mismoXml(deal: Deal): Promise<string> {
+    return toXml("MESSAGE", {
+        "@xmlns": "http://www.mismo.org/residential/2009/schemas",
+        "@xmlns:ULAD": "http://www.datamodelextension.org/Schema/ULAD",
+        "@xmlns:xlink": "http://www.w3.org/1999/xlink",
+        "@MISMOReferenceModelIdentifier": "3.4.032420160128",
+        ABOUT_VERSIONS: { ABOUT_VERSION: { CreatedDatetime: `${deal.exportedAt.slice(0, 19)}Z` } },
+        DEAL_SETS: { DEAL_SET: { DEALS: { DEAL: dealTree(deal) } } },
+    });
+}
