@@ -12,5 +12,4 @@ import "./tools/scenarios";
 // Letters
 
 // Messages
-
-export {};
+import "./messages/queue";

@@ -14,7 +14,9 @@ const messageSchema = z.object({
     senderRole: z.enum(ROLES),
     body: z.string(),
     attachmentKey: id.nullable(),
-    attachment: z.object({ name: z.string(), mime: z.string(), sizeBytes: z.number() }).nullable(),
+    attachment: z
+        .object({ name: z.string(), mime: z.string(), sizeBytes: z.number(), pages: z.number() })
+        .nullable(),
     /** An agent could read it when it was sent, and it has not been hidden since. */
     sharedWithAgent: z.boolean(),
     hiddenFromAgent: z.boolean(),
@@ -65,6 +67,7 @@ export const messageRoutes = {
             }),
         response: messageSchema,
     },
+    "GET /loans/:id/messages/:messageId": { summary: "One message", response: messageSchema },
     "POST /loans/:id/messages/read": {
         summary: "Mark the thread as read up to a message",
         body: z.object({ messageId: id }),
@@ -77,5 +80,9 @@ export const messageRoutes = {
     "GET /loans/:id/messages/:messageId/attachment": {
         summary: "A message's file, for whoever can read the message",
         produces: "application/octet-stream",
+    },
+    "GET /loans/:id/messages/:messageId/attachment/pages/:page": {
+        summary: "A picture of one page of a message's file, counted from 1",
+        produces: "image/jpeg",
     },
 } as const satisfies RouteTable;

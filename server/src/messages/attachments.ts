@@ -1,31 +1,26 @@
 import type { Message } from "@mortgage/core/api/messages";
-import type { DocumentWords } from "../documents/tables";
-import type { Ctx, FileReply } from "../http/call";
+import { claimAttachment, wordsOf } from "../documents/store";
+import type { DocumentRow } from "../documents/tables";
+import type { Ctx, UserTx } from "../http/call";
+import type { LoanRow } from "../loans/tables";
 import { invalidField, notFound } from "../platform/errors";
+import type { MessageRow } from "./tables";
 
-/** Only one's own upload to the same loan can be attached: a message gives it to all its readers. */
-export async function describeAttachment(
-    { db, cipher, user }: Ctx,
-    loanId: string,
+export async function attach(
+    tx: UserTx,
+    loan: LoanRow,
     documentId: string,
 ): Promise<Message["attachment"]> {
-    const { sealed, mime, sizeBytes } = await db
-        .selectFrom("documents")
-        .select(["sealed", "mime", "sizeBytes"])
-        .where("id", "=", documentId)
-        .where("loanId", "=", loanId)
-        .where("uploaderId", "=", user.id)
-        .executeTakeFirstOrThrow(() =>
-            invalidField("attachmentKey", "Attach a file that you uploaded to this loan."),
-        );
-    return { name: cipher.open<DocumentWords>(sealed, documentId).name, mime, sizeBytes };
+    const row = await claimAttachment(tx, loan, documentId);
+    if (!row) throw invalidField("attachmentKey", "Attach a file that you uploaded to this loan.");
+    const { mime, sizeBytes, pages } = row;
+    return { name: wordsOf(tx, row).name, mime, sizeBytes, pages };
 }
 
-export async function readAttachment({ db, files }: Ctx, message: Message): Promise<FileReply> {
-    const { storageKey, mime } = await db
+export function attachedTo({ db }: Ctx, { attachmentKey }: MessageRow): Promise<DocumentRow> {
+    return db
         .selectFrom("documents")
-        .select(["storageKey", "mime"])
-        .where("id", "=", message.attachmentKey ?? "")
+        .selectAll()
+        .where("id", "=", attachmentKey ?? "")
         .executeTakeFirstOrThrow(() => notFound("file"));
-    return { content: await files.read(storageKey), type: mime, name: message.attachment?.name };
 }

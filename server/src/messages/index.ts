@@ -1,12 +1,13 @@
 import { openLoan, peopleWith } from "../access";
+import { fileReply, pageReply } from "../documents/downloads";
 import type { Area } from "../http/call";
 import { accessChanged, notifyLoan } from "../notifications/notify";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import { flag } from "../platform/database/types";
 import { forbidden } from "../platform/errors";
 import { newId } from "../platform/ids";
-import { describeAttachment, readAttachment } from "./attachments";
-import { findMessage, type MessageContent, presentMessage, withSenders } from "./store";
+import { attach, attachedTo } from "./attachments";
+import { type MessageContent, openMessage, presentMessage, withSenders } from "./store";
 import type { MessageRow } from "./tables";
 import { describeThreads, listThreads } from "./threads";
 
@@ -32,9 +33,7 @@ export const messagesArea: Area = {
             const loan = await openLoan(tx, params.id, "talk");
             if (hiddenFromAgent && user.role === "agent") throw forbidden();
             const agent = peopleWith(loan, "talk").find(({ role }) => role === "agent");
-            const attachment = attachmentKey
-                ? await describeAttachment(tx, loan.id, attachmentKey)
-                : null;
+            const attachment = attachmentKey ? await attach(tx, loan, attachmentKey) : null;
             const id = newId();
             const row: MessageRow = {
                 id,
@@ -71,9 +70,8 @@ export const messagesArea: Area = {
         });
 
         api.on("POST /loans/:id/messages/read", async (tx, { params, body: { messageId } }) => {
-            const { id: loanId } = await openLoan(tx, params.id, "talk");
+            const { loanId } = await openMessage(tx, { id: params.id, messageId });
             const userId = tx.user.id;
-            await findMessage(tx, loanId, messageId);
             await tx.db
                 .insertInto("threadReads")
                 .values({ loanId, userId, messageId })
@@ -100,9 +98,8 @@ export const messagesArea: Area = {
         });
 
         api.on("POST /loans/:id/messages/:messageId/hide", async (tx, { params }) => {
-            const loan = await openLoan(tx, params.id, "talk");
+            const row = await openMessage(tx, params);
             if (tx.user.role === "agent") throw forbidden();
-            const row = await findMessage(tx, loan.id, params.messageId);
             if (row.senderRole === "agent") throw forbidden("The agent wrote that message.");
             const hidden = { agentId: null, hiddenFromAgent: 1 } as const;
             await tx.db.updateTable("messages").set(hidden).where("id", "=", row.id).execute();
@@ -110,10 +107,18 @@ export const messagesArea: Area = {
             return presentMessage(tx, { ...row, ...hidden });
         });
 
-        api.on("GET /loans/:id/messages/:messageId/attachment", async (ctx, { params }) => {
-            const loan = await openLoan(ctx, params.id, "talk");
-            const message = presentMessage(ctx, await findMessage(ctx, loan.id, params.messageId));
-            return readAttachment(ctx, message);
-        });
+        api.on("GET /loans/:id/messages/:messageId", async (ctx, { params }) =>
+            presentMessage(ctx, await openMessage(ctx, params)),
+        );
+
+        api.on("GET /loans/:id/messages/:messageId/attachment", async (ctx, { params }) =>
+            fileReply(ctx, await attachedTo(ctx, await openMessage(ctx, params))),
+        );
+
+        api.on(
+            "GET /loans/:id/messages/:messageId/attachment/pages/:page",
+            async (ctx, { params }) =>
+                pageReply(ctx, await attachedTo(ctx, await openMessage(ctx, params)), params.page),
+        );
     },
 };

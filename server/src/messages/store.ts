@@ -1,5 +1,6 @@
 import type { Message } from "@mortgage/core/api/messages";
 import type { SelectQueryBuilder } from "kysely";
+import { openLoan } from "../access";
 import type { Ctx } from "../http/call";
 import type { Tables } from "../platform/database/types";
 import { notFound } from "../platform/errors";
@@ -21,10 +22,14 @@ export function withSenders(ctx: Ctx): SelectQueryBuilder<Tables, "messages" | "
         .select(["users.name as senderName", "users.role as senderRole"]);
 }
 
-export function findMessage(ctx: Ctx, loanId: string, messageId: string): Promise<SignedRow> {
+export async function openMessage(
+    ctx: Ctx,
+    { id, messageId }: { id: string; messageId: string },
+): Promise<SignedRow> {
+    await openLoan(ctx, id, "talk");
     return withSenders(ctx)
         .where("messages.id", "=", messageId)
-        .where("messages.loanId", "=", loanId)
+        .where("messages.loanId", "=", id)
         .executeTakeFirstOrThrow(() => notFound("message"));
 }
 

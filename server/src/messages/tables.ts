@@ -1,4 +1,3 @@
-import { sql } from "kysely";
 import type { Db, Flag } from "../platform/database/types";
 
 export interface MessageRow {
@@ -41,12 +40,6 @@ export async function createMessageTables({ schema }: Db): Promise<void> {
         .createIndex("messagesForAgent")
         .on("messages")
         .columns(["loanId", "agentId", "id"])
-        .execute();
-    await schema
-        .createIndex("messagesByAttachment")
-        .on("messages")
-        .column("attachmentKey")
-        .where(sql<boolean>`"attachmentKey" is not null`)
         .execute();
     await schema
         .createTable("threadReads")

@@ -38,4 +38,11 @@ export default {
         ...READERS,
         prepare: (world) => message(world, true),
     },
+    "GET /loans/:id/messages/:messageId": { ...READERS, prepare: (world) => message(world) },
+    "GET /loans/:id/messages/:messageId/attachment/pages/:page": {
+        ...READERS,
+        prepare: async (world) => ({
+            params: { ...(await message(world, true)).params, page: "1" },
+        }),
+    },
 } satisfies AccessCases;

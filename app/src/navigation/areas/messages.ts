@@ -4,20 +4,28 @@ export type MessagesScreens = {
     Messages: undefined;
     News: undefined;
     Thread: { loanId: string };
+    Attachment: { loanId: string; messageId: string };
     NewsList: undefined;
     NewsPost: { postId: string };
     NewsEditor: { postId?: string } | undefined;
     Unsent: undefined;
 };
 
+type News = typeof import("@/screens/news");
+
+function news<Name extends keyof News>(name: Name): () => Promise<{ default: News[Name] }> {
+    return async () => ({ default: (await import("@/screens/news"))[name] });
+}
+
 export const messagesArea: Area<MessagesScreens> = {
-    News: { path: "posts", roles: ["officer"], load: () => import("@/screens/news/NewsScreen") },
-    NewsEditor: {
-        path: "posts/write",
-        roles: ["officer"],
-        load: () => import("@/screens/news/NewsEditorScreen"),
+    Messages: { path: "messages", load: () => import("@/screens/messages/MessagesScreen") },
+    Thread: {
+        path: "loans/:loanId/messages",
+        load: () => import("@/screens/messages/ThreadScreen"),
     },
-    NewsList: { path: "news", load: () => import("@/screens/news/NewsListScreen") },
-    NewsPost: { path: "news/:postId", load: () => import("@/screens/news/NewsPostScreen") },
+    News: { path: "posts", roles: ["officer"], load: news("News") },
+    NewsEditor: { path: "posts/write", roles: ["officer"], load: news("NewsEditor") },
+    NewsList: { path: "news", load: news("NewsList") },
+    NewsPost: { path: "news/:postId", load: news("NewsPost") },
     Unsent: { path: "unsent", load: () => import("@/screens/unsent/UnsentScreen") },
 };

@@ -1,0 +1,67 @@
+import type { Thread } from "@mortgage/core/api/messages";
+import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
+import { MOST_UNREAD } from "@mortgage/core/messages/limits";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import type { ReactElement } from "react";
+import { Avatar } from "@/components/Avatar";
+import { Badge } from "@/components/Badge";
+import { Card } from "@/components/Card";
+import { IconSquare } from "@/components/Glyph";
+import { Row, Stack } from "@/components/Stack";
+import { Txt } from "@/components/Txt";
+import { useUser } from "@/data/session";
+import { navigate } from "@/navigation/navigate";
+import { layout } from "@/styles/layout";
+import { dayHeading, firstName, threadTitle, timeOf } from "./wording";
+
+export function ThreadCard({ thread }: { thread: Thread }): ReactElement {
+    const user = useUser();
+    const { loanId, status, unread, latest } = thread;
+    const title = threadTitle(thread, user);
+    const day = latest && dayHeading(latest.sentAt);
+    const sender = latest && (latest.senderId === user.id ? "You" : firstName(latest.senderName));
+    return (
+        <Card onPress={() => navigate("Thread", { loanId })}>
+            <Row>
+                {user.role === "borrower" ? (
+                    <IconSquare icon={MessageCircle} round />
+                ) : (
+                    <Avatar name={title} />
+                )}
+                <Stack gap="xs" style={layout.grow}>
+                    <Row gap="sm" spread wrap>
+                        <Txt variant="strong" style={{ flexShrink: 1 }}>
+                            {title}
+                        </Txt>
+                        {latest && (
+                            <Txt variant="caption" tone="secondary">
+                                {day === "Today" ? timeOf(latest.sentAt) : day}
+                            </Txt>
+                        )}
+                    </Row>
+                    <Txt
+                        variant="detail"
+                        tone={unread > 0 ? undefined : "secondary"}
+                        numberOfLines={2}
+                    >
+                        {latest
+                            ? `${sender}: ${latest.preview}`
+                            : "No messages yet. Tap to write one."}
+                    </Txt>
+                    {(unread > 0 || isFinal(status)) && (
+                        <Row gap="sm" wrap>
+                            {unread > 0 && (
+                                <Badge
+                                    label={`${unread < MOST_UNREAD ? unread : `${MOST_UNREAD - 1}+`} unread`}
+                                />
+                            )}
+                            {isFinal(status) && (
+                                <Badge tone="neutral" label={STATUS_NAMES[status]} />
+                            )}
+                        </Row>
+                    )}
+                </Stack>
+            </Row>
+        </Card>
+    );
+}
