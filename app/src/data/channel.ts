@@ -45,7 +45,7 @@ function refreshFor(events: Notification[]): void {
     const threads = new Set<unknown>();
     const topics = new Set(["notifications"]);
     for (const { type, loanId } of events) {
-        if (type === "news") topics.add("news");
+        if (type === "news") topics.add("news").add("home");
         else if (type === "message") threads.add(loanId);
         else if (type === "listing") topics.add("listings").add("saved-searches");
         else loans.add(loanId);

@@ -22,18 +22,19 @@ import { timeOf } from "./wording";
 
 interface BubbleProps {
     look: "theirs" | "mine" | "pending";
-    sender?: string;
+    /** Small lines above and below it. */
+    heading?: string;
+    note?: string;
     body: string;
     fileName?: string;
     onOpenFile?: () => void;
     hiddenFromAgent: boolean;
-    note: string;
     failed?: boolean;
     children?: ReactNode;
 }
 
 function Bubble(props: BubbleProps): ReactElement {
-    const { look, sender, body, fileName, onOpenFile, hiddenFromAgent, note, failed } = props;
+    const { look, heading, body, fileName, onOpenFile, hiddenFromAgent, note, failed } = props;
     const styles = useStyles();
     const { colors } = usePalette();
     const color = look === "mine" ? WHITE : colors.text;
@@ -47,9 +48,9 @@ function Bubble(props: BubbleProps): ReactElement {
     );
     return (
         <View testID="message" style={[styles.entry, look !== "theirs" && styles.right]}>
-            {sender ? (
+            {heading ? (
                 <Txt variant="caption" tone="secondary" style={styles.aside}>
-                    {sender}
+                    {heading}
                 </Txt>
             ) : null}
             <View style={[styles.bubble, styles[look]]}>
@@ -71,12 +72,13 @@ function Bubble(props: BubbleProps): ReactElement {
                     </Txt>
                 ) : null}
             </View>
+            {(hiddenFromAgent || Boolean(note)) && (
             <Row gap="xs" style={styles.aside}>
                 {hiddenFromAgent && <Glyph icon={EyeOff} size={13} />}
                 <Txt variant="caption" tone={failed ? "bad" : "secondary"} style={styles.shrink}>
-                    {hiddenFromAgent ? `Hidden from agent · ${note}` : note}
+                    {[hiddenFromAgent && "Hidden from agent", note].filter(Boolean).join(" · ")}
                 </Txt>
-            </Row>
+            </Row>)}
             {props.children}
         </View>
     );
@@ -91,15 +93,16 @@ interface SentBubbleProps {
 export function SentBubble({ message, onHide }: SentBubbleProps): ReactElement {
     const { id, loanId, senderId, senderName, senderRole, attachment } = message;
     const mine = useUser().id === senderId;
+    const time = timeOf(message.sentAt);
     return (
         <Bubble
             look={mine ? "mine" : "theirs"}
-            sender={mine ? undefined : `${senderName} · ${ROLE_TITLES[senderRole]}`}
+            heading={mine ? undefined : `${senderName} · ${ROLE_TITLES[senderRole]} · ${time}`}
             body={message.body}
             fileName={attachment?.name}
             onOpenFile={() => navigate("Attachment", { loanId, messageId: id })}
             hiddenFromAgent={message.hiddenFromAgent}
-            note={timeOf(message.sentAt)}
+            note={mine ? time : undefined}
         >
             {onHide && message.sharedWithAgent && senderRole !== "agent" && (
                 <Button
@@ -135,7 +138,7 @@ export function PendingBubble({ job }: { job: Job<OutgoingMessage> }): ReactElem
 }
 
 const useStyles = themedStyles((theme) => ({
-    entry: { alignItems: "flex-start", gap: SPACE.xs, paddingVertical: SPACE.xs },
+    entry: { alignItems: "flex-start", gap: SPACE.xs, paddingVertical: 6 },
     right: { alignItems: "flex-end" },
     aside: { maxWidth: "100%", paddingHorizontal: SPACE.xs },
     bubble: {

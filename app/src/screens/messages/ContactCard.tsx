@@ -34,7 +34,7 @@ export function ContactCard({ contact }: { contact: Contact }): ReactElement {
                     <Txt variant="strong">{name}</Txt>
                     <Txt variant="detail" tone="secondary">
                         {ROLE_TITLES[role]}
-                        {nmls ? ` · NMLS\u00a0${nmls}` : ""}
+                        {nmls ? `\nNMLS ${nmls}` : ""}
                     </Txt>
                 </Stack>
                 <Row gap="xs">

@@ -29,9 +29,9 @@ export function dayHeading(instant: string): string {
 
 export function whoReads(others: Contact[] | undefined, hiddenFromAgent: boolean): string {
     if (!others)
-        return hiddenFromAgent ? "No agent reads this" : "Everyone on this loan reads this";
+        return hiddenFromAgent ? "No agent will see this" : "Everyone on this loan will see this";
     const readers = others.filter(({ role }) => !hiddenFromAgent || role !== "agent");
     const [first, second] = readers.map(({ name }) => firstName(name));
-    if (second) return `${first} and ${second} read this`;
-    return first ? `Only ${first} reads this` : "Nobody else is on this loan";
+    if (second) return `${first} and ${second} will see this`;
+    return first ? `Only ${first} will see this` : "Nobody else is on this loan";
 }
