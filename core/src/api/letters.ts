@@ -2,7 +2,7 @@ import { z } from "zod";
 import { PROGRAMS } from "../loan/kinds";
 import { LETTER_STANDINGS, LETTER_STATUSES, MAX_LETTER_DAYS } from "../loan/letters";
 import type { RouteTable } from "./contract";
-import { amount, amountOrZero, id, instant, optionalText, text } from "./fields";
+import { amount, amountOrZero, id, instant, optionalText, pageOf, pageQuery, text } from "./fields";
 
 /** The part of `PATCH /loans/:id` that concerns letters. Giving any of the first three renews the limits. */
 export const letterLimitFields = {
@@ -18,13 +18,11 @@ export const letterLimitFields = {
 };
 export type LetterLimitChanges = z.infer<z.ZodObject<typeof letterLimitFields>>;
 
-export const DOWN_BELOW_PRICE = "The down payment must be less than the price";
-
 export const letterRequest = z
     .object({ price: amount, downPayment: amountOrZero, address: optionalText(200).nullish() })
     .refine(({ price, downPayment }) => downPayment < price, {
         path: ["downPayment"],
-        error: DOWN_BELOW_PRICE,
+        error: "The down payment must be less than the price",
     });
 export type LetterRequest = z.infer<typeof letterRequest>;
 
@@ -56,4 +54,56 @@ export const letterSchema = z.object({
 });
 export type Letter = z.infer<typeof letterSchema>;
 
-export const letterRoutes = {} as const satisfies RouteTable;
+export const letterLimitsSchema = z.object({
+    maxPrice: z.number().nullable(),
+    minDown: z.number().nullable(),
+    days: z.number(),
+    expiresOn: z.string().nullable(),
+    setByName: z.string().nullable(),
+    setAt: instant.nullable(),
+    /** The lender's, by whose calendar letters and limits expire. */
+    timeZone: z.string(),
+    /** The highest price and the lowest down payment among the valid letters. */
+    widest: z.object({ price: z.number(), downPayment: z.number() }).nullable(),
+});
+export type LoanLetterLimits = z.infer<typeof letterLimitsSchema>;
+
+export const letterRoutes = {
+    "GET /loans/:id/letters": {
+        summary: "A loan's letters and requests, newest first",
+        query: pageQuery,
+        response: pageOf(letterSchema),
+    },
+    "POST /loans/:id/letters": {
+        summary:
+            "Ask for a letter. It is issued at once within the limits or for the officer, and " +
+            "otherwise waits as `requested`.",
+        body: letterRequest,
+        response: letterSchema,
+    },
+    "GET /loans/:id/letter-limits": {
+        summary: "The limits for instant letters, and when they lapse",
+        response: letterLimitsSchema,
+    },
+    "GET /letters/:id": { summary: "One letter", response: letterSchema },
+    "GET /letters/:id/pdf": {
+        summary: "An issued letter, exactly as it was issued",
+        produces: "application/pdf",
+    },
+    "POST /letters/:id/issue": { summary: "Officer: issue a request", response: letterSchema },
+    "POST /letters/:id/decline": {
+        summary: "Officer: decline a request, with a message that the agent also reads",
+        body: letterDecline,
+        response: letterSchema,
+    },
+    "POST /letters/:id/revoke": { summary: "Officer: void a letter", response: letterSchema },
+    "POST /letters/:id/renew": {
+        summary: "Ask again for an expired letter, under today's limits. Gives the new one.",
+        response: letterSchema,
+    },
+    "GET /verify/:token": {
+        summary: "The page that tells a seller whether a letter is valid, expired or void",
+        access: "public",
+        produces: "text/html; charset=utf-8",
+    },
+} as const satisfies RouteTable;

@@ -1,4 +1,4 @@
-import { formatDollars, toCents } from "../finance/money";
+import { formatDollars, toCents, toDollars } from "../finance/money";
 import { formatDay, shiftDay, type Day } from "../time/days";
 import { isFinal, STATUS_NAMES, type LoanStatus } from "./status";
 
@@ -92,4 +92,13 @@ export function letterStanding(
 
 export function describeOffer({ price, downPayment }: Offer): string {
     return `${formatDollars(price)} with ${formatDollars(downPayment)} down`;
+}
+
+/** Before any program fee that is financed. */
+export function loanAmountOf({ price, downPayment }: Offer): number {
+    return toDollars(toCents(price) - toCents(downPayment));
+}
+
+export function letterFileName({ price }: Pick<Offer, "price">): string {
+    return `Pre-approval-${Math.floor(price)}.pdf`;
 }

@@ -1,13 +1,20 @@
 import type { LetterLimitChanges } from "@mortgage/core/api/letters";
 import { formatDollars, toCents } from "@mortgage/core/finance/money";
-import { brokenLimit, DEFAULT_LETTER_DAYS, type LetterLimits } from "@mortgage/core/loan/letters";
-import { formatDay, shiftDay } from "@mortgage/core/time/days";
+import {
+    brokenLimit,
+    DEFAULT_LETTER_DAYS,
+    type LetterLimits,
+    type Offer,
+} from "@mortgage/core/loan/letters";
+import { formatDay, shiftDay, type Day } from "@mortgage/core/time/days";
+import type { SelectQueryBuilder } from "kysely";
 import type { UserTx } from "../http/call";
 import { presentLoan, recordChange, updateLoan } from "../loans/store";
 import type { LoanRow } from "../loans/tables";
+import type { Tables } from "../platform/database/types";
 import { invalidField } from "../platform/errors";
 import type { Services } from "../platform/services";
-import { lenderToday, offerOf, validLetters } from "./store";
+import { lenderToday, offerOf } from "./store";
 import { revokeLetter, tellOfLetter } from "./voiding";
 
 export interface RecordedLimits extends LetterLimits {
@@ -33,6 +40,39 @@ export async function loadLimits({ db }: Services, loan: LoanRow): Promise<Recor
         .executeTakeFirst();
     const { letterMaxPrice, letterMinDown } = presentLoan(loan);
     return { maxPrice: letterMaxPrice, minDown: letterMinDown, ...(row ?? NEVER_SET) };
+}
+
+function validLetters(
+    { db }: Services,
+    loanId: string,
+    today: Day,
+): SelectQueryBuilder<Tables, "letters", object> {
+    return db
+        .selectFrom("letters")
+        .where("loanId", "=", loanId)
+        .where("voidedAt", "is", null)
+        .where("expiresOn", ">=", today);
+}
+
+export async function countValidLetters(services: Services, loanId: string): Promise<number> {
+    const { count } = await validLetters(services, loanId, await lenderToday(services))
+        .select(({ fn }) => fn.countAll<number>().as("count"))
+        .executeTakeFirstOrThrow();
+    return count;
+}
+
+export async function widestOffer(
+    services: Services,
+    loanId: string,
+    today: Day,
+): Promise<Offer | null> {
+    const cents = await validLetters(services, loanId, today)
+        .select(({ fn }) => [
+            fn.max("priceCents").as("priceCents"),
+            fn.min("downPaymentCents").as("downPaymentCents"),
+        ])
+        .executeTakeFirstOrThrow();
+    return cents.priceCents === null ? null : offerOf(cents);
 }
 
 function describeLimits({ maxPrice, minDown, expiresOn }: LetterLimits): string {
@@ -72,7 +112,8 @@ export async function setLetterLimits(
     const limits = { maxPrice, minDown, ...row };
     await recordChange(tx, loan.id, `Set the letter limits. ${describeLimits(limits)}`);
     tellOfLetter(tx, loan, loan.id, "Letter limits set", describeLimits(limits));
-    for (const letter of revokeAbove ? await validLetters(tx, loan.id, today) : []) {
+    if (!revokeAbove) return;
+    for (const letter of await validLetters(tx, loan.id, today).selectAll().execute()) {
         if (brokenLimit(offerOf(letter), limits)) await revokeLetter(tx, loan, letter);
     }
 }

@@ -2,9 +2,12 @@ import type { Letter } from "@mortgage/core/api/letters";
 import { toDollars } from "@mortgage/core/finance/money";
 import { letterStanding, type Offer } from "@mortgage/core/loan/letters";
 import { dayOf, type Day } from "@mortgage/core/time/days";
+import { openLoan, type Right } from "../access";
 import { loadLender } from "../accounts/lender";
+import type { Ctx } from "../http/call";
 import { updateLoan } from "../loans/store";
 import type { LoanRow } from "../loans/tables";
+import { notFound } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
 import type { LetterContent } from "./content";
 import type { LetterRow } from "./tables";
@@ -21,11 +24,29 @@ export async function lenderToday({ db, now }: Services): Promise<Day> {
     return dayOf(now(), (await loadLender(db)).timeZone);
 }
 
+export function tokenHash({ cipher }: Services, token: string): string {
+    return cipher.digest("letter", token);
+}
+
+/** A letter with its loan. Whoever cannot follow the loan is told that there is no such letter. */
+export async function openLetter(
+    ctx: Ctx,
+    id: string,
+    right: Right,
+): Promise<{ loan: LoanRow; row: LetterRow }> {
+    const letter = ctx.db.selectFrom("letters").selectAll().where("id", "=", id);
+    const found = await letter.executeTakeFirst();
+    if (!found) throw notFound("letter");
+    const loan = await openLoan(ctx, found.loanId, right);
+    // Read again, now that the loan is locked.
+    return { loan, row: ctx.db.isTransaction ? await letter.executeTakeFirstOrThrow() : found };
+}
+
 export function detailsOf({ cipher }: Services, row: LetterRow): LetterDetails {
     return cipher.open(row.sealed, row.id);
 }
 
-export function offerOf(row: LetterRow): Offer {
+export function offerOf(row: Pick<LetterRow, "priceCents" | "downPaymentCents">): Offer {
     return { price: toDollars(row.priceCents), downPayment: toDollars(row.downPaymentCents) };
 }
 
@@ -58,14 +79,4 @@ export async function updateLetter(
 
 export function countWaiting(tx: Tx, loan: LoanRow, change: 1 | -1): Promise<LoanRow> {
     return updateLoan(tx, loan, { requestedLetters: loan.requestedLetters + change });
-}
-
-export function validLetters({ db }: Services, loanId: string, today: Day): Promise<LetterRow[]> {
-    return db
-        .selectFrom("letters")
-        .selectAll()
-        .where("loanId", "=", loanId)
-        .where("voidedAt", "is", null)
-        .where("expiresOn", ">=", today)
-        .execute();
 }

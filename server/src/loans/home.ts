@@ -3,7 +3,7 @@ import { hasRight, openLoan, visibleTo } from "../access";
 import { nextCondition } from "../conditions/store";
 import { noticeToConfirm } from "../documents/store";
 import type { Api, Ctx } from "../http/call";
-import { lenderToday, validLetters } from "../letters/store";
+import { countValidLetters } from "../letters/limits";
 import { milestonesOf } from "../milestones/store";
 import { latestPost } from "../news";
 import { personOn, presentLoan } from "./store";
@@ -15,7 +15,7 @@ async function homeOf(ctx: Ctx, loan: LoanRow): Promise<LoanHome> {
         personOn(ctx.db, loan.officerId),
         nextCondition(ctx, loan),
         noticeToConfirm(ctx, loan),
-        lenderToday(ctx).then((today) => validLetters(ctx, loan.id, today)),
+        countValidLetters(ctx, loan.id),
     ]);
     return {
         loan: presentLoan(loan),
@@ -23,7 +23,7 @@ async function homeOf(ctx: Ctx, loan: LoanRow): Promise<LoanHome> {
         officerName: officer.name,
         condition: condition && { ...condition, rejected: condition.status === "rejected" },
         disclosure,
-        validLetters: letters.length,
+        validLetters: letters,
         withdrawalAsked: hasRight(ctx.user, loan, "finances") && loan.withdrawalAskedAt !== null,
     };
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
-import type { create, Font } from "fontkit";
+import type { create, Font, GlyphRun } from "fontkit";
 
 const require = createRequire(import.meta.url);
 
@@ -22,6 +22,8 @@ const FAMILIES = [
 /** Plain to look at, but it has nearly every character that the families lack. */
 const LAST_RESORT = "@fontsource/unifontex/files/unifontex-latin-400-normal.woff";
 
+const MOST_SHAPES = 2000;
+
 /** One file of a family, which holds a part of its characters. */
 interface Slice {
     file: string;
@@ -41,6 +43,21 @@ function slicesOf(family: string): Slice[] {
 function atWeight(font: Font, wght: number, serial: number): Font {
     const value = `${font.postscriptName}-${serial}`;
     return Object.defineProperty(font.getVariation({ wght }), "postscriptName", { value });
+}
+
+/** Shaping is most of a document's time, and most words come again in the next document. */
+function rememberShapes(font: Font): Font {
+    const shape = font.layout.bind(font);
+    const known = new Map<string, GlyphRun>();
+    const value = (word: string): GlyphRun => {
+        if (known.size >= MOST_SHAPES) known.clear();
+        if (!known.has(word)) known.set(word, shape(word));
+        const run = known.get(word)!;
+        // pdfkit scales the positions in place.
+        const positions = run.positions.map((position) => ({ ...position }));
+        return Object.assign(Object.create(run), { positions });
+    };
+    return Object.defineProperty(font, "layout", { value });
 }
 
 /** Each font is read when a character first needs it, and kept for the life of the process. */
@@ -77,7 +94,10 @@ export class Fonts {
         const key = `${file} ${wght}`;
         if (!this.opened.has(key)) {
             const font = this.parse(readFileSync(require.resolve(file))) as Font;
-            this.opened.set(key, wght ? atWeight(font, wght, this.opened.size) : font);
+            this.opened.set(
+                key,
+                wght ? atWeight(font, wght, this.opened.size) : rememberShapes(font),
+            );
         }
         return this.opened.get(key)!;
     }

@@ -1,0 +1,99 @@
+import { letterStanding, type LetterStanding } from "@mortgage/core/loan/letters";
+import { formatDay } from "@mortgage/core/time/days";
+import type { Api } from "../http/call";
+import { figuresOf, NOT_A_COMMITMENT, officerLines, termsOf, type LetterContent } from "./content";
+import { detailsOf, lenderToday, tokenHash } from "./store";
+
+const STYLE = `
+:root{color-scheme:light dark;--page:#F9FAFB;--card:#FFF;--text:#111827;--quiet:#565D6B;--line:#E5E7EB}
+@media(prefers-color-scheme:dark){:root{--page:#0F172A;--card:#1E293B;--text:#F8FAFC;--quiet:#94A3B8;--line:#334155}}
+body{margin:0;background:var(--page);color:var(--text);font:1rem/1.45 system-ui,sans-serif;overflow-wrap:anywhere}
+main{max-width:30rem;margin:auto;padding:24px 20px;display:grid;gap:16px}
+h1,h2,p,dl,dd{margin:0}h1{font-size:1.6rem;line-height:1.25;margin-bottom:8px}h2{font-size:1.1rem}
+header{border-radius:24px;padding:24px;color:#FFF;background:#B91C1C}.valid{background:#0B7F59}.expired{background:#8A5805}
+dl,address{background:var(--card);border:1px solid var(--line);border-radius:16px;padding:6px 16px}
+address{padding:16px;font-style:normal}dt,.quiet{color:var(--quiet)}.quiet{font-size:.875rem}
+dl div{display:flex;flex-wrap:wrap;justify-content:space-between;column-gap:16px;padding:10px 0}
+dl div+div{border-top:1px solid var(--line)}dd{font-weight:600}`;
+
+class Markup {
+    constructor(readonly text: string) {}
+}
+
+type Part = string | Markup | Markup[];
+
+function render(part: Part): string {
+    if (typeof part === "string") return part.replace(/[&<>"']/g, (c) => `&#${c.charCodeAt(0)};`);
+    return [part].flat().reduce((all, { text }) => all + text, "");
+}
+
+/** A template in which every plain string is escaped. */
+function markup(fixed: TemplateStringsArray, ...parts: Part[]): Markup {
+    return new Markup(String.raw({ raw: fixed }, ...parts.map(render)));
+}
+
+function wholePage(title: string, body: Markup): string {
+    return markup`<!doctype html><html lang="en"><meta charset="utf-8">
+<meta name="viewport" content="width=device-width,initial-scale=1"><meta name="robots" content="noindex">
+<title>${title}</title><style>${new Markup(STYLE)}</style><main>${body}</main></html>`.text;
+}
+
+/** It never says why a letter is void, which would tell of a denial. */
+function verdict(standing: LetterStanding, { expiresOn }: LetterContent): [string, string] {
+    const lastDay = formatDay(expiresOn, "long");
+    if (standing === "valid") {
+        return [
+            "This letter is valid",
+            `It holds through ${lastDay}. Check that your copy matches the details below.`,
+        ];
+    }
+    return standing === "expired"
+        ? ["This letter has expired", `Its last day was ${lastDay}. Ask for a new one.`]
+        : ["This letter is void", "The lender no longer stands behind it. Do not rely on it."];
+}
+
+function letterPage(letter: LetterContent, standing: LetterStanding): string {
+    const { lender, officer, borrowers } = letter;
+    const [title, advice] = verdict(standing, letter);
+    const facts = [
+        { label: "Issued to", value: borrowers.join(" and ") },
+        { label: "Issued on", value: formatDay(letter.issuedOn, "long") },
+        ...figuresOf(letter),
+        ...termsOf(letter),
+    ].map(({ label, value }) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`);
+    const contact = officerLines(letter).map((line) => markup`<p class="quiet">${line}</p>`);
+    const small = [
+        lender.address,
+        lender.nmls && `NMLS ID ${lender.nmls}`,
+        "Equal Housing Opportunity",
+    ];
+    return wholePage(
+        title,
+        markup`<div><p class="quiet">Mortgage pre-approval from</p><h2>${lender.name}</h2></div>
+<header class="${standing}"><h1>${title}</h1><p>${advice}</p></header><dl>${facts}</dl>
+<address><h2>${officer.name}</h2>${contact}</address><p class="quiet">${NOT_A_COMMITMENT}</p>
+<p class="quiet">${small.filter(Boolean).join(" · ")}</p>`,
+    );
+}
+
+const UNKNOWN = wholePage(
+    "No such letter",
+    markup`<header><h1>No such letter</h1><p>We have no letter at this address. Check the address,
+or ask the lender before you rely on the letter.</p></header>`,
+);
+
+export function sellerPageRoute(api: Api): void {
+    api.on("GET /verify/:token", async (ctx, { params, reply }) => {
+        const row = await ctx.db
+            .selectFrom("letters")
+            .selectAll()
+            .where("tokenHash", "=", tokenHash(ctx, params.token))
+            .executeTakeFirst();
+        if (!row) {
+            void reply.status(404);
+            return { content: UNKNOWN };
+        }
+        const standing = letterStanding(row, await lenderToday(ctx));
+        return { content: letterPage(detailsOf(ctx, row).content!, standing) };
+    });
+}
