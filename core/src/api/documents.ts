@@ -3,7 +3,7 @@ import { DOCUMENT_STATUSES, NOTICE_KINDS } from "../documents/kinds";
 import { ROLES } from "../loan/kinds";
 import { cornersField } from "../scan/cornersField";
 import type { RouteTable } from "./contract";
-import { done, id, instant, optionalText, pageOf, pageQuery } from "./fields";
+import { done, id, instant, optionalText, pageOf, pageQuery, text } from "./fields";
 
 export const documentSchema = z.object({
     id,
@@ -43,7 +43,7 @@ const uploadForm = z
 export type UploadForm = z.infer<typeof uploadForm>;
 
 export const rejectionFields = z.object({
-    reason: optionalText(300).nullish().describe("Needed to reject. The agent reads it."),
+    reason: text(300, "Choose or type a reason").describe("The agent reads it"),
     note: optionalText(2000).nullish().describe("For borrower and officer alone"),
 });
 
@@ -55,10 +55,14 @@ export const documentRoutes = {
         response: documentSchema,
     },
     "GET /loans/:id/documents": {
-        summary: "A loan's documents, oldest first",
+        summary: "A loan's documents, without messages' files",
         query: pageQuery.extend({
             conditionId: id.optional(),
-            only: z.enum(["waiting", "notices"]).optional(),
+            only: z
+                .enum(["waiting", "notices", "other"])
+                .optional()
+                .describe("Waiting for review, sent by the officer, or uploaded for no condition"),
+            order: z.enum(["oldest", "newest"]).default("oldest"),
         }),
         response: pageOf(documentSchema),
     },
@@ -73,12 +77,14 @@ export const documentRoutes = {
     },
     "POST /documents/:id/review": {
         summary: "Officer: accept or reject a document. A rejection is final.",
-        body: rejectionFields
-            .extend({ decision: z.enum(["accept", "reject"]) })
-            .refine(({ decision, reason }) => decision === "accept" || reason, {
-                message: "Choose or type a reason",
-                path: ["reason"],
-            }),
+        body: z.discriminatedUnion(
+            "decision",
+            [
+                z.object({ decision: z.literal("accept") }),
+                rejectionFields.extend({ decision: z.literal("reject") }),
+            ],
+            "Choose accept or reject",
+        ),
         response: documentSchema,
     },
     "POST /documents/:id/acknowledge": {

@@ -22,15 +22,16 @@ export const documentsArea: Area = {
 
         api.on("GET /loans/:id/documents", async (ctx, { params, query }) => {
             const loan = await openLoan(ctx, params.id, "follow");
-            const { cursor = "", conditionId, only } = query;
+            const { cursor, conditionId, only, order } = query;
             let rows = ctx.db
                 .selectFrom("documents")
                 .selectAll()
                 .where("loanId", "=", loan.id)
                 .where("attachment", "=", 0)
-                .where("id", ">", cursor)
-                .orderBy("id")
+                .orderBy("id", order === "newest" ? "desc" : "asc")
                 .limit(PAGE_SIZE + 1);
+            if (cursor) rows = rows.where("id", order === "newest" ? "<" : ">", cursor);
+            if (only === "other") rows = rows.where("conditionId", "is", null);
             if (conditionId) rows = rows.where("conditionId", "=", conditionId);
             if (only) rows = rows.where("notice", only === "notices" ? "is not" : "is", null);
             if (only === "waiting") rows = rows.where("status", "=", "uploaded");

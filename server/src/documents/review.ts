@@ -29,8 +29,9 @@ export async function review(
     tx: UserTx,
     loan: LoanRow,
     row: DocumentRow,
-    { decision, reason, note }: Verdict,
+    verdict: Verdict,
 ): Promise<void> {
+    const { decision } = verdict;
     if (row.notice || row.attachment) {
         throw conflict(
             "not_reviewed",
@@ -43,7 +44,8 @@ export async function review(
     if (row.status === "accepted" && decision === "accept") return;
 
     const { name } = wordsOf(tx, row);
-    const rejection = decision === "reject" ? { reason: reason!, note: note || null } : null;
+    const rejection =
+        decision === "reject" ? { reason: verdict.reason, note: verdict.note || null } : null;
     await updateDocument(tx, row, {
         status: rejection ? "rejected" : "accepted",
         sealed: tx.cipher.seal({ name, rejection }, row.id),

@@ -1,0 +1,91 @@
+import { waitsForBorrower } from "@mortgage/core/conditions/rules";
+import { isFinal } from "@mortgage/core/loan/status";
+import { type ReactElement, useState } from "react";
+import { PagedList } from "@/components/PagedList";
+import { Section } from "@/components/Section";
+import { Stack } from "@/components/Stack";
+import { type Paperwork, usePaperwork } from "@/data/documents/paperwork";
+import type { RefusedFile } from "@/data/documents/uploads";
+import { usePagedQuery } from "@/data/queries";
+import { useUser } from "@/data/session";
+import type { ScreenProps } from "@/navigation/params";
+import { ConditionCard } from "../conditions/ConditionCard";
+import { ConditionGone } from "../conditions/ConditionGone";
+import { QueryScreen, StackScreen } from "../shell/StackScreen";
+import { ConditionUpload } from "./ConditionUpload";
+import { DocumentCard } from "./DocumentCard";
+import { QueuedFiles } from "./QueuedFiles";
+import { RefusedFiles, UploadBar } from "./UploadBar";
+
+/** With no condition chosen: the open ones to choose from, and a place for anything else. */
+function OpenUpload({ loan, conditions }: Paperwork): ReactElement {
+    const { role } = useUser();
+    const [refused, setRefused] = useState<RefusedFile[]>([]);
+    const documents = usePagedQuery("GET /loans/:id/documents", {
+        params: { id: loan.id },
+        query: { only: "other" },
+    });
+    const finished = isFinal(loan.status);
+    const open = finished ? [] : conditions.filter(({ status }) => waitsForBorrower(status));
+    return (
+        <StackScreen
+            title="Upload"
+            subtitle={role === "borrower" ? undefined : loan.borrowerName}
+            scroll={false}
+            footer={!finished && <UploadBar target={{ loanId: loan.id }} onRefused={setRefused} />}
+        >
+            <PagedList
+                query={
+                    documents.error?.code === "offline" ? { ...documents, data: null } : documents
+                }
+                header={
+                    <>
+                        <Section
+                            title="Other documents"
+                            detail={
+                                finished
+                                    ? "This loan is finished, so it takes no more files."
+                                    : "For something that is not on the list, scan it or choose a file below."
+                            }
+                        />
+                        <RefusedFiles files={refused} />
+                        <QueuedFiles
+                            matches={({ loanId, conditionId, notice }) =>
+                                loanId === loan.id && !conditionId && !notice
+                            }
+                        />
+                    </>
+                }
+                renderItem={(document) => <DocumentCard document={document} finished={finished} />}
+                empty={null}
+                footer={
+                    open.length > 0 && (
+                        <Section
+                            title="Open conditions"
+                            detail="Tap the one that your file answers."
+                        >
+                            <Stack>
+                                {open.map((condition) => (
+                                    <ConditionCard key={condition.id} condition={condition} />
+                                ))}
+                            </Stack>
+                        </Section>
+                    )
+                }
+            />
+        </StackScreen>
+    );
+}
+
+export default function UploadScreen({ loanId, conditionId }: ScreenProps<"Upload">): ReactElement {
+    return (
+        <QueryScreen title="Upload" query={usePaperwork(loanId)}>
+            {(paperwork) => {
+                if (!conditionId) return <OpenUpload {...paperwork} />;
+                const condition = paperwork.conditions.find(({ id }) => id === conditionId);
+                if (!condition) return <ConditionGone loanId={loanId} />;
+                return <ConditionUpload key={conditionId} {...paperwork} condition={condition} />;
+            }}
+        </QueryScreen>
+    );
+}
