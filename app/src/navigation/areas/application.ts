@@ -12,22 +12,22 @@ export const applicationArea: Area<ApplicationScreens> = {
         path: "application",
         roles: ["borrower"],
         parse: { step: Number },
-        load: () => import("@/screens/application/WizardScreen"),
+        load: async () => ({ default: (await import("@/screens/application")).Wizard }),
     },
     Receipt: {
         path: "loans/:loanId/receipt",
         roles: ["borrower"],
-        load: () => import("@/screens/application/ReceiptScreen"),
+        load: async () => ({ default: (await import("@/screens/application")).Receipt }),
     },
     ApplicationCopy: {
         path: "loans/:loanId/application",
         roles: ["borrower", "officer"],
-        load: () => import("@/screens/application/CopyScreen"),
+        load: async () => ({ default: (await import("@/screens/application")).Copy }),
     },
     Amend: {
         path: "loans/:loanId/amend/:step",
         roles: ["officer"],
         parse: { step: Number },
-        load: () => import("@/screens/application/AmendScreen"),
+        load: async () => ({ default: (await import("@/screens/application")).Amend }),
     },
 };

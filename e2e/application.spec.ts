@@ -1,0 +1,283 @@
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+import { sampleApplication, type SampleKind } from "@mortgage/core/loan/application/samples";
+import { draftFrom } from "@mortgage/core/loan/application/steps";
+import type { Page } from "@playwright/test";
+import type { Person } from "./support/api";
+import {
+    checkScreen,
+    expect,
+    goOffline,
+    goOnline,
+    restartApp,
+    storedText,
+    test,
+} from "./support/fixtures";
+import { Borrowing, fillWizard, submitWizard } from "./support/wizard";
+
+function sampleFor({ user }: Person, kind?: SampleKind) {
+    return sampleApplication(kind, { name: user.name, email: user.email, shareWithAgent: true });
+}
+
+async function received(reader: Person) {
+    const [loan] = (await reader.call("GET /loans")).items;
+    const saved = await reader.call("GET /loans/:id/application", { params: { id: loan.id } });
+    return { loan, answers: draftFrom(saved.items) };
+}
+
+/** The officer has every answer, and the export carries the borrower's name and SSN. */
+async function expectReceived(officer: Person, application: ReturnType<typeof sampleFor>) {
+    const { loan, answers } = await received(officer);
+    expect(loan).toMatchObject({ status: "submitted", agentConsent: true });
+    const masked = JSON.stringify(application).replace(/"ssn":"\d{5}/g, '"ssn":"***-**-');
+    const wanted = JSON.parse(masked);
+    if (application.property.purpose === "refinance")
+        delete wanted.statements.borrower.declarations.tiedToSeller;
+    expect(answers).toEqual(wanted);
+    const xml = await officer.attempt("GET /loans/:id/export/mismo", { params: { id: loan.id } });
+    expect(xml.body).toContain(`>${application.people.borrower.ssn}<`);
+}
+
+function checking(page: Page, ...titles: string[]) {
+    return async (title: string) => {
+        const wanted = process.env.SCREENSHOTS || titles.includes(title);
+        if (wanted) await checkScreen(page, `wizard-${title.toLowerCase().replace(/\W+/g, "-")}`);
+    };
+}
+
+test("A first-time salaried buyer applies in at most 35 typed fields, and no secret rests in the clear", async ({
+    people,
+    open,
+    server,
+}) => {
+    const { officer, borrower } = await people.team();
+    const application = sampleFor(borrower);
+    const page = await open(borrower, "application");
+    const onFilled = checking(
+        page,
+        "What are you planning?",
+        "Your identity",
+        "job",
+        "Agree and sign",
+    );
+    const typedFields = await fillWizard(page, application, { onFilled });
+    expect(typedFields).toBe(26);
+    await expect(page.getByText("$9,870")).toBeVisible();
+    await checkScreen(page, "review");
+    const whileDraft = await storedText(page);
+
+    await page.getByRole("button", { name: "Submit application" }).dblclick();
+    await expect(page.getByRole("heading", { name: "What happens next" })).toBeVisible();
+    await checkScreen(page, "receipt");
+    await page.getByRole("button", { name: "See your copy" }).click();
+    await expect(page.getByText("***-**-8391")).toBeVisible();
+    await expectReceived(officer, application);
+
+    const files = readdirSync(server.dataDir, { recursive: true, withFileTypes: true })
+        .filter((entry) => entry.isFile())
+        .map((entry) => readFileSync(path.join(entry.parentPath, entry.name), "latin1"));
+    const places = {
+        whileDraft,
+        phone: await storedText(page),
+        data: files.join(),
+        log: server.log(),
+    };
+    expect(places.whileDraft).toContain("drafts");
+    expect(places.data).toContain(borrower.user.email);
+    expect(places.log).toContain("/application/:step");
+    for (const [place, text] of Object.entries(places)) {
+        expect(/512-?44-?8391|\b118,?437/.test(text), place).toBe(false);
+    }
+});
+
+test("A self-employed couple with a gift and a rental applies", async ({ people, open }) => {
+    const { officer, borrower } = await people.team();
+    const application = sampleFor(borrower, "selfEmployedCouple");
+    const page = await open(borrower, "application");
+    await fillWizard(page, application);
+    await submitWizard(page);
+    await expectReceived(officer, application);
+});
+
+test("A veteran refinances with the keyboard alone", async ({ people, open }) => {
+    const { officer, borrower } = await people.team();
+    const application = sampleFor(borrower, "vaRefinance");
+    const page = await open(borrower, "application");
+    await fillWizard(page, application, { keyboardOnly: true });
+    await submitWizard(page, { keyboardOnly: true });
+    await expectReceived(officer, application);
+});
+
+test("Acceptance check 2: a draft begun offline and killed in mid-field resumes at step 3", async ({
+    people,
+    open,
+}) => {
+    const borrower = await people.borrower();
+    let page = await open(borrower);
+    await goOffline(page);
+    await page.getByRole("button", { name: "Start application" }).click();
+    await fillWizard(page, sampleFor(borrower), { steps: [1, 2] });
+    await page.getByRole("button", { name: "Add a job" }).click();
+    const before = await storedText(page);
+    await page.getByLabel("Employer", { exact: true }).fill("Brightline Health");
+    await page.getByLabel("Started", { exact: true }).pressSequentially("03/20");
+    await expect.poll(() => storedText(page)).not.toBe(before);
+    await expect(page.getByTestId("sync-status")).toHaveText("Saved on this phone");
+
+    page = await restartApp(page);
+    await page.getByRole("button", { name: "Continue application" }).click();
+    await expect(page.getByText("Step 3 of 6", { exact: true })).toBeVisible();
+    await expect(page.getByLabel("Employer", { exact: true })).toHaveValue("Brightline Health");
+    await expect(page.getByLabel("Started", { exact: true })).toHaveValue("03/20");
+    expect((await borrower.call("GET /loans")).items).toEqual([]);
+
+    await goOnline(page);
+    await expect(page.getByTestId("sync-status")).toHaveText("Saved");
+    expect((await received(borrower)).answers).toMatchObject({
+        property: { price: 380000 },
+        people: { borrower: { birthDate: "1991-04-17" } },
+        income: { borrower: { jobs: [{ since: "03/20" }] } },
+    });
+});
+
+test("Acceptance check 3: offline, Submit is disabled under the banner, and sends pending edits later", async ({
+    people,
+    open,
+}) => {
+    const { borrower, officer } = await people.teamWithLoan({ status: "draft" });
+    const page = await open(borrower, "application");
+    const hands = new Borrowing(page);
+    const submit = page.getByRole("button", { name: "Submit application" });
+    await expect(submit).toBeEnabled();
+    await goOffline(page);
+    await hands.press("Edit Property and purpose");
+    await hands.choose("Kind of home", "Condo");
+    await hands.press("Review");
+    await expect(submit).toBeDisabled();
+    await expect(page.getByText("Offline", { exact: true })).toBeVisible();
+    await checkScreen(page, "review-offline");
+
+    await goOnline(page);
+    await submitWizard(page);
+    expect((await received(officer)).answers.property?.type).toBe("condo");
+});
+
+test("Errors appear on leaving a field, Continue goes to the first, and a short history is pointed out", async ({
+    people,
+    open,
+}) => {
+    const { borrower } = await people.teamWithLoan({ status: "draft" });
+    const page = await open(borrower, "application?step=2");
+    const hands = new Borrowing(page);
+    await hands.next();
+    await expect(page.getByLabel("Social Security number")).toHaveValue("***-**-8391");
+    await hands.field("Date of birth").fill("2/30/1990");
+    await page.keyboard.press("Enter");
+    await expect(page.getByLabel("Social Security number")).toBeFocused();
+    await expect(page.getByText("That month has no such day")).toBeVisible();
+    await hands.press("Continue");
+    await expect(hands.field("Date of birth")).toBeFocused();
+    await checkScreen(page, "wizard-error");
+    await hands.field("Date of birth").fill("Feb 28, 1990");
+    await hands.next();
+    await hands.next();
+
+    await hands.press("Add an earlier address");
+    await hands.press("Close");
+    await expect(page.getByText("Needs details")).toBeHidden();
+    await hands.press(/92 Lamar Boulevard/);
+    await hands.field("Moved in").fill(`1/${new Date().getFullYear()}`);
+    await hands.press("Save address");
+    await expect(page.getByText(/address history covers \d+ of the last 24 months/)).toBeVisible();
+    await hands.press("Add an earlier address");
+    await hands.field("City").fill("Waco");
+    await hands.press("Close");
+    await hands.press("Continue");
+    await expect(page.getByText("Finish or remove the card that needs details")).toBeVisible();
+    await checkScreen(page, "wizard-gap");
+    await hands.press(/Needs details/);
+    await hands.press("Remove address");
+    await hands.press("Remove");
+    await hands.press("Review");
+    await submitWizard(page);
+});
+
+test("Two devices merge different steps, and the borrower chooses on the same step", async ({
+    people,
+    open,
+}) => {
+    const { borrower, loan } = await people.teamWithLoan({ status: "draft" });
+    const page = await open(borrower, "application?step=1");
+    const hands = new Borrowing(page);
+    await expect(page.getByRole("radio", { name: "House", exact: true })).toBeChecked();
+    await goOffline(page);
+    await hands.choose("Kind of home", "Condo");
+    const elsewhere = [
+        ["1", { ...sampleFor(borrower).property, type: "townhouse" }],
+        ["5", { debts: [{ kind: "lease", creditor: "Summit Leasing", payment: 300 }] }],
+    ] as const;
+    for (const [step, payload] of elsewhere) {
+        await borrower.call("PUT /loans/:id/application/:step", {
+            params: { id: loan.id, step },
+            body: { payload, complete: true },
+        });
+    }
+
+    await goOnline(page);
+    await expect(page.getByText("Which answers are right?")).toBeVisible();
+    await expect(page.getByText("Townhouse")).toBeVisible();
+    expect((await received(borrower)).answers.property?.type).toBe("townhouse");
+    await checkScreen(page, "conflict");
+    await hands.press("Keep this device's answers");
+    await hands.press("Review");
+    await expect(page.getByText("Summit Leasing")).toBeVisible();
+    await expect.poll(async () => (await received(borrower)).answers.property?.type).toBe("condo");
+});
+
+test("The officer reveals and corrects an SSN, and the borrower sees the amendment", async ({
+    people,
+    open,
+}) => {
+    const { officer, borrower, loan } = await people.teamWithLoan({ status: "submitted" });
+    const page = await open(officer, `loans/${loan.id}/application`);
+    const hands = new Borrowing(page);
+    await expect(page.getByText("90%")).toBeVisible();
+    await hands.press("Amend Borrower details");
+    await hands.press("Continue");
+    await page.getByLabel("Social Security number").fill("512 44 8319");
+    await hands.press("Review");
+    await page.getByLabel("Note to the borrower").fill("Two digits were swapped.");
+    await checkScreen(page, "amend");
+    await hands.press("Save amendment");
+    await hands.press("Reveal Maya's SSN");
+    await hands.press("Reveal");
+    await expect(page.getByText("512-44-8319")).toBeVisible();
+
+    const copy = await open(borrower, `loans/${loan.id}/application`);
+    await expect(copy.getByText("Two digits were swapped.")).toBeVisible();
+    await expect(copy.getByRole("button", { name: /Amend|Reveal/ })).toHaveCount(0);
+    await checkScreen(copy, "copy");
+    await copy.getByRole("radio", { name: "As signed" }).click();
+    await expect(copy.getByText("***-**-8319")).toHaveCount(0);
+    await expect(copy.getByText("***-**-8391")).toBeVisible();
+});
+
+test("A borrower whose loan was withdrawn starts from their last answers", async ({
+    people,
+    open,
+}) => {
+    const { officer, borrower, loan } = await people.teamWithLoan({ status: "submitted" });
+    const page = await open(borrower, "application");
+    await expect(page.getByText("Your application is in")).toBeVisible();
+    await officer.call("PATCH /loans/:id", {
+        params: { id: loan.id },
+        body: { status: "withdrawn" },
+    });
+    await page.reload();
+    const hands = new Borrowing(page);
+    await hands.press("Use my last answers");
+    await expect(page.getByRole("radio", { name: /^Buy a home/ })).toBeChecked();
+    await hands.press("Review");
+    await expect(page.getByText("Brightline Health")).toBeVisible();
+    await expect(page.getByText("Not started")).toHaveCount(1);
+});

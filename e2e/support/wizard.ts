@@ -1,0 +1,320 @@
+import { applicantsOf } from "@mortgage/core/loan/application/applicants";
+import * as names from "@mortgage/core/loan/application/choices";
+import { DECLARATION_QUESTIONS } from "@mortgage/core/loan/application/declarations";
+import { monthAsTyped } from "@mortgage/core/loan/application/months";
+import type { Address } from "@mortgage/core/loan/application/parts";
+import type {
+    Application,
+    Job,
+    OwnedProperty,
+    Person,
+} from "@mortgage/core/loan/application/schema";
+import { type Step, STEPS } from "@mortgage/core/loan/application/steps";
+import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
+import { dayAsTyped } from "@mortgage/core/text/dates";
+import { formatSsn } from "@mortgage/core/text/ssn";
+import { expect, type Locator, type Page } from "@playwright/test";
+
+export interface WizardOptions {
+    steps?: readonly Step[];
+    /** Reaches every control with Tab, and uses it with Space or Enter. */
+    keyboardOnly?: boolean;
+    /** Runs on each filled page or sheet, just before it is left. */
+    onFilled?: (title: string) => Promise<void>;
+}
+
+/** Fills the wizard by what its screens say, as a borrower would. */
+export class Borrowing {
+    typedFields = 0;
+
+    constructor(
+        private readonly page: Page,
+        private readonly options: WizardOptions = {},
+    ) {}
+
+    private async reach(control: Locator) {
+        const element = await control.elementHandle();
+        for (let tabs = 0; tabs < 80; tabs++) {
+            if (await element!.evaluate((node) => node === document.activeElement)) return;
+            await this.page.keyboard.press("Tab");
+        }
+        throw new Error(`Tab never reaches ${control}`);
+    }
+
+    private async use(control: Locator, key: string) {
+        if (!this.options.keyboardOnly) return control.click();
+        await this.reach(control);
+        await this.page.keyboard.press(key);
+    }
+
+    field(label: string) {
+        return this.page.getByRole("textbox", { name: label, exact: true });
+    }
+
+    /** A field that is filled in already is left alone, and is not counted. */
+    async type(label: string, value: string | number | undefined) {
+        if (value === undefined) return;
+        const field = this.page.locator(`input[aria-label="${label}"]:visible`);
+        if (await field.inputValue()) return;
+        this.typedFields += 1;
+        if (!this.options.keyboardOnly) return field.fill(String(value));
+        await this.reach(field);
+        await this.page.keyboard.insertText(String(value));
+    }
+
+    choose(group: string, option: string) {
+        const options = this.page.getByRole("radiogroup", { name: group, exact: true });
+        return this.use(options.getByRole("radio", { name: new RegExp(`^${option}`) }), "Space");
+    }
+
+    answer(question: string, yes: unknown) {
+        return this.choose(question, yes ? "Yes" : "No");
+    }
+
+    tick(name: string, group?: string) {
+        const scope = group
+            ? this.page.getByRole("group", { name: group, exact: true })
+            : this.page;
+        return this.use(scope.getByRole("checkbox", { name: new RegExp(`^${name}`) }), "Space");
+    }
+
+    press(name: string | RegExp) {
+        return this.use(this.page.getByRole("button", { name, exact: true }), "Enter");
+    }
+
+    async next() {
+        const title = (await this.page.getByRole("heading", { level: 2 }).first().textContent())!;
+        await this.options.onFilled?.(title);
+        await this.press(/^(Continue|None|No [a-z ]+)$/);
+        await expect(this.page.getByRole("heading", { name: title, exact: true })).toBeHidden();
+    }
+
+    async card(noun: string, fill: () => Promise<unknown>) {
+        await this.press(new RegExp(`^Add .*${noun}$`));
+        await fill();
+        await this.options.onFilled?.(noun);
+        await this.press(`Save ${noun}`);
+        await expect(this.page.getByRole("dialog")).toBeHidden();
+    }
+
+    async address({ street, city, state, zip }: Address) {
+        await this.type("Street address", street);
+        await this.type("City", city);
+        await this.type("State", state);
+        await this.type("ZIP code", zip);
+    }
+
+    async mortgage({ lender, balance, payment }: NonNullable<OwnedProperty["mortgage"]>) {
+        await this.type("Current lender", lender);
+        await this.type("Mortgage balance", balance);
+        await this.type("Mortgage payment a month", payment);
+    }
+}
+
+async function fillProperty(hands: Borrowing, { property }: Application) {
+    await hands.choose("I want to", names.PURPOSE_NAMES[property.purpose]);
+    await hands.choose("Kind of home", names.PROPERTY_TYPES[property.type]);
+    await hands.choose("How it will be used", names.OCCUPANCIES[property.occupancy]);
+    await hands.next();
+    if (property.purpose === "purchase") {
+        await hands.choose("Have you found a home?", property.address ? "I have" : "Still looking");
+    }
+    if (property.address) await hands.address(property.address);
+    await hands.next();
+    if (property.purpose === "purchase") {
+        await hands.type("Purchase price", property.price);
+        await hands.type("Down payment", property.downPayment);
+    } else {
+        await hands.type("Home value", property.price);
+        await hands.mortgage(property.currentLoan);
+        await hands.type("Cash to take out", property.cashOut || undefined);
+    }
+    await hands.next();
+    await hands.choose("Loan program", PROGRAM_NAMES[property.program]);
+    if (property.vaUse) await hands.choose("Your VA benefit", names.VA_USES[property.vaUse]);
+    await hands.next();
+    if (property.address) await hands.next();
+}
+
+async function fillPerson(hands: Borrowing, person: Person & { livesWithBorrower?: boolean }) {
+    await hands.type("First name", person.firstName);
+    await hands.type("Last name", person.lastName);
+    await hands.type("Phone", person.phone);
+    await hands.type("E-mail", person.email);
+    await hands.next();
+    await hands.type("Date of birth", dayAsTyped(person.birthDate));
+    await hands.type("Social Security number", formatSsn(person.ssn));
+    await hands.choose("Citizenship", names.CITIZENSHIPS[person.citizenship]);
+    await hands.next();
+    await hands.choose("Marital status", names.MARITAL_STATUSES[person.maritalStatus]);
+    await hands.type("Dependents", person.dependents || undefined);
+    await hands.choose("U.S. military service", names.MILITARY_SERVICES[person.military]);
+    await hands.next();
+    if (person.livesWithBorrower !== undefined) {
+        await hands.answer("Same addresses as the first borrower?", person.livesWithBorrower);
+    }
+    for (const home of person.residences) {
+        await hands.card("address", async () => {
+            await hands.address(home.address);
+            await hands.type("Moved in", monthAsTyped(home.since));
+            await hands.choose("Rent or own", `${names.HOUSING_KINDS[home.housing]}$`);
+            await hands.type("Rent a month", home.costPerMonth);
+        });
+    }
+    await hands.next();
+}
+
+async function fillPeople(hands: Borrowing, { people }: Application) {
+    await fillPerson(hands, people.borrower);
+    await hands.choose("Who is borrowing", people.coBorrower ? "With" : "Just me");
+    await hands.next();
+    if (people.coBorrower) await fillPerson(hands, people.coBorrower);
+}
+
+async function fillJob(hands: Borrowing, job: Job) {
+    await hands.choose("Kind of work", names.JOB_KINDS[job.kind]);
+    await hands.type(job.kind === "employed" ? "Employer" : "Business name", job.employer);
+    await hands.type("Job title", job.title);
+    await hands.type("Started", monthAsTyped(job.since));
+    if (job.until) {
+        await hands.answer("Still working there?", false);
+        await hands.type("Left", monthAsTyped(job.until));
+    }
+    if (job.kind === "self_employed") {
+        await hands.type("Share owned", job.ownershipPercent);
+        return hands.type("Profit a year", job.profitPerYear);
+    }
+    await hands.type("Base pay before tax", job.pay);
+    await hands.choose("That pay is for", names.PAY_PERIODS[job.payPeriod]);
+    await hands.type("Hours a week", job.hoursPerWeek);
+    await hands.type("Overtime a year", job.overtimePerYear || undefined);
+}
+
+async function fillIncome(hands: Borrowing, application: Application) {
+    for (const { jobs, otherIncome } of applicantsOf(application)) {
+        for (const job of jobs) await hands.card("job", () => fillJob(hands, job));
+        await hands.next();
+        for (const { kind, perMonth } of otherIncome) {
+            await hands.card("income", async () => {
+                await hands.choose("Kind of income", names.INCOME_KINDS[kind]);
+                await hands.type("Amount a month", perMonth);
+            });
+        }
+        await hands.next();
+    }
+}
+
+async function fillAssets(hands: Borrowing, { assets, property }: Application) {
+    for (const account of assets.accounts) {
+        await hands.card("account", async () => {
+            await hands.choose("Kind of account", names.ACCOUNT_KINDS[account.kind]);
+            await hands.type("Bank or firm", account.institution);
+            await hands.type("Balance", account.balance);
+        });
+    }
+    await hands.type("Earnest money paid", assets.earnestMoney || undefined);
+    await hands.next();
+    for (const gift of assets.gifts) {
+        await hands.card("gift or grant", async () => {
+            await hands.choose("Kind", names.GIFT_KINDS[gift.kind]);
+            await hands.choose("From", names.GIFT_SOURCES[gift.source]);
+            await hands.type("Amount", gift.amount);
+            await hands.answer("Is it already in an account that you listed?", gift.deposited);
+        });
+    }
+    if (property.purpose === "purchase") await hands.next();
+    for (const owned of assets.properties) {
+        await hands.card("property", async () => {
+            await hands.address(owned.address);
+            await hands.type("What it is worth", owned.value);
+            await hands.choose("How it is used", names.OCCUPANCIES[owned.occupancy]);
+            await hands.choose("Your plan for it", names.PROPERTY_PLANS[owned.plan]);
+            await hands.type("Rent received a month", owned.rentPerMonth || undefined);
+            await hands.type("Tax, insurance and dues a month", owned.costsPerMonth || undefined);
+            await hands.answer("Does it have a mortgage?", owned.mortgage);
+            if (owned.mortgage) await hands.mortgage(owned.mortgage);
+        });
+    }
+    await hands.next();
+}
+
+async function fillDebts(hands: Borrowing, { debts }: Application) {
+    for (const debt of debts.debts) {
+        await hands.card("debt", async () => {
+            await hands.choose("Kind of debt", names.DEBT_KINDS[debt.kind]);
+            await hands.type("Paid to", debt.creditor);
+            await hands.type("Balance", debt.balance);
+            await hands.type("Payment a month", debt.payment);
+        });
+    }
+    await hands.next();
+}
+
+async function fillStatements(hands: Borrowing, application: Application) {
+    for (const { who, declarations, demographics, ...signed } of applicantsOf(application)) {
+        async function declare(...keys: (keyof typeof DECLARATION_QUESTIONS)[]) {
+            for (const key of keys)
+                await hands.answer(DECLARATION_QUESTIONS[key], declarations[key]);
+        }
+        await declare("ownedHome");
+        if (declarations.ownedHome) {
+            await hands.choose(
+                "How it was used",
+                names.OCCUPANCIES[declarations.ownedHome.occupancy],
+            );
+            await hands.choose("How you owned it", names.TITLE_KINDS[declarations.ownedHome.title]);
+        }
+        if (application.property.purpose === "purchase") await declare("tiedToSeller");
+        await declare("borrowedMoney", "priorityLien");
+        await hands.next();
+        await declare(
+            "otherMortgage",
+            "newCredit",
+            "coSigner",
+            "judgments",
+            "federalDebt",
+            "lawsuit",
+        );
+        await hands.next();
+        await declare("deedInLieu", "shortSale", "foreclosure", "bankruptcy");
+        await hands.next();
+        for (const key of demographics.ethnicity)
+            await hands.tick(names.ETHNICITIES[key], "Ethnicity");
+        for (const key of demographics.race) await hands.tick(names.RACES[key], "Race");
+        for (const key of demographics.sex) await hands.tick(names.SEXES[key], "Sex");
+        await hands.next();
+        await hands.tick("Electronic records");
+        await hands.tick("Credit check");
+        if (signed.jointApplication) await hands.tick("Applying together");
+        if (who === "borrower" && application.statements.shareWithAgent)
+            await hands.tick("Sharing with the agent");
+        await hands.type("Signature", signed.signature);
+        await hands.next();
+    }
+}
+
+const FILLERS = {
+    1: fillProperty,
+    2: fillPeople,
+    3: fillIncome,
+    4: fillAssets,
+    5: fillDebts,
+    6: fillStatements,
+};
+
+/** From the first page of an open wizard to its review page. Gives the number of fields typed. */
+export async function fillWizard(
+    page: Page,
+    application: Application,
+    options: WizardOptions = {},
+) {
+    const hands = new Borrowing(page, options);
+    for (const step of options.steps ?? STEPS) await FILLERS[step](hands, application);
+    return hands.typedFields;
+}
+
+/** From the review page to the receipt. */
+export async function submitWizard(page: Page, options?: WizardOptions) {
+    await new Borrowing(page, options).press("Submit application");
+    await expect(page.getByRole("heading", { name: "What happens next" })).toBeVisible();
+}
