@@ -12,6 +12,7 @@ export const STORED_VERSIONS = {
     tools: 1,
 
     listings: 1,
+    scans: 1,
 
     letters: 1,
 

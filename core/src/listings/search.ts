@@ -42,3 +42,7 @@ export function describeFilters({ minPrice, maxPrice, minBeds, type = "any" }: C
 export function describeSearch(criteria: Criteria): string {
     return [criteria.location || "Anywhere", ...describeFilters(criteria)].join(" · ");
 }
+
+export function isSameSearch(one: Criteria, other: Criteria): boolean {
+    return describeSearch(one).toLowerCase() === describeSearch(other).toLowerCase();
+}

@@ -33,6 +33,8 @@ export interface Evidence {
     skew: number;
     taper: number;
     borderSides: number;
+    /** It runs out of the photo at both ends, as a long receipt does. */
+    runsThrough: number;
     wholePhoto: number;
     /** For the whole photo: how much of it has print, as a page that fills the frame does. */
     printAllOver: number;
@@ -90,6 +92,7 @@ export function evidenceIn(planes: Planes): (outline: Outline) => Evidence {
             skew: skewOf(corners, planes),
             taper: taperOf(corners),
             borderSides: 1 - seenSides.length / 4,
+            runsThrough: seenSides.length === 2 && sides[0].isBorder === sides[2].isBorder ? 1 : 0,
             wholePhoto: seenSides.length === 0 ? 1 : 0,
             printAllOver: seenSides.length === 0 ? spreadOf(spots, planes) : 0,
         };

@@ -1,35 +1,57 @@
 import { findEdges } from "./edges";
 import { evidenceIn, type Evidence } from "./evidence";
-import { clamp, isPageShape, mapQuad, type Quad } from "./geometry";
+import { clamp, isPageShape, mapQuad, startingAt, type Quad } from "./geometry";
 import { findLines } from "./lines";
-import { findOutlines } from "./outlines";
+import { findOutlines, type Outline } from "./outlines";
+import { overlap } from "./overlap";
 import { splitPlanes, type Pixels } from "./planes";
 import { refineCorners } from "./refine";
 import { WEIGHTS } from "./weights";
 
 const KINDS = Object.keys(WEIGHTS) as (keyof Evidence)[];
+const FINALISTS = 16;
+const LEAST_AGREEMENT = 0.4;
 
 /**
  * The corners of the page in a photo whose long side is `FINDER_SIDE`, as fractions of the photo.
- * Null when no outline is more convincing than the whole photo.
+ * Null when the page fills the photo, or no outline is convincing.
  */
 export function findPage(photo: Pixels): Quad | null {
     const planes = splitPlanes(photo);
     const edges = findEdges(planes);
     const evidenceFor = evidenceIn(planes);
-    let best = null;
-    let bestScore = -Infinity;
-    for (const outline of findOutlines(findLines(edges), edges)) {
+    const scored = findOutlines(findLines(edges), edges).map((outline) => {
         const evidence = evidenceFor(outline);
         const score = KINDS.reduce((total, kind) => total + WEIGHTS[kind] * evidence[kind], 0);
-        if (score > bestScore) [best, bestScore] = [outline, score];
-    }
+        return { ...outline, score };
+    });
+    const best = consensusOf(scored);
     if (!best || best.sides.every((side) => side.isBorder)) return null;
     const corners = mapQuad(refineCorners(best, edges), ([x, y]) => [
         clamp(x / photo.width, 0, 1),
         clamp(y / photo.height, 0, 1),
     ]);
     return isPageShape(corners) ? fromTopLeft(corners) : null;
+}
+
+/**
+ * The outline with the best expected overlap. One page gives many outlines that differ by a hair
+ * and share its odds, so the highest single score can lose to their agreement.
+ */
+function consensusOf(scored: (Outline & { score: number })[]): Outline | null {
+    const finalists = scored.sort((a, b) => b.score - a.score).slice(0, FINALISTS);
+    const odds = finalists.map(({ score }) => Math.exp(score - finalists[0].score));
+    const agreement = [...odds];
+    for (let i = 0; i < finalists.length; i++) {
+        for (let j = 0; j < i; j++) {
+            const shared = overlap(finalists[i].corners, finalists[j].corners) ** 2;
+            agreement[i] += odds[j] * shared;
+            agreement[j] += odds[i] * shared;
+        }
+    }
+    const most = Math.max(...agreement);
+    const isSure = most >= LEAST_AGREEMENT * odds.reduce((a, b) => a + b, 0);
+    return isSure ? finalists[agreement.indexOf(most)] : null;
 }
 
 /** Starts the list at the side that points most nearly to the right, so the page is turned least. */
@@ -41,5 +63,5 @@ function fromTopLeft(corners: Quad): Quad {
         return dx / Math.hypot(dx, dy);
     });
     const first = rightward.indexOf(Math.max(...rightward));
-    return mapQuad(corners, (_, i) => corners[(first + i) % 4]);
+    return startingAt(corners, first);
 }

@@ -56,3 +56,36 @@ export function isPageShape(corners: Quad): boolean {
         area(corners) >= SMALLEST_PAGE_SHARE
     );
 }
+
+/** The same outline, starting `steps` corners further on. */
+export function startingAt(corners: Quad, steps: number): Quad {
+    return mapQuad(corners, (_, i) => corners[(i + steps + 4) % 4]);
+}
+
+/** The corners as they lie once the photo is turned clockwise by that many quarters. */
+export function turnedWithPhoto(corners: Quad, quarters: number): Quad {
+    if (quarters % 4 === 0) return corners;
+    return turnedWithPhoto(
+        startingAt(
+            mapQuad(corners, ([x, y]) => [1 - y, x]),
+            -1,
+        ),
+        quarters - 1,
+    );
+}
+
+/** Moves one corner, within the photo. A move that would fold the page is not made. */
+export function withCornerAt(corners: Quad, index: number, [x, y]: Point): Quad {
+    const moved = mapQuad(corners, (point, i) =>
+        i === index ? [clamp(x, 0, 1), clamp(y, 0, 1)] : point,
+    );
+    return isPageShape(moved) ? moved : corners;
+}
+
+export function withLongSide({ width, height }: Size, side: number): Size {
+    const scale = side / Math.max(width, height);
+    return {
+        width: Math.max(1, Math.round(width * scale)),
+        height: Math.max(1, Math.round(height * scale)),
+    };
+}

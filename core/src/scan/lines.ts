@@ -15,8 +15,6 @@ export interface WeightedPoint {
 }
 
 interface Voter extends WeightedPoint {
-    nx: number;
-    ny: number;
     angle: number;
 }
 
@@ -29,7 +27,7 @@ const ANGLE_SPREAD = 3;
 const OFFSET_STEP = 2;
 const FEWEST_VOTES = 6;
 const WEAKEST_VOTER = 0.25;
-const ALONG_LINE = Math.cos(Math.PI / 10);
+const BACKER_SPREAD = 9;
 
 const COSINES = Float32Array.from({ length: ANGLES }, (_, i) => Math.cos((i * Math.PI) / ANGLES));
 const SINES = Float32Array.from({ length: ANGLES }, (_, i) => Math.sin((i * Math.PI) / ANGLES));
@@ -48,8 +46,11 @@ export function findLines(edges: Edges): Line[] {
             votes[angle * offsets + below + 1] += weight * (place - below);
         }
     };
-    const voters = votersOf(edges);
-    for (const voter of voters) vote(voter, voter.weight);
+    const byAngle: Voter[][] = Array.from({ length: ANGLES }, () => []);
+    for (const voter of votersOf(edges)) {
+        vote(voter, voter.weight);
+        byAngle[voter.angle].push(voter);
+    }
     let cells: number[] = [];
     for (let cell = 0; cell < votes.length; cell++) {
         if (votes[cell] >= FEWEST_VOTES) cells.push(cell);
@@ -61,7 +62,10 @@ export function findLines(edges: Edges): Line[] {
         const angle = Math.floor(peak / offsets);
         const offset = (peak % offsets) * OFFSET_STEP - reach;
         const rough = { nx: COSINES[angle], ny: SINES[angle], offset };
-        const near = backersOf(rough, voters, 6);
+        const near: Voter[] = [];
+        for (let turned = -BACKER_SPREAD; turned <= BACKER_SPREAD; turned++) {
+            near.push(...backersOf(rough, byAngle[(angle + turned + ANGLES) % ANGLES], 6));
+        }
         const line = fitLine(backersOf(rough, near, 2)) ?? rough;
         const backers = backersOf(line, near, 2);
         lines.push(fitLine(backers) ?? line);
@@ -86,15 +90,12 @@ function votersOf({ width, strength, acrossX, acrossY }: Edges): Voter[] {
     const voters: Voter[] = [];
     for (let at = 0; at < strength.length; at++) {
         if (strength[at] < WEAKEST_VOTER) continue;
-        const nx = acrossX[at];
-        const ny = acrossY[at];
         voters.push({
             x: (at % width) + 0.5,
             y: Math.floor(at / width) + 0.5,
             weight: strength[at] * strength[at],
-            nx,
-            ny,
-            angle: Math.round((Math.atan2(ny, nx) / Math.PI + 1) * ANGLES) % ANGLES,
+            angle:
+                Math.round((Math.atan2(acrossY[at], acrossX[at]) / Math.PI + 1) * ANGLES) % ANGLES,
         });
     }
     return voters;
@@ -102,10 +103,7 @@ function votersOf({ width, strength, acrossX, acrossY }: Edges): Voter[] {
 
 function backersOf({ nx, ny, offset }: Line, voters: Voter[], within: number): Voter[] {
     return voters.filter(
-        (voter) =>
-            Math.abs(voter.x * nx + voter.y * ny - offset) <= within &&
-            voter.weight > 0 &&
-            Math.abs(voter.nx * nx + voter.ny * ny) > ALONG_LINE,
+        ({ x, y, weight }) => weight > 0 && Math.abs(x * nx + y * ny - offset) <= within,
     );
 }
 

@@ -25,7 +25,7 @@ interface Track extends Line {
     totals: Float32Array;
 }
 
-const MOST_OUTLINES = 200;
+const MOST_OUTLINES = 140;
 const SHORTEST_SIDE = 24;
 const LEAST_BACKING = 0.15;
 const LEAST_PAGE_SHARE = 0.04;

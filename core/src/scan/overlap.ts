@@ -11,15 +11,19 @@ export function overlap(one: Point[], other: Point[]): number {
 
 /** The part of an outline on the clockwise side of a line. */
 function cut(outline: Point[], from: Point, to: Point): Point[] {
-    return outline.flatMap((point, i) => {
+    const kept: Point[] = [];
+    for (let i = 0; i < outline.length; i++) {
+        const point = outline[i];
         const next = outline[(i + 1) % outline.length];
-        const [here, there] = [turn(from, to, point), turn(from, to, next)];
-        const kept = here >= 0 ? [point] : [];
-        if (here * there >= 0) return kept;
+        const here = turn(from, to, point);
+        const there = turn(from, to, next);
+        if (here >= 0) kept.push(point);
+        if (here * there >= 0) continue;
         const share = here / (here - there);
-        return [
-            ...kept,
-            [point[0] + share * (next[0] - point[0]), point[1] + share * (next[1] - point[1])],
-        ];
-    });
+        kept.push([
+            point[0] + share * (next[0] - point[0]),
+            point[1] + share * (next[1] - point[1]),
+        ]);
+    }
+    return kept;
 }

@@ -20,7 +20,6 @@ export interface Planes extends Size {
     yellow: Float32Array;
 }
 
-const PRINT_RADIUS = 2;
 const FADED_INK = 14;
 /** A shadow changes brightness and hardly hue, so hue is the better witness of a page's edge. */
 const HUE_WEIGHT = 1.5;
@@ -36,7 +35,8 @@ export function brightnessOf({ data, width, height }: Pixels): Float32Array {
 export function splitPlanes(photo: Pixels): Planes {
     const { data, width, height } = photo;
     const brightness = brightnessOf(photo);
-    const paper = extreme(extreme(brightness, photo, 1), photo, -1);
+    // Spreading the light and then, on the negative, the dark removes only what is thin and dark.
+    const paper = spreadAndNegate(spreadAndNegate(brightness, photo), photo);
     const [ink, faded, red, yellow] = [0, 1, 2, 3].map(() => new Float32Array(paper.length));
     for (let i = 0; i < paper.length; i++) {
         ink[i] = paper[i] - brightness[i];
@@ -52,13 +52,13 @@ export function pixelAt({ width, height }: Size, x: number, y: number): number {
     return x < 0 || y < 0 || x >= width || y >= height ? -1 : (y | 0) * width + (x | 0);
 }
 
-/** Each pixel's brightest neighbour, or its darkest when `sign` is -1. */
-function extreme(plane: Float32Array, { width, height }: Size, sign: 1 | -1): Float32Array {
-    return extremeAcross(extremeAcross(plane, width, height, sign), height, width, sign);
+/** The negative of each pixel's brightest neighbour within two pixels. */
+function spreadAndNegate(plane: Float32Array, { width, height }: Size): Float32Array {
+    return spreadAcross(spreadAcross(plane, width, height, 1), height, width, -1);
 }
 
 /** Works along rows and writes columns, so that doing it twice covers both directions. */
-function extremeAcross(
+function spreadAcross(
     plane: Float32Array,
     width: number,
     height: number,
@@ -67,13 +67,17 @@ function extremeAcross(
     const result = new Float32Array(plane.length);
     for (let y = 0; y < height; y++) {
         const row = y * width;
+        let next = plane[row + 1];
+        let two = plane[row] > next ? plane[row] : next;
+        let three = two;
+        let four = two;
         for (let x = 0; x < width; x++) {
-            const last = row + (x + PRINT_RADIUS < width ? x + PRINT_RADIUS : width - 1);
-            let best = -Infinity;
-            for (let at = row + (x > PRINT_RADIUS ? x - PRINT_RADIUS : 0); at <= last; at++) {
-                if (plane[at] * sign > best) best = plane[at] * sign;
-            }
-            result[x * height + y] = best * sign;
+            const ahead = x + 2 < width ? plane[row + x + 2] : next;
+            result[x * height + y] = sign * (four > ahead ? four : ahead);
+            four = three > ahead ? three : ahead;
+            three = two > ahead ? two : ahead;
+            two = next > ahead ? next : ahead;
+            next = ahead;
         }
     }
     return result;

@@ -1,7 +1,7 @@
 import { PAGE_SIZE, type Page } from "@mortgage/core/api/fields";
 import type { SavedSearch } from "@mortgage/core/api/listings";
 import { toDollars } from "@mortgage/core/finance/money";
-import { describeSearch, type Criteria } from "@mortgage/core/listings/search";
+import { isSameSearch, type Criteria } from "@mortgage/core/listings/search";
 import type { Ctx, UserTx } from "../http/call";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import { flag } from "../platform/database/types";
@@ -32,8 +32,7 @@ export async function saveSearch(
     input: Criteria & { alerts: boolean },
 ): Promise<SavedSearch> {
     const { items } = await listSearches(tx);
-    const wording = describeSearch(input).toLowerCase();
-    const same = items.find((search) => describeSearch(search).toLowerCase() === wording);
+    const same = items.find((search) => isSameSearch(search, input));
     if (same) return setAlerts(tx, same.id, input.alerts);
     if (items.length >= MOST_SEARCHES) {
         throw conflict(

@@ -1,8 +1,15 @@
 import type { Area } from "../area";
 
 export type ListingsScreens = {
-    Listings: undefined;
+    /** With `searchId`, it takes that saved search's criteria. */
+    Listings: { searchId?: string } | undefined;
     SavedSearches: undefined;
 };
 
-export const listingsArea: Area<ListingsScreens> = {};
+export const listingsArea: Area<ListingsScreens> = {
+    Listings: { path: "listings", load: () => import("@/screens/listings/ListingsScreen") },
+    SavedSearches: {
+        path: "saved-searches",
+        load: () => import("@/screens/listings/SavedSearchesScreen"),
+    },
+};

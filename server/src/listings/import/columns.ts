@@ -92,6 +92,7 @@ export function fieldsOf(columns: Map<Field, number>, cell: (column: number) => 
     const fields: Fields = {};
     for (const [field, column] of columns) {
         const text = cell(column)
+            .normalize("NFKC")
             .replace(/[\s\p{Cc}\p{Surrogate}\u200b]+/gu, " ")
             .trim()
             // A spreadsheet keeps digits as text with ="01360" or '01360.

@@ -114,9 +114,9 @@ export function sourceKeyOf(fields: Fields): string {
             `a spreadsheet rounded the id to ${quoted(id)}; format that column as text`,
         );
     }
-    const plain = /^[\d,]+(?:\.0+)?$/.test(id)
-        ? id.replace(/^0+(?=\d)|,|\.0+$/g, "")
-        : id.toLowerCase();
+    // A spreadsheet may have taken the id for a number, and grouped it or given it decimals.
+    const isNumber = /^(?:\d+|\d{1,3}(?:[,. ]\d{3})+)(?:[.,]00?)?$/.test(id);
+    const plain = isNumber ? id.replace(/[.,]00?$|^0+(?=\d)|\D/g, "") : id.toLowerCase();
     return `id:${bare(source)}:${plain}`;
 }
 

@@ -1,0 +1,23 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { Linking, type View } from "react-native";
+
+export const HAS_TORCH = true;
+
+/** Resolves to the steps that the user must take instead, where the settings can't be opened. */
+export async function openCameraSettings(): Promise<string | null> {
+    await Linking.openSettings();
+    return null;
+}
+
+/** A phone's camera takes its largest photo unasked. */
+export async function askForFullSize(_viewfinder: View | null): Promise<void> {}
+
+export function discardSavedImage(uri: string): void {
+    new File(uri).delete();
+}
+
+/** The image library encodes only by way of a plain file, which a kill can leave behind. */
+export function clearSavedImages(): void {
+    const folder = new Directory(Paths.cache, "ImageManipulator");
+    if (folder.exists) folder.delete();
+}

@@ -1,0 +1,51 @@
+import type { Quad } from "@mortgage/core/scan/geometry";
+import sharp from "sharp";
+
+/** Where the page lies in the photo, as fractions. */
+export const PAGE_CORNERS: Quad = [
+    [0.17, 0.11],
+    [0.93, 0.17],
+    [0.83, 0.91],
+    [0.07, 0.85],
+];
+
+interface PhotoOptions {
+    width?: number;
+    /** The blur's radius as a share of the width. */
+    blur?: number;
+    /** From 0 to 1. */
+    light?: number;
+    /** How far the sensor's noise moves a value, either way. */
+    noise?: number;
+}
+
+/** A JPEG of an invented bank statement in 8-point print, askew on a desk. A fake camera takes it as `.mjpeg`. */
+export async function photoOfPage({ width = 1200, blur = 0, light = 1, noise = 0 }: PhotoOptions = {}) {
+    const height = (width * 4) / 3;
+    const [[x0, y0], [x1, y1], , [x3, y3]] = PAGE_CORNERS.map(([x, y]) => [x * width, y * height]);
+    // The page is drawn in points: a letter is 612 by 792.
+    const onPage = [(x1 - x0) / 612, (y1 - y0) / 612, (x3 - x0) / 792, (y3 - y0) / 792, x0, y0];
+    const lines = Array.from({ length: 58 }, (_, row) => {
+        const amount = (((row * 73_856) % 99_991) / 100).toFixed(2);
+        return `<text x="48" y="${108 + row * 11}" font-size="8">12/${10 + (row % 20)}/2026 Card purchase ${8036 + row * 613} Quill Creek Grocery, Columbus OH, reference 5B8-${row * 3869} amount $${amount} balance $18,356.${10 + row}</text>`;
+    });
+    const drawn = await sharp(
+        Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
+            <rect width="100%" height="100%" fill="#8a6644"/>
+            <g transform="matrix(${onPage})" font-family="sans-serif" fill="#222">
+                <rect width="612" height="792" fill="#ecebe6"/>
+                <text x="48" y="76" font-size="22" font-weight="bold">Example Bank statement</text>${lines.join("")}
+            </g>
+        </svg>`),
+    )
+        .removeAlpha()
+        .blur(Math.max(0.3, blur * width))
+        .raw()
+        .toBuffer();
+    const values = new Uint8ClampedArray(drawn.length);
+    for (let at = 0, seed = 1; at < values.length; at++) {
+        seed = (Math.imul(seed, 1_664_525) + 1_013_904_223) | 0;
+        values[at] = drawn[at] * light + (noise * seed) / 2 ** 31;
+    }
+    return sharp(values, { raw: { width, height, channels: 3 } }).jpeg({ quality: 92 }).toBuffer();
+}
