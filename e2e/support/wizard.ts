@@ -185,7 +185,7 @@ async function fillJob(hands: Borrowing, job: Job) {
         return hands.type("Profit a year", job.profitPerYear);
     }
     await hands.type("Base pay before tax", job.pay);
-    await hands.choose("That pay is for", names.PAY_PERIODS[job.payPeriod]);
+    await hands.choose("Pay period", names.PAY_PERIODS[job.payPeriod]);
     await hands.type("Hours a week", job.hoursPerWeek);
     await hands.type("Overtime a year", job.overtimePerYear || undefined);
 }

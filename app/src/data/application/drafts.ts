@@ -9,6 +9,7 @@ import {
 } from "@mortgage/core/loan/application/steps";
 import type { Program, Purpose } from "@mortgage/core/loan/kinds";
 import { randomUUID } from "expo-crypto";
+import { useShallow } from "zustand/react/shallow";
 import { createStoredState } from "../storedState";
 
 export interface DraftStep {
@@ -150,9 +151,7 @@ export function firstOpenStep(draft: StoredDraft): Step | undefined {
     return STEPS.find((step) => !draft.steps[step]?.complete);
 }
 
-/** The draft on this phone, also one that was started offline. Null if it has no answers. */
-export function useDraftProgress(): DraftProgress | null {
-    const draft = drafts.useStore(({ value }) => value);
+function progressOf(draft: StoredDraft): DraftProgress | null {
     const steps = stepsOf(draft);
     if (steps.length === 0) return null;
     return {
@@ -160,6 +159,11 @@ export function useDraftProgress(): DraftProgress | null {
         step: draft.place?.step ?? firstOpenStep(draft) ?? 6,
         stepsDone: steps.filter(({ complete }) => complete).length,
     };
+}
+
+/** The draft on this phone, also one that was started offline. Null if it has no answers. */
+export function useDraftProgress(): DraftProgress | null {
+    return drafts.useStore(useShallow(({ value }) => progressOf(value)));
 }
 
 /** Figures for step 1, which the wizard takes when it next opens. */

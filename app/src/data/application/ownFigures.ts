@@ -1,10 +1,10 @@
-import { draftFrom } from "@mortgage/core/loan/application/steps";
+import { type ApplicationDraft, draftFrom } from "@mortgage/core/loan/application/steps";
 import {
     debtsPerMonth,
     incomePerMonth,
     loanFigures,
 } from "@mortgage/core/loan/application/summary";
-import { useMemo } from "react";
+import { useShallow } from "zustand/react/shallow";
 import { useApiQuery } from "../queries";
 import { useUser } from "../session";
 import { drafts, stepsOf } from "./drafts";
@@ -16,25 +16,29 @@ export interface OwnFigures {
     downPayment?: number;
 }
 
+function figuresOf(answers: ApplicationDraft): OwnFigures | null {
+    const income = incomePerMonth(answers);
+    if (income === 0) return null;
+    const isPurchase = answers.property?.purpose === "purchase";
+    return {
+        incomePerMonth: income,
+        debtsPerMonth: debtsPerMonth(answers),
+        downPayment: isPurchase ? loanFigures(answers).downPayment : undefined,
+    };
+}
+
 /** What the borrower's draft or latest application says. Null until it has some income. */
 export function useOwnFigures(): OwnFigures | null {
     const isBorrower = useUser().role === "borrower";
-    const local = drafts.useStore(({ value }) => value);
     const latest = useApiQuery("GET /loans", { enabled: isBorrower }).data?.items[0];
     const saved = useApiQuery("GET /loans/:id/application", {
         params: { id: latest?.id ?? "" },
         enabled: isBorrower && latest !== undefined,
     }).data;
 
-    return useMemo(() => {
-        const answers = draftFrom(local.steps[3] ? stepsOf(local) : (saved?.items ?? []));
-        const income = incomePerMonth(answers);
-        if (income === 0) return null;
-        const isPurchase = answers.property?.purpose === "purchase";
-        return {
-            incomePerMonth: income,
-            debtsPerMonth: debtsPerMonth(answers),
-            downPayment: isPurchase ? loanFigures(answers).downPayment : undefined,
-        };
-    }, [local, saved]);
+    return drafts.useStore(
+        useShallow(({ value }) =>
+            figuresOf(draftFrom(value.steps[3] ? stepsOf(value) : (saved?.items ?? []))),
+        ),
+    );
 }

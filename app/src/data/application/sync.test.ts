@@ -42,7 +42,10 @@ function lender(latency = 1) {
     };
     const handlers = {
         "POST /loans": route((_, user) => open(user)),
-        "GET /loans/:id/application": route((_, user) => ({ ...loans[user], items: Object.values(loans[user].steps) })),
+        "GET /loans/:id/application": route((_, user) => ({
+            ...loans[user],
+            items: Object.values(loans[user].steps),
+        })),
         "PUT /loans/:id/application/:step": route(({ params, body }, user) => {
             if (loans[user].submittedAt) throw refuse(409, "already_submitted");
             const stored = loans[user].steps[params.step];
@@ -84,8 +87,14 @@ beforeEach(() => void jest.useFakeTimers());
 afterEach(stopApp);
 
 const move = fc.oneof(
-    { weight: 7, arbitrary: fc.record({ do: fc.constant("edit"), step: fc.constantFrom(1, 2, 3) }) },
-    { weight: 2, arbitrary: fc.record({ do: fc.constant("elsewhere"), step: fc.constantFrom(3, 4) }) },
+    {
+        weight: 7,
+        arbitrary: fc.record({ do: fc.constant("edit"), step: fc.constantFrom(1, 2, 3) }),
+    },
+    {
+        weight: 2,
+        arbitrary: fc.record({ do: fc.constant("elsewhere"), step: fc.constantFrom(3, 4) }),
+    },
     { weight: 5, arbitrary: fc.record({ do: fc.constant("wait"), ms: fc.nat(2000) }) },
     { weight: 3, arbitrary: fc.record({ do: fc.constant("lose"), after: fc.boolean() }) },
     { weight: 2, arbitrary: fc.record({ do: fc.constant("network"), up: fc.boolean() }) },
@@ -107,7 +116,8 @@ async function play(moves, latency) {
         const user = signedIn();
         const text = `secret of ${user} ${++count}`;
         if (next.do === "edit" && user) {
-            if (draft().steps[next.step]?.payload.text === unseen[user][next.step]) delete unseen[user][next.step];
+            if (draft().steps[next.step]?.payload.text === unseen[user][next.step])
+                delete unseen[user][next.step];
             expect(await type(next.step, text)).toBe(true);
             typed[user][next.step] = text;
         } else if (next.do === "elsewhere" && user) {
@@ -117,7 +127,10 @@ async function play(moves, latency) {
             server.write(user, next.step, { payload: { text } });
             unseen[user][next.step] = text;
             contested[user][next.step] = true;
-        } else if (next.do === "pull" && user) sync().pullDraft().catch(() => {});
+        } else if (next.do === "pull" && user)
+            sync()
+                .pullDraft()
+                .catch(() => {});
         else if (next.do === "wait") await wait(next.ms);
         else if (next.do === "lose") server.losses.push(next.after ? "after" : "before");
         else if (next.do === "network") setConnected(next.up);
@@ -155,7 +168,10 @@ async function play(moves, latency) {
 
 test("through edits, kills, lost replies and 401s, no saved edit is lost, overwritten or sent as another user", async () => {
     const plays = fc.array(move, { minLength: 20, maxLength: 50 });
-    await fc.assert(fc.asyncProperty(plays, fc.constantFrom(1, 400), play), { seed: 20270106, numRuns: 40 });
+    await fc.assert(fc.asyncProperty(plays, fc.constantFrom(1, 400), play), {
+        seed: 20270106,
+        numRuns: 40,
+    });
 });
 
 test("choosing the other device's step leaves nothing to send", async () => {
@@ -176,7 +192,10 @@ test("edits to a draft that was discarded elsewhere go whole into a new one", as
     delete server.loans.a;
     await type(2, "typed after");
     await wait(1000);
-    expect(server.loans.a.steps).toMatchObject({ 1: { payload: { text: "sent before" } }, 2: { payload: { text: "typed after" } } });
+    expect(server.loans.a.steps).toMatchObject({
+        1: { payload: { text: "sent before" } },
+        2: { payload: { text: "typed after" } },
+    });
 });
 
 test("edits to a draft that was submitted elsewhere are kept and set aside", async () => {
@@ -186,6 +205,9 @@ test("edits to a draft that was submitted elsewhere are kept and set aside", asy
     server.loans.a.submittedAt = "2027-01-06T15:00:00.000Z";
     await type(1, "typed after");
     await wait(1000);
-    expect(draft()).toMatchObject({ overtaken: true, steps: { 1: { payload: { text: "typed after" } } } });
+    expect(draft()).toMatchObject({
+        overtaken: true,
+        steps: { 1: { payload: { text: "typed after" } } },
+    });
     expect(sync().draftJobs.list()).toMatchObject([{ state: "refused" }]);
 });

@@ -26,6 +26,8 @@ import type { Page } from "./questions/question";
 import type { PagesFor } from "./usePages";
 import { WizardProgress } from "./WizardProgress";
 
+const MONEY_STEPS = [1, 3, 4, 5];
+
 function ReuseOffer(): ReactElement | null {
     const isBlank = drafts.useStore(({ value }) => stepsOf(value).every(({ step }) => step === 1));
     const hasEarlier = useApiQuery("GET /loans").data?.items.some(({ submittedAt }) => submittedAt);
@@ -49,14 +51,13 @@ function ReuseOffer(): ReactElement | null {
     );
 }
 
-function Findings({ answers, page }: { answers: ApplicationDraft; page: Page }): ReactElement {
+function Gaps({ answers, page }: { answers: ApplicationDraft; page: Page }): ReactElement {
     const gaps = useGaps(answers).filter(({ path }) => pageAsking([page], path));
     return (
         <>
             {gaps.map(({ message }) => (
                 <Banner key={message} tone="warn" message={message} />
             ))}
-            <LiveSummary answers={answers} />
         </>
     );
 }
@@ -117,7 +118,12 @@ export function WizardPage({
             onReview={() => goTo(REVIEW)}
             pinned={<WizardProgress step={step} within={(index + 0.5) / pages.length} />}
             above={isFirst && <ReuseOffer />}
-            below={(answers, page) => step < 6 && <Findings answers={answers} page={page} />}
+            below={(answers, page) => (
+                <>
+                    <Gaps answers={answers} page={page} />
+                    {MONEY_STEPS.includes(step) && <LiveSummary answers={answers} />}
+                </>
+            )}
         />
     );
 }

@@ -67,12 +67,12 @@ export const HOUSING_KINDS = { rent: "Rent", own: "Own", rent_free: "Rent-free" 
 export const JOB_KINDS = { employed: "Employee", self_employed: "Self-employed" } as const;
 
 export const PAY_PERIODS = {
-    hour: "An hour",
-    week: "A week",
+    hour: "Per hour",
+    week: "Per week",
     fortnight: "Every two weeks",
     half_month: "Twice a month",
-    month: "A month",
-    year: "A year",
+    month: "Per month",
+    year: "Per year",
 } as const;
 export type PayPeriod = keyof typeof PAY_PERIODS;
 

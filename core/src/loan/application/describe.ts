@@ -147,7 +147,8 @@ function peopleGroups(draft: ApplicationDraft, { showSsn }: DescribeOptions): Gr
 
 export function describeJobDates(job: Draft<Job>): string {
     if (!job.since) return "";
-    return `${formatMonth(job.since)} to ${isCurrentJob(job) ? "now" : formatMonth(job.until ?? "")}`;
+    const since = formatMonth(job.since);
+    return isCurrentJob(job) ? `Since ${since}` : `${since} to ${formatMonth(job.until ?? "")}`;
 }
 
 function jobRows(job: Draft<Job>): Record<string, Answer> {

@@ -3,7 +3,14 @@ import {
     type Step,
     STEP_NAMES,
 } from "@mortgage/core/loan/application/steps";
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from "react";
+import {
+    type ReactElement,
+    type ReactNode,
+    startTransition,
+    useEffect,
+    useRef,
+    useState,
+} from "react";
 import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
 import { StackScreen } from "@/screens/shell/StackScreen";
@@ -14,6 +21,9 @@ import { CardList, cardsIn } from "./CardList";
 import { PageTitle } from "./PageTitle";
 import { QuestionList } from "./QuestionList";
 import { type AnswerBook, useQuestionForm } from "./useQuestionForm";
+
+/** A keystroke is saved at once but draws only its field. The summary follows after the paint. */
+const REDRAW_AFTER_MS = 60;
 
 interface PageScreenProps {
     step: Step;
@@ -36,16 +46,22 @@ export function PageScreen(props: PageScreenProps): ReactElement {
     const [answers, setAnswers] = useState(() =>
         withKnown(props.book.read(), pageFor(props.book.read())),
     );
+    const redraw = useRef<ReturnType<typeof setTimeout>>(undefined);
+    useEffect(() => () => clearTimeout(redraw.current), []);
     const book: AnswerBook = {
         ...props.book,
-        write(changed) {
+        write(changed, typing) {
             props.book.write(changed);
-            setAnswers(changed);
+            clearTimeout(redraw.current);
+            if (!typing) return setAnswers(changed);
+            redraw.current = setTimeout(
+                () => startTransition(() => setAnswers(changed)),
+                REDRAW_AFTER_MS,
+            );
         },
     };
     const page = pageFor(answers);
     const { form, current } = useQuestionForm(book, answers, (draft) => pageFor(draft).questions);
-    const settled = useDeferredValue(answers);
 
     function advance(): void {
         book.write(withKnown(current(), { ...page, known: unasked(page) }));
@@ -83,7 +99,7 @@ export function PageScreen(props: PageScreenProps): ReactElement {
                     />
                 )}
             />
-            {props.below?.(settled, page)}
+            {props.below?.(answers, page)}
         </StackScreen>
     );
 }

@@ -18,12 +18,14 @@ import {
     PercentField,
     PhoneField,
     RadioField,
+    SelectField,
     SsnField,
     TextField,
     useField,
 } from "@/components/form";
 import type { InputFieldProps, Notation } from "@/components/form/TypedField";
 import { Row } from "@/components/Stack";
+import { Txt } from "@/components/Txt";
 import type {
     CardsQuestion,
     ChoiceQuestion,
@@ -32,6 +34,7 @@ import type {
     YesNoQuestion,
 } from "../questions/question";
 import { fieldName, type FieldValues } from "./answers";
+import { autofillFor } from "./autofill";
 import type { QuestionForm } from "./useQuestionForm";
 
 interface QuestionProps<Kind> {
@@ -58,9 +61,7 @@ function SsnInput(props: InputProps): ReactElement {
 }
 
 const INPUTS: Record<TypedKind, (props: InputProps) => ReactElement> = {
-    text: (props) => (
-        <TextField autoCapitalize="words" autoCorrect={false} autoComplete="off" {...props} />
-    ),
+    text: (props) => <TextField autoCapitalize="words" autoCorrect={false} {...props} />,
     money: MoneyField,
     count: IntegerField,
     percent: PercentField,
@@ -69,7 +70,7 @@ const INPUTS: Record<TypedKind, (props: InputProps) => ReactElement> = {
     ssn: SsnInput,
     phone: PhoneField,
     email: EmailField,
-    digits: (props) => <TextField inputMode="numeric" autoComplete="off" {...props} />,
+    digits: (props) => <TextField inputMode="numeric" {...props} />,
     state: (props) => (
         <TextField
             autoCapitalize="characters"
@@ -135,17 +136,15 @@ function AnyQuestion({
         case "several":
             return <Several form={form} question={question} />;
         case "choice": {
-            const { details } = question;
+            const { details, icons, optional } = question;
             const options = Object.entries(question.options).map(([value, label]) => ({
                 value,
                 label,
                 detail: details?.[value],
+                icon: icons?.[value],
             }));
-            return details ? (
-                <RadioField {...field} options={options} />
-            ) : (
-                <ChipsField {...field} options={options} />
-            );
+            const Field = optional ? SelectField : details ? RadioField : ChipsField;
+            return <Field {...field} optional={optional} options={options} />;
         }
         case "tick":
             return <CheckField {...field} />;
@@ -159,14 +158,13 @@ function AnyQuestion({
             );
         default: {
             const Input = INPUTS[question.kind];
-            const { optional, autoComplete } = question;
+            const { optional, autofill, preface, path } = question;
+            const filling = autofill ? autofillFor(path) : ({ autoComplete: "off" } as const);
             return (
-                <Input
-                    {...field}
-                    optional={optional}
-                    maxLength={MOST_TYPED}
-                    {...(autoComplete && { autoComplete })}
-                />
+                <>
+                    {preface ? <Txt>{preface}</Txt> : null}
+                    <Input {...field} {...filling} optional={optional} maxLength={MOST_TYPED} />
+                </>
             );
         }
     }

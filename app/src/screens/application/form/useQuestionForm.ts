@@ -12,7 +12,8 @@ export type QuestionForm = TypedForm<FieldValues>;
 /** Where the answers live: the borrower's draft, or an officer's amendment. */
 export interface AnswerBook {
     read: () => ApplicationDraft;
-    write: (answers: ApplicationDraft) => void;
+    /** `typing` says that no question comes or goes with the change. */
+    write: (answers: ApplicationDraft, typing?: boolean) => void;
     problems: (answers: ApplicationDraft) => Problems;
 }
 
@@ -27,6 +28,11 @@ function problemsByField(questions: Question[], problems: Problems): [string, st
             ? [[fieldName(question), question.path === path ? message : UNFINISHED_CARD]]
             : [];
     });
+}
+
+function isTyped(questions: Question[], name: string): boolean {
+    const kind = questions.find((question) => fieldName(question) === name)?.kind;
+    return kind !== "choice" && kind !== "yesNo";
 }
 
 /** A form for some questions, checked by core's rules. Each change goes to `book` at once. */
@@ -50,12 +56,14 @@ export function useQuestionForm(
     const form = useTypedForm(schema, initial as never);
     const current = (): ApplicationDraft => answersFrom(form.getValues());
 
-    const save = useEffectEvent(() => book.write(current()));
+    const save = useEffectEvent((name: string) =>
+        book.write(current(), isTyped(questionsFor(start), name)),
+    );
     useEffect(
         () =>
             form.subscribe({
                 formState: { values: true },
-                callback: ({ name, values }) => void (name && values && save()),
+                callback: ({ name, values }) => void (name && values && save(name)),
             }),
         [form],
     );

@@ -33,7 +33,7 @@ function jobQuestions(job: Draft<Job>, path: string): Question[] {
         ...onlyIf(
             !ownsIt,
             typed("money", `${path}.pay`, "Base pay before tax"),
-            choice(`${path}.payPeriod`, "That pay is for", PAY_PERIODS),
+            choice(`${path}.payPeriod`, "Pay period", PAY_PERIODS),
             ...onlyIf(
                 job.payPeriod === "hour",
                 typed("count", `${path}.hoursPerWeek`, "Hours a week"),
@@ -49,7 +49,7 @@ function jobQuestions(job: Draft<Job>, path: string): Question[] {
                 hint: "That share, after expenses, as on the last tax return",
             }),
         ),
-        typed("phone", `${path}.phone`, "Work phone", { optional, autoComplete: "off" }),
+        typed("phone", `${path}.phone`, "Work phone", { optional }),
     ];
 }
 

@@ -19,7 +19,6 @@ import {
     type Question,
     type Setting,
     typed,
-    type TypedQuestion,
     yesNo,
 } from "./question";
 import { aMonth, joined, voiceFor } from "./wording";
@@ -66,29 +65,25 @@ function personPages(setting: Setting, who: Who): Page[] {
     const path = `people.${who}`;
     const { isUser, Your, your, doYou } = voiceFor(setting, who);
     const isCo = who === "coBorrower";
-    const fill = (autoComplete: TypedQuestion["autoComplete"]): Partial<TypedQuestion> => ({
-        autoComplete: isUser ? autoComplete : "off",
-    });
+    const autofill = isUser;
     const optional = true;
     return [
         {
             id: `${who}-name`,
-            title: isCo ? "Who is the co-borrower?" : `${Your} legal name`,
-            intro: "As it appears on a driver's license or passport.",
+            title: isCo ? "Who is the co-borrower?" : `${Your} name and contact`,
+            intro: "The legal name, as on a driver's license or passport.",
             known: isUser ? knownFromAccount(setting) : undefined,
             questions: [
-                typed("text", `${path}.firstName`, "First name", fill("given-name")),
+                typed("text", `${path}.firstName`, "First name", { autofill, paired: true }),
+                typed("text", `${path}.lastName`, "Last name", { autofill }),
                 typed("text", `${path}.middleName`, "Middle name", {
+                    autofill,
                     optional,
-                    ...fill("additional-name"),
+                    paired: true,
                 }),
-                typed("text", `${path}.lastName`, "Last name", fill("family-name")),
-                typed("text", `${path}.suffix`, "Suffix", {
-                    optional,
-                    ...fill("honorific-suffix"),
-                }),
-                typed("phone", `${path}.phone`, "Phone", fill("tel")),
-                typed("email", `${path}.email`, "E-mail", fill("email")),
+                typed("text", `${path}.suffix`, "Suffix", { autofill, optional }),
+                typed("phone", `${path}.phone`, "Phone", { autofill }),
+                typed("email", `${path}.email`, "E-mail", { autofill }),
             ],
         },
         {
@@ -96,7 +91,7 @@ function personPages(setting: Setting, who: Who): Page[] {
             title: `${Your} identity`,
             why: "A lender must confirm who is borrowing and get a credit report. The number is stored encrypted, and nothing is checked until you submit.",
             questions: [
-                typed("date", `${path}.birthDate`, "Date of birth", fill("birthdate-full")),
+                typed("date", `${path}.birthDate`, "Date of birth", { autofill }),
                 typed("ssn", `${path}.ssn`, "Social Security number", { hint: "Or an ITIN" }),
                 choice(`${path}.citizenship`, "Citizenship", CITIZENSHIPS),
             ],
@@ -112,7 +107,7 @@ function personPages(setting: Setting, who: Who): Page[] {
                     hint: isCo ? "Leave out any that are already counted" : undefined,
                 }),
                 choice(`${path}.military`, "U.S. military service", MILITARY_SERVICES),
-                choice(`${path}.language`, "Preferred language (optional)", LANGUAGES),
+                choice(`${path}.language`, "Preferred language", LANGUAGES, { optional }),
             ],
         },
         {

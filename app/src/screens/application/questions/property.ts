@@ -5,6 +5,8 @@ import {
     VA_USES,
 } from "@mortgage/core/loan/application/choices";
 import { type Program, PROGRAM_NAMES, PROGRAMS } from "@mortgage/core/loan/kinds";
+import KeyRound from "lucide-react-native/icons/key-round";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import {
     addressQuestions,
     choice,
@@ -39,6 +41,7 @@ export function propertyPages({ answers, paymentFor }: Setting): Page[] {
             title: "What are you planning?",
             questions: [
                 choice("property.purpose", "I want to", PURPOSE_NAMES, {
+                    icons: { purchase: KeyRound, refinance: RefreshCw },
                     details: {
                         purchase: "Whether or not you have found it yet",
                         refinance: "Replace the loan on a home that you own",

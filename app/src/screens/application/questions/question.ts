@@ -1,7 +1,6 @@
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import type { Program } from "@mortgage/core/loan/kinds";
 import type { LucideIcon } from "lucide-react-native";
-import type { TextInputProps } from "react-native";
 
 export type TypedKind =
     | "text"
@@ -28,7 +27,10 @@ interface Asked {
 export interface TypedQuestion extends Asked {
     kind: TypedKind;
     optional?: boolean;
-    autoComplete?: TextInputProps["autoComplete"];
+    /** It is about the phone's owner, so the phone may offer to fill it in. */
+    autofill?: boolean;
+    /** Words to read before answering. Unlike a hint, an error does not replace them. */
+    preface?: string;
     /** Shares its line with the next question. */
     paired?: boolean;
     /** What it stores while empty, where that differs from unanswered. */
@@ -40,6 +42,9 @@ export interface ChoiceQuestion extends Asked {
     options: Record<string, string>;
     /** Lays the options out as rows, each with this line under it. */
     details?: Record<string, string | undefined>;
+    icons?: Record<string, LucideIcon>;
+    /** Seldom needed, so its options open in a list. */
+    optional?: boolean;
 }
 
 export interface YesNoQuestion extends Asked {
@@ -154,22 +159,19 @@ export function onlyIf(applies: unknown, ...questions: Question[]): Question[] {
     return applies ? questions : questions.map((question) => ({ ...question, hidden: true }));
 }
 
-export function addressQuestions(path: string, isOwnHome = false): Question[] {
-    const fill = (autoComplete: TypedQuestion["autoComplete"]): Partial<TypedQuestion> => ({
-        autoComplete: isOwnHome ? autoComplete : "off",
-    });
+export function addressQuestions(path: string, autofill = false): Question[] {
     return [
-        typed("text", `${path}.street`, "Street address", fill("address-line1")),
+        typed("text", `${path}.street`, "Street address", { autofill }),
         typed("text", `${path}.unit`, "Apartment or unit", {
             optional: true,
-            ...fill("address-line2"),
+            autofill,
         }),
-        typed("text", `${path}.city`, "City", fill("postal-address-locality")),
+        typed("text", `${path}.city`, "City", { autofill }),
         typed("state", `${path}.state`, "State", {
             paired: true,
-            ...fill("postal-address-region"),
+            autofill,
         }),
-        typed("digits", `${path}.zip`, "ZIP code", fill("postal-code")),
+        typed("digits", `${path}.zip`, "ZIP code", { autofill }),
     ];
 }
 

@@ -129,7 +129,7 @@ function signingPages(setting: Setting, who: Who): Page[] {
             id: `${who}-sign`,
             title: titleFor(setting, who, "Agree and sign"),
             intro: isUser
-                ? "Nothing goes to the lender until you submit on the review page."
+                ? "Your loan officer sees none of this until you review and submit it."
                 : `Hand the phone to ${you}, who must agree and sign in person.`,
             known: { "statements.consentVersion": CONSENT_VERSION },
             questions: [
@@ -143,8 +143,8 @@ function signingPages(setting: Setting, who: Who): Page[] {
                       )
                     : []),
                 typed("text", `${path}.signature`, "Signature", {
-                    hint: `${texts.signature} Type: ${fullName(answers.people?.[who])}`,
-                    autoComplete: "off",
+                    preface: texts.signature,
+                    hint: `Type ${fullName(answers.people?.[who])}`,
                 }),
             ],
         },
