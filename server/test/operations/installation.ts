@@ -1,7 +1,12 @@
+import { once } from "node:events";
 import { rmSync } from "node:fs";
+import { createServer, type AddressInfo } from "node:net";
 import { onTestFinished } from "vitest";
+import { MIGRATIONS } from "../../src/migrations";
+import { closeServices, openServices, openStorage, type Clock } from "../../src/platform/open";
+import { readSettings } from "../../src/platform/settings";
 import { scratchDatabase } from "../database";
-import { scratchFolder, spawnServer, type Env } from "../process";
+import { scratchFolder, spawnServer, type Env, type ServerProcess } from "../process";
 import { TEST_KEY } from "../server";
 
 export function testFolder() {
@@ -22,4 +27,24 @@ export async function serve(env: Env) {
     const server = await spawnServer(env);
     onTestFinished(async () => void (await server.stop("SIGKILL")));
     return server;
+}
+
+/** The installation's database and files, to look at from outside its server. */
+export async function inspect(env: Env, clock?: Clock) {
+    const settings = readSettings(env);
+    const services = await openServices(settings, openStorage(settings), MIGRATIONS, clock);
+    onTestFinished(() => closeServices(services));
+    return services;
+}
+
+export async function teamOn(server: ServerProcess) {
+    return { officer: await server.person("officer"), borrower: await server.person("borrower") };
+}
+
+export async function freePort() {
+    const probe = createServer().listen(0, "127.0.0.1");
+    await once(probe, "listening");
+    const { port } = probe.address() as AddressInfo;
+    await once(probe.close(), "close");
+    return port;
 }
