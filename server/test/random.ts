@@ -4,7 +4,8 @@ import fc from "fast-check";
 export function seededRandom(seed: number) {
     let batch: number[] = [];
     return () => {
-        if (batch.length === 0) batch = fc.sample(fc.noBias(fc.nat(2 ** 30 - 1)), { seed: seed++, numRuns: 1000 });
+        if (batch.length === 0)
+            batch = fc.sample(fc.noBias(fc.nat(2 ** 30 - 1)), { seed: seed++, numRuns: 1000 });
         return batch.pop()! / 2 ** 30;
     };
 }

@@ -1,4 +1,5 @@
 import { existsSync, statSync } from "node:fs";
+import { countOf } from "@mortgage/core/finance/format";
 import { restoreBackup } from "../backup/read";
 import { writeBackup } from "../backup/write";
 import { CommandError } from "../platform/errors";
@@ -17,7 +18,7 @@ export async function backup(file: string): Promise<void> {
         throw new CommandError(`${file} exists. Give a new name.`);
     await withServices(async (services) => {
         const { files, lost } = await writeBackup(services, file);
-        console.log(`Wrote ${file}, with the database and ${files} stored files.`);
+        console.log(`Wrote ${file}, with the database and ${countOf(files, "stored file")}.`);
         console.log(
             settings.DATA_KEY
                 ? "The encryption key is NOT in it. Keep DATA_KEY apart: nothing can be restored without it."
@@ -32,5 +33,7 @@ export async function backup(file: string): Promise<void> {
 
 export async function restore(file: string): Promise<void> {
     const { createdAt, files } = await restoreBackup(readSettings(process.env), file);
-    console.log(`Restored the backup of ${createdAt}, with ${files.length} stored files.`);
+    console.log(
+        `Restored the backup of ${createdAt}, with ${countOf(files.length, "stored file")}.`,
+    );
 }

@@ -4,6 +4,8 @@ import { servicesFromEnvironment } from "./services";
 
 export async function serve(): Promise<void> {
     const services = await servicesFromEnvironment();
+    // A store that takes no files is better found now than at a borrower's first upload.
+    await services.files.remove(await services.files.save(new Uint8Array(1)));
     await listen(await buildProduct(services), services);
     const link = await setupLink(services);
     if (link)

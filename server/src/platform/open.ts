@@ -1,11 +1,13 @@
 import { mkdirSync } from "node:fs";
 import path from "node:path";
+import { sql } from "kysely";
 import pino from "pino";
 import { migrate, type Migrations } from "./database/migrate";
 import { openPostgres } from "./database/postgres";
 import { openSqlite } from "./database/sqlite";
 import type { Db, Engine } from "./database/types";
 import { unlock } from "./dataKey";
+import { codeOf, CommandError } from "./errors";
 import { folderStore } from "./files/folderStore";
 import { memoryStore } from "./files/memoryStore";
 import { s3Store } from "./files/s3Store";
@@ -50,6 +52,11 @@ export async function openServices(
     migrations: Migrations,
     clock: Clock = { shift: 0 },
 ): Promise<Services> {
+    await sql`select 1`.execute(db).catch((error) => {
+        throw new CommandError(
+            `Cannot use the database at DATABASE_URL: ${error.message || codeOf(error)}.`,
+        );
+    });
     await migrate(db, engine, migrations);
     const cipher = await unlock(db, settings);
     // Logs that cannot be written, on a full disk, are dropped rather than held or thrown.

@@ -15,9 +15,16 @@ import { emptyInstallation, inspect, serve, teamOn, testFolder } from "./install
 async function contents(services, dataDir: string) {
     const tables = {};
     for (const name of await tableNames(services.db, services.engine)) {
-        tables[name] = (await services.db.selectFrom(name).selectAll().execute()).map((row) => JSON.stringify(row)).sort();
+        tables[name] = (await services.db.selectFrom(name).selectAll().execute())
+            .map((row) => JSON.stringify(row))
+            .sort();
     }
-    return { tables, files: readdirSync(path.join(dataDir, "files"), { recursive: true }).filter((name) => name.length > 2).sort() };
+    return {
+        tables,
+        files: readdirSync(path.join(dataDir, "files"), { recursive: true })
+            .filter((name) => name.length > 2)
+            .sort(),
+    };
 }
 
 test("every row and file moves from SQLite to the engine under test, and back", async () => {
@@ -29,7 +36,10 @@ test("every row and file moves from SQLite to the engine under test, and back", 
     expect(wanted.files.length).toBeGreaterThan(2);
 
     let from = services;
-    for (const target of [await emptyInstallation(), { DATA_DIR: testFolder(), DATA_KEY: TEST_KEY }]) {
+    for (const target of [
+        await emptyInstallation(),
+        { DATA_DIR: testFolder(), DATA_KEY: TEST_KEY },
+    ]) {
         const archive = path.join(testFolder(), "backup.zip");
         await writeBackup(from, archive);
         expect(await runCommand(["restore", archive], target)).toMatchObject({ code: 0, err: "" });
@@ -45,14 +55,19 @@ test("a backup under uploads and removals is whole; a given key is never in it",
     const kept = await upload();
     let running = true;
     const churn = (async () => {
-        while (running) await team.borrower.call("DELETE /documents/:id", { params: { id: (await upload()).id } });
+        while (running)
+            await team.borrower.call("DELETE /documents/:id", {
+                params: { id: (await upload()).id },
+            });
     })();
     const archive = path.join(testFolder(), "backup.zip");
     const made = await runCommand(["backup", archive], env);
     running = false;
     await churn;
     expect(made).toMatchObject({ code: 0, out: expect.stringContaining("key is NOT in it") });
-    expect((await runCommand(["restore", archive], { DATA_DIR: testFolder() })).err).toContain("does not hold its key");
+    expect((await runCommand(["restore", archive], { DATA_DIR: testFolder() })).err).toContain(
+        "does not hold its key",
+    );
     expect((await runCommand(["restore", archive], env)).err).toContain("already an installation");
 
     const target = await emptyInstallation();
@@ -60,7 +75,10 @@ test("a backup under uploads and removals is whole; a given key is never in it",
     const borrower = (await serve(target)).as(team.borrower);
     const { items } = await borrower.call("GET /loans/:id/documents", { params: { id: loan.id } });
     expect(items[0]).toEqual(kept);
-    for (const { id, sizeBytes } of items) expect(await borrower.call("GET /documents/:id/file", { params: { id } })).toHaveLength(sizeBytes);
+    for (const { id, sizeBytes } of items)
+        expect(await borrower.call("GET /documents/:id/file", { params: { id } })).toHaveLength(
+            sizeBytes,
+        );
 });
 
 test("a generated key travels in the backup, and a damaged backup restores nothing", async () => {
