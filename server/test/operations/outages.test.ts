@@ -26,6 +26,7 @@ test("while the relay is down nothing fails, and then two processes send each ma
     const received = [];
     const relay = new SMTPServer({
         authOptional: true,
+        disabledCommands: ["STARTTLS"],
         disableReverseLookup: true,
         async onData(stream, { envelope }, done) {
             received.push({
