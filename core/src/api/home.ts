@@ -1,8 +1,9 @@
 import { z } from "zod";
 import type { RouteTable } from "./contract";
-import { day, id, instant } from "./fields";
+import { day, id } from "./fields";
 import { loanSchema } from "./loans";
 import { milestoneSchema } from "./milestones";
+import { postSchema } from "./news";
 
 const loanHome = z.object({
     loan: loanSchema,
@@ -24,7 +25,7 @@ export type LoanHome = z.infer<typeof loanHome>;
 const home = z.object({
     latest: loanHome.nullable().describe("The open loan, or else the last one"),
     earlierLoans: z.number(),
-    news: z.object({ id, title: z.string(), publishedAt: instant }).nullable(),
+    news: postSchema.omit({ body: true }).nullable(),
 });
 export type Home = z.infer<typeof home>;
 

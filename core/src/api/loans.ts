@@ -36,8 +36,9 @@ export const loanSchema = z.object({
 });
 export type Loan = z.infer<typeof loanSchema>;
 
+export const denialReason = text(200, "Give the reason");
 export const denialReasons = z
-    .array(text(200, "Give the reason"), "Give the reasons as a list")
+    .array(denialReason, "Give the reasons as a list")
     .min(1, "Give at least one reason")
     .max(MAX_DENIAL_REASONS, `Give at most ${MAX_DENIAL_REASONS} reasons`);
 

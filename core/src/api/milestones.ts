@@ -13,22 +13,22 @@ export const milestoneSchema = z.object({
 });
 export type Milestone = z.infer<typeof milestoneSchema>;
 
-export const milestoneForm = z.object({ name: text(60, "Name the milestone") });
-
 const place = "Give a place in the list, from 1";
 const order = z.int(place).min(1, place).max(MAX_MILESTONES, place);
+export const milestoneForm = z.object({ name: text(60, "Name the milestone"), order });
+
 const list = pageOf(milestoneSchema);
 
 export const milestoneRoutes = {
     "GET /loans/:id/milestones": { summary: "The loan's milestones, in order", response: list },
     "POST /loans/:id/milestones": {
         summary: "Officer: add a milestone, before the last one unless `order` says otherwise",
-        body: milestoneForm.extend({ order: order.optional() }),
+        body: milestoneForm.partial({ order: true }),
         response: list,
     },
     "PATCH /loans/:id/milestones/:milestoneId": {
         summary: "Officer: rename, move, complete or reopen a milestone",
-        body: milestoneForm.extend({ order, done: z.boolean("Give true or false") }).partial(),
+        body: milestoneForm.extend({ done: z.boolean("Give true or false") }).partial(),
         response: list,
     },
     "DELETE /loans/:id/milestones/:milestoneId": {

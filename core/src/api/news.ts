@@ -8,7 +8,7 @@ export const newsForm = z.object({
 });
 export type NewsForm = z.infer<typeof newsForm>;
 
-const postSchema = z.object({
+export const postSchema = z.object({
     id,
     officerId: id,
     officerName: z.string(),

@@ -21,6 +21,7 @@ const percent = z.number().nullable();
 const overview = z.object({
     loan: pipelineLoan,
     milestones: z.array(milestoneSchema),
+    validLetters: z.number(),
     borrower: contactSchema,
     /** Null unless the borrower shares the loan. */
     agent: contactSchema.nullable(),

@@ -2,6 +2,7 @@ import { formatDollars } from "../finance/money";
 import { formatDay, type Day } from "../time/days";
 import { PROGRAM_NAMES, type Program } from "./kinds";
 
+export const NOTICE_TITLE = "Notice of action taken";
 export const MAX_DENIAL_REASONS = 4;
 
 /** The common ones of Regulation B's sample form C-1. An officer may word others. */

@@ -1,5 +1,6 @@
 import { MINUTE } from "@mortgage/core/time/days";
 import type { Api } from "../http/call";
+import { renameDraft } from "../loans/store";
 import { flag } from "../platform/database/types";
 import { invalidField, Refusal } from "../platform/errors";
 import { checkCode, spendCode } from "./codes";
@@ -18,7 +19,9 @@ export function profileRoutes(api: Api): void {
         const { user } = tx;
         const pushEnabled = flag(body.pushEnabled ?? user.pushEnabled);
         const emailEnabled = flag(body.emailEnabled ?? user.emailEnabled);
-        return presentUser(await updateUser(tx, user.id, { ...body, pushEnabled, emailEnabled }));
+        const updated = await updateUser(tx, user.id, { ...body, pushEnabled, emailEnabled });
+        if (body.name) await renameDraft(tx, updated);
+        return presentUser(updated);
     });
 
     api.staged(

@@ -30,7 +30,9 @@ export async function today(tx: Tx): Promise<Day> {
 export function loanTerms(application: Application): Partial<LoanRow> {
     const { purpose, program } = application.property;
     const { amount, price, downPayment } = loanFigures(application);
+    const { firstName, lastName } = application.people.borrower;
     return {
+        borrowerName: `${firstName} ${lastName}`,
         purpose,
         program,
         amountCents: toCents(amount),

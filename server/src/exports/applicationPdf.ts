@@ -5,6 +5,7 @@ import { describeApplication, type Row } from "@mortgage/core/loan/application/d
 import { STEP_NAMES } from "@mortgage/core/loan/application/steps";
 import { summarize } from "@mortgage/core/loan/application/summary";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
+import { letterhead } from "../pdf/letterhead";
 import { INK, type Page } from "../pdf/page";
 import { renderPdf } from "../pdf/render";
 import type { Deal } from "./deal";
@@ -65,8 +66,9 @@ export function applicationPdf(deal: Deal): Promise<Buffer> {
     const footer = `Confidential. Loan ${deal.loanId}`;
     const day = (at: string): string => formatDay(dayOf(at, lender.timeZone), "long");
     return renderPdf({ title, author: lender.name, footer }, (page) => {
-        page.text(title, { size: 18, bold: true });
-        page.text(`${lender.name}. Loan officer ${officer.name}, NMLS ${officer.nmls}.`);
+        letterhead(page, lender);
+        page.text(title, { size: 16, bold: true });
+        page.text(`Loan officer ${officer.name}, NMLS ${officer.nmls}.`);
         page.text(`Submitted ${day(deal.submittedAt)}. Exported ${day(deal.exportedAt)}.`, {
             color: INK.quiet,
         });

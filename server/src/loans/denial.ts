@@ -1,25 +1,28 @@
+import type { Lender } from "@mortgage/core/api/accounts";
 import { toDollars } from "@mortgage/core/finance/money";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
-import { denialNotice, type NoticePart } from "@mortgage/core/loan/denial";
+import { denialNotice, NOTICE_TITLE, type NoticePart } from "@mortgage/core/loan/denial";
 import { dayOf } from "@mortgage/core/time/days";
 import { openLoan } from "../access";
 import { loadLender } from "../accounts/lender";
 import { loadApplication } from "../application/store";
 import type { Api, Ctx } from "../http/call";
+import { letterhead } from "../pdf/letterhead";
 import { renderPdf } from "../pdf/render";
 import { notFound } from "../platform/errors";
 import type { Tx } from "../platform/services";
 import { personOn } from "./store";
 import type { LoanRow } from "./tables";
 
-const TITLE = "Notice of action taken";
-
 export async function recordDenial(tx: Tx, loan: LoanRow, reasons: string[]): Promise<void> {
     const sealed = tx.cipher.seal([...new Set(reasons)], `denial/${loan.id}`);
     await tx.db.insertInto("denials").values({ loanId: loan.id, sealed, at: tx.now() }).execute();
 }
 
-async function noticeOf(ctx: Ctx, loanId: string): Promise<{ from: string; parts: NoticePart[] }> {
+async function noticeOf(
+    ctx: Ctx,
+    loanId: string,
+): Promise<{ lender: Lender; parts: NoticePart[] }> {
     const loan = await openLoan(ctx, loanId, "finances");
     const { sealed, at } = await ctx.db
         .selectFrom("denials")
@@ -37,23 +40,26 @@ async function noticeOf(ctx: Ctx, loanId: string): Promise<{ from: string; parts
         lender,
         officer: await personOn(ctx.db, loan.officerId),
     });
-    return { from: lender.name, parts };
+    return { lender, parts };
 }
 
 export function denialRoutes(api: Api): void {
     api.on("GET /loans/:id/denial", (ctx, { params }) => noticeOf(ctx, params.id));
 
     api.on("GET /loans/:id/denial/pdf", async (ctx, { params }) => {
-        const { from, parts } = await noticeOf(ctx, params.id);
-        const content = await renderPdf({ title: TITLE, author: from, margin: 72 }, (page) => {
-            page.text(from, { size: 12, bold: true });
-            page.text(TITLE, { size: 20, bold: true, after: 8 });
-            page.rule();
-            for (const { heading, paragraphs } of parts) {
-                page.heading(heading);
-                for (const paragraph of paragraphs) page.text(paragraph, { size: 11, after: 6 });
-            }
-        });
-        return { content, name: `${TITLE}.pdf` };
+        const { lender, parts } = await noticeOf(ctx, params.id);
+        const content = await renderPdf(
+            { title: NOTICE_TITLE, author: lender.name, margin: 72 },
+            (page) => {
+                letterhead(page, lender);
+                page.text(NOTICE_TITLE, { size: 16, bold: true });
+                for (const { heading, paragraphs } of parts) {
+                    page.heading(heading);
+                    for (const paragraph of paragraphs)
+                        page.text(paragraph, { size: 11, after: 6 });
+                }
+            },
+        );
+        return { content, name: `${NOTICE_TITLE}.pdf` };
     });
 }

@@ -11,6 +11,7 @@ import { loadLender } from "../accounts/lender";
 import { activeUser } from "../accounts/users";
 import { loadApplication } from "../application/store";
 import type { Api, Ctx } from "../http/call";
+import { countValidLetters } from "../letters/limits";
 import { milestonesOf } from "../milestones/store";
 import { mapPage, toPage } from "../platform/database/paging";
 import type { Tables } from "../platform/database/types";
@@ -79,6 +80,7 @@ export function pipelineRoutes(api: Api): void {
         const { email, phone } = application.people.borrower;
         return {
             loan: (await presenter(ctx))(loan),
+            validLetters: await countValidLetters(ctx, loan.id),
             milestones: await milestonesOf(ctx.db, loan),
             borrower: { ...borrower, name: loan.borrowerName, email, phone },
             agent: (await activeUser(ctx.db, agent?.id ?? null)) ?? null,

@@ -73,3 +73,13 @@ export async function recordChange(tx: Tx, loanId: string, summary: string): Pro
 export function personOn(db: Db, id: string): Promise<UserRow> {
     return db.selectFrom("users").selectAll().where("id", "=", id).executeTakeFirstOrThrow();
 }
+
+/** A draft goes by the account's name. From Submit on, a loan goes by the application's. */
+export async function renameDraft(tx: Tx, { id, name }: UserRow): Promise<void> {
+    await tx.db
+        .updateTable("loans")
+        .set({ borrowerName: name, searchName: searchable(name) })
+        .where("borrowerId", "=", id)
+        .where("status", "=", "draft")
+        .execute();
+}

@@ -1,15 +1,13 @@
+import type { NewsPost } from "@mortgage/core/api/news";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import type { ReactElement } from "react";
 import { ListCard } from "@/components/ListCard";
 import { Section } from "@/components/Section";
-import { useApiQuery } from "@/data/queries";
 import { navigate } from "@/navigation/navigate";
 import { byline } from "./byline";
 
-/** The newest post's heading, or nothing. It loads no Markdown code. */
-export function LatestNews(): ReactElement | null {
-    const post = useApiQuery("GET /news/latest").data?.post;
-    if (!post) return null;
+/** The newest post's heading. It loads no Markdown code. */
+export function LatestNews({ post }: { post: Omit<NewsPost, "body"> }): ReactElement {
     return (
         <Section
             title="News"

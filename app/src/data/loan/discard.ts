@@ -1,0 +1,16 @@
+import { forgetDraft } from "../application/sync";
+import { refreshLoan } from "../cache";
+import { request } from "../client";
+import { ApiError } from "../errors";
+
+/** The server goes first, so that a refusal or a lost connection leaves the answers on the phone. */
+export async function discardDraft(loanId: string | null): Promise<void> {
+    try {
+        if (loanId) await request("DELETE /loans/:id", { params: { id: loanId } });
+    } catch (error) {
+        const alreadyGone = error instanceof ApiError && error.status === 404;
+        if (!alreadyGone) throw error;
+    }
+    await forgetDraft();
+    await refreshLoan(loanId);
+}

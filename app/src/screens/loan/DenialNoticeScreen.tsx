@@ -1,0 +1,57 @@
+import { NOTICE_TITLE } from "@mortgage/core/loan/denial";
+import Share from "lucide-react-native/icons/share";
+import type { ReactElement } from "react";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { QueryView } from "@/components/QueryView";
+import { toastError } from "@/components/toast";
+import { Txt } from "@/components/Txt";
+import { download } from "@/data/client";
+import { useAction } from "@/data/mutations";
+import { useApiQuery } from "@/data/queries";
+import { shareFile } from "@/device/sharing";
+import type { ScreenProps } from "@/navigation/params";
+import { StackScreen } from "../shell/StackScreen";
+
+export default function DenialNoticeScreen({ loanId }: ScreenProps<"DenialNotice">): ReactElement {
+    const params = { id: loanId };
+    const query = useApiQuery("GET /loans/:id/denial", { params });
+    const save = useAction(
+        async () => {
+            const bytes = await download("GET /loans/:id/denial/pdf", { params });
+            await shareFile({ name: `${NOTICE_TITLE}.pdf`, mime: "application/pdf", bytes });
+        },
+        { onError: toastError },
+    );
+    return (
+        <StackScreen
+            title={NOTICE_TITLE}
+            footer={
+                <Button
+                    icon={Share}
+                    label="Save as PDF"
+                    busy={save.pending}
+                    disabled={!save.online || !query.data}
+                    onPress={save.run}
+                />
+            }
+        >
+            <QueryView query={query}>
+                {({ parts }) =>
+                    parts.map(({ heading, paragraphs }) => (
+                        <Card key={heading}>
+                            <Txt variant="section" level={2}>
+                                {heading}
+                            </Txt>
+                            {paragraphs.map((paragraph) => (
+                                <Txt key={paragraph} selectable>
+                                    {paragraph}
+                                </Txt>
+                            ))}
+                        </Card>
+                    ))
+                }
+            </QueryView>
+        </StackScreen>
+    );
+}

@@ -1,0 +1,77 @@
+import type { LoanHome } from "@mortgage/core/api/home";
+import { nextStepOf, type NextStep } from "@mortgage/core/loan/nextStep";
+import Archive from "lucide-react-native/icons/archive";
+import FileText from "lucide-react-native/icons/file-text";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import KeyRound from "lucide-react-native/icons/key-round";
+import Upload from "lucide-react-native/icons/upload";
+import type { ReactElement } from "react";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { type Icon, IconSquare } from "@/components/Glyph";
+import { Row, Stack } from "@/components/Stack";
+import { Txt } from "@/components/Txt";
+import { navigate } from "@/navigation/navigate";
+import type { Destination } from "@/navigation/params";
+import { layout } from "@/styles/layout";
+import type { Tone } from "@/theme/tokens";
+
+interface NextStepCardProps {
+    home: LoanHome;
+    /** The reader is the borrower, not their agent. */
+    own: boolean;
+}
+
+function lookOf({ loan, condition }: LoanHome, { holder, action }: NextStep): [Icon, Tone] {
+    if (action === "upload") return [Upload, condition?.rejected ? "bad" : "accent"];
+    if (action === "acknowledge") return [FileText, "accent"];
+    if (holder) return [Hourglass, "neutral"];
+    return loan.status === "closed" ? [KeyRound, "good"] : [Archive, "neutral"];
+}
+
+function buttonOf(
+    { home, own }: NextStepCardProps,
+    { action }: NextStep,
+): [string, Destination] | null {
+    const loanId = home.loan.id;
+    if (action === "upload") {
+        const label = home.condition?.rejected ? "Upload again" : "Upload now";
+        return [label, ["Upload", { loanId, conditionId: home.condition?.id }]];
+    }
+    if (action === "acknowledge")
+        return ["Read it", ["Review", { loanId, documentId: home.disclosure?.id }]];
+    return action === "notice" && own ? ["Read the notice", ["DenialNotice", { loanId }]] : null;
+}
+
+export function NextStepCard({ home, own }: NextStepCardProps): ReactElement {
+    const step = nextStepOf(home);
+    const [icon, tone] = lookOf(home, step);
+    const button = buttonOf({ home, own }, step);
+    const holders = {
+        borrower: own ? "Your turn" : `With ${home.loan.borrowerName}`,
+        officer: `With ${home.officerName}`,
+    };
+    return (
+        <Card testID="next-step">
+            <Row align="flex-start">
+                <IconSquare icon={icon} tone={tone} />
+                <Stack gap="xs" style={layout.grow}>
+                    {step.holder && (
+                        <Txt variant="eyebrow" tone={tone}>
+                            Next · {holders[step.holder]}
+                        </Txt>
+                    )}
+                    <Txt variant="section" level={2}>
+                        {step.title}
+                    </Txt>
+                    <Txt variant="detail" tone="secondary">
+                        {step.detail}
+                    </Txt>
+                </Stack>
+            </Row>
+            {button && (
+                <Button size="small" label={button[0]} onPress={() => navigate(...button[1])} />
+            )}
+        </Card>
+    );
+}

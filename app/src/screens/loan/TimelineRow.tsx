@@ -1,0 +1,76 @@
+import type { MilestoneStatus } from "@mortgage/core/loan/milestones";
+import Check from "lucide-react-native/icons/check";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { Glyph } from "@/components/Glyph";
+import { Row } from "@/components/Stack";
+import { Txt } from "@/components/Txt";
+import { layout } from "@/styles/layout";
+import { themedStyles } from "@/styles/themedStyles";
+import { RADIUS, SPACE, WHITE } from "@/theme/tokens";
+
+interface TimelineRowProps {
+    number: number;
+    title: string;
+    detail: string;
+    status: MilestoneStatus;
+    last: boolean;
+    /** Controls, at the right. */
+    children?: ReactNode;
+}
+
+export function TimelineRow({
+    number,
+    title,
+    detail,
+    status,
+    last,
+    children,
+}: TimelineRowProps): ReactElement {
+    const styles = useStyles();
+    return (
+        <Row align="stretch" testID="timeline-row">
+            <View aria-hidden style={styles.rail}>
+                <View style={[styles.dot, styles[status]]}>
+                    {status === "done" ? (
+                        <Glyph icon={Check} size={16} color={WHITE} />
+                    ) : (
+                        <Txt
+                            variant="label"
+                            tone="secondary"
+                            allowFontScaling={false}
+                            style={status === "current" && styles.currentNumber}
+                        >
+                            {number}
+                        </Txt>
+                    )}
+                </View>
+                {!last && <View style={[styles.line, status === "done" && styles.done]} />}
+            </View>
+            <View accessible style={[layout.grow, !last && styles.spaced]}>
+                <Txt variant="strong">{title}</Txt>
+                <Txt variant="detail" tone="secondary">
+                    {detail}
+                </Txt>
+            </View>
+            {children}
+        </Row>
+    );
+}
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+    rail: { alignItems: "center" },
+    dot: {
+        width: 30,
+        height: 30,
+        alignItems: "center",
+        justifyContent: "center",
+        borderRadius: RADIUS.pill,
+    },
+    done: { backgroundColor: tones.good.solid },
+    current: { backgroundColor: tones.accent.solid },
+    pending: { borderWidth: 2, borderColor: colors.border },
+    currentNumber: { color: WHITE },
+    line: { flexGrow: 1, width: 2, backgroundColor: colors.border },
+    spaced: { paddingBottom: SPACE.gutter },
+}));

@@ -1,0 +1,49 @@
+import type { PipelineLoan } from "@mortgage/core/api/pipeline";
+import { countOf } from "@mortgage/core/finance/format";
+import type { Need, PipelineView } from "@mortgage/core/loan/needs";
+import { STATUS_NAMES } from "@mortgage/core/loan/status";
+import { type Day, daysBetween } from "@mortgage/core/time/days";
+import type { Tone } from "@/theme/tokens";
+
+const SOON = 3;
+
+export interface Note {
+    label: string;
+    tone: Tone;
+}
+
+export function viewName(view: PipelineView): string {
+    return view === "needs_me" ? "Needs me" : view === "all" ? "All" : STATUS_NAMES[view];
+}
+
+/** `due today`, `due in 3 days` or `2 days late`. */
+export function dueNote(due: Day, today: Day): Note {
+    const days = daysBetween(today, due);
+    if (days < 0) return { label: `${countOf(-days, "day")} late`, tone: "bad" };
+    const label = `due ${["today", "tomorrow"][days] ?? `in ${days} days`}`;
+    return { label, tone: days <= SOON ? "warn" : "neutral" };
+}
+
+function named(what: string, { label, tone }: Note): Note {
+    return { label: `${what} ${label}`, tone };
+}
+
+const NEED_NOTES: Record<Need, (loan: PipelineLoan) => Note> = {
+    withdrawal: () => ({ label: "Asks to withdraw", tone: "bad" }),
+    letters: (loan) => ({ label: countOf(loan.requestedLetters, "letter request"), tone: "warn" }),
+    application: () => ({ label: "New application", tone: "accent" }),
+    documents: (loan) => ({
+        label: `${countOf(loan.submittedConditions, "condition")} to review`,
+        tone: "warn",
+    }),
+    estimate: ({ estimateDue, today }) =>
+        named("Loan Estimate", dueNote(estimateDue ?? today, today)),
+    cleared: () => ({ label: "All conditions cleared", tone: "good" }),
+};
+
+/** What a loan wants of its officer, and a decision once that is nearly due. */
+export function notesOf(loan: PipelineLoan): Note[] {
+    const decision = loan.decisionDue && named("Decision", dueNote(loan.decisionDue, loan.today));
+    const notes = loan.needs.map((need) => NEED_NOTES[need](loan));
+    return decision && decision.tone !== "neutral" ? [...notes, decision] : notes;
+}
