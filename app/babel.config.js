@@ -1,5 +1,19 @@
-module.exports = (api) => {
-    // Paper's plugin imports its components one by one, which Jest has no need of.
-    const plugins = api.env("test") ? [] : ["react-native-paper/babel"];
-    return { presets: ["babel-preset-expo"], plugins };
-};
+/** Jest runs CommonJS, which has no `import()`. */
+function importAsRequire({ template, types }) {
+    return {
+        visitor: {
+            CallExpression(path) {
+                if (!types.isImport(path.node.callee)) return;
+                const [name] = path.node.arguments;
+                path.replaceWith(
+                    template.expression.ast`Promise.resolve().then(() => require(${name}))`,
+                );
+            },
+        },
+    };
+}
+
+module.exports = (api) => ({
+    presets: ["babel-preset-expo"],
+    plugins: [api.env("test") ? importAsRequire : "react-native-paper/babel"],
+});

@@ -1,12 +1,12 @@
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from "react";
-import { type ScrollView, View } from "react-native";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardDock, KeyboardFit, KeyboardScroll } from "@/device/keyboard";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { OnTint } from "@/theme/ThemeScope";
 import { RADIUS, SPACE } from "@/theme/tokens";
-import { RevealContext } from "./reveal";
+import { RevealContext, useRevealer } from "./reveal";
 import { usePullToRefresh } from "./usePullToRefresh";
 
 export interface ScreenBodyProps {
@@ -46,21 +46,13 @@ export function Screen({
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const refreshControl = usePullToRefresh(onRefresh);
-    const scroller = useRef<ScrollView>(null);
-    const content = useRef<View>(null);
+    const { scroller, content, reveal } = useRevealer();
     const [dockHeight, setDockHeight] = useState(0);
     const homeBar = aboveTabs ? 0 : insets.bottom;
 
     useEffect(() => {
         scroller.current?.scrollTo({ y: 0, animated: false });
-    }, [scrollKey]);
-
-    const reveal = useCallback((view: View) => {
-        if (!content.current) return;
-        view.measureLayout(content.current, (_, y) => {
-            scroller.current?.scrollTo({ y: Math.max(y - SPACE.xl, 0) });
-        });
-    }, []);
+    }, [scroller, scrollKey]);
 
     const top = (
         <View style={{ paddingTop: insets.top }}>

@@ -6,8 +6,8 @@ import { layout } from "@/styles/layout";
 import { COLUMN_WIDTH, SPACE } from "@/theme/tokens";
 import { confirmDiscard } from "./confirm";
 import { IconButton } from "./IconButton";
-import { RevealContext } from "./reveal";
-import { Row, Stack } from "./Stack";
+import { RevealContext, useRevealer } from "./reveal";
+import { Row } from "./Stack";
 import { Txt } from "./Txt";
 
 export interface SheetProps {
@@ -22,12 +22,19 @@ export interface SheetProps {
 
 /** Its children exist only while it is open. End them with a `size="large"` Button. */
 export function Sheet({ open, onClose, title, detail, dirty, children }: SheetProps): ReactElement {
+    const { scroller, content, reveal } = useRevealer();
     async function close(): Promise<void> {
         if (!dirty || (await confirmDiscard())) onClose();
     }
     return (
-        <SheetFrame open={open} label={title} swipeable={!dirty} onClose={() => void close()}>
-            <Stack gap="lg" style={styles.content}>
+        <SheetFrame
+            open={open}
+            label={title}
+            swipeable={!dirty}
+            scrollRef={scroller}
+            onClose={() => void close()}
+        >
+            <View ref={content} style={styles.content}>
                 <View>
                     <Row style={styles.top}>
                         <Txt variant="heading" level={2} style={layout.grow}>
@@ -37,14 +44,15 @@ export function Sheet({ open, onClose, title, detail, dirty, children }: SheetPr
                     </Row>
                     {detail ? <Txt tone="secondary">{detail}</Txt> : null}
                 </View>
-                <RevealContext value={null}>{children}</RevealContext>
-            </Stack>
+                <RevealContext value={reveal}>{children}</RevealContext>
+            </View>
         </SheetFrame>
     );
 }
 
 const styles = StyleSheet.create({
     content: {
+        gap: SPACE.lg,
         width: "100%",
         maxWidth: COLUMN_WIDTH,
         alignSelf: "center",

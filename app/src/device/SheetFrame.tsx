@@ -11,6 +11,7 @@ import {
     BackHandler,
     Keyboard,
     Pressable,
+    type ScrollView,
     TextInput,
     type TextInputProps,
     View,
@@ -27,6 +28,7 @@ export interface SheetFrameProps {
     onClose: () => void;
     /** False while closing needs a question first, which a swipe cannot wait for. */
     swipeable: boolean;
+    scrollRef: Ref<ScrollView>;
     children: ReactNode;
 }
 
@@ -35,6 +37,7 @@ export function SheetFrame({
     label,
     onClose,
     swipeable,
+    scrollRef,
     children,
 }: SheetFrameProps): ReactElement {
     const { colors } = usePalette();
@@ -94,7 +97,7 @@ export function SheetFrame({
             backgroundStyle={{ backgroundColor: colors.card, borderRadius: RADIUS.sheet }}
             handleIndicatorStyle={{ backgroundColor: colors.outline }}
         >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView ref={scrollRef as never} keyboardShouldPersistTaps="handled">
                 <View
                     aria-modal
                     aria-label={label}

@@ -9,6 +9,7 @@ export function SheetFrame({
     open,
     label,
     onClose,
+    scrollRef,
     children,
 }: SheetFrameProps): ReactElement | null {
     const styles = useStyles();
@@ -21,7 +22,9 @@ export function SheetFrame({
                     onStartShouldSetResponder={() => true}
                     onResponderRelease={onClose}
                 />
-                <ScrollView style={[styles.sheet, motion.rise]}>{children}</ScrollView>
+                <ScrollView ref={scrollRef} style={[styles.sheet, motion.rise]}>
+                    {children}
+                </ScrollView>
             </View>
         </Modal>
     );

@@ -110,7 +110,7 @@ export const ON_GRADIENT: Theme = {
     colors: {
         ...DARK.colors,
         text: WHITE,
-        secondary: "#EEF1FF",
+        secondary: "#F3F5FF",
         border: "rgba(255, 255, 255, 0.22)",
     },
     tones: {

@@ -12,7 +12,7 @@ import { asNumber } from "./useTypedForm";
 
 interface DownPaymentFieldProps<Values extends FieldValues> extends InputFieldProps<Values> {
     /** The name of the form's price field. */
-    priceName: FieldPath<NoInfer<Values>>;
+    priceName: NoInfer<FieldPath<Values>>;
 }
 
 const UNITS = [

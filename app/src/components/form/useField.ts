@@ -7,7 +7,7 @@ import type { TypedForm } from "./useTypedForm";
 export interface FieldProps<Values extends FieldValues> {
     // eslint-disable-next-line @typescript-eslint/no-explicit-any -- a field never sees the output
     form: TypedForm<Values, any>;
-    name: FieldPath<NoInfer<Values>>;
+    name: NoInfer<FieldPath<Values>>;
     label: string;
     /** Small print under the field. An error takes its place. */
     hint?: string;

@@ -10,6 +10,7 @@ import Mail from "lucide-react-native/icons/mail";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Percent from "lucide-react-native/icons/percent";
 import Scale from "lucide-react-native/icons/scale";
+import Share2 from "lucide-react-native/icons/share-2";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { Avatar } from "@/components/Avatar";
@@ -18,7 +19,9 @@ import type { Icon } from "@/components/Glyph";
 import { ListCard } from "@/components/ListCard";
 import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
+import { toast, toastError } from "@/components/toast";
 import { useUnsentCount } from "@/data/jobs";
+import { shareApp } from "@/data/partners/shareApp";
 import { useUser } from "@/data/session";
 import { CAN_LOCK } from "@/device/lock";
 import { navigate } from "@/navigation/navigate";
@@ -48,7 +51,7 @@ const ROLE_SECTIONS: Record<Role, { eyebrow: string; title: string; links: Link[
         title: "Your loans",
         links: [
             {
-                label: "Agent and sharing",
+                label: "Your agent",
                 detail: "Who can follow your loan",
                 icon: Handshake,
                 to: ["Sharing"],
@@ -67,8 +70,8 @@ const ROLE_SECTIONS: Record<Role, { eyebrow: string; title: string; links: Link[
         title: "Your lender",
         links: [
             {
-                label: "Partner",
-                detail: "The loan officer you work with",
+                label: "Loan officer partner",
+                detail: "Who your clients go to",
                 icon: Handshake,
                 to: ["Partner"],
             },
@@ -94,6 +97,12 @@ const ROLE_SECTIONS: Record<Role, { eyebrow: string; title: string; links: Link[
         ],
     },
 };
+
+function share(): Promise<void> {
+    return shareApp().then((how) => {
+        if (how === "copied") toast("Link copied");
+    }, toastError);
+}
 
 export default function MoreScreen(): ReactElement {
     const user = useUser();
@@ -158,6 +167,7 @@ export default function MoreScreen(): ReactElement {
             </Section>
             <Section quiet title="About">
                 <MenuGroup>
+                    <MenuRow icon={Share2} label="Share the app" onPress={share} />
                     <MenuRow icon={Scale} label="Legal" onPress={() => navigate("Legal")} />
                     <MenuRow
                         icon={Trash}

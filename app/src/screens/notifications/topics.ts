@@ -27,23 +27,27 @@ export const TOPIC_ICONS: Record<NotificationType, Icon> = {
 
 const PARTNER_SCREENS: Record<Role, Destination> = {
     borrower: ["Sharing"],
-    agent: ["Clients"],
+    agent: ["Partner"],
     officer: ["Partners"],
 };
 
 /** The screen that a notification concerns. */
-export function destinationOf({ type, refId, loanId }: Notification, role: Role): Destination {
+export function destinationOf(
+    { type, refId, loanId, title }: Notification,
+    role: Role,
+): Destination {
     if (type === "news") return ["NewsPost", { postId: refId }];
     if (type === "listing") return ["SavedSearches"];
+    if (type === "partner" && role === "agent" && title.startsWith("A client")) return ["Clients"];
     if (!loanId) return type === "partner" ? PARTNER_SCREENS[role] : [TABS_OF[role][0]];
     if (type === "message") return ["Thread", { loanId }];
     if (type === "letter") return ["Letters", { loanId }];
     if (role === "officer") {
         return type === "document" ? ["Review", { loanId }] : ["LoanDetail", { loanId }];
     }
-    return type === "condition" || type === "document"
-        ? ["Conditions", { loanId }]
-        : ["LoanHome", { loanId }];
+    if (type === "condition") return ["Conditions", { loanId }];
+    if (type === "document") return ["Documents", { loanId }];
+    return ["LoanHome", { loanId }];
 }
 
 export function openNotification(notification: Notification, role: Role): void {
