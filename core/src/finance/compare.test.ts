@@ -2,7 +2,6 @@ import { describe, expect, it } from "vitest";
 import { compareLoans, loanNames, suggestPrograms } from "./compare";
 import { compareSections } from "./compareRows";
 import { type CompareInputs, compareInputs } from "./inputs";
-import { formatDollars } from "./money";
 import { cautionsOf, problemsOf } from "./rules";
 import { describeCrossing } from "./tradeOff";
 
@@ -10,7 +9,7 @@ const thirty = { program: "conventional30", downPayment: 80_000, rate: 6.5 } as 
 const compare = (...options: CompareInputs["options"]) => compareLoans({ price: 400_000, options });
 
 function bestIn(result, label) {
-    const rows = compareSections({}, result, formatDollars).flatMap((section) => section.rows);
+    const rows = compareSections({}, result).flatMap((section) => section.rows);
     return rows.find((row) => row.label === label)?.cells.map(({ isBest }) => isBest);
 }
 
@@ -35,7 +34,7 @@ describe("a comparison", () => {
     it("never marks or recommends a loan that breaks a rule", () => {
         const broken = { ...thirty, downPayment: 1000, rate: 1 };
         const result = compare(broken, thirty, { ...thirty, program: "fha" });
-        const rows = compareSections({}, result, formatDollars).flatMap((section) => section.rows);
+        const rows = compareSections({}, result).flatMap((section) => section.rows);
         expect(rows.some(({ cells }) => cells[0].isBest)).toBe(false);
         expect(bestIn(result, "Monthly payment")).toEqual([false, true, false]);
         expect(result.tradeOff.join()).not.toContain("loan A");

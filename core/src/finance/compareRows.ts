@@ -1,5 +1,7 @@
+import { formatPercent } from "../text/amounts";
 import type { ComparedLoan, CompareResult } from "./compare";
-import { countOf, formatMonths, formatRate } from "./format";
+import { countOf, formatMonths, formatToTheCent } from "./format";
+import { PAYMENT_PARTS } from "./housing";
 import type { CompareInputs } from "./inputs";
 import { worstPayment } from "./tradeOff";
 
@@ -41,12 +43,6 @@ function bestOf(loans: ComparedLoan[], { value, best }: RowRule): boolean[] {
 }
 
 function paymentRules(hasArm: boolean): RowRule[] {
-    const part = (label: string, value: RowRule["value"]): RowRule => ({
-        label,
-        value,
-        best: "lowest",
-        optional: true,
-    });
     const armRules: RowRule[] = [
         {
             label: "Expected payment after year 5",
@@ -64,11 +60,12 @@ function paymentRules(hasArm: boolean): RowRule[] {
     ];
     return [
         { label: "Monthly payment", isMain: true, value: ({ total }) => total, best: "lowest" },
-        part("Principal and interest", (loan) => loan.principalAndInterest),
-        part("Mortgage insurance", (loan) => loan.mortgageInsurance),
-        part("Property tax", (loan) => loan.tax),
-        part("Home insurance", (loan) => loan.insurance),
-        part("HOA dues", (loan) => loan.hoa),
+        ...PAYMENT_PARTS.map(({ part, label }): RowRule => ({
+            label,
+            value: (loan) => loan[part],
+            best: "lowest",
+            optional: true,
+        })),
         ...(hasArm ? armRules : []),
     ];
 }
@@ -112,7 +109,7 @@ function costRules(span: string): RowRule[] {
         {
             label: "Interest rate",
             value: ({ rate }) => rate,
-            format: (rate) => formatRate(rate),
+            format: (rate) => formatPercent(rate),
             best: "lowest",
         },
         {
@@ -139,13 +136,13 @@ function costRules(span: string): RowRule[] {
     ];
 }
 
-/** The comparison as a table, for the screen and the PDF alike. */
+/** The comparison as a table, for the screen and the PDF alike. Payments always show cents. */
 export function compareSections(
     { purpose }: Pick<CompareInputs, "purpose">,
     { options: loans, horizonYears }: CompareResult,
-    formatMoney: (dollars: number) => string,
+    formatSum = formatToTheCent,
 ): Section[] {
-    const section = (title: string, rules: RowRule[]): Section => ({
+    const section = (title: string, rules: RowRule[], formatMoney = formatSum): Section => ({
         title,
         rows: rules
             .filter(({ optional, value }) => !optional || loans.some((loan) => value(loan) !== 0))
@@ -160,7 +157,11 @@ export function compareSections(
             }),
     });
     return [
-        section("Each month", paymentRules(loans.some(({ program }) => program === "arm5_6"))),
+        section(
+            "Each month",
+            paymentRules(loans.some(({ program }) => program === "arm5_6")),
+            formatToTheCent,
+        ),
         section("At closing", closingRules(purpose !== "refinance")),
         section("Over time", costRules(countOf(horizonYears, "year"))),
     ];

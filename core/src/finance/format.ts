@@ -1,8 +1,7 @@
 import { formatDollars } from "./money";
 
-/** `6.125%`, without trailing zeros. */
-export function formatRate(percent: number, decimals = 3): string {
-    return `${Number(percent.toFixed(decimals))}%`;
+export function formatToTheCent(dollars: number): string {
+    return formatDollars(dollars, "always");
 }
 
 export function formatWholeDollars(dollars: number): string {

@@ -11,6 +11,14 @@ export interface PaymentParts {
     total: number;
 }
 
+export const PAYMENT_PARTS = [
+    { part: "principalAndInterest", label: "Principal and interest" },
+    { part: "mortgageInsurance", label: "Mortgage insurance" },
+    { part: "tax", label: "Property tax" },
+    { part: "insurance", label: "Home insurance" },
+    { part: "hoa", label: "HOA dues" },
+] as const;
+
 /** What a home costs beside its loan, in dollars. */
 export interface HomeCosts {
     taxPerYear?: number;

@@ -26,7 +26,7 @@ const buyer = {
     firstTimeBuyer: z.boolean().optional(),
 };
 
-function refuse(context: z.RefinementCtx, path: PropertyKey[], message: string): void {
+export function refuse(context: z.RefinementCtx, path: PropertyKey[], message: string): void {
     context.addIssue({ code: "custom", path, message });
 }
 
@@ -42,31 +42,31 @@ export const paymentInputs = z.object({
 });
 export type PaymentInputs = z.infer<typeof paymentInputs>;
 
+export const refinanceFields = z.object({
+    oldPayment: amount.optional(),
+    newPayment: amount.optional(),
+    closingCosts: extra,
+    oldMonthsLeft: wholeNumber(1, 480).optional(),
+    newYears: years.optional(),
+    balance: amount.optional(),
+    oldRate: rate.optional(),
+    newRate: rate.optional(),
+});
+
 /** Either the two payments, or `balance` with both rates and both terms. */
-export const refinanceInputs = z
-    .object({
-        oldPayment: amount.optional(),
-        newPayment: amount.optional(),
-        closingCosts: extra,
-        oldMonthsLeft: wholeNumber(1, 480).optional(),
-        newYears: years.optional(),
-        balance: amount.optional(),
-        oldRate: rate.optional(),
-        newRate: rate.optional(),
-    })
-    .superRefine((inputs, context) => {
-        const fromLoan = inputs.balance !== undefined;
-        const sides = [
-            ["oldPayment", ["oldRate", "oldMonthsLeft"]],
-            ["newPayment", ["newRate", "newYears"]],
-        ] as const;
-        for (const [payment, loan] of sides) {
-            if (inputs[payment] !== undefined) continue;
-            for (const name of fromLoan ? loan : [payment]) {
-                if (inputs[name] === undefined) refuse(context, [name], "Fill this in");
-            }
+export const refinanceInputs = refinanceFields.superRefine((inputs, context) => {
+    const fromLoan = inputs.balance !== undefined;
+    const sides = [
+        ["oldPayment", ["oldRate", "oldMonthsLeft"]],
+        ["newPayment", ["newRate", "newYears"]],
+    ] as const;
+    for (const [payment, loan] of sides) {
+        if (inputs[payment] !== undefined) continue;
+        for (const name of fromLoan ? loan : [payment]) {
+            if (inputs[name] === undefined) refuse(context, [name], "Fill this in");
         }
-    });
+    }
+});
 export type RefinanceInputs = z.infer<typeof refinanceInputs>;
 
 export const debtItems = z.object({ car: extra, student: extra, cards: extra, other: extra });
@@ -94,8 +94,6 @@ export const affordFields = z.object({
     expensesPerMonth: extra,
     /** Percent of the price. */
     closingCostRate: rate.optional(),
-    /** A home to check: "Can I afford this one?" */
-    targetPrice: amount.optional(),
     clientName: optionalText(120).optional(),
     /** How income and debts were typed, so that a saved scenario reopens the same way. */
     incomePerYear: amount.optional(),
@@ -151,13 +149,14 @@ export const compareFields = z.object({
 });
 export type CompareInputs = z.infer<typeof compareFields>;
 
+export const DOWN_TOO_LARGE = "The down payment must be less than the price";
+
 export const compareInputs = compareFields.superRefine((inputs, context) => {
     if (context.issues.length > 0) return;
     inputs.options.forEach((option, index) => {
         const terms = optionTerms(inputs, option);
         if (terms.price - terms.down < toCents(MIN_AMOUNT)) {
-            const message = "The down payment must be less than the price";
-            refuse(context, ["options", index, "downPayment"], message);
+            refuse(context, ["options", index, "downPayment"], DOWN_TOO_LARGE);
         } else if (amountFinanced(finance(terms), option) <= 0) {
             const message = "Points and fees must be less than the loan";
             refuse(context, ["options", index, "lenderFees"], message);

@@ -1,4 +1,5 @@
 import type { Program } from "../loan/kinds";
+import { dayOf, formatDay } from "../time/days";
 import { FIGURES } from "./programs";
 
 /** The lender's rates and local figures. Rates are percent a year, amounts dollars. */
@@ -16,6 +17,11 @@ export interface RateSheet {
     fhaLimit: number | null;
     /** When an officer last saved it. Null means that every figure is only an example. */
     updatedAt: string | null;
+}
+
+/** Where the rates come from, for the small print. */
+export function rateSource({ updatedAt }: RateSheet): string {
+    return updatedAt ? `Lender's rates of ${formatDay(dayOf(updatedAt))}` : "Example rates only";
 }
 
 export const EXAMPLE_RATE_SHEET: RateSheet = {

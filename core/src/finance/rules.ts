@@ -1,6 +1,6 @@
 import type { Program } from "../loan/kinds";
+import { formatPercent } from "../text/amounts";
 import { minimumDown, minimumDownPercent } from "./estimate";
-import { formatRate } from "./format";
 import type { CompareOption } from "./inputs";
 import { formatDollars, toCents, toDollars } from "./money";
 import { familyOf, FIGURES } from "./programs";
@@ -40,7 +40,8 @@ export function isScoreTooLow(program: Program, creditScore = Infinity): boolean
     return program === "fha" && creditScore < FIGURES.fha.minimumScore;
 }
 
-function less(dollars: number, others: number): number {
+/** A difference of dollars, free of float noise. */
+export function less(dollars: number, others: number): number {
     return toDollars(toCents(dollars) - toCents(others));
 }
 
@@ -58,7 +59,7 @@ export function problemsOf(home: Home, { program, downPayment = 0 }: Choice): Pr
     const problems: Problem[] = [];
     const least = minimumDown(program, home.price, home);
     if (downPayment < least) {
-        const share = formatRate(minimumDownPercent(program, home));
+        const share = formatPercent(minimumDownPercent(program, home));
         problems.push({
             rule: "minimumDown",
             message: `Needs at least ${share} ${home.purpose === "refinance" ? "equity" : "down"}.`,

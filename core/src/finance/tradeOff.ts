@@ -13,7 +13,7 @@ function sentence(text: string): string {
 }
 
 /** Ties go to the loan that does better on the other figures. */
-function lowest(loans: ComparedLoan[], figure: Figure): ComparedLoan {
+export function lowest(loans: ComparedLoan[], figure: Figure): ComparedLoan {
     return [...loans].sort(
         (a, b) => a[figure] - b[figure] || a.horizonCost - b.horizonCost || a.total - b.total,
     )[0];

@@ -1,0 +1,124 @@
+import { rateSheetBody } from "@mortgage/core/api/scenarios";
+import { formatDollars } from "@mortgage/core/finance/money";
+import { FIGURES, PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs";
+import { type RateSheet, rateSource } from "@mortgage/core/finance/rateSheet";
+import { PROGRAMS } from "@mortgage/core/loan/kinds";
+import type { ReactElement } from "react";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { Columns } from "@/components/Columns";
+import { FormError, MoneyField, PercentField, useTypedForm } from "@/components/form";
+import { Section } from "@/components/Section";
+import { toast } from "@/components/toast";
+import { setCached } from "@/data/cache";
+import { useApiMutation } from "@/data/mutations";
+import { useApiQuery } from "@/data/queries";
+import { QueryScreen, StackScreen, useLeaveGuard } from "@/screens/shell/StackScreen";
+
+const TITLE = "Rate sheet";
+
+function limitHint(limit: { everywhere: number; costlyCounties: number }): string {
+    return `${formatDollars(limit.everywhere)} to ${formatDollars(limit.costlyCounties)}, by county`;
+}
+
+function RateSheetForm({ sheet }: { sheet: RateSheet }): ReactElement {
+    const form = useTypedForm(rateSheetBody, sheet);
+    const save = useApiMutation("PUT /rate-sheet", {
+        onError: form.showError,
+        onSuccess(saved) {
+            setCached("GET /rate-sheet", {}, saved);
+            form.reset(saved);
+            toast("Rates published");
+        },
+    });
+    useLeaveGuard(form.formState.isDirty);
+
+    return (
+        <StackScreen
+            title={TITLE}
+            subtitle={rateSource(sheet)}
+            footer={
+                <Button
+                    label="Publish rates"
+                    busy={save.pending}
+                    disabled={!save.online}
+                    onPress={form.submit((body) => save.run({ body }))}
+                />
+            }
+        >
+            {!sheet.updatedAt && (
+                <Banner
+                    tone="warn"
+                    message="Calculators and estimates use these examples until you publish your own rates."
+                />
+            )}
+            <FormError form={form} />
+            <Section
+                title="Rates"
+                detail="One sheet serves every borrower and agent of this lender."
+            >
+                <Columns>
+                    {PROGRAMS.map((program) => (
+                        <PercentField
+                            key={program}
+                            form={form}
+                            name={`rates.${program}`}
+                            label={PROGRAM_SHORT_NAMES[program]}
+                        />
+                    ))}
+                    <PercentField
+                        form={form}
+                        name="armIndex"
+                        label="ARM index"
+                        hint="30-day SOFR"
+                    />
+                    <PercentField form={form} name="armMargin" label="ARM margin" />
+                </Columns>
+            </Section>
+            <Section title="Typical local costs" detail="Estimates start from these.">
+                <Columns>
+                    <PercentField
+                        form={form}
+                        name="taxRate"
+                        label="Property tax"
+                        hint="Of the price, a year"
+                    />
+                    <PercentField
+                        form={form}
+                        name="closingCostRate"
+                        label="Closing costs"
+                        hint="Of the price"
+                    />
+                </Columns>
+                <MoneyField form={form} name="insurancePerYear" label="Home insurance a year" />
+            </Section>
+            <Section title="County loan limits">
+                <MoneyField
+                    optional
+                    form={form}
+                    name="conformingLimit"
+                    label="Conforming"
+                    hint={limitHint(FIGURES.conventional.limit)}
+                />
+                <MoneyField
+                    optional
+                    form={form}
+                    name="fhaLimit"
+                    label="FHA limit"
+                    hint={limitHint(FIGURES.fha.limit)}
+                />
+            </Section>
+        </StackScreen>
+    );
+}
+
+export default function RateSheetScreen(): ReactElement {
+    const query = useApiQuery("GET /rate-sheet", { staleTime: 0 });
+    // The form takes its values once, so it must not start from a copy that is about to be replaced.
+    const data = query.isFetching && !query.isFetchedAfterMount ? undefined : query.data;
+    return (
+        <QueryScreen title={TITLE} query={{ data, error: query.error, refetch: query.refetch }}>
+            {(sheet) => <RateSheetForm sheet={sheet} />}
+        </QueryScreen>
+    );
+}

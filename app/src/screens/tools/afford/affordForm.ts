@@ -1,0 +1,70 @@
+import { amount } from "@mortgage/core/api/fields";
+import {
+    affordFields,
+    type AffordInputs,
+    debtItems,
+    monthlyFromYearly,
+    refuse,
+    sumDebts,
+} from "@mortgage/core/finance/inputs";
+import { formatDollars, MAX_AMOUNT, MIN_AMOUNT } from "@mortgage/core/finance/money";
+import type { RateSheet } from "@mortgage/core/finance/rateSheet";
+import { z } from "zod";
+import type { TypedForm, Unfinished } from "@/components/form";
+
+const shared = affordFields
+    .omit({ incomePerMonth: true, incomePerYear: true, debtsPerMonth: true, debtItems: true })
+    .extend({ income: amount, incomePeriod: z.enum(["year", "month"]) });
+
+export const affordForm = z
+    .discriminatedUnion("itemised", [
+        shared.extend({
+            itemised: z.literal(false),
+            debtsPerMonth: affordFields.shape.debtsPerMonth,
+        }),
+        shared.extend({ itemised: z.literal(true), debtItems: debtItems.default({}) }),
+    ])
+    .transform((values, context): AffordInputs => {
+        const isYearly = values.incomePeriod === "year";
+        const incomePerMonth = isYearly ? monthlyFromYearly(values.income) : values.income;
+        const debtsPerMonth = values.itemised ? sumDebts(values.debtItems) : values.debtsPerMonth;
+        if (incomePerMonth < MIN_AMOUNT) {
+            refuse(context, ["income"], `Enter ${formatDollars(MIN_AMOUNT * 12)} or more`);
+        }
+        if ((debtsPerMonth ?? 0) > MAX_AMOUNT) {
+            refuse(
+                context,
+                ["debtItems", "other"],
+                `These add up to over ${formatDollars(MAX_AMOUNT)}`,
+            );
+        }
+        if (context.issues.length > 0) return z.NEVER;
+        const incomePerYear = isYearly ? values.income : undefined;
+        return affordFields.parse({ ...values, incomePerMonth, incomePerYear, debtsPerMonth });
+    });
+
+export type AffordValues = Unfinished<z.input<typeof affordForm>>;
+export type AffordForm = TypedForm<z.input<typeof affordForm>, AffordInputs>;
+
+export function blankValues(sheet: RateSheet): AffordValues {
+    const { rates, taxRate, insurancePerYear, closingCostRate } = sheet;
+    return {
+        incomePeriod: "year",
+        itemised: false,
+        rate: rates.conventional30,
+        years: 30,
+        taxRate,
+        insurancePerYear,
+        closingCostRate,
+    };
+}
+
+export function valuesOf(inputs: AffordInputs): AffordValues {
+    const { incomePerYear, incomePerMonth, ...rest } = inputs;
+    return {
+        ...rest,
+        income: incomePerYear ?? incomePerMonth,
+        incomePeriod: incomePerYear ? "year" : "month",
+        itemised: Boolean(inputs.debtItems),
+    };
+}

@@ -1,0 +1,144 @@
+import type { CompareResult } from "@mortgage/core/finance/compare";
+import { countOf, formatCompactDollars, formatWholeDollars } from "@mortgage/core/finance/format";
+import { describeCrossing } from "@mortgage/core/finance/tradeOff";
+import type { ReactElement } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import Svg, { Circle, Path, Text } from "react-native-svg";
+import { Card } from "@/components/Card";
+import { Row } from "@/components/Stack";
+import { Txt } from "@/components/Txt";
+import { LOAN_MARKS } from "@/theme/charts";
+import { usePalette } from "@/theme/ThemeScope";
+import { SPACE } from "@/theme/tokens";
+import { useCardWidth } from "./columns";
+
+const HEIGHT = 200;
+const MARGIN = { left: 44, right: 14, top: 10, bottom: 22 };
+const SPANS = [10, 15, 20, 30];
+const FONT = Platform.select({ web: "system-ui, sans-serif" });
+
+/** A round step that divides `most` into at most four. */
+function stepFor(most: number): number {
+    const power = 10 ** Math.floor(Math.log10(most / 4));
+    return power * ([1, 2, 2.5, 5].find((factor) => factor * power * 4 >= most) ?? 10);
+}
+
+function LoanLine({ column, d }: { column: number; d: string }): ReactElement {
+    const { color, dashes } = LOAN_MARKS[column];
+    return (
+        <Path
+            d={d}
+            fill="none"
+            stroke={color}
+            strokeWidth={2.5}
+            strokeDasharray={dashes}
+            strokeLinecap="round"
+        />
+    );
+}
+
+/** What each loan has cost so far, year by year, and the point where two of them cross. */
+export function CostChart({ result }: { result: CompareResult }): ReactElement {
+    const { options: loans, crossing, horizonYears } = result;
+    const { colors } = usePalette();
+    const width = useCardWidth() - 2 * SPACE.lg;
+
+    const needed = Math.max(horizonYears, (crossing?.month ?? 0) / 12) + 2;
+    const span = SPANS.find((years) => years >= needed) ?? 30;
+    const lines = loans.map(({ costByYear }) => costByYear.slice(0, span + 1));
+    const [least, most] = [Math.min(0, ...lines.flat()), Math.max(100, ...lines.flat())];
+    const x = (year: number): number =>
+        MARGIN.left + (year / span) * (width - MARGIN.left - MARGIN.right);
+    const y = (cost: number): number =>
+        MARGIN.top + ((most - cost) / (most - least)) * (HEIGHT - MARGIN.top - MARGIN.bottom);
+
+    const levels = [0, 1, 2, 3, 4]
+        .map((n) => n * stepFor(most - least))
+        .filter((cost) => cost <= most);
+    const ticks = Array.from({ length: span / 5 }, (_, n) => (n + 1) * 5);
+    const label = { fill: colors.secondary, fontSize: 11, fontFamily: FONT };
+    const figures = loans.map(
+        ({ name, horizonCost }) => `${name} ${formatWholeDollars(horizonCost)}`,
+    );
+
+    return (
+        <Card>
+            <View
+                accessible
+                role="img"
+                aria-label={`Line chart of cost over time. After ${countOf(horizonYears, "year")}: ${figures.join(", ")}`}
+            >
+                <Svg width={width} height={HEIGHT}>
+                    <Path
+                        d={levels.map((cost) => `M${x(0)} ${y(cost)}H${x(span)}`).join("")}
+                        stroke={colors.border}
+                    />
+                    <Path
+                        d={`M${x(horizonYears)} ${y(most)}V${y(least)}`}
+                        stroke={colors.outline}
+                        strokeDasharray="3 3"
+                    />
+                    {levels.map((cost, index) => (
+                        <Text
+                            key={index}
+                            {...label}
+                            x={MARGIN.left - 6}
+                            y={y(cost) + 4}
+                            textAnchor="end"
+                        >
+                            {formatCompactDollars(cost)}
+                        </Text>
+                    ))}
+                    {ticks.map((year) => (
+                        <Text key={year} {...label} x={x(year)} y={HEIGHT - 4} textAnchor="middle">
+                            {`${year} yr`}
+                        </Text>
+                    ))}
+                    {lines.map((costs, column) => (
+                        <LoanLine
+                            key={column}
+                            column={column}
+                            d={`M${costs.map((cost, year) => `${x(year)} ${y(cost)}`).join("L")}`}
+                        />
+                    ))}
+                    {crossing && (
+                        <Circle
+                            cx={x(crossing.month / 12)}
+                            cy={y(crossing.cost)}
+                            r={6}
+                            fill={colors.card}
+                            stroke={colors.text}
+                            strokeWidth={2.5}
+                        />
+                    )}
+                </Svg>
+            </View>
+            <Row wrap style={styles.legend}>
+                {loans.map(({ name }, column) => (
+                    <Row key={column} gap="xs">
+                        <Svg aria-hidden width={26} height={6}>
+                            <LoanLine column={column} d="M2 3H24" />
+                        </Svg>
+                        <Txt variant="caption" tone="secondary">
+                            {name}
+                        </Txt>
+                    </Row>
+                ))}
+            </Row>
+            {crossing && (
+                <Row gap="sm">
+                    <View style={[styles.ring, { borderColor: colors.text }]} />
+                    <Txt variant="detail" style={styles.words}>
+                        {describeCrossing(result)}
+                    </Txt>
+                </Row>
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    legend: { justifyContent: "center", rowGap: SPACE.xs },
+    ring: { width: 14, height: 14, borderRadius: 7, borderWidth: 2.5 },
+    words: { flex: 1 },
+});

@@ -1,0 +1,182 @@
+import { amount } from "@mortgage/core/api/fields";
+import { loanNames, suggestPrograms } from "@mortgage/core/finance/compare";
+import {
+    type AffordInputs,
+    compareFields,
+    type CompareInputs,
+    compareInputs,
+    type CompareOption,
+    compareOption,
+    DOWN_TOO_LARGE,
+    MAX_OPTIONS,
+    refuse,
+} from "@mortgage/core/finance/inputs";
+import { MIN_AMOUNT, toCents, toDollars } from "@mortgage/core/finance/money";
+import { DEFAULT_HORIZON_YEARS, type Home } from "@mortgage/core/finance/quote";
+import type { RateSheet } from "@mortgage/core/finance/rateSheet";
+import { percentOf } from "@mortgage/core/finance/rounding";
+import { less } from "@mortgage/core/finance/rules";
+import type { Program } from "@mortgage/core/loan/kinds";
+import { z } from "zod";
+import type { TypedForm, Unfinished } from "@/components/form";
+
+/** A column. What it leaves out follows the home above it, or the rate sheet. */
+const choice = compareOption.partial({ rate: true }).extend({ loanAmount: amount.optional() });
+export type Choice = z.infer<typeof choice>;
+
+const shared = compareFields.omit({ purpose: true, options: true }).extend({
+    veteran: z.boolean().optional(),
+    rural: z.boolean().optional(),
+    choices: z.array(choice),
+});
+
+const fields = z.discriminatedUnion("purpose", [
+    shared.extend({ purpose: z.literal("purchase"), downPayment: compareOption.shape.downPayment }),
+    shared.extend({ purpose: z.literal("refinance"), loanAmount: amount }),
+]);
+type Fields = z.infer<typeof fields>;
+
+export type CompareValues = Unfinished<Fields>;
+
+export interface Comparison {
+    /** It has no options until loans have been chosen. */
+    inputs: CompareInputs;
+    /** The down payment, or in a refinance the equity, of a column that has none of its own. */
+    downPayment: number;
+    suggested: Program[];
+}
+
+export type CompareForm = TypedForm<Fields, Comparison>;
+
+export const LOAN_TOO_LARGE = "The loan can't be more than the home's value";
+
+function shareOf(price: number, percent: number): number {
+    return toDollars(percentOf(toCents(price), percent));
+}
+
+function homeOf(values: Fields, sheet: RateSheet): Home {
+    const { purpose, price, insurancePerYear, hoaPerMonth, horizonYears } = values;
+    return {
+        purpose,
+        price,
+        taxPerYear: values.taxPerYear ?? shareOf(price, sheet.taxRate),
+        insurancePerYear,
+        hoaPerMonth,
+        closingCosts: values.closingCosts ?? shareOf(price, sheet.closingCostRate),
+        horizonYears,
+        creditScore: values.creditScore,
+        firstTimeBuyer: values.firstTimeBuyer,
+        conformingLimit: values.conformingLimit ?? sheet.conformingLimit ?? undefined,
+        fhaLimit: values.fhaLimit ?? sheet.fhaLimit ?? undefined,
+    };
+}
+
+export function optionOf(
+    { loanAmount, downPayment, ...rest }: Choice,
+    home: Home,
+    sharedDown: number,
+    sheet: RateSheet,
+): CompareOption {
+    const equity = loanAmount === undefined ? undefined : less(home.price, loanAmount);
+    return {
+        ...rest,
+        downPayment: (home.purpose === "refinance" ? equity : downPayment) ?? sharedDown,
+        rate: rest.rate ?? sheet.rates[rest.program],
+        ...(rest.program === "arm5_6" && {
+            armIndex: rest.armIndex ?? sheet.armIndex,
+            armMargin: rest.armMargin ?? sheet.armMargin,
+        }),
+    };
+}
+
+/** The reverse of `optionOf`. */
+export function choiceOf(
+    { downPayment = 0, ...rest }: CompareOption,
+    home: Home,
+    sharedDown: number,
+    sheet: RateSheet,
+): Choice {
+    const own =
+        home.purpose === "refinance"
+            ? { loanAmount: less(home.price, downPayment) }
+            : { downPayment };
+    return {
+        ...rest,
+        ...(downPayment !== sharedDown && own),
+        rate: rest.rate === sheet.rates[rest.program] ? undefined : rest.rate,
+    };
+}
+
+export function compareForm(sheet: RateSheet): z.ZodType<Comparison, Fields> {
+    return fields.transform((values, context): Comparison => {
+        const home = homeOf(values, sheet);
+        const downPayment =
+            values.purpose === "purchase"
+                ? (values.downPayment ?? 0)
+                : less(home.price, values.loanAmount);
+        const options = values.choices.map((each) => optionOf(each, home, downPayment, sheet));
+        const inputs = { ...home, options };
+
+        if (downPayment < 0) refuse(context, ["loanAmount"], LOAN_TOO_LARGE);
+        else if (less(home.price, downPayment) < MIN_AMOUNT)
+            refuse(context, ["downPayment"], DOWN_TOO_LARGE);
+        else if (options.length > 0) {
+            // A column has no field on this screen, so its fault is told at the price that caused it.
+            const column = compareInputs.safeParse(inputs).error?.issues[0].path[1];
+            const name = loanNames(options.map(({ program }) => program))[Number(column)];
+            if (name) refuse(context, ["price"], `Too low for the figures given for ${name}`);
+        }
+        return { inputs, downPayment, suggested: suggestPrograms(home, downPayment, values) };
+    });
+}
+
+export function blankValues({ insurancePerYear }: RateSheet): CompareValues {
+    return {
+        purpose: "purchase",
+        insurancePerYear,
+        horizonYears: DEFAULT_HORIZON_YEARS,
+        choices: [],
+    };
+}
+
+export function valuesOf({ options, ...home }: CompareInputs, sheet: RateSheet): CompareValues {
+    const downPayment = options[0].downPayment ?? 0;
+    return {
+        purpose: "purchase",
+        horizonYears: DEFAULT_HORIZON_YEARS,
+        taxPerYear: 0,
+        closingCosts: 0,
+        ...home,
+        downPayment,
+        loanAmount: less(home.price, downPayment),
+        choices: options.map((option) => choiceOf(option, home, downPayment, sheet)),
+    };
+}
+
+/** A comparison at a price that the affordability calculator found for one program. */
+export function valuesForBuyer(
+    buyer: AffordInputs,
+    program: Program,
+    price: number,
+): CompareValues {
+    const { downPayment = 0, creditScore, firstTimeBuyer, mortgageInsuranceRate } = buyer;
+    const home = { price, creditScore, firstTimeBuyer };
+    const programs = [...new Set([program, ...suggestPrograms(home, downPayment, {})])];
+    return {
+        ...home,
+        purpose: "purchase",
+        downPayment,
+        horizonYears: DEFAULT_HORIZON_YEARS,
+        taxPerYear: shareOf(price, buyer.taxRate ?? 0),
+        closingCosts: shareOf(price, buyer.closingCostRate ?? 0),
+        insurancePerYear: buyer.insurancePerYear,
+        hoaPerMonth: buyer.hoaPerMonth,
+        choices: programs
+            .slice(0, MAX_OPTIONS)
+            .map((each) => ({ program: each, mortgageInsuranceRate })),
+    };
+}
+
+export function changeChoices(form: CompareForm, change: (choices: Choice[]) => Choice[]): void {
+    form.setValue("choices", change(form.getValues("choices")), { shouldDirty: true });
+}
