@@ -1,7 +1,9 @@
 import { id } from "@mortgage/core/api/fields";
+import { loadLender } from "../accounts/lender";
 import type { Area } from "../http/call";
 import { validate } from "../http/input";
 import { newId } from "../platform/ids";
+import { comparisonPdf } from "./comparisonPdf";
 import { loadRateSheet, saveRateSheet } from "./rateSheet";
 import { deleteScenario, listScenarios, loadScenario, saveScenario } from "./store";
 
@@ -17,6 +19,11 @@ export const scenariosArea: Area = {
             await deleteScenario(tx, params.id);
             return { ok: true };
         });
+
+        api.staged("POST /comparisons/pdf", async ({ db, now }, { body }) => ({
+            name: "Loan comparison.pdf",
+            content: await comparisonPdf(body, await loadLender(db), now()),
+        }));
 
         api.on("GET /rate-sheet", ({ db }) => loadRateSheet(db));
         api.on("PUT /rate-sheet", async (tx, { body }) => {

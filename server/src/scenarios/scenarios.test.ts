@@ -1,5 +1,6 @@
 import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/rateSheet";
 import { describe, expect, it } from "vitest";
+import { readPdf } from "../../test/pdf";
 import { newTeam, serverForFile } from "../../test/server";
 
 const server = await serverForFile();
@@ -94,4 +95,20 @@ it("gives example rates until an officer saves a whole sheet", async () => {
         rates,
         updatedAt: expect.any(String),
     });
+});
+
+it("prints a comparison under Regulation Z's warning, with the rule that a loan breaks", async () => {
+    const user = await server.person("borrower");
+    const options = (["conventional30", "fha", "va", "arm5_6"] as const).map((program) => ({
+        program,
+        downPayment: 7000,
+        rate: 6,
+    }));
+    const body = { price: 200_000, options };
+    const { text } = await readPdf(await user.call("POST /comparisons/pdf", { body }));
+    expect(text).toMatch(/^Your actual rate, payment, and costs could be higher\. Get an official/);
+    expect(text).toContain("Loan amount $193,000.00 $196,377.00 $197,149.50 $193,000.00");
+    expect(text).toContain(
+        "30-year: Not allowed as entered. Needs at least 5% down. Put down $10,000.",
+    );
 });

@@ -5,15 +5,14 @@ import { type RateSheet, rateSource } from "@mortgage/core/finance/rateSheet";
 import { PROGRAMS } from "@mortgage/core/loan/kinds";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
-import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
-import { FormError, MoneyField, PercentField, useTypedForm } from "@/components/form";
+import { MoneyField, PercentField, useTypedForm } from "@/components/form";
 import { Section } from "@/components/Section";
-import { toast } from "@/components/toast";
 import { setCached } from "@/data/cache";
-import { useApiMutation } from "@/data/mutations";
+import { request } from "@/data/client";
 import { useApiQuery } from "@/data/queries";
-import { QueryScreen, StackScreen, useLeaveGuard } from "@/screens/shell/StackScreen";
+import { FormScreen } from "@/screens/shell/FormScreen";
+import { QueryScreen } from "@/screens/shell/StackScreen";
 
 const TITLE = "Rate sheet";
 
@@ -23,27 +22,13 @@ function limitHint(limit: { everywhere: number; costlyCounties: number }): strin
 
 function RateSheetForm({ sheet }: { sheet: RateSheet }): ReactElement {
     const form = useTypedForm(rateSheetBody, sheet);
-    const save = useApiMutation("PUT /rate-sheet", {
-        onError: form.showError,
-        onSuccess(saved) {
-            setCached("GET /rate-sheet", {}, saved);
-            form.reset(saved);
-            toast("Rates published");
-        },
-    });
-    useLeaveGuard(form.formState.isDirty);
-
     return (
-        <StackScreen
+        <FormScreen
             title={TITLE}
-            subtitle={rateSource(sheet)}
-            footer={
-                <Button
-                    label="Publish rates"
-                    busy={save.pending}
-                    disabled={!save.online}
-                    onPress={form.submit((body) => save.run({ body }))}
-                />
+            form={form}
+            done="Rates published"
+            save={async (body) =>
+                setCached("GET /rate-sheet", {}, await request("PUT /rate-sheet", { body }))
             }
         >
             {!sheet.updatedAt && (
@@ -52,10 +37,9 @@ function RateSheetForm({ sheet }: { sheet: RateSheet }): ReactElement {
                     message="Calculators and estimates use these examples until you publish your own rates."
                 />
             )}
-            <FormError form={form} />
             <Section
                 title="Rates"
-                detail="One sheet serves every borrower and agent of this lender."
+                detail={`${rateSource(sheet)}. One sheet serves all of this lender's borrowers and agents.`}
             >
                 <Columns>
                     {PROGRAMS.map((program) => (
@@ -108,7 +92,7 @@ function RateSheetForm({ sheet }: { sheet: RateSheet }): ReactElement {
                     hint={limitHint(FIGURES.fha.limit)}
                 />
             </Section>
-        </StackScreen>
+        </FormScreen>
     );
 }
 

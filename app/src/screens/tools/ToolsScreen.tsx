@@ -78,7 +78,7 @@ export default function ToolsScreen(): ReactElement {
     const [managed, setManaged] = useState<SavedScenario | null>(null);
     return (
         <TabScreen eyebrow="Run the numbers" title="Tools" scroll={false}>
-            <PagedList
+            <PagedList<SavedScenario>
                 query={query}
                 items={scenarios}
                 header={

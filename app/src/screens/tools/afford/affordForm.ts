@@ -65,6 +65,6 @@ export function valuesOf(inputs: AffordInputs): AffordValues {
         ...rest,
         income: incomePerYear ?? incomePerMonth,
         incomePeriod: incomePerYear ? "year" : "month",
-        itemised: Boolean(inputs.debtItems),
+        ...(inputs.debtItems ? { itemised: true } : { itemised: false }),
     };
 }

@@ -1,0 +1,200 @@
+import { readFileSync } from "node:fs";
+import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/rateSheet";
+import type { Locator, Page } from "@playwright/test";
+import { readPdf } from "../server/test/pdf";
+import { checkScreen, expect, goOffline, goOnline, restartApp, test } from "./support/fixtures";
+
+const field = (within: Page | Locator, label: string) =>
+    within.getByRole("textbox", { name: label, exact: true });
+const tap = (within: Page | Locator, name: string | RegExp) =>
+    within.getByRole("button", { name, exact: true }).click();
+
+async function fill(within: Page | Locator, values: Record<string, string>) {
+    for (const [label, text] of Object.entries(values)) await field(within, label).fill(text);
+}
+
+const row = (page: Page, label: string) => page.getByRole("group", { name: `${label}:` });
+
+test("Acceptance check 4: $300,000 at 6% for 30 years is $1,798.65", async ({ people, open }) => {
+    const page = await open(await people.borrower(), "tools");
+    await tap(page, /^Payment calculator/);
+    await fill(page, { "Loan amount": "$300,000", "Interest rate": "6" });
+    await page.getByRole("radio", { name: "30" }).click();
+    await expect(page.getByTestId("headline")).toContainText("$1,798.65");
+    await checkScreen(page, "payment");
+
+    await fill(page, { "Interest rate": "26" });
+    await expect(page.getByText("Enter 0 to 25%")).toBeVisible();
+    await expect(page.getByTestId("headline")).not.toContainText("$");
+
+    await field(page, "Interest rate").fill("22.");
+    await page.waitForTimeout(700);
+    await page.keyboard.type("2");
+    await expect(page.getByTestId("headline")).toContainText("at 22.2%");
+    await fill(page, { "Loan amount": "300k", "Interest rate": "6,5" });
+    await expect(page.getByTestId("live-figure")).toContainText("$1,896.20");
+
+    await expect(page.getByText(/estimates only/)).toBeVisible();
+    await tap(page, "Contact your loan officer");
+    await expect(page).toHaveURL(/\/messages/);
+});
+
+test("Acceptance check 5: a refinance saves $200 a month and breaks even at 20 months", async ({
+    people,
+    open,
+}) => {
+    const page = await open(await people.borrower(), "tools/refinance");
+    await fill(page, { "Old payment": "2,000", "New payment": "1,800", "Closing costs": "4,000" });
+    const headline = page.getByTestId("headline");
+    await expect(headline).toContainText(/savings\$200a month/);
+    await expect(headline).toContainText("Break-even at 20 months");
+
+    await fill(page, { "Months left on the old loan": "300" });
+    await expect(page.getByText("you pay $52,000 more over the life of the loan")).toBeVisible();
+    await checkScreen(page, "refinance");
+
+    await fill(page, { "New payment": "2,100" });
+    await expect(headline).toContainText(/cost\$100a monthNo break-even/);
+});
+
+test("a buyer compares loans, fixes a broken rule, shares a PDF and applies", async ({
+    people,
+    open,
+}) => {
+    const page = await open(await people.borrower(), "tools/compare");
+    await fill(page, { "Home price": "400000", "Down payment": "400000" });
+    await expect(page.getByText("The down payment must be less than the price")).toBeVisible();
+    await fill(page, { "Down payment": "40000" });
+    await tap(page, "Compare loans");
+    await expect(row(page, "Monthly payment")).toHaveAccessibleName(
+        /30-year \$2,942\.11; FHA \$2,921\.\d\d; 15-year \$3,656\.15; 5\/6 ARM \$2,825\.05, best/,
+    );
+    await checkScreen(page, "compare");
+
+    await tap(page, "Change 5/6 ARM");
+    const sheet = page.getByRole("dialog");
+    await fill(sheet, { "Down payment for this loan": "10000", "Interest rate": "4" });
+    await checkScreen(page, "compare-loan");
+    await tap(sheet, "Update loan");
+    await expect(page.getByText("Needs at least 5% down.", { exact: true })).toBeVisible();
+    await expect(row(page, "Monthly payment")).toHaveAccessibleName(
+        /, best; 15-year.*ARM [$\d,.]+$/,
+    );
+    await tap(page, "Put down $20,000");
+    await expect(row(page, "Monthly payment")).toHaveAccessibleName(/ARM [$\d,.]+, best$/);
+
+    await tap(page, "Change 15-year");
+    await tap(sheet, "Remove");
+    await tap(page, "Change FHA");
+    await tap(sheet, "Duplicate");
+    await page.getByRole("radio", { name: "10 years" }).click();
+    await expect(row(page, "Cost over 10 years")).toHaveAccessibleName(
+        /30-year.*FHA A.*FHA B.*ARM/,
+    );
+
+    const saving = page.waitForEvent("download");
+    await tap(page, "Share as a PDF");
+    const pdf = await readPdf(readFileSync(await (await saving).path()));
+    expect(pdf.text).toContain("Monthly payment $2,942.11");
+
+    await tap(page, "Schedule of 30-year");
+    await tap(page, /^Year 1 /);
+    await expect(page.getByText("$359,674.56 left")).toBeVisible();
+    await page.reload();
+    await expect(page.getByText("Conventional 30-year, $360,000 at 6.5%")).toBeVisible();
+
+    await page.goto("/app/tools/compare");
+    await tap(page, "Apply with this: FHA B");
+    await expect(page).toHaveURL(/\/application/);
+});
+
+test("an agent checks what a client can afford, and goes on to compare", async ({
+    people,
+    open,
+}) => {
+    const page = await open(await people.agent(), "tools/affordability?clientName=Jo%20Park");
+    await fill(page, { "Income before tax": "96000", "Debt payments a month": "4000" });
+    const headline = page.getByTestId("headline");
+    await expect(headline).toContainText("Not affordable at these inputs");
+
+    await tap(page, "List them one by one");
+    await fill(page, { "Other debts": "1000", "Car, a month": "600", "Down payment": "40000" });
+    await expect(headline).toContainText(/Maximum price for Jo Park\$258,\d{3}/);
+    await expect(headline).toContainText("$1,840Maximum payment");
+    await expect(page.getByText(/^Debts set the limit/)).toBeVisible();
+    await expect(page.getByTestId("levers")).toContainText(/\$200 less debt a month\+\$26,\d{3}/);
+
+    await fill(page, { "Living expenses a month": "4800", "Home price": "300000" });
+    await expect(headline).toContainText(/Comfortable up to \$2/);
+    const check = page.getByTestId("price-check");
+    await expect(check).toContainText(/Not yet.*Less debt a month\$337/);
+    await checkScreen(page, "affordability");
+    await page.getByRole("slider").fill("200000");
+    await expect(check).toContainText("Yes, it fits");
+
+    const fha = page.getByRole("button", { name: /^FHA 30-year/ });
+    const [, payment] = /(\$[\d,]+) a month/.exec(await fha.innerText())!;
+    await fha.click();
+    await expect(page.getByRole("button", { name: `FHA ${payment} a month` })).toBeVisible();
+    await expect(page.getByText("Apply with this")).toHaveCount(0);
+});
+
+test("a borrower fills in affordability from their own application", async ({ people, open }) => {
+    const { borrower } = await people.teamWithLoan({ status: "submitted" });
+    const page = await open(borrower, "tools/affordability");
+    await tap(page, "Fill in from my application");
+    await expect(field(page, "Income before tax")).toHaveValue(/^[\d,.]{5,}$/);
+    await expect(page.getByTestId("headline")).toContainText(/price\$\d{3},\d{3}/);
+});
+
+test("scenarios are saved, reopened, renamed and deleted offline", async ({ people, open }) => {
+    const borrower = await people.borrower();
+    const inputs = { oldPayment: 2000, newPayment: 1800 };
+    await borrower.call("POST /scenarios", { body: { kind: "refi", name: "Old idea", inputs } });
+    let page = await open(borrower, "tools");
+    await expect(page.getByText("Saves $200 a month")).toBeVisible();
+    await checkScreen(page, "tools");
+    await goOffline(page);
+
+    await tap(page, /^Payment calculator/);
+    await fill(page, { "Loan amount": "360000", "Interest rate": "0" });
+    await tap(page, "Save scenario");
+    await fill(page, { Name: "Family loan" });
+    await tap(page, "Save");
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+
+    page = await restartApp(page, "tools");
+    await tap(page, /^Family loan.*Waiting to sync/);
+    await expect(page.getByTestId("headline")).toContainText("$1,000.00");
+    await tap(page, "Go back");
+    await tap(page, "Rename or delete Family loan");
+    await fill(page, { Name: "From Gran" });
+    await tap(page, "Save changes");
+    await tap(page, "Rename or delete Old idea");
+    await tap(page, "Delete scenario");
+    await tap(page, "Delete");
+    await expect(page.getByText("Old idea")).toHaveCount(0);
+
+    await goOnline(page);
+    await expect
+        .poll(async () => (await borrower.call("GET /scenarios")).items)
+        .toMatchObject([{ name: "From Gran", result: { total: 1000 } }]);
+});
+
+test("an officer's rates reach the calculators with their date", async ({ people, open }) => {
+    const { officer, borrower } = await people.team();
+    const desk = await open(officer, "rate-sheet");
+    await fill(desk, { "30-year": "7.125" });
+    await checkScreen(desk, "rate-sheet");
+    try {
+        await tap(desk, "Save");
+        await expect(desk.getByText("Rates published")).toBeVisible();
+
+        const page = await open(borrower, "tools/payment");
+        await expect(field(page, "Interest rate")).toHaveValue("7.125");
+        await expect(page.getByText(/^Lender's rates of \w+ \d+, \d{4}/)).toBeVisible();
+    } finally {
+        // The worker's other tests share this server, and count on the example figures.
+        await officer.call("PUT /rate-sheet", { body: EXAMPLE_RATE_SHEET });
+    }
+});

@@ -1,0 +1,68 @@
+import type { Lender } from "@mortgage/core/api/accounts";
+import { type ComparedLoan, compareLoans } from "@mortgage/core/finance/compare";
+import { compareSections } from "@mortgage/core/finance/compareRows";
+import { ESTIMATE_DISCLAIMER, WRITTEN_ESTIMATE_WARNING } from "@mortgage/core/finance/disclaimer";
+import type { CompareInputs } from "@mortgage/core/finance/inputs";
+import { formatDollars } from "@mortgage/core/finance/money";
+import { describeCrossing } from "@mortgage/core/finance/tradeOff";
+import { dayOf, formatDay } from "@mortgage/core/time/days";
+import { letterhead } from "../pdf/letterhead";
+import { INK, type Page } from "../pdf/page";
+import { renderPdf } from "../pdf/render";
+
+const TITLE = "Loan comparison";
+const BEST = { bold: true, color: "#09704E" };
+
+function writeNotes(page: Page, loans: ComparedLoan[]): void {
+    for (const { name, problems, cautions } of loans) {
+        const broken = problems.map(
+            ({ message, fix }) => `Not allowed as entered. ${message} ${fix}.`,
+        );
+        const notes = [...broken, ...cautions].join(" ");
+        if (notes) page.text(`${name}: ${notes}`, { size: 9, bold: broken.length > 0, after: 2 });
+    }
+}
+
+export function comparisonPdf(inputs: CompareInputs, lender: Lender, now: string): Promise<Buffer> {
+    const result = compareLoans(inputs);
+    const loans = result.options;
+    const day = formatDay(dayOf(now, lender.timeZone), "long");
+    const deal = inputs.purpose === "refinance" ? "Refinancing a home worth" : "Buying a home for";
+
+    return renderPdf(
+        { title: TITLE, author: lender.name, footer: `${TITLE}, ${day}`, margin: 44 },
+        (page) => {
+            page.text(WRITTEN_ESTIMATE_WARNING, { size: 12, bold: true, after: 12 });
+            letterhead(page, lender);
+            page.text(TITLE, { size: 16, bold: true });
+            page.text(`${deal} ${formatDollars(inputs.price)}. Prepared on ${day}.`, {
+                color: INK.quiet,
+                after: 6,
+            });
+            const findings = [...result.tradeOff, describeCrossing(result)].filter(Boolean);
+            if (findings.length > 0) page.text(findings.join(" "), { after: 4 });
+            writeNotes(page, loans);
+
+            for (const { title, rows } of compareSections(inputs, result)) {
+                page.y += 10;
+                const head = [{ text: title, color: INK.accent }, ...loans.map(({ name }) => name)];
+                const body = rows.map(({ label, isMain, cells }) => [
+                    { text: label, bold: isMain },
+                    ...cells.map(({ text, isBest }) => (isBest ? { text, ...BEST } : text)),
+                ]);
+                page.table([head, ...body], {
+                    header: true,
+                    size: 9,
+                    widths: [1.8, ...loans.map(() => 1)],
+                    columns: [{}, ...loans.map(() => ({ align: "right" as const }))],
+                });
+            }
+
+            page.y += 10;
+            page.text(
+                `Bold green marks the best figure in a row. Cost is interest, mortgage insurance and fees, less credits. The rates are those entered by whoever prepared this, and are not locked. ${ESTIMATE_DISCLAIMER}`,
+                { size: 8, color: INK.quiet },
+            );
+        },
+    );
+}
