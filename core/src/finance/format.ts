@@ -34,3 +34,5 @@ export function formatMonths(months: number, style: "long" | "short" = "long"): 
         )
         .join(" ");
 }
+
+export { formatPercent as formatRate } from "../text/amounts";
