@@ -10,6 +10,7 @@ import "./documents/uploads";
 import "./tools/scenarios";
 
 // Letters
+import "./letters/copies";
 import "./sharedFiles";
 
 // Messages

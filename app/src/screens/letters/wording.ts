@@ -1,0 +1,40 @@
+import type { Letter } from "@mortgage/core/api/letters";
+import { formatDollars } from "@mortgage/core/finance/money";
+import type { Purpose } from "@mortgage/core/loan/kinds";
+import type { LetterStanding } from "@mortgage/core/loan/letters";
+import { dayOf, formatDay } from "@mortgage/core/time/days";
+import type { Tone } from "@/theme/tokens";
+import { formatMoment } from "@/utils/moments";
+
+export const STANDINGS: Record<LetterStanding, { label: string; tone: Tone }> = {
+    requested: { label: "Requested", tone: "warn" },
+    declined: { label: "Declined", tone: "bad" },
+    valid: { label: "Issued", tone: "good" },
+    expired: { label: "Expired", tone: "neutral" },
+    void: { label: "Void", tone: "bad" },
+};
+
+export const OFFER_LABELS: Record<Purpose, { price: string; downPayment: string }> = {
+    purchase: { price: "Purchase price", downPayment: "Down payment" },
+    refinance: { price: "Home value", downPayment: "Equity that stays" },
+};
+
+export function standingLine(letter: Letter): string {
+    const { standing, expiresOn, voidedAt, requestedByName, createdAt } = letter;
+    if (standing === "valid") return `Valid through ${formatDay(expiresOn!)}`;
+    if (standing === "expired") return `Was valid through ${formatDay(expiresOn!)}`;
+    if (standing === "void") return `Void since ${formatDay(dayOf(voidedAt!))}`;
+    return `Asked by ${requestedByName} · ${formatMoment(createdAt)}`;
+}
+
+/** For the officer: on whose word the letter went out. */
+export function approvalLine({ approvedByName, limitsSetAt }: Letter): string {
+    return limitsSetAt
+        ? `Instant, under limits that ${approvedByName} set on ${formatDay(dayOf(limitsSetAt))}`
+        : `Issued by ${approvedByName}`;
+}
+
+/** Tells the buttons of one letter from those of the next, for a screen reader. */
+export function about(action: string, { price }: Letter): { label: string; "aria-label": string } {
+    return { label: action, "aria-label": `${action} the ${formatDollars(price)} letter` };
+}

@@ -1,0 +1,34 @@
+import type { InvitePreview } from "@/data/partners/redeem";
+
+export interface InviteWording {
+    /** What accepting does. */
+    effect: string;
+    action: string;
+    done: string;
+}
+
+export function wordingOf(
+    { kind, fromName, fromRole }: InvitePreview,
+    hasAgent: boolean,
+): InviteWording {
+    if (kind === "agent") {
+        return {
+            effect: `Once ${fromName} accepts, clients whom you invite go to them. It replaces any partner that you have now.`,
+            action: "Send request",
+            done: `Request sent to ${fromName}`,
+        };
+    }
+    if (fromRole === "officer") {
+        return {
+            effect: `${fromName} will be your loan officer.`,
+            action: "Accept invite",
+            done: `${fromName} is now your loan officer`,
+        };
+    }
+    const change = hasAgent ? " Any other agent loses access to your loan." : "";
+    return {
+        effect: `${fromName} will be your real-estate agent, and sees nothing of your loan until you agree to share it.${change}`,
+        action: "Accept invite",
+        done: `${fromName} is now your agent`,
+    };
+}
