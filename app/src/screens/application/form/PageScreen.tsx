@@ -22,8 +22,8 @@ import { PageTitle } from "./PageTitle";
 import { QuestionList } from "./QuestionList";
 import { type AnswerBook, useQuestionForm } from "./useQuestionForm";
 
-/** A keystroke is saved at once but draws only its field. The summary follows after the paint. */
-const REDRAW_AFTER_MS = 60;
+/** A keystroke is saved at once but draws only its field. The summary follows at the next pause. */
+const REDRAW_AFTER_MS = 200;
 
 interface PageScreenProps {
     step: Step;
@@ -82,7 +82,7 @@ export function PageScreen(props: PageScreenProps): ReactElement {
                     {onBack && <Button kind="outline" label="Back" onPress={onBack} />}
                     <Button
                         label={(isEmpty && page.skipLabel) || "Continue"}
-                        onPress={form.submit(advance)}
+                        onPress={() => form.submit(advance)()}
                     />
                 </Columns>
             }

@@ -70,6 +70,12 @@ function answerFrom(question: Question, value: unknown, current: unknown): unkno
     return isBlank ? ("blank" in question ? question.blank : undefined) : value;
 }
 
+/** Whether a yes or no has just ruled out a question that is still listed as shown. */
+function closes(gate: Question, question: Question, answers: ApplicationDraft): boolean {
+    const isAbove = gate !== question && `${question.path}.`.startsWith(`${gate.path}.`);
+    return gate.kind === "yesNo" && isAbove && (answerAt(answers, gate.path) ?? null) === null;
+}
+
 /** Writes the fields into the answers. An answer can bring up more questions, so it goes round. */
 export function withFields(
     answers: ApplicationDraft,
@@ -82,11 +88,7 @@ export function withFields(
     const changed = questions.reduce((draft, question) => {
         const current = answerAt(draft, question.path);
         const answer = answerFrom(question, values[fieldName(question)], current);
-        const parent = question.path.replace(/\.\w+$/, "");
-        // What is under a no stays out, though its questions are still listed as shown.
-        const isClosed = questions.some(
-            (other) => other.kind === "yesNo" && other.path === parent && !answerAt(draft, parent),
-        );
+        const isClosed = questions.some((other) => closes(other, question, draft));
         const isAbsent = question.hidden && current === undefined;
         return isClosed || isAbsent ? draft : withAnswer(draft, question.path, answer);
     }, answers);

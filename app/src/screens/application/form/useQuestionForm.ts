@@ -17,7 +17,7 @@ export interface AnswerBook {
     problems: (answers: ApplicationDraft) => Problems;
 }
 
-export const UNFINISHED_CARD = "Finish or remove the card that needs details";
+const UNFINISHED_CARD = "Finish or remove the card that needs details";
 
 function problemsByField(questions: Question[], problems: Problems): [string, string][] {
     // A yes or no that shares its answer with a later field leaves the message to that field.
