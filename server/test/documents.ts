@@ -1,3 +1,6 @@
+import { arrayBuffer } from "node:stream/consumers";
+import { MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
+import PdfKit from "pdfkit";
 import { submittedLoan } from "../src/application/demo";
 import type { Person } from "../src/demo/caller";
 import { samplePdf } from "../src/documents/samples";
@@ -31,4 +34,18 @@ export async function loanWithCondition({
         documents: async (who = borrower) =>
             (await who.call("GET /loans/:id/documents", { params })).items,
     };
+}
+
+/** A PDF that needs `userPassword` to open, or without one is only locked against editing. */
+export async function lockedPdf(userPassword?: string) {
+    const pdf = new PdfKit({ userPassword, ownerPassword: "owner", pdfVersion: "1.7" });
+    pdf.rect(0, 0, 306, 396).fill("red").end();
+    return new File([await arrayBuffer(pdf)], "locked.pdf");
+}
+
+/** A PDF of exactly the largest size. */
+export async function fullPdf() {
+    const pdf = Buffer.from(await (await pdfOf()).arrayBuffer());
+    const end = pdf.subarray(pdf.lastIndexOf("startxref"));
+    return Buffer.concat([pdf, Buffer.alloc(MAX_FILE_BYTES - pdf.length - end.length, " "), end]);
 }

@@ -1,12 +1,11 @@
-import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
+import { writePlainCopy } from "./plainCopies";
 
 export interface LentFile {
     part: { uri: string; name: string; type: string } | globalThis.File;
     giveBack: () => void;
 }
 
-const SENDING = "sending";
 const PICKED = "DocumentPicker";
 
 // iOS moves the app's folder at an update, so a path is worked out each time and never stored.
@@ -16,18 +15,6 @@ function shelfOf(owner: string): Directory {
 
 function removeIfThere(entry: File | Directory): void {
     if (entry.exists) entry.delete();
-}
-
-function write(folder: Directory, name: string, bytes: Uint8Array): File {
-    folder.create({ intermediates: true, idempotent: true });
-    const file = new File(folder, name);
-    try {
-        file.write(bytes);
-    } catch (error) {
-        removeIfThere(file);
-        throw error;
-    }
-    return file;
 }
 
 export function readPicked(uri: string): Promise<Uint8Array> {
@@ -40,7 +27,14 @@ export function releasePicked(uri: string): void {
 }
 
 export async function shelve(owner: string, name: string, bytes: Uint8Array): Promise<void> {
-    write(shelfOf(owner), name, bytes);
+    shelfOf(owner).create({ intermediates: true, idempotent: true });
+    const file = new File(shelfOf(owner), name);
+    try {
+        file.write(bytes);
+    } catch (error) {
+        removeIfThere(file);
+        throw error;
+    }
 }
 
 export async function readShelved(owner: string, name: string): Promise<Uint8Array | null> {
@@ -58,11 +52,18 @@ export async function clearShelf(owner: string): Promise<void> {
 
 /** A phone sends a form's file only from disk, so a plain copy lasts as long as the request. */
 export function lendAsFormPart(bytes: Uint8Array, name: string, type: string): LentFile {
-    const file = write(new Directory(Paths.cache, SENDING), randomUUID(), bytes);
-    return { part: { uri: file.uri, name, type }, giveBack: () => removeIfThere(file) };
+    const file = writePlainCopy(name, bytes);
+    return {
+        part: { uri: file.uri, name, type },
+        giveBack: () => removeIfThere(file.parentDirectory),
+    };
 }
 
-/** Deletes the plain copies that a kill left behind. */
-export function clearPlainCopies(): void {
-    for (const folder of [SENDING, PICKED]) removeIfThere(new Directory(Paths.cache, folder));
+/** Deletes the picker's copies that were never queued. */
+export function forgetPicked(): void {
+    try {
+        removeIfThere(new Directory(Paths.cache, PICKED));
+    } catch {
+        // The next start tries again, and this must not keep the user out.
+    }
 }

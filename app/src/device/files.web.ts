@@ -33,4 +33,4 @@ export function lendAsFormPart(bytes: Uint8Array, name: string, type: string): L
     return { part: new File([bytes as BufferSource], name, { type }), giveBack() {} };
 }
 
-export function clearPlainCopies(): void {}
+export function forgetPicked(): void {}

@@ -16,7 +16,7 @@ export function announceCondition(
     title: string,
     { detail, toOfficer }: { detail?: string; toOfficer?: boolean } = {},
 ): void {
-    const body = (label: string): string => (detail ? `${label}: ${detail}` : label);
+    const body = (label: string): string => (detail ? `${label} · ${detail}` : label);
     const named = `${loan.borrowerName}: ${title}`;
     notifyLoan(
         tx,
@@ -32,7 +32,7 @@ export function announceCondition(
 
 export function dueWords(loan: LoanRow, { dueDate }: StoredCondition): string | undefined {
     if (!dueDate) return undefined;
-    return `${isVoluntary(loan) ? "helpful by" : "due"} ${formatDay(dueDate)}`;
+    return `${isVoluntary(loan) ? "Helpful by" : "Due"} ${formatDay(dueDate)}`;
 }
 
 export function announceRequest(tx: Tx, loan: LoanRow, condition: StoredCondition): void {

@@ -98,12 +98,9 @@ export function dropKeptFile(kept: KeptFile): Promise<void> {
 }
 
 addUserPart({
-    open() {
-        try {
-            files.clearPlainCopies();
-        } catch {
-            // The next start tries again, and this must not keep the user out.
-        }
+    open: files.forgetPicked,
+    wipe(userId) {
+        files.forgetPicked();
+        return files.clearShelf(userId);
     },
-    wipe: files.clearShelf,
 });

@@ -1,13 +1,16 @@
 import type { LoanDocument } from "@mortgage/core/api/documents";
 import Check from "lucide-react-native/icons/check";
 import X from "lucide-react-native/icons/x";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
 import { toast, toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
 import { useApiMutation } from "@/data/mutations";
 import { RejectSheet } from "./RejectSheet";
+
+/** Without it, a double tap would also accept the next file, unseen. */
+const PAUSE_MS = 500;
 
 interface VerdictBarProps {
     document: LoanDocument;
@@ -17,6 +20,11 @@ interface VerdictBarProps {
 /** An accepted file can still be rejected, in case the officer sees a fault later. */
 export function VerdictBar({ document, onDecided }: VerdictBarProps): ReactElement {
     const [rejecting, setRejecting] = useState(false);
+    const [ready, setReady] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(setReady, PAUSE_MS, true);
+        return () => clearTimeout(timer);
+    }, []);
     const accept = useApiMutation("POST /documents/:id/review", {
         loanId: document.loanId,
         onSuccess: onDecided,
@@ -38,7 +46,7 @@ export function VerdictBar({ document, onDecided }: VerdictBarProps): ReactEleme
                         icon={Check}
                         label="Accept"
                         busy={accept.pending}
-                        disabled={!accept.online}
+                        disabled={!accept.online || !ready}
                         onPress={() =>
                             accept.run({
                                 params: { id: document.id },

@@ -22,7 +22,7 @@ import { StackScreen } from "../shell/StackScreen";
 import { ConditionSummary } from "./ConditionSummary";
 import { DocumentCard } from "./DocumentCard";
 import { QueuedFiles } from "./QueuedFiles";
-import { RefusedFiles, UploadBar } from "./UploadBar";
+import { NotQueued, UploadBar } from "./UploadBar";
 import { useSaveFile } from "./useSaveFile";
 
 function AsOnePdf({ condition }: { condition: Condition }): ReactElement {
@@ -113,7 +113,7 @@ export function ConditionUpload({
                                 detail={takesFiles ? roomWords(left) : undefined}
                             />
                         )}
-                        <RefusedFiles files={refused} />
+                        <NotQueued target={{ loanId, conditionId }} refused={refused} />
                         <QueuedFiles matches={(upload) => upload.conditionId === conditionId} />
                     </>
                 }

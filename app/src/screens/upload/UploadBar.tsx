@@ -1,4 +1,4 @@
-import Paperclip from "lucide-react-native/icons/paperclip";
+import { countOf } from "@mortgage/core/finance/format";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
@@ -7,6 +7,7 @@ import { Columns } from "@/components/Columns";
 import { toastError } from "@/components/toast";
 import { queueUpload, type RefusedFile, type UploadTarget } from "@/data/documents/uploads";
 import { useAction } from "@/data/mutations";
+import { useScannedPages } from "@/data/scan/scannedPages";
 import { pickFiles } from "@/device/filePicker";
 import { navigate } from "@/navigation/navigate";
 
@@ -31,7 +32,7 @@ export function UploadBar({ target, disabled, onRefused }: UploadBarProps): Reac
             />
             <Button
                 kind="tinted"
-                icon={Paperclip}
+
                 label="Choose file"
                 disabled={disabled}
                 busy={choose.pending}
@@ -41,11 +42,24 @@ export function UploadBar({ target, disabled, onRefused }: UploadBarProps): Reac
     );
 }
 
-/** Files that the phone's own checks turned down. */
-export function RefusedFiles({ files }: { files: RefusedFile[] }): ReactElement {
+interface NotQueuedProps {
+    target: UploadTarget;
+    refused: RefusedFile[];
+}
+
+/** Scanned pages that were left unsent, and files that the phone's own checks turned down. */
+export function NotQueued({ target, refused }: NotQueuedProps): ReactElement {
+    const scanned = useScannedPages(target).length;
     return (
         <>
-            {files.map(({ name, message }, index) => (
+            {scanned > 0 && (
+                <Banner
+                    tone="warn"
+                    title={`${countOf(scanned, "scanned page")} not uploaded yet`}
+                    action={{ label: "Finish the scan", onPress: () => navigate("Scan", target) }}
+                />
+            )}
+            {refused.map(({ name, message }, index) => (
                 <Banner key={index} tone="bad" title={`${name} wasn't added`} message={message} />
             ))}
         </>

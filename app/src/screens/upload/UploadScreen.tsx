@@ -15,7 +15,7 @@ import { QueryScreen, StackScreen } from "../shell/StackScreen";
 import { ConditionUpload } from "./ConditionUpload";
 import { DocumentCard } from "./DocumentCard";
 import { QueuedFiles } from "./QueuedFiles";
-import { RefusedFiles, UploadBar } from "./UploadBar";
+import { NotQueued, UploadBar } from "./UploadBar";
 
 /** With no condition chosen: the open ones to choose from, and a place for anything else. */
 function OpenUpload({ loan, conditions }: Paperwork): ReactElement {
@@ -48,7 +48,7 @@ function OpenUpload({ loan, conditions }: Paperwork): ReactElement {
                                     : "For something that is not on the list, scan it or choose a file below."
                             }
                         />
-                        <RefusedFiles files={refused} />
+                        <NotQueued target={{ loanId: loan.id }} refused={refused} />
                         <QueuedFiles
                             matches={({ loanId, conditionId, notice }) =>
                                 loanId === loan.id && !conditionId && !notice

@@ -1,0 +1,175 @@
+import { readFileSync } from "node:fs";
+import { MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
+import { PDFDocument } from "pdf-lib";
+import sharp from "sharp";
+import { expect, test, vi } from "vitest";
+import { fullPdf, loanWithCondition, lockedPdf, pdfOf } from "../../test/documents";
+import { fileOf, markedPhoto, noisyPhoto, redCorner } from "../../test/photos";
+import { newTeam, serverForFile } from "../../test/server";
+
+const server = await serverForFile();
+const team = await newTeam(server);
+const { borrower, officer } = team;
+const { loan, target, upload, attempt } = await loanWithCondition(team);
+
+/** Stored on its side, with both the container's rotation and EXIF orientation 6, as an iPhone does. */
+const HEIC = readFileSync(new URL("../../test/files/turned.heic", import.meta.url));
+const bytesOf = async (file: File) => Buffer.from(await file.arrayBuffer());
+const PDF = await bytesOf(await pdfOf(2));
+const JPEG = await noisyPhoto(200, 200);
+const PNG = await sharp(JPEG).png().toBuffer();
+
+const stored = ({ id }: { id: string }) =>
+    borrower.call("GET /documents/:id/file", { params: { id } });
+const loose = (file: File, corners?: string) =>
+    borrower.call("POST /documents", { form: { loanId: loan.id, corners, file } });
+
+const { store } = server.services.files;
+const puts = vi.spyOn(store, "put");
+
+async function storedKeys() {
+    const keys = puts.mock.calls.map(([key]) => key);
+    const reads = await Promise.allSettled(keys.map((key) => store.get(key)));
+    return keys.filter((_, index) => reads[index].status === "fulfilled");
+}
+
+test("a photo is turned upright once, and loses its location and the original", async () => {
+    const given = await markedPhoto()
+        .withExif({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "39/1 57/1 0/1" } })
+        .withMetadata({ orientation: 6 })
+        .jpeg()
+        .toBuffer();
+    const before = await storedKeys();
+    const kept = await stored(await loose(fileOf(given, "a.jpg")));
+    const { width, height, exif, orientation } = await sharp(kept).metadata();
+    expect({ width, height, exif, orientation }).toEqual({ width: 300, height: 400 });
+    expect(await redCorner(kept)).toBe("top right");
+    expect(await storedKeys()).toHaveLength(before.length + 1);
+    expect(await redCorner(await stored(await loose(fileOf(kept, "a.jpg"))))).toBe("top right");
+});
+
+test("HEIC named a.jpg becomes a JPEG, rotated once though its EXIF still asks for a turn", async () => {
+    const document = await loose(fileOf(HEIC, "a.jpg", "image/jpeg"));
+    const kept = await stored(document);
+    expect(document).toMatchObject({ mime: "image/jpeg", name: "a.jpg", pages: 1 });
+    expect(await sharp(kept).metadata()).toMatchObject({ format: "jpeg", width: 64, height: 96 });
+    expect(await redCorner(kept)).toBe("top right");
+    expect([HEIC, kept].map((bytes) => bytes.includes("SamplePhone"))).toEqual([true, false]);
+});
+
+test("a scan is cut to its corners", async () => {
+    const photo = fileOf(await markedPhoto().jpeg().toBuffer(), "page.jpg");
+    const kept = await stored(await loose(photo, "[[0,0],[0.4,0],[0.4,0.4],[0,0.4]]"));
+    expect(await redCorner(kept)).toBe("top left,top right,bottom left,bottom right");
+});
+
+test.each([
+    ["scan.PDF", "", PDF, { mime: "application/pdf", name: "scan.pdf", pages: 2 }],
+    ["statement", "image/png", PDF, { mime: "application/pdf", name: "statement.pdf", pages: 2 }],
+    [
+        "wrapped.pdf",
+        "",
+        Buffer.concat([Buffer.alloc(5000, " "), PDF, Buffer.alloc(5000)]),
+        { pages: 2 },
+    ],
+    ["Nómina 工资.pdf", "", PNG, { mime: "image/png", name: "Nómina 工资.png", pages: 1 }],
+    ["W-2%20form.jpg", "", JPEG, { name: "W-2 form.jpg" }],
+    [
+        "100%.jpg",
+        "",
+        Buffer.concat([JPEG, Buffer.from("a motion photo's video")]),
+        { name: "100%.jpg" },
+    ],
+])("%s declared as %j is read from its bytes", async (name, type, bytes, expected) => {
+    expect(await loose(fileOf(bytes, name, type))).toMatchObject(expected);
+});
+
+test("a PDF of exactly 15 MB is kept byte for byte, encrypted", async () => {
+    const full = await fullPdf();
+    const document = await loose(fileOf(full, "Divorce decree.pdf"));
+    expect((await stored(document)).equals(full)).toBe(true);
+
+    const { db } = server.services;
+    const row = await db
+        .selectFrom("documents")
+        .selectAll()
+        .where("id", "=", document.id)
+        .executeTakeFirstOrThrow();
+    expect((await store.get(row.storageKey)).includes("%PDF-1")).toBe(false);
+    expect(JSON.stringify(row)).not.toContain("Divorce");
+});
+
+function declaringSize(width: number, height: number) {
+    const jpeg = Buffer.from(JPEG);
+    const frame = jpeg.indexOf(Buffer.from([0xff, 0xc0, 0x00, 0x11]));
+    jpeg.writeUInt16BE(height, frame + 5);
+    jpeg.writeUInt16BE(width, frame + 7);
+    return jpeg;
+}
+
+test.each([
+    ["an empty file", Buffer.alloc(0), 400, "file_empty"],
+    ["one byte too many", Buffer.alloc(MAX_FILE_BYTES + 1), 413, "file_too_large"],
+    ["text", Buffer.from("<svg onload=alert(1)>"), 415, "file_wrong_kind"],
+    ["half a PDF", PDF.subarray(0, PDF.length / 2), 400, "file_damaged"],
+    ["a PDF's two ends only", Buffer.from("%PDF-1.7\n%%EOF"), 400, "file_damaged"],
+    ["half a JPEG", JPEG.subarray(0, JPEG.length / 2), 400, "file_damaged"],
+    ["half a PNG", PNG.subarray(0, PNG.length / 2), 400, "file_damaged"],
+    ["most of a HEIC", HEIC.subarray(0, HEIC.length * 0.6), 400, "file_damaged"],
+    ["900 megapixels", declaringSize(30_000, 30_000), 400, "file_too_many_pixels"],
+    ["21 pages", await bytesOf(await pdfOf(21)), 409, "too_many_pages"],
+    ["201 pages", await bytesOf(await pdfOf(201)), 400, "file_too_many_pages"],
+])("%s is refused, and nothing of it is kept", async (_, bytes, status, code) => {
+    const before = await storedKeys();
+    const reply = await attempt(fileOf(bytes, "a.pdf", "application/pdf"));
+    expect([reply.statusCode, reply.json().code]).toEqual([status, code]);
+    expect(await storedKeys()).toEqual(before);
+});
+
+test("a PDF with a password gets one refusal however it is sent; one locked against editing is taken", async () => {
+    const file = await lockedPdf("secret");
+    const ways = [
+        target,
+        { loanId: loan.id, attachment: "true" },
+        { loanId: loan.id, notice: "other" as const },
+    ];
+    for (const way of ways) {
+        const reply = await officer.attempt("POST /documents", { form: { ...way, file } });
+        expect(reply.json()).toEqual({
+            code: "file_locked",
+            message: expect.stringContaining("print it to a new PDF"),
+        });
+    }
+    const { id } = await upload(await lockedPdf());
+    const picture = await officer.call("GET /documents/:id/pages/:page", {
+        params: { id, page: "1" },
+    });
+    expect(await redCorner(picture)).toBe("top left");
+    for (const page of ["0", "2", "x"]) {
+        expect(
+            (await officer.attempt("GET /documents/:id/pages/:page", { params: { id, page } }))
+                .statusCode,
+        ).toBe(404);
+    }
+});
+
+test("a preview shows what was typed into a PDF form", async () => {
+    async function inkOf(answer: string) {
+        const pdf = await PDFDocument.create();
+        const field = pdf.getForm().createTextField("amount");
+        field.setText(answer);
+        field.addToPage(pdf.addPage([200, 100]), {
+            x: 0,
+            y: 0,
+            width: 200,
+            height: 100,
+            borderWidth: 0,
+        });
+        const { id } = await loose(fileOf(await pdf.save(), "form.pdf"));
+        const picture = await officer.call("GET /documents/:id/pages/:page", {
+            params: { id, page: "1" },
+        });
+        return 255 - (await sharp(picture).stats()).channels[0].mean;
+    }
+    expect(await inkOf("$9,000")).toBeGreaterThan((await inkOf("")) + 5);
+});
