@@ -20,7 +20,12 @@ interface PhotoOptions {
 }
 
 /** A JPEG of an invented bank statement in 8-point print, askew on a desk. A fake camera takes it as `.mjpeg`. */
-export async function photoOfPage({ width = 1200, blur = 0, light = 1, noise = 0 }: PhotoOptions = {}) {
+export async function photoOfPage({
+    width = 1200,
+    blur = 0,
+    light = 1,
+    noise = 0,
+}: PhotoOptions = {}) {
     const height = (width * 4) / 3;
     const [[x0, y0], [x1, y1], , [x3, y3]] = PAGE_CORNERS.map(([x, y]) => [x * width, y * height]);
     // The page is drawn in points: a letter is 612 by 792.
@@ -47,5 +52,7 @@ export async function photoOfPage({ width = 1200, blur = 0, light = 1, noise = 0
         seed = (Math.imul(seed, 1_664_525) + 1_013_904_223) | 0;
         values[at] = drawn[at] * light + (noise * seed) / 2 ** 31;
     }
-    return sharp(values, { raw: { width, height, channels: 3 } }).jpeg({ quality: 92 }).toBuffer();
+    return sharp(values, { raw: { width, height, channels: 3 } })
+        .jpeg({ quality: 92 })
+        .toBuffer();
 }

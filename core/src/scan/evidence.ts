@@ -1,4 +1,4 @@
-import { area, clamp, distance, type Point, type Quad, type Size } from "./geometry";
+import { area, clamp, type Point, type Quad, type Size } from "./geometry";
 import type { Outline } from "./outlines";
 import { project, projectionOnto } from "./perspective";
 import { pixelAt, type Planes } from "./planes";
@@ -27,11 +27,12 @@ export interface Evidence {
     /** A ruled line along the sides, and white beyond them: a table on the page, not the page. */
     inkOnSides: number;
     whiteOutside: number;
+    printOnWhiteOutside: number;
+    darkerInside: number;
     size: number;
     offCentre: number;
     /** How far it is from any rectangle seen through a phone's lens. */
     skew: number;
-    taper: number;
     borderSides: number;
     /** It runs out of the photo at both ends, as a long receipt does. */
     runsThrough: number;
@@ -69,6 +70,8 @@ export function evidenceIn(planes: Planes): (outline: Outline) => Evidence {
         const seenSides = sides.filter((side) => !side.isBorder);
         const seenRims = rims.filter((_, i) => !sides[i].isBorder);
         const middle = project(projectionOnto(corners), 0.5, 0.5);
+        const whiteOutside = sum(seenRims, (rim) => Math.max(0, rim.lightOut / white) ** 4) / 4;
+        const printEnclosed = sum(spots, (spot) => (encloses(corners, spot) ? 1 : 0)) / PRINT_SPOTS;
         return {
             backing: sum(seenSides, (side) => side.backing) / 4,
             worstBacking: least(seenSides, (side) => side.backing),
@@ -82,15 +85,17 @@ export function evidenceIn(planes: Planes): (outline: Outline) => Evidence {
             paperOutside: sum(seenRims, (rim) => rim.paperOut) / 4,
             paperOutsideWorst: -least(seenRims, (rim) => -rim.paperOut),
             whiteness: (colour.light - Math.hypot(colour.red, colour.yellow) / 2) / white,
-            printEnclosed: sum(spots, (spot) => (encloses(corners, spot) ? 1 : 0)) / PRINT_SPOTS,
+            printEnclosed,
             printDensity: Math.sqrt(sum(within, (at) => printAt(at, planes)) / within.length),
             printAtRim: sum(rims, (rim) => rim.print) / 4,
             inkOnSides: sum(seenRims, (rim) => rim.ruled) / 4,
-            whiteOutside: sum(seenRims, (rim) => Math.max(0, rim.lightOut / white) ** 4) / 4,
+            whiteOutside,
+            printOnWhiteOutside:
+                whiteOutside * Math.sqrt(spots.length / PRINT_SPOTS - printEnclosed),
+            darkerInside: sum(seenRims, (rim) => Math.max(0, -rim.brighter)) / 4,
             size: Math.log(area(corners) / (width * height)) / 3,
             offCentre: Math.hypot(middle[0] / width - 0.5, middle[1] / height - 0.5),
             skew: skewOf(corners, planes),
-            taper: taperOf(corners),
             borderSides: 1 - seenSides.length / 4,
             runsThrough: seenSides.length === 2 && sides[0].isBorder === sides[2].isBorder ? 1 : 0,
             wholePhoto: seenSides.length === 0 ? 1 : 0,
@@ -243,11 +248,4 @@ function skewOf(corners: Quad, { width, height }: Size): number {
             Math.hypot(acrossX, acrossY, g * focus) * Math.hypot(downX, downY, h * focus);
         return Math.abs(product) / lengths;
     });
-}
-
-function taperOf([a, b, c, d]: Quad): number {
-    return (
-        Math.log(distance(a, b) / distance(c, d)) ** 2 +
-        Math.log(distance(b, c) / distance(d, a)) ** 2
-    );
 }

@@ -113,3 +113,8 @@ export async function removePages(gone: ScannedPage[]): Promise<void> {
     await scans.update((pages) => pages.filter((page) => !gone.some(({ id }) => id === page.id)));
     for (const { id } of gone) await dropPictures(userId, id);
 }
+
+/** Across all loans, for the warning before signing out. */
+export function useScannedPageCount(): number {
+    return scans.useStore((state) => state.value.length);
+}

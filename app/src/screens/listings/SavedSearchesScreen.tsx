@@ -23,10 +23,13 @@ import { SearchForm } from "./SearchForm";
 
 function SavedSearchCard({ search }: { search: SavedSearch }): ReactElement {
     const params = { id: search.id };
-    const change = useAction(async (alerts: boolean) => {
-        await request("PATCH /saved-searches/:id", { params, body: { alerts } });
-        await refresh("GET /saved-searches");
-    }, { onError: toastError });
+    const change = useAction(
+        async (alerts: boolean) => {
+            await request("PATCH /saved-searches/:id", { params, body: { alerts } });
+            await refresh("GET /saved-searches");
+        },
+        { onError: toastError },
+    );
     const remove = useApiMutation("DELETE /saved-searches/:id", { onError: toastError });
 
     async function askToRemove(): Promise<void> {

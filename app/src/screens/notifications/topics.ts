@@ -37,7 +37,7 @@ export function destinationOf(
     role: Role,
 ): Destination {
     if (type === "news") return ["NewsPost", { postId: refId }];
-    if (type === "listing") return ["SavedSearches"];
+    if (type === "listing") return ["Listings", { searchId: refId }];
     if (type === "partner" && role === "agent" && title.startsWith("A client")) return ["Clients"];
     if (!loanId) return type === "partner" ? PARTNER_SCREENS[role] : [TABS_OF[role][0]];
     if (type === "message") return ["Thread", { loanId }];

@@ -1,14 +1,17 @@
 import CameraOff from "lucide-react-native/icons/camera-off";
-import FileUp from "lucide-react-native/icons/file-up";
+import Paperclip from "lucide-react-native/icons/paperclip";
 import Settings from "lucide-react-native/icons/settings";
 import { type ReactElement, useState } from "react";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/States";
+import { toastError } from "@/components/toast";
 import { queueUpload, type RefusedFile } from "@/data/documents/uploads";
+import { useAction } from "@/data/mutations";
 import type { ScanTarget } from "@/data/scan/scannedPages";
 import { openCameraSettings } from "@/device/cameraPlatform";
 import { pickFiles } from "@/device/filePicker";
+import { RefusedFiles } from "../upload/UploadBar";
 
 interface NoCameraProps {
     target: ScanTarget;
@@ -21,23 +24,19 @@ interface NoCameraProps {
 export function NoCamera({ target, denied, onRetry, onQueued }: NoCameraProps): ReactElement {
     const [steps, setSteps] = useState<string | null>(null);
     const [refused, setRefused] = useState<RefusedFile[]>([]);
-    const [queueing, setQueueing] = useState(false);
-
-    async function choose(): Promise<void> {
-        const files = await pickFiles();
-        if (files.length === 0) return;
-        setQueueing(true);
-        const problems = await queueUpload(target, files);
-        setQueueing(false);
-        setRefused(problems);
-        if (problems.length === 0) onQueued();
-    }
+    const choose = useAction(
+        async () => {
+            const files = await pickFiles();
+            const problems = await queueUpload(target, files);
+            setRefused(problems);
+            if (files.length > 0 && problems.length === 0) onQueued();
+        },
+        { onError: toastError },
+    );
 
     return (
         <>
-            {refused.map(({ name, message }, index) => (
-                <Banner key={index} tone="bad" title={name} message={message} />
-            ))}
+            <RefusedFiles files={refused} />
             <EmptyState
                 icon={CameraOff}
                 tone="warn"
@@ -45,7 +44,12 @@ export function NoCamera({ target, denied, onRetry, onQueued }: NoCameraProps): 
                 message={`${denied ? "Allow it in Settings to scan" : "Close any other app that uses it"}, or choose a PDF or photo that you already have.`}
             />
             {steps && <Banner message={steps} />}
-            <Button label="Choose file" icon={FileUp} busy={queueing} onPress={choose} />
+            <Button
+                label="Choose file"
+                icon={Paperclip}
+                busy={choose.pending}
+                onPress={() => choose.run()}
+            />
             <Button
                 kind="tinted"
                 label="Open Settings"

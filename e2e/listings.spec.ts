@@ -1,0 +1,92 @@
+import { writeFileSync } from "node:fs";
+import type { Page } from "@playwright/test";
+import { checkScreen, expect, goOffline, restartApp, test } from "./support/fixtures";
+import type { TestServer } from "./support/server";
+
+const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
+const home = (page: Page, name: string) => page.getByRole("group", { name, exact: true });
+
+function importRows(server: TestServer, ...rows: string[]) {
+    const file = test.info().outputPath("homes.csv");
+    writeFileSync(file, ["address,city,state,price,beds,baths,type", ...rows, ""].join("\n"));
+    return server.cli("listings", "import", file);
+}
+
+test("the demo's homes have pictures from our own server", async ({ demo, open }) => {
+    const page = await open(await demo("borrower"), "listings");
+    const picture = page.locator("img[src*=listing-drawings]").first();
+    await expect
+        .poll(() => picture.evaluate((image: HTMLImageElement) => image.naturalWidth))
+        .toBe(1080);
+    await checkScreen(page, "listings");
+    await button(page, "Saved searches").click();
+    await expect(page.getByText("Up to $400,000 · 3+ beds")).toBeVisible();
+    await checkScreen(page, "saved-searches");
+});
+
+test("filters narrow the list, and the last results stay with their time when the call fails", async ({
+    people,
+    open,
+    server,
+}) => {
+    await importRows(
+        server,
+        "1 Ash Ln,Yarrow,OH,250000,2,1,condo",
+        "2 Fir Ln,Yarrow,OH,390000,4,2.5,house",
+        "3 Yew Ln,Yarrow,OH,610000,5,3,house",
+    );
+    let page = await open(await people.borrower(), "listings");
+    await page.getByRole("searchbox").fill("yarrow, oh");
+    await expect(button(page, "Save search")).toBeVisible();
+    await button(page, "Filters").click();
+    await page.getByLabel("Lowest price", { exact: true }).fill("500k");
+    await page.getByLabel("Highest price", { exact: true }).fill("$400,000");
+    await page.getByRole("radio", { name: "3+" }).click();
+    await button(page, "Show homes").click();
+    await expect(page.getByText("Enter at least the lowest price")).toBeVisible();
+    await checkScreen(page, "listings-filters");
+    await page.getByLabel("Lowest price", { exact: true }).fill("");
+    await button(page, "Show homes").click();
+    await expect(home(page, "3 Yew Ln")).toBeHidden();
+    await expect(home(page, "1 Ash Ln")).toBeHidden();
+    await expect(home(page, "2 Fir Ln")).toContainText(/No photo.*\$390,000.*4 beds · 2.5 baths/);
+
+    await goOffline(page);
+    await page.getByRole("searchbox").fill("Elsewhere");
+    const notice = /yarrow, oh · Up to \$400,000 · 3\+ beds. Found: Today, \d+:\d\d/;
+    await expect(page.getByText(notice)).toBeVisible();
+    await checkScreen(page, "listings-offline");
+    page = await restartApp(page, "listings");
+    await expect(page.getByText(notice)).toBeVisible();
+    await expect(home(page, "2 Fir Ln")).toBeVisible();
+});
+
+test("a saved search alerts once for an import, and leads to its homes", async ({
+    people,
+    open,
+    server,
+}) => {
+    const borrower = await people.borrower();
+    const page = await open(borrower, "saved-searches");
+    await button(page, "New search").click();
+    await page.getByLabel("Location", { exact: true }).fill("Zephyr");
+    await button(page, "Save search").click();
+    await expect(page.getByRole("dialog")).toBeHidden();
+    await importRows(
+        server,
+        "4 Bay Rd,Zephyr,OH,300000,3,2,house",
+        "5 Bay Rd,Zephyr,OH,310000,3,2,house",
+    );
+    await page.getByText("2 new homes for your saved search").click();
+    await expect(page.getByRole("searchbox")).toHaveValue("Zephyr");
+    await expect(home(page, "5 Bay Rd")).toBeVisible();
+
+    await button(page, "Saved").click();
+    await page.getByRole("switch").click();
+    await expect
+        .poll(async () => (await borrower.call("GET /saved-searches")).items)
+        .toMatchObject([{ alerts: false }]);
+    await button(page, "Delete").click();
+    await button(page, "Delete search").click();
+    await expect(page.getByText("No saved searches")).toBeVisible();
+});
