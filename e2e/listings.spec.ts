@@ -1,9 +1,9 @@
 import { writeFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
+import { button } from "./support/controls";
 import { checkScreen, expect, goOffline, restartApp, test } from "./support/fixtures";
 import type { TestServer } from "./support/server";
 
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 const home = (page: Page, name: string) => page.getByRole("group", { name, exact: true });
 
 function importRows(server: TestServer, ...rows: string[]) {

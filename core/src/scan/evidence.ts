@@ -27,7 +27,6 @@ export interface Evidence {
     /** A ruled line along the sides, and white beyond them: a table on the page, not the page. */
     inkOnSides: number;
     whiteOutside: number;
-    printOnWhiteOutside: number;
     darkerInside: number;
     size: number;
     offCentre: number;
@@ -70,8 +69,6 @@ export function evidenceIn(planes: Planes): (outline: Outline) => Evidence {
         const seenSides = sides.filter((side) => !side.isBorder);
         const seenRims = rims.filter((_, i) => !sides[i].isBorder);
         const middle = project(projectionOnto(corners), 0.5, 0.5);
-        const whiteOutside = sum(seenRims, (rim) => Math.max(0, rim.lightOut / white) ** 4) / 4;
-        const printEnclosed = sum(spots, (spot) => (encloses(corners, spot) ? 1 : 0)) / PRINT_SPOTS;
         return {
             backing: sum(seenSides, (side) => side.backing) / 4,
             worstBacking: least(seenSides, (side) => side.backing),
@@ -85,13 +82,11 @@ export function evidenceIn(planes: Planes): (outline: Outline) => Evidence {
             paperOutside: sum(seenRims, (rim) => rim.paperOut) / 4,
             paperOutsideWorst: -least(seenRims, (rim) => -rim.paperOut),
             whiteness: (colour.light - Math.hypot(colour.red, colour.yellow) / 2) / white,
-            printEnclosed,
+            printEnclosed: sum(spots, (spot) => (encloses(corners, spot) ? 1 : 0)) / PRINT_SPOTS,
             printDensity: Math.sqrt(sum(within, (at) => printAt(at, planes)) / within.length),
             printAtRim: sum(rims, (rim) => rim.print) / 4,
             inkOnSides: sum(seenRims, (rim) => rim.ruled) / 4,
-            whiteOutside,
-            printOnWhiteOutside:
-                whiteOutside * Math.sqrt(spots.length / PRINT_SPOTS - printEnclosed),
+            whiteOutside: sum(seenRims, (rim) => Math.max(0, rim.lightOut / white) ** 4) / 4,
             darkerInside: sum(seenRims, (rim) => Math.max(0, -rim.brighter)) / 4,
             size: Math.log(area(corners) / (width * height)) / 3,
             offCentre: Math.hypot(middle[0] / width - 0.5, middle[1] / height - 0.5),

@@ -25,7 +25,6 @@ export const WEIGHTS: Evidence = {
     wholePhoto: 6.1,
     inkOnSides: -2.3,
     whiteOutside: 2.0,
-    printOnWhiteOutside: -0.1,
     darkerInside: -0.7,
     printAllOver: 2.6,
 };

@@ -29,6 +29,8 @@ export function useCriteria(): Criteria {
 }
 
 export function searchFor(criteria: Criteria): void {
+    // Nothing of worth is lost with the last search, and searching must go on.
+    if (searches.useStore.getState().status === "unreadable") void searches.reset();
     void searches.update((value) => ({ ...value, wanted: narrowing(criteria) }));
 }
 
@@ -40,9 +42,10 @@ export interface Listings {
 
 export function useListings(): Listings {
     const { wanted, answered } = searches.useStore(({ value }) => value);
-    const query = usePagedQuery("GET /listings", { query: wanted, keepPrevious: true });
+    const enabled = searches.useStore(({ status }) => status !== "loading");
+    const query = usePagedQuery("GET /listings", { query: wanted, keepPrevious: true, enabled });
     const last = usePagedQuery("GET /listings", { query: answered, enabled: false });
-    const isAnswered = query.isSuccess && !query.isPlaceholderData;
+    const isAnswered = enabled && query.isSuccess && !query.isPlaceholderData;
     useEffect(() => {
         if (isAnswered) void searches.update((value) => ({ ...value, answered: wanted }));
     }, [isAnswered, wanted]);

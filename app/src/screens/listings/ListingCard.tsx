@@ -15,10 +15,11 @@ import { themedStyles } from "@/styles/themedStyles";
 import { RADIUS, SPACE } from "@/theme/tokens";
 
 function Photo({ url }: { url: string }): ReactElement {
+    const styles = useStyles();
     const [failed, setFailed] = useState(false);
     const uri = url.startsWith("/") ? serverAddress() + url : url;
     return (
-        <View aria-hidden style={useStyles().photo}>
+        <View aria-hidden style={[styles.frame, url ? styles.photo : styles.noPhoto]}>
             <Glyph icon={House} size={40} tone="neutral" />
             {(!url || failed) && <Txt variant="detail">No photo</Txt>}
             {url !== "" && !failed && (
@@ -68,8 +69,9 @@ export const ListingCard = memo(function ListingCard({
 
 const useStyles = themedStyles(({ tones }) => ({
     card: { padding: 0, gap: 0 },
-    photo: {
-        aspectRatio: 1.8,
+    photo: { aspectRatio: 1.8 },
+    noPhoto: { padding: SPACE.lg },
+    frame: {
         alignItems: "center",
         justifyContent: "center",
         gap: SPACE.xs,

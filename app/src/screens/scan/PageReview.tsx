@@ -105,7 +105,7 @@ export function PageReview({
                             ? "Drag a corner if the outline misses the page."
                             : "No edges found. Send the whole photo, or drag the corners."}
                     </Txt>
-                    <Row wrap gap="xs">
+                    <Row wrap style={styles.tools}>
                         <ToolButton
                             icon={Camera}
                             label="Retake"
@@ -160,5 +160,6 @@ export function PageReview({
 
 const styles = StyleSheet.create({
     content: { gap: SPACE.sm, paddingTop: 0, paddingBottom: SPACE.md },
+    tools: { gap: 0 },
     locked: { pointerEvents: "none" },
 });
