@@ -20,6 +20,9 @@ test("Pipeline opens on what needs the officer, and filters and searches", async
     await button(page, /Hannah/).click();
     await expect(page.getByText("Loan-to-value")).toBeVisible();
     await checkScreen(page, "loan-detail");
+    await page.setViewportSize({ width: 390, height: 2100 });
+    await page.waitForTimeout(500);
+    await page.screenshot({ path: "/tmp/loanwork/s/tall.png" }); // TMP
 });
 
 test("the officer edits milestones, exports, and takes a loan to closed", async ({
@@ -51,6 +54,7 @@ test("the officer edits milestones, exports, and takes a loan to closed", async 
     expect(readFileSync(await (await download).path(), "utf8")).toContain("<LastName>Okafor<");
 
     await clearConditions(officer, loan.id);
+    await page.reload();
     await expect(page.getByText("All conditions are cleared")).toBeVisible();
     for (const action of ["Mark clear to close", "Close loan"]) {
         await button(page, action).click();

@@ -10,7 +10,12 @@ const loanHome = z.object({
     milestones: z.array(milestoneSchema),
     officerName: z.string(),
     condition: z
-        .object({ id, title: z.string(), rejected: z.boolean(), dueDate: day.nullable() })
+        .object({
+            id,
+            title: z.string(),
+            rejectReason: z.string().nullable(),
+            dueDate: day.nullable(),
+        })
         .nullable()
         .describe("The most pressing of those that wait for the borrower"),
     disclosure: z

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { NEEDS, PIPELINE_VIEWS } from "../loan/needs";
+import { MOST_COUNTED, NEEDS, PIPELINE_VIEWS } from "../loan/needs";
 import { contactSchema } from "./accounts";
 import type { RouteTable } from "./contract";
 import { day, instant, optionalText, pageOf, pageQuery } from "./fields";
@@ -43,7 +43,7 @@ export const pipelineRoutes = {
         response: pageOf(pipelineLoan),
     },
     "GET /pipeline/counts": {
-        summary: "How many loans each view holds",
+        summary: `How many loans each view holds. ${MOST_COUNTED + 1} means that many or more.`,
         access: ["officer"],
         response: z.record(view, z.number()),
     },

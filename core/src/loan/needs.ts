@@ -19,6 +19,9 @@ export const PIPELINE_VIEWS = [
 ] as const;
 export type PipelineView = (typeof PIPELINE_VIEWS)[number];
 
+/** Counting stops one past this, so that it costs the same however many loans there are. */
+export const MOST_COUNTED = 999;
+
 export interface Tallies {
     status: LoanStatus;
     openConditions: number;

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { nextStepOf, type Standing } from "./nextStep";
 
-const condition = { title: "Pay stub", rejected: false, dueDate: "2027-02-01" };
+const condition = { title: "Pay stub", rejectReason: null, dueDate: "2027-02-01" };
 const disclosure = { name: "Closing Disclosure" };
 
 function step(loan: Partial<Standing["loan"]>, rest: Partial<Standing> = {}) {
@@ -35,3 +35,11 @@ test("a document is no demand until the Loan Estimate is out", () => {
         "Due Feb 1, 2027. 2 more after this.",
     );
 });
+
+test.each(["Pages are missing", "Pages are missing."])(
+    "a rejection gives its reason: %s",
+    (rejectReason) => {
+        const rejected = { ...condition, rejectReason, dueDate: null };
+        expect(step({}, { condition: rejected }).detail).toBe("Not accepted: Pages are missing.");
+    },
+);

@@ -7,7 +7,7 @@ import { isFinal, type LoanStatus } from "./status";
 export interface Standing {
     loan: Tallies & { estimateSentAt: string | null };
     /** The most pressing of those that wait for the borrower, in words that the reader may see. */
-    condition: { title: string; rejected: boolean; dueDate: Day | null } | null;
+    condition: { title: string; rejectReason: string | null; dueDate: Day | null } | null;
     /** A document from the lender whose receipt the borrower has not acknowledged. */
     disclosure: { name: string } | null;
     withdrawalAsked: boolean;
@@ -39,7 +39,9 @@ function uploadStep(
     const waiting = loan.openConditions;
     const asked = isVoluntary(loan) ? "Optional for now, and sending it early saves time." : "";
     const notes = [
-        condition.rejected ? "The last upload was not accepted." : asked,
+        condition.rejectReason
+            ? `Not accepted: ${condition.rejectReason.replace(/[^.!?]$/u, "$&.")}`
+            : asked,
         condition.dueDate && `Due ${formatDay(condition.dueDate)}.`,
         waiting > 1 && `${waiting - 1} more after this.`,
     ];

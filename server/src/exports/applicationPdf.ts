@@ -1,9 +1,9 @@
-import { formatRate } from "@mortgage/core/finance/format";
 import { formatDollars } from "@mortgage/core/finance/money";
 import { CONSENT_NAMES } from "@mortgage/core/loan/application/consents";
 import { describeApplication, type Row } from "@mortgage/core/loan/application/describe";
 import { STEP_NAMES } from "@mortgage/core/loan/application/steps";
 import { summarize } from "@mortgage/core/loan/application/summary";
+import { formatPercent } from "@mortgage/core/text/amounts";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
 import { letterhead } from "../pdf/letterhead";
 import { INK, type Page } from "../pdf/page";
@@ -22,10 +22,10 @@ function summaryRows({ application, rateSheet }: Deal): Row[] {
         Assets: formatDollars(sums.assets),
         "Estimated payment":
             estimate &&
-            `${formatDollars(estimate.total)}, at ${source} ${formatRate(estimate.rate)}`,
-        "Loan-to-value": ltv && formatRate(ltv),
-        "Housing ratio": housingRatio && formatRate(housingRatio),
-        "Total debt ratio": debtRatio && formatRate(debtRatio),
+            `${formatDollars(estimate.total)}, at ${source} ${formatPercent(estimate.rate)}`,
+        "Loan-to-value": ltv && formatPercent(ltv),
+        "Housing ratio": housingRatio && formatPercent(housingRatio),
+        "Total debt ratio": debtRatio && formatPercent(debtRatio),
     };
     return Object.entries(rows).flatMap(([label, value]) => (value ? [{ label, value }] : []));
 }

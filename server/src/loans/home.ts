@@ -21,7 +21,7 @@ async function homeOf(ctx: Ctx, loan: LoanRow): Promise<LoanHome> {
         loan: presentLoan(loan),
         milestones,
         officerName: officer.name,
-        condition: condition && { ...condition, rejected: condition.status === "rejected" },
+        condition,
         disclosure,
         validLetters: letters,
         withdrawalAsked: hasRight(ctx.user, loan, "finances") && loan.withdrawalAskedAt !== null,

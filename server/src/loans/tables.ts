@@ -104,7 +104,11 @@ export async function createLoanTables({ schema }: Db): Promise<void> {
         .addColumn("sealed", "text", (c) => c.notNull())
         .addColumn("at", "text", (c) => c.notNull())
         .execute();
-    await schema.createIndex("historyByLoan").on("history").columns(["loanId", "id"]).execute();
+    await schema
+        .createIndex("historyByLoan")
+        .on("history")
+        .columns(["loanId", "at", "id"])
+        .execute();
     await schema
         .createTable("denials")
         .addColumn("loanId", "text", (c) =>

@@ -1,4 +1,6 @@
 import type { Loan } from "@mortgage/core/api/loans";
+import { unclearedConditions } from "@mortgage/core/loan/needs";
+import { isFinal } from "@mortgage/core/loan/status";
 import FileBadge from "lucide-react-native/icons/file-badge";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import type { ReactElement } from "react";
@@ -8,6 +10,7 @@ import { navigate } from "@/navigation/navigate";
 import type { Tone } from "@/theme/tokens";
 
 function conditionsOf(loan: Loan): [value: string, tone: Tone] {
+    if (isFinal(loan.status) && unclearedConditions(loan) > 0) return ["Not needed", "neutral"];
     if (loan.openConditions > 0) return [`${loan.openConditions} open`, "warn"];
     if (loan.submittedConditions > 0) return [`${loan.submittedConditions} in review`, "accent"];
     return [loan.clearedConditions > 0 ? "All cleared" : "None", "good"];

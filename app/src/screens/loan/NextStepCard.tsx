@@ -23,7 +23,7 @@ interface NextStepCardProps {
 }
 
 function lookOf({ loan, condition }: LoanHome, { holder, action }: NextStep): [Icon, Tone] {
-    if (action === "upload") return [Upload, condition?.rejected ? "bad" : "accent"];
+    if (action === "upload") return [Upload, condition?.rejectReason ? "bad" : "accent"];
     if (action === "acknowledge") return [FileText, "accent"];
     if (holder) return [Hourglass, "neutral"];
     return loan.status === "closed" ? [KeyRound, "good"] : [Archive, "neutral"];
@@ -35,7 +35,7 @@ function buttonOf(
 ): [string, Destination] | null {
     const loanId = home.loan.id;
     if (action === "upload") {
-        const label = home.condition?.rejected ? "Upload again" : "Upload now";
+        const label = home.condition?.rejectReason ? "Upload again" : "Upload now";
         return [label, ["Upload", { loanId, conditionId: home.condition?.id }]];
     }
     if (action === "acknowledge")

@@ -12,6 +12,7 @@ import { useApiMutation } from "@/data/mutations";
 import { useApiQuery } from "@/data/queries";
 import { replaceScreen } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
+import { SPACE } from "@/theme/tokens";
 import { StackScreen, useLeaveGuard } from "../shell/StackScreen";
 import { LenderPrompt, useLenderUnset } from "./LenderPrompt";
 
@@ -73,7 +74,7 @@ export default function DenyScreen({ loanId }: ScreenProps<"DenyLoan">): ReactEl
                 Give up to {MAX_DENIAL_REASONS} principal reasons. They go into the borrower’s
                 written notice. The agent never sees them.
             </Txt>
-            <Card style={{ gap: 0 }}>
+            <Card style={{ gap: SPACE.sm }}>
                 {COMMON_DENIAL_REASONS.map((reason, index) => (
                     <CheckField key={reason} form={form} name={`ticked.${index}`} label={reason} />
                 ))}

@@ -15,7 +15,7 @@ import type { ScreenProps } from "@/navigation/params";
 import { TabScreen } from "../shell/TabScreen";
 import { LenderPrompt, useLenderUnset } from "./LenderPrompt";
 import { PipelineCard } from "./PipelineCard";
-import { viewName } from "./wording";
+import { viewLabel } from "./wording";
 
 const TYPING_PAUSE_MS = 200;
 
@@ -77,9 +77,7 @@ export default function PipelineScreen(props: ScreenProps<"Pipeline">): ReactEle
     );
     const options = PIPELINE_VIEWS.map((value) => ({
         value,
-        label: counts
-            ? `${viewName(value)} ${counts[value].toLocaleString("en-US")}`
-            : viewName(value),
+        label: viewLabel(value, counts?.[value]),
     }));
     return (
         <TabScreen
@@ -88,11 +86,7 @@ export default function PipelineScreen(props: ScreenProps<"Pipeline">): ReactEle
             scroll={false}
             pinned={
                 <Stack>
-                    <SearchField
-                        label="Search all loans by borrower"
-                        value={typed}
-                        onChange={setTyped}
-                    />
+                    <SearchField label="Search by borrower" value={typed} onChange={setTyped} />
                     {!search && (
                         <Chips scroll label="Show" options={options} value={view} onChange={show} />
                     )}

@@ -1,6 +1,6 @@
 import type { LoanOverview } from "@mortgage/core/api/pipeline";
-import { formatRate } from "@mortgage/core/finance/format";
 import { programRatios } from "@mortgage/core/finance/programs";
+import { formatPercent } from "@mortgage/core/text/amounts";
 import type { ReactElement } from "react";
 import { Card } from "@/components/Card";
 import { ProgressBar } from "@/components/ProgressBar";
@@ -22,7 +22,7 @@ function Ratio({ label, percent, guide }: RatioProps): ReactElement {
         <Stack gap="xs">
             <ValueRow
                 label={guide ? `${label} (${over ? "over" : "guide"} ${guide}%)` : label}
-                value={formatRate(percent, 2)}
+                value={formatPercent(percent, 2)}
                 tone={over ? "bad" : undefined}
             />
             <ProgressBar

@@ -1,6 +1,6 @@
 import type { PipelineLoan } from "@mortgage/core/api/pipeline";
 import { countOf } from "@mortgage/core/finance/format";
-import type { Need, PipelineView } from "@mortgage/core/loan/needs";
+import { MOST_COUNTED, type Need, type PipelineView } from "@mortgage/core/loan/needs";
 import { STATUS_NAMES } from "@mortgage/core/loan/status";
 import { type Day, daysBetween } from "@mortgage/core/time/days";
 import type { Tone } from "@/theme/tokens";
@@ -12,8 +12,10 @@ export interface Note {
     tone: Tone;
 }
 
-export function viewName(view: PipelineView): string {
-    return view === "needs_me" ? "Needs me" : view === "all" ? "All" : STATUS_NAMES[view];
+export function viewLabel(view: PipelineView, count?: number): string {
+    const name = view === "needs_me" ? "Needs me" : view === "all" ? "All" : STATUS_NAMES[view];
+    if (count === undefined) return name;
+    return `${name} ${count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}`;
 }
 
 /** `due today`, `due in 3 days` or `2 days late`. */

@@ -13,6 +13,8 @@ export interface SampleOptions {
     shareWithAgent?: boolean;
     /** For a purchase: no address yet. */
     stillLooking?: boolean;
+    /** For a purchase: the home to buy. */
+    address?: Application["property"]["address"];
 }
 
 const HOME = { street: "418 Alder Court", city: "Round Rock", state: "TX", zip: "78664" };
@@ -205,8 +207,8 @@ export function sampleApplication(
 ): Application {
     const { name = "Dana Whitfield", email = "dana@example.com", shareWithAgent } = options;
     const parts = SAMPLES[kind](name, email);
-    const { price, downPayment, program } = options;
-    const terms = Object.entries({ price, downPayment, program }).filter(
+    const { price, downPayment, program, address } = options;
+    const terms = Object.entries({ price, downPayment, program, address }).filter(
         ([, v]) => v !== undefined,
     );
     const application = applicationSchema.parse({
