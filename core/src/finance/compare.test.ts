@@ -27,7 +27,7 @@ describe("a comparison", () => {
     it("warns when the leader is an ARM", () => {
         const { tradeOff } = compare(thirty, { ...thirty, program: "arm5_6", rate: 6 });
         expect(tradeOff[1]).toMatch(
-            /^After 5 years the ARM's rate can change.* reach \$2,\d{3}\.$/,
+            /^After 5 years the ARM's rate can change.* rise by \$9\d\d a month\.$/,
         );
     });
 

@@ -3,7 +3,6 @@ import type { ComparedLoan, CompareResult } from "./compare";
 import { countOf, formatMonths, formatToTheCent } from "./format";
 import { PAYMENT_PARTS } from "./housing";
 import type { CompareInputs } from "./inputs";
-import { worstPayment } from "./tradeOff";
 
 export interface Cell {
     text: string;
@@ -28,33 +27,32 @@ interface RowRule extends Omit<Row, "cells"> {
     value: (loan: ComparedLoan) => number;
     format?: (value: number) => string;
     best?: "lowest" | "highest";
+    /** A difference below this is a tie. */
+    tiesWithin?: number;
     /** Left out when it would be zero for every loan. */
     optional?: boolean;
 }
 
 /** Marks the best figure among loans that keep their program's rules, unless they all tie. */
-function bestOf(loans: ComparedLoan[], { value, best }: RowRule): boolean[] {
-    const values = loans.filter(({ problems }) => problems.length === 0).map(value);
-    const [least, most] = [Math.min(...values), Math.max(...values)];
-    const winner = best === "lowest" ? least : most;
-    return loans.map(
-        (loan) => !!best && least < most && loan.problems.length === 0 && value(loan) === winner,
-    );
+function bestOf(loans: ComparedLoan[], { value, best, tiesWithin = 0.0005 }: RowRule): boolean[] {
+    const allowed = loans.filter(({ problems }) => problems.length === 0);
+    const winner = (best === "lowest" ? Math.min : Math.max)(...allowed.map(value));
+    const winners = allowed.filter((loan) => Math.abs(value(loan) - winner) < tiesWithin);
+    return loans.map((loan) => !!best && winners.length < allowed.length && winners.includes(loan));
 }
 
 function paymentRules(hasArm: boolean): RowRule[] {
     const armRules: RowRule[] = [
         {
-            label: "Expected payment after year 5",
-            hint: "If the ARM's index stays where it is today",
-            value: (loan) =>
-                loan.total - loan.principalAndInterest + loan.expectedPrincipalAndInterest,
+            label: "Expected after year 5",
+            hint: "Principal and interest, if the ARM's index stays as it is",
+            value: (loan) => loan.expectedPrincipalAndInterest,
             best: "lowest",
         },
         {
-            label: "Worst payment after year 5",
-            hint: "If the ARM's rate rises as far as it may",
-            value: worstPayment,
+            label: "Worst case after year 5",
+            hint: "Principal and interest, if the ARM rises as far as it may",
+            value: (loan) => loan.worstPrincipalAndInterest,
             best: "lowest",
         },
     ];
@@ -77,6 +75,8 @@ function closingRules(isPurchase: boolean): RowRule[] {
             hint: isPurchase ? "Down payment and closing costs" : "Closing costs",
             isMain: true,
             value: (loan) => loan.cashToClose,
+            // FHA's odd cents should not lose it the row.
+            tiesWithin: 1,
             best: "lowest",
         },
         { label: isPurchase ? "Down payment" : "Equity", value: (loan) => loan.downPayment },

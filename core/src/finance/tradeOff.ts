@@ -23,11 +23,6 @@ function gap(a: ComparedLoan, b: ComparedLoan, figure: Figure): string {
     return formatWholeDollars(Math.abs(a[figure] - b[figure]));
 }
 
-/** The whole payment of an ARM at its lifetime cap, with the first month's other parts. */
-export function worstPayment(loan: ComparedLoan): number {
-    return loan.total - loan.principalAndInterest + loan.worstPrincipalAndInterest;
-}
-
 /** One or two sentences on what each leading loan wins and gives up. Rule breakers are left out. */
 export function describeTradeOff(all: ComparedLoan[], horizonYears: number): string[] {
     const loans = all.filter(({ problems }) => problems.length === 0);
@@ -58,7 +53,7 @@ export function describeTradeOff(all: ComparedLoan[], horizonYears: number): str
     const arm = [lightest, cheapest].find(({ program }) => program === "arm5_6");
     let rest = "";
     if (arm) {
-        rest = `after ${formatMonths(FIGURES.arm.fixedMonths)} the ARM's rate can change, and its payment could reach ${formatWholeDollars(worstPayment(arm))}`;
+        rest = `after ${formatMonths(FIGURES.arm.fixedMonths)} the ARM's rate can change, and its payment could rise by ${formatWholeDollars(arm.worstPrincipalAndInterest - arm.principalAndInterest)} a month`;
     } else if (leastCash.cashToClose + 1 <= cheapest.cashToClose) {
         rest = `${titleOf(leastCash)} needs ${gap(leastCash, cheapest, "cashToClose")} less cash at closing than ${titleOf(cheapest)}`;
     }

@@ -24,7 +24,8 @@ import { MaxPriceDetails } from "./MaxPriceDetails";
 import { PriceCheckCard, type PriceForm, priceForm } from "./PriceCheckCard";
 import { ProgramTable } from "./ProgramTable";
 
-function Headline({ form }: { form: AffordForm }): ReactElement {
+function Headline({ form, home }: { form: AffordForm; home: PriceForm }): ReactElement {
+    const price = useCheckedValues(home)?.price;
     const inputs = useCheckedValues(form);
     const result = inputs && calculateAffordability(inputs);
     const purchase = result?.atMaxPrice;
@@ -48,14 +49,17 @@ function Headline({ form }: { form: AffordForm }): ReactElement {
             testID="headline"
             label={inputs?.clientName ? `Maximum price for ${inputs.clientName}` : "Maximum price"}
             figure={result ? formatDollars(result.maxPrice) : NO_FIGURE}
-            detail={result ? comfortOf(result) : "Start with the income below"}
+            detail={result ? remarkOn(result, price) : "Start with the income below"}
             stats={stats.map(({ label, value }) => ({ label, value: value ?? NO_FIGURE }))}
         />
     );
 }
 
-function comfortOf({ comfortablePrice }: AffordResult): string {
-    if (comfortablePrice === null) return "With tax and insurance counted";
+function remarkOn({ comfortablePrice, maxPrice }: AffordResult, price?: number): string {
+    if (price && price > maxPrice) return `The ${formatDollars(price)} home is over it`;
+    if (comfortablePrice === null) {
+        return price ? `The ${formatDollars(price)} home fits` : "With tax and insurance counted";
+    }
     return comfortablePrice > 0
         ? `Comfortable up to ${formatDollars(comfortablePrice)}`
         : "But living expenses leave no room for it";
@@ -116,7 +120,7 @@ function AffordCalculator({
                 name: inputs.clientName || "My budget",
             })}
         >
-            <Headline form={form} />
+            <Headline form={form} home={home} />
             <AffordFields form={form} sheet={start.sheet} />
             <LiveFindings form={form} sheet={start.sheet} home={home} />
         </CalculatorFrame>

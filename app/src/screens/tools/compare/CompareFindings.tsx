@@ -106,6 +106,15 @@ function Problems({
     );
 }
 
+/** Rates that were typed, or saved under an older sheet, are not the sheet's. */
+function sourceOfRates(loans: ComparedLoan[], sheet: RateSheet): string {
+    const others = loans.filter(({ program, rate }) => rate !== sheet.rates[program]);
+    if (others.length === loans.length) return "";
+    const except =
+        others.length > 0 ? `, except ${others.map(({ name }) => name).join(" and ")}` : "";
+    return ` ${rateSource(sheet)}${except}.`;
+}
+
 function TradeOff({ result }: { result: CompareResult }): ReactElement | null {
     if (result.tradeOff.length === 0) return null;
     return <Banner icon={Lightbulb} title="The trade-off" message={result.tradeOff.join(" ")} />;
@@ -128,7 +137,7 @@ export const CompareFindings = memo(function CompareFindings({
             <Problems form={form} comparison={comparison} loans={loans} />
             <Section
                 title={monthly.title}
-                detail={`Green marks the best in each row. ${rateSource(sheet)}: tap a loan at the top to change it.`}
+                detail={`Green marks the best in each row. Tap a loan at the top to change it.${sourceOfRates(loans, sheet)}`}
             >
                 <PaymentChart loans={loans} />
                 <FigureTable rows={monthly.rows} names={names} />

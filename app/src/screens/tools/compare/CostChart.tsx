@@ -1,11 +1,11 @@
-import type { CompareResult } from "@mortgage/core/finance/compare";
+import type { CompareResult, Crossing } from "@mortgage/core/finance/compare";
 import { countOf, formatCompactDollars, formatWholeDollars } from "@mortgage/core/finance/format";
 import { describeCrossing } from "@mortgage/core/finance/tradeOff";
 import type { ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import Svg, { Circle, Path, Text } from "react-native-svg";
 import { Card } from "@/components/Card";
-import { Row } from "@/components/Stack";
+import { Divider, Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { LOAN_MARKS } from "@/theme/charts";
 import { usePalette } from "@/theme/ThemeScope";
@@ -15,7 +15,9 @@ import { useCardWidth } from "./columns";
 const HEIGHT = 200;
 const MARGIN = { left: 44, right: 14, top: 10, bottom: 22 };
 const SPANS = [10, 15, 20, 30];
-const FONT = Platform.select({ web: "system-ui, sans-serif" });
+const FONT = Platform.select({
+    web: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+});
 
 /** A round step that divides `most` into at most four. */
 function stepFor(most: number): number {
@@ -37,6 +39,45 @@ function LoanLine({ column, d }: { column: number; d: string }): ReactElement {
     );
 }
 
+/** Which of the two crossing loans is the cheaper, and when. Close lines do not show it. */
+function Leads({
+    result,
+    crossing,
+    share,
+}: {
+    result: CompareResult;
+    crossing: Crossing;
+    share: number;
+}): ReactElement {
+    const { cheaperBefore, cheaperAfter } = crossing;
+    return (
+        <View aria-hidden style={styles.leads}>
+            <Row spread wrap gap="xs">
+                {[cheaperBefore, cheaperAfter].map((column) => (
+                    <Txt key={column} variant="caption" tone="secondary">
+                        {`${result.options[column].name} cheaper`}
+                    </Txt>
+                ))}
+            </Row>
+            <View style={styles.track}>
+                <View
+                    style={[
+                        styles.lead,
+                        { flex: share, backgroundColor: LOAN_MARKS[cheaperBefore].color },
+                    ]}
+                />
+                <View style={[styles.ring, { borderColor: usePalette().colors.text }]} />
+                <View
+                    style={[
+                        styles.lead,
+                        { flex: 1 - share, backgroundColor: LOAN_MARKS[cheaperAfter].color },
+                    ]}
+                />
+            </View>
+        </View>
+    );
+}
+
 /** What each loan has cost so far, year by year, and the point where two of them cross. */
 export function CostChart({ result }: { result: CompareResult }): ReactElement {
     const { options: loans, crossing, horizonYears } = result;
@@ -55,7 +96,7 @@ export function CostChart({ result }: { result: CompareResult }): ReactElement {
     const levels = [0, 1, 2, 3, 4]
         .map((n) => n * stepFor(most - least))
         .filter((cost) => cost <= most);
-    const ticks = Array.from({ length: span / 5 }, (_, n) => (n + 1) * 5);
+    const ticks = (span === 30 ? [10, 20, 30] : [5, 10, 15, 20]).filter((year) => year <= span);
     const label = { fill: colors.secondary, fontSize: 11, fontFamily: FONT };
     const figures = loans.map(
         ({ name, horizonCost }) => `${name} ${formatWholeDollars(horizonCost)}`,
@@ -126,12 +167,11 @@ export function CostChart({ result }: { result: CompareResult }): ReactElement {
                 ))}
             </Row>
             {crossing && (
-                <Row gap="sm">
-                    <View style={[styles.ring, { borderColor: colors.text }]} />
-                    <Txt variant="detail" style={styles.words}>
-                        {describeCrossing(result)}
-                    </Txt>
-                </Row>
+                <Stack gap="sm">
+                    <Divider />
+                    <Leads result={result} crossing={crossing} share={crossing.month / 12 / span} />
+                    <Txt variant="detail">{describeCrossing(result)}</Txt>
+                </Stack>
             )}
         </Card>
     );
@@ -140,5 +180,7 @@ export function CostChart({ result }: { result: CompareResult }): ReactElement {
 const styles = StyleSheet.create({
     legend: { justifyContent: "center", rowGap: SPACE.xs },
     ring: { width: 14, height: 14, borderRadius: 7, borderWidth: 2.5 },
-    words: { flex: 1 },
+    leads: { marginLeft: MARGIN.left, marginRight: MARGIN.right, gap: 2 },
+    track: { flexDirection: "row", alignItems: "center", gap: 2 },
+    lead: { height: 6, borderRadius: 3 },
 });
