@@ -14,6 +14,7 @@ import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { dayAsTyped } from "@mortgage/core/text/dates";
 import { formatSsn } from "@mortgage/core/text/ssn";
 import { expect, type Locator, type Page } from "@playwright/test";
+import { button } from "./controls";
 
 export interface WizardOptions {
     steps?: readonly Step[];
@@ -79,7 +80,7 @@ export class Borrowing {
     }
 
     press(name: string | RegExp) {
-        return this.use(this.page.getByRole("button", { name, exact: true }), "Enter");
+        return this.use(button(this.page, name), "Enter");
     }
 
     async next() {
