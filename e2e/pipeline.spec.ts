@@ -20,9 +20,6 @@ test("Pipeline opens on what needs the officer, and filters and searches", async
     await button(page, /Hannah/).click();
     await expect(page.getByText("Loan-to-value")).toBeVisible();
     await checkScreen(page, "loan-detail");
-    await page.setViewportSize({ width: 390, height: 2100 });
-    await page.waitForTimeout(500);
-    await page.screenshot({ path: "/tmp/loanwork/s/tall.png" }); // TMP
 });
 
 test("the officer edits milestones, exports, and takes a loan to closed", async ({

@@ -3,7 +3,12 @@ import type { PipelineLoan } from "@mortgage/core/api/pipeline";
 import { formatAddress } from "@mortgage/core/loan/application/applicants";
 import { summarize } from "@mortgage/core/loan/application/summary";
 import { deadlinesOf } from "@mortgage/core/loan/deadlines";
-import { MOST_COUNTED, needsOf, PIPELINE_VIEWS, type PipelineView } from "@mortgage/core/loan/needs";
+import {
+    MOST_COUNTED,
+    needsOf,
+    PIPELINE_VIEWS,
+    type PipelineView,
+} from "@mortgage/core/loan/needs";
 import { dayOf } from "@mortgage/core/time/days";
 import type { SelectQueryBuilder } from "kysely";
 import { openLoan, peopleWith, visibleTo } from "../access";
@@ -62,8 +67,14 @@ export function pipelineRoutes(api: Api): void {
 
     api.on("GET /pipeline/counts", async (ctx) => {
         const counts = PIPELINE_VIEWS.map((view) => {
-            const first = inView(ctx, view).select("id").orderBy("id").limit(MOST_COUNTED + 1);
-            return ctx.db.selectFrom(first.as("first")).select(ctx.db.fn.countAll().as("n")).as(view);
+            const first = inView(ctx, view)
+                .select("id")
+                .orderBy("id")
+                .limit(MOST_COUNTED + 1);
+            return ctx.db
+                .selectFrom(first.as("first"))
+                .select(ctx.db.fn.countAll().as("n"))
+                .as(view);
         });
         const row = await ctx.db.selectNoFrom(counts).executeTakeFirstOrThrow();
         return row as Record<PipelineView, number>;
