@@ -6,7 +6,7 @@ import type { Page } from "@playwright/test";
 import { samplePdf } from "../server/src/documents/samples";
 import { markedPhoto, noisyPhoto } from "../server/test/photos";
 import type { Person } from "./support/api";
-import { button } from "./support/controls";
+import { button, confirm } from "./support/controls";
 import { checkScreen, expect, goOffline, goOnline, restartApp, test } from "./support/fixtures";
 
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
@@ -176,7 +176,7 @@ test("an upload that is cut off and restarted ends with one copy of each page, i
     expect(await stored()).toEqual(["1.jpg", "2.jpg", "3.jpg"]);
 
     await button(page, "Remove 3.jpg").click();
-    await page.getByRole("dialog").getByRole("button", { name: "Remove" }).click();
+    await confirm(page, "Remove");
     await expect(page.getByTestId("document")).toHaveCount(2);
     network.cut();
 });

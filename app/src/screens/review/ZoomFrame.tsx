@@ -53,6 +53,7 @@ export function ZoomFrame({
 
     return (
         <View
+            testID="zoom-frame"
             style={styles.frame}
             onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
             onTouchStart={(event) => {

@@ -1,0 +1,95 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
+import type { ReactElement } from "react";
+import { Image } from "react-native";
+import { queryClient } from "@/data/cache";
+import { fakeServer, refuse, signInAs, stopApp } from "../../../test/fakeServer";
+import { PageViewer } from "../review/PageViewer";
+import UploadScreen from "./UploadScreen";
+
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+
+const Stack = createNativeStackNavigator();
+const PATIENT = { timeout: 20_000 };
+
+function show(content: ReactElement) {
+    render(
+        <QueryClientProvider client={queryClient}>
+            <NavigationContainer>
+                <Stack.Navigator>
+                    <Stack.Screen name="Only">{() => content}</Stack.Screen>
+                </Stack.Navigator>
+            </NavigationContainer>
+        </QueryClientProvider>,
+    );
+}
+
+afterEach(() => {
+    stopApp();
+});
+
+test("a chosen file shows why it failed, and goes on Retry", async () => {
+    const condition = {
+        id: "c",
+        loanId: "l",
+        title: "Pay stub",
+        status: "open",
+        rejectReason: null,
+        pages: 0,
+    };
+    let tries = 0;
+    fakeServer({
+        "GET /loans/:id": () => ({ id: "l", status: "processing" }),
+        "GET /loans/:id/conditions": () => ({ items: [condition], nextCursor: null }),
+        "GET /loans/:id/documents": () => ({ items: [], nextCursor: null }),
+        "POST /documents": () =>
+            ++tries === 1 ? Promise.reject(refuse(409, "too_many_pages", "No room.")) : {},
+    });
+    await signInAs();
+    const picked = new File(Paths.cache, "picked");
+    picked.write("%PDF-1.7 %%EOF");
+    jest.mocked(getDocumentAsync).mockResolvedValue({
+        assets: [{ uri: picked.uri, name: "stub" }],
+    } as never);
+
+    show(<UploadScreen loanId="l" conditionId="c" />);
+    fireEvent.press(await screen.findByRole("button", { name: "Choose file" }, PATIENT));
+    await screen.findByText("Failed. No room.", {}, PATIENT);
+    fireEvent.press(screen.getByRole("button", { name: "Retry stub.pdf" }));
+    await waitFor(() => expect(screen.queryByText("stub.pdf")).toBeNull(), PATIENT);
+    expect(tries).toBe(2);
+});
+
+test("the viewer turns pages, which stay in memory, and zooms on a pinch", async () => {
+    fakeServer({
+        "GET /documents/:id/pages/:page": ({ params }) => Uint8Array.of(Number(params.page)).buffer,
+    });
+    await signInAs();
+    jest.spyOn(Image, "getSize").mockImplementation(((_: string, give: any) =>
+        give(600, 800)) as never);
+    show(
+        <PageViewer
+            name="Stub"
+            pages={2}
+            route="GET /documents/:id/pages/:page"
+            params={{ id: "d" }}
+        />,
+    );
+    fireEvent.press(screen.getByRole("button", { name: "Next page" }));
+    const page = await screen.findByLabelText("Stub, page 2", {}, PATIENT);
+    expect(page.props.source).toEqual({ uri: "data:image/jpeg;base64,Ag==" });
+
+    const frame = screen.getByTestId("zoom-frame");
+    const fingers = (apart: number) => ({
+        nativeEvent: { touches: [0, apart].map((pageX) => ({ pageX, pageY: 0 })) },
+    });
+    fireEvent(frame, "layout", { nativeEvent: { layout: { width: 324, height: 900 } } });
+    expect(page).toHaveStyle({ width: 300 });
+    fireEvent(frame, "touchStart", fingers(100));
+    fireEvent(frame, "touchMove", fingers(200));
+    expect(page).toHaveStyle({ width: 600 });
+});
