@@ -8,7 +8,10 @@ import { splitPlanes, type Pixels } from "./planes";
 import { refineCorners } from "./refine";
 import { WEIGHTS } from "./weights";
 
+type Scored = Outline & { score: number; evidence: Evidence };
+
 const KINDS = Object.keys(WEIGHTS) as (keyof Evidence)[];
+const CLEAR_CONTRAST = 0.4;
 const FINALISTS = 16;
 const LEAST_AGREEMENT = 0.4;
 
@@ -23,10 +26,12 @@ export function findPage(photo: Pixels): Quad | null {
     const scored = findOutlines(findLines(edges), edges).map((outline) => {
         const evidence = evidenceFor(outline);
         const score = KINDS.reduce((total, kind) => total + WEIGHTS[kind] * evidence[kind], 0);
-        return { ...outline, score };
+        return { ...outline, score, evidence };
     });
     const best = consensusOf(scored);
-    if (!best || best.sides.every((side) => side.isBorder)) return null;
+    if (!best || best.evidence.wholePhoto) return null;
+    // With no print in it and no clear edge, it is wood grain or a shadow.
+    if (best.evidence.printEnclosed === 0 && best.evidence.contrast < CLEAR_CONTRAST) return null;
     const corners = mapQuad(refineCorners(best, edges), ([x, y]) => [
         clamp(x / photo.width, 0, 1),
         clamp(y / photo.height, 0, 1),
@@ -38,7 +43,7 @@ export function findPage(photo: Pixels): Quad | null {
  * The outline with the best expected overlap. One page gives many outlines that differ by a hair
  * and share its odds, so the highest single score can lose to their agreement.
  */
-function consensusOf(scored: (Outline & { score: number })[]): Outline | null {
+function consensusOf(scored: Scored[]): Scored | null {
     const finalists = scored.sort((a, b) => b.score - a.score).slice(0, FINALISTS);
     const odds = finalists.map(({ score }) => Math.exp(score - finalists[0].score));
     const agreement = [...odds];
