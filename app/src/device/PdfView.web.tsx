@@ -2,10 +2,11 @@ import { type ReactElement, useEffect, useRef, useState } from "react";
 import { ScrollView } from "react-native";
 import { ErrorState, LoadingState } from "@/components/States";
 import { layout } from "@/styles/layout";
+import { COLUMN_WIDTH } from "@/theme/tokens";
 import type { PdfViewProps } from "./PdfView";
 
-/** Pixels across a page: sharp on a phone, with room to pinch. */
-const PAGE_PIXELS = 1400;
+/** Pixels across a page, at most. It is drawn at twice the size shown, for pinching. */
+const PAGE_PIXELS = 1800;
 /** Safari gives all the canvases of a page little memory between them. */
 const MOST_PIXELS = 40_000_000;
 
@@ -20,11 +21,15 @@ async function drawPages(
     const task = getDocument({ data: bytes.slice(), useWasm: false, verbosity: 0 });
     try {
         const pdf = await task.promise;
+        const across = Math.min(
+            PAGE_PIXELS,
+            2 * devicePixelRatio * Math.min(innerWidth, COLUMN_WIDTH),
+        );
         for (let number = 1; number <= pdf.numPages && !signal.aborted; number++) {
             const page = await pdf.getPage(number);
             const { width, height } = page.getViewport({ scale: 1 });
             const fitting = Math.sqrt(MOST_PIXELS / pdf.numPages / width / height);
-            const viewport = page.getViewport({ scale: Math.min(PAGE_PIXELS / width, fitting) });
+            const viewport = page.getViewport({ scale: Math.min(across / width, fitting) });
             const canvas = document.createElement("canvas");
             Object.assign(canvas, { width: viewport.width, height: viewport.height });
             canvas.style.cssText = "width:100%;border-radius:4px;box-shadow:0 1px 6px #0f172a40";

@@ -1,5 +1,5 @@
 import type { Contact, Lender } from "@mortgage/core/api/accounts";
-import { formatRate } from "@mortgage/core/finance/format";
+import { formatPercent } from "@mortgage/core/text/amounts";
 import { formatDollars } from "@mortgage/core/finance/money";
 import { familyOf, programYears } from "@mortgage/core/finance/programs";
 import { PROGRAM_NAMES, type Program, type Purpose } from "@mortgage/core/loan/kinds";
@@ -43,7 +43,7 @@ export function figuresOf(letter: LetterContent): Fact[] {
     const { price, downPayment, purpose } = letter;
     const [whole, part] =
         purpose === "purchase" ? ["Purchase price", "Down payment"] : ["Home value", "Equity"];
-    const share = formatRate((downPayment / price) * 100, 2);
+    const share = formatPercent((downPayment / price) * 100, 2);
     return [
         { label: whole, value: formatDollars(price) },
         { label: `${part} (${share})`, value: formatDollars(downPayment) },

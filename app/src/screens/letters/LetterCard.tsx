@@ -61,6 +61,7 @@ function Actions({ letter, renewable, onDecline }: LetterCardProps): ReactElemen
 export function LetterCard(props: LetterCardProps): ReactElement {
     const { price, downPayment, address, message, standing } = props.letter;
     const { label, tone } = STANDINGS[standing];
+    const waitsForOther = useUser().role !== "officer" && standing === "requested";
     return (
         <ListCard
             aria-label={`Letter for ${formatDollars(price)}`}
@@ -77,9 +78,7 @@ export function LetterCard(props: LetterCardProps): ReactElement {
                 </Txt>
                 {message ? (
                     <Txt variant="detail" tone={standing === "declined" ? undefined : "warn"}>
-                        {standing === "declined"
-                            ? message
-                            : `Waiting for the loan officer. ${message}`}
+                        {waitsForOther ? `Waiting for the loan officer. ${message}` : message}
                     </Txt>
                 ) : null}
             </Stack>

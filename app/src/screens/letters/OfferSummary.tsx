@@ -1,4 +1,5 @@
-import { formatRate, formatWholeDollars } from "@mortgage/core/finance/format";
+import { formatWholeDollars } from "@mortgage/core/finance/format";
+import { formatPercent } from "@mortgage/core/text/amounts";
 import { estimateLoan, minimumDown } from "@mortgage/core/finance/estimate";
 import { formatDollars } from "@mortgage/core/finance/money";
 import { letterOutcome, loanAmountOf, type Offer } from "@mortgage/core/loan/letters";
@@ -68,7 +69,7 @@ export function OfferSummary({
                 <ValueRow
                     label="Estimated payment"
                     value={estimate ? `${formatWholeDollars(estimate.total)} a month` : "–"}
-                    note={`At ${sheet.updatedAt ? "" : "an example rate of "}${formatRate(sheet.rates[program])}, with typical tax and insurance. Not on the letter.`}
+                    note={`At ${sheet.updatedAt ? "" : "an example rate of "}${formatPercent(sheet.rates[program])}, with typical tax and insurance. Not on the letter.`}
                 />
             </Stack>
             {offer && offer.downPayment < least && (

@@ -25,15 +25,19 @@ import { ShareButton, toastOutcome, viewLetter } from "./letterButtons";
 import { OfferSummary } from "./OfferSummary";
 import { OFFER_LABELS, standingLine } from "./wording";
 
-interface OutcomeProps {
+interface AskButtonProps {
     form: TypedForm<LetterRequest, LetterRequest>;
     terms: LetterTerms;
     busy: boolean;
     onPress: () => unknown;
 }
 
-/** The only part that is drawn again on each keystroke. */
-function Outcome({ form, terms, ...button }: OutcomeProps): ReactElement {
+/** This and the button are the only parts that are drawn again on each keystroke. */
+function LiveSummary({ form, terms }: Pick<AskButtonProps, "form" | "terms">): ReactElement {
+    return <OfferSummary offer={useCheckedValues(form)} terms={terms} />;
+}
+
+function AskButton({ form, terms, ...button }: AskButtonProps): ReactElement {
     const offer = useCheckedValues(form);
     const online = useOnline();
     const { loan, limits, today } = terms;
@@ -46,7 +50,6 @@ function Outcome({ form, terms, ...button }: OutcomeProps): ReactElement {
               : "Get letter";
     return (
         <>
-            <OfferSummary offer={offer} terms={terms} />
             <FormError form={form} />
             {!online && (
                 <Txt center variant="label" tone="warn">
@@ -77,7 +80,6 @@ function Ready({ letter, onClose }: { letter: Letter; onClose: () => void }): Re
                 </Stack>
             </Card>
             <Stack gap="sm">
-                <ShareButton letter={letter} size="large" />
                 <Button
                     kind="text"
                     label="View letter"
@@ -86,6 +88,7 @@ function Ready({ letter, onClose }: { letter: Letter; onClose: () => void }): Re
                         viewLetter(letter);
                     }}
                 />
+                <ShareButton letter={letter} size="large" />
             </Stack>
         </>
     );
@@ -115,7 +118,9 @@ export function RequestSheet({ terms, onClose }: RequestSheetProps): ReactElemen
             onClose();
         },
     });
-    const submit = form.submit((body) => asking.run({ params: { id: loan.id }, body }));
+    const submit = form.submit(
+        (body) => asking.online && asking.run({ params: { id: loan.id }, body }),
+    );
     return (
         <Sheet
             open
@@ -127,13 +132,22 @@ export function RequestSheet({ terms, onClose }: RequestSheetProps): ReactElemen
                 <Ready letter={issued} onClose={onClose} />
             ) : (
                 <>
-                    <MoneyField big autoFocus form={form} name="price" label={labels.price} />
+                    <MoneyField
+                        big
+                        autoFocus
+                        form={form}
+                        name="price"
+                        label={labels.price}
+                        onDone={submit}
+                    />
                     <DownPaymentField
                         form={form}
                         name="downPayment"
                         priceName="price"
                         label={labels.downPayment}
                     />
+                    {/* Above the address, so that it stays in view over the keyboard. */}
+                    <LiveSummary form={form} terms={terms} />
                     <TextField
                         optional
                         form={form}
@@ -141,9 +155,9 @@ export function RequestSheet({ terms, onClose }: RequestSheetProps): ReactElemen
                         label="Property address"
                         autoCapitalize="words"
                         autoComplete="off"
-                        onDone={() => asking.online && submit()}
+                        onDone={submit}
                     />
-                    <Outcome form={form} terms={terms} busy={asking.pending} onPress={submit} />
+                    <AskButton form={form} terms={terms} busy={asking.pending} onPress={submit} />
                 </>
             )}
         </Sheet>
