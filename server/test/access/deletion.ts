@@ -1,3 +1,6 @@
-import type { AccessCases } from "./cases";
+import { type AccessCases, SIGNED_IN } from "./cases";
 
-export default {} satisfies AccessCases;
+export default {
+    "GET /me/deletion": SIGNED_IN,
+    "DELETE /me": { borrower: 200, agent: 200, officer: 403, stranger: [200, 200, 403] },
+} satisfies AccessCases;

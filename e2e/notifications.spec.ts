@@ -1,0 +1,41 @@
+import { checkScreen, expect, test } from "./support/fixtures";
+
+test("an event raises a toast and the bell's count, and a tap opens its screen", async ({
+    open,
+    people,
+}) => {
+    const { borrower, officer, loan } = await people.teamWithLoan();
+    const params = { id: loan.id };
+    const ask = (title: string) =>
+        officer.call("POST /loans/:id/conditions", { params, body: { title, detail: "" } });
+    await borrower.call("POST /notifications/read", { body: {} });
+    const page = await open(borrower, "more");
+    await page.waitForRequest(/notifications\?.*wait=30/, { timeout: 2000 }).catch(() => {});
+    const bell = page.getByRole("button", { name: /^Notifications/ });
+    const toast = page.getByTestId("toast");
+    await expect(bell).toHaveAccessibleName("Notifications");
+
+    await ask("Gift letter");
+    await expect(bell).toHaveAccessibleName("Notifications, 1 unread");
+    await toast.getByRole("button").click();
+    await expect(page).toHaveURL(new RegExp(`${loan.id}/conditions`));
+    await page.goBack();
+    await expect(bell).toHaveAccessibleName("Notifications");
+
+    await page.getByRole("switch", { name: "Alerts" }).click();
+    await expect.poll(async () => (await borrower.call("GET /me")).pushEnabled).toBe(false);
+    await ask("Homeowner's insurance");
+    await officer.call("POST /loans/:id/messages", { params, body: { body: "Nearly there." } });
+    await expect(bell).toHaveAccessibleName("Notifications, 2 unread");
+    await expect(toast).toHaveText("");
+
+    await bell.click();
+    const unread = page.getByRole("button", { name: /^Unread/ });
+    await expect(unread).toHaveCount(2);
+    await checkScreen(page, "notifications");
+    await unread.first().click();
+    await expect(page.getByRole("main").getByText("Nearly there.").last()).toBeVisible();
+    await page.goBack();
+    await page.getByRole("button", { name: "Mark all read" }).click();
+    await expect(unread).toHaveCount(0);
+});

@@ -1,0 +1,135 @@
+import type { Page } from "@playwright/test";
+import { checkScreen, expect, test } from "./support/fixtures";
+import { codeFor, freshEmail } from "./support/people";
+import { startServer, type TestServer } from "./support/server";
+
+const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
+const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
+
+async function proveAddress(page: Page, server: TestServer, email: string, seen = 0) {
+    await field(page, "E-mail address").fill(email);
+    await button(page, "Send me a code").click();
+    await field(page, "Six-digit code").fill(await codeFor(server, email, seen));
+    await button(page, "Continue").click();
+}
+
+test("a new borrower signs in with a code, a role and a name", async ({ open, people, server }) => {
+    await people.officer();
+    const email = freshEmail("maya");
+    const page = await open(null);
+    await expect(page.getByText("Prairie Home Lending")).toBeVisible();
+    await checkScreen(page, "welcome");
+
+    await field(page, "E-mail address").fill("maya@example");
+    await page.keyboard.press("Enter");
+    await expect(page.getByRole("alert")).toHaveText(/like name@example.com/);
+    await field(page, "E-mail address").fill(` ${email.toUpperCase()} `);
+    await expect(page.getByRole("alert")).toBeHidden();
+    await page.keyboard.press("Enter");
+
+    const code = await codeFor(server, email);
+    await field(page, "Six-digit code").fill(code === "000000" ? "111111" : "000000");
+    await button(page, "Continue").click();
+    await expect(page.getByRole("alert")).toHaveText(/wrong or has expired/);
+    await checkScreen(page, "welcome-code");
+    await field(page, "Six-digit code").fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+    await button(page, "Continue").click();
+
+    await button(page, "Create account").click();
+    await expect(page.getByRole("alert")).toHaveText(["Choose borrower or agent", "Enter a name"]);
+    await page.getByRole("radio", { name: /Borrower/ }).press("Space");
+    await field(page, "Full name").fill("Maya Okafor");
+    await checkScreen(page, "welcome-profile");
+    await button(page, "Create account").click();
+    await expect(page.getByRole("tab")).toHaveText([
+        "Loan",
+        "Tools",
+        "Listings",
+        "Messages",
+        "More",
+    ]);
+});
+
+test("an invite link names its sender and links the new account", async ({
+    open,
+    people,
+    server,
+}) => {
+    const agent = await people.agent(await people.officer());
+    const { code } = await agent.call("POST /invites", { body: { kind: "client" } });
+    const email = freshEmail("noor");
+    const page = await open(null, `invite/${code}`);
+    await expect(page.getByText("Luis Ortega invited you")).toBeVisible();
+    await proveAddress(page, server, email);
+
+    await expect(field(page, "Invite code")).toHaveValue(code);
+    await expect(page.getByRole("radio", { name: /Borrower/ })).toBeChecked();
+    await field(page, "Full name").fill("Noor Haddad");
+    await button(page, "Create account").click();
+    await expect(page.getByRole("tab", { name: "Loan", selected: true })).toBeVisible();
+    expect((await people.signIn(email)).user.agentId).toBe(agent.user.id);
+
+    const late = await open(null, `invite/${code}`);
+    await expect(late.getByText("Invite already used")).toBeVisible();
+    await proveAddress(late, server, freshEmail("late"));
+    await late.getByRole("radio", { name: /Borrower/ }).click();
+    await field(late, "Full name").fill("Sam Late");
+    await button(late, "Create account").click();
+    await button(late, "Continue without the invite").click();
+    await expect(late.getByRole("tab", { name: "Loan" })).toBeVisible();
+});
+
+test("a link opened while signed out opens after a password sign-in", async ({ open, people }) => {
+    const borrower = await people.borrower();
+    await borrower.call("PUT /me/password", { body: { password: "three tall pines" } });
+    const page = await open(null, "more/profile");
+    await button(page, "Use a password instead").click();
+    await field(page, "E-mail address").fill(borrower.user.email);
+    await page.keyboard.press("Enter");
+    await expect(field(page, "Password")).toBeFocused();
+    await page.keyboard.type("three short pines");
+    await button(page, "Sign in").click();
+    await expect(page.getByRole("alert")).toHaveText(/don't match/);
+    await field(page, "Password").fill("three tall pines");
+    await button(page, "Sign in").click();
+
+    await expect(page.getByRole("heading", { name: "Profile" })).toBeVisible();
+    await page.reload();
+    await button(page, "Go back").click();
+    await expect(page.getByRole("tab", { name: "Loan", selected: true })).toBeVisible();
+});
+
+test("the set-up link makes the first officer and the lender", async ({ open }) => {
+    const server = await startServer();
+    try {
+        const page = await open(null);
+        await page.goto(/http\S+setup\?token=\S+/.exec(server.log())![0]);
+        await button(page, "Finish set-up").click();
+        await expect(field(page, "Full name")).toBeFocused();
+        for (const [label, text] of Object.entries({
+            "Full name": "Ruth Calloway",
+            "E-mail address": "ruth@example.com",
+            "Your NMLS id": "100200",
+            "Lender's name": "Lakeside Mortgage",
+            "Lender's address": "1 Shore Drive, Duluth, MN 55802",
+            "Lender's NMLS id": "300400",
+            "Federal regulator": "Federal Trade Commission, Washington, DC 20580",
+        })) {
+            await field(page, label).fill(text);
+        }
+        await field(page, "Full name").focus();
+        await checkScreen(page, "setup");
+        await button(page, "Time zone, Central").click();
+        await checkScreen(page, "select");
+        await page.getByRole("radio", { name: "Mountain" }).click();
+        await expect(button(page, "Time zone, Mountain")).toBeFocused();
+        await button(page, "Finish set-up").click();
+
+        await expect(page.getByRole("tab", { name: "Pipeline", selected: true })).toBeVisible();
+        expect(page.url()).not.toContain("token");
+        const { lender } = await (await page.request.get(`${server.url}/lender`)).json();
+        expect(lender).toMatchObject({ name: "Lakeside Mortgage", timeZone: "America/Denver" });
+    } finally {
+        await server.dispose();
+    }
+});
