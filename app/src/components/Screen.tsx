@@ -56,7 +56,7 @@ export function Screen({
 
     const top = (
         <View style={{ paddingTop: insets.top }}>
-            {header}
+            {header ?? <View style={styles.headless} />}
             <View style={layout.column}>
                 {banners}
                 {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
@@ -124,6 +124,7 @@ const useStyles = themedStyles(({ colors }) => ({
         borderBottomRightRadius: 40,
         backgroundColor: colors.backdrop,
     },
+    headless: { height: SPACE.md },
     pinned: { gap: SPACE.md, paddingBottom: SPACE.sm },
     scrolled: { flexGrow: 1 },
     spaced: { gap: SPACE.lg },

@@ -1,6 +1,14 @@
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, type StyleProp, Switch, View, type ViewStyle } from "react-native";
+import {
+    type AccessibilityProps,
+    Platform,
+    Pressable,
+    type StyleProp,
+    Switch,
+    View,
+    type ViewStyle,
+} from "react-native";
 import { pressOnSpace } from "@/device/pressOnSpace";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
@@ -8,7 +16,7 @@ import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS, SPACE, TOUCH_TARGET, WHITE } from "@/theme/tokens";
 import type { ChooserProps } from "./Chips";
 import { Glyph, type Icon, IconSquare } from "./Glyph";
-import { Row, Stack } from "./Stack";
+import { Stack } from "./Stack";
 import { Txt } from "./Txt";
 
 export interface ToggleProps {
@@ -32,6 +40,29 @@ function Words({ label, detail }: Pick<ToggleProps, "label" | "detail">): ReactE
     );
 }
 
+/** The phone's own switch. The web's stand-in looks like neither phone's, so it is drawn. */
+function SwitchFace({ on }: { on: boolean }): ReactElement {
+    const styles = useStyles();
+    const { colors, tones } = usePalette();
+    if (Platform.OS === "web") {
+        return (
+            <View style={[styles.track, on && styles.trackOn]}>
+                <View style={styles.thumb} />
+            </View>
+        );
+    }
+    return (
+        <View aria-hidden style={styles.inert}>
+            <Switch
+                value={on}
+                trackColor={{ false: colors.outline, true: tones.accent.solid }}
+                ios_backgroundColor={colors.outline}
+                thumbColor={WHITE}
+            />
+        </View>
+    );
+}
+
 export function SwitchRow({
     label,
     detail,
@@ -40,28 +71,24 @@ export function SwitchRow({
     onChange,
     disabled,
 }: ToggleProps & { icon?: Icon }): ReactElement {
-    const { colors, tones } = usePalette();
     return (
-        <Row style={useStyles().row}>
+        <Markable
+            role="switch"
+            aria-label={label}
+            accessibilityHint={detail}
+            checked={value}
+            disabled={disabled}
+            onPress={() => onChange(!value)}
+        >
             {icon && <IconSquare icon={icon} size={36} />}
             <Words label={label} detail={detail} />
-            <Switch
-                aria-label={label}
-                value={value}
-                onValueChange={onChange}
-                disabled={disabled}
-                hitSlop={SPACE.md}
-                trackColor={{ false: colors.outline, true: tones.accent.solid }}
-                ios_backgroundColor={colors.outline}
-                thumbColor={WHITE}
-                {...{ activeThumbColor: WHITE }}
-            />
-        </Row>
+            <SwitchFace on={value} />
+        </Markable>
     );
 }
 
-interface MarkableProps {
-    role: "checkbox" | "radio";
+interface MarkableProps extends AccessibilityProps {
+    role: "checkbox" | "radio" | "switch";
     checked: boolean;
     disabled?: boolean;
     onPress: () => void;
@@ -145,6 +172,10 @@ const useStyles = themedStyles(({ colors, tones }) => ({
         borderColor: colors.outline,
         backgroundColor: colors.card,
     },
+    inert: { pointerEvents: "none" },
+    track: { width: 48, padding: 3, borderRadius: RADIUS.pill, backgroundColor: colors.outline },
+    trackOn: { alignItems: "flex-end", backgroundColor: tones.accent.solid },
+    thumb: { width: 22, height: 22, borderRadius: RADIUS.pill, backgroundColor: WHITE },
     box: { borderRadius: 7, alignSelf: "flex-start", marginVertical: 10 },
     ticked: { backgroundColor: tones.accent.solid, borderColor: tones.accent.solid },
     dot: { borderWidth: 7, borderColor: tones.accent.solid, backgroundColor: WHITE },

@@ -5,7 +5,8 @@ import Toast, { type ToastConfig } from "react-native-toast-message";
 import { useAnnouncement } from "@/device/announce";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
-import { RADIUS, SPACE, type Tone } from "@/theme/tokens";
+import { ThemeScope } from "@/theme/ThemeScope";
+import { NAVY_GRADIENT, ON_GRADIENT, RADIUS, SPACE, type Tone } from "@/theme/tokens";
 import { TONE_ICONS } from "./Banner";
 import { type Icon, IconSquare } from "./Glyph";
 import { Txt } from "./Txt";
@@ -38,7 +39,7 @@ function ToastCard({ title, body, tone = "good", icon, onPress }: ToastContent):
     const styles = useStyles();
     useAnnouncement(body ? `${title}. ${body}` : title);
     const content = (
-        <>
+        <ThemeScope value={ON_GRADIENT}>
             <IconSquare icon={icon ?? TONE_ICONS[tone]} tone={tone} size={32} solid round />
             <View style={styles.words}>
                 <Txt variant="label">{title}</Txt>
@@ -48,7 +49,7 @@ function ToastCard({ title, body, tone = "good", icon, onPress }: ToastContent):
                     </Txt>
                 ) : null}
             </View>
-        </>
+        </ThemeScope>
     );
     if (!onPress) return <View style={[styles.card, styles.passive]}>{content}</View>;
     return (
@@ -81,7 +82,7 @@ export function ToastHost(): ReactElement {
     return <Toast type="app" config={config} topOffset={useSafeAreaInsets().top + SPACE.sm} />;
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ dark, colors }) => ({
     card: {
         flexDirection: "row",
         alignItems: "center",
@@ -93,9 +94,7 @@ const useStyles = themedStyles(({ colors }) => ({
         paddingLeft: SPACE.md,
         paddingRight: SPACE.lg,
         borderRadius: RADIUS.tile,
-        borderWidth: 1,
-        borderColor: colors.border,
-        backgroundColor: colors.card,
+        backgroundColor: dark ? colors.border : NAVY_GRADIENT[0],
         boxShadow: "0 8px 28px rgba(15, 23, 42, 0.22)",
     },
     passive: { pointerEvents: "none" },

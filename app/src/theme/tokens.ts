@@ -80,7 +80,7 @@ export const DARK: Theme = {
         scrim: "rgba(2, 6, 16, 0.7)",
     },
     tones: {
-        accent: tone("#8083F4", "#283256", "#A5A8F8", "#8083F4", "#595CF0"),
+        accent: tone("#8083F4", "#2D3564", "#AEB1F9", "#8083F4", "#595CF0"),
         good: tone("#10B981", "#1A3C44", "#34D399", "#10B981", "#0B7F59"),
         warn: tone("#F59E0B", "#3A3733", "#FBBF24", "#F59E0B", "#9C6406"),
         bad: tone("#F15D5D", "#3D2D3C", "#F89191", "#EF4444", "#DF1313"),

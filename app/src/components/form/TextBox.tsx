@@ -29,6 +29,13 @@ export interface TextBoxProps extends Omit<
 }
 
 const INSET = 14;
+/** Not in the style sheet, where on the web it would lose to Paper's inline border. */
+const UNDERLINE = {
+    borderRadius: 0,
+    borderWidth: 0,
+    borderBottomWidth: 2,
+    backgroundColor: "transparent",
+};
 
 /** The bare input, for text that belongs to no form. */
 export function TextBox({
@@ -73,7 +80,7 @@ export function TextBox({
                 maxFontSizeMultiplier={scale}
                 placeholderTextColor={colors.secondary}
                 render={(props) => <SheetAwareInput {...props} />}
-                outlineStyle={big ? styles.underline : styles.outline}
+                outlineStyle={big ? UNDERLINE : styles.outline}
                 style={{
                     fontSize,
                     height: rest.multiline ? undefined : big ? 64 : 30 + 20 * scale,
@@ -95,7 +102,7 @@ export function TextBox({
 const styles = StyleSheet.create({
     holder: { justifyContent: "center" },
     outline: { borderRadius: RADIUS.field },
-    underline: { borderRadius: 0, borderTopWidth: 0, borderLeftWidth: 0, borderRightWidth: 0 },
+
     content: { width: "100%", letterSpacing: 0, fontFamily: "System" },
     tall: { minHeight: 104, paddingTop: INSET, paddingBottom: INSET },
     bold: { fontWeight: "700" },

@@ -133,8 +133,7 @@ test("it is off until the owner turns it on, which also hides the app from the s
     await coldStart(false);
     await leaveFor(60 * MINUTE);
     expect(content()).toBeOnTheScreen();
-    const turnOn = () =>
-        act(async () => fireEvent(screen.getByLabelText("App lock"), "valueChange", true));
+    const turnOn = () => act(async () => fireEvent.press(screen.getByLabelText("App lock")));
 
     owner(false);
     await turnOn();

@@ -43,7 +43,9 @@ export function destinationOf(
     if (type === "message") return ["Thread", { loanId }];
     if (type === "letter") return ["Letters", { loanId }];
     if (role === "officer") {
-        return type === "document" ? ["Review", { loanId }] : ["LoanDetail", { loanId }];
+        return type === "document"
+            ? ["Review", { loanId, documentId: refId }]
+            : ["LoanDetail", { loanId }];
     }
     if (type === "condition") return ["Conditions", { loanId }];
     if (type === "document") return ["Documents", { loanId }];

@@ -74,7 +74,7 @@ export function WelcomeHero({ lenderName, nmls }: WelcomeHeroProps): ReactElemen
 
 const styles = StyleSheet.create({
     hero: {
-        marginVertical: SPACE.md,
+        marginBottom: SPACE.md,
         borderRadius: RADIUS.hero,
         overflow: "hidden",
         backgroundColor: HERO_GRADIENT[1],
