@@ -25,3 +25,5 @@ jest.mock("axios", () => {
 });
 
 beforeEach(resetPhone);
+// A sign-in that a failed test left would poll for ever, and Jest would never exit.
+afterAll(() => require("@/data/session").endVisit());

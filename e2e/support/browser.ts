@@ -80,6 +80,11 @@ export function storedText(page: Page): Promise<string> {
             }
             database.close();
         }
+        for (const name of (await caches.keys()).filter((each) => each !== "app")) {
+            found.push(name);
+            for (const file of await (await caches.open(name)).matchAll())
+                found.push(await file.text());
+        }
         return found.join("\n");
     });
 }

@@ -4,20 +4,12 @@ export const STORED_VERSIONS = {
     cache: 1,
     access: 1,
     outbox: 1,
-
     drafts: 1,
-
-    uploads: 1,
-
     tools: 1,
-
     listings: 1,
     scans: 1,
-
     letters: 1,
-
     composer: 1,
-
     preferences: 1,
 } as const;
 

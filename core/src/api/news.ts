@@ -26,10 +26,6 @@ export const newsRoutes = {
         query: pageQuery,
         response: pageOf(postSchema),
     },
-    "GET /news/latest": {
-        summary: "The heading of the newest post",
-        response: z.object({ post: postSchema.omit({ body: true }).nullable() }),
-    },
     "GET /news/:id": { summary: "One post", response: postSchema },
     "POST /news": {
         summary: "Publish a post, and notify the officer's borrowers and partner agents",

@@ -50,8 +50,6 @@ export const newsArea: Area = {
             newestFirst(postsBy(ctx, await authorFor(ctx)), "newsPosts.id", query.cursor),
         );
 
-        api.on("GET /news/latest", async (ctx) => ({ post: await latestPost(ctx) }));
-
         api.on("GET /news/:id", (ctx, { params }) => openPost(ctx, params.id));
 
         api.on("POST /news", async (tx, { body }) => {

@@ -37,7 +37,7 @@ test("an edit corrects the post and its notification, and deleting removes both"
 
     await officer.call("DELETE /news/:id", { params });
     expect([await titles(borrower), await told(borrower)]).toEqual([[], []]);
-    expect(await borrower.call("GET /news/latest")).toEqual({ post: null });
+    expect((await borrower.call("GET /home")).news).toBeNull();
 });
 
 test("posts come newest first, in pages", async () => {
@@ -47,7 +47,7 @@ test("posts come newest first, in pages", async () => {
     const { items, nextCursor } = await borrower.call("GET /news");
     const rest = await borrower.call("GET /news", { query: { cursor: nextCursor! } });
     expect([items[0].title, ...rest.items.map(({ title }) => title)]).toEqual(["52", "2", "1"]);
-    expect((await borrower.call("GET /news/latest")).post?.title).toBe("52");
+    expect((await borrower.call("GET /home")).news?.title).toBe("52");
 });
 
 test("a blank title is refused beside its field", async () => {

@@ -17,7 +17,6 @@ async function published({ officer, server, caller }: World) {
 
 export default {
     "GET /news": SIGNED_IN,
-    "GET /news/latest": SIGNED_IN,
     "GET /news/:id": { ...SIGNED_IN, stranger: 404, prepare: published },
     "POST /news": { ...OFFICERS, prepare: () => ({ body }) },
     "PATCH /news/:id": {

@@ -23,6 +23,10 @@ export const messagesArea: Area<MessagesScreens> = {
         path: "loans/:loanId/messages",
         load: () => import("@/screens/messages/ThreadScreen"),
     },
+    Attachment: {
+        path: "loans/:loanId/messages/:messageId",
+        load: () => import("@/screens/messages/AttachmentScreen"),
+    },
     News: { path: "posts", roles: ["officer"], load: news("News") },
     NewsEditor: { path: "posts/write", roles: ["officer"], load: news("NewsEditor") },
     NewsList: { path: "news", load: news("NewsList") },
