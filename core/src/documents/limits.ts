@@ -7,8 +7,9 @@ export const MAX_CONDITION_PAGES = 20;
 export const MAX_FILE_PAGES = 200;
 export const MAX_LOAN_FILES = 1000;
 export const MAX_MEGAPIXELS = 52;
-/** HEIC cannot be decoded a strip at a time, so it takes far more memory. */
-export const MAX_HEIC_MEGAPIXELS = 26;
+/** For HEIC and progressive pictures, which cannot be decoded a strip at a time. */
+export const MAX_WHOLE_MEGAPIXELS = 26;
+export const MAX_PHOTO_SIDE = 30_000;
 
 export function formatSize(bytes: number): string {
     return bytes < MEGABYTE

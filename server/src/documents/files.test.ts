@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
-import { PDFDocument } from "pdf-lib";
+import { PDFDocument, PDFName } from "pdf-lib";
 import sharp from "sharp";
 import { expect, test, vi } from "vitest";
 import { fullPdf, loanWithCondition, lockedPdf, pdfOf } from "../../test/documents";
@@ -172,4 +172,18 @@ test("a preview shows what was typed into a PDF form", async () => {
         return 255 - (await sharp(picture).stats()).channels[0].mean;
     }
     expect(await inkOf("$9,000")).toBeGreaterThan((await inkOf("")) + 5);
+});
+
+test("a page that would take gigabytes to draw is given up on, and the next file is not harmed", async () => {
+    const pdf = await PDFDocument.create();
+    const strokes = pdf.context.register(
+        pdf.context.flateStream(Buffer.alloc(14e6, "0 0 m 9 9 l S\n")),
+    );
+    pdf.addPage().node.set(PDFName.of("Contents"), pdf.context.obj(Array(100).fill(strokes)));
+    const { id } = await loose(fileOf(await pdf.save(), "plan.pdf"));
+    const reply = await officer.attempt("GET /documents/:id/pages/:page", {
+        params: { id, page: "1" },
+    });
+    expect(reply.json().code).toBe("file_too_complex");
+    expect((await loose(fileOf(PDF, "next.pdf"))).pages).toBe(2);
 });

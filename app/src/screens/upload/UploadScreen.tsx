@@ -5,7 +5,8 @@ import { PagedList } from "@/components/PagedList";
 import { Section } from "@/components/Section";
 import { Stack } from "@/components/Stack";
 import { type Paperwork, usePaperwork } from "@/data/documents/paperwork";
-import type { RefusedFile } from "@/data/documents/uploads";
+import type { RefusedFile, UploadTarget } from "@/data/documents/uploads";
+import { useOnline } from "@/data/online";
 import { usePagedQuery } from "@/data/queries";
 import { useUser } from "@/data/session";
 import type { ScreenProps } from "@/navigation/params";
@@ -77,9 +78,31 @@ function OpenUpload({ loan, conditions }: Paperwork): ReactElement {
     );
 }
 
-export default function UploadScreen({ loanId, conditionId }: ScreenProps<"Upload">): ReactElement {
+/** The list was never loaded on this phone, but a file can still be queued. */
+function OfflineUpload(target: UploadTarget): ReactElement {
+    const [refused, setRefused] = useState<RefusedFile[]>([]);
     return (
-        <QueryScreen title="Upload" query={usePaperwork(loanId)}>
+        <StackScreen title="Upload" footer={<UploadBar target={target} onRefused={setRefused} />}>
+            <Section
+                title="Add it now"
+                detail="Scan or choose the file. It is sent when you are back online."
+            />
+            <NotQueued target={target} refused={refused} />
+            <QueuedFiles
+                matches={({ loanId, conditionId }) =>
+                    loanId === target.loanId && conditionId === target.conditionId
+                }
+            />
+        </StackScreen>
+    );
+}
+
+export default function UploadScreen({ loanId, conditionId }: ScreenProps<"Upload">): ReactElement {
+    const query = usePaperwork(loanId);
+    const online = useOnline();
+    if (!query.data && !online) return <OfflineUpload loanId={loanId} conditionId={conditionId} />;
+    return (
+        <QueryScreen title="Upload" query={query}>
             {(paperwork) => {
                 if (!conditionId) return <OpenUpload {...paperwork} />;
                 const condition = paperwork.conditions.find(({ id }) => id === conditionId);

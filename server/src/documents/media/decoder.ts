@@ -6,7 +6,7 @@ import { refuseFile } from "./refusal";
 import { oneAtATime } from "./turns";
 
 const MOST_TIME = 45 * SECOND;
-const MOST_GROWTH = 500 * 1024 * 1024;
+const MOST_GROWTH = 400 * 1024 * 1024;
 /** WebAssembly never gives memory back, so an idle thread is ended. */
 const REST_AFTER = 20 * SECOND;
 
@@ -20,9 +20,10 @@ const inTurn = oneAtATime();
 let thread: Worker | undefined;
 let rest: NodeJS.Timeout | undefined;
 
-function endThread(): void {
-    void thread?.terminate();
+async function endThread(): Promise<void> {
+    const ending = thread?.terminate();
     thread = undefined;
+    await ending;
 }
 
 function startThread(): Worker {
@@ -60,8 +61,9 @@ export function decode<Name extends keyof Tasks>(
 ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
     return inTurn(async () => {
         const answer = await ask([name, ...inputs]);
-        // A decoder that failed may be left in any state.
-        if (answer.problem && answer.problem !== "file_locked") endThread();
+        // A decoder that failed may be left in any state, and HEIC's holds a whole photo's memory.
+        const spent = answer.problem ? answer.problem !== "file_locked" : name === "decodeHeic";
+        if (spent) await endThread();
         if (answer.problem) throw refuseFile(answer.problem);
         return answer.value as never;
     }) as never;

@@ -1,6 +1,6 @@
 import { parentPort } from "node:worker_threads";
 import type { PDFiumDocument, PDFiumLibrary } from "@hyzyla/pdfium";
-import { MAX_HEIC_MEGAPIXELS, type FileProblem } from "@mortgage/core/documents/limits";
+import { MAX_WHOLE_MEGAPIXELS, type FileProblem } from "@mortgage/core/documents/limits";
 
 /** Four bytes a pixel. */
 export interface Pixels {
@@ -69,7 +69,7 @@ async function decodeHeic(bytes: Uint8Array): Promise<Pixels> {
     const images = (await heic.all({ buffer: bytes })) as unknown as HeicImages;
     try {
         const [photo] = images;
-        if (photo.width * photo.height > MAX_HEIC_MEGAPIXELS * 1e6) {
+        if (photo.width * photo.height > MAX_WHOLE_MEGAPIXELS * 1e6) {
             throw new Unfit("file_too_many_pixels");
         }
         const { data, width, height } = await photo.decode();

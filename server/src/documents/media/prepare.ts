@@ -1,5 +1,10 @@
 import { checkFile, pdfStart, type FileKind } from "@mortgage/core/documents/fileKind";
-import { MAX_FILE_PAGES, MAX_MEGAPIXELS } from "@mortgage/core/documents/limits";
+import {
+    MAX_FILE_PAGES,
+    MAX_MEGAPIXELS,
+    MAX_PHOTO_SIDE,
+    MAX_WHOLE_MEGAPIXELS,
+} from "@mortgage/core/documents/limits";
 import type { Quad } from "@mortgage/core/scan/geometry";
 import sharp, { type Sharp } from "sharp";
 import { Refusal } from "../../platform/errors";
@@ -40,8 +45,12 @@ async function preparePhoto(given: Buffer, kind: FileKind, corners?: Quad): Prom
         kind === "image/heic"
             ? fromPixels(await decode("decodeHeic", given))
             : sharp(given, { failOn: "truncated", limitInputPixels: false });
-    const { width, height } = (await photo.metadata()).autoOrient;
-    if (width * height > MAX_MEGAPIXELS * 1e6) throw refuseFile("file_too_many_pixels");
+    const { autoOrient, isProgressive } = await photo.metadata();
+    const { width, height } = autoOrient;
+    const most = (isProgressive ? MAX_WHOLE_MEGAPIXELS : MAX_MEGAPIXELS) * 1e6;
+    if (width * height > most || Math.max(width, height) > MAX_PHOTO_SIDE) {
+        throw refuseFile("file_too_many_pixels");
+    }
     if (corners && kind !== "image/heic") {
         return { bytes: await straighten(given, corners), mime: "image/jpeg", pages: 1 };
     }
