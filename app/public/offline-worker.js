@@ -4,6 +4,7 @@ const ROOT = self.registration.scope;
 const PAGE_PATIENCE_MS = 3000;
 const ANY_ENCODING = { ignoreVary: true };
 const HASHED_FILE = /\/app\/(?:_expo|assets)\/[^"'\s\\)]+\.\w+/g;
+const UNHASHED_FILE = /(?<=")\/app\/[\w.-]+(?=")/g;
 
 /** Stores the page with every script that it can load, then drops those of older builds. */
 async function keepBuild() {
@@ -11,9 +12,11 @@ async function keepBuild() {
     const page = await fetch(ROOT, { cache: "no-cache" });
     if (!page.ok) return;
     const html = await page.clone().text();
+    const wanted = new Set(html.match(UNHASHED_FILE));
+    await shelf.addAll([...wanted]);
     if (html === (await (await shelf.match(ROOT, ANY_ENCODING))?.text())) return;
 
-    const wanted = new Set(html.match(HASHED_FILE));
+    for (const path of html.match(HASHED_FILE)) wanted.add(path);
     for (const path of wanted) {
         if (!(await shelf.match(path, ANY_ENCODING))) await shelf.add(path).catch(() => {});
         const file = await shelf.match(path, ANY_ENCODING);
