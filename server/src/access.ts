@@ -3,6 +3,7 @@ import type { Role } from "@mortgage/core/loan/kinds";
 import type { Expression, ExpressionBuilder, SqlBool } from "kysely";
 import type { Ctx, UserTx } from "./http/call";
 import type { LoanRow } from "./loans/tables";
+import { lookup } from "./platform/database/lookup";
 import type { Tables } from "./platform/database/types";
 import { conflict, forbidden, notFound } from "./platform/errors";
 import { locksRows } from "./platform/services";
@@ -59,18 +60,22 @@ export function visibleTo(
     };
 }
 
+const loanById = lookup((db) => db.selectFrom("loans").selectAll(), "id");
+
 /**
  * The one way to a loan. Whoever cannot follow it gets 404; whoever can, but lacks the right, 403.
  * In a transaction the loan stays locked, so that changes to it happen one at a time: read the
  * rows under it after this call, not before.
  */
 export async function openLoan(ctx: Ctx, loanId: string, right: Right): Promise<LoanRow> {
-    const loan = await ctx.db
-        .selectFrom("loans")
-        .selectAll()
-        .where("id", "=", loanId)
-        .$if(locksRows(ctx), (query) => query.forNoKeyUpdate())
-        .executeTakeFirst();
+    const loan = await (locksRows(ctx)
+        ? ctx.db
+              .selectFrom("loans")
+              .selectAll()
+              .where("id", "=", loanId)
+              .forNoKeyUpdate()
+              .executeTakeFirst()
+        : loanById(ctx, loanId));
     if (loan && hasRight(ctx.user, loan, right)) return loan;
     throw loan && hasRight(ctx.user, loan, "follow") ? forbidden() : notFound("loan");
 }

@@ -1,6 +1,7 @@
 import { hash } from "node:crypto";
 import type { Session } from "@mortgage/core/api/accounts";
 import { DAY } from "@mortgage/core/time/days";
+import { lookup } from "../platform/database/lookup";
 import { newToken } from "../platform/ids";
 import type { Services, Tx } from "../platform/services";
 import type { SignedIn, UserRow } from "./tables";
@@ -31,21 +32,24 @@ export async function startSession(
     return { token, user: presentUser(user) };
 }
 
+const sessionByHash = lookup(
+    (db) =>
+        db
+            .selectFrom("sessions")
+            .innerJoin("users", "users.id", "sessions.userId")
+            .selectAll("users")
+            .select(["tokenHash", "provedAt", "expiresAt"]),
+    "tokenHash",
+);
+
 export async function signedInUser(
-    { db, now }: Services,
+    services: Services,
     authorization = "",
 ): Promise<SignedIn | null> {
     const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
     if (!token) return null;
-    const user = await db
-        .selectFrom("sessions")
-        .innerJoin("users", "users.id", "sessions.userId")
-        .selectAll("users")
-        .select(["tokenHash", "provedAt"])
-        .where("tokenHash", "=", hashOf(token))
-        .where("expiresAt", ">", now())
-        .executeTakeFirst();
-    return user && !user.removedAt ? user : null;
+    const user = await sessionByHash(services, hashOf(token));
+    return user && !user.removedAt && user.expiresAt > services.now() ? user : null;
 }
 
 export async function endSessions({ db }: Tx, userId: string, exceptHash = ""): Promise<void> {

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import type { ServerOptions } from "node:https";
-import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
 import { MINUTE } from "@mortgage/core/time/days";
@@ -10,6 +9,7 @@ import Fastify, {
     type FastifyInstance,
     type FastifyRequest,
 } from "fastify";
+import helmet from "helmet";
 import { notFound, Refusal } from "../platform/errors";
 import type { Services } from "../platform/services";
 import { isLoopback } from "../platform/settings";
@@ -71,13 +71,16 @@ export async function buildServer(
     acceptJsonOnly(app);
     app.setErrorHandler(sendFailure);
     app.setNotFoundHandler(() => Promise.reject(notFound("address")));
-    await app.register(helmet, {
+    const addSafetyHeaders = helmet({
         contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
         strictTransportSecurity: Boolean(tls) || TRUST_PROXY,
     });
     await app.register(rateLimit, { global: false });
     await app.register(multipart);
 
+    app.addHook("onRequest", (request, reply, done) =>
+        addSafetyHeaders(request.raw, reply.raw, () => done()),
+    );
     app.addHook("onRequest", (request, reply, done) => {
         reply.raw.setHeader("cache-control", "no-store").setHeader("x-request-id", request.id);
         done(

@@ -3,6 +3,7 @@ import type { Notification } from "@mortgage/core/api/notifications";
 import type { Received } from "@mortgage/core/api/routes";
 import type { FastifyReply } from "fastify";
 import type { Ctx } from "../http/call";
+import { lookup } from "../platform/database/lookup";
 import type { NotificationRow } from "./tables";
 
 /** The bell shows "99+" beyond this, so counting stops here. */
@@ -12,13 +13,10 @@ export function presentNotification(row: NotificationRow): Notification {
     return { ...row, read: row.read === 1 };
 }
 
-async function inboxOf({ db, user }: Ctx): Promise<{ position: number; accessVersion: number }> {
-    const inbox = await db
-        .selectFrom("inboxes")
-        .selectAll()
-        .where("userId", "=", user.id)
-        .executeTakeFirst();
-    return inbox ?? { position: 0, accessVersion: 0 };
+const inboxByUser = lookup((db) => db.selectFrom("inboxes").selectAll(), "userId");
+
+async function inboxOf(ctx: Ctx): Promise<{ position: number; accessVersion: number }> {
+    return (await inboxByUser(ctx, ctx.user.id)) ?? { position: 0, accessVersion: 0 };
 }
 
 /** Returns once the inbox has moved on from `since`, the time is up or the caller has gone. */
