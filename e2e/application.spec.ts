@@ -232,6 +232,42 @@ test("Two devices merge different steps, and the borrower chooses on the same st
     await hands.press("Review");
     await expect(page.getByText("Summit Leasing")).toBeVisible();
     await expect.poll(async () => (await received(borrower)).answers.property?.type).toBe("condo");
+
+    await borrower.call("PUT /loans/:id/application/:step", {
+        params: { id: loan.id, step: "5" },
+        body: { payload: { debts: [] }, complete: true },
+    });
+    await hands.press("Submit application");
+    await expect(page.getByText("The application changed on another device")).toBeVisible();
+    await expect(page.getByText("Summit Leasing")).toBeHidden();
+    await submitWizard(page);
+});
+
+test("Removing the co-borrower asks first, and takes their income and signature too", async ({
+    people,
+    open,
+}) => {
+    const { borrower } = await people.teamWithLoan({
+        status: "draft",
+        sample: "selfEmployedCouple",
+    });
+    const page = await open(borrower, "application?step=3");
+    const hands = new Borrowing(page);
+    await hands.press("Back");
+    for (const title of [
+        "Where does Noor live?",
+        "About Noor's household",
+        "Noor's identity",
+        "Who is the co-borrower?",
+    ]) {
+        await expect(page.getByRole("heading", { name: title })).toBeVisible();
+        await hands.press("Back");
+    }
+    await hands.choose("Who is borrowing", "Just me");
+    await hands.press("Remove");
+    await hands.next();
+    await expect(page.getByRole("heading", { name: "Ready to submit" })).toBeVisible();
+    await expect.poll(async () => JSON.stringify(await received(borrower))).not.toContain("Haddad");
 });
 
 test("The officer reveals and corrects an SSN, and the borrower sees the amendment", async ({

@@ -68,7 +68,8 @@ export function CardList(props: CardListProps): ReactElement {
     }
 
     function close(remove: boolean): void {
-        if (remove) change((cards) => cards.filter((_, index) => index !== openIndex));
+        // Writing also when nothing is removed brings the page up to date with what was typed.
+        change((cards) => cards.filter((_, index) => !remove || index !== openIndex));
         setAdded(null);
         onOpenCard(undefined);
         form.recheck(name, "change");

@@ -3,14 +3,8 @@ import {
     type Step,
     STEP_NAMES,
 } from "@mortgage/core/loan/application/steps";
-import {
-    type ReactElement,
-    type ReactNode,
-    startTransition,
-    useEffect,
-    useRef,
-    useState,
-} from "react";
+import { type ReactElement, type ReactNode, startTransition, useEffect, useState } from "react";
+import { createStore, type StoreApi } from "zustand";
 import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
 import { StackScreen } from "@/screens/shell/StackScreen";
@@ -21,9 +15,6 @@ import { CardList, cardsIn } from "./CardList";
 import { PageTitle } from "./PageTitle";
 import { QuestionList } from "./QuestionList";
 import { type AnswerBook, useQuestionForm } from "./useQuestionForm";
-
-/** A keystroke is saved at once but draws only its field. The summary follows at the next pause. */
-const REDRAW_AFTER_MS = 200;
 
 interface PageScreenProps {
     step: Step;
@@ -40,24 +31,34 @@ interface PageScreenProps {
     below?: (answers: ApplicationDraft, page: Page) => ReactNode;
 }
 
+interface FollowingProps {
+    latest: StoreApi<ApplicationDraft>;
+    children: (answers: ApplicationDraft) => ReactNode;
+}
+
+/** A keystroke draws only its field and, without holding that up, this. */
+function Following({ latest, children }: FollowingProps): ReactNode {
+    const [answers, setAnswers] = useState(latest.getState);
+    useEffect(
+        () => latest.subscribe((changed) => startTransition(() => setAnswers(changed))),
+        [latest],
+    );
+    return children(answers);
+}
+
 /** One page of questions, for the wizard and for an amendment. Give each page its own key. */
 export function PageScreen(props: PageScreenProps): ReactElement {
-    const { pageFor, openCard, onOpenCard, onBack } = props;
+    const { pageFor, openCard, onOpenCard, onBack, below } = props;
     const [answers, setAnswers] = useState(() =>
         withKnown(props.book.read(), pageFor(props.book.read())),
     );
-    const redraw = useRef<ReturnType<typeof setTimeout>>(undefined);
-    useEffect(() => () => clearTimeout(redraw.current), []);
+    const [latest] = useState(() => createStore(() => answers));
     const book: AnswerBook = {
         ...props.book,
         write(changed, typing) {
             props.book.write(changed);
-            clearTimeout(redraw.current);
-            if (!typing) return setAnswers(changed);
-            redraw.current = setTimeout(
-                () => startTransition(() => setAnswers(changed)),
-                REDRAW_AFTER_MS,
-            );
+            if (!typing) setAnswers(changed);
+            if (!typing || !openCard) latest.setState(changed, true);
         },
     };
     const page = pageFor(answers);
@@ -82,7 +83,7 @@ export function PageScreen(props: PageScreenProps): ReactElement {
                     {onBack && <Button kind="outline" label="Back" onPress={onBack} />}
                     <Button
                         label={(isEmpty && page.skipLabel) || "Continue"}
-                        onPress={() => form.submit(advance)()}
+                        onPress={form.submit(advance)}
                     />
                 </Columns>
             }
@@ -99,7 +100,7 @@ export function PageScreen(props: PageScreenProps): ReactElement {
                     />
                 )}
             />
-            {props.below?.(answers, page)}
+            {below && <Following latest={latest}>{(typed) => below(typed, page)}</Following>}
         </StackScreen>
     );
 }

@@ -44,7 +44,7 @@ export function propertyPages({ answers, paymentFor }: Setting): Page[] {
                     icons: { purchase: KeyRound, refinance: RefreshCw },
                     details: {
                         purchase: "Whether or not you have found it yet",
-                        refinance: "Replace the loan on a home that you own",
+                        refinance: "Replace the loan on your home",
                     },
                 }),
                 choice("property.type", "Kind of home", PROPERTY_TYPES),
