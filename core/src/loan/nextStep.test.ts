@@ -32,7 +32,7 @@ test.each([
 test("a document is no demand until the Loan Estimate is out", () => {
     expect(step({ estimateSentAt: null }, { condition }).detail).toMatch(/^Optional for now/);
     expect(step({ openConditions: 3 }, { condition }).detail).toBe(
-        "Due Feb 1, 2027. 2 more after this.",
+        "Due Feb 1, 2027. Then 2 more conditions.",
     );
 });
 

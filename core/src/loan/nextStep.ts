@@ -43,7 +43,7 @@ function uploadStep(
             ? `Not accepted: ${condition.rejectReason.replace(/[^.!?]$/u, "$&.")}`
             : asked,
         condition.dueDate && `Due ${formatDay(condition.dueDate)}.`,
-        waiting > 1 && `${waiting - 1} more after this.`,
+        waiting > 1 && `Then ${countOf(waiting - 1, "more condition")}.`,
     ];
     const detail = notes.filter(Boolean).join(" ") || "It is the last one.";
     return { holder: "borrower", title: condition.title, detail, action: "upload" };

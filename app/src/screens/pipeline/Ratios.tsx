@@ -37,7 +37,7 @@ function Ratio({ label, percent, guide }: RatioProps): ReactElement {
 export function Ratios({ loan, ratios }: LoanOverview): ReactElement {
     const guides = programRatios(loan.program);
     return (
-        <Section title="Ratios" detail="From the borrower's own figures, at the rate sheet's rate">
+        <Section title="Ratios" detail="From the borrower's figures and an estimated payment">
             <Card>
                 <Ratio label="Loan-to-value" percent={ratios.ltv} />
                 <Ratio label="Housing" percent={ratios.housingRatio} guide={guides.housing} />
