@@ -44,7 +44,7 @@ function Actions({ letter, renewable, onDecline }: LetterCardProps): ReactElemen
     }
     if (standing === "declined" || !isOfficer) return null;
     return (
-        <Columns>
+        <Columns least={100}>
             <Button
                 {...about("Decline", letter)}
                 danger

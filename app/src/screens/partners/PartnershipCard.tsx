@@ -58,7 +58,7 @@ export function PartnershipCard({ id, status, partner }: Partnership): ReactElem
                     Waiting for {name} to accept. You will be told.
                 </Txt>
             )}
-            <Columns>
+            <Columns least={100}>
                 <Button {...button} danger kind="outline" label={ending} onPress={end} />
                 {mineToAnswer && (
                     <Button
