@@ -12,6 +12,8 @@ import {
     useTypedForm,
 } from ".";
 
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+
 const schema = z
     .object({
         price: amount,
@@ -20,6 +22,9 @@ const schema = z
         closing: day.optional(),
     })
     .refine(({ price, down }) => down < price, { path: ["down"], message: "Less than the price" });
+
+// Paper draws an input again on a timer of its own.
+jest.useFakeTimers();
 
 let form: TypedForm<any>;
 const drawn = jest.fn();
@@ -32,7 +37,7 @@ function Form({ initial, onForm }: { initial?: object; onForm: (made: typeof for
             <Profiler id="others" onRender={drawn}>
                 <MoneyField form={made} name="price" label="Price" />
                 <DownPaymentField form={made} name="down" priceName="price" label="Down" />
-                <DateField form={made} name="closing" label="Closing" />
+                <DateField form={made} name="closing" label="Closing" calendar />
             </Profiler>
             <PercentField form={made} name="rate" label="Rate" />
             <FormError form={made} />
@@ -115,4 +120,13 @@ test("a server's messages go beside their fields, or below the form", async () =
 
     act(() => form.showError({ message: "This loan is closed." }));
     expect(screen.getByText("This loan is closed.")).toBeOnTheScreen();
+});
+
+test("the phone's calendar opens on the typed day, and gives back the day that was tapped", async () => {
+    await show({ closing: "2027-01-23" });
+    fireEvent.press(input("Open the calendar"));
+    const picker = screen.UNSAFE_getByType("DateTimePicker" as never);
+    expect(picker.props.value).toEqual(new Date(2027, 0, 23));
+    await act(async () => picker.props.onValueChange({}, new Date(2027, 1, 1, 23, 30)));
+    expect(input("Closing")).toHaveDisplayValue("02/01/2027");
 });

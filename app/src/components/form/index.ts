@@ -1,4 +1,5 @@
 export * from "./choices";
+export * from "./DateField";
 export * from "./DownPaymentField";
 export * from "./FieldFrame";
 export * from "./inputs";

@@ -2,21 +2,13 @@ import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { type ReactElement, useState } from "react";
 import type { FieldValues } from "react-hook-form";
-import { Platform } from "react-native";
 import { IconButton } from "../IconButton";
-import { COUNT, DATE, DOLLARS, PERCENT, PHONE, SSN } from "./notations";
+import { COUNT, DOLLARS, PERCENT, PHONE, SSN } from "./notations";
 import { type InputFieldProps, type Notation, TypedField } from "./TypedField";
 
 type Props<Values extends FieldValues> = InputFieldProps<Values>;
 
 const VERBATIM = { autoCorrect: false, autoCapitalize: "none", autoComplete: "off" } as const;
-
-/** The digits, with a slash among them. */
-const DATE_KEYS = Platform.select({
-    ios: { keyboardType: "numbers-and-punctuation" },
-    android: { keyboardType: "phone-pad" },
-    default: { inputMode: "numeric" },
-} as const);
 
 export function TextField<Values extends FieldValues>(props: Props<Values>): ReactElement {
     return <TypedField {...props} />;
@@ -36,19 +28,6 @@ export function PercentField<Values extends FieldValues>(props: Props<Values>): 
 
 export function IntegerField<Values extends FieldValues>(props: Props<Values>): ReactElement {
     return <TypedField {...VERBATIM} inputMode="numeric" notation={COUNT} {...props} />;
-}
-
-/** Its value is `YYYY-MM-DD`. */
-export function DateField<Values extends FieldValues>(props: Props<Values>): ReactElement {
-    return (
-        <TypedField
-            {...VERBATIM}
-            {...DATE_KEYS}
-            placeholder="MM/DD/YYYY"
-            notation={DATE}
-            {...props}
-        />
-    );
 }
 
 export function PhoneField<Values extends FieldValues>(props: Props<Values>): ReactElement {

@@ -86,6 +86,7 @@ function Editor({ loanId, condition }: { loanId: string; condition?: Condition }
                 hint={`The agent then sees only “${NEUTRAL_TITLE}”.`}
             />
             <DateField
+                calendar
                 form={form}
                 name="dueDate"
                 label="Due date"
