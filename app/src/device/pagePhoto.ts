@@ -8,6 +8,7 @@ import {
     PATCH_SIDE,
     warningFor,
 } from "@mortgage/core/scan/quality";
+import type { PictureRef } from "expo-camera";
 import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
 import { decode } from "jpeg-js";
 import { discardSavedImage } from "./cameraPlatform";
@@ -81,10 +82,12 @@ async function pixelsOf(image: ImageRef): Promise<Pixels> {
     return decode(await jpegOf(image, 0.95), { useTArray: true });
 }
 
-export function studyPhoto(picture: Source): Promise<StudiedPhoto> {
+/** Takes over the camera's picture, and frees it. */
+export function studyPhoto(picture: PictureRef): Promise<StudiedPhoto> {
     return withImages(async (render) => {
         // The size that the camera reports can be that of the photo before it was turned upright.
-        const upright = await render(picture);
+        // In a browser the picture is plain data, with nothing to free.
+        const upright = await render(picture).finally(() => picture.release?.());
         const size = { width: upright.width, height: upright.height };
         const previewSide = Math.min(PREVIEW_SIDE, Math.max(size.width, size.height));
         const preview = await render(upright, { from: size, longSide: previewSide });

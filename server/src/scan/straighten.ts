@@ -36,7 +36,7 @@ export async function straighten(image: Buffer | string, corners: Quad): Promise
         if (row % rowsPerTurn === 0) await nextTurn();
     }
     return sharp(page.data, { raw: { ...size, channels: CHANNELS } })
-        .jpeg({ quality: 85 })
+        .jpeg({ quality: 75 })
         .toBuffer();
 }
 

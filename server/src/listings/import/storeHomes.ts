@@ -66,11 +66,13 @@ async function write(
     changes: Change[],
     matches: Map<string, number>,
 ): Promise<void> {
+    const batchId = newId();
+    const idAt = (index: number): string => batchId + String(index).padStart(3, "0");
     const updatedAt = services.now();
     const replaced = [...Object.keys(changes[0].after), "updatedAt"];
     const upsert = services.db
         .insertInto("listings")
-        .values(changes.map(({ after }) => ({ ...after, id: newId(), updatedAt })))
+        .values(changes.map(({ after }, index) => ({ id: idAt(index), updatedAt, ...after })))
         .onConflict((clash) =>
             clash
                 .column("sourceKey")
