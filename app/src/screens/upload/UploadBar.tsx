@@ -42,6 +42,16 @@ export function UploadBar({ target, disabled, onRefused }: UploadBarProps): Reac
     );
 }
 
+export function RefusedFiles({ files }: { files: RefusedFile[] }): ReactElement {
+    return (
+        <>
+            {files.map(({ name, message }, index) => (
+                <Banner key={index} tone="bad" title={`${name} wasn't added`} message={message} />
+            ))}
+        </>
+    );
+}
+
 interface NotQueuedProps {
     target: UploadTarget;
     refused: RefusedFile[];
@@ -59,9 +69,7 @@ export function NotQueued({ target, refused }: NotQueuedProps): ReactElement {
                     action={{ label: "Finish the scan", onPress: () => navigate("Scan", target) }}
                 />
             )}
-            {refused.map(({ name, message }, index) => (
-                <Banner key={index} tone="bad" title={`${name} wasn't added`} message={message} />
-            ))}
+            <RefusedFiles files={refused} />
         </>
     );
 }
