@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export const MAX_FILE_BYTES = 15 * MEGABYTE;
 /** PDF pages and photos of one condition, not counting rejected files. */

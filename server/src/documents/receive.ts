@@ -1,13 +1,18 @@
 import { unescape } from "node:querystring";
+import { setImmediate as nextTick } from "node:timers/promises";
 import { MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
 import type { Multipart, MultipartFile } from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
 import { invalidField, Refusal } from "../platform/errors";
 import type { Vault } from "../platform/files/vault";
 import { refuseFile } from "./media/refusal";
+import { oneAtATime } from "./media/turns";
 
 const FORM_BYTES = 64 * 1024;
 const LIMITS = { fileSize: MAX_FILE_BYTES + 1, fieldSize: 1024, parts: 20 };
+
+/** All uploads together take one chunk a turn of the event loop, so that other requests get theirs. */
+const inTurn = oneAtATime();
 
 export type Fields = Record<string, unknown>;
 
@@ -28,6 +33,7 @@ async function* chunksOf({ file }: MultipartFile): AsyncGenerator<Buffer> {
         for await (const chunk of file) {
             size += chunk.length;
             if (size > MAX_FILE_BYTES) break;
+            await inTurn(nextTick);
             yield chunk;
         }
     } catch {

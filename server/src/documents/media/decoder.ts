@@ -1,12 +1,14 @@
 import { once } from "node:events";
+import { setImmediate as nextTick } from "node:timers/promises";
 import { Worker } from "node:worker_threads";
+import { MEGABYTE } from "@mortgage/core/documents/limits";
 import { SECOND } from "@mortgage/core/time/days";
 import type { Answer, Tasks } from "./decoderThread";
 import { refuseFile } from "./refusal";
 import { oneAtATime } from "./turns";
 
 const MOST_TIME = 45 * SECOND;
-const MOST_GROWTH = 400 * 1024 * 1024;
+const MOST_GROWTH = 400 * MEGABYTE;
 /** WebAssembly never gives memory back, so an idle thread is ended. */
 const REST_AFTER = 20 * SECOND;
 
@@ -32,7 +34,18 @@ function startThread(): Worker {
     return worker.on("error", endThread);
 }
 
-async function ask(task: unknown[]): Promise<Answer> {
+/** Posting a file would copy it in one go, and hold up every other request meanwhile. */
+async function copyInSteps(bytes: Uint8Array): Promise<Uint8Array<ArrayBuffer>> {
+    const copy = new Uint8Array(bytes.length);
+    for (let at = 0; at < bytes.length; at += MEGABYTE) {
+        copy.set(bytes.subarray(at, at + MEGABYTE), at);
+        await nextTick();
+    }
+    return copy;
+}
+
+async function ask(name: string, [first, ...others]: unknown[]): Promise<Answer> {
+    const file = first instanceof Uint8Array ? await copyInSteps(first) : undefined;
     clearTimeout(rest);
     const worker = (thread ??= startThread());
     const overrun = new AbortController();
@@ -42,7 +55,7 @@ async function ask(task: unknown[]): Promise<Answer> {
         if (growth > MOST_GROWTH || performance.now() - startedAt > MOST_TIME) overrun.abort();
     }, 50);
     try {
-        worker.postMessage(task);
+        worker.postMessage([name, file ?? first, ...others], file && [file.buffer]);
         return (await once(worker, "message", { signal: overrun.signal }))[0];
     } catch (error) {
         if (overrun.signal.aborted) return { problem: "file_too_complex" };
@@ -60,7 +73,7 @@ export function decode<Name extends keyof Tasks>(
     ...inputs: Parameters<Tasks[Name]>
 ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
     return inTurn(async () => {
-        const answer = await ask([name, ...inputs]);
+        const answer = await ask(name, inputs);
         // A decoder that failed may be left in any state, and HEIC's holds a whole photo's memory.
         const spent = answer.problem ? answer.problem !== "file_locked" : name === "decodeHeic";
         if (spent) await endThread();
