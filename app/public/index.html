@@ -29,6 +29,11 @@
                 outline-offset: 2px;
             }
 
+            /* A heading that takes the focus for screen readers is no control. */
+            [role="heading"]:focus-visible {
+                outline: none;
+            }
+
             @media (prefers-reduced-motion: reduce) {
                 :not([role="progressbar"] *) {
                     animation-duration: 0s !important;

@@ -39,6 +39,8 @@ export function IconSquare({
     round,
 }: IconSquareProps): ReactElement {
     const colors = usePalette().tones[tone];
+    // Amber that is dark enough for white text is brown, and an icon needs no such contrast.
+    const fill = tone === "warn" ? colors.bar : colors.solid;
     return (
         <View
             style={{
@@ -47,7 +49,7 @@ export function IconSquare({
                 borderRadius: round ? RADIUS.pill : RADIUS.field,
                 alignItems: "center",
                 justifyContent: "center",
-                backgroundColor: solid ? colors.solid : colors.tint,
+                backgroundColor: solid ? fill : colors.tint,
             }}
         >
             <Glyph

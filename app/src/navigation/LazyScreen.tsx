@@ -47,7 +47,10 @@ export function LazyScreen({ source, params }: LazyScreenProps): ReactElement {
         if (screen || failed) return;
         load(source).then(
             () => setScreen(() => loaded.get(source)),
-            () => setFailed(true),
+            (error) => {
+                console.error(error);
+                setFailed(true);
+            },
         );
     }, [source, screen, failed]);
 

@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import Building from "lucide-react-native/icons/building";
+
 import Calculator from "lucide-react-native/icons/calculator";
 import Handshake from "lucide-react-native/icons/handshake";
 import House from "lucide-react-native/icons/house";
 import Layers from "lucide-react-native/icons/layers";
+import MapPinHouse from "lucide-react-native/icons/map-pin-house";
 import Menu from "lucide-react-native/icons/menu";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Newspaper from "lucide-react-native/icons/newspaper";
@@ -21,7 +22,7 @@ import type { TabName } from "./tabs";
 const ICONS: Record<TabName, Icon> = {
     Loan: House,
     Tools: Calculator,
-    Listings: Building,
+    Listings: MapPinHouse,
     Messages: MessageCircle,
     More: Menu,
     Clients: Users,

@@ -18,12 +18,12 @@ export const layout = StyleSheet.create({
     page: { ...column, flexGrow: 1, paddingTop: SPACE.sm, paddingBottom: SPACE.xxl },
 });
 
-/** A card's ground: lifted by a shadow in the light, by its colour in the dark. */
+/** A card's ground: lifted by a shadow in the light, by a faint edge in the dark. */
 export function raised({ dark, colors }: Theme): ViewStyle {
     return {
         backgroundColor: colors.card,
         boxShadow: dark
-            ? undefined
+            ? "0 0 0 1px rgba(255,255,255,0.06)"
             : "0 1px 2px rgba(17,24,39,0.06), 0 2px 10px rgba(17,24,39,0.04)",
     };
 }

@@ -12,8 +12,6 @@ import {
     useTypedForm,
 } from ".";
 
-jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
-
 const schema = z
     .object({
         price: amount,

@@ -1,11 +1,12 @@
 import type { Notification, NotificationType } from "@mortgage/core/api/notifications";
 import type { Role } from "@mortgage/core/loan/kinds";
-import Building from "lucide-react-native/icons/building";
+
 import FileBadge from "lucide-react-native/icons/file-badge";
 import FileText from "lucide-react-native/icons/file-text";
 import Flag from "lucide-react-native/icons/flag";
 import Handshake from "lucide-react-native/icons/handshake";
 import ListChecks from "lucide-react-native/icons/list-checks";
+import MapPinHouse from "lucide-react-native/icons/map-pin-house";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import type { Icon } from "@/components/Glyph";
@@ -21,7 +22,7 @@ export const TOPIC_ICONS: Record<NotificationType, Icon> = {
     letter: FileBadge,
     message: MessageCircle,
     news: Newspaper,
-    listing: Building,
+    listing: MapPinHouse,
     partner: Handshake,
 };
 

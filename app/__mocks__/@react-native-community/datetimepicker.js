@@ -1,0 +1,2 @@
+// Its Android side asks for its native module on import.
+module.exports = "DateTimePicker";
