@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads what a fixture needs from its pattern. */
 import {
     type Browser,
     type BrowserContext,
