@@ -3,7 +3,7 @@ import { STEP_KEYS } from "@mortgage/core/loan/application/steps";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { QueryClientProvider } from "@tanstack/react-query";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 import { answersOf, drafts } from "@/data/application/drafts";
 import { saveStep } from "@/data/application/sync";
@@ -78,7 +78,7 @@ test("a job that has ended asks when, and does not count as income", async () =>
     expect(await screen.findByText("That is before the job began", {}, SLOW)).toBeOnTheScreen();
     await type("Left", "");
     expect(answers().income?.borrower?.jobs?.[0].until).toBe("");
-    expect(screen.queryByText("Income a month")).toBeNull();
+    await waitFor(() => expect(screen.queryByText("Income a month")).toBeNull(), SLOW);
     await press("radio", "Yes");
     expect(answers().income?.borrower?.jobs?.[0].until).toBeNull();
 });

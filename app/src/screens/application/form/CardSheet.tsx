@@ -1,14 +1,11 @@
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import type { ReactElement } from "react";
-import { useFormState } from "react-hook-form";
-import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
-import { shown } from "../questions/pages";
 import type { CardsQuestion, Question } from "../questions/question";
-import { answerAt, fieldName } from "./answers";
+import { answerAt } from "./answers";
 import { QuestionList } from "./QuestionList";
-import { type AnswerBook, type QuestionForm, useQuestionForm } from "./useQuestionForm";
+import { type AnswerBook, useQuestionForm } from "./useQuestionForm";
 
 interface CardSheetProps {
     book: AnswerBook;
@@ -18,23 +15,6 @@ interface CardSheetProps {
     isNew: boolean;
     onClose: () => void;
     onRemove: () => void;
-}
-
-/** A long sheet's first error can be out of sight of its button. */
-function StillNeeded({
-    form,
-    questions,
-}: {
-    form: QuestionForm;
-    questions: Question[];
-}): ReactElement | null {
-    const { errors, isSubmitted } = useFormState({ control: form.control });
-    const labels = shown(questions)
-        .filter((question) => errors[fieldName(question)])
-        .map(({ label }) => label);
-    return isSubmitted && labels.length > 0 ? (
-        <Banner tone="warn" message={`Check above: ${labels.join(", ")}`} />
-    ) : null;
 }
 
 /** Edits one card in place, so that a kill in mid-field loses nothing. */
@@ -58,7 +38,6 @@ export function CardSheet({
     return (
         <Sheet open title={`${isNew ? "Add" : "Edit"} ${list.noun}`} onClose={onClose}>
             <QuestionList form={form} questions={questions} />
-            <StillNeeded form={form} questions={questions} />
             <Button size="large" label={`Save ${list.noun}`} onPress={form.submit(save)} />
             {!isNew && (
                 <Button kind="text" danger label={`Remove ${list.noun}`} onPress={onRemove} />

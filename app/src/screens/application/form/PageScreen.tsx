@@ -3,7 +3,7 @@ import {
     type Step,
     STEP_NAMES,
 } from "@mortgage/core/loan/application/steps";
-import { type ReactElement, type ReactNode, startTransition, useEffect, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { createStore, type StoreApi } from "zustand";
 import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
@@ -31,18 +31,27 @@ interface PageScreenProps {
     below?: (answers: ApplicationDraft, page: Page) => ReactNode;
 }
 
+const AFTER_PAINT_MS = 80;
+
 interface FollowingProps {
     latest: StoreApi<ApplicationDraft>;
     children: (answers: ApplicationDraft) => ReactNode;
 }
 
-/** A keystroke draws only its field and, without holding that up, this. */
+/** A keystroke draws only its field at once, and this a moment later. */
 function Following({ latest, children }: FollowingProps): ReactNode {
     const [answers, setAnswers] = useState(latest.getState);
-    useEffect(
-        () => latest.subscribe((changed) => startTransition(() => setAnswers(changed))),
-        [latest],
-    );
+    useEffect(() => {
+        let timer: ReturnType<typeof setTimeout>;
+        const stop = latest.subscribe((changed) => {
+            clearTimeout(timer);
+            timer = setTimeout(setAnswers, AFTER_PAINT_MS, changed);
+        });
+        return () => {
+            stop();
+            clearTimeout(timer);
+        };
+    }, [latest]);
     return children(answers);
 }
 
