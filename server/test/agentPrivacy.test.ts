@@ -19,7 +19,7 @@ const MARKED_TEXT = new Set(["employer", "title", "institution", "creditor", "le
 const MARKED_AMOUNTS = new Set(["profitPerYear", "balance", "amount", "value"]);
 /** Ids are long runs of digits, so a number counts only where it stands alone. */
 const SECRETS =
-    /zqx|gift|donor|child.support|support order|alimony|divorce|1991-04-17|\b(73,?19\d|512-?44-?8391|1,?987)\b/gi;
+    /zqxjvw|gift|donor|child.support|support order|alimony|divorce|1991-04-17|\b(73,?19\d|512-?44-?8391|1,?987)\b/gi;
 
 function markedApplication() {
     const sample = sampleApplication("selfEmployedCouple", { shareWithAgent: true });
@@ -32,14 +32,14 @@ function markedApplication() {
     sample.debts.debts.push(support);
     let serial = 0;
     return JSON.parse(JSON.stringify(sample), (key, value) => {
-        if (MARKED_TEXT.has(key) && value !== "sole") return `Zqx ${key}`;
+        if (MARKED_TEXT.has(key) && value !== "sole") return `Zqxjvw ${key}`;
         return MARKED_AMOUNTS.has(key) ? 73_190 + (serial++ % 10) : value;
     });
 }
 
 async function markedFile() {
-    const pdf = await renderPdf({ title: "Zqx" }, (page) => page.text("Zqx gift letter"));
-    return new File([new Uint8Array(pdf)], "Zqx gift from Mom.pdf");
+    const pdf = await renderPdf({ title: "Zqxjvw" }, (page) => page.text("Zqxjvw gift letter"));
+    return new File([new Uint8Array(pdf)], "Zqxjvw gift from Mom.pdf");
 }
 
 /** A loan with a secret in every place that can hold one. Gives the id of all that is under it. */
@@ -47,7 +47,7 @@ async function loanFullOfSecrets({ borrower, officer, agent }: Team) {
     const params = { id: (await borrower.call("POST /loans")).id };
     const application = markedApplication();
     const say = (who: Person, body: object) =>
-        who.call("POST /loans/:id/messages", { params, body: { body: "Zqx gift", ...body } });
+        who.call("POST /loans/:id/messages", { params, body: { body: "Zqxjvw gift", ...body } });
     const upload = async (who: Person, form: object) =>
         who.call("POST /documents", {
             form: { loanId: params.id, ...form, file: await markedFile() },
@@ -68,11 +68,11 @@ async function loanFullOfSecrets({ borrower, officer, agent }: Team) {
     application.assets.gifts[0].amount = 73_199.5;
     await officer.call("POST /loans/:id/amendments", {
         params,
-        body: { step: 4, payload: application.assets, note: "Zqx the gift grew" },
+        body: { step: 4, payload: application.assets, note: "Zqxjvw the gift grew" },
     });
     for (const body of [
-        { title: "Survey", note: "Zqx note" },
-        { title: "Zqx divorce decree", detail: "Zqx detail", personal: true },
+        { title: "Survey", note: "Zqxjvw note" },
+        { title: "Zqxjvw divorce decree", detail: "Zqxjvw detail", personal: true },
     ]) {
         await officer.call("POST /loans/:id/conditions", { params, body });
     }
@@ -81,7 +81,7 @@ async function loanFullOfSecrets({ borrower, officer, agent }: Team) {
     expect(telling.map(({ title }) => title).join()).toMatch(/gift.*order|order.*gift/i);
     for (const [at, { id: conditionId }] of telling.entries()) {
         const document = await upload(borrower, { conditionId });
-        const rejection = { decision: "reject", reason: "Blurry", note: "Zqx note" } as const;
+        const rejection = { decision: "reject", reason: "Blurry", note: "Zqxjvw note" } as const;
         const body = at % 2 ? rejection : ({ decision: "accept" } as const);
         made.push(await officer.call("POST /documents/:id/review", { params: document, body }));
     }
@@ -162,7 +162,7 @@ async function callEverything(
                 ? (await readPdf(reply.rawPayload)).text
                 : /json|text|xml/.test(type) || isPublic
                   ? reply.body
-                  : "Zqx: a picture or an archive, which may hold anything";
+                  : "Zqxjvw: a picture or an archive, which may hold anything";
             const text =
                 key === "GET /openapi.json"
                     ? ""
@@ -204,13 +204,13 @@ test(
                 /^GET .*(application|conditions)$/.test(key),
             ),
         );
-        expect(officerReads.join()).toMatch(/Zqx.*73,?19\d.*gift.*child.support/is);
+        expect(officerReads.join()).toMatch(/Zqxjvw.*73,?19\d.*gift.*child.support/is);
 
         const heard = await callEverything(agent, ids);
         expect(heard.filter(({ ok, aboutLoan }) => ok && aboutLoan).length).toBeGreaterThan(15);
         expect(leaks([...heard, ...mail])).toEqual([]);
 
-        const reasons = ["Zqx gift could not be sourced"];
+        const reasons = ["Zqxjvw gift could not be sourced"];
         await officer.call("PATCH /loans/:id", { params, body: { status: "denied", reasons } });
         expect(leaks(await callEverything(agent, ids, isRead))).toEqual([]);
 
