@@ -1,0 +1,93 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/rateSheet";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { queryClient } from "@/data/cache";
+import { drafts } from "@/data/application/drafts";
+import { shareFile } from "@/device/sharing";
+import { navigate } from "@/navigation/navigate";
+import { AppTheme } from "@/theme/AppTheme";
+import { fakeServer, signInAs, stopApp } from "../../../test/fakeServer";
+import AffordabilityScreen from "./afford/AffordabilityScreen";
+import CompareScreen from "./compare/CompareScreen";
+
+jest.mock("@/device/sharing", () => ({ shareFile: jest.fn() }));
+jest.mock("@/navigation/navigate");
+
+const Stack = createNativeStackNavigator();
+const SLOW = { timeout: 30_000 };
+const NONE = { items: [], nextCursor: null };
+
+async function press(name) {
+    const button = await screen.findByRole("button", { name }, SLOW);
+    await act(async () => void fireEvent.press(button));
+}
+
+async function type(label, text) {
+    fireEvent.changeText(await screen.findByLabelText(label, {}, SLOW), text);
+}
+
+async function show(element, routes = {}) {
+    fakeServer({
+        "GET /rate-sheet": () => EXAMPLE_RATE_SHEET,
+        "GET /scenarios": () => NONE,
+        "GET /loans": () => NONE,
+        ...routes,
+    });
+    await signInAs();
+    render(
+        <QueryClientProvider client={queryClient}>
+            <AppTheme choice="light">
+                <NavigationContainer>
+                    <Stack.Navigator>
+                        <Stack.Screen name="Screen">{() => element}</Stack.Screen>
+                    </Stack.Navigator>
+                </NavigationContainer>
+            </AppTheme>
+        </QueryClientProvider>,
+    );
+}
+
+afterEach(async () => {
+    screen.unmount();
+    await act(async () => stopApp());
+});
+
+test("a comparison is read out by row, shared, and handed to the application", async () => {
+    await show(<CompareScreen price={400_000} />, {
+        "POST /comparisons/pdf": () => Uint8Array.of(37).buffer,
+    });
+    await type("Down payment", "40000");
+    await press("Compare loans");
+    await screen.findByLabelText(
+        /^Monthly payment: 30-year \$2,942\.11;.*\$2,825\.05, best$/,
+        {},
+        SLOW,
+    );
+
+    await press("Share as a PDF");
+    await waitFor(() =>
+        expect(shareFile).toHaveBeenCalledWith(
+            expect.objectContaining({ mime: "application/pdf" }),
+        ),
+    );
+
+    await press("Apply with this: FHA");
+    await waitFor(() => expect(navigate).toHaveBeenCalledWith("Application"));
+    expect((await drafts.read()).prefill).toEqual({
+        purpose: "purchase",
+        program: "fha",
+        price: 400_000,
+        downPayment: 40_000,
+    });
+});
+
+test("the native slider's float becomes a round price with a verdict", async () => {
+    await show(<AffordabilityScreen />);
+    await type("Income before tax", "96k");
+    const slider = await screen.findByLabelText("Price slider", {}, SLOW);
+    fireEvent(slider, "valueChange", 199_999.98);
+    expect(await screen.findByText("Yes, it fits")).toBeTruthy();
+    expect(screen.getByLabelText("Home price")).toHaveDisplayValue("200,000");
+});
