@@ -34,5 +34,3 @@ export function formatMonths(months: number, style: "long" | "short" = "long"): 
         )
         .join(" ");
 }
-
-export { formatPercent as formatRate } from "../text/amounts";
