@@ -3,7 +3,7 @@ import { formatWholeDollars } from "@mortgage/core/finance/format";
 import type { AffordInputs } from "@mortgage/core/finance/inputs";
 import { formatDollars } from "@mortgage/core/finance/money";
 import type { RateSheet } from "@mortgage/core/finance/rateSheet";
-import { memo, type ReactElement, useDeferredValue, useEffect, useState } from "react";
+import { memo, type ReactElement, useEffect, useState } from "react";
 import { useCheckedValues, useTypedForm } from "@/components/form";
 import { ScoreCard } from "@/components/ScoreCard";
 import { setScreenParams } from "@/navigation/navigate";
@@ -11,6 +11,7 @@ import type { ScreenProps } from "@/navigation/params";
 import { CalculatorFrame, LiveFigure } from "../parts/CalculatorFrame";
 import { NO_FIGURE } from "../parts/calculators";
 import { CalculatorStart, type Start } from "../parts/CalculatorStart";
+import { useTrailing } from "../parts/useTrailing";
 import { AffordFields } from "./AffordFields";
 import {
     type AffordForm,
@@ -95,7 +96,7 @@ function LiveFindings({
     form,
     ...props
 }: Omit<FindingsProps, "inputs"> & { form: AffordForm }): ReactElement | null {
-    const inputs = useDeferredValue(useCheckedValues(form));
+    const inputs = useTrailing(useCheckedValues(form));
     return inputs ? <Findings {...props} inputs={inputs} /> : null;
 }
 

@@ -5,14 +5,7 @@ import { formatDollars } from "@mortgage/core/finance/money";
 import type { RateSheet } from "@mortgage/core/finance/rateSheet";
 import { lowest } from "@mortgage/core/finance/tradeOff";
 import Sparkles from "lucide-react-native/icons/sparkles";
-import {
-    type ReactElement,
-    useCallback,
-    useDeferredValue,
-    useEffect,
-    useMemo,
-    useState,
-} from "react";
+import { type ReactElement, useCallback, useEffect, useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { Button } from "@/components/Button";
@@ -22,6 +15,7 @@ import { setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { CalculatorFrame, LiveFigure } from "../parts/CalculatorFrame";
 import { CalculatorStart, type Start } from "../parts/CalculatorStart";
+import { useTrailing } from "../parts/useTrailing";
 import { CompareFindings } from "./CompareFindings";
 import {
     blankValues,
@@ -62,9 +56,8 @@ interface LiveFindingsProps {
     onChange: (column: number) => void;
 }
 
-/** The long part of the screen follows a keystroke at low priority, so that typing never waits. */
 function LiveFindings(props: LiveFindingsProps): ReactElement | null {
-    const comparison = useDeferredValue(useCheckedValues(props.form));
+    const comparison = useTrailing(useCheckedValues(props.form));
     if (!comparison) {
         return (
             <Txt center tone="secondary">
