@@ -19,6 +19,8 @@ function project(platform) {
             ...ignored,
         ],
         setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
+        // Looking up a global is slow in Jest's sandbox, and the scanner does so for every pixel.
+        sandboxInjectedGlobals: ["Math"],
         setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     };
 }

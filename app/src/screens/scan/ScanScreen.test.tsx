@@ -56,7 +56,8 @@ function photo(light = 1) {
 const filesIn = (folder: Directory): File[] =>
     folder.list().flatMap((entry) => (entry instanceof File ? [entry] : filesIn(entry)));
 const button = (name: string) => screen.findByRole("button", { name, disabled: false }, PATIENCE);
-const press = async (name: string) => fireEvent.press(await button(name));
+const tap = (control: any) => act(async () => fireEvent.press(control));
+const press = async (name: string) => tap(await button(name));
 
 async function cameraStarts() {
     const layout = { width: 350, height: 500 };
@@ -65,7 +66,7 @@ async function cameraStarts() {
     });
     return button("Take photo");
 }
-const takePhoto = async () => fireEvent.press(await cameraStarts());
+const takePhoto = async () => tap(await cameraStarts());
 
 async function openScan(pagesUsed = 0) {
     const sent: { image: Bitmap; corners: number[][]; name: string }[] = [];
@@ -74,11 +75,10 @@ async function openScan(pagesUsed = 0) {
             items: [{ id: TARGET.conditionId, title: "Pay stub", pages: pagesUsed }],
         }),
         async "POST /documents"({ body }) {
-            const [{ uri, name }] = body.getAll("file");
-            const [corners] = body.getAll("corners");
-            const bytes = await new File(uri).bytes();
+            const { file, corners } = body;
+            const bytes = await new File(file.uri).bytes();
             sent.push({
-                name,
+                name: file.name,
                 corners: corners && JSON.parse(corners),
                 image: corners && decode(bytes),
             });
@@ -105,7 +105,10 @@ const isClosed = () =>
     waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe("Upload"), PATIENCE);
 
 beforeEach(() => {
-    globalThis.FormData = require("react-native/Libraries/Network/FormData").default;
+    // Node's FormData would turn a phone's `{uri, name, type}` into text.
+    jest.spyOn(FormData.prototype, "append").mockImplementation(function (this: any, name, value) {
+        this[name] = value;
+    });
     for (const file of [...filesIn(Paths.document), ...filesIn(Paths.cache)]) file.delete();
     mockCamera.granted = true;
     mockCamera.takePictureAsync.mockReset().mockImplementation(async () => photo());

@@ -10,6 +10,7 @@ import { confirm } from "@/components/confirm";
 import { EmptyState } from "@/components/States";
 import { Txt } from "@/components/Txt";
 import { usePagesLeft } from "@/data/documents/uploads";
+import { toApiError } from "@/data/errors";
 import { useApiQuery } from "@/data/queries";
 import {
     removePages,
@@ -83,7 +84,9 @@ export default function ScanScreen({ loanId, conditionId }: ScreenProps<"Scan">)
     async function upload(): Promise<void> {
         if (!(await confirmFlawed(pages))) return;
         setSending(pages);
-        const refusal = await sendPages(target, MAX_CONDITION_PAGES - pagesLeft + 1);
+        const refusal = await sendPages(target, MAX_CONDITION_PAGES - pagesLeft + 1).catch(
+            (error) => toApiError(error).message,
+        );
         if (!refusal) return returnTo("Upload", target);
         setProblem(refusal);
         setSending(null);
