@@ -15,7 +15,11 @@ export function s3Store(bucketUrl: string, settings: Settings): Store {
 
     async function send(method: string, target: string, body?: Buffer): Promise<Buffer> {
         const response = await client
-            .fetch(`${bucket}${target}`, { method, body, signal: AbortSignal.timeout(60_000) })
+            .fetch(`${bucket}${target}`, {
+                method,
+                body: body as Uint8Array<ArrayBuffer>,
+                signal: AbortSignal.timeout(60_000),
+            })
             .catch(() => undefined);
         if (!response?.ok) {
             await response?.body?.cancel();
