@@ -138,6 +138,12 @@ test("Acceptance check 7: a rejection reaches borrower and agent, and the condit
     await button(agents, /^Supporting document.*Rejected: Out of date/).click();
     await expect(agents.getByTestId("document")).toContainText("File from the borrower");
     await expect(agents.locator("body")).not.toContainText(/Pay stub|March pay|salary/);
+
+    await agents.goto(`/app/loans/${loan.id}/upload`);
+    await button(agents, /^Something else/).click();
+    await choose(agents, { "addendum.png": await markedPhoto().png().toBuffer() });
+    await button(agents, /^addendum\.png/).click();
+    await expect(agents.getByRole("img", { name: "addendum.png, page 1" })).toBeVisible();
 });
 
 test("an upload that is cut off and restarted ends with one copy of each page, in order", async ({

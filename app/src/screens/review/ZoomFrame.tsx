@@ -33,8 +33,8 @@ export function ZoomFrame({
     const [pinch, setPinch] = useState<{ spread: number; zoom: number } | null>(null);
     const down = useRef<ScrollView>(null);
     const across = useRef<ScrollView>(null);
-    /** The point of the page that is mid-frame, as fractions, which zooming keeps there. */
-    const focus = useRef({ x: 0.5, y: 0.5 });
+    /** The point of the page that is mid-frame, as fractions, which zooming keeps there. Text starts top left. */
+    const focus = useRef({ x: 0, y: 0 });
 
     const sideways = quarterTurns % 2 === 1;
     const [wide, high] = sideways

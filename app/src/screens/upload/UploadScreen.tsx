@@ -1,9 +1,11 @@
+import type { Loan } from "@mortgage/core/api/loans";
 import { waitsForBorrower } from "@mortgage/core/conditions/rules";
 import { isFinal } from "@mortgage/core/loan/status";
+import FilePlus from "lucide-react-native/icons/file-plus";
 import { type ReactElement, useState } from "react";
+import { ListCard } from "@/components/ListCard";
 import { PagedList } from "@/components/PagedList";
 import { Section } from "@/components/Section";
-import { Stack } from "@/components/Stack";
 import { type Paperwork, usePaperwork } from "@/data/documents/paperwork";
 import type { RefusedFile, UploadTarget } from "@/data/documents/uploads";
 import { useOnline } from "@/data/online";
@@ -18,22 +20,24 @@ import { DocumentCard } from "./DocumentCard";
 import { QueuedFiles } from "./QueuedFiles";
 import { NotQueued, UploadBar } from "./UploadBar";
 
-/** With no condition chosen: the open ones to choose from, and a place for anything else. */
-function OpenUpload({ loan, conditions }: Paperwork): ReactElement {
+function OtherUpload({ loan }: { loan: Loan }): ReactElement {
     const { role } = useUser();
     const [refused, setRefused] = useState<RefusedFile[]>([]);
     const documents = usePagedQuery("GET /loans/:id/documents", {
         params: { id: loan.id },
         query: { only: "other" },
     });
+    const target = { loanId: loan.id };
     const finished = isFinal(loan.status);
-    const open = finished ? [] : conditions.filter(({ status }) => waitsForBorrower(status));
+    const detail = finished
+        ? "This loan is finished, so it takes no more files."
+        : "Scan or choose something that is not on the list. The loan officer is told.";
     return (
         <StackScreen
             title="Upload"
             subtitle={role === "borrower" ? undefined : loan.borrowerName}
             scroll={false}
-            footer={!finished && <UploadBar target={{ loanId: loan.id }} onRefused={setRefused} />}
+            footer={!finished && <UploadBar target={target} onRefused={setRefused} />}
         >
             <PagedList
                 query={
@@ -41,15 +45,8 @@ function OpenUpload({ loan, conditions }: Paperwork): ReactElement {
                 }
                 header={
                     <>
-                        <Section
-                            title="Other documents"
-                            detail={
-                                finished
-                                    ? "This loan is finished, so it takes no more files."
-                                    : "For something that is not on the list, scan it or choose a file below."
-                            }
-                        />
-                        <NotQueued target={{ loanId: loan.id }} refused={refused} />
+                        <Section title="Other documents" detail={detail} />
+                        <NotQueued target={target} refused={refused} />
                         <QueuedFiles
                             matches={({ loanId, conditionId, notice }) =>
                                 loanId === loan.id && !conditionId && !notice
@@ -59,21 +56,31 @@ function OpenUpload({ loan, conditions }: Paperwork): ReactElement {
                 }
                 renderItem={(document) => <DocumentCard document={document} finished={finished} />}
                 empty={null}
-                footer={
-                    open.length > 0 && (
-                        <Section
-                            title="Open conditions"
-                            detail="Tap the one that your file answers."
-                        >
-                            <Stack>
-                                {open.map((condition) => (
-                                    <ConditionCard key={condition.id} condition={condition} />
-                                ))}
-                            </Stack>
-                        </Section>
-                    )
-                }
             />
+        </StackScreen>
+    );
+}
+
+/** Asks what the file is for, since one sent beside its condition would leave that open. */
+function OpenUpload({ loan, conditions }: Paperwork): ReactElement {
+    const { role } = useUser();
+    const open = conditions.filter(({ status }) => waitsForBorrower(status));
+    const [other, setOther] = useState(open.length === 0);
+    if (other || isFinal(loan.status)) return <OtherUpload loan={loan} />;
+    return (
+        <StackScreen title="Upload" subtitle={role === "borrower" ? undefined : loan.borrowerName}>
+            <Section title="What is it for?">
+                {open.map((condition) => (
+                    <ConditionCard key={condition.id} condition={condition} />
+                ))}
+                <ListCard
+                    icon={FilePlus}
+                    tone="neutral"
+                    title="Something else"
+                    detail="A document that is not on the list"
+                    onPress={() => setOther(true)}
+                />
+            </Section>
         </StackScreen>
     );
 }
