@@ -15,9 +15,8 @@ const BEST = { bold: true, color: "#09704E" };
 
 function writeNotes(page: Page, loans: ComparedLoan[]): void {
     for (const { name, problems, cautions } of loans) {
-        const broken = problems.map(
-            ({ message, fix }) => `Not allowed as entered. ${message} ${fix}.`,
-        );
+        const broken = problems.map(({ message, fix }) => `${message} ${fix}.`);
+        if (broken.length > 0) broken.unshift("Not allowed as entered.");
         const notes = [...broken, ...cautions].join(" ");
         if (notes) page.text(`${name}: ${notes}`, { size: 9, bold: broken.length > 0, after: 2 });
     }

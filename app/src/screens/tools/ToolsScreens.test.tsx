@@ -49,10 +49,7 @@ async function show(element, routes = {}) {
     );
 }
 
-afterEach(async () => {
-    screen.unmount();
-    await act(async () => stopApp());
-});
+afterEach(() => act(async () => stopApp()));
 
 test("a comparison is read out by row, shared, and handed to the application", async () => {
     await show(<CompareScreen price={400_000} />, {
