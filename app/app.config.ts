@@ -1,17 +1,16 @@
 import type { ExpoConfig } from "expo/config";
 import { type ConfigPlugin, withAndroidManifest, withDangerousMod } from "expo/config-plugins";
 
-const { EXPO_PUBLIC_API_URL, EXPO_PUBLIC_LENDER_NAME, APP_ID } = process.env;
-
-const name = EXPO_PUBLIC_LENDER_NAME?.trim() || "Home Loans";
-const appId = APP_ID ?? "com.example.homeloans";
+const serverUrl = process.env.EXPO_PUBLIC_API_URL;
+const name = process.env.EXPO_PUBLIC_LENDER_NAME?.trim() || "Home Loans";
+const appId = process.env.APP_ID ?? "com.example.homeloans";
 
 const LOOPBACK = ["localhost", "127.0.0.1"];
 const NAVY = "#1E2A8A";
 
 function serverHost(): string | undefined {
-    if (!EXPO_PUBLIC_API_URL) return undefined;
-    const url = URL.canParse(EXPO_PUBLIC_API_URL) ? new URL(EXPO_PUBLIC_API_URL) : undefined;
+    if (!serverUrl) return undefined;
+    const url = URL.canParse(serverUrl) ? new URL(serverUrl) : undefined;
     if (url?.protocol === "https:") return url.hostname;
     if (url?.protocol === "http:" && LOOPBACK.includes(url.hostname)) return undefined;
     throw new Error("EXPO_PUBLIC_API_URL must start with https://, unless it is on localhost.");

@@ -33,6 +33,11 @@ test("the profile and password are changed, and typing is not lost unasked", asy
     await button(page, "Save").click();
     await expect(button(page, "Change password")).toBeVisible();
 
+    await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+    await button(page, "Share the app").click();
+    await expect(page.getByTestId("toast")).toHaveText("Link copied");
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toContain("/app/");
+
     await button(page, "Legal").click();
     await expect(page.getByText("Equal Housing Opportunity")).toBeVisible();
     await expect(page.getByText("NMLS 300400")).toBeVisible();

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { Pressable, ScrollView, View } from "react-native";
+import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
-import { RADIUS, SPACE, TOUCH_TARGET, WHITE } from "@/theme/tokens";
+import { COLUMN_WIDTH, RADIUS, SPACE, TOUCH_TARGET, WHITE } from "@/theme/tokens";
 import { pressOnSpace } from "@/device/pressOnSpace";
 import type { Icon } from "./Glyph";
 import { Txt } from "./Txt";
@@ -61,8 +61,10 @@ export function Chips<Value>({
     options,
     value,
     onChange,
-    scroll,
+    scroll: wanted,
 }: ChipsProps<Value>): ReactElement {
+    // A mouse cannot scroll sideways, and a wide window has room to wrap.
+    const scroll = useWindowDimensions().width <= COLUMN_WIDTH && wanted;
     const styles = useStyles();
     const group = (
         <View role="radiogroup" aria-label={label} style={[styles.group, scroll && styles.line]}>

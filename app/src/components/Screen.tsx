@@ -51,7 +51,7 @@ export function Screen({
     const homeBar = aboveTabs ? 0 : insets.bottom;
 
     useEffect(() => {
-        scroller.current?.scrollTo({ y: 0, animated: false });
+        if (scrollKey !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
     }, [scroller, scrollKey]);
 
     const top = (

@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { useAnnouncement } from "@/device/announce";
+import { TopLayer } from "@/device/TopLayer";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { ThemeScope } from "@/theme/ThemeScope";
@@ -79,7 +80,12 @@ const config: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-    return <Toast type="app" config={config} topOffset={useSafeAreaInsets().top + SPACE.sm} />;
+    const { top } = useSafeAreaInsets();
+    return (
+        <TopLayer>
+            <Toast type="app" config={config} topOffset={top + SPACE.sm} />
+        </TopLayer>
+    );
 }
 
 const useStyles = themedStyles(({ dark, colors }) => ({

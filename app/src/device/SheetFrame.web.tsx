@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Modal, ScrollView, StyleSheet, TextInput, View } from "react-native";
 import { themedStyles } from "@/styles/themedStyles";
-import { RADIUS, SPACE } from "@/theme/tokens";
+import { COLUMN_WIDTH, RADIUS, SPACE } from "@/theme/tokens";
 import type { SheetFrameProps } from "./SheetFrame";
 
 /** Modal traps the focus, gives it back, and closes on Escape. */
@@ -51,7 +51,7 @@ const useStyles = themedStyles(({ colors }) => ({
     sheet: {
         flexGrow: 0,
         width: "100%",
-        maxWidth: 560,
+        maxWidth: COLUMN_WIDTH,
         paddingTop: SPACE.lg,
         borderTopLeftRadius: RADIUS.sheet,
         borderTopRightRadius: RADIUS.sheet,

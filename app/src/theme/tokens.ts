@@ -115,6 +115,6 @@ export const ON_GRADIENT: Theme = {
     },
     tones: {
         ...DARK_ON_TINT.tones,
-        accent: tone(WHITE, "rgba(10, 16, 70, 0.35)", WHITE, WHITE, "#1E2A8A"),
+        accent: tone(WHITE, "rgba(10, 16, 70, 0.35)", WHITE, WHITE, "#595CF0"),
     },
 };

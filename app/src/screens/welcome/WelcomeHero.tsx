@@ -1,6 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import { BrandMark } from "@/components/BrandMark";
 import { Row, Stack } from "@/components/Stack";
@@ -14,6 +14,8 @@ const FAR_ROOFS =
 const NEAR_ROOFS =
     "M0 96V80l40-28 40 28V70h56v8l22-16 22 16V56l48-36 20 15V24h12v20l16 12v20l34-22 34 22h36v20z";
 const WINDOWS = "M208 58h14v14h-14zM234 58h14v14h-14zM33 74h14v12H33zM303 74h14v12h-14z";
+
+const ROOMY_HEIGHT = 740;
 
 function Street(): ReactElement {
     return (
@@ -39,6 +41,9 @@ interface WelcomeHeroProps {
 }
 
 export function WelcomeHero({ lenderName, nmls }: WelcomeHeroProps): ReactElement {
+    // On a small phone, the e-mail field must still show without scrolling.
+    const { height, fontScale } = useWindowDimensions();
+    const roomy = height / fontScale >= ROOMY_HEIGHT;
     return (
         <LinearGradient
             colors={HERO_GRADIENT}
@@ -47,7 +52,7 @@ export function WelcomeHero({ lenderName, nmls }: WelcomeHeroProps): ReactElemen
             style={styles.hero}
         >
             <ThemeScope value={ON_GRADIENT}>
-                <Stack gap="xl" style={styles.words}>
+                <Stack gap={roomy ? "xl" : "md"} style={styles.words}>
                     <Row style={styles.brand}>
                         <BrandMark size={32} color={WHITE} />
                         <View style={layout.grow}>
@@ -60,10 +65,15 @@ export function WelcomeHero({ lenderName, nmls }: WelcomeHeroProps): ReactElemen
                         </View>
                     </Row>
                     <Stack gap="sm">
-                        <Txt variant="figure">Your home loan, from start to keys</Txt>
-                        <Txt tone="secondary">
-                            Apply, send documents and get pre-approval letters, wherever you are.
+                        <Txt variant={roomy ? "figure" : "heading"}>
+                            Your home loan, from start to keys
                         </Txt>
+                        {roomy && (
+                            <Txt tone="secondary">
+                                Apply, send documents and get pre-approval letters, wherever you
+                                are.
+                            </Txt>
+                        )}
                     </Stack>
                 </Stack>
             </ThemeScope>
