@@ -97,6 +97,10 @@ test("a PDF of exactly 15 MB is kept byte for byte, encrypted", async () => {
         .executeTakeFirstOrThrow();
     expect((await store.get(row.storageKey)).includes("%PDF-1")).toBe(false);
     expect(JSON.stringify(row)).not.toContain("Divorce");
+
+    const altered = Buffer.from(await store.get(row.storageKey));
+    altered[1e6] ^= 1;
+    await expect(server.services.cipher.openBytes(altered, row.storageKey)).rejects.toThrow();
 });
 
 function declaringSize(width: number, height: number) {

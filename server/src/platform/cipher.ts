@@ -5,7 +5,9 @@ import {
     hkdfSync,
     randomBytes,
     type CipherGCM,
+    type DecipherGCM,
 } from "node:crypto";
+import { copyBySlices } from "./slices";
 
 const FORMAT = 1;
 const HEAD_BYTES = 13;
@@ -42,7 +44,8 @@ export class Cipher {
     }
 
     open<Value>(sealed: string, place: string): Value {
-        return JSON.parse(this.openBytes(Buffer.from(sealed, "base64"), place).toString());
+        const { body, decipher } = this.beginOpening(Buffer.from(sealed, "base64"), place);
+        return JSON.parse(Buffer.concat([decipher.update(body), decipher.final()]).toString());
     }
 
     async *sealBytes(
@@ -55,16 +58,19 @@ export class Cipher {
         yield Buffer.concat([cipher.final(), cipher.getAuthTag()]);
     }
 
-    openBytes(sealed: Buffer, place: string): Buffer {
-        const decipher = createDecipheriv(
-            "aes-256-gcm",
-            this.sealKey,
-            sealed.subarray(1, HEAD_BYTES),
-        );
-        decipher.setAAD(Buffer.from(place)).setAuthTag(sealed.subarray(-TAG_BYTES));
-        const bytes = decipher.update(sealed.subarray(HEAD_BYTES, -TAG_BYTES));
+    /** Nothing is returned until the tag has been checked. */
+    async openBytes(sealed: Buffer, place: string): Promise<Buffer> {
+        const { body, decipher } = this.beginOpening(sealed, place);
+        const bytes = await copyBySlices(body, (slice) => decipher.update(slice));
         decipher.final();
         return bytes;
+    }
+
+    private beginOpening(sealed: Buffer, place: string): { body: Buffer; decipher: DecipherGCM } {
+        const nonce = sealed.subarray(1, HEAD_BYTES);
+        const decipher = createDecipheriv("aes-256-gcm", this.sealKey, nonce);
+        decipher.setAAD(Buffer.from(place)).setAuthTag(sealed.subarray(-TAG_BYTES));
+        return { body: sealed.subarray(HEAD_BYTES, -TAG_BYTES), decipher };
     }
 
     private begin(place: string): { head: Buffer; cipher: CipherGCM } {

@@ -1,17 +1,14 @@
-import { NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { QueryClientProvider } from "@tanstack/react-query";
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { isAvailableAsync, sendSMSAsync } from "expo-sms";
 import type { ReactElement } from "react";
 import { Linking, Share } from "react-native";
 import { signOut } from "@/data/account";
-import { queryClient } from "@/data/cache";
 import { letterBytes } from "@/data/letters/copies";
 import { fakeServer, signInAs, stopApp, testUser } from "../../../test/fakeServer";
 import { phone, setConnected } from "../../../test/phone";
+import { showScreen } from "../../../test/showScreen";
 import ClientsScreen from "../clients/ClientsScreen";
 import LetterScreen from "./LetterScreen";
 import LettersScreen from "./LettersScreen";
@@ -21,7 +18,6 @@ jest.mock("expo-sms", () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.f
 jest.mock("react-native-pdf", () => ({ __esModule: true, default: "Pdf" }));
 jest.mock("@/navigation/navigate");
 
-const Stack = createNativeStackNavigator();
 const PATIENT = { timeout: 30_000 };
 const PDF = Uint8Array.of(0x25, 0x50, 0x44, 0x46, 0x00, 0xff, 0x80);
 const LETTER = {
@@ -46,15 +42,7 @@ async function show(content: ReactElement, handlers = {}) {
         ...handlers,
     });
     await signInAs(testUser("agent"));
-    render(
-        <QueryClientProvider client={queryClient}>
-            <NavigationContainer>
-                <Stack.Navigator>
-                    <Stack.Screen name="Only">{() => content}</Stack.Screen>
-                </Stack.Navigator>
-            </NavigationContainer>
-        </QueryClientProvider>,
-    );
+    showScreen(content);
 }
 
 async function press(name: string) {

@@ -1,32 +1,15 @@
-import { NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { QueryClientProvider } from "@tanstack/react-query";
-import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
-import type { ReactElement } from "react";
 import { Image } from "react-native";
-import { queryClient } from "@/data/cache";
 import { fakeServer, refuse, signInAs, stopApp } from "../../../test/fakeServer";
+import { showScreen } from "../../../test/showScreen";
 import { PageViewer } from "../review/PageViewer";
 import UploadScreen from "./UploadScreen";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 
-const Stack = createNativeStackNavigator();
 const PATIENT = { timeout: 20_000 };
-
-function show(content: ReactElement) {
-    render(
-        <QueryClientProvider client={queryClient}>
-            <NavigationContainer>
-                <Stack.Navigator>
-                    <Stack.Screen name="Only">{() => content}</Stack.Screen>
-                </Stack.Navigator>
-            </NavigationContainer>
-        </QueryClientProvider>,
-    );
-}
 
 afterEach(() => {
     stopApp();
@@ -56,7 +39,7 @@ test("a chosen file shows why it failed, and goes on Retry", async () => {
         assets: [{ uri: picked.uri, name: "stub" }],
     } as never);
 
-    show(<UploadScreen loanId="l" conditionId="c" />);
+    showScreen(<UploadScreen loanId="l" conditionId="c" />);
     fireEvent.press(await screen.findByRole("button", { name: "Choose file" }, PATIENT));
     await screen.findByText("Failed. No room.", {}, PATIENT);
     fireEvent.press(screen.getByRole("button", { name: "Retry stub.pdf" }));
@@ -71,7 +54,7 @@ test("the viewer turns pages, which stay in memory, and zooms on a pinch", async
     await signInAs();
     jest.spyOn(Image, "getSize").mockImplementation(((_: string, give: any) =>
         give(600, 800)) as never);
-    show(
+    showScreen(
         <PageViewer
             name="Stub"
             pages={2}

@@ -1,8 +1,8 @@
 import { once } from "node:events";
-import { setImmediate as nextTick } from "node:timers/promises";
 import { Worker } from "node:worker_threads";
 import { MEGABYTE } from "@mortgage/core/documents/limits";
 import { SECOND } from "@mortgage/core/time/days";
+import { copyBySlices } from "../../platform/slices";
 import type { Answer, Tasks } from "./decoderThread";
 import { refuseFile } from "./refusal";
 import { oneAtATime } from "./turns";
@@ -34,18 +34,9 @@ function startThread(): Worker {
     return worker.on("error", endThread);
 }
 
-/** Posting a file would copy it in one go, and hold up every other request meanwhile. */
-async function copyInSteps(bytes: Uint8Array): Promise<Uint8Array<ArrayBuffer>> {
-    const copy = new Uint8Array(bytes.length);
-    for (let at = 0; at < bytes.length; at += MEGABYTE) {
-        copy.set(bytes.subarray(at, at + MEGABYTE), at);
-        await nextTick();
-    }
-    return copy;
-}
-
 async function ask(name: string, [first, ...others]: unknown[]): Promise<Answer> {
-    const file = first instanceof Uint8Array ? await copyInSteps(first) : undefined;
+    // Posting a file would copy it in one go, and hold up every other request meanwhile.
+    const file = first instanceof Uint8Array ? await copyBySlices(first) : undefined;
     clearTimeout(rest);
     const worker = (thread ??= startThread());
     const overrun = new AbortController();

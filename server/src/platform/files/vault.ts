@@ -1,5 +1,6 @@
 import type { Cipher } from "../cipher";
 import { newId } from "../ids";
+import { slicesOf } from "../slices";
 import type { Store } from "./store";
 
 /**
@@ -17,7 +18,7 @@ export class Vault {
         const key = newId();
         await this.store.put(
             key,
-            this.cipher.sealBytes(content instanceof Uint8Array ? [content] : content, key),
+            this.cipher.sealBytes(content instanceof Uint8Array ? slicesOf(content) : content, key),
         );
         return key;
     }
