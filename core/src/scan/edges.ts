@@ -29,13 +29,18 @@ export function findEdges(planes: Planes): Edges {
         const cellRow = ((y / TEXTURE_CELL) | 0) * cellsWide;
         for (let x = 1, at = y * width + 1; x < width - 1; x++, at++) {
             if (step[at] < NOISE_STEP) continue;
-            const next = Math.round(acrossY[at] * 1.3) * width + Math.round(acrossX[at] * 1.3);
+            const next = wholeStep(acrossY[at]) * width + wholeStep(acrossX[at]);
             if (step[at] < step[at + next] || step[at] <= step[at - next]) continue;
             const around = texture[cellRow + ((x / TEXTURE_CELL) | 0)];
             strength[at] = step[at] / (step[at] + FAINT_STEP + 2 * around);
         }
     }
     return { width, height, strength, acrossX, acrossY };
+}
+
+/** One part of a unit vector, rounded so that the vector points at one of the eight neighbours. */
+function wholeStep(part: number): number {
+    return Number(part > 0.385) - Number(part < -0.385);
 }
 
 /** Scharr's gradient, kept wherever it is steeper than that of the planes before. */

@@ -61,6 +61,7 @@ describe("our own columns", () => {
             "numbers as decimals",
             CLEAN.replace("7,12", "7.0,12").replace("289900,3", "289900.00,3.0"),
         ],
+        ["full-width digits", CLEAN.replace("289900,3", "２８９９００,３")],
         ["N/A for a blank", CLEAN.replace(",,condo", ",N/A,condo")],
     ])("%s change nothing", (_, text) => {
         expect(readListings(text)).toEqual(readListings(CLEAN));
