@@ -56,6 +56,7 @@ test("Acceptance check 6: two scanned pages submit a condition, straightened and
     const page = await open(borrower, at("upload"), await cameraShowing(photoOfPage()));
     await button(page, "Scan").click();
     await expect(button(page, "Take photo")).toBeEnabled();
+    await expect(page.locator("video")).toHaveCSS("transform", "none");
     await checkScreen(page, "scan-camera");
     await button(page, "Take photo").click();
     await button(page, "Add page").click();

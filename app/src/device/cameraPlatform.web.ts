@@ -12,11 +12,11 @@ export async function openCameraSettings(): Promise<string | null> {
 export async function askForFullSize(viewfinder: View | null): Promise<void> {
     const video = (viewfinder as unknown as HTMLElement | null)?.querySelector("video");
     if (!video) return;
-    // It also mirrors a camera that does not say which way it faces, and print must read forwards.
-    video.style.transform = "none";
     const nextFrame = (): Promise<unknown> =>
         new Promise((resolve) => video.requestVideoFrameCallback(resolve));
     await nextFrame();
+    // It also mirrors a camera that does not say which way it faces, and print must read forwards.
+    video.style.transform = "none";
     const [track] = (video.srcObject as MediaStream).getVideoTracks();
     await track.applyConstraints({
         width: { ideal: LARGEST_SIDE },

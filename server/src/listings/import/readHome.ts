@@ -120,13 +120,14 @@ export function sourceKeyOf(fields: Fields): string {
     return `id:${bare(source)}:${plain}`;
 }
 
+/** A spreadsheet's 2.5E+00 as 2.5. */
+function withoutExponent(text: string): string {
+    return /^\d(?:\.\d+)?e\+?\d+$/i.test(text) ? String(Number(text)) : text;
+}
+
 function priceOf(text: string | undefined): number {
     if (text === undefined) throw new BadRow("it has no price");
-    const reading = readAmount(
-        text
-            .replace(/^\d\.\d+e\+?\d+$/i, (written) => String(Number(written)))
-            .replace(/^(\d{4,}),(\d\d?)$/, "$1.$2"),
-    );
+    const reading = readAmount(withoutExponent(text).replace(/^(\d{4,}),(\d\d?)$/, "$1.$2"));
     if ("problem" in reading)
         throw new BadRow(`the price ${quoted(text)} is unclear. ${reading.problem}`);
     if (reading.value >= LOWEST_PRICE && reading.value <= MAX_AMOUNT) return toCents(reading.value);
@@ -137,7 +138,9 @@ function priceOf(text: string | undefined): number {
 
 function rooms(name: "beds" | "baths", text: string | undefined): number {
     if (text === undefined) throw new BadRow(`it has no number of ${name}`);
-    const digits = /^(\d+(?:[.,]\d+)?) ?(?:b[a-z]*)?$/i.exec(text.replace(/^studio$/i, "0"))?.[1];
+    const digits = /^(\d+(?:[.,]\d+)?) ?(?:b[a-z]*)?$/i.exec(
+        withoutExponent(text).replace(/^studio$/i, "0"),
+    )?.[1];
     const count = Number(digits?.replace(",", "."));
     if (count <= MOST_BEDS && (name === "baths" || Number.isInteger(count))) return count;
     throw new BadRow(`${quoted(text)} is not a number of ${name}`);
@@ -160,7 +163,9 @@ function bathsOf({
 
 function areaOf(text: string): number | null {
     const reading = readAmount(
-        text.replace(/ ?(?:sq\.? ?ft\.?|sf)$/i, "").replace(/^(\d+),(\d\d?)$/, "$1.$2"),
+        withoutExponent(text)
+            .replace(/ ?(?:sq\.? ?ft\.?|sf)$/i, "")
+            .replace(/^(\d+),(\d\d?)$/, "$1.$2"),
     );
     return "value" in reading && reading.value >= 0 && reading.value < 1e6
         ? Math.round(reading.value)

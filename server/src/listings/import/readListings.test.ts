@@ -62,6 +62,7 @@ describe("our own columns", () => {
             CLEAN.replace("7,12", "7.0,12").replace("289900,3", "289900.00,3.0"),
         ],
         ["full-width digits", CLEAN.replace("289900,3", "２８９９００,３")],
+        ["exponents", CLEAN.replace("289900,3,2.5,1740", "2.899E+05,3E+00,2.5E+00,1.74E+03")],
         ["N/A for a blank", CLEAN.replace(",,condo", ",N/A,condo")],
     ])("%s change nothing", (_, text) => {
         expect(readListings(text)).toEqual(readListings(CLEAN));
