@@ -13,6 +13,7 @@ import { request } from "@/data/client";
 import { useApiQuery } from "@/data/queries";
 import { FormScreen } from "@/screens/shell/FormScreen";
 import { QueryScreen } from "@/screens/shell/StackScreen";
+import { PriceShareFields } from "./parts/fields";
 
 const TITLE = "Rate sheet";
 
@@ -60,20 +61,7 @@ function RateSheetForm({ sheet }: { sheet: RateSheet }): ReactElement {
                 </Columns>
             </Section>
             <Section title="Typical local costs" detail="Estimates start from these.">
-                <Columns>
-                    <PercentField
-                        form={form}
-                        name="taxRate"
-                        label="Property tax"
-                        hint="Of the price, a year"
-                    />
-                    <PercentField
-                        form={form}
-                        name="closingCostRate"
-                        label="Closing costs"
-                        hint="Of the price"
-                    />
-                </Columns>
+                <PriceShareFields form={form} />
                 <MoneyField form={form} name="insurancePerYear" label="Home insurance a year" />
             </Section>
             <Section title="County loan limits">

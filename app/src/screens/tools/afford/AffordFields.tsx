@@ -9,12 +9,18 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Chips } from "@/components/Chips";
 import { Columns } from "@/components/Columns";
-import { asNumber, CheckField, MoneyField, PercentField, TextField } from "@/components/form";
+import { asNumber, CheckField, MoneyField, TextField } from "@/components/form";
 import { Row, Stack } from "@/components/Stack";
 import { useOwnFigures } from "@/data/application/ownFigures";
 import { useUser } from "@/data/session";
 import { SPACE } from "@/theme/tokens";
-import { CreditScoreField, PmiField, RateAndTermFields, UpkeepFields } from "../parts/fields";
+import {
+    CreditScoreField,
+    PmiField,
+    PriceShareFields,
+    RateAndTermFields,
+    UpkeepFields,
+} from "../parts/fields";
 import { MoreFields } from "../parts/MoreFields";
 import type { AffordForm } from "./affordForm";
 
@@ -163,20 +169,7 @@ export function AffordFields({ form, sheet }: Props & { sheet: RateSheet }): Rea
                 summary={<Assumptions form={form} sheet={sheet} />}
             >
                 <RateAndTermFields form={form} sheet={sheet} />
-                <Columns>
-                    <PercentField
-                        form={form}
-                        name="taxRate"
-                        label="Property tax"
-                        hint="Of the price, a year"
-                    />
-                    <PercentField
-                        form={form}
-                        name="closingCostRate"
-                        label="Closing costs"
-                        hint="Of the price"
-                    />
-                </Columns>
+                <PriceShareFields form={form} />
                 <UpkeepFields form={form} />
                 <PmiField form={form} />
                 <CreditScoreField form={form} />

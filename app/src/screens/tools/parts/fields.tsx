@@ -94,3 +94,25 @@ export function CreditScoreField<Values extends FieldValues>({
         />
     );
 }
+
+/** The form must have `taxRate` and `closingCostRate`. */
+export function PriceShareFields<Values extends FieldValues>({
+    form,
+}: FormProps<Values>): ReactElement {
+    return (
+        <Columns>
+            <PercentField
+                form={form}
+                name={"taxRate" as FieldPath<Values>}
+                label="Property tax"
+                hint="Of the price, a year"
+            />
+            <PercentField
+                form={form}
+                name={"closingCostRate" as FieldPath<Values>}
+                label="Closing costs"
+                hint="Of the price"
+            />
+        </Columns>
+    );
+}
