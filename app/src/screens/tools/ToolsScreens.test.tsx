@@ -1,21 +1,16 @@
-import { NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/rateSheet";
-import { QueryClientProvider } from "@tanstack/react-query";
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { queryClient } from "@/data/cache";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { drafts } from "@/data/application/drafts";
 import { shareFile } from "@/device/sharing";
 import { navigate } from "@/navigation/navigate";
-import { AppTheme } from "@/theme/AppTheme";
 import { fakeServer, signInAs, stopApp } from "../../../test/fakeServer";
+import { showScreen } from "../../../test/showScreen";
 import AffordabilityScreen from "./afford/AffordabilityScreen";
 import CompareScreen from "./compare/CompareScreen";
 
 jest.mock("@/device/sharing", () => ({ shareFile: jest.fn() }));
 jest.mock("@/navigation/navigate");
 
-const Stack = createNativeStackNavigator();
 const SLOW = { timeout: 30_000 };
 const NONE = { items: [], nextCursor: null };
 
@@ -36,17 +31,7 @@ async function show(element, routes = {}) {
         ...routes,
     });
     await signInAs();
-    render(
-        <QueryClientProvider client={queryClient}>
-            <AppTheme choice="light">
-                <NavigationContainer>
-                    <Stack.Navigator>
-                        <Stack.Screen name="Screen">{() => element}</Stack.Screen>
-                    </Stack.Navigator>
-                </NavigationContainer>
-            </AppTheme>
-        </QueryClientProvider>,
-    );
+    showScreen(element);
 }
 
 afterEach(() => act(async () => stopApp()));
