@@ -12,10 +12,11 @@ const MAIN_FILES: Record<Weight, string> = {
     bold: "@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf",
 };
 
-/** Noto Sans families, tried in this order for what the main font lacks. */
+/** Noto families, tried in this order for what the main font lacks. */
 const FAMILIES = [
     ...["arabic", "hebrew", "devanagari", "bengali", "tamil", "telugu", "kannada", "sinhala"],
-    ...["gujarati", "gurmukhi", "malayalam", "thai", "lao", "khmer"],
+    ...["gujarati", "gurmukhi", "malayalam", "oriya", "thai", "lao", "khmer"],
+    ...["myanmar", "tibetan"],
     ...["armenian", "georgian", "ethiopic", "sc", "tc", "jp", "kr"],
 ];
 
@@ -31,10 +32,12 @@ interface Slice {
 }
 
 function slicesOf(family: string): Slice[] {
-    const root = `@fontsource-variable/noto-sans-${family}`;
+    // Tibetan has no sans face.
+    const font = `noto-${family === "tibetan" ? "serif" : "sans"}-${family}`;
+    const root = `@fontsource-variable/${font}`;
     const ranges: Record<string, string> = require(`${root}/unicode.json`);
     return Object.entries(ranges).map(([name, range]) => ({
-        file: `${root}/files/noto-sans-${family}-${name.replace(/[[\]]/g, "")}-wght-normal.woff2`,
+        file: `${root}/files/${font}-${name.replace(/[[\]]/g, "")}-wght-normal.woff2`,
         characters: new RegExp(`^[${range.replace(/(?:,?U\+)?(\w+)/g, "\\u{$1}")}]`, "u"),
     }));
 }

@@ -33,7 +33,7 @@ export interface TableStyle {
 }
 
 /** South and Southeast Asian scripts draw letters out of order, so copying needs the text itself. */
-const REORDERED_SCRIPTS = /[\u0900-\u0eff\u1780-\u17ff]/;
+const REORDERED_SCRIPTS = /[\u0900-\u109f\u1780-\u17ff]/;
 
 const BODY_SIZE = 10;
 const LEADING = 1.4;

@@ -21,6 +21,7 @@ test.each([
     "สมศักดิ์ น้ำทิพย์",
     "ગુજરાતી ਸਿੰਘ சுப்பிரமணியன்",
     "Արամ ნინო አበበ",
+    "အောင်ဆန်းစုကြည် བསྟན་འཛིན ଶ୍ରୀକାନ୍ତ",
     "ᏣᎳᎩ",
 ])("%s has a glyph for every letter and can be copied", async (name) => {
     for (const { segment } of new Intl.Segmenter().segment(name)) {
@@ -30,6 +31,10 @@ test.each([
 });
 
 const fonts = new Fonts(create);
+
+test.each(["ကြ", "སྒྲོ", "ଶ୍ରୀ"])("%s is set in a font that joins it", (letter) => {
+    expect(fonts.find(letter, "bold")?.familyName).toMatch(/^Noto/);
+});
 
 test("a font used for one document reads the same in the next", async () => {
     await printed("Ž ﬃ Ķ");
