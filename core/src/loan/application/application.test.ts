@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { EXAMPLE_RATE_SHEET } from "../../finance/rateSheet";
 import { applicantsOf } from "./applicants";
+import { findChanges } from "./changes";
 import { describeApplication } from "./describe";
 import { draftSchemas } from "./draftSchema";
 import { findGaps, monthsMissing } from "./gaps";
@@ -179,4 +180,14 @@ test("a description masks the SSN unless asked, and a co-borrower can share the 
     expect(JSON.stringify(describeApplication(couple))).not.toMatch(/512-?44|467-?21/);
     expect(JSON.stringify(describeApplication(couple, { showSsn: true }))).toContain("467-21-9054");
     expect(applicantsOf(couple)[1].residences).toEqual(couple.people.borrower.residences);
+});
+
+test("a change is found where both borrowers have one first name", () => {
+    const before: any = sampleApplication("selfEmployedCouple");
+    before.people.coBorrower.firstName = before.people.borrower.firstName;
+    const after = structuredClone(before);
+    after.income.borrower.jobs[0].title = "Partner";
+    expect(findChanges(3, before, after)).toMatchObject([
+        { label: "Borrower's job 1: Title", after: "Partner" },
+    ]);
 });

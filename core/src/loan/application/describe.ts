@@ -103,8 +103,12 @@ function propertyGroups(draft: ApplicationDraft): Group[] {
     ];
 }
 
-function nameOf(draft: ApplicationDraft, who: Who): string {
-    return draft.people?.[who]?.firstName ?? (who === "borrower" ? "Borrower" : "Co-borrower");
+/** Two of one first name go by their parts: an amendment finds its changes by these titles. */
+function nameOf({ people }: ApplicationDraft, who: Who): string {
+    const differ = people?.borrower?.firstName !== people?.coBorrower?.firstName;
+    return (
+        (differ && people?.[who]?.firstName) || (who === "borrower" ? "Borrower" : "Co-borrower")
+    );
 }
 
 function residenceRows(home: Draft<Residence>): Record<string, Answer> {
