@@ -13,6 +13,7 @@ export const documentSchema = z.object({
     uploaderRole: z.enum(ROLES),
     /** Null for someone who may not open the file. */
     name: z.string().nullable(),
+    storageKey: z.string().describe("Names the stored file. Only its route gives the content."),
     mime: z.string(),
     sizeBytes: z.number(),
     pages: z.number(),

@@ -41,6 +41,7 @@ export const letterSchema = z.object({
     message: z.string().nullable(),
     requestedByName: z.string(),
     createdAt: instant,
+    pdfKey: z.string().nullable().describe("Null until it is issued"),
     issuedAt: instant.nullable(),
     expiresOn: z.string().nullable(),
     voidedAt: instant.nullable(),
