@@ -168,3 +168,10 @@ test("a borrower gets their own officer, their agent's partner, or the least bus
     expect(await officerOf({})).toBe(idle);
     await fresh.close();
 });
+
+test("two settings that are changed at once both stay", async () => {
+    const person = await server.person("borrower");
+    const changes = [{ pushEnabled: false }, { emailEnabled: false }];
+    await Promise.all(changes.map((body) => person.call("PATCH /me", { body })));
+    expect(await person.call("GET /me")).toMatchObject({ pushEnabled: false, emailEnabled: false });
+});

@@ -2,7 +2,7 @@ import { OPEN_STATUSES } from "@mortgage/core/loan/status";
 import type { Db } from "../platform/database/types";
 import { conflict } from "../platform/errors";
 import { claimFact, readFact } from "../platform/facts";
-import type { Services, Tx } from "../platform/services";
+import { locksRows, type Services, type Tx } from "../platform/services";
 import type { UserRow } from "./tables";
 import { activeUser, createUser, updateUser, userByEmail } from "./users";
 
@@ -59,4 +59,18 @@ export async function officerFor(db: Db, user: UserRow): Promise<UserRow | undef
         (await activeUser(db, (await activeUser(db, user.agentId))?.officerId ?? null)) ??
         leastBusyOfficer(db)
     );
+}
+
+/**
+ * Whether a locked borrower can go to this officer, who then cannot be removed until the
+ * transaction ends. A removal waits for the officer's own borrowers, so they need no such hold.
+ */
+export async function holdOfficer(tx: Tx, borrower: UserRow, officerId: string): Promise<boolean> {
+    const officer = await tx.db
+        .selectFrom("users")
+        .select("removedAt")
+        .where("id", "=", officerId)
+        .$if(locksRows(tx) && borrower.officerId !== officerId, (query) => query.forShare())
+        .executeTakeFirstOrThrow();
+    return officer.removedAt === null;
 }

@@ -8,7 +8,7 @@ import { saveLender, storedLender } from "./lender";
 import { officerFor } from "./officers";
 import { hashPassword, passwordFits } from "./passwords";
 import { endSessions } from "./sessions";
-import { activeUser, presentUser, updateUser } from "./users";
+import { activeUser, lockUser, presentUser, updateUser } from "./users";
 
 const PROOF_LASTS = 15 * MINUTE;
 
@@ -16,7 +16,7 @@ export function profileRoutes(api: Api): void {
     api.on("GET /me", async ({ user }) => presentUser(user));
 
     api.on("PATCH /me", async (tx, { body }) => {
-        const { user } = tx;
+        const user = await lockUser(tx, tx.user.id);
         const pushEnabled = flag(body.pushEnabled ?? user.pushEnabled);
         const emailEnabled = flag(body.emailEnabled ?? user.emailEnabled);
         const updated = await updateUser(tx, user.id, { ...body, pushEnabled, emailEnabled });

@@ -14,6 +14,7 @@ import type { UserTx } from "../http/call";
 import { validate } from "../http/input";
 import type { LoanRow } from "../loans/tables";
 import { conflict, notFound, type Refusal } from "../platform/errors";
+import type { Tx } from "../platform/services";
 import { unmask } from "./masking";
 import { readSteps, type StoredStep, writeStep } from "./store";
 
@@ -79,4 +80,12 @@ export async function reuseLastAnswers(tx: UserTx, draft: LoanRow): Promise<void
         if (step === 6 || begun.has(step)) continue;
         await writeStep(tx, { loanId: draft.id, step, payload, complete: false, revision: 1 });
     }
+}
+
+/** The borrower agreed to one agent. The step moves on, so that no device sends the tick back unseen. */
+export async function untickSharing(tx: Tx, draftId: string): Promise<void> {
+    const signed = (await readSteps(tx, draftId)).find(({ step }) => step === 6);
+    if (!signed?.payload.shareWithAgent) return;
+    const payload = { ...signed.payload, shareWithAgent: false };
+    await writeStep(tx, { ...signed, payload, revision: signed.revision + 1, edit: undefined });
 }

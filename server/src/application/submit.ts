@@ -84,6 +84,7 @@ export async function submit(tx: UserTx, loan: LoanRow, reviewed?: number[]): Pr
         status: "submitted",
         submittedAt,
         agentConsent: flag(agentId),
+        threadActivity: loan.threadActivity ?? loan.id,
     });
     await startMilestones(tx, loan);
     await startEstimateClock(tx, loan, application);

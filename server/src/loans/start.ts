@@ -1,4 +1,4 @@
-import { officerFor } from "../accounts/officers";
+import { holdOfficer, officerFor } from "../accounts/officers";
 import { lockUser } from "../accounts/users";
 import type { UserTx } from "../http/call";
 import { conflict } from "../platform/errors";
@@ -14,6 +14,7 @@ export async function startDraft(tx: UserTx): Promise<LoanRow> {
     const officer = await officerFor(tx.db, borrower);
     if (!officer)
         throw conflict("no_officer", "The lender has no loan officer yet. Try again later.");
+    if (!(await holdOfficer(tx, borrower, officer.id))) return startDraft(tx);
     const loan: LoanRow = {
         id: newId(),
         borrowerId: borrower.id,
@@ -36,6 +37,7 @@ export async function startDraft(tx: UserTx): Promise<LoanRow> {
         clearedConditions: 0,
         requestedLetters: 0,
         needsOfficer: 0,
+        threadActivity: null,
         createdAt: tx.now(),
         submittedAt: null,
         estimateClockAt: null,

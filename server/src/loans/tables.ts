@@ -29,6 +29,8 @@ export interface LoanRow {
     requestedLetters: number;
     /** Whether `needsOf` finds anything. `updateLoan` keeps it, so that an index can serve it. */
     needsOfficer: Flag;
+    /** Orders the officer's threads: the last message's id, or the loan's own from Submit on. */
+    threadActivity: string | null;
     createdAt: string;
     submittedAt: string | null;
     /** When the application first named a property, which starts the Loan Estimate's clock. */
@@ -46,10 +48,11 @@ declare module "../platform/database/types" {
     }
 }
 
-/** The officer's three also hold what a search compares, so that it reads no row that it skips. */
+/** The pipeline's three also hold what a search compares, so that it reads no row that it skips. */
 const INDEXES = {
     loansByBorrower: ["borrowerId", "id"],
     loansByAgent: ["agentId", "id"],
+    loansByThread: ["officerId", "threadActivity"],
     loansByOfficer: ["officerId", "id", "status", "searchName"],
     loansByStatus: ["officerId", "status", "id", "searchName"],
     loansByNeed: ["officerId", "needsOfficer", "id", "status", "searchName"],
@@ -79,6 +82,7 @@ export async function createLoanTables({ schema }: Db): Promise<void> {
         .addColumn("clearedConditions", "integer", (c) => c.notNull())
         .addColumn("requestedLetters", "integer", (c) => c.notNull())
         .addColumn("needsOfficer", "integer", (c) => c.notNull())
+        .addColumn("threadActivity", "text")
         .addColumn("createdAt", "text", (c) => c.notNull())
         .addColumn("submittedAt", "text")
         .addColumn("estimateClockAt", "text")

@@ -1,9 +1,10 @@
 import { isFinal } from "@mortgage/core/loan/status";
 import { visibleTo } from "../access";
+import { holdOfficer } from "../accounts/officers";
 import type { UserRow } from "../accounts/tables";
 import { updateUser } from "../accounts/users";
 import type { Api } from "../http/call";
-import { presentLoan, updateLoan } from "../loans/store";
+import { personOn, presentLoan, recordChange, updateLoan } from "../loans/store";
 import { accessEnded, notify } from "../notifications/notify";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import { conflict } from "../platform/errors";
@@ -28,6 +29,8 @@ async function moveToOfficer(tx: Tx, borrower: UserRow, officerId: string): Prom
         if (open.status !== "draft") return false;
         await accessEnded(tx, open.officerId, open.id);
         await updateLoan(tx, open, { officerId });
+        const { name } = await personOn(tx.db, officerId);
+        await recordChange(tx, open.id, `Moved the application to ${name} with an invite`);
     }
     Object.assign(borrower, await updateUser(tx, borrower.id, { officerId }));
     return true;
@@ -42,8 +45,9 @@ export async function linkClient(tx: Tx, borrower: UserRow, sender: UserRow): Pr
         body: borrower.name,
     });
     if (sender.role === "agent") {
-        if (sender.officerId && !(await invitedByOwnOfficer(tx, borrower))) {
-            await moveToOfficer(tx, borrower, sender.officerId);
+        const partnerId = !(await invitedByOwnOfficer(tx, borrower)) && sender.officerId;
+        if (partnerId && (await holdOfficer(tx, borrower, partnerId))) {
+            await moveToOfficer(tx, borrower, partnerId);
         }
         return changeAgent(tx, borrower, sender);
     }

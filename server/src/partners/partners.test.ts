@@ -3,7 +3,7 @@ import { DAY, MINUTE } from "@mortgage/core/time/days";
 import { describe, expect, test } from "vitest";
 import { lastCode } from "../../test/outbox";
 import { newTeam, serverForFile } from "../../test/server";
-import { submittedLoan } from "../application/demo";
+import { draftLoan, submittedLoan } from "../application/demo";
 import type { Person } from "../demo/caller";
 import { advanceLoan } from "../loans/demo";
 import { becomePartners, invite } from "./demo";
@@ -168,4 +168,31 @@ describe("clients and consent", () => {
         expect(await loansOf(next)).toEqual([]);
         expect((await next.call("GET /clients")).items).toEqual([]);
     });
+});
+
+test("a draft's tick to share does not pass to another agent", async () => {
+    const { borrower } = await newTeam(server);
+    const params = { id: (await draftLoan(borrower)).id };
+    const { payload, revision } = (await borrower.call("GET /loans/:id/application", { params }))
+        .items[5];
+    const save = (number: number) =>
+        borrower.attempt("PUT /loans/:id/application/:step", {
+            params: { ...params, step: "6" },
+            body: {
+                payload,
+                complete: true,
+                baseRevision: revision,
+                edit: { series: "phone", number },
+            },
+        });
+    expect((await save(1)).json().payload.shareWithAgent).toBe(true);
+
+    const next = await server.person("agent");
+    await invite(next, "client", borrower);
+    expect((await save(2)).json().code).toBe("step_changed");
+    expect(await borrower.call("POST /loans/:id/submit", { params })).toMatchObject({
+        agentId: next.user.id,
+        agentConsent: false,
+    });
+    expect((await next.attempt("GET /loans/:id", { params })).statusCode).toBe(404);
 });

@@ -1,5 +1,5 @@
 import type { UserRow } from "../accounts/tables";
-import type { Tx } from "../platform/services";
+import { locksRows, type Tx } from "../platform/services";
 import { endPartnership, sideOf } from "./partnerships";
 import { changeAgent } from "./sharing";
 
@@ -13,10 +13,13 @@ export async function releasePartners(tx: Tx, user: UserRow): Promise<void> {
         .where("status", "!=", "ended")
         .execute();
     for (const row of partnerships) await endPartnership(tx, row, user);
+    // Locked, so that a client who is choosing another agent just now keeps that one.
     const clients = await tx.db
         .selectFrom("users")
         .selectAll()
         .where("agentId", "=", user.id)
+        .orderBy("id")
+        .$if(locksRows(tx), (query) => query.forNoKeyUpdate())
         .execute();
     for (const borrower of [user, ...clients]) await changeAgent(tx, borrower, null);
 }

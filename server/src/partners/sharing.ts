@@ -3,6 +3,7 @@ import { isFinal } from "@mortgage/core/loan/status";
 import { openLoan } from "../access";
 import type { UserRow } from "../accounts/tables";
 import { activeUser, lockUser, presentUser, updateUser } from "../accounts/users";
+import { untickSharing } from "../application/steps";
 import type { Api } from "../http/call";
 import { presentLoan, recordChange, updateLoan } from "../loans/store";
 import type { LoanRow } from "../loans/tables";
@@ -57,6 +58,7 @@ export async function changeAgent(
     for (const loan of await lockLoansOf(tx, borrower.id)) {
         await withdrawConsent(tx, loan);
         if (isFinal(loan.status)) continue;
+        if (loan.status === "draft") await untickSharing(tx, loan.id);
         await updateLoan(tx, loan, { agentId, agentConsent: 0 });
         await recordChange(
             tx,
