@@ -116,11 +116,16 @@ async function dropIfLost(loanId: string): Promise<boolean> {
     return true;
 }
 
+/** Access also changes when a message is hidden, and the server does not say which. */
+function holdsMessages([topic, , route]: QueryKey): boolean {
+    return topic === "loan" && String(route).startsWith("GET /loans/:id/messages");
+}
+
 /** Checks every cached loan with the server. Resolves to whether each was answered for. */
 export async function dropLostLoans(): Promise<boolean> {
     const underLoans = queryClient.getQueryCache().findAll({ queryKey: ["loan"] });
     queryClient.removeQueries({
-        predicate: ({ queryKey }) => mayListLoans(queryKey),
+        predicate: ({ queryKey }) => mayListLoans(queryKey) || holdsMessages(queryKey),
         type: "inactive",
     });
     void refreshLoan();

@@ -94,6 +94,15 @@ test("when access changes, the copies of a lost loan go and the others stay", as
     expect(queryClient.getQueryData(keyOf("GET /loans"))).toBeUndefined();
 });
 
+test("when a message is hidden, the copy of a thread that is not on screen goes", async () => {
+    const { state, announce } = await listen({ [LOAN]: () => ({}) });
+    const parts = { params: { id: "L2" } };
+    setCached("GET /loans/:id/messages", parts, { items: [{ body: "I earn 90k" }] });
+    state.accessVersion = 1;
+    await announce();
+    expect(queryClient.getQueryData(keyOf("GET /loans/:id/messages", parts))).toBeUndefined();
+});
+
 test("a 404 takes the cached loan off the screen, with all that is under it", async () => {
     await listen();
     const parts = { params: { id: "L1" } };

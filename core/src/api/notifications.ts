@@ -50,7 +50,7 @@ export const notificationRoutes = {
             items: z.array(notificationSchema),
             nextCursor: z.string(),
             unread: z.number(),
-            /** Rises when the user gains or loses a loan, so that cached copies are checked again. */
+            /** Rises when the user gains or loses a loan or a message, so that copies are checked again. */
             accessVersion: z.number(),
         }),
     },

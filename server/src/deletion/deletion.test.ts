@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { loanWithCondition } from "../../test/documents";
 import { newTeam, serverForFile } from "../../test/server";
 import { draftLoan, submittedLoan } from "../application/demo";
+import { invite } from "../partners/demo";
 
 const server = await serverForFile();
 const { db } = server.services;
@@ -69,4 +70,12 @@ test("an agent's clients keep their loans and lose the link", async () => {
     });
     const preview = await server.nobody.attempt("GET /invites/:code", { params: { code } });
     expect(preview.statusCode).toBe(404);
+});
+
+test("the inviter's notification does not keep a deleted name", async () => {
+    const agent = await server.person("agent");
+    const borrower = await server.person("borrower");
+    await invite(agent, "client", borrower);
+    await borrower.call("DELETE /me");
+    expect((await agent.call("GET /notifications")).items).toEqual([]);
 });

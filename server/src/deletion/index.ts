@@ -23,6 +23,8 @@ async function deleteAccount(tx: UserTx): Promise<void> {
     await db.deleteFrom("scenarios").where("ownerId", "=", user.id).execute();
     await db.deleteFrom("savedSearches").where("ownerId", "=", user.id).execute();
     await db.deleteFrom("notifications").where("userId", "=", user.id).execute();
+    // Whoever invited them was told their name.
+    await db.deleteFrom("notifications").where("refId", "=", user.id).execute();
 
     const onRecord = user.role === "agent" || (await submittedLoanCount(db, user.id)) > 0;
     await updateUser(tx, user.id, {

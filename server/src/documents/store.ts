@@ -1,5 +1,6 @@
 import type { LoanDocument } from "@mortgage/core/api/documents";
 import { NOTICE_NAMES } from "@mortgage/core/documents/kinds";
+import { isFinal } from "@mortgage/core/loan/status";
 import { hasRight, visibleTo, type Right } from "../access";
 import type { Ctx, UserTx } from "../http/call";
 import type { LoanRow } from "../loans/tables";
@@ -63,17 +64,21 @@ export async function claimAttachment(
     loan: LoanRow,
     id: string,
 ): Promise<DocumentRow | undefined> {
-    return tx.db
-        .updateTable("documents")
-        .set({ attachment: 1 })
-        .where("id", "=", id)
-        .where("loanId", "=", loan.id)
-        .where("uploaderId", "=", tx.user.id)
-        .where("conditionId", "is", null)
-        .where("notice", "is", null)
-        .where("status", "=", "uploaded")
-        .returningAll()
-        .executeTakeFirst();
+    return (
+        tx.db
+            .updateTable("documents")
+            .set({ attachment: 1 })
+            .where("id", "=", id)
+            .where("loanId", "=", loan.id)
+            .where("uploaderId", "=", tx.user.id)
+            .where("conditionId", "is", null)
+            .where("notice", "is", null)
+            .where("status", "=", "uploaded")
+            // It would leave the loan's documents, which a finished loan keeps.
+            .$if(isFinal(loan.status), (query) => query.where("attachment", "=", 1))
+            .returningAll()
+            .executeTakeFirst()
+    );
 }
 
 /** Deletes every document of a loan. The files go once that has committed. */

@@ -6,10 +6,37 @@ import { mapPage, newestFirst } from "../platform/database/paging";
 import { flag } from "../platform/database/types";
 import { forbidden } from "../platform/errors";
 import { newId } from "../platform/ids";
+import type { Tx } from "../platform/services";
 import { attach, attachedTo } from "./attachments";
 import { type MessageContent, openMessage, presentMessage, withSenders } from "./store";
 import type { MessageRow } from "./tables";
 import { describeThreads, listThreads } from "./threads";
+
+/** After a message is hidden: the agent's phone drops its copy, and news of it alone goes. */
+async function takeBack(tx: Tx, loanId: string, agentId: string): Promise<void> {
+    const read = await tx.db
+        .selectFrom("threadReads")
+        .select("messageId")
+        .where("loanId", "=", loanId)
+        .where("userId", "=", agentId)
+        .executeTakeFirst();
+    const stillUnread = tx.db
+        .selectFrom("messages")
+        .select("messages.id")
+        .where("messages.loanId", "=", loanId)
+        .where("messages.agentId", "=", agentId)
+        .where("messages.senderId", "!=", agentId)
+        .where("messages.id", ">", read?.messageId ?? "");
+    await tx.db
+        .deleteFrom("notifications")
+        .where("refId", "=", loanId)
+        .where("userId", "=", agentId)
+        .where("type", "=", "message")
+        .where("read", "=", 0)
+        .where((eb) => eb.not(eb.exists(stillUnread)))
+        .execute();
+    accessChanged(tx, agentId);
+}
 
 export const messagesArea: Area = {
     routes(api) {
@@ -50,8 +77,14 @@ export const messagesArea: Area = {
                 sentAt: tx.now(),
             };
             await tx.db.insertInto("messages").values(row).execute();
+            // Not through `updateLoan`, whose time stamp would tell the agent of a hidden message.
+            await tx.db
+                .updateTable("loans")
+                .set({ threadActivity: id })
+                .where("id", "=", loan.id)
+                .execute();
 
-            // Notifications are stored in the clear and mailed, so they quote nothing.
+            // A notification quotes nothing, since the message can be hidden later.
             const title = `Message from ${user.name}`;
             const named =
                 user.role === "borrower" ? undefined : `About ${loan.borrowerName}'s loan`;
@@ -103,7 +136,7 @@ export const messagesArea: Area = {
             if (row.senderRole === "agent") throw forbidden("The agent wrote that message.");
             const hidden = { agentId: null, hiddenFromAgent: 1 } as const;
             await tx.db.updateTable("messages").set(hidden).where("id", "=", row.id).execute();
-            if (row.agentId) accessChanged(tx, row.agentId);
+            if (row.agentId) await takeBack(tx, row.loanId, row.agentId);
             return presentMessage(tx, { ...row, ...hidden });
         });
 

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { pdfOf } from "../../test/documents";
 import { say, uploadAttachment } from "../../test/messages";
 import { newTeam, serverForFile } from "../../test/server";
 import { submittedLoan } from "../application/demo";
@@ -71,6 +72,43 @@ test("a sent message can be hidden later, unless the agent wrote it", async () =
     expect(await bodies(agent, id)).toEqual(["Hello"]);
     expect(await threads(agent)).toMatchObject([{ unread: 0, latest: { preview: "Hello" } }]);
     expect((await agent.call("GET /notifications")).accessVersion).toBeGreaterThan(before);
+});
+
+test("hiding a message takes back the agent's news of it, unless another is unread", async () => {
+    const { borrower, agent, id } = await newThread();
+    const sent = [await say(borrower, id, "I earn 90k"), await say(borrower, id, "And a bonus")];
+    for (const [at, { id: messageId }] of sent.entries()) {
+        await borrower.call("POST /loans/:id/messages/:messageId/hide", {
+            params: { id, messageId },
+        });
+        expect(await notices(agent)).toHaveLength(1 - at);
+    }
+});
+
+test("a hidden message moves the officer's list of threads and not the agent's", async () => {
+    const { borrower, agent, officer, id } = await newThread();
+    const other = await server.person("borrower", {
+        officerId: officer.user.id,
+        agentId: agent.user.id,
+    });
+    const later = await submittedLoan(other);
+    const before = await agent.call("GET /loans/:id", { params: { id } });
+    await say(borrower, id, "I earn 90k", { hiddenFromAgent: true });
+    expect(await threads(officer)).toMatchObject([{ loanId: id }, { loanId: later.id }]);
+    expect(await threads(agent)).toMatchObject([{ loanId: later.id }, { loanId: id }]);
+    expect(await agent.call("GET /loans/:id", { params: { id } })).toEqual(before);
+});
+
+test("a finished loan's document cannot be taken from it as an attachment", async () => {
+    const { borrower, officer, id } = await newThread();
+    const kept = await borrower.call("POST /documents", {
+        form: { loanId: id, file: await pdfOf() },
+    });
+    await officer.call("PATCH /loans/:id", { params: { id }, body: { status: "withdrawn" } });
+    await expect(say(borrower, id, "", { attachmentKey: kept.id })).rejects.toThrow("400");
+    await say(borrower, id, "", { attachmentKey: await uploadAttachment(borrower, id) });
+    const { items } = await officer.call("GET /loans/:id/documents", { params: { id } });
+    expect(items).toMatchObject([{ id: kept.id }]);
 });
 
 test("an agent sees only what was sent while they had access", async () => {

@@ -76,19 +76,23 @@ export async function describeThreads(ctx: Ctx, loans: LoanRow[]): Promise<Threa
     });
 }
 
-/** One index look-up for each of the user's loans, however many messages there are. */
+/**
+ * An officer's list comes from an index. An agent's must not move for a message that is hidden from
+ * them, so it takes one look-up for each loan that they follow.
+ */
 export async function listThreads(ctx: Ctx, cursor: string | undefined): Promise<Page<Thread>> {
     const { db, user } = ctx;
-    const activity = sql<string>`coalesce(${latestId(ctx)}, "loans"."id")`;
+    const activity =
+        user.role === "officer"
+            ? sql.ref<string>("loans.threadActivity")
+            : sql<string>`coalesce(${latestId(ctx)}, "loans"."id")`;
     let query = db
         .selectFrom("loans")
         .selectAll()
         .select(activity.as("activity"))
         .where(visibleTo(user, "talk"));
     // The officer learns of a draft only when its borrower writes.
-    if (user.role === "officer") {
-        query = query.where((eb) => eb.or([eb("status", "!=", "draft"), eb.exists(latestId(ctx))]));
-    }
+    if (user.role === "officer") query = query.where("threadActivity", "is not", null);
     if (cursor) query = query.where(activity, "<", cursor);
     const rows = await query
         .orderBy("activity", "desc")

@@ -3,6 +3,7 @@ import type { SelectQueryBuilder } from "kysely";
 import { officerFor } from "../accounts/officers";
 import type { Area, Ctx } from "../http/call";
 import { notify } from "../notifications/notify";
+import { sealWording, type Wording } from "../notifications/wording";
 import { newestFirst } from "../platform/database/paging";
 import type { Tables } from "../platform/database/types";
 import { notFound } from "../platform/errors";
@@ -44,6 +45,10 @@ async function audienceOf({ db, user }: Ctx): Promise<string[]> {
     return (await own.unionAll(throughAgents).execute()).map(({ id }) => id);
 }
 
+function announcement(officerName: string, title: string): Wording {
+    return { title: `News from ${officerName}`, body: title };
+}
+
 export const newsArea: Area = {
     routes(api) {
         api.on("GET /news", async (ctx, { query }) =>
@@ -59,8 +64,7 @@ export const newsArea: Area = {
             notify(tx, await audienceOf(tx), {
                 type: "news",
                 refId: post.id,
-                title: `News from ${name}`,
-                body: post.title,
+                ...announcement(name, post.title),
             });
             return { ...post, officerName: name };
         });
@@ -70,9 +74,10 @@ export const newsArea: Area = {
             const changes = { ...body, editedAt: tx.now() };
             await tx.db.updateTable("newsPosts").set(changes).where("id", "=", post.id).execute();
             if (body.title) {
+                const wording = announcement(post.officerName, body.title);
                 await tx.db
                     .updateTable("notifications")
-                    .set({ body: body.title })
+                    .set({ sealed: sealWording(tx, post.id, wording) })
                     .where("refId", "=", post.id)
                     .execute();
             }

@@ -4,7 +4,8 @@ import { SECOND } from "@mortgage/core/time/days";
 import type { Area } from "../http/call";
 import { mapPage, toPage } from "../platform/database/paging";
 import { unreadDigest } from "./digest";
-import { holdForNews, presentNotification, readNews } from "./poll";
+import { holdForNews, readNews } from "./poll";
+import { presentNotification } from "./wording";
 
 export const notificationsArea: Area = {
     routes(api) {
@@ -15,18 +16,18 @@ export const notificationsArea: Area = {
             return readNews(ctx, since);
         });
 
-        api.on("GET /notifications/inbox", async ({ db, user }, { query }) => {
-            const rows = await db
+        api.on("GET /notifications/inbox", async (ctx, { query }) => {
+            const rows = await ctx.db
                 .selectFrom("notifications")
                 .selectAll()
-                .where("userId", "=", user.id)
+                .where("userId", "=", ctx.user.id)
                 .where("position", "<", query.cursor ?? Number.MAX_SAFE_INTEGER)
                 .orderBy("position", "desc")
                 .limit(PAGE_SIZE + 1)
                 .execute();
             return mapPage(
                 toPage(rows, (last) => String(last.position)),
-                presentNotification,
+                (row) => presentNotification(ctx, row),
             );
         });
 

@@ -104,3 +104,11 @@ test("what stays unread is mailed once, in one batch, with no figures, unless th
     ]);
     expect(server.mailTo(absent.user.email)[0]).not.toMatch(/380,000|Pay stub/);
 });
+
+test("the text is not in the database as it is", async () => {
+    const person = await server.person("borrower");
+    await tell(person, "order", "Support order");
+    const rows = await server.services.db.selectFrom("notifications").selectAll().execute();
+    expect(JSON.stringify(rows)).not.toContain("Support order");
+    expect((await poll(person)).items).toMatchObject([{ title: "Support order", body: "" }]);
+});

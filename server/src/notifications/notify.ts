@@ -9,14 +9,10 @@ import { flag } from "../platform/database/types";
 import { newId } from "../platform/ids";
 import type { Tx } from "../platform/services";
 import type { NotificationRow } from "./tables";
+import { sealWording, type Wording } from "./wording";
 
 const MERGE_WITHIN = MINUTE;
 const MAIL_AFTER = 15 * MINUTE;
-
-export interface Wording {
-    title: string;
-    body?: string;
-}
 
 export interface Notice extends Wording {
     type: NotificationType;
@@ -109,7 +105,7 @@ async function deliver(tx: Tx, deliveries: Map<string, Delivery>): Promise<void>
 }
 
 function toRow(tx: Tx, userId: string, position: number, notice: Notice): NotificationRow {
-    const { type, refId, loanId = null, title, body = "" } = notice;
+    const { type, refId, loanId = null } = notice;
     const read = flag(userId === tx.actorId);
     const mailAt = read ? null : tx.now(MAIL_AFTER);
     return {
@@ -119,8 +115,7 @@ function toRow(tx: Tx, userId: string, position: number, notice: Notice): Notifi
         type,
         refId,
         loanId,
-        title,
-        body,
+        sealed: sealWording(tx, refId, notice),
         read,
         mailAt,
         createdAt: tx.now(),
@@ -145,8 +140,7 @@ async function storeMerged(tx: Tx, rows: NotificationRow[]): Promise<void> {
         .onConflict((clash) =>
             clash.column("id").doUpdateSet((eb) => ({
                 position: eb.ref("excluded.position"),
-                title: eb.ref("excluded.title"),
-                body: eb.ref("excluded.body"),
+                sealed: eb.ref("excluded.sealed"),
                 read: eb.ref("excluded.read"),
                 mailAt: eb.ref("excluded.mailAt"),
             })),

@@ -1,17 +1,12 @@
 import { PAGE_SIZE } from "@mortgage/core/api/fields";
-import type { Notification } from "@mortgage/core/api/notifications";
 import type { Received } from "@mortgage/core/api/routes";
 import type { FastifyReply } from "fastify";
 import type { Ctx } from "../http/call";
 import { lookup } from "../platform/database/lookup";
-import type { NotificationRow } from "./tables";
+import { presentNotification } from "./wording";
 
 /** The bell shows "99+" beyond this, so counting stops here. */
 const MOST_UNREAD = 100;
-
-export function presentNotification(row: NotificationRow): Notification {
-    return { ...row, read: row.read === 1 };
-}
 
 const inboxByUser = lookup((db) => db.selectFrom("inboxes").selectAll(), "userId");
 
@@ -66,7 +61,7 @@ export async function readNews(
         .executeTakeFirstOrThrow();
     const reached = resumes && rows.length === PAGE_SIZE ? rows[PAGE_SIZE - 1].position : position;
     return {
-        items: rows.map(presentNotification),
+        items: rows.map((row) => presentNotification(ctx, row)),
         nextCursor: String(reached),
         unread,
         accessVersion,

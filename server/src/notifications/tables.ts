@@ -10,8 +10,8 @@ export interface NotificationRow {
     type: NotificationType;
     refId: string;
     loanId: string | null;
-    title: string;
-    body: string;
+    /** Its title and body, which can name a condition or give a reason. */
+    sealed: string;
     read: Flag;
     /** When to mail it if it is still unread. Null once read or mailed. */
     mailAt: string | null;
@@ -43,8 +43,7 @@ export async function createNotificationTables({ schema }: Db): Promise<void> {
         .addColumn("type", "text", (c) => c.notNull())
         .addColumn("refId", "text", (c) => c.notNull())
         .addColumn("loanId", "text", (c) => c.references("loans.id").onDelete("cascade"))
-        .addColumn("title", "text", (c) => c.notNull())
-        .addColumn("body", "text", (c) => c.notNull())
+        .addColumn("sealed", "text", (c) => c.notNull())
         .addColumn("read", "integer", (c) => c.notNull())
         .addColumn("mailAt", "text")
         .addColumn("createdAt", "text", (c) => c.notNull())
