@@ -13,6 +13,7 @@ import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipula
 import { decode } from "jpeg-js";
 import { discardSavedImage } from "./cameraPlatform";
 import { readPicked } from "./files";
+import { jpegAddress } from "./jpeg";
 
 type Source = Parameters<typeof ImageManipulator.manipulate>[0];
 
@@ -27,18 +28,6 @@ export interface StudiedPhoto {
 }
 
 const PREVIEW_SIDE = 1024;
-const CHARACTERS_PER_CALL = 8192;
-
-export function jpegAddress(bytes: Uint8Array): string {
-    let text = "";
-    for (let at = 0; at < bytes.length; at += CHARACTERS_PER_CALL) {
-        text += String.fromCharCode.apply(
-            null,
-            bytes.subarray(at, at + CHARACTERS_PER_CALL) as never,
-        );
-    }
-    return `data:image/jpeg;base64,${btoa(text)}`;
-}
 
 /** Runs `work` with a way to make images, and frees them after: the garbage collector is too late for 48 MB each. */
 async function withImages<Result>(

@@ -1,6 +1,6 @@
 import type { RouteKey } from "@mortgage/core/api/routes";
 import { useEffect, useState } from "react";
-import { Image } from "react-native";
+import { jpegAddress, jpegSize } from "@/device/jpeg";
 import { send } from "../client";
 import { type ApiError, toApiError } from "../errors";
 
@@ -23,22 +23,9 @@ interface PictureQuery {
     refetch: () => void;
 }
 
-const ARGUMENTS_AT_ONCE = 8192;
-
-/** An address in memory, so that no image cache writes the page to disk. */
-function dataUri(jpeg: Uint8Array): string {
-    let text = "";
-    for (let at = 0; at < jpeg.length; at += ARGUMENTS_AT_ONCE) {
-        text += String.fromCharCode(...jpeg.subarray(at, at + ARGUMENTS_AT_ONCE));
-    }
-    return `data:image/jpeg;base64,${btoa(text)}`;
-}
-
 async function fetchPicture(route: string, params: Record<string, string>): Promise<Picture> {
-    const uri = dataUri((await send(route, { params }, true)) as Uint8Array);
-    return new Promise((resolve, reject) => {
-        Image.getSize(uri, (width, height) => resolve({ uri, width, height }), reject);
-    });
+    const jpeg = (await send(route, { params }, true)) as Uint8Array;
+    return { uri: jpegAddress(jpeg), ...jpegSize(jpeg) };
 }
 
 /** One page of a file that stays the same for the hook's life. It holds the pages beside it too. */

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { jpegAddress } from "@/device/pagePhoto";
+import { jpegAddress } from "@/device/jpeg";
 import { readPicture } from "./scannedPages";
 
 /** A scanned page's picture for an image view. It is decrypted into memory only. */

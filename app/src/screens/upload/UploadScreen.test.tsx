@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
-import { Image } from "react-native";
+import { encode } from "jpeg-js";
 import { fakeServer, refuse, signInAs, stopApp } from "../../../test/fakeServer";
 import { showScreen } from "../../../test/showScreen";
 import { PageViewer } from "../review/PageViewer";
@@ -48,12 +48,13 @@ test("a chosen file shows why it failed, and goes on Retry", async () => {
 });
 
 test("the viewer turns pages, which stay in memory, and zooms on a pinch", async () => {
+    const jpegOf = (page: number) =>
+        encode({ width: 30 * page, height: 80, data: new Uint8Array(9600 * page) }).data;
     fakeServer({
-        "GET /documents/:id/pages/:page": ({ params }) => Uint8Array.of(Number(params.page)).buffer,
+        "GET /documents/:id/pages/:page": ({ params }) =>
+            new Uint8Array(jpegOf(Number(params.page))).buffer,
     });
     await signInAs();
-    jest.spyOn(Image, "getSize").mockImplementation(((_: string, give: any) =>
-        give(600, 800)) as never);
     showScreen(
         <PageViewer
             name="Stub"
@@ -64,7 +65,9 @@ test("the viewer turns pages, which stay in memory, and zooms on a pinch", async
     );
     fireEvent.press(screen.getByRole("button", { name: "Next page" }));
     const page = await screen.findByLabelText("Stub, page 2", {}, PATIENT);
-    expect(page.props.source).toEqual({ uri: "data:image/jpeg;base64,Ag==" });
+    expect(page.props.source).toEqual({
+        uri: `data:image/jpeg;base64,${jpegOf(2).toString("base64")}`,
+    });
 
     const frame = screen.getByTestId("zoom-frame");
     const fingers = (apart: number) => ({
