@@ -6,10 +6,7 @@ jest.mock("@react-native-async-storage/async-storage", () => require("./phone").
 jest.mock("@react-native-community/netinfo", () => require("./phone").netInfo);
 jest.mock("expo-secure-store", () => require("./phone").secureStore);
 jest.mock("expo-crypto", () => require("./nativeCrypto"));
-jest.mock("@gorhom/bottom-sheet", () => ({
-    __esModule: true,
-    ...require("@gorhom/bottom-sheet/mock"),
-}));
+jest.mock("@gorhom/bottom-sheet", () => require("./nativeSheet"));
 jest.mock("react-native-keyboard-controller", () =>
     require("react-native-keyboard-controller/jest"),
 );

@@ -1,9 +1,15 @@
-import { Component, type ReactNode } from "react";
+import { Component, Fragment, type ReactNode } from "react";
 import { Screen } from "./Screen";
 import { ErrorState } from "./States";
 
+interface CrashGuardProps {
+    /** For a part of a screen, such as a sheet. */
+    inset?: boolean;
+    children: ReactNode;
+}
+
 /** Keeps a fault in one screen from blanking the app. */
-export class CrashGuard extends Component<{ children: ReactNode }, { crashed: boolean }> {
+export class CrashGuard extends Component<CrashGuardProps, { crashed: boolean }> {
     override state = { crashed: false };
 
     static getDerivedStateFromError(): { crashed: boolean } {
@@ -12,13 +18,14 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crashed: bo
 
     override render(): ReactNode {
         if (!this.state.crashed) return this.props.children;
+        const Frame = this.props.inset ? Fragment : Screen;
         return (
-            <Screen>
+            <Frame>
                 <ErrorState
                     message="Something went wrong on this screen. What you saved is safe."
                     onRetry={() => this.setState({ crashed: false })}
                 />
-            </Screen>
+            </Frame>
         );
     }
 }

@@ -5,6 +5,7 @@ import { SheetFrame } from "@/device/SheetFrame";
 import { layout } from "@/styles/layout";
 import { COLUMN_WIDTH, SPACE } from "@/theme/tokens";
 import { confirmDiscard } from "./confirm";
+import { CrashGuard } from "./CrashGuard";
 import { IconButton } from "./IconButton";
 import { RevealContext, useRevealer } from "./reveal";
 import { Row } from "./Stack";
@@ -44,7 +45,10 @@ export function Sheet({ open, onClose, title, detail, dirty, children }: SheetPr
                     </Row>
                     {detail ? <Txt tone="secondary">{detail}</Txt> : null}
                 </View>
-                <RevealContext value={reveal}>{children}</RevealContext>
+                {/* A phone draws a sheet outside its screen's guard. */}
+                <CrashGuard inset>
+                    <RevealContext value={reveal}>{children}</RevealContext>
+                </CrashGuard>
             </View>
         </SheetFrame>
     );

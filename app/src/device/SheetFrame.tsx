@@ -6,12 +6,22 @@ import {
     BottomSheetTextInput,
     useBottomSheetInternal,
 } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, type Ref, useEffect, useRef } from "react";
 import {
-    BackHandler,
+    type PropsWithChildren,
+    type ReactElement,
+    type ReactNode,
+    type Ref,
+    type RefObject,
+    useCallback,
+    useLayoutEffect,
+    useRef,
+} from "react";
+import {
     Keyboard,
+    type LayoutChangeEvent,
     Pressable,
     type ScrollView,
+    StyleSheet,
     TextInput,
     type TextInputProps,
     View,
@@ -20,6 +30,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "@/styles/layout";
 import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS, SPACE } from "@/theme/tokens";
+import { useBackKey } from "./backKey";
+
+/** Under a field, for its message. */
+const NOTE_ROOM = 48;
 
 export interface SheetFrameProps {
     open: boolean;
@@ -28,12 +42,30 @@ export interface SheetFrameProps {
     onClose: () => void;
     /** False while closing needs a question first, which a swipe cannot wait for. */
     swipeable: boolean;
-    scrollRef: Ref<ScrollView>;
+    scrollRef: RefObject<ScrollView | null>;
     children: ReactNode;
 }
 
-export function SheetFrame({
-    open,
+/** Each opening gets a new sheet: the library's, dismissed at the wrong moment, never opens again. */
+export function SheetFrame(props: SheetFrameProps): ReactElement | null {
+    return props.open ? <OpenSheet {...props} /> : null;
+}
+
+/** VoiceOver skips only the siblings of a modal view, and the screens are this one's. */
+function OverScreens({ children }: PropsWithChildren): ReactElement {
+    return (
+        <View
+            aria-modal
+            collapsable={false}
+            pointerEvents="box-none"
+            style={StyleSheet.absoluteFill}
+        >
+            {children}
+        </View>
+    );
+}
+
+function OpenSheet({
     label,
     onClose,
     swipeable,
@@ -43,34 +75,45 @@ export function SheetFrame({
     const { colors } = usePalette();
     const insets = useSafeAreaInsets();
     const sheet = useRef<BottomSheetModal>(null);
-    const presented = useRef(false);
+    const content = useRef<View>(null);
+    const room = useRef(0);
+    // The sheet outlives this component while it slides away, and reports its dismissal only then.
+    const owner = useRef<(() => void) | null>(null);
+    const close = useCallback(() => owner.current?.(), []);
 
-    useEffect(() => {
-        // Dismissing a sheet that is not presented leaves it unable to open.
-        if (open === presented.current) return;
-        presented.current = open;
+    useLayoutEffect(() => {
+        owner.current = onClose;
+        return () => void (owner.current = null);
+    }, [onClose]);
+
+    useLayoutEffect(() => {
+        const presented = sheet.current!;
         Keyboard.dismiss();
-        if (open) sheet.current?.present();
-        else sheet.current?.dismiss();
-    }, [open]);
+        presented.present();
+        return () => {
+            presented.dismiss();
+            Keyboard.dismiss();
+        };
+    }, []);
 
-    useEffect(() => {
-        if (!open) return undefined;
-        const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-            onClose();
-            return true;
-        });
-        return () => listener.remove();
-    }, [open, onClose]);
+    useBackKey("sheet", onClose);
 
-    function onDismiss(): void {
-        if (!presented.current) return;
-        presented.current = false;
-        onClose();
+    /** A sheet too tall to rise above the keyboard shrinks, and does not scroll to the field. */
+    function keepFieldInView({ nativeEvent }: LayoutChangeEvent): void {
+        const shrank = nativeEvent.layout.height < room.current;
+        room.current = nativeEvent.layout.height;
+        if (!shrank || !content.current) return;
+        TextInput.State.currentlyFocusedInput()?.measureLayout(
+            content.current,
+            (_x, top, _width, height) => {
+                const y = top + height + NOTE_ROOM - room.current;
+                if (y > 0) scrollRef.current?.scrollTo({ y, animated: false });
+            },
+        );
     }
 
-    function backdrop(props: BottomSheetBackdropProps): ReactElement {
-        return (
+    const backdrop = useCallback(
+        (props: BottomSheetBackdropProps): ReactElement => (
             <BottomSheetBackdrop
                 {...props}
                 appearsOnIndex={0}
@@ -78,10 +121,11 @@ export function SheetFrame({
                 pressBehavior="none"
                 accessible={false}
             >
-                <Pressable accessible={false} onPress={onClose} style={layout.fill} />
+                <Pressable accessible={false} onPress={close} style={layout.fill} />
             </BottomSheetBackdrop>
-        );
-    }
+        ),
+        [close],
+    );
 
     return (
         <BottomSheetModal
@@ -92,16 +136,21 @@ export function SheetFrame({
             topInset={insets.top + SPACE.lg}
             enablePanDownToClose={swipeable}
             keyboardBlurBehavior="restore"
-            onDismiss={onDismiss}
+            onDismiss={close}
+            containerComponent={OverScreens}
             backdropComponent={backdrop}
             backgroundStyle={{ backgroundColor: colors.card, borderRadius: RADIUS.sheet }}
             handleIndicatorStyle={{ backgroundColor: colors.outline }}
         >
-            <BottomSheetScrollView ref={scrollRef as never} keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView
+                ref={scrollRef as never}
+                keyboardShouldPersistTaps="handled"
+                onLayout={keepFieldInView}
+            >
                 <View
-                    aria-modal
+                    ref={content}
                     aria-label={label}
-                    onAccessibilityEscape={onClose}
+                    onAccessibilityEscape={close}
                     style={{ paddingBottom: insets.bottom }}
                 >
                     {children}

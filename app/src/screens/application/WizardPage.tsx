@@ -1,14 +1,14 @@
 import { type ApplicationDraft, STEPS } from "@mortgage/core/loan/application/steps";
-import { useFocusEffect } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import History from "lucide-react-native/icons/history";
 import type { ReactElement } from "react";
-import { BackHandler, Platform } from "react-native";
 import { Banner } from "@/components/Banner";
 import { toast, toastError } from "@/components/toast";
 import { drafts, type Place, stepsOf } from "@/data/application/drafts";
 import { reuseLastAnswers } from "@/data/application/sync";
 import { useAction } from "@/data/mutations";
 import { useApiQuery } from "@/data/queries";
+import { useBackKey } from "@/device/backKey";
 import {
     currentAnswers,
     currentDraft,
@@ -93,14 +93,7 @@ export function WizardPage({
         goTo(open ? placeToResume(open, pagesFor) : REVIEW);
     }
 
-    useFocusEffect(() => {
-        if (Platform.OS !== "android" || isFirst || place.card) return undefined;
-        const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-            back();
-            return true;
-        });
-        return () => listener.remove();
-    });
+    useBackKey("screen", back, useIsFocused() && !isFirst);
 
     return (
         <PageScreen

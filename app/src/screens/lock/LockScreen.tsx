@@ -6,6 +6,7 @@ import { BrandMark } from "@/components/BrandMark";
 import { Button } from "@/components/Button";
 import { answerQuestion } from "@/components/confirm";
 import { Txt } from "@/components/Txt";
+import { useBackKey } from "@/device/backKey";
 import { askOwner, type Unlocking } from "@/device/lock";
 import { ThemeScope } from "@/theme/ThemeScope";
 import { HERO_GRADIENT, ON_GRADIENT, SPACE, WHITE } from "@/theme/tokens";
@@ -33,15 +34,12 @@ function Unlocker(): ReactElement {
     }, [away]);
 
     useEffect(() => {
-        // These are drawn above the cover, and Back would move the screens under it.
+        // These are drawn above the cover.
         Keyboard.dismiss();
         answerQuestion(false);
-        const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-            BackHandler.exitApp();
-            return true;
-        });
-        return () => listener.remove();
     }, []);
+
+    useBackKey("lock", BackHandler.exitApp);
 
     return (
         <>

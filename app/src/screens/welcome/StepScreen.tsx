@@ -1,7 +1,7 @@
-import { type ReactElement, useEffect } from "react";
-import { BackHandler, Platform } from "react-native";
+import type { ReactElement } from "react";
 import { StackHeader, type StackHeaderProps } from "@/components/Headers";
 import { Screen, type ScreenBodyProps } from "@/components/Screen";
+import { useBackKey } from "@/device/backKey";
 
 /** A later step of signing in. There is no navigator yet, so it handles Android's Back itself. */
 export function StepScreen({
@@ -9,13 +9,6 @@ export function StepScreen({
     onBack,
     ...body
 }: StackHeaderProps & ScreenBodyProps): ReactElement {
-    useEffect(() => {
-        if (Platform.OS !== "android") return undefined;
-        const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-            onBack();
-            return true;
-        });
-        return () => listener.remove();
-    }, [onBack]);
+    useBackKey("screen", onBack);
     return <Screen {...body} header={<StackHeader title={title} onBack={onBack} />} />;
 }

@@ -1,0 +1,44 @@
+// Stands in for @gorhom/bottom-sheet, whose own mock draws a closed sheet, and draws it in place.
+// Like the real one, this draws under its provider, and reports a dismissal only after it has slid away.
+import { Portal, PortalProvider } from "@gorhom/portal";
+import { Component, createContext, use } from "react";
+import { ScrollView, TextInput } from "react-native";
+
+export const SLIDE_MS = 20;
+
+const HasProvider = createContext(false);
+const InSheet = createContext(false);
+
+export function BottomSheetModalProvider({ children }: any) {
+    return (
+        <HasProvider value>
+            <PortalProvider>{children}</PortalProvider>
+        </HasProvider>
+    );
+}
+
+function Hosted({ children }: any) {
+    return use(HasProvider) ? <Portal>{children}</Portal> : children;
+}
+
+export class BottomSheetModal extends Component<any> {
+    override state = { presented: false };
+
+    present = () => this.setState({ presented: true });
+    dismiss = () => void setTimeout(() => this.props.onDismiss?.(), SLIDE_MS);
+    override componentWillUnmount = () => this.dismiss();
+
+    override render() {
+        if (!this.state.presented) return null;
+        return (
+            <Hosted>
+                <InSheet value>{this.props.children}</InSheet>
+            </Hosted>
+        );
+    }
+}
+
+export const BottomSheetBackdrop = () => null;
+export const BottomSheetScrollView = ScrollView;
+export const BottomSheetTextInput = TextInput;
+export const useBottomSheetInternal = () => use(InSheet) || null;
