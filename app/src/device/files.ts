@@ -1,4 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { Platform } from "react-native";
+import { clearSavedImages } from "./cameraPlatform";
 import { writePlainCopy } from "./plainCopies";
 
 export interface LentFile {
@@ -21,9 +23,24 @@ export function readPicked(uri: string): Promise<Uint8Array> {
     return new File(uri).bytes();
 }
 
-/** Deletes the picker's plain copy. A file anywhere else is the user's own. */
+/** iOS puts a copy of its own in `tmp/<app>-Inbox`, which the picker's module copies and leaves. */
+function clearInbox(): void {
+    if (Platform.OS !== "ios") return;
+    try {
+        const temporary = new Directory(Paths.cache.parentDirectory.parentDirectory, "tmp");
+        for (const entry of temporary.list()) {
+            if (!(entry instanceof Directory) || !entry.name.endsWith("-Inbox")) continue;
+            for (const copy of entry.list()) copy.delete();
+        }
+    } catch {
+        // The system clears that folder too, in its own time.
+    }
+}
+
+/** Deletes the picker's plain copies. A file anywhere else is the user's own. */
 export function releasePicked(uri: string): void {
     if (uri.startsWith("file:") && uri.includes(`/${PICKED}/`)) removeIfThere(new File(uri));
+    clearInbox();
 }
 
 export async function shelve(owner: string, name: string, bytes: Uint8Array): Promise<void> {
@@ -59,10 +76,12 @@ export function lendAsFormPart(bytes: Uint8Array, name: string, type: string): L
     };
 }
 
-/** Deletes the picker's copies that were never queued. */
+/** Deletes the plain copies that a kill left behind, of picked files and of photos. */
 export function forgetPicked(): void {
+    clearInbox();
     try {
         removeIfThere(new Directory(Paths.cache, PICKED));
+        clearSavedImages();
     } catch {
         // The next start tries again, and this must not keep the user out.
     }

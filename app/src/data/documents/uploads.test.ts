@@ -106,6 +106,17 @@ test("an Android content address is read while it lasts, and the user's file is 
     expect(server.stored()[0].part.name).toBe("41.pdf");
 });
 
+test("the copy that iOS leaves in the app's inbox is deleted too", async () => {
+    const { Directory, File, Paths } = disk();
+    await signInAs();
+    setConnected(false);
+    const inbox = new Directory(Paths.cache, "../../tmp/com.example.homeloans-Inbox");
+    const copy = new File(put(new File(inbox, "stub.pdf").uri, PDF));
+    const uri = put(`${Paths.cache.uri}DocumentPicker/1`, PDF);
+    await queue().queueUpload(TARGET, [{ uri, name: "stub.pdf" }]);
+    expect(copy.exists).toBe(require("react-native").Platform.OS !== "ios");
+});
+
 test("a kept file that has gone fails where it can be seen", async () => {
     const server = serveUploads();
     await signInAs();
