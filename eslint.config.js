@@ -18,6 +18,26 @@ const appLayers = Object.entries({
     from: above.map((name) => `app/src/${name}`),
 }));
 
+/** What Node and browsers have, and a phone's Hermes, with Expo's additions, has not. */
+const NOT_ON_PHONES = [
+    { property: "toSorted" },
+    { property: "toBase64" },
+    { property: "throwIfAborted" },
+    ...[
+        "Array.fromAsync",
+        "Object.groupBy",
+        "Map.groupBy",
+        "Uint8Array.fromBase64",
+        "Intl.DisplayNames",
+        "Intl.ListFormat",
+        "Intl.Locale",
+        "Intl.PluralRules",
+        "Intl.RelativeTimeFormat",
+        "Intl.Segmenter",
+        "Intl.supportedValuesOf",
+    ].map((name) => ({ object: name.split(".")[0], property: name.split(".")[1] })),
+].map((member) => ({ ...member, message: "Phones lack it." }));
+
 export default defineConfig(
     globalIgnores(["**/dist", "**/.expo", "app/android", "app/ios", "data", "test-results"]),
     expo,
@@ -74,6 +94,29 @@ export default defineConfig(
                         "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
                     message: "Core has no clock. Take the time as an argument.",
                 },
+            ],
+        },
+    },
+    {
+        files: ["core/src/**", "app/src/**"],
+        ignores: [...TESTS, "**/*.web.*"],
+        rules: {
+            "no-restricted-properties": [
+                "error",
+                ...NOT_ON_PHONES,
+                { property: "formatToParts", message: "For a number it crashes on iOS." },
+                {
+                    object: "Image",
+                    property: "getSize",
+                    message: "Android refuses data addresses.",
+                },
+            ],
+            "no-restricted-globals": [
+                "error",
+                ...["crypto", "document", "Iterator", "localStorage", "location"].map((name) => ({
+                    name,
+                    message: "Phones lack it.",
+                })),
             ],
         },
     },
