@@ -1,6 +1,7 @@
+import type { Page } from "@playwright/test";
 import { say } from "../server/test/messages";
 import { codeFor } from "./support/people";
-import { expect, goOffline, goOnline, storedText, test } from "./support/fixtures";
+import { checkScreen, expect, goOffline, goOnline, storedText, test } from "./support/fixtures";
 
 test("an expired sign-in keeps unsent work for its owner, and signing out wipes it", async ({
     people,
@@ -33,6 +34,74 @@ test("an expired sign-in keeps unsent work for its owner, and signing out wipes 
     await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
     await expect(page.getByLabel("E-mail address", { exact: true })).toBeVisible();
     await expect.poll(() => storedText(page)).not.toContain(userId);
+});
+
+test("a sign-in that runs out in the wizard comes back to the same field", async ({
+    people,
+    open,
+    server,
+}) => {
+    const { borrower } = await people.teamWithLoan({ status: "draft" });
+    const { email } = borrower.user;
+    const page = await open(borrower, "application?step=2");
+    const middleName = page.getByLabel("Middle name", { exact: true });
+    await expect(middleName).toBeVisible();
+    await goOffline(page);
+    await middleName.fill("Adaeze");
+    await borrower.call("POST /auth/sign-out", { body: { everywhere: true } });
+    await goOnline(page);
+
+    await page.getByLabel("E-mail address", { exact: true }).fill(email);
+    await page.getByRole("button", { name: "Send me a code" }).click();
+    await page.getByLabel("Six-digit code").fill(await codeFor(server, email, 1));
+    await page.getByRole("button", { name: "Continue" }).click();
+    await expect(middleName).toHaveValue("Adaeze");
+    await expect(page.getByTestId("sync-status")).toHaveText("Saved");
+});
+
+test("a second tab waits its turn, and takes over the first one's unsent answers", async ({
+    people,
+    open,
+}) => {
+    const { borrower } = await people.teamWithLoan({ status: "draft" });
+    const first = await open(borrower, "application?step=2");
+    const middleName = (page: Page) => page.getByLabel("Middle name", { exact: true });
+    const useHere = (page: Page) => page.getByRole("button", { name: "Use it here" });
+    await expect(middleName(first)).toBeVisible();
+    await goOffline(first);
+    const second = await first.context().newPage();
+    await second.goto("/app/application");
+    await expect(useHere(second)).toBeVisible();
+    await checkScreen(second, "another-tab");
+
+    await middleName(first).fill("Adaeze");
+    await useHere(second).click();
+    await expect(middleName(second)).toHaveValue("Adaeze");
+    await middleName(second).fill("Adaeze Ngozi");
+    await useHere(first).click();
+    await expect(middleName(first)).toHaveValue("Adaeze Ngozi");
+
+    await second.reload();
+    await expect(useHere(second)).toBeVisible();
+    await first.close();
+    await expect(middleName(second)).toHaveValue("Adaeze Ngozi");
+});
+
+test("signing out offline ends the sign-in on the server once it can be reached", async ({
+    people,
+    open,
+}) => {
+    const borrower = await people.borrower(await people.officer());
+    const status = async () => (await borrower.attempt("GET /me")).statusCode;
+    const page = await open(borrower, "more");
+    await expect(page.getByRole("button", { name: "Sign out" })).toBeVisible();
+    await goOffline(page);
+    await page.getByRole("button", { name: "Sign out" }).click();
+    await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+    await expect(page.getByLabel("E-mail address", { exact: true })).toBeVisible();
+    expect(await status()).toBe(200);
+    await goOnline(page);
+    await expect.poll(status).toBe(401);
 });
 
 test("with the server down the app opens from its copy, and recovers by itself", async ({

@@ -1,8 +1,13 @@
-// The parts of expo-crypto that the app calls, on real AES-GCM and as strict as Android's.
+// The parts of expo-crypto that the app calls, on real AES-GCM and as odd as Android 9's.
 import { Buffer } from "node:buffer";
-import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto";
+import { createCipheriv, createDecipheriv, createHash, randomBytes } from "node:crypto";
 
 export { randomUUID } from "node:crypto";
+
+export const CryptoDigestAlgorithm = { SHA256: "sha256" };
+
+export const digestStringAsync = async (algorithm: string, text: string) =>
+    createHash(algorithm).update(text).digest("hex");
 
 export class AESEncryptionKey {
     constructor(readonly raw: Buffer) {}
@@ -16,6 +21,13 @@ export class AESEncryptionKey {
 
 export class AESSealedData {
     constructor(readonly raw: Buffer) {}
+
+    readonly ivSize = 12;
+    readonly tagSize = 16;
+
+    get combinedSize() {
+        return this.raw.length;
+    }
 
     static fromCombined(combined: Uint8Array) {
         if (typeof combined === "string") throw new Error("Android takes only bytes here");
@@ -39,5 +51,6 @@ export async function aesEncryptAsync(plain: Uint8Array, key: AESEncryptionKey) 
 export async function aesDecryptAsync({ raw }: AESSealedData, key: AESEncryptionKey) {
     const cipher = createDecipheriv("aes-256-gcm", key.raw, raw.subarray(0, 12));
     cipher.setAuthTag(raw.subarray(-16));
-    return new Uint8Array(Buffer.concat([cipher.update(raw.subarray(12, -16)), cipher.final()]));
+    const parts = [cipher.update(raw.subarray(12, -16)), cipher.final(), Buffer.alloc(16)];
+    return new Uint8Array(Buffer.concat(parts));
 }

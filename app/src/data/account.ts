@@ -1,6 +1,7 @@
 import type { Session, User } from "@mortgage/core/api/accounts";
 import { AppState } from "react-native";
 import { keepAppOffline, watchNetwork } from "@/device/network";
+import { claimStorage } from "@/device/storageTurn";
 import { readSecret, removeSecret, writeSecret } from "@/device/vault";
 import { queryClient } from "./cache";
 import "./cacheOnDisk";
@@ -9,6 +10,7 @@ import { request } from "./client";
 import "./jobKinds";
 import { onResume, useConnection } from "./online";
 import "./outbox";
+import { revokeLater, sendRevocations } from "./revocations";
 import { beginVisit, currentVisit, endVisit, useSession, wipeParts } from "./session";
 import { decodeStored, encodeStored, SAVE_FAILED, wipeStored } from "./storage";
 
@@ -50,12 +52,22 @@ function watchDevice(): void {
         useConnection.setState({ foreground: state !== "background" });
     });
     onResume(() => void queryClient.invalidateQueries({}, { cancelRefetch: false }));
+    onResume(sendRevocations);
     keepAppOffline();
 }
 
+function stepAside(): void {
+    endVisit();
+    useSession.setState({ status: "elsewhere", user: null, expiredEmail: null });
+}
+
 /** Opens what the phone holds, with no wait for the network. Call it again after `unreadable`. */
-export async function startData(): Promise<void> {
+export async function startData({ takeOver = false } = {}): Promise<void> {
+    // Android can rebuild the app's views and keep its memory. Opening again would drop the lock.
+    if (currentVisit()) return;
     if (!watching) watchDevice();
+    await claimStorage({ takeOver, onElsewhere: stepAside });
+    void sendRevocations();
     try {
         const kept = await readSecret("session");
         if (!kept) return leave(null);
@@ -71,6 +83,7 @@ export async function signIn(session: Session): Promise<void> {
     await leaving;
     await keepSession(session).catch(() => Promise.reject(new Error(SAVE_FAILED)));
     await enter(session);
+    void sendRevocations();
 }
 
 /** Takes a newer copy of the signed-in user. */
@@ -94,7 +107,9 @@ export async function signOut({ everywhere = false } = {}): Promise<void> {
             body: { everywhere },
             patienceMs: everywhere ? undefined : SIGN_OUT_PATIENCE_MS,
         }).catch((error) => {
-            if (everywhere && !visit.ended.aborted) throw error;
+            if (visit.ended.aborted) return undefined;
+            if (everywhere) throw error;
+            return revokeLater(visit.token);
         });
     }
     leave(null);

@@ -1,10 +1,7 @@
 import { create } from "zustand";
 import type { ThemeChoice } from "@/theme/AppTheme";
-import { loadStored, saveStored } from "./storage";
+import { DEVICE, loadStored, saveStored } from "./storage";
 import { createStoredState } from "./storedState";
-
-/** The theme belongs to the phone, so that it holds before sign-in and after sign-out. */
-const DEVICE = "device";
 
 const useTheme = create<{ choice: ThemeChoice | null }>(() => ({ choice: null }));
 

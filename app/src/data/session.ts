@@ -2,8 +2,11 @@ import type { User } from "@mortgage/core/api/accounts";
 import { create } from "zustand";
 
 export interface SessionState {
-    /** `unreadable`: the phone's storage failed at start-up, which is not the same as empty. */
-    status: "starting" | "unreadable" | "signedOut" | "signedIn";
+    /**
+     * `unreadable`: the phone's storage failed at start-up, which is not the same as empty.
+     * `elsewhere`: another browser tab has the storage.
+     */
+    status: "starting" | "unreadable" | "elsewhere" | "signedOut" | "signedIn";
     user: User | null;
     /** Whose sign-in ran out. Their unsent work waits on the phone. */
     expiredEmail: string | null;

@@ -1,7 +1,9 @@
+import { createHash } from "node:crypto";
 import { fakeServer, killApp, refuse, signInAs, stopApp, testUser } from "../../test/fakeServer";
 import { phone, setConnected } from "../../test/phone";
 
 const LOAN = { params: { id: "L1" } };
+const TOKEN_HASH = createHash("sha256").update("token-borrower-1").digest("hex");
 
 function load(handlers = {}) {
     const server = fakeServer(handlers);
@@ -104,7 +106,7 @@ test("a failed save is shown, and tried again until it works", async () => {
     expect(await app.loadStored("borrower-1", "composer/test")).toBe("a");
 });
 
-test("signing out, even offline, leaves nothing on the phone and no file readable", async () => {
+test("signing out, even offline, leaves nothing of the user's on the phone and no file readable", async () => {
     const app = load();
     await signInAs();
     const sealed = await app.encryptBytes(new Uint8Array([1, 2, 3]));
@@ -114,10 +116,44 @@ test("signing out, even offline, leaves nothing on the phone and no file readabl
     void app.notes.update(() => "half written");
     await app.signOut();
     await tick(5000);
-    expect([...phone.disk.keys(), ...phone.keychain.keys()]).toEqual([]);
+    expect([...phone.disk.keys(), ...phone.keychain.keys()]).toEqual([
+        `device/revocations/${TOKEN_HASH}`,
+        "key.device",
+    ]);
 
     await signInAs();
     await expect(app.decryptBytes(sealed)).rejects.toThrow();
+});
+
+test("a sign-out made offline reaches the server later, once, and without the token", async () => {
+    const before = load();
+    await signInAs();
+    setConnected(false);
+    await before.signOut();
+    killApp();
+
+    const app = load({ "POST /auth/revoke": () => ({ ok: true }) });
+    await app.startData();
+    for (const connected of [true, false, true]) {
+        setConnected(connected);
+        await tick(1000);
+    }
+    expect(app.server.calls).toMatchObject([
+        { route: "POST /auth/revoke", body: { tokenHash: TOKEN_HASH }, token: undefined },
+    ]);
+});
+
+test("a sign-in that the iOS keychain kept through a reinstall is dropped", async () => {
+    load();
+    await signInAs();
+    await tick(1000);
+    killApp();
+    phone.disk.clear();
+
+    const app = load();
+    await app.startData();
+    expect(app.session().status).toBe("signedOut");
+    expect(phone.keychain.has("session")).toBe(false);
 });
 
 test("a reply or a 401 that comes after sign-out does not reach the next user", async () => {

@@ -7,6 +7,9 @@ import { STORED_VERSIONS, type StoredKey, type StoredName } from "./storageKeys"
 export const SAVE_FAILED = "This phone couldn't save your latest changes. Free up some space.";
 export const READ_FAILED = "This phone couldn't open what the app saved on it.";
 
+/** Owns what belongs to the phone and outlasts every sign-in. */
+export const DEVICE = "device";
+
 const RETRY_MS = 5000;
 
 const useFailedSaves = create<{ count: number }>(() => ({ count: 0 }));

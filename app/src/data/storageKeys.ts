@@ -11,6 +11,7 @@ export const STORED_VERSIONS = {
     letters: 1,
     composer: 1,
     preferences: 1,
+    revocations: 1,
 } as const;
 
 export type StoredName = keyof typeof STORED_VERSIONS;

@@ -8,23 +8,36 @@ const TAG_BYTES = 16;
 
 const keys = new Map<string, Promise<AESEncryptionKey>>();
 
-export function readSecret(name: string): Promise<string | null> {
-    return SecureStore.getItemAsync(name, KEYCHAIN);
+/** iOS keeps the keychain when the app is deleted, but not this mark, nor the lock's setting. */
+function markOf(name: string): string {
+    return `secrets/${name}`;
 }
 
-export function writeSecret(name: string, value: string): Promise<void> {
-    return SecureStore.setItemAsync(name, value, KEYCHAIN);
+export async function readSecret(name: string): Promise<string | null> {
+    if (await AsyncStorage.getItem(markOf(name))) return SecureStore.getItemAsync(name, KEYCHAIN);
+    await SecureStore.deleteItemAsync(name, KEYCHAIN);
+    return null;
 }
 
-export function removeSecret(name: string): Promise<void> {
-    return SecureStore.deleteItemAsync(name, KEYCHAIN);
+export async function writeSecret(name: string, value: string): Promise<void> {
+    await Promise.all([
+        SecureStore.setItemAsync(name, value, KEYCHAIN),
+        AsyncStorage.setItem(markOf(name), "kept"),
+    ]);
+}
+
+export async function removeSecret(name: string): Promise<void> {
+    await Promise.all([
+        SecureStore.deleteItemAsync(name, KEYCHAIN),
+        AsyncStorage.removeItem(markOf(name)),
+    ]);
 }
 
 async function loadKey(owner: string): Promise<AESEncryptionKey> {
-    const kept = await readSecret(`key.${owner}`);
+    const kept = await SecureStore.getItemAsync(`key.${owner}`, KEYCHAIN);
     if (kept) return AESEncryptionKey.import(kept, "hex");
     const key = await AESEncryptionKey.generate();
-    await writeSecret(`key.${owner}`, await key.encoded("hex"));
+    await SecureStore.setItemAsync(`key.${owner}`, await key.encoded("hex"), KEYCHAIN);
     return key;
 }
 
@@ -43,8 +56,15 @@ export async function sealBytes(owner: string, plain: Uint8Array): Promise<Uint8
     return (await aesEncryptAsync(plain, await keyOf(owner))).combined();
 }
 
+async function decrypt(owner: string, sealed: AESSealedData): Promise<Uint8Array> {
+    const plain = await aesDecryptAsync(sealed, await keyOf(owner));
+    // Android 9 and older put sixteen zeros after the text.
+    const length = sealed.combinedSize - sealed.ivSize - sealed.tagSize;
+    return plain.length > length ? plain.slice(0, length) : plain;
+}
+
 export async function unsealBytes(owner: string, sealed: Uint8Array): Promise<Uint8Array> {
-    return aesDecryptAsync(AESSealedData.fromCombined(sealed), await keyOf(owner));
+    return decrypt(owner, AESSealedData.fromCombined(sealed));
 }
 
 export async function writeRecord(owner: string, name: string, text: string): Promise<void> {
@@ -58,7 +78,7 @@ export async function readRecord(owner: string, name: string): Promise<string | 
     // On Android `fromParts` reads base64, and `fromCombined` does not.
     const nonce = kept.slice(0, NONCE_CHARACTERS);
     const sealed = AESSealedData.fromParts(nonce, kept.slice(NONCE_CHARACTERS), TAG_BYTES);
-    return new TextDecoder().decode(await aesDecryptAsync(sealed, await keyOf(owner)));
+    return new TextDecoder().decode(await decrypt(owner, sealed));
 }
 
 export function removeRecord(owner: string, name: string): Promise<void> {
@@ -75,5 +95,5 @@ export async function listRecords(owner: string): Promise<string[]> {
 export async function destroyOwner(owner: string): Promise<void> {
     await Promise.all((await listRecords(owner)).map((name) => removeRecord(owner, name)));
     keys.delete(owner);
-    await removeSecret(`key.${owner}`);
+    await SecureStore.deleteItemAsync(`key.${owner}`, KEYCHAIN);
 }

@@ -13,11 +13,11 @@ function SignedIn({ role }: { role: Role }): ReactElement {
     useEventToasts();
     useEffect(
         () =>
-            useSession.subscribe(({ user, expiredEmail }) => {
+            useSession.subscribe(({ status, user, expiredEmail }) => {
                 if (user) return;
                 answerQuestion(false);
-                // Whoever signs in next starts at home, unless the sign-in merely ran out.
-                forgetOpenedLink({ keepAddress: expiredEmail !== null });
+                // Whoever signs in next starts at home, unless the sign-in merely ran out or moved.
+                forgetOpenedLink({ keepAddress: expiredEmail !== null || status === "elsewhere" });
             }),
         [],
     );

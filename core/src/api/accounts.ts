@@ -93,6 +93,12 @@ export const accountRoutes = {
         body: z.object({ everywhere: z.boolean().optional() }),
         response: done,
     },
+    "POST /auth/revoke": {
+        summary: "End a sign-in by its token's SHA-256, for a phone that signed out while offline",
+        access: "public",
+        body: z.object({ tokenHash: z.string().regex(/^[0-9a-f]{64}$/) }),
+        response: done,
+    },
     "POST /setup": {
         summary: "Create the first officer and the lender, with the token of the set-up link",
         access: "public",

@@ -70,6 +70,12 @@ export function signInRoutes(api: Api): void {
         return { ok: true };
     });
 
+    api.on("POST /auth/revoke", async (tx, { body }) => {
+        const tokenHash = Buffer.from(body.tokenHash, "hex").toString("base64url");
+        await tx.db.deleteFrom("sessions").where("tokenHash", "=", tokenHash).execute();
+        return { ok: true };
+    });
+
     api.on("POST /setup", async (tx, { body }) => {
         const genuine = tx.cipher.digest(body.token) === tx.cipher.digest(setupToken(tx));
         if (!genuine || !(await claimFact(tx.db, HAS_OFFICER, true))) {

@@ -24,6 +24,7 @@ export default {
         },
     },
     "POST /auth/sign-out": SIGNED_IN,
+    "POST /auth/revoke": { ...ANYBODY, prepare: () => ({ body: { tokenHash: "0".repeat(64) } }) },
     "POST /setup": {
         ...{ borrower: 403, agent: 403, officer: 403, stranger: 403, nobody: 403 },
         prepare: () => ({

@@ -112,6 +112,30 @@ test("it locks after five minutes in the background, and unlocking keeps the scr
     expect(mounts).toBe(1);
 });
 
+test("it holds when Android rebuilds the views of an app that was away", async () => {
+    await coldStart(true);
+    owner(false);
+    await become("background");
+    screen.unmount();
+    clock += 5 * MINUTE;
+    const before = AppState.currentState;
+    AppState.currentState = "active";
+    render(
+        <LockGate>
+            <Content />
+        </LockGate>,
+    );
+    AppState.currentState = before;
+    expect(content()).toBeNull();
+
+    const opened = jest.fn();
+    const stop = lockSetting.useStore.subscribe(opened);
+    await act(startData);
+    stop();
+    expect(opened).not.toHaveBeenCalled();
+    expect(screen.getByRole("button", { name: "Unlock" })).toBeOnTheScreen();
+});
+
 test("being inactive hides the content but starts no timer", async () => {
     await coldStart(true);
     owner(false);

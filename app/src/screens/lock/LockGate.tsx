@@ -25,7 +25,6 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
         void hideFromSwitcher(true);
         return () => {
             stop();
-            useLock.setState({ away: false });
             void hideFromSwitcher(false);
         };
     }, [guarding]);

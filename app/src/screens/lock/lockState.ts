@@ -34,6 +34,8 @@ function follow(status: AppStateStatus): void {
 }
 
 export function watchAbsences(): () => void {
+    // Android can rebuild the app's views while it is away, and its return then goes unheard.
+    follow(useLock.getState().leftAt === null ? "active" : AppState.currentState);
     const listener = AppState.addEventListener("change", follow);
     return () => listener.remove();
 }

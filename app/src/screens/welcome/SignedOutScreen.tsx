@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useSession } from "@/data/session";
 import { useOpenedLink } from "@/device/links";
+import { ElsewhereScreen } from "./ElsewhereScreen";
 import { SetupScreen } from "./SetupScreen";
 import { UnreadableScreen } from "./UnreadableScreen";
 import { WelcomeScreen } from "./WelcomeScreen";
@@ -12,6 +13,7 @@ export default function SignedOutScreen(): ReactElement {
     const inviteCode = /\/invite\/([\w-]+)/.exec(url)?.[1];
 
     if (status === "unreadable") return <UnreadableScreen />;
+    if (status === "elsewhere") return <ElsewhereScreen />;
     if (setupToken) return <SetupScreen token={setupToken} />;
     return <WelcomeScreen linkedCode={inviteCode} />;
 }

@@ -15,7 +15,7 @@ export function UnreadableScreen(): ReactElement {
                 tone="bad"
                 title="The app couldn't start"
                 message={READ_FAILED}
-                action={{ label: "Try again", onPress: startData }}
+                action={{ label: "Try again", onPress: () => startData() }}
             >
                 <Button
                     kind="text"
