@@ -1,5 +1,5 @@
 // Builds the web app into dist/web and the command into dist/cli.js. Name `web` or `cli` to build one.
-import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
@@ -7,6 +7,7 @@ import { build } from "esbuild";
 import { ROOT, run, whenChanged } from "./run.js";
 
 const only = process.argv[2];
+const DIST = path.join(ROOT, "dist");
 const COMMON = ["core/src", "package-lock.json", "scripts/build.js"];
 const APP = [
     "src",
@@ -40,6 +41,9 @@ async function compress(folder) {
 if (only !== "web") {
     await whenChanged("dist/.cli-built", [...COMMON, "server/src"], async () => {
         const { dependencies } = JSON.parse(readFileSync(path.join(ROOT, "package.json"), "utf8"));
+        for (const old of existsSync(DIST) ? readdirSync(DIST) : []) {
+            if (old.endsWith(".js")) rmSync(path.join(DIST, old));
+        }
         await build({
             absWorkingDir: ROOT,
             entryPoints: {
@@ -51,6 +55,7 @@ if (only !== "web") {
             platform: "node",
             target: "node20",
             format: "esm",
+            splitting: true,
             external: Object.keys(dependencies),
         });
     });
@@ -62,7 +67,7 @@ if (only !== "cli") {
         [...COMMON, ...APP.map((name) => `app/${name}`)],
         async () => {
             run("expo export --platform web --output-dir ../dist/web", { cwd: "app" });
-            await compress(path.join(ROOT, "dist/web"));
+            await compress(path.join(DIST, "web"));
         },
     );
 }

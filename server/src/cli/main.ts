@@ -3,15 +3,11 @@ import { Command } from "commander";
 import { version } from "../../../package.json";
 import { codeOf, CommandError, Refusal } from "../platform/errors";
 import { SETTING_NOTES } from "../platform/settings";
-import { backup, restore } from "./backup";
-import { demo } from "./demo";
-import { listingsImport } from "./listings";
-import { officerAdd, officerRemove } from "./officer";
-import { serve } from "./serve";
 
 // Whatever this process writes is its owner's alone.
 process.umask(0o077);
 
+// Each command loads its own code, so that the short ones start quickly.
 const program = new Command("mortgage-lending")
     .description("The server of the mortgage app, with the app's web build.")
     .version(version)
@@ -21,11 +17,14 @@ const program = new Command("mortgage-lending")
         `\nSettings, from the environment:\n${SETTING_NOTES.map(({ name, description }) => `  ${name.padEnd(22)}${description}`).join("\n")}`,
     );
 
-program.command("serve").description("run the server").action(serve);
+program
+    .command("serve")
+    .description("run the server")
+    .action(async () => (await import("./serve")).serve());
 program
     .command("demo")
     .description("run it in memory with invented data, on loopback only")
-    .action(demo);
+    .action(async () => (await import("./demo")).demo());
 
 const officer = program.command("officer").description("add or remove a loan officer");
 officer
@@ -35,13 +34,13 @@ officer
     .requiredOption("--name <name>")
     .requiredOption("--nmls <id>")
     .option("--phone <number>")
-    .action(officerAdd);
+    .action(async (options) => (await import("./officer")).officerAdd(options));
 officer
     .command("remove")
     .description("end a loan officer's sign-ins and partnerships, and hand their loans over")
     .requiredOption("--email <address>")
     .option("--to <address>", "the officer who takes them (default: the least busy)")
-    .action(officerRemove);
+    .action(async (options) => (await import("./officer")).officerRemove(options));
 
 program
     .command("listings")
@@ -50,16 +49,16 @@ program
     .description(
         "add, update and remove listings from CSV or RESO JSON, also while the server runs",
     )
-    .action(listingsImport);
+    .action(async (file) => (await import("./listings")).listingsImport(file));
 
 program
     .command("backup <file>")
     .description("write everything stored to one archive, also while the server runs")
-    .action(backup);
+    .action(async (file) => (await import("./backup")).backup(file));
 program
     .command("restore <file>")
     .description("load an archive into an empty installation")
-    .action(restore);
+    .action(async (file) => (await import("./backup")).restore(file));
 
 try {
     await program.parseAsync();

@@ -1,3 +1,4 @@
+import { writeFileSync } from "node:fs";
 import { expect, test } from "vitest";
 import { serverForFile, startServer } from "../../test/server";
 import { Caller } from "../demo/caller";
@@ -79,4 +80,11 @@ test("behind a proxy, HSTS is sent and what reached the proxy in plain is refuse
     expect((await via("https")).headers["strict-transport-security"]).toContain("max-age=");
     expect((await via("http")).json().code).toBe("plain_http");
     await proxied.close();
+});
+
+test("the files that link the phone app to this host are served once the lender gives them", async () => {
+    const url = "/.well-known/assetlinks.json";
+    expect((await server.app.inject(url)).statusCode).toBe(404);
+    writeFileSync(`${server.dataDir}/assetlinks.json`, "[]");
+    expect((await server.app.inject(url)).json()).toEqual([]);
 });

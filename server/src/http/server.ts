@@ -17,7 +17,7 @@ import { createApi } from "./api";
 import type { Area } from "./call";
 import { sendFailure } from "./failures";
 import { MAX_BODY_BYTES } from "./input";
-import { serveWebApp } from "./webApp";
+import { serveAppLinks, serveWebApp } from "./webApp";
 
 const CONTENT_POLICY = {
     defaultSrc: ["'none'"],
@@ -99,6 +99,7 @@ export async function buildServer(
 
     const api = createApi(app, services);
     for (const area of areas) area.routes(api);
+    serveAppLinks(app, services.settings.DATA_DIR);
     if (webRoot) await serveWebApp(app, webRoot);
     return app;
 }

@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import path from "node:path";
 import fastifyStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
@@ -8,7 +9,7 @@ const UNCHANGING = /[.-][0-9a-f]{32}[.@]/;
 
 /** Serves the web build under /app/. Any address there that is not a file is a screen. */
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
-    app.get("/", (_, reply) => reply.redirect("/app/"));
+    for (const url of ["/", "/app"]) app.get(url, (_, reply) => reply.redirect("/app/"));
     await app.register(
         async (scope) => {
             await scope.register(fastifyStatic, {
@@ -26,11 +27,26 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
                 },
             });
             scope.setNotFoundHandler((request, reply) => {
-                if (request.method !== "GET" || /^\/app\/(_expo|assets)\//.test(request.url))
+                if (
+                    !["GET", "HEAD"].includes(request.method) ||
+                    /^\/app\/(_expo|assets)\//.test(request.url)
+                )
                     throw notFound("file");
                 return reply.sendFile("index.html");
             });
         },
         { prefix: "/app" },
     );
+}
+
+/** iOS and Android open an https link in the app only if its host serves these. The lender writes them. */
+export function serveAppLinks(app: FastifyInstance, folder: string): void {
+    for (const name of ["apple-app-site-association", "assetlinks.json"]) {
+        app.get(`/.well-known/${name}`, async (_, reply) => {
+            const content = await readFile(path.join(folder, name)).catch(() =>
+                Promise.reject(notFound("file")),
+            );
+            return reply.type("application/json").send(content);
+        });
+    }
 }
