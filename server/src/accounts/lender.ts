@@ -1,6 +1,8 @@
 import type { Lender } from "@mortgage/core/api/accounts";
+import { type Day, dayOf } from "@mortgage/core/time/days";
 import type { Db } from "../platform/database/types";
 import { readFact, writeFact } from "../platform/facts";
+import type { Services } from "../platform/services";
 
 /** What stands in until an officer gives the details. Whatever prints them leaves out blank ones. */
 const UNSET: Lender = {
@@ -17,6 +19,11 @@ export function storedLender(db: Db): Promise<Lender | undefined> {
 
 export async function loadLender(db: Db): Promise<Lender> {
     return (await storedLender(db)) ?? UNSET;
+}
+
+/** The day in the lender's time zone. */
+export async function lenderToday({ db, now }: Services): Promise<Day> {
+    return dayOf(now(), (await loadLender(db)).timeZone);
 }
 
 export function saveLender(db: Db, lender: Lender): Promise<void> {

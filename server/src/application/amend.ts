@@ -5,6 +5,7 @@ import { amendmentProblems, withAmendedStep } from "@mortgage/core/loan/applicat
 import { finishDraft } from "@mortgage/core/loan/application/problems";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { draftFrom, STEP_KEYS, STEP_NAMES } from "@mortgage/core/loan/application/steps";
+import { lenderToday } from "../accounts/lender";
 import { requestDocuments } from "../conditions/checklist";
 import type { UserTx } from "../http/call";
 import { startEstimateClock } from "../loans/clocks";
@@ -15,7 +16,7 @@ import { Refusal } from "../platform/errors";
 import { newId } from "../platform/ids";
 import { readPayload, stepChanged } from "./steps";
 import { readSteps, writeAmendment, writeStep } from "./store";
-import { loanTerms, today } from "./submit";
+import { loanTerms } from "./submit";
 
 type Correction = Received<"POST /loans/:id/amendments", "body">;
 
@@ -27,7 +28,7 @@ export async function amend(tx: UserTx, loan: LoanRow, correction: Correction): 
 
     const before = draftFrom(steps) as Application;
     const draft = withAmendedStep(before, step, readPayload(step, correction.payload, stored));
-    const problems = amendmentProblems(before, step, draft, await today(tx));
+    const problems = amendmentProblems(before, step, draft, await lenderToday(tx));
     const [problem] = Object.values(problems);
     if (problem) throw new Refusal(400, "invalid", problem, problems);
     const application = finishDraft(draft);

@@ -6,8 +6,8 @@ import { findProblems, finishDraft } from "@mortgage/core/loan/application/probl
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { draftFrom, STEP_KEYS, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
 import { loanFigures } from "@mortgage/core/loan/application/summary";
-import { type Day, dayOf } from "@mortgage/core/time/days";
-import { loadLender } from "../accounts/lender";
+import type { Day } from "@mortgage/core/time/days";
+import { lenderToday } from "../accounts/lender";
 import { requestDocuments } from "../conditions/checklist";
 import type { UserTx } from "../http/call";
 import { startEstimateClock } from "../loans/clocks";
@@ -17,14 +17,8 @@ import { startMilestones } from "../milestones/store";
 import { accessChanged, notifyLoan } from "../notifications/notify";
 import { flag } from "../platform/database/types";
 import { Refusal } from "../platform/errors";
-import type { Tx } from "../platform/services";
 import { stepChanged } from "./steps";
 import { readSteps, type StoredStep, writeStep, writeSubmission } from "./store";
-
-/** The lender's day. */
-export async function today(tx: Tx): Promise<Day> {
-    return dayOf(tx.now(), (await loadLender(tx.db)).timeZone);
-}
 
 /** What the loan's own row says of the application. */
 export function loanTerms(application: Application): Partial<LoanRow> {
@@ -70,7 +64,7 @@ export async function submit(tx: UserTx, loan: LoanRow, reviewed?: number[]): Pr
     if (reviewed && steps.some(({ step, revision }) => reviewed[step - 1] !== revision)) {
         throw stepChanged();
     }
-    const application = finishedApplication(steps, await today(tx));
+    const application = finishedApplication(steps, await lenderToday(tx));
     const submittedAt = tx.now();
     const consents = consentsOf(application, submittedAt);
     await writeSubmission(tx, loan.id, { original: application, consents, submittedAt });

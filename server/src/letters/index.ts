@@ -1,14 +1,14 @@
 import { letterFileName, letterStanding } from "@mortgage/core/loan/letters";
 import { dayOf } from "@mortgage/core/time/days";
 import { openLoan } from "../access";
-import { loadLender } from "../accounts/lender";
+import { lenderToday, loadLender } from "../accounts/lender";
 import type { Api, Area, Ctx } from "../http/call";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import { conflict, Refusal } from "../platform/errors";
 import { answerRequest, type Asking } from "./issuing";
 import { loadLimits, widestOffer } from "./limits";
 import { sellerPageRoute } from "./sellerPage";
-import { detailsOf, lenderToday, offerOf, openLetter, presentLetter } from "./store";
+import { detailsOf, offerOf, openLetter, presentLetter } from "./store";
 import type { LetterRow } from "./tables";
 import { declineLetter, revokeLetter } from "./voiding";
 

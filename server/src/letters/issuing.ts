@@ -5,7 +5,7 @@ import { toCents } from "@mortgage/core/finance/money";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
 import { describeOffer, letterOutcome } from "@mortgage/core/loan/letters";
 import { dayOf, shiftDay } from "@mortgage/core/time/days";
-import { loadLender } from "../accounts/lender";
+import { lenderToday, loadLender } from "../accounts/lender";
 import { loadApplication } from "../application/store";
 import type { Ctx, UserTx } from "../http/call";
 import { recordChange } from "../loans/store";
@@ -17,7 +17,6 @@ import { letterPdf } from "./letterPdf";
 import { loadLimits } from "./limits";
 import {
     countWaiting,
-    lenderToday,
     offerOf,
     presentLetter,
     tokenHash,

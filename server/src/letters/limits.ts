@@ -8,13 +8,14 @@ import {
 } from "@mortgage/core/loan/letters";
 import { formatDay, shiftDay, type Day } from "@mortgage/core/time/days";
 import type { SelectQueryBuilder } from "kysely";
+import { lenderToday } from "../accounts/lender";
 import type { UserTx } from "../http/call";
 import { presentLoan, recordChange, updateLoan } from "../loans/store";
 import type { LoanRow } from "../loans/tables";
 import type { Tables } from "../platform/database/types";
 import { invalidField } from "../platform/errors";
 import type { Services } from "../platform/services";
-import { lenderToday, offerOf } from "./store";
+import { offerOf } from "./store";
 import { revokeLetter, tellOfLetter } from "./voiding";
 
 export interface RecordedLimits extends LetterLimits {

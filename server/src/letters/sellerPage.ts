@@ -1,8 +1,9 @@
 import { letterStanding, type LetterStanding } from "@mortgage/core/loan/letters";
 import { formatDay } from "@mortgage/core/time/days";
+import { lenderToday } from "../accounts/lender";
 import type { Api } from "../http/call";
 import { figuresOf, NOT_A_COMMITMENT, officerLines, termsOf, type LetterContent } from "./content";
-import { detailsOf, lenderToday, tokenHash } from "./store";
+import { detailsOf, tokenHash } from "./store";
 
 const STYLE = `
 :root{color-scheme:light dark;--page:#F9FAFB;--card:#FFF;--text:#111827;--quiet:#565D6B;--line:#E5E7EB}

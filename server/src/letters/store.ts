@@ -1,9 +1,8 @@
 import type { Letter } from "@mortgage/core/api/letters";
 import { toDollars } from "@mortgage/core/finance/money";
 import { letterStanding, type Offer } from "@mortgage/core/loan/letters";
-import { dayOf, type Day } from "@mortgage/core/time/days";
+import type { Day } from "@mortgage/core/time/days";
 import { openLoan, type Right } from "../access";
-import { loadLender } from "../accounts/lender";
 import type { Ctx } from "../http/call";
 import { updateLoan } from "../loans/store";
 import type { LoanRow } from "../loans/tables";
@@ -17,11 +16,6 @@ export interface LetterDetails extends Pick<
     "address" | "message" | "requestedByName" | "approvedByName"
 > {
     content: LetterContent | null;
-}
-
-/** Letters and limits expire by the lender's calendar. */
-export async function lenderToday({ db, now }: Services): Promise<Day> {
-    return dayOf(now(), (await loadLender(db)).timeZone);
 }
 
 export function tokenHash({ cipher }: Services, token: string): string {
