@@ -13,6 +13,7 @@ export const NOTIFICATION_TYPES = [
     "news",
     "listing",
     "partner",
+    "client",
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
@@ -20,7 +21,7 @@ export const notificationSchema = z.object({
     id,
     userId: id,
     type: z.enum(NOTIFICATION_TYPES),
-    /** The loan (milestone, message), condition, document, letter, post, saved search or partner. */
+    /** The loan (milestone, message), the post (news), the saved search (listing) or the type's own record. */
     refId: id,
     loanId: id.nullable(),
     title: z.string(),

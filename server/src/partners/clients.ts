@@ -39,7 +39,7 @@ async function moveToOfficer(tx: Tx, borrower: UserRow, officerId: string): Prom
 /** Links a locked borrower to the agent or officer who invited them. */
 export async function linkClient(tx: Tx, borrower: UserRow, sender: UserRow): Promise<UserRow> {
     notify(tx, [sender.id], {
-        type: "partner",
+        type: "client",
         refId: borrower.id,
         title: "A client accepted your invite",
         body: borrower.name,

@@ -24,6 +24,7 @@ export const TOPIC_ICONS: Record<NotificationType, Icon> = {
     news: Newspaper,
     listing: MapPinHouse,
     partner: Handshake,
+    client: Handshake,
 };
 
 const PARTNER_SCREENS: Record<Role, Destination> = {
@@ -33,13 +34,10 @@ const PARTNER_SCREENS: Record<Role, Destination> = {
 };
 
 /** The screen that a notification concerns. */
-export function destinationOf(
-    { type, refId, loanId, title }: Notification,
-    role: Role,
-): Destination {
+export function destinationOf({ type, refId, loanId }: Notification, role: Role): Destination {
     if (type === "news") return ["NewsPost", { postId: refId }];
     if (type === "listing") return ["Listings", { searchId: refId }];
-    if (type === "partner" && role === "agent" && title.startsWith("A client")) return ["Clients"];
+    if (type === "client") return role === "agent" ? ["Clients"] : ["Partners"];
     if (!loanId) return type === "partner" ? PARTNER_SCREENS[role] : [TABS_OF[role][0]];
     if (type === "message") return ["Thread", { loanId }];
     if (type === "letter") return ["Letters", { loanId }];

@@ -1,4 +1,4 @@
-import { describeStep } from "./describe";
+import { describeStep, SSN_LABEL } from "./describe";
 import { maskSsn } from "./ssn";
 import type { ApplicationDraft, Step } from "./steps";
 
@@ -28,7 +28,7 @@ export function findChanges(
         .filter((label) => old.get(label) !== current.get(label))
         .map((label) => {
             const shown = (value?: string): string | null =>
-                value && label.includes(": SSN") ? maskSsn(value) : (value ?? null);
+                value && label.endsWith(SSN_LABEL) ? maskSsn(value) : (value ?? null);
             return { label, before: shown(old.get(label)), after: shown(current.get(label)) };
         });
 }

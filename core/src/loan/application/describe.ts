@@ -43,6 +43,8 @@ export interface DescribeOptions {
     showSsn?: boolean;
 }
 
+export const SSN_LABEL = "SSN or ITIN";
+
 type Answer = string | false | undefined;
 
 /** Unanswered rows are left out. */
@@ -132,7 +134,7 @@ function peopleGroups(draft: ApplicationDraft, { showSsn }: DescribeOptions): Gr
                     /^\d{4}-/.test(birthDate) && Date.parse(birthDate)
                         ? formatDay(birthDate)
                         : birthDate,
-                "SSN or ITIN": ssn && (showSsn ? formatSsn(ssn) : maskSsn(ssn)),
+                [SSN_LABEL]: ssn && (showSsn ? formatSsn(ssn) : maskSsn(ssn)),
                 Citizenship: named(names.CITIZENSHIPS, person.citizenship),
                 "Marital status": named(names.MARITAL_STATUSES, person.maritalStatus),
                 Dependents: person.dependents?.toString(),

@@ -1,0 +1,11 @@
+import type { Notification } from "@mortgage/core/api/notifications";
+import { destinationOf } from "./topics";
+
+test.each([
+    ["client", "agent", "Clients"],
+    ["client", "officer", "Partners"],
+    ["partner", "agent", "Partner"],
+] as const)("a %s notification takes an %s to %s, whatever its words", (type, role, screen) => {
+    const notification = { type, refId: "1", loanId: null, title: "Any words" } as Notification;
+    expect(destinationOf(notification, role)).toEqual([screen]);
+});
