@@ -1,3 +1,5 @@
+import { countOf } from "../finance/format";
+
 export const MEGABYTE = 1024 * 1024;
 
 export const MAX_FILE_BYTES = 15 * MEGABYTE;
@@ -18,7 +20,7 @@ export function formatSize(bytes: number): string {
 }
 
 export function formatPages(pages: number): string {
-    return pages === 1 ? "1 page" : `${pages} pages`;
+    return countOf(pages, "page");
 }
 
 /** Why a file is turned down, in the same words on the phone and from the server. */

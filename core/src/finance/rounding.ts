@@ -1,4 +1,4 @@
-import type { Cents } from "./money";
+import { type Cents, toCents, toDollars } from "./money";
 
 /** Percentages are read to nine decimals, so that each one is an exact fraction. */
 const UNITS_PER_PERCENT = 1e9;
@@ -34,6 +34,11 @@ export function scale(cents: Cents, numerator: number, denominator: number): Cen
 
 export function percentOf(cents: Cents, percent: number): Cents {
     return scale(cents, toRateUnits(percent), WHOLE);
+}
+
+/** `percentOf` in dollars. */
+export function shareOf(dollars: number, percent: number): number {
+    return toDollars(percentOf(toCents(dollars), percent));
 }
 
 /** A month's share of a yearly percentage. */

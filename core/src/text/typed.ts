@@ -4,7 +4,7 @@ import type { z } from "zod";
 export type Checked<Output> =
     { data: Output; problems?: undefined } | { data?: undefined; problems: Record<string, string> };
 
-function valueAt(values: unknown, path: readonly PropertyKey[]): unknown {
+export function valueAt(values: unknown, path: readonly PropertyKey[]): unknown {
     return path.reduce((inner, key) => (inner as Record<PropertyKey, unknown>)?.[key], values);
 }
 

@@ -1,4 +1,5 @@
-import { formatDollars, toDollars } from "@mortgage/core/finance/money";
+import { formatDollars } from "@mortgage/core/finance/money";
+import { shareOf } from "@mortgage/core/finance/rounding";
 import { formatPercent, readAmount, readPercent } from "@mortgage/core/text/amounts";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { type FieldPath, type FieldValues, useWatch } from "react-hook-form";
@@ -19,10 +20,6 @@ const UNITS = [
     { sign: "$", label: "Use dollars" },
     { sign: "%", label: "Use percent" },
 ] as const;
-
-function shareOf(price: number, percent: number): number {
-    return toDollars(Math.round(price * percent));
-}
 
 function notationFor(inPercent: boolean, price: number | undefined): Notation {
     return {

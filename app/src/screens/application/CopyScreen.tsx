@@ -4,7 +4,6 @@ import { describeApplication } from "@mortgage/core/loan/application/describe";
 import { applicantKeys, draftFrom, STEP_NAMES } from "@mortgage/core/loan/application/steps";
 import { isFinal } from "@mortgage/core/loan/status";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
-import { format } from "date-fns/format";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { Card } from "@/components/Card";
 import { Chips } from "@/components/Chips";
@@ -17,6 +16,7 @@ import { useUser } from "@/data/session";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { QueryScreen, StackScreen } from "@/screens/shell/StackScreen";
+import { formatDayAndTime } from "@/utils/moments";
 import { ApplicationSections } from "./ApplicationSections";
 import { ChangeList } from "./ChangeList";
 import { LiveSummary } from "./LiveSummary";
@@ -26,10 +26,6 @@ const VERSIONS = [
     { value: "current", label: "As amended" },
     { value: "signed", label: "As signed" },
 ] as const;
-
-function when(instant: string): string {
-    return format(instant, "MMM d, yyyy, h:mm a");
-}
 
 function Amendments({ amendments }: { amendments: Amendment[] }): ReactElement {
     return (
@@ -43,7 +39,7 @@ function Amendments({ amendments }: { amendments: Amendment[] }): ReactElement {
                                 {STEP_NAMES[step]}
                             </Txt>
                             <Txt variant="detail" tone="secondary">
-                                {officerName}, {when(createdAt)}
+                                {officerName}, {formatDayAndTime(createdAt)}
                             </Txt>
                             {note ? <Txt>{note}</Txt> : null}
                         </Stack>
@@ -63,7 +59,7 @@ function Consents({ consents }: { consents: ConsentRecord[] }): ReactElement {
                         <Txt variant="label">{CONSENT_NAMES[kind]}</Txt>
                         <Txt variant="detail">{text}</Txt>
                         <Txt variant="caption" tone="secondary">
-                            {name}, {when(givenAt)}. Wording of {version}.
+                            {name}, {formatDayAndTime(givenAt)}. Wording of {version}.
                         </Txt>
                     </Stack>
                 ))}

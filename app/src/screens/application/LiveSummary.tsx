@@ -1,4 +1,4 @@
-import { formatDollars } from "@mortgage/core/finance/money";
+import { formatWholeDollars } from "@mortgage/core/finance/format";
 import { findGaps, type Gap } from "@mortgage/core/loan/application/gaps";
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { summarize } from "@mortgage/core/loan/application/summary";
@@ -17,7 +17,7 @@ interface LiveSummaryProps {
 }
 
 function whole(dollars: number | undefined): string | undefined {
-    return dollars ? formatDollars(Math.round(dollars)) : undefined;
+    return dollars ? formatWholeDollars(dollars) : undefined;
 }
 
 function share(percent: number | null): string | undefined {

@@ -1,4 +1,4 @@
-import { formatDollars } from "@mortgage/core/finance/money";
+import { formatWholeDollars } from "@mortgage/core/finance/format";
 import type { RateSheet } from "@mortgage/core/finance/rateSheet";
 import { type ApplicationDraft, type Step } from "@mortgage/core/loan/application/steps";
 import { summarize } from "@mortgage/core/loan/application/summary";
@@ -15,7 +15,7 @@ function paymentUnder(
     sheet: RateSheet,
 ): string | undefined {
     const { estimate } = summarize({ property: { ...property, program } }, sheet);
-    return estimate ? `About ${formatDollars(Math.round(estimate.total))} a month` : undefined;
+    return estimate ? `About ${formatWholeDollars(estimate.total)} a month` : undefined;
 }
 
 export function usePages(setting: Omit<Setting, "answers" | "paymentFor">): PagesFor {

@@ -1,4 +1,3 @@
-import { format } from "date-fns/format";
 import History from "lucide-react-native/icons/history";
 import type { ReactElement } from "react";
 import { Card } from "@/components/Card";
@@ -8,6 +7,7 @@ import { Txt } from "@/components/Txt";
 import { usePagedQuery } from "@/data/queries";
 import type { ScreenProps } from "@/navigation/params";
 import { SPACE } from "@/theme/tokens";
+import { formatDayAndTime } from "@/utils/moments";
 import { StackScreen } from "../shell/StackScreen";
 
 export default function HistoryScreen({ loanId }: ScreenProps<"LoanHistory">): ReactElement {
@@ -21,7 +21,7 @@ export default function HistoryScreen({ loanId }: ScreenProps<"LoanHistory">): R
                     <Card style={{ gap: SPACE.xs }}>
                         <Txt>{summary}</Txt>
                         <Txt variant="detail" tone="secondary">
-                            {actorName ?? "The lender"} · {format(at, "MMM d, yyyy, h:mm a")}
+                            {actorName ?? "The lender"} · {formatDayAndTime(at)}
                         </Txt>
                     </Card>
                 )}

@@ -11,6 +11,7 @@ import { type DraftProgress, useDraftProgress } from "@/data/application/drafts"
 import { useApiQuery } from "@/data/queries";
 import { useUser } from "@/data/session";
 import { navigate } from "@/navigation/navigate";
+import { firstName } from "@/utils/names";
 import { LatestNews } from "../news/LatestNews";
 import { TabScreen } from "../shell/TabScreen";
 import { BorrowerLinks } from "./BorrowerLinks";
@@ -77,7 +78,7 @@ export default function LoanScreen(): ReactElement {
     const past = earlierLoans + (latest && !shown && isFinal(latest.loan.status) ? 1 : 0);
     return (
         <TabScreen
-            eyebrow={`Hello, ${useUser().name.split(" ")[0]}`}
+            eyebrow={`Hello, ${firstName(useUser().name)}`}
             title="Your loan"
             onRefresh={query.refetch}
         >

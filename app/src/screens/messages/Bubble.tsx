@@ -16,9 +16,9 @@ import { layout, raised } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS, SPACE, TOUCH_TARGET, WHITE } from "@/theme/tokens";
+import { formatTime } from "@/utils/moments";
 import { JobActions, progressOf } from "../unsent/UnsentCard";
 import { ROLE_TITLES } from "./ContactCard";
-import { timeOf } from "./wording";
 
 interface BubbleProps {
     look: "theirs" | "mine" | "pending";
@@ -73,12 +73,17 @@ function Bubble(props: BubbleProps): ReactElement {
                 ) : null}
             </View>
             {(hiddenFromAgent || Boolean(note)) && (
-            <Row gap="xs" style={styles.aside}>
-                {hiddenFromAgent && <Glyph icon={EyeOff} size={13} />}
-                <Txt variant="caption" tone={failed ? "bad" : "secondary"} style={styles.shrink}>
-                    {[hiddenFromAgent && "Hidden from agent", note].filter(Boolean).join(" · ")}
-                </Txt>
-            </Row>)}
+                <Row gap="xs" style={styles.aside}>
+                    {hiddenFromAgent && <Glyph icon={EyeOff} size={13} />}
+                    <Txt
+                        variant="caption"
+                        tone={failed ? "bad" : "secondary"}
+                        style={styles.shrink}
+                    >
+                        {[hiddenFromAgent && "Hidden from agent", note].filter(Boolean).join(" · ")}
+                    </Txt>
+                </Row>
+            )}
             {props.children}
         </View>
     );
@@ -93,7 +98,7 @@ interface SentBubbleProps {
 export function SentBubble({ message, onHide }: SentBubbleProps): ReactElement {
     const { id, loanId, senderId, senderName, senderRole, attachment } = message;
     const mine = useUser().id === senderId;
-    const time = timeOf(message.sentAt);
+    const time = formatTime(message.sentAt);
     return (
         <Bubble
             look={mine ? "mine" : "theirs"}

@@ -11,8 +11,8 @@ import { Txt } from "@/components/Txt";
 import { type Entry, useMarkRead, useThreadEntries } from "@/data/messages/thread";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
+import { formatRecentDay } from "@/utils/moments";
 import { PendingBubble, SentBubble } from "./Bubble";
-import { dayHeading } from "./wording";
 
 interface MessageListProps {
     loanId: string;
@@ -29,7 +29,7 @@ const SentRow = memo(function SentRow({ message, earlier, onHide }: SentRowProps
         <View>
             {(!earlier || dayOf(earlier.sentAt) !== dayOf(message.sentAt)) && (
                 <Txt center variant="caption" tone="secondary" style={styles.day}>
-                    {dayHeading(message.sentAt)}
+                    {formatRecentDay(message.sentAt)}
                 </Txt>
             )}
             <SentBubble message={message} onHide={onHide} />

@@ -12,13 +12,14 @@ import { Txt } from "@/components/Txt";
 import { useUser } from "@/data/session";
 import { navigate } from "@/navigation/navigate";
 import { layout } from "@/styles/layout";
-import { dayHeading, firstName, threadTitle, timeOf } from "./wording";
+import { formatTimeOrDay } from "@/utils/moments";
+import { firstName } from "@/utils/names";
+import { threadTitle } from "./wording";
 
 export function ThreadCard({ thread }: { thread: Thread }): ReactElement {
     const user = useUser();
     const { loanId, status, unread, latest } = thread;
     const title = threadTitle(thread, user);
-    const day = latest && dayHeading(latest.sentAt);
     const sender = latest && (latest.senderId === user.id ? "You" : firstName(latest.senderName));
     return (
         <Card onPress={() => navigate("Thread", { loanId })}>
@@ -35,7 +36,7 @@ export function ThreadCard({ thread }: { thread: Thread }): ReactElement {
                         </Txt>
                         {latest && (
                             <Txt variant="caption" tone="secondary">
-                                {day === "Today" ? timeOf(latest.sentAt) : day}
+                                {formatTimeOrDay(latest.sentAt)}
                             </Txt>
                         )}
                     </Row>

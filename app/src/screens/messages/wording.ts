@@ -1,11 +1,6 @@
 import type { Contact, User } from "@mortgage/core/api/accounts";
 import type { Thread } from "@mortgage/core/api/messages";
-import { dayOf, daysBetween, formatDay } from "@mortgage/core/time/days";
-import { format } from "date-fns/format";
-
-export function firstName(name: string): string {
-    return name.split(" ")[0];
-}
+import { firstName } from "@/utils/names";
 
 export function othersIn(thread: Thread | undefined, user: User): Contact[] {
     return thread?.readers.filter(({ id }) => id !== user.id).reverse() ?? [];
@@ -16,15 +11,6 @@ export function threadTitle(thread: Thread, user: User): string {
     if (user.role !== "borrower") return thread.borrowerName;
     const names = othersIn(thread, user).map(({ name }) => name);
     return (names.length > 1 ? names.map(firstName) : names).join(" and ") || "Your loan";
-}
-
-export function timeOf(instant: string): string {
-    return format(instant, "h:mm a");
-}
-
-export function dayHeading(instant: string): string {
-    const day = dayOf(instant);
-    return ["Today", "Yesterday"][daysBetween(day, dayOf(new Date()))] ?? formatDay(day);
 }
 
 export function whoReads(others: Contact[] | undefined, hiddenFromAgent: boolean): string {

@@ -1,4 +1,5 @@
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
+import { valueAt } from "@mortgage/core/text/typed";
 import type { Page, Question, YesNoQuestion } from "../questions/question";
 
 type Tree = Record<string, unknown>;
@@ -7,7 +8,7 @@ type Tree = Record<string, unknown>;
 export type FieldValues = Record<string, unknown>;
 
 export function answerAt(answers: unknown, path: string): unknown {
-    return path.split(".").reduce((inner, key) => (inner as Tree | undefined)?.[key], answers);
+    return valueAt(answers, path.split("."));
 }
 
 function withValue(tree: unknown, [key, ...rest]: string[], value: unknown): unknown {

@@ -1,3 +1,4 @@
+import { formatWholeDollars } from "@mortgage/core/finance/format";
 import { formatDollars } from "@mortgage/core/finance/money";
 import { figure } from "@mortgage/core/loan/application/income";
 import type { Who } from "@mortgage/core/loan/application/steps";
@@ -31,5 +32,5 @@ export function dollarsOf(value: unknown): string | undefined {
 }
 
 export function aMonth(value: unknown): string | undefined {
-    return figure(value) ? `${formatDollars(Math.round(figure(value)))}/mo` : undefined;
+    return figure(value) ? `${formatWholeDollars(figure(value))}/mo` : undefined;
 }

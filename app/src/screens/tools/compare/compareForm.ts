@@ -11,10 +11,10 @@ import {
     MAX_OPTIONS,
     refuse,
 } from "@mortgage/core/finance/inputs";
-import { MIN_AMOUNT, toCents, toDollars } from "@mortgage/core/finance/money";
+import { MIN_AMOUNT } from "@mortgage/core/finance/money";
 import { DEFAULT_HORIZON_YEARS, type Home } from "@mortgage/core/finance/quote";
 import type { RateSheet } from "@mortgage/core/finance/rateSheet";
-import { percentOf } from "@mortgage/core/finance/rounding";
+import { shareOf } from "@mortgage/core/finance/rounding";
 import { less } from "@mortgage/core/finance/rules";
 import type { Program } from "@mortgage/core/loan/kinds";
 import { z } from "zod";
@@ -49,10 +49,6 @@ export interface Comparison {
 export type CompareForm = TypedForm<Fields, Comparison>;
 
 export const LOAN_TOO_LARGE = "The loan can't be more than the home's value";
-
-function shareOf(price: number, percent: number): number {
-    return toDollars(percentOf(toCents(price), percent));
-}
 
 function homeOf(values: Fields, sheet: RateSheet): Home {
     const { purpose, price, insurancePerYear, hoaPerMonth, horizonYears } = values;
