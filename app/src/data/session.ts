@@ -1,5 +1,6 @@
 import type { User } from "@mortgage/core/api/accounts";
 import { create } from "zustand";
+import { cancelledError } from "./errors";
 
 export interface SessionState {
     /**
@@ -47,6 +48,12 @@ let active: { visit: Visit; controller: AbortController } | null = null;
 
 export function currentVisit(): Visit | null {
     return active?.visit ?? null;
+}
+
+/** Whose files are in use. With nobody signed in, the work counts as cancelled. */
+export function currentUserId(): string {
+    if (!active) throw cancelledError();
+    return active.visit.userId;
 }
 
 export function addUserPart(part: UserPart): void {

@@ -8,7 +8,7 @@ import type { GivenFile } from "@/device/filePicker";
 import * as files from "@/device/files";
 import { request, type Transport } from "../client";
 import { ApiError, cancelledError } from "../errors";
-import { addUserPart, currentVisit } from "../session";
+import { addUserPart, currentUserId } from "../session";
 import { decryptBytes, encryptBytes } from "../storage";
 
 /** A file in the app's own storage, encrypted. It is small enough to go in a job. */
@@ -46,12 +46,6 @@ function failWith(code: keyof typeof PROBLEMS): (error: unknown) => never {
     };
 }
 
-function owner(): string {
-    const visit = currentVisit();
-    if (!visit) throw cancelledError();
-    return visit.userId;
-}
-
 async function bytesOf(file: GivenFile): Promise<Uint8Array> {
     if ("bytes" in file) return file.bytes;
     try {
@@ -64,11 +58,11 @@ async function bytesOf(file: GivenFile): Promise<Uint8Array> {
 
 /** Checks a file and copies it at once, since its address may not last. It rejects with an `ApiError`. */
 export async function keepFile(file: GivenFile): Promise<KeptFile> {
-    const userId = owner();
+    const userId = currentUserId();
     const bytes = await bytesOf(file).catch(failWith("file_unreadable"));
     const check = checkFile(bytes);
     if (check.problem) fail(check.problem);
-    if (owner() !== userId) throw cancelledError();
+    if (currentUserId() !== userId) throw cancelledError();
     const key = randomUUID();
     await files.shelve(userId, key, await encryptBytes(bytes)).catch(failWith("phone_full"));
     const name = fileNameFor(file.name, check.kind);
@@ -80,7 +74,7 @@ export async function sendKeptFile(
     { corners, attachment, ...destination }: Destination,
     transport: Transport,
 ): Promise<LoanDocument> {
-    const sealed = (await files.readShelved(owner(), kept.key)) ?? fail("file_missing");
+    const sealed = (await files.readShelved(currentUserId(), kept.key)) ?? fail("file_missing");
     const bytes = await decryptBytes(sealed).catch(failWith("file_missing"));
     const { part, giveBack } = files.lendAsFormPart(bytes, kept.name, kept.mime);
     const form = {
@@ -94,7 +88,7 @@ export async function sendKeptFile(
 }
 
 export function dropKeptFile(kept: KeptFile): Promise<void> {
-    return files.removeShelved(owner(), kept.key);
+    return files.removeShelved(currentUserId(), kept.key);
 }
 
 addUserPart({

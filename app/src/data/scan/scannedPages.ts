@@ -3,8 +3,7 @@ import type { PageWarning } from "@mortgage/core/scan/quality";
 import { randomUUID } from "expo-crypto";
 import { readShelved, removeShelved, shelve } from "@/device/files";
 import type { StudiedPhoto } from "@/device/pagePhoto";
-import { cancelledError } from "../errors";
-import { currentVisit } from "../session";
+import { currentUserId } from "../session";
 import { decryptBytes, encryptBytes } from "../storage";
 import { createStoredState } from "../storedState";
 
@@ -29,12 +28,6 @@ const PICTURES = ["photo", "preview"] as const;
 
 const scans = createStoredState<ScannedPage[]>("scans", []);
 
-function owner(): string {
-    const visit = currentVisit();
-    if (!visit) throw cancelledError();
-    return visit.userId;
-}
-
 function isFor({ loanId, conditionId }: ScanTarget): (page: ScannedPage) => boolean {
     return (page) => page.loanId === loanId && page.conditionId === conditionId;
 }
@@ -51,7 +44,7 @@ export async function readPicture(
     id: string,
     which: (typeof PICTURES)[number],
 ): Promise<Uint8Array> {
-    const sealed = await readShelved(owner(), `${id}.${which}`);
+    const sealed = await readShelved(currentUserId(), `${id}.${which}`);
     if (!sealed) throw new Error("The photo is no longer on this phone.");
     return decryptBytes(sealed);
 }
@@ -66,7 +59,7 @@ export async function keepPage(
     taken: StudiedPhoto,
     inPlaceOf?: string,
 ): Promise<string> {
-    const userId = owner();
+    const userId = currentUserId();
     const { size, corners, warning } = taken;
     const page = {
         ...target,
@@ -109,7 +102,7 @@ export function swapPages(one: ScannedPage, other: ScannedPage): void {
 }
 
 export async function removePages(gone: ScannedPage[]): Promise<void> {
-    const userId = owner();
+    const userId = currentUserId();
     await scans.update((pages) => pages.filter((page) => !gone.some(({ id }) => id === page.id)));
     for (const { id } of gone) await dropPictures(userId, id);
 }

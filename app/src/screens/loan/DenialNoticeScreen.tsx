@@ -4,24 +4,18 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { QueryView } from "@/components/QueryView";
-import { toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
 import { download } from "@/data/client";
-import { useAction } from "@/data/mutations";
 import { useApiQuery } from "@/data/queries";
-import { shareFile } from "@/device/sharing";
 import type { ScreenProps } from "@/navigation/params";
 import { StackScreen } from "../shell/StackScreen";
+import { useSaveFile } from "../shell/useSaveFile";
 
 export default function DenialNoticeScreen({ loanId }: ScreenProps<"DenialNotice">): ReactElement {
     const params = { id: loanId };
     const query = useApiQuery("GET /loans/:id/denial", { params });
-    const save = useAction(
-        async () => {
-            const bytes = await download("GET /loans/:id/denial/pdf", { params });
-            await shareFile({ name: `${NOTICE_TITLE}.pdf`, mime: "application/pdf", bytes });
-        },
-        { onError: toastError },
+    const save = useSaveFile(`${NOTICE_TITLE}.pdf`, "application/pdf", () =>
+        download("GET /loans/:id/denial/pdf", { params }),
     );
     return (
         <StackScreen

@@ -3,32 +3,25 @@ import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
 import { IconButton } from "@/components/IconButton";
 import { ErrorState } from "@/components/States";
-import { toastError } from "@/components/toast";
 import { download } from "@/data/client";
-import { useAction } from "@/data/mutations";
 import { useApiQuery } from "@/data/queries";
-import { shareFile } from "@/device/sharing";
 import type { ScreenProps } from "@/navigation/params";
 import { PageViewer } from "../review/PageViewer";
 import { QueryScreen, StackScreen } from "../shell/StackScreen";
+import { useSaveFile } from "../shell/useSaveFile";
 
 const FILE = "GET /loans/:id/messages/:messageId/attachment";
 
-function Attachment({ message }: { message: Message }): ReactElement {
-    const { id, loanId, senderName, attachment } = message;
+function Attachment({
+    message,
+    attachment,
+}: {
+    message: Message;
+    attachment: NonNullable<Message["attachment"]>;
+}): ReactElement {
+    const { id, loanId, senderName } = message;
     const params = { id: loanId, messageId: id };
-    const share = useAction(
-        async (file: { name: string; mime: string }) =>
-            shareFile({ ...file, bytes: await download(FILE, { params }) }),
-        { onError: toastError },
-    );
-    if (!attachment) {
-        return (
-            <StackScreen title="Attachment">
-                <ErrorState message="That message has no file." />
-            </StackScreen>
-        );
-    }
+    const share = useSaveFile(attachment.name, attachment.mime, () => download(FILE, { params }));
     return (
         <StackScreen
             title={attachment.name}
@@ -39,7 +32,7 @@ function Attachment({ message }: { message: Message }): ReactElement {
                     icon={Share}
                     label="Save or share"
                     disabled={share.pending || !share.online}
-                    onPress={() => share.run(attachment)}
+                    onPress={() => share.run()}
                 />
             }
         >
@@ -62,7 +55,15 @@ export default function AttachmentScreen({
     });
     return (
         <QueryScreen title="Attachment" query={message}>
-            {(data) => <Attachment message={data} />}
+            {(data) =>
+                data.attachment ? (
+                    <Attachment message={data} attachment={data.attachment} />
+                ) : (
+                    <StackScreen title="Attachment">
+                        <ErrorState message="That message has no file." />
+                    </StackScreen>
+                )
+            }
         </QueryScreen>
     );
 }

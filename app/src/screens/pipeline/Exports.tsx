@@ -4,10 +4,8 @@ import FileDown from "lucide-react-native/icons/file-down";
 import type { ReactElement } from "react";
 import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
-import { toastError } from "@/components/toast";
 import { download } from "@/data/client";
-import { useAction } from "@/data/mutations";
-import { shareFile } from "@/device/sharing";
+import { useSaveFile } from "../shell/useSaveFile";
 
 const FORMATS = [
     {
@@ -34,13 +32,10 @@ function ExportRow({
     format: (typeof FORMATS)[number];
 }): ReactElement {
     const { route, ending, icon, label, detail } = format;
-    const { run, pending } = useAction(
-        async () => {
-            const bytes = await download(route, { params: { id: loan.id } });
-            const name = `Application of ${loan.borrowerName}.${ending}`;
-            await shareFile({ name, mime: `application/${ending}`, bytes });
-        },
-        { onError: toastError },
+    const { run, pending } = useSaveFile(
+        `Application of ${loan.borrowerName}.${ending}`,
+        `application/${ending}`,
+        () => download(route, { params: { id: loan.id } }),
     );
     return (
         <MenuRow icon={icon} label={label} detail={pending ? "Preparing…" : detail} onPress={run} />

@@ -14,7 +14,7 @@ import { useUser } from "@/data/session";
 import { layout } from "@/styles/layout";
 import { formatMoment } from "@/utils/moments";
 import { StackScreen } from "../shell/StackScreen";
-import { useSaveFile } from "../upload/useSaveFile";
+import { useSaveFile } from "../shell/useSaveFile";
 import { markOf, titleOf, UPLOADERS } from "../upload/wording";
 import { PageViewer } from "./PageViewer";
 import { ReceiptBar, VerdictBar } from "./Verdicts";

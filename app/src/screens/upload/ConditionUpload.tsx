@@ -19,11 +19,11 @@ import { ClearToClosePrompt } from "../conditions/ClearToClosePrompt";
 import { ConditionActions } from "../conditions/ConditionActions";
 import { ConditionCard } from "../conditions/ConditionCard";
 import { StackScreen } from "../shell/StackScreen";
+import { useSaveFile } from "../shell/useSaveFile";
 import { ConditionSummary } from "./ConditionSummary";
 import { DocumentCard } from "./DocumentCard";
 import { QueuedFiles } from "./QueuedFiles";
 import { NotQueued, UploadBar } from "./UploadBar";
-import { useSaveFile } from "./useSaveFile";
 
 function AsOnePdf({ condition }: { condition: Condition }): ReactElement {
     const params = { id: condition.loanId, conditionId: condition.id };

@@ -17,10 +17,10 @@ import { useUser } from "@/data/session";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { StackScreen } from "../shell/StackScreen";
+import { useSaveFile } from "../shell/useSaveFile";
 import { DocumentCard } from "./DocumentCard";
 import { QueuedFiles } from "./QueuedFiles";
 import { SendNoticeSheet } from "./SendNoticeSheet";
-import { useSaveFile } from "./useSaveFile";
 
 const FILTERS = [
     { value: "all", label: "All", empty: "Uploads, and what the lender sends, are kept here." },

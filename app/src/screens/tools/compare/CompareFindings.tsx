@@ -16,10 +16,8 @@ import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Chips } from "@/components/Chips";
 import { Section } from "@/components/Section";
-import { toastError } from "@/components/toast";
 import { download } from "@/data/client";
-import { useAction } from "@/data/mutations";
-import { shareFile } from "@/device/sharing";
+import { useSaveFile } from "../../shell/useSaveFile";
 import { changeChoices, type CompareForm, type Comparison } from "./compareForm";
 import { CostChart } from "./CostChart";
 import { FigureTable } from "./FigureTable";
@@ -50,12 +48,8 @@ const Horizon = memo(function Horizon({
 });
 
 const SharePdf = memo(function SharePdf({ form }: { form: CompareForm }): ReactElement {
-    const share = useAction(
-        async ({ inputs }: Comparison) => {
-            const bytes = await download("POST /comparisons/pdf", { body: inputs });
-            await shareFile({ name: "Loan comparison.pdf", mime: "application/pdf", bytes });
-        },
-        { onError: toastError },
+    const share = useSaveFile("Loan comparison.pdf", "application/pdf", ({ inputs }: Comparison) =>
+        download("POST /comparisons/pdf", { body: inputs }),
     );
     return (
         <Button

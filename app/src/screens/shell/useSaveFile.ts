@@ -3,12 +3,12 @@ import { type Action, useAction } from "@/data/mutations";
 import { shareFile } from "@/device/sharing";
 
 /** Downloads a file and hands it to the share sheet, or on the web to the browser. */
-export function useSaveFile(
+export function useSaveFile<Given = void>(
     name: string,
     mime: string,
-    fetch: () => Promise<Uint8Array>,
-): Action<void, void> {
-    return useAction(async () => void (await shareFile({ name, mime, bytes: await fetch() })), {
+    fetch: (input: Given) => Promise<Uint8Array>,
+): Action<Given, void> {
+    return useAction(async (input: Given) => shareFile({ name, mime, bytes: await fetch(input) }), {
         onError: toastError,
     });
 }
