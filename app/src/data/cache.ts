@@ -42,7 +42,7 @@ function topicOf(route: string): string {
     return route.split("/")[1];
 }
 
-export function loanOf(route: string, { params, loanId }: KeyParts): string | undefined {
+function loanOf(route: string, { params, loanId }: KeyParts): string | undefined {
     return route.includes(" /loans/:id") ? params?.id : loanId;
 }
 

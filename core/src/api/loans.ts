@@ -49,7 +49,6 @@ const historyEntry = z.object({
     actorName: z.string().nullable(),
     at: instant,
 });
-export type HistoryEntry = z.infer<typeof historyEntry>;
 
 export const loanRoutes = {
     "POST /loans": {

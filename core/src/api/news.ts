@@ -6,7 +6,6 @@ export const newsForm = z.object({
     title: text(140, "Enter a title"),
     body: text(10_000, "Write the post"),
 });
-export type NewsForm = z.infer<typeof newsForm>;
 
 export const postSchema = z.object({
     id,

@@ -25,7 +25,7 @@ export const inviteSchema = z.object({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
-export const PARTNERSHIP_STATUSES = ["pending", "active", "ended"] as const;
+const PARTNERSHIP_STATUSES = ["pending", "active", "ended"] as const;
 
 export const partnershipSchema = z.object({
     id,

@@ -58,7 +58,7 @@ function upfrontFeeOf(terms: Terms, baseLoan: Cents): Cents {
     }
 }
 
-export function armPricing(terms: Terms): { index: number; margin: number } {
+function armPricing(terms: Terms): { index: number; margin: number } {
     return { index: terms.armIndex ?? 0, margin: terms.armMargin ?? FIGURES.arm.defaultMargin };
 }
 

@@ -20,7 +20,7 @@ export const STATUS_NAMES: Record<LoanStatus, string> = {
     denied: "Denied",
 };
 
-export const FINAL_STATUSES: readonly LoanStatus[] = ["closed", "withdrawn", "denied"];
+const FINAL_STATUSES: readonly LoanStatus[] = ["closed", "withdrawn", "denied"];
 export const OPEN_STATUSES: readonly LoanStatus[] = LOAN_STATUSES.filter(
     (status) => !isFinal(status),
 );

@@ -31,7 +31,7 @@ function sampler(small: Pixels, corners: Quad): (middle: Point, span: number) =>
         });
 }
 
-export function isDark(small: Pixels, corners: Quad): boolean {
+function isDark(small: Pixels, corners: Quad): boolean {
     const levels = sampler(small, corners)([0.5, 0.5], 0.9).sort((a, b) => a - b);
     return levels[Math.floor(levels.length * 0.85)] < DARKEST_PAPER;
 }
@@ -71,7 +71,7 @@ export function busiestPatch(small: Pixels, corners: Quad, photo: Size): Box {
  * In focus, a stroke's edge is crossed in one pixel; blurred, it takes several. This is the change
  * over one pixel as a share of that over four, in the worse direction, since a shake smears only one.
  */
-export function sharpnessOf(patch: Pixels): number {
+function sharpnessOf(patch: Pixels): number {
     const levels = brightnessOf(patch);
     const { width, height } = patch;
     const shares = [1, width].map((stride) => {

@@ -59,18 +59,6 @@ export function SelectField<Values extends FieldValues, Value>(
     return <ChooserField {...props} Chooser={Select<Value>} />;
 }
 
-const YES_NO = [
-    { value: true, label: "Yes" },
-    { value: false, label: "No" },
-];
-
-/** A boolean that starts unanswered. */
-export function YesNoField<Values extends FieldValues>(
-    props: Omit<ChoiceFieldProps<Values, boolean>, "options">,
-): ReactElement {
-    return <ChipsField {...props} options={YES_NO} />;
-}
-
 function ToggleField<Values extends FieldValues>({
     Toggle,
     ...props

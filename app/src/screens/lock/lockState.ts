@@ -2,7 +2,7 @@ import { MINUTE } from "@mortgage/core/time/days";
 import { AppState, type AppStateStatus } from "react-native";
 import { create } from "zustand";
 
-export const LOCK_AFTER = 5 * MINUTE;
+const LOCK_AFTER = 5 * MINUTE;
 
 interface LockState {
     /** True from a cold start, until the owner is recognised or signs in. */
