@@ -16,7 +16,8 @@ const KINDS: Record<NotificationType, string> = {
     message: "You have a new message",
     news: "Your loan officer posted news",
     listing: "New homes match your saved search",
-    partner: "There is news about a partner or a client",
+    partner: "There is news about a partner",
+    client: "There is news about a client",
 };
 
 async function mailUnread(tx: Tx, userId: string): Promise<void> {

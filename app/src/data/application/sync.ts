@@ -101,7 +101,7 @@ async function sendSteps(hold: Hold): Promise<void> {
 }
 
 /** The job carries nothing. It sends whatever the draft holds when its turn comes. */
-const draftJobs = defineJob<null>("draft", {
+export const draftJobs = defineJob<null>("draft", {
     async send() {
         const hold = await holdDraft();
         try {
