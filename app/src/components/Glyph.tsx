@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS, type Tone, WHITE } from "@/theme/tokens";
@@ -14,14 +14,19 @@ interface GlyphProps {
 }
 
 /** A decorative icon. The words beside it carry the meaning. */
-export function Glyph({ icon: Shape, size = 20, tone, color }: GlyphProps): ReactElement {
+export const Glyph = memo(function Glyph({
+    icon: Shape,
+    size = 20,
+    tone,
+    color,
+}: GlyphProps): ReactElement {
     const { tones } = usePalette();
     return (
         <View aria-hidden>
             <Shape size={size} color={color ?? tones[tone ?? "neutral"].ink} />
         </View>
     );
-}
+});
 
 interface IconSquareProps {
     icon: Icon;

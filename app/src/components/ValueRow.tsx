@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE, type Tone } from "@/theme/tokens";
 import { Txt } from "./Txt";
@@ -14,7 +14,7 @@ interface ValueRowProps {
     testID?: string;
 }
 
-export function ValueRow({
+export const ValueRow = memo(function ValueRow({
     label,
     value,
     note,
@@ -41,7 +41,7 @@ export function ValueRow({
             ) : null}
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.md },

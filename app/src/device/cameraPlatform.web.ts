@@ -26,8 +26,4 @@ export async function askForFullSize(viewfinder: View | null): Promise<void> {
     await nextFrame();
 }
 
-export function discardSavedImage(uri: string): void {
-    URL.revokeObjectURL(uri);
-}
-
 export function clearSavedImages(): void {}

@@ -1,7 +1,7 @@
 import { type Box, cropAround, ENCODINGS, MOST_PAGE_BYTES } from "@mortgage/core/scan/crop";
 import { findPage } from "@mortgage/core/scan/findPage";
 import { type Quad, type Size, WHOLE_PHOTO, withLongSide } from "@mortgage/core/scan/geometry";
-import { FINDER_SIDE, type Pixels } from "@mortgage/core/scan/planes";
+import { FINDER_SIDE } from "@mortgage/core/scan/planes";
 import {
     busiestPatch,
     type PageWarning,
@@ -9,13 +9,8 @@ import {
     warningFor,
 } from "@mortgage/core/scan/quality";
 import type { PictureRef } from "expo-camera";
-import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
-import { decode } from "jpeg-js";
-import { discardSavedImage } from "./cameraPlatform";
-import { readPicked } from "./files";
 import { jpegAddress } from "./jpeg";
-
-type Source = Parameters<typeof ImageManipulator.manipulate>[0];
+import { drawPicture, jpegOf, type Picture, type PictureSource, pixelsOf } from "./pictures";
 
 export interface StudiedPhoto {
     /** Upright JPEGs with no metadata: the photo, and a copy for the screen. */
@@ -29,46 +24,35 @@ export interface StudiedPhoto {
 
 const PREVIEW_SIDE = 1024;
 
+/** Android and Firefox skip pixels when they shrink by more than half, which turns print into noise. */
+function halvings(from: Size, longSide: number): Size[] {
+    const sizes: Size[] = [];
+    for (let side = Math.max(from.width, from.height); side !== longSide;) {
+        side = Math.max(longSide, Math.ceil(side / 2));
+        sizes.push(withLongSide(from, side));
+    }
+    return sizes;
+}
+
+type Render = (
+    source: PictureSource,
+    change?: { from: Size | Box; longSide: number },
+) => Promise<Picture>;
+
 /** Runs `work` with a way to make images, and frees them after: the garbage collector is too late for 48 MB each. */
-async function withImages<Result>(
-    work: (
-        render: (
-            source: Source,
-            change?: { from: Size | Box; longSide: number },
-        ) => Promise<ImageRef>,
-    ) => Promise<Result>,
-): Promise<Result> {
-    const made: { release: () => void }[] = [];
+async function withImages<Result>(work: (render: Render) => Promise<Result>): Promise<Result> {
+    const made: Picture[] = [];
     try {
         return await work(async (source, change) => {
-            const context = ImageManipulator.manipulate(source);
-            made.push(context);
-            if (change) {
-                const { from, longSide } = change;
-                if ("originX" in from) context.crop(from);
-                // Android skips pixels when it shrinks by more than half, which turns print into noise.
-                for (let side = Math.max(from.width, from.height); side !== longSide;) {
-                    side = Math.max(longSide, Math.ceil(side / 2));
-                    context.resize(withLongSide(from, side));
-                }
-            }
-            const image = await context.renderAsync();
-            made.push(image);
-            return image;
+            const crop = change && "originX" in change.from ? change.from : undefined;
+            const sizes = change ? halvings(change.from, change.longSide) : [];
+            const picture = await drawPicture(source, crop, sizes);
+            made.push(picture);
+            return picture;
         });
     } finally {
-        for (const shared of made) shared.release();
+        for (const picture of made) picture.release();
     }
-}
-
-async function jpegOf(image: ImageRef, quality: number): Promise<Uint8Array> {
-    const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-    return readPicked(uri).finally(() => discardSavedImage(uri));
-}
-
-/** The image library gives no pixels, only files. */
-async function pixelsOf(image: ImageRef): Promise<Pixels> {
-    return decode(await jpegOf(image, 0.95), { useTArray: true });
 }
 
 /** Takes over the camera's picture, and frees it. */

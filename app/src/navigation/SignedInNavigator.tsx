@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useEffect, useMemo } from "react";
+import { Platform } from "react-native";
 import { navigationThemeOf } from "@/theme/derived";
 import { usePalette } from "@/theme/ThemeScope";
 import { APP_NAME } from "@/utils/appName";
@@ -16,6 +17,13 @@ const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
 const NO_HEADER = { headerShown: false };
+/** Out of the Tab key's reach. With `display: none` it would be measured and laid out anew on return. */
+const HIDDEN_TAB = {
+    ...NO_HEADER,
+    sceneStyle: Platform.select({
+        web: { contentVisibility: "hidden", visibility: "hidden" } as object,
+    }),
+};
 const DOCUMENT_TITLE = {
     formatter: (options?: { title?: string }, route?: { name: string }): string =>
         `${options?.title ?? route?.name} · ${APP_NAME}`,
@@ -25,7 +33,7 @@ function RoleTabs({ role }: { role: Role }): ReactElement {
     return (
         <Tabs.Navigator
             backBehavior="history"
-            screenOptions={NO_HEADER}
+            screenOptions={({ navigation }) => (navigation.isFocused() ? NO_HEADER : HIDDEN_TAB)}
             tabBar={(props) => <TabBar {...props} />}
         >
             {tabsFor(role).map(([name, entry]) => (

@@ -1,9 +1,7 @@
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { useColorScheme } from "react-native";
-import { ThemeProvider } from "react-native-paper";
 import { applySystemLook } from "@/device/systemLook";
-import { paperThemeOf } from "./derived";
 import { ThemeScope } from "./ThemeScope";
 import { DARK, LIGHT } from "./tokens";
 
@@ -17,7 +15,6 @@ interface AppThemeProps {
 export function AppTheme({ choice, children }: AppThemeProps): ReactElement {
     const system = useColorScheme();
     const theme = (choice === "system" ? system : choice) === "dark" ? DARK : LIGHT;
-    const paperTheme = useMemo(() => paperThemeOf(theme), [theme]);
 
     useEffect(() => {
         applySystemLook(choice === "system" ? null : choice, theme.colors.page);
@@ -25,10 +22,8 @@ export function AppTheme({ choice, children }: AppThemeProps): ReactElement {
 
     return (
         <ThemeScope value={theme}>
-            <ThemeProvider theme={paperTheme}>
-                <StatusBar style={theme.dark ? "light" : "dark"} />
-                {children}
-            </ThemeProvider>
+            <StatusBar style={theme.dark ? "light" : "dark"} />
+            {children}
         </ThemeScope>
     );
 }

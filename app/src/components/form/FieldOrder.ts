@@ -30,6 +30,10 @@ export class FieldOrder {
         return this.mounted.has(name);
     }
 
+    isTyped(name: string): boolean {
+        return Boolean(this.mounted.get(name)?.typed);
+    }
+
     names(): string[] {
         return [...this.mounted.keys()];
     }

@@ -1,13 +1,13 @@
-import type { ReactElement, ReactNode, Ref } from "react";
+import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import {
-    StyleSheet,
-    type TextInput as NativeInput,
+    Platform,
+    type TextInput,
     type TextInputProps,
     useWindowDimensions,
     View,
 } from "react-native";
-import { TextInput } from "react-native-paper";
 import { SheetAwareInput } from "@/device/SheetFrame";
+import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS } from "@/theme/tokens";
 import { Txt } from "../Txt";
@@ -25,19 +25,12 @@ export interface TextBoxProps extends Omit<
     accessoryWidth?: number;
     /** The 40-point underlined figure of a sheet. */
     big?: boolean;
-    ref?: Ref<NativeInput>;
+    ref?: Ref<TextInput>;
 }
 
 const INSET = 14;
-/** Not in the style sheet, where on the web it would lose to Paper's inline border. */
-const UNDERLINE = {
-    borderRadius: 0,
-    borderWidth: 0,
-    borderBottomWidth: 2,
-    backgroundColor: "transparent",
-};
 
-/** The bare input, for text that belongs to no form. */
+/** The bare input. Not Paper's, which runs an animation for its unused label on every keystroke. */
 export function TextBox({
     invalid,
     prefix,
@@ -45,12 +38,18 @@ export function TextBox({
     accessory,
     accessoryWidth = 44,
     big,
-    ref,
+    onFocus,
+    onBlur,
     ...rest
 }: TextBoxProps): ReactElement {
-    const { colors } = usePalette();
+    const { colors, tones } = usePalette();
+    const styles = useStyles();
+    const [focused, setFocused] = useState(false);
+    const { ink } = tones[invalid ? "bad" : "accent"];
     const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), big ? 1.2 : 2);
     const fontSize = big ? 40 : 16;
+    const height = rest.multiline ? undefined : big ? 64 : 30 + 20 * scale;
+    const sized = { fontSize, height };
     const roomFor = (unit?: string): number =>
         unit ? (unit.length * 0.55 + 0.4) * fontSize * scale : 0;
     const [left, right] = [big ? 0 : INSET, accessory ? accessoryWidth + 4 : INSET];
@@ -70,26 +69,38 @@ export function TextBox({
         </Txt>
     );
     return (
-        <View style={styles.holder}>
-            <TextInput
+        <View style={[styles.holder, !big && styles.filled]}>
+            <SheetAwareInput
                 {...rest}
-                ref={ref}
-                mode="outlined"
-                error={invalid}
                 aria-invalid={invalid}
                 maxFontSizeMultiplier={scale}
                 placeholderTextColor={colors.secondary}
-                render={(props) => <SheetAwareInput {...props} />}
-                outlineStyle={big ? UNDERLINE : styles.outline}
-                style={{
-                    fontSize,
-                    height: rest.multiline ? undefined : big ? 64 : 30 + 20 * scale,
+                cursorColor={ink}
+                selectionColor={Platform.OS === "android" ? `${ink}80` : ink}
+                underlineColorAndroid="transparent"
+                onFocus={(event) => {
+                    setFocused(true);
+                    onFocus?.(event);
                 }}
-                contentStyle={[
-                    styles.content,
+                onBlur={(event) => {
+                    setFocused(false);
+                    onBlur?.(event);
+                }}
+                style={[
+                    styles.input,
+                    sized,
+                    // Not in the style sheet, where on the web it would lose to the page's focus ring.
+                    { outlineWidth: 0 },
                     { paddingLeft: left + roomFor(prefix), paddingRight: right + roomFor(suffix) },
                     rest.multiline && styles.tall,
                     big && styles.bold,
+                ]}
+            />
+            <View
+                style={[
+                    styles.edge,
+                    big ? styles.underline : styles.outline,
+                    (focused || invalid) && [{ borderColor: ink }, !big && styles.thick],
                 ]}
             />
             {prefix ? unit(prefix, { left }) : null}
@@ -99,13 +110,24 @@ export function TextBox({
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
     holder: { justifyContent: "center" },
-    outline: { borderRadius: RADIUS.field },
-
-    content: { width: "100%", letterSpacing: 0, fontFamily: "System" },
-    tall: { minHeight: 104, paddingTop: INSET, paddingBottom: INSET },
+    filled: { borderRadius: RADIUS.field, backgroundColor: colors.card },
+    edge: {
+        position: "absolute",
+        top: 0,
+        right: 0,
+        bottom: 0,
+        left: 0,
+        borderColor: colors.outline,
+        pointerEvents: "none",
+    },
+    outline: { borderWidth: 1, borderRadius: RADIUS.field },
+    thick: { borderWidth: 2 },
+    underline: { borderBottomWidth: 2 },
+    input: { width: "100%", paddingTop: 0, paddingBottom: 0, color: colors.text },
+    tall: { minHeight: 104, paddingTop: INSET, paddingBottom: INSET, textAlignVertical: "top" },
     bold: { fontWeight: "700" },
     unit: { position: "absolute", pointerEvents: "none" },
     accessory: { position: "absolute", right: 3 },
-});
+}));

@@ -1,5 +1,5 @@
 import { type Checked, checkTyped } from "@mortgage/core/text/typed";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useLayoutEffect, useState } from "react";
 import {
     type DefaultValues,
     type FieldValues,
@@ -7,9 +7,9 @@ import {
     set,
     useForm,
     type UseFormReturn,
-    useWatch,
 } from "react-hook-form";
 import type { z } from "zod";
+import { afterPaint } from "@/utils/afterPaint";
 import { FieldOrder } from "./FieldOrder";
 
 /** A form's starting values: any may be missing, blank, or text that could not be read. */
@@ -133,13 +133,29 @@ export function useTypedForm<Schema extends z.ZodType<unknown, FieldValues>>(
 
 /**
  * The checked values as they are typed, or `undefined` while a field is at fault. Call it in the
- * component that shows the result, so that a keystroke does not draw the whole form again.
+ * component that shows the result, which is drawn again just after the keystroke is painted.
  */
 export function useCheckedValues<Values extends FieldValues, Output>(
     form: TypedForm<Values, Output>,
 ): Output | undefined {
-    const values = useWatch({ control: form.control });
-    return useMemo(() => values && form.check().data, [form, values]);
+    const [values, setValues] = useState(() => form.check().data);
+    useLayoutEffect(() => {
+        const update = (): void => setValues(form.check().data);
+        let cancel: (() => void) | undefined;
+        const stop = form.subscribe({
+            formState: { values: true },
+            callback({ name }) {
+                cancel?.();
+                if (name && form.fields.isTyped(name)) cancel = afterPaint(update);
+                else update();
+            },
+        });
+        return () => {
+            stop();
+            cancel?.();
+        };
+    }, [form]);
+    return values;
 }
 
 /** A watched field's number, or `undefined` while it is blank or unreadable. */
