@@ -5,6 +5,7 @@ import { layout, raised } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS, SPACE, type Tone, TOUCH_TARGET, WHITE } from "@/theme/tokens";
+import { formatUnread } from "@/utils/unread";
 import { Glyph, type Icon } from "./Glyph";
 
 interface IconButtonProps {
@@ -51,7 +52,7 @@ export function IconButton({
             {count > 0 && (
                 <View aria-hidden style={styles.count}>
                     <Text allowFontScaling={false} style={styles.countText}>
-                        {count > 99 ? "99+" : count}
+                        {formatUnread(count)}
                     </Text>
                 </View>
             )}

@@ -1,3 +1,4 @@
+import { POLL_SECONDS } from "@mortgage/core/api/limits";
 import type { Notification } from "@mortgage/core/api/notifications";
 import { create } from "zustand";
 import { dropLostLoans, refresh, refreshLoan, refreshWhere } from "./cache";
@@ -6,7 +7,6 @@ import { backoff, useConnection } from "./online";
 import { addUserPart, currentVisit, type Visit } from "./session";
 import { createStoredState } from "./storedState";
 
-const HOLD_SECONDS = 30;
 /** Keeps a proxy that answers held polls at once from making a busy loop. */
 const LEAST_EMPTY_POLL_MS = 1000;
 const LONGEST_RETRY_MS = 10_000;
@@ -106,7 +106,7 @@ async function poll(visit: Visit): Promise<void> {
         const { connected, reachable, listening, foreground } = useConnection.getState();
         // After a failure the poll is not held: its reply is what takes the Offline banner down.
         const held = since !== undefined && reachable && listening;
-        const wait = held ? HOLD_SECONDS : 0;
+        const wait = held ? POLL_SECONDS : 0;
         const round = untilInterrupted(visit, held);
         const { signal } = round;
         const began = Date.now();

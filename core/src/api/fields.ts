@@ -4,6 +4,7 @@ import { formatDollars, isWholeCents, MAX_AMOUNT, MIN_AMOUNT } from "../finance/
 export const PAGE_SIZE = 50;
 
 const TOO_LARGE = `Enter ${formatDollars(MAX_AMOUNT)} or less`;
+export const DOWN_TOO_LARGE = "The down payment must be less than the price";
 
 function dollarsFrom(least: number): z.ZodNumber {
     return z

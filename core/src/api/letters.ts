@@ -2,7 +2,17 @@ import { z } from "zod";
 import { PROGRAMS } from "../loan/kinds";
 import { LETTER_STANDINGS, LETTER_STATUSES, MAX_LETTER_DAYS } from "../loan/letters";
 import type { RouteTable } from "./contract";
-import { amount, amountOrZero, id, instant, optionalText, pageOf, pageQuery, text } from "./fields";
+import {
+    amount,
+    amountOrZero,
+    DOWN_TOO_LARGE,
+    id,
+    instant,
+    optionalText,
+    pageOf,
+    pageQuery,
+    text,
+} from "./fields";
 
 /** The part of `PATCH /loans/:id` that concerns letters. Giving any of the first three renews the limits. */
 export const letterLimitFields = {
@@ -22,7 +32,7 @@ export const letterRequest = z
     .object({ price: amount, downPayment: amountOrZero, address: optionalText(200).nullish() })
     .refine(({ price, downPayment }) => downPayment < price, {
         path: ["downPayment"],
-        error: "The down payment must be less than the price",
+        error: DOWN_TOO_LARGE,
     });
 export type LetterRequest = z.infer<typeof letterRequest>;
 

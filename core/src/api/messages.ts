@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { ROLES } from "../loan/kinds";
 import { LOAN_STATUSES } from "../loan/status";
-import { MAX_MESSAGE_LENGTH } from "../messages/limits";
+import { MAX_MESSAGE_LENGTH } from "./limits";
 import { contactSchema } from "./accounts";
 import type { RouteTable } from "./contract";
 import { done, id, instant, optionalText, pageOf, pageQuery } from "./fields";

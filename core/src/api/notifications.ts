@@ -2,8 +2,6 @@ import { z } from "zod";
 import type { RouteTable } from "./contract";
 import { done, id, instant, pageOf } from "./fields";
 
-export const POLL_SECONDS = 30;
-
 export const NOTIFICATION_TYPES = [
     "milestone",
     "condition",

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { amount, amountOrZero, optionalText } from "../api/fields";
+import { amount, amountOrZero, DOWN_TOO_LARGE, optionalText } from "../api/fields";
 import { PROGRAMS, PURPOSES } from "../loan/kinds";
 import { MIN_AMOUNT, toCents } from "./money";
 import { MAX_RATE, TERMS, VA_USES } from "./programs";
@@ -148,8 +148,6 @@ export const compareFields = z.object({
     ...buyer,
 });
 export type CompareInputs = z.infer<typeof compareFields>;
-
-export const DOWN_TOO_LARGE = "The down payment must be less than the price";
 
 export const compareInputs = compareFields.superRefine((inputs, context) => {
     if (context.issues.length > 0) return;

@@ -1,6 +1,6 @@
 import { PAGE_SIZE, type Page } from "@mortgage/core/api/fields";
 import type { Thread } from "@mortgage/core/api/messages";
-import { MOST_UNREAD } from "@mortgage/core/messages/limits";
+import { MOST_UNREAD } from "@mortgage/core/api/limits";
 import { sql, type SelectQueryBuilder } from "kysely";
 import { peopleWith, visibleTo } from "../access";
 import type { Ctx } from "../http/call";

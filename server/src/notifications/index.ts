@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from "@mortgage/core/api/fields";
-import { POLL_SECONDS } from "@mortgage/core/api/notifications";
+import { POLL_SECONDS } from "@mortgage/core/api/limits";
 import { SECOND } from "@mortgage/core/time/days";
 import type { Area } from "../http/call";
 import { mapPage, toPage } from "../platform/database/paging";

@@ -1,12 +1,10 @@
 import { PAGE_SIZE } from "@mortgage/core/api/fields";
+import { MOST_UNREAD } from "@mortgage/core/api/limits";
 import type { Received } from "@mortgage/core/api/routes";
 import type { FastifyReply } from "fastify";
 import type { Ctx } from "../http/call";
 import { lookup } from "../platform/database/lookup";
 import { presentNotification } from "./wording";
-
-/** The bell shows "99+" beyond this, so counting stops here. */
-const MOST_UNREAD = 100;
 
 const inboxByUser = lookup((db) => db.selectFrom("inboxes").selectAll(), "userId");
 

@@ -1,6 +1,6 @@
 import type { Contact } from "@mortgage/core/api/accounts";
 import { formatSize } from "@mortgage/core/documents/limits";
-import { MAX_MESSAGE_LENGTH } from "@mortgage/core/messages/limits";
+import { MAX_MESSAGE_LENGTH } from "@mortgage/core/api/limits";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import SendHorizontal from "lucide-react-native/icons/send-horizontal";
 import X from "lucide-react-native/icons/x";

@@ -1,6 +1,5 @@
 import type { Thread } from "@mortgage/core/api/messages";
 import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
-import { MOST_UNREAD } from "@mortgage/core/messages/limits";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactElement } from "react";
 import { Avatar } from "@/components/Avatar";
@@ -14,6 +13,7 @@ import { navigate } from "@/navigation/navigate";
 import { layout } from "@/styles/layout";
 import { formatTimeOrDay } from "@/utils/moments";
 import { firstName } from "@/utils/names";
+import { formatUnread } from "@/utils/unread";
 import { threadTitle } from "./wording";
 
 export function ThreadCard({ thread }: { thread: Thread }): ReactElement {
@@ -51,11 +51,7 @@ export function ThreadCard({ thread }: { thread: Thread }): ReactElement {
                     </Txt>
                     {(unread > 0 || isFinal(status)) && (
                         <Row gap="sm" wrap>
-                            {unread > 0 && (
-                                <Badge
-                                    label={`${unread < MOST_UNREAD ? unread : `${MOST_UNREAD - 1}+`} unread`}
-                                />
-                            )}
+                            {unread > 0 && <Badge label={`${formatUnread(unread)} unread`} />}
                             {isFinal(status) && (
                                 <Badge tone="neutral" label={STATUS_NAMES[status]} />
                             )}

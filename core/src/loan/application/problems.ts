@@ -1,3 +1,4 @@
+import { DOWN_TOO_LARGE } from "../../api/fields";
 import type { Day } from "../../time/days";
 import { figure } from "./income";
 import { isMonth } from "./months";
@@ -23,7 +24,7 @@ function* propertyRules(draft: ApplicationDraft): ReturnType<Rules> {
     const { purpose, program, vaUse, downPayment, cashOut } = draft.property ?? {};
     const { price, amount } = loanFigures(draft);
     if (purpose === "purchase" && price > 0 && figure(downPayment) >= price) {
-        yield ["downPayment", "The down payment must be less than the price"];
+        yield ["downPayment", DOWN_TOO_LARGE];
     }
     if (purpose === "refinance" && price > 0 && amount > price) {
         const path = figure(cashOut) > amount - price ? "cashOut" : "currentLoan.balance";

@@ -1,4 +1,4 @@
-import { amount } from "@mortgage/core/api/fields";
+import { amount, DOWN_TOO_LARGE } from "@mortgage/core/api/fields";
 import { loanNames, suggestPrograms } from "@mortgage/core/finance/compare";
 import {
     type AffordInputs,
@@ -7,7 +7,6 @@ import {
     compareInputs,
     type CompareOption,
     compareOption,
-    DOWN_TOO_LARGE,
     MAX_OPTIONS,
     refuse,
 } from "@mortgage/core/finance/inputs";

@@ -1,0 +1,7 @@
+// Apart from the schemas, so that the app's start-up can read them without loading zod.
+
+export const MAX_MESSAGE_LENGTH = 4000;
+/** Unread messages and notifications are counted up to here. */
+export const MOST_UNREAD = 100;
+/** The longest that a poll for notifications is held. */
+export const POLL_SECONDS = 30;
