@@ -1,24 +1,15 @@
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { STEP_KEYS } from "@mortgage/core/loan/application/steps";
-import { NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { QueryClientProvider } from "@tanstack/react-query";
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 import { answersOf, drafts } from "@/data/application/drafts";
 import { saveStep } from "@/data/application/sync";
-import { queryClient } from "@/data/cache";
-import { AppTheme } from "@/theme/AppTheme";
 import { fakeServer, signInAs, stopApp } from "../../../test/fakeServer";
 import { setConnected } from "../../../test/phone";
+import { press, showScreen, type } from "../../../test/showScreen";
 import WizardScreen from "./WizardScreen";
 
-const Stack = createNativeStackNavigator();
-const SLOW = { timeout: 60_000 };
 const answers = () => answersOf(drafts.useStore.getState().value);
-const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
-const type = (label, text) =>
-    act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 async function openAt(step, page, steps = [1]) {
     fakeServer();
@@ -28,25 +19,15 @@ async function openAt(step, page, steps = [1]) {
     for (const done of steps)
         await saveStep({ step: done as 1, payload: sample[STEP_KEYS[done]], complete: true });
     await drafts.update((draft) => ({ ...draft, place: { step, page } }));
-    render(
-        <QueryClientProvider client={queryClient}>
-            <AppTheme choice="light">
-                <NavigationContainer>
-                    <Stack.Navigator>
-                        <Stack.Screen name="Application">{() => <WizardScreen />}</Stack.Screen>
-                    </Stack.Navigator>
-                </NavigationContainer>
-            </AppTheme>
-        </QueryClientProvider>,
-    );
-    await screen.findByText(`Step ${step} of 6`, {}, SLOW);
+    showScreen(<WizardScreen />);
+    await screen.findByText(`Step ${step} of 6`);
 }
 
 afterEach(() => act(async () => stopApp()));
 
 test("an address sheet has this platform's keyboards and autofill hints, and saves each keystroke", async () => {
     await openAt(2, "borrower-homes");
-    await press("button", "Add current address");
+    await press("Add current address");
     expect(screen.getByLabelText("Street address").props).toMatchObject(
         Platform.OS === "ios"
             ? { textContentType: "streetAddressLine1" }
@@ -63,23 +44,23 @@ test("an address sheet has this platform's keyboards and autofill hints, and sav
 test("a no takes the answers under it out of the draft, and a yes brings them back", async () => {
     await openAt(1, "address");
     const { address } = answers().property!;
-    await press("radio", "Still looking");
+    await press("Still looking", "radio");
     expect(answers().property?.address).toBeNull();
-    await press("radio", "I have an address");
+    await press("I have an address", "radio");
     expect(answers().property?.address).toEqual(address);
 });
 
 test("a job that has ended asks when, and does not count as income", async () => {
     await openAt(3, "borrower-jobs", [1, 2, 3]);
-    await press("button", /Brightline Health/);
-    await press("radio", "No");
+    await press(/Brightline Health/);
+    await press("No", "radio");
     await type("Left", "1/2019");
-    await press("button", "Save job");
-    expect(await screen.findByText("That is before the job began", {}, SLOW)).toBeOnTheScreen();
+    await press("Save job");
+    expect(await screen.findByText("That is before the job began")).toBeOnTheScreen();
     await type("Left", "");
     expect(answers().income?.borrower?.jobs?.[0].until).toBe("");
-    await waitFor(() => expect(screen.queryByText("Income a month")).toBeNull(), SLOW);
-    await press("radio", "Yes");
+    await waitFor(() => expect(screen.queryByText("Income a month")).toBeNull());
+    await press("Yes", "radio");
     expect(answers().income?.borrower?.jobs?.[0].until).toBeNull();
 });
 

@@ -8,7 +8,7 @@ import { signOut } from "@/data/account";
 import { letterBytes } from "@/data/letters/copies";
 import { fakeServer, signInAs, stopApp, testUser } from "../../../test/fakeServer";
 import { phone, setConnected } from "../../../test/phone";
-import { showScreen } from "../../../test/showScreen";
+import { press, showScreen } from "../../../test/showScreen";
 import ClientsScreen from "../clients/ClientsScreen";
 import LetterScreen from "./LetterScreen";
 import LettersScreen from "./LettersScreen";
@@ -18,7 +18,6 @@ jest.mock("expo-sms", () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.f
 jest.mock("react-native-pdf", () => ({ __esModule: true, default: "Pdf" }));
 jest.mock("@/navigation/navigate");
 
-const PATIENT = { timeout: 30_000 };
 const PDF = Uint8Array.of(0x25, 0x50, 0x44, 0x46, 0x00, 0xff, 0x80);
 const LETTER = {
     ...{ id: "A", loanId: "L", price: 380_000, downPayment: 38_000, address: null },
@@ -45,23 +44,18 @@ async function show(content: ReactElement, handlers = {}) {
     showScreen(content);
 }
 
-async function press(name: string) {
-    const button = await screen.findByRole("button", { name }, PATIENT);
-    await act(async () => void fireEvent.press(button));
-}
-
 afterEach(() => act(async () => stopApp()));
 
 test("a price becomes a PDF in the share sheet, whose plain copy goes at sign-out", async () => {
     const asked = jest.fn((_call) => LETTER);
     await show(<LettersScreen loanId="L" request />, { "POST /loans/:id/letters": asked });
-    const price = await screen.findByLabelText("Purchase price", {}, PATIENT);
+    const price = await screen.findByLabelText("Purchase price");
     fireEvent.changeText(price, "400000.01");
     await screen.findByText("The price is above the approved $400,000.");
     fireEvent.changeText(price, "380k");
     await press("Get letter");
     await press("Share the $380,000 letter");
-    await waitFor(() => expect(shareAsync).toHaveBeenCalled(), PATIENT);
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
 
     expect(asked.mock.calls[0][0].body).toMatchObject({ price: 380_000, downPayment: 38_000 });
     const [uri, options] = jest.mocked(shareAsync).mock.calls[0];
@@ -77,7 +71,7 @@ test("a price becomes a PDF in the share sheet, whose plain copy goes at sign-ou
 
 test("the viewer gets a local file that goes with it, and the letter stays offline, encrypted", async () => {
     await show(<LetterScreen loanId="L" letterId="A" />);
-    const { props } = await waitFor(() => screen.UNSAFE_getByType("Pdf" as never), PATIENT);
+    const { props } = await waitFor(() => screen.UNSAFE_getByType("Pdf" as never));
     expect(props.trustAllCerts).toBe(false);
     expect([...(await new File(props.source.uri).bytes())]).toEqual([...PDF]);
     screen.unmount();

@@ -1,26 +1,15 @@
 import { DEFAULT_MILESTONES, withProgress } from "@mortgage/core/loan/milestones";
-import { NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { QueryClientProvider } from "@tanstack/react-query";
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { answerQuestion } from "@/components/confirm";
-import { queryClient } from "@/data/cache";
 import { shareFile } from "@/device/sharing";
 import { navigate } from "@/navigation/navigate";
-import { AppTheme } from "@/theme/AppTheme";
 import { fakeServer, signInAs, stopApp, testUser } from "../../../test/fakeServer";
+import { press, showScreen } from "../../../test/showScreen";
 import LoanDetailScreen from "../pipeline/LoanDetailScreen";
 import LoanScreen from "./LoanScreen";
 
 jest.mock("@/device/sharing", () => ({ shareFile: jest.fn() }));
 jest.mock("@/navigation/navigate");
-
-const Stack = createNativeStackNavigator();
-const SLOW = { timeout: 60_000 };
-const press = async (name) => {
-    const button = await screen.findByRole("button", { name }, SLOW);
-    await act(async () => void fireEvent.press(button));
-};
 
 const loan = {
     ...{
@@ -44,17 +33,7 @@ const milestones = withProgress(
 
 async function show(role, element) {
     await signInAs(testUser(role));
-    render(
-        <QueryClientProvider client={queryClient}>
-            <AppTheme choice="light">
-                <NavigationContainer>
-                    <Stack.Navigator>
-                        <Stack.Screen name="Screen">{() => element}</Stack.Screen>
-                    </Stack.Navigator>
-                </NavigationContainer>
-            </AppTheme>
-        </QueryClientProvider>,
-    );
+    showScreen(element);
 }
 
 afterEach(() => act(async () => stopApp()));
@@ -88,7 +67,7 @@ test("the officer's prompt approves and clears only after a yes, and an export g
         expect(moves()).toEqual([]);
         await act(async () => answerQuestion(yes));
     }
-    await waitFor(() => expect(moves()).toEqual(["approved", "clear_to_close"]), SLOW);
+    await waitFor(() => expect(moves()).toEqual(["approved", "clear_to_close"]));
     expect(screen.getByText("Total debt (over 43%)")).toBeTruthy();
 
     await press(/Export as MISMO/);

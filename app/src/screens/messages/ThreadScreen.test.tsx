@@ -1,16 +1,12 @@
-import { NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { queryClient } from "@/data/cache";
 import { fakeServer, signInAs, stopApp, testUser } from "../../../test/fakeServer";
 import { setConnected } from "../../../test/phone";
+import { showScreen } from "../../../test/showScreen";
 import { ContactCard } from "./ContactCard";
 import ThreadScreen from "./ThreadScreen";
 
-const Stack = createNativeStackNavigator();
-const SLOW = { timeout: 30_000 };
 const officer = { ...testUser("officer"), name: "Dana Whitfield", phone: "6145550142" };
 const agent = { ...testUser("agent"), name: "Luis Ortega" };
 
@@ -27,17 +23,9 @@ async function openThread(post) {
         },
     });
     await signInAs();
-    render(
-        <QueryClientProvider client={queryClient}>
-            <NavigationContainer>
-                <Stack.Navigator>
-                    <Stack.Screen name="Thread">{() => <ThreadScreen loanId="L1" />}</Stack.Screen>
-                </Stack.Navigator>
-            </NavigationContainer>
-        </QueryClientProvider>,
-    );
-    await screen.findByText("Dana and Luis will see this", {}, SLOW);
-    await screen.findByText("No messages yet", {}, SLOW);
+    showScreen(<ThreadScreen loanId="L1" />);
+    await screen.findByText("Dana and Luis will see this");
+    await screen.findByText("No messages yet");
     return items;
 }
 
@@ -49,16 +37,15 @@ test("a message written offline is pending, and shows once even if its reply nev
     fireEvent.press(screen.getByRole("checkbox", { name: "Hide from agent" }));
     fireEvent.changeText(screen.getByLabelText("Message"), " About my pay ");
     fireEvent.press(screen.getByRole("button", { name: "Send" }));
-    await screen.findByText("Hidden from agent · Waiting for a connection", {}, SLOW);
+    await screen.findByText("Hidden from agent · Waiting for a connection");
     expect(screen.getByLabelText("Message")).toHaveDisplayValue("");
 
     act(() => setConnected(true));
-    await waitFor(
-        () => expect(items).toMatchObject([{ body: "About my pay", hiddenFromAgent: true }]),
-        SLOW,
+    await waitFor(() =>
+        expect(items).toMatchObject([{ body: "About my pay", hiddenFromAgent: true }]),
     );
     await act(() => queryClient.invalidateQueries());
-    await screen.findByText(/^Hidden from agent · \d+:00/, {}, SLOW);
+    await screen.findByText(/^Hidden from agent · \d+:00/);
     expect(screen.getAllByText("About my pay")).toHaveLength(1);
 });
 

@@ -4,24 +4,14 @@ import { drafts } from "@/data/application/drafts";
 import { shareFile } from "@/device/sharing";
 import { navigate } from "@/navigation/navigate";
 import { fakeServer, signInAs, stopApp } from "../../../test/fakeServer";
-import { showScreen } from "../../../test/showScreen";
+import { press, showScreen, type } from "../../../test/showScreen";
 import AffordabilityScreen from "./afford/AffordabilityScreen";
 import CompareScreen from "./compare/CompareScreen";
 
 jest.mock("@/device/sharing", () => ({ shareFile: jest.fn() }));
 jest.mock("@/navigation/navigate");
 
-const SLOW = { timeout: 30_000 };
 const NONE = { items: [], nextCursor: null };
-
-async function press(name) {
-    const button = await screen.findByRole("button", { name }, SLOW);
-    await act(async () => void fireEvent.press(button));
-}
-
-async function type(label, text) {
-    fireEvent.changeText(await screen.findByLabelText(label, {}, SLOW), text);
-}
 
 async function show(element, routes = {}) {
     fakeServer({
@@ -42,11 +32,7 @@ test("a comparison is read out by row, shared, and handed to the application", a
     });
     await type("Down payment", "40000");
     await press("Compare loans");
-    await screen.findByLabelText(
-        /^Monthly payment: 30-year \$2,942\.11;.*\$2,825\.05, best$/,
-        {},
-        SLOW,
-    );
+    await screen.findByLabelText(/^Monthly payment: 30-year \$2,942\.11;.*\$2,825\.05, best$/);
 
     await press("Share as a PDF");
     await waitFor(() =>
@@ -68,7 +54,7 @@ test("a comparison is read out by row, shared, and handed to the application", a
 test("the native slider's float becomes a round price with a verdict", async () => {
     await show(<AffordabilityScreen />);
     await type("Income before tax", "96k");
-    const slider = await screen.findByLabelText("Price slider", {}, SLOW);
+    const slider = await screen.findByLabelText("Price slider");
     fireEvent(slider, "valueChange", 199_999.98);
     expect(await screen.findByText("Yes, it fits")).toBeTruthy();
     expect(screen.getByLabelText("Home price")).toHaveDisplayValue("200,000");

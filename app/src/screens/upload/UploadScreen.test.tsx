@@ -9,8 +9,6 @@ import UploadScreen from "./UploadScreen";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 
-const PATIENT = { timeout: 20_000 };
-
 afterEach(() => {
     stopApp();
 });
@@ -40,10 +38,10 @@ test("a chosen file shows why it failed, and goes on Retry", async () => {
     } as never);
 
     showScreen(<UploadScreen loanId="l" conditionId="c" />);
-    fireEvent.press(await screen.findByRole("button", { name: "Choose file" }, PATIENT));
-    await screen.findByText("Failed. No room.", {}, PATIENT);
+    fireEvent.press(await screen.findByRole("button", { name: "Choose file" }));
+    await screen.findByText("Failed. No room.");
     fireEvent.press(screen.getByRole("button", { name: "Retry stub.pdf" }));
-    await waitFor(() => expect(screen.queryByText("stub.pdf")).toBeNull(), PATIENT);
+    await waitFor(() => expect(screen.queryByText("stub.pdf")).toBeNull());
     expect(tries).toBe(2);
 });
 
@@ -64,7 +62,7 @@ test("the viewer turns pages, which stay in memory, and zooms on a pinch", async
         />,
     );
     fireEvent.press(screen.getByRole("button", { name: "Next page" }));
-    const page = await screen.findByLabelText("Stub, page 2", {}, PATIENT);
+    const page = await screen.findByLabelText("Stub, page 2");
     expect(page.props.source).toEqual({
         uri: `data:image/jpeg;base64,${jpegOf(2).toString("base64")}`,
     });
