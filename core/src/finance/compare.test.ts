@@ -95,3 +95,12 @@ describe("program rules", () => {
         expect(suggestPrograms({ price: 400_000 }, down, buyer)).toEqual(programs);
     });
 });
+
+it("an ARM with no index says that its APR rests on zero", () => {
+    const arm = { program: "arm5_6", downPayment: 30_000, rate: 6 } as const;
+    const { options } = compareLoans({ price: 300_000, options: [arm, { ...arm, armIndex: 4 }] });
+    expect(options.map(({ cautions }) => cautions)).toEqual([
+        [expect.stringMatching(/^No index/)],
+        [],
+    ]);
+});

@@ -22,7 +22,7 @@ export interface LoanLimit {
     most: number;
 }
 
-type Choice = Pick<CompareOption, "program" | "downPayment">;
+type Choice = Pick<CompareOption, "program" | "downPayment" | "armIndex">;
 
 /** Null for VA and USDA, which set no limit. */
 export function loanLimit(
@@ -94,12 +94,15 @@ export const ELIGIBILITY: Partial<Record<Program, string>> = {
 };
 
 /** What a loan depends on that these figures cannot settle. */
-export function cautionsOf(home: Home, { program, downPayment = 0 }: Choice): string[] {
+export function cautionsOf(home: Home, { program, downPayment = 0, armIndex }: Choice): string[] {
     const limit = loanLimit(program, home);
     const loan = less(home.price, downPayment);
     const lowestPriced = Math.min(...FIGURES.pmi.scores);
     return [
         ELIGIBILITY[program],
+        program === "arm5_6" &&
+            armIndex === undefined &&
+            "No index was given, so the APR and the payments after year 5 assume an index of 0%.",
         limit &&
             loan > limit.sure &&
             loan <= limit.most &&
