@@ -1,5 +1,5 @@
 import type { LoanStatus } from "../loan/status";
-import type { Day } from "../time/days";
+import { type Day, formatDay } from "../time/days";
 
 /** In the order that lists show them. */
 export const CONDITION_STATUSES = ["rejected", "open", "submitted", "cleared"] as const;
@@ -41,4 +41,8 @@ export function statusAfterReview(
 /** A lender may not require documents before the Loan Estimate, which an approval presupposes. */
 export function isVoluntary(loan: { status: LoanStatus; estimateSentAt: string | null }): boolean {
     return !loan.estimateSentAt && (loan.status === "submitted" || loan.status === "processing");
+}
+
+export function describeDue(loan: Parameters<typeof isVoluntary>[0], dueDate: Day): string {
+    return `${isVoluntary(loan) ? "Helpful by" : "Due"} ${formatDay(dueDate)}`;
 }

@@ -30,7 +30,9 @@ test.each([
 });
 
 test("a document is no demand until the Loan Estimate is out", () => {
-    expect(step({ estimateSentAt: null }, { condition }).detail).toMatch(/^Optional for now/);
+    expect(step({ estimateSentAt: null }, { condition }).detail).toMatch(
+        /^Optional for now.* Helpful by Feb 1, 2027\.$/,
+    );
     expect(step({ openConditions: 3 }, { condition }).detail).toBe(
         "Due Feb 1, 2027. Then 2 more conditions.",
     );

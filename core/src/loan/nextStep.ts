@@ -1,6 +1,6 @@
-import { isVoluntary } from "../conditions/rules";
+import { describeDue, isVoluntary } from "../conditions/rules";
 import { countOf } from "../finance/format";
-import { formatDay, type Day } from "../time/days";
+import type { Day } from "../time/days";
 import type { Tallies } from "./needs";
 import { isFinal, type LoanStatus } from "./status";
 
@@ -42,7 +42,7 @@ function uploadStep(
         condition.rejectReason
             ? `Not accepted: ${condition.rejectReason.replace(/[^.!?]$/u, "$&.")}`
             : asked,
-        condition.dueDate && `Due ${formatDay(condition.dueDate)}.`,
+        condition.dueDate && `${describeDue(loan, condition.dueDate)}.`,
         waiting > 1 && `Then ${countOf(waiting - 1, "more condition")}.`,
     ];
     const detail = notes.filter(Boolean).join(" ") || "It is the last one.";

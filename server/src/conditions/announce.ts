@@ -1,5 +1,4 @@
-import { isVoluntary } from "@mortgage/core/conditions/rules";
-import { formatDay } from "@mortgage/core/time/days";
+import { describeDue, isVoluntary } from "@mortgage/core/conditions/rules";
 import type { LoanRow } from "../loans/tables";
 import { notifyLoan } from "../notifications/notify";
 import type { Tx } from "../platform/services";
@@ -31,8 +30,7 @@ export function announceCondition(
 }
 
 export function dueWords(loan: LoanRow, { dueDate }: StoredCondition): string | undefined {
-    if (!dueDate) return undefined;
-    return `${isVoluntary(loan) ? "Helpful by" : "Due"} ${formatDay(dueDate)}`;
+    return dueDate ? describeDue(loan, dueDate) : undefined;
 }
 
 export function announceRequest(tx: Tx, loan: LoanRow, condition: StoredCondition): void {
