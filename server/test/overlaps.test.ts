@@ -1,9 +1,11 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { expect, test } from "vitest";
+import { holdOfficer } from "../src/accounts/officers";
 import { lockUser } from "../src/accounts/users";
 import { removeOfficer } from "../src/loans/handover";
 import { changeAgent } from "../src/partners/sharing";
 import { transact, type Tx } from "../src/platform/services";
+import { loanIn } from "./loans";
 import { newTeam, serverForFile } from "./server";
 
 const server = await serverForFile();
@@ -51,4 +53,17 @@ test("a client who changes agent while the old one leaves keeps the new one", as
         () => agent.call("DELETE /me"),
     );
     expect((await borrower.call("GET /me")).agentId).toBe(next.user.id);
+});
+
+test("a hand-over takes the borrower before the officer, as an invite does", async () => {
+    const { borrower, officer, params } = await loanIn(server, "submitted");
+    const officerId = (await server.person("officer")).user.id;
+    const { reply } = await transact(server.services, async (tx) => {
+        const locked = await lockUser(tx, borrower.user.id);
+        const reply = officer.call("POST /loans/:id/handover", { params, body: { officerId } });
+        await pause(400);
+        await holdOfficer(tx, locked, officerId);
+        return { reply };
+    });
+    expect(await reply).toEqual({ ok: true });
 });

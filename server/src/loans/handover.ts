@@ -1,6 +1,6 @@
 import { isFinal } from "@mortgage/core/loan/status";
 import { openLoanToChange } from "../access";
-import { leastBusyOfficer } from "../accounts/officers";
+import { holdOfficer, leastBusyOfficer } from "../accounts/officers";
 import { endSessions } from "../accounts/sessions";
 import type { UserRow } from "../accounts/tables";
 import { activeUser, lockUser, updateUser, userByEmail } from "../accounts/users";
@@ -92,17 +92,17 @@ export function handoverRoutes(api: Api): void {
     }));
 
     api.on("POST /loans/:id/handover", async (tx, { params, body }) => {
-        // Users are locked before loans. The heir is, so that their removal cannot miss this loan.
+        // Locks are taken in one order: the borrower, an officer, the loan.
         const { borrowerId } = await tx.db
             .selectFrom("loans")
             .select("borrowerId")
             .where("id", "=", params.id)
             .executeTakeFirstOrThrow(() => notFound("loan"));
-        const named = await activeUser(tx.db, body.officerId);
-        const heir = named?.role === "officer" ? await lockUser(tx, named.id) : undefined;
-        await lockUser(tx, borrowerId);
+        const borrower = await lockUser(tx, borrowerId);
+        const heir = await activeUser(tx.db, body.officerId);
+        const canTake = heir?.role === "officer" && (await holdOfficer(tx, borrower, heir.id));
         const loan = await openLoanToChange(tx, params.id, "manage");
-        if (!heir || heir.removedAt || heir.id === loan.officerId)
+        if (!canTake || heir.id === loan.officerId)
             throw invalidField("officerId", "Choose another loan officer.");
         await updateUser(tx, borrowerId, { officerId: heir.id });
         await handOver(tx, loan, heir);
