@@ -1,18 +1,11 @@
 import type { Size } from "@mortgage/core/scan/geometry";
+import { latin1 } from "@mortgage/core/text/bytes";
 
-const CHARACTERS_PER_CALL = 8192;
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 
 /** An address in memory, so that no image cache writes the picture to disk. */
 export function jpegAddress(bytes: Uint8Array): string {
-    let text = "";
-    for (let at = 0; at < bytes.length; at += CHARACTERS_PER_CALL) {
-        text += String.fromCharCode.apply(
-            null,
-            bytes.subarray(at, at + CHARACTERS_PER_CALL) as never,
-        );
-    }
-    return `data:image/jpeg;base64,${btoa(text)}`;
+    return `data:image/jpeg;base64,${btoa(latin1(bytes))}`;
 }
 
 /** Read from the header, because Android's `Image.getSize` refuses an address in memory. */

@@ -1,3 +1,4 @@
+import { latin1 } from "../text/bytes";
 import { MAX_FILE_BYTES, type FileProblem } from "./limits";
 
 export const EXTENSIONS = {
@@ -12,12 +13,6 @@ export type FileKind = keyof typeof EXTENSIONS;
 const PDF_WRAPPING = 64 * 1024;
 const HEIC_BRAND = /^ftyp(heic|heix|hevc|hevx|mif1|msf1)/;
 const LONGEST_NAME = 100;
-
-function latin1(bytes: Uint8Array): string {
-    let text = "";
-    for (const byte of bytes) text += String.fromCharCode(byte);
-    return text;
-}
 
 /** Where the PDF begins, or -1. */
 export function pdfStart(bytes: Uint8Array): number {

@@ -1,4 +1,5 @@
 import type { Letter } from "@mortgage/core/api/letters";
+import { latin1 } from "@mortgage/core/text/bytes";
 import { keyOf, onLoanLost, queryClient } from "../cache";
 import { download, request } from "../client";
 import { addUserPart, currentVisit } from "../session";
@@ -18,8 +19,7 @@ function loanIdOf(key: StoredKey): string {
 }
 
 async function keep(userId: string, key: StoredKey, bytes: Uint8Array): Promise<void> {
-    const binary = Array.from(bytes, (byte) => String.fromCharCode(byte)).join("");
-    await saveStored(userId, key, btoa(binary));
+    await saveStored(userId, key, btoa(latin1(bytes)));
     const others = (await listStored(userId, "letters")).filter((other) => other !== key);
     for (const old of others.sort().slice(0, 1 - MOST_COPIES)) await removeStored(userId, old);
 }
