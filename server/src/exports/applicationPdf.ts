@@ -1,6 +1,7 @@
 import { formatDollars } from "@mortgage/core/finance/money";
 import { CONSENT_NAMES } from "@mortgage/core/loan/application/consents";
-import { describeApplication, type Row } from "@mortgage/core/loan/application/describe";
+import { describeApplication } from "@mortgage/core/loan/application/describe";
+import type { Row } from "@mortgage/core/loan/application/rows";
 import { STEP_NAMES } from "@mortgage/core/loan/application/steps";
 import { summarize } from "@mortgage/core/loan/application/summary";
 import { formatPercent } from "@mortgage/core/text/amounts";

@@ -1,4 +1,3 @@
-import { formatDollars } from "../../finance/money";
 import { formatPhone } from "../../text/phone";
 import { formatSsn } from "../../text/ssn";
 import { formatDay } from "../../time/days";
@@ -9,6 +8,7 @@ import { CONSENT_NAMES } from "./consents";
 import { DECLARATION_QUESTIONS } from "./declarations";
 import { isCurrentJob, jobIncome } from "./income";
 import { formatMonth } from "./months";
+import { type Answer, extra, group, type Group, money, named, yesNo } from "./rows";
 import type { Declarations, Job, OwnedProperty, Residence } from "./schema";
 import { maskSsn } from "./ssn";
 import {
@@ -22,16 +22,6 @@ import {
 } from "./steps";
 import { loanFigures } from "./summary";
 
-export interface Row {
-    label: string;
-    value: string;
-}
-
-export interface Group {
-    title: string;
-    rows: Row[];
-}
-
 export interface Section {
     step: Step;
     title: string;
@@ -44,32 +34,6 @@ export interface DescribeOptions {
 }
 
 export const SSN_LABEL = "SSN or ITIN";
-
-type Answer = string | false | undefined;
-
-/** Unanswered rows are left out. */
-function group(title: string, answers: Record<string, Answer>): Group {
-    const rows = Object.entries(answers).flatMap(([label, value]) =>
-        value ? { label, value } : [],
-    );
-    return { title, rows };
-}
-
-function money(value: number | string | undefined): Answer {
-    return typeof value === "number" ? formatDollars(value) : value;
-}
-
-function extra(value: number | string | undefined): Answer {
-    return value !== 0 && money(value);
-}
-
-function named<Key extends string>(table: Record<Key, string>, key?: Key | Key[]): string {
-    return ([key ?? []].flat() as Key[]).map((each) => table[each]).join(", ");
-}
-
-function yesNo(answer: unknown): Answer {
-    return answer !== undefined && (answer ? "Yes" : "No");
-}
 
 function mortgageRows(loan: Draft<OwnedProperty>["mortgage"]): Record<string, Answer> {
     return {
