@@ -5,6 +5,12 @@ import { RADIUS, SPACE, type Tone } from "@/theme/tokens";
 import { Glyph, type Icon } from "./Glyph";
 import { Txt } from "./Txt";
 
+/** What a badge says, and in which colour. */
+export interface Mark {
+    label: string;
+    tone: Tone;
+}
+
 interface BadgeProps {
     label: string;
     tone?: Tone;

@@ -3,13 +3,13 @@ import { waitsForBorrower } from "@mortgage/core/conditions/rules";
 import { formatPages } from "@mortgage/core/documents/limits";
 import { countOf } from "@mortgage/core/finance/format";
 import type { ReactElement } from "react";
-import { Badge } from "@/components/Badge";
+import { Badge, type Mark } from "@/components/Badge";
 import { ListCard } from "@/components/ListCard";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { uploads } from "@/data/documents/uploads";
 import { navigate } from "@/navigation/navigate";
-import { CONDITION_LOOKS, dueMark, type Mark } from "./wording";
+import { CONDITION_LOOKS, dueMark } from "./wording";
 
 function useUnsentMark(conditionId: string): Mark | null {
     const jobs = uploads.useJobs((upload) => upload.conditionId === conditionId);

@@ -5,13 +5,8 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Clock from "lucide-react-native/icons/clock";
 import FileUp from "lucide-react-native/icons/file-up";
+import type { Mark } from "@/components/Badge";
 import type { Icon } from "@/components/Glyph";
-import type { Tone } from "@/theme/tokens";
-
-export interface Mark {
-    label: string;
-    tone: Tone;
-}
 
 export const CONDITION_LOOKS: Record<ConditionStatus, Mark & { icon: Icon }> = {
     rejected: { label: "Rejected", tone: "bad", icon: CircleAlert },

@@ -3,10 +3,10 @@ import { formatDollars } from "@mortgage/core/finance/money";
 import type { Purpose } from "@mortgage/core/loan/kinds";
 import type { LetterStanding } from "@mortgage/core/loan/letters";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
-import type { Tone } from "@/theme/tokens";
+import type { Mark } from "@/components/Badge";
 import { formatMoment } from "@/utils/moments";
 
-export const STANDINGS: Record<LetterStanding, { label: string; tone: Tone }> = {
+export const STANDINGS: Record<LetterStanding, Mark> = {
     requested: { label: "Requested", tone: "warn" },
     declined: { label: "Declined", tone: "bad" },
     valid: { label: "Issued", tone: "good" },

@@ -3,14 +3,9 @@ import { countOf } from "@mortgage/core/finance/format";
 import { MOST_COUNTED, type Need, type PipelineView } from "@mortgage/core/loan/needs";
 import { STATUS_NAMES } from "@mortgage/core/loan/status";
 import { type Day, daysBetween } from "@mortgage/core/time/days";
-import type { Tone } from "@/theme/tokens";
+import type { Mark } from "@/components/Badge";
 
 const SOON = 3;
-
-export interface Note {
-    label: string;
-    tone: Tone;
-}
 
 export function viewLabel(view: PipelineView, count?: number): string {
     const name = view === "needs_me" ? "Needs me" : view === "all" ? "All" : STATUS_NAMES[view];
@@ -19,18 +14,18 @@ export function viewLabel(view: PipelineView, count?: number): string {
 }
 
 /** `due today`, `due in 3 days` or `2 days late`. */
-export function dueNote(due: Day, today: Day): Note {
+export function dueNote(due: Day, today: Day): Mark {
     const days = daysBetween(today, due);
     if (days < 0) return { label: `${countOf(-days, "day")} late`, tone: "bad" };
     const label = `due ${["today", "tomorrow"][days] ?? `in ${days} days`}`;
     return { label, tone: days <= SOON ? "warn" : "neutral" };
 }
 
-function named(what: string, { label, tone }: Note): Note {
+function named(what: string, { label, tone }: Mark): Mark {
     return { label: `${what} ${label}`, tone };
 }
 
-const NEED_NOTES: Record<Need, (loan: PipelineLoan) => Note> = {
+const NEED_NOTES: Record<Need, (loan: PipelineLoan) => Mark> = {
     withdrawal: () => ({ label: "Asks to withdraw", tone: "bad" }),
     letters: (loan) => ({ label: countOf(loan.requestedLetters, "letter request"), tone: "warn" }),
     application: () => ({ label: "New application", tone: "accent" }),
@@ -44,7 +39,7 @@ const NEED_NOTES: Record<Need, (loan: PipelineLoan) => Note> = {
 };
 
 /** What a loan wants of its officer, and a decision once that is nearly due. */
-export function notesOf(loan: PipelineLoan): Note[] {
+export function notesOf(loan: PipelineLoan): Mark[] {
     const decision = loan.decisionDue && named("Decision", dueNote(loan.decisionDue, loan.today));
     const notes = loan.needs.map((need) => NEED_NOTES[need](loan));
     return decision && decision.tone !== "neutral" ? [...notes, decision] : notes;

@@ -1,7 +1,7 @@
 import type { LoanDocument } from "@mortgage/core/api/documents";
 import { NOTICE_NAMES, type DocumentStatus } from "@mortgage/core/documents/kinds";
 import type { Role } from "@mortgage/core/loan/kinds";
-import type { Mark } from "../conditions/wording";
+import type { Mark } from "@/components/Badge";
 
 const MARKS: Record<DocumentStatus, Mark> = {
     uploaded: { label: "In review", tone: "warn" },
