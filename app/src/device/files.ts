@@ -68,7 +68,11 @@ export async function clearShelf(owner: string): Promise<void> {
 }
 
 /** A phone sends a form's file only from disk, so a plain copy lasts as long as the request. */
-export function lendAsFormPart(bytes: Uint8Array, name: string, type: string): LentFile {
+export async function lendAsFormPart(
+    bytes: Uint8Array,
+    name: string,
+    type: string,
+): Promise<LentFile> {
     const file = writePlainCopy(name, bytes);
     return {
         part: { uri: file.uri, name, type },

@@ -29,7 +29,11 @@ export async function clearShelf(owner: string): Promise<void> {
     await caches.delete(`queued/${owner}`);
 }
 
-export function lendAsFormPart(bytes: Uint8Array, name: string, type: string): LentFile {
+export async function lendAsFormPart(
+    bytes: Uint8Array,
+    name: string,
+    type: string,
+): Promise<LentFile> {
     return { part: new File([bytes as BufferSource], name, { type }), giveBack() {} };
 }
 

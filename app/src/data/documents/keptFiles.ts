@@ -76,7 +76,9 @@ export async function sendKeptFile(
 ): Promise<LoanDocument> {
     const sealed = (await files.readShelved(currentUserId(), kept.key)) ?? fail("file_missing");
     const bytes = await decryptBytes(sealed).catch(failWith("file_missing"));
-    const { part, giveBack } = files.lendAsFormPart(bytes, kept.name, kept.mime);
+    const { part, giveBack } = await files
+        .lendAsFormPart(bytes, kept.name, kept.mime)
+        .catch(failWith("phone_full"));
     const form = {
         ...destination,
         attachment: attachment ? "true" : undefined,

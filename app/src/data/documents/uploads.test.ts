@@ -60,7 +60,6 @@ async function restart() {
 
 beforeEach(() => {
     killApp();
-    globalThis.FormData = require("react-native/Libraries/Network/FormData").default;
 });
 afterEach(stopApp);
 
@@ -115,6 +114,22 @@ test("the copy that iOS leaves in the app's inbox is deleted too", async () => {
     const uri = put(`${Paths.cache.uri}DocumentPicker/1`, PDF);
     await queue().queueUpload(TARGET, [{ uri, name: "stub.pdf" }]);
     expect(copy.exists).toBe(require("react-native").Platform.OS !== "ios");
+});
+
+test("a phone with no room for the sending copy says so, and keeps the file", async () => {
+    serveUploads();
+    await signInAs();
+    setConnected(false);
+    await queue().queueUpload(TARGET, [{ name: "a.pdf", bytes: PDF }]);
+    jest.spyOn(disk().File.prototype, "write").mockImplementationOnce(() => {
+        throw new Error("ENOSPC");
+    });
+    setConnected(true);
+    await waitFor(() =>
+        expect(jobs()).toMatchObject([{ state: "refused", problem: { code: "phone_full" } }]),
+    );
+    outbox().retryJob(jobs()[0].id);
+    await allSent();
 });
 
 test("a kept file that has gone fails where it can be seen", async () => {
