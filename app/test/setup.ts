@@ -1,6 +1,8 @@
 import { resetPhone } from "./phone";
 
 process.env.EXPO_PUBLIC_API_URL = "https://lender.example.com";
+// Node's would turn a phone's `{uri, name, type}` into text.
+globalThis.FormData = require("react-native/Libraries/Network/FormData").default;
 
 jest.mock("@react-native-async-storage/async-storage", () => require("./phone").asyncStorage);
 jest.mock("@react-native-community/netinfo", () => require("./phone").netInfo);

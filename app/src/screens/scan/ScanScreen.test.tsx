@@ -75,7 +75,7 @@ async function openScan(pagesUsed = 0) {
             items: [{ id: TARGET.conditionId, title: "Pay stub", pages: pagesUsed }],
         }),
         async "POST /documents"({ body }) {
-            const { file, corners } = body;
+            const [file, corners] = ["file", "corners"].map((name) => body.getAll(name)[0]);
             const bytes = await new File(file.uri).bytes();
             sent.push({
                 name: file.name,
@@ -105,10 +105,6 @@ const isClosed = () =>
     waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe("Upload"), PATIENCE);
 
 beforeEach(() => {
-    // Node's FormData would turn a phone's `{uri, name, type}` into text.
-    jest.spyOn(FormData.prototype, "append").mockImplementation(function (this: any, name, value) {
-        this[name] = value;
-    });
     for (const file of [...filesIn(Paths.document), ...filesIn(Paths.cache)]) file.delete();
     mockCamera.granted = true;
     mockCamera.takePictureAsync.mockReset().mockImplementation(async () => photo());
