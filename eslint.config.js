@@ -128,7 +128,11 @@ export default defineConfig(
     },
     {
         files: NODE_PROGRAMS,
-        rules: { "react-hooks/rules-of-hooks": "off", "expo/no-dynamic-env-var": "off" },
+        rules: {
+            "react-hooks/rules-of-hooks": "off",
+            "expo/no-dynamic-env-var": "off",
+            "expo/no-env-var-destructuring": "off",
+        },
     },
     {
         files: TESTS,

@@ -95,12 +95,10 @@ test(
                 .as(team.officer)
                 .call("PATCH /loans/:id", { params, body: { status: "withdrawn" } });
             params.id = (await submittedLoan(server.as(team.borrower))).id;
-            await server
-                .as(team.officer)
-                .call("PATCH /loans/:id", {
-                    params,
-                    body: { status: "processing", letterMaxPrice: 900_000 },
-                });
+            await server.as(team.officer).call("PATCH /loans/:id", {
+                params,
+                body: { status: "processing", letterMaxPrice: 900_000 },
+            });
         }
 
         const { db, files } = await inspect(env);

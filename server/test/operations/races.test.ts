@@ -75,12 +75,10 @@ test(
                 body: { status: "processing", letterMaxPrice: 500_000 },
             });
             await Promise.all([
-                two
-                    .as(borrower)
-                    .attempt("POST /loans/:id/letters", {
-                        params,
-                        body: { price: 400_000, downPayment: 80_000 },
-                    }),
+                two.as(borrower).attempt("POST /loans/:id/letters", {
+                    params,
+                    body: { price: 400_000, downPayment: 80_000 },
+                }),
                 new Promise((resolve) => setTimeout(resolve, (round % 5) * 8)).then(() =>
                     officer.call("PATCH /loans/:id", { params, body: { status: "withdrawn" } }),
                 ),

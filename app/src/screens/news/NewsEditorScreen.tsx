@@ -88,7 +88,14 @@ function Editor({ post }: { post?: NewsPost }): ReactElement {
             }
         >
             <TextField form={form} name="title" label="Title" />
-            <TextField form={form} name="body" label="Post" hint={FORMATTING} multiline numberOfLines={10} />
+            <TextField
+                form={form}
+                name="body"
+                label="Post"
+                hint={FORMATTING}
+                multiline
+                numberOfLines={10}
+            />
             <FormError form={form} />
             {Boolean(preview.title || preview.body) && (
                 <Section quiet title="Preview">
