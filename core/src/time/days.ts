@@ -9,10 +9,12 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const calendars = new Map<string | undefined, Intl.DateTimeFormat>();
+const calendars = new Map<string, Intl.DateTimeFormat>();
 
 /** The day on which an instant falls in a time zone, or in the device's own. */
 export function dayOf(instant: Date | string, timeZone?: string): Day {
+    // The first `Intl.DateTimeFormat` takes longer than a screen does to draw.
+    if (!timeZone) return format(new Date(instant), "yyyy-MM-dd");
     const calendar =
         calendars.get(timeZone) ??
         new Intl.DateTimeFormat("en-US", {
