@@ -8,6 +8,8 @@ import { startData } from "@/data/account";
 import { queryClient } from "@/data/cache";
 import { loadThemeChoice, useThemeChoice } from "@/data/preferences";
 import { DeviceRoot } from "@/device/DeviceRoot";
+import { loanArea } from "@/navigation/areas/loan";
+import { preload } from "@/navigation/LazyScreen";
 import { Root } from "@/navigation/Root";
 import { LockGate } from "@/screens/lock/LockGate";
 import { AppTheme } from "@/theme/AppTheme";
@@ -18,6 +20,8 @@ export default function App(): ReactElement | null {
     useEffect(() => {
         void loadThemeChoice();
         void startData();
+        // While the sign-in is read: most who open the app are borrowers.
+        void preload(loanArea.Loan!);
     }, []);
 
     if (!themeChoice) return null;

@@ -9,8 +9,9 @@ import {
     type UseQueryResult,
 } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { type KeyParts, keyOf, pagedKeyOf } from "./cache";
+import { type KeyParts, keyOf, pagedKeyOf, queryClient } from "./cache";
 import { type Input, type Reply, send, type Trailing } from "./client";
+import { keepUnchangedRows } from "./unchangedRows";
 
 interface QueryChoices {
     loanId?: string;
@@ -58,9 +59,13 @@ export function usePagedQuery<Key extends RouteKey>(
     ...[given]: Trailing<Input<Key> & QueryChoices>
 ): PagedQuery<Key> {
     const options = (given ?? {}) as KeyParts & QueryChoices;
+    const queryKey = pagedKeyOf(route, options);
     const result = useInfiniteQuery({
         ...sharedOptions(options),
-        queryKey: pagedKeyOf(route, options),
+        queryKey,
+        // A reload that brings nothing new draws nothing, so `isFetching` is not kept up to date.
+        notifyOnChangeProps: ["data", "error", "isPlaceholderData", "isFetchingNextPage"],
+        structuralSharing: keepUnchangedRows,
         queryFn: ({ signal, pageParam: cursor }) => {
             const query = { ...options.query, cursor: cursor ?? undefined };
             return send(route, { ...options, query, signal }) as Promise<PageOf<Key>>;
@@ -75,7 +80,7 @@ export function usePagedQuery<Key extends RouteKey>(
         const next = (): ReturnType<typeof result.fetchNextPage> =>
             result.fetchNextPage({ cancelRefetch: false });
         if (!result.hasNextPage || result.isFetchingNextPage) return;
-        void (result.isFetching ? next().then(next) : next());
+        void (queryClient.isFetching({ queryKey, exact: true }) ? next().then(next) : next());
     };
     return { ...result, items, loadMore } as PagedQuery<Key>;
 }

@@ -16,6 +16,11 @@ async function load(source: Source): Promise<void> {
     loaded.set(source, (await source.load()).default);
 }
 
+/** Has the screen ready before it is needed. If that fails, opening it tries again. */
+export function preload(source: Source): Promise<void> {
+    return load(source).catch(() => {});
+}
+
 /** Fetches screens one by one once the first has settled. A phone has them all in its bundle. */
 export function prefetch(sources: Source[]): () => void {
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -24,7 +29,7 @@ export function prefetch(sources: Source[]): () => void {
         const [first, ...rest] = waiting;
         const go = (): void => void (timer = setTimeout(next, BETWEEN_MS));
         waiting = rest;
-        if (first) load(first).then(go, go);
+        if (first) void preload(first).then(go);
     }
     if (waiting.length > 0) timer = setTimeout(next, IDLE_MS);
     return () => {

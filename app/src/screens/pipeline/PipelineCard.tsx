@@ -1,7 +1,7 @@
 import type { PipelineLoan } from "@mortgage/core/api/pipeline";
 import { countOf } from "@mortgage/core/finance/format";
 import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
 import { ListCard } from "@/components/ListCard";
@@ -10,7 +10,11 @@ import { navigate } from "@/navigation/navigate";
 import { loanLine } from "../loan/wording";
 import { notesOf } from "./wording";
 
-export function PipelineCard({ loan }: { loan: PipelineLoan }): ReactElement {
+export const PipelineCard = memo(function PipelineCard({
+    loan,
+}: {
+    loan: PipelineLoan;
+}): ReactElement {
     const { status, openConditions } = loan;
     const notes = notesOf(loan);
     const open =
@@ -33,4 +37,4 @@ export function PipelineCard({ loan }: { loan: PipelineLoan }): ReactElement {
             )}
         </ListCard>
     );
-}
+});
