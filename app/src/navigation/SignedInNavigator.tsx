@@ -3,7 +3,6 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useEffect, useMemo } from "react";
-import { Platform } from "react-native";
 import { navigationThemeOf } from "@/theme/derived";
 import { usePalette } from "@/theme/ThemeScope";
 import { APP_NAME } from "@/utils/appName";
@@ -12,18 +11,12 @@ import { linkingFor } from "./linking";
 import { navigationRef } from "./navigate";
 import { stackFor, tabsFor } from "./registry";
 import { TabBar } from "./TabBar";
+import { ChosenTab, TabScene } from "./TabScene";
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
 const NO_HEADER = { headerShown: false };
-/** Out of the Tab key's reach. With `display: none` it would be measured and laid out anew on return. */
-const HIDDEN_TAB = {
-    ...NO_HEADER,
-    sceneStyle: Platform.select({
-        web: { contentVisibility: "hidden", visibility: "hidden" } as object,
-    }),
-};
 const DOCUMENT_TITLE = {
     formatter: (options?: { title?: string }, route?: { name: string }): string =>
         `${options?.title ?? route?.name} · ${APP_NAME}`,
@@ -33,12 +26,19 @@ function RoleTabs({ role }: { role: Role }): ReactElement {
     return (
         <Tabs.Navigator
             backBehavior="history"
-            screenOptions={({ navigation }) => (navigation.isFocused() ? NO_HEADER : HIDDEN_TAB)}
+            screenOptions={NO_HEADER}
+            layout={({ state, children }) => (
+                <ChosenTab value={state.routes[state.index].name}>{children}</ChosenTab>
+            )}
             tabBar={(props) => <TabBar {...props} />}
         >
             {tabsFor(role).map(([name, entry]) => (
                 <Tabs.Screen key={name} name={name}>
-                    {({ route }) => <LazyScreen source={entry} params={route.params} />}
+                    {({ route }) => (
+                        <TabScene name={name}>
+                            <LazyScreen source={entry} params={route.params} />
+                        </TabScene>
+                    )}
                 </Tabs.Screen>
             ))}
         </Tabs.Navigator>
