@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { BackHandler, ScrollView, Text, TextInput } from "react-native";
+import { BackHandler, Platform, ScrollView, Text, TextInput } from "react-native";
 import { Sheet } from "@/components/Sheet";
 import { SLIDE_MS } from "../../test/nativeSheet";
 import { useBackKey } from "./backKey";
@@ -31,6 +31,7 @@ test("a sheet that its owner took away does not ask to be closed once it has sli
 });
 
 test("Back closes the sheet before it leaves the screen under it", () => {
+    jest.replaceProperty(Platform, "OS", "android");
     const listeners: (() => unknown)[] = [];
     jest.spyOn(BackHandler, "addEventListener").mockImplementation((_, listener: any) => {
         listeners.push(listener);

@@ -18,7 +18,7 @@ function answer(): boolean {
 export function useBackKey(layer: Layer, onBack: () => void, active = true): void {
     const run = useEffectEvent(onBack);
     useEffect(() => {
-        if (!active || Platform.OS === "web") return undefined;
+        if (!active || Platform.OS !== "android") return undefined;
         const claim = { layer, run: () => run() };
         claims.add(claim);
         // A function of its own, since React Native keeps one entry for each.
