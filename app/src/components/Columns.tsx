@@ -1,5 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
+import { useTextScale } from "@/device/textSize";
 import { Row } from "./Stack";
 
 interface ColumnsProps {
@@ -10,7 +11,7 @@ interface ColumnsProps {
 
 /** Children of equal width: a pair of tiles, fields or buttons. */
 export function Columns({ least = 130, children }: ColumnsProps): ReactElement {
-    const flexBasis = least * useWindowDimensions().fontScale;
+    const flexBasis = least * useTextScale();
     return (
         <Row wrap align="stretch">
             {Children.map(children, (child) =>

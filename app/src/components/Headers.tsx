@@ -2,6 +2,7 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import Bell from "lucide-react-native/icons/bell";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { TAKES_FOCUS } from "@/device/screenFocus";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
 import { IconButton } from "./IconButton";
@@ -27,10 +28,10 @@ export function TabHeader({
     return (
         <Row gap="sm" style={[layout.column, styles.tab]}>
             <View style={layout.grow}>
-                <Txt variant="eyebrow" tone="accent" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+                <Txt variant="eyebrow" tone="accent" maxFontSizeMultiplier={1.5}>
                     {eyebrow}
                 </Txt>
-                <Txt variant="title" level={1} numberOfLines={2}>
+                <Txt variant="title" level={1}>
                     {title}
                 </Txt>
             </View>
@@ -60,11 +61,11 @@ export function StackHeader({ title, subtitle, onBack, action }: StackHeaderProp
         <Row gap="xs" style={[layout.column, styles.stack]}>
             <IconButton icon={ArrowLeft} label="Go back" onPress={onBack} />
             <View style={layout.grow}>
-                <Txt variant="heading" level={1} numberOfLines={2} maxFontSizeMultiplier={1.5}>
+                <Txt {...TAKES_FOCUS} variant="heading" level={1} maxFontSizeMultiplier={1.5}>
                     {title}
                 </Txt>
                 {subtitle ? (
-                    <Txt variant="detail" tone="secondary" numberOfLines={1}>
+                    <Txt variant="detail" tone="secondary" maxFontSizeMultiplier={1.5}>
                         {subtitle}
                     </Txt>
                 ) : null}

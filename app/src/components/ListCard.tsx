@@ -1,6 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useTextScale } from "@/device/textSize";
 import { SPACE, type Tone } from "@/theme/tokens";
 import { Card, type CardProps } from "./Card";
 import { Glyph, type Icon, IconSquare } from "./Glyph";
@@ -38,7 +39,7 @@ export function ListCard({
             <Row>
                 {leading ?? (icon && <IconSquare icon={icon} tone={tone} />)}
                 <View style={styles.middle}>
-                    <View style={styles.words}>
+                    <View style={[styles.words, { flexBasis: 120 * useTextScale() }]}>
                         <Txt variant="strong">{title}</Txt>
                         {Boolean(detail) && (
                             <Txt variant="detail" tone="secondary">
@@ -69,5 +70,5 @@ const styles = StyleSheet.create({
         columnGap: SPACE.sm,
         rowGap: SPACE.xs,
     },
-    words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
+    words: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

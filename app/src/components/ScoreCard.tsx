@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { useTextScale } from "@/device/textSize";
 import { themedStyles } from "@/styles/themedStyles";
 import { RADIUS, SPACE, type Tone } from "@/theme/tokens";
 import { Card } from "./Card";
@@ -28,6 +29,7 @@ export function ScoreCard({
     children,
 }: ScoreCardProps): ReactElement {
     const styles = useStyles();
+    const stacked = useTextScale() > 1.25;
     return (
         <Card testID={testID} style={styles.card}>
             <Stack gap="xs">
@@ -50,9 +52,12 @@ export function ScoreCard({
             </Stack>
             {stats.length > 0 && <Divider />}
             {stats.length > 0 && (
-                <View style={styles.stats}>
+                <View style={stacked ? styles.stacked : styles.stats}>
                     {stats.map((stat, index) => (
-                        <View key={stat.label} style={[styles.stat, index > 0 && styles.divided]}>
+                        <View
+                            key={stat.label}
+                            style={!stacked && [styles.stat, index > 0 && styles.divided]}
+                        >
                             <Txt center tabular variant="strong" tone={stat.tone}>
                                 {stat.value}
                             </Txt>
@@ -71,6 +76,7 @@ export function ScoreCard({
 const useStyles = themedStyles(({ colors }) => ({
     card: { borderRadius: RADIUS.hero, paddingVertical: SPACE.xl, gap: SPACE.lg },
     stats: { flexDirection: "row" },
+    stacked: { gap: SPACE.md },
     stat: { flex: 1, gap: 2, paddingHorizontal: SPACE.xs },
     divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

@@ -3,6 +3,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { SheetAwareInput } from "@/device/SheetFrame";
+import { useScaledText } from "@/device/textSize";
 import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS } from "@/theme/tokens";
@@ -33,7 +34,8 @@ export function SearchField({ label, value, onChange, onSubmit }: SearchFieldPro
                 enterKeyHint="search"
                 autoCorrect={false}
                 maxLength={100}
-                style={styles.input}
+                maxFontSizeMultiplier={1.5}
+                style={useScaledText(styles.input, 1.5)}
             />
             <View style={styles.icon}>
                 <Glyph icon={Search} size={18} />

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
+import { useScaledText } from "@/device/textSize";
 import { usePalette } from "@/theme/ThemeScope";
 import type { Tone } from "@/theme/tokens";
 
@@ -45,22 +46,21 @@ export function Txt({
     tabular,
     level,
     style,
+    maxFontSizeMultiplier = MOST_GROWTH[variant],
     ...rest
 }: TxtProps): ReactElement {
     const { colors, tones } = usePalette();
     const color = !tone ? colors.text : tone === "secondary" ? colors.secondary : tones[tone].ink;
+    const scaled = useScaledText(
+        [variants[variant], { color }, center && styles.center, tabular && styles.tabular, style],
+        rest.allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? undefined),
+    );
     return (
         <Text
-            maxFontSizeMultiplier={MOST_GROWTH[variant]}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
             {...(level && { role: "heading", "aria-level": level })}
             {...rest}
-            style={[
-                variants[variant],
-                { color },
-                center && styles.center,
-                tabular && styles.tabular,
-                style,
-            ]}
+            style={scaled}
         />
     );
 }

@@ -46,6 +46,6 @@ export const ValueRow = memo(function ValueRow({
 const styles = StyleSheet.create({
     row: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.md },
     label: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-    value: { flexShrink: 1, fontWeight: "600" },
+    value: { flexShrink: 1, maxWidth: "100%", fontWeight: "600" },
     note: { width: "100%" },
 });

@@ -43,9 +43,16 @@ function ToastCard({ title, body, tone = "good", icon, onPress }: ToastContent):
         <ThemeScope value={ON_GRADIENT}>
             <IconSquare icon={icon ?? TONE_ICONS[tone]} tone={tone} size={32} solid round />
             <View style={styles.words}>
-                <Txt variant="label">{title}</Txt>
+                <Txt variant="label" maxFontSizeMultiplier={1.5}>
+                    {title}
+                </Txt>
                 {body ? (
-                    <Txt variant="detail" tone="secondary" numberOfLines={2}>
+                    <Txt
+                        variant="detail"
+                        tone="secondary"
+                        numberOfLines={4}
+                        maxFontSizeMultiplier={1.5}
+                    >
                         {body}
                     </Txt>
                 ) : null}

@@ -1,12 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from "react";
-import {
-    Platform,
-    type TextInput,
-    type TextInputProps,
-    useWindowDimensions,
-    View,
-} from "react-native";
+import { Platform, type TextInput, type TextInputProps, View } from "react-native";
 import { SheetAwareInput } from "@/device/SheetFrame";
+import { useScaledText, useTextScale } from "@/device/textSize";
 import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS } from "@/theme/tokens";
@@ -46,10 +41,10 @@ export function TextBox({
     const styles = useStyles();
     const [focused, setFocused] = useState(false);
     const { ink } = tones[invalid ? "bad" : "accent"];
-    const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), big ? 1.2 : 2);
+    const scale = Math.min(Math.max(useTextScale(), 1), big ? 1.2 : 2);
     const fontSize = big ? 40 : 16;
     const height = rest.multiline ? undefined : big ? 64 : 30 + 20 * scale;
-    const sized = { fontSize, height };
+    const sized = useScaledText({ fontSize, height }, scale);
     const roomFor = (unit?: string): number =>
         unit ? (unit.length * 0.55 + 0.4) * fontSize * scale : 0;
     const [left, right] = [big ? 0 : INSET, accessory ? accessoryWidth + 4 : INSET];

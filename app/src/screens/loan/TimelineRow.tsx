@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Glyph } from "@/components/Glyph";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
+import { useTextScale } from "@/device/textSize";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { RADIUS, SPACE, WHITE } from "@/theme/tokens";
@@ -28,6 +29,7 @@ export function TimelineRow({
     children,
 }: TimelineRowProps): ReactElement {
     const styles = useStyles();
+    const flexBasis = 110 * useTextScale();
     return (
         <Row align="stretch" testID="timeline-row">
             <View aria-hidden style={styles.rail}>
@@ -47,18 +49,22 @@ export function TimelineRow({
                 </View>
                 {!last && <View style={[styles.line, status === "done" && styles.done]} />}
             </View>
-            <View accessible style={[layout.grow, !last && styles.spaced]}>
-                <Txt variant="strong">{title}</Txt>
-                <Txt variant="detail" tone="secondary">
-                    {detail}
-                </Txt>
+            <View style={styles.middle}>
+                <View accessible style={[styles.words, { flexBasis }, !last && styles.spaced]}>
+                    <Txt variant="strong">{title}</Txt>
+                    <Txt variant="detail" tone="secondary">
+                        {detail}
+                    </Txt>
+                </View>
+                {children}
             </View>
-            {children}
         </Row>
     );
 }
 
 const useStyles = themedStyles(({ colors, tones }) => ({
+    middle: { ...layout.grow, flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end" },
+    words: { flexGrow: 1, flexShrink: 1 },
     rail: { alignItems: "center" },
     dot: {
         width: 30,

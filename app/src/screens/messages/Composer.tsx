@@ -15,6 +15,7 @@ import { dropKeptFile, keepFile } from "@/data/documents/keptFiles";
 import { keepInComposer, sendMessage, type Unsent } from "@/data/messages/composer";
 import { useUser } from "@/data/session";
 import { pickFiles } from "@/device/filePicker";
+import { useScaledText } from "@/device/textSize";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
@@ -33,6 +34,7 @@ const GROWING = Platform.select({ web: { fieldSizing: "content" } }) as object |
 
 export function Composer({ loanId, initial, readers }: ComposerProps): ReactElement {
     const styles = useStyles();
+    const inputStyle = useScaledText([styles.input, GROWING], 2);
     const { colors } = usePalette();
     const { role } = useUser();
     const [unsent, setUnsent] = useState(initial);
@@ -104,7 +106,7 @@ export function Composer({ loanId, initial, readers }: ComposerProps): ReactElem
                     maxFontSizeMultiplier={2}
                     value={unsent.body}
                     onChangeText={(text) => change({ body: text })}
-                    style={[styles.input, GROWING]}
+                    style={inputStyle}
                 />
                 <IconButton
                     icon={SendHorizontal}

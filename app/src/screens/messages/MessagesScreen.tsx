@@ -14,7 +14,7 @@ import { ThreadCard } from "./ThreadCard";
 const WORDS = {
     borrower: {
         eyebrow: "Your loan team",
-        empty: "Call or e-mail your loan officer at any time. A conversation opens here as soon as you start an application.",
+        empty: "A conversation with your loan officer opens here as soon as you start an application.",
     },
     agent: {
         eyebrow: "Clients and lender",

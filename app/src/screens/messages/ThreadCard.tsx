@@ -44,6 +44,7 @@ export function ThreadCard({ thread }: { thread: Thread }): ReactElement {
                         variant="detail"
                         tone={unread > 0 ? undefined : "secondary"}
                         numberOfLines={2}
+                        testID="excerpt"
                     >
                         {latest
                             ? `${sender}: ${latest.preview}`

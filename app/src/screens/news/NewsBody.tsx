@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { Linking, Text } from "react-native";
+import { Linking, StyleSheet, Text } from "react-native";
 import Markdown, { type RenderFunction, type RenderRules } from "react-native-markdown-display";
 import { toastError } from "@/components/toast";
+import { useScaledText } from "@/device/textSize";
 import { themedStyles } from "@/styles/themedStyles";
 import { SPACE } from "@/theme/tokens";
 import { newsMarkdown } from "./newsMarkdown";
@@ -29,17 +30,19 @@ const rules: RenderRules = {
 };
 
 export function NewsBody({ children }: { children: string }): ReactElement {
+    const styles = useStyles();
+    const body = StyleSheet.flatten(useScaledText(styles.body));
+    const heading = StyleSheet.flatten(useScaledText(styles.heading));
+    const headings = Object.fromEntries(HEADINGS.map((name) => [name, heading]));
     return (
-        <Markdown markdownit={newsMarkdown} rules={rules} style={useStyles()}>
+        <Markdown markdownit={newsMarkdown} rules={rules} style={{ ...styles, ...headings, body }}>
             {children}
         </Markdown>
     );
 }
 
 const useStyles = themedStyles(({ colors, tones }) => ({
-    ...Object.fromEntries(
-        HEADINGS.map((name) => [name, { fontSize: 16, fontWeight: "700" as const }]),
-    ),
+    heading: { fontSize: 16, fontWeight: "700" },
     body: { color: colors.text, fontSize: 15, lineHeight: 22, gap: SPACE.md },
     headingLine: { marginTop: SPACE.xs },
     paragraph: { marginTop: 0, marginBottom: 0 },

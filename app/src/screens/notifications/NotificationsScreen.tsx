@@ -1,10 +1,11 @@
 import type { Notification } from "@mortgage/core/api/notifications";
 import Bell from "lucide-react-native/icons/bell";
+import CheckCheck from "lucide-react-native/icons/check-check";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { IconSquare } from "@/components/Glyph";
+import { IconButton } from "@/components/IconButton";
 import { PagedList } from "@/components/PagedList";
 import { Row, Stack } from "@/components/Stack";
 import { EmptyState } from "@/components/States";
@@ -61,11 +62,10 @@ export default function NotificationsScreen(): ReactElement {
             scroll={false}
             action={
                 unread > 0 && (
-                    <Button
-                        kind="text"
-                        size="small"
+                    <IconButton
+                        icon={CheckCheck}
                         label="Mark all read"
-                        busy={readAll.pending}
+                        disabled={readAll.pending}
                         onPress={() => readAll.run()}
                     />
                 )

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, useWindowDimensions } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { Glyph, type Icon } from "@/components/Glyph";
 import { Txt } from "@/components/Txt";
+import { useTextScale } from "@/device/textSize";
 import { layout } from "@/styles/layout";
 import { SPACE, TOUCH_TARGET } from "@/theme/tokens";
 
@@ -15,7 +16,7 @@ interface ToolButtonProps {
 
 /** An icon over its name. A wrapping row of them shares its width. */
 export function ToolButton({ icon, label, onPress, ...rest }: ToolButtonProps): ReactElement {
-    const minWidth = TOUCH_TARGET * useWindowDimensions().fontScale;
+    const minWidth = TOUCH_TARGET * useTextScale();
     return (
         <Pressable
             role="button"

@@ -5,6 +5,7 @@ import Svg, { Circle, Path } from "react-native-svg";
 import { BrandMark } from "@/components/BrandMark";
 import { Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
+import { useTextScale } from "@/device/textSize";
 import { layout } from "@/styles/layout";
 import { ThemeScope } from "@/theme/ThemeScope";
 import { HERO_GRADIENT, ON_GRADIENT, RADIUS, SPACE, WHITE } from "@/theme/tokens";
@@ -42,8 +43,7 @@ interface WelcomeHeroProps {
 
 export function WelcomeHero({ lenderName, nmls }: WelcomeHeroProps): ReactElement {
     // On a small phone, the e-mail field must still show without scrolling.
-    const { height, fontScale } = useWindowDimensions();
-    const roomy = height / fontScale >= ROOMY_HEIGHT;
+    const roomy = useWindowDimensions().height / useTextScale() >= ROOMY_HEIGHT;
     return (
         <LinearGradient
             colors={HERO_GRADIENT}

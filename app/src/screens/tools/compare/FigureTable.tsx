@@ -1,7 +1,8 @@
 import type { Row } from "@mortgage/core/finance/compareRows";
 import { memo, type ReactElement } from "react";
-import { Text, useWindowDimensions, View } from "react-native";
+import { Text, View } from "react-native";
 import { Card } from "@/components/Card";
+import { useScaledText, useTextScale } from "@/device/textSize";
 import { themedStyles } from "@/styles/themedStyles";
 import { SPACE } from "@/theme/tokens";
 import { COLUMN_INSET, useCardWidth } from "./columns";
@@ -22,12 +23,12 @@ const Figure = memo(function Figure({ text, isBest, isMain, name }: FigureProps)
     const styles = useStyles();
     return (
         <Text
-            style={[
+            style={useScaledText([
                 styles.figure,
                 isMain && styles.main,
                 isBest && styles.best,
                 !!name && styles.listed,
-            ]}
+            ])}
         >
             {name ? `${name}\n${text}` : text}
         </Text>
@@ -37,8 +38,8 @@ const Figure = memo(function Figure({ text, isBest, isMain, name }: FigureProps)
 const Label = memo(function Label({ label, hint, isMain }: Omit<Row, "cells">): ReactElement {
     const styles = useStyles();
     return (
-        <Text style={styles.hint}>
-            <Text style={isMain ? styles.mainLabel : styles.label}>{label}</Text>
+        <Text style={useScaledText(styles.hint)}>
+            <Text style={useScaledText(isMain ? styles.mainLabel : styles.label)}>{label}</Text>
             {hint ? `\n${hint}` : null}
         </Text>
     );
@@ -47,8 +48,7 @@ const Label = memo(function Label({ label, hint, isMain }: Omit<Row, "cells">): 
 /** Each row's label stands above its figures, which leaves the whole width to four columns. */
 export function FigureTable({ rows, names }: { rows: Row[]; names: string[] }): ReactElement {
     const styles = useStyles();
-    const room =
-        (useCardWidth() - 2 * COLUMN_INSET) / names.length / useWindowDimensions().fontScale;
+    const room = (useCardWidth() - 2 * COLUMN_INSET) / names.length / useTextScale();
     return (
         <Card style={styles.card}>
             {rows.map(({ cells, ...row }, index) => {

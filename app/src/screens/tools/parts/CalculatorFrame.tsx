@@ -118,10 +118,10 @@ export function CalculatorFrame<Values extends FieldValues, Output>({
 export function LiveFigure({ label, figure }: { label: string; figure?: string }): ReactElement {
     return (
         <View accessible aria-live="polite" testID="live-figure" style={styles.live}>
-            <Txt variant="caption" tone="secondary">
+            <Txt variant="caption" tone="secondary" maxFontSizeMultiplier={1.5}>
                 {label}
             </Txt>
-            <Txt variant="heading" tabular>
+            <Txt variant="heading" tabular maxFontSizeMultiplier={1.2}>
                 {figure ?? NO_FIGURE}
             </Txt>
         </View>
