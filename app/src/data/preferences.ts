@@ -20,6 +20,9 @@ export function chooseTheme(choice: ThemeChoice): void {
     void saveStored(DEVICE, "preferences/theme", choice);
 }
 
+/** Still true at a start if the app was killed with the wizard open. */
+export const inWizard = createStoredState("preferences/wizard", false);
+
 export const lockSetting = createStoredState("preferences/lock", false);
 
 /** A setting that cannot be read may have been on. */

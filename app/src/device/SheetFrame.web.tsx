@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { Modal, ScrollView, StyleSheet, TextInput, View } from "react-native";
+import { Modal, ScrollView, StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+import { useBrowserBack } from "@/navigation/useBrowserBack";
 import { themedStyles } from "@/styles/themedStyles";
 import { COLUMN_WIDTH, RADIUS, SPACE } from "@/theme/tokens";
 import type { SheetFrameProps } from "./SheetFrame";
@@ -13,16 +14,21 @@ export function SheetFrame({
     children,
 }: SheetFrameProps): ReactElement | null {
     const styles = useStyles();
+    const wide = useWindowDimensions().width > COLUMN_WIDTH;
+    useBrowserBack(open ? onClose : undefined);
     if (!open) return null;
     return (
         <Modal transparent aria-label={label} onRequestClose={onClose}>
-            <View style={styles.scrim}>
+            <View style={[styles.scrim, wide && styles.centred]}>
                 <View
                     style={StyleSheet.absoluteFill}
                     onStartShouldSetResponder={() => true}
                     onResponderRelease={onClose}
                 />
-                <ScrollView ref={scrollRef} style={[styles.sheet, motion.rise]}>
+                <ScrollView
+                    ref={scrollRef}
+                    style={[styles.sheet, wide && styles.floating, motion.rise]}
+                >
                     {children}
                 </ScrollView>
             </View>
@@ -48,6 +54,8 @@ const useStyles = themedStyles(({ colors }) => ({
         paddingTop: SPACE.xxl,
         backgroundColor: colors.scrim,
     },
+    centred: { justifyContent: "center", paddingBottom: SPACE.xxl },
+    floating: { maxWidth: 520, borderRadius: RADIUS.sheet },
     sheet: {
         flexGrow: 0,
         width: "100%",

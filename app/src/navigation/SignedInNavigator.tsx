@@ -3,12 +3,14 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useEffect, useMemo } from "react";
+import { inWizard } from "@/data/preferences";
+import { restoreFocus } from "@/device/screenFocus";
 import { navigationThemeOf } from "@/theme/derived";
 import { usePalette } from "@/theme/ThemeScope";
 import { APP_NAME } from "@/utils/appName";
 import { LazyScreen, prefetch } from "./LazyScreen";
 import { linkingFor } from "./linking";
-import { navigationRef } from "./navigate";
+import { navigate, navigationRef } from "./navigate";
 import { stackFor, tabsFor } from "./registry";
 import { TabBar } from "./TabBar";
 import { ChosenTab, TabScene } from "./TabScene";
@@ -45,6 +47,13 @@ function RoleTabs({ role }: { role: Role }): ReactElement {
     );
 }
 
+/** A link that opened the app comes first. */
+async function resumeWizard(): Promise<void> {
+    const wasOpen = await inWizard.read().catch(() => false);
+    const route = navigationRef.getCurrentRoute();
+    if (wasOpen && route?.name === "Loan" && !route.path) navigate("Application");
+}
+
 export function SignedInNavigator({ role }: { role: Role }): ReactElement {
     const palette = usePalette();
     const theme = useMemo(() => navigationThemeOf(palette), [palette]);
@@ -60,6 +69,8 @@ export function SignedInNavigator({ role }: { role: Role }): ReactElement {
             ref={navigationRef}
             theme={theme}
             linking={linking}
+            onReady={resumeWizard}
+            onStateChange={restoreFocus}
             documentTitle={DOCUMENT_TITLE}
         >
             <Stack.Navigator screenOptions={NO_HEADER}>

@@ -9,6 +9,7 @@ import { answersOf, drafts } from "@/data/application/drafts";
 import { forgetDraft, submitDraft } from "@/data/application/sync";
 import { useAction } from "@/data/mutations";
 import { replaceScreen } from "@/navigation/navigate";
+import { useBrowserBack } from "@/navigation/useBrowserBack";
 import { StackScreen } from "@/screens/shell/StackScreen";
 import { ApplicationSections } from "./ApplicationSections";
 import { goTo, isDone, placeToResume } from "./draftBook";
@@ -46,6 +47,9 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
     }
 
     const [next] = unfinished;
+    useBrowserBack(() =>
+        next ? edit(next) : goTo({ step: 6, page: pagesFor(6, answers).at(-1)!.id }),
+    );
     const footer = next ? (
         <Button
             label={`Continue with ${STEP_NAMES[next].toLowerCase()}`}

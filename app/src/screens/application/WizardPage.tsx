@@ -9,6 +9,7 @@ import { reuseLastAnswers } from "@/data/application/sync";
 import { useAction } from "@/data/mutations";
 import { useApiQuery } from "@/data/queries";
 import { useBackKey } from "@/device/backKey";
+import { useBrowserBack } from "@/navigation/useBrowserBack";
 import {
     currentAnswers,
     currentDraft,
@@ -94,6 +95,7 @@ export function WizardPage({
     }
 
     useBackKey("screen", back, useIsFocused() && !isFirst);
+    useBrowserBack(isFirst || place.card ? undefined : back);
 
     return (
         <PageScreen

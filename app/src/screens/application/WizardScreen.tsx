@@ -1,5 +1,6 @@
 import { describeStep } from "@mortgage/core/loan/application/describe";
 import { STEPS } from "@mortgage/core/loan/application/steps";
+import Clock from "lucide-react-native/icons/clock";
 import FileCheck from "lucide-react-native/icons/file-check";
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "react";
 import { Banner } from "@/components/Banner";
@@ -8,6 +9,7 @@ import { confirm } from "@/components/confirm";
 import { EmptyState, ErrorState, LoadingState } from "@/components/States";
 import { drafts, firstOpenStep, stepsOf } from "@/data/application/drafts";
 import { forgetDraft } from "@/data/application/sync";
+import { inWizard } from "@/data/preferences";
 import { useApiQuery } from "@/data/queries";
 import { useUser } from "@/data/session";
 import { READ_FAILED } from "@/data/storage";
@@ -115,7 +117,13 @@ function Wizard({ step }: ScreenProps<"Application">): ReactElement {
     if (refusal)
         return (
             <Framed>
-                <ErrorState message={refusal.message} />
+                <EmptyState
+                    icon={Clock}
+                    tone="warn"
+                    title="You can't apply just now"
+                    message={refusal.message}
+                    action={{ label: "Back to Loan", kind: "tinted", onPress: goHome }}
+                />
             </Framed>
         );
     if (!opened || !place)
@@ -137,6 +145,10 @@ function Wizard({ step }: ScreenProps<"Application">): ReactElement {
 
 export default function WizardScreen({ step }: ScreenProps<"Application">): ReactElement {
     const status = drafts.useStore((state) => state.status);
+    useEffect(() => {
+        void inWizard.update(() => true);
+        return () => void inWizard.update(() => false);
+    }, []);
     if (status === "unreadable") return <Unreadable />;
     return status === "ready" ? (
         <Wizard step={step} />
