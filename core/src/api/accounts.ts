@@ -65,7 +65,9 @@ export const accountRoutes = {
         summary: "Mail a one-time sign-in code",
         access: "public",
         body: z.object({ email }),
-        response: done,
+        response: done.extend({
+            sendsMail: z.boolean().describe("False with no relay: the code is then in the outbox"),
+        }),
     },
     "POST /auth/verify": {
         summary:

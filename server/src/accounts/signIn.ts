@@ -27,7 +27,7 @@ export function signInRoutes(api: Api): void {
         await countAttempt(ctx, CODES_A_DAY, body.email);
         return commit(async (tx) => {
             await mailCode(tx, body.email);
-            return { ok: true };
+            return { ok: true, sendsMail: Boolean(tx.settings.SMTP_URL) };
         });
     });
 

@@ -34,7 +34,7 @@ export function dueWords(loan: LoanRow, { dueDate }: StoredCondition): string | 
 }
 
 export function announceRequest(tx: Tx, loan: LoanRow, condition: StoredCondition): void {
-    const title = isVoluntary(loan) ? "A document to get ahead with" : "A document is needed";
+    const title = isVoluntary(loan) ? "A document you can send early" : "A document is needed";
     announceCondition(tx, loan, condition, title, { detail: dueWords(loan, condition) });
 }
 

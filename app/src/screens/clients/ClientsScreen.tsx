@@ -9,11 +9,10 @@ import { Button } from "@/components/Button";
 import { PagedList } from "@/components/PagedList";
 import { EmptyState } from "@/components/States";
 import { usePagedQuery } from "@/data/queries";
-import { useUser } from "@/data/session";
 import { navigate } from "@/navigation/navigate";
 import { InviteSheet, type Inviting } from "../partners/InviteSheet";
 import { OpenInvites } from "../partners/OpenInvites";
-import { TabScreen } from "../shell/TabScreen";
+import { TabScreen, useGreeting } from "../shell/TabScreen";
 import { ClientCard } from "./ClientCard";
 
 /** Loans under way, then people who have not shared one, then finished loans. */
@@ -49,7 +48,7 @@ export default function ClientsScreen(): ReactElement {
     const query = usePagedQuery("GET /clients");
     const [inviting, setInviting] = useState<Inviting>();
     return (
-        <TabScreen eyebrow={useUser().name} title="Clients" scroll={false}>
+        <TabScreen eyebrow={useGreeting()} title="Clients" scroll={false}>
             <PagedList
                 query={query}
                 items={query.data?.pages.flatMap(({ items }) =>

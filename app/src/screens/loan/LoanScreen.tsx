@@ -9,11 +9,9 @@ import { ListCard } from "@/components/ListCard";
 import { type Loadable, QueryState } from "@/components/QueryView";
 import { type DraftProgress, useDraftProgress } from "@/data/application/drafts";
 import { useApiQuery } from "@/data/queries";
-import { useUser } from "@/data/session";
 import { navigate } from "@/navigation/navigate";
-import { firstName } from "@/utils/names";
 import { LatestNews } from "../news/LatestNews";
-import { TabScreen } from "../shell/TabScreen";
+import { TabScreen, useGreeting } from "../shell/TabScreen";
 import { BorrowerLinks } from "./BorrowerLinks";
 import { LoanStanding } from "./LoanStanding";
 import { Draft, NoLoan } from "./StartCards";
@@ -77,11 +75,7 @@ export default function LoanScreen(): ReactElement {
     const shown = shownLoan(latest, progress);
     const past = earlierLoans + (latest && !shown && isFinal(latest.loan.status) ? 1 : 0);
     return (
-        <TabScreen
-            eyebrow={`Hello, ${firstName(useUser().name)}`}
-            title="Your loan"
-            onRefresh={query.refetch}
-        >
+        <TabScreen eyebrow={useGreeting()} title="Your loan" onRefresh={query.refetch}>
             {shown ? (
                 <Submitted home={shown} />
             ) : (
@@ -93,7 +87,7 @@ export default function LoanScreen(): ReactElement {
                 <ListCard
                     icon={Archive}
                     tone="neutral"
-                    title="Finished loans"
+                    title="Past loans"
                     detail={countOf(past, "earlier loan")}
                     onPress={() => navigate("PastLoans")}
                 />

@@ -13,7 +13,7 @@ import { loanLine, STATUS_TONES } from "./wording";
 export default function PastLoansScreen(): ReactElement {
     const query = usePagedQuery("GET /loans");
     return (
-        <StackScreen title="Finished loans" scroll={false}>
+        <StackScreen title="Past loans" scroll={false}>
             <PagedList
                 query={query}
                 items={query.items.filter(({ status }) => isFinal(status))}

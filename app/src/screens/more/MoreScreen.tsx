@@ -141,7 +141,7 @@ export default function MoreScreen(): ReactElement {
                         setting="pushEnabled"
                         icon={BellRing}
                         label="Alerts"
-                        detail="Show news as it happens, while the app is open"
+                        detail="Show changes as they happen, while the app is open"
                     />
                     <AccountSwitch
                         setting="emailEnabled"

@@ -13,7 +13,7 @@ export function wordingOf(
 ): InviteWording {
     if (kind === "agent") {
         return {
-            effect: `Once ${fromName} accepts, clients whom you invite go to them. It replaces any partner that you have now.`,
+            effect: `Ask to be their partner. Once ${fromName} accepts, the clients you invite apply with them, in place of any partner you have now.`,
             action: "Send request",
             done: `Request sent to ${fromName}`,
         };

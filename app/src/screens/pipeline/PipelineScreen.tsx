@@ -9,10 +9,9 @@ import { SearchField } from "@/components/SearchField";
 import { Stack } from "@/components/Stack";
 import { EmptyState } from "@/components/States";
 import { useApiQuery, usePagedQuery } from "@/data/queries";
-import { useUser } from "@/data/session";
 import { navigate, setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
-import { TabScreen } from "../shell/TabScreen";
+import { TabScreen, useGreeting } from "../shell/TabScreen";
 import { LenderPrompt, useLenderUnset } from "./LenderPrompt";
 import { PipelineCard } from "./PipelineCard";
 import { viewLabel } from "./wording";
@@ -81,7 +80,7 @@ export default function PipelineScreen(props: ScreenProps<"Pipeline">): ReactEle
     }));
     return (
         <TabScreen
-            eyebrow={useUser().name}
+            eyebrow={useGreeting()}
             title="Pipeline"
             scroll={false}
             pinned={

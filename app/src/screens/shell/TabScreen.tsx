@@ -1,7 +1,9 @@
+import { firstName } from "@/utils/names";
 import type { ReactElement } from "react";
 import { TabHeader, type TabHeaderProps } from "@/components/Headers";
 import { Screen, type ScreenBodyProps } from "@/components/Screen";
 import { useUnreadCount } from "@/data/channel";
+import { useUser } from "@/data/session";
 import { navigate } from "@/navigation/navigate";
 import { StatusBanners } from "./StatusBanners";
 
@@ -11,6 +13,11 @@ function LiveHeader(props: HeaderProps): ReactElement {
     return (
         <TabHeader {...props} unread={useUnreadCount()} onBell={() => navigate("Notifications")} />
     );
+}
+
+/** The eyebrow of each role's first tab. */
+export function useGreeting(): string {
+    return `Hello, ${firstName(useUser().name)}`;
 }
 
 export function TabScreen({

@@ -22,7 +22,7 @@ interface EmailStepProps {
     initialEmail: string;
     expired: boolean;
     linkedCode?: string;
-    onCodeSent: (email: string) => void;
+    onCodeSent: (email: string, sendsMail: boolean) => void;
 }
 
 export function EmailStep({
@@ -40,8 +40,8 @@ export function EmailStep({
     const proceed = useAction(
         async (body: z.output<typeof byCode>) => {
             if (withPassword) return signIn(await request("POST /auth/verify", { body }));
-            await request("POST /auth/code", { body: { email: body.email } });
-            onCodeSent(body.email);
+            const { sendsMail } = await request("POST /auth/code", { body: { email: body.email } });
+            onCodeSent(body.email, sendsMail);
         },
         { onError: form.showError },
     );
@@ -74,6 +74,13 @@ export function EmailStep({
                     tone="warn"
                     title="Please sign in again"
                     message="Your drafts and unsent work are still on this phone."
+                />
+            )}
+            {lender === null && (
+                <Banner
+                    tone="warn"
+                    title="This lender is not set up yet"
+                    message="If you run the server, open the set-up link that it printed, or sign in as the officer whom you added."
                 />
             )}
             {linkedCode ? <InviteNote code={linkedCode} /> : null}

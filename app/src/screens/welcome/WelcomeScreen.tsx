@@ -6,7 +6,7 @@ import { ProfileStep } from "./ProfileStep";
 
 type Step =
     | { name: "email"; email: string }
-    | { name: "code"; email: string }
+    | { name: "code"; email: string; sendsMail: boolean }
     | { name: "profile"; email: string; code: string };
 
 export function WelcomeScreen({ linkedCode }: { linkedCode?: string }): ReactElement {
@@ -21,6 +21,7 @@ export function WelcomeScreen({ linkedCode }: { linkedCode?: string }): ReactEle
         return (
             <CodeStep
                 email={step.email}
+                sendsMail={step.sendsMail}
                 onBack={startOver}
                 onNewAccount={(code) => setStep({ name: "profile", email: step.email, code })}
             />
@@ -31,7 +32,7 @@ export function WelcomeScreen({ linkedCode }: { linkedCode?: string }): ReactEle
             initialEmail={step.email}
             expired={expiredEmail !== null}
             linkedCode={linkedCode}
-            onCodeSent={(email) => setStep({ name: "code", email })}
+            onCodeSent={(email, sendsMail) => setStep({ name: "code", email, sendsMail })}
         />
     );
 }
