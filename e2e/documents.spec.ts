@@ -6,18 +6,10 @@ import type { Page } from "@playwright/test";
 import { samplePdf } from "../server/src/documents/samples";
 import { markedPhoto, noisyPhoto } from "../server/test/photos";
 import type { Person } from "./support/api";
-import { button, confirm } from "./support/controls";
+import { button, confirm, pickFiles } from "./support/controls";
 import { checkScreen, expect, goOffline, goOnline, restartApp, test } from "./support/fixtures";
 
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
-
-async function choose(page: Page, files: Record<string, Buffer>) {
-    const chooser = page.waitForEvent("filechooser");
-    await button(page, "Choose file").click();
-    await (
-        await chooser
-    ).setFiles(Object.entries(files).map(([name, buffer]) => ({ name, mimeType: "", buffer })));
-}
 
 /** Stands between app and server. It loses the first upload's reply, and stalls the third part-way. */
 async function flakyNetwork(serverUrl: string) {
@@ -75,7 +67,7 @@ test("Acceptance check 6: two photos make an open condition submitted, and Pipel
     await expect(shown(page, /a way to get ahead/)).toBeVisible();
     await button(page, /^Pay stub/).click();
     const photo = await markedPhoto().jpeg().toBuffer();
-    await choose(page, {
+    await pickFiles(page, {
         "front.jpg": photo,
         "back.JPG": photo,
         "notes.pdf": Buffer.from("Not a PDF"),
@@ -84,7 +76,7 @@ test("Acceptance check 6: two photos make an open condition submitted, and Pipel
     await expect(page.getByTestId("document")).toHaveText([/front\.jpg/, /back\.jpg/]);
     await expect(page.getByTestId("queued")).toHaveCount(0);
     await expect(page.getByRole("alert")).toContainText("This isn't a PDF, JPG or PNG");
-    await checkScreen(page, "upload");
+    await checkScreen(page, "Upload");
     await button(page, "Go back").click();
     await expect(button(page, /^Pay stub/)).toContainText("Submitted, 2 pages");
 
@@ -111,7 +103,7 @@ test("Acceptance check 7: a rejection reaches borrower and agent, and the condit
     await button(desk, "Next page").click();
     const picture = desk.getByRole("img", { name: "March pay.pdf, page 2" });
     await expect(picture).toBeVisible();
-    await checkScreen(desk, "review");
+    await checkScreen(desk, "Review");
     const whole = (await picture.boundingBox())!;
     await button(desk, "Zoom in").click();
     await expect
@@ -131,7 +123,7 @@ test("Acceptance check 7: a rejection reaches borrower and agent, and the condit
     }
     await expect(shown(desk, "Nothing left to review")).toBeVisible();
     await expect(button(phone, /^Pay stub/)).toContainText("Rejected: Out of date");
-    await checkScreen(phone, "conditions");
+    await checkScreen(phone, "Conditions");
     await button(phone, /^Pay stub/).click();
     await expect(shown(phone, "It must show the new salary")).toBeVisible();
 
@@ -141,7 +133,7 @@ test("Acceptance check 7: a rejection reaches borrower and agent, and the condit
 
     await agents.goto(`/app/loans/${loan.id}/upload`);
     await button(agents, /^Something else/).click();
-    await choose(agents, { "addendum.png": await markedPhoto().png().toBuffer() });
+    await pickFiles(agents, { "addendum.png": await markedPhoto().png().toBuffer() });
     await button(agents, /^addendum\.png/).click();
     await expect(agents.getByRole("img", { name: "addendum.png, page 1" })).toBeVisible();
 });
@@ -162,7 +154,7 @@ test("an upload that is cut off and restarted ends with one copy of each page, i
     let page = await open(Object.assign(Object.create(borrower), { serverUrl: network.url }), path);
     await expect(button(page, "Choose file")).toBeVisible();
     await goOffline(page);
-    await choose(page, { "1.jpg": photo, "2.jpg": photo, "3.jpg": photo });
+    await pickFiles(page, { "1.jpg": photo, "2.jpg": photo, "3.jpg": photo });
     await expect(page.getByTestId("queued")).toHaveCount(3);
 
     // The first page arrives and its reply is lost, its retry goes through, and the second is cut part-way.
@@ -175,7 +167,7 @@ test("an upload that is cut off and restarted ends with one copy of each page, i
 
     page = await restartApp(page, path);
     await expect(page.getByTestId("queued")).toHaveText([/2\.jpg/, /3\.jpg/]);
-    await checkScreen(page, "upload-offline");
+    await checkScreen(page, "Upload-offline");
     await goOnline(page);
     await expect(page.getByTestId("document")).toHaveCount(3);
     await expect(page.getByTestId("queued")).toHaveCount(0);
@@ -204,7 +196,7 @@ test("the officer asks from a template, reviews file after file, and is prompted
     await button(desk, "Template").click();
     await desk.getByRole("radio", { name: "Gift letter" }).click();
     await desk.getByLabel("Due date", { exact: true }).fill("1/23/2099");
-    await checkScreen(desk, "condition-editor");
+    await checkScreen(desk, "ConditionEditor");
     await button(desk, "Save").click();
     await expect(button(desk, /^Gift letter/)).toContainText("Jan 23, 2099");
 
@@ -240,7 +232,7 @@ test("the borrower confirms receipt of the Loan Estimate that the officer sends"
     const desk = await open(officer, `loans/${loan.id}/documents`);
     await button(desk, "Send document").click();
     const estimate = await samplePdf({ title: "Loan Estimate", pages: 3 });
-    await choose(desk, { "le-final.pdf": Buffer.from(await estimate.arrayBuffer()) });
+    await pickFiles(desk, { "le-final.pdf": Buffer.from(await estimate.arrayBuffer()) });
     await button(desk, "Send").click();
     await expect(desk.getByTestId("document")).toContainText("To confirm");
 
@@ -249,7 +241,7 @@ test("the borrower confirms receipt of the Loan Estimate that the officer sends"
     await expect(phone.getByRole("img", { name: "le-final.pdf, page 1" })).toBeVisible();
     await button(phone, "Confirm receipt").click();
     await expect(desk.getByTestId("document")).toContainText("Received");
-    await checkScreen(desk, "documents");
+    await checkScreen(desk, "Documents");
 
     const saving = desk.waitForEvent("download");
     await button(desk, "Download zip").click();

@@ -3,20 +3,17 @@ import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import type { Page } from "@playwright/test";
 import { samplePdf } from "../server/src/documents/samples";
 import { readPdf } from "../server/test/pdf";
-import { button, confirm } from "./support/controls";
+import { button, confirm, field, pickFiles, proveAddress } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { codeFor, freshEmail } from "./support/people";
+import { freshEmail } from "./support/people";
 import { fillWizard, submitWizard } from "./support/wizard";
 
-const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
 const hero = (page: Page) => page.getByTestId("loan-hero");
 const back = (page: Page) => button(page, "Go back").click();
 
 async function upload(page: Page, title: string) {
-    const chooser = page.waitForEvent("filechooser");
-    await button(page, "Choose file").click();
     const buffer = Buffer.from(await (await samplePdf({ title })).arrayBuffer());
-    await (await chooser).setFiles({ name: `${title}.pdf`, mimeType: "application/pdf", buffer });
+    await pickFiles(page, { [`${title}.pdf`]: buffer });
 }
 
 async function move(desk: Page, action: string) {
@@ -45,10 +42,7 @@ test("a loan runs from sign-in to closed, with borrower, officer and agent signe
 
     await test.step("a new borrower signs in, fills six steps and submits", async () => {
         const who = { name: "Maya Okafor", email: freshEmail("maya") };
-        await field(phone, "E-mail address").fill(who.email);
-        await button(phone, "Send me a code").click();
-        await field(phone, "Six-digit code").fill(await codeFor(server, who.email));
-        await button(phone, "Continue").click();
+        await proveAddress(phone, server, who.email);
         await field(phone, "Full name").fill(who.name);
         await button(phone, "Create account").click();
         await button(phone, "Start application").click();

@@ -18,10 +18,10 @@ test("the demo's homes have pictures from our own server", async ({ demo, open }
     await expect
         .poll(() => picture.evaluate((image: HTMLImageElement) => image.naturalWidth))
         .toBe(1080);
-    await checkScreen(page, "listings");
+    await checkScreen(page, "Listings");
     await button(page, "Saved searches").click();
     await expect(page.getByText("Up to $400,000 · 3+ beds")).toBeVisible();
-    await checkScreen(page, "saved-searches");
+    await checkScreen(page, "SavedSearches");
 });
 
 test("filters narrow the list, and the last results stay with their time when the call fails", async ({
@@ -44,7 +44,7 @@ test("filters narrow the list, and the last results stay with their time when th
     await page.getByRole("radio", { name: "3+" }).click();
     await button(page, "Show homes").click();
     await expect(page.getByText("Enter at least the lowest price")).toBeVisible();
-    await checkScreen(page, "listings-filters");
+    await checkScreen(page, "Listings-filters");
     await page.getByLabel("Lowest price", { exact: true }).fill("");
     await button(page, "Show homes").click();
     await expect(home(page, "3 Yew Ln")).toBeHidden();
@@ -55,7 +55,7 @@ test("filters narrow the list, and the last results stay with their time when th
     await page.getByRole("searchbox").fill("Elsewhere");
     const notice = /yarrow, oh · Up to \$400,000 · 3\+ beds. Found: Today, \d+:\d\d/;
     await expect(page.getByText(notice)).toBeVisible();
-    await checkScreen(page, "listings-offline");
+    await checkScreen(page, "Listings-offline");
     page = await restartApp(page, "listings");
     await expect(page.getByText(notice)).toBeVisible();
     await expect(home(page, "2 Fir Ln")).toBeVisible();

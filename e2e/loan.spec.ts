@@ -1,4 +1,5 @@
 import { draftLoan } from "../server/src/application/demo";
+import { decryptedText } from "./support/browser";
 import { button, confirm } from "./support/controls";
 import { checkScreen, expect, goOffline, restartApp, test } from "./support/fixtures";
 
@@ -8,7 +9,7 @@ test("Acceptance check 1: a new borrower sees the empty state with Start applica
 }) => {
     const page = await open(await people.borrower());
     await expect(page.getByText("No loan yet")).toBeVisible();
-    await checkScreen(page, "loan-empty");
+    await checkScreen(page, "Loan-empty");
     await button(page, "Start application").click();
     await expect(page).toHaveURL(/\/app\/application/);
 });
@@ -17,7 +18,10 @@ test("Acceptance check 10: an agent sees a client's milestones and conditions, a
     people,
     open,
 }) => {
-    const { agent, borrower } = await people.teamWithLoan();
+    const { agent, officer, borrower, loan } = await people.teamWithLoan();
+    const params = { id: loan.id };
+    await officer.call("POST /loans/:id/conditions", { params, body: { title: "Termite report" } });
+    await people.borrower(agent, "Sam Lee");
     const page = await open(agent, "more");
     const replies: Promise<string>[] = [];
     page.on("response", (reply) => {
@@ -25,11 +29,16 @@ test("Acceptance check 10: an agent sees a client's milestones and conditions, a
             replies.push(reply.text().catch(() => ""));
     });
     await page.getByRole("tab", { name: "Clients" }).click();
-    await button(page, new RegExp(borrower.user.name)).first().click();
+    const client = button(page, new RegExp(borrower.user.name)).first();
+    await expect(client).toContainText(/\d+ open conditions/);
+    await expect(page.getByText("Hasn't applied or shared their loan yet")).toBeVisible();
+    await checkScreen(page, "Clients");
+
+    await client.click();
     await expect(page.getByTestId("loan-hero")).toContainText("Now: Processing");
     await expect(button(page, "Upload")).toBeEnabled();
     await expect(button(page, "Request letter").last()).toBeEnabled();
-    await checkScreen(page, "loan-client");
+    await checkScreen(page, "LoanHome");
 
     await button(page, /^Milestones/).click();
     await expect(page.getByTestId("timeline-row")).toHaveCount(6);
@@ -37,6 +46,10 @@ test("Acceptance check 10: an agent sees a client's milestones and conditions, a
     await page.goBack();
     await button(page, /^Conditions/).click();
     await expect(page.getByText("Supporting document").last()).toBeVisible();
+    await expect(page.getByText("Termite report").last()).toBeVisible();
+    await expect(page.locator("body")).not.toContainText(/salary|debt/i);
+    await expect.poll(() => decryptedText(page, agent)).toContain("Termite report");
+    expect(await decryptedText(page, agent)).not.toMatch(/incomePerMonth|employer|debtRatio/);
 
     const seen = (await page.locator("body").textContent()) + (await Promise.all(replies)).join();
     expect(seen).toContain("currentMilestone");
@@ -54,10 +67,10 @@ test("Loan home loads in one request, leads with the next step, and shows offlin
         performance.getEntriesByType("resource").map(({ name }) => new URL(name).pathname),
     );
     expect(asked.filter((path) => /^\/(home|loans|news)/.test(path))).toEqual(["/home"]);
-    await checkScreen(page, "loan-home");
+    await checkScreen(page, "Loan");
     await button(page, /^Milestones/).click();
     await expect(page.getByText("In progress")).toBeVisible();
-    await checkScreen(page, "loan-milestones");
+    await checkScreen(page, "Milestones");
 
     await goOffline(page);
     page = await restartApp(page);
@@ -73,7 +86,7 @@ test("a borrower discards a draft", async ({ people, open }) => {
     await expect(page.getByText("Step 3 of 6").last()).toBeVisible();
     await page.goto("/app/loan");
     await expect(page.getByRole("progressbar", { name: "Steps done" })).toBeVisible();
-    await checkScreen(page, "loan-draft");
+    await checkScreen(page, "Loan-draft");
     await button(page, "Discard draft").click();
     await confirm(page, "Discard draft");
     await expect(button(page, "Start application")).toBeVisible();
@@ -95,9 +108,11 @@ test("a borrower asks to withdraw, and the officer does it", async ({ people, op
 
     await draftLoan(borrower, {}, 1);
     await home.reload();
-    await button(home, /^Finished loans/).click();
+    await button(home, /^Past loans/).click();
+    await expect(button(home, /Withdrawn/)).toBeVisible();
+    await checkScreen(home, "PastLoans");
     await button(home, /Withdrawn/).click();
     await button(home, "History").click();
     await expect(home.getByText("Asked to withdraw the loan")).toBeVisible();
-    await checkScreen(home, "loan-history");
+    await checkScreen(home, "LoanHistory");
 });

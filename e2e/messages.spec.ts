@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { picture, say } from "../server/test/messages";
 import type { Person } from "./support/api";
+import { pickFiles } from "./support/controls";
 import {
     checkScreen,
     expect,
@@ -18,12 +19,6 @@ async function send(page: Page, text: string) {
     await composer(page).fill(text);
     await page.getByRole("button", { name: "Send", exact: true }).click();
     await expect(bubble(page, text)).toBeVisible();
-}
-
-async function attach(page: Page, name: string, buffer: Buffer) {
-    const chooser = page.waitForEvent("filechooser");
-    await page.getByRole("button", { name: "Attach a file" }).click();
-    await (await chooser).setFiles({ name, mimeType: "image/png", buffer });
 }
 
 async function arrived(reader: Person, id: string) {
@@ -45,7 +40,7 @@ test("borrower, officer and agent talk live, and hidden messages stay from the a
     await expect(page.getByRole("button", { name: "Call Dana Whitfield" })).toBeVisible();
     await expect(page.getByRole("button", { name: "E-mail Luis Ortega" })).toBeVisible();
     await expect(page.getByText("2 unread", { exact: true })).toBeVisible();
-    await checkScreen(page, "messages");
+    await checkScreen(page, "Messages");
     await page.getByRole("button", { name: /Dana and Luis/ }).click();
     await expect(page.getByText("Dana and Luis will see this")).toBeVisible();
 
@@ -53,17 +48,17 @@ test("borrower, officer and agent talk live, and hidden messages stay from the a
     await expect(bubble(agents, "My bonus")).toBeVisible();
     await page.getByRole("checkbox", { name: "Hide from agent" }).click();
     await expect(page.getByText("Only Dana will see this")).toBeVisible();
-    await attach(page, "Gift letter.png", await picture());
+    await pickFiles(page, { "Gift letter.png": await picture() }, "Attach a file");
     await expect(page.getByRole("button", { name: "Remove Gift letter.png" })).toBeVisible();
     await send(page, "Here is the letter");
     await say(officer, loan.id, "Thank you, I have it.");
     await expect(bubble(page, "Thank you")).toBeVisible();
     await expect(bubble(page, "Here is the letter")).toContainText("Hidden from agent");
-    await checkScreen(page, "thread");
+    await checkScreen(page, "Thread");
 
     await page.getByRole("button", { name: "Open Gift letter.png" }).click();
     await expect(page.getByRole("img", { name: "Gift letter.png, page 1" }).first()).toBeVisible();
-    await checkScreen(page, "attachment");
+    await checkScreen(page, "Attachment");
     await page.getByRole("button", { name: "Go back" }).click();
 
     await page.getByRole("button", { name: "People in this conversation" }).click();
@@ -97,13 +92,13 @@ test("messages written offline outlive a kill and a lost reply, and arrive once,
     await goOffline(page);
 
     await send(page, "First of three");
-    await attach(page, "Stub.png", await picture());
+    await pickFiles(page, { "Stub.png": await picture() }, "Attach a file");
     await expect(page.getByRole("button", { name: "Remove Stub.png" })).toBeVisible();
     await send(page, "Second of three");
     await send(page, "Third of three");
     await composer(page).fill("Half a thought");
     await expect(bubble(page, "Third of three")).toContainText("Waiting for a connection");
-    await checkScreen(page, "thread-offline");
+    await checkScreen(page, "Thread-offline");
     expect(await storedText(page)).not.toMatch(/of three|Half a|Any questions|PNG|Okafor/);
 
     page = await restartApp(page, thread);
@@ -148,7 +143,7 @@ test("a message that the server refuses is set aside with its reason", async ({ 
     await page.getByRole("button", { name: "See why" }).click();
     await expect(page.getByText("Offer accepted!")).toBeVisible();
     await expect(page.getByText("Not sent. That loan was not found.")).toBeVisible();
-    await checkScreen(page, "unsent");
+    await checkScreen(page, "Unsent");
     await page.getByRole("button", { name: /^Discard/ }).click();
     await page.getByRole("dialog").getByRole("button", { name: "Discard" }).click();
     await expect(page.getByText("Everything is sent")).toBeVisible();
@@ -163,7 +158,7 @@ test("the officer's card is there with no loan, a draft has its thread, and olde
     const page = await open(borrower, "messages");
     await expect(page.getByRole("button", { name: "E-mail Dana Whitfield" })).toBeVisible();
     await expect(page.getByText("No conversations yet")).toBeVisible();
-    await checkScreen(page, "messages-empty");
+    await checkScreen(page, "Messages-empty");
 
     const { id } = await borrower.call("POST /loans", { body: {} });
     for (let n = 1; n <= 60; n++) await say(borrower, id, `Question ${n}?`);

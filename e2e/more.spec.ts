@@ -1,8 +1,5 @@
-import type { Page } from "@playwright/test";
+import { button, field } from "./support/controls";
 import { checkScreen, expect, goOffline, storedText, test } from "./support/fixtures";
-
-const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 
 test("the profile and password are changed, and typing is not lost unasked", async ({
     open,
@@ -11,12 +8,13 @@ test("the profile and password are changed, and typing is not lost unasked", asy
     const borrower = await people.borrower();
     const page = await open(borrower, "more");
     await expect(button(page, "Profile, Maya Okafor")).toBeVisible();
-    await checkScreen(page, "more");
+    await checkScreen(page, "More");
 
     await button(page, "Profile, Maya Okafor").click();
     await field(page, "Phone").fill("+1 512.555.0142");
     await field(page, "Full name").fill("Maya Okafor-Reyes");
     await expect(field(page, "Phone")).toHaveValue("(512) 555-0142");
+    await checkScreen(page, "Profile");
     await button(page, "Go back").click();
     await checkScreen(page, "confirm");
     await button(page, "Keep editing").click();
@@ -28,7 +26,7 @@ test("the profile and password are changed, and typing is not lost unasked", asy
     await field(page, "New password").fill("short");
     await button(page, "Save").click();
     await expect(page.getByRole("alert")).toHaveText("Use at least 10 characters");
-    await checkScreen(page, "password");
+    await checkScreen(page, "Password");
     await field(page, "New password").fill("three tall pines");
     await button(page, "Save").click();
     await expect(button(page, "Change password")).toBeVisible();
@@ -41,6 +39,7 @@ test("the profile and password are changed, and typing is not lost unasked", asy
     await button(page, "Legal").click();
     await expect(page.getByText("Equal Housing Opportunity")).toBeVisible();
     await expect(page.getByText("NMLS 300400")).toBeVisible();
+    await checkScreen(page, "Legal");
     await page.goBack();
     await expect(page).toHaveURL(/\/app\/more$/);
 });
@@ -82,6 +81,7 @@ test("the officer edits the lender's details, which a borrower cannot open", asy
     const page = await open(officer, "more");
     await page.getByRole("button", { name: "Lender details" }).click();
     await expect(field(page, "Lender's name")).toHaveValue("Prairie Home Lending");
+    await checkScreen(page, "Lender");
     await field(page, "Lender's address").fill("410 Elm Street, Springfield, IL 62701");
     await button(page, "Save").click();
     await expect(page.getByTestId("toast")).toHaveText("Lender details saved");
@@ -104,7 +104,7 @@ test("an account is deleted once its loan is finished, and is told what stays", 
         body: { status: "withdrawn" },
     });
     await expect(page.getByText(/at least 25 months/)).toBeVisible();
-    await checkScreen(page, "delete-account");
+    await checkScreen(page, "DeleteAccount");
     await button(page, "Delete my account").click();
     await button(page, "Delete for good").click();
     await expect(field(page, "E-mail address")).toBeVisible();

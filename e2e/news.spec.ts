@@ -1,3 +1,4 @@
+import { tap } from "./support/controls";
 import { checkScreen, expect, test } from "./support/fixtures";
 
 const BODY = `Down an **eighth** this week. <b>Not bold</b>
@@ -23,7 +24,7 @@ test("the officer previews, publishes, edits and deletes a post that a borrower 
     await page.getByLabel("Title", { exact: true }).fill("Rates fell");
     await page.getByLabel("Post", { exact: true }).fill(BODY);
     await expect(page.getByRole("heading", { name: "What to do" })).toBeVisible();
-    await checkScreen(page, "news-editor");
+    await checkScreen(page, "NewsEditor");
 
     await page.getByRole("button", { name: "Go back" }).click();
     await page.getByRole("button", { name: "Keep editing" }).click();
@@ -33,9 +34,16 @@ test("the officer previews, publishes, edits and deletes a post that a borrower 
     await expect(reader.getByText("<b>Not bold</b>")).toBeVisible();
     await expect(reader.getByRole("link")).toHaveText(["the guide"]);
     await expect(reader.getByRole("button", { name: /^Edit/ })).toHaveCount(0);
+    await checkScreen(reader, "NewsList");
+
+    await reader.goto("/app/loan");
+    await tap(reader, /Rates fell/);
+    await expect(reader.getByRole("link")).toHaveText(["the guide"]);
+    await checkScreen(reader, "NewsPost");
+    await reader.goto("/app/news");
 
     await expect(page.getByRole("button", { name: "Edit Rates fell" })).toBeVisible();
-    await checkScreen(page, "news");
+    await checkScreen(page, "News");
     await page.getByRole("button", { name: "Edit Rates fell" }).click();
     await page.getByLabel("Title", { exact: true }).fill("Rates fell again");
     await page.getByRole("button", { name: "Save changes" }).click();

@@ -35,7 +35,7 @@ test("an event raises a toast and the bell's count, and a tap opens its screen",
     await bell.click();
     const unread = page.getByRole("button", { name: /^Unread/ });
     await expect(unread).toHaveCount(2);
-    await checkScreen(page, "notifications");
+    await checkScreen(page, "Notifications");
     await unread.first().click();
     await expect(page.getByRole("main").getByText("Nearly there.").last()).toBeVisible();
     await page.goBack();

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { say } from "../server/test/messages";
 import { codeFor } from "./support/people";
 import { checkScreen, expect, goOffline, goOnline, storedText, test } from "./support/fixtures";
+import { proveAddress } from "./support/controls";
 
 test("an expired sign-in keeps unsent work for its owner, and signing out wipes it", async ({
     people,
@@ -20,10 +21,7 @@ test("an expired sign-in keeps unsent work for its owner, and signing out wipes 
     await borrower.call("POST /auth/sign-out", { body: { everywhere: true } });
     await goOnline(page);
 
-    await page.getByLabel("E-mail address", { exact: true }).fill(email);
-    await page.getByRole("button", { name: "Send me a code" }).click();
-    await page.getByLabel("Six-digit code").fill(await codeFor(server, email, 1));
-    await page.getByRole("button", { name: "Continue" }).click();
+    await proveAddress(page, server, email, 1);
     await expect
         .poll(async () => (await officer.call("GET /threads")).items[0]?.latest?.preview)
         .toBe("Written in a tunnel");

@@ -10,7 +10,7 @@ test("Pipeline opens on what needs the officer, and filters and searches", async
     const page = await open(await demo("officer"));
     await expect(page.getByRole("radio", { name: /^Needs me \d/ })).toBeChecked();
     await expect(button(page, /Hannah O’Rourke.*New application/)).toBeVisible();
-    await checkScreen(page, "pipeline");
+    await checkScreen(page, "Pipeline");
 
     await page.getByRole("radio", { name: "Closed 1" }).click();
     await page.reload();
@@ -19,7 +19,7 @@ test("Pipeline opens on what needs the officer, and filters and searches", async
     await page.getByRole("searchbox").fill("orourke");
     await button(page, /Hannah/).click();
     await expect(page.getByText("Loan-to-value")).toBeVisible();
-    await checkScreen(page, "loan-detail");
+    await checkScreen(page, "LoanDetail");
 });
 
 test("the officer edits milestones, exports, and takes a loan to closed", async ({
@@ -38,12 +38,12 @@ test("the officer edits milestones, exports, and takes a loan to closed", async 
     await button(page, "Add milestone").click();
     await page.getByLabel("Name", { exact: true }).fill("Appraisal");
     await page.getByRole("radio", { name: "3" }).click();
-    await checkScreen(page, "milestone-sheet");
+    await checkScreen(page, "Milestones-sheet");
     await button(page, "Save").click();
     await expect(home.getByTestId("loan-hero")).toContainText("Now: Appraisal");
     await button(page, "Complete Appraisal").click();
     await expect(home.getByTestId("loan-hero")).toContainText("3 of 7 done");
-    await checkScreen(page, "milestone-editor");
+    await checkScreen(page, "Milestones-officer");
     await button(page, "Go back").click();
 
     const download = page.waitForEvent("download");
@@ -69,7 +69,7 @@ test("a denial takes reasons, and the borrower reads the notice", async ({ peopl
     await expect(page.getByText("Give at least one reason")).toBeVisible();
     await page.getByRole("checkbox", { name: "Unable to verify income" }).click();
     await page.getByLabel(/^Another reason/).fill("Reserves are under two months");
-    await checkScreen(page, "deny");
+    await checkScreen(page, "DenyLoan");
     await button(page, "Deny and send notice").click();
     await confirm(page, "Deny loan");
     await expect(page.getByText("2. Reserves are under two months")).toBeVisible();
@@ -77,7 +77,7 @@ test("a denial takes reasons, and the borrower reads the notice", async ({ peopl
     const home = await open(borrower);
     await button(home, "Read the notice").click();
     await expect(home.getByText("1. Unable to verify income")).toBeVisible();
-    await checkScreen(home, "denial-notice");
+    await checkScreen(home, "DenialNotice");
     const download = home.waitForEvent("download");
     await button(home, "Save as PDF").click();
     expect((await download).suggestedFilename()).toBe("Notice of action taken.pdf");

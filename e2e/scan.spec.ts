@@ -1,7 +1,7 @@
 import { writeFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
-import { button } from "./support/controls";
+import { button, pickFiles } from "./support/controls";
 import { checkScreen, expect, restartApp, test } from "./support/fixtures";
 import { photoOfPage } from "./support/pagePhoto";
 import type { People } from "./support/people";
@@ -48,7 +48,7 @@ async function lookAt(jpeg: Buffer) {
     };
 }
 
-test("Acceptance check 6: two scanned pages submit a condition, straightened and in order", async ({
+test("two scanned pages submit a condition, straightened and in order", async ({
     people,
     open,
 }) => {
@@ -57,12 +57,12 @@ test("Acceptance check 6: two scanned pages submit a condition, straightened and
     await button(page, "Scan").click();
     await expect(button(page, "Take photo")).toBeEnabled();
     await expect(page.locator("video")).toHaveCSS("transform", "none");
-    await checkScreen(page, "scan-camera");
+    await checkScreen(page, "Scan");
     await button(page, "Take photo").click();
     await button(page, "Add page").click();
     await button(page, "Take photo").click();
     await expect(heading(page, "Page 2 of 2")).toBeVisible();
-    await checkScreen(page, "scan-review");
+    await checkScreen(page, "Scan-review");
     await button(page, "Rotate").click();
     await button(page, "Move earlier").click();
     await expect(heading(page, "Page 1 of 2")).toBeVisible();
@@ -99,7 +99,7 @@ test("corners move by dragging or by buttons, and scanned pages outlast a restar
     expect(Math.hypot(across - 17, down - 11)).toBeLessThan(1.5);
     await button(page, "Move corner down").click();
     await expect.poll(position).toEqual([across, down + 1]);
-    await checkScreen(page, "scan-corners");
+    await checkScreen(page, "Scan-corners");
     await page.getByTestId("corner-0").hover();
     await page.mouse.down();
     await page.mouse.move(1, 1, { steps: 4 });
@@ -131,7 +131,7 @@ test("a blurred page is pointed out before it is sent, and can be retaken or rem
     );
     await button(page, "Take photo").click();
     await expect(page.getByText("This page looks blurred")).toBeVisible();
-    await checkScreen(page, "scan-warning");
+    await checkScreen(page, "Scan-warning");
     await button(page, "Upload 1 page").click();
     await expect(page.getByRole("dialog")).toContainText("Page 1 looks blurred.");
     await button(page, "Check the pages").click();
@@ -154,16 +154,8 @@ test("Acceptance check 12: with the camera denied, the file picker and Settings 
     await button(page, "Scan").click();
     await button(page, "Open Settings").click();
     await expect(page.getByText(/set Camera to Allow/)).toBeVisible();
-    await checkScreen(page, "scan-denied");
-    const chooser = page.waitForEvent("filechooser");
-    await button(page, "Choose file").click();
-    await (
-        await chooser
-    ).setFiles({
-        name: "statement.jpg",
-        mimeType: "image/jpeg",
-        buffer: await photoOfPage({ width: 300 }),
-    });
+    await checkScreen(page, "Scan-denied");
+    await pickFiles(page, { "statement.jpg": await photoOfPage({ width: 300 }) });
     await expect(page.getByTestId("document")).toContainText("statement.jpg");
     expect(await status()).toBe("submitted");
 });

@@ -1,17 +1,9 @@
 import { readFileSync } from "node:fs";
 import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/rateSheet";
-import type { Locator, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import { readPdf } from "../server/test/pdf";
+import { field, fill, tap } from "./support/controls";
 import { checkScreen, expect, goOffline, goOnline, restartApp, test } from "./support/fixtures";
-
-const field = (within: Page | Locator, label: string) =>
-    within.getByRole("textbox", { name: label, exact: true });
-const tap = (within: Page | Locator, name: string | RegExp) =>
-    within.getByRole("button", { name, exact: true }).click();
-
-async function fill(within: Page | Locator, values: Record<string, string>) {
-    for (const [label, text] of Object.entries(values)) await field(within, label).fill(text);
-}
 
 const row = (page: Page, label: string) => page.getByRole("group", { name: `${label}:` });
 
@@ -21,7 +13,7 @@ test("Acceptance check 4: $300,000 at 6% for 30 years is $1,798.65", async ({ pe
     await fill(page, { "Loan amount": "$300,000", "Interest rate": "6" });
     await page.getByRole("radio", { name: "30" }).click();
     await expect(page.getByTestId("headline")).toContainText("$1,798.65");
-    await checkScreen(page, "payment");
+    await checkScreen(page, "Payment");
 
     await fill(page, { "Interest rate": "26" });
     await expect(page.getByText("Enter 0 to 25%")).toBeVisible();
@@ -51,7 +43,7 @@ test("Acceptance check 5: a refinance saves $200 a month and breaks even at 20 m
 
     await fill(page, { "Months left on the old loan": "300" });
     await expect(page.getByText("you pay $52,000 more over the life of the loan")).toBeVisible();
-    await checkScreen(page, "refinance");
+    await checkScreen(page, "Refinance");
 
     await fill(page, { "New payment": "2,100" });
     await expect(headline).toContainText(/cost\$100a monthNo break-even/);
@@ -69,12 +61,12 @@ test("a buyer compares loans, fixes a broken rule, shares a PDF and applies", as
     await expect(row(page, "Monthly payment")).toHaveAccessibleName(
         /30-year \$2,942\.11; FHA \$2,921\.\d\d; 15-year \$3,656\.15; 5\/6 ARM \$2,825\.05, best/,
     );
-    await checkScreen(page, "compare");
+    await checkScreen(page, "Compare");
 
     await tap(page, "Change 5/6 ARM");
     const sheet = page.getByRole("dialog");
     await fill(sheet, { "Down payment for this loan": "10000", "Interest rate": "4" });
-    await checkScreen(page, "compare-loan");
+    await checkScreen(page, "Compare-loan");
     await tap(sheet, "Update loan");
     await expect(page.getByText("Needs at least 5% down.", { exact: true })).toBeVisible();
     await expect(row(page, "Monthly payment")).toHaveAccessibleName(
@@ -100,6 +92,7 @@ test("a buyer compares loans, fixes a broken rule, shares a PDF and applies", as
     await tap(page, "Schedule of 30-year");
     await tap(page, /^Year 1 /);
     await expect(page.getByText("$359,674.56 left")).toBeVisible();
+    await checkScreen(page, "Schedule");
     await page.reload();
     await expect(page.getByText("Conventional 30-year, $360,000 at 6.5%")).toBeVisible();
 
@@ -128,7 +121,7 @@ test("an agent checks what a client can afford, and goes on to compare", async (
     await expect(page.getByText(/^A comfortable price is \$224,/)).toBeVisible();
     const check = page.getByTestId("price-check");
     await expect(check).toContainText(/Not yet.*Less debt a month\$337/);
-    await checkScreen(page, "affordability");
+    await checkScreen(page, "Affordability");
     await page.getByRole("slider").fill("200000");
     await expect(check).toContainText("Yes, it fits");
 
@@ -153,7 +146,7 @@ test("scenarios are saved, reopened, renamed and deleted offline", async ({ peop
     await borrower.call("POST /scenarios", { body: { kind: "refi", name: "Old idea", inputs } });
     let page = await open(borrower, "tools");
     await expect(page.getByText("Saves $200 a month")).toBeVisible();
-    await checkScreen(page, "tools");
+    await checkScreen(page, "Tools");
     await goOffline(page);
 
     await tap(page, /^Payment calculator/);
@@ -185,7 +178,7 @@ test("an officer's rates reach the calculators with their date", async ({ people
     const { officer, borrower } = await people.team();
     const desk = await open(officer, "rate-sheet");
     await fill(desk, { "30-year": "7.125" });
-    await checkScreen(desk, "rate-sheet");
+    await checkScreen(desk, "RateSheet");
     try {
         await tap(desk, "Save");
         await expect(desk.getByText("Rates published")).toBeVisible();

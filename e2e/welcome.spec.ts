@@ -1,17 +1,7 @@
-import type { Page } from "@playwright/test";
+import { button, field, proveAddress } from "./support/controls";
 import { checkScreen, expect, test } from "./support/fixtures";
 import { codeFor, freshEmail } from "./support/people";
-import { startServer, type TestServer } from "./support/server";
-
-const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
-
-async function proveAddress(page: Page, server: TestServer, email: string, seen = 0) {
-    await field(page, "E-mail address").fill(email);
-    await button(page, "Send me a code").click();
-    await field(page, "Six-digit code").fill(await codeFor(server, email, seen));
-    await button(page, "Continue").click();
-}
+import { startServer } from "./support/server";
 
 test("a new borrower signs in with a code, a role and a name", async ({ open, people, server }) => {
     await people.officer();
@@ -27,6 +17,7 @@ test("a new borrower signs in with a code, a role and a name", async ({ open, pe
     await expect(page.getByRole("alert")).toBeHidden();
     await page.keyboard.press("Enter");
 
+    await expect(page.getByText(/newest file of the outbox folder/)).toBeVisible();
     const code = await codeFor(server, email);
     await field(page, "Six-digit code").fill(code === "000000" ? "111111" : "000000");
     await button(page, "Continue").click();
@@ -103,6 +94,8 @@ test("the set-up link makes the first officer and the lender", async ({ open }) 
     const server = await startServer();
     try {
         const page = await open(null);
+        await page.goto(`${server.url}/app/`);
+        await expect(page.getByText("This lender is not set up yet")).toBeVisible();
         await page.goto(/http\S+setup\?token=\S+/.exec(server.log())![0]);
         await button(page, "Finish set-up").click();
         await expect(field(page, "Full name")).toBeFocused();

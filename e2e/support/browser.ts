@@ -23,6 +23,20 @@ export const PHONE: BrowserContextOptions = {
     reducedMotion: "reduce",
 };
 
+export const DESKTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false };
+
+/**
+ * Runs in the page. The offline copy is a download of the whole build, so the app's request for it
+ * is held until `goOffline` lets it through.
+ */
+export function holdOfflineCopy(): void {
+    const { serviceWorker } = navigator;
+    if (!serviceWorker) return;
+    const register = serviceWorker.register.bind(serviceWorker);
+    const wanted = new Promise((resolve) => addEventListener("offline-copy-wanted", resolve));
+    serviceWorker.register = (...asked) => wanted.then(() => register(...asked));
+}
+
 let storageCode: string | undefined;
 
 /** Runs `expression` in the page, with the app's own `vault` module at hand. */
@@ -44,6 +58,13 @@ export function withVault<Result>(page: Page, expression: string): Promise<Resul
         const { vault, STORED_VERSIONS } = app;
         return ${expression};
     })()`);
+}
+
+/** All that the app has stored for someone, as it reads once decrypted. */
+export function decryptedText(page: Page, { user }: { user: { id: string } }): Promise<string> {
+    const records = `vault.listRecords("${user.id}").then((names) =>
+        Promise.all(names.map(async (name) => name + (await vault.readRecord("${user.id}", name)))))`;
+    return withVault(page, `${records}.then(String)`);
 }
 
 /** Leaves a sign-in in the browser's storage, as the app would, without loading the app. */

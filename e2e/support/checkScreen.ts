@@ -1,81 +1,87 @@
 import path from "node:path";
-import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
+import axe from "axe-core";
+import { findClipping } from "./clipping";
+import { SCREEN_PATHS } from "./screens";
 
 const WCAG_22_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
+/** The themes differ in colour alone, and no other rule looks at colour. */
+const COLOUR_RULES = ["color-contrast", "link-in-text-block"];
 const NARROW = { width: 320, height: 640 };
+const USUAL_TEXT = 16;
 
-async function settle(page: Page): Promise<void> {
+/** Waits for animations to end, and for the app to lay itself out after a change of size. */
+export async function settle(page: Page): Promise<void> {
     await page.evaluate(async () => {
-        const frame = () => new Promise((resolve) => requestAnimationFrame(resolve));
+        for (let frames = 0; frames < 3; frames++) await new Promise(requestAnimationFrame);
         const ending = document
             .getAnimations()
             .filter((animation) => animation.effect?.getComputedTiming().endTime !== Infinity);
         await Promise.allSettled(ending.map((animation) => animation.finished));
-        await frame();
-        await frame();
     });
 }
 
-async function violations(page: Page): Promise<string[]> {
-    const axe = new AxeBuilder({ page }).setLegacyMode();
-    const results = await axe
-        .options({ resultTypes: ["violations"], iframes: false })
-        .withTags(WCAG_22_AA)
-        .analyze();
-    return results.violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 240)}`),
-    );
+async function violations(page: Page, runOnly: string[]): Promise<string[]> {
+    if (await page.evaluate(() => !("axe" in window))) await page.evaluate(axe.source);
+    return page.evaluate(async (runOnly) => {
+        const { run } = (window as unknown as { axe: typeof axe }).axe;
+        const results = await run({ runOnly, resultTypes: ["violations"], selectors: false });
+        return results.violations.flatMap(({ id, nodes }) =>
+            nodes.map(
+                ({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 240)}`,
+            ),
+        );
+    }, runOnly);
 }
 
-/** Text and controls that run off the side, unless they are in a row that scrolls sideways. */
-function overflowing(page: Page): Promise<string[]> {
-    return page.evaluate(() => {
-        const scrollsSideways = (element: Element | null): boolean =>
-            element !== null &&
-            (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
-                scrollsSideways(element.parentElement));
-        const showsSomething = (element: Element) =>
-            element.matches("input, textarea, button, a, [role=button]") ||
-            Array.from(element.childNodes).some((node) => node instanceof Text && node.data.trim());
-        const found = Array.from(document.querySelectorAll("body *"))
-            .filter((element) => showsSomething(element) && element.checkVisibility())
-            .filter((element) => !element.closest("[aria-hidden=true], [inert]"))
-            .filter((element) => getComputedStyle(element).display !== "inline")
-            .filter((element) => {
-                const { left, right } = element.getBoundingClientRect();
-                return (left < -1 || right > innerWidth + 1) && !scrollsSideways(element);
-            })
-            .map((element) => element.textContent?.slice(0, 60) || element.outerHTML.slice(0, 120));
-        return document.documentElement.scrollWidth > innerWidth ? ["the page", ...found] : found;
-    });
+/** Changes the browser's own text size setting. It holds until the returned function is called. */
+export async function doubleText(page: Page): Promise<() => Promise<void>> {
+    const devtools = await page.context().newCDPSession(page);
+    const setTo = (standard: number) =>
+        devtools.send("Page.setFontSizes", { fontSizes: { standard } });
+    await setTo(2 * USUAL_TEXT);
+    return async () => {
+        await setTo(USUAL_TEXT);
+        await devtools.detach();
+    };
 }
 
 /**
- * Checks the screen as it stands with axe, dark and light, and for overflow at 320 wide. With
- * SCREENSHOTS set to a folder, it saves `name-dark.png`, `name-light.png` and `name-320.png` there.
+ * Checks the screen as it stands: with axe, dark and light, and for clipping at 200% text and at
+ * 320 wide. Name a registered screen as `Screen` or `Screen-state`, and anything else in lower case.
+ * With SCREENSHOTS set to a folder, it saves a picture of each look there.
  */
 export async function checkScreen(page: Page, name: string): Promise<void> {
+    if (/^[A-Z]/.test(name)) {
+        const address = SCREEN_PATHS.get(name.split("-")[0])?.replace(/:\w+/g, "[^/]+");
+        await expect(page, name).toHaveURL(new RegExp(`/app/${address}(\\?|$)`));
+    }
     const folder = process.env.SCREENSHOTS;
-    const check = async (look: string, problems: (page: Page) => Promise<string[]>) => {
+    async function check(look: string, problems: () => Promise<string[]>): Promise<void> {
         await settle(page);
-        let found = await problems(page);
+        let found = await problems();
         // A fade that is under way reads as low contrast.
         for (let tries = 0; found.length > 0 && tries < 3; tries++) {
-            await page.waitForTimeout(500);
-            found = await problems(page);
+            await page.waitForTimeout(400);
+            found = await problems();
         }
         if (folder) await page.screenshot({ path: path.join(folder, `${name}-${look}.png`) });
         expect.soft(found, `${name}, ${look}`).toEqual([]);
-    };
-
-    for (const colorScheme of ["dark", "light"] as const) {
-        await page.emulateMedia({ colorScheme });
-        await check(colorScheme, violations);
     }
+    const clipping = () => page.evaluate(findClipping);
+
+    await page.emulateMedia({ colorScheme: "dark" });
+    await check("dark", () => violations(page, COLOUR_RULES));
+    await page.emulateMedia({ colorScheme: "light" });
+    await check("light", () => violations(page, WCAG_22_AA));
+
+    const restoreText = await doubleText(page);
+    await check("200", clipping);
+    await restoreText();
+
     const viewport = page.viewportSize()!;
     await page.setViewportSize(NARROW);
-    await check("320", overflowing);
+    await check("320", clipping);
     await page.setViewportSize(viewport);
     await settle(page);
 }

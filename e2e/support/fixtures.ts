@@ -2,12 +2,13 @@
 import {
     type Browser,
     type BrowserContext,
+    type BrowserContextOptions,
     test as base,
     expect,
     type Page,
 } from "@playwright/test";
 import type { Person } from "./api";
-import { launchOptions, PHONE, plantSession } from "./browser";
+import { holdOfflineCopy, launchOptions, PHONE, plantSession } from "./browser";
 import { type DemoAccount, type People, peopleOf, signInToDemo } from "./people";
 import { startServer, type TestServer } from "./server";
 
@@ -15,10 +16,9 @@ export { expect };
 export { storedText } from "./browser";
 export { checkScreen } from "./checkScreen";
 
-export interface PhoneOptions {
+export interface PhoneOptions extends BrowserContextOptions {
     /** True allows the camera, and a path also gives its picture. It is denied otherwise. */
     camera?: boolean | string;
-    timezoneId?: string;
 }
 
 interface TestFixtures {
@@ -67,6 +67,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
             const context = await host.newContext({ ...PHONE, ...options, baseURL });
             contexts.push(context);
             context.setDefaultTimeout(testInfo.project.use.actionTimeout!);
+            await context.addInitScript(holdOfflineCopy);
             if (camera) await context.grantPermissions(["camera"]);
             const page = await context.newPage();
             if (who) await plantSession(page, baseURL, who);
@@ -103,6 +104,7 @@ export async function restartApp(page: Page, path = ""): Promise<Page> {
 
 /** Cuts the phone's network, once the web build has its offline copy. */
 export async function goOffline(page: Page): Promise<void> {
+    await page.evaluate(() => dispatchEvent(new Event("offline-copy-wanted")));
     await expect
         .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
         .toBe("activated");

@@ -14,7 +14,7 @@ import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { dayAsTyped } from "@mortgage/core/text/dates";
 import { formatSsn } from "@mortgage/core/text/ssn";
 import { expect, type Locator, type Page } from "@playwright/test";
-import { button } from "./controls";
+import { button, field } from "./controls";
 
 export interface WizardOptions {
     steps?: readonly Step[];
@@ -49,17 +49,17 @@ export class Borrowing {
     }
 
     field(label: string) {
-        return this.page.getByRole("textbox", { name: label, exact: true });
+        return field(this.page, label);
     }
 
     /** A field that is filled in already is left alone, and is not counted. */
     async type(label: string, value: string | number | undefined) {
         if (value === undefined) return;
-        const field = this.page.locator(`input[aria-label="${label}"]:visible`);
-        if (await field.inputValue()) return;
+        const box = this.field(label);
+        if (await box.inputValue()) return;
         this.typedFields += 1;
-        if (!this.options.keyboardOnly) return field.fill(String(value));
-        await this.reach(field);
+        if (!this.options.keyboardOnly) return box.fill(String(value));
+        await this.reach(box);
         await this.page.keyboard.insertText(String(value));
     }
 

@@ -1,0 +1,52 @@
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+import { doubleText } from "./support/checkScreen";
+import { findClipping } from "./support/clipping";
+import { field, tap } from "./support/controls";
+import { expect, test } from "./support/fixtures";
+import { SCREEN_PATHS } from "./support/screens";
+
+test("every registered screen goes through checkScreen", () => {
+    const specs = readdirSync(import.meta.dirname)
+        .filter((name) => name.endsWith(".spec.ts"))
+        .map((name) => readFileSync(path.join(import.meta.dirname, name), "utf8"));
+    const calls = specs.join("\n").matchAll(/^ +await checkScreen\(\w+, "(\w+)/gm);
+    const checked = new Set(Array.from(calls, ([, name]) => name));
+    expect([...SCREEN_PATHS.keys()]).toContain("Pipeline");
+    expect([...SCREEN_PATHS.keys()].filter((name) => !checked.has(name))).toEqual([]);
+});
+
+test("the clipping check sees each kind of fault", async ({ page }) => {
+    await page.setContent(`<p>Fine</p>
+        <div style="height: 9px; overflow: hidden"><div>Hidden</div></div>
+        <div style="width: 30px; overflow: hidden; white-space: nowrap">Too long a line</div>
+        <div style="width: 30px; overflow-wrap: break-word">$380,000</div>
+        <div style="height: 9px; overflow-y: auto">Squeezed</div>`);
+    expect(await page.evaluate(findClipping)).toEqual([
+        "cut off: Hidden",
+        "does not fit: Too long a line",
+        "breaks a word: $380,000",
+        "no room to scroll: Squeezed",
+    ]);
+});
+
+test("text follows the browser's size, and errors and toasts are announced", async ({
+    people,
+    open,
+}) => {
+    const page = await open(await people.borrower(), "more/profile");
+    await field(page, "Phone").fill("555");
+    await tap(page, "Save");
+    await expect(page.getByRole("alert")).toContainText("phone number");
+
+    await doubleText(page);
+    await expect(field(page, "Phone")).toHaveCSS("font-size", "32px");
+    await expect(page.getByText("Full name")).toHaveCSS("font-size", "28px");
+
+    // A screen reader says what is added to a live region that was there before.
+    const region = await page.getByTestId("toast").elementHandle();
+    expect(await region!.getAttribute("aria-live")).toBe("polite");
+    await field(page, "Phone").fill("512 555 0142");
+    await tap(page, "Save");
+    await expect.poll(() => region!.textContent()).toBe("Profile saved");
+});
