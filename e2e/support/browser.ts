@@ -3,11 +3,22 @@ import type { BrowserContextOptions, LaunchOptions, Page } from "@playwright/tes
 import { buildSync } from "esbuild";
 import { chromiumPath } from "../../scripts/chromium.js";
 
+/**
+ * The first three cost each new window as much CPU as the app's own start. This list replaces
+ * Playwright's, so the rest repeats what matters of that.
+ */
+const FEATURES_OFF = [
+    "WebUIOmniboxPopup,WebUIOmniboxAimPopup,SpareRendererForSitePerProcess",
+    "AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,Translate",
+    "AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,HttpsUpgrades,PaintHolding",
+];
+
 /** The camera shows a test pattern, or the `.y4m` or `.mjpeg` file given. */
 export function launchOptions(cameraFile?: string): LaunchOptions {
     return {
         executablePath: chromiumPath(),
         args: [
+            `--disable-features=${FEATURES_OFF.join()}`,
             "--deny-permission-prompts",
             "--use-fake-device-for-media-stream",
             ...(cameraFile ? [`--use-file-for-fake-video-capture=${cameraFile}`] : []),

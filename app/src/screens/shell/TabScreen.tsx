@@ -1,10 +1,10 @@
-import { firstName } from "@/utils/names";
 import type { ReactElement } from "react";
 import { TabHeader, type TabHeaderProps } from "@/components/Headers";
 import { Screen, type ScreenBodyProps } from "@/components/Screen";
 import { useUnreadCount } from "@/data/channel";
 import { useUser } from "@/data/session";
 import { navigate } from "@/navigation/navigate";
+import { firstName } from "@/utils/names";
 import { StatusBanners } from "./StatusBanners";
 
 type HeaderProps = Omit<TabHeaderProps, "unread" | "onBell">;
