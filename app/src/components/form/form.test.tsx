@@ -21,7 +21,7 @@ const schema = z
     })
     .refine(({ price, down }) => down < price, { path: ["down"], message: "Less than the price" });
 
-// Paper draws an input again on a timer of its own.
+// A form shows its checks and figures on timers.
 jest.useFakeTimers();
 
 let form: TypedForm<any>;
