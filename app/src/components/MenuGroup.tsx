@@ -1,12 +1,12 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Children, Fragment, type ReactElement, type ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { layout } from "@/styles/layout";
 import { SPACE, type Tone, TOUCH_TARGET } from "@/theme/tokens";
 import { Card } from "./Card";
 import { Glyph, type Icon, IconSquare } from "./Glyph";
+import { RowWords } from "./RowWords";
 import { Divider } from "./Stack";
-import { Txt } from "./Txt";
 
 /** A card of MenuRows or SwitchRows, divided by lines. */
 export function MenuGroup({ children }: { children: ReactNode }): ReactElement {
@@ -47,16 +47,7 @@ export function MenuRow({
             style={({ pressed }) => [styles.row, pressed && layout.pressed]}
         >
             {icon && <IconSquare icon={icon} tone={tone} size={36} />}
-            <View style={layout.grow}>
-                <Txt tone={tone === "bad" ? tone : undefined} style={styles.label}>
-                    {label}
-                </Txt>
-                {detail ? (
-                    <Txt variant="detail" tone="secondary">
-                        {detail}
-                    </Txt>
-                ) : null}
-            </View>
+            <RowWords label={label} detail={detail} danger={tone === "bad"} />
             {trailing ?? <Glyph icon={ChevronRight} size={18} />}
         </Pressable>
     );
@@ -65,5 +56,4 @@ export function MenuRow({
 const styles = StyleSheet.create({
     group: { paddingVertical: SPACE.sm, gap: SPACE.sm },
     row: { flexDirection: "row", alignItems: "center", gap: SPACE.md, minHeight: TOUCH_TARGET },
-    label: { fontWeight: "500" },
 });

@@ -16,8 +16,8 @@ import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS, SPACE, TOUCH_TARGET, WHITE } from "@/theme/tokens";
 import type { ChooserProps } from "./Chips";
 import { Glyph, type Icon, IconSquare } from "./Glyph";
+import { RowWords } from "./RowWords";
 import { Stack } from "./Stack";
-import { Txt } from "./Txt";
 
 export interface ToggleProps {
     label: string;
@@ -25,19 +25,6 @@ export interface ToggleProps {
     value: boolean;
     onChange: (value: boolean) => void;
     disabled?: boolean;
-}
-
-function Words({ label, detail }: Pick<ToggleProps, "label" | "detail">): ReactElement {
-    return (
-        <View style={layout.grow}>
-            <Txt style={useStyles().label}>{label}</Txt>
-            {detail ? (
-                <Txt variant="detail" tone="secondary">
-                    {detail}
-                </Txt>
-            ) : null}
-        </View>
-    );
 }
 
 /** The phone's own switch. The web's stand-in looks like neither phone's, so it is drawn. */
@@ -81,7 +68,7 @@ export function SwitchRow({
             onPress={() => onChange(!value)}
         >
             {icon && <IconSquare icon={icon} size={36} />}
-            <Words label={label} detail={detail} />
+            <RowWords label={label} detail={detail} />
             <SwitchFace on={value} />
         </Markable>
     );
@@ -124,7 +111,7 @@ export function CheckRow({ label, detail, value, onChange, disabled }: TogglePro
             <View style={[styles.mark, styles.box, value && styles.ticked]}>
                 {value && <Glyph icon={Check} size={16} color={WHITE} />}
             </View>
-            <Words label={label} detail={detail} />
+            <RowWords label={label} detail={detail} />
         </Markable>
     );
 }
@@ -150,7 +137,7 @@ export function RadioRows<Value>({
                         style={[styles.option, chosen && styles.chosenOption]}
                     >
                         {option.icon && <IconSquare icon={option.icon} size={40} solid={chosen} />}
-                        <Words label={option.label} detail={option.detail} />
+                        <RowWords label={option.label} detail={option.detail} />
                         <View style={[styles.mark, chosen && styles.dot]} />
                     </Markable>
                 );
@@ -161,7 +148,6 @@ export function RadioRows<Value>({
 
 const useStyles = themedStyles(({ colors, tones }) => ({
     row: { flexDirection: "row", alignItems: "center", gap: SPACE.md, minHeight: TOUCH_TARGET },
-    label: { fontWeight: "500" },
     mark: {
         width: 24,
         height: 24,

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { layout } from "@/styles/layout";
+import { Txt } from "./Txt";
+
+interface RowWordsProps {
+    label: string;
+    detail?: string;
+    danger?: boolean;
+}
+
+/** The label of a menu or toggle row, over its detail. */
+export function RowWords({ label, detail, danger }: RowWordsProps): ReactElement {
+    return (
+        <View style={layout.grow}>
+            <Txt tone={danger ? "bad" : undefined} style={styles.label}>
+                {label}
+            </Txt>
+            {detail ? (
+                <Txt variant="detail" tone="secondary">
+                    {detail}
+                </Txt>
+            ) : null}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ label: { fontWeight: "500" } });
