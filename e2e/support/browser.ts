@@ -51,7 +51,7 @@ export function holdOfflineCopy(): void {
 let storageCode: string | undefined;
 
 /** Runs `expression` in the page, with the app's own `vault` module at hand. */
-export function withVault<Result>(page: Page, expression: string): Promise<Result> {
+function withVault<Result>(page: Page, expression: string): Promise<Result> {
     storageCode ??= buildSync({
         stdin: {
             contents: `export * as vault from "./device/vault";

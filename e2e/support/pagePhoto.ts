@@ -2,7 +2,7 @@ import type { Quad } from "@mortgage/core/scan/geometry";
 import sharp from "sharp";
 
 /** Where the page lies in the photo, as fractions. */
-export const PAGE_CORNERS: Quad = [
+const PAGE_CORNERS: Quad = [
     [0.17, 0.11],
     [0.93, 0.17],
     [0.83, 0.91],
