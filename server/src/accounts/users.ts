@@ -52,7 +52,7 @@ export function createUser(tx: Tx, details: NewUser): Promise<UserRow> {
 export function updateUser(tx: Tx, id: string, changes: Partial<UserRow>): Promise<UserRow> {
     return tx.db
         .updateTable("users")
-        .set({ ...changes, id })
+        .set(changes)
         .where("id", "=", id)
         .returningAll()
         .executeTakeFirstOrThrow();

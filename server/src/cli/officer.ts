@@ -1,6 +1,7 @@
 import { email, nmlsId, personName, phone } from "@mortgage/core/api/fields";
 import { countOf } from "@mortgage/core/finance/format";
 import { z } from "zod";
+import { storedLender } from "../accounts/lender";
 import { addOfficer } from "../accounts/officers";
 import { validate } from "../http/input";
 import { removeOfficer } from "../loans/handover";
@@ -17,6 +18,11 @@ export async function officerAdd(options: unknown): Promise<void> {
         console.log(
             `${details.name} is now a loan officer, and signs in with a code sent to ${details.email}.`,
         );
+        if (!(await storedLender(services.db))) {
+            console.log(
+                "The lender's details are not set yet. Letters and notices need them: add them in the app, under More.",
+            );
+        }
     });
 }
 

@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { openLoan } from "../access";
 import { signedInUser } from "../accounts/sessions";
 import type { SignedIn } from "../accounts/tables";
-import { forbidden, notFound, Refusal } from "../platform/errors";
+import { forbidden, notFound, Refusal, signedOut } from "../platform/errors";
 import { transact, type Services, type Tx } from "../platform/services";
 import type { Api, FileReply } from "./call";
 import { validate, withoutBlanks } from "./input";
@@ -61,8 +61,13 @@ export function createApi(app: FastifyInstance, services: Services): Api {
             );
         }
         if (access === "public") return;
-        if (!request.user) throw new Refusal(401, "signed_out", "Please sign in again.");
+        if (!request.user) throw signedOut();
         if (access && !access.includes(request.user.role)) throw forbidden();
+    }
+
+    async function refuseStranger(key: RouteKey, { user, params }: FastifyRequest): Promise<void> {
+        if (!user || !key.includes(" /loans/:id")) return;
+        await openLoan({ ...services, user }, (params as { id: string }).id, "talk");
     }
 
     async function readInput(key: RouteKey, request: FastifyRequest): Promise<object> {
@@ -74,9 +79,7 @@ export function createApi(app: FastifyInstance, services: Services): Api {
             return { params, query, body: spec.body && validate(spec.body, request.body ?? {}) };
         } catch (error) {
             // A stranger gets 404 for everything under a loan, however wrong the request is.
-            const { user } = request;
-            if (user && key.includes(" /loans/:id"))
-                await openLoan({ ...services, user }, params.id, "talk");
+            await refuseStranger(key, request);
             throw error;
         }
     }
@@ -100,6 +103,8 @@ export function createApi(app: FastifyInstance, services: Services): Api {
                         actorId,
                     );
                 const input = { ...(await readInput(key, request)), request, reply, commit };
+                // A kept reply skips the handler's own check, and an agent's access can end.
+                if (replay && user?.role === "agent") await refuseStranger(key, request);
                 const earlier =
                     replay && checksReplay ? await earlierReply(services, replay) : undefined;
                 const result = earlier ?? (await handler(ctx, input));

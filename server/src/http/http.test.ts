@@ -1,6 +1,7 @@
 import { writeFileSync } from "node:fs";
 import { expect, test } from "vitest";
-import { serverForFile, startServer } from "../../test/server";
+import { newTeam, serverForFile, startServer } from "../../test/server";
+import { submittedLoan } from "../application/demo";
 import { Caller } from "../demo/caller";
 
 const server = await serverForFile();
@@ -87,4 +88,13 @@ test("the files that link the phone app to this host are served once the lender 
     expect((await server.app.inject(url)).statusCode).toBe(404);
     writeFileSync(`${server.dataDir}/assetlinks.json`, "[]");
     expect((await server.app.inject(url)).json()).toEqual([]);
+});
+
+test("an agent whose access has ended gets no kept reply", async () => {
+    const { agent, borrower } = await newTeam(server);
+    const params = { id: (await submittedLoan(borrower)).id };
+    const input = { params, body: { body: "Hello" }, headers: { "idempotency-key": "k" } };
+    await agent.call("POST /loans/:id/messages", input);
+    await borrower.call("PUT /loans/:id/consent", { params, body: { consent: false } });
+    expect((await agent.attempt("POST /loans/:id/messages", input)).statusCode).toBe(404);
 });

@@ -1,18 +1,23 @@
 import { PAGE_SIZE } from "@mortgage/core/api/fields";
 import { POLL_SECONDS } from "@mortgage/core/api/limits";
 import { SECOND } from "@mortgage/core/time/days";
+import { signedInUser } from "../accounts/sessions";
 import type { Area } from "../http/call";
 import { mapPage, toPage } from "../platform/database/paging";
+import { signedOut } from "../platform/errors";
 import { unreadDigest } from "./digest";
 import { holdForNews, readNews } from "./poll";
 import { presentNotification } from "./wording";
 
 export const notificationsArea: Area = {
     routes(api) {
-        api.on("GET /notifications", async (ctx, { query, reply }) => {
+        api.on("GET /notifications", async (ctx, { query, request, reply }) => {
             const since = query.since ?? query.cursor;
             const wait = Math.min(query.wait ?? 0, POLL_SECONDS) * SECOND;
-            if (wait > 0) await holdForNews(ctx, since ?? 0, wait, reply);
+            if (wait > 0) {
+                await holdForNews(ctx, since ?? 0, wait, reply);
+                if (!(await signedInUser(ctx, request.headers.authorization))) throw signedOut();
+            }
             return readNews(ctx, since);
         });
 

@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from "@mortgage/core/time/days";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { serverForFile } from "../../test/server";
 import type { Person } from "../demo/caller";
 import { transact } from "../platform/services";
@@ -111,4 +111,14 @@ test("the text is not in the database as it is", async () => {
     const rows = await server.services.db.selectFrom("notifications").selectAll().execute();
     expect(JSON.stringify(rows)).not.toContain("Support order");
     expect((await poll(person)).items).toMatchObject([{ title: "Support order", body: "" }]);
+});
+
+test("a poll that is held when its sign-in ends gets no more news", async () => {
+    const person = await server.person("agent");
+    const listen = vi.spyOn(server.services.signals, "listen");
+    const held = person.attempt("GET /notifications", { query: { since: "0", wait: 30 } });
+    await vi.waitFor(() => expect(listen).toHaveBeenCalled(), 30_000);
+    await person.call("POST /auth/sign-out");
+    await tell(person, "late", "News");
+    expect((await held).statusCode).toBe(401);
 });

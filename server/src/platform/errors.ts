@@ -14,6 +14,10 @@ export function notFound(what: string): Refusal {
     return new Refusal(404, "not_found", `That ${what} was not found.`);
 }
 
+export function signedOut(): Refusal {
+    return new Refusal(401, "signed_out", "Please sign in again.");
+}
+
 export function forbidden(message = "Your account can't do that."): Refusal {
     return new Refusal(403, "forbidden", message);
 }
