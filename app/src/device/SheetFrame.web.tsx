@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { Modal, ScrollView, StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
-import { useBrowserBack } from "@/navigation/useBrowserBack";
 import { themedStyles } from "@/styles/themedStyles";
 import { COLUMN_WIDTH, RADIUS, SPACE } from "@/theme/tokens";
+import { useBrowserBack } from "./browserBack";
 import type { SheetFrameProps } from "./SheetFrame";
 
 /** Modal traps the focus, gives it back, and closes on Escape. */

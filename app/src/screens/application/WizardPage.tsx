@@ -9,7 +9,7 @@ import { reuseLastAnswers } from "@/data/application/sync";
 import { useAction } from "@/data/mutations";
 import { useApiQuery } from "@/data/queries";
 import { useBackKey } from "@/device/backKey";
-import { useBrowserBack } from "@/navigation/useBrowserBack";
+import { useBrowserBack } from "@/device/browserBack";
 import {
     currentAnswers,
     currentDraft,
