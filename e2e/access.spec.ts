@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { doubleText } from "./support/checkScreen";
 import { findClipping } from "./support/clipping";
@@ -14,6 +14,15 @@ test("every registered screen goes through checkScreen", () => {
     const checked = new Set(Array.from(calls, ([, name]) => name));
     expect([...SCREEN_PATHS.keys()]).toContain("Pipeline");
     expect([...SCREEN_PATHS.keys()].filter((name) => !checked.has(name))).toEqual([]);
+});
+
+test("the coverage page names every screen, and only tests that exist", () => {
+    const root = path.join(import.meta.dirname, "..");
+    const text = readFileSync(path.join(root, "docs/coverage.md"), "utf8");
+    const named = new Set(text.split(/\W+/));
+    expect([...SCREEN_PATHS.keys()].filter((name) => !named.has(name))).toEqual([]);
+    const files = text.match(/[\w/.]+\.tsx?/g)!;
+    expect(files.filter((file) => !existsSync(path.join(root, file)))).toEqual([]);
 });
 
 test("the clipping check sees each kind of fault", async ({ page }) => {

@@ -2,10 +2,15 @@ import { readFileSync } from "node:fs";
 import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/rateSheet";
 import type { Page } from "@playwright/test";
 import { readPdf } from "../server/test/pdf";
-import { field, fill, tap } from "./support/controls";
+import { button, field, fill, tap } from "./support/controls";
 import { checkScreen, expect, goOffline, goOnline, restartApp, test } from "./support/fixtures";
 
 const row = (page: Page, label: string) => page.getByRole("group", { name: `${label}:` });
+
+async function expectDisclaimer(page: Page) {
+    await expect(page.getByText(/estimates only/)).toBeVisible();
+    await expect(button(page, "Contact your loan officer")).toBeVisible();
+}
 
 test("Acceptance check 4: $300,000 at 6% for 30 years is $1,798.65", async ({ people, open }) => {
     const page = await open(await people.borrower(), "tools");
@@ -26,7 +31,7 @@ test("Acceptance check 4: $300,000 at 6% for 30 years is $1,798.65", async ({ pe
     await fill(page, { "Loan amount": "300k", "Interest rate": "6,5" });
     await expect(page.getByTestId("live-figure")).toContainText("$1,896.20");
 
-    await expect(page.getByText(/estimates only/)).toBeVisible();
+    await expectDisclaimer(page);
     await tap(page, "Contact your loan officer");
     await expect(page).toHaveURL(/\/messages/);
 });
@@ -43,6 +48,7 @@ test("Acceptance check 5: a refinance saves $200 a month and breaks even at 20 m
 
     await fill(page, { "Months left on the old loan": "300" });
     await expect(page.getByText("you pay $52,000 more over the life of the loan")).toBeVisible();
+    await expectDisclaimer(page);
     await checkScreen(page, "Refinance");
 
     await fill(page, { "New payment": "2,100" });
@@ -61,6 +67,7 @@ test("a buyer compares loans, fixes a broken rule, shares a PDF and applies", as
     await expect(row(page, "Monthly payment")).toHaveAccessibleName(
         /30-year \$2,942\.11; FHA \$2,921\.\d\d; 15-year \$3,656\.15; 5\/6 ARM \$2,825\.05, best/,
     );
+    await expectDisclaimer(page);
     await checkScreen(page, "Compare");
 
     await tap(page, "Change 5/6 ARM");
@@ -121,6 +128,7 @@ test("an agent checks what a client can afford, and goes on to compare", async (
     await expect(page.getByText(/^A comfortable price is \$224,/)).toBeVisible();
     const check = page.getByTestId("price-check");
     await expect(check).toContainText(/Not yet.*Less debt a month\$337/);
+    await expectDisclaimer(page);
     await checkScreen(page, "Affordability");
     await page.getByRole("slider").fill("200000");
     await expect(check).toContainText("Yes, it fits");

@@ -34,7 +34,7 @@ test("a document is no demand until the Loan Estimate is out", () => {
         /^Optional for now.* Helpful by Feb 1, 2027\.$/,
     );
     expect(step({ openConditions: 3 }, { condition }).detail).toBe(
-        "Due Feb 1, 2027. Then 2 more conditions.",
+        "Due Feb 1, 2027. 2 more conditions after this one.",
     );
 });
 

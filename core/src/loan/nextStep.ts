@@ -43,7 +43,7 @@ function uploadStep(
             ? `Not accepted: ${condition.rejectReason.replace(/[^.!?]$/u, "$&.")}`
             : asked,
         condition.dueDate && `${describeDue(loan, condition.dueDate)}.`,
-        waiting > 1 && `Then ${countOf(waiting - 1, "more condition")}.`,
+        waiting > 1 && `${countOf(waiting - 1, "more condition")} after this one.`,
     ];
     const detail = notes.filter(Boolean).join(" ") || "It is the last one.";
     return { holder: "borrower", title: condition.title, detail, action: "upload" };

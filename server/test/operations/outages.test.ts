@@ -17,8 +17,10 @@ test("while the relay is down nothing fails, and then two processes send each ma
     const env = await emptyInstallation({ SMTP_URL: `smtp://127.0.0.1:${port}` });
     const both = await Promise.all([serve(env), serve(env)]);
     const addresses = ["a", "b", "c", "d"].map((name) => `${name}@example.com`);
-    for (const [index, email] of addresses.entries())
-        await both[index % 2].nobody.call("POST /auth/code", { body: { email } });
+    for (const [index, email] of addresses.entries()) {
+        const asked = await both[index % 2].nobody.call("POST /auth/code", { body: { email } });
+        expect(asked.sendsMail).toBe(true);
+    }
     await expect
         .poll(() => both[0].printed.err + both[1].printed.err, EVENTUALLY)
         .toContain("mail delayed");

@@ -89,13 +89,12 @@ const styles = StyleSheet.create({
         borderWidth: 1,
         borderColor: "rgba(255, 255, 255, 0.08)",
     },
-    head: { flex: 1, paddingBottom: 10 },
+    head: { flex: 1, paddingVertical: 10 },
     mark: {
         alignSelf: "center",
-        width: 36,
+        width: 24,
         height: 4,
-        marginBottom: SPACE.sm,
-        borderBottomLeftRadius: 4,
-        borderBottomRightRadius: 4,
+        marginBottom: SPACE.xs,
+        borderRadius: RADIUS.pill,
     },
 });
