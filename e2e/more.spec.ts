@@ -110,3 +110,19 @@ test("an account is deleted once its loan is finished, and is told what stays", 
     await expect(field(page, "E-mail address")).toBeVisible();
     await expect(borrower.call("GET /me")).rejects.toThrow(/401/);
 });
+
+test("a tab that was left is out of the keyboard's reach, and Back returns the focus in the chosen one", async ({
+    open,
+    people,
+}) => {
+    const page = await open(await people.borrower());
+    const start = page.getByRole("button", { name: /^Start/, includeHidden: true });
+    await start.focus();
+    await page.getByRole("tab", { name: "More" }).click();
+    await start.focus();
+    await expect(start).not.toBeFocused();
+
+    await button(page, "Profile, Maya Okafor").press("Enter");
+    await button(page, "Go back").press("Enter");
+    await expect(button(page, "Profile, Maya Okafor")).toBeFocused();
+});

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { useScaledText } from "@/device/textSize";
-import { usePalette } from "@/theme/ThemeScope";
+import { themedStyles } from "@/styles/themedStyles";
 import type { Tone } from "@/theme/tokens";
 
 const variants = StyleSheet.create({
@@ -49,10 +49,9 @@ export function Txt({
     maxFontSizeMultiplier = MOST_GROWTH[variant],
     ...rest
 }: TxtProps): ReactElement {
-    const { colors, tones } = usePalette();
-    const color = !tone ? colors.text : tone === "secondary" ? colors.secondary : tones[tone].ink;
+    const ink = useInks()[tone ?? "plain"];
     const scaled = useScaledText(
-        [variants[variant], { color }, center && styles.center, tabular && styles.tabular, style],
+        [variants[variant], ink, center && styles.center, tabular && styles.tabular, style],
         rest.allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? undefined),
     );
     return (
@@ -64,6 +63,16 @@ export function Txt({
         />
     );
 }
+
+const useInks = themedStyles(({ colors, tones }) => ({
+    plain: { color: colors.text },
+    secondary: { color: colors.secondary },
+    accent: { color: tones.accent.ink },
+    good: { color: tones.good.ink },
+    warn: { color: tones.warn.ink },
+    bad: { color: tones.bad.ink },
+    neutral: { color: tones.neutral.ink },
+}));
 
 const styles = StyleSheet.create({
     center: { textAlign: "center" },

@@ -1,3 +1,6 @@
+/** The service worker begins by fetching every screen, which would hold up the first. */
+const AFTER_FIRST_SCREEN_MS = 2000;
+
 export function configuredServer(): string | undefined {
     return location.origin;
 }
@@ -15,5 +18,7 @@ export function watchNetwork(onChange: (connected: boolean) => void): () => void
 
 /** Starts the service worker. Where a browser refuses one, the app still works while online. */
 export function keepAppOffline(): void {
-    navigator.serviceWorker?.register("/app/offline-worker.js").catch(() => {});
+    setTimeout(() => {
+        navigator.serviceWorker?.register("/app/offline-worker.js").catch(() => {});
+    }, AFTER_FIRST_SCREEN_MS);
 }

@@ -9,11 +9,16 @@ addEventListener("focusin", ({ target }) => {
     if (screen) lastFocused.set(screen, target);
 });
 
+/** Not by its size: a tab that is not chosen keeps its layout. */
+function isShowing(element: Element): boolean {
+    return !element.closest("[aria-hidden=true]");
+}
+
 /** The focus is lost when its element goes, or is on a screen that another covers. */
 function focusIfLost(find: () => HTMLElement | null | undefined): void {
     requestAnimationFrame(() => {
         const held = document.activeElement;
-        if (held === document.body || !held?.getClientRects().length)
+        if (held === document.body || !held || !isShowing(held))
             find()?.focus({ preventScroll: true });
     });
 }
@@ -27,9 +32,7 @@ export const TAKES_FOCUS: object = {
 /** After going back, puts the focus where it was on the screen that now shows. */
 export function restoreFocus(): void {
     focusIfLost(() => {
-        const showing = Array.from(document.querySelectorAll(SCREEN)).find(
-            (screen) => screen.getClientRects().length > 0,
-        );
+        const showing = Array.from(document.querySelectorAll(SCREEN)).find(isShowing);
         return showing && lastFocused.get(showing);
     });
 }

@@ -1,7 +1,7 @@
 import { formatDollars } from "@mortgage/core/finance/money";
 import { shareOf } from "@mortgage/core/finance/rounding";
 import { formatPercent, readAmount, readPercent } from "@mortgage/core/text/amounts";
-import { type ReactElement, useEffect, useRef, useState } from "react";
+import { memo, type ReactElement, useCallback, useEffect, useRef, useState } from "react";
 import { type FieldPath, type FieldValues, useWatch } from "react-hook-form";
 import { Pressable, View } from "react-native";
 import { themedStyles } from "@/styles/themedStyles";
@@ -38,6 +38,41 @@ function notationFor(inPercent: boolean, price: number | undefined): Notation {
     };
 }
 
+interface UnitsProps {
+    inPercent: boolean;
+    onSwitch: (toPercent: boolean) => void;
+}
+
+const Units = memo(function Units({ inPercent, onSwitch }: UnitsProps): ReactElement {
+    const styles = useStyles();
+    return (
+        <View role="radiogroup" aria-label="Unit" style={styles.units}>
+            {UNITS.map(({ sign, label }) => {
+                const chosen = inPercent === (sign === "%");
+                return (
+                    <Pressable
+                        key={sign}
+                        role="radio"
+                        aria-label={label}
+                        aria-checked={chosen}
+                        onPress={() => onSwitch(sign === "%")}
+                        style={styles.target}
+                    >
+                        <Txt
+                            center
+                            variant="strong"
+                            allowFontScaling={false}
+                            style={[styles.unit, chosen && styles.chosen]}
+                        >
+                            {sign}
+                        </Txt>
+                    </Pressable>
+                );
+            })}
+        </View>
+    );
+});
+
 /** Typed in dollars or percent. Its value is always dollars, and a percentage follows the price. */
 export function DownPaymentField<Values extends FieldValues>({
     priceName,
@@ -45,7 +80,6 @@ export function DownPaymentField<Values extends FieldValues>({
     ...props
 }: DownPaymentFieldProps<Values>): ReactElement {
     const { form, name } = props;
-    const styles = useStyles();
     const watched = useWatch({ control: form.control, name: [priceName, name] });
     const [price, down] = (watched as unknown[]).map(asNumber);
     const [inPercent, setInPercent] = useState(false);
@@ -57,10 +91,15 @@ export function DownPaymentField<Values extends FieldValues>({
         form.recheck(name, "change");
     }, [form, name, price]);
 
-    function switchTo(percent: boolean): void {
-        heldPercent.current = percent && price && down !== undefined ? (down / price) * 100 : null;
-        setInPercent(percent);
-    }
+    const switchTo = useCallback(
+        (percent: boolean) => {
+            const [whole, part] = (form.getValues([priceName, name]) as unknown[]).map(asNumber);
+            heldPercent.current =
+                percent && whole && part !== undefined ? (part / whole) * 100 : null;
+            setInPercent(percent);
+        },
+        [form, name, priceName],
+    );
 
     const other =
         !price || down === undefined
@@ -83,32 +122,7 @@ export function DownPaymentField<Values extends FieldValues>({
                 heldPercent.current = inPercent && "value" in reading ? reading.value : null;
             }}
             accessoryWidth={2 * TOUCH_TARGET}
-            accessory={
-                <View role="radiogroup" aria-label="Unit" style={styles.units}>
-                    {UNITS.map(({ sign, label }) => {
-                        const chosen = inPercent === (sign === "%");
-                        return (
-                            <Pressable
-                                key={sign}
-                                role="radio"
-                                aria-label={label}
-                                aria-checked={chosen}
-                                onPress={() => switchTo(sign === "%")}
-                                style={styles.target}
-                            >
-                                <Txt
-                                    center
-                                    variant="strong"
-                                    allowFontScaling={false}
-                                    style={[styles.unit, chosen && styles.chosen]}
-                                >
-                                    {sign}
-                                </Txt>
-                            </Pressable>
-                        );
-                    })}
-                </View>
-            }
+            accessory={<Units inPercent={inPercent} onSwitch={switchTo} />}
             {...props}
         />
     );
