@@ -73,6 +73,15 @@ function Calculators(): ReactElement {
     );
 }
 
+/** Made once, so that it is not drawn again when the scenarios arrive. */
+const HEADER = (
+    <>
+        <Rates />
+        <Calculators />
+        <Section title="Saved scenarios" />
+    </>
+);
+
 export default function ToolsScreen(): ReactElement {
     const { query, scenarios } = useSavedScenarios();
     const [managed, setManaged] = useState<SavedScenario | null>(null);
@@ -81,13 +90,8 @@ export default function ToolsScreen(): ReactElement {
             <PagedList<SavedScenario>
                 query={query}
                 items={scenarios}
-                header={
-                    <>
-                        <Rates />
-                        <Calculators />
-                        <Section title="Saved scenarios" />
-                    </>
-                }
+                header={HEADER}
+                initialNumToRender={2}
                 renderItem={(scenario) => (
                     <SavedScenarioCard scenario={scenario} onMore={setManaged} />
                 )}
