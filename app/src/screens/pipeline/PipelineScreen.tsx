@@ -95,6 +95,7 @@ export default function PipelineScreen(props: ScreenProps<"Pipeline">): ReactEle
             <PagedList
                 key={view}
                 query={query}
+                initialNumToRender={6}
                 header={useLenderUnset() && <LenderPrompt />}
                 renderItem={(loan) => <PipelineCard loan={loan} />}
                 empty={<Nothing view={view} search={search} total={counts?.all} />}
