@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { inWizard } from "@/data/preferences";
 import { useSession } from "@/data/session";
 import { forgetOpenedLink } from "@/device/links";
 import { TABS_OF } from "@/navigation/tabs";
@@ -31,6 +32,20 @@ test("signed out, it shows Welcome, and a link waits for the sign-in", async () 
     fireEvent.press(screen.getByRole("button", { name: "Sign in" }));
     expect(await screen.findByText("Equal Housing Opportunity", {}, SLOW)).toBeOnTheScreen();
     expect(phone.keychain.has("session")).toBe(true);
+});
+
+test("killed in the wizard it starts there, and once that is left it starts at home", async () => {
+    const user = testUser();
+    fakeServer({ "GET /me": () => user });
+    await signInAs(user);
+    await inWizard.update(() => true);
+    stopApp();
+    useSession.setState(useSession.getInitialState());
+    render(<App />);
+
+    fireEvent.press(await screen.findByRole("button", { name: "Go back" }, SLOW));
+    await screen.findByRole("tab", { name: "Loan" }, SLOW);
+    expect(await inWizard.read()).toBe(false);
 });
 
 test.each(["borrower", "agent", "officer"] as const)("the %s gets their tabs", async (role) => {

@@ -1,3 +1,4 @@
+import { caller, person } from "./support/api";
 import { button, field, proveAddress } from "./support/controls";
 import { checkScreen, expect, test } from "./support/fixtures";
 import { codeFor, freshEmail } from "./support/people";
@@ -96,6 +97,17 @@ test("the set-up link makes the first officer and the lender", async ({ open }) 
         const page = await open(null);
         await page.goto(`${server.url}/app/`);
         await expect(page.getByText("This lender is not set up yet")).toBeVisible();
+
+        const [nobody, email] = [caller(server.url), freshEmail("early")];
+        await nobody.call("POST /auth/code", { body: { email } });
+        const session = await nobody.call("POST /auth/verify", {
+            body: { email, code: await codeFor(server, email), role: "borrower", name: "Bo Lee" },
+        });
+        const early = await open(person(server.url, session), "application");
+        await expect(early.getByText("The lender has no loan officer yet")).toBeVisible();
+        await button(early, "Back to Loan").click();
+        await expect(button(early, "Start application")).toBeVisible();
+
         await page.goto(/http\S+setup\?token=\S+/.exec(server.log())![0]);
         await button(page, "Finish set-up").click();
         await expect(field(page, "Full name")).toBeFocused();
