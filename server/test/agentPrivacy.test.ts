@@ -5,7 +5,7 @@ import { STEP_KEYS, STEPS } from "@mortgage/core/loan/application/steps";
 import { HOUR } from "@mortgage/core/time/days";
 import { expect, test } from "vitest";
 import { startSession } from "../src/accounts/sessions";
-import { updateUser } from "../src/accounts/users";
+import { lockUser } from "../src/accounts/users";
 import { Caller, type Person } from "../src/demo/caller";
 import { renderPdf } from "../src/pdf/render";
 import { transact } from "../src/platform/services";
@@ -146,7 +146,7 @@ async function callEverything(
         (key) => key !== "DELETE /me" && only(key),
     )) {
         const { token } = await transact(server.services, async (tx) =>
-            startSession(tx, await updateUser(tx, user.id, {}), "code"),
+            startSession(tx, await lockUser(tx, user.id), "code"),
         );
         const { body, form } = await validInput(key);
         for (const params of fillings(key, ids)) {

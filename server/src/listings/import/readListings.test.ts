@@ -1,4 +1,6 @@
+import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { CommandError } from "../../platform/errors";
 import { readListings } from "./readListings";
 
 const HEADER = "id,address,city,state,zip,price,beds,baths,sqft,type,status,photoUrl";
@@ -190,4 +192,51 @@ test.each([
     ['{"value": [{"MemberKey": "M1"}]}', "no field for address"],
 ])("the wrong file %j is refused with what is missing", (text, message) => {
     expect(() => readListings(text)).toThrow(message);
+});
+
+test("whatever a cell or field holds gives a sound home, a report or a clear refusal", () => {
+    const oddText = fc.oneof(
+        fc.string({ unit: "binary" }),
+        fc.string({ unit: fc.constantFrom(...'0123456789.,$-ekKM ";\t\n\0') }),
+        fc.constantFrom("__proto__", "constructor", "NaN", "Infinity", "1e999"),
+    );
+    const inCsv = fc.tuple(fc.nat(11), oddText).map(
+        ([at, cell]) =>
+            () =>
+                withRow(OAK.split(",").with(at, cell).join()),
+    );
+    const FIELDS =
+        "ListingKey ListPrice BedroomsTotal BathroomsHalf LivingArea UnparsedAddress City Media StandardStatus PropertyType PropertySubType";
+    const inJson = fc
+        .tuple(
+            fc.constantFrom(...FIELDS.split(" ")),
+            fc.oneof(oddText, fc.jsonValue({ maxDepth: 2 })),
+        )
+        .map(
+            ([name, value]) =>
+                () =>
+                    reso({}, { [name]: value }),
+        );
+    const property = fc.property(fc.oneof(inCsv, inJson), (read) => {
+        let homes;
+        try {
+            ({ homes } = read());
+        } catch (error) {
+            return void expect(error).toBeInstanceOf(CommandError);
+        }
+        for (const { price, beds, baths, sqft, ...texts } of homes) {
+            expect(
+                [price, beds, baths * 100, sqft ?? 0]
+                    .map(Math.round)
+                    .every((n) => n >= 0 && n <= 1e10),
+            ).toBe(true);
+            expect([price, beds, sqft ?? 0].every(Number.isInteger)).toBe(true);
+            expect(
+                Object.values(texts).every(
+                    (text) => typeof text === "string" && !text.includes("\0"),
+                ),
+            ).toBe(true);
+        }
+    });
+    fc.assert(property, { seed: 7, numRuns: Number(process.env.FUZZ_REQUESTS ?? 1000) });
 });
