@@ -4,7 +4,7 @@ import path from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { build } from "esbuild";
-import { ROOT, run, whenChanged } from "./run.js";
+import { METRO_WORKERS, ROOT, run, whenChanged } from "./run.js";
 
 const only = process.argv[2];
 const DIST = path.join(ROOT, "dist");
@@ -66,7 +66,9 @@ if (only !== "cli") {
         "dist/.web-built",
         [...COMMON, ...APP.map((name) => `app/${name}`)],
         async () => {
-            run("expo export --platform web --output-dir ../dist/web", { cwd: "app" });
+            run(`expo export --platform web --output-dir ../dist/web ${METRO_WORKERS}`, {
+                cwd: "app",
+            });
             await compress(path.join(DIST, "web"));
         },
     );
