@@ -13,7 +13,8 @@ test("on a desktop an officer works by keyboard and mouse, and Back and reload k
     expect(x + width / 2).toBeCloseTo(640, -1);
 
     await card.press("Enter");
-    await expect(page.getByRole("heading", { level: 1 })).toBeFocused();
+    await expect(page.getByRole("heading", { level: 1, name: "Priya Raman" })).toBeFocused();
+    await expect(page.getByTestId("loan-hero")).toBeVisible();
     await page.mouse.move(100, 400);
     await page.mouse.wheel(0, 5000);
     await expect(button(page, "Deny loan")).toBeInViewport();
