@@ -14,7 +14,8 @@ import {
     storedText,
     test,
 } from "./support/fixtures";
-import { Borrowing, fillWizard, submitWizard } from "./support/wizard";
+import { Borrowing } from "./support/borrowing";
+import { fillWizard, submitWizard } from "./support/wizard";
 
 function sampleFor({ user }: Person, kind?: SampleKind) {
     return sampleApplication(kind, { name: user.name, email: user.email, shareWithAgent: true });
