@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { inWizard } from "@/data/preferences";
-import { useSession } from "@/data/session";
-import { forgetOpenedLink } from "@/device/links";
+import { inWizard } from "@/data/storage/preferences";
+import { useSession } from "@/data/session/session";
+import { forgetOpenedLink } from "@/device/sharing/links";
 import { TABS_OF } from "@/navigation/tabs";
 import App from "./App";
 import { fakeServer, signInAs, stopApp, testUser } from "./test/fakeServer";

@@ -4,14 +4,15 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { ConfirmHost } from "@/components/confirm";
 import { CrashGuard } from "@/components/CrashGuard";
 import { ToastHost } from "@/components/toast";
-import { startData } from "@/data/account";
-import { queryClient } from "@/data/cache";
-import { loadThemeChoice, useThemeChoice } from "@/data/preferences";
-import { DeviceRoot } from "@/device/DeviceRoot";
-import { loanArea } from "@/navigation/areas/loan";
-import { preload } from "@/navigation/LazyScreen";
-import { Root } from "@/navigation/Root";
-import { LockGate } from "@/screens/lock/LockGate";
+import { startData } from "@/data/session/signIn";
+import { queryClient } from "@/data/api/cache";
+import { loadThemeChoice, useThemeChoice } from "@/data/storage/preferences";
+import { DeviceRoot } from "@/device/system/DeviceRoot";
+import { loanArea } from "@/navigation/routes/loan";
+import { preload } from "@/navigation/navigators/LazyScreen";
+import { Root } from "@/navigation/navigators/Root";
+import "@/features/backgroundWork";
+import { LockGate } from "@/features/lock/components/LockGate";
 import { AppTheme } from "@/theme/AppTheme";
 
 export default function App(): ReactElement | null {

@@ -40,7 +40,7 @@ export async function startDemo() {
         child.on("close", () => reject(new Error(`The demo ended: ${printed}`)));
     });
 
-    const { http } = require("@/data/client");
+    const { http } = require("@/data/api/client");
     http.defaults.adapter = async (config: any) => {
         const headers = config.headers.toJSON();
         const isForm = config.data instanceof FormData;

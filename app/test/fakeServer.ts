@@ -54,7 +54,7 @@ function match(routes: string[], asked: string) {
 /** Answers the app's requests with `handlers`, keyed like the route table. Others get 404. */
 export function fakeServer(handlers: Record<string, (call: Call) => unknown> = {}) {
     const calls: Call[] = [];
-    require("@/data/client").http.defaults.adapter = async (config: any) => {
+    require("@/data/api/client").http.defaults.adapter = async (config: any) => {
         if (!phone.connected) throw new Error("Network Error");
         const all: typeof handlers = { ...QUIET, ...handlers };
         const call: Call = {
@@ -82,7 +82,8 @@ export function fakeServer(handlers: Record<string, (call: Call) => unknown> = {
 
 /** Starts the data layer and signs in. The token is `token-` and the user's id. */
 export async function signInAs(user = testUser()) {
-    const { signIn, startData } = require("@/data/account");
+    require("@/features/backgroundWork");
+    const { signIn, startData } = require("@/data/session/signIn");
     await startData();
     await signIn({ token: `token-${user.id}`, user });
     return user;
@@ -90,7 +91,7 @@ export async function signInAs(user = testUser()) {
 
 /** Ends all that the app had under way and keeps the phone's storage. Call it after each test. */
 export function stopApp() {
-    require("@/data/session").endVisit();
+    require("@/data/session/session").closeScope();
 }
 
 /** Afterwards `require` gives fresh modules, which need `fakeServer` and `startData` again. */

@@ -25,4 +25,4 @@ jest.mock("axios", () => {
 
 beforeEach(resetPhone);
 // A sign-in that a failed test left would poll for ever, and Jest would never exit.
-afterAll(() => require("@/data/session").endVisit());
+afterAll(() => require("@/data/session/session").closeScope());

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
 import type { ReactElement } from "react";
-import { queryClient } from "@/data/cache";
+import { queryClient } from "@/data/api/cache";
 import { AppTheme } from "@/theme/AppTheme";
 
 configure({ asyncUtilTimeout: 60_000 });

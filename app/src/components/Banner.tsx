@@ -5,7 +5,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAnnouncement } from "@/device/announce";
+import { useAnnouncement } from "@/device/accessibility/announce";
 import { layout } from "@/styles/layout";
 import { RADIUS, SPACE, type Tone } from "@/theme/tokens";
 import { Button, type ButtonProps } from "./Button";

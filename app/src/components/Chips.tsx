@@ -3,7 +3,7 @@ import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { COLUMN_WIDTH, RADIUS, SPACE, TOUCH_TARGET, WHITE } from "@/theme/tokens";
-import { pressOnSpace } from "@/device/pressOnSpace";
+import { pressOnSpace } from "@/device/accessibility/pressOnSpace";
 import type { Icon } from "./Glyph";
 import { Txt } from "./Txt";
 

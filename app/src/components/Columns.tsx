@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { useTextScale } from "@/device/textSize";
+import { useTextScale } from "@/device/accessibility/textSize";
 import { Row } from "./Stack";
 
 interface ColumnsProps {

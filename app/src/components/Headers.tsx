@@ -2,7 +2,7 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import Bell from "lucide-react-native/icons/bell";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { TAKES_FOCUS } from "@/device/screenFocus";
+import { TAKES_FOCUS } from "@/device/accessibility/screenFocus";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
 import { IconButton } from "./IconButton";

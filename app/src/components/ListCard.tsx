@@ -1,7 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useTextScale } from "@/device/textSize";
+import { useTextScale } from "@/device/accessibility/textSize";
 import { SPACE, type Tone } from "@/theme/tokens";
 import { Card, type CardProps } from "./Card";
 import { Glyph, type Icon, IconSquare } from "./Glyph";

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { useTextScale } from "@/device/textSize";
+import { useTextScale } from "@/device/accessibility/textSize";
 import { themedStyles } from "@/styles/themedStyles";
 import { RADIUS, SPACE, type Tone } from "@/theme/tokens";
 import { Card } from "./Card";

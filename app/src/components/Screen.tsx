@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { KeyboardDock, KeyboardFit, KeyboardScroll } from "@/device/keyboard";
+import { KeyboardDock, KeyboardFit, KeyboardScroll } from "@/device/controls/keyboard";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { OnTint } from "@/theme/ThemeScope";

@@ -2,7 +2,7 @@ import Check from "lucide-react-native/icons/check";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { type ReactElement, useState } from "react";
 import { Pressable, View } from "react-native";
-import { pressOnSpace } from "@/device/pressOnSpace";
+import { pressOnSpace } from "@/device/accessibility/pressOnSpace";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { RADIUS, SPACE } from "@/theme/tokens";

@@ -1,7 +1,7 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { SheetFrame } from "@/device/SheetFrame";
+import { SheetFrame } from "@/device/controls/SheetFrame";
 import { layout } from "@/styles/layout";
 import { COLUMN_WIDTH, SPACE } from "@/theme/tokens";
 import { confirmDiscard } from "./confirm";

@@ -9,7 +9,7 @@ import {
     View,
     type ViewStyle,
 } from "react-native";
-import { pressOnSpace } from "@/device/pressOnSpace";
+import { pressOnSpace } from "@/device/accessibility/pressOnSpace";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";

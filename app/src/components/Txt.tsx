@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
-import { useScaledText } from "@/device/textSize";
+import { useScaledText } from "@/device/accessibility/textSize";
 import { themedStyles } from "@/styles/themedStyles";
 import type { Tone } from "@/theme/tokens";
 

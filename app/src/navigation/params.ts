@@ -1,13 +1,86 @@
-import type { PropsFor } from "./area";
-import type { AccountScreens } from "./areas/account";
-import type { ApplicationScreens } from "./areas/application";
-import type { DocumentsScreens } from "./areas/documents";
-import type { LettersScreens } from "./areas/letters";
-import type { ListingsScreens } from "./areas/listings";
-import type { LoanScreens } from "./areas/loan";
-import type { MessagesScreens } from "./areas/messages";
-import type { ScanScreens } from "./areas/scan";
-import type { ToolsScreens } from "./areas/tools";
+import type { PipelineView } from "@mortgage/core/loan/needs";
+
+type Reopens = { scenarioId?: string };
+
+export type AccountScreens = {
+    More: undefined;
+    Notifications: undefined;
+    Profile: undefined;
+    Password: undefined;
+    Lender: undefined;
+    Legal: undefined;
+    DeleteAccount: undefined;
+};
+
+export type ApplicationScreens = {
+    Application: { loanId?: string; step?: number } | undefined;
+    Receipt: { loanId: string };
+    ApplicationCopy: { loanId: string };
+    Amend: { loanId: string; step: number };
+};
+
+export type DocumentsScreens = {
+    Conditions: { loanId: string };
+    ConditionEditor: { loanId: string; conditionId?: string };
+    Upload: { loanId: string; conditionId?: string };
+    Review: { loanId: string; documentId?: string };
+    Documents: { loanId: string };
+};
+
+export type LettersScreens = {
+    Clients: undefined;
+    Partners: undefined;
+    Letters: { loanId: string; request?: boolean };
+    Letter: { loanId: string; letterId: string };
+    LetterLimits: { loanId: string };
+    Partner: undefined;
+    Sharing: undefined;
+    Invite: { code: string };
+};
+
+export type ListingsScreens = {
+    /** With `searchId`, it takes that saved search's criteria. */
+    Listings: { searchId?: string } | undefined;
+    SavedSearches: undefined;
+};
+
+export type LoanScreens = {
+    Loan: undefined;
+    Pipeline: { view?: PipelineView } | undefined;
+    LoanHome: { loanId: string };
+    LoanDetail: { loanId: string };
+    Milestones: { loanId: string };
+    LoanHistory: { loanId: string };
+    DenyLoan: { loanId: string };
+    DenialNotice: { loanId: string };
+    PastLoans: undefined;
+};
+
+export type MessagesScreens = {
+    Messages: undefined;
+    News: undefined;
+    Thread: { loanId: string };
+    Attachment: { loanId: string; messageId: string };
+    NewsList: undefined;
+    NewsPost: { postId: string };
+    NewsEditor: { postId?: string } | undefined;
+    Unsent: undefined;
+};
+
+export type ScanScreens = {
+    Scan: { loanId: string; conditionId?: string };
+};
+
+export type ToolsScreens = {
+    Tools: undefined;
+    Payment: Reopens | undefined;
+    Refinance: Reopens | undefined;
+    Affordability: (Reopens & { clientName?: string; price?: number }) | undefined;
+    Compare: (Reopens & { price?: number }) | undefined;
+    /** `loan` is a comparison of one, as JSON. */
+    Schedule: { loan: string };
+    RateSheet: undefined;
+};
 
 export type Screens = AccountScreens &
     ApplicationScreens &
@@ -30,3 +103,5 @@ export type Destination = {
         ? [name: Name, params?: Screens[Name]]
         : [name: Name, params: Screens[Name]];
 }[ScreenName];
+
+export type PropsFor<Params> = [Params] extends [undefined] ? object : NonNullable<Params>;

@@ -1,7 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { useColorScheme } from "react-native";
-import { applySystemLook } from "@/device/systemLook";
+import { applySystemLook } from "@/device/system/systemLook";
 import { ThemeScope } from "./ThemeScope";
 import { DARK, LIGHT } from "./tokens";
 

@@ -3,7 +3,7 @@ import Calendar from "lucide-react-native/icons/calendar";
 import { type ReactElement, useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { Platform } from "react-native";
-import { DayPicker, HAS_DAY_PICKER } from "@/device/DayPicker";
+import { DayPicker, HAS_DAY_PICKER } from "@/device/controls/DayPicker";
 import { IconButton } from "../IconButton";
 import { DATE } from "./notations";
 import { type InputFieldProps, TypedField } from "./TypedField";

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAnnouncement } from "@/device/announce";
+import { useAnnouncement } from "@/device/accessibility/announce";
 import { Row } from "../Stack";
 import { Txt } from "../Txt";
 

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { Platform, type TextInput, type TextInputProps, View } from "react-native";
-import { SheetAwareInput } from "@/device/SheetFrame";
-import { useScaledText, useTextScale } from "@/device/textSize";
+import { SheetAwareInput } from "@/device/controls/SheetFrame";
+import { useScaledText, useTextScale } from "@/device/accessibility/textSize";
 import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS } from "@/theme/tokens";

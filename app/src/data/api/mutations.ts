@@ -1,0 +1,72 @@
+import type { RouteKey } from "@mortgage/core/api/routes";
+import { randomUUID } from "expo-crypto";
+import { useRef, useState } from "react";
+import { type KeyParts, refreshAfter } from "./cache";
+import { type Input, type LooseInput, type Reply, send } from "./client";
+import { type ApiError, toApiError } from "./errors";
+import { useOnline } from "./connection";
+
+export interface Action<Given, Result> {
+    /** Never rejects. It gives `undefined` after a failure, and for a tap while one is under way. */
+    run: (input: Given) => Promise<Result | undefined>;
+    pending: boolean;
+    error: ApiError | null;
+    online: boolean;
+    reset: () => void;
+}
+
+export interface ActionEffects<Given, Result> {
+    onSuccess?: (result: Result, input: Given) => unknown;
+    onError?: (error: ApiError, input: Given) => void;
+}
+
+/**
+ * Something that needs a connection and is never queued. Running it again with the same input
+ * after a lost reply reuses its idempotency key, so the server does it once.
+ */
+export function useAction<Given = void, Result = void>(
+    perform: (input: Given, idempotencyKey: string) => Promise<Result>,
+    effects: ActionEffects<Given, Result> = {},
+): Action<Given, Result> {
+    const [state, setState] = useState({ pending: false, error: null as ApiError | null });
+    const running = useRef(false);
+    const unanswered = useRef<{ input: string; key: string } | null>(null);
+    const online = useOnline();
+
+    async function run(input: Given): Promise<Result | undefined> {
+        if (running.current) return undefined;
+        const text = JSON.stringify([input]);
+        const key = unanswered.current?.input === text ? unanswered.current.key : randomUUID();
+        running.current = true;
+        unanswered.current = null;
+        setState({ pending: true, error: null });
+        try {
+            const result = await perform(input, key);
+            await effects.onSuccess?.(result, input);
+            setState({ pending: false, error: null });
+            return result;
+        } catch (caught) {
+            const error = toApiError(caught);
+            if (error.temporary) unanswered.current = { input: text, key };
+            setState({ pending: false, error });
+            if (error.code !== "cancelled") effects.onError?.(error, input);
+            return undefined;
+        } finally {
+            running.current = false;
+        }
+    }
+
+    return { ...state, run, online, reset: () => setState((old) => ({ ...old, error: null })) };
+}
+
+/** `useAction` for one route. Afterwards it reloads the queries that the route may have changed. */
+export function useApiMutation<Key extends RouteKey>(
+    route: Key,
+    options: ActionEffects<Input<Key>, Reply<Key>> & { loanId?: string } = {},
+): Action<Input<Key>, Reply<Key>> {
+    return useAction(async (input, idempotencyKey) => {
+        const reply = await send(route, { ...(input as LooseInput), idempotencyKey });
+        void refreshAfter(route, { ...(input as KeyParts), loanId: options.loanId });
+        return reply as Reply<Key>;
+    }, options);
+}

@@ -1,0 +1,121 @@
+import type { Session, User } from "@mortgage/core/api/accounts";
+import { AppState } from "react-native";
+import { keepAppOffline, watchNetwork } from "@/device/system/network";
+import { claimStorage } from "@/device/keys/storageLock";
+import { readSecret, removeSecret, writeSecret } from "@/device/keys/vault";
+import { queryClient } from "../api/cache";
+import "../api/cacheOnDisk";
+import { notificationChannel } from "../changes/channel";
+import { request } from "../api/client";
+import { onResume, useConnection } from "../api/connection";
+import "../outbox/outbox";
+import { revokeLater, sendRevocations } from "./revocations";
+import { openScope, currentScope, closeScope, useSession, wipeParts } from "./session";
+import { decodeStored, encodeStored, SAVE_FAILED, wipeStored } from "../storage/storage";
+
+const SIGN_OUT_PATIENCE_MS = 3000;
+
+let watching = false;
+let leaving: Promise<unknown> = Promise.resolve();
+
+function keepSession(session: Session): Promise<void> {
+    return writeSecret("session", encodeStored("session", session));
+}
+
+function leave(expiredEmail: string | null): void {
+    closeScope();
+    useSession.setState({ status: "signedOut", user: null, expiredEmail });
+}
+
+async function enter({ token, user }: Session): Promise<void> {
+    const expire = (): void => {
+        leave(user.email);
+        // If this fails, the dead token meets another 401 at the next start.
+        leaving = removeSecret("session").catch(() => {});
+    };
+    try {
+        const scope = await openScope({ userId: user.id, token, expire });
+        if (scope.ended.aborted) return;
+    } catch (error) {
+        closeScope();
+        throw error;
+    }
+    await notificationChannel.register();
+    useSession.setState({ status: "signedIn", user, expiredEmail: null });
+}
+
+function watchDevice(): void {
+    watching = true;
+    watchNetwork((connected) => useConnection.setState({ connected }));
+    AppState.addEventListener("change", (state) => {
+        useConnection.setState({ foreground: state !== "background" });
+    });
+    onResume(() => void queryClient.invalidateQueries({}, { cancelRefetch: false }));
+    onResume(sendRevocations);
+    keepAppOffline();
+}
+
+function stepAside(): void {
+    closeScope();
+    useSession.setState({ status: "elsewhere", user: null, expiredEmail: null });
+}
+
+/** Opens what the phone holds, with no wait for the network. Call it again after `unreadable`. */
+export async function startData({ takeOver = false } = {}): Promise<void> {
+    // Android can rebuild the app's views and keep its memory. Opening again would drop the lock.
+    if (currentScope()) return;
+    if (!watching) watchDevice();
+    await claimStorage({ takeOver, onElsewhere: stepAside });
+    void sendRevocations();
+    try {
+        const kept = await readSecret("session");
+        if (!kept) return leave(null);
+        await enter(decodeStored<Session>("session", kept));
+    } catch {
+        return useSession.setState({ status: "unreadable" });
+    }
+    request("GET /me").then(setUser, () => {});
+}
+
+/** Takes the reply of `POST /auth/verify` or `POST /setup`. */
+export async function signIn(session: Session): Promise<void> {
+    await leaving;
+    await keepSession(session).catch(() => Promise.reject(new Error(SAVE_FAILED)));
+    await enter(session);
+    void sendRevocations();
+}
+
+/** Takes a newer copy of the signed-in user. */
+export function setUser(user: User): void {
+    const scope = currentScope();
+    if (scope?.userId !== user.id) return;
+    if (JSON.stringify(user) === JSON.stringify(useSession.getState().user)) return;
+    useSession.setState({ user });
+    // The next start fetches the profile again, so a failure here loses nothing.
+    keepSession({ token: scope.token, user }).catch(() => {});
+}
+
+/**
+ * Ends the sign-in and wipes all that the phone holds for this user, unsent work included: ask
+ * first if `useUnsentCount()` is above zero. It works offline, except with `everywhere`.
+ */
+export async function signOut({ everywhere = false } = {}): Promise<void> {
+    const scope = currentScope();
+    if (scope) {
+        await request("POST /auth/sign-out", {
+            body: { everywhere },
+            patienceMs: everywhere ? undefined : SIGN_OUT_PATIENCE_MS,
+        }).catch((error) => {
+            if (scope.ended.aborted) return undefined;
+            if (everywhere) throw error;
+            return revokeLater(scope.token);
+        });
+    }
+    leave(null);
+    const wiping = Promise.all([
+        removeSecret("session"),
+        scope && wipeParts(scope.userId).finally(() => wipeStored(scope.userId)),
+    ]);
+    leaving = wiping.catch(() => {});
+    await wiping;
+}

@@ -1,0 +1,6 @@
+import { forgetPlainCopies } from "@/device/files/plainCopies";
+import { onLoanLost } from "../api/cache";
+import { addUserPart } from "../session/session";
+
+addUserPart({ open: forgetPlainCopies, wipe: forgetPlainCopies });
+onLoanLost(forgetPlainCopies);

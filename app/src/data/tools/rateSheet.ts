@@ -1,7 +1,0 @@
-import { EXAMPLE_RATE_SHEET, type RateSheet } from "@mortgage/core/finance/rateSheet";
-import { useApiQuery } from "../queries";
-
-/** The lender's rate sheet as last seen, or the examples until one has arrived. */
-export function useRateSheet(): RateSheet {
-    return useApiQuery("GET /rate-sheet").data ?? EXAMPLE_RATE_SHEET;
-}

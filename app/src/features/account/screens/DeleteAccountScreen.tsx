@@ -1,0 +1,95 @@
+import type { DeletionOutlook } from "@mortgage/core/api/deletion";
+import type { Role } from "@mortgage/core/loan/kinds";
+import Archive from "lucide-react-native/icons/archive";
+import ShieldAlert from "lucide-react-native/icons/shield-alert";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactElement } from "react";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { confirm } from "@/components/confirm";
+import { ListCard } from "@/components/ListCard";
+import { EmptyState } from "@/components/States";
+import { toast } from "@/components/toast";
+import { Txt } from "@/components/Txt";
+import { signOut } from "@/data/session/signIn";
+import { request } from "@/data/api/client";
+import { useAction } from "@/data/api/mutations";
+import { useApiQuery } from "@/data/api/queries";
+import { useUser } from "@/data/session/session";
+import { navigate } from "@/navigation/navigate";
+import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+
+const TITLE = "Delete account";
+
+const BLOCKED_TITLES: Partial<Record<Role, string>> = {
+    borrower: "Your loan is still open",
+    officer: "This account is the lender's",
+};
+
+function DeleteForm({ removed, kept }: DeletionOutlook): ReactElement {
+    const remove = useAction(async () => {
+        await request("DELETE /me");
+        await signOut();
+        toast("Your account has been deleted");
+    });
+
+    async function ask(): Promise<void> {
+        const agreed = await confirm({
+            title: "Delete your account?",
+            message: "This cannot be undone.",
+            action: "Delete for good",
+            danger: true,
+        });
+        if (agreed) await remove.run();
+    }
+
+    return (
+        <StackScreen
+            title={TITLE}
+            footer={
+                <>
+                    {remove.error && <Banner tone="bad" message={remove.error.message} />}
+                    <Button
+                        danger
+                        label="Delete my account"
+                        busy={remove.pending}
+                        disabled={!remove.online}
+                        onPress={ask}
+                    />
+                </>
+            }
+        >
+            <ListCard icon={Trash} tone="bad" title="What is deleted">
+                <Txt tone="secondary">{removed}</Txt>
+            </ListCard>
+            <ListCard icon={Archive} title="What the lender must keep">
+                <Txt tone="secondary">{kept}</Txt>
+            </ListCard>
+        </StackScreen>
+    );
+}
+
+export default function DeleteAccountScreen(): ReactElement {
+    const { role } = useUser();
+    const query = useApiQuery("GET /me/deletion", { persist: false });
+    const toLoan = { label: "Go to your loan", onPress: () => navigate("Loan") };
+    return (
+        <QueryScreen title={TITLE} query={query}>
+            {(outlook) =>
+                outlook.obstacle ? (
+                    <StackScreen title={TITLE}>
+                        <EmptyState
+                            icon={ShieldAlert}
+                            tone="warn"
+                            title={BLOCKED_TITLES[role] ?? TITLE}
+                            message={outlook.obstacle}
+                            action={role === "borrower" ? toLoan : undefined}
+                        />
+                    </StackScreen>
+                ) : (
+                    <DeleteForm {...outlook} />
+                )
+            }
+        </QueryScreen>
+    );
+}

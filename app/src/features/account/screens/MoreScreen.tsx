@@ -1,0 +1,182 @@
+import type { Role } from "@mortgage/core/loan/kinds";
+import Archive from "lucide-react-native/icons/archive";
+import BellRing from "lucide-react-native/icons/bell-ring";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import Handshake from "lucide-react-native/icons/handshake";
+import KeyRound from "lucide-react-native/icons/key-round";
+import Landmark from "lucide-react-native/icons/landmark";
+import LogOut from "lucide-react-native/icons/log-out";
+import Mail from "lucide-react-native/icons/mail";
+import Newspaper from "lucide-react-native/icons/newspaper";
+import Percent from "lucide-react-native/icons/percent";
+import Scale from "lucide-react-native/icons/scale";
+import Share2 from "lucide-react-native/icons/share-2";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactElement } from "react";
+import { Avatar } from "@/components/Avatar";
+import { Badge } from "@/components/Badge";
+import type { Icon } from "@/components/Glyph";
+import { ListCard } from "@/components/ListCard";
+import { MenuGroup, MenuRow } from "@/components/MenuGroup";
+import { Section } from "@/components/Section";
+import { toast, toastError } from "@/components/toast";
+import { useUnsentCount } from "@/data/outbox/jobs";
+import { shareApp } from "@/features/partners/shareApp";
+import { useUser } from "@/data/session/session";
+import { CAN_LOCK } from "@/device/lock/biometrics";
+import { navigate } from "@/navigation/navigate";
+import type { Destination } from "@/navigation/params";
+import { TabScreen } from "@/features/shell/TabScreen";
+import { AccountSwitch, LockSwitch } from "../components/switches";
+import { ThemeTiles } from "../components/ThemeTiles";
+import { useSignOut } from "../hooks/useSignOut";
+
+interface Link {
+    label: string;
+    detail: string;
+    icon: Icon;
+    to: Destination;
+}
+
+const NEWS: Link = {
+    label: "News",
+    detail: "From your loan officer",
+    icon: Newspaper,
+    to: ["NewsList"],
+};
+
+const ROLE_SECTIONS: Record<Role, { eyebrow: string; title: string; links: Link[] }> = {
+    borrower: {
+        eyebrow: "Borrower",
+        title: "Your loans",
+        links: [
+            {
+                label: "Your agent",
+                detail: "Who can follow your loan",
+                icon: Handshake,
+                to: ["Sharing"],
+            },
+            {
+                label: "Past loans",
+                detail: "Closed, withdrawn or denied",
+                icon: Archive,
+                to: ["PastLoans"],
+            },
+            NEWS,
+        ],
+    },
+    agent: {
+        eyebrow: "Real-estate agent",
+        title: "Your lender",
+        links: [
+            {
+                label: "Loan officer partner",
+                detail: "Who your clients go to",
+                icon: Handshake,
+                to: ["Partner"],
+            },
+            NEWS,
+        ],
+    },
+    officer: {
+        eyebrow: "Loan officer",
+        title: "The lender",
+        links: [
+            {
+                label: "Rate sheet",
+                detail: "The rates in the calculators",
+                icon: Percent,
+                to: ["RateSheet"],
+            },
+            {
+                label: "Lender details",
+                detail: "Printed on letters and notices",
+                icon: Landmark,
+                to: ["Lender"],
+            },
+        ],
+    },
+};
+
+function share(): Promise<void> {
+    return shareApp().then((how) => {
+        if (how === "copied") toast("Link copied");
+    }, toastError);
+}
+
+export default function MoreScreen(): ReactElement {
+    const user = useUser();
+    const unsent = useUnsentCount();
+    const signOut = useSignOut();
+    const { eyebrow, title, links } = ROLE_SECTIONS[user.role];
+
+    return (
+        <TabScreen eyebrow={eyebrow} title="More">
+            <ListCard
+                leading={<Avatar name={user.name} size={52} />}
+                title={user.name}
+                detail={user.email}
+                aria-label={`Profile, ${user.name}`}
+                onPress={() => navigate("Profile")}
+            />
+            {unsent > 0 && (
+                <ListCard
+                    icon={CloudUpload}
+                    tone="warn"
+                    title="Unsent work"
+                    trailing={<Badge tone="warn" label={`${unsent} waiting`} />}
+                    onPress={() => navigate("Unsent")}
+                />
+            )}
+            <Section quiet title={title}>
+                <MenuGroup>
+                    {links.map(({ to, ...row }) => (
+                        <MenuRow key={row.label} {...row} onPress={() => navigate(...to)} />
+                    ))}
+                </MenuGroup>
+            </Section>
+            <Section quiet title="Notifications">
+                <MenuGroup>
+                    <AccountSwitch
+                        setting="pushEnabled"
+                        icon={BellRing}
+                        label="Alerts"
+                        detail="Show changes as they happen, while the app is open"
+                    />
+                    <AccountSwitch
+                        setting="emailEnabled"
+                        icon={Mail}
+                        label="E-mail"
+                        detail="Send me what I have not read"
+                    />
+                </MenuGroup>
+            </Section>
+            <Section quiet title="Appearance">
+                <ThemeTiles />
+            </Section>
+            <Section quiet title="Security">
+                <MenuGroup>
+                    {CAN_LOCK && <LockSwitch />}
+                    <MenuRow
+                        icon={KeyRound}
+                        label={user.hasPassword ? "Change password" : "Set a password"}
+                        onPress={() => navigate("Password")}
+                    />
+                    <MenuRow icon={LogOut} label="Sign out" onPress={signOut} />
+                </MenuGroup>
+            </Section>
+            <Section quiet title="About">
+                <MenuGroup>
+                    <MenuRow icon={Share2} label="Share the app" onPress={share} />
+                    <MenuRow icon={Scale} label="Legal" onPress={() => navigate("Legal")} />
+                    <MenuRow
+                        icon={Trash}
+                        tone="bad"
+                        label="Delete account"
+                        onPress={() => navigate("DeleteAccount")}
+                    />
+                </MenuGroup>
+            </Section>
+        </TabScreen>
+    );
+}

@@ -1,0 +1,52 @@
+import type { SavedStep } from "@mortgage/core/api/application";
+import { findChanges } from "@mortgage/core/loan/application/changes";
+import { STEP_KEYS, STEP_NAMES } from "@mortgage/core/loan/application/steps";
+import type { ReactElement } from "react";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { toastError } from "@/components/toast";
+import { Txt } from "@/components/Txt";
+import { chooseVersion } from "../storage/sync";
+import { useAction } from "@/data/api/mutations";
+import { StackScreen } from "@/features/shell/StackScreen";
+import { ChangeList } from "./ChangeList";
+import { PageTitle } from "../form/PageTitle";
+import { currentAnswers } from "../draftAnswers";
+
+export function ConflictChooser({ theirs }: { theirs: SavedStep }): ReactElement {
+    const { step, payload } = theirs;
+    const mine = currentAnswers();
+    // The other copy's SSNs are masked, so equal masks are no difference.
+    const changes = findChanges(step, mine, { ...mine, [STEP_KEYS[step]]: payload }).filter(
+        ({ before, after }) => before !== after,
+    );
+    const choose = useAction((keep: "mine" | "theirs") => chooseVersion(step, keep), {
+        onError: toastError,
+    });
+    return (
+        <StackScreen
+            title={STEP_NAMES[step]}
+            footer={
+                <>
+                    <Button label="Keep this device's answers" onPress={() => choose.run("mine")} />
+                    <Button
+                        kind="outline"
+                        label="Use the other device's"
+                        onPress={() => choose.run("theirs")}
+                    />
+                </>
+            }
+        >
+            <PageTitle
+                title="Which answers are right?"
+                intro="This step was also changed on another device. Both versions are kept until you choose, and the other steps are not affected."
+            />
+            <Card>
+                <ChangeList changes={changes} names={["This device", "Other device"]} />
+                {changes.length === 0 && (
+                    <Txt>The two differ only in what is hidden here, such as an SSN.</Txt>
+                )}
+            </Card>
+        </StackScreen>
+    );
+}

@@ -1,0 +1,108 @@
+import { describeApplication } from "@mortgage/core/loan/application/describe";
+import type { Gap } from "@mortgage/core/loan/application/gaps";
+import { type Step, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
+import { type ReactElement, type ReactNode, useMemo } from "react";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { Txt } from "@/components/Txt";
+import { answersOf, drafts } from "../storage/drafts";
+import { forgetDraft, submitDraft } from "../storage/sync";
+import { useAction } from "@/data/api/mutations";
+import { useBrowserBack } from "@/device/system/browserBack";
+import { replaceScreen } from "@/navigation/navigate";
+import { StackScreen } from "@/features/shell/StackScreen";
+import { ApplicationSections } from "./ApplicationSections";
+import { goTo, isDone, placeToResume } from "../draftAnswers";
+import { PageTitle } from "../form/PageTitle";
+import { LiveSummary, useGaps } from "./LiveSummary";
+import { pageAsking } from "../questions/pages";
+import type { PagesFor } from "../hooks/usePages";
+import { WizardProgress } from "./WizardProgress";
+
+export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
+    const draft = drafts.useStore(({ value }) => value);
+    const answers = useMemo(() => answersOf(draft), [draft]);
+    const gaps = useGaps(answers);
+    const unfinished = STEPS.filter((step) => !isDone(step, draft));
+    const submit = useAction(submitDraft, {
+        onSuccess({ id }) {
+            replaceScreen("Receipt", { loanId: id });
+            return forgetDraft();
+        },
+    });
+
+    const edit = (step: Step): void => goTo(placeToResume(step, pagesFor));
+    function fix({ step, path }: Gap): void {
+        const page = pageAsking(pagesFor(step, answers), path);
+        goTo(page ? { step, page: page.id } : placeToResume(step, pagesFor));
+    }
+    function noticeFor(step: Step): ReactNode {
+        if (!unfinished.includes(step)) return null;
+        return (
+            <Banner
+                tone={draft.steps[step] ? "warn" : "neutral"}
+                title={draft.steps[step] ? "Not finished" : "Not started"}
+            />
+        );
+    }
+
+    const [next] = unfinished;
+    useBrowserBack(() =>
+        next ? edit(next) : goTo({ step: 6, page: pagesFor(6, answers).at(-1)!.id }),
+    );
+    const footer = next ? (
+        <Button
+            label={`Continue with ${STEP_NAMES[next].toLowerCase()}`}
+            onPress={() => edit(next)}
+        />
+    ) : (
+        <>
+            {submit.error && submit.online && <Banner tone="bad" message={submit.error.message} />}
+            {!submit.online && (
+                <Txt center variant="detail" tone="secondary">
+                    Your answers are safe. Connect to submit them.
+                </Txt>
+            )}
+            <Button
+                label="Submit application"
+                disabled={!submit.online}
+                busy={submit.pending}
+                onPress={() => submit.run()}
+            />
+        </>
+    );
+
+    return (
+        <StackScreen
+            title="Review"
+            pinned={<WizardProgress step={1} within={STEPS.length - unfinished.length} />}
+            footer={footer}
+        >
+            <PageTitle
+                title={next ? "Your application so far" : "Ready to submit"}
+                intro={
+                    next
+                        ? `${STEPS.length - unfinished.length} of ${STEPS.length} steps are done.`
+                        : "Check it over. After you submit, only your loan officer can change it."
+                }
+            />
+            <LiveSummary answers={answers} title="Summary" />
+            {gaps.map((gap) => (
+                <Banner
+                    key={gap.message}
+                    tone="warn"
+                    message={gap.message}
+                    action={{
+                        label: `Open ${STEP_NAMES[gap.step].toLowerCase()}`,
+                        onPress: () => fix(gap),
+                    }}
+                />
+            ))}
+            <ApplicationSections
+                sections={describeApplication(answers)}
+                action={{ label: "Edit", onPress: edit }}
+                noticeFor={noticeFor}
+            />
+        </StackScreen>
+    );
+}

@@ -1,0 +1,124 @@
+import { type ApplicationDraft, STEPS } from "@mortgage/core/loan/application/steps";
+import { useIsFocused } from "@react-navigation/native";
+import History from "lucide-react-native/icons/history";
+import type { ReactElement } from "react";
+import { Banner } from "@/components/Banner";
+import { toast, toastError } from "@/components/toast";
+import { drafts, type Place, stepsOf } from "../storage/drafts";
+import { reuseLastAnswers } from "../storage/sync";
+import { useAction } from "@/data/api/mutations";
+import { useApiQuery } from "@/data/api/queries";
+import { useBackKey } from "@/device/system/backKey";
+import { useBrowserBack } from "@/device/system/browserBack";
+import {
+    currentAnswers,
+    currentDraft,
+    draftAnswers,
+    goTo,
+    isDone,
+    keepStep,
+    placeToResume,
+    REVIEW,
+} from "../draftAnswers";
+import { PageScreen } from "../form/PageScreen";
+import { LiveSummary, useGaps } from "./LiveSummary";
+import { pageAsking } from "../questions/pages";
+import type { Page } from "../questions/question";
+import type { PagesFor } from "../hooks/usePages";
+import { WizardProgress } from "./WizardProgress";
+
+const MONEY_STEPS = [1, 3, 4, 5];
+
+function ReuseOffer(): ReactElement | null {
+    const isBlank = drafts.useStore(({ value }) => stepsOf(value).every(({ step }) => step === 1));
+    const hasEarlier = useApiQuery("GET /loans").data?.items.some(({ submittedAt }) => submittedAt);
+    const reuse = useAction(reuseLastAnswers, {
+        onSuccess: () => toast("Your last answers are filled in. Check each one."),
+        onError: toastError,
+    });
+    if (!isBlank || !hasEarlier) return null;
+    return (
+        <Banner
+            icon={History}
+            title="You have applied here before"
+            message="Start from those answers, and change what is different."
+            action={{
+                label: "Use my last answers",
+                onPress: () => reuse.run(),
+                busy: reuse.pending,
+                disabled: !reuse.online,
+            }}
+        />
+    );
+}
+
+function Gaps({ answers, page }: { answers: ApplicationDraft; page: Page }): ReactElement {
+    const gaps = useGaps(answers).filter(({ path }) => pageAsking([page], path));
+    return (
+        <>
+            {gaps.map(({ message }) => (
+                <Banner key={message} tone="warn" message={message} />
+            ))}
+        </>
+    );
+}
+
+export function WizardPage({
+    place,
+    pagesFor,
+}: {
+    place: Place;
+    pagesFor: PagesFor;
+}): ReactElement {
+    const { step } = place;
+    const indexIn = (pages: Page[]): number =>
+        Math.max(
+            pages.findIndex(({ id }) => id === place.page),
+            0,
+        );
+    const pages = pagesFor(step, currentAnswers());
+    const index = indexIn(pages);
+    const isFirst = step === 1 && index === 0;
+
+    function back(): void {
+        if (index > 0) return goTo({ step, page: pages[index - 1].id });
+        const earlier = STEPS[step - 2];
+        goTo({ step: earlier, page: pagesFor(earlier, currentAnswers()).at(-1)!.id });
+    }
+
+    function forward(): void {
+        const following = pagesFor(step, currentAnswers())[index + 1];
+        if (following) return goTo({ step, page: following.id });
+        keepStep(step, currentAnswers(), true);
+        const open = STEPS.slice(step).find((later) => !isDone(later, currentDraft()));
+        goTo(open ? placeToResume(open, pagesFor) : REVIEW);
+    }
+
+    useBackKey("screen", back, useIsFocused() && !isFirst);
+    useBrowserBack(isFirst || place.card ? undefined : back);
+
+    return (
+        <PageScreen
+            step={step}
+            subtitle={`Step ${step} of ${STEPS.length}`}
+            store={draftAnswers(step)}
+            pageFor={(answers) => {
+                const all = pagesFor(step, answers);
+                return all[indexIn(all)];
+            }}
+            openCard={place.card}
+            onOpenCard={(card) => goTo({ ...place, card })}
+            onBack={isFirst ? undefined : back}
+            onContinue={forward}
+            onReview={() => goTo(REVIEW)}
+            pinned={<WizardProgress step={step} within={(index + 0.5) / pages.length} />}
+            above={isFirst && <ReuseOffer />}
+            below={(answers, page) => (
+                <>
+                    <Gaps answers={answers} page={page} />
+                    {MONEY_STEPS.includes(step) && <LiveSummary answers={answers} />}
+                </>
+            )}
+        />
+    );
+}

@@ -1,0 +1,47 @@
+import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
+import type { ReactElement } from "react";
+import { Button } from "@/components/Button";
+import { Sheet } from "@/components/Sheet";
+import type { CardsQuestion, Question } from "../questions/question";
+import { answerAt } from "./answers";
+import { QuestionList } from "./QuestionList";
+import { type AnswerStore, useQuestionForm } from "./useQuestionForm";
+
+interface CardSheetProps {
+    store: AnswerStore;
+    answers: ApplicationDraft;
+    list: CardsQuestion;
+    path: string;
+    isNew: boolean;
+    onClose: () => void;
+    onRemove: () => void;
+}
+
+/** Edits one card in place, so that a kill in mid-field loses nothing. */
+export function CardSheet({
+    store,
+    answers,
+    list,
+    path,
+    isNew,
+    onClose,
+    onRemove,
+}: CardSheetProps): ReactElement {
+    const questionsFor = (draft: ApplicationDraft): Question[] =>
+        list.questions((answerAt(draft, path) ?? {}) as never, path);
+    const { form, current } = useQuestionForm(store, store.read(), questionsFor);
+    const questions = questionsFor(answers);
+    function save(): void {
+        store.write(current());
+        onClose();
+    }
+    return (
+        <Sheet open title={`${isNew ? "Add" : "Edit"} ${list.noun}`} onClose={onClose}>
+            <QuestionList form={form} questions={questions} />
+            <Button size="large" label={`Save ${list.noun}`} onPress={form.submit(save)} />
+            {!isNew && (
+                <Button kind="text" danger label={`Remove ${list.noun}`} onPress={onRemove} />
+            )}
+        </Sheet>
+    );
+}

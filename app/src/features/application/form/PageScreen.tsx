@@ -1,0 +1,124 @@
+import {
+    type ApplicationDraft,
+    type Step,
+    STEP_NAMES,
+} from "@mortgage/core/loan/application/steps";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { createStore, type StoreApi } from "zustand";
+import { Button } from "@/components/Button";
+import { Columns } from "@/components/Columns";
+import { StackScreen } from "@/features/shell/StackScreen";
+import { shown } from "../questions/pages";
+import type { Page } from "../questions/question";
+import { withKnown } from "./answers";
+import { CardList, cardsIn } from "./CardList";
+import { PageTitle } from "./PageTitle";
+import { QuestionList } from "./QuestionList";
+import { type AnswerStore, useQuestionForm } from "./useQuestionForm";
+
+interface PageScreenProps {
+    step: Step;
+    subtitle: string;
+    store: AnswerStore;
+    pageFor: (answers: ApplicationDraft) => Page;
+    openCard: string | undefined;
+    onOpenCard: (path: string | undefined) => void;
+    onBack: (() => void) | undefined;
+    onContinue: () => void;
+    onReview: () => void;
+    pinned?: ReactNode;
+    above?: ReactNode;
+    below?: (answers: ApplicationDraft, page: Page) => ReactNode;
+}
+
+const AFTER_PAINT_MS = 80;
+
+interface FollowingProps {
+    latest: StoreApi<ApplicationDraft>;
+    children: (answers: ApplicationDraft) => ReactNode;
+}
+
+/** A keystroke draws only its field at once, and this a moment later. */
+function Following({ latest, children }: FollowingProps): ReactNode {
+    const [answers, setAnswers] = useState(latest.getState);
+    useEffect(() => {
+        let timer: ReturnType<typeof setTimeout>;
+        const stop = latest.subscribe((changed) => {
+            clearTimeout(timer);
+            timer = setTimeout(setAnswers, AFTER_PAINT_MS, changed);
+        });
+        return () => {
+            stop();
+            clearTimeout(timer);
+        };
+    }, [latest]);
+    return children(answers);
+}
+
+/** One page of questions, for the wizard and for an amendment. Give each page its own key. */
+export function PageScreen(props: PageScreenProps): ReactElement {
+    const { pageFor, openCard, onOpenCard, onBack, below } = props;
+    const [answers, setAnswers] = useState(() =>
+        withKnown(props.store.read(), pageFor(props.store.read())),
+    );
+    const [latest] = useState(() => createStore(() => answers));
+    const store: AnswerStore = {
+        ...props.store,
+        write(changed, typing) {
+            props.store.write(changed);
+            if (!typing) setAnswers(changed);
+            if (!typing || !openCard) latest.setState(changed, true);
+        },
+    };
+    const page = pageFor(answers);
+    const { form, current } = useQuestionForm(store, answers, (draft) => pageFor(draft).questions);
+
+    function advance(): void {
+        store.write(withKnown(current(), { ...page, known: unasked(page) }));
+        props.onContinue();
+    }
+    const isEmpty = shown(page.questions).every(
+        (question) => question.kind !== "cards" || cardsIn(answers, question).length === 0,
+    );
+
+    return (
+        <StackScreen
+            title={STEP_NAMES[props.step]}
+            subtitle={props.subtitle}
+            action={<Button kind="text" size="small" label="Review" onPress={props.onReview} />}
+            pinned={props.pinned}
+            footer={
+                <Columns least={100}>
+                    {onBack && <Button kind="outline" label="Back" onPress={onBack} />}
+                    <Button
+                        label={(isEmpty && page.skipLabel) || "Continue"}
+                        onPress={form.submit(advance)}
+                    />
+                </Columns>
+            }
+        >
+            {props.above}
+            <PageTitle title={page.title} intro={page.intro} why={page.why} />
+            <QuestionList
+                form={form}
+                questions={page.questions}
+                renderCards={(list) => (
+                    <CardList
+                        key={list.path}
+                        {...{ form, store, answers, list, openCard, onOpenCard }}
+                    />
+                )}
+            />
+            {below && <Following latest={latest}>{(typed) => below(typed, page)}</Following>}
+        </StackScreen>
+    );
+}
+
+/** What a page knows without a field for it, and so would not otherwise save. */
+function unasked({ known = {}, questions }: Page): Page["known"] {
+    return Object.fromEntries(
+        Object.entries(known).filter(
+            ([path]) => !questions.some((question) => question.path === path),
+        ),
+    );
+}

@@ -1,0 +1,71 @@
+import type { Problems } from "@mortgage/core/loan/application/problems";
+import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
+import { useEffect, useEffectEvent, useState } from "react";
+import { z } from "zod";
+import { type TypedForm, useTypedForm } from "@/components/form";
+import { asks, shown } from "../questions/pages";
+import type { Question } from "../questions/question";
+import { fieldName, type FieldValues, valuesFor, withFields } from "./answers";
+
+export type QuestionForm = TypedForm<FieldValues>;
+
+/** Where the answers live: the borrower's draft, or an officer's amendment. */
+export interface AnswerStore {
+    read: () => ApplicationDraft;
+    /** `typing` says that no question comes or goes with the change. */
+    write: (answers: ApplicationDraft, typing?: boolean) => void;
+    problems: (answers: ApplicationDraft) => Problems;
+}
+
+const UNFINISHED_CARD = "Finish or remove the card that needs details";
+
+function problemsByField(questions: Question[], problems: Problems): [string, string][] {
+    // A yes or no that shares its answer with a later field leaves the message to that field.
+    const lastFirst = shown(questions).reverse();
+    return Object.entries(problems).flatMap(([path, message]) => {
+        const question = lastFirst.find((each) => asks(each, path));
+        return question
+            ? [[fieldName(question), question.path === path ? message : UNFINISHED_CARD]]
+            : [];
+    });
+}
+
+function isTyped(questions: Question[], name: string): boolean {
+    const kind = questions.find((question) => fieldName(question) === name)?.kind;
+    return kind !== "choice" && kind !== "yesNo";
+}
+
+/** A form for some questions, checked by core's rules. Each change goes to `store` at once. */
+export function useQuestionForm(
+    store: AnswerStore,
+    start: ApplicationDraft,
+    questionsFor: (answers: ApplicationDraft) => Question[],
+): { form: QuestionForm; current: () => ApplicationDraft } {
+    const [initial] = useState(() => valuesFor(questionsFor(start), start));
+    const answersFrom = (values: FieldValues): ApplicationDraft =>
+        withFields(store.read(), values, questionsFor);
+    const schema = z.custom<FieldValues>().superRefine((values, context) => {
+        const answers = answersFrom(values);
+        for (const [name, message] of problemsByField(
+            questionsFor(answers),
+            store.problems(answers),
+        )) {
+            context.addIssue({ code: "custom", path: [name], message });
+        }
+    });
+    const form = useTypedForm(schema, initial as never);
+    const current = (): ApplicationDraft => answersFrom(form.getValues());
+
+    const save = useEffectEvent((name: string) =>
+        store.write(current(), isTyped(questionsFor(start), name)),
+    );
+    useEffect(
+        () =>
+            form.subscribe({
+                formState: { values: true },
+                callback: ({ name, values }) => void (name && values && save(name)),
+            }),
+        [form],
+    );
+    return { form, current };
+}

@@ -1,0 +1,58 @@
+import { useEffect, useState } from "react";
+import { drafts, stepsOf } from "../storage/drafts";
+import { pullDraft } from "../storage/sync";
+import { type ApiError, toApiError } from "@/data/api/errors";
+import { useConnection, useOnline } from "@/data/api/connection";
+import { currentAnswers, currentDraft, goTo, keepStep } from "../draftAnswers";
+
+const PATIENCE_MS = 2500;
+
+function takePrefill(): void {
+    const { prefill } = currentDraft();
+    if (!prefill) return;
+    const answers = currentAnswers();
+    keepStep(1, { ...answers, property: { ...answers.property, ...prefill } });
+    void drafts.update((draft) => ({
+        ...draft,
+        prefill: undefined,
+        generation: draft.generation + 1,
+    }));
+    goTo({ step: 1, page: "purpose" });
+}
+
+/** Fetches what other devices saved. A phone with nothing yet waits for that, but not for long. */
+export function useOpenDraft(): { opened: boolean; refusal: ApiError | null } {
+    const online = useOnline();
+    const foreground = useConnection((state) => state.foreground);
+    const [opened, setOpened] = useState(
+        () => stepsOf(currentDraft()).length > 0 && !currentDraft().prefill,
+    );
+    const [refusal, setRefusal] = useState<ApiError | null>(null);
+
+    useEffect(() => {
+        if (!foreground) return undefined;
+        let current = true;
+        function open(): void {
+            if (!current) return;
+            takePrefill();
+            setOpened(true);
+        }
+        function refuse(caught: unknown): void {
+            const error = toApiError(caught);
+            if (error.temporary) return open();
+            if (current) setRefusal(error);
+            void drafts.update((draft) => ({ ...draft, prefill: undefined }));
+        }
+        const timer = setTimeout(open, online ? PATIENCE_MS : 0);
+        if (online)
+            void pullDraft()
+                .then(open, refuse)
+                .finally(() => clearTimeout(timer));
+        return () => {
+            current = false;
+            clearTimeout(timer);
+        };
+    }, [online, foreground]);
+
+    return { opened, refusal };
+}

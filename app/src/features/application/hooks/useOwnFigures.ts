@@ -1,0 +1,44 @@
+import { type ApplicationDraft, draftFrom } from "@mortgage/core/loan/application/steps";
+import {
+    debtsPerMonth,
+    incomePerMonth,
+    loanFigures,
+} from "@mortgage/core/loan/application/summary";
+import { useShallow } from "zustand/react/shallow";
+import { useApiQuery } from "@/data/api/queries";
+import { useUser } from "@/data/session/session";
+import { drafts, stepsOf } from "../storage/drafts";
+
+/** Dollars. */
+export interface OwnFigures {
+    incomePerMonth: number;
+    debtsPerMonth: number;
+    downPayment?: number;
+}
+
+function figuresOf(answers: ApplicationDraft): OwnFigures | null {
+    const income = incomePerMonth(answers);
+    if (income === 0) return null;
+    const isPurchase = answers.property?.purpose === "purchase";
+    return {
+        incomePerMonth: income,
+        debtsPerMonth: debtsPerMonth(answers),
+        downPayment: isPurchase ? loanFigures(answers).downPayment : undefined,
+    };
+}
+
+/** What the borrower's draft or latest application says. Null until it has some income. */
+export function useOwnFigures(): OwnFigures | null {
+    const isBorrower = useUser().role === "borrower";
+    const latest = useApiQuery("GET /loans", { enabled: isBorrower }).data?.items[0];
+    const saved = useApiQuery("GET /loans/:id/application", {
+        params: { id: latest?.id ?? "" },
+        enabled: isBorrower && latest !== undefined,
+    }).data;
+
+    return drafts.useStore(
+        useShallow(({ value }) =>
+            figuresOf(draftFrom(value.steps[3] ? stepsOf(value) : (saved?.items ?? []))),
+        ),
+    );
+}

@@ -1,0 +1,5 @@
+// One entry for all four: on the web, code that two lazy entries share loads at start-up.
+export { default as Amend } from "./screens/AmendScreen";
+export { default as Copy } from "./screens/CopyScreen";
+export { default as Receipt } from "./screens/ReceiptScreen";
+export { default as Wizard } from "./screens/WizardScreen";

@@ -1,0 +1,74 @@
+import { sampleApplication } from "@mortgage/core/loan/application/samples";
+import { STEP_KEYS } from "@mortgage/core/loan/application/steps";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
+import { answersOf, drafts } from "../storage/drafts";
+import { saveStep } from "../storage/sync";
+import { fakeServer, signInAs, stopApp } from "../../../../test/fakeServer";
+import { setConnected } from "../../../../test/phone";
+import { press, showScreen, type } from "../../../../test/showScreen";
+import WizardScreen from "./WizardScreen";
+
+const answers = () => answersOf(drafts.useStore.getState().value);
+
+async function openAt(step, page, steps = [1]) {
+    fakeServer();
+    await signInAs();
+    setConnected(false);
+    const sample = sampleApplication();
+    for (const done of steps)
+        await saveStep({ step: done as 1, payload: sample[STEP_KEYS[done]], complete: true });
+    await drafts.update((draft) => ({ ...draft, place: { step, page } }));
+    showScreen(<WizardScreen />);
+    await screen.findByText(`Step ${step} of 6`);
+}
+
+afterEach(() => act(async () => stopApp()));
+
+test("an address sheet has this platform's keyboards and autofill hints, and saves each keystroke", async () => {
+    await openAt(2, "borrower-homes");
+    await press("Add current address");
+    expect(screen.getByLabelText("Street address").props).toMatchObject(
+        Platform.OS === "ios"
+            ? { textContentType: "streetAddressLine1" }
+            : { autoComplete: "street-address" },
+    );
+    expect(screen.getByLabelText("ZIP code").props.inputMode).toBe("numeric");
+    await type("State", "texas");
+    await type("Moved in", "6/202");
+    expect(answers().people?.borrower?.residences).toEqual([
+        { address: { state: "TX" }, since: "6/202" },
+    ]);
+});
+
+test("a no takes the answers under it out of the draft, and a yes brings them back", async () => {
+    await openAt(1, "address");
+    const { address } = answers().property!;
+    await press("Still looking", "radio");
+    expect(answers().property?.address).toBeNull();
+    await press("I have an address", "radio");
+    expect(answers().property?.address).toEqual(address);
+});
+
+test("a job that has ended asks when, and does not count as income", async () => {
+    await openAt(3, "borrower-jobs", [1, 2, 3]);
+    await press(/Brightline Health/);
+    await press("No", "radio");
+    await type("Left", "1/2019");
+    await press("Save job");
+    expect(await screen.findByText("That is before the job began")).toBeOnTheScreen();
+    await type("Left", "");
+    expect(answers().income?.borrower?.jobs?.[0].until).toBe("");
+    await waitFor(() => expect(screen.queryByText("Income a month")).toBeNull());
+    await press("Yes", "radio");
+    expect(answers().income?.borrower?.jobs?.[0].until).toBeNull();
+});
+
+test("Android's back key goes to the page before, and iOS listens for none", async () => {
+    const listen = jest.spyOn(BackHandler, "addEventListener");
+    await openAt(2, "borrower-name");
+    expect(screen.getByLabelText("First name").props.value).toBe("Maya");
+    const listeners = listen.mock.calls.map(([, listener]) => listener).reverse();
+    await act(async () => void listeners.some((listener) => listener({} as never)));
+    expect(screen.getByText(`Step ${Platform.OS === "android" ? 1 : 2} of 6`)).toBeOnTheScreen();
+});

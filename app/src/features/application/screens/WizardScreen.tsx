@@ -1,0 +1,160 @@
+import { describeStep } from "@mortgage/core/loan/application/describe";
+import { STEPS } from "@mortgage/core/loan/application/steps";
+import Clock from "lucide-react-native/icons/clock";
+import FileCheck from "lucide-react-native/icons/file-check";
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "react";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { confirm } from "@/components/confirm";
+import { EmptyState, ErrorState, LoadingState } from "@/components/States";
+import { drafts, firstOpenStep, stepsOf } from "../storage/drafts";
+import { forgetDraft } from "../storage/sync";
+import { inWizard } from "@/data/storage/preferences";
+import { useApiQuery } from "@/data/api/queries";
+import { useUser } from "@/data/session/session";
+import { READ_FAILED } from "@/data/storage/storage";
+import { goHome, setScreenParams } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/params";
+import { StackScreen } from "@/features/shell/StackScreen";
+import { ApplicationSections } from "../components/ApplicationSections";
+import { ConflictChooser } from "../components/ConflictChooser";
+import { currentAnswers, currentDraft, goTo, placeToResume, REVIEW } from "../draftAnswers";
+import { ReviewPage } from "../components/ReviewPage";
+import { useOpenDraft } from "../hooks/useOpenDraft";
+import { usePages } from "../hooks/usePages";
+import { WizardPage } from "../components/WizardPage";
+
+function Framed({ children }: { children: ReactNode }): ReactElement {
+    return <StackScreen title="Application">{children}</StackScreen>;
+}
+
+function Overtaken(): ReactElement {
+    const unsent = stepsOf(currentDraft()).filter((entry) => entry.unsent);
+    async function discard(): Promise<void> {
+        if (!(await confirm({ title: "Discard these answers?", action: "Discard", danger: true })))
+            return;
+        goHome();
+        await forgetDraft();
+    }
+    return (
+        <StackScreen
+            title="Application"
+            footer={<Button danger label="Discard these answers" onPress={discard} />}
+        >
+            <Banner
+                tone="warn"
+                title="Submitted from another device"
+                message="The answers below had not left this phone by then. If they matter, ask your loan officer to amend the application."
+            />
+            <ApplicationSections
+                sections={unsent.map(({ step }) => describeStep(step, currentAnswers()))}
+            />
+        </StackScreen>
+    );
+}
+
+function Unreadable(): ReactElement {
+    async function startOver(): Promise<void> {
+        const message = "Answers that had reached the lender come back. Any others are lost.";
+        if (
+            await confirm({
+                title: "Set aside this phone's copy?",
+                message,
+                action: "Set aside",
+                danger: true,
+            })
+        )
+            await drafts.reset();
+    }
+    return (
+        <Framed>
+            <ErrorState message={READ_FAILED} onRetry={drafts.reload} />
+            <Button kind="text" danger label="Use the lender's copy" onPress={startOver} />
+        </Framed>
+    );
+}
+
+function Wizard({ step }: ScreenProps<"Application">): ReactElement {
+    const { opened, refusal } = useOpenDraft();
+    const loanId = drafts.useStore(({ value }) => value.loanId);
+    const place = drafts.useStore(({ value }) => value.place);
+    const generation = drafts.useStore(({ value }) => value.generation);
+    const overtaken = drafts.useStore(({ value }) => value.overtaken);
+    const theirs = drafts.useStore(
+        ({ value }) => stepsOf(value).find((entry) => entry.theirs)?.theirs,
+    );
+    const loan = useApiQuery("GET /loans/:id", {
+        params: { id: loanId ?? "" },
+        enabled: loanId !== null,
+    }).data;
+    const pagesFor = usePages({ account: useUser(), hasAgent: loan && loan.agentId !== null });
+
+    const asked = STEPS.find((number) => number === step);
+    const needsPlace = opened && !refusal && (!place || asked !== undefined);
+    const findPlace = useEffectEvent(() => {
+        const open = asked ?? firstOpenStep(currentDraft());
+        if (place?.step !== open) goTo(open ? placeToResume(open, pagesFor) : REVIEW);
+        else if (!place) goTo(REVIEW);
+        if (asked) setScreenParams({ step: undefined });
+    });
+    useEffect(() => {
+        if (needsPlace) findPlace();
+    }, [needsPlace]);
+
+    if (overtaken) return <Overtaken />;
+    if (refusal?.code === "loan_open") {
+        return (
+            <Framed>
+                <EmptyState
+                    icon={FileCheck}
+                    title="Your application is in"
+                    message="You can have one loan in progress at a time."
+                    action={{ label: "See my loan", onPress: goHome }}
+                />
+            </Framed>
+        );
+    }
+    if (refusal)
+        return (
+            <Framed>
+                <EmptyState
+                    icon={Clock}
+                    tone="warn"
+                    title="You can't apply just now"
+                    message={refusal.message}
+                    action={{ label: "Back to Loan", kind: "tinted", onPress: goHome }}
+                />
+            </Framed>
+        );
+    if (!opened || !place)
+        return (
+            <Framed>
+                <LoadingState />
+            </Framed>
+        );
+    if (theirs) return <ConflictChooser key={theirs.step} theirs={theirs} />;
+    if (place.page === REVIEW.page) return <ReviewPage pagesFor={pagesFor} />;
+    return (
+        <WizardPage
+            key={`${generation} ${place.step} ${place.page}`}
+            place={place}
+            pagesFor={pagesFor}
+        />
+    );
+}
+
+export default function WizardScreen({ step }: ScreenProps<"Application">): ReactElement {
+    const status = drafts.useStore((state) => state.status);
+    useEffect(() => {
+        void inWizard.update(() => true);
+        return () => void inWizard.update(() => false);
+    }, []);
+    if (status === "unreadable") return <Unreadable />;
+    return status === "ready" ? (
+        <Wizard step={step} />
+    ) : (
+        <Framed>
+            <LoadingState />
+        </Framed>
+    );
+}

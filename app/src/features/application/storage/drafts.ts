@@ -1,0 +1,172 @@
+import type { SavedStep } from "@mortgage/core/api/application";
+import type { Edit } from "@mortgage/core/loan/application/revisions";
+import {
+    type ApplicationDraft,
+    draftFrom,
+    type Step,
+    type StepPayload,
+    STEPS,
+} from "@mortgage/core/loan/application/steps";
+import type { Program, Purpose } from "@mortgage/core/loan/kinds";
+import { randomUUID } from "expo-crypto";
+import { useShallow } from "zustand/react/shallow";
+import { createStoredState } from "@/data/storage/storedState";
+
+export interface DraftStep {
+    step: Step;
+    payload: StepPayload;
+    complete: boolean;
+    /** The server's revision that this copy grew from, or 0. */
+    revision: number;
+    /** It has been complete, so it is again as soon as its answers are valid. */
+    passed?: boolean;
+    /** Present until the server has the latest edit. */
+    unsent?: Edit;
+    /** What another device saved meanwhile. The step waits until the borrower chooses. */
+    theirs?: SavedStep;
+}
+
+/** Where the wizard stands: a page and, if a sheet is open, the path of its card. */
+export interface Place {
+    step: Step;
+    /** A page's id, or "review". */
+    page: string;
+    card?: string;
+}
+
+export interface Prefill {
+    purpose: Purpose;
+    program: Program;
+    price: number;
+    downPayment: number;
+}
+
+export interface StoredDraft {
+    /** Null until the server has heard of the draft. */
+    loanId: string | null;
+    steps: Partial<Record<Step, DraftStep>>;
+    place?: Place;
+    prefill?: Prefill;
+    /** Rises when answers change other than by typing, so that an open form starts afresh. */
+    generation: number;
+    /** Submitted from elsewhere while this phone held unsent edits. */
+    overtaken?: boolean;
+}
+
+export const NO_DRAFT: StoredDraft = { loanId: null, steps: {}, generation: 0 };
+export const drafts = createStoredState<StoredDraft>("drafts", NO_DRAFT);
+
+export function stepsOf(draft: StoredDraft): DraftStep[] {
+    return STEPS.flatMap((step) => draft.steps[step] ?? []);
+}
+
+export function answersOf(draft: StoredDraft): ApplicationDraft {
+    return draftFrom(stepsOf(draft));
+}
+
+export function hasUnsent(draft: StoredDraft): boolean {
+    return stepsOf(draft).some(({ unsent }) => unsent);
+}
+
+function withStep(draft: StoredDraft, entry: DraftStep): StoredDraft {
+    return { ...draft, steps: { ...draft.steps, [entry.step]: entry } };
+}
+
+function copyOf({ step, payload, complete, revision }: SavedStep): DraftStep {
+    return { step, payload, complete, revision, passed: complete };
+}
+
+/** The clock keeps numbers rising even if a kill forgets an edit that was already sent. */
+function nextEdit(last?: Edit): Edit {
+    return {
+        series: last?.series ?? randomUUID(),
+        number: Math.max(Date.now(), (last?.number ?? 0) + 1),
+    };
+}
+
+export function withEdit(
+    draft: StoredDraft,
+    edit: Pick<DraftStep, "step" | "payload" | "complete">,
+): StoredDraft {
+    const old = draft.steps[edit.step];
+    const same = old?.complete === edit.complete && sameJson(old.payload, edit.payload);
+    if (same) return draft;
+    const passed = edit.complete || old?.passed;
+    return withStep(draft, { revision: 0, ...old, ...edit, passed, unsent: nextEdit(old?.unsent) });
+}
+
+function sameJson(a: unknown, b: unknown): boolean {
+    return JSON.stringify(a) === JSON.stringify(b);
+}
+
+/** After the server took `sent`. A finished step is replaced by the reply, whose SSNs are masked. */
+export function withReceipt(draft: StoredDraft, sent: DraftStep, saved: SavedStep): StoredDraft {
+    const now = draft.steps[sent.step];
+    if (!now || now.unsent?.series !== sent.unsent?.series) return draft;
+    if (now.unsent?.number !== sent.unsent?.number) {
+        return withStep(draft, { ...now, revision: saved.revision });
+    }
+    const payload = sent.complete ? saved.payload : sent.payload;
+    return withStep(draft, { ...copyOf(saved), payload, passed: now.passed });
+}
+
+/** Takes the server's newer steps, except those with unsent edits: sending them tells if they clash. */
+export function withServerSteps(draft: StoredDraft, saved: SavedStep[]): StoredDraft {
+    const newer = saved.filter(({ step, revision }) => {
+        const mine = draft.steps[step];
+        return !mine || (!mine.unsent && revision > mine.revision);
+    });
+    if (newer.length === 0) return draft;
+    return newer.map(copyOf).reduce(withStep, { ...draft, generation: draft.generation + 1 });
+}
+
+export function withConflict(draft: StoredDraft, theirs: SavedStep): StoredDraft {
+    const mine = draft.steps[theirs.step];
+    return mine ? withStep(draft, { ...mine, theirs }) : draft;
+}
+
+export function withChoice(draft: StoredDraft, step: Step, keep: "mine" | "theirs"): StoredDraft {
+    const { theirs, ...mine } = draft.steps[step] ?? {};
+    if (!theirs) return draft;
+    const chosen =
+        keep === "mine" ? { ...(mine as DraftStep), revision: theirs.revision } : copyOf(theirs);
+    return withStep({ ...draft, generation: draft.generation + 1 }, chosen);
+}
+
+/** The same answers, to be sent whole as a new loan. */
+export function asNewLoan(draft: StoredDraft): StoredDraft {
+    return stepsOf(draft)
+        .map((entry) => ({ ...entry, revision: 0, theirs: undefined, unsent: nextEdit() }))
+        .reduce(withStep, { ...draft, loanId: null });
+}
+
+export interface DraftProgress {
+    loanId: string | null;
+    /** The step at which the wizard resumes. */
+    step: Step;
+    stepsDone: number;
+}
+
+export function firstOpenStep(draft: StoredDraft): Step | undefined {
+    return STEPS.find((step) => !draft.steps[step]?.complete);
+}
+
+function progressOf(draft: StoredDraft): DraftProgress | null {
+    const steps = stepsOf(draft);
+    if (steps.length === 0) return null;
+    return {
+        loanId: draft.loanId,
+        step: draft.place?.step ?? firstOpenStep(draft) ?? 6,
+        stepsDone: steps.filter(({ complete }) => complete).length,
+    };
+}
+
+/** The draft on this phone, also one that was started offline. Null if it has no answers. */
+export function useDraftProgress(): DraftProgress | null {
+    return drafts.useStore(useShallow(({ value }) => progressOf(value)));
+}
+
+/** Figures for step 1, which the wizard takes when it next opens. */
+export function startDraftWith(prefill: Prefill): Promise<boolean> {
+    return drafts.update((draft) => ({ ...draft, prefill }));
+}

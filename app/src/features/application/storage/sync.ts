@@ -1,0 +1,235 @@
+import type { SavedApplication } from "@mortgage/core/api/application";
+import type { Loan } from "@mortgage/core/api/loans";
+import { type Step, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
+import { refreshLoan, setCached } from "@/data/api/cache";
+import { request } from "@/data/api/client";
+import { ApiError, cancelledError } from "@/data/api/errors";
+import { defineJob, flushLane } from "@/data/outbox/jobs";
+import { discardJob, useOutbox } from "@/data/outbox/outbox";
+import { addUserPart, currentScope } from "@/data/session/session";
+import {
+    asNewLoan,
+    drafts,
+    type DraftStep,
+    hasUnsent,
+    NO_DRAFT,
+    stepsOf,
+    type StoredDraft,
+    withChoice,
+    withConflict,
+    withEdit,
+    withReceipt,
+    withServerSteps,
+} from "./drafts";
+
+const LANE = "draft";
+const TYPING_PAUSE_MS = 600;
+
+let pause: ReturnType<typeof setTimeout> | undefined;
+let drafting = new AbortController();
+
+/** The draft as one user holds it now. It throws once they have left or the draft is forgotten. */
+interface Hold {
+    signal: AbortSignal;
+    read: () => StoredDraft;
+    update: (change: (draft: StoredDraft) => StoredDraft) => Promise<void>;
+}
+
+async function holdDraft(): Promise<Hold> {
+    const { signal } = drafting;
+    await drafts.read();
+    const read = (): StoredDraft => {
+        if (signal.aborted) throw cancelledError();
+        return drafts.useStore.getState().value;
+    };
+    return {
+        signal,
+        read,
+        async update(change) {
+            const changed = change(read());
+            if (changed !== read()) await drafts.update(() => changed);
+            read();
+        },
+    };
+}
+
+function letGo(): void {
+    clearTimeout(pause);
+    drafting.abort();
+    drafting = new AbortController();
+}
+
+function isError(error: unknown, status: number, code?: string): boolean {
+    return error instanceof ApiError && error.status === status && (!code || error.code === code);
+}
+
+async function ensureLoan({ read, update, signal }: Hold): Promise<string> {
+    const known = read().loanId;
+    if (known) return known;
+    const { id } = await request("POST /loans", { body: {}, signal });
+    await update((draft) => ({ ...draft, loanId: id }));
+    void refreshLoan(id);
+    return id;
+}
+
+async function sendStep(hold: Hold, id: string, entry: DraftStep): Promise<void> {
+    const { step, payload, complete, revision, unsent } = entry;
+    const { signal } = hold;
+    try {
+        const saved = await request("PUT /loans/:id/application/:step", {
+            params: { id, step: String(step) },
+            body: { payload, complete, baseRevision: revision, edit: unsent },
+            signal,
+        });
+        await hold.update((draft) => withReceipt(draft, entry, saved));
+    } catch (error) {
+        if (!isError(error, 409, "step_changed")) throw error;
+        const { items } = await request("GET /loans/:id/application", { params: { id }, signal });
+        const theirs = items.find((item) => item.step === step);
+        if (!theirs) throw error;
+        await hold.update((draft) => withConflict(draft, theirs));
+    }
+}
+
+async function sendSteps(hold: Hold): Promise<void> {
+    for (const step of STEPS) {
+        if (!hold.read().steps[step]?.unsent) continue;
+        const id = await ensureLoan(hold);
+        const entry = hold.read().steps[step];
+        if (entry?.unsent && !entry.theirs) await sendStep(hold, id, entry);
+    }
+}
+
+/** The job carries nothing. It sends whatever the draft holds when its turn comes. */
+export const draftJobs = defineJob<null>("draft", {
+    async send() {
+        const hold = await holdDraft();
+        try {
+            await sendSteps(hold);
+        } catch (error) {
+            if (isError(error, 409, "already_submitted")) {
+                await hold.update((draft) => ({ ...draft, overtaken: true }));
+            }
+            if (!isError(error, 404)) throw error;
+            await hold.update(asNewLoan);
+            await sendSteps(hold);
+        }
+        const clash = stepsOf(hold.read()).find(({ theirs }) => theirs);
+        if (!clash) return;
+        throw new ApiError(409, {
+            code: "step_changed",
+            message: `"${STEP_NAMES[clash.step]}" also changed on another device. Open the application to choose which to keep.`,
+        });
+    },
+    describe: () => ({ title: "Your application", detail: "Answers saved on this phone" }),
+});
+
+async function queueSync(): Promise<void> {
+    clearTimeout(pause);
+    if (!currentScope()) return;
+    const refused = draftJobs.list().filter(({ state }) => state === "refused");
+    const discarding = refused.map(({ id }) => discardJob(id));
+    if (hasUnsent(drafts.useStore.getState().value)) {
+        await draftJobs.enqueue(null, { lane: LANE, mergeKey: LANE });
+    }
+    await Promise.all(discarding);
+}
+
+function syncSoon(): void {
+    clearTimeout(pause);
+    // The outbox opens beside the draft. If it is not open yet, the next edit or start queues it.
+    pause = setTimeout(() => void queueSync().catch(() => {}), TYPING_PAUSE_MS);
+}
+
+/** Resolves to whether the edit is on the phone's disk. It reaches the server in the background. */
+export function saveStep(edit: Pick<DraftStep, "step" | "payload" | "complete">): Promise<boolean> {
+    syncSoon();
+    return drafts.update((draft) => withEdit(draft, edit));
+}
+
+export async function chooseVersion(step: Step, keep: "mine" | "theirs"): Promise<void> {
+    const hold = await holdDraft();
+    await hold.update((draft) => withChoice(draft, step, keep));
+    await queueSync();
+}
+
+/** Removes the draft from this phone, with its unsent edits. */
+export async function forgetDraft(): Promise<void> {
+    letGo();
+    await Promise.all([
+        ...draftJobs.list().map(({ id }) => discardJob(id)),
+        drafts.update(({ prefill, generation }) => ({
+            ...NO_DRAFT,
+            prefill,
+            generation: generation + 1,
+        })),
+    ]);
+}
+
+/** Brings in what other devices saved. A draft that has gone or been submitted gives way to a new one. */
+export async function pullDraft(): Promise<void> {
+    const hold = await holdDraft();
+    const id = await ensureLoan(hold);
+    let saved: SavedApplication;
+    try {
+        saved = await request("GET /loans/:id/application", {
+            params: { id },
+            signal: hold.signal,
+        });
+    } catch (error) {
+        if (!isError(error, 404)) throw error;
+        if (hasUnsent(hold.read())) return queueSync();
+        await forgetDraft();
+        return pullDraft();
+    }
+    if (!saved.submittedAt) {
+        await hold.update((draft) => withServerSteps(draft, saved.items));
+    } else if (hasUnsent(hold.read())) {
+        await hold.update((draft) => ({ ...draft, overtaken: true }));
+    } else {
+        await forgetDraft();
+        await pullDraft();
+    }
+}
+
+/** Fills the empty steps from the borrower's last application. */
+export async function reuseLastAnswers(): Promise<void> {
+    const hold = await holdDraft();
+    const params = { id: await ensureLoan(hold) };
+    const { items } = await request("POST /loans/:id/application/reuse", { params });
+    await hold.update((draft) => withServerSteps(draft, items));
+}
+
+/** Sends the pending steps, then submits exactly the revisions that this phone shows. */
+export async function submitDraft(): Promise<Loan> {
+    const hold = await holdDraft();
+    await queueSync();
+    await flushLane(LANE);
+    const id = await ensureLoan(hold);
+    const revisions = STEPS.map((step) => hold.read().steps[step]?.revision ?? 0);
+    try {
+        const loan = await request("POST /loans/:id/submit", {
+            params: { id },
+            body: { revisions },
+        });
+        setCached("GET /loans/:id", { params: { id } }, loan);
+        void refreshLoan(id);
+        return loan;
+    } catch (error) {
+        if (isError(error, 409, "step_changed")) await pullDraft();
+        throw error;
+    }
+}
+
+export type SyncState = "saved" | "syncing" | "refused";
+
+export function useSyncState(): SyncState {
+    const unsent = drafts.useStore(({ value }) => hasUnsent(value));
+    const refused = useOutbox(({ jobs }) =>
+        jobs.some(({ lane, state }) => lane === LANE && state === "refused"),
+    );
+    return !unsent ? "saved" : refused ? "refused" : "syncing";
+}
+
+// A kill can fall between saving an edit and queueing it.
+addUserPart({ open: syncSoon, close: letGo });

@@ -1,0 +1,8 @@
+// Modules that declare a job or a user part. They load at start-up, so keep them small.
+
+import "@/features/application/storage/sync";
+import "@/features/documents/storage/uploads";
+import "@/features/tools/storage/scenarios";
+import "@/features/letters/storage/letterCopies";
+import "@/data/storage/sharedFiles";
+import "@/features/messages/storage/messageQueue";

@@ -1,0 +1,65 @@
+import type { Loan } from "@mortgage/core/api/loans";
+import { STATUS_NAMES, STATUS_ORDER, type LoanStatus } from "@mortgage/core/loan/status";
+import type { ReactElement } from "react";
+import { Banner } from "@/components/Banner";
+import { confirm } from "@/components/confirm";
+import { toast, toastError } from "@/components/toast";
+import { refreshLoan } from "@/data/api/cache";
+import { request } from "@/data/api/client";
+import { useAction } from "@/data/api/mutations";
+import { useUser } from "@/data/session/session";
+
+/** The moves that are left before clear to close, once every condition is cleared. */
+function movesLeft(loan: Loan): LoanStatus[] {
+    const place = (STATUS_ORDER as readonly LoanStatus[]).indexOf(loan.status);
+    const uncleared = loan.openConditions + loan.submittedConditions;
+    if (place < 1 || uncleared > 0 || loan.clearedConditions === 0) return [];
+    return STATUS_ORDER.slice(place + 1, STATUS_ORDER.indexOf("clear_to_close") + 1);
+}
+
+export function ClearToClosePrompt({ loan }: { loan: Loan }): ReactElement | null {
+    const { role } = useUser();
+    const moves = movesLeft(loan);
+    const mark = useAction(
+        async () => {
+            try {
+                for (const status of moves) {
+                    await request("PATCH /loans/:id", {
+                        params: { id: loan.id },
+                        body: { status },
+                    });
+                }
+            } finally {
+                await refreshLoan(loan.id);
+            }
+        },
+        { onSuccess: () => toast("Marked clear to close"), onError: toastError },
+    );
+    if (role !== "officer" || moves.length === 0) return null;
+
+    async function ask(): Promise<void> {
+        const approving = moves.includes("approved");
+        const sure = await confirm({
+            title: approving ? "Approve the loan as well?" : "Mark the loan clear to close?",
+            message: approving
+                ? `Its status is ${STATUS_NAMES[loan.status]}. It will move to Approved and then to Clear to close, and ${loan.borrowerName} is told.`
+                : `${loan.borrowerName} is told at once.`,
+            action: approving ? "Approve and mark" : "Mark it",
+        });
+        if (sure) await mark.run();
+    }
+
+    return (
+        <Banner
+            tone="good"
+            title="Every condition is cleared"
+            message="Is this loan ready for closing?"
+            action={{
+                label: "Mark clear to close",
+                busy: mark.pending,
+                disabled: !mark.online,
+                onPress: ask,
+            }}
+        />
+    );
+}

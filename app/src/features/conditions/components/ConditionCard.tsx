@@ -1,0 +1,59 @@
+import type { Condition } from "@mortgage/core/api/conditions";
+import { waitsForBorrower } from "@mortgage/core/conditions/rules";
+import { formatPages } from "@mortgage/core/documents/limits";
+import { countOf } from "@mortgage/core/finance/format";
+import type { ReactElement } from "react";
+import { Badge, type Mark } from "@/components/Badge";
+import { ListCard } from "@/components/ListCard";
+import { Row } from "@/components/Stack";
+import { Txt } from "@/components/Txt";
+import { uploads } from "@/features/documents/storage/uploads";
+import { navigate } from "@/navigation/navigate";
+import { CONDITION_LOOKS, dueMark } from "../wording";
+
+function useUnsentMark(conditionId: string): Mark | null {
+    const jobs = uploads.useJobs((upload) => upload.conditionId === conditionId);
+    const refused = jobs.filter(({ state }) => state === "refused").length;
+    if (refused > 0) return { label: `${countOf(refused, "file")} failed`, tone: "bad" };
+    return jobs.length > 0
+        ? { label: `${countOf(jobs.length, "file")} to send`, tone: "warn" }
+        : null;
+}
+
+function detailOf({ status, detail, pages }: Condition): string {
+    if (status === "submitted") return `Submitted, ${formatPages(pages)}`;
+    return waitsForBorrower(status) ? detail : "";
+}
+
+interface ConditionCardProps {
+    condition: Condition;
+    open?: typeof navigate;
+}
+
+export function ConditionCard({ condition, open = navigate }: ConditionCardProps): ReactElement {
+    const { id, loanId, title, status, rejectReason } = condition;
+    const { icon, tone } = CONDITION_LOOKS[status];
+    const marks = [dueMark(condition), useUnsentMark(id)].filter((mark) => mark !== null);
+    return (
+        <ListCard
+            icon={icon}
+            tone={tone}
+            title={title}
+            detail={detailOf(condition)}
+            onPress={() => open("Upload", { loanId, conditionId: id })}
+        >
+            {rejectReason !== null && (
+                <Txt variant="label" tone="bad">
+                    Rejected: {rejectReason}
+                </Txt>
+            )}
+            {marks.length > 0 && (
+                <Row gap="sm" wrap>
+                    {marks.map((mark) => (
+                        <Badge key={mark.label} {...mark} />
+                    ))}
+                </Row>
+            )}
+        </ListCard>
+    );
+}

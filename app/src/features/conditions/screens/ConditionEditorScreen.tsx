@@ -1,0 +1,122 @@
+import {
+    type Condition,
+    conditionFields,
+    type ConditionFields,
+} from "@mortgage/core/api/conditions";
+import { NEUTRAL_TITLE } from "@mortgage/core/conditions/rules";
+import { type TemplateName, TEMPLATES } from "@mortgage/core/conditions/templates";
+import { type ReactElement, useState } from "react";
+import { useWatch } from "react-hook-form";
+import { DateField, FieldFrame, SwitchField, TextField, useTypedForm } from "@/components/form";
+import { Select } from "@/components/Select";
+import { refreshLoan } from "@/data/api/cache";
+import { request } from "@/data/api/client";
+import { useLoanConditions } from "../hooks/useLoanConditions";
+import type { ScreenProps } from "@/navigation/params";
+import { FormScreen } from "@/features/shell/FormScreen";
+import { QueryScreen } from "@/features/shell/StackScreen";
+import { ConditionGone } from "../components/ConditionGone";
+
+const TEMPLATE_OPTIONS = (Object.keys(TEMPLATES) as TemplateName[]).map((value) => ({
+    value,
+    label: TEMPLATES[value].title,
+}));
+
+function Editor({ loanId, condition }: { loanId: string; condition?: Condition }): ReactElement {
+    const [template, setTemplate] = useState<TemplateName>();
+    const form = useTypedForm(conditionFields, {
+        title: condition?.title ?? "",
+        detail: condition?.detail ?? "",
+        note: condition?.note ?? "",
+        personal: condition?.personal ?? false,
+        dueDate: condition?.dueDate ?? null,
+    });
+    const personal = useWatch({ control: form.control, name: "personal" });
+    const readers = personal ? "Hidden from the agent." : "The agent sees this.";
+
+    function startFrom(name: TemplateName): void {
+        setTemplate(name);
+        form.reset({ ...form.getValues(), ...TEMPLATES[name] }, { keepDefaultValues: true });
+    }
+
+    async function save(body: ConditionFields, idempotencyKey: string): Promise<void> {
+        if (condition) {
+            const params = { id: loanId, conditionId: condition.id };
+            await request("PATCH /loans/:id/conditions/:conditionId", { params, body });
+        } else {
+            await request("POST /loans/:id/conditions", {
+                params: { id: loanId },
+                body,
+                idempotencyKey,
+            });
+        }
+        await refreshLoan(loanId);
+    }
+
+    return (
+        <FormScreen
+            title={condition ? "Edit condition" : "New condition"}
+            form={form}
+            save={save}
+            done={condition ? "Saved" : "Condition added"}
+        >
+            {!condition && (
+                <FieldFrame label="Template" optional>
+                    <Select
+                        label="Template"
+                        options={TEMPLATE_OPTIONS}
+                        value={template}
+                        onChange={startFrom}
+                    />
+                </FieldFrame>
+            )}
+            <TextField form={form} name="title" label="Title" hint={readers} />
+            <TextField
+                form={form}
+                name="detail"
+                label="What is wanted, and why"
+                hint={readers}
+                optional
+                multiline
+            />
+            <SwitchField
+                form={form}
+                name="personal"
+                label="Personal to the borrower"
+                hint={`The agent then sees only “${NEUTRAL_TITLE}”.`}
+            />
+            <DateField
+                calendar
+                form={form}
+                name="dueDate"
+                label="Due date"
+                hint="One reminder goes out the day before."
+                optional
+            />
+            <TextField
+                form={form}
+                name="note"
+                label="Private note"
+                hint="Only you and the borrower see this."
+                optional
+                multiline
+            />
+        </FormScreen>
+    );
+}
+
+export default function ConditionEditorScreen({
+    loanId,
+    conditionId,
+}: ScreenProps<"ConditionEditor">): ReactElement {
+    const query = useLoanConditions(loanId);
+    return (
+        <QueryScreen title="Condition" query={query}>
+            {({ conditions }) => {
+                const condition = conditions.find(({ id }) => id === conditionId);
+                if (conditionId && !condition) return <ConditionGone loanId={loanId} />;
+                return <Editor loanId={loanId} condition={condition} />;
+            }}
+        </QueryScreen>
+    );
+}

@@ -1,0 +1,145 @@
+import type { Condition } from "@mortgage/core/api/conditions";
+import { isVoluntary, type ConditionStatus } from "@mortgage/core/conditions/rules";
+import { countOf } from "@mortgage/core/finance/format";
+import type { Role } from "@mortgage/core/loan/kinds";
+import { isFinal } from "@mortgage/core/loan/status";
+import FolderOpen from "lucide-react-native/icons/folder-open";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactElement } from "react";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Columns } from "@/components/Columns";
+import { IconButton } from "@/components/IconButton";
+import { PagedList } from "@/components/PagedList";
+import { ProgressBar } from "@/components/ProgressBar";
+import { Section } from "@/components/Section";
+import { EmptyState } from "@/components/States";
+import { Txt } from "@/components/Txt";
+import { type LoanConditions, useLoanConditions } from "../hooks/useLoanConditions";
+import { useUser } from "@/data/session/session";
+import { navigate } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/params";
+import { StackScreen } from "@/features/shell/StackScreen";
+import { ClearToClosePrompt } from "../components/ClearToClosePrompt";
+import { ConditionCard } from "../components/ConditionCard";
+
+const GROUPS: [title: string, ...statuses: ConditionStatus[]][] = [
+    ["Open", "rejected", "open"],
+    ["Submitted", "submitted"],
+    ["Cleared", "cleared"],
+];
+
+const BEFORE_THE_ESTIMATE: Record<Role, string> = {
+    borrower:
+        "Nothing is required before you get your Loan Estimate. Sending these now is a way to get ahead.",
+    agent: "Nothing is required before the Loan Estimate is out. Sending these now is a way to get ahead.",
+    officer: "Until the Loan Estimate is sent, the borrower sees these as a way to get ahead.",
+};
+
+type ListRow = { id: string; heading: string } | Condition;
+
+function grouped(conditions: Condition[]): ListRow[] {
+    return GROUPS.flatMap(([title, ...statuses]) => {
+        const members = conditions.filter(({ status }) => statuses.includes(status));
+        const heading = { id: title, heading: `${title} (${members.length})` };
+        return members.length > 0 ? [heading, ...members] : [];
+    });
+}
+
+function Progress({ loan, conditions }: LoanConditions): ReactElement {
+    const { role } = useUser();
+    const cleared = conditions.filter(({ status }) => status === "cleared").length;
+    return (
+        <Card>
+            <Txt variant="section" tabular>
+                {cleared} of {conditions.length} cleared
+            </Txt>
+            <ProgressBar
+                fraction={cleared / conditions.length}
+                label="Conditions cleared"
+                tone="good"
+            />
+            {isVoluntary(loan) && loan.openConditions > 0 && (
+                <Txt variant="detail" tone="secondary">
+                    {BEFORE_THE_ESTIMATE[role]}
+                </Txt>
+            )}
+        </Card>
+    );
+}
+
+function OfficerBar({ loan, conditions }: LoanConditions): ReactElement {
+    const loanId = loan.id;
+    const waiting = conditions.reduce((sum, condition) => sum + condition.waiting, 0);
+    return (
+        <Columns>
+            <Button
+                kind={waiting > 0 ? "tinted" : "primary"}
+                icon={Plus}
+                label="Add condition"
+                onPress={() => navigate("ConditionEditor", { loanId })}
+            />
+            {waiting > 0 && (
+                <Button
+                    label={`Review ${countOf(waiting, "file")}`}
+                    onPress={() => navigate("Review", { loanId })}
+                />
+            )}
+        </Columns>
+    );
+}
+
+export default function ConditionsScreen({ loanId }: ScreenProps<"Conditions">): ReactElement {
+    const { role } = useUser();
+    const query = useLoanConditions(loanId);
+    const { data } = query;
+    const manages = role === "officer" && data && !isFinal(data.loan.status);
+    return (
+        <StackScreen
+            title="Conditions"
+            subtitle={role === "borrower" ? undefined : data?.loan.borrowerName}
+            scroll={false}
+            action={
+                <IconButton
+                    icon={FolderOpen}
+                    label="All documents"
+                    onPress={() => navigate("Documents", { loanId })}
+                />
+            }
+            footer={manages && <OfficerBar {...data} />}
+        >
+            <PagedList
+                query={query}
+                items={data && grouped(data.conditions)}
+                initialNumToRender={16}
+                header={
+                    data?.conditions.length ? (
+                        <>
+                            <ClearToClosePrompt loan={data.loan} />
+                            <Progress {...data} />
+                        </>
+                    ) : null
+                }
+                renderItem={(row) =>
+                    "heading" in row ? (
+                        <Section quiet title={row.heading} />
+                    ) : (
+                        <ConditionCard condition={row} />
+                    )
+                }
+                empty={
+                    <EmptyState
+                        icon={ListChecks}
+                        title="No conditions"
+                        message={
+                            data?.loan.status === "draft"
+                                ? "Submit your application, and the documents that it calls for appear here."
+                                : "Documents that the loan needs will be listed here."
+                        }
+                    />
+                }
+            />
+        </StackScreen>
+    );
+}

@@ -1,0 +1,59 @@
+import type { Condition } from "@mortgage/core/api/conditions";
+import { waitsForBorrower } from "@mortgage/core/conditions/rules";
+import type { ReactElement } from "react";
+import { Badge } from "@/components/Badge";
+import { Banner } from "@/components/Banner";
+import { Card } from "@/components/Card";
+import { Row } from "@/components/Stack";
+import { Txt } from "@/components/Txt";
+import { useUser } from "@/data/session/session";
+import { CONDITION_LOOKS, dueMark } from "@/features/conditions/wording";
+
+/** What is wanted and why, and where it stands. */
+export function ConditionSummary({ condition }: { condition: Condition }): ReactElement {
+    const { role } = useUser();
+    const { title, detail, note, status, personal, voluntary, rejectReason, rejectNote } =
+        condition;
+    const due = dueMark(condition);
+    const asides = [
+        note && `Private note: ${note}`,
+        role === "agent" &&
+            personal &&
+            "What this asks for is between the borrower and the lender.",
+        role !== "officer" &&
+            voluntary &&
+            waitsForBorrower(status) &&
+            "Not required yet. Sending it now is a way to get ahead.",
+        role !== "officer" &&
+            status === "submitted" &&
+            "The loan officer has it, and you'll hear when it is reviewed.",
+    ].filter((aside) => typeof aside === "string");
+    return (
+        <>
+            <Card>
+                <Row gap="sm" wrap>
+                    <Badge {...CONDITION_LOOKS[status]} />
+                    {due && <Badge {...due} />}
+                </Row>
+                <Txt variant="heading" level={2}>
+                    {title}
+                </Txt>
+                {detail ? <Txt>{detail}</Txt> : null}
+                {asides.map((aside) => (
+                    <Txt key={aside} variant="detail" tone="secondary">
+                        {aside}
+                    </Txt>
+                ))}
+            </Card>
+            {rejectReason !== null && (
+                <Banner
+                    tone="bad"
+                    title={rejectReason}
+                    message={
+                        rejectNote ?? (role === "officer" ? undefined : "Please send a new copy.")
+                    }
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,141 @@
+import type { Condition } from "@mortgage/core/api/conditions";
+import { waitsForBorrower } from "@mortgage/core/conditions/rules";
+import { safeName } from "@mortgage/core/documents/fileKind";
+import { formatSize, MAX_CONDITION_PAGES, MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
+import { isFinal } from "@mortgage/core/loan/status";
+import Download from "lucide-react-native/icons/download";
+import { type ReactElement, useState } from "react";
+import { Button } from "@/components/Button";
+import { PagedList } from "@/components/PagedList";
+import { Section } from "@/components/Section";
+import { Stack } from "@/components/Stack";
+import { download } from "@/data/api/client";
+import type { LoanConditions } from "@/features/conditions/hooks/useLoanConditions";
+import { type RefusedFile, usePagesLeft } from "../storage/uploads";
+import { usePagedQuery } from "@/data/api/queries";
+import { useUser } from "@/data/session/session";
+import { navigate, replaceScreen } from "@/navigation/navigate";
+import { ClearToClosePrompt } from "@/features/conditions/components/ClearToClosePrompt";
+import { ConditionActions } from "@/features/conditions/components/ConditionActions";
+import { ConditionCard } from "@/features/conditions/components/ConditionCard";
+import { StackScreen } from "@/features/shell/StackScreen";
+import { useSaveFile } from "@/features/shell/useSaveFile";
+import { ConditionSummary } from "./ConditionSummary";
+import { DocumentCard } from "./DocumentCard";
+import { QueuedFiles } from "./QueuedFiles";
+import { NotQueued, UploadBar } from "./UploadBar";
+
+function AsOnePdf({ condition }: { condition: Condition }): ReactElement {
+    const params = { id: condition.loanId, conditionId: condition.id };
+    const save = useSaveFile(
+        `${safeName(condition.title, "Condition")}.pdf`,
+        "application/pdf",
+        () => download("GET /loans/:id/conditions/:conditionId/pdf", { params }),
+    );
+    return (
+        <Button
+            kind="outline"
+            icon={Download}
+            label="Download as one PDF"
+            busy={save.pending}
+            disabled={!save.online}
+            onPress={() => save.run()}
+        />
+    );
+}
+
+function roomWords(left: number): string {
+    const used = MAX_CONDITION_PAGES - left;
+    if (left === 0)
+        return `All ${MAX_CONDITION_PAGES} pages are used. Remove a file to add another.`;
+    const kinds = `PDF, JPG or PNG, up to ${formatSize(MAX_FILE_BYTES)} each.`;
+    return used > 0
+        ? `${used} of ${MAX_CONDITION_PAGES} pages. ${kinds}`
+        : `Scan the pages, or choose files: ${kinds}`;
+}
+
+export function ConditionUpload({
+    loan,
+    conditions,
+    condition,
+}: LoanConditions & { condition: Condition }): ReactElement {
+    const { role } = useUser();
+    const { id: conditionId, loanId, status, pages } = condition;
+    const [refused, setRefused] = useState<RefusedFile[]>([]);
+    const documents = usePagedQuery("GET /loans/:id/documents", {
+        params: { id: loanId },
+        query: { conditionId },
+    });
+    const left = usePagesLeft(loanId, conditionId);
+    const finished = isFinal(loan.status);
+    const takesFiles = !finished && status !== "cleared";
+    const manages = role === "officer" && !finished;
+    const next = conditions.find((other) => waitsForBorrower(other.status));
+    const firstWaiting = documents.items.find((document) => document.status === "uploaded");
+
+    const bar =
+        manages && firstWaiting ? (
+            <Button
+                label="Review"
+                onPress={() => navigate("Review", { loanId, documentId: firstWaiting.id })}
+            />
+        ) : (
+            takesFiles && (
+                <UploadBar
+                    target={{ loanId, conditionId }}
+                    disabled={left === 0}
+                    onRefused={setRefused}
+                />
+            )
+        );
+
+    return (
+        <StackScreen
+            title={role === "officer" || !takesFiles ? "Condition" : "Upload"}
+            subtitle={role === "borrower" ? undefined : loan.borrowerName}
+            scroll={false}
+            footer={bar}
+        >
+            <PagedList
+                // With the list out of reach, what is wanted and what is queued still show.
+                query={
+                    documents.error?.code === "offline" ? { ...documents, data: null } : documents
+                }
+                items={documents.items}
+                header={
+                    <>
+                        <ClearToClosePrompt loan={loan} />
+                        <ConditionSummary condition={condition} />
+                        {(takesFiles || documents.items.length > 0) && (
+                            <Section
+                                quiet
+                                title="Files"
+                                detail={takesFiles ? roomWords(left) : undefined}
+                            />
+                        )}
+                        <NotQueued target={{ loanId, conditionId }} refused={refused} />
+                        <QueuedFiles matches={(upload) => upload.conditionId === conditionId} />
+                    </>
+                }
+                renderItem={(document) => <DocumentCard document={document} finished={finished} />}
+                empty={null}
+                footer={
+                    <Stack>
+                        {role === "officer" && pages > 0 && <AsOnePdf condition={condition} />}
+                        {manages && (
+                            <ConditionActions
+                                condition={condition}
+                                hasFiles={documents.items.length > 0}
+                            />
+                        )}
+                        {role !== "officer" && !finished && next && !waitsForBorrower(status) && (
+                            <Section quiet title="Next">
+                                <ConditionCard condition={next} open={replaceScreen} />
+                            </Section>
+                        )}
+                    </Stack>
+                }
+            />
+        </StackScreen>
+    );
+}

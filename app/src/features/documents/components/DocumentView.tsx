@@ -1,0 +1,107 @@
+import type { LoanDocument } from "@mortgage/core/api/documents";
+import { isFinal } from "@mortgage/core/loan/status";
+import Download from "lucide-react-native/icons/download";
+import Lock from "lucide-react-native/icons/lock";
+import type { ReactElement } from "react";
+import { Badge } from "@/components/Badge";
+import { IconButton } from "@/components/IconButton";
+import { Row } from "@/components/Stack";
+import { EmptyState } from "@/components/States";
+import { Txt } from "@/components/Txt";
+import { download } from "@/data/api/client";
+import { useLoanConditions } from "@/features/conditions/hooks/useLoanConditions";
+import { useUser } from "@/data/session/session";
+import { layout } from "@/styles/layout";
+import { formatMoment } from "@/utils/moments";
+import { StackScreen } from "@/features/shell/StackScreen";
+import { useSaveFile } from "@/features/shell/useSaveFile";
+import { markOf, titleOf, UPLOADERS } from "../wording";
+import { PageViewer } from "./PageViewer";
+import { ReceiptBar, VerdictBar } from "./Verdicts";
+
+interface DocumentViewProps {
+    document: LoanDocument;
+    /** How many files of the loan wait for review. */
+    waiting: number;
+    onDecided: () => unknown;
+}
+
+function historyOf(document: LoanDocument, userId: string): string {
+    const { uploaderId, uploaderRole, createdAt, acknowledgedAt, rejectReason, rejectNote } =
+        document;
+    if (rejectReason) return [rejectReason, rejectNote].filter(Boolean).join(". ");
+    if (acknowledgedAt) return `Receipt confirmed · ${formatMoment(acknowledgedAt)}`;
+    return `From ${uploaderId === userId ? "you" : UPLOADERS[uploaderRole]} · ${formatMoment(createdAt)}`;
+}
+
+export function DocumentView({ document, waiting, onDecided }: DocumentViewProps): ReactElement {
+    const user = useUser();
+    const { id, name, mime, pages, status, notice, conditionId } = document;
+    const { loan, conditions } = useLoanConditions(document.loanId).data ?? {};
+    const save = useSaveFile(name ?? "", mime, () =>
+        download("GET /documents/:id/file", { params: { id } }),
+    );
+    const purpose = conditions?.find((condition) => condition.id === conditionId)?.title;
+    const open = loan !== undefined && !isFinal(loan.status);
+    const judges = open && user.role === "officer" && !notice && status !== "rejected";
+    const confirms = open && user.role === "borrower" && notice && status === "uploaded";
+    const mark = markOf(document);
+
+    return (
+        <StackScreen
+            title={purpose ?? titleOf(document)}
+            subtitle={[user.role !== "borrower" && loan?.borrowerName, purpose && name]
+                .filter(Boolean)
+                .join(" · ")}
+            scroll={false}
+            action={
+                name !== null && (
+                    <IconButton
+                        icon={Download}
+                        label="Save a copy"
+                        disabled={save.pending || !save.online}
+                        onPress={() => save.run()}
+                    />
+                )
+            }
+            pinned={
+                <Row gap="sm">
+                    <Txt variant="detail" tone="secondary" style={layout.grow} numberOfLines={4}>
+                        {historyOf(document, user.id)}
+                    </Txt>
+                    <Badge
+                        {...mark}
+                        label={
+                            judges && status === "uploaded" && waiting > 0
+                                ? `${waiting} to review`
+                                : mark.label
+                        }
+                    />
+                </Row>
+            }
+            footer={
+                judges ? (
+                    <VerdictBar document={document} onDecided={onDecided} />
+                ) : (
+                    confirms && <ReceiptBar document={document} />
+                )
+            }
+        >
+            {name === null ? (
+                <EmptyState
+                    icon={Lock}
+                    tone="neutral"
+                    title="This file is private"
+                    message="You can open only the files that you uploaded."
+                />
+            ) : (
+                <PageViewer
+                    name={name}
+                    pages={pages}
+                    route="GET /documents/:id/pages/:page"
+                    params={{ id }}
+                />
+            )}
+        </StackScreen>
+    );
+}

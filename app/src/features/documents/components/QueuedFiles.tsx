@@ -1,0 +1,95 @@
+import { formatSize } from "@mortgage/core/documents/limits";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import type { ReactElement } from "react";
+import { Button } from "@/components/Button";
+import { confirm } from "@/components/confirm";
+import { ListCard } from "@/components/ListCard";
+import { ProgressBar } from "@/components/ProgressBar";
+import { Row } from "@/components/Stack";
+import { Txt } from "@/components/Txt";
+import { refreshLoan } from "@/data/api/cache";
+import { type Upload, uploads } from "../storage/uploads";
+import { useOnline } from "@/data/api/connection";
+import { discardJob, type Job, retryJob } from "@/data/outbox/outbox";
+
+/** All of the bytes may have gone, but only the server's reply makes a file sent. */
+function stateOf({ state, problem, progress }: Job, online: boolean): string {
+    if (state === "refused") return `Failed. ${problem?.message}`;
+    if (state === "sending")
+        return progress < 1 ? `Sending, ${Math.floor(progress * 100)}%` : "Checking the file";
+    if (!online) return "Saved on this phone. It goes when you are back online.";
+    return problem ? "Failed. It will be tried again soon." : "Waiting its turn";
+}
+
+function QueuedFile({ job }: { job: Job<Upload> }): ReactElement {
+    const online = useOnline();
+    const { file, loanId, corners } = job.payload;
+    const refused = job.state === "refused";
+    // The same bytes would be turned down again.
+    const canRetry =
+        job.problem && job.state !== "sending" && !job.problem.code.startsWith("file_");
+
+    async function cancel(): Promise<void> {
+        const question = {
+            title: "Discard this scan?",
+            message: "It has not been sent, and there is no other copy.",
+            action: "Discard",
+            cancel: "Keep it",
+            danger: true,
+        };
+        if (corners && !(await confirm(question))) return;
+        await discardJob(job.id);
+        await refreshLoan(loanId);
+    }
+
+    const drop = refused ? "Remove" : "Cancel";
+    return (
+        <ListCard
+            testID="queued"
+            icon={refused ? CircleAlert : CloudUpload}
+            tone={refused ? "bad" : "warn"}
+            title={file.name}
+            detail={formatSize(file.sizeBytes)}
+        >
+            {job.state === "sending" && (
+                <ProgressBar fraction={job.progress} label={`Sending ${file.name}`} />
+            )}
+            <Txt
+                variant="detail"
+                tone={refused ? "bad" : "secondary"}
+                role={refused ? "alert" : undefined}
+            >
+                {stateOf(job, online)}
+            </Txt>
+            <Row gap="sm" wrap>
+                {canRetry && (
+                    <Button
+                        kind="tinted"
+                        size="small"
+                        label="Retry"
+                        aria-label={`Retry ${file.name}`}
+                        onPress={() => retryJob(job.id)}
+                    />
+                )}
+                <Button
+                    kind="outline"
+                    size="small"
+                    label={drop}
+                    aria-label={`${drop} ${file.name}`}
+                    onPress={cancel}
+                />
+            </Row>
+        </ListCard>
+    );
+}
+
+export function QueuedFiles({ matches }: { matches: (upload: Upload) => boolean }): ReactElement {
+    return (
+        <>
+            {uploads.useJobs(matches).map((job) => (
+                <QueuedFile key={job.id} job={job} />
+            ))}
+        </>
+    );
+}

@@ -1,0 +1,75 @@
+import { countOf } from "@mortgage/core/finance/format";
+import ScanLine from "lucide-react-native/icons/scan-line";
+import type { ReactElement } from "react";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { Columns } from "@/components/Columns";
+import { toastError } from "@/components/toast";
+import { queueUpload, type RefusedFile, type UploadTarget } from "../storage/uploads";
+import { useAction } from "@/data/api/mutations";
+import { useScannedPages } from "@/features/scan/storage/scannedPages";
+import { pickFiles } from "@/device/files/filePicker";
+import { navigate } from "@/navigation/navigate";
+
+interface UploadBarProps {
+    target: UploadTarget;
+    disabled?: boolean;
+    onRefused: (files: RefusedFile[]) => void;
+}
+
+export function UploadBar({ target, disabled, onRefused }: UploadBarProps): ReactElement {
+    const choose = useAction(async () => queueUpload(target, await pickFiles()), {
+        onSuccess: onRefused,
+        onError: toastError,
+    });
+    return (
+        <Columns>
+            <Button
+                icon={ScanLine}
+                label="Scan"
+                disabled={disabled}
+                onPress={() => navigate("Scan", target)}
+            />
+            <Button
+                kind="tinted"
+
+                label="Choose file"
+                disabled={disabled}
+                busy={choose.pending}
+                onPress={() => choose.run()}
+            />
+        </Columns>
+    );
+}
+
+export function RefusedFiles({ files }: { files: RefusedFile[] }): ReactElement {
+    return (
+        <>
+            {files.map(({ name, message }, index) => (
+                <Banner key={index} tone="bad" title={`${name} wasn't added`} message={message} />
+            ))}
+        </>
+    );
+}
+
+interface NotQueuedProps {
+    target: UploadTarget;
+    refused: RefusedFile[];
+}
+
+/** Scanned pages that were left unsent, and files that the phone's own checks turned down. */
+export function NotQueued({ target, refused }: NotQueuedProps): ReactElement {
+    const scanned = useScannedPages(target).length;
+    return (
+        <>
+            {scanned > 0 && (
+                <Banner
+                    tone="warn"
+                    title={`${countOf(scanned, "scanned page")} not uploaded yet`}
+                    action={{ label: "Finish the scan", onPress: () => navigate("Scan", target) }}
+                />
+            )}
+            <RefusedFiles files={refused} />
+        </>
+    );
+}

@@ -1,0 +1,119 @@
+import { type ReactElement, useLayoutEffect, useRef, useState } from "react";
+import { type GestureResponderEvent, Image, ScrollView, StyleSheet, View } from "react-native";
+import type { Picture } from "../hooks/usePagePicture";
+import { layout } from "@/styles/layout";
+import { SPACE } from "@/theme/tokens";
+
+interface ZoomFrameProps {
+    picture: Picture;
+    label: string;
+    /** 1 fits the whole page. */
+    zoom: number;
+    quarterTurns: number;
+    onZoom: (zoom: number) => void;
+}
+
+const MARGIN = SPACE.md;
+
+function spreadOf({ nativeEvent }: GestureResponderEvent): number | null {
+    if (nativeEvent.touches.length !== 2) return null;
+    const [first, second] = Array.from(nativeEvent.touches);
+    return Math.hypot(first.pageX - second.pageX, first.pageY - second.pageY);
+}
+
+/** A picture that pinches to zoom and scrolls both ways, by finger, wheel or arrow keys. */
+export function ZoomFrame({
+    picture,
+    label,
+    zoom,
+    quarterTurns,
+    onZoom,
+}: ZoomFrameProps): ReactElement {
+    const [frame, setFrame] = useState({ width: 0, height: 0 });
+    const [pinch, setPinch] = useState<{ spread: number; zoom: number } | null>(null);
+    const down = useRef<ScrollView>(null);
+    const across = useRef<ScrollView>(null);
+    /** The point of the page that is mid-frame, as fractions, which zooming keeps there. Text starts top left. */
+    const focus = useRef({ x: 0, y: 0 });
+
+    const sideways = quarterTurns % 2 === 1;
+    const [wide, high] = sideways
+        ? [picture.height, picture.width]
+        : [picture.width, picture.height];
+    const fit = Math.min((frame.width - 2 * MARGIN) / wide, (frame.height - 2 * MARGIN) / high);
+    const scale = Math.max(fit, 0) * zoom;
+    const width = Math.max(wide * scale + 2 * MARGIN, frame.width);
+    const height = Math.max(high * scale + 2 * MARGIN, frame.height);
+
+    useLayoutEffect(() => {
+        const { x, y } = focus.current;
+        across.current?.scrollTo({ x: Math.max(x * width - frame.width / 2, 0), animated: false });
+        down.current?.scrollTo({ y: Math.max(y * height - frame.height / 2, 0), animated: false });
+    }, [frame, height, width]);
+
+    return (
+        <View
+            testID="zoom-frame"
+            style={styles.frame}
+            onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+            onTouchStart={(event) => {
+                const spread = spreadOf(event);
+                if (spread) setPinch({ spread, zoom });
+            }}
+            onTouchMove={(event) => {
+                const spread = spreadOf(event);
+                if (spread && pinch) onZoom((pinch.zoom * spread) / pinch.spread);
+            }}
+            onTouchEnd={() => setPinch(null)}
+            onTouchCancel={() => setPinch(null)}
+        >
+            <ScrollView
+                ref={down}
+                style={[layout.fill, styles.pans]}
+                scrollEnabled={!pinch}
+                scrollEventThrottle={32}
+                onScroll={({ nativeEvent }) => {
+                    focus.current.y = (nativeEvent.contentOffset.y + frame.height / 2) / height;
+                }}
+            >
+                <ScrollView
+                    ref={across}
+                    horizontal
+                    tabIndex={0}
+                    style={styles.pans}
+                    scrollEnabled={!pinch}
+                    scrollEventThrottle={32}
+                    onScroll={({ nativeEvent }) => {
+                        focus.current.x = (nativeEvent.contentOffset.x + frame.width / 2) / width;
+                    }}
+                >
+                    <View style={[styles.stage, { width, height }]}>
+                        <Image
+                            accessible
+                            aria-label={label}
+                            source={{ uri: picture.uri }}
+                            resizeMethod="scale"
+                            fadeDuration={0}
+                            style={[
+                                styles.page,
+                                {
+                                    width: picture.width * scale,
+                                    height: picture.height * scale,
+                                    transform: [{ rotate: `${quarterTurns * 90}deg` }],
+                                },
+                            ]}
+                        />
+                    </View>
+                </ScrollView>
+            </ScrollView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    frame: { flex: 1 },
+    // Keeps a browser from zooming the whole app on a pinch.
+    pans: { touchAction: "pan-x pan-y" } as object,
+    stage: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
+    page: { flexShrink: 0, boxShadow: "0 1px 6px rgba(15, 23, 42, 0.2)" },
+});

@@ -1,0 +1,110 @@
+import type { LoanDocument } from "@mortgage/core/api/documents";
+import type { Loan } from "@mortgage/core/api/loans";
+import { safeName } from "@mortgage/core/documents/fileKind";
+import { isFinal } from "@mortgage/core/loan/status";
+import Download from "lucide-react-native/icons/download";
+import FolderOpen from "lucide-react-native/icons/folder-open";
+import { type ReactElement, useState } from "react";
+import { Button } from "@/components/Button";
+import { Chips } from "@/components/Chips";
+import { Columns } from "@/components/Columns";
+import { PagedList } from "@/components/PagedList";
+import { EmptyState } from "@/components/States";
+import { download } from "@/data/api/client";
+import { useLoanConditions } from "@/features/conditions/hooks/useLoanConditions";
+import { usePagedQuery } from "@/data/api/queries";
+import { useUser } from "@/data/session/session";
+import { navigate } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/params";
+import { StackScreen } from "@/features/shell/StackScreen";
+import { useSaveFile } from "@/features/shell/useSaveFile";
+import { DocumentCard } from "../components/DocumentCard";
+import { QueuedFiles } from "../components/QueuedFiles";
+import { SendNoticeSheet } from "../components/SendNoticeSheet";
+
+const FILTERS = [
+    { value: "all", label: "All", empty: "Uploads, and what the lender sends, are kept here." },
+    { value: "waiting", label: "In review", empty: "No file is waiting for review." },
+    { value: "notices", label: "From the lender", empty: "The lender has sent nothing yet." },
+] as const;
+
+function DocumentsBar({ loan }: { loan: Loan }): ReactElement {
+    const { role } = useUser();
+    const [sending, setSending] = useState(false);
+    const zip = useSaveFile(
+        `${safeName(loan.borrowerName, "Loan")} documents.zip`,
+        "application/zip",
+        () => download("GET /loans/:id/documents/zip", { params: { id: loan.id } }),
+    );
+    const open = !isFinal(loan.status);
+    return (
+        <>
+            <Columns>
+                {role !== "agent" && (
+                    <Button
+                        kind="tinted"
+                        icon={Download}
+                        label="Download zip"
+                        busy={zip.pending}
+                        disabled={!zip.online}
+                        onPress={() => zip.run()}
+                    />
+                )}
+                {open && role === "officer" && (
+                    <Button label="Send document" onPress={() => setSending(true)} />
+                )}
+                {open && role !== "officer" && (
+                    <Button
+                        label="Upload"
+                        onPress={() => navigate("Upload", { loanId: loan.id })}
+                    />
+                )}
+            </Columns>
+            <SendNoticeSheet loan={loan} open={sending} onClose={() => setSending(false)} />
+        </>
+    );
+}
+
+export default function DocumentsScreen({ loanId }: ScreenProps<"Documents">): ReactElement {
+    const { role } = useUser();
+    const [filter, setFilter] = useState<(typeof FILTERS)[number]["value"]>("all");
+    const { loan, conditions } = useLoanConditions(loanId).data ?? {};
+    const documents = usePagedQuery("GET /loans/:id/documents", {
+        params: { id: loanId },
+        query: { only: filter === "all" ? undefined : filter, order: "newest" },
+    });
+    const finished = !loan || isFinal(loan.status);
+    const purposeOf = ({ conditionId }: LoanDocument): string | undefined =>
+        conditions?.find(({ id }) => id === conditionId)?.title;
+
+    return (
+        <StackScreen
+            title="Documents"
+            subtitle={role === "borrower" ? undefined : loan?.borrowerName}
+            scroll={false}
+            pinned={
+                <Chips scroll label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+            }
+            footer={loan && !(finished && role === "agent") && <DocumentsBar loan={loan} />}
+        >
+            <PagedList
+                query={documents}
+                header={<QueuedFiles matches={(upload) => upload.loanId === loanId} />}
+                renderItem={(document) => (
+                    <DocumentCard
+                        document={document}
+                        purpose={purposeOf(document)}
+                        finished={finished}
+                    />
+                )}
+                empty={
+                    <EmptyState
+                        icon={FolderOpen}
+                        title="No documents"
+                        message={FILTERS.find(({ value }) => value === filter)?.empty}
+                    />
+                }
+            />
+        </StackScreen>
+    );
+}

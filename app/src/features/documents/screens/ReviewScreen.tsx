@@ -1,0 +1,89 @@
+import type { LoanDocument } from "@mortgage/core/api/documents";
+import { countOf } from "@mortgage/core/finance/format";
+import CheckCheck from "lucide-react-native/icons/check-check";
+import { type ReactElement, useEffect, useState } from "react";
+import { EmptyState } from "@/components/States";
+import { useLoanConditions } from "@/features/conditions/hooks/useLoanConditions";
+import { useApiQuery } from "@/data/api/queries";
+import { useUser } from "@/data/session/session";
+import { returnTo, setScreenParams } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/params";
+import { ClearToClosePrompt } from "@/features/conditions/components/ClearToClosePrompt";
+import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+import { DocumentView } from "../components/DocumentView";
+
+function NothingWaiting({ loanId }: { loanId: string }): ReactElement {
+    const loan = useLoanConditions(loanId).data?.loan;
+    const open = loan?.openConditions ?? 0;
+    return (
+        <StackScreen title="Review" subtitle={loan?.borrowerName}>
+            {loan && <ClearToClosePrompt loan={loan} />}
+            <EmptyState
+                icon={CheckCheck}
+                tone="good"
+                title="Nothing left to review"
+                message={
+                    open > 0
+                        ? `The borrower still has ${countOf(open, "open condition")}.`
+                        : undefined
+                }
+                action={{
+                    label: "See the conditions",
+                    kind: "tinted",
+                    onPress: () => returnTo("Conditions", { loanId }),
+                }}
+            />
+        </StackScreen>
+    );
+}
+
+export default function ReviewScreen({ loanId, documentId }: ScreenProps<"Review">): ReactElement {
+    const { role } = useUser();
+    const [decided, setDecided] = useState<string[]>([]);
+    const queue = useApiQuery("GET /loans/:id/documents", {
+        params: { id: loanId },
+        query: { only: "waiting" },
+        enabled: role === "officer" || !documentId,
+        persist: false,
+    });
+    const opened = useApiQuery("GET /documents/:id", {
+        params: { id: documentId ?? "" },
+        loanId,
+        enabled: Boolean(documentId),
+        persist: false,
+    });
+    // The list is reloaded after a verdict, but the next file need not wait for that.
+    const waiting = queue.data?.items.filter(({ id }) => !decided.includes(id));
+    const first = waiting?.[0]?.id;
+
+    // The file is held by its id, so that a change in the queue cannot swap it under a thumb.
+    useEffect(() => {
+        if (!documentId && first) setScreenParams({ documentId: first });
+    }, [documentId, first]);
+
+    function moveOn({ id, conditionId }: LoanDocument): void {
+        const rest = waiting?.filter((other) => other.id !== id) ?? [];
+        const next = rest.find((other) => other.conditionId === conditionId) ?? rest[0];
+        setDecided([...decided, id]);
+        setScreenParams({ documentId: next?.id });
+    }
+
+    if (!documentId && waiting?.length === 0) return <NothingWaiting loanId={loanId} />;
+    const listed =
+        opened.error?.status === 404 ? undefined : waiting?.find(({ id }) => id === documentId);
+    const query = documentId
+        ? { ...opened, data: opened.data ?? listed }
+        : { ...queue, data: undefined };
+    return (
+        <QueryScreen title="Document" query={query}>
+            {(document: LoanDocument) => (
+                <DocumentView
+                    key={document.id}
+                    document={document}
+                    waiting={waiting?.length ?? 0}
+                    onDecided={() => moveOn(document)}
+                />
+            )}
+        </QueryScreen>
+    );
+}

@@ -1,0 +1,124 @@
+import type { Loan } from "@mortgage/core/api/loans";
+import { waitsForBorrower } from "@mortgage/core/conditions/rules";
+import { isFinal } from "@mortgage/core/loan/status";
+import FilePlus from "lucide-react-native/icons/file-plus";
+import { type ReactElement, useState } from "react";
+import { ListCard } from "@/components/ListCard";
+import { PagedList } from "@/components/PagedList";
+import { Section } from "@/components/Section";
+import {
+    type LoanConditions,
+    useLoanConditions,
+} from "@/features/conditions/hooks/useLoanConditions";
+import type { RefusedFile, UploadTarget } from "../storage/uploads";
+import { useOnline } from "@/data/api/connection";
+import { usePagedQuery } from "@/data/api/queries";
+import { useUser } from "@/data/session/session";
+import type { ScreenProps } from "@/navigation/params";
+import { ConditionCard } from "@/features/conditions/components/ConditionCard";
+import { ConditionGone } from "@/features/conditions/components/ConditionGone";
+import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+import { ConditionUpload } from "../components/ConditionUpload";
+import { DocumentCard } from "../components/DocumentCard";
+import { QueuedFiles } from "../components/QueuedFiles";
+import { NotQueued, UploadBar } from "../components/UploadBar";
+
+function OtherUpload({ loan }: { loan: Loan }): ReactElement {
+    const { role } = useUser();
+    const [refused, setRefused] = useState<RefusedFile[]>([]);
+    const documents = usePagedQuery("GET /loans/:id/documents", {
+        params: { id: loan.id },
+        query: { only: "other" },
+    });
+    const target = { loanId: loan.id };
+    const finished = isFinal(loan.status);
+    const detail = finished
+        ? "This loan is finished, so it takes no more files."
+        : "Scan or choose something that is not on the list. The loan officer is told.";
+    return (
+        <StackScreen
+            title="Upload"
+            subtitle={role === "borrower" ? undefined : loan.borrowerName}
+            scroll={false}
+            footer={!finished && <UploadBar target={target} onRefused={setRefused} />}
+        >
+            <PagedList
+                query={
+                    documents.error?.code === "offline" ? { ...documents, data: null } : documents
+                }
+                header={
+                    <>
+                        <Section title="Other documents" detail={detail} />
+                        <NotQueued target={target} refused={refused} />
+                        <QueuedFiles
+                            matches={({ loanId, conditionId, notice }) =>
+                                loanId === loan.id && !conditionId && !notice
+                            }
+                        />
+                    </>
+                }
+                renderItem={(document) => <DocumentCard document={document} finished={finished} />}
+                empty={null}
+            />
+        </StackScreen>
+    );
+}
+
+/** Asks what the file is for, since one sent beside its condition would leave that open. */
+function OpenUpload({ loan, conditions }: LoanConditions): ReactElement {
+    const { role } = useUser();
+    const open = conditions.filter(({ status }) => waitsForBorrower(status));
+    const [other, setOther] = useState(open.length === 0);
+    if (other || isFinal(loan.status)) return <OtherUpload loan={loan} />;
+    return (
+        <StackScreen title="Upload" subtitle={role === "borrower" ? undefined : loan.borrowerName}>
+            <Section title="What is it for?">
+                {open.map((condition) => (
+                    <ConditionCard key={condition.id} condition={condition} />
+                ))}
+                <ListCard
+                    icon={FilePlus}
+                    tone="neutral"
+                    title="Something else"
+                    detail="A document that is not on the list"
+                    onPress={() => setOther(true)}
+                />
+            </Section>
+        </StackScreen>
+    );
+}
+
+/** The list was never loaded on this phone, but a file can still be queued. */
+function OfflineUpload(target: UploadTarget): ReactElement {
+    const [refused, setRefused] = useState<RefusedFile[]>([]);
+    return (
+        <StackScreen title="Upload" footer={<UploadBar target={target} onRefused={setRefused} />}>
+            <Section
+                title="Add it now"
+                detail="Scan or choose the file. It is sent when you are back online."
+            />
+            <NotQueued target={target} refused={refused} />
+            <QueuedFiles
+                matches={({ loanId, conditionId }) =>
+                    loanId === target.loanId && conditionId === target.conditionId
+                }
+            />
+        </StackScreen>
+    );
+}
+
+export default function UploadScreen({ loanId, conditionId }: ScreenProps<"Upload">): ReactElement {
+    const query = useLoanConditions(loanId);
+    const online = useOnline();
+    if (!query.data && !online) return <OfflineUpload loanId={loanId} conditionId={conditionId} />;
+    return (
+        <QueryScreen title="Upload" query={query}>
+            {(paperwork) => {
+                if (!conditionId) return <OpenUpload {...paperwork} />;
+                const condition = paperwork.conditions.find(({ id }) => id === conditionId);
+                if (!condition) return <ConditionGone loanId={loanId} />;
+                return <ConditionUpload key={conditionId} {...paperwork} condition={condition} />;
+            }}
+        </QueryScreen>
+    );
+}

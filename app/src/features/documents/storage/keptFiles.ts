@@ -1,0 +1,104 @@
+import type { LoanDocument } from "@mortgage/core/api/documents";
+import { checkFile, fileNameFor, type FileKind } from "@mortgage/core/documents/fileKind";
+import type { NoticeKind } from "@mortgage/core/documents/kinds";
+import { FILE_PROBLEMS, MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
+import type { Quad } from "@mortgage/core/scan/geometry";
+import { randomUUID } from "expo-crypto";
+import type { GivenFile } from "@/device/files/filePicker";
+import * as files from "@/device/files/files";
+import { request, type Transport } from "@/data/api/client";
+import { ApiError, cancelledError } from "@/data/api/errors";
+import { addUserPart, currentUserId } from "@/data/session/session";
+import { decryptBytes, encryptBytes } from "@/data/storage/storage";
+
+/** A file in the app's own storage, encrypted. It is small enough to go in a job. */
+export interface KeptFile {
+    key: string;
+    name: string;
+    mime: FileKind;
+    sizeBytes: number;
+}
+
+export interface Destination {
+    loanId: string;
+    conditionId?: string;
+    notice?: NoticeKind;
+    attachment?: boolean;
+    corners?: Quad;
+}
+
+const PROBLEMS = {
+    ...FILE_PROBLEMS,
+    file_unreadable: "This file couldn't be read. Save it to this phone, then choose it again.",
+    file_missing: "This file is no longer on the phone. Remove it here, then choose it again.",
+    phone_full: "This phone has no room for the file. Free up some space, then try again.",
+};
+
+function fail(code: keyof typeof PROBLEMS): never {
+    throw new ApiError(400, { code, message: PROBLEMS[code] });
+}
+
+/** Blames the file, unless the user has gone. */
+function failWith(code: keyof typeof PROBLEMS): (error: unknown) => never {
+    return (error) => {
+        if (error instanceof ApiError) throw error;
+        return fail(code);
+    };
+}
+
+async function bytesOf(file: GivenFile): Promise<Uint8Array> {
+    if ("bytes" in file) return file.bytes;
+    try {
+        if ((file.size ?? 0) > MAX_FILE_BYTES) fail("file_too_large");
+        return await files.readPicked(file.uri);
+    } finally {
+        files.releasePicked(file.uri);
+    }
+}
+
+/** Checks a file and copies it at once, since its address may not last. It rejects with an `ApiError`. */
+export async function keepFile(file: GivenFile): Promise<KeptFile> {
+    const userId = currentUserId();
+    const bytes = await bytesOf(file).catch(failWith("file_unreadable"));
+    const check = checkFile(bytes);
+    if (check.problem) fail(check.problem);
+    if (currentUserId() !== userId) throw cancelledError();
+    const key = randomUUID();
+    await files
+        .writePrivateFile(userId, key, await encryptBytes(bytes))
+        .catch(failWith("phone_full"));
+    const name = fileNameFor(file.name, check.kind);
+    return { key, name, mime: check.kind, sizeBytes: bytes.length };
+}
+
+export async function sendKeptFile(
+    kept: KeptFile,
+    { corners, attachment, ...destination }: Destination,
+    transport: Transport,
+): Promise<LoanDocument> {
+    const sealed = (await files.readPrivateFile(currentUserId(), kept.key)) ?? fail("file_missing");
+    const bytes = await decryptBytes(sealed).catch(failWith("file_missing"));
+    const { part, giveBack } = await files
+        .lendAsFormPart(bytes, kept.name, kept.mime)
+        .catch(failWith("phone_full"));
+    const form = {
+        ...destination,
+        attachment: attachment ? "true" : undefined,
+        corners: corners && JSON.stringify(corners),
+        // Last, so that the server can refuse before it takes the file.
+        file: part,
+    };
+    return request("POST /documents", { ...transport, form }).finally(giveBack);
+}
+
+export function dropKeptFile(kept: KeptFile): Promise<void> {
+    return files.removePrivateFile(currentUserId(), kept.key);
+}
+
+addUserPart({
+    open: files.forgetPicked,
+    wipe(userId) {
+        files.forgetPicked();
+        return files.removePrivateFiles(userId);
+    },
+});

@@ -1,0 +1,41 @@
+import { formatDollars } from "@mortgage/core/finance/money";
+import { whyNoLetters, whyNotInstant } from "@mortgage/core/loan/letters";
+import { formatDay } from "@mortgage/core/time/days";
+import type { ReactElement } from "react";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { FigureCard } from "@/components/GradientCards";
+import { useUser } from "@/data/session/session";
+import type { LetterTerms } from "../hooks/useLetters";
+import { navigate } from "@/navigation/navigate";
+
+export function LimitsCard({ loan, limits, today }: LetterTerms): ReactElement {
+    const isOfficer = useUser().role === "officer";
+    const onPress = (): void => navigate("LetterLimits", { loanId: loan.id });
+    const closed = whyNoLetters(loan.status);
+    if (closed) return <Banner tone="neutral" message={closed} />;
+    const waiting = whyNotInstant(loan.status, limits, today);
+    if (waiting) {
+        return (
+            <Banner
+                title={isOfficer ? "Every request comes to you" : "Requests go to the loan officer"}
+                message={waiting}
+                action={isOfficer ? { label: "Set limits", onPress } : undefined}
+            />
+        );
+    }
+    const down = limits.minDown
+        ? `With at least ${formatDollars(limits.minDown)} down, through`
+        : "Through";
+    return (
+        <FigureCard
+            label="Instant letters up to"
+            figure={formatDollars(limits.maxPrice!)}
+            detail={`${down} ${formatDay(limits.expiresOn!)}. A letter shows the price asked for, never this limit.`}
+        >
+            {isOfficer && (
+                <Button kind="light" size="small" label="Change limits" onPress={onPress} />
+            )}
+        </FigureCard>
+    );
+}

@@ -1,0 +1,165 @@
+import { type Letter, letterRequest, type LetterRequest } from "@mortgage/core/api/letters";
+import { formatDollars } from "@mortgage/core/finance/money";
+import { letterOutcome } from "@mortgage/core/loan/letters";
+import { type ReactElement, useState } from "react";
+import { useFormState } from "react-hook-form";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import {
+    DownPaymentField,
+    FormError,
+    MoneyField,
+    TextField,
+    type TypedForm,
+    useCheckedValues,
+    useTypedForm,
+} from "@/components/form";
+import { Sheet } from "@/components/Sheet";
+import { Stack } from "@/components/Stack";
+import { Txt } from "@/components/Txt";
+import { type LetterTerms, useLetterPdf } from "../hooks/useLetters";
+import { useApiMutation } from "@/data/api/mutations";
+import { useOnline } from "@/data/api/connection";
+import { useUser } from "@/data/session/session";
+import { ShareButton, toastOutcome, viewLetter } from "./letterButtons";
+import { OfferSummary } from "./OfferSummary";
+import { OFFER_LABELS, standingLine } from "../wording";
+
+interface AskButtonProps {
+    form: TypedForm<LetterRequest, LetterRequest>;
+    terms: LetterTerms;
+    busy: boolean;
+    onPress: () => unknown;
+}
+
+/** This and the button are the only parts that are drawn again on each keystroke. */
+function LiveSummary({ form, terms }: Pick<AskButtonProps, "form" | "terms">): ReactElement {
+    return <OfferSummary offer={useCheckedValues(form)} terms={terms} />;
+}
+
+function AskButton({ form, terms, ...button }: AskButtonProps): ReactElement {
+    const offer = useCheckedValues(form);
+    const online = useOnline();
+    const { loan, limits, today } = terms;
+    const waits = offer && letterOutcome(loan.status, limits, offer, today).kind === "officer";
+    const label =
+        useUser().role === "officer"
+            ? "Issue letter"
+            : waits
+              ? "Send to loan officer"
+              : "Get letter";
+    return (
+        <>
+            <FormError form={form} />
+            {!online && (
+                <Txt center variant="label" tone="warn">
+                    Offline. Asking for a letter needs a connection.
+                </Txt>
+            )}
+            <Button {...button} size="large" label={label} disabled={!online} />
+        </>
+    );
+}
+
+function Ready({ letter, onClose }: { letter: Letter; onClose: () => void }): ReactElement {
+    // Fetched now: a browser opens its share sheet only just after a tap.
+    useLetterPdf(letter);
+    return (
+        <>
+            <Card tone="good">
+                <Stack gap="xs" role="status">
+                    <Txt center tabular variant="figure">
+                        {formatDollars(letter.price)}
+                    </Txt>
+                    <Txt center>
+                        {letter.address ?? `${formatDollars(letter.downPayment)} down`}
+                    </Txt>
+                    <Txt center variant="label" tone="good">
+                        {standingLine(letter)}
+                    </Txt>
+                </Stack>
+            </Card>
+            <Stack gap="sm">
+                <Button
+                    kind="text"
+                    label="View letter"
+                    onPress={() => {
+                        onClose();
+                        viewLetter(letter);
+                    }}
+                />
+                <ShareButton letter={letter} size="large" />
+            </Stack>
+        </>
+    );
+}
+
+interface RequestSheetProps {
+    terms: LetterTerms;
+    onClose: () => void;
+}
+
+/** Mount it to open it, so that each request starts afresh. */
+export function RequestSheet({ terms, onClose }: RequestSheetProps): ReactElement {
+    const { loan, limits } = terms;
+    const labels = OFFER_LABELS[loan.purpose];
+    const [issued, setIssued] = useState<Letter>();
+    const form = useTypedForm(letterRequest, {
+        price: null,
+        downPayment: Math.max(loan.downPayment ?? 0, limits.minDown ?? 0),
+        address: "",
+    });
+    const { isDirty } = useFormState({ control: form.control });
+    const asking = useApiMutation("POST /loans/:id/letters", {
+        onError: form.showError,
+        onSuccess(letter) {
+            if (letter.status === "issued") return setIssued(letter);
+            toastOutcome(letter);
+            onClose();
+        },
+    });
+    const submit = form.submit(
+        (body) => asking.online && asking.run({ params: { id: loan.id }, body }),
+    );
+    return (
+        <Sheet
+            open
+            title={issued ? "The letter is ready" : "Request a letter"}
+            dirty={isDirty && !issued}
+            onClose={onClose}
+        >
+            {issued ? (
+                <Ready letter={issued} onClose={onClose} />
+            ) : (
+                <>
+                    <MoneyField
+                        big
+                        autoFocus
+                        form={form}
+                        name="price"
+                        label={labels.price}
+                        onDone={submit}
+                    />
+                    <DownPaymentField
+                        form={form}
+                        name="downPayment"
+                        priceName="price"
+                        label={labels.downPayment}
+                    />
+                    {/* Above the address, so that it stays in view over the keyboard. */}
+                    <LiveSummary form={form} terms={terms} />
+                    <TextField
+                        optional
+                        form={form}
+                        name="address"
+                        label="Property address"
+                        autoCapitalize="words"
+                        autoComplete="off"
+                        onDone={submit}
+                    />
+                    <AskButton form={form} terms={terms} busy={asking.pending} onPress={submit} />
+                </>
+            )}
+        </Sheet>
+    );
+}

@@ -1,0 +1,119 @@
+import { letterLimitFields } from "@mortgage/core/api/letters";
+import { minimumDown } from "@mortgage/core/finance/estimate";
+import { formatDollars } from "@mortgage/core/finance/money";
+import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
+import { brokenLimit } from "@mortgage/core/loan/letters";
+import { formatDay, shiftDay } from "@mortgage/core/time/days";
+import { type ReactElement, useEffect, useState } from "react";
+import { useWatch } from "react-hook-form";
+import { z } from "zod";
+import { Banner } from "@/components/Banner";
+import { asNumber, CheckField, IntegerField, MoneyField, useTypedForm } from "@/components/form";
+import { Txt } from "@/components/Txt";
+import { refreshLoan } from "@/data/api/cache";
+import { request } from "@/data/api/client";
+import { type LetterTerms, useLetterTerms } from "../hooks/useLetters";
+import type { ScreenProps } from "@/navigation/params";
+import { formatMoment } from "@/utils/moments";
+import { FormScreen } from "@/features/shell/FormScreen";
+import { QueryScreen } from "@/features/shell/StackScreen";
+
+const schema = z.object(letterLimitFields).required({ letterDays: true });
+
+function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
+    const { program, purpose } = loan;
+    const firstPrice = limits.setAt ? limits.maxPrice : loan.price;
+    const form = useTypedForm(schema, {
+        letterMaxPrice: firstPrice,
+        letterMinDown: limits.setAt
+            ? limits.minDown
+            : minimumDown(program, firstPrice ?? 0, { purpose }),
+        letterDays: limits.days,
+        revokeAbove: false,
+    });
+    const [maxPrice = null, minDown = null, days] = useWatch({
+        control: form.control,
+        name: ["letterMaxPrice", "letterMinDown", "letterDays"],
+    }).map(asNumber);
+    const least = maxPrice && minimumDown(program, maxPrice, { purpose });
+
+    // The minimum follows the price for as long as it is the program's own.
+    const [follows, setFollows] = useState(minDown === least);
+    useEffect(() => {
+        if (follows && least !== null) form.setValue("letterMinDown", least);
+    }, [form, follows, least]);
+
+    const breaks =
+        limits.widest !== null && brokenLimit(limits.widest, { maxPrice, minDown }) !== undefined;
+    async function save(values: z.output<typeof schema>): Promise<void> {
+        const body = {
+            letterMaxPrice: values.letterMaxPrice ?? null,
+            letterMinDown: values.letterMinDown ?? null,
+            letterDays: values.letterDays,
+            revokeAbove: breaks && values.revokeAbove,
+        };
+        await request("PATCH /loans/:id", { params: { id: loan.id }, body });
+        void refreshLoan(loan.id);
+    }
+
+    return (
+        <FormScreen title="Letter limits" form={form} save={save} done="Limits saved">
+            <Txt tone="secondary">
+                Within these limits, {loan.borrowerName} and their agent get letters at once
+                {loan.status === "submitted" ? ", from when the loan is in processing" : ""}.
+                Anything else comes to you.
+            </Txt>
+            <MoneyField
+                form={form}
+                name="letterMaxPrice"
+                label="Highest price"
+                hint="Leave it blank to approve every letter yourself."
+            />
+            <MoneyField
+                form={form}
+                name="letterMinDown"
+                label="Least down payment"
+                hint="Leave it blank for no minimum."
+                onChangeText={() => setFollows(false)}
+            />
+            {least !== null && (minDown ?? 0) < least && (
+                <Banner
+                    tone="warn"
+                    title="Below the program's minimum"
+                    message={`${PROGRAM_NAMES[program]} usually takes ${formatDollars(least)} down at that price.`}
+                />
+            )}
+            <IntegerField
+                form={form}
+                name="letterDays"
+                label="Days that letters last"
+                hint={
+                    days && schema.shape.letterDays.safeParse(days).success
+                        ? `Saving renews the limits through ${formatDay(shiftDay(today, days))}. No instant letter outlasts them.`
+                        : undefined
+                }
+            />
+            {breaks && (
+                <CheckField
+                    form={form}
+                    name="revokeAbove"
+                    label="Revoke the letters outside these limits"
+                    hint="Otherwise they stay valid until they expire."
+                />
+            )}
+            {limits.setAt ? (
+                <Txt variant="detail" tone="secondary">
+                    Last set by {limits.setByName} · {formatMoment(limits.setAt)}
+                </Txt>
+            ) : null}
+        </FormScreen>
+    );
+}
+
+export default function LimitsScreen({ loanId }: ScreenProps<"LetterLimits">): ReactElement {
+    return (
+        <QueryScreen title="Letter limits" query={useLetterTerms(loanId)}>
+            {(terms) => <LimitsForm key={terms.limits.setAt} {...terms} />}
+        </QueryScreen>
+    );
+}

@@ -1,0 +1,140 @@
+import {
+    type Criteria,
+    describeFilters,
+    describeSearch,
+    isSameSearch,
+} from "@mortgage/core/listings/search";
+import BellPlus from "lucide-react-native/icons/bell-plus";
+import Bookmark from "lucide-react-native/icons/bookmark";
+import Clock from "lucide-react-native/icons/clock";
+import SearchX from "lucide-react-native/icons/search-x";
+import { type ReactElement, useEffect } from "react";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { IconButton } from "@/components/IconButton";
+import { PagedList } from "@/components/PagedList";
+import { Row } from "@/components/Stack";
+import { EmptyState } from "@/components/States";
+import { toast, toastError } from "@/components/toast";
+import { Txt } from "@/components/Txt";
+import { searchFor, useCriteria, useListings } from "../hooks/useListings";
+import { useApiMutation } from "@/data/api/mutations";
+import { useApiQuery } from "@/data/api/queries";
+import { navigate } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/params";
+import { layout } from "@/styles/layout";
+import { formatMoment } from "@/utils/moments";
+import { TabScreen } from "@/features/shell/TabScreen";
+import { ListingCard } from "../components/ListingCard";
+import { SearchBar } from "../components/SearchBar";
+
+function SearchSummary({ criteria }: { criteria: Criteria }): ReactElement {
+    const saved = useApiQuery("GET /saved-searches");
+    const save = useApiMutation("POST /saved-searches", {
+        onSuccess: () => toast("Search saved, with alerts on"),
+        onError: toastError,
+    });
+    const isSaved = saved.data?.items.some((search) => isSameSearch(search, criteria));
+    return (
+        <Row spread>
+            <Txt variant="label" style={layout.grow}>
+                {describeFilters(criteria).join(" · ") || "Any price or type"}
+            </Txt>
+            {isSaved ? (
+                <Button
+                    kind="outline"
+                    size="small"
+                    icon={Bookmark}
+                    label="Saved"
+                    onPress={() => navigate("SavedSearches")}
+                />
+            ) : (
+                <Button
+                    kind="outline"
+                    size="small"
+                    icon={BellPlus}
+                    label="Save search"
+                    busy={save.pending}
+                    disabled={!save.online}
+                    onPress={() => save.run({ body: criteria })}
+                />
+            )}
+        </Row>
+    );
+}
+
+function NoHomes({ narrowed }: { narrowed: boolean }): ReactElement {
+    return narrowed ? (
+        <EmptyState
+            icon={SearchX}
+            title="No homes match"
+            message="Widen the search, or save it to hear when one is listed."
+            action={{ kind: "tinted", label: "Show all homes", onPress: () => searchFor({}) }}
+        />
+    ) : (
+        <EmptyState
+            icon={SearchX}
+            title="No homes are listed yet"
+            message="Save a search to hear when one is."
+            action={{
+                kind: "tinted",
+                label: "Set up a search",
+                onPress: () => navigate("SavedSearches"),
+            }}
+        />
+    );
+}
+
+export default function ListingsScreen({ searchId }: ScreenProps<"Listings">): ReactElement {
+    const criteria = useCriteria();
+    const { query, earlier } = useListings();
+    const saved = useApiQuery("GET /saved-searches", { enabled: !!searchId });
+    const opened = saved.data?.items.find(({ id }) => id === searchId);
+    useEffect(() => {
+        if (!opened) return;
+        searchFor(opened);
+        navigate("Listings", { searchId: undefined });
+    }, [opened]);
+
+    const narrowed = Object.keys(criteria).length > 0;
+    const header = (
+        <>
+            {narrowed && <SearchSummary criteria={criteria} />}
+            {earlier && (
+                <Banner
+                    tone="warn"
+                    icon={Clock}
+                    title="Showing your last results"
+                    message={`${describeSearch(earlier.criteria)}. Found: ${formatMoment(earlier.foundAt)}.`}
+                    action={{ label: "Try again", onPress: () => query.refetch() }}
+                />
+            )}
+        </>
+    );
+    return (
+        <TabScreen
+            eyebrow="Homes for sale"
+            title="Listings"
+            scroll={false}
+            action={
+                <IconButton
+                    kind="raised"
+                    size={48}
+                    icon={Bookmark}
+                    label="Saved searches"
+                    onPress={() => navigate("SavedSearches")}
+                />
+            }
+            pinned={<SearchBar criteria={criteria} />}
+        >
+            <PagedList
+                key={describeSearch(criteria)}
+                query={query}
+                initialNumToRender={4}
+                header={narrowed || earlier ? header : undefined}
+                renderItem={(listing) => <ListingCard listing={listing} />}
+                empty={<NoHomes narrowed={narrowed} />}
+            />
+        </TabScreen>
+    );
+}

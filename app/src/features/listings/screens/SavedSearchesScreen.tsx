@@ -1,0 +1,117 @@
+import type { SavedSearch } from "@mortgage/core/api/listings";
+import { type Criteria, describeFilters, describeSearch } from "@mortgage/core/listings/search";
+import Bookmark from "lucide-react-native/icons/bookmark";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Trash from "lucide-react-native/icons/trash";
+import { type ReactElement, useState } from "react";
+import { Button } from "@/components/Button";
+import { confirm } from "@/components/confirm";
+import { AddButton, IconButton } from "@/components/IconButton";
+import { ListCard } from "@/components/ListCard";
+import { PagedList } from "@/components/PagedList";
+import { Sheet } from "@/components/Sheet";
+import { EmptyState } from "@/components/States";
+import { toastError } from "@/components/toast";
+import { SwitchRow } from "@/components/ToggleRows";
+import { refresh } from "@/data/api/cache";
+import { request } from "@/data/api/client";
+import { useAction, useApiMutation } from "@/data/api/mutations";
+import { useApiQuery } from "@/data/api/queries";
+import { navigate } from "@/navigation/navigate";
+import { StackScreen } from "@/features/shell/StackScreen";
+import { SearchForm } from "../components/SearchForm";
+
+function SavedSearchCard({ search }: { search: SavedSearch }): ReactElement {
+    const params = { id: search.id };
+    const change = useAction(
+        async (alerts: boolean) => {
+            await request("PATCH /saved-searches/:id", { params, body: { alerts } });
+            await refresh("GET /saved-searches");
+        },
+        { onError: toastError },
+    );
+    const remove = useApiMutation("DELETE /saved-searches/:id", { onError: toastError });
+
+    async function askToRemove(): Promise<void> {
+        const question = {
+            title: "Delete this search?",
+            message: describeSearch(search),
+            action: "Delete search",
+            danger: true,
+        };
+        if (await confirm(question)) await remove.run({ params });
+    }
+
+    return (
+        <ListCard
+            aria-label={describeSearch(search)}
+            icon={MapPin}
+            title={search.location || "Anywhere"}
+            detail={describeFilters(search).join(" · ") || "Any price or type"}
+            trailing={
+                <IconButton
+                    icon={Trash}
+                    tone="neutral"
+                    label="Delete"
+                    disabled={!remove.online}
+                    onPress={askToRemove}
+                />
+            }
+        >
+            <SwitchRow
+                label="Alerts for new matches"
+                value={change.pending ? !search.alerts : search.alerts}
+                disabled={!change.online}
+                onChange={change.run}
+            />
+            <Button
+                kind="tinted"
+                size="small"
+                label="Show homes"
+                onPress={() => navigate("Listings", { searchId: search.id })}
+            />
+        </ListCard>
+    );
+}
+
+export default function SavedSearchesScreen(): ReactElement {
+    const searches = useApiQuery("GET /saved-searches");
+    const [adding, setAdding] = useState(false);
+    const [dirty, setDirty] = useState(false);
+    const items = searches.data?.items ?? [];
+
+    async function save(body: Criteria): Promise<void> {
+        await request("POST /saved-searches", { body });
+        await refresh("GET /saved-searches");
+        setAdding(false);
+    }
+
+    return (
+        <StackScreen title="Saved searches" scroll={false}>
+            <PagedList
+                query={searches}
+                items={items}
+                clearAddButton
+                renderItem={(search) => <SavedSearchCard search={search} />}
+                empty={
+                    <EmptyState
+                        icon={Bookmark}
+                        title="No saved searches"
+                        message="Say what you are looking for, and hear when a home like it is listed."
+                        action={{ label: "New search", onPress: () => setAdding(true) }}
+                    />
+                }
+            />
+            {items.length > 0 && <AddButton label="New search" onPress={() => setAdding(true)} />}
+            <Sheet open={adding} title="New search" dirty={dirty} onClose={() => setAdding(false)}>
+                <SearchForm
+                    withAlerts
+                    initial={{}}
+                    action="Save search"
+                    onSubmit={save}
+                    onDirty={setDirty}
+                />
+            </Sheet>
+        </StackScreen>
+    );
+}

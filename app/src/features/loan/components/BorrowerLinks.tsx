@@ -1,0 +1,79 @@
+import type { LoanHome } from "@mortgage/core/api/home";
+import { isFinal } from "@mortgage/core/loan/status";
+import FileText from "lucide-react-native/icons/file-text";
+import FolderOpen from "lucide-react-native/icons/folder-open";
+import History from "lucide-react-native/icons/history";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import Users from "lucide-react-native/icons/users";
+import type { ReactElement } from "react";
+import { confirm } from "@/components/confirm";
+import { MenuGroup, MenuRow } from "@/components/MenuGroup";
+import { Section } from "@/components/Section";
+import { toast, toastError } from "@/components/toast";
+import { useApiMutation } from "@/data/api/mutations";
+import { LinkRow } from "./LinkRow";
+
+function WithdrawalRow({ loan, officerName, withdrawalAsked }: LoanHome): ReactElement {
+    const params = { id: loan.id };
+    const ask = useApiMutation("POST /loans/:id/withdrawal", {
+        onSuccess: () => toast(`${officerName} has your request`),
+        onError: toastError,
+    });
+    const drop = useApiMutation("DELETE /loans/:id/withdrawal", {
+        onSuccess: () => toast("Your loan goes on"),
+        onError: toastError,
+    });
+    async function askFirst(): Promise<void> {
+        const sure = await confirm({
+            title: "Ask to withdraw this loan?",
+            message: `Once ${officerName} withdraws it, it can't be reopened and its letters are void. You can apply again later.`,
+            action: "Ask to withdraw",
+            danger: true,
+        });
+        if (sure) await ask.run({ params });
+    }
+    return withdrawalAsked ? (
+        <MenuRow
+            icon={Undo2}
+            label="Keep my loan"
+            detail="Take back your request to withdraw"
+            onPress={() => drop.run({ params })}
+        />
+    ) : (
+        <MenuRow icon={Undo2} tone="neutral" label="Ask to withdraw" onPress={askFirst} />
+    );
+}
+
+export function BorrowerLinks({ home }: { home: LoanHome }): ReactElement {
+    const { id: loanId, status, agentConsent } = home.loan;
+    const open = !isFinal(status);
+    return (
+        <Section title="This loan">
+            <MenuGroup>
+                <LinkRow
+                    icon={MessageCircle}
+                    label={`Message ${home.officerName}`}
+                    detail="Your loan officer"
+                    to={["Thread", { loanId }]}
+                />
+                <LinkRow
+                    icon={FileText}
+                    label="Your application"
+                    to={["ApplicationCopy", { loanId }]}
+                />
+                <LinkRow icon={FolderOpen} label="Documents" to={["Documents", { loanId }]} />
+                <LinkRow icon={History} label="History" to={["LoanHistory", { loanId }]} />
+                {open && (
+                    <LinkRow
+                        icon={Users}
+                        label="Your agent"
+                        detail={agentConsent ? "Follows this loan" : "No agent sees this loan"}
+                        to={["Sharing"]}
+                    />
+                )}
+                {open && <WithdrawalRow {...home} />}
+            </MenuGroup>
+        </Section>
+    );
+}

@@ -1,0 +1,16 @@
+import { forgetDraft } from "@/features/application/storage/sync";
+import { refreshLoan } from "@/data/api/cache";
+import { request } from "@/data/api/client";
+import { ApiError } from "@/data/api/errors";
+
+/** The server goes first, so that a refusal or a lost connection leaves the answers on the phone. */
+export async function discardDraft(loanId: string | null): Promise<void> {
+    try {
+        if (loanId) await request("DELETE /loans/:id", { params: { id: loanId } });
+    } catch (error) {
+        const alreadyGone = error instanceof ApiError && error.status === 404;
+        if (!alreadyGone) throw error;
+    }
+    await forgetDraft();
+    await refreshLoan(loanId);
+}

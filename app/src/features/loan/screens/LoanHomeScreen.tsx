@@ -1,0 +1,82 @@
+import type { LoanHome } from "@mortgage/core/api/home";
+import { isFinal } from "@mortgage/core/loan/status";
+import Calculator from "lucide-react-native/icons/calculator";
+import FolderOpen from "lucide-react-native/icons/folder-open";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import type { ReactElement } from "react";
+import { Button } from "@/components/Button";
+import { Columns } from "@/components/Columns";
+import { MenuGroup } from "@/components/MenuGroup";
+import { Txt } from "@/components/Txt";
+import { useApiQuery } from "@/data/api/queries";
+import { useUser } from "@/data/session/session";
+import { navigate } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/params";
+import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+import { BorrowerLinks } from "../components/BorrowerLinks";
+import { LinkRow } from "../components/LinkRow";
+import { LoanStanding } from "../components/LoanStanding";
+import { Draft } from "../components/StartCards";
+
+function AgentLinks({ home: { loan, officerName } }: { home: LoanHome }): ReactElement {
+    const loanId = loan.id;
+    return (
+        <>
+            <MenuGroup>
+                <LinkRow
+                    icon={MessageCircle}
+                    label="Messages"
+                    detail={`With ${loan.borrowerName} and ${officerName}`}
+                    to={["Thread", { loanId }]}
+                />
+                <LinkRow icon={FolderOpen} label="Documents" to={["Documents", { loanId }]} />
+                <LinkRow
+                    icon={Calculator}
+                    label="Check affordability"
+                    to={["Affordability", { clientName: loan.borrowerName }]}
+                />
+            </MenuGroup>
+            <Txt center variant="detail" tone="secondary">
+                The application stays between your client and the lender.
+            </Txt>
+        </>
+    );
+}
+
+function Actions({ loanId }: { loanId: string }): ReactElement {
+    return (
+        <Columns>
+            <Button kind="tinted" label="Upload" onPress={() => navigate("Upload", { loanId })} />
+            <Button
+                label="Request letter"
+                onPress={() => navigate("Letters", { loanId, request: true })}
+            />
+        </Columns>
+    );
+}
+
+/** An agent's client, or one of the borrower's own loans. */
+export default function LoanHomeScreen({ loanId }: ScreenProps<"LoanHome">): ReactElement {
+    const query = useApiQuery("GET /loans/:id/home", { params: { id: loanId } });
+    const own = useUser().role === "borrower";
+    return (
+        <QueryScreen title="Loan" query={query}>
+            {(home) =>
+                home.loan.status === "draft" ? (
+                    <StackScreen title="Your loan">
+                        <Draft loanId={loanId} progress={null} />
+                    </StackScreen>
+                ) : (
+                    <StackScreen
+                        title={own ? "Your loan" : home.loan.borrowerName}
+                        onRefresh={query.refetch}
+                        footer={!isFinal(home.loan.status) && <Actions loanId={loanId} />}
+                    >
+                        <LoanStanding home={home} own={own} />
+                        {own ? <BorrowerLinks home={home} /> : <AgentLinks home={home} />}
+                    </StackScreen>
+                )
+            }
+        </QueryScreen>
+    );
+}

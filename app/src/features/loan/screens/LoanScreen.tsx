@@ -1,0 +1,97 @@
+import type { Home, LoanHome } from "@mortgage/core/api/home";
+import { countOf } from "@mortgage/core/finance/format";
+import { isFinal } from "@mortgage/core/loan/status";
+import Archive from "lucide-react-native/icons/archive";
+import FileBadge from "lucide-react-native/icons/file-badge";
+import type { ReactElement } from "react";
+import { Button } from "@/components/Button";
+import { ListCard } from "@/components/ListCard";
+import { type Loadable, QueryState } from "@/components/QueryView";
+import { type DraftProgress, useDraftProgress } from "@/features/application/storage/drafts";
+import { useApiQuery } from "@/data/api/queries";
+import { navigate } from "@/navigation/navigate";
+import { LatestNews } from "@/features/news/components/LatestNews";
+import { TabScreen, useGreeting } from "@/features/shell/TabScreen";
+import { BorrowerLinks } from "../components/BorrowerLinks";
+import { LoanStanding } from "../components/LoanStanding";
+import { Draft, NoLoan } from "../components/StartCards";
+
+function StartButton({ label }: { label: string }): ReactElement {
+    return <Button kind="tinted" label={label} onPress={() => navigate("Application")} />;
+}
+
+function Submitted({ home }: { home: LoanHome }): ReactElement {
+    const { id: loanId, status, purpose } = home.loan;
+    return (
+        <>
+            <LoanStanding home={home} own />
+            {isFinal(status) && <StartButton label="Start a new application" />}
+            {!isFinal(status) && purpose === "purchase" && (
+                <Button
+                    kind="outline"
+                    icon={FileBadge}
+                    label="Request letter"
+                    onPress={() => navigate("Letters", { loanId, request: true })}
+                />
+            )}
+        </>
+    );
+}
+
+/** The submitted loan to show, unless a newer application is under way on this phone. */
+function shownLoan(
+    latest: Home["latest"] | undefined,
+    progress: DraftProgress | null,
+): LoanHome | null {
+    if (!latest || latest.loan.status === "draft") return null;
+    const startedAgain = progress && progress.loanId !== latest.loan.id;
+    return isFinal(latest.loan.status) && startedAgain ? null : latest;
+}
+
+function NotSubmitted({
+    query,
+    progress,
+}: {
+    query: Loadable<Home>;
+    progress: DraftProgress | null;
+}): ReactElement {
+    const loan = query.data?.latest?.loan;
+    const draftId = loan?.status === "draft" ? loan.id : null;
+    if (progress || draftId)
+        return <Draft loanId={draftId ?? progress?.loanId ?? null} progress={progress} />;
+    if (query.data) return <NoLoan />;
+    return (
+        <>
+            <QueryState query={query} />
+            {query.error?.code === "offline" && <StartButton label="Start application" />}
+        </>
+    );
+}
+
+export default function LoanScreen(): ReactElement {
+    const query = useApiQuery("GET /home");
+    const progress = useDraftProgress();
+    const { latest, earlierLoans = 0, news } = query.data ?? {};
+    const shown = shownLoan(latest, progress);
+    const past = earlierLoans + (latest && !shown && isFinal(latest.loan.status) ? 1 : 0);
+    return (
+        <TabScreen eyebrow={useGreeting()} title="Your loan" onRefresh={query.refetch}>
+            {shown ? (
+                <Submitted home={shown} />
+            ) : (
+                <NotSubmitted query={query} progress={progress} />
+            )}
+            {news && <LatestNews post={news} />}
+            {shown && <BorrowerLinks home={shown} />}
+            {past > 0 && (
+                <ListCard
+                    icon={Archive}
+                    tone="neutral"
+                    title="Past loans"
+                    detail={countOf(past, "earlier loan")}
+                    onPress={() => navigate("PastLoans")}
+                />
+            )}
+        </TabScreen>
+    );
+}

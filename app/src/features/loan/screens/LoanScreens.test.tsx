@@ -1,0 +1,82 @@
+import { DEFAULT_MILESTONES, withProgress } from "@mortgage/core/loan/milestones";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { answerQuestion } from "@/components/confirm";
+import { shareFile } from "@/device/sharing/sharing";
+import { navigate } from "@/navigation/navigate";
+import { fakeServer, signInAs, stopApp, testUser } from "../../../../test/fakeServer";
+import { press, showScreen } from "../../../../test/showScreen";
+import LoanDetailScreen from "@/features/pipeline/screens/LoanDetailScreen";
+import LoanScreen from "./LoanScreen";
+
+jest.mock("@/device/sharing/sharing", () => ({ shareFile: jest.fn() }));
+jest.mock("@/navigation/navigate");
+
+const loan = {
+    ...{
+        id: "L1",
+        borrowerName: "Maya Okafor",
+        status: "processing",
+        currentMilestone: "Processing",
+    },
+    ...{ purpose: "purchase", program: "fha", amount: 342000, price: 380000, downPayment: 38000 },
+    ...{ openConditions: 0, submittedConditions: 0, clearedConditions: 3, requestedLetters: 0 },
+    ...{ letterMaxPrice: null, estimateSentAt: "2027-01-05T15:00:00Z" },
+};
+const milestones = withProgress(
+    DEFAULT_MILESTONES.map(({ name }, index) => ({
+        id: name,
+        name,
+        doneAt: index < 2 ? "2027" : null,
+    })),
+    "processing",
+);
+
+async function show(role, element) {
+    await signInAs(testUser(role));
+    showScreen(element);
+}
+
+afterEach(() => act(async () => stopApp()));
+
+test("Loan home draws a dot for each milestone, and its next step opens that condition", async () => {
+    const condition = { id: "C1", title: "Pay stub", rejectReason: "Not signed", dueDate: null };
+    const latest = { loan, milestones, condition, officerName: "Dana", validLetters: 0 };
+    fakeServer({ "GET /home": () => ({ latest, earlierLoans: 0, news: null }) });
+    await show("borrower", <LoanScreen />);
+    await press("Upload again");
+    expect(navigate).toHaveBeenCalledWith("Upload", { loanId: "L1", conditionId: "C1" });
+    const bar = screen.getByTestId("milestone-bar", { includeHiddenElements: true });
+    const dots = bar.findAll((node) => node.type === "RNSVGCircle").map((node) => node.props.cx);
+    expect(new Set(dots).size).toBe(milestones.length);
+});
+
+test("the officer's prompt approves and clears only after a yes, and an export goes to the share sheet", async () => {
+    const server = fakeServer({
+        "GET /loans/:id/overview": () => ({
+            loan: { ...loan, needs: ["cleared"], today: "2027-01-06" },
+            ...{ milestones, validLetters: 0, borrower: testUser(), agent: null, address: null },
+            ratios: { ltv: 90, housingRatio: 28, debtRatio: 44 },
+        }),
+        "PATCH /loans/:id": () => loan,
+        "GET /loans/:id/export/mismo": () => new Uint8Array([60]).buffer,
+    });
+    const moves = () => server.callsTo("PATCH /loans/:id").map(({ body }) => body.status);
+    await show("officer", <LoanDetailScreen loanId="L1" />);
+    for (const yes of [false, true]) {
+        await press("Mark clear to close");
+        expect(moves()).toEqual([]);
+        await act(async () => answerQuestion(yes));
+    }
+    await waitFor(() => expect(moves()).toEqual(["approved", "clear_to_close"]));
+    expect(screen.getByText("Total debt (over 43%)")).toBeTruthy();
+
+    await press(/Export as MISMO/);
+    await waitFor(() =>
+        expect(shareFile).toHaveBeenCalledWith(
+            expect.objectContaining({
+                name: "Application of Maya Okafor.xml",
+                mime: "application/xml",
+            }),
+        ),
+    );
+});

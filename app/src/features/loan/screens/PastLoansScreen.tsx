@@ -1,0 +1,39 @@
+import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
+import { dayOf, formatDay } from "@mortgage/core/time/days";
+import Archive from "lucide-react-native/icons/archive";
+import type { ReactElement } from "react";
+import { ListCard } from "@/components/ListCard";
+import { PagedList } from "@/components/PagedList";
+import { EmptyState } from "@/components/States";
+import { usePagedQuery } from "@/data/api/queries";
+import { navigate } from "@/navigation/navigate";
+import { StackScreen } from "@/features/shell/StackScreen";
+import { loanLine, STATUS_TONES } from "../wording";
+
+export default function PastLoansScreen(): ReactElement {
+    const query = usePagedQuery("GET /loans");
+    return (
+        <StackScreen title="Past loans" scroll={false}>
+            <PagedList
+                query={query}
+                items={query.items.filter(({ status }) => isFinal(status))}
+                renderItem={(loan) => (
+                    <ListCard
+                        icon={Archive}
+                        tone={STATUS_TONES[loan.status]}
+                        title={loanLine(loan)}
+                        detail={`${STATUS_NAMES[loan.status]} ${formatDay(dayOf(loan.updatedAt))}`}
+                        onPress={() => navigate("LoanHome", { loanId: loan.id })}
+                    />
+                )}
+                empty={
+                    <EmptyState
+                        icon={Archive}
+                        title="No finished loans"
+                        message="A loan stays here to read once it has closed or ended."
+                    />
+                }
+            />
+        </StackScreen>
+    );
+}

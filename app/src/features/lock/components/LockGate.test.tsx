@@ -1,0 +1,183 @@
+import { MINUTE } from "@mortgage/core/time/days";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { authenticateAsync, getEnrolledLevelAsync } from "expo-local-authentication";
+import * as capture from "expo-screen-capture";
+import { AppState, Platform, TextInput } from "react-native";
+import { startData } from "@/data/session/signIn";
+import { lockSetting } from "@/data/storage/preferences";
+import { useSession } from "@/data/session/session";
+import { fakeServer, signInAs, stopApp } from "../../../../test/fakeServer";
+import { LockSwitch } from "@/features/account/components/switches";
+import { LockGate } from "./LockGate";
+import { useLock } from "../lockState";
+
+jest.mock("expo-local-authentication", () => ({
+    SecurityLevel: { NONE: 0 },
+    getEnrolledLevelAsync: jest.fn(),
+    authenticateAsync: jest.fn(),
+}));
+jest.mock("expo-screen-capture", () => ({
+    preventScreenCaptureAsync: jest.fn(),
+    allowScreenCaptureAsync: jest.fn(),
+    enableAppSwitcherProtectionAsync: jest.fn(),
+    disableAppSwitcherProtectionAsync: jest.fn(),
+}));
+
+const prompt = jest.mocked(authenticateAsync);
+const listeners = new Set<(status: any) => void>();
+let clock = 0;
+let mounts = 0;
+
+function Content() {
+    useSession(({ status }) => status);
+    return <TextInput aria-label="Income" ref={countMount} />;
+}
+const countMount = (input: unknown) => void (input && mounts++);
+
+const content = () => screen.queryByLabelText("Income");
+const become = (status: string) => act(async () => listeners.forEach((each) => each(status)));
+const owner = (success: boolean) => prompt.mockResolvedValue({ success } as never);
+
+async function leaveFor(ms: number) {
+    await become("background");
+    clock += ms;
+    await become("active");
+}
+
+async function coldStart(enabled: boolean) {
+    await signInAs();
+    await lockSetting.update(() => enabled);
+    stopApp();
+    useSession.setState(useSession.getInitialState());
+    useLock.setState(useLock.getInitialState());
+    render(
+        <LockGate>
+            <Content />
+            <LockSwitch />
+        </LockGate>,
+    );
+    await act(startData);
+}
+
+beforeEach(() => {
+    jest.clearAllMocks();
+    mounts = 0;
+    clock = Date.parse("2027-01-23T12:00:00Z");
+    jest.spyOn(Date, "now").mockImplementation(() => clock);
+    jest.spyOn(AppState, "addEventListener").mockImplementation((_, listener) => {
+        listeners.add(listener);
+        return { remove: () => void listeners.delete(listener) };
+    });
+    jest.mocked(getEnrolledLevelAsync).mockResolvedValue(1);
+    fakeServer();
+    owner(true);
+});
+
+afterEach(stopApp);
+
+test("a cold start is locked, and a refusal is not met by another prompt", async () => {
+    owner(false);
+    await coldStart(true);
+    await become("inactive");
+    await become("active");
+    expect(content()).toBeNull();
+    expect(prompt.mock.calls).toEqual([
+        [expect.objectContaining({ disableDeviceFallback: false })],
+    ]);
+
+    owner(true);
+    fireEvent.press(screen.getByRole("button", { name: "Unlock" }));
+    await waitFor(() => expect(content()).toBeOnTheScreen());
+});
+
+test("it locks after five minutes in the background, and unlocking keeps the screen", async () => {
+    await coldStart(true);
+    owner(false);
+    await leaveFor(5 * MINUTE - 1);
+    expect(content()).toBeOnTheScreen();
+
+    await become("background");
+    const uncovered = jest.fn();
+    const stop = useLock.subscribe(({ locked, away }) => locked || away || uncovered());
+    clock += 5 * MINUTE;
+    await become("inactive");
+    await become("active");
+    stop();
+    expect(content()).toBeNull();
+    expect(uncovered).not.toHaveBeenCalled();
+
+    owner(true);
+    fireEvent.press(screen.getByRole("button", { name: "Unlock" }));
+    await waitFor(() => expect(content()).toBeOnTheScreen());
+    expect(mounts).toBe(1);
+});
+
+test("it holds when Android rebuilds the views of an app that was away", async () => {
+    await coldStart(true);
+    owner(false);
+    await become("background");
+    screen.unmount();
+    clock += 5 * MINUTE;
+    const before = AppState.currentState;
+    AppState.currentState = "active";
+    render(
+        <LockGate>
+            <Content />
+        </LockGate>,
+    );
+    AppState.currentState = before;
+    expect(content()).toBeNull();
+
+    const opened = jest.fn();
+    const stop = lockSetting.useStore.subscribe(opened);
+    await act(startData);
+    stop();
+    expect(opened).not.toHaveBeenCalled();
+    expect(screen.getByRole("button", { name: "Unlock" })).toBeOnTheScreen();
+});
+
+test("being inactive hides the content but starts no timer", async () => {
+    await coldStart(true);
+    owner(false);
+    await become("inactive");
+    expect(content()).toBeNull();
+    clock += 60 * MINUTE;
+    await become("active");
+    expect(content()).toBeOnTheScreen();
+});
+
+test("setting the clock back does not get round it", async () => {
+    await coldStart(true);
+    owner(false);
+    await leaveFor(-MINUTE);
+    expect(content()).toBeNull();
+});
+
+test("it is off until the owner turns it on, which also hides the app from the switcher", async () => {
+    await coldStart(false);
+    await leaveFor(60 * MINUTE);
+    expect(content()).toBeOnTheScreen();
+    const turnOn = () => act(async () => fireEvent.press(screen.getByLabelText("App lock")));
+
+    owner(false);
+    await turnOn();
+    expect(await lockSetting.read()).toBe(false);
+
+    owner(true);
+    await turnOn();
+    await waitFor(async () => expect(await lockSetting.read()).toBe(true));
+    expect(content()).toBeOnTheScreen();
+    expect(
+        Platform.OS === "ios"
+            ? capture.enableAppSwitcherProtectionAsync
+            : capture.preventScreenCaptureAsync,
+    ).toHaveBeenCalled();
+});
+
+test("a phone whose passcode was removed stays locked, with a way out", async () => {
+    jest.mocked(getEnrolledLevelAsync).mockResolvedValue(0);
+    await coldStart(true);
+    expect(await screen.findByText(/no passcode/)).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Sign out" })).toBeOnTheScreen();
+    expect(content()).toBeNull();
+});

@@ -1,0 +1,28 @@
+import { randomUUID } from "expo-crypto";
+import { createStoredState } from "@/data/storage/storedState";
+import { messageQueue, type OutgoingMessage } from "./messageQueue";
+
+export type Unsent = Pick<OutgoingMessage, "body" | "hiddenFromAgent" | "file">;
+
+const BLANK: Unsent = { body: "", hiddenFromAgent: false };
+
+const composers = createStoredState<Record<string, Unsent>>("composer", {});
+
+/** What was left in a thread's composer. Undefined while it loads. Typing draws nothing again. */
+export function useLeftInComposer(loanId: string): Unsent | undefined {
+    const loading = composers.useStore(({ status }) => status === "loading");
+    return loading ? undefined : (composers.useStore.getState().value[loanId] ?? BLANK);
+}
+
+export function keepInComposer(loanId: string, unsent: Unsent): void {
+    void composers.update(({ [loanId]: _replaced, ...others }) =>
+        unsent.body || unsent.file || unsent.hiddenFromAgent
+            ? { ...others, [loanId]: unsent }
+            : others,
+    );
+}
+
+export function sendMessage(message: Omit<OutgoingMessage, "clientId">): Promise<string> {
+    const lane = `thread/${message.loanId}`;
+    return messageQueue.enqueue({ ...message, clientId: randomUUID() }, { lane });
+}

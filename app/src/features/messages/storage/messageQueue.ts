@@ -1,0 +1,47 @@
+import type { Page } from "@mortgage/core/api/fields";
+import type { Message } from "@mortgage/core/api/messages";
+import type { InfiniteData } from "@tanstack/react-query";
+import { pagedKeyOf, queryClient, refresh } from "@/data/api/cache";
+import { request } from "@/data/api/client";
+import { dropKeptFile, type KeptFile, sendKeptFile } from "@/features/documents/storage/keptFiles";
+import { defineJob } from "@/data/outbox/jobs";
+
+export interface OutgoingMessage {
+    clientId: string;
+    loanId: string;
+    body: string;
+    hiddenFromAgent: boolean;
+    file?: KeptFile;
+}
+
+export type History = InfiniteData<Page<Message>>;
+
+export function changeHistory(loanId: string, change: (history: History) => History): void {
+    const key = pagedKeyOf("GET /loans/:id/messages", { params: { id: loanId } });
+    queryClient.setQueryData<History>(key, (history) => history && change(history));
+}
+
+/** Puts it in the thread before its pending copy goes, so that it never blinks out. */
+function showSent(message: Message): void {
+    changeHistory(message.loanId, ({ pages: [newest, ...older], pageParams }) => {
+        const known = newest.items.some(({ id }) => id >= message.id);
+        const items = known ? newest.items : [message, ...newest.items];
+        return { pages: [{ ...newest, items }, ...older], pageParams };
+    });
+}
+
+export const messageQueue = defineJob<OutgoingMessage>("message", {
+    async send({ loanId, file, ...message }, attempt) {
+        const document = file && (await sendKeptFile(file, { loanId, attachment: true }, attempt));
+        const body = { ...message, attachmentKey: document?.id };
+        showSent(
+            await request("POST /loans/:id/messages", { params: { id: loanId }, body, ...attempt }),
+        );
+        void refresh("GET /threads");
+    },
+    describe: ({ body, file }) => ({
+        title: file ? `Message with ${file.name}` : "Message",
+        detail: body,
+    }),
+    release: ({ file }) => file && dropKeptFile(file),
+});

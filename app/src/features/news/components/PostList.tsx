@@ -1,0 +1,52 @@
+import type { NewsPost } from "@mortgage/core/api/news";
+import Newspaper from "lucide-react-native/icons/newspaper";
+import Pencil from "lucide-react-native/icons/pencil";
+import type { ReactElement } from "react";
+import { AddButton, IconButton } from "@/components/IconButton";
+import { PagedList } from "@/components/PagedList";
+import { EmptyState } from "@/components/States";
+import { usePagedQuery } from "@/data/api/queries";
+import { useUser } from "@/data/session/session";
+import { navigate } from "@/navigation/navigate";
+import { byline } from "../byline";
+import { PostCard } from "./PostCard";
+
+export function PublishedPost({ post }: { post: NewsPost }): ReactElement {
+    const edit = useUser().id === post.officerId && (
+        <IconButton
+            icon={Pencil}
+            tone="accent"
+            label={`Edit ${post.title}`}
+            onPress={() => navigate("NewsEditor", { postId: post.id })}
+        />
+    );
+    return <PostCard title={post.title} detail={byline(post)} body={post.body} action={edit} />;
+}
+
+const NOTHING_YET = {
+    officer:
+        "Tell your borrowers and partner agents what may affect a loan, such as a move in rates.",
+    agent: "Posts from the loan officer you partner with will appear here.",
+    borrower: "Your loan officer's posts on rates and the market will appear here.",
+};
+
+export function PostList(): ReactElement {
+    const { role } = useUser();
+    const posts = usePagedQuery("GET /news");
+    return (
+        <>
+            <PagedList
+                query={posts}
+                initialNumToRender={4}
+                renderItem={(post) => <PublishedPost post={post} />}
+                empty={
+                    <EmptyState icon={Newspaper} title="No news yet" message={NOTHING_YET[role]} />
+                }
+                clearAddButton={role === "officer"}
+            />
+            {role === "officer" && (
+                <AddButton label="Write a post" onPress={() => navigate("NewsEditor")} />
+            )}
+        </>
+    );
+}

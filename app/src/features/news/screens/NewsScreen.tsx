@@ -1,0 +1,11 @@
+import type { ReactElement } from "react";
+import { TabScreen } from "@/features/shell/TabScreen";
+import { PostList } from "../components/PostList";
+
+export default function NewsScreen(): ReactElement {
+    return (
+        <TabScreen eyebrow="For clients and partners" title="News" scroll={false}>
+            <PostList />
+        </TabScreen>
+    );
+}

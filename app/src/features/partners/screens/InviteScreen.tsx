@@ -1,0 +1,70 @@
+import Handshake from "lucide-react-native/icons/handshake";
+import TicketX from "lucide-react-native/icons/ticket-x";
+import type { ReactElement } from "react";
+import { Button } from "@/components/Button";
+import { QueryState } from "@/components/QueryView";
+import { EmptyState } from "@/components/States";
+import { toast, toastError } from "@/components/toast";
+import { useAction } from "@/data/api/mutations";
+import { type InvitePreview, redeemCode } from "../redeem";
+import { useApiQuery } from "@/data/api/queries";
+import { useUser } from "@/data/session/session";
+import { goHome } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/params";
+import { StackScreen } from "@/features/shell/StackScreen";
+import { wordingOf } from "../inviteWording";
+
+const CONTINUE = { label: "Continue", onPress: goHome };
+
+function Offer({ code, invite }: { code: string; invite: InvitePreview }): ReactElement {
+    const user = useUser();
+    const { effect, action, done } = wordingOf(invite, user.agentId !== null);
+    const accepting = useAction(redeemCode, {
+        onError: toastError,
+        onSuccess() {
+            toast(done);
+            goHome();
+        },
+    });
+    const heading = { icon: Handshake, title: `${invite.fromName} invited you` };
+    if (invite.role !== user.role) {
+        const other = invite.role === "agent" ? "an agent" : "a borrower";
+        const message = invite.role
+            ? `This invite is for ${other}, and your account is not one. It has not been used up.`
+            : "You already have the app, so there is nothing more to do.";
+        return <EmptyState {...heading} message={message} action={CONTINUE} />;
+    }
+    const accept = {
+        label: action,
+        busy: accepting.pending,
+        disabled: !accepting.online,
+        onPress: () => accepting.run(code),
+    };
+    return (
+        <EmptyState {...heading} message={effect} action={accept}>
+            <Button kind="text" label="Not now" onPress={goHome} />
+        </EmptyState>
+    );
+}
+
+export default function InviteScreen({ code }: ScreenProps<"Invite">): ReactElement {
+    const query = useApiQuery("GET /invites/:code", { params: { code }, persist: false });
+    const { data, error } = query;
+    return (
+        <StackScreen title="Invite">
+            {error?.code.startsWith("invite_") ? (
+                <EmptyState
+                    icon={TicketX}
+                    tone="warn"
+                    title="This invite can't be used"
+                    message={error.message}
+                    action={CONTINUE}
+                />
+            ) : data ? (
+                <Offer code={code} invite={data} />
+            ) : (
+                <QueryState query={query} />
+            )}
+        </StackScreen>
+    );
+}

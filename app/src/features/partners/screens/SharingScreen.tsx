@@ -1,0 +1,125 @@
+import type { Contact } from "@mortgage/core/api/accounts";
+import type { Loan } from "@mortgage/core/api/loans";
+import { CONSENT_TEXTS, CONSENT_VERSION } from "@mortgage/core/loan/application/consents";
+import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
+import { dayOf, formatDay } from "@mortgage/core/time/days";
+import type { ReactElement } from "react";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { confirm } from "@/components/confirm";
+import { QueryView } from "@/components/QueryView";
+import { Section } from "@/components/Section";
+import { toast, toastError } from "@/components/toast";
+import { SwitchRow } from "@/components/ToggleRows";
+import { Txt } from "@/components/Txt";
+import { setUser } from "@/data/session/signIn";
+import { useApiMutation } from "@/data/api/mutations";
+import { useApiQuery } from "@/data/api/queries";
+import { ContactCard } from "@/features/messages/components/ContactCard";
+import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+import { CodeForm } from "../components/CodeForm";
+
+function ConsentSwitch({ loan, agent }: { loan: Loan; agent: Contact }): ReactElement {
+    const setting = useApiMutation("PUT /loans/:id/consent", {
+        onError: toastError,
+        onSuccess: ({ agentConsent }) =>
+            toast(
+                agentConsent
+                    ? `Shared with ${agent.name}`
+                    : `${agent.name} no longer sees this loan`,
+            ),
+    });
+    const past = `${STATUS_NAMES[loan.status]}, started ${formatDay(dayOf(loan.createdAt))}`;
+    return (
+        <SwitchRow
+            label={isFinal(loan.status) ? "Share a past loan" : "Share my loan"}
+            detail={
+                isFinal(loan.status)
+                    ? past
+                    : "Turning this off also takes them out of the messages."
+            }
+            value={loan.agentConsent}
+            disabled={!setting.online}
+            onChange={(consent) => setting.run({ params: { id: loan.id }, body: { consent } })}
+        />
+    );
+}
+
+function Consents({ loans, agent }: { loans: Loan[]; agent: Contact }): ReactElement {
+    const shareable = loans.filter((loan) => loan.agentId === agent.id && loan.status !== "draft");
+    if (shareable.length === 0) {
+        return (
+            <Banner
+                title="Nothing is shared yet"
+                message="You choose whether to share your loan in the last step of your application."
+            />
+        );
+    }
+    return (
+        <Card>
+            {shareable.map((loan) => (
+                <ConsentSwitch key={loan.id} loan={loan} agent={agent} />
+            ))}
+            <Txt variant="detail" tone="secondary">
+                {CONSENT_TEXTS[CONSENT_VERSION].shareWithAgent}
+            </Txt>
+        </Card>
+    );
+}
+
+function RemoveAgent({ agent }: { agent: Contact }): ReactElement {
+    const removing = useApiMutation("DELETE /me/agent", {
+        onError: toastError,
+        onSuccess(user) {
+            setUser(user);
+            toast("Agent removed");
+        },
+    });
+    async function remove(): Promise<void> {
+        const sure = await confirm({
+            title: `Remove ${agent.name}?`,
+            message:
+                "They lose access to your loan and its messages. Adding them again takes a new code.",
+            action: "Remove agent",
+            danger: true,
+        });
+        if (sure) await removing.run({});
+    }
+    return (
+        <Button
+            danger
+            kind="text"
+            label="Remove my agent"
+            busy={removing.pending}
+            disabled={!removing.online}
+            onPress={remove}
+        />
+    );
+}
+
+export default function SharingScreen(): ReactElement {
+    const team = useApiQuery("GET /me/team");
+    const loans = useApiQuery("GET /loans");
+    return (
+        <QueryScreen title="Your agent" query={team}>
+            {({ agent }) => (
+                <StackScreen title="Your agent">
+                    {agent && <ContactCard contact={agent} />}
+                    {agent && (
+                        <QueryView query={loans}>
+                            {({ items }) => <Consents loans={items} agent={agent} />}
+                        </QueryView>
+                    )}
+                    <Section
+                        title={agent ? "Change agent" : "Add your agent"}
+                        detail="A new agent sees nothing until you agree to share your loan."
+                    >
+                        <CodeForm action="Use code" hint="Ask your real-estate agent for one." />
+                    </Section>
+                    {agent && <RemoveAgent agent={agent} />}
+                </StackScreen>
+            )}
+        </QueryScreen>
+    );
+}

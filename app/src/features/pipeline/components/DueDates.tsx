@@ -1,0 +1,79 @@
+import type { PipelineLoan } from "@mortgage/core/api/pipeline";
+import { type Day, dayOf, formatDay } from "@mortgage/core/time/days";
+import type { ReactElement } from "react";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Columns } from "@/components/Columns";
+import { confirm } from "@/components/confirm";
+import { Section } from "@/components/Section";
+import { Divider } from "@/components/Stack";
+import { toastError } from "@/components/toast";
+import { ValueRow } from "@/components/ValueRow";
+import { useApiMutation } from "@/data/api/mutations";
+import { navigate } from "@/navigation/navigate";
+import { dueNote } from "../wording";
+
+function DueRow({ what, due, today }: { what: string; due: Day; today: Day }): ReactElement {
+    const { label, tone } = dueNote(due, today);
+    return (
+        <ValueRow
+            label={`${what} ${label}`}
+            value={formatDay(due)}
+            tone={tone === "neutral" ? undefined : tone}
+        />
+    );
+}
+
+function Estimate({ loan }: { loan: PipelineLoan }): ReactElement {
+    const { id, estimateDue, estimateSentAt, today } = loan;
+    const mark = useApiMutation("POST /loans/:id/estimate-sent", { onError: toastError });
+    async function markIfSure(): Promise<void> {
+        const sure = await confirm({
+            title: "Was the Loan Estimate sent?",
+            message: "Use this if it went out some other way. Today is recorded as its date.",
+            action: "Mark as sent",
+        });
+        if (sure) await mark.run({ params: { id } });
+    }
+    if (estimateSentAt)
+        return <ValueRow label="Loan Estimate sent" value={formatDay(dayOf(estimateSentAt))} />;
+    if (!estimateDue) {
+        const note = "It is due three business days after the application names a property.";
+        return <ValueRow label="Loan Estimate" value="Not due yet" note={note} />;
+    }
+    return (
+        <>
+            <DueRow what="Loan Estimate" due={estimateDue} today={today} />
+            <Columns least={120}>
+                <Button
+                    kind="outline"
+                    size="small"
+                    label="Mark as sent"
+                    busy={mark.pending}
+                    disabled={!mark.online}
+                    onPress={markIfSure}
+                />
+                <Button
+                    kind="tinted"
+                    size="small"
+                    label="Send it"
+                    onPress={() => navigate("Documents", { loanId: id })}
+                />
+            </Columns>
+        </>
+    );
+}
+
+export function DueDates({ loan }: { loan: PipelineLoan }): ReactElement {
+    return (
+        <Section title="Due dates">
+            <Card>
+                <Estimate loan={loan} />
+                {loan.decisionDue && <Divider />}
+                {loan.decisionDue && (
+                    <DueRow what="Decision" due={loan.decisionDue} today={loan.today} />
+                )}
+            </Card>
+        </Section>
+    );
+}

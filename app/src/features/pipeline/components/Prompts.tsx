@@ -1,0 +1,99 @@
+import type { PipelineLoan } from "@mortgage/core/api/pipeline";
+import { countOf } from "@mortgage/core/finance/format";
+import type { Need } from "@mortgage/core/loan/needs";
+import FileBadge from "lucide-react-native/icons/file-badge";
+import FileCheck from "lucide-react-native/icons/file-check";
+import FileText from "lucide-react-native/icons/file-text";
+import { Fragment, type ReactElement } from "react";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Columns } from "@/components/Columns";
+import { ListCard } from "@/components/ListCard";
+import { toastError } from "@/components/toast";
+import { Txt } from "@/components/Txt";
+import { useApiMutation } from "@/data/api/mutations";
+import { navigate } from "@/navigation/navigate";
+import { MOVES, type StatusMove } from "../hooks/useStatusMove";
+
+interface PromptsProps {
+    loan: PipelineLoan;
+    move: StatusMove;
+}
+
+function WithdrawalPrompt({ loan, move }: PromptsProps): ReactElement {
+    const drop = useApiMutation("DELETE /loans/:id/withdrawal", { onError: toastError });
+    return (
+        <Card tone="bad">
+            <Txt variant="strong">{loan.borrowerName} asks to withdraw this loan</Txt>
+            <Columns>
+                <Button
+                    kind="outline"
+                    size="small"
+                    label="Keep it open"
+                    busy={drop.pending}
+                    disabled={!move.online}
+                    onPress={() => drop.run({ params: { id: loan.id } })}
+                />
+                <Button
+                    danger
+                    size="small"
+                    label="Withdraw"
+                    disabled={!move.online}
+                    onPress={() => move.to("withdrawn")}
+                />
+            </Columns>
+        </Card>
+    );
+}
+
+/** What waits for the officer. The Loan Estimate has its prompt among the due dates. */
+export function Prompts({ loan, move }: PromptsProps): ReactElement[] {
+    const loanId = loan.id;
+    const prompts: Record<Need, ReactElement | null> = {
+        withdrawal: <WithdrawalPrompt loan={loan} move={move} />,
+        letters: (
+            <ListCard
+                icon={FileBadge}
+                tone="warn"
+                title={`Answer ${countOf(loan.requestedLetters, "letter request")}`}
+                onPress={() => navigate("Letters", { loanId })}
+            />
+        ),
+        application: (
+            <ListCard
+                icon={FileText}
+                title="Read the new application"
+                onPress={() => navigate("ApplicationCopy", { loanId })}
+            />
+        ),
+        documents: (
+            <ListCard
+                icon={FileCheck}
+                tone="warn"
+                title="Review documents"
+                detail={`${countOf(loan.submittedConditions, "condition")} waiting`}
+                onPress={() => navigate("Review", { loanId })}
+            />
+        ),
+        estimate: null,
+        cleared: (
+            <Banner
+                tone="good"
+                title="All conditions are cleared"
+                message="This loan can be marked clear to close."
+                action={
+                    // Once it is approved, the docked button says the same.
+                    loan.status === "processing"
+                        ? {
+                              label: MOVES.clear_to_close.action,
+                              disabled: !move.online,
+                              onPress: () => move.to("clear_to_close"),
+                          }
+                        : undefined
+                }
+            />
+        ),
+    };
+    return loan.needs.map((need) => <Fragment key={need}>{prompts[need]}</Fragment>);
+}

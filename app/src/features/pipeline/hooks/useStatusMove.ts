@@ -1,0 +1,67 @@
+import type { Loan } from "@mortgage/core/api/loans";
+import type { LoanStatus } from "@mortgage/core/loan/status";
+import { confirm, type Question } from "@/components/confirm";
+import { toastError } from "@/components/toast";
+import { refreshLoan } from "@/data/api/cache";
+import { request } from "@/data/api/client";
+import { useAction } from "@/data/api/mutations";
+
+/** A denial is not among them: it takes reasons, on its own screen. */
+export type Move = Exclude<LoanStatus, "draft" | "submitted" | "denied">;
+
+const TOLD = "The borrower and their agent are told. A status can't be moved back.";
+
+export const MOVES: Record<Move, Question> = {
+    processing: { title: "Start processing this loan?", message: TOLD, action: "Start processing" },
+    approved: { title: "Approve this loan?", message: TOLD, action: "Approve loan" },
+    clear_to_close: {
+        title: "Mark this loan clear to close?",
+        message: TOLD,
+        action: "Mark clear to close",
+    },
+    closed: {
+        title: "Close this loan?",
+        message: "Do this once it is signed and funded. Nothing on it can change afterwards.",
+        action: "Close loan",
+    },
+    withdrawn: {
+        title: "Withdraw this loan?",
+        message:
+            "This is final. Its letters become void, and the borrower would have to apply again.",
+        action: "Withdraw loan",
+        danger: true,
+    },
+};
+
+export interface StatusMove {
+    /** Asks, then moves the loan. From processing, clear to close goes by way of approved. */
+    to: (move: Move) => Promise<void>;
+    pending: boolean;
+    online: boolean;
+}
+
+export function useStatusMove(loan: Loan): StatusMove {
+    const moving = useAction(
+        async (way: Move[]) => {
+            try {
+                for (const status of way)
+                    await request("PATCH /loans/:id", {
+                        params: { id: loan.id },
+                        body: { status },
+                    });
+            } finally {
+                await refreshLoan(loan.id);
+            }
+        },
+        { onError: toastError },
+    );
+    async function to(move: Move): Promise<void> {
+        const approvesToo = move === "clear_to_close" && loan.status === "processing";
+        const title = approvesToo
+            ? "Approve this loan and mark it clear to close?"
+            : MOVES[move].title;
+        if (await confirm({ ...MOVES[move], title }))
+            await moving.run(approvesToo ? ["approved", move] : [move]);
+    }
+    return { to, pending: moving.pending, online: moving.online };
+}

@@ -1,0 +1,167 @@
+import type { LoanOverview, PipelineLoan } from "@mortgage/core/api/pipeline";
+import { countOf } from "@mortgage/core/finance/format";
+import { formatDollars } from "@mortgage/core/finance/money";
+import { unclearedConditions } from "@mortgage/core/loan/needs";
+import { isFinal, officerMoves } from "@mortgage/core/loan/status";
+import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
+import Ban from "lucide-react-native/icons/ban";
+import FileText from "lucide-react-native/icons/file-text";
+import FileX from "lucide-react-native/icons/file-x";
+import FolderOpen from "lucide-react-native/icons/folder-open";
+import History from "lucide-react-native/icons/history";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import { type ReactElement, useState } from "react";
+import { Button } from "@/components/Button";
+import { IconButton } from "@/components/IconButton";
+import { MenuGroup, MenuRow } from "@/components/MenuGroup";
+import { Section } from "@/components/Section";
+import { Txt } from "@/components/Txt";
+import { useApiQuery } from "@/data/api/queries";
+import { navigate } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/params";
+import { LinkRow } from "@/features/loan/components/LinkRow";
+import { LoanHero } from "@/features/loan/components/LoanHero";
+import { LoanTiles } from "@/features/loan/components/LoanTiles";
+import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+import { DueDates } from "../components/DueDates";
+import { Exports } from "../components/Exports";
+import { HandoverSheet } from "../components/HandoverSheet";
+import { People } from "../components/People";
+import { Prompts } from "../components/Prompts";
+import { Ratios } from "../components/Ratios";
+import { type Move, MOVES, type StatusMove, useStatusMove } from "../hooks/useStatusMove";
+
+interface MoveProps {
+    loan: PipelineLoan;
+    move: StatusMove;
+}
+
+function NextStatus({ loan, move }: MoveProps): ReactElement {
+    const next = officerMoves(loan.status)[0] as Move;
+    const inTheWay = next === "clear_to_close" ? unclearedConditions(loan) : 0;
+    return (
+        <>
+            {inTheWay > 0 && (
+                <Txt center variant="detail" tone="secondary">
+                    Clear {countOf(inTheWay, "condition")} first.
+                </Txt>
+            )}
+            <Button
+                label={MOVES[next].action}
+                busy={move.pending}
+                disabled={inTheWay > 0 || !move.online}
+                onPress={() => move.to(next)}
+            />
+        </>
+    );
+}
+
+function limitsLine({ letterMaxPrice, letterMinDown }: PipelineLoan): string {
+    if (letterMaxPrice === null) return "Not set, so every request comes to you";
+    const down = letterMinDown ? `, ${formatDollars(letterMinDown)} down or more` : "";
+    return `Up to ${formatDollars(letterMaxPrice)}${down}`;
+}
+
+function Links({ loan }: { loan: PipelineLoan }): ReactElement {
+    const loanId = loan.id;
+    return (
+        <MenuGroup>
+            {loan.status === "denied" && (
+                <LinkRow icon={FileX} label="Denial notice" to={["DenialNotice", { loanId }]} />
+            )}
+            <LinkRow
+                icon={FileText}
+                label="Application"
+                detail="Read, amend, reveal the SSN"
+                to={["ApplicationCopy", { loanId }]}
+            />
+            {!isFinal(loan.status) && (
+                <LinkRow
+                    icon={SlidersHorizontal}
+                    label="Letter limits"
+                    detail={limitsLine(loan)}
+                    to={["LetterLimits", { loanId }]}
+                />
+            )}
+            <LinkRow icon={FolderOpen} label="Documents" to={["Documents", { loanId }]} />
+            <LinkRow icon={History} label="History" to={["LoanHistory", { loanId }]} />
+        </MenuGroup>
+    );
+}
+
+function WaysOut({ loan, move }: MoveProps): ReactElement {
+    const [handing, setHanding] = useState(false);
+    return (
+        <Section title="Pass on or end">
+            <MenuGroup>
+                <MenuRow
+                    icon={ArrowRightLeft}
+                    label="Hand to another officer"
+                    onPress={() => setHanding(true)}
+                />
+                <MenuRow
+                    icon={Undo2}
+                    tone="bad"
+                    label="Withdraw loan"
+                    onPress={() => move.to("withdrawn")}
+                />
+                <MenuRow
+                    icon={Ban}
+                    tone="bad"
+                    label="Deny loan"
+                    onPress={() => navigate("DenyLoan", { loanId: loan.id })}
+                />
+            </MenuGroup>
+            <HandoverSheet loan={loan} open={handing} onClose={() => setHanding(false)} />
+        </Section>
+    );
+}
+
+function LoanDetail({
+    overview,
+    onRefresh,
+}: {
+    overview: LoanOverview;
+    onRefresh: () => unknown;
+}): ReactElement {
+    const { loan } = overview;
+    const move = useStatusMove(loan);
+    const open = !isFinal(loan.status);
+    return (
+        <StackScreen
+            title={loan.borrowerName}
+            subtitle={overview.address ?? "Still looking for a home"}
+            action={
+                <IconButton
+                    icon={MessageCircle}
+                    label="Messages"
+                    onPress={() => navigate("Thread", { loanId: loan.id })}
+                />
+            }
+            onRefresh={onRefresh}
+            scrollKey={loan.status}
+            footer={open && <NextStatus loan={loan} move={move} />}
+        >
+            <Prompts loan={loan} move={move} />
+            <LoanHero loan={loan} milestones={overview.milestones} />
+            <LoanTiles loan={loan} validLetters={overview.validLetters} />
+            <Links loan={loan} />
+            {open && <DueDates loan={loan} />}
+            <Ratios {...overview} />
+            <People {...overview} />
+            <Exports loan={loan} />
+            {open && <WaysOut loan={loan} move={move} />}
+        </StackScreen>
+    );
+}
+
+export default function LoanDetailScreen({ loanId }: ScreenProps<"LoanDetail">): ReactElement {
+    const query = useApiQuery("GET /loans/:id/overview", { params: { id: loanId } });
+    return (
+        <QueryScreen title="Loan" query={query}>
+            {(overview) => <LoanDetail overview={overview} onRefresh={query.refetch} />}
+        </QueryScreen>
+    );
+}

@@ -1,0 +1,176 @@
+import { MAX_CONDITION_PAGES } from "@mortgage/core/documents/limits";
+import { countOf } from "@mortgage/core/finance/format";
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import Files from "lucide-react-native/icons/files";
+import Plus from "lucide-react-native/icons/plus";
+import { type ReactElement, useEffect, useState } from "react";
+import { Button } from "@/components/Button";
+import { Columns } from "@/components/Columns";
+import { confirm } from "@/components/confirm";
+import { EmptyState } from "@/components/States";
+import { Txt } from "@/components/Txt";
+import { usePagesLeft } from "@/features/documents/storage/uploads";
+import { toApiError } from "@/data/api/errors";
+import { useApiQuery } from "@/data/api/queries";
+import {
+    removePages,
+    type ScannedPage,
+    scannedPages,
+    useScannedPages,
+} from "../storage/scannedPages";
+import { sendPages } from "../storage/sendPages";
+import { clearSavedImages } from "@/device/camera/cameraPlatform";
+import { goBack, returnTo } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/params";
+import { StackScreen } from "@/features/shell/StackScreen";
+import { CameraStep } from "../components/CameraStep";
+import { PageReview } from "../components/PageReview";
+
+const FULL = `An item holds up to ${MAX_CONDITION_PAGES} pages.`;
+
+function confirmFlawed(pages: ScannedPage[]): Promise<boolean> | true {
+    const flaws = pages.flatMap(({ warning }, index) =>
+        warning ? `Page ${index + 1} looks ${warning}.` : [],
+    );
+    if (flaws.length === 0) return true;
+    return confirm({
+        title: "Upload as it is?",
+        message: `${flaws.join(" ")} Your loan officer will ask again for anything that can't be read.`,
+        action: "Upload anyway",
+        cancel: "Check the pages",
+    });
+}
+
+export default function ScanScreen({ loanId, conditionId }: ScreenProps<"Scan">): ReactElement {
+    const target = { loanId, conditionId };
+    const navigation = useNavigation();
+    const pages = useScannedPages(target);
+    const pagesLeft = usePagesLeft(loanId, conditionId);
+    const conditions = useApiQuery("GET /loans/:id/conditions", { params: { id: loanId } });
+    const subtitle = conditions.data?.items.find(({ id }) => id === conditionId)?.title;
+    const [chosenId, setChosenId] = useState<string>();
+    const [camera, setCamera] = useState<{ retaking?: string } | null>(null);
+    const [corner, setCorner] = useState<number>();
+    /** The pages as they stood when Upload was pressed, while they leave one by one. */
+    const [sending, setSending] = useState<ScannedPage[] | null>(null);
+    const [problem, setProblem] = useState<string | null>(null);
+    const shown = sending ?? pages;
+    const page = shown.find(({ id }) => id === chosenId) ?? shown.at(-1);
+
+    useEffect(clearSavedImages, []);
+
+    usePreventRemove(pages.length > 0, async ({ data }) => {
+        if (scannedPages(target).length > 0) {
+            if (sending) return;
+            if (camera) return setCamera(null);
+            if (corner !== undefined) return setCorner(undefined);
+            const title = `Discard ${countOf(pages.length, "scanned page")}?`;
+            const message = "Nothing here has been uploaded yet.";
+            if (
+                !(await confirm({
+                    title,
+                    message,
+                    action: "Discard",
+                    cancel: "Keep scanning",
+                    danger: true,
+                }))
+            )
+                return;
+            await removePages(pages);
+        }
+        navigation.dispatch(data.action);
+    });
+
+    async function upload(): Promise<void> {
+        if (!(await confirmFlawed(pages))) return;
+        setSending(pages);
+        const refusal = await sendPages(target, MAX_CONDITION_PAGES - pagesLeft + 1).catch(
+            (error) => toApiError(error).message,
+        );
+        if (!refusal) return returnTo("Upload", target);
+        setProblem(refusal);
+        setSending(null);
+    }
+
+    if (!page && pagesLeft === 0) {
+        return (
+            <StackScreen title="Scan" subtitle={subtitle}>
+                <EmptyState
+                    icon={Files}
+                    title="No room for another page"
+                    message={`${FULL} Remove a file to add another.`}
+                    action={{ label: "See the files", onPress: () => returnTo("Upload", target) }}
+                />
+            </StackScreen>
+        );
+    }
+    if (!page || camera) {
+        return (
+            <CameraStep
+                target={target}
+                title={
+                    page && camera?.retaking
+                        ? `Retake page ${shown.indexOf(page) + 1}`
+                        : `Scan page ${pages.length + 1}`
+                }
+                subtitle={subtitle}
+                retaking={camera?.retaking}
+                onBack={goBack}
+                onTaken={(id) => {
+                    setChosenId(id);
+                    setCamera(null);
+                }}
+            />
+        );
+    }
+
+    const isFull = !sending && pages.length >= pagesLeft;
+    const actions = (
+        <>
+            {isFull && (
+                <Txt center variant="detail" tone="secondary">
+                    {FULL}
+                </Txt>
+            )}
+            <Columns>
+                <Button
+                    kind="tinted"
+                    icon={Plus}
+                    label="Add page"
+                    disabled={isFull || !!sending}
+                    onPress={() => setCamera({})}
+                />
+                <Button
+                    label={`Upload ${countOf(shown.length, "page")}`}
+                    busy={!!sending}
+                    onPress={upload}
+                />
+            </Columns>
+        </>
+    );
+    return (
+        <StackScreen
+            title={`Page ${shown.indexOf(page) + 1} of ${shown.length}`}
+            subtitle={subtitle}
+            scroll={false}
+            footer={
+                corner === undefined ? (
+                    actions
+                ) : (
+                    <Button label="Done" onPress={() => setCorner(undefined)} />
+                )
+            }
+        >
+            <PageReview
+                pages={shown}
+                page={page}
+                corner={corner}
+                locked={!!sending}
+                problem={problem}
+                onCorner={setCorner}
+                onChoose={setChosenId}
+                onRetake={() => setCamera({ retaking: page.id })}
+            />
+        </StackScreen>
+    );
+}

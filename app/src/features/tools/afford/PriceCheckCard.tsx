@@ -1,0 +1,103 @@
+import { amount } from "@mortgage/core/api/fields";
+import { checkPrice, type Gap, type PriceCheck } from "@mortgage/core/finance/affordAdvice";
+import { formatToTheCent, formatWholeDollars } from "@mortgage/core/finance/format";
+import type { AffordInputs } from "@mortgage/core/finance/inputs";
+import { formatDollars, MAX_AMOUNT } from "@mortgage/core/finance/money";
+import type { ReactElement } from "react";
+import { z } from "zod";
+import { Banner } from "@/components/Banner";
+import { Card } from "@/components/Card";
+import { MoneyField, type TypedForm, useCheckedValues } from "@/components/form";
+import { Section } from "@/components/Section";
+import { Stack } from "@/components/Stack";
+import { Txt } from "@/components/Txt";
+import { ValueRow } from "@/components/ValueRow";
+import { RangeSlider } from "@/device/controls/RangeSlider";
+import { usePalette } from "@/theme/ThemeScope";
+import { RatioBars } from "./RatioBars";
+
+export const priceForm = z.object({ price: amount.optional() });
+export type PriceForm = TypedForm<z.input<typeof priceForm>, z.output<typeof priceForm>>;
+
+const STEP = 5000;
+const LEAST_RANGE = 400_000;
+
+function Verdict({ check }: { check: PriceCheck }): ReactElement {
+    const payment = `${formatToTheCent(check.payment.total)} a month`;
+    if (check.gap) {
+        const over = formatToTheCent(check.gap.overPerMonth);
+        return (
+            <Banner tone="warn" title="Not yet" message={`${payment} is ${over} over the limit.`} />
+        );
+    }
+    if (check.verdict === "tight") {
+        const short = formatWholeDollars(-(check.leftPerMonth ?? 0));
+        const message = `A lender may allow ${payment}, but it leaves living expenses ${short} short.`;
+        return <Banner tone="warn" title="Yes, but it's tight" message={message} />;
+    }
+    const message = `${payment}, with ${formatWholeDollars(check.cashToClose)} in cash at closing.`;
+    return <Banner tone="good" title="Yes, it fits" message={message} />;
+}
+
+function Remedies({ gap }: { gap: Gap }): ReactElement {
+    const remedies = [
+        ["More down payment", gap.moreDown],
+        ["Less debt a month", gap.lessDebtPerMonth],
+        ["More income a month", gap.moreIncomePerMonth],
+    ] as const;
+    return (
+        <Stack gap="sm">
+            <Txt variant="label" level={3}>
+                Any one of these would close the gap
+            </Txt>
+            {remedies.map(
+                ([label, dollars]) =>
+                    dollars !== null && (
+                        <ValueRow key={label} label={label} value={formatDollars(dollars)} />
+                    ),
+            )}
+        </Stack>
+    );
+}
+
+interface PriceCheckCardProps {
+    form: PriceForm;
+    inputs: AffordInputs;
+    maxPrice: number;
+}
+
+export function PriceCheckCard({ form, inputs, maxPrice }: PriceCheckCardProps): ReactElement {
+    const price = useCheckedValues(form)?.price;
+    const check = price === undefined ? undefined : checkPrice(inputs, price);
+    const range = Math.min(Math.max(maxPrice * 2, LEAST_RANGE), MAX_AMOUNT);
+
+    function slideTo(next: number): void {
+        form.setValue("price", next);
+        form.recheck("price", "change");
+    }
+
+    return (
+        <Section title="Can I afford this one?" detail="Type a home's price, or slide.">
+            <Card>
+                <MoneyField form={form} name="price" label="Home price" />
+                <RangeSlider
+                    label="Price slider"
+                    value={price ?? maxPrice}
+                    valueText={formatDollars(price ?? maxPrice)}
+                    min={STEP}
+                    max={Math.floor(range / STEP) * STEP}
+                    step={STEP}
+                    color={usePalette().tones.accent.bar}
+                    onChange={slideTo}
+                />
+                {check && (
+                    <Stack gap="lg" testID="price-check">
+                        <Verdict check={check} />
+                        <RatioBars purchase={check} />
+                        {check.gap && <Remedies gap={check.gap} />}
+                    </Stack>
+                )}
+            </Card>
+        </Section>
+    );
+}

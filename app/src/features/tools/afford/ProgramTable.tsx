@@ -1,0 +1,108 @@
+import { type ProgramReach, reachByProgram } from "@mortgage/core/finance/affordPrograms";
+import { minimumDownPercent } from "@mortgage/core/finance/estimate";
+import { formatWholeDollars } from "@mortgage/core/finance/format";
+import type { AffordInputs } from "@mortgage/core/finance/inputs";
+import { formatDollars, MAX_AMOUNT } from "@mortgage/core/finance/money";
+import { FIGURES, programRatios } from "@mortgage/core/finance/programs";
+import { type RateSheet, rateSource } from "@mortgage/core/finance/rateSheet";
+import { ELIGIBILITY } from "@mortgage/core/finance/rules";
+import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
+import { formatPercent } from "@mortgage/core/text/amounts";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactElement } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { Glyph } from "@/components/Glyph";
+import { MenuGroup } from "@/components/MenuGroup";
+import { Section } from "@/components/Section";
+import { Row } from "@/components/Stack";
+import { Txt } from "@/components/Txt";
+import { keepCalculatorDraft } from "../storage/calculatorDrafts";
+import { navigate } from "@/navigation/navigate";
+import { layout } from "@/styles/layout";
+import { SPACE, TOUCH_TARGET } from "@/theme/tokens";
+import { valuesForBuyer } from "../compare/compareForm";
+
+function reasonOf({ program, limitedBy }: ProgramReach, inputs: AffordInputs): string {
+    const { housing, total } = programRatios(program);
+    return {
+        housing: `Housing is held to ${housing}% of income.`,
+        total: `Housing and debts are held to ${total}% of income.`,
+        downPayment: `Needs ${formatPercent(minimumDownPercent(program, inputs))} down.`,
+        loanLimit: "At the loan limit, which varies by county.",
+        creditScore: `Needs a credit score of ${FIGURES.fha.minimumScore}.`,
+    }[limitedBy];
+}
+
+function ProgramRow({
+    reach,
+    inputs,
+}: {
+    reach: ProgramReach;
+    inputs: AffordInputs;
+}): ReactElement {
+    const { program, maxPrice, payment, rate } = reach;
+    const hasLoan = maxPrice >= (inputs.downPayment ?? 0) + 1 && maxPrice <= MAX_AMOUNT;
+
+    function compare(): void {
+        void keepCalculatorDraft("compare", valuesForBuyer(inputs, program, maxPrice));
+        navigate("Compare");
+    }
+
+    return (
+        <Pressable
+            role="button"
+            disabled={!hasLoan}
+            onPress={compare}
+            style={({ pressed }) => [styles.row, pressed && layout.pressed]}
+        >
+            <View style={layout.grow}>
+                <Row spread wrap gap="xs">
+                    <Txt variant="label">{PROGRAM_NAMES[program]}</Txt>
+                    <Txt variant="strong" tabular tone={maxPrice > 0 ? undefined : "secondary"}>
+                        {maxPrice > 0 ? formatDollars(maxPrice) : "None"}
+                    </Txt>
+                </Row>
+                {maxPrice > 0 && (
+                    <Txt variant="detail" tabular>
+                        {`${formatWholeDollars(payment)} a month at ${formatPercent(rate)}`}
+                    </Txt>
+                )}
+                <Txt variant="caption" tone="secondary">
+                    {[reasonOf(reach, inputs), ELIGIBILITY[program]].join(" ").trim()}
+                </Txt>
+            </View>
+            {hasLoan && <Glyph icon={ChevronRight} size={18} />}
+        </Pressable>
+    );
+}
+
+export function ProgramTable({
+    inputs,
+    sheet,
+}: {
+    inputs: AffordInputs;
+    sheet: RateSheet;
+}): ReactElement {
+    return (
+        <Section
+            title="The most each program allows"
+            detail={`Each has its own rules, so these are ceilings, not targets. Tap one to compare loans at that price. ${rateSource(sheet)}.`}
+        >
+            <MenuGroup>
+                {reachByProgram(inputs, sheet).map((reach) => (
+                    <ProgramRow key={reach.program} reach={reach} inputs={inputs} />
+                ))}
+            </MenuGroup>
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: SPACE.sm,
+        minHeight: TOUCH_TARGET,
+        paddingVertical: SPACE.xs,
+    },
+});

@@ -1,0 +1,155 @@
+import { compareLoans } from "@mortgage/core/finance/compare";
+import { countOf } from "@mortgage/core/finance/format";
+import type { CompareInputs } from "@mortgage/core/finance/inputs";
+import { formatDollars } from "@mortgage/core/finance/money";
+import type { RateSheet } from "@mortgage/core/finance/rateSheet";
+import { lowest } from "@mortgage/core/finance/tradeOff";
+import Sparkles from "lucide-react-native/icons/sparkles";
+import { type ReactElement, useCallback, useEffect, useMemo, useState } from "react";
+import { useWatch } from "react-hook-form";
+import { Keyboard } from "react-native";
+import { Button } from "@/components/Button";
+import { useCheckedValues, useTypedForm } from "@/components/form";
+import { Txt } from "@/components/Txt";
+import { setScreenParams } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/params";
+import { CalculatorFrame, LiveFigure } from "../components/CalculatorFrame";
+import { CalculatorStart, type Start } from "../components/CalculatorStart";
+import { useTrailing } from "../hooks/useTrailing";
+import { CompareFindings } from "./CompareFindings";
+import {
+    blankValues,
+    changeChoices,
+    type CompareForm,
+    compareForm,
+    type CompareValues,
+    type Comparison,
+    valuesOf,
+} from "./compareForm";
+import { HomeFields } from "./HomeFields";
+import { LoanHeads } from "./LoanHeads";
+import { LoanSheet } from "./LoanSheet";
+
+function Live({ form }: { form: CompareForm }): ReactElement {
+    const inputs = useCheckedValues(form)?.inputs;
+    if (!inputs) return <LiveFigure label="Lowest cost" />;
+    const { options, horizonYears } = compareLoans(inputs);
+    const allowed = options.filter(({ problems }) => problems.length === 0);
+    return (
+        <LiveFigure
+            label={`Lowest cost over ${countOf(horizonYears, "year")}`}
+            figure={allowed.length > 0 ? lowest(allowed, "horizonCost").name : undefined}
+        />
+    );
+}
+
+function suggest(form: CompareForm): () => Promise<void> {
+    return form.submit(({ suggested }) => {
+        Keyboard.dismiss();
+        changeChoices(form, () => suggested.map((program) => ({ program })));
+    });
+}
+
+interface LiveFindingsProps {
+    form: CompareForm;
+    sheet: RateSheet;
+    onChange: (column: number) => void;
+}
+
+function LiveFindings(props: LiveFindingsProps): ReactElement | null {
+    const comparison = useTrailing(useCheckedValues(props.form));
+    if (!comparison) {
+        return (
+            <Txt center tone="secondary">
+                Finish the figures above to see the comparison.
+            </Txt>
+        );
+    }
+    const { inputs, suggested } = comparison;
+    if (inputs.options.length === 0) return null;
+    const isMissing = suggested.some((each) =>
+        inputs.options.every(({ program }) => program !== each),
+    );
+    return (
+        <>
+            {isMissing && (
+                <Button
+                    kind="text"
+                    size="small"
+                    icon={Sparkles}
+                    label="Replace with suggested loans"
+                    onPress={suggest(props.form)}
+                />
+            )}
+            <CompareFindings {...props} comparison={comparison} />
+        </>
+    );
+}
+
+function scenarioOf(inputs: CompareInputs): {
+    kind: "compare";
+    inputs: CompareInputs;
+    name: string;
+} {
+    const what = inputs.purpose === "refinance" ? "refinance" : "home";
+    return { kind: "compare", inputs, name: `${formatDollars(inputs.price)} ${what}` };
+}
+
+function CompareCalculator({ start }: { start: Start<CompareValues> }): ReactElement {
+    // A newer sheet must not change the rates under someone who is reading them.
+    const [sheet] = useState(start.sheet);
+    const form = useTypedForm(
+        useMemo(() => compareForm(sheet), [sheet]),
+        useState(start.values)[0],
+    );
+    const hasLoans = useWatch({ control: form.control, name: "choices" }).length > 0;
+    const [editing, setEditing] = useState<{ column: number; comparison: Comparison } | null>(null);
+    const edit = useCallback(
+        (column: number) => void form.submit((comparison) => setEditing({ column, comparison }))(),
+        [form],
+    );
+    useEffect(() => setScreenParams({ price: undefined }), []);
+
+    return (
+        <CalculatorFrame
+            start={start}
+            form={form}
+            toScenario={({ inputs }) => scenarioOf(inputs)}
+            pinned={hasLoans && <LoanHeads form={form} onChange={edit} />}
+            live={<Live form={form} />}
+            footer={
+                !hasLoans && (
+                    <Button icon={Sparkles} label="Compare loans" onPress={suggest(form)} />
+                )
+            }
+        >
+            {!hasLoans && (
+                <Txt tone="secondary">
+                    Describe the home, and see up to four loans that suit it side by side.
+                </Txt>
+            )}
+            <HomeFields form={form} sheet={sheet} />
+            {hasLoans && <LiveFindings form={form} sheet={sheet} onChange={edit} />}
+            {editing && (
+                <LoanSheet
+                    {...editing}
+                    form={form}
+                    sheet={sheet}
+                    onClose={() => setEditing(null)}
+                />
+            )}
+        </CalculatorFrame>
+    );
+}
+
+export default function CompareScreen({ scenarioId, price }: ScreenProps<"Compare">): ReactElement {
+    function fresh(sheet: RateSheet, kept?: CompareValues): CompareValues {
+        if (price) return { ...blankValues(sheet), price };
+        return kept?.price ? kept : blankValues(sheet);
+    }
+    return (
+        <CalculatorStart kind="compare" scenarioId={scenarioId} fresh={fresh} reopen={valuesOf}>
+            {(start) => <CompareCalculator start={start} />}
+        </CalculatorStart>
+    );
+}

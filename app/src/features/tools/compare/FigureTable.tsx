@@ -1,0 +1,111 @@
+import type { Row } from "@mortgage/core/finance/compareRows";
+import { memo, type ReactElement } from "react";
+import { Text, View } from "react-native";
+import { Card } from "@/components/Card";
+import { useScaledText, useTextScale } from "@/device/accessibility/textSize";
+import { themedStyles } from "@/styles/themedStyles";
+import { SPACE } from "@/theme/tokens";
+import { COLUMN_INSET, useCardWidth } from "./columns";
+
+/** A generous width for one character of a figure. */
+const CHARACTER = 7.4;
+
+interface FigureProps {
+    text: string;
+    isBest: boolean;
+    isMain?: boolean;
+    /** Given when columns do not fit, and figures are listed under their loans' names. */
+    name?: string;
+}
+
+// Plain `Text` with ready styles: some seventy of these are drawn again at every keystroke.
+const Figure = memo(function Figure({ text, isBest, isMain, name }: FigureProps): ReactElement {
+    const styles = useStyles();
+    return (
+        <Text
+            style={useScaledText([
+                styles.figure,
+                isMain && styles.main,
+                isBest && styles.best,
+                !!name && styles.listed,
+            ])}
+        >
+            {name ? `${name}\n${text}` : text}
+        </Text>
+    );
+});
+
+const Label = memo(function Label({ label, hint, isMain }: Omit<Row, "cells">): ReactElement {
+    const styles = useStyles();
+    return (
+        <Text style={useScaledText(styles.hint)}>
+            <Text style={useScaledText(isMain ? styles.mainLabel : styles.label)}>{label}</Text>
+            {hint ? `\n${hint}` : null}
+        </Text>
+    );
+});
+
+/** Each row's label stands above its figures, which leaves the whole width to four columns. */
+export function FigureTable({ rows, names }: { rows: Row[]; names: string[] }): ReactElement {
+    const styles = useStyles();
+    const room = (useCardWidth() - 2 * COLUMN_INSET) / names.length / useTextScale();
+    return (
+        <Card style={styles.card}>
+            {rows.map(({ cells, ...row }, index) => {
+                const fits = cells.every(
+                    ({ text }) => text.replace(/[ ,.]/g, "").length * CHARACTER + 12 <= room,
+                );
+                const spoken = cells.map(
+                    ({ text, isBest }, column) =>
+                        `${names[column]} ${text}${isBest ? ", best" : ""}`,
+                );
+                return (
+                    <View
+                        key={row.label}
+                        accessible
+                        role="group"
+                        aria-label={`${row.label}: ${spoken.join("; ")}`}
+                        accessibilityHint={row.hint}
+                        style={[styles.row, index > 0 && styles.divided]}
+                    >
+                        <Label {...row} />
+                        <View style={styles.figures}>
+                            {cells.map((cell, column) => (
+                                <Figure
+                                    key={column}
+                                    {...cell}
+                                    isMain={row.isMain}
+                                    name={fits ? undefined : names[column]}
+                                />
+                            ))}
+                        </View>
+                    </View>
+                );
+            })}
+        </Card>
+    );
+}
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+    card: { paddingHorizontal: COLUMN_INSET, paddingVertical: SPACE.xs, gap: 0 },
+    row: { paddingVertical: SPACE.sm, gap: SPACE.xs },
+    divided: { borderTopWidth: 1, borderTopColor: colors.border },
+    hint: { paddingHorizontal: SPACE.sm, fontSize: 12, lineHeight: 18, color: colors.secondary },
+    label: { fontSize: 13, fontWeight: "600" },
+    mainLabel: { fontSize: 15, fontWeight: "700", color: colors.text },
+    figures: { flexDirection: "row", flexWrap: "wrap", gap: 2 },
+    figure: {
+        flex: 1,
+        paddingVertical: SPACE.xs,
+        borderRadius: SPACE.sm,
+        overflow: "hidden",
+        textAlign: "center",
+        fontSize: 13,
+        lineHeight: 20,
+        fontVariant: ["tabular-nums"],
+        color: colors.text,
+    },
+    listed: { flexBasis: "48%" },
+    main: { fontWeight: "600" },
+    best: { fontWeight: "700", color: tones.good.onTint, backgroundColor: tones.good.tint },
+}));

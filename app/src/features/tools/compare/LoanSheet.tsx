@@ -1,0 +1,262 @@
+import { amount } from "@mortgage/core/api/fields";
+import { compareLoans } from "@mortgage/core/finance/compare";
+import { formatToTheCent } from "@mortgage/core/finance/format";
+import {
+    type CompareOption,
+    compareInputs,
+    compareOption,
+    MAX_OPTIONS,
+    refuse,
+} from "@mortgage/core/finance/inputs";
+import { typicalPmiRate } from "@mortgage/core/finance/insurance";
+import { familyOf, PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs";
+import { type Home, optionTerms } from "@mortgage/core/finance/quote";
+import { type RateSheet, rateSource } from "@mortgage/core/finance/rateSheet";
+import { less } from "@mortgage/core/finance/rules";
+import { PROGRAMS } from "@mortgage/core/loan/kinds";
+import { formatPercent } from "@mortgage/core/text/amounts";
+import Copy from "lucide-react-native/icons/copy";
+import Trash from "lucide-react-native/icons/trash-2";
+import { type ReactElement, useMemo, useState } from "react";
+import { useWatch } from "react-hook-form";
+import { z } from "zod";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Columns } from "@/components/Columns";
+import {
+    CheckField,
+    ChipsField,
+    DownPaymentField,
+    FormError,
+    MoneyField,
+    PercentField,
+    type TypedForm,
+    useCheckedValues,
+    useTypedForm,
+} from "@/components/form";
+import { Sheet } from "@/components/Sheet";
+import { Txt } from "@/components/Txt";
+import { ValueRow } from "@/components/ValueRow";
+import { NO_FIGURE } from "../calculators";
+import { PmiField } from "../components/fields";
+import { MoreFields } from "../components/MoreFields";
+import {
+    changeChoices,
+    choiceOf,
+    type CompareForm,
+    type Comparison,
+    LOAN_TOO_LARGE,
+    optionOf,
+} from "./compareForm";
+
+const loanFields = compareOption.extend({ price: amount, loanAmount: amount });
+type LoanForm = TypedForm<z.input<typeof loanFields>, CompareOption>;
+
+const PROGRAM_OPTIONS = PROGRAMS.map((value) => ({ value, label: PROGRAM_SHORT_NAMES[value] }));
+const VA_OPTIONS = [
+    { value: "first", label: "First use" },
+    { value: "later", label: "Used before" },
+    { value: "exempt", label: "Exempt" },
+];
+
+function loanSchema(
+    home: Home,
+    sheet: RateSheet,
+): z.ZodType<CompareOption, z.input<typeof loanFields>> {
+    return loanFields.transform((values, context) => {
+        const option = compareOption.safeParse(optionOf(values, home, 0, sheet)).data;
+        if (!option) refuse(context, ["loanAmount"], LOAN_TOO_LARGE);
+        const issue =
+            option && compareInputs.safeParse({ ...home, options: [option] }).error?.issues[0];
+        if (issue) refuse(context, issue.path.slice(2), issue.message);
+        return option ?? z.NEVER;
+    });
+}
+
+function Summary({ form, home }: { form: LoanForm; home: Home }): ReactElement {
+    const option = useCheckedValues(form);
+    const loan = option && compareLoans({ ...home, options: [option] }).options[0];
+    return (
+        <Card tone={loan?.problems.length ? "warn" : "accent"} testID="loan-summary">
+            <ValueRow
+                strong
+                label="Monthly payment"
+                value={loan ? formatToTheCent(loan.total) : NO_FIGURE}
+                note={
+                    loan
+                        ? `${formatToTheCent(loan.loanAmount)} loan, ${loan.apr.toFixed(3)}% APR`
+                        : "Check the figures below"
+                }
+            />
+            {loan?.problems.map(({ rule, message, fix }) => (
+                <Txt key={rule} variant="detail" tone="warn">{`${message} ${fix}.`}</Txt>
+            ))}
+        </Card>
+    );
+}
+
+function ProgramFields({ form, home }: { form: LoanForm; home: Home }): ReactElement {
+    const program = useWatch({ control: form.control, name: "program" });
+    const option = useCheckedValues(form);
+    return (
+        <>
+            {familyOf(program) === "conventional" && (
+                <PmiField form={form} usual={option && typicalPmiRate(optionTerms(home, option))} />
+            )}
+            {program === "va" && (
+                <ChipsField form={form} name="vaUse" label="VA funding fee" options={VA_OPTIONS} />
+            )}
+            {program === "va" && home.purpose === "refinance" && (
+                <CheckField
+                    form={form}
+                    name="vaStreamline"
+                    label="Streamline"
+                    hint="Replaces a VA loan, with no cash out"
+                />
+            )}
+            {program === "arm5_6" && (
+                <Columns>
+                    <PercentField form={form} name="armIndex" label="Index" hint="30-day SOFR" />
+                    <PercentField form={form} name="armMargin" label="Margin" />
+                </Columns>
+            )}
+        </>
+    );
+}
+
+interface LoanSheetProps {
+    form: CompareForm;
+    comparison: Comparison;
+    /** One past the last column adds a loan. */
+    column: number;
+    sheet: RateSheet;
+    onClose: () => void;
+}
+
+export function LoanSheet({
+    form: parent,
+    comparison,
+    column,
+    sheet,
+    onClose,
+}: LoanSheetProps): ReactElement {
+    const { inputs: home, downPayment, suggested } = comparison;
+    const count = home.options.length;
+    const isNew = column === count;
+    const [initial] = useState(() => {
+        const unused = [...suggested, ...PROGRAMS].find((each) =>
+            home.options.every(({ program }) => program !== each),
+        );
+        const option =
+            home.options[column] ?? optionOf({ program: unused! }, home, downPayment, sheet);
+        const { armIndex, armMargin } = sheet;
+        const loanAmount = less(home.price, option.downPayment ?? 0);
+        return { vaUse: "first", armIndex, armMargin, ...option, price: home.price, loanAmount };
+    });
+    const form = useTypedForm(
+        useMemo(() => loanSchema(home, sheet), [home, sheet]),
+        initial,
+    );
+    const program = useWatch({ control: form.control, name: "program" });
+
+    /** Puts the loan at a column, in place of so many others. */
+    function place(at: number, replaced: number): () => Promise<void> {
+        return form.submit((option) => {
+            const choice = choiceOf(option, home, downPayment, sheet);
+            changeChoices(parent, (all) =>
+                [...all.slice(0, at), choice, ...all.slice(at + replaced)].slice(0, MAX_OPTIONS),
+            );
+            onClose();
+        });
+    }
+
+    function remove(): void {
+        changeChoices(parent, (all) => all.filter((_, index) => index !== column));
+        onClose();
+    }
+
+    return (
+        <Sheet
+            open
+            title={isNew ? "Add a loan" : "Change this loan"}
+            dirty={form.formState.isDirty}
+            onClose={onClose}
+        >
+            <ChipsField
+                form={form}
+                name="program"
+                label="Program"
+                options={PROGRAM_OPTIONS}
+                onChange={(next) => form.setValue("rate", sheet.rates[next])}
+            />
+            <Summary form={form} home={home} />
+            <PercentField
+                form={form}
+                name="rate"
+                label="Interest rate"
+                hint={`${rateSource(sheet)}: ${formatPercent(sheet.rates[program])}`}
+            />
+            {home.purpose === "refinance" ? (
+                <MoneyField form={form} name="loanAmount" label="Amount borrowed" />
+            ) : (
+                <DownPaymentField
+                    form={form}
+                    name="downPayment"
+                    priceName="price"
+                    label="Down payment for this loan"
+                />
+            )}
+            <MoreFields
+                form={form}
+                names={[
+                    "points",
+                    "lenderFees",
+                    "lenderCredits",
+                    "mortgageInsuranceRate",
+                    "armIndex",
+                    "armMargin",
+                ]}
+                title="Points and fees"
+                summary="And this program's own settings"
+            >
+                <Columns>
+                    <PercentField form={form} name="points" label="Points" hint="Of the loan" />
+                    <MoneyField form={form} name="lenderFees" label="Lender fees" />
+                    <MoneyField form={form} name="lenderCredits" label="Lender credits" />
+                </Columns>
+                <ProgramFields form={form} home={home} />
+            </MoreFields>
+            <FormError form={form} />
+            <Button
+                size="large"
+                label={isNew ? "Add loan" : "Update loan"}
+                onPress={place(column, 1)}
+            />
+            {!isNew && (
+                <Columns>
+                    <Button
+                        kind="outline"
+                        size="small"
+                        icon={Copy}
+                        label="Duplicate"
+                        disabled={count >= MAX_OPTIONS}
+                        onPress={place(column + 1, 0)}
+                    />
+                    <Button
+                        danger
+                        kind="outline"
+                        size="small"
+                        icon={Trash}
+                        label="Remove"
+                        onPress={remove}
+                    />
+                </Columns>
+            )}
+            {!isNew && count >= MAX_OPTIONS && (
+                <Txt center variant="caption" tone="secondary">
+                    {`${MAX_OPTIONS} loans is the most. Remove one to duplicate another.`}
+                </Txt>
+            )}
+        </Sheet>
+    );
+}

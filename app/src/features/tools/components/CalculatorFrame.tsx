@@ -1,0 +1,150 @@
+import { ESTIMATE_DISCLAIMER } from "@mortgage/core/finance/disclaimer";
+import type { Calculation } from "@mortgage/core/finance/scenario";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { type FieldValues, useFormState } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/Button";
+import { confirm } from "@/components/confirm";
+import type { TypedForm } from "@/components/form";
+import { IconButton } from "@/components/IconButton";
+import { Row, Stack } from "@/components/Stack";
+import { Txt } from "@/components/Txt";
+import { keepCalculatorDraft } from "../storage/calculatorDrafts";
+import { navigate } from "@/navigation/navigate";
+import { StackScreen, useLeaveGuard } from "@/features/shell/StackScreen";
+import { CALCULATORS, NO_FIGURE } from "../calculators";
+import type { Start } from "./CalculatorStart";
+import { SaveSheet } from "./SaveSheet";
+
+const PAUSE_MS = 500;
+
+interface CalculatorFrameProps<Values extends FieldValues, Output> {
+    start: Start<unknown>;
+    form: TypedForm<Values, Output>;
+    /** What to save, and a name for it. */
+    toScenario: (checked: Output) => Calculation & { name: string };
+    /** Docked beside the Save button, so that it shows above the keyboard: a `LiveFigure`. */
+    live: ReactNode;
+    /** In place of both, until there is something to save. */
+    footer?: ReactNode;
+    pinned?: ReactNode;
+    children: ReactNode;
+}
+
+/** After a pause in typing, shows what is at fault and keeps the values for the next scope. */
+function useTypingPause<Values extends FieldValues, Output>(
+    form: TypedForm<Values, Output>,
+    { kind, saved }: Start<unknown>,
+): void {
+    const keeps = !saved;
+    useEffect(() => {
+        let timer: ReturnType<typeof setTimeout> | undefined;
+        function settle(name = ""): void {
+            timer = undefined;
+            form.recheck(name, "settle");
+            if (keeps) void keepCalculatorDraft(kind, JSON.parse(JSON.stringify(form.getValues())));
+        }
+        settle();
+        const stop = form.subscribe({
+            formState: { values: true },
+            callback({ name }) {
+                clearTimeout(timer);
+                timer = setTimeout(settle, PAUSE_MS, name);
+            },
+        });
+        return () => {
+            stop();
+            clearTimeout(timer);
+            if (timer) settle();
+        };
+    }, [form, kind, keeps]);
+}
+
+function UnsavedGuard({ form }: { form: TypedForm<FieldValues> }): null {
+    useLeaveGuard(useFormState({ control: form.control }).isDirty);
+    return null;
+}
+
+export function CalculatorFrame<Values extends FieldValues, Output>({
+    start,
+    form,
+    toScenario,
+    live,
+    footer,
+    pinned,
+    children,
+}: CalculatorFrameProps<Values, Output>): ReactElement {
+    const [toSave, setToSave] = useState<ReturnType<typeof toScenario> | null>(null);
+    useTypingPause(form, start);
+
+    async function restart(): Promise<void> {
+        const question = { title: "Clear these figures?", action: "Clear", danger: true };
+        if (await confirm(question)) start.restart();
+    }
+
+    const save = form.submit((checked) => setToSave(toScenario(checked)));
+    return (
+        <StackScreen
+            title={CALCULATORS[start.kind].title}
+            subtitle={start.saved?.name}
+            action={
+                !start.saved && <IconButton icon={RotateCcw} label="Start over" onPress={restart} />
+            }
+            pinned={pinned}
+            footer={
+                footer || (
+                    <Row wrap spread gap="sm" style={styles.dock}>
+                        {live}
+                        <Button kind="tinted" size="small" label="Save scenario" onPress={save} />
+                    </Row>
+                )
+            }
+        >
+            {children}
+            <Disclaimer />
+            {start.saved && <UnsavedGuard form={form as unknown as TypedForm<FieldValues>} />}
+            <SaveSheet
+                scenario={toSave}
+                replaces={start.saved}
+                onSaved={() => form.reset(form.getValues(), { keepValues: true })}
+                onClose={() => setToSave(null)}
+            />
+        </StackScreen>
+    );
+}
+
+export function LiveFigure({ label, figure }: { label: string; figure?: string }): ReactElement {
+    return (
+        <View accessible aria-live="polite" testID="live-figure" style={styles.live}>
+            <Txt variant="caption" tone="secondary" maxFontSizeMultiplier={1.5}>
+                {label}
+            </Txt>
+            <Txt variant="heading" tabular maxFontSizeMultiplier={1.2}>
+                {figure ?? NO_FIGURE}
+            </Txt>
+        </View>
+    );
+}
+
+export function Disclaimer(): ReactElement {
+    return (
+        <Stack>
+            <Txt center variant="detail" tone="secondary">
+                {ESTIMATE_DISCLAIMER}
+            </Txt>
+            <Button
+                kind="outline"
+                icon={MessageCircle}
+                label="Contact your loan officer"
+                onPress={() => navigate("Messages")}
+            />
+        </Stack>
+    );
+}
+
+const styles = StyleSheet.create({
+    dock: { marginVertical: -6 },
+    live: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});

@@ -1,0 +1,84 @@
+import { calculateAffordability } from "@mortgage/core/finance/afford";
+import { loanNames } from "@mortgage/core/finance/compare";
+import { formatToTheCent } from "@mortgage/core/finance/format";
+import { formatDollars } from "@mortgage/core/finance/money";
+import { calculatePayment } from "@mortgage/core/finance/payment";
+import { calculateRefinance } from "@mortgage/core/finance/refinance";
+import type { Calculation } from "@mortgage/core/finance/scenario";
+import { dayOf, formatDay } from "@mortgage/core/time/days";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { memo, type ReactElement } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { Card } from "@/components/Card";
+import { IconSquare } from "@/components/Glyph";
+import { IconButton } from "@/components/IconButton";
+import { Txt } from "@/components/Txt";
+import type { SavedScenario } from "../storage/scenarios";
+import { navigate } from "@/navigation/navigate";
+import { layout } from "@/styles/layout";
+import { SPACE } from "@/theme/tokens";
+import { CALCULATORS } from "../calculators";
+
+function outcomeOf({ kind, inputs }: Calculation): string {
+    switch (kind) {
+        case "payment":
+            return `${formatToTheCent(calculatePayment(inputs).total)} a month`;
+        case "refi": {
+            const savings = calculateRefinance(inputs).monthlySavings;
+            return `${savings > 0 ? "Saves" : "Costs"} ${formatDollars(Math.abs(savings))} a month`;
+        }
+        case "afford": {
+            const { affordable, maxPrice } = calculateAffordability(inputs);
+            return affordable
+                ? `Up to ${formatDollars(maxPrice)}`
+                : "Not affordable at these inputs";
+        }
+        case "compare":
+            return `${formatDollars(inputs.price)}: ${loanNames(inputs.options.map(({ program }) => program)).join(", ")}`;
+    }
+}
+
+interface SavedScenarioCardProps {
+    scenario: SavedScenario;
+    onMore: (scenario: SavedScenario) => void;
+}
+
+export const SavedScenarioCard = memo(function SavedScenarioCard({
+    scenario,
+    onMore,
+}: SavedScenarioCardProps): ReactElement {
+    const { id, name, kind, unsent, createdAt } = scenario;
+    const { screen, icon, tone } = CALCULATORS[kind];
+    const state = unsent === "refused" ? "Could not be synced" : "Waiting to sync";
+    return (
+        <Card style={styles.card}>
+            <Pressable
+                role="button"
+                onPress={() => navigate(screen, { scenarioId: id })}
+                style={({ pressed }) => [styles.open, pressed && layout.pressed]}
+            >
+                <IconSquare icon={icon} tone={tone} />
+                <View style={layout.grow}>
+                    <Txt variant="strong">{name}</Txt>
+                    <Txt variant="detail" tabular>
+                        {outcomeOf(scenario)}
+                    </Txt>
+                    <Txt variant="caption" tone={unsent ? "warn" : "secondary"}>
+                        {unsent ? state : formatDay(dayOf(createdAt))}
+                    </Txt>
+                </View>
+            </Pressable>
+            <IconButton
+                icon={Ellipsis}
+                tone="neutral"
+                label={`Rename or delete ${name}`}
+                onPress={() => onMore(scenario)}
+            />
+        </Card>
+    );
+});
+
+const styles = StyleSheet.create({
+    card: { flexDirection: "row", alignItems: "center", gap: 0, paddingRight: SPACE.xs },
+    open: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.md },
+});

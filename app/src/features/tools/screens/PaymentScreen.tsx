@@ -1,0 +1,133 @@
+import { formatToTheCent } from "@mortgage/core/finance/format";
+import { type PaymentInputs, paymentInputs } from "@mortgage/core/finance/inputs";
+import { formatDollars } from "@mortgage/core/finance/money";
+import { calculatePayment } from "@mortgage/core/finance/payment";
+import { formatPercent } from "@mortgage/core/text/amounts";
+import { type ReactElement, useState } from "react";
+import { Card } from "@/components/Card";
+import {
+    MoneyField,
+    type TypedForm,
+    type Unfinished,
+    useCheckedValues,
+    useTypedForm,
+} from "@/components/form";
+import { FigureCard } from "@/components/GradientCards";
+import { Section } from "@/components/Section";
+import { Divider } from "@/components/Stack";
+import { ValueRow } from "@/components/ValueRow";
+import type { ScreenProps } from "@/navigation/params";
+import { CalculatorFrame, LiveFigure } from "../components/CalculatorFrame";
+import { NO_FIGURE } from "../calculators";
+import { CalculatorStart, type Start } from "../components/CalculatorStart";
+import { PmiField, RateAndTermFields, UpkeepFields } from "../components/fields";
+import { MoreFields } from "../components/MoreFields";
+import { PartsBar, PaymentBreakdown } from "../components/PaymentBreakdown";
+
+type Values = Unfinished<PaymentInputs>;
+type Props = { form: TypedForm<PaymentInputs, PaymentInputs> };
+
+function Headline({ form }: Props): ReactElement {
+    const inputs = useCheckedValues(form);
+    const result = inputs && calculatePayment(inputs);
+    return (
+        <FigureCard
+            testID="headline"
+            label="Monthly payment"
+            figure={result ? formatToTheCent(result.total) : NO_FIGURE}
+            detail={
+                inputs
+                    ? `${inputs.years} years at ${formatPercent(inputs.rate)}`
+                    : "Fill in the loan below"
+            }
+        >
+            <PartsBar payment={result} />
+        </FigureCard>
+    );
+}
+
+function Live({ form }: Props): ReactElement {
+    const inputs = useCheckedValues(form);
+    return (
+        <LiveFigure
+            label="Monthly payment"
+            figure={inputs && formatToTheCent(calculatePayment(inputs).total)}
+        />
+    );
+}
+
+function Breakdown({ form }: Props): ReactElement | null {
+    const inputs = useCheckedValues(form);
+    if (!inputs) return null;
+    const result = calculatePayment(inputs);
+    return (
+        <Section title="Where it goes">
+            <Card>
+                <PaymentBreakdown payment={result} />
+                <Divider />
+                <ValueRow
+                    label={`Interest over ${inputs.years} years`}
+                    value={formatToTheCent(result.totalInterest)}
+                />
+            </Card>
+        </Section>
+    );
+}
+
+function PaymentCalculator({ start }: { start: Start<Values> }): ReactElement {
+    const form = useTypedForm(paymentInputs, useState(start.values)[0]);
+    return (
+        <CalculatorFrame
+            start={start}
+            form={form}
+            live={<Live form={form} />}
+            toScenario={(inputs) => ({
+                kind: "payment",
+                inputs,
+                name: `${formatDollars(inputs.amount)} at ${formatPercent(inputs.rate)}`,
+            })}
+        >
+            <Headline form={form} />
+            <MoneyField form={form} name="amount" label="Loan amount" />
+            <RateAndTermFields form={form} sheet={start.sheet} />
+            <MoreFields
+                form={form}
+                names={[
+                    "homeValue",
+                    "taxPerYear",
+                    "insurancePerYear",
+                    "hoaPerMonth",
+                    "mortgageInsuranceRate",
+                ]}
+                title="Tax, insurance and HOA dues"
+                summary="Add them to see your whole payment"
+            >
+                <MoneyField form={form} name="taxPerYear" label="Property tax a year" />
+                <UpkeepFields form={form} />
+                <MoneyField
+                    form={form}
+                    name="homeValue"
+                    label="Home value"
+                    hint="Shows whether mortgage insurance applies"
+                />
+                <PmiField form={form} />
+            </MoreFields>
+            <Breakdown form={form} />
+        </CalculatorFrame>
+    );
+}
+
+export default function PaymentScreen({ scenarioId }: ScreenProps<"Payment">): ReactElement {
+    return (
+        <CalculatorStart<"payment", Values>
+            kind="payment"
+            scenarioId={scenarioId}
+            fresh={({ rates }, kept) =>
+                kept?.amount ? kept : { ...kept, rate: rates.conventional30, years: 30 }
+            }
+            reopen={(inputs) => inputs}
+        >
+            {(start) => <PaymentCalculator start={start} />}
+        </CalculatorStart>
+    );
+}

@@ -1,0 +1,217 @@
+import { countOf, formatToTheCent } from "@mortgage/core/finance/format";
+import { refinanceFields, type RefinanceInputs } from "@mortgage/core/finance/inputs";
+import { formatDollars } from "@mortgage/core/finance/money";
+import { calculateRefinance, type RefinanceResult } from "@mortgage/core/finance/refinance";
+import { type ReactElement, useState } from "react";
+import { useWatch } from "react-hook-form";
+import { z } from "zod";
+import { Banner } from "@/components/Banner";
+import { Card } from "@/components/Card";
+import { Columns } from "@/components/Columns";
+import {
+    ChipsField,
+    IntegerField,
+    MoneyField,
+    PercentField,
+    type TypedForm,
+    type Unfinished,
+    useCheckedValues,
+    useTypedForm,
+} from "@/components/form";
+import { FigureCard } from "@/components/GradientCards";
+import { Section } from "@/components/Section";
+import { Divider } from "@/components/Stack";
+import { Txt } from "@/components/Txt";
+import { ValueRow } from "@/components/ValueRow";
+import type { ScreenProps } from "@/navigation/params";
+import { CalculatorFrame, LiveFigure } from "../components/CalculatorFrame";
+import { NO_FIGURE } from "../calculators";
+import { CalculatorStart, type Start } from "../components/CalculatorStart";
+import { rateHint, TERM_OPTIONS } from "../components/fields";
+
+const { shape } = refinanceFields;
+const both = refinanceFields.pick({ closingCosts: true, oldMonthsLeft: true, newYears: true });
+
+const refinanceForm = z
+    .discriminatedUnion("from", [
+        both.extend({
+            from: z.literal("payments"),
+            oldPayment: shape.oldPayment.unwrap(),
+            newPayment: shape.newPayment.unwrap(),
+        }),
+        both.extend({
+            from: z.literal("loans"),
+            balance: shape.balance.unwrap(),
+            oldRate: shape.oldRate.unwrap(),
+            newRate: shape.newRate.unwrap(),
+            oldMonthsLeft: shape.oldMonthsLeft.unwrap(),
+            newYears: shape.newYears.unwrap(),
+        }),
+    ])
+    .transform((values): RefinanceInputs => refinanceFields.parse(values));
+
+type Values = Unfinished<z.input<typeof refinanceForm>>;
+type Props = { form: TypedForm<z.input<typeof refinanceForm>, RefinanceInputs> };
+
+const SOURCES = [
+    { value: "payments", label: "Two payments" },
+    { value: "loans", label: "Two loans" },
+];
+
+function useResult({ form }: Props): RefinanceResult | undefined {
+    const inputs = useCheckedValues(form);
+    return inputs && calculateRefinance(inputs);
+}
+
+function headlineOf(result?: RefinanceResult): { label: string; figure: string } {
+    return {
+        label: result && result.monthlySavings <= 0 ? "Monthly cost" : "Monthly savings",
+        figure: result ? formatDollars(Math.abs(result.monthlySavings)) : NO_FIGURE,
+    };
+}
+
+function breakEvenOf({ breakEvenMonths }: RefinanceResult): string {
+    if (breakEvenMonths === null) return "No break-even: the payment doesn't fall";
+    if (breakEvenMonths === 0) return "You save from the first month";
+    return `Break-even at ${countOf(breakEvenMonths, "month")}`;
+}
+
+function Headline(props: Props): ReactElement {
+    const result = useResult(props);
+    return (
+        <FigureCard
+            testID="headline"
+            {...headlineOf(result)}
+            unit={result && "a month"}
+            detail={result ? breakEvenOf(result) : "Fill in the old and the new below"}
+        />
+    );
+}
+
+function Live(props: Props): ReactElement {
+    return <LiveFigure {...headlineOf(useResult(props))} />;
+}
+
+function Breakdown(props: Props): ReactElement | null {
+    const result = useResult(props);
+    if (!result) return null;
+    const { oldLifetime, newLifetime, lifetimeDifference: difference } = result;
+    return (
+        <Section title="Old against new">
+            {difference !== null && difference < 0 && result.monthlySavings > 0 && (
+                <Banner
+                    tone="warn"
+                    title="A lower payment, but a higher total"
+                    message={`Your payment falls, but you pay ${formatDollars(-difference)} more over the life of the loan.`}
+                />
+            )}
+            <Card>
+                <ValueRow label="Old payment" value={formatToTheCent(result.oldPayment)} />
+                <ValueRow label="New payment" value={formatToTheCent(result.newPayment)} />
+                <Divider />
+                {oldLifetime === null || newLifetime === null || difference === null ? (
+                    <Txt variant="detail" tone="secondary">
+                        Add the months left on your old loan to see the lifetime difference.
+                    </Txt>
+                ) : (
+                    <>
+                        <ValueRow label="Old payments left" value={formatToTheCent(oldLifetime)} />
+                        <ValueRow
+                            label="New payments and costs"
+                            value={formatToTheCent(newLifetime)}
+                        />
+                        <ValueRow
+                            strong
+                            label={difference < 0 ? "Lifetime cost" : "Lifetime savings"}
+                            tone={difference < 0 ? "bad" : "good"}
+                            value={formatToTheCent(Math.abs(difference))}
+                        />
+                    </>
+                )}
+            </Card>
+        </Section>
+    );
+}
+
+function RefinanceCalculator({ start }: { start: Start<Values> }): ReactElement {
+    const form = useTypedForm(refinanceForm, useState(start.values)[0]);
+    const fromLoans = useWatch({ control: form.control, name: "from" }) === "loans";
+    return (
+        <CalculatorFrame
+            start={start}
+            form={form}
+            live={<Live form={form} />}
+            toScenario={(inputs) => ({ kind: "refi", inputs, name: "Refinance" })}
+        >
+            <Headline form={form} />
+            <ChipsField form={form} name="from" label="Work it out from" options={SOURCES} />
+            {fromLoans && (
+                <>
+                    <MoneyField form={form} name="balance" label="Balance owed" />
+                    <PercentField form={form} name="oldRate" label="Old rate" />
+                    <PercentField
+                        form={form}
+                        name="newRate"
+                        label="New rate"
+                        hint={rateHint(start.sheet)}
+                    />
+                </>
+            )}
+            {!fromLoans && (
+                <Columns>
+                    <MoneyField
+                        form={form}
+                        name="oldPayment"
+                        label="Old payment"
+                        hint="Principal and interest"
+                    />
+                    <MoneyField
+                        form={form}
+                        name="newPayment"
+                        label="New payment"
+                        hint="Principal and interest"
+                    />
+                </Columns>
+            )}
+            <MoneyField form={form} name="closingCosts" label="Closing costs" />
+            <IntegerField
+                form={form}
+                name="oldMonthsLeft"
+                label="Months left on the old loan"
+                optional={!fromLoans}
+            />
+            <ChipsField
+                form={form}
+                name="newYears"
+                label="New term in years"
+                options={TERM_OPTIONS}
+            />
+            <Breakdown form={form} />
+        </CalculatorFrame>
+    );
+}
+
+export default function RefinanceScreen({ scenarioId }: ScreenProps<"Refinance">): ReactElement {
+    return (
+        <CalculatorStart<"refi", Values>
+            kind="refi"
+            scenarioId={scenarioId}
+            fresh={({ rates }, kept) =>
+                kept ?? { from: "payments", newRate: rates.conventional30, newYears: 30 }
+            }
+            reopen={(inputs) => {
+                const { oldPayment, newPayment } = calculateRefinance(inputs);
+                const fromLoans =
+                    inputs.oldPayment === undefined && inputs.newPayment === undefined;
+                return {
+                    ...inputs,
+                    oldPayment,
+                    newPayment,
+                    from: fromLoans ? "loans" : "payments",
+                };
+            }}
+        >
+            {(start) => <RefinanceCalculator start={start} />}
+        </CalculatorStart>
+    );
+}

@@ -1,0 +1,109 @@
+import { PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs";
+import { rateSource } from "@mortgage/core/finance/rateSheet";
+import { formatPercent } from "@mortgage/core/text/amounts";
+import Bookmark from "lucide-react-native/icons/bookmark";
+import { type ReactElement, useState } from "react";
+import { Button } from "@/components/Button";
+import { Columns } from "@/components/Columns";
+import { HeroCard } from "@/components/GradientCards";
+import { ListCard } from "@/components/ListCard";
+import { PagedList } from "@/components/PagedList";
+import { Section } from "@/components/Section";
+import { Stack } from "@/components/Stack";
+import { EmptyState } from "@/components/States";
+import { Txt } from "@/components/Txt";
+import { useUser } from "@/data/session/session";
+import { useRateSheet } from "../hooks/useRateSheet";
+import { type SavedScenario, useSavedScenarios } from "../storage/scenarios";
+import { navigate } from "@/navigation/navigate";
+import { TabScreen } from "@/features/shell/TabScreen";
+import { CALCULATORS } from "../calculators";
+import { ManageSheet } from "../components/SaveSheet";
+import { SavedScenarioCard } from "../components/SavedScenarioCard";
+
+const SHOWN_RATES = ["conventional30", "conventional15", "fha"] as const;
+
+function Rates(): ReactElement {
+    const sheet = useRateSheet();
+    return (
+        <HeroCard eyebrow={rateSource(sheet)} title="Which loan fits?">
+            <Columns least={70}>
+                {SHOWN_RATES.map((program) => (
+                    <Stack key={program} gap="xs" accessible>
+                        <Txt variant="detail" tone="secondary">
+                            {PROGRAM_SHORT_NAMES[program]}
+                        </Txt>
+                        <Txt variant="heading" tabular>
+                            {formatPercent(sheet.rates[program])}
+                        </Txt>
+                    </Stack>
+                ))}
+            </Columns>
+            <Button
+                kind="light"
+                icon={CALCULATORS.compare.icon}
+                label={CALCULATORS.compare.title}
+                onPress={() => navigate("Compare")}
+            />
+        </HeroCard>
+    );
+}
+
+function Calculators(): ReactElement {
+    const isAgent = useUser().role === "agent";
+    const questions = [
+        ["afford", isAgent ? "How much home can my client afford?" : "How much home can I afford?"],
+        ["payment", "What would a loan cost each month?"],
+        ["refi", "Would a new loan save money?"],
+    ] as const;
+    return (
+        <Stack>
+            {questions.map(([kind, question]) => {
+                const { screen, ...look } = CALCULATORS[kind];
+                return (
+                    <ListCard
+                        key={kind}
+                        {...look}
+                        detail={question}
+                        onPress={() => navigate(screen)}
+                    />
+                );
+            })}
+        </Stack>
+    );
+}
+
+/** Made once, so that it is not drawn again when the scenarios arrive. */
+const HEADER = (
+    <>
+        <Rates />
+        <Calculators />
+        <Section title="Saved scenarios" />
+    </>
+);
+
+export default function ToolsScreen(): ReactElement {
+    const { query, scenarios } = useSavedScenarios();
+    const [managed, setManaged] = useState<SavedScenario | null>(null);
+    return (
+        <TabScreen eyebrow="Run the numbers" title="Tools" scroll={false}>
+            <PagedList<SavedScenario>
+                query={query}
+                items={scenarios}
+                header={HEADER}
+                initialNumToRender={2}
+                renderItem={(scenario) => (
+                    <SavedScenarioCard scenario={scenario} onMore={setManaged} />
+                )}
+                empty={
+                    <EmptyState
+                        icon={Bookmark}
+                        title="Nothing saved yet"
+                        message="Tap Save scenario in any calculator to keep it here."
+                    />
+                }
+            />
+            <ManageSheet scenario={managed} onClose={() => setManaged(null)} />
+        </TabScreen>
+    );
+}

@@ -1,0 +1,86 @@
+import type { Role } from "@mortgage/core/loan/kinds";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { type ReactElement, useEffect, useMemo } from "react";
+import { inWizard } from "@/data/storage/preferences";
+import { restoreFocus } from "@/device/accessibility/screenFocus";
+import { navigationThemeOf } from "@/theme/derived";
+import { usePalette } from "@/theme/ThemeScope";
+import { APP_NAME } from "@/utils/appName";
+import { LazyScreen, prefetch } from "./LazyScreen";
+import { linkingFor } from "./linking";
+import { navigate, navigationRef } from "../navigate";
+import { stackFor, tabsFor } from "./registry";
+import { TabBar } from "./TabBar";
+import { ChosenTab, TabScene } from "./TabScene";
+
+const Tabs = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+const NO_HEADER = { headerShown: false };
+const DOCUMENT_TITLE = {
+    formatter: (options?: { title?: string }, route?: { name: string }): string =>
+        `${options?.title ?? route?.name} · ${APP_NAME}`,
+};
+
+function RoleTabs({ role }: { role: Role }): ReactElement {
+    return (
+        <Tabs.Navigator
+            backBehavior="history"
+            screenOptions={NO_HEADER}
+            layout={({ state, children }) => (
+                <ChosenTab value={state.routes[state.index].name}>{children}</ChosenTab>
+            )}
+            tabBar={(props) => <TabBar {...props} />}
+        >
+            {tabsFor(role).map(([name, entry]) => (
+                <Tabs.Screen key={name} name={name}>
+                    {({ route }) => (
+                        <TabScene name={name}>
+                            <LazyScreen source={entry} params={route.params} />
+                        </TabScene>
+                    )}
+                </Tabs.Screen>
+            ))}
+        </Tabs.Navigator>
+    );
+}
+
+/** A link that opened the app comes first. */
+async function resumeWizard(): Promise<void> {
+    const wasOpen = await inWizard.read().catch(() => false);
+    const route = navigationRef.getCurrentRoute();
+    if (wasOpen && route?.name === "Loan" && !route.path) navigate("Application");
+}
+
+export function SignedInNavigator({ role }: { role: Role }): ReactElement {
+    const palette = usePalette();
+    const theme = useMemo(() => navigationThemeOf(palette), [palette]);
+    const linking = useMemo(() => linkingFor(role), [role]);
+
+    useEffect(
+        () => prefetch([...tabsFor(role), ...stackFor(role)].map(([, entry]) => entry)),
+        [role],
+    );
+
+    return (
+        <NavigationContainer
+            ref={navigationRef}
+            theme={theme}
+            linking={linking}
+            onReady={resumeWizard}
+            onStateChange={restoreFocus}
+            documentTitle={DOCUMENT_TITLE}
+        >
+            <Stack.Navigator screenOptions={NO_HEADER}>
+                <Stack.Screen name="Tabs">{() => <RoleTabs role={role} />}</Stack.Screen>
+                {stackFor(role).map(([name, entry]) => (
+                    <Stack.Screen key={name} name={name}>
+                        {({ route }) => <LazyScreen source={entry} params={route.params} />}
+                    </Stack.Screen>
+                ))}
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}

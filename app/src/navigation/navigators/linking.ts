@@ -1,0 +1,22 @@
+import type { Role } from "@mortgage/core/loan/kinds";
+import type { LinkingOptions, ParamListBase } from "@react-navigation/native";
+import { useOpenedLink } from "@/device/sharing/links";
+import { type AnyEntry, stackFor, tabsFor } from "./registry";
+
+function pathsOf(entries: [string, AnyEntry][]): object {
+    return Object.fromEntries(entries.map(([name, { path, parse }]) => [name, { path, parse }]));
+}
+
+/** An address that the role has no screen for leads to its home. */
+export function linkingFor(role: Role): LinkingOptions<ParamListBase> {
+    return {
+        prefixes: ["mortgage-lending://", "https://*"],
+        getInitialURL: () => useOpenedLink.getState().url,
+        config: {
+            path: "app",
+            // Under any linked screen, so that it has somewhere to go back to.
+            initialRouteName: "Tabs",
+            screens: { Tabs: { screens: pathsOf(tabsFor(role)) }, ...pathsOf(stackFor(role)) },
+        },
+    } as LinkingOptions<ParamListBase>;
+}

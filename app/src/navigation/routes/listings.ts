@@ -1,0 +1,13 @@
+import type { ListingsScreens } from "../params";
+import type { Area } from "./screenEntry";
+
+export const listingsArea: Area<ListingsScreens> = {
+    Listings: {
+        path: "listings",
+        load: () => import("@/features/listings/screens/ListingsScreen"),
+    },
+    SavedSearches: {
+        path: "saved-searches",
+        load: () => import("@/features/listings/screens/SavedSearchesScreen"),
+    },
+};

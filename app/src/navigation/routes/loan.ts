@@ -1,0 +1,49 @@
+import type { LoanScreens } from "../params";
+import type { Area } from "./screenEntry";
+
+export const loanArea: Area<LoanScreens> = {
+    Loan: {
+        path: "loan",
+        roles: ["borrower"],
+        load: () => import("@/features/loan/screens/LoanScreen"),
+    },
+    Pipeline: {
+        path: "pipeline",
+        roles: ["officer"],
+        load: () => import("@/features/pipeline/screens/PipelineScreen"),
+    },
+    LoanHome: {
+        path: "loans/:loanId",
+        roles: ["borrower", "agent"],
+        load: () => import("@/features/loan/screens/LoanHomeScreen"),
+    },
+    LoanDetail: {
+        path: "loans/:loanId",
+        roles: ["officer"],
+        load: () => import("@/features/pipeline/screens/LoanDetailScreen"),
+    },
+    Milestones: {
+        path: "loans/:loanId/milestones",
+        load: () => import("@/features/loan/screens/MilestonesScreen"),
+    },
+    LoanHistory: {
+        path: "loans/:loanId/history",
+        roles: ["borrower", "officer"],
+        load: () => import("@/features/loan/screens/HistoryScreen"),
+    },
+    DenyLoan: {
+        path: "loans/:loanId/deny",
+        roles: ["officer"],
+        load: () => import("@/features/pipeline/screens/DenyScreen"),
+    },
+    DenialNotice: {
+        path: "loans/:loanId/notice",
+        roles: ["borrower", "officer"],
+        load: () => import("@/features/loan/screens/DenialNoticeScreen"),
+    },
+    PastLoans: {
+        path: "loans",
+        roles: ["borrower"],
+        load: () => import("@/features/loan/screens/PastLoansScreen"),
+    },
+};

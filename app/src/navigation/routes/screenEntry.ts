@@ -1,0 +1,17 @@
+import type { Role } from "@mortgage/core/loan/kinds";
+import type { ComponentType } from "react";
+import type { PropsFor } from "../params";
+
+export interface ScreenEntry<Params> {
+    /** The address under the app's root. Params that it does not name go in the query. */
+    path: string;
+    /** Who may open it. Everyone signed in if left out. */
+    roles?: readonly Role[];
+    /** Turns the text of an address into params that are not text. */
+    parse?: { [Name in keyof PropsFor<Params>]?: (text: string) => PropsFor<Params>[Name] };
+    /** The screen is the module's default export, and gets its params as props. */
+    load: () => Promise<{ default: ComponentType<PropsFor<Params>> }>;
+}
+
+/** The screens of one part of the product, tabs included. A tab with no entry is not shown. */
+export type Area<Screens> = { [Name in keyof Screens]?: ScreenEntry<Screens[Name]> };

@@ -1,0 +1,37 @@
+import type { ToolsScreens } from "../params";
+import type { Area } from "./screenEntry";
+
+export const toolsArea: Area<ToolsScreens> = {
+    Tools: {
+        path: "tools",
+        roles: ["borrower", "agent"],
+        load: () => import("@/features/tools/screens/ToolsScreen"),
+    },
+    Payment: {
+        path: "tools/payment",
+        load: () => import("@/features/tools/screens/PaymentScreen"),
+    },
+    Refinance: {
+        path: "tools/refinance",
+        load: () => import("@/features/tools/screens/RefinanceScreen"),
+    },
+    Affordability: {
+        path: "tools/affordability",
+        parse: { price: Number },
+        load: () => import("@/features/tools/afford/AffordabilityScreen"),
+    },
+    Compare: {
+        path: "tools/compare",
+        parse: { price: Number },
+        load: () => import("@/features/tools/compare/CompareScreen"),
+    },
+    Schedule: {
+        path: "tools/schedule",
+        load: () => import("@/features/tools/compare/ScheduleScreen"),
+    },
+    RateSheet: {
+        path: "rate-sheet",
+        roles: ["officer"],
+        load: () => import("@/features/tools/screens/RateSheetScreen"),
+    },
+};
