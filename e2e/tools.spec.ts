@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/rateSheet";
+import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/programs/rateSheet";
 import type { Page } from "@playwright/test";
 import { readPdf } from "../server/test/pdf";
 import { button, field, fill, tap } from "./support/controls";

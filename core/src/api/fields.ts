@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { formatDollars, isWholeCents, MAX_AMOUNT, MIN_AMOUNT } from "../finance/money";
+import { formatDollars, isWholeCents, MAX_AMOUNT, MIN_AMOUNT } from "../finance/money/cents";
 
 export const PAGE_SIZE = 50;
 

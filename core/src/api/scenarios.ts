@@ -1,11 +1,6 @@
 import { z } from "zod";
-import {
-    affordInputs,
-    compareInputs,
-    paymentInputs,
-    rate,
-    refinanceInputs,
-} from "../finance/inputs";
+import { affordInputs, paymentInputs, rate, refinanceInputs } from "../finance/calculators/inputs";
+import { compareInputs } from "../finance/compare/compareInputs";
 import { PROGRAMS } from "../loan/kinds";
 import type { RouteTable } from "./contract";
 import { amount, amountOrZero, done, id, instant, pageOf, pageQuery, text } from "./fields";

@@ -1,4 +1,4 @@
-import { countOf } from "../finance/format";
+import { countOf } from "../finance/money/format";
 
 export const MEGABYTE = 1024 * 1024;
 

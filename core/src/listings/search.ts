@@ -1,4 +1,4 @@
-import { formatDollars } from "../finance/money";
+import { formatDollars } from "../finance/money/cents";
 
 export const SEARCH_TYPES = ["any", "house", "condo", "townhouse"] as const;
 export type SearchType = (typeof SEARCH_TYPES)[number];

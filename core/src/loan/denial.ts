@@ -1,4 +1,4 @@
-import { formatDollars } from "../finance/money";
+import { formatDollars } from "../finance/money/cents";
 import { formatDay, type Day } from "../time/days";
 import { PROGRAM_NAMES, type Program } from "./kinds";
 

@@ -1,4 +1,4 @@
-import { formatDollars, toCents, toDollars } from "../finance/money";
+import { formatDollars, toCents, toDollars } from "../finance/money/cents";
 import { formatDay, shiftDay, type Day } from "../time/days";
 import { isFinal, STATUS_NAMES, type LoanStatus } from "./status";
 

@@ -1,5 +1,5 @@
 import { describeDue, isVoluntary } from "../conditions/rules";
-import { countOf } from "../finance/format";
+import { countOf } from "../finance/money/format";
 import type { Day } from "../time/days";
 import type { Tallies } from "./needs";
 import { isFinal, type LoanStatus } from "./status";

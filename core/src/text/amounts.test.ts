@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { formatCents } from "../finance/money";
+import { formatCents } from "../finance/money/cents";
 import { formatPercent, readAmount, readCount, readPercent } from "./amounts";
 
 const SEEDED = { seed: 27, numRuns: 5000 };

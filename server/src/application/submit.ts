@@ -1,5 +1,5 @@
 import type { ConsentRecord } from "@mortgage/core/api/application";
-import { toCents } from "@mortgage/core/finance/money";
+import { toCents } from "@mortgage/core/finance/money/cents";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
 import { CONSENT_TEXTS, type ConsentKind } from "@mortgage/core/loan/application/consents";
 import { findProblems, finishDraft } from "@mortgage/core/loan/application/problems";

@@ -1,5 +1,5 @@
 import { existsSync, statSync } from "node:fs";
-import { countOf } from "@mortgage/core/finance/format";
+import { countOf } from "@mortgage/core/finance/money/format";
 import { restoreBackup } from "../backup/read";
 import { writeBackup } from "../backup/write";
 import { CommandError } from "../platform/errors";

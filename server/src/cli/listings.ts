@@ -1,5 +1,5 @@
 import { readFile, stat } from "node:fs/promises";
-import { countOf } from "@mortgage/core/finance/format";
+import { countOf } from "@mortgage/core/finance/money/format";
 import { readListings, type ListingsFile } from "../listings/import/readListings";
 import { storeHomes } from "../listings/import/storeHomes";
 import { codeOf, CommandError } from "../platform/errors";

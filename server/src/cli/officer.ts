@@ -1,5 +1,5 @@
 import { email, nmlsId, personName, phone } from "@mortgage/core/api/fields";
-import { countOf } from "@mortgage/core/finance/format";
+import { countOf } from "@mortgage/core/finance/money/format";
 import { z } from "zod";
 import { storedLender } from "../accounts/lender";
 import { addOfficer } from "../accounts/officers";

@@ -1,4 +1,4 @@
-import { formatDollars } from "@mortgage/core/finance/money";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { CONSENT_NAMES } from "@mortgage/core/loan/application/consents";
 import { describeApplication } from "@mortgage/core/loan/application/describe";
 import type { Row } from "@mortgage/core/loan/application/rows";

@@ -1,5 +1,5 @@
 import type { Contact, Lender } from "@mortgage/core/api/accounts";
-import type { RateSheet } from "@mortgage/core/finance/rateSheet";
+import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { loadLender } from "../accounts/lender";
 import { loadApplication, type SubmittedApplication } from "../application/store";
 import type { Ctx } from "../http/call";

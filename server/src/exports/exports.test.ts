@@ -1,5 +1,5 @@
 import { execFileSync } from "node:child_process";
-import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/rateSheet";
+import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/programs/rateSheet";
 import * as choices from "@mortgage/core/loan/application/choices";
 import { SAMPLE_KINDS, sampleApplication } from "@mortgage/core/loan/application/samples";
 import { applicationSchema, type Application } from "@mortgage/core/loan/application/schema";

@@ -1,7 +1,7 @@
 import type { Contact, Lender } from "@mortgage/core/api/accounts";
 import { formatPercent } from "@mortgage/core/text/amounts";
-import { formatDollars } from "@mortgage/core/finance/money";
-import { familyOf, programYears } from "@mortgage/core/finance/programs";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { familyOf, programYears } from "@mortgage/core/finance/programs/programs";
 import { PROGRAM_NAMES, type Program, type Purpose } from "@mortgage/core/loan/kinds";
 import { loanAmountOf, type Offer } from "@mortgage/core/loan/letters";
 import { formatPhone } from "@mortgage/core/text/phone";

@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import type { Letter, LetterRequest } from "@mortgage/core/api/letters";
-import { toCents } from "@mortgage/core/finance/money";
+import { toCents } from "@mortgage/core/finance/money/cents";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
 import { describeOffer, letterOutcome } from "@mortgage/core/loan/letters";
 import { dayOf, shiftDay } from "@mortgage/core/time/days";

@@ -1,5 +1,5 @@
 import type { LetterLimitChanges } from "@mortgage/core/api/letters";
-import { formatDollars, toCents } from "@mortgage/core/finance/money";
+import { formatDollars, toCents } from "@mortgage/core/finance/money/cents";
 import {
     brokenLimit,
     DEFAULT_LETTER_DAYS,

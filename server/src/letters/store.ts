@@ -1,5 +1,5 @@
 import type { Letter } from "@mortgage/core/api/letters";
-import { toDollars } from "@mortgage/core/finance/money";
+import { toDollars } from "@mortgage/core/finance/money/cents";
 import { letterStanding, type Offer } from "@mortgage/core/loan/letters";
 import type { Day } from "@mortgage/core/time/days";
 import { openLoan, type Right } from "../access";

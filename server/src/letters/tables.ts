@@ -1,4 +1,4 @@
-import type { Cents } from "@mortgage/core/finance/money";
+import type { Cents } from "@mortgage/core/finance/money/cents";
 import type { Program } from "@mortgage/core/loan/kinds";
 import type { LetterStatus } from "@mortgage/core/loan/letters";
 import type { Day } from "@mortgage/core/time/days";

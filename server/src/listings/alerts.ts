@@ -1,4 +1,4 @@
-import { countOf } from "@mortgage/core/finance/format";
+import { countOf } from "@mortgage/core/finance/money/format";
 import { locationTerms } from "@mortgage/core/listings/places";
 import { describeSearch } from "@mortgage/core/listings/search";
 import { notify } from "../notifications/notify";

@@ -1,6 +1,6 @@
 import { PAGE_SIZE, type Page } from "@mortgage/core/api/fields";
 import type { SavedSearch } from "@mortgage/core/api/listings";
-import { toDollars } from "@mortgage/core/finance/money";
+import { toDollars } from "@mortgage/core/finance/money/cents";
 import { isSameSearch, type Criteria } from "@mortgage/core/listings/search";
 import type { Ctx, UserTx } from "../http/call";
 import { mapPage, newestFirst } from "../platform/database/paging";

@@ -1,6 +1,6 @@
 import { PAGE_SIZE, type Page } from "@mortgage/core/api/fields";
 import type { Listing } from "@mortgage/core/api/listings";
-import { toCents, toDollars } from "@mortgage/core/finance/money";
+import { toCents, toDollars } from "@mortgage/core/finance/money/cents";
 import { locationTerms } from "@mortgage/core/listings/places";
 import type { Criteria } from "@mortgage/core/listings/search";
 import { mapPage, newestFirst } from "../platform/database/paging";

@@ -1,4 +1,4 @@
-import type { Cents } from "@mortgage/core/finance/money";
+import type { Cents } from "@mortgage/core/finance/money/cents";
 import type { HomeType, ListingStatus, SearchType } from "@mortgage/core/listings/search";
 import type { Db, Flag } from "../platform/database/types";
 

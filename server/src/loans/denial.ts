@@ -1,5 +1,5 @@
 import type { Lender } from "@mortgage/core/api/accounts";
-import { toDollars } from "@mortgage/core/finance/money";
+import { toDollars } from "@mortgage/core/finance/money/cents";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
 import { denialNotice, NOTICE_TITLE, type NoticePart } from "@mortgage/core/loan/denial";
 import { dayOf } from "@mortgage/core/time/days";

@@ -1,5 +1,5 @@
 import type { Loan } from "@mortgage/core/api/loans";
-import { toDollars, type Cents } from "@mortgage/core/finance/money";
+import { toDollars, type Cents } from "@mortgage/core/finance/money/cents";
 import { needsOf } from "@mortgage/core/loan/needs";
 import { OPEN_STATUSES } from "@mortgage/core/loan/status";
 import type { UserRow } from "../accounts/tables";

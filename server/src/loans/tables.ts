@@ -1,4 +1,4 @@
-import type { Cents } from "@mortgage/core/finance/money";
+import type { Cents } from "@mortgage/core/finance/money/cents";
 import type { Program, Purpose } from "@mortgage/core/loan/kinds";
 import type { LoanStatus } from "@mortgage/core/loan/status";
 import { sql } from "kysely";

@@ -1,10 +1,14 @@
 import type { Lender } from "@mortgage/core/api/accounts";
-import { type ComparedLoan, compareLoans } from "@mortgage/core/finance/compare";
-import { compareSections } from "@mortgage/core/finance/compareRows";
-import { ESTIMATE_DISCLAIMER, WRITTEN_ESTIMATE_WARNING } from "@mortgage/core/finance/disclaimer";
-import type { CompareInputs } from "@mortgage/core/finance/inputs";
-import { formatDollars } from "@mortgage/core/finance/money";
-import { describeCrossing } from "@mortgage/core/finance/tradeOff";
+import { compareLoans } from "@mortgage/core/finance/compare/compare";
+import { type ComparedLoan } from "@mortgage/core/finance/compare/comparison";
+import { compareSections } from "@mortgage/core/finance/compare/compareRows";
+import {
+    ESTIMATE_DISCLAIMER,
+    WRITTEN_ESTIMATE_WARNING,
+} from "@mortgage/core/finance/calculators/disclaimer";
+import type { CompareInputs } from "@mortgage/core/finance/calculators/inputs";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { describeCrossing } from "@mortgage/core/finance/compare/tradeOff";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
 import { letterhead } from "../pdf/letterhead";
 import { INK, type Page } from "../pdf/page";

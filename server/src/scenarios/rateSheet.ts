@@ -1,4 +1,4 @@
-import { EXAMPLE_RATE_SHEET, type RateSheet } from "@mortgage/core/finance/rateSheet";
+import { EXAMPLE_RATE_SHEET, type RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import type { Db } from "../platform/database/types";
 import { readFact, writeFact } from "../platform/facts";
 

@@ -1,4 +1,4 @@
-import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/rateSheet";
+import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/programs/rateSheet";
 import { describe, expect, it } from "vitest";
 import { readPdf } from "../../test/pdf";
 import { newTeam, serverForFile } from "../../test/server";

@@ -1,6 +1,6 @@
 import type { Page } from "@mortgage/core/api/fields";
 import type { Scenario, ScenarioBody } from "@mortgage/core/api/scenarios";
-import { calculate } from "@mortgage/core/finance/scenario";
+import { calculate } from "@mortgage/core/finance/calculators/scenario";
 import type { Ctx, UserTx } from "../http/call";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import { notFound } from "../platform/errors";

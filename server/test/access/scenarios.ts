@@ -1,4 +1,4 @@
-import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/rateSheet";
+import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/programs/rateSheet";
 import { type AccessCases, OFFICERS, SIGNED_IN, type World } from "./cases";
 
 const body = {

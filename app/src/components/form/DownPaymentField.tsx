@@ -1,5 +1,5 @@
-import { formatDollars } from "@mortgage/core/finance/money";
-import { shareOf } from "@mortgage/core/finance/rounding";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { shareOf } from "@mortgage/core/finance/money/rounding";
 import { formatPercent, readAmount, readPercent } from "@mortgage/core/text/amounts";
 import { memo, type ReactElement, useCallback, useEffect, useRef, useState } from "react";
 import { type FieldPath, type FieldValues, useWatch } from "react-hook-form";

@@ -1,5 +1,5 @@
 import type { Letter } from "@mortgage/core/api/letters";
-import { formatDollars } from "@mortgage/core/finance/money";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
 import type { Purpose } from "@mortgage/core/loan/kinds";
 import type { LetterStanding } from "@mortgage/core/loan/letters";
 import { dayOf, formatDay } from "@mortgage/core/time/days";

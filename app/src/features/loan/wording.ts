@@ -1,5 +1,5 @@
 import type { Loan } from "@mortgage/core/api/loans";
-import { formatDollars } from "@mortgage/core/finance/money";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import type { LoanStatus } from "@mortgage/core/loan/status";
 import type { Tone } from "@/theme/tokens";

@@ -1,5 +1,5 @@
 import type { PipelineLoan } from "@mortgage/core/api/pipeline";
-import { countOf } from "@mortgage/core/finance/format";
+import { countOf } from "@mortgage/core/finance/money/format";
 import { MOST_COUNTED, type Need, type PipelineView } from "@mortgage/core/loan/needs";
 import { STATUS_NAMES } from "@mortgage/core/loan/status";
 import { type Day, daysBetween } from "@mortgage/core/time/days";

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { EXAMPLE_RATE_SHEET } from "../../finance/rateSheet";
+import { EXAMPLE_RATE_SHEET } from "../../finance/programs/rateSheet";
 import { applicantsOf } from "./applicants";
 import { findChanges } from "./changes";
 import { describeApplication } from "./describe";

@@ -1,6 +1,6 @@
-import { minimumDown } from "../../finance/estimate";
-import { formatDollars } from "../../finance/money";
-import { familyOf, programRatios } from "../../finance/programs";
+import { minimumDown } from "../../finance/programs/estimate";
+import { formatDollars } from "../../finance/money/cents";
+import { familyOf, programRatios } from "../../finance/programs/programs";
 import type { Day } from "../../time/days";
 import { PROGRAM_NAMES } from "../kinds";
 import { isMonth, monthNumber } from "./months";

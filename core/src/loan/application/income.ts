@@ -1,5 +1,5 @@
-import { MAX_AMOUNT, toCents, toDollars, type Cents } from "../../finance/money";
-import { twelfthOf } from "../../finance/rounding";
+import { MAX_AMOUNT, toCents, toDollars, type Cents } from "../../finance/money/cents";
+import { twelfthOf } from "../../finance/money/rounding";
 import type { PayPeriod } from "./choices";
 import type { Debt, Job, OwnedProperty } from "./schema";
 import type { Draft } from "./steps";

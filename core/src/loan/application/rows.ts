@@ -1,4 +1,4 @@
-import { formatDollars } from "../../finance/money";
+import { formatDollars } from "../../finance/money/cents";
 
 export interface Row {
     label: string;

@@ -1,5 +1,5 @@
-import { estimateLoan, type LoanEstimate } from "../../finance/estimate";
-import type { RateSheet } from "../../finance/rateSheet";
+import { estimateLoan, type LoanEstimate } from "../../finance/programs/estimate";
+import type { RateSheet } from "../../finance/programs/rateSheet";
 import { debtCounts, debtPayment, figure, isCurrentJob, jobIncome, netRent, total } from "./income";
 import { applicantKeys, type ApplicationDraft } from "./steps";
 

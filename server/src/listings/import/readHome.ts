@@ -1,4 +1,4 @@
-import { formatDollars, MAX_AMOUNT, toCents } from "@mortgage/core/finance/money";
+import { formatDollars, MAX_AMOUNT, toCents } from "@mortgage/core/finance/money/cents";
 import { placeWords, type Place } from "@mortgage/core/listings/places";
 import { MOST_BEDS, type HomeType, type ListingStatus } from "@mortgage/core/listings/search";
 import { stateCode, STATES } from "@mortgage/core/loan/application/states";

@@ -1,4 +1,4 @@
-import { ESTIMATE_DISCLAIMER } from "@mortgage/core/finance/disclaimer";
+import { ESTIMATE_DISCLAIMER } from "@mortgage/core/finance/calculators/disclaimer";
 import Landmark from "lucide-react-native/icons/landmark";
 import type { ReactElement } from "react";
 import { ListCard } from "@/components/ListCard";

@@ -1,4 +1,4 @@
-import { formatWholeDollars } from "@mortgage/core/finance/format";
+import { formatWholeDollars } from "@mortgage/core/finance/money/format";
 import { findGaps, type Gap } from "@mortgage/core/loan/application/gaps";
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { summarize } from "@mortgage/core/loan/application/summary";

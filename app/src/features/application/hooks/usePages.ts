@@ -1,5 +1,5 @@
-import { formatWholeDollars } from "@mortgage/core/finance/format";
-import type { RateSheet } from "@mortgage/core/finance/rateSheet";
+import { formatWholeDollars } from "@mortgage/core/finance/money/format";
+import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { type ApplicationDraft, type Step } from "@mortgage/core/loan/application/steps";
 import { summarize } from "@mortgage/core/loan/application/summary";
 import type { Program } from "@mortgage/core/loan/kinds";

@@ -1,5 +1,5 @@
-import { formatWholeDollars } from "@mortgage/core/finance/format";
-import { formatDollars } from "@mortgage/core/finance/money";
+import { formatWholeDollars } from "@mortgage/core/finance/money/format";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { figure } from "@mortgage/core/loan/application/income";
 import type { Who } from "@mortgage/core/loan/application/steps";
 import type { Setting } from "./question";

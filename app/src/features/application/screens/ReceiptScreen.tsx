@@ -1,5 +1,5 @@
 import type { Loan } from "@mortgage/core/api/loans";
-import { formatDollars } from "@mortgage/core/finance/money";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { draftFrom } from "@mortgage/core/loan/application/steps";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { dayOf, formatDay } from "@mortgage/core/time/days";

@@ -1,5 +1,5 @@
 import type { Condition } from "@mortgage/core/api/conditions";
-import { countOf } from "@mortgage/core/finance/format";
+import { countOf } from "@mortgage/core/finance/money/format";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Pencil from "lucide-react-native/icons/pencil";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";

@@ -1,7 +1,7 @@
 import type { Condition } from "@mortgage/core/api/conditions";
 import { waitsForBorrower } from "@mortgage/core/conditions/rules";
 import { formatPages } from "@mortgage/core/documents/limits";
-import { countOf } from "@mortgage/core/finance/format";
+import { countOf } from "@mortgage/core/finance/money/format";
 import type { ReactElement } from "react";
 import { Badge, type Mark } from "@/components/Badge";
 import { ListCard } from "@/components/ListCard";

@@ -1,6 +1,6 @@
 import type { Condition } from "@mortgage/core/api/conditions";
 import { isVoluntary, type ConditionStatus } from "@mortgage/core/conditions/rules";
-import { countOf } from "@mortgage/core/finance/format";
+import { countOf } from "@mortgage/core/finance/money/format";
 import type { Role } from "@mortgage/core/loan/kinds";
 import { isFinal } from "@mortgage/core/loan/status";
 import FolderOpen from "lucide-react-native/icons/folder-open";

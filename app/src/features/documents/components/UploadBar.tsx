@@ -1,4 +1,4 @@
-import { countOf } from "@mortgage/core/finance/format";
+import { countOf } from "@mortgage/core/finance/money/format";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";

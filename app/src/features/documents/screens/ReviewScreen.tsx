@@ -1,5 +1,5 @@
 import type { LoanDocument } from "@mortgage/core/api/documents";
-import { countOf } from "@mortgage/core/finance/format";
+import { countOf } from "@mortgage/core/finance/money/format";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import { type ReactElement, useEffect, useState } from "react";
 import { EmptyState } from "@/components/States";

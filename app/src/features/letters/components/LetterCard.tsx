@@ -1,5 +1,5 @@
 import type { Letter } from "@mortgage/core/api/letters";
-import { formatDollars } from "@mortgage/core/finance/money";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
 import FileBadge from "lucide-react-native/icons/file-badge";
 import type { ReactElement } from "react";
 import { Badge } from "@/components/Badge";

@@ -1,4 +1,4 @@
-import { formatDollars } from "@mortgage/core/finance/money";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { whyNoLetters, whyNotInstant } from "@mortgage/core/loan/letters";
 import { formatDay } from "@mortgage/core/time/days";
 import type { ReactElement } from "react";

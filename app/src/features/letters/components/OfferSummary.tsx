@@ -1,7 +1,7 @@
-import { formatWholeDollars } from "@mortgage/core/finance/format";
+import { formatWholeDollars } from "@mortgage/core/finance/money/format";
 import { formatPercent } from "@mortgage/core/text/amounts";
-import { estimateLoan, minimumDown } from "@mortgage/core/finance/estimate";
-import { formatDollars } from "@mortgage/core/finance/money";
+import { estimateLoan, minimumDown } from "@mortgage/core/finance/programs/estimate";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { letterOutcome, loanAmountOf, type Offer } from "@mortgage/core/loan/letters";
 import { formatDay } from "@mortgage/core/time/days";
 import Clock from "lucide-react-native/icons/clock";

@@ -1,5 +1,5 @@
 import { type Letter, letterRequest, type LetterRequest } from "@mortgage/core/api/letters";
-import { formatDollars } from "@mortgage/core/finance/money";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { letterOutcome } from "@mortgage/core/loan/letters";
 import { type ReactElement, useState } from "react";
 import { useFormState } from "react-hook-form";

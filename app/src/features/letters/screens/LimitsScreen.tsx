@@ -1,6 +1,6 @@
 import { letterLimitFields } from "@mortgage/core/api/letters";
-import { minimumDown } from "@mortgage/core/finance/estimate";
-import { formatDollars } from "@mortgage/core/finance/money";
+import { minimumDown } from "@mortgage/core/finance/programs/estimate";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { brokenLimit } from "@mortgage/core/loan/letters";
 import { formatDay, shiftDay } from "@mortgage/core/time/days";

@@ -1,6 +1,6 @@
 import type { Listing } from "@mortgage/core/api/listings";
-import { countOf } from "@mortgage/core/finance/format";
-import { formatDollars } from "@mortgage/core/finance/money";
+import { countOf } from "@mortgage/core/finance/money/format";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { TYPE_NAMES } from "@mortgage/core/listings/search";
 import House from "lucide-react-native/icons/house";
 import { memo, type ReactElement, useState } from "react";

@@ -1,6 +1,6 @@
 import type { Loan } from "@mortgage/core/api/loans";
 import type { Milestone } from "@mortgage/core/api/milestones";
-import { formatDollars } from "@mortgage/core/finance/money";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { STATUS_NAMES } from "@mortgage/core/loan/status";
 import ChevronRight from "lucide-react-native/icons/chevron-right";

@@ -1,5 +1,5 @@
 import type { Home, LoanHome } from "@mortgage/core/api/home";
-import { countOf } from "@mortgage/core/finance/format";
+import { countOf } from "@mortgage/core/finance/money/format";
 import { isFinal } from "@mortgage/core/loan/status";
 import Archive from "lucide-react-native/icons/archive";
 import FileBadge from "lucide-react-native/icons/file-badge";

@@ -1,5 +1,5 @@
 import type { Client } from "@mortgage/core/api/partners";
-import { countOf } from "@mortgage/core/finance/format";
+import { countOf } from "@mortgage/core/finance/money/format";
 import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
 import type { ReactElement } from "react";
 import { Avatar } from "@/components/Avatar";

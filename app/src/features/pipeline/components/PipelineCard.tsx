@@ -1,5 +1,5 @@
 import type { PipelineLoan } from "@mortgage/core/api/pipeline";
-import { countOf } from "@mortgage/core/finance/format";
+import { countOf } from "@mortgage/core/finance/money/format";
 import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
 import { memo, type ReactElement } from "react";
 import { Avatar } from "@/components/Avatar";

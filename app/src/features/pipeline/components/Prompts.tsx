@@ -1,5 +1,5 @@
 import type { PipelineLoan } from "@mortgage/core/api/pipeline";
-import { countOf } from "@mortgage/core/finance/format";
+import { countOf } from "@mortgage/core/finance/money/format";
 import type { Need } from "@mortgage/core/loan/needs";
 import FileBadge from "lucide-react-native/icons/file-badge";
 import FileCheck from "lucide-react-native/icons/file-check";

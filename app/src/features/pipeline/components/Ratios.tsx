@@ -1,5 +1,5 @@
 import type { LoanOverview } from "@mortgage/core/api/pipeline";
-import { programRatios } from "@mortgage/core/finance/programs";
+import { programRatios } from "@mortgage/core/finance/programs/programs";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import type { ReactElement } from "react";
 import { Card } from "@/components/Card";

@@ -1,6 +1,6 @@
 import type { LoanOverview, PipelineLoan } from "@mortgage/core/api/pipeline";
-import { countOf } from "@mortgage/core/finance/format";
-import { formatDollars } from "@mortgage/core/finance/money";
+import { countOf } from "@mortgage/core/finance/money/format";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { unclearedConditions } from "@mortgage/core/loan/needs";
 import { isFinal, officerMoves } from "@mortgage/core/loan/status";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";

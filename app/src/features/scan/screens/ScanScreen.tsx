@@ -1,5 +1,5 @@
 import { MAX_CONDITION_PAGES } from "@mortgage/core/documents/limits";
-import { countOf } from "@mortgage/core/finance/format";
+import { countOf } from "@mortgage/core/finance/money/format";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import Files from "lucide-react-native/icons/files";
 import Plus from "lucide-react-native/icons/plus";

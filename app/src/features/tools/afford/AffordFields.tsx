@@ -1,6 +1,6 @@
-import { sumDebts } from "@mortgage/core/finance/inputs";
-import { formatDollars } from "@mortgage/core/finance/money";
-import type { RateSheet } from "@mortgage/core/finance/rateSheet";
+import { sumDebts } from "@mortgage/core/finance/calculators/inputs";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import FileUser from "lucide-react-native/icons/file-user";
 import type { ReactElement } from "react";

@@ -1,8 +1,8 @@
-import { type AffordResult, calculateAffordability } from "@mortgage/core/finance/afford";
-import { formatWholeDollars } from "@mortgage/core/finance/format";
-import type { AffordInputs } from "@mortgage/core/finance/inputs";
-import { formatDollars } from "@mortgage/core/finance/money";
-import type { RateSheet } from "@mortgage/core/finance/rateSheet";
+import { type AffordResult, calculateAffordability } from "@mortgage/core/finance/afford/afford";
+import { formatWholeDollars } from "@mortgage/core/finance/money/format";
+import type { AffordInputs } from "@mortgage/core/finance/calculators/inputs";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { memo, type ReactElement, useEffect, useState } from "react";
 import { useCheckedValues, useTypedForm } from "@/components/form";
 import { ScoreCard } from "@/components/ScoreCard";

@@ -1,6 +1,6 @@
-import { type Lever, leversOf } from "@mortgage/core/finance/affordAdvice";
-import type { AffordInputs } from "@mortgage/core/finance/inputs";
-import { formatDollars } from "@mortgage/core/finance/money";
+import { type Lever, leversOf } from "@mortgage/core/finance/afford/affordAdvice";
+import type { AffordInputs } from "@mortgage/core/finance/calculators/inputs";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import type { ReactElement } from "react";
 import { Card } from "@/components/Card";

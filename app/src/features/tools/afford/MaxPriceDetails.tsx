@@ -1,7 +1,7 @@
-import type { AffordResult, Purchase } from "@mortgage/core/finance/afford";
-import { formatToTheCent, formatWholeDollars } from "@mortgage/core/finance/format";
-import { formatDollars } from "@mortgage/core/finance/money";
-import { FIGURES } from "@mortgage/core/finance/programs";
+import type { AffordResult, Purchase } from "@mortgage/core/finance/afford/afford";
+import { formatToTheCent, formatWholeDollars } from "@mortgage/core/finance/money/format";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { FIGURES } from "@mortgage/core/finance/programs/programs";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";

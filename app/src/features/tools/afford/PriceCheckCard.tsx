@@ -1,8 +1,8 @@
 import { amount } from "@mortgage/core/api/fields";
-import { checkPrice, type Gap, type PriceCheck } from "@mortgage/core/finance/affordAdvice";
-import { formatToTheCent, formatWholeDollars } from "@mortgage/core/finance/format";
-import type { AffordInputs } from "@mortgage/core/finance/inputs";
-import { formatDollars, MAX_AMOUNT } from "@mortgage/core/finance/money";
+import { checkPrice, type Gap, type PriceCheck } from "@mortgage/core/finance/afford/affordAdvice";
+import { formatToTheCent, formatWholeDollars } from "@mortgage/core/finance/money/format";
+import type { AffordInputs } from "@mortgage/core/finance/calculators/inputs";
+import { formatDollars, MAX_AMOUNT } from "@mortgage/core/finance/money/cents";
 import type { ReactElement } from "react";
 import { z } from "zod";
 import { Banner } from "@/components/Banner";

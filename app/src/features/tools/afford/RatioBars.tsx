@@ -1,5 +1,5 @@
-import type { Purchase } from "@mortgage/core/finance/afford";
-import { FIGURES } from "@mortgage/core/finance/programs";
+import type { Purchase } from "@mortgage/core/finance/afford/afford";
+import { FIGURES } from "@mortgage/core/finance/programs/programs";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import type { ReactElement } from "react";
 import { ProgressBar } from "@/components/ProgressBar";

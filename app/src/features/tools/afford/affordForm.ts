@@ -6,9 +6,9 @@ import {
     monthlyFromYearly,
     refuse,
     sumDebts,
-} from "@mortgage/core/finance/inputs";
-import { formatDollars, MAX_AMOUNT, MIN_AMOUNT } from "@mortgage/core/finance/money";
-import type { RateSheet } from "@mortgage/core/finance/rateSheet";
+} from "@mortgage/core/finance/calculators/inputs";
+import { formatDollars, MAX_AMOUNT, MIN_AMOUNT } from "@mortgage/core/finance/money/cents";
+import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { z } from "zod";
 import type { TypedForm, Unfinished } from "@/components/form";
 

@@ -1,13 +1,10 @@
-import {
-    type ComparedLoan,
-    compareLoans,
-    type CompareResult,
-} from "@mortgage/core/finance/compare";
-import { compareSections } from "@mortgage/core/finance/compareRows";
-import { countOf, formatWholeDollars } from "@mortgage/core/finance/format";
-import { MAX_OPTIONS } from "@mortgage/core/finance/inputs";
-import { type RateSheet, rateSource } from "@mortgage/core/finance/rateSheet";
-import { less } from "@mortgage/core/finance/rules";
+import { compareLoans } from "@mortgage/core/finance/compare/compare";
+import { type ComparedLoan, type CompareResult } from "@mortgage/core/finance/compare/comparison";
+import { compareSections } from "@mortgage/core/finance/compare/compareRows";
+import { countOf, formatWholeDollars } from "@mortgage/core/finance/money/format";
+import { MAX_OPTIONS } from "@mortgage/core/finance/calculators/inputs";
+import { type RateSheet, rateSource } from "@mortgage/core/finance/programs/rateSheet";
+import { less } from "@mortgage/core/finance/programs/rules";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
 import Plus from "lucide-react-native/icons/plus";
 import Share from "lucide-react-native/icons/share";

@@ -1,9 +1,9 @@
-import { compareLoans } from "@mortgage/core/finance/compare";
-import { countOf } from "@mortgage/core/finance/format";
-import type { CompareInputs } from "@mortgage/core/finance/inputs";
-import { formatDollars } from "@mortgage/core/finance/money";
-import type { RateSheet } from "@mortgage/core/finance/rateSheet";
-import { lowest } from "@mortgage/core/finance/tradeOff";
+import { compareLoans } from "@mortgage/core/finance/compare/compare";
+import { countOf } from "@mortgage/core/finance/money/format";
+import type { CompareInputs } from "@mortgage/core/finance/calculators/inputs";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
+import { lowest } from "@mortgage/core/finance/compare/tradeOff";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { type ReactElement, useCallback, useEffect, useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";

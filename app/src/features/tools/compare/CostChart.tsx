@@ -1,6 +1,10 @@
-import type { CompareResult, Crossing } from "@mortgage/core/finance/compare";
-import { countOf, formatCompactDollars, formatWholeDollars } from "@mortgage/core/finance/format";
-import { describeCrossing } from "@mortgage/core/finance/tradeOff";
+import type { CompareResult, Crossing } from "@mortgage/core/finance/compare/comparison";
+import {
+    countOf,
+    formatCompactDollars,
+    formatWholeDollars,
+} from "@mortgage/core/finance/money/format";
+import { describeCrossing } from "@mortgage/core/finance/compare/tradeOff";
 import type { ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import Svg, { Circle, Path, Text } from "react-native-svg";

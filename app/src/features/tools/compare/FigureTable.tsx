@@ -1,4 +1,4 @@
-import type { Row } from "@mortgage/core/finance/compareRows";
+import type { Row } from "@mortgage/core/finance/compare/compareRows";
 import { memo, type ReactElement } from "react";
 import { Text, View } from "react-native";
 import { Card } from "@/components/Card";

@@ -1,5 +1,5 @@
-import { formatWholeDollars } from "@mortgage/core/finance/format";
-import type { RateSheet } from "@mortgage/core/finance/rateSheet";
+import { formatWholeDollars } from "@mortgage/core/finance/money/format";
+import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";

@@ -1,8 +1,8 @@
-import type { ComparedLoan } from "@mortgage/core/finance/compare";
-import { formatMonths } from "@mortgage/core/finance/format";
-import type { CompareInputs } from "@mortgage/core/finance/inputs";
-import { formatDollars } from "@mortgage/core/finance/money";
-import { PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs";
+import type { ComparedLoan } from "@mortgage/core/finance/compare/comparison";
+import { formatMonths } from "@mortgage/core/finance/money/format";
+import type { CompareInputs } from "@mortgage/core/finance/calculators/inputs";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs/programs";
 import { type Program, PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { isFinal } from "@mortgage/core/loan/status";
 import { formatPercent } from "@mortgage/core/text/amounts";

@@ -1,5 +1,5 @@
-import { compareLoans, loanNames } from "@mortgage/core/finance/compare";
-import { formatCompactDollars, formatWholeDollars } from "@mortgage/core/finance/format";
+import { compareLoans, loanNames } from "@mortgage/core/finance/compare/compare";
+import { formatCompactDollars, formatWholeDollars } from "@mortgage/core/finance/money/format";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";

@@ -1,18 +1,18 @@
 import { amount } from "@mortgage/core/api/fields";
-import { compareLoans } from "@mortgage/core/finance/compare";
-import { formatToTheCent } from "@mortgage/core/finance/format";
+import { compareLoans } from "@mortgage/core/finance/compare/compare";
+import { formatToTheCent } from "@mortgage/core/finance/money/format";
 import {
     type CompareOption,
-    compareInputs,
     compareOption,
     MAX_OPTIONS,
     refuse,
-} from "@mortgage/core/finance/inputs";
-import { typicalPmiRate } from "@mortgage/core/finance/insurance";
-import { familyOf, PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs";
-import { type Home, optionTerms } from "@mortgage/core/finance/quote";
-import { type RateSheet, rateSource } from "@mortgage/core/finance/rateSheet";
-import { less } from "@mortgage/core/finance/rules";
+} from "@mortgage/core/finance/calculators/inputs";
+import { compareInputs } from "@mortgage/core/finance/compare/compareInputs";
+import { typicalPmiRate } from "@mortgage/core/finance/programs/insurance";
+import { familyOf, PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs/programs";
+import { type Home, optionTerms } from "@mortgage/core/finance/programs/quote";
+import { type RateSheet, rateSource } from "@mortgage/core/finance/programs/rateSheet";
+import { less } from "@mortgage/core/finance/programs/rules";
 import { PROGRAMS } from "@mortgage/core/loan/kinds";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import Copy from "lucide-react-native/icons/copy";

@@ -1,6 +1,6 @@
-import type { ComparedLoan } from "@mortgage/core/finance/compare";
-import { formatWholeDollars } from "@mortgage/core/finance/format";
-import { PAYMENT_PARTS } from "@mortgage/core/finance/housing";
+import type { ComparedLoan } from "@mortgage/core/finance/compare/comparison";
+import { formatWholeDollars } from "@mortgage/core/finance/money/format";
+import { PAYMENT_PARTS } from "@mortgage/core/finance/programs/housing";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";

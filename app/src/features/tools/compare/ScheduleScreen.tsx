@@ -1,8 +1,13 @@
-import { formatToTheCent, formatWholeDollars } from "@mortgage/core/finance/format";
-import { type CompareInputs, compareInputs } from "@mortgage/core/finance/inputs";
-import { formatCents } from "@mortgage/core/finance/money";
-import { project } from "@mortgage/core/finance/quote";
-import { type LoanYear, type Period, scheduleByYear } from "@mortgage/core/finance/yearly";
+import { formatToTheCent, formatWholeDollars } from "@mortgage/core/finance/money/format";
+import { type CompareInputs } from "@mortgage/core/finance/calculators/inputs";
+import { compareInputs } from "@mortgage/core/finance/compare/compareInputs";
+import { formatCents } from "@mortgage/core/finance/money/cents";
+import { project } from "@mortgage/core/finance/programs/quote";
+import {
+    type LoanYear,
+    type Period,
+    scheduleByYear,
+} from "@mortgage/core/finance/schedules/yearly";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import ChevronDown from "lucide-react-native/icons/chevron-down";

@@ -1,20 +1,20 @@
 import { amount, DOWN_TOO_LARGE } from "@mortgage/core/api/fields";
-import { loanNames, suggestPrograms } from "@mortgage/core/finance/compare";
+import { loanNames, suggestPrograms } from "@mortgage/core/finance/compare/compare";
 import {
     type AffordInputs,
     compareFields,
     type CompareInputs,
-    compareInputs,
     type CompareOption,
     compareOption,
     MAX_OPTIONS,
     refuse,
-} from "@mortgage/core/finance/inputs";
-import { MIN_AMOUNT } from "@mortgage/core/finance/money";
-import { DEFAULT_HORIZON_YEARS, type Home } from "@mortgage/core/finance/quote";
-import type { RateSheet } from "@mortgage/core/finance/rateSheet";
-import { shareOf } from "@mortgage/core/finance/rounding";
-import { less } from "@mortgage/core/finance/rules";
+} from "@mortgage/core/finance/calculators/inputs";
+import { compareInputs } from "@mortgage/core/finance/compare/compareInputs";
+import { MIN_AMOUNT } from "@mortgage/core/finance/money/cents";
+import { DEFAULT_HORIZON_YEARS, type Home } from "@mortgage/core/finance/programs/quote";
+import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
+import { shareOf } from "@mortgage/core/finance/money/rounding";
+import { less } from "@mortgage/core/finance/programs/rules";
 import type { Program } from "@mortgage/core/loan/kinds";
 import { z } from "zod";
 import type { TypedForm, Unfinished } from "@/components/form";

@@ -1,5 +1,5 @@
-import { ESTIMATE_DISCLAIMER } from "@mortgage/core/finance/disclaimer";
-import type { Calculation } from "@mortgage/core/finance/scenario";
+import { ESTIMATE_DISCLAIMER } from "@mortgage/core/finance/calculators/disclaimer";
+import type { Calculation } from "@mortgage/core/finance/calculators/scenario";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";

@@ -1,5 +1,5 @@
-import type { RateSheet } from "@mortgage/core/finance/rateSheet";
-import type { Calculation, ScenarioKind } from "@mortgage/core/finance/scenario";
+import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
+import type { Calculation, ScenarioKind } from "@mortgage/core/finance/calculators/scenario";
 import { Fragment, type ReactElement, useState } from "react";
 import { QueryState } from "@/components/QueryView";
 import { LoadingState } from "@/components/States";

@@ -1,5 +1,5 @@
-import { formatToTheCent } from "@mortgage/core/finance/format";
-import { PAYMENT_PARTS, type PaymentParts } from "@mortgage/core/finance/housing";
+import { formatToTheCent } from "@mortgage/core/finance/money/format";
+import { PAYMENT_PARTS, type PaymentParts } from "@mortgage/core/finance/programs/housing";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Row, Stack } from "@/components/Stack";

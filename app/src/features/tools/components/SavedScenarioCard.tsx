@@ -1,10 +1,10 @@
-import { calculateAffordability } from "@mortgage/core/finance/afford";
-import { loanNames } from "@mortgage/core/finance/compare";
-import { formatToTheCent } from "@mortgage/core/finance/format";
-import { formatDollars } from "@mortgage/core/finance/money";
-import { calculatePayment } from "@mortgage/core/finance/payment";
-import { calculateRefinance } from "@mortgage/core/finance/refinance";
-import type { Calculation } from "@mortgage/core/finance/scenario";
+import { calculateAffordability } from "@mortgage/core/finance/afford/afford";
+import { loanNames } from "@mortgage/core/finance/compare/compare";
+import { formatToTheCent } from "@mortgage/core/finance/money/format";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { calculatePayment } from "@mortgage/core/finance/calculators/payment";
+import { calculateRefinance } from "@mortgage/core/finance/calculators/refinance";
+import type { Calculation } from "@mortgage/core/finance/calculators/scenario";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { memo, type ReactElement } from "react";

@@ -1,5 +1,5 @@
-import { FIGURES, TERMS } from "@mortgage/core/finance/programs";
-import { type RateSheet, rateSource } from "@mortgage/core/finance/rateSheet";
+import { FIGURES, TERMS } from "@mortgage/core/finance/programs/programs";
+import { type RateSheet, rateSource } from "@mortgage/core/finance/programs/rateSheet";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import type { ReactElement } from "react";
 import type { FieldPath, FieldValues } from "react-hook-form";

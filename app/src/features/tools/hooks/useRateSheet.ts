@@ -1,4 +1,4 @@
-import { EXAMPLE_RATE_SHEET, type RateSheet } from "@mortgage/core/finance/rateSheet";
+import { EXAMPLE_RATE_SHEET, type RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { useApiQuery } from "@/data/api/queries";
 
 /** The lender's rate sheet as last seen, or the examples until one has arrived. */

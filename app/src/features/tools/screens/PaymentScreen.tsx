@@ -1,7 +1,7 @@
-import { formatToTheCent } from "@mortgage/core/finance/format";
-import { type PaymentInputs, paymentInputs } from "@mortgage/core/finance/inputs";
-import { formatDollars } from "@mortgage/core/finance/money";
-import { calculatePayment } from "@mortgage/core/finance/payment";
+import { formatToTheCent } from "@mortgage/core/finance/money/format";
+import { type PaymentInputs, paymentInputs } from "@mortgage/core/finance/calculators/inputs";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { calculatePayment } from "@mortgage/core/finance/calculators/payment";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import { type ReactElement, useState } from "react";
 import { Card } from "@/components/Card";

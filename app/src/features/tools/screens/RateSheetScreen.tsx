@@ -1,7 +1,7 @@
 import { rateSheetBody } from "@mortgage/core/api/scenarios";
-import { formatDollars } from "@mortgage/core/finance/money";
-import { FIGURES, PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs";
-import { type RateSheet, rateSource } from "@mortgage/core/finance/rateSheet";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { FIGURES, PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs/programs";
+import { type RateSheet, rateSource } from "@mortgage/core/finance/programs/rateSheet";
 import { PROGRAMS } from "@mortgage/core/loan/kinds";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";

@@ -1,7 +1,10 @@
-import { countOf, formatToTheCent } from "@mortgage/core/finance/format";
-import { refinanceFields, type RefinanceInputs } from "@mortgage/core/finance/inputs";
-import { formatDollars } from "@mortgage/core/finance/money";
-import { calculateRefinance, type RefinanceResult } from "@mortgage/core/finance/refinance";
+import { countOf, formatToTheCent } from "@mortgage/core/finance/money/format";
+import { refinanceFields, type RefinanceInputs } from "@mortgage/core/finance/calculators/inputs";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import {
+    calculateRefinance,
+    type RefinanceResult,
+} from "@mortgage/core/finance/calculators/refinance";
 import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";

@@ -1,5 +1,5 @@
-import { PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs";
-import { rateSource } from "@mortgage/core/finance/rateSheet";
+import { PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs/programs";
+import { rateSource } from "@mortgage/core/finance/programs/rateSheet";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import { type ReactElement, useState } from "react";

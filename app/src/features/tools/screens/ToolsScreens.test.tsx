@@ -1,4 +1,4 @@
-import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/rateSheet";
+import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/programs/rateSheet";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { drafts } from "@/features/application/storage/drafts";
 import { shareFile } from "@/device/sharing/sharing";

@@ -1,4 +1,4 @@
-import type { ScenarioKind } from "@mortgage/core/finance/scenario";
+import type { ScenarioKind } from "@mortgage/core/finance/calculators/scenario";
 import { createStoredState } from "@/data/storage/storedState";
 
 /** What was last typed into each calculator, finished or not. */

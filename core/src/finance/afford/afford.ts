@@ -1,0 +1,118 @@
+import { monthlyHomeCosts, type PaymentParts, paymentParts } from "../programs/housing";
+import type { AffordInputs } from "../calculators/inputs";
+import { monthlyPmi } from "../programs/insurance";
+import { type Cents, toCents, toDollars } from "../money/cents";
+import { FIGURES, type Ratios } from "../programs/programs";
+import { monthlyPercentOf, percentOf } from "../money/rounding";
+import { levelPayment } from "../schedules/schedule";
+import { highestPassing } from "../money/search";
+
+/** What buying at one price means, in dollars. Ratios are percent of gross income. */
+export interface Purchase {
+    price: number;
+    loanAmount: number;
+    downPayment: number;
+    closingCosts: number;
+    cashToClose: number;
+    payment: PaymentParts;
+    housingRatio: number;
+    totalRatio: number;
+    /** After debts, living expenses and the house payment. Null without living expenses. */
+    leftPerMonth: number | null;
+}
+
+export interface AffordResult {
+    affordable: boolean;
+    maxPayment: number;
+    maxPrice: number;
+    /** Which of the two ratios sets the maximum payment. */
+    binding: "housing" | "total";
+    atMaxPrice: Purchase | null;
+    /** The lower price that also leaves room for living expenses. Null where they do not bind. */
+    comfortablePrice: number | null;
+}
+
+export interface Budget {
+    payment: Cents;
+    binding: "housing" | "total";
+}
+
+/** The house payment that a pair of ratios allows. Debts can make it negative. */
+export function budgetOf(inputs: AffordInputs, ratios: Ratios = FIGURES.guideline.ratios): Budget {
+    const income = toCents(inputs.incomePerMonth);
+    const housing = ratios.housing === null ? Infinity : percentOf(income, ratios.housing);
+    const total = percentOf(income, ratios.total) - toCents(inputs.debtsPerMonth ?? 0);
+    return { payment: Math.min(housing, total), binding: total < housing ? "total" : "housing" };
+}
+
+function loanAt(inputs: AffordInputs, price: number): Cents {
+    return Math.max(toCents(price) - toCents(inputs.downPayment ?? 0), 0);
+}
+
+export function paymentAt(inputs: AffordInputs, price: number): PaymentParts {
+    const loan = loanAt(inputs, price);
+    return paymentParts(
+        levelPayment(loan, inputs.rate, inputs.years * 12),
+        monthlyPmi(loan, toCents(price), inputs.mortgageInsuranceRate),
+        { ...monthlyHomeCosts(inputs), tax: monthlyPercentOf(toCents(price), inputs.taxRate ?? 0) },
+    );
+}
+
+/** What income leaves for a house payment after debts and living expenses. */
+function spareIncome(inputs: AffordInputs): Cents {
+    const { incomePerMonth, debtsPerMonth = 0, expensesPerMonth = 0 } = inputs;
+    return toCents(incomePerMonth) - toCents(debtsPerMonth) - toCents(expensesPerMonth);
+}
+
+export function purchaseAt(inputs: AffordInputs, price: number): Purchase {
+    const payment = paymentAt(inputs, price);
+    const loan = loanAt(inputs, price);
+    const down = toCents(price) - loan;
+    const closingCosts = percentOf(toCents(price), inputs.closingCostRate ?? 0);
+    const ratioOf = (dollars: number): number =>
+        Math.round((dollars / inputs.incomePerMonth) * 10_000) / 100;
+    return {
+        price,
+        loanAmount: toDollars(loan),
+        downPayment: toDollars(down),
+        closingCosts: toDollars(closingCosts),
+        cashToClose: toDollars(down + closingCosts),
+        payment,
+        housingRatio: ratioOf(payment.total),
+        totalRatio: ratioOf(payment.total + (inputs.debtsPerMonth ?? 0)),
+        leftPerMonth: inputs.expensesPerMonth
+            ? toDollars(spareIncome(inputs) - toCents(payment.total))
+            : null,
+    };
+}
+
+/** The highest whole-dollar price whose payment, in dollars, is within the budget; or 0. */
+export function highestPrice(
+    budget: Cents,
+    downPayment: number,
+    paymentOf: (price: number) => number,
+): number {
+    if (budget <= 0) return 0;
+    // No loan beyond this fits, even free of interest over the longest term.
+    const ceiling = Math.ceil(downPayment + toDollars((budget + 1) * 360));
+    return highestPassing(1, ceiling, (price) => toCents(paymentOf(price)) <= budget);
+}
+
+export function maxPriceOf(inputs: AffordInputs, budget = budgetOf(inputs).payment): number {
+    return highestPrice(budget, inputs.downPayment ?? 0, (price) => paymentAt(inputs, price).total);
+}
+
+export function calculateAffordability(inputs: AffordInputs): AffordResult {
+    const { payment, binding } = budgetOf(inputs);
+    const maxPrice = maxPriceOf(inputs, payment);
+    const spare = spareIncome(inputs);
+    const comfortablePrice = spare < payment ? maxPriceOf(inputs, spare) : maxPrice;
+    return {
+        affordable: maxPrice > 0,
+        maxPayment: toDollars(Math.max(payment, 0)),
+        maxPrice,
+        binding,
+        atMaxPrice: maxPrice > 0 ? purchaseAt(inputs, maxPrice) : null,
+        comfortablePrice: comfortablePrice < maxPrice ? comfortablePrice : null,
+    };
+}

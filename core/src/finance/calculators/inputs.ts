@@ -1,0 +1,148 @@
+import { z } from "zod";
+import { amount, amountOrZero, optionalText } from "../../api/fields";
+import { PROGRAMS, PURPOSES } from "../../loan/kinds";
+import { toCents } from "../money/cents";
+import { MAX_RATE, TERMS, VA_USES } from "../programs/programs";
+import { twelfthOf } from "../money/rounding";
+
+export const MAX_OPTIONS = 4;
+const MAX_YEARS = Math.max(...TERMS);
+
+const RATE_RANGE = `Enter 0 to ${MAX_RATE}%`;
+export const rate = z.number("Enter a rate").min(0, RATE_RANGE).max(MAX_RATE, RATE_RANGE);
+const years = z.literal(TERMS, "Choose 10, 15, 20, 25 or 30 years");
+
+function wholeNumber(least: number, most: number): z.ZodNumber {
+    const message = `Enter a whole number from ${least} to ${most}`;
+    return z.number(message).int(message).min(least, message).max(most, message);
+}
+
+const extra = amountOrZero.optional();
+
+const buyer = {
+    creditScore: wholeNumber(300, 850).optional(),
+    firstTimeBuyer: z.boolean().optional(),
+};
+
+export function refuse(context: z.RefinementCtx, path: PropertyKey[], message: string): void {
+    context.addIssue({ code: "custom", path, message });
+}
+
+export const paymentInputs = z.object({
+    amount,
+    rate,
+    years,
+    homeValue: amount.optional(),
+    taxPerYear: extra,
+    insurancePerYear: extra,
+    hoaPerMonth: extra,
+    mortgageInsuranceRate: rate.optional(),
+});
+export type PaymentInputs = z.infer<typeof paymentInputs>;
+
+export const refinanceFields = z.object({
+    oldPayment: amount.optional(),
+    newPayment: amount.optional(),
+    closingCosts: extra,
+    oldMonthsLeft: wholeNumber(1, 480).optional(),
+    newYears: years.optional(),
+    balance: amount.optional(),
+    oldRate: rate.optional(),
+    newRate: rate.optional(),
+});
+
+/** Either the two payments, or `balance` with both rates and both terms. */
+export const refinanceInputs = refinanceFields.superRefine((inputs, context) => {
+    const fromLoan = inputs.balance !== undefined;
+    const sides = [
+        ["oldPayment", ["oldRate", "oldMonthsLeft"]],
+        ["newPayment", ["newRate", "newYears"]],
+    ] as const;
+    for (const [payment, loan] of sides) {
+        if (inputs[payment] !== undefined) continue;
+        for (const name of fromLoan ? loan : [payment]) {
+            if (inputs[name] === undefined) refuse(context, [name], "Fill this in");
+        }
+    }
+});
+export type RefinanceInputs = z.infer<typeof refinanceInputs>;
+
+export const debtItems = z.object({ car: extra, student: extra, cards: extra, other: extra });
+export type DebtItems = z.infer<typeof debtItems>;
+
+export function sumDebts(items: DebtItems): number {
+    return Object.values(items).reduce((sum, item) => sum + toCents(item ?? 0), 0) / 100;
+}
+
+export function monthlyFromYearly(dollars: number): number {
+    return twelfthOf(toCents(dollars)) / 100;
+}
+
+export const affordFields = z.object({
+    incomePerMonth: amount,
+    debtsPerMonth: extra,
+    downPayment: extra,
+    rate,
+    years,
+    /** Percent of the price a year. */
+    taxRate: rate.optional(),
+    insurancePerYear: extra,
+    hoaPerMonth: extra,
+    mortgageInsuranceRate: rate.optional(),
+    expensesPerMonth: extra,
+    /** Percent of the price. */
+    closingCostRate: rate.optional(),
+    clientName: optionalText(120).optional(),
+    /** How income and debts were typed, so that a saved scenario reopens the same way. */
+    incomePerYear: amount.optional(),
+    debtItems: debtItems.optional(),
+    ...buyer,
+});
+
+export const affordInputs = affordFields.superRefine((inputs, context) => {
+    if (context.issues.length > 0) return;
+    const { incomePerYear, debtItems: items } = inputs;
+    if (incomePerYear !== undefined && monthlyFromYearly(incomePerYear) !== inputs.incomePerMonth) {
+        refuse(context, ["incomePerYear"], "This is not twelve times the monthly income");
+    }
+    if (items && sumDebts(items) !== (inputs.debtsPerMonth ?? 0)) {
+        refuse(context, ["debtItems"], "These do not add up to the monthly debts");
+    }
+});
+export type AffordInputs = z.infer<typeof affordInputs>;
+
+export const compareOption = z.object({
+    program: z.enum(PROGRAMS, "Choose a loan program"),
+    /** In a refinance, the equity left in the home. */
+    downPayment: extra,
+    rate,
+    /** Percent of the loan amount. */
+    points: rate.optional(),
+    lenderFees: extra,
+    lenderCredits: extra,
+    mortgageInsuranceRate: rate.optional(),
+    vaUse: z.enum(VA_USES).optional(),
+    vaStreamline: z.boolean().optional(),
+    armIndex: rate.optional(),
+    armMargin: rate.optional(),
+});
+export type CompareOption = z.infer<typeof compareOption>;
+
+const OPTION_COUNT = `Compare 1 to ${MAX_OPTIONS} loans`;
+
+export const compareFields = z.object({
+    purpose: z.enum(PURPOSES).optional(),
+    /** In a refinance, the home's value. */
+    price: amount,
+    taxPerYear: extra,
+    insurancePerYear: extra,
+    hoaPerMonth: extra,
+    /** Title, appraisal, prepaids and the like: the same whichever loan is chosen. */
+    closingCosts: extra,
+    horizonYears: wholeNumber(1, MAX_YEARS).optional(),
+    conformingLimit: amount.optional(),
+    fhaLimit: amount.optional(),
+    options: z.array(compareOption).min(1, OPTION_COUNT).max(MAX_OPTIONS, OPTION_COUNT),
+    ...buyer,
+});
+export type CompareInputs = z.infer<typeof compareFields>;

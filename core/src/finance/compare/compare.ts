@@ -1,0 +1,99 @@
+import type { Program } from "../../loan/kinds";
+import type { ComparedLoan, CompareResult, Crossing } from "./comparison";
+import type { CompareInputs } from "../calculators/inputs";
+import { type Cents, toDollars } from "../money/cents";
+import { PROGRAM_SHORT_NAMES } from "../programs/programs";
+import {
+    costsByMonth,
+    DEFAULT_HORIZON_YEARS,
+    type Home,
+    project,
+    type Quote,
+    quoteOf,
+} from "../programs/quote";
+import { cautionsOf, problemsOf } from "../programs/rules";
+import { describeTradeOff } from "./tradeOff";
+
+const CHART_YEARS = 30;
+
+export function loanNames(programs: readonly Program[]): string[] {
+    return programs.map((program, index) => {
+        const name = PROGRAM_SHORT_NAMES[program];
+        if (programs.indexOf(program) === programs.lastIndexOf(program)) return name;
+        const earlier = programs.slice(0, index).filter((other) => other === program).length;
+        return `${name} ${"ABCD"[earlier]}`;
+    });
+}
+
+function lastCrossing(costs: Cents[][], first: number, second: number): Crossing | null {
+    let crossing: Crossing | null = null;
+    let lead = 0;
+    costs[first].forEach((cost, month) => {
+        const sign = Math.sign(costs[second][month] - cost);
+        if (sign !== 0 && sign === -lead) {
+            const [cheaperAfter, cheaperBefore] = sign > 0 ? [first, second] : [second, first];
+            crossing = { month, cost: toDollars(cost), cheaperBefore, cheaperAfter };
+        }
+        lead = sign || lead;
+    });
+    return crossing;
+}
+
+/** The crossing that matters most: that of the two cheapest loans that cross at all. */
+function findCrossing(loans: ComparedLoan[], costs: Cents[][]): Crossing | null {
+    const byCost = [...loans.keys()]
+        .filter((index) => loans[index].problems.length === 0)
+        .sort((a, b) => loans[a].horizonCost - loans[b].horizonCost);
+    for (const [rank, dearer] of byCost.entries()) {
+        for (const cheaper of byCost.slice(0, rank)) {
+            const crossing = lastCrossing(costs, cheaper, dearer);
+            if (crossing) return crossing;
+        }
+    }
+    return null;
+}
+
+export function compareLoans(inputs: CompareInputs): CompareResult {
+    const { horizonYears = DEFAULT_HORIZON_YEARS } = inputs;
+    const names = loanNames(inputs.options.map(({ program }) => program));
+    const costs: Cents[][] = [];
+    const options = inputs.options.map((option, index): ComparedLoan => {
+        const loan = project(inputs, option);
+        costs[index] = costsByMonth(loan, option, CHART_YEARS * 12);
+        return {
+            name: names[index],
+            ...quoteOf(inputs, option, loan),
+            problems: problemsOf(inputs, option),
+            cautions: cautionsOf(inputs, option),
+            costByYear: costs[index].filter((_, month) => month % 12 === 0).map(toDollars),
+        };
+    });
+    return {
+        horizonYears,
+        options,
+        crossing: findCrossing(options, costs),
+        tradeOff: describeTradeOff(options, horizonYears),
+    };
+}
+
+export interface Eligibility {
+    veteran?: boolean;
+    rural?: boolean;
+}
+
+/**
+ * Up to four programs worth comparing: those open to this buyer at this down payment. If fewer than
+ * two are, the nearest are added, so that the comparison can say what they would take.
+ */
+export function suggestPrograms(home: Home, downPayment: number, buyer: Eligibility): Program[] {
+    const offered: Program[] = [
+        "conventional30",
+        ...(buyer.veteran ? (["va"] as const) : []),
+        ...(buyer.rural ? (["usda"] as const) : []),
+        "fha",
+        "conventional15",
+        "arm5_6",
+    ];
+    const open = offered.filter((program) => !problemsOf(home, { program, downPayment }).length);
+    return open.length >= 2 ? open.slice(0, 4) : [...new Set([...open, ...offered])].slice(0, 2);
+}

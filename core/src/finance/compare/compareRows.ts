@@ -1,0 +1,168 @@
+import { formatPercent } from "../../text/amounts";
+import type { ComparedLoan, CompareResult } from "./comparison";
+import { countOf, formatMonths, formatToTheCent } from "../money/format";
+import { PAYMENT_PARTS } from "../programs/housing";
+import type { CompareInputs } from "../calculators/inputs";
+
+export interface Cell {
+    text: string;
+    isBest: boolean;
+}
+
+export interface Row {
+    label: string;
+    /** The label in everyday words. */
+    hint?: string;
+    /** The figure that its section is about. */
+    isMain?: boolean;
+    cells: Cell[];
+}
+
+export interface Section {
+    title: string;
+    rows: Row[];
+}
+
+interface RowRule extends Omit<Row, "cells"> {
+    value: (loan: ComparedLoan) => number;
+    format?: (value: number) => string;
+    best?: "lowest" | "highest";
+    /** A difference below this is a tie. */
+    tiesWithin?: number;
+    /** Left out when it would be zero for every loan. */
+    optional?: boolean;
+}
+
+/** Marks the best figure among loans that keep their program's rules, unless they all tie. */
+function bestOf(loans: ComparedLoan[], { value, best, tiesWithin = 0.0005 }: RowRule): boolean[] {
+    const allowed = loans.filter(({ problems }) => problems.length === 0);
+    const winner = (best === "lowest" ? Math.min : Math.max)(...allowed.map(value));
+    const winners = allowed.filter((loan) => Math.abs(value(loan) - winner) < tiesWithin);
+    return loans.map((loan) => !!best && winners.length < allowed.length && winners.includes(loan));
+}
+
+function paymentRules(hasArm: boolean): RowRule[] {
+    const armRules: RowRule[] = [
+        {
+            label: "Expected after year 5",
+            hint: "Principal and interest, if the ARM's index stays as it is",
+            value: (loan) => loan.expectedPrincipalAndInterest,
+            best: "lowest",
+        },
+        {
+            label: "Worst case after year 5",
+            hint: "Principal and interest, if the ARM rises as far as it may",
+            value: (loan) => loan.worstPrincipalAndInterest,
+            best: "lowest",
+        },
+    ];
+    return [
+        { label: "Monthly payment", isMain: true, value: ({ total }) => total, best: "lowest" },
+        ...PAYMENT_PARTS.map(({ part, label }): RowRule => ({
+            label,
+            value: (loan) => loan[part],
+            best: "lowest",
+            optional: true,
+        })),
+        ...(hasArm ? armRules : []),
+    ];
+}
+
+function closingRules(isPurchase: boolean): RowRule[] {
+    return [
+        {
+            label: "Cash to close",
+            hint: isPurchase ? "Down payment and closing costs" : "Closing costs",
+            isMain: true,
+            value: (loan) => loan.cashToClose,
+            // FHA's odd cents should not lose it the row.
+            tiesWithin: 1,
+            best: "lowest",
+        },
+        { label: isPurchase ? "Down payment" : "Equity", value: (loan) => loan.downPayment },
+        { label: "Points", value: (loan) => loan.pointsCost, best: "lowest", optional: true },
+        {
+            label: "Loan amount",
+            hint: "With any program fee",
+            value: (loan) => loan.loanAmount,
+            best: "lowest",
+        },
+        { label: "Program fee", value: (loan) => loan.upfrontFee, best: "lowest", optional: true },
+    ];
+}
+
+function costRules(span: string): RowRule[] {
+    return [
+        {
+            label: `Cost over ${span}`,
+            hint: "Interest, mortgage insurance and fees",
+            isMain: true,
+            value: (loan) => loan.horizonCost,
+            best: "lowest",
+        },
+        {
+            label: `Equity after ${span}`,
+            hint: "What you own, at today's price",
+            value: (loan) => loan.horizonEquity,
+            best: "highest",
+        },
+        {
+            label: "Interest rate",
+            value: ({ rate }) => rate,
+            format: (rate) => formatPercent(rate),
+            best: "lowest",
+        },
+        {
+            label: "APR",
+            hint: "The rate with fees and mortgage insurance",
+            value: ({ apr }) => apr,
+            format: (apr) => `${apr.toFixed(3)}%`,
+            best: "lowest",
+        },
+        {
+            label: "Mortgage insurance ends after",
+            value: (loan) => loan.mortgageInsuranceMonths,
+            format: (months) => (months === 0 ? "None" : formatMonths(months, "short")),
+            best: "lowest",
+            optional: true,
+        },
+        {
+            label: "Mortgage insurance in all",
+            value: (loan) => loan.mortgageInsuranceTotal,
+            best: "lowest",
+            optional: true,
+        },
+        { label: "Lifetime interest", value: (loan) => loan.totalInterest, best: "lowest" },
+    ];
+}
+
+/** The comparison as a table, for the screen and the PDF alike. Payments always show cents. */
+export function compareSections(
+    { purpose }: Pick<CompareInputs, "purpose">,
+    { options: loans, horizonYears }: CompareResult,
+    formatSum = formatToTheCent,
+): Section[] {
+    const section = (title: string, rules: RowRule[], formatMoney = formatSum): Section => ({
+        title,
+        rows: rules
+            .filter(({ optional, value }) => !optional || loans.some((loan) => value(loan) !== 0))
+            .map((rule) => {
+                const { label, hint, isMain, value, format = formatMoney } = rule;
+                const best = bestOf(loans, rule);
+                const cells = loans.map((loan, index) => ({
+                    text: format(value(loan)),
+                    isBest: best[index],
+                }));
+                return { label, hint, isMain, cells };
+            }),
+    });
+    return [
+        section(
+            "Each month",
+            paymentRules(loans.some(({ program }) => program === "arm5_6")),
+            formatToTheCent,
+        ),
+        section("At closing", closingRules(purpose !== "refinance")),
+        section("Over time", costRules(countOf(horizonYears, "year"))),
+    ];
+}

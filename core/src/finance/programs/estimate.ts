@@ -1,0 +1,95 @@
+import type { Program, Purpose } from "../../loan/kinds";
+import { armQualifyingRate } from "../schedules/arm";
+import { type HomeCosts, monthlyHomeCosts, type PaymentParts, paymentParts } from "./housing";
+import { firstPremium } from "./insurance";
+import { toCents, toDollars } from "../money/cents";
+import { familyOf, FIGURES, programYears, type VaUse } from "./programs";
+import type { RateSheet } from "./rateSheet";
+import { monthlyPercentOf } from "../money/rounding";
+import { levelPayment } from "../schedules/schedule";
+import { finance, type Terms } from "./terms";
+
+export interface Buyer {
+    purpose?: Purpose;
+    firstTimeBuyer?: boolean;
+    creditScore?: number;
+}
+
+/** Dollars. In a refinance `price` is the home's value and `downPayment` the equity left in it. */
+export interface EstimateInputs extends HomeCosts, Buyer {
+    program: Program;
+    price: number;
+    downPayment: number;
+    /** The sheet's if left out, as are tax and insurance. */
+    rate?: number;
+    mortgageInsuranceRate?: number;
+    vaUse?: VaUse;
+}
+
+/** Dollars; the payment is the first month's. */
+export interface LoanEstimate extends PaymentParts {
+    rate: number;
+    years: number;
+    baseLoan: number;
+    upfrontFee: number;
+    /** The base loan with the financed fee. */
+    loanAmount: number;
+    /** The payment that debt ratios use: `total`, except that an ARM qualifies at a higher rate. */
+    qualifyingPayment: number;
+}
+
+export function estimateLoan(inputs: EstimateInputs, sheet: RateSheet): LoanEstimate {
+    const { program, rate = sheet.rates[program] } = inputs;
+    const terms: Terms = {
+        program,
+        rate,
+        price: toCents(inputs.price),
+        down: toCents(inputs.downPayment),
+        purpose: inputs.purpose,
+        creditScore: inputs.creditScore,
+        mortgageInsuranceRate: inputs.mortgageInsuranceRate,
+        vaUse: inputs.vaUse,
+    };
+    const { baseLoan, upfrontFee, note } = finance(terms);
+    const costs = monthlyHomeCosts({
+        taxPerYear: inputs.taxPerYear,
+        insurancePerYear: inputs.insurancePerYear ?? sheet.insurancePerYear,
+        hoaPerMonth: inputs.hoaPerMonth,
+    });
+    if (inputs.taxPerYear === undefined) costs.tax = monthlyPercentOf(terms.price, sheet.taxRate);
+
+    const premium = firstPremium(terms, note);
+    const paymentAt = (percent: number): PaymentParts =>
+        paymentParts(levelPayment(note.principal, percent, note.months), premium, costs);
+    const payment = paymentAt(rate);
+    return {
+        ...payment,
+        rate,
+        years: programYears(program),
+        baseLoan: toDollars(baseLoan),
+        upfrontFee: toDollars(upfrontFee),
+        loanAmount: toDollars(note.principal),
+        qualifyingPayment:
+            program === "arm5_6"
+                ? paymentAt(armQualifyingRate(rate, sheet.armIndex, sheet.armMargin)).total
+                : payment.total,
+    };
+}
+
+export function minimumDownPercent(program: Program, buyer: Buyer = {}): number {
+    const { conventional, fha } = FIGURES;
+    const family = familyOf(program);
+    if (family === "fha" && (buyer.creditScore ?? Infinity) < fha.lowScore.below) {
+        return fha.lowScore.minimumDown;
+    }
+    const isFirstFixed =
+        buyer.firstTimeBuyer && buyer.purpose !== "refinance" && program !== "arm5_6";
+    return family === "conventional" && isFirstFixed
+        ? conventional.firstTimeMinimumDown
+        : FIGURES[family].minimumDown;
+}
+
+/** The least down payment that the program takes at a price, in dollars. */
+export function minimumDown(program: Program, price: number, buyer: Buyer = {}): number {
+    return toDollars(Math.ceil((toCents(price) * minimumDownPercent(program, buyer)) / 100));
+}
