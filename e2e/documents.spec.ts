@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 import { createServer, request } from "node:http";
 import type { AddressInfo } from "node:net";
 import type { Page } from "@playwright/test";
-import { samplePdf } from "../server/src/documents/samples";
+import { samplePdf } from "../server/src/demo/sampleDocuments";
 import { markedPhoto, noisyPhoto } from "../server/test/photos";
 import type { Person } from "./support/api";
 import { button, confirm, pickFiles } from "./support/controls";

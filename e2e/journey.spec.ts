@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import type { Page } from "@playwright/test";
-import { samplePdf } from "../server/src/documents/samples";
+import { samplePdf } from "../server/src/demo/sampleDocuments";
 import { readPdf } from "../server/test/pdf";
 import { button, confirm, field, pickFiles, proveAddress } from "./support/controls";
 import { expect, test } from "./support/fixtures";

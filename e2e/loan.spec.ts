@@ -1,4 +1,4 @@
-import { draftLoan } from "../server/src/application/demo";
+import { draftLoan } from "../server/src/demo/application";
 import { decryptedText } from "./support/browser";
 import { button, confirm } from "./support/controls";
 import { checkScreen, expect, goOffline, restartApp, test } from "./support/fixtures";

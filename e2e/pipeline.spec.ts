@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { clearConditions } from "../server/src/conditions/demo";
+import { clearConditions } from "../server/src/demo/conditions";
 import { button, confirm } from "./support/controls";
 import { checkScreen, expect, test } from "./support/fixtures";
 

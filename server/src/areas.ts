@@ -1,12 +1,12 @@
 import { accountsArea } from "./accounts";
 import { applicationArea } from "./application";
 import { conditionsArea } from "./conditions";
-import { deletionArea } from "./deletion";
+import { deletionArea } from "./workflows/deletion";
 import { documentsArea } from "./documents";
-import { exportsArea } from "./exports";
+import { exportsArea } from "./views/exports";
 import { lettersArea } from "./letters";
 import { listingsArea } from "./listings";
-import { loansArea } from "./loans";
+import { loansArea } from "./workflows/loans";
 import { messagesArea } from "./messages";
 import { milestonesArea } from "./milestones";
 import { newsArea } from "./news";

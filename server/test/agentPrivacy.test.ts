@@ -7,7 +7,7 @@ import { expect, test } from "vitest";
 import { startSession } from "../src/accounts/sessions";
 import { lockUser } from "../src/accounts/users";
 import { Caller, type Person } from "../src/demo/caller";
-import { renderPdf } from "../src/pdf/render";
+import { renderPdf } from "../src/platform/pdf/render";
 import { transact } from "../src/platform/services";
 import { ACCESS_TABLE } from "./access/table";
 import { readPdf } from "./pdf";

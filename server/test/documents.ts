@@ -1,9 +1,9 @@
 import { arrayBuffer } from "node:stream/consumers";
 import { MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
 import PdfKit from "pdfkit";
-import { submittedLoan } from "../src/application/demo";
+import { submittedLoan } from "../src/demo/application";
 import type { Person } from "../src/demo/caller";
-import { samplePdf } from "../src/documents/samples";
+import { samplePdf } from "../src/demo/sampleDocuments";
 
 export const pdfOf = (pages = 1) => samplePdf({ title: "Statement", pages });
 

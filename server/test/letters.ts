@@ -1,4 +1,4 @@
-import { submittedLoan, type SampleLoan } from "../src/application/demo";
+import { submittedLoan, type SampleLoan } from "../src/demo/application";
 import type { Person } from "../src/demo/caller";
 import type { Team } from "./server";
 

@@ -1,7 +1,7 @@
 import type { LoanStatus } from "@mortgage/core/loan/status";
-import { submittedLoan, type SampleLoan } from "../src/application/demo";
+import { submittedLoan, type SampleLoan } from "../src/demo/application";
 import type { Person } from "../src/demo/caller";
-import { advanceLoan } from "../src/loans/demo";
+import { advanceLoan } from "../src/demo/loans";
 import { newTeam, type TestServer } from "./server";
 
 /** A new team whose borrower has a loan in that status. */

@@ -1,7 +1,7 @@
 import { HOUR } from "@mortgage/core/time/days";
 import type { Area } from "../http/call";
-import { profileRoutes } from "./profile";
-import { signInRoutes } from "./signIn";
+import { profileRoutes } from "../workflows/profile";
+import { signInRoutes } from "../workflows/signIn";
 
 export const accountsArea: Area = {
     routes(api) {

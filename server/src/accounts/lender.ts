@@ -1,7 +1,7 @@
 import type { Lender } from "@mortgage/core/api/accounts";
 import { type Day, dayOf } from "@mortgage/core/time/days";
 import type { Db } from "../platform/database/types";
-import { readFact, writeFact } from "../platform/facts";
+import { readValue, writeValue } from "../platform/storedValues";
 import type { Services } from "../platform/services";
 
 /** What stands in until an officer gives the details. Whatever prints them leaves out blank ones. */
@@ -14,7 +14,7 @@ const UNSET: Lender = {
 };
 
 export function storedLender(db: Db): Promise<Lender | undefined> {
-    return readFact<Lender>(db, "lender");
+    return readValue<Lender>(db, "lender");
 }
 
 export async function loadLender(db: Db): Promise<Lender> {
@@ -27,5 +27,5 @@ export async function lenderToday({ db, now }: Services): Promise<Day> {
 }
 
 export function saveLender(db: Db, lender: Lender): Promise<void> {
-    return writeFact(db, "lender", lender);
+    return writeValue(db, "lender", lender);
 }

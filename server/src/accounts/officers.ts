@@ -1,7 +1,7 @@
 import { OPEN_STATUSES } from "@mortgage/core/loan/status";
 import type { Db } from "../platform/database/types";
 import { conflict } from "../platform/errors";
-import { claimFact, readFact } from "../platform/facts";
+import { claimValue, readValue } from "../platform/storedValues";
 import { locksRows, type Services, type Tx } from "../platform/services";
 import type { UserRow } from "./tables";
 import { activeUser, createUser, updateUser, userByEmail } from "./users";
@@ -14,7 +14,7 @@ export function setupToken({ cipher }: Services): string {
 
 /** The link that creates the first officer, for as long as there has been none. */
 export async function setupLink(services: Services): Promise<string | undefined> {
-    if (await readFact(services.db, HAS_OFFICER)) return undefined;
+    if (await readValue(services.db, HAS_OFFICER)) return undefined;
     return `${services.publicUrl()}/app/setup?token=${setupToken(services)}`;
 }
 
@@ -23,7 +23,7 @@ export async function addOfficer(
     tx: Tx,
     details: { name: string; email: string; nmls: string; phone?: string | null },
 ): Promise<UserRow> {
-    await claimFact(tx.db, HAS_OFFICER, true);
+    await claimValue(tx.db, HAS_OFFICER, true);
     const known = await userByEmail(tx.db, details.email);
     if (!known) return createUser(tx, { ...details, role: "officer" });
     if (known.role === "officer" && known.removedAt)

@@ -2,7 +2,7 @@ import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { draftFrom } from "@mortgage/core/loan/application/steps";
 import { describe, expect, test } from "vitest";
 import { newTeam, serverForFile } from "../../test/server";
-import { draftLoan, submittedLoan } from "./demo";
+import { draftLoan, submittedLoan } from "../demo/application";
 import { loadApplication } from "./store";
 
 const server = await serverForFile();

@@ -1,17 +1,17 @@
 import type { SavedApplication } from "@mortgage/core/api/application";
 import { fullName } from "@mortgage/core/loan/application/applicants";
 import { STEP_KEYS } from "@mortgage/core/loan/application/steps";
-import { openLoan, openLoanToChange } from "../access";
+import { openLoan, openLoanToChange } from "../loan/access";
 import type { Area } from "../http/call";
-import { presentLoan, recordChange } from "../loans/store";
-import type { LoanRow } from "../loans/tables";
+import { presentLoan, recordChange } from "../loan/store";
+import type { LoanRow } from "../loan/tables";
 import { notFound } from "../platform/errors";
 import { type Services, transact } from "../platform/services";
-import { amend } from "./amend";
+import { amend } from "../workflows/amend";
 import { presentStep } from "./masking";
 import { openDraft, reuseLastAnswers, saveStep, stepNumber } from "./steps";
 import { loadApplication, readAmendments, readSteps, readSubmission } from "./store";
-import { submit } from "./submit";
+import { submit } from "../workflows/submit";
 
 async function presentApplication(
     ctx: Services,

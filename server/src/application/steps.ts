@@ -9,10 +9,10 @@ import {
     type StepPayload,
     STEPS,
 } from "@mortgage/core/loan/application/steps";
-import { openLoan } from "../access";
+import { openLoan } from "../loan/access";
 import type { UserTx } from "../http/call";
 import { validate } from "../http/input";
-import type { LoanRow } from "../loans/tables";
+import type { LoanRow } from "../loan/tables";
 import { conflict, notFound, type Refusal } from "../platform/errors";
 import type { Tx } from "../platform/services";
 import { unmask } from "./masking";

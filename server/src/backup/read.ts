@@ -14,7 +14,7 @@ import { batches } from "../platform/database/paging";
 import type { Db } from "../platform/database/types";
 import { generatedKeyFile, KEY_CHECK } from "../platform/dataKey";
 import { codeOf, CommandError } from "../platform/errors";
-import { readFact } from "../platform/facts";
+import { readValue } from "../platform/storedValues";
 import { openStorage, type Storage } from "../platform/open";
 import type { Settings } from "../platform/settings";
 import { ENTRIES, manifestSchema, type Manifest } from "./archive";
@@ -110,7 +110,7 @@ async function load(
     { db, engine, store }: Storage,
     keepKey: () => void,
 ): Promise<void> {
-    if ((await tableNames(db, engine)).includes("facts") && (await readFact(db, KEY_CHECK))) {
+    if ((await tableNames(db, engine)).includes("facts") && (await readValue(db, KEY_CHECK))) {
         throw new CommandError(
             "There is already an installation here. Restore into an empty DATA_DIR or database.",
         );

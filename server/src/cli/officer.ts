@@ -4,7 +4,7 @@ import { z } from "zod";
 import { storedLender } from "../accounts/lender";
 import { addOfficer } from "../accounts/officers";
 import { validate } from "../http/input";
-import { removeOfficer } from "../loans/handover";
+import { removeOfficer } from "../workflows/handover";
 import { transact } from "../platform/services";
 import { withServices } from "./services";
 

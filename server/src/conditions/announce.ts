@@ -1,5 +1,5 @@
 import { describeDue, isVoluntary } from "@mortgage/core/conditions/rules";
-import type { LoanRow } from "../loans/tables";
+import type { LoanRow } from "../loan/tables";
 import { notifyLoan } from "../notifications/notify";
 import type { Tx } from "../platform/services";
 import { titleForAgent, type StoredCondition } from "./store";

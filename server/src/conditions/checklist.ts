@@ -1,6 +1,6 @@
 import { documentsToAsk } from "@mortgage/core/conditions/checklist";
 import type { Application } from "@mortgage/core/loan/application/schema";
-import type { LoanRow } from "../loans/tables";
+import type { LoanRow } from "../loan/tables";
 import type { Tx } from "../platform/services";
 import { announceRequest } from "./announce";
 import { addCondition, recount, talliesOf } from "./store";

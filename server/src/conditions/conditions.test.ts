@@ -3,9 +3,9 @@ import { DAY, dayOf, shiftDay } from "@mortgage/core/time/days";
 import { expect, test } from "vitest";
 import { loanWithCondition, pdfOf } from "../../test/documents";
 import { newTeam, serverForFile } from "../../test/server";
-import { submittedLoan } from "../application/demo";
+import { submittedLoan } from "../demo/application";
 import type { Person } from "../demo/caller";
-import { advanceLoan } from "../loans/demo";
+import { advanceLoan } from "../demo/loans";
 
 const server = await serverForFile();
 const EDIT = "PATCH /loans/:id/conditions/:conditionId";

@@ -1,9 +1,9 @@
 import type { Received } from "@mortgage/core/api/routes";
 import { MAX_CONDITIONS, waitsForBorrower } from "@mortgage/core/conditions/rules";
-import { openLoan, openLoanToChange } from "../access";
+import { openLoan, openLoanToChange } from "../loan/access";
 import type { Area, UserTx } from "../http/call";
-import { recordChange } from "../loans/store";
-import type { LoanRow } from "../loans/tables";
+import { recordChange } from "../loan/store";
+import type { LoanRow } from "../loan/tables";
 import { flag } from "../platform/database/types";
 import { conflict } from "../platform/errors";
 import { announceCleared, announceCondition, announceRequest, dueWords } from "./announce";

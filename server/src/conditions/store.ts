@@ -8,10 +8,10 @@ import {
     type ConditionStatus,
 } from "@mortgage/core/conditions/rules";
 import { shiftDay, type Day } from "@mortgage/core/time/days";
-import { hasRight } from "../access";
+import { hasRight } from "../loan/access";
 import type { Ctx } from "../http/call";
-import { updateLoan } from "../loans/store";
-import type { LoanRow } from "../loans/tables";
+import { updateLoan } from "../loan/store";
+import type { LoanRow } from "../loan/tables";
 import { flag, type Db } from "../platform/database/types";
 import { notFound } from "../platform/errors";
 import { newId } from "../platform/ids";

@@ -1,4 +1,4 @@
-import type { LoanRow } from "../loans/tables";
+import type { LoanRow } from "../loan/tables";
 import { notifyLoan } from "../notifications/notify";
 import type { Tx } from "../platform/services";
 import type { DocumentRow } from "./tables";

@@ -3,13 +3,13 @@ import { safeName } from "@mortgage/core/documents/fileKind";
 import { ZipFile } from "yazl";
 import { conditionsOf, type StoredCondition } from "../conditions/store";
 import type { FileReply } from "../http/call";
-import type { LoanRow } from "../loans/tables";
+import type { LoanRow } from "../loan/tables";
 import { conflict, notFound } from "../platform/errors";
 import type { Services } from "../platform/services";
 import { decode } from "./media/decoder";
 import type { PdfPart } from "./media/decoderThread";
 import { pictureOf } from "./media/prepare";
-import { oneAtATime } from "./media/turns";
+import { oneAtATime } from "../platform/queue";
 import { wordsOf } from "./store";
 import type { DocumentRow } from "./tables";
 

@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from "@mortgage/core/api/fields";
-import { openLoan, openLoanToChange } from "../access";
+import { openLoan, openLoanToChange } from "../loan/access";
 import { findCondition } from "../conditions/store";
 import type { Area, Ctx } from "../http/call";
 import { mapPage, toPage } from "../platform/database/paging";

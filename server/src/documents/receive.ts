@@ -6,7 +6,7 @@ import type { FastifyRequest } from "fastify";
 import { invalidField, Refusal } from "../platform/errors";
 import type { Vault } from "../platform/files/vault";
 import { refuseFile } from "./media/refusal";
-import { oneAtATime } from "./media/turns";
+import { oneAtATime } from "../platform/queue";
 
 const FORM_BYTES = 64 * 1024;
 const LIMITS = { fileSize: MAX_FILE_BYTES + 1, fieldSize: 1024, parts: 20 };

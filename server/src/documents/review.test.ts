@@ -6,7 +6,7 @@ import { loanWithCondition, lockedPdf, pdfOf } from "../../test/documents";
 import { readPdf } from "../../test/pdf";
 import { fileOf, markedPhoto } from "../../test/photos";
 import { newTeam, serverForFile } from "../../test/server";
-import { samplePdf } from "./samples";
+import { samplePdf } from "../demo/sampleDocuments";
 
 const server = await serverForFile();
 

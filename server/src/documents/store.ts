@@ -1,9 +1,9 @@
 import type { LoanDocument } from "@mortgage/core/api/documents";
 import { NOTICE_NAMES } from "@mortgage/core/documents/kinds";
 import { isFinal } from "@mortgage/core/loan/status";
-import { hasRight, visibleTo, type Right } from "../access";
+import { hasRight, visibleTo, type Right } from "../loan/access";
 import type { Ctx, UserTx } from "../http/call";
-import type { LoanRow } from "../loans/tables";
+import type { LoanRow } from "../loan/tables";
 import { forbidden, notFound } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
 import type { DocumentRow, DocumentWords } from "./tables";

@@ -1,7 +1,7 @@
 import type { RouteSpec } from "@mortgage/core/api/contract";
 import { routes, type RouteKey } from "@mortgage/core/api/routes";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
-import { openLoan } from "../access";
+import { openLoan } from "../loan/access";
 import { signedInUser } from "../accounts/sessions";
 import type { SignedIn } from "../accounts/tables";
 import { forbidden, notFound, Refusal, signedOut } from "../platform/errors";

@@ -1,7 +1,7 @@
 import { writeFileSync } from "node:fs";
 import { expect, test } from "vitest";
 import { newTeam, serverForFile, startServer } from "../../test/server";
-import { submittedLoan } from "../application/demo";
+import { submittedLoan } from "../demo/application";
 import { Caller } from "../demo/caller";
 
 const server = await serverForFile();

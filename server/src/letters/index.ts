@@ -1,6 +1,6 @@
 import { letterFileName, letterStanding } from "@mortgage/core/loan/letters";
 import { dayOf } from "@mortgage/core/time/days";
-import { openLoan } from "../access";
+import { openLoan } from "../loan/access";
 import { lenderToday, loadLender } from "../accounts/lender";
 import type { Api, Area, Ctx } from "../http/call";
 import { mapPage, newestFirst } from "../platform/database/paging";

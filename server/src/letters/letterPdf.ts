@@ -1,8 +1,8 @@
 import { formatDay } from "@mortgage/core/time/days";
 import { encode } from "uqr";
-import { letterhead } from "../pdf/letterhead";
-import { INK, type Page } from "../pdf/page";
-import { renderPdf } from "../pdf/render";
+import { letterhead } from "../platform/pdf/letterhead";
+import { INK, type Page } from "../platform/pdf/page";
+import { renderPdf } from "../platform/pdf/render";
 import {
     figuresOf,
     NOT_A_COMMITMENT,

@@ -4,9 +4,9 @@ import { describe, expect, test, vi } from "vitest";
 import { loanWithLimits } from "../../test/letters";
 import { readPdf } from "../../test/pdf";
 import { newTeam, serverForFile } from "../../test/server";
-import { submittedLoan } from "../application/demo";
+import { submittedLoan } from "../demo/application";
 import type { Person } from "../demo/caller";
-import { advanceLoan } from "../loans/demo";
+import { advanceLoan } from "../demo/loans";
 
 const server = await serverForFile();
 

@@ -1,6 +1,6 @@
 import { describeOffer, whyNoLetters } from "@mortgage/core/loan/letters";
-import { recordChange } from "../loans/store";
-import type { LoanRow } from "../loans/tables";
+import { recordChange } from "../loan/store";
+import type { LoanRow } from "../loan/tables";
 import { notifyLoan } from "../notifications/notify";
 import type { Tx } from "../platform/services";
 import { countWaiting, offerOf, updateLetter } from "./store";

@@ -2,7 +2,7 @@ import type { Message } from "@mortgage/core/api/messages";
 import { claimAttachment, wordsOf } from "../documents/store";
 import type { DocumentRow } from "../documents/tables";
 import type { Ctx, UserTx } from "../http/call";
-import type { LoanRow } from "../loans/tables";
+import type { LoanRow } from "../loan/tables";
 import { invalidField, notFound } from "../platform/errors";
 import type { MessageRow } from "./tables";
 

@@ -1,4 +1,4 @@
-import { openLoan, peopleWith } from "../access";
+import { openLoan, peopleWith } from "../loan/access";
 import { fileReply, pageReply } from "../documents/downloads";
 import type { Area } from "../http/call";
 import { accessChanged, notifyLoan } from "../notifications/notify";

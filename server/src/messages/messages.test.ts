@@ -2,9 +2,9 @@ import { expect, test } from "vitest";
 import { pdfOf } from "../../test/documents";
 import { say, uploadAttachment } from "../../test/messages";
 import { newTeam, serverForFile } from "../../test/server";
-import { submittedLoan } from "../application/demo";
+import { submittedLoan } from "../demo/application";
 import type { Person } from "../demo/caller";
-import type { LoanRow } from "../loans/tables";
+import type { LoanRow } from "../loan/tables";
 
 const server = await serverForFile();
 const { db } = server.services;

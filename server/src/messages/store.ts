@@ -1,6 +1,6 @@
 import type { Message } from "@mortgage/core/api/messages";
 import type { SelectQueryBuilder } from "kysely";
-import { openLoan } from "../access";
+import { openLoan } from "../loan/access";
 import type { Ctx } from "../http/call";
 import type { Tables } from "../platform/database/types";
 import { notFound } from "../platform/errors";

@@ -1,11 +1,11 @@
 import type { Page } from "@mortgage/core/api/fields";
 import type { Milestone } from "@mortgage/core/api/milestones";
 import { MAX_MILESTONES } from "@mortgage/core/loan/milestones";
-import { openLoan, openLoanToChange } from "../access";
+import { openLoan, openLoanToChange } from "../loan/access";
 import type { Area, UserTx } from "../http/call";
 import { announce } from "../loans/announce";
-import { recordChange } from "../loans/store";
-import type { LoanRow } from "../loans/tables";
+import { recordChange } from "../loan/store";
+import type { LoanRow } from "../loan/tables";
 import { conflict, notFound } from "../platform/errors";
 import { milestonesOf, newStep, saveSteps, stepsOf, type Step } from "./store";
 

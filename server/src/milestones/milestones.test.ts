@@ -3,7 +3,7 @@ import { MAX_MILESTONES } from "@mortgage/core/loan/milestones";
 import { expect, test } from "vitest";
 import { inboxOf, loanIn } from "../../test/loans";
 import { serverForFile } from "../../test/server";
-import { advanceLoan } from "../loans/demo";
+import { advanceLoan } from "../demo/loans";
 
 const server = await serverForFile();
 const EDIT = "PATCH /loans/:id/milestones/:milestoneId";

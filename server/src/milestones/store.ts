@@ -1,8 +1,8 @@
 import type { Milestone } from "@mortgage/core/api/milestones";
 import { DEFAULT_MILESTONES, withProgress } from "@mortgage/core/loan/milestones";
 import { hasReached } from "@mortgage/core/loan/status";
-import { updateLoan } from "../loans/store";
-import type { LoanRow } from "../loans/tables";
+import { updateLoan } from "../loan/store";
+import type { LoanRow } from "../loan/tables";
 import type { Db } from "../platform/database/types";
 import { newId } from "../platform/ids";
 import type { Tx } from "../platform/services";

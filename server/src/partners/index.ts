@@ -1,8 +1,8 @@
 import type { Area } from "../http/call";
-import { clientRoutes } from "./clients";
+import { clientRoutes } from "../workflows/linkClient";
 import { inviteRoutes } from "./invites";
 import { partnershipRoutes } from "./partnerships";
-import { sharingRoutes } from "./sharing";
+import { sharingRoutes } from "../workflows/sharing";
 
 export const partnersArea: Area = {
     routes(api) {

@@ -18,7 +18,7 @@ import { mapPage, newestFirst } from "../platform/database/paging";
 import { conflict, forbidden, notFound, Refusal } from "../platform/errors";
 import { newId } from "../platform/ids";
 import type { Services, Tx } from "../platform/services";
-import { linkClient } from "./clients";
+import { linkClient } from "../workflows/linkClient";
 import { requestPartnership } from "./partnerships";
 import type { InviteRow } from "./tables";
 

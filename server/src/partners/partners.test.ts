@@ -3,10 +3,10 @@ import { DAY, MINUTE } from "@mortgage/core/time/days";
 import { describe, expect, test } from "vitest";
 import { lastCode } from "../../test/outbox";
 import { newTeam, serverForFile } from "../../test/server";
-import { draftLoan, submittedLoan } from "../application/demo";
+import { draftLoan, submittedLoan } from "../demo/application";
 import type { Person } from "../demo/caller";
-import { advanceLoan } from "../loans/demo";
-import { becomePartners, invite } from "./demo";
+import { advanceLoan } from "../demo/loans";
+import { becomePartners, invite } from "../demo/partners";
 
 const server = await serverForFile();
 

@@ -3,7 +3,7 @@ import path from "node:path";
 import { Cipher } from "./cipher";
 import type { Db } from "./database/types";
 import { CommandError } from "./errors";
-import { claimFact, readFact } from "./facts";
+import { claimValue, readValue } from "./storedValues";
 import { newToken } from "./ids";
 import type { Settings } from "./settings";
 
@@ -19,7 +19,7 @@ export async function unlock(db: Db, settings: Settings): Promise<Cipher> {
     // The transaction keeps two first starts from each generating a key.
     return db.transaction().execute(async (trx) => {
         if (!settings.DATA_KEY && !existsSync(file)) {
-            if (await readFact(trx, KEY_CHECK)) {
+            if (await readValue(trx, KEY_CHECK)) {
                 throw new CommandError(
                     `This data is encrypted and its key is missing. Set DATA_KEY, or put ${file} back.`,
                 );
@@ -27,8 +27,8 @@ export async function unlock(db: Db, settings: Settings): Promise<Cipher> {
             writeFileSync(file, `${newToken()}\n`, { mode: 0o600, flag: "wx", flush: true });
         }
         const cipher = new Cipher(settings.DATA_KEY ?? readFileSync(file, "utf8").trim());
-        await claimFact(trx, KEY_CHECK, cipher.digest(KEY_CHECK));
-        if ((await readFact(trx, KEY_CHECK)) !== cipher.digest(KEY_CHECK)) {
+        await claimValue(trx, KEY_CHECK, cipher.digest(KEY_CHECK));
+        if ((await readValue(trx, KEY_CHECK)) !== cipher.digest(KEY_CHECK)) {
             const source = settings.DATA_KEY ? "DATA_KEY" : file;
             throw new CommandError(`${source} is not the key that this data was encrypted with.`);
         }

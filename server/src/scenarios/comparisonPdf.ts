@@ -10,9 +10,9 @@ import type { CompareInputs } from "@mortgage/core/finance/calculators/inputs";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { describeCrossing } from "@mortgage/core/finance/compare/tradeOff";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
-import { letterhead } from "../pdf/letterhead";
-import { INK, type Page } from "../pdf/page";
-import { renderPdf } from "../pdf/render";
+import { letterhead } from "../platform/pdf/letterhead";
+import { INK, type Page } from "../platform/pdf/page";
+import { renderPdf } from "../platform/pdf/render";
 
 const TITLE = "Loan comparison";
 const BEST = { bold: true, color: "#09704E" };

@@ -1,11 +1,11 @@
 import { EXAMPLE_RATE_SHEET, type RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import type { Db } from "../platform/database/types";
-import { readFact, writeFact } from "../platform/facts";
+import { readValue, writeValue } from "../platform/storedValues";
 
 export async function loadRateSheet(db: Db): Promise<RateSheet> {
-    return (await readFact<RateSheet>(db, "rateSheet")) ?? EXAMPLE_RATE_SHEET;
+    return (await readValue<RateSheet>(db, "rateSheet")) ?? EXAMPLE_RATE_SHEET;
 }
 
 export function saveRateSheet(db: Db, sheet: RateSheet): Promise<void> {
-    return writeFact(db, "rateSheet", sheet);
+    return writeValue(db, "rateSheet", sheet);
 }

@@ -1,5 +1,5 @@
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
-import { draftLoan, submittedLoan } from "../../src/application/demo";
+import { draftLoan, submittedLoan } from "../../src/demo/application";
 import { type AccessCases, onLoan, type World } from "./cases";
 
 const BORROWER_ALONE = { borrower: 200, agent: 404, officer: 404, stranger: 404 };

@@ -1,4 +1,4 @@
-import { submittedLoan } from "../../src/application/demo";
+import { submittedLoan } from "../../src/demo/application";
 import { loanWithCondition } from "../documents";
 import { onLoan, type AccessCases, type World } from "./cases";
 

@@ -1,5 +1,5 @@
-import { submittedLoan } from "../../src/application/demo";
-import { advanceLoan } from "../../src/loans/demo";
+import { submittedLoan } from "../../src/demo/application";
+import { advanceLoan } from "../../src/demo/loans";
 import { OFFICERS, onLoan, SIGNED_IN, type AccessCases, type World } from "./cases";
 
 const BORROWERS = {

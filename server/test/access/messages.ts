@@ -1,4 +1,4 @@
-import { submittedLoan } from "../../src/application/demo";
+import { submittedLoan } from "../../src/demo/application";
 import { say, uploadAttachment } from "../messages";
 import { onLoan, SIGNED_IN, type AccessCases, type World } from "./cases";
 

@@ -1,4 +1,4 @@
-import { submittedLoan } from "../../src/application/demo";
+import { submittedLoan } from "../../src/demo/application";
 import { onLoan, type AccessCases, type World } from "./cases";
 
 async function lastMilestone({ borrower }: World) {

@@ -1,4 +1,4 @@
-import { invite } from "../../src/partners/demo";
+import { invite } from "../../src/demo/partners";
 import { ANYBODY, SIGNED_IN, type AccessCases, type World } from "./cases";
 
 async function clientCode({ agent }: World) {

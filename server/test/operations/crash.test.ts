@@ -1,6 +1,6 @@
 import { setTimeout } from "node:timers/promises";
 import { expect, test } from "vitest";
-import { submittedLoan } from "../../src/application/demo";
+import { submittedLoan } from "../../src/demo/application";
 import { pdfOf } from "../documents";
 import { seededRandom } from "../random";
 import { emptyInstallation, inspect, serve, teamOn } from "./installation";

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { draftLoan, submittedLoan } from "../../src/application/demo";
+import { draftLoan, submittedLoan } from "../../src/demo/application";
 import { pdfOf } from "../documents";
 import { emptyInstallation, serve } from "./installation";
 

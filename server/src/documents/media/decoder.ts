@@ -5,7 +5,7 @@ import { SECOND } from "@mortgage/core/time/days";
 import { copyBySlices } from "../../platform/slices";
 import type { Answer, Tasks } from "./decoderThread";
 import { refuseFile } from "./refusal";
-import { oneAtATime } from "./turns";
+import { oneAtATime } from "../../platform/queue";
 
 const MOST_TIME = 45 * SECOND;
 const MOST_GROWTH = 400 * MEGABYTE;

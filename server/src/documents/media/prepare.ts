@@ -8,7 +8,7 @@ import {
 import type { Quad } from "@mortgage/core/scan/geometry";
 import sharp, { type Sharp } from "sharp";
 import { Refusal } from "../../platform/errors";
-import { straighten } from "../../scan/straighten";
+import { straighten } from "./straighten";
 import { decode } from "./decoder";
 import type { Pixels } from "./decoderThread";
 import { refuseFile } from "./refusal";

@@ -1,0 +1,172 @@
+import { sampleApplication } from "@mortgage/core/loan/application/samples";
+import { addBusinessDays } from "@mortgage/core/loan/deadlines";
+import { DAY, shiftDay } from "@mortgage/core/time/days";
+import { describe, expect, test } from "vitest";
+import { pdfOf } from "../../test/documents";
+import { loanIn } from "../../test/loans";
+import { newTeam, serverForFile } from "../../test/server";
+import { draftLoan, submittedLoan } from "../demo/application";
+import type { Person } from "../demo/caller";
+import { advanceLoan } from "../demo/loans";
+
+const server = await serverForFile();
+
+async function applicant(officer: Person, name: string) {
+    return submittedLoan(await server.person("borrower", { name, officerId: officer.user.id }));
+}
+
+async function names(officer: Person, query: object) {
+    return (await officer.call("GET /pipeline", { query })).items.map((loan) => loan.borrowerName);
+}
+
+test("views and counts hold the officer's own submitted loans, and a search reads names as typed", async () => {
+    const { officer, borrower } = await newTeam(server);
+    await draftLoan(borrower);
+    await loanIn(server, "submitted");
+    const [jose, ann, li] = ["José O’Brien", "Ann-Marie Stone", "李 小龙"];
+    await applicant(officer, jose);
+    await advanceLoan(officer, (await applicant(officer, ann)).id, "closed");
+    await applicant(officer, li);
+
+    expect(await officer.call("GET /pipeline/counts")).toEqual({
+        ...{ needs_me: 2, all: 3, submitted: 2, closed: 1 },
+        ...{ processing: 0, approved: 0, clear_to_close: 0, withdrawn: 0, denied: 0 },
+    });
+    expect(await names(officer, {})).toEqual([li, ann, jose]);
+    expect(await names(officer, { view: "needs_me" })).toEqual([jose, li]);
+    expect(await names(officer, { view: "closed" })).toEqual([ann]);
+    const searches = {
+        "o'brien, JOSE": [jose],
+        marie: [ann],
+        stone: [ann],
+        小龙: [li],
+        "j_se%": [],
+    };
+    for (const [search, found] of Object.entries(searches))
+        expect(await names(officer, { search }), search).toEqual(found);
+});
+
+test.each(["all", "needs_me"] as const)("the pages of %s hold each loan once", async (view) => {
+    const { officer, id } = await loanIn(server, "submitted");
+    const { db } = server.services;
+    const row = await db
+        .selectFrom("loans")
+        .selectAll()
+        .where("id", "=", id)
+        .executeTakeFirstOrThrow();
+    const copies = Array.from({ length: 60 }, (_, n) => ({
+        ...row,
+        id: `${id}${n}`,
+        status: "closed" as const,
+    }));
+    await db.insertInto("loans").values(copies).execute();
+    const first = await officer.call("GET /pipeline", { query: { view } });
+    const second = await officer.call("GET /pipeline", {
+        query: { view, cursor: first.nextCursor! },
+    });
+    expect(new Set([...first.items, ...second.items].map((loan) => loan.id)).size).toBe(61);
+    expect([second.items.length, second.nextCursor]).toEqual([11, null]);
+});
+
+test("a loan needs its officer for as long as something waits", async () => {
+    const { officer, borrower, id, params } = await loanIn(server, "submitted");
+    const needs = async () =>
+        (await officer.call("GET /pipeline", { query: { view: "needs_me" } })).items[0]?.needs;
+    expect(await needs()).toEqual(["application", "estimate"]);
+    await advanceLoan(officer, id, "processing");
+    await officer.call("POST /loans/:id/estimate-sent", { params });
+    expect(await needs()).toBeUndefined();
+
+    const documents = [];
+    for (const { id: conditionId } of (await borrower.call("GET /loans/:id/conditions", { params }))
+        .items) {
+        documents.push(
+            await borrower.call("POST /documents", {
+                form: { loanId: id, conditionId, file: await pdfOf() },
+            }),
+        );
+    }
+    await borrower.call("POST /loans/:id/withdrawal", { params });
+    expect(await needs()).toEqual(["withdrawal", "documents"]);
+    await officer.call("DELETE /loans/:id/withdrawal", { params });
+    for (const document of documents)
+        await officer.call("POST /documents/:id/review", {
+            params: { id: document.id },
+            body: { decision: "accept" },
+        });
+    await borrower.call("POST /loans/:id/letters", {
+        params,
+        body: { price: 9000, downPayment: 900 },
+    });
+    expect(await needs()).toEqual(["letters", "cleared"]);
+    await advanceLoan(officer, id, "closed");
+    expect(await needs()).toBeUndefined();
+});
+
+test("the Loan Estimate's clock starts when an address is added, and stops when it is sent", async () => {
+    const { officer, params } = await loanIn(server, "processing", { stillLooking: true });
+    const overview = () => officer.call("GET /loans/:id/overview", { params });
+    const before = await overview();
+    const decisionDue = shiftDay(before.loan.today, 30);
+    expect(before).toMatchObject({
+        address: null,
+        ratios: { ltv: 90 },
+        loan: { estimateDue: null, decisionDue },
+    });
+
+    await server.advance(5 * DAY);
+    const payload = sampleApplication().property;
+    await officer.call("POST /loans/:id/amendments", { params, body: { step: 1, payload } });
+    const { loan } = await overview();
+    expect(loan).toMatchObject({ estimateDue: addBusinessDays(loan.today, 3), decisionDue });
+
+    const sent = await officer.call("POST /loans/:id/estimate-sent", { params });
+    await server.advance(DAY);
+    await officer.call("POST /loans/:id/estimate-sent", { params });
+    expect((await overview()).loan).toMatchObject({
+        estimateDue: null,
+        estimateSentAt: sent.estimateSentAt,
+    });
+});
+
+describe("Loan home", () => {
+    test("is empty, then the draft, then the latest loan with those before it counted", async () => {
+        const { officer, borrower } = await newTeam(server);
+        expect(await borrower.call("GET /home")).toEqual({
+            latest: null,
+            earlierLoans: 0,
+            news: null,
+        });
+        await advanceLoan(officer, (await submittedLoan(borrower)).id, "withdrawn");
+        await officer.call("POST /news", { body: { title: "Rates fell", body: "A little." } });
+        const { id } = await borrower.call("POST /loans");
+        expect(await borrower.call("GET /home")).toMatchObject({
+            latest: { loan: { id, status: "draft" }, milestones: [], condition: null },
+            earlierLoans: 1,
+            news: { title: "Rates fell" },
+        });
+    });
+
+    test("tells the agent nothing that is the borrower's own", async () => {
+        const { officer, agent, borrower, id, params } = await loanIn(server, "processing");
+        const body = { title: "Divorce decree", dueDate: "2030-01-01", personal: true };
+        await officer.call("POST /loans/:id/conditions", { params, body });
+        await officer.call("POST /documents", {
+            form: { loanId: id, notice: "loan_estimate", file: await pdfOf() },
+        });
+        await borrower.call("POST /loans/:id/withdrawal", { params });
+
+        expect(await borrower.call("GET /loans/:id/home", { params })).toMatchObject({
+            condition: { title: "Divorce decree" },
+            disclosure: { name: "Loan Estimate" },
+            withdrawalAsked: true,
+        });
+        const theirs = await agent.call("GET /loans/:id/home", { params });
+        expect(theirs).toMatchObject({
+            condition: { title: "Supporting document" },
+            disclosure: null,
+            withdrawalAsked: false,
+        });
+        expect(JSON.stringify(theirs)).not.toMatch(/income|ratio|debt|asset|withdrawalAskedAt/i);
+    });
+});

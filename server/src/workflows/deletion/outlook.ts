@@ -1,0 +1,54 @@
+import type { DeletionOutlook } from "@mortgage/core/api/deletion";
+import type { UserRow } from "../../accounts/tables";
+import { openLoanOf } from "../../loan/store";
+import type { Db } from "../../platform/database/types";
+
+const REMOVED =
+    "Your sign-in, e-mail address, phone number, notifications, saved scenarios and saved searches";
+
+const OFFICER: DeletionOutlook = {
+    obstacle:
+        "Ask whoever runs the lender's server to remove you. Your loans then go to another officer.",
+    removed: "Your sign-ins.",
+    kept: "Your name and NMLS id, on the loans, letters and notices that you handled.",
+};
+
+const AGENT: DeletionOutlook = {
+    obstacle: null,
+    removed: `${REMOVED}. Your invites, your partnership and your links to clients end.`,
+    kept: "Your name, and the messages and documents that you added to your clients' loans.",
+};
+
+export async function submittedLoanCount(db: Db, borrowerId: string): Promise<number> {
+    const loans = await db
+        .selectFrom("loans")
+        .select("id")
+        .where("borrowerId", "=", borrowerId)
+        .where("status", "!=", "draft")
+        .execute();
+    return loans.length;
+}
+
+/** Regulation B, 12 CFR 1002.12(b), has a lender keep an application for 25 months. */
+function recordsOf(loans: number): string {
+    if (loans === 0) return "Nothing. You have not submitted an application.";
+    const which = loans === 1 ? "The application" : `The ${loans} applications`;
+    return (
+        `${which} that you submitted, with the details, documents, letters and messages in the ` +
+        "file. Federal law has the lender keep these for at least 25 months, and longer for a " +
+        "loan that closed. You will no longer be able to open them, so save what you need first."
+    );
+}
+
+export async function outlookFor(db: Db, user: UserRow): Promise<DeletionOutlook> {
+    if (user.role !== "borrower") return user.role === "officer" ? OFFICER : AGENT;
+    const open = await openLoanOf(db, user.id);
+    return {
+        obstacle:
+            open && open.status !== "draft"
+                ? "Ask your loan officer to withdraw your loan, or wait until it closes. Then you can delete your account."
+                : null,
+        removed: `${REMOVED}, and any draft application with its messages.`,
+        kept: recordsOf(await submittedLoanCount(db, user.id)),
+    };
+}
