@@ -2,7 +2,7 @@ import { rmSync } from "node:fs";
 import type { Role } from "@mortgage/core/loan/kinds";
 import { afterAll } from "vitest";
 import type { NewUser } from "../src/accounts/users";
-import { AREAS } from "../src/areas";
+import { PRODUCT } from "../src/product";
 import { Caller } from "../src/demo/caller";
 import { enrol } from "../src/demo/people";
 import { buildServer } from "../src/http/server";
@@ -38,7 +38,7 @@ export async function startServer(env: Record<string, string> = {}) {
         MIGRATIONS,
         clock,
     );
-    const app = await buildServer(services, AREAS);
+    const app = await buildServer(services, PRODUCT);
     app.addHook("onError", async (_request, _reply, error) => {
         if (!(error instanceof Refusal) && !error.statusCode) console.error(error);
     });
@@ -71,7 +71,7 @@ export async function startServer(env: Record<string, string> = {}) {
         runJobs: () =>
             runDueJobs(
                 services,
-                AREAS.flatMap((area) => area.jobs ?? []),
+                PRODUCT.areas.flatMap((area) => area.jobs ?? []),
             ),
         mailTo: (address: string) => mailTo(dataDir, address),
         async close() {

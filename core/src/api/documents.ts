@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { DOCUMENT_STATUSES, NOTICE_KINDS } from "../documents/kinds";
+import { MAX_DELIVERY_FILES } from "../documents/limits";
 import { ROLES } from "../loan/kinds";
 import { cornersField } from "../scan/cornersField";
 import type { RouteTable } from "./contract";
@@ -28,6 +29,12 @@ export const documentSchema = z.object({
 });
 export type LoanDocument = z.infer<typeof documentSchema>;
 
+const fileCount = z.coerce
+    .number<number | string>("Give a whole number")
+    .int()
+    .min(1)
+    .max(MAX_DELIVERY_FILES);
+
 const uploadForm = z
     .object({
         loanId: id,
@@ -35,7 +42,15 @@ const uploadForm = z
         notice: z.enum(NOTICE_KINDS).optional().describe("Officer: send it to the borrower"),
         attachment: z.stringbool().optional().describe("For a message, and listed nowhere else"),
         corners: cornersField.optional(),
+        deliveryId: id.optional().describe("The same for files that are sent together"),
+        deliverySize: fileCount.optional().describe("How many files that delivery has"),
+        deliveryPlace: fileCount.optional().describe("This file's place among them, from 1"),
     })
+    .refine(
+        ({ deliveryId, deliverySize = 0, deliveryPlace = Infinity }) =>
+            !deliveryId || deliveryPlace <= deliverySize,
+        "With a deliveryId, give deliverySize, and a deliveryPlace within it",
+    )
     .refine(
         ({ conditionId, notice, attachment }) =>
             [conditionId, notice, attachment].filter(Boolean).length <= 1,
@@ -54,6 +69,10 @@ export const documentRoutes = {
             "Upload a PDF, JPEG, PNG or HEIC of up to 15 MB. The fields may come in any order.",
         form: uploadForm,
         response: documentSchema,
+    },
+    "POST /loans/:id/deliveries/:deliveryId/finish": {
+        summary: "Say that no more of one's delivery will come, so that it counts as whole",
+        response: done,
     },
     "GET /loans/:id/documents": {
         summary: "A loan's documents, without messages' files",

@@ -70,6 +70,7 @@ export const letterLimitsSchema = z.object({
     minDown: z.number().nullable(),
     days: z.number(),
     expiresOn: z.string().nullable(),
+    lapsed: z.boolean().describe("A handover or an amendment paused them until they are set again"),
     setByName: z.string().nullable(),
     setAt: instant.nullable(),
     /** The lender's, by whose calendar letters and limits expire. */

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { MAX_DENIAL_REASONS } from "../loan/denial";
 import { PROGRAMS, PURPOSES } from "../loan/kinds";
+import { RIGHTS } from "../loan/rights";
 import { LOAN_STATUSES } from "../loan/status";
 import { contactSchema } from "./accounts";
 import type { RouteTable } from "./contract";
@@ -28,11 +29,17 @@ export const loanSchema = z.object({
     openConditions: z.number(),
     submittedConditions: z.number(),
     clearedConditions: z.number(),
+    waitingFiles: z.number().default(0),
     requestedLetters: z.number(),
     createdAt: instant,
     submittedAt: instant.nullable(),
     estimateSentAt: instant.nullable(),
+    finishedAt: instant
+        .nullable()
+        .default(null)
+        .describe("When it closed, or was withdrawn or denied"),
     updatedAt: instant,
+    rights: z.array(z.enum(RIGHTS)).default([]).describe("What the caller may do on it"),
 });
 export type Loan = z.infer<typeof loanSchema>;
 
@@ -64,7 +71,9 @@ export const loanRoutes = {
     },
     "GET /loans/:id": { summary: "One loan", response: loanSchema },
     "PATCH /loans/:id": {
-        summary: "Officer: move the loan one status on or end it, and set its letter limits",
+        summary:
+            "Officer: move the loan one status on or end it, and set its letter limits. " +
+            "Waiting letters that the limits then cover are issued.",
         body: z.object({
             status: z.enum(LOAN_STATUSES, "That is not a status").optional(),
             reasons: denialReasons.optional().describe("Required with the status `denied`"),
@@ -86,6 +95,10 @@ export const loanRoutes = {
     },
     "POST /loans/:id/estimate-sent": {
         summary: "Officer: record that the Loan Estimate went out",
+        response: loanSchema,
+    },
+    "DELETE /loans/:id/estimate-sent": {
+        summary: "Officer: take that record back. An uploaded Loan Estimate still counts.",
         response: loanSchema,
     },
     "GET /officers": {

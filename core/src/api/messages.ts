@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { ROLES } from "../loan/kinds";
+import { RIGHTS } from "../loan/rights";
 import { LOAN_STATUSES } from "../loan/status";
 import { MAX_MESSAGE_LENGTH } from "./limits";
 import { contactSchema } from "./accounts";
@@ -33,6 +34,7 @@ const threadSchema = z.object({
     status: z.enum(LOAN_STATUSES),
     /** Everyone who reads what is sent now. */
     readers: z.array(contactSchema),
+    rights: z.array(z.enum(RIGHTS)).describe("What the caller may do on the loan"),
     unread: z.number(),
     latest: z
         .object({ senderId: id, senderName: z.string(), preview: z.string(), sentAt: instant })
@@ -59,6 +61,13 @@ export const messageRoutes = {
                 body: optionalText(MAX_MESSAGE_LENGTH).default(""),
                 attachmentKey: id.nullish().describe("The id that `POST /documents` gave"),
                 hiddenFromAgent: z.boolean().default(false),
+                readers: z
+                    .array(id)
+                    .max(20)
+                    .optional()
+                    .describe(
+                        "The readers whom its writer was shown. An agent who is not among them never gets it.",
+                    ),
                 clientId: id.nullish().describe("Sent back, to match it with its pending copy"),
             })
             .refine(({ body, attachmentKey }) => body || attachmentKey, {

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { MAX_MILESTONES, MILESTONE_STATUSES } from "../loan/milestones";
 import type { RouteTable } from "./contract";
-import { id, instant, pageOf, text } from "./fields";
+import { day, id, instant, pageOf, text } from "./fields";
 
 export const milestoneSchema = z.object({
     id,
@@ -10,6 +10,7 @@ export const milestoneSchema = z.object({
     order: z.number(),
     status: z.enum(MILESTONE_STATUSES),
     doneAt: instant.nullable(),
+    isClosing: z.boolean().default(false).describe("Closing the loan completes it"),
 });
 export type Milestone = z.infer<typeof milestoneSchema>;
 
@@ -27,8 +28,15 @@ export const milestoneRoutes = {
         response: list,
     },
     "PATCH /loans/:id/milestones/:milestoneId": {
-        summary: "Officer: rename, move, complete or reopen a milestone",
-        body: milestoneForm.extend({ done: z.boolean("Give true or false") }).partial(),
+        summary:
+            "Officer: rename, move, complete, date or reopen a milestone. One that is completed again " +
+            "within a day of being reopened gets its date back.",
+        body: milestoneForm
+            .extend({
+                done: z.boolean("Give true or false"),
+                doneOn: day.describe("Completes it on that day"),
+            })
+            .partial(),
         response: list,
     },
     "DELETE /loans/:id/milestones/:milestoneId": {

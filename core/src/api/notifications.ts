@@ -1,19 +1,7 @@
 import { z } from "zod";
+import { NOTIFICATION_TYPES, TOPICS } from "../loan/events/topics";
 import type { RouteTable } from "./contract";
 import { done, id, instant, pageOf } from "./fields";
-
-export const NOTIFICATION_TYPES = [
-    "milestone",
-    "condition",
-    "document",
-    "letter",
-    "message",
-    "news",
-    "listing",
-    "partner",
-    "client",
-] as const;
-export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
 export const notificationSchema = z.object({
     id,
@@ -29,10 +17,14 @@ export const notificationSchema = z.object({
 });
 export type Notification = z.infer<typeof notificationSchema>;
 
+/** A place in the user's own notifications, and in what many users share, such as news. */
 const position = z
     .string()
-    .regex(/^\d{1,15}$/, "Use the last nextCursor")
-    .transform(Number)
+    .regex(/^\d{1,15}(\.\d{1,15})?$/, "Use the last nextCursor")
+    .transform((text) => {
+        const [own, shared = 0] = text.split(".").map(Number);
+        return { own, shared };
+    })
     .optional();
 
 export const notificationRoutes = {
@@ -43,11 +35,20 @@ export const notificationRoutes = {
         query: z.object({
             since: position,
             cursor: position,
+            changes: z
+                .stringbool()
+                .optional()
+                .describe("Also end the wait when `stale` has something, with no notification"),
             wait: z.coerce.number("Give seconds").min(0).optional(),
         }),
         response: z.object({
             items: z.array(notificationSchema),
             nextCursor: z.string(),
+            stale: z
+                .array(z.object({ topic: z.enum(TOPICS), loanId: id.nullable() }))
+                .describe(
+                    "What changed for this user since `since`, with a notification or without",
+                ),
             unread: z.number(),
             /** Rises when the user gains or loses a loan or a message, so that copies are checked again. */
             accessVersion: z.number(),

@@ -28,21 +28,16 @@ export function byUrgency(a: Listed, b: Listed): number {
     return rank(a) < rank(b) ? -1 : 1;
 }
 
-/** A rejection stands until a new upload, whatever else is accepted. */
-export function statusAfterReview(
-    status: ConditionStatus,
-    decision: "accept" | "reject",
-    stillWaiting: number,
-): ConditionStatus {
-    if (decision === "reject") return "rejected";
-    return status === "submitted" && stillWaiting === 0 ? "cleared" : status;
-}
-
 /** A lender may not require documents before the Loan Estimate, which an approval presupposes. */
 export function isVoluntary(loan: { status: LoanStatus; estimateSentAt: string | null }): boolean {
     return !loan.estimateSentAt && (loan.status === "submitted" || loan.status === "processing");
 }
 
-export function describeDue(loan: Parameters<typeof isVoluntary>[0], dueDate: Day): string {
-    return `${isVoluntary(loan) ? "Helpful by" : "Due"} ${formatDay(dueDate)}`;
+export function describeDue(dueDate: Day, voluntary: boolean): string {
+    return `${voluntary ? "Helpful by" : "Due"} ${formatDay(dueDate)}`;
+}
+
+/** What an agent may read of a condition's title. One that is gone has none. */
+export function sharedTitle(condition?: { title: string; personal: unknown }): string {
+    return !condition || condition.personal ? NEUTRAL_TITLE : condition.title;
 }

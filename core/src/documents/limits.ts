@@ -7,6 +7,7 @@ export const MAX_FILE_BYTES = 15 * MEGABYTE;
 export const MAX_CONDITION_PAGES = 20;
 /** For a file that answers no condition. */
 export const MAX_FILE_PAGES = 200;
+export const MAX_DELIVERY_FILES = 200;
 export const MAX_LOAN_FILES = 1000;
 export const MAX_MEGAPIXELS = 52;
 /** For HEIC and progressive pictures, which cannot be decoded a strip at a time. */

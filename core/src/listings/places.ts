@@ -1,3 +1,4 @@
+import { folded } from "../text/folding";
 import { stateCode, STATES } from "../loan/application/states";
 
 export interface Place {
@@ -26,8 +27,8 @@ const SHORTEST_PREFIX = 3;
 const MOST_TERMS = 12;
 
 function wordsOf(text: string): string[] {
-    const plain = text.normalize("NFKD").replace(/[\p{M}'\u2019.]/gu, "");
-    return plain.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+    // Apostrophes and points stand inside a word. Other punctuation parts two.
+    return folded(text.replace(/[^\p{L}\p{M}\p{N}'\u2019.]/gu, " ")).match(/\S+/g) ?? [];
 }
 
 /** The words by which a home is found, each with a space on both sides. */

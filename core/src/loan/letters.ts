@@ -26,6 +26,8 @@ export interface LetterLimits {
     days: number;
     /** The last day on which the limits hold. */
     expiresOn: Day | null;
+    /** The loan changed hands or was amended since they were set, and no officer has confirmed them. */
+    lapsed: boolean;
 }
 
 export type LetterOutcome =
@@ -43,11 +45,12 @@ export function whyNoLetters(status: LoanStatus): string | undefined {
 /** Why every request waits for the officer today, whatever its figures. */
 export function whyNotInstant(
     status: LoanStatus,
-    { maxPrice, expiresOn }: LetterLimits,
+    { maxPrice, expiresOn, lapsed }: LetterLimits,
     today: Day,
 ): string | undefined {
     if (status === "submitted") return "The loan isn't in processing yet.";
     if (maxPrice === null || expiresOn === null) return "No limits for instant letters are set.";
+    if (lapsed) return "The loan officer has yet to confirm the limits.";
     return today > expiresOn ? `The limits lapsed on ${formatDay(expiresOn)}.` : undefined;
 }
 
@@ -88,6 +91,12 @@ export function letterStanding(
     if (letter.status !== "issued") return letter.status;
     if (letter.voidedAt) return "void";
     return today > letter.expiresOn! ? "expired" : "valid";
+}
+
+export function describeLimits({ maxPrice, minDown, expiresOn }: LetterLimits): string {
+    if (maxPrice === null) return "Every letter now goes to the loan officer.";
+    const down = minDown ? ` with at least ${formatDollars(minDown)} down` : "";
+    return `Letters are instant up to ${formatDollars(maxPrice)}${down}, through ${formatDay(expiresOn!)}.`;
 }
 
 export function describeOffer({ price, downPayment }: Offer): string {

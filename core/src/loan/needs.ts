@@ -1,3 +1,4 @@
+import { countOf } from "../finance/money/format";
 import type { Clocks } from "./deadlines";
 import { isFinal, LOAN_STATUSES, type LoanStatus } from "./status";
 
@@ -5,6 +6,7 @@ import { isFinal, LOAN_STATUSES, type LoanStatus } from "./status";
 export const NEEDS = [
     "withdrawal",
     "letters",
+    "limits",
     "application",
     "documents",
     "estimate",
@@ -27,6 +29,8 @@ export interface Tallies {
     openConditions: number;
     submittedConditions: number;
     clearedConditions: number;
+    /** Every file that waits for review, with a condition or without. */
+    waitingFiles: number;
     requestedLetters: number;
 }
 
@@ -34,17 +38,30 @@ export function unclearedConditions(loan: Tallies): number {
     return loan.openConditions + loan.submittedConditions;
 }
 
-export function needsOf(loan: Tallies & Clocks & { withdrawalAskedAt: string | null }): Need[] {
+/** What keeps a loan from being clear to close, or from closing: "2 conditions to clear and 1 file to review". */
+export function blockersOf(loan: Tallies): string | undefined {
+    const uncleared = unclearedConditions(loan);
+    const blockers = [
+        uncleared > 0 && `${countOf(uncleared, "condition")} to clear`,
+        loan.waitingFiles > 0 && `${countOf(loan.waitingFiles, "file")} to review`,
+    ];
+    return blockers.filter(Boolean).join(" and ") || undefined;
+}
+
+export function needsOf(
+    loan: Tallies & Clocks & { withdrawalAskedAt: string | null; limitsLapsed: unknown },
+): Need[] {
     const { status } = loan;
     if (status === "draft" || isFinal(status)) return [];
     const wanted: Record<Need, boolean> = {
         withdrawal: loan.withdrawalAskedAt !== null,
         letters: loan.requestedLetters > 0,
+        limits: Boolean(loan.limitsLapsed),
         application: status === "submitted",
-        documents: loan.submittedConditions > 0,
+        documents: loan.waitingFiles > 0,
         estimate: loan.estimateClockAt !== null && loan.estimateSentAt === null,
         cleared:
-            unclearedConditions(loan) === 0 &&
+            !blockersOf(loan) &&
             (status === "approved" || (status === "processing" && loan.clearedConditions > 0)),
     };
     return NEEDS.filter((need) => wanted[need]);

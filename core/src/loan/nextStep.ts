@@ -1,6 +1,7 @@
 import { describeDue, isVoluntary } from "../conditions/rules";
 import { countOf } from "../finance/money/format";
 import type { Day } from "../time/days";
+import type { MilestoneStatus } from "./milestones";
 import type { Tallies } from "./needs";
 import { isFinal, type LoanStatus } from "./status";
 
@@ -11,6 +12,7 @@ export interface Standing {
     /** A document from the lender whose receipt the borrower has not acknowledged. */
     disclosure: { name: string } | null;
     withdrawalAsked: boolean;
+    milestones: { name: string; status: MilestoneStatus; isClosing: boolean }[];
 }
 
 export interface NextStep {
@@ -42,7 +44,7 @@ function uploadStep(
         condition.rejectReason
             ? `Not accepted: ${condition.rejectReason.replace(/[^.!?]$/u, "$&.")}`
             : asked,
-        condition.dueDate && `${describeDue(loan, condition.dueDate)}.`,
+        condition.dueDate && `${describeDue(condition.dueDate, isVoluntary(loan))}.`,
         waiting > 1 && `${countOf(waiting - 1, "more condition")} after this one.`,
     ];
     const detail = notes.filter(Boolean).join(" ") || "It is the last one.";
@@ -50,7 +52,8 @@ function uploadStep(
 }
 
 /** The one thing that the loan waits for, and who holds it. */
-export function nextStepOf({ loan, condition, disclosure, withdrawalAsked }: Standing): NextStep {
+export function nextStepOf(standing: Standing): NextStep {
+    const { loan, condition, disclosure, withdrawalAsked, milestones } = standing;
     const [title, detail] = BY_STATUS[loan.status];
     if (isFinal(loan.status))
         return {
@@ -68,9 +71,13 @@ export function nextStepOf({ loan, condition, disclosure, withdrawalAsked }: Sta
         return { holder: "borrower", title: disclosure.name, detail, action: "acknowledge" };
     }
     if (condition) return uploadStep(condition, loan);
-    if (loan.submittedConditions > 0) {
-        const detail = `${countOf(loan.submittedConditions, "condition")} sent in and waiting.`;
+    if (loan.waitingFiles > 0) {
+        const detail = `${countOf(loan.waitingFiles, "file")} sent in and waiting.`;
         return { holder: "officer", title: "Review the documents", detail };
+    }
+    const current = milestones.find(({ status }) => status === "current");
+    if (loan.status === "clear_to_close" && current && !current.isClosing) {
+        return { holder: "officer", title: current.name, detail: "It comes before the signing." };
     }
     return { holder: loan.status === "draft" ? "borrower" : "officer", title, detail };
 }

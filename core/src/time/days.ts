@@ -40,3 +40,10 @@ export function daysBetween(from: Day, to: Day): number {
 export function formatDay(day: Day, style: "short" | "long" = "short"): string {
     return format(parseISO(day), style === "long" ? "MMMM d, yyyy" : "MMM d, yyyy");
 }
+
+/** An instant well inside a day of a time zone. */
+export function middayOf(day: Day, timeZone: string): string {
+    return [17, 5]
+        .map((hour) => new Date(Date.parse(day) + hour * HOUR).toISOString())
+        .find((instant) => dayOf(instant, timeZone) === day)!;
+}

@@ -1,5 +1,6 @@
 import { randomInt } from "node:crypto";
 import { MINUTE } from "@mortgage/core/time/days";
+import { waitIsOver } from "../platform/database/waits";
 import { Refusal } from "../platform/errors";
 import { queueMail } from "../platform/mail";
 import type { Services, Tx } from "../platform/services";
@@ -36,11 +37,8 @@ export async function mailCode(tx: Tx, email: string): Promise<void> {
 }
 
 /** Refuses a wrong code and counts the try. Call it outside a transaction, so that the count stays. */
-export async function checkCode(
-    { db, cipher, now }: Services,
-    email: string,
-    code: string,
-): Promise<void> {
+export async function checkCode(services: Services, email: string, code: string): Promise<void> {
+    const { db, cipher } = services;
     const given = cipher.digest(email, code);
     const row = await db
         .updateTable("signInCodes")
@@ -54,7 +52,7 @@ export async function checkCode(
         }))
         .where("emailHash", "=", cipher.digest(email))
         .where("tries", "<", WRONG_TRIES)
-        .where("expiresAt", ">", now())
+        .where((eb) => eb.not(waitIsOver(services, "expiresAt", CODE_LIFE)))
         .returning("codeHash")
         .executeTakeFirst();
     if (row?.codeHash !== given) throw wrongCode();

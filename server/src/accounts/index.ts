@@ -1,13 +1,9 @@
 import { HOUR } from "@mortgage/core/time/days";
 import type { Area } from "../http/call";
-import { profileRoutes } from "../workflows/profile";
-import { signInRoutes } from "../workflows/signIn";
+import { profileRoutes } from "./profile";
 
 export const accountsArea: Area = {
-    routes(api) {
-        signInRoutes(api);
-        profileRoutes(api);
-    },
+    routes: profileRoutes,
     jobs: [
         {
             name: "forget expired sign-ins",

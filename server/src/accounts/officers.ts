@@ -1,4 +1,6 @@
 import { OPEN_STATUSES } from "@mortgage/core/loan/status";
+import { accountMay } from "@mortgage/core/loan/rights";
+import { broadcast, EVERYONE } from "../events/publish";
 import type { Db } from "../platform/database/types";
 import { conflict } from "../platform/errors";
 import { claimValue, readValue } from "../platform/storedValues";
@@ -25,12 +27,16 @@ export async function addOfficer(
 ): Promise<UserRow> {
     await claimValue(tx.db, HAS_OFFICER, true);
     const known = await userByEmail(tx.db, details.email);
-    if (!known) return createUser(tx, { ...details, role: "officer" });
-    if (known.role === "officer" && known.removedAt)
+    if (!known) {
+        const officer = await createUser(tx, { ...details, role: "officer" });
+        await broadcast(tx, EVERYONE, "peopleChanged", {});
+        return officer;
+    }
+    if (accountMay(known, "lend") && known.removedAt)
         return updateUser(tx, known.id, { ...details, removedAt: null });
     throw conflict(
         "email_taken",
-        `That address already belongs to a${known.role === "borrower" ? "" : "n"} ${known.role}.`,
+        `That address already belongs to ${/^[aeiou]/.test(known.role) ? "an" : "a"} ${known.role}.`,
     );
 }
 
@@ -42,9 +48,10 @@ export function leastBusyOfficer(db: Db): Promise<UserRow | undefined> {
         .where("removedAt", "is", null)
         .orderBy((eb) =>
             eb
-                .selectFrom("loans")
+                .selectFrom("loanMembers")
                 .select(eb.fn.countAll().as("open"))
-                .whereRef("loans.officerId", "=", "users.id")
+                .whereRef("userId", "=", "users.id")
+                .where("leftAt", "is", null)
                 .where("status", "in", OPEN_STATUSES),
         )
         .orderBy("id")

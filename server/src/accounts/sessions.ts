@@ -4,7 +4,8 @@ import { DAY } from "@mortgage/core/time/days";
 import { lookup } from "../platform/database/lookup";
 import { newToken } from "../platform/ids";
 import type { Services, Tx } from "../platform/services";
-import type { SignedIn, UserRow } from "./tables";
+import type { SignedIn } from "../http/call";
+import type { UserRow } from "./tables";
 import { presentUser } from "./users";
 
 const SESSION_LIFE = 30 * DAY;
@@ -48,7 +49,7 @@ export async function signedInUser(
 ): Promise<SignedIn | null> {
     const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
     if (!token) return null;
-    const user = await sessionByHash(services, hashOf(token));
+    const [user] = await sessionByHash(services, hashOf(token));
     return user && !user.removedAt && user.expiresAt > services.now() ? user : null;
 }
 

@@ -12,6 +12,12 @@ export interface UserRow {
     officerId: string | null;
     /** A borrower's agent. */
     agentId: string | null;
+    /** The officer whose posts they are notified of: their own, or else their agent's partner. */
+    newsFrom: string | null;
+    /** Shared positions: when that began, and how far they have read all and been mailed. */
+    newsSince: number;
+    newsRead: number;
+    newsMailed: number;
     passwordHash: string | null;
     pushEnabled: Flag;
     emailEnabled: Flag;
@@ -27,8 +33,6 @@ interface SessionRow {
     provedAt: string | null;
     expiresAt: string;
 }
-
-export type SignedIn = UserRow & Pick<SessionRow, "tokenHash" | "provedAt">;
 
 declare module "../platform/database/types" {
     interface Tables {

@@ -32,15 +32,10 @@ async function withLoan(make = draftLoan, options = {}) {
             ),
         submit: (body = {}) => team.borrower.attempt("POST /loans/:id/submit", { params, body }),
         amend: (body: any) => team.officer.attempt("POST /loans/:id/amendments", { params, body }),
-        history: async () => {
-            const { db, cipher } = server.services;
-            const rows = await db
-                .selectFrom("history")
-                .selectAll()
-                .where("loanId", "=", id)
-                .execute();
-            return rows.map((row) => cipher.open<{ summary: string }>(row.sealed, row.id).summary);
-        },
+        history: async () =>
+            (await team.officer.call("GET /loans/:id/history", { params })).items
+                .map(({ summary }) => summary)
+                .reverse(),
     };
 }
 

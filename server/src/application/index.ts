@@ -1,21 +1,19 @@
 import type { SavedApplication } from "@mortgage/core/api/application";
 import { fullName } from "@mortgage/core/loan/application/applicants";
 import { STEP_KEYS } from "@mortgage/core/loan/application/steps";
-import { openLoan, openLoanToChange } from "../loan/access";
 import type { Area } from "../http/call";
-import { presentLoan, recordChange } from "../loan/store";
-import type { LoanRow } from "../loan/tables";
+import { openLoan } from "../loan/access";
+import { recordEvent } from "../loan/events";
+import type { LoanRecord } from "../loan/store";
 import { notFound } from "../platform/errors";
-import { type Services, transact } from "../platform/services";
-import { amend } from "../workflows/amend";
+import { transact, type Services } from "../platform/services";
 import { presentStep } from "./masking";
 import { openDraft, reuseLastAnswers, saveStep, stepNumber } from "./steps";
 import { loadApplication, readAmendments, readSteps, readSubmission } from "./store";
-import { submit } from "../workflows/submit";
 
 async function presentApplication(
     ctx: Services,
-    { id, submittedAt }: LoanRow,
+    { id, submittedAt }: LoanRecord,
     version: "current" | "signed" = "current",
 ): Promise<SavedApplication> {
     const submission = await readSubmission(ctx, id);
@@ -41,36 +39,29 @@ export const applicationArea: Area = {
 
         api.on("PUT /loans/:id/application/:step", async (tx, { params, body }) => {
             const loan = await openDraft(tx, params.id);
-            return presentStep(await saveStep(tx, loan.id, stepNumber(params.step), body));
+            const saved = await saveStep(tx, loan.id, stepNumber(params.step), body);
+            await recordEvent(tx, loan, "draftSaved", {});
+            return presentStep(saved);
         });
 
         api.on("POST /loans/:id/application/reuse", async (tx, { params }) => {
             const loan = await openDraft(tx, params.id);
             await reuseLastAnswers(tx, loan);
+            await recordEvent(tx, loan, "draftSaved", {});
             return presentApplication(tx, loan);
         });
-
-        api.on("POST /loans/:id/submit", async (tx, { params, body }) => {
-            const loan = await openLoanToChange(tx, params.id, "own");
-            if (loan.status === "draft") await submit(tx, loan, body.revisions);
-            return presentLoan(loan);
-        });
-
-        api.on("POST /loans/:id/amendments", async (tx, { params, body }) =>
-            amend(tx, await openLoanToChange(tx, params.id, "manage"), body),
-        );
 
         // Staged, so that the number is not among the replies kept for an Idempotency-Key.
         api.staged("POST /loans/:id/application/ssn", async (ctx, { params, body }) =>
             transact(
                 ctx,
                 async (tx) => {
-                    const loan = await openLoan({ ...tx, user: ctx.user }, params.id, "manage");
+                    const loan = await openLoan({ ...ctx, ...tx }, params.id, "manage");
                     const person = (await loadApplication(tx, loan.id)).application.people[
                         body.who
                     ];
                     if (!person) throw notFound("co-borrower");
-                    await recordChange(tx, loan.id, `Viewed the SSN of ${fullName(person)}`);
+                    await recordEvent(tx, loan, "ssnViewed", { name: fullName(person) });
                     return { ssn: person.ssn };
                 },
                 ctx.user.id,

@@ -4,19 +4,20 @@ import { draftSchemas } from "@mortgage/core/loan/application/draftSchema";
 import { judgeSave } from "@mortgage/core/loan/application/revisions";
 import { applicationSchema } from "@mortgage/core/loan/application/schema";
 import {
-    type Step,
     STEP_KEYS,
-    type StepPayload,
     STEPS,
+    type Step,
+    type StepPayload,
 } from "@mortgage/core/loan/application/steps";
-import { openLoan } from "../loan/access";
 import type { UserTx } from "../http/call";
 import { validate } from "../http/input";
-import type { LoanRow } from "../loan/tables";
+import { openLoan } from "../loan/access";
+import { loansOf } from "../loan/members";
+import type { LoanRecord } from "../loan/store";
 import { conflict, notFound, type Refusal } from "../platform/errors";
 import type { Tx } from "../platform/services";
 import { unmask } from "./masking";
-import { readSteps, type StoredStep, writeStep } from "./store";
+import { readSteps, writeStep, type StoredStep } from "./store";
 
 type Save = Received<"PUT /loans/:id/application/:step", "body">;
 
@@ -24,7 +25,7 @@ export function stepChanged(): Refusal {
     return conflict("step_changed", "The application changed on another device. Check it again.");
 }
 
-export async function openDraft(tx: UserTx, loanId: string): Promise<LoanRow> {
+export async function openDraft(tx: UserTx, loanId: string): Promise<LoanRecord> {
     const loan = await openLoan(tx, loanId, "own");
     if (loan.status === "draft") return loan;
     throw conflict(
@@ -66,14 +67,8 @@ export async function saveStep(
 }
 
 /** Copied answers count as unfinished, so that the borrower passes each one before signing again. */
-export async function reuseLastAnswers(tx: UserTx, draft: LoanRow): Promise<void> {
-    const last = await tx.db
-        .selectFrom("loans")
-        .select("id")
-        .where("borrowerId", "=", draft.borrowerId)
-        .where("submittedAt", "is not", null)
-        .orderBy("id", "desc")
-        .executeTakeFirst();
+export async function reuseLastAnswers(tx: UserTx, draft: LoanRecord): Promise<void> {
+    const last = (await loansOf(tx, tx.user.id)).findLast(({ submittedAt }) => submittedAt);
     if (!last) throw conflict("no_application", "You have no earlier application.");
     const begun = new Set((await readSteps(tx, draft.id)).map(({ step }) => step));
     for (const { step, payload } of await readSteps(tx, last.id)) {

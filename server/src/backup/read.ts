@@ -108,6 +108,7 @@ async function load(
     archive: Archive,
     manifest: Manifest,
     { db, engine, store }: Storage,
+    cipher: Cipher,
     keepKey: () => void,
 ): Promise<void> {
     if ((await tableNames(db, engine)).includes("facts") && (await readValue(db, KEY_CHECK))) {
@@ -118,14 +119,14 @@ async function load(
     const stepsThen = Object.entries(MIGRATIONS).filter(([name]) =>
         manifest.migrations.includes(name),
     );
-    await migrate(db, engine, Object.fromEntries(stepsThen));
+    await migrate(db, engine, Object.fromEntries(stepsThen), async () => cipher);
     for (const key of manifest.files) await store.put(key, archive.read(ENTRIES.file(key)));
     await db.transaction().execute(async (trx) => {
         for (const table of manifest.tables)
             await loadTable(trx, table, archive.read(ENTRIES.table(table)));
         keepKey();
     });
-    await migrate(db, engine, MIGRATIONS);
+    await migrate(db, engine, MIGRATIONS, async () => cipher);
     await sql`analyze`.execute(db);
 }
 
@@ -161,7 +162,9 @@ export async function restoreBackup(settings: Settings, file: string): Promise<M
             if (!settings.DATA_KEY)
                 writeFileSync(keyFile, `${key}\n`, { mode: 0o600, flush: true });
         };
-        await load(archive, manifest, storage, keepKey).finally(() => storage.db.destroy());
+        await load(archive, manifest, storage, new Cipher(key), keepKey).finally(() =>
+            storage.db.destroy(),
+        );
         return manifest;
     } finally {
         archive.close();

@@ -4,12 +4,12 @@ import { Readable } from "node:stream";
 import { finished, pipeline } from "node:stream/promises";
 import { sql } from "kysely";
 import { ZipFile } from "yazl";
-import { AREAS } from "../areas";
 import { MIGRATIONS } from "../migrations";
 import type { Db } from "../platform/database/types";
 import { generatedKeyFile, KEY_CHECK } from "../platform/dataKey";
 import { codeOf } from "../platform/errors";
 import type { Services } from "../platform/services";
+import { AREAS } from "../product";
 import { ENTRIES, type Manifest } from "./archive";
 import { inSnapshot, rowsOf, tableNames } from "./snapshot";
 

@@ -1,11 +1,9 @@
 import { readFileSync } from "node:fs";
 import type { AddressInfo } from "node:net";
-import path from "node:path";
 import { createSecureContext, type SecureContextOptions } from "node:tls";
 import { setFlagsFromString } from "node:v8";
 import { SECOND } from "@mortgage/core/time/days";
 import type { FastifyInstance } from "fastify";
-import { AREAS } from "../areas";
 import { buildServer } from "../http/server";
 import { codeOf, CommandError } from "../platform/errors";
 import { startJobs } from "../platform/jobs";
@@ -13,6 +11,8 @@ import { outboxFolder } from "../platform/mail";
 import { closeServices, listeningUrl } from "../platform/open";
 import type { Services } from "../platform/services";
 import type { Settings } from "../platform/settings";
+import { AREAS, PRODUCT } from "../product";
+import path from "node:path";
 
 const SHUTDOWN_GRACE = 30 * SECOND;
 
@@ -31,7 +31,7 @@ function readCertificate({ TLS_CERT, TLS_KEY }: Settings): SecureContextOptions 
 
 export function buildProduct(services: Services): Promise<FastifyInstance> {
     const webRoot = path.join(import.meta.dirname, "web");
-    return buildServer(services, AREAS, { webRoot, tls: readCertificate(services.settings) });
+    return buildServer(services, PRODUCT, { webRoot, tls: readCertificate(services.settings) });
 }
 
 /** Serves until a signal, then finishes the requests in flight. */

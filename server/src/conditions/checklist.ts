@@ -1,9 +1,10 @@
 import { documentsToAsk } from "@mortgage/core/conditions/checklist";
 import type { Application } from "@mortgage/core/loan/application/schema";
-import type { LoanRow } from "../loan/tables";
+import { recordEvent } from "../loan/events";
+import { paperworkOf } from "../loan/standing";
+import type { LoanRecord } from "../loan/store";
 import type { Tx } from "../platform/services";
-import { announceRequest } from "./announce";
-import { addCondition, recount, talliesOf } from "./store";
+import { addCondition, recordOnCondition } from "./store";
 
 /**
  * Makes the list follow the application, at Submit and after each amendment. What is no longer
@@ -11,7 +12,7 @@ import { addCondition, recount, talliesOf } from "./store";
  */
 export async function requestDocuments(
     tx: Tx,
-    loan: LoanRow,
+    loan: LoanRecord,
     application: Application,
 ): Promise<void> {
     const wanted = new Map(
@@ -22,24 +23,28 @@ export async function requestDocuments(
         .selectAll()
         .where("loanId", "=", loan.id)
         .execute();
-    const tallyOf = await talliesOf(tx.db, loan.id);
+    const { conditions } = await paperworkOf(tx.db, loan.id);
     for (const { need, conditionId } of asked) {
-        if (wanted.delete(need) || tallyOf(conditionId).files > 0) continue;
+        if (
+            wanted.delete(need) ||
+            conditions.some(({ id, files }) => id === conditionId && files > 0)
+        )
+            continue;
         await tx.db.deleteFrom("conditions").where("id", "=", conditionId).execute();
         await tx.db
             .deleteFrom("checklist")
             .where("loanId", "=", loan.id)
             .where("need", "=", need)
             .execute();
+        await recordEvent(tx, loan, "checklistChanged", {});
     }
     for (const [need, item] of wanted) {
-        const condition = await addCondition(tx, loan, item);
+        const conditionId = await addCondition(tx, loan, item);
         await tx.db
             .insertInto("checklist")
-            .values({ loanId: loan.id, need, conditionId: condition.id })
+            .values({ loanId: loan.id, need, conditionId })
             .execute();
         // Submit has its own notification, which stands for the whole first list.
-        if (asked.length > 0) announceRequest(tx, loan, condition);
+        if (asked.length > 0) await recordOnCondition(tx, loan, conditionId, "conditionAdded", {});
     }
-    await recount(tx, loan);
 }

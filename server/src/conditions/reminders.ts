@@ -2,20 +2,15 @@ import { waitsForBorrower } from "@mortgage/core/conditions/rules";
 import { isFinal } from "@mortgage/core/loan/status";
 import { dayOf, HOUR, MINUTE } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
+import { loadLoan } from "../loan/store";
 import type { Job } from "../platform/jobs";
-import { locksRows, transact, type Tx } from "../platform/services";
-import { announceCondition, dueWords } from "./announce";
-import { findCondition } from "./store";
+import { transact, type Tx } from "../platform/services";
+import { findCondition, recordOnCondition } from "./store";
 
 const MORNING = 8 * HOUR;
 
 async function remind(tx: Tx, loanId: string, id: string, today: string): Promise<void> {
-    const loan = await tx.db
-        .selectFrom("loans")
-        .selectAll()
-        .where("id", "=", loanId)
-        .$if(locksRows(tx), (query) => query.forNoKeyUpdate())
-        .executeTakeFirst();
+    const loan = await loadLoan(tx, loanId);
     const claimed = await tx.db
         .updateTable("conditions")
         .set({ remindOn: null })
@@ -25,10 +20,8 @@ async function remind(tx: Tx, loanId: string, id: string, today: string): Promis
         .executeTakeFirst();
     if (!loan || !claimed || isFinal(loan.status)) return;
     const condition = await findCondition(tx, loan, id);
-    if (!waitsForBorrower(condition.status)) return;
-    announceCondition(tx, loan, condition, "Reminder: a document is still open", {
-        detail: dueWords(loan, condition),
-    });
+    if (waitsForBorrower(condition.status))
+        await recordOnCondition(tx, loan, id, "conditionDue", {});
 }
 
 /** One reminder for each due date, on the lender's morning before it. */

@@ -2,138 +2,84 @@ import type { Condition, ConditionFields } from "@mortgage/core/api/conditions";
 import {
     byUrgency,
     isVoluntary,
-    NEUTRAL_TITLE,
     REMIND_DAYS_BEFORE,
-    waitsForBorrower,
-    type ConditionStatus,
+    sharedTitle,
 } from "@mortgage/core/conditions/rules";
+import type { ConditionData } from "@mortgage/core/loan/events/paperwork";
+import type { EventData, EventType } from "@mortgage/core/loan/events/table";
+import { hasRight } from "@mortgage/core/loan/rights";
 import { shiftDay, type Day } from "@mortgage/core/time/days";
-import { hasRight } from "../loan/access";
 import type { Ctx } from "../http/call";
-import { updateLoan } from "../loan/store";
-import type { LoanRow } from "../loan/tables";
-import { flag, type Db } from "../platform/database/types";
+import { recordEvent } from "../loan/events";
+import { paperworkOf, type JudgedCondition } from "../loan/standing";
+import type { LoanRecord } from "../loan/store";
+import { flag } from "../platform/database/types";
 import { notFound } from "../platform/errors";
 import { newId } from "../platform/ids";
 import type { Services, Tx } from "../platform/services";
-import type { ConditionRow, ConditionWords } from "./tables";
+import type { ConditionRow, ConditionWords, Rejection } from "./tables";
 
-/** A row with its words unsealed. */
-export type StoredCondition = Omit<ConditionRow, "sealed"> & ConditionWords;
+/** A row with its words unsealed, and the status that its files give it. */
+export type StoredCondition = JudgedCondition & ConditionWords;
 
-export interface Tally {
-    pages: number;
-    waiting: number;
-    files: number;
-}
-
-function unseal({ cipher }: Services, { sealed, ...row }: ConditionRow): StoredCondition {
-    return { ...row, ...cipher.open<ConditionWords>(sealed, row.id) };
-}
-
-function seal({ cipher }: Services, condition: StoredCondition): ConditionRow {
-    const { title, detail, note, rejection, ...row } = condition;
-    return { ...row, sealed: cipher.seal({ title, detail, note, rejection }, row.id) };
+function unseal({ cipher }: Services, row: JudgedCondition): StoredCondition {
+    const { title, detail, note } = cipher.open<ConditionWords>(row.sealed, row.id);
+    return { ...row, title, detail, note };
 }
 
 export async function conditionsOf(services: Services, loanId: string): Promise<StoredCondition[]> {
-    const rows = await services.db
-        .selectFrom("conditions")
-        .selectAll()
-        .where("loanId", "=", loanId)
-        .execute();
-    return rows.map((row) => unseal(services, row)).sort(byUrgency);
+    const { conditions } = await paperworkOf(services.db, loanId);
+    return conditions.map((row) => unseal(services, row)).sort(byUrgency);
 }
 
 export async function findCondition(
     services: Services,
-    loan: LoanRow,
+    loan: LoanRecord,
     id: string,
 ): Promise<StoredCondition> {
-    const row = await services.db
-        .selectFrom("conditions")
-        .selectAll()
-        .where("id", "=", id)
-        .where("loanId", "=", loan.id)
-        .executeTakeFirst();
+    const row = (await paperworkOf(services.db, loan.id)).conditions.find((each) => each.id === id);
     if (!row) throw notFound("condition");
     return unseal(services, row);
 }
 
-/** A lookup of what each of a loan's conditions holds. */
-export async function talliesOf(db: Db, loanId: string): Promise<(conditionId: string) => Tally> {
-    const files = await db
+async function rejectionOf(
+    { db, cipher }: Services,
+    { rejected }: StoredCondition,
+): Promise<Rejection | undefined> {
+    if (!rejected) return undefined;
+    const row = await db
         .selectFrom("documents")
-        .select(["conditionId", "status", "pages"])
-        .where("loanId", "=", loanId)
-        .execute();
-    const tallies = new Map<string | null, Tally>();
-    const of = (id: string | null): Tally => tallies.get(id) ?? { pages: 0, waiting: 0, files: 0 };
-    for (const { conditionId, status, pages } of files) {
-        const tally = of(conditionId);
-        tally.files += 1;
-        if (status !== "rejected") tally.pages += pages;
-        if (status === "uploaded") tally.waiting += 1;
-        tallies.set(conditionId, tally);
-    }
-    return of;
+        .select("sealed")
+        .where("id", "=", rejected.id)
+        .executeTakeFirstOrThrow();
+    return cipher.open<{ rejection: Rejection }>(row.sealed, rejected.id).rejection;
 }
 
-export function titleForAgent({ personal, title }: StoredCondition): string {
-    return personal ? NEUTRAL_TITLE : title;
-}
-
-/** Conditions as the caller may see them. */
-export async function presentConditions(
+/** A condition as the caller may see it. */
+export async function presentCondition(
     ctx: Ctx,
-    loan: LoanRow,
-    conditions: StoredCondition[],
-): Promise<Condition[]> {
-    const tallyOf = await talliesOf(ctx.db, loan.id);
-    const trusted = hasRight(ctx.user, loan, "finances");
-    return conditions.map((condition) => {
-        const { id, status, dueDate, createdAt, personal } = condition;
-        const { pages, waiting } = tallyOf(id);
-        const rejection = status === "rejected" ? condition.rejection : null;
-        return {
-            id,
-            loanId: loan.id,
-            title: trusted ? condition.title : titleForAgent(condition),
-            detail: trusted || !personal ? condition.detail : "",
-            note: trusted ? condition.note : null,
-            personal: personal === 1,
-            status,
-            rejectReason: rejection?.reason ?? null,
-            rejectNote: (trusted && rejection?.note) || null,
-            dueDate,
-            voluntary: isVoluntary(loan),
-            pages,
-            waiting,
-            createdAt,
-        };
-    });
+    loan: LoanRecord,
+    condition: StoredCondition,
+): Promise<Condition> {
+    const trusted = hasRight(ctx.user.id, loan, "finances");
+    const rejection = await rejectionOf(ctx, condition);
+    return {
+        ...condition,
+        title: trusted ? condition.title : sharedTitle(condition),
+        detail: trusted || !condition.personal ? condition.detail : "",
+        note: trusted ? condition.note : null,
+        personal: condition.personal === 1,
+        rejectReason: rejection?.reason ?? null,
+        rejectNote: (trusted && rejection?.note) || null,
+        voluntary: isVoluntary(loan),
+    };
 }
 
 /** The most urgent condition that waits for the borrower, as the caller may see it. */
-export async function nextCondition(ctx: Ctx, loan: LoanRow): Promise<Condition | null> {
+export async function nextCondition(ctx: Ctx, loan: LoanRecord): Promise<Condition | null> {
     if (loan.openConditions === 0) return null;
-    const [next] = await presentConditions(ctx, loan, await conditionsOf(ctx, loan.id));
-    return next;
-}
-
-export async function recount(tx: Tx, loan: LoanRow): Promise<void> {
-    const rows = await tx.db
-        .selectFrom("conditions")
-        .select("status")
-        .where("loanId", "=", loan.id)
-        .execute();
-    const count = (matches: (status: ConditionStatus) => boolean): number =>
-        rows.filter(({ status }) => matches(status)).length;
-    await updateLoan(tx, loan, {
-        openConditions: count(waitsForBorrower),
-        submittedConditions: count((status) => status === "submitted"),
-        clearedConditions: count((status) => status === "cleared"),
-    });
+    const [next] = await conditionsOf(ctx, loan.id);
+    return next ? presentCondition(ctx, loan, next) : null;
 }
 
 export function dueOn(dueDate: Day | null): Pick<ConditionRow, "dueDate" | "remindOn"> {
@@ -142,33 +88,71 @@ export function dueOn(dueDate: Day | null): Pick<ConditionRow, "dueDate" | "remi
 
 export async function addCondition(
     tx: Tx,
-    loan: LoanRow,
+    loan: LoanRecord,
     fields: ConditionFields,
-): Promise<StoredCondition> {
-    const condition: StoredCondition = {
-        id: newId(),
-        loanId: loan.id,
+): Promise<string> {
+    const id = newId();
+    const words: ConditionWords = {
         title: fields.title,
         detail: fields.detail ?? "",
         note: fields.note || null,
-        personal: flag(fields.personal),
-        status: "open",
-        rejection: null,
-        ...dueOn(fields.dueDate ?? null),
-        createdAt: tx.now(),
     };
-    await tx.db.insertInto("conditions").values(seal(tx, condition)).execute();
+    await tx.db
+        .insertInto("conditions")
+        .values({
+            id,
+            loanId: loan.id,
+            sealed: tx.cipher.seal(words, id),
+            personal: flag(fields.personal),
+            openedAt: 0,
+            ...dueOn(fields.dueDate ?? null),
+            createdAt: tx.now(),
+        })
+        .execute();
+    return id;
+}
+
+/** An event must follow. */
+export async function updateCondition(
+    tx: Tx,
+    condition: StoredCondition,
+    changes: Partial<ConditionRow & ConditionWords>,
+): Promise<void> {
+    const {
+        title = condition.title,
+        detail = condition.detail,
+        note = condition.note,
+        ...columns
+    } = changes;
+    const sealed = tx.cipher.seal({ title, detail, note }, condition.id);
+    await tx.db
+        .updateTable("conditions")
+        .set({ ...columns, sealed })
+        .where("id", "=", condition.id)
+        .execute();
+}
+
+type ConditionEvent = {
+    [Type in EventType]: EventData<Type> extends ConditionData ? Type : never;
+}[EventType];
+
+/** Records an event with the condition as the change left it, and gives that condition. */
+export async function recordOnCondition<Type extends ConditionEvent>(
+    tx: Tx,
+    loan: LoanRecord,
+    id: string,
+    type: Type,
+    more: Omit<EventData<Type>, keyof ConditionData>,
+): Promise<StoredCondition> {
+    const condition = await findCondition(tx, loan, id);
+    const data = { ...describeCondition(loan, condition), ...more } as EventData<Type>;
+    await recordEvent(tx, loan, type, data, { refId: id });
     return condition;
 }
 
-/** Stores the changes, applies them to `condition` too, and keeps the loan's counters. */
-export async function updateCondition(
-    tx: Tx,
-    loan: LoanRow,
-    condition: StoredCondition,
-    changes: Partial<StoredCondition>,
-): Promise<void> {
-    const { id, ...row } = seal(tx, Object.assign(condition, changes));
-    await tx.db.updateTable("conditions").set(row).where("id", "=", id).execute();
-    await recount(tx, loan);
+export function describeCondition(
+    loan: LoanRecord,
+    { title, status, dueDate }: StoredCondition,
+): ConditionData {
+    return { title, status, dueDate, voluntary: isVoluntary(loan) };
 }

@@ -1,4 +1,3 @@
-import type { ConditionStatus } from "@mortgage/core/conditions/rules";
 import type { Day } from "@mortgage/core/time/days";
 import type { Db, Flag } from "../platform/database/types";
 
@@ -8,7 +7,9 @@ export interface ConditionRow {
     /** Its `ConditionWords`, which can name an employer or an account. */
     sealed: string;
     personal: Flag;
-    status: ConditionStatus;
+    /** Versions of the loan. Its status follows from these and its files. */
+    openedAt: number;
+    clearedAt: number | null;
     dueDate: Day | null;
     /** Null once the reminder has gone. */
     remindOn: Day | null;
@@ -19,8 +20,6 @@ export interface ConditionWords {
     title: string;
     detail: string;
     note: string | null;
-    /** Kept through a new upload, so that removing that upload brings the rejection back. */
-    rejection: Rejection | null;
 }
 
 export interface Rejection {

@@ -3,47 +3,51 @@ import { toDollars } from "@mortgage/core/finance/money/cents";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
 import { denialNotice, NOTICE_TITLE, type NoticePart } from "@mortgage/core/loan/denial";
 import { dayOf } from "@mortgage/core/time/days";
-import { openLoan } from "../loan/access";
 import { loadLender } from "../accounts/lender";
+import { personOn } from "../accounts/users";
 import { loadApplication } from "../application/store";
-import type { Api, Ctx } from "../http/call";
+import type { Api, Area, Ctx } from "../http/call";
+import { openLoan } from "../loan/access";
+import { holderOf, type LoanRecord } from "../loan/store";
+import { notFound } from "../platform/errors";
 import { letterhead } from "../platform/pdf/letterhead";
 import { renderPdf } from "../platform/pdf/render";
-import { notFound } from "../platform/errors";
 import type { Tx } from "../platform/services";
-import { personOn } from "../loan/store";
-import type { LoanRow } from "../loan/tables";
 
-export async function recordDenial(tx: Tx, loan: LoanRow, reasons: string[]): Promise<void> {
-    const sealed = tx.cipher.seal([...new Set(reasons)], `denial/${loan.id}`);
-    await tx.db.insertInto("denials").values({ loanId: loan.id, sealed, at: tx.now() }).execute();
+/** The notice with its letterhead, as it was sent. */
+interface SentNotice {
+    lender: Lender;
+    parts: NoticePart[];
 }
 
-async function noticeOf(
-    ctx: Ctx,
-    loanId: string,
-): Promise<{ lender: Lender; parts: NoticePart[] }> {
-    const loan = await openLoan(ctx, loanId, "finances");
-    const { sealed, at } = await ctx.db
-        .selectFrom("denials")
-        .selectAll()
-        .where("loanId", "=", loan.id)
-        .executeTakeFirstOrThrow(() => notFound("notice"));
-    const lender = await loadLender(ctx.db);
-    const { application } = await loadApplication(ctx, loan.id);
+export async function recordDenial(tx: Tx, loan: LoanRecord, reasons: string[]): Promise<void> {
+    const at = tx.now();
+    const lender = await loadLender(tx.db);
+    const { application } = await loadApplication(tx, loan.id);
     const parts = denialNotice({
         day: dayOf(at, lender.timeZone),
         applicants: applicantsOf(application).map(({ name }) => name),
         program: loan.program,
         amount: toDollars(loan.amountCents ?? 0),
-        reasons: ctx.cipher.open(sealed, `denial/${loan.id}`),
+        reasons: [...new Set(reasons)],
         lender,
-        officer: await personOn(ctx.db, loan.officerId),
+        officer: await personOn(tx.db, holderOf(loan, "officer")),
     });
-    return { lender, parts };
+    const sealed = tx.cipher.seal({ lender, parts } satisfies SentNotice, `denial/${loan.id}`);
+    await tx.db.insertInto("denials").values({ loanId: loan.id, sealed, at }).execute();
 }
 
-export function denialRoutes(api: Api): void {
+async function noticeOf(ctx: Ctx, loanId: string): Promise<SentNotice> {
+    const loan = await openLoan(ctx, loanId, "finances");
+    const { sealed } = await ctx.db
+        .selectFrom("denials")
+        .select("sealed")
+        .where("loanId", "=", loan.id)
+        .executeTakeFirstOrThrow(() => notFound("notice"));
+    return ctx.cipher.open(sealed, `denial/${loan.id}`);
+}
+
+function denialRoutes(api: Api): void {
     api.on("GET /loans/:id/denial", (ctx, { params }) => noticeOf(ctx, params.id));
 
     api.on("GET /loans/:id/denial/pdf", async (ctx, { params }) => {
@@ -63,3 +67,5 @@ export function denialRoutes(api: Api): void {
         return { content, name: `${NOTICE_TITLE}.pdf` };
     });
 }
+
+export const denialsArea: Area = { routes: denialRoutes };

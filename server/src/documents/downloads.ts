@@ -3,7 +3,7 @@ import { safeName } from "@mortgage/core/documents/fileKind";
 import { ZipFile } from "yazl";
 import { conditionsOf, type StoredCondition } from "../conditions/store";
 import type { FileReply } from "../http/call";
-import type { LoanRow } from "../loan/tables";
+import type { LoanRecord } from "../loan/store";
 import { conflict, notFound } from "../platform/errors";
 import type { Services } from "../platform/services";
 import { decode } from "./media/decoder";
@@ -86,7 +86,7 @@ export async function conditionPdf(
 }
 
 /** Streams one file at a time. Entries are numbered, so that no two share a name. */
-export async function loanZip(services: Services, loan: LoanRow): Promise<FileReply> {
+export async function loanZip(services: Services, loan: LoanRecord): Promise<FileReply> {
     const rows = await keptDocuments(services, loan.id);
     const titles = new Map(
         (await conditionsOf(services, loan.id)).map(({ id, title }) => [id, title]),

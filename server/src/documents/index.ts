@@ -1,8 +1,9 @@
 import { PAGE_SIZE } from "@mortgage/core/api/fields";
-import { openLoan, openLoanToChange } from "../loan/access";
 import { findCondition } from "../conditions/store";
 import type { Area, Ctx } from "../http/call";
+import { openLoan, openLoanToChange } from "../loan/access";
 import { mapPage, toPage } from "../platform/database/paging";
+import { finishDelivery } from "./deliveries";
 import { conditionPdf, fileReply, loanZip, pageReply } from "./downloads";
 import { acknowledge, remove, review } from "./review";
 import { checkMayOpen, findDocument, presentDocument } from "./store";
@@ -19,6 +20,15 @@ export const documentsArea: Area = {
     fileColumns: [["documents", "storageKey"]],
     routes(api) {
         api.staged("POST /documents", upload);
+
+        api.on("POST /loans/:id/deliveries/:deliveryId/finish", async (tx, { params }) => {
+            await finishDelivery(
+                tx,
+                await openLoanToChange(tx, params.id, "follow"),
+                params.deliveryId,
+            );
+            return { ok: true };
+        });
 
         api.on("GET /loans/:id/documents", async (ctx, { params, query }) => {
             const loan = await openLoan(ctx, params.id, "follow");

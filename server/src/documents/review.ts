@@ -1,20 +1,15 @@
 import type { Received } from "@mortgage/core/api/routes";
-import { statusAfterReview } from "@mortgage/core/conditions/rules";
-import { NOTICE_NAMES } from "@mortgage/core/documents/kinds";
-import { announceCleared, announceCondition } from "../conditions/announce";
-import { findCondition, talliesOf, updateCondition } from "../conditions/store";
+import { membersWith } from "@mortgage/core/loan/rights";
+import { findCondition, recordOnCondition, updateCondition } from "../conditions/store";
 import type { UserTx } from "../http/call";
-import { recordChange } from "../loan/store";
-import type { LoanRow } from "../loan/tables";
+import { nextVersion, recordEvent } from "../loan/events";
+import type { LoanRecord } from "../loan/store";
 import { conflict, forbidden } from "../platform/errors";
-import { announceDocument } from "./announce";
+import { isArriving } from "./deliveries";
 import { wordsOf } from "./store";
 import type { DocumentRow } from "./tables";
 
 type Verdict = Received<"POST /documents/:id/review", "body">;
-
-const ACCEPTED = "A document was accepted";
-const REJECTED = "A document was rejected";
 
 async function updateDocument(
     tx: UserTx,
@@ -25,60 +20,78 @@ async function updateDocument(
     Object.assign(row, changes);
 }
 
+/** Accepting the last waiting file of a submitted condition clears it, once its delivery is whole. */
+async function accept(tx: UserTx, loan: LoanRecord, row: DocumentRow): Promise<void> {
+    const { name } = wordsOf(tx, row);
+    const condition = row.conditionId && (await findCondition(tx, loan, row.conditionId));
+    await updateDocument(tx, row, { status: "accepted" });
+    if (!condition) return recordEvent(tx, loan, "documentAccepted", { name }, { refId: row.id });
+    if (
+        condition.status === "submitted" &&
+        condition.waiting === 1 &&
+        !(await isArriving(tx, condition.id))
+    )
+        await updateCondition(tx, condition, { clearedAt: nextVersion(loan) });
+    await recordOnCondition(tx, loan, condition.id, "answerAccepted", { name });
+}
+
+async function reject(
+    tx: UserTx,
+    loan: LoanRecord,
+    row: DocumentRow,
+    reason: string,
+    note: string | null,
+): Promise<void> {
+    const { name } = wordsOf(tx, row);
+    const sealed = tx.cipher.seal({ name, rejection: { reason, note } }, row.id);
+    await updateDocument(tx, row, { status: "rejected", rejectedAt: nextVersion(loan), sealed });
+    if (row.conditionId)
+        await recordOnCondition(tx, loan, row.conditionId, "answerRejected", { name, reason });
+    else await recordEvent(tx, loan, "documentRejected", { name, reason }, { refId: row.id });
+}
+
 export async function review(
     tx: UserTx,
-    loan: LoanRow,
+    loan: LoanRecord,
     row: DocumentRow,
     verdict: Verdict,
 ): Promise<void> {
-    const { decision } = verdict;
-    if (row.notice || row.attachment) {
+    if (row.notice || row.attachment)
         throw conflict(
             "not_reviewed",
             "Only a document that was uploaded for the loan is reviewed.",
         );
-    }
-    if (row.status === "rejected") {
+    if (row.status === "rejected")
         throw conflict("already_reviewed", "This document was already rejected.");
-    }
-    if (row.status === "accepted" && decision === "accept") return;
-
-    const { name } = wordsOf(tx, row);
-    const rejection =
-        decision === "reject" ? { reason: verdict.reason, note: verdict.note || null } : null;
-    await updateDocument(tx, row, {
-        status: rejection ? "rejected" : "accepted",
-        sealed: tx.cipher.seal({ name, rejection }, row.id),
-    });
-    const summary = rejection ? `Rejected ${name}: ${rejection.reason}` : `Accepted ${name}`;
-    await recordChange(tx, loan.id, summary);
-    const title = rejection ? REJECTED : ACCEPTED;
-    if (!row.conditionId)
-        return announceDocument(tx, loan, row, title, { body: rejection?.reason });
-
-    const condition = await findCondition(tx, loan, row.conditionId);
-    const { waiting } = (await talliesOf(tx.db, loan.id))(condition.id);
-    const status = statusAfterReview(condition.status, decision, waiting);
-    await updateCondition(tx, loan, condition, {
-        status,
-        rejection: status === "cleared" ? null : (rejection ?? condition.rejection),
-    });
-    if (status === "cleared") return announceCleared(tx, loan, condition);
-    // Under the condition's name, an acceptance would take the place of its unread rejection.
-    if (status === "rejected" && !rejection) return announceDocument(tx, loan, row, title);
-    announceCondition(tx, loan, condition, title, { detail: rejection?.reason });
+    if (verdict.decision === "reject")
+        await reject(tx, loan, row, verdict.reason, verdict.note || null);
+    else if (row.status !== "accepted") await accept(tx, loan, row);
 }
 
-export async function acknowledge(tx: UserTx, loan: LoanRow, row: DocumentRow): Promise<void> {
+/** A receipt is one person's. The document counts as received once every borrower has given theirs. */
+export async function acknowledge(tx: UserTx, loan: LoanRecord, row: DocumentRow): Promise<void> {
+    const { db } = tx;
     if (!row.notice) throw conflict("not_a_notice", "This document needs no confirmation.");
-    if (row.acknowledgedAt) return;
-    await updateDocument(tx, row, { status: "accepted", acknowledgedAt: tx.now() });
-    const name = NOTICE_NAMES[row.notice];
-    await recordChange(tx, loan.id, `Confirmed receipt: ${name}`);
-    announceDocument(tx, loan, row, `${name} received`, { toOfficer: true });
+    const receipts = await db
+        .selectFrom("receipts")
+        .select("userId")
+        .where("documentId", "=", row.id)
+        .execute();
+    const owing = membersWith(loan, "own").filter(
+        ({ userId }) => !receipts.some((each) => each.userId === userId),
+    );
+    if (!owing.some(({ userId }) => userId === tx.user.id)) return;
+    const at = tx.now();
+    await db
+        .insertInto("receipts")
+        .values({ documentId: row.id, userId: tx.user.id, at })
+        .execute();
+    if (owing.length === 1)
+        await updateDocument(tx, row, { status: "accepted", acknowledgedAt: at });
+    await recordEvent(tx, loan, "noticeReceived", { notice: row.notice }, { refId: row.id });
 }
 
-export async function remove(tx: UserTx, loan: LoanRow, row: DocumentRow): Promise<void> {
+export async function remove(tx: UserTx, loan: LoanRecord, row: DocumentRow): Promise<void> {
     if (row.uploaderId !== tx.user.id)
         throw forbidden("Only whoever uploaded a file can remove it.");
     if (row.attachment) throw conflict("in_a_message", "A message's file stays with the message.");
@@ -88,15 +101,8 @@ export async function remove(tx: UserTx, loan: LoanRow, row: DocumentRow): Promi
     }
     await tx.db.deleteFrom("documents").where("id", "=", row.id).execute();
     tx.afterCommit.push(() => tx.files.remove(row.storageKey));
-    await recordChange(tx, loan.id, `Removed ${wordsOf(tx, row).name}`);
-    const title = "A file was removed";
-    if (!row.conditionId) return announceDocument(tx, loan, row, title, { toOfficer: true });
-
-    const condition = await findCondition(tx, loan, row.conditionId);
-    if (condition.status !== "submitted") return;
-    if ((await talliesOf(tx.db, loan.id))(condition.id).waiting > 0) return;
-    await updateCondition(tx, loan, condition, {
-        status: condition.rejection ? "rejected" : "open",
-    });
-    announceCondition(tx, loan, condition, title, { toOfficer: true });
+    const { name } = wordsOf(tx, row);
+    if (row.conditionId)
+        await recordOnCondition(tx, loan, row.conditionId, "answerRemoved", { name });
+    else await recordEvent(tx, loan, "documentRemoved", { name }, { refId: row.id });
 }

@@ -1,9 +1,9 @@
 import type { LoanDocument } from "@mortgage/core/api/documents";
 import { NOTICE_NAMES } from "@mortgage/core/documents/kinds";
+import { hasRight, type Right } from "@mortgage/core/loan/rights";
 import { isFinal } from "@mortgage/core/loan/status";
-import { hasRight, visibleTo, type Right } from "../loan/access";
 import type { Ctx, UserTx } from "../http/call";
-import type { LoanRow } from "../loan/tables";
+import type { LoanRecord } from "../loan/store";
 import { forbidden, notFound } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
 import type { DocumentRow, DocumentWords } from "./tables";
@@ -12,17 +12,17 @@ export function wordsOf({ cipher }: Services, row: DocumentRow): DocumentWords {
     return cipher.open<DocumentWords>(row.sealed, row.id);
 }
 
-function mayOpen({ user }: Ctx, loan: LoanRow, row: DocumentRow): boolean {
-    return row.uploaderId === user.id || hasRight(user, loan, "finances");
+function mayOpen({ user }: Ctx, loan: LoanRecord, row: DocumentRow): boolean {
+    return row.uploaderId === user.id || hasRight(user.id, loan, "finances");
 }
 
-export function presentDocument(ctx: Ctx, loan: LoanRow, row: DocumentRow): LoanDocument {
+export function presentDocument(ctx: Ctx, loan: LoanRecord, row: DocumentRow): LoanDocument {
     const { name, rejection } = wordsOf(ctx, row);
     return {
         ...row,
         name: mayOpen(ctx, loan, row) ? name : null,
         rejectReason: rejection?.reason ?? null,
-        rejectNote: (hasRight(ctx.user, loan, "finances") && rejection?.note) || null,
+        rejectNote: (hasRight(ctx.user.id, loan, "finances") && rejection?.note) || null,
     };
 }
 
@@ -30,38 +30,29 @@ export function presentDocument(ctx: Ctx, loan: LoanRow, row: DocumentRow): Loan
 export async function findDocument<Context extends Ctx>(
     ctx: Context,
     id: string,
-    open: (ctx: Context, loanId: string, right: Right) => Promise<LoanRow>,
+    open: (ctx: Context, loanId: string, right: Right, what: string) => Promise<LoanRecord>,
     right: Right,
-): Promise<{ loan: LoanRow; row: DocumentRow }> {
-    const visible = await ctx.db
-        .selectFrom("loans")
-        .select("id")
-        .where("id", "=", (eb) => eb.selectFrom("documents").select("loanId").where("id", "=", id))
-        .where(visibleTo(ctx.user, "talk"))
-        .executeTakeFirst();
-    if (!visible) throw notFound("document");
-    const loan = await open(ctx, visible.id, right);
-    // Read again now that the loan is locked.
-    const row = await ctx.db
-        .selectFrom("documents")
-        .selectAll()
-        .where("id", "=", id)
-        .executeTakeFirst();
+): Promise<{ loan: LoanRecord; row: DocumentRow }> {
+    const document = ctx.db.selectFrom("documents").selectAll().where("id", "=", id);
+    const found = await document.executeTakeFirstOrThrow(() => notFound("document"));
+    const loan = await open(ctx, found.loanId, right, "document");
+    // Read again, now that the loan is locked.
+    const row = ctx.db.isTransaction ? await document.executeTakeFirst() : found;
     const known = row?.attachment
         ? row.uploaderId === ctx.user.id
-        : hasRight(ctx.user, loan, "follow");
+        : hasRight(ctx.user.id, loan, "follow");
     if (!row || !known) throw notFound("document");
     return { loan, row };
 }
 
-export function checkMayOpen(ctx: Ctx, loan: LoanRow, row: DocumentRow): void {
+export function checkMayOpen(ctx: Ctx, loan: LoanRecord, row: DocumentRow): void {
     if (!mayOpen(ctx, loan, row)) throw forbidden("You can open only the files that you uploaded.");
 }
 
 /** For a message: the sender's own upload to that loan, which answers no condition. */
 export async function claimAttachment(
     tx: UserTx,
-    loan: LoanRow,
+    loan: LoanRecord,
     id: string,
 ): Promise<DocumentRow | undefined> {
     return (
@@ -94,9 +85,9 @@ export async function removeLoanFiles(tx: Tx, loanId: string): Promise<void> {
 /** The oldest document from the officer that the borrower has yet to confirm. An agent gets none. */
 export async function noticeToConfirm(
     ctx: Ctx,
-    loan: LoanRow,
+    loan: LoanRecord,
 ): Promise<{ id: string; name: string } | null> {
-    if (!hasRight(ctx.user, loan, "finances")) return null;
+    if (!hasRight(ctx.user.id, loan, "finances")) return null;
     const row = await ctx.db
         .selectFrom("documents")
         .select(["id", "notice"])

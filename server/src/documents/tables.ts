@@ -17,11 +17,29 @@ export interface DocumentRow {
     sizeBytes: number;
     pages: number;
     status: DocumentStatus;
+    /** Versions of the loan: when its delivery began, and when it was rejected. */
+    begunAt: number;
+    rejectedAt: number | null;
     notice: NoticeKind | null;
     /** It belongs to a message, and only the thread gives it to anyone but its uploader. */
     attachment: Flag;
+    /** When the last borrower gave their receipt. */
     acknowledgedAt: string | null;
     createdAt: string;
+}
+
+/** Files that are sent together. */
+export interface DeliveryRow {
+    loanId: string;
+    uploaderId: string;
+    /** Made by its sender. */
+    id: string;
+    conditionId: string | null;
+    /** Its files' ids sort beside this one, in the order chosen. */
+    firstId: string;
+    size: number;
+    arrived: number;
+    begunAt: number;
 }
 
 export interface DocumentWords {
@@ -32,6 +50,8 @@ export interface DocumentWords {
 declare module "../platform/database/types" {
     interface Tables {
         documents: DocumentRow;
+        deliveries: DeliveryRow;
+        receipts: { documentId: string; userId: string; at: string };
     }
 }
 

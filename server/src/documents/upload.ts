@@ -1,24 +1,22 @@
 import { documentRoutes, type LoanDocument, type UploadForm } from "@mortgage/core/api/documents";
 import { fileNameFor } from "@mortgage/core/documents/fileKind";
-import { NOTICE_NAMES } from "@mortgage/core/documents/kinds";
 import { MAX_LOAN_FILES, pageLimitProblem } from "@mortgage/core/documents/limits";
-import { openLoan, openLoanToChange, type Right } from "../loan/access";
-import { announceCondition } from "../conditions/announce";
-import { findCondition, talliesOf, updateCondition } from "../conditions/store";
+import type { Right } from "@mortgage/core/loan/rights";
+import { findCondition } from "../conditions/store";
 import type { Ctx, StagedHandler, UserTx } from "../http/call";
 import { validate } from "../http/input";
-import { markEstimateSent } from "../loan/clocks";
-import { recordChange } from "../loan/store";
-import type { LoanRow } from "../loan/tables";
+import { openLoan, openLoanToChange } from "../loan/access";
+import { recordEvent } from "../loan/events";
+import type { LoanRecord } from "../loan/store";
 import { flag } from "../platform/database/types";
 import { conflict, Refusal } from "../platform/errors";
-import { newId } from "../platform/ids";
-import { announceDocument } from "./announce";
-import { prepare } from "./media/prepare";
+import { idBeside } from "../platform/ids";
 import { oneAtATime } from "../platform/queue";
+import { joinDelivery, recordArrival } from "./deliveries";
+import { prepare } from "./media/prepare";
 import { receive, type Fields } from "./receive";
 import { presentDocument } from "./store";
-import type { DocumentRow, DocumentWords } from "./tables";
+import type { DeliveryRow, DocumentRow, DocumentWords } from "./tables";
 
 type KeptFile = Pick<DocumentRow, "storageKey" | "mime" | "sizeBytes" | "pages"> & { name: string };
 
@@ -43,42 +41,32 @@ async function turnAwayStranger(ctx: Ctx, { loanId }: Fields): Promise<void> {
     if (loanId) await openLoan(ctx, validate(FORM, { loanId }).loanId, "talk");
 }
 
-async function answerCondition(
+/** No verdict on one page refuses the rest of its delivery. */
+async function checkRoom(
     tx: UserTx,
-    loan: LoanRow,
-    id: string,
+    loan: LoanRecord,
+    { conditionId, begunAt }: DeliveryRow,
     pages: number,
 ): Promise<void> {
-    const condition = await findCondition(tx, loan, id);
-    if (condition.status === "cleared") {
+    if (!conditionId) return;
+    const condition = await findCondition(tx, loan, conditionId);
+    if (condition.status === "cleared" && begunAt >= condition.clearedAt!) {
         throw conflict(
             "condition_cleared",
             "This item is already cleared, so it takes no more files.",
         );
     }
-    const problem = pageLimitProblem((await talliesOf(tx.db, loan.id))(id).pages, pages);
+    const problem = pageLimitProblem(condition.pages, pages);
     if (problem) throw conflict("too_many_pages", problem);
-    await updateCondition(tx, loan, condition, { status: "submitted" });
-    await recordChange(tx, loan.id, `Uploaded a file for "${condition.title}"`);
-    announceCondition(tx, loan, condition, "Sent for review", { toOfficer: true });
-}
-
-async function announceLoose(tx: UserTx, loan: LoanRow, row: DocumentRow): Promise<void> {
-    if (!row.notice) {
-        await recordChange(tx, loan.id, "Uploaded a document");
-        const title = "A document was uploaded";
-        return announceDocument(tx, loan, row, title, { toOfficer: true });
-    }
-    const name = NOTICE_NAMES[row.notice];
-    if (row.notice === "loan_estimate") await markEstimateSent(tx, loan);
-    await recordChange(tx, loan.id, `Sent: ${name}`);
-    announceDocument(tx, loan, row, `${name} sent`, {
-        advice: "Open it, and confirm that you received it.",
-    });
 }
 
 /** The loan's lock makes the count of pages and the insert one step, across processes too. */
-async function record(tx: UserTx, form: UploadForm, file: KeptFile): Promise<LoanDocument> {
+async function record(
+    tx: UserTx,
+    form: UploadForm,
+    file: KeptFile,
+    startedAt: string,
+): Promise<LoanDocument> {
     const open = form.attachment ? openLoan : openLoanToChange;
     const loan = await open(tx, form.loanId, rightFor(form));
     const { count } = await tx.db
@@ -89,10 +77,12 @@ async function record(tx: UserTx, form: UploadForm, file: KeptFile): Promise<Loa
     if (Number(count) >= MAX_LOAN_FILES) {
         throw conflict("too_many", `A loan holds at most ${MAX_LOAN_FILES} files.`);
     }
-    if (form.conditionId) await answerCondition(tx, loan, form.conditionId, file.pages);
+    if (form.conditionId) await findCondition(tx, loan, form.conditionId);
+    const delivery = await joinDelivery(tx, loan, form, startedAt);
+    await checkRoom(tx, loan, delivery, file.pages);
 
     const { name, ...stored } = file;
-    const id = newId();
+    const id = idBeside(delivery.firstId, form.deliveryPlace ?? 1);
     const row: DocumentRow = {
         ...stored,
         id,
@@ -102,18 +92,23 @@ async function record(tx: UserTx, form: UploadForm, file: KeptFile): Promise<Loa
         uploaderRole: tx.user.role,
         sealed: tx.cipher.seal({ name, rejection: null } satisfies DocumentWords, id),
         status: "uploaded",
+        begunAt: delivery.begunAt,
+        rejectedAt: null,
         notice: form.notice ?? null,
         attachment: flag(form.attachment),
         acknowledgedAt: null,
         createdAt: tx.now(),
     };
     await tx.db.insertInto("documents").values(row).execute();
-    if (!form.conditionId && !form.attachment) await announceLoose(tx, loan, row);
+    if (form.notice)
+        await recordEvent(tx, loan, "noticeSent", { notice: form.notice }, { refId: id });
+    else if (!form.attachment) await recordArrival(tx, loan, delivery, id);
     return presentDocument(tx, loan, row);
 }
 
 export const upload: StagedHandler<"POST /documents"> = async (ctx, { request, commit }) => {
     const { files } = ctx;
+    const startedAt = ctx.now();
     const { key, name, fields } = await receive(request, files, (first) =>
         turnAwayStranger(ctx, first),
     );
@@ -140,7 +135,7 @@ export const upload: StagedHandler<"POST /documents"> = async (ctx, { request, c
         });
         checkWanted();
         return await commit(async (tx) => {
-            const document = await record(tx, form, file);
+            const document = await record(tx, form, file, startedAt);
             // From here on the commit may succeed even if its answer is lost, so the file stays.
             strays.delete(file.storageKey);
             return document;

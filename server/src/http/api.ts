@@ -1,14 +1,12 @@
 import type { RouteSpec } from "@mortgage/core/api/contract";
 import { routes, type RouteKey } from "@mortgage/core/api/routes";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
-import { openLoan } from "../loan/access";
-import { signedInUser } from "../accounts/sessions";
-import type { SignedIn } from "../accounts/tables";
+
 import { forbidden, notFound, Refusal, signedOut } from "../platform/errors";
 import { transact, type Services, type Tx } from "../platform/services";
-import type { Api, FileReply } from "./call";
+import type { Api, Ctx, FileReply, Guards, SignedIn } from "./call";
 import { validate, withoutBlanks } from "./input";
-import { earlierReply, once, replayKey } from "./replays";
+import { claimKey, keepReply, keptReply, replayKey } from "./replays";
 
 declare module "fastify" {
     interface FastifyRequest {
@@ -36,7 +34,7 @@ function sendFile(
 }
 
 /** Binds handlers to the route table of core: sign-in, roles, limits, validation and replays. */
-export function createApi(app: FastifyInstance, services: Services): Api {
+export function createApi(app: FastifyInstance, services: Services, guards: Guards): Api {
     app.decorateRequest("user", null);
     const rateOf = app.createRateLimit({
         max: services.settings.RATE_LIMIT,
@@ -50,7 +48,7 @@ export function createApi(app: FastifyInstance, services: Services): Api {
         reply: FastifyReply,
     ): Promise<void> {
         if (access !== "public")
-            request.user = await signedInUser(services, request.headers.authorization);
+            request.user = await guards.authenticate(services, request.headers.authorization);
         const rate = await rateOf(request);
         if (!rate.isAllowed && rate.isExceeded) {
             void reply.header("retry-after", rate.ttlInSeconds);
@@ -65,12 +63,31 @@ export function createApi(app: FastifyInstance, services: Services): Api {
         if (access && !access.includes(request.user.role)) throw forbidden();
     }
 
-    async function refuseStranger(key: RouteKey, { user, params }: FastifyRequest): Promise<void> {
-        if (!user || !key.includes(" /loans/:id")) return;
-        await openLoan({ ...services, user }, (params as { id: string }).id, "talk");
+    async function refuseStranger(ctx: Ctx, loanId: string | null): Promise<void> {
+        if (loanId && !(await guards.isOnLoan(ctx, loanId))) throw notFound("loan");
     }
 
-    async function readInput(key: RouteKey, request: FastifyRequest): Promise<object> {
+    /** A kept reply skips the handler's own check, and access can end. */
+    async function replayed(ctx: Ctx, replay: string): Promise<unknown> {
+        const kept = await keptReply(ctx, replay);
+        if (kept) await refuseStranger(ctx, kept.loanId);
+        return kept?.reply;
+    }
+
+    /** Does the work and keeps its reply in one transaction. A repeat waits for it, and gets that reply. */
+    async function once(tx: Tx & Ctx, replay: string, work: Work): Promise<unknown> {
+        if (!(await claimKey(tx, replay))) return replayed(tx, replay);
+        const reply = await work(tx);
+        // Whoever gives a loan up by this very request still gets its bare answer again.
+        const { loanId } = tx.opened;
+        await keepReply(tx, replay, {
+            reply,
+            loanId: loanId && (await guards.isOnLoan(tx, loanId)) ? loanId : null,
+        });
+        return reply;
+    }
+
+    async function readInput(ctx: Ctx, key: RouteKey, request: FastifyRequest): Promise<object> {
         const spec: RouteSpec = routes[key];
         const params = request.params as Record<string, string>;
         if (Object.values(params).some((value) => value.includes("\0"))) throw notFound("address");
@@ -79,7 +96,7 @@ export function createApi(app: FastifyInstance, services: Services): Api {
             return { params, query, body: spec.body && validate(spec.body, request.body ?? {}) };
         } catch (error) {
             // A stranger gets 404 for everything under a loan, however wrong the request is.
-            await refuseStranger(key, request);
+            if (key.includes(" /loans/:id")) await refuseStranger(ctx, params.id);
             throw error;
         }
     }
@@ -94,23 +111,25 @@ export function createApi(app: FastifyInstance, services: Services): Api {
             async handler(request, reply) {
                 const { user } = request;
                 const actorId = user?.id ?? null;
-                const ctx = { ...services, user };
+                const ctx = { ...services, user, opened: {} } as Ctx;
                 const replay = method === "GET" ? undefined : replayKey(services, request, actorId);
+                const toSend = (result: unknown): unknown => spec.response?.parse(result);
                 const commit = (work: Work): Promise<unknown> =>
                     transact(
                         ctx,
-                        (tx) => (replay ? once(tx, replay, () => work(tx)) : work(tx)),
+                        (tx) =>
+                            replay
+                                ? once(tx as Tx & Ctx, replay, (same) => work(same).then(toSend))
+                                : work(tx),
                         actorId,
                     );
-                const input = { ...(await readInput(key, request)), request, reply, commit };
-                // A kept reply skips the handler's own check, and an agent's access can end.
-                if (replay && user?.role === "agent") await refuseStranger(key, request);
-                const earlier =
-                    replay && checksReplay ? await earlierReply(services, replay) : undefined;
+                const input = { ...(await readInput(ctx, key, request)), request, reply, commit };
+
+                const earlier = replay && checksReplay ? await replayed(ctx, replay) : undefined;
                 const result = earlier ?? (await handler(ctx, input));
                 return spec.produces
                     ? sendFile(reply, result as FileReply, spec.produces)
-                    : spec.response?.parse(result);
+                    : toSend(result);
             },
         });
     }

@@ -2,14 +2,22 @@ import type { Readable } from "node:stream";
 import type { PathParams } from "@mortgage/core/api/contract";
 import type { Received, RouteKey, Routes, Sent } from "@mortgage/core/api/routes";
 import type { FastifyReply, FastifyRequest } from "fastify";
-import type { SignedIn } from "../accounts/tables";
+import type { Tables } from "../platform/database/types";
 import type { Job } from "../platform/jobs";
 import type { Services, Tx } from "../platform/services";
 
+export type SignedIn = Tables["users"] & Pick<Tables["sessions"], "tokenHash" | "provedAt">;
+
+interface Request {
+    user: SignedIn;
+    /** The loan that it has opened. A kept reply is given again only to someone who is still on it. */
+    opened: { loanId?: string };
+}
+
 /** The services, for a signed-in user. */
-export type Ctx = Services & { user: SignedIn };
+export type Ctx = Services & Request;
 /** A transaction, for a signed-in user. */
-export type UserTx = Tx & { user: SignedIn };
+export type UserTx = Tx & Request;
 
 export interface FileReply {
     content: Buffer | string | Readable;
@@ -23,9 +31,7 @@ export type Reply<Key extends RouteKey> = Routes[Key] extends { produces: string
     ? FileReply
     : Sent<Key, "response">;
 
-type Caller<Key extends RouteKey> = Routes[Key] extends { access: "public" }
-    ? unknown
-    : { user: SignedIn };
+type Caller<Key extends RouteKey> = Routes[Key] extends { access: "public" } ? unknown : Request;
 
 export interface Input<Key extends RouteKey> {
     params: PathParams<Key>;
@@ -54,6 +60,13 @@ export interface Api {
     on<Key extends RouteKey>(key: Key, handler: Handler<Key>): void;
     /** For slow work (files, hashing, PDFs), which must hold no transaction: do it, then `commit`. */
     staged<Key extends RouteKey>(key: Key, handler: StagedHandler<Key>): void;
+}
+
+/** What the router asks of the floors above it. */
+export interface Guards {
+    authenticate(services: Services, authorization?: string): Promise<SignedIn | null>;
+    /** Whether the user has any right on the loan. */
+    isOnLoan(ctx: Ctx, loanId: string): Promise<boolean>;
 }
 
 /** One part of the product, as the server takes it. */

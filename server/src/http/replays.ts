@@ -1,10 +1,17 @@
 import { DAY } from "@mortgage/core/time/days";
 import type { FastifyRequest } from "fastify";
+import type { Tables } from "../platform/database/types";
 import { Refusal } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
 
 /** How long a reply is kept for a repeat. A phone can hold queued work offline for weeks. */
 export const REPLY_LIFE = 90 * DAY;
+
+export interface KeptReply {
+    reply: unknown;
+    /** The loan that its caller must still be on to get it again. */
+    loanId: string | null;
+}
 
 /** Where the reply to this request is kept, if it has an `Idempotency-Key`. */
 export function replayKey(
@@ -25,32 +32,50 @@ export function replayKey(
     );
 }
 
-export async function earlierReply<Reply>(
+export async function keptReply(
     { db, cipher }: Services,
     key: string,
-): Promise<Reply | undefined> {
+): Promise<KeptReply | undefined> {
     const row = await db
         .selectFrom("replies")
-        .select("sealed")
+        .select(["sealed", "loanId"])
         .where("key", "=", key)
         .executeTakeFirst();
-    return row && cipher.open(row.sealed, key);
+    return row && { reply: cipher.open(row.sealed, key), loanId: row.loanId };
 }
 
-/** Does the work and keeps its reply in one transaction. A repeat waits for it, and gets that reply. */
-export async function once<Reply>(tx: Tx, key: string, work: () => Promise<Reply>): Promise<Reply> {
+/** Whose contact details a reply holds, so that it can go when their account does. */
+export function contactIn(reply: unknown): Tables["replies"]["contactId"] {
+    if (typeof reply !== "object" || reply === null) return null;
+    if ("email" in reply && "id" in reply) return reply.id as string;
+    return Object.values(reply).map(contactIn).find(Boolean) ?? null;
+}
+
+/** False if the key is taken. A repeat waits here until the first request has committed. */
+export async function claimKey(tx: Tx, key: string): Promise<boolean> {
     const first = await tx.db
         .insertInto("replies")
-        .values({ key, sealed: "", createdAt: tx.now() })
+        .values({ key, sealed: "", userId: tx.actorId, createdAt: tx.now() })
         .onConflict((clash) => clash.doNothing())
         .returning("key")
         .executeTakeFirst();
-    if (!first) return (await earlierReply<Reply>(tx, key)) as Reply;
-    const reply = await work();
+    return first !== undefined;
+}
+
+export async function keepReply(tx: Tx, key: string, { reply, loanId }: KeptReply): Promise<void> {
     await tx.db
         .updateTable("replies")
-        .set({ sealed: tx.cipher.seal(reply, key) })
+        .set({ sealed: tx.cipher.seal(reply, key), loanId, contactId: contactIn(reply) })
         .where("key", "=", key)
         .execute();
-    return reply;
+}
+
+/** Removes what was kept for a user or about a loan, and what was kept for others that names the user. */
+export async function forgetReplies({ db }: Tx, id: string): Promise<void> {
+    await db
+        .deleteFrom("replies")
+        .where((eb) =>
+            eb.or([eb("userId", "=", id), eb("contactId", "=", id), eb("loanId", "=", id)]),
+        )
+        .execute();
 }

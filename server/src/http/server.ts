@@ -14,7 +14,7 @@ import { notFound, Refusal } from "../platform/errors";
 import type { Services } from "../platform/services";
 import { isLoopback } from "../platform/settings";
 import { createApi } from "./api";
-import type { Area } from "./call";
+import type { Area, Guards } from "./call";
 import { sendFailure } from "./failures";
 import { MAX_BODY_BYTES } from "./input";
 import { serveAppLinks, serveWebApp } from "./webApp";
@@ -53,7 +53,7 @@ function acceptJsonOnly(app: FastifyInstance): void {
 
 export async function buildServer(
     services: Services,
-    areas: Area[],
+    { areas, guards }: { areas: Area[]; guards: Guards },
     { webRoot, tls }: { webRoot?: string; tls?: ServerOptions } = {},
 ): Promise<FastifyInstance> {
     const { TRUST_PROXY } = services.settings;
@@ -97,7 +97,7 @@ export async function buildServer(
     });
     app.addHook("preClose", () => services.signals.close());
 
-    const api = createApi(app, services);
+    const api = createApi(app, services, guards);
     for (const area of areas) area.routes(api);
     serveAppLinks(app, services.settings.DATA_DIR);
     if (webRoot) await serveWebApp(app, webRoot);

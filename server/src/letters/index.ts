@@ -1,27 +1,26 @@
+import type { Letter } from "@mortgage/core/api/letters";
 import { letterFileName, letterStanding } from "@mortgage/core/loan/letters";
 import { dayOf } from "@mortgage/core/time/days";
-import { openLoan } from "../loan/access";
 import { lenderToday, loadLender } from "../accounts/lender";
-import type { Api, Area, Ctx } from "../http/call";
+import type { Api, Area, Ctx, UserTx } from "../http/call";
+import { openLoan } from "../loan/access";
+import type { LoanRecord } from "../loan/store";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import { conflict, Refusal } from "../platform/errors";
-import { answerRequest, type Asking } from "./issuing";
-import { loadLimits, widestOffer } from "./limits";
+import { answerRequest, asWaiting, coveredLetters, type Asking } from "./issuing";
+import { letterTerms, loadLimits, widestOffer } from "./limits";
 import { sellerPageRoute } from "./sellerPage";
-import { detailsOf, offerOf, openLetter, presentLetter } from "./store";
+import { offerOf, openLetter, presentLetter, requestOf } from "./store";
 import type { LetterRow } from "./tables";
 import { declineLetter, revokeLetter } from "./voiding";
 
-function requestOf(ctx: Ctx, row: LetterRow): Asking["request"] {
-    return { ...offerOf(row), address: detailsOf(ctx, row).address };
+async function present(ctx: Ctx, loan: LoanRecord, row: LetterRow): Promise<Letter> {
+    return presentLetter(ctx, row, await letterTerms(ctx, loan));
 }
 
-async function openWaiting(ctx: Ctx, id: string): Promise<Asking & { waiting: LetterRow }> {
+async function openWaiting(ctx: Ctx, id: string): Promise<Asking> {
     const { loan, row } = await openLetter(ctx, id, "manage");
-    if (row.status !== "requested") {
-        throw conflict("letter_decided", `That request has already been ${row.status}.`);
-    }
-    return { loan, request: requestOf(ctx, row), waiting: row };
+    return asWaiting(ctx, loan, row);
 }
 
 async function openExpired(ctx: Ctx, id: string): Promise<Asking> {
@@ -33,13 +32,30 @@ async function openExpired(ctx: Ctx, id: string): Promise<Asking> {
     return { loan, request: requestOf(ctx, row), expired: row };
 }
 
+function ask(
+    ctx: Ctx,
+    commit: (work: (tx: UserTx) => Promise<Letter>) => Promise<Letter>,
+    open: (now: Ctx) => Promise<Asking>,
+): Promise<Letter> {
+    const asCaller = async (now: Ctx): Promise<Asking> => ({ ...(await open(now)), by: ctx.user });
+    return answerRequest(
+        ctx,
+        () => asCaller(ctx),
+        (answer) =>
+            commit(async (tx) => {
+                const asking = await asCaller(tx);
+                return present(tx, asking.loan, await answer(tx, asking));
+            }),
+    );
+}
+
 function readingRoutes(api: Api): void {
     api.on("GET /loans/:id/letters", async (ctx, { params, query }) => {
         const loan = await openLoan(ctx, params.id, "follow");
         const letters = ctx.db.selectFrom("letters").selectAll().where("loanId", "=", loan.id);
-        const today = await lenderToday(ctx);
+        const terms = await letterTerms(ctx, loan);
         const page = await newestFirst(letters, "id", query.cursor);
-        return mapPage(page, (row) => presentLetter(ctx, row, today));
+        return mapPage(page, (row) => presentLetter(ctx, row, terms));
     });
 
     api.on("GET /loans/:id/letter-limits", async (ctx, { params }) => {
@@ -50,8 +66,8 @@ function readingRoutes(api: Api): void {
     });
 
     api.on("GET /letters/:id", async (ctx, { params }) => {
-        const { row } = await openLetter(ctx, params.id, "follow");
-        return presentLetter(ctx, row, await lenderToday(ctx));
+        const { loan, row } = await openLetter(ctx, params.id, "follow");
+        return present(ctx, loan, row);
     });
 
     api.on("GET /letters/:id/pdf", async (ctx, { params }) => {
@@ -63,24 +79,24 @@ function readingRoutes(api: Api): void {
 
 function changingRoutes(api: Api): void {
     api.staged("POST /loans/:id/letters", (ctx, { params, body, commit }) =>
-        answerRequest(ctx, commit, async (now) => ({
+        ask(ctx, commit, async (now) => ({
             loan: await openLoan(now, params.id, "follow"),
             request: body,
         })),
     );
 
     api.staged("POST /letters/:id/issue", (ctx, { params, commit }) =>
-        answerRequest(ctx, commit, (now) => openWaiting(now, params.id)),
+        ask(ctx, commit, (now) => openWaiting(now, params.id)),
     );
 
     api.staged("POST /letters/:id/renew", (ctx, { params, commit }) =>
-        answerRequest(ctx, commit, (now) => openExpired(now, params.id)),
+        ask(ctx, commit, (now) => openExpired(now, params.id)),
     );
 
     api.on("POST /letters/:id/decline", async (tx, { params, body }) => {
         const { loan, waiting } = await openWaiting(tx, params.id);
-        await declineLetter(tx, loan, waiting, body.message);
-        return presentLetter(tx, waiting, await lenderToday(tx));
+        await declineLetter(tx, loan, waiting!, body.message);
+        return present(tx, loan, waiting!);
     });
 
     // This works on a closed loan too, whose letters stay valid until they expire.
@@ -90,7 +106,7 @@ function changingRoutes(api: Api): void {
             throw conflict("not_issued", "That letter has not been issued.");
         }
         if (!row.voidedAt) await revokeLetter(tx, loan, row);
-        return presentLetter(tx, row, await lenderToday(tx));
+        return present(tx, loan, row);
     });
 }
 
@@ -100,5 +116,6 @@ export const lettersArea: Area = {
         changingRoutes(api);
         sellerPageRoute(api);
     },
+    jobs: [coveredLetters],
     fileColumns: [["letters", "pdfKey"]],
 };

@@ -1,35 +1,33 @@
 import { randomBytes } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
-import type { Letter, LetterRequest } from "@mortgage/core/api/letters";
+import type { LetterRequest } from "@mortgage/core/api/letters";
 import { toCents } from "@mortgage/core/finance/money/cents";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
-import { describeOffer, letterOutcome } from "@mortgage/core/loan/letters";
-import { dayOf, shiftDay } from "@mortgage/core/time/days";
-import { lenderToday, loadLender } from "../accounts/lender";
+import { letterOutcome } from "@mortgage/core/loan/letters";
+import { hasRight } from "@mortgage/core/loan/rights";
+import { dayOf, MINUTE, shiftDay } from "@mortgage/core/time/days";
+import { loadLender } from "../accounts/lender";
+import type { UserRow } from "../accounts/tables";
+import { personOn } from "../accounts/users";
 import { loadApplication } from "../application/store";
-import type { Ctx, UserTx } from "../http/call";
-import { recordChange } from "../loan/store";
-import type { LoanRow } from "../loan/tables";
-import { conflict } from "../platform/errors";
-import { newId } from "../platform/ids";
+import { recordEvent } from "../loan/events";
+import { holderOf, loadLoan, type LoanRecord } from "../loan/store";
+import { conflict, loggable } from "../platform/errors";
+import { idAfter } from "../platform/ids";
+import type { Job } from "../platform/jobs";
+import { transact, type Services, type Tx } from "../platform/services";
 import type { LetterContent } from "./content";
 import { letterPdf } from "./letterPdf";
 import { loadLimits } from "./limits";
-import {
-    countWaiting,
-    offerOf,
-    presentLetter,
-    tokenHash,
-    updateLetter,
-    type LetterDetails,
-} from "./store";
+import { offerOf, requestOf, tokenHash, updateLetter, type LetterDetails } from "./store";
 import type { LetterRow } from "./tables";
-import { tellOfLetter } from "./voiding";
 
 /** What is asked for, once the caller's right to ask has been checked. */
 export interface Asking {
-    loan: LoanRow;
+    loan: LoanRecord;
     request: LetterRequest;
+    /** Nobody, when the limits have come to cover a waiting request. */
+    by?: UserRow;
     /** The waiting request that this issues. */
     waiting?: LetterRow;
     /** The expired letter that this renews. */
@@ -52,28 +50,24 @@ function oneLine(text: string): string {
 
 /** The letter that may be issued now, or the reason why the request must wait for the officer. */
 async function decide(
-    ctx: Ctx,
-    { loan, request }: Asking,
+    services: Services,
+    { loan, request, by }: Asking,
     token: string,
 ): Promise<Approval | string> {
-    const lender = await loadLender(ctx.db);
-    const today = dayOf(ctx.now(), lender.timeZone);
-    const limits = await loadLimits(ctx, loan);
+    const lender = await loadLender(services.db);
+    const today = dayOf(services.now(), lender.timeZone);
+    const limits = await loadLimits(services, loan);
     const outcome = letterOutcome(loan.status, limits, request, today);
     if (outcome.kind === "refused") throw conflict("no_letters", outcome.reason);
-    const byOfficer = ctx.user.id === loan.officerId;
-    if (outcome.kind === "officer" && !byOfficer) return outcome.reason;
+    const approver = by && hasRight(by.id, loan, "manage") ? by : undefined;
+    if (outcome.kind === "officer" && !approver) return outcome.reason;
 
-    const instant = outcome.kind === "instant" && !byOfficer;
-    const { application } = await loadApplication(ctx, loan.id);
-    const officer = await ctx.db
-        .selectFrom("users")
-        .select(["name", "email", "phone", "nmls"])
-        .where("id", "=", loan.officerId)
-        .executeTakeFirstOrThrow();
+    const instant = outcome.kind === "instant" && !approver;
+    const { application } = await loadApplication(services, loan.id);
+    const { name, email, phone, nmls } = await personOn(services.db, holderOf(loan, "officer"));
     return {
-        approvedById: instant ? limits.setById! : ctx.user.id,
-        approvedByName: instant ? limits.setByName! : ctx.user.name,
+        approvedById: approver?.id ?? limits.setById!,
+        approvedByName: approver?.name ?? limits.setByName!,
         limitsSetAt: instant ? limits.setAt : null,
         content: {
             lender: {
@@ -81,8 +75,8 @@ async function decide(
                 address: oneLine(lender.address),
                 nmls: lender.nmls,
             },
-            officer: { ...officer, name: oneLine(officer.name) },
-            borrowers: applicantsOf(application).map(({ name }) => oneLine(name)),
+            officer: { name: oneLine(name), email, phone, nmls },
+            borrowers: applicantsOf(application).map((applicant) => oneLine(applicant.name)),
             purpose: loan.purpose,
             program: loan.program,
             price: request.price,
@@ -90,21 +84,17 @@ async function decide(
             address: request.address ? oneLine(request.address) : null,
             issuedOn: today,
             expiresOn: instant ? outcome.expiresOn : shiftDay(today, limits.days),
-            verifyUrl: `${ctx.publicUrl()}/verify/${token}`,
+            verifyUrl: `${services.publicUrl()}/verify/${token}`,
         },
     };
 }
 
-async function insertRequest(
-    tx: UserTx,
-    { loan, request, expired }: Asking,
-    message: string | null,
-): Promise<LetterRow> {
-    const id = newId();
+async function insertRequest(tx: Tx, { loan, request, by, expired }: Asking): Promise<LetterRow> {
+    const id = idAfter(loan.lastEventId);
     const details: LetterDetails = {
         address: request.address ? oneLine(request.address) : null,
-        message,
-        requestedByName: tx.user.name,
+        message: null,
+        requestedByName: by!.name,
         approvedByName: null,
         content: null,
     };
@@ -125,22 +115,26 @@ async function insertRequest(
         .executeTakeFirstOrThrow();
 }
 
-async function queue(tx: UserTx, asking: Asking, reason: string): Promise<LetterRow> {
-    const row = await insertRequest(tx, asking, reason);
-    const offer = describeOffer(offerOf(row));
-    await countWaiting(tx, asking.loan, 1);
-    await recordChange(tx, row.loanId, `Asked for a letter for ${offer}`);
-    tellOfLetter(tx, asking.loan, row.id, "Letter requested", `${offer}. ${reason}`);
+async function queue(tx: Tx, asking: Asking, message: string): Promise<LetterRow> {
+    if (asking.waiting) return asking.waiting;
+    const row = await insertRequest(tx, asking);
+    await recordEvent(
+        tx,
+        asking.loan,
+        "letterRequested",
+        { ...offerOf(row), message },
+        { refId: row.id },
+    );
     return row;
 }
 
 async function issue(
-    tx: UserTx,
+    tx: Tx,
     asking: Asking,
     { content, approvedByName, ...approval }: Approval,
     keys: Pick<LetterRow, "pdfKey" | "tokenHash">,
 ): Promise<LetterRow> {
-    const row = asking.waiting ?? (await insertRequest(tx, asking, null));
+    const row = asking.waiting ?? (await insertRequest(tx, asking));
     const { program, expiresOn } = content;
     await updateLetter(
         tx,
@@ -148,51 +142,106 @@ async function issue(
         { ...keys, ...approval, program, expiresOn, status: "issued", issuedAt: tx.now() },
         { content, approvedByName, message: null },
     );
-    if (asking.waiting) await countWaiting(tx, asking.loan, -1);
-    const offer = describeOffer(content);
-    const basis = approval.limitsSetAt ? `, within the limits that ${approvedByName} set` : "";
-    await recordChange(tx, row.loanId, `Issued a letter for ${offer}${basis}`);
-    tellOfLetter(tx, asking.loan, row.id, "Pre-approval letter ready", `${offer}.`);
+    const withinLimitsOf = approval.limitsSetAt && approvedByName;
+    await recordEvent(
+        tx,
+        asking.loan,
+        "letterIssued",
+        { ...offerOf(row), withinLimitsOf },
+        { refId: row.id },
+    );
     return row;
 }
+
+/** Decides again under the loan's lock, and stores the answer. */
+type Answer = (tx: Tx, asking: Asking) => Promise<LetterRow>;
 
 /**
  * The PDF is made outside the transaction, so everything is decided again under the loan's lock.
  * If a withdrawal, new limits or an amendment came in between, the PDF goes and it starts over.
  */
-export async function answerRequest(
-    ctx: Ctx,
-    commit: (work: (tx: UserTx) => Promise<Letter>) => Promise<Letter>,
-    open: (ctx: Ctx) => Promise<Asking>,
+export async function answerRequest<Result>(
+    services: Services,
+    open: () => Promise<Asking>,
+    commit: (answer: Answer) => Promise<Result>,
     triesLeft = TRIES,
-): Promise<Letter> {
+): Promise<Result> {
     const token = randomBytes(16).toString("base64url");
-    const planned = await decide(ctx, await open(ctx), token);
+    const planned = await decide(services, await open(), token);
     const pdfKey =
-        typeof planned === "string" ? null : await ctx.files.save(await letterPdf(planned.content));
+        typeof planned === "string"
+            ? null
+            : await services.files.save(await letterPdf(planned.content));
     try {
-        return await commit(async (tx) => {
-            const asking = await open(tx);
+        return await commit(async (tx, asking) => {
             if (!isDeepStrictEqual(planned, await decide(tx, asking, token))) throw OVERTAKEN;
-            const row = await (typeof planned === "string"
+            return typeof planned === "string"
                 ? queue(tx, asking, planned)
-                : issue(tx, asking, planned, { pdfKey, tokenHash: tokenHash(tx, token) }));
-            return presentLetter(tx, row, await lenderToday(tx));
+                : issue(tx, asking, planned, { pdfKey, tokenHash: tokenHash(tx, token) });
         });
     } catch (error) {
         if (error !== OVERTAKEN || triesLeft === 1) throw error;
-        return await answerRequest(ctx, commit, open, triesLeft - 1);
+        return await answerRequest(services, open, commit, triesLeft - 1);
     } finally {
-        if (pdfKey) await removeIfUnused(ctx, token, pdfKey);
+        if (pdfKey) await removeIfUnused(services, token, pdfKey);
     }
 }
 
 /** The database is asked, since a commit can succeed and still report a failure. */
-async function removeIfUnused(ctx: Ctx, token: string, pdfKey: string): Promise<void> {
-    const used = await ctx.db
+async function removeIfUnused(services: Services, token: string, pdfKey: string): Promise<void> {
+    const used = await services.db
         .selectFrom("letters")
         .select("id")
-        .where("tokenHash", "=", tokenHash(ctx, token))
+        .where("tokenHash", "=", tokenHash(services, token))
         .executeTakeFirst();
-    if (!used) await ctx.files.remove(pdfKey);
+    if (!used) await services.files.remove(pdfKey);
 }
+
+export function asWaiting(services: Services, loan: LoanRecord, row: LetterRow): Asking {
+    if (row.status !== "requested")
+        throw conflict("letter_decided", `That request has already been ${row.status}.`);
+    return { loan, request: requestOf(services, row), waiting: row };
+}
+
+/** Issues the waiting requests that their loan's limits now cover, on one loan or on all. */
+export async function issueCovered(services: Services, loanId?: string): Promise<void> {
+    const candidates = await services.db
+        .selectFrom("letters")
+        .innerJoin("loans", "loans.id", "letters.loanId")
+        .select(["letters.id", "loanId"])
+        .where("letters.status", "=", "requested")
+        .whereRef("letters.priceCents", "<=", "letterMaxPriceCents")
+        .$if(loanId !== undefined, (query) => query.where("loanId", "=", loanId!))
+        .orderBy("letters.id")
+        .execute();
+    for (const letter of candidates) {
+        const open = async (now: Services): Promise<Asking> => {
+            const loan = (await loadLoan(now, letter.loanId))!;
+            return asWaiting(
+                now,
+                loan,
+                await now.db
+                    .selectFrom("letters")
+                    .selectAll()
+                    .where("id", "=", letter.id)
+                    .executeTakeFirstOrThrow(),
+            );
+        };
+        await answerRequest(
+            services,
+            () => open(services),
+            (answer) => transact(services, async (tx) => answer(tx, await open(tx))),
+        ).catch(
+            // The change that called for it stands, and the job tries again.
+            (error) =>
+                services.log.warn({ fault: loggable(error) }, "a waiting letter was not issued"),
+        );
+    }
+}
+
+/** For when the server stopped between a change to the limits and the letters that it covered. */
+export const coveredLetters: Job = {
+    name: "issue covered letters",
+    every: 10 * MINUTE,
+    run: (services) => issueCovered(services),
+};

@@ -1,22 +1,22 @@
 import type { LetterLimitChanges } from "@mortgage/core/api/letters";
-import { formatDollars, toCents } from "@mortgage/core/finance/money/cents";
+import { toCents, toDollars } from "@mortgage/core/finance/money/cents";
 import {
     brokenLimit,
     DEFAULT_LETTER_DAYS,
     type LetterLimits,
     type Offer,
 } from "@mortgage/core/loan/letters";
-import { formatDay, shiftDay, type Day } from "@mortgage/core/time/days";
+import { shiftDay, type Day } from "@mortgage/core/time/days";
 import type { SelectQueryBuilder } from "kysely";
 import { lenderToday } from "../accounts/lender";
 import type { UserTx } from "../http/call";
-import { presentLoan, recordChange, updateLoan } from "../loan/store";
-import type { LoanRow } from "../loan/tables";
+import { recordEvent } from "../loan/events";
+import { updateLoan, type LoanRecord } from "../loan/store";
 import type { Tables } from "../platform/database/types";
 import { invalidField } from "../platform/errors";
-import type { Services } from "../platform/services";
-import { offerOf } from "./store";
-import { revokeLetter, tellOfLetter } from "./voiding";
+import type { Services, Tx } from "../platform/services";
+import { offerOf, type LetterTerms } from "./store";
+import { revokeLetter } from "./voiding";
 
 export interface RecordedLimits extends LetterLimits {
     setById: string | null;
@@ -32,15 +32,35 @@ const NEVER_SET = {
     setAt: null,
 };
 
-export async function loadLimits({ db }: Services, loan: LoanRow): Promise<RecordedLimits> {
+export async function loadLimits({ db }: Services, loan: LoanRecord): Promise<RecordedLimits> {
     const row = await db
         .selectFrom("letterLimits")
         .innerJoin("users", "users.id", "setById")
         .select(["days", "expiresOn", "setById", "users.name as setByName", "setAt"])
         .where("loanId", "=", loan.id)
         .executeTakeFirst();
-    const { letterMaxPrice, letterMinDown } = presentLoan(loan);
-    return { maxPrice: letterMaxPrice, minDown: letterMinDown, ...(row ?? NEVER_SET) };
+    const { letterMaxPriceCents: most, letterMinDownCents: least } = loan;
+    return {
+        maxPrice: most && toDollars(most),
+        minDown: least && toDollars(least),
+        lapsed: loan.limitsLapsed === 1,
+        ...(row ?? NEVER_SET),
+    };
+}
+
+export async function letterTerms(services: Services, loan: LoanRecord): Promise<LetterTerms> {
+    return {
+        status: loan.status,
+        limits: await loadLimits(services, loan),
+        today: await lenderToday(services),
+    };
+}
+
+/** Limits belong to the officer who set them, and to the program and finances that they were set for. */
+export async function lapseLimits(tx: Tx, loan: LoanRecord): Promise<void> {
+    if (loan.letterMaxPriceCents === null || loan.limitsLapsed) return;
+    await updateLoan(tx, loan, { limitsLapsed: 1 });
+    await recordEvent(tx, loan, "limitsLapsed", {});
 }
 
 function validLetters(
@@ -76,16 +96,10 @@ export async function widestOffer(
     return cents.priceCents === null ? null : offerOf(cents);
 }
 
-function describeLimits({ maxPrice, minDown, expiresOn }: LetterLimits): string {
-    if (maxPrice === null) return "Every letter now goes to the loan officer.";
-    const down = minDown ? ` with at least ${formatDollars(minDown)} down` : "";
-    return `Letters are instant up to ${formatDollars(maxPrice)}${down}, through ${formatDay(expiresOn!)}.`;
-}
-
 /** Applies whichever changes are given to a locked loan. Any of them starts the period afresh. */
 export async function setLetterLimits(
     tx: UserTx,
-    loan: LoanRow,
+    loan: LoanRecord,
     { letterMaxPrice, letterMinDown, letterDays, revokeAbove }: LetterLimitChanges,
 ): Promise<void> {
     if ([letterMaxPrice, letterMinDown, letterDays].every((value) => value === undefined)) return;
@@ -109,10 +123,10 @@ export async function setLetterLimits(
     await updateLoan(tx, loan, {
         letterMaxPriceCents: maxPrice && toCents(maxPrice),
         letterMinDownCents: minDown && toCents(minDown),
+        limitsLapsed: 0,
     });
-    const limits = { maxPrice, minDown, ...row };
-    await recordChange(tx, loan.id, `Set the letter limits. ${describeLimits(limits)}`);
-    tellOfLetter(tx, loan, loan.id, "Letter limits set", describeLimits(limits));
+    const limits = { maxPrice, minDown, days, expiresOn: row.expiresOn, lapsed: false };
+    await recordEvent(tx, loan, "limitsSet", limits);
     if (!revokeAbove) return;
     for (const letter of await validLetters(tx, loan.id, today).selectAll().execute()) {
         if (brokenLimit(offerOf(letter), limits)) await revokeLetter(tx, loan, letter);

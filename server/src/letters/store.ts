@@ -1,11 +1,17 @@
-import type { Letter } from "@mortgage/core/api/letters";
+import type { Letter, LetterRequest } from "@mortgage/core/api/letters";
 import { toDollars } from "@mortgage/core/finance/money/cents";
-import { letterStanding, type Offer } from "@mortgage/core/loan/letters";
+import {
+    letterOutcome,
+    letterStanding,
+    type LetterLimits,
+    type Offer,
+} from "@mortgage/core/loan/letters";
+import type { Right } from "@mortgage/core/loan/rights";
+import type { LoanStatus } from "@mortgage/core/loan/status";
 import type { Day } from "@mortgage/core/time/days";
-import { openLoan, type Right } from "../loan/access";
 import type { Ctx } from "../http/call";
-import { updateLoan } from "../loan/store";
-import type { LoanRow } from "../loan/tables";
+import { openLoan } from "../loan/access";
+import type { LoanRecord } from "../loan/store";
 import { notFound } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
 import type { LetterContent } from "./content";
@@ -27,11 +33,11 @@ export async function openLetter(
     ctx: Ctx,
     id: string,
     right: Right,
-): Promise<{ loan: LoanRow; row: LetterRow }> {
+): Promise<{ loan: LoanRecord; row: LetterRow }> {
     const letter = ctx.db.selectFrom("letters").selectAll().where("id", "=", id);
     const found = await letter.executeTakeFirst();
     if (!found) throw notFound("letter");
-    const loan = await openLoan(ctx, found.loanId, right);
+    const loan = await openLoan(ctx, found.loanId, right, "letter");
     // Read again, now that the loan is locked.
     return { loan, row: ctx.db.isTransaction ? await letter.executeTakeFirstOrThrow() : found };
 }
@@ -44,12 +50,30 @@ export function offerOf(row: Pick<LetterRow, "priceCents" | "downPaymentCents">)
     return { price: toDollars(row.priceCents), downPayment: toDollars(row.downPaymentCents) };
 }
 
-export function presentLetter(services: Services, row: LetterRow, today: Day): Letter {
+export function requestOf(services: Services, row: LetterRow): LetterRequest {
+    return { ...offerOf(row), address: detailsOf(services, row).address };
+}
+
+/** What a loan's letters are judged by today. */
+export interface LetterTerms {
+    status: LoanStatus;
+    limits: LetterLimits;
+    today: Day;
+}
+
+export function presentLetter(
+    services: Services,
+    row: LetterRow,
+    { status, limits, today }: LetterTerms,
+): Letter {
+    const outcome =
+        row.status === "requested" && letterOutcome(status, limits, offerOf(row), today);
     const { content, ...details } = detailsOf(services, row);
     return {
         ...row,
         ...details,
         ...offerOf(row),
+        ...(outcome && { message: outcome.kind === "instant" ? null : outcome.reason }),
         standing: letterStanding(row, today),
         verifyUrl: content?.verifyUrl ?? null,
     };
@@ -69,8 +93,4 @@ export async function updateLetter(
         .where("id", "=", row.id)
         .execute();
     Object.assign(row, changes, { sealed });
-}
-
-export function countWaiting(tx: Tx, loan: LoanRow, change: 1 | -1): Promise<LoanRow> {
-    return updateLoan(tx, loan, { requestedLetters: loan.requestedLetters + change });
 }

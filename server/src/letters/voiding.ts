@@ -1,40 +1,27 @@
-import { describeOffer, whyNoLetters } from "@mortgage/core/loan/letters";
-import { recordChange } from "../loan/store";
-import type { LoanRow } from "../loan/tables";
-import { notifyLoan } from "../notifications/notify";
+import { whyNoLetters } from "@mortgage/core/loan/letters";
+import { recordEvent } from "../loan/events";
+import type { LoanRecord } from "../loan/store";
 import type { Tx } from "../platform/services";
-import { countWaiting, offerOf, updateLetter } from "./store";
+import { offerOf, updateLetter } from "./store";
 import type { LetterRow } from "./tables";
-
-/** Tells the three on the loan. */
-export function tellOfLetter(tx: Tx, loan: LoanRow, id: string, title: string, body: string): void {
-    const named = { title, body: `${loan.borrowerName}: ${body}` };
-    const wording = { borrower: { title, body }, agent: named, officer: named };
-    notifyLoan(tx, loan, { type: "letter", refId: id }, wording);
-}
 
 export async function declineLetter(
     tx: Tx,
-    loan: LoanRow,
+    loan: LoanRecord,
     row: LetterRow,
     message: string,
 ): Promise<void> {
-    const offer = describeOffer(offerOf(row));
     await updateLetter(tx, row, { status: "declined" }, { message });
-    await countWaiting(tx, loan, -1);
-    await recordChange(tx, loan.id, `Declined a letter for ${offer}`);
-    tellOfLetter(tx, loan, row.id, "Letter request declined", `${offer}. ${message}`);
+    await recordEvent(tx, loan, "letterDeclined", { ...offerOf(row), message }, { refId: row.id });
 }
 
-export async function revokeLetter(tx: Tx, loan: LoanRow, row: LetterRow): Promise<void> {
-    const offer = describeOffer(offerOf(row));
+export async function revokeLetter(tx: Tx, loan: LoanRecord, row: LetterRow): Promise<void> {
     await updateLetter(tx, row, { voidedAt: tx.now() });
-    await recordChange(tx, loan.id, `Revoked the letter for ${offer}`);
-    tellOfLetter(tx, loan, row.id, "Letter revoked", `The letter for ${offer} is now void.`);
+    await recordEvent(tx, loan, "letterRevoked", offerOf(row), { refId: row.id });
 }
 
 /** Once a loan is finished its waiting requests end, and unless it closed, letters are void. */
-export async function voidLetters(tx: Tx, loan: LoanRow): Promise<void> {
+export async function voidLetters(tx: Tx, loan: LoanRecord): Promise<void> {
     const reason = whyNoLetters(loan.status);
     if (!reason) return;
     const waiting = await tx.db

@@ -1,7 +1,6 @@
-import { countOf } from "@mortgage/core/finance/money/format";
 import { locationTerms } from "@mortgage/core/listings/places";
 import { describeSearch } from "@mortgage/core/listings/search";
-import { notify } from "../notifications/notify";
+import { tell } from "../events/publish";
 import { batches } from "../platform/database/paging";
 import { locksRows, transact, type Services, type Tx } from "../platform/services";
 import { presentSearch } from "./savedSearches";
@@ -83,13 +82,11 @@ export async function announceMatches(services: Services): Promise<number> {
                 .where("id", "in", ids)
                 .execute();
             for (const row of rows.filter(({ alerts, newMatches }) => alerts && newMatches > 0)) {
-                const title = `${countOf(row.newMatches, "new home")} for your saved search`;
-                notify(tx, [row.ownerId], {
-                    type: "listing",
-                    refId: row.id,
-                    title,
-                    body: describeSearch(presentSearch(row)),
-                });
+                const matches = {
+                    count: row.newMatches,
+                    search: describeSearch(presentSearch(row)),
+                };
+                await tell(tx, [row.ownerId], "homesMatched", matches, row.id);
                 sent++;
             }
         });

@@ -2,6 +2,7 @@ import { PAGE_SIZE, type Page } from "@mortgage/core/api/fields";
 import type { SavedSearch } from "@mortgage/core/api/listings";
 import { toDollars } from "@mortgage/core/finance/money/cents";
 import { isSameSearch, type Criteria } from "@mortgage/core/listings/search";
+import { tell } from "../events/publish";
 import type { Ctx, UserTx } from "../http/call";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import { flag } from "../platform/database/types";
@@ -48,14 +49,13 @@ export async function saveSearch(
         newMatches: 0,
     };
     await tx.db.insertInto("savedSearches").values(row).execute();
+    await tell(tx, [row.ownerId], "searchesChanged", {});
     return presentSearch(row);
 }
 
-export async function setAlerts(
-    { db, user }: UserTx,
-    id: string,
-    alerts: boolean,
-): Promise<SavedSearch> {
+export async function setAlerts(tx: UserTx, id: string, alerts: boolean): Promise<SavedSearch> {
+    const { db, user } = tx;
+    await tell(tx, [user.id], "searchesChanged", {});
     const row = await db
         .updateTable("savedSearches")
         .set({ alerts: flag(alerts) })
@@ -66,7 +66,9 @@ export async function setAlerts(
     return presentSearch(row);
 }
 
-export async function deleteSearch({ db, user }: UserTx, id: string): Promise<void> {
+export async function deleteSearch(tx: UserTx, id: string): Promise<void> {
+    const { db, user } = tx;
+    await tell(tx, [user.id], "searchesChanged", {});
     await db
         .deleteFrom("savedSearches")
         .where("id", "=", id)

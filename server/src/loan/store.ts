@@ -1,85 +1,103 @@
 import type { Loan } from "@mortgage/core/api/loans";
 import { toDollars, type Cents } from "@mortgage/core/finance/money/cents";
-import { needsOf } from "@mortgage/core/loan/needs";
-import { OPEN_STATUSES } from "@mortgage/core/loan/status";
-import type { UserRow } from "../accounts/tables";
-import { flag, type Db } from "../platform/database/types";
-import { newId } from "../platform/ids";
-import type { Tx } from "../platform/services";
-import type { LoanRow } from "./tables";
+import { isShared, rightsOf, type Member, type Part } from "@mortgage/core/loan/rights";
+import type { SelectQueryBuilder } from "kysely";
+import { lookup } from "../platform/database/lookup";
+import type { Db, Tables } from "../platform/database/types";
+import { locksRows, type Services, type Tx } from "../platform/services";
+import type { LoanRow, MemberRow } from "./tables";
+
+/** A loan's row, with the members who are on it now. */
+export interface LoanRecord extends LoanRow {
+    members: Member[];
+    /** What every member sees of it has changed since its last event. */
+    changedForAll?: boolean;
+}
+
+type Joined = LoanRow & Pick<MemberRow, "userId" | "part" | "shares">;
+
+function withMembers(db: Db): SelectQueryBuilder<Tables, "loans" | "loanMembers", Joined> {
+    return db
+        .selectFrom("loans")
+        .innerJoin("loanMembers", "loanMembers.loanId", "loans.id")
+        .selectAll("loans")
+        .select(["userId", "part", "shares"])
+        .where("leftAt", "is", null);
+}
+
+function toRecord(rows: Joined[]): LoanRecord | undefined {
+    const members = rows.map(({ userId, part, shares }) => ({
+        userId,
+        part,
+        shares: shares === 1,
+    }));
+    return rows[0] && { ...rows[0], members };
+}
+
+const rowsOfLoan = lookup(withMembers, "id", "loans.id");
+
+/** In a transaction the loan stays locked, so that changes to it happen one at a time. */
+export async function loadLoan(services: Services, id: string): Promise<LoanRecord | undefined> {
+    const { db } = services;
+    if (!locksRows(services)) return toRecord(await rowsOfLoan(services, id));
+    // Its members are read once the lock is held.
+    await db.selectFrom("loans").select("id").where("id", "=", id).forNoKeyUpdate().execute();
+    return toRecord(await withMembers(db).where("loans.id", "=", id).execute());
+}
+
+/** A page of loans, in the order of their ids. */
+export async function loadLoans(db: Db, ids: string[]): Promise<LoanRecord[]> {
+    if (ids.length === 0) return [];
+    const rows = await withMembers(db).where("loans.id", "in", ids).execute();
+    return ids.flatMap((id) => toRecord(rows.filter((row) => row.id === id)) ?? []);
+}
+
+/** Who has that part now. A loan always has a borrower and an officer. */
+export function holderOf(loan: LoanRecord, part: "borrower" | "officer"): string;
+export function holderOf(loan: LoanRecord, part: Part): string | null;
+export function holderOf({ members }: LoanRecord, part: Part): string | null {
+    return members.find((member) => member.part === part)?.userId ?? null;
+}
 
 function dollars(cents: Cents | null): number | null {
     return cents === null ? null : toDollars(cents);
 }
 
-export function presentLoan(row: LoanRow): Loan {
+export function presentLoan({ user }: { user: { id: string } }, loan: LoanRecord): Loan {
     return {
-        ...row,
-        agentConsent: row.agentConsent === 1,
-        amount: dollars(row.amountCents),
-        price: dollars(row.priceCents),
-        downPayment: dollars(row.downPaymentCents),
-        letterMaxPrice: dollars(row.letterMaxPriceCents),
-        letterMinDown: dollars(row.letterMinDownCents),
+        ...loan,
+        borrowerId: holderOf(loan, "borrower"),
+        officerId: holderOf(loan, "officer"),
+        agentId: holderOf(loan, "agent"),
+        agentConsent: isShared(loan),
+        amount: dollars(loan.amountCents),
+        price: dollars(loan.priceCents),
+        downPayment: dollars(loan.downPaymentCents),
+        letterMaxPrice: dollars(loan.letterMaxPriceCents),
+        letterMinDown: dollars(loan.letterMinDownCents),
+        rights: rightsOf(user.id, loan),
     };
 }
 
-export function openLoanOf(db: Db, borrowerId: string): Promise<LoanRow | undefined> {
-    return db
-        .selectFrom("loans")
-        .selectAll()
-        .where("borrowerId", "=", borrowerId)
-        .where("status", "in", OPEN_STATUSES)
-        .executeTakeFirst();
-}
+/** A change to these alone leaves `updatedAt` be, which would tell the agent of it. */
+const PRIVATE_COLUMNS = [
+    "version",
+    "lastEventId",
+    "withdrawalAskedAt",
+    "estimateClockAt",
+    "estimateMarkedAt",
+];
 
-/** A name without case, accents or punctuation, so that "obrien" finds O’Brien. */
-export function searchable(name: string): string {
-    return name
-        .normalize("NFKD")
-        .toLowerCase()
-        .replace(/[^\p{L}\p{N}\s]/gu, "");
-}
-
-/** Stores the changes and applies them to `loan` too, so that every holder of the row sees them. */
+/** Stores the changes and applies them to `loan` too. An event must follow. */
 export async function updateLoan(
     tx: Tx,
-    loan: LoanRow,
+    loan: LoanRecord,
     changes: Partial<LoanRow>,
-): Promise<LoanRow> {
-    const needsOfficer = flag(needsOf({ ...loan, ...changes }).length);
-    const stamped = { ...changes, needsOfficer, updatedAt: tx.now() };
-    if (changes.borrowerName !== undefined) stamped.searchName = searchable(changes.borrowerName);
+): Promise<void> {
+    loan.changedForAll ||= Object.entries(changes).some(
+        ([name, value]) => value !== loan[name as keyof LoanRow] && !PRIVATE_COLUMNS.includes(name),
+    );
+    const stamped = loan.changedForAll ? { ...changes, updatedAt: tx.now() } : changes;
     await tx.db.updateTable("loans").set(stamped).where("id", "=", loan.id).execute();
-    return Object.assign(loan, stamped);
-}
-
-/** Adds a line to the loan's history, which the borrower and the officer read. */
-export async function recordChange(tx: Tx, loanId: string, summary: string): Promise<void> {
-    const id = newId();
-    await tx.db
-        .insertInto("history")
-        .values({
-            id,
-            loanId,
-            actorId: tx.actorId,
-            sealed: tx.cipher.seal({ summary }, id),
-            at: tx.now(),
-        })
-        .execute();
-}
-
-/** Someone whom a loan names, also after their account has gone. */
-export function personOn(db: Db, id: string): Promise<UserRow> {
-    return db.selectFrom("users").selectAll().where("id", "=", id).executeTakeFirstOrThrow();
-}
-
-/** A draft goes by the account's name. From Submit on, a loan goes by the application's. */
-export async function renameDraft(tx: Tx, { id, name }: UserRow): Promise<void> {
-    await tx.db
-        .updateTable("loans")
-        .set({ borrowerName: name, searchName: searchable(name) })
-        .where("borrowerId", "=", id)
-        .where("status", "=", "draft")
-        .execute();
+    Object.assign(loan, stamped);
 }

@@ -1,18 +1,17 @@
 import type { Cents } from "@mortgage/core/finance/money/cents";
 import type { Program, Purpose } from "@mortgage/core/loan/kinds";
+import type { Part } from "@mortgage/core/loan/rights";
 import type { LoanStatus } from "@mortgage/core/loan/status";
 import { sql } from "kysely";
 import type { Db, Flag } from "../platform/database/types";
 
 export interface LoanRow {
     id: string;
-    borrowerId: string;
+    /** Rises by one with each event. */
+    version: number;
+    /** Ids that are made under the loan sort after this one, whatever the clock says. */
+    lastEventId: string;
     borrowerName: string;
-    /** The borrower's name as searches compare it. `updateLoan` keeps it. */
-    searchName: string;
-    agentId: string | null;
-    agentConsent: Flag;
-    officerId: string;
     purpose: Purpose;
     program: Program;
     amountCents: Cents | null;
@@ -21,29 +20,54 @@ export interface LoanRow {
     status: LoanStatus;
     letterMaxPriceCents: Cents | null;
     letterMinDownCents: Cents | null;
-    /** This and the counts are kept by the areas that they sum up, so that lists need no joins. */
+    /** A handover or an amendment has paused those limits. */
+    limitsLapsed: Flag;
+    createdAt: string;
+    submittedAt: string | null;
+    finishedAt: string | null;
+    /** When the application first named a property, which starts the Loan Estimate's clock. */
+    estimateClockAt: string | null;
+    /** When the officer recorded that it went out by other means. */
+    estimateMarkedAt: string | null;
+    withdrawalAskedAt: string | null;
+    updatedAt: string;
+
+    /** From here on, copies that only `refreshCopies` writes. */
+    estimateSentAt: string | null;
     currentMilestone: string | null;
     openConditions: number;
     submittedConditions: number;
     clearedConditions: number;
+    waitingFiles: number;
     requestedLetters: number;
-    /** Whether `needsOf` finds anything. `updateLoan` keeps it, so that an index can serve it. */
-    needsOfficer: Flag;
-    /** Orders the officer's threads: the last message's id, or the loan's own from Submit on. */
+}
+
+/** What a member's lists filter and sort by, so that an index serves them. Only `refreshCopies` writes it. */
+export interface ListCopy {
+    canTalk: Flag;
+    canFollow: Flag;
+    status: LoanStatus;
+    needsAction: Flag;
+    searchName: string;
+    /** The last message that they may read, or else the loan's id. Null keeps it out of their threads. */
     threadActivity: string | null;
-    createdAt: string;
-    submittedAt: string | null;
-    /** When the application first named a property, which starts the Loan Estimate's clock. */
-    estimateClockAt: string | null;
-    estimateSentAt: string | null;
-    withdrawalAskedAt: string | null;
-    updatedAt: string;
+}
+
+export interface MemberRow extends ListCopy {
+    id: string;
+    loanId: string;
+    userId: string;
+    part: Part;
+    shares: Flag;
+    joinedAt: string;
+    leftAt: string | null;
 }
 
 declare module "../platform/database/types" {
     interface Tables {
         loans: LoanRow;
-        history: { id: string; loanId: string; actorId: string | null; sealed: string; at: string };
+        loanMembers: MemberRow;
+        /** The notice as it was sent. It is never updated. */
         denials: { loanId: string; sealed: string; at: string };
     }
 }

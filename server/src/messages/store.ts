@@ -1,7 +1,10 @@
 import type { Message } from "@mortgage/core/api/messages";
+import { rightsOf } from "@mortgage/core/loan/rights";
 import type { SelectQueryBuilder } from "kysely";
-import { openLoan } from "../loan/access";
 import type { Ctx } from "../http/call";
+import { openLoan } from "../loan/access";
+import { messagesFor } from "../loan/listCopies";
+import type { LoanRecord } from "../loan/store";
 import type { Tables } from "../platform/database/types";
 import { notFound } from "../platform/errors";
 import type { MessageRow } from "./tables";
@@ -9,14 +12,27 @@ import type { MessageRow } from "./tables";
 export type MessageContent = Pick<Message, "body" | "attachment">;
 export type SignedRow = MessageRow & Pick<Message, "senderName" | "senderRole">;
 
-/** The messages that the user may read, on loans whose thread they may read. */
-export function readable({ db, user }: Ctx): SelectQueryBuilder<Tables, "messages", object> {
-    const all = db.selectFrom("messages");
-    return user.role === "agent" ? all.where("messages.agentId", "=", user.id) : all;
+type Messages = SelectQueryBuilder<Tables, "messages", object>;
+
+export function readableBy({ db }: Ctx, userId: string, loan: LoanRecord): Messages {
+    return messagesFor(db, loan.id, userId, rightsOf(userId, loan));
 }
 
-export function withSenders(ctx: Ctx): SelectQueryBuilder<Tables, "messages" | "users", SignedRow> {
-    return readable(ctx)
+export function unreadBy(ctx: Ctx, userId: string, loan: LoanRecord): Messages {
+    const read = ctx.db
+        .selectFrom("threadReads")
+        .select("messageId")
+        .where("loanId", "=", loan.id)
+        .where("userId", "=", userId);
+    return readableBy(ctx, userId, loan)
+        .where((eb) => eb("messages.id", ">", eb.fn.coalesce(read, eb.val(""))))
+        .where("senderId", "!=", userId);
+}
+
+export function withSenders(
+    messages: Messages,
+): SelectQueryBuilder<Tables, "messages" | "users", SignedRow> {
+    return messages
         .innerJoin("users", "users.id", "messages.senderId")
         .selectAll("messages")
         .select(["users.name as senderName", "users.role as senderRole"]);
@@ -25,12 +41,12 @@ export function withSenders(ctx: Ctx): SelectQueryBuilder<Tables, "messages" | "
 export async function openMessage(
     ctx: Ctx,
     { id, messageId }: { id: string; messageId: string },
-): Promise<SignedRow> {
-    await openLoan(ctx, id, "talk");
-    return withSenders(ctx)
+): Promise<{ loan: LoanRecord; row: SignedRow }> {
+    const loan = await openLoan(ctx, id, "talk");
+    const row = await withSenders(readableBy(ctx, ctx.user.id, loan))
         .where("messages.id", "=", messageId)
-        .where("messages.loanId", "=", id)
         .executeTakeFirstOrThrow(() => notFound("message"));
+    return { loan, row };
 }
 
 export function presentMessage({ cipher }: Ctx, row: SignedRow): Message {

@@ -2,17 +2,18 @@ import { createAccountTables } from "../accounts/tables";
 import { createApplicationTables } from "../application/tables";
 import { createConditionTables } from "../conditions/tables";
 import { createDocumentTables } from "../documents/tables";
+import { createNotificationTables } from "../events/tables";
 import { createLetterTables } from "../letters/tables";
 import { createListingTables } from "../listings/tables";
 import { createLoanTables } from "../loan/tables";
 import { createMessageTables } from "../messages/tables";
 import { createMilestoneTables } from "../milestones/tables";
 import { createNewsTables } from "../news/tables";
-import { createNotificationTables } from "../notifications/tables";
 import { createPartnerTables } from "../partners/tables";
+import type { Migrations } from "../platform/database/migrate";
 import { createPlatformTables } from "../platform/tables";
 import { createScenarioTables } from "../scenarios/tables";
-import type { Migrations } from "../platform/database/migrate";
+import { rebuildLoanRecord } from "./loanRecord";
 
 /** A released step never changes: add a new one after the last. */
 export const MIGRATIONS: Migrations = {
@@ -30,4 +31,5 @@ export const MIGRATIONS: Migrations = {
     "012-messages": createMessageTables,
     "013-listings": createListingTables,
     "014-news": createNewsTables,
+    "015-loan-record": rebuildLoanRecord,
 };

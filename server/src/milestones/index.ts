@@ -1,13 +1,17 @@
 import type { Page } from "@mortgage/core/api/fields";
 import type { Milestone } from "@mortgage/core/api/milestones";
+import type { Received } from "@mortgage/core/api/routes";
 import { MAX_MILESTONES } from "@mortgage/core/loan/milestones";
+import { DAY, dayOf, middayOf } from "@mortgage/core/time/days";
+import { loadLender } from "../accounts/lender";
+import type { Area, Ctx, UserTx } from "../http/call";
 import { openLoan, openLoanToChange } from "../loan/access";
-import type { Area, UserTx } from "../http/call";
-import { announce } from "../loans/announce";
-import { recordChange } from "../loan/store";
-import type { LoanRow } from "../loan/tables";
-import { conflict, notFound } from "../platform/errors";
+import { recordEvent } from "../loan/events";
+import type { LoanRecord } from "../loan/store";
+import { conflict, invalidField, notFound } from "../platform/errors";
 import { milestonesOf, newStep, saveSteps, stepsOf, type Step } from "./store";
+
+type Edit = Received<"PATCH /loans/:id/milestones/:milestoneId", "body">;
 
 /** Takes the milestone out of the list. */
 function takeStep(steps: Step[], id: string): { step: Step; index: number } {
@@ -16,24 +20,49 @@ function takeStep(steps: Step[], id: string): { step: Step; index: number } {
     return { step: steps.splice(index, 1)[0], index };
 }
 
-async function saveEdit(
-    tx: UserTx,
-    loan: LoanRow,
-    steps: Step[],
-    changes: string[],
-): Promise<Page<Milestone>> {
-    const items = await saveSteps(tx, loan, steps);
-    for (const change of changes) await recordChange(tx, loan.id, change);
-    if (changes.length > 0) announce(tx, loan, changes[changes.length - 1]);
-    return { items, nextCursor: null };
+async function listOf({ db }: Ctx, loan: LoanRecord): Promise<Page<Milestone>> {
+    return { items: await milestonesOf(db, loan), nextCursor: null };
+}
+
+/** Completing it again within a day of reopening it is an undo, so its date comes back. */
+async function doneAtAfter(tx: UserTx, step: Step, { done, doneOn }: Edit): Promise<string | null> {
+    if (done === false || (!done && !doneOn && !step.doneAt)) return null;
+    const known =
+        step.doneAt ?? ((step.reopenedAt ?? "") > tx.now(-DAY) ? step.formerDoneAt : null);
+    if (!doneOn) return known ?? tx.now();
+    const { timeZone } = await loadLender(tx.db);
+    if (doneOn > dayOf(tx.now(), timeZone))
+        throw invalidField("doneOn", "Choose today or an earlier day.");
+    return known && dayOf(known, timeZone) === doneOn ? known : middayOf(doneOn, timeZone);
+}
+
+async function edit(tx: UserTx, loan: LoanRecord, id: string, changes: Edit): Promise<void> {
+    const steps = await stepsOf(tx.db, loan.id);
+    const { step, index } = takeStep(steps, id);
+    const { name = step.name } = changes;
+    const order = Math.min(changes.order ?? index + 1, steps.length + 1);
+    const doneAt = await doneAtAfter(tx, step, changes);
+    const reopened = step.doneAt && !doneAt && { formerDoneAt: step.doneAt, reopenedAt: tx.now() };
+    steps.splice(order - 1, 0, { ...step, name, doneAt, ...reopened });
+    await saveSteps(tx, loan, steps);
+
+    if (name !== step.name)
+        await recordEvent(tx, loan, "milestoneRenamed", { from: step.name, name });
+    if (order !== index + 1) await recordEvent(tx, loan, "milestoneMoved", { name, order });
+    if (doneAt === step.doneAt) return;
+    const type = reopened
+        ? "milestoneReopened"
+        : step.doneAt
+          ? "milestoneDated"
+          : "milestoneCompleted";
+    await recordEvent(tx, loan, type, { name });
 }
 
 export const milestonesArea: Area = {
     routes(api) {
-        api.on("GET /loans/:id/milestones", async (ctx, { params }) => ({
-            items: await milestonesOf(ctx.db, await openLoan(ctx, params.id, "follow")),
-            nextCursor: null,
-        }));
+        api.on("GET /loans/:id/milestones", async (ctx, { params }) =>
+            listOf(ctx, await openLoan(ctx, params.id, "follow")),
+        );
 
         api.on("POST /loans/:id/milestones", async (tx, { params, body: { name, order } }) => {
             const loan = await openLoanToChange(tx, params.id, "manage");
@@ -44,25 +73,20 @@ export const milestonesArea: Area = {
                     `A loan has at most ${MAX_MILESTONES} milestones. Remove one first.`,
                 );
             }
-            steps.splice((order ?? steps.length) - 1, 0, newStep(loan, { name, doneBy: "closed" }));
-            return saveEdit(tx, loan, steps, [`Added the milestone “${name}”`]);
+            steps.splice(
+                (order ?? steps.length) - 1,
+                0,
+                newStep(loan, { name, doneBy: "officer" }),
+            );
+            await saveSteps(tx, loan, steps);
+            await recordEvent(tx, loan, "milestoneAdded", { name });
+            return listOf(tx, loan);
         });
 
         api.on("PATCH /loans/:id/milestones/:milestoneId", async (tx, { params, body }) => {
             const loan = await openLoanToChange(tx, params.id, "manage");
-            const steps = await stepsOf(tx.db, loan.id);
-            const { step, index } = takeStep(steps, params.milestoneId);
-            const { name = step.name, order = index + 1, done = step.doneAt !== null } = body;
-            const place = Math.min(order - 1, steps.length);
-            const changes = [
-                name !== step.name && `Renamed the milestone “${step.name}” to “${name}”`,
-                place !== index && `Moved the milestone “${name}” to step ${place + 1}`,
-                done && !step.doneAt && `Completed the milestone “${name}”`,
-                !done && step.doneAt !== null && `Reopened the milestone “${name}”`,
-            ].filter((change) => change !== false);
-            const doneAt = done ? (step.doneAt ?? tx.now()) : null;
-            steps.splice(place, 0, { ...step, name, doneAt });
-            return saveEdit(tx, loan, steps, changes);
+            await edit(tx, loan, params.milestoneId, body);
+            return listOf(tx, loan);
         });
 
         api.on("DELETE /loans/:id/milestones/:milestoneId", async (tx, { params }) => {
@@ -71,7 +95,9 @@ export const milestonesArea: Area = {
             const { step } = takeStep(steps, params.milestoneId);
             if (steps.length === 0)
                 throw conflict("last_milestone", "A loan keeps at least one milestone.");
-            return saveEdit(tx, loan, steps, [`Removed the milestone “${step.name}”`]);
+            await saveSteps(tx, loan, steps);
+            await recordEvent(tx, loan, "milestoneRemoved", { name: step.name });
+            return listOf(tx, loan);
         });
     },
 };

@@ -46,7 +46,7 @@ test("the officer adds, moves, renames, completes and reopens, and the others he
     await advanceLoan(officer, id, "approved");
     expect(bar(await officer.call("GET /loans/:id/milestones", { params }))).toBe("xxoxx..");
     await advanceLoan(officer, id, "closed");
-    expect(bar(await officer.call("GET /loans/:id/milestones", { params }))).toBe("xxxxxxx");
+    expect(bar(await officer.call("GET /loans/:id/milestones", { params }))).toBe("xx.xxxx");
     expect((await officer.attempt(REMOVE, { params: own })).statusCode).toBe(409);
 });
 

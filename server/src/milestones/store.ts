@@ -1,8 +1,7 @@
 import type { Milestone } from "@mortgage/core/api/milestones";
 import { DEFAULT_MILESTONES, withProgress } from "@mortgage/core/loan/milestones";
 import { hasReached } from "@mortgage/core/loan/status";
-import { updateLoan } from "../loan/store";
-import type { LoanRow } from "../loan/tables";
+import type { LoanRecord } from "../loan/store";
 import type { Db } from "../platform/database/types";
 import { newId } from "../platform/ids";
 import type { Tx } from "../platform/services";
@@ -19,41 +18,45 @@ export function stepsOf(db: Db, loanId: string): Promise<Step[]> {
         .execute();
 }
 
-export async function milestonesOf(db: Db, loan: LoanRow): Promise<Milestone[]> {
+export async function milestonesOf(db: Db, loan: LoanRecord): Promise<Milestone[]> {
     return withProgress(await stepsOf(db, loan.id), loan.status);
 }
 
-export function newStep(loan: LoanRow, step: Pick<Step, "name" | "doneBy">): Step {
-    return { id: newId(), loanId: loan.id, doneAt: null, ...step };
+export function newStep(loan: LoanRecord, step: Pick<Step, "name" | "doneBy">): Step {
+    return {
+        id: newId(),
+        loanId: loan.id,
+        doneAt: null,
+        formerDoneAt: null,
+        reopenedAt: null,
+        ...step,
+    };
 }
 
-/** Replaces the loan's list with this one, in this order. */
-export async function saveSteps(tx: Tx, loan: LoanRow, steps: Step[]): Promise<Milestone[]> {
+/** Replaces the loan's list with this one, in this order. An event must follow. */
+export async function saveSteps(tx: Tx, loan: LoanRecord, steps: Step[]): Promise<void> {
     await tx.db.deleteFrom("milestones").where("loanId", "=", loan.id).execute();
     await tx.db
         .insertInto("milestones")
         .values(steps.map((step, position) => ({ ...step, position })))
         .execute();
-    const milestones = withProgress(steps, loan.status);
-    const current = milestones.find(({ status }) => status === "current");
-    await updateLoan(tx, loan, { currentMilestone: current?.name ?? null });
-    return milestones;
 }
 
-async function saveReached(tx: Tx, loan: LoanRow, steps: Step[]): Promise<void> {
+async function saveReached(tx: Tx, loan: LoanRecord, steps: Step[]): Promise<void> {
     for (const step of steps) {
-        if (hasReached(loan.status, step.doneBy)) step.doneAt ??= tx.now();
+        if (step.doneBy !== "officer" && hasReached(loan.status, step.doneBy))
+            step.doneAt ??= tx.now();
     }
     await saveSteps(tx, loan, steps);
 }
 
 /** Gives a loan the default list. Call it once its status is `submitted`. */
-export function startMilestones(tx: Tx, loan: LoanRow): Promise<void> {
+export function startMilestones(tx: Tx, loan: LoanRecord): Promise<void> {
     const steps = DEFAULT_MILESTONES.map((step) => newStep(loan, step));
     return saveReached(tx, loan, steps);
 }
 
 /** Completes the milestones that the loan's status has reached. */
-export async function followStatus(tx: Tx, loan: LoanRow): Promise<void> {
+export async function followStatus(tx: Tx, loan: LoanRecord): Promise<void> {
     await saveReached(tx, loan, await stepsOf(tx.db, loan.id));
 }

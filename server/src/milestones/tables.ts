@@ -1,4 +1,4 @@
-import type { LoanStatus } from "@mortgage/core/loan/status";
+import type { DoneBy } from "@mortgage/core/loan/milestones";
 import type { Db } from "../platform/database/types";
 
 export interface MilestoneRow {
@@ -6,9 +6,11 @@ export interface MilestoneRow {
     loanId: string;
     name: string;
     position: number;
-    /** The status that completes it. Those that the officer adds wait for them, or for closing. */
-    doneBy: LoanStatus;
+    doneBy: DoneBy;
     doneAt: string | null;
+    /** The date that it had when it was last reopened, and when that was. */
+    formerDoneAt: string | null;
+    reopenedAt: string | null;
 }
 
 declare module "../platform/database/types" {

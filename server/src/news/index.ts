@@ -1,17 +1,21 @@
 import type { NewsPost } from "@mortgage/core/api/news";
+import { accountMay } from "@mortgage/core/loan/rights";
 import type { SelectQueryBuilder } from "kysely";
 import { officerFor } from "../accounts/officers";
+import { broadcast, forget, readersOf, reword } from "../events/publish";
 import type { Area, Ctx } from "../http/call";
-import { notify } from "../notifications/notify";
-import { sealWording, type Wording } from "../notifications/wording";
 import { newestFirst } from "../platform/database/paging";
 import type { Tables } from "../platform/database/types";
 import { notFound } from "../platform/errors";
 import { newId } from "../platform/ids";
 
 async function authorFor({ db, user }: Ctx): Promise<string> {
-    if (user.role === "officer") return user.id;
-    return (user.role === "agent" ? user.officerId : (await officerFor(db, user))?.id) ?? "";
+    if (accountMay(user, "lend")) return user.id;
+    return (
+        user.newsFrom ??
+        (accountMay(user, "apply") ? (await officerFor(db, user))?.id : undefined) ??
+        ""
+    );
 }
 
 function postsBy(
@@ -37,18 +41,6 @@ export async function latestPost(ctx: Ctx): Promise<NewsPost | null> {
     return (await newest.limit(1).executeTakeFirst()) ?? null;
 }
 
-/** The officer's borrowers and partner agents, and those agents' clients who have no officer yet. */
-async function audienceOf({ db, user }: Ctx): Promise<string[]> {
-    const standing = db.selectFrom("users").select("id").where("removedAt", "is", null);
-    const own = standing.where("officerId", "=", user.id);
-    const throughAgents = standing.where("officerId", "is", null).where("agentId", "in", own);
-    return (await own.unionAll(throughAgents).execute()).map(({ id }) => id);
-}
-
-function announcement(officerName: string, title: string): Wording {
-    return { title: `News from ${officerName}`, body: title };
-}
-
 export const newsArea: Area = {
     routes(api) {
         api.on("GET /news", async (ctx, { query }) =>
@@ -61,11 +53,13 @@ export const newsArea: Area = {
             const { id: officerId, name } = tx.user;
             const post = { ...body, id: newId(), officerId, publishedAt: tx.now(), editedAt: null };
             await tx.db.insertInto("newsPosts").values(post).execute();
-            notify(tx, await audienceOf(tx), {
-                type: "news",
-                refId: post.id,
-                ...announcement(name, post.title),
-            });
+            await broadcast(
+                tx,
+                readersOf(officerId),
+                "newsPublished",
+                { officerName: name, title: post.title },
+                post.id,
+            );
             return { ...post, officerName: name };
         });
 
@@ -73,21 +67,16 @@ export const newsArea: Area = {
             const post = await openPost(tx, params.id);
             const changes = { ...body, editedAt: tx.now() };
             await tx.db.updateTable("newsPosts").set(changes).where("id", "=", post.id).execute();
-            if (body.title) {
-                const wording = announcement(post.officerName, body.title);
-                await tx.db
-                    .updateTable("notifications")
-                    .set({ sealed: sealWording(tx, post.id, wording) })
-                    .where("refId", "=", post.id)
-                    .execute();
-            }
+            if (body.title) await reword(tx, "newsPublished", post.id, { title: body.title });
+            await broadcast(tx, readersOf(tx.user.id), "newsChanged", {});
             return { ...post, ...changes };
         });
 
         api.on("DELETE /news/:id", async (tx, { params }) => {
             const { id } = await openPost(tx, params.id);
             await tx.db.deleteFrom("newsPosts").where("id", "=", id).execute();
-            await tx.db.deleteFrom("notifications").where("refId", "=", id).execute();
+            await forget(tx, id);
+            await broadcast(tx, readersOf(tx.user.id), "newsChanged", {});
             return { ok: true };
         });
     },

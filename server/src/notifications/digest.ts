@@ -1,27 +1,21 @@
 import { setImmediate } from "node:timers/promises";
-import type { NotificationType } from "@mortgage/core/api/notifications";
+import { MAIL_LINES } from "@mortgage/core/loan/events/topics";
 import { MINUTE } from "@mortgage/core/time/days";
+import { sql } from "kysely";
 import { loadLender } from "../accounts/lender";
-import { activeUser } from "../accounts/users";
+import { lockUser } from "../accounts/users";
+import { MAIL_AFTER } from "../events/deliver";
+import { readersOf } from "../events/publish";
+import { waitIsOver } from "../platform/database/waits";
 import type { Job } from "../platform/jobs";
 import { queueMail } from "../platform/mail";
-import { transact, type Tx } from "../platform/services";
-
-/** Mail is not private, so it names only the kind of news: no figure, name or title. */
-const KINDS: Record<NotificationType, string> = {
-    milestone: "A loan has an update",
-    condition: "A loan's list of conditions has changed",
-    document: "There is news about a document",
-    letter: "There is news about a pre-approval letter",
-    message: "You have a new message",
-    news: "Your loan officer posted news",
-    listing: "New homes match your saved search",
-    partner: "There is news about a partner",
-    client: "There is news about a client",
-};
+import { transact, type Services, type Tx } from "../platform/services";
+import { unreadNews } from "./inbox";
 
 async function mailUnread(tx: Tx, userId: string): Promise<void> {
-    const unread = await tx.db
+    const { db } = tx;
+    const user = await lockUser(tx, userId);
+    const unread = await db
         .updateTable("notifications")
         .set({ mailAt: null })
         .where("userId", "=", userId)
@@ -29,34 +23,65 @@ async function mailUnread(tx: Tx, userId: string): Promise<void> {
         .where("mailAt", "is not", null)
         .returning("type")
         .execute();
-    const user = await activeUser(tx.db, userId);
-    if (unread.length === 0 || !user?.emailEnabled) return;
-    const lines = [...new Set(unread.map(({ type }) => `- ${KINDS[type]}`))];
+    const post = await unreadNews(db, user)
+        .select("position")
+        .where("position", ">", user.newsMailed)
+        .orderBy("position", "desc")
+        .executeTakeFirst();
+    if (post) {
+        await db
+            .updateTable("users")
+            .set({ newsMailed: post.position })
+            .where("id", "=", userId)
+            .execute();
+        unread.push({ type: "news" });
+    }
+    if (unread.length === 0 || !user.emailEnabled || user.removedAt) return;
     await queueMail(tx, {
         to: user.email,
-        subject: `Updates from ${(await loadLender(tx.db)).name}`,
+        subject: `Updates from ${(await loadLender(db)).name}`,
         text: [
-            ...lines,
+            ...new Set(unread.map(({ type }) => `- ${MAIL_LINES[type]}`)),
             `\nOpen the app to read more:\n${tx.publicUrl()}/app/\n`,
             "You can turn these e-mails off in the app, under More.\n",
         ].join("\n"),
     });
 }
 
+async function mailEach(services: Services, users: { userId: string }[]): Promise<void> {
+    for (const userId of new Set(users.map((row) => row.userId))) {
+        await transact(services, (tx) => mailUnread(tx, userId));
+        // SQLite answers without yielding, so a long run would hold up every request.
+        await setImmediate();
+    }
+}
+
 export const unreadDigest: Job = {
     name: "mail what stays unread",
     every: MINUTE,
     async run(services) {
-        const due = await services.db
-            .selectFrom("notifications")
-            .select("userId")
-            .where("mailAt", "<=", services.now())
-            .limit(5000)
-            .execute();
-        for (const userId of new Set(due.map((row) => row.userId))) {
-            await transact(services, (tx) => mailUnread(tx, userId));
-            // SQLite answers without yielding, so a long run would hold up every request.
-            await setImmediate();
+        const { db } = services;
+        const isDue = waitIsOver(services, "mailAt", MAIL_AFTER);
+        await mailEach(
+            services,
+            await db
+                .selectFrom("notifications")
+                .select("userId")
+                .where(isDue)
+                .limit(5000)
+                .execute(),
+        );
+        for (const { id, audience } of await db
+            .selectFrom("events")
+            .select(["id", "audience"])
+            .where(isDue)
+            .execute()) {
+            const readers = db
+                .selectFrom("users")
+                .select("id as userId")
+                .where(sql<boolean>`${readersOf("")} || "newsFrom" = ${audience}`);
+            await mailEach(services, await readers.execute());
+            await db.updateTable("events").set({ mailAt: null }).where("id", "=", id).execute();
         }
     },
 };

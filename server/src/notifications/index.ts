@@ -1,49 +1,93 @@
-import { PAGE_SIZE } from "@mortgage/core/api/fields";
+import { PAGE_SIZE, type Page } from "@mortgage/core/api/fields";
 import { POLL_SECONDS } from "@mortgage/core/api/limits";
+import type { Received } from "@mortgage/core/api/routes";
 import { SECOND } from "@mortgage/core/time/days";
 import { signedInUser } from "../accounts/sessions";
-import type { Area } from "../http/call";
-import { mapPage, toPage } from "../platform/database/paging";
+import { tell } from "../events/publish";
+import type { Area, Ctx, UserTx } from "../http/call";
 import { signedOut } from "../platform/errors";
 import { unreadDigest } from "./digest";
+import {
+    formatCursor,
+    interleave,
+    newsEntries,
+    ownEntries,
+    unreadNews,
+    type Cursor,
+    type Entry,
+} from "./inbox";
 import { holdForNews, readNews } from "./poll";
-import { presentNotification } from "./wording";
+
+const END = 10 ** 15 - 1;
+
+/** The cursor holds the position that each of the two lists goes on below, or 0 for all of the news. */
+async function inboxPage(ctx: Ctx, before: Cursor = { own: END, shared: 0 }): Promise<Page<Entry>> {
+    const stretch = { order: "desc", limit: PAGE_SIZE + 1 } as const;
+    const own = await ownEntries(ctx, ctx.user.id, { ...stretch, through: before.own - 1 });
+    const news = await newsEntries(ctx, ctx.user, {
+        ...stretch,
+        through: (before.shared || END) - 1,
+    });
+    const items = interleave(own, news).slice(0, PAGE_SIZE);
+    const last = (list: Entry[]): number | undefined =>
+        items.findLast((item) => list.includes(item))?.position;
+    const next = formatCursor({
+        own: last(own) ?? before.own,
+        shared: last(news) ?? before.shared,
+    });
+    return { items, nextCursor: own.length + news.length > PAGE_SIZE ? next : null };
+}
+
+async function markRead(
+    tx: UserTx,
+    { ids, refId }: Received<"POST /notifications/read", "body">,
+): Promise<void> {
+    const { db, user } = tx;
+    let own = db.updateTable("notifications").where("userId", "=", user.id).where("read", "=", 0);
+    let news = unreadNews(db, user).select(["id", "position"]);
+    if (ids) [own, news] = [own.where("id", "in", ids), news.where("id", "in", ids)];
+    if (refId) [own, news] = [own.where("refId", "=", refId), news.where("refId", "=", refId)];
+
+    const posts = await news.orderBy("position", "desc").execute();
+    if (posts.length > 0 && (ids || refId)) {
+        const rows = posts.map(({ id }) => ({ userId: user.id, eventId: id }));
+        await db
+            .insertInto("newsReads")
+            .values(rows)
+            .onConflict((clash) => clash.doNothing())
+            .execute();
+    } else if (posts.length > 0) {
+        await db
+            .updateTable("users")
+            .set({ newsRead: posts[0].position })
+            .where("id", "=", user.id)
+            .execute();
+    }
+    const { numUpdatedRows } = await own.set({ read: 1, mailAt: null }).executeTakeFirst();
+    if (numUpdatedRows > 0 || posts.length > 0) await tell(tx, [user.id], "inboxRead", {});
+}
 
 export const notificationsArea: Area = {
     routes(api) {
         api.on("GET /notifications", async (ctx, { query, request, reply }) => {
             const since = query.since ?? query.cursor;
             const wait = Math.min(query.wait ?? 0, POLL_SECONDS) * SECOND;
-            if (wait > 0) {
-                await holdForNews(ctx, since ?? 0, wait, reply);
-                if (!(await signedInUser(ctx, request.headers.authorization))) throw signedOut();
-            }
-            return readNews(ctx, since);
-        });
-
-        api.on("GET /notifications/inbox", async (ctx, { query }) => {
-            const rows = await ctx.db
-                .selectFrom("notifications")
-                .selectAll()
-                .where("userId", "=", ctx.user.id)
-                .where("position", "<", query.cursor ?? Number.MAX_SAFE_INTEGER)
-                .orderBy("position", "desc")
-                .limit(PAGE_SIZE + 1)
-                .execute();
-            return mapPage(
-                toPage(rows, (last) => String(last.position)),
-                (row) => presentNotification(ctx, row),
+            if (wait === 0) return readNews(ctx, since);
+            await holdForNews(
+                ctx,
+                since ?? { own: 0, shared: 0 },
+                { ms: wait, anyChange: Boolean(query.changes) },
+                reply,
             );
+            const user = await signedInUser(ctx, request.headers.authorization);
+            if (!user) throw signedOut();
+            return readNews({ ...ctx, user }, since);
         });
 
-        api.on("POST /notifications/read", async ({ db, user }, { body: { ids, refId } }) => {
-            let unread = db
-                .updateTable("notifications")
-                .where("userId", "=", user.id)
-                .where("read", "=", 0);
-            if (ids) unread = unread.where("id", "in", ids);
-            if (refId) unread = unread.where("refId", "=", refId);
-            if (ids?.length !== 0) await unread.set({ read: 1, mailAt: null }).execute();
+        api.on("GET /notifications/inbox", (ctx, { query }) => inboxPage(ctx, query.cursor));
+
+        api.on("POST /notifications/read", async (tx, { body }) => {
+            if (body.ids?.length !== 0) await markRead(tx, body);
             return { ok: true };
         });
     },

@@ -3,14 +3,16 @@ import { expect, test, vi } from "vitest";
 import { serverForFile } from "../../test/server";
 import type { Person } from "../demo/caller";
 import { transact } from "../platform/services";
-import { accessChanged, notify } from "./notify";
+import { deliveryTo } from "../events/deliver";
+import { tell as publish } from "../events/publish";
 
 const server = await serverForFile();
 
 function tell(person: Person, refId: string, title: string, actor?: Person) {
     return transact(
         server.services,
-        async (tx) => notify(tx, [person.user.id], { type: "document", refId, title }),
+        (tx) =>
+            publish(tx, [person.user.id], "storedNotice", { title, namesCondition: false }, refId),
         actor?.user.id,
     );
 }
@@ -40,7 +42,7 @@ test("within a minute the same subject is one notification, with the newest stat
 test("a change that fails notifies nobody", async () => {
     const person = await server.person("borrower");
     const failing = transact(server.services, async (tx) => {
-        notify(tx, [person.user.id], { type: "letter", refId: "x", title: "Issued" });
+        await publish(tx, [person.user.id], "clientJoined", { name: "Pat" }, "x");
         throw new Error("no");
     });
     await expect(failing).rejects.toThrow("no");
@@ -59,7 +61,7 @@ test("a held poll answers when there is news or access changes, and is empty whe
     });
 
     const next = poll(person, { since: nextCursor, wait: 30 });
-    await transact(server.services, async (tx) => accessChanged(tx, person.user.id));
+    await transact(server.services, async (tx) => deliveryTo(tx, person.user.id).changeAccess("a"));
     expect(await next).toMatchObject({ items: [], accessVersion: 1 });
 });
 
@@ -108,7 +110,7 @@ test("what stays unread is mailed once, in one batch, with no figures, unless th
 test("the text is not in the database as it is", async () => {
     const person = await server.person("borrower");
     await tell(person, "order", "Support order");
-    const rows = await server.services.db.selectFrom("notifications").selectAll().execute();
+    const rows = await server.services.db.selectFrom("events").selectAll().execute();
     expect(JSON.stringify(rows)).not.toContain("Support order");
     expect((await poll(person)).items).toMatchObject([{ title: "Support order", body: "" }]);
 });

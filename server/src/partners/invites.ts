@@ -11,15 +11,14 @@ import {
 } from "@mortgage/core/loan/invites";
 import { MINUTE } from "@mortgage/core/time/days";
 import type { UserRow } from "../accounts/tables";
-import { activeUser, lockUser, presentUser } from "../accounts/users";
+import { activeUser } from "../accounts/users";
+import { tell } from "../events/publish";
 import type { Api, UserTx } from "../http/call";
 import { countAttempt, refundAttempt, type AttemptLimit } from "../platform/attempts";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import { conflict, forbidden, notFound, Refusal } from "../platform/errors";
 import { newId } from "../platform/ids";
 import type { Services, Tx } from "../platform/services";
-import { linkClient } from "../workflows/linkClient";
-import { requestPartnership } from "./partnerships";
 import type { InviteRow } from "./tables";
 
 const GUESSES_BY_ACCOUNT: AttemptLimit = { name: "invites", most: 10, window: 15 * MINUTE };
@@ -52,6 +51,7 @@ async function makeInvite(tx: UserTx, kind: InviteKind, name: string | null): Pr
         { length: INVITE_CODE_LENGTH },
         () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)],
     ).join("");
+    await tell(tx, [tx.user.id], "invitesChanged", {});
     return tx.db
         .insertInto("invites")
         .values({
@@ -97,9 +97,8 @@ export async function findInvite(
     return { ...invite, sender };
 }
 
-/** Uses up an invite and links the user to its sender. Gives the user as they now are. */
-export async function redeemInvite(tx: Tx, userId: string, invite: LiveInvite): Promise<UserRow> {
-    const user = await lockUser(tx, userId);
+/** Of two who race for an invite, one is refused. */
+export async function spendInvite(tx: Tx, user: UserRow, invite: LiveInvite): Promise<void> {
     const { to } = INVITE_RULES[invite.kind];
     if (to && to !== user.role) throw conflict("invite_wrong_kind", WRONG_KIND[to]);
     const { numUpdatedRows } = await tx.db
@@ -109,9 +108,7 @@ export async function redeemInvite(tx: Tx, userId: string, invite: LiveInvite): 
         .where("usedBy", "is", null)
         .executeTakeFirst();
     if (numUpdatedRows === 0n) throw alreadyUsed();
-    if (invite.kind === "client") return linkClient(tx, user, invite.sender);
-    if (invite.kind === "agent") await requestPartnership(tx, user, invite.sender);
-    return user;
+    await tell(tx, [invite.fromUserId], "invitesChanged", {});
 }
 
 export function inviteRoutes(api: Api): void {
@@ -149,15 +146,7 @@ export function inviteRoutes(api: Api): void {
             .where("usedBy", "is", null)
             .executeTakeFirst();
         if (numDeletedRows === 0n) throw notFound("invite");
+        await tell(tx, [tx.user.id], "invitesChanged", {});
         return { ok: true };
-    });
-
-    api.staged("POST /invites/:code/redeem", async (ctx, { params, commit }) => {
-        const invite = await findInvite(ctx, params.code, ctx.user.email);
-        return commit(async (tx) => ({
-            kind: invite.kind,
-            fromName: invite.sender.name,
-            user: presentUser(await redeemInvite(tx, tx.user.id, invite)),
-        }));
     });
 }

@@ -1,21 +1,25 @@
 import type { Partnership } from "@mortgage/core/api/partners";
+import type { EventType } from "@mortgage/core/loan/events/table";
+import { accountMay } from "@mortgage/core/loan/rights";
 import type { UserRow } from "../accounts/tables";
 import { lockUser, updateUser } from "../accounts/users";
+import { tell } from "../events/publish";
 import type { Api, Ctx, UserTx } from "../http/call";
-import { notify } from "../notifications/notify";
 import { newestFirst } from "../platform/database/paging";
 import { conflict, forbidden, notFound } from "../platform/errors";
 import { newId } from "../platform/ids";
 import type { Tx } from "../platform/services";
 import type { PartnershipRow } from "./tables";
 
+type Pair = Pick<PartnershipRow, "id" | "agentId" | "officerId">;
+
 /** The column of a partnership that names this user. */
 export function sideOf(user: UserRow): "agentId" | "officerId" {
-    return user.role === "agent" ? "agentId" : "officerId";
+    return accountMay(user, "refer") ? "agentId" : "officerId";
 }
 
-function otherOf(user: UserRow, row: PartnershipRow): string {
-    return user.role === "agent" ? row.officerId : row.agentId;
+function otherOf(user: UserRow, row: Pair): string {
+    return user.id === row.agentId ? row.officerId : row.agentId;
 }
 
 async function withPartners({ db, user }: Ctx, rows: PartnershipRow[]): Promise<Partnership[]> {
@@ -23,6 +27,16 @@ async function withPartners({ db, user }: Ctx, rows: PartnershipRow[]): Promise<
     const ids = rows.map((row) => otherOf(user, row));
     const partners = await db.selectFrom("users").selectAll().where("id", "in", ids).execute();
     return rows.map((row, at) => ({ ...row, partner: partners.find(({ id }) => id === ids[at])! }));
+}
+
+async function tellPartner(
+    tx: Tx,
+    row: Pair,
+    by: UserRow,
+    type: Extract<EventType, `partner${string}`>,
+): Promise<void> {
+    await tell(tx, [otherOf(by, row)], type, { name: by.name }, row.id);
+    await tell(tx, [by.id], "peopleChanged", {});
 }
 
 /** Call with the agent locked. */
@@ -53,12 +67,12 @@ export async function requestPartnership(tx: Tx, agent: UserRow, officer: UserRo
             createdAt: tx.now(),
         })
         .execute();
-    notify(tx, [officer.id], {
-        type: "partner",
-        refId: id,
-        title: "An agent asks to be your partner",
-        body: `Accept or decline ${agent.name} in Partners.`,
-    });
+    await tellPartner(
+        tx,
+        { id, agentId: agent.id, officerId: officer.id },
+        agent,
+        "partnerRequested",
+    );
 }
 
 /** Loans that the two already share are untouched: only the borrower decides who sees those. */
@@ -69,19 +83,13 @@ export async function endPartnership(tx: Tx, row: PartnershipRow, by: UserRow): 
         .where("id", "=", row.id)
         .execute();
     if (row.status === "active") await updateUser(tx, row.agentId, { officerId: null });
-    const how = by.role === "agent" ? "withdrawn" : "declined";
-    notify(tx, [otherOf(by, row)], {
-        type: "partner",
-        refId: row.id,
-        ...(row.status === "active"
-            ? { title: "Partnership ended", body: `You are no longer partners with ${by.name}.` }
-            : { title: `Partner request ${how}`, body: `It was ${how} by ${by.name}.` }),
-    });
+    const unanswered = by.id === row.agentId ? "partnerWithdrawn" : "partnerDeclined";
+    await tellPartner(tx, row, by, row.status === "active" ? "partnerEnded" : unanswered);
 }
 
 /** An agent has one partner at a time, so accepting ends the one before. */
 async function accept(tx: UserTx, row: PartnershipRow, agent: UserRow): Promise<void> {
-    if (tx.user.role !== "officer") throw forbidden("Only the loan officer can accept.");
+    if (tx.user.id !== row.officerId) throw forbidden("Only the loan officer can accept.");
     const earlier = await tx.db
         .selectFrom("partnerships")
         .selectAll()
@@ -95,12 +103,7 @@ async function accept(tx: UserTx, row: PartnershipRow, agent: UserRow): Promise<
         .where("id", "=", row.id)
         .execute();
     await updateUser(tx, agent.id, { officerId: row.officerId });
-    notify(tx, [agent.id], {
-        type: "partner",
-        refId: row.id,
-        title: "Partner request accepted",
-        body: `Clients whom you invite now go to ${tx.user.name}.`,
-    });
+    await tellPartner(tx, row, tx.user, "partnerAccepted");
 }
 
 async function ownPartnership({ db, user }: Ctx, id: string): Promise<PartnershipRow> {

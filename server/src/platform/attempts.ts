@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { waitIsOver } from "./database/waits";
 import { Refusal } from "./errors";
 import type { Services } from "./services";
 
@@ -14,11 +15,12 @@ export interface AttemptLimit {
  * outside the transaction that may fail, or the rollback would take the count with it.
  */
 export async function countAttempt(
-    { db, cipher, now }: Services,
+    services: Services,
     limit: AttemptLimit,
     who: string,
 ): Promise<void> {
-    const lapsed = sql`"attempts"."resetAt" <= ${now()}`;
+    const { db, cipher, now } = services;
+    const lapsed = waitIsOver(services, "attempts.resetAt", limit.window);
     const { count, resetAt } = await db
         .insertInto("attempts")
         .values({ key: cipher.digest(limit.name, who), count: 1, resetAt: now(limit.window) })

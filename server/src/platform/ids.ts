@@ -1,11 +1,28 @@
 import { randomBytes } from "node:crypto";
 
+const TIME_DIGITS = 14;
+
 let last = 0;
 
 /** An unguessable id. Ids sort by when they were made, so lists page by them. */
 export function newId(): string {
     last = Math.max(last + 1, Date.now() * 1000);
-    return last.toString(16).padStart(14, "0") + randomBytes(8).toString("hex");
+    return last.toString(16).padStart(TIME_DIGITS, "0") + randomBytes(8).toString("hex");
+}
+
+/** A new id that sorts after this one, as all later ones will, though its maker's clock ran ahead. */
+export function idAfter(id: string): string {
+    last = Math.max(last, parseInt(id.slice(0, TIME_DIGITS), 16) || 0);
+    return newId();
+}
+
+/** An id that sorts with `first`, by a place of up to 255, whenever it is made. */
+export function idBeside(first: string, place: number): string {
+    return (
+        first.slice(0, TIME_DIGITS) +
+        place.toString(16).padStart(2, "0") +
+        randomBytes(7).toString("hex")
+    );
 }
 
 export function newToken(): string {

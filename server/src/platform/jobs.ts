@@ -1,4 +1,5 @@
 import { SECOND } from "@mortgage/core/time/days";
+import { waitIsOver } from "./database/waits";
 import { loggable } from "./errors";
 import type { Services } from "./services";
 
@@ -12,13 +13,17 @@ export interface Job {
 
 const TICK = 2 * SECOND;
 
-async function takeTurn({ db, now }: Services, job: Job): Promise<boolean> {
+async function takeTurn(services: Services, job: Job): Promise<boolean> {
+    const { db, now } = services;
     const turn = { name: job.name, dueAt: now(job.every) };
     const taken = await db
         .insertInto("jobRuns")
         .values(turn)
         .onConflict((clash) =>
-            clash.column("name").doUpdateSet(turn).where("jobRuns.dueAt", "<=", now()),
+            clash
+                .column("name")
+                .doUpdateSet(turn)
+                .where(waitIsOver(services, "jobRuns.dueAt", job.every)),
         )
         .returning("name")
         .executeTakeFirst();
@@ -26,12 +31,11 @@ async function takeTurn({ db, now }: Services, job: Job): Promise<boolean> {
 }
 
 export async function runDueJobs(services: Services, jobs: Job[]): Promise<void> {
-    const resting = await services.db
-        .selectFrom("jobRuns")
-        .select("name")
-        .where("dueAt", ">", services.now())
-        .execute();
-    for (const job of jobs.filter(({ name }) => !resting.some((run) => run.name === name))) {
+    const runs = await services.db.selectFrom("jobRuns").selectAll().execute();
+    for (const job of jobs) {
+        // Only saves a write: `takeTurn` decides.
+        const dueAt = runs.find(({ name }) => name === job.name)?.dueAt ?? "";
+        if (dueAt > services.now() && dueAt <= services.now(job.every)) continue;
         if (!(await takeTurn(services, job))) continue;
         await job.run(services).catch((error) => {
             services.log.error({ job: job.name, fault: loggable(error) }, "a job failed");

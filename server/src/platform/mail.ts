@@ -2,6 +2,7 @@ import { mkdir, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { DAY, MINUTE, SECOND } from "@mortgage/core/time/days";
 import nodemailer from "nodemailer";
+import { waitIsOver } from "./database/waits";
 import { codeOf, loggable } from "./errors";
 import { newId } from "./ids";
 import type { Services, Tx } from "./services";
@@ -75,7 +76,7 @@ async function sendNext(services: Services): Promise<boolean> {
     const due = await db
         .selectFrom("mail")
         .selectAll()
-        .where("dueAt", "<=", now())
+        .where(waitIsOver(services, "dueAt", LEASE))
         .orderBy("dueAt")
         .limit(1)
         .executeTakeFirst();

@@ -7,7 +7,7 @@ const CHANNEL = "inbox";
 const RECONNECT_MS = 1000;
 const SQLITE_WATCH_MS = 500;
 
-/** Wakes the held polls of users who have news, whichever process holds them. */
+/** Wakes the held polls of an audience that has news (a user, or many), whichever process holds them. */
 export class Signals {
     private readonly waiting = new Map<string, Set<() => void>>();
     private stopWatching = (): unknown => undefined;
@@ -15,23 +15,23 @@ export class Signals {
 
     constructor(private readonly engine: Engine) {}
 
-    /** Calls `wake` whenever the user may have news, until the returned function is called. */
-    listen(userId: string, wake: () => void): () => void {
-        const listeners = this.waiting.get(userId) ?? new Set();
-        this.waiting.set(userId, listeners.add(wake));
+    /** Calls `wake` whenever the audience may have news, until the returned function is called. */
+    listen(audience: string, wake: () => void): () => void {
+        const listeners = this.waiting.get(audience) ?? new Set();
+        this.waiting.set(audience, listeners.add(wake));
         return () => {
-            if (listeners.delete(wake) && listeners.size === 0) this.waiting.delete(userId);
+            if (listeners.delete(wake) && listeners.size === 0) this.waiting.delete(audience);
         };
     }
 
     /** Call inside the transaction, and call what it returns after the commit. */
-    async announce(trx: Db, userIds: string[]): Promise<() => void> {
+    async announce(trx: Db, audiences: string[]): Promise<() => void> {
         if (this.engine === "postgres") {
-            for (const batch of batches(userIds, 200)) {
+            for (const batch of batches(audiences, 200)) {
                 await sql`select pg_notify(${CHANNEL}, ${batch.join()})`.execute(trx);
             }
         }
-        return () => this.wake(userIds);
+        return () => this.wake(audiences);
     }
 
     watchPostgres(connectionString: string): void {
@@ -81,7 +81,7 @@ export class Signals {
         this.wake([...this.waiting.keys()]);
     }
 
-    private wake(userIds: string[]): void {
-        for (const userId of userIds) this.waiting.get(userId)?.forEach((wake) => wake());
+    private wake(audiences: string[]): void {
+        for (const audience of audiences) this.waiting.get(audience)?.forEach((wake) => wake());
     }
 }

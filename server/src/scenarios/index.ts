@@ -1,5 +1,6 @@
 import { id } from "@mortgage/core/api/fields";
 import { loadLender } from "../accounts/lender";
+import { broadcast, EVERYONE } from "../events/publish";
 import type { Area } from "../http/call";
 import { validate } from "../http/input";
 import { newId } from "../platform/ids";
@@ -29,6 +30,7 @@ export const scenariosArea: Area = {
         api.on("PUT /rate-sheet", async (tx, { body }) => {
             const sheet = { ...body, updatedAt: tx.now() };
             await saveRateSheet(tx.db, sheet);
+            await broadcast(tx, EVERYONE, "ratesPublished", {});
             return sheet;
         });
     },

@@ -1,6 +1,7 @@
 import type { Page } from "@mortgage/core/api/fields";
 import type { Scenario, ScenarioBody } from "@mortgage/core/api/scenarios";
 import { calculate } from "@mortgage/core/finance/calculators/scenario";
+import { tell } from "../events/publish";
 import type { Ctx, UserTx } from "../http/call";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import { notFound } from "../platform/errors";
@@ -25,6 +26,7 @@ export async function saveScenario(tx: UserTx, id: string, body: ScenarioBody): 
         .onConflict((clash) => clash.columns(["ownerId", "id"]).doUpdateSet({ sealed }))
         .returningAll()
         .executeTakeFirstOrThrow();
+    await tell(tx, [ownerId], "scenariosChanged", {});
     return present(tx, row);
 }
 
@@ -62,4 +64,5 @@ export async function deleteScenario(tx: UserTx, id: string): Promise<void> {
         .where("id", "=", id)
         .executeTakeFirst();
     if (numDeletedRows === 0n) throw notFound("scenario");
+    await tell(tx, [tx.user.id], "scenariosChanged", {});
 }

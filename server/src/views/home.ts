@@ -1,42 +1,42 @@
 import type { LoanHome } from "@mortgage/core/api/home";
-import { hasRight, openLoan, visibleTo } from "../loan/access";
+import { hasRight } from "@mortgage/core/loan/rights";
+import { personOn } from "../accounts/users";
 import { nextCondition } from "../conditions/store";
 import { noticeToConfirm } from "../documents/store";
 import type { Api, Ctx } from "../http/call";
 import { countValidLetters } from "../letters/limits";
+import { followedBy, openLoan } from "../loan/access";
+import { holderOf, loadLoan, presentLoan, type LoanRecord } from "../loan/store";
 import { milestonesOf } from "../milestones/store";
 import { latestPost } from "../news";
-import { personOn, presentLoan } from "../loan/store";
-import type { LoanRow } from "../loan/tables";
 
-async function homeOf(ctx: Ctx, loan: LoanRow): Promise<LoanHome> {
+async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
     const [milestones, officer, condition, disclosure, letters] = await Promise.all([
         milestonesOf(ctx.db, loan),
-        personOn(ctx.db, loan.officerId),
+        personOn(ctx.db, holderOf(loan, "officer")),
         nextCondition(ctx, loan),
         noticeToConfirm(ctx, loan),
         countValidLetters(ctx, loan.id),
     ]);
     return {
-        loan: presentLoan(loan),
+        loan: presentLoan(ctx, loan),
         milestones,
         officerName: officer.name,
         condition,
         disclosure,
         validLetters: letters,
-        withdrawalAsked: hasRight(ctx.user, loan, "finances") && loan.withdrawalAskedAt !== null,
+        withdrawalAsked: hasRight(ctx.user.id, loan, "finances") && loan.withdrawalAskedAt !== null,
     };
 }
 
 export function homeRoutes(api: Api): void {
     api.on("GET /home", async (ctx) => {
         // An open loan is always the newest, since no other can start before it ends.
-        const [latest, ...earlier] = await ctx.db
-            .selectFrom("loans")
-            .selectAll()
-            .where(visibleTo(ctx.user))
-            .orderBy("id", "desc")
+        const [newest, ...earlier] = await followedBy(ctx)
+            .select("loanId")
+            .orderBy("loanId", "desc")
             .execute();
+        const latest = newest && (await loadLoan(ctx, newest.loanId));
         return {
             latest: latest ? await homeOf(ctx, latest) : null,
             earlierLoans: earlier.length,

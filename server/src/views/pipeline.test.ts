@@ -47,19 +47,9 @@ test("views and counts hold the officer's own submitted loans, and a search read
 });
 
 test.each(["all", "needs_me"] as const)("the pages of %s hold each loan once", async (view) => {
-    const { officer, id } = await loanIn(server, "submitted");
-    const { db } = server.services;
-    const row = await db
-        .selectFrom("loans")
-        .selectAll()
-        .where("id", "=", id)
-        .executeTakeFirstOrThrow();
-    const copies = Array.from({ length: 60 }, (_, n) => ({
-        ...row,
-        id: `${id}${n}`,
-        status: "closed" as const,
-    }));
-    await db.insertInto("loans").values(copies).execute();
+    const officer = await server.person("officer");
+    for (let n = 0; n < 61; n++)
+        await submittedLoan(await server.person("borrower", { officerId: officer.user.id }));
     const first = await officer.call("GET /pipeline", { query: { view } });
     const second = await officer.call("GET /pipeline", {
         query: { view, cursor: first.nextCursor! },

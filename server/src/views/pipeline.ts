@@ -9,26 +9,27 @@ import {
     PIPELINE_VIEWS,
     type PipelineView,
 } from "@mortgage/core/loan/needs";
+import { membersWith } from "@mortgage/core/loan/rights";
+import { folded } from "@mortgage/core/text/folding";
 import { dayOf } from "@mortgage/core/time/days";
 import type { SelectQueryBuilder } from "kysely";
-import { openLoan, peopleWith, visibleTo } from "../loan/access";
 import { loadLender } from "../accounts/lender";
-import { activeUser } from "../accounts/users";
+import { activeUser, personOn } from "../accounts/users";
 import { loadApplication } from "../application/store";
 import type { Api, Ctx } from "../http/call";
 import { countValidLetters } from "../letters/limits";
+import { followedBy, openLoan } from "../loan/access";
+import { holderOf, loadLoans, presentLoan, type LoanRecord } from "../loan/store";
 import { milestonesOf } from "../milestones/store";
 import { mapPage, toPage } from "../platform/database/paging";
 import type { Tables } from "../platform/database/types";
 import { loadRateSheet } from "../scenarios/rateSheet";
-import { personOn, presentLoan, searchable } from "../loan/store";
-import type { LoanRow } from "../loan/tables";
 
-async function presenter(ctx: Ctx): Promise<(row: LoanRow) => PipelineLoan> {
+async function presenter(ctx: Ctx): Promise<(row: LoanRecord) => PipelineLoan> {
     const { timeZone } = await loadLender(ctx.db);
     const today = dayOf(ctx.now(), timeZone);
     return (row) => ({
-        ...presentLoan(row),
+        ...presentLoan(ctx, row),
         ...deadlinesOf(row, timeZone),
         today,
         needs: needsOf(row),
@@ -36,40 +37,39 @@ async function presenter(ctx: Ctx): Promise<(row: LoanRow) => PipelineLoan> {
     });
 }
 
-function inView(
-    { db, user }: Ctx,
-    view: PipelineView,
-): SelectQueryBuilder<Tables, "loans", object> {
-    const loans = db.selectFrom("loans").where(visibleTo(user));
-    if (view === "needs_me") return loans.where("needsOfficer", "=", 1);
+function inView(ctx: Ctx, view: PipelineView): SelectQueryBuilder<Tables, "loanMembers", object> {
+    const loans = followedBy(ctx);
+    if (view === "needs_me") return loans.where("needsAction", "=", 1);
     return view === "all" ? loans : loans.where("status", "=", view);
 }
 
 export function pipelineRoutes(api: Api): void {
     api.on("GET /pipeline", async (ctx, { query: { view, search, cursor } }) => {
         const order = view === "needs_me" ? "asc" : "desc";
-        let ids = inView(ctx, view).select("id");
-        if (cursor) ids = ids.where("id", order === "asc" ? ">" : "<", cursor);
-        for (const word of new Set(searchable(search).match(/\S+/g))) {
+        let ids = inView(ctx, view).select("loanId");
+        if (cursor) ids = ids.where("loanId", order === "asc" ? ">" : "<", cursor);
+        for (const word of new Set(folded(search).match(/\S+/g))) {
             ids = ids.where("searchName", "like", `%${word}%`);
         }
-        const rows = await ctx.db
-            .selectFrom("loans")
-            .selectAll()
-            .where("id", "in", ids.orderBy("id", order).limit(PAGE_SIZE + 1))
-            .orderBy("id", order)
-            .execute();
-        return mapPage(
-            toPage(rows, ({ id }) => id),
-            await presenter(ctx),
+        const page = toPage(
+            await ids
+                .orderBy("loanId", order)
+                .limit(PAGE_SIZE + 1)
+                .execute(),
+            ({ loanId }) => loanId,
         );
+        const items = await loadLoans(
+            ctx.db,
+            page.items.map(({ loanId }) => loanId),
+        );
+        return mapPage({ ...page, items }, await presenter(ctx));
     });
 
     api.on("GET /pipeline/counts", async (ctx) => {
         const counts = PIPELINE_VIEWS.map((view) => {
             const first = inView(ctx, view)
-                .select("id")
-                .orderBy("id")
+                .select("loanId")
+                .orderBy("loanId")
                 .limit(MOST_COUNTED + 1);
             return ctx.db
                 .selectFrom(first.as("first"))
@@ -83,15 +83,20 @@ export function pipelineRoutes(api: Api): void {
     api.on("GET /loans/:id/overview", async (ctx, { params }) => {
         const loan = await openLoan(ctx, params.id, "manage");
         const { application } = await loadApplication(ctx, loan.id);
-        const agent = peopleWith(loan, "follow").find(({ role }) => role === "agent");
-        const borrower = await personOn(ctx.db, loan.borrowerId);
+        const agent = membersWith(loan, "follow").find(({ part }) => part === "agent");
+        const borrower = await personOn(ctx.db, holderOf(loan, "borrower"));
         const { email, phone } = application.people.borrower;
         return {
             loan: (await presenter(ctx))(loan),
             validLetters: await countValidLetters(ctx, loan.id),
             milestones: await milestonesOf(ctx.db, loan),
-            borrower: { ...borrower, name: loan.borrowerName, email, phone },
-            agent: (await activeUser(ctx.db, agent?.id ?? null)) ?? null,
+            borrower: {
+                ...borrower,
+                name: loan.borrowerName,
+                email,
+                phone: borrower.phone ?? phone,
+            },
+            agent: (await activeUser(ctx.db, agent?.userId ?? null)) ?? null,
             address: formatAddress(application.property.address) || null,
             ratios: summarize(application, await loadRateSheet(ctx.db)),
         };

@@ -1,26 +1,29 @@
+import { isDeepStrictEqual } from "node:util";
 import type { Amendment } from "@mortgage/core/api/application";
 import type { Received } from "@mortgage/core/api/routes";
-import { findChanges } from "@mortgage/core/loan/application/changes";
 import { amendmentProblems, withAmendedStep } from "@mortgage/core/loan/application/amendment";
+import { approvalBasis } from "@mortgage/core/loan/application/approvalBasis";
+import { findChanges } from "@mortgage/core/loan/application/changes";
 import { finishDraft } from "@mortgage/core/loan/application/problems";
 import type { Application } from "@mortgage/core/loan/application/schema";
-import { draftFrom, STEP_KEYS, STEP_NAMES } from "@mortgage/core/loan/application/steps";
+import { draftFrom, STEP_KEYS } from "@mortgage/core/loan/application/steps";
 import { lenderToday } from "../accounts/lender";
-import { requestDocuments } from "../conditions/checklist";
-import type { UserTx } from "../http/call";
-import { startEstimateClock } from "../loan/clocks";
-import { recordChange, updateLoan } from "../loan/store";
-import type { LoanRow } from "../loan/tables";
-import { notifyLoan } from "../notifications/notify";
-import { Refusal } from "../platform/errors";
-import { newId } from "../platform/ids";
 import { readPayload, stepChanged } from "../application/steps";
 import { readSteps, writeAmendment, writeStep } from "../application/store";
+import { requestDocuments } from "../conditions/checklist";
+import type { Api, UserTx } from "../http/call";
+import { lapseLimits } from "../letters/limits";
+import { openLoanToChange } from "../loan/access";
+import { startEstimateClock } from "../loan/clocks";
+import { recordEvent } from "../loan/events";
+import { updateLoan, type LoanRecord } from "../loan/store";
+import { Refusal } from "../platform/errors";
+import { newId } from "../platform/ids";
 import { loanTerms } from "./submit";
 
 type Correction = Received<"POST /loans/:id/amendments", "body">;
 
-export async function amend(tx: UserTx, loan: LoanRow, correction: Correction): Promise<Amendment> {
+async function amend(tx: UserTx, loan: LoanRecord, correction: Correction): Promise<Amendment> {
     const { step, baseRevision, note } = correction;
     const steps = await readSteps(tx, loan.id);
     const stored = steps[step - 1];
@@ -49,17 +52,15 @@ export async function amend(tx: UserTx, loan: LoanRow, correction: Correction): 
     await updateLoan(tx, loan, loanTerms(application));
     await startEstimateClock(tx, loan, application);
     await requestDocuments(tx, loan, application);
-    await recordChange(tx, loan.id, `Amended the application: ${STEP_NAMES[step]}`);
-    notifyLoan(
-        tx,
-        loan,
-        { type: "milestone", refId: amendment.id },
-        {
-            borrower: {
-                title: "Your application was amended",
-                body: `${tx.user.name} changed "${STEP_NAMES[step]}". Your copy shows how.`,
-            },
-        },
-    );
+    const event = { step, officerName: tx.user.name };
+    await recordEvent(tx, loan, "amended", event, { refId: amendment.id });
+    if (!isDeepStrictEqual(approvalBasis(before), approvalBasis(application)))
+        await lapseLimits(tx, loan);
     return amendment;
+}
+
+export function amendRoute(api: Api): void {
+    api.on("POST /loans/:id/amendments", async (tx, { params, body }) =>
+        amend(tx, await openLoanToChange(tx, params.id, "manage"), body),
+    );
 }

@@ -1,37 +1,29 @@
+import { accountMay } from "@mortgage/core/loan/rights";
 import { isFinal } from "@mortgage/core/loan/status";
-import { openLoanToChange } from "../loan/access";
 import { holdOfficer, leastBusyOfficer } from "../accounts/officers";
 import { endSessions } from "../accounts/sessions";
 import type { UserRow } from "../accounts/tables";
 import { activeUser, lockUser, updateUser, userByEmail } from "../accounts/users";
 import type { Api } from "../http/call";
-import { accessChanged, accessEnded, notifyLoan } from "../notifications/notify";
-import { releasePartners } from "./release";
+import { lapseLimits } from "../letters/limits";
+import { openLoanToChange } from "../loan/access";
+import { recordEvent } from "../loan/events";
+import { loansOf, setMember } from "../loan/members";
+import { holderOf, type LoanRecord } from "../loan/store";
 import { CommandError, invalidField, notFound } from "../platform/errors";
-import { locksRows, type Tx } from "../platform/services";
-import { recordChange, updateLoan } from "../loan/store";
-import type { LoanRow } from "../loan/tables";
+import type { Tx } from "../platform/services";
+import { releasePartners } from "./release";
 
-async function handOver(tx: Tx, loan: LoanRow, heir: UserRow): Promise<void> {
-    await accessEnded(tx, loan.officerId, loan.id);
-    await updateLoan(tx, loan, { officerId: heir.id });
-    await recordChange(tx, loan.id, `Handed the loan to ${heir.name}`);
-    accessChanged(tx, heir.id);
-    notifyLoan(
-        tx,
-        loan,
-        { type: "milestone", refId: loan.id },
-        {
-            borrower: { title: `${heir.name} is now your loan officer` },
-            agent: { title: `${heir.name} is now the loan officer`, body: loan.borrowerName },
-            officer: { title: "A loan was handed to you", body: loan.borrowerName },
-        },
-    );
+async function handOver(tx: Tx, loan: LoanRecord, heir: UserRow): Promise<void> {
+    const finished = isFinal(loan.status);
+    await setMember(tx, loan, "officer", heir.id);
+    await recordEvent(tx, loan, "handedOver", { name: heir.name, finished });
+    if (!finished) await lapseLimits(tx, loan);
 }
 
 async function officerByEmail(tx: Tx, email: string): Promise<UserRow> {
     const user = await userByEmail(tx.db, email);
-    if (user?.role !== "officer" || user.removedAt)
+    if (!user || !accountMay(user, "lend") || user.removedAt)
         throw new CommandError(`No loan officer has the address ${email}.`);
     return lockUser(tx, user.id);
 }
@@ -51,29 +43,19 @@ export async function removeOfficer(tx: Tx, email: string, heirEmail?: string): 
     await updateUser(tx, id, { removedAt: tx.now(), passwordHash: null });
     await endSessions(tx, id);
     const heir = await (heirEmail ? officerByEmail(tx, heirEmail) : leastBusyOfficer(tx.db));
-    await tx.db
-        .updateTable("users")
-        .set({ officerId: heir?.id ?? null })
+    const borrowers = await tx.db
+        .selectFrom("users")
+        .select("id")
         .where("officerId", "=", id)
         .where("role", "=", "borrower")
-        .execute();
-    const loans = await tx.db
-        .selectFrom("loans")
-        .selectAll()
-        .where("officerId", "=", id)
         .orderBy("id")
-        .$if(locksRows(tx), (query) => query.forNoKeyUpdate())
         .execute();
+    for (const borrower of borrowers)
+        await updateUser(tx, borrower.id, { officerId: heir?.id ?? null });
+    const loans = await loansOf(tx, id);
     for (const loan of loans) {
         if (!heir) throw new CommandError(`${name} has loans. Add another officer to take them.`);
-        if (isFinal(loan.status)) {
-            await tx.db
-                .updateTable("loans")
-                .set({ officerId: heir.id })
-                .where("id", "=", loan.id)
-                .execute();
-            await recordChange(tx, loan.id, `Handed the loan to ${heir.name}`);
-        } else await handOver(tx, loan, heir);
+        await handOver(tx, loan, heir);
     }
     return { name, heirName: heir?.name, loans: loans.length };
 }
@@ -93,16 +75,18 @@ export function handoverRoutes(api: Api): void {
 
     api.on("POST /loans/:id/handover", async (tx, { params, body }) => {
         // Locks are taken in one order: the borrower, an officer, the loan.
-        const { borrowerId } = await tx.db
-            .selectFrom("loans")
-            .select("borrowerId")
-            .where("id", "=", params.id)
+        const { userId: borrowerId } = await tx.db
+            .selectFrom("loanMembers")
+            .select("userId")
+            .where("loanId", "=", params.id)
+            .where("part", "=", "borrower")
             .executeTakeFirstOrThrow(() => notFound("loan"));
         const borrower = await lockUser(tx, borrowerId);
         const heir = await activeUser(tx.db, body.officerId);
-        const canTake = heir?.role === "officer" && (await holdOfficer(tx, borrower, heir.id));
+        const canTake =
+            heir && accountMay(heir, "lend") && (await holdOfficer(tx, borrower, heir.id));
         const loan = await openLoanToChange(tx, params.id, "manage");
-        if (!canTake || heir.id === loan.officerId)
+        if (!canTake || heir.id === holderOf(loan, "officer"))
             throw invalidField("officerId", "Choose another loan officer.");
         await updateUser(tx, borrowerId, { officerId: heir.id });
         await handOver(tx, loan, heir);

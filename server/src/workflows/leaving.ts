@@ -1,34 +1,26 @@
-import { openLoanToChange } from "../loan/access";
+import { PARTS } from "@mortgage/core/loan/rights";
 import { removeLoanFiles } from "../documents/store";
 import type { Api, UserTx } from "../http/call";
-import { accessEnded, notifyLoan } from "../notifications/notify";
+import { forgetReplies } from "../http/replays";
+import { openLoanToChange } from "../loan/access";
+import { recordEvent } from "../loan/events";
+import { setMember } from "../loan/members";
+import { updateLoan, type LoanRecord } from "../loan/store";
 import { conflict } from "../platform/errors";
 import type { Tx } from "../platform/services";
-import { recordChange, updateLoan } from "../loan/store";
-import type { LoanRow } from "../loan/tables";
 
-const WORDS = {
-    asked: ["Asked to withdraw the loan", "You asked to withdraw the loan", "Withdrawal requested"],
-    dropped: ["Dropped the request to withdraw", "Your loan goes on", "Withdrawal request dropped"],
-};
-
-/** The agent is not told: until the officer acts, it is between the two of them. */
-async function setWithdrawal(tx: UserTx, loan: LoanRow, asked: boolean): Promise<void> {
+async function setWithdrawal(tx: UserTx, loan: LoanRecord, asked: boolean): Promise<void> {
     if (asked === (loan.withdrawalAskedAt !== null)) return;
-    const [history, borrower, officer] = WORDS[asked ? "asked" : "dropped"];
+
     await updateLoan(tx, loan, { withdrawalAskedAt: asked ? tx.now() : null });
-    await recordChange(tx, loan.id, history);
-    notifyLoan(
-        tx,
-        loan,
-        { type: "milestone", refId: loan.id },
-        { borrower: { title: borrower }, officer: { title: officer, body: loan.borrowerName } },
-    );
+    await recordEvent(tx, loan, asked ? "withdrawalAsked" : "withdrawalDropped", {});
 }
 
-export async function discardDraft(tx: Tx, loan: LoanRow): Promise<void> {
-    for (const id of [loan.borrowerId, loan.officerId]) await accessEnded(tx, id, loan.id);
+export async function discardDraft(tx: Tx, loan: LoanRecord): Promise<void> {
+    for (const part of PARTS) await setMember(tx, loan, part, null);
+    await recordEvent(tx, loan, "draftDiscarded", {});
     await removeLoanFiles(tx, loan.id);
+    await forgetReplies(tx, loan.id);
     await tx.db.deleteFrom("loans").where("id", "=", loan.id).execute();
 }
 

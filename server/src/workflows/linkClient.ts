@@ -1,15 +1,14 @@
-import { isFinal } from "@mortgage/core/loan/status";
-import { visibleTo } from "../loan/access";
+import { accountMay } from "@mortgage/core/loan/rights";
 import { holdOfficer } from "../accounts/officers";
 import type { UserRow } from "../accounts/tables";
-import { updateUser } from "../accounts/users";
-import type { Api } from "../http/call";
-import { personOn, presentLoan, recordChange, updateLoan } from "../loan/store";
-import { accessEnded, notify } from "../notifications/notify";
-import { mapPage, newestFirst } from "../platform/database/paging";
+import { personOn, updateUser } from "../accounts/users";
+import { tell } from "../events/publish";
+import { recordEvent } from "../loan/events";
+import { openLoanOf, setMember } from "../loan/members";
+import { holderOf } from "../loan/store";
 import { conflict } from "../platform/errors";
 import type { Tx } from "../platform/services";
-import { changeAgent, lockLoansOf } from "./sharing";
+import { changeAgent } from "./sharing";
 
 async function invitedByOwnOfficer(tx: Tx, borrower: UserRow): Promise<boolean> {
     const invite = await tx.db
@@ -24,13 +23,12 @@ async function invitedByOwnOfficer(tx: Tx, borrower: UserRow): Promise<boolean> 
 
 /** Moves the borrower and their draft to an officer. False if a submitted loan holds them elsewhere. */
 async function moveToOfficer(tx: Tx, borrower: UserRow, officerId: string): Promise<boolean> {
-    const open = (await lockLoansOf(tx, borrower.id)).find((loan) => !isFinal(loan.status));
-    if (open && open.officerId !== officerId) {
+    const open = await openLoanOf(tx, borrower.id);
+    if (open && holderOf(open, "officer") !== officerId) {
         if (open.status !== "draft") return false;
-        await accessEnded(tx, open.officerId, open.id);
-        await updateLoan(tx, open, { officerId });
+        await setMember(tx, open, "officer", officerId);
         const { name } = await personOn(tx.db, officerId);
-        await recordChange(tx, open.id, `Moved the application to ${name} with an invite`);
+        await recordEvent(tx, open, "movedByInvite", { name });
     }
     Object.assign(borrower, await updateUser(tx, borrower.id, { officerId }));
     return true;
@@ -38,13 +36,8 @@ async function moveToOfficer(tx: Tx, borrower: UserRow, officerId: string): Prom
 
 /** Links a locked borrower to the agent or officer who invited them. */
 export async function linkClient(tx: Tx, borrower: UserRow, sender: UserRow): Promise<UserRow> {
-    notify(tx, [sender.id], {
-        type: "client",
-        refId: borrower.id,
-        title: "A client accepted your invite",
-        body: borrower.name,
-    });
-    if (sender.role === "agent") {
+    await tell(tx, [sender.id], "clientJoined", { name: borrower.name }, borrower.id);
+    if (accountMay(sender, "refer")) {
         const partnerId = !(await invitedByOwnOfficer(tx, borrower)) && sender.officerId;
         if (partnerId && (await holdOfficer(tx, borrower, partnerId))) {
             await moveToOfficer(tx, borrower, partnerId);
@@ -56,29 +49,4 @@ export async function linkClient(tx: Tx, borrower: UserRow, sender: UserRow): Pr
         "invite_other_officer",
         `Your loan is already with another officer. Ask them to hand it to ${sender.name}.`,
     );
-}
-
-export function clientRoutes(api: Api): void {
-    api.on("GET /clients", async ({ db, user }, { query }) => {
-        const linked = db
-            .selectFrom("users")
-            .select(["id", "name"])
-            .where("agentId", "=", user.id)
-            .where("removedAt", "is", null);
-        const page = await newestFirst(linked, "id", query.cursor);
-        if (page.items.length === 0) return { items: [], nextCursor: null };
-        const loans = await db
-            .selectFrom("loans")
-            .selectAll()
-            .where(
-                "borrowerId",
-                "in",
-                page.items.map(({ id }) => id),
-            )
-            .where(visibleTo(user))
-            .orderBy("id")
-            .execute();
-        const latest = new Map(loans.map((loan) => [loan.borrowerId, presentLoan(loan)]));
-        return mapPage(page, (client) => ({ ...client, loan: latest.get(client.id) ?? null }));
-    });
 }

@@ -1,55 +1,44 @@
-import { openLoan, openLoanToChange, visibleTo } from "../loan/access";
-import type { Api, Area } from "../http/call";
+import type { Loan } from "@mortgage/core/api/loans";
+import type { Api, UserTx } from "../http/call";
+import { issueCovered } from "../letters/issuing";
 import { setLetterLimits } from "../letters/limits";
-import { mapPage, newestFirst } from "../platform/database/paging";
-import { announce } from "../loans/announce";
-import { markEstimateSent } from "../loan/clocks";
-import { denialRoutes } from "../denials";
-import { handoverRoutes } from "./handover";
-import { historyRoutes } from "../views/history";
-import { homeRoutes } from "../views/home";
-import { leavingRoutes } from "./leaving";
+import { openLoanToChange } from "../loan/access";
+import { recordEvent } from "../loan/events";
+import { loadLoan, presentLoan, updateLoan } from "../loan/store";
 import { moveLoan } from "./moves";
-import { pipelineRoutes } from "../views/pipeline";
 import { startDraft } from "./start";
-import { presentLoan } from "../loan/store";
 
-function loanRoutes(api: Api): void {
-    api.on("POST /loans", async (tx) => presentLoan(await startDraft(tx)));
-
-    api.on("GET /loans", async ({ db, user }, { query }) => {
-        const loans = db.selectFrom("loans").selectAll().where(visibleTo(user));
-        return mapPage(await newestFirst(loans, "id", query.cursor), presentLoan);
-    });
-
-    api.on("GET /loans/:id", async (ctx, { params }) =>
-        presentLoan(await openLoan(ctx, params.id, "follow")),
-    );
-
-    api.on("PATCH /loans/:id", async (tx, { params, body }) => {
-        const loan = await openLoanToChange(tx, params.id, "manage");
-        const { status = loan.status, reasons, ...limits } = body;
-        await setLetterLimits(tx, loan, limits);
-        if (status !== loan.status) await moveLoan(tx, loan, status, reasons);
-        return presentLoan(loan);
-    });
-
-    api.on("POST /loans/:id/estimate-sent", async (tx, { params }) => {
-        const loan = await openLoanToChange(tx, params.id, "manage");
-        if (!loan.estimateSentAt) announce(tx, loan, "The Loan Estimate has been sent");
-        await markEstimateSent(tx, loan);
-        return presentLoan(loan);
-    });
+async function markEstimate(tx: UserTx, loanId: string, sent: boolean): Promise<Loan> {
+    const loan = await openLoanToChange(tx, loanId, "manage");
+    if (sent ? !loan.estimateSentAt : loan.estimateMarkedAt) {
+        await updateLoan(tx, loan, { estimateMarkedAt: sent ? tx.now() : null });
+        await recordEvent(tx, loan, sent ? "estimateMarked" : "estimateUnmarked", {});
+    }
+    return presentLoan(tx, loan);
 }
 
-export const loansArea: Area = {
-    routes(api) {
-        loanRoutes(api);
-        homeRoutes(api);
-        pipelineRoutes(api);
-        historyRoutes(api);
-        leavingRoutes(api);
-        handoverRoutes(api);
-        denialRoutes(api);
-    },
-};
+export function loanRoutes(api: Api): void {
+    api.on("POST /loans", async (tx) => {
+        const loan = await startDraft(tx);
+        tx.opened.loanId = loan.id;
+        return presentLoan(tx, loan);
+    });
+
+    api.staged("PATCH /loans/:id", async (ctx, { params, body, commit }) => {
+        const changed = await commit(async (tx) => {
+            const loan = await openLoanToChange(tx, params.id, "manage");
+            const { status = loan.status, reasons, ...limits } = body;
+            await setLetterLimits(tx, loan, limits);
+            if (status !== loan.status) await moveLoan(tx, loan, status, reasons);
+            return presentLoan(tx, loan);
+        });
+        if (changed.requestedLetters === 0) return changed;
+        await issueCovered(ctx, params.id);
+        return presentLoan(ctx, (await loadLoan(ctx, params.id))!);
+    });
+
+    api.on("POST /loans/:id/estimate-sent", (tx, { params }) => markEstimate(tx, params.id, true));
+    api.on("DELETE /loans/:id/estimate-sent", (tx, { params }) =>
+        markEstimate(tx, params.id, false),
+    );
+}

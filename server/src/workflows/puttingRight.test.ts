@@ -21,7 +21,7 @@ test("a discarded draft leaves no answer, message or file, and another can start
     await borrower.call("POST /loans/:id/messages", { params, body: { attachmentKey: file.id } });
     await borrower.call("DELETE /loans/:id", { params });
 
-    for (const table of ["applicationSteps", "messages", "documents", "history"] as const) {
+    for (const table of ["applicationSteps", "messages", "documents", "events"] as const) {
         const rows = server.services.db.selectFrom(table).selectAll().where("loanId", "=", id);
         expect(await rows.execute(), table).toEqual([]);
     }

@@ -1,50 +1,33 @@
 import { CONSENT_VERSION } from "@mortgage/core/loan/application/consents";
+import { isShared } from "@mortgage/core/loan/rights";
 import { isFinal } from "@mortgage/core/loan/status";
-import { openLoan } from "../loan/access";
 import type { UserRow } from "../accounts/tables";
 import { activeUser, lockUser, presentUser, updateUser } from "../accounts/users";
 import { untickSharing } from "../application/steps";
 import type { Api } from "../http/call";
-import { presentLoan, recordChange, updateLoan } from "../loan/store";
-import type { LoanRow } from "../loan/tables";
-import { accessChanged, accessEnded, notifyLoan } from "../notifications/notify";
+import { openLoan } from "../loan/access";
+import { recordEvent } from "../loan/events";
+import { loansOf, setMember, setSharing } from "../loan/members";
+import { holderOf, presentLoan, type LoanRecord } from "../loan/store";
 import { conflict } from "../platform/errors";
-import { locksRows, type Tx } from "../platform/services";
+import type { Tx } from "../platform/services";
 
-export function lockLoansOf(tx: Tx, borrowerId: string): Promise<LoanRow[]> {
-    return tx.db
-        .selectFrom("loans")
-        .selectAll()
-        .where("borrowerId", "=", borrowerId)
-        .orderBy("id")
-        .$if(locksRows(tx), (query) => query.forNoKeyUpdate())
-        .execute();
+async function withdrawConsent(tx: Tx, loan: LoanRecord, borrower: UserRow): Promise<void> {
+    if (!isShared(loan)) return;
+    await setSharing(tx, loan, borrower.id, false);
+    await recordEvent(tx, loan, "sharingStopped", {});
 }
 
-async function withdrawConsent(tx: Tx, loan: LoanRow): Promise<void> {
-    if (!loan.agentConsent || !loan.agentId) return;
-    await updateLoan(tx, loan, { agentConsent: 0 });
-    await recordChange(tx, loan.id, "Stopped sharing the loan with the agent");
-    await accessEnded(tx, loan.agentId, loan.id);
-}
-
-async function giveConsent(tx: Tx, loan: LoanRow, borrower: UserRow): Promise<void> {
+async function giveConsent(tx: Tx, loan: LoanRecord, borrower: UserRow): Promise<void> {
     if (loan.status === "draft") {
         throw conflict("loan_draft", "Choose whether to share in the application's last step.");
     }
-    const agent = loan.agentId === borrower.agentId && (await activeUser(tx.db, loan.agentId));
+    const agent =
+        holderOf(loan, "agent") === borrower.agentId && (await activeUser(tx.db, borrower.agentId));
     if (!agent) throw conflict("no_agent", "This loan has no agent to share it with.");
-    if (loan.agentConsent) return;
-    await updateLoan(tx, loan, { agentConsent: 1 });
-    const summary = `Agreed to share the loan with ${agent.name} (wording of ${CONSENT_VERSION})`;
-    await recordChange(tx, loan.id, summary);
-    accessChanged(tx, agent.id);
-    notifyLoan(
-        tx,
-        loan,
-        { type: "milestone", refId: loan.id },
-        { agent: { title: "A client shares their loan with you", body: loan.borrowerName } },
-    );
+    if (isShared(loan)) return;
+    await setSharing(tx, loan, borrower.id, true);
+    await recordEvent(tx, loan, "sharingStarted", { name: agent.name, wording: CONSENT_VERSION });
 }
 
 /** Consent is given to one agent, so a change ends it on every loan. Call with the borrower locked. */
@@ -55,18 +38,13 @@ export async function changeAgent(
 ): Promise<UserRow> {
     const agentId = agent?.id ?? null;
     if (borrower.agentId === agentId) return borrower;
-    for (const loan of await lockLoansOf(tx, borrower.id)) {
-        await withdrawConsent(tx, loan);
+    for (const loan of await loansOf(tx, borrower.id)) {
+        await withdrawConsent(tx, loan, borrower);
         if (isFinal(loan.status)) continue;
         if (loan.status === "draft") await untickSharing(tx, loan.id);
-        await updateLoan(tx, loan, { agentId, agentConsent: 0 });
-        await recordChange(
-            tx,
-            loan.id,
-            agent ? `Chose ${agent.name} as agent` : "Removed the agent",
-        );
+        await setMember(tx, loan, "agent", agentId);
+        await recordEvent(tx, loan, "agentChanged", { name: agent?.name ?? null });
     }
-    if (borrower.agentId) accessChanged(tx, borrower.agentId);
     return updateUser(tx, borrower.id, { agentId });
 }
 
@@ -75,8 +53,8 @@ export function sharingRoutes(api: Api): void {
     api.on("PUT /loans/:id/consent", async (tx, { params, body }) => {
         const borrower = await lockUser(tx, tx.user.id);
         const loan = await openLoan(tx, params.id, "own");
-        await (body.consent ? giveConsent(tx, loan, borrower) : withdrawConsent(tx, loan));
-        return presentLoan(loan);
+        await (body.consent ? giveConsent : withdrawConsent)(tx, loan, borrower);
+        return presentLoan(tx, loan);
     });
 
     api.on("DELETE /me/agent", async (tx) =>

@@ -1,15 +1,16 @@
 import { DAY, HOUR, MINUTE } from "@mortgage/core/time/days";
-import type { Api } from "../http/call";
-import { findInvite, redeemInvite } from "../partners/invites";
-import { countAttempt, refundAttempt, type AttemptLimit } from "../platform/attempts";
-import { Refusal } from "../platform/errors";
-import { claimValue } from "../platform/storedValues";
 import { checkCode, mailCode, spendCode } from "../accounts/codes";
 import { saveLender } from "../accounts/lender";
 import { addOfficer, HAS_OFFICER, setupToken } from "../accounts/officers";
 import { passwordFits } from "../accounts/passwords";
 import { endSessions, startSession } from "../accounts/sessions";
 import { createUser, userByEmail } from "../accounts/users";
+import type { Api } from "../http/call";
+import { findInvite } from "../partners/invites";
+import { countAttempt, refundAttempt, type AttemptLimit } from "../platform/attempts";
+import { Refusal } from "../platform/errors";
+import { claimValue } from "../platform/storedValues";
+import { redeemInvite } from "./invites";
 
 const CODES_IN_A_ROW: AttemptLimit = { name: "codes", most: 10, window: 15 * MINUTE };
 const CODES_A_DAY: AttemptLimit = { name: "codes a day", most: 30, window: DAY };

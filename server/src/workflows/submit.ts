@@ -8,17 +8,18 @@ import { draftFrom, STEP_KEYS, STEP_NAMES, STEPS } from "@mortgage/core/loan/app
 import { loanFigures } from "@mortgage/core/loan/application/summary";
 import type { Day } from "@mortgage/core/time/days";
 import { lenderToday } from "../accounts/lender";
+import { stepChanged } from "../application/steps";
+import { readSteps, writeStep, writeSubmission, type StoredStep } from "../application/store";
 import { requestDocuments } from "../conditions/checklist";
-import type { UserTx } from "../http/call";
+import type { Api, UserTx } from "../http/call";
+import { openLoanToChange } from "../loan/access";
 import { startEstimateClock } from "../loan/clocks";
-import { recordChange, updateLoan } from "../loan/store";
+import { recordEvent } from "../loan/events";
+import { setSharing } from "../loan/members";
+import { holderOf, presentLoan, updateLoan, type LoanRecord } from "../loan/store";
 import type { LoanRow } from "../loan/tables";
 import { startMilestones } from "../milestones/store";
-import { accessChanged, notifyLoan } from "../notifications/notify";
-import { flag } from "../platform/database/types";
 import { Refusal } from "../platform/errors";
-import { stepChanged } from "../application/steps";
-import { readSteps, type StoredStep, writeStep, writeSubmission } from "../application/store";
 
 /** What the loan's own row says of the application. */
 export function loanTerms(application: Application): Partial<LoanRow> {
@@ -59,7 +60,7 @@ function consentsOf(application: Application, givenAt: string): ConsentRecord[] 
     });
 }
 
-export async function submit(tx: UserTx, loan: LoanRow, reviewed?: number[]): Promise<void> {
+async function submit(tx: UserTx, loan: LoanRecord, reviewed?: number[]): Promise<void> {
     const steps = await readSteps(tx, loan.id);
     if (reviewed && steps.some(({ step, revision }) => reviewed[step - 1] !== revision)) {
         throw stepChanged();
@@ -72,28 +73,23 @@ export async function submit(tx: UserTx, loan: LoanRow, reviewed?: number[]): Pr
         await writeStep(tx, { ...saved, payload: application[STEP_KEYS[saved.step]] });
     }
 
-    const agentId = application.statements.shareWithAgent ? loan.agentId : null;
-    await updateLoan(tx, loan, {
-        ...loanTerms(application),
-        status: "submitted",
-        submittedAt,
-        agentConsent: flag(agentId),
-        threadActivity: loan.threadActivity ?? loan.id,
-    });
+    await setSharing(
+        tx,
+        loan,
+        tx.user.id,
+        Boolean(application.statements.shareWithAgent && holderOf(loan, "agent")),
+    );
+    await updateLoan(tx, loan, { ...loanTerms(application), status: "submitted", submittedAt });
     await startMilestones(tx, loan);
     await startEstimateClock(tx, loan, application);
     await requestDocuments(tx, loan, application);
-    await recordChange(tx, loan.id, "Signed and submitted the application");
-    if (agentId) accessChanged(tx, agentId);
-    const title = `${loan.borrowerName} submitted an application`;
-    notifyLoan(
-        tx,
-        loan,
-        { type: "milestone", refId: loan.id },
-        {
-            borrower: { title: "Application submitted", body: "Your loan officer has it now." },
-            officer: { title },
-            agent: { title },
-        },
-    );
+    await recordEvent(tx, loan, "submitted", {});
+}
+
+export function submitRoute(api: Api): void {
+    api.on("POST /loans/:id/submit", async (tx, { params, body }) => {
+        const loan = await openLoanToChange(tx, params.id, "own");
+        if (loan.status === "draft") await submit(tx, loan, body.revisions);
+        return presentLoan(tx, loan);
+    });
 }

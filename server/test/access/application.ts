@@ -19,13 +19,12 @@ export default {
     },
     "POST /loans/:id/application/reuse": {
         ...BORROWER_ALONE,
-        async prepare({ borrower, server }) {
+        async prepare({ borrower, officer }) {
             const { id } = await submittedLoan(borrower);
-            await server.services.db
-                .updateTable("loans")
-                .set({ status: "withdrawn" })
-                .where("id", "=", id)
-                .execute();
+            await officer.call("PATCH /loans/:id", {
+                params: { id },
+                body: { status: "withdrawn" },
+            });
             return { params: { id: (await borrower.call("POST /loans")).id } };
         },
     },

@@ -22,6 +22,12 @@ export default {
             form: { ...(await loanWithCondition(world)).target, file: await pdfOf() },
         }),
     },
+    "POST /loans/:id/deliveries/:deliveryId/finish": {
+        ...EVERYONE,
+        prepare: async (world) => ({
+            params: { ...(await answered(world)).params, deliveryId: "a" },
+        }),
+    },
     "GET /loans/:id/documents": { ...EVERYONE, prepare: answered },
     "GET /documents/:id": { ...EVERYONE, prepare: document },
     "GET /documents/:id/file": { ...NOT_THE_AGENT, prepare: document },

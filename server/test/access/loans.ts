@@ -40,6 +40,7 @@ export default {
     "GET /officers": OFFICERS,
     "GET /loans/:id/overview": { ...onLoan("officer"), prepare: submitted },
     "POST /loans/:id/estimate-sent": { ...onLoan("officer"), prepare: submitted },
+    "DELETE /loans/:id/estimate-sent": { ...onLoan("officer"), prepare: submitted },
     "POST /loans/:id/handover": {
         ...onLoan("officer"),
         prepare: async (world) => ({

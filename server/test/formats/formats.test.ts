@@ -2,7 +2,7 @@ import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { brotliDecompressSync } from "node:zlib";
 import { describe, expect, test } from "vitest";
-import { AREAS } from "../../src/areas";
+import { PRODUCT } from "../../src/product";
 import { restoreBackup } from "../../src/backup/read";
 import { buildServer } from "../../src/http/server";
 import { sqliteFile } from "../../src/platform/open";
@@ -28,7 +28,7 @@ describe.each(readdirSync(FIXTURES))("what was stored in %s opens whole", (name)
             { ...env, LOG_LEVEL: "error" },
             { shift: Date.parse(at) - Date.now() },
         );
-        expect(await readEverything(await buildServer(services, AREAS))).toMatchObject(answers);
+        expect(await readEverything(await buildServer(services, PRODUCT))).toMatchObject(answers);
     }
 
     test("from its database file", async () => {

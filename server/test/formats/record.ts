@@ -3,7 +3,7 @@
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { brotliCompressSync } from "node:zlib";
-import { AREAS } from "../../src/areas";
+import { PRODUCT } from "../../src/product";
 import { writeBackup } from "../../src/backup/write";
 import { seedDemo } from "../../src/demo/seed";
 import { setStage } from "../../src/demo/stage";
@@ -19,7 +19,7 @@ mkdirSync(folder, { recursive: true });
 const settings = readSettings({ DATA_DIR: scratchFolder(), LOG_LEVEL: "error" });
 const clock = { shift: 0 };
 const services = await openServices(settings, openStorage(settings), MIGRATIONS, clock);
-const app = await buildServer(services, AREAS);
+const app = await buildServer(services, PRODUCT);
 await seedDemo(await setStage(app, services, clock));
 
 const recorded = { at: services.now(), answers: await readEverything(app) };

@@ -3,7 +3,7 @@ import path from "node:path";
 import { expect, test } from "vitest";
 import { tableNames } from "../../src/backup/snapshot";
 import { writeBackup } from "../../src/backup/write";
-import { AREAS } from "../../src/areas";
+import { PRODUCT } from "../../src/product";
 import { seedDemo } from "../../src/demo/seed";
 import { setStage } from "../../src/demo/stage";
 import { buildServer } from "../../src/http/server";
@@ -31,7 +31,7 @@ test("every row and file moves from SQLite to the engine under test, and back", 
     const clock = { shift: 0 };
     const source = { DATA_DIR: testFolder(), DATA_KEY: TEST_KEY, LOG_LEVEL: "error" };
     const services = await inspect(source, clock);
-    await seedDemo(await setStage(await buildServer(services, AREAS), services, clock));
+    await seedDemo(await setStage(await buildServer(services, PRODUCT), services, clock));
     const wanted = await contents(services, source.DATA_DIR);
     expect(wanted.files.length).toBeGreaterThan(2);
 

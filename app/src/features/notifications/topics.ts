@@ -1,4 +1,5 @@
-import type { Notification, NotificationType } from "@mortgage/core/api/notifications";
+import type { Notification } from "@mortgage/core/api/notifications";
+import type { NotificationType } from "@mortgage/core/loan/events/topics";
 import type { Role } from "@mortgage/core/loan/kinds";
 
 import FileBadge from "lucide-react-native/icons/file-badge";

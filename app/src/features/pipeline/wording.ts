@@ -28,9 +28,10 @@ function named(what: string, { label, tone }: Mark): Mark {
 const NEED_NOTES: Record<Need, (loan: PipelineLoan) => Mark> = {
     withdrawal: () => ({ label: "Asks to withdraw", tone: "bad" }),
     letters: (loan) => ({ label: countOf(loan.requestedLetters, "letter request"), tone: "warn" }),
+    limits: () => ({ label: "Confirm letter limits", tone: "warn" }),
     application: () => ({ label: "New application", tone: "accent" }),
     documents: (loan) => ({
-        label: `${countOf(loan.submittedConditions, "condition")} to review`,
+        label: `${countOf(loan.waitingFiles, "file")} to review`,
         tone: "warn",
     }),
     estimate: ({ estimateDue, today }) =>

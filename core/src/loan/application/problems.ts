@@ -1,3 +1,4 @@
+import { folded } from "../../text/folding";
 import { DOWN_TOO_LARGE } from "../../api/fields";
 import type { Day } from "../../time/days";
 import { figure } from "./income";
@@ -91,10 +92,7 @@ function* debtRules(draft: ApplicationDraft): ReturnType<Rules> {
 
 /** A name without case, accents, spaces or punctuation. */
 function letters(name = ""): string {
-    return name
-        .normalize("NFKD")
-        .toLowerCase()
-        .replace(/[^\p{L}\p{N}]/gu, "");
+    return folded(name).replace(/\s/g, "");
 }
 
 function* statementRules(draft: ApplicationDraft): ReturnType<Rules> {

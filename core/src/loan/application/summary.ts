@@ -54,7 +54,7 @@ export function debtsPerMonth(draft: ApplicationDraft): number {
     ]);
 }
 
-function assetsOf({ assets = {}, property }: ApplicationDraft): number {
+export function assetsOf({ assets = {}, property }: ApplicationDraft): number {
     return total([
         ...(assets.accounts ?? []).map(({ balance }) => figure(balance)),
         ...(assets.gifts ?? []).map((gift) => (gift.deposited ? 0 : figure(gift.amount))),

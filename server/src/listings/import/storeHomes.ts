@@ -1,5 +1,6 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { sql } from "kysely";
+import { broadcast, EVERYONE } from "../../events/publish";
 import { batches } from "../../platform/database/paging";
 import { newId } from "../../platform/ids";
 import { transact, type Services } from "../../platform/services";
@@ -42,6 +43,8 @@ export async function storeHomes(
         stored.unchanged += batch.length - changes.length;
         onProgress?.(stored.added + stored.updated + stored.unchanged);
     }
+    if (stored.added + stored.updated + stored.removed > 0)
+        await transact(services, (tx) => broadcast(tx, EVERYONE, "listingsChanged", {}));
     return { ...stored, alerts: await announceMatches(services) };
 }
 

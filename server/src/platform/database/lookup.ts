@@ -5,18 +5,19 @@ import type { Db, Engine } from "./types";
 
 interface Batch<Row> {
     keys: string[];
-    rows: Promise<Map<unknown, Row>>;
+    rows: Promise<Row[]>;
 }
 
 /**
- * Finds one row by a unique column, for the few reads that nearly every request makes. The query
+ * Finds the rows with one value in a column, for the few reads that nearly every request makes. The query
  * is compiled once, so `select` must hold no values. On PostgreSQL, look-ups that arrive together
  * share one round trip; it starts after the last of them, so none reads stale data.
  */
 export function lookup<DB, Table extends keyof DB, Row>(
     select: (db: Db) => SelectQueryBuilder<DB, Table, Row>,
-    column: keyof Row & string,
-): (services: Pick<Services, "db" | "engine">, key: string) => Promise<Row | undefined> {
+    name: keyof Row & string,
+    column: string = name,
+): (services: Pick<Services, "db" | "engine">, key: string) => Promise<Row[]> {
     const compiled: Partial<Record<Engine, CompiledQuery<Row>>> = {};
     const gathering = new WeakMap<Db, Batch<Row>>();
 
@@ -32,17 +33,16 @@ export function lookup<DB, Table extends keyof DB, Row>(
         const keys: string[] = [];
         const rows = setImmediate().then(async () => {
             gathering.delete(db);
-            return new Map((await rowsFor(db, "postgres", keys)).map((row) => [row[column], row]));
+            return rowsFor(db, "postgres", keys);
         });
         gathering.set(db, { keys, rows });
         return { keys, rows };
     }
 
     return async ({ db, engine }, key) => {
-        if (engine === "sqlite") return (await rowsFor(db, engine, key))[0];
+        if (engine === "sqlite") return rowsFor(db, engine, key);
         const batch = gathering.get(db) ?? startBatch(db);
         batch.keys.push(key);
-        const row = (await batch.rows).get(key);
-        return row && { ...row };
+        return (await batch.rows).filter((row) => row[name] === key).map((row) => ({ ...row }));
     };
 }

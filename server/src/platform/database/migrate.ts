@@ -1,14 +1,23 @@
 import { Migrator, sql } from "kysely";
+import type { Cipher } from "../cipher";
 import { CommandError } from "../errors";
 import type { Db, Engine } from "./types";
 
 /** Steps by name, run in the order of their names. */
-export type Migrations = Record<string, (db: Db, engine: Engine) => Promise<void>>;
+export type Migrations = Record<string, (db: Db, cipher: () => Promise<Cipher>) => Promise<void>>;
 
 /** Runs the missing steps, all or none, once however many processes start together. */
-export async function migrate(db: Db, engine: Engine, steps: Migrations): Promise<void> {
+export async function migrate(
+    db: Db,
+    engine: Engine,
+    steps: Migrations,
+    cipherIn: (trx: Db) => Promise<Cipher>,
+): Promise<void> {
     const migrations = Object.fromEntries(
-        Object.entries(steps).map(([name, step]) => [name, { up: (trx: Db) => step(trx, engine) }]),
+        Object.entries(steps).map(([name, step]) => [
+            name,
+            { up: (trx: Db) => step(trx, () => cipherIn(trx)) },
+        ]),
     );
     // Kysely locks and wraps the steps on PostgreSQL only. SQLite has one connection to do it on.
     if (engine === "sqlite") await sql`begin`.execute(db);

@@ -11,7 +11,14 @@ export function flag(value: unknown): Flag {
 export interface Tables {
     facts: { name: string; value: string };
     attempts: { key: string; count: number; resetAt: string };
-    replies: { key: string; sealed: string; createdAt: string };
+    replies: {
+        key: string;
+        sealed: string;
+        userId: string | null;
+        loanId: string | null;
+        contactId: string | null;
+        createdAt: string;
+    };
     mail: { id: string; sealed: string; tries: number; dueAt: string; expiresAt: string };
     jobRuns: { name: string; dueAt: string };
 }

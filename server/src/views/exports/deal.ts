@@ -3,7 +3,7 @@ import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { loadLender } from "../../accounts/lender";
 import { loadApplication, type SubmittedApplication } from "../../application/store";
 import type { Ctx } from "../../http/call";
-import type { LoanRow } from "../../loan/tables";
+import type { LoanRecord } from "../../loan/store";
 import { loadRateSheet } from "../../scenarios/rateSheet";
 
 /** All that an export says. */
@@ -16,7 +16,7 @@ export interface Deal extends SubmittedApplication {
     rateSheet: RateSheet;
 }
 
-export async function loadDeal(ctx: Ctx, loan: LoanRow): Promise<Deal> {
+export async function loadDeal(ctx: Ctx, loan: LoanRecord): Promise<Deal> {
     return {
         ...(await loadApplication(ctx, loan.id)),
         loanId: loan.id,

@@ -1,6 +1,6 @@
+import type { Api, Ctx, FileReply } from "../../http/call";
 import { openLoan } from "../../loan/access";
-import type { Area, Ctx, FileReply } from "../../http/call";
-import { recordChange } from "../../loan/store";
+import { recordEvent } from "../../loan/events";
 import { transact } from "../../platform/services";
 import { applicationPdf } from "./applicationPdf";
 import { loadDeal, type Deal } from "./deal";
@@ -16,16 +16,18 @@ async function exportLoan(ctx: Ctx, loanId: string, ending: "pdf" | "xml"): Prom
     const { name, write } = FORMATS[ending];
     const loan = await openLoan(ctx, loanId, "manage");
     const content = await write(await loadDeal(ctx, loan));
-    const summary = `Exported the application as ${name}, with the full SSN`;
-    await transact(ctx, (tx) => recordChange(tx, loan.id, summary), ctx.user.id);
+    await transact(
+        ctx,
+        async (tx) =>
+            recordEvent(tx, await openLoan({ ...ctx, ...tx }, loanId, "manage"), "exported", {
+                format: name,
+            }),
+        ctx.user.id,
+    );
     return { content, name: `Application of ${loan.borrowerName}.${ending}` };
 }
 
-export const exportsArea: Area = {
-    routes(api) {
-        api.on("GET /loans/:id/export/pdf", (ctx, { params }) => exportLoan(ctx, params.id, "pdf"));
-        api.on("GET /loans/:id/export/mismo", (ctx, { params }) =>
-            exportLoan(ctx, params.id, "xml"),
-        );
-    },
-};
+export function exportRoutes(api: Api): void {
+    api.on("GET /loans/:id/export/pdf", (ctx, { params }) => exportLoan(ctx, params.id, "pdf"));
+    api.on("GET /loans/:id/export/mismo", (ctx, { params }) => exportLoan(ctx, params.id, "xml"));
+}

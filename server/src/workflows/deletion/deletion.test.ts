@@ -26,7 +26,7 @@ test("a borrower who never applied leaves nothing, and can start again with the 
     expect((await borrower.attempt("GET /me")).statusCode).toBe(401);
     expect(JSON.stringify(await rowOf(id))).not.toMatch(new RegExp(`${email}|${name}|5125550142`));
     const left = await Promise.all([
-        db.selectFrom("loans").select("id").where("borrowerId", "=", id).execute(),
+        db.selectFrom("loanMembers").select("id").where("userId", "=", id).execute(),
         db.selectFrom("scenarios").select("id").where("ownerId", "=", id).execute(),
         db.selectFrom("savedSearches").select("id").where("ownerId", "=", id).execute(),
     ]);

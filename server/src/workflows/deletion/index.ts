@@ -1,20 +1,21 @@
-import { openLoan } from "../../loan/access";
+import { accountMay } from "@mortgage/core/loan/rights";
 import { endSessions } from "../../accounts/sessions";
 import { lockUser, updateUser } from "../../accounts/users";
-import type { Area, UserTx } from "../../http/call";
-import { discardDraft } from "../leaving";
-import { openLoanOf } from "../../loan/store";
-import { releasePartners } from "../release";
+import { forget, tell } from "../../events/publish";
+import type { Api, UserTx } from "../../http/call";
+import { forgetReplies } from "../../http/replays";
+import { openLoanOf } from "../../loan/members";
 import { conflict } from "../../platform/errors";
+import { discardDraft } from "../leaving";
+import { releasePartners } from "../release";
 import { outlookFor, submittedLoanCount } from "./outlook";
 
 async function deleteAccount(tx: UserTx): Promise<void> {
     const { db } = tx;
     const user = await lockUser(tx, tx.user.id);
-    const open = await openLoanOf(db, user.id);
     // Locked before it is judged, so that a Submit under way is seen.
-    const loan = open && (await openLoan(tx, open.id, "own"));
-    const { obstacle } = await outlookFor(db, user);
+    const loan = accountMay(user, "apply") ? await openLoanOf(tx, user.id) : undefined;
+    const { obstacle } = await outlookFor(tx, user);
     if (obstacle) throw conflict("loan_open", obstacle);
 
     if (loan?.status === "draft") await discardDraft(tx, loan);
@@ -22,11 +23,29 @@ async function deleteAccount(tx: UserTx): Promise<void> {
     await endSessions(tx, user.id);
     await db.deleteFrom("scenarios").where("ownerId", "=", user.id).execute();
     await db.deleteFrom("savedSearches").where("ownerId", "=", user.id).execute();
+    await forgetReplies(tx, user.id);
+    const theirs = db
+        .selectFrom("notifications")
+        .select("eventId")
+        .where("userId", "=", user.id)
+        .where("type", "!=", "news");
+    await db.deleteFrom("events").where("loanId", "is", null).where("id", "in", theirs).execute();
     await db.deleteFrom("notifications").where("userId", "=", user.id).execute();
     // Whoever invited them was told their name.
-    await db.deleteFrom("notifications").where("refId", "=", user.id).execute();
+    const told = await db
+        .selectFrom("notifications")
+        .select("userId")
+        .where("refId", "=", user.id)
+        .execute();
+    await forget(tx, user.id);
+    await tell(
+        tx,
+        told.map(({ userId }) => userId),
+        "peopleChanged",
+        {},
+    );
 
-    const onRecord = user.role === "agent" || (await submittedLoanCount(db, user.id)) > 0;
+    const onRecord = accountMay(user, "refer") || (await submittedLoanCount(db, user.id)) > 0;
     await updateUser(tx, user.id, {
         name: onRecord ? user.name : "Deleted account",
         // Frees the address for a new account. No sign-in takes an address with no dot after the @.
@@ -40,13 +59,11 @@ async function deleteAccount(tx: UserTx): Promise<void> {
     });
 }
 
-export const deletionArea: Area = {
-    routes(api) {
-        api.on("GET /me/deletion", ({ db, user }) => outlookFor(db, user));
+export function deletionRoutes(api: Api): void {
+    api.on("GET /me/deletion", (ctx) => outlookFor(ctx, ctx.user));
 
-        api.on("DELETE /me", async (tx) => {
-            await deleteAccount(tx);
-            return { ok: true };
-        });
-    },
-};
+    api.on("DELETE /me", async (tx) => {
+        await deleteAccount(tx);
+        return { ok: true };
+    });
+}

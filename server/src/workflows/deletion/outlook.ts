@@ -1,7 +1,9 @@
 import type { DeletionOutlook } from "@mortgage/core/api/deletion";
+import { accountMay } from "@mortgage/core/loan/rights";
 import type { UserRow } from "../../accounts/tables";
-import { openLoanOf } from "../../loan/store";
+import { openLoanOf, placesOf } from "../../loan/members";
 import type { Db } from "../../platform/database/types";
+import type { Services } from "../../platform/services";
 
 const REMOVED =
     "Your sign-in, e-mail address, phone number, notifications, saved scenarios and saved searches";
@@ -20,10 +22,8 @@ const AGENT: DeletionOutlook = {
 };
 
 export async function submittedLoanCount(db: Db, borrowerId: string): Promise<number> {
-    const loans = await db
-        .selectFrom("loans")
+    const loans = await placesOf(db, borrowerId)
         .select("id")
-        .where("borrowerId", "=", borrowerId)
         .where("status", "!=", "draft")
         .execute();
     return loans.length;
@@ -40,15 +40,15 @@ function recordsOf(loans: number): string {
     );
 }
 
-export async function outlookFor(db: Db, user: UserRow): Promise<DeletionOutlook> {
-    if (user.role !== "borrower") return user.role === "officer" ? OFFICER : AGENT;
-    const open = await openLoanOf(db, user.id);
+export async function outlookFor(services: Services, user: UserRow): Promise<DeletionOutlook> {
+    if (!accountMay(user, "apply")) return accountMay(user, "lend") ? OFFICER : AGENT;
+    const open = await openLoanOf(services, user.id);
     return {
         obstacle:
             open && open.status !== "draft"
                 ? "Ask your loan officer to withdraw your loan, or wait until it closes. Then you can delete your account."
                 : null,
         removed: `${REMOVED}, and any draft application with its messages.`,
-        kept: recordsOf(await submittedLoanCount(db, user.id)),
+        kept: recordsOf(await submittedLoanCount(services.db, user.id)),
     };
 }

@@ -60,6 +60,15 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement[] {
                 onPress={() => navigate("Letters", { loanId })}
             />
         ),
+        limits: (
+            <ListCard
+                icon={FileBadge}
+                tone="warn"
+                title="Confirm the letter limits"
+                detail="Instant letters are paused until you do"
+                onPress={() => navigate("LetterLimits", { loanId })}
+            />
+        ),
         application: (
             <ListCard
                 icon={FileText}
@@ -72,7 +81,7 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement[] {
                 icon={FileCheck}
                 tone="warn"
                 title="Review documents"
-                detail={`${countOf(loan.submittedConditions, "condition")} waiting`}
+                detail={`${countOf(loan.waitingFiles, "file")} waiting`}
                 onPress={() => navigate("Review", { loanId })}
             />
         ),

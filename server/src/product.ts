@@ -1,36 +1,49 @@
+import { hasRight } from "@mortgage/core/loan/rights";
 import { accountsArea } from "./accounts";
+import { signedInUser } from "./accounts/sessions";
 import { applicationArea } from "./application";
 import { conditionsArea } from "./conditions";
-import { deletionArea } from "./workflows/deletion";
+import { denialsArea } from "./denials";
 import { documentsArea } from "./documents";
-import { exportsArea } from "./views/exports";
+import type { Area, Guards } from "./http/call";
+import { serviceArea } from "./http/serviceArea";
 import { lettersArea } from "./letters";
 import { listingsArea } from "./listings";
-import { loansArea } from "./workflows/loans";
+import { loadLoan } from "./loan/store";
 import { messagesArea } from "./messages";
 import { milestonesArea } from "./milestones";
 import { newsArea } from "./news";
 import { notificationsArea } from "./notifications";
 import { partnersArea } from "./partners";
 import { scenariosArea } from "./scenarios";
-import type { Area } from "./http/call";
-import { serviceArea } from "./http/serviceArea";
+import { views } from "./views";
+import { workflows } from "./workflows";
 
 export const AREAS: Area[] = [
     serviceArea,
     accountsArea,
     notificationsArea,
-    loansArea,
+    workflows,
+    views,
     applicationArea,
     milestonesArea,
     conditionsArea,
     documentsArea,
     lettersArea,
+    denialsArea,
     partnersArea,
     scenariosArea,
     messagesArea,
     listingsArea,
     newsArea,
-    exportsArea,
-    deletionArea,
 ];
+
+const guards: Guards = {
+    authenticate: signedInUser,
+    async isOnLoan(ctx, loanId) {
+        const loan = await loadLoan(ctx, loanId);
+        return loan !== undefined && hasRight(ctx.user.id, loan, "talk");
+    },
+};
+
+export const PRODUCT = { areas: AREAS, guards };

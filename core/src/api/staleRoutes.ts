@@ -1,0 +1,63 @@
+import type { Staleness, Topic } from "../loan/events/topics";
+import type { RouteKey, Routes } from "./routes";
+
+/** The routes whose replies a screen can hold. A file never changes. */
+export type QueryRoute = {
+    [Key in RouteKey]: Key extends `GET ${string}`
+        ? Routes[Key] extends { response: unknown }
+            ? Key
+            : never
+        : never;
+}[RouteKey];
+
+/** The topics that each reply depends on. A new route does not compile until it is here. */
+const DEPENDS_ON: Record<QueryRoute, Topic[]> = {
+    "GET /health": [],
+    "GET /openapi.json": [],
+    "GET /notifications": [],
+    "GET /invites/:code": [],
+    "GET /lender": [],
+    "GET /me": ["people"],
+    "GET /me/team": ["people"],
+    "GET /me/deletion": ["loan"],
+    "GET /officers": ["people"],
+    "GET /partnerships": ["people"],
+    "GET /invites": ["invites"],
+    "GET /clients": ["loan", "people"],
+    "GET /notifications/inbox": ["inbox", "loan", "news", "people"],
+    "GET /home": ["loan", "news", "people"],
+    "GET /pipeline": ["loan"],
+    "GET /pipeline/counts": ["loan"],
+    "GET /threads": ["thread", "loan", "people"],
+    "GET /loans": ["loan"],
+    "GET /loans/:id": ["loan"],
+    "GET /loans/:id/home": ["loan", "people"],
+    "GET /loans/:id/overview": ["loan", "people", "rates"],
+    "GET /loans/:id/application": ["loan", "application"],
+    "GET /loans/:id/history": ["loan", "history", "people"],
+    "GET /loans/:id/denial": ["loan"],
+    "GET /loans/:id/milestones": ["loan"],
+    "GET /loans/:id/conditions": ["loan"],
+    "GET /loans/:id/documents": ["loan"],
+    "GET /documents/:id": ["loan"],
+    "GET /loans/:id/letters": ["loan"],
+    "GET /loans/:id/letter-limits": ["loan", "people"],
+    "GET /letters/:id": ["loan"],
+    "GET /loans/:id/thread": ["thread", "loan", "people"],
+    "GET /loans/:id/messages": ["thread", "people"],
+    "GET /loans/:id/messages/:messageId": ["thread", "people"],
+    "GET /news": ["news", "people"],
+    "GET /news/:id": ["news", "people"],
+    "GET /rate-sheet": ["rates"],
+    "GET /scenarios": ["scenarios"],
+    "GET /scenarios/:id": ["scenarios"],
+    "GET /listings": ["listings"],
+    "GET /saved-searches": ["searches"],
+};
+
+/** Whether a reply must be fetched again. `loanId` is the loan that it is about, if it is about one. */
+export function isStale(route: string, loanId: string | undefined, change: Staleness): boolean {
+    const topics = DEPENDS_ON[route as QueryRoute];
+    if (!topics || (loanId && change.loanId && loanId !== change.loanId)) return false;
+    return change.topic === "everything" || topics.includes(change.topic);
+}

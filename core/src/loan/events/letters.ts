@@ -1,0 +1,59 @@
+import { describeLimits, describeOffer, type LetterLimits, type Offer } from "../letters";
+import type { EventRule, Present, Wording } from "./rule";
+
+function aboutLetter<Data>(
+    history: (data: Data) => string,
+    title: string,
+    body: (data: Data) => string,
+): EventRule<Data> {
+    const named = (data: Data, { borrowerName }: Present): Wording => ({
+        title,
+        body: `${borrowerName}: ${body(data)}`,
+    });
+    const borrower = (data: Data): Wording => ({ title, body: body(data) });
+    return {
+        seenBy: "follow",
+        stale: ["loan"],
+        history,
+        notifies: { as: "letter", to: { borrower, agent: named, officer: named } },
+    };
+}
+
+type Explained = Offer & { message: string };
+
+const explained = (data: Explained): string => `${describeOffer(data)}. ${data.message}`;
+
+export const LETTER_EVENTS = {
+    letterRequested: aboutLetter<Explained>(
+        (offer) => `Asked for a letter for ${describeOffer(offer)}`,
+        "Letter requested",
+        explained,
+    ),
+    letterIssued: aboutLetter<Offer & { withinLimitsOf: string | null }>(
+        ({ withinLimitsOf: name, ...offer }) =>
+            `Issued a letter for ${describeOffer(offer)}${name ? `, within the limits that ${name} set` : ""}`,
+        "Pre-approval letter ready",
+        (offer) => `${describeOffer(offer)}.`,
+    ),
+    letterDeclined: aboutLetter<Explained>(
+        (offer) => `Declined a letter for ${describeOffer(offer)}`,
+        "Letter request declined",
+        explained,
+    ),
+    letterRevoked: aboutLetter<Offer>(
+        (offer) => `Revoked the letter for ${describeOffer(offer)}`,
+        "Letter revoked",
+        (offer) => `The letter for ${describeOffer(offer)} is now void.`,
+    ),
+    limitsSet: aboutLetter<LetterLimits>(
+        (limits) => `Set the letter limits. ${describeLimits(limits)}`,
+        "Letter limits set",
+        describeLimits,
+    ),
+    /** It never says why, since an amendment of the finances is not the agent's to know. */
+    limitsLapsed: aboutLetter<object>(
+        () => "The letter limits lapsed",
+        "Instant letters are paused",
+        () => "New letters go to the loan officer until they confirm the limits.",
+    ),
+};

@@ -1,0 +1,171 @@
+import { describeDue, type ConditionStatus } from "../../conditions/rules";
+import { NOTICE_NAMES, type NoticeKind } from "../../documents/kinds";
+import { countOf } from "../../finance/money/format";
+import type { Day } from "../../time/days";
+import { rule, type EventRule, type Present, type Wording } from "./rule";
+
+/** A condition as the event left it. */
+export interface ConditionData {
+    title: string;
+    status: ConditionStatus;
+    dueDate: Day | null;
+    voluntary: boolean;
+}
+
+interface Words<Data> {
+    history?: (data: Data) => string;
+    title: string | ((data: Data) => string);
+    detail?: (data: Data) => string | undefined;
+    toOfficer?: boolean;
+    when?: (data: Data) => boolean;
+}
+
+function titleOf<Data>({ title }: Words<Data>, data: Data): string {
+    return typeof title === "string" ? title : title(data);
+}
+
+/**
+ * All news of a condition has one type and `refId`, so that an upload and its rejection make one
+ * notification. While the rejection stands, nothing lesser takes its place.
+ */
+function aboutCondition<More = object>(
+    words: Words<ConditionData & More>,
+    { isRejection = false } = {},
+): EventRule<ConditionData & More> {
+    type Data = ConditionData & More;
+    const say = (data: Data, label: string, prefix = ""): Wording => ({
+        title: prefix + titleOf(words, data),
+        body: [label, words.detail?.(data)].filter(Boolean).join(" · "),
+    });
+    const officer = (data: Data, now: Present): Wording =>
+        say(data, data.title, `${now.borrowerName}: `);
+    return {
+        seenBy: "follow",
+        stale: ["loan"],
+        history: words.history,
+        notifies: {
+            as: "condition",
+            when: words.when,
+            yieldsTo: ({ status }) =>
+                status === "rejected" && !isRejection ? "answerRejected" : undefined,
+            to: {
+                borrower: (data) => say(data, data.title),
+                agent: (data, now) => say(data, now.sharedTitle, `${now.borrowerName}: `),
+                ...(words.toOfficer && { officer }),
+            },
+        },
+    };
+}
+
+/** News of a document that answers no condition. A file's name is never in it. */
+function aboutDocument<Data>(words: Words<Data> & { advice?: string }): EventRule<Data> {
+    const named = (data: Data, { borrowerName }: Present): Wording => ({
+        title: `${borrowerName}: ${titleOf(words, data)}`,
+        body: words.detail?.(data),
+    });
+    const borrower = (data: Data): Wording => ({
+        title: titleOf(words, data),
+        body: words.advice ?? words.detail?.(data),
+    });
+    return {
+        seenBy: "follow",
+        stale: ["loan"],
+        history: words.history,
+        notifies: {
+            as: "document",
+            to: { borrower, agent: named, ...(words.toOfficer && { officer: named }) },
+        },
+    };
+}
+
+function due({ dueDate, voluntary }: ConditionData): string | undefined {
+    return dueDate ? describeDue(dueDate, voluntary) : undefined;
+}
+
+type File = { name: string };
+type Rejected = File & { reason: string };
+type Notice = { notice: NoticeKind };
+
+const REQUEST: Words<ConditionData> = {
+    history: ({ title }) => `Asked for "${title}"`,
+    title: ({ voluntary }) =>
+        voluntary ? "A document you can send early" : "A document is needed",
+    detail: due,
+};
+const ACCEPTED = {
+    history: ({ name }: File) => `Accepted ${name}`,
+    title: "A document was accepted",
+};
+const REJECTED: Words<Rejected> = {
+    history: ({ name, reason }) => `Rejected ${name}: ${reason}`,
+    title: "A document was rejected",
+    detail: ({ reason }) => reason,
+};
+const REMOVED: Words<File> = {
+    history: ({ name }) => `Removed ${name}`,
+    title: "A file was removed",
+    toOfficer: true,
+};
+const CLEARED = "A condition is cleared";
+
+export const PAPERWORK_EVENTS = {
+    conditionAdded: aboutCondition(REQUEST),
+    /** The list followed an amendment, by dropping or renaming what it had asked for. */
+    checklistChanged: rule({ seenBy: "follow", stale: ["loan"] }),
+    conditionEdited: aboutCondition({
+        history: ({ title }) => `Edited the condition "${title}"`,
+        title: "A request was updated",
+        detail: due,
+        when: ({ status }) => status === "open" || status === "rejected",
+    }),
+    conditionCleared: aboutCondition({
+        history: ({ title }) => `Cleared "${title}"`,
+        title: CLEARED,
+    }),
+    conditionReopened: aboutCondition({
+        history: ({ title }) => `Reopened "${title}"`,
+        title: "A condition is open again",
+    }),
+    conditionRemoved: aboutCondition({
+        history: ({ title }) => `Removed the condition "${title}"`,
+        title: "A document is no longer needed",
+    }),
+    conditionDue: aboutCondition({ title: "Reminder: a document is still open", detail: due }),
+
+    /** A file came or went, with nothing to tell yet: its delivery is not whole, or a message took it. */
+    filesChanged: rule({ seenBy: "follow", stale: ["loan"] }),
+    answerDelivered: aboutCondition<{ files: number }>({
+        history: ({ title, files }) =>
+            `Uploaded ${files === 1 ? "a file" : countOf(files, "file")} for "${title}"`,
+        title: "Sent for review",
+        toOfficer: true,
+    }),
+    answerAccepted: aboutCondition<File>({
+        ...ACCEPTED,
+        title: ({ status }) => (status === "cleared" ? CLEARED : ACCEPTED.title),
+    }),
+    answerRejected: aboutCondition<Rejected>(REJECTED, { isRejection: true }),
+    answerRemoved: aboutCondition<File>({
+        ...REMOVED,
+        when: ({ status }) => status !== "submitted",
+    }),
+
+    documentDelivered: aboutDocument<{ files: number }>({
+        history: ({ files }) => `Uploaded ${files === 1 ? "a document" : countOf(files, "file")}`,
+        title: "A document was uploaded",
+        toOfficer: true,
+    }),
+    documentAccepted: aboutDocument(ACCEPTED),
+    documentRejected: aboutDocument(REJECTED),
+    documentRemoved: aboutDocument(REMOVED),
+    noticeSent: aboutDocument<Notice>({
+        history: ({ notice }) => `Sent: ${NOTICE_NAMES[notice]}`,
+        title: ({ notice }) => `${NOTICE_NAMES[notice]} sent`,
+        advice: "Open it, and confirm that you received it.",
+    }),
+    noticeReceived: aboutDocument<Notice>({
+        history: ({ notice }) => `Confirmed receipt: ${NOTICE_NAMES[notice]}`,
+        title: ({ notice }) => `${NOTICE_NAMES[notice]} received`,
+        toOfficer: true,
+    }),
+};

@@ -1,0 +1,112 @@
+import { rule, type EventRule, type Present, type Wording } from "./rule";
+
+type Named = { name: string };
+type Sent = { senderName: string; byBorrower: boolean };
+
+function aboutPartner(title: string, body: (name: string) => string): EventRule<Named> {
+    return {
+        stale: ["people"],
+        notifies: { as: "partner", to: { named: ({ name }) => ({ title, body: body(name) }) } },
+    };
+}
+
+function membership<Data>(history: (data: Data) => string): EventRule<Data> {
+    return { seenBy: "finances", stale: ["loan"], history };
+}
+
+/** It quotes nothing, since the message can be hidden later. */
+const messageFrom = ({ senderName, byBorrower }: Sent, { borrowerName }: Present): Wording => ({
+    title: `Message from ${senderName}`,
+    body: byBorrower ? undefined : `About ${borrowerName}'s loan`,
+});
+
+export const PEOPLE_EVENTS = {
+    handedOver: rule<Named & { finished: boolean }>({
+        seenBy: "talk",
+        stale: ["loan"],
+        history: ({ name }) => `Handed the loan to ${name}`,
+        notifies: {
+            as: "milestone",
+            when: ({ finished }) => !finished,
+            to: {
+                borrower: ({ name }) => ({ title: `${name} is now your loan officer` }),
+                agent: ({ name }, now) => ({
+                    title: `${name} is now the loan officer`,
+                    body: now.borrowerName,
+                }),
+                officer: (_, now) => ({
+                    title: "A loan was handed to you",
+                    body: now.borrowerName,
+                }),
+            },
+        },
+    }),
+    movedByInvite: membership<Named>(
+        ({ name }) => `Moved the application to ${name} with an invite`,
+    ),
+    agentChanged: membership<{ name: string | null }>(({ name }) =>
+        name ? `Chose ${name} as agent` : "Removed the agent",
+    ),
+    sharingStopped: membership<object>(() => "Stopped sharing the loan with the agent"),
+    sharingStarted: rule<Named & { wording: string }>({
+        seenBy: "follow",
+        stale: ["loan"],
+        history: ({ name, wording }) =>
+            `Agreed to share the loan with ${name} (wording of ${wording})`,
+        notifies: {
+            as: "milestone",
+            to: {
+                agent: (_, now) => ({
+                    title: "A client shares their loan with you",
+                    body: now.borrowerName,
+                }),
+            },
+        },
+    }),
+
+    messageSent: rule<Sent>({
+        seenBy: "talk",
+        stale: ["thread"],
+        notifies: {
+            as: "message",
+            to: {
+                borrower: ({ senderName }) => ({ title: `Message from ${senderName}` }),
+                agent: messageFrom,
+                officer: messageFrom,
+            },
+        },
+    }),
+    messageHidden: rule({ seenBy: "talk", stale: ["thread", "inbox"] }),
+    threadRead: rule({ stale: ["thread", "inbox"] }),
+
+    clientJoined: rule<Named>({
+        stale: ["people", "invites"],
+        notifies: {
+            as: "client",
+            to: { named: ({ name }) => ({ title: "A client accepted your invite", body: name }) },
+        },
+    }),
+    partnerRequested: aboutPartner(
+        "An agent asks to be your partner",
+        (name) => `Accept or decline ${name} in Partners.`,
+    ),
+    partnerAccepted: aboutPartner(
+        "Partner request accepted",
+        (name) => `Clients whom you invite now go to ${name}.`,
+    ),
+    partnerDeclined: aboutPartner(
+        "Partner request declined",
+        (name) => `It was declined by ${name}.`,
+    ),
+    partnerWithdrawn: aboutPartner(
+        "Partner request withdrawn",
+        (name) => `It was withdrawn by ${name}.`,
+    ),
+    partnerEnded: aboutPartner(
+        "Partnership ended",
+        (name) => `You are no longer partners with ${name}.`,
+    ),
+    /** Someone's name, phone or settings, or whom they work with. */
+    peopleChanged: rule({ stale: ["people"] }),
+    invitesChanged: rule({ stale: ["invites"] }),
+};

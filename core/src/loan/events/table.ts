@@ -1,0 +1,30 @@
+import { GENERAL_EVENTS } from "./general";
+import { LETTER_EVENTS } from "./letters";
+import { PAPERWORK_EVENTS } from "./paperwork";
+import { PEOPLE_EVENTS } from "./people";
+import { PROGRESS_EVENTS } from "./progress";
+import type { EventRule } from "./rule";
+
+/**
+ * Every kind of change: who learns of it, who is notified and in what words, and what goes stale.
+ * A type and the shape of its data are stored, so neither changes once it is released.
+ */
+const EVENTS = {
+    ...PROGRESS_EVENTS,
+    ...PAPERWORK_EVENTS,
+    ...LETTER_EVENTS,
+    ...PEOPLE_EVENTS,
+    ...GENERAL_EVENTS,
+};
+
+export type EventType = keyof typeof EVENTS;
+export type EventData<Type extends EventType> =
+    (typeof EVENTS)[Type] extends EventRule<infer Data> ? Data & object : never;
+
+export function ruleOf(type: EventType): EventRule<object> {
+    return EVENTS[type] as EventRule<object>;
+}
+
+export const HISTORY_TYPES = (Object.keys(EVENTS) as EventType[]).filter(
+    (type) => ruleOf(type).history,
+);

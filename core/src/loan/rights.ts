@@ -1,0 +1,75 @@
+import type { Role } from "./kinds";
+import type { LoanStatus } from "./status";
+
+export const PARTS = ["borrower", "agent", "officer"] as const;
+export type Part = (typeof PARTS)[number];
+
+/** Who holds each right on a loan. */
+const HOLDERS = {
+    /** The thread. */
+    talk: ["borrower", "agent", "officer"],
+    /** All of the thread, and keeping a message from the agent. */
+    confide: ["borrower", "officer"],
+    /** Status, milestones, conditions, uploads and letters. */
+    follow: ["borrower", "agent", "officer"],
+    /** The application, what is derived from it, private notes and everyone's files. */
+    finances: ["borrower", "officer"],
+    /** Answering, signing, sharing and confirming receipt. */
+    own: ["borrower"],
+    /** The lender's decisions. */
+    manage: ["officer"],
+} as const satisfies Record<string, Part[]>;
+
+export type Right = keyof typeof HOLDERS;
+export const RIGHTS = Object.keys(HOLDERS) as [Right, ...Right[]];
+
+export interface Member {
+    userId: string;
+    part: Part;
+    /** A borrower's consent to share the loan with its agent. */
+    shares: boolean;
+}
+
+/** A loan, with the members who are on it now. */
+export interface Membership {
+    status: LoanStatus;
+    members: Member[];
+}
+
+/** Sharing needs every borrower. */
+export function isShared({ members }: Membership): boolean {
+    return members.every(({ part, shares }) => part !== "borrower" || shares);
+}
+
+/** The one access policy. A draft's answers are the borrowers' alone. */
+export function rightsOf(userId: string, loan: Membership): Right[] {
+    const part = loan.members.find((member) => member.userId === userId)?.part;
+    const isDraft = loan.status === "draft";
+    if (!part || (part === "agent" && (isDraft || !isShared(loan)))) return [];
+    if (part === "officer" && isDraft) return ["talk", "confide"];
+    return RIGHTS.filter((right) => (HOLDERS[right] as readonly Part[]).includes(part));
+}
+
+export function hasRight(userId: string, loan: Membership, right: Right): boolean {
+    return rightsOf(userId, loan).includes(right);
+}
+
+export function membersWith(loan: Membership, right: Right): Member[] {
+    return loan.members.filter(({ userId }) => hasRight(userId, loan, right));
+}
+
+/** What an account may do apart from any loan. */
+const ACCOUNT_RIGHTS = {
+    /** Start an application, and have an officer and an agent. */
+    apply: ["borrower"],
+    /** Have clients, and partner with an officer. */
+    refer: ["agent"],
+    /** Take loans, publish news and rates, and speak for the lender. */
+    lend: ["officer"],
+} as const satisfies Record<string, Role[]>;
+
+export type AccountRight = keyof typeof ACCOUNT_RIGHTS;
+
+export function accountMay({ role }: { role: Role }, right: AccountRight): boolean {
+    return (ACCOUNT_RIGHTS[right] as readonly Role[]).includes(role);
+}

@@ -1,0 +1,59 @@
+import { accountMay } from "@mortgage/core/loan/rights";
+import { MINUTE } from "@mortgage/core/time/days";
+import { broadcast, EVERYONE } from "../events/publish";
+import type { Api } from "../http/call";
+import { invalidField, Refusal } from "../platform/errors";
+import { checkCode, spendCode } from "./codes";
+import { saveLender, storedLender } from "./lender";
+import { officerFor } from "./officers";
+import { hashPassword, passwordFits } from "./passwords";
+import { endSessions } from "./sessions";
+import { activeUser, presentUser, updateUser } from "./users";
+
+const PROOF_LASTS = 15 * MINUTE;
+
+export function profileRoutes(api: Api): void {
+    api.on("GET /me", async ({ user }) => presentUser(user));
+
+    api.staged(
+        "PUT /me/password",
+        async (ctx, { body: { password, currentPassword, code }, commit }) => {
+            const { user } = ctx;
+            if (code) await checkCode(ctx, user.email, code);
+            else if (currentPassword) {
+                if (!(await passwordFits(ctx, user.email, user.passwordHash, currentPassword))) {
+                    throw invalidField("currentPassword", "That isn't your current password.");
+                }
+            } else if (
+                !user.provedAt ||
+                user.provedAt < ctx.now(-PROOF_LASTS) ||
+                user.provedAt > ctx.now(PROOF_LASTS)
+            ) {
+                throw new Refusal(
+                    403,
+                    "proof_required",
+                    "Confirm that it's you with a code sent to your e-mail.",
+                );
+            }
+            const passwordHash = await hashPassword(password);
+            return commit(async (tx) => {
+                if (code) await spendCode(tx, user.email, code);
+                await endSessions(tx, user.id, user.tokenHash);
+                return presentUser(await updateUser(tx, user.id, { passwordHash }));
+            });
+        },
+    );
+
+    api.on("GET /me/team", async ({ db, user }) => ({
+        officer: (!accountMay(user, "lend") && (await officerFor(db, user))) || null,
+        agent: (await activeUser(db, user.agentId)) ?? null,
+    }));
+
+    api.on("GET /lender", async ({ db }) => ({ lender: (await storedLender(db)) ?? null }));
+
+    api.on("PUT /lender", async (tx, { body }) => {
+        await saveLender(tx.db, body);
+        await broadcast(tx, EVERYONE, "lenderChanged", {});
+        return body;
+    });
+}

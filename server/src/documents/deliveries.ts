@@ -1,0 +1,113 @@
+import type { UploadForm } from "@mortgage/core/api/documents";
+import { recordOnCondition } from "../conditions/store";
+import type { UserTx } from "../http/call";
+import { recordEvent } from "../loan/events";
+import type { LoanRecord } from "../loan/store";
+import { invalidField } from "../platform/errors";
+import { newId } from "../platform/ids";
+import type { DeliveryRow } from "./tables";
+
+/** The loan's version when a request began. What happened while its file was on the way came later. */
+async function versionAt(tx: UserTx, loan: LoanRecord, startedAt: string): Promise<number> {
+    const { first } = await tx.db
+        .selectFrom("events")
+        .select((eb) => eb.fn.min<number | null>("position").as("first"))
+        .where("loanId", "=", loan.id)
+        .where("at", ">", startedAt)
+        .where("at", "<=", tx.now())
+        .executeTakeFirstOrThrow();
+    return first === null ? loan.version : first - 1;
+}
+
+export function findDelivery(
+    { db, user }: UserTx,
+    loan: LoanRecord,
+    id: string,
+): Promise<DeliveryRow | undefined> {
+    return db
+        .selectFrom("deliveries")
+        .selectAll()
+        .where("loanId", "=", loan.id)
+        .where("uploaderId", "=", user.id)
+        .where("id", "=", id)
+        .executeTakeFirst();
+}
+
+async function saveDelivery({ db }: UserTx, row: DeliveryRow): Promise<void> {
+    await db
+        .insertInto("deliveries")
+        .values(row)
+        .onConflict((clash) => clash.columns(["loanId", "uploaderId", "id"]).doUpdateSet(row))
+        .execute();
+}
+
+/** Counts one more file of a delivery. With none named, the file is a whole delivery of its own. */
+export async function joinDelivery(
+    tx: UserTx,
+    loan: LoanRecord,
+    form: UploadForm,
+    startedAt: string,
+): Promise<DeliveryRow> {
+    const { deliveryId: id = "", deliverySize = 1, conditionId = null } = form;
+    const begun = id ? await findDelivery(tx, loan, id) : undefined;
+    if (begun && begun.conditionId !== conditionId)
+        throw invalidField("deliveryId", "A delivery answers one condition.");
+    const delivery = begun
+        ? { ...begun, arrived: begun.arrived + 1 }
+        : {
+              ...{ loanId: loan.id, uploaderId: tx.user.id, id, conditionId, firstId: newId() },
+              ...{
+                  size: id ? deliverySize : 1,
+                  arrived: 1,
+                  begunAt: await versionAt(tx, loan, startedAt),
+              },
+          };
+    if (id) await saveDelivery(tx, delivery);
+    return delivery;
+}
+
+/** The officer hears of a delivery once, when it is whole. `documentId` is a file of it. */
+export async function recordArrival(
+    tx: UserTx,
+    loan: LoanRecord,
+    { conditionId, size, arrived: files }: DeliveryRow,
+    documentId: string,
+): Promise<void> {
+    if (files < size) await recordEvent(tx, loan, "filesChanged", {});
+    else if (conditionId)
+        await recordOnCondition(tx, loan, conditionId, "answerDelivered", { files });
+    else await recordEvent(tx, loan, "documentDelivered", { files }, { refId: documentId });
+}
+
+/** For when the rest of a delivery was cancelled or refused. */
+export async function finishDelivery(tx: UserTx, loan: LoanRecord, id: string): Promise<void> {
+    const delivery = await findDelivery(tx, loan, id);
+    if (!delivery || delivery.arrived >= delivery.size) return;
+    delivery.size = delivery.arrived;
+    await saveDelivery(tx, delivery);
+    const waiting = await tx.db
+        .selectFrom("documents")
+        .select("id")
+        .where("loanId", "=", loan.id)
+        .where("uploaderId", "=", tx.user.id)
+        .where("begunAt", "=", delivery.begunAt)
+        .where("status", "=", "uploaded")
+        .executeTakeFirst();
+    if (waiting) await recordArrival(tx, loan, delivery, waiting.id);
+}
+
+/** Whether the newest delivery for a condition still has files on the way. */
+export async function isArriving({ db }: UserTx, conditionId: string): Promise<boolean> {
+    const newest = db
+        .selectFrom("documents")
+        .select((eb) => eb.fn.max("begunAt").as("begunAt"))
+        .where("conditionId", "=", conditionId);
+    const row = await db
+        .selectFrom("deliveries")
+        .select("id")
+        .where("conditionId", "=", conditionId)
+        .whereRef("arrived", "<", "size")
+        .where("begunAt", ">=", newest)
+        .executeTakeFirst();
+    return row !== undefined;
+}

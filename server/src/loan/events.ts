@@ -1,0 +1,36 @@
+import { ruleOf, type EventData, type EventType } from "@mortgage/core/loan/events/table";
+import { membersWith } from "@mortgage/core/loan/rights";
+import { deliveryTo } from "../events/deliver";
+import { publish } from "../events/publish";
+import { idAfter } from "../platform/ids";
+import type { Tx } from "../platform/services";
+import { refreshCopies } from "./listCopies";
+import type { LoanRecord } from "./store";
+
+/** The version that the loan's next event will give it. Facts that must be ordered carry it. */
+export function nextVersion(loan: LoanRecord): number {
+    return loan.version + 1;
+}
+
+/**
+ * Ends every change to a locked loan. Its history, notifications, mail, counters, lists and open
+ * screens all follow from here. `only` narrows those who learn of it.
+ */
+export async function recordEvent<Type extends EventType>(
+    tx: Tx,
+    loan: LoanRecord,
+    type: Type,
+    data: EventData<Type>,
+    { refId = loan.id, only }: { refId?: string; only?: (userId: string) => boolean } = {},
+): Promise<void> {
+    const version = nextVersion(loan);
+    await refreshCopies(tx, loan, { version, lastEventId: idAfter(loan.lastEventId) });
+    const readers = membersWith(loan, ruleOf(type).seenBy ?? "follow").filter(
+        ({ userId }) => only?.(userId) ?? true,
+    );
+    await publish(tx, { type, data, refId, loanId: loan.id, position: version }, readers);
+    if (!loan.changedForAll) return;
+    for (const { userId } of membersWith(loan, "talk"))
+        deliveryTo(tx, userId).makeStale(["loan"], loan.id);
+    loan.changedForAll = false;
+}

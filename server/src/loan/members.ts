@@ -1,0 +1,82 @@
+import type { Part } from "@mortgage/core/loan/rights";
+import { OPEN_STATUSES } from "@mortgage/core/loan/status";
+import type { SelectQueryBuilder } from "kysely";
+import { flag, type Db, type Tables } from "../platform/database/types";
+import { newId } from "../platform/ids";
+import type { Services, Tx } from "../platform/services";
+import { loadLoan, type LoanRecord } from "./store";
+
+/** Gives a part to someone else, or to nobody. An event must follow, which settles who can see what. */
+export async function setMember(
+    tx: Tx,
+    loan: LoanRecord,
+    part: Part,
+    userId: string | null,
+): Promise<void> {
+    const { db } = tx;
+    await db
+        .updateTable("loanMembers")
+        .set({ leftAt: tx.now() })
+        .where("loanId", "=", loan.id)
+        .where("part", "=", part)
+        .where("leftAt", "is", null)
+        .execute();
+    loan.members = loan.members.filter((member) => member.part !== part);
+    loan.changedForAll = true;
+    if (!userId) return;
+    await db
+        .insertInto("loanMembers")
+        .values({
+            ...{ id: newId(), loanId: loan.id, userId, part, shares: 0, joinedAt: tx.now() },
+            ...{ canTalk: 0, canFollow: 0, status: loan.status, needsAction: 0, searchName: "" },
+        })
+        .execute();
+    loan.members.push({ userId, part, shares: false });
+}
+
+/** Gives or ends a borrower's consent to share the loan with its agent. An event must follow. */
+export async function setSharing(
+    tx: Tx,
+    loan: LoanRecord,
+    userId: string,
+    shares: boolean,
+): Promise<void> {
+    await tx.db
+        .updateTable("loanMembers")
+        .set({ shares: flag(shares) })
+        .where("loanId", "=", loan.id)
+        .where("userId", "=", userId)
+        .where("leftAt", "is", null)
+        .execute();
+    loan.members.find((member) => member.userId === userId)!.shares = shares;
+    loan.changedForAll = true;
+}
+
+/** The places that someone has on loans now, whatever rights come with them. */
+export function placesOf(
+    db: Db,
+    userId: string,
+): SelectQueryBuilder<Tables, "loanMembers", object> {
+    return db.selectFrom("loanMembers").where("userId", "=", userId).where("leftAt", "is", null);
+}
+
+/** Every loan that someone is on, oldest first. In a transaction they stay locked. */
+export async function loansOf(services: Services, userId: string): Promise<LoanRecord[]> {
+    const places = await placesOf(services.db, userId).select("loanId").orderBy("loanId").execute();
+    const loans: LoanRecord[] = [];
+    for (const { loanId } of places) {
+        const loan = await loadLoan(services, loanId);
+        if (loan?.members.some((member) => member.userId === userId)) loans.push(loan);
+    }
+    return loans;
+}
+
+/** A borrower has one open loan at a time. */
+export async function openLoanOf(
+    services: Services,
+    borrowerId: string,
+): Promise<LoanRecord | undefined> {
+    return (await loansOf(services, borrowerId)).find(({ status }) =>
+        OPEN_STATUSES.includes(status),
+    );
+}

@@ -1,0 +1,77 @@
+import { conditionStanding, type ConditionStanding } from "@mortgage/core/conditions/standing";
+import { waitsForBorrower } from "@mortgage/core/conditions/rules";
+import { withProgress } from "@mortgage/core/loan/milestones";
+import type { Db, Tables } from "../platform/database/types";
+import type { LoanRow } from "./tables";
+
+const FILE_COLUMNS = [
+    "id",
+    "conditionId",
+    "notice",
+    "status",
+    "pages",
+    "begunAt",
+    "rejectedAt",
+    "createdAt",
+] as const;
+
+type FileState = Pick<Tables["documents"], (typeof FILE_COLUMNS)[number]>;
+export type JudgedCondition = Tables["conditions"] & ConditionStanding<FileState>;
+
+/** A loan's documents, and its conditions as those leave them. */
+export async function paperworkOf(
+    db: Db,
+    loanId: string,
+): Promise<{ conditions: JudgedCondition[]; files: FileState[] }> {
+    const rows = await db
+        .selectFrom("conditions")
+        .selectAll()
+        .where("loanId", "=", loanId)
+        .execute();
+    const files = await db
+        .selectFrom("documents")
+        .select(FILE_COLUMNS)
+        .where("loanId", "=", loanId)
+        .where("attachment", "=", 0)
+        .orderBy("id")
+        .execute();
+    const answers = new Map<string | null, FileState[]>(rows.map(({ id }) => [id, []]));
+    for (const file of files) answers.get(file.conditionId)?.push(file);
+    return {
+        files,
+        conditions: rows.map((row) => ({
+            ...row,
+            ...conditionStanding(row, answers.get(row.id)!),
+        })),
+    };
+}
+
+/** What a loan's row repeats of the records under it, so that lists need no joins. */
+export async function talliesOf(db: Db, loan: LoanRow): Promise<Partial<LoanRow>> {
+    const { conditions, files } = await paperworkOf(db, loan.id);
+    const milestones = await db
+        .selectFrom("milestones")
+        .selectAll()
+        .where("loanId", "=", loan.id)
+        .orderBy("position")
+        .execute();
+    const requested = await db
+        .selectFrom("letters")
+        .select("id")
+        .where("loanId", "=", loan.id)
+        .where("status", "=", "requested")
+        .execute();
+    const estimate = files.find(({ notice }) => notice === "loan_estimate");
+    return {
+        openConditions: conditions.filter(({ status }) => waitsForBorrower(status)).length,
+        submittedConditions: conditions.filter(({ status }) => status === "submitted").length,
+        clearedConditions: conditions.filter(({ status }) => status === "cleared").length,
+        waitingFiles: files.filter(({ status, notice }) => status === "uploaded" && !notice).length,
+        requestedLetters: requested.length,
+        currentMilestone:
+            withProgress(milestones, loan.status).find(({ status }) => status === "current")
+                ?.name ?? null,
+        estimateSentAt:
+            [loan.estimateMarkedAt, estimate?.createdAt].filter(Boolean).sort()[0] ?? null,
+    };
+}

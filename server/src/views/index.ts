@@ -1,0 +1,17 @@
+import type { Area } from "../http/call";
+import { exportRoutes } from "./exports";
+import { historyRoutes } from "./history";
+import { homeRoutes } from "./home";
+import { loanListRoutes } from "./loans";
+import { pipelineRoutes } from "./pipeline";
+
+/** Replies that join areas. */
+export const views: Area = {
+    routes(api) {
+        loanListRoutes(api);
+        homeRoutes(api);
+        pipelineRoutes(api);
+        historyRoutes(api);
+        exportRoutes(api);
+    },
+};

@@ -1,0 +1,27 @@
+import type { Area } from "../http/call";
+import { amendRoute } from "./amend";
+import { deletionRoutes } from "./deletion";
+import { handoverRoutes } from "./handover";
+import { redeemRoute } from "./invites";
+import { leavingRoutes } from "./leaving";
+import { loanRoutes } from "./loans";
+import { profileChangeRoute } from "./profile";
+import { sharingRoutes } from "./sharing";
+import { signInRoutes } from "./signIn";
+import { submitRoute } from "./submit";
+
+/** Changes that span areas. */
+export const workflows: Area = {
+    routes(api) {
+        signInRoutes(api);
+        profileChangeRoute(api);
+        redeemRoute(api);
+        loanRoutes(api);
+        submitRoute(api);
+        amendRoute(api);
+        sharingRoutes(api);
+        leavingRoutes(api);
+        handoverRoutes(api);
+        deletionRoutes(api);
+    },
+};
