@@ -10,14 +10,14 @@ function step(loan: Partial<Standing["loan"]>, rest: Partial<Standing> = {}) {
             ...{ status: "processing", estimateSentAt: "2027-01-04", requestedLetters: 0 },
             ...{ openConditions: 0, submittedConditions: 0, clearedConditions: 0, ...loan },
         },
-        ...{ condition: null, disclosure: null, withdrawalAsked: false, ...rest },
+        ...{ condition: null, disclosure: null, milestones: [], withdrawalAsked: false, ...rest },
     });
 }
 
 test.each([
     [step({}), "officer", "Decide on the loan"],
-    [step({ submittedConditions: 1 }), "officer", "Review the documents"],
-    [step({ submittedConditions: 1 }, { condition }), "borrower", "Pay stub"],
+    [step({ waitingFiles: 1 }), "officer", "Review the documents"],
+    [step({ waitingFiles: 1 }, { condition }), "borrower", "Pay stub"],
     [step({}, { condition, disclosure }), "borrower", "Closing Disclosure"],
     [step({}, { disclosure, withdrawalAsked: true }), "officer", "Confirm the withdrawal"],
     [
