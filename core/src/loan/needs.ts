@@ -1,6 +1,6 @@
 import { countOf } from "../finance/money/format";
 import type { Clocks } from "./deadlines";
-import { isFinal, LOAN_STATUSES, type LoanStatus } from "./status";
+import { isFinal, LOAN_STATUSES, STATUS_NAMES, type LoanStatus } from "./status";
 
 /** What a loan can want of its officer, the most pressing first. */
 export const NEEDS = [
@@ -46,6 +46,17 @@ export function blockersOf(loan: Tallies): string | undefined {
         loan.waitingFiles > 0 && `${countOf(loan.waitingFiles, "file")} to review`,
     ];
     return blockers.filter(Boolean).join(" and ") || undefined;
+}
+
+/** A status never goes back, so a loan that is clear to close can have something new in its way. */
+export function closingHold(loan: Tallies): string | undefined {
+    const blockers = loan.status === "clear_to_close" && blockersOf(loan);
+    return blockers ? `Closing waits for ${blockers}` : undefined;
+}
+
+/** For a badge. `closingHold` says what the hold is. */
+export function statusLabel(loan: Tallies): string {
+    return closingHold(loan) ? "Closing on hold" : STATUS_NAMES[loan.status];
 }
 
 export function needsOf(
