@@ -2,7 +2,7 @@ import { monthlyHomeCosts, type PaymentParts, paymentParts } from "../programs/h
 import type { AffordInputs } from "../calculators/inputs";
 import { monthlyPmi } from "../programs/insurance";
 import { type Cents, toCents, toDollars } from "../money/cents";
-import { FIGURES, type Ratios } from "../programs/programs";
+import { FIGURES, ratioOf, type Ratios } from "../programs/programs";
 import { monthlyPercentOf, percentOf } from "../money/rounding";
 import { levelPayment } from "../schedules/schedule";
 import { highestPassing } from "../money/search";
@@ -69,8 +69,6 @@ export function purchaseAt(inputs: AffordInputs, price: number): Purchase {
     const loan = loanAt(inputs, price);
     const down = toCents(price) - loan;
     const closingCosts = percentOf(toCents(price), inputs.closingCostRate ?? 0);
-    const ratioOf = (dollars: number): number =>
-        Math.round((dollars / inputs.incomePerMonth) * 10_000) / 100;
     return {
         price,
         loanAmount: toDollars(loan),
@@ -78,8 +76,8 @@ export function purchaseAt(inputs: AffordInputs, price: number): Purchase {
         closingCosts: toDollars(closingCosts),
         cashToClose: toDollars(down + closingCosts),
         payment,
-        housingRatio: ratioOf(payment.total),
-        totalRatio: ratioOf(payment.total + (inputs.debtsPerMonth ?? 0)),
+        housingRatio: ratioOf(payment.total, inputs.incomePerMonth),
+        totalRatio: ratioOf(payment.total + (inputs.debtsPerMonth ?? 0), inputs.incomePerMonth),
         leftPerMonth: inputs.expensesPerMonth
             ? toDollars(spareIncome(inputs) - toCents(payment.total))
             : null,

@@ -3,8 +3,14 @@ import type { Program } from "../../loan/kinds";
 export const TERMS = [10, 15, 20, 25, 30] as const;
 export const MAX_RATE = 25;
 
-export const VA_USES = ["first", "later", "exempt"] as const;
-export type VaUse = (typeof VA_USES)[number];
+/** What sets a VA loan's funding fee, in the words that people choose from. */
+export const VA_USE_NAMES = {
+    first: "First VA loan",
+    later: "Used a VA loan before",
+    exempt: "Exempt from the funding fee",
+} as const;
+export type VaUse = keyof typeof VA_USE_NAMES;
+export const VA_USES = Object.keys(VA_USE_NAMES) as VaUse[];
 
 export type Family = "conventional" | "fha" | "va" | "usda";
 
@@ -106,4 +112,9 @@ export function programYears(program: Program): number {
 
 export function programRatios(program: Program): Ratios {
     return FIGURES[familyOf(program)].ratios;
+}
+
+/** A lender's ratio, in percent to two decimals: debts to income, or a loan to the home's value. */
+export function ratioOf(part: number, whole: number): number {
+    return Math.round((part / whole) * 10_000) / 100;
 }

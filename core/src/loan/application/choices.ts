@@ -25,11 +25,7 @@ export const OCCUPANCIES = {
     investment: "Rental or investment",
 } as const;
 
-export const VA_USES = {
-    first: "First VA loan",
-    later: "Used a VA loan before",
-    exempt: "Exempt from the funding fee",
-} as const;
+export { VA_USE_NAMES as VA_USES } from "../../finance/programs/programs";
 
 export const CITIZENSHIPS = {
     us_citizen: "U.S. citizen",

@@ -1,4 +1,5 @@
 import { estimateLoan, type LoanEstimate } from "../../finance/programs/estimate";
+import { ratioOf } from "../../finance/programs/programs";
 import type { RateSheet } from "../../finance/programs/rateSheet";
 import { debtCounts, debtPayment, figure, isCurrentJob, jobIncome, netRent, total } from "./income";
 import { applicantKeys, type ApplicationDraft } from "./steps";
@@ -84,7 +85,7 @@ function estimateOf(draft: ApplicationDraft, sheet: RateSheet): LoanEstimate | n
 }
 
 function percent(part: number, whole: number): number | null {
-    return whole > 0 ? Math.round((part / whole) * 10_000) / 100 : null;
+    return whole > 0 ? ratioOf(part, whole) : null;
 }
 
 export function summarize(draft: ApplicationDraft, sheet: RateSheet): Summary {
