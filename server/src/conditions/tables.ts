@@ -1,5 +1,5 @@
 import type { Day } from "@mortgage/core/time/days";
-import type { Db, Flag } from "../platform/database/types";
+import type { Flag } from "../platform/database/types";
 
 export interface ConditionRow {
     id: string;
@@ -33,27 +33,4 @@ declare module "../platform/database/types" {
         /** What the application has called for. A row outlives a condition that the officer removes. */
         checklist: { loanId: string; need: string; conditionId: string };
     }
-}
-
-export async function createConditionTables({ schema }: Db): Promise<void> {
-    await schema
-        .createTable("conditions")
-        .addColumn("id", "text", (c) => c.primaryKey())
-        .addColumn("loanId", "text", (c) => c.notNull().references("loans.id").onDelete("cascade"))
-        .addColumn("sealed", "text", (c) => c.notNull())
-        .addColumn("personal", "integer", (c) => c.notNull())
-        .addColumn("status", "text", (c) => c.notNull())
-        .addColumn("dueDate", "text")
-        .addColumn("remindOn", "text")
-        .addColumn("createdAt", "text", (c) => c.notNull())
-        .execute();
-    await schema.createIndex("conditionsByLoan").on("conditions").column("loanId").execute();
-    await schema.createIndex("conditionsToRemind").on("conditions").column("remindOn").execute();
-    await schema
-        .createTable("checklist")
-        .addColumn("loanId", "text", (c) => c.notNull().references("loans.id").onDelete("cascade"))
-        .addColumn("need", "text", (c) => c.notNull())
-        .addColumn("conditionId", "text", (c) => c.notNull())
-        .addPrimaryKeyConstraint("checklistKey", ["loanId", "need"])
-        .execute();
 }

@@ -1,18 +1,18 @@
-import { createAccountTables } from "../accounts/tables";
-import { createApplicationTables } from "../application/tables";
-import { createConditionTables } from "../conditions/tables";
-import { createDocumentTables } from "../documents/tables";
-import { createNotificationTables } from "../events/tables";
-import { createLetterTables } from "../letters/tables";
-import { createListingTables } from "../listings/tables";
-import { createLoanTables } from "../loan/tables";
-import { createMessageTables } from "../messages/tables";
-import { createMilestoneTables } from "../milestones/tables";
-import { createNewsTables } from "../news/tables";
-import { createPartnerTables } from "../partners/tables";
+import { createAccountTables } from "./firstTables/accounts";
+import { createApplicationTables } from "./firstTables/application";
+import { createConditionTables } from "./firstTables/conditions";
+import { createDocumentTables } from "./firstTables/documents";
+import { createNotificationTables } from "./firstTables/notifications";
+import { createLetterTables } from "./firstTables/letters";
+import { createListingTables } from "./firstTables/listings";
+import { createLoanTables } from "./firstTables/loans";
+import { createMessageTables } from "./firstTables/messages";
+import { createMilestoneTables } from "./firstTables/milestones";
+import { createNewsTables } from "./firstTables/news";
+import { createPartnerTables } from "./firstTables/partners";
 import type { Migrations } from "../platform/database/migrate";
-import { createPlatformTables } from "../platform/tables";
-import { createScenarioTables } from "../scenarios/tables";
+import { createPlatformTables } from "./firstTables/platform";
+import { createScenarioTables } from "./firstTables/scenarios";
 import { rebuildLoanRecord } from "./loanRecord";
 
 /** A released step never changes: add a new one after the last. */

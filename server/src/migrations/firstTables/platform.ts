@@ -1,4 +1,4 @@
-import type { Db } from "./database/types";
+import type { Db } from "../../platform/database/types";
 
 export async function createPlatformTables({ schema }: Db): Promise<void> {
     await schema
