@@ -54,8 +54,8 @@ let storageCode: string | undefined;
 function withVault<Result>(page: Page, expression: string): Promise<Result> {
     storageCode ??= buildSync({
         stdin: {
-            contents: `export * as vault from "./device/vault";
-                export { STORED_VERSIONS } from "./data/storageKeys";`,
+            contents: `export * as vault from "./device/keys/vault";
+                export { STORED_VERSIONS } from "./data/storage/storageKeys";`,
             resolveDir: path.join(import.meta.dirname, "../../app/src"),
         },
         resolveExtensions: [".web.ts", ".ts"],

@@ -6,7 +6,7 @@ const { text } = buildSync({
         contents: `import { stackFor, tabsFor } from "./registry";
             export const entries = ["borrower", "agent", "officer"].flatMap((role) =>
                 [...tabsFor(role), ...stackFor(role)].map(([name, { path }]) => [name, path]));`,
-        resolveDir: path.join(import.meta.dirname, "../../app/src/navigation"),
+        resolveDir: path.join(import.meta.dirname, "../../app/src/navigation/navigators"),
     },
     external: ["@/*"],
     tsconfigRaw: "{}",
