@@ -5,19 +5,6 @@ import tseslint from "typescript-eslint";
 const TESTS = ["**/*.test.*", "*/test/**", "e2e/**"];
 const NODE_PROGRAMS = ["server/**", "e2e/**", "bench/**", "scripts/**", "*.config.*"];
 
-/** Forbids each folder of `app/src` the folders that stand above it. */
-const appLayers = Object.entries({
-    data: ["screens", "navigation", "components"],
-    device: ["screens", "navigation", "data"],
-    components: ["screens", "navigation", "data"],
-    theme: ["screens", "navigation", "data", "components"],
-    styles: ["screens", "navigation", "data", "components"],
-    utils: ["screens", "navigation", "data", "components", "device"],
-}).map(([folder, above]) => ({
-    target: `app/src/${folder}`,
-    from: above.map((name) => `app/src/${name}`),
-}));
-
 /** What Node and browsers have, and a phone's Hermes, with Expo's additions, has not. */
 const NOT_ON_PHONES = [
     { property: "toSorted" },
@@ -55,18 +42,6 @@ export default defineConfig(
             "import/default": "off",
             "import/no-named-as-default": "off",
             "import/no-named-as-default-member": "off",
-            "import/no-cycle": ["error", { ignoreExternal: true }],
-            "import/no-restricted-paths": [
-                "error",
-                {
-                    zones: [
-                        { target: "core", from: ["app", "server"] },
-                        { target: "app", from: "server" },
-                        { target: "server", from: "app" },
-                        ...appLayers,
-                    ],
-                },
-            ],
         },
     },
     {

@@ -6,7 +6,7 @@ export default defineConfig({
             {
                 test: {
                     name: "core",
-                    include: ["core/**/*.test.ts"],
+                    include: ["core/**/*.test.ts", "scripts/*.test.js"],
                     isolate: false,
                     testTimeout: 60_000,
                 },

@@ -13,7 +13,7 @@ import { preload } from "@/navigation/navigators/LazyScreen";
 import { Root } from "@/navigation/navigators/Root";
 import "@/features/backgroundWork";
 import { LockGate } from "@/features/lock/components/LockGate";
-import { AppTheme } from "@/theme/AppTheme";
+import { AppTheme } from "@/components/AppTheme";
 
 export default function App(): ReactElement | null {
     const themeChoice = useThemeChoice();

@@ -4,7 +4,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 import { queryClient } from "@/data/api/cache";
-import { AppTheme } from "@/theme/AppTheme";
+import { AppTheme } from "@/components/AppTheme";
 
 configure({ asyncUtilTimeout: 60_000 });
 

@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import type { ThemeChoice } from "@/theme/AppTheme";
+import type { ThemeChoice } from "@/components/AppTheme";
 import { DEVICE, loadStored, saveStored } from "./storage";
 import { createStoredState } from "./storedState";
 

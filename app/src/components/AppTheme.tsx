@@ -2,8 +2,8 @@ import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { useColorScheme } from "react-native";
 import { applySystemLook } from "@/device/system/systemLook";
-import { ThemeScope } from "./ThemeScope";
-import { DARK, LIGHT } from "./tokens";
+import { ThemeScope } from "@/theme/ThemeScope";
+import { DARK, LIGHT } from "@/theme/tokens";
 
 export type ThemeChoice = "light" | "dark" | "system";
 
