@@ -70,6 +70,12 @@ export const documentRoutes = {
         form: uploadForm,
         response: documentSchema,
     },
+    "GET /loans/:id/deliveries": {
+        summary: "The deliveries that still have files on the way",
+        response: pageOf(
+            z.object({ conditionId: id.nullable(), size: z.number(), arrived: z.number() }),
+        ),
+    },
     "POST /loans/:id/deliveries/:deliveryId/finish": {
         summary: "Say that no more of one's delivery will come, so that it counts as whole",
         response: done,

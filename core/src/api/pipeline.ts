@@ -11,6 +11,7 @@ const pipelineLoan = loanSchema.extend({
     /** Days in the lender's time zone. A due date is null once met, or before its clock starts. */
     today: day,
     estimateDue: day.nullable(),
+    estimateMarkedAt: instant.nullable().describe("When the officer marked it as sent"),
     decisionDue: day.nullable(),
     withdrawalAskedAt: instant.nullable(),
 });

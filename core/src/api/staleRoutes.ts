@@ -39,6 +39,7 @@ const DEPENDS_ON: Record<QueryRoute, Topic[]> = {
     "GET /loans/:id/milestones": ["loan"],
     "GET /loans/:id/conditions": ["loan"],
     "GET /loans/:id/documents": ["loan"],
+    "GET /loans/:id/deliveries": ["loan"],
     "GET /documents/:id": ["loan"],
     "GET /loans/:id/letters": ["loan"],
     "GET /loans/:id/letter-limits": ["loan", "people"],

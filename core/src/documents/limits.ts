@@ -46,5 +46,5 @@ export function pageLimitProblem(used: number, adding: number): string | null {
     if (adding <= left) return null;
     return left > 0
         ? `This has ${formatPages(adding)}, and the item has room for ${left} of its ${MAX_CONDITION_PAGES}. Send only the pages that are needed.`
-        : `This item already has its ${MAX_CONDITION_PAGES} pages. Remove a file, or ask the loan officer to add another item.`;
+        : `This item already has its ${MAX_CONDITION_PAGES} pages. Remove a file that is still in review, or ask the loan officer to add another item.`;
 }

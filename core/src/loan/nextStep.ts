@@ -2,7 +2,7 @@ import { describeDue, isVoluntary } from "../conditions/rules";
 import { countOf } from "../finance/money/format";
 import type { Day } from "../time/days";
 import type { MilestoneStatus } from "./milestones";
-import type { Tallies } from "./needs";
+import { closingHold, type Tallies } from "./needs";
 import { isFinal, type LoanStatus } from "./status";
 
 export interface Standing {
@@ -45,6 +45,7 @@ function uploadStep(
             ? `Not accepted: ${condition.rejectReason.replace(/[^.!?]$/u, "$&.")}`
             : asked,
         condition.dueDate && `${describeDue(condition.dueDate, isVoluntary(loan))}.`,
+        closingHold(loan) && "Closing waits for this.",
         waiting > 1 && `${countOf(waiting - 1, "more condition")} after this one.`,
     ];
     const detail = notes.filter(Boolean).join(" ") || "It is the last one.";
@@ -72,7 +73,7 @@ export function nextStepOf(standing: Standing): NextStep {
     }
     if (condition) return uploadStep(condition, loan);
     if (loan.waitingFiles > 0) {
-        const detail = `${countOf(loan.waitingFiles, "file")} sent in and waiting.`;
+        const detail = `${closingHold(loan) ?? `${countOf(loan.waitingFiles, "file")} sent in and waiting`}.`;
         return { holder: "officer", title: "Review the documents", detail };
     }
     const current = milestones.find(({ status }) => status === "current");

@@ -1,6 +1,6 @@
 import type { UploadForm } from "@mortgage/core/api/documents";
 import { recordOnCondition } from "../conditions/store";
-import type { UserTx } from "../http/call";
+import type { Ctx, UserTx } from "../http/call";
 import { recordEvent } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
 import { invalidField } from "../platform/errors";
@@ -19,7 +19,7 @@ async function versionAt(tx: UserTx, loan: LoanRecord, startedAt: string): Promi
     return first === null ? loan.version : first - 1;
 }
 
-export function findDelivery(
+function findDelivery(
     { db, user }: UserTx,
     loan: LoanRecord,
     id: string,
@@ -90,24 +90,42 @@ export async function finishDelivery(tx: UserTx, loan: LoanRecord, id: string): 
         .select("id")
         .where("loanId", "=", loan.id)
         .where("uploaderId", "=", tx.user.id)
+        .where("conditionId", "is not distinct from", delivery.conditionId)
         .where("begunAt", "=", delivery.begunAt)
         .where("status", "=", "uploaded")
         .executeTakeFirst();
     if (waiting) await recordArrival(tx, loan, delivery, waiting.id);
+    else await recordEvent(tx, loan, "filesChanged", {});
 }
 
-/** Whether the newest delivery for a condition still has files on the way. */
-export async function isArriving({ db }: UserTx, conditionId: string): Promise<boolean> {
-    const newest = db
-        .selectFrom("documents")
-        .select((eb) => eb.fn.max("begunAt").as("begunAt"))
-        .where("conditionId", "=", conditionId);
-    const row = await db
+/**
+ * The deliveries that still have files on the way. A phone can be lost with the rest of one, so a
+ * newer file from its sender for the same purpose, or the officer's clearing, ends the wait.
+ */
+export function arrivingDeliveries({ db }: Ctx, loan: LoanRecord): Promise<DeliveryRow[]> {
+    return db
         .selectFrom("deliveries")
-        .select("id")
-        .where("conditionId", "=", conditionId)
+        .leftJoin("conditions", "conditions.id", "deliveries.conditionId")
+        .selectAll("deliveries")
+        .where("deliveries.loanId", "=", loan.id)
         .whereRef("arrived", "<", "size")
-        .where("begunAt", ">=", newest)
-        .executeTakeFirst();
-    return row !== undefined;
+        .where((eb) => eb("deliveries.begunAt", ">=", eb.fn.coalesce("clearedAt", eb.lit(0))))
+        .where(({ not, exists, selectFrom }) =>
+            not(
+                exists(
+                    selectFrom("documents")
+                        .select("documents.id")
+                        .whereRef("documents.loanId", "=", "deliveries.loanId")
+                        .whereRef("documents.uploaderId", "=", "deliveries.uploaderId")
+                        .whereRef(
+                            "documents.conditionId",
+                            "is not distinct from",
+                            "deliveries.conditionId",
+                        )
+                        .whereRef("documents.begunAt", ">", "deliveries.begunAt")
+                        .where("attachment", "=", 0),
+                ),
+            ),
+        )
+        .execute();
 }

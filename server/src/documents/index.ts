@@ -1,9 +1,10 @@
 import { PAGE_SIZE } from "@mortgage/core/api/fields";
+import { isFinal } from "@mortgage/core/loan/status";
 import { findCondition } from "../conditions/store";
 import type { Area, Ctx } from "../http/call";
 import { openLoan, openLoanToChange } from "../loan/access";
 import { mapPage, toPage } from "../platform/database/paging";
-import { finishDelivery } from "./deliveries";
+import { arrivingDeliveries, finishDelivery } from "./deliveries";
 import { conditionPdf, fileReply, loanZip, pageReply } from "./downloads";
 import { acknowledge, remove, review } from "./review";
 import { checkMayOpen, findDocument, presentDocument } from "./store";
@@ -20,6 +21,14 @@ export const documentsArea: Area = {
     fileColumns: [["documents", "storageKey"]],
     routes(api) {
         api.staged("POST /documents", upload);
+
+        api.on("GET /loans/:id/deliveries", async (ctx, { params }) => {
+            const loan = await openLoan(ctx, params.id, "follow");
+            return {
+                items: isFinal(loan.status) ? [] : await arrivingDeliveries(ctx, loan),
+                nextCursor: null,
+            };
+        });
 
         api.on("POST /loans/:id/deliveries/:deliveryId/finish", async (tx, { params }) => {
             await finishDelivery(

@@ -5,7 +5,7 @@ import type { UserTx } from "../http/call";
 import { nextVersion, recordEvent } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
 import { conflict, forbidden } from "../platform/errors";
-import { isArriving } from "./deliveries";
+import { arrivingDeliveries } from "./deliveries";
 import { wordsOf } from "./store";
 import type { DocumentRow } from "./tables";
 
@@ -29,7 +29,9 @@ async function accept(tx: UserTx, loan: LoanRecord, row: DocumentRow): Promise<v
     if (
         condition.status === "submitted" &&
         condition.waiting === 1 &&
-        !(await isArriving(tx, condition.id))
+        !(await arrivingDeliveries(tx, loan)).some(
+            ({ conditionId }) => conditionId === condition.id,
+        )
     )
         await updateCondition(tx, condition, { clearedAt: nextVersion(loan) });
     await recordOnCondition(tx, loan, condition.id, "answerAccepted", { name });

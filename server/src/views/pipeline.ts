@@ -33,6 +33,7 @@ async function presenter(ctx: Ctx): Promise<(row: LoanRecord) => PipelineLoan> {
         ...deadlinesOf(row, timeZone),
         today,
         needs: needsOf(row),
+        estimateMarkedAt: row.estimateMarkedAt,
         withdrawalAskedAt: row.withdrawalAskedAt,
     });
 }

@@ -28,6 +28,7 @@ export default {
             params: { ...(await answered(world)).params, deliveryId: "a" },
         }),
     },
+    "GET /loans/:id/deliveries": { ...EVERYONE, prepare: answered },
     "GET /loans/:id/documents": { ...EVERYONE, prepare: answered },
     "GET /documents/:id": { ...EVERYONE, prepare: document },
     "GET /documents/:id/file": { ...NOT_THE_AGENT, prepare: document },

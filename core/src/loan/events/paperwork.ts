@@ -35,7 +35,13 @@ function aboutCondition<More = object>(
     type Data = ConditionData & More;
     const say = (data: Data, label: string, prefix = ""): Wording => ({
         title: prefix + titleOf(words, data),
-        body: [label, words.detail?.(data)].filter(Boolean).join(" · "),
+        body: [
+            label,
+            words.detail?.(data),
+            data.status === "rejected" && !isRejection && "A new copy is still needed",
+        ]
+            .filter(Boolean)
+            .join(" · "),
     });
     const officer = (data: Data, now: Present): Wording =>
         say(data, data.title, `${now.borrowerName}: `);
