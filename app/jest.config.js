@@ -1,6 +1,13 @@
 const path = require("node:path");
 
-const ALSO_TRANSFORMED = ["lucide-react-native", "@gorhom", "@material", "@noble"];
+const ALSO_TRANSFORMED = [
+    "lucide-react-native",
+    "@gorhom",
+    "@material",
+    "@noble",
+    "p-limit",
+    "yocto-queue",
+];
 
 function project(platform) {
     const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);

@@ -74,6 +74,7 @@ test("a phone as version 1 left it opens whole, and all its queued work is sent"
     expect(bodyOf("POST /loans/:id/messages")).toMatchObject({
         body: "Here it is",
         hiddenFromAgent: true,
+        readers: [],
         attachmentKey: "D1",
     });
     expect(sentFiles).toEqual({

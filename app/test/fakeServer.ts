@@ -36,10 +36,6 @@ export function testUser(role: Role = "borrower", id = `${role}-1`) {
 }
 
 const QUIET = {
-    "GET /notifications": ({ query }: Call) =>
-        query?.wait
-            ? new Promise(() => {})
-            : { items: [], nextCursor: "0", unread: 0, accessVersion: 0 },
     "POST /auth/sign-out": () => ({ ok: true }),
 };
 
@@ -54,9 +50,16 @@ function match(routes: string[], asked: string) {
 /** Answers the app's requests with `handlers`, keyed like the route table. Others get 404. */
 export function fakeServer(handlers: Record<string, (call: Call) => unknown> = {}) {
     const calls: Call[] = [];
+    let writes = 0;
+    /** Nobody else changes anything, and each write of the app's makes everything stale. */
+    function poll({ query: { since, wait } = {} }: Call) {
+        if (wait) return new Promise(() => {});
+        const stale = since && since !== `${writes}` ? [{ topic: "everything", loanId: null }] : [];
+        return { items: [], nextCursor: `${writes}`, stale, unread: 0, accessVersion: 0 };
+    }
     require("@/data/api/client").http.defaults.adapter = async (config: any) => {
         if (!phone.connected) throw new Error("Network Error");
-        const all: typeof handlers = { ...QUIET, ...handlers };
+        const all: typeof handlers = { ...QUIET, "GET /notifications": poll, ...handlers };
         const call: Call = {
             ...match(Object.keys(all), `${config.method.toUpperCase()} ${config.url}`),
             query: config.params,
@@ -71,7 +74,9 @@ export function fakeServer(handlers: Record<string, (call: Call) => unknown> = {
         aborted.catch(() => {});
         try {
             if (!all[call.route]) throw refuse(404, "not_found", "Not found.");
-            return { status: 200, data: await Promise.race([all[call.route](call), aborted]) };
+            const data = await Promise.race([all[call.route](call), aborted]);
+            if (config.method !== "get") writes += 1;
+            return { status: 200, data };
         } catch (error: any) {
             if (error.status) return error;
             throw error;

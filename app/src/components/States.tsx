@@ -1,6 +1,7 @@
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
+import SearchX from "lucide-react-native/icons/search-x";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import type { ReactElement, ReactNode } from "react";
+import { createContext, type ReactElement, type ReactNode, use } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { usePalette } from "@/theme/ThemeScope";
 import { SPACE, type Tone } from "@/theme/tokens";
@@ -70,6 +71,25 @@ export function ErrorState({ message, onRetry }: ErrorStateProps): ReactElement 
             title="This didn't load"
             message={message}
             action={onRetry && { label: "Try again", kind: "tinted", onPress: onRetry }}
+        />
+    );
+}
+
+/** What happened to something that the server no longer gives, and where to go from here. */
+export type Gone = Partial<Pick<EmptyStateProps, "title" | "message" | "action">>;
+
+/** The screen's words and way on, for any part of it whose query finds its subject gone. */
+export const GoneContext = createContext<Gone>({});
+
+export function GoneState(words: Gone): ReactElement {
+    return (
+        <EmptyState
+            icon={SearchX}
+            tone="neutral"
+            title="This is no longer here"
+            message="It was removed, or is no longer shared with you."
+            {...use(GoneContext)}
+            {...words}
         />
     );
 }

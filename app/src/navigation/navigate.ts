@@ -34,6 +34,7 @@ export function returnTo(...destination: Destination): void {
 
 export function goBack(): void {
     if (navigationRef.canGoBack()) navigationRef.goBack();
+    else if (navigationRef.isReady()) goHome();
 }
 
 export function goHome(): void {

@@ -1,85 +1,96 @@
-import type { InfiniteData, Query, QueryKey } from "@tanstack/react-query";
-import { queryClient } from "./cache";
+import {
+    type PersistedClient,
+    type Persister,
+    persistQueryClientRestore,
+    persistQueryClientSubscribe,
+} from "@tanstack/query-persist-client-core";
+import type { InfiniteData, Query } from "@tanstack/react-query";
+import debounce from "debounce";
 import { addUserPart, type UserScope } from "../session/session";
-import { loadStored, saveStored } from "../storage/storage";
+import { loadStored, removeStored, saveStored } from "../storage/storage";
+import { queryClient, readKey } from "./cache";
+import { cacheUpgrades } from "./cacheUpgrades";
 
 /** Characters of JSON. Sealed, this stays under Android's limit of about 2 MB an entry. */
 const MOST_STORED = 500_000;
 const MOST_IN_MEMORY = 400;
 const SAVE_DELAY_MS = 300;
 
-interface StoredQuery {
-    key: QueryKey;
-    data: unknown;
-    updatedAt: number;
-}
+type StoredQuery = PersistedClient["clientState"]["queries"][number];
 
-const sizes = new WeakMap<Query["state"], number>();
-
-function firstPageOnly(data: unknown): unknown {
-    const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
-    if (!pages || !pageParams) return data;
-    return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
-}
+const cache = queryClient.getQueryCache();
+const sizes = new WeakMap<object, number>();
 
 /** What is on screen, then the newest. */
-function byWorth(): Query[] {
-    const worth = (query: Query): number => query.state.dataUpdatedAt * (query.isActive() ? 2 : 1);
-    return queryClient
-        .getQueryCache()
-        .getAll()
-        .sort((a, b) => worth(b) - worth(a));
+function byWorth<Some extends Pick<Query, "queryHash" | "state">>(queries: Some[]): Some[] {
+    const worth = ({ queryHash, state }: Some): number =>
+        state.dataUpdatedAt * (cache.get(queryHash)?.isActive() ? 2 : 1);
+    return [...queries].sort((a, b) => worth(b) - worth(a));
 }
 
-function snapshot(queries: Query[]): StoredQuery[] {
-    const kept: StoredQuery[] = [];
+/** Its first page, without the failure of a later reload. */
+function trimmed(query: StoredQuery): StoredQuery {
+    const list = query.state.data as InfiniteData<unknown>;
+    const data = readKey(query.queryKey).paged
+        ? { pages: list.pages.slice(0, 1), pageParams: list.pageParams.slice(0, 1) }
+        : query.state.data;
+    const settled = { status: "success", error: null, fetchFailureReason: null } as const;
+    return { ...query, state: { ...query.state, ...settled, data } };
+}
+
+function whatFits(queries: StoredQuery[]): StoredQuery[] {
     let room = MOST_STORED;
-    for (const { queryKey, state, meta } of queries) {
-        if (state.data === undefined || meta?.persist === false) continue;
-        const data = firstPageOnly(state.data);
-        const size = sizes.get(state) ?? JSON.stringify([queryKey, data]).length;
+    return byWorth(queries).flatMap((query) => {
+        const { state } = cache.get(query.queryHash) ?? query;
+        const size = sizes.get(state) ?? JSON.stringify(trimmed(query)).length;
         sizes.set(state, size);
-        if (size > room) continue;
+        if (size > room) return [];
         room -= size;
-        kept.push({ key: queryKey, data, updatedAt: state.dataUpdatedAt });
-    }
-    return kept;
+        return trimmed(query);
+    });
 }
 
-function saveChanges(scope: UserScope): void {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const cache = queryClient.getQueryCache();
-    const save = (): void => {
-        const queries = byWorth();
-        for (const query of queries.slice(MOST_IN_MEMORY)) {
+function persisterFor({ userId, ended }: UserScope): Persister {
+    const persistClient = debounce((client: PersistedClient): void => {
+        const clientState = { mutations: [], queries: whatFits(client.clientState.queries) };
+        void saveStored(userId, "cache", { ...client, clientState });
+        for (const query of byWorth(cache.getAll()).slice(MOST_IN_MEMORY)) {
             if (query.getObserversCount() === 0) cache.remove(query);
         }
-        timer = undefined;
-        void saveStored(scope.userId, "cache", snapshot(queries));
+    }, SAVE_DELAY_MS);
+    ended.addEventListener("abort", () => persistClient.clear());
+    return {
+        persistClient,
+        async restoreClient() {
+            // The server holds all of this, so an unreadable cache only costs a fetch.
+            const kept = await loadStored<PersistedClient>(
+                userId,
+                "cache",
+                cacheUpgrades(userId),
+            ).catch(() => undefined);
+            return ended.aborted ? undefined : kept;
+        },
+        removeClient: () => removeStored(userId, "cache"),
     };
-    const stop = cache.subscribe((event) => {
-        const changed =
-            event.type === "removed" ||
-            (event.type === "updated" && ["success", "setState"].includes(event.action.type));
-        if (changed) timer ??= setTimeout(save, SAVE_DELAY_MS);
-    });
-    scope.ended.addEventListener("abort", () => {
-        stop();
-        clearTimeout(timer);
-    });
 }
 
 addUserPart({
     async open(scope) {
-        // The server holds all of this, so an unreadable cache only costs a fetch.
-        const kept = await loadStored<StoredQuery[]>(scope.userId, "cache").catch(() => []);
-        if (scope.ended.aborted) return;
+        const persister = persisterFor(scope);
         queryClient.clear();
-        for (const { key, data, updatedAt } of kept ?? []) {
-            queryClient.setQueryData(key, data, { updatedAt });
-        }
+        await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity });
+        if (scope.ended.aborted) return;
         void queryClient.invalidateQueries({ refetchType: "none" });
-        saveChanges(scope);
+        const shouldDehydrateQuery = ({ state, meta }: Query): boolean =>
+            state.data !== undefined && meta?.persist !== false;
+        scope.ended.addEventListener(
+            "abort",
+            persistQueryClientSubscribe({
+                queryClient,
+                persister,
+                dehydrateOptions: { shouldDehydrateQuery },
+            }),
+        );
     },
     close: () => queryClient.clear(),
 });

@@ -1,7 +1,7 @@
 import type { RouteKey } from "@mortgage/core/api/routes";
 import { randomUUID } from "expo-crypto";
 import { useRef, useState } from "react";
-import { type KeyParts, refreshAfter } from "./cache";
+import { catchUp } from "../changes/channel";
 import { type Input, type LooseInput, type Reply, send } from "./client";
 import { type ApiError, toApiError } from "./errors";
 import { useOnline } from "./connection";
@@ -59,14 +59,14 @@ export function useAction<Given = void, Result = void>(
     return { ...state, run, online, reset: () => setState((old) => ({ ...old, error: null })) };
 }
 
-/** `useAction` for one route. Afterwards it reloads the queries that the route may have changed. */
+/** `useAction` for one route. Open screens follow what it changes. */
 export function useApiMutation<Key extends RouteKey>(
     route: Key,
-    options: ActionEffects<Input<Key>, Reply<Key>> & { loanId?: string } = {},
+    options: ActionEffects<Input<Key>, Reply<Key>> = {},
 ): Action<Input<Key>, Reply<Key>> {
     return useAction(async (input, idempotencyKey) => {
         const reply = await send(route, { ...(input as LooseInput), idempotencyKey });
-        void refreshAfter(route, { ...(input as KeyParts), loanId: options.loanId });
+        void catchUp();
         return reply as Reply<Key>;
     }, options);
 }

@@ -1,12 +1,17 @@
 import { POLL_SECONDS } from "@mortgage/core/api/limits";
 import type { Notification } from "@mortgage/core/api/notifications";
+import type { Staleness } from "@mortgage/core/loan/events/topics";
 import { create } from "zustand";
-import { dropLostLoans, refresh, refreshLoan, refreshWhere } from "../api/cache";
-import { type Reply, request } from "../api/client";
+import { keyOf, queryClient, setCached } from "../api/cache";
+import { type Reply, request, type Transport } from "../api/client";
 import { backoff, useConnection } from "../api/connection";
 import { addUserPart, currentScope, type UserScope } from "../session/session";
-import { createStoredState } from "../storage/storedState";
+import { followAccess } from "./lostLoans";
+import { refreshStale } from "./staleQueries";
 
+const POLL = "GET /notifications";
+const EVERYTHING: Staleness[] = [{ topic: "everything", loanId: null }];
+const CATCH_UP_PATIENCE_MS = 5000;
 /** Keeps a proxy that answers held polls at once from making a busy loop. */
 const LEAST_EMPTY_POLL_MS = 1000;
 const LONGEST_RETRY_MS = 10_000;
@@ -17,19 +22,22 @@ export interface NotificationChannel {
     onEvent(callback: (event: Notification) => void): () => void;
 }
 
-const useUnread = create<{ count: number }>(() => ({ count: 0 }));
-const checkedAccess = createStoredState<number | null>("access", null);
+type Poll = Reply<typeof POLL>;
+
+/** The last reply, without its lists. It is stored with the cache, which is as new as its cursor. */
+const useLastPoll = create<{ last?: Poll }>(() => ({}));
 const listeners = new Set<(event: Notification) => void>();
 let polling: UserScope | null = null;
+/** False while what came when the app was closed is read, which is not news to raise. */
+let caughtUp = false;
+let reloading: Promise<unknown> = Promise.resolve();
 
-export function useUnreadCount(): number {
-    return useUnread(({ count }) => count);
+function lastPoll(): Poll | undefined {
+    return useLastPoll.getState().last ?? queryClient.getQueryData(keyOf(POLL));
 }
 
-/** After something was marked as read, of which a held poll is not told. */
-export async function refreshUnreadCount(): Promise<void> {
-    void refresh("GET /notifications/inbox");
-    useUnread.setState({ count: (await request("GET /notifications")).unread });
+export function useUnreadCount(): number {
+    return useLastPoll(({ last }) => last?.unread ?? 0);
 }
 
 /** Marks these, or those about `refId`, or all as read. */
@@ -37,42 +45,46 @@ export async function markNotificationsRead(
     which: { ids?: string[]; refId?: string } = {},
 ): Promise<void> {
     await request("POST /notifications/read", { body: which });
-    await refreshUnreadCount();
+    await catchUp();
 }
 
-function refreshFor(events: Notification[]): void {
-    const loans = new Set<string | null>();
-    const threads = new Set<unknown>();
-    const topics = new Set(["notifications"]);
-    for (const { type, loanId } of events) {
-        if (type === "news") topics.add("news").add("home");
-        else if (type === "message") threads.add(loanId);
-        else if (type === "listing") topics.add("listings").add("saved-searches");
-        else loans.add(loanId);
+function deliver(reply: Poll): void {
+    const before = lastPoll();
+    const last = { ...reply, items: [], stale: [] };
+    useLastPoll.setState({ last });
+    if (JSON.stringify(last) !== JSON.stringify(before)) setCached(POLL, {}, last);
+    void followAccess(reply, before?.accessVersion);
+    // With no cursor, nothing says what changed after the first queries were answered.
+    const stale = before ? reply.stale : EVERYTHING;
+    if (stale.length > 0) {
+        reloading = Promise.all([reloading, refreshStale(stale)]).then(() => {});
     }
-    if (loans.size > 0) void refreshLoan(loans.size === 1 ? [...loans][0] : null);
-    if (threads.size > 0) topics.add("threads");
-    void refreshWhere(
-        ([topic, loanId, route]) =>
-            topics.has(topic as string) ||
-            (threads.has(loanId) && route === "GET /loans/:id/messages"),
-    );
+    if (caughtUp)
+        for (const event of reply.items) for (const listener of listeners) listener(event);
+    caughtUp ||= !before || reply.items.length === 0;
 }
 
-async function checkAccess(accessVersion: number): Promise<void> {
-    const { status, value } = checkedAccess.useStore.getState();
-    if (value === accessVersion) return;
-    if (status === "unreadable") await checkedAccess.reset();
-    const firstSignIn = status === "ready" && value === null;
-    if (firstSignIn || (await dropLostLoans())) await checkedAccess.update(() => accessVersion);
+/** Gives null if another request moved the cursor meanwhile, so that nothing is delivered twice. */
+async function ask(wait: number, transport: Transport): Promise<Poll | null> {
+    const since = lastPoll()?.nextCursor;
+    const reply = await request(POLL, { query: { since, wait, changes: "true" }, ...transport });
+    const cursor = lastPoll()?.nextCursor;
+    if (cursor === since) deliver(reply);
+    return cursor === since || cursor === reply.nextCursor ? reply : null;
 }
 
-function deliver(reply: Reply<"GET /notifications">, isFirst: boolean): void {
-    useUnread.setState({ count: reply.unread });
-    void checkAccess(reply.accessVersion);
-    if (isFirst || reply.items.length === 0) return;
-    refreshFor(reply.items);
-    for (const event of reply.items) for (const listener of listeners) listener(event);
+/**
+ * Resolves once the screens show all that the server has done so far, such as one's own write.
+ * Call it after a write, in place of naming what to reload. It never rejects.
+ */
+export async function catchUp(): Promise<void> {
+    try {
+        while (!(await ask(0, { patienceMs: CATCH_UP_PATIENCE_MS })));
+    } catch {
+        // The next poll starts from the same cursor.
+    }
+    // A later change cancels a reload and starts its own.
+    for (let awaited; awaited !== reloading;) await (awaited = reloading);
 }
 
 /** Aborts when the scope ends or the connection changes, including when another request fails. */
@@ -100,26 +112,21 @@ function pause(signal: AbortSignal, ms?: number): Promise<void> {
 }
 
 async function poll(scope: UserScope): Promise<void> {
-    let since: string | undefined;
     let failures = 0;
     while (!scope.ended.aborted) {
         const { connected, reachable, listening, foreground } = useConnection.getState();
         // After a failure the poll is not held: its reply is what takes the Offline banner down.
-        const held = since !== undefined && reachable && listening;
+        const held = caughtUp && reachable && listening;
         const wait = held ? POLL_SECONDS : 0;
         const round = untilInterrupted(scope, held);
         const { signal } = round;
         const began = Date.now();
         try {
             if (connected && foreground) {
-                const patienceMs = (wait + 15) * 1000;
-                const query = { since, wait };
-                const reply = await request("GET /notifications", { query, signal, patienceMs });
+                const reply = await ask(wait, { signal, patienceMs: (wait + 15) * 1000 });
                 useConnection.setState({ listening: true });
-                deliver(reply, since === undefined);
-                since = reply.nextCursor;
                 failures = 0;
-                if (held && reply.items.length === 0) {
+                if (held && reply?.items.length === 0 && reply.stale.length === 0) {
                     await pause(signal, began + LEAST_EMPTY_POLL_MS - Date.now());
                 }
             } else await pause(signal);
@@ -139,6 +146,7 @@ export const notificationChannel: NotificationChannel = {
         const scope = currentScope();
         if (!scope || polling === scope) return;
         polling = scope;
+        useLastPoll.setState({ last: lastPoll() });
         void poll(scope);
     },
     onEvent(callback) {
@@ -147,4 +155,9 @@ export const notificationChannel: NotificationChannel = {
     },
 };
 
-addUserPart({ close: () => useUnread.setState({ count: 0 }) });
+addUserPart({
+    close() {
+        useLastPoll.setState({ last: undefined });
+        caughtUp = false;
+    },
+});

@@ -18,7 +18,7 @@ export interface JobQueue<Payload> {
     useJobs: (matches?: (payload: Payload) => boolean) => Job<Payload>[];
 }
 
-/** Declares a kind of queued work. Import its module in `jobKinds.ts`, so that it resumes at start. */
+/** Declares a kind of queued work. Import its module in `backgroundWork.ts`, so that it resumes at start. */
 export function defineJob<Payload>(name: string, kind: JobKind<Payload>): JobQueue<Payload> {
     registerKind(name, kind);
     const own = (jobs: Job[]): Job<Payload>[] =>

@@ -4,6 +4,8 @@ import { cancelledError, toApiError } from "../api/errors";
 import { backoff, onResume, useConnection } from "../api/connection";
 import { addUserPart, currentScope, type UserScope } from "../session/session";
 import { listStored, loadStored, READ_FAILED, removeStored, saveStored } from "../storage/storage";
+import { JOB_VERSIONS } from "../storage/storageKeys";
+import { upgrade, type Upgrades } from "../storage/upgrades";
 
 /** A browser allows six connections to a server, and the screens and the channel need theirs. */
 const MOST_AT_ONCE = 4;
@@ -17,6 +19,8 @@ export interface Job<Payload = unknown> {
     /** Milliseconds since 1970, made strictly rising: the order of sending. */
     queuedAt: number;
     payload: Payload;
+    /** Of its payload. A job stored without one has version 1. */
+    version?: number;
     mergeKey?: string;
     /** `refused` waits for the user to retry or discard it, and holds nothing up. */
     state: "waiting" | "sending" | "refused";
@@ -41,6 +45,8 @@ export interface JobKind<Payload> {
     release?: (payload: Payload, outcome: "sent" | "discarded") => unknown;
     /** A slow transfer, which must leave room for small jobs. */
     bulky?: boolean;
+    /** For a payload that was queued under an older version in `JOB_VERSIONS`. */
+    upgrades?: Upgrades;
 }
 
 export interface Placement {
@@ -158,6 +164,7 @@ export async function enqueue(kind: string, payload: unknown, place: Placement):
         kind,
         queuedAt: replaced?.queuedAt ?? Math.max(Date.now(), (jobs.at(-1)?.queuedAt ?? 0) + 1),
         payload,
+        version: JOB_VERSIONS[kind],
         state: "waiting",
         failures: 0,
         problem: null,
@@ -203,19 +210,28 @@ export function retryPaused(): void {
     pump();
 }
 
+function upgradeJob(job: Job | undefined): Job | undefined {
+    if (!job) return undefined;
+    const version = JOB_VERSIONS[job.kind] ?? 1;
+    const payload = upgrade(job.payload, job.version ?? 1, version, kindOf(job)?.upgrades);
+    return { ...job, payload, version };
+}
+
 /** A record that cannot be read is listed as refused, so that it does not vanish unseen. */
 async function loadJob(userId: string, queuedAt: number): Promise<Job | undefined> {
-    return loadStored<Job>(userId, `outbox/${queuedAt}`).catch(() => ({
-        id: String(queuedAt),
-        kind: "unreadable",
-        lane: "unreadable",
-        queuedAt,
-        payload: null,
-        state: "refused",
-        failures: 0,
-        problem: { code: "unreadable", message: READ_FAILED },
-        progress: 0,
-    }));
+    return loadStored<Job>(userId, `outbox/${queuedAt}`)
+        .then(upgradeJob)
+        .catch(() => ({
+            id: String(queuedAt),
+            kind: "unreadable",
+            lane: "unreadable",
+            queuedAt,
+            payload: null,
+            state: "refused",
+            failures: 0,
+            problem: { code: "unreadable", message: READ_FAILED },
+            progress: 0,
+        }));
 }
 
 onResume(retryPaused);

@@ -1,16 +1,24 @@
 import type { Session, User } from "@mortgage/core/api/accounts";
+import { QueryObserver } from "@tanstack/react-query";
 import { AppState } from "react-native";
 import { keepAppOffline, watchNetwork } from "@/device/system/network";
 import { claimStorage } from "@/device/keys/storageLock";
 import { readSecret, removeSecret, writeSecret } from "@/device/keys/vault";
-import { queryClient } from "../api/cache";
+import { keyOf, queryClient } from "../api/cache";
 import "../api/cacheOnDisk";
-import { notificationChannel } from "../changes/channel";
+import { catchUp, notificationChannel } from "../changes/channel";
 import { request } from "../api/client";
 import { onResume, useConnection } from "../api/connection";
 import "../outbox/outbox";
 import { revokeLater, sendRevocations } from "./revocations";
-import { openScope, currentScope, closeScope, useSession, wipeParts } from "./session";
+import {
+    openScope,
+    currentScope,
+    closeScope,
+    type UserScope,
+    useSession,
+    wipeParts,
+} from "./session";
 import { decodeStored, encodeStored, SAVE_FAILED, wipeStored } from "../storage/storage";
 
 const SIGN_OUT_PATIENCE_MS = 3000;
@@ -27,7 +35,23 @@ function leave(expiredEmail: string | null): void {
     useSession.setState({ status: "signedOut", user: null, expiredEmail });
 }
 
-async function enter({ token, user }: Session): Promise<void> {
+/** The profile is a query that is always on screen, so it follows changes like any other. */
+function followProfile({ ended }: UserScope): void {
+    const profile = new QueryObserver(queryClient, {
+        queryKey: keyOf("GET /me"),
+        queryFn: ({ signal }) => request("GET /me", { signal }),
+        // It must be taken again even if unchanged, since `setUser` may have had another meanwhile.
+        structuralSharing: false,
+        notifyOnChangeProps: ["data"],
+        meta: { persist: false },
+    });
+    ended.addEventListener(
+        "abort",
+        profile.subscribe(({ data }) => data && setUser(data)),
+    );
+}
+
+async function enter({ token, user }: Session, { online = false } = {}): Promise<void> {
     const expire = (): void => {
         leave(user.email);
         // If this fails, the dead token meets another 401 at the next start.
@@ -35,7 +59,10 @@ async function enter({ token, user }: Session): Promise<void> {
     };
     try {
         const scope = await openScope({ userId: user.id, token, expire });
+        // With a cursor from before the first queries, none of them has to be asked twice.
+        if (online) await catchUp();
         if (scope.ended.aborted) return;
+        followProfile(scope);
     } catch (error) {
         closeScope();
         throw error;
@@ -72,16 +99,15 @@ export async function startData({ takeOver = false } = {}): Promise<void> {
         if (!kept) return leave(null);
         await enter(decodeStored<Session>("session", kept));
     } catch {
-        return useSession.setState({ status: "unreadable" });
+        useSession.setState({ status: "unreadable" });
     }
-    request("GET /me").then(setUser, () => {});
 }
 
 /** Takes the reply of `POST /auth/verify` or `POST /setup`. */
 export async function signIn(session: Session): Promise<void> {
     await leaving;
     await keepSession(session).catch(() => Promise.reject(new Error(SAVE_FAILED)));
-    await enter(session);
+    await enter(session, { online: true });
     void sendRevocations();
 }
 

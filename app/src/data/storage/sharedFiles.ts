@@ -1,5 +1,5 @@
 import { forgetPlainCopies } from "@/device/files/plainCopies";
-import { onLoanLost } from "../api/cache";
+import { onLoanLost } from "../changes/lostLoans";
 import { addUserPart } from "../session/session";
 
 addUserPart({ open: forgetPlainCopies, wipe: forgetPlainCopies });

@@ -1,11 +1,14 @@
+import pLimit, { type LimitFunction } from "p-limit";
 import { create } from "zustand";
 import * as vault from "@/device/keys/vault";
 import { cancelledError } from "../api/errors";
 import { currentScope } from "../session/session";
 import { STORED_VERSIONS, type StoredKey, type StoredName } from "./storageKeys";
+import { upgrade, type Upgrades } from "./upgrades";
+
+export { READ_FAILED } from "./upgrades";
 
 export const SAVE_FAILED = "This phone couldn't save your latest changes. Free up some space.";
-export const READ_FAILED = "This phone couldn't open what the app saved on it.";
 
 /** Owns what belongs to the phone and outlasts every sign-in. */
 export const DEVICE = "device";
@@ -36,28 +39,37 @@ export function encodeStored(key: StoredKey, value: unknown): string {
     return JSON.stringify({ version: versionOf(key), value });
 }
 
-export function decodeStored<Value>(key: StoredKey, text: string): Value {
+export function decodeStored<Value>(key: StoredKey, text: string, upgrades?: Upgrades): Value {
     const { version, value } = JSON.parse(text);
-    if (version !== versionOf(key)) throw new Error(READ_FAILED);
-    return value;
+    return upgrade(value, version, versionOf(key), upgrades);
 }
 
-const turns = new Map<string, Promise<unknown>>();
+const queues = new Map<string, LimitFunction>();
+
+function isBusy(queue: LimitFunction | undefined): boolean {
+    return queue !== undefined && queue.activeCount + queue.pendingCount > 0;
+}
 
 /** Work on one record runs in the order asked, though encrypting takes a varying time. */
-function inTurn<Result>(record: string, work: () => Promise<Result>): Promise<Result> {
-    const result = (turns.get(record) ?? Promise.resolve()).then(work);
-    const turn = result.catch(() => {});
-    turns.set(record, turn);
-    void turn.then(() => turns.get(record) === turn && turns.delete(record));
-    return result;
+function inOrder<Result>(record: string, work: () => Promise<Result>): Promise<Result> {
+    const queue = queues.get(record) ?? pLimit(1);
+    queues.set(record, queue);
+    return queue(work);
 }
 
-/** `undefined` means that nothing was stored. What cannot be read rejects. */
-export function loadStored<Value>(owner: string, key: StoredKey): Promise<Value | undefined> {
-    return inTurn(`${owner}/${key}`, async () => {
+function allSettled(): Promise<unknown> {
+    return Promise.all([...queues.values()].filter(isBusy).map((queue) => queue(() => {})));
+}
+
+/** `undefined` means that nothing was stored. An older format is upgraded; what cannot be read rejects. */
+export function loadStored<Value>(
+    owner: string,
+    key: StoredKey,
+    upgrades?: Upgrades,
+): Promise<Value | undefined> {
+    return inOrder(`${owner}/${key}`, async () => {
         const text = await vault.readRecord(owner, key);
-        return text === null ? undefined : decodeStored<Value>(key, text);
+        return text === null ? undefined : decodeStored<Value>(key, text, upgrades);
     });
 }
 
@@ -70,14 +82,15 @@ export function saveStored(owner: string, key: StoredKey, value: unknown): Promi
     if (waiting) return Object.assign(waiting, { value }).saved;
     const entry = {
         value,
-        saved: inTurn(record, async (): Promise<boolean> => {
+        saved: inOrder(record, async (): Promise<boolean> => {
             if (unwritten.get(record) === entry) unwritten.delete(record);
             const saved = await vault.writeRecord(owner, key, encodeStored(key, entry.value)).then(
                 () => true,
                 () => false,
             );
             // Anything asked of the record since then has made this value out of date.
-            const retry = (): unknown => turns.has(record) || saveStored(owner, key, entry.value);
+            const retry = (): unknown =>
+                isBusy(queues.get(record)) || saveStored(owner, key, entry.value);
             // The server holds all that the cache does, so that failure loses nothing.
             planRetry(record, saved || key === "cache" ? undefined : retry);
             return saved;
@@ -90,20 +103,20 @@ export function saveStored(owner: string, key: StoredKey, value: unknown): Promi
 export function removeStored(owner: string, key: StoredKey): Promise<void> {
     const record = `${owner}/${key}`;
     unwritten.delete(record);
-    return inTurn(record, () => {
+    return inOrder(record, () => {
         planRetry(record);
         return vault.removeRecord(owner, key);
     });
 }
 
 export async function listStored(owner: string, name: StoredName): Promise<StoredKey[]> {
-    await Promise.all(turns.values());
+    await allSettled();
     const keys = await vault.listRecords(owner);
     return keys.filter((key) => key.startsWith(`${name}/`)) as StoredKey[];
 }
 
 export async function wipeStored(owner: string): Promise<void> {
-    await Promise.all(turns.values());
+    await allSettled();
     for (const record of retries.keys()) if (record.startsWith(`${owner}/`)) planRetry(record);
     await vault.destroyOwner(owner);
 }

@@ -1,7 +1,10 @@
-/** Everything that the app stores, with the version of its format. Raise it when the shape changes. */
+/**
+ * Everything that the app stores, with the version of its format. When a shape changes, raise its
+ * version and pass the step from the last one as `upgrades` wherever the record is loaded.
+ */
 export const STORED_VERSIONS = {
     session: 1,
-    cache: 1,
+    cache: 2,
     access: 1,
     outbox: 1,
     drafts: 1,
@@ -13,6 +16,14 @@ export const STORED_VERSIONS = {
     preferences: 1,
     revocations: 1,
 } as const;
+
+/** The same for the payload of each kind of queued job, whose steps go to `defineJob`. */
+export const JOB_VERSIONS: Record<string, number | undefined> = {
+    draft: 1,
+    upload: 1,
+    message: 2,
+    scenario: 1,
+};
 
 export type StoredName = keyof typeof STORED_VERSIONS;
 

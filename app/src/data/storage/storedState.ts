@@ -3,6 +3,7 @@ import { cancelledError } from "../api/errors";
 import { addUserPart, currentScope, type UserScope } from "../session/session";
 import { loadStored, READ_FAILED, saveStored } from "./storage";
 import type { StoredKey } from "./storageKeys";
+import type { Upgrades } from "./upgrades";
 
 export interface StoredSnapshot<Value> {
     /** While it is `unreadable`, nothing is written over what may still be there. */
@@ -23,13 +24,17 @@ export interface StoredState<Value> {
 }
 
 /** A zustand store that follows the signed-in user and is kept, encrypted, on the phone. */
-export function createStoredState<Value>(key: StoredKey, initial: Value): StoredState<Value> {
+export function createStoredState<Value>(
+    key: StoredKey,
+    initial: Value,
+    upgrades?: Upgrades,
+): StoredState<Value> {
     const useStore = create<StoredSnapshot<Value>>(() => ({ status: "loading", value: initial }));
     let loading = Promise.resolve();
 
     function load(scope: UserScope | null): Promise<void> {
         if (!scope) return loading;
-        loading = loadStored<Value>(scope.userId, key)
+        loading = loadStored<Value>(scope.userId, key, upgrades)
             .then(
                 (value): StoredSnapshot<Value> => ({ status: "ready", value: value ?? initial }),
                 (): StoredSnapshot<Value> => ({ status: "unreadable", value: initial }),

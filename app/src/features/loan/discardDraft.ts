@@ -1,5 +1,5 @@
 import { forgetDraft } from "@/features/application/storage/sync";
-import { refreshLoan } from "@/data/api/cache";
+import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
 import { ApiError } from "@/data/api/errors";
 
@@ -12,5 +12,5 @@ export async function discardDraft(loanId: string | null): Promise<void> {
         if (!alreadyGone) throw error;
     }
     await forgetDraft();
-    await refreshLoan(loanId);
+    await catchUp();
 }

@@ -1,5 +1,5 @@
 import { setUser } from "@/data/session/signIn";
-import { refreshLoan } from "@/data/api/cache";
+import { catchUp } from "@/data/changes/channel";
 import { type Reply, request } from "@/data/api/client";
 
 export type InvitePreview = Reply<"GET /invites/:code">;
@@ -10,5 +10,5 @@ export async function redeemCode(code: string, idempotencyKey: string): Promise<
         idempotencyKey,
     });
     setUser(user);
-    void refreshLoan();
+    void catchUp();
 }

@@ -4,11 +4,14 @@ import { confirmDiscard } from "@/components/confirm";
 import { StackHeader, type StackHeaderProps } from "@/components/Headers";
 import { type Loadable, QueryState } from "@/components/QueryView";
 import { Screen, type ScreenBodyProps } from "@/components/Screen";
+import { type Gone, GoneContext } from "@/components/States";
 import { goBack } from "@/navigation/navigate";
 import { StatusBanners } from "./StatusBanners";
 
 interface StackScreenProps extends Omit<StackHeaderProps, "onBack">, ScreenBodyProps {
     onBack?: () => void;
+    /** What to say if a query on it finds its subject gone. The way on is Back unless given. */
+    gone?: Gone;
 }
 
 export function StackScreen({
@@ -16,32 +19,46 @@ export function StackScreen({
     subtitle,
     action,
     onBack = goBack,
+    gone,
     ...body
 }: StackScreenProps): ReactElement {
     const navigation = useNavigation();
     useEffect(() => navigation.setOptions({ title }), [navigation, title]);
     return (
-        <Screen
-            {...body}
-            header={
-                <StackHeader title={title} subtitle={subtitle} action={action} onBack={onBack} />
-            }
-            banners={<StatusBanners />}
-        />
+        <GoneContext value={{ action: { label: "Go back", onPress: onBack }, ...gone }}>
+            <Screen
+                {...body}
+                header={
+                    <StackHeader
+                        title={title}
+                        subtitle={subtitle}
+                        action={action}
+                        onBack={onBack}
+                    />
+                }
+                banners={<StatusBanners />}
+            />
+        </GoneContext>
     );
 }
 
 interface QueryScreenProps<Data> {
     title: string;
     query: Loadable<Data>;
+    gone?: Gone;
     /** Gives a whole StackScreen, whose title and footer can then depend on the data. */
     children: (data: Data) => ReactNode;
 }
 
-export function QueryScreen<Data>({ title, query, children }: QueryScreenProps<Data>): ReactNode {
+export function QueryScreen<Data>({
+    title,
+    query,
+    gone,
+    children,
+}: QueryScreenProps<Data>): ReactNode {
     if (query.data !== undefined) return children(query.data);
     return (
-        <StackScreen title={title}>
+        <StackScreen title={title} gone={gone}>
             <QueryState query={query} />
         </StackScreen>
     );

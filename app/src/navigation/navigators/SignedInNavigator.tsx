@@ -5,6 +5,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useEffect, useMemo } from "react";
 import { inWizard } from "@/data/storage/preferences";
 import { restoreFocus } from "@/device/accessibility/screenFocus";
+import { LoanGate } from "@/features/shell/LoanGate";
 import { navigationThemeOf } from "@/theme/derived";
 import { usePalette } from "@/theme/ThemeScope";
 import { APP_NAME } from "@/utils/appName";
@@ -77,7 +78,11 @@ export function SignedInNavigator({ role }: { role: Role }): ReactElement {
                 <Stack.Screen name="Tabs">{() => <RoleTabs role={role} />}</Stack.Screen>
                 {stackFor(role).map(([name, entry]) => (
                     <Stack.Screen key={name} name={name}>
-                        {({ route }) => <LazyScreen source={entry} params={route.params} />}
+                        {({ route }) => (
+                            <LoanGate params={route.params}>
+                                <LazyScreen source={entry} params={route.params} />
+                            </LoanGate>
+                        )}
                     </Stack.Screen>
                 ))}
             </Stack.Navigator>

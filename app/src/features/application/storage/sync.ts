@@ -1,7 +1,8 @@
 import type { SavedApplication } from "@mortgage/core/api/application";
 import type { Loan } from "@mortgage/core/api/loans";
 import { type Step, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
-import { refreshLoan, setCached } from "@/data/api/cache";
+import { setCached } from "@/data/api/cache";
+import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
 import { ApiError, cancelledError } from "@/data/api/errors";
 import { defineJob, flushLane } from "@/data/outbox/jobs";
@@ -68,7 +69,7 @@ async function ensureLoan({ read, update, signal }: Hold): Promise<string> {
     if (known) return known;
     const { id } = await request("POST /loans", { body: {}, signal });
     await update((draft) => ({ ...draft, loanId: id }));
-    void refreshLoan(id);
+    void catchUp();
     return id;
 }
 
@@ -213,7 +214,7 @@ export async function submitDraft(): Promise<Loan> {
             body: { revisions },
         });
         setCached("GET /loans/:id", { params: { id } }, loan);
-        void refreshLoan(id);
+        void catchUp();
         return loan;
     } catch (error) {
         if (isError(error, 409, "step_changed")) await pullDraft();

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { confirm } from "@/components/confirm";
 import { toast, toastError } from "@/components/toast";
-import { refreshLoan } from "@/data/api/cache";
+import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
 import { useAction } from "@/data/api/mutations";
 import { useUser } from "@/data/session/session";
@@ -30,7 +30,7 @@ export function ClearToClosePrompt({ loan }: { loan: Loan }): ReactElement | nul
                     });
                 }
             } finally {
-                await refreshLoan(loan.id);
+                await catchUp();
             }
         },
         { onSuccess: () => toast("Marked clear to close"), onError: toastError },

@@ -9,7 +9,7 @@ import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { DateField, FieldFrame, SwitchField, TextField, useTypedForm } from "@/components/form";
 import { Select } from "@/components/Select";
-import { refreshLoan } from "@/data/api/cache";
+import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
 import { useLoanConditions } from "../hooks/useLoanConditions";
 import type { ScreenProps } from "@/navigation/params";
@@ -50,7 +50,7 @@ function Editor({ loanId, condition }: { loanId: string; condition?: Condition }
                 idempotencyKey,
             });
         }
-        await refreshLoan(loanId);
+        await catchUp();
     }
 
     return (

@@ -33,7 +33,6 @@ function RemoveButton({ document }: { document: LoanDocument }): ReactElement {
     const { id, loanId } = document;
     const title = titleOf(document);
     const remove = useApiMutation("DELETE /documents/:id", {
-        loanId,
         onSuccess: () => toast("File removed"),
         onError: toastError,
     });

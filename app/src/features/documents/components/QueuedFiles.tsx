@@ -8,7 +8,7 @@ import { ListCard } from "@/components/ListCard";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
-import { refreshLoan } from "@/data/api/cache";
+import { catchUp } from "@/data/changes/channel";
 import { type Upload, uploads } from "../storage/uploads";
 import { useOnline } from "@/data/api/connection";
 import { discardJob, type Job, retryJob } from "@/data/outbox/outbox";
@@ -40,7 +40,7 @@ function QueuedFile({ job }: { job: Job<Upload> }): ReactElement {
         };
         if (corners && !(await confirm(question))) return;
         await discardJob(job.id);
-        await refreshLoan(loanId);
+        await catchUp();
     }
 
     const drop = refused ? "Remove" : "Cancel";

@@ -29,7 +29,6 @@ export function RejectSheet({
     const form = useTypedForm(rejectionFields, { reason: "", note: "" });
     const reason = useWatch({ control: form.control, name: "reason" });
     const reject = useApiMutation("POST /documents/:id/review", {
-        loanId: document.loanId,
         onError: form.showError,
         onSuccess() {
             onClose();

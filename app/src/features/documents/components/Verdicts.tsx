@@ -26,7 +26,6 @@ export function VerdictBar({ document, onDecided }: VerdictBarProps): ReactEleme
         return () => clearTimeout(timer);
     }, []);
     const accept = useApiMutation("POST /documents/:id/review", {
-        loanId: document.loanId,
         onSuccess: onDecided,
         onError: toastError,
     });
@@ -68,7 +67,6 @@ export function VerdictBar({ document, onDecided }: VerdictBarProps): ReactEleme
 
 export function ReceiptBar({ document: { id, loanId } }: { document: LoanDocument }): ReactElement {
     const acknowledge = useApiMutation("POST /documents/:id/acknowledge", {
-        loanId,
         onSuccess: () => toast("Receipt confirmed"),
         onError: toastError,
     });

@@ -1,7 +1,8 @@
 import { formatSize, MAX_CONDITION_PAGES, pageLimitProblem } from "@mortgage/core/documents/limits";
 import type { Quad } from "@mortgage/core/scan/geometry";
 import type { GivenFile } from "@/device/files/filePicker";
-import { keyOf, queryClient, refreshLoan } from "@/data/api/cache";
+import { keyOf, queryClient } from "@/data/api/cache";
+import { catchUp } from "@/data/changes/channel";
 import type { Reply } from "@/data/api/client";
 import { ApiError, cancelledError, toApiError } from "@/data/api/errors";
 import { defineJob } from "@/data/outbox/jobs";
@@ -28,7 +29,7 @@ export const uploads = defineJob<Upload>("upload", {
     async send({ file, ...destination }, attempt) {
         await sendKeptFile(file, destination, attempt);
         // The queued row gives way only once the stored one can take its place.
-        await refreshLoan(destination.loanId);
+        await catchUp();
     },
     describe: ({ file }) => ({ title: file.name, detail: `Upload, ${formatSize(file.sizeBytes)}` }),
     release: ({ file }) => dropKeptFile(file),

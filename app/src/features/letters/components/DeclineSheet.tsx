@@ -18,7 +18,6 @@ export function DeclineSheet({
     const form = useTypedForm(letterDecline, { message: "" });
     const { isDirty } = useFormState({ control: form.control });
     const declining = useApiMutation("POST /letters/:id/decline", {
-        loanId: letter.loanId,
         onError: form.showError,
         onSuccess() {
             toast("Request declined");

@@ -42,7 +42,6 @@ export function ShareButton({ letter, ...look }: LetterButtonProps): ReactElemen
 export function IssueButton({ letter, ...look }: LetterButtonProps): ReactElement {
     const renews = letter.standing === "expired";
     const asking = useApiMutation(renews ? "POST /letters/:id/renew" : "POST /letters/:id/issue", {
-        loanId: letter.loanId,
         onSuccess: toastOutcome,
         onError: toastError,
     });
@@ -60,7 +59,6 @@ export function IssueButton({ letter, ...look }: LetterButtonProps): ReactElemen
 
 export function RevokeButton({ letter, ...look }: LetterButtonProps): ReactElement {
     const revoking = useApiMutation("POST /letters/:id/revoke", {
-        loanId: letter.loanId,
         onSuccess: () => toast("Letter revoked"),
         onError: toastError,
     });

@@ -10,7 +10,7 @@ import { z } from "zod";
 import { Banner } from "@/components/Banner";
 import { asNumber, CheckField, IntegerField, MoneyField, useTypedForm } from "@/components/form";
 import { Txt } from "@/components/Txt";
-import { refreshLoan } from "@/data/api/cache";
+import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
 import { type LetterTerms, useLetterTerms } from "../hooks/useLetters";
 import type { ScreenProps } from "@/navigation/params";
@@ -53,7 +53,7 @@ function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
             revokeAbove: breaks && values.revokeAbove,
         };
         await request("PATCH /loans/:id", { params: { id: loan.id }, body });
-        void refreshLoan(loan.id);
+        void catchUp();
     }
 
     return (

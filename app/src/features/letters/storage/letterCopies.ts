@@ -1,6 +1,7 @@
 import type { Letter } from "@mortgage/core/api/letters";
 import { latin1 } from "@mortgage/core/text/bytes";
-import { keyOf, onLoanLost, queryClient } from "@/data/api/cache";
+import { keyOf, queryClient } from "@/data/api/cache";
+import { onLoanLost } from "@/data/changes/lostLoans";
 import { download, request } from "@/data/api/client";
 import { addUserPart, currentScope } from "@/data/session/session";
 import { listStored, loadStored, removeStored, saveStored } from "@/data/storage/storage";

@@ -13,7 +13,7 @@ import { Sheet } from "@/components/Sheet";
 import { EmptyState } from "@/components/States";
 import { toastError } from "@/components/toast";
 import { SwitchRow } from "@/components/ToggleRows";
-import { refresh } from "@/data/api/cache";
+import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
 import { useAction, useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
@@ -26,7 +26,7 @@ function SavedSearchCard({ search }: { search: SavedSearch }): ReactElement {
     const change = useAction(
         async (alerts: boolean) => {
             await request("PATCH /saved-searches/:id", { params, body: { alerts } });
-            await refresh("GET /saved-searches");
+            await catchUp();
         },
         { onError: toastError },
     );
@@ -82,7 +82,7 @@ export default function SavedSearchesScreen(): ReactElement {
 
     async function save(body: Criteria): Promise<void> {
         await request("POST /saved-searches", { body });
-        await refresh("GET /saved-searches");
+        await catchUp();
         setAdding(false);
     }
 

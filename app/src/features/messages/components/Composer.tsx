@@ -52,7 +52,8 @@ export function Composer({ loanId, initial, readers }: ComposerProps): ReactElem
     }
 
     function send(): void {
-        sendMessage({ loanId, body, hiddenFromAgent, file }).catch(toastError);
+        const shown = readers?.map(({ id }) => id) ?? [];
+        sendMessage({ loanId, body, hiddenFromAgent, file, readers: shown }).catch(toastError);
         change({ body: "", file: undefined });
     }
 

@@ -2,8 +2,8 @@ import type { Page } from "@mortgage/core/api/fields";
 import type { Message, Thread } from "@mortgage/core/api/messages";
 import type { InfiniteData, UseQueryResult } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
-import { pagedKeyOf, queryClient, refresh } from "@/data/api/cache";
-import { refreshUnreadCount } from "@/data/changes/channel";
+import { pagedKeyOf, queryClient } from "@/data/api/cache";
+import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
 import { useConnection, useOnline } from "@/data/api/connection";
 import type { Job } from "@/data/outbox/outbox";
@@ -65,7 +65,7 @@ export function useMarkRead(loanId: string, messageId: string | undefined, focus
     useEffect(() => {
         if (!messageId || !focused || !online || !foreground) return;
         request("POST /loans/:id/messages/read", { params: { id: loanId }, body: { messageId } })
-            .then(() => Promise.all([refresh("GET /threads"), refreshUnreadCount()]))
+            .then(catchUp)
             // It stays unread, and is marked when the thread is next seen.
             .catch(() => {});
     }, [loanId, messageId, focused, online, foreground]);

@@ -1,7 +1,8 @@
 import type { Page } from "@mortgage/core/api/fields";
 import type { Message } from "@mortgage/core/api/messages";
 import type { InfiniteData } from "@tanstack/react-query";
-import { pagedKeyOf, queryClient, refresh } from "@/data/api/cache";
+import { pagedKeyOf, queryClient } from "@/data/api/cache";
+import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
 import { dropKeptFile, type KeptFile, sendKeptFile } from "@/features/documents/storage/keptFiles";
 import { defineJob } from "@/data/outbox/jobs";
@@ -11,6 +12,8 @@ export interface OutgoingMessage {
     loanId: string;
     body: string;
     hiddenFromAgent: boolean;
+    /** Whom its writer was shown as its readers. An agent who is not among them never gets it. */
+    readers: string[];
     file?: KeptFile;
 }
 
@@ -37,11 +40,13 @@ export const messageQueue = defineJob<OutgoingMessage>("message", {
         showSent(
             await request("POST /loans/:id/messages", { params: { id: loanId }, body, ...attempt }),
         );
-        void refresh("GET /threads");
+        void catchUp();
     },
     describe: ({ body, file }) => ({
         title: file ? `Message with ${file.name}` : "Message",
         detail: body,
     }),
+    // Nothing says whom its writer was shown, so it goes to no agent.
+    upgrades: { 1: (old: object) => ({ ...old, readers: [] }) },
     release: ({ file }) => file && dropKeptFile(file),
 });

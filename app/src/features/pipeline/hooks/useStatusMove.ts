@@ -2,7 +2,7 @@ import type { Loan } from "@mortgage/core/api/loans";
 import type { LoanStatus } from "@mortgage/core/loan/status";
 import { confirm, type Question } from "@/components/confirm";
 import { toastError } from "@/components/toast";
-import { refreshLoan } from "@/data/api/cache";
+import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
 import { useAction } from "@/data/api/mutations";
 
@@ -50,7 +50,7 @@ export function useStatusMove(loan: Loan): StatusMove {
                         body: { status },
                     });
             } finally {
-                await refreshLoan(loan.id);
+                await catchUp();
             }
         },
         { onError: toastError },

@@ -2,7 +2,8 @@ import type { Page } from "@mortgage/core/api/fields";
 import type { Scenario, ScenarioBody } from "@mortgage/core/api/scenarios";
 import type { InfiniteData } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { keyOf, queryClient, refresh } from "@/data/api/cache";
+import { keyOf, queryClient } from "@/data/api/cache";
+import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
 import { ApiError } from "@/data/api/errors";
 import { defineJob } from "@/data/outbox/jobs";
@@ -38,7 +39,7 @@ function remember(id: string, saved?: Scenario): void {
             return { ...list, pages: list.pages.map((page) => (page === holder ? changed : page)) };
         },
     );
-    void refresh("GET /scenarios");
+    void catchUp();
 }
 
 const changes = defineJob<Change>("scenario", {

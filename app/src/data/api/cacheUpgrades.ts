@@ -1,0 +1,83 @@
+import type { Page } from "@mortgage/core/api/fields";
+import type { Loan } from "@mortgage/core/api/loans";
+import type { Thread } from "@mortgage/core/api/messages";
+import type { Milestone } from "@mortgage/core/api/milestones";
+import { type Member, rightsOf } from "@mortgage/core/loan/rights";
+import { isFinal } from "@mortgage/core/loan/status";
+import type { PersistedClient } from "@tanstack/query-persist-client-core";
+import { dehydrate, type InfiniteData, QueryClient, type QueryKey } from "@tanstack/react-query";
+import type { Upgrades } from "../storage/upgrades";
+import { readKey } from "./cache";
+
+type Step<Reply> = (old: Reply, userId: string) => Reply;
+
+function each<Item>(step: Step<Item>): Step<Pick<Page<Item>, "items">> {
+    return (page, userId) => ({ ...page, items: page.items.map((item) => step(item, userId)) });
+}
+
+const loan: Step<Loan> = (old, userId) => {
+    const members: Member[] = [
+        { userId: old.borrowerId, part: "borrower", shares: old.agentConsent },
+        { userId: old.officerId, part: "officer", shares: false },
+        { userId: old.agentId ?? "", part: "agent", shares: false },
+    ];
+    return {
+        ...old,
+        rights: rightsOf(userId, { status: old.status, members }),
+        waitingFiles: old.submittedConditions,
+        finishedAt: isFinal(old.status) ? old.updatedAt : null,
+    };
+};
+
+const thread: Step<Thread> = (old, userId) => {
+    const members = old.readers.map(({ id, role }) => ({ userId: id, part: role, shares: true }));
+    return { ...old, rights: rightsOf(userId, { status: old.status, members }) };
+};
+
+const milestone: Step<Milestone> = (old) => ({ ...old, isClosing: old.name === "Closing" });
+
+type WithLoan = { loan: Loan | null; milestones?: Milestone[] };
+
+const withLoan: Step<WithLoan> = (old, userId) => ({
+    ...old,
+    loan: old.loan && loan(old.loan, userId),
+    ...(old.milestones && { milestones: old.milestones.map((one) => milestone(one, userId)) }),
+});
+
+/** What the replies of version 1 lack. These are near enough to show until the server answers. */
+const FROM_VERSION_1: Record<string, ((old: never, userId: string) => unknown) | undefined> = {
+    "GET /loans": each(loan),
+    "GET /loans/:id": loan,
+    "GET /pipeline": each(loan),
+    "GET /clients": each(withLoan),
+    "GET /loans/:id/home": withLoan,
+    "GET /loans/:id/overview": withLoan,
+    "GET /home": (old: { latest: WithLoan | null }, userId) => ({
+        ...old,
+        latest: old.latest && withLoan(old.latest, userId),
+    }),
+    "GET /loans/:id/milestones": each(milestone),
+    "GET /loans/:id/letter-limits": (old: object) => ({ ...old, lapsed: false }),
+    "GET /loans/:id/thread": thread,
+    "GET /threads": each(thread),
+};
+
+function upgradeReply(key: QueryKey, data: unknown, userId: string): unknown {
+    const { route, paged } = readKey(key);
+    const step = (reply: unknown): unknown =>
+        FROM_VERSION_1[route]?.(reply as never, userId) ?? reply;
+    const list = data as InfiniteData<unknown>;
+    return paged ? { ...list, pages: list.pages.map(step) } : step(data);
+}
+
+export function cacheUpgrades(userId: string): Upgrades {
+    return {
+        1(kept: { key: QueryKey; data: unknown; updatedAt: number }[]): PersistedClient {
+            const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+            for (const { key, data, updatedAt } of kept) {
+                client.setQueryData(key, upgradeReply(key, data, userId), { updatedAt });
+            }
+            return { timestamp: Date.now(), buster: "", clientState: dehydrate(client) };
+        },
+    };
+}
