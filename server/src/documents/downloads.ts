@@ -1,6 +1,7 @@
 import { Readable } from "node:stream";
 import { safeName } from "@mortgage/core/documents/fileKind";
 import { ZipFile } from "yazl";
+import pLimit from "p-limit";
 import { conditionsOf, type StoredCondition } from "../conditions/store";
 import type { FileReply } from "../http/call";
 import type { LoanRecord } from "../loan/store";
@@ -9,7 +10,6 @@ import type { Services } from "../platform/services";
 import { decode } from "./media/decoder";
 import type { PdfPart } from "./media/decoderThread";
 import { pictureOf } from "./media/prepare";
-import { oneAtATime } from "../platform/queue";
 import { wordsOf } from "./store";
 import type { DocumentRow } from "./tables";
 
@@ -17,8 +17,8 @@ import type { DocumentRow } from "./tables";
 const MOST_COPIED_PAGE_BYTES = 2 * 1024 * 1024;
 
 /** Apart from the uploads' line, so that a review does not wait behind them. */
-const drawing = oneAtATime();
-const joining = oneAtATime();
+const drawing = pLimit(1);
+const joining = pLimit(1);
 
 /** The file itself. The caller has checked who may have it. */
 export async function fileReply(services: Services, row: DocumentRow): Promise<FileReply> {

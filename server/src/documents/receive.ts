@@ -3,16 +3,16 @@ import { setImmediate as nextTick } from "node:timers/promises";
 import { MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
 import type { Multipart, MultipartFile } from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
+import pLimit from "p-limit";
 import { invalidField, Refusal } from "../platform/errors";
 import type { Vault } from "../platform/files/vault";
 import { refuseFile } from "./media/refusal";
-import { oneAtATime } from "../platform/queue";
 
 const FORM_BYTES = 64 * 1024;
 const LIMITS = { fileSize: MAX_FILE_BYTES + 1, fieldSize: 1024, parts: 20 };
 
 /** All uploads together take one chunk a turn of the event loop, so that other requests get theirs. */
-const inTurn = oneAtATime();
+const inTurn = pLimit(1);
 
 export type Fields = Record<string, unknown>;
 

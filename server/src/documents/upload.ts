@@ -2,6 +2,7 @@ import { documentRoutes, type LoanDocument, type UploadForm } from "@mortgage/co
 import { fileNameFor } from "@mortgage/core/documents/fileKind";
 import { MAX_LOAN_FILES, pageLimitProblem } from "@mortgage/core/documents/limits";
 import type { Right } from "@mortgage/core/loan/rights";
+import pLimit from "p-limit";
 import { findCondition } from "../conditions/store";
 import type { Ctx, StagedHandler, UserTx } from "../http/call";
 import { validate } from "../http/input";
@@ -11,7 +12,6 @@ import type { LoanRecord } from "../loan/store";
 import { flag } from "../platform/database/types";
 import { conflict, Refusal } from "../platform/errors";
 import { idBeside } from "../platform/ids";
-import { oneAtATime } from "../platform/queue";
 import { joinDelivery, recordArrival } from "./deliveries";
 import { prepare } from "./media/prepare";
 import { receive, type Fields } from "./receive";
@@ -23,7 +23,7 @@ type KeptFile = Pick<DocumentRow, "storageKey" | "mime" | "sizeBytes" | "pages">
 const FORM = documentRoutes["POST /documents"].form;
 
 /** Uploads arrive side by side, but only one at a time is whole in memory. */
-const inTurn = oneAtATime();
+const inTurn = pLimit(1);
 
 function rightFor({ attachment, notice }: UploadForm): Right {
     return attachment ? "talk" : notice ? "manage" : "follow";

@@ -2,6 +2,7 @@ import { mkdir, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { DAY, MINUTE, SECOND } from "@mortgage/core/time/days";
 import nodemailer from "nodemailer";
+import pLimit from "p-limit";
 import { waitIsOver } from "./database/waits";
 import { codeOf, loggable } from "./errors";
 import { newId } from "./ids";
@@ -101,7 +102,7 @@ async function sendNext(services: Services): Promise<boolean> {
 
 /** Makes `Services.sendMail`: one round at a time, and one more for whatever came during it. */
 export function mailSender(services: () => Services): () => Promise<void> {
-    let current = Promise.resolve();
+    const oneAtATime = pLimit(1);
     let next: Promise<void> | undefined;
     async function round(): Promise<void> {
         next = undefined;
@@ -111,5 +112,5 @@ export function mailSender(services: () => Services): () => Promise<void> {
             services().log.error({ fault: loggable(error) }, "the mail queue could not be read");
         }
     }
-    return () => (next ??= current = current.then(round));
+    return () => (next ??= oneAtATime(round));
 }

@@ -2,10 +2,10 @@ import { once } from "node:events";
 import { Worker } from "node:worker_threads";
 import { MEGABYTE } from "@mortgage/core/documents/limits";
 import { SECOND } from "@mortgage/core/time/days";
+import pLimit from "p-limit";
 import { copyBySlices } from "../../platform/slices";
 import type { Answer, Tasks } from "./decoderThread";
 import { refuseFile } from "./refusal";
-import { oneAtATime } from "../../platform/queue";
 
 const MOST_TIME = 45 * SECOND;
 const MOST_GROWTH = 400 * MEGABYTE;
@@ -18,7 +18,7 @@ const THREAD = new URL(
     import.meta.url,
 );
 
-const inTurn = oneAtATime();
+const inTurn = pLimit(1);
 let thread: Worker | undefined;
 let rest: NodeJS.Timeout | undefined;
 
