@@ -1,98 +1,73 @@
 import type { RouteSpec } from "@mortgage/core/api/contract";
 import { errorBody } from "@mortgage/core/api/fields";
 import { routes } from "@mortgage/core/api/routes";
+import Fastify, { type FastifySchema } from "fastify";
 import { z } from "zod";
 import { version } from "../../../package.json";
 
 type JsonSchema = z.core.JSONSchema.BaseSchema;
 
 const BINARY: JsonSchema = { type: "string", format: "binary" };
+const WRITE_HEADERS = z.object({ "Idempotency-Key": z.string().max(200).optional() });
 
 function jsonSchema(schema: z.ZodType, io: "input" | "output"): JsonSchema {
-    return { ...z.toJSONSchema(schema, { io, unrepresentable: "any" }), $schema: undefined };
+    const { $schema: _, ...rest } = z.toJSONSchema(schema, { io, unrepresentable: "any" });
+    return rest;
 }
 
-function parameters(method: string, path: string, { query }: RouteSpec): object[] {
-    const { properties = {}, required = [] } = query ? jsonSchema(query, "input") : {};
-    return [
-        ...[...path.matchAll(/:(\w+)/g)].map(([, name]) => ({
-            name,
-            in: "path",
-            required: true,
-            schema: { type: "string" },
-        })),
-        ...Object.entries(properties).map(([name, schema]) => ({
-            name,
-            in: "query",
-            required: required.includes(name),
-            schema,
-        })),
-        ...(method === "GET"
-            ? []
-            : [
-                  {
-                      name: "Idempotency-Key",
-                      in: "header",
-                      schema: { type: "string", maxLength: 200 },
-                  },
-              ]),
-    ];
-}
-
-function requestBody({ body, form }: RouteSpec): object | undefined {
-    if (!form)
-        return body && { content: { "application/json": { schema: jsonSchema(body, "input") } } };
+function withFile(form: z.ZodType): JsonSchema {
     const { properties, required = [] } = jsonSchema(form, "input");
-    const schema = {
+    return {
         type: "object",
         properties: { ...properties, file: BINARY },
         required: [...required, "file"],
     };
-    return { content: { "multipart/form-data": { schema } } };
 }
 
-function operation(method: string, path: string, spec: RouteSpec): object {
-    const { summary, access, response, produces = "application/json" } = spec;
+function schemaOf(method: string, spec: RouteSpec): FastifySchema {
+    const { summary, access, query, body, form, response, produces = "application/json" } = spec;
+    const schema = response ? jsonSchema(response, "output") : BINARY;
     return {
         summary,
         description: Array.isArray(access) ? `For: ${access.join(", ")}.` : undefined,
         security: access === "public" ? [] : [{ session: [] }],
-        parameters: parameters(method, path, spec),
-        requestBody: requestBody(spec),
-        responses: {
-            200: {
-                description: "Done",
-                content: {
-                    [produces]: { schema: response ? jsonSchema(response, "output") : BINARY },
-                },
+        querystring: query && jsonSchema(query, "input"),
+        headers: method === "GET" ? undefined : jsonSchema(WRITE_HEADERS, "input"),
+        consumes: form && ["multipart/form-data"],
+        body: form ? withFile(form) : body && jsonSchema(body, "input"),
+        response: {
+            200: { description: "Done", content: { [produces]: { schema } } },
+            default: {
+                description: "Refused or failed, with a message fit to show",
+                $ref: "Refusal#",
             },
-            default: { $ref: "#/components/responses/refusal" },
         },
     };
 }
 
-export function openApiDocument(): Record<string, unknown> {
-    const paths: Record<string, Record<string, object>> = {};
-    for (const [key, spec] of Object.entries(routes)) {
-        const [method, path] = key.split(" ");
-        (paths[path.replace(/:(\w+)/g, "{$1}")] ??= {})[method.toLowerCase()] = operation(
-            method,
-            path,
-            spec,
-        );
-    }
-    return {
-        openapi: "3.1.0",
-        info: { title: "Mortgage Lending", version },
-        paths,
-        components: {
-            securitySchemes: { session: { type: "http", scheme: "bearer" } },
-            responses: {
-                refusal: {
-                    description: "Refused or failed, with a message fit to show",
-                    content: { "application/json": { schema: jsonSchema(errorBody, "output") } },
-                },
-            },
+/** Written on an instance of its own that never listens, so that the server starts without the plugin. */
+export async function openApiDocument(): Promise<Record<string, unknown>> {
+    const app = Fastify().addSchema({ ...jsonSchema(errorBody, "output"), $id: "Refusal" });
+    await app.register(import("@fastify/swagger"), {
+        convertConstToEnum: false,
+        refResolver: { buildLocalReference: ({ $id }) => String($id) },
+        openapi: {
+            openapi: "3.1.0",
+            info: { title: "Mortgage Lending", version },
+            components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
         },
-    };
+    });
+    for (const [key, spec] of Object.entries(routes)) {
+        const [method, url] = key.split(" ");
+        const config = { swaggerTransform: () => ({ url, schema: schemaOf(method, spec) }) };
+        app.route({ method, url, config, handler() {} });
+    }
+    await app.ready();
+    const document = app.swagger();
+    // The plugin leaves out an empty list, and requires a body where the server takes none for `{}`.
+    for (const operation of Object.values(document.paths!).flatMap(Object.values)) {
+        operation.parameters ??= [];
+        delete operation.requestBody?.required;
+    }
+    return { ...document };
 }

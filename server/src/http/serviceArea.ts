@@ -4,7 +4,7 @@ import type { Area } from "./call";
 import { openApiDocument } from "./openapi";
 import { REPLY_LIFE } from "./replays";
 
-let document: Record<string, unknown> | undefined;
+let document: Promise<Record<string, unknown>> | undefined;
 
 export const serviceArea: Area = {
     routes(api) {
@@ -12,7 +12,7 @@ export const serviceArea: Area = {
             await sql`select 1`.execute(db);
             return { ok: true };
         });
-        api.on("GET /openapi.json", async () => (document ??= openApiDocument()));
+        api.on("GET /openapi.json", () => (document ??= openApiDocument()));
     },
     jobs: [
         {
