@@ -16,6 +16,7 @@ export const postSchema = z.object({
     body: z.string(),
     publishedAt: instant,
     editedAt: instant.nullable(),
+    revision: z.int().default(0),
 });
 export type NewsPost = z.infer<typeof postSchema>;
 
@@ -33,9 +34,10 @@ export const newsRoutes = {
         response: postSchema,
     },
     "PATCH /news/:id": {
-        summary: "Edit a post. Nobody is notified again.",
+        summary:
+            "Edit a post. Nobody is notified again. With `baseRevision`: 409 if it has changed since.",
         access: ["officer"],
-        body: newsForm.partial(),
+        body: newsForm.extend({ baseRevision: z.int() }).partial(),
         response: postSchema,
     },
     "DELETE /news/:id": { summary: "Delete a post", access: ["officer"], response: done },

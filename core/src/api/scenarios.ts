@@ -5,21 +5,51 @@ import { PROGRAMS } from "../loan/kinds";
 import type { RouteTable } from "./contract";
 import { amount, amountOrZero, done, id, instant, pageOf, pageQuery, text } from "./fields";
 
+export const rateSheetBody = z.object({
+    rates: z.record(z.enum(PROGRAMS), rate),
+    armIndex: rate,
+    armMargin: rate,
+    taxRate: rate,
+    insurancePerYear: amountOrZero,
+    closingCostRate: rate,
+    conformingLimit: amount.nullable(),
+    fhaLimit: amount.nullable(),
+});
+
+const datedSheet = rateSheetBody.extend({ updatedAt: z.iso.datetime().nullable() });
+const rateSheetSchema = datedSheet.extend({ revision: z.int().default(0) });
+export type PublishedRateSheet = z.infer<typeof rateSheetSchema>;
+
 export const scenarioName = text(120, "Give it a name");
 
-const payment = z.object({ kind: z.literal("payment"), name: scenarioName, inputs: paymentInputs });
-const refi = z.object({ kind: z.literal("refi"), name: scenarioName, inputs: refinanceInputs });
-const afford = z.object({ kind: z.literal("afford"), name: scenarioName, inputs: affordInputs });
-const compare = z.object({ kind: z.literal("compare"), name: scenarioName, inputs: compareInputs });
+/** `sheet` is the rate sheet that its calculator was filled in from. */
+const named = z.object({ name: scenarioName, sheet: datedSheet.nullish() });
+const payment = named.extend({ kind: z.literal("payment"), inputs: paymentInputs });
+const refi = named.extend({ kind: z.literal("refi"), inputs: refinanceInputs });
+const afford = named.extend({ kind: z.literal("afford"), inputs: affordInputs });
+const compare = named.extend({ kind: z.literal("compare"), inputs: compareInputs });
 
-const scenarioBody = z.discriminatedUnion(
-    "kind",
-    [payment, refi, afford, compare],
-    "Choose payment, refi, afford or compare",
-);
+const KINDS = "Choose payment, refi, afford or compare";
+const scenarioBody = z.discriminatedUnion("kind", [payment, refi, afford, compare], KINDS);
 export type ScenarioBody = z.infer<typeof scenarioBody>;
 
-const saved = { id, ownerId: id, createdAt: instant };
+/** A phone names the revision that it makes, so that offline its next edit can build on it. */
+const edit = {
+    name: scenarioName.optional(),
+    baseRevision: id.optional(),
+    newRevision: id.optional(),
+};
+const scenarioEdit = z.discriminatedUnion(
+    "kind",
+    [payment.extend(edit), refi.extend(edit), afford.extend(edit), compare.extend(edit)],
+    KINDS,
+);
+export type ScenarioEdit = z.infer<typeof scenarioEdit>;
+
+export const FIRST_REVISION = "0";
+
+/** `revision` changes with the figures, and not with the name. */
+const saved = { id, ownerId: id, createdAt: instant, revision: id.default(FIRST_REVISION) };
 const figure = z.number();
 const monthly = { principalAndInterest: figure, mortgageInsurance: figure, total: figure };
 
@@ -56,19 +86,6 @@ const scenarioSchema = z.discriminatedUnion("kind", [
 ]);
 export type Scenario = z.infer<typeof scenarioSchema>;
 
-export const rateSheetBody = z.object({
-    rates: z.record(z.enum(PROGRAMS), rate),
-    armIndex: rate,
-    armMargin: rate,
-    taxRate: rate,
-    insurancePerYear: amountOrZero,
-    closingCostRate: rate,
-    conformingLimit: amount.nullable(),
-    fhaLimit: amount.nullable(),
-});
-
-const rateSheetSchema = rateSheetBody.extend({ updatedAt: instant.nullable() });
-
 export const scenarioRoutes = {
     "POST /scenarios": {
         summary: "Work out a scenario and save it",
@@ -82,8 +99,14 @@ export const scenarioRoutes = {
     },
     "GET /scenarios/:id": { summary: "One of the user's scenarios", response: scenarioSchema },
     "PUT /scenarios/:id": {
-        summary: "Rename or change a scenario, or save one under an id that the caller made",
-        body: scenarioBody,
+        summary:
+            "Change a scenario, or save one under an id that the caller made. With `baseRevision`: 409 if its figures have changed since, 404 if it is gone.",
+        body: scenarioEdit,
+        response: scenarioSchema,
+    },
+    "PATCH /scenarios/:id": {
+        summary: "Rename a scenario",
+        body: named.pick({ name: true }),
         response: scenarioSchema,
     },
     "DELETE /scenarios/:id": { summary: "Delete a scenario", response: done },
@@ -97,9 +120,9 @@ export const scenarioRoutes = {
         response: rateSheetSchema,
     },
     "PUT /rate-sheet": {
-        summary: "Replace the lender's rates",
+        summary: "Replace the lender's rates. With `baseRevision`: 409 if they have changed since.",
         access: ["officer"],
-        body: rateSheetBody,
+        body: rateSheetBody.extend({ baseRevision: z.int().optional() }),
         response: rateSheetSchema,
     },
 } as const satisfies RouteTable;

@@ -14,6 +14,7 @@ import type { Migrations } from "../platform/database/migrate";
 import { createPlatformTables } from "./firstTables/platform";
 import { createScenarioTables } from "./firstTables/scenarios";
 import { rebuildLoanRecord } from "./loanRecord";
+import { addPostRevisions } from "./postRevisions";
 
 /** A released step never changes: add a new one after the last. */
 export const MIGRATIONS: Migrations = {
@@ -32,4 +33,5 @@ export const MIGRATIONS: Migrations = {
     "013-listings": createListingTables,
     "014-news": createNewsTables,
     "015-loan-record": rebuildLoanRecord,
+    "017-post-revisions": addPostRevisions,
 };

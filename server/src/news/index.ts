@@ -1,13 +1,18 @@
+import { isDeepStrictEqual } from "node:util";
 import type { NewsPost } from "@mortgage/core/api/news";
 import { accountMay } from "@mortgage/core/loan/rights";
 import type { SelectQueryBuilder } from "kysely";
 import { officerFor } from "../accounts/officers";
+import { lockUser } from "../accounts/users";
 import { broadcast, forget, readersOf, reword } from "../events/publish";
 import type { Area, Ctx } from "../http/call";
 import { newestFirst } from "../platform/database/paging";
 import type { Tables } from "../platform/database/types";
-import { notFound } from "../platform/errors";
+import { conflict, Refusal } from "../platform/errors";
 import { newId } from "../platform/ids";
+
+/** One wording for both, so that a stranger learns nothing of a post. */
+const GONE = "This post has been deleted, or is by a loan officer who is no longer yours.";
 
 async function authorFor({ db, user }: Ctx): Promise<string> {
     if (accountMay(user, "lend")) return user.id;
@@ -33,7 +38,7 @@ function postsBy(
 async function openPost(ctx: Ctx, id: string): Promise<NewsPost> {
     return postsBy(ctx, await authorFor(ctx))
         .where("newsPosts.id", "=", id)
-        .executeTakeFirstOrThrow(() => notFound("post"));
+        .executeTakeFirstOrThrow(() => new Refusal(404, "not_found", GONE));
 }
 
 export async function latestPost(ctx: Ctx): Promise<NewsPost | null> {
@@ -51,7 +56,14 @@ export const newsArea: Area = {
 
         api.on("POST /news", async (tx, { body }) => {
             const { id: officerId, name } = tx.user;
-            const post = { ...body, id: newId(), officerId, publishedAt: tx.now(), editedAt: null };
+            const post = {
+                ...body,
+                id: newId(),
+                officerId,
+                publishedAt: tx.now(),
+                editedAt: null,
+                revision: 0,
+            };
             await tx.db.insertInto("newsPosts").values(post).execute();
             await broadcast(
                 tx,
@@ -64,8 +76,13 @@ export const newsArea: Area = {
         });
 
         api.on("PATCH /news/:id", async (tx, { params, body }) => {
+            await lockUser(tx, tx.user.id);
             const post = await openPost(tx, params.id);
-            const changes = { ...body, editedAt: tx.now() };
+            const { baseRevision, ...words } = body;
+            if (isDeepStrictEqual({ ...post, ...words }, { ...post })) return post;
+            if ((baseRevision ?? post.revision) !== post.revision)
+                throw conflict("changed", "This post has been changed since you opened it.");
+            const changes = { ...words, editedAt: tx.now(), revision: post.revision + 1 };
             await tx.db.updateTable("newsPosts").set(changes).where("id", "=", post.id).execute();
             if (body.title) await reword(tx, "newsPublished", post.id, { title: body.title });
             await broadcast(tx, readersOf(tx.user.id), "newsChanged", {});

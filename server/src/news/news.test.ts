@@ -1,3 +1,4 @@
+import { HOUR } from "@mortgage/core/time/days";
 import { expect, test } from "vitest";
 import type { Person } from "../demo/caller";
 import { newTeam, serverForFile } from "../../test/server";
@@ -38,6 +39,53 @@ test("an edit corrects the post and its notification, and deleting removes both"
     await officer.call("DELETE /news/:id", { params });
     expect([await titles(borrower), await told(borrower)]).toEqual([[], []]);
     expect((await borrower.call("GET /home")).news).toBeNull();
+});
+
+test("a post is one event, which each reader reads or is mailed alone, and a later joiner is spared", async () => {
+    const { officer, agent, borrower } = await newTeam(server);
+    const join = () => server.person("borrower", { officerId: officer.user.id });
+    const readers = [borrower, agent, await join()];
+    const { id } = await officer.call("POST /news", { body });
+    const late = await join();
+
+    const { db } = server.services;
+    const rowsIn = (table: "events" | "notifications") =>
+        db.selectFrom(table).select("id").where("refId", "=", id).execute();
+    expect([(await rowsIn("events")).length, await rowsIn("notifications")]).toEqual([1, []]);
+    expect([await titles(late), await told(late)]).toEqual([["Rates fell"], []]);
+
+    const [notice] = (await borrower.call("GET /notifications")).items;
+    await borrower.call("POST /notifications/read", { body: { ids: [notice.id] } });
+    await officer.call("PATCH /news/:id", { params: { id }, body: { title: "Rates rose" } });
+    for (let round = 0; round < 2; round++) {
+        await server.advance(HOUR);
+        await server.runJobs();
+    }
+    const states = [...readers, late].map(async (reader) => [
+        (await reader.call("GET /notifications")).unread,
+        (await server.mailTo(reader.user.email)).length,
+    ]);
+    expect(await Promise.all(states)).toEqual([
+        [0, 0],
+        [1, 1],
+        [1, 1],
+        [0, 0],
+    ]);
+});
+
+test("an edit of an older revision is refused, unless the post says that already", async () => {
+    const { officer } = await newTeam(server);
+    const post = await officer.call("POST /news", { body });
+    const edit = (title: string) =>
+        officer.attempt("PATCH /news/:id", {
+            params: { id: post.id },
+            body: { title, baseRevision: post.revision },
+        });
+    expect((await edit(body.title)).json()).toEqual(post);
+    expect((await edit("From the desk")).statusCode).toBe(200);
+    expect((await edit("From the phone")).json().code).toBe("changed");
+    expect((await edit("From the desk")).statusCode).toBe(200);
+    expect(await titles(officer)).toEqual(["From the desk"]);
 });
 
 test("posts come newest first, in pages", async () => {

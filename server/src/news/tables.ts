@@ -5,6 +5,7 @@ export interface PostRow {
     body: string;
     publishedAt: string;
     editedAt: string | null;
+    revision: number;
 }
 
 declare module "../platform/database/types" {

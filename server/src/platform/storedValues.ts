@@ -19,6 +19,17 @@ export async function writeValue(db: Db, name: string, value: unknown): Promise<
         .execute();
 }
 
+/** Reads a value that the transaction will go on to write, and makes other writers wait. */
+export async function lockValue<Value>(db: Db, name: string, initial: Value): Promise<Value> {
+    const { value } = await db
+        .insertInto("facts")
+        .values({ name, value: JSON.stringify(initial) })
+        .onConflict((clash) => clash.column("name").doUpdateSet({ name }))
+        .returning("value")
+        .executeTakeFirstOrThrow();
+    return JSON.parse(value);
+}
+
 /** Writes a fact unless it is there. Of several who race, one gets true. */
 export async function claimValue(db: Db, name: string, value: unknown): Promise<boolean> {
     const row = await db

@@ -1,12 +1,11 @@
 import { id } from "@mortgage/core/api/fields";
 import { loadLender } from "../accounts/lender";
-import { broadcast, EVERYONE } from "../events/publish";
 import type { Area } from "../http/call";
 import { validate } from "../http/input";
 import { newId } from "../platform/ids";
 import { comparisonPdf } from "./comparisonPdf";
-import { loadRateSheet, saveRateSheet } from "./rateSheet";
-import { deleteScenario, listScenarios, loadScenario, saveScenario } from "./store";
+import { loadRateSheet, publishRateSheet } from "./rateSheet";
+import { deleteScenario, listScenarios, loadScenario, renameScenario, saveScenario } from "./store";
 
 export const scenariosArea: Area = {
     routes(api) {
@@ -15,6 +14,9 @@ export const scenariosArea: Area = {
         api.on("GET /scenarios/:id", (ctx, { params }) => loadScenario(ctx, params.id));
         api.on("PUT /scenarios/:id", (tx, { params, body }) =>
             saveScenario(tx, validate(id, params.id), body),
+        );
+        api.on("PATCH /scenarios/:id", (tx, { params, body }) =>
+            renameScenario(tx, params.id, body.name),
         );
         api.on("DELETE /scenarios/:id", async (tx, { params }) => {
             await deleteScenario(tx, params.id);
@@ -27,11 +29,6 @@ export const scenariosArea: Area = {
         }));
 
         api.on("GET /rate-sheet", ({ db }) => loadRateSheet(db));
-        api.on("PUT /rate-sheet", async (tx, { body }) => {
-            const sheet = { ...body, updatedAt: tx.now() };
-            await saveRateSheet(tx.db, sheet);
-            await broadcast(tx, EVERYONE, "ratesPublished", {});
-            return sheet;
-        });
+        api.on("PUT /rate-sheet", (tx, { body }) => publishRateSheet(tx, body));
     },
 };

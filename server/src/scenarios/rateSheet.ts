@@ -1,11 +1,24 @@
+import type { Received } from "@mortgage/core/api/routes";
 import { EXAMPLE_RATE_SHEET, type RateSheet } from "@mortgage/core/finance/programs/rateSheet";
+import { broadcast, EVERYONE } from "../events/publish";
 import type { Db } from "../platform/database/types";
-import { readValue, writeValue } from "../platform/storedValues";
+import { conflict } from "../platform/errors";
+import type { Tx } from "../platform/services";
+import { lockValue, readValue, writeValue } from "../platform/storedValues";
 
 export async function loadRateSheet(db: Db): Promise<RateSheet> {
     return (await readValue<RateSheet>(db, "rateSheet")) ?? EXAMPLE_RATE_SHEET;
 }
 
-export function saveRateSheet(db: Db, sheet: RateSheet): Promise<void> {
-    return writeValue(db, "rateSheet", sheet);
+export async function publishRateSheet(
+    tx: Tx,
+    { baseRevision, ...figures }: Received<"PUT /rate-sheet", "body">,
+): Promise<RateSheet> {
+    const { revision = 0 } = await lockValue<{ revision?: number }>(tx.db, "rateSheet", {});
+    if ((baseRevision ?? revision) !== revision)
+        throw conflict("changed", "The rate sheet has been changed since you opened it.");
+    const sheet = { ...figures, updatedAt: tx.now(), revision: revision + 1 };
+    await writeValue(tx.db, "rateSheet", sheet);
+    await broadcast(tx, EVERYONE, "ratesPublished", {});
+    return sheet;
 }

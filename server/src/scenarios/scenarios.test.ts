@@ -68,6 +68,64 @@ describe("a scenario", () => {
         expect((await agent.call("GET /scenarios/:id", { params })).name).toBe("Another's");
     });
 
+    const dearer = { kind: "payment", inputs: { ...payment.inputs, rate: 7 } } as const;
+
+    it("takes one phone's name and another's figures, in either order, and stays deleted", async () => {
+        const user = await server.person("borrower");
+        const { id, revision } = await user.call("POST /scenarios", { body: payment });
+        const params = { id };
+        const rename = (name: string) =>
+            user.attempt("PATCH /scenarios/:id", { params, body: { name } });
+
+        await rename("First");
+        const body = { ...dearer, sheet: EXAMPLE_RATE_SHEET, baseRevision: revision };
+        const edited = await user.call("PUT /scenarios/:id", { params, body });
+        expect(edited).toMatchObject({
+            name: "First",
+            sheet: body.sheet,
+            result: { total: 1995.91 },
+        });
+        expect((await rename("Second")).json()).toEqual({ ...edited, name: "Second" });
+
+        await user.call("DELETE /scenarios/:id", { params });
+        expect((await rename("Third")).statusCode).toBe(404);
+        const late = await user.attempt("PUT /scenarios/:id", {
+            params,
+            body: { ...payment, ...body },
+        });
+        expect([late.statusCode, (await user.call("GET /scenarios")).items]).toEqual([404, []]);
+    });
+
+    it("takes one of two edits of a revision, and the edit that builds on it", async () => {
+        const user = await server.person("borrower");
+        const { id, revision } = await user.call("POST /scenarios", { body: payment });
+        const edit = async (rate: number, baseRevision: string) => {
+            const inputs = { ...payment.inputs, rate };
+            const body = { ...payment, inputs, baseRevision, newRevision: `at-${rate}` };
+            return (await user.attempt("PUT /scenarios/:id", { params: { id }, body })).statusCode;
+        };
+        const race = await Promise.all([edit(7, revision), edit(8, revision)]);
+        expect([...race].sort()).toEqual([200, 409]);
+        const [winner, loser] = race[0] === 200 ? ["at-7", "at-8"] : ["at-8", "at-7"];
+        expect([await edit(9, loser), await edit(9, winner)]).toEqual([409, 200]);
+    });
+
+    it("keeps the result of an earlier release through a rename, by either route", async () => {
+        const user = await server.person("borrower");
+        const { id, ownerId, result } = await user.call("POST /scenarios", { body: payment });
+        const { db, cipher } = server.services;
+        const old = { ...payment, result: { ...result, total: 1234 } };
+        const sealed = cipher.seal(old, `scenario/${ownerId}/${id}`);
+        await db.updateTable("scenarios").set({ sealed }).where("id", "=", id).execute();
+
+        const params = { id };
+        await user.call("PATCH /scenarios/:id", { params, body: { name: "New" } });
+        const body = { ...payment, name: "Newer" };
+        const renamed = await user.call("PUT /scenarios/:id", { params, body });
+        expect(renamed).toMatchObject({ name: "Newer", result: old.result, revision: "0" });
+        await user.call("PUT /scenarios/:id", { params, body: { ...dearer, baseRevision: "0" } });
+    });
+
     it("is listed page by page, and stored encrypted", async () => {
         const user = await server.person("borrower");
         const names = Array.from({ length: 53 }, (_, index) => `Plan ${index}`);
@@ -84,7 +142,7 @@ describe("a scenario", () => {
 
 it("gives example rates until an officer saves a whole sheet", async () => {
     const { officer, borrower } = await newTeam(server);
-    expect(await borrower.call("GET /rate-sheet")).toEqual(EXAMPLE_RATE_SHEET);
+    expect(await borrower.call("GET /rate-sheet")).toEqual({ ...EXAMPLE_RATE_SHEET, revision: 0 });
 
     const partial: any = { ...EXAMPLE_RATE_SHEET, rates: { fha: 5 } };
     expect((await officer.attempt("PUT /rate-sheet", { body: partial })).statusCode).toBe(400);
@@ -95,6 +153,23 @@ it("gives example rates until an officer saves a whole sheet", async () => {
         rates,
         updatedAt: expect.any(String),
     });
+});
+
+it("publishes one of two officers' sheets that began from the same one", async () => {
+    const officers = [await server.person("officer"), await server.person("officer")];
+    const seen = await officers[0].call("GET /rate-sheet");
+    const replies = await Promise.all(
+        officers.map((officer, taxRate) =>
+            officer.attempt("PUT /rate-sheet", {
+                body: { ...seen, taxRate, baseRevision: seen.revision },
+            }),
+        ),
+    );
+    const statuses = replies.map(({ statusCode }) => statusCode);
+    expect([...statuses].sort()).toEqual([200, 409]);
+    expect((await officers[0].call("GET /rate-sheet")).taxRate).toBe(statuses.indexOf(200));
+    // A program that sends back what it read names no revision by that.
+    await officers[0].call("PUT /rate-sheet", { body: seen });
 });
 
 it("prints a comparison under Regulation Z's warning, with the rule that a loan breaks", async () => {

@@ -1,10 +1,12 @@
+import { isDeepStrictEqual } from "node:util";
 import type { Page } from "@mortgage/core/api/fields";
-import type { Scenario, ScenarioBody } from "@mortgage/core/api/scenarios";
+import { FIRST_REVISION, type Scenario, type ScenarioEdit } from "@mortgage/core/api/scenarios";
 import { calculate } from "@mortgage/core/finance/calculators/scenario";
+import { lockUser } from "../accounts/users";
 import { tell } from "../events/publish";
 import type { Ctx, UserTx } from "../http/call";
 import { mapPage, newestFirst } from "../platform/database/paging";
-import { notFound } from "../platform/errors";
+import { conflict, invalidField, notFound } from "../platform/errors";
 import { newId } from "../platform/ids";
 import type { ScenarioRow } from "./tables";
 
@@ -16,10 +18,20 @@ function present({ cipher }: Ctx, { ownerId, id, sealed, createdAt }: ScenarioRo
     return { ...cipher.open<Scenario>(sealed, placeOf(ownerId, id)), id, ownerId, createdAt };
 }
 
+async function findScenario(ctx: Ctx, id: string): Promise<Scenario | undefined> {
+    const row = await ctx.db
+        .selectFrom("scenarios")
+        .selectAll()
+        .where("ownerId", "=", ctx.user.id)
+        .where("id", "=", id)
+        .executeTakeFirst();
+    return row && present(ctx, row);
+}
+
 /** A scenario that exists already keeps its date and its place in the list. */
-export async function saveScenario(tx: UserTx, id: string, body: ScenarioBody): Promise<Scenario> {
+async function store(tx: UserTx, id: string, contents: object): Promise<Scenario> {
     const ownerId = tx.user.id;
-    const sealed = tx.cipher.seal({ ...body, result: calculate(body) }, placeOf(ownerId, id));
+    const sealed = tx.cipher.seal(contents, placeOf(ownerId, id));
     const row = await tx.db
         .insertInto("scenarios")
         .values({ ownerId, id, position: newId(), sealed, createdAt: tx.now() })
@@ -28,6 +40,25 @@ export async function saveScenario(tx: UserTx, id: string, body: ScenarioBody): 
         .executeTakeFirstOrThrow();
     await tell(tx, [ownerId], "scenariosChanged", {});
     return present(tx, row);
+}
+
+/** The result is worked out only for new figures: a saved one stands, whatever the rules have become. */
+export async function saveScenario(tx: UserTx, id: string, edit: ScenarioEdit): Promise<Scenario> {
+    await lockUser(tx, tx.user.id);
+    const old = await findScenario(tx, id);
+    const { baseRevision, newRevision, name = old?.name, ...figures } = edit;
+    const isSame = old?.kind === edit.kind && isDeepStrictEqual(old.inputs, edit.inputs);
+    if (baseRevision && !old) throw notFound("scenario");
+    if (baseRevision && !isSame && baseRevision !== (old?.revision ?? FIRST_REVISION))
+        throw conflict("changed", "That scenario has been changed on another device.");
+    if (!name) throw invalidField("name", "Give it a name");
+    const kept = isSame ? old : { result: calculate(edit), revision: newId() };
+    return store(tx, id, { ...kept, ...figures, name, revision: newRevision ?? kept.revision });
+}
+
+export async function renameScenario(tx: UserTx, id: string, name: string): Promise<Scenario> {
+    await lockUser(tx, tx.user.id);
+    return store(tx, id, { ...(await loadScenario(tx, id)), name });
 }
 
 export async function listScenarios(ctx: Ctx, cursor?: string): Promise<Page<Scenario>> {
@@ -47,17 +78,11 @@ export async function listScenarios(ctx: Ctx, cursor?: string): Promise<Page<Sce
 }
 
 export async function loadScenario(ctx: Ctx, id: string): Promise<Scenario> {
-    const row = await ctx.db
-        .selectFrom("scenarios")
-        .selectAll()
-        .where("ownerId", "=", ctx.user.id)
-        .where("id", "=", id)
-        .executeTakeFirst();
-    if (!row) throw notFound("scenario");
-    return present(ctx, row);
+    return (await findScenario(ctx, id)) ?? Promise.reject(notFound("scenario"));
 }
 
 export async function deleteScenario(tx: UserTx, id: string): Promise<void> {
+    await lockUser(tx, tx.user.id);
     const { numDeletedRows } = await tx.db
         .deleteFrom("scenarios")
         .where("ownerId", "=", tx.user.id)

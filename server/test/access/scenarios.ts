@@ -22,6 +22,10 @@ export default {
     "GET /scenarios": SIGNED_IN,
     "GET /scenarios/:id": OWNER_ONLY,
     "PUT /scenarios/:id": { ...SIGNED_IN, prepare: () => ({ params: { id: "mine" }, body }) },
+    "PATCH /scenarios/:id": {
+        ...OWNER_ONLY,
+        prepare: async (world) => ({ ...(await OWNER_ONLY.prepare(world)), body }),
+    },
     "DELETE /scenarios/:id": OWNER_ONLY,
     "POST /comparisons/pdf": {
         ...SIGNED_IN,
