@@ -81,7 +81,7 @@ test("Acceptance check 6: two photos make an open condition submitted, and Pipel
     await expect(button(page, /^Pay stub/)).toContainText("Submitted, 2 pages");
 
     const desk = await open(officer);
-    await expect(button(desk, /Maya Okafor/)).toContainText("1 condition to review");
+    await expect(button(desk, /Maya Okafor/)).toContainText("2 files to review");
 });
 
 test("Acceptance check 7: a rejection reaches borrower and agent, and the condition shows its reason", async ({
@@ -246,4 +246,41 @@ test("the borrower confirms receipt of the Loan Estimate that the officer sends"
     const saving = desk.waitForEvent("download");
     await button(desk, "Download zip").click();
     expect((await saving).suggestedFilename()).toBe("Maya Okafor documents.zip");
+});
+
+test("the officer sees that more of a delivery is coming, and goes on when a file is taken back", async ({
+    people,
+    open,
+}) => {
+    const { borrower, officer, loan } = await people.teamWithLoan();
+    const conditionId = (await payStub(borrower, loan.id)).id;
+    const send = async (deliveryPlace: number) =>
+        borrower.call("POST /documents", {
+            form: {
+                ...{
+                    loanId: loan.id,
+                    conditionId,
+                    deliveryId: "scan",
+                    deliverySize: 3,
+                    deliveryPlace,
+                },
+                file: await samplePdf({ title: `Part ${deliveryPlace}` }),
+            },
+        });
+    const desk = await open(officer, `loans/${loan.id}/review`);
+    const opened = (part: number) =>
+        expect(desk.getByRole("img", { name: `Part ${part}.pdf, page 1` })).toBeVisible();
+    await send(1);
+    await opened(1);
+    await expect(shown(desk, /2 more files on the way/)).toBeVisible();
+    await button(desk, "Accept").click();
+    await expect(shown(desk, "The next one opens here when it arrives.")).toBeVisible();
+
+    const second = await send(2);
+    await opened(2);
+    await send(3);
+    await borrower.call("DELETE /documents/:id", { params: { id: second.id } });
+    await expect(shown(desk, "This file was removed")).toBeVisible();
+    await button(desk, "Review the next file").click();
+    await opened(3);
 });

@@ -19,6 +19,8 @@ export const OFFER_LABELS: Record<Purpose, { price: string; downPayment: string 
     refinance: { price: "Home value", downPayment: "Equity that stays" },
 };
 
+export const WHY_LAPSED = "The loan changed hands or was amended after the limits were set.";
+
 export function standingLine(letter: Letter): string {
     const { standing, expiresOn, voidedAt, requestedByName, createdAt } = letter;
     if (standing === "valid") return `Valid through ${formatDay(expiresOn!)}`;

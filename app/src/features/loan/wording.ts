@@ -2,7 +2,7 @@ import type { Loan } from "@mortgage/core/api/loans";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { closingHold, statusLabel } from "@mortgage/core/loan/needs";
-import type { LoanStatus } from "@mortgage/core/loan/status";
+import { isFinal, type LoanStatus } from "@mortgage/core/loan/status";
 import type { Mark } from "@/components/Badge";
 import type { Tone } from "@/theme/tokens";
 
@@ -16,6 +16,16 @@ export const STATUS_TONES: Record<LoanStatus, Tone> = {
     withdrawn: "neutral",
     denied: "bad",
 };
+
+/** Under a screen's title: whose loan it is, unless it is the reader's own. */
+export function whoseLoan(loan: Loan | undefined): string | undefined {
+    return loan?.rights.includes("own") ? undefined : loan?.borrowerName;
+}
+
+/** Whether the reader can still make the lender's decisions on it. */
+export function canManage({ rights, status }: Loan): boolean {
+    return rights.includes("manage") && !isFinal(status);
+}
 
 export function statusMark(loan: Loan): Mark {
     return {

@@ -11,6 +11,7 @@ interface FormScreenProps<Values extends FieldValues, Output> {
     title: string;
     form: TypedForm<Values, Output>;
     save: (values: Output, idempotencyKey: string) => Promise<unknown>;
+    action?: string;
     /** The toast after a save. */
     done: string;
     children: ReactNode;
@@ -21,6 +22,7 @@ export function FormScreen<Values extends FieldValues, Output>({
     title,
     form,
     save,
+    action = "Save",
     done,
     children,
 }: FormScreenProps<Values, Output>): ReactElement {
@@ -41,7 +43,7 @@ export function FormScreen<Values extends FieldValues, Output>({
                 <>
                     <FormError form={form} />
                     <Button
-                        label="Save"
+                        label={action}
                         busy={saving.pending}
                         disabled={!saving.online}
                         onPress={form.submit(saving.run)}

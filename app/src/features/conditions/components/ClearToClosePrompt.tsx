@@ -1,4 +1,5 @@
 import type { Loan } from "@mortgage/core/api/loans";
+import { blockersOf } from "@mortgage/core/loan/needs";
 import { STATUS_NAMES, STATUS_ORDER, type LoanStatus } from "@mortgage/core/loan/status";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
@@ -7,18 +8,16 @@ import { toast, toastError } from "@/components/toast";
 import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
 import { useAction } from "@/data/api/mutations";
-import { useUser } from "@/data/session/session";
 
 /** The moves that are left before clear to close, once every condition is cleared. */
 function movesLeft(loan: Loan): LoanStatus[] {
     const place = (STATUS_ORDER as readonly LoanStatus[]).indexOf(loan.status);
-    const uncleared = loan.openConditions + loan.submittedConditions;
-    if (place < 1 || uncleared > 0 || loan.clearedConditions === 0) return [];
+
+    if (place < 1 || blockersOf(loan) || loan.clearedConditions === 0) return [];
     return STATUS_ORDER.slice(place + 1, STATUS_ORDER.indexOf("clear_to_close") + 1);
 }
 
 export function ClearToClosePrompt({ loan }: { loan: Loan }): ReactElement | null {
-    const { role } = useUser();
     const moves = movesLeft(loan);
     const mark = useAction(
         async () => {
@@ -35,7 +34,7 @@ export function ClearToClosePrompt({ loan }: { loan: Loan }): ReactElement | nul
         },
         { onSuccess: () => toast("Marked clear to close"), onError: toastError },
     );
-    if (role !== "officer" || moves.length === 0) return null;
+    if (!loan.rights.includes("manage") || moves.length === 0) return null;
 
     async function ask(): Promise<void> {
         const approving = moves.includes("approved");

@@ -7,17 +7,18 @@ import { Badge, type Mark } from "@/components/Badge";
 import { ListCard } from "@/components/ListCard";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
+import { useArriving } from "@/features/documents/hooks/useArriving";
 import { uploads } from "@/features/documents/storage/uploads";
 import { navigate } from "@/navigation/navigate";
 import { CONDITION_LOOKS, dueMark } from "../wording";
 
-function useUnsentMark(conditionId: string): Mark | null {
+function useUnsentMark({ id: conditionId, loanId }: Condition): Mark | null {
+    const arriving = useArriving(loanId, conditionId);
     const jobs = uploads.useJobs((upload) => upload.conditionId === conditionId);
     const refused = jobs.filter(({ state }) => state === "refused").length;
     if (refused > 0) return { label: `${countOf(refused, "file")} failed`, tone: "bad" };
-    return jobs.length > 0
-        ? { label: `${countOf(jobs.length, "file")} to send`, tone: "warn" }
-        : null;
+    const label = jobs.length > 0 ? `${countOf(jobs.length, "file")} to send` : arriving;
+    return label ? { label, tone: "warn" } : null;
 }
 
 function detailOf({ status, detail, pages }: Condition): string {
@@ -31,9 +32,15 @@ interface ConditionCardProps {
 }
 
 export function ConditionCard({ condition, open = navigate }: ConditionCardProps): ReactElement {
-    const { id, loanId, title, status, rejectReason } = condition;
+    const { id, loanId, title, status, rejectReason, waiting } = condition;
     const { icon, tone } = CONDITION_LOOKS[status];
-    const marks = [dueMark(condition), useUnsentMark(id)].filter((mark) => mark !== null);
+    const inReview: Mark | null =
+        status === "rejected" && waiting > 0
+            ? { label: `${countOf(waiting, "file")} in review`, tone: "neutral" }
+            : null;
+    const marks = [dueMark(condition), inReview, useUnsentMark(condition)].filter(
+        (mark) => mark !== null,
+    );
     return (
         <ListCard
             icon={icon}

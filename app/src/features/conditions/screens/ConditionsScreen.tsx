@@ -2,7 +2,7 @@ import type { Condition } from "@mortgage/core/api/conditions";
 import { isVoluntary, type ConditionStatus } from "@mortgage/core/conditions/rules";
 import { countOf } from "@mortgage/core/finance/money/format";
 import type { Role } from "@mortgage/core/loan/kinds";
-import { isFinal } from "@mortgage/core/loan/status";
+import { closingHold } from "@mortgage/core/loan/needs";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Plus from "lucide-react-native/icons/plus";
@@ -18,6 +18,7 @@ import { EmptyState } from "@/components/States";
 import { Txt } from "@/components/Txt";
 import { type LoanConditions, useLoanConditions } from "../hooks/useLoanConditions";
 import { useUser } from "@/data/session/session";
+import { canManage, whoseLoan } from "@/features/loan/wording";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { StackScreen } from "@/features/shell/StackScreen";
@@ -49,6 +50,7 @@ function grouped(conditions: Condition[]): ListRow[] {
 
 function Progress({ loan, conditions }: LoanConditions): ReactElement {
     const { role } = useUser();
+    const hold = closingHold(loan);
     const cleared = conditions.filter(({ status }) => status === "cleared").length;
     return (
         <Card>
@@ -60,6 +62,11 @@ function Progress({ loan, conditions }: LoanConditions): ReactElement {
                 label="Conditions cleared"
                 tone="good"
             />
+            {hold && (
+                <Txt variant="detail" tone="warn">
+                    {hold}.
+                </Txt>
+            )}
             {isVoluntary(loan) && loan.openConditions > 0 && (
                 <Txt variant="detail" tone="secondary">
                     {BEFORE_THE_ESTIMATE[role]}
@@ -69,9 +76,8 @@ function Progress({ loan, conditions }: LoanConditions): ReactElement {
     );
 }
 
-function OfficerBar({ loan, conditions }: LoanConditions): ReactElement {
-    const loanId = loan.id;
-    const waiting = conditions.reduce((sum, condition) => sum + condition.waiting, 0);
+function OfficerBar({ loan }: LoanConditions): ReactElement {
+    const { id: loanId, waitingFiles: waiting } = loan;
     return (
         <Columns>
             <Button
@@ -91,14 +97,13 @@ function OfficerBar({ loan, conditions }: LoanConditions): ReactElement {
 }
 
 export default function ConditionsScreen({ loanId }: ScreenProps<"Conditions">): ReactElement {
-    const { role } = useUser();
     const query = useLoanConditions(loanId);
     const { data } = query;
-    const manages = role === "officer" && data && !isFinal(data.loan.status);
+    const manages = data && canManage(data.loan);
     return (
         <StackScreen
             title="Conditions"
-            subtitle={role === "borrower" ? undefined : data?.loan.borrowerName}
+            subtitle={whoseLoan(data?.loan)}
             scroll={false}
             action={
                 <IconButton

@@ -1,4 +1,5 @@
 import type { Condition } from "@mortgage/core/api/conditions";
+import type { Loan } from "@mortgage/core/api/loans";
 import { waitsForBorrower } from "@mortgage/core/conditions/rules";
 import type { ReactElement } from "react";
 import { Badge } from "@/components/Badge";
@@ -6,25 +7,32 @@ import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
-import { useUser } from "@/data/session/session";
+
 import { CONDITION_LOOKS, dueMark } from "@/features/conditions/wording";
+import { useArriving } from "../hooks/useArriving";
+
+interface ConditionSummaryProps {
+    loan: Loan;
+    condition: Condition;
+}
 
 /** What is wanted and why, and where it stands. */
-export function ConditionSummary({ condition }: { condition: Condition }): ReactElement {
-    const { role } = useUser();
+export function ConditionSummary({ loan, condition }: ConditionSummaryProps): ReactElement {
+    const judges = loan.rights.includes("manage");
+    const arriving = useArriving(loan.id, condition.id);
     const { title, detail, note, status, personal, voluntary, rejectReason, rejectNote } =
         condition;
     const due = dueMark(condition);
     const asides = [
         note && `Private note: ${note}`,
-        role === "agent" &&
+        !loan.rights.includes("finances") &&
             personal &&
             "What this asks for is between the borrower and the lender.",
-        role !== "officer" &&
+        !judges &&
             voluntary &&
             waitsForBorrower(status) &&
             "Not required yet. Sending it now is a way to get ahead.",
-        role !== "officer" &&
+        !judges &&
             status === "submitted" &&
             "The loan officer has it, and you'll hear when it is reviewed.",
     ].filter((aside) => typeof aside === "string");
@@ -34,6 +42,7 @@ export function ConditionSummary({ condition }: { condition: Condition }): React
                 <Row gap="sm" wrap>
                     <Badge {...CONDITION_LOOKS[status]} />
                     {due && <Badge {...due} />}
+                    {arriving && <Badge label={arriving} tone="warn" />}
                 </Row>
                 <Txt variant="heading" level={2}>
                     {title}
@@ -49,9 +58,7 @@ export function ConditionSummary({ condition }: { condition: Condition }): React
                 <Banner
                     tone="bad"
                     title={rejectReason}
-                    message={
-                        rejectNote ?? (role === "officer" ? undefined : "Please send a new copy.")
-                    }
+                    message={rejectNote ?? (judges ? undefined : "Please send a new copy.")}
                 />
             )}
         </>

@@ -13,7 +13,7 @@ import { download } from "@/data/api/client";
 import type { LoanConditions } from "@/features/conditions/hooks/useLoanConditions";
 import { type RefusedFile, usePagesLeft } from "../storage/uploads";
 import { usePagedQuery } from "@/data/api/queries";
-import { useUser } from "@/data/session/session";
+import { canManage, whoseLoan } from "@/features/loan/wording";
 import { navigate, replaceScreen } from "@/navigation/navigate";
 import { ClearToClosePrompt } from "@/features/conditions/components/ClearToClosePrompt";
 import { ConditionActions } from "@/features/conditions/components/ConditionActions";
@@ -44,10 +44,10 @@ function AsOnePdf({ condition }: { condition: Condition }): ReactElement {
     );
 }
 
-function roomWords(left: number): string {
+function roomWords(left: number, waiting: number): string {
     const used = MAX_CONDITION_PAGES - left;
     if (left === 0)
-        return `All ${MAX_CONDITION_PAGES} pages are used. Remove a file to add another.`;
+        return `All ${MAX_CONDITION_PAGES} pages are used. ${waiting > 0 ? "Remove a file to add another." : "The loan officer can add another item."}`;
     const kinds = `PDF, JPG or PNG, up to ${formatSize(MAX_FILE_BYTES)} each.`;
     return used > 0
         ? `${used} of ${MAX_CONDITION_PAGES} pages. ${kinds}`
@@ -59,8 +59,8 @@ export function ConditionUpload({
     conditions,
     condition,
 }: LoanConditions & { condition: Condition }): ReactElement {
-    const { role } = useUser();
-    const { id: conditionId, loanId, status, pages } = condition;
+    const judges = loan.rights.includes("manage");
+    const { id: conditionId, loanId, status, waiting } = condition;
     const [refused, setRefused] = useState<RefusedFile[]>([]);
     const documents = usePagedQuery("GET /loans/:id/documents", {
         params: { id: loanId },
@@ -69,7 +69,7 @@ export function ConditionUpload({
     const left = usePagesLeft(loanId, conditionId);
     const finished = isFinal(loan.status);
     const takesFiles = !finished && status !== "cleared";
-    const manages = role === "officer" && !finished;
+    const manages = canManage(loan);
     const next = conditions.find((other) => waitsForBorrower(other.status));
     const firstWaiting = documents.items.find((document) => document.status === "uploaded");
 
@@ -91,8 +91,8 @@ export function ConditionUpload({
 
     return (
         <StackScreen
-            title={role === "officer" || !takesFiles ? "Condition" : "Upload"}
-            subtitle={role === "borrower" ? undefined : loan.borrowerName}
+            title={judges || !takesFiles ? "Condition" : "Upload"}
+            subtitle={whoseLoan(loan)}
             scroll={false}
             footer={bar}
         >
@@ -105,12 +105,12 @@ export function ConditionUpload({
                 header={
                     <>
                         <ClearToClosePrompt loan={loan} />
-                        <ConditionSummary condition={condition} />
+                        <ConditionSummary loan={loan} condition={condition} />
                         {(takesFiles || documents.items.length > 0) && (
                             <Section
                                 quiet
                                 title="Files"
-                                detail={takesFiles ? roomWords(left) : undefined}
+                                detail={takesFiles ? roomWords(left, waiting) : undefined}
                             />
                         )}
                         <NotQueued target={{ loanId, conditionId }} refused={refused} />
@@ -121,14 +121,17 @@ export function ConditionUpload({
                 empty={null}
                 footer={
                     <Stack>
-                        {role === "officer" && pages > 0 && <AsOnePdf condition={condition} />}
+                        {judges &&
+                            documents.items.some((document) => document.status !== "rejected") && (
+                                <AsOnePdf condition={condition} />
+                            )}
                         {manages && (
                             <ConditionActions
                                 condition={condition}
                                 hasFiles={documents.items.length > 0}
                             />
                         )}
-                        {role !== "officer" && !finished && next && !waitsForBorrower(status) && (
+                        {!judges && !finished && next && !waitsForBorrower(status) && (
                             <Section quiet title="Next">
                                 <ConditionCard condition={next} open={replaceScreen} />
                             </Section>

@@ -11,18 +11,19 @@ import { Txt } from "@/components/Txt";
 import { download } from "@/data/api/client";
 import { useLoanConditions } from "@/features/conditions/hooks/useLoanConditions";
 import { useUser } from "@/data/session/session";
+import { whoseLoan } from "@/features/loan/wording";
 import { layout } from "@/styles/layout";
 import { formatMoment } from "@/utils/moments";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { useSaveFile } from "@/features/shell/useSaveFile";
+import { useArriving } from "../hooks/useArriving";
 import { markOf, titleOf, UPLOADERS } from "../wording";
 import { PageViewer } from "./PageViewer";
 import { ReceiptBar, VerdictBar } from "./Verdicts";
 
 interface DocumentViewProps {
     document: LoanDocument;
-    /** How many files of the loan wait for review. */
-    waiting: number;
+
     onDecided: () => unknown;
 }
 
@@ -34,7 +35,7 @@ function historyOf(document: LoanDocument, userId: string): string {
     return `From ${uploaderId === userId ? "you" : UPLOADERS[uploaderRole]} · ${formatMoment(createdAt)}`;
 }
 
-export function DocumentView({ document, waiting, onDecided }: DocumentViewProps): ReactElement {
+export function DocumentView({ document, onDecided }: DocumentViewProps): ReactElement {
     const user = useUser();
     const { id, name, mime, pages, status, notice, conditionId } = document;
     const { loan, conditions } = useLoanConditions(document.loanId).data ?? {};
@@ -43,16 +44,16 @@ export function DocumentView({ document, waiting, onDecided }: DocumentViewProps
     );
     const purpose = conditions?.find((condition) => condition.id === conditionId)?.title;
     const open = loan !== undefined && !isFinal(loan.status);
-    const judges = open && user.role === "officer" && !notice && status !== "rejected";
-    const confirms = open && user.role === "borrower" && notice && status === "uploaded";
+    const judges = open && loan.rights.includes("manage") && !notice && status !== "rejected";
+    const confirms = open && loan.rights.includes("own") && notice && status === "uploaded";
     const mark = markOf(document);
+    const waiting = loan?.waitingFiles ?? 0;
+    const arriving = useArriving(document.loanId, conditionId);
 
     return (
         <StackScreen
             title={purpose ?? titleOf(document)}
-            subtitle={[user.role !== "borrower" && loan?.borrowerName, purpose && name]
-                .filter(Boolean)
-                .join(" · ")}
+            subtitle={[whoseLoan(loan), purpose && name].filter(Boolean).join(" · ")}
             scroll={false}
             action={
                 name !== null && (
@@ -68,6 +69,7 @@ export function DocumentView({ document, waiting, onDecided }: DocumentViewProps
                 <Row gap="sm">
                     <Txt variant="detail" tone="secondary" style={layout.grow} numberOfLines={4}>
                         {historyOf(document, user.id)}
+                        {judges && arriving && `\n${arriving}`}
                     </Txt>
                     <Badge
                         {...mark}

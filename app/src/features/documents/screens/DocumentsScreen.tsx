@@ -13,7 +13,7 @@ import { EmptyState } from "@/components/States";
 import { download } from "@/data/api/client";
 import { useLoanConditions } from "@/features/conditions/hooks/useLoanConditions";
 import { usePagedQuery } from "@/data/api/queries";
-import { useUser } from "@/data/session/session";
+import { canManage, whoseLoan } from "@/features/loan/wording";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { StackScreen } from "@/features/shell/StackScreen";
@@ -29,7 +29,6 @@ const FILTERS = [
 ] as const;
 
 function DocumentsBar({ loan }: { loan: Loan }): ReactElement {
-    const { role } = useUser();
     const [sending, setSending] = useState(false);
     const zip = useSaveFile(
         `${safeName(loan.borrowerName, "Loan")} documents.zip`,
@@ -40,7 +39,7 @@ function DocumentsBar({ loan }: { loan: Loan }): ReactElement {
     return (
         <>
             <Columns>
-                {role !== "agent" && (
+                {loan.rights.includes("finances") && (
                     <Button
                         kind="tinted"
                         icon={Download}
@@ -50,10 +49,10 @@ function DocumentsBar({ loan }: { loan: Loan }): ReactElement {
                         onPress={() => zip.run()}
                     />
                 )}
-                {open && role === "officer" && (
+                {canManage(loan) && (
                     <Button label="Send document" onPress={() => setSending(true)} />
                 )}
-                {open && role !== "officer" && (
+                {open && !canManage(loan) && (
                     <Button
                         label="Upload"
                         onPress={() => navigate("Upload", { loanId: loan.id })}
@@ -66,7 +65,6 @@ function DocumentsBar({ loan }: { loan: Loan }): ReactElement {
 }
 
 export default function DocumentsScreen({ loanId }: ScreenProps<"Documents">): ReactElement {
-    const { role } = useUser();
     const [filter, setFilter] = useState<(typeof FILTERS)[number]["value"]>("all");
     const { loan, conditions } = useLoanConditions(loanId).data ?? {};
     const documents = usePagedQuery("GET /loans/:id/documents", {
@@ -80,12 +78,15 @@ export default function DocumentsScreen({ loanId }: ScreenProps<"Documents">): R
     return (
         <StackScreen
             title="Documents"
-            subtitle={role === "borrower" ? undefined : loan?.borrowerName}
+            subtitle={whoseLoan(loan)}
             scroll={false}
             pinned={
                 <Chips scroll label="Show" options={FILTERS} value={filter} onChange={setFilter} />
             }
-            footer={loan && !(finished && role === "agent") && <DocumentsBar loan={loan} />}
+            footer={
+                loan &&
+                (!finished || loan.rights.includes("finances")) && <DocumentsBar loan={loan} />
+            }
         >
             <PagedList
                 query={documents}

@@ -1,31 +1,37 @@
 import type { LoanDocument } from "@mortgage/core/api/documents";
 import { countOf } from "@mortgage/core/finance/money/format";
 import CheckCheck from "lucide-react-native/icons/check-check";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+
 import { type ReactElement, useEffect, useState } from "react";
 import { EmptyState } from "@/components/States";
 import { useLoanConditions } from "@/features/conditions/hooks/useLoanConditions";
 import { useApiQuery } from "@/data/api/queries";
-import { useUser } from "@/data/session/session";
-import { returnTo, setScreenParams } from "@/navigation/navigate";
+
+import { replaceScreen, returnTo, setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { ClearToClosePrompt } from "@/features/conditions/components/ClearToClosePrompt";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { DocumentView } from "../components/DocumentView";
+import { useArriving } from "../hooks/useArriving";
 
 function NothingWaiting({ loanId }: { loanId: string }): ReactElement {
     const loan = useLoanConditions(loanId).data?.loan;
     const open = loan?.openConditions ?? 0;
+    const arriving = useArriving(loanId);
     return (
         <StackScreen title="Review" subtitle={loan?.borrowerName}>
-            {loan && <ClearToClosePrompt loan={loan} />}
+            {loan && !arriving && <ClearToClosePrompt loan={loan} />}
             <EmptyState
-                icon={CheckCheck}
-                tone="good"
-                title="Nothing left to review"
+                icon={arriving ? CloudUpload : CheckCheck}
+                tone={arriving ? "accent" : "good"}
+                title={arriving ?? "Nothing left to review"}
                 message={
-                    open > 0
-                        ? `The borrower still has ${countOf(open, "open condition")}.`
-                        : undefined
+                    arriving
+                        ? "The next one opens here when it arrives."
+                        : open > 0
+                          ? `The borrower still has ${countOf(open, "open condition")}.`
+                          : undefined
                 }
                 action={{
                     label: "See the conditions",
@@ -38,12 +44,13 @@ function NothingWaiting({ loanId }: { loanId: string }): ReactElement {
 }
 
 export default function ReviewScreen({ loanId, documentId }: ScreenProps<"Review">): ReactElement {
-    const { role } = useUser();
+    const loan = useApiQuery("GET /loans/:id", { params: { id: loanId } });
+    const judges = loan.data?.rights.includes("manage") ?? false;
     const [decided, setDecided] = useState<string[]>([]);
     const queue = useApiQuery("GET /loans/:id/documents", {
         params: { id: loanId },
         query: { only: "waiting" },
-        enabled: role === "officer" || !documentId,
+        enabled: judges || !documentId,
         persist: false,
     });
     const opened = useApiQuery("GET /documents/:id", {
@@ -69,18 +76,31 @@ export default function ReviewScreen({ loanId, documentId }: ScreenProps<"Review
     }
 
     if (!documentId && waiting?.length === 0) return <NothingWaiting loanId={loanId} />;
+
+    const next = judges && waiting?.find(({ id }) => id !== documentId);
+    // With the loan itself lost, the general words say so.
+    const removed = loan.data && {
+        title: "This file was removed",
+        message: "The person who sent it took it back.",
+        action: next
+            ? {
+                  label: "Review the next file",
+                  onPress: () => setScreenParams({ documentId: next.id }),
+              }
+            : { label: "See the documents", onPress: () => replaceScreen("Documents", { loanId }) },
+    };
     const listed =
         opened.error?.status === 404 ? undefined : waiting?.find(({ id }) => id === documentId);
     const query = documentId
         ? { ...opened, data: opened.data ?? listed }
         : { ...queue, data: undefined };
     return (
-        <QueryScreen title="Document" query={query}>
+        <QueryScreen title="Document" query={query} gone={removed}>
             {(document: LoanDocument) => (
                 <DocumentView
                     key={document.id}
                     document={document}
-                    waiting={waiting?.length ?? 0}
+
                     onDecided={() => moveOn(document)}
                 />
             )}

@@ -24,7 +24,8 @@ test("a chosen file shows why it failed, and goes on Retry", async () => {
     };
     let tries = 0;
     fakeServer({
-        "GET /loans/:id": () => ({ id: "l", status: "processing" }),
+        "GET /loans/:id": () => ({ id: "l", status: "processing", rights: ["own"] }),
+        "GET /loans/:id/deliveries": () => ({ items: [], nextCursor: null }),
         "GET /loans/:id/conditions": () => ({ items: [condition], nextCursor: null }),
         "GET /loans/:id/documents": () => ({ items: [], nextCursor: null }),
         "POST /documents": () =>

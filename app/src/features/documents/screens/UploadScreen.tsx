@@ -13,7 +13,7 @@ import {
 import type { RefusedFile, UploadTarget } from "../storage/uploads";
 import { useOnline } from "@/data/api/connection";
 import { usePagedQuery } from "@/data/api/queries";
-import { useUser } from "@/data/session/session";
+import { whoseLoan } from "@/features/loan/wording";
 import type { ScreenProps } from "@/navigation/params";
 import { ConditionCard } from "@/features/conditions/components/ConditionCard";
 import { ConditionGone } from "@/features/conditions/components/ConditionGone";
@@ -24,7 +24,6 @@ import { QueuedFiles } from "../components/QueuedFiles";
 import { NotQueued, UploadBar } from "../components/UploadBar";
 
 function OtherUpload({ loan }: { loan: Loan }): ReactElement {
-    const { role } = useUser();
     const [refused, setRefused] = useState<RefusedFile[]>([]);
     const documents = usePagedQuery("GET /loans/:id/documents", {
         params: { id: loan.id },
@@ -38,7 +37,7 @@ function OtherUpload({ loan }: { loan: Loan }): ReactElement {
     return (
         <StackScreen
             title="Upload"
-            subtitle={role === "borrower" ? undefined : loan.borrowerName}
+            subtitle={whoseLoan(loan)}
             scroll={false}
             footer={!finished && <UploadBar target={target} onRefused={setRefused} />}
         >
@@ -66,12 +65,11 @@ function OtherUpload({ loan }: { loan: Loan }): ReactElement {
 
 /** Asks what the file is for, since one sent beside its condition would leave that open. */
 function OpenUpload({ loan, conditions }: LoanConditions): ReactElement {
-    const { role } = useUser();
     const open = conditions.filter(({ status }) => waitsForBorrower(status));
     const [other, setOther] = useState(open.length === 0);
     if (other || isFinal(loan.status)) return <OtherUpload loan={loan} />;
     return (
-        <StackScreen title="Upload" subtitle={role === "borrower" ? undefined : loan.borrowerName}>
+        <StackScreen title="Upload" subtitle={whoseLoan(loan)}>
             <Section title="What is it for?">
                 {open.map((condition) => (
                     <ConditionCard key={condition.id} condition={condition} />

@@ -25,6 +25,10 @@ export interface Destination {
     notice?: NoticeKind;
     attachment?: boolean;
     corners?: Quad;
+    /** For files that were chosen together. */
+    deliveryId?: string;
+    deliverySize?: number;
+    deliveryPlace?: number;
 }
 
 const PROBLEMS = {

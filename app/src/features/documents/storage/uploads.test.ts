@@ -11,6 +11,7 @@ import { waitFor } from "@testing-library/react-native";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 
+const FINISH = "POST /loans/:id/deliveries/:deliveryId/finish";
 const TARGET = { loanId: "loan-1", conditionId: "condition-1" };
 const PDF = new TextEncoder().encode("%PDF-1.7 net pay 3033.98 %%EOF");
 const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 1, 2, 3);
@@ -41,6 +42,7 @@ function put(uri: string, bytes: Uint8Array) {
 function serveUploads(respond: (call: any) => unknown = () => ({})) {
     const stored = new Map<string, { part: any; bytes: Uint8Array }>();
     const server = fakeServer({
+        [FINISH]: () => ({ ok: true }),
         async "POST /documents"(call) {
             const part = call.body.getAll("file")[0];
             stored.set(call.idempotencyKey!, {
@@ -231,6 +233,73 @@ test("a refused file waits with its reason and holds up no other; cancelling lea
     ]);
     for (const { id } of jobs()) await outbox().discardJob(id);
     await waitFor(() => expect([...keptFiles(), ...cachedFiles()]).toEqual([]));
+});
+
+const PAGES = ["1", "2", "3"].map((name) => ({ name, bytes: JPEG }));
+const nothingQueued = () => waitFor(() => expect(outbox().useOutbox.getState().jobs).toEqual([]));
+
+function places(server: ReturnType<typeof serveUploads>): string[] {
+    return server
+        .callsTo("POST /documents")
+        .map(({ body }) => `${body.getAll("deliveryPlace")} of ${body.getAll("deliverySize")}`);
+}
+
+test("the files that pass the checks are one delivery, which needs no finishing", async () => {
+    const server = serveUploads();
+    await signInAs();
+    await queue().queueUpload(TARGET, [
+        { name: "a.pdf", bytes: PDF },
+        { name: "empty", bytes: new Uint8Array() },
+        PAGES[0],
+    ]);
+    await nothingQueued();
+    expect(places(server)).toEqual(["1 of 2", "2 of 2"]);
+    expect(
+        new Set(server.callsTo("POST /documents").flatMap(({ body }) => body.getAll("deliveryId")))
+            .size,
+    ).toBe(1);
+    expect(server.callsTo(FINISH)).toEqual([]);
+});
+
+test("cancelling a page offline finishes its delivery after the others, through a kill", async () => {
+    serveUploads();
+    await signInAs();
+    setConnected(false);
+    await queue().queueUpload(TARGET, PAGES);
+    const { deliveryId } = jobs()[0].payload;
+    await outbox().discardJob(jobs()[1].id);
+    const server = await restart();
+    setConnected(true);
+    await nothingQueued();
+    expect(places(server)).toEqual(["1 of 3", "3 of 3"]);
+    expect(server.calls.filter(({ route }) => route.startsWith("POST")).at(-1)).toMatchObject({
+        route: FINISH,
+        params: { id: TARGET.loanId, deliveryId },
+    });
+});
+
+test("a delivery that was refused whole is finished again when one page goes on Retry", async () => {
+    let refusing = true;
+    const server = serveUploads(() =>
+        refusing ? Promise.reject(refuse(409, "too_many_pages", "No room.")) : {},
+    );
+    await signInAs();
+    await queue().queueUpload(TARGET, PAGES);
+    await waitFor(() => expect(server.callsTo(FINISH)).toHaveLength(1));
+    refusing = false;
+    outbox().retryJob(jobs()[0].id);
+    await waitFor(() => expect(server.callsTo(FINISH)).toHaveLength(2));
+});
+
+test("a file queued with no delivery, as release 0.1.0 did, goes alone", async () => {
+    const server = serveUploads();
+    await signInAs();
+    const file = await require("./keptFiles").keepFile(PAGES[0]);
+    await queue().uploads.enqueue({ ...TARGET, file }, { lane: "upload/condition-1" });
+    await nothingQueued();
+    expect(server.callsTo("POST /documents").map(({ body }) => body.getAll("deliveryId"))).toEqual([
+        [],
+    ]);
 });
 
 test("another user neither sees nor sends a queued file, and signing out deletes it", async () => {

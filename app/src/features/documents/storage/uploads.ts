@@ -1,11 +1,17 @@
-import { formatSize, MAX_CONDITION_PAGES, pageLimitProblem } from "@mortgage/core/documents/limits";
+import {
+    formatSize,
+    MAX_CONDITION_PAGES,
+    MAX_DELIVERY_FILES,
+    pageLimitProblem,
+} from "@mortgage/core/documents/limits";
 import type { Quad } from "@mortgage/core/scan/geometry";
+import { randomUUID } from "expo-crypto";
 import type { GivenFile } from "@/device/files/filePicker";
 import { keyOf, queryClient } from "@/data/api/cache";
 import { catchUp } from "@/data/changes/channel";
-import type { Reply } from "@/data/api/client";
+import { type Reply, request } from "@/data/api/client";
 import { ApiError, cancelledError, toApiError } from "@/data/api/errors";
-import { defineJob } from "@/data/outbox/jobs";
+import { defineJob, type JobQueue } from "@/data/outbox/jobs";
 import type { Job } from "@/data/outbox/outbox";
 import { useApiQuery } from "@/data/api/queries";
 import { currentScope } from "@/data/session/session";
@@ -24,15 +30,57 @@ export interface RefusedFile {
     message: string;
 }
 
-export const uploads = defineJob<Upload>("upload", {
+type ChosenFile = GivenFile & { corners?: Quad };
+
+const deliveryEnds = defineJob<{ id: string; deliveryId: string }>("finishDelivery", {
+    async send(params, attempt) {
+        await request("POST /loans/:id/deliveries/:deliveryId/finish", {
+            ...attempt,
+            params,
+        }).catch((error) => {
+            // A loan that is finished or lost waits for no more files.
+            if (toApiError(error).temporary) throw error;
+        });
+    },
+    describe: () => ({ title: "Telling the loan officer that no more files follow" }),
+});
+
+/** A delivery keeps its order. So do photos, which are pages, while a lone PDF holds up nothing. */
+function laneOf({ loanId, conditionId, deliveryId, file }: Upload): string {
+    return `upload/${!deliveryId && file.mime === "application/pdf" ? file.key : (conditionId ?? loanId)}`;
+}
+
+/** It waits in the delivery's lane, behind the files that are still to go. */
+async function finishDelivery(upload: Upload): Promise<void> {
+    const { loanId: id, deliveryId } = upload;
+    if (deliveryId)
+        await deliveryEnds.enqueue(
+            { id, deliveryId },
+            { lane: laneOf(upload), mergeKey: deliveryId },
+        );
+}
+
+export const uploads: JobQueue<Upload> = defineJob<Upload>("upload", {
     bulky: true,
-    async send({ file, ...destination }, attempt) {
-        await sendKeptFile(file, destination, attempt);
+    async send(upload, attempt) {
+        const { file, ...destination } = upload;
+        try {
+            await sendKeptFile(file, destination, attempt);
+        } catch (error) {
+            if (!toApiError(error).temporary) await finishDelivery(upload);
+            throw error;
+        }
+        // If none of it had arrived when this file was refused, there was nothing to finish then.
+        if (uploads.list().find(({ id }) => id === attempt.idempotencyKey)?.failures)
+            await finishDelivery(upload);
         // The queued row gives way only once the stored one can take its place.
         await catchUp();
     },
     describe: ({ file }) => ({ title: file.name, detail: `Upload, ${formatSize(file.sizeBytes)}` }),
-    release: ({ file }) => dropKeptFile(file),
+    async release(upload, outcome) {
+        if (outcome === "discarded") await finishDelivery(upload);
+        await dropKeptFile(upload.file);
+    },
 });
 
 /** A queued PDF counts as one page, since only the server counts its pages. */
@@ -55,42 +103,71 @@ export function usePagesLeft(loanId: string, conditionId?: string): number {
     return Math.max(0, MAX_CONDITION_PAGES - used);
 }
 
-function roomProblem({ loanId, conditionId }: UploadTarget): string | null {
+function roomProblem({ loanId, conditionId }: UploadTarget, adding: number): string | null {
+    if (adding >= MAX_DELIVERY_FILES) return `Choose up to ${MAX_DELIVERY_FILES} files at a time.`;
     if (!conditionId) return null;
     const key = keyOf(CONDITIONS, { params: { id: loanId } });
     const conditions = queryClient.getQueryData<Reply<typeof CONDITIONS>>(key);
-    return pageLimitProblem(pagesUsed(conditionId, conditions, uploads.list()), 1);
+    return pageLimitProblem(pagesUsed(conditionId, conditions, uploads.list()) + adding, 1);
 }
 
-async function queueOne(
-    target: UploadTarget,
-    given: GivenFile & { corners?: Quad },
-): Promise<void> {
-    const file = await keepFile(given);
-    const message = roomProblem(target);
-    if (message) {
-        await dropKeptFile(file);
-        throw new ApiError(400, { code: "too_many_pages", message });
+export interface Delivery {
+    /** Keeps a copy of the file, or rejects with why the phone turns it down. */
+    add: (file: ChosenFile) => Promise<void>;
+    queue: () => Promise<void>;
+    drop: () => Promise<void>;
+}
+
+/** Files are queued only once all are kept, so that each can say how many there are. */
+export function startDelivery(target: UploadTarget): Delivery {
+    const scope = currentScope();
+    const kept: Upload[] = [];
+    function checkUser(): void {
+        if (scope !== currentScope()) throw cancelledError();
     }
-    // Photos are pages, so they keep their order. A PDF holds up nothing.
-    const lane = file.mime === "application/pdf" ? file.key : (target.conditionId ?? target.loanId);
-    await uploads.enqueue({ ...target, corners: given.corners, file }, { lane: `upload/${lane}` });
+    return {
+        async add(given) {
+            checkUser();
+            const file = await keepFile(given);
+            const message = roomProblem(target, kept.length);
+            if (!message) return void kept.push({ ...target, corners: given.corners, file });
+            await dropKeptFile(file);
+            throw new ApiError(400, { code: "too_many_pages", message });
+        },
+        async queue() {
+            checkUser();
+            const together = kept.length > 1 && {
+                deliveryId: randomUUID(),
+                deliverySize: kept.length,
+            };
+            const placed = kept.map((upload, index) =>
+                together ? { ...upload, ...together, deliveryPlace: index + 1 } : upload,
+            );
+            await Promise.all(
+                placed.map((upload) => uploads.enqueue(upload, { lane: laneOf(upload) })),
+            );
+        },
+        async drop() {
+            checkUser();
+            for (const { file } of kept) await dropKeptFile(file);
+        },
+    };
 }
 
-/** Queues each file that passes the phone's checks, and says why the others did not. */
+/** Queues the files that pass the phone's checks as one delivery, and says why the others did not. */
 export async function queueUpload(
     target: UploadTarget,
-    given: (GivenFile & { corners?: Quad })[],
+    given: ChosenFile[],
 ): Promise<RefusedFile[]> {
-    const scope = currentScope();
+    const delivery = startDelivery(target);
     const refused: RefusedFile[] = [];
     for (const file of given) {
-        try {
-            if (scope !== currentScope()) throw cancelledError();
-            await queueOne(target, file);
-        } catch (error) {
-            refused.push({ name: file.name, message: toApiError(error).message });
-        }
+        await delivery
+            .add(file)
+            .catch((error) =>
+                refused.push({ name: file.name, message: toApiError(error).message }),
+            );
     }
+    await delivery.queue();
     return refused;
 }

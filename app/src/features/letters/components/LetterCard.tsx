@@ -9,7 +9,7 @@ import { ListCard } from "@/components/ListCard";
 import { Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { useOnline } from "@/data/api/connection";
-import { useUser } from "@/data/session/session";
+
 import { IssueButton, RevokeButton, ShareButton, viewLetter } from "./letterButtons";
 import { about, standingLine, STANDINGS } from "../wording";
 
@@ -17,11 +17,11 @@ interface LetterCardProps {
     letter: Letter;
     /** Whether the loan still gets letters. */
     renewable: boolean;
+    approves: boolean;
     onDecline: (letter: Letter) => void;
 }
 
-function Actions({ letter, renewable, onDecline }: LetterCardProps): ReactElement | null {
-    const isOfficer = useUser().role === "officer";
+function Actions({ letter, renewable, approves, onDecline }: LetterCardProps): ReactElement | null {
     const online = useOnline();
     const { standing } = letter;
     const small = { letter, size: "small" } as const;
@@ -34,7 +34,7 @@ function Actions({ letter, renewable, onDecline }: LetterCardProps): ReactElemen
                     size="small"
                     onPress={() => viewLetter(letter)}
                 />
-                {standing === "valid" && isOfficer && <RevokeButton {...small} />}
+                {standing === "valid" && approves && <RevokeButton {...small} />}
                 {standing === "valid" && <ShareButton {...small} kind="tinted" />}
                 {standing === "expired" && renewable && !letter.renewedAs && (
                     <IssueButton {...small} kind="tinted" />
@@ -42,7 +42,7 @@ function Actions({ letter, renewable, onDecline }: LetterCardProps): ReactElemen
             </Columns>
         );
     }
-    if (standing === "declined" || !isOfficer) return null;
+    if (standing === "declined" || !approves) return null;
     return (
         <Columns least={100}>
             <Button
@@ -61,7 +61,7 @@ function Actions({ letter, renewable, onDecline }: LetterCardProps): ReactElemen
 export function LetterCard(props: LetterCardProps): ReactElement {
     const { price, downPayment, address, message, standing } = props.letter;
     const { label, tone } = STANDINGS[standing];
-    const waitsForOther = useUser().role !== "officer" && standing === "requested";
+    const waitsForOther = !props.approves && standing === "requested";
     return (
         <ListCard
             aria-label={`Letter for ${formatDollars(price)}`}

@@ -5,12 +5,12 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { FigureCard } from "@/components/GradientCards";
-import { useUser } from "@/data/session/session";
+
 import type { LetterTerms } from "../hooks/useLetters";
 import { navigate } from "@/navigation/navigate";
+import { WHY_LAPSED } from "../wording";
 
-export function LimitsCard({ loan, limits, today }: LetterTerms): ReactElement {
-    const isOfficer = useUser().role === "officer";
+export function LimitsCard({ loan, limits, today, approves }: LetterTerms): ReactElement {
     const onPress = (): void => navigate("LetterLimits", { loanId: loan.id });
     const closed = whyNoLetters(loan.status);
     if (closed) return <Banner tone="neutral" message={closed} />;
@@ -18,9 +18,13 @@ export function LimitsCard({ loan, limits, today }: LetterTerms): ReactElement {
     if (waiting) {
         return (
             <Banner
-                title={isOfficer ? "Every request comes to you" : "Requests go to the loan officer"}
-                message={waiting}
-                action={isOfficer ? { label: "Set limits", onPress } : undefined}
+                title={approves ? "Every request comes to you" : "Requests go to the loan officer"}
+                message={approves && limits.lapsed ? WHY_LAPSED : waiting}
+                action={
+                    approves
+                        ? { label: limits.lapsed ? "Confirm limits" : "Set limits", onPress }
+                        : undefined
+                }
             />
         );
     }
@@ -33,7 +37,7 @@ export function LimitsCard({ loan, limits, today }: LetterTerms): ReactElement {
             figure={formatDollars(limits.maxPrice!)}
             detail={`${down} ${formatDay(limits.expiresOn!)}. A letter shows the price asked for, never this limit.`}
         >
-            {isOfficer && (
+            {approves && (
                 <Button kind="light" size="small" label="Change limits" onPress={onPress} />
             )}
         </FigureCard>

@@ -13,15 +13,14 @@ import { Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { ValueRow } from "@/components/ValueRow";
 import type { LetterTerms } from "../hooks/useLetters";
-import { useUser } from "@/data/session/session";
+
 import { useRateSheet } from "@/features/tools/hooks/useRateSheet";
 import { layout } from "@/styles/layout";
 import type { Tone } from "@/theme/tokens";
 
 function verdictOn(
     offer: Offer | undefined,
-    { loan, limits, today }: LetterTerms,
-    isOfficer: boolean,
+    { loan, limits, today, approves }: LetterTerms,
 ): [tone: Tone, title: string, detail: string] {
     if (!offer) return ["neutral", "Enter the offer", "You'll see at once whether it is instant."];
     const outcome = letterOutcome(loan.status, limits, offer, today);
@@ -29,11 +28,11 @@ function verdictOn(
     if (outcome.kind === "officer") {
         return [
             "warn",
-            isOfficer ? "Needs your approval" : "Goes to the loan officer",
+            approves ? "Needs your approval" : "Goes to the loan officer",
             outcome.reason,
         ];
     }
-    return isOfficer
+    return approves
         ? ["good", "Within the limits", `It will last ${limits.days} days.`]
         : ["good", "Instant", `Within the limits. Valid through ${formatDay(outcome.expiresOn)}.`];
 }
@@ -48,7 +47,7 @@ export function OfferSummary({
 }): ReactElement {
     const sheet = useRateSheet();
     const { program, purpose } = terms.loan;
-    const [tone, title, detail] = verdictOn(offer, terms, useUser().role === "officer");
+    const [tone, title, detail] = verdictOn(offer, terms);
     const estimate = offer && estimateLoan({ ...offer, program, purpose }, sheet);
     // Whether they are first-time buyers is in the application, so the lower minimum is used.
     const least = offer ? minimumDown(program, offer.price, { purpose, firstTimeBuyer: true }) : 0;

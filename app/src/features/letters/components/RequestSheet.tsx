@@ -20,7 +20,7 @@ import { Txt } from "@/components/Txt";
 import { type LetterTerms, useLetterPdf } from "../hooks/useLetters";
 import { useApiMutation } from "@/data/api/mutations";
 import { useOnline } from "@/data/api/connection";
-import { useUser } from "@/data/session/session";
+
 import { ShareButton, toastOutcome, viewLetter } from "./letterButtons";
 import { OfferSummary } from "./OfferSummary";
 import { OFFER_LABELS, standingLine } from "../wording";
@@ -42,12 +42,7 @@ function AskButton({ form, terms, ...button }: AskButtonProps): ReactElement {
     const online = useOnline();
     const { loan, limits, today } = terms;
     const waits = offer && letterOutcome(loan.status, limits, offer, today).kind === "officer";
-    const label =
-        useUser().role === "officer"
-            ? "Issue letter"
-            : waits
-              ? "Send to loan officer"
-              : "Get letter";
+    const label = terms.approves ? "Issue letter" : waits ? "Send to loan officer" : "Get letter";
     return (
         <>
             <FormError form={form} />

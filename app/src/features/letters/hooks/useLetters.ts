@@ -12,6 +12,8 @@ export interface LetterTerms {
     loan: Loan;
     limits: LoanLetterLimits;
     today: Day;
+    /** The reader issues letters and sets their limits. */
+    approves: boolean;
 }
 
 /** What the rules for a loan's letters need, as one query. */
@@ -28,6 +30,7 @@ export function useLetterTerms(loanId: string): {
             limits.data && {
                 loan: loan.data,
                 limits: limits.data,
+                approves: loan.data.rights.includes("manage"),
                 today: dayOf(new Date(), limits.data.timeZone),
             },
         error: loan.error ?? limits.error,

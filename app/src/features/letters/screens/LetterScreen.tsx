@@ -7,16 +7,16 @@ import { QueryView } from "@/components/QueryView";
 import { Txt } from "@/components/Txt";
 import { asOf, useLetterPdf, useLetterTerms } from "../hooks/useLetters";
 import { useApiQuery } from "@/data/api/queries";
-import { useUser } from "@/data/session/session";
+
 import { PdfView } from "@/device/files/PdfView";
 import type { ScreenProps } from "@/navigation/params";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { ShareButton } from "../components/letterButtons";
 import { approvalLine, standingLine, STANDINGS } from "../wording";
 
-function Viewer({ letter }: { letter: Letter }): ReactElement {
+function Viewer({ letter, approves }: { letter: Letter; approves?: boolean }): ReactElement {
     const pdf = useLetterPdf(letter);
-    const isOfficer = useUser().role === "officer";
+
     const { label, tone } = STANDINGS[letter.standing];
     return (
         <StackScreen
@@ -26,7 +26,7 @@ function Viewer({ letter }: { letter: Letter }): ReactElement {
             pinned={
                 <>
                     <Banner tone={tone} title={label} message={standingLine(letter)} />
-                    {isOfficer && letter.approvedByName ? (
+                    {approves && letter.approvedByName ? (
                         <Txt variant="detail" tone="secondary">
                             {approvalLine(letter)}
                         </Txt>
@@ -44,10 +44,10 @@ function Viewer({ letter }: { letter: Letter }): ReactElement {
 
 export default function LetterScreen({ loanId, letterId }: ScreenProps<"Letter">): ReactElement {
     const query = useApiQuery("GET /letters/:id", { params: { id: letterId }, loanId });
-    const today = useLetterTerms(loanId).data?.today ?? dayOf(new Date());
+    const { today = dayOf(new Date()), approves } = useLetterTerms(loanId).data ?? {};
     return (
         <QueryScreen title="Pre-approval letter" query={query}>
-            {(letter) => <Viewer letter={asOf(letter, today)} />}
+            {(letter) => <Viewer letter={asOf(letter, today)} approves={approves} />}
         </QueryScreen>
     );
 }

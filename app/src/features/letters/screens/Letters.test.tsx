@@ -28,7 +28,13 @@ const pageOf = (...items: object[]) => ({ items, nextCursor: null });
 async function show(content: ReactElement, handlers = {}) {
     fakeServer({
         "GET /loans/:id": () => ({
-            ...{ id: "L", status: "processing", purpose: "purchase", program: "fha" },
+            ...{
+                id: "L",
+                status: "processing",
+                purpose: "purchase",
+                program: "fha",
+                rights: ["follow"],
+            },
             downPayment: 38_000,
         }),
         "GET /loans/:id/letter-limits": () => ({

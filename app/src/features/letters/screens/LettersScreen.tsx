@@ -9,7 +9,7 @@ import { EmptyState } from "@/components/States";
 import { asOf, useLetterTerms } from "../hooks/useLetters";
 import { useOnline } from "@/data/api/connection";
 import { usePagedQuery } from "@/data/api/queries";
-import { useUser } from "@/data/session/session";
+import { whoseLoan } from "@/features/loan/wording";
 import { setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
@@ -19,7 +19,6 @@ import { LimitsCard } from "../components/LimitsCard";
 import { RequestSheet } from "../components/RequestSheet";
 
 export default function LettersScreen({ loanId, request }: ScreenProps<"Letters">): ReactElement {
-    const { role } = useUser();
     const online = useOnline();
     const query = useLetterTerms(loanId);
     const letters = usePagedQuery("GET /loans/:id/letters", { params: { id: loanId } });
@@ -35,7 +34,7 @@ export default function LettersScreen({ loanId, request }: ScreenProps<"Letters"
     const footer = open && (
         <Button
             icon={Plus}
-            label={role === "officer" ? "New letter" : "Request letter"}
+            label={query.data?.approves ? "New letter" : "Request letter"}
             disabled={!online}
             onPress={() => setAsking(true)}
         />
@@ -45,7 +44,7 @@ export default function LettersScreen({ loanId, request }: ScreenProps<"Letters"
             {(terms) => (
                 <StackScreen
                     title="Letters"
-                    subtitle={role === "borrower" ? undefined : terms.loan.borrowerName}
+                    subtitle={whoseLoan(terms.loan)}
                     scroll={false}
                     footer={footer}
                 >
@@ -56,6 +55,7 @@ export default function LettersScreen({ loanId, request }: ScreenProps<"Letters"
                             <LetterCard
                                 letter={asOf(letter, terms.today)}
                                 renewable={open}
+                                approves={terms.approves}
                                 onDecline={setDeclining}
                             />
                         )}

@@ -17,6 +17,8 @@ import type { ScreenProps } from "@/navigation/params";
 import { formatMoment } from "@/utils/moments";
 import { FormScreen } from "@/features/shell/FormScreen";
 import { QueryScreen } from "@/features/shell/StackScreen";
+import { LettersOut } from "../components/LettersOut";
+import { WHY_LAPSED } from "../wording";
 
 const schema = z.object(letterLimitFields).required({ letterDays: true });
 
@@ -57,7 +59,21 @@ function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
     }
 
     return (
-        <FormScreen title="Letter limits" form={form} save={save} done="Limits saved">
+        <FormScreen
+            title="Letter limits"
+            form={form}
+            save={save}
+            action={limits.lapsed ? "Confirm limits" : "Save"}
+            done="Limits saved"
+        >
+            {limits.lapsed && (
+                <Banner
+                    tone="warn"
+                    title="Instant letters are paused"
+                    message={`${WHY_LAPSED} Once you confirm them, letters go out in your name.`}
+                />
+            )}
+            {limits.lapsed && limits.widest && <LettersOut loan={loan} today={today} />}
             <Txt tone="secondary">
                 Within these limits, {loan.borrowerName} and their agent get letters at once
                 {loan.status === "submitted" ? ", from when the loan is in processing" : ""}.

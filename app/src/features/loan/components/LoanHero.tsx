@@ -2,7 +2,7 @@ import type { Loan } from "@mortgage/core/api/loans";
 import type { Milestone } from "@mortgage/core/api/milestones";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
-import { STATUS_NAMES } from "@mortgage/core/loan/status";
+import { closingHold, statusLabel } from "@mortgage/core/loan/needs";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
@@ -29,13 +29,15 @@ function terms({ purpose, price, downPayment }: Loan): string {
 
 export function LoanHero({ loan, milestones }: LoanHeroProps): ReactElement {
     const done = milestones.filter(({ status }) => status === "done").length;
-    const now = loan.currentMilestone ? `Now: ${loan.currentMilestone}` : "Milestones";
+    const now =
+        closingHold(loan) ??
+        (loan.currentMilestone ? `Now: ${loan.currentMilestone}` : "Milestones");
     const progress = `${done} of ${milestones.length} done`;
     return (
         <HeroCard
             testID="loan-hero"
             eyebrow={PROGRAM_NAMES[loan.program]}
-            badge={STATUS_NAMES[loan.status]}
+            badge={statusLabel(loan)}
             title={formatDollars(loan.amount ?? 0)}
             detail={terms(loan)}
         >

@@ -1,16 +1,21 @@
 import type { Loan } from "@mortgage/core/api/loans";
+import { countOf } from "@mortgage/core/finance/money/format";
 import { unclearedConditions } from "@mortgage/core/loan/needs";
 import { isFinal } from "@mortgage/core/loan/status";
 import FileBadge from "lucide-react-native/icons/file-badge";
+import FileClock from "lucide-react-native/icons/file-clock";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import type { ReactElement } from "react";
 import { Columns } from "@/components/Columns";
 import { StatTile } from "@/components/StatTile";
 import { navigate } from "@/navigation/navigate";
 import type { Tone } from "@/theme/tokens";
+import { canManage } from "../wording";
 
 function conditionsOf(loan: Loan): [value: string, tone: Tone] {
-    if (isFinal(loan.status) && unclearedConditions(loan) > 0) return ["Not needed", "neutral"];
+    const uncleared = unclearedConditions(loan);
+    if (isFinal(loan.status) && uncleared > 0)
+        return [loan.status === "closed" ? `${uncleared} not cleared` : "Not needed", "neutral"];
     if (loan.openConditions > 0) return [`${loan.openConditions} open`, "warn"];
     if (loan.submittedConditions > 0) return [`${loan.submittedConditions} in review`, "accent"];
     return [loan.clearedConditions > 0 ? "All cleared" : "None", "good"];
@@ -27,7 +32,7 @@ export function LoanTiles({ loan, validLetters }: LoanTilesProps): ReactElement 
     const held = validLetters > 0 ? `${validLetters} valid` : "None";
     const letters = loan.requestedLetters > 0 ? `${loan.requestedLetters} requested` : held;
     return (
-        <Columns>
+        <Columns least={96}>
             <StatTile
                 icon={ListChecks}
                 tone={tone}
@@ -41,6 +46,15 @@ export function LoanTiles({ loan, validLetters }: LoanTilesProps): ReactElement 
                 value={letters}
                 onPress={() => navigate("Letters", { loanId })}
             />
+            {loan.waitingFiles > 0 && !isFinal(loan.status) && (
+                <StatTile
+                    icon={FileClock}
+                    tone="warn"
+                    label="In review"
+                    value={countOf(loan.waitingFiles, "file")}
+                    onPress={() => navigate(canManage(loan) ? "Review" : "Documents", { loanId })}
+                />
+            )}
         </Columns>
     );
 }

@@ -1,11 +1,15 @@
+import { day } from "@mortgage/core/api/fields";
 import { type Milestone, milestoneForm } from "@mortgage/core/api/milestones";
+import { dayOf } from "@mortgage/core/time/days";
 import type { ReactElement } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
-import { ChipsField, FormError, TextField, useTypedForm } from "@/components/form";
+import { ChipsField, DateField, FormError, TextField, useTypedForm } from "@/components/form";
 import { Sheet } from "@/components/Sheet";
 import { useApiMutation } from "@/data/api/mutations";
+
+const schema = milestoneForm.extend({ doneOn: day.nullish() });
 
 interface MilestoneSheetProps {
     open: boolean;
@@ -23,10 +27,12 @@ export function MilestoneSheet({
     milestone,
     onClose,
 }: MilestoneSheetProps): ReactElement {
-    const form = useTypedForm(milestoneForm, {
+    const start = {
         name: milestone?.name ?? "",
         order: milestone?.order ?? milestones.length,
-    });
+        doneOn: milestone?.doneAt ? dayOf(milestone.doneAt) : null,
+    };
+    const form = useTypedForm(schema, start);
     const effects = { onSuccess: onClose, onError: form.showError };
     const add = useApiMutation("POST /loans/:id/milestones", effects);
     const change = useApiMutation("PATCH /loans/:id/milestones/:milestoneId", effects);
@@ -34,9 +40,15 @@ export function MilestoneSheet({
     const params = milestone && { id, milestoneId: milestone.id };
     const others = milestones.filter((other) => other.id !== milestone?.id);
     const before = others[(useWatch({ control: form.control, name: "order" }) ?? 1) - 2];
-    const save = form.submit((body) =>
-        params ? change.run({ params, body }) : add.run({ params: { id }, body }),
-    );
+    const save = form.submit(({ name, order, doneOn = null }) => {
+        if (!params) return add.run({ params: { id }, body: { name, order } });
+        const body = {
+            ...(name !== start.name && { name }),
+            ...(order !== start.order && { order }),
+            ...(doneOn !== start.doneOn && (doneOn ? { doneOn } : { done: false })),
+        };
+        return change.run({ params, body });
+    });
 
     async function removeIfSure(): Promise<void> {
         const question = { title: `Remove “${milestone?.name}”?`, action: "Remove", danger: true };
@@ -66,6 +78,16 @@ export function MilestoneSheet({
                     label: String(index + 1),
                 }))}
             />
+            {milestone && (
+                <DateField
+                    calendar
+                    optional
+                    form={form}
+                    name="doneOn"
+                    label="Done on"
+                    hint="Leave it blank while it is not done."
+                />
+            )}
             <FormError form={form} />
             <Button
                 size="large"

@@ -11,8 +11,7 @@ import { formatDayAndTime } from "@/utils/moments";
 import { StackScreen } from "@/features/shell/StackScreen";
 
 export default function HistoryScreen({ loanId }: ScreenProps<"LoanHistory">): ReactElement {
-    // Looking at an SSN or exporting adds a line and raises no event, so no copy counts as fresh.
-    const query = usePagedQuery("GET /loans/:id/history", { params: { id: loanId }, staleTime: 0 });
+    const query = usePagedQuery("GET /loans/:id/history", { params: { id: loanId } });
     return (
         <StackScreen title="History" scroll={false}>
             <PagedList

@@ -9,7 +9,7 @@ import { Columns } from "@/components/Columns";
 import { MenuGroup } from "@/components/MenuGroup";
 import { Txt } from "@/components/Txt";
 import { useApiQuery } from "@/data/api/queries";
-import { useUser } from "@/data/session/session";
+
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
@@ -58,7 +58,7 @@ function Actions({ loanId }: { loanId: string }): ReactElement {
 /** An agent's client, or one of the borrower's own loans. */
 export default function LoanHomeScreen({ loanId }: ScreenProps<"LoanHome">): ReactElement {
     const query = useApiQuery("GET /loans/:id/home", { params: { id: loanId } });
-    const own = useUser().role === "borrower";
+    const own = query.data?.loan.rights.includes("own") ?? false;
     return (
         <QueryScreen title="Loan" query={query}>
             {(home) =>

@@ -20,7 +20,12 @@ const loan = {
     },
     ...{ purpose: "purchase", program: "fha", amount: 342000, price: 380000, downPayment: 38000 },
     ...{ openConditions: 0, submittedConditions: 0, clearedConditions: 3, requestedLetters: 0 },
-    ...{ letterMaxPrice: null, estimateSentAt: "2027-01-05T15:00:00Z" },
+    ...{
+        rights: ["own"],
+        waitingFiles: 0,
+        letterMaxPrice: null,
+        estimateSentAt: "2027-01-05T15:00:00Z",
+    },
 };
 const milestones = withProgress(
     DEFAULT_MILESTONES.map(({ name }, index) => ({

@@ -1,5 +1,6 @@
 import type { Milestone } from "@mortgage/core/api/milestones";
-import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
+import { statusLabel } from "@mortgage/core/loan/needs";
+import { isFinal } from "@mortgage/core/loan/status";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
 import Flag from "lucide-react-native/icons/flag";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -13,29 +14,56 @@ import { IconButton } from "@/components/IconButton";
 import { Row } from "@/components/Stack";
 import { EmptyState } from "@/components/States";
 import { toastError } from "@/components/toast";
+import { Txt } from "@/components/Txt";
 import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
-import { useUser } from "@/data/session/session";
+
 import type { ScreenProps } from "@/navigation/params";
+import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { MilestoneSheet } from "../components/MilestoneSheet";
 import { TimelineRow } from "../components/TimelineRow";
+import { canManage, whoseLoan } from "../wording";
 
 function detailOf({ status, doneAt }: Milestone, finished: boolean): string {
     if (doneAt) return `Done ${formatDay(dayOf(doneAt))}`;
-    return status === "current" ? "In progress" : finished ? "Not reached" : "To come";
+    return status === "current" ? "In progress" : finished ? "Not done" : "To come";
 }
 
-function Controls({
-    milestone,
-    onEdit,
-}: {
+/** Completing it again gives it back the date that it had. */
+function UndoReopening({ milestone }: { milestone: Milestone }): ReactElement {
+    const { id: milestoneId, loanId: id, name } = milestone;
+    const undo = useApiMutation("PATCH /loans/:id/milestones/:milestoneId", {
+        onError: toastError,
+    });
+    return (
+        <Row>
+            <Txt variant="detail" role="status" style={layout.grow}>
+                “{name}” is open again.
+            </Txt>
+            <Button
+                kind="outline"
+                size="small"
+                label="Undo"
+                busy={undo.pending}
+                disabled={!undo.online}
+                onPress={() => undo.run({ params: { id, milestoneId }, body: { done: true } })}
+            />
+        </Row>
+    );
+}
+
+interface ControlsProps {
     milestone: Milestone;
     onEdit: () => void;
-}): ReactElement {
+    onReopened: () => void;
+}
+
+function Controls({ milestone, onEdit, onReopened }: ControlsProps): ReactElement {
     const { id: milestoneId, loanId: id, name, doneAt } = milestone;
     const change = useApiMutation("PATCH /loans/:id/milestones/:milestoneId", {
+        onSuccess: (_, { body }) => body?.done || onReopened(),
         onError: toastError,
     });
     return (
@@ -54,29 +82,31 @@ function Controls({
 
 export default function MilestonesScreen({ loanId }: ScreenProps<"Milestones">): ReactElement {
     const query = useApiQuery("GET /loans/:id/home", { params: { id: loanId } });
-    const { role } = useUser();
+    const [reopenedId, setReopenedId] = useState<string>();
     const [sheet, setSheet] = useState<{ open: boolean; key: number; milestone?: Milestone }>();
     const edit = (milestone?: Milestone): void =>
         setSheet((last) => ({ open: true, key: (last?.key ?? 0) + 1, milestone }));
     return (
         <QueryScreen title="Milestones" query={query}>
             {({ loan, milestones }) => {
-                const editable = role === "officer" && !isFinal(loan.status);
+                const editable = canManage(loan);
+                const reopened = milestones.find(({ id, doneAt }) => id === reopenedId && !doneAt);
                 return (
                     <StackScreen
                         title="Milestones"
-                        subtitle={
-                            role === "borrower" ? STATUS_NAMES[loan.status] : loan.borrowerName
-                        }
+                        subtitle={whoseLoan(loan) ?? statusLabel(loan)}
                         onRefresh={query.refetch}
                         footer={
                             editable && (
-                                <Button
-                                    kind="tinted"
-                                    icon={Plus}
-                                    label="Add milestone"
-                                    onPress={() => edit()}
-                                />
+                                <>
+                                    {reopened && <UndoReopening milestone={reopened} />}
+                                    <Button
+                                        kind="tinted"
+                                        icon={Plus}
+                                        label="Add milestone"
+                                        onPress={() => edit()}
+                                    />
+                                </>
                             )
                         }
                     >
@@ -101,6 +131,7 @@ export default function MilestonesScreen({ loanId }: ScreenProps<"Milestones">):
                                             <Controls
                                                 milestone={milestone}
                                                 onEdit={() => edit(milestone)}
+                                                onReopened={() => setReopenedId(milestone.id)}
                                             />
                                         )}
                                     </TimelineRow>

@@ -22,7 +22,12 @@ export default function PastLoansScreen(): ReactElement {
                         icon={Archive}
                         tone={STATUS_TONES[loan.status]}
                         title={loanLine(loan)}
-                        detail={`${STATUS_NAMES[loan.status]} ${formatDay(dayOf(loan.updatedAt))}`}
+                        detail={[
+                            STATUS_NAMES[loan.status],
+                            loan.finishedAt && formatDay(dayOf(loan.finishedAt)),
+                        ]
+                            .filter(Boolean)
+                            .join(" ")}
                         onPress={() => navigate("LoanHome", { loanId: loan.id })}
                     />
                 )}

@@ -25,8 +25,9 @@ function DueRow({ what, due, today }: { what: string; due: Day; today: Day }): R
 }
 
 function Estimate({ loan }: { loan: PipelineLoan }): ReactElement {
-    const { id, estimateDue, estimateSentAt, today } = loan;
+    const { id, estimateDue, estimateSentAt, estimateMarkedAt, today } = loan;
     const mark = useApiMutation("POST /loans/:id/estimate-sent", { onError: toastError });
+    const unmark = useApiMutation("DELETE /loans/:id/estimate-sent", { onError: toastError });
     async function markIfSure(): Promise<void> {
         const sure = await confirm({
             title: "Was the Loan Estimate sent?",
@@ -35,8 +36,32 @@ function Estimate({ loan }: { loan: PipelineLoan }): ReactElement {
         });
         if (sure) await mark.run({ params: { id } });
     }
-    if (estimateSentAt)
-        return <ValueRow label="Loan Estimate sent" value={formatDay(dayOf(estimateSentAt))} />;
+    async function unmarkIfSure(): Promise<void> {
+        const sure = await confirm({
+            title: "Take back “sent”?",
+            message:
+                "Unless a Loan Estimate went through the app, it is due again by its first deadline. The borrower is told.",
+            action: "Mark as not sent",
+        });
+        if (sure) await unmark.run({ params: { id } });
+    }
+    if (estimateSentAt) {
+        return (
+            <>
+                <ValueRow label="Loan Estimate sent" value={formatDay(dayOf(estimateSentAt))} />
+                {estimateMarkedAt && (
+                    <Button
+                        kind="outline"
+                        size="small"
+                        label="Mark as not sent"
+                        busy={unmark.pending}
+                        disabled={!unmark.online}
+                        onPress={unmarkIfSure}
+                    />
+                )}
+            </>
+        );
+    }
     if (!estimateDue) {
         const note = "It is due three business days after the application names a property.";
         return <ValueRow label="Loan Estimate" value="Not due yet" note={note} />;

@@ -1,5 +1,6 @@
 import type { PipelineLoan } from "@mortgage/core/api/pipeline";
 import { countOf } from "@mortgage/core/finance/money/format";
+import { closingHold } from "@mortgage/core/loan/needs";
 import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
 import { memo, type ReactElement } from "react";
 import { Avatar } from "@/components/Avatar";
@@ -25,7 +26,7 @@ export const PipelineCard = memo(function PipelineCard({
         <ListCard
             leading={<Avatar name={loan.borrowerName} />}
             title={loan.borrowerName}
-            detail={`${loanLine(loan)}\n${STATUS_NAMES[status]}${open}`}
+            detail={`${loanLine(loan)}\n${closingHold(loan) ?? STATUS_NAMES[status] + open}`}
             onPress={() => navigate("LoanDetail", { loanId: loan.id })}
         >
             {notes.length > 0 && (

@@ -1,4 +1,5 @@
-import type { Loan } from "@mortgage/core/api/loans";
+import type { Milestone } from "@mortgage/core/api/milestones";
+import type { LoanOverview } from "@mortgage/core/api/pipeline";
 import type { LoanStatus } from "@mortgage/core/loan/status";
 import { confirm, type Question } from "@/components/confirm";
 import { toastError } from "@/components/toast";
@@ -40,7 +41,19 @@ export interface StatusMove {
     online: boolean;
 }
 
-export function useStatusMove(loan: Loan): StatusMove {
+/** They block nothing, but closing leaves them undone for good. */
+function closingQuestion(milestones: Milestone[]): Question {
+    const open = milestones.filter(({ doneAt, isClosing }) => !doneAt && !isClosing);
+    if (open.length === 0) return MOVES.closed;
+    const names = open.map(({ name }) => `“${name}”`).join(", ");
+    return {
+        ...MOVES.closed,
+        message: `Not done yet: ${names}. ${MOVES.closed.message}`,
+        action: "Close anyway",
+    };
+}
+
+export function useStatusMove({ loan, milestones }: LoanOverview): StatusMove {
     const moving = useAction(
         async (way: Move[]) => {
             try {
@@ -60,7 +73,11 @@ export function useStatusMove(loan: Loan): StatusMove {
         const title = approvesToo
             ? "Approve this loan and mark it clear to close?"
             : MOVES[move].title;
-        if (await confirm({ ...MOVES[move], title }))
+        if (
+            await confirm(
+                move === "closed" ? closingQuestion(milestones) : { ...MOVES[move], title },
+            )
+        )
             await moving.run(approvesToo ? ["approved", move] : [move]);
     }
     return { to, pending: moving.pending, online: moving.online };

@@ -1,7 +1,7 @@
 import type { LoanOverview, PipelineLoan } from "@mortgage/core/api/pipeline";
-import { countOf } from "@mortgage/core/finance/money/format";
+
 import { formatDollars } from "@mortgage/core/finance/money/cents";
-import { unclearedConditions } from "@mortgage/core/loan/needs";
+import { blockersOf, closingHold } from "@mortgage/core/loan/needs";
 import { isFinal, officerMoves } from "@mortgage/core/loan/status";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import Ban from "lucide-react-native/icons/ban";
@@ -40,25 +40,27 @@ interface MoveProps {
 
 function NextStatus({ loan, move }: MoveProps): ReactElement {
     const next = officerMoves(loan.status)[0] as Move;
-    const inTheWay = next === "clear_to_close" ? unclearedConditions(loan) : 0;
+    const blockers = next === "clear_to_close" && blockersOf(loan);
+    const inTheWay = blockers ? `It still has ${blockers}` : closingHold(loan);
     return (
         <>
-            {inTheWay > 0 && (
+            {inTheWay && (
                 <Txt center variant="detail" tone="secondary">
-                    Clear {countOf(inTheWay, "condition")} first.
+                    {inTheWay}.
                 </Txt>
             )}
             <Button
                 label={MOVES[next].action}
                 busy={move.pending}
-                disabled={inTheWay > 0 || !move.online}
+                disabled={Boolean(inTheWay) || !move.online}
                 onPress={() => move.to(next)}
             />
         </>
     );
 }
 
-function limitsLine({ letterMaxPrice, letterMinDown }: PipelineLoan): string {
+function limitsLine({ letterMaxPrice, letterMinDown, needs }: PipelineLoan): string {
+    if (needs.includes("limits")) return "Paused until you confirm them";
     if (letterMaxPrice === null) return "Not set, so every request comes to you";
     const down = letterMinDown ? `, ${formatDollars(letterMinDown)} down or more` : "";
     return `Up to ${formatDollars(letterMaxPrice)}${down}`;
@@ -127,7 +129,7 @@ function LoanDetail({
     onRefresh: () => unknown;
 }): ReactElement {
     const { loan } = overview;
-    const move = useStatusMove(loan);
+    const move = useStatusMove(overview);
     const open = !isFinal(loan.status);
     return (
         <StackScreen

@@ -2,7 +2,8 @@ import { PIPELINE_VIEWS, type PipelineView } from "@mortgage/core/loan/needs";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
 import Inbox from "lucide-react-native/icons/inbox";
 import SearchX from "lucide-react-native/icons/search-x";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useState } from "react";
+import { useDebounce } from "use-debounce";
 import { Chips } from "@/components/Chips";
 import { PagedList } from "@/components/PagedList";
 import { SearchField } from "@/components/SearchField";
@@ -64,11 +65,8 @@ function Nothing({
 export default function PipelineScreen(props: ScreenProps<"Pipeline">): ReactElement {
     const view = PIPELINE_VIEWS.find((known) => known === props.view) ?? "needs_me";
     const [typed, setTyped] = useState("");
-    const [search, setSearch] = useState("");
-    useEffect(() => {
-        const timer = setTimeout(setSearch, typed ? TYPING_PAUSE_MS : 0, typed.trim());
-        return () => clearTimeout(timer);
-    }, [typed]);
+    const [paused] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
+    const search = typed && paused;
     const counts = useApiQuery("GET /pipeline/counts").data;
     const query = usePagedQuery(
         "GET /pipeline",

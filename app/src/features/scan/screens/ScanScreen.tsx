@@ -51,7 +51,7 @@ export default function ScanScreen({ loanId, conditionId }: ScreenProps<"Scan">)
     const [chosenId, setChosenId] = useState<string>();
     const [camera, setCamera] = useState<{ retaking?: string } | null>(null);
     const [corner, setCorner] = useState<number>();
-    /** The pages as they stood when Upload was pressed, while they leave one by one. */
+    /** The pages as they stood when Upload was pressed, until the screen has closed. */
     const [sending, setSending] = useState<ScannedPage[] | null>(null);
     const [problem, setProblem] = useState<string | null>(null);
     const shown = sending ?? pages;
@@ -98,7 +98,7 @@ export default function ScanScreen({ loanId, conditionId }: ScreenProps<"Scan">)
                 <EmptyState
                     icon={Files}
                     title="No room for another page"
-                    message={`${FULL} Remove a file to add another.`}
+                    message={`${FULL} Remove a file that is still in review, or ask the loan officer to add another item.`}
                     action={{ label: "See the files", onPress: () => returnTo("Upload", target) }}
                 />
             </StackScreen>
