@@ -9,6 +9,7 @@ import { pagedKeyOf, queryClient } from "@/data/api/cache";
 import { flushLane } from "@/data/outbox/jobs";
 import { describeJob, useOutbox } from "@/data/outbox/outbox";
 import { readPicture, scannedPages } from "@/features/scan/storage/scannedPages";
+import { composers } from "@/features/messages/storage/composer";
 import { useSession } from "@/data/session/session";
 import { loadStored } from "@/data/storage/storage";
 
@@ -52,8 +53,8 @@ test("a phone as version 1 left it opens whole, and all its queued work is sent"
     });
     expect(queryClient.getQueryData(pagedKeyOf("GET /threads")).pages[0].items[0].unread).toBe(2);
     expect((await drafts.read()).steps[1].payload).toEqual({ purpose: "purchase", price: 380000 });
-    expect(await loadStored("borrower-1", "composer")).toMatchObject({
-        L1: { body: "Half a thought" },
+    expect(await composers.read()).toMatchObject({
+        L1: { body: "Half a thought", begunWith: [] },
     });
     expect(await loadStored("borrower-1", "preferences/lock")).toBe(true);
     const [scanned] = scannedPages({ loanId: "L1", conditionId: "C1" });

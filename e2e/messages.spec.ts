@@ -76,8 +76,10 @@ test("borrower, officer and agent talk live, and hidden messages stay from the a
         params: { id: loan.id },
         body: { consent: false },
     });
-    await expect(agents.getByText("That loan was not found.")).toBeVisible();
+    await expect(agents.getByText("This loan is no longer shared with you")).toBeVisible();
     await expect(agents.getByTestId("message")).toHaveCount(0);
+    await agents.getByRole("button", { name: "See your clients" }).click();
+    await expect(agents.getByText("Hasn't applied or shared their loan yet")).toBeVisible();
 });
 
 test("messages written offline outlive a kill and a lost reply, and arrive once, in order", async ({

@@ -30,15 +30,15 @@ export function useAction<Given = void, Result = void>(
 ): Action<Given, Result> {
     const [state, setState] = useState({ pending: false, error: null as ApiError | null });
     const running = useRef(false);
-    const unanswered = useRef<{ input: string; key: string } | null>(null);
+    const unanswered = useRef(new Map<string, string>());
     const online = useOnline();
 
     async function run(input: Given): Promise<Result | undefined> {
         if (running.current) return undefined;
         const text = JSON.stringify([input]);
-        const key = unanswered.current?.input === text ? unanswered.current.key : randomUUID();
+        const key = unanswered.current.get(text) ?? randomUUID();
         running.current = true;
-        unanswered.current = null;
+        unanswered.current.delete(text);
         setState({ pending: true, error: null });
         try {
             const result = await perform(input, key);
@@ -47,7 +47,7 @@ export function useAction<Given = void, Result = void>(
             return result;
         } catch (caught) {
             const error = toApiError(caught);
-            if (error.temporary) unanswered.current = { input: text, key };
+            if (error.temporary) unanswered.current.set(text, key);
             setState({ pending: false, error });
             if (error.code !== "cancelled") effects.onError?.(error, input);
             return undefined;

@@ -53,9 +53,9 @@ function followProfile({ ended }: UserScope): void {
 
 async function enter({ token, user }: Session, { online = false } = {}): Promise<void> {
     const expire = (): void => {
-        leave(user.email);
         // If this fails, the dead token meets another 401 at the next start.
         leaving = removeSecret("session").catch(() => {});
+        leave(user.email);
     };
     try {
         const scope = await openScope({ userId: user.id, token, expire });
@@ -137,10 +137,15 @@ export async function signOut({ everywhere = false } = {}): Promise<void> {
             return revokeLater(scope.token);
         });
     }
+    await wipeUser(scope?.userId);
+}
+
+/** The phone's half of signing out. */
+export async function wipeUser(userId: string | undefined): Promise<void> {
     leave(null);
     const wiping = Promise.all([
         removeSecret("session"),
-        scope && wipeParts(scope.userId).finally(() => wipeStored(scope.userId)),
+        userId && wipeParts(userId).finally(() => wipeStored(userId)),
     ]);
     leaving = wiping.catch(() => {});
     await wiping;

@@ -12,7 +12,7 @@ export const STORED_VERSIONS = {
     listings: 1,
     scans: 1,
     letters: 1,
-    composer: 1,
+    composer: 2,
     preferences: 1,
     revocations: 1,
 } as const;

@@ -1,7 +1,7 @@
 import type { Notification } from "@mortgage/core/api/notifications";
 import type { NotificationType } from "@mortgage/core/loan/events/topics";
 import type { Role } from "@mortgage/core/loan/kinds";
-
+import { accountMay } from "@mortgage/core/loan/rights";
 import FileBadge from "lucide-react-native/icons/file-badge";
 import FileText from "lucide-react-native/icons/file-text";
 import Flag from "lucide-react-native/icons/flag";
@@ -38,11 +38,11 @@ const PARTNER_SCREENS: Record<Role, Destination> = {
 export function destinationOf({ type, refId, loanId }: Notification, role: Role): Destination {
     if (type === "news") return ["NewsPost", { postId: refId }];
     if (type === "listing") return ["Listings", { searchId: refId }];
-    if (type === "client") return role === "agent" ? ["Clients"] : ["Partners"];
+    if (type === "client") return accountMay({ role }, "refer") ? ["Clients"] : ["Partners"];
     if (!loanId) return type === "partner" ? PARTNER_SCREENS[role] : [TABS_OF[role][0]];
     if (type === "message") return ["Thread", { loanId }];
     if (type === "letter") return ["Letters", { loanId }];
-    if (role === "officer") {
+    if (accountMay({ role }, "lend")) {
         return type === "document"
             ? ["Review", { loanId, documentId: refId }]
             : ["LoanDetail", { loanId }];

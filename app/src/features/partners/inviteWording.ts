@@ -1,3 +1,5 @@
+import type { User } from "@mortgage/core/api/accounts";
+import { accountMay } from "@mortgage/core/loan/rights";
 import type { InvitePreview } from "./redeem";
 
 export interface InviteWording {
@@ -5,6 +7,10 @@ export interface InviteWording {
     effect: string;
     action: string;
     done: string;
+}
+
+export function isMeantFor({ kind }: InvitePreview, user: User): boolean {
+    return kind !== "app" && accountMay(user, kind === "agent" ? "refer" : "apply");
 }
 
 export function wordingOf(
@@ -18,7 +24,7 @@ export function wordingOf(
             done: `Request sent to ${fromName}`,
         };
     }
-    if (fromRole === "officer") {
+    if (accountMay({ role: fromRole }, "lend")) {
         return {
             effect: `${fromName} will be your loan officer.`,
             action: "Accept invite",

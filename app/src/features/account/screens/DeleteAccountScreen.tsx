@@ -1,21 +1,23 @@
 import type { DeletionOutlook } from "@mortgage/core/api/deletion";
 import type { Role } from "@mortgage/core/loan/kinds";
+import { accountMay } from "@mortgage/core/loan/rights";
 import Archive from "lucide-react-native/icons/archive";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import Trash from "lucide-react-native/icons/trash";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
 import { ListCard } from "@/components/ListCard";
 import { EmptyState } from "@/components/States";
-import { toast } from "@/components/toast";
+import { toast, toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
-import { signOut } from "@/data/session/signIn";
+import { wipeUser } from "@/data/session/signIn";
 import { request } from "@/data/api/client";
+import { toApiError } from "@/data/api/errors";
 import { useAction } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
-import { useUser } from "@/data/session/session";
+import { useSession, useUser } from "@/data/session/session";
 import { navigate } from "@/navigation/navigate";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 
@@ -26,12 +28,32 @@ const BLOCKED_TITLES: Partial<Record<Role, string>> = {
     officer: "This account is the lender's",
 };
 
+async function finish(userId: string): Promise<void> {
+    await wipeUser(userId);
+    toast("Your account has been deleted");
+}
+
 function DeleteForm({ removed, kept }: DeletionOutlook): ReactElement {
+    const { id } = useUser();
+    const unanswered = useRef(false);
     const remove = useAction(async () => {
-        await request("DELETE /me");
-        await signOut();
-        toast("Your account has been deleted");
+        unanswered.current = true;
+        await request("DELETE /me").catch((error) => {
+            unanswered.current &&= toApiError(error).temporary;
+            throw error;
+        });
+        unanswered.current = false;
+        await finish(id);
     });
+
+    // If the reply is lost or overtaken, the end of the sign-in is the only sign that it was done.
+    useEffect(
+        () =>
+            useSession.subscribe(({ expiredEmail }) => {
+                if (expiredEmail && unanswered.current) finish(id).catch(toastError);
+            }),
+        [id],
+    );
 
     async function ask(): Promise<void> {
         const agreed = await confirm({
@@ -83,7 +105,7 @@ export default function DeleteAccountScreen(): ReactElement {
                             tone="warn"
                             title={BLOCKED_TITLES[role] ?? TITLE}
                             message={outlook.obstacle}
-                            action={role === "borrower" ? toLoan : undefined}
+                            action={accountMay({ role }, "apply") ? toLoan : undefined}
                         />
                     </StackScreen>
                 ) : (

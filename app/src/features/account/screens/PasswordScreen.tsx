@@ -31,9 +31,9 @@ export default function PasswordScreen(): ReactElement {
         onError: form.showError,
     });
 
-    async function save(body: z.output<typeof schema>): Promise<void> {
+    async function save(body: z.output<typeof schema>, idempotencyKey: string): Promise<void> {
         try {
-            setUser(await request("PUT /me/password", { body }));
+            setUser(await request("PUT /me/password", { body, idempotencyKey }));
         } catch (error) {
             if ((error as ApiError).code === "proof_required" && !codeSent) await sendCode.run();
             throw error;

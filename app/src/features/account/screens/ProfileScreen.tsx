@@ -1,5 +1,6 @@
 import { accountRoutes } from "@mortgage/core/api/accounts";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
+import type { z } from "zod";
 import { Card } from "@/components/Card";
 import { PhoneField, TextField, useTypedForm } from "@/components/form";
 import { ValueRow } from "@/components/ValueRow";
@@ -12,14 +13,20 @@ const schema = accountRoutes["PATCH /me"].body.pick({ name: true, phone: true })
 
 export default function ProfileScreen(): ReactElement {
     const { name, phone, email, nmls } = useUser();
-    const form = useTypedForm(schema, { name, phone });
+    const [shown] = useState({ name, phone });
+    const form = useTypedForm(schema, shown);
+
+    /** Only what was changed here, so that another device's edit of the other field stands. */
+    async function save(typed: z.output<typeof schema>): Promise<void> {
+        const body = {
+            ...(typed.name !== shown.name && { name: typed.name }),
+            ...(typed.phone !== shown.phone && { phone: typed.phone }),
+        };
+        setUser(await request("PATCH /me", { body }));
+    }
+
     return (
-        <FormScreen
-            title="Profile"
-            form={form}
-            done="Profile saved"
-            save={async (body) => setUser(await request("PATCH /me", { body }))}
-        >
+        <FormScreen title="Profile" form={form} done="Profile saved" save={save}>
             <TextField
                 form={form}
                 name="name"

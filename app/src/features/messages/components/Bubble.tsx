@@ -1,4 +1,5 @@
 import type { Message } from "@mortgage/core/api/messages";
+import { accountMay } from "@mortgage/core/loan/rights";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import type { ReactElement, ReactNode } from "react";
@@ -18,9 +19,18 @@ import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS, SPACE, TOUCH_TARGET, WHITE } from "@/theme/tokens";
 import { formatTime } from "@/utils/moments";
 import { JobActions, progressOf } from "@/features/unsent/components/UnsentCard";
+import { firstName } from "@/utils/names";
+import { whyPrivate } from "../wording";
 import { ROLE_TITLES } from "./ContactCard";
 
-interface BubbleProps {
+interface Privacy {
+    /** The name of an agent who reads the thread, but whom its writer was not shown. */
+    keptFrom?: string;
+    /** Of several such messages in a row, only the newest says why. */
+    explain?: boolean;
+}
+
+interface BubbleProps extends Privacy {
     look: "theirs" | "mine" | "pending";
     /** Small lines above and below it. */
     heading?: string;
@@ -35,6 +45,10 @@ interface BubbleProps {
 
 function Bubble(props: BubbleProps): ReactElement {
     const { look, heading, body, fileName, onOpenFile, hiddenFromAgent, note, failed } = props;
+    const { keptFrom, explain } = props;
+    const privacy = hiddenFromAgent
+        ? "Hidden from agent"
+        : keptFrom && `Not shared with ${firstName(keptFrom)}`;
     const styles = useStyles();
     const { colors } = usePalette();
     const color = look === "mine" ? WHITE : colors.text;
@@ -72,30 +86,39 @@ function Bubble(props: BubbleProps): ReactElement {
                     </Txt>
                 ) : null}
             </View>
-            {(hiddenFromAgent || Boolean(note)) && (
+            {Boolean(privacy || note) && (
                 <Row gap="xs" style={styles.aside}>
-                    {hiddenFromAgent && <Glyph icon={EyeOff} size={13} />}
+                    {privacy ? <Glyph icon={EyeOff} size={13} /> : null}
                     <Txt
                         variant="caption"
                         tone={failed ? "bad" : "secondary"}
                         style={styles.shrink}
                     >
-                        {[hiddenFromAgent && "Hidden from agent", note].filter(Boolean).join(" · ")}
+                        {[privacy, note].filter(Boolean).join(" · ")}
                     </Txt>
                 </Row>
             )}
+            {keptFrom && explain ? (
+                <Txt
+                    variant="caption"
+                    tone="secondary"
+                    style={[styles.aside, styles.why, look !== "theirs" && styles.whyMine]}
+                >
+                    {whyPrivate(keptFrom)}
+                </Txt>
+            ) : null}
             {props.children}
         </View>
     );
 }
 
-interface SentBubbleProps {
+interface SentBubbleProps extends Privacy {
     message: Message;
     /** Given while the user is choosing messages to hide. */
     onHide?: (message: Message) => unknown;
 }
 
-export function SentBubble({ message, onHide }: SentBubbleProps): ReactElement {
+export function SentBubble({ message, onHide, ...privacy }: SentBubbleProps): ReactElement {
     const { id, loanId, senderId, senderName, senderRole, attachment } = message;
     const mine = useUser().id === senderId;
     const time = formatTime(message.sentAt);
@@ -108,8 +131,9 @@ export function SentBubble({ message, onHide }: SentBubbleProps): ReactElement {
             onOpenFile={() => navigate("Attachment", { loanId, messageId: id })}
             hiddenFromAgent={message.hiddenFromAgent}
             note={mine ? time : undefined}
+            {...privacy}
         >
-            {onHide && message.sharedWithAgent && senderRole !== "agent" && (
+            {onHide && message.sharedWithAgent && !accountMay({ role: senderRole }, "refer") && (
                 <Button
                     kind="tinted"
                     size="small"
@@ -122,7 +146,10 @@ export function SentBubble({ message, onHide }: SentBubbleProps): ReactElement {
     );
 }
 
-export function PendingBubble({ job }: { job: Job<OutgoingMessage> }): ReactElement {
+export function PendingBubble({
+    job,
+    ...privacy
+}: Privacy & { job: Job<OutgoingMessage> }): ReactElement {
     const online = useOnline();
     const { body, file, hiddenFromAgent } = job.payload;
     const failed = job.state === "refused";
@@ -134,6 +161,7 @@ export function PendingBubble({ job }: { job: Job<OutgoingMessage> }): ReactElem
             hiddenFromAgent={hiddenFromAgent}
             note={progressOf(job, online)}
             failed={failed}
+            {...privacy}
         >
             {(failed || file || (online && job.failures > 1)) && (
                 <JobActions job={job} name="this message" />
@@ -146,6 +174,8 @@ const useStyles = themedStyles((theme) => ({
     entry: { alignItems: "flex-start", gap: SPACE.xs, paddingVertical: 6 },
     right: { alignItems: "flex-end" },
     aside: { maxWidth: "100%", paddingHorizontal: SPACE.xs },
+    why: { maxWidth: "86%" },
+    whyMine: { textAlign: "right" },
     bubble: {
         maxWidth: "86%",
         paddingHorizontal: 14,

@@ -1,6 +1,7 @@
-import type { Contact } from "@mortgage/core/api/accounts";
 import { formatSize } from "@mortgage/core/documents/limits";
 import { MAX_MESSAGE_LENGTH } from "@mortgage/core/api/limits";
+import type { Thread } from "@mortgage/core/api/messages";
+import { accountMay } from "@mortgage/core/loan/rights";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import SendHorizontal from "lucide-react-native/icons/send-horizontal";
 import X from "lucide-react-native/icons/x";
@@ -20,31 +21,44 @@ import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/theme/tokens";
-import { whoReads } from "../wording";
+import { firstName } from "@/utils/names";
+import { agentAmong, othersIn, whoReads } from "../wording";
 
 interface ComposerProps {
     loanId: string;
     initial: Unsent;
-    /** The other people in the thread, if they are known. */
-    readers?: Contact[];
+    /** Until it is known, what is sent goes to no agent. */
+    thread?: Thread;
 }
 
 /** A phone's field grows with its text by itself. */
 const GROWING = Platform.select({ web: { fieldSizing: "content" } }) as object | undefined;
 
-export function Composer({ loanId, initial, readers }: ComposerProps): ReactElement {
+export function Composer({ loanId, initial, thread }: ComposerProps): ReactElement {
     const styles = useStyles();
     const inputStyle = useScaledText([styles.input, GROWING], 2);
     const { colors } = usePalette();
-    const { role } = useUser();
+    const user = useUser();
     const [unsent, setUnsent] = useState(initial);
-    const change = (changes: Partial<Unsent>): void => setUnsent((old) => ({ ...old, ...changes }));
     useEffect(() => keepInComposer(loanId, unsent), [loanId, unsent]);
 
     const { file, hiddenFromAgent } = unsent;
     const body = unsent.body.trim();
     const excess = body.length - MAX_MESSAGE_LENGTH;
-    const mayHaveAgent = readers?.some((reader) => reader.role === "agent") ?? role !== "agent";
+    const others = othersIn(thread, user);
+    const agent = agentAmong(others);
+    const everyone = thread?.readers.map(({ id }) => id);
+    const begunWith = body || file ? unsent.begunWith : undefined;
+    const joinedLate = agent && begunWith && !begunWith.includes(agent.id);
+    const isPrivate = Boolean(hiddenFromAgent || joinedLate);
+    const readers = others.filter((reader) => !isPrivate || reader !== agent);
+    const unknownReaders = accountMay(user, "refer")
+        ? "Everyone on this loan will see this"
+        : "No agent will see this";
+
+    function change(changes: Partial<Unsent>): void {
+        setUnsent((old) => ({ ...old, begunWith: begunWith ?? everyone, ...changes }));
+    }
 
     async function attach(): Promise<void> {
         const [picked] = await pickFiles({ multiple: false });
@@ -52,7 +66,7 @@ export function Composer({ loanId, initial, readers }: ComposerProps): ReactElem
     }
 
     function send(): void {
-        const shown = readers?.map(({ id }) => id) ?? [];
+        const shown = readers.map(({ id }) => id);
         sendMessage({ loanId, body, hiddenFromAgent, file, readers: shown }).catch(toastError);
         change({ body: "", file: undefined });
     }
@@ -61,16 +75,21 @@ export function Composer({ loanId, initial, readers }: ComposerProps): ReactElem
         <Stack gap="sm" style={styles.composer}>
             <Row gap="sm">
                 <Txt variant="detail" tone="secondary" aria-live="polite" style={layout.grow}>
-                    {whoReads(readers, hiddenFromAgent)}
+                    {thread ? whoReads(readers) : unknownReaders}
                 </Txt>
-                {(mayHaveAgent || hiddenFromAgent) && (
+                {(agent || hiddenFromAgent) && (
                     <Chip
                         label="Hide from agent"
-                        chosen={hiddenFromAgent}
-                        onPress={() => change({ hiddenFromAgent: !hiddenFromAgent })}
+                        chosen={isPrivate}
+                        onPress={() => change({ hiddenFromAgent: !isPrivate, begunWith: everyone })}
                     />
                 )}
             </Row>
+            {joinedLate && !hiddenFromAgent && (
+                <Txt role="alert" variant="detail">
+                    {`${firstName(agent.name)} can now read this conversation. What you began before stays hidden, unless you change that.`}
+                </Txt>
+            )}
             {file && (
                 <Row gap="sm" style={styles.file}>
                     <Txt variant="label" numberOfLines={1} style={layout.grow}>

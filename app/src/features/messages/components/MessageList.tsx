@@ -1,3 +1,4 @@
+import type { Contact } from "@mortgage/core/api/accounts";
 import type { Message } from "@mortgage/core/api/messages";
 import { dayOf } from "@mortgage/core/time/days";
 import { useIsFocused } from "@react-navigation/native";
@@ -9,6 +10,7 @@ import { QueryState } from "@/components/QueryView";
 import { EmptyState, LoadingState } from "@/components/States";
 import { Txt } from "@/components/Txt";
 import { type Entry, useMarkRead, useThreadEntries } from "../hooks/useThread";
+import { useUser } from "@/data/session/session";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
 import { formatRecentDay } from "@/utils/moments";
@@ -16,15 +18,19 @@ import { PendingBubble, SentBubble } from "./Bubble";
 
 interface MessageListProps {
     loanId: string;
+    /** The agent who reads the thread now, unless that is the user. */
+    agent?: Contact;
     onHide?: (message: Message) => unknown;
 }
 
 interface SentRowProps extends Pick<MessageListProps, "onHide"> {
     message: Message;
     earlier?: Message;
+    keptFrom?: string;
+    explain: boolean;
 }
 
-const SentRow = memo(function SentRow({ message, earlier, onHide }: SentRowProps): ReactElement {
+const SentRow = memo(function SentRow({ message, earlier, ...rest }: SentRowProps): ReactElement {
     return (
         <View>
             {(!earlier || dayOf(earlier.sentAt) !== dayOf(message.sentAt)) && (
@@ -32,15 +38,25 @@ const SentRow = memo(function SentRow({ message, earlier, onHide }: SentRowProps
                     {formatRecentDay(message.sentAt)}
                 </Txt>
             )}
-            <SentBubble message={message} onHide={onHide} />
+            <SentBubble message={message} {...rest} />
         </View>
     );
 });
 
-export function MessageList({ loanId, onHide }: MessageListProps): ReactElement {
+/** Whether the agent misses it only because its writer was not shown that they would read it. */
+function missesAgent(entry: Entry | undefined, agent: Contact | undefined): boolean {
+    if (!entry || !agent) return false;
+    const { job, message } = entry;
+    if (job) return !job.payload.hiddenFromAgent && !job.payload.readers.includes(agent.id);
+    return !message.hiddenFromAgent && !message.sharedWithAgent;
+}
+
+export function MessageList({ loanId, agent, onHide }: MessageListProps): ReactElement {
     const { history, entries } = useThreadEntries(loanId);
     const list = useRef<FlatList<Entry>>(null);
-    useMarkRead(loanId, history.items[0]?.id, useIsFocused());
+    const user = useUser();
+    const newestReceived = history.items.find(({ senderId }) => senderId !== user.id);
+    useMarkRead(loanId, newestReceived?.id, useIsFocused());
 
     const justWritten = entries[0]?.job?.id;
     useEffect(() => {
@@ -64,18 +80,20 @@ export function MessageList({ loanId, onHide }: MessageListProps): ReactElement 
             testID="thread"
             tabIndex={0}
             data={entries}
-            extraData={onHide}
-            renderItem={({ item: { job, message }, index }) =>
-                job ? (
-                    <PendingBubble job={job} />
+            renderItem={({ item, index }) => {
+                const keptFrom = missesAgent(item, agent) ? agent?.name : undefined;
+                const privacy = { keptFrom, explain: !missesAgent(entries[index - 1], agent) };
+                return item.job ? (
+                    <PendingBubble job={item.job} {...privacy} />
                 ) : (
                     <SentRow
-                        message={message}
+                        message={item.message}
                         earlier={entries[index + 1]?.message}
                         onHide={onHide}
+                        {...privacy}
                     />
-                )
-            }
+                );
+            }}
             ListFooterComponent={
                 history.isFetchingNextPage ? (
                     <LoadingState label="Loading earlier messages" />

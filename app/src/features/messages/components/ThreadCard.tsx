@@ -1,4 +1,5 @@
 import type { Thread } from "@mortgage/core/api/messages";
+import { accountMay } from "@mortgage/core/loan/rights";
 import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactElement } from "react";
@@ -24,7 +25,7 @@ export function ThreadCard({ thread }: { thread: Thread }): ReactElement {
     return (
         <Card onPress={() => navigate("Thread", { loanId })}>
             <Row>
-                {user.role === "borrower" ? (
+                {accountMay(user, "apply") ? (
                     <IconSquare icon={MessageCircle} round />
                 ) : (
                     <Avatar name={title} />

@@ -2,7 +2,7 @@ import type { Message } from "@mortgage/core/api/messages";
 import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
 import { IconButton } from "@/components/IconButton";
-import { ErrorState } from "@/components/States";
+import { GoneState } from "@/components/States";
 import { download } from "@/data/api/client";
 import { useApiQuery } from "@/data/api/queries";
 import type { ScreenProps } from "@/navigation/params";
@@ -11,6 +11,11 @@ import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { useSaveFile } from "@/features/shell/useSaveFile";
 
 const FILE = "GET /loans/:id/messages/:messageId/attachment";
+
+const HIDDEN = {
+    title: "This file is no longer shared with you",
+    message: "The message that it came with has been hidden.",
+};
 
 function Attachment({
     message,
@@ -54,13 +59,16 @@ export default function AttachmentScreen({
         params: { id: loanId, messageId },
     });
     return (
-        <QueryScreen title="Attachment" query={message}>
+        <QueryScreen title="Attachment" query={message} gone={HIDDEN}>
             {(data) =>
                 data.attachment ? (
                     <Attachment message={data} attachment={data.attachment} />
                 ) : (
                     <StackScreen title="Attachment">
-                        <ErrorState message="That message has no file." />
+                        <GoneState
+                            title="That message has no file"
+                            message="Its words are in the conversation."
+                        />
                     </StackScreen>
                 )
             }

@@ -1,3 +1,4 @@
+import { accountMay } from "@mortgage/core/loan/rights";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactElement } from "react";
 import { PagedList } from "@/components/PagedList";
@@ -29,12 +30,13 @@ const WORDS = {
 const START = { label: "Start application", onPress: () => navigate("Application") };
 
 export default function MessagesScreen(): ReactElement {
-    const { role } = useUser();
-    const team = useApiQuery("GET /me/team", { enabled: role !== "officer" }).data;
+    const user = useUser();
+    const words = WORDS[user.role];
+    const team = useApiQuery("GET /me/team", { enabled: !accountMay(user, "lend") }).data;
     const threads = usePagedQuery("GET /threads");
     const contacts = [team?.officer, team?.agent].filter((contact) => contact != null);
     return (
-        <TabScreen eyebrow={WORDS[role].eyebrow} title="Messages" scroll={false}>
+        <TabScreen eyebrow={words.eyebrow} title="Messages" scroll={false}>
             <PagedList
                 query={threads}
                 keyExtractor={({ loanId }) => loanId}
@@ -53,8 +55,8 @@ export default function MessagesScreen(): ReactElement {
                     <EmptyState
                         icon={MessageCircle}
                         title="No conversations yet"
-                        message={WORDS[role].empty}
-                        action={role === "borrower" ? START : undefined}
+                        message={words.empty}
+                        action={accountMay(user, "apply") ? START : undefined}
                     />
                 }
             />

@@ -3,17 +3,17 @@ import { Linking } from "react-native";
 import { queryClient } from "@/data/api/cache";
 import { fakeServer, signInAs, stopApp, testUser } from "../../../../test/fakeServer";
 import { setConnected } from "../../../../test/phone";
-import { showScreen } from "../../../../test/showScreen";
+import { press, showScreen, type } from "../../../../test/showScreen";
 import { ContactCard } from "../components/ContactCard";
 import ThreadScreen from "./ThreadScreen";
 
 const officer = { ...testUser("officer"), name: "Dana Whitfield", phone: "6145550142" };
 const agent = { ...testUser("agent"), name: "Luis Ortega" };
 
-async function openThread(post) {
+async function openThread(post, others = [agent, officer]) {
     const items = [];
     fakeServer({
-        "GET /loans/:id/thread": () => ({ loanId: "L1", readers: [testUser(), agent, officer] }),
+        "GET /loans/:id/thread": () => ({ loanId: "L1", readers: [testUser(), ...others] }),
         "GET /loans/:id/messages": () => ({ items: [...items], nextCursor: null }),
         "POST /loans/:id/messages/read": () => ({ ok: true }),
         "POST /loans/:id/messages": ({ body }) => {
@@ -24,7 +24,7 @@ async function openThread(post) {
     });
     await signInAs();
     showScreen(<ThreadScreen loanId="L1" />);
-    await screen.findByText("Dana and Luis will see this");
+    await screen.findByText(/Dana .*will see this/);
     await screen.findByText("No messages yet");
     return items;
 }
@@ -47,6 +47,39 @@ test("a message written offline is pending, and shows once even if its reply nev
     await act(() => queryClient.invalidateQueries());
     await screen.findByText(/^Hidden from agent · \d+:00/);
     expect(screen.getAllByText("About my pay")).toHaveLength(1);
+});
+
+test("what was queued or begun before sharing stays private, and the composer follows both ways", async () => {
+    const others = [officer];
+    const sent = [];
+    await openThread((message) => (sent.push(message), message), others);
+    const reload = () => act(() => queryClient.invalidateQueries());
+    act(() => setConnected(false));
+    await type("Message", "Queued");
+    await press("Send");
+    await type("Message", "Begun");
+
+    others.unshift(agent);
+    act(() => setConnected(true));
+    await screen.findByText(/^Luis can now read this conversation/);
+    await screen.findByText(/^Luis wasn't shown as a reader/);
+    expect(screen.getByText("Only Dana will see this")).toBeOnTheScreen();
+    await press("Send");
+    await screen.findByText("Dana and Luis will see this");
+    await type("Message", "Shared");
+    await press("Send");
+    await waitFor(() =>
+        expect(sent.map(({ body, readers }) => [body, readers])).toEqual([
+            ["Queued", [officer.id]],
+            ["Begun", [officer.id]],
+            ["Shared", [officer.id, agent.id]],
+        ]),
+    );
+
+    others.shift();
+    await reload();
+    await screen.findByText("Only Dana will see this");
+    expect(screen.queryByRole("checkbox")).toBeNull();
 });
 
 test("a message that is too long stays in the composer, with the reason", async () => {

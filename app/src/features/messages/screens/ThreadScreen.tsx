@@ -18,7 +18,7 @@ import { StackScreen } from "@/features/shell/StackScreen";
 import { Composer } from "../components/Composer";
 import { ContactCard } from "../components/ContactCard";
 import { MessageList } from "../components/MessageList";
-import { othersIn, threadTitle } from "../wording";
+import { agentAmong, othersIn, threadTitle } from "../wording";
 
 export default function ThreadScreen({ loanId }: ScreenProps<"Thread">): ReactElement {
     const user = useUser();
@@ -30,7 +30,7 @@ export default function ThreadScreen({ loanId }: ScreenProps<"Thread">): ReactEl
         onError: toastError,
     });
     const others = othersIn(thread, user);
-    const agent = others.find(({ role }) => role === "agent");
+    const agent = agentAmong(others);
 
     async function askToHide({ id }: Message): Promise<void> {
         const yes = await confirm({
@@ -71,17 +71,14 @@ export default function ThreadScreen({ loanId }: ScreenProps<"Thread">): ReactEl
                 )
             }
             footer={
-                left && (
-                    <Composer
-                        key={loanId}
-                        loanId={loanId}
-                        initial={left}
-                        readers={thread && others}
-                    />
-                )
+                left && <Composer key={loanId} loanId={loanId} initial={left} thread={thread} />
             }
         >
-            <MessageList loanId={loanId} onHide={mode === "hiding" ? askToHide : undefined} />
+            <MessageList
+                loanId={loanId}
+                agent={agent}
+                onHide={mode === "hiding" ? askToHide : undefined}
+            />
             <Sheet
                 open={mode === "people"}
                 onClose={() => setMode((now) => (now === "people" ? "talking" : now))}

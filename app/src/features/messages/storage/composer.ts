@@ -2,11 +2,26 @@ import { randomUUID } from "expo-crypto";
 import { createStoredState } from "@/data/storage/storedState";
 import { messageQueue, type OutgoingMessage } from "./messageQueue";
 
-export type Unsent = Pick<OutgoingMessage, "body" | "hiddenFromAgent" | "file">;
+export interface Unsent extends Pick<OutgoingMessage, "body" | "hiddenFromAgent" | "file"> {
+    /** The readers whom its writer was shown as they began it, once those are known. */
+    begunWith?: string[];
+}
 
 const BLANK: Unsent = { body: "", hiddenFromAgent: false };
 
-const composers = createStoredState<Record<string, Unsent>>("composer", {});
+export const composers = createStoredState<Record<string, Unsent>>(
+    "composer",
+    {},
+    {
+        1: (old: Record<string, Unsent>) =>
+            Object.fromEntries(
+                Object.entries(old).map(([loanId, unsent]) => [
+                    loanId,
+                    { ...unsent, begunWith: [] },
+                ]),
+            ),
+    },
+);
 
 /** What was left in a thread's composer. Undefined while it loads. Typing draws nothing again. */
 export function useLeftInComposer(loanId: string): Unsent | undefined {

@@ -1,5 +1,6 @@
 import { inviteCode } from "@mortgage/core/api/partners";
-import type { ReactElement } from "react";
+import { accountMay } from "@mortgage/core/loan/rights";
+import { type ReactElement, useRef } from "react";
 import { z } from "zod";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
@@ -9,26 +10,36 @@ import { request } from "@/data/api/client";
 import { useAction } from "@/data/api/mutations";
 import { redeemCode } from "../redeem";
 import { useUser } from "@/data/session/session";
-import { wordingOf } from "../inviteWording";
+import { isMeantFor, wordingOf } from "../inviteWording";
 
 const schema = z.object({ code: inviteCode });
 
 /** Takes an invite code. It asks first if the code would replace a borrower's agent. */
 export function CodeForm({ action, hint }: { action: string; hint: string }): ReactElement {
-    const { role, agentId } = useUser();
+    const user = useUser();
+    const agreed = useRef(new Map<string, string>());
     const form = useTypedForm(schema, { code: "" });
     const refuse = ({ message }: { message: string }): void =>
         form.showError({ message, fields: { code: message } });
 
-    async function use({ code }: { code: string }, key: string): Promise<void> {
+    /** Gives what to say once the code is used, or nothing if it is not to be. */
+    async function check(code: string): Promise<string | void> {
         const invite = await request("GET /invites/:code", { params: { code } });
         if (invite.kind === "app") {
             return refuse({ message: "That code only shares the app. It links you to nobody." });
         }
-        const { effect, done } = wordingOf(invite, agentId !== null);
-        const replaces = agentId && invite.role === role && invite.fromRole === "agent";
+        const { effect, done } = wordingOf(invite, user.agentId !== null);
+        const fromAgent = accountMay({ role: invite.fromRole }, "refer");
+        const replaces = user.agentId && fromAgent && isMeantFor(invite, user);
         const question = { title: "Change your agent?", message: effect, action: "Change agent" };
-        if (replaces && !(await confirm(question))) return;
+        if (!replaces || (await confirm(question))) return done;
+    }
+
+    async function use({ code }: { code: string }, key: string): Promise<void> {
+        // A retry is not checked again: after a lost reply it would find the code used.
+        const done = agreed.current.get(key) ?? (await check(code));
+        if (!done) return;
+        agreed.current.set(key, done);
         await redeemCode(code, key);
         form.reset();
         toast(done);

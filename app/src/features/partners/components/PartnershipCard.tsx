@@ -1,4 +1,5 @@
 import type { Partnership } from "@mortgage/core/api/partners";
+import { accountMay } from "@mortgage/core/loan/rights";
 import { formatPhone } from "@mortgage/core/text/phone";
 import type { ReactElement } from "react";
 import { Avatar } from "@/components/Avatar";
@@ -14,7 +15,7 @@ import { useApiMutation } from "@/data/api/mutations";
 export function PartnershipCard({ id, status, partner }: Partnership): ReactElement {
     const { name, email, phone } = partner;
     const pending = status === "pending";
-    const mineToAnswer = pending && partner.role === "agent";
+    const mineToAnswer = pending && accountMay(partner, "refer");
     const changing = useApiMutation("PATCH /partnerships/:id", {
         onError: toastError,
         onSuccess: (now) =>

@@ -1,6 +1,6 @@
 import Handshake from "lucide-react-native/icons/handshake";
 import TicketX from "lucide-react-native/icons/ticket-x";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
 import { QueryState } from "@/components/QueryView";
 import { EmptyState } from "@/components/States";
@@ -12,13 +12,14 @@ import { useUser } from "@/data/session/session";
 import { goHome } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { StackScreen } from "@/features/shell/StackScreen";
-import { wordingOf } from "../inviteWording";
+import { isMeantFor, wordingOf } from "../inviteWording";
 
 const CONTINUE = { label: "Continue", onPress: goHome };
 
 function Offer({ code, invite }: { code: string; invite: InvitePreview }): ReactElement {
     const user = useUser();
-    const { effect, action, done } = wordingOf(invite, user.agentId !== null);
+    const [hadAgent] = useState(user.agentId !== null);
+    const { effect, action, done } = wordingOf(invite, hadAgent);
     const accepting = useAction(redeemCode, {
         onError: toastError,
         onSuccess() {
@@ -27,8 +28,8 @@ function Offer({ code, invite }: { code: string; invite: InvitePreview }): React
         },
     });
     const heading = { icon: Handshake, title: `${invite.fromName} invited you` };
-    if (invite.role !== user.role) {
-        const other = invite.role === "agent" ? "an agent" : "a borrower";
+    if (!isMeantFor(invite, user)) {
+        const other = invite.kind === "agent" ? "an agent" : "a borrower";
         const message = invite.role
             ? `This invite is for ${other}, and your account is not one. It has not been used up.`
             : "You already have the app, so there is nothing more to do.";
@@ -49,10 +50,11 @@ function Offer({ code, invite }: { code: string; invite: InvitePreview }): React
 
 export default function InviteScreen({ code }: ScreenProps<"Invite">): ReactElement {
     const query = useApiQuery("GET /invites/:code", { params: { code }, persist: false });
+    // After a lost reply a reload finds it used, by this very user, whose next tap goes through.
     const { data, error } = query;
     return (
         <StackScreen title="Invite">
-            {error?.code.startsWith("invite_") ? (
+            {!data && error?.code.startsWith("invite_") ? (
                 <EmptyState
                     icon={TicketX}
                     tone="warn"

@@ -25,8 +25,8 @@ interface CodeStepProps {
 export function CodeStep({ email, sendsMail, onBack, onNewAccount }: CodeStepProps): ReactElement {
     const form = useTypedForm(schema, { code: "" });
     const verify = useAction(
-        async (code: string) =>
-            signIn(await request("POST /auth/verify", { body: { email, code } })),
+        async (code: string, idempotencyKey) =>
+            signIn(await request("POST /auth/verify", { body: { email, code }, idempotencyKey })),
         {
             onError(error, code) {
                 if (error.code === "profile_required") onNewAccount(code);

@@ -17,7 +17,8 @@ export function useInvitePreview(code = ""): UseQueryResult<Reply<"GET /invites/
 
 export function InviteNote({ code }: { code: string }): ReactElement | null {
     const { data, error } = useInvitePreview(code);
-    if (error && !error.temporary) {
+    // A reload after a lost reply finds it used, by this very person.
+    if (!data && error && !error.temporary) {
         return (
             <Banner tone="warn" title={error.message} message="You can still sign in without it." />
         );

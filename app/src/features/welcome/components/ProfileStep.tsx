@@ -47,9 +47,9 @@ export function ProfileStep({ email, code, linkedCode, onBack }: ProfileStepProp
         inviteCode: linkedCode ?? "",
     });
     const create = useAction(
-        async (profile: z.output<typeof schema>) => {
+        async (profile: z.output<typeof schema>, idempotencyKey) => {
             const body = { ...profile, email, code, inviteCode: profile.inviteCode || undefined };
-            const session = await request("POST /auth/verify", { body });
+            const session = await request("POST /auth/verify", { body, idempotencyKey });
             // The invite has been taken or turned down here, so its screen must not open next.
             if (linkedCode) forgetOpenedLink();
             await signIn(session);

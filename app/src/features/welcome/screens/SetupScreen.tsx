@@ -23,8 +23,8 @@ export function SetupScreen({ token }: { token: string }): ReactElement {
         lender: blankLender(),
     });
     const finish = useAction(
-        async (body: z.output<typeof schema>) => {
-            const session = await request("POST /setup", { body });
+        async (body: z.output<typeof schema>, idempotencyKey) => {
+            const session = await request("POST /setup", { body, idempotencyKey });
             forgetOpenedLink();
             await signIn(session);
             toast(`${body.lender.name} is ready`);
