@@ -4,8 +4,10 @@ import type { InfiniteData } from "@tanstack/react-query";
 import { pagedKeyOf, queryClient } from "@/data/api/cache";
 import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
+import { ApiError } from "@/data/api/errors";
 import { dropKeptFile, type KeptFile, sendKeptFile } from "@/features/documents/storage/keptFiles";
 import { defineJob } from "@/data/outbox/jobs";
+import type { Attempt } from "@/data/outbox/outbox";
 
 export interface OutgoingMessage {
     clientId: string;
@@ -33,15 +35,25 @@ function showSent(message: Message): void {
     });
 }
 
+async function deliver(
+    { loanId, file, ...message }: OutgoingMessage,
+    attempt: Attempt,
+): Promise<void> {
+    const document = file && (await sendKeptFile(file, { loanId, attachment: true }, attempt));
+    const body = { ...message, attachmentKey: document?.id };
+    showSent(
+        await request("POST /loans/:id/messages", { params: { id: loanId }, body, ...attempt }),
+    );
+    void catchUp();
+}
+
+function explain(error: ApiError): never {
+    const message = "You are no longer in that conversation.";
+    throw error.status === 404 ? new ApiError(404, { code: error.code, message }) : error;
+}
+
 export const messageQueue = defineJob<OutgoingMessage>("message", {
-    async send({ loanId, file, ...message }, attempt) {
-        const document = file && (await sendKeptFile(file, { loanId, attachment: true }, attempt));
-        const body = { ...message, attachmentKey: document?.id };
-        showSent(
-            await request("POST /loans/:id/messages", { params: { id: loanId }, body, ...attempt }),
-        );
-        void catchUp();
-    },
+    send: (message, attempt) => deliver(message, attempt).catch(explain),
     describe: ({ body, file }) => ({
         title: file ? `Message with ${file.name}` : "Message",
         detail: body,
