@@ -69,6 +69,7 @@ test("a lost reply to signing up, to a code or to deleting the account ends in s
     await expect(page.getByText(/^You're offline/)).toBeVisible();
     await tap(page, "Create account");
 
+    await expect(button(page, "Use code")).toBeVisible();
     await field(page, "Invite code").fill(code);
     await loseReply(page, "**/redeem");
     await tap(page, "Use code");

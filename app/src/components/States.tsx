@@ -87,7 +87,7 @@ export function GoneState(words: Gone): ReactElement {
             icon={SearchX}
             tone="neutral"
             title="This is no longer here"
-            message="It was removed, or is no longer shared with you."
+            message="It has been removed, or it is no longer shared with you."
             {...use(GoneContext)}
             {...words}
         />

@@ -15,6 +15,13 @@ function each<Item>(step: Step<Item>): Step<Pick<Page<Item>, "items">> {
     return (page, userId) => ({ ...page, items: page.items.map((item) => step(item, userId)) });
 }
 
+function adding(fields: object): (old: object) => object {
+    return (old) => ({ ...old, ...fields });
+}
+
+const unrevised = adding({ revision: 0 });
+const scenario = adding({ revision: "0" });
+
 const loan: Step<Loan> = (old, userId) => {
     const members: Member[] = [
         { userId: old.borrowerId, part: "borrower", shares: old.agentConsent },
@@ -28,6 +35,11 @@ const loan: Step<Loan> = (old, userId) => {
         finishedAt: isFinal(old.status) ? old.updatedAt : null,
     };
 };
+
+const pipelineLoan: Step<Loan> = (old, userId) => ({
+    ...loan(old, userId),
+    estimateMarkedAt: null,
+});
 
 const thread: Step<Thread> = (old, userId) => {
     const members = old.readers.map(({ id, role }) => ({ userId: id, part: role, shares: true }));
@@ -48,18 +60,27 @@ const withLoan: Step<WithLoan> = (old, userId) => ({
 const FROM_VERSION_1: Record<string, ((old: never, userId: string) => unknown) | undefined> = {
     "GET /loans": each(loan),
     "GET /loans/:id": loan,
-    "GET /pipeline": each(loan),
+    "GET /pipeline": each(pipelineLoan),
     "GET /clients": each(withLoan),
     "GET /loans/:id/home": withLoan,
-    "GET /loans/:id/overview": withLoan,
-    "GET /home": (old: { latest: WithLoan | null }, userId) => ({
+    "GET /loans/:id/overview": (old: { loan: Loan }, userId) => ({
+        ...withLoan(old, userId),
+        loan: pipelineLoan(old.loan, userId),
+    }),
+    "GET /home": (old: { latest: WithLoan | null; news: object | null }, userId) => ({
         ...old,
+        news: old.news && unrevised(old.news),
         latest: old.latest && withLoan(old.latest, userId),
     }),
     "GET /loans/:id/milestones": each(milestone),
-    "GET /loans/:id/letter-limits": (old: object) => ({ ...old, lapsed: false }),
+    "GET /loans/:id/letter-limits": adding({ lapsed: false }),
     "GET /loans/:id/thread": thread,
     "GET /threads": each(thread),
+    "GET /news": each(unrevised),
+    "GET /news/:id": unrevised,
+    "GET /rate-sheet": unrevised,
+    "GET /scenarios": each(scenario),
+    "GET /scenarios/:id": scenario,
 };
 
 function upgradeReply(key: QueryKey, data: unknown, userId: string): unknown {

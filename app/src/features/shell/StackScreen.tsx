@@ -25,7 +25,7 @@ export function StackScreen({
     const navigation = useNavigation();
     useEffect(() => navigation.setOptions({ title }), [navigation, title]);
     return (
-        <GoneContext value={{ action: { label: "Go back", onPress: onBack }, ...gone }}>
+        <GoneContext value={{ action: { label: "Take me back", onPress: onBack }, ...gone }}>
             <Screen
                 {...body}
                 header={
