@@ -8,7 +8,10 @@ const home = (page: Page, name: string) => page.getByRole("group", { name, exact
 
 function importRows(server: TestServer, ...rows: string[]) {
     const file = test.info().outputPath("homes.csv");
-    writeFileSync(file, ["address,city,state,price,beds,baths,type", ...rows, ""].join("\n"));
+    writeFileSync(
+        file,
+        ["address,city,state,price,beds,baths,type,status", ...rows, ""].join("\n"),
+    );
     return server.cli("listings", "import", file);
 }
 
@@ -31,9 +34,10 @@ test("filters narrow the list, and the last results stay with their time when th
 }) => {
     await importRows(
         server,
-        "1 Ash Ln,Yarrow,OH,250000,2,1,condo",
-        "2 Fir Ln,Yarrow,OH,390000,4,2.5,house",
-        "3 Yew Ln,Yarrow,OH,610000,5,3,house",
+        "1 Ash Ln,Yarrow,OH,250000,2,1,condo,active",
+        "2 Fir Ln,Yarrow,OH,390000,4,2.5,house,active",
+        "3 Yew Ln,Yarrow,OH,610000,5,3,house,active",
+        "6 Elm Ln,Yarrow,OH,380000,3,2,house,active",
     );
     let page = await open(await people.borrower(), "listings");
     await page.getByRole("searchbox").fill("yarrow, oh");
@@ -51,6 +55,10 @@ test("filters narrow the list, and the last results stay with their time when th
     await expect(home(page, "1 Ash Ln")).toBeHidden();
     await expect(home(page, "2 Fir Ln")).toContainText(/No photo.*\$390,000.*4 beds · 2.5 baths/);
 
+    await expect(home(page, "6 Elm Ln")).toBeVisible();
+    await importRows(server, "6 Elm Ln,Yarrow,OH,380000,3,2,house,sold");
+    await expect(home(page, "6 Elm Ln")).toBeHidden();
+
     await goOffline(page);
     await page.getByRole("searchbox").fill("Elsewhere");
     const notice = /yarrow, oh · Up to \$400,000 · 3\+ beds. Found: Today, \d+:\d\d/;
@@ -59,6 +67,14 @@ test("filters narrow the list, and the last results stay with their time when th
     page = await restartApp(page, "listings");
     await expect(page.getByText(notice)).toBeVisible();
     await expect(home(page, "2 Fir Ln")).toBeVisible();
+    await expect(home(page, "6 Elm Ln")).toBeHidden();
+    await button(page, "Filters").click();
+    await page.getByLabel("Location", { exact: true }).fill("");
+    await page.getByLabel("Highest price", { exact: true }).fill("");
+    await page.getByRole("radio", { name: "Any" }).first().click();
+    await button(page, "Show homes").click();
+    await expect(page.getByRole("dialog")).toBeHidden();
+    await expect(home(page, "6 Elm Ln")).toBeHidden();
 });
 
 test("a saved search alerts once for an import, and leads to its homes", async ({
@@ -74,8 +90,8 @@ test("a saved search alerts once for an import, and leads to its homes", async (
     await expect(page.getByRole("dialog")).toBeHidden();
     await importRows(
         server,
-        "4 Bay Rd,Zephyr,OH,300000,3,2,house",
-        "5 Bay Rd,Zephyr,OH,310000,3,2,house",
+        "4 Bay Rd,Zephyr,OH,300000,3,2,house,active",
+        "5 Bay Rd,Zephyr,OH,310000,3,2,house,active",
     );
     await page.getByText("2 new homes for your saved search").click();
     await expect(page.getByRole("searchbox")).toHaveValue("Zephyr");

@@ -182,18 +182,50 @@ test("scenarios are saved, reopened, renamed and deleted offline", async ({ peop
         .toMatchObject([{ name: "From Gran", result: { total: 1000 } }]);
 });
 
-test("an officer's rates reach the calculators with their date", async ({ people, open }) => {
+test("two officers' rates both stand, and reach open calculators but not what was typed or saved", async ({
+    people,
+    open,
+}) => {
     const { officer, borrower } = await people.team();
+    const colleague = await people.officer();
+    const page = await open(borrower, "tools/compare");
+    await fill(page, { "Home price": "400000", "Down payment": "40000" });
+    await tap(page, "Compare loans");
+    await tap(page, "Change FHA");
+    await fill(page.getByRole("dialog"), { "Interest rate": "6.250" });
+    await tap(page, "Update loan");
+    await tap(page, "Save scenario");
+    await tap(page, "Save");
+    await expect(page.getByText("6.5%, $40,000 down")).toBeVisible();
+
     const desk = await open(officer, "rate-sheet");
     await fill(desk, { "30-year": "7.125" });
     await checkScreen(desk, "RateSheet");
     try {
+        const rates = { ...EXAMPLE_RATE_SHEET.rates, conventional30: 7, fha: 6.75 };
+        await colleague.call("PUT /rate-sheet", { body: { ...EXAMPLE_RATE_SHEET, rates } });
+        await expect(field(desk, "FHA")).toHaveValue("6.75");
+        await tap(desk, "Save");
+        await expect(desk.getByText("30-year is now 7%. Save again")).toBeVisible();
+        await checkScreen(desk, "RateSheet-changed");
         await tap(desk, "Save");
         await expect(desk.getByText("Rates published")).toBeVisible();
+        expect((await officer.call("GET /rate-sheet")).rates).toEqual({
+            ...rates,
+            conventional30: 7.125,
+        });
 
-        const page = await open(borrower, "tools/payment");
-        await expect(field(page, "Interest rate")).toHaveValue("7.125");
-        await expect(page.getByText(/^Lender's rates of \w+ \d+, \d{4}/)).toBeVisible();
+        await expect(page.getByText("7.125%, $40,000 down")).toBeVisible();
+        await expect(
+            page.getByText(/Lender's rates of \w+ \d+, \d{4}, except FHA\./),
+        ).toBeVisible();
+
+        await page.goto("/app/tools");
+        await tap(page, /^\$400,000 home/);
+        await expect(page.getByText("6.5%, $40,000 down")).toBeVisible();
+        await checkScreen(page, "Compare-saved");
+        await tap(page, "Use today's rates");
+        await expect(page.getByText("7.125%, $40,000 down")).toBeVisible();
     } finally {
         // The worker's other tests share this server, and count on the example figures.
         await officer.call("PUT /rate-sheet", { body: EXAMPLE_RATE_SHEET });

@@ -8,11 +8,8 @@ import { broadcast, forget, readersOf, reword } from "../events/publish";
 import type { Area, Ctx } from "../http/call";
 import { newestFirst } from "../platform/database/paging";
 import type { Tables } from "../platform/database/types";
-import { conflict, Refusal } from "../platform/errors";
+import { conflict, notFound } from "../platform/errors";
 import { newId } from "../platform/ids";
-
-/** One wording for both, so that a stranger learns nothing of a post. */
-const GONE = "This post has been deleted, or is by a loan officer who is no longer yours.";
 
 async function authorFor({ db, user }: Ctx): Promise<string> {
     if (accountMay(user, "lend")) return user.id;
@@ -38,7 +35,7 @@ function postsBy(
 async function openPost(ctx: Ctx, id: string): Promise<NewsPost> {
     return postsBy(ctx, await authorFor(ctx))
         .where("newsPosts.id", "=", id)
-        .executeTakeFirstOrThrow(() => new Refusal(404, "not_found", GONE));
+        .executeTakeFirstOrThrow(() => notFound("post"));
 }
 
 export async function latestPost(ctx: Ctx): Promise<NewsPost | null> {

@@ -36,3 +36,8 @@ export function toApiError(error: unknown): ApiError {
     const message = error instanceof Error ? error.message : "Something went wrong. Try again.";
     return new ApiError(400, { code: "failed", message });
 }
+
+/** For a `catch`, where a thing that has gone already is no failure. */
+export function unlessGone(error: unknown): undefined {
+    if (!(error instanceof ApiError) || error.status !== 404) throw error;
+}

@@ -1,7 +1,8 @@
 import { type Criteria, describeFilters } from "@mortgage/core/listings/search";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
+import { useDebouncedCallback } from "use-debounce";
 import { IconButton } from "@/components/IconButton";
 import { SearchField } from "@/components/SearchField";
 import { Sheet } from "@/components/Sheet";
@@ -21,14 +22,9 @@ export function SearchBar({ criteria }: { criteria: Criteria }): ReactElement {
     if (typed.over !== location)
         setTyped({ text: typed.text.trim() === location ? typed.text : location, over: location });
 
-    useEffect(() => {
-        if (typed.text.trim() === location) return;
-        const timer = setTimeout(
-            () => searchFor({ ...criteria, location: typed.text }),
-            TYPING_PAUSE_MS,
-        );
-        return () => clearTimeout(timer);
-    }, [typed.text, location, criteria]);
+    const search = useDebouncedCallback(() => {
+        if (typed.text.trim() !== location) searchFor({ ...criteria, location: typed.text });
+    }, TYPING_PAUSE_MS);
 
     function apply(chosen: Criteria): void {
         searchFor(chosen);
@@ -41,7 +37,10 @@ export function SearchBar({ criteria }: { criteria: Criteria }): ReactElement {
                 <SearchField
                     label="City, ZIP code or street"
                     value={typed.text}
-                    onChange={(text) => setTyped({ text, over: location })}
+                    onChange={(text) => {
+                        setTyped({ text, over: location });
+                        search();
+                    }}
                 />
             </View>
             <IconButton

@@ -1,5 +1,6 @@
 import type { Criteria } from "@mortgage/core/listings/search";
 import { useEffect } from "react";
+import { queryClient, readKey } from "@/data/api/cache";
 import { type PagedQuery, usePagedQuery } from "@/data/api/queries";
 import { createStoredState } from "@/data/storage/storedState";
 
@@ -49,6 +50,16 @@ export function useListings(): Listings {
     useEffect(() => {
         if (isAnswered) void searches.update((value) => ({ ...value, answered: wanted }));
     }, [isAnswered, wanted]);
+    // Other searches that an import has put out of date would show its sold homes when next offline.
+    const pages = isAnswered && query.data;
+    useEffect(() => {
+        if (!pages) return;
+        queryClient.removeQueries({
+            type: "inactive",
+            predicate: ({ queryKey, state }) =>
+                state.isInvalidated && readKey(queryKey).route === "GET /listings",
+        });
+    }, [pages]);
 
     const [shown, criteria] = query.data ? [query, wanted] : [last, answered];
     if (!query.error || query.isFetchNextPageError || !shown.data) return { query };

@@ -15,7 +15,8 @@ import { toastError } from "@/components/toast";
 import { SwitchRow } from "@/components/ToggleRows";
 import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
-import { useAction, useApiMutation } from "@/data/api/mutations";
+import { unlessGone } from "@/data/api/errors";
+import { useAction } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { navigate } from "@/navigation/navigate";
 import { StackScreen } from "@/features/shell/StackScreen";
@@ -30,7 +31,13 @@ function SavedSearchCard({ search }: { search: SavedSearch }): ReactElement {
         },
         { onError: toastError },
     );
-    const remove = useApiMutation("DELETE /saved-searches/:id", { onError: toastError });
+    const remove = useAction(
+        async () => {
+            await request("DELETE /saved-searches/:id", { params }).catch(unlessGone);
+            await catchUp();
+        },
+        { onError: toastError },
+    );
 
     async function askToRemove(): Promise<void> {
         const question = {
@@ -39,7 +46,7 @@ function SavedSearchCard({ search }: { search: SavedSearch }): ReactElement {
             action: "Delete search",
             danger: true,
         };
-        if (await confirm(question)) await remove.run({ params });
+        if (await confirm(question)) await remove.run();
     }
 
     return (

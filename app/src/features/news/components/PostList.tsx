@@ -1,4 +1,5 @@
 import type { NewsPost } from "@mortgage/core/api/news";
+import { accountMay } from "@mortgage/core/loan/rights";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
@@ -31,7 +32,8 @@ const NOTHING_YET = {
 };
 
 export function PostList(): ReactElement {
-    const { role } = useUser();
+    const user = useUser();
+    const mayWrite = accountMay(user, "lend");
     const posts = usePagedQuery("GET /news");
     return (
         <>
@@ -40,13 +42,15 @@ export function PostList(): ReactElement {
                 initialNumToRender={4}
                 renderItem={(post) => <PublishedPost post={post} />}
                 empty={
-                    <EmptyState icon={Newspaper} title="No news yet" message={NOTHING_YET[role]} />
+                    <EmptyState
+                        icon={Newspaper}
+                        title="No news yet"
+                        message={NOTHING_YET[user.role]}
+                    />
                 }
-                clearAddButton={role === "officer"}
+                clearAddButton={mayWrite}
             />
-            {role === "officer" && (
-                <AddButton label="Write a post" onPress={() => navigate("NewsEditor")} />
-            )}
+            {mayWrite && <AddButton label="Write a post" onPress={() => navigate("NewsEditor")} />}
         </>
     );
 }

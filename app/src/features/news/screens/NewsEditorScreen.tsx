@@ -1,47 +1,82 @@
 import { newsForm, type NewsPost } from "@mortgage/core/api/news";
 import Trash from "lucide-react-native/icons/trash-2";
-import { type ReactElement, useDeferredValue, useRef } from "react";
+import { type ReactElement, useDeferredValue, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
+import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
 import { FormError, TextField, useTypedForm } from "@/components/form";
 import { IconButton } from "@/components/IconButton";
 import { Section } from "@/components/Section";
 import { toast, toastError } from "@/components/toast";
-import { useApiMutation } from "@/data/api/mutations";
+import { catchUp } from "@/data/changes/channel";
+import { request } from "@/data/api/client";
+import { unlessGone } from "@/data/api/errors";
+import { useAction } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { QueryScreen, StackScreen, useLeaveGuard } from "@/features/shell/StackScreen";
+import { useOthersChanges } from "@/features/shell/useOthersChanges";
 import { PostCard } from "../components/PostCard";
+import { postPublisher, type PostWords } from "../publish";
 
 const FORMATTING = "You can use **bold**, *italics*, ## headings, - lists and [links](https://…).";
 
-function Editor({ post }: { post?: NewsPost }): ReactElement {
+const CHANGES = {
+    title: (title: string) => `The title is now “${title}”.`,
+    body: () => "The text has changed: see “As published” below.",
+};
+
+interface EditorProps {
+    post?: NewsPost;
+    /** The post has been deleted since the editor opened. */
+    isGone?: boolean;
+}
+
+function Editor({ post: opened, isGone }: EditorProps): ReactElement {
     const { name } = useUser();
-    const initial = { title: post?.title ?? "", body: post?.body ?? "" };
-    const form = useTypedForm(newsForm, initial);
-    const typed = useWatch({ control: form.control });
-    const preview = useDeferredValue(typed);
+    const post = isGone ? undefined : opened;
+    const form = useTypedForm(newsForm, { title: opened?.title ?? "", body: opened?.body ?? "" });
+    const others = useOthersChanges(form, post, CHANGES);
+    const changes = Object.values(others.changes);
+    const preview = useDeferredValue(useWatch({ control: form.control }));
     const finished = useRef(false);
-    useLeaveGuard(
-        typed.title !== initial.title || typed.body !== initial.body,
-        () => finished.current,
-    );
+    useLeaveGuard(form.formState.isDirty, () => finished.current);
+    const [publish] = useState(postPublisher);
 
     function finish(words: string): void {
         finished.current = true;
+        void catchUp();
         toast(words);
         navigate("News");
     }
-    const onError = form.showError;
-    const publish = useApiMutation("POST /news", { onSuccess: () => finish("Published"), onError });
-    const edit = useApiMutation("PATCH /news/:id", { onSuccess: () => finish("Saved"), onError });
-    const remove = useApiMutation("DELETE /news/:id", {
-        onSuccess: () => finish("Post deleted"),
-        onError: toastError,
+
+    function edit({ id, title, body }: NewsPost, words: PostWords): Promise<NewsPost> {
+        const params = { id };
+        const changed = {
+            title: words.title === title ? undefined : words.title,
+            body: words.body === body ? undefined : words.body,
+        };
+        return others.save(
+            (baseRevision) =>
+                request("PATCH /news/:id", { params, body: { ...changed, baseRevision } }),
+            () => request("GET /news/:id", { params }),
+        );
+    }
+
+    const save = useAction((words: PostWords) => (post ? edit(post, words) : publish(words)), {
+        onSuccess: () => finish(post ? "Saved" : "Published"),
+        onError(error) {
+            void catchUp();
+            if (error.status !== 404) form.showError(error);
+        },
     });
+    const remove = useAction(
+        (id: string) => request("DELETE /news/:id", { params: { id } }).catch(unlessGone),
+        { onSuccess: () => finish("Post deleted"), onError: toastError },
+    );
 
     async function askToDelete({ id }: NewsPost): Promise<void> {
         const message = "Your borrowers and partners will no longer see it.";
@@ -53,7 +88,7 @@ function Editor({ post }: { post?: NewsPost }): ReactElement {
                 danger: true,
             })
         ) {
-            await remove.run({ params: { id } });
+            await remove.run(id);
         }
     }
 
@@ -75,18 +110,26 @@ function Editor({ post }: { post?: NewsPost }): ReactElement {
             footer={
                 <Button
                     label={post ? "Save changes" : "Publish"}
-                    busy={publish.pending || edit.pending}
-                    disabled={!publish.online}
-                    onPress={() =>
-                        form.submit((body) =>
-                            post
-                                ? edit.run({ params: { id: post.id }, body })
-                                : publish.run({ body }),
-                        )()
-                    }
+                    busy={save.pending}
+                    disabled={!save.online}
+                    onPress={form.submit(save.run)}
                 />
             }
         >
+            {isGone && (
+                <Banner
+                    tone="warn"
+                    title="This post was deleted on another device"
+                    message="Your words are still here, and can be published as a new post."
+                />
+            )}
+            {post && changes.length > 0 && (
+                <Banner
+                    tone="warn"
+                    title="This post was changed while you had it open"
+                    message={`${changes.join(" ")} What you typed is kept.`}
+                />
+            )}
             <TextField form={form} name="title" label="Title" />
             <TextField
                 form={form}
@@ -97,6 +140,11 @@ function Editor({ post }: { post?: NewsPost }): ReactElement {
                 numberOfLines={10}
             />
             <FormError form={form} />
+            {post && others.changes.body && (
+                <Section quiet title="As published">
+                    <PostCard title={post.title} detail={name} body={post.body} />
+                </Section>
+            )}
             {Boolean(preview.title || preview.body) && (
                 <Section quiet title="Preview">
                     <PostCard
@@ -113,10 +161,16 @@ function Editor({ post }: { post?: NewsPost }): ReactElement {
 function EditorOfPost({ id }: { id: string }): ReactElement {
     const post = useApiQuery("GET /news/:id", { params: { id }, staleTime: 0 });
     // The form must not start from a cached text that has been edited since.
-    const data = post.isFetchedAfterMount ? post.data : undefined;
+    const fresh = post.isFetchedAfterMount ? post.data : undefined;
+    const [data, setData] = useState(fresh);
+    if (fresh && fresh !== data) setData(fresh);
     return (
-        <QueryScreen title="Edit post" query={{ ...post, data }}>
-            {(fresh) => <Editor post={fresh} />}
+        <QueryScreen
+            title="Edit post"
+            query={{ ...post, data }}
+            gone={{ title: "This post has been deleted", message: "It can no longer be edited." }}
+        >
+            {(last) => <Editor post={last} isGone={post.error?.status === 404} />}
         </QueryScreen>
     );
 }

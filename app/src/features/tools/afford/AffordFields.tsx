@@ -1,6 +1,7 @@
 import { sumDebts } from "@mortgage/core/finance/calculators/inputs";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
+import { accountMay } from "@mortgage/core/loan/rights";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import FileUser from "lucide-react-native/icons/file-user";
 import type { ReactElement } from "react";
@@ -129,10 +130,10 @@ function Assumptions({ form, sheet }: Props & { sheet: RateSheet }): string {
 }
 
 export function AffordFields({ form, sheet }: Props & { sheet: RateSheet }): ReactElement {
-    const isBorrower = useUser().role === "borrower";
+    const mayApply = accountMay(useUser(), "apply");
     return (
         <>
-            {isBorrower ? (
+            {mayApply ? (
                 <FillFromApplication form={form} />
             ) : (
                 <TextField

@@ -3,7 +3,7 @@ import { formatWholeDollars } from "@mortgage/core/finance/money/format";
 import type { AffordInputs } from "@mortgage/core/finance/calculators/inputs";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
-import { memo, type ReactElement, useEffect, useState } from "react";
+import { memo, type ReactElement, useEffect } from "react";
 import { useCheckedValues, useTypedForm } from "@/components/form";
 import { ScoreCard } from "@/components/ScoreCard";
 import { setScreenParams } from "@/navigation/navigate";
@@ -17,7 +17,8 @@ import {
     type AffordForm,
     affordForm,
     type AffordValues,
-    blankValues,
+    BLANK_VALUES,
+    fromSheet,
     valuesOf,
 } from "./affordForm";
 import { Levers } from "./Levers";
@@ -107,7 +108,7 @@ function AffordCalculator({
     start: Start<AffordValues>;
     price?: number;
 }): ReactElement {
-    const form = useTypedForm(affordForm, useState(start.values)[0]);
+    const form = useTypedForm(affordForm, start.values);
     const home = useTypedForm(priceForm, { price: price || undefined });
     useEffect(() => setScreenParams({ clientName: undefined }), []);
     return (
@@ -133,13 +134,19 @@ export default function AffordabilityScreen({
     clientName,
     price,
 }: ScreenProps<"Affordability">): ReactElement {
-    function fresh(sheet: RateSheet, kept?: AffordValues): AffordValues {
+    function fresh(kept?: AffordValues): AffordValues {
         // One client's figures must never appear under another's name.
         const isSameClient = !clientName || clientName === kept?.clientName;
-        return kept?.income && isSameClient ? kept : { ...blankValues(sheet), clientName };
+        return kept && isSameClient ? kept : { ...BLANK_VALUES, clientName };
     }
     return (
-        <CalculatorStart kind="afford" scenarioId={scenarioId} fresh={fresh} reopen={valuesOf}>
+        <CalculatorStart
+            kind="afford"
+            scenarioId={scenarioId}
+            fromSheet={fromSheet}
+            fresh={fresh}
+            reopen={valuesOf}
+        >
             {(start) => <AffordCalculator start={start} price={price} />}
         </CalculatorStart>
     );

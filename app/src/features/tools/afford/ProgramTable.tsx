@@ -36,15 +36,17 @@ function reasonOf({ program, limitedBy }: ProgramReach, inputs: AffordInputs): s
 function ProgramRow({
     reach,
     inputs,
+    sheet,
 }: {
     reach: ProgramReach;
+    sheet: RateSheet;
     inputs: AffordInputs;
 }): ReactElement {
     const { program, maxPrice, payment, rate } = reach;
     const hasLoan = maxPrice >= (inputs.downPayment ?? 0) + 1 && maxPrice <= MAX_AMOUNT;
 
     function compare(): void {
-        void keepCalculatorDraft("compare", valuesForBuyer(inputs, program, maxPrice));
+        void keepCalculatorDraft("compare", valuesForBuyer(inputs, program, maxPrice, sheet));
         navigate("Compare");
     }
 
@@ -90,7 +92,7 @@ export function ProgramTable({
         >
             <MenuGroup>
                 {reachByProgram(inputs, sheet).map((reach) => (
-                    <ProgramRow key={reach.program} reach={reach} inputs={inputs} />
+                    <ProgramRow key={reach.program} reach={reach} inputs={inputs} sheet={sheet} />
                 ))}
             </MenuGroup>
         </Section>

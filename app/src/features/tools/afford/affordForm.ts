@@ -46,17 +46,11 @@ export const affordForm = z
 export type AffordValues = Unfinished<z.input<typeof affordForm>>;
 export type AffordForm = TypedForm<z.input<typeof affordForm>, AffordInputs>;
 
-export function blankValues(sheet: RateSheet): AffordValues {
+export const BLANK_VALUES: AffordValues = { incomePeriod: "year", itemised: false, years: 30 };
+
+export function fromSheet(sheet: RateSheet): AffordValues {
     const { rates, taxRate, insurancePerYear, closingCostRate } = sheet;
-    return {
-        incomePeriod: "year",
-        itemised: false,
-        rate: rates.conventional30,
-        years: 30,
-        taxRate,
-        insurancePerYear,
-        closingCostRate,
-    };
+    return { rate: rates.conventional30, taxRate, insurancePerYear, closingCostRate };
 }
 
 export function valuesOf(inputs: AffordInputs): AffordValues {

@@ -63,7 +63,6 @@ const SharePdf = memo(function SharePdf({ form }: { form: CompareForm }): ReactE
 interface FindingsProps {
     form: CompareForm;
     comparison: Comparison;
-    sheet: RateSheet;
     onChange: (column: number) => void;
 }
 
@@ -114,10 +113,9 @@ function TradeOff({ result }: { result: CompareResult }): ReactElement | null {
 export const CompareFindings = memo(function CompareFindings({
     form,
     comparison,
-    sheet,
     onChange,
 }: FindingsProps): ReactElement {
-    const { inputs } = comparison;
+    const { inputs, sheet } = comparison;
     const result = compareLoans(inputs);
     const loans = result.options;
     const names = loans.map(({ name }) => name);

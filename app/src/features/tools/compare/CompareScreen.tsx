@@ -2,10 +2,9 @@ import { compareLoans } from "@mortgage/core/finance/compare/compare";
 import { countOf } from "@mortgage/core/finance/money/format";
 import type { CompareInputs } from "@mortgage/core/finance/calculators/inputs";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
-import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { lowest } from "@mortgage/core/finance/compare/tradeOff";
 import Sparkles from "lucide-react-native/icons/sparkles";
-import { type ReactElement, useCallback, useEffect, useMemo, useState } from "react";
+import { type ReactElement, useCallback, useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { Button } from "@/components/Button";
@@ -18,12 +17,13 @@ import { CalculatorStart, type Start } from "../components/CalculatorStart";
 import { useTrailing } from "../hooks/useTrailing";
 import { CompareFindings } from "./CompareFindings";
 import {
-    blankValues,
+    BLANK_VALUES,
     changeChoices,
     type CompareForm,
     compareForm,
     type CompareValues,
     type Comparison,
+    fromSheet,
     valuesOf,
 } from "./compareForm";
 import { HomeFields } from "./HomeFields";
@@ -52,7 +52,6 @@ function suggest(form: CompareForm): () => Promise<void> {
 
 interface LiveFindingsProps {
     form: CompareForm;
-    sheet: RateSheet;
     onChange: (column: number) => void;
 }
 
@@ -96,12 +95,7 @@ function scenarioOf(inputs: CompareInputs): {
 }
 
 function CompareCalculator({ start }: { start: Start<CompareValues> }): ReactElement {
-    // A newer sheet must not change the rates under someone who is reading them.
-    const [sheet] = useState(start.sheet);
-    const form = useTypedForm(
-        useMemo(() => compareForm(sheet), [sheet]),
-        useState(start.values)[0],
-    );
+    const form = useTypedForm(compareForm, start.values);
     const hasLoans = useWatch({ control: form.control, name: "choices" }).length > 0;
     const [editing, setEditing] = useState<{ column: number; comparison: Comparison } | null>(null);
     const edit = useCallback(
@@ -128,27 +122,25 @@ function CompareCalculator({ start }: { start: Start<CompareValues> }): ReactEle
                     Describe the home, and see up to four loans that suit it side by side.
                 </Txt>
             )}
-            <HomeFields form={form} sheet={sheet} />
-            {hasLoans && <LiveFindings form={form} sheet={sheet} onChange={edit} />}
-            {editing && (
-                <LoanSheet
-                    {...editing}
-                    form={form}
-                    sheet={sheet}
-                    onClose={() => setEditing(null)}
-                />
-            )}
+            <HomeFields form={form} sheet={start.sheet} />
+            {hasLoans && <LiveFindings form={form} onChange={edit} />}
+            {editing && <LoanSheet {...editing} form={form} onClose={() => setEditing(null)} />}
         </CalculatorFrame>
     );
 }
 
 export default function CompareScreen({ scenarioId, price }: ScreenProps<"Compare">): ReactElement {
-    function fresh(sheet: RateSheet, kept?: CompareValues): CompareValues {
-        if (price) return { ...blankValues(sheet), price };
-        return kept?.price ? kept : blankValues(sheet);
+    function fresh(kept = BLANK_VALUES): CompareValues {
+        return price ? { ...BLANK_VALUES, price } : kept;
     }
     return (
-        <CalculatorStart kind="compare" scenarioId={scenarioId} fresh={fresh} reopen={valuesOf}>
+        <CalculatorStart
+            kind="compare"
+            scenarioId={scenarioId}
+            fromSheet={fromSheet}
+            fresh={fresh}
+            reopen={valuesOf}
+        >
             {(start) => <CompareCalculator start={start} />}
         </CalculatorStart>
     );

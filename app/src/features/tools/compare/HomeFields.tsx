@@ -56,7 +56,12 @@ function Assumptions({ form, sheet }: Props): string {
     return `${either(tax, sheet.taxRate)} tax, ${formatWholeDollars(insurance ?? 0)} insurance, ${either(closing, sheet.closingCostRate)} closing costs`;
 }
 
-export function HomeFields({ form, sheet }: Props): ReactElement {
+export function HomeFields({ form, sheet: lenders }: Props): ReactElement {
+    const [taxRate = lenders.taxRate, closingCostRate = lenders.closingCostRate] = form.getValues([
+        "taxRate",
+        "closingCostRate",
+    ]);
+    const sheet = { ...lenders, taxRate, closingCostRate };
     const purpose = useWatch({ control: form.control, name: "purpose" });
     const isPurchase = purpose === "purchase";
     const ifBlank = (percent: number): string =>

@@ -4,6 +4,7 @@ import type { CompareInputs } from "@mortgage/core/finance/calculators/inputs";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs/programs";
 import { type Program, PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
+import { accountMay } from "@mortgage/core/loan/rights";
 import { isFinal } from "@mortgage/core/loan/status";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -35,9 +36,9 @@ const ABOUT: Record<Program, string> = {
 
 /** A borrower has one open loan at a time, and can change only a draft. */
 function useCanApply(): boolean {
-    const isBorrower = useUser().role === "borrower";
-    const latest = useApiQuery("GET /loans", { enabled: isBorrower }).data?.items[0];
-    return isBorrower && (!latest || latest.status === "draft" || isFinal(latest.status));
+    const mayApply = accountMay(useUser(), "apply");
+    const latest = useApiQuery("GET /loans", { enabled: mayApply }).data?.items[0];
+    return mayApply && (!latest || latest.status === "draft" || isFinal(latest.status));
 }
 
 interface LoanActionsProps {

@@ -9,7 +9,12 @@ import {
 } from "@mortgage/core/finance/calculators/inputs";
 import { compareInputs } from "@mortgage/core/finance/compare/compareInputs";
 import { typicalPmiRate } from "@mortgage/core/finance/programs/insurance";
-import { familyOf, PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs/programs";
+import {
+    familyOf,
+    PROGRAM_SHORT_NAMES,
+    VA_USE_NAMES,
+    VA_USES,
+} from "@mortgage/core/finance/programs/programs";
 import { type Home, optionTerms } from "@mortgage/core/finance/programs/quote";
 import { type RateSheet, rateSource } from "@mortgage/core/finance/programs/rateSheet";
 import { less } from "@mortgage/core/finance/programs/rules";
@@ -40,6 +45,7 @@ import { ValueRow } from "@/components/ValueRow";
 import { NO_FIGURE } from "../calculators";
 import { PmiField } from "../components/fields";
 import { MoreFields } from "../components/MoreFields";
+import { useFilledIn } from "../hooks/useFilledIn";
 import {
     changeChoices,
     choiceOf,
@@ -53,11 +59,8 @@ const loanFields = compareOption.extend({ price: amount, loanAmount: amount });
 type LoanForm = TypedForm<z.input<typeof loanFields>, CompareOption>;
 
 const PROGRAM_OPTIONS = PROGRAMS.map((value) => ({ value, label: PROGRAM_SHORT_NAMES[value] }));
-const VA_OPTIONS = [
-    { value: "first", label: "First use" },
-    { value: "later", label: "Used before" },
-    { value: "exempt", label: "Exempt" },
-];
+const VA_OPTIONS = VA_USES.map((value) => ({ value, label: VA_USE_NAMES[value] }));
+const FROM_SHEET = ["rate", "armIndex", "armMargin"] as const;
 
 function loanSchema(
     home: Home,
@@ -129,7 +132,6 @@ interface LoanSheetProps {
     comparison: Comparison;
     /** One past the last column adds a loan. */
     column: number;
-    sheet: RateSheet;
     onClose: () => void;
 }
 
@@ -137,10 +139,10 @@ export function LoanSheet({
     form: parent,
     comparison,
     column,
-    sheet,
     onClose,
 }: LoanSheetProps): ReactElement {
-    const { inputs: home, downPayment, suggested } = comparison;
+    const { inputs: home, downPayment, suggested, sheet } = useCheckedValues(parent) ?? comparison;
+    const { rates, armIndex, armMargin } = sheet;
     const count = home.options.length;
     const isNew = column === count;
     const [initial] = useState(() => {
@@ -149,7 +151,6 @@ export function LoanSheet({
         );
         const option =
             home.options[column] ?? optionOf({ program: unused! }, home, downPayment, sheet);
-        const { armIndex, armMargin } = sheet;
         const loanAmount = less(home.price, option.downPayment ?? 0);
         return { vaUse: "first", armIndex, armMargin, ...option, price: home.price, loanAmount };
     });
@@ -158,11 +159,21 @@ export function LoanSheet({
         initial,
     );
     const program = useWatch({ control: form.control, name: "program" });
+    const typed = useFilledIn(
+        form,
+        useMemo(
+            () => ({ rate: rates[program], armIndex, armMargin }),
+            [rates, program, armIndex, armMargin],
+        ),
+        FROM_SHEET.filter((name) => parent.getValues("choices")[column]?.[name] !== undefined),
+    );
 
     /** Puts the loan at a column, in place of so many others. */
     function place(at: number, replaced: number): () => Promise<void> {
         return form.submit((option) => {
             const choice = choiceOf(option, home, downPayment, sheet);
+            for (const name of FROM_SHEET)
+                choice[name] = typed.has(name) ? option[name] : undefined;
             changeChoices(parent, (all) =>
                 [...all.slice(0, at), choice, ...all.slice(at + replaced)].slice(0, MAX_OPTIONS),
             );
@@ -187,7 +198,7 @@ export function LoanSheet({
                 name="program"
                 label="Program"
                 options={PROGRAM_OPTIONS}
-                onChange={(next) => form.setValue("rate", sheet.rates[next])}
+                onChange={() => typed.delete("rate")}
             />
             <Summary form={form} home={home} />
             <PercentField

@@ -7,6 +7,7 @@ import {
     type CompareOption,
     compareOption,
     MAX_OPTIONS,
+    rate,
     refuse,
 } from "@mortgage/core/finance/calculators/inputs";
 import { compareInputs } from "@mortgage/core/finance/compare/compareInputs";
@@ -18,6 +19,7 @@ import { less } from "@mortgage/core/finance/programs/rules";
 import type { Program } from "@mortgage/core/loan/kinds";
 import { z } from "zod";
 import type { TypedForm, Unfinished } from "@/components/form";
+import type { CalculatorDraft } from "../storage/calculatorDrafts";
 
 /** A column. What it leaves out follows the home above it, or the rate sheet. */
 const choice = compareOption.partial({ rate: true }).extend({ loanAmount: amount.optional() });
@@ -27,6 +29,11 @@ const shared = compareFields.omit({ purpose: true, options: true }).extend({
     veteran: z.boolean().optional(),
     rural: z.boolean().optional(),
     choices: z.array(choice),
+    /** Among the values, so that the rates and the date shown with them change as one. */
+    sheet: z.custom<RateSheet>(),
+    /** Typed in the affordability calculator, in place of the sheet's. */
+    taxRate: rate.optional(),
+    closingCostRate: rate.optional(),
 });
 
 const fields = z.discriminatedUnion("purpose", [
@@ -43,21 +50,23 @@ export interface Comparison {
     /** The down payment, or in a refinance the equity, of a column that has none of its own. */
     downPayment: number;
     suggested: Program[];
+    sheet: RateSheet;
 }
 
 export type CompareForm = TypedForm<Fields, Comparison>;
 
 export const LOAN_TOO_LARGE = "The loan can't be more than the home's value";
 
-function homeOf(values: Fields, sheet: RateSheet): Home {
-    const { purpose, price, insurancePerYear, hoaPerMonth, horizonYears } = values;
+function homeOf(values: Fields): Home {
+    const { purpose, price, insurancePerYear, hoaPerMonth, horizonYears, sheet } = values;
     return {
         purpose,
         price,
-        taxPerYear: values.taxPerYear ?? shareOf(price, sheet.taxRate),
+        taxPerYear: values.taxPerYear ?? shareOf(price, values.taxRate ?? sheet.taxRate),
         insurancePerYear,
         hoaPerMonth,
-        closingCosts: values.closingCosts ?? shareOf(price, sheet.closingCostRate),
+        closingCosts:
+            values.closingCosts ?? shareOf(price, values.closingCostRate ?? sheet.closingCostRate),
         horizonYears,
         creditScore: values.creditScore,
         firstTimeBuyer: values.firstTimeBuyer,
@@ -84,6 +93,11 @@ export function optionOf(
     };
 }
 
+/** Leaves out a figure that would be filled in anyway, so that it goes on following its source. */
+function unless(figure: number | undefined, filledIn: number | null): number | undefined {
+    return figure === filledIn ? undefined : figure;
+}
+
 /** The reverse of `optionOf`. */
 export function choiceOf(
     { downPayment = 0, ...rest }: CompareOption,
@@ -98,40 +112,42 @@ export function choiceOf(
     return {
         ...rest,
         ...(downPayment !== sharedDown && own),
-        rate: rest.rate === sheet.rates[rest.program] ? undefined : rest.rate,
+        rate: unless(rest.rate, sheet.rates[rest.program]),
+        armIndex: unless(rest.armIndex, sheet.armIndex),
+        armMargin: unless(rest.armMargin, sheet.armMargin),
     };
 }
 
-export function compareForm(sheet: RateSheet): z.ZodType<Comparison, Fields> {
-    return fields.transform((values, context): Comparison => {
-        const home = homeOf(values, sheet);
-        const downPayment =
-            values.purpose === "purchase"
-                ? (values.downPayment ?? 0)
-                : less(home.price, values.loanAmount);
-        const options = values.choices.map((each) => optionOf(each, home, downPayment, sheet));
-        const inputs = { ...home, options };
+export const compareForm = fields.transform((values, context): Comparison => {
+    const { sheet } = values;
+    const home = homeOf(values);
+    const downPayment =
+        values.purpose === "purchase"
+            ? (values.downPayment ?? 0)
+            : less(home.price, values.loanAmount);
+    const options = values.choices.map((each) => optionOf(each, home, downPayment, sheet));
+    const inputs = { ...home, options };
 
-        if (downPayment < 0) refuse(context, ["loanAmount"], LOAN_TOO_LARGE);
-        else if (less(home.price, downPayment) < MIN_AMOUNT)
-            refuse(context, ["downPayment"], DOWN_TOO_LARGE);
-        else if (options.length > 0) {
-            // A column has no field on this screen, so its fault is told at the price that caused it.
-            const column = compareInputs.safeParse(inputs).error?.issues[0].path[1];
-            const name = loanNames(options.map(({ program }) => program))[Number(column)];
-            if (name) refuse(context, ["price"], `Too low for the figures given for ${name}`);
-        }
-        return { inputs, downPayment, suggested: suggestPrograms(home, downPayment, values) };
-    });
-}
+    if (downPayment < 0) refuse(context, ["loanAmount"], LOAN_TOO_LARGE);
+    else if (less(home.price, downPayment) < MIN_AMOUNT)
+        refuse(context, ["downPayment"], DOWN_TOO_LARGE);
+    else if (options.length > 0) {
+        // A column has no field on this screen, so its fault is told at the price that caused it.
+        const column = compareInputs.safeParse(inputs).error?.issues[0].path[1];
+        const name = loanNames(options.map(({ program }) => program))[Number(column)];
+        if (name) refuse(context, ["price"], `Too low for the figures given for ${name}`);
+    }
+    return { inputs, downPayment, suggested: suggestPrograms(home, downPayment, values), sheet };
+});
 
-export function blankValues({ insurancePerYear }: RateSheet): CompareValues {
-    return {
-        purpose: "purchase",
-        insurancePerYear,
-        horizonYears: DEFAULT_HORIZON_YEARS,
-        choices: [],
-    };
+export const BLANK_VALUES: CompareValues = {
+    purpose: "purchase",
+    horizonYears: DEFAULT_HORIZON_YEARS,
+    choices: [],
+};
+
+export function fromSheet(sheet: RateSheet): CompareValues {
+    return { sheet, insurancePerYear: sheet.insurancePerYear };
 }
 
 export function valuesOf({ options, ...home }: CompareInputs, sheet: RateSheet): CompareValues {
@@ -139,9 +155,12 @@ export function valuesOf({ options, ...home }: CompareInputs, sheet: RateSheet):
     return {
         purpose: "purchase",
         horizonYears: DEFAULT_HORIZON_YEARS,
-        taxPerYear: 0,
-        closingCosts: 0,
         ...home,
+        sheet,
+        taxPerYear: unless(home.taxPerYear ?? 0, shareOf(home.price, sheet.taxRate)),
+        closingCosts: unless(home.closingCosts ?? 0, shareOf(home.price, sheet.closingCostRate)),
+        conformingLimit: unless(home.conformingLimit, sheet.conformingLimit),
+        fhaLimit: unless(home.fhaLimit, sheet.fhaLimit),
         downPayment,
         loanAmount: less(home.price, downPayment),
         choices: options.map((option) => choiceOf(option, home, downPayment, sheet)),
@@ -153,7 +172,8 @@ export function valuesForBuyer(
     buyer: AffordInputs,
     program: Program,
     price: number,
-): CompareValues {
+    sheet: RateSheet,
+): CompareValues & CalculatorDraft {
     const { downPayment = 0, creditScore, firstTimeBuyer, mortgageInsuranceRate } = buyer;
     const home = { price, creditScore, firstTimeBuyer };
     const programs = [...new Set([program, ...suggestPrograms(home, downPayment, {})])];
@@ -162,8 +182,9 @@ export function valuesForBuyer(
         purpose: "purchase",
         downPayment,
         horizonYears: DEFAULT_HORIZON_YEARS,
-        taxPerYear: shareOf(price, buyer.taxRate ?? 0),
-        closingCosts: shareOf(price, buyer.closingCostRate ?? 0),
+        taxRate: unless(buyer.taxRate ?? 0, sheet.taxRate),
+        closingCostRate: unless(buyer.closingCostRate ?? 0, sheet.closingCostRate),
+        typed: buyer.insurancePerYear === sheet.insurancePerYear ? [] : ["insurancePerYear"],
         insurancePerYear: buyer.insurancePerYear,
         hoaPerMonth: buyer.hoaPerMonth,
         choices: programs

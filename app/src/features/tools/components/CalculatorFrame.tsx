@@ -3,19 +3,22 @@ import type { Calculation } from "@mortgage/core/finance/calculators/scenario";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
-import { type FieldValues, useFormState } from "react-hook-form";
+import type { Control, FieldValues } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
+import { type ControlFunctions, useDebouncedCallback } from "use-debounce";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
 import type { TypedForm } from "@/components/form";
 import { IconButton } from "@/components/IconButton";
 import { Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
+import { useFilledIn } from "../hooks/useFilledIn";
 import { keepCalculatorDraft } from "../storage/calculatorDrafts";
 import { navigate } from "@/navigation/navigate";
-import { StackScreen, useLeaveGuard } from "@/features/shell/StackScreen";
+import { StackScreen } from "@/features/shell/StackScreen";
 import { CALCULATORS, NO_FIGURE } from "../calculators";
 import type { Start } from "./CalculatorStart";
+import { ReopenedNotices } from "./ReopenedNotices";
 import { SaveSheet } from "./SaveSheet";
 
 const PAUSE_MS = 500;
@@ -33,38 +36,31 @@ interface CalculatorFrameProps<Values extends FieldValues, Output> {
     children: ReactNode;
 }
 
-/** After a pause in typing, shows what is at fault and keeps the values for the next scope. */
+/** After a pause in typing, shows what is at fault and keeps the values for the next visit. */
 function useTypingPause<Values extends FieldValues, Output>(
     form: TypedForm<Values, Output>,
-    { kind, saved }: Start<unknown>,
-): void {
-    const keeps = !saved;
+    { kind, reopened }: Start<unknown>,
+    typed: Set<string>,
+): ControlFunctions<void> {
+    const settle = useDebouncedCallback((name: string = "") => {
+        form.recheck(name, "settle");
+        if (reopened) return;
+        const draft = JSON.stringify({ ...form.getValues(), typed: [...typed] });
+        void keepCalculatorDraft(kind, JSON.parse(draft));
+    }, PAUSE_MS);
     useEffect(() => {
-        let timer: ReturnType<typeof setTimeout> | undefined;
-        function settle(name = ""): void {
-            timer = undefined;
-            form.recheck(name, "settle");
-            if (keeps) void keepCalculatorDraft(kind, JSON.parse(JSON.stringify(form.getValues())));
-        }
         settle();
+        settle.flush();
         const stop = form.subscribe({
             formState: { values: true },
-            callback({ name }) {
-                clearTimeout(timer);
-                timer = setTimeout(settle, PAUSE_MS, name);
-            },
+            callback: ({ name }) => settle(name),
         });
         return () => {
             stop();
-            clearTimeout(timer);
-            if (timer) settle();
+            settle.flush();
         };
-    }, [form, kind, keeps]);
-}
-
-function UnsavedGuard({ form }: { form: TypedForm<FieldValues> }): null {
-    useLeaveGuard(useFormState({ control: form.control }).isDirty);
-    return null;
+    }, [form, settle]);
+    return settle;
 }
 
 export function CalculatorFrame<Values extends FieldValues, Output>({
@@ -76,21 +72,25 @@ export function CalculatorFrame<Values extends FieldValues, Output>({
     pinned,
     children,
 }: CalculatorFrameProps<Values, Output>): ReactElement {
-    const [toSave, setToSave] = useState<ReturnType<typeof toScenario> | null>(null);
-    useTypingPause(form, start);
+    const [toSave, setToSave] = useState<Output | null>(null);
+    const { reopened, sheet } = start;
+    const settle = useTypingPause(form, start, useFilledIn(form, start.filledIn, start.typed));
 
     async function restart(): Promise<void> {
         const question = { title: "Clear these figures?", action: "Clear", danger: true };
-        if (await confirm(question)) start.restart();
+        if (await confirm(question)) {
+            settle.cancel();
+            start.restart();
+        }
     }
 
-    const save = form.submit((checked) => setToSave(toScenario(checked)));
+    const save = form.submit(setToSave);
     return (
         <StackScreen
             title={CALCULATORS[start.kind].title}
-            subtitle={start.saved?.name}
+            subtitle={reopened?.scenario.name}
             action={
-                !start.saved && <IconButton icon={RotateCcw} label="Start over" onPress={restart} />
+                !reopened && <IconButton icon={RotateCcw} label="Start over" onPress={restart} />
             }
             pinned={pinned}
             footer={
@@ -102,12 +102,15 @@ export function CalculatorFrame<Values extends FieldValues, Output>({
                 )
             }
         >
+            {reopened && (
+                <ReopenedNotices start={start} control={form.control as unknown as Control} />
+            )}
             {children}
             <Disclaimer />
-            {start.saved && <UnsavedGuard form={form as unknown as TypedForm<FieldValues>} />}
             <SaveSheet
-                scenario={toSave}
-                replaces={start.saved}
+                name={toSave && toScenario(toSave).name}
+                figures={() => ({ ...toScenario(form.check().data ?? toSave!), sheet })}
+                reopened={reopened}
                 onSaved={() => form.reset(form.getValues(), { keepValues: true })}
                 onClose={() => setToSave(null)}
             />

@@ -1,75 +1,117 @@
-import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
+import { EXAMPLE_RATE_SHEET, type RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import type { Calculation, ScenarioKind } from "@mortgage/core/finance/calculators/scenario";
-import { Fragment, type ReactElement, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { QueryState } from "@/components/QueryView";
 import { LoadingState } from "@/components/States";
 import { useApiQuery } from "@/data/api/queries";
+import { differingFrom, type FilledIn } from "../hooks/useFilledIn";
+import { type Reopened, useReopened } from "../hooks/useReopened";
 import { useRateSheet } from "../hooks/useRateSheet";
-import { type SavedScenario, useSavedScenarios } from "../storage/scenarios";
-import { keepCalculatorDraft, calculatorDrafts } from "../storage/calculatorDrafts";
+import {
+    type CalculatorDraft,
+    calculatorDrafts,
+    keepCalculatorDraft,
+} from "../storage/calculatorDrafts";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { CALCULATORS } from "../calculators";
+
+const GONE = { title: "This scenario has been deleted", message: "Your others are under Tools." };
 
 type InputsOf<Kind> = Extract<Calculation, { kind: Kind }>["inputs"];
 
 export interface Start<Values> {
     kind: ScenarioKind;
-    /** Called once, for the form's starting values. */
-    values: () => Values;
+    /** The form's starting values, and those of its filled-in fields that the user has typed over. */
+    values: Values;
+    typed: string[];
+    /** Today's, or the one that a reopened scenario was made with. */
     sheet: RateSheet;
-    /** The scenario that was reopened, if one was. */
-    saved?: SavedScenario;
+    filledIn: FilledIn;
+    /** Set while `sheet` is not today's. */
+    takeTodaysSheet?: () => void;
+    reopened?: Reopened;
+    /** Starts again: blank, or from the reopened scenario as it now stands. */
     restart: () => void;
 }
 
 interface CalculatorStartProps<Kind, Values> {
     kind: Kind;
     scenarioId?: string;
-    /** The values to start from, given what was last typed here. */
-    fresh: (sheet: RateSheet, kept: Values | undefined) => Values;
+    /** The fields that follow the sheet until they are typed in. */
+    fromSheet: (sheet: RateSheet) => Partial<Values>;
+    /** The other values to start from, given what was last here. */
+    fresh: (kept: Values | undefined) => Values;
     reopen: (inputs: InputsOf<Kind>, sheet: RateSheet) => Values;
     children: (start: Start<Values>) => ReactElement;
 }
 
-/** Holds a calculator back until its starting values are known. */
-export function CalculatorStart<Kind extends ScenarioKind, Values>({
+/** A draft that doesn't name what was typed takes any figure for typed that no known sheet gave. */
+function typedIn(draft: CalculatorDraft, filledIn: FilledIn, examples: FilledIn): string[] {
+    const notExamples = differingFrom(draft, examples);
+    return (
+        draft.typed ??
+        differingFrom(draft, filledIn).filter((name) => name in draft && notExamples.includes(name))
+    );
+}
+
+function Started<Kind extends ScenarioKind, Values extends object>({
     kind,
-    scenarioId,
+    fromSheet,
     fresh,
     reopen,
     children,
-}: CalculatorStartProps<Kind, Values>): ReactElement {
-    const [round, setRound] = useState(0);
-    const sheet = useRateSheet();
-    const isSheetKnown = useApiQuery("GET /rate-sheet").isFetched;
-    const isWorkingKnown = calculatorDrafts.useStore(({ status }) => status !== "loading");
-    const listed = useSavedScenarios().scenarios.find(({ id }) => id === scenarioId);
-    const query = useApiQuery("GET /scenarios/:id", {
-        params: { id: scenarioId ?? "" },
-        enabled: Boolean(scenarioId) && !listed,
-    });
-    const found = listed ?? query.data;
-    const saved = found?.kind === kind ? found : undefined;
+    reopened,
+    restart,
+}: CalculatorStartProps<Kind, Values> & Pick<Start<Values>, "reopened" | "restart">): ReactElement {
+    const today = useRateSheet();
+    const [ownSheet, setOwnSheet] = useState(reopened && (reopened.scenario.sheet ?? today));
+    const sheet = ownSheet ?? today;
+    const filledIn: FilledIn = useMemo(() => fromSheet(sheet), [fromSheet, sheet]);
 
-    const isWaiting = scenarioId ? !found : !isWorkingKnown || !(isSheetKnown || sheet.updatedAt);
-    if (isWaiting) {
+    const [first] = useState(() => {
+        if (reopened) {
+            const values = reopen(reopened.scenario.inputs as InputsOf<Kind>, sheet);
+            return { values, typed: differingFrom(values, filledIn) };
+        }
+        const draft = fresh(calculatorDrafts.useStore.getState().value[kind] as Values | undefined);
+        const typed = typedIn(draft, filledIn, fromSheet(EXAMPLE_RATE_SHEET));
+        const following = Object.entries(filledIn).filter(([name]) => !typed.includes(name));
+        return { values: { ...draft, ...Object.fromEntries(following) }, typed };
+    });
+
+    const takeTodaysSheet =
+        today.updatedAt && sheet.updatedAt !== today.updatedAt
+            ? () => setOwnSheet(undefined)
+            : undefined;
+    return children({ ...first, kind, sheet, filledIn, takeTodaysSheet, reopened, restart });
+}
+
+/** Holds a calculator back until its starting values are known. */
+export function CalculatorStart<Kind extends ScenarioKind, Values extends object>(
+    props: CalculatorStartProps<Kind, Values>,
+): ReactElement {
+    const { kind, scenarioId } = props;
+    const [round, setRound] = useState(0);
+    const sheet = useApiQuery("GET /rate-sheet");
+    const isSheetKnown = sheet.isFetched || Boolean(sheet.data?.updatedAt);
+    const isDraftKnown = calculatorDrafts.useStore(({ status }) => status !== "loading");
+    const { query, opened, takeLatest } = useReopened(scenarioId);
+    const reopened = opened?.scenario.kind === kind ? opened : undefined;
+
+    const isWaiting = scenarioId && !opened;
+    if (isWaiting || !isDraftKnown || !(isSheetKnown || reopened?.scenario.sheet)) {
         return (
-            <StackScreen title={CALCULATORS[kind].title}>
-                {scenarioId ? <QueryState query={query} /> : <LoadingState />}
+            <StackScreen title={CALCULATORS[kind].title} gone={GONE}>
+                {isWaiting ? <QueryState query={query} /> : <LoadingState />}
             </StackScreen>
         );
     }
 
-    function values(): Values {
-        if (saved) return reopen(saved.inputs as InputsOf<Kind>, sheet);
-        const kept = round === 0 ? calculatorDrafts.useStore.getState().value[kind] : undefined;
-        return fresh(sheet, kept as Values | undefined);
-    }
-
     function restart(): void {
-        void keepCalculatorDraft(kind, undefined);
+        if (reopened) takeLatest();
+        else void keepCalculatorDraft(kind, undefined);
         setRound(round + 1);
     }
 
-    return <Fragment key={round}>{children({ kind, values, sheet, saved, restart })}</Fragment>;
+    return <Started key={round} {...props} reopened={reopened} restart={restart} />;
 }

@@ -1,78 +1,121 @@
-import { type ScenarioBody, scenarioName } from "@mortgage/core/api/scenarios";
+import { scenarioName } from "@mortgage/core/api/scenarios";
+import type { Calculation } from "@mortgage/core/finance/calculators/scenario";
+import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { randomUUID } from "expo-crypto";
 import Trash from "lucide-react-native/icons/trash-2";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, useRef } from "react";
 import { z } from "zod";
+import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
 import { TextField, useTypedForm } from "@/components/form";
 import { Sheet } from "@/components/Sheet";
 import { toast } from "@/components/toast";
 import { isOnline } from "@/data/api/connection";
-import { deleteScenario, type SavedScenario, saveScenario } from "../storage/scenarios";
+import type { Reopened } from "../hooks/useReopened";
+import {
+    deleteScenario,
+    renameScenario,
+    type SavedScenario,
+    saveScenario,
+} from "../storage/scenarios";
+import { ELSEWHERE } from "./ReopenedNotices";
 
 const named = z.object({ name: scenarioName });
 
 interface NameFormProps {
-    scenario: ScenarioBody;
-    replaces?: SavedScenario;
-    offersCopy?: boolean;
-    onSaved: () => void;
-    children?: ReactNode;
+    name: string;
+    /** The first is the main one. */
+    actions: { label: string; save: (name: string) => Promise<unknown> }[];
+    onDone: () => void;
 }
 
-function NameForm({
-    scenario,
-    replaces,
-    offersCopy,
-    onSaved,
-    children,
-}: NameFormProps): ReactElement {
-    const form = useTypedForm(named, { name: replaces?.name ?? scenario.name });
-    // One id for this sheet, so that a double tap saves one scenario.
-    const [unsaved] = useState(() => ({ id: randomUUID(), createdAt: new Date().toISOString() }));
-
-    function saveAs({ id, createdAt }: typeof unsaved | SavedScenario): () => Promise<void> {
-        return form.submit(async ({ name }) => {
-            const { kind, inputs } = scenario;
-            await saveScenario({ id, createdAt, kind, inputs, name } as SavedScenario);
-            onSaved();
+function NameForm({ name: first, actions, onDone }: NameFormProps): ReactElement {
+    const form = useTypedForm(named, { name: first });
+    const isSaving = useRef(false);
+    const submit = ({ save }: NameFormProps["actions"][number]): Promise<void> =>
+        form.submit(async ({ name }) => {
+            if (isSaving.current) return;
+            isSaving.current = true;
+            await save(name).catch((error: unknown) => {
+                isSaving.current = false;
+                throw error;
+            });
+            onDone();
             toast(isOnline() ? "Scenario saved" : "Saved here, and will sync when you're online");
-        });
-    }
+        })();
 
-    const save = saveAs(replaces ?? unsaved);
     return (
         <>
-            <TextField form={form} name="name" label="Name" selectTextOnFocus onDone={save} />
-            <Button size="large" label={replaces ? "Save changes" : "Save"} onPress={save} />
-            {offersCopy && (
-                <Button kind="text" label="Save as a new one" onPress={saveAs(unsaved)} />
-            )}
-            {children}
+            <TextField
+                form={form}
+                name="name"
+                label="Name"
+                selectTextOnFocus
+                onDone={() => submit(actions[0])}
+            />
+            {actions.map((action, index) => (
+                <Button
+                    key={action.label}
+                    {...(index === 0 ? { size: "large" } : { kind: "text" })}
+                    label={action.label}
+                    onPress={() => submit(action)}
+                />
+            ))}
         </>
     );
 }
 
-interface SaveSheetProps extends Pick<NameFormProps, "replaces" | "onSaved"> {
-    /** Open while there is one. Its name is a suggestion. */
-    scenario: ScenarioBody | null;
+interface SaveSheetProps {
+    /** Open while there is one. It is a suggestion. */
+    name: string | null;
+    /** The figures as they stand at the tap, since the rates can change while this is open. */
+    figures: () => Calculation & { sheet: RateSheet };
+    reopened?: Reopened;
+    onSaved: () => void;
     onClose: () => void;
 }
 
-export function SaveSheet({ scenario, replaces, onSaved, onClose }: SaveSheetProps): ReactElement {
-    function finish(): void {
+export function SaveSheet({
+    name,
+    figures,
+    reopened,
+    onSaved,
+    onClose,
+}: SaveSheetProps): ReactElement {
+    function save(chosen: string, earlier?: SavedScenario): Promise<string> {
+        const { id, createdAt } = earlier ?? {
+            id: randomUUID(),
+            createdAt: new Date().toISOString(),
+        };
+        const scenario = { ...figures(), id, createdAt, name: chosen, revision: randomUUID() };
+        const queued = saveScenario(scenario, earlier);
+        reopened?.onSaved(scenario);
         onSaved();
-        onClose();
+        return queued;
     }
+
+    const asNew = { label: reopened ? "Save as a new one" : "Save", save };
+    const actions =
+        reopened && !reopened.elsewhere
+            ? [
+                  {
+                      label: "Save changes",
+                      save: (chosen: string) => save(chosen, reopened.scenario),
+                  },
+                  asNew,
+              ]
+            : [asNew];
     return (
-        <Sheet open={scenario !== null} title="Save scenario" onClose={onClose}>
-            {scenario && (
+        <Sheet open={name !== null} title="Save scenario" onClose={onClose}>
+            {reopened?.elsewhere && (
+                <Banner tone="warn" message={`${ELSEWHERE[reopened.elsewhere]}.`} />
+            )}
+            {name !== null && (
                 <NameForm
-                    scenario={scenario}
-                    replaces={replaces}
-                    offersCopy={Boolean(replaces)}
-                    onSaved={finish}
+                    name={reopened?.scenario.name ?? name}
+                    actions={actions}
+                    onDone={onClose}
                 />
             )}
         </Sheet>
@@ -94,7 +137,18 @@ export function ManageSheet({ scenario, onClose }: ManageSheetProps): ReactEleme
     return (
         <Sheet open={scenario !== null} title="Rename or delete" onClose={onClose}>
             {scenario && (
-                <NameForm scenario={scenario} replaces={scenario} onSaved={onClose}>
+                <>
+                    <NameForm
+                        name={scenario.name}
+                        onDone={onClose}
+                        actions={[
+                            {
+                                label: "Save changes",
+                                save: async (name) =>
+                                    name !== scenario.name && renameScenario(scenario, name),
+                            },
+                        ]}
+                    />
                     <Button
                         danger
                         kind="text"
@@ -102,7 +156,7 @@ export function ManageSheet({ scenario, onClose }: ManageSheetProps): ReactEleme
                         label="Delete scenario"
                         onPress={() => remove(scenario)}
                     />
-                </NameForm>
+                </>
             )}
         </Sheet>
     );

@@ -1,10 +1,10 @@
-import { calculateAffordability } from "@mortgage/core/finance/afford/afford";
+import type { AffordResult } from "@mortgage/core/finance/afford/afford";
 import { loanNames } from "@mortgage/core/finance/compare/compare";
 import { formatToTheCent } from "@mortgage/core/finance/money/format";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
-import { calculatePayment } from "@mortgage/core/finance/calculators/payment";
-import { calculateRefinance } from "@mortgage/core/finance/calculators/refinance";
-import type { Calculation } from "@mortgage/core/finance/calculators/scenario";
+import type { PaymentResult } from "@mortgage/core/finance/calculators/payment";
+import type { RefinanceResult } from "@mortgage/core/finance/calculators/refinance";
+import { calculate } from "@mortgage/core/finance/calculators/scenario";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { memo, type ReactElement } from "react";
@@ -19,16 +19,19 @@ import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
 import { CALCULATORS } from "../calculators";
 
-function outcomeOf({ kind, inputs }: Calculation): string {
+/** A saved result stands. One that is waiting to sync has none yet. */
+function outcomeOf(scenario: SavedScenario): string {
+    const { kind, inputs } = scenario;
+    const result = <Result,>(): Result => (scenario.result ?? calculate(scenario)) as Result;
     switch (kind) {
         case "payment":
-            return `${formatToTheCent(calculatePayment(inputs).total)} a month`;
+            return `${formatToTheCent(result<PaymentResult>().total)} a month`;
         case "refi": {
-            const savings = calculateRefinance(inputs).monthlySavings;
+            const savings = result<RefinanceResult>().monthlySavings;
             return `${savings > 0 ? "Saves" : "Costs"} ${formatDollars(Math.abs(savings))} a month`;
         }
         case "afford": {
-            const { affordable, maxPrice } = calculateAffordability(inputs);
+            const { affordable, maxPrice } = result<AffordResult>();
             return affordable
                 ? `Up to ${formatDollars(maxPrice)}`
                 : "Not affordable at these inputs";

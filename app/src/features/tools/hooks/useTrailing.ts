@@ -1,4 +1,5 @@
 import { startTransition, useEffect, useState } from "react";
+import { useDebouncedCallback } from "use-debounce";
 
 const TRAIL_MS = 60;
 
@@ -8,9 +9,10 @@ const TRAIL_MS = 60;
  */
 export function useTrailing<Value>(value: Value): Value {
     const [trailing, setTrailing] = useState(value);
-    useEffect(() => {
-        const timer = setTimeout(() => startTransition(() => setTrailing(value)), TRAIL_MS);
-        return () => clearTimeout(timer);
-    }, [value]);
+    const follow = useDebouncedCallback(
+        (next: Value) => startTransition(() => setTrailing(next)),
+        TRAIL_MS,
+    );
+    useEffect(() => void follow(value), [follow, value]);
     return trailing;
 }

@@ -2,8 +2,9 @@ import { formatToTheCent } from "@mortgage/core/finance/money/format";
 import { type PaymentInputs, paymentInputs } from "@mortgage/core/finance/calculators/inputs";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { calculatePayment } from "@mortgage/core/finance/calculators/payment";
+import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { formatPercent } from "@mortgage/core/text/amounts";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { Card } from "@/components/Card";
 import {
     MoneyField,
@@ -75,7 +76,7 @@ function Breakdown({ form }: Props): ReactElement | null {
 }
 
 function PaymentCalculator({ start }: { start: Start<Values> }): ReactElement {
-    const form = useTypedForm(paymentInputs, useState(start.values)[0]);
+    const form = useTypedForm(paymentInputs, start.values);
     return (
         <CalculatorFrame
             start={start}
@@ -117,14 +118,17 @@ function PaymentCalculator({ start }: { start: Start<Values> }): ReactElement {
     );
 }
 
+function fromSheet({ rates }: RateSheet): Values {
+    return { rate: rates.conventional30 };
+}
+
 export default function PaymentScreen({ scenarioId }: ScreenProps<"Payment">): ReactElement {
     return (
         <CalculatorStart<"payment", Values>
             kind="payment"
             scenarioId={scenarioId}
-            fresh={({ rates }, kept) =>
-                kept?.amount ? kept : { ...kept, rate: rates.conventional30, years: 30 }
-            }
+            fromSheet={fromSheet}
+            fresh={(kept) => ({ years: 30, ...kept })}
             reopen={(inputs) => inputs}
         >
             {(start) => <PaymentCalculator start={start} />}

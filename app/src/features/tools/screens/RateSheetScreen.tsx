@@ -1,9 +1,11 @@
-import { rateSheetBody } from "@mortgage/core/api/scenarios";
+import { type PublishedRateSheet, rateSheetBody } from "@mortgage/core/api/scenarios";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { FIGURES, PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs/programs";
-import { type RateSheet, rateSource } from "@mortgage/core/finance/programs/rateSheet";
+import { rateSource } from "@mortgage/core/finance/programs/rateSheet";
 import { PROGRAMS } from "@mortgage/core/loan/kinds";
+import { formatPercent } from "@mortgage/core/text/amounts";
 import type { ReactElement } from "react";
+import type { z } from "zod";
 import { Banner } from "@/components/Banner";
 import { Columns } from "@/components/Columns";
 import { MoneyField, PercentField, useTypedForm } from "@/components/form";
@@ -13,6 +15,7 @@ import { request } from "@/data/api/client";
 import { useApiQuery } from "@/data/api/queries";
 import { FormScreen } from "@/features/shell/FormScreen";
 import { QueryScreen } from "@/features/shell/StackScreen";
+import { useOthersChanges } from "@/features/shell/useOthersChanges";
 import { PriceShareFields } from "../components/fields";
 
 const TITLE = "Rate sheet";
@@ -21,17 +24,52 @@ function limitHint(limit: { everywhere: number; costlyCounties: number }): strin
     return `${formatDollars(limit.everywhere)} to ${formatDollars(limit.costlyCounties)}, by county`;
 }
 
-function RateSheetForm({ sheet }: { sheet: RateSheet }): ReactElement {
+function isNow(label: string, format: (figure: number) => string): (now: number | null) => string {
+    return (now) => `${label} is now ${now === null ? "blank" : format(now)}.`;
+}
+
+const CHANGES = {
+    ...Object.fromEntries(
+        PROGRAMS.map((program) => [
+            `rates.${program}`,
+            isNow(PROGRAM_SHORT_NAMES[program], formatPercent),
+        ]),
+    ),
+    armIndex: isNow("The ARM index", formatPercent),
+    armMargin: isNow("The ARM margin", formatPercent),
+    taxRate: isNow("Property tax", formatPercent),
+    closingCostRate: isNow("The share for closing costs", formatPercent),
+    insurancePerYear: isNow("Home insurance", formatDollars),
+    conformingLimit: isNow("The conforming limit", formatDollars),
+    fhaLimit: isNow("The FHA limit", formatDollars),
+};
+
+function RateSheetForm({ sheet }: { sheet: PublishedRateSheet }): ReactElement {
     const form = useTypedForm(rateSheetBody, sheet);
+    const others = useOthersChanges(form, sheet, CHANGES);
+    const changes = Object.values(others.changes);
+
+    async function publish(
+        figures: z.output<typeof rateSheetBody>,
+        idempotencyKey: string,
+    ): Promise<void> {
+        const published = await others.save(
+            (baseRevision) =>
+                request("PUT /rate-sheet", { body: { ...figures, baseRevision }, idempotencyKey }),
+            () => request("GET /rate-sheet"),
+        );
+        setCached("GET /rate-sheet", {}, published);
+    }
+
     return (
-        <FormScreen
-            title={TITLE}
-            form={form}
-            done="Rates published"
-            save={async (body) =>
-                setCached("GET /rate-sheet", {}, await request("PUT /rate-sheet", { body }))
-            }
-        >
+        <FormScreen title={TITLE} form={form} done="Rates published" save={publish}>
+            {changes.length > 0 && (
+                <Banner
+                    tone="warn"
+                    title="The sheet was changed while you had it open"
+                    message={`${changes.join(" ")} What you typed is kept.`}
+                />
+            )}
             {!sheet.updatedAt && (
                 <Banner
                     tone="warn"
@@ -86,7 +124,7 @@ function RateSheetForm({ sheet }: { sheet: RateSheet }): ReactElement {
 
 export default function RateSheetScreen(): ReactElement {
     const query = useApiQuery("GET /rate-sheet", { staleTime: 0 });
-    // The form takes its values once, so it must not start from a copy that is about to be replaced.
+    // Starting from a copy that is about to be replaced would show an old change as a new one.
     const data = query.isFetching && !query.isFetchedAfterMount ? undefined : query.data;
     return (
         <QueryScreen title={TITLE} query={{ data, error: query.error, refetch: query.refetch }}>

@@ -5,7 +5,8 @@ import {
     calculateRefinance,
     type RefinanceResult,
 } from "@mortgage/core/finance/calculators/refinance";
-import { type ReactElement, useState } from "react";
+import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
+import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
 import { Banner } from "@/components/Banner";
@@ -137,7 +138,7 @@ function Breakdown(props: Props): ReactElement | null {
 }
 
 function RefinanceCalculator({ start }: { start: Start<Values> }): ReactElement {
-    const form = useTypedForm(refinanceForm, useState(start.values)[0]);
+    const form = useTypedForm(refinanceForm, start.values);
     const fromLoans = useWatch({ control: form.control, name: "from" }) === "loans";
     return (
         <CalculatorFrame
@@ -194,14 +195,17 @@ function RefinanceCalculator({ start }: { start: Start<Values> }): ReactElement 
     );
 }
 
+function fromSheet({ rates }: RateSheet): Values {
+    return { newRate: rates.conventional30 };
+}
+
 export default function RefinanceScreen({ scenarioId }: ScreenProps<"Refinance">): ReactElement {
     return (
         <CalculatorStart<"refi", Values>
             kind="refi"
             scenarioId={scenarioId}
-            fresh={({ rates }, kept) =>
-                kept ?? { from: "payments", newRate: rates.conventional30, newYears: 30 }
-            }
+            fromSheet={fromSheet}
+            fresh={(kept) => kept ?? { from: "payments", newYears: 30 }}
             reopen={(inputs) => {
                 const { oldPayment, newPayment } = calculateRefinance(inputs);
                 const fromLoans =

@@ -1,5 +1,6 @@
 import { PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs/programs";
 import { rateSource } from "@mortgage/core/finance/programs/rateSheet";
+import { accountMay } from "@mortgage/core/loan/rights";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import { type ReactElement, useState } from "react";
@@ -50,9 +51,12 @@ function Rates(): ReactElement {
 }
 
 function Calculators(): ReactElement {
-    const isAgent = useUser().role === "agent";
+    const hasClients = accountMay(useUser(), "refer");
     const questions = [
-        ["afford", isAgent ? "How much home can my client afford?" : "How much home can I afford?"],
+        [
+            "afford",
+            hasClients ? "How much home can my client afford?" : "How much home can I afford?",
+        ],
         ["payment", "What would a loan cost each month?"],
         ["refi", "Would a new loan save money?"],
     ] as const;

@@ -1,15 +1,18 @@
 import type { ScenarioKind } from "@mortgage/core/finance/calculators/scenario";
 import { createStoredState } from "@/data/storage/storedState";
 
-/** What was last typed into each calculator, finished or not. */
-export const calculatorDrafts = createStoredState<Partial<Record<ScenarioKind, object>>>(
+/** A form's values. `typed` names the fields that no longer follow the rate sheet, where that is known. */
+export type CalculatorDraft = object & { typed?: string[] };
+
+/** What was last in each calculator, finished or not. */
+export const calculatorDrafts = createStoredState<Partial<Record<ScenarioKind, CalculatorDraft>>>(
     "tools",
     {},
 );
 
 export function keepCalculatorDraft(
     kind: ScenarioKind,
-    values: object | undefined,
+    draft: CalculatorDraft | undefined,
 ): Promise<boolean> {
-    return calculatorDrafts.update((all) => ({ ...all, [kind]: values }));
+    return calculatorDrafts.update((all) => ({ ...all, [kind]: draft }));
 }

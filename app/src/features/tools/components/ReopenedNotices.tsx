@@ -1,0 +1,46 @@
+import { rateSource } from "@mortgage/core/finance/programs/rateSheet";
+import { type ReactElement, useEffect } from "react";
+import { type Control, useFormState } from "react-hook-form";
+import { Banner } from "@/components/Banner";
+import { useLeaveGuard } from "@/features/shell/StackScreen";
+import type { Start } from "./CalculatorStart";
+
+export const ELSEWHERE = {
+    changed: "This scenario was changed on another device",
+    deleted: "This scenario was deleted on another device",
+};
+
+interface ReopenedNoticesProps {
+    start: Start<unknown>;
+    control: Control;
+}
+
+/** What has happened since a scenario was saved. With nothing typed, the screen follows another device. */
+export function ReopenedNotices({ start, control }: ReopenedNoticesProps): ReactElement {
+    const { reopened, sheet, takeTodaysSheet, restart } = start;
+    const { isDirty } = useFormState({ control });
+    useLeaveGuard(isDirty);
+    const follows = reopened?.elsewhere === "changed" && !isDirty;
+    useEffect(() => {
+        if (follows) restart();
+    }, [follows, restart]);
+
+    return (
+        <>
+            {reopened?.elsewhere && !follows && (
+                <Banner
+                    tone="warn"
+                    title={ELSEWHERE[reopened.elsewhere]}
+                    message="Your figures are still here, and can be saved as a new one."
+                />
+            )}
+            {takeTodaysSheet && (
+                <Banner
+                    title="Newer rates have been published"
+                    message={`This scenario keeps what it was saved with: ${rateSource(sheet)}.`}
+                    action={{ label: "Use today's rates", onPress: takeTodaysSheet }}
+                />
+            )}
+        </>
+    );
+}
