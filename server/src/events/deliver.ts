@@ -39,13 +39,23 @@ class Delivery {
 
 const pending = new WeakMap<Tx["beforeCommit"], Map<string, Delivery>>();
 
-export function deliveryTo(tx: Tx, userId: string): Delivery {
+function deliveriesOf(tx: Tx): Map<string, Delivery> {
     const deliveries = pending.get(tx.beforeCommit) ?? new Map<string, Delivery>();
     pending.set(tx.beforeCommit, deliveries);
     tx.beforeCommit.set("deliver events", () => deliver(tx, deliveries));
-    const delivery = deliveries.get(userId) ?? new Delivery();
-    deliveries.set(userId, delivery);
+    return deliveries;
+}
+
+export function deliveryTo(tx: Tx, userId: string): Delivery {
+    const delivery = deliveriesOf(tx).get(userId) ?? new Delivery();
+    deliveriesOf(tx).set(userId, delivery);
     return delivery;
+}
+
+/** Runs a step once the transaction holds its inboxes. Only such a step may change their notifications. */
+export function afterDelivery(tx: Tx, step: () => Promise<unknown>): void {
+    deliveriesOf(tx);
+    tx.beforeCommit.set(newId(), step);
 }
 
 export async function markChanged({ db }: Tx, changes: ChangeRow[]): Promise<void> {

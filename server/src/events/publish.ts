@@ -2,7 +2,7 @@ import type { Reader } from "@mortgage/core/loan/events/rule";
 import { ruleOf, type EventData, type EventType } from "@mortgage/core/loan/events/table";
 import type { Services, Tx } from "../platform/services";
 import { newId } from "../platform/ids";
-import { deliveryTo, markChanged, MAIL_AFTER } from "./deliver";
+import { afterDelivery, deliveryTo, markChanged, MAIL_AFTER } from "./deliver";
 import type { EventRow } from "./tables";
 
 /** The audience of a change that concerns every user. */
@@ -83,7 +83,7 @@ export function tell<Type extends EventType>(
     return publish(tx, { type, data, refId }, readers);
 }
 
-/** One event for a whole audience, which costs the same however many they are. Call it last. */
+/** One event for a whole audience, which costs the same however many they are. */
 export async function broadcast<Type extends EventType>(
     tx: Tx,
     audience: string,
@@ -91,6 +91,10 @@ export async function broadcast<Type extends EventType>(
     data: EventData<Type>,
     refId = "",
 ): Promise<void> {
+    afterDelivery(tx, () => deliverToAudience(tx, audience, { type, data, refId }));
+}
+
+async function deliverToAudience(tx: Tx, audience: string, event: NewEvent): Promise<void> {
     // This row's lock makes shared positions commit in order, so that a poll skips none.
     const { position } = await tx.db
         .insertInto("sharedPosition")
@@ -102,8 +106,8 @@ export async function broadcast<Type extends EventType>(
         )
         .returning("position")
         .executeTakeFirstOrThrow();
-    const { stale, notifies } = ruleOf(type);
-    if (notifies) await store(tx, { type, data, refId, position, audience });
+    const { stale, notifies } = ruleOf(event.type);
+    if (notifies) await store(tx, { ...event, position, audience });
     await markChanged(
         tx,
         stale.map((topic) => ({ audience, topic, loanId: "", position })),

@@ -1,7 +1,7 @@
 import { DAY } from "@mortgage/core/time/days";
 import type { FastifyRequest } from "fastify";
 import type { Tables } from "../platform/database/types";
-import { Refusal } from "../platform/errors";
+import { notFound, Refusal } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
 
 /** How long a reply is kept for a repeat. A phone can hold queued work offline for weeks. */
@@ -41,6 +41,7 @@ export async function keptReply(
         .select(["sealed", "loanId"])
         .where("key", "=", key)
         .executeTakeFirst();
+    if (row?.sealed === "") throw notFound("record");
     return row && { reply: cipher.open(row.sealed, key), loanId: row.loanId };
 }
 
@@ -70,10 +71,11 @@ export async function keepReply(tx: Tx, key: string, { reply, loanId }: KeptRepl
         .execute();
 }
 
-/** Removes what was kept for a user or about a loan, and what was kept for others that names the user. */
+/** Empties what was kept for a user, or names them or a loan. The keys stay, so that no repeat acts again. */
 export async function forgetReplies({ db }: Tx, id: string): Promise<void> {
     await db
-        .deleteFrom("replies")
+        .updateTable("replies")
+        .set({ sealed: "" })
         .where((eb) =>
             eb.or([eb("userId", "=", id), eb("contactId", "=", id), eb("loanId", "=", id)]),
         )

@@ -2,7 +2,7 @@ import { needsOf } from "@mortgage/core/loan/needs";
 import { rightsOf, type Right } from "@mortgage/core/loan/rights";
 import { folded } from "@mortgage/core/text/folding";
 import type { SelectQueryBuilder } from "kysely";
-import { deliveryTo } from "../events/deliver";
+import { afterDelivery, deliveryTo } from "../events/deliver";
 import { flag, type Db, type Tables } from "../platform/database/types";
 import type { Tx } from "../platform/services";
 import { talliesOf } from "./standing";
@@ -70,10 +70,7 @@ export async function refreshCopies(
         if (copy.canTalk >= member.canTalk && copy.canFollow === member.canFollow) continue;
         deliveryTo(tx, userId).changeAccess(loan.id);
         if (copy.canTalk) continue;
-        await db
-            .deleteFrom("notifications")
-            .where("loanId", "=", loan.id)
-            .where("userId", "=", userId)
-            .execute();
+        const told = db.deleteFrom("notifications").where("loanId", "=", loan.id);
+        afterDelivery(tx, () => told.where("userId", "=", userId).execute());
     }
 }

@@ -2,7 +2,7 @@ import type { Message } from "@mortgage/core/api/messages";
 import type { Received } from "@mortgage/core/api/routes";
 import { hasRight, membersWith } from "@mortgage/core/loan/rights";
 import { fileReply, pageReply } from "../documents/downloads";
-import { deliveryTo } from "../events/deliver";
+import { afterDelivery, deliveryTo } from "../events/deliver";
 import { publish } from "../events/publish";
 import type { Area, UserTx } from "../http/call";
 import { openLoan } from "../loan/access";
@@ -88,12 +88,8 @@ async function markRead(tx: UserTx, loan: LoanRecord, messageId: string): Promis
         .returning("messageId")
         .executeTakeFirst();
     const spent = await spentNotices(tx, loan, userId);
-    if (spent.length > 0)
-        await db
-            .updateTable("notifications")
-            .set({ read: 1, mailAt: null })
-            .where("id", "in", spent)
-            .execute();
+    const read = db.updateTable("notifications").set({ read: 1, mailAt: null });
+    if (spent.length > 0) afterDelivery(tx, () => read.where("id", "in", spent).execute());
     if (moved || spent.length > 0)
         await publish(tx, { type: "threadRead", data: {}, refId: loan.id, loanId: loan.id }, [
             { userId, part: "named" },
@@ -110,7 +106,9 @@ async function hide(tx: UserTx, loan: LoanRecord, row: SignedRow): Promise<Messa
     if (row.agentId && hasRight(row.agentId, loan, "talk")) {
         const spent = await spentNotices(tx, loan, row.agentId);
         if (spent.length > 0)
-            await tx.db.deleteFrom("notifications").where("id", "in", spent).execute();
+            afterDelivery(tx, () =>
+                tx.db.deleteFrom("notifications").where("id", "in", spent).execute(),
+            );
         deliveryTo(tx, row.agentId).changeAccess(loan.id);
     }
     return presentMessage(tx, { ...row, ...hidden });

@@ -9,12 +9,19 @@ import { readersOf } from "../events/publish";
 import { waitIsOver } from "../platform/database/waits";
 import type { Job } from "../platform/jobs";
 import { queueMail } from "../platform/mail";
-import { transact, type Services, type Tx } from "../platform/services";
+import { locksRows, transact, type Services, type Tx } from "../platform/services";
 import { unreadNews } from "./inbox";
 
 async function mailUnread(tx: Tx, userId: string): Promise<void> {
     const { db } = tx;
     const user = await lockUser(tx, userId);
+    if (locksRows(tx))
+        await db
+            .selectFrom("inboxes")
+            .selectAll()
+            .where("userId", "=", userId)
+            .forUpdate()
+            .execute();
     const unread = await db
         .updateTable("notifications")
         .set({ mailAt: null })

@@ -3,9 +3,11 @@ import { POLL_SECONDS } from "@mortgage/core/api/limits";
 import type { Received } from "@mortgage/core/api/routes";
 import { SECOND } from "@mortgage/core/time/days";
 import { signedInUser } from "../accounts/sessions";
+import { afterDelivery } from "../events/deliver";
 import { tell } from "../events/publish";
 import type { Area, Ctx, UserTx } from "../http/call";
 import { signedOut } from "../platform/errors";
+import { locksRows } from "../platform/services";
 import { unreadDigest } from "./digest";
 import {
     formatCursor,
@@ -43,12 +45,19 @@ async function markRead(
     { ids, refId }: Received<"POST /notifications/read", "body">,
 ): Promise<void> {
     const { db, user } = tx;
-    let own = db.updateTable("notifications").where("userId", "=", user.id).where("read", "=", 0);
+    let own = db
+        .selectFrom("notifications")
+        .select("id")
+        .where("userId", "=", user.id)
+        .where("read", "=", 0);
     let news = unreadNews(db, user).select(["id", "position"]);
     if (ids) [own, news] = [own.where("id", "in", ids), news.where("id", "in", ids)];
     if (refId) [own, news] = [own.where("refId", "=", refId), news.where("refId", "=", refId)];
 
-    const posts = await news.orderBy("position", "desc").execute();
+    const posts = await news
+        .orderBy("position", "desc")
+        .$if(locksRows(tx), (query) => query.forKeyShare())
+        .execute();
     if (posts.length > 0 && (ids || refId)) {
         const rows = posts.map(({ id }) => ({ userId: user.id, eventId: id }));
         await db
@@ -63,8 +72,10 @@ async function markRead(
             .where("id", "=", user.id)
             .execute();
     }
-    const { numUpdatedRows } = await own.set({ read: 1, mailAt: null }).executeTakeFirst();
-    if (numUpdatedRows > 0 || posts.length > 0) await tell(tx, [user.id], "inboxRead", {});
+    if (posts.length === 0 && !(await own.limit(1).executeTakeFirst())) return;
+    await tell(tx, [user.id], "inboxRead", {});
+    const read = db.updateTable("notifications").set({ read: 1, mailAt: null });
+    afterDelivery(tx, () => read.where("id", "in", own).execute());
 }
 
 export const notificationsArea: Area = {

@@ -14,7 +14,6 @@ import { memoryStore } from "./files/memoryStore";
 import { s3Store } from "./files/s3Store";
 import type { Store } from "./files/store";
 import { Vault } from "./files/vault";
-import { idAfter } from "./ids";
 import { mailSender } from "./mail";
 import type { Services } from "./services";
 import type { Settings } from "./settings";
@@ -62,12 +61,6 @@ export async function openServices(
     const cipherIn = (trx: Db): Promise<Cipher> => unlock(trx, settings);
     await migrate(db, engine, migrations, cipherIn);
     const cipher = await db.transaction().execute(cipherIn);
-    // New ids sort after those that are stored, though the clock ran ahead when they were made.
-    const { id } = await db
-        .selectFrom("events")
-        .select((eb) => eb.fn.max("id").as("id"))
-        .executeTakeFirstOrThrow();
-    idAfter(id ?? "");
     // Logs that cannot be written, on a full disk, are dropped rather than held or thrown.
     const logStream = pino
         .destination({ dest: 2, sync: false, maxLength: 1 << 20 })

@@ -1,8 +1,10 @@
+import { sql } from "kysely";
 import type { Logger } from "pino";
 import type { Cipher } from "./cipher";
 import type { Db, Engine } from "./database/types";
 import { loggable } from "./errors";
 import type { Vault } from "./files/vault";
+import { idAfter } from "./ids";
 import type { Settings } from "./settings";
 import type { Signals } from "./signals";
 
@@ -27,7 +29,7 @@ export interface Tx extends Services {
     /** The user whose request this is. Null for a job or a command. */
     actorId: string | null;
     /** Last steps inside the transaction, by name, so that each is added once. */
-    beforeCommit: Map<string, () => Promise<void>>;
+    beforeCommit: Map<string, () => Promise<unknown>>;
     /** Steps for once it has committed. Their failure is logged and fails nothing. */
     afterCommit: (() => Promise<void> | void)[];
 }
@@ -40,6 +42,11 @@ export async function transact<Result>(
 ): Promise<Result> {
     const afterCommit: Tx["afterCommit"] = [];
     const result = await services.db.transaction().execute(async (db) => {
+        // New ids sort after those that are stored, though some process made them on a clock that ran ahead.
+        idAfter(
+            (await sql<{ id: string | null }>`select max(id) as id from events`.execute(db)).rows[0]
+                .id ?? "",
+        );
         const tx: Tx = { ...services, db, actorId, beforeCommit: new Map(), afterCommit };
         const value = await work(tx);
         for (const step of tx.beforeCommit.values()) await step();

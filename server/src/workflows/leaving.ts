@@ -1,5 +1,6 @@
 import { PARTS } from "@mortgage/core/loan/rights";
 import { removeLoanFiles } from "../documents/store";
+import { afterDelivery } from "../events/deliver";
 import type { Api, UserTx } from "../http/call";
 import { forgetReplies } from "../http/replays";
 import { openLoanToChange } from "../loan/access";
@@ -21,7 +22,7 @@ export async function discardDraft(tx: Tx, loan: LoanRecord): Promise<void> {
     await recordEvent(tx, loan, "draftDiscarded", {});
     await removeLoanFiles(tx, loan.id);
     await forgetReplies(tx, loan.id);
-    await tx.db.deleteFrom("loans").where("id", "=", loan.id).execute();
+    afterDelivery(tx, () => tx.db.deleteFrom("loans").where("id", "=", loan.id).execute());
 }
 
 /** The borrower's two ways out: a draft is discarded, a submitted loan withdrawn by the officer. */

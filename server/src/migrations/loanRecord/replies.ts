@@ -3,7 +3,7 @@ import { rowsOf, type OldRow, type Part } from "./rows";
 
 /**
  * Kept replies stay, since phones may still repeat their requests. Each gets the loan and the people
- * that it names, and goes if one of those already has.
+ * that it names, and is emptied if one of those is gone.
  */
 export const labelReplies: Part = async (db, cipher) => {
     for await (const { key, sealed } of rowsOf(db, "replies", "key")) {
@@ -33,8 +33,11 @@ export const labelReplies: Part = async (db, cipher) => {
             .where("id", "in", [labels.userId ?? "", labels.contactId ?? ""])
             .where("removedAt", "is not", null)
             .executeTakeFirst();
-        if (removed || (labels.loanId && !loan))
-            await db.deleteFrom("replies").where("key", "=", key).execute();
-        else await db.updateTable("replies").set(labels).where("key", "=", key).execute();
+        const emptied = (removed || (labels.loanId && !loan)) && { sealed: "" };
+        await db
+            .updateTable("replies")
+            .set({ ...labels, ...emptied })
+            .where("key", "=", key)
+            .execute();
     }
 };

@@ -1,14 +1,38 @@
 import { accountMay } from "@mortgage/core/loan/rights";
 import { endSessions } from "../../accounts/sessions";
 import { lockUser, updateUser } from "../../accounts/users";
+import { afterDelivery } from "../../events/deliver";
 import { forget, tell } from "../../events/publish";
 import type { Api, UserTx } from "../../http/call";
 import { forgetReplies } from "../../http/replays";
 import { openLoanOf } from "../../loan/members";
 import { conflict } from "../../platform/errors";
+import type { Mail } from "../../platform/mail";
 import { discardDraft } from "../leaving";
 import { releasePartners } from "../release";
 import { outlookFor, submittedLoanCount } from "./outlook";
+
+/** Their own notifications, and the one that told whoever invited them their name. */
+async function forgetNotices(tx: UserTx): Promise<void> {
+    const { db, user } = tx;
+    const notices = db.selectFrom("notifications");
+    const told = await notices.select("userId").where("refId", "=", user.id).execute();
+    await tell(tx, [user.id, ...told.map(({ userId }) => userId)], "peopleChanged", {});
+    const own = notices.select("eventId").where("userId", "=", user.id).where("type", "!=", "news");
+    afterDelivery(tx, async () => {
+        await db.deleteFrom("events").where("loanId", "is", null).where("id", "in", own).execute();
+        await db.deleteFrom("notifications").where("userId", "=", user.id).execute();
+        await forget(tx, user.id);
+    });
+}
+
+/** Mail waits in the queue while the relay is down. */
+async function forgetMail({ db, cipher, user }: UserTx): Promise<void> {
+    for (const { id, sealed } of await db.selectFrom("mail").selectAll().execute()) {
+        if (cipher.open<Mail>(sealed, id).to === user.email)
+            await db.deleteFrom("mail").where("id", "=", id).execute();
+    }
+}
 
 async function deleteAccount(tx: UserTx): Promise<void> {
     const { db } = tx;
@@ -24,26 +48,8 @@ async function deleteAccount(tx: UserTx): Promise<void> {
     await db.deleteFrom("scenarios").where("ownerId", "=", user.id).execute();
     await db.deleteFrom("savedSearches").where("ownerId", "=", user.id).execute();
     await forgetReplies(tx, user.id);
-    const theirs = db
-        .selectFrom("notifications")
-        .select("eventId")
-        .where("userId", "=", user.id)
-        .where("type", "!=", "news");
-    await db.deleteFrom("events").where("loanId", "is", null).where("id", "in", theirs).execute();
-    await db.deleteFrom("notifications").where("userId", "=", user.id).execute();
-    // Whoever invited them was told their name.
-    const told = await db
-        .selectFrom("notifications")
-        .select("userId")
-        .where("refId", "=", user.id)
-        .execute();
-    await forget(tx, user.id);
-    await tell(
-        tx,
-        told.map(({ userId }) => userId),
-        "peopleChanged",
-        {},
-    );
+    await forgetNotices(tx);
+    await forgetMail(tx);
 
     const onRecord = accountMay(user, "refer") || (await submittedLoanCount(db, user.id)) > 0;
     await updateUser(tx, user.id, {

@@ -1,0 +1,119 @@
+import { routes, type RouteKey } from "@mortgage/core/api/routes";
+import { expect, test } from "vitest";
+import { draftLoan } from "../../src/demo/application";
+import { Caller } from "../../src/demo/caller";
+import { queueMail } from "../../src/platform/mail";
+import { transact } from "../../src/platform/services";
+import { removeOfficer } from "../../src/workflows/handover";
+import { ACCESS_TABLE } from "../access/table";
+import { everythingStored } from "../decrypted";
+import { say } from "../messages";
+import { lastCode } from "../outbox";
+import { newTeam, serverForFile } from "../server";
+
+const server = await serverForFile();
+const headers = { "idempotency-key": "the same" };
+
+const WRITES_TO_A_LOAN = (Object.keys(routes) as RouteKey[]).filter(
+    (key) => /^(?!GET)\w+ \/(loans\/|documents|letters)/.test(key) && !key.endsWith("/handover"),
+);
+const CASES = WRITES_TO_A_LOAN.flatMap((key) =>
+    (["officer", "agent"] as const)
+        .filter((role) => ACCESS_TABLE[key]![role] === 200)
+        .map((role) => [key, role] as const),
+);
+
+test.each(CASES)("%s is not answered again to an %s who has lost the loan", async (key, role) => {
+    const team = await newTeam(server);
+    const { borrower, officer, [role]: caller } = team;
+    const input = { ...(await ACCESS_TABLE[key]!.prepare!({ ...team, server, caller })), headers };
+    const send = async () => (await caller.attempt(key, input as never)).statusCode;
+    expect([await send(), await send()]).toEqual([200, 200]);
+
+    const params = { id: (await borrower.call("GET /loans")).items[0].id };
+    const { id: officerId } = (await server.person("officer")).user;
+    await (role === "agent"
+        ? borrower.call("PUT /loans/:id/consent", { params, body: { consent: false } })
+        : officer.call("POST /loans/:id/handover", { params, body: { officerId } }));
+    expect(await send()).toBe(404);
+});
+
+test("a repeat does not start a discarded draft again", async () => {
+    const { borrower } = await newTeam(server);
+    const params = { id: (await borrower.call("POST /loans", { headers })).id };
+    for (const _ of [1, 2]) await borrower.call("DELETE /loans/:id", { params, headers });
+    expect((await borrower.attempt("POST /loans", { headers })).statusCode).toBe(404);
+    expect((await borrower.call("GET /loans")).items).toEqual([]);
+});
+
+/** Someone who signs up, and whose every write is kept for a repeat. */
+async function signUp(role: "borrower" | "agent", email: string, inviteCode: string) {
+    let requests = 0;
+    const keyed = {
+        inject: (request: any) =>
+            server.app.inject({
+                ...request,
+                headers: { ...request.headers, "idempotency-key": String(++requests) },
+            }),
+    };
+    await new Caller(keyed).call("POST /auth/code", { body: { email } });
+    const body = {
+        email,
+        role,
+        name: "Zed Quill",
+        inviteCode,
+        code: lastCode(server.dataDir, email),
+    };
+    const { token, user } = await new Caller(keyed).call("POST /auth/verify", { body });
+    const person = Object.assign(new Caller(keyed, token), { user });
+    await person.call("PATCH /me", { body: { phone: "6145550166" } });
+    await person.call("POST /saved-searches", { body: { location: "Zedville" } });
+    // As if the relay were down.
+    await transact(server.services, async (tx) => {
+        await queueMail(tx, { to: email, subject: "Updates", text: "News" });
+        await tx.db
+            .updateTable("mail")
+            .set({ dueAt: tx.now(60_000) })
+            .execute();
+    });
+    return person;
+}
+
+test("a deleted borrower's name, address, phone and messages are nowhere in the database", async () => {
+    const { officer } = await newTeam(server);
+    const { code } = await officer.call("POST /invites", { body: { kind: "client" } });
+    const borrower = await signUp("borrower", "zed@example.com", code);
+    const { id } = await draftLoan(borrower);
+    await say(borrower, id, "Words of Zed");
+    await officer.call("POST /loans/:id/messages", {
+        params: { id },
+        body: { body: "Dear Zed" },
+        headers,
+    });
+    const heir = await server.person("officer");
+    await transact(server.services, (tx) => removeOfficer(tx, officer.user.email, heir.user.email));
+
+    const traces = async () =>
+        (await everythingStored(server.services)).match(/.*(\bZed|zed@|6145550166).*/g);
+    expect((await traces())!.length).toBeGreaterThan(8);
+    await borrower.call("DELETE /me");
+    expect(await traces()).toBeNull();
+});
+
+test("a deleted agent's address and phone are nowhere in the database", async () => {
+    const { officer } = await newTeam(server);
+    const { code } = await officer.call("POST /invites", { body: { kind: "agent" } });
+    const agent = await signUp("agent", "quill@example.com", code);
+    const [{ id }] = (await agent.call("GET /partnerships")).items;
+    await officer.call("PATCH /partnerships/:id", {
+        params: { id },
+        body: { status: "active" },
+        headers,
+    });
+
+    const traces = async () =>
+        (await everythingStored(server.services)).match(/.*(quill@|Zedville|6145550166).*/g);
+    expect((await traces())!.length).toBeGreaterThan(4);
+    await agent.call("DELETE /me");
+    expect(await traces()).toBeNull();
+});
