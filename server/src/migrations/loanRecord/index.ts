@@ -1,7 +1,8 @@
 import type { Cipher } from "../../platform/cipher";
 import { freezeDenials, lapseOldLimits } from "./decisions";
+import { learnFromHistory } from "./history";
 import { moveMembers } from "./members";
-import { moveConditions, moveEstimates, moveMilestones } from "./paperwork";
+import { moveConditions } from "./paperwork";
 import { labelReplies } from "./replies";
 import type { OldDb } from "./rows";
 import { addNewShape, dropOldShape } from "./schema";
@@ -12,8 +13,7 @@ const PARTS = [
     moveHistory,
     moveNotifications,
     moveConditions,
-    moveEstimates,
-    moveMilestones,
+    learnFromHistory,
     freezeDenials,
     lapseOldLimits,
     labelReplies,

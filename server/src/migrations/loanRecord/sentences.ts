@@ -1,25 +1,13 @@
 import { sql } from "kysely";
 import { batchesOf, type OldRow, type Part } from "./rows";
 
-const ENDING = /^Moved the loan to (Closed|Withdrawn|Denied)$/;
-
 /** A line of history keeps its id, its words and its place. Its sealed data is already an event's. */
-export const moveHistory: Part = async (db, cipher) => {
+export const moveHistory: Part = async (db) => {
     await sql`
         insert into events (id, type, sealed, "refId", "loanId", position, "actorId", at)
         select id, 'storedHistory', sealed, "loanId", "loanId",
             row_number() over (partition by "loanId" order by at, id), "actorId", at
         from history`.execute(db);
-    for await (const rows of batchesOf(db, "history")) {
-        for (const { id, loanId, sealed, at } of rows) {
-            if (!ENDING.test(cipher.open<OldRow>(sealed, id).summary)) continue;
-            await db
-                .updateTable("loans")
-                .set({ finishedAt: at })
-                .where("id", "=", loanId)
-                .execute();
-        }
-    }
 };
 
 /** A notification keeps its id, its words and whether it was read. Those of one post share an event. */
