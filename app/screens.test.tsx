@@ -164,7 +164,9 @@ test.each([
                     .queryAllByRole("button", { expanded: false })
                     .filter((each) => each.props.accessibilityState?.expanded === false);
                 if (folded) await act(async () => fireEvent.press(folded));
-                const failed = screen.queryByText(/This didn't load|Nothing saved here yet/);
+                const failed = screen.queryByText(
+                    /This didn't load|is no longer|isn't open to you|Nothing saved here yet/,
+                );
                 if (failed) faults.push(`${name} did not load`);
                 expect(navigationRef.getCurrentRoute()?.name).toBe(name);
                 faults.push(...nativeFaults(screen.toJSON()).map((fault) => `${name}: ${fault}`));

@@ -11,7 +11,6 @@ import { refreshStale } from "./staleQueries";
 
 const POLL = "GET /notifications";
 const EVERYTHING: Staleness[] = [{ topic: "everything", loanId: null }];
-const CATCH_UP_PATIENCE_MS = 5000;
 /** Keeps a proxy that answers held polls at once from making a busy loop. */
 const LEAST_EMPTY_POLL_MS = 1000;
 const LONGEST_RETRY_MS = 10_000;
@@ -65,7 +64,7 @@ function deliver(reply: Poll): void {
 }
 
 /** Gives null if another request moved the cursor meanwhile, so that nothing is delivered twice. */
-async function ask(wait: number, transport: Transport): Promise<Poll | null> {
+async function ask(wait: number, transport?: Transport): Promise<Poll | null> {
     const since = lastPoll()?.nextCursor;
     const reply = await request(POLL, { query: { since, wait, changes: "true" }, ...transport });
     const cursor = lastPoll()?.nextCursor;
@@ -79,7 +78,7 @@ async function ask(wait: number, transport: Transport): Promise<Poll | null> {
  */
 export async function catchUp(): Promise<void> {
     try {
-        while (!(await ask(0, { patienceMs: CATCH_UP_PATIENCE_MS })));
+        while (!(await ask(0)));
     } catch {
         // The next poll starts from the same cursor.
     }

@@ -52,13 +52,14 @@ function isBusy(queue: LimitFunction | undefined): boolean {
 
 /** Work on one record runs in the order asked, though encrypting takes a varying time. */
 function inOrder<Result>(record: string, work: () => Promise<Result>): Promise<Result> {
+    for (const [name, queue] of queues) if (!isBusy(queue)) queues.delete(name);
     const queue = queues.get(record) ?? pLimit(1);
     queues.set(record, queue);
     return queue(work);
 }
 
 function allSettled(): Promise<unknown> {
-    return Promise.all([...queues.values()].filter(isBusy).map((queue) => queue(() => {})));
+    return Promise.all([...queues.values()].map((queue) => queue(() => {})));
 }
 
 /** `undefined` means that nothing was stored. An older format is upgraded; what cannot be read rejects. */
