@@ -33,12 +33,15 @@ export function useOthersChanges<
         clashes: {} as Record<string, string>,
     });
 
-    function takeIn(next: Saved): void {
+    /** Gives whether it brought anything that the user has not typed themselves. */
+    function takeIn(next: Saved): boolean {
         const { shown, clashes } = state.current;
-        if (!shown || next.revision < shown.revision) return;
+        if (!shown || next.revision < shown.revision) return false;
+        let isNew = false;
         for (const [name, sentenceFor] of Object.entries(describe)) {
             const [was, now, typed] = [shown, next, form.getValues()].map((all) => get(all, name));
             if (now === was || now === typed) continue;
+            isNew = true;
             const sentence = sentenceFor(now as never);
             setChanges((earlier) => ({ ...earlier, [name]: sentence }));
             if (typed === was) form.resetField(name, { defaultValue: now });
@@ -46,9 +49,10 @@ export function useOthersChanges<
         }
         state.current.shown = next;
         if (Object.keys(clashes).length === 0) state.current.baseRevision = next.revision;
+        return isNew;
     }
     const onArrival = useEffectEvent(takeIn);
-    useEffect(() => saved && onArrival(saved), [saved]);
+    useEffect(() => void (saved && onArrival(saved)), [saved]);
 
     return {
         changes,
@@ -57,9 +61,11 @@ export function useOthersChanges<
                 return await write(state.current.baseRevision);
             } catch (error) {
                 if (!(error instanceof ApiError) || error.code !== "changed") throw error;
-                takeIn(await reload());
+                const isNew = takeIn(await reload());
                 const { shown, clashes: fields } = state.current;
                 state.current = { shown, baseRevision: shown!.revision, clashes: {} };
+                // The change was this form's own, whose reply was lost.
+                if (!isNew && Object.keys(fields).length === 0) return write(shown!.revision);
                 const message = `${error.message} Check the changes at the top, then save again.`;
                 throw new ApiError(error.status, { code: error.code, message, fields });
             }

@@ -22,7 +22,6 @@ import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
-import { layout } from "@/styles/layout";
 import { formatMoment } from "@/utils/moments";
 import { TabScreen } from "@/features/shell/TabScreen";
 import { ListingCard } from "../components/ListingCard";
@@ -36,8 +35,8 @@ function SearchSummary({ criteria }: { criteria: Criteria }): ReactElement {
     });
     const isSaved = saved.data?.items.some((search) => isSameSearch(search, criteria));
     return (
-        <Row spread>
-            <Txt variant="label" style={layout.grow}>
+        <Row spread wrap>
+            <Txt variant="label">
                 {describeFilters(criteria).join(" · ") || "Any price or type"}
             </Txt>
             {isSaved ? (

@@ -110,6 +110,16 @@ function CompareCalculator({ start }: { start: Start<CompareValues> }): ReactEle
             form={form}
             toScenario={({ inputs }) => scenarioOf(inputs)}
             pinned={hasLoans && <LoanHeads form={form} onChange={edit} />}
+            dropRates={() =>
+                changeChoices(form, (all) =>
+                    all.map((each) => ({
+                        ...each,
+                        rate: undefined,
+                        armIndex: undefined,
+                        armMargin: undefined,
+                    })),
+                )
+            }
             live={<Live form={form} />}
             footer={
                 !hasLoans && (

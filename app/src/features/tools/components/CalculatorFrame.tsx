@@ -3,7 +3,7 @@ import type { Calculation } from "@mortgage/core/finance/calculators/scenario";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
-import type { Control, FieldValues } from "react-hook-form";
+import type { FieldValues } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { type ControlFunctions, useDebouncedCallback } from "use-debounce";
 import { Button } from "@/components/Button";
@@ -22,6 +22,7 @@ import { ReopenedNotices } from "./ReopenedNotices";
 import { SaveSheet } from "./SaveSheet";
 
 const PAUSE_MS = 500;
+const RATE_FIELDS = ["rate", "newRate"];
 
 interface CalculatorFrameProps<Values extends FieldValues, Output> {
     start: Start<unknown>;
@@ -33,6 +34,8 @@ interface CalculatorFrameProps<Values extends FieldValues, Output> {
     /** In place of both, until there is something to save. */
     footer?: ReactNode;
     pinned?: ReactNode;
+    /** Makes the rates follow the sheet again, for a form that has more than one. */
+    dropRates?: () => void;
     children: ReactNode;
 }
 
@@ -70,11 +73,19 @@ export function CalculatorFrame<Values extends FieldValues, Output>({
     live,
     footer,
     pinned,
+    dropRates,
     children,
 }: CalculatorFrameProps<Values, Output>): ReactElement {
     const [toSave, setToSave] = useState<Output | null>(null);
     const { reopened, sheet } = start;
-    const settle = useTypingPause(form, start, useFilledIn(form, start.filledIn, start.typed));
+    const typed = useFilledIn(form, start.filledIn, start.typed);
+    const settle = useTypingPause(form, start, typed);
+    const loose = form as unknown as TypedForm<FieldValues, FieldValues>;
+
+    function dropOwnRate(): void {
+        for (const name of RATE_FIELDS.filter((each) => typed.delete(each)))
+            loose.setValue(name, start.filledIn[name], { shouldDirty: true });
+    }
 
     async function restart(): Promise<void> {
         const question = { title: "Clear these figures?", action: "Clear", danger: true };
@@ -103,7 +114,11 @@ export function CalculatorFrame<Values extends FieldValues, Output>({
             }
         >
             {reopened && (
-                <ReopenedNotices start={start} control={form.control as unknown as Control} />
+                <ReopenedNotices
+                    start={start}
+                    control={loose.control}
+                    dropRates={dropRates ?? dropOwnRate}
+                />
             )}
             {children}
             <Disclaimer />

@@ -27,7 +27,7 @@ export interface Start<Values> {
     /** Today's, or the one that a reopened scenario was made with. */
     sheet: RateSheet;
     filledIn: FilledIn;
-    /** Set while `sheet` is not today's. */
+    /** Set while a reopened scenario holds rates older than today's. */
     takeTodaysSheet?: () => void;
     reopened?: Reopened;
     /** Starts again: blank, or from the reopened scenario as it now stands. */
@@ -79,10 +79,12 @@ function Started<Kind extends ScenarioKind, Values extends object>({
         return { values: { ...draft, ...Object.fromEntries(following) }, typed };
     });
 
+    const made = reopened?.scenario;
+    const isOlder = made?.sheet
+        ? sheet.updatedAt !== today.updatedAt
+        : (made?.createdAt ?? "") < (today.updatedAt ?? "");
     const takeTodaysSheet =
-        today.updatedAt && sheet.updatedAt !== today.updatedAt
-            ? () => setOwnSheet(undefined)
-            : undefined;
+        ownSheet && today.updatedAt && isOlder ? () => setOwnSheet(undefined) : undefined;
     return children({ ...first, kind, sheet, filledIn, takeTodaysSheet, reopened, restart });
 }
 

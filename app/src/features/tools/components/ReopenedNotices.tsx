@@ -13,10 +13,12 @@ export const ELSEWHERE = {
 interface ReopenedNoticesProps {
     start: Start<unknown>;
     control: Control;
+    /** Makes every rate follow the sheet, typed or not. */
+    dropRates: () => void;
 }
 
 /** What has happened since a scenario was saved. With nothing typed, the screen follows another device. */
-export function ReopenedNotices({ start, control }: ReopenedNoticesProps): ReactElement {
+export function ReopenedNotices({ start, control, dropRates }: ReopenedNoticesProps): ReactElement {
     const { reopened, sheet, takeTodaysSheet, restart } = start;
     const { isDirty } = useFormState({ control });
     useLeaveGuard(isDirty);
@@ -24,6 +26,13 @@ export function ReopenedNotices({ start, control }: ReopenedNoticesProps): React
     useEffect(() => {
         if (follows) restart();
     }, [follows, restart]);
+
+    // Without its sheet, a scenario cannot tell a typed rate from one that was filled in.
+    const hasSheet = Boolean(reopened?.scenario.sheet);
+    function takeTodays(): void {
+        if (!hasSheet) dropRates();
+        takeTodaysSheet?.();
+    }
 
     return (
         <>
@@ -37,8 +46,12 @@ export function ReopenedNotices({ start, control }: ReopenedNoticesProps): React
             {takeTodaysSheet && (
                 <Banner
                     title="Newer rates have been published"
-                    message={`This scenario keeps what it was saved with: ${rateSource(sheet)}.`}
-                    action={{ label: "Use today's rates", onPress: takeTodaysSheet }}
+                    message={
+                        hasSheet
+                            ? `This scenario keeps what it was saved with: ${rateSource(sheet)}.`
+                            : "This scenario keeps the rates that it was saved with."
+                    }
+                    action={{ label: "Use today's rates", onPress: takeTodays }}
                 />
             )}
         </>

@@ -49,13 +49,9 @@ function RateSheetForm({ sheet }: { sheet: PublishedRateSheet }): ReactElement {
     const others = useOthersChanges(form, sheet, CHANGES);
     const changes = Object.values(others.changes);
 
-    async function publish(
-        figures: z.output<typeof rateSheetBody>,
-        idempotencyKey: string,
-    ): Promise<void> {
+    async function publish(figures: z.output<typeof rateSheetBody>): Promise<void> {
         const published = await others.save(
-            (baseRevision) =>
-                request("PUT /rate-sheet", { body: { ...figures, baseRevision }, idempotencyKey }),
+            (baseRevision) => request("PUT /rate-sheet", { body: { ...figures, baseRevision } }),
             () => request("GET /rate-sheet"),
         );
         setCached("GET /rate-sheet", {}, published);

@@ -105,6 +105,16 @@ describe("a saved scenario", () => {
     const inputs = { amount: 300_000, rate: 6, years: 30 };
     const saved = { id: "s1", kind: "payment", name: "Plan", inputs, createdAt: "2027-01-04" };
 
+    test("with no sheet of its own keeps its rate, and offers today's", async () => {
+        await show(<PaymentScreen scenarioId="s1" />, {
+            "GET /scenarios": () => ({ ...NONE, items: [saved] }),
+            "GET /rate-sheet": () => sheetAt(7),
+        });
+        expect(await screen.findByLabelText("Interest rate")).toHaveDisplayValue("6");
+        await press("Use today's rates");
+        expect(screen.getByLabelText("Interest rate")).toHaveDisplayValue("7");
+    });
+
     test("follows another device until something is typed, which is then saved as a new one", async () => {
         let items = [saved];
         const elsewhere = (next) => {
