@@ -65,6 +65,9 @@ test("the officer previews, publishes, edits and deletes a post that a borrower 
     await expect(reader.getByText("From the desk")).toBeVisible();
 
     await page.getByRole("button", { name: "Delete", exact: true }).click();
+    await page.route(`**/news/${params.id}`, (route) =>
+        route.request().method() === "DELETE" ? loseReply(route) : route.continue(),
+    );
     await page.getByRole("button", { name: "Delete post" }).click();
     await expect(page.getByText("No news yet")).toBeVisible();
     await expect(reader.getByText("This post is no longer here")).toBeVisible();

@@ -10,14 +10,16 @@ export type PostWords = Pick<NewsPost, "title" | "body">;
  * have gone through with other words, so a later one finds that post by its key and corrects it.
  */
 export function postPublisher(): (words: PostWords) => Promise<NewsPost> {
-    const idempotencyKey = randomUUID();
+    let idempotencyKey = randomUUID();
     let tries = 0;
-    return async (body) => {
+    return async function publish(body): Promise<NewsPost> {
         tries += 1;
         const post = await request("POST /news", { body, idempotencyKey });
         if (tries === 1) return post;
         const params = { id: post.id };
         const corrected = await request("PATCH /news/:id", { params, body }).catch(unlessGone);
-        return corrected ?? request("POST /news", { body, idempotencyKey: `after-${post.id}` });
+        if (corrected) return corrected;
+        [idempotencyKey, tries] = [randomUUID(), 0];
+        return publish(body);
     };
 }

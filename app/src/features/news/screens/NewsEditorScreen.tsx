@@ -1,6 +1,13 @@
 import { newsForm, type NewsPost } from "@mortgage/core/api/news";
 import Trash from "lucide-react-native/icons/trash-2";
-import { type ReactElement, useDeferredValue, useRef, useState } from "react";
+import {
+    type ReactElement,
+    useDeferredValue,
+    useEffect,
+    useEffectEvent,
+    useRef,
+    useState,
+} from "react";
 import { useWatch } from "react-hook-form";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
@@ -78,6 +85,15 @@ function Editor({ post: opened, isGone }: EditorProps): ReactElement {
         { onSuccess: () => finish("Post deleted"), onError: toastError },
     );
 
+    const onGone = useEffectEvent(() => {
+        form.clearErrors();
+        // It was this screen that deleted it, and only the reply was lost.
+        if (remove.error) finish("Post deleted");
+    });
+    useEffect(() => {
+        if (isGone) onGone();
+    }, [isGone, remove.error]);
+
     async function askToDelete({ id }: NewsPost): Promise<void> {
         const message = "Your borrowers and partners will no longer see it.";
         if (
@@ -116,7 +132,7 @@ function Editor({ post: opened, isGone }: EditorProps): ReactElement {
                 />
             }
         >
-            {isGone && (
+            {isGone && !remove.pending && (
                 <Banner
                     tone="warn"
                     title="This post was deleted on another device"
