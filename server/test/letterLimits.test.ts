@@ -11,7 +11,7 @@ import { newTeam, serverForFile } from "./server";
 const server = await serverForFile();
 const UNCONFIRMED = {
     status: "requested",
-    message: "The loan officer has yet to confirm the limits.",
+    message: "The limits have yet to be confirmed.",
 };
 
 async function setUp() {

@@ -50,7 +50,7 @@ export function whyNotInstant(
 ): string | undefined {
     if (status === "submitted") return "The loan isn't in processing yet.";
     if (maxPrice === null || expiresOn === null) return "No limits for instant letters are set.";
-    if (lapsed) return "The loan officer has yet to confirm the limits.";
+    if (lapsed) return "The limits have yet to be confirmed.";
     return today > expiresOn ? `The limits lapsed on ${formatDay(expiresOn)}.` : undefined;
 }
 

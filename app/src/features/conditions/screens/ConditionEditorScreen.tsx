@@ -24,13 +24,14 @@ const TEMPLATE_OPTIONS = (Object.keys(TEMPLATES) as TemplateName[]).map((value) 
 
 function Editor({ loanId, condition }: { loanId: string; condition?: Condition }): ReactElement {
     const [template, setTemplate] = useState<TemplateName>();
-    const form = useTypedForm(conditionFields, {
+    const [start] = useState({
         title: condition?.title ?? "",
         detail: condition?.detail ?? "",
         note: condition?.note ?? "",
         personal: condition?.personal ?? false,
         dueDate: condition?.dueDate ?? null,
     });
+    const form = useTypedForm(conditionFields, start);
     const personal = useWatch({ control: form.control, name: "personal" });
     const readers = personal ? "Hidden from the agent." : "The agent sees this.";
 
@@ -42,7 +43,13 @@ function Editor({ loanId, condition }: { loanId: string; condition?: Condition }
     async function save(body: ConditionFields, idempotencyKey: string): Promise<void> {
         if (condition) {
             const params = { id: loanId, conditionId: condition.id };
-            await request("PATCH /loans/:id/conditions/:conditionId", { params, body });
+            const changes = (Object.keys(start) as (keyof typeof start)[])
+                .filter((name) => (body[name] || null) !== (start[name] || null))
+                .map((name) => [name, body[name] ?? null]);
+            await request("PATCH /loans/:id/conditions/:conditionId", {
+                params,
+                body: Object.fromEntries(changes),
+            });
         } else {
             await request("POST /loans/:id/conditions", {
                 params: { id: loanId },

@@ -21,7 +21,7 @@ function NothingWaiting({ loanId }: { loanId: string }): ReactElement {
     const arriving = useArriving(loanId);
     return (
         <StackScreen title="Review" subtitle={loan?.borrowerName}>
-            {loan && !arriving && <ClearToClosePrompt loan={loan} />}
+            {loan && <ClearToClosePrompt loan={loan} />}
             <EmptyState
                 icon={arriving ? CloudUpload : CheckCheck}
                 tone={arriving ? "accent" : "good"}

@@ -1,12 +1,15 @@
 import { DEFAULT_MILESTONES, withProgress } from "@mortgage/core/loan/milestones";
-import { act, screen, waitFor } from "@testing-library/react-native";
-import { answerQuestion } from "@/components/confirm";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { answerQuestion, ConfirmHost } from "@/components/confirm";
+import { queryClient } from "@/data/api/cache";
 import { shareFile } from "@/device/sharing/sharing";
 import { navigate } from "@/navigation/navigate";
 import { fakeServer, signInAs, stopApp, testUser } from "../../../../test/fakeServer";
 import { press, showScreen } from "../../../../test/showScreen";
 import LoanDetailScreen from "@/features/pipeline/screens/LoanDetailScreen";
 import LoanScreen from "./LoanScreen";
+import MilestonesScreen from "./MilestonesScreen";
+import PastLoansScreen from "./PastLoansScreen";
 
 jest.mock("@/device/sharing/sharing", () => ({ shareFile: jest.fn() }));
 jest.mock("@/navigation/navigate");
@@ -84,4 +87,81 @@ test("the officer's prompt approves and clears only after a yes, and an export g
             }),
         ),
     );
+});
+
+function showClearToClose(changes: object, steps: object[]) {
+    fakeServer({
+        "GET /loans/:id/overview": () => ({
+            loan: { ...loan, status: "clear_to_close", needs: [], ...changes },
+            ...{ milestones: steps, validLetters: 0, borrower: testUser(), agent: null },
+            ratios: { ltv: 90, housingRatio: 28, debtRatio: 40 },
+        }),
+    });
+    return show(
+        "officer",
+        <>
+            <LoanDetailScreen loanId="L1" />
+            <ConfirmHost />
+        </>,
+    );
+}
+
+test("a file that waits at clear to close holds the closing, on the card and at the button", async () => {
+    await showClearToClose({ waitingFiles: 1 }, milestones);
+    expect(await screen.findAllByText(/^Closing waits for 1 file to review/)).toHaveLength(2);
+    expect(screen.getByRole("button", { name: "Close loan" })).toBeDisabled();
+});
+
+test("closing points out a milestone that is not done", async () => {
+    await showClearToClose({}, [
+        { id: "1", name: "Title search" },
+        { id: "2", name: "Closing", isClosing: true },
+    ]);
+    await press("Close loan");
+    await screen.findByText(/^“Title search” is not done/);
+    await press("Cancel");
+});
+
+test("unticking a milestone offers Undo, and its sheet sends only the date that was typed", async () => {
+    const step = {
+        ...milestones[0],
+        loanId: "L1",
+        doneAt: "2027-01-05T18:00:00Z" as string | null,
+    };
+    const EDIT = "PATCH /loans/:id/milestones/:milestoneId";
+    const server = fakeServer({
+        "GET /loans/:id/home": () => ({
+            loan: { ...loan, rights: ["manage"] },
+            milestones: [{ ...step }],
+        }),
+        [EDIT]: () => ({ items: [] }),
+    });
+    await show("officer", <MilestonesScreen loanId="L1" />);
+    await press("Edit Application");
+    fireEvent.changeText(await screen.findByLabelText("Done on"), "1/2/2027");
+    await press("Save");
+    await waitFor(() => expect(server.callsTo(EDIT)).toHaveLength(1));
+    await press("Reopen Application");
+    step.doneAt = null;
+    await act(() => queryClient.invalidateQueries());
+    await press("Undo");
+    await waitFor(() =>
+        expect(server.callsTo(EDIT).map(({ body }) => body)).toEqual([
+            { doneOn: "2027-01-02" },
+            { done: false },
+            { done: true },
+        ]),
+    );
+});
+
+test("a past loan shows the day it closed, whatever has touched it since", async () => {
+    const closed = {
+        ...loan,
+        status: "closed",
+        finishedAt: "2026-12-04T12:00:00",
+        updatedAt: "2027-01-10T12:00:00",
+    };
+    fakeServer({ "GET /loans": () => ({ items: [closed], nextCursor: null }) });
+    await show("borrower", <PastLoansScreen />);
+    await screen.findByText("Closed Dec 4, 2026");
 });

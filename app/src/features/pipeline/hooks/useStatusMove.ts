@@ -48,7 +48,7 @@ function closingQuestion(milestones: Milestone[]): Question {
     const names = open.map(({ name }) => `“${name}”`).join(", ");
     return {
         ...MOVES.closed,
-        message: `Not done yet: ${names}. ${MOVES.closed.message}`,
+        message: `${names} ${open.length === 1 ? "is" : "are"} not done, and will stay so. Nothing on a closed loan can change.`,
         action: "Close anyway",
     };
 }
