@@ -30,7 +30,7 @@ interface DocumentCardProps {
 }
 
 function RemoveButton({ document }: { document: LoanDocument }): ReactElement {
-    const { id, loanId } = document;
+    const { id } = document;
     const title = titleOf(document);
     const remove = useApiMutation("DELETE /documents/:id", {
         onSuccess: () => toast("File removed"),

@@ -24,7 +24,7 @@ function stateOf({ state, problem, progress }: Job, online: boolean): string {
 
 function QueuedFile({ job }: { job: Job<Upload> }): ReactElement {
     const online = useOnline();
-    const { file, loanId, corners } = job.payload;
+    const { file, corners } = job.payload;
     const refused = job.state === "refused";
     // The same bytes would be turned down again.
     const canRetry =
