@@ -1,7 +1,7 @@
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
 import * as names from "@mortgage/core/loan/application/choices";
-import { DECLARATION_QUESTIONS } from "@mortgage/core/loan/application/declarations";
 import { monthAsTyped } from "@mortgage/core/loan/application/months";
+import { questionsOf } from "@mortgage/core/loan/application/questions";
 import type { Application, Job, Person } from "@mortgage/core/loan/application/schema";
 import { STEPS } from "@mortgage/core/loan/application/steps";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
@@ -151,9 +151,13 @@ async function fillDebts(hands: Borrowing, { debts }: Application) {
 
 async function fillStatements(hands: Borrowing, application: Application) {
     for (const { who, declarations, demographics, ...signed } of applicantsOf(application)) {
-        async function declare(...keys: (keyof typeof DECLARATION_QUESTIONS)[]) {
-            for (const key of keys)
-                await hands.answer(DECLARATION_QUESTIONS[key], declarations[key]);
+        async function declare(...keys: (keyof typeof declarations)[]) {
+            for (const key of keys) {
+                const asked = questionsOf(6, application).find(({ path }) =>
+                    path.endsWith(`.${key}`),
+                );
+                await hands.answer(asked!.question.label, declarations[key]);
+            }
         }
         await declare("ownedHome");
         if (declarations.ownedHome) {
@@ -216,4 +220,13 @@ export async function fillWizard(
 export async function submitWizard(page: Page, options?: WizardOptions) {
     await new Borrowing(page, options).press("Submit application");
     await expect(page.getByRole("heading", { name: "What happens next" })).toBeVisible();
+}
+
+/** From a review page that says that a lone borrower's signature has lapsed, and back to it. */
+export async function signAgain(page: Page, name: string) {
+    const hands = new Borrowing(page);
+    await expect(page.getByText("Your signature has lapsed")).toBeVisible();
+    await hands.press("Sign again");
+    await hands.type("Signature", name);
+    await hands.next();
 }

@@ -4,12 +4,19 @@ import { CONSENT_NAMES } from "../loan/application/consents";
 import { oneOf } from "../loan/application/parts";
 import { applicationSchema } from "../loan/application/schema";
 import { STEP_KEYS, STEP_NAMES, STEPS, WHO } from "../loan/application/steps";
+import { ANSWERS_VERSION } from "../loan/application/upgrades";
 import type { RouteTable } from "./contract";
 import { id, instant, optionalText } from "./fields";
-import { loanSchema } from "./loans";
+import { copyQuery, loanSchema } from "./loans";
 
 const step = z.literal(STEPS, "A step is a number from 1 to 6");
 const revision = z.int().min(0);
+const version = z
+    .int()
+    .min(1)
+    .max(ANSWERS_VERSION, "These answers are newer than the server")
+    .default(1)
+    .describe("Of the payload's shape. Older ones are upgraded");
 const anyPayload = z.record(z.string(), z.unknown(), "The payload is an object");
 
 /** Which shape applies depends on the step, so the route checks it and this only documents it. */
@@ -25,7 +32,8 @@ const payload = anyPayload.meta({
 const savedStep = z.object({
     loanId: id,
     step,
-    payload: anyPayload.describe("As it was sent, with each SSN masked"),
+    payload: anyPayload.describe("As it was sent, with each SSN masked and an id on each card"),
+    version,
     complete: z.boolean(),
     revision,
     updatedAt: instant,
@@ -52,11 +60,21 @@ const amendment = z.object({
             label: z.string(),
             before: z.string().nullable(),
             after: z.string().nullable(),
+            card: z.enum(["added", "removed"]).optional(),
         }),
     ),
     createdAt: instant,
 });
 export type Amendment = z.infer<typeof amendment>;
+
+const rows = z.array(
+    z.object({ label: z.string(), value: z.string(), note: z.string().optional() }),
+);
+const groups = z.array(z.object({ title: z.string(), rows }));
+const signedCopy = z.object({
+    summary: rows,
+    sections: z.array(z.object({ step, title: z.string(), groups })),
+});
 
 const savedApplication = z.object({
     items: z.array(savedStep).describe("The steps saved so far, in order"),
@@ -64,19 +82,21 @@ const savedApplication = z.object({
     submittedAt: instant.nullable(),
     consents: z.array(consentRecord),
     amendments: z.array(amendment),
+    signedCopy: signedCopy.nullable().default(null).describe("Its figures and words at signing"),
 });
 export type SavedApplication = z.infer<typeof savedApplication>;
 
 export const applicationRoutes = {
     "GET /loans/:id/application": {
         summary: "The application, for its borrower and, from Submit on, the officer",
-        query: z.object({ version: z.enum(["current", "signed"]).optional() }),
+        query: copyQuery,
         response: savedApplication,
     },
     "PUT /loans/:id/application/:step": {
         summary: "Save step 1 to 6 of a draft. A step marked complete must be valid.",
         body: z.object({
             payload,
+            version,
             complete: z.boolean().default(false),
             baseRevision: revision
                 .optional()
@@ -110,6 +130,7 @@ export const applicationRoutes = {
         body: z.object({
             step,
             payload,
+            version,
             baseRevision: revision.optional(),
             note: optionalText(AMENDMENT_NOTE_LENGTH).default(""),
         }),

@@ -57,6 +57,8 @@ const historyEntry = z.object({
     at: instant,
 });
 
+export const copyQuery = z.object({ version: z.enum(["current", "signed"]).optional() });
+
 export const loanRoutes = {
     "POST /loans": {
         summary: "Start a draft. A borrower who has a draft gets that one.",
@@ -125,6 +127,7 @@ export const loanRoutes = {
     "GET /loans/:id/denial/pdf": { summary: "That notice as a PDF", produces: "application/pdf" },
     "GET /loans/:id/export/pdf": {
         summary: "Officer: the application as a PDF. The loan's history records it.",
+        query: copyQuery,
         produces: "application/pdf",
     },
     "GET /loans/:id/export/mismo": {

@@ -1,6 +1,8 @@
+import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/programs/rateSheet";
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { draftFrom } from "@mortgage/core/loan/application/steps";
 import { describe, expect, test } from "vitest";
+import { readPdf } from "../../test/pdf";
 import { newTeam, serverForFile } from "../../test/server";
 import { draftLoan, submittedLoan } from "../demo/application";
 import { loadApplication } from "./store";
@@ -173,13 +175,79 @@ describe("Submit", () => {
     });
 });
 
+describe("signatures", () => {
+    const couple = sampleApplication("selfEmployedCouple", { name: "Avery Stone" });
+    const signedDraft = () => withLoan(draftLoan, { sample: "selfEmployedCouple" });
+    const dearer = { payload: { ...couple.property, price: 530000 }, complete: true };
+    const lapsed = ["statements.borrower.signature", "statements.coBorrower.signature"];
+
+    test("both lapse when the price changes, and sending step 6 signs again", async () => {
+        const { put, submit, borrower, params } = await signedDraft();
+        await put(1, dearer);
+        expect(Object.keys((await submit()).json().fields)).toEqual(lapsed);
+        const { items } = await borrower.call("GET /loans/:id/application", { params });
+        expect(items[5].complete).toBe(false);
+        await put(6, { payload: items[5].payload, complete: true });
+        expect((await submit()).statusCode).toBe(200);
+    });
+
+    test("they stand when steps are saved again unchanged, as read or as first sent", async () => {
+        const { put, read, submit } = await signedDraft();
+        await put(2, { payload: (await read()).people, complete: true });
+        await put(3, { payload: couple.income, complete: true });
+        expect((await submit()).statusCode).toBe(200);
+    });
+
+    test("one given offline does not cover what another device changed meanwhile", async () => {
+        const { put, read, submit } = await signedDraft();
+        const { statements } = await read();
+        await put(1, dearer);
+        await put(6, { payload: statements, version: 2, complete: true });
+        expect(Object.keys((await submit()).json().fields)).toEqual(lapsed);
+    });
+
+    test("one sent before the other steps covers them as first saved", async () => {
+        const team = await withLoan(((borrower: any) => borrower.call("POST /loans")) as never);
+        for (const [index, payload] of [...Object.values(couple).entries()].reverse())
+            await team.put(index + 1, { payload, complete: true });
+        await team.put(1, dearer);
+        expect(Object.keys((await team.submit()).json().fields)).toEqual(lapsed);
+        await team.put(1, { payload: couple.property, complete: true });
+        expect((await team.submit()).statusCode).toBe(200);
+    });
+});
+
 describe("after Submit", () => {
+    test("the signed copy keeps its payment and ratios when rates and answers change", async () => {
+        const { amend, borrower, officer, params } = await withLoan(submittedLoan);
+        const copy = async () =>
+            (await borrower.call("GET /loans/:id/application", { params })).signedCopy;
+        const pdf = async (version?: "signed") => {
+            const reply = await officer.attempt("GET /loans/:id/export/pdf", {
+                params,
+                query: { version },
+            });
+            return JSON.stringify(await readPdf(reply.rawPayload));
+        };
+        const signed = await copy();
+        expect(signed?.summary.at(-1)?.note).toContain("6.5%");
+        expect(JSON.stringify(signed)).not.toMatch(/512-?44/);
+        const rates = { ...EXAMPLE_RATE_SHEET.rates, conventional30: 7.5 };
+        await officer.call("PUT /rate-sheet", { body: { ...EXAMPLE_RATE_SHEET, rates } });
+        expect(await pdf()).not.toContain("7.5%");
+        await amend({ step: 1, payload: { ...sample.property, price: 400000 } });
+
+        expect(await copy()).toEqual(signed);
+        expect(await pdf()).toMatch(/as signed.*6\.5%.*as amended.*7\.5%.*\$400,000/);
+        expect(await pdf("signed")).toContain(signed?.summary.at(-1)?.value);
+        expect(await pdf("signed")).not.toMatch(/7\.5%|\$400,000/);
+    });
+
     test("an amendment changes the loan, keeps the original and tells the borrower", async () => {
         const { amend, read, borrower, params } = await withLoan(submittedLoan);
         const body = { step: 1, payload: { ...sample.property, price: 400000 }, baseRevision: 1 };
         expect((await amend(body)).json().changes).toEqual([
-            { label: "The loan: Price", before: "$380,000", after: "$400,000" },
-            { label: "The loan: Loan amount", before: "$342,000", after: "$362,000" },
+            { label: "The loan: Purchase price", before: "$380,000", after: "$400,000" },
         ]);
         expect((await amend(body)).statusCode).toBe(409);
         expect((await borrower.call("GET /loans/:id", { params })).amount).toBe(362000);

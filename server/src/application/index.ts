@@ -1,6 +1,7 @@
 import type { SavedApplication } from "@mortgage/core/api/application";
 import { fullName } from "@mortgage/core/loan/application/applicants";
-import { STEP_KEYS } from "@mortgage/core/loan/application/steps";
+import { hasLapsed } from "@mortgage/core/loan/application/signatures";
+import { applicantKeys, draftFrom, STEP_KEYS } from "@mortgage/core/loan/application/steps";
 import type { Area } from "../http/call";
 import { openLoan } from "../loan/access";
 import { recordEvent } from "../loan/events";
@@ -18,8 +19,15 @@ async function presentApplication(
 ): Promise<SavedApplication> {
     const submission = await readSubmission(ctx, id);
     const signed = version === "signed" ? submission : undefined;
-    const items = (await readSteps(ctx, id)).map((saved) =>
-        presentStep(signed ? { ...saved, payload: signed.original[STEP_KEYS[saved.step]] } : saved),
+    const steps = await readSteps(ctx, id);
+    const draft = draftFrom(steps);
+    const unsigned = !submission && applicantKeys(draft).some((who) => hasLapsed(draft, who));
+    const items = steps.map((saved) =>
+        presentStep({
+            ...saved,
+            payload: signed ? signed.original[STEP_KEYS[saved.step]] : saved.payload,
+            complete: saved.complete && !(saved.step === 6 && unsigned),
+        }),
     );
     const amendments = await readAmendments(ctx, id);
     return {
@@ -28,6 +36,7 @@ async function presentApplication(
         submittedAt,
         consents: submission?.consents ?? [],
         amendments,
+        signedCopy: submission?.copy ?? null,
     };
 }
 

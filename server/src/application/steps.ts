@@ -1,14 +1,20 @@
+import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import type { Received } from "@mortgage/core/api/routes";
+import { withCardIds } from "@mortgage/core/loan/application/cardIds";
 import { draftSchemas } from "@mortgage/core/loan/application/draftSchema";
 import { judgeSave } from "@mortgage/core/loan/application/revisions";
 import { applicationSchema } from "@mortgage/core/loan/application/schema";
+import { tieSignature } from "@mortgage/core/loan/application/signatures";
 import {
+    draftFrom,
     STEP_KEYS,
     STEPS,
+    WHO,
     type Step,
     type StepPayload,
 } from "@mortgage/core/loan/application/steps";
+import { upgraded } from "@mortgage/core/loan/application/upgrades";
 import type { UserTx } from "../http/call";
 import { validate } from "../http/input";
 import { openLoan } from "../loan/access";
@@ -40,10 +46,27 @@ export function stepNumber(text: string): Step {
     return step;
 }
 
-/** The answers that a sent payload stands for: well shaped, with real SSNs for masked ones. */
-export function readPayload(step: Step, sent: StepPayload, stored?: StoredStep): StepPayload {
-    validate(draftSchemas[step], sent);
-    return step === 2 ? unmask(sent, stored?.payload) : sent;
+/** A sent payload in today's shape, with an id on each card. SSNs are as they were sent. */
+export function readPayload(
+    step: Step,
+    sent: Pick<Save, "payload" | "version">,
+    stored?: StoredStep,
+): StepPayload {
+    const identified = withCardIds(sent.payload, stored?.payload, () => randomUUID());
+    const { payload } = upgraded({ step, payload: identified, version: sent.version });
+    validate(draftSchemas[step], payload);
+    return payload;
+}
+
+function tiedStatements(steps: { step: Step; payload: StepPayload }[]): StepPayload {
+    return WHO.reduce(tieSignature, draftFrom(steps)).statements ?? {};
+}
+
+/** A program from before signatures were tied signs by sending step 6, whatever it read there. */
+function signedAfresh(statements: StepPayload): StepPayload {
+    return JSON.parse(
+        JSON.stringify(statements, (key, value) => (key === "signedFor" ? undefined : value)),
+    );
 }
 
 export async function saveStep(
@@ -52,16 +75,29 @@ export async function saveStep(
     step: Step,
     save: Save,
 ): Promise<StoredStep> {
-    const stored = (await readSteps(tx, loanId)).find((each) => each.step === step);
-    const payload = readPayload(step, save.payload, stored);
+    const steps = await readSteps(tx, loanId);
+    const [stored, signed] = [step, 6].map((number) => steps.find((each) => each.step === number));
+    const sent = readPayload(step, save, stored);
+    let payload = step === 2 ? unmask(sent, stored?.payload) : sent;
+    if (step === 6)
+        payload = tiedStatements([
+            ...steps,
+            { step, payload: save.version > 1 ? sent : signedAfresh(sent) },
+        ]);
     const schema = applicationSchema.shape[STEP_KEYS[step]];
-    if (save.complete) validate(schema, save.payload);
+    if (save.complete) validate(schema, sent);
     // A mask that stood for no stored number leaves the step unfinished.
     const complete = save.complete && schema.safeParse(payload).success;
 
     const standing = judgeSave(stored, save);
     if (stored && standing === "repeat") return stored;
     if (standing === "stale" && !isDeepStrictEqual(stored?.payload, payload)) throw stepChanged();
+    if (signed && step !== 6) {
+        // A signature that is not tied to this step yet was given for it as it was first saved.
+        const tied = tiedStatements([{ step, payload }, ...steps]);
+        if (!isDeepStrictEqual(tied, signed.payload))
+            await writeStep(tx, { ...signed, payload: tied });
+    }
     const revision = (stored?.revision ?? 0) + 1;
     return writeStep(tx, { loanId, step, payload, complete, revision, edit: save.edit });
 }

@@ -1,10 +1,19 @@
 import type { Amendment, ConsentRecord, SavedStep } from "@mortgage/core/api/application";
+import { finishDraft } from "@mortgage/core/loan/application/questions";
 import type { Edit } from "@mortgage/core/loan/application/revisions";
 import type { Application } from "@mortgage/core/loan/application/schema";
-import { draftFrom, type Step } from "@mortgage/core/loan/application/steps";
+import {
+    draftFrom,
+    STEP_KEYS,
+    STEPS,
+    type Step,
+    type StepPayload,
+} from "@mortgage/core/loan/application/steps";
+import { ANSWERS_VERSION, upgraded } from "@mortgage/core/loan/application/upgrades";
 import { flag } from "../platform/database/types";
 import { notFound } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
+import type { WrittenCopy } from "./writtenCopy";
 
 /** A step with its real SSNs. Only `presentStep` makes it fit to send. */
 export interface StoredStep extends SavedStep {
@@ -13,6 +22,7 @@ export interface StoredStep extends SavedStep {
 
 export interface Submission {
     original: Application;
+    copy: WrittenCopy;
     consents: ConsentRecord[];
     submittedAt: string;
 }
@@ -28,18 +38,24 @@ export async function readSteps({ db, cipher }: Services, loanId: string): Promi
         .where("loanId", "=", loanId)
         .orderBy("step")
         .execute();
-    return rows.map(({ sealed, complete, editSeries, editNumber, ...row }) => ({
-        ...row,
-        payload: cipher.open(sealed, placeOf(loanId, row.step)),
-        complete: complete === 1,
-        edit: editSeries ? { series: editSeries, number: editNumber ?? 0 } : undefined,
-    }));
+    return rows.map(({ sealed, complete, editSeries, editNumber, ...row }) =>
+        upgraded({
+            ...row,
+            payload: cipher.open<StepPayload>(sealed, placeOf(loanId, row.step)),
+            complete: complete === 1,
+            edit: editSeries ? { series: editSeries, number: editNumber ?? 0 } : undefined,
+        }),
+    );
 }
 
-export async function writeStep(tx: Tx, step: Omit<StoredStep, "updatedAt">): Promise<StoredStep> {
+export async function writeStep(
+    tx: Tx,
+    step: Omit<StoredStep, "updatedAt" | "version">,
+): Promise<StoredStep> {
     const { payload, complete, edit, ...rest } = step;
     const row = {
         ...rest,
+        version: ANSWERS_VERSION,
         sealed: tx.cipher.seal(payload, placeOf(step.loanId, step.step)),
         complete: flag(complete),
         editSeries: edit?.series ?? null,
@@ -51,7 +67,7 @@ export async function writeStep(tx: Tx, step: Omit<StoredStep, "updatedAt">): Pr
         .values(row)
         .onConflict((clash) => clash.columns(["loanId", "step"]).doUpdateSet(row))
         .execute();
-    return { ...step, updatedAt: row.updatedAt };
+    return { ...step, version: row.version, updatedAt: row.updatedAt };
 }
 
 export async function readSubmission(
@@ -63,7 +79,15 @@ export async function readSubmission(
         .select("sealed")
         .where("loanId", "=", loanId)
         .executeTakeFirst();
-    return row && cipher.open(row.sealed, placeOf(loanId, "signed"));
+    if (!row) return undefined;
+    const place = placeOf(loanId, "signed");
+    const { version, ...stored } = cipher.open<Submission & { version: number }>(row.sealed, place);
+    const steps = STEPS.map((step) => ({
+        step,
+        version,
+        payload: stored.original[STEP_KEYS[step]],
+    }));
+    return { ...stored, original: finishDraft(draftFrom(steps)) };
 }
 
 export async function writeSubmission(
@@ -71,7 +95,10 @@ export async function writeSubmission(
     loanId: string,
     submission: Submission,
 ): Promise<void> {
-    const sealed = tx.cipher.seal(submission, placeOf(loanId, "signed"));
+    const sealed = tx.cipher.seal(
+        { ...submission, version: ANSWERS_VERSION },
+        placeOf(loanId, "signed"),
+    );
     await tx.db.insertInto("submissions").values({ loanId, sealed }).execute();
 }
 
@@ -110,8 +137,7 @@ export async function loadApplication(
     if (!submission) throw notFound("submitted application");
     return {
         ...submission,
-        // Submit and each amendment store their steps clean.
-        application: draftFrom(await readSteps(ctx, loanId)) as Application,
+        application: finishDraft(draftFrom(await readSteps(ctx, loanId))),
         amendments: await readAmendments(ctx, loanId),
     };
 }

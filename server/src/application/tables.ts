@@ -5,6 +5,8 @@ export interface StepRow {
     loanId: string;
     step: Step;
     sealed: string;
+    /** Of the answers' shape. */
+    version: number;
     complete: Flag;
     revision: number;
     /** The run of edits that wrote it, and the place in that run. */

@@ -1,50 +1,55 @@
-import { documentsToAsk } from "@mortgage/core/conditions/checklist";
+import { documentsToAsk, pairWanted, type Wanted } from "@mortgage/core/conditions/checklist";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { recordEvent } from "../loan/events";
-import { paperworkOf } from "../loan/standing";
 import type { LoanRecord } from "../loan/store";
 import type { Tx } from "../platform/services";
-import { addCondition, recordOnCondition } from "./store";
+import { addCondition, conditionsOf, recordOnCondition, updateCondition } from "./store";
 
 /**
- * Makes the list follow the application, at Submit and after each amendment. What is no longer
- * called for goes, unless it has files. What the officer removed does not come back.
+ * Makes the list follow the application, at Submit and after each amendment. A condition goes with
+ * its job or account when that is renamed. What is no longer called for goes, unless it is cleared
+ * or has files. What the officer removed does not come back, and what they reworded stays so.
  */
 export async function requestDocuments(
     tx: Tx,
     loan: LoanRecord,
     application: Application,
+    before?: Application,
 ): Promise<void> {
-    const wanted = new Map(
-        documentsToAsk(application).map((item) => [tx.cipher.digest(loan.id, item.key), item]),
-    );
-    const asked = await tx.db
-        .selectFrom("checklist")
-        .selectAll()
-        .where("loanId", "=", loan.id)
+    const loanId = loan.id;
+    const needOf = ({ key }: Wanted): string => tx.cipher.digest(loanId, key);
+    const wanted = documentsToAsk(application);
+    const pairs = pairWanted(before ? documentsToAsk(before) : [], wanted);
+    const rows = await tx.db
+        .deleteFrom("checklist")
+        .where("loanId", "=", loanId)
+        .returningAll()
         .execute();
-    const { conditions } = await paperworkOf(tx.db, loan.id);
-    for (const { need, conditionId } of asked) {
-        if (
-            wanted.delete(need) ||
-            conditions.some(({ id, files }) => id === conditionId && files > 0)
-        )
-            continue;
-        await tx.db.deleteFrom("conditions").where("id", "=", conditionId).execute();
-        await tx.db
-            .deleteFrom("checklist")
-            .where("loanId", "=", loan.id)
-            .where("need", "=", need)
-            .execute();
-        await recordEvent(tx, loan, "checklistChanged", {});
-    }
-    for (const [need, item] of wanted) {
-        const conditionId = await addCondition(tx, loan, item);
-        await tx.db
-            .insertInto("checklist")
-            .values({ loanId: loan.id, need, conditionId })
-            .execute();
+    const moot = new Map(rows.map(({ need, conditionId }) => [need, conditionId]));
+    const conditions = new Map((await conditionsOf(tx, loanId)).map((each) => [each.id, each]));
+    const list = new Map<string, string>();
+
+    for (const item of new Set([...pairs.keys(), ...wanted])) {
+        const was = pairs.get(item) ?? item;
+        const known = moot.get(needOf(was));
+        const conditionId = known ?? (await addCondition(tx, loan, item));
+        const condition = conditions.get(conditionId);
+        moot.delete(needOf(was));
+        list.set(needOf(item), conditionId);
+        if (condition?.title === was.title && was.title !== item.title)
+            await updateCondition(tx, condition, { title: item.title });
         // Submit has its own notification, which stands for the whole first list.
-        if (asked.length > 0) await recordOnCondition(tx, loan, conditionId, "conditionAdded", {});
+        if (before && !known) await recordOnCondition(tx, loan, conditionId, "conditionAdded", {});
     }
+    for (const [need, id] of moot) {
+        const condition = conditions.get(id);
+        if (condition?.files || condition?.status === "cleared")
+            list.set(need, list.get(need) ?? id);
+        else await tx.db.deleteFrom("conditions").where("id", "=", id).execute();
+    }
+    await tx.db
+        .insertInto("checklist")
+        .values([...list].map(([need, conditionId]) => ({ loanId, need, conditionId })))
+        .execute();
+    if (before) await recordEvent(tx, loan, "checklistChanged", {});
 }

@@ -15,6 +15,7 @@ import { createPlatformTables } from "./firstTables/platform";
 import { createScenarioTables } from "./firstTables/scenarios";
 import { rebuildLoanRecord } from "./loanRecord";
 import { addPostRevisions } from "./postRevisions";
+import { freezeSignedCopies } from "./signedCopies";
 
 /** A released step never changes: add a new one after the last. */
 export const MIGRATIONS: Migrations = {
@@ -33,5 +34,6 @@ export const MIGRATIONS: Migrations = {
     "013-listings": createListingTables,
     "014-news": createNewsTables,
     "015-loan-record": rebuildLoanRecord,
+    "016-signed-copies": freezeSignedCopies,
     "017-post-revisions": addPostRevisions,
 };

@@ -4,10 +4,10 @@ import type { Received } from "@mortgage/core/api/routes";
 import { amendmentProblems, withAmendedStep } from "@mortgage/core/loan/application/amendment";
 import { approvalBasis } from "@mortgage/core/loan/application/approvalBasis";
 import { findChanges } from "@mortgage/core/loan/application/changes";
-import { finishDraft } from "@mortgage/core/loan/application/problems";
-import type { Application } from "@mortgage/core/loan/application/schema";
+import { finishDraft } from "@mortgage/core/loan/application/questions";
 import { draftFrom, STEP_KEYS } from "@mortgage/core/loan/application/steps";
 import { lenderToday } from "../accounts/lender";
+import { unmask } from "../application/masking";
 import { readPayload, stepChanged } from "../application/steps";
 import { readSteps, writeAmendment, writeStep } from "../application/store";
 import { requestDocuments } from "../conditions/checklist";
@@ -29,8 +29,9 @@ async function amend(tx: UserTx, loan: LoanRecord, correction: Correction): Prom
     const stored = steps[step - 1];
     if (baseRevision !== undefined && baseRevision !== stored.revision) throw stepChanged();
 
-    const before = draftFrom(steps) as Application;
-    const draft = withAmendedStep(before, step, readPayload(step, correction.payload, stored));
+    const before = finishDraft(draftFrom(steps));
+    const sent = readPayload(step, correction, stored);
+    const draft = withAmendedStep(before, step, step === 2 ? unmask(sent, stored.payload) : sent);
     const problems = amendmentProblems(before, step, draft, await lenderToday(tx));
     const [problem] = Object.values(problems);
     if (problem) throw new Refusal(400, "invalid", problem, problems);
@@ -51,7 +52,7 @@ async function amend(tx: UserTx, loan: LoanRecord, correction: Correction): Prom
     await writeAmendment(tx, loan.id, amendment);
     await updateLoan(tx, loan, loanTerms(application));
     await startEstimateClock(tx, loan, application);
-    await requestDocuments(tx, loan, application);
+    await requestDocuments(tx, loan, application, before);
     const event = { step, officerName: tx.user.name };
     await recordEvent(tx, loan, "amended", event, { refId: amendment.id });
     if (!isDeepStrictEqual(approvalBasis(before), approvalBasis(application)))

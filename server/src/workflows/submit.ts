@@ -2,7 +2,8 @@ import type { ConsentRecord } from "@mortgage/core/api/application";
 import { toCents } from "@mortgage/core/finance/money/cents";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
 import { CONSENT_TEXTS, type ConsentKind } from "@mortgage/core/loan/application/consents";
-import { findProblems, finishDraft } from "@mortgage/core/loan/application/problems";
+import { findProblems } from "@mortgage/core/loan/application/problems";
+import { finishDraft } from "@mortgage/core/loan/application/questions";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { draftFrom, STEP_KEYS, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
 import { loanFigures } from "@mortgage/core/loan/application/summary";
@@ -10,6 +11,7 @@ import type { Day } from "@mortgage/core/time/days";
 import { lenderToday } from "../accounts/lender";
 import { stepChanged } from "../application/steps";
 import { readSteps, writeStep, writeSubmission, type StoredStep } from "../application/store";
+import { writeOut } from "../application/writtenCopy";
 import { requestDocuments } from "../conditions/checklist";
 import type { Api, UserTx } from "../http/call";
 import { openLoanToChange } from "../loan/access";
@@ -20,6 +22,7 @@ import { holderOf, presentLoan, updateLoan, type LoanRecord } from "../loan/stor
 import type { LoanRow } from "../loan/tables";
 import { startMilestones } from "../milestones/store";
 import { Refusal } from "../platform/errors";
+import { loadRateSheet } from "../scenarios/rateSheet";
 
 /** What the loan's own row says of the application. */
 export function loanTerms(application: Application): Partial<LoanRow> {
@@ -68,7 +71,8 @@ async function submit(tx: UserTx, loan: LoanRecord, reviewed?: number[]): Promis
     const application = finishedApplication(steps, await lenderToday(tx));
     const submittedAt = tx.now();
     const consents = consentsOf(application, submittedAt);
-    await writeSubmission(tx, loan.id, { original: application, consents, submittedAt });
+    const copy = writeOut(application, await loadRateSheet(tx.db));
+    await writeSubmission(tx, loan.id, { original: application, copy, consents, submittedAt });
     for (const saved of steps) {
         await writeStep(tx, { ...saved, payload: application[STEP_KEYS[saved.step]] });
     }

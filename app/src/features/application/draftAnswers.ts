@@ -1,4 +1,6 @@
-import { stepPayload, stepProblems } from "@mortgage/core/loan/application/problems";
+import { stepProblems } from "@mortgage/core/loan/application/problems";
+import { stepPayload } from "@mortgage/core/loan/application/questions";
+import { hasLapsed, marksOf, tieSignature } from "@mortgage/core/loan/application/signatures";
 import {
     applicantKeys,
     type ApplicationDraft,
@@ -7,6 +9,7 @@ import {
 import { dayOf } from "@mortgage/core/time/days";
 import { answersOf, drafts, type Place, type StoredDraft } from "./storage/drafts";
 import { saveStep } from "./storage/sync";
+import { withAnswer } from "./form/answers";
 import type { AnswerStore } from "./form/useQuestionForm";
 import { pageAsking } from "./questions/pages";
 import type { PagesFor } from "./hooks/usePages";
@@ -25,12 +28,42 @@ function faultsIn(step: Step, answers: ApplicationDraft): string[] {
     return Object.keys(stepProblems(step, answers, dayOf(new Date())));
 }
 
+/** A signature that was stored before signatures were tied belongs to the answers as they stand. */
+function tieOldSignatures(): void {
+    const answers = currentAnswers();
+    const tied = applicantKeys(answers).reduce(tieSignature, answers);
+    if (tied !== answers) keepStep(6, tied);
+}
+
+/** A lapsed signature has to be typed again, so its field starts empty. */
+function withoutLapsed(answers: ApplicationDraft): ApplicationDraft {
+    return applicantKeys(answers)
+        .filter((who) => answers.statements?.[who]?.signature)
+        .filter((who) => hasLapsed(answers, who))
+        .reduce(
+            (draft, who) => withAnswer(draft, `statements.${who}.signature`, undefined),
+            answers,
+        );
+}
+
+/** Typing one's name signs the answers as they are now. */
+function withNewSignatures(answers: ApplicationDraft): ApplicationDraft {
+    const { statements: before } = withoutLapsed(currentAnswers());
+    return applicantKeys(answers)
+        .filter((who) => answers.statements?.[who]?.signature !== before?.[who]?.signature)
+        .reduce((draft, who) => {
+            const marks = draft.statements?.[who]?.signature && marksOf(draft, who).join(".");
+            return withAnswer(draft, `statements.${who}.signedFor`, marks);
+        }, answers);
+}
+
 /** A step is complete once the borrower has passed its last page, and while it stays valid. */
 export function keepStep(
     step: Step,
     answers: ApplicationDraft,
     passed = currentDraft().steps[step]?.passed,
 ): void {
+    if (step !== 6) tieOldSignatures();
     const complete = Boolean(passed) && faultsIn(step, answers).length === 0;
     void saveStep({ step, payload: stepPayload(step, answers), complete });
 }
@@ -40,6 +73,13 @@ export function isDone(step: Step, draft: StoredDraft): boolean {
 }
 
 export function draftAnswers(step: Step): AnswerStore {
+    if (step === 6) {
+        return {
+            read: () => withoutLapsed(currentAnswers()),
+            problems: (answers) => stepProblems(6, withNewSignatures(answers), dayOf(new Date())),
+            write: (answers) => keepStep(6, withNewSignatures(answers)),
+        };
+    }
     return {
         read: currentAnswers,
         problems: (answers) => stepProblems(step, answers, dayOf(new Date())),

@@ -1,3 +1,4 @@
+import { valueAt } from "../../text/typed";
 import type { Day } from "../../time/days";
 import { type Problems, stepProblems } from "./problems";
 import type { Application } from "./schema";
@@ -29,6 +30,13 @@ export function withAmendedStep(
     };
 }
 
+/** The path of an answer that is missing, with each card's id in place of its index. */
+function blankAt(draft: ApplicationDraft, path: string): string | undefined {
+    const keys = path.split(".");
+    if (valueAt(draft, keys) !== undefined) return undefined;
+    return keys.map((key, at) => valueAt(draft, [...keys.slice(0, at + 1), "id"]) ?? key).join();
+}
+
 export function amendmentProblems(
     before: Application,
     step: Step,
@@ -38,7 +46,17 @@ export function amendmentProblems(
     if (applicantKeys(draft).length !== applicantKeys(before).length) {
         return { "people.coBorrower": "Adding or removing a borrower takes a new application" };
     }
+    // A question that is newer than the application may stay unanswered.
+    const neverAsked = Object.keys(stepProblems(step, before, today)).map((path) =>
+        blankAt(before, path),
+    );
+    const isExcused = (blank?: string): boolean =>
+        blank !== undefined && neverAsked.includes(blank);
     // A corrected name no longer matches the signature, which stands all the same.
     const problems = Object.entries(stepProblems(step, draft, today));
-    return Object.fromEntries(problems.filter(([path]) => !path.endsWith(".signature")));
+    return Object.fromEntries(
+        problems.filter(
+            ([path]) => !path.endsWith(".signature") && !isExcused(blankAt(draft, path)),
+        ),
+    );
 }

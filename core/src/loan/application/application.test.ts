@@ -7,7 +7,8 @@ import { draftSchemas } from "./draftSchema";
 import { findGaps, monthsMissing } from "./gaps";
 import { debtCounts, debtPayment, jobIncome } from "./income";
 import { readMonth } from "./months";
-import { findProblems, finishDraft } from "./problems";
+import { findProblems } from "./problems";
+import { finishDraft } from "./questions";
 import { SAMPLE_KINDS, sampleApplication, type SampleKind } from "./samples";
 import { STEP_KEYS, STEPS } from "./steps";
 import { summarize } from "./summary";
@@ -140,7 +141,7 @@ test("an empty or half-typed draft still sums up and reads", () => {
         ltv: null,
     });
     expect(describeApplication(draft)[1].groups[0].rows).toEqual([
-        { label: "Born", value: "04/1" },
+        { label: "Date of birth", value: "04/1" },
     ]);
 });
 
@@ -178,7 +179,7 @@ test.each(["2021", "13/2021", "6/21", "soon"])("%s is no month", (text) => {
 test("a description masks the SSN unless asked, and a co-borrower can share the addresses", () => {
     const couple = sampleApplication("selfEmployedCouple");
     expect(JSON.stringify(describeApplication(couple))).not.toMatch(/512-?44|467-?21/);
-    expect(JSON.stringify(describeApplication(couple, { showSsn: true }))).toContain("467-21-9054");
+    expect(JSON.stringify(describeApplication(couple, true))).toContain("467-21-9054");
     expect(applicantsOf(couple)[1].residences).toEqual(couple.people.borrower.residences);
 });
 
@@ -188,6 +189,6 @@ test("a change is found where both borrowers have one first name", () => {
     const after = structuredClone(before);
     after.income.borrower.jobs[0].title = "Partner";
     expect(findChanges(3, before, after)).toMatchObject([
-        { label: "Borrower's job 1: Title", after: "Partner" },
+        { label: "Borrower's job (Juniper Woodworks): Job title", after: "Partner" },
     ]);
 });

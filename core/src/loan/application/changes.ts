@@ -1,34 +1,57 @@
-import { describeStep, SSN_LABEL } from "./describe";
-import { maskSsn } from "./ssn";
+import { type Answer, answersIn, groupBy, rowsOf, shownValue } from "./describe";
 import type { ApplicationDraft, Step } from "./steps";
 
-/** An answer that differs between two versions. Null is an answer that one of them lacks. */
+/** What differs between two versions. Null is an answer that one of them lacks. */
 export interface Change {
     label: string;
     before: string | null;
     after: string | null;
+    /** A whole card came or went. Its answers stand one to a line. */
+    card?: "added" | "removed";
 }
 
-function answersOf(step: Step, draft: ApplicationDraft): Map<string, string> {
-    return new Map(
-        describeStep(step, draft, { showSsn: true }).groups.flatMap(({ title, rows }) =>
-            rows.map(({ label, value }) => [`${title}: ${label}`, value] as const),
-        ),
-    );
+/** "Debt (Harbor Visa)": a card goes by its first name-like answer, never by its place. */
+function titleOf(answers: Answer[]): string {
+    const [{ heading, asked }] = answers;
+    const named = answers.find((answer) => answer.asked.question.kind === "text") ?? answers[0];
+    return asked.card ? `${heading} (${named.value})` : heading;
 }
 
-/** SSNs are compared whole and shown masked. */
+function wholeCard(answers: Answer[], card: "added" | "removed"): Change {
+    const lines = rowsOf(answers)
+        .map(({ label, value }) => `${label}${/\?$/.test(label) ? "" : ":"} ${value}`)
+        .join("\n");
+    return card === "added"
+        ? { label: `Added: ${titleOf(answers)}`, before: null, after: lines, card }
+        : { label: `Removed: ${titleOf(answers)}`, before: lines, after: null, card };
+}
+
+/** Compares by each card's id and each field. SSNs are compared whole and shown masked. */
 export function findChanges(
     step: Step,
     before: ApplicationDraft,
     after: ApplicationDraft,
 ): Change[] {
-    const [old, current] = [answersOf(step, before), answersOf(step, after)];
-    return [...new Set([...current.keys(), ...old.keys()])]
-        .filter((label) => old.get(label) !== current.get(label))
-        .map((label) => {
-            const shown = (value?: string): string | null =>
-                value && label.endsWith(SSN_LABEL) ? maskSsn(value) : (value ?? null);
-            return { label, before: shown(old.get(label)), after: shown(current.get(label)) };
+    const [old, current] = [before, after].map((draft) =>
+        groupBy(
+            answersIn(step, draft),
+            ({ asked }) => asked.card?.key ?? `${asked.who} ${asked.heading}`,
+        ),
+    );
+    return [...new Set([...current.keys(), ...old.keys()])].flatMap((group) => {
+        const [was, is] = [old.get(group) ?? [], current.get(group) ?? []];
+        const named = is.length > 0 ? is : was;
+        if (named[0].asked.card && (was.length === 0 || is.length === 0))
+            return wholeCard(named, named === is ? "added" : "removed");
+        return [...new Set([...is, ...was].map(({ key }) => key))].flatMap((key) => {
+            const [from, to] = [was, is].map((answers) => answers.find((each) => each.key === key));
+            if (from?.value === to?.value) return [];
+            const label = `${titleOf(named)}: ${(to ?? from)!.label}`;
+            return {
+                label,
+                before: from ? shownValue(from) : null,
+                after: to ? shownValue(to) : null,
+            };
         });
+    });
 }

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { MOST_CARDS } from "./parts";
+import { MOST_CARDS } from "./cardIds";
 import { applicationSchema } from "./schema";
 import { STEP_KEYS, STEPS, type Step } from "./steps";
 
@@ -14,7 +14,11 @@ const foreign = z.union([
 ]);
 
 function looseObject(shape: Record<string, z.ZodType>): z.ZodType {
-    const fields = Object.entries(shape).map(([key, field]) => [key, loosen(field).optional()]);
+    // Another program may have ids of its own kind, which `withCardIds` mends.
+    const fields = Object.entries(shape).map(([key, field]) => [
+        key,
+        (key === "id" ? foreign : loosen(field)).optional(),
+    ]);
     return z.object(Object.fromEntries(fields)).catchall(foreign);
 }
 

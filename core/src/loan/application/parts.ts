@@ -1,36 +1,85 @@
 import { z } from "zod";
-import { optionalText, text } from "../../api/fields";
+import * as fields from "../../api/fields";
+import { MOST_CARDS } from "./cardIds";
 import { isMonth, NOT_A_MONTH } from "./months";
 import { ssnDigits } from "./ssn";
 import { stateCode, STATES } from "./states";
 
-export const MOST_CARDS = 30;
+// eslint-disable-next-line @typescript-eslint/no-explicit-any -- The answers' type is inferred from the questions, which so cannot name it.
+export type Answers = Record<string, any>;
+
+/** What a question may depend on: the answers beside it, the whole draft, and whom it is about. */
+export interface Context {
+    here: Answers;
+    all: Answers;
+    who?: "borrower" | "coBorrower";
+}
+export type Depends<Value> = Value | ((context: Context) => Value);
+
+type Numeric = "money" | "count" | "percent" | "digits";
+export type TypedKind = Numeric | "text" | "date" | "month" | "ssn" | "phone" | "email" | "state";
+
+export interface Question {
+    kind?: TypedKind | "downPayment" | "choice" | "several" | "yesNo" | "gate" | "tick" | "cards";
+    label: string;
+    hint?: Depends<string | undefined>;
+    /** Words to read before answering. Unlike a hint, an error does not replace them. */
+    preface?: Depends<string>;
+    when?: (context: Context) => unknown;
+    /** Makes an optional answer required while it is asked, with this message. */
+    needed?: Depends<string | false>;
+    /** The wizard's page, and the heading in a copy, for this question and those after it. */
+    page?: string;
+    heading?: string;
+    /** A copy prints it on one line with its neighbours. */
+    partOf?: "Address" | "Name";
+    /** Shares its line in the wizard with the next question. */
+    paired?: boolean;
+    /** A question asked first. A yes to it makes this answer null. */
+    unless?: string;
+    options?: Record<string, string>;
+    /** The words for yes and for no. */
+    labels?: string[];
+}
+type More = Partial<Question>;
+type Asks<Check> = (label: string, more?: More) => Check;
+
+export const QUESTIONS = z.registry<{ question: More }>();
 const CHOOSE = "Choose one";
 
-export const yesOrNo = z.boolean("Choose yes or no");
-
-export function oneOf<Key extends string>(
-    names: Record<Key, string>,
-): z.ZodEnum<{ [K in Key]: K }> {
-    return z.enum(Object.keys(names) as Key[], CHOOSE) as z.ZodEnum<{ [K in Key]: K }>;
+/** A check with its question, whose label also describes the field in the API. */
+export function ask<Check extends z.ZodType>(check: Check, question: More): Check {
+    const about = [question.label, check.description].filter(Boolean).join(". ");
+    const asked = about ? check.describe(about) : check.clone();
+    QUESTIONS.add(asked as z.ZodType, { question });
+    return asked;
 }
 
-export function someOf<Key extends string>(
-    names: Record<Key, string>,
-): z.ZodArray<z.ZodEnum<{ [K in Key]: K }>> {
-    const message = "Choose at least one";
-    return z.array(oneOf(names), message).min(1, message).max(Object.keys(names).length);
+export function asking<Check extends z.ZodType>(kind: Question["kind"], check: Check): Asks<Check> {
+    return (label, more) => ask(check, { kind, label, ...more });
 }
 
-export function cards<Item extends z.ZodType>(item: Item): z.ZodDefault<z.ZodArray<Item>> {
-    return z.array(item).max(MOST_CARDS, `List at most ${MOST_CARDS}`).default([]);
-}
+export const money = asking("money", fields.amount);
+export const moneyOrZero = asking("money", fields.amountOrZero);
+export const yesNo = asking("yesNo", z.boolean("Choose yes or no"));
+export const tick = asking("tick", z.boolean());
+export const phone = asking("phone", fields.phone);
+export const month = asking(
+    "month",
+    z.string(NOT_A_MONTH).refine(isMonth, NOT_A_MONTH).describe("YYYY-MM"),
+);
+export const ssn = asking(
+    "ssn",
+    z
+        .string("Enter all nine digits")
+        .overwrite(ssnDigits)
+        .regex(/^(\d{9}|\*{3}-\*{2}-\d{4})$/, { error: "Enter all nine digits", abort: true })
+        .refine((digits) => !/^(000|666|\d{3}00|\d{5}0000)/.test(digits), "Check this number")
+        .describe("Or an ITIN. Replies mask it; sending the mask back keeps the stored number."),
+);
 
-/** A group of answers, or null where the borrower said that it does not apply. */
-export function orNone<Shape extends z.ZodRawShape>(
-    shape: Shape,
-): z.ZodNullable<z.ZodObject<Shape>> {
-    return z.object(shape, CHOOSE).nullable();
+export function words(label: string, check: z.ZodString, more?: More): z.ZodString {
+    return asking("text", check)(label, more);
 }
 
 export function between(least: number, most: number): z.ZodNumber {
@@ -38,28 +87,67 @@ export function between(least: number, most: number): z.ZodNumber {
     return z.number(message).min(least, message).max(most, message);
 }
 
-export const month = z.string(NOT_A_MONTH).refine(isMonth, NOT_A_MONTH).describe("YYYY-MM");
+type OneOf<Key extends string> = z.ZodEnum<{ [K in Key]: K }>;
 
-export const ssn = z
-    .string("Enter all nine digits")
-    .overwrite(ssnDigits)
-    .regex(/^(\d{9}|\*{3}-\*{2}-\d{4})$/, { error: "Enter all nine digits", abort: true })
-    .refine((digits) => !/^(000|666|\d{3}00|\d{5}0000)/.test(digits), "Check this number")
-    .describe("SSN or ITIN. Replies mask it; sending the mask back keeps the stored number.");
+export function oneOf<Key extends string>(names: Record<Key, string>): OneOf<Key> {
+    return z.enum(Object.keys(names) as Key[], CHOOSE) as OneOf<Key>;
+}
+
+export function choice<Key extends string>(
+    label: string,
+    options: Record<Key, string>,
+    more?: More,
+): OneOf<Key> {
+    return ask(oneOf(options), { kind: "choice", label, options, ...more });
+}
+
+export function several<Key extends string>(
+    label: string,
+    options: Record<Key, string>,
+): z.ZodArray<OneOf<Key>> {
+    const message = "Choose at least one";
+    const list = z.array(oneOf(options), message).min(1, message);
+    return ask(list.max(Object.keys(options).length), { kind: "several", label, options });
+}
+
+/** A yes or no, where a yes opens a group of answers and a no is null. */
+export function gate<Shape extends z.ZodRawShape>(
+    label: string,
+    shape: Shape,
+    more?: More,
+): z.ZodNullable<z.ZodObject<Shape>> {
+    return ask(z.object(shape, CHOOSE).nullable(), { kind: "gate", label, ...more });
+}
+
+/** A list, whose label names one of its cards. */
+export function cards<Card extends z.ZodType>(
+    label: string,
+    card: Card,
+    more?: More,
+): z.ZodDefault<z.ZodArray<Card>> {
+    const list = z.array(card).max(MOST_CARDS, `List at most ${MOST_CARDS}`);
+    return ask(list.default([]), { kind: "cards", label, ...more });
+}
+
+export const id = fields.id.optional().describe("Kept through every edit. Given if left out");
+
+const partOf = "Address";
+const state = z
+    .string("Enter a state, like TX")
+    .overwrite(stateCode)
+    .refine((code) => Object.hasOwn(STATES, code), "Enter a state, like TX")
+    .describe("Two-letter postal code");
+const zip = z
+    .string("Enter a 5-digit ZIP code")
+    .overwrite((typed) => typed.trim().replace(/^(\d{5})[ -]?(\d{4})$/, "$1-$2"))
+    .regex(/^\d{5}(-\d{4})?$/, "Enter a 5-digit ZIP code");
 
 export const addressFields = {
-    street: text(100, "Enter the street address"),
-    unit: optionalText(20).optional(),
-    city: text(60, "Enter the city"),
-    state: z
-        .string("Enter a state, like TX")
-        .overwrite(stateCode)
-        .refine((code) => Object.hasOwn(STATES, code), "Enter a state, like TX")
-        .describe("Two-letter postal code"),
-    zip: z
-        .string("Enter a 5-digit ZIP code")
-        .overwrite((typed) => typed.trim().replace(/^(\d{5})[ -]?(\d{4})$/, "$1-$2"))
-        .regex(/^\d{5}(-\d{4})?$/, "Enter a 5-digit ZIP code"),
+    street: words("Street address", fields.text(100, "Enter the street address"), { partOf }),
+    unit: words("Apartment or unit", fields.optionalText(20), { partOf }).optional(),
+    city: words("City", fields.text(60, "Enter the city"), { partOf }),
+    state: ask(state, { kind: "state", label: "State", partOf, paired: true }),
+    zip: ask(zip, { kind: "digits", label: "ZIP code", partOf }),
 };
 export const address = z.object(addressFields, "Enter the address");
 export type Address = z.infer<typeof address>;

@@ -3,7 +3,9 @@ import { DOWN_TOO_LARGE } from "../../api/fields";
 import type { Day } from "../../time/days";
 import { figure } from "./income";
 import { isMonth } from "./months";
-import { applicationSchema, type Application } from "./schema";
+import { questionsWithCards, stepPayload, worded } from "./questions";
+import { applicationSchema } from "./schema";
+import { hasLapsed } from "./signatures";
 import { ssnDigits, isMaskedSsn } from "./ssn";
 import { applicantKeys, STEP_KEYS, STEPS, type ApplicationDraft, type Step } from "./steps";
 import { incomePerMonth, loanFigures } from "./summary";
@@ -22,7 +24,7 @@ function isFuture(month: unknown, today: Day): boolean {
 }
 
 function* propertyRules(draft: ApplicationDraft): ReturnType<Rules> {
-    const { purpose, program, vaUse, downPayment, cashOut } = draft.property ?? {};
+    const { purpose, downPayment, cashOut } = draft.property ?? {};
     const { price, amount } = loanFigures(draft);
     if (purpose === "purchase" && price > 0 && figure(downPayment) >= price) {
         yield ["downPayment", DOWN_TOO_LARGE];
@@ -31,7 +33,6 @@ function* propertyRules(draft: ApplicationDraft): ReturnType<Rules> {
         const path = figure(cashOut) > amount - price ? "cashOut" : "currentLoan.balance";
         yield [path, "The new loan cannot be more than the home is worth"];
     }
-    if (program === "va" && !vaUse) yield ["vaUse", "Choose one"];
 }
 
 function* peopleRules(draft: ApplicationDraft, today: Day): ReturnType<Rules> {
@@ -41,13 +42,8 @@ function* peopleRules(draft: ApplicationDraft, today: Day): ReturnType<Rules> {
         const { birthDate = "", residences = [] } = draft.people?.[who] ?? {};
         if (birthDate > latestBirth) yield [`${who}.birthDate`, "A borrower must be 18 or older"];
         if (who === "coBorrower" && coBorrower?.livesWithBorrower) continue;
-        if (residences.length === 0) yield [`${who}.residences`, "Add the current address"];
-        for (const [index, home] of residences.entries()) {
-            const path = `${who}.residences.${index}`;
-            if (isFuture(home.since, today)) yield [`${path}.since`, FUTURE];
-            if (home.housing === "rent" && home.costPerMonth === undefined) {
-                yield [`${path}.costPerMonth`, "Enter the rent"];
-            }
+        for (const [index, { since }] of residences.entries()) {
+            if (isFuture(since, today)) yield [`${who}.residences.${index}.since`, FUTURE];
         }
     }
     const ssn = coBorrower?.ssn;
@@ -65,28 +61,11 @@ function* incomeRules(draft: ApplicationDraft, today: Day): ReturnType<Rules> {
             if (isMonth(job.since) && isMonth(job.until) && job.until < job.since) {
                 yield [`${path}.until`, "That is before the job began"];
             }
-            if (job.kind === "employed" && job.payPeriod === "hour" && !job.hoursPerWeek) {
-                yield [`${path}.hoursPerWeek`, "Enter the usual hours"];
-            }
         }
     }
     if (incomePerMonth(draft) === 0) {
         const last = applicantKeys(draft).at(-1);
         yield [`${last}.otherIncome`, "Add a current job or some other income"];
-    }
-}
-
-/** The kinds of debt that have a balance. */
-export const BORROWED_DEBTS: readonly string[] = ["revolving", "installment", "student"];
-
-function* debtRules(draft: ApplicationDraft): ReturnType<Rules> {
-    for (const [index, { kind = "", balance, payment }] of (draft.debts?.debts ?? []).entries()) {
-        if (BORROWED_DEBTS.includes(kind) && balance === undefined) {
-            yield [`debts.${index}.balance`, "Enter what is owed"];
-        }
-        if (kind !== "revolving" && payment === undefined) {
-            yield [`debts.${index}.payment`, "Enter the monthly payment"];
-        }
     }
 }
 
@@ -96,22 +75,18 @@ function letters(name = ""): string {
 }
 
 function* statementRules(draft: ApplicationDraft): ReturnType<Rules> {
-    const signers = applicantKeys(draft);
-    for (const who of signers) {
-        const { declarations, demographics = {}, ...signed } = draft.statements?.[who] ?? {};
+    for (const who of applicantKeys(draft)) {
+        const { demographics = {}, signature: signed } = draft.statements?.[who] ?? {};
         const { firstName, lastName } = draft.people?.[who] ?? {};
-        if (draft.property?.purpose === "purchase" && declarations?.tiedToSeller === undefined) {
-            yield [`${who}.declarations.tiedToSeller`, "Choose yes or no"];
-        }
         for (const [question, answers = []] of Object.entries<string[] | undefined>(demographics)) {
             if (answers.length > 1 && answers.includes("declined")) {
                 yield [`${who}.demographics.${question}`, "Either answer or decline"];
             }
         }
-        if (signers.length > 1 && !signed.jointApplication) {
-            yield [`${who}.jointApplication`, "This is needed to apply together"];
+        const signature = letters(signed);
+        if (hasLapsed(draft, who)) {
+            yield [`${who}.signature`, "The answers changed after this was signed. Sign again."];
         }
-        const signature = letters(signed.signature);
         if (![firstName, lastName].every((name) => signature.includes(letters(name)))) {
             yield [`${who}.signature`, `Type the name as given: ${firstName} ${lastName}`];
         }
@@ -122,24 +97,8 @@ const RULES: Partial<Record<Step, Rules>> = {
     1: propertyRules,
     2: peopleRules,
     3: incomeRules,
-    5: debtRules,
     6: statementRules,
 };
-
-/**
- * A step as it is checked and sent. It has one part for each borrower, and every group of
- * questions is present, so that a blank group reports each of its own answers as missing.
- */
-export function stepPayload(step: Step, draft: ApplicationDraft): Record<string, unknown> {
-    const payload = { ...draft[STEP_KEYS[step]] };
-    if (step !== 3 && step !== 6) return payload;
-    const parts = applicantKeys(draft).map((who) =>
-        step === 3
-            ? [who, { ...draft.income?.[who] }]
-            : [who, { declarations: {}, demographics: {}, ...draft.statements?.[who] }],
-    );
-    return { ...payload, coBorrower: null, ...Object.fromEntries(parts) };
-}
 
 export function stepProblems(step: Step, draft: ApplicationDraft, today: Day): Problems {
     const key = STEP_KEYS[step];
@@ -147,6 +106,14 @@ export function stepProblems(step: Step, draft: ApplicationDraft, today: Day): P
     const problems: Problems = {};
     for (const { path, message } of error?.issues ?? []) {
         problems[[key, ...path].join(".")] ??= message;
+    }
+    for (const asked of questionsWithCards(step, draft)) {
+        const { question, value, hidden, path } = asked;
+        const message = !hidden && worded(question.needed, asked);
+        const isBlank = Array.isArray(value)
+            ? value.length === 0
+            : question.kind === "tick" && !value;
+        if (message && (isBlank || value === undefined)) problems[path] ??= message;
     }
     for (const [path, message] of RULES[step]?.(draft, today) ?? []) {
         problems[`${key}.${path}`] ??= message;
@@ -156,10 +123,4 @@ export function stepProblems(step: Step, draft: ApplicationDraft, today: Day): P
 
 export function findProblems(draft: ApplicationDraft, today: Day): Problems {
     return Object.assign({}, ...STEPS.map((step) => stepProblems(step, draft, today)));
-}
-
-/** The clean application that a draft without problems stands for. */
-export function finishDraft(draft: ApplicationDraft): Application {
-    const parts = STEPS.map((step) => [STEP_KEYS[step], stepPayload(step, draft)]);
-    return applicationSchema.parse(Object.fromEntries(parts));
 }

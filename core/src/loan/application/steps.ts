@@ -1,4 +1,5 @@
 import type { Application } from "./schema";
+import { type StepAnswers, upgraded } from "./upgrades";
 
 export const STEPS = [1, 2, 3, 4, 5, 6] as const;
 export type Step = (typeof STEPS)[number];
@@ -43,12 +44,11 @@ export type Draft<Value> = [NonNullable<Value>] extends [(infer Item)[]]
         : Value;
 
 export type ApplicationDraft = Draft<Application>;
-export type StepPayload = Record<string, unknown>;
+export type { StepPayload } from "./upgrades";
 
-export function draftFrom(
-    steps: readonly { step: Step; payload: StepPayload }[],
-): ApplicationDraft {
-    return Object.fromEntries(steps.map(({ step, payload }) => [STEP_KEYS[step], payload]));
+/** Stored steps, of whatever version, as today's answers. */
+export function draftFrom(steps: readonly (StepAnswers & { step: Step })[]): ApplicationDraft {
+    return Object.fromEntries(steps.map((each) => [STEP_KEYS[each.step], upgraded(each).payload]));
 }
 
 export function applicantKeys(draft: ApplicationDraft): readonly Who[] {

@@ -1,11 +1,8 @@
-import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { CONSENT_NAMES } from "@mortgage/core/loan/application/consents";
-import { describeApplication } from "@mortgage/core/loan/application/describe";
-import type { Row } from "@mortgage/core/loan/application/rows";
 import { STEP_NAMES } from "@mortgage/core/loan/application/steps";
-import { summarize } from "@mortgage/core/loan/application/summary";
-import { formatPercent } from "@mortgage/core/text/amounts";
+import type { Row } from "@mortgage/core/loan/application/summary";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
+import { writeOut } from "../../application/writtenCopy";
 import { letterhead } from "../../platform/pdf/letterhead";
 import { INK, type Page } from "../../platform/pdf/page";
 import { renderPdf } from "../../platform/pdf/render";
@@ -13,22 +10,12 @@ import type { Deal } from "./deal";
 
 const SMALL = 9;
 
-function summaryRows({ application, rateSheet }: Deal): Row[] {
-    const { estimate, ltv, housingRatio, debtRatio, ...sums } = summarize(application, rateSheet);
-    const source = rateSheet.updatedAt ? "the rate sheet's" : "an example rate of";
-    const rows = {
-        "Loan amount": formatDollars(sums.amount),
-        "Income a month": formatDollars(sums.incomePerMonth),
-        "Debts a month": formatDollars(sums.debtsPerMonth),
-        Assets: formatDollars(sums.assets),
-        "Estimated payment":
-            estimate &&
-            `${formatDollars(estimate.total)}, at ${source} ${formatPercent(estimate.rate)}`,
-        "Loan-to-value": ltv && formatPercent(ltv),
-        "Housing ratio": housingRatio && formatPercent(housingRatio),
-        "Total debt ratio": debtRatio && formatPercent(debtRatio),
-    };
-    return Object.entries(rows).flatMap(([label, value]) => (value ? [{ label, value }] : []));
+function drawRows(page: Page, rows: Row[]): void {
+    const printed = rows.map(({ label, value, whole = value, note }) => ({
+        label,
+        value: note ? `${whole}\n${note}` : whole,
+    }));
+    page.rows(printed, SMALL);
 }
 
 function subheading(page: Page, text: string): void {
@@ -73,13 +60,18 @@ export function applicationPdf(deal: Deal): Promise<Buffer> {
         page.text(`Submitted ${day(deal.submittedAt)}. Exported ${day(deal.exportedAt)}.`, {
             color: INK.quiet,
         });
-        page.heading("Summary");
-        page.rows(summaryRows(deal), SMALL);
-        for (const section of describeApplication(deal.application, { showSsn: true })) {
+        const amended = deal.amendments.length > 0 && writeOut(deal.application, deal.rateSheet);
+        page.heading("Summary, as signed");
+        drawRows(page, deal.copy.summary);
+        if (amended) {
+            page.heading("Summary, as amended and at today's rates");
+            drawRows(page, amended.summary);
+        }
+        for (const section of (amended || deal.copy).sections) {
             page.heading(`${section.step}. ${section.title}`);
             for (const group of section.groups) {
-                if (group.title) subheading(page, group.title);
-                page.rows(group.rows, SMALL);
+                subheading(page, group.title);
+                drawRows(page, group.rows);
             }
         }
         drawRecord(page, deal);

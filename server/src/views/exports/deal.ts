@@ -27,3 +27,8 @@ export async function loadDeal(ctx: Ctx, loan: LoanRecord): Promise<Deal> {
         rateSheet: await loadRateSheet(ctx.db),
     };
 }
+
+export function asSigned(deal: Deal): Deal {
+    const { firstName, lastName } = deal.original.people.borrower;
+    return { ...deal, borrowerName: `${firstName} ${lastName}`, amendments: [] };
+}

@@ -3,7 +3,7 @@ import { openLoan } from "../../loan/access";
 import { recordEvent } from "../../loan/events";
 import { transact } from "../../platform/services";
 import { applicationPdf } from "./applicationPdf";
-import { loadDeal, type Deal } from "./deal";
+import { asSigned, loadDeal, type Deal } from "./deal";
 import { mismoXml } from "./mismo/message";
 
 const FORMATS = {
@@ -12,10 +12,16 @@ const FORMATS = {
 } satisfies Record<string, { name: string; write: (deal: Deal) => Promise<Buffer | string> }>;
 
 /** An export holds the SSNs, so none leaves before the history says so. */
-async function exportLoan(ctx: Ctx, loanId: string, ending: "pdf" | "xml"): Promise<FileReply> {
+async function exportLoan(
+    ctx: Ctx,
+    loanId: string,
+    ending: "pdf" | "xml",
+    version?: string,
+): Promise<FileReply> {
     const { name, write } = FORMATS[ending];
     const loan = await openLoan(ctx, loanId, "manage");
-    const content = await write(await loadDeal(ctx, loan));
+    const deal = await loadDeal(ctx, loan);
+    const content = await write(version === "signed" ? asSigned(deal) : deal);
     await transact(
         ctx,
         async (tx) =>
@@ -28,6 +34,8 @@ async function exportLoan(ctx: Ctx, loanId: string, ending: "pdf" | "xml"): Prom
 }
 
 export function exportRoutes(api: Api): void {
-    api.on("GET /loans/:id/export/pdf", (ctx, { params }) => exportLoan(ctx, params.id, "pdf"));
+    api.on("GET /loans/:id/export/pdf", (ctx, { params, query }) =>
+        exportLoan(ctx, params.id, "pdf", query.version),
+    );
     api.on("GET /loans/:id/export/mismo", (ctx, { params }) => exportLoan(ctx, params.id, "xml"));
 }

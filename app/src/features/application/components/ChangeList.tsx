@@ -10,11 +10,19 @@ interface ChangeListProps {
 }
 
 export function ChangeList({ changes, names = ["Was", "Now"] }: ChangeListProps): ReactElement[] {
-    return changes.map(({ label, before, after }) => (
-        <Stack key={label} gap="xs">
+    return changes.map(({ label, before, after, card }, index) => (
+        <Stack key={index} gap="xs">
             <Txt variant="label">{label}</Txt>
-            <ValueRow label={names[0]} value={before ?? "Blank"} />
-            <ValueRow label={names[1]} value={after ?? "Blank"} />
+            {card ? (
+                <Txt variant="detail" tone="secondary">
+                    {before ?? after}
+                </Txt>
+            ) : (
+                <>
+                    <ValueRow label={names[0]} value={before ?? "Blank"} />
+                    <ValueRow label={names[1]} value={after ?? "Blank"} />
+                </>
+            )}
         </Stack>
     ));
 }

@@ -1,6 +1,6 @@
 import type { SavedStep } from "@mortgage/core/api/application";
 import { findChanges } from "@mortgage/core/loan/application/changes";
-import { STEP_KEYS, STEP_NAMES } from "@mortgage/core/loan/application/steps";
+import { draftFrom, STEP_NAMES } from "@mortgage/core/loan/application/steps";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -13,13 +13,19 @@ import { ChangeList } from "./ChangeList";
 import { PageTitle } from "../form/PageTitle";
 import { currentAnswers } from "../draftAnswers";
 
+const ONLY_ON = { removed: "Only on this device", added: "Only on the other device" };
+
 export function ConflictChooser({ theirs }: { theirs: SavedStep }): ReactElement {
-    const { step, payload } = theirs;
+    const { step } = theirs;
     const mine = currentAnswers();
     // The other copy's SSNs are masked, so equal masks are no difference.
-    const changes = findChanges(step, mine, { ...mine, [STEP_KEYS[step]]: payload }).filter(
-        ({ before, after }) => before !== after,
-    );
+    const changes = findChanges(step, mine, { ...mine, ...draftFrom([theirs]) })
+        .filter(({ before, after }) => before !== after)
+        .map(({ card, label, ...change }) => ({
+            ...change,
+            card,
+            label: card ? label.replace(/^\w+/, ONLY_ON[card]) : label,
+        }));
     const choose = useAction((keep: "mine" | "theirs") => chooseVersion(step, keep), {
         onError: toastError,
     });

@@ -1,19 +1,20 @@
+import { hasLapsed } from "@mortgage/core/loan/application/signatures";
 import { describeApplication } from "@mortgage/core/loan/application/describe";
 import type { Gap } from "@mortgage/core/loan/application/gaps";
-import { type Step, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
+import { applicantKeys, type Step, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Txt } from "@/components/Txt";
 import { answersOf, drafts } from "../storage/drafts";
-import { forgetDraft, submitDraft } from "../storage/sync";
+import { submitDraft } from "../storage/sync";
 import { useAction } from "@/data/api/mutations";
 import { useBrowserBack } from "@/device/system/browserBack";
-import { replaceScreen } from "@/navigation/navigate";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { ApplicationSections } from "./ApplicationSections";
 import { goTo, isDone, placeToResume } from "../draftAnswers";
 import { PageTitle } from "../form/PageTitle";
+import { LapsedSignatures } from "./LapsedSignatures";
 import { LiveSummary, useGaps } from "./LiveSummary";
 import { pageAsking } from "../questions/pages";
 import type { PagesFor } from "../hooks/usePages";
@@ -24,12 +25,8 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
     const answers = useMemo(() => answersOf(draft), [draft]);
     const gaps = useGaps(answers);
     const unfinished = STEPS.filter((step) => !isDone(step, draft));
-    const submit = useAction(submitDraft, {
-        onSuccess({ id }) {
-            replaceScreen("Receipt", { loanId: id });
-            return forgetDraft();
-        },
-    });
+    const mustSignAgain = applicantKeys(answers).some((who) => hasLapsed(answers, who));
+    const submit = useAction(submitDraft);
 
     const edit = (step: Step): void => goTo(placeToResume(step, pagesFor));
     function fix({ step, path }: Gap): void {
@@ -41,7 +38,13 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
         return (
             <Banner
                 tone={draft.steps[step] ? "warn" : "neutral"}
-                title={draft.steps[step] ? "Not finished" : "Not started"}
+                title={
+                    step === 6 && mustSignAgain
+                        ? "Needs signing again"
+                        : draft.steps[step]
+                          ? "Not finished"
+                          : "Not started"
+                }
             />
         );
     }
@@ -52,7 +55,11 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
     );
     const footer = next ? (
         <Button
-            label={`Continue with ${STEP_NAMES[next].toLowerCase()}`}
+            label={
+                next === 6 && mustSignAgain
+                    ? "Sign again"
+                    : `Continue with ${STEP_NAMES[next].toLowerCase()}`
+            }
             onPress={() => edit(next)}
         />
     ) : (
@@ -86,6 +93,7 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
                         : "Check it over. After you submit, only your loan officer can change it."
                 }
             />
+            <LapsedSignatures answers={answers} among={applicantKeys(answers)} />
             <LiveSummary answers={answers} title="Summary" />
             {gaps.map((gap) => (
                 <Banner

@@ -1,7 +1,7 @@
-import { type ApplicationDraft, STEPS } from "@mortgage/core/loan/application/steps";
+import { type ApplicationDraft, STEPS, WHO } from "@mortgage/core/loan/application/steps";
 import { useIsFocused } from "@react-navigation/native";
 import History from "lucide-react-native/icons/history";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { Banner } from "@/components/Banner";
 import { toast, toastError } from "@/components/toast";
 import { drafts, type Place, stepsOf } from "../storage/drafts";
@@ -21,8 +21,9 @@ import {
     REVIEW,
 } from "../draftAnswers";
 import { PageScreen } from "../form/PageScreen";
+import { LapsedSignatures } from "./LapsedSignatures";
 import { LiveSummary, useGaps } from "./LiveSummary";
-import { pageAsking } from "../questions/pages";
+import { pageAsking, pageNow } from "../questions/pages";
 import type { Page } from "../questions/question";
 import type { PagesFor } from "../hooks/usePages";
 import { WizardProgress } from "./WizardProgress";
@@ -71,13 +72,13 @@ export function WizardPage({
     pagesFor: PagesFor;
 }): ReactElement {
     const { step } = place;
-    const indexIn = (pages: Page[]): number =>
-        Math.max(
-            pages.findIndex(({ id }) => id === place.page),
-            0,
-        );
-    const pages = pagesFor(step, currentAnswers());
-    const index = indexIn(pages);
+    const [pages] = useState(() => pagesFor(step, currentAnswers()));
+    const index = Math.max(
+        pages.findIndex(({ id }) => id === place.page),
+        0,
+    );
+    const [opening] = useState(currentAnswers);
+    const signing = WHO.filter((who) => place.page === `${who}-sign`);
     const isFirst = step === 1 && index === 0;
 
     function back(): void {
@@ -87,7 +88,8 @@ export function WizardPage({
     }
 
     function forward(): void {
-        const following = pagesFor(step, currentAnswers())[index + 1];
+        const now = pagesFor(step, currentAnswers());
+        const following = now[now.some(({ id }) => id === pages[index].id) ? index + 1 : index];
         if (following) return goTo({ step, page: following.id });
         keepStep(step, currentAnswers(), true);
         const open = STEPS.slice(step).find((later) => !isDone(later, currentDraft()));
@@ -102,17 +104,16 @@ export function WizardPage({
             step={step}
             subtitle={`Step ${step} of ${STEPS.length}`}
             store={draftAnswers(step)}
-            pageFor={(answers) => {
-                const all = pagesFor(step, answers);
-                return all[indexIn(all)];
-            }}
+            pageFor={(answers) => pageNow(pagesFor(step, answers), pages[index])}
             openCard={place.card}
             onOpenCard={(card) => goTo({ ...place, card })}
             onBack={isFirst ? undefined : back}
             onContinue={forward}
             onReview={() => goTo(REVIEW)}
             pinned={<WizardProgress step={step} within={(index + 0.5) / pages.length} />}
-            above={isFirst && <ReuseOffer />}
+            above={
+                isFirst ? <ReuseOffer /> : <LapsedSignatures answers={opening} among={signing} />
+            }
             below={(answers, page) => (
                 <>
                     <Gaps answers={answers} page={page} />

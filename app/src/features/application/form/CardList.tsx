@@ -1,5 +1,6 @@
-import { MOST_CARDS } from "@mortgage/core/loan/application/parts";
+import { MOST_CARDS } from "@mortgage/core/loan/application/cardIds";
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
+import { randomUUID } from "expo-crypto";
 import Plus from "lucide-react-native/icons/plus";
 import { memo, type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
@@ -62,8 +63,9 @@ export function CardList(props: CardListProps): ReactElement {
     }
 
     function add(): void {
-        change((cards) => [...cards, list.blank]);
-        setAdded(list.blank);
+        const card = { id: randomUUID(), ...list.blank };
+        change((cards) => [...cards, card]);
+        setAdded(card);
         onOpenCard(`${list.path}.${items.length}`);
     }
 
@@ -76,7 +78,7 @@ export function CardList(props: CardListProps): ReactElement {
     }
 
     async function askToRemove(): Promise<void> {
-        const title = `Remove this ${list.noun}?`;
+        const title = `Remove this ${list.label}?`;
         if (await confirm({ title, action: "Remove", danger: true })) close(true);
     }
 

@@ -28,7 +28,7 @@ export function CardSheet({
     onRemove,
 }: CardSheetProps): ReactElement {
     const questionsFor = (draft: ApplicationDraft): Question[] =>
-        list.questions((answerAt(draft, path) ?? {}) as never, path);
+        list.questions(answerAt(draft, path) ?? {}, Number(path.split(".").at(-1)));
     const { form, current } = useQuestionForm(store, store.read(), questionsFor);
     const questions = questionsFor(answers);
     function save(): void {
@@ -36,11 +36,11 @@ export function CardSheet({
         onClose();
     }
     return (
-        <Sheet open title={`${isNew ? "Add" : "Edit"} ${list.noun}`} onClose={onClose}>
+        <Sheet open title={`${isNew ? "Add" : "Edit"} ${list.label}`} onClose={onClose}>
             <QuestionList form={form} questions={questions} />
-            <Button size="large" label={`Save ${list.noun}`} onPress={form.submit(save)} />
+            <Button size="large" label={`Save ${list.label}`} onPress={form.submit(save)} />
             {!isNew && (
-                <Button kind="text" danger label={`Remove ${list.noun}`} onPress={onRemove} />
+                <Button kind="text" danger label={`Remove ${list.label}`} onPress={onRemove} />
             )}
         </Sheet>
     );

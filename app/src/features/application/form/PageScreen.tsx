@@ -4,6 +4,7 @@ import {
     STEP_NAMES,
 } from "@mortgage/core/loan/application/steps";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { useDebouncedCallback } from "use-debounce";
 import { createStore, type StoreApi } from "zustand";
 import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
@@ -41,17 +42,8 @@ interface FollowingProps {
 /** A keystroke draws only its field at once, and this a moment later. */
 function Following({ latest, children }: FollowingProps): ReactNode {
     const [answers, setAnswers] = useState(latest.getState);
-    useEffect(() => {
-        let timer: ReturnType<typeof setTimeout>;
-        const stop = latest.subscribe((changed) => {
-            clearTimeout(timer);
-            timer = setTimeout(setAnswers, AFTER_PAINT_MS, changed);
-        });
-        return () => {
-            stop();
-            clearTimeout(timer);
-        };
-    }, [latest]);
+    const follow = useDebouncedCallback(setAnswers, AFTER_PAINT_MS);
+    useEffect(() => latest.subscribe((changed) => follow(changed)), [latest, follow]);
     return children(answers);
 }
 

@@ -1,5 +1,6 @@
 import { MOST_TYPED } from "@mortgage/core/loan/application/draftSchema";
 import { monthAsTyped, readMonth } from "@mortgage/core/loan/application/months";
+import type { TypedKind } from "@mortgage/core/loan/application/parts";
 import { isMaskedSsn } from "@mortgage/core/loan/application/ssn";
 import { stateCode } from "@mortgage/core/loan/application/states";
 import { memo, type ReactElement } from "react";
@@ -26,13 +27,7 @@ import {
 import type { InputFieldProps, Notation } from "@/components/form/TypedField";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
-import type {
-    CardsQuestion,
-    ChoiceQuestion,
-    Question,
-    TypedKind,
-    YesNoQuestion,
-} from "../questions/question";
+import type { CardsQuestion, ChoiceQuestion, Question, YesNoQuestion } from "../questions/question";
 import { fieldName, type FieldValues } from "./answers";
 import { autofillFor } from "./autofill";
 import type { QuestionForm } from "./useQuestionForm";
@@ -159,7 +154,7 @@ function AnyQuestion({
         default: {
             const Input = INPUTS[question.kind];
             const { optional, autofill, preface, path } = question;
-            const filling = autofill ? autofillFor(path) : ({ autoComplete: "off" } as const);
+            const filling = (autofill && autofillFor(path)) || ({ autoComplete: "off" } as const);
             return (
                 <>
                     {preface ? <Txt>{preface}</Txt> : null}

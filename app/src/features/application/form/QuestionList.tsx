@@ -14,7 +14,7 @@ interface QuestionListProps {
 }
 
 function isPaired(question: Question | undefined): boolean {
-    return question !== undefined && "paired" in question;
+    return question !== undefined && "paired" in question && Boolean(question.paired);
 }
 
 export function QuestionList({ form, questions, renderCards }: QuestionListProps): ReactElement {

@@ -22,8 +22,10 @@ const HINTS = {
 /** The hint for an answer about the phone's owner, by the last part of its path. */
 export function autofillFor(
     path: string,
-): Pick<TextInputProps, "autoComplete" | "textContentType"> {
-    const [html, android, ios] = HINTS[path.split(".").at(-1) as keyof typeof HINTS];
+): Pick<TextInputProps, "autoComplete" | "textContentType"> | undefined {
+    const hints = HINTS[path.split(".").at(-1) as keyof typeof HINTS];
+    if (!hints) return undefined;
+    const [html, android, ios] = hints;
     const autoComplete = Platform.OS === "android" ? android : html;
     return { autoComplete: autoComplete as TextInputProps["autoComplete"], textContentType: ios };
 }

@@ -4,6 +4,7 @@ import {
     incomePerMonth,
     loanFigures,
 } from "@mortgage/core/loan/application/summary";
+import { accountMay } from "@mortgage/core/loan/rights";
 import { useShallow } from "zustand/react/shallow";
 import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
@@ -29,7 +30,7 @@ function figuresOf(answers: ApplicationDraft): OwnFigures | null {
 
 /** What the borrower's draft or latest application says. Null until it has some income. */
 export function useOwnFigures(): OwnFigures | null {
-    const isBorrower = useUser().role === "borrower";
+    const isBorrower = accountMay(useUser(), "apply");
     const latest = useApiQuery("GET /loans", { enabled: isBorrower }).data?.items[0];
     const saved = useApiQuery("GET /loans/:id/application", {
         params: { id: latest?.id ?? "" },

@@ -1,24 +1,29 @@
+import { groupBy } from "@mortgage/core/loan/application/describe";
+import { questionsOf } from "@mortgage/core/loan/application/questions";
 import type { Step } from "@mortgage/core/loan/application/steps";
-import { assetPages } from "./assets";
-import { debtPages } from "./debts";
-import { incomePages } from "./income";
-import { peoplePages } from "./people";
-import { propertyPages } from "./property";
+import { controlsFor } from "./controls";
+import { pageWords } from "./pageWords";
 import type { Page, Question, Setting } from "./question";
-import { statementPages } from "./statements";
 
-const PAGES: Record<Step, (setting: Setting) => Page[]> = {
-    1: propertyPages,
-    2: peoplePages,
-    3: incomePages,
-    4: assetPages,
-    5: debtPages,
-    6: statementPages,
-};
+const BORROWERS_ONLY = ["together", "demographics", "sign"];
 
 /** The pages that apply, given the answers so far. */
 export function pagesOf(step: Step, setting: Setting): Page[] {
-    return PAGES[step](setting);
+    const pages = groupBy(questionsOf(step, setting.answers), ({ who, page = "" }) =>
+        who ? `${who}-${page}` : page,
+    );
+    return [...pages].flatMap(([id, asked]) => {
+        const [{ page = "", who }] = asked;
+        if (asked.every(({ hidden }) => hidden)) return [];
+        if (setting.amending && BORROWERS_ONLY.includes(page)) return [];
+        const questions = asked
+            .sort(
+                (a, b) =>
+                    Number(a.path.endsWith(".signature")) - Number(b.path.endsWith(".signature")),
+            )
+            .flatMap((each) => controlsFor(each, setting));
+        return { id, questions, ...pageWords(page, setting, who) };
+    });
 }
 
 export function shown(questions: Question[]): Question[] {
@@ -39,4 +44,9 @@ export function pageAsking(pages: Page[], path: string): Page | undefined {
         pages.find(({ questions }) => questions.some((question) => asks(question, path))) ??
         pages.find(({ questions }) => questions.some((each) => each.path.startsWith(`${path}.`)))
     );
+}
+
+/** An open page as it now stands. It stays on screen even if an answer on it has just ruled it out. */
+export function pageNow(pages: Page[], open: Page): Page {
+    return pages.find(({ id }) => id === open.id) ?? open;
 }

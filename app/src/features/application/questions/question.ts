@@ -1,19 +1,7 @@
+import type { TypedKind } from "@mortgage/core/loan/application/parts";
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import type { Program } from "@mortgage/core/loan/kinds";
 import type { LucideIcon } from "lucide-react-native";
-
-export type TypedKind =
-    | "text"
-    | "money"
-    | "count"
-    | "percent"
-    | "date"
-    | "month"
-    | "ssn"
-    | "phone"
-    | "email"
-    | "digits"
-    | "state";
 
 interface Asked {
     /** Of the answer, dotted, from the root of the application. */
@@ -52,7 +40,7 @@ export interface YesNoQuestion extends Asked {
     /** What each answer stores. Null stands for a group of answers that does not apply. */
     yes: unknown;
     no: unknown;
-    labels?: [yes: string, no: string];
+    labels?: string[];
     /** Asked before a no takes the place of a yes. */
     beforeNo?: { title: string; message: string; action: string };
 }
@@ -71,17 +59,18 @@ export interface CardFace {
     value?: string;
 }
 
-export interface CardsQuestion<Item = never> extends Asked {
+/** Its label names one card, as in "Edit job". */
+export interface CardsQuestion extends Asked {
     kind: "cards";
-    /** As in "Add a job" and "Edit job". */
-    noun: string;
     addLabel: string;
     icon: LucideIcon;
-    blank: object;
-    face: (item: Item) => CardFace;
-    questions: (item: Item, path: string) => Question[];
+    /** What a new card starts with. */
+    blank?: object;
+    face: (card: never) => CardFace;
+    questions: (card: object, index: number) => Question[];
 }
 
+/** One of core's questions as the form draws it. */
 export type Question =
     | TypedQuestion
     | ChoiceQuestion
@@ -113,74 +102,4 @@ export interface Setting {
     /** Undefined until the server has said. */
     hasAgent?: boolean;
     paymentFor: (program: Program) => string | undefined;
-}
-
-export function typed(
-    kind: TypedKind,
-    path: string,
-    label: string,
-    more: Partial<TypedQuestion> = {},
-): TypedQuestion {
-    return { kind, path, label, ...more };
-}
-
-export function choice(
-    path: string,
-    label: string,
-    options: Record<string, string>,
-    more: Partial<ChoiceQuestion> = {},
-): ChoiceQuestion {
-    return { kind: "choice", path, label, options, ...more };
-}
-
-export function yesNo(
-    path: string,
-    label: string,
-    more: Partial<YesNoQuestion> = {},
-): YesNoQuestion {
-    return { kind: "yesNo", path, label, yes: true, no: false, ...more };
-}
-
-/** A yes that opens further questions. */
-export function gate(
-    path: string,
-    label: string,
-    more: Partial<YesNoQuestion> = {},
-): YesNoQuestion {
-    return yesNo(path, label, { yes: {}, no: null, ...more });
-}
-
-export function cards<Item>(question: Omit<CardsQuestion<Item>, "kind">): CardsQuestion {
-    return { kind: "cards", ...question };
-}
-
-/** The questions, hidden unless they apply. */
-export function onlyIf(applies: unknown, ...questions: Question[]): Question[] {
-    return applies ? questions : questions.map((question) => ({ ...question, hidden: true }));
-}
-
-export function addressQuestions(path: string, autofill = false): Question[] {
-    return [
-        typed("text", `${path}.street`, "Street address", { autofill }),
-        typed("text", `${path}.unit`, "Apartment or unit", {
-            optional: true,
-            autofill,
-        }),
-        typed("text", `${path}.city`, "City", { autofill }),
-        typed("state", `${path}.state`, "State", {
-            paired: true,
-            autofill,
-        }),
-        typed("digits", `${path}.zip`, "ZIP code", { autofill }),
-    ];
-}
-
-export function mortgageQuestions(path: string): Question[] {
-    return [
-        typed("text", `${path}.lender`, "Current lender"),
-        typed("money", `${path}.balance`, "Mortgage balance"),
-        typed("money", `${path}.payment`, "Mortgage payment a month", {
-            hint: "Principal and interest",
-        }),
-    ];
 }

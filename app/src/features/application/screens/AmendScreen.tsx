@@ -1,11 +1,10 @@
-import type { SavedStep } from "@mortgage/core/api/application";
+import type { SavedApplication } from "@mortgage/core/api/application";
 import {
     AMENDMENT_NOTE_LENGTH,
     amendmentProblems,
 } from "@mortgage/core/loan/application/amendment";
 import { findChanges } from "@mortgage/core/loan/application/changes";
-import { stepPayload } from "@mortgage/core/loan/application/problems";
-import type { Application } from "@mortgage/core/loan/application/schema";
+import { finishDraft, stepPayload } from "@mortgage/core/loan/application/questions";
 import {
     type ApplicationDraft,
     draftFrom,
@@ -13,8 +12,9 @@ import {
     STEP_NAMES,
     STEPS,
 } from "@mortgage/core/loan/application/steps";
+import { ANSWERS_VERSION } from "@mortgage/core/loan/application/upgrades";
 import { dayOf } from "@mortgage/core/time/days";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { createStore, useStore } from "zustand";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
@@ -28,45 +28,71 @@ import { useApiQuery } from "@/data/api/queries";
 import { returnTo } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { QueryScreen, StackScreen, useLeaveGuard } from "@/features/shell/StackScreen";
+import { Amendments } from "../components/Amendments";
+import { mergeAnswers } from "../mergeAnswers";
 import { ChangeList } from "../components/ChangeList";
 import { PageScreen } from "../form/PageScreen";
 import { PageTitle } from "../form/PageTitle";
 import type { AnswerStore } from "../form/useQuestionForm";
 import { LiveSummary } from "../components/LiveSummary";
-import { pageAsking } from "../questions/pages";
+import { pageAsking, pageNow } from "../questions/pages";
 import { usePages } from "../hooks/usePages";
 
 interface AmendmentFormProps {
     loanId: string;
     step: Step;
-    steps: SavedStep[];
+    saved: SavedApplication;
+    reload: () => unknown;
 }
 
-function AmendmentForm({ loanId, step, steps }: AmendmentFormProps): ReactElement {
-    const [original] = useState(() => draftFrom(steps) as Application);
-    const [store] = useState(() =>
-        createStore<{ answers: ApplicationDraft; saved?: boolean }>(() => ({ answers: original })),
-    );
-    const answers = useStore(store, (state) => state.answers);
+const REVIEW = Infinity;
+const OVERTAKEN = "This step was just amended on another device";
+
+interface Typing {
+    /** The application that the typing started from. */
+    base: ApplicationDraft;
+    typed: ApplicationDraft;
+    sent?: boolean;
+}
+
+/** What another device amends meanwhile is laid under the typing, and shown before saving. */
+function AmendmentForm({ loanId, step, saved, reload }: AmendmentFormProps): ReactElement {
+    const latest = useMemo(() => finishDraft(draftFrom(saved.items)), [saved.items]);
+    const [seen] = useState(saved.amendments.length);
+    const [store] = useState(() => createStore<Typing>(() => ({ base: latest, typed: latest })));
+    const { base, typed } = useStore(store);
     const [index, setIndex] = useState(0);
     const [card, setCard] = useState<string>();
     const [note, setNote] = useState("");
     const pagesFor = usePages({ amending: true });
-    const pages = pagesFor(step, answers);
-    const changes = findChanges(step, original, answers);
-    useLeaveGuard(changes.length > 0, () => Boolean(store.getState().saved));
+    const meanwhile = saved.amendments.slice(seen).filter((each) => each.step === step);
+    const answers = mergeAnswers(base, finishDraft(typed), latest);
+    const changes = findChanges(step, latest, answers);
+    const pages = pagesFor(step, typed);
+    useLeaveGuard(changes.length > 0, () => Boolean(store.getState().sent));
+
+    function turnTo(page: number): void {
+        const now = store.getState();
+        if (now.base !== latest)
+            store.setState({
+                base: latest,
+                typed: mergeAnswers(now.base, finishDraft(now.typed), latest),
+            });
+        setIndex(page);
+    }
 
     const amend = useApiMutation("POST /loans/:id/amendments", {
         onSuccess() {
-            store.setState({ saved: true });
+            store.setState({ sent: true });
             toast("Amended. The borrower has been told.");
             returnTo("ApplicationCopy", { loanId });
         },
+        onError: reload,
     });
     const answerStore: AnswerStore = {
-        read: () => store.getState().answers,
-        write: (changed) => store.setState({ answers: changed }),
-        problems: (draft) => amendmentProblems(original, step, draft, dayOf(new Date())),
+        read: () => store.getState().typed,
+        write: (changed) => store.setState({ typed: changed }),
+        problems: (draft) => amendmentProblems(latest, step, draft, dayOf(new Date())),
     };
 
     if (index < pages.length) {
@@ -76,12 +102,21 @@ function AmendmentForm({ loanId, step, steps }: AmendmentFormProps): ReactElemen
                 step={step}
                 subtitle={`Amending, page ${index + 1} of ${pages.length}`}
                 store={answerStore}
-                pageFor={(draft) => pagesFor(step, draft)[index] ?? pages[index]}
+                pageFor={(draft) => pageNow(pagesFor(step, draft), pages[index])}
                 openCard={card}
                 onOpenCard={setCard}
-                onBack={index > 0 ? () => setIndex(index - 1) : undefined}
-                onContinue={() => setIndex(index + 1)}
-                onReview={() => setIndex(pages.length)}
+                onBack={index > 0 ? () => turnTo(index - 1) : undefined}
+                onContinue={() => turnTo(index + 1)}
+                onReview={() => turnTo(REVIEW)}
+                above={
+                    meanwhile.length > 0 && (
+                        <Banner
+                            tone="warn"
+                            title={OVERTAKEN}
+                            message="What you typed is kept. Review shows both."
+                        />
+                    )
+                }
             />
         );
     }
@@ -92,7 +127,8 @@ function AmendmentForm({ loanId, step, steps }: AmendmentFormProps): ReactElemen
         step,
         note,
         payload: stepPayload(step, answers),
-        baseRevision: steps[step - 1].revision,
+        version: ANSWERS_VERSION,
+        baseRevision: saved.items[step - 1].revision,
     };
     return (
         <StackScreen
@@ -100,11 +136,7 @@ function AmendmentForm({ loanId, step, steps }: AmendmentFormProps): ReactElemen
             subtitle="Amending"
             footer={
                 <Columns least={100}>
-                    <Button
-                        kind="outline"
-                        label="Back"
-                        onPress={() => setIndex(pages.length - 1)}
-                    />
+                    <Button kind="outline" label="Back" onPress={() => turnTo(pages.length - 1)} />
                     <Button
                         label="Save amendment"
                         busy={amend.pending}
@@ -115,7 +147,13 @@ function AmendmentForm({ loanId, step, steps }: AmendmentFormProps): ReactElemen
             }
         >
             <PageTitle
-                title={changes.length > 0 ? "Check the changes" : "Nothing is changed yet"}
+                title={
+                    changes.length > 0
+                        ? "Check the changes"
+                        : meanwhile.length > 0
+                          ? "Nothing is left to save"
+                          : "Nothing is changed yet"
+                }
                 intro="The signed original is kept, and the borrower is told of the amendment."
             />
             {faultyPage && (
@@ -125,16 +163,28 @@ function AmendmentForm({ loanId, step, steps }: AmendmentFormProps): ReactElemen
                     message={fault[1]}
                     action={{
                         label: "Go there",
-                        onPress: () => setIndex(pages.indexOf(faultyPage)),
+                        onPress: () => turnTo(pages.indexOf(faultyPage)),
                     }}
                 />
             )}
-            {amend.error && <Banner tone="bad" message={amend.error.message} />}
+            {changes.length > 0 && meanwhile.length > 0 && (
+                <Banner
+                    tone="warn"
+                    title={OVERTAKEN}
+                    message="That amendment stands. Saving changes only what is listed here."
+                />
+            )}
+            {amend.error &&
+                changes.length > 0 &&
+                !(amend.error.code === "step_changed" && meanwhile.length > 0) && (
+                    <Banner tone="bad" message={amend.error.message} />
+                )}
             {changes.length > 0 && (
                 <Card>
                     <ChangeList changes={changes} />
                 </Card>
             )}
+            <Amendments title="Amended since you began" amendments={meanwhile} />
             <FieldFrame label="Note to the borrower" optional>
                 <TextBox
                     multiline
@@ -160,14 +210,15 @@ export default function AmendScreen({ loanId, step: asked }: ScreenProps<"Amend"
         );
     return (
         <QueryScreen title="Amend" query={query}>
-            {({ items }) => (
-                <AmendmentForm
-                    key={`${step} ${items[step - 1].revision}`}
-                    loanId={loanId}
-                    step={step}
-                    steps={items}
-                />
-            )}
+            {(saved) =>
+                saved.submittedAt ? (
+                    <AmendmentForm key={step} {...{ loanId, step, saved }} reload={query.refetch} />
+                ) : (
+                    <StackScreen title="Amend">
+                        <ErrorState message="Only a submitted application can be amended." />
+                    </StackScreen>
+                )
+            }
         </QueryScreen>
     );
 }

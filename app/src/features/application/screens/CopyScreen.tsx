@@ -1,54 +1,30 @@
-import type { Amendment, ConsentRecord, SavedApplication } from "@mortgage/core/api/application";
+import type { ConsentRecord, SavedApplication } from "@mortgage/core/api/application";
+import type { Loan } from "@mortgage/core/api/loans";
 import { CONSENT_NAMES } from "@mortgage/core/loan/application/consents";
 import { describeApplication } from "@mortgage/core/loan/application/describe";
-import { applicantKeys, draftFrom, STEP_NAMES } from "@mortgage/core/loan/application/steps";
+import { applicantKeys, draftFrom } from "@mortgage/core/loan/application/steps";
 import { isFinal } from "@mortgage/core/loan/status";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { Card } from "@/components/Card";
 import { Chips } from "@/components/Chips";
-import { QueryView } from "@/components/QueryView";
 import { Section } from "@/components/Section";
 import { Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { useApiQuery } from "@/data/api/queries";
-import { useUser } from "@/data/session/session";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { formatDayAndTime } from "@/utils/moments";
+import { Amendments } from "../components/Amendments";
 import { ApplicationSections } from "../components/ApplicationSections";
-import { ChangeList } from "../components/ChangeList";
-import { LiveSummary } from "../components/LiveSummary";
+import { LiveSummary, SummaryCard } from "../components/LiveSummary";
 import { SsnReveal } from "../components/SsnReveal";
 
 const VERSIONS = [
     { value: "current", label: "As amended" },
     { value: "signed", label: "As signed" },
 ] as const;
-
-function Amendments({ amendments }: { amendments: Amendment[] }): ReactElement {
-    return (
-        <Section title="Amendments">
-            {[...amendments]
-                .reverse()
-                .map(({ id, step, officerName, createdAt, note, changes }) => (
-                    <Card key={id}>
-                        <Stack gap="xs">
-                            <Txt variant="eyebrow" tone="accent" level={3}>
-                                {STEP_NAMES[step]}
-                            </Txt>
-                            <Txt variant="detail" tone="secondary">
-                                {officerName}, {formatDayAndTime(createdAt)}
-                            </Txt>
-                            {note ? <Txt>{note}</Txt> : null}
-                        </Stack>
-                        <ChangeList changes={changes} />
-                    </Card>
-                ))}
-        </Section>
-    );
-}
 
 function Consents({ consents }: { consents: ConsentRecord[] }): ReactElement {
     return (
@@ -72,11 +48,14 @@ interface AnswersProps {
     loanId: string;
     saved: SavedApplication;
     isCurrent: boolean;
-    isOpen: boolean;
+    loan: Loan | undefined;
 }
 
-function Answers({ loanId, saved, isCurrent, isOpen }: AnswersProps): ReactElement {
-    const manages = useUser().role === "officer";
+function Answers({ loanId, saved, isCurrent, loan }: AnswersProps): ReactElement {
+    const manages = loan?.rights.includes("manage");
+    const isOpen = loan !== undefined && !isFinal(loan.status);
+    const isAmended = isCurrent && saved.amendments.length > 0;
+    const signed = isAmended ? null : saved.signedCopy;
     const answers = useMemo(() => draftFrom(saved.items), [saved]);
     const reveals = applicantKeys(answers).map((who) => (
         <SsnReveal
@@ -92,12 +71,14 @@ function Answers({ loanId, saved, isCurrent, isOpen }: AnswersProps): ReactEleme
     };
     return (
         <>
-            <LiveSummary answers={answers} title="Summary" withRatios />
-            {isCurrent && saved.amendments.length > 0 && (
-                <Amendments amendments={saved.amendments} />
+            {signed ? (
+                <SummaryCard title="Summary, as signed" rows={signed.summary} />
+            ) : (
+                <LiveSummary answers={answers} title="Summary, at today's rates" withRatios />
             )}
+            {isAmended && <Amendments title="Amendments" amendments={saved.amendments} />}
             <ApplicationSections
-                sections={describeApplication(answers)}
+                sections={signed?.sections ?? describeApplication(answers)}
                 action={manages && isCurrent && isOpen ? amend : undefined}
                 noticeFor={(step) => step === 2 && manages && isCurrent && reveals}
             />
@@ -113,25 +94,19 @@ export default function CopyScreen({ loanId }: ScreenProps<"ApplicationCopy">): 
     const isCurrent = version === "current";
     const loan = useApiQuery("GET /loans/:id", { params }).data;
     const current = useApiQuery("GET /loans/:id/application", { params });
-    const signed = useApiQuery("GET /loans/:id/application", {
-        params,
-        query: { version: "signed" },
-        enabled: !isCurrent,
-    });
-    const isOpen = loan !== undefined && !isFinal(loan.status);
     return (
         <QueryScreen title="Application" query={current}>
-            {({ submittedAt, amendments }) => (
+            {(saved) => (
                 <StackScreen
                     title="Application"
                     subtitle={
-                        submittedAt
-                            ? `Submitted ${formatDay(dayOf(submittedAt))}`
+                        saved.submittedAt
+                            ? `Submitted ${formatDay(dayOf(saved.submittedAt))}`
                             : "Not submitted yet"
                     }
                     onRefresh={current.refetch}
                 >
-                    {amendments.length > 0 && (
+                    {saved.signedCopy && saved.amendments.length > 0 && (
                         <Chips
                             label="Version"
                             options={VERSIONS}
@@ -139,9 +114,7 @@ export default function CopyScreen({ loanId }: ScreenProps<"ApplicationCopy">): 
                             onChange={setVersion}
                         />
                     )}
-                    <QueryView query={isCurrent ? current : signed}>
-                        {(saved) => <Answers {...{ loanId, saved, isCurrent, isOpen }} />}
-                    </QueryView>
+                    <Answers {...{ loanId, saved, isCurrent, loan }} />
                 </StackScreen>
             )}
         </QueryScreen>

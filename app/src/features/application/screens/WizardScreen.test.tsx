@@ -1,5 +1,5 @@
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
-import { STEP_KEYS } from "@mortgage/core/loan/application/steps";
+import { STEP_KEYS, STEPS } from "@mortgage/core/loan/application/steps";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 import { answersOf, drafts } from "../storage/drafts";
@@ -37,7 +37,7 @@ test("an address sheet has this platform's keyboards and autofill hints, and sav
     await type("State", "texas");
     await type("Moved in", "6/202");
     expect(answers().people?.borrower?.residences).toEqual([
-        { address: { state: "TX" }, since: "6/202" },
+        { id: expect.any(String), address: { state: "TX" }, since: "6/202" },
     ]);
 });
 
@@ -71,4 +71,35 @@ test("Android's back key goes to the page before, and iOS listens for none", asy
     const listeners = listen.mock.calls.map(([, listener]) => listener).reverse();
     await act(async () => void listeners.some((listener) => listener({} as never)));
     expect(screen.getByText(`Step ${Platform.OS === "android" ? 1 : 2} of 6`)).toBeOnTheScreen();
+});
+
+test("a draft that 0.1.0 stored, signed by both, opens offline, and a new price makes both sign again", async () => {
+    fakeServer();
+    await signInAs();
+    setConnected(false);
+    const couple = sampleApplication("selfEmployedCouple");
+    const steps = STEPS.map((step) => [
+        step,
+        { step, payload: couple[STEP_KEYS[step]], complete: true, passed: true, revision: 1 },
+    ]);
+    await drafts.update((draft) => ({
+        ...draft,
+        steps: Object.fromEntries(steps),
+        place: { step: 1, page: "price" },
+    }));
+    showScreen(<WizardScreen />);
+    await press("Continue");
+    await press("Review");
+    expect(screen.getByText("Ready to submit")).toBeOnTheScreen();
+    expect(answers().assets?.accounts?.[0].id).toBe("card-1");
+
+    await act(() => drafts.update((draft) => ({ ...draft, place: { step: 1, page: "price" } })));
+    await type("Purchase price", "530000");
+    await press("Review");
+    expect(screen.getByText("Both signatures have lapsed")).toBeOnTheScreen();
+    await press("Sign again");
+    expect(screen.getByLabelText("Signature").props.value).toBe("");
+    await type("Signature", "Dana Whitfield");
+    await press("Review");
+    expect(screen.getByText("Noor's signature has lapsed")).toBeOnTheScreen();
 });

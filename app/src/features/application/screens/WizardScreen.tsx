@@ -1,5 +1,6 @@
 import { describeStep } from "@mortgage/core/loan/application/describe";
 import { STEPS } from "@mortgage/core/loan/application/steps";
+import { isFinal } from "@mortgage/core/loan/status";
 import Clock from "lucide-react-native/icons/clock";
 import FileCheck from "lucide-react-native/icons/file-check";
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "react";
@@ -7,13 +8,13 @@ import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
 import { EmptyState, ErrorState, LoadingState } from "@/components/States";
-import { drafts, firstOpenStep, stepsOf } from "../storage/drafts";
+import { drafts, firstOpenStep, hasUnsent, stepsOf } from "../storage/drafts";
 import { forgetDraft } from "../storage/sync";
 import { inWizard } from "@/data/storage/preferences";
 import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
 import { READ_FAILED } from "@/data/storage/storage";
-import { goHome, setScreenParams } from "@/navigation/navigate";
+import { goHome, replaceScreen, setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { ApplicationSections } from "../components/ApplicationSections";
@@ -43,7 +44,11 @@ function Overtaken(): ReactElement {
         >
             <Banner
                 tone="warn"
-                title="Submitted from another device"
+                title={
+                    currentDraft().submitting
+                        ? "Already submitted"
+                        : "Submitted from another device"
+                }
                 message="The answers below had not left this phone by then. If they matter, ask your loan officer to amend the application."
             />
             <ApplicationSections
@@ -100,6 +105,14 @@ function Wizard({ step }: ScreenProps<"Application">): ReactElement {
     useEffect(() => {
         if (needsPlace) findPlace();
     }, [needsPlace]);
+
+    const submitting = drafts.useStore(({ value }) => value.submitting && !hasUnsent(value));
+    const submittedId = submitting && loan?.submittedAt && !isFinal(loan.status) && loan.id;
+    useEffect(() => {
+        if (!submittedId) return;
+        replaceScreen("Receipt", { loanId: submittedId });
+        void forgetDraft();
+    }, [submittedId]);
 
     if (overtaken) return <Overtaken />;
     if (refusal?.code === "loan_open") {

@@ -7,6 +7,7 @@ import {
     type StepPayload,
     STEPS,
 } from "@mortgage/core/loan/application/steps";
+import { ANSWERS_VERSION } from "@mortgage/core/loan/application/upgrades";
 import type { Program, Purpose } from "@mortgage/core/loan/kinds";
 import { randomUUID } from "expo-crypto";
 import { useShallow } from "zustand/react/shallow";
@@ -15,6 +16,8 @@ import { createStoredState } from "@/data/storage/storedState";
 export interface DraftStep {
     step: Step;
     payload: StepPayload;
+    /** Of the payload's shape. `draftFrom` upgrades it as it is read, and the server as it is sent. */
+    version?: number;
     complete: boolean;
     /** The server's revision that this copy grew from, or 0. */
     revision: number;
@@ -51,6 +54,8 @@ export interface StoredDraft {
     generation: number;
     /** Submitted from elsewhere while this phone held unsent edits. */
     overtaken?: boolean;
+    /** Submit was pressed on this phone, which owes the borrower a receipt if it went through. */
+    submitting?: boolean;
 }
 
 export const NO_DRAFT: StoredDraft = { loanId: null, steps: {}, generation: 0 };
@@ -72,8 +77,8 @@ function withStep(draft: StoredDraft, entry: DraftStep): StoredDraft {
     return { ...draft, steps: { ...draft.steps, [entry.step]: entry } };
 }
 
-function copyOf({ step, payload, complete, revision }: SavedStep): DraftStep {
-    return { step, payload, complete, revision, passed: complete };
+function copyOf({ step, payload, version, complete, revision }: SavedStep): DraftStep {
+    return { step, payload, version, complete, revision, passed: complete };
 }
 
 /** The clock keeps numbers rising even if a kill forgets an edit that was already sent. */
@@ -92,7 +97,14 @@ export function withEdit(
     const same = old?.complete === edit.complete && sameJson(old.payload, edit.payload);
     if (same) return draft;
     const passed = edit.complete || old?.passed;
-    return withStep(draft, { revision: 0, ...old, ...edit, passed, unsent: nextEdit(old?.unsent) });
+    return withStep(draft, {
+        revision: 0,
+        ...old,
+        ...edit,
+        version: ANSWERS_VERSION,
+        passed,
+        unsent: nextEdit(old?.unsent),
+    });
 }
 
 function sameJson(a: unknown, b: unknown): boolean {
@@ -106,15 +118,18 @@ export function withReceipt(draft: StoredDraft, sent: DraftStep, saved: SavedSte
     if (now.unsent?.number !== sent.unsent?.number) {
         return withStep(draft, { ...now, revision: saved.revision });
     }
-    const payload = sent.complete ? saved.payload : sent.payload;
-    return withStep(draft, { ...copyOf(saved), payload, passed: now.passed });
+    const { payload, version } = sent.complete ? saved : sent;
+    return withStep(draft, { ...copyOf(saved), payload, version, passed: now.passed });
 }
 
 /** Takes the server's newer steps, except those with unsent edits: sending them tells if they clash. */
 export function withServerSteps(draft: StoredDraft, saved: SavedStep[]): StoredDraft {
-    const newer = saved.filter(({ step, revision }) => {
+    const newer = saved.filter(({ step, revision, payload }) => {
         const mine = draft.steps[step];
-        return !mine || (!mine.unsent && revision > mine.revision);
+        if (!mine || mine.unsent) return !mine;
+        // The server ties an old signature to the answers without making a new revision.
+        const isTied = step === 6 && revision === mine.revision && !sameJson(payload, mine.payload);
+        return isTied || revision > mine.revision;
     });
     if (newer.length === 0) return draft;
     return newer.map(copyOf).reduce(withStep, { ...draft, generation: draft.generation + 1 });

@@ -1,6 +1,8 @@
 import type { SavedApplication } from "@mortgage/core/api/application";
 import type { Loan } from "@mortgage/core/api/loans";
 import { type Step, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
+import { isFinal } from "@mortgage/core/loan/status";
+import debounce from "debounce";
 import { setCached } from "@/data/api/cache";
 import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
@@ -26,7 +28,8 @@ import {
 const LANE = "draft";
 const TYPING_PAUSE_MS = 600;
 
-let pause: ReturnType<typeof setTimeout> | undefined;
+// The outbox opens beside the draft. If it is not open yet, the next edit or start queues it.
+const syncSoon = debounce(() => void queueSync().catch(() => {}), TYPING_PAUSE_MS);
 let drafting = new AbortController();
 
 /** The draft as one user holds it now. It throws once they have left or the draft is forgotten. */
@@ -55,7 +58,7 @@ async function holdDraft(): Promise<Hold> {
 }
 
 function letGo(): void {
-    clearTimeout(pause);
+    syncSoon.clear();
     drafting.abort();
     drafting = new AbortController();
 }
@@ -74,12 +77,12 @@ async function ensureLoan({ read, update, signal }: Hold): Promise<string> {
 }
 
 async function sendStep(hold: Hold, id: string, entry: DraftStep): Promise<void> {
-    const { step, payload, complete, revision, unsent } = entry;
+    const { step, payload, version, complete, revision, unsent } = entry;
     const { signal } = hold;
     try {
         const saved = await request("PUT /loans/:id/application/:step", {
             params: { id, step: String(step) },
-            body: { payload, complete, baseRevision: revision, edit: unsent },
+            body: { payload, version, complete, baseRevision: revision, edit: unsent },
             signal,
         });
         await hold.update((draft) => withReceipt(draft, entry, saved));
@@ -126,7 +129,7 @@ export const draftJobs = defineJob<null>("draft", {
 });
 
 async function queueSync(): Promise<void> {
-    clearTimeout(pause);
+    syncSoon.clear();
     if (!currentScope()) return;
     const refused = draftJobs.list().filter(({ state }) => state === "refused");
     const discarding = refused.map(({ id }) => discardJob(id));
@@ -134,12 +137,6 @@ async function queueSync(): Promise<void> {
         await draftJobs.enqueue(null, { lane: LANE, mergeKey: LANE });
     }
     await Promise.all(discarding);
-}
-
-function syncSoon(): void {
-    clearTimeout(pause);
-    // The outbox opens beside the draft. If it is not open yet, the next edit or start queues it.
-    pause = setTimeout(() => void queueSync().catch(() => {}), TYPING_PAUSE_MS);
 }
 
 /** Resolves to whether the edit is on the phone's disk. It reaches the server in the background. */
@@ -167,6 +164,13 @@ export async function forgetDraft(): Promise<void> {
     ]);
 }
 
+/** The wizard shows the receipt as soon as it sees the loan submitted. */
+async function reloadLoan(id: string): Promise<Loan> {
+    const loan = await request("GET /loans/:id", { params: { id } });
+    setCached("GET /loans/:id", { params: { id } }, loan);
+    return loan;
+}
+
 /** Brings in what other devices saved. A draft that has gone or been submitted gives way to a new one. */
 export async function pullDraft(): Promise<void> {
     const hold = await holdDraft();
@@ -187,7 +191,7 @@ export async function pullDraft(): Promise<void> {
         await hold.update((draft) => withServerSteps(draft, saved.items));
     } else if (hasUnsent(hold.read())) {
         await hold.update((draft) => ({ ...draft, overtaken: true }));
-    } else {
+    } else if (!hold.read().submitting || isFinal((await reloadLoan(id)).status)) {
         await forgetDraft();
         await pullDraft();
     }
@@ -208,6 +212,7 @@ export async function submitDraft(): Promise<Loan> {
     await flushLane(LANE);
     const id = await ensureLoan(hold);
     const revisions = STEPS.map((step) => hold.read().steps[step]?.revision ?? 0);
+    await hold.update((draft) => ({ ...draft, submitting: true }));
     try {
         const loan = await request("POST /loans/:id/submit", {
             params: { id },
@@ -217,7 +222,8 @@ export async function submitDraft(): Promise<Loan> {
         void catchUp();
         return loan;
     } catch (error) {
-        if (isError(error, 409, "step_changed")) await pullDraft();
+        // The reply may be all that was lost. A refusal may rest on answers that this phone lacks.
+        await pullDraft().catch(() => {});
         throw error;
     }
 }
@@ -233,4 +239,4 @@ export function useSyncState(): SyncState {
 }
 
 // A kill can fall between saving an edit and queueing it.
-addUserPart({ open: syncSoon, close: letGo });
+addUserPart({ open: () => syncSoon(), close: letGo });

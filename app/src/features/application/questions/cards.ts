@@ -1,0 +1,113 @@
+import * as names from "@mortgage/core/loan/application/choices";
+import {
+    debtCounts,
+    debtPayment,
+    isCurrentJob,
+    jobIncome,
+} from "@mortgage/core/loan/application/income";
+import { formatMonth } from "@mortgage/core/loan/application/months";
+import type * as cards from "@mortgage/core/loan/application/schema";
+import type { ApplicationDraft, Draft } from "@mortgage/core/loan/application/steps";
+import Briefcase from "lucide-react-native/icons/briefcase";
+import Building from "lucide-react-native/icons/building";
+import CreditCard from "lucide-react-native/icons/credit-card";
+import GiftBox from "lucide-react-native/icons/gift";
+import HandCoins from "lucide-react-native/icons/hand-coins";
+import House from "lucide-react-native/icons/house";
+import Landmark from "lucide-react-native/icons/landmark";
+import type { CardsQuestion } from "./question";
+import { aMonth, dollarsOf, joined } from "./wording";
+
+type Look = Pick<CardsQuestion, "icon" | "addLabel" | "blank" | "face">;
+
+/** The home that the borrower owns and lives in, while the list of real estate lacks it. */
+export function unlistedHome({ people, property, assets }: ApplicationDraft): object | undefined {
+    const home = people?.borrower?.residences?.[0];
+    const isOther = home?.housing === "own" && home.address?.street !== property?.address?.street;
+    return isOther && !assets?.properties?.length ? { address: home.address } : undefined;
+}
+
+function jobDates(job: Draft<cards.Job>): string {
+    if (!job.since) return "";
+    const since = formatMonth(job.since);
+    return isCurrentJob(job) ? `Since ${since}` : `${since} to ${formatMonth(job.until ?? "")}`;
+}
+
+/** How each list draws its cards and what a new one starts with, by the list's field. */
+export const CARD_LOOKS: Record<string, (isEmpty: boolean, answers: ApplicationDraft) => Look> = {
+    residences: (isEmpty, { property }) => ({
+        icon: House,
+        addLabel: isEmpty ? "Add current address" : "Add an earlier address",
+        blank:
+            isEmpty && property?.purpose === "refinance" && property.occupancy === "primary"
+                ? { address: property.address, housing: "own" }
+                : undefined,
+        face: ({ address, since, housing, costPerMonth }: Draft<cards.Residence>) => ({
+            title: address?.street ?? "Address",
+            detail: joined(address?.city, since && `Since ${formatMonth(since)}`),
+            value: housing === "rent" ? aMonth(costPerMonth) : undefined,
+        }),
+    }),
+    jobs: (isEmpty) => ({
+        icon: Briefcase,
+        addLabel: isEmpty ? "Add a job" : "Add another job",
+        blank: { kind: "employed", until: null },
+        face: (job: Draft<cards.Job>) => ({
+            title: job.employer ?? "Job",
+            detail: joined(job.title, jobDates(job)),
+            value: isCurrentJob(job) ? aMonth(jobIncome(job).total) : undefined,
+        }),
+    }),
+    otherIncome: () => ({
+        icon: HandCoins,
+        addLabel: "Add other income",
+        face: ({ kind, perMonth }: Draft<cards.OtherIncome>) => ({
+            title: kind ? names.INCOME_KINDS[kind] : "Income",
+            detail: "Before tax",
+            value: aMonth(perMonth),
+        }),
+    }),
+    accounts: () => ({
+        icon: Landmark,
+        addLabel: "Add an account",
+        face: ({ kind, institution, balance, lastFour }: Draft<cards.Account>) => ({
+            title: institution ?? "Account",
+            detail: joined(kind && names.ACCOUNT_KINDS[kind], lastFour && `Ends in ${lastFour}`),
+            value: dollarsOf(balance),
+        }),
+    }),
+    gifts: () => ({
+        icon: GiftBox,
+        addLabel: "Add a gift or grant",
+        face: ({ kind, source, amount, deposited }: Draft<cards.Gift>) => ({
+            title: kind ? names.GIFT_KINDS[kind] : "Gift",
+            detail: joined(source && names.GIFT_SOURCES[source], deposited && "Already deposited"),
+            value: dollarsOf(amount),
+        }),
+    }),
+    properties: (_, answers) => ({
+        icon: Building,
+        addLabel: "Add a property",
+        blank: unlistedHome(answers),
+        face: ({ address, occupancy, plan, value }: Draft<cards.OwnedProperty>) => ({
+            title: address?.street ?? "Property",
+            detail: joined(
+                occupancy && names.OCCUPANCIES[occupancy],
+                plan && names.PROPERTY_PLANS[plan],
+            ),
+            value: dollarsOf(value),
+        }),
+    }),
+    debts: () => ({
+        icon: CreditCard,
+        addLabel: "Add a debt",
+        face: (debt: Draft<cards.Debt>) => ({
+            title: debt.creditor ?? "Debt",
+            detail: joined(
+                debt.kind && names.DEBT_KINDS[debt.kind],
+                !debtCounts(debt) && "Not counted",
+            ),
+            value: aMonth(debtPayment(debt)),
+        }),
+    }),
+};

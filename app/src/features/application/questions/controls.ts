@@ -1,0 +1,122 @@
+import { fullName } from "@mortgage/core/loan/application/applicants";
+import { type Asked, questionsOnCard, worded } from "@mortgage/core/loan/application/questions";
+import { type Program, PROGRAMS } from "@mortgage/core/loan/kinds";
+import KeyRound from "lucide-react-native/icons/key-round";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { CARD_LOOKS } from "./cards";
+import type { Question, Setting } from "./question";
+import { joined } from "./wording";
+
+const PROGRAM_NOTES: Record<Program, string> = {
+    conventional30: "The usual choice",
+    conventional15: "Less interest in all",
+    fha: "Easier on credit",
+    va: "For those who served",
+    usda: "For rural homes",
+    arm5_6: "Fixed for 5 years",
+};
+
+type Touch = (setting: Setting, asked: Asked) => Partial<Question>;
+
+const signatureHint: Touch = ({ answers }, { who = "borrower" }) => ({
+    hint: `Type ${fullName(answers.people?.[who])}`,
+});
+
+/** What only the phone adds to a few questions, by their paths. */
+const TOUCHES: Record<string, Touch | undefined> = {
+    "property.purpose": () => ({
+        icons: { purchase: KeyRound, refinance: RefreshCw },
+        details: {
+            purchase: "Whether or not you have found it yet",
+            refinance: "Replace the loan on your home",
+        },
+    }),
+    "property.program": ({ paymentFor }) => ({
+        details: Object.fromEntries(
+            PROGRAMS.map((key) => [key, joined(paymentFor(key), PROGRAM_NOTES[key])]),
+        ),
+    }),
+    "people.coBorrower": ({ answers }) => ({
+        beforeNo: answers.people?.coBorrower?.firstName
+            ? {
+                  title: "Remove the co-borrower?",
+                  message: "Their details, income and signature will be deleted.",
+                  action: "Remove",
+              }
+            : undefined,
+    }),
+    "statements.shareWithAgent": ({ hasAgent }, { question }) => ({
+        label: `${question.label} (optional)`,
+        hidden: hasAgent === false,
+    }),
+    "statements.borrower.signature": signatureHint,
+    "statements.coBorrower.signature": signatureHint,
+};
+
+function isAboutUser({ answers: { property }, amending }: Setting, path: string): boolean {
+    const livesInIt = property?.purpose === "refinance" && property.occupancy === "primary";
+    return (
+        !amending &&
+        (path.startsWith("people.borrower.") || (livesInIt && path.startsWith("property.address.")))
+    );
+}
+
+function controlFor(asked: Asked, setting: Setting): Question {
+    const { question, path, hidden, check, value } = asked;
+    const { kind = "text", label, labels, options = {}, paired } = question;
+    const base = { path, hidden, label, hint: worded(question.hint, asked) || undefined };
+    const optional = check.def.type === "optional" || check.def.type === "default";
+    const mayBeBlank = optional && !worded(question.needed, asked) && !question.unless;
+    switch (kind) {
+        case "cards":
+            return {
+                ...base,
+                kind,
+                ...CARD_LOOKS[path.split(".").at(-1)!](
+                    !(value as [] | undefined)?.length,
+                    setting.answers,
+                ),
+                questions: (card, index) =>
+                    questionsOnCard(asked, card, index).flatMap((each) =>
+                        controlsFor(each, setting),
+                    ),
+            };
+        case "yesNo":
+            return { ...base, kind, labels, yes: true, no: false };
+        case "gate":
+            return { ...base, kind: "yesNo", labels, yes: {}, no: null };
+        case "choice":
+        case "several":
+            return { ...base, kind, options, optional: mayBeBlank };
+        case "tick":
+        case "downPayment":
+            return { ...base, kind };
+        default: {
+            const [preface, autofill] = [
+                worded(question.preface, asked),
+                isAboutUser(setting, path),
+            ];
+            return { ...base, kind, paired, preface, autofill, optional: mayBeBlank };
+        }
+    }
+}
+
+/** The controls that ask one of core's questions. */
+export function controlsFor(asked: Asked, setting: Setting): Question[] {
+    const { path, hidden, value, question } = asked;
+    const control = {
+        ...controlFor(asked, setting),
+        ...TOUCHES[path]?.(setting, asked),
+    } as Question;
+    if (!question.unless) return [control];
+    const first: Question = {
+        kind: "yesNo",
+        path,
+        hidden,
+        label: question.unless,
+        yes: null,
+        no: "",
+    };
+    // The two share one answer, so hiding the second would clear the first.
+    return (value ?? null) === null ? [first] : [first, { ...control, blank: "" } as Question];
+}

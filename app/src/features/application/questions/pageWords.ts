@@ -1,0 +1,135 @@
+import { CONSENT_VERSION } from "@mortgage/core/loan/application/consents";
+import { applicantKeys, type Who } from "@mortgage/core/loan/application/steps";
+import { unlistedHome } from "./cards";
+import type { Page, Setting } from "./question";
+import { type Voice, voiceFor } from "./wording";
+
+type Words = Omit<Page, "id" | "questions">;
+
+interface About extends Setting, Voice {
+    who: Who;
+    refinance: boolean;
+    /** Puts the borrower's name before a title, where there are two of them. */
+    named: (title: string) => string;
+}
+
+function knownFromAccount({ account }: Setting): Page["known"] {
+    const [first, ...others] = account?.name.trim().split(/\s+/) ?? [];
+    return {
+        "people.borrower.firstName": first,
+        "people.borrower.lastName": others.join(" ") || undefined,
+        "people.borrower.email": account?.email,
+        "people.borrower.phone": account?.phone ?? undefined,
+    };
+}
+
+/** What each page says above its questions, by the name that core's questions give it. */
+const WORDS: Record<string, (about: About) => Words> = {
+    purpose: () => ({ title: "What are you planning?" }),
+    address: () => ({ title: "Where is the home?" }),
+    price: ({ answers, refinance }) => ({
+        title: refinance ? "The home and its loan today" : "Price and down payment",
+        intro: answers.property?.address && !refinance ? undefined : "A good guess is fine.",
+    }),
+    program: () => ({
+        title: "Which loan suits you?",
+        intro: "Not sure? Take the first. Your loan officer can change it later.",
+    }),
+    costs: () => ({
+        title: "Know the home's costs?",
+        intro: "Leave blank what you don't know, and we'll use typical figures.",
+    }),
+
+    name: (about) => ({
+        title:
+            about.who === "borrower" ? `${about.Your} name and contact` : "Who is the co-borrower?",
+        intro: "The legal name, as on a driver's license or passport.",
+        known: about.isUser ? knownFromAccount(about) : undefined,
+    }),
+    identity: ({ Your }) => ({
+        title: `${Your} identity`,
+        why: "A lender must confirm who is borrowing and get a credit report. The number is stored encrypted, and nothing is checked until you submit.",
+    }),
+    household: ({ your }) => ({
+        title: `About ${your} household`,
+        why: "Marriage can affect who has rights in the home, and military service can open a VA loan. Your language does not affect the decision, and the lender may not have documents in it.",
+    }),
+    homes: ({ doYou }) => ({
+        title: `Where ${doYou} live?`,
+        intro: "Start with the current home, and go back two years.",
+    }),
+    together: () => ({
+        title: "Applying with someone?",
+        intro: "A co-borrower's income counts toward the loan, and so do their debts. They sign on this phone in the last step.",
+    }),
+
+    jobs: ({ doYou }) => ({
+        title: `Where ${doYou} work?`,
+        intro: "Add each current job, and earlier ones to cover two years.",
+        skipLabel: "No job",
+    }),
+    other: ({ isUser, you }) => ({
+        title: isUser ? "Any other income?" : `Any other income for ${you}?`,
+        intro: "You need not reveal alimony, child support or separate maintenance unless you want it to count. Rent from a property comes in the next step.",
+        skipLabel: "No other income",
+    }),
+
+    accounts: () => ({
+        title: "Where is your money?",
+        intro: "List the accounts that will cover closing and savings, a co-borrower's too.",
+        why: "A lender checks that you can pay what is due at closing and still have something put by. Your agent never sees this.",
+        skipLabel: "No accounts",
+    }),
+    gifts: () => ({
+        title: "Any help with the down payment?",
+        intro: "A gift or grant is money that you will not have to pay back.",
+        skipLabel: "No gifts",
+    }),
+    properties: ({ answers, refinance }) => ({
+        title: refinance ? "Own any other real estate?" : "Own any real estate?",
+        intro: unlistedHome(answers)
+            ? "You said that you own your home. Add it here, with its mortgage."
+            : "Include rentals and second homes, with their mortgages.",
+        skipLabel: "None",
+    }),
+
+    debts: () => ({
+        title: "What do you owe?",
+        intro: "Cards, loans, leases and support payments, a co-borrower's too. Leave out rent, mortgages and everyday bills.",
+        skipLabel: "No debts",
+    }),
+
+    home: ({ named, who, answers }) => ({
+        title: named("About this loan"),
+        intro: "Every lender must ask these. A yes does not rule you out.",
+        known:
+            who === "borrower" && answers.people?.borrower?.residences?.[0]?.housing === "own"
+                ? { "statements.borrower.declarations.ownedHome": { occupancy: "primary" } }
+                : undefined,
+    }),
+    finances: ({ named }) => ({ title: named("About your finances") }),
+    past: ({ named }) => ({ title: named("The last seven years") }),
+    demographics: ({ named }) => ({
+        title: named("Fair lending questions"),
+        intro: "Federal law has lenders ask, so that it can check that everyone is treated fairly. You need not answer, and neither your answers nor declining may affect the decision. Choose all that apply.",
+    }),
+    sign: ({ named, isUser, you }) => ({
+        title: named("Agree and sign"),
+        intro: isUser
+            ? "Your loan officer sees none of this until you review and submit it."
+            : `Hand the phone to ${you}, who must agree and sign in person.`,
+        known: { "statements.consentVersion": CONSENT_VERSION },
+    }),
+};
+
+export function pageWords(page: string, setting: Setting, who: Who = "borrower"): Words {
+    const { answers } = setting;
+    const name = applicantKeys(answers).length > 1 && answers.people?.[who]?.firstName;
+    return WORDS[page]({
+        ...setting,
+        ...voiceFor(setting, who),
+        who,
+        refinance: answers.property?.purpose === "refinance",
+        named: (title) => (name ? `${name}: ${title.toLowerCase()}` : title),
+    });
+}
