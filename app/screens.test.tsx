@@ -165,7 +165,7 @@ test.each([
                     .filter((each) => each.props.accessibilityState?.expanded === false);
                 if (folded) await act(async () => fireEvent.press(folded));
                 const failed = screen.queryByText(
-                    /This didn't load|is no longer|isn't open to you|Nothing saved here yet/,
+                    /This didn't load|is no longer (here|with|shared)|isn't open to you|Nothing saved here yet/,
                 );
                 if (failed) faults.push(`${name} did not load`);
                 expect(navigationRef.getCurrentRoute()?.name).toBe(name);

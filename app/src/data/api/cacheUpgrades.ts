@@ -72,6 +72,10 @@ const FROM_VERSION_1: Record<string, ((old: never, userId: string) => unknown) |
         news: old.news && unrevised(old.news),
         latest: old.latest && withLoan(old.latest, userId),
     }),
+    "GET /loans/:id/application": (old: { items: object[] }, userId) => ({
+        ...each(adding({ version: 1 }))(old, userId),
+        signedCopy: null,
+    }),
     "GET /loans/:id/milestones": each(milestone),
     "GET /loans/:id/letter-limits": adding({ lapsed: false }),
     "GET /loans/:id/thread": thread,
