@@ -51,7 +51,16 @@ describe("saving a step", () => {
         expect((await read()).property).toEqual(payload);
     });
 
+    test("a card keeps the id that another program gave it, and one that is no id is replaced", async () => {
+        const { put } = await withLoan();
+        const { payload } = (
+            await put(5, { payload: { debts: [{ id: 7 }, { id: "a b" }] } })
+        ).json();
+        expect(payload.debts).toEqual([{ id: "7" }, { id: expect.stringMatching(/^[\w-]+$/) }]);
+    });
+
     test.each([
+        [5, { debts: [[]] }, 400],
         [3, { borrower: { jobs: "none" } }, 400],
         [5, { debts: Array(31).fill({}) }, 400],
         [1, { program: "jumbo" }, 400],

@@ -1,7 +1,11 @@
 import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
-import { describeApplication, type Section } from "@mortgage/core/loan/application/describe";
+import {
+    describeApplication,
+    summaryRows,
+    type Row,
+    type Section,
+} from "@mortgage/core/loan/application/describe";
 import type { Application } from "@mortgage/core/loan/application/schema";
-import { summaryRows, type Row } from "@mortgage/core/loan/application/summary";
 
 /** An application written out, with whole SSNs. A reply's schema leaves those out. */
 export interface WrittenCopy {

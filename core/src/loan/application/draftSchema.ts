@@ -14,11 +14,7 @@ const foreign = z.union([
 ]);
 
 function looseObject(shape: Record<string, z.ZodType>): z.ZodType {
-    // Another program may have ids of its own kind, which `withCardIds` mends.
-    const fields = Object.entries(shape).map(([key, field]) => [
-        key,
-        (key === "id" ? foreign : loosen(field)).optional(),
-    ]);
+    const fields = Object.entries(shape).map(([key, field]) => [key, loosen(field).optional()]);
     return z.object(Object.fromEntries(fields)).catchall(foreign);
 }
 

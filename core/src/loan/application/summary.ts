@@ -1,8 +1,6 @@
 import { estimateLoan, type LoanEstimate } from "../../finance/programs/estimate";
-import { formatDollars } from "../../finance/money/cents";
 import { ratioOf } from "../../finance/programs/programs";
 import type { RateSheet } from "../../finance/programs/rateSheet";
-import { formatPercent } from "../../text/amounts";
 import { debtCounts, debtPayment, figure, isCurrentJob, jobIncome, netRent, total } from "./income";
 import { applicantKeys, type ApplicationDraft } from "./steps";
 
@@ -105,37 +103,4 @@ export function summarize(draft: ApplicationDraft, sheet: RateSheet | null): Sum
         housingRatio: estimate && percent(estimate.qualifyingPayment, income),
         debtRatio: estimate && percent(estimate.qualifyingPayment + debts, income),
     };
-}
-
-export interface Row {
-    label: string;
-    value: string;
-    /** The SSN behind a masked value. */
-    whole?: string;
-    note?: string;
-}
-
-/** What the answers add up to, in words. With no sheet, what needs a rate is left out. */
-export function summaryRows(
-    draft: ApplicationDraft,
-    sheet: RateSheet | null,
-    { dollars = formatDollars, ratios = true } = {},
-): Row[] {
-    const { estimate, ...sums } = summarize(draft, sheet);
-    const share = (percent: number | null): unknown =>
-        ratios && percent && formatPercent(percent, 2);
-    const rows = Object.entries({
-        "Loan amount": sums.amount && dollars(sums.amount),
-        "Income a month": sums.incomePerMonth && dollars(sums.incomePerMonth),
-        Assets: sums.assets && dollars(sums.assets),
-        "Debts a month": (ratios || sums.debtsPerMonth) && dollars(sums.debtsPerMonth),
-        "Loan-to-value": share(sums.ltv),
-        "Housing ratio": share(sums.housingRatio),
-        "Total debt ratio": share(sums.debtRatio),
-    }).flatMap(([label, value]) => (value ? { label, value: `${value}` } : []));
-    const label = "Estimated payment";
-    if (!sheet) return [...rows, { label, value: "Not on record", note: "The rate of that day was not kept." }];
-    if (!estimate) return rows;
-    const note = `With tax and insurance, at ${sheet.updatedAt ? "the lender's" : "an example"} rate of ${formatPercent(estimate.rate)}. An estimate only, not an offer.`;
-    return [...rows, { label, value: `${dollars(estimate.total)}/mo`, note }];
 }

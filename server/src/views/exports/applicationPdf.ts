@@ -1,6 +1,6 @@
 import { CONSENT_NAMES } from "@mortgage/core/loan/application/consents";
 import { STEP_NAMES } from "@mortgage/core/loan/application/steps";
-import type { Row } from "@mortgage/core/loan/application/summary";
+import type { Row } from "@mortgage/core/loan/application/describe";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
 import { writeOut } from "../../application/writtenCopy";
 import { letterhead } from "../../platform/pdf/letterhead";

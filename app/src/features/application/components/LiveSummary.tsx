@@ -1,7 +1,8 @@
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
+import { type Row, summaryRows } from "@mortgage/core/loan/application/describe";
 import { findGaps, type Gap } from "@mortgage/core/loan/application/gaps";
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
-import { type Row, summarize, summaryRows } from "@mortgage/core/loan/application/summary";
+import { summarize } from "@mortgage/core/loan/application/summary";
 import { dayOf } from "@mortgage/core/time/days";
 import { memo, type ReactElement, useMemo } from "react";
 import { Card } from "@/components/Card";

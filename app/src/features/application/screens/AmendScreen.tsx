@@ -123,6 +123,7 @@ function AmendmentForm({ loanId, step, saved, reload }: AmendmentFormProps): Rea
 
     const [fault] = Object.entries(answerStore.problems(answers));
     const faultyPage = fault && pageAsking(pages, fault[0]);
+    const isSaved = changes.length === 0 && meanwhile.length > 0;
     const body = {
         step,
         note,
@@ -137,21 +138,28 @@ function AmendmentForm({ loanId, step, saved, reload }: AmendmentFormProps): Rea
             footer={
                 <Columns least={100}>
                     <Button kind="outline" label="Back" onPress={() => turnTo(pages.length - 1)} />
-                    <Button
-                        label="Save amendment"
-                        busy={amend.pending}
-                        disabled={!amend.online || changes.length === 0 || Boolean(faultyPage)}
-                        onPress={() => amend.run({ params: { id: loanId }, body })}
-                    />
+                    {isSaved ? (
+                        <Button
+                            label="Done"
+                            onPress={() => returnTo("ApplicationCopy", { loanId })}
+                        />
+                    ) : (
+                        <Button
+                            label="Save amendment"
+                            busy={amend.pending}
+                            disabled={!amend.online || changes.length === 0 || Boolean(faultyPage)}
+                            onPress={() => amend.run({ params: { id: loanId }, body })}
+                        />
+                    )}
                 </Columns>
             }
         >
             <PageTitle
                 title={
-                    changes.length > 0
-                        ? "Check the changes"
-                        : meanwhile.length > 0
-                          ? "Nothing is left to save"
+                    isSaved
+                        ? "Nothing is left to save"
+                        : changes.length > 0
+                          ? "Check the changes"
                           : "Nothing is changed yet"
                 }
                 intro="The signed original is kept, and the borrower is told of the amendment."
