@@ -1,4 +1,5 @@
 const path = require("node:path");
+const { androidTests } = require("./test/platformTests");
 
 const ALSO_TRANSFORMED = [
     "lucide-react-native",
@@ -9,18 +10,21 @@ const ALSO_TRANSFORMED = [
     "yocto-queue",
 ];
 
-function project(platform) {
+function project(platform, testMatch) {
     const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
     const [, { caller }] = preset.transform["\\.[jt]sx?$"];
-    const babel = ["babel-jest", { caller, configFile: require.resolve("./babel.config.js") }];
+    const transformer = [
+        require.resolve("./test/transformer.js"),
+        { caller, configFile: require.resolve("./babel.config.js") },
+    ];
     const [packages, ...ignored] = preset.transformIgnorePatterns;
     return {
         ...preset,
         rootDir: path.dirname(require.resolve("./package.json")),
-        testMatch: ["<rootDir>/**/*.test.ts?(x)"],
+        testMatch,
         resolver: "<rootDir>/test/resolver.js",
         moduleNameMapper: { ...preset.moduleNameMapper, "^@/(.*)$": "<rootDir>/src/$1" },
-        transform: { ...preset.transform, "\\.[jt]sx?$": babel, "\\.mjs$": babel },
+        transform: { ...preset.transform, "\\.[jt]sx?$": transformer, "\\.mjs$": transformer },
         transformIgnorePatterns: [
             packages.replace("(?!(", `(?!(${ALSO_TRANSFORMED.join("|")}|`),
             ...ignored,
@@ -32,4 +36,7 @@ function project(platform) {
     };
 }
 
-module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000 };
+module.exports = {
+    projects: [project("ios", ["<rootDir>/**/*.test.ts?(x)"]), project("android", androidTests())],
+    testTimeout: 120_000,
+};

@@ -1,0 +1,35 @@
+const { readdirSync, readFileSync } = require("node:fs");
+const path = require("node:path");
+
+const APP = path.dirname(require.resolve("../package.json"));
+const TEST = /\.test\.tsx?$/;
+const NAMES_A_PLATFORM = /["'](ios|android)["']|\b(ios|android):/;
+const NAMES_A_NATIVE_MODULE = /["'](expo-|react-native-|@\/device\/)/;
+
+/** `src/features/lock`, `src/data/outbox`, `src/theme` and so on. */
+const homeOf = (file) => path.dirname(file).split(path.sep).slice(0, 3).join(path.sep);
+
+const says = (file, pattern) => pattern.test(readFileSync(path.join(APP, file), "utf8"));
+
+/**
+ * Every test runs as iOS. These run as Android too: those of the whole app and of `device/`, those
+ * that name a platform or a native module, and those of a folder whose source names a platform.
+ */
+exports.androidTests = () => {
+    const files = readdirSync(path.join(APP, "src"), { recursive: true })
+        .filter((file) => /\.tsx?$/.test(file))
+        .map((file) => path.join("src", file));
+    const branching = files.filter(
+        (file) =>
+            !TEST.test(file) && (/\.(ios|android)\./.test(file) || says(file, NAMES_A_PLATFORM)),
+    );
+    const homes = new Set(branching.map(homeOf));
+    const isNative = (test) =>
+        homes.has(homeOf(test)) ||
+        says(test, NAMES_A_PLATFORM) ||
+        says(test, NAMES_A_NATIVE_MODULE);
+    const found = files.filter((file) => TEST.test(file) && isNative(file));
+    return ["*.test.ts?(x)", "src/device/**/*.test.ts?(x)", ...found].map(
+        (name) => `<rootDir>/${name.replaceAll(path.sep, "/")}`,
+    );
+};
