@@ -150,7 +150,7 @@ test("Acceptance check 12: with the camera denied, the file picker and Settings 
     open,
 }) => {
     const { borrower, at, status } = await openCondition(people);
-    const page = await open(borrower, at("upload"));
+    const page = await open(borrower, at("upload"), { camera: false });
     await button(page, "Scan").click();
     await button(page, "Open Settings").click();
     await expect(page.getByText(/set Camera to Allow/)).toBeVisible();

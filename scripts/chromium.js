@@ -5,10 +5,13 @@ const NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 /**
  * CHROMIUM_PATH, else one on the PATH. Undefined leaves Playwright to use its own.
+ * @param {string[]} preferred Names to look for first.
  * @returns {string | undefined}
  */
-export function chromiumPath() {
+export function chromiumPath(...preferred) {
     const folders = (process.env.PATH ?? "").split(path.delimiter);
-    const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
+    const onPath = [...preferred, ...NAMES].flatMap((name) =>
+        folders.map((folder) => path.join(folder, name)),
+    );
     return process.env.CHROMIUM_PATH || onPath.find((file) => existsSync(file));
 }

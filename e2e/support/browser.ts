@@ -26,6 +26,21 @@ export function launchOptions(cameraFile?: string): LaunchOptions {
     };
 }
 
+/**
+ * For a test with no camera, at a quarter less CPU: Chromium's shell where it is installed, and
+ * no optimising compiler, which a page that lives for seconds does not repay.
+ */
+export function lightLaunchOptions(): LaunchOptions {
+    return {
+        executablePath: chromiumPath("chromium-headless-shell"),
+        args: [
+            ...launchOptions().args!,
+            "--disable-gpu",
+            "--js-flags=--max-opt=1 --single-threaded-gc --min-semi-space-size=32",
+        ],
+    };
+}
+
 export const PHONE: BrowserContextOptions = {
     viewport: { width: 390, height: 844 },
     hasTouch: true,

@@ -47,7 +47,7 @@ export async function doubleText(page: Page): Promise<() => Promise<void>> {
 }
 
 /**
- * Checks the screen as it stands: with axe, dark and light, and for clipping at 200% text and at
+ * Checks the screen as it stands: with axe, for clipping at 200% text, and for both in the dark at
  * 320 wide. Name a registered screen as `Screen` or `Screen-state`, and anything else in lower case.
  * With SCREENSHOTS set to a folder, it saves a picture of each look there.
  */
@@ -69,19 +69,29 @@ export async function checkScreen(page: Page, name: string): Promise<void> {
         expect.soft(found, `${name}, ${look}`).toEqual([]);
     }
     const clipping = () => page.evaluate(findClipping);
+    const viewport = page.viewportSize()!;
 
-    await page.emulateMedia({ colorScheme: "dark" });
-    await check("dark", () => violations(page, COLOUR_RULES));
-    await page.emulateMedia({ colorScheme: "light" });
     await check("light", () => violations(page, WCAG_22_AA));
 
     const restoreText = await doubleText(page);
     await check("200", clipping);
-    await restoreText();
-
-    const viewport = page.viewportSize()!;
-    await page.setViewportSize(NARROW);
-    await check("320", clipping);
-    await page.setViewportSize(viewport);
+    // Each change redraws the whole app, so the next ones are made together.
+    await Promise.all([
+        restoreText(),
+        page.emulateMedia({ colorScheme: "dark" }),
+        page.setViewportSize(NARROW),
+    ]);
+    await check("320", async () => [
+        ...(await clipping()),
+        ...(await violations(page, COLOUR_RULES)),
+    ]);
+    if (folder) {
+        await page.setViewportSize(viewport);
+        await check("dark", () => violations(page, COLOUR_RULES));
+    }
+    await Promise.all([
+        page.emulateMedia({ colorScheme: "light" }),
+        page.setViewportSize(viewport),
+    ]);
     await settle(page);
 }

@@ -17,7 +17,7 @@ export { storedText } from "./browser";
 export { checkScreen } from "./checkScreen";
 
 export interface PhoneOptions extends BrowserContextOptions {
-    /** True allows the camera, and a path also gives its picture. It is denied otherwise. */
+    /** True allows the camera, a path also gives its picture, and false denies it. */
     camera?: boolean | string;
 }
 
@@ -59,8 +59,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
         await use(async (who, path = "", { camera, ...options } = {}) => {
             let host = browser;
-            if (typeof camera === "string") {
-                host = await playwright.chromium.launch(launchOptions(camera));
+            if (camera !== undefined) {
+                const file = typeof camera === "string" ? camera : undefined;
+                host = await playwright.chromium.launch(launchOptions(file));
                 browsers.push(host);
             }
             const baseURL = who?.serverUrl ?? server.url;

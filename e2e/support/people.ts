@@ -105,7 +105,7 @@ export async function peopleOf(server: TestServer) {
 
     async function officer(name = "Dana Whitfield"): Promise<Person> {
         const email = freshEmail(name);
-        await server.cli("officer", "add", "--email", email, "--name", name, "--nmls", "184523");
+        await server.addOfficer({ email, name, nmls: "184523" });
         return signIn(email);
     }
 

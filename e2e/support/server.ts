@@ -1,4 +1,9 @@
 import { rmSync } from "node:fs";
+import { addOfficer } from "../../server/src/accounts/officers";
+import { MIGRATIONS } from "../../server/src/migrations";
+import { closeServices, openServices, openStorage } from "../../server/src/platform/open";
+import { transact } from "../../server/src/platform/services";
+import { readSettings } from "../../server/src/platform/settings";
 import { mailTo } from "../../server/test/outbox";
 import { type Env, runCommand, spawnServer } from "../../server/test/process";
 
@@ -21,6 +26,14 @@ export async function startServer(command: "serve" | "demo" = "serve", settings:
             const { code, out, err } = await runCommand(args, env);
             if (code !== 0) throw new Error(`${args.join(" ")} failed: ${err}`);
             return out;
+        },
+        /** What `officer add` does, without the second that a process takes to start. */
+        async addOfficer(details: Parameters<typeof addOfficer>[1]) {
+            const read = readSettings(env);
+            const services = await openServices(read, openStorage(read), MIGRATIONS);
+            await transact(services, (tx) => addOfficer(tx, details)).finally(() =>
+                closeServices(services),
+            );
         },
         /** Kills it, keeping the data. `start` brings it back on the same port. */
         kill: () => running.stop("SIGKILL"),
