@@ -1,6 +1,16 @@
-import { defineConfig } from "vitest/config";
+import { configDefaults, defineConfig } from "vitest/config";
 
-export default defineConfig({
+/** These test no SQL, and send no query that another test does not. A new test runs on both engines. */
+const ONE_ENGINE = [
+    "server/src/documents/files.test.ts",
+    "server/src/documents/media/**",
+    "server/src/listings/import/**",
+    "server/src/platform/pdf/**",
+    "server/src/platform/settings.test.ts",
+    "server/src/views/exports/**",
+];
+
+export default defineConfig(({ mode }) => ({
     test: {
         projects: [
             {
@@ -15,6 +25,10 @@ export default defineConfig({
                 test: {
                     name: "server",
                     include: ["server/**/*.test.ts"],
+                    exclude: [
+                        ...configDefaults.exclude,
+                        ...(mode === "postgres" ? ONE_ENGINE : []),
+                    ],
                     globalSetup: "server/test/buildCommand.ts",
                     isolate: false,
                     testTimeout: 120_000,
@@ -23,4 +37,4 @@ export default defineConfig({
             },
         ],
     },
-});
+}));

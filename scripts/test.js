@@ -1,7 +1,9 @@
 // Lint, types and every test, after installing what they need.
+// With TEST_DATABASE_URL, the tests that depend on the engine run on that PostgreSQL too.
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { existsSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import { text } from "node:stream/consumers";
 import { ROOT, run } from "./run.js";
 
@@ -9,6 +11,7 @@ run("node scripts/ready.js");
 
 const { chromiumPath } = await import("./chromium.js");
 const { chromium } = await import("@playwright/test");
+const { default: pLimit } = await import("p-limit");
 if (!chromiumPath() && !existsSync(chromium.executablePath())) {
     const canUseDebian = existsSync("/etc/debian_version") && process.getuid?.() === 0;
     run(
@@ -18,35 +21,46 @@ if (!chromiumPath() && !existsSync(chromium.executablePath())) {
     );
 }
 
+const { TEST_DATABASE_URL, POSTGRES_BIN, SEAWEEDFS, ...withoutServices } = process.env;
+const cores = availableParallelism();
+const workers = `-- --maxWorkers ${Math.max(1, cores >> 2)}`;
+
+/** The longest first, so that the short ones fill the cores at the end. */
+const CHECKS = [
+    "test:e2e",
+    `test:app ${workers}`,
+    `test:unit ${workers}`,
+    ...(TEST_DATABASE_URL ? [`test:postgres ${workers}`] : []),
+    "test:bundles",
+    "lint",
+    "types",
+];
+
 /**
- * Runs scripts one after another, and prints each one's output whole when it ends.
- * @param {string[]} scripts
- * @returns {Promise<string[]>} Those that failed.
+ * Prints the script's output whole when it ends.
+ * @param {string} script
+ * @returns {Promise<boolean>} Whether it passed.
  */
-async function lane(scripts) {
-    const failed = [];
-    for (const script of scripts) {
-        const child = spawn(`npm run ${script} 2>&1`, {
-            shell: true,
-            cwd: ROOT,
-            stdio: ["ignore", "pipe", "inherit"],
-        });
-        const [output, [status]] = await Promise.all([text(child.stdout), once(child, "close")]);
-        console.log(output);
-        if (status !== 0) failed.push(script);
-    }
-    return failed;
+async function check(script) {
+    const began = Date.now();
+    const child = spawn(`npm run ${script} 2>&1`, {
+        shell: true,
+        cwd: ROOT,
+        env: script.startsWith("test:postgres") ? process.env : withoutServices,
+        stdio: ["ignore", "pipe", "inherit"],
+    });
+    const [output, [status]] = await Promise.all([text(child.stdout), once(child, "close")]);
+    const seconds = Math.round((Date.now() - began) / 1000);
+    console.log(`${output}\n${script} ${status === 0 ? "passed" : "failed"} in ${seconds} s`);
+    return status === 0;
 }
 
-// Most of these keep only one core busy, so they run two at a time.
-console.log(
-    "Running lint, types, the phone bundles, and the unit and phone tests. This takes some minutes.",
-);
-const failed = (
-    await Promise.all([lane(["lint", "types", "test:bundles"]), lane(["test:unit", "test:app"])])
-).flat();
+console.log("Running lint, types, the phone bundles and the tests. This takes some minutes.");
+// One more than there are cores, since each spends part of its time waiting.
+const limit = pLimit(cores + 1);
+const passed = await Promise.all(CHECKS.map((script) => limit(check, script)));
+const failed = CHECKS.filter((_, index) => !passed[index]);
 if (failed.length > 0) {
     console.error(`Failed: ${failed.join(", ")}`);
-    process.exit(1);
+    process.exitCode = 1;
 }
-run("npm run test:e2e");
