@@ -25,6 +25,28 @@ const NOT_ON_PHONES = [
     ].map((name) => ({ object: name.split(".")[0], property: name.split(".")[1] })),
 ].map((member) => ({ ...member, message: "Phones lack it." }));
 
+const NAMED_ROLE = "/^role$|Role$/";
+const isRole = (side) =>
+    `:matches(${["name", "property.name", "expression.property.name"].map((at) => `[${side}.${at}=${NAMED_ROLE}]`).join(", ")})`;
+
+const ROLE_COMPARED = {
+    selector: [
+        `BinaryExpression[operator=/^[!=]=/][right.raw=/^"/]${isRole("left")}`,
+        `BinaryExpression[operator=/^[!=]=/][left.raw=/^"/]${isRole("right")}`,
+        `SwitchStatement${isRole("discriminant")}`,
+    ].join(", "),
+    message:
+        "Ask for a right, with `rights.includes` or `accountMay`. Where only wording differs, use a table keyed by role.",
+};
+
+/** Several run React's compiler over each file, which is most of ESLint's time. */
+const REACT_RULES_OFF = Object.fromEntries(
+    expo
+        .flatMap(({ rules = {} }) => Object.keys(rules))
+        .filter((name) => name.startsWith("react"))
+        .map((name) => [name, "off"]),
+);
+
 export default defineConfig(
     globalIgnores(["**/dist", "**/.expo", "app/android", "app/ios", "data", "test-results"]),
     expo,
@@ -37,6 +59,8 @@ export default defineConfig(
         },
         rules: {
             // The compiler checks these, and much faster.
+            "import/no-unresolved": "off",
+            "import/export": "off",
             "import/namespace": "off",
             "import/named": "off",
             "import/default": "off",
@@ -55,6 +79,11 @@ export default defineConfig(
         },
     },
     {
+        files: ["*/src/**", "app/App.tsx"],
+        ignores: TESTS,
+        rules: { "no-restricted-syntax": ["error", ROLE_COMPARED] },
+    },
+    {
         files: ["core/src/**"],
         ignores: TESTS,
         rules: {
@@ -64,6 +93,7 @@ export default defineConfig(
             ],
             "no-restricted-syntax": [
                 "error",
+                ROLE_COMPARED,
                 {
                     selector:
                         "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
@@ -101,10 +131,10 @@ export default defineConfig(
         languageOptions: { parserOptions: { project: "server/tsconfig.json" } },
         rules: { "@typescript-eslint/no-floating-promises": "error" },
     },
+    { files: [...NODE_PROGRAMS, "core/**"], rules: REACT_RULES_OFF },
     {
         files: NODE_PROGRAMS,
         rules: {
-            "react-hooks/rules-of-hooks": "off",
             "expo/no-dynamic-env-var": "off",
             "expo/no-env-var-destructuring": "off",
         },
