@@ -33,7 +33,12 @@ async function reword(
     if (Object.entries(changes).every(([name, value]) => old[name as keyof typeof old] === value))
         return old;
     await updateCondition(tx, old, changes);
-    return recordOnCondition(tx, loan, old.id, "conditionEdited", {});
+    const isPrivate =
+        dueDate === old.dueDate &&
+        words.personal === old.personal &&
+        (old.personal || (title === old.title && words.detail === old.detail));
+    const type = isPrivate ? "conditionEditedPrivately" : "conditionEdited";
+    return recordOnCondition(tx, loan, old.id, type, {});
 }
 
 async function clear(

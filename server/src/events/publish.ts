@@ -12,6 +12,9 @@ export function readersOf(officerId: string): string {
     return `readers/${officerId}`;
 }
 
+/** Borrowers with no officer yet read the posts of whoever is least busy, so any officer's may be theirs. */
+export const WITHOUT_OFFICER = readersOf("");
+
 interface NewEvent {
     type: EventType;
     data: object;
@@ -108,11 +111,14 @@ async function deliverToAudience(tx: Tx, audience: string, event: NewEvent): Pro
         .executeTakeFirstOrThrow();
     const { stale, notifies } = ruleOf(event.type);
     if (notifies) await store(tx, { ...event, position, audience });
+    const all = audience === EVERYONE ? [audience] : [audience, WITHOUT_OFFICER];
     await markChanged(
         tx,
-        stale.map((topic) => ({ audience, topic, loanId: "", position })),
+        all.flatMap((each) =>
+            stale.map((topic) => ({ audience: each, topic, loanId: "", position })),
+        ),
     );
-    tx.afterCommit.push(await tx.signals.announce(tx.db, [audience]));
+    tx.afterCommit.push(await tx.signals.announce(tx.db, all));
 }
 
 /** Changes what the stored events about something say, and with them every notification of it. */

@@ -2,8 +2,9 @@ import { PAGE_SIZE } from "@mortgage/core/api/fields";
 import { MOST_UNREAD } from "@mortgage/core/api/limits";
 import type { Received } from "@mortgage/core/api/routes";
 import type { Staleness } from "@mortgage/core/loan/events/topics";
+import { accountMay } from "@mortgage/core/loan/rights";
 import type { FastifyReply } from "fastify";
-import { EVERYONE, readersOf } from "../events/publish";
+import { EVERYONE, readersOf, WITHOUT_OFFICER } from "../events/publish";
 import type { Ctx } from "../http/call";
 import { lookup } from "../platform/database/lookup";
 import {
@@ -35,6 +36,7 @@ async function latest(ctx: Ctx): Promise<Cursor & { accessVersion: number }> {
 }
 
 function audiencesOf({ user }: Ctx): string[] {
+    if (!user.newsFrom && accountMay(user, "apply")) return [EVERYONE, WITHOUT_OFFICER];
     return [EVERYONE, readersOf(user.newsFrom ?? user.id)];
 }
 

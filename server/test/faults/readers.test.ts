@@ -93,3 +93,26 @@ test("a held poll wakes for a change that notifies nobody, but not the agent's",
     const query = { since: agents.nextCursor, changes: "true", wait: 0.05 };
     expect(await agent.call("GET /notifications", { query })).toEqual({ ...agents, items: [] });
 });
+
+test("news reaches the open screen of a borrower who has no officer yet", async () => {
+    const [officer, borrower] = [await server.person("officer"), await server.person("borrower")];
+    const { nextCursor: since } = await borrower.call("GET /notifications");
+    await officer.call("POST /news", { body: { title: "Rates fell", body: "By an eighth." } });
+    expect(await borrower.call("GET /notifications", { query: { since } })).toMatchObject({
+        items: [],
+        stale: [{ topic: "news" }],
+    });
+});
+
+test("an edit that the agent cannot see tells them nothing", async () => {
+    const { borrower, agent, officer, id, params } = await loanIn(server, "processing");
+    const body = { title: "Divorce decree", personal: true };
+    const made = await officer.call("POST /loans/:id/conditions", { params, body });
+    const { nextCursor: since } = await agent.call("GET /notifications");
+    await officer.call("PATCH /loans/:id/conditions/:conditionId", {
+        params: { id, conditionId: made.id },
+        body: { title: "Court papers", note: "The final one" },
+    });
+    expect((await agent.call("GET /notifications", { query: { since } })).nextCursor).toBe(since);
+    expect((await inboxOf(borrower))[0].title).toBe("A request was updated");
+});

@@ -41,10 +41,15 @@ test.each(CASES)("%s is not answered again to an %s who has lost the loan", asyn
 test("a repeat does not start a discarded draft again", async () => {
     const { borrower } = await newTeam(server);
     const params = { id: (await borrower.call("POST /loans", { headers })).id };
-    for (const _ of [1, 2]) await borrower.call("DELETE /loans/:id", { params, headers });
+    const discard = () => borrower.call("DELETE /loans/:id", { params, headers });
+    expect([await discard(), await discard()]).toEqual([{ ok: true }, { ok: true }]);
     expect((await borrower.attempt("POST /loans", { headers })).statusCode).toBe(404);
     expect((await borrower.call("GET /loans")).items).toEqual([]);
 });
+
+async function rowsWith(pattern: RegExp): Promise<string[]> {
+    return (await everythingStored(server.services)).split("\n").filter((row) => pattern.test(row));
+}
 
 /** Someone who signs up, and whose every write is kept for a repeat. */
 async function signUp(role: "borrower" | "agent", email: string, inviteCode: string) {
@@ -93,11 +98,10 @@ test("a deleted borrower's name, address, phone and messages are nowhere in the 
     const heir = await server.person("officer");
     await transact(server.services, (tx) => removeOfficer(tx, officer.user.email, heir.user.email));
 
-    const traces = async () =>
-        (await everythingStored(server.services)).match(/.*(\bZed|zed@|6145550166).*/g);
-    expect((await traces())!.length).toBeGreaterThan(8);
+    const traces = () => rowsWith(/\bZed|zed@|6145550166/);
+    expect((await traces()).length).toBeGreaterThan(8);
     await borrower.call("DELETE /me");
-    expect(await traces()).toBeNull();
+    expect(await traces()).toEqual([]);
 });
 
 test("a deleted agent's address and phone are nowhere in the database", async () => {
@@ -111,9 +115,8 @@ test("a deleted agent's address and phone are nowhere in the database", async ()
         headers,
     });
 
-    const traces = async () =>
-        (await everythingStored(server.services)).match(/.*(quill@|Zedville|6145550166).*/g);
-    expect((await traces())!.length).toBeGreaterThan(4);
+    const traces = () => rowsWith(/quill@|Zedville|6145550166/);
+    expect((await traces()).length).toBeGreaterThan(4);
     await agent.call("DELETE /me");
-    expect(await traces()).toBeNull();
+    expect(await traces()).toEqual([]);
 });

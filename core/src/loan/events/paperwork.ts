@@ -98,6 +98,12 @@ const REQUEST: Words<ConditionData> = {
         voluntary ? "A document you can send early" : "A document is needed",
     detail: due,
 };
+const EDITED: Words<ConditionData> = {
+    history: ({ title }) => `Edited the condition "${title}"`,
+    title: "A request was updated",
+    detail: due,
+    when: ({ status }) => status === "open" || status === "rejected",
+};
 const ACCEPTED = {
     history: ({ name }: File) => `Accepted ${name}`,
     title: "A document was accepted",
@@ -118,12 +124,9 @@ export const PAPERWORK_EVENTS = {
     conditionAdded: aboutCondition(REQUEST),
     /** The list followed an amendment, by dropping or renaming what it had asked for. */
     checklistChanged: rule({ seenBy: "follow", stale: ["loan"] }),
-    conditionEdited: aboutCondition({
-        history: ({ title }) => `Edited the condition "${title}"`,
-        title: "A request was updated",
-        detail: due,
-        when: ({ status }) => status === "open" || status === "rejected",
-    }),
+    conditionEdited: aboutCondition(EDITED),
+    /** Only its note, or the words of one that stays personal. */
+    conditionEditedPrivately: { ...aboutCondition(EDITED), seenBy: "finances" as const },
     conditionCleared: aboutCondition({
         history: ({ title }) => `Cleared "${title}"`,
         title: CLEARED,
