@@ -1,0 +1,62 @@
+import { Caller } from "../../../src/demo/caller";
+import { LENDER } from "../../access/accounts";
+import { lastCode } from "../../outbox";
+import { changeAgent, isDraft, isUnderway, type User } from "../model";
+import { action, type Actions, type Walk } from "../walk";
+
+export const WANTED = { borrower: 3, agent: 2 };
+
+/** No borrower ever learns another's name. */
+function nameFor(walk: Walk, role: User["role"], whose: () => User): string {
+    const mayRead = (user: User): boolean =>
+        role !== "borrower" || user.role !== "borrower" || user === whose();
+    return `Robin ${walk.secrets.plant("a person's name", mayRead)}`;
+}
+
+export async function signUp(walk: Walk, role: "borrower" | "agent"): Promise<User> {
+    const { app, nobody, dataDir } = walk.server;
+    const email = `${walk.secrets.plant("a deleted account's address", () => !joined.gone)}@example.com`;
+    await nobody.call("POST /auth/code", { body: { email } });
+    const name = nameFor(walk, role, () => joined);
+    const body = { email, role, name, code: lastCode(dataDir, email) };
+    const { token, user } = await nobody.call("POST /auth/verify", { body });
+    const joined: User = walk.addUser(role, Object.assign(new Caller(app, token), { user }));
+    return joined;
+}
+
+export default {
+    "sign up": action(5, ["POST /auth/code", "POST /auth/verify"], (walk) => {
+        const roles = (["borrower", "agent"] as const).filter(
+            (role) => walk.present(role).length < WANTED[role],
+        );
+        return signUp(walk, walk.pick(roles));
+    }),
+
+    "change one's profile": action(2, "PATCH /me", (walk) => {
+        const user = walk.pickUser();
+        const body = walk.pick([
+            { name: nameFor(walk, user.role, () => user) },
+            { phone: `614555${String(walk.step).padStart(4, "0")}` },
+            { emailEnabled: walk.chance(0.7) },
+        ]);
+        walk.isPrivate = "emailEnabled" in body && user.role !== "agent";
+        return walk.send(user, "PATCH /me", { body });
+    }),
+
+    "change the lender's details": action(0.7, "PUT /lender", (walk) =>
+        walk.send(walk.pickUser("officer"), "PUT /lender", {
+            body: { ...LENDER, name: `Lender ${walk.step}`, address: `${walk.step} Main St` },
+        }),
+    ),
+
+    "delete one's account": action(0.7, "DELETE /me", async (walk) => {
+        const user = walk.pickUser("borrower", "agent");
+        const own = walk.loans.filter(({ borrower }) => borrower === user);
+        const refusals = own.some(isUnderway) ? ["loan_open"] : [];
+        if (!(await walk.attempt(user, "DELETE /me", {}, refusals))) return;
+        user.gone = true;
+        for (const draft of own.filter(isDraft)) draft.status = "discarded";
+        for (const client of walk.users.filter((each) => each === user || each.agent === user))
+            changeAgent(walk.loans, client, undefined);
+    }),
+} satisfies Actions;

@@ -1,0 +1,126 @@
+import { sampleApplication } from "@mortgage/core/loan/application/samples";
+import { STEP_KEYS, STEPS } from "@mortgage/core/loan/application/steps";
+import { isDraft, isFinished, isUnderway, lapseLimits, seesFinances, type Loan } from "../model";
+import { action, type Actions, type Walk } from "../walk";
+
+const SAVE = "PUT /loans/:id/application/:step";
+
+function answer(walk: Walk, loan: Loan): string {
+    return walk.secrets.plant(`an answer on ${loan.label}`, (user) => seesFinances(user, loan));
+}
+
+/** The product makes the list, so the model takes it from there. */
+async function learnChecklist(walk: Walk, loan: Loan): Promise<void> {
+    const { items } = await walk.read(loan.officer, "GET /loans/:id/conditions", loan.id);
+    const ids = items.map(({ id }) => id).sort();
+    const hasFiles = (id: string): boolean =>
+        loan.files.some(({ delivery }) => delivery.condition?.id === id);
+    loan.conditions = loan.conditions.filter(
+        ({ id, title }) => ids.includes(id) || title || hasFiles(id),
+    );
+    for (const id of ids) {
+        if (!loan.conditions.some((known) => known.id === id))
+            loan.conditions.push({ id, personal: true });
+    }
+}
+
+async function savedStep(walk: Walk, loan: Loan, step: number) {
+    const { items } = await walk.read(loan.officer, "GET /loans/:id/application", loan.id);
+    return items[step - 1] as { payload: Record<string, any>; revision: number };
+}
+
+export default {
+    "start a draft": action(6, "POST /loans", async (walk) => {
+        const isBusy = (user: unknown): boolean =>
+            walk.loans.some((loan) => loan.borrower === user && !isFinished(loan));
+        const borrower = walk.pick(walk.present("borrower").filter((user) => !isBusy(user)));
+        const { id, officerId } = await walk.send(borrower, "POST /loans", { body: {} });
+        const [officer, { agent }] = [walk.userWithId(officerId), borrower];
+        const loan: Loan = {
+            ...{ id, label: `loan${walk.loans.length + 1}`, status: "draft", shared: false },
+            ...{ borrower, officer, agent, estimateMarked: false, composers: new Map() },
+            ...{ conditions: [], deliveries: [], files: [], messages: [] },
+            everyone: new Set([borrower, officer, ...(agent ? [agent] : [])]),
+        };
+        walk.loans.push(loan);
+        walk.focus = walk.sent.at(-1)!.loan = loan;
+    }),
+
+    "leave a step unfinished": action(1, SAVE, async (walk) => {
+        const loan = walk.pickLoan(isDraft);
+        const payload = { accounts: [{ institution: answer(walk, loan) }] };
+        await walk.send(loan.borrower, SAVE, { loan, params: { step: "4" }, body: { payload } });
+        loan.signed = undefined;
+        walk.isPrivate = true;
+    }),
+
+    "fill in and sign a draft": action(12, SAVE, async (walk) => {
+        const loan = walk.pickLoan((each) => isDraft(each) && !each.signed);
+        const shareWithAgent = loan.agent !== undefined && walk.chance(0.8);
+        const stillLooking = walk.chance(0.3);
+        const application = sampleApplication("salaried", { shareWithAgent, stillLooking });
+        application.income.borrower.jobs[0].employer = answer(walk, loan);
+        application.assets.accounts[0].institution = answer(walk, loan);
+        for (const step of STEPS) {
+            const body = { payload: application[STEP_KEYS[step]], complete: true };
+            await walk.send(loan.borrower, SAVE, { loan, params: { step: `${step}` }, body });
+        }
+        loan.signed = { shareWithAgent };
+        walk.isPrivate = true;
+    }),
+
+    "start from the last answers": action(1, "POST /loans/:id/application/reuse", async (walk) => {
+        const loan = walk.pickLoan(isDraft);
+        await walk.attempt(loan.borrower, "POST /loans/:id/application/reuse", { loan }, [
+            "no_application",
+        ]);
+        walk.isPrivate = true;
+    }),
+
+    submit: action(12, "POST /loans/:id/submit", async (walk) => {
+        const loan = walk.pickLoan((each) => isDraft(each) && each.signed);
+        await walk.send(loan.borrower, "POST /loans/:id/submit", { loan, body: {} });
+        loan.status = "submitted";
+        loan.shared = loan.signed!.shareWithAgent;
+        await learnChecklist(walk, loan);
+    }),
+
+    "discard a draft": action(1, "DELETE /loans/:id", async (walk) => {
+        const loan = walk.pickLoan(isDraft);
+        await walk.send(loan.borrower, "DELETE /loans/:id", { loan });
+        loan.status = "discarded";
+        walk.isPrivate = true;
+    }),
+
+    amend: action(3, "POST /loans/:id/amendments", async (walk) => {
+        const loan = walk.pickLoan(isUnderway);
+        const change = walk.pick(["price", "program", "pay", "employer", "debt"] as const);
+        const step = ({ price: 1, program: 1, pay: 3, employer: 3, debt: 5 } as const)[change];
+        const { payload, revision: baseRevision } = await savedStep(walk, loan, step);
+        if (change === "price") payload.price += 1000;
+        if (change === "program")
+            payload.program = payload.program === "fha" ? "conventional30" : "fha";
+        if (change === "pay") payload.borrower.jobs[0].pay -= 1000;
+        if (change === "employer") payload.borrower.jobs[0].employer = answer(walk, loan);
+        if (change === "debt") payload.debts[0].payment += 100;
+        const body = { step, payload, baseRevision, note: answer(walk, loan) };
+        await walk.send(loan.officer, "POST /loans/:id/amendments", { loan, body });
+        if (change !== "price" && change !== "employer") lapseLimits(loan);
+        walk.isPrivate = change === "employer" || (step !== 1 && !loan.limits);
+        await learnChecklist(walk, loan);
+    }),
+
+    "look at the SSN": action(1, "POST /loans/:id/application/ssn", async (walk) => {
+        const loan = walk.pickLoan(isUnderway);
+        await walk.send(loan.officer, "POST /loans/:id/application/ssn", { loan, body: {} });
+        // Its reply is never kept, so a repeat is another look.
+        walk.sent.pop();
+        walk.isPrivate = true;
+    }),
+
+    "export the application": action(1, [], async (walk) => {
+        walk.focus = walk.pickLoan(isUnderway);
+        await walk.read(walk.focus.officer, "GET /loans/:id/export/mismo", walk.focus.id);
+        walk.isPrivate = true;
+    }),
+} satisfies Actions;

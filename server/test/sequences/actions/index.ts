@@ -1,0 +1,32 @@
+import type { RouteKey } from "@mortgage/core/api/routes";
+import type { Actions } from "../walk";
+import accounts from "./accounts";
+import application from "./application";
+import conditions from "./conditions";
+import documents from "./documents";
+import letters from "./letters";
+import loans from "./loans";
+import messages from "./messages";
+import milestones from "./milestones";
+import people from "./people";
+import time from "./time";
+import tools from "./tools";
+
+/** An action makes one valid change through the real routes, and the same change to the model. */
+export const ACTIONS: Actions = {
+    ...{ ...accounts, ...people, ...application, ...loans, ...milestones, ...conditions },
+    ...{ ...documents, ...letters, ...messages, ...tools, ...time },
+};
+
+/** The routes that have no action and no screen, and why. */
+export const LEFT_OUT: Partial<Record<RouteKey, string>> = {
+    "POST /setup": "It works once, before there is anyone to act.",
+    "POST /auth/sign-out": "It ends a sign-in, which no reply shows.",
+    "POST /auth/revoke": "It ends a sign-in, which no reply shows.",
+    "PUT /me/password": "Its hashing would take most of the run.",
+    "POST /comparisons/pdf": "It stores nothing.",
+    "GET /notifications": "It is the poll that every step ends with.",
+    "GET /invites/:code": "It is read before sign-in, when nothing polls.",
+    "GET /health": "It never changes.",
+    "GET /openapi.json": "It never changes.",
+};

@@ -1,0 +1,62 @@
+import { expect } from "vitest";
+import { isUnderway, seesFinances, waits } from "../model";
+import { action, type Actions } from "../walk";
+
+const ORDER = ["submitted", "processing", "approved", "clear_to_close", "closed"] as const;
+
+export default {
+    "move a loan on": action(7, "PATCH /loans/:id", async (walk) => {
+        const loan = walk.pickLoan(isUnderway);
+        const status = ORDER[ORDER.indexOf(loan.status as never) + 1];
+        const { items } = await walk.read(loan.officer, "GET /loans/:id/conditions", loan.id);
+        const isBlocked =
+            (status === "clear_to_close" || status === "closed") &&
+            (loan.files.some(waits) || items.some((condition) => condition.status !== "cleared"));
+        const moved = await walk.attempt(
+            loan.officer,
+            "PATCH /loans/:id",
+            { loan, body: { status } },
+            ["conditions_uncleared", "files_waiting"],
+        );
+        expect(!moved, "a move is refused when something blocks it, and only then").toBe(isBlocked);
+        if (moved) loan.status = status;
+    }),
+
+    "withdraw or deny a loan": action(0.8, "PATCH /loans/:id", async (walk) => {
+        const loan = walk.pickLoan(isUnderway);
+        const status = walk.pick(["withdrawn", "denied"] as const);
+        const reason = walk.secrets.plant("a reason for denial", (user) =>
+            seesFinances(user, loan),
+        );
+        const body = { status, reasons: status === "denied" ? [reason] : undefined };
+        await walk.send(loan.officer, "PATCH /loans/:id", { loan, body });
+        loan.status = status;
+    }),
+
+    "ask to withdraw": action(1, "POST /loans/:id/withdrawal", async (walk) => {
+        const loan = walk.pickLoan(isUnderway);
+        await walk.send(loan.borrower, "POST /loans/:id/withdrawal", { loan });
+        walk.isPrivate = true;
+    }),
+
+    "drop a request to withdraw": action(1, "DELETE /loans/:id/withdrawal", async (walk) => {
+        const loan = walk.pickLoan(isUnderway);
+        const user = walk.pick([loan.borrower, loan.officer]);
+        await walk.send(user, "DELETE /loans/:id/withdrawal", { loan });
+        walk.isPrivate = true;
+    }),
+
+    "mark the Loan Estimate as sent": action(1, "POST /loans/:id/estimate-sent", async (walk) => {
+        const loan = walk.pickLoan(
+            (each) => isUnderway(each) && !each.files.some(({ notice }) => notice),
+        );
+        await walk.send(loan.officer, "POST /loans/:id/estimate-sent", { loan });
+        loan.estimateMarked = true;
+    }),
+
+    "take that mark back": action(1, "DELETE /loans/:id/estimate-sent", async (walk) => {
+        const loan = walk.pickLoan(isUnderway);
+        await walk.send(loan.officer, "DELETE /loans/:id/estimate-sent", { loan });
+        loan.estimateMarked = false;
+    }),
+} satisfies Actions;

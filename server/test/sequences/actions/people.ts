@@ -1,0 +1,100 @@
+import { transact } from "../../../src/platform/services";
+import { removeOfficer } from "../../../src/workflows/handover";
+import { changeAgent, giveToOfficer, isDraft, isUnderway, type User } from "../model";
+import { action, type Actions, type Walk } from "../walk";
+
+const REDEEM = "POST /invites/:code/redeem";
+
+function invite(walk: Walk, sender: User, kind: "client" | "agent" | "app") {
+    const name = walk.secrets.plant("whom an invite is for", (user) => user === sender);
+    return walk.send(sender, "POST /invites", { body: { kind, name } });
+}
+
+export async function inviteClient(walk: Walk, sender: User, borrower: User): Promise<void> {
+    const { code } = await invite(walk, sender, "client");
+    const refusals = ["invite_other_officer", "invite_not_needed"];
+    if (!(await walk.attempt(borrower, REDEEM, { params: { code } }, refusals))) return;
+    if (sender.role === "agent") changeAgent(walk.loans, borrower, sender);
+    // An invite can move a draft, and never a submitted loan.
+    const draft = walk.loans.find((loan) => loan.borrower === borrower && isDraft(loan));
+    if (!draft) return;
+    const { officerId } = await walk.read(borrower, "GET /loans/:id", draft.id);
+    giveToOfficer(draft, walk.userWithId(officerId));
+}
+
+export default {
+    "invite a client": action(2.5, ["POST /invites", REDEEM], (walk) =>
+        inviteClient(walk, walk.pick(walk.present("agent", "officer")), walk.pickUser("borrower")),
+    ),
+
+    "make an invite that nobody uses": action(0.5, "POST /invites", (walk) =>
+        invite(walk, walk.pickUser(), "app"),
+    ),
+
+    "cancel an invite": action(1, "DELETE /invites/:code", async (walk) => {
+        const user = walk.pickUser();
+        const { code } = walk.pick((await walk.read(user, "GET /invites")).items);
+        await walk.send(user, "DELETE /invites/:code", { params: { code } });
+    }),
+
+    "ask to be a partner": action(1.5, ["POST /invites", REDEEM], async (walk) => {
+        const { code } = await invite(walk, walk.pick(walk.present("officer")), "agent");
+        await walk.attempt(walk.pickUser("agent"), REDEEM, { params: { code } }, [
+            "invite_not_needed",
+        ]);
+    }),
+
+    "accept or end a partnership": action(3, "PATCH /partnerships/:id", async (walk) => {
+        const user = walk.pick(walk.present("officer", "agent"));
+        const { id, status: now } = walk.pick((await walk.read(user, "GET /partnerships")).items);
+        const accepts = user.role === "officer" && now === "pending" && walk.chance(0.9);
+        const body = { status: accepts ? "active" : "ended" } as const;
+        await walk.send(user, "PATCH /partnerships/:id", { params: { id }, body });
+    }),
+
+    "share a loan": action(4, "PUT /loans/:id/consent", async (walk) => {
+        const loan = walk.pickLoan(
+            (each) =>
+                !isDraft(each) && !each.shared && each.agent && each.agent === each.borrower.agent,
+        );
+        await walk.send(loan.borrower, "PUT /loans/:id/consent", { loan, body: { consent: true } });
+        loan.shared = true;
+    }),
+
+    "stop sharing a loan": action(1.5, "PUT /loans/:id/consent", async (walk) => {
+        const loan = walk.pickLoan(({ shared }) => shared);
+        await walk.send(loan.borrower, "PUT /loans/:id/consent", {
+            loan,
+            body: { consent: false },
+        });
+        loan.shared = false;
+    }),
+
+    "remove one's agent": action(0.4, "DELETE /me/agent", async (walk) => {
+        const borrower = walk.pickUser("borrower");
+        await walk.send(borrower, "DELETE /me/agent");
+        changeAgent(walk.loans, borrower, undefined);
+    }),
+
+    "hand a loan over": action(1.5, "POST /loans/:id/handover", async (walk) => {
+        const loan = walk.pickLoan(isUnderway);
+        const heir = walk.pick(walk.present("officer").filter((user) => user !== loan.officer));
+        const body = { officerId: heir.id };
+        await walk.send(loan.officer, "POST /loans/:id/handover", { loan, body });
+        giveToOfficer(loan, heir);
+    }),
+
+    "remove an officer": action(0.4, [], async (walk) => {
+        const officer = walk.pickUser("officer");
+        const heir = walk.pick(walk.present("officer").filter((user) => user !== officer));
+        walk.note(`${officer.label} leaves their loans to ${heir.label}`);
+        await transact(walk.server.services, (tx) => removeOfficer(tx, officer.caller.user.email));
+        officer.gone = true;
+        for (const loan of walk.loans) if (loan.officer === officer) giveToOfficer(loan, heir);
+    }),
+
+    "add an officer": action(4, [], async (walk) => {
+        walk.pick(walk.present("officer").length < 2 ? [true] : []);
+        walk.addUser("officer", await walk.server.person("officer"));
+    }),
+} satisfies Actions;

@@ -1,0 +1,54 @@
+import { DAY, MINUTE } from "@mortgage/core/time/days";
+import { expect } from "vitest";
+import { talks } from "../model";
+import { action, type Actions, type SentRequest, type Walk } from "../walk";
+
+const REPLIES_LAST_DAYS = 90;
+/** Whoever gives a loan up by a request gets that bare answer again. */
+const GIVES_UP = ["POST /loans/:id/handover", "DELETE /loans/:id"];
+
+async function repeat(walk: Walk, sent: SentRequest): Promise<void> {
+    const { user, route, input, loan, reply } = sent;
+    const again = await user.caller.attempt(route, input);
+    walk.note(`${user.label} again: ${route} ${loan?.label ?? ""} → ${again.statusCode}`);
+    const lostLoan = loan && !talks(user, loan) && !GIVES_UP.includes(route);
+    const namesDeleted = walk.users.some(
+        ({ gone, role, caller }) => gone && role !== "officer" && reply.includes(caller.user.email),
+    );
+    const status = user.gone ? 401 : lostLoan || namesDeleted ? 404 : 200;
+    expect(again.statusCode, again.body).toBe(status);
+    // The first reply to a change of a loan also counts the letters that it then issued.
+    if (status === 200 && route !== "PATCH /loans/:id") expect(again.body).toBe(reply);
+    walk.isRepeat = true;
+}
+
+function stillKept(walk: Walk): SentRequest[] {
+    return walk.sent.filter(({ day }) => walk.day - day < REPLIES_LAST_DAYS - 1);
+}
+
+export default {
+    "repeat a request whose reply was lost": action(3, [], (walk) =>
+        repeat(
+            walk,
+            walk.chance(0.5) ? walk.pickRecent(stillKept(walk)) : walk.pick(stillKept(walk)),
+        ),
+    ),
+
+    "repeat one from before a loan was lost": action(2, [], (walk) => {
+        const old = stillKept(walk).filter(
+            ({ user, loan }) => !user.gone && loan && !talks(user, loan),
+        );
+        return repeat(walk, walk.pick(old));
+    }),
+
+    "let minutes pass": action(2, [], (walk) => walk.server.advance(walk.pick([2, 16]) * MINUTE)),
+
+    "let days pass": action(1, [], (walk) => {
+        const days = walk.pick([1, 1, 3, 15, 100]);
+        walk.note(`${days} days`);
+        walk.day += days;
+        return walk.server.advance(days * DAY);
+    }),
+
+    "run the jobs": action(2, [], (walk) => walk.server.runJobs()),
+} satisfies Actions;

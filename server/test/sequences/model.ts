@@ -1,0 +1,161 @@
+import type { Person } from "../../src/demo/caller";
+
+// What the product promises, written apart from the code under test: import no rule from core or server.
+
+export interface User {
+    /** How the log of steps names them. */
+    label: string;
+    role: "borrower" | "agent" | "officer";
+    caller: Person;
+    id: string;
+    gone: boolean;
+    agent?: User;
+}
+
+export interface Condition {
+    id: string;
+    /** The marker in its title, if the officer typed it. */
+    title?: string;
+    personal: boolean;
+    /** The step of its last rejection since the officer cleared or reopened it. */
+    rejectedAt?: number;
+    lastDecision?: "cleared" | "accepted";
+}
+
+export interface Delivery {
+    id: string;
+    uploader: User;
+    condition?: Condition;
+    size: number;
+    placesLeft: number[];
+    begunAt: number;
+}
+
+export interface Upload {
+    id: string;
+    delivery: Delivery;
+    place: number;
+    notice?: string;
+    status: "uploaded" | "accepted" | "rejected";
+}
+
+export interface Message {
+    id: string;
+    sender: User;
+    /** The agent whom its writer was shown, until it is hidden. */
+    agent?: User;
+}
+
+export interface Loan {
+    id: string;
+    label: string;
+    status: string;
+    borrower: User;
+    officer: User;
+    agent?: User;
+    shared: boolean;
+    /** Everyone who has ever had a part on it. */
+    everyone: Set<User>;
+    /** Set while every step of its draft is complete. */
+    signed?: { shareWithAgent: boolean };
+    conditions: Condition[];
+    deliveries: Delivery[];
+    files: Upload[];
+    messages: Message[];
+    /** The readers that each person's composer last showed. */
+    composers: Map<User, string[]>;
+    limits?: { maxPrice: number; setOnDay: number; lapsed: boolean };
+    estimateMarked: boolean;
+}
+
+export const isDraft = (loan: Loan): boolean => loan.status === "draft";
+export const isFinished = (loan: Loan): boolean =>
+    ["closed", "withdrawn", "denied", "discarded"].includes(loan.status);
+export const isUnderway = (loan: Loan): boolean => !isDraft(loan) && !isFinished(loan);
+
+export function confides(user: User, loan: Loan): boolean {
+    const isOnIt = user === loan.borrower || user === loan.officer;
+    return isOnIt && !user.gone && loan.status !== "discarded";
+}
+
+export function talks(user: User, loan: Loan): boolean {
+    return confides(user, loan) || (user === loan.agent && loan.shared);
+}
+
+export function follows(user: User, loan: Loan): boolean {
+    return talks(user, loan) && (!isDraft(loan) || user === loan.borrower);
+}
+
+export function seesFinances(user: User, loan: Loan): boolean {
+    return confides(user, loan) && follows(user, loan);
+}
+
+export function readsMessage(user: User, loan: Loan, message: Message): boolean {
+    return confides(user, loan) || (talks(user, loan) && message.agent === user);
+}
+
+export function membersOf(loan: Loan, may = follows): User[] {
+    return [...loan.everyone].filter((user) => may(user, loan));
+}
+
+export function filesOf(loan: Loan, condition: Condition): Upload[] {
+    return loan.files.filter(({ delivery }) => delivery.condition === condition);
+}
+
+export const waits = (file: Upload): boolean => file.status === "uploaded" && !file.notice;
+
+/** Whether the last rejection still has no file from a delivery that was begun after it. */
+export function owesReplacement(loan: Loan, condition: Condition): boolean {
+    const { rejectedAt } = condition;
+    return (
+        rejectedAt !== undefined &&
+        !filesOf(loan, condition).some(
+            ({ status, delivery }) => status !== "rejected" && delivery.begunAt > rejectedAt,
+        )
+    );
+}
+
+/** The statuses that a condition may have. An accepted file clears it only if no more were to come. */
+export function statusesOf(loan: Loan, condition: Condition): string[] {
+    if (owesReplacement(loan, condition)) return ["rejected"];
+    if (filesOf(loan, condition).some(waits)) return ["submitted"];
+    return { cleared: ["cleared"], accepted: ["cleared", "open", "submitted"], none: ["open"] }[
+        condition.lastDecision ?? "none"
+    ];
+}
+
+export const LIMIT_DAYS = 90;
+
+export function limitsCover(loan: Loan, price: number, today: number): boolean {
+    const { limits, status } = loan;
+    return (
+        ["processing", "approved", "clear_to_close"].includes(status) &&
+        limits !== undefined &&
+        !limits.lapsed &&
+        price <= limits.maxPrice &&
+        today - limits.setOnDay <= LIMIT_DAYS
+    );
+}
+
+export function lapseLimits(loan: Loan): void {
+    if (loan.limits) loan.limits.lapsed = true;
+}
+
+export function giveToOfficer(loan: Loan, officer: User): void {
+    loan.officer = officer;
+    loan.everyone.add(officer);
+    lapseLimits(loan);
+}
+
+/** Consent is given to one agent. A finished loan keeps the one that it had. */
+export function changeAgent(loans: Loan[], borrower: User, agent?: User): void {
+    if (borrower.agent === agent) return;
+    borrower.agent = agent;
+    for (const loan of loans.filter((each) => each.borrower === borrower)) {
+        loan.shared = false;
+        if (isFinished(loan)) continue;
+        if (loan.signed) loan.signed.shareWithAgent = false;
+        loan.agent = agent;
+        if (agent) loan.everyone.add(agent);
+    }
+}
