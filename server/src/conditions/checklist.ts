@@ -28,6 +28,7 @@ export async function requestDocuments(
     const moot = new Map(rows.map(({ need, conditionId }) => [need, conditionId]));
     const conditions = new Map((await conditionsOf(tx, loanId)).map((each) => [each.id, each]));
     const list = new Map<string, string>();
+    let agentSeesChange = false;
 
     for (const item of new Set([...pairs.keys(), ...wanted])) {
         const was = pairs.get(item) ?? item;
@@ -36,8 +37,10 @@ export async function requestDocuments(
         const condition = conditions.get(conditionId);
         moot.delete(needOf(was));
         list.set(needOf(item), conditionId);
-        if (condition?.title === was.title && was.title !== item.title)
+        if (condition?.title === was.title && was.title !== item.title) {
             await updateCondition(tx, condition, { title: item.title });
+            agentSeesChange ||= !condition.personal;
+        }
         // Submit has its own notification, which stands for the whole first list.
         if (before && !known) await recordOnCondition(tx, loan, conditionId, "conditionAdded", {});
     }
@@ -45,11 +48,14 @@ export async function requestDocuments(
         const condition = conditions.get(id);
         if (condition?.files || condition?.status === "cleared")
             list.set(need, list.get(need) ?? id);
-        else await tx.db.deleteFrom("conditions").where("id", "=", id).execute();
+        else if (condition) {
+            await tx.db.deleteFrom("conditions").where("id", "=", id).execute();
+            agentSeesChange = true;
+        }
     }
     await tx.db
         .insertInto("checklist")
         .values([...list].map(([need, conditionId]) => ({ loanId, need, conditionId })))
         .execute();
-    if (before) await recordEvent(tx, loan, "checklistChanged", {});
+    if (agentSeesChange) await recordEvent(tx, loan, "checklistChanged", {});
 }

@@ -104,7 +104,7 @@ test("news reaches the open screen of a borrower who has no officer yet", async 
     });
 });
 
-test("an edit that the agent cannot see tells them nothing", async () => {
+test("an edit or an amendment that the agent cannot see tells them nothing", async () => {
     const { borrower, agent, officer, id, params } = await loanIn(server, "processing");
     const body = { title: "Divorce decree", personal: true };
     const made = await officer.call("POST /loans/:id/conditions", { params, body });
@@ -113,6 +113,10 @@ test("an edit that the agent cannot see tells them nothing", async () => {
         params: { id, conditionId: made.id },
         body: { title: "Court papers", note: "The final one" },
     });
+    const payload: any = (await officer.call("GET /loans/:id/application", { params })).items[2]
+        .payload;
+    payload.borrower.jobs[0].employer += " Inc";
+    await officer.call("POST /loans/:id/amendments", { params, body: { step: 3, payload } });
     expect((await agent.call("GET /notifications", { query: { since } })).nextCursor).toBe(since);
-    expect((await inboxOf(borrower))[0].title).toBe("A request was updated");
+    expect((await inboxOf(borrower))[1].title).toBe("A request was updated");
 });
