@@ -3,6 +3,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs"
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { Platform } from "react-native";
+import { FONT } from "@/theme/typography";
 
 const MODULES = path.join(__dirname, "../node_modules");
 const folder = mkdtempSync(path.join(tmpdir(), "prebuild-"));
@@ -48,6 +49,7 @@ function checkAndroid() {
     const rules = read("android/app/src/main/res/xml/network_rules.xml");
     expect(rules).toContain('<base-config cleartextTrafficPermitted="false"');
     expect(rules.match(/(?<=>)[^<\s]+(?=<\/domain>)/g)).toEqual(["localhost", "127.0.0.1"]);
+    expect(read(`android/app/src/main/assets/fonts/${FONT.semibold}.ttf`)).not.toBe("");
     expect(read("android/app/src/main/res/values/strings.xml")).toContain(">Lakeside<");
 }
 
@@ -58,6 +60,7 @@ function checkIos() {
         "NSFaceIDUsageDescription",
     ]);
     expect(info).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+    expect(info).toContain("<string>Manrope_600SemiBold.ttf</string>");
     expect(info).not.toContain("NSAllowsLocalNetworking");
     expect(info).toContain("<string>mortgage-lending</string>");
     expect(read("ios/Lakeside/Lakeside.entitlements")).toContain("applinks:loans.example.com");

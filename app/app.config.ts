@@ -6,7 +6,10 @@ const name = process.env.EXPO_PUBLIC_LENDER_NAME?.trim() || "Home Loans";
 const appId = process.env.APP_ID ?? "com.example.homeloans";
 
 const LOOPBACK = ["localhost", "127.0.0.1"];
-const NAVY = "#1E2A8A";
+const BLUE = "#0066FF";
+const FONT_FILES = ["300Light", "400Regular", "600SemiBold", "700Bold"].map(
+    (face) => `@expo-google-fonts/manrope/${face}/Manrope_${face}.ttf`,
+);
 
 function serverHost(): string | undefined {
     if (!serverUrl) return undefined;
@@ -76,7 +79,7 @@ const config: ExpoConfig = {
         adaptiveIcon: {
             foregroundImage: "./assets/mark.png",
             monochromeImage: "./assets/mark.png",
-            backgroundColor: "#2F3FD4",
+            backgroundColor: BLUE,
         },
         blockedPermissions: [
             "READ_EXTERNAL_STORAGE",
@@ -109,10 +112,11 @@ const config: ExpoConfig = {
             },
         ],
         ["expo-local-authentication", { faceIDPermission: `Face ID unlocks ${name}.` }],
+        ["expo-font", { fonts: FONT_FILES }],
         "expo-secure-store",
         [
             "expo-splash-screen",
-            { image: "./assets/mark.png", imageWidth: 220, backgroundColor: NAVY },
+            { image: "./assets/mark.png", imageWidth: 220, backgroundColor: BLUE },
         ],
     ],
 };

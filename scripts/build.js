@@ -38,6 +38,21 @@ async function compress(folder) {
     }
 }
 
+/**
+ * Has the page fetch its font beside its script, so that the first text is drawn in it.
+ * @param {string} folder
+ * @returns {void}
+ */
+function preloadFont(folder) {
+    const names = readdirSync(folder, { recursive: true, encoding: "utf8" });
+    const font = names.find((name) => name.includes("manrope-latin-wght"));
+    if (!font) throw new Error("The web build has no font.");
+    const href = `/app/${font.replaceAll(path.sep, "/")}`;
+    const link = `<link rel="preload" as="font" crossorigin href="${href}" />`;
+    const page = path.join(folder, "index.html");
+    writeFileSync(page, readFileSync(page, "utf8").replace("</head>", `${link}</head>`));
+}
+
 if (only !== "web") {
     await whenChanged("dist/.cli-built", [...COMMON, "server/src"], async () => {
         const { dependencies } = JSON.parse(readFileSync(path.join(ROOT, "package.json"), "utf8"));
@@ -69,6 +84,7 @@ if (only !== "cli") {
             run(`expo export --platform web --output-dir ../dist/web ${METRO_WORKERS}`, {
                 cwd: "app",
             });
+            preloadFont(path.join(DIST, "web"));
             await compress(path.join(DIST, "web"));
         },
     );

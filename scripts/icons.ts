@@ -17,7 +17,7 @@ function picture({ share, corner }: Framing): string {
     const ground = `<rect width="100" height="100" rx="${corner}" fill="url(#blue)"/>`;
     return `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="0 0 100 100">
         <linearGradient id="blue" x2="1" y2="1">
-            <stop stop-color="#3A5CFF"/><stop offset=".5" stop-color="#2F3FD4"/><stop offset="1" stop-color="#1E2A8A"/>
+            <stop stop-color="#0066FF"/><stop offset="1" stop-color="#0047B8"/>
         </linearGradient>
         ${corner === undefined ? "" : ground}
         <g transform="translate(${50 - 50 * share} ${50 - 50 * share}) scale(${share})" fill="none"

@@ -7,6 +7,8 @@
             content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
         />
         <meta name="color-scheme" content="light dark" />
+        <meta name="theme-color" content="#f7f4ef" media="(prefers-color-scheme: light)" />
+        <meta name="theme-color" content="#15130f" media="(prefers-color-scheme: dark)" />
         <title>%WEB_TITLE%</title>
         <style>
             html,
@@ -17,7 +19,7 @@
 
             body {
                 overflow: hidden;
-                background: light-dark(#f9fafb, #0f172a);
+                background: light-dark(#f7f4ef, #15130f);
             }
 
             #root {
@@ -25,7 +27,7 @@
             }
 
             :focus-visible {
-                outline: 2px solid light-dark(#595cf0, #a5a8f8);
+                outline: 2px solid light-dark(#0066ff, #7fa9ff);
                 outline-offset: 2px;
             }
 

@@ -17,7 +17,7 @@ export function AppTheme({ choice, children }: AppThemeProps): ReactElement {
     const theme = (choice === "system" ? system : choice) === "dark" ? DARK : LIGHT;
 
     useEffect(() => {
-        applySystemLook(choice === "system" ? null : choice, theme.colors.page);
+        applySystemLook(choice === "system" ? null : choice, theme.colors.background);
     }, [choice, theme]);
 
     return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Text, View } from "react-native";
 import { usePalette } from "@/theme/ThemeScope";
+import { FONT } from "@/theme/typography";
 
 interface AvatarProps {
     name: string;
@@ -15,8 +16,8 @@ function initialsOf(name: string): string {
     return `${letters[0]}${letters.length > 1 ? letters[letters.length - 1] : ""}`.toUpperCase();
 }
 
-export function Avatar({ name, size = 44 }: AvatarProps): ReactElement {
-    const { tint, onTint } = usePalette().tones.accent;
+export function Avatar({ name, size = 34 }: AvatarProps): ReactElement {
+    const { tint, ink } = usePalette().tones.accent;
     return (
         <View
             aria-hidden
@@ -31,7 +32,7 @@ export function Avatar({ name, size = 44 }: AvatarProps): ReactElement {
         >
             <Text
                 allowFontScaling={false}
-                style={{ color: onTint, fontSize: size * 0.36, fontWeight: "700" }}
+                style={{ color: ink, fontSize: size * 0.38, fontFamily: FONT.bold }}
             >
                 {initialsOf(name)}
             </Text>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS, SPACE, type Tone } from "@/theme/tokens";
+import { FONT } from "@/theme/typography";
 import { Glyph, type Icon } from "./Glyph";
 import { Txt } from "./Txt";
 
@@ -18,12 +19,12 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = "accent", icon }: BadgeProps): ReactElement {
-    const { tint, onTint } = usePalette().tones[tone];
+    const { tint, ink } = usePalette().tones[tone];
     return (
         <View style={styles.holder}>
             <View style={[styles.pill, { backgroundColor: tint }]}>
-                {icon && <Glyph icon={icon} size={13} color={onTint} />}
-                <Txt variant="caption" style={[styles.text, { color: onTint }]}>
+                {icon && <Glyph icon={icon} size={13} color={ink} />}
+                <Txt variant="caption" style={[styles.text, { color: ink }]}>
                     {label}
                 </Txt>
             </View>
@@ -38,9 +39,9 @@ const styles = StyleSheet.create({
         flexShrink: 1,
         alignItems: "center",
         gap: SPACE.xs,
-        paddingHorizontal: 10,
-        paddingVertical: SPACE.xs,
+        paddingHorizontal: SPACE.sm,
+        paddingVertical: 2,
         borderRadius: RADIUS.field,
     },
-    text: { fontWeight: "600", flexShrink: 1 },
+    text: { fontFamily: FONT.semibold, flexShrink: 1 },
 });

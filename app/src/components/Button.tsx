@@ -1,13 +1,21 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
-import { TouchableRipple } from "react-native-paper";
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { Button as PaperButton } from "react-native-paper";
 import { usePalette } from "@/theme/ThemeScope";
-import { RADIUS, SPACE, type Theme, TOUCH_TARGET, WHITE } from "@/theme/tokens";
+import { CARD_GRADIENTS, RADIUS, SPACE, type Theme, TOUCH_TARGET, WHITE } from "@/theme/tokens";
 import { Glyph, type Icon } from "./Glyph";
 import { Txt } from "./Txt";
 
-/** `light` is for the gradient cards. */
-type ButtonKind = "primary" | "tinted" | "outline" | "text" | "light";
+/** `light` is for the blue card. */
+const MODES = {
+    primary: "contained",
+    tinted: "contained-tonal",
+    outline: "outlined",
+    text: "text",
+    light: "contained",
+} as const;
+
+type ButtonKind = keyof typeof MODES;
 
 export interface ButtonProps {
     label: string;
@@ -25,16 +33,16 @@ export interface ButtonProps {
     testID?: string;
 }
 
-const HEIGHTS = { small: TOUCH_TARGET, regular: 50, large: 56 };
-
 function colorsOf(theme: Theme, kind: ButtonKind, danger?: boolean): [string, string] {
-    const tone = theme.tones[danger ? "bad" : "accent"];
+    const { colors, tones } = theme;
+    const tone = tones[danger ? "bad" : "accent"];
+    const quietInk = danger ? tone.ink : colors.onSurface;
     const groundAndInk: Record<ButtonKind, [string, string]> = {
         primary: [tone.solid, WHITE],
-        tinted: [tone.tint, tone.onTint],
-        outline: [theme.colors.card, danger ? tone.ink : theme.colors.text],
+        tinted: [danger ? tone.tint : colors.surfaceVariant, quietInk],
+        outline: ["transparent", quietInk],
         text: ["transparent", tone.ink],
-        light: [WHITE, "#1E2A8A"],
+        light: [WHITE, CARD_GRADIENTS.blue[1]],
     };
     return groundAndInk[kind];
 }
@@ -48,61 +56,72 @@ export function Button({
     icon,
     busy,
     disabled,
+    "aria-label": spoken = label,
     style,
-    ...rest
+    testID,
 }: ButtonProps): ReactElement {
     const theme = usePalette();
-    const [backgroundColor, color] = colorsOf(theme, kind, danger);
+    const [ground, ink] = colorsOf(theme, kind, danger);
+    const color = disabled ? theme.colors.outline : ink;
+    const face = (): ReactElement => (
+        <View style={[styles.face, styles[size], kind === "text" && styles.tight]}>
+            {busy ? (
+                <ActivityIndicator aria-hidden color={color} />
+            ) : (
+                icon && <Glyph icon={icon} size={18} color={color} />
+            )}
+            <Txt
+                center
+                selectable={false}
+                variant={size === "small" ? "label" : "strong"}
+                style={[styles.label, { color }]}
+            >
+                {label}
+            </Txt>
+        </View>
+    );
     return (
-        <TouchableRipple
-            role="button"
-            aria-label={label}
+        <PaperButton
+            compact
+            mode={MODES[kind]}
+            buttonColor={ground}
+            textColor={ink}
+            accessibilityLabel={spoken}
             aria-busy={busy}
-            aria-disabled={disabled}
-            {...rest}
-            borderless
+            testID={testID}
             disabled={disabled}
             // A busy button stays enabled, so that it keeps the focus.
             onPress={() => busy || onPress()}
-            rippleColor="rgba(120, 124, 170, 0.24)"
-            style={[
-                styles.button,
-                { backgroundColor, minHeight: HEIGHTS[size] },
-                size === "large" && styles.large,
-                kind === "outline" && { borderWidth: 1, borderColor: theme.colors.border },
-                disabled && styles.disabled,
-                style,
-            ]}
+            // Paper's own label is cut off after one line, so ours, which wraps, is in the icon's slot.
+            icon={face}
+            labelStyle={styles.unused}
+            contentStyle={styles.content}
+            style={[styles.button, style]}
         >
-            <>
-                {busy ? (
-                    <ActivityIndicator aria-hidden color={color} />
-                ) : (
-                    icon && <Glyph icon={icon} size={size === "small" ? 18 : 20} color={color} />
-                )}
-                <Txt
-                    center
-                    variant={size === "small" ? "label" : "strong"}
-                    style={{ color, flexShrink: 1 }}
-                >
-                    {label}
-                </Txt>
-            </>
-        </TouchableRipple>
+            {null}
+        </PaperButton>
     );
 }
 
+/** What Paper leaves before a compact button's icon. */
+const ICON_MARGIN = 8;
+
 const styles = StyleSheet.create({
-    button: {
+    button: { maxWidth: "100%", borderRadius: RADIUS.pill },
+    content: { flexDirection: "column", alignItems: "stretch" },
+    unused: { display: "none" },
+    face: {
         flexDirection: "row",
         alignItems: "center",
         justifyContent: "center",
         gap: SPACE.sm,
-        maxWidth: "100%",
-        paddingHorizontal: SPACE.lg,
+        paddingLeft: SPACE.lg - ICON_MARGIN,
+        paddingRight: SPACE.lg,
         paddingVertical: SPACE.sm,
-        borderRadius: RADIUS.field,
     },
-    large: { borderRadius: RADIUS.card },
-    disabled: { opacity: 0.45 },
+    tight: { paddingLeft: SPACE.md - ICON_MARGIN, paddingRight: SPACE.md },
+    small: { minHeight: TOUCH_TARGET },
+    regular: { minHeight: 48 },
+    large: { minHeight: 52 },
+    label: { flexShrink: 1 },
 });

@@ -1,12 +1,13 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useContext } from "react";
 import { Pressable, type StyleProp, View, type ViewStyle } from "react-native";
-import { layout, raised } from "@/styles/layout";
+import { hairlineCard, layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
-import { OnTint, usePalette } from "@/theme/ThemeScope";
+import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS, SPACE, type Tone } from "@/theme/tokens";
+import { CELL_PADDING, InGroup } from "./GroupCell";
 
 export interface CardProps {
-    /** Tints the ground: the live summary under a form, a tile. */
+    /** Tints the ground: the live summary under a form, a banner. */
     tone?: Tone;
     /** Makes the whole card a button, so it must then hold no other control. */
     onPress?: () => unknown;
@@ -16,11 +17,17 @@ export interface CardProps {
     children: ReactNode;
 }
 
+/** A group would cut off a focus ring outside the row. Inline, to win over the page's rule. */
+const RING_INSIDE = { outlineOffset: -2 };
+
+/** A flat card. Inside a MenuGroup or a PagedList it is one row of their card. */
 export function Card({ tone, onPress, style, children, ...rest }: CardProps): ReactElement {
     const styles = useStyles();
     const { tones } = usePalette();
-    const look = [styles.card, tone ? { backgroundColor: tones[tone].tint } : styles.raised, style];
-    const content = tone ? <OnTint>{children}</OnTint> : children;
+    const isRow = useContext(InGroup);
+    const ground = tone ? { backgroundColor: tones[tone].tint } : !isRow && styles.hairline;
+    const look = [isRow ? [styles.row, RING_INSIDE] : styles.card, ground, style];
+    const content = isRow ? <InGroup value={false}>{children}</InGroup> : children;
     if (!onPress) {
         return (
             <View role={rest["aria-label"] ? "group" : undefined} {...rest} style={look}>
@@ -42,5 +49,12 @@ export function Card({ tone, onPress, style, children, ...rest }: CardProps): Re
 
 const useStyles = themedStyles((theme) => ({
     card: { borderRadius: RADIUS.card, padding: SPACE.lg, gap: SPACE.md },
-    raised: raised(theme),
+    hairline: hairlineCard(theme),
+    row: {
+        marginHorizontal: -CELL_PADDING.horizontal,
+        marginVertical: -CELL_PADDING.vertical,
+        paddingHorizontal: CELL_PADDING.horizontal,
+        paddingVertical: 11,
+        gap: SPACE.sm,
+    },
 }));

@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
 import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
+import { Chip as PaperChip } from "react-native-paper";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
-import { COLUMN_WIDTH, RADIUS, SPACE, TOUCH_TARGET, WHITE } from "@/theme/tokens";
+import { COLUMN_WIDTH, RADIUS, SPACE, TOUCH_TARGET } from "@/theme/tokens";
+import { TYPE_SCALE } from "@/theme/typography";
+import { useScaledText, useTextScale } from "@/device/accessibility/textSize";
 import { pressOnSpace } from "@/device/accessibility/pressOnSpace";
 import type { Icon } from "./Glyph";
 import { Txt } from "./Txt";
@@ -30,23 +33,40 @@ interface ChipProps {
     role?: "radio" | "checkbox";
 }
 
+/** A generous guess at a letter's width, and what a screen and the chip take at the sides. */
+const [LETTER_WIDTH, SIDES] = [7.6, 112];
+
+/** Paper's chip cannot say that it is checked, so it is the face of a control that can. */
 export function Chip({ label, chosen, onPress, role = "checkbox" }: ChipProps): ReactElement {
     const styles = useStyles();
+    const ground = [styles.chip, chosen && styles.chosen];
+    const ink = chosen ? styles.chosenText : styles.text;
+    const text = useScaledText([TYPE_SCALE.label, ink]);
+    const room = useWindowDimensions().width - SIDES;
+    // Paper cuts a label off after one line.
+    const fits = label.length * LETTER_WIDTH * useTextScale() <= room;
     return (
         <Pressable
             role={role}
+            aria-label={label}
             aria-checked={chosen}
             onPress={onPress}
             {...pressOnSpace(onPress)}
-            style={({ pressed }) => [
-                styles.chip,
-                chosen && styles.chosen,
-                pressed && layout.pressed,
-            ]}
+            style={({ pressed }) => [styles.target, pressed && layout.pressed]}
         >
-            <Txt center variant="label" style={chosen && styles.chosenText}>
-                {label}
-            </Txt>
+            <View aria-hidden style={styles.face}>
+                {fits ? (
+                    <PaperChip accessibilityRole="none" style={ground} textStyle={text}>
+                        {label}
+                    </PaperChip>
+                ) : (
+                    <View style={[ground, styles.wrapping]}>
+                        <Txt center variant="label" style={ink}>
+                            {label}
+                        </Txt>
+                    </View>
+                )}
+            </View>
         </Pressable>
     );
 }
@@ -92,21 +112,27 @@ export function Chips<Value>({
     );
 }
 
-const useStyles = themedStyles(({ colors, tones }) => ({
-    group: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+const useStyles = themedStyles(({ colors }) => ({
+    group: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.sm },
     line: { flexWrap: "nowrap", paddingHorizontal: SPACE.gutter },
     scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.gutter },
-    chip: {
+    target: {
         minHeight: TOUCH_TARGET,
-        minWidth: 56,
         maxWidth: "100%",
         justifyContent: "center",
-        paddingHorizontal: SPACE.lg,
-        borderRadius: RADIUS.hero,
-        borderWidth: 1,
-        borderColor: colors.border,
-        backgroundColor: colors.card,
+        paddingVertical: 3,
+        borderRadius: RADIUS.sheet,
     },
-    chosen: { backgroundColor: tones.accent.solid, borderColor: tones.accent.solid },
-    chosenText: { color: WHITE },
+    face: { pointerEvents: "none" },
+    chip: {
+        paddingVertical: 2,
+        borderRadius: RADIUS.sheet,
+        borderWidth: 1,
+        borderColor: colors.outlineVariant,
+        backgroundColor: colors.surface,
+    },
+    wrapping: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+    chosen: { backgroundColor: colors.inverseSurface, borderColor: colors.inverseSurface },
+    text: { color: colors.onSurface },
+    chosenText: { color: colors.inverseOnSurface },
 }));

@@ -28,40 +28,32 @@ export const Glyph = memo(function Glyph({
     );
 });
 
-interface IconSquareProps {
+interface IconCircleProps {
     icon: Icon;
     size?: number;
     tone?: Tone;
     solid?: boolean;
-    round?: boolean;
 }
 
-export function IconSquare({
+export function IconCircle({
     icon,
-    size = 44,
+    size = 34,
     tone = "accent",
     solid,
-    round,
-}: IconSquareProps): ReactElement {
+}: IconCircleProps): ReactElement {
     const colors = usePalette().tones[tone];
-    // Amber that is dark enough for white text is brown, and an icon needs no such contrast.
-    const fill = tone === "warn" ? colors.bar : colors.solid;
     return (
         <View
             style={{
                 width: size,
                 height: size,
-                borderRadius: round ? RADIUS.pill : RADIUS.field,
+                borderRadius: RADIUS.pill,
                 alignItems: "center",
                 justifyContent: "center",
-                backgroundColor: solid ? fill : colors.tint,
+                backgroundColor: solid ? colors.solid : colors.tint,
             }}
         >
-            <Glyph
-                icon={icon}
-                size={Math.round(size * 0.48)}
-                color={solid ? WHITE : colors.onTint}
-            />
+            <Glyph icon={icon} size={Math.round(size * 0.48)} color={solid ? WHITE : colors.ink} />
         </View>
     );
 }

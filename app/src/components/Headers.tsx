@@ -10,11 +10,12 @@ import { Row } from "./Stack";
 import { Txt } from "./Txt";
 
 export interface TabHeaderProps {
-    eyebrow: string;
+    /** A quiet line under the title: a greeting, or what the tab holds. */
+    eyebrow?: string;
     title: string;
     unread: number;
     onBell: () => void;
-    /** Beside the bell: an IconButton of kind "raised" and size 48. */
+    /** Beside the bell: an IconButton of kind "quiet". */
     action?: ReactNode;
 }
 
@@ -28,18 +29,19 @@ export function TabHeader({
     return (
         <Row gap="sm" style={[layout.column, styles.tab]}>
             <View style={layout.grow}>
-                <Txt variant="eyebrow" tone="accent" maxFontSizeMultiplier={1.5}>
-                    {eyebrow}
-                </Txt>
                 <Txt variant="title" level={1}>
                     {title}
                 </Txt>
+                {eyebrow ? (
+                    <Txt variant="detail" tone="secondary" maxFontSizeMultiplier={1.5}>
+                        {eyebrow}
+                    </Txt>
+                ) : null}
             </View>
             {action}
             <IconButton
                 icon={Bell}
-                kind="raised"
-                size={48}
+                kind="quiet"
                 count={unread}
                 label={unread > 0 ? `Notifications, ${unread} unread` : "Notifications"}
                 onPress={onBell}
@@ -58,10 +60,10 @@ export interface StackHeaderProps {
 
 export function StackHeader({ title, subtitle, onBack, action }: StackHeaderProps): ReactElement {
     return (
-        <Row gap="xs" style={[layout.column, styles.stack]}>
-            <IconButton icon={ArrowLeft} label="Go back" onPress={onBack} />
+        <Row style={[layout.column, styles.stack]}>
+            <IconButton icon={ArrowLeft} kind="quiet" label="Go back" onPress={onBack} />
             <View style={layout.grow}>
-                <Txt {...TAKES_FOCUS} variant="heading" level={1} maxFontSizeMultiplier={1.5}>
+                <Txt {...TAKES_FOCUS} variant="title" level={1} maxFontSizeMultiplier={1.25}>
                     {title}
                 </Txt>
                 {subtitle ? (
@@ -76,6 +78,6 @@ export function StackHeader({ title, subtitle, onBack, action }: StackHeaderProp
 }
 
 const styles = StyleSheet.create({
-    tab: { paddingTop: SPACE.lg, paddingBottom: SPACE.md },
-    stack: { minHeight: 60, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.sm },
+    tab: { paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
+    stack: { minHeight: 60, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
 });

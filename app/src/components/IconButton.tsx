@@ -1,11 +1,13 @@
 import Plus from "lucide-react-native/icons/plus";
-import type { ReactElement } from "react";
+import { type ReactElement, useContext } from "react";
 import { Pressable, Text, View } from "react-native";
-import { layout, raised } from "@/styles/layout";
+import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS, SPACE, type Tone, TOUCH_TARGET, WHITE } from "@/theme/tokens";
 import { formatUnread } from "@/utils/unread";
+import { FONT } from "@/theme/typography";
+import { BottomRoom } from "./bottomRoom";
 import { Glyph, type Icon } from "./Glyph";
 
 interface IconButtonProps {
@@ -13,7 +15,7 @@ interface IconButtonProps {
     /** What a screen reader says. */
     label: string;
     onPress: () => unknown;
-    kind?: "plain" | "raised" | "solid";
+    kind?: "plain" | "quiet" | "solid";
     tone?: Tone;
     size?: number;
     /** A count on its corner. */
@@ -33,7 +35,7 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
     const styles = useStyles();
     const { colors, tones } = usePalette();
-    const color = kind === "solid" ? WHITE : tone ? tones[tone].ink : colors.text;
+    const color = kind === "solid" ? WHITE : tone ? tones[tone].ink : colors.onSurface;
     return (
         <Pressable
             role="button"
@@ -48,7 +50,7 @@ export function IconButton({
                 disabled && styles.disabled,
             ]}
         >
-            <Glyph icon={icon} size={size > 50 ? 26 : 22} color={color} />
+            <Glyph icon={icon} size={size > 50 ? 24 : 20} color={color} />
             {count > 0 && (
                 <View aria-hidden style={styles.count}>
                     <Text allowFontScaling={false} style={styles.countText}>
@@ -65,7 +67,9 @@ export const ADD_BUTTON_ROOM = 96;
 /** The round button that floats over a list. Give the list `clearAddButton`. */
 export function AddButton(props: Pick<IconButtonProps, "label" | "onPress">): ReactElement {
     return (
-        <View style={[layout.column, useStyles().floating]}>
+        <View
+            style={[layout.column, useStyles().floating, { marginBottom: useContext(BottomRoom) }]}
+        >
             <IconButton {...props} icon={Plus} kind="solid" size={56} />
         </View>
     );
@@ -73,11 +77,8 @@ export function AddButton(props: Pick<IconButtonProps, "label" | "onPress">): Re
 
 const useStyles = themedStyles((theme) => ({
     plain: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.pill },
-    raised: raised(theme),
-    solid: {
-        backgroundColor: theme.tones.accent.solid,
-        boxShadow: "0 4px 12px rgba(89, 92, 240, 0.35)",
-    },
+    quiet: { backgroundColor: theme.colors.surfaceVariant },
+    solid: { backgroundColor: theme.tones.accent.solid },
     disabled: { opacity: 0.4 },
     floating: {
         position: "absolute",
@@ -92,13 +93,13 @@ const useStyles = themedStyles((theme) => ({
         minWidth: 20,
         paddingHorizontal: 5,
         borderRadius: RADIUS.pill,
-        backgroundColor: theme.tones.bad.solid,
+        backgroundColor: theme.tones.accent.solid,
     },
     countText: {
         color: WHITE,
         fontSize: 11,
         lineHeight: 20,
-        fontWeight: "700",
+        fontFamily: FONT.bold,
         textAlign: "center",
     },
 }));

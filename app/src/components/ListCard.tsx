@@ -4,7 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { useTextScale } from "@/device/accessibility/textSize";
 import { SPACE, type Tone } from "@/theme/tokens";
 import { Card, type CardProps } from "./Card";
-import { Glyph, type Icon, IconSquare } from "./Glyph";
+import { Glyph, type Icon, IconCircle } from "./Glyph";
+import { CELL_PADDING } from "./GroupCell";
+import { Money } from "./Money";
 import { Row } from "./Stack";
 import { Txt } from "./Txt";
 
@@ -23,6 +25,7 @@ interface ListCardProps extends Pick<CardProps, "onPress" | "aria-label" | "test
     children?: ReactNode;
 }
 
+/** A row: an icon, a title over its detail, a value. By itself it is a group of one. */
 export function ListCard({
     title,
     detail,
@@ -35,26 +38,22 @@ export function ListCard({
     ...card
 }: ListCardProps): ReactElement {
     return (
-        <Card {...card}>
+        <Card {...card} style={styles.card}>
             <Row>
-                {leading ?? (icon && <IconSquare icon={icon} tone={tone} />)}
+                {leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}
                 <View style={styles.middle}>
                     <View style={[styles.words, { flexBasis: 120 * useTextScale() }]}>
-                        <Txt variant="strong">{title}</Txt>
+                        <Txt variant="label">{title}</Txt>
                         {Boolean(detail) && (
-                            <Txt variant="detail" tone="secondary">
+                            <Txt variant="caption" tone="secondary">
                                 {detail}
                             </Txt>
                         )}
                     </View>
-                    {Boolean(value) && (
-                        <Txt variant="strong" tabular>
-                            {value}
-                        </Txt>
-                    )}
+                    {value ? <Money>{value}</Money> : null}
                     {trailing}
                 </View>
-                {card.onPress && !trailing && !value && <Glyph icon={ChevronRight} />}
+                {card.onPress && !trailing && !value && <Glyph icon={ChevronRight} size={16} />}
             </Row>
             {children}
         </Card>
@@ -62,6 +61,7 @@ export function ListCard({
 }
 
 const styles = StyleSheet.create({
+    card: { paddingHorizontal: CELL_PADDING.horizontal, paddingVertical: 11, gap: SPACE.sm },
     middle: {
         flex: 1,
         flexDirection: "row",
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
         columnGap: SPACE.sm,
         rowGap: SPACE.xs,
     },
-    words: { flexGrow: 1, flexShrink: 1, gap: 2 },
+    words: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,24 +1,27 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { Children, Fragment, type ReactElement, type ReactNode } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { Children, type ReactElement, type ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
 import { layout } from "@/styles/layout";
 import { SPACE, type Tone, TOUCH_TARGET } from "@/theme/tokens";
-import { Card } from "./Card";
-import { Glyph, type Icon, IconSquare } from "./Glyph";
+import { Glyph, type Icon, IconCircle } from "./Glyph";
+import { GroupCell } from "./GroupCell";
 import { RowWords } from "./RowWords";
-import { Divider } from "./Stack";
 
-/** A card of MenuRows or SwitchRows, divided by lines. */
+/** Grouped rows: one card of MenuRows, SwitchRows, ListCards or ValueRows. Each child is a row. */
 export function MenuGroup({ children }: { children: ReactNode }): ReactElement {
+    const rows = Children.toArray(children);
     return (
-        <Card style={styles.group}>
-            {Children.toArray(children).map((row, index) => (
-                <Fragment key={(row as ReactElement).key}>
-                    {index > 0 && <Divider />}
+        <View>
+            {rows.map((row, index) => (
+                <GroupCell
+                    key={(row as ReactElement).key}
+                    first={index === 0}
+                    last={index === rows.length - 1}
+                >
                     {row}
-                </Fragment>
+                </GroupCell>
             ))}
-        </Card>
+        </View>
     );
 }
 
@@ -46,14 +49,13 @@ export function MenuRow({
             onPress={() => onPress()}
             style={({ pressed }) => [styles.row, pressed && layout.pressed]}
         >
-            {icon && <IconSquare icon={icon} tone={tone} size={36} />}
+            {icon && <IconCircle icon={icon} tone={tone} />}
             <RowWords label={label} detail={detail} danger={tone === "bad"} />
-            {trailing ?? <Glyph icon={ChevronRight} size={18} />}
+            {trailing ?? <Glyph icon={ChevronRight} size={16} />}
         </Pressable>
     );
 }
 
 const styles = StyleSheet.create({
-    group: { paddingVertical: SPACE.sm, gap: SPACE.sm },
     row: { flexDirection: "row", alignItems: "center", gap: SPACE.md, minHeight: TOUCH_TARGET },
 });

@@ -1,8 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
-import { FlatList, type FlatListProps, StyleSheet } from "react-native";
+import { type ReactElement, type ReactNode, useContext } from "react";
+import { FlatList, type FlatListProps, StyleSheet, View } from "react-native";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
+import { BottomRoom, scrollClearOf } from "./bottomRoom";
 import { Button } from "./Button";
+import { GroupCell } from "./GroupCell";
 import { ADD_BUTTON_ROOM } from "./IconButton";
 import { type Loadable, QueryState } from "./QueryView";
 import { Stack } from "./Stack";
@@ -28,9 +30,13 @@ interface PagedListProps<Item> extends Omit<
     header?: ReactNode;
     footer?: ReactNode;
     clearAddButton?: boolean;
+    /** Separate cards in place of grouped rows, for items with pictures or paragraphs. */
+    cards?: boolean;
+    /** Picks out the items that stand between groups, such as a quiet Section. */
+    isHeading?: (item: Item) => boolean;
 }
 
-/** A virtualised list with all its states, for a screen with `scroll={false}`. Rows are keyed by `id`. */
+/** A virtualised list of grouped rows with all its states, for a screen with `scroll={false}`. Rows are keyed by `id`. */
 export function PagedList<Item>({
     query,
     items = query.items,
@@ -39,9 +45,31 @@ export function PagedList<Item>({
     header,
     footer,
     clearAddButton,
+    cards,
+    isHeading,
     ...rest
 }: PagedListProps<Item>): ReactElement {
     const refreshControl = usePullToRefresh(() => query.refetch());
+    const room = useContext(BottomRoom);
+    const paddingBottom = room + (clearAddButton ? ADD_BUTTON_ROOM : SPACE.xl);
+
+    function isRow(index: number): boolean {
+        const item = items?.[index];
+        return item !== undefined && !isHeading?.(item);
+    }
+
+    function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
+        const content = renderItem(item, index);
+        if (cards) return <View style={index > 0 && styles.card}>{content}</View>;
+        if (!isRow(index))
+            return <View style={[styles.heading, index > 0 && styles.card]}>{content}</View>;
+        return (
+            <GroupCell first={!isRow(index - 1)} last={!isRow(index + 1)}>
+                {content}
+            </GroupCell>
+        );
+    }
+
     const more = query.isFetchingNextPage ? (
         <LoadingState label="Loading more" />
     ) : query.isFetchNextPageError ? (
@@ -50,14 +78,20 @@ export function PagedList<Item>({
     return (
         <FlatList
             data={items}
-            renderItem={({ item, index }) => renderItem(item, index)}
-            ListHeaderComponent={header ? <Stack gap="lg">{header}</Stack> : null}
+            renderItem={renderCell}
+            ListHeaderComponent={
+                header ? (
+                    <Stack gap="lg" style={styles.header}>
+                        {header}
+                    </Stack>
+                ) : null
+            }
             ListEmptyComponent={
                 query.data === undefined ? <QueryState query={query} /> : <>{empty}</>
             }
             ListFooterComponent={
                 more || footer ? (
-                    <Stack>
+                    <Stack style={styles.card}>
                         {more}
                         {footer}
                     </Stack>
@@ -69,13 +103,15 @@ export function PagedList<Item>({
             tabIndex={0}
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[layout.page, styles.rows, clearAddButton && styles.clear]}
+            style={scrollClearOf(room)}
+            contentContainerStyle={[layout.page, { paddingBottom }]}
             {...rest}
         />
     );
 }
 
 const styles = StyleSheet.create({
-    rows: { gap: SPACE.md },
-    clear: { paddingBottom: ADD_BUTTON_ROOM },
+    header: { marginBottom: SPACE.md },
+    heading: { marginBottom: SPACE.sm },
+    card: { marginTop: SPACE.md },
 });

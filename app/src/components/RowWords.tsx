@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { layout } from "@/styles/layout";
 import { Txt } from "./Txt";
 
@@ -13,16 +13,14 @@ interface RowWordsProps {
 export function RowWords({ label, detail, danger }: RowWordsProps): ReactElement {
     return (
         <View style={layout.grow}>
-            <Txt tone={danger ? "bad" : undefined} style={styles.label}>
+            <Txt variant="label" tone={danger ? "bad" : undefined}>
                 {label}
             </Txt>
             {detail ? (
-                <Txt variant="detail" tone="secondary">
+                <Txt variant="caption" tone="secondary">
                     {detail}
                 </Txt>
             ) : null}
         </View>
     );
 }
-
-const styles = StyleSheet.create({ label: { fontWeight: "500" } });

@@ -1,11 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { type ReactElement, type ReactNode, useContext, useEffect, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardDock, KeyboardFit, KeyboardScroll } from "@/device/controls/keyboard";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
-import { OnTint } from "@/theme/ThemeScope";
-import { RADIUS, SPACE } from "@/theme/tokens";
+import { SPACE } from "@/theme/tokens";
+import { BottomRoom, scrollClearOf, TabBarRoom } from "./bottomRoom";
 import { RevealContext, useRevealer } from "./reveal";
 import { usePullToRefresh } from "./usePullToRefresh";
 
@@ -25,17 +25,11 @@ export interface ScreenBodyProps {
 interface ScreenProps extends ScreenBodyProps {
     header?: ReactNode;
     banners?: ReactNode;
-    /** Has the tinted backdrop. */
-    backdrop?: boolean;
-    /** Has the tab bar under it, which keeps clear of the home bar. */
-    aboveTabs?: boolean;
 }
 
 export function Screen({
     header,
     banners,
-    backdrop,
-    aboveTabs,
     pinned,
     footer,
     scroll = true,
@@ -48,7 +42,10 @@ export function Screen({
     const refreshControl = usePullToRefresh(onRefresh);
     const { scroller, content, reveal } = useRevealer();
     const [dockHeight, setDockHeight] = useState(0);
-    const homeBar = aboveTabs ? 0 : insets.bottom;
+    const tabBar = useContext(TabBarRoom);
+    const bottom = tabBar || insets.bottom;
+    // Content scrolls on under the floating bar, and ends clear of it.
+    const underBar = footer ? 0 : tabBar;
 
     useEffect(() => {
         if (scrollKey !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
@@ -64,7 +61,7 @@ export function Screen({
         </View>
     );
     const dock = footer ? (
-        <View style={[styles.dock, { paddingBottom: homeBar }]}>
+        <View style={[styles.dock, { paddingBottom: bottom }]}>
             <View
                 style={[layout.column, styles.dockContent]}
                 onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)}
@@ -73,7 +70,7 @@ export function Screen({
             </View>
         </View>
     ) : null;
-    const clearOfHomeBar = { paddingBottom: footer ? 0 : homeBar };
+    const endRoom = footer ? 0 : bottom;
 
     const body = scroll ? (
         <>
@@ -84,19 +81,22 @@ export function Screen({
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="interactive"
                 refreshControl={refreshControl}
-                contentContainerStyle={[styles.scrolled, clearOfHomeBar]}
+                style={scrollClearOf(underBar)}
+                contentContainerStyle={[styles.scrolled, { paddingBottom: endRoom }]}
             >
                 <View ref={content} style={[layout.page, styles.spaced]}>
                     <RevealContext value={reveal}>{children}</RevealContext>
                 </View>
             </KeyboardScroll>
-            {dock && <KeyboardDock padded={!aboveTabs}>{dock}</KeyboardDock>}
+            {dock && <KeyboardDock padding={bottom}>{dock}</KeyboardDock>}
         </>
     ) : (
-        <KeyboardFit padded={!aboveTabs}>
+        <KeyboardFit padding={bottom}>
             {top}
-            <View style={[layout.fill, clearOfHomeBar]}>
-                <View style={layout.fill}>{children}</View>
+            <View style={[layout.fill, { paddingBottom: endRoom - underBar }]}>
+                <View style={layout.fill}>
+                    <BottomRoom value={underBar}>{children}</BottomRoom>
+                </View>
             </View>
             {dock}
         </KeyboardFit>
@@ -107,32 +107,21 @@ export function Screen({
             role="main"
             style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
         >
-            {backdrop && <View style={[styles.backdrop, { height: 240 + insets.top }]} />}
-            {backdrop ? <OnTint>{body}</OnTint> : body}
+            {body}
         </View>
     );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-    screen: { flex: 1, backgroundColor: colors.page },
-    backdrop: {
-        position: "absolute",
-        top: 0,
-        left: 0,
-        right: 0,
-        borderBottomLeftRadius: 40,
-        borderBottomRightRadius: 40,
-        backgroundColor: colors.backdrop,
-    },
+    screen: { flex: 1, backgroundColor: colors.background },
     headless: { height: SPACE.md },
     pinned: { gap: SPACE.md, paddingBottom: SPACE.sm },
     scrolled: { flexGrow: 1 },
     spaced: { gap: SPACE.lg },
     dock: {
-        borderTopLeftRadius: RADIUS.hero,
-        borderTopRightRadius: RADIUS.hero,
-        backgroundColor: colors.card,
-        boxShadow: "0 -4px 16px rgba(15, 23, 42, 0.08)",
+        borderTopWidth: 1,
+        borderTopColor: colors.outlineVariant,
+        backgroundColor: colors.background,
     },
-    dockContent: { gap: SPACE.sm, paddingVertical: SPACE.lg },
+    dockContent: { gap: SPACE.sm, paddingVertical: SPACE.md },
 }));

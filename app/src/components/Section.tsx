@@ -17,7 +17,7 @@ interface SectionProps {
 
 export function Section({ title, detail, quiet, action, children }: SectionProps): ReactElement {
     return (
-        <Stack style={styles.section}>
+        <Stack gap={quiet ? "sm" : "md"} style={styles.section}>
             <Row>
                 <Stack gap="xs" style={layout.grow}>
                     <Txt
@@ -42,5 +42,5 @@ export function Section({ title, detail, quiet, action, children }: SectionProps
 
 const styles = StyleSheet.create({
     section: { marginTop: SPACE.sm },
-    action: { marginVertical: -10, marginRight: -SPACE.sm, paddingHorizontal: SPACE.sm },
+    action: { marginVertical: -10, marginRight: -SPACE.md },
 });

@@ -114,7 +114,7 @@ const useStyles = themedStyles(({ colors, tones }) => ({
         borderRadius: RADIUS.field,
         borderWidth: 1,
         borderColor: colors.outline,
-        backgroundColor: colors.card,
+        backgroundColor: colors.surfaceVariant,
     },
     invalid: { borderWidth: 2, paddingHorizontal: 12, borderColor: tones.bad.ink },
     text: { fontSize: 16 },
@@ -127,6 +127,6 @@ const useStyles = themedStyles(({ colors, tones }) => ({
         minHeight: 48,
         paddingVertical: SPACE.sm,
         borderBottomWidth: 1,
-        borderBottomColor: colors.border,
+        borderBottomColor: colors.outlineVariant,
     },
 }));

@@ -6,6 +6,7 @@ import { layout } from "@/styles/layout";
 import { COLUMN_WIDTH, SPACE } from "@/theme/tokens";
 import { confirmDiscard } from "./confirm";
 import { CrashGuard } from "./CrashGuard";
+import { InGroup } from "./GroupCell";
 import { IconButton } from "./IconButton";
 import { RevealContext, useRevealer } from "./reveal";
 import { Row } from "./Stack";
@@ -43,11 +44,17 @@ export function Sheet({ open, onClose, title, detail, dirty, children }: SheetPr
                         </Txt>
                         <IconButton icon={X} label="Close" tone="neutral" onPress={close} />
                     </Row>
-                    {detail ? <Txt tone="secondary">{detail}</Txt> : null}
+                    {detail ? (
+                        <Txt variant="detail" tone="secondary">
+                            {detail}
+                        </Txt>
+                    ) : null}
                 </View>
                 {/* A phone draws a sheet outside its screen's guard. */}
                 <CrashGuard inset>
-                    <RevealContext value={reveal}>{children}</RevealContext>
+                    <InGroup value={false}>
+                        <RevealContext value={reveal}>{children}</RevealContext>
+                    </InGroup>
                 </CrashGuard>
             </View>
         </SheetFrame>

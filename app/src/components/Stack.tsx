@@ -44,7 +44,7 @@ export function Row({
 }
 
 export function Divider(): ReactElement {
-    return <View style={{ height: 1, backgroundColor: usePalette().colors.border }} />;
+    return <View style={{ height: 1, backgroundColor: usePalette().colors.separator }} />;
 }
 
 // On the web a sheet's styles are compiled once, and an inline one on every render.

@@ -1,8 +1,10 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { RADIUS, type Tone } from "@/theme/tokens";
+import { SPACE, type Tone } from "@/theme/tokens";
 import { Card, type CardProps } from "./Card";
-import { type Icon, IconSquare } from "./Glyph";
+import { Columns } from "./Columns";
+import { type Icon, IconCircle } from "./Glyph";
+import { Money } from "./Money";
 import { Txt } from "./Txt";
 
 interface StatTileProps extends Pick<CardProps, "onPress" | "aria-label" | "testID"> {
@@ -12,27 +14,23 @@ interface StatTileProps extends Pick<CardProps, "onPress" | "aria-label" | "test
     tone?: Tone;
 }
 
-/** Put two in `Columns`. */
-export function StatTile({
-    icon,
-    label,
-    value,
-    tone = "accent",
-    ...card
-}: StatTileProps): ReactElement {
+/** Two or three StatTiles side by side. */
+export function StatTiles({ children }: { children: ReactNode }): ReactElement {
+    return <Columns least={104}>{children}</Columns>;
+}
+
+export function StatTile({ icon, label, value, tone, ...card }: StatTileProps): ReactElement {
     return (
-        <Card {...card} tone={tone} style={styles.tile}>
-            <IconSquare icon={icon} tone={tone} size={36} solid />
+        <Card {...card} style={styles.tile}>
+            <IconCircle icon={icon} tone={tone} size={30} />
             <View>
-                <Txt variant="detail" tone="secondary">
+                <Txt variant="caption" tone="secondary">
                     {label}
                 </Txt>
-                <Txt variant="section" tabular>
-                    {value}
-                </Txt>
+                <Money>{value}</Money>
             </View>
         </Card>
     );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, borderRadius: RADIUS.tile } });
+const styles = StyleSheet.create({ tile: { flexGrow: 1, padding: SPACE.md, gap: SPACE.sm } });

@@ -6,7 +6,8 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { usePalette } from "@/theme/ThemeScope";
 import { SPACE, type Tone } from "@/theme/tokens";
 import { Button, type ButtonProps } from "./Button";
-import { type Icon, IconSquare } from "./Glyph";
+import { EmptyDrawing } from "./EmptyDrawing";
+import type { Icon } from "./Glyph";
 import { Stack } from "./Stack";
 import { Txt } from "./Txt";
 
@@ -29,13 +30,13 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
     return (
         <View style={styles.middle}>
-            <IconSquare icon={icon} tone={tone} size={80} round />
+            <EmptyDrawing icon={icon} tone={tone} />
             <Stack gap="xs" style={styles.words}>
                 <Txt center variant="section" level={2}>
                     {title}
                 </Txt>
                 {message ? (
-                    <Txt center tone="secondary">
+                    <Txt center variant="detail" tone="secondary">
                         {message}
                     </Txt>
                 ) : null}
@@ -115,5 +116,5 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACE.gutter,
     },
     words: { maxWidth: 320 },
-    action: { paddingHorizontal: SPACE.xl },
+    action: { minWidth: 160 },
 });

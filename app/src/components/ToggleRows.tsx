@@ -2,20 +2,19 @@ import Check from "lucide-react-native/icons/check";
 import type { ReactElement, ReactNode } from "react";
 import {
     type AccessibilityProps,
-    Platform,
     Pressable,
     type StyleProp,
-    Switch,
     View,
     type ViewStyle,
 } from "react-native";
+import { Switch } from "react-native-paper";
 import { pressOnSpace } from "@/device/accessibility/pressOnSpace";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS, SPACE, TOUCH_TARGET, WHITE } from "@/theme/tokens";
 import type { ChooserProps } from "./Chips";
-import { Glyph, type Icon, IconSquare } from "./Glyph";
+import { Glyph, type Icon, IconCircle } from "./Glyph";
 import { RowWords } from "./RowWords";
 import { Stack } from "./Stack";
 
@@ -27,24 +26,18 @@ export interface ToggleProps {
     disabled?: boolean;
 }
 
-/** The phone's own switch. The web's stand-in looks like neither phone's, so it is drawn. */
+/** The whole row is the control, so the switch itself is out of reach. */
 function SwitchFace({ on }: { on: boolean }): ReactElement {
     const styles = useStyles();
     const { colors, tones } = usePalette();
-    if (Platform.OS === "web") {
-        return (
-            <View style={[styles.track, on && styles.trackOn]}>
-                <View style={styles.thumb} />
-            </View>
-        );
-    }
     return (
-        <View aria-hidden style={styles.inert}>
+        <View aria-hidden {...({ inert: true } as object)} style={styles.inert}>
             <Switch
                 value={on}
+                color={WHITE}
+                thumbColor={WHITE}
                 trackColor={{ false: colors.outline, true: tones.accent.solid }}
                 ios_backgroundColor={colors.outline}
-                thumbColor={WHITE}
             />
         </View>
     );
@@ -67,7 +60,7 @@ export function SwitchRow({
             disabled={disabled}
             onPress={() => onChange(!value)}
         >
-            {icon && <IconSquare icon={icon} size={36} />}
+            {icon && <IconCircle icon={icon} />}
             <RowWords label={label} detail={detail} />
             <SwitchFace on={value} />
         </Markable>
@@ -136,7 +129,7 @@ export function RadioRows<Value>({
                         onPress={() => onChange(option.value)}
                         style={[styles.option, chosen && styles.chosenOption]}
                     >
-                        {option.icon && <IconSquare icon={option.icon} size={40} solid={chosen} />}
+                        {option.icon && <IconCircle icon={option.icon} solid={chosen} />}
                         <RowWords label={option.label} detail={option.detail} />
                         <View style={[styles.mark, chosen && styles.dot]} />
                     </Markable>
@@ -156,12 +149,9 @@ const useStyles = themedStyles(({ colors, tones }) => ({
         borderRadius: RADIUS.pill,
         borderWidth: 1.5,
         borderColor: colors.outline,
-        backgroundColor: colors.card,
+        backgroundColor: colors.surface,
     },
     inert: { pointerEvents: "none" },
-    track: { width: 48, padding: 3, borderRadius: RADIUS.pill, backgroundColor: colors.outline },
-    trackOn: { alignItems: "flex-end", backgroundColor: tones.accent.solid },
-    thumb: { width: 22, height: 22, borderRadius: RADIUS.pill, backgroundColor: WHITE },
     box: { borderRadius: 7, alignSelf: "flex-start", marginVertical: 10 },
     ticked: { backgroundColor: tones.accent.solid, borderColor: tones.accent.solid },
     dot: { borderWidth: 7, borderColor: tones.accent.solid, backgroundColor: WHITE },
@@ -169,10 +159,10 @@ const useStyles = themedStyles(({ colors, tones }) => ({
         minHeight: 50,
         paddingHorizontal: 14,
         paddingVertical: SPACE.md,
-        borderRadius: RADIUS.field,
-        borderWidth: 1.5,
-        borderColor: colors.border,
-        backgroundColor: colors.card,
+        borderRadius: RADIUS.card,
+        borderWidth: 1,
+        borderColor: colors.outlineVariant,
+        backgroundColor: colors.surface,
     },
     chosenOption: { borderColor: tones.accent.ink },
 }));

@@ -3,31 +3,14 @@ import { StyleSheet, Text, type TextProps } from "react-native";
 import { useScaledText } from "@/device/accessibility/textSize";
 import { themedStyles } from "@/styles/themedStyles";
 import type { Tone } from "@/theme/tokens";
+import { TYPE_SCALE } from "@/theme/typography";
 
-const variants = StyleSheet.create({
-    score: { fontSize: 48, lineHeight: 56, fontWeight: "800", letterSpacing: -1 },
-    figure: { fontSize: 32, lineHeight: 40, fontWeight: "700", letterSpacing: -0.5 },
-    title: { fontSize: 26, lineHeight: 32, fontWeight: "700", letterSpacing: -0.3 },
-    heading: { fontSize: 20, lineHeight: 26, fontWeight: "700" },
-    section: { fontSize: 18, lineHeight: 24, fontWeight: "700" },
-    strong: { fontSize: 16, lineHeight: 22, fontWeight: "600" },
-    body: { fontSize: 15, lineHeight: 22 },
-    label: { fontSize: 14, lineHeight: 20, fontWeight: "600" },
-    detail: { fontSize: 13, lineHeight: 18 },
-    caption: { fontSize: 12, lineHeight: 16 },
-    eyebrow: {
-        fontSize: 13,
-        lineHeight: 18,
-        fontWeight: "600",
-        letterSpacing: 0.5,
-        textTransform: "uppercase",
-    },
-});
+const variants = StyleSheet.create(TYPE_SCALE);
 
 export type TxtVariant = keyof typeof variants;
 
 /** Large type is already legible, and a figure must not break in two. */
-const MOST_GROWTH: Partial<Record<TxtVariant, number>> = { score: 1.1, figure: 1.3, title: 1.5 };
+const MOST_GROWTH: Partial<Record<TxtVariant, number>> = { display: 1.1, figure: 1.3, title: 1.5 };
 
 export interface TxtProps extends TextProps {
     variant?: TxtVariant;
@@ -65,8 +48,8 @@ export function Txt({
 }
 
 const useInks = themedStyles(({ colors, tones }) => ({
-    plain: { color: colors.text },
-    secondary: { color: colors.secondary },
+    plain: { color: colors.onSurface },
+    secondary: { color: colors.onSurfaceVariant },
     accent: { color: tones.accent.ink },
     good: { color: tones.good.ink },
     warn: { color: tones.warn.ink },

@@ -31,7 +31,7 @@ export const ValueRow = memo(function ValueRow({
             >
                 {label}
             </Txt>
-            <Txt tabular variant={strong ? "section" : "body"} tone={tone} style={styles.value}>
+            <Txt tabular variant={strong ? "section" : "strong"} tone={tone} style={styles.value}>
                 {value}
             </Txt>
             {note ? (
@@ -45,7 +45,7 @@ export const ValueRow = memo(function ValueRow({
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.md },
-    label: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-    value: { flexShrink: 1, maxWidth: "100%", fontWeight: "600" },
+    label: { fontSize: 14, flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+    value: { flexShrink: 1, maxWidth: "100%" },
     note: { width: "100%" },
 });

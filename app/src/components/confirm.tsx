@@ -1,9 +1,14 @@
+import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
-import { Modal, ScrollView, View } from "react-native";
+import { Modal, ScrollView } from "react-native";
+import { Dialog } from "react-native-paper";
 import { create } from "zustand";
 import { themedStyles } from "@/styles/themedStyles";
 import { RADIUS, SPACE } from "@/theme/tokens";
 import { Button } from "./Button";
+import { Columns } from "./Columns";
+import { type Icon, IconCircle } from "./Glyph";
 import { Stack } from "./Stack";
 import { Txt } from "./Txt";
 
@@ -14,7 +19,12 @@ export interface Question {
     action: string;
     cancel?: string;
     danger?: boolean;
+    icon?: Icon;
 }
+
+const WIDEST = 380;
+/** A longer answer gets a line of its own. */
+const LONGEST_BESIDE = 13;
 
 const useAsked = create<{ asked: (Question & { answer: (yes: boolean) => void }) | null }>(() => ({
     asked: null,
@@ -54,18 +64,33 @@ export function ConfirmHost(): ReactElement | null {
             aria-label={asked.title}
             onRequestClose={() => answerQuestion(false)}
         >
-            <View style={styles.scrim}>
-                <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-                    <Stack gap="sm">
-                        <Txt variant="heading" level={2}>
+            {/* Paper's dialog neither holds the focus nor rises above a sheet, so it is in a Modal. */}
+            <Dialog
+                visible
+                onDismiss={() => answerQuestion(false)}
+                dismissable={false}
+                style={styles.dialog}
+            >
+                <ScrollView contentContainerStyle={styles.content}>
+                    <Stack gap="sm" style={styles.words}>
+                        <IconCircle
+                            size={52}
+                            tone={asked.danger ? "bad" : "accent"}
+                            icon={asked.icon ?? (asked.danger ? TriangleAlert : CircleQuestionMark)}
+                        />
+                        <Txt center variant="heading" level={2} style={styles.title}>
                             {asked.title}
                         </Txt>
-                        {asked.message ? <Txt tone="secondary">{asked.message}</Txt> : null}
+                        {asked.message ? (
+                            <Txt center tone="secondary">
+                                {asked.message}
+                            </Txt>
+                        ) : null}
                     </Stack>
                     {/* Cancel is first, so that the focus starts on the harmless answer. */}
-                    <Stack gap="sm" style={styles.answers}>
+                    <Columns least={asked.action.length > LONGEST_BESIDE ? WIDEST : 130}>
                         <Button
-                            kind="outline"
+                            kind="tinted"
                             label={asked.cancel ?? "Cancel"}
                             onPress={() => answerQuestion(false)}
                         />
@@ -74,28 +99,25 @@ export function ConfirmHost(): ReactElement | null {
                             danger={asked.danger}
                             onPress={() => answerQuestion(true)}
                         />
-                    </Stack>
+                    </Columns>
                 </ScrollView>
-            </View>
+            </Dialog>
         </Modal>
     );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-    scrim: {
-        flex: 1,
-        alignItems: "center",
-        justifyContent: "center",
-        padding: SPACE.xl,
-        backgroundColor: colors.scrim,
-    },
     dialog: {
-        flexGrow: 0,
-        width: "100%",
-        maxWidth: 380,
-        borderRadius: RADIUS.hero,
-        backgroundColor: colors.card,
+        alignSelf: "center",
+        width: "88%",
+        maxWidth: WIDEST,
+        maxHeight: "88%",
+        marginHorizontal: 0,
+        borderRadius: RADIUS.sheet,
+        backgroundColor: colors.surfaceContainerLow,
     },
-    content: { padding: SPACE.xl, gap: SPACE.xl },
-    answers: { flexDirection: "column-reverse" },
+    // Paper leaves the room above.
+    content: { paddingHorizontal: SPACE.xl, paddingBottom: SPACE.xl, gap: SPACE.xl },
+    words: { alignItems: "center" },
+    title: { marginTop: SPACE.sm },
 }));

@@ -4,12 +4,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { useAnnouncement } from "@/device/accessibility/announce";
 import { TopLayer } from "@/device/controls/TopLayer";
+import { haptic } from "@/device/feel/haptics";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
-import { ThemeScope } from "@/theme/ThemeScope";
-import { NAVY_GRADIENT, ON_GRADIENT, RADIUS, SPACE, type Tone } from "@/theme/tokens";
+import { ThemeScope, usePalette } from "@/theme/ThemeScope";
+import { inverseOf, RADIUS, SPACE, type Tone } from "@/theme/tokens";
 import { TONE_ICONS } from "./Banner";
-import { type Icon, IconSquare } from "./Glyph";
+import { type Icon, IconCircle } from "./Glyph";
 import { Txt } from "./Txt";
 
 export interface ToastContent {
@@ -24,6 +25,8 @@ export interface ToastContent {
 export function toast(content: ToastContent | string): void {
     const props = typeof content === "string" ? { title: content } : content;
     const lingers = props.onPress ?? props.body ?? props.tone === "bad";
+    if (props.tone === "bad") haptic("error");
+    if ((props.tone ?? "good") === "good") haptic("success");
     Toast.show({ type: "app", props, visibilityTime: lingers ? 6000 : 3000 });
 }
 
@@ -38,10 +41,11 @@ export function hideToast(): void {
 
 function ToastCard({ title, body, tone = "good", icon, onPress }: ToastContent): ReactElement {
     const styles = useStyles();
+    const inverse = inverseOf(usePalette());
     useAnnouncement(body ? `${title}. ${body}` : title);
     const content = (
-        <ThemeScope value={ON_GRADIENT}>
-            <IconSquare icon={icon ?? TONE_ICONS[tone]} tone={tone} size={32} solid round />
+        <ThemeScope value={inverse}>
+            <IconCircle icon={icon ?? TONE_ICONS[tone]} tone={tone} size={32} solid />
             <View style={styles.words}>
                 <Txt variant="label" maxFontSizeMultiplier={1.5}>
                     {title}
@@ -95,7 +99,7 @@ export function ToastHost(): ReactElement {
     );
 }
 
-const useStyles = themedStyles(({ dark, colors }) => ({
+const useStyles = themedStyles(({ colors }) => ({
     card: {
         flexDirection: "row",
         alignItems: "center",
@@ -106,9 +110,9 @@ const useStyles = themedStyles(({ dark, colors }) => ({
         paddingVertical: 10,
         paddingLeft: SPACE.md,
         paddingRight: SPACE.lg,
-        borderRadius: RADIUS.tile,
-        backgroundColor: dark ? colors.border : NAVY_GRADIENT[0],
-        boxShadow: "0 8px 28px rgba(15, 23, 42, 0.22)",
+        borderRadius: RADIUS.large,
+        backgroundColor: colors.inverseSurface,
+        boxShadow: "0 2px 8px rgba(21, 19, 15, 0.2)",
     },
     passive: { pointerEvents: "none" },
     words: { flexShrink: 1 },

@@ -15,15 +15,10 @@ export const layout = StyleSheet.create({
     pressed: { opacity: 0.65 },
     column,
     /** The content of a screen's scroll view or list. */
-    page: { ...column, flexGrow: 1, paddingTop: SPACE.sm, paddingBottom: SPACE.xxl },
+    page: { ...column, flexGrow: 1, paddingTop: SPACE.sm, paddingBottom: SPACE.xl },
 });
 
-/** A card's ground: lifted by a shadow in the light, by a faint edge in the dark. */
-export function raised({ dark, colors }: Theme): ViewStyle {
-    return {
-        backgroundColor: colors.card,
-        boxShadow: dark
-            ? "0 0 0 1px rgba(255,255,255,0.06)"
-            : "0 1px 2px rgba(17,24,39,0.06), 0 2px 10px rgba(17,24,39,0.04)",
-    };
+/** A card's ground: flat, inside a hairline. */
+export function hairlineCard({ colors }: Theme): ViewStyle {
+    return { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.outlineVariant };
 }

@@ -1,16 +1,32 @@
-/** The parts of a house payment. They read on a card in both themes. */
-export const PART_COLORS = {
-    principalAndInterest: "#6366F1",
-    mortgageInsurance: "#F87171",
-    tax: "#10B981",
-    insurance: "#6EE7B7",
-    hoa: "#94A3B8",
-} as const;
+import { usePalette } from "./ThemeScope";
+
+type PaymentPart = "principalAndInterest" | "mortgageInsurance" | "tax" | "insurance" | "hoa";
+
+/** The colours of a house payment's parts. */
+export function usePartColors(): Record<PaymentPart, string> {
+    const { chart, tones } = usePalette();
+    const [blue, green, ochre, rust] = chart;
+    return {
+        principalAndInterest: blue,
+        mortgageInsurance: rust,
+        tax: green,
+        insurance: ochre,
+        hoa: tones.neutral.bar,
+    };
+}
+
+interface LoanMark {
+    color: string;
+    dashes?: string;
+}
 
 /** The loans of a comparison, by column. Their lines differ in dashes too, not by colour alone. */
-export const LOAN_MARKS = [
-    { color: "#0EA5E9", dashes: undefined },
-    { color: "#F59E0B", dashes: "9 5" },
-    { color: "#EC4899", dashes: "1 5" },
-    { color: "#A78BFA", dashes: "9 5 1 5" },
-] as const;
+export function useLoanMarks(): LoanMark[] {
+    const [blue, green, ochre, , plum] = usePalette().chart;
+    return [
+        { color: blue },
+        { color: ochre, dashes: "9 5" },
+        { color: green, dashes: "1 5" },
+        { color: plum, dashes: "9 5 1 5" },
+    ];
+}

@@ -1,5 +1,7 @@
 import { DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/native";
-import type { Theme } from "./tokens";
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { RADIUS, type Theme, WHITE } from "./tokens";
+import { FONT, TYPE_SCALE } from "./typography";
 
 export function navigationThemeOf({ dark, colors, tones }: Theme): NavigationTheme {
     return {
@@ -7,11 +9,65 @@ export function navigationThemeOf({ dark, colors, tones }: Theme): NavigationThe
         fonts: DefaultTheme.fonts,
         colors: {
             primary: tones.accent.ink,
-            background: colors.page,
-            card: colors.card,
-            text: colors.text,
-            border: colors.border,
+            background: colors.background,
+            card: colors.surface,
+            text: colors.onSurface,
+            border: colors.outlineVariant,
             notification: tones.bad.solid,
+        },
+    };
+}
+
+/** Paper's types want a `fontWeight`, which must not be set beside our families. */
+const PAPER_FONTS = {
+    ...Object.fromEntries(
+        Object.entries(MD3LightTheme.fonts).map(([name, { fontWeight, ...font }]) => [
+            name,
+            { ...font, fontFamily: fontWeight === "400" ? FONT.regular : FONT.semibold },
+        ]),
+    ),
+    labelLarge: TYPE_SCALE.label,
+    bodyLarge: TYPE_SCALE.body,
+} as MD3Theme["fonts"];
+
+export function paperThemeOf({ dark, colors, tones }: Theme): MD3Theme {
+    const base = dark ? MD3DarkTheme : MD3LightTheme;
+    const { accent, good, bad, neutral } = tones;
+    const raised = colors.surfaceContainerLow;
+    return {
+        ...base,
+        roundness: RADIUS.field,
+        // Paper's input would animate its unused label on every keystroke.
+        animation: { scale: 0 },
+        fonts: PAPER_FONTS,
+        colors: {
+            ...base.colors,
+            ...colors,
+            primary: accent.ink,
+            onPrimary: dark ? colors.background : WHITE,
+            primaryContainer: accent.tint,
+            onPrimaryContainer: accent.ink,
+            secondary: neutral.ink,
+            secondaryContainer: neutral.tint,
+            onSecondaryContainer: colors.onSurface,
+            tertiary: good.ink,
+            tertiaryContainer: good.tint,
+            onTertiaryContainer: good.ink,
+            error: bad.ink,
+            errorContainer: bad.tint,
+            onErrorContainer: bad.ink,
+            onBackground: colors.onSurface,
+            surfaceDisabled: colors.surfaceVariant,
+            onSurfaceDisabled: colors.outline,
+            backdrop: colors.scrim,
+            elevation: {
+                level0: "transparent",
+                level1: raised,
+                level2: raised,
+                level3: raised,
+                level4: raised,
+                level5: raised,
+            },
         },
     };
 }

@@ -1,12 +1,4 @@
-import {
-    DARK,
-    DARK_ON_TINT,
-    HERO_GRADIENT,
-    LIGHT,
-    LIGHT_ON_TINT,
-    ON_GRADIENT,
-    WHITE,
-} from "./tokens";
+import { CARD_GRADIENTS, DARK, inverseOf, LIGHT, ON_GRADIENT, WHITE } from "./tokens";
 
 function luminance(hex: string) {
     const [red, green, blue] = hex.match(/\w\w/g)!.map((pair) => {
@@ -25,27 +17,31 @@ function faint(inks: string[], grounds: string[]) {
     );
 }
 
-const inksOf = ({ colors, tones }: typeof LIGHT) => [
-    colors.text,
-    colors.secondary,
-    ...Object.values(tones).map(({ ink }) => ink),
-];
-
-// axe cannot judge text over a gradient, or over the backdrop, which is no ancestor of it.
 test.each([
-    ["light", LIGHT, LIGHT_ON_TINT],
-    ["dark", DARK, DARK_ON_TINT],
-])("%s text keeps 4.5:1 on every ground", (_, theme, onTint) => {
+    ["light", LIGHT],
+    ["dark", DARK],
+])("%s text keeps 4.5:1 on every ground", (_, theme) => {
+    const { colors } = theme;
     const tones = Object.values(theme.tones);
-    expect(faint(inksOf(theme), [theme.colors.page, theme.colors.card])).toEqual([]);
+    const plain = [colors.onSurface, colors.onSurfaceVariant];
+    const { background, surface, surfaceContainerLow, surfaceVariant } = colors;
+    const surfaces = [background, surface, surfaceContainerLow, surfaceVariant];
+    const inks = tones.map(({ ink }) => ink);
+    const tints = tones.map(({ tint }) => tint);
+    const solids = tones.map(({ solid }) => solid);
+    const inverse = inverseOf(theme).colors;
+
+    expect(faint([...plain, ...inks], surfaces)).toEqual([]);
+    expect(faint(plain, tints)).toEqual([]);
+    expect(tones.flatMap(({ ink, tint }) => faint([ink], [tint]))).toEqual([]);
+    expect(faint([WHITE], solids)).toEqual([]);
     expect(
-        faint(inksOf(onTint), [theme.colors.backdrop, ...tones.map(({ tint }) => tint)]),
+        faint([colors.inverseOnSurface, inverse.onSurfaceVariant], [colors.inverseSurface]),
     ).toEqual([]);
-    expect(
-        faint(
-            [WHITE],
-            tones.map(({ solid }) => solid),
-        ),
-    ).toEqual([]);
-    expect(faint([WHITE, ON_GRADIENT.colors.secondary], [...HERO_GRADIENT])).toEqual([]);
+});
+
+// axe cannot judge text over a gradient.
+test("text keeps 4.5:1 on the cards' gradients", () => {
+    const grounds = Object.values(CARD_GRADIENTS).flat();
+    expect(faint([WHITE, ON_GRADIENT.colors.onSurfaceVariant], grounds)).toEqual([]);
 });

@@ -1,120 +1,141 @@
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, gutter: 20 } as const;
-export const RADIUS = { field: 12, card: 16, tile: 20, hero: 24, sheet: 32, pill: 999 } as const;
+export const RADIUS = { field: 12, card: 14, large: 16, sheet: 20, pill: 999 } as const;
 
 export const TOUCH_TARGET = 44;
 /** How wide content grows on a tablet or a desktop. */
 export const COLUMN_WIDTH = 680;
 
 export const WHITE = "#FFFFFF";
-export const HERO_GRADIENT = ["#3A5CFF", "#2F3FD4", "#1E2A8A"] as const;
-export const NAVY_GRADIENT = ["#1B1E2F", "#2A2F4F", "#1A1D2B"] as const;
+const BLUE = "#0066FF";
+
+/** The grounds of the blue card and its variants, the same in both themes. */
+export const CARD_GRADIENTS = {
+    blue: [BLUE, "#0047B8"],
+    green: ["#0E7C52", "#085C3B"],
+    graphite: ["#3A3F4A", "#23272F"],
+} as const;
 
 export type Tone = "accent" | "good" | "warn" | "bad" | "neutral";
 
 export interface ToneColors {
-    /** Text and icons on the page or a card. */
+    /** Text and icons, on any surface or tint. */
     ink: string;
-    /** A pale ground, and the text that passes 4.5:1 on it. */
+    /** A pale ground. */
     tint: string;
-    onTint: string;
     /** Bars and charts. Never under text. */
     bar: string;
     /** A ground under white text. */
     solid: string;
 }
 
-export interface Theme {
-    dark: boolean;
-    colors: {
-        page: string;
-        card: string;
-        quiet: string;
-        text: string;
-        secondary: string;
-        border: string;
-        /** The edge of a control, which needs 3:1. */
-        outline: string;
-        backdrop: string;
-        scrim: string;
-    };
-    tones: Record<Tone, ToneColors>;
+/** Material 3's roles for what has no tone. */
+export interface SurfaceColors {
+    /** The page. */
+    background: string;
+    /** A card. */
+    surface: string;
+    /** A sheet or a dialog. */
+    surfaceContainerLow: string;
+    /** A filled input or a quiet button. */
+    surfaceVariant: string;
+    onSurface: string;
+    /** Secondary text. */
+    onSurfaceVariant: string;
+    /** The edge of a control, which needs 3:1. */
+    outline: string;
+    /** A card's hairline. */
+    outlineVariant: string;
+    /** The line between a card's rows. */
+    separator: string;
+    /** The tab bar, a toast, a chosen chip. */
+    inverseSurface: string;
+    inverseOnSurface: string;
+    scrim: string;
 }
 
-function tone(ink: string, tint: string, onTint: string, bar: string, solid: string): ToneColors {
-    return { ink, tint, onTint, bar, solid };
+export interface Theme {
+    dark: boolean;
+    colors: SurfaceColors;
+    tones: Record<Tone, ToneColors>;
+    /** Blue, green, ochre, rust, plum and teal. */
+    chart: readonly string[];
+}
+
+function tone(ink: string, tint: string, bar: string, solid: string): ToneColors {
+    return { ink, tint, bar, solid };
 }
 
 export const LIGHT: Theme = {
     dark: false,
     colors: {
-        page: "#F9FAFB",
-        card: WHITE,
-        quiet: "#F3F4F6",
-        text: "#111827",
-        secondary: "#69707E",
-        border: "#E5E7EB",
-        outline: "#8B92A0",
-        backdrop: "#E6ECFD",
-        scrim: "rgba(15, 23, 42, 0.5)",
+        background: "#F7F4EF",
+        surface: WHITE,
+        surfaceContainerLow: "#FCFAF6",
+        surfaceVariant: "#EDE8DD",
+        onSurface: "#26231D",
+        onSurfaceVariant: "#656158",
+        outline: "#8A857A",
+        outlineVariant: "#E7E2D8",
+        separator: "#F0ECE3",
+        inverseSurface: "#26231D",
+        inverseOnSurface: "#F4F1EA",
+        scrim: "rgba(21, 19, 15, 0.5)",
     },
     tones: {
-        accent: tone("#595CF0", "#DAE2FF", "#4548D4", "#595CF0", "#595CF0"),
-        good: tone("#0B7F59", "#DDF7EB", "#09704E", "#10B981", "#0B7F59"),
-        warn: tone("#9C6406", "#FFF7ED", "#8A5805", "#F59E0B", "#9C6406"),
-        bad: tone("#DF1313", "#FEE9E9", "#BF1010", "#EF4444", "#DF1313"),
-        neutral: tone("#69707E", "#F3F4F6", "#565D6B", "#8B92A0", "#565D6B"),
+        accent: tone("#0059E0", "#DCE6FB", BLUE, BLUE),
+        good: tone("#3E7049", "#DDF0E0", "#0E7C52", "#3E7049"),
+        warn: tone("#6E5410", "#F2E2B3", "#A8702E", "#8C6A14"),
+        bad: tone("#BA1A1A", "#F6DAD2", "#BA1A1A", "#BA1A1A"),
+        neutral: tone("#5F5A4E", "#EDE8DD", "#8A857A", "#5F5A4E"),
     },
+    chart: [BLUE, "#0E7C52", "#A8702E", "#B85C38", "#6D3FA0", "#0E6E7C"],
 };
 
 export const DARK: Theme = {
     dark: true,
     colors: {
-        page: "#0F172A",
-        card: "#1E293B",
-        quiet: "#1E293B",
-        text: "#F8FAFC",
-        secondary: "#94A3B8",
-        border: "#334155",
-        outline: "#66768E",
-        backdrop: "#171E3C",
-        scrim: "rgba(2, 6, 16, 0.7)",
+        background: "#15130F",
+        surface: "#1D1B16",
+        surfaceContainerLow: "#1D1B16",
+        surfaceVariant: "#2B2820",
+        onSurface: "#F2EFE8",
+        onSurfaceVariant: "#A6A095",
+        outline: "#8A857A",
+        outlineVariant: "#2B2820",
+        separator: "#26231D",
+        inverseSurface: "#F2EFE8",
+        inverseOnSurface: "#26231D",
+        scrim: "rgba(0, 0, 0, 0.7)",
     },
     tones: {
-        accent: tone("#8083F4", "#2D3564", "#AEB1F9", "#8083F4", "#595CF0"),
-        good: tone("#10B981", "#1A3C44", "#34D399", "#10B981", "#0B7F59"),
-        warn: tone("#F59E0B", "#3A3733", "#FBBF24", "#F59E0B", "#9C6406"),
-        bad: tone("#F15D5D", "#3D2D3C", "#F89191", "#EF4444", "#DF1313"),
-        neutral: tone("#94A3B8", "#2B384C", "#B4C0D0", "#66768E", "#475569"),
+        accent: tone("#7FA9FF", "#1A2740", "#7FA9FF", BLUE),
+        good: tone("#7FB389", "#1F3324", "#7FB389", "#3E7049"),
+        warn: tone("#E0BE6A", "#40330F", "#D9A05B", "#8C6A14"),
+        bad: tone("#FFB4AB", "#3A2620", "#E5948A", "#BA1A1A"),
+        neutral: tone("#A6A095", "#2B2820", "#8A857A", "#5F5A4E"),
     },
+    chart: ["#7FA9FF", "#7FB389", "#D9A05B", "#E08A60", "#B79CE0", "#6FC4D4"],
 };
 
-function darkenedForTints(base: Theme): Theme {
-    const tones = Object.entries(base.tones).map(([name, colors]) => [
-        name,
-        { ...colors, ink: colors.onTint },
-    ]);
-    return {
-        ...base,
-        colors: { ...base.colors, secondary: base.tones.neutral.onTint },
-        tones: Object.fromEntries(tones),
-    };
+/** For what stands on `inverseSurface`. */
+export function inverseOf({ dark }: Theme): Theme {
+    return dark ? LIGHT : DARK;
 }
 
-/** The same themes for text that stands on a tint, where the usual shades miss 4.5:1. */
-export const LIGHT_ON_TINT = darkenedForTints(LIGHT);
-export const DARK_ON_TINT = darkenedForTints(DARK);
+const WHITE_ON_SHADE = tone(WHITE, "rgba(0, 10, 40, 0.25)", WHITE, BLUE);
+const FAINT_WHITE = "rgba(255, 255, 255, 0.24)";
 
-/** For the gradient cards, which are dark in both themes. */
+/** For what stands on a card's gradient. */
 export const ON_GRADIENT: Theme = {
-    ...DARK_ON_TINT,
+    ...DARK,
     colors: {
         ...DARK.colors,
-        text: WHITE,
-        secondary: "#F3F5FF",
-        border: "rgba(255, 255, 255, 0.22)",
+        onSurface: WHITE,
+        onSurfaceVariant: "#F7F9FF",
+        surfaceVariant: FAINT_WHITE,
+        outline: FAINT_WHITE,
+        outlineVariant: FAINT_WHITE,
+        separator: FAINT_WHITE,
     },
-    tones: {
-        ...DARK_ON_TINT.tones,
-        accent: tone(WHITE, "rgba(10, 16, 70, 0.35)", WHITE, WHITE, "#595CF0"),
-    },
+    tones: { ...DARK.tones, accent: WHITE_ON_SHADE, neutral: WHITE_ON_SHADE },
 };

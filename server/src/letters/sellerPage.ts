@@ -6,16 +6,16 @@ import { figuresOf, NOT_A_COMMITMENT, officerLines, termsOf, type LetterContent 
 import { detailsOf, tokenHash } from "./store";
 
 const STYLE = `
-:root{color-scheme:light dark;--page:#F9FAFB;--card:#FFF;--text:#111827;--quiet:#565D6B;--line:#E5E7EB}
-@media(prefers-color-scheme:dark){:root{--page:#0F172A;--card:#1E293B;--text:#F8FAFC;--quiet:#94A3B8;--line:#334155}}
+:root{color-scheme:light dark;--page:#F7F4EF;--card:#FFF;--text:#26231D;--quiet:#656158;--line:#E7E2D8}
+@media(prefers-color-scheme:dark){:root{--page:#15130F;--card:#1D1B16;--text:#F2EFE8;--quiet:#A6A095;--line:#2B2820}}
 body{margin:0;background:var(--page);color:var(--text);font:1rem/1.45 system-ui,sans-serif;overflow-wrap:anywhere}
 main{max-width:30rem;margin:auto;padding:24px 20px;display:grid;gap:16px}
-h1,h2,p,dl,dd{margin:0}h1{font-size:1.6rem;line-height:1.25;margin-bottom:8px}h2{font-size:1.1rem}
-header{border-radius:24px;padding:24px;color:#FFF;background:#B91C1C}.valid{background:#0B7F59}.expired{background:#8A5805}
-dl,address{background:var(--card);border:1px solid var(--line);border-radius:16px;padding:6px 16px}
+h1,h2,p,dl,dd{margin:0}h1,h2{font-weight:600}h1{font-size:1.4rem;line-height:1.25;margin-bottom:8px}h2{font-size:1rem}
+header{border-radius:16px;padding:20px;color:#FFF;background:#BA1A1A}.valid{background:#0E7C52}.expired{background:#6E5410}
+dl,address{background:var(--card);border:1px solid var(--line);border-radius:14px;padding:6px 16px}
 address{padding:16px;font-style:normal}dt,.quiet{color:var(--quiet)}.quiet{font-size:.875rem}
 dl div{display:flex;flex-wrap:wrap;justify-content:space-between;column-gap:16px;padding:10px 0}
-dl div+div{border-top:1px solid var(--line)}dd{font-weight:600}`;
+dl div+div{border-top:1px solid var(--line)}dd{font-weight:600;font-variant-numeric:tabular-nums}`;
 
 class Markup {
     constructor(readonly text: string) {}

@@ -15,7 +15,7 @@ import { INK, type Page } from "../platform/pdf/page";
 import { renderPdf } from "../platform/pdf/render";
 
 const TITLE = "Loan comparison";
-const BEST = { bold: true, color: "#09704E" };
+const BEST = { bold: true, color: "#3E7049" };
 
 function writeNotes(page: Page, loans: ComparedLoan[]): void {
     for (const { name, problems, cautions } of loans) {

@@ -5,7 +5,7 @@ import { memo, type ReactElement, useCallback, useEffect, useRef, useState } fro
 import { type FieldPath, type FieldValues, useWatch } from "react-hook-form";
 import { Pressable, View } from "react-native";
 import { themedStyles } from "@/styles/themedStyles";
-import { TOUCH_TARGET, WHITE } from "@/theme/tokens";
+import { TOUCH_TARGET } from "@/theme/tokens";
 import { Txt } from "../Txt";
 import { DOLLARS } from "./notations";
 import { type InputFieldProps, type Notation, TypedField } from "./TypedField";
@@ -128,15 +128,14 @@ export function DownPaymentField<Values extends FieldValues>({
     );
 }
 
-const useStyles = themedStyles(({ tones }) => ({
+const useStyles = themedStyles(({ colors }) => ({
     units: { flexDirection: "row" },
     target: { width: TOUCH_TARGET, height: TOUCH_TARGET, padding: 3 },
     unit: {
         lineHeight: 38,
         borderRadius: 8,
         overflow: "hidden",
-        color: tones.neutral.onTint,
-        backgroundColor: tones.neutral.tint,
+        color: colors.onSurfaceVariant,
     },
-    chosen: { color: WHITE, backgroundColor: tones.accent.solid },
+    chosen: { color: colors.inverseOnSurface, backgroundColor: colors.inverseSurface },
 }));

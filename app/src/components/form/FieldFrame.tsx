@@ -16,6 +16,13 @@ interface FieldFrameProps {
     children: ReactNode;
 }
 
+const LONGEST_NAME = 36;
+
+/** A sentence is hard to read in capitals. */
+function isQuestion(label: string): boolean {
+    return label.endsWith("?") || label.length > LONGEST_NAME;
+}
+
 /** A label above a control, and its hint or error below. */
 export function FieldFrame({
     label,
@@ -32,7 +39,11 @@ export function FieldFrame({
         <View ref={ref} collapsable={false} style={styles.frame}>
             {label ? (
                 <Row spread align="baseline" gap="sm">
-                    <Txt variant="label" style={styles.label}>
+                    <Txt
+                        variant={isQuestion(label) ? "label" : "eyebrow"}
+                        tone={isQuestion(label) ? undefined : "secondary"}
+                        style={styles.label}
+                    >
                         {label}
                     </Txt>
                     {optional && (
@@ -48,7 +59,7 @@ export function FieldFrame({
                     key={error ? "error" : "hint"}
                     id={noteId}
                     role={error ? "alert" : undefined}
-                    variant="detail"
+                    variant="caption"
                     tone={error ? "bad" : "secondary"}
                 >
                     {note}

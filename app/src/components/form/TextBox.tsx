@@ -1,10 +1,11 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from "react";
-import { Platform, type TextInput, type TextInputProps, View } from "react-native";
+import { type ReactElement, type ReactNode, type Ref } from "react";
+import { Platform, StyleSheet, type TextInput, type TextInputProps, View } from "react-native";
+import { TextInput as PaperInput } from "react-native-paper";
 import { SheetAwareInput } from "@/device/controls/SheetFrame";
 import { useScaledText, useTextScale } from "@/device/accessibility/textSize";
-import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
-import { RADIUS } from "@/theme/tokens";
+import { FONT } from "@/theme/typography";
+import { Glyph, type Icon } from "../Glyph";
 import { Txt } from "../Txt";
 
 export interface TextBoxProps extends Omit<
@@ -12,6 +13,7 @@ export interface TextBoxProps extends Omit<
     "style" | "selectionColor" | "cursorColor"
 > {
     invalid?: boolean;
+    icon?: Icon;
     /** A unit before or after the text. */
     prefix?: string;
     suffix?: string;
@@ -25,79 +27,76 @@ export interface TextBoxProps extends Omit<
 
 const INSET = 14;
 
-/** The bare input. Not Paper's, which runs an animation for its unused label on every keystroke. */
+/** Paper's input without its floating label: FieldFrame puts ours above. */
 export function TextBox({
     invalid,
+    icon,
     prefix,
     suffix,
     accessory,
     accessoryWidth = 44,
     big,
-    onFocus,
-    onBlur,
+    placeholder,
+    maxFontSizeMultiplier,
+    ref,
     ...rest
 }: TextBoxProps): ReactElement {
     const { colors, tones } = usePalette();
-    const styles = useStyles();
-    const [focused, setFocused] = useState(false);
     const { ink } = tones[invalid ? "bad" : "accent"];
-    const scale = Math.min(Math.max(useTextScale(), 1), big ? 1.2 : 2);
+    const scale = Math.min(Math.max(useTextScale(), 1), maxFontSizeMultiplier ?? (big ? 1.2 : 2));
     const fontSize = big ? 40 : 16;
+    const fontFamily = big ? FONT.light : FONT.regular;
     const height = rest.multiline ? undefined : big ? 64 : 30 + 20 * scale;
-    const sized = useScaledText({ fontSize, height }, scale);
+    const sized = useScaledText({ fontSize, fontFamily, height }, scale);
     const roomFor = (unit?: string): number =>
         unit ? (unit.length * 0.55 + 0.4) * fontSize * scale : 0;
-    const [left, right] = [big ? 0 : INSET, accessory ? accessoryWidth + 4 : INSET];
+    const left = big ? 0 : icon ? 42 : INSET;
+    const right = accessory ? accessoryWidth + 4 : INSET;
     const unit = (text: string, side: object): ReactElement => (
         <Txt
             aria-hidden
             tone="secondary"
             maxFontSizeMultiplier={scale}
-            style={[
-                styles.unit,
-                side,
-                { fontSize, lineHeight: fontSize * 1.25 },
-                big && styles.bold,
-            ]}
+            style={[styles.unit, side, { fontSize, fontFamily, lineHeight: fontSize * 1.35 }]}
         >
             {text}
         </Txt>
     );
+    const textStyle = [
+        styles.input,
+        sized,
+        // Not in the style sheet, where on the web it would lose to the page's focus ring.
+        { color: colors.onSurface, outlineWidth: 0 },
+        { paddingLeft: left + roomFor(prefix), paddingRight: right + roomFor(suffix) },
+        rest.multiline && styles.tall,
+    ];
     return (
-        <View style={[styles.holder, !big && styles.filled]}>
-            <SheetAwareInput
+        <View style={styles.holder}>
+            <PaperInput
                 {...rest}
+                ref={ref}
+                mode="outlined"
+                error={invalid}
                 aria-invalid={invalid}
                 maxFontSizeMultiplier={scale}
-                placeholderTextColor={colors.secondary}
-                cursorColor={ink}
                 selectionColor={Platform.OS === "android" ? `${ink}80` : ink}
-                underlineColorAndroid="transparent"
-                onFocus={(event) => {
-                    setFocused(true);
-                    onFocus?.(event);
-                }}
-                onBlur={(event) => {
-                    setFocused(false);
-                    onBlur?.(event);
-                }}
-                style={[
-                    styles.input,
-                    sized,
-                    // Not in the style sheet, where on the web it would lose to the page's focus ring.
-                    { outlineWidth: 0 },
-                    { paddingLeft: left + roomFor(prefix), paddingRight: right + roomFor(suffix) },
-                    rest.multiline && styles.tall,
-                    big && styles.bold,
-                ]}
+                style={{ height, backgroundColor: big ? "transparent" : colors.surfaceVariant }}
+                outlineStyle={big && styles.underline}
+                // Paper measures the input and delays the placeholder, both only for its label.
+                render={({ onLayout: _, ...input }) => (
+                    <SheetAwareInput
+                        {...(input as TextInputProps)}
+                        placeholder={placeholder}
+                        placeholderTextColor={colors.onSurfaceVariant}
+                        style={textStyle}
+                    />
+                )}
             />
-            <View
-                style={[
-                    styles.edge,
-                    big ? styles.underline : styles.outline,
-                    (focused || invalid) && [{ borderColor: ink }, !big && styles.thick],
-                ]}
-            />
+            {icon && (
+                <View style={[styles.unit, styles.icon]}>
+                    <Glyph icon={icon} size={18} />
+                </View>
+            )}
             {prefix ? unit(prefix, { left }) : null}
             {suffix ? unit(suffix, { right }) : null}
             {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
@@ -105,24 +104,13 @@ export function TextBox({
     );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
     holder: { justifyContent: "center" },
-    filled: { borderRadius: RADIUS.field, backgroundColor: colors.card },
-    edge: {
-        position: "absolute",
-        top: 0,
-        right: 0,
-        bottom: 0,
-        left: 0,
-        borderColor: colors.outline,
-        pointerEvents: "none",
-    },
-    outline: { borderWidth: 1, borderRadius: RADIUS.field },
-    thick: { borderWidth: 2 },
-    underline: { borderBottomWidth: 2 },
-    input: { width: "100%", paddingTop: 0, paddingBottom: 0, color: colors.text },
+    underline: { borderWidth: 0, borderBottomWidth: 2, borderRadius: 0 },
+    // Relative, or on the web the outline's fill would be drawn over it.
+    input: { position: "relative", width: "100%", paddingTop: 0, paddingBottom: 0 },
     tall: { minHeight: 104, paddingTop: INSET, paddingBottom: INSET, textAlignVertical: "top" },
-    bold: { fontWeight: "700" },
     unit: { position: "absolute", pointerEvents: "none" },
+    icon: { left: INSET },
     accessory: { position: "absolute", right: 3 },
-}));
+});

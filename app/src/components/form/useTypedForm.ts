@@ -9,6 +9,7 @@ import {
     type UseFormReturn,
 } from "react-hook-form";
 import type { z } from "zod";
+import { haptic } from "@/device/feel/haptics";
 import { afterPaint } from "@/utils/afterPaint";
 import { FieldOrder } from "./FieldOrder";
 
@@ -50,6 +51,7 @@ function extend<Values extends FieldValues, Output>(
 
     /** Messages for which there is no field on screen would otherwise be seen by nobody. */
     function show(problems: Record<string, string>, type: string, otherwise?: string): void {
+        haptic("error");
         const names = Object.keys(problems);
         const shown = names.filter((name) => fields.has(name));
         const unseen = names.find((name) => !fields.has(name));

@@ -139,7 +139,10 @@ function OpenSheet({
             onDismiss={close}
             containerComponent={OverScreens}
             backdropComponent={backdrop}
-            backgroundStyle={{ backgroundColor: colors.card, borderRadius: RADIUS.sheet }}
+            backgroundStyle={{
+                backgroundColor: colors.surfaceContainerLow,
+                borderRadius: RADIUS.sheet,
+            }}
             handleIndicatorStyle={{ backgroundColor: colors.outline }}
         >
             <BottomSheetScrollView

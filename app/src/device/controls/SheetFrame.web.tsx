@@ -63,6 +63,6 @@ const useStyles = themedStyles(({ colors }) => ({
         paddingTop: SPACE.lg,
         borderTopLeftRadius: RADIUS.sheet,
         borderTopRightRadius: RADIUS.sheet,
-        backgroundColor: colors.card,
+        backgroundColor: colors.surfaceContainerLow,
     },
 }));

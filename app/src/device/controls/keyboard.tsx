@@ -5,7 +5,6 @@ import {
     KeyboardAwareScrollView,
     KeyboardStickyView,
 } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "@/styles/layout";
 
 export interface KeyboardScrollProps extends ScrollViewProps {
@@ -15,8 +14,8 @@ export interface KeyboardScrollProps extends ScrollViewProps {
 }
 
 export interface KeyboardRiderProps {
-    /** Whether its last child is padded for the home bar, which the keyboard covers. */
-    padded: boolean;
+    /** What its last child leaves clear for the home bar or the tab bar, which the keyboard covers. */
+    padding: number;
     children: ReactNode;
 }
 
@@ -25,22 +24,16 @@ export function KeyboardScroll({ clearance, ref, ...rest }: KeyboardScrollProps)
 }
 
 /** Rides on top of the keyboard. */
-export function KeyboardDock({ padded, children }: KeyboardRiderProps): ReactElement {
-    const { bottom } = useSafeAreaInsets();
-    return (
-        <KeyboardStickyView enabled={padded} offset={{ opened: bottom }}>
-            {children}
-        </KeyboardStickyView>
-    );
+export function KeyboardDock({ padding, children }: KeyboardRiderProps): ReactElement {
+    return <KeyboardStickyView offset={{ opened: padding }}>{children}</KeyboardStickyView>;
 }
 
 /** Fills the screen, and shrinks to what the keyboard leaves. */
-export function KeyboardFit({ padded, children }: KeyboardRiderProps): ReactElement {
-    const { bottom } = useSafeAreaInsets();
+export function KeyboardFit({ padding, children }: KeyboardRiderProps): ReactElement {
     return (
         <KeyboardAvoidingView
             behavior="padding"
-            keyboardVerticalOffset={padded ? -bottom : 0}
+            keyboardVerticalOffset={-padding}
             style={layout.fill}
         >
             {children}

@@ -32,7 +32,7 @@ async function drawPages(
             const viewport = page.getViewport({ scale: Math.min(across / width, fitting) });
             const canvas = document.createElement("canvas");
             Object.assign(canvas, { width: viewport.width, height: viewport.height });
-            canvas.style.cssText = "width:100%;border-radius:4px;box-shadow:0 1px 6px #0f172a40";
+            canvas.style.cssText = "width:100%;border-radius:4px;box-shadow:0 1px 6px #15130f40";
             await page.render({ canvas, viewport }).promise;
             const { items } = await page.getTextContent();
             canvas.textContent = items.map((item) => ("str" in item ? item.str : "")).join(" ");

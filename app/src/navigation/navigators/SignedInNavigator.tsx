@@ -3,6 +3,8 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useEffect, useMemo } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { TabBarRoom } from "@/components/bottomRoom";
 import { inWizard } from "@/data/storage/preferences";
 import { restoreFocus } from "@/device/accessibility/screenFocus";
 import { LoanGate } from "@/features/shell/LoanGate";
@@ -11,9 +13,10 @@ import { usePalette } from "@/theme/ThemeScope";
 import { APP_NAME } from "@/utils/appName";
 import { LazyScreen, prefetch } from "./LazyScreen";
 import { linkingFor } from "./linking";
+import { MAIN_ACTIONS } from "./MainAction";
 import { navigate, navigationRef } from "../navigate";
 import { stackFor, tabsFor } from "./registry";
-import { TabBar } from "./TabBar";
+import { TabBar, tabBarRoom } from "./TabBar";
 import { ChosenTab, TabScene } from "./TabScene";
 
 const Tabs = createBottomTabNavigator();
@@ -26,14 +29,18 @@ const DOCUMENT_TITLE = {
 };
 
 function RoleTabs({ role }: { role: Role }): ReactElement {
+    const MainAction = MAIN_ACTIONS[role];
+    const room = tabBarRoom(useSafeAreaInsets().bottom);
     return (
         <Tabs.Navigator
             backBehavior="history"
             screenOptions={NO_HEADER}
             layout={({ state, children }) => (
-                <ChosenTab value={state.routes[state.index].name}>{children}</ChosenTab>
+                <ChosenTab value={state.routes[state.index].name}>
+                    <TabBarRoom value={room}>{children}</TabBarRoom>
+                </ChosenTab>
             )}
-            tabBar={(props) => <TabBar {...props} />}
+            tabBar={(props) => <TabBar {...props} action={<MainAction />} />}
         >
             {tabsFor(role).map(([name, entry]) => (
                 <Tabs.Screen key={name} name={name}>

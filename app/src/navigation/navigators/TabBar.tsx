@@ -1,5 +1,4 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-
 import Calculator from "lucide-react-native/icons/calculator";
 import Handshake from "lucide-react-native/icons/handshake";
 import House from "lucide-react-native/icons/house";
@@ -9,14 +8,17 @@ import Menu from "lucide-react-native/icons/menu";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Users from "lucide-react-native/icons/users";
-import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { Animated, Platform, Pressable, useWindowDimensions, View } from "react-native";
 import { Glyph, type Icon } from "@/components/Glyph";
 import { Txt } from "@/components/Txt";
 import { pressOnSpace } from "@/device/accessibility/pressOnSpace";
+import { useSpring } from "@/device/feel/useSpring";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
-import { RADIUS, SPACE } from "@/theme/tokens";
+import { usePalette } from "@/theme/ThemeScope";
+import { inverseOf, RADIUS, SPACE, TOUCH_TARGET } from "@/theme/tokens";
+import { FONT } from "@/theme/typography";
 import type { TabName } from "../tabs";
 
 const ICONS: Record<TabName, Icon> = {
@@ -31,52 +33,120 @@ const ICONS: Record<TabName, Icon> = {
     News: Newspaper,
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+const HEIGHT = 64;
+const PADDING = (HEIGHT - TOUCH_TARGET) / 2;
+const WIDEST = 420;
+/** Below this, the bar comes nearer the edges, so that each tab keeps 44 points. */
+const NARROW = 360;
+const DOT = 4;
+
+function liftOver(homeBar: number): number {
+    return Math.max(homeBar, SPACE.md);
+}
+
+/** How much of the screen's bottom the bar takes. */
+export function tabBarRoom(homeBar: number): number {
+    return HEIGHT + liftOver(homeBar);
+}
+
+interface TabBarProps extends BottomTabBarProps {
+    /** The round button at its right end. */
+    action: ReactNode;
+}
+
+export function TabBar({ state, navigation, insets, action }: TabBarProps): ReactElement {
     const styles = useStyles();
+    const { colors } = inverseOf(usePalette());
+    const room = useWindowDimensions().width;
+    const width = Math.min(room - 2 * (room < NARROW ? SPACE.md : SPACE.gutter), WIDEST);
+    const tabWidth = (width - TOUCH_TARGET - 2 * PADDING) / state.routes.length;
+    const dotLeft = useSpring(PADDING + (state.index + 0.5) * tabWidth - DOT / 2);
     return (
-        <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-            <View role="tablist" style={[layout.column, styles.tabs]}>
-                {state.routes.map(({ key, name }, index) => {
-                    const chosen = index === state.index;
-                    const tone = chosen ? "accent" : "neutral";
-                    function open(): void {
-                        navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
-                        navigation.navigate(name);
-                    }
-                    return (
-                        <Pressable
-                            key={key}
-                            role="tab"
-                            aria-selected={chosen}
-                            onPress={open}
-                            {...pressOnSpace(open)}
-                            style={({ pressed }) => [styles.tab, pressed && layout.pressed]}
-                        >
-                            <View style={[styles.pill, chosen && styles.chosen]}>
-                                <Glyph icon={ICONS[name as TabName]} size={22} tone={tone} />
-                            </View>
-                            <Txt
-                                variant="caption"
-                                tone={tone}
-                                numberOfLines={1}
-                                maxFontSizeMultiplier={1.15}
-                                style={styles.label}
+        <View role="navigation" style={[styles.holder, { bottom: liftOver(insets.bottom) }]}>
+            <View style={[styles.bar, { width }]}>
+                <View role="tablist" style={styles.tabs}>
+                    {state.routes.map(({ key, name }, index) => {
+                        const chosen = index === state.index;
+                        function open(): void {
+                            navigation.emit({
+                                type: "tabPress",
+                                target: key,
+                                canPreventDefault: true,
+                            });
+                            navigation.navigate(name);
+                        }
+                        return (
+                            <Pressable
+                                key={key}
+                                role="tab"
+                                aria-label={name}
+                                aria-selected={chosen}
+                                onPress={open}
+                                {...pressOnSpace(open)}
+                                style={({ pressed }) => [styles.tab, pressed && layout.pressed]}
                             >
-                                {name}
-                            </Txt>
-                        </Pressable>
-                    );
-                })}
+                                <Glyph
+                                    icon={ICONS[name as TabName]}
+                                    size={21}
+                                    color={chosen ? colors.onSurface : colors.onSurfaceVariant}
+                                />
+                                {chosen && (
+                                    <Txt
+                                        center
+                                        variant="caption"
+                                        maxFontSizeMultiplier={1.15}
+                                        style={styles.name}
+                                    >
+                                        {name}
+                                    </Txt>
+                                )}
+                            </Pressable>
+                        );
+                    })}
+                </View>
+                {action}
+                <Animated.View style={[styles.dot, { transform: [{ translateX: dotLeft }] }]} />
             </View>
         </View>
     );
 }
 
-const useStyles = themedStyles(({ colors, tones }) => ({
-    bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
-    tabs: { flexDirection: "row", paddingHorizontal: 0 },
-    tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: SPACE.sm, paddingBottom: 6 },
-    pill: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs, borderRadius: RADIUS.card },
-    chosen: { backgroundColor: tones.accent.tint },
-    label: { fontSize: 11, fontWeight: "600" },
+const useStyles = themedStyles((theme) => ({
+    holder: {
+        position: Platform.select({ web: "fixed" as "absolute", default: "absolute" }),
+        left: 0,
+        right: 0,
+        alignItems: "center",
+        pointerEvents: "box-none",
+    },
+    bar: {
+        flexDirection: "row",
+        alignItems: "center",
+        height: HEIGHT,
+        paddingHorizontal: PADDING,
+        borderRadius: RADIUS.pill,
+        backgroundColor: theme.colors.inverseSurface,
+        boxShadow: "0 2px 8px rgba(21, 19, 15, 0.2)",
+    },
+    tabs: { flex: 1, flexDirection: "row", alignSelf: "stretch" },
+    tab: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: RADIUS.large },
+    // Wider than its tab, whose neighbours show no name.
+    name: {
+        width: 68,
+        marginBottom: 5,
+        fontSize: 11,
+        lineHeight: 15,
+        fontFamily: FONT.semibold,
+        color: theme.colors.inverseOnSurface,
+        pointerEvents: "none",
+    },
+    dot: {
+        position: "absolute",
+        left: 0,
+        bottom: 8,
+        width: DOT,
+        height: DOT,
+        borderRadius: RADIUS.pill,
+        backgroundColor: inverseOf(theme).tones.accent.bar,
+    },
 }));

@@ -1,11 +1,11 @@
 import type { Line, Run, Typesetter } from "./typesetter";
 
 export const INK = {
-    text: "#111827",
-    quiet: "#565D6B",
-    accent: "#2F3FD4",
-    rule: "#D9DCE3",
-    tint: "#F1F3FF",
+    text: "#26231D",
+    quiet: "#656158",
+    accent: "#0059E0",
+    rule: "#E7E2D8",
+    tint: "#F7F4EF",
 } as const;
 
 /** Lengths are in points. */

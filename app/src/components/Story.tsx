@@ -1,0 +1,100 @@
+import { memo, type ReactElement, type ReactNode, useId } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Defs, LinearGradient, Path, Stop } from "react-native-svg";
+import { usePalette } from "@/theme/ThemeScope";
+import { SPACE, type Tone } from "@/theme/tokens";
+import { Columns } from "./Columns";
+import { Money } from "./Money";
+import { Row, Stack } from "./Stack";
+import { Txt } from "./Txt";
+
+interface StoryProps {
+    /** The lead-in: "You can afford". */
+    label: string;
+    figure: string;
+    /** After the figure, smaller: "a month". */
+    unit?: string;
+    /** One sentence. */
+    detail?: string;
+    /** Ink if left out: an ordinary cost has no colour. */
+    tone?: Tone;
+    /** Two or three smaller figures. */
+    stats?: readonly { label: string; value: string; tone?: Tone }[];
+    testID?: string;
+    /** The picture: a Dial, a Ring, a chart. */
+    children?: ReactNode;
+}
+
+const LONGEST_FIGURE = 12;
+const CURVE = "M0 38C70 38 100 26 160 28S250 34 300 18 360 4 390 3";
+
+const Curve = memo(function Curve({ tone }: { tone: Tone }): ReactElement {
+    const { bar } = usePalette().tones[tone];
+    const fade = useId();
+    return (
+        <View aria-hidden style={styles.curve}>
+            <Svg width="100%" height="100%" viewBox="0 0 390 40" preserveAspectRatio="none">
+                <Defs>
+                    <LinearGradient id={fade} x1={0} y1={0} x2={0} y2={1}>
+                        <Stop offset={0} stopColor={bar} stopOpacity={0.16} />
+                        <Stop offset={1} stopColor={bar} stopOpacity={0} />
+                    </LinearGradient>
+                </Defs>
+                <Path d={`${CURVE}V40H0z`} fill={`url(#${fade})`} />
+                <Path d={CURVE} fill="none" stroke={bar} strokeOpacity={0.4} strokeWidth={1.5} />
+            </Svg>
+        </View>
+    );
+});
+
+/** A result told on the bare page: a lead-in, the figure, a sentence. */
+export function Story({
+    label,
+    figure,
+    unit,
+    detail,
+    tone,
+    stats = [],
+    testID,
+    children,
+}: StoryProps): ReactElement {
+    return (
+        <Stack testID={testID}>
+            <View>
+                <Txt variant="heading">{label}</Txt>
+                <Row wrap gap="sm" align="baseline">
+                    <Money
+                        variant={figure.length > LONGEST_FIGURE ? "figure" : "display"}
+                        tone={tone}
+                        style={styles.figure}
+                    >
+                        {figure}
+                    </Money>
+                    {unit ? <Txt tone="secondary">{unit}</Txt> : null}
+                </Row>
+                {detail ? <Txt tone="secondary">{detail}</Txt> : null}
+                <Curve tone={tone ?? "accent"} />
+            </View>
+            {stats.length > 0 && (
+                <Columns least={96}>
+                    {stats.map((stat) => (
+                        <View key={stat.label} accessible>
+                            <Txt variant="caption" tone="secondary">
+                                {stat.label}
+                            </Txt>
+                            <Money variant="section" tone={stat.tone}>
+                                {stat.value}
+                            </Money>
+                        </View>
+                    ))}
+                </Columns>
+            )}
+            {children}
+        </Stack>
+    );
+}
+
+const styles = StyleSheet.create({
+    figure: { flexShrink: 1 },
+    curve: { height: 40, marginTop: -SPACE.sm, marginHorizontal: -SPACE.gutter, zIndex: -1 },
+});

@@ -1,0 +1,108 @@
+import { type ReactElement, useId } from "react";
+import { Animated, StyleSheet, View } from "react-native";
+import Svg, { Line, Path } from "react-native-svg";
+import { useSpring } from "@/device/feel/useSpring";
+import { usePalette } from "@/theme/ThemeScope";
+import { SPACE, type Tone } from "@/theme/tokens";
+import { Money } from "../Money";
+import { Txt } from "../Txt";
+import { clampShare } from "./geometry";
+import { Hatch } from "./Hatch";
+
+interface DialProps {
+    /** From 0 to 1 of the arc. */
+    fraction: number;
+    /** Where the tick stands, on the same scale. */
+    limit?: number;
+    /** Inside the arc: "38%". */
+    figure: string;
+    /** Under it: "of income goes to debts". */
+    label: string;
+    /** The limit in words: "The limit is 45%". */
+    detail?: string;
+    tone?: Tone;
+}
+
+const [WIDTH, HEIGHT, RADIUS, THICKNESS] = [240, 136, 102, 22];
+const CENTRE = WIDTH / 2;
+const LENGTH = Math.PI * RADIUS;
+const ARC = `M${CENTRE - RADIUS} ${CENTRE}a${RADIUS} ${RADIUS} 0 0 1 ${2 * RADIUS} 0`;
+const STROKE = { d: ARC, fill: "none", strokeWidth: THICKNESS, strokeLinecap: "round" } as const;
+
+const SweptPath = Animated.createAnimatedComponent(Path);
+
+function tickAt(share: number): { x1: number; y1: number; x2: number; y2: number } {
+    const [across, up] = [Math.cos(share * Math.PI), Math.sin(share * Math.PI)];
+    const [inner, outer] = [RADIUS - 15, RADIUS + 15];
+    return {
+        x1: CENTRE - across * inner,
+        y1: CENTRE - up * inner,
+        x2: CENTRE - across * outer,
+        y2: CENTRE - up * outer,
+    };
+}
+
+/** A thick arc whose remainder is hatched, with a tick for the limit. */
+export function Dial({
+    fraction,
+    limit,
+    figure,
+    label,
+    detail,
+    tone = "accent",
+}: DialProps): ReactElement {
+    const { colors, tones } = usePalette();
+    const hatch = useId();
+    const share = clampShare(fraction);
+    const unfilled = useSpring(LENGTH * (1 - share), { from: LENGTH, native: false });
+    return (
+        <View accessible style={styles.dial}>
+            <View style={styles.picture}>
+                <View aria-hidden style={StyleSheet.absoluteFill}>
+                    <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+                        <Hatch id={hatch} />
+                        <Path {...STROKE} stroke={`url(#${hatch})`} />
+                        {share > 0 && (
+                            <SweptPath
+                                {...STROKE}
+                                stroke={tones[tone].bar}
+                                strokeDasharray={[LENGTH, 2 * LENGTH]}
+                                strokeDashoffset={unfilled}
+                            />
+                        )}
+                        {limit !== undefined && (
+                            <Line
+                                {...tickAt(clampShare(limit))}
+                                stroke={colors.onSurface}
+                                strokeWidth={2.5}
+                                strokeLinecap="round"
+                            />
+                        )}
+                    </Svg>
+                </View>
+                <Money center variant="figure" maxFontSizeMultiplier={1.15}>
+                    {figure}
+                </Money>
+            </View>
+            <Txt center variant="label">
+                {label}
+            </Txt>
+            {detail ? (
+                <Txt center variant="detail" tone="secondary">
+                    {detail}
+                </Txt>
+            ) : null}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    dial: { alignItems: "center", gap: 2 },
+    picture: {
+        width: "100%",
+        maxWidth: WIDTH,
+        aspectRatio: WIDTH / HEIGHT,
+        justifyContent: "flex-end",
+        paddingBottom: SPACE.sm,
+    },
+});

@@ -1,0 +1,30 @@
+import type { TextStyle } from "react-native";
+import { fontFamilyFor } from "@/device/fonts/fonts";
+
+/** One family for each weight. With `fontWeight`, Android fakes a bold and iOS picks another face. */
+export const FONT = {
+    light: fontFamilyFor("Light"),
+    regular: fontFamilyFor("Regular"),
+    semibold: fontFamilyFor("SemiBold"),
+    bold: fontFamilyFor("Bold"),
+} as const;
+
+function type(fontSize: number, lineHeight: number, fontFamily: string, letterSpacing = 0) {
+    return { fontSize, lineHeight, fontFamily, letterSpacing };
+}
+
+export const TYPE_SCALE = {
+    /** A story's figure. */
+    display: type(40, 50, FONT.bold, -1),
+    /** The blue card's figure. */
+    figure: type(28, 36, FONT.semibold, -0.5),
+    title: type(22, 28, FONT.semibold, -0.2),
+    heading: type(18, 24, FONT.semibold),
+    section: type(16, 22, FONT.semibold),
+    strong: type(15, 21, FONT.semibold),
+    body: type(15, 22, FONT.regular),
+    label: type(14, 20, FONT.semibold),
+    detail: type(13, 18, FONT.regular),
+    caption: type(12, 16, FONT.regular),
+    eyebrow: { ...type(11, 16, FONT.semibold, 0.8), textTransform: "uppercase" },
+} satisfies Record<string, TextStyle>;
