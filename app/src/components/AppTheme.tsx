@@ -1,7 +1,9 @@
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
 import { useColorScheme } from "react-native";
+import { ThemeProvider } from "react-native-paper";
 import { applySystemLook } from "@/device/system/systemLook";
+import { paperThemeOf } from "@/theme/derived";
 import { ThemeScope } from "@/theme/ThemeScope";
 import { DARK, LIGHT } from "@/theme/tokens";
 
@@ -15,6 +17,7 @@ interface AppThemeProps {
 export function AppTheme({ choice, children }: AppThemeProps): ReactElement {
     const system = useColorScheme();
     const theme = (choice === "system" ? system : choice) === "dark" ? DARK : LIGHT;
+    const paperTheme = useMemo(() => paperThemeOf(theme), [theme]);
 
     useEffect(() => {
         applySystemLook(choice === "system" ? null : choice, theme.colors.background);
@@ -23,7 +26,7 @@ export function AppTheme({ choice, children }: AppThemeProps): ReactElement {
     return (
         <ThemeScope value={theme}>
             <StatusBar style={theme.dark ? "light" : "dark"} />
-            {children}
+            <ThemeProvider theme={paperTheme}>{children}</ThemeProvider>
         </ThemeScope>
     );
 }

@@ -40,7 +40,7 @@ function colorsOf(theme: Theme, kind: ButtonKind, danger?: boolean): [string, st
     const groundAndInk: Record<ButtonKind, [string, string]> = {
         primary: [tone.solid, WHITE],
         tinted: [danger ? tone.tint : colors.surfaceVariant, quietInk],
-        outline: ["transparent", quietInk],
+        outline: [colors.surface, quietInk],
         text: ["transparent", tone.ink],
         light: [WHITE, CARD_GRADIENTS.blue[1]],
     };
@@ -63,6 +63,7 @@ export function Button({
     const theme = usePalette();
     const [ground, ink] = colorsOf(theme, kind, danger);
     const color = disabled ? theme.colors.outline : ink;
+    const borderColor = kind === "outline" ? theme.colors.outlineVariant : "transparent";
     const face = (): ReactElement => (
         <View style={[styles.face, styles[size], kind === "text" && styles.tight]}>
             {busy ? (
@@ -86,6 +87,8 @@ export function Button({
             mode={MODES[kind]}
             buttonColor={ground}
             textColor={ink}
+            // Paper's white one would pale the blue below 4.5:1.
+            rippleColor={kind === "primary" ? "rgba(0, 0, 0, 0.2)" : undefined}
             accessibilityLabel={spoken}
             aria-busy={busy}
             testID={testID}
@@ -96,7 +99,7 @@ export function Button({
             icon={face}
             labelStyle={styles.unused}
             contentStyle={styles.content}
-            style={[styles.button, style]}
+            style={[styles.button, { borderColor }, style]}
         >
             {null}
         </PaperButton>
@@ -107,7 +110,7 @@ export function Button({
 const ICON_MARGIN = 8;
 
 const styles = StyleSheet.create({
-    button: { maxWidth: "100%", borderRadius: RADIUS.pill },
+    button: { maxWidth: "100%", borderRadius: RADIUS.pill, borderWidth: 1 },
     content: { flexDirection: "column", alignItems: "stretch" },
     unused: { display: "none" },
     face: {
@@ -121,7 +124,7 @@ const styles = StyleSheet.create({
     },
     tight: { paddingLeft: SPACE.md - ICON_MARGIN, paddingRight: SPACE.md },
     small: { minHeight: TOUCH_TARGET },
-    regular: { minHeight: 48 },
-    large: { minHeight: 52 },
+    regular: { minHeight: 46 },
+    large: { minHeight: 50 },
     label: { flexShrink: 1 },
 });

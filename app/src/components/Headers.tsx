@@ -50,6 +50,8 @@ export function TabHeader({
     );
 }
 
+const LONGEST_TITLE = 20;
+
 export interface StackHeaderProps {
     title: string;
     subtitle?: string;
@@ -59,11 +61,17 @@ export interface StackHeaderProps {
 }
 
 export function StackHeader({ title, subtitle, onBack, action }: StackHeaderProps): ReactElement {
+    const crowded = Boolean(subtitle) || title.length > LONGEST_TITLE;
     return (
         <Row style={[layout.column, styles.stack]}>
             <IconButton icon={ArrowLeft} kind="quiet" label="Go back" onPress={onBack} />
             <View style={layout.grow}>
-                <Txt {...TAKES_FOCUS} variant="title" level={1} maxFontSizeMultiplier={1.25}>
+                <Txt
+                    {...TAKES_FOCUS}
+                    variant={crowded ? "heading" : "title"}
+                    level={1}
+                    maxFontSizeMultiplier={crowded ? 1.5 : 1.25}
+                >
                     {title}
                 </Txt>
                 {subtitle ? (

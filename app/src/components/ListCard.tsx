@@ -1,5 +1,5 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import type { ReactElement, ReactNode } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTextScale } from "@/device/accessibility/textSize";
 import { SPACE, type Tone } from "@/theme/tokens";
@@ -21,7 +21,7 @@ interface ListCardProps extends Pick<CardProps, "onPress" | "aria-label" | "test
     value?: string;
     /** At the right, in place of the chevron: a Badge, or an IconButton if the card is no button. */
     trailing?: ReactNode;
-    /** Under the row, at the card's full width. */
+    /** Under the words. */
     children?: ReactNode;
 }
 
@@ -37,12 +37,14 @@ export function ListCard({
     children,
     ...card
 }: ListCardProps): ReactElement {
+    const scale = useTextScale();
+    const indented = Boolean(leading ?? icon) && scale <= 1.25;
     return (
         <Card {...card} style={styles.card}>
             <Row>
                 {leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}
                 <View style={styles.middle}>
-                    <View style={[styles.words, { flexBasis: 120 * useTextScale() }]}>
+                    <View style={[styles.words, { flexBasis: 120 * scale }]}>
                         <Txt variant="label">{title}</Txt>
                         {Boolean(detail) && (
                             <Txt variant="caption" tone="secondary">
@@ -55,13 +57,15 @@ export function ListCard({
                 </View>
                 {card.onPress && !trailing && !value && <Glyph icon={ChevronRight} size={16} />}
             </Row>
-            {children}
+            {Children.toArray(children).length > 0 && (
+                <View style={[styles.below, indented && styles.indented]}>{children}</View>
+            )}
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    card: { paddingHorizontal: CELL_PADDING.horizontal, paddingVertical: 11, gap: SPACE.sm },
+    card: { paddingHorizontal: CELL_PADDING.horizontal, paddingVertical: 11, gap: 6 },
     middle: {
         flex: 1,
         flexDirection: "row",
@@ -70,5 +74,7 @@ const styles = StyleSheet.create({
         columnGap: SPACE.sm,
         rowGap: SPACE.xs,
     },
+    below: { gap: SPACE.sm },
+    indented: { marginLeft: 34 + SPACE.md },
     words: { flexGrow: 1, flexShrink: 1 },
 });

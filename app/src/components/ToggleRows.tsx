@@ -32,13 +32,7 @@ function SwitchFace({ on }: { on: boolean }): ReactElement {
     const { colors, tones } = usePalette();
     return (
         <View aria-hidden {...({ inert: true } as object)} style={styles.inert}>
-            <Switch
-                value={on}
-                color={WHITE}
-                thumbColor={WHITE}
-                trackColor={{ false: colors.outline, true: tones.accent.solid }}
-                ios_backgroundColor={colors.outline}
-            />
+            <Switch value={on} color={tones.accent.bar} ios_backgroundColor={colors.outline} />
         </View>
     );
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useId } from "react";
 import { Animated, StyleSheet, View } from "react-native";
-import Svg, { Line, Path } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 import { useSpring } from "@/device/feel/useSpring";
 import { usePalette } from "@/theme/ThemeScope";
 import { SPACE, type Tone } from "@/theme/tokens";
@@ -23,23 +23,23 @@ interface DialProps {
     tone?: Tone;
 }
 
-const [WIDTH, HEIGHT, RADIUS, THICKNESS] = [240, 136, 102, 22];
+const [WIDTH, HEIGHT, RADIUS, THICKNESS] = [232, 184, 98, 22];
 const CENTRE = WIDTH / 2;
-const LENGTH = Math.PI * RADIUS;
-const ARC = `M${CENTRE - RADIUS} ${CENTRE}a${RADIUS} ${RADIUS} 0 0 1 ${2 * RADIUS} 0`;
+const SWEEP = (4 / 3) * Math.PI;
+const LENGTH = SWEEP * RADIUS;
+
+function pointAt(share: number, radius = RADIUS): [x: number, y: number] {
+    const fromTop = (share - 0.5) * SWEEP;
+    return [CENTRE + Math.sin(fromTop) * radius, CENTRE - Math.cos(fromTop) * radius];
+}
+
+const ARC = `M${pointAt(0)}A${RADIUS} ${RADIUS} 0 1 1 ${pointAt(1)}`;
 const STROKE = { d: ARC, fill: "none", strokeWidth: THICKNESS, strokeLinecap: "round" } as const;
 
 const SweptPath = Animated.createAnimatedComponent(Path);
 
-function tickAt(share: number): { x1: number; y1: number; x2: number; y2: number } {
-    const [across, up] = [Math.cos(share * Math.PI), Math.sin(share * Math.PI)];
-    const [inner, outer] = [RADIUS - 15, RADIUS + 15];
-    return {
-        x1: CENTRE - across * inner,
-        y1: CENTRE - up * inner,
-        x2: CENTRE - across * outer,
-        y2: CENTRE - up * outer,
-    };
+function tickAt(share: number): string {
+    return `M${pointAt(share, RADIUS - 15)}L${pointAt(share, RADIUS + 15)}`;
 }
 
 /** A thick arc whose remainder is hatched, with a tick for the limit. */
@@ -71,8 +71,8 @@ export function Dial({
                             />
                         )}
                         {limit !== undefined && (
-                            <Line
-                                {...tickAt(clampShare(limit))}
+                            <Path
+                                d={tickAt(clampShare(limit))}
                                 stroke={colors.onSurface}
                                 strokeWidth={2.5}
                                 strokeLinecap="round"
@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
         width: "100%",
         maxWidth: WIDTH,
         aspectRatio: WIDTH / HEIGHT,
-        justifyContent: "flex-end",
-        paddingBottom: SPACE.sm,
+        justifyContent: "center",
+        paddingTop: SPACE.xxl,
     },
 });
