@@ -56,7 +56,12 @@ export function Chip({ label, chosen, onPress, role = "checkbox" }: ChipProps): 
         >
             <View aria-hidden style={styles.face}>
                 {fits ? (
-                    <PaperChip accessibilityRole="none" style={ground} textStyle={text}>
+                    <PaperChip
+                        elevation={0}
+                        accessibilityRole="none"
+                        style={ground}
+                        textStyle={text}
+                    >
                         {label}
                     </PaperChip>
                 ) : (

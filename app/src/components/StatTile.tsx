@@ -27,7 +27,7 @@ export function StatTile({ icon, label, value, tone, ...card }: StatTileProps): 
                 <Txt variant="caption" tone="secondary">
                     {label}
                 </Txt>
-                <Money>{value}</Money>
+                <Money variant="label">{value}</Money>
             </View>
         </Card>
     );

@@ -59,7 +59,7 @@ export function Story({
     children,
 }: StoryProps): ReactElement {
     return (
-        <Stack testID={testID}>
+        <Stack gap="lg" testID={testID}>
             <View>
                 <Txt variant="heading">{label}</Txt>
                 <Row wrap gap="sm" align="baseline">

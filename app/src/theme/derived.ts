@@ -1,7 +1,10 @@
 import { DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/native";
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
-import { RADIUS, type Theme, WHITE } from "./tokens";
+// Paper's Babel plugin cannot place MD3LightTheme or MD3DarkTheme, and would bundle the whole library.
+import { DefaultTheme as PaperTheme } from "react-native-paper";
+import { inverseOf, RADIUS, type Theme, WHITE } from "./tokens";
 import { FONT, TYPE_SCALE } from "./typography";
+
+type MD3Theme = typeof PaperTheme;
 
 export function navigationThemeOf({ dark, colors, tones }: Theme): NavigationTheme {
     return {
@@ -21,7 +24,7 @@ export function navigationThemeOf({ dark, colors, tones }: Theme): NavigationThe
 /** Paper's types want a `fontWeight`, which must not be set beside our families. */
 const PAPER_FONTS = {
     ...Object.fromEntries(
-        Object.entries(MD3LightTheme.fonts).map(([name, { fontWeight, ...font }]) => [
+        Object.entries(PaperTheme.fonts).map(([name, { fontWeight, ...font }]) => [
             name,
             { ...font, fontFamily: fontWeight === "400" ? FONT.regular : FONT.semibold },
         ]),
@@ -30,21 +33,27 @@ const PAPER_FONTS = {
     bodyLarge: TYPE_SCALE.body,
 } as MD3Theme["fonts"];
 
-export function paperThemeOf({ dark, colors, tones }: Theme): MD3Theme {
-    const base = dark ? MD3DarkTheme : MD3LightTheme;
+export function paperThemeOf(theme: Theme): MD3Theme {
+    const { dark, colors, tones } = theme;
+    const onInk = dark ? colors.background : WHITE;
     const { accent, good, bad, neutral } = tones;
     const raised = colors.surfaceContainerLow;
     return {
-        ...base,
+        ...PaperTheme,
+        dark,
         roundness: RADIUS.field,
         // Paper's input would animate its unused label on every keystroke.
         animation: { scale: 0 },
         fonts: PAPER_FONTS,
         colors: {
-            ...base.colors,
+            ...PaperTheme.colors,
             ...colors,
             primary: accent.ink,
-            onPrimary: dark ? colors.background : WHITE,
+            onPrimary: onInk,
+            onSecondary: onInk,
+            onTertiary: onInk,
+            onError: onInk,
+            inversePrimary: inverseOf(theme).tones.accent.ink,
             primaryContainer: accent.tint,
             onPrimaryContainer: accent.ink,
             secondary: neutral.ink,
