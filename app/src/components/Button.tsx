@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement, useCallback, useLayoutEffect, useRef } from "react";
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Button as PaperButton } from "react-native-paper";
 import { usePalette } from "@/theme/ThemeScope";
@@ -47,7 +47,7 @@ function colorsOf(theme: Theme, kind: ButtonKind, danger?: boolean): [string, st
     return groundAndInk[kind];
 }
 
-export function Button({
+const PaperPill = memo(function PaperPill({
     label,
     onPress,
     kind = "primary",
@@ -104,6 +104,14 @@ export function Button({
             {null}
         </PaperButton>
     );
+});
+
+/** Paper's button is slow to draw, so a new `onPress` alone does not draw it again. */
+export function Button({ onPress, ...rest }: ButtonProps): ReactElement {
+    const latest = useRef(onPress);
+    useLayoutEffect(() => void (latest.current = onPress));
+    const press = useCallback(() => latest.current(), []);
+    return <PaperPill {...rest} onPress={press} />;
 }
 
 /** What Paper leaves before a compact button's icon. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
 import { Chip as PaperChip } from "react-native-paper";
 import { layout } from "@/styles/layout";
@@ -36,8 +36,10 @@ interface ChipProps {
 /** A generous guess at a letter's width, and what a screen and the chip take at the sides. */
 const [LETTER_WIDTH, SIDES] = [7.6, 112];
 
-/** Paper's chip cannot say that it is checked, so it is the face of a control that can. */
-export function Chip({ label, chosen, onPress, role = "checkbox" }: ChipProps): ReactElement {
+const ChipFace = memo(function ChipFace({
+    label,
+    chosen,
+}: Pick<ChipProps, "label" | "chosen">): ReactElement {
     const styles = useStyles();
     const ground = [styles.chip, chosen && styles.chosen];
     const ink = chosen ? styles.chosenText : styles.text;
@@ -45,6 +47,26 @@ export function Chip({ label, chosen, onPress, role = "checkbox" }: ChipProps): 
     const room = useWindowDimensions().width - SIDES;
     // Paper cuts a label off after one line.
     const fits = label.length * LETTER_WIDTH * useTextScale() <= room;
+    return (
+        <View aria-hidden style={styles.face}>
+            {fits ? (
+                <PaperChip elevation={0} accessibilityRole="none" style={ground} textStyle={text}>
+                    {label}
+                </PaperChip>
+            ) : (
+                <View style={[ground, styles.wrapping]}>
+                    <Txt center variant="label" style={ink}>
+                        {label}
+                    </Txt>
+                </View>
+            )}
+        </View>
+    );
+});
+
+/** Paper's chip cannot say that it is checked, so it is the face of a control that can. */
+export function Chip({ label, chosen, onPress, role = "checkbox" }: ChipProps): ReactElement {
+    const styles = useStyles();
     return (
         <Pressable
             role={role}
@@ -54,24 +76,7 @@ export function Chip({ label, chosen, onPress, role = "checkbox" }: ChipProps): 
             {...pressOnSpace(onPress)}
             style={({ pressed }) => [styles.target, pressed && layout.pressed]}
         >
-            <View aria-hidden style={styles.face}>
-                {fits ? (
-                    <PaperChip
-                        elevation={0}
-                        accessibilityRole="none"
-                        style={ground}
-                        textStyle={text}
-                    >
-                        {label}
-                    </PaperChip>
-                ) : (
-                    <View style={[ground, styles.wrapping]}>
-                        <Txt center variant="label" style={ink}>
-                            {label}
-                        </Txt>
-                    </View>
-                )}
-            </View>
+            <ChipFace label={label} chosen={chosen} />
         </Pressable>
     );
 }
