@@ -70,7 +70,7 @@ export function StackHeader({ title, subtitle, onBack, action }: StackHeaderProp
                     {...TAKES_FOCUS}
                     variant={crowded ? "heading" : "title"}
                     level={1}
-                    maxFontSizeMultiplier={crowded ? 1.5 : 1.25}
+                    maxFontSizeMultiplier={1.25}
                 >
                     {title}
                 </Txt>

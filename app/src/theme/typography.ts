@@ -1,5 +1,12 @@
-import type { TextStyle } from "react-native";
-import { fontFamilyFor } from "@/device/fonts/fonts";
+import { Platform, type TextStyle } from "react-native";
+
+export const FACE_WEIGHTS = { Light: 300, Regular: 400, SemiBold: 600, Bold: 700 } as const;
+
+/** Android knows a built-in font by its file's name, iOS by the font's own. */
+function fontFamilyFor(face: keyof typeof FACE_WEIGHTS): string {
+    if (Platform.OS === "android") return `Manrope_${FACE_WEIGHTS[face]}${face}`;
+    return Platform.OS === "web" ? `Manrope-${face}, system-ui, sans-serif` : `Manrope-${face}`;
+}
 
 /** One family for each weight. With `fontWeight`, Android fakes a bold and iOS picks another face. */
 export const FONT = {
@@ -9,7 +16,16 @@ export const FONT = {
     bold: fontFamilyFor("Bold"),
 } as const;
 
-function type(fontSize: number, lineHeight: number, fontFamily: string, letterSpacing = 0) {
+type TypeStyle = Required<
+    Pick<TextStyle, "fontSize" | "lineHeight" | "fontFamily" | "letterSpacing">
+>;
+
+function type(
+    fontSize: number,
+    lineHeight: number,
+    fontFamily: string,
+    letterSpacing = 0,
+): TypeStyle {
     return { fontSize, lineHeight, fontFamily, letterSpacing };
 }
 

@@ -3,15 +3,19 @@ import { isFinal } from "@mortgage/core/loan/status";
 import FilePlus from "lucide-react-native/icons/file-plus";
 import PenLine from "lucide-react-native/icons/pen-line";
 import UserPlus from "lucide-react-native/icons/user-plus";
-import { type ComponentType, type ReactElement, useState } from "react";
+import { type ComponentType, type ReactElement, useContext, useState } from "react";
 import { IconButton } from "@/components/IconButton";
 import { toastError } from "@/components/toast";
 import { useApiQuery } from "@/data/api/queries";
 import { navigate } from "../navigate";
+import { ChosenTab } from "./TabScene";
 
 /** Sends a document while a loan is under way, and otherwise opens the application. */
 function AddToLoan(): ReactElement {
-    const loan = useApiQuery("GET /home").data?.latest?.loan;
+    const { data } = useApiQuery("GET /home", { enabled: false });
+    // The Loan tab fetches it, unless the app opened on another.
+    useApiQuery("GET /home", { enabled: useContext(ChosenTab) !== "Loan" && !data });
+    const loan = data?.latest?.loan;
     const underWay = loan && loan.status !== "draft" && !isFinal(loan.status);
     return underWay ? (
         <IconButton

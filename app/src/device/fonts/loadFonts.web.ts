@@ -1,7 +1,7 @@
 import latinExtended from "@fontsource-variable/manrope/files/manrope-latin-ext-wght-normal.woff2";
 import latin from "@fontsource-variable/manrope/files/manrope-latin-wght-normal.woff2";
 import vietnamese from "@fontsource-variable/manrope/files/manrope-vietnamese-wght-normal.woff2";
-import { type Face, FACE_WEIGHTS } from "./faces";
+import { FACE_WEIGHTS } from "@/theme/typography";
 
 /**
  * Each file holds every weight. The page preloads the Latin one, and `optional` never swaps it in
@@ -13,16 +13,14 @@ const SUBSETS: [url: string, descriptors: FontFaceDescriptors][] = [
     [latin, { display: "optional", unicodeRange: "U+0-FF, U+2013-2026, U+20AC, U+2122, U+2212" }],
 ];
 
-for (const [face, weight] of Object.entries(FACE_WEIGHTS)) {
-    for (const [url, descriptors] of SUBSETS) {
-        const options = { ...descriptors, weight: String(weight) };
-        const font = new FontFace(`Manrope-${face}`, `url("${url}")`, options);
-        document.fonts.add(font);
-        // Without it the system's font stands in.
-        if (url === latin) font.load().catch(() => {});
+export function loadFonts(): void {
+    for (const [face, weight] of Object.entries(FACE_WEIGHTS)) {
+        for (const [url, descriptors] of SUBSETS) {
+            const options = { ...descriptors, weight: String(weight) };
+            const font = new FontFace(`Manrope-${face}`, `url("${url}")`, options);
+            document.fonts.add(font);
+            // Without it the system's font stands in.
+            if (url === latin) font.load().catch(() => {});
+        }
     }
-}
-
-export function fontFamilyFor(face: Face): string {
-    return `Manrope-${face}, system-ui, sans-serif`;
 }
