@@ -17,7 +17,7 @@ export function RowWords({ label, detail, danger }: RowWordsProps): ReactElement
                 {label}
             </Txt>
             {detail ? (
-                <Txt variant="caption" tone="secondary">
+                <Txt variant="detail" tone="secondary">
                     {detail}
                 </Txt>
             ) : null}
