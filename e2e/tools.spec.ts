@@ -120,7 +120,7 @@ test("an agent checks what a client can afford, and goes on to compare", async (
     await tap(page, "List them one by one");
     await fill(page, { "Other debts": "1000", "Car, a month": "600", "Down payment": "40000" });
     await expect(headline).toContainText(/Maximum price for Jo Park\$256,009/);
-    await expect(headline).toContainText("$1,840Maximum payment");
+    await expect(headline).toContainText("Maximum payment$1,840");
     await expect(page.getByText(/^Debts set the limit/)).toBeVisible();
     await expect(page.getByTestId("levers")).toContainText(/\$200 less debt a month\+\$26,\d{3}/);
 
