@@ -29,8 +29,6 @@ export function TabScreen({
     return (
         <Screen
             {...body}
-            backdrop
-            aboveTabs
             header={<LiveHeader eyebrow={eyebrow} title={title} action={action} />}
             banners={<StatusBanners withRefused />}
         />

@@ -8,7 +8,7 @@ import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { chooseTheme, useThemeChoice } from "@/data/storage/preferences";
 import { pressOnSpace } from "@/device/accessibility/pressOnSpace";
-import { layout, raised } from "@/styles/layout";
+import { hairlineCard, layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { RADIUS, SPACE } from "@/theme/tokens";
 
@@ -51,14 +51,12 @@ export function ThemeTiles(): ReactElement {
 
 const useStyles = themedStyles((theme) => ({
     tile: {
-        ...raised(theme),
+        ...hairlineCard(theme),
         flex: 1,
         alignItems: "center",
         gap: SPACE.sm,
         paddingVertical: 14,
         borderRadius: RADIUS.card,
-        borderWidth: 2,
-        borderColor: theme.colors.card,
     },
     chosen: { borderColor: theme.tones.accent.ink },
 }));

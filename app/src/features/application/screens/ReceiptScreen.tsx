@@ -9,7 +9,7 @@ import Receipt from "lucide-react-native/icons/receipt";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import type { ReactElement, ReactNode } from "react";
 import { Button } from "@/components/Button";
-import { HeroCard } from "@/components/GradientCards";
+import { HeroCard } from "@/components/HeroCard";
 import { ListCard } from "@/components/ListCard";
 import { Section } from "@/components/Section";
 import { useApiQuery } from "@/data/api/queries";

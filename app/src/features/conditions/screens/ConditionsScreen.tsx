@@ -126,6 +126,7 @@ export default function ConditionsScreen({ loanId }: ScreenProps<"Conditions">):
                         </>
                     ) : null
                 }
+                isHeading={(row) => "heading" in row}
                 renderItem={(row) =>
                     "heading" in row ? (
                         <Section quiet title={row.heading} />

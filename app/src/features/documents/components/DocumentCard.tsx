@@ -9,7 +9,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
 import { confirm } from "@/components/confirm";
-import { IconSquare } from "@/components/Glyph";
+import { IconCircle } from "@/components/Glyph";
 import { IconButton } from "@/components/IconButton";
 import { Row, Stack } from "@/components/Stack";
 import { toast, toastError } from "@/components/toast";
@@ -61,7 +61,7 @@ export function DocumentCard({ document, purpose, finished }: DocumentCardProps)
     const icon = name === null ? Lock : mime === "application/pdf" ? FileText : FileImage;
     const summary = (
         <Row align="flex-start">
-            <IconSquare icon={icon} tone={name === null ? "neutral" : "accent"} />
+            <IconCircle icon={icon} tone={name === null ? "neutral" : "accent"} />
             <Stack gap="xs" style={layout.grow}>
                 <Txt variant="strong">{titleOf(document)}</Txt>
                 {purpose ? <Txt variant="detail">{purpose}</Txt> : null}

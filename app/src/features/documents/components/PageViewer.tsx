@@ -35,7 +35,7 @@ export function PageViewer({ name, ...file }: PagedFile & { name: string }): Rea
 
     return (
         <View style={layout.fill}>
-            <View style={[layout.fill, picture.data && { backgroundColor: colors.border }]}>
+            <View style={[layout.fill, picture.data && { backgroundColor: colors.outlineVariant }]}>
                 <QueryView query={picture}>
                     {(data) => (
                         <ZoomFrame

@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
     // Keeps a browser from zooming the whole app on a pinch.
     pans: { touchAction: "pan-x pan-y" } as object,
     stage: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
-    page: { flexShrink: 0, boxShadow: "0 1px 6px rgba(15, 23, 42, 0.2)" },
+    page: { flexShrink: 0, boxShadow: "0 1px 6px rgba(21, 19, 15, 0.2)" },
 });

@@ -4,7 +4,7 @@ import { formatDay } from "@mortgage/core/time/days";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { FigureCard } from "@/components/GradientCards";
+import { HeroCard } from "@/components/HeroCard";
 
 import type { LetterTerms } from "../hooks/useLetters";
 import { navigate } from "@/navigation/navigate";
@@ -32,14 +32,15 @@ export function LimitsCard({ loan, limits, today, approves }: LetterTerms): Reac
         ? `With at least ${formatDollars(limits.minDown)} down, through`
         : "Through";
     return (
-        <FigureCard
-            label="Instant letters up to"
-            figure={formatDollars(limits.maxPrice!)}
+        <HeroCard
+            color="graphite"
+            eyebrow="Instant letters up to"
+            title={formatDollars(limits.maxPrice!)}
             detail={`${down} ${formatDay(limits.expiresOn!)}. A letter shows the price asked for, never this limit.`}
         >
             {approves && (
                 <Button kind="light" size="small" label="Change limits" onPress={onPress} />
             )}
-        </FigureCard>
+        </HeroCard>
     );
 }

@@ -44,7 +44,7 @@ export function SearchBar({ criteria }: { criteria: Criteria }): ReactElement {
                 />
             </View>
             <IconButton
-                kind="raised"
+                kind="quiet"
                 size={48}
                 icon={SlidersHorizontal}
                 label="Filters"

@@ -117,8 +117,7 @@ export default function ListingsScreen({ searchId }: ScreenProps<"Listings">): R
             scroll={false}
             action={
                 <IconButton
-                    kind="raised"
-                    size={48}
+                    kind="quiet"
                     icon={Bookmark}
                     label="Saved searches"
                     onPress={() => navigate("SavedSearches")}
@@ -127,6 +126,7 @@ export default function ListingsScreen({ searchId }: ScreenProps<"Listings">): R
             pinned={<SearchBar criteria={criteria} />}
         >
             <PagedList
+                cards
                 key={describeSearch(criteria)}
                 query={query}
                 initialNumToRender={4}

@@ -7,7 +7,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 import { Glyph } from "@/components/Glyph";
-import { HeroCard } from "@/components/GradientCards";
+import { HeroCard } from "@/components/HeroCard";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { navigate } from "@/navigation/navigate";
@@ -36,6 +36,7 @@ export function LoanHero({ loan, milestones }: LoanHeroProps): ReactElement {
     return (
         <HeroCard
             testID="loan-hero"
+            color={loan.status === "closed" ? "green" : "blue"}
             eyebrow={PROGRAM_NAMES[loan.program]}
             badge={statusLabel(loan)}
             title={formatDollars(loan.amount ?? 0)}

@@ -6,8 +6,7 @@ import FileBadge from "lucide-react-native/icons/file-badge";
 import FileClock from "lucide-react-native/icons/file-clock";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import type { ReactElement } from "react";
-import { Columns } from "@/components/Columns";
-import { StatTile } from "@/components/StatTile";
+import { StatTile, StatTiles } from "@/components/StatTile";
 import { navigate } from "@/navigation/navigate";
 import type { Tone } from "@/theme/tokens";
 import { canManage } from "../wording";
@@ -32,7 +31,7 @@ export function LoanTiles({ loan, validLetters }: LoanTilesProps): ReactElement 
     const held = validLetters > 0 ? `${validLetters} valid` : "None";
     const letters = loan.requestedLetters > 0 ? `${loan.requestedLetters} requested` : held;
     return (
-        <Columns least={96}>
+        <StatTiles>
             <StatTile
                 icon={ListChecks}
                 tone={tone}
@@ -55,6 +54,6 @@ export function LoanTiles({ loan, validLetters }: LoanTilesProps): ReactElement 
                     onPress={() => navigate(canManage(loan) ? "Review" : "Documents", { loanId })}
                 />
             )}
-        </Columns>
+        </StatTiles>
     );
 }

@@ -2,13 +2,13 @@ import type { Milestone } from "@mortgage/core/api/milestones";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G, Line } from "react-native-svg";
-import { HERO_GRADIENT, WHITE } from "@/theme/tokens";
+import { CARD_GRADIENTS, WHITE } from "@/theme/tokens";
 
 const HEIGHT = 24;
 const MIDDLE = HEIGHT / 2;
 /** Percent of the width kept free at each end, for the largest dot. */
 const INSET = 4.5;
-const FAINT = "#8793E8";
+const FAINT = "#7FA9FF";
 
 /** For the hero card. It is a picture of what the words beside it say. */
 export function MilestoneBar({ milestones }: { milestones: Milestone[] }): ReactElement {
@@ -39,7 +39,7 @@ export function MilestoneBar({ milestones }: { milestones: Milestone[] }): React
                             cx={at(index)}
                             cy={MIDDLE}
                             r={status === "current" ? radius + 3 : radius - 1}
-                            fill={status === "done" ? WHITE : HERO_GRADIENT[1]}
+                            fill={status === "done" ? WHITE : CARD_GRADIENTS.blue[1]}
                             stroke={status === "pending" ? FAINT : WHITE}
                             strokeWidth={2}
                         />

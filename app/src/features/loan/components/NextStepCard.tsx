@@ -8,7 +8,7 @@ import Upload from "lucide-react-native/icons/upload";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { type Icon, IconSquare } from "@/components/Glyph";
+import { type Icon, IconCircle } from "@/components/Glyph";
 import { Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { navigate } from "@/navigation/navigate";
@@ -54,7 +54,7 @@ export function NextStepCard({ home, own }: NextStepCardProps): ReactElement {
     return (
         <Card testID="next-step">
             <Row align="flex-start">
-                <IconSquare icon={icon} tone={tone} />
+                <IconCircle icon={icon} tone={tone} />
                 <Stack gap="xs" style={layout.grow}>
                     {step.holder && (
                         <Txt variant="eyebrow" tone={tone}>

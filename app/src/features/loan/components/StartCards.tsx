@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { confirm } from "@/components/confirm";
-import { HeroCard } from "@/components/GradientCards";
+import { HeroCard } from "@/components/HeroCard";
 import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Section } from "@/components/Section";

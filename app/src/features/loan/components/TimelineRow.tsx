@@ -75,8 +75,8 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     },
     done: { backgroundColor: tones.good.solid },
     current: { backgroundColor: tones.accent.solid },
-    pending: { borderWidth: 2, borderColor: colors.border },
+    pending: { borderWidth: 2, borderColor: colors.outlineVariant },
     currentNumber: { color: WHITE },
-    line: { flexGrow: 1, width: 2, backgroundColor: colors.border },
+    line: { flexGrow: 1, width: 2, backgroundColor: colors.outlineVariant },
     spaced: { paddingBottom: SPACE.gutter },
 }));

@@ -9,7 +9,7 @@ import { Txt } from "@/components/Txt";
 import { useBackKey } from "@/device/system/backKey";
 import { askOwner, type Unlocking } from "@/device/lock/biometrics";
 import { ThemeScope } from "@/theme/ThemeScope";
-import { HERO_GRADIENT, ON_GRADIENT, SPACE, WHITE } from "@/theme/tokens";
+import { CARD_GRADIENTS, ON_GRADIENT, SPACE, WHITE } from "@/theme/tokens";
 import { APP_NAME } from "@/utils/appName";
 import { useSignOut } from "@/features/account/hooks/useSignOut";
 import { unlock, useLock } from "../lockState";
@@ -66,7 +66,7 @@ export function LockScreen({ locked }: { locked: boolean }): ReactElement {
     return (
         <LinearGradient
             testID="lock-cover"
-            colors={HERO_GRADIENT}
+            colors={CARD_GRADIENTS.blue}
             start={{ x: 0, y: 0 }}
             end={{ x: 1, y: 1 }}
             style={[StyleSheet.absoluteFill, styles.cover]}

@@ -13,7 +13,7 @@ import { useOnline } from "@/data/api/connection";
 import type { Job } from "@/data/outbox/outbox";
 import { useUser } from "@/data/session/session";
 import { navigate } from "@/navigation/navigate";
-import { layout, raised } from "@/styles/layout";
+import { hairlineCard, layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS, SPACE, TOUCH_TARGET, WHITE } from "@/theme/tokens";
@@ -51,7 +51,7 @@ function Bubble(props: BubbleProps): ReactElement {
         : keptFrom && `Not shared with ${firstName(keptFrom)}`;
     const styles = useStyles();
     const { colors } = usePalette();
-    const color = look === "mine" ? WHITE : colors.text;
+    const color = look === "mine" ? WHITE : colors.onSurface;
     const file = (
         <>
             <Glyph icon={Paperclip} size={18} color={color} />
@@ -180,9 +180,9 @@ const useStyles = themedStyles((theme) => ({
         maxWidth: "86%",
         paddingHorizontal: 14,
         paddingVertical: 10,
-        borderRadius: RADIUS.tile,
+        borderRadius: RADIUS.large,
     },
-    theirs: { ...raised(theme), borderTopLeftRadius: 6 },
+    theirs: { ...hairlineCard(theme), borderTopLeftRadius: 6 },
     mine: { backgroundColor: theme.tones.accent.solid, borderBottomRightRadius: 6 },
     pending: { backgroundColor: theme.tones.accent.tint, borderBottomRightRadius: 6 },
     file: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, minHeight: TOUCH_TARGET },

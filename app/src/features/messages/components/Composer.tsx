@@ -122,7 +122,7 @@ export function Composer({ loanId, initial, thread }: ComposerProps): ReactEleme
                     multiline
                     aria-label="Message"
                     placeholder="Write a message"
-                    placeholderTextColor={colors.secondary}
+                    placeholderTextColor={colors.onSurfaceVariant}
                     maxFontSizeMultiplier={2}
                     value={unsent.body}
                     onChangeText={(text) => change({ body: text })}
@@ -151,9 +151,9 @@ const useStyles = themedStyles(({ colors, tones }) => ({
         paddingTop: 10,
         paddingBottom: 10,
         borderWidth: 1,
-        borderRadius: RADIUS.tile,
+        borderRadius: RADIUS.large,
         borderColor: colors.outline,
-        color: colors.text,
+        color: colors.onSurface,
         fontSize: 16,
         lineHeight: 22,
     },

@@ -14,6 +14,7 @@ import { useUser } from "@/data/session/session";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
 import { formatRecentDay } from "@/utils/moments";
+import { FONT } from "@/theme/typography";
 import { PendingBubble, SentBubble } from "./Bubble";
 
 interface MessageListProps {
@@ -113,5 +114,5 @@ export function MessageList({ loanId, agent, onHide }: MessageListProps): ReactE
 
 const styles = StyleSheet.create({
     rows: { paddingVertical: SPACE.md },
-    day: { paddingVertical: SPACE.md, fontWeight: "600" },
+    day: { paddingVertical: SPACE.md, fontFamily: FONT.semibold },
 });

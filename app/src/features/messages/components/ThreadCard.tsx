@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
-import { IconSquare } from "@/components/Glyph";
+import { IconCircle } from "@/components/Glyph";
 import { Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { useUser } from "@/data/session/session";
@@ -26,7 +26,7 @@ export function ThreadCard({ thread }: { thread: Thread }): ReactElement {
         <Card onPress={() => navigate("Thread", { loanId })}>
             <Row>
                 {accountMay(user, "apply") ? (
-                    <IconSquare icon={MessageCircle} round />
+                    <IconCircle icon={MessageCircle} />
                 ) : (
                     <Avatar name={title} />
                 )}

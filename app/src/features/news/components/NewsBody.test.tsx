@@ -1,12 +1,13 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
+import { FONT } from "@/theme/typography";
 import { NewsBody } from "./NewsBody";
 
 test("headings, lists, emphasis and https links are drawn", () => {
     const open = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
     render(<NewsBody>{"## Rates\n\n- **down** today\n\n[More](https://example.com/a)"}</NewsBody>);
     expect(screen.getByRole("heading", { name: "Rates" })).toBeTruthy();
-    expect(screen.getByText("down")).toHaveStyle({ fontWeight: "bold" });
+    expect(screen.getByText("down")).toHaveStyle({ fontFamily: FONT.bold });
     fireEvent.press(screen.getByRole("link", { name: "More" }));
     expect(open).toHaveBeenCalledWith("https://example.com/a");
 });

@@ -5,6 +5,7 @@ import { toastError } from "@/components/toast";
 import { useScaledText } from "@/device/accessibility/textSize";
 import { themedStyles } from "@/styles/themedStyles";
 import { SPACE } from "@/theme/tokens";
+import { FONT } from "@/theme/typography";
 import { newsMarkdown } from "../newsMarkdown";
 
 const HEADINGS = [1, 2, 3, 4, 5, 6].map((level) => `heading${level}`);
@@ -42,8 +43,15 @@ export function NewsBody({ children }: { children: string }): ReactElement {
 }
 
 const useStyles = themedStyles(({ colors, tones }) => ({
-    heading: { fontSize: 16, fontWeight: "700" },
-    body: { color: colors.text, fontSize: 15, lineHeight: 22, gap: SPACE.md },
+    heading: { fontSize: 16, fontFamily: FONT.bold },
+    body: {
+        fontFamily: FONT.regular,
+        color: colors.onSurface,
+        fontSize: 15,
+        lineHeight: 22,
+        gap: SPACE.md,
+    },
+    strong: { fontFamily: FONT.bold, fontWeight: undefined },
     headingLine: { marginTop: SPACE.xs },
     paragraph: { marginTop: 0, marginBottom: 0 },
     textgroup: { flexShrink: 1, minWidth: 0 },

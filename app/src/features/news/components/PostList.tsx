@@ -38,6 +38,7 @@ export function PostList(): ReactElement {
     return (
         <>
             <PagedList
+                cards
                 query={posts}
                 initialNumToRender={4}
                 renderItem={(post) => <PublishedPost post={post} />}

@@ -4,7 +4,7 @@ import CheckCheck from "lucide-react-native/icons/check-check";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Card } from "@/components/Card";
-import { IconSquare } from "@/components/Glyph";
+import { IconCircle } from "@/components/Glyph";
 import { IconButton } from "@/components/IconButton";
 import { PagedList } from "@/components/PagedList";
 import { Row, Stack } from "@/components/Stack";
@@ -19,6 +19,7 @@ import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { formatMoment } from "@/utils/moments";
 import { StackScreen } from "@/features/shell/StackScreen";
+import { FONT } from "@/theme/typography";
 import { openNotification, TOPIC_ICONS } from "../topics";
 
 function NotificationCard({ notification }: { notification: Notification }): ReactElement {
@@ -32,7 +33,7 @@ function NotificationCard({ notification }: { notification: Notification }): Rea
             onPress={() => openNotification(notification, role)}
         >
             <Row align="flex-start">
-                <IconSquare icon={TOPIC_ICONS[type]} tone={read ? "neutral" : "accent"} size={40} />
+                <IconCircle icon={TOPIC_ICONS[type]} tone={read ? "neutral" : "accent"} size={40} />
                 <Stack gap="xs" style={layout.grow}>
                     <Txt variant="strong" style={read && styles.read}>
                         {title}
@@ -87,7 +88,7 @@ export default function NotificationsScreen(): ReactElement {
 }
 
 const useStyles = themedStyles(({ tones }) => ({
-    read: { fontWeight: "400" },
+    read: { fontFamily: FONT.regular },
     dot: {
         width: 10,
         height: 10,

@@ -51,7 +51,7 @@ export function CornerArrows({
                     {ARROWS.map(([direction, icon, [across, down]]) => (
                         <IconButton
                             key={direction}
-                            kind="raised"
+                            kind="quiet"
                             icon={icon}
                             label={`Move corner ${direction}`}
                             onPress={() =>

@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
         backgroundColor: LIGHT.tones.accent.solid,
         pointerEvents: "none",
     },
-    held: { width: 40, height: 40, backgroundColor: "rgba(89, 92, 240, 0.35)" },
+    held: { width: 40, height: 40, backgroundColor: "rgba(0, 102, 255, 0.35)" },
 });

@@ -7,7 +7,8 @@ import type { ScannedPage } from "../storage/scannedPages";
 import { pressOnSpace } from "@/device/accessibility/pressOnSpace";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
-import { NAVY_GRADIENT, RADIUS, SPACE, WHITE } from "@/theme/tokens";
+import { CARD_GRADIENTS, RADIUS, SPACE, WHITE } from "@/theme/tokens";
+import { FONT } from "@/theme/typography";
 import { PagePicture, shapeOf } from "./PagePicture";
 import { fitShape } from "./Stage";
 
@@ -78,7 +79,7 @@ const useStyles = themedStyles(({ tones }) => ({
         justifyContent: "center",
         overflow: "hidden",
         borderRadius: 8,
-        backgroundColor: NAVY_GRADIENT[0],
+        backgroundColor: CARD_GRADIENTS.graphite[1],
     },
     number: {
         position: "absolute",
@@ -92,5 +93,5 @@ const useStyles = themedStyles(({ tones }) => ({
         backgroundColor: tones.accent.solid,
     },
     warned: { backgroundColor: tones.warn.solid },
-    numberText: { color: WHITE, fontWeight: "700" },
+    numberText: { color: WHITE, fontFamily: FONT.bold },
 }));

@@ -1,7 +1,7 @@
 import type { Size } from "@mortgage/core/scan/geometry";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { NAVY_GRADIENT, RADIUS } from "@/theme/tokens";
+import { CARD_GRADIENTS, RADIUS } from "@/theme/tokens";
 
 interface StageProps {
     /** The width over the height of what it shows. */
@@ -38,8 +38,8 @@ const styles = StyleSheet.create({
         alignItems: "center",
         justifyContent: "center",
         overflow: "hidden",
-        borderRadius: RADIUS.hero,
-        backgroundColor: NAVY_GRADIENT[0],
+        borderRadius: RADIUS.large,
+        backgroundColor: CARD_GRADIENTS.graphite[1],
     },
     picture: { position: "absolute" },
 });

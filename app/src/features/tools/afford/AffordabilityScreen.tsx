@@ -5,7 +5,7 @@ import { formatDollars } from "@mortgage/core/finance/money/cents";
 import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { memo, type ReactElement, useEffect } from "react";
 import { useCheckedValues, useTypedForm } from "@/components/form";
-import { ScoreCard } from "@/components/ScoreCard";
+import { Story } from "@/components/Story";
 import { setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { CalculatorFrame, LiveFigure } from "../components/CalculatorFrame";
@@ -33,7 +33,7 @@ function Headline({ form, home }: { form: AffordForm; home: PriceForm }): ReactE
     const purchase = result?.atMaxPrice;
     if (result && !purchase) {
         return (
-            <ScoreCard
+            <Story
                 testID="headline"
                 label="Maximum price"
                 figure="Not affordable at these inputs"
@@ -47,7 +47,7 @@ function Headline({ form, home }: { form: AffordForm; home: PriceForm }): ReactE
         { label: "Cash to close", value: purchase && formatWholeDollars(purchase.cashToClose) },
     ];
     return (
-        <ScoreCard
+        <Story
             testID="headline"
             label={inputs?.clientName ? `Maximum price for ${inputs.clientName}` : "Maximum price"}
             figure={result ? formatDollars(result.maxPrice) : NO_FIGURE}

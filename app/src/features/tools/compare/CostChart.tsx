@@ -6,22 +6,20 @@ import {
 } from "@mortgage/core/finance/money/format";
 import { describeCrossing } from "@mortgage/core/finance/compare/tradeOff";
 import type { ReactElement } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path, Text } from "react-native-svg";
 import { Card } from "@/components/Card";
 import { Divider, Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
-import { LOAN_MARKS } from "@/theme/charts";
+import { useLoanMarks } from "@/theme/charts";
 import { usePalette } from "@/theme/ThemeScope";
 import { SPACE } from "@/theme/tokens";
+import { FONT } from "@/theme/typography";
 import { useCardWidth } from "./columns";
 
 const HEIGHT = 200;
 const MARGIN = { left: 44, right: 14, top: 10, bottom: 22 };
 const SPANS = [10, 15, 20, 30];
-const FONT = Platform.select({
-    web: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
-});
 
 /** A round step that divides `most` into at most four. */
 function stepFor(most: number): number {
@@ -30,7 +28,8 @@ function stepFor(most: number): number {
 }
 
 function LoanLine({ column, d }: { column: number; d: string }): ReactElement {
-    const { color, dashes } = LOAN_MARKS[column];
+    const loanMarks = useLoanMarks();
+    const { color, dashes } = loanMarks[column];
     return (
         <Path
             d={d}
@@ -53,6 +52,7 @@ function Leads({
     crossing: Crossing;
     share: number;
 }): ReactElement {
+    const loanMarks = useLoanMarks();
     const { cheaperBefore, cheaperAfter } = crossing;
     return (
         <View aria-hidden style={styles.leads}>
@@ -67,14 +67,14 @@ function Leads({
                 <View
                     style={[
                         styles.lead,
-                        { flex: share, backgroundColor: LOAN_MARKS[cheaperBefore].color },
+                        { flex: share, backgroundColor: loanMarks[cheaperBefore].color },
                     ]}
                 />
-                <View style={[styles.ring, { borderColor: usePalette().colors.text }]} />
+                <View style={[styles.ring, { borderColor: usePalette().colors.onSurface }]} />
                 <View
                     style={[
                         styles.lead,
-                        { flex: 1 - share, backgroundColor: LOAN_MARKS[cheaperAfter].color },
+                        { flex: 1 - share, backgroundColor: loanMarks[cheaperAfter].color },
                     ]}
                 />
             </View>
@@ -101,7 +101,7 @@ export function CostChart({ result }: { result: CompareResult }): ReactElement {
         .map((n) => n * stepFor(most - least))
         .filter((cost) => cost <= most);
     const ticks = (span === 30 ? [10, 20, 30] : [5, 10, 15, 20]).filter((year) => year <= span);
-    const label = { fill: colors.secondary, fontSize: 11, fontFamily: FONT };
+    const label = { fill: colors.onSurfaceVariant, fontSize: 11, fontFamily: FONT.regular };
     const figures = loans.map(
         ({ name, horizonCost }) => `${name} ${formatWholeDollars(horizonCost)}`,
     );
@@ -116,7 +116,7 @@ export function CostChart({ result }: { result: CompareResult }): ReactElement {
                 <Svg width={width} height={HEIGHT}>
                     <Path
                         d={levels.map((cost) => `M${x(0)} ${y(cost)}H${x(span)}`).join("")}
-                        stroke={colors.border}
+                        stroke={colors.outlineVariant}
                     />
                     <Path
                         d={`M${x(horizonYears)} ${y(most)}V${y(least)}`}
@@ -151,8 +151,8 @@ export function CostChart({ result }: { result: CompareResult }): ReactElement {
                             cx={x(crossing.month / 12)}
                             cy={y(crossing.cost)}
                             r={6}
-                            fill={colors.card}
-                            stroke={colors.text}
+                            fill={colors.surface}
+                            stroke={colors.onSurface}
                             strokeWidth={2.5}
                         />
                     )}

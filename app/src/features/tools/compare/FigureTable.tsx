@@ -5,6 +5,7 @@ import { Card } from "@/components/Card";
 import { useScaledText, useTextScale } from "@/device/accessibility/textSize";
 import { themedStyles } from "@/styles/themedStyles";
 import { SPACE } from "@/theme/tokens";
+import { FONT } from "@/theme/typography";
 import { COLUMN_INSET, useCardWidth } from "./columns";
 
 /** A generous width for one character of a figure. */
@@ -89,10 +90,16 @@ export function FigureTable({ rows, names }: { rows: Row[]; names: string[] }): 
 const useStyles = themedStyles(({ colors, tones }) => ({
     card: { paddingHorizontal: COLUMN_INSET, paddingVertical: SPACE.xs, gap: 0 },
     row: { paddingVertical: SPACE.sm, gap: SPACE.xs },
-    divided: { borderTopWidth: 1, borderTopColor: colors.border },
-    hint: { paddingHorizontal: SPACE.sm, fontSize: 12, lineHeight: 18, color: colors.secondary },
-    label: { fontSize: 13, fontWeight: "600" },
-    mainLabel: { fontSize: 15, fontWeight: "700", color: colors.text },
+    divided: { borderTopWidth: 1, borderTopColor: colors.outlineVariant },
+    hint: {
+        fontFamily: FONT.regular,
+        paddingHorizontal: SPACE.sm,
+        fontSize: 12,
+        lineHeight: 18,
+        color: colors.onSurfaceVariant,
+    },
+    label: { fontSize: 13, fontFamily: FONT.semibold },
+    mainLabel: { fontSize: 15, fontFamily: FONT.bold, color: colors.onSurface },
     figures: { flexDirection: "row", flexWrap: "wrap", gap: 2 },
     figure: {
         flex: 1,
@@ -102,10 +109,11 @@ const useStyles = themedStyles(({ colors, tones }) => ({
         textAlign: "center",
         fontSize: 13,
         lineHeight: 20,
+        fontFamily: FONT.regular,
         fontVariant: ["tabular-nums"],
-        color: colors.text,
+        color: colors.onSurface,
     },
     listed: { flexBasis: "48%" },
-    main: { fontWeight: "600" },
-    best: { fontWeight: "700", color: tones.good.onTint, backgroundColor: tones.good.tint },
+    main: { fontFamily: FONT.semibold },
+    best: { fontFamily: FONT.bold, color: tones.good.ink, backgroundColor: tones.good.tint },
 }));

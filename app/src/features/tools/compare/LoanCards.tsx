@@ -21,7 +21,7 @@ import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
 import { navigate } from "@/navigation/navigate";
 import { layout } from "@/styles/layout";
-import { LOAN_MARKS } from "@/theme/charts";
+import { useLoanMarks } from "@/theme/charts";
 import { SPACE } from "@/theme/tokens";
 import type { CompareForm } from "./compareForm";
 
@@ -101,9 +101,10 @@ const LoanTitle = memo(function LoanTitle({
     terms,
     onChange,
 }: LoanTitleProps): ReactElement {
+    const loanMarks = useLoanMarks();
     return (
         <Row>
-            <View style={[styles.mark, { backgroundColor: LOAN_MARKS[column].color }]} />
+            <View style={[styles.mark, { backgroundColor: loanMarks[column].color }]} />
             <View style={layout.grow}>
                 <Txt variant="strong" level={3}>
                     {name.replace(PROGRAM_SHORT_NAMES[program], PROGRAM_NAMES[program])}

@@ -7,9 +7,9 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { useCheckedValues } from "@/components/form";
 import { Txt } from "@/components/Txt";
 import { layout } from "@/styles/layout";
-import { LOAN_MARKS } from "@/theme/charts";
+import { useLoanMarks } from "@/theme/charts";
 import { ThemeScope } from "@/theme/ThemeScope";
-import { NAVY_GRADIENT, ON_GRADIENT, RADIUS, SPACE } from "@/theme/tokens";
+import { CARD_GRADIENTS, ON_GRADIENT, RADIUS, SPACE } from "@/theme/tokens";
 import { NO_FIGURE } from "../calculators";
 import { COLUMN_INSET } from "./columns";
 import type { CompareForm } from "./compareForm";
@@ -31,12 +31,13 @@ interface LoanHeadsProps {
 
 /** The head of each column with its monthly payment, which stay in sight while typing and scrolling. */
 export function LoanHeads({ form, onChange }: LoanHeadsProps): ReactElement {
+    const loanMarks = useLoanMarks();
     const choices = useWatch({ control: form.control, name: "choices" });
     const inputs = useCheckedValues(form)?.inputs;
     const loans = inputs && compareLoans(inputs).options;
     return (
         <LinearGradient
-            colors={NAVY_GRADIENT}
+            colors={CARD_GRADIENTS.graphite}
             start={{ x: 0, y: 0 }}
             end={{ x: 1, y: 1 }}
             style={styles.card}
@@ -62,7 +63,7 @@ export function LoanHeads({ form, onChange }: LoanHeadsProps): ReactElement {
                             style={({ pressed }) => [styles.head, pressed && layout.pressed]}
                         >
                             <View
-                                style={[styles.mark, { backgroundColor: LOAN_MARKS[column].color }]}
+                                style={[styles.mark, { backgroundColor: loanMarks[column].color }]}
                             />
                             <Txt {...FITTED} variant="detail">
                                 {name}
@@ -85,7 +86,7 @@ const styles = StyleSheet.create({
     card: {
         flexDirection: "row",
         paddingHorizontal: COLUMN_INSET,
-        borderRadius: RADIUS.tile,
+        borderRadius: RADIUS.large,
         borderWidth: 1,
         borderColor: "rgba(255, 255, 255, 0.08)",
     },

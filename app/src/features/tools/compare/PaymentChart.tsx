@@ -8,7 +8,7 @@ import { Card } from "@/components/Card";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { layout } from "@/styles/layout";
-import { PART_COLORS } from "@/theme/charts";
+import { usePartColors } from "@/theme/charts";
 import { SPACE } from "@/theme/tokens";
 import { Swatch } from "../components/PaymentBreakdown";
 import { COLUMN_INSET, useCardWidth } from "./columns";
@@ -27,6 +27,7 @@ function block(x: number, top: number, height: number): string {
 
 /** Each loan's payment as a stacked bar. The table under it has the same figures as text. */
 export function PaymentChart({ loans }: { loans: ComparedLoan[] }): ReactElement {
+    const partColors = usePartColors();
     const width = useCardWidth() - 2 * COLUMN_INSET;
     const perDollar = HEIGHT / Math.max(...loans.map(({ total }) => total), 1);
     const parts = PAYMENT_PARTS.filter(({ part }) => loans.some((loan) => loan[part] > 0));
@@ -51,7 +52,7 @@ export function PaymentChart({ loans }: { loans: ComparedLoan[] }): ReactElement
             >
                 <Svg width={width} height={HEIGHT}>
                     {parts.map(({ part }, layer) => (
-                        <Path key={part} d={pathOf(layer)} fill={PART_COLORS[part]} />
+                        <Path key={part} d={pathOf(layer)} fill={partColors[part]} />
                     ))}
                 </Svg>
                 <View style={styles.names}>
@@ -65,7 +66,7 @@ export function PaymentChart({ loans }: { loans: ComparedLoan[] }): ReactElement
             <Row wrap style={styles.legend}>
                 {parts.map(({ part, label }) => (
                     <Row key={part} gap="xs">
-                        <Swatch color={PART_COLORS[part]} />
+                        <Swatch color={partColors[part]} />
                         <Txt variant="caption" tone="secondary">
                             {label}
                         </Txt>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Row, Stack } from "@/components/Stack";
 import { ValueRow } from "@/components/ValueRow";
 import { layout } from "@/styles/layout";
-import { PART_COLORS } from "@/theme/charts";
+import { usePartColors } from "@/theme/charts";
 import { RADIUS } from "@/theme/tokens";
 
 export function Swatch({ color }: { color: string }): ReactElement {
@@ -14,13 +14,14 @@ export function Swatch({ color }: { color: string }): ReactElement {
 
 /** The shares of a payment, as one bar. */
 export function PartsBar({ payment }: { payment?: PaymentParts }): ReactElement {
+    const partColors = usePartColors();
     return (
         <View aria-hidden style={[styles.bar, !payment && styles.empty]}>
             {PAYMENT_PARTS.map(({ part }) =>
                 payment?.[part] ? (
                     <View
                         key={part}
-                        style={{ flexGrow: payment[part], backgroundColor: PART_COLORS[part] }}
+                        style={{ flexGrow: payment[part], backgroundColor: partColors[part] }}
                     />
                 ) : null,
             )}
@@ -29,11 +30,12 @@ export function PartsBar({ payment }: { payment?: PaymentParts }): ReactElement 
 }
 
 export function PaymentBreakdown({ payment }: { payment: PaymentParts }): ReactElement {
+    const partColors = usePartColors();
     return (
         <Stack gap="sm">
             {PAYMENT_PARTS.filter(({ part }) => payment[part] > 0).map(({ part, label }) => (
                 <Row key={part} gap="sm">
-                    <Swatch color={PART_COLORS[part]} />
+                    <Swatch color={partColors[part]} />
                     <View style={layout.grow}>
                         <ValueRow label={label} value={formatToTheCent(payment[part])} />
                     </View>
@@ -52,5 +54,5 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.pill,
         overflow: "hidden",
     },
-    empty: { backgroundColor: "rgba(148, 163, 184, 0.25)" },
+    empty: { backgroundColor: "rgba(138, 133, 122, 0.25)" },
 });

@@ -10,7 +10,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { memo, type ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";
-import { IconSquare } from "@/components/Glyph";
+import { IconCircle } from "@/components/Glyph";
 import { IconButton } from "@/components/IconButton";
 import { Txt } from "@/components/Txt";
 import type { SavedScenario } from "../storage/scenarios";
@@ -60,7 +60,7 @@ export const SavedScenarioCard = memo(function SavedScenarioCard({
                 onPress={() => navigate(screen, { scenarioId: id })}
                 style={({ pressed }) => [styles.open, pressed && layout.pressed]}
             >
-                <IconSquare icon={icon} tone={tone} />
+                <IconCircle icon={icon} tone={tone} />
                 <View style={layout.grow}>
                     <Txt variant="strong">{name}</Txt>
                     <Txt variant="detail" tabular>

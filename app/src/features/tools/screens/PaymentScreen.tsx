@@ -13,7 +13,7 @@ import {
     useCheckedValues,
     useTypedForm,
 } from "@/components/form";
-import { FigureCard } from "@/components/GradientCards";
+import { Story } from "@/components/Story";
 import { Section } from "@/components/Section";
 import { Divider } from "@/components/Stack";
 import { ValueRow } from "@/components/ValueRow";
@@ -32,7 +32,7 @@ function Headline({ form }: Props): ReactElement {
     const inputs = useCheckedValues(form);
     const result = inputs && calculatePayment(inputs);
     return (
-        <FigureCard
+        <Story
             testID="headline"
             label="Monthly payment"
             figure={result ? formatToTheCent(result.total) : NO_FIGURE}
@@ -43,7 +43,7 @@ function Headline({ form }: Props): ReactElement {
             }
         >
             <PartsBar payment={result} />
-        </FigureCard>
+        </Story>
     );
 }
 

@@ -22,7 +22,7 @@ import {
     useCheckedValues,
     useTypedForm,
 } from "@/components/form";
-import { FigureCard } from "@/components/GradientCards";
+import { Story } from "@/components/Story";
 import { Section } from "@/components/Section";
 import { Divider } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
@@ -83,7 +83,7 @@ function breakEvenOf({ breakEvenMonths }: RefinanceResult): string {
 function Headline(props: Props): ReactElement {
     const result = useResult(props);
     return (
-        <FigureCard
+        <Story
             testID="headline"
             {...headlineOf(result)}
             unit={result && "a month"}

@@ -6,7 +6,7 @@ import Bookmark from "lucide-react-native/icons/bookmark";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
-import { HeroCard } from "@/components/GradientCards";
+import { HeroCard } from "@/components/HeroCard";
 import { ListCard } from "@/components/ListCard";
 import { PagedList } from "@/components/PagedList";
 import { Section } from "@/components/Section";

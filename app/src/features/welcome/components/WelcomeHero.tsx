@@ -8,7 +8,7 @@ import { Txt } from "@/components/Txt";
 import { useTextScale } from "@/device/accessibility/textSize";
 import { layout } from "@/styles/layout";
 import { ThemeScope } from "@/theme/ThemeScope";
-import { HERO_GRADIENT, ON_GRADIENT, RADIUS, SPACE, WHITE } from "@/theme/tokens";
+import { CARD_GRADIENTS, ON_GRADIENT, RADIUS, SPACE, WHITE } from "@/theme/tokens";
 
 const FAR_ROOFS =
     "M0 96V58l26-20 26 20v-8h30V26l34-24 34 24v34l28-20 28 20V44h44v10l38-30 38 30v4l24-18 30 22v34z";
@@ -27,10 +27,10 @@ function Street(): ReactElement {
                 viewBox="0 0 380 96"
                 preserveAspectRatio="xMidYMax slice"
             >
-                <Circle cx={322} cy={20} r={13} fill="#FDE68A" />
+                <Circle cx={322} cy={20} r={13} fill="#F2E2B3" />
                 <Path d={FAR_ROOFS} fill={WHITE} opacity={0.12} />
-                <Path d={NEAR_ROOFS} fill="#141C63" />
-                <Path d={WINDOWS} fill="#FDE68A" />
+                <Path d={NEAR_ROOFS} fill="#0A2C66" />
+                <Path d={WINDOWS} fill="#F2E2B3" />
             </Svg>
         </View>
     );
@@ -46,7 +46,7 @@ export function WelcomeHero({ lenderName, nmls }: WelcomeHeroProps): ReactElemen
     const roomy = useWindowDimensions().height / useTextScale() >= ROOMY_HEIGHT;
     return (
         <LinearGradient
-            colors={HERO_GRADIENT}
+            colors={CARD_GRADIENTS.blue}
             start={{ x: 0, y: 0 }}
             end={{ x: 1, y: 1 }}
             style={styles.hero}
@@ -85,9 +85,9 @@ export function WelcomeHero({ lenderName, nmls }: WelcomeHeroProps): ReactElemen
 const styles = StyleSheet.create({
     hero: {
         marginBottom: SPACE.md,
-        borderRadius: RADIUS.hero,
+        borderRadius: RADIUS.large,
         overflow: "hidden",
-        backgroundColor: HERO_GRADIENT[1],
+        backgroundColor: CARD_GRADIENTS.blue[1],
     },
     words: { padding: SPACE.xl, paddingBottom: SPACE.sm },
     brand: { minHeight: 38 },

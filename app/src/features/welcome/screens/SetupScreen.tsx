@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { z } from "zod";
 import { Button } from "@/components/Button";
 import { EmailField, FormError, PhoneField, TextField, useTypedForm } from "@/components/form";
-import { HeroCard } from "@/components/GradientCards";
+import { HeroCard } from "@/components/HeroCard";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { Stack } from "@/components/Stack";
