@@ -1,7 +1,7 @@
 import { needsOf } from "@mortgage/core/loan/needs";
 import { rightsOf, type Right } from "@mortgage/core/loan/rights";
 import { folded } from "@mortgage/core/text/folding";
-import type { SelectQueryBuilder } from "kysely";
+import type { Expression, SelectQueryBuilder } from "kysely";
 import { afterDelivery, deliveryTo } from "../events/deliver";
 import { flag, type Db, type Tables } from "../platform/database/types";
 import type { Tx } from "../platform/services";
@@ -12,7 +12,7 @@ import type { ListCopy, LoanRow } from "./tables";
 /** The messages of a loan that a member with these rights may read. */
 export function messagesFor(
     db: Db,
-    loanId: string,
+    loanId: string | Expression<string>,
     userId: string,
     rights: Right[],
 ): SelectQueryBuilder<Tables, "messages", object> {

@@ -14,9 +14,9 @@ export interface LoanRecord extends LoanRow {
     changedForAll?: boolean;
 }
 
-type Joined = LoanRow & Pick<MemberRow, "userId" | "part" | "shares">;
+type Place = Pick<MemberRow, "userId" | "part" | "shares">;
 
-function withMembers(db: Db): SelectQueryBuilder<Tables, "loans" | "loanMembers", Joined> {
+function withMembers(db: Db): SelectQueryBuilder<Tables, "loans" | "loanMembers", LoanRow & Place> {
     return db
         .selectFrom("loans")
         .innerJoin("loanMembers", "loanMembers.loanId", "loans.id")
@@ -25,13 +25,13 @@ function withMembers(db: Db): SelectQueryBuilder<Tables, "loans" | "loanMembers"
         .where("leftAt", "is", null);
 }
 
-function toRecord(rows: Joined[]): LoanRecord | undefined {
-    const members = rows.map(({ userId, part, shares }) => ({
+function toRecord(row: LoanRow, places: Place[]): LoanRecord {
+    const members = places.map(({ userId, part, shares }) => ({
         userId,
         part,
         shares: shares === 1,
     }));
-    return rows[0] && { ...rows[0], members };
+    return Object.assign(row, { members });
 }
 
 const rowsOfLoan = lookup(withMembers, "id", "loans.id");
@@ -39,17 +39,31 @@ const rowsOfLoan = lookup(withMembers, "id", "loans.id");
 /** In a transaction the loan stays locked, so that changes to it happen one at a time. */
 export async function loadLoan(services: Services, id: string): Promise<LoanRecord | undefined> {
     const { db } = services;
-    if (!locksRows(services)) return toRecord(await rowsOfLoan(services, id));
-    // Its members are read once the lock is held.
-    await db.selectFrom("loans").select("id").where("id", "=", id).forNoKeyUpdate().execute();
-    return toRecord(await withMembers(db).where("loans.id", "=", id).execute());
+    if (locksRows(services)) {
+        // Its members are read once the lock is held.
+        await db.selectFrom("loans").select("id").where("id", "=", id).forNoKeyUpdate().execute();
+        return (await loadLoans(db, [id]))[0];
+    }
+    const rows = await rowsOfLoan(services, id);
+    return rows[0] && toRecord(rows[0], rows);
 }
 
 /** A page of loans, in the order of their ids. */
 export async function loadLoans(db: Db, ids: string[]): Promise<LoanRecord[]> {
     if (ids.length === 0) return [];
-    const rows = await withMembers(db).where("loans.id", "in", ids).execute();
-    return ids.flatMap((id) => toRecord(rows.filter((row) => row.id === id)) ?? []);
+    const rows = await db.selectFrom("loans").selectAll().where("id", "in", ids).execute();
+    const places = await db
+        .selectFrom("loanMembers")
+        .select(["loanId", "userId", "part", "shares"])
+        .where("loanId", "in", ids)
+        .where("leftAt", "is", null)
+        .execute();
+    return ids.flatMap((id) => {
+        const row = rows.find((each) => each.id === id);
+        const members = places.filter(({ loanId }) => loanId === id);
+        // A draft that is discarded between the two reads has no members.
+        return row && members.length > 0 ? toRecord(row, members) : [];
+    });
 }
 
 /** Who has that part now. A loan always has a borrower and an officer. */

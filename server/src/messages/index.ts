@@ -1,6 +1,6 @@
 import type { Message } from "@mortgage/core/api/messages";
 import type { Received } from "@mortgage/core/api/routes";
-import { hasRight, membersWith } from "@mortgage/core/loan/rights";
+import { hasRight, membersWith, rightsOf } from "@mortgage/core/loan/rights";
 import { fileReply, pageReply } from "../documents/downloads";
 import { afterDelivery, deliveryTo } from "../events/deliver";
 import { publish } from "../events/publish";
@@ -68,7 +68,13 @@ async function spentNotices(tx: UserTx, loan: LoanRecord, userId: string): Promi
         .where("userId", "=", userId)
         .where("type", "=", "message")
         .where("read", "=", 0)
-        .where((eb) => eb.not(eb.exists(unreadBy(tx, userId, loan).select("messages.id"))))
+        .where((eb) =>
+            eb.not(
+                eb.exists(
+                    unreadBy(tx.db, loan.id, userId, rightsOf(userId, loan)).select("messages.id"),
+                ),
+            ),
+        )
         .execute();
     return rows.map(({ id }) => id);
 }

@@ -18,13 +18,15 @@ export function readableBy({ db }: Ctx, userId: string, loan: LoanRecord): Messa
     return messagesFor(db, loan.id, userId, rightsOf(userId, loan));
 }
 
-export function unreadBy(ctx: Ctx, userId: string, loan: LoanRecord): Messages {
-    const read = ctx.db
+export function unreadBy(
+    ...[db, loanId, userId, rights]: Parameters<typeof messagesFor>
+): Messages {
+    const read = db
         .selectFrom("threadReads")
         .select("messageId")
-        .where("loanId", "=", loan.id)
+        .where("threadReads.loanId", "=", loanId)
         .where("userId", "=", userId);
-    return readableBy(ctx, userId, loan)
+    return messagesFor(db, loanId, userId, rights)
         .where((eb) => eb("messages.id", ">", eb.fn.coalesce(read, eb.val(""))))
         .where("senderId", "!=", userId);
 }

@@ -16,6 +16,28 @@ function preview(ctx: Ctx, row: SignedRow): Thread["latest"] {
     return { ...message, preview: PREVIEW.exec(text)![0] };
 }
 
+/** One query for each set of rights that the user has among these loans. */
+async function unreadCounts({ db, user }: Ctx, loans: LoanRecord[]): Promise<Map<string, number>> {
+    const counts = new Map<string, number>();
+    const rightsOn = (loan: LoanRecord): string => rightsOf(user.id, loan).join();
+    for (const first of loans) {
+        if (counts.has(first.id)) continue;
+        const alike = loans
+            .filter((loan) => rightsOn(loan) === rightsOn(first))
+            .map(({ id }) => id);
+        const some = unreadBy(db, sql.ref("loans.id"), user.id, rightsOf(user.id, first))
+            .select("messages.id")
+            .limit(MOST_UNREAD);
+        const rows = await db
+            .selectFrom("loans")
+            .select(["id", sql<number>`(select count(*) from ${some.as("unread")})`.as("count")])
+            .where("id", "in", alike)
+            .execute();
+        for (const { id, count } of rows) counts.set(id, count);
+    }
+    return counts;
+}
+
 export async function describeThreads(ctx: Ctx, loans: LoanRecord[]): Promise<Thread[]> {
     if (loans.length === 0) return [];
     const { db, user } = ctx;
@@ -31,11 +53,7 @@ export async function describeThreads(ctx: Ctx, loans: LoanRecord[]): Promise<Th
     const latest = await withSenders(db.selectFrom("messages"))
         .where("messages.id", "in", newest)
         .execute();
-    const counts = loans.map((loan, at) => {
-        const some = unreadBy(ctx, user.id, loan).select("id").limit(MOST_UNREAD);
-        return sql<number>`(select count(*) from ${some.as("unread")})`.as(`of${at}`);
-    });
-    const unread = await db.selectNoFrom(counts).executeTakeFirstOrThrow();
+    const unread = await unreadCounts(ctx, loans);
     const memberIds = loans.flatMap(({ members }) => members.map(({ userId }) => userId));
     const people = await db
         .selectFrom("users")
@@ -44,7 +62,7 @@ export async function describeThreads(ctx: Ctx, loans: LoanRecord[]): Promise<Th
         .where("removedAt", "is", null)
         .execute();
 
-    return loans.map((loan, at) => {
+    return loans.map((loan) => {
         const last = latest.find(({ loanId }) => loanId === loan.id);
         return {
             loanId: loan.id,
@@ -54,7 +72,7 @@ export async function describeThreads(ctx: Ctx, loans: LoanRecord[]): Promise<Th
                 .sort((a, b) => PARTS.indexOf(a.part) - PARTS.indexOf(b.part))
                 .flatMap(({ userId }) => people.filter(({ id }) => id === userId)),
             rights: rightsOf(user.id, loan),
-            unread: unread[`of${at}`],
+            unread: unread.get(loan.id) ?? 0,
             latest: last ? preview(ctx, last) : null,
         };
     });

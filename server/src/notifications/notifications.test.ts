@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from "@mortgage/core/time/days";
+import pLimit from "p-limit";
 import { expect, test, vi } from "vitest";
 import { serverForFile } from "../../test/server";
 import type { Person } from "../demo/caller";
@@ -67,8 +68,10 @@ test("a held poll answers when there is news or access changes, and is empty whe
 
 test("following the cursor during concurrent writes misses nothing", async () => {
     const person = await server.person("officer");
+    // Fewer at once than the pool has connections, so that none times out waiting for one.
+    const limit = pLimit(8);
     const written = Promise.all(
-        Array.from({ length: 120 }, (_, n) => tell(person, `ref${n}`, "News")),
+        Array.from({ length: 120 }, (_, n) => limit(() => tell(person, `ref${n}`, "News"))),
     );
     const seen = [];
     for (let since = "0"; seen.length < 120;) {

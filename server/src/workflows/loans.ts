@@ -4,6 +4,7 @@ import { issueCovered } from "../letters/issuing";
 import { setLetterLimits } from "../letters/limits";
 import { openLoanToChange } from "../loan/access";
 import { recordEvent } from "../loan/events";
+import { paperworkOf } from "../loan/standing";
 import { loadLoan, presentLoan, updateLoan } from "../loan/store";
 import { moveLoan } from "./moves";
 import { startDraft } from "./start";
@@ -12,7 +13,10 @@ async function markEstimate(tx: UserTx, loanId: string, sent: boolean): Promise<
     const loan = await openLoanToChange(tx, loanId, "manage");
     if (sent ? !loan.estimateSentAt : loan.estimateMarkedAt) {
         await updateLoan(tx, loan, { estimateMarkedAt: sent ? tx.now() : null });
-        await recordEvent(tx, loan, sent ? "estimateMarked" : "estimateUnmarked", {});
+        const { files } = await paperworkOf(tx.db, loan.id);
+        const isUploaded = files.some(({ notice }) => notice === "loan_estimate");
+        if (sent) await recordEvent(tx, loan, "estimateMarked", {});
+        else await recordEvent(tx, loan, "estimateUnmarked", { isUploaded });
     }
     return presentLoan(tx, loan);
 }

@@ -108,9 +108,12 @@ export const PROGRESS_EVENTS = {
         () => "Marked the Loan Estimate as sent",
         () => "The Loan Estimate has been sent",
     ),
-    estimateUnmarked: progress<object>(
-        () => "Marked the Loan Estimate as not sent",
-        () => "The Loan Estimate is still to come",
+    estimateUnmarked: progress<{ isUploaded: boolean }>(
+        () => "Took back the record that the Loan Estimate was sent",
+        ({ isUploaded }) =>
+            isUploaded
+                ? "The Loan Estimate's date was corrected"
+                : "The Loan Estimate is still to come",
     ),
     withdrawalAsked: withdrawal(
         "Asked to withdraw the loan",
