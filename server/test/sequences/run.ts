@@ -48,7 +48,12 @@ async function takeStep(walk: Walk, taken: Set<string>): Promise<string> {
         const name = names.find((each) => (left -= weightOf(each)) < 0)!;
         const heading = `${String(walk.step).padStart(4)}. ${name}`;
         walk.log.push(heading);
-        Object.assign(walk, { action: ACTIONS[name], isPrivate: false, isRepeat: false });
+        Object.assign(walk, {
+            action: ACTIONS[name],
+            actor: undefined,
+            isPrivate: false,
+            isRepeat: false,
+        });
         try {
             await walk.action!.run(walk);
             return name;

@@ -48,6 +48,8 @@ export class Walk {
     /** Whole days that have passed. */
     day = 0;
     action?: Action;
+    /** Who sent this step's last write. */
+    actor?: User;
     /** The loan that the last step was about. Steps tend to stay with it. */
     focus?: Loan;
     /** Set by a step that no agent may learn of. */
@@ -145,6 +147,7 @@ export class Walk {
             `${user.label} ${route} ${loan?.label ?? ""} ${sent.slice(0, 240)} → ${reply.statusCode}`,
         );
         this.focus = loan ?? this.focus;
+        this.actor = user;
         if (reply.statusCode !== 200) {
             expect(refusals, reply.body).toContain(reply.json().code);
             return undefined;

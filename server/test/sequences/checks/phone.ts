@@ -89,6 +89,7 @@ export class Phone {
         const { step, screens } = this.last;
         this.last = { step: this.walk.step, screens: all };
         if (this.user.role !== "agent" || step !== this.walk.step - 1) return;
+        if (this.user === this.walk.actor) return;
         const isAsBefore = all.every(({ url, text }) =>
             screens.some((screen) => screen.url === url && screen.text === text),
         );
