@@ -7,12 +7,13 @@ import { Card, type CardProps } from "./Card";
 import { Glyph, type Icon, IconCircle } from "./Glyph";
 import { CELL_PADDING } from "./GroupCell";
 import { Money } from "./Money";
+import { RowDetail, type RowDetailProps } from "./RowDetail";
 import { Row } from "./Stack";
 import { Txt } from "./Txt";
 
-interface ListCardProps extends Pick<CardProps, "onPress" | "aria-label" | "testID"> {
+interface ListCardProps
+    extends RowDetailProps, Pick<CardProps, "onPress" | "aria-label" | "testID"> {
     title: string;
-    detail?: string;
     icon?: Icon;
     tone?: Tone;
     /** In place of the icon: an Avatar, a thumbnail. */
@@ -28,7 +29,9 @@ interface ListCardProps extends Pick<CardProps, "onPress" | "aria-label" | "test
 /** A row: an icon, a title over its detail, a value. By itself it is a group of one. */
 export function ListCard({
     title,
+    marks,
     detail,
+    excerpt,
     icon,
     tone,
     leading,
@@ -46,11 +49,7 @@ export function ListCard({
                 <View style={styles.middle}>
                     <View style={[styles.words, { flexBasis: 120 * scale }]}>
                         <Txt variant="label">{title}</Txt>
-                        {Boolean(detail) && (
-                            <Txt variant="caption" tone="secondary">
-                                {detail}
-                            </Txt>
-                        )}
+                        <RowDetail marks={marks} detail={detail} excerpt={excerpt} />
                     </View>
                     {value ? <Money>{value}</Money> : null}
                     {trailing}
