@@ -107,3 +107,19 @@ test.each([
     await officer.call("POST /loans/:id/amendments", { params, body: { step, payload } });
     expect((await ask(agent)).status).toBe(status);
 });
+
+test("limits are not confirmed by an officer who has not seen the latest amendment", async () => {
+    const { officer, agent, params } = await setUp();
+    const limits = (who = officer) => who.call("GET /loans/:id/letter-limits", { params });
+    const confirm = (limitsRevision: number) =>
+        officer.attempt("PATCH /loans/:id", { params, body: { letterDays: 30, limitsRevision } });
+    const seen = await limits();
+    await officer.call("POST /loans/:id/amendments", {
+        params,
+        body: { step: 1, payload: sampleApplication("salaried", { program: "fha" }).property },
+    });
+    expect((await confirm(seen.revision)).json()).toMatchObject({ code: "changed" });
+    expect(await limits(agent)).toMatchObject({ lapsed: true, revision: 0 });
+    await confirm((await limits()).revision);
+    expect(await limits()).toMatchObject({ lapsed: false, days: 30 });
+});

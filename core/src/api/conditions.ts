@@ -22,6 +22,10 @@ export const conditionSchema = z.object({
     pages: z.number(),
     /** Files that wait for review. */
     waiting: z.number(),
+    verdict: z
+        .string()
+        .default("")
+        .describe("A mark that changes when it is rejected, cleared or reopened"),
     createdAt: instant,
 });
 export type Condition = z.infer<typeof conditionSchema>;

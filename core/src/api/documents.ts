@@ -42,6 +42,11 @@ const uploadForm = z
         notice: z.enum(NOTICE_KINDS).optional().describe("Officer: send it to the borrower"),
         attachment: z.stringbool().optional().describe("For a message, and listed nowhere else"),
         corners: cornersField.optional(),
+        seenVerdict: id
+            .optional()
+            .describe(
+                "The condition's `verdict` when the file was chosen. It does not answer a later one.",
+            ),
         deliveryId: id.optional().describe("The same for files that are sent together"),
         deliverySize: fileCount.optional().describe("How many files that delivery has"),
         deliveryPlace: fileCount.optional().describe("This file's place among them, from 1"),

@@ -25,6 +25,13 @@ export const letterLimitFields = {
         .optional(),
     /** Also revoke the valid letters that the new limits would not allow. */
     revokeAbove: z.boolean().optional(),
+    limitsRevision: z
+        .int()
+        .min(0)
+        .optional()
+        .describe(
+            "Of the limits as shown. If they, the application or the officer have changed since, 409.",
+        ),
 };
 export type LetterLimitChanges = z.infer<z.ZodObject<typeof letterLimitFields>>;
 
@@ -70,6 +77,7 @@ export const letterLimitsSchema = z.object({
     minDown: z.number().nullable(),
     days: z.number(),
     expiresOn: z.string().nullable(),
+    revision: z.number().default(0).describe("For the officer; 0 for anyone else"),
     lapsed: z.boolean().describe("A handover or an amendment paused them until they are set again"),
     setByName: z.string().nullable(),
     setAt: instant.nullable(),

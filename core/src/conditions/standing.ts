@@ -23,6 +23,8 @@ export interface ConditionStanding<File extends Answer> {
     status: ConditionStatus;
     /** The file whose rejection still stands. */
     rejected?: File;
+    /** When it was last opened, cleared or had a file rejected. */
+    verdictAt: number;
     /** The pages that count toward its limit. */
     pages: number;
     waiting: number;
@@ -47,6 +49,7 @@ export function conditionStanding<File extends Answer>(
     return {
         status: rejected ? "rejected" : waiting > 0 ? "submitted" : isCleared ? "cleared" : "open",
         rejected,
+        verdictAt: last?.rejectedAt ?? decidedAt,
         pages: kept.reduce((sum, file) => sum + (file.begunAt >= openedAt ? file.pages : 0), 0),
         waiting,
         files: files.length,

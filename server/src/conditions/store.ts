@@ -14,7 +14,7 @@ import { recordEvent } from "../loan/events";
 import { paperworkOf, type JudgedCondition } from "../loan/standing";
 import type { LoanRecord } from "../loan/store";
 import { flag } from "../platform/database/types";
-import { notFound } from "../platform/errors";
+import { Refusal } from "../platform/errors";
 import { newId } from "../platform/ids";
 import type { Services, Tx } from "../platform/services";
 import type { ConditionRow, ConditionWords, Rejection } from "./tables";
@@ -38,7 +38,7 @@ export async function findCondition(
     id: string,
 ): Promise<StoredCondition> {
     const row = (await paperworkOf(services.db, loan.id)).conditions.find((each) => each.id === id);
-    if (!row) throw notFound("condition");
+    if (!row) throw new Refusal(404, "not_found", "That condition is no longer on the list.");
     return unseal(services, row);
 }
 
@@ -53,6 +53,11 @@ async function rejectionOf(
         .where("id", "=", rejected.id)
         .executeTakeFirstOrThrow();
     return cipher.open<{ rejection: Rejection }>(row.sealed, rejected.id).rejection;
+}
+
+/** Not the version itself, from which an agent could count what is kept from them. */
+export function verdictMark({ cipher }: Services, { id, verdictAt }: StoredCondition): string {
+    return cipher.digest(id, String(verdictAt)).slice(0, 12);
 }
 
 /** A condition as the caller may see it. */
@@ -72,6 +77,7 @@ export async function presentCondition(
         rejectReason: rejection?.reason ?? null,
         rejectNote: (trusted && rejection?.note) || null,
         voluntary: isVoluntary(loan),
+        verdict: verdictMark(ctx, condition),
     };
 }
 

@@ -226,3 +226,36 @@ test("a Loan Estimate that is removed, or unmarked, is unsent and has its deadli
     await officer.call("DELETE /loans/:id/estimate-sent", { params });
     expect(await overview()).toMatchObject(unsent);
 });
+
+test.each([
+    ["rejection", "Not signed", "rejected"],
+    ["acceptance", undefined, "cleared"],
+])(
+    "a file that was queued before an %s is taken, and does not answer it",
+    async (_, reason, status) => {
+        const { upload, review, condition, borrower, target, news } = await setUp();
+        const first = await upload();
+        const { verdict: seenVerdict } = await condition();
+        await review(first, reason);
+        await review(
+            await borrower.call("POST /documents", {
+                form: { ...target, seenVerdict, file: await pdfOf() },
+            }),
+        );
+        expect((await condition()).status).toBe(status);
+        if (!reason) return;
+        expect(await news(borrower)).toMatchObject(STILL_UNREAD);
+        const form = { ...target, seenVerdict: (await condition()).verdict, file: await pdfOf() };
+        await borrower.call("POST /documents", { form });
+        expect((await condition()).status).toBe("submitted");
+    },
+);
+
+test("the officer is told when the rest of a delivery is cancelled after its first file was accepted", async () => {
+    const { sendPage, review, finish, news, officer } = await setUp();
+    await review(await sendPage(1));
+    await finish();
+    expect(await news(officer)).toMatchObject([
+        { title: expect.stringContaining("were not sent"), read: false },
+    ]);
+});

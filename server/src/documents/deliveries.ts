@@ -1,5 +1,5 @@
 import type { UploadForm } from "@mortgage/core/api/documents";
-import { recordOnCondition } from "../conditions/store";
+import { findCondition, recordOnCondition, verdictMark } from "../conditions/store";
 import type { Ctx, UserTx } from "../http/call";
 import { recordEvent } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
@@ -17,6 +17,21 @@ async function versionAt(tx: UserTx, loan: LoanRecord, startedAt: string): Promi
         .where("at", "<=", tx.now())
         .executeTakeFirstOrThrow();
     return first === null ? loan.version : first - 1;
+}
+
+/** A file that was chosen before its sender knew of a verdict began before it, however late it is sent. */
+async function beginningOf(
+    tx: UserTx,
+    loan: LoanRecord,
+    { conditionId, seenVerdict }: UploadForm,
+    startedAt: string,
+): Promise<number> {
+    const version = await versionAt(tx, loan, startedAt);
+    if (!conditionId || !seenVerdict) return version;
+    const condition = await findCondition(tx, loan, conditionId);
+    return seenVerdict === verdictMark(tx, condition)
+        ? version
+        : Math.min(version, Math.max(condition.verdictAt - 1, 0));
 }
 
 function findDelivery(
@@ -59,7 +74,7 @@ export async function joinDelivery(
               ...{
                   size: id ? deliverySize : 1,
                   arrived: 1,
-                  begunAt: await versionAt(tx, loan, startedAt),
+                  begunAt: await beginningOf(tx, loan, form, startedAt),
               },
           };
     if (id) await saveDelivery(tx, delivery);
@@ -95,6 +110,8 @@ export async function finishDelivery(tx: UserTx, loan: LoanRecord, id: string): 
         .where("status", "=", "uploaded")
         .executeTakeFirst();
     if (waiting) await recordArrival(tx, loan, delivery, waiting.id);
+    else if (delivery.conditionId)
+        await recordOnCondition(tx, loan, delivery.conditionId, "answerCutShort", {});
     else await recordEvent(tx, loan, "filesChanged", {});
 }
 

@@ -106,5 +106,7 @@ export async function remove(tx: UserTx, loan: LoanRecord, row: DocumentRow): Pr
     const { name } = wordsOf(tx, row);
     if (row.conditionId)
         await recordOnCondition(tx, loan, row.conditionId, "answerRemoved", { name });
+    else if (row.notice)
+        await recordEvent(tx, loan, "noticeRemoved", { notice: row.notice }, { refId: row.id });
     else await recordEvent(tx, loan, "documentRemoved", { name }, { refId: row.id });
 }

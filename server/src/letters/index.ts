@@ -1,5 +1,6 @@
 import type { Letter } from "@mortgage/core/api/letters";
 import { letterFileName, letterStanding } from "@mortgage/core/loan/letters";
+import { hasRight } from "@mortgage/core/loan/rights";
 import { dayOf } from "@mortgage/core/time/days";
 import { lenderToday, loadLender } from "../accounts/lender";
 import type { Api, Area, Ctx, UserTx } from "../http/call";
@@ -8,7 +9,7 @@ import type { LoanRecord } from "../loan/store";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import { conflict, Refusal } from "../platform/errors";
 import { answerRequest, asWaiting, coveredLetters, type Asking } from "./issuing";
-import { letterTerms, loadLimits, widestOffer } from "./limits";
+import { letterTerms, loadLimits, revisionOfLimits, widestOffer } from "./limits";
 import { sellerPageRoute } from "./sellerPage";
 import { offerOf, openLetter, presentLetter, requestOf } from "./store";
 import type { LetterRow } from "./tables";
@@ -62,7 +63,10 @@ function readingRoutes(api: Api): void {
         const loan = await openLoan(ctx, params.id, "follow");
         const { timeZone } = await loadLender(ctx.db);
         const widest = await widestOffer(ctx, loan.id, dayOf(ctx.now(), timeZone));
-        return { ...(await loadLimits(ctx, loan)), timeZone, widest };
+        const revision = hasRight(ctx.user.id, loan, "manage")
+            ? await revisionOfLimits(ctx, loan)
+            : 0;
+        return { ...(await loadLimits(ctx, loan)), timeZone, widest, revision };
     });
 
     api.on("GET /letters/:id", async (ctx, { params }) => {

@@ -13,7 +13,7 @@ import type { UserTx } from "../http/call";
 import { recordEvent } from "../loan/events";
 import { updateLoan, type LoanRecord } from "../loan/store";
 import type { Tables } from "../platform/database/types";
-import { invalidField } from "../platform/errors";
+import { conflict, invalidField } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
 import { offerOf, type LetterTerms } from "./store";
 import { revokeLetter } from "./voiding";
@@ -46,6 +46,19 @@ export async function loadLimits({ db }: Services, loan: LoanRecord): Promise<Re
         lapsed: loan.limitsLapsed === 1,
         ...(row ?? NEVER_SET),
     };
+}
+
+/** The loan's version when the limits, or what they rest on, last changed. */
+export async function revisionOfLimits({ db }: Services, loan: LoanRecord): Promise<number> {
+    const last = await db
+        .selectFrom("events")
+        .select("position")
+        .where("loanId", "=", loan.id)
+        .where("type", "in", ["limitsSet", "amended", "handedOver"])
+        .orderBy("position", "desc")
+        .limit(1)
+        .executeTakeFirst();
+    return last?.position ?? 0;
 }
 
 export async function letterTerms(services: Services, loan: LoanRecord): Promise<LetterTerms> {
@@ -100,9 +113,11 @@ export async function widestOffer(
 export async function setLetterLimits(
     tx: UserTx,
     loan: LoanRecord,
-    { letterMaxPrice, letterMinDown, letterDays, revokeAbove }: LetterLimitChanges,
+    { letterMaxPrice, letterMinDown, letterDays, revokeAbove, limitsRevision }: LetterLimitChanges,
 ): Promise<void> {
     if ([letterMaxPrice, letterMinDown, letterDays].every((value) => value === undefined)) return;
+    if (limitsRevision !== undefined && limitsRevision !== (await revisionOfLimits(tx, loan)))
+        throw conflict("changed", "The limits or the loan have changed since you opened them.");
     const before = await loadLimits(tx, loan);
     const today = await lenderToday(tx);
     const maxPrice = letterMaxPrice === undefined ? before.maxPrice : letterMaxPrice;

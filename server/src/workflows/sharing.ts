@@ -39,11 +39,14 @@ export async function changeAgent(
     const agentId = agent?.id ?? null;
     if (borrower.agentId === agentId) return borrower;
     for (const loan of await loansOf(tx, borrower.id)) {
-        await withdrawConsent(tx, loan, borrower);
-        if (isFinal(loan.status)) continue;
+        const isLeaving = tx.actorId !== null && tx.actorId === holderOf(loan, "agent");
+        if (isLeaving) await setSharing(tx, loan, borrower.id, false);
+        else await withdrawConsent(tx, loan, borrower);
         if (loan.status === "draft") await untickSharing(tx, loan.id);
-        await setMember(tx, loan, "agent", agentId);
-        await recordEvent(tx, loan, "agentChanged", { name: agent?.name ?? null });
+        if (!isFinal(loan.status)) await setMember(tx, loan, "agent", agentId);
+        if (isLeaving) await recordEvent(tx, loan, "agentLeft", {});
+        else if (!isFinal(loan.status))
+            await recordEvent(tx, loan, "agentChanged", { name: agent?.name ?? null });
     }
     return updateUser(tx, borrower.id, { agentId });
 }

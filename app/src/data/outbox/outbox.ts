@@ -43,6 +43,8 @@ export interface JobKind<Payload> {
     describe: (payload: Payload) => { title: string; detail?: string };
     /** Frees what the job kept, such as a file, once it has left the queue for good. */
     release?: (payload: Payload, outcome: "sent" | "discarded") => unknown;
+    /** Another form in which it could go, after a refusal with this code. */
+    otherWay?: (payload: Payload, code: string) => { label: string; payload: Payload } | undefined;
     /** A slow transfer, which must leave room for small jobs. */
     bulky?: boolean;
     /** For a payload that was queued under an older version in `JOB_VERSIONS`. */
@@ -58,14 +60,14 @@ export interface Placement {
 
 export const useOutbox = create<{ jobs: Job[] }>(() => ({ jobs: [] }));
 
-const kinds = new Map<string, JobKind<never>>();
+const kinds = new Map<string, JobKind<unknown>>();
 const attempts = new Map<string, AbortController>();
 const pauses = new Map<string, ReturnType<typeof setTimeout>>();
 const unsaved = new Set<string>();
 let loaded: UserScope | null = null;
 
 const allJobs = (): Job[] => useOutbox.getState().jobs;
-const kindOf = (job: Job): JobKind<unknown> | undefined => kinds.get(job.kind) as JobKind<unknown>;
+const kindOf = (job: Job): JobKind<unknown> | undefined => kinds.get(job.kind);
 
 function change(id: string, changes: Partial<Job>): void {
     useOutbox.setState({
@@ -145,7 +147,7 @@ function pump(): void {
 }
 
 export function registerKind<Payload>(name: string, kind: JobKind<Payload>): void {
-    kinds.set(name, kind);
+    kinds.set(name, kind as JobKind<unknown>);
     pump();
 }
 
@@ -190,6 +192,22 @@ export function retryJob(id: string): void {
     change(id, { state: "waiting", problem: null });
     if (job.state === "refused") void store(loaded, id);
     pump();
+}
+
+/** What the user can do with a refused job besides trying it again, if anything. */
+export function otherWayFor(job: Job): { label: string; take: () => void } | undefined {
+    const way =
+        job.state === "refused" &&
+        job.problem &&
+        kindOf(job)?.otherWay?.(job.payload, job.problem.code);
+    if (!way) return undefined;
+    return {
+        label: way.label,
+        take() {
+            change(job.id, { payload: way.payload });
+            retryJob(job.id);
+        },
+    };
 }
 
 /** Cancels the job if it is being sent, and forgets it. */

@@ -149,6 +149,11 @@ export const PAPERWORK_EVENTS = {
         title: "Sent for review",
         toOfficer: true,
     }),
+    answerCutShort: aboutCondition({
+        title: "The rest of the files were not sent",
+        toOfficer: true,
+        when: ({ status }) => status === "open",
+    }),
     answerAccepted: aboutCondition<File>({
         ...ACCEPTED,
         title: ({ status }) => (status === "cleared" ? CLEARED : ACCEPTED.title),
@@ -171,6 +176,11 @@ export const PAPERWORK_EVENTS = {
         history: ({ notice }) => `Sent: ${NOTICE_NAMES[notice]}`,
         title: ({ notice }) => `${NOTICE_NAMES[notice]} sent`,
         advice: "Open it, and confirm that you received it.",
+    }),
+    noticeRemoved: aboutDocument<Notice>({
+        history: ({ notice }) => `Took back: ${NOTICE_NAMES[notice]}`,
+        title: ({ notice }) => `${NOTICE_NAMES[notice]} taken back`,
+        advice: "Disregard it. Your loan officer removed it.",
     }),
     noticeReceived: aboutDocument<Notice>({
         history: ({ notice }) => `Confirmed receipt: ${NOTICE_NAMES[notice]}`,

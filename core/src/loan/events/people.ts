@@ -47,6 +47,7 @@ export const PEOPLE_EVENTS = {
     agentChanged: membership<{ name: string | null }>(({ name }) =>
         name ? `Chose ${name} as agent` : "Removed the agent",
     ),
+    agentLeft: membership<object>(() => "Left the loan by deleting their account"),
     sharingStopped: membership<object>(() => "Stopped sharing the loan with the agent"),
     sharingStarted: rule<Named & { wording: string }>({
         seenBy: "follow",

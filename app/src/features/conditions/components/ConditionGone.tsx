@@ -10,6 +10,7 @@ export function ConditionGone({ loanId }: { loanId: string }): ReactElement {
             <EmptyState
                 icon={ListChecks}
                 title="This is no longer on the list"
+                message="The loan officer removed it. A file that had not gone yet waits in Unsent work, and can go as something else."
                 action={{
                     label: "See the conditions",
                     onPress: () => returnTo("Conditions", { loanId }),

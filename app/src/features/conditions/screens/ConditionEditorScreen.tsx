@@ -10,11 +10,12 @@ import { useWatch } from "react-hook-form";
 import { DateField, FieldFrame, SwitchField, TextField, useTypedForm } from "@/components/form";
 import { Select } from "@/components/Select";
 import { catchUp } from "@/data/changes/channel";
-import { request } from "@/data/api/client";
+
 import { useLoanConditions } from "../hooks/useLoanConditions";
 import type { ScreenProps } from "@/navigation/params";
 import { FormScreen } from "@/features/shell/FormScreen";
 import { QueryScreen } from "@/features/shell/StackScreen";
+import { conditionAdder, editCondition } from "../saveCondition";
 import { ConditionGone } from "../components/ConditionGone";
 
 const TEMPLATE_OPTIONS = (Object.keys(TEMPLATES) as TemplateName[]).map((value) => ({
@@ -24,14 +25,15 @@ const TEMPLATE_OPTIONS = (Object.keys(TEMPLATES) as TemplateName[]).map((value) 
 
 function Editor({ loanId, condition }: { loanId: string; condition?: Condition }): ReactElement {
     const [template, setTemplate] = useState<TemplateName>();
-    const [start] = useState({
-        title: condition?.title ?? "",
-        detail: condition?.detail ?? "",
-        note: condition?.note ?? "",
-        personal: condition?.personal ?? false,
-        dueDate: condition?.dueDate ?? null,
+    const [opened] = useState(condition);
+    const [add] = useState(() => conditionAdder(loanId));
+    const form = useTypedForm(conditionFields, {
+        title: opened?.title ?? "",
+        detail: opened?.detail ?? "",
+        note: opened?.note ?? "",
+        personal: opened?.personal ?? false,
+        dueDate: opened?.dueDate ?? null,
     });
-    const form = useTypedForm(conditionFields, start);
     const personal = useWatch({ control: form.control, name: "personal" });
     const readers = personal ? "Hidden from the agent." : "The agent sees this.";
 
@@ -40,23 +42,8 @@ function Editor({ loanId, condition }: { loanId: string; condition?: Condition }
         form.reset({ ...form.getValues(), ...TEMPLATES[name] }, { keepDefaultValues: true });
     }
 
-    async function save(body: ConditionFields, idempotencyKey: string): Promise<void> {
-        if (condition) {
-            const params = { id: loanId, conditionId: condition.id };
-            const changes = (Object.keys(start) as (keyof typeof start)[])
-                .filter((name) => (body[name] || null) !== (start[name] || null))
-                .map((name) => [name, body[name] ?? null]);
-            await request("PATCH /loans/:id/conditions/:conditionId", {
-                params,
-                body: Object.fromEntries(changes),
-            });
-        } else {
-            await request("POST /loans/:id/conditions", {
-                params: { id: loanId },
-                body,
-                idempotencyKey,
-            });
-        }
+    async function save(fields: ConditionFields): Promise<void> {
+        await (opened ? editCondition(opened, fields) : add(fields));
         await catchUp();
     }
 

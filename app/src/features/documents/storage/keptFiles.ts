@@ -25,6 +25,8 @@ export interface Destination {
     notice?: NoticeKind;
     attachment?: boolean;
     corners?: Quad;
+    /** Of the condition, as it was shown when the file was chosen. */
+    seenVerdict?: string;
     /** For files that were chosen together. */
     deliveryId?: string;
     deliverySize?: number;

@@ -323,3 +323,26 @@ test("another user neither sees nor sends a queued file, and signing out deletes
     await signOut();
     expect(keptFiles()).toEqual([]);
 });
+
+test("a file says which verdict it saw, and once its condition is gone it can go as something else", async () => {
+    const forms: object[] = [];
+    serveUploads(({ body }) => {
+        const [conditionId, seenVerdict] = ["conditionId", "seenVerdict"].map(
+            (name) => body.getAll(name)[0],
+        );
+        forms.push({ conditionId, seenVerdict });
+        return conditionId ? refuse(404, "not_found") : {};
+    });
+    await signInAs();
+    const items = [{ id: TARGET.conditionId, pages: 0, verdict: "mark" }];
+    require("@/data/api/cache").setCached(
+        "GET /loans/:id/conditions",
+        { params: { id: TARGET.loanId } },
+        { items },
+    );
+    await queue().queueUpload(TARGET, [{ name: "a.pdf", bytes: PDF }]);
+    await waitFor(() => expect(jobs()).toMatchObject([{ state: "refused" }]));
+    outbox().otherWayFor(jobs()[0])!.take();
+    await allSent();
+    expect(forms).toEqual([{ conditionId: TARGET.conditionId, seenVerdict: "mark" }, {}]);
+});

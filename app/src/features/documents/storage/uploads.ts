@@ -60,6 +60,8 @@ async function finishDelivery(upload: Upload): Promise<void> {
         );
 }
 
+const REFUSED_BY_CONDITION = ["not_found", "condition_cleared", "too_many_pages"];
+
 export const uploads: JobQueue<Upload> = defineJob<Upload>("upload", {
     bulky: true,
     async send(upload, attempt) {
@@ -77,6 +79,10 @@ export const uploads: JobQueue<Upload> = defineJob<Upload>("upload", {
         await catchUp();
     },
     describe: ({ file }) => ({ title: file.name, detail: `Upload, ${formatSize(file.sizeBytes)}` }),
+    otherWay: ({ loanId, conditionId, corners, file }, code) =>
+        conditionId && REFUSED_BY_CONDITION.includes(code)
+            ? { label: "Send as something else", payload: { loanId, corners, file } }
+            : undefined,
     async release(upload, outcome) {
         if (outcome === "discarded") await finishDelivery(upload);
         await dropKeptFile(upload.file);
@@ -103,12 +109,17 @@ export function usePagesLeft(loanId: string, conditionId?: string): number {
     return Math.max(0, MAX_CONDITION_PAGES - used);
 }
 
+function cachedConditions(id: string): Reply<typeof CONDITIONS> | undefined {
+    return queryClient.getQueryData(keyOf(CONDITIONS, { params: { id } }));
+}
+
 function roomProblem({ loanId, conditionId }: UploadTarget, adding: number): string | null {
     if (adding >= MAX_DELIVERY_FILES) return `Choose up to ${MAX_DELIVERY_FILES} files at a time.`;
     if (!conditionId) return null;
-    const key = keyOf(CONDITIONS, { params: { id: loanId } });
-    const conditions = queryClient.getQueryData<Reply<typeof CONDITIONS>>(key);
-    return pageLimitProblem(pagesUsed(conditionId, conditions, uploads.list()) + adding, 1);
+    return pageLimitProblem(
+        pagesUsed(conditionId, cachedConditions(loanId), uploads.list()) + adding,
+        1,
+    );
 }
 
 export interface Delivery {
@@ -122,6 +133,9 @@ export interface Delivery {
 export function startDelivery(target: UploadTarget): Delivery {
     const scope = currentScope();
     const kept: Upload[] = [];
+    const seenVerdict =
+        cachedConditions(target.loanId)?.items.find(({ id }) => id === target.conditionId)
+            ?.verdict || undefined;
     function checkUser(): void {
         if (scope !== currentScope()) throw cancelledError();
     }
@@ -130,7 +144,8 @@ export function startDelivery(target: UploadTarget): Delivery {
             checkUser();
             const file = await keepFile(given);
             const message = roomProblem(target, kept.length);
-            if (!message) return void kept.push({ ...target, corners: given.corners, file });
+            if (!message)
+                return void kept.push({ ...target, seenVerdict, corners: given.corners, file });
             await dropKeptFile(file);
             throw new ApiError(400, { code: "too_many_pages", message });
         },

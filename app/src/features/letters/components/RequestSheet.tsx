@@ -18,7 +18,8 @@ import { Sheet } from "@/components/Sheet";
 import { Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { type LetterTerms, useLetterPdf } from "../hooks/useLetters";
-import { useApiMutation } from "@/data/api/mutations";
+import { useAction } from "@/data/api/mutations";
+import { letterAsker } from "../askForLetter";
 import { useOnline } from "@/data/api/connection";
 
 import { ShareButton, toastOutcome, viewLetter } from "./letterButtons";
@@ -105,7 +106,8 @@ export function RequestSheet({ terms, onClose }: RequestSheetProps): ReactElemen
         address: "",
     });
     const { isDirty } = useFormState({ control: form.control });
-    const asking = useApiMutation("POST /loans/:id/letters", {
+    const [ask] = useState(() => letterAsker(loan.id));
+    const asking = useAction(ask, {
         onError: form.showError,
         onSuccess(letter) {
             if (letter.status === "issued") return setIssued(letter);
@@ -113,9 +115,7 @@ export function RequestSheet({ terms, onClose }: RequestSheetProps): ReactElemen
             onClose();
         },
     });
-    const submit = form.submit(
-        (body) => asking.online && asking.run({ params: { id: loan.id }, body }),
-    );
+    const submit = form.submit((body) => asking.online && asking.run(body));
     return (
         <Sheet
             open

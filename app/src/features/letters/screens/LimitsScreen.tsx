@@ -1,26 +1,50 @@
-import { letterLimitFields } from "@mortgage/core/api/letters";
+import { letterLimitFields, type LoanLetterLimits } from "@mortgage/core/api/letters";
 import { minimumDown } from "@mortgage/core/finance/programs/estimate";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { countOf } from "@mortgage/core/finance/money/format";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { brokenLimit } from "@mortgage/core/loan/letters";
 import { formatDay, shiftDay } from "@mortgage/core/time/days";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect, useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
 import { Banner } from "@/components/Banner";
 import { asNumber, CheckField, IntegerField, MoneyField, useTypedForm } from "@/components/form";
 import { Txt } from "@/components/Txt";
 import { catchUp } from "@/data/changes/channel";
+import { setCached } from "@/data/api/cache";
+import { ApiError } from "@/data/api/errors";
 import { request } from "@/data/api/client";
 import { type LetterTerms, useLetterTerms } from "../hooks/useLetters";
 import type { ScreenProps } from "@/navigation/params";
 import { formatMoment } from "@/utils/moments";
 import { FormScreen } from "@/features/shell/FormScreen";
 import { QueryScreen } from "@/features/shell/StackScreen";
+import { useOthersChanges } from "@/features/shell/useOthersChanges";
 import { LettersOut } from "../components/LettersOut";
 import { WHY_LAPSED } from "../wording";
 
 const schema = z.object(letterLimitFields).required({ letterDays: true });
+
+type Values = Pick<z.output<typeof schema>, "letterMaxPrice" | "letterMinDown" | "letterDays">;
+
+const amountOrNone = (dollars: number | null): string =>
+    dollars === null ? "blank" : formatDollars(dollars);
+
+const CHANGES = {
+    letterMaxPrice: (price: number | null) => `The highest price is now ${amountOrNone(price)}.`,
+    letterMinDown: (down: number | null) => `The least down payment is now ${amountOrNone(down)}.`,
+    letterDays: (days: number) => `Letters now last ${countOf(days, "day")}.`,
+};
+
+function asSaved({
+    maxPrice,
+    minDown,
+    days,
+    revision,
+}: LoanLetterLimits): Values & { revision: number } {
+    return { letterMaxPrice: maxPrice, letterMinDown: minDown, letterDays: days, revision };
+}
 
 function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
     const { program, purpose } = loan;
@@ -33,6 +57,12 @@ function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
         letterDays: limits.days,
         revokeAbove: false,
     });
+    const others = useOthersChanges(
+        form,
+        useMemo(() => asSaved(limits), [limits]),
+        CHANGES,
+    );
+    const changes = Object.values(others.changes).join(" ");
     const [maxPrice = null, minDown = null, days] = useWatch({
         control: form.control,
         name: ["letterMaxPrice", "letterMinDown", "letterDays"],
@@ -54,7 +84,19 @@ function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
             letterDays: values.letterDays,
             revokeAbove: breaks && values.revokeAbove,
         };
-        await request("PATCH /loans/:id", { params: { id: loan.id }, body });
+        const params = { id: loan.id };
+        await others.save(
+            (limitsRevision) =>
+                request("PATCH /loans/:id", { params, body: { ...body, limitsRevision } }),
+            async () => {
+                const now = await request("GET /loans/:id/letter-limits", { params });
+                setCached("GET /loans/:id/letter-limits", { params }, now);
+                if (!now.lapsed) return asSaved(now);
+                const message =
+                    "The loan changed while you had this open. Look at it, then confirm the limits.";
+                throw new ApiError(409, { code: "changed", message });
+            },
+        );
         void catchUp();
     }
 
@@ -66,6 +108,13 @@ function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
             action={limits.lapsed ? "Confirm limits" : "Save"}
             done="Limits saved"
         >
+            {changes ? (
+                <Banner
+                    tone="warn"
+                    title="The limits were changed while you had them open"
+                    message={`${changes} What you typed is kept.`}
+                />
+            ) : null}
             {limits.lapsed && (
                 <Banner
                     tone="warn"
@@ -129,7 +178,7 @@ function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
 export default function LimitsScreen({ loanId }: ScreenProps<"LetterLimits">): ReactElement {
     return (
         <QueryScreen title="Letter limits" query={useLetterTerms(loanId)}>
-            {(terms) => <LimitsForm key={terms.limits.setAt} {...terms} />}
+            {(terms) => <LimitsForm {...terms} />}
         </QueryScreen>
     );
 }

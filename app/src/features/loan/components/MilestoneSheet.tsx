@@ -1,13 +1,15 @@
 import { day } from "@mortgage/core/api/fields";
 import { type Milestone, milestoneForm } from "@mortgage/core/api/milestones";
 import { dayOf } from "@mortgage/core/time/days";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
 import { ChipsField, DateField, FormError, TextField, useTypedForm } from "@/components/form";
 import { Sheet } from "@/components/Sheet";
-import { useApiMutation } from "@/data/api/mutations";
+import { useAction, useApiMutation } from "@/data/api/mutations";
+import { catchUp } from "@/data/changes/channel";
+import { milestoneAdder } from "../addMilestone";
 
 const schema = milestoneForm.extend({ doneOn: day.nullish() });
 
@@ -34,14 +36,15 @@ export function MilestoneSheet({
     };
     const form = useTypedForm(schema, start);
     const effects = { onSuccess: onClose, onError: form.showError };
-    const add = useApiMutation("POST /loans/:id/milestones", effects);
+    const [addOnce] = useState(() => milestoneAdder(id));
+    const add = useAction(addOnce, { ...effects, onSuccess: () => catchUp().then(onClose) });
     const change = useApiMutation("PATCH /loans/:id/milestones/:milestoneId", effects);
     const remove = useApiMutation("DELETE /loans/:id/milestones/:milestoneId", effects);
     const params = milestone && { id, milestoneId: milestone.id };
     const others = milestones.filter((other) => other.id !== milestone?.id);
     const before = others[(useWatch({ control: form.control, name: "order" }) ?? 1) - 2];
     const save = form.submit(({ name, order, doneOn = null }) => {
-        if (!params) return add.run({ params: { id }, body: { name, order } });
+        if (!params) return add.run({ name, order });
         const body = {
             ...(name !== start.name && { name }),
             ...(order !== start.order && { order }),

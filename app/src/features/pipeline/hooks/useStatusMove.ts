@@ -42,13 +42,22 @@ export interface StatusMove {
 }
 
 /** They block nothing, but closing leaves them undone for good. */
-function closingQuestion(milestones: Milestone[]): Question {
+async function closingQuestion(id: string, milestones: Milestone[]): Promise<Question> {
     const open = milestones.filter(({ doneAt, isClosing }) => !doneAt && !isClosing);
-    if (open.length === 0) return MOVES.closed;
     const names = open.map(({ name }) => `“${name}”`).join(", ");
+    // If this fails, so will the move, which says why.
+    const arriving = await request("GET /loans/:id/deliveries", { params: { id } }).catch(
+        () => undefined,
+    );
+    const cautions = [
+        open.length > 0 &&
+            `${names} ${open.length === 1 ? "is" : "are"} not done, and will stay so.`,
+        arriving?.items.length && "More files are on their way, and will be refused.",
+    ].filter(Boolean);
+    if (cautions.length === 0) return MOVES.closed;
     return {
         ...MOVES.closed,
-        message: `${names} ${open.length === 1 ? "is" : "are"} not done, and will stay so. Nothing on a closed loan can change.`,
+        message: `${cautions.join(" ")} Nothing on a closed loan can change.`,
         action: "Close anyway",
     };
 }
@@ -75,7 +84,9 @@ export function useStatusMove({ loan, milestones }: LoanOverview): StatusMove {
             : MOVES[move].title;
         if (
             await confirm(
-                move === "closed" ? closingQuestion(milestones) : { ...MOVES[move], title },
+                move === "closed"
+                    ? await closingQuestion(loan.id, milestones)
+                    : { ...MOVES[move], title },
             )
         )
             await moving.run(approvesToo ? ["approved", move] : [move]);

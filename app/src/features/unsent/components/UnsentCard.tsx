@@ -7,7 +7,7 @@ import { ListCard } from "@/components/ListCard";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { useOnline } from "@/data/api/connection";
-import { describeJob, discardJob, type Job, retryJob } from "@/data/outbox/outbox";
+import { describeJob, discardJob, type Job, otherWayFor, retryJob } from "@/data/outbox/outbox";
 
 export function progressOf({ state, problem, progress }: Job, online: boolean): string {
     if (state === "refused") return `Not sent. ${problem?.message}`;
@@ -28,9 +28,19 @@ export function JobActions({ job, name }: { job: Job; name: string }): ReactElem
             await discardJob(job.id);
         }
     }
+    const otherWay = otherWayFor(job);
     const canRetry = online && job.problem && job.state !== "sending" && job.payload !== null;
     return (
         <Row gap="sm" wrap>
+            {otherWay && (
+                <Button
+                    kind="tinted"
+                    size="small"
+                    label={otherWay.label}
+                    aria-label={`${otherWay.label}: ${name}`}
+                    onPress={otherWay.take}
+                />
+            )}
             {canRetry && (
                 <Button
                     kind="tinted"
