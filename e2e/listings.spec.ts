@@ -98,6 +98,7 @@ test("a saved search alerts once for an import, and leads to its homes", async (
     await expect(home(page, "5 Bay Rd")).toBeVisible();
 
     await button(page, "Saved").click();
+    await button(page, /^Zephyr.*Alerts on/).click();
     await page.getByRole("switch").click();
     await expect
         .poll(async () => (await borrower.call("GET /saved-searches")).items)

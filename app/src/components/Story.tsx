@@ -8,6 +8,12 @@ import { Money } from "./Money";
 import { Row, Stack } from "./Stack";
 import { Txt } from "./Txt";
 
+interface StatProps {
+    label: string;
+    value: string;
+    tone?: Tone;
+}
+
 interface StoryProps {
     /** The lead-in: "You can afford". */
     label: string;
@@ -19,9 +25,9 @@ interface StoryProps {
     /** Ink if left out: an ordinary cost has no colour. */
     tone?: Tone;
     /** Two or three smaller figures. */
-    stats?: readonly { label: string; value: string; tone?: Tone }[];
+    stats?: readonly StatProps[];
     testID?: string;
-    /** The picture: a Dial, a Ring, a chart. */
+    /** The picture: a Dial, a Ring, a chart. Without one, the words stand over a soft curve. */
     children?: ReactNode;
 }
 
@@ -46,6 +52,19 @@ const Curve = memo(function Curve({ tone }: { tone: Tone }): ReactElement {
         </View>
     );
 });
+
+export function Stat({ label, value, tone }: StatProps): ReactElement {
+    return (
+        <View accessible>
+            <Txt variant="caption" tone="secondary">
+                {label}
+            </Txt>
+            <Money variant="section" tone={tone}>
+                {value}
+            </Money>
+        </View>
+    );
+}
 
 /** A result told on the bare page: a lead-in, the figure, a sentence. */
 export function Story({
@@ -73,19 +92,12 @@ export function Story({
                     {unit ? <Txt tone="secondary">{unit}</Txt> : null}
                 </Row>
                 {detail ? <Txt tone="secondary">{detail}</Txt> : null}
-                <Curve tone={tone ?? "accent"} />
+                {!children && <Curve tone={tone ?? "accent"} />}
             </View>
             {stats.length > 0 && (
                 <Columns least={96}>
                     {stats.map((stat) => (
-                        <View key={stat.label} accessible>
-                            <Txt variant="caption" tone="secondary">
-                                {stat.label}
-                            </Txt>
-                            <Money variant="section" tone={stat.tone}>
-                                {stat.value}
-                            </Money>
-                        </View>
+                        <Stat key={stat.label} {...stat} />
                     ))}
                 </Columns>
             )}

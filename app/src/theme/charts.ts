@@ -1,13 +1,15 @@
 import { usePalette } from "./ThemeScope";
 
-type PaymentPart = "principalAndInterest" | "mortgageInsurance" | "tax" | "insurance" | "hoa";
+type PaymentPart =
+    "principalAndInterest" | "principal" | "mortgageInsurance" | "tax" | "insurance" | "hoa";
 
 /** The colours of a house payment's parts. */
 export function usePartColors(): Record<PaymentPart, string> {
     const { chart, tones } = usePalette();
-    const [blue, green, ochre, rust] = chart;
+    const [blue, green, ochre, rust, plum] = chart;
     return {
         principalAndInterest: blue,
+        principal: plum,
         mortgageInsurance: rust,
         tax: green,
         insurance: ochre,

@@ -4,7 +4,7 @@ import { FIGURES } from "../programs/programs";
 
 type Figure = "total" | "horizonCost" | "cashToClose";
 
-function titleOf({ name }: ComparedLoan): string {
+export function titleOf({ name }: ComparedLoan): string {
     return `the ${name} loan`.replace(/ ([A-D]) loan$/, " loan $1").replace("ARM loan", "ARM");
 }
 

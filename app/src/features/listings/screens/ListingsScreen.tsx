@@ -9,6 +9,7 @@ import Bookmark from "lucide-react-native/icons/bookmark";
 import Clock from "lucide-react-native/icons/clock";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, useEffect } from "react";
+import { StyleSheet } from "react-native";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
@@ -36,7 +37,7 @@ function SearchSummary({ criteria }: { criteria: Criteria }): ReactElement {
     const isSaved = saved.data?.items.some((search) => isSameSearch(search, criteria));
     return (
         <Row spread wrap>
-            <Txt variant="label">
+            <Txt variant="label" style={styles.filters}>
                 {describeFilters(criteria).join(" · ") || "Any price or type"}
             </Txt>
             {isSaved ? (
@@ -137,3 +138,5 @@ export default function ListingsScreen({ searchId }: ScreenProps<"Listings">): R
         </TabScreen>
     );
 }
+
+const styles = StyleSheet.create({ filters: { flexShrink: 1 } });

@@ -4,9 +4,11 @@ import Bookmark from "lucide-react-native/icons/bookmark";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
+import Plus from "lucide-react-native/icons/plus";
+import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
-import { AddButton, IconButton } from "@/components/IconButton";
+import { IconButton } from "@/components/IconButton";
 import { ListCard } from "@/components/ListCard";
 import { PagedList } from "@/components/PagedList";
 import { Sheet } from "@/components/Sheet";
@@ -22,7 +24,17 @@ import { navigate } from "@/navigation/navigate";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { SearchForm } from "../components/SearchForm";
 
-function SavedSearchCard({ search }: { search: SavedSearch }): ReactElement {
+function filtersOf(search: SavedSearch): string {
+    return describeFilters(search).join(" · ") || "Any price or type";
+}
+
+function SearchActions({
+    search,
+    onDone,
+}: {
+    search: SavedSearch;
+    onDone: () => void;
+}): ReactElement {
     const params = { id: search.id };
     const change = useAction(
         async (alerts: boolean) => {
@@ -45,26 +57,13 @@ function SavedSearchCard({ search }: { search: SavedSearch }): ReactElement {
             message: describeSearch(search),
             action: "Delete search",
             danger: true,
+            icon: Trash,
         };
         if (await confirm(question)) await remove.run();
     }
 
     return (
-        <ListCard
-            aria-label={describeSearch(search)}
-            icon={MapPin}
-            title={search.location || "Anywhere"}
-            detail={describeFilters(search).join(" · ") || "Any price or type"}
-            trailing={
-                <IconButton
-                    icon={Trash}
-                    tone="neutral"
-                    label="Delete"
-                    disabled={!remove.online}
-                    onPress={askToRemove}
-                />
-            }
-        >
+        <>
             <SwitchRow
                 label="Alerts for new matches"
                 value={change.pending ? !search.alerts : search.alerts}
@@ -72,12 +71,23 @@ function SavedSearchCard({ search }: { search: SavedSearch }): ReactElement {
                 onChange={change.run}
             />
             <Button
-                kind="tinted"
-                size="small"
+                size="large"
                 label="Show homes"
-                onPress={() => navigate("Listings", { searchId: search.id })}
+                onPress={() => {
+                    onDone();
+                    navigate("Listings", { searchId: search.id });
+                }}
             />
-        </ListCard>
+            <Button
+                danger
+                kind="text"
+                icon={Trash}
+                label="Delete"
+                busy={remove.pending}
+                disabled={!remove.online}
+                onPress={askToRemove}
+            />
+        </>
     );
 }
 
@@ -85,7 +95,10 @@ export default function SavedSearchesScreen(): ReactElement {
     const searches = useApiQuery("GET /saved-searches");
     const [adding, setAdding] = useState(false);
     const [dirty, setDirty] = useState(false);
+    const [openId, setOpenId] = useState<string>();
     const items = searches.data?.items ?? [];
+    const opened = items.find(({ id }) => id === openId);
+    const close = (): void => setOpenId(undefined);
 
     async function save(body: Criteria): Promise<void> {
         await request("POST /saved-searches", { body });
@@ -94,12 +107,37 @@ export default function SavedSearchesScreen(): ReactElement {
     }
 
     return (
-        <StackScreen title="Saved searches" scroll={false}>
+        <StackScreen
+            title="Saved searches"
+            scroll={false}
+            action={
+                items.length > 0 && (
+                    <IconButton
+                        kind="quiet"
+                        icon={Plus}
+                        label="New search"
+                        onPress={() => setAdding(true)}
+                    />
+                )
+            }
+        >
             <PagedList
                 query={searches}
                 items={items}
-                clearAddButton
-                renderItem={(search) => <SavedSearchCard search={search} />}
+                renderItem={(search) => (
+                    <ListCard
+                        icon={MapPin}
+                        title={search.location || "Anywhere"}
+                        detail={filtersOf(search)}
+                        trailing={
+                            <Badge
+                                tone={search.alerts ? "good" : "neutral"}
+                                label={search.alerts ? "Alerts on" : "Alerts off"}
+                            />
+                        }
+                        onPress={() => setOpenId(search.id)}
+                    />
+                )}
                 empty={
                     <EmptyState
                         icon={Bookmark}
@@ -109,7 +147,14 @@ export default function SavedSearchesScreen(): ReactElement {
                     />
                 }
             />
-            {items.length > 0 && <AddButton label="New search" onPress={() => setAdding(true)} />}
+            <Sheet
+                open={Boolean(opened)}
+                title={opened?.location || "Anywhere"}
+                detail={opened && filtersOf(opened)}
+                onClose={close}
+            >
+                {opened && <SearchActions search={opened} onDone={close} />}
+            </Sheet>
             <Sheet open={adding} title="New search" dirty={dirty} onClose={() => setAdding(false)}>
                 <SearchForm
                     withAlerts

@@ -3,7 +3,8 @@ import { accountMay } from "@mortgage/core/loan/rights";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
-import { AddButton, IconButton } from "@/components/IconButton";
+import SquarePen from "lucide-react-native/icons/square-pen";
+import { IconButton } from "@/components/IconButton";
 import { PagedList } from "@/components/PagedList";
 import { EmptyState } from "@/components/States";
 import { usePagedQuery } from "@/data/api/queries";
@@ -16,7 +17,7 @@ export function PublishedPost({ post }: { post: NewsPost }): ReactElement {
     const edit = useUser().id === post.officerId && (
         <IconButton
             icon={Pencil}
-            tone="accent"
+            tone="neutral"
             label={`Edit ${post.title}`}
             onPress={() => navigate("NewsEditor", { postId: post.id })}
         />
@@ -31,27 +32,29 @@ const NOTHING_YET = {
     borrower: "Your loan officer's posts on rates and the market will appear here.",
 };
 
+/** For a header. */
+export function WritePostButton(): ReactElement | null {
+    if (!accountMay(useUser(), "lend")) return null;
+    return (
+        <IconButton
+            kind="quiet"
+            icon={SquarePen}
+            label="Write a post"
+            onPress={() => navigate("NewsEditor")}
+        />
+    );
+}
+
 export function PostList(): ReactElement {
-    const user = useUser();
-    const mayWrite = accountMay(user, "lend");
+    const { role } = useUser();
     const posts = usePagedQuery("GET /news");
     return (
-        <>
-            <PagedList
-                cards
-                query={posts}
-                initialNumToRender={4}
-                renderItem={(post) => <PublishedPost post={post} />}
-                empty={
-                    <EmptyState
-                        icon={Newspaper}
-                        title="No news yet"
-                        message={NOTHING_YET[user.role]}
-                    />
-                }
-                clearAddButton={mayWrite}
-            />
-            {mayWrite && <AddButton label="Write a post" onPress={() => navigate("NewsEditor")} />}
-        </>
+        <PagedList
+            cards
+            query={posts}
+            initialNumToRender={4}
+            renderItem={(post) => <PublishedPost post={post} />}
+            empty={<EmptyState icon={Newspaper} title="No news yet" message={NOTHING_YET[role]} />}
+        />
     );
 }

@@ -101,6 +101,7 @@ function Editor({ post: opened, isGone }: EditorProps): ReactElement {
                 title: "Delete this post?",
                 message,
                 action: "Delete post",
+                icon: Trash,
                 danger: true,
             })
         ) {
@@ -115,6 +116,7 @@ function Editor({ post: opened, isGone }: EditorProps): ReactElement {
             action={
                 post && (
                     <IconButton
+                        kind="quiet"
                         icon={Trash}
                         tone="bad"
                         label="Delete"

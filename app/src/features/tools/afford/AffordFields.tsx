@@ -7,6 +7,8 @@ import FileUser from "lucide-react-native/icons/file-user";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
+import { Fold } from "@/components/Fold";
+import { MenuGroup } from "@/components/MenuGroup";
 import { Button } from "@/components/Button";
 import { Chips } from "@/components/Chips";
 import { Columns } from "@/components/Columns";
@@ -22,8 +24,8 @@ import {
     RateAndTermFields,
     UpkeepFields,
 } from "../components/fields";
-import { MoreFields } from "../components/MoreFields";
 import type { AffordForm } from "./affordForm";
+import { useFaultsInside } from "../hooks/useFaultsInside";
 
 type Props = { form: AffordForm };
 
@@ -75,7 +77,7 @@ function IncomeField({ form }: Props): ReactElement {
     );
 }
 
-function DebtFields({ form }: Props): ReactElement {
+function DebtsAndDownPayment({ form }: Props): ReactElement {
     const itemised = useWatch({ control: form.control, name: "itemised" });
 
     /** The sum carries over either way, so that switching never changes the result. */
@@ -92,26 +94,29 @@ function DebtFields({ form }: Props): ReactElement {
 
     return (
         <Stack gap="xs">
-            {itemised && (
-                <Columns>
-                    <MoneyField form={form} name="debtItems.car" label="Car, a month" />
+            <Columns least={160}>
+                {itemised && <MoneyField form={form} name="debtItems.car" label="Car, a month" />}
+                {itemised && (
                     <MoneyField form={form} name="debtItems.student" label="Student loans" />
+                )}
+                {itemised && (
                     <MoneyField form={form} name="debtItems.cards" label="Card minimums" />
-                    <MoneyField form={form} name="debtItems.other" label="Other debts" />
-                </Columns>
-            )}
-            {!itemised && (
-                <MoneyField
-                    form={form}
-                    name="debtsPerMonth"
-                    label="Debt payments a month"
-                    hint="Car, student loans, card minimums. Not rent."
-                />
-            )}
+                )}
+                {itemised && <MoneyField form={form} name="debtItems.other" label="Other debts" />}
+                {!itemised && (
+                    <MoneyField
+                        form={form}
+                        name="debtsPerMonth"
+                        label="Debt payments a month"
+                        hint="Loans and cards. Not rent."
+                    />
+                )}
+                <MoneyField form={form} name="downPayment" label="Down payment" />
+            </Columns>
             <Button
                 kind="text"
                 size="small"
-                label={itemised ? "Enter one total" : "List them one by one"}
+                label={itemised ? "Enter one total" : "List debts one by one"}
                 onPress={toggle}
                 style={styles.link}
             />
@@ -119,20 +124,74 @@ function DebtFields({ form }: Props): ReactElement {
     );
 }
 
-function Assumptions({ form, sheet }: Props & { sheet: RateSheet }): string {
+function LivingExpenses({ form }: Props): ReactElement {
+    const held = useFaultsInside(form, ["expensesPerMonth"]);
+    const expenses = asNumber(useWatch({ control: form.control, name: "expensesPerMonth" }));
+    return (
+        <Fold
+            {...held}
+            title="Living expenses"
+            detail={
+                expenses
+                    ? `${formatDollars(expenses)} a month`
+                    : "Add them to find a comfortable price"
+            }
+        >
+            <MoneyField
+                optional
+                form={form}
+                name="expensesPerMonth"
+                label="Living expenses a month"
+                hint="Income tax, food, child care, savings: all but housing and debts"
+            />
+        </Fold>
+    );
+}
+
+function Assumptions({ form, sheet }: Props & { sheet: RateSheet }): ReactElement {
+    const held = useFaultsInside(form, [
+        "rate",
+        "years",
+        "taxRate",
+        "closingCostRate",
+        "insurancePerYear",
+        "hoaPerMonth",
+        "mortgageInsuranceRate",
+        "creditScore",
+    ]);
     const [rate, years, taxRate, insurance] = useWatch({
         control: form.control,
         name: ["rate", "years", "taxRate", "insurancePerYear"],
     }).map((value) => asNumber(value) ?? 0);
     const example =
         !sheet.updatedAt && rate === sheet.rates.conventional30 ? " (an example rate)" : "";
-    return `${years} years at ${formatPercent(rate)}${example}, ${formatPercent(taxRate)} tax, ${formatDollars(insurance)} insurance`;
+    return (
+        <Fold
+            {...held}
+            title="Rate, tax and insurance"
+            detail={`${years} years at ${formatPercent(rate)}${example}, ${formatPercent(taxRate)} tax, ${formatDollars(insurance)} insurance`}
+        >
+            <RateAndTermFields form={form} sheet={sheet} />
+            <PriceShareFields form={form} />
+            <UpkeepFields form={form} />
+            <PmiField form={form} />
+            <CreditScoreField form={form} />
+            <CheckField
+                form={form}
+                name="firstTimeBuyer"
+                label="First home"
+                hint="No home owned in the last three years"
+            />
+        </Fold>
+    );
 }
 
 export function AffordFields({ form, sheet }: Props & { sheet: RateSheet }): ReactElement {
     const mayApply = accountMay(useUser(), "apply");
     return (
         <>
+            <IncomeField form={form} />
+            <DebtsAndDownPayment form={form} />
             {mayApply ? (
                 <FillFromApplication form={form} />
             ) : (
@@ -144,49 +203,16 @@ export function AffordFields({ form, sheet }: Props & { sheet: RateSheet }): Rea
                     autoCapitalize="words"
                 />
             )}
-            <IncomeField form={form} />
-            <DebtFields form={form} />
-            <MoneyField form={form} name="downPayment" label="Down payment" />
-            <MoneyField
-                optional
-                form={form}
-                name="expensesPerMonth"
-                label="Living expenses a month"
-                hint="Income tax, food, child care, savings: all but housing and debts"
-            />
-            <MoreFields
-                form={form}
-                names={[
-                    "rate",
-                    "years",
-                    "taxRate",
-                    "closingCostRate",
-                    "insurancePerYear",
-                    "hoaPerMonth",
-                    "mortgageInsuranceRate",
-                    "creditScore",
-                ]}
-                title="Rate, tax and insurance"
-                summary={<Assumptions form={form} sheet={sheet} />}
-            >
-                <RateAndTermFields form={form} sheet={sheet} />
-                <PriceShareFields form={form} />
-                <UpkeepFields form={form} />
-                <PmiField form={form} />
-                <CreditScoreField form={form} />
-                <CheckField
-                    form={form}
-                    name="firstTimeBuyer"
-                    label="First home"
-                    hint="No home owned in the last three years"
-                />
-            </MoreFields>
+            <MenuGroup>
+                <LivingExpenses form={form} />
+                <Assumptions form={form} sheet={sheet} />
+            </MenuGroup>
         </>
     );
 }
 
 const styles = StyleSheet.create({
     income: { flexGrow: 1, flexBasis: 150 },
-    period: { paddingTop: 29 },
-    link: { alignSelf: "flex-start", paddingHorizontal: 0, marginVertical: -SPACE.sm },
+    period: { paddingTop: 24 },
+    link: { alignSelf: "flex-start", marginLeft: -SPACE.md, marginVertical: -SPACE.sm },
 });

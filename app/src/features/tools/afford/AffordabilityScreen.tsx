@@ -1,17 +1,12 @@
-import { type AffordResult, calculateAffordability } from "@mortgage/core/finance/afford/afford";
-import { formatWholeDollars } from "@mortgage/core/finance/money/format";
-import type { AffordInputs } from "@mortgage/core/finance/calculators/inputs";
+import { calculateAffordability } from "@mortgage/core/finance/afford/afford";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
-import { memo, type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useCheckedValues, useTypedForm } from "@/components/form";
-import { Story } from "@/components/Story";
 import { setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { CalculatorFrame, LiveFigure } from "../components/CalculatorFrame";
-import { NO_FIGURE } from "../calculators";
 import { CalculatorStart, type Start } from "../components/CalculatorStart";
-import { useTrailing } from "../hooks/useTrailing";
 import { AffordFields } from "./AffordFields";
 import {
     type AffordForm,
@@ -21,51 +16,10 @@ import {
     fromSheet,
     valuesOf,
 } from "./affordForm";
-import { Levers } from "./Levers";
-import { MaxPriceDetails } from "./MaxPriceDetails";
-import { PriceCheckCard, type PriceForm, priceForm } from "./PriceCheckCard";
-import { ProgramTable } from "./ProgramTable";
-
-function Headline({ form, home }: { form: AffordForm; home: PriceForm }): ReactElement {
-    const price = useCheckedValues(home)?.price;
-    const inputs = useCheckedValues(form);
-    const result = inputs && calculateAffordability(inputs);
-    const purchase = result?.atMaxPrice;
-    if (result && !purchase) {
-        return (
-            <Story
-                testID="headline"
-                label="Maximum price"
-                figure="Not affordable at these inputs"
-                tone="bad"
-            />
-        );
-    }
-    const stats = [
-        { label: "Maximum payment", value: result && formatDollars(result.maxPayment) },
-        { label: "Loan", value: purchase && formatWholeDollars(purchase.loanAmount) },
-        { label: "Cash to close", value: purchase && formatWholeDollars(purchase.cashToClose) },
-    ];
-    return (
-        <Story
-            testID="headline"
-            label={inputs?.clientName ? `Maximum price for ${inputs.clientName}` : "Maximum price"}
-            figure={result ? formatDollars(result.maxPrice) : NO_FIGURE}
-            detail={result ? remarkOn(result, price) : "Start with the income below"}
-            stats={stats.map(({ label, value }) => ({ label, value: value ?? NO_FIGURE }))}
-        />
-    );
-}
-
-function remarkOn({ comfortablePrice, maxPrice }: AffordResult, price?: number): string {
-    if (price && price > maxPrice) return `The ${formatDollars(price)} home is over it`;
-    if (comfortablePrice === null) {
-        return price ? `The ${formatDollars(price)} home fits` : "With tax and insurance counted";
-    }
-    return comfortablePrice > 0
-        ? `Comfortable up to ${formatDollars(comfortablePrice)}`
-        : "But living expenses leave no room for it";
-}
+import { type PriceForm, priceForm } from "./PriceCheck";
+import { Details } from "../components/Details";
+import { AffordDetails } from "./AffordDetails";
+import { AffordStory } from "./AffordStory";
 
 function Live({ form }: { form: AffordForm }): ReactElement {
     const inputs = useCheckedValues(form);
@@ -75,30 +29,19 @@ function Live({ form }: { form: AffordForm }): ReactElement {
     return <LiveFigure label="Maximum price" figure={figure} />;
 }
 
-interface FindingsProps {
-    inputs: AffordInputs;
-    sheet: RateSheet;
-    home: PriceForm;
-}
-
-const Findings = memo(function Findings({ inputs, sheet, home }: FindingsProps): ReactElement {
-    const result = calculateAffordability(inputs);
-    return (
-        <>
-            <MaxPriceDetails result={result} />
-            <PriceCheckCard form={home} inputs={inputs} maxPrice={result.maxPrice} />
-            <Levers inputs={inputs} />
-            <ProgramTable inputs={inputs} sheet={sheet} />
-        </>
-    );
-});
-
-function LiveFindings({
+function LiveDetails({
     form,
     ...props
-}: Omit<FindingsProps, "inputs"> & { form: AffordForm }): ReactElement | null {
-    const inputs = useTrailing(useCheckedValues(form));
-    return inputs ? <Findings {...props} inputs={inputs} /> : null;
+}: {
+    form: AffordForm;
+    sheet: RateSheet;
+    home: PriceForm;
+}): ReactElement {
+    return (
+        <Details of={useCheckedValues(form)}>
+            {(inputs) => <AffordDetails {...props} inputs={inputs} />}
+        </Details>
+    );
 }
 
 function AffordCalculator({
@@ -122,9 +65,9 @@ function AffordCalculator({
                 name: inputs.clientName || "My budget",
             })}
         >
-            <Headline form={form} home={home} />
+            <AffordStory form={form} home={home} />
             <AffordFields form={form} sheet={start.sheet} />
-            <LiveFindings form={form} sheet={start.sheet} home={home} />
+            <LiveDetails form={form} sheet={start.sheet} home={home} />
         </CalculatorFrame>
     );
 }

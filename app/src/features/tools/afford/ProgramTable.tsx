@@ -9,12 +9,10 @@ import { ELIGIBILITY } from "@mortgage/core/finance/programs/rules";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import type { ReactElement } from "react";
+import { Fragment, type ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { Glyph } from "@/components/Glyph";
-import { MenuGroup } from "@/components/MenuGroup";
-import { Section } from "@/components/Section";
-import { Row } from "@/components/Stack";
+import { Divider, Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { keepCalculatorDraft } from "../storage/calculatorDrafts";
 import { navigate } from "@/navigation/navigate";
@@ -86,16 +84,17 @@ export function ProgramTable({
     sheet: RateSheet;
 }): ReactElement {
     return (
-        <Section
-            title="The most each program allows"
-            detail={`Each has its own rules, so these are ceilings, not targets. Tap one to compare loans at that price. ${rateSource(sheet)}.`}
-        >
-            <MenuGroup>
-                {reachByProgram(inputs, sheet).map((reach) => (
-                    <ProgramRow key={reach.program} reach={reach} inputs={inputs} sheet={sheet} />
-                ))}
-            </MenuGroup>
-        </Section>
+        <Stack gap="sm">
+            <Txt variant="detail" tone="secondary">
+                {`Each has its own rules, so these are ceilings, not targets. Tap one to compare loans at that price. ${rateSource(sheet)}.`}
+            </Txt>
+            {reachByProgram(inputs, sheet).map((reach) => (
+                <Fragment key={reach.program}>
+                    <Divider />
+                    <ProgramRow reach={reach} inputs={inputs} sheet={sheet} />
+                </Fragment>
+            ))}
+        </Stack>
     );
 }
 

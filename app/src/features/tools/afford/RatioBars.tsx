@@ -6,6 +6,8 @@ import { ProgressBar } from "@/components/ProgressBar";
 import { Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 
+/** The share of income at the end of a bar or the dial, which leaves room past the limits. */
+export const RATIO_SCALE = 60;
 const NEAR_THE_LIMIT = 0.9;
 
 function RatioBar({
@@ -30,8 +32,9 @@ function RatioBar({
                 </Txt>
             </Row>
             <ProgressBar
-                label={`${label}: share of its limit`}
-                fraction={ratio / limit}
+                label={`${label}: share of income, out of ${RATIO_SCALE}%`}
+                fraction={ratio / RATIO_SCALE}
+                limit={limit / RATIO_SCALE}
                 tone={tone}
             />
         </Stack>

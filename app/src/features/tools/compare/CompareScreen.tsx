@@ -6,7 +6,7 @@ import { lowest } from "@mortgage/core/finance/compare/tradeOff";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { type ReactElement, useCallback, useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { Keyboard } from "react-native";
+import { Stack } from "@/components/Stack";
 import { Button } from "@/components/Button";
 import { useCheckedValues, useTypedForm } from "@/components/form";
 import { Txt } from "@/components/Txt";
@@ -14,8 +14,6 @@ import { setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { CalculatorFrame, LiveFigure } from "../components/CalculatorFrame";
 import { CalculatorStart, type Start } from "../components/CalculatorStart";
-import { useTrailing } from "../hooks/useTrailing";
-import { CompareFindings } from "./CompareFindings";
 import {
     BLANK_VALUES,
     changeChoices,
@@ -24,11 +22,14 @@ import {
     type CompareValues,
     type Comparison,
     fromSheet,
+    suggestLoans,
     valuesOf,
 } from "./compareForm";
 import { HomeFields } from "./HomeFields";
-import { LoanHeads } from "./LoanHeads";
 import { LoanSheet } from "./LoanSheet";
+import { Details } from "../components/Details";
+import { CompareDetails } from "./CompareDetails";
+import { CompareStory } from "./CompareStory";
 
 function Live({ form }: { form: CompareForm }): ReactElement {
     const inputs = useCheckedValues(form)?.inputs;
@@ -43,45 +44,14 @@ function Live({ form }: { form: CompareForm }): ReactElement {
     );
 }
 
-function suggest(form: CompareForm): () => Promise<void> {
-    return form.submit(({ suggested }) => {
-        Keyboard.dismiss();
-        changeChoices(form, () => suggested.map((program) => ({ program })));
-    });
-}
-
-interface LiveFindingsProps {
+function LiveDetails(props: {
     form: CompareForm;
     onChange: (column: number) => void;
-}
-
-function LiveFindings(props: LiveFindingsProps): ReactElement | null {
-    const comparison = useTrailing(useCheckedValues(props.form));
-    if (!comparison) {
-        return (
-            <Txt center tone="secondary">
-                Finish the figures above to see the comparison.
-            </Txt>
-        );
-    }
-    const { inputs, suggested } = comparison;
-    if (inputs.options.length === 0) return null;
-    const isMissing = suggested.some((each) =>
-        inputs.options.every(({ program }) => program !== each),
-    );
+}): ReactElement {
     return (
-        <>
-            {isMissing && (
-                <Button
-                    kind="text"
-                    size="small"
-                    icon={Sparkles}
-                    label="Replace with suggested loans"
-                    onPress={suggest(props.form)}
-                />
-            )}
-            <CompareFindings {...props} comparison={comparison} />
-        </>
+        <Details of={useCheckedValues(props.form)}>
+            {(comparison) => <CompareDetails {...props} comparison={comparison} />}
+        </Details>
     );
 }
 
@@ -109,7 +79,7 @@ function CompareCalculator({ start }: { start: Start<CompareValues> }): ReactEle
             start={start}
             form={form}
             toScenario={({ inputs }) => scenarioOf(inputs)}
-            pinned={hasLoans && <LoanHeads form={form} onChange={edit} />}
+            scrollKey={hasLoans ? "answer" : undefined}
             dropRates={() =>
                 changeChoices(form, (all) =>
                     all.map((each) => ({
@@ -123,17 +93,24 @@ function CompareCalculator({ start }: { start: Start<CompareValues> }): ReactEle
             live={<Live form={form} />}
             footer={
                 !hasLoans && (
-                    <Button icon={Sparkles} label="Compare loans" onPress={suggest(form)} />
+                    <Button icon={Sparkles} label="Compare loans" onPress={suggestLoans(form)} />
                 )
             }
         >
-            {!hasLoans && (
-                <Txt tone="secondary">
-                    Describe the home, and see up to four loans that suit it side by side.
-                </Txt>
+            {hasLoans ? (
+                <CompareStory form={form} onChange={edit} />
+            ) : (
+                <Stack gap="xs">
+                    <Txt variant="heading" level={2}>
+                        Which loan costs least?
+                    </Txt>
+                    <Txt tone="secondary">
+                        Describe the home, and see up to four loans that suit it side by side.
+                    </Txt>
+                </Stack>
             )}
-            <HomeFields form={form} sheet={start.sheet} />
-            {hasLoans && <LiveFindings form={form} onChange={edit} />}
+            <HomeFields form={form} sheet={start.sheet} hasLoans={hasLoans} />
+            {hasLoans && <LiveDetails form={form} onChange={edit} />}
             {editing && <LoanSheet {...editing} form={form} onClose={() => setEditing(null)} />}
         </CalculatorFrame>
     );

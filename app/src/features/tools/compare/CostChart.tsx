@@ -8,7 +8,6 @@ import { describeCrossing } from "@mortgage/core/finance/compare/tradeOff";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path, Text } from "react-native-svg";
-import { Card } from "@/components/Card";
 import { Divider, Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { useLoanMarks } from "@/theme/charts";
@@ -107,7 +106,7 @@ export function CostChart({ result }: { result: CompareResult }): ReactElement {
     );
 
     return (
-        <Card>
+        <Stack>
             <View
                 accessible
                 role="img"
@@ -177,7 +176,7 @@ export function CostChart({ result }: { result: CompareResult }): ReactElement {
                     <Txt variant="detail">{describeCrossing(result)}</Txt>
                 </Stack>
             )}
-        </Card>
+        </Stack>
     );
 }
 

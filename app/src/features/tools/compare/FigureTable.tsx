@@ -1,7 +1,8 @@
 import type { Row } from "@mortgage/core/finance/compare/compareRows";
 import { memo, type ReactElement } from "react";
 import { Text, View } from "react-native";
-import { Card } from "@/components/Card";
+import { CELL_PADDING } from "@/components/GroupCell";
+import { Txt } from "@/components/Txt";
 import { useScaledText, useTextScale } from "@/device/accessibility/textSize";
 import { themedStyles } from "@/styles/themedStyles";
 import { SPACE } from "@/theme/tokens";
@@ -51,8 +52,21 @@ export function FigureTable({ rows, names }: { rows: Row[]; names: string[] }): 
     const styles = useStyles();
     const room = (useCardWidth() - 2 * COLUMN_INSET) / names.length / useTextScale();
     return (
-        <Card style={styles.card}>
-            {rows.map(({ cells, ...row }, index) => {
+        <View style={styles.table}>
+            <View aria-hidden style={styles.names}>
+                {names.map((name) => (
+                    <Txt
+                        key={name}
+                        center
+                        variant="caption"
+                        maxFontSizeMultiplier={1.2}
+                        style={styles.name}
+                    >
+                        {name}
+                    </Txt>
+                ))}
+            </View>
+            {rows.map(({ cells, ...row }) => {
                 const fits = cells.every(
                     ({ text }) => text.replace(/[ ,.]/g, "").length * CHARACTER + 12 <= room,
                 );
@@ -67,7 +81,7 @@ export function FigureTable({ rows, names }: { rows: Row[]; names: string[] }): 
                         role="group"
                         aria-label={`${row.label}: ${spoken.join("; ")}`}
                         accessibilityHint={row.hint}
-                        style={[styles.row, index > 0 && styles.divided]}
+                        style={styles.row}
                     >
                         <Label {...row} />
                         <View style={styles.figures}>
@@ -83,14 +97,20 @@ export function FigureTable({ rows, names }: { rows: Row[]; names: string[] }): 
                     </View>
                 );
             })}
-        </Card>
+        </View>
     );
 }
 
 const useStyles = themedStyles(({ colors, tones }) => ({
-    card: { paddingHorizontal: COLUMN_INSET, paddingVertical: SPACE.xs, gap: 0 },
-    row: { paddingVertical: SPACE.sm, gap: SPACE.xs },
-    divided: { borderTopWidth: 1, borderTopColor: colors.outlineVariant },
+    table: { marginHorizontal: COLUMN_INSET - CELL_PADDING.horizontal },
+    names: { flexDirection: "row", paddingBottom: SPACE.sm },
+    name: { flex: 1, fontFamily: FONT.bold },
+    row: {
+        paddingVertical: SPACE.sm,
+        gap: SPACE.xs,
+        borderTopWidth: 1,
+        borderTopColor: colors.separator,
+    },
     hint: {
         fontFamily: FONT.regular,
         paddingHorizontal: SPACE.sm,

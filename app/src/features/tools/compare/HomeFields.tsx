@@ -3,12 +3,14 @@ import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
+import { Fold } from "@/components/Fold";
+import { MenuGroup } from "@/components/MenuGroup";
 import { Chip, Chips } from "@/components/Chips";
 import { asNumber, DownPaymentField, FieldFrame, MoneyField } from "@/components/form";
 import { Row } from "@/components/Stack";
 import { CreditScoreField, UpkeepFields } from "../components/fields";
-import { MoreFields } from "../components/MoreFields";
 import type { CompareForm } from "./compareForm";
+import { useFaultsInside } from "../hooks/useFaultsInside";
 
 type Props = { form: CompareForm; sheet: RateSheet };
 
@@ -46,34 +48,65 @@ function Traits({ form, isPurchase }: { form: CompareForm; isPurchase: boolean }
     );
 }
 
-function Assumptions({ form, sheet }: Props): string {
-    const [tax, insurance, closing] = useWatch({
-        control: form.control,
-        name: ["taxPerYear", "insurancePerYear", "closingCosts"],
-    }).map(asNumber);
-    const either = (dollars: number | undefined, percent: number): string =>
-        dollars === undefined ? formatPercent(percent) : formatWholeDollars(dollars);
-    return `${either(tax, sheet.taxRate)} tax, ${formatWholeDollars(insurance ?? 0)} insurance, ${either(closing, sheet.closingCostRate)} closing costs`;
+function Purpose({ form }: { form: CompareForm }): ReactElement {
+    return (
+        <Chips
+            label="Purpose"
+            options={PURPOSES}
+            value={useWatch({ control: form.control, name: "purpose" })}
+            onChange={(next) => form.setValue("purpose", next, { shouldDirty: true })}
+        />
+    );
 }
 
-export function HomeFields({ form, sheet: lenders }: Props): ReactElement {
-    const [taxRate = lenders.taxRate, closingCostRate = lenders.closingCostRate] = form.getValues([
-        "taxRate",
-        "closingCostRate",
+function Costs({ form, sheet }: Props): ReactElement {
+    const held = useFaultsInside(form, [
+        "taxPerYear",
+        "insurancePerYear",
+        "hoaPerMonth",
+        "closingCosts",
+        "creditScore",
     ]);
-    const sheet = { ...lenders, taxRate, closingCostRate };
-    const purpose = useWatch({ control: form.control, name: "purpose" });
-    const isPurchase = purpose === "purchase";
+    const [tax, insurance, closing, taxRate = sheet.taxRate, closingRate = sheet.closingCostRate] =
+        useWatch({
+            control: form.control,
+            name: ["taxPerYear", "insurancePerYear", "closingCosts", "taxRate", "closingCostRate"],
+        }).map(asNumber);
+    const either = (dollars: number | undefined, percent: number): string =>
+        dollars === undefined ? formatPercent(percent) : formatWholeDollars(dollars);
     const ifBlank = (percent: number): string =>
         `${formatPercent(percent)} of the price if left blank`;
     return (
-        <>
-            <Chips
-                label="Purpose"
-                options={PURPOSES}
-                value={purpose}
-                onChange={(next) => form.setValue("purpose", next, { shouldDirty: true })}
+        <Fold
+            {...held}
+            title="Costs and credit score"
+            detail={`${either(tax, taxRate)} tax, ${formatWholeDollars(insurance ?? 0)} insurance, ${either(closing, closingRate)} closing costs`}
+        >
+            <MoneyField
+                form={form}
+                name="taxPerYear"
+                label="Property tax a year"
+                hint={ifBlank(taxRate)}
             />
+            <UpkeepFields form={form} />
+            <MoneyField
+                form={form}
+                name="closingCosts"
+                label="Closing costs"
+                hint={`Title, appraisal and prepaids. ${ifBlank(closingRate)}`}
+            />
+            <CreditScoreField form={form} />
+        </Fold>
+    );
+}
+
+/** What picks the suggested loans is in the open until there are some, and folded after. */
+export function HomeFields({ form, sheet, hasLoans }: Props & { hasLoans: boolean }): ReactElement {
+    const isPurchase = useWatch({ control: form.control, name: "purpose" }) === "purchase";
+    const traits = <Traits form={form} isPurchase={isPurchase} />;
+    return (
+        <>
+            {!hasLoans && <Purpose form={form} />}
             <MoneyField form={form} name="price" label={isPurchase ? "Home price" : "Home value"} />
             {isPurchase ? (
                 <DownPaymentField
@@ -90,34 +123,19 @@ export function HomeFields({ form, sheet: lenders }: Props): ReactElement {
                     hint="What is owed now, and any cash taken out"
                 />
             )}
-            <Traits form={form} isPurchase={isPurchase} />
-            <MoreFields
-                form={form}
-                names={[
-                    "taxPerYear",
-                    "insurancePerYear",
-                    "hoaPerMonth",
-                    "closingCosts",
-                    "creditScore",
-                ]}
-                title="Costs and credit score"
-                summary={<Assumptions form={form} sheet={sheet} />}
-            >
-                <MoneyField
-                    form={form}
-                    name="taxPerYear"
-                    label="Property tax a year"
-                    hint={ifBlank(sheet.taxRate)}
-                />
-                <UpkeepFields form={form} />
-                <MoneyField
-                    form={form}
-                    name="closingCosts"
-                    label="Closing costs"
-                    hint={`Title, appraisal and prepaids. ${ifBlank(sheet.closingCostRate)}`}
-                />
-                <CreditScoreField form={form} />
-            </MoreFields>
+            {!hasLoans && traits}
+            <MenuGroup>
+                {hasLoans && (
+                    <Fold
+                        title="Purpose and eligibility"
+                        detail={isPurchase ? "Buying" : "Refinancing"}
+                    >
+                        <Purpose form={form} />
+                        {traits}
+                    </Fold>
+                )}
+                <Costs form={form} sheet={sheet} />
+            </MenuGroup>
         </>
     );
 }

@@ -25,6 +25,8 @@ import Trash from "lucide-react-native/icons/trash-2";
 import { type ReactElement, useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
+import { Fold } from "@/components/Fold";
+import { MenuGroup } from "@/components/MenuGroup";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Columns } from "@/components/Columns";
@@ -44,7 +46,6 @@ import { Txt } from "@/components/Txt";
 import { ValueRow } from "@/components/ValueRow";
 import { NO_FIGURE } from "../calculators";
 import { PmiField } from "../components/fields";
-import { MoreFields } from "../components/MoreFields";
 import { useFilledIn } from "../hooks/useFilledIn";
 import {
     changeChoices,
@@ -54,6 +55,7 @@ import {
     LOAN_TOO_LARGE,
     optionOf,
 } from "./compareForm";
+import { useFaultsInside } from "../hooks/useFaultsInside";
 
 const loanFields = compareOption.extend({ price: amount, loanAmount: amount });
 type LoanForm = TypedForm<z.input<typeof loanFields>, CompareOption>;
@@ -124,6 +126,29 @@ function ProgramFields({ form, home }: { form: LoanForm; home: Home }): ReactEle
                 </Columns>
             )}
         </>
+    );
+}
+
+function PointsAndFees({ form, home }: { form: LoanForm; home: Home }): ReactElement {
+    const held = useFaultsInside(form, [
+        "points",
+        "lenderFees",
+        "lenderCredits",
+        "mortgageInsuranceRate",
+        "armIndex",
+        "armMargin",
+    ]);
+    return (
+        <MenuGroup>
+            <Fold {...held} title="Points and fees" detail="And this program's own settings">
+                <Columns>
+                    <PercentField form={form} name="points" label="Points" hint="Of the loan" />
+                    <MoneyField form={form} name="lenderFees" label="Lender fees" />
+                    <MoneyField form={form} name="lenderCredits" label="Lender credits" />
+                </Columns>
+                <ProgramFields form={form} home={home} />
+            </Fold>
+        </MenuGroup>
     );
 }
 
@@ -217,26 +242,7 @@ export function LoanSheet({
                     label="Down payment for this loan"
                 />
             )}
-            <MoreFields
-                form={form}
-                names={[
-                    "points",
-                    "lenderFees",
-                    "lenderCredits",
-                    "mortgageInsuranceRate",
-                    "armIndex",
-                    "armMargin",
-                ]}
-                title="Points and fees"
-                summary="And this program's own settings"
-            >
-                <Columns>
-                    <PercentField form={form} name="points" label="Points" hint="Of the loan" />
-                    <MoneyField form={form} name="lenderFees" label="Lender fees" />
-                    <MoneyField form={form} name="lenderCredits" label="Lender credits" />
-                </Columns>
-                <ProgramFields form={form} home={home} />
-            </MoreFields>
+            <PointsAndFees form={form} home={home} />
             <FormError form={form} />
             <Button
                 size="large"

@@ -1,34 +1,48 @@
 import type { ComparedLoan } from "@mortgage/core/finance/compare/comparison";
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
 import { PAYMENT_PARTS } from "@mortgage/core/finance/programs/housing";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { Card } from "@/components/Card";
-import { Row } from "@/components/Stack";
+import { usePalette } from "@/theme/ThemeScope";
+import { Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
-import { layout } from "@/styles/layout";
 import { usePartColors } from "@/theme/charts";
-import { SPACE } from "@/theme/tokens";
-import { Swatch } from "../components/PaymentBreakdown";
-import { COLUMN_INSET, useCardWidth } from "./columns";
+import { RADIUS, SPACE } from "@/theme/tokens";
+import { useCardWidth } from "./columns";
 
-const HEIGHT = 150;
-const BAR_WIDTH = 44;
-const GAP = 1.5;
+const HEIGHT = 132;
+const BAR_WIDTH = 52;
+const GAP = 1;
 
-function block(x: number, top: number, height: number): string {
-    const corner = Math.min(height / 2, 4);
-    const [across, down] = [BAR_WIDTH - 2 * corner, height - 2 * corner];
-    const turn = (dx: number, dy: number): string =>
-        `a${corner} ${corner} 0 0 1 ${dx * corner} ${dy * corner}`;
-    return `M${x + corner} ${top}h${across}${turn(1, 1)}v${down}${turn(-1, 1)}h${-across}${turn(-1, -1)}v${-down}${turn(1, -1)}z`;
+/** One layer of a bar. Only the bar's own ends are rounded. */
+function block(x: number, top: number, height: number, isTop = true, isBottom = true): string {
+    const corner = Math.min(isTop && isBottom ? height / 2 : height, 8);
+    const [above, below] = [isTop ? corner : 0, isBottom ? corner : 0];
+    const [right, bottom] = [x + BAR_WIDTH, top + height];
+    return [
+        `M${x} ${top + above}Q${x} ${top} ${x + above} ${top}`,
+        `H${right - above}Q${right} ${top} ${right} ${top + above}`,
+        `V${bottom - below}Q${right} ${bottom} ${right - below} ${bottom}`,
+        `H${x + below}Q${x} ${bottom} ${x} ${bottom - below}z`,
+    ].join("");
 }
 
-/** Each loan's payment as a stacked bar. The table under it has the same figures as text. */
-export function PaymentChart({ loans }: { loans: ComparedLoan[] }): ReactElement {
+interface PaymentChartProps {
+    names: string[];
+    /** Left out while a field is at fault. The bars are then blank. */
+    loans?: ComparedLoan[];
+    /** The bars' labels. */
+    children: ReactNode;
+}
+
+/** Each loan's payment as a stacked bar. */
+export function PaymentChart({ names, loans = [], children }: PaymentChartProps): ReactElement {
     const partColors = usePartColors();
-    const width = useCardWidth() - 2 * COLUMN_INSET;
+    const { colors } = usePalette();
+    const width = useCardWidth();
+    const leftOf = (column: number): number =>
+        ((column + 0.5) * width) / names.length - BAR_WIDTH / 2;
     const perDollar = HEIGHT / Math.max(...loans.map(({ total }) => total), 1);
     const parts = PAYMENT_PARTS.filter(({ part }) => loans.some((loan) => loan[part] > 0));
 
@@ -36,49 +50,51 @@ export function PaymentChart({ loans }: { loans: ComparedLoan[] }): ReactElement
         const blocks = loans.map((loan, column) => {
             const height = loan[parts[layer].part] * perDollar;
             const upTo = parts.slice(0, layer + 1).reduce((sum, { part }) => sum + loan[part], 0);
-            const x = ((column + 0.5) * width) / loans.length - BAR_WIDTH / 2;
-            return height > 0 ? block(x, HEIGHT - upTo * perDollar, Math.max(height - GAP, 1)) : "";
+            const isTop = parts.slice(layer + 1).every(({ part }) => loan[part] === 0);
+            const top = HEIGHT - upTo * perDollar;
+            return height > 0
+                ? block(leftOf(column), top, Math.max(height - GAP, 1), isTop, layer === 0)
+                : "";
         });
         return blocks.join("");
     }
 
     const figures = loans.map(({ name, total }) => `${name} ${formatWholeDollars(total)}`);
     return (
-        <Card style={styles.card}>
+        <Stack gap="sm">
             <View
                 accessible
                 role="img"
-                aria-label={`Bar chart of monthly payments: ${figures.join(", ")}`}
+                aria-label={`Bar chart of monthly payments: ${figures.join(", ") || "none yet"}`}
             >
                 <Svg width={width} height={HEIGHT}>
+                    {loans.length === 0 && (
+                        <Path
+                            d={names.map((_, column) => block(leftOf(column), 0, HEIGHT)).join("")}
+                            fill={colors.surfaceVariant}
+                        />
+                    )}
                     {parts.map(({ part }, layer) => (
                         <Path key={part} d={pathOf(layer)} fill={partColors[part]} />
                     ))}
                 </Svg>
-                <View style={styles.names}>
-                    {loans.map(({ name }) => (
-                        <Txt key={name} center variant="caption" style={layout.grow}>
-                            {name}
-                        </Txt>
-                    ))}
-                </View>
             </View>
+            {children}
             <Row wrap style={styles.legend}>
                 {parts.map(({ part, label }) => (
                     <Row key={part} gap="xs">
-                        <Swatch color={partColors[part]} />
+                        <View style={[styles.swatch, { backgroundColor: partColors[part] }]} />
                         <Txt variant="caption" tone="secondary">
                             {label}
                         </Txt>
                     </Row>
                 ))}
             </Row>
-        </Card>
+        </Stack>
     );
 }
 
 const styles = StyleSheet.create({
-    card: { paddingHorizontal: COLUMN_INSET },
-    names: { flexDirection: "row", paddingTop: SPACE.xs },
-    legend: { justifyContent: "center", paddingHorizontal: SPACE.md, rowGap: SPACE.xs },
+    swatch: { width: SPACE.sm, height: SPACE.sm, borderRadius: RADIUS.pill },
+    legend: { justifyContent: "center", rowGap: 2 },
 });

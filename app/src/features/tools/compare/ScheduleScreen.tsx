@@ -1,4 +1,4 @@
-import { formatToTheCent, formatWholeDollars } from "@mortgage/core/finance/money/format";
+import { countOf, formatToTheCent, formatWholeDollars } from "@mortgage/core/finance/money/format";
 import { type CompareInputs } from "@mortgage/core/finance/calculators/inputs";
 import { compareInputs } from "@mortgage/core/finance/compare/compareInputs";
 import { formatCents } from "@mortgage/core/finance/money/cents";
@@ -10,21 +10,19 @@ import {
 } from "@mortgage/core/finance/schedules/yearly";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { formatPercent } from "@mortgage/core/text/amounts";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
-import { type ReactElement, useMemo, useState } from "react";
-import { FlatList, Pressable, StyleSheet, View } from "react-native";
-import { Card } from "@/components/Card";
+import { type ReactElement, useMemo } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { Fold } from "@/components/Fold";
+import { GroupCell } from "@/components/GroupCell";
+import { Story } from "@/components/Story";
 import { Columns } from "@/components/Columns";
-import { Glyph } from "@/components/Glyph";
-import { ProgressBar } from "@/components/ProgressBar";
 import { Divider, Row, Stack } from "@/components/Stack";
 import { ErrorState } from "@/components/States";
 import { Txt } from "@/components/Txt";
 import type { ScreenProps } from "@/navigation/params";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { layout } from "@/styles/layout";
-import { SPACE, TOUCH_TARGET } from "@/theme/tokens";
+import { SPACE } from "@/theme/tokens";
 import { Disclaimer } from "../components/CalculatorFrame";
 
 function readLoan(text: string): CompareInputs | undefined {
@@ -57,43 +55,27 @@ function PeriodFigures({ period }: { period: Period }): ReactElement {
     );
 }
 
-function YearCard({ year, principal }: { year: LoanYear; principal: number }): ReactElement {
-    const [open, setOpen] = useState(false);
+function YearRow({ year }: { year: LoanYear }): ReactElement {
     return (
-        <Card style={styles.year}>
-            <Pressable
-                role="button"
-                aria-expanded={open}
-                onPress={() => setOpen(!open)}
-                style={({ pressed }) => [styles.head, pressed && layout.pressed]}
-            >
-                <Row spread wrap gap="xs" style={layout.grow}>
-                    <Txt variant="strong">{`Year ${year.number}`}</Txt>
-                    <Txt variant="label" tabular>{`${formatWholeDollars(year.balance)} left`}</Txt>
-                </Row>
-                <Glyph icon={open ? ChevronUp : ChevronDown} />
-            </Pressable>
-            <ProgressBar
-                label={`Paid off by year ${year.number}`}
-                fraction={1 - year.balance / principal}
-                tone="good"
-            />
+        <Fold
+            title={`Year ${year.number}`}
+            detail={`${formatWholeDollars(year.balance)} left · ${formatWholeDollars(year.interest)} in interest`}
+        >
             <PeriodFigures period={year} />
-            {open &&
-                year.months.map((month) => (
-                    <Stack key={month.number} gap="xs" accessible>
-                        <Divider />
-                        <Row spread wrap gap="xs">
-                            <Txt variant="label">{`Month ${month.number}`}</Txt>
-                            <Txt
-                                variant="detail"
-                                tabular
-                            >{`${formatToTheCent(month.balance)} left`}</Txt>
-                        </Row>
-                        <PeriodFigures period={month} />
-                    </Stack>
-                ))}
-        </Card>
+            {year.months.map((month) => (
+                <Stack key={month.number} gap="xs" accessible>
+                    <Divider />
+                    <Row spread wrap gap="xs">
+                        <Txt variant="label">{`Month ${month.number}`}</Txt>
+                        <Txt
+                            variant="detail"
+                            tabular
+                        >{`${formatToTheCent(month.balance)} left`}</Txt>
+                    </Row>
+                    <PeriodFigures period={month} />
+                </Stack>
+            ))}
+        </Fold>
     );
 }
 
@@ -115,14 +97,25 @@ function Schedule({ inputs }: { inputs: CompareInputs }): ReactElement {
             <FlatList
                 data={years}
                 keyExtractor={({ number }) => String(number)}
-                renderItem={({ item }) => <YearCard year={item} principal={principal / 100} />}
+                renderItem={({ item, index }) => (
+                    <GroupCell first={index === 0} last={index === years.length - 1}>
+                        <YearRow year={item} />
+                    </GroupCell>
+                )}
                 ListHeaderComponent={
-                    <Txt variant="detail" tone="secondary">
-                        {`Tap a year for its months. Insurance here is mortgage insurance only.${armNote}`}
-                    </Txt>
+                    <Story
+                        label="Interest comes to"
+                        figure={formatWholeDollars(
+                            years.reduce((sum, { interest }) => sum + interest, 0),
+                        )}
+                        unit={`over ${countOf(years.length, "year")}`}
+                        detail={`Tap a year for its months. Insurance here is mortgage insurance only.${armNote}`}
+                    />
                 }
+                ListHeaderComponentStyle={styles.header}
                 ListFooterComponent={<Disclaimer />}
-                contentContainerStyle={[layout.page, styles.list]}
+                ListFooterComponentStyle={styles.footer}
+                contentContainerStyle={layout.page}
             />
         </StackScreen>
     );
@@ -139,13 +132,6 @@ export default function ScheduleScreen({ loan }: ScreenProps<"Schedule">): React
 }
 
 const styles = StyleSheet.create({
-    list: { gap: SPACE.md },
-    year: { gap: SPACE.sm, paddingTop: SPACE.xs },
-    head: {
-        flexDirection: "row",
-        alignItems: "center",
-        gap: SPACE.sm,
-        minHeight: TOUCH_TARGET,
-        marginBottom: -SPACE.xs,
-    },
+    header: { marginBottom: SPACE.md },
+    footer: { marginTop: SPACE.lg },
 });

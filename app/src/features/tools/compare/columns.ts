@@ -2,7 +2,7 @@ import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_WIDTH, SPACE } from "@/theme/tokens";
 
-/** The heads, bars and table all keep this far from their card's edges, so that columns line up. */
+/** A table keeps only this far from its card's edges, to leave room for four columns. */
 export const COLUMN_INSET = SPACE.xs;
 
 /** The width of a card on this screen. */

@@ -17,6 +17,7 @@ import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { shareOf } from "@mortgage/core/finance/money/rounding";
 import { less } from "@mortgage/core/finance/programs/rules";
 import type { Program } from "@mortgage/core/loan/kinds";
+import { Keyboard } from "react-native";
 import { z } from "zod";
 import type { TypedForm, Unfinished } from "@/components/form";
 import type { CalculatorDraft } from "../storage/calculatorDrafts";
@@ -195,4 +196,12 @@ export function valuesForBuyer(
 
 export function changeChoices(form: CompareForm, change: (choices: Choice[]) => Choice[]): void {
     form.setValue("choices", change(form.getValues("choices")), { shouldDirty: true });
+}
+
+/** A handler for a button. */
+export function suggestLoans(form: CompareForm): () => Promise<void> {
+    return form.submit(({ suggested }) => {
+        Keyboard.dismiss();
+        changeChoices(form, () => suggested.map((program) => ({ program })));
+    });
 }

@@ -33,7 +33,8 @@ interface CalculatorFrameProps<Values extends FieldValues, Output> {
     live: ReactNode;
     /** In place of both, until there is something to save. */
     footer?: ReactNode;
-    pinned?: ReactNode;
+    /** The screen goes back to its top when this changes. */
+    scrollKey?: string;
     /** Makes the rates follow the sheet again, for a form that has more than one. */
     dropRates?: () => void;
     children: ReactNode;
@@ -72,7 +73,7 @@ export function CalculatorFrame<Values extends FieldValues, Output>({
     toScenario,
     live,
     footer,
-    pinned,
+    scrollKey,
     dropRates,
     children,
 }: CalculatorFrameProps<Values, Output>): ReactElement {
@@ -89,7 +90,7 @@ export function CalculatorFrame<Values extends FieldValues, Output>({
 
     async function restart(): Promise<void> {
         const question = { title: "Clear these figures?", action: "Clear", danger: true };
-        if (await confirm(question)) {
+        if (await confirm({ ...question, icon: RotateCcw })) {
             settle.cancel();
             start.restart();
         }
@@ -101,9 +102,16 @@ export function CalculatorFrame<Values extends FieldValues, Output>({
             title={CALCULATORS[start.kind].title}
             subtitle={reopened?.scenario.name}
             action={
-                !reopened && <IconButton icon={RotateCcw} label="Start over" onPress={restart} />
+                !reopened && (
+                    <IconButton
+                        kind="quiet"
+                        icon={RotateCcw}
+                        label="Start over"
+                        onPress={restart}
+                    />
+                )
             }
-            pinned={pinned}
+            scrollKey={scrollKey}
             footer={
                 footer || (
                     <Row wrap spread gap="sm" style={styles.dock}>

@@ -130,7 +130,7 @@ interface ManageSheetProps {
 export function ManageSheet({ scenario, onClose }: ManageSheetProps): ReactElement {
     async function remove(chosen: SavedScenario): Promise<void> {
         const question = { title: "Delete this scenario?", message: chosen.name, action: "Delete" };
-        if (!(await confirm({ ...question, danger: true }))) return;
+        if (!(await confirm({ ...question, danger: true, icon: Trash }))) return;
         onClose();
         await deleteScenario(chosen);
     }

@@ -1,7 +1,7 @@
 import { FIGURES, TERMS } from "@mortgage/core/finance/programs/programs";
 import { type RateSheet, rateSource } from "@mortgage/core/finance/programs/rateSheet";
 import { formatPercent } from "@mortgage/core/text/amounts";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import type { FieldPath, FieldValues } from "react-hook-form";
 import { Columns } from "@/components/Columns";
 import {
@@ -23,19 +23,23 @@ export function rateHint({ rates, ...sheet }: RateSheet): string {
     return `${rateSource({ rates, ...sheet })}: ${long} for 30 years, ${short} for 15`;
 }
 
-/** The form must have `rate` and `years`. */
+/** The form must have `rate` and `years`. A child stands before the rate, on its line. */
 export function RateAndTermFields<Values extends FieldValues>({
     form,
     sheet,
-}: FormProps<Values> & { sheet: RateSheet }): ReactElement {
+    children,
+}: FormProps<Values> & { sheet: RateSheet; children?: ReactNode }): ReactElement {
     return (
         <>
-            <PercentField
-                form={form}
-                name={"rate" as FieldPath<Values>}
-                label="Interest rate"
-                hint={rateHint(sheet)}
-            />
+            <Columns>
+                {children}
+                <PercentField
+                    form={form}
+                    name={"rate" as FieldPath<Values>}
+                    label="Interest rate"
+                    hint={rateHint(sheet)}
+                />
+            </Columns>
             <ChipsField
                 form={form}
                 name={"years" as FieldPath<Values>}

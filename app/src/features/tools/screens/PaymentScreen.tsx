@@ -5,7 +5,8 @@ import { calculatePayment } from "@mortgage/core/finance/calculators/payment";
 import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import type { ReactElement } from "react";
-import { Card } from "@/components/Card";
+import { Fold } from "@/components/Fold";
+import { MenuGroup } from "@/components/MenuGroup";
 import {
     MoneyField,
     type TypedForm,
@@ -22,8 +23,8 @@ import { CalculatorFrame, LiveFigure } from "../components/CalculatorFrame";
 import { NO_FIGURE } from "../calculators";
 import { CalculatorStart, type Start } from "../components/CalculatorStart";
 import { PmiField, RateAndTermFields, UpkeepFields } from "../components/fields";
-import { MoreFields } from "../components/MoreFields";
-import { PartsBar, PaymentBreakdown } from "../components/PaymentBreakdown";
+import { PaymentRing } from "../components/PaymentRing";
+import { useFaultsInside } from "../hooks/useFaultsInside";
 
 type Values = Unfinished<PaymentInputs>;
 type Props = { form: TypedForm<PaymentInputs, PaymentInputs> };
@@ -41,9 +42,7 @@ function Headline({ form }: Props): ReactElement {
                     ? `${inputs.years} years at ${formatPercent(inputs.rate)}`
                     : "Fill in the loan below"
             }
-        >
-            <PartsBar payment={result} />
-        </Story>
+        />
     );
 }
 
@@ -63,15 +62,40 @@ function Breakdown({ form }: Props): ReactElement | null {
     const result = calculatePayment(inputs);
     return (
         <Section title="Where it goes">
-            <Card>
-                <PaymentBreakdown payment={result} />
-                <Divider />
-                <ValueRow
-                    label={`Interest over ${inputs.years} years`}
-                    value={formatToTheCent(result.totalInterest)}
-                />
-            </Card>
+            <PaymentRing payment={result} loanAmount={inputs.amount} rate={inputs.rate} />
+            <Divider />
+            <ValueRow
+                label={`Interest over ${inputs.years} years`}
+                value={formatToTheCent(result.totalInterest)}
+            />
         </Section>
+    );
+}
+
+function Extras({ form }: Props): ReactElement {
+    const held = useFaultsInside(form, [
+        "homeValue",
+        "taxPerYear",
+        "insurancePerYear",
+        "hoaPerMonth",
+        "mortgageInsuranceRate",
+    ]);
+    return (
+        <Fold
+            {...held}
+            title="Tax, insurance and HOA dues"
+            detail="Add them to see your whole payment"
+        >
+            <MoneyField form={form} name="taxPerYear" label="Property tax a year" />
+            <UpkeepFields form={form} />
+            <MoneyField
+                form={form}
+                name="homeValue"
+                label="Home value"
+                hint="Shows whether mortgage insurance applies"
+            />
+            <PmiField form={form} />
+        </Fold>
     );
 }
 
@@ -89,30 +113,12 @@ function PaymentCalculator({ start }: { start: Start<Values> }): ReactElement {
             })}
         >
             <Headline form={form} />
-            <MoneyField form={form} name="amount" label="Loan amount" />
-            <RateAndTermFields form={form} sheet={start.sheet} />
-            <MoreFields
-                form={form}
-                names={[
-                    "homeValue",
-                    "taxPerYear",
-                    "insurancePerYear",
-                    "hoaPerMonth",
-                    "mortgageInsuranceRate",
-                ]}
-                title="Tax, insurance and HOA dues"
-                summary="Add them to see your whole payment"
-            >
-                <MoneyField form={form} name="taxPerYear" label="Property tax a year" />
-                <UpkeepFields form={form} />
-                <MoneyField
-                    form={form}
-                    name="homeValue"
-                    label="Home value"
-                    hint="Shows whether mortgage insurance applies"
-                />
-                <PmiField form={form} />
-            </MoreFields>
+            <RateAndTermFields form={form} sheet={start.sheet}>
+                <MoneyField form={form} name="amount" label="Loan amount" />
+            </RateAndTermFields>
+            <MenuGroup>
+                <Extras form={form} />
+            </MenuGroup>
             <Breakdown form={form} />
         </CalculatorFrame>
     );

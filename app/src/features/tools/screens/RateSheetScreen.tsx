@@ -76,7 +76,7 @@ function RateSheetForm({ sheet }: { sheet: PublishedRateSheet }): ReactElement {
                 title="Rates"
                 detail={`${rateSource(sheet)}. One sheet serves all of this lender's borrowers and agents.`}
             >
-                <Columns>
+                <Columns least={100}>
                     {PROGRAMS.map((program) => (
                         <PercentField
                             key={program}
@@ -99,20 +99,22 @@ function RateSheetForm({ sheet }: { sheet: PublishedRateSheet }): ReactElement {
                 <MoneyField form={form} name="insurancePerYear" label="Home insurance a year" />
             </Section>
             <Section title="County loan limits">
-                <MoneyField
-                    optional
-                    form={form}
-                    name="conformingLimit"
-                    label="Conforming"
-                    hint={limitHint(FIGURES.conventional.limit)}
-                />
-                <MoneyField
-                    optional
-                    form={form}
-                    name="fhaLimit"
-                    label="FHA limit"
-                    hint={limitHint(FIGURES.fha.limit)}
-                />
+                <Columns least={160}>
+                    <MoneyField
+                        optional
+                        form={form}
+                        name="conformingLimit"
+                        label="Conforming"
+                        hint={limitHint(FIGURES.conventional.limit)}
+                    />
+                    <MoneyField
+                        optional
+                        form={form}
+                        name="fhaLimit"
+                        label="FHA limit"
+                        hint={limitHint(FIGURES.fha.limit)}
+                    />
+                </Columns>
             </Section>
         </FormScreen>
     );

@@ -9,8 +9,11 @@ import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
+import { Fold } from "@/components/Fold";
+import { MenuGroup } from "@/components/MenuGroup";
+import { ProgressBar } from "@/components/ProgressBar";
+import type { Tone } from "@/theme/tokens";
 import { Banner } from "@/components/Banner";
-import { Card } from "@/components/Card";
 import { Columns } from "@/components/Columns";
 import {
     ChipsField,
@@ -23,15 +26,14 @@ import {
     useTypedForm,
 } from "@/components/form";
 import { Story } from "@/components/Story";
-import { Section } from "@/components/Section";
-import { Divider } from "@/components/Stack";
-import { Txt } from "@/components/Txt";
+import { Stack } from "@/components/Stack";
 import { ValueRow } from "@/components/ValueRow";
 import type { ScreenProps } from "@/navigation/params";
 import { CalculatorFrame, LiveFigure } from "../components/CalculatorFrame";
 import { NO_FIGURE } from "../calculators";
 import { CalculatorStart, type Start } from "../components/CalculatorStart";
 import { rateHint, TERM_OPTIONS } from "../components/fields";
+import { useFaultsInside } from "../hooks/useFaultsInside";
 
 const { shape } = refinanceFields;
 const both = refinanceFields.pick({ closingCosts: true, oldMonthsLeft: true, newYears: true });
@@ -80,15 +82,43 @@ function breakEvenOf({ breakEvenMonths }: RefinanceResult): string {
     return `Break-even at ${countOf(breakEvenMonths, "month")}`;
 }
 
+interface PaymentBarProps {
+    label: string;
+    payment?: number;
+    most: number;
+    tone: Tone;
+}
+
+function PaymentBar({ label, payment, most, tone }: PaymentBarProps): ReactElement {
+    return (
+        <Stack gap="xs">
+            <ValueRow
+                label={`${label} loan, a month`}
+                value={payment === undefined ? NO_FIGURE : formatToTheCent(payment)}
+            />
+            <ProgressBar
+                label={`${label} loan: share of the higher payment`}
+                fraction={(payment ?? 0) / most}
+                tone={tone}
+            />
+        </Stack>
+    );
+}
+
 function Headline(props: Props): ReactElement {
     const result = useResult(props);
+    const most = Math.max(result?.oldPayment ?? 0, result?.newPayment ?? 0, 1);
     return (
         <Story
             testID="headline"
             {...headlineOf(result)}
             unit={result && "a month"}
             detail={result ? breakEvenOf(result) : "Fill in the old and the new below"}
-        />
+            tone={result && result.monthlySavings > 0 ? "good" : undefined}
+        >
+            <PaymentBar label="Old" payment={result?.oldPayment} most={most} tone="neutral" />
+            <PaymentBar label="New" payment={result?.newPayment} most={most} tone="accent" />
+        </Story>
     );
 }
 
@@ -96,44 +126,68 @@ function Live(props: Props): ReactElement {
     return <LiveFigure {...headlineOf(useResult(props))} />;
 }
 
-function Breakdown(props: Props): ReactElement | null {
+function HigherTotal(props: Props): ReactElement | null {
     const result = useResult(props);
-    if (!result) return null;
-    const { oldLifetime, newLifetime, lifetimeDifference: difference } = result;
+    const difference = result?.lifetimeDifference ?? 0;
+    if (!result || difference >= 0 || result.monthlySavings <= 0) return null;
     return (
-        <Section title="Old against new">
-            {difference !== null && difference < 0 && result.monthlySavings > 0 && (
-                <Banner
-                    tone="warn"
-                    title="A lower payment, but a higher total"
-                    message={`Your payment falls, but you pay ${formatDollars(-difference)} more over the life of the loan.`}
+        <Banner
+            tone="warn"
+            title="A lower payment, but a higher total"
+            message={`Your payment falls, but you pay ${formatDollars(-difference)} more over the life of the loan.`}
+        />
+    );
+}
+
+function TermFields({ form, optional }: Props & { optional?: boolean }): ReactElement {
+    return (
+        <>
+            <IntegerField
+                form={form}
+                name="oldMonthsLeft"
+                label="Months left on the old loan"
+                optional={optional}
+            />
+            <ChipsField
+                form={form}
+                name="newYears"
+                label="New term in years"
+                options={TERM_OPTIONS}
+            />
+        </>
+    );
+}
+
+/** From two payments the terms matter only to the lifetime figures, so they are asked for here. */
+function Lifetime({ form, asksTerms }: Props & { asksTerms: boolean }): ReactElement {
+    const held = useFaultsInside(form, ["oldMonthsLeft", "newYears"]);
+    const { oldLifetime, newLifetime, lifetimeDifference } = useResult({ form }) ?? {};
+    const difference = lifetimeDifference ?? undefined;
+    const money = (dollars?: number | null): string =>
+        typeof dollars === "number" ? formatToTheCent(Math.abs(dollars)) : NO_FIGURE;
+    const isDearer = (difference ?? 0) < 0;
+    return (
+        <Fold
+            {...(asksTerms && held)}
+            title="Over the life of the loan"
+            detail={
+                difference === undefined
+                    ? "Needs the months left on the old loan"
+                    : `${isDearer ? "Costs" : "Saves"} ${formatDollars(Math.abs(difference))} in all`
+            }
+        >
+            {asksTerms && <TermFields optional form={form} />}
+            <Stack gap="sm">
+                <ValueRow label="Old payments left" value={money(oldLifetime)} />
+                <ValueRow label="New payments and costs" value={money(newLifetime)} />
+                <ValueRow
+                    strong
+                    label={isDearer ? "Lifetime cost" : "Lifetime savings"}
+                    tone={difference && !isDearer ? "good" : undefined}
+                    value={money(difference)}
                 />
-            )}
-            <Card>
-                <ValueRow label="Old payment" value={formatToTheCent(result.oldPayment)} />
-                <ValueRow label="New payment" value={formatToTheCent(result.newPayment)} />
-                <Divider />
-                {oldLifetime === null || newLifetime === null || difference === null ? (
-                    <Txt variant="detail" tone="secondary">
-                        Add the months left on your old loan to see the lifetime difference.
-                    </Txt>
-                ) : (
-                    <>
-                        <ValueRow label="Old payments left" value={formatToTheCent(oldLifetime)} />
-                        <ValueRow
-                            label="New payments and costs"
-                            value={formatToTheCent(newLifetime)}
-                        />
-                        <ValueRow
-                            strong
-                            label={difference < 0 ? "Lifetime cost" : "Lifetime savings"}
-                            tone={difference < 0 ? "bad" : "good"}
-                            value={formatToTheCent(Math.abs(difference))}
-                        />
-                    </>
-                )}
-            </Card>
-        </Section>
+            </Stack>
+        </Fold>
     );
 }
 
@@ -152,13 +206,15 @@ function RefinanceCalculator({ start }: { start: Start<Values> }): ReactElement 
             {fromLoans && (
                 <>
                     <MoneyField form={form} name="balance" label="Balance owed" />
-                    <PercentField form={form} name="oldRate" label="Old rate" />
-                    <PercentField
-                        form={form}
-                        name="newRate"
-                        label="New rate"
-                        hint={rateHint(start.sheet)}
-                    />
+                    <Columns>
+                        <PercentField form={form} name="oldRate" label="Old rate" />
+                        <PercentField
+                            form={form}
+                            name="newRate"
+                            label="New rate"
+                            hint={rateHint(start.sheet)}
+                        />
+                    </Columns>
                 </>
             )}
             {!fromLoans && (
@@ -178,19 +234,11 @@ function RefinanceCalculator({ start }: { start: Start<Values> }): ReactElement 
                 </Columns>
             )}
             <MoneyField form={form} name="closingCosts" label="Closing costs" />
-            <IntegerField
-                form={form}
-                name="oldMonthsLeft"
-                label="Months left on the old loan"
-                optional={!fromLoans}
-            />
-            <ChipsField
-                form={form}
-                name="newYears"
-                label="New term in years"
-                options={TERM_OPTIONS}
-            />
-            <Breakdown form={form} />
+            {fromLoans && <TermFields form={form} />}
+            <MenuGroup>
+                <Lifetime form={form} asksTerms={!fromLoans} />
+            </MenuGroup>
+            <HigherTotal form={form} />
         </CalculatorFrame>
     );
 }

@@ -4,7 +4,8 @@ import { accountMay } from "@mortgage/core/loan/rights";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import { type ReactElement, useState } from "react";
-import { Button } from "@/components/Button";
+import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
+import { MenuGroup } from "@/components/MenuGroup";
 import { Columns } from "@/components/Columns";
 import { HeroCard } from "@/components/HeroCard";
 import { ListCard } from "@/components/ListCard";
@@ -20,32 +21,30 @@ import { navigate } from "@/navigation/navigate";
 import { TabScreen } from "@/features/shell/TabScreen";
 import { CALCULATORS } from "../calculators";
 import { ManageSheet } from "../components/SaveSheet";
-import { SavedScenarioCard } from "../components/SavedScenarioCard";
+import { SavedScenarioRow } from "../components/SavedScenarioRow";
 
-const SHOWN_RATES = ["conventional30", "conventional15", "fha"] as const;
+const SHOWN_RATES = ["conventional15", "fha", "arm5_6"] as const;
 
 function Rates(): ReactElement {
     const sheet = useRateSheet();
     return (
-        <HeroCard eyebrow={rateSource(sheet)} title="Which loan fits?">
+        <HeroCard
+            eyebrow={rateSource(sheet)}
+            title={formatPercent(sheet.rates.conventional30)}
+            detail={PROGRAM_NAMES.conventional30}
+        >
             <Columns least={70}>
                 {SHOWN_RATES.map((program) => (
                     <Stack key={program} gap="xs" accessible>
                         <Txt variant="detail" tone="secondary">
                             {PROGRAM_SHORT_NAMES[program]}
                         </Txt>
-                        <Txt variant="heading" tabular>
+                        <Txt variant="section" tabular>
                             {formatPercent(sheet.rates[program])}
                         </Txt>
                     </Stack>
                 ))}
             </Columns>
-            <Button
-                kind="light"
-                icon={CALCULATORS.compare.icon}
-                label={CALCULATORS.compare.title}
-                onPress={() => navigate("Compare")}
-            />
         </HeroCard>
     );
 }
@@ -57,11 +56,12 @@ function Calculators(): ReactElement {
             "afford",
             hasClients ? "How much home can my client afford?" : "How much home can I afford?",
         ],
+        ["compare", "Which loan costs least?"],
         ["payment", "What would a loan cost each month?"],
         ["refi", "Would a new loan save money?"],
     ] as const;
     return (
-        <Stack>
+        <MenuGroup>
             {questions.map(([kind, question]) => {
                 const { screen, ...look } = CALCULATORS[kind];
                 return (
@@ -73,7 +73,7 @@ function Calculators(): ReactElement {
                     />
                 );
             })}
-        </Stack>
+        </MenuGroup>
     );
 }
 
@@ -82,7 +82,7 @@ const HEADER = (
     <>
         <Rates />
         <Calculators />
-        <Section title="Saved scenarios" />
+        <Section quiet title="Saved scenarios" />
     </>
 );
 
@@ -97,7 +97,7 @@ export default function ToolsScreen(): ReactElement {
                 header={HEADER}
                 initialNumToRender={2}
                 renderItem={(scenario) => (
-                    <SavedScenarioCard scenario={scenario} onMore={setManaged} />
+                    <SavedScenarioRow scenario={scenario} onMore={setManaged} />
                 )}
                 empty={
                     <EmptyState

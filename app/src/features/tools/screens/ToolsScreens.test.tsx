@@ -42,6 +42,8 @@ test("a comparison is read out by row, shared, and handed to the application", a
     });
     await type("Down payment", "40000");
     await press("Compare loans");
+    await screen.findByText("The 15-year loan saves");
+    await press(/^Each month/);
     await screen.findByLabelText(/^Monthly payment: 30-year \$2,942\.11;.*\$2,825\.05, best$/);
 
     await press("Share as a PDF");
@@ -51,6 +53,7 @@ test("a comparison is read out by row, shared, and handed to the application", a
         ),
     );
 
+    await press(/^FHA 30-year/);
     await press("Apply with this: FHA");
     await waitFor(() => expect(navigate).toHaveBeenCalledWith("Application"));
     expect((await drafts.read()).prefill).toEqual({
@@ -64,10 +67,23 @@ test("a comparison is read out by row, shared, and handed to the application", a
 test("the native slider's float becomes a round price with a verdict", async () => {
     await show(<AffordabilityScreen />);
     await type("Income before tax", "96k");
+    await press(/^Can I afford this one/);
     const slider = await screen.findByLabelText("Price slider");
     fireEvent(slider, "valueChange", 199_999.98);
     expect(await screen.findByText("Yes, it fits")).toBeTruthy();
     expect(screen.getByLabelText("Home price")).toHaveDisplayValue("200,000");
+});
+
+test("what was unfolded stays so through a fault, and a fault keeps its own fold open", async () => {
+    await show(<AffordabilityScreen />);
+    await type("Income before tax", "96k");
+    await press(/^What would help/);
+    await press(/^Rate, tax and insurance/);
+    await type("Interest rate", "26");
+    await waitFor(() => expect(screen.queryByTestId("levers")).toBeNull());
+    await press(/^Rate, tax and insurance/);
+    await type("Interest rate", "6");
+    expect(await screen.findByText("Rate falls to 5.5%")).toBeVisible();
 });
 
 const sheetAt = (conventional30, taxRate = 1.1) => ({

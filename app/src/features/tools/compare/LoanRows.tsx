@@ -1,28 +1,25 @@
 import type { ComparedLoan } from "@mortgage/core/finance/compare/comparison";
 import { formatMonths } from "@mortgage/core/finance/money/format";
-import type { CompareInputs } from "@mortgage/core/finance/calculators/inputs";
+import { type CompareInputs, MAX_OPTIONS } from "@mortgage/core/finance/calculators/inputs";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs/programs";
 import { type Program, PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { accountMay } from "@mortgage/core/loan/rights";
 import { isFinal } from "@mortgage/core/loan/status";
 import { formatPercent } from "@mortgage/core/text/amounts";
-import Pencil from "lucide-react-native/icons/pencil";
 import { memo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import Landmark from "lucide-react-native/icons/landmark";
+import Plus from "lucide-react-native/icons/plus";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { Fold } from "@/components/Fold";
+import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
 import { Columns } from "@/components/Columns";
-import { IconButton } from "@/components/IconButton";
-import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { startDraftWith } from "@/features/application/storage/drafts";
 import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
 import { navigate } from "@/navigation/navigate";
-import { layout } from "@/styles/layout";
-import { useLoanMarks } from "@/theme/charts";
-import { SPACE } from "@/theme/tokens";
 import type { CompareForm } from "./compareForm";
 
 const ABOUT: Record<Program, string> = {
@@ -46,6 +43,7 @@ interface LoanActionsProps {
     column: number;
     name: string;
     canApply: boolean;
+    onChange: (column: number) => void;
 }
 
 const LoanActions = memo(function LoanActions({
@@ -53,6 +51,7 @@ const LoanActions = memo(function LoanActions({
     column,
     name,
     canApply,
+    onChange,
 }: LoanActionsProps): ReactElement {
     const withInputs = (act: (inputs: CompareInputs) => unknown): (() => Promise<void>) =>
         form.submit(({ inputs }) => act({ ...inputs, options: [inputs.options[column]] }));
@@ -64,7 +63,14 @@ const LoanActions = memo(function LoanActions({
     }
 
     return (
-        <Columns least={110}>
+        <Columns least={120}>
+            <Button
+                kind="outline"
+                size="small"
+                label="Change"
+                aria-label={`Change ${name}`}
+                onPress={() => onChange(column)}
+            />
             <Button
                 kind="outline"
                 size="small"
@@ -86,79 +92,59 @@ const LoanActions = memo(function LoanActions({
     );
 });
 
-interface LoanTitleProps {
-    column: number;
-    name: string;
-    program: Program;
-    terms: string;
-    onChange: (column: number) => void;
-}
-
-const LoanTitle = memo(function LoanTitle({
-    column,
-    name,
-    program,
-    terms,
-    onChange,
-}: LoanTitleProps): ReactElement {
-    const loanMarks = useLoanMarks();
-    return (
-        <Row>
-            <View style={[styles.mark, { backgroundColor: loanMarks[column].color }]} />
-            <View style={layout.grow}>
-                <Txt variant="strong" level={3}>
-                    {name.replace(PROGRAM_SHORT_NAMES[program], PROGRAM_NAMES[program])}
-                </Txt>
-                <Txt variant="detail" tabular>
-                    {terms}
-                </Txt>
-            </View>
-            <IconButton
-                icon={Pencil}
-                tone="accent"
-                label={`Change ${name}`}
-                onPress={() => onChange(column)}
-            />
-        </Row>
-    );
-});
-
-interface LoanCardsProps {
+interface LoanRowsProps {
     form: CompareForm;
     loans: ComparedLoan[];
     isPurchase: boolean;
     onChange: (column: number) => void;
 }
 
-export function LoanCards({ form, loans, isPurchase, onChange }: LoanCardsProps): ReactElement[] {
+export function LoanRows({ form, loans, isPurchase, onChange }: LoanRowsProps): ReactElement {
     const canApply = useCanApply();
-    return loans.map((loan, column) => {
-        const { name, program, mortgageInsuranceCancelMonth: cancelMonth } = loan;
+    const rows = loans.map((loan, column) => {
+        const {
+            name,
+            program,
+            problems,
+            cautions,
+            mortgageInsuranceCancelMonth: cancelMonth,
+        } = loan;
         const size = isPurchase
             ? `${formatDollars(loan.downPayment)} down`
             : `${formatDollars(loan.baseLoan)} borrowed`;
         const cancel =
             cancelMonth &&
             `You can ask to cancel mortgage insurance after ${formatMonths(cancelMonth)}.`;
+        const hasWarning = problems.length + cautions.length > 0;
         return (
-            <Card key={column} style={styles.card}>
-                <LoanTitle
-                    {...{ column, name, program, onChange }}
-                    terms={`${formatPercent(loan.rate)}, ${size}`}
-                />
+            <Fold
+                key={name}
+                icon={hasWarning ? TriangleAlert : Landmark}
+                tone={hasWarning ? "warn" : "neutral"}
+                title={name.replace(PROGRAM_SHORT_NAMES[program], PROGRAM_NAMES[program])}
+                detail={`${formatPercent(loan.rate)}, ${size}`}
+            >
                 <Txt variant="detail" tone="secondary">
-                    {[ABOUT[program], cancel, ...loan.cautions].filter(Boolean).join(" ")}
+                    {[ABOUT[program], cancel, ...cautions].filter(Boolean).join(" ")}
                 </Txt>
                 <LoanActions
-                    {...{ form, column, name }}
-                    canApply={canApply && loan.problems.length === 0}
+                    {...{ form, column, name, onChange }}
+                    canApply={canApply && problems.length === 0}
                 />
-            </Card>
+            </Fold>
         );
     });
+    return (
+        <MenuGroup>
+            {rows}
+            {loans.length < MAX_OPTIONS && (
+                <MenuRow
+                    icon={Plus}
+                    tone="accent"
+                    label="Add a loan"
+                    onPress={() => onChange(loans.length)}
+                />
+            )}
+        </MenuGroup>
+    );
 }
-
-const styles = StyleSheet.create({
-    card: { gap: SPACE.sm },
-    mark: { width: 4, height: 36, borderRadius: 2 },
-});

@@ -1,14 +1,18 @@
 import { amount } from "@mortgage/core/api/fields";
-import { checkPrice, type Gap, type PriceCheck } from "@mortgage/core/finance/afford/affordAdvice";
+import {
+    checkPrice,
+    type Gap,
+    type PriceCheck as Check,
+} from "@mortgage/core/finance/afford/affordAdvice";
 import { formatToTheCent, formatWholeDollars } from "@mortgage/core/finance/money/format";
 import type { AffordInputs } from "@mortgage/core/finance/calculators/inputs";
 import { formatDollars, MAX_AMOUNT } from "@mortgage/core/finance/money/cents";
 import type { ReactElement } from "react";
 import { z } from "zod";
+import House from "lucide-react-native/icons/house";
+import { Fold } from "@/components/Fold";
 import { Banner } from "@/components/Banner";
-import { Card } from "@/components/Card";
 import { MoneyField, type TypedForm, useCheckedValues } from "@/components/form";
-import { Section } from "@/components/Section";
 import { Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { ValueRow } from "@/components/ValueRow";
@@ -22,7 +26,7 @@ export type PriceForm = TypedForm<z.input<typeof priceForm>, z.output<typeof pri
 const STEP = 5000;
 const LEAST_RANGE = 400_000;
 
-function Verdict({ check }: { check: PriceCheck }): ReactElement {
+function Verdict({ check }: { check: Check }): ReactElement {
     const payment = `${formatToTheCent(check.payment.total)} a month`;
     if (check.gap) {
         const over = formatToTheCent(check.gap.overPerMonth);
@@ -60,13 +64,13 @@ function Remedies({ gap }: { gap: Gap }): ReactElement {
     );
 }
 
-interface PriceCheckCardProps {
+interface PriceCheckProps {
     form: PriceForm;
     inputs: AffordInputs;
     maxPrice: number;
 }
 
-export function PriceCheckCard({ form, inputs, maxPrice }: PriceCheckCardProps): ReactElement {
+export function PriceCheck({ form, inputs, maxPrice }: PriceCheckProps): ReactElement {
     const price = useCheckedValues(form)?.price;
     const check = price === undefined ? undefined : checkPrice(inputs, price);
     const range = Math.min(Math.max(maxPrice * 2, LEAST_RANGE), MAX_AMOUNT);
@@ -77,27 +81,31 @@ export function PriceCheckCard({ form, inputs, maxPrice }: PriceCheckCardProps):
     }
 
     return (
-        <Section title="Can I afford this one?" detail="Type a home's price, or slide.">
-            <Card>
-                <MoneyField form={form} name="price" label="Home price" />
-                <RangeSlider
-                    label="Price slider"
-                    value={price ?? maxPrice}
-                    valueText={formatDollars(price ?? maxPrice)}
-                    min={STEP}
-                    max={Math.floor(range / STEP) * STEP}
-                    step={STEP}
-                    color={usePalette().tones.accent.bar}
-                    onChange={slideTo}
-                />
-                {check && (
-                    <Stack gap="lg" testID="price-check">
-                        <Verdict check={check} />
-                        <RatioBars purchase={check} />
-                        {check.gap && <Remedies gap={check.gap} />}
-                    </Stack>
-                )}
-            </Card>
-        </Section>
+        <Fold
+            icon={House}
+            tone="accent"
+            title="Can I afford this one?"
+            detail="Check a home's price"
+            startOpen={price !== undefined}
+        >
+            <MoneyField form={form} name="price" label="Home price" />
+            <RangeSlider
+                label="Price slider"
+                value={price ?? maxPrice}
+                valueText={formatDollars(price ?? maxPrice)}
+                min={STEP}
+                max={Math.floor(range / STEP) * STEP}
+                step={STEP}
+                color={usePalette().tones.accent.bar}
+                onChange={slideTo}
+            />
+            {check && (
+                <Stack gap="lg" testID="price-check">
+                    <Verdict check={check} />
+                    <RatioBars purchase={check} />
+                    {check.gap && <Remedies gap={check.gap} />}
+                </Stack>
+            )}
+        </Fold>
     );
 }

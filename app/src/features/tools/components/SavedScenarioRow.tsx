@@ -9,14 +9,14 @@ import { dayOf, formatDay } from "@mortgage/core/time/days";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { memo, type ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { Card } from "@/components/Card";
+import { Row } from "@/components/Stack";
 import { IconCircle } from "@/components/Glyph";
 import { IconButton } from "@/components/IconButton";
 import { Txt } from "@/components/Txt";
 import type { SavedScenario } from "../storage/scenarios";
 import { navigate } from "@/navigation/navigate";
 import { layout } from "@/styles/layout";
-import { SPACE } from "@/theme/tokens";
+import { SPACE, TOUCH_TARGET } from "@/theme/tokens";
 import { CALCULATORS } from "../calculators";
 
 /** A saved result stands. One that is waiting to sync has none yet. */
@@ -41,20 +41,20 @@ function outcomeOf(scenario: SavedScenario): string {
     }
 }
 
-interface SavedScenarioCardProps {
+interface SavedScenarioRowProps {
     scenario: SavedScenario;
     onMore: (scenario: SavedScenario) => void;
 }
 
-export const SavedScenarioCard = memo(function SavedScenarioCard({
+export const SavedScenarioRow = memo(function SavedScenarioRow({
     scenario,
     onMore,
-}: SavedScenarioCardProps): ReactElement {
+}: SavedScenarioRowProps): ReactElement {
     const { id, name, kind, unsent, createdAt } = scenario;
     const { screen, icon, tone } = CALCULATORS[kind];
     const state = unsent === "refused" ? "Could not be synced" : "Waiting to sync";
     return (
-        <Card style={styles.card}>
+        <Row gap="xs" style={styles.row}>
             <Pressable
                 role="button"
                 onPress={() => navigate(screen, { scenarioId: id })}
@@ -62,13 +62,11 @@ export const SavedScenarioCard = memo(function SavedScenarioCard({
             >
                 <IconCircle icon={icon} tone={tone} />
                 <View style={layout.grow}>
-                    <Txt variant="strong">{name}</Txt>
-                    <Txt variant="detail" tabular>
-                        {outcomeOf(scenario)}
-                    </Txt>
-                    <Txt variant="caption" tone={unsent ? "warn" : "secondary"}>
-                        {unsent ? state : formatDay(dayOf(createdAt))}
-                    </Txt>
+                    <Txt variant="label">{name}</Txt>
+                    <Txt
+                        variant="caption"
+                        tone={unsent ? "warn" : "secondary"}
+                    >{`${outcomeOf(scenario)} · ${unsent ? state : formatDay(dayOf(createdAt))}`}</Txt>
                 </View>
             </Pressable>
             <IconButton
@@ -77,11 +75,17 @@ export const SavedScenarioCard = memo(function SavedScenarioCard({
                 label={`Rename or delete ${name}`}
                 onPress={() => onMore(scenario)}
             />
-        </Card>
+        </Row>
     );
 });
 
 const styles = StyleSheet.create({
-    card: { flexDirection: "row", alignItems: "center", gap: 0, paddingRight: SPACE.xs },
-    open: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.md },
+    row: { marginRight: -SPACE.sm },
+    open: {
+        flex: 1,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: SPACE.md,
+        minHeight: TOUCH_TARGET,
+    },
 });

@@ -1,0 +1,105 @@
+import { type AffordResult, calculateAffordability } from "@mortgage/core/finance/afford/afford";
+import type { AffordInputs } from "@mortgage/core/finance/calculators/inputs";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { formatWholeDollars } from "@mortgage/core/finance/money/format";
+import { FIGURES, ratioOf } from "@mortgage/core/finance/programs/programs";
+import { formatPercent } from "@mortgage/core/text/amounts";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { accountMay } from "@mortgage/core/loan/rights";
+import { useWatch } from "react-hook-form";
+import { SPACE } from "@/theme/tokens";
+import { useUser } from "@/data/session/session";
+import { Dial } from "@/components/charts/Dial";
+import { useCheckedValues } from "@/components/form";
+import { Row, Stack } from "@/components/Stack";
+import { Stat, Story } from "@/components/Story";
+import { useTextScale } from "@/device/accessibility/textSize";
+import { NO_FIGURE } from "../calculators";
+import type { AffordForm } from "./affordForm";
+import type { PriceForm } from "./PriceCheck";
+import { RATIO_SCALE } from "./RatioBars";
+
+const { housing: HOUSING_LIMIT, total: LIMIT } = FIGURES.guideline.ratios;
+
+function remarkOn(result: AffordResult, price?: number): string {
+    const { affordable, binding, comfortablePrice, maxPayment, maxPrice } = result;
+    if (!affordable) {
+        return maxPayment > 0
+            ? "Insurance and HOA dues take the whole payment."
+            : `Debts already take ${LIMIT}% of income or more.`;
+    }
+    if (price && price > maxPrice) return `The ${formatDollars(price)} home is over it.`;
+    if (comfortablePrice === 0) return "But living expenses leave no room for it.";
+    if (comfortablePrice) return `A comfortable price is ${formatDollars(comfortablePrice)}.`;
+    if (price) return `The ${formatDollars(price)} home fits.`;
+    return binding === "total"
+        ? `That keeps home and debts within ${LIMIT}% of income.`
+        : `That keeps the payment within ${HOUSING_LIMIT}% of income.`;
+}
+
+function IncomeDial({
+    inputs,
+    result,
+}: {
+    inputs?: AffordInputs;
+    result?: AffordResult;
+}): ReactElement {
+    const debts = inputs && ratioOf(inputs.debtsPerMonth ?? 0, inputs.incomePerMonth);
+    const ratio = result?.atMaxPrice?.totalRatio ?? debts;
+    const debtsOnly = result?.affordable === false;
+    return (
+        <Dial
+            fraction={(ratio ?? 0) / RATIO_SCALE}
+            limit={LIMIT / RATIO_SCALE}
+            figure={
+                ratio === undefined ? NO_FIGURE : ratio > 100 ? ">100%" : formatPercent(ratio, 0)
+            }
+            label={debtsOnly ? "of income on debts" : "of income on home and debts"}
+            detail={`The limit is ${LIMIT}%`}
+            tone={debtsOnly && result.maxPayment === 0 ? "bad" : "accent"}
+        />
+    );
+}
+
+export function AffordStory({ form, home }: { form: AffordForm; home: PriceForm }): ReactElement {
+    const price = useCheckedValues(home)?.price;
+    const inputs = useCheckedValues(form);
+    const name = useWatch({ control: form.control, name: "clientName" })?.trim();
+    const mayApply = accountMay(useUser(), "apply");
+    const buyer = name || (mayApply ? "You" : "Your client");
+    const scale = useTextScale();
+    const result = inputs && calculateAffordability(inputs);
+    const purchase = result?.atMaxPrice;
+    const isOutOfReach = result?.affordable === false;
+    const whole = (dollars?: number): string =>
+        dollars === undefined ? NO_FIGURE : formatWholeDollars(dollars);
+    return (
+        <Story
+            testID="headline"
+            label={isOutOfReach ? "Not affordable at these inputs" : `${buyer} can afford`}
+            figure={whole(result?.maxPrice)}
+            tone={isOutOfReach ? "bad" : undefined}
+            detail={result ? remarkOn(result, price) : "Start with the income below."}
+        >
+            <Row wrap gap="lg" style={styles.picture}>
+                <View style={[styles.part, { flexBasis: 170 * scale }]}>
+                    <IncomeDial inputs={inputs} result={result} />
+                </View>
+                <Stack style={[styles.part, { flexBasis: 90 * scale }]}>
+                    <Stat
+                        label="Maximum payment"
+                        value={result ? formatDollars(result.maxPayment) : NO_FIGURE}
+                    />
+                    <Stat label="Loan" value={whole(purchase?.loanAmount)} />
+                    <Stat label="Cash to close" value={whole(purchase?.cashToClose)} />
+                </Stack>
+            </Row>
+        </Story>
+    );
+}
+
+const styles = StyleSheet.create({
+    picture: { marginBottom: SPACE.xs },
+    part: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,141 @@
+import { compareLoans } from "@mortgage/core/finance/compare/compare";
+import { type ComparedLoan } from "@mortgage/core/finance/compare/comparison";
+import {
+    compareSections,
+    type Section as TableSection,
+} from "@mortgage/core/finance/compare/compareRows";
+import { formatWholeDollars } from "@mortgage/core/finance/money/format";
+import { less } from "@mortgage/core/finance/programs/rules";
+import Share from "lucide-react-native/icons/share";
+import { memo, type ReactElement } from "react";
+import Banknote from "lucide-react-native/icons/banknote";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import ChartLine from "lucide-react-native/icons/chart-line";
+import Sparkles from "lucide-react-native/icons/sparkles";
+import { Fold } from "@/components/Fold";
+import { MenuGroup } from "@/components/MenuGroup";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { Section } from "@/components/Section";
+import { download } from "@/data/api/client";
+import { useSaveFile } from "@/features/shell/useSaveFile";
+import { changeChoices, type CompareForm, type Comparison, suggestLoans } from "./compareForm";
+import { CostChart } from "./CostChart";
+import { FigureTable } from "./FigureTable";
+import { LoanRows } from "./LoanRows";
+
+const SharePdf = memo(function SharePdf({ form }: { form: CompareForm }): ReactElement {
+    const share = useSaveFile("Loan comparison.pdf", "application/pdf", ({ inputs }: Comparison) =>
+        download("POST /comparisons/pdf", { body: inputs }),
+    );
+    return (
+        <Button
+            kind="tinted"
+            icon={Share}
+            label={share.online ? "Share as a PDF" : "Share as a PDF when online"}
+            busy={share.pending}
+            disabled={!share.online}
+            onPress={form.submit(share.run)}
+        />
+    );
+});
+
+interface DetailsProps {
+    form: CompareForm;
+    comparison: Comparison;
+    onChange: (column: number) => void;
+}
+
+function Problems({
+    form,
+    comparison,
+    loans,
+}: Pick<DetailsProps, "form" | "comparison"> & { loans: ComparedLoan[] }): ReactElement[] {
+    const { purpose, price } = comparison.inputs;
+    function fixWith(column: number, downPayment: number): void {
+        const own =
+            purpose === "refinance" ? { loanAmount: less(price, downPayment) } : { downPayment };
+        changeChoices(form, (all) =>
+            all.map((each, index) => (index === column ? { ...each, ...own } : each)),
+        );
+    }
+    return loans.flatMap(({ name, problems }, column) =>
+        problems.map(({ rule, message, fix, downPayment }) => (
+            <Banner
+                key={`${column} ${rule}`}
+                tone="warn"
+                title={`${name} isn't allowed as entered`}
+                message={downPayment === null ? `${message} ${fix}.` : message}
+                action={
+                    downPayment === null
+                        ? undefined
+                        : { label: fix, onPress: () => fixWith(column, downPayment) }
+                }
+            />
+        )),
+    );
+}
+
+/** A section's main row in a line. */
+function leaderOf({ rows: [{ cells }] }: TableSection, names: string[]): string {
+    const best = cells.findIndex(({ isBest }) => isBest);
+    if (best >= 0) return `Lowest: ${names[best]}, ${cells[best].text}`;
+    const figures = [...new Set(cells.map(({ text }) => text))];
+    return figures.length < cells.length && figures.length === 1
+        ? `${figures[0]} for each`
+        : figures.join(" · ");
+}
+
+export const CompareDetails = memo(function CompareDetails({
+    form,
+    comparison,
+    onChange,
+}: DetailsProps): ReactElement {
+    const { inputs, suggested } = comparison;
+    const result = compareLoans(inputs);
+    const loans = result.options;
+    const names = loans.map(({ name }) => name);
+    const [monthly, closing, overTime] = compareSections(inputs, result, formatWholeDollars);
+    const head = (section: TableSection): { title: string; detail: string } => ({
+        title: section.title,
+        detail: leaderOf(section, names),
+    });
+    const isMissing = suggested.some((each) => loans.every(({ program }) => program !== each));
+    return (
+        <>
+            <Problems form={form} comparison={comparison} loans={loans} />
+            <Section quiet title="Side by side">
+                <MenuGroup>
+                    <Fold {...head(monthly)} icon={CalendarDays} tone="accent">
+                        <FigureTable rows={monthly.rows} names={names} />
+                    </Fold>
+                    <Fold {...head(closing)} icon={Banknote} tone="good">
+                        <FigureTable rows={closing.rows} names={names} />
+                    </Fold>
+                    <Fold {...head(overTime)} icon={ChartLine} tone="warn">
+                        <CostChart result={result} />
+                        <FigureTable rows={overTime.rows} names={names} />
+                    </Fold>
+                </MenuGroup>
+            </Section>
+            <Section quiet title="The loans">
+                <LoanRows
+                    form={form}
+                    loans={loans}
+                    isPurchase={inputs.purpose !== "refinance"}
+                    onChange={onChange}
+                />
+                {isMissing && (
+                    <Button
+                        kind="text"
+                        size="small"
+                        icon={Sparkles}
+                        label="Replace with suggested loans"
+                        onPress={suggestLoans(form)}
+                    />
+                )}
+            </Section>
+            <SharePdf form={form} />
+        </>
+    );
+});
