@@ -52,7 +52,7 @@ const host = serverHost();
 const config: ExpoConfig = {
     name,
     slug: "mortgage-lending",
-    version: "0.1.0",
+    version: "0.2.0",
     scheme: "mortgage-lending",
     platforms: ["ios", "android", "web"],
     userInterfaceStyle: "automatic",

@@ -331,7 +331,7 @@ test("a file says which verdict it saw, and once its condition is gone it can go
             (name) => body.getAll(name)[0],
         );
         forms.push({ conditionId, seenVerdict });
-        return conditionId ? refuse(404, "not_found") : {};
+        return conditionId ? Promise.reject(refuse(404, "not_found")) : {};
     });
     await signInAs();
     const items = [{ id: TARGET.conditionId, pages: 0, verdict: "mark" }];
