@@ -36,7 +36,7 @@ async function expectReceived(officer: Person, application: ReturnType<typeof sa
     if (application.property.purpose === "refinance")
         delete wanted.statements.borrower.declarations.tiedToSeller;
     const given = (key: string, value: unknown) =>
-        /^(id|signedFor)$/.test(key) ? undefined : value;
+        /^(id|signedFor|ssnMark)$/.test(key) ? undefined : value;
     expect(JSON.parse(JSON.stringify(answers, given))).toEqual(wanted);
     const xml = await officer.attempt("GET /loans/:id/export/mismo", { params: { id: loan.id } });
     expect(xml.body).toContain(`>${application.people.borrower.ssn}<`);

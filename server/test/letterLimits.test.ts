@@ -95,15 +95,39 @@ test("removing the officer by command lapses their limits", async () => {
     expect(await ask(borrower)).toMatchObject(UNCONFIRMED);
 });
 
-const { property, debts } = sampleApplication();
+const { property, income, assets, debts } = sampleApplication();
 const debt = { ...debts.debts[0], payment: 15_000 };
+const job = (changes: object) => ({
+    borrower: { jobs: [{ ...income.borrower.jobs[0], ...changes }] },
+});
+const named = (edit: (name: string) => string) => (name: string) =>
+    sampleApplication("salaried", { name: edit(name) }).people;
+const found = {
+    ...property,
+    address: { street: "9 Elm Street", city: "Waco", state: "TX", zip: "76706" },
+    price: 399_000,
+    taxPerYear: 7200,
+    insurancePerYear: 2100,
+    hoaPerMonth: 60,
+};
 
 test.each([
     ["another program", 1, { ...property, program: "fha" }, "requested"],
     ["a heavy debt", 5, { ...debts, debts: [debt] }, "requested"],
-    ["another price", 1, { ...property, price: 390_000 }, "issued"],
-] as const)("only a material amendment lapses the limits: %s", async (_, step, payload, status) => {
-    const { officer, agent, params, ask } = await setUp();
+    ["heavy dues", 1, { ...property, hoaPerMonth: 15_000 }, "requested"],
+    ["a price above them", 1, { ...property, price: 3_000_000 }, "requested"],
+    ["a down payment beyond the assets", 1, { ...property, downPayment: 200_000 }, "requested"],
+    ["a manufactured home", 1, { ...property, type: "manufactured" }, "requested"],
+    ["another employer at the same pay", 3, job({ employer: "Taco Hut" }), "requested"],
+    ["a job only just begun", 3, job({ since: "2026-10" }), "requested"],
+    ["another person", 2, named((name) => name.replace(/\w+/, "Robert")), "requested"],
+    ["a home found within them", 1, found, "issued"],
+    ["its earnest money", 4, { ...assets, earnestMoney: 5000 }, "issued"],
+    ["a respelled employer", 3, job({ employer: "Bright Line Health Inc" }), "issued"],
+    ["a respelled name", 2, named((name) => name.replace(" ", "h ")), "issued"],
+] as const)("only a material amendment lapses the limits: %s", async (_, step, sent, status) => {
+    const { officer, agent, borrower, params, ask } = await setUp();
+    const payload = sent instanceof Function ? sent(borrower.user.name) : sent;
     await officer.call("POST /loans/:id/amendments", { params, body: { step, payload } });
     expect((await ask(agent)).status).toBe(status);
 });

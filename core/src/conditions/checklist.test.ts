@@ -80,7 +80,12 @@ test.each<[string, (application: Application) => unknown, string[]]>([
         ["supportOrder"],
     ],
     ["support paid", (a) => (a.debts.debts[0].kind = "child_support"), ["supportOrder"]],
-    ["rent", (a) => a.assets.properties.push({ rentPerMonth: 1200 } as never), ["leases"]],
+    [
+        "rent",
+        (a) =>
+            a.assets.properties.push({ rentPerMonth: 1200, address: a.property.address } as never),
+        ["leases"],
+    ],
     ["USDA", (a) => (a.property.program = "usda"), ["householdIncome"]],
     [
         "a foreclosure",

@@ -1,13 +1,30 @@
+import { formatDollars } from "../finance/money/cents";
 import { applicantsOf, type Applicant } from "../loan/application/applicants";
 import { ACCOUNT_KINDS, INCOME_KINDS } from "../loan/application/choices";
 import type { Application } from "../loan/application/schema";
+import {
+    homeSubject,
+    isSameSubject,
+    jobSubject,
+    personSubject,
+    type Subject,
+} from "../loan/application/subjects";
 import { TEMPLATES, type Template, type TemplateName } from "./templates";
 
 export interface Wanted extends Template {
-    /** What is asked for. Two accounts of one name share it, and so one condition. */
+    /** The kind of document, and whose it is. */
+    kind: string;
+    /** What it vouches for. Anything else needs a document of its own. */
+    subject?: Subject;
     key: string;
-    /** The jobs or accounts that it is about, by their ids. It follows them when they are renamed. */
-    about: string[];
+    /** What release 0.1.0 stored it under, where all gifts, or accounts of one name, shared one. */
+    formerKey: string;
+}
+
+interface Owner {
+    who: string;
+    /** Given where there are two borrowers to tell apart. */
+    firstName?: string;
 }
 
 type IncomeKind = keyof typeof INCOME_KINDS;
@@ -25,95 +42,118 @@ function isSupport({ kind }: { kind: string }): boolean {
     return kind === "alimony" || kind === "child_support";
 }
 
-/** `names` tell apart several of one kind, and `scope` does so without showing. */
-function want(name: TemplateName, names: string[] = [], scope = "", id = scope): Wanted {
+/** `names` tell apart several of one kind. */
+function want(name: TemplateName, subject?: Subject, names: string[] = [], owner?: Owner): Wanted {
     const template = TEMPLATES[name];
-    const title = names.length > 0 ? `${template.title}: ${names.join(", ")}` : template.title;
-    return { ...template, title, key: `${name}/${scope}`, about: [`${name}/${id}`] };
+    const shown = owner?.firstName ? [owner.firstName, ...names] : names;
+    const title = shown.length > 0 ? `${template.title}: ${shown.join(", ")}` : template.title;
+    const kind = `${name}/${owner?.who ?? ""}`;
+    const key = kind + (subject ? JSON.stringify({ ...subject, label: undefined }) : "");
+    const formerKey = `${name}/${(owner ? [owner.who, ...names] : names).join()}`;
+    return { ...template, title, kind, subject, key, formerKey };
 }
 
 function forApplicant(applicant: Applicant, alone: boolean): Wanted[] {
     const { who, firstName, jobs, otherIncome, declarations, citizenship } = applicant;
-    const own = (name: TemplateName, source?: string, id = source): Wanted => {
-        const names = source ? [source] : [];
-        return want(
-            name,
-            alone ? names : [firstName, ...names],
-            [who, ...names].join(),
-            `${who},${id}`,
-        );
-    };
+    const own = (name: TemplateName, subject?: Subject, ...names: string[]): Wanted =>
+        want(name, subject, names, alone ? { who } : { who, firstName });
     const current = jobs.filter((job) => job.until === null);
     const businesses = current.filter((job) => job.kind === "self_employed");
     const employers = current.filter((job) => job.kind === "employed");
     const { bankruptcy, foreclosure, shortSale, deedInLieu } = declarations;
+    const claims = [bankruptcy, foreclosure, shortSale, deedInLieu].map((yes) => (yes ? 1 : 0));
+    const setbacks = { name: "setbacks", claims };
     return [
-        own("photoId"),
-        ...employers.map((job) => own("payStub", job.employer, job.id)),
+        own("photoId", personSubject(applicant)),
+        ...employers.map((job) => own("payStub", jobSubject(job), job.employer)),
         ...(employers.length > 0 ? [own("w2")] : []),
         ...(businesses.length > 0 ? [own("personalReturns")] : []),
         ...businesses.flatMap((job) => [
-            own("businessReturns", job.employer, job.id),
-            own("profitAndLoss", job.employer, job.id),
+            own("businessReturns", jobSubject(job), job.employer),
+            own("profitAndLoss", jobSubject(job), job.employer),
         ]),
         ...otherIncome
             .filter(({ kind }) => BENEFITS.includes(kind))
-            .map(({ kind }) => own("awardLetter", INCOME_KINDS[kind])),
-        ...(bankruptcy || foreclosure || shortSale || deedInLieu
-            ? [own("discharge"), own("explanation")]
-            : []),
-        ...(citizenship === "us_citizen" ? [] : [own("residency")]),
+            .map(({ id, kind }) => own("awardLetter", { id, name: kind }, INCOME_KINDS[kind])),
+        ...(claims.includes(1) ? [own("discharge", setbacks), own("explanation", setbacks)] : []),
+        ...(citizenship === "us_citizen"
+            ? []
+            : [own("residency", { name: "status", exact: [citizenship] })]),
     ];
 }
 
-function forLoan({ property, assets, debts }: Application, applicants: Applicant[]): Wanted[] {
-    const purchase = property.purpose === "purchase";
-    const incomes = applicants.flatMap(({ otherIncome }) => otherIncome);
-    const needs: [boolean, ...TemplateName[]][] = [
-        [assets.gifts.length > 0, "giftLetter"],
-        [assets.gifts.some(({ kind }) => kind !== "equity_gift"), "giftTransfer"],
-        [assets.properties.some(({ rentPerMonth }) => rentPerMonth > 0), "leases"],
-        [incomes.some(isSupport) || debts.debts.some(isSupport), "supportOrder"],
-        [property.program === "va", "vaCertificate", "vaService"],
-        [property.program === "usda", "householdIncome"],
-        [purchase && property.address !== null, "contract", "earnestMoney"],
-        [!purchase, "mortgageStatement", "taxBill"],
-        [property.address !== null, "insurance"],
-    ];
+function forFunds({ property, assets }: Application): Wanted[] {
+    const statements = property.purpose === "purchase" ? "statements" : "latestStatement";
     return [
-        ...assets.accounts.map(({ id, institution, kind, lastFour }) => {
+        ...assets.accounts.map(({ id, institution, kind, lastFour, balance }) => {
             const account = `${institution} ${ACCOUNT_KINDS[kind].toLowerCase()}`;
             const name = lastFour ? `${account} ending ${lastFour}` : account;
-            return want(purchase ? "statements" : "latestStatement", [name], name, id);
+            const label = `the account with ${formatDollars(balance)}`;
+            return want(statements, { id, name: institution, exact: [kind, lastFour], label }, [
+                name,
+            ]);
         }),
-        ...needs.flatMap(([applies, ...names]) => (applies ? names.map((name) => want(name)) : [])),
+        ...assets.gifts.flatMap(({ id, kind, source, amount }) => {
+            const label = `the gift of ${formatDollars(amount)}`;
+            const gift = { id, name: source, exact: [kind], claims: [amount], label };
+            const letter = want("giftLetter", gift);
+            return kind === "equity_gift" ? [letter] : [letter, want("giftTransfer", gift)];
+        }),
+        ...assets.properties
+            .filter(({ rentPerMonth }) => rentPerMonth > 0)
+            .map(({ id, address }) => want("leases", { id, ...homeSubject(address) })),
+    ];
+}
+
+function forLoan({ property, debts }: Application, applicants: Applicant[]): Wanted[] {
+    const home = property.address ? homeSubject(property.address) : undefined;
+    const supports = [
+        ...applicants.flatMap(({ who, otherIncome }) =>
+            otherIncome.filter(isSupport).map(({ id, kind }) => ({ id, name: kind, exact: [who] })),
+        ),
+        ...debts.debts
+            .filter(isSupport)
+            .map(({ id, kind }) => ({ id, name: kind, exact: ["paid"] })),
+    ];
+    return [
+        ...supports.map((support) => want("supportOrder", support)),
+        ...(property.program === "va" ? [want("vaCertificate"), want("vaService")] : []),
+        ...(property.program === "usda" ? [want("householdIncome")] : []),
+        ...(property.purpose === "refinance"
+            ? [
+                  want("mortgageStatement", { ...home, name: property.currentLoan.lender }),
+                  want("taxBill", home),
+              ]
+            : home
+              ? [want("contract", home), want("earnestMoney", home)]
+              : []),
+        ...(home ? [want("insurance", home)] : []),
     ];
 }
 
 /** The documents that this application calls for. */
 export function documentsToAsk(application: Application): Wanted[] {
     const applicants = applicantsOf(application);
-    const wanted = [
-        ...applicants.flatMap((applicant) => forApplicant(applicant, applicants.length === 1)),
-        ...forLoan(application, applicants),
-    ];
-    const about = (key: string): string[] =>
-        wanted.flatMap((item) => (item.key === key ? item.about : []));
     return [
-        ...new Map(wanted.map((item) => [item.key, { ...item, about: about(item.key) }])).values(),
+        ...applicants.flatMap((applicant) => forApplicant(applicant, applicants.length === 1)),
+        ...forFunds(application),
+        ...forLoan(application, applicants),
     ];
 }
 
-/** For each document wanted now, the one wanted before that it continues. */
+/** For each document wanted now, the one wanted before that vouches for the same thing. */
 export function pairWanted(before: Wanted[], now: Wanted[]): Map<Wanted, Wanted> {
-    const sameThing = (a: Wanted, b: Wanted): boolean => a.about.some((id) => b.about.includes(id));
-    const sameName = (a: Wanted, b: Wanted): boolean => a.key === b.key;
     const pairs = new Map<Wanted, Wanted>();
-    for (const tests of [[sameThing, sameName], [sameThing], [sameName]]) {
+    const free = new Set(before);
+    for (const byId of [true, false]) {
         for (const item of now.filter((each) => !pairs.has(each))) {
-            const free = before.filter((old) => ![...pairs.values()].includes(old));
-            const was = free.find((old) => tests.every((agree) => agree(old, item)));
-            if (was) pairs.set(item, was);
+            const was = [...free].find(
+                ({ kind, subject }) =>
+                    kind === item.kind &&
+                    (!byId || subject?.id === item.subject?.id) &&
+                    (!subject || isSameSubject(subject, item.subject!)),
+            );
+            if (was && free.delete(was)) pairs.set(item, was);
         }
     }
     return pairs;

@@ -207,6 +207,19 @@ describe("signatures", () => {
         expect((await submit()).statusCode).toBe(200);
     });
 
+    test("both lapse when an SSN's hidden digits change, however the old answers are sent again", async () => {
+        const { put, read, submit } = await signedDraft();
+        const { people } = await read();
+        const changed = { ...people, borrower: { ...people!.borrower, ssn: "401228391" } };
+        for (const payload of [changed, changed, people]) {
+            await put(2, { payload, complete: true });
+            expect(Object.keys((await submit()).json().fields)).toEqual(lapsed);
+        }
+        await put(6, { payload: couple.statements, complete: true });
+        await put(2, { payload: changed, complete: true });
+        expect((await submit()).statusCode).toBe(200);
+    });
+
     test("one given offline does not cover what another device changed meanwhile", async () => {
         const { put, read, submit } = await signedDraft();
         const { statements } = await read();

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import type { SavedStep } from "@mortgage/core/api/application";
 import { isMaskedSsn, maskSsn, ssnDigits } from "@mortgage/core/loan/application/ssn";
 import {
@@ -9,6 +10,7 @@ import {
 import type { StoredStep } from "./store";
 
 type People = NonNullable<ApplicationDraft["people"]>;
+type Person = NonNullable<People["borrower"]>;
 
 function mapSsns(people: People, change: (ssn: string, who: Who) => string | undefined): People {
     const changed = WHO.flatMap((who) => {
@@ -26,9 +28,29 @@ export function presentStep({ edit: _, ...saved }: StoredStep): SavedStep {
     return { ...saved, payload: mapSsns(saved.payload, masked) };
 }
 
+/**
+ * A phone makes a new mark as it changes a number, so that it can sign offline. Where a sender
+ * did not, the server adds to the mark, and sending the old one again does not take that back.
+ */
+function markFor(sent: Person, stored: Person): string | undefined {
+    if (isMaskedSsn(sent.ssn)) return stored.ssnMark;
+    const [given, kept] = [sent, stored].map(({ ssnMark = "" }) => ssnMark.split("+")[0]);
+    if (given && given !== kept) return sent.ssnMark;
+    if (!stored.ssn && !stored.ssnMark) return undefined;
+    const isSame = ssnDigits(sent.ssn ?? "") === ssnDigits(stored.ssn ?? "");
+    return isSame ? stored.ssnMark : `${kept}+${randomUUID()}`;
+}
+
 /** Puts the stored numbers back behind their masks. A mask that stands for none is dropped. */
-export function unmask(people: StepPayload, stored: People = {}): StepPayload {
-    return mapSsns(people, (ssn, who) => {
+export function unmask(people: People, stored: People = {}): StepPayload {
+    const marked = WHO.flatMap((who) => {
+        const [sent, kept] = [people[who], stored[who]];
+        if (!sent || !kept) return [];
+        const { ssnMark: _, ...person } = sent;
+        const ssnMark = markFor(sent, kept);
+        return [[who, ssnMark ? { ...person, ssnMark } : person]];
+    });
+    return mapSsns({ ...people, ...Object.fromEntries(marked) }, (ssn, who) => {
         if (!isMaskedSsn(ssn)) return ssn;
         const real = stored[who]?.ssn;
         return real && maskSsn(real) === ssn ? real : undefined;

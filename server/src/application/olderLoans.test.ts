@@ -42,3 +42,20 @@ test("a loan of 0.1.0 shows no payment as signed where the sheet has changed sin
         { label: "Estimated payment", value: "Not on record" },
     ]);
 });
+
+test("a loan of 0.1.0 is asked only for what an amendment adds", async () => {
+    const { tokens, ids } = recordedIn("0.1.0/awkward");
+    const officer = new Caller((await openFixture("0.1.0/awkward", "backup")).app, tokens.Olive);
+    const params = { id: ids["Pat's loan"] };
+    const list = async () => (await officer.call("GET /loans/:id/conditions", { params })).items;
+    const before = await list();
+    const { assets } = draftFrom(
+        (await officer.call("GET /loans/:id/application", { params })).items,
+    );
+    const accounts = [...assets!.accounts!, { ...assets!.accounts![0], id: "twin" }];
+    const body = { step: 4 as const, payload: { ...assets, accounts } };
+    await officer.call("POST /loans/:id/amendments", { params, body });
+    const after = await list();
+    expect(after).toEqual(expect.arrayContaining(before));
+    expect(after).toHaveLength(before.length + 1);
+});

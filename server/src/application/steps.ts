@@ -27,8 +27,16 @@ import { readSteps, writeStep, type StoredStep } from "./store";
 
 type Save = Received<"PUT /loans/:id/application/:step", "body">;
 
-export function stepChanged(): Refusal {
-    return conflict("step_changed", "The application changed on another device. Check it again.");
+/** Stands where a device's run of edits would, on a step that a change of agent wrote last. */
+const AGENT_CHANGED = { series: "agent-changed", number: 0 };
+
+export function stepChanged(changed?: StoredStep): Refusal {
+    return conflict(
+        "step_changed",
+        changed?.edit?.series === AGENT_CHANGED.series
+            ? "Your agent changed, so sharing with an agent was turned off. Check that, then submit."
+            : "The application changed on another device. Check it again.",
+    );
 }
 
 export async function openDraft(tx: UserTx, loanId: string): Promise<LoanRecord> {
@@ -91,7 +99,8 @@ export async function saveStep(
 
     const standing = judgeSave(stored, save);
     if (stored && standing === "repeat") return stored;
-    if (standing === "stale" && !isDeepStrictEqual(stored?.payload, payload)) throw stepChanged();
+    if (standing === "stale" && !isDeepStrictEqual(stored?.payload, payload))
+        throw stepChanged(stored);
     if (signed && step !== 6) {
         // A signature that is not tied to this step yet was given for it as it was first saved.
         const tied = tiedStatements([{ step, payload }, ...steps]);
@@ -118,5 +127,5 @@ export async function untickSharing(tx: Tx, draftId: string): Promise<void> {
     const signed = (await readSteps(tx, draftId)).find(({ step }) => step === 6);
     if (!signed?.payload.shareWithAgent) return;
     const payload = { ...signed.payload, shareWithAgent: false };
-    await writeStep(tx, { ...signed, payload, revision: signed.revision + 1, edit: undefined });
+    await writeStep(tx, { ...signed, payload, revision: signed.revision + 1, edit: AGENT_CHANGED });
 }

@@ -5,10 +5,20 @@ import type { LoanRecord } from "../loan/store";
 import type { Tx } from "../platform/services";
 import { addCondition, conditionsOf, recordOnCondition, updateCondition } from "./store";
 
+const NUMBER = / \(\d+\)$/;
+
+/** The title, or the first of "title (2)", "title (3)" and so on that is free. It is then taken. */
+function takeTitle(title: string, taken: Set<string>): string {
+    let free = title;
+    for (let number = 2; taken.has(free); number++) free = `${title} (${number})`;
+    taken.add(free);
+    return free;
+}
+
 /**
  * Makes the list follow the application, at Submit and after each amendment. A condition goes with
- * its job or account when that is renamed. What is no longer called for goes, unless it is cleared
- * or has files. What the officer removed does not come back, and what they reworded stays so.
+ * its job, account or home when that is respelled. What is no longer called for goes, unless it is
+ * cleared or has files. What the officer removed does not come back, and what they reworded stays so.
  */
 export async function requestDocuments(
     tx: Tx,
@@ -17,7 +27,7 @@ export async function requestDocuments(
     before?: Application,
 ): Promise<void> {
     const loanId = loan.id;
-    const needOf = ({ key }: Wanted): string => tx.cipher.digest(loanId, key);
+    const needOf = (key: string): string => tx.cipher.digest(loanId, key);
     const wanted = documentsToAsk(application);
     const pairs = pairWanted(before ? documentsToAsk(before) : [], wanted);
     const rows = await tx.db
@@ -25,33 +35,49 @@ export async function requestDocuments(
         .where("loanId", "=", loanId)
         .returningAll()
         .execute();
-    const moot = new Map(rows.map(({ need, conditionId }) => [need, conditionId]));
+    const asked = new Map(rows.map(({ need, conditionId }) => [need, conditionId]));
+    function conditionFor(item: Wanted): string | undefined {
+        const was = pairs.get(item);
+        return asked.get(needOf((was ?? item).key)) ?? (was && asked.get(needOf(was.formerKey)));
+    }
     const conditions = new Map((await conditionsOf(tx, loanId)).map((each) => [each.id, each]));
+    const continued = new Set(wanted.map(conditionFor));
     const list = new Map<string, string>();
     let agentSeesChange = false;
 
-    for (const item of new Set([...pairs.keys(), ...wanted])) {
-        const was = pairs.get(item) ?? item;
-        const known = moot.get(needOf(was));
-        const conditionId = known ?? (await addCondition(tx, loan, item));
-        const condition = conditions.get(conditionId);
-        moot.delete(needOf(was));
-        list.set(needOf(item), conditionId);
-        if (condition?.title === was.title && was.title !== item.title) {
-            await updateCondition(tx, condition, { title: item.title });
-            agentSeesChange ||= !condition.personal;
-        }
-        // Submit has its own notification, which stands for the whole first list.
-        if (before && !known) await recordOnCondition(tx, loan, conditionId, "conditionAdded", {});
-    }
-    for (const [need, id] of moot) {
+    for (const [need, id] of asked) {
         const condition = conditions.get(id);
-        if (condition?.files || condition?.status === "cleared")
-            list.set(need, list.get(need) ?? id);
-        else if (condition) {
+        if (!condition || continued.has(id)) continue;
+        if (condition.files || condition.status === "cleared") list.set(need, id);
+        else {
             await tx.db.deleteFrom("conditions").where("id", "=", id).execute();
+            conditions.delete(id);
             agentSeesChange = true;
         }
+    }
+    const titles = new Set([...conditions.values()].map(({ title }) => title));
+    for (const [item, was] of pairs) {
+        const condition = conditions.get(conditionFor(item) ?? "");
+        if (was.title === item.title || !condition) continue;
+        if (![condition.title, condition.title.replace(NUMBER, "")].includes(was.title)) continue;
+        titles.delete(condition.title);
+        await updateCondition(tx, condition, { title: takeTitle(item.title, titles) });
+        agentSeesChange ||= !condition.personal;
+    }
+    for (const item of wanted) {
+        let id = conditionFor(item);
+        if (!id) {
+            const title = takeTitle(item.title, titles);
+            const label = title !== item.title && item.subject?.label;
+            id = await addCondition(tx, loan, {
+                ...item,
+                title,
+                note: label ? `For ${label}` : null,
+            });
+            // Submit has its own notification, which stands for the whole first list.
+            if (before) await recordOnCondition(tx, loan, id, "conditionAdded", {});
+        }
+        list.set(needOf(item.key), id);
     }
     await tx.db
         .insertInto("checklist")

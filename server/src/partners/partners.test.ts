@@ -190,6 +190,9 @@ test("a draft's tick to share does not pass to another agent", async () => {
     const next = await server.person("agent");
     await invite(next, "client", borrower);
     expect((await save(2)).json().code).toBe("step_changed");
+    const body = { revisions: [1, 1, 1, 1, 1, revision + 1] };
+    const refusal = await borrower.attempt("POST /loans/:id/submit", { params, body });
+    expect(refusal.json().message).toContain("Your agent changed");
     expect(await borrower.call("POST /loans/:id/submit", { params })).toMatchObject({
         agentId: next.user.id,
         agentConsent: false,

@@ -1,8 +1,7 @@
-import { isDeepStrictEqual } from "node:util";
 import type { Amendment } from "@mortgage/core/api/application";
 import type { Received } from "@mortgage/core/api/routes";
 import { amendmentProblems, withAmendedStep } from "@mortgage/core/loan/application/amendment";
-import { approvalBasis } from "@mortgage/core/loan/application/approvalBasis";
+import { undoesApproval } from "@mortgage/core/loan/application/approvalBasis";
 import { findChanges } from "@mortgage/core/loan/application/changes";
 import { finishDraft } from "@mortgage/core/loan/application/questions";
 import { draftFrom, STEP_KEYS } from "@mortgage/core/loan/application/steps";
@@ -12,13 +11,14 @@ import { readPayload, stepChanged } from "../application/steps";
 import { readSteps, writeAmendment, writeStep } from "../application/store";
 import { requestDocuments } from "../conditions/checklist";
 import type { Api, UserTx } from "../http/call";
-import { lapseLimits } from "../letters/limits";
+import { lapseLimits, letterTerms } from "../letters/limits";
 import { openLoanToChange } from "../loan/access";
 import { startEstimateClock } from "../loan/clocks";
 import { recordEvent } from "../loan/events";
 import { updateLoan, type LoanRecord } from "../loan/store";
 import { Refusal } from "../platform/errors";
 import { newId } from "../platform/ids";
+import { loadRateSheet } from "../scenarios/rateSheet";
 import { loanTerms } from "./submit";
 
 type Correction = Received<"POST /loans/:id/amendments", "body">;
@@ -55,8 +55,8 @@ async function amend(tx: UserTx, loan: LoanRecord, correction: Correction): Prom
     await requestDocuments(tx, loan, application, before);
     const event = { step, officerName: tx.user.name };
     await recordEvent(tx, loan, "amended", event, { refId: amendment.id });
-    if (!isDeepStrictEqual(approvalBasis(before), approvalBasis(application)))
-        await lapseLimits(tx, loan);
+    const approval = { ...(await letterTerms(tx, loan)), sheet: await loadRateSheet(tx.db) };
+    if (undoesApproval(before, application, approval)) await lapseLimits(tx, loan);
     return amendment;
 }
 

@@ -65,9 +65,8 @@ function consentsOf(application: Application, givenAt: string): ConsentRecord[] 
 
 async function submit(tx: UserTx, loan: LoanRecord, reviewed?: number[]): Promise<void> {
     const steps = await readSteps(tx, loan.id);
-    if (reviewed && steps.some(({ step, revision }) => reviewed[step - 1] !== revision)) {
-        throw stepChanged();
-    }
+    const changed = reviewed && steps.find(({ step, revision }) => reviewed[step - 1] !== revision);
+    if (changed) throw stepChanged(changed);
     const application = finishedApplication(steps, await lenderToday(tx));
     const submittedAt = tx.now();
     const consents = consentsOf(application, submittedAt);

@@ -100,6 +100,10 @@ const details = {
     email: ask(email, { kind: "email", label: "E-mail" }),
     birthDate: ask(day, { kind: "date", label: "Date of birth", page: "identity" }),
     ssn: ssn("Social Security number", { hint: "Or an ITIN" }),
+    ssnMark: z
+        .string()
+        .optional()
+        .describe("Random, and new whenever the SSN changes. Leave it out"),
     citizenship: choice("Citizenship", names.CITIZENSHIPS),
     maritalStatus: choice("Marital status", names.MARITAL_STATUSES, { page: "household" }),
     dependents: asking("count", between(0, 20).int(WHOLE))("Dependents", {

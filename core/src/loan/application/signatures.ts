@@ -17,7 +17,8 @@ const known = new WeakMap<object, string>();
 
 /**
  * A mark for each step of what one borrower signs: steps 1 to 5, and their own declarations. A phone
- * that holds SSNs masked, or answers untidied, comes to the same marks as the server.
+ * that holds SSNs masked, or answers untidied, comes to the same marks as the server. An SSN's hidden
+ * digits count through `ssnMark`, since any hash of them could be guessed.
  */
 export function marksOf(draft: ApplicationDraft, who: Who): string[] {
     return STEPS.map((step) => {
