@@ -8,7 +8,6 @@ import {
     DEFAULT_HORIZON_YEARS,
     type Home,
     project,
-    type Quote,
     quoteOf,
 } from "../programs/quote";
 import { cautionsOf, problemsOf } from "../programs/rules";
