@@ -26,6 +26,11 @@
                 display: flex;
             }
 
+            /* Manrope's ligatures would show 501(c)(3) with a copyright sign. */
+            * {
+                font-variant-ligatures: no-common-ligatures !important;
+            }
+
             :focus-visible {
                 outline: 2px solid light-dark(#0066ff, #7fa9ff);
                 outline-offset: 2px;

@@ -28,7 +28,7 @@ const CONTENT_POLICY = {
     imgSrc: ["'self'", "data:", "blob:", "https:"],
     connectSrc: ["'self'", "data:", "blob:"],
     frameSrc: ["blob:"],
-    fontSrc: ["'self'"],
+    fontSrc: ["'self'", "data:"],
     manifestSrc: ["'self'"],
     workerSrc: ["'self'"],
     baseUri: ["'none'"],

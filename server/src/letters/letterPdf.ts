@@ -67,7 +67,7 @@ function drawClosing(page: Page, letter: LetterContent, scale: number): void {
         after: 12 * scale,
     });
     page.text("Sincerely,", { size, after: 4 * scale });
-    page.text(letter.officer.name, { size: 13 * scale, bold: true, color: INK.accent });
+    page.text(letter.officer.name, { size: 13 * scale, bold: true });
     page.text(officerLines(letter).join("\n"), { size: 9.5 * scale, color: INK.quiet });
 }
 

@@ -8,11 +8,17 @@ export const WEIGHTS = { regular: 400, bold: 600 } as const;
 export type Weight = keyof typeof WEIGHTS;
 
 const MAIN_FILES: Record<Weight, string> = {
+    regular: "@expo-google-fonts/manrope/400Regular/Manrope_400Regular.ttf",
+    bold: "@expo-google-fonts/manrope/600SemiBold/Manrope_600SemiBold.ttf",
+};
+
+/** For the rarer Latin, Greek and Cyrillic letters. */
+const SECOND_FILES: Record<Weight, string> = {
     regular: "@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf",
     bold: "@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf",
 };
 
-/** Noto families, tried in this order for what the main font lacks. */
+/** Noto families, tried in this order for what those lack. */
 const FAMILIES = [
     ...["arabic", "hebrew", "devanagari", "bengali", "tamil", "telugu", "kannada", "sinhala"],
     ...["gujarati", "gurmukhi", "malayalam", "oriya", "thai", "lao", "khmer"],
@@ -22,6 +28,9 @@ const FAMILIES = [
 
 /** Plain to look at, but it has nearly every character that the families lack. */
 const LAST_RESORT = "@fontsource/unifontex/files/unifontex-latin-400-normal.woff";
+
+/** Manrope's ligatures would print 501(c)(3) with a copyright sign. */
+const FEATURES = { liga: false };
 
 const MOST_SHAPES = 2000;
 
@@ -54,7 +63,7 @@ function rememberShapes(font: Font): Font {
     const known = new Map<string, GlyphRun>();
     const value = (word: string): GlyphRun => {
         if (known.size >= MOST_SHAPES) known.clear();
-        if (!known.has(word)) known.set(word, shape(word));
+        if (!known.has(word)) known.set(word, shape(word, { ...FEATURES }));
         const run = known.get(word)!;
         // pdfkit scales the positions in place.
         const positions = run.positions.map((position) => ({ ...position }));
@@ -84,8 +93,9 @@ export class Fonts {
     }
 
     private *candidates(letter: string, weight: Weight): Generator<Font> {
-        // The main font has Devanagari letters too, but the family shapes them better.
-        if (!/\p{Script=Devanagari}/u.test(letter)) yield this.main(weight);
+        yield this.main(weight);
+        // Noto Sans has Devanagari letters too, but the family shapes them better.
+        if (!/\p{Script=Devanagari}/u.test(letter)) yield this.load(SECOND_FILES[weight]);
         this.slices ??= FAMILIES.flatMap(slicesOf);
         for (const { file, characters } of this.slices) {
             if (characters.test(letter)) yield this.load(file, WEIGHTS[weight]);

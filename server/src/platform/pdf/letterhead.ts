@@ -7,8 +7,8 @@ export function letterhead(
     { name, address, nmls }: Pick<Lender, "name" | "address" | "nmls">,
     scale = 1,
 ): void {
-    page.doc.rect(0, 0, page.doc.page.width, 9).fill(INK.accent);
-    page.text(name, { size: (name.length > 45 ? 14 : 20) * scale, bold: true, color: INK.accent });
+    page.doc.rect(0, 0, page.doc.page.width, 6).fill(INK.accent);
+    page.text(name, { size: (name.length > 45 ? 14 : 20) * scale, bold: true });
     const details = [address, nmls && `NMLS ID ${nmls}`].filter(Boolean).join("  ·  ");
     page.text(details, { size: 9 * scale, color: INK.quiet, after: 9 * scale });
     page.rule();

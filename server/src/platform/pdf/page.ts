@@ -95,7 +95,7 @@ export class Page {
     heading(text: string, size = 12): void {
         this.y += size * 0.8;
         this.keep(size * 5);
-        this.text(text, { size, bold: true, color: INK.accent, after: 3 });
+        this.text(text, { size, bold: true, after: 3 });
     }
 
     rule(color: string = INK.rule, thickness = 0.5): void {

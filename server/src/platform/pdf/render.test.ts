@@ -10,7 +10,7 @@ async function printed(text: string) {
 
 test.each([
     "Nguyễn Thị Phương Thảo",
-    "Łukasz Żółć Şahin Kaʻiulani",
+    "Łukasz Żółć Şahin Kaʻiulani Ŏ Ǎ",
     "Александра Їжакевич",
     "Γιώργος Παπαδόπουλος",
     "张伟 張偉 髙橋 さくら 﨑",
@@ -34,6 +34,10 @@ const fonts = new Fonts(create);
 
 test.each(["ကြ", "སྒྲོ", "ଶ୍ରୀ"])("%s is set in a font that joins it", (letter) => {
     expect(fonts.find(letter, "bold")?.familyName).toMatch(/^Noto/);
+});
+
+test("Manrope draws what was typed, and no sign in its place", () => {
+    expect(fonts.main("regular").layout("501(c)(3)--").glyphs).toHaveLength(11);
 });
 
 test("a font used for one document reads the same in the next", async () => {

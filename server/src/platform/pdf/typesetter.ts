@@ -17,7 +17,7 @@ export interface Line {
 
 type Measure = (run: Run) => number;
 
-const PLAIN_LATIN = /^[\x20-\x7e\xa0-\u024f\u2013-\u2026]*$/;
+const PLAIN_LATIN = /^[\x20-\x7e\xa0-\xff–—‘’“”•…]*$/;
 const GRAPHEMES = new Intl.Segmenter("en");
 
 /** Without what has no shape or could reorder the text around it. Joiners shape letters, and stay. */
