@@ -3,6 +3,7 @@ import { drafts, stepsOf } from "../storage/drafts";
 import { pullDraft } from "../storage/sync";
 import { type ApiError, toApiError } from "@/data/api/errors";
 import { useConnection, useOnline } from "@/data/api/connection";
+import { useIsLoanLost } from "@/data/changes/lostLoans";
 import { currentAnswers, currentDraft, goTo, keepStep } from "../draftAnswers";
 
 const PATIENCE_MS = 2500;
@@ -53,6 +54,12 @@ export function useOpenDraft(): { opened: boolean; refusal: ApiError | null } {
             clearTimeout(timer);
         };
     }, [online, foreground]);
+
+    const isLost = useIsLoanLost(drafts.useStore(({ value }) => value.loanId) ?? undefined);
+    useEffect(() => {
+        // If this fails, the next save finds out.
+        if (isLost) pullDraft().catch(() => {});
+    }, [isLost]);
 
     return { opened, refusal };
 }

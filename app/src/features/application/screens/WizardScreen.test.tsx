@@ -4,7 +4,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 import { answersOf, drafts } from "../storage/drafts";
 import { saveStep } from "../storage/sync";
-import { fakeServer, signInAs, stopApp } from "../../../../test/fakeServer";
+import { fakeServer, refuse, signInAs, stopApp } from "../../../../test/fakeServer";
 import { setConnected } from "../../../../test/phone";
 import { press, showScreen, type } from "../../../../test/showScreen";
 import WizardScreen from "./WizardScreen";
@@ -102,4 +102,24 @@ test("a draft that 0.1.0 stored, signed by both, opens offline, and a new price 
     await type("Signature", "Dana Whitfield");
     await press("Review");
     expect(screen.getByText("Noor's signature has lapsed")).toBeOnTheScreen();
+});
+
+test("an open wizard whose draft is discarded elsewhere says so, and goes on only when told to", async () => {
+    await openAt(2, "borrower-name");
+    await act(() => drafts.update((draft) => ({ ...draft, loanId: "gone" })));
+    fakeServer({
+        "PUT /loans/:id/application/:step": () => Promise.reject(refuse(404)),
+        "GET /loans/:id/application": () => Promise.reject(refuse(404)),
+    });
+    await act(async () => setConnected(true));
+    await screen.findByText("This draft was discarded");
+    expect(screen.queryByLabelText("First name")).toBeNull();
+
+    await act(async () => setConnected(false));
+    await press("Keep as a new draft");
+    expect(await screen.findByText("Step 2 of 6")).toBeOnTheScreen();
+    expect(drafts.useStore.getState().value).toMatchObject({
+        loanId: null,
+        steps: { 1: { revision: 0 } },
+    });
 });

@@ -1,10 +1,9 @@
-import { describeStep } from "@mortgage/core/loan/application/describe";
 import { STEPS } from "@mortgage/core/loan/application/steps";
 import { isFinal } from "@mortgage/core/loan/status";
+import CloudDownload from "lucide-react-native/icons/cloud-download";
 import Clock from "lucide-react-native/icons/clock";
 import FileCheck from "lucide-react-native/icons/file-check";
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "react";
-import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
 import { EmptyState, ErrorState, LoadingState } from "@/components/States";
@@ -14,12 +13,13 @@ import { inWizard } from "@/data/storage/preferences";
 import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
 import { READ_FAILED } from "@/data/storage/storage";
+import { haptic } from "@/device/feel/haptics";
 import { goHome, replaceScreen, setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { StackScreen } from "@/features/shell/StackScreen";
-import { ApplicationSections } from "../components/ApplicationSections";
 import { ConflictChooser } from "../components/ConflictChooser";
-import { currentAnswers, currentDraft, goTo, placeToResume, REVIEW } from "../draftAnswers";
+import { currentDraft, goTo, placeToResume, REVIEW } from "../draftAnswers";
+import { Discarded, Overtaken } from "../components/LeftoverAnswers";
 import { ReviewPage } from "../components/ReviewPage";
 import { useOpenDraft } from "../hooks/useOpenDraft";
 import { usePages } from "../hooks/usePages";
@@ -27,35 +27,6 @@ import { WizardPage } from "../components/WizardPage";
 
 function Framed({ children }: { children: ReactNode }): ReactElement {
     return <StackScreen title="Application">{children}</StackScreen>;
-}
-
-function Overtaken(): ReactElement {
-    const unsent = stepsOf(currentDraft()).filter((entry) => entry.unsent);
-    async function discard(): Promise<void> {
-        if (!(await confirm({ title: "Discard these answers?", action: "Discard", danger: true })))
-            return;
-        goHome();
-        await forgetDraft();
-    }
-    return (
-        <StackScreen
-            title="Application"
-            footer={<Button danger label="Discard these answers" onPress={discard} />}
-        >
-            <Banner
-                tone="warn"
-                title={
-                    currentDraft().submitting
-                        ? "Already submitted"
-                        : "Submitted from another device"
-                }
-                message="The answers below had not left this phone by then. If they matter, ask your loan officer to amend the application."
-            />
-            <ApplicationSections
-                sections={unsent.map(({ step }) => describeStep(step, currentAnswers()))}
-            />
-        </StackScreen>
-    );
 }
 
 function Unreadable(): ReactElement {
@@ -67,6 +38,7 @@ function Unreadable(): ReactElement {
                 message,
                 action: "Set aside",
                 danger: true,
+                icon: CloudDownload,
             })
         )
             await drafts.reset();
@@ -85,6 +57,7 @@ function Wizard({ step }: ScreenProps<"Application">): ReactElement {
     const place = drafts.useStore(({ value }) => value.place);
     const generation = drafts.useStore(({ value }) => value.generation);
     const overtaken = drafts.useStore(({ value }) => value.overtaken);
+    const discarded = drafts.useStore(({ value }) => value.discarded);
     const theirs = drafts.useStore(
         ({ value }) => stepsOf(value).find((entry) => entry.theirs)?.theirs,
     );
@@ -110,11 +83,13 @@ function Wizard({ step }: ScreenProps<"Application">): ReactElement {
     const submittedId = submitting && loan?.submittedAt && !isFinal(loan.status) && loan.id;
     useEffect(() => {
         if (!submittedId) return;
+        haptic("success");
         replaceScreen("Receipt", { loanId: submittedId });
         void forgetDraft();
     }, [submittedId]);
 
     if (overtaken) return <Overtaken />;
+    if (discarded) return <Discarded />;
     if (refusal?.code === "loan_open") {
         return (
             <Framed>

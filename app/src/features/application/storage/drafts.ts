@@ -54,6 +54,8 @@ export interface StoredDraft {
     generation: number;
     /** Submitted from elsewhere while this phone held unsent edits. */
     overtaken?: boolean;
+    /** Its loan is gone from the server. The answers wait until the borrower chooses. */
+    discarded?: boolean;
     /** Submit was pressed on this phone, which owes the borrower a receipt if it went through. */
     submitting?: boolean;
 }
@@ -148,11 +150,15 @@ export function withChoice(draft: StoredDraft, step: Step, keep: "mine" | "their
     return withStep({ ...draft, generation: draft.generation + 1 }, chosen);
 }
 
+export function asDiscarded(draft: StoredDraft): StoredDraft {
+    return draft.discarded ? draft : { ...draft, discarded: true };
+}
+
 /** The same answers, to be sent whole as a new loan. */
 export function asNewLoan(draft: StoredDraft): StoredDraft {
     return stepsOf(draft)
         .map((entry) => ({ ...entry, revision: 0, theirs: undefined, unsent: nextEdit() }))
-        .reduce(withStep, { ...draft, loanId: null });
+        .reduce(withStep, { ...draft, loanId: null, discarded: undefined });
 }
 
 export interface DraftProgress {

@@ -189,18 +189,37 @@ test("choosing the other device's step leaves nothing to send", async () => {
     expect(sync().draftJobs.list()).toEqual([]);
 });
 
-test("edits to a draft that was discarded elsewhere go whole into a new one", async () => {
-    const server = await begin();
-    await type(1, "sent before");
-    await wait(1000);
-    delete server.loans.a;
-    await type(2, "typed after");
-    await wait(1000);
-    expect(server.loans.a.steps).toMatchObject({
-        1: { payload: { text: "sent before" } },
-        2: { payload: { text: "typed after" } },
-    });
-});
+test.each([
+    ["a save", () => type(2, "typed after")],
+    ["a pull", () => sync().pullDraft()],
+])(
+    "%s that finds the draft discarded starts no new one until the borrower says so",
+    async (_, find) => {
+        const server = await begin();
+        await type(1, "sent before");
+        await wait(1000);
+        delete server.loans.a;
+        void find();
+        await wait(1000);
+        expect(draft()).toMatchObject({
+            discarded: true,
+            steps: { 1: { payload: { text: "sent before" } } },
+        });
+        await type(2, "typed after");
+        await server.start();
+        await wait(1000);
+        expect(server.loans.a).toBeUndefined();
+
+        await sync().keepAsNewDraft();
+        await wait(1000);
+        expect(draft().discarded).toBeUndefined();
+        expect(sync().draftJobs.list()).toEqual([]);
+        expect(server.loans.a.steps).toMatchObject({
+            1: { payload: { text: "sent before" } },
+            2: { payload: { text: "typed after" } },
+        });
+    },
+);
 
 test("edits to a draft that was submitted elsewhere are kept and set aside", async () => {
     const server = await begin();

@@ -11,6 +11,7 @@ import { defineJob, flushLane } from "@/data/outbox/jobs";
 import { discardJob, useOutbox } from "@/data/outbox/outbox";
 import { addUserPart, currentScope } from "@/data/session/session";
 import {
+    asDiscarded,
     asNewLoan,
     drafts,
     type DraftStep,
@@ -115,8 +116,12 @@ export const draftJobs = defineJob<null>("draft", {
                 await hold.update((draft) => ({ ...draft, overtaken: true }));
             }
             if (!isError(error, 404)) throw error;
-            await hold.update(asNewLoan);
-            await sendSteps(hold);
+            await hold.update(asDiscarded);
+            throw new ApiError(404, {
+                code: "draft_discarded",
+                message:
+                    "The draft was discarded. Open the application to keep these answers or let them go.",
+            });
         }
         const clash = stepsOf(hold.read()).find(({ theirs }) => theirs);
         if (!clash) return;
@@ -151,6 +156,13 @@ export async function chooseVersion(step: Step, keep: "mine" | "theirs"): Promis
     await queueSync();
 }
 
+/** After the draft was discarded elsewhere: this phone's answers become a new one. */
+export async function keepAsNewDraft(): Promise<void> {
+    const hold = await holdDraft();
+    await hold.update((draft) => (draft.discarded ? asNewLoan(draft) : draft));
+    await queueSync();
+}
+
 /** Removes the draft from this phone, with its unsent edits. */
 export async function forgetDraft(): Promise<void> {
     letGo();
@@ -171,7 +183,7 @@ async function reloadLoan(id: string): Promise<Loan> {
     return loan;
 }
 
-/** Brings in what other devices saved. A draft that has gone or been submitted gives way to a new one. */
+/** Brings in what other devices saved. A draft that was submitted, or is gone and empty, gives way to a new one. */
 export async function pullDraft(): Promise<void> {
     const hold = await holdDraft();
     const id = await ensureLoan(hold);
@@ -183,7 +195,7 @@ export async function pullDraft(): Promise<void> {
         });
     } catch (error) {
         if (!isError(error, 404)) throw error;
-        if (hasUnsent(hold.read())) return queueSync();
+        if (stepsOf(hold.read()).length > 0) return hold.update(asDiscarded);
         await forgetDraft();
         return pullDraft();
     }
