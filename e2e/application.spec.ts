@@ -315,6 +315,16 @@ test("The officer reveals and corrects an SSN while another device amends that s
     await copy.getByRole("radio", { name: "As signed" }).click();
     await expect(copy.getByText("***-**-8319")).toHaveCount(0);
     await expect(copy.getByText("***-**-8391")).toBeVisible();
+    await expect(copy.getByRole("button", { name: /Export/ })).toHaveCount(0);
+
+    await page.getByRole("radio", { name: "As signed" }).click();
+    const [asked, saved] = await Promise.all([
+        page.waitForRequest(/export\/pdf/),
+        page.waitForEvent("download"),
+        hands.press(/^Export as signed/),
+    ]);
+    expect(asked.url()).toContain("version=signed");
+    expect(saved.suggestedFilename()).toBe("Application of Maya Okafor, as signed.pdf");
 });
 
 test("A borrower whose loan was withdrawn starts from their last answers", async ({

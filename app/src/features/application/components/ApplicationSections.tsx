@@ -2,6 +2,7 @@ import type { Section as Described } from "@mortgage/core/loan/application/descr
 import type { Step } from "@mortgage/core/loan/application/steps";
 import type { ReactElement, ReactNode } from "react";
 import { Card } from "@/components/Card";
+import { MenuGroup } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
 import { Txt } from "@/components/Txt";
 import { ValueRow } from "@/components/ValueRow";
@@ -34,16 +35,18 @@ export function ApplicationSections({
             >
                 {notice}
                 {groups.length === 0 && !notice && <Txt tone="secondary">None listed</Txt>}
-                {groups.map((group, index) => (
-                    <Card key={index}>
-                        <Txt variant="eyebrow" tone="accent" level={3}>
-                            {group.title}
-                        </Txt>
-                        {group.rows.map((row) => (
-                            <ValueRow key={row.label} {...row} />
-                        ))}
-                    </Card>
-                ))}
+                <MenuGroup>
+                    {groups.map((group, index) => (
+                        <Card key={index}>
+                            <Txt variant="eyebrow" tone="secondary" level={3}>
+                                {group.title}
+                            </Txt>
+                            {group.rows.map((row) => (
+                                <ValueRow key={row.label} {...row} />
+                            ))}
+                        </Card>
+                    ))}
+                </MenuGroup>
             </Section>
         );
     });

@@ -36,7 +36,7 @@ export function ConflictChooser({ theirs }: { theirs: SavedStep }): ReactElement
                 <>
                     <Button label="Keep this device's answers" onPress={() => choose.run("mine")} />
                     <Button
-                        kind="outline"
+                        kind="tinted"
                         label="Use the other device's"
                         onPress={() => choose.run("theirs")}
                     />

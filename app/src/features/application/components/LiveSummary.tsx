@@ -5,16 +5,13 @@ import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { summarize } from "@mortgage/core/loan/application/summary";
 import { dayOf } from "@mortgage/core/time/days";
 import { memo, type ReactElement, useMemo } from "react";
+import { View } from "react-native";
 import { Card } from "@/components/Card";
+import { HeroCard } from "@/components/HeroCard";
+import { Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { ValueRow } from "@/components/ValueRow";
 import { useRateSheet } from "@/features/tools/hooks/useRateSheet";
-
-interface LiveSummaryProps {
-    answers: ApplicationDraft;
-    title?: string;
-    withRatios?: boolean;
-}
 
 export function useGaps(answers: ApplicationDraft): Gap[] {
     const sheet = useRateSheet();
@@ -24,26 +21,63 @@ export function useGaps(answers: ApplicationDraft): Gap[] {
     );
 }
 
-export function SummaryCard({ title, rows }: { title: string; rows: Row[] }): ReactElement | null {
-    if (rows.length === 0) return null;
+function Figures({ rows }: { rows: Row[] }): ReactElement {
     return (
-        <Card tone="accent" aria-label={title}>
-            <Txt variant="eyebrow" tone="accent">
-                {title}
-            </Txt>
+        <Stack gap="sm">
             {rows.map((row) => (
                 <ValueRow key={row.label} {...row} strong={row.note !== undefined} />
             ))}
-        </Card>
+        </Stack>
+    );
+}
+
+/** The blue card over a whole application. The first row is its figure. */
+export function SummaryCard({ title, rows }: { title: string; rows: Row[] }): ReactElement | null {
+    const [first, ...rest] = rows;
+    if (!first) return null;
+    return (
+        <View role="group" aria-label={title}>
+            <HeroCard eyebrow={title} title={first.value} detail={first.label}>
+                {rest.length > 0 && <Figures rows={rest} />}
+            </HeroCard>
+        </View>
     );
 }
 
 /** What the answers add up to at today's rates. A figure appears once there is one. */
+export function useSummaryRows(answers: ApplicationDraft, withRatios = false): Row[] {
+    const sheet = useRateSheet();
+    return useMemo(
+        () =>
+            summaryRows(
+                answers,
+                sheet,
+                withRatios ? {} : { dollars: formatWholeDollars, ratios: false },
+            ),
+        [answers, sheet, withRatios],
+    );
+}
+
+interface LiveSummaryProps {
+    answers: ApplicationDraft;
+    title?: string;
+    withRatios?: boolean;
+}
+
+/** Under a form. */
 export const LiveSummary = memo(function LiveSummary({
     answers,
     title = "So far",
-    withRatios = false,
-}: LiveSummaryProps): ReactElement {
-    const options = withRatios ? {} : { dollars: formatWholeDollars, ratios: false };
-    return <SummaryCard title={title} rows={summaryRows(answers, useRateSheet(), options)} />;
+    withRatios,
+}: LiveSummaryProps): ReactElement | null {
+    const rows = useSummaryRows(answers, withRatios);
+    if (rows.length === 0) return null;
+    return (
+        <Card aria-label={title}>
+            <Txt variant="eyebrow" tone="secondary">
+                {title}
+            </Txt>
+            <Figures rows={rows} />
+        </Card>
+    );
 });

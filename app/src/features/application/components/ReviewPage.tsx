@@ -15,7 +15,7 @@ import { ApplicationSections } from "./ApplicationSections";
 import { goTo, isDone, placeToResume } from "../draftAnswers";
 import { PageTitle } from "../form/PageTitle";
 import { LapsedSignatures } from "./LapsedSignatures";
-import { LiveSummary, useGaps } from "./LiveSummary";
+import { SummaryCard, useGaps, useSummaryRows } from "./LiveSummary";
 import { pageAsking } from "../questions/pages";
 import type { PagesFor } from "../hooks/usePages";
 import { WizardProgress } from "./WizardProgress";
@@ -24,6 +24,7 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
     const draft = drafts.useStore(({ value }) => value);
     const answers = useMemo(() => answersOf(draft), [draft]);
     const gaps = useGaps(answers);
+    const summary = useSummaryRows(answers);
     const unfinished = STEPS.filter((step) => !isDone(step, draft));
     const mustSignAgain = applicantKeys(answers).some((who) => hasLapsed(answers, who));
     const submit = useAction(submitDraft);
@@ -94,7 +95,7 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
                 }
             />
             <LapsedSignatures answers={answers} among={applicantKeys(answers)} />
-            <LiveSummary answers={answers} title="Summary" />
+            <SummaryCard title="Summary" rows={summary} />
             {gaps.map((gap) => (
                 <Banner
                     key={gap.message}

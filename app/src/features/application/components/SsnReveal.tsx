@@ -30,7 +30,9 @@ export function SsnReveal({ loanId, who, name }: SsnRevealProps): ReactElement {
     async function ask(): Promise<void> {
         const message =
             "The loan's history will record that you saw it, and the borrower can read that.";
-        if (await confirm({ title: `Reveal ${name}'s SSN?`, message, action: "Reveal" })) {
+        if (
+            await confirm({ title: `Reveal ${name}'s SSN?`, message, action: "Reveal", icon: Eye })
+        ) {
             await reveal.run({ params: { id: loanId }, body: { who } });
         }
     }
@@ -44,7 +46,7 @@ export function SsnReveal({ loanId, who, name }: SsnRevealProps): ReactElement {
         />
     ) : (
         <Button
-            kind="outline"
+            kind="tinted"
             size="small"
             icon={Eye}
             label={`Reveal ${name}'s SSN`}

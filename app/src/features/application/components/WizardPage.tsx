@@ -8,6 +8,7 @@ import { drafts, type Place, stepsOf } from "../storage/drafts";
 import { reuseLastAnswers } from "../storage/sync";
 import { useAction } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
+import { haptic } from "@/device/feel/haptics";
 import { useBackKey } from "@/device/system/backKey";
 import { useBrowserBack } from "@/device/system/browserBack";
 import {
@@ -88,6 +89,7 @@ export function WizardPage({
     }
 
     function forward(): void {
+        if (signing.length > 0) haptic("success");
         const now = pagesFor(step, currentAnswers());
         const following = now[now.some(({ id }) => id === pages[index].id) ? index + 1 : index];
         if (following) return goTo({ step, page: following.id });

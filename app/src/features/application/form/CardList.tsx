@@ -1,12 +1,14 @@
 import { MOST_CARDS } from "@mortgage/core/loan/application/cardIds";
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { randomUUID } from "expo-crypto";
+import Trash from "lucide-react-native/icons/trash";
 import Plus from "lucide-react-native/icons/plus";
 import { memo, type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
 import { FieldFrame, useField } from "@/components/form";
 import { ListCard } from "@/components/ListCard";
+import { MenuGroup } from "@/components/MenuGroup";
 import { Stack } from "@/components/Stack";
 import type { CardsQuestion } from "../questions/question";
 import { answerAt, fieldName, withAnswer } from "./answers";
@@ -29,9 +31,9 @@ export function cardsIn(answers: ApplicationDraft, { path }: { path: string }): 
 
 /** The cards stand still behind an open sheet, which keeps typing in it quick. */
 const Faces = memo(
-    function Faces({ store, answers, list, onOpenCard }: CardListProps): ReactElement[] {
+    function Faces({ store, answers, list, onOpenCard }: CardListProps): ReactElement | null {
         const faulty = Object.keys(store.problems(answers));
-        return cardsIn(answers, list).map((item, index) => {
+        const rows = cardsIn(answers, list).map((item, index) => {
             const path = `${list.path}.${index}`;
             const face = list.face(item);
             const needsDetails = faulty.some((other) => other.startsWith(`${path}.`));
@@ -45,6 +47,7 @@ const Faces = memo(
                 />
             );
         });
+        return rows.length > 0 ? <MenuGroup>{rows}</MenuGroup> : null;
     },
     (_, after) => after.openCard !== undefined,
 );
@@ -79,7 +82,7 @@ export function CardList(props: CardListProps): ReactElement {
 
     async function askToRemove(): Promise<void> {
         const title = `Remove this ${list.label}?`;
-        if (await confirm({ title, action: "Remove", danger: true })) close(true);
+        if (await confirm({ title, action: "Remove", danger: true, icon: Trash })) close(true);
     }
 
     return (

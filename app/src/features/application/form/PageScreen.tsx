@@ -4,11 +4,13 @@ import {
     STEP_NAMES,
 } from "@mortgage/core/loan/application/steps";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 import { createStore, type StoreApi } from "zustand";
 import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
 import { StackScreen } from "@/features/shell/StackScreen";
+import { SPACE } from "@/theme/tokens";
 import { shown } from "../questions/pages";
 import type { Page } from "../questions/question";
 import { withKnown } from "./answers";
@@ -77,11 +79,19 @@ export function PageScreen(props: PageScreenProps): ReactElement {
         <StackScreen
             title={STEP_NAMES[props.step]}
             subtitle={props.subtitle}
-            action={<Button kind="text" size="small" label="Review" onPress={props.onReview} />}
+            action={
+                <Button
+                    kind="text"
+                    size="small"
+                    label="Review"
+                    onPress={props.onReview}
+                    style={styles.review}
+                />
+            }
             pinned={props.pinned}
             footer={
                 <Columns least={100}>
-                    {onBack && <Button kind="outline" label="Back" onPress={onBack} />}
+                    {onBack && <Button kind="tinted" label="Back" onPress={onBack} />}
                     <Button
                         label={(isEmpty && page.skipLabel) || "Continue"}
                         onPress={form.submit(advance)}
@@ -114,3 +124,5 @@ function unasked({ known = {}, questions }: Page): Page["known"] {
         ),
     );
 }
+
+const styles = StyleSheet.create({ review: { marginHorizontal: -SPACE.md } });

@@ -51,5 +51,5 @@ export function PageTitle({
 
 const styles = StyleSheet.create({
     heading: { outlineStyle: "solid", outlineWidth: 0 },
-    why: { alignSelf: "flex-start", paddingHorizontal: SPACE.sm, marginLeft: -SPACE.sm },
+    why: { alignSelf: "flex-start", marginLeft: -SPACE.md, marginVertical: -SPACE.xs },
 });

@@ -3,6 +3,7 @@ import { monthAsTyped, readMonth } from "@mortgage/core/loan/application/months"
 import type { TypedKind } from "@mortgage/core/loan/application/parts";
 import { isMaskedSsn } from "@mortgage/core/loan/application/ssn";
 import { stateCode } from "@mortgage/core/loan/application/states";
+import Trash from "lucide-react-native/icons/trash";
 import { memo, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { Chip, Chips } from "@/components/Chips";
@@ -80,7 +81,13 @@ function YesNo({ form, question }: QuestionProps<YesNoQuestion>): ReactElement {
     const { label, hint, labels: [yes, no] = ["Yes", "No"], beforeNo } = question;
     const { value, error, change, viewRef } = useField({ form, name: fieldName(question) });
     async function choose(answer: boolean): Promise<void> {
-        if (value && !answer && beforeNo && !(await confirm({ ...beforeNo, danger: true }))) return;
+        if (
+            value &&
+            !answer &&
+            beforeNo &&
+            !(await confirm({ ...beforeNo, danger: true, icon: Trash }))
+        )
+            return;
         change(answer);
     }
     const options = [
@@ -106,7 +113,7 @@ function Several({ form, question }: QuestionProps<ChoiceQuestion>): ReactElemen
     const chosen = (value ?? []) as string[];
     return (
         <FieldFrame {...{ label, hint, error }} ref={viewRef}>
-            <Row wrap gap="sm" role="group" aria-label={label}>
+            <Row wrap gap="sm" style={{ rowGap: 0 }} role="group" aria-label={label}>
                 {Object.entries(options).map(([key, words]) => (
                     <Chip
                         key={key}

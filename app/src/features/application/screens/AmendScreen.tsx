@@ -137,7 +137,7 @@ function AmendmentForm({ loanId, step, saved, reload }: AmendmentFormProps): Rea
             subtitle="Amending"
             footer={
                 <Columns least={100}>
-                    <Button kind="outline" label="Back" onPress={() => turnTo(pages.length - 1)} />
+                    <Button kind="tinted" label="Back" onPress={() => turnTo(pages.length - 1)} />
                     {isSaved ? (
                         <Button
                             label="Done"

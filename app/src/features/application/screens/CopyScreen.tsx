@@ -5,20 +5,23 @@ import { describeApplication } from "@mortgage/core/loan/application/describe";
 import { applicantKeys, draftFrom } from "@mortgage/core/loan/application/steps";
 import { isFinal } from "@mortgage/core/loan/status";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
+import FileDown from "lucide-react-native/icons/file-down";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { Card } from "@/components/Card";
 import { Chips } from "@/components/Chips";
+import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
-import { Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
+import { download } from "@/data/api/client";
 import { useApiQuery } from "@/data/api/queries";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+import { useSaveFile } from "@/features/shell/useSaveFile";
 import { formatDayAndTime } from "@/utils/moments";
 import { Amendments } from "../components/Amendments";
 import { ApplicationSections } from "../components/ApplicationSections";
-import { LiveSummary, SummaryCard } from "../components/LiveSummary";
+import { SummaryCard, useSummaryRows } from "../components/LiveSummary";
 import { SsnReveal } from "../components/SsnReveal";
 
 const VERSIONS = [
@@ -29,18 +32,40 @@ const VERSIONS = [
 function Consents({ consents }: { consents: ConsentRecord[] }): ReactElement {
     return (
         <Section title="What was agreed to">
-            <Card>
+            <MenuGroup>
                 {consents.map(({ kind, who, name, text, version, givenAt }) => (
-                    <Stack key={who + kind} gap="xs">
+                    <Card key={who + kind}>
                         <Txt variant="label">{CONSENT_NAMES[kind]}</Txt>
                         <Txt variant="detail">{text}</Txt>
                         <Txt variant="caption" tone="secondary">
                             {name}, {formatDayAndTime(givenAt)}. Wording of {version}.
                         </Txt>
-                    </Stack>
+                    </Card>
                 ))}
-            </Card>
+            </MenuGroup>
         </Section>
+    );
+}
+
+function SignedExport({ loan }: { loan: Loan }): ReactElement {
+    const { run, pending } = useSaveFile(
+        `Application of ${loan.borrowerName}, as signed.pdf`,
+        "application/pdf",
+        () =>
+            download("GET /loans/:id/export/pdf", {
+                params: { id: loan.id },
+                query: { version: "signed" },
+            }),
+    );
+    return (
+        <MenuGroup>
+            <MenuRow
+                icon={FileDown}
+                label="Export as signed"
+                detail={pending ? "Preparing…" : "A PDF with the full SSN, recorded in the history"}
+                onPress={run}
+            />
+        </MenuGroup>
     );
 }
 
@@ -57,6 +82,7 @@ function Answers({ loanId, saved, isCurrent, loan }: AnswersProps): ReactElement
     const isAmended = isCurrent && saved.amendments.length > 0;
     const signed = isAmended ? null : saved.signedCopy;
     const answers = useMemo(() => draftFrom(saved.items), [saved]);
+    const today = useSummaryRows(answers, true);
     const reveals = applicantKeys(answers).map((who) => (
         <SsnReveal
             key={who}
@@ -71,10 +97,11 @@ function Answers({ loanId, saved, isCurrent, loan }: AnswersProps): ReactElement
     };
     return (
         <>
+            {loan && manages && !isCurrent && <SignedExport loan={loan} />}
             {signed ? (
                 <SummaryCard title="Summary, as signed" rows={signed.summary} />
             ) : (
-                <LiveSummary answers={answers} title="Summary, at today's rates" withRatios />
+                <SummaryCard title="Summary, at today's rates" rows={today} />
             )}
             {isAmended && <Amendments title="Amendments" amendments={saved.amendments} />}
             <ApplicationSections

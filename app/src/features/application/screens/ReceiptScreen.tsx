@@ -11,6 +11,7 @@ import type { ReactElement, ReactNode } from "react";
 import { Button } from "@/components/Button";
 import { HeroCard } from "@/components/HeroCard";
 import { ListCard } from "@/components/ListCard";
+import { MenuGroup } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
 import { useApiQuery } from "@/data/api/queries";
 import { goHome, navigate } from "@/navigation/navigate";
@@ -23,22 +24,26 @@ function NextSteps({ loan }: { loan: Loan }): ReactElement {
     const stillLooking = draftFrom(saved?.items ?? []).property?.address === null;
     return (
         <Section title="What happens next">
-            <ListCard
-                icon={ScanLine}
-                title="Send your documents"
-                detail="Optional for now, but it speeds things up. Your list is ready."
-                onPress={() => navigate("Conditions", { loanId })}
-            />
-            <ListCard
-                icon={Receipt}
-                title="Get your Loan Estimate"
-                detail={`It is due within three business days${stillLooking ? " of your giving the home's address" : ""}, and shows the rate and costs.`}
-            />
-            <ListCard
-                icon={BadgeCheck}
-                title="Hear the decision"
-                detail="It is due within 30 days of a complete application. We'll notify you at each step."
-            />
+            <MenuGroup>
+                <ListCard
+                    icon={ScanLine}
+                    title="Send your documents"
+                    detail="Optional for now, but it speeds things up. Your list is ready."
+                    onPress={() => navigate("Conditions", { loanId })}
+                />
+                <ListCard
+                    icon={Receipt}
+                    tone="warn"
+                    title="Get your Loan Estimate"
+                    detail={`It is due within three business days${stillLooking ? " of your giving the home's address" : ""}, and shows the rate and costs.`}
+                />
+                <ListCard
+                    icon={BadgeCheck}
+                    tone="good"
+                    title="Hear the decision"
+                    detail="It is due within 30 days of a complete application. We'll notify you at each step."
+                />
+            </MenuGroup>
         </Section>
     );
 }
@@ -61,7 +66,7 @@ export default function ReceiptScreen({ loanId }: ScreenProps<"Receipt">): React
                     />
                     <NextSteps loan={loan} />
                     <Button
-                        kind="outline"
+                        kind="tinted"
                         icon={FileText}
                         label="See your copy"
                         onPress={() => navigate("ApplicationCopy", { loanId })}
