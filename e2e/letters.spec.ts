@@ -130,8 +130,10 @@ test("from an officer's invite to the page that a seller reaches by the QR code"
     await checkScreen(agent, "Invite");
     await button(agent, "Send request").click();
     await expect(agent.getByText("Partner request pending")).toBeVisible();
-    await expect(button(desk, "Accept")).toBeVisible();
+    const request = button(desk, /Luis Ortega.*Pending/);
+    await expect(request).toBeVisible();
     await checkScreen(desk, "Partners");
+    await request.click();
     await button(desk, "Accept").click();
     await expect(agent.getByText("Partner request pending")).toBeHidden();
 

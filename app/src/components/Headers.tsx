@@ -3,6 +3,7 @@ import Bell from "lucide-react-native/icons/bell";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { TAKES_FOCUS } from "@/device/accessibility/screenFocus";
+import { useTextScale } from "@/device/accessibility/textSize";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
 import { IconButton } from "./IconButton";
@@ -61,7 +62,8 @@ export interface StackHeaderProps {
 }
 
 export function StackHeader({ title, subtitle, onBack, action }: StackHeaderProps): ReactElement {
-    const crowded = Boolean(subtitle) || title.length > LONGEST_TITLE;
+    const squeezed = useTextScale() > 1 && Boolean(action);
+    const crowded = Boolean(subtitle) || squeezed || title.length > LONGEST_TITLE;
     return (
         <Row style={[layout.column, styles.stack]}>
             <IconButton icon={ArrowLeft} kind="quiet" label="Go back" onPress={onBack} />

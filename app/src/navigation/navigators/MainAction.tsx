@@ -45,7 +45,7 @@ function InviteClient(): ReactElement {
     }
     return (
         <>
-            <IconButton kind="solid" icon={UserPlus} label="New client" onPress={open} />
+            <IconButton kind="solid" icon={UserPlus} label="Invite client" onPress={open} />
             {sheet}
         </>
     );

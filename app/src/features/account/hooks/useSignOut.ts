@@ -1,3 +1,4 @@
+import LogOut from "lucide-react-native/icons/log-out";
 import { confirm } from "@/components/confirm";
 import { toastError } from "@/components/toast";
 import { signOut } from "@/data/session/signIn";
@@ -17,6 +18,7 @@ export function useSignOut(): (options?: { everywhere: boolean }) => Promise<voi
                     : "Your account keeps everything. What is saved on this device is erased.",
             action: unsent > 0 ? "Sign out anyway" : "Sign out",
             danger: unsent > 0,
+            icon: LogOut,
         });
         if (agreed) await signOut(options).catch(toastError);
     };

@@ -9,6 +9,7 @@ import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
 import { ListCard } from "@/components/ListCard";
+import { MenuGroup } from "@/components/MenuGroup";
 import { EmptyState } from "@/components/States";
 import { toast, toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
@@ -61,6 +62,7 @@ function DeleteForm({ removed, kept }: DeletionOutlook): ReactElement {
             message: "This cannot be undone.",
             action: "Delete for good",
             danger: true,
+            icon: Trash,
         });
         if (agreed) await remove.run();
     }
@@ -81,12 +83,18 @@ function DeleteForm({ removed, kept }: DeletionOutlook): ReactElement {
                 </>
             }
         >
-            <ListCard icon={Trash} tone="bad" title="What is deleted">
-                <Txt tone="secondary">{removed}</Txt>
-            </ListCard>
-            <ListCard icon={Archive} title="What the lender must keep">
-                <Txt tone="secondary">{kept}</Txt>
-            </ListCard>
+            <MenuGroup>
+                <ListCard icon={Trash} tone="bad" title="What is deleted">
+                    <Txt variant="detail" tone="secondary">
+                        {removed}
+                    </Txt>
+                </ListCard>
+                <ListCard icon={Archive} tone="neutral" title="What the lender must keep">
+                    <Txt variant="detail" tone="secondary">
+                        {kept}
+                    </Txt>
+                </ListCard>
+            </MenuGroup>
         </StackScreen>
     );
 }

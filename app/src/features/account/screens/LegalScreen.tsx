@@ -1,6 +1,7 @@
 import { ESTIMATE_DISCLAIMER } from "@mortgage/core/finance/calculators/disclaimer";
 import Landmark from "lucide-react-native/icons/landmark";
 import type { ReactElement } from "react";
+import { Card } from "@/components/Card";
 import { ListCard } from "@/components/ListCard";
 import { Section } from "@/components/Section";
 import { Txt } from "@/components/Txt";
@@ -35,8 +36,10 @@ export default function LegalScreen(): ReactElement {
             )}
             {Object.entries({ ...NOTICES, ...(lender && { Regulator: lender.regulator }) }).map(
                 ([title, words]) => (
-                    <Section key={title} title={title}>
-                        <Txt tone="secondary">{words}</Txt>
+                    <Section key={title} quiet title={title}>
+                        <Card>
+                            <Txt variant="detail">{words}</Txt>
+                        </Card>
                     </Section>
                 ),
             )}

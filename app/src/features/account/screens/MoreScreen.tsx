@@ -27,14 +27,16 @@ import { CAN_LOCK } from "@/device/lock/biometrics";
 import { navigate } from "@/navigation/navigate";
 import type { Destination } from "@/navigation/params";
 import { TabScreen } from "@/features/shell/TabScreen";
+import type { Tone } from "@/theme/tokens";
 import { AccountSwitch, LockSwitch } from "../components/switches";
-import { ThemeTiles } from "../components/ThemeTiles";
+import { ThemeChips } from "../components/ThemeChips";
 import { useSignOut } from "../hooks/useSignOut";
 
 interface Link {
     label: string;
     detail: string;
     icon: Icon;
+    tone?: Tone;
     to: Destination;
 }
 
@@ -42,6 +44,7 @@ const NEWS: Link = {
     label: "News",
     detail: "From your loan officer",
     icon: Newspaper,
+    tone: "warn",
     to: ["NewsList"],
 };
 
@@ -54,12 +57,14 @@ const ROLE_SECTIONS: Record<Role, { eyebrow: string; title: string; links: Link[
                 label: "Your agent",
                 detail: "Who can follow your loan",
                 icon: Handshake,
+                tone: "good",
                 to: ["Sharing"],
             },
             {
                 label: "Past loans",
                 detail: "Closed, withdrawn or denied",
                 icon: Archive,
+                tone: "neutral",
                 to: ["PastLoans"],
             },
             NEWS,
@@ -73,6 +78,7 @@ const ROLE_SECTIONS: Record<Role, { eyebrow: string; title: string; links: Link[
                 label: "Loan officer partner",
                 detail: "Who your clients go to",
                 icon: Handshake,
+                tone: "good",
                 to: ["Partner"],
             },
             NEWS,
@@ -86,6 +92,7 @@ const ROLE_SECTIONS: Record<Role, { eyebrow: string; title: string; links: Link[
                 label: "Rate sheet",
                 detail: "The rates in the calculators",
                 icon: Percent,
+                tone: "good",
                 to: ["RateSheet"],
             },
             {
@@ -112,22 +119,24 @@ export default function MoreScreen(): ReactElement {
 
     return (
         <TabScreen eyebrow={eyebrow} title="More">
-            <ListCard
-                leading={<Avatar name={user.name} size={52} />}
-                title={user.name}
-                detail={user.email}
-                aria-label={`Profile, ${user.name}`}
-                onPress={() => navigate("Profile")}
-            />
-            {unsent > 0 && (
+            <MenuGroup>
                 <ListCard
-                    icon={CloudUpload}
-                    tone="warn"
-                    title="Unsent work"
-                    trailing={<Badge tone="warn" label={`${unsent} waiting`} />}
-                    onPress={() => navigate("Unsent")}
+                    leading={<Avatar name={user.name} size={52} />}
+                    title={user.name}
+                    detail={user.email}
+                    aria-label={`Profile, ${user.name}`}
+                    onPress={() => navigate("Profile")}
                 />
-            )}
+                {unsent > 0 && (
+                    <ListCard
+                        icon={CloudUpload}
+                        tone="warn"
+                        title="Unsent work"
+                        trailing={<Badge tone="warn" label={`${unsent} waiting`} />}
+                        onPress={() => navigate("Unsent")}
+                    />
+                )}
+            </MenuGroup>
             <Section quiet title={title}>
                 <MenuGroup>
                     {links.map(({ to, ...row }) => (
@@ -141,7 +150,7 @@ export default function MoreScreen(): ReactElement {
                         setting="pushEnabled"
                         icon={BellRing}
                         label="Alerts"
-                        detail="Show changes as they happen, while the app is open"
+                        detail="While the app is open"
                     />
                     <AccountSwitch
                         setting="emailEnabled"
@@ -152,7 +161,7 @@ export default function MoreScreen(): ReactElement {
                 </MenuGroup>
             </Section>
             <Section quiet title="Appearance">
-                <ThemeTiles />
+                <ThemeChips />
             </Section>
             <Section quiet title="Security">
                 <MenuGroup>
@@ -162,13 +171,18 @@ export default function MoreScreen(): ReactElement {
                         label={user.hasPassword ? "Change password" : "Set a password"}
                         onPress={() => navigate("Password")}
                     />
-                    <MenuRow icon={LogOut} label="Sign out" onPress={signOut} />
+                    <MenuRow icon={LogOut} tone="neutral" label="Sign out" onPress={signOut} />
                 </MenuGroup>
             </Section>
             <Section quiet title="About">
                 <MenuGroup>
-                    <MenuRow icon={Share2} label="Share the app" onPress={share} />
-                    <MenuRow icon={Scale} label="Legal" onPress={() => navigate("Legal")} />
+                    <MenuRow icon={Share2} tone="good" label="Share the app" onPress={share} />
+                    <MenuRow
+                        icon={Scale}
+                        tone="neutral"
+                        label="Legal"
+                        onPress={() => navigate("Legal")}
+                    />
                     <MenuRow
                         icon={Trash}
                         tone="bad"

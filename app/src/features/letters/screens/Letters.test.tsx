@@ -110,7 +110,7 @@ test("an invite goes by text, e-mail or the share sheet, with its link and code"
     });
     const mail = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
     const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
-    await press("Invite client");
+    await press("Invite your first client");
     await press("Make invite code");
     await press("Text");
     await screen.findByText(/can't send texts/);

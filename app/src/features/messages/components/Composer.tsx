@@ -21,6 +21,7 @@ import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/theme/tokens";
+import { FONT } from "@/theme/typography";
 import { firstName } from "@/utils/names";
 import { agentAmong, othersIn, whoReads } from "../wording";
 
@@ -74,7 +75,7 @@ export function Composer({ loanId, initial, thread }: ComposerProps): ReactEleme
     return (
         <Stack gap="sm" style={styles.composer}>
             <Row gap="sm">
-                <Txt variant="detail" tone="secondary" aria-live="polite" style={layout.grow}>
+                <Txt variant="caption" tone="secondary" aria-live="polite" style={layout.grow}>
                     {thread ? whoReads(readers) : unknownReaders}
                 </Txt>
                 {(agent || hiddenFromAgent) && (
@@ -114,6 +115,7 @@ export function Composer({ loanId, initial, thread }: ComposerProps): ReactEleme
             <Row gap="sm" align="flex-end">
                 <IconButton
                     icon={Paperclip}
+                    kind="quiet"
                     label="Attach a file"
                     disabled={Boolean(file)}
                     onPress={() => attach().catch(toastError)}
@@ -151,9 +153,11 @@ const useStyles = themedStyles(({ colors, tones }) => ({
         paddingTop: 10,
         paddingBottom: 10,
         borderWidth: 1,
-        borderRadius: RADIUS.large,
+        borderRadius: TOUCH_TARGET / 2,
+        backgroundColor: colors.surfaceVariant,
         borderColor: colors.outline,
         color: colors.onSurface,
+        fontFamily: FONT.regular,
         fontSize: 16,
         lineHeight: 22,
     },

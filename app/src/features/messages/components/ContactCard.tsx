@@ -4,14 +4,12 @@ import { formatPhone } from "@mortgage/core/text/phone";
 import Mail from "lucide-react-native/icons/mail";
 import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
-import { Linking } from "react-native";
+import { Linking, StyleSheet } from "react-native";
 import { Avatar } from "@/components/Avatar";
-import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
-import { Row, Stack } from "@/components/Stack";
+import { ListCard } from "@/components/ListCard";
+import { Row } from "@/components/Stack";
 import { toastError } from "@/components/toast";
-import { Txt } from "@/components/Txt";
-import { layout } from "@/styles/layout";
 
 export const ROLE_TITLES: Record<Role, string> = {
     borrower: "Borrower",
@@ -27,17 +25,13 @@ export function ContactCard({ contact }: { contact: Contact }): ReactElement {
     const { name, role, email, phone, nmls } = contact;
     const address = encodeURIComponent(email).replace("%40", "@");
     return (
-        <Card aria-label={`${ROLE_TITLES[role]} ${name}`}>
-            <Row>
-                <Avatar name={name} />
-                <Stack gap="xs" style={layout.grow}>
-                    <Txt variant="strong">{name}</Txt>
-                    <Txt variant="detail" tone="secondary">
-                        {ROLE_TITLES[role]}
-                        {nmls ? `\nNMLS ${nmls}` : ""}
-                    </Txt>
-                </Stack>
-                <Row gap="xs">
+        <ListCard
+            aria-label={`${ROLE_TITLES[role]} ${name}`}
+            leading={<Avatar name={name} />}
+            title={name}
+            detail={nmls ? `${ROLE_TITLES[role]} · NMLS\u00a0${nmls}` : ROLE_TITLES[role]}
+            trailing={
+                <Row style={styles.ways}>
                     {phone ? (
                         <IconButton
                             icon={Phone}
@@ -57,7 +51,11 @@ export function ContactCard({ contact }: { contact: Contact }): ReactElement {
                         }
                     />
                 </Row>
-            </Row>
-        </Card>
+            }
+        />
     );
 }
+
+const styles = StyleSheet.create({
+    ways: { gap: 0, marginVertical: -4, marginRight: -8 },
+});

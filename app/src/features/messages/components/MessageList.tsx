@@ -14,7 +14,6 @@ import { useUser } from "@/data/session/session";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
 import { formatRecentDay } from "@/utils/moments";
-import { FONT } from "@/theme/typography";
 import { PendingBubble, SentBubble } from "./Bubble";
 
 interface MessageListProps {
@@ -35,7 +34,7 @@ const SentRow = memo(function SentRow({ message, earlier, ...rest }: SentRowProp
     return (
         <View>
             {(!earlier || dayOf(earlier.sentAt) !== dayOf(message.sentAt)) && (
-                <Txt center variant="caption" tone="secondary" style={styles.day}>
+                <Txt center variant="eyebrow" tone="secondary" style={styles.day}>
                     {formatRecentDay(message.sentAt)}
                 </Txt>
             )}
@@ -114,5 +113,5 @@ export function MessageList({ loanId, agent, onHide }: MessageListProps): ReactE
 
 const styles = StyleSheet.create({
     rows: { paddingVertical: SPACE.md },
-    day: { paddingVertical: SPACE.md, fontFamily: FONT.semibold },
+    day: { paddingVertical: SPACE.md },
 });

@@ -1,6 +1,7 @@
 import { accountMay } from "@mortgage/core/loan/rights";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactElement } from "react";
+import { MenuGroup } from "@/components/MenuGroup";
 import { PagedList } from "@/components/PagedList";
 import { Section } from "@/components/Section";
 import { Stack } from "@/components/Stack";
@@ -10,7 +11,7 @@ import { useUser } from "@/data/session/session";
 import { navigate } from "@/navigation/navigate";
 import { TabScreen } from "@/features/shell/TabScreen";
 import { ContactCard } from "../components/ContactCard";
-import { ThreadCard } from "../components/ThreadCard";
+import { ThreadRow } from "../components/ThreadRow";
 
 const WORDS = {
     borrower: {
@@ -43,14 +44,16 @@ export default function MessagesScreen(): ReactElement {
                 header={
                     contacts.length > 0 && (
                         <Stack>
-                            {contacts.map((contact) => (
-                                <ContactCard key={contact.id} contact={contact} />
-                            ))}
+                            <MenuGroup>
+                                {contacts.map((contact) => (
+                                    <ContactCard key={contact.id} contact={contact} />
+                                ))}
+                            </MenuGroup>
                             {threads.items.length > 0 && <Section quiet title="Conversations" />}
                         </Stack>
                     )
                 }
-                renderItem={(thread) => <ThreadCard thread={thread} />}
+                renderItem={(thread) => <ThreadRow thread={thread} />}
                 empty={
                     <EmptyState
                         icon={MessageCircle}

@@ -6,6 +6,7 @@ import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
 import { IconButton } from "@/components/IconButton";
+import { MenuGroup } from "@/components/MenuGroup";
 import { QueryState } from "@/components/QueryView";
 import { Sheet } from "@/components/Sheet";
 import { toastError } from "@/components/toast";
@@ -37,6 +38,7 @@ export default function ThreadScreen({ loanId }: ScreenProps<"Thread">): ReactEl
             title: "Hide this message from the agent?",
             message: "They may have read it already. It can't be shown to them again.",
             action: "Hide message",
+            icon: EyeOff,
         });
         if (yes) await hide.run({ params: { id: loanId, messageId: id } });
     }
@@ -56,6 +58,7 @@ export default function ThreadScreen({ loanId }: ScreenProps<"Thread">): ReactEl
                 thread && (
                     <IconButton
                         icon={Users}
+                        kind="quiet"
                         label="People in this conversation"
                         onPress={() => setMode("people")}
                     />
@@ -84,12 +87,14 @@ export default function ThreadScreen({ loanId }: ScreenProps<"Thread">): ReactEl
                 onClose={() => setMode((now) => (now === "people" ? "talking" : now))}
                 title="In this conversation"
             >
-                {others.map((contact) => (
-                    <ContactCard key={contact.id} contact={contact} />
-                ))}
+                <MenuGroup>
+                    {others.map((contact) => (
+                        <ContactCard key={contact.id} contact={contact} />
+                    ))}
+                </MenuGroup>
                 {agent && (
                     <Button
-                        kind="outline"
+                        kind="tinted"
                         icon={EyeOff}
                         label="Hide a sent message from the agent"
                         disabled={!hide.online}

@@ -3,53 +3,36 @@ import Bell from "lucide-react-native/icons/bell";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Card } from "@/components/Card";
+import { FeedRow } from "@/components/FeedRow";
 import { IconCircle } from "@/components/Glyph";
 import { IconButton } from "@/components/IconButton";
 import { PagedList } from "@/components/PagedList";
-import { Row, Stack } from "@/components/Stack";
 import { EmptyState } from "@/components/States";
 import { toastError } from "@/components/toast";
-import { Txt } from "@/components/Txt";
 import { markNotificationsRead, useUnreadCount } from "@/data/changes/channel";
 import { useAction } from "@/data/api/mutations";
 import { usePagedQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
-import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
-import { formatMoment } from "@/utils/moments";
+import { formatMoment, formatTimeOrDay } from "@/utils/moments";
 import { StackScreen } from "@/features/shell/StackScreen";
-import { FONT } from "@/theme/typography";
 import { openNotification, TOPIC_ICONS } from "../topics";
 
-function NotificationCard({ notification }: { notification: Notification }): ReactElement {
+function NotificationRow({ notification }: { notification: Notification }): ReactElement {
     const styles = useStyles();
     const { role } = useUser();
     const { type, title, body, read, createdAt } = notification;
     const when = formatMoment(createdAt);
     return (
-        <Card
+        <FeedRow
             aria-label={[read ? "" : "Unread", title, body, when].filter(Boolean).join(". ")}
+            leading={<IconCircle icon={TOPIC_ICONS[type]} tone={read ? "neutral" : "accent"} />}
+            title={title}
+            aside={!read && <View style={styles.dot} />}
+            detail={[formatTimeOrDay(createdAt), body].filter(Boolean).join(" · ")}
+            lines={2}
             onPress={() => openNotification(notification, role)}
-        >
-            <Row align="flex-start">
-                <IconCircle icon={TOPIC_ICONS[type]} tone={read ? "neutral" : "accent"} size={40} />
-                <Stack gap="xs" style={layout.grow}>
-                    <Txt variant="strong" style={read && styles.read}>
-                        {title}
-                    </Txt>
-                    {body ? (
-                        <Txt variant="detail" tone="secondary">
-                            {body}
-                        </Txt>
-                    ) : null}
-                    <Txt variant="caption" tone="secondary">
-                        {when}
-                    </Txt>
-                </Stack>
-                {!read && <View style={styles.dot} />}
-            </Row>
-        </Card>
+        />
     );
 }
 
@@ -65,6 +48,7 @@ export default function NotificationsScreen(): ReactElement {
                 unread > 0 && (
                     <IconButton
                         icon={CheckCheck}
+                        kind="quiet"
                         label="Mark all read"
                         disabled={readAll.pending}
                         onPress={() => readAll.run()}
@@ -74,7 +58,7 @@ export default function NotificationsScreen(): ReactElement {
         >
             <PagedList
                 query={query}
-                renderItem={(notification) => <NotificationCard notification={notification} />}
+                renderItem={(notification) => <NotificationRow notification={notification} />}
                 empty={
                     <EmptyState
                         icon={Bell}
@@ -88,12 +72,5 @@ export default function NotificationsScreen(): ReactElement {
 }
 
 const useStyles = themedStyles(({ tones }) => ({
-    read: { fontFamily: FONT.regular },
-    dot: {
-        width: 10,
-        height: 10,
-        marginTop: 6,
-        borderRadius: 5,
-        backgroundColor: tones.accent.ink,
-    },
+    dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: tones.accent.ink },
 }));

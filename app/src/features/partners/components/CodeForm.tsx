@@ -1,5 +1,6 @@
 import { inviteCode } from "@mortgage/core/api/partners";
 import { accountMay } from "@mortgage/core/loan/rights";
+import Handshake from "lucide-react-native/icons/handshake";
 import { type ReactElement, useRef } from "react";
 import { z } from "zod";
 import { Button } from "@/components/Button";
@@ -31,7 +32,12 @@ export function CodeForm({ action, hint }: { action: string; hint: string }): Re
         const { effect, done } = wordingOf(invite, user.agentId !== null);
         const fromAgent = accountMay({ role: invite.fromRole }, "refer");
         const replaces = user.agentId && fromAgent && isMeantFor(invite, user);
-        const question = { title: "Change your agent?", message: effect, action: "Change agent" };
+        const question = {
+            title: "Change your agent?",
+            message: effect,
+            action: "Change agent",
+            icon: Handshake,
+        };
         if (!replaces || (await confirm(question))) return done;
     }
 

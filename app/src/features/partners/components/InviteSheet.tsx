@@ -113,7 +113,7 @@ function SendInvite({ invite, onClose }: { invite: Invite; onClose: () => void }
                     <Button
                         key={way.label}
                         {...way}
-                        kind="outline"
+                        kind="tinted"
                         onPress={() => send().catch(fail)}
                     />
                 ))}

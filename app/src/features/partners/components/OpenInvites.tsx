@@ -4,6 +4,7 @@ import Ticket from "lucide-react-native/icons/ticket";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { ListCard } from "@/components/ListCard";
+import { MenuGroup } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
 import { usePagedQuery } from "@/data/api/queries";
 import { lastDayOf } from "./InviteSheet";
@@ -14,16 +15,18 @@ export function OpenInvites({ onOpen }: { onOpen: (invite: Invite) => void }): R
     if (invites.length === 0) return null;
     return (
         <Section quiet title="Invited, not joined yet">
-            {invites.map((invite) => (
-                <ListCard
-                    key={invite.code}
-                    icon={Ticket}
-                    tone="neutral"
-                    title={invite.name ?? (invite.kind === "agent" ? "An agent" : "A client")}
-                    detail={`${formatInviteCode(invite.code)} · use by ${lastDayOf(invite)}`}
-                    onPress={() => onOpen(invite)}
-                />
-            ))}
+            <MenuGroup>
+                {invites.map((invite) => (
+                    <ListCard
+                        key={invite.code}
+                        icon={Ticket}
+                        tone="neutral"
+                        title={invite.name ?? (invite.kind === "agent" ? "An agent" : "A client")}
+                        detail={`${formatInviteCode(invite.code)} · use by ${lastDayOf(invite)}`}
+                        onPress={() => onOpen(invite)}
+                    />
+                ))}
+            </MenuGroup>
             {hasNextPage && <Button kind="text" label="Show older invites" onPress={loadMore} />}
         </Section>
     );

@@ -1,11 +1,9 @@
 import type { Client } from "@mortgage/core/api/partners";
 import { isFinal } from "@mortgage/core/loan/status";
 import Handshake from "lucide-react-native/icons/handshake";
-import UserPlus from "lucide-react-native/icons/user-plus";
 import Users from "lucide-react-native/icons/users";
 import { type ReactElement, useState } from "react";
 import { Banner } from "@/components/Banner";
-import { Button } from "@/components/Button";
 import { PagedList } from "@/components/PagedList";
 import { EmptyState } from "@/components/States";
 import { usePagedQuery } from "@/data/api/queries";
@@ -13,7 +11,7 @@ import { navigate } from "@/navigation/navigate";
 import { InviteSheet, type Inviting } from "../components/InviteSheet";
 import { OpenInvites } from "../components/OpenInvites";
 import { TabScreen, useGreeting } from "@/features/shell/TabScreen";
-import { ClientCard } from "../components/ClientCard";
+import { ClientRow } from "../components/ClientRow";
 
 /** Loans under way, then people who have not shared one, then finished loans. */
 function rankOf({ loan }: Client): number {
@@ -54,22 +52,17 @@ export default function ClientsScreen(): ReactElement {
                 items={query.data?.pages.flatMap(({ items }) =>
                     [...items].sort((a, b) => rankOf(a) - rankOf(b)),
                 )}
-                header={
-                    <>
-                        <PartnerPrompt />
-                        <Button
-                            icon={UserPlus}
-                            label="Invite client"
-                            onPress={() => setInviting("client")}
-                        />
-                    </>
-                }
-                renderItem={(client) => <ClientCard {...client} />}
+                header={<PartnerPrompt />}
+                renderItem={(client) => <ClientRow {...client} />}
                 empty={
                     <EmptyState
                         icon={Users}
                         title="No clients yet"
                         message="Invite one to follow their loan and get pre-approval letters for their offers."
+                        action={{
+                            label: "Invite your first client",
+                            onPress: () => setInviting("client"),
+                        }}
                     />
                 }
                 footer={<OpenInvites onOpen={setInviting} />}

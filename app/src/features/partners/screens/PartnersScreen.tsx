@@ -1,18 +1,20 @@
 import Handshake from "lucide-react-native/icons/handshake";
 import { type ReactElement, useState } from "react";
-import { Button } from "@/components/Button";
-import { Columns } from "@/components/Columns";
 import { PagedList } from "@/components/PagedList";
+import { Section } from "@/components/Section";
 import { EmptyState } from "@/components/States";
 import { usePagedQuery } from "@/data/api/queries";
 import { TabScreen } from "@/features/shell/TabScreen";
 import { InviteSheet, type Inviting } from "../components/InviteSheet";
 import { OpenInvites } from "../components/OpenInvites";
-import { PartnershipCard } from "../components/PartnershipCard";
+import { PartnershipRow } from "../components/PartnershipRow";
+import { PartnershipSheet } from "../components/PartnershipSheet";
 
 export default function PartnersScreen(): ReactElement {
     const query = usePagedQuery("GET /partnerships");
     const [inviting, setInviting] = useState<Inviting>();
+    const [openId, setOpenId] = useState<string>();
+    const opened = query.items.find(({ id }) => id === openId);
     const pendingFirst = ["pending", "active"].flatMap((status) =>
         query.items.filter((partnership) => partnership.status === status),
     );
@@ -22,16 +24,15 @@ export default function PartnersScreen(): ReactElement {
                 query={query}
                 items={pendingFirst}
                 header={
-                    <Columns>
-                        <Button label="Invite agent" onPress={() => setInviting("agent")} />
-                        <Button
-                            kind="outline"
-                            label="Invite client"
-                            onPress={() => setInviting("client")}
-                        />
-                    </Columns>
+                    <Section
+                        quiet
+                        title="Your agents"
+                        action={{ label: "Invite agent", onPress: () => setInviting("agent") }}
+                    />
                 }
-                renderItem={(partnership) => <PartnershipCard {...partnership} />}
+                renderItem={(partnership) => (
+                    <PartnershipRow partnership={partnership} onOpen={setOpenId} />
+                )}
                 empty={
                     <EmptyState
                         icon={Handshake}
@@ -42,6 +43,9 @@ export default function PartnersScreen(): ReactElement {
                 footer={<OpenInvites onOpen={setInviting} />}
             />
             {inviting && <InviteSheet inviting={inviting} onClose={() => setInviting(undefined)} />}
+            {opened && (
+                <PartnershipSheet partnership={opened} onClose={() => setOpenId(undefined)} />
+            )}
         </TabScreen>
     );
 }

@@ -3,6 +3,7 @@ import type { Loan } from "@mortgage/core/api/loans";
 import { CONSENT_TEXTS, CONSENT_VERSION } from "@mortgage/core/loan/application/consents";
 import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
+import UserMinus from "lucide-react-native/icons/user-minus";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
@@ -83,6 +84,7 @@ function RemoveAgent({ agent }: { agent: Contact }): ReactElement {
                 "They lose access to your loan and its messages. Adding them again takes a new code.",
             action: "Remove agent",
             danger: true,
+            icon: UserMinus,
         });
         if (sure) await removing.run({});
     }

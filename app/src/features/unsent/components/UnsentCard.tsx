@@ -1,3 +1,4 @@
+import Trash from "lucide-react-native/icons/trash";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactElement } from "react";
@@ -23,7 +24,13 @@ export function JobActions({ job, name }: { job: Job; name: string }): ReactElem
     async function discard(): Promise<void> {
         const message = "It has not been sent, and this phone will no longer keep it.";
         if (
-            await confirm({ title: `Discard ${name}?`, message, action: "Discard", danger: true })
+            await confirm({
+                title: `Discard ${name}?`,
+                message,
+                action: "Discard",
+                danger: true,
+                icon: Trash,
+            })
         ) {
             await discardJob(job.id);
         }
@@ -51,7 +58,7 @@ export function JobActions({ job, name }: { job: Job; name: string }): ReactElem
                 />
             )}
             <Button
-                kind="outline"
+                kind="text"
                 size="small"
                 danger
                 label="Discard"

@@ -20,7 +20,7 @@ export default function UnsentScreen(): ReactElement {
                 items={refusedFirst}
                 header={
                     jobs.length > 0 && (
-                        <Txt tone="secondary">
+                        <Txt variant="detail" tone="secondary">
                             These stay on this phone until they are sent, you discard them or you
                             sign out.
                         </Txt>

@@ -1,0 +1,33 @@
+import type { Client } from "@mortgage/core/api/partners";
+import { countOf, formatWholeDollars } from "@mortgage/core/finance/money/format";
+import { closingHold } from "@mortgage/core/loan/needs";
+import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
+import type { ReactElement } from "react";
+import { Avatar } from "@/components/Avatar";
+import { FeedRow } from "@/components/FeedRow";
+import { Money } from "@/components/Money";
+import { navigate } from "@/navigation/navigate";
+
+function standingOf(loan: NonNullable<Client["loan"]>): string {
+    const { status, currentMilestone, openConditions, requestedLetters } = loan;
+    if (isFinal(status)) return STATUS_NAMES[status];
+    const stage = currentMilestone ?? STATUS_NAMES[status];
+    const progress = closingHold(loan) ?? `${stage} · ${countOf(openConditions, "open condition")}`;
+    return requestedLetters > 0
+        ? `${progress} · ${countOf(requestedLetters, "letter")} waiting`
+        : progress;
+}
+
+export function ClientRow({ name, loan }: Client): ReactElement {
+    const person = { leading: <Avatar name={name} />, title: name };
+    if (!loan) return <FeedRow {...person} detail="Hasn't applied or shared their loan yet" />;
+    return (
+        <FeedRow
+            {...person}
+            aside={<Money variant="label">{formatWholeDollars(loan.amount ?? 0)}</Money>}
+            detail={standingOf(loan)}
+            tone={closingHold(loan) ? "warn" : undefined}
+            onPress={() => navigate("LoanHome", { loanId: loan.id })}
+        />
+    );
+}
