@@ -4,7 +4,14 @@ import { fakeServer, killApp, refuse, stopApp, testUser } from "../../../../test
 import { phone, resetPhone, setConnected } from "../../../../test/phone";
 
 // A kill reloads the data layer alone: these hold none of its state, and take long to load.
-for (const name of ["react", "react-native", "@tanstack/react-query", "zustand", "axios"]) {
+for (const name of [
+    "react",
+    "react-native",
+    "@tanstack/react-query",
+    "zustand",
+    "axios",
+    "@/components/toast",
+]) {
     const loaded = jest.requireActual(name);
     jest.doMock(name, () => loaded);
 }
