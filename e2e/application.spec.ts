@@ -243,7 +243,6 @@ test("Two devices merge different steps, and the borrower chooses on the same st
         params: { id: loan.id, step: "5" },
         body: { payload: { debts: [] }, complete: true },
     });
-    await hands.press("Submit application");
     await expect(page.getByText("Changed since signing: Debts.")).toBeVisible();
     await expect(page.getByText("Summit Leasing")).toBeHidden();
     await signAgain(page, borrower.user.name);
@@ -252,6 +251,42 @@ test("Two devices merge different steps, and the borrower chooses on the same st
         await route.abort();
     });
     await submitWizard(page);
+});
+
+test("Two open wizards follow each other, under an open sheet too", async ({ people, open }) => {
+    const { borrower } = await people.teamWithLoan({ status: "draft" });
+    const pages = [
+        await open(borrower, "application?step=5"),
+        await open(borrower, "application?step=5"),
+    ];
+    const [a, b] = pages.map((page) => new Borrowing(page));
+    for (const hands of [b, a]) {
+        await hands.press(/^Add .*debt/);
+        await hands.choose("Kind of debt", /^Credit card/);
+    }
+    await Promise.all(
+        ["Alpha Card", "Bravo Card"].map((name, index) =>
+            pages[index].getByLabel("Paid to").pressSequentially(name, { delay: 120 }),
+        ),
+    );
+    for (const page of pages) {
+        await expect(page.getByLabel("Paid to")).toBeFocused();
+        await page.getByLabel("Balance").fill("900");
+        await new Borrowing(page).press("Save debt");
+    }
+    for (const page of pages)
+        for (const name of ["Harbor Visa", "Alpha Card", "Bravo Card"])
+            await expect(page.getByText(name)).toBeVisible();
+
+    await a.press("Review");
+    await signAgain(pages[0], borrower.user.name);
+    await b.press("Review");
+    await expect(pages[1].getByText("Ready to submit")).toBeVisible();
+    await borrower.call("DELETE /me/agent");
+    await expect(pages[1].getByText("Sharing is now off")).toBeVisible();
+    await pages[1].screenshot({ path: "/tmp/forms2-share.png" });
+    await submitWizard(pages[0]);
+    await expect(pages[1].getByText("Your application is in")).toBeVisible();
 });
 
 test("Removing the co-borrower asks first, and takes their income and signature too", async ({
@@ -296,6 +331,9 @@ test("The officer reveals and corrects an SSN while another device amends that s
     await page.getByLabel("Social Security number").fill("512 44 8319");
     await hands.press("Review");
     await page.getByLabel("Note to the borrower").fill("Two digits were swapped.");
+    await page.waitForTimeout(300);
+    await page.reload();
+    await expect(page.getByText("You began this amendment before the app closed")).toBeVisible();
     const { people: theirs } = sampleFor(borrower);
     theirs.borrower.dependents = 3;
     const body = { step: 2, payload: theirs, note: "Three children." } as const;

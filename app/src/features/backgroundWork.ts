@@ -1,6 +1,7 @@
 // Modules that declare a job or a user part. They load at start-up, so keep them small.
 
 import "@/features/application/storage/sync";
+import "@/features/application/storage/amending";
 import "@/features/documents/storage/uploads";
 import "@/features/tools/storage/scenarios";
 import "@/features/letters/storage/letterCopies";

@@ -13,6 +13,17 @@ const NAMING_CONDITIONS: string[] = [
     "GET /loans/:id/home",
 ] satisfies QueryRoute[];
 
+const listeners = new Set<(changes: Staleness[]) => void>();
+
+/** For a copy of a reply that is kept outside the query cache. It returns the way to stop. */
+export function onStale(route: QueryRoute, loanId: string, reload: () => void): () => void {
+    function listener(changes: Staleness[]): void {
+        if (changes.some((change) => isStale(route, loanId, change))) reload();
+    }
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+}
+
 export function staleAfter(changes: Staleness[]): (query: Query) => boolean {
     return ({ queryKey }) => {
         const { route, loanId } = readKey(queryKey);
@@ -36,6 +47,7 @@ async function replaceCopy(query: Query): Promise<void> {
 
 /** Reloads what is on screen and stale by core's table. The rest reloads when it is next shown. */
 export async function refreshStale(changes: Staleness[]): Promise<void> {
+    for (const listener of listeners) listener(changes);
     const predicate = staleAfter(changes);
     // A first load that is under way would otherwise stand, though it began before the change.
     await queryClient.cancelQueries({ predicate });

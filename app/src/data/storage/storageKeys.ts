@@ -8,6 +8,7 @@ export const STORED_VERSIONS = {
     access: 1,
     outbox: 1,
     drafts: 1,
+    amending: 1,
     tools: 1,
     listings: 1,
     scans: 1,

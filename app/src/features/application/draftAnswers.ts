@@ -11,6 +11,8 @@ import { answersOf, drafts, type Place, type StoredDraft } from "./storage/draft
 import { saveStep } from "./storage/sync";
 import { withAnswer } from "./form/answers";
 import type { AnswerStore } from "./form/useQuestionForm";
+import type { Follow } from "./form/useArrivals";
+import { withSsnMarks } from "./ssnMarks";
 import { pageAsking } from "./questions/pages";
 import type { PagesFor } from "./hooks/usePages";
 
@@ -72,21 +74,34 @@ export function isDone(step: Step, draft: StoredDraft): boolean {
     return Boolean(draft.steps[step]?.complete) && faultsIn(step, answersOf(draft)).length === 0;
 }
 
+function following(view: (answers: ApplicationDraft) => ApplicationDraft): Follow {
+    return (listener) =>
+        drafts.useStore.subscribe(({ value }, { value: before }) => {
+            if ((value.arrivals ?? 0) > (before.arrivals ?? 0))
+                listener(view(answersOf(value)), view(answersOf(before)));
+        });
+}
+
+export const followAnswers = following((answers) => answers);
+const followStatements = following(withoutLapsed);
+
 export function draftAnswers(step: Step): AnswerStore {
     if (step === 6) {
         return {
+            follow: followStatements,
             read: () => withoutLapsed(currentAnswers()),
             problems: (answers) => stepProblems(6, withNewSignatures(answers), dayOf(new Date())),
             write: (answers) => keepStep(6, withNewSignatures(answers)),
         };
     }
     return {
+        follow: followAnswers,
         read: currentAnswers,
         problems: (answers) => stepProblems(step, answers, dayOf(new Date())),
         write(answers) {
             const lostCoBorrower =
                 applicantKeys(answers).length < applicantKeys(currentAnswers()).length;
-            keepStep(step, answers);
+            keepStep(step, step === 2 ? withSsnMarks(answers, currentAnswers()) : answers);
             if (!lostCoBorrower) return;
             for (const later of [3, 6] as const)
                 if (currentDraft().steps[later]) keepStep(later, answers);

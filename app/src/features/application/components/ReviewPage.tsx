@@ -18,6 +18,7 @@ import { LapsedSignatures } from "./LapsedSignatures";
 import { SummaryCard, useGaps, useSummaryRows } from "./LiveSummary";
 import { pageAsking } from "../questions/pages";
 import type { PagesFor } from "../hooks/usePages";
+import { SharingCleared } from "./SharingCleared";
 import { WizardProgress } from "./WizardProgress";
 
 export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
@@ -95,6 +96,7 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
                 }
             />
             <LapsedSignatures answers={answers} among={applicantKeys(answers)} />
+            <SharingCleared />
             <SummaryCard title="Summary" rows={summary} />
             {gaps.map((gap) => (
                 <Banner

@@ -15,6 +15,7 @@ import {
     currentAnswers,
     currentDraft,
     draftAnswers,
+    followAnswers,
     goTo,
     isDone,
     keepStep,
@@ -22,6 +23,7 @@ import {
     REVIEW,
 } from "../draftAnswers";
 import { PageScreen } from "../form/PageScreen";
+import { useArrivals } from "../form/useArrivals";
 import { LapsedSignatures } from "./LapsedSignatures";
 import { LiveSummary, useGaps } from "./LiveSummary";
 import { pageAsking, pageNow } from "../questions/pages";
@@ -73,14 +75,21 @@ export function WizardPage({
     pagesFor: PagesFor;
 }): ReactElement {
     const { step } = place;
-    const [pages] = useState(() => pagesFor(step, currentAnswers()));
+    const [pages, setPages] = useState(() => pagesFor(step, currentAnswers()));
     const index = Math.max(
         pages.findIndex(({ id }) => id === place.page),
         0,
     );
-    const [opening] = useState(currentAnswers);
+    const [opening, setOpening] = useState(currentAnswers);
     const signing = WHO.filter((who) => place.page === `${who}-sign`);
     const isFirst = step === 1 && index === 0;
+
+    useArrivals(followAnswers, (answers) => {
+        const now = pagesFor(step, answers);
+        setOpening(answers);
+        if (now.some(({ id }) => id === pages[index].id)) setPages(now);
+        else goTo(placeToResume(step, pagesFor));
+    });
 
     function back(): void {
         if (index > 0) return goTo({ step, page: pages[index - 1].id });

@@ -10,6 +10,7 @@ import { FieldFrame, useField } from "@/components/form";
 import { ListCard } from "@/components/ListCard";
 import { MenuGroup } from "@/components/MenuGroup";
 import { Stack } from "@/components/Stack";
+import { same } from "../mergeAnswers";
 import type { CardsQuestion } from "../questions/question";
 import { answerAt, fieldName, withAnswer } from "./answers";
 import { CardSheet } from "./CardSheet";
@@ -101,11 +102,11 @@ export function CardList(props: CardListProps): ReactElement {
             </Stack>
             {openCard && openIndex >= 0 && (
                 <CardSheet
-                    key={openCard}
+                    key={(items[openIndex] as { id?: string }).id}
                     {...{ store, answers, list }}
                     path={openCard}
                     isNew={added !== null}
-                    onClose={() => close(cardsIn(store.read(), list)[openIndex] === added)}
+                    onClose={() => close(same(cardsIn(store.read(), list)[openIndex], added))}
                     onRemove={askToRemove}
                 />
             )}

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
 import type { CardsQuestion, Question } from "../questions/question";
+import { movedCard } from "../storage/merging";
 import { answerAt } from "./answers";
 import { QuestionList } from "./QuestionList";
 import { type AnswerStore, useQuestionForm } from "./useQuestionForm";
@@ -27,8 +28,10 @@ export function CardSheet({
     onClose,
     onRemove,
 }: CardSheetProps): ReactElement {
-    const questionsFor = (draft: ApplicationDraft): Question[] =>
-        list.questions(answerAt(draft, path) ?? {}, Number(path.split(".").at(-1)));
+    function questionsFor(draft: ApplicationDraft): Question[] {
+        const now = movedCard(path, answers, draft) ?? path;
+        return list.questions(answerAt(draft, now) ?? {}, Number(now.split(".").at(-1)));
+    }
     const { form, current } = useQuestionForm(store, store.read(), questionsFor);
     const questions = questionsFor(answers);
     function save(): void {

@@ -17,6 +17,7 @@ import { withKnown } from "./answers";
 import { CardList, cardsIn } from "./CardList";
 import { PageTitle } from "./PageTitle";
 import { QuestionList } from "./QuestionList";
+import { useArrivals } from "./useArrivals";
 import { type AnswerStore, useQuestionForm } from "./useQuestionForm";
 
 interface PageScreenProps {
@@ -64,6 +65,10 @@ export function PageScreen(props: PageScreenProps): ReactElement {
             if (!typing || !openCard) latest.setState(changed, true);
         },
     };
+    useArrivals(store.follow, (arrived) => {
+        setAnswers(arrived);
+        latest.setState(arrived, true);
+    });
     const page = pageFor(answers);
     const { form, current } = useQuestionForm(store, answers, (draft) => pageFor(draft).questions);
 

@@ -30,7 +30,7 @@ export function QuestionList({ form, questions, renderCards }: QuestionListProps
                 if (isPaired(all[index - 1])) return null;
                 if (!isPaired(question)) return field(question);
                 return (
-                    <Columns key={question.path}>
+                    <Columns key={fieldName(question)}>
                         {field(question)}
                         {field(all[index + 1])}
                     </Columns>

@@ -36,9 +36,12 @@ export function withKnown(answers: ApplicationDraft, { known = {} }: Page): Appl
         .reduce((filled, [path, value]) => withAnswer(filled, path, value), answers);
 }
 
-/** Flat, since a yes or no and the answers under it would otherwise share one value. */
+/**
+ * Flat, since a yes or no and the answers under it would otherwise share one value. It leaves out
+ * a card's index, which another device can change under an open sheet.
+ */
 export function fieldName({ path, kind }: Pick<Question, "path" | "kind">): string {
-    return path.replaceAll(".", "_") + (kind === "yesNo" ? "_asked" : "");
+    return path.replace(/\.\d+\./, ".").replaceAll(".", "_") + (kind === "yesNo" ? "_asked" : "");
 }
 
 function saysYes({ yes }: YesNoQuestion, answer: unknown): boolean | undefined {

@@ -1,11 +1,13 @@
 import type { Problems } from "@mortgage/core/loan/application/problems";
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { z } from "zod";
 import { type TypedForm, useTypedForm } from "@/components/form";
 import { asks, shown } from "../questions/pages";
 import type { Question } from "../questions/question";
-import { fieldName, type FieldValues, valuesFor, withFields } from "./answers";
+import { same } from "../mergeAnswers";
+import { answerAt, fieldName, type FieldValues, valuesFor, withFields } from "./answers";
+import { type Follow, useArrivals } from "./useArrivals";
 
 export type QuestionForm = TypedForm<FieldValues>;
 
@@ -15,6 +17,7 @@ export interface AnswerStore {
     /** `typing` says that no question comes or goes with the change. */
     write: (answers: ApplicationDraft, typing?: boolean) => void;
     problems: (answers: ApplicationDraft) => Problems;
+    follow?: Follow;
 }
 
 const UNFINISHED_CARD = "Finish or remove the card that needs details";
@@ -33,6 +36,14 @@ function problemsByField(questions: Question[], problems: Problems): [string, st
 function isTyped(questions: Question[], name: string): boolean {
     const kind = questions.find((question) => fieldName(question) === name)?.kind;
     return kind !== "choice" && kind !== "yesNo";
+}
+
+/** An SSN comes back masked or not at all, so only its mark tells whether it changed. */
+function comparable(questions: Question[], answers: ApplicationDraft): FieldValues {
+    const marks = questions
+        .filter(({ kind }) => kind === "ssn")
+        .map((ssn) => [fieldName(ssn), answerAt(answers, `${ssn.path}Mark`)]);
+    return { ...valuesFor(questions, answers), ...Object.fromEntries(marks) };
 }
 
 /** A form for some questions, checked by core's rules. Each change goes to `store` at once. */
@@ -56,9 +67,25 @@ export function useQuestionForm(
     const form = useTypedForm(schema, initial as never);
     const current = (): ApplicationDraft => answersFrom(form.getValues());
 
-    const save = useEffectEvent((name: string) =>
-        store.write(current(), isTyped(questionsFor(start), name)),
-    );
+    const isFollowing = useRef(false);
+    useArrivals(store.follow, (answers, before) => {
+        const [now, was] = [answers, before].map((each) => comparable(questionsFor(each), each));
+        isFollowing.current = true;
+        for (const [name, value] of Object.entries(valuesFor(questionsFor(answers), answers))) {
+            if (
+                same(now[name], was[name]) &&
+                (value === undefined || form.getValues(name) !== undefined)
+            )
+                continue;
+            form.setValue(name, value ?? (typeof was[name] === "boolean" ? undefined : null));
+            form.recheck(name, "change");
+        }
+        isFollowing.current = false;
+    });
+
+    const save = useEffectEvent((name: string) => {
+        if (!isFollowing.current) store.write(current(), isTyped(questionsFor(start), name));
+    });
     useEffect(
         () =>
             form.subscribe({

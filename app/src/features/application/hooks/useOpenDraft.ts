@@ -4,6 +4,7 @@ import { pullDraft } from "../storage/sync";
 import { type ApiError, toApiError } from "@/data/api/errors";
 import { useConnection, useOnline } from "@/data/api/connection";
 import { useIsLoanLost } from "@/data/changes/lostLoans";
+import { onStale } from "@/data/changes/staleQueries";
 import { currentAnswers, currentDraft, goTo, keepStep } from "../draftAnswers";
 
 const PATIENCE_MS = 2500;
@@ -30,6 +31,16 @@ export function useOpenDraft(): { opened: boolean; refusal: ApiError | null } {
     );
     const [refusal, setRefusal] = useState<ApiError | null>(null);
 
+    const loanId = drafts.useStore(({ value }) => value.loanId);
+    useEffect(() => {
+        if (!loanId) return undefined;
+        function refuse(caught: unknown): void {
+            const error = toApiError(caught);
+            if (error.code === "loan_open") setRefusal(error);
+        }
+        return onStale("GET /loans/:id/application", loanId, () => void pullDraft().catch(refuse));
+    }, [loanId]);
+
     useEffect(() => {
         if (!foreground) return undefined;
         let current = true;
@@ -55,7 +66,7 @@ export function useOpenDraft(): { opened: boolean; refusal: ApiError | null } {
         };
     }, [online, foreground]);
 
-    const isLost = useIsLoanLost(drafts.useStore(({ value }) => value.loanId) ?? undefined);
+    const isLost = useIsLoanLost(loanId ?? undefined);
     useEffect(() => {
         // If this fails, the next save finds out.
         if (isLost) pullDraft().catch(() => {});

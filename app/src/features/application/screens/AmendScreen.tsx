@@ -5,17 +5,11 @@ import {
 } from "@mortgage/core/loan/application/amendment";
 import { findChanges } from "@mortgage/core/loan/application/changes";
 import { finishDraft, stepPayload } from "@mortgage/core/loan/application/questions";
-import {
-    type ApplicationDraft,
-    draftFrom,
-    type Step,
-    STEP_NAMES,
-    STEPS,
-} from "@mortgage/core/loan/application/steps";
+import { draftFrom, type Step, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
 import { ANSWERS_VERSION } from "@mortgage/core/loan/application/upgrades";
 import { dayOf } from "@mortgage/core/time/days";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
-import { createStore, useStore } from "zustand";
+import { useStore } from "zustand";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -36,6 +30,8 @@ import { PageTitle } from "../form/PageTitle";
 import type { AnswerStore } from "../form/useQuestionForm";
 import { LiveSummary } from "../components/LiveSummary";
 import { pageAsking, pageNow } from "../questions/pages";
+import { useAmendmentTyping } from "../hooks/useAmendmentTyping";
+import { amending } from "../storage/amending";
 import { usePages } from "../hooks/usePages";
 
 interface AmendmentFormProps {
@@ -48,22 +44,13 @@ interface AmendmentFormProps {
 const REVIEW = Infinity;
 const OVERTAKEN = "This step was just amended on another device";
 
-interface Typing {
-    /** The application that the typing started from. */
-    base: ApplicationDraft;
-    typed: ApplicationDraft;
-    sent?: boolean;
-}
-
 /** What another device amends meanwhile is laid under the typing, and shown before saving. */
 function AmendmentForm({ loanId, step, saved, reload }: AmendmentFormProps): ReactElement {
     const latest = useMemo(() => finishDraft(draftFrom(saved.items)), [saved.items]);
-    const [seen] = useState(saved.amendments.length);
-    const [store] = useState(() => createStore<Typing>(() => ({ base: latest, typed: latest })));
-    const { base, typed } = useStore(store);
-    const [index, setIndex] = useState(0);
+    const store = useAmendmentTyping(loanId, step, latest, saved.amendments.length);
+    const { base, typed, note, seen, resumed } = useStore(store);
+    const [index, setIndex] = useState(resumed ? REVIEW : 0);
     const [card, setCard] = useState<string>();
-    const [note, setNote] = useState("");
     const pagesFor = usePages({ amending: true });
     const meanwhile = saved.amendments.slice(seen).filter((each) => each.step === step);
     const answers = mergeAnswers(base, finishDraft(typed), latest);
@@ -164,6 +151,9 @@ function AmendmentForm({ loanId, step, saved, reload }: AmendmentFormProps): Rea
                 }
                 intro="The signed original is kept, and the borrower is told of the amendment."
             />
+            {resumed && changes.length > 0 && (
+                <Banner message="You began this amendment before the app closed. It isn't saved yet." />
+            )}
             {faultyPage && (
                 <Banner
                     tone="bad"
@@ -199,7 +189,7 @@ function AmendmentForm({ loanId, step, saved, reload }: AmendmentFormProps): Rea
                     aria-label="Note to the borrower"
                     maxLength={AMENDMENT_NOTE_LENGTH}
                     value={note}
-                    onChangeText={setNote}
+                    onChangeText={(text) => store.setState({ note: text })}
                 />
             </FieldFrame>
             <LiveSummary answers={answers} title="After this amendment" withRatios />
@@ -210,6 +200,8 @@ function AmendmentForm({ loanId, step, saved, reload }: AmendmentFormProps): Rea
 export default function AmendScreen({ loanId, step: asked }: ScreenProps<"Amend">): ReactNode {
     const query = useApiQuery("GET /loans/:id/application", { params: { id: loanId } });
     const step = STEPS.find((number) => number === asked);
+    const isOpening = amending.useStore(({ status }) => status === "loading");
+    if (isOpening) return null;
     if (!step)
         return (
             <StackScreen title="Amend">

@@ -2,7 +2,7 @@ import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { STEP_KEYS, STEPS } from "@mortgage/core/loan/application/steps";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
-import { answersOf, drafts } from "../storage/drafts";
+import { answersOf, drafts, withConflict, withServerSteps } from "../storage/drafts";
 import { saveStep } from "../storage/sync";
 import { fakeServer, refuse, signInAs, stopApp } from "../../../../test/fakeServer";
 import { setConnected } from "../../../../test/phone";
@@ -122,4 +122,45 @@ test("an open wizard whose draft is discarded elsewhere says so, and goes on onl
         loanId: null,
         steps: { 1: { revision: 0 } },
     });
+});
+
+test("another device's cards and answers arrive under an open sheet, and only a clash is asked about", async () => {
+    await openAt(5, "debts", [1, 5]);
+    const saved = (revision, debts) =>
+        ({ step: 5, revision, version: 2, payload: { debts } }) as never;
+    const arrive = (change) => act(() => drafts.update(change));
+    const [visa] = answers().debts!.debts!;
+    const lease = { id: "lease", kind: "lease", creditor: "Summit", payment: 300 };
+    await arrive((draft) => withServerSteps({ ...draft, steps: {} }, [saved(1, [visa])]));
+    await press(/Harbor Visa/);
+    const input = screen.getByLabelText("Paid to");
+    await type("Paid to", "Harbor Gold");
+
+    await arrive((draft) => withConflict(draft, saved(2, [lease, { ...visa, payment: 70 }])));
+    expect(screen.getByLabelText("Paid to")).toBe(input);
+    expect(screen.getByLabelText("Payment a month").props.value).toBe("70");
+    await type("Paid to", "Harbor Gold Card");
+    const merged = { ...visa, creditor: "Harbor Gold Card", payment: 70 };
+    expect(answers().debts?.debts).toEqual([lease, merged]);
+
+    await arrive((draft) =>
+        withConflict(
+            draft,
+            saved(3, [
+                { ...visa, payment: 90 },
+                { ...lease, payment: 1 },
+            ]),
+        ),
+    );
+    await type("Balance", "2000");
+    await arrive((draft) => withConflict(draft, saved(4, [{ ...visa, payment: 90, balance: 5 }])));
+    await press("Use the other device's");
+    expect(answers().debts?.debts).toEqual([{ ...merged, payment: 90, balance: 5 }]);
+});
+
+test("an SSN with other first digits lapses the signature offline", async () => {
+    await openAt(2, "borrower-identity", [1, 2, 3, 4, 5, 6]);
+    await type("Social Security number", "401228391");
+    await press("Review");
+    expect(screen.getByText("Your signature has lapsed")).toBeOnTheScreen();
 });

@@ -7,11 +7,13 @@ import {
     type StepPayload,
     STEPS,
 } from "@mortgage/core/loan/application/steps";
-import { ANSWERS_VERSION } from "@mortgage/core/loan/application/upgrades";
+import { ANSWERS_VERSION, upgraded } from "@mortgage/core/loan/application/upgrades";
 import type { Program, Purpose } from "@mortgage/core/loan/kinds";
 import { randomUUID } from "expo-crypto";
 import { useShallow } from "zustand/react/shallow";
 import { createStoredState } from "@/data/storage/storedState";
+import { same } from "../mergeAnswers";
+import { mergeStep, movedCard } from "./merging";
 
 export interface DraftStep {
     step: Step;
@@ -25,7 +27,9 @@ export interface DraftStep {
     passed?: boolean;
     /** Present until the server has the latest edit. */
     unsent?: Edit;
-    /** What another device saved meanwhile. The step waits until the borrower chooses. */
+    /** Beside `unsent`: the answers that the edits grew from, to merge with another device's. */
+    base?: StepPayload;
+    /** The step as another device would have it, where both changed one answer. It waits until the borrower chooses. */
     theirs?: SavedStep;
 }
 
@@ -50,6 +54,8 @@ export interface StoredDraft {
     steps: Partial<Record<Step, DraftStep>>;
     place?: Place;
     prefill?: Prefill;
+    /** Rises when another device's answers are taken in. An open form follows them in place. */
+    arrivals?: number;
     /** Rises when answers change other than by typing, so that an open form starts afresh. */
     generation: number;
     /** Submitted from elsewhere while this phone held unsent edits. */
@@ -96,8 +102,8 @@ export function withEdit(
     edit: Pick<DraftStep, "step" | "payload" | "complete">,
 ): StoredDraft {
     const old = draft.steps[edit.step];
-    const same = old?.complete === edit.complete && sameJson(old.payload, edit.payload);
-    if (same) return draft;
+    const isSame = old?.complete === edit.complete && sameJson(old.payload, edit.payload);
+    if (isSame) return draft;
     const passed = edit.complete || old?.passed;
     return withStep(draft, {
         revision: 0,
@@ -105,6 +111,7 @@ export function withEdit(
         ...edit,
         version: ANSWERS_VERSION,
         passed,
+        base: old?.unsent ? old.base : old && upgraded(old).payload,
         unsent: nextEdit(old?.unsent),
     });
 }
@@ -118,10 +125,18 @@ export function withReceipt(draft: StoredDraft, sent: DraftStep, saved: SavedSte
     const now = draft.steps[sent.step];
     if (!now || now.unsent?.series !== sent.unsent?.series) return draft;
     if (now.unsent?.number !== sent.unsent?.number) {
-        return withStep(draft, { ...now, revision: saved.revision });
+        return withStep(draft, { ...now, revision: saved.revision, base: upgraded(sent).payload });
     }
     const { payload, version } = sent.complete ? saved : sent;
     return withStep(draft, { ...copyOf(saved), payload, version, passed: now.passed });
+}
+
+function withArrivals(draft: StoredDraft, entries: DraftStep[]): StoredDraft {
+    const next = entries.reduce(withStep, { ...draft, arrivals: (draft.arrivals ?? 0) + 1 });
+    const { place } = draft;
+    if (!place?.card) return next;
+    const card = movedCard(place.card, answersOf(draft), answersOf(next));
+    return card === place.card ? next : { ...next, place: { ...place, card } };
 }
 
 /** Takes the server's newer steps, except those with unsent edits: sending them tells if they clash. */
@@ -134,19 +149,30 @@ export function withServerSteps(draft: StoredDraft, saved: SavedStep[]): StoredD
         return isTied || revision > mine.revision;
     });
     if (newer.length === 0) return draft;
-    return newer.map(copyOf).reduce(withStep, { ...draft, generation: draft.generation + 1 });
+    return withArrivals(draft, newer.map(copyOf));
 }
 
-export function withConflict(draft: StoredDraft, theirs: SavedStep): StoredDraft {
-    const mine = draft.steps[theirs.step];
-    return mine ? withStep(draft, { ...mine, theirs }) : draft;
+/** Merges the unsent edits with what another device saved. Only a clash waits for a choice. */
+export function withConflict(draft: StoredDraft, saved: SavedStep): StoredDraft {
+    const old = draft.steps[saved.step];
+    if (!old) return draft;
+    const { mine, theirs } = mergeStep(old.revision ? old.base : {}, upgraded(old), saved);
+    const base = upgraded(saved).payload;
+    const merged = { ...old, ...mine, base, version: ANSWERS_VERSION, unsent: nextEdit() };
+    const entry = same(mine.payload, theirs.payload)
+        ? { ...merged, revision: saved.revision, passed: old.passed || saved.complete }
+        : { ...merged, theirs: { ...saved, ...theirs, version: ANSWERS_VERSION } };
+    return withArrivals(draft, [entry]);
 }
 
 export function withChoice(draft: StoredDraft, step: Step, keep: "mine" | "theirs"): StoredDraft {
-    const { theirs, ...mine } = draft.steps[step] ?? {};
+    const { theirs, ...mine } = (draft.steps[step] ?? {}) as DraftStep;
     if (!theirs) return draft;
+    const { payload, version, complete } = keep === "mine" ? mine : theirs;
     const chosen =
-        keep === "mine" ? { ...(mine as DraftStep), revision: theirs.revision } : copyOf(theirs);
+        keep === "theirs" && (!mine.base || same(payload, mine.base))
+            ? copyOf(theirs)
+            : { ...mine, payload, version, complete, revision: theirs.revision };
     return withStep({ ...draft, generation: draft.generation + 1 }, chosen);
 }
 

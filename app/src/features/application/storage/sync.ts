@@ -93,6 +93,8 @@ async function sendStep(hold: Hold, id: string, entry: DraftStep): Promise<void>
         const theirs = items.find((item) => item.step === step);
         if (!theirs) throw error;
         await hold.update((draft) => withConflict(draft, theirs));
+        const merged = hold.read().steps[step];
+        if (merged?.unsent && !merged.theirs) await sendStep(hold, id, merged);
     }
 }
 

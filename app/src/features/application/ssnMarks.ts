@@ -1,0 +1,17 @@
+import { isMaskedSsn, ssnDigits } from "@mortgage/core/loan/application/ssn";
+import { applicantKeys, type ApplicationDraft } from "@mortgage/core/loan/application/steps";
+import { randomUUID } from "expo-crypto";
+import { withAnswer } from "./form/answers";
+
+/** A number that is typed gets a new mark, so that earlier signatures lapse even offline. */
+export function withSsnMarks(
+    answers: ApplicationDraft,
+    before: ApplicationDraft,
+): ApplicationDraft {
+    return applicantKeys(answers)
+        .filter((who) => {
+            const [now, was] = [answers, before].map(({ people }) => people?.[who]?.ssn ?? "");
+            return !isMaskedSsn(now) && ssnDigits(now) !== ssnDigits(was);
+        })
+        .reduce((draft, who) => withAnswer(draft, `people.${who}.ssnMark`, randomUUID()), answers);
+}
