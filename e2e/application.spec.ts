@@ -261,8 +261,8 @@ test("Two open wizards follow each other, under an open sheet too", async ({ peo
     ];
     const [a, b] = pages.map((page) => new Borrowing(page));
     for (const hands of [b, a]) {
-        await hands.press(/^Add .*debt/);
-        await hands.choose("Kind of debt", /^Credit card/);
+        await hands.press("Add a debt");
+        await hands.choose("Kind of debt", "Credit card");
     }
     await Promise.all(
         ["Alpha Card", "Bravo Card"].map((name, index) =>
@@ -284,7 +284,6 @@ test("Two open wizards follow each other, under an open sheet too", async ({ peo
     await expect(pages[1].getByText("Ready to submit")).toBeVisible();
     await borrower.call("DELETE /me/agent");
     await expect(pages[1].getByText("Sharing is now off")).toBeVisible();
-    await pages[1].screenshot({ path: "/tmp/forms2-share.png" });
     await submitWizard(pages[0]);
     await expect(pages[1].getByText("Your application is in")).toBeVisible();
 });
