@@ -7,6 +7,7 @@ import {
 import type { Quad } from "@mortgage/core/scan/geometry";
 import { randomUUID } from "expo-crypto";
 import type { GivenFile } from "@/device/files/filePicker";
+import { haptic } from "@/device/feel/haptics";
 import { keyOf, queryClient } from "@/data/api/cache";
 import { catchUp } from "@/data/changes/channel";
 import { type Reply, request } from "@/data/api/client";
@@ -161,6 +162,7 @@ export function startDelivery(target: UploadTarget): Delivery {
             await Promise.all(
                 placed.map((upload) => uploads.enqueue(upload, { lane: laneOf(upload) })),
             );
+            if (placed.length > 0) haptic("success");
         },
         async drop() {
             checkUser();

@@ -101,6 +101,19 @@ export function swapPages(one: ScannedPage, other: ScannedPage): void {
     );
 }
 
+/** Hands each of a loan's scans to a new keeper, and unlists it once that has it. The pictures stay. */
+export async function handOverScans(
+    loanId: string,
+    keep: (pages: ScannedPage[]) => Promise<unknown>,
+): Promise<void> {
+    const ofLoan = (await scans.read()).filter((page) => page.loanId === loanId);
+    for (const conditionId of new Set(ofLoan.map((page) => page.conditionId))) {
+        const isInScan = isFor({ loanId, conditionId });
+        await keep(ofLoan.filter(isInScan));
+        await scans.update((pages) => pages.filter((page) => !isInScan(page)));
+    }
+}
+
 export async function removePages(gone: ScannedPage[]): Promise<void> {
     const userId = currentUserId();
     await scans.update((pages) => pages.filter((page) => !gone.some(({ id }) => id === page.id)));

@@ -1,14 +1,23 @@
 import { startingAt } from "@mortgage/core/scan/geometry";
 import { cropForUpload } from "@/device/camera/pagePhoto";
 import { startDelivery } from "@/features/documents/storage/uploads";
-import { readPicture, removePages, scannedPages, type ScanTarget } from "./scannedPages";
+import {
+    readPicture,
+    removePages,
+    type ScannedPage,
+    scannedPages,
+    type ScanTarget,
+} from "./scannedPages";
 
 /**
  * Queues the scanned pages as one delivery, numbered from `firstNumber`. If one fails, all stay
  * and it rejects with the reason: the others alone could clear the condition without it.
  */
-export async function sendPages(target: ScanTarget, firstNumber: number): Promise<void> {
-    const pages = scannedPages(target);
+export async function sendPages(
+    target: ScanTarget,
+    firstNumber: number,
+    pages: ScannedPage[] = scannedPages(target),
+): Promise<void> {
     const delivery = startDelivery(target);
     try {
         for (const [index, page] of pages.entries()) {
