@@ -56,7 +56,7 @@ test("Acceptance check 10: an agent sees a client's milestones and conditions, a
     expect(seen).not.toMatch(/income|118,?437|9,?869|58,?400|Brightline|Harbor Visa/i);
 });
 
-test("Loan home loads from one route, leads with the next step, and shows offline", async ({
+test("Loan home loads from one route, names the next step, and shows offline", async ({
     demo,
     open,
 }) => {

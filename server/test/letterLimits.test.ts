@@ -54,6 +54,19 @@ test("a waiting request gives today's reason, and is issued once processing and 
     });
 });
 
+test("a loan reads as pre-approved only while its limits stand", async () => {
+    const { borrower, officer, heir, params, handOver } = await setUp();
+    const shown = async () =>
+        (await borrower.call("GET /loans/:id/home", { params })).preApprovedUpTo;
+    expect(await shown()).toBe(400_000);
+    await handOver(officer, heir);
+    expect(await shown()).toBeNull();
+    await heir.call("PATCH /loans/:id", { params, body: { letterMaxPrice: 425_000 } });
+    expect((await heir.call("GET /loans/:id/overview", { params })).preApprovedUpTo).toBe(425_000);
+    await heir.call("PATCH /loans/:id", { params, body: { status: "withdrawn" } });
+    expect(await shown()).toBeNull();
+});
+
 test("after a handover requests wait, until the new officer confirms the limits and signs for them", async () => {
     const { officer, heir, agent, params, ask, handOver, reread } = await setUp();
     const out = await ask(agent);

@@ -23,6 +23,7 @@ const loanHome = z.object({
         .nullable()
         .describe("A document to acknowledge. Never given to an agent."),
     validLetters: z.number(),
+    preApprovedUpTo: z.number().nullable().describe("The highest price, while the limits stand"),
     withdrawalAsked: z.boolean().describe("Always false for an agent"),
 });
 export type LoanHome = z.infer<typeof loanHome>;

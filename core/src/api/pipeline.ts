@@ -23,6 +23,7 @@ const overview = z.object({
     loan: pipelineLoan,
     milestones: z.array(milestoneSchema),
     validLetters: z.number(),
+    preApprovedUpTo: z.number().nullable().describe("The highest price, while the limits stand"),
     borrower: contactSchema,
     /** Null unless the borrower shares the loan. */
     agent: contactSchema.nullable(),

@@ -5,6 +5,8 @@ import {
     DEFAULT_LETTER_DAYS,
     type LetterLimits,
     type Offer,
+    whyNoLetters,
+    whyNotInstant,
 } from "@mortgage/core/loan/letters";
 import { shiftDay, type Day } from "@mortgage/core/time/days";
 import type { SelectQueryBuilder } from "kysely";
@@ -67,6 +69,15 @@ export async function letterTerms(services: Services, loan: LoanRecord): Promise
         limits: await loadLimits(services, loan),
         today: await lenderToday(services),
     };
+}
+
+export async function preApprovedPrice(
+    services: Services,
+    loan: LoanRecord,
+): Promise<number | null> {
+    if (loan.letterMaxPriceCents === null || whyNoLetters(loan.status)) return null;
+    const { status, limits, today } = await letterTerms(services, loan);
+    return whyNotInstant(status, limits, today) ? null : limits.maxPrice;
 }
 
 /** Limits belong to the officer who set them, and to the program and finances that they were set for. */

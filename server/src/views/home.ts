@@ -4,20 +4,22 @@ import { personOn } from "../accounts/users";
 import { nextCondition } from "../conditions/store";
 import { noticeToConfirm } from "../documents/store";
 import type { Api, Ctx } from "../http/call";
-import { countValidLetters } from "../letters/limits";
+import { countValidLetters, preApprovedPrice } from "../letters/limits";
 import { followedBy, openLoan } from "../loan/access";
 import { holderOf, loadLoan, presentLoan, type LoanRecord } from "../loan/store";
 import { milestonesOf } from "../milestones/store";
 import { latestPost } from "../news";
 
 async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
-    const [milestones, officer, condition, disclosure, letters] = await Promise.all([
-        milestonesOf(ctx.db, loan),
-        personOn(ctx.db, holderOf(loan, "officer")),
-        nextCondition(ctx, loan),
-        noticeToConfirm(ctx, loan),
-        countValidLetters(ctx, loan.id),
-    ]);
+    const [milestones, officer, condition, disclosure, letters, preApprovedUpTo] =
+        await Promise.all([
+            milestonesOf(ctx.db, loan),
+            personOn(ctx.db, holderOf(loan, "officer")),
+            nextCondition(ctx, loan),
+            noticeToConfirm(ctx, loan),
+            countValidLetters(ctx, loan.id),
+            preApprovedPrice(ctx, loan),
+        ]);
     return {
         loan: presentLoan(ctx, loan),
         milestones,
@@ -25,6 +27,7 @@ async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
         condition,
         disclosure,
         validLetters: letters,
+        preApprovedUpTo,
         withdrawalAsked: hasRight(ctx.user.id, loan, "finances") && loan.withdrawalAskedAt !== null,
     };
 }

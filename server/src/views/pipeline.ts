@@ -17,7 +17,7 @@ import { loadLender } from "../accounts/lender";
 import { activeUser, personOn } from "../accounts/users";
 import { loadApplication } from "../application/store";
 import type { Api, Ctx } from "../http/call";
-import { countValidLetters } from "../letters/limits";
+import { countValidLetters, preApprovedPrice } from "../letters/limits";
 import { followedBy, openLoan } from "../loan/access";
 import { holderOf, loadLoans, presentLoan, type LoanRecord } from "../loan/store";
 import { milestonesOf } from "../milestones/store";
@@ -90,6 +90,7 @@ export function pipelineRoutes(api: Api): void {
         return {
             loan: (await presenter(ctx))(loan),
             validLetters: await countValidLetters(ctx, loan.id),
+            preApprovedUpTo: await preApprovedPrice(ctx, loan),
             milestones: await milestonesOf(ctx.db, loan),
             borrower: {
                 ...borrower,

@@ -56,21 +56,26 @@ const withLoan: Step<WithLoan> = (old, userId) => ({
     ...(old.milestones && { milestones: old.milestones.map((one) => milestone(one, userId)) }),
 });
 
+const standing: Step<WithLoan> = (old, userId) => ({
+    ...withLoan(old, userId),
+    preApprovedUpTo: null,
+});
+
 /** What the replies of version 1 lack. These are near enough to show until the server answers. */
 const FROM_VERSION_1: Record<string, ((old: never, userId: string) => unknown) | undefined> = {
     "GET /loans": each(loan),
     "GET /loans/:id": loan,
     "GET /pipeline": each(pipelineLoan),
     "GET /clients": each(withLoan),
-    "GET /loans/:id/home": withLoan,
+    "GET /loans/:id/home": standing,
     "GET /loans/:id/overview": (old: { loan: Loan }, userId) => ({
-        ...withLoan(old, userId),
+        ...standing(old, userId),
         loan: pipelineLoan(old.loan, userId),
     }),
     "GET /home": (old: { latest: WithLoan | null; news: object | null }, userId) => ({
         ...old,
         news: old.news && unrevised(old.news),
-        latest: old.latest && withLoan(old.latest, userId),
+        latest: old.latest && standing(old.latest, userId),
     }),
     "GET /loans/:id/application": (old: { items: object[] }, userId) => ({
         ...each(adding({ version: 1 }))(old, userId),

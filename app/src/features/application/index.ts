@@ -3,3 +3,4 @@ export { default as Amend } from "./screens/AmendScreen";
 export { default as Copy } from "./screens/CopyScreen";
 export { default as Receipt } from "./screens/ReceiptScreen";
 export { default as Wizard } from "./screens/WizardScreen";
+export { isDone } from "./draftAnswers";

@@ -12,9 +12,9 @@ export const STATUS_TONES: Record<LoanStatus, Tone> = {
     processing: "accent",
     approved: "good",
     clear_to_close: "good",
-    closed: "neutral",
+    closed: "good",
     withdrawn: "neutral",
-    denied: "bad",
+    denied: "neutral",
 };
 
 /** Under a screen's title: whose loan it is, unless it is the reader's own. */

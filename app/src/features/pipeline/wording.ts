@@ -1,11 +1,21 @@
 import type { PipelineLoan } from "@mortgage/core/api/pipeline";
 import { countOf } from "@mortgage/core/finance/money/format";
-import { MOST_COUNTED, type Need, type PipelineView } from "@mortgage/core/loan/needs";
-import { STATUS_NAMES } from "@mortgage/core/loan/status";
+import type { Program } from "@mortgage/core/loan/kinds";
+import { closingHold, MOST_COUNTED, type Need, type PipelineView } from "@mortgage/core/loan/needs";
+import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
 import { type Day, daysBetween } from "@mortgage/core/time/days";
 import type { Mark } from "@/components/Badge";
 
 const SOON = 3;
+
+export const SHORT_PROGRAM_NAMES: Record<Program, string> = {
+    conventional30: "Conv. 30",
+    conventional15: "Conv. 15",
+    fha: "FHA",
+    va: "VA",
+    usda: "USDA",
+    arm5_6: "5/6 ARM",
+};
 
 export function viewLabel(view: PipelineView, count?: number): string {
     const name = view === "needs_me" ? "Needs me" : view === "all" ? "All" : STATUS_NAMES[view];
@@ -26,7 +36,7 @@ function named(what: string, { label, tone }: Mark): Mark {
 }
 
 const NEED_NOTES: Record<Need, (loan: PipelineLoan) => Mark> = {
-    withdrawal: () => ({ label: "Asks to withdraw", tone: "bad" }),
+    withdrawal: () => ({ label: "Asks to withdraw", tone: "warn" }),
     letters: (loan) => ({ label: countOf(loan.requestedLetters, "letter request"), tone: "warn" }),
     limits: () => ({ label: "Confirm letter limits", tone: "warn" }),
     application: () => ({ label: "New application", tone: "accent" }),
@@ -38,6 +48,16 @@ const NEED_NOTES: Record<Need, (loan: PipelineLoan) => Mark> = {
         named("Loan Estimate", dueNote(estimateDue ?? today, today)),
     cleared: () => ({ label: "All conditions cleared", tone: "good" }),
 };
+
+/** `Processing · 4 open conditions`. */
+export function standingOf(loan: PipelineLoan): string {
+    const { status, openConditions } = loan;
+    const waits = openConditions > 0 && !isFinal(status);
+    const open = waits
+        ? ` · ${countOf(openConditions, "open condition").replace(" ", "\u00a0")}`
+        : "";
+    return closingHold(loan) ?? STATUS_NAMES[status] + open;
+}
 
 /** What a loan wants of its officer, and a decision once that is nearly due. */
 export function notesOf(loan: PipelineLoan): Mark[] {

@@ -191,7 +191,6 @@ export interface DraftProgress {
     loanId: string | null;
     /** The step at which the wizard resumes. */
     step: Step;
-    stepsDone: number;
 }
 
 export function firstOpenStep(draft: StoredDraft): Step | undefined {
@@ -199,12 +198,10 @@ export function firstOpenStep(draft: StoredDraft): Step | undefined {
 }
 
 function progressOf(draft: StoredDraft): DraftProgress | null {
-    const steps = stepsOf(draft);
-    if (steps.length === 0) return null;
+    if (stepsOf(draft).length === 0) return null;
     return {
         loanId: draft.loanId,
         step: draft.place?.step ?? firstOpenStep(draft) ?? 6,
-        stepsDone: steps.filter(({ complete }) => complete).length,
     };
 }
 

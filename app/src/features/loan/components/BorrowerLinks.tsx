@@ -6,10 +6,9 @@ import History from "lucide-react-native/icons/history";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import Users from "lucide-react-native/icons/users";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { confirm } from "@/components/confirm";
 import { MenuGroup, MenuRow } from "@/components/MenuGroup";
-import { Section } from "@/components/Section";
 import { toast, toastError } from "@/components/toast";
 import { useApiMutation } from "@/data/api/mutations";
 import { LinkRow } from "./LinkRow";
@@ -30,6 +29,7 @@ function WithdrawalRow({ loan, officerName, withdrawalAsked }: LoanHome): ReactE
             message: `Once ${officerName} withdraws it, it can't be reopened and its letters are void. You can apply again later.`,
             action: "Ask to withdraw",
             danger: true,
+            icon: Undo2,
         });
         if (sure) await ask.run({ params });
     }
@@ -45,35 +45,40 @@ function WithdrawalRow({ loan, officerName, withdrawalAsked }: LoanHome): ReactE
     );
 }
 
-export function BorrowerLinks({ home }: { home: LoanHome }): ReactElement {
+interface BorrowerLinksProps {
+    home: LoanHome;
+    /** A row to put first. */
+    children?: ReactNode;
+}
+
+export function BorrowerLinks({ home, children }: BorrowerLinksProps): ReactElement {
     const { id: loanId, status, agentConsent } = home.loan;
     const open = !isFinal(status);
     return (
-        <Section title="This loan">
-            <MenuGroup>
+        <MenuGroup>
+            {children}
+            <LinkRow
+                icon={MessageCircle}
+                label={`Message ${home.officerName}`}
+                detail="Your loan officer"
+                to={["Thread", { loanId }]}
+            />
+            <LinkRow
+                icon={FileText}
+                label="Your application"
+                to={["ApplicationCopy", { loanId }]}
+            />
+            <LinkRow icon={FolderOpen} label="Documents" to={["Documents", { loanId }]} />
+            <LinkRow icon={History} label="History" to={["LoanHistory", { loanId }]} />
+            {open && (
                 <LinkRow
-                    icon={MessageCircle}
-                    label={`Message ${home.officerName}`}
-                    detail="Your loan officer"
-                    to={["Thread", { loanId }]}
+                    icon={Users}
+                    label="Your agent"
+                    detail={agentConsent ? "Follows this loan" : "No agent sees this loan"}
+                    to={["Sharing"]}
                 />
-                <LinkRow
-                    icon={FileText}
-                    label="Your application"
-                    to={["ApplicationCopy", { loanId }]}
-                />
-                <LinkRow icon={FolderOpen} label="Documents" to={["Documents", { loanId }]} />
-                <LinkRow icon={History} label="History" to={["LoanHistory", { loanId }]} />
-                {open && (
-                    <LinkRow
-                        icon={Users}
-                        label="Your agent"
-                        detail={agentConsent ? "Follows this loan" : "No agent sees this loan"}
-                        to={["Sharing"]}
-                    />
-                )}
-                {open && <WithdrawalRow {...home} />}
-            </MenuGroup>
-        </Section>
+            )}
+            {open && <WithdrawalRow {...home} />}
+        </MenuGroup>
     );
 }

@@ -3,6 +3,7 @@ import type { Milestone } from "@mortgage/core/api/milestones";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { closingHold, statusLabel } from "@mortgage/core/loan/needs";
+import { isFinal } from "@mortgage/core/loan/status";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
@@ -32,11 +33,12 @@ export function LoanHero({ loan, milestones }: LoanHeroProps): ReactElement {
     const now =
         closingHold(loan) ??
         (loan.currentMilestone ? `Now: ${loan.currentMilestone}` : "Milestones");
+    const color = loan.status === "closed" ? "green" : isFinal(loan.status) ? "graphite" : "blue";
     const progress = `${done} of ${milestones.length} done`;
     return (
         <HeroCard
             testID="loan-hero"
-            color={loan.status === "closed" ? "green" : "blue"}
+            color={color}
             eyebrow={PROGRAM_NAMES[loan.program]}
             badge={statusLabel(loan)}
             title={formatDollars(loan.amount ?? 0)}
@@ -48,7 +50,7 @@ export function LoanHero({ loan, milestones }: LoanHeroProps): ReactElement {
                 onPress={() => navigate("Milestones", { loanId: loan.id })}
                 style={({ pressed }) => [{ gap: SPACE.sm }, pressed && layout.pressed]}
             >
-                <MilestoneBar milestones={milestones} />
+                <MilestoneBar milestones={milestones} color={color} />
                 <Row gap="xs">
                     <Row spread wrap gap="xs" style={layout.grow}>
                         <Txt variant="label">{now}</Txt>

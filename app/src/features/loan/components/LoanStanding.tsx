@@ -1,16 +1,29 @@
 import type { LoanHome } from "@mortgage/core/api/home";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import BadgeCheck from "lucide-react-native/icons/badge-check";
 import type { ReactElement } from "react";
+import { Insight } from "@/components/Insight";
 import { LoanHero } from "./LoanHero";
 import { LoanTiles } from "./LoanTiles";
-import { NextStepCard } from "./NextStepCard";
 
-/** The top of Loan home, for the borrower and their agent alike. */
-export function LoanStanding({ home, own }: { home: LoanHome; own: boolean }): ReactElement {
+type Standing = Pick<LoanHome, "loan" | "milestones" | "validLetters" | "preApprovedUpTo">;
+
+/** The top of a loan's screen, for everyone on it. */
+export function LoanStanding({
+    loan,
+    milestones,
+    validLetters,
+    preApprovedUpTo,
+}: Standing): ReactElement {
     return (
         <>
-            <NextStepCard home={home} own={own} />
-            <LoanHero loan={home.loan} milestones={home.milestones} />
-            <LoanTiles loan={home.loan} validLetters={home.validLetters} />
+            <LoanHero loan={loan} milestones={milestones} />
+            {preApprovedUpTo ? (
+                <Insight icon={BadgeCheck} tone="good">
+                    {`Pre-approved up to ${formatDollars(preApprovedUpTo)}`}
+                </Insight>
+            ) : null}
+            <LoanTiles loan={loan} validLetters={validLetters} />
         </>
     );
 }

@@ -16,7 +16,7 @@ function conditionsOf(loan: Loan): [value: string, tone: Tone] {
     if (isFinal(loan.status) && uncleared > 0)
         return [loan.status === "closed" ? `${uncleared} not cleared` : "Not needed", "neutral"];
     if (loan.openConditions > 0) return [`${loan.openConditions} open`, "warn"];
-    if (loan.submittedConditions > 0) return [`${loan.submittedConditions} in review`, "accent"];
+    if (loan.submittedConditions > 0) return [`${loan.submittedConditions} submitted`, "accent"];
     return [loan.clearedConditions > 0 ? "All cleared" : "None", "good"];
 }
 
@@ -30,6 +30,7 @@ export function LoanTiles({ loan, validLetters }: LoanTilesProps): ReactElement 
     const [conditions, tone] = conditionsOf(loan);
     const held = validLetters > 0 ? `${validLetters} valid` : "None";
     const letters = loan.requestedLetters > 0 ? `${loan.requestedLetters} requested` : held;
+    const toReview = loan.waitingFiles > 0 && canManage(loan);
     return (
         <StatTiles>
             <StatTile
@@ -45,13 +46,13 @@ export function LoanTiles({ loan, validLetters }: LoanTilesProps): ReactElement 
                 value={letters}
                 onPress={() => navigate("Letters", { loanId })}
             />
-            {loan.waitingFiles > 0 && !isFinal(loan.status) && (
+            {!isFinal(loan.status) && (
                 <StatTile
                     icon={FileClock}
-                    tone="warn"
+                    tone={toReview ? "warn" : "neutral"}
                     label="In review"
-                    value={countOf(loan.waitingFiles, "file")}
-                    onPress={() => navigate(canManage(loan) ? "Review" : "Documents", { loanId })}
+                    value={loan.waitingFiles > 0 ? countOf(loan.waitingFiles, "file") : "None"}
+                    onPress={() => navigate(toReview ? "Review" : "Documents", { loanId })}
                 />
             )}
         </StatTiles>

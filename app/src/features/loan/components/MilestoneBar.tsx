@@ -8,10 +8,15 @@ const HEIGHT = 24;
 const MIDDLE = HEIGHT / 2;
 /** Percent of the width kept free at each end, for the largest dot. */
 const INSET = 4.5;
-const FAINT = "#7FA9FF";
+const FAINT = "rgba(255, 255, 255, 0.45)";
+
+interface MilestoneBarProps {
+    milestones: Milestone[];
+    color: keyof typeof CARD_GRADIENTS;
+}
 
 /** For the hero card. It is a picture of what the words beside it say. */
-export function MilestoneBar({ milestones }: { milestones: Milestone[] }): ReactElement {
+export function MilestoneBar({ milestones, color }: MilestoneBarProps): ReactElement {
     const gaps = Math.max(milestones.length - 1, 1);
     const radius = gaps > 10 ? 4 : 6;
     const at = (index: number): string => `${INSET + (index / gaps) * (100 - 2 * INSET)}%`;
@@ -39,7 +44,7 @@ export function MilestoneBar({ milestones }: { milestones: Milestone[] }): React
                             cx={at(index)}
                             cy={MIDDLE}
                             r={status === "current" ? radius + 3 : radius - 1}
-                            fill={status === "done" ? WHITE : CARD_GRADIENTS.blue[1]}
+                            fill={status === "done" ? WHITE : CARD_GRADIENTS[color][1]}
                             stroke={status === "pending" ? FAINT : WHITE}
                             strokeWidth={2}
                         />

@@ -1,6 +1,7 @@
 import { day } from "@mortgage/core/api/fields";
 import { type Milestone, milestoneForm } from "@mortgage/core/api/milestones";
 import { dayOf } from "@mortgage/core/time/days";
+import Trash from "lucide-react-native/icons/trash-2";
 import { type ReactElement, useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { Button } from "@/components/Button";
@@ -54,7 +55,12 @@ export function MilestoneSheet({
     });
 
     async function removeIfSure(): Promise<void> {
-        const question = { title: `Remove “${milestone?.name}”?`, action: "Remove", danger: true };
+        const question = {
+            title: `Remove “${milestone?.name}”?`,
+            action: "Remove",
+            danger: true,
+            icon: Trash,
+        };
         if (params && (await confirm(question))) await remove.run({ params });
     }
 

@@ -61,7 +61,7 @@ export function NextStepCard({ home, own }: NextStepCardProps): ReactElement {
                             Next · {holders[step.holder]}
                         </Txt>
                     )}
-                    <Txt variant="section" level={2}>
+                    <Txt variant="strong" level={2}>
                         {step.title}
                     </Txt>
                     <Txt variant="detail" tone="secondary">

@@ -17,6 +17,7 @@ import { useAction } from "@/data/api/mutations";
 import { navigate } from "@/navigation/navigate";
 import { LinkRow } from "./LinkRow";
 import { TimelineRow } from "./TimelineRow";
+import { useStepsDone } from "../hooks/useStepsDone";
 
 const AHEAD = [
     ["Apply", "Six short steps, saved as you type, even offline"],
@@ -68,6 +69,10 @@ export function NoLoan(): ReactElement {
     );
 }
 
+function StepsDone(): ReactElement {
+    return <ProgressBar label="Steps done" fraction={useStepsDone() / STEPS.length} />;
+}
+
 interface DraftProps {
     loanId: string | null;
     /** Null where the draft has not been opened on this phone. */
@@ -85,6 +90,7 @@ export function Draft({ loanId, progress }: DraftProps): ReactElement {
             message: "Your answers and its messages are deleted, on every device.",
             action: "Discard draft",
             danger: true,
+            icon: Trash2,
         });
         if (sure) await discard.run(loanId);
     }
@@ -96,9 +102,7 @@ export function Draft({ loanId, progress }: DraftProps): ReactElement {
                 title={progress ? `Step ${progress.step} of ${STEPS.length}` : "Pick it up again"}
                 detail={progress ? STEP_NAMES[progress.step] : "Only you see it until you submit."}
             >
-                {progress && (
-                    <ProgressBar label="Steps done" fraction={progress.stepsDone / STEPS.length} />
-                )}
+                {progress && <StepsDone />}
                 <Button
                     kind="light"
                     label="Continue application"

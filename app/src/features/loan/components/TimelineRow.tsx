@@ -51,8 +51,8 @@ export function TimelineRow({
             </View>
             <View style={styles.middle}>
                 <View accessible style={[styles.words, { flexBasis }, !last && styles.spaced]}>
-                    <Txt variant="strong">{title}</Txt>
-                    <Txt variant="detail" tone="secondary">
+                    <Txt variant="label">{title}</Txt>
+                    <Txt variant="caption" tone="secondary">
                         {detail}
                     </Txt>
                 </View>

@@ -1,12 +1,10 @@
 import History from "lucide-react-native/icons/history";
 import type { ReactElement } from "react";
-import { Card } from "@/components/Card";
+import { ListCard } from "@/components/ListCard";
 import { PagedList } from "@/components/PagedList";
 import { EmptyState } from "@/components/States";
-import { Txt } from "@/components/Txt";
 import { usePagedQuery } from "@/data/api/queries";
 import type { ScreenProps } from "@/navigation/params";
-import { SPACE } from "@/theme/tokens";
 import { formatDayAndTime } from "@/utils/moments";
 import { StackScreen } from "@/features/shell/StackScreen";
 
@@ -17,12 +15,10 @@ export default function HistoryScreen({ loanId }: ScreenProps<"LoanHistory">): R
             <PagedList
                 query={query}
                 renderItem={({ summary, actorName, at }) => (
-                    <Card style={{ gap: SPACE.xs }}>
-                        <Txt>{summary}</Txt>
-                        <Txt variant="detail" tone="secondary">
-                            {actorName ?? "The lender"} · {formatDayAndTime(at)}
-                        </Txt>
-                    </Card>
+                    <ListCard
+                        title={summary}
+                        detail={`${actorName ?? "The lender"} · ${formatDayAndTime(at)}`}
+                    />
                 )}
                 empty={<EmptyState icon={History} title="Nothing has happened yet" />}
             />

@@ -17,6 +17,7 @@ import { BorrowerLinks } from "../components/BorrowerLinks";
 import { LinkRow } from "../components/LinkRow";
 import { LoanStanding } from "../components/LoanStanding";
 import { Draft } from "../components/StartCards";
+import { NextStepCard } from "../components/NextStepCard";
 
 function AgentLinks({ home: { loan, officerName } }: { home: LoanHome }): ReactElement {
     const loanId = loan.id;
@@ -72,7 +73,8 @@ export default function LoanHomeScreen({ loanId }: ScreenProps<"LoanHome">): Rea
                         onRefresh={query.refetch}
                         footer={!isFinal(home.loan.status) && <Actions loanId={loanId} />}
                     >
-                        <LoanStanding home={home} own={own} />
+                        <LoanStanding {...home} />
+                        <NextStepCard home={home} own={own} />
                         {own ? <BorrowerLinks home={home} /> : <AgentLinks home={home} />}
                     </StackScreen>
                 )

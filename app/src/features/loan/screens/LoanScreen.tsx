@@ -15,6 +15,8 @@ import { TabScreen, useGreeting } from "@/features/shell/TabScreen";
 import { BorrowerLinks } from "../components/BorrowerLinks";
 import { LoanStanding } from "../components/LoanStanding";
 import { Draft, NoLoan } from "../components/StartCards";
+import { LinkRow } from "../components/LinkRow";
+import { NextStepCard } from "../components/NextStepCard";
 
 function StartButton({ label }: { label: string }): ReactElement {
     return <Button kind="tinted" label={label} onPress={() => navigate("Application")} />;
@@ -24,16 +26,18 @@ function Submitted({ home }: { home: LoanHome }): ReactElement {
     const { id: loanId, status, purpose } = home.loan;
     return (
         <>
-            <LoanStanding home={home} own />
+            <LoanStanding {...home} />
+            <NextStepCard home={home} own />
             {isFinal(status) && <StartButton label="Start a new application" />}
-            {!isFinal(status) && purpose === "purchase" && (
-                <Button
-                    kind="outline"
-                    icon={FileBadge}
-                    label="Request letter"
-                    onPress={() => navigate("Letters", { loanId, request: true })}
-                />
-            )}
+            <BorrowerLinks home={home}>
+                {!isFinal(status) && purpose === "purchase" && (
+                    <LinkRow
+                        icon={FileBadge}
+                        label="Request letter"
+                        to={["Letters", { loanId, request: true }]}
+                    />
+                )}
+            </BorrowerLinks>
         </>
     );
 }
@@ -82,7 +86,6 @@ export default function LoanScreen(): ReactElement {
                 <NotSubmitted query={query} progress={progress} />
             )}
             {news && <LatestNews post={news} />}
-            {shown && <BorrowerLinks home={shown} />}
             {past > 0 && (
                 <ListCard
                     icon={Archive}

@@ -1,8 +1,12 @@
+import { sampleApplication } from "@mortgage/core/loan/application/samples";
+import { tieSignature } from "@mortgage/core/loan/application/signatures";
+import { type Step, STEP_KEYS, STEPS } from "@mortgage/core/loan/application/steps";
 import { DEFAULT_MILESTONES, withProgress } from "@mortgage/core/loan/milestones";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { answerQuestion, ConfirmHost } from "@/components/confirm";
 import { queryClient } from "@/data/api/cache";
 import { shareFile } from "@/device/sharing/sharing";
+import { drafts, withEdit } from "@/features/application/storage/drafts";
 import { navigate } from "@/navigation/navigate";
 import { fakeServer, signInAs, stopApp, testUser } from "../../../../test/fakeServer";
 import { press, showScreen } from "../../../../test/showScreen";
@@ -56,6 +60,19 @@ test("Loan home draws a dot for each milestone, and its next step opens that con
     const bar = screen.getByTestId("milestone-bar", { includeHiddenElements: true });
     const dots = bar.findAll((node) => node.type === "RNSVGCircle").map((node) => node.props.cx);
     expect(new Set(dots).size).toBe(milestones.length);
+});
+
+test("a draft's last step counts as done only while its signature stands", async () => {
+    fakeServer({ "GET /home": () => ({ latest: null, earlierLoans: 0, news: null }) });
+    await show("borrower", <LoanScreen />);
+    const signed = tieSignature(sampleApplication(), "borrower");
+    const keep = (step: Step, payload: object) =>
+        act(() => drafts.update((draft) => withEdit(draft, { step, payload, complete: true })));
+    const percentDone = () => screen.getByLabelText("Steps done").props["aria-valuenow"];
+    for (const step of STEPS) await keep(step, signed[STEP_KEYS[step]]!);
+    await waitFor(() => expect(percentDone()).toBe(100));
+    await keep(1, { ...signed.property, price: 512_000 });
+    expect(percentDone()).toBe(83);
 });
 
 test("the officer's prompt approves and clears only after a yes, and an export goes to the share sheet", async () => {

@@ -1,5 +1,8 @@
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
+import KeyRound from "lucide-react-native/icons/key-round";
 import Archive from "lucide-react-native/icons/archive";
 import type { ReactElement } from "react";
 import { ListCard } from "@/components/ListCard";
@@ -8,7 +11,7 @@ import { EmptyState } from "@/components/States";
 import { usePagedQuery } from "@/data/api/queries";
 import { navigate } from "@/navigation/navigate";
 import { StackScreen } from "@/features/shell/StackScreen";
-import { loanLine, STATUS_TONES } from "../wording";
+import { STATUS_TONES } from "../wording";
 
 export default function PastLoansScreen(): ReactElement {
     const query = usePagedQuery("GET /loans");
@@ -19,9 +22,10 @@ export default function PastLoansScreen(): ReactElement {
                 items={query.items.filter(({ status }) => isFinal(status))}
                 renderItem={(loan) => (
                     <ListCard
-                        icon={Archive}
+                        icon={loan.status === "closed" ? KeyRound : Archive}
                         tone={STATUS_TONES[loan.status]}
-                        title={loanLine(loan)}
+                        title={PROGRAM_NAMES[loan.program]}
+                        value={formatDollars(loan.amount ?? 0)}
                         detail={[
                             STATUS_NAMES[loan.status],
                             loan.finishedAt && formatDay(dayOf(loan.finishedAt)),

@@ -1,5 +1,7 @@
 import type { PipelineLoan } from "@mortgage/core/api/pipeline";
 import { type Day, dayOf, formatDay } from "@mortgage/core/time/days";
+import Send from "lucide-react-native/icons/send";
+import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -33,6 +35,7 @@ function Estimate({ loan }: { loan: PipelineLoan }): ReactElement {
             title: "Was the Loan Estimate sent?",
             message: "Use this if it went out some other way. Today is recorded as its date.",
             action: "Mark as sent",
+            icon: Send,
         });
         if (sure) await mark.run({ params: { id } });
     }
@@ -42,6 +45,7 @@ function Estimate({ loan }: { loan: PipelineLoan }): ReactElement {
             message:
                 "Unless a Loan Estimate went through the app, it is due again by its first deadline. The borrower is told.",
             action: "Mark as not sent",
+            icon: Undo2,
         });
         if (sure) await unmark.run({ params: { id } });
     }
@@ -91,7 +95,7 @@ function Estimate({ loan }: { loan: PipelineLoan }): ReactElement {
 
 export function DueDates({ loan }: { loan: PipelineLoan }): ReactElement {
     return (
-        <Section title="Due dates">
+        <Section quiet title="Due dates">
             <Card>
                 <Estimate loan={loan} />
                 {loan.decisionDue && <Divider />}

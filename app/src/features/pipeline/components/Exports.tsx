@@ -44,7 +44,11 @@ function ExportRow({
 
 export function Exports({ loan }: { loan: Loan }): ReactElement {
     return (
-        <Section title="Export" detail="Each holds the full SSN, and is recorded in the history">
+        <Section
+            quiet
+            title="Export"
+            detail="Each holds the full SSN, and is recorded in the history"
+        >
             <MenuGroup>
                 {FORMATS.map((format) => (
                     <ExportRow key={format.ending} loan={loan} format={format} />

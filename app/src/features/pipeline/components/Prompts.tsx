@@ -1,15 +1,17 @@
 import type { PipelineLoan } from "@mortgage/core/api/pipeline";
 import { countOf } from "@mortgage/core/finance/money/format";
 import type { Need } from "@mortgage/core/loan/needs";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import FileBadge from "lucide-react-native/icons/file-badge";
 import FileCheck from "lucide-react-native/icons/file-check";
 import FileText from "lucide-react-native/icons/file-text";
 import { Fragment, type ReactElement } from "react";
-import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Columns } from "@/components/Columns";
 import { ListCard } from "@/components/ListCard";
+import { MenuGroup } from "@/components/MenuGroup";
+import { Section } from "@/components/Section";
 import { toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
 import { useApiMutation } from "@/data/api/mutations";
@@ -24,8 +26,8 @@ interface PromptsProps {
 function WithdrawalPrompt({ loan, move }: PromptsProps): ReactElement {
     const drop = useApiMutation("DELETE /loans/:id/withdrawal", { onError: toastError });
     return (
-        <Card tone="bad">
-            <Txt variant="strong">{loan.borrowerName} asks to withdraw this loan</Txt>
+        <Card tone="warn">
+            <Txt variant="label">{loan.borrowerName} asks to withdraw this loan</Txt>
             <Columns>
                 <Button
                     kind="outline"
@@ -48,7 +50,7 @@ function WithdrawalPrompt({ loan, move }: PromptsProps): ReactElement {
 }
 
 /** What waits for the officer. The Loan Estimate has its prompt among the due dates. */
-export function Prompts({ loan, move }: PromptsProps): ReactElement[] {
+export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
     const loanId = loan.id;
     const prompts: Record<Need, ReactElement | null> = {
         withdrawal: <WithdrawalPrompt loan={loan} move={move} />,
@@ -87,22 +89,34 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement[] {
         ),
         estimate: null,
         cleared: (
-            <Banner
+            <ListCard
+                icon={CircleCheck}
                 tone="good"
                 title="All conditions are cleared"
-                message="This loan can be marked clear to close."
-                action={
-                    // Once it is approved, the docked button says the same.
-                    loan.status === "processing"
-                        ? {
-                              label: MOVES.clear_to_close.action,
-                              disabled: !move.online,
-                              onPress: () => move.to("clear_to_close"),
-                          }
-                        : undefined
-                }
-            />
+                detail="This loan can be marked clear to close"
+            >
+                {/* Once it is approved, the docked button says the same. */}
+                {loan.status === "processing" && (
+                    <Button
+                        kind="tinted"
+                        size="small"
+                        label={MOVES.clear_to_close.action}
+                        disabled={!move.online}
+                        onPress={() => move.to("clear_to_close")}
+                    />
+                )}
+            </ListCard>
         ),
     };
-    return loan.needs.map((need) => <Fragment key={need}>{prompts[need]}</Fragment>);
+    const needs = loan.needs.filter((need) => prompts[need]);
+    if (needs.length === 0) return null;
+    return (
+        <Section quiet title="Needs you">
+            <MenuGroup>
+                {needs.map((need) => (
+                    <Fragment key={need}>{prompts[need]}</Fragment>
+                ))}
+            </MenuGroup>
+        </Section>
+    );
 }

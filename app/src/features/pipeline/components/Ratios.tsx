@@ -28,6 +28,7 @@ function Ratio({ label, percent, guide }: RatioProps): ReactElement {
             <ProgressBar
                 label={label}
                 fraction={percent / 100}
+                limit={guide ? guide / 100 : undefined}
                 tone={over ? "bad" : guide ? "good" : "accent"}
             />
         </Stack>
@@ -37,7 +38,7 @@ function Ratio({ label, percent, guide }: RatioProps): ReactElement {
 export function Ratios({ loan, ratios }: LoanOverview): ReactElement {
     const guides = programRatios(loan.program);
     return (
-        <Section title="Ratios" detail="From the borrower's figures and an estimated payment">
+        <Section quiet title="Ratios" detail="From the borrower's figures and an estimated payment">
             <Card>
                 <Ratio label="Loan-to-value" percent={ratios.ltv} />
                 <Ratio label="Housing" percent={ratios.housingRatio} guide={guides.housing} />

@@ -1,6 +1,11 @@
 import type { Milestone } from "@mortgage/core/api/milestones";
 import type { LoanOverview } from "@mortgage/core/api/pipeline";
 import type { LoanStatus } from "@mortgage/core/loan/status";
+import BadgeCheck from "lucide-react-native/icons/badge-check";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import KeyRound from "lucide-react-native/icons/key-round";
+import Play from "lucide-react-native/icons/play";
+import Undo2 from "lucide-react-native/icons/undo-2";
 import { confirm, type Question } from "@/components/confirm";
 import { toastError } from "@/components/toast";
 import { catchUp } from "@/data/changes/channel";
@@ -13,17 +18,29 @@ export type Move = Exclude<LoanStatus, "draft" | "submitted" | "denied">;
 const TOLD = "The borrower and their agent are told. A status can't be moved back.";
 
 export const MOVES: Record<Move, Question> = {
-    processing: { title: "Start processing this loan?", message: TOLD, action: "Start processing" },
-    approved: { title: "Approve this loan?", message: TOLD, action: "Approve loan" },
+    processing: {
+        title: "Start processing this loan?",
+        message: TOLD,
+        action: "Start processing",
+        icon: Play,
+    },
+    approved: {
+        title: "Approve this loan?",
+        message: TOLD,
+        action: "Approve loan",
+        icon: BadgeCheck,
+    },
     clear_to_close: {
         title: "Mark this loan clear to close?",
         message: TOLD,
         action: "Mark clear to close",
+        icon: CircleCheck,
     },
     closed: {
         title: "Close this loan?",
         message: "Do this once it is signed and funded. Nothing on it can change afterwards.",
         action: "Close loan",
+        icon: KeyRound,
     },
     withdrawn: {
         title: "Withdraw this loan?",
@@ -31,6 +48,7 @@ export const MOVES: Record<Move, Question> = {
             "This is final. Its letters become void, and the borrower would have to apply again.",
         action: "Withdraw loan",
         danger: true,
+        icon: Undo2,
     },
 };
 

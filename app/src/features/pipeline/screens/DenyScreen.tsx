@@ -1,5 +1,6 @@
 import { denialReason, denialReasons } from "@mortgage/core/api/loans";
 import { COMMON_DENIAL_REASONS, MAX_DENIAL_REASONS } from "@mortgage/core/loan/denial";
+import Ban from "lucide-react-native/icons/ban";
 import { type ReactElement, useRef } from "react";
 import { useFormState } from "react-hook-form";
 import { z } from "zod";
@@ -48,6 +49,7 @@ export default function DenyScreen({ loanId }: ScreenProps<"DenyLoan">): ReactEl
                 "This is final. The borrower gets the written notice now, and the loan's letters become void.",
             action: "Deny loan",
             danger: true,
+            icon: Ban,
         });
         if (sure) await deny.run({ params, body: { status: "denied", reasons } });
     }

@@ -22,8 +22,7 @@ import { useApiQuery } from "@/data/api/queries";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { LinkRow } from "@/features/loan/components/LinkRow";
-import { LoanHero } from "@/features/loan/components/LoanHero";
-import { LoanTiles } from "@/features/loan/components/LoanTiles";
+import { LoanStanding } from "@/features/loan/components/LoanStanding";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { DueDates } from "../components/DueDates";
 import { Exports } from "../components/Exports";
@@ -69,34 +68,36 @@ function limitsLine({ letterMaxPrice, letterMinDown, needs }: PipelineLoan): str
 function Links({ loan }: { loan: PipelineLoan }): ReactElement {
     const loanId = loan.id;
     return (
-        <MenuGroup>
-            {loan.status === "denied" && (
-                <LinkRow icon={FileX} label="Denial notice" to={["DenialNotice", { loanId }]} />
-            )}
-            <LinkRow
-                icon={FileText}
-                label="Application"
-                detail="Read, amend, reveal the SSN"
-                to={["ApplicationCopy", { loanId }]}
-            />
-            {!isFinal(loan.status) && (
+        <Section quiet title="This loan">
+            <MenuGroup>
+                {loan.status === "denied" && (
+                    <LinkRow icon={FileX} label="Denial notice" to={["DenialNotice", { loanId }]} />
+                )}
                 <LinkRow
-                    icon={SlidersHorizontal}
-                    label="Letter limits"
-                    detail={limitsLine(loan)}
-                    to={["LetterLimits", { loanId }]}
+                    icon={FileText}
+                    label="Application"
+                    detail="Read, amend, reveal the SSN"
+                    to={["ApplicationCopy", { loanId }]}
                 />
-            )}
-            <LinkRow icon={FolderOpen} label="Documents" to={["Documents", { loanId }]} />
-            <LinkRow icon={History} label="History" to={["LoanHistory", { loanId }]} />
-        </MenuGroup>
+                {!isFinal(loan.status) && (
+                    <LinkRow
+                        icon={SlidersHorizontal}
+                        label="Letter limits"
+                        detail={limitsLine(loan)}
+                        to={["LetterLimits", { loanId }]}
+                    />
+                )}
+                <LinkRow icon={FolderOpen} label="Documents" to={["Documents", { loanId }]} />
+                <LinkRow icon={History} label="History" to={["LoanHistory", { loanId }]} />
+            </MenuGroup>
+        </Section>
     );
 }
 
 function WaysOut({ loan, move }: MoveProps): ReactElement {
     const [handing, setHanding] = useState(false);
     return (
-        <Section title="Pass on or end">
+        <Section quiet title="Pass on or end">
             <MenuGroup>
                 <MenuRow
                     icon={ArrowRightLeft}
@@ -137,6 +138,7 @@ function LoanDetail({
             subtitle={overview.address ?? "Still looking for a home"}
             action={
                 <IconButton
+                    kind="quiet"
                     icon={MessageCircle}
                     label="Messages"
                     onPress={() => navigate("Thread", { loanId: loan.id })}
@@ -146,11 +148,10 @@ function LoanDetail({
             scrollKey={loan.status}
             footer={open && <NextStatus loan={loan} move={move} />}
         >
+            <LoanStanding {...overview} />
             <Prompts loan={loan} move={move} />
-            <LoanHero loan={loan} milestones={overview.milestones} />
-            <LoanTiles loan={loan} validLetters={overview.validLetters} />
-            <Links loan={loan} />
             {open && <DueDates loan={loan} />}
+            <Links loan={loan} />
             <Ratios {...overview} />
             <People {...overview} />
             <Exports loan={loan} />

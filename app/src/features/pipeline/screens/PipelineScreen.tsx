@@ -14,7 +14,7 @@ import { navigate, setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { TabScreen, useGreeting } from "@/features/shell/TabScreen";
 import { LenderPrompt, useLenderUnset } from "../components/LenderPrompt";
-import { PipelineCard } from "../components/PipelineCard";
+import { PipelineRow } from "../components/PipelineRow";
 import { viewLabel } from "../wording";
 
 const TYPING_PAUSE_MS = 200;
@@ -93,9 +93,9 @@ export default function PipelineScreen(props: ScreenProps<"Pipeline">): ReactEle
             <PagedList
                 key={view}
                 query={query}
-                initialNumToRender={6}
+                initialNumToRender={10}
                 header={useLenderUnset() && <LenderPrompt />}
-                renderItem={(loan) => <PipelineCard loan={loan} />}
+                renderItem={(loan) => <PipelineRow loan={loan} />}
                 empty={<Nothing view={view} search={search} total={counts?.all} />}
             />
         </TabScreen>

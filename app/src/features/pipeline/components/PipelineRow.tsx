@@ -1,0 +1,46 @@
+import type { PipelineLoan } from "@mortgage/core/api/pipeline";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Avatar } from "@/components/Avatar";
+import { Card } from "@/components/Card";
+import { Money } from "@/components/Money";
+import { RowDetail } from "@/components/RowDetail";
+import { Row } from "@/components/Stack";
+import { Txt } from "@/components/Txt";
+import { navigate } from "@/navigation/navigate";
+import { layout } from "@/styles/layout";
+import { SPACE } from "@/theme/tokens";
+import { notesOf, SHORT_PROGRAM_NAMES, standingOf } from "../wording";
+
+/** Unlike a ListCard's, its second line runs on under the amount: it has more to say. */
+export const PipelineRow = memo(function PipelineRow({
+    loan,
+}: {
+    loan: PipelineLoan;
+}): ReactElement {
+    return (
+        <Card onPress={() => navigate("LoanDetail", { loanId: loan.id })}>
+            <Row>
+                <Avatar name={loan.borrowerName} />
+                <View style={layout.grow}>
+                    <View style={styles.top}>
+                        <Txt variant="label" style={styles.name}>
+                            {loan.borrowerName}
+                        </Txt>
+                        <Txt variant="caption" tone="secondary">
+                            {SHORT_PROGRAM_NAMES[loan.program]}
+                        </Txt>
+                        <Money variant="label">{formatDollars(loan.amount ?? 0)}</Money>
+                    </View>
+                    <RowDetail marks={notesOf(loan)} detail={standingOf(loan)} />
+                </View>
+            </Row>
+        </Card>
+    );
+});
+
+const styles = StyleSheet.create({
+    top: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.sm },
+    name: { flexGrow: 1, flexShrink: 1 },
+});
