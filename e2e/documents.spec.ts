@@ -173,6 +173,7 @@ test("an upload that is cut off and restarted ends with one copy of each page, i
     await expect(page.getByTestId("queued")).toHaveCount(0);
     expect(await stored()).toEqual(["1.jpg", "2.jpg", "3.jpg"]);
 
+    await button(page, /^3\.jpg/).click();
     await button(page, "Remove 3.jpg").click();
     await confirm(page, "Remove");
     await expect(page.getByTestId("document")).toHaveCount(2);

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
 import { readPdf } from "../server/test/pdf";
-import { button, proveAddress } from "./support/controls";
+import { button, confirm, proveAddress } from "./support/controls";
 import { checkScreen, expect, goOffline, goOnline, restartApp, test } from "./support/fixtures";
 import { decryptedText } from "./support/browser";
 import { freshEmail, makeLoan, type People } from "./support/people";
@@ -17,6 +17,10 @@ async function loanWithLimits(people: People) {
             body: { price, downPayment: 38_000 },
         });
     return { ...team, params, ask, letters: `loans/${params.id}/letters` };
+}
+
+function letterRow(page: Page, price: string) {
+    return page.getByRole("button", { name: `View the ${price} letter` });
 }
 
 async function share(page: Page) {
@@ -49,7 +53,7 @@ test("Acceptance check 8: a letter at $380,000 is issued at once, in three taps 
     await expect(page.locator("canvas")).toContainText("$380,000");
     await checkScreen(page, "Letter");
     await page.goBack();
-    await expect(page.getByRole("group", { name: /^Letter for/ })).toHaveCount(1);
+    await expect(button(page, /^View the/)).toHaveCount(1);
 });
 
 test("Acceptance check 9: a letter at $450,000 is requested and the officer is notified", async ({
@@ -69,16 +73,19 @@ test("Acceptance check 9: a letter at $450,000 is requested and the officer is n
     await button(page, "Send to loan officer").click();
     await expect(page.getByRole("alert")).toContainText("The server had a problem");
     await button(page, "Send to loan officer").click();
-    const card = (price: string) => page.getByRole("group", { name: `Letter for ${price}` });
+    const card = (price: string) => letterRow(page, price);
     await expect(card("$450,000")).toContainText("Requested");
 
     await desk.getByTestId("toast").getByText("Letter requested").click();
+    await letterRow(desk, "$450,000").click();
+    await expect(desk.getByRole("dialog")).toContainText("above the approved $400,000");
     await expect(button(desk, "Issue the $450,000 letter")).toBeVisible();
     await checkScreen(desk, "Letters-officer");
     await button(desk, "Issue the $450,000 letter").click();
     await expect(card("$450,000")).toContainText("Valid through");
+    await letterRow(desk, "$500,000").click();
     await button(desk, "Decline the $500,000 letter").click();
-    await desk.getByLabel("Message").fill("Stay under $460,000.");
+    await desk.getByLabel("Message", { exact: true }).fill("Stay under $460,000.");
     await button(desk, "Decline request").click();
     await expect(card("$500,000")).toContainText("Stay under $460,000.");
     await checkScreen(page, "Letters");
@@ -91,6 +98,12 @@ test("Acceptance check 9: a letter at $450,000 is requested and the officer is n
     await checkScreen(desk, "LetterLimits");
     await button(desk, "Save").click();
     await expect(card("$450,000")).toContainText("Void");
+
+    await ask(380_000);
+    await letterRow(desk, "$380,000").click();
+    await button(desk, "Revoke the $380,000 letter").click();
+    await confirm(desk, "Revoke letter");
+    await expect(card("$380,000")).toContainText("Void");
 });
 
 test("Acceptance check 11: a used invite code says Invite already used", async ({
@@ -180,14 +193,14 @@ test("an opened letter stays offline, and goes at the next sync once consent is 
     const { agent, borrower, params, letters, ask } = await loanWithLimits(people);
     const { id } = await ask(380_000);
     let page = await open(agent, letters);
-    await button(page, "View the $380,000 letter").click();
+    await letterRow(page, "$380,000").click();
     await expect(page.locator("canvas")).toContainText("Maya Okafor");
     await expect.poll(() => decryptedText(page, agent)).toContain("GET /letters/:id");
 
     await goOffline(page);
     page = await restartApp(page, letters);
     await expect(button(page, "Request letter")).toBeDisabled();
-    await button(page, "View the $380,000 letter").click();
+    await letterRow(page, "$380,000").click();
     await expect(page.locator("canvas")).toContainText("Maya Okafor");
     const PDF_IN_BASE64 = "JVBERi0";
     expect(await decryptedText(page, agent)).toContain(PDF_IN_BASE64);

@@ -8,10 +8,10 @@ import { formatMoment } from "@/utils/moments";
 
 export const STANDINGS: Record<LetterStanding, Mark> = {
     requested: { label: "Requested", tone: "warn" },
-    declined: { label: "Declined", tone: "bad" },
+    declined: { label: "Declined", tone: "neutral" },
     valid: { label: "Issued", tone: "good" },
     expired: { label: "Expired", tone: "neutral" },
-    void: { label: "Void", tone: "bad" },
+    void: { label: "Void", tone: "neutral" },
 };
 
 export const OFFER_LABELS: Record<Purpose, { price: string; downPayment: string }> = {

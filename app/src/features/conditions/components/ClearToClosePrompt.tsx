@@ -1,6 +1,7 @@
 import type { Loan } from "@mortgage/core/api/loans";
 import { blockersOf } from "@mortgage/core/loan/needs";
 import { STATUS_NAMES, STATUS_ORDER, type LoanStatus } from "@mortgage/core/loan/status";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { confirm } from "@/components/confirm";
@@ -44,6 +45,7 @@ export function ClearToClosePrompt({ loan }: { loan: Loan }): ReactElement | nul
                 ? `Its status is ${STATUS_NAMES[loan.status]}. It will move to Approved and then to Clear to close, and ${loan.borrowerName} is told.`
                 : `${loan.borrowerName} is told at once.`,
             action: approving ? "Approve and mark" : "Mark it",
+            icon: CircleCheck,
         });
         if (sure) await mark.run();
     }

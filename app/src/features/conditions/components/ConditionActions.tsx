@@ -38,6 +38,7 @@ export function ConditionActions({ condition, hasFiles }: ConditionActionsProps)
             title: "Clear it without a review?",
             message: `This accepts the ${countOf(waiting, "waiting file")}.`,
             action: "Accept and clear",
+            icon: CircleCheck,
         };
         if (waiting === 0 || (await confirm(question)))
             await move.run({ params, body: { status: "cleared" } });
@@ -50,6 +51,7 @@ export function ConditionActions({ condition, hasFiles }: ConditionActionsProps)
             message,
             action: "Remove",
             danger: true,
+            icon: Trash,
         };
         if (await confirm(question)) await remove.run({ params });
     }

@@ -3,10 +3,8 @@ import { waitsForBorrower } from "@mortgage/core/conditions/rules";
 import { formatPages } from "@mortgage/core/documents/limits";
 import { countOf } from "@mortgage/core/finance/money/format";
 import type { ReactElement } from "react";
-import { Badge, type Mark } from "@/components/Badge";
+import type { Mark } from "@/components/Badge";
 import { ListCard } from "@/components/ListCard";
-import { Row } from "@/components/Stack";
-import { Txt } from "@/components/Txt";
 import { useArriving } from "@/features/documents/hooks/useArriving";
 import { uploads } from "@/features/documents/storage/uploads";
 import { navigate } from "@/navigation/navigate";
@@ -38,29 +36,21 @@ export function ConditionCard({ condition, open = navigate }: ConditionCardProps
         status === "rejected" && waiting > 0
             ? { label: `${countOf(waiting, "file")} in review`, tone: "neutral" }
             : null;
-    const marks = [dueMark(condition), inReview, useUnsentMark(condition)].filter(
+    const rejected: Mark | null =
+        rejectReason === null ? null : { label: `Rejected: ${rejectReason}`, tone: "bad" };
+    const marks = [rejected, dueMark(condition), inReview, useUnsentMark(condition)].filter(
         (mark) => mark !== null,
     );
+    const unmarked = marks.length === 0;
     return (
         <ListCard
             icon={icon}
             tone={tone}
             title={title}
-            detail={detailOf(condition)}
+            marks={marks}
+            detail={unmarked || status === "submitted" ? detailOf(condition) : undefined}
+            excerpt={unmarked}
             onPress={() => open("Upload", { loanId, conditionId: id })}
-        >
-            {rejectReason !== null && (
-                <Txt variant="label" tone="bad">
-                    Rejected: {rejectReason}
-                </Txt>
-            )}
-            {marks.length > 0 && (
-                <Row gap="sm" wrap>
-                    {marks.map((mark) => (
-                        <Badge key={mark.label} {...mark} />
-                    ))}
-                </Row>
-            )}
-        </ListCard>
+        />
     );
 }

@@ -8,12 +8,12 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
 import { Columns } from "@/components/Columns";
 import { IconButton } from "@/components/IconButton";
 import { PagedList } from "@/components/PagedList";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Section } from "@/components/Section";
+import { Stack } from "@/components/Stack";
 import { EmptyState } from "@/components/States";
 import { Txt } from "@/components/Txt";
 import { type LoanConditions, useLoanConditions } from "../hooks/useLoanConditions";
@@ -53,8 +53,8 @@ function Progress({ loan, conditions }: LoanConditions): ReactElement {
     const hold = closingHold(loan);
     const cleared = conditions.filter(({ status }) => status === "cleared").length;
     return (
-        <Card>
-            <Txt variant="section" tabular>
+        <Stack gap="sm">
+            <Txt variant="label" tabular>
                 {cleared} of {conditions.length} cleared
             </Txt>
             <ProgressBar
@@ -72,7 +72,7 @@ function Progress({ loan, conditions }: LoanConditions): ReactElement {
                     {BEFORE_THE_ESTIMATE[role]}
                 </Txt>
             )}
-        </Card>
+        </Stack>
     );
 }
 
@@ -107,6 +107,7 @@ export default function ConditionsScreen({ loanId }: ScreenProps<"Conditions">):
             scroll={false}
             action={
                 <IconButton
+                    kind="quiet"
                     icon={FolderOpen}
                     label="All documents"
                     onPress={() => navigate("Documents", { loanId })}

@@ -4,8 +4,7 @@ import { waitsForBorrower } from "@mortgage/core/conditions/rules";
 import type { ReactElement } from "react";
 import { Badge } from "@/components/Badge";
 import { Banner } from "@/components/Banner";
-import { Card } from "@/components/Card";
-import { Row } from "@/components/Stack";
+import { Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 
 import { CONDITION_LOOKS, dueMark } from "@/features/conditions/wording";
@@ -38,22 +37,22 @@ export function ConditionSummary({ loan, condition }: ConditionSummaryProps): Re
     ].filter((aside) => typeof aside === "string");
     return (
         <>
-            <Card>
+            <Stack gap="sm">
                 <Row gap="sm" wrap>
                     <Badge {...CONDITION_LOOKS[status]} />
                     {due && <Badge {...due} />}
                     {arriving && <Badge label={arriving} tone="warn" />}
                 </Row>
-                <Txt variant="heading" level={2}>
+                <Txt variant="title" level={2}>
                     {title}
                 </Txt>
-                {detail ? <Txt>{detail}</Txt> : null}
+                {detail ? <Txt tone="secondary">{detail}</Txt> : null}
                 {asides.map((aside) => (
                     <Txt key={aside} variant="detail" tone="secondary">
                         {aside}
                     </Txt>
                 ))}
-            </Card>
+            </Stack>
             {rejectReason !== null && (
                 <Banner
                     tone="bad"

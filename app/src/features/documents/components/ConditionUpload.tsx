@@ -6,6 +6,7 @@ import { isFinal } from "@mortgage/core/loan/status";
 import Download from "lucide-react-native/icons/download";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
+import { ListCard } from "@/components/ListCard";
 import { PagedList } from "@/components/PagedList";
 import { Section } from "@/components/Section";
 import { Stack } from "@/components/Stack";
@@ -33,13 +34,11 @@ function AsOnePdf({ condition }: { condition: Condition }): ReactElement {
         () => download("GET /loans/:id/conditions/:conditionId/pdf", { params }),
     );
     return (
-        <Button
-            kind="outline"
+        <ListCard
             icon={Download}
-            label="Download as one PDF"
-            busy={save.pending}
-            disabled={!save.online}
-            onPress={() => save.run()}
+            title="Download as one PDF"
+            detail={save.pending ? "Preparing…" : undefined}
+            onPress={save.run}
         />
     );
 }
@@ -117,7 +116,7 @@ export function ConditionUpload({
                         <QueuedFiles matches={(upload) => upload.conditionId === conditionId} />
                     </>
                 }
-                renderItem={(document) => <DocumentCard document={document} finished={finished} />}
+                renderItem={(document) => <DocumentCard document={document} />}
                 empty={null}
                 footer={
                     <Stack>

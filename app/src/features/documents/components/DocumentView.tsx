@@ -1,4 +1,5 @@
 import type { LoanDocument } from "@mortgage/core/api/documents";
+import { formatSize } from "@mortgage/core/documents/limits";
 import { isFinal } from "@mortgage/core/loan/status";
 import Download from "lucide-react-native/icons/download";
 import Lock from "lucide-react-native/icons/lock";
@@ -19,20 +20,23 @@ import { useSaveFile } from "@/features/shell/useSaveFile";
 import { useArriving } from "../hooks/useArriving";
 import { markOf, titleOf, UPLOADERS } from "../wording";
 import { PageViewer } from "./PageViewer";
+import { RemoveButton } from "./RemoveButton";
 import { ReceiptBar, VerdictBar } from "./Verdicts";
 
 interface DocumentViewProps {
     document: LoanDocument;
-
     onDecided: () => unknown;
 }
 
 function historyOf(document: LoanDocument, userId: string): string {
     const { uploaderId, uploaderRole, createdAt, acknowledgedAt, rejectReason, rejectNote } =
         document;
-    if (rejectReason) return [rejectReason, rejectNote].filter(Boolean).join(". ");
     if (acknowledgedAt) return `Receipt confirmed · ${formatMoment(acknowledgedAt)}`;
-    return `From ${uploaderId === userId ? "you" : UPLOADERS[uploaderRole]} · ${formatMoment(createdAt)}`;
+    const sender = uploaderId === userId ? "you" : UPLOADERS[uploaderRole];
+    const sent = `From ${sender} · ${formatMoment(createdAt)} · ${formatSize(document.sizeBytes)}`;
+    return rejectReason
+        ? `${[rejectReason, rejectNote].filter(Boolean).join(". ")}\n${sent}`
+        : sent;
 }
 
 export function DocumentView({ document, onDecided }: DocumentViewProps): ReactElement {
@@ -46,6 +50,7 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
     const open = loan !== undefined && !isFinal(loan.status);
     const judges = open && loan.rights.includes("manage") && !notice && status !== "rejected";
     const confirms = open && loan.rights.includes("own") && notice && status === "uploaded";
+    const removable = open && document.uploaderId === user.id && status === "uploaded";
     const mark = markOf(document);
     const waiting = loan?.waitingFiles ?? 0;
     const arriving = useArriving(document.loanId, conditionId);
@@ -58,6 +63,7 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
             action={
                 name !== null && (
                     <IconButton
+                        kind="quiet"
                         icon={Download}
                         label="Save a copy"
                         disabled={save.pending || !save.online}
@@ -82,10 +88,12 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                 </Row>
             }
             footer={
-                judges ? (
-                    <VerdictBar document={document} onDecided={onDecided} />
-                ) : (
-                    confirms && <ReceiptBar document={document} />
+                (removable || judges || confirms) && (
+                    <>
+                        {removable && <RemoveButton document={document} />}
+                        {judges && <VerdictBar document={document} onDecided={onDecided} />}
+                        {confirms && <ReceiptBar document={document} />}
+                    </>
                 )
             }
         >

@@ -1,10 +1,12 @@
 import { formatSize } from "@mortgage/core/documents/limits";
+import Trash from "lucide-react-native/icons/trash-2";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
 import { ListCard } from "@/components/ListCard";
+import { MenuGroup } from "@/components/MenuGroup";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
@@ -37,6 +39,7 @@ function QueuedFile({ job }: { job: Job<Upload> }): ReactElement {
             action: "Discard",
             cancel: "Keep it",
             danger: true,
+            icon: Trash,
         };
         if (corners && !(await confirm(question))) return;
         await discardJob(job.id);
@@ -84,12 +87,18 @@ function QueuedFile({ job }: { job: Job<Upload> }): ReactElement {
     );
 }
 
-export function QueuedFiles({ matches }: { matches: (upload: Upload) => boolean }): ReactElement {
+export function QueuedFiles({
+    matches,
+}: {
+    matches: (upload: Upload) => boolean;
+}): ReactElement | null {
+    const jobs = uploads.useJobs(matches);
+    if (jobs.length === 0) return null;
     return (
-        <>
-            {uploads.useJobs(matches).map((job) => (
+        <MenuGroup>
+            {jobs.map((job) => (
                 <QueuedFile key={job.id} job={job} />
             ))}
-        </>
+        </MenuGroup>
     );
 }

@@ -32,7 +32,6 @@ export function UploadBar({ target, disabled, onRefused }: UploadBarProps): Reac
             />
             <Button
                 kind="tinted"
-
                 label="Choose file"
                 disabled={disabled}
                 busy={choose.pending}

@@ -92,11 +92,7 @@ export default function DocumentsScreen({ loanId }: ScreenProps<"Documents">): R
                 query={documents}
                 header={<QueuedFiles matches={(upload) => upload.loanId === loanId} />}
                 renderItem={(document) => (
-                    <DocumentCard
-                        document={document}
-                        purpose={purposeOf(document)}
-                        finished={finished}
-                    />
+                    <DocumentCard document={document} purpose={purposeOf(document)} />
                 )}
                 empty={
                     <EmptyState

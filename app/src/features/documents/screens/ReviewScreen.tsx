@@ -100,7 +100,6 @@ export default function ReviewScreen({ loanId, documentId }: ScreenProps<"Review
                 <DocumentView
                     key={document.id}
                     document={document}
-
                     onDecided={() => moveOn(document)}
                 />
             )}

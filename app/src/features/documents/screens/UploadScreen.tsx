@@ -4,6 +4,7 @@ import { isFinal } from "@mortgage/core/loan/status";
 import FilePlus from "lucide-react-native/icons/file-plus";
 import { type ReactElement, useState } from "react";
 import { ListCard } from "@/components/ListCard";
+import { MenuGroup } from "@/components/MenuGroup";
 import { PagedList } from "@/components/PagedList";
 import { Section } from "@/components/Section";
 import {
@@ -56,7 +57,7 @@ function OtherUpload({ loan }: { loan: Loan }): ReactElement {
                         />
                     </>
                 }
-                renderItem={(document) => <DocumentCard document={document} finished={finished} />}
+                renderItem={(document) => <DocumentCard document={document} />}
                 empty={null}
             />
         </StackScreen>
@@ -71,16 +72,18 @@ function OpenUpload({ loan, conditions }: LoanConditions): ReactElement {
     return (
         <StackScreen title="Upload" subtitle={whoseLoan(loan)}>
             <Section title="What is it for?">
-                {open.map((condition) => (
-                    <ConditionCard key={condition.id} condition={condition} />
-                ))}
-                <ListCard
-                    icon={FilePlus}
-                    tone="neutral"
-                    title="Something else"
-                    detail="A document that is not on the list"
-                    onPress={() => setOther(true)}
-                />
+                <MenuGroup>
+                    {open.map((condition) => (
+                        <ConditionCard key={condition.id} condition={condition} />
+                    ))}
+                    <ListCard
+                        icon={FilePlus}
+                        tone="neutral"
+                        title="Something else"
+                        detail="A document that is not on the list"
+                        onPress={() => setOther(true)}
+                    />
+                </MenuGroup>
             </Section>
         </StackScreen>
     );

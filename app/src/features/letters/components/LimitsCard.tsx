@@ -33,7 +33,6 @@ export function LimitsCard({ loan, limits, today, approves }: LetterTerms): Reac
         : "Through";
     return (
         <HeroCard
-            color="graphite"
             eyebrow="Instant letters up to"
             title={formatDollars(limits.maxPrice!)}
             detail={`${down} ${formatDay(limits.expiresOn!)}. A letter shows the price asked for, never this limit.`}

@@ -1,10 +1,9 @@
 import { type Letter, letterRequest, type LetterRequest } from "@mortgage/core/api/letters";
-import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { letterOutcome } from "@mortgage/core/loan/letters";
+import BadgeCheck from "lucide-react-native/icons/badge-check";
 import { type ReactElement, useState } from "react";
 import { useFormState } from "react-hook-form";
 import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
 import {
     DownPaymentField,
     FormError,
@@ -14,6 +13,7 @@ import {
     useCheckedValues,
     useTypedForm,
 } from "@/components/form";
+import { Insight } from "@/components/Insight";
 import { Sheet } from "@/components/Sheet";
 import { Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
@@ -21,8 +21,9 @@ import { type LetterTerms, useLetterPdf } from "../hooks/useLetters";
 import { useAction } from "@/data/api/mutations";
 import { letterAsker } from "../askForLetter";
 import { useOnline } from "@/data/api/connection";
-
+import { haptic } from "@/device/feel/haptics";
 import { ShareButton, toastOutcome, viewLetter } from "./letterButtons";
+import { OfferFigure } from "./OfferFigure";
 import { OfferSummary } from "./OfferSummary";
 import { OFFER_LABELS, standingLine } from "../wording";
 
@@ -62,22 +63,16 @@ function Ready({ letter, onClose }: { letter: Letter; onClose: () => void }): Re
     useLetterPdf(letter);
     return (
         <>
-            <Card tone="good">
-                <Stack gap="xs" role="status">
-                    <Txt center tabular variant="figure">
-                        {formatDollars(letter.price)}
-                    </Txt>
-                    <Txt center>
-                        {letter.address ?? `${formatDollars(letter.downPayment)} down`}
-                    </Txt>
-                    <Txt center variant="label" tone="good">
-                        {standingLine(letter)}
-                    </Txt>
-                </Stack>
-            </Card>
+            <Stack role="status">
+                <OfferFigure letter={letter} />
+                <Insight icon={BadgeCheck} tone="good">
+                    {standingLine(letter)}
+                </Insight>
+            </Stack>
             <Stack gap="sm">
                 <Button
-                    kind="text"
+                    kind="tinted"
+                    size="large"
                     label="View letter"
                     onPress={() => {
                         onClose();
@@ -110,7 +105,10 @@ export function RequestSheet({ terms, onClose }: RequestSheetProps): ReactElemen
     const asking = useAction(ask, {
         onError: form.showError,
         onSuccess(letter) {
-            if (letter.status === "issued") return setIssued(letter);
+            if (letter.status === "issued") {
+                haptic("success");
+                return setIssued(letter);
+            }
             toastOutcome(letter);
             onClose();
         },

@@ -1,5 +1,6 @@
 import type { Letter } from "@mortgage/core/api/letters";
 import { describeOffer } from "@mortgage/core/loan/letters";
+import FileX from "lucide-react-native/icons/file-x";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Share2 from "lucide-react-native/icons/share-2";
 import type { ReactElement } from "react";
@@ -39,10 +40,17 @@ export function ShareButton({ letter, ...look }: LetterButtonProps): ReactElemen
 }
 
 /** Issues a waiting request, or renews an expired letter. */
-export function IssueButton({ letter, ...look }: LetterButtonProps): ReactElement {
+export function IssueButton({
+    letter,
+    onDone,
+    ...look
+}: LetterButtonProps & { onDone: () => void }): ReactElement {
     const renews = letter.standing === "expired";
     const asking = useApiMutation(renews ? "POST /letters/:id/renew" : "POST /letters/:id/issue", {
-        onSuccess: toastOutcome,
+        onSuccess(outcome) {
+            toastOutcome(outcome);
+            onDone();
+        },
         onError: toastError,
     });
     return (
@@ -68,6 +76,7 @@ export function RevokeButton({ letter, ...look }: LetterButtonProps): ReactEleme
             message: `A seller who checks the letter for ${describeOffer(letter)} will be told that it is void. This can't be undone.`,
             action: "Revoke letter",
             danger: true,
+            icon: FileX,
         });
         if (sure) await revoking.run({ params: { id: letter.id } });
     }

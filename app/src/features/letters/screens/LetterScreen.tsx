@@ -1,22 +1,47 @@
 import type { Letter } from "@mortgage/core/api/letters";
-import { describeOffer } from "@mortgage/core/loan/letters";
+import { describeOffer, whyNoLetters } from "@mortgage/core/loan/letters";
 import { dayOf } from "@mortgage/core/time/days";
-import type { ReactElement } from "react";
-import { Banner } from "@/components/Banner";
+import type { ReactElement, ReactNode } from "react";
+import { Columns } from "@/components/Columns";
+import { Badge } from "@/components/Badge";
 import { QueryView } from "@/components/QueryView";
+import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
-import { asOf, useLetterPdf, useLetterTerms } from "../hooks/useLetters";
+import { asOf, type LetterTerms, useLetterPdf, useLetterTerms } from "../hooks/useLetters";
 import { useApiQuery } from "@/data/api/queries";
 
 import { PdfView } from "@/device/files/PdfView";
+import { returnTo } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
-import { ShareButton } from "../components/letterButtons";
+import { IssueButton, RevokeButton, ShareButton } from "../components/letterButtons";
 import { approvalLine, standingLine, STANDINGS } from "../wording";
 
-function Viewer({ letter, approves }: { letter: Letter; approves?: boolean }): ReactElement {
-    const pdf = useLetterPdf(letter);
+interface ViewerProps {
+    letter: Letter;
+    /** Unknown offline, unless the loan's letters were opened before. */
+    terms?: LetterTerms;
+}
 
+function actionsOn({ letter, terms }: ViewerProps): ReactNode {
+    const { standing, renewedAs, loanId } = letter;
+    if (standing === "valid") {
+        return (
+            <Columns>
+                {terms?.approves && <RevokeButton letter={letter} />}
+                <ShareButton letter={letter} />
+            </Columns>
+        );
+    }
+    const renewable =
+        standing === "expired" && !renewedAs && terms && !whyNoLetters(terms.loan.status);
+    return (
+        renewable && <IssueButton letter={letter} onDone={() => returnTo("Letters", { loanId })} />
+    );
+}
+
+function Viewer({ letter, terms }: ViewerProps): ReactElement {
+    const pdf = useLetterPdf(letter);
     const { label, tone } = STANDINGS[letter.standing];
     return (
         <StackScreen
@@ -25,15 +50,18 @@ function Viewer({ letter, approves }: { letter: Letter; approves?: boolean }): R
             scroll={false}
             pinned={
                 <>
-                    <Banner tone={tone} title={label} message={standingLine(letter)} />
-                    {approves && letter.approvedByName ? (
+                    <Row wrap gap="sm">
+                        <Badge tone={tone} label={label} />
+                        <Txt variant="detail">{standingLine(letter)}</Txt>
+                    </Row>
+                    {terms?.approves && letter.approvedByName ? (
                         <Txt variant="detail" tone="secondary">
                             {approvalLine(letter)}
                         </Txt>
                     ) : null}
                 </>
             }
-            footer={letter.standing === "valid" && <ShareButton letter={letter} />}
+            footer={actionsOn({ letter, terms })}
         >
             <QueryView query={pdf}>
                 {(bytes) => <PdfView bytes={bytes} label="The letter" />}
@@ -44,10 +72,11 @@ function Viewer({ letter, approves }: { letter: Letter; approves?: boolean }): R
 
 export default function LetterScreen({ loanId, letterId }: ScreenProps<"Letter">): ReactElement {
     const query = useApiQuery("GET /letters/:id", { params: { id: letterId }, loanId });
-    const { today = dayOf(new Date()), approves } = useLetterTerms(loanId).data ?? {};
+    const terms = useLetterTerms(loanId).data;
+    const today = terms?.today ?? dayOf(new Date());
     return (
         <QueryScreen title="Pre-approval letter" query={query}>
-            {(letter) => <Viewer letter={asOf(letter, today)} approves={approves} />}
+            {(letter) => <Viewer letter={asOf(letter, today)} terms={terms} />}
         </QueryScreen>
     );
 }

@@ -5,6 +5,7 @@ import { isAvailableAsync, sendSMSAsync } from "expo-sms";
 import type { ReactElement } from "react";
 import { Linking, Share } from "react-native";
 import { signOut } from "@/data/session/signIn";
+import { haptic } from "@/device/feel/haptics";
 import { letterBytes } from "../storage/letterCopies";
 import { fakeServer, signInAs, stopApp, testUser } from "../../../../test/fakeServer";
 import { phone, setConnected } from "../../../../test/phone";
@@ -17,6 +18,7 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-sms", () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
 jest.mock("react-native-pdf", () => ({ __esModule: true, default: "Pdf" }));
 jest.mock("@/navigation/navigate");
+jest.mock("@/device/feel/haptics");
 
 const PDF = Uint8Array.of(0x25, 0x50, 0x44, 0x46, 0x00, 0xff, 0x80);
 const LETTER = {
@@ -63,6 +65,7 @@ test("a price becomes a PDF in the share sheet, whose plain copy goes at sign-ou
     await press("Share the $380,000 letter");
     await waitFor(() => expect(shareAsync).toHaveBeenCalled());
 
+    expect(haptic).toHaveBeenCalledWith("success");
     expect(asked.mock.calls[0][0].body).toMatchObject({ price: 380_000, downPayment: 38_000 });
     const [uri, options] = jest.mocked(shareAsync).mock.calls[0];
     expect([uri.split("/").at(-1), options?.mimeType]).toEqual([
@@ -90,8 +93,8 @@ test("the viewer gets a local file that goes with it, and the letter stays offli
 
 test("a letter that expired while cached offers Renew in place of Share", async () => {
     const renewed = jest.fn(() => LETTER);
-    await show(<LettersScreen loanId="L" />, {
-        "GET /loans/:id/letters": () => pageOf({ ...LETTER, expiresOn: "2020-01-01" }),
+    await show(<LetterScreen loanId="L" letterId="A" />, {
+        "GET /letters/:id": () => ({ ...LETTER, expiresOn: "2020-01-01" }),
         "POST /letters/:id/renew": renewed,
     });
     await press("Renew the $380,000 letter");

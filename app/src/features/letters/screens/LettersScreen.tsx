@@ -5,6 +5,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
 import { PagedList } from "@/components/PagedList";
+import { Section } from "@/components/Section";
 import { EmptyState } from "@/components/States";
 import { asOf, useLetterTerms } from "../hooks/useLetters";
 import { useOnline } from "@/data/api/connection";
@@ -13,17 +14,24 @@ import { whoseLoan } from "@/features/loan/wording";
 import { setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
-import { DeclineSheet } from "../components/DeclineSheet";
+import { AnswerSheet } from "../components/AnswerSheet";
+import { viewLetter } from "../components/letterButtons";
 import { LetterCard } from "../components/LetterCard";
 import { LimitsCard } from "../components/LimitsCard";
 import { RequestSheet } from "../components/RequestSheet";
+
+function noteOn({ standing, message, requestedByName }: Letter): string | undefined {
+    if (standing === "requested") return `by ${requestedByName}`;
+    return standing === "declined" ? (message ?? undefined) : undefined;
+}
 
 export default function LettersScreen({ loanId, request }: ScreenProps<"Letters">): ReactElement {
     const online = useOnline();
     const query = useLetterTerms(loanId);
     const letters = usePagedQuery("GET /loans/:id/letters", { params: { id: loanId } });
     const [asking, setAsking] = useState(false);
-    const [declining, setDeclining] = useState<Letter>();
+    const [openId, setOpenId] = useState<string>();
+    const opened = letters.items.find(({ id, status }) => id === openId && status !== "issued");
     const open = query.data !== undefined && !whyNoLetters(query.data.loan.status);
 
     function stopAsking(): void {
@@ -50,13 +58,23 @@ export default function LettersScreen({ loanId, request }: ScreenProps<"Letters"
                 >
                     <PagedList
                         query={letters}
-                        header={<LimitsCard {...terms} />}
+                        header={
+                            <>
+                                <LimitsCard {...terms} />
+                                {letters.items.length > 0 && (
+                                    <Section quiet title="Letters and requests" />
+                                )}
+                            </>
+                        }
                         renderItem={(letter) => (
                             <LetterCard
                                 letter={asOf(letter, terms.today)}
-                                renewable={open}
-                                approves={terms.approves}
-                                onDecline={setDeclining}
+                                detail={noteOn(letter)}
+                                onPress={
+                                    letter.status === "issued"
+                                        ? viewLetter
+                                        : ({ id }) => setOpenId(id)
+                                }
                             />
                         )}
                         empty={
@@ -70,8 +88,13 @@ export default function LettersScreen({ loanId, request }: ScreenProps<"Letters"
                     {(asking || (request && open)) && (
                         <RequestSheet terms={terms} onClose={stopAsking} />
                     )}
-                    {declining && (
-                        <DeclineSheet letter={declining} onClose={() => setDeclining(undefined)} />
+                    {opened && (
+                        <AnswerSheet
+                            key={opened.id}
+                            letter={opened}
+                            approves={terms.approves}
+                            onClose={() => setOpenId(undefined)}
+                        />
                     )}
                 </StackScreen>
             )}

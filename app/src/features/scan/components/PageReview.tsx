@@ -69,6 +69,7 @@ export function PageReview({
             title: `Remove page ${index + 1}?`,
             action: "Remove page",
             danger: true,
+            icon: Trash,
         };
         if (await confirm(question)) await removePages([page]);
     }

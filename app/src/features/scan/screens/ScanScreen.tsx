@@ -1,6 +1,8 @@
 import { MAX_CONDITION_PAGES } from "@mortgage/core/documents/limits";
 import { countOf } from "@mortgage/core/finance/money/format";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import ScanEye from "lucide-react-native/icons/scan-eye";
+import Trash from "lucide-react-native/icons/trash-2";
 import Files from "lucide-react-native/icons/files";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useEffect, useState } from "react";
@@ -38,6 +40,7 @@ function confirmFlawed(pages: ScannedPage[]): Promise<boolean> | true {
         message: `${flaws.join(" ")} Your loan officer will ask again for anything that can't be read.`,
         action: "Upload anyway",
         cancel: "Check the pages",
+        icon: ScanEye,
     });
 }
 
@@ -73,6 +76,7 @@ export default function ScanScreen({ loanId, conditionId }: ScreenProps<"Scan">)
                     action: "Discard",
                     cancel: "Keep scanning",
                     danger: true,
+                    icon: Trash,
                 }))
             )
                 return;
