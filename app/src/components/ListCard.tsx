@@ -41,11 +41,13 @@ export function ListCard({
     ...card
 }: ListCardProps): ReactElement {
     const scale = useTextScale();
+    // At the largest text sizes a long word needs the icon's room.
+    const roomForIcon = scale <= 1.5;
     const indented = Boolean(leading ?? icon) && scale <= 1.25;
     return (
         <Card {...card} style={styles.card}>
             <Row>
-                {leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}
+                {leading ?? (icon && roomForIcon && <IconCircle icon={icon} tone={tone} />)}
                 <View style={styles.middle}>
                     <View style={[styles.words, { flexBasis: 120 * scale }]}>
                         <Txt variant="label">{title}</Txt>

@@ -4,6 +4,7 @@ import { isFinal } from "@mortgage/core/loan/status";
 import Download from "lucide-react-native/icons/download";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { Badge } from "@/components/Badge";
 import { IconButton } from "@/components/IconButton";
 import { Row } from "@/components/Stack";
@@ -13,7 +14,6 @@ import { download } from "@/data/api/client";
 import { useLoanConditions } from "@/features/conditions/hooks/useLoanConditions";
 import { useUser } from "@/data/session/session";
 import { whoseLoan } from "@/features/loan/wording";
-import { layout } from "@/styles/layout";
 import { formatMoment } from "@/utils/moments";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { useSaveFile } from "@/features/shell/useSaveFile";
@@ -72,8 +72,14 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                 )
             }
             pinned={
-                <Row gap="sm">
-                    <Txt variant="detail" tone="secondary" style={layout.grow} numberOfLines={4}>
+                <Row gap="sm" wrap>
+                    <Txt
+                        variant="detail"
+                        tone="secondary"
+                        style={styles.history}
+                        numberOfLines={4}
+                        maxFontSizeMultiplier={1.5}
+                    >
                         {historyOf(document, user.id)}
                         {judges && arriving && `\n${arriving}`}
                     </Txt>
@@ -115,3 +121,5 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
         </StackScreen>
     );
 }
+
+const styles = StyleSheet.create({ history: { flexGrow: 1, flexShrink: 1, flexBasis: 200 } });

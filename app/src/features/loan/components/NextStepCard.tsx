@@ -70,7 +70,12 @@ export function NextStepCard({ home, own }: NextStepCardProps): ReactElement {
                 </Stack>
             </Row>
             {button && (
-                <Button size="small" label={button[0]} onPress={() => navigate(...button[1])} />
+                <Button
+                    kind={own ? "primary" : "tinted"}
+                    size="small"
+                    label={button[0]}
+                    onPress={() => navigate(...button[1])}
+                />
             )}
         </Card>
     );
