@@ -17,8 +17,10 @@ async function expectDisclaimer(page: Page) {
 test("Acceptance check 4: $300,000 at 6% for 30 years is $1,798.65", async ({ people, open }) => {
     const page = await open(await people.borrower(), "tools");
     await tap(page, /^Payment calculator/);
+    await expect(page).toHaveTitle(/^Payment calculator · /);
     await fill(page, { "Loan amount": "$300,000", "Interest rate": "6" });
-    await page.getByRole("radio", { name: "30" }).click();
+    await tap(page, /^Term/);
+    await page.getByRole("radio", { name: "30 years" }).click();
     await expect(page.getByTestId("headline")).toContainText("$1,798.65");
     await checkScreen(page, "Payment");
 
@@ -185,6 +187,7 @@ test("scenarios are saved, reopened, renamed and deleted offline", async ({ peop
     await tap(page, /^Family loan.*Waiting to sync/);
     await expect(page.getByTestId("headline")).toContainText("$1,000.00");
     await tap(page, "Go back");
+    await expect(page).toHaveTitle(/^Tools · /);
     await tap(page, "Rename or delete Family loan");
     await fill(page, { Name: "From Gran" });
     await tap(page, "Save changes");

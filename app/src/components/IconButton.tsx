@@ -1,13 +1,11 @@
-import Plus from "lucide-react-native/icons/plus";
-import { type ReactElement, useContext } from "react";
+import { type ReactElement } from "react";
 import { Pressable, Text, View } from "react-native";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
-import { RADIUS, SPACE, type Tone, TOUCH_TARGET, WHITE } from "@/theme/tokens";
+import { RADIUS, type Tone, TOUCH_TARGET, WHITE } from "@/theme/tokens";
 import { formatUnread } from "@/utils/unread";
 import { FONT } from "@/theme/typography";
-import { BottomRoom } from "./bottomRoom";
 import { Glyph, type Icon } from "./Glyph";
 
 interface IconButtonProps {
@@ -62,30 +60,11 @@ export function IconButton({
     );
 }
 
-export const ADD_BUTTON_ROOM = 96;
-
-/** The round button that floats over a list. Give the list `clearAddButton`. */
-export function AddButton(props: Pick<IconButtonProps, "label" | "onPress">): ReactElement {
-    return (
-        <View
-            style={[layout.column, useStyles().floating, { marginBottom: useContext(BottomRoom) }]}
-        >
-            <IconButton {...props} icon={Plus} kind="solid" size={56} />
-        </View>
-    );
-}
-
 const useStyles = themedStyles((theme) => ({
     plain: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.pill },
     quiet: { backgroundColor: theme.colors.surfaceVariant },
     solid: { backgroundColor: theme.tones.accent.solid },
     disabled: { opacity: 0.4 },
-    floating: {
-        position: "absolute",
-        bottom: SPACE.gutter,
-        alignItems: "flex-end",
-        pointerEvents: "box-none",
-    },
     count: {
         position: "absolute",
         top: -2,

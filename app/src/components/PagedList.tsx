@@ -5,7 +5,6 @@ import { SPACE } from "@/theme/tokens";
 import { BottomRoom, scrollClearOf } from "./bottomRoom";
 import { Button } from "./Button";
 import { GroupCell } from "./GroupCell";
-import { ADD_BUTTON_ROOM } from "./IconButton";
 import { type Loadable, QueryState } from "./QueryView";
 import { Stack } from "./Stack";
 import { LoadingState } from "./States";
@@ -29,7 +28,6 @@ interface PagedListProps<Item> extends Omit<
     /** Above and below the rows, scrolling with them. */
     header?: ReactNode;
     footer?: ReactNode;
-    clearAddButton?: boolean;
     /** Separate cards in place of grouped rows, for items with pictures or paragraphs. */
     cards?: boolean;
     /** Picks out the items that stand between groups, such as a quiet Section. */
@@ -44,14 +42,13 @@ export function PagedList<Item>({
     empty,
     header,
     footer,
-    clearAddButton,
     cards,
     isHeading,
     ...rest
 }: PagedListProps<Item>): ReactElement {
     const refreshControl = usePullToRefresh(() => query.refetch());
     const room = useContext(BottomRoom);
-    const paddingBottom = room + (clearAddButton ? ADD_BUTTON_ROOM : SPACE.xl);
+    const paddingBottom = room + SPACE.xl;
 
     function isRow(index: number): boolean {
         const item = items?.[index];

@@ -17,7 +17,7 @@ export function RowWords({ label, detail, danger }: RowWordsProps): ReactElement
                 {label}
             </Txt>
             {detail ? (
-                <Txt variant="detail" tone="secondary">
+                <Txt variant="detail" tone="secondary" tabular={/\d\.\d/.test(detail)}>
                     {detail}
                 </Txt>
             ) : null}

@@ -35,24 +35,27 @@ export function FieldFrame({
 }: FieldFrameProps): ReactElement {
     useAnnouncement(error && (label ? `${label}. ${error}` : error));
     const note = error ?? hint;
+    const name = label ? (
+        <Txt
+            variant={isQuestion(label) ? "label" : "eyebrow"}
+            tone={isQuestion(label) ? undefined : "secondary"}
+            style={optional && styles.label}
+        >
+            {label}
+        </Txt>
+    ) : null;
     return (
         <View ref={ref} collapsable={false} style={styles.frame}>
-            {label ? (
+            {optional && name ? (
                 <Row spread align="baseline" gap="sm">
-                    <Txt
-                        variant={isQuestion(label) ? "label" : "eyebrow"}
-                        tone={isQuestion(label) ? undefined : "secondary"}
-                        style={styles.label}
-                    >
-                        {label}
+                    {name}
+                    <Txt variant="caption" tone="secondary">
+                        Optional
                     </Txt>
-                    {optional && (
-                        <Txt variant="caption" tone="secondary">
-                            Optional
-                        </Txt>
-                    )}
                 </Row>
-            ) : null}
+            ) : (
+                name
+            )}
             {children}
             {note ? (
                 <Txt

@@ -1,10 +1,11 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, type ReactNode } from "react";
 import { confirmDiscard } from "@/components/confirm";
 import { StackHeader, type StackHeaderProps } from "@/components/Headers";
 import { type Loadable, QueryState } from "@/components/QueryView";
 import { Screen, type ScreenBodyProps } from "@/components/Screen";
 import { type Gone, GoneContext } from "@/components/States";
+import { usePageTitle } from "@/device/system/pageTitle";
 import { goBack } from "@/navigation/navigate";
 import { StatusBanners } from "./StatusBanners";
 
@@ -22,8 +23,7 @@ export function StackScreen({
     gone,
     ...body
 }: StackScreenProps): ReactElement {
-    const navigation = useNavigation();
-    useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+    usePageTitle(title);
     return (
         <GoneContext value={{ action: { label: "Take me back", onPress: onBack }, ...gone }}>
             <Screen

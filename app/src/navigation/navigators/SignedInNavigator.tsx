@@ -1,16 +1,16 @@
 import type { Role } from "@mortgage/core/loan/kinds";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { NavigationContainer } from "@react-navigation/native";
+import { type DocumentTitleOptions, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useEffect, useMemo } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TabBarRoom } from "@/components/bottomRoom";
 import { inWizard } from "@/data/storage/preferences";
 import { restoreFocus } from "@/device/accessibility/screenFocus";
+import { pageTitleOf } from "@/device/system/pageTitle";
 import { LoanGate } from "@/features/shell/LoanGate";
 import { navigationThemeOf } from "@/theme/derived";
 import { usePalette } from "@/theme/ThemeScope";
-import { APP_NAME } from "@/utils/appName";
 import { LazyScreen, prefetch } from "./LazyScreen";
 import { linkingFor } from "./linking";
 import { MAIN_ACTIONS } from "./MainAction";
@@ -23,10 +23,7 @@ const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
 const NO_HEADER = { headerShown: false };
-const DOCUMENT_TITLE = {
-    formatter: (options?: { title?: string }, route?: { name: string }): string =>
-        `${options?.title ?? route?.name} · ${APP_NAME}`,
-};
+const DOCUMENT_TITLE: DocumentTitleOptions = { formatter: (_, route) => pageTitleOf(route) };
 
 function RoleTabs({ role }: { role: Role }): ReactElement {
     const MainAction = MAIN_ACTIONS[role];

@@ -2,7 +2,7 @@ import { calculateAffordability } from "@mortgage/core/finance/afford/afford";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { type ReactElement, useEffect } from "react";
-import { useCheckedValues, useTypedForm } from "@/components/form";
+import { useCheckedValues } from "@/components/form";
 import { setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { CalculatorFrame, LiveFigure } from "../components/CalculatorFrame";
@@ -20,6 +20,7 @@ import { type PriceForm, priceForm } from "./PriceCheck";
 import { Details } from "../components/Details";
 import { AffordDetails } from "./AffordDetails";
 import { AffordStory } from "./AffordStory";
+import { WithForm } from "../components/WithForm";
 
 function Live({ form }: { form: AffordForm }): ReactElement {
     const inputs = useCheckedValues(form);
@@ -46,14 +47,18 @@ function LiveDetails({
 
 function AffordCalculator({
     start,
-    price,
+    form,
+    home,
+    linkedName,
 }: {
     start: Start<AffordValues>;
-    price?: number;
+    form: AffordForm;
+    home: PriceForm;
+    linkedName?: string;
 }): ReactElement {
-    const form = useTypedForm(affordForm, start.values);
-    const home = useTypedForm(priceForm, { price: price || undefined });
-    useEffect(() => setScreenParams({ clientName: undefined }), []);
+    useEffect(() => {
+        if (linkedName) setScreenParams({ clientName: undefined });
+    }, [linkedName]);
     return (
         <CalculatorFrame
             start={start}
@@ -90,7 +95,22 @@ export default function AffordabilityScreen({
             fresh={fresh}
             reopen={valuesOf}
         >
-            {(start) => <AffordCalculator start={start} price={price} />}
+            {(start) => (
+                <WithForm schema={affordForm} initial={start.values}>
+                    {(form) => (
+                        <WithForm schema={priceForm} initial={{ price: price || undefined }}>
+                            {(home) => (
+                                <AffordCalculator
+                                    start={start}
+                                    home={home}
+                                    linkedName={clientName}
+                                    form={form}
+                                />
+                            )}
+                        </WithForm>
+                    )}
+                </WithForm>
+            )}
         </CalculatorStart>
     );
 }

@@ -8,7 +8,7 @@ import { type ReactElement, useCallback, useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { Stack } from "@/components/Stack";
 import { Button } from "@/components/Button";
-import { useCheckedValues, useTypedForm } from "@/components/form";
+import { useCheckedValues } from "@/components/form";
 import { Txt } from "@/components/Txt";
 import { setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
@@ -30,6 +30,7 @@ import { LoanSheet } from "./LoanSheet";
 import { Details } from "../components/Details";
 import { CompareDetails } from "./CompareDetails";
 import { CompareStory } from "./CompareStory";
+import { WithForm } from "../components/WithForm";
 
 function Live({ form }: { form: CompareForm }): ReactElement {
     const inputs = useCheckedValues(form)?.inputs;
@@ -64,15 +65,24 @@ function scenarioOf(inputs: CompareInputs): {
     return { kind: "compare", inputs, name: `${formatDollars(inputs.price)} ${what}` };
 }
 
-function CompareCalculator({ start }: { start: Start<CompareValues> }): ReactElement {
-    const form = useTypedForm(compareForm, start.values);
+function CompareCalculator({
+    start,
+    form,
+    linkedPrice,
+}: {
+    start: Start<CompareValues>;
+    form: CompareForm;
+    linkedPrice?: number;
+}): ReactElement {
     const hasLoans = useWatch({ control: form.control, name: "choices" }).length > 0;
     const [editing, setEditing] = useState<{ column: number; comparison: Comparison } | null>(null);
     const edit = useCallback(
         (column: number) => void form.submit((comparison) => setEditing({ column, comparison }))(),
         [form],
     );
-    useEffect(() => setScreenParams({ price: undefined }), []);
+    useEffect(() => {
+        if (linkedPrice) setScreenParams({ price: undefined });
+    }, [linkedPrice]);
 
     return (
         <CalculatorFrame
@@ -128,7 +138,11 @@ export default function CompareScreen({ scenarioId, price }: ScreenProps<"Compar
             fresh={fresh}
             reopen={valuesOf}
         >
-            {(start) => <CompareCalculator start={start} />}
+            {(start) => (
+                <WithForm schema={compareForm} initial={start.values}>
+                    {(form) => <CompareCalculator start={start} linkedPrice={price} form={form} />}
+                </WithForm>
+            )}
         </CalculatorStart>
     );
 }

@@ -6,7 +6,7 @@ import { useWatch } from "react-hook-form";
 import { Fold } from "@/components/Fold";
 import { MenuGroup } from "@/components/MenuGroup";
 import { Chip, Chips } from "@/components/Chips";
-import { asNumber, DownPaymentField, FieldFrame, MoneyField } from "@/components/form";
+import { asNumber, DownPaymentField, MoneyField } from "@/components/form";
 import { Row } from "@/components/Stack";
 import { CreditScoreField, UpkeepFields } from "../components/fields";
 import type { CompareForm } from "./compareForm";
@@ -25,26 +25,35 @@ const TRAITS = [
     { name: "rural", label: "Rural home" },
 ] as const;
 
-function Traits({ form, isPurchase }: { form: CompareForm; isPurchase: boolean }): ReactElement {
-    const chosen = useWatch({ control: form.control, name: TRAITS.map(({ name }) => name) });
+function Eligibility({
+    form,
+    isPurchase,
+}: {
+    form: CompareForm;
+    isPurchase: boolean;
+}): ReactElement {
+    const values = useWatch({ control: form.control, name: TRAITS.map(({ name }) => name) });
+    const traits = TRAITS.map((trait, index) => ({
+        ...trait,
+        chosen: values[index] === true,
+    })).filter(({ name }) => isPurchase || name !== "firstTimeBuyer");
+    const chosenLabels = traits.filter(({ chosen }) => chosen).map(({ label }) => label);
     return (
-        <FieldFrame label="Any of these? They open up other loans.">
+        <Fold
+            title={isPurchase ? "First home, veteran or rural?" : "Veteran or rural?"}
+            detail={chosenLabels.join(", ") || "They open up other loans"}
+        >
             <Row wrap gap="sm">
-                {TRAITS.map(
-                    ({ name, label }, index) =>
-                        (isPurchase || name !== "firstTimeBuyer") && (
-                            <Chip
-                                key={name}
-                                label={label}
-                                chosen={chosen[index] === true}
-                                onPress={() =>
-                                    form.setValue(name, !chosen[index], { shouldDirty: true })
-                                }
-                            />
-                        ),
-                )}
+                {traits.map(({ name, label, chosen }) => (
+                    <Chip
+                        key={name}
+                        label={label}
+                        chosen={chosen}
+                        onPress={() => form.setValue(name, !chosen, { shouldDirty: true })}
+                    />
+                ))}
             </Row>
-        </FieldFrame>
+        </Fold>
     );
 }
 
@@ -100,10 +109,8 @@ function Costs({ form, sheet }: Props): ReactElement {
     );
 }
 
-/** What picks the suggested loans is in the open until there are some, and folded after. */
 export function HomeFields({ form, sheet, hasLoans }: Props & { hasLoans: boolean }): ReactElement {
     const isPurchase = useWatch({ control: form.control, name: "purpose" }) === "purchase";
-    const traits = <Traits form={form} isPurchase={isPurchase} />;
     return (
         <>
             {!hasLoans && <Purpose form={form} />}
@@ -123,17 +130,13 @@ export function HomeFields({ form, sheet, hasLoans }: Props & { hasLoans: boolea
                     hint="What is owed now, and any cash taken out"
                 />
             )}
-            {!hasLoans && traits}
             <MenuGroup>
                 {hasLoans && (
-                    <Fold
-                        title="Purpose and eligibility"
-                        detail={isPurchase ? "Buying" : "Refinancing"}
-                    >
+                    <Fold title="Purpose" detail={isPurchase ? "Buying" : "Refinancing"}>
                         <Purpose form={form} />
-                        {traits}
                     </Fold>
                 )}
+                <Eligibility form={form} isPurchase={isPurchase} />
                 <Costs form={form} sheet={sheet} />
             </MenuGroup>
         </>

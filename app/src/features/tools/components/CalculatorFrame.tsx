@@ -13,7 +13,7 @@ import { IconButton } from "@/components/IconButton";
 import { Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { useFilledIn } from "../hooks/useFilledIn";
-import { keepCalculatorDraft } from "../storage/calculatorDrafts";
+import { calculatorDrafts, keepCalculatorDraft } from "../storage/calculatorDrafts";
 import { navigate } from "@/navigation/navigate";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { CALCULATORS, NO_FIGURE } from "../calculators";
@@ -31,7 +31,7 @@ interface CalculatorFrameProps<Values extends FieldValues, Output> {
     toScenario: (checked: Output) => Calculation & { name: string };
     /** Docked beside the Save button, so that it shows above the keyboard: a `LiveFigure`. */
     live: ReactNode;
-    /** In place of both, until there is something to save. */
+    /** In place of both and of the disclaimer, until there is a result. */
     footer?: ReactNode;
     /** The screen goes back to its top when this changes. */
     scrollKey?: string;
@@ -50,7 +50,8 @@ function useTypingPause<Values extends FieldValues, Output>(
         form.recheck(name, "settle");
         if (reopened) return;
         const draft = JSON.stringify({ ...form.getValues(), typed: [...typed] });
-        void keepCalculatorDraft(kind, JSON.parse(draft));
+        const kept = JSON.stringify(calculatorDrafts.useStore.getState().value[kind]);
+        if (draft !== kept) void keepCalculatorDraft(kind, JSON.parse(draft));
     }, PAUSE_MS);
     useEffect(() => {
         settle();
@@ -129,7 +130,7 @@ export function CalculatorFrame<Values extends FieldValues, Output>({
                 />
             )}
             {children}
-            <Disclaimer />
+            {!footer && <Disclaimer />}
             <SaveSheet
                 name={toSave && toScenario(toSave).name}
                 figures={() => ({ ...toScenario(form.check().data ?? toSave!), sheet })}

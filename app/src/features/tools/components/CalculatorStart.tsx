@@ -88,32 +88,45 @@ function Started<Kind extends ScenarioKind, Values extends object>({
     return children({ ...first, kind, sheet, filledIn, takeTodaysSheet, reopened, restart });
 }
 
-/** Holds a calculator back until its starting values are known. */
-export function CalculatorStart<Kind extends ScenarioKind, Values extends object>(
-    props: CalculatorStartProps<Kind, Values>,
-): ReactElement {
-    const { kind, scenarioId } = props;
+function Ready<Kind extends ScenarioKind, Values extends object>({
+    saved,
+    ...props
+}: CalculatorStartProps<Kind, Values> & { saved?: ReturnType<typeof useReopened> }): ReactElement {
+    const { kind } = props;
     const [round, setRound] = useState(0);
     const sheet = useApiQuery("GET /rate-sheet");
     const isSheetKnown = sheet.isFetched || Boolean(sheet.data?.updatedAt);
     const isDraftKnown = calculatorDrafts.useStore(({ status }) => status !== "loading");
-    const { query, opened, takeLatest } = useReopened(scenarioId);
-    const reopened = opened?.scenario.kind === kind ? opened : undefined;
+    const reopened = saved?.opened?.scenario.kind === kind ? saved.opened : undefined;
 
-    const isWaiting = scenarioId && !opened;
+    const isWaiting = saved && !saved.opened;
     if (isWaiting || !isDraftKnown || !(isSheetKnown || reopened?.scenario.sheet)) {
         return (
             <StackScreen title={CALCULATORS[kind].title} gone={GONE}>
-                {isWaiting ? <QueryState query={query} /> : <LoadingState />}
+                {isWaiting ? <QueryState query={saved.query} /> : <LoadingState />}
             </StackScreen>
         );
     }
 
     function restart(): void {
-        if (reopened) takeLatest();
+        if (reopened) saved?.takeLatest();
         else void keepCalculatorDraft(kind, undefined);
         setRound(round + 1);
     }
 
     return <Started key={round} {...props} reopened={reopened} restart={restart} />;
+}
+
+function Reopening<Kind extends ScenarioKind, Values extends object>(
+    props: CalculatorStartProps<Kind, Values> & { scenarioId: string },
+): ReactElement {
+    return <Ready {...props} saved={useReopened(props.scenarioId)} />;
+}
+
+/** Holds a calculator back until its starting values are known. Only a saved one follows the list of scenarios. */
+export function CalculatorStart<Kind extends ScenarioKind, Values extends object>(
+    props: CalculatorStartProps<Kind, Values>,
+): ReactElement {
+    const { scenarioId } = props;
+    return scenarioId ? <Reopening {...props} scenarioId={scenarioId} /> : <Ready {...props} />;
 }

@@ -1,20 +1,20 @@
 import { FIGURES, TERMS } from "@mortgage/core/finance/programs/programs";
 import { type RateSheet, rateSource } from "@mortgage/core/finance/programs/rateSheet";
 import { formatPercent } from "@mortgage/core/text/amounts";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import type { FieldPath, FieldValues } from "react-hook-form";
 import { Columns } from "@/components/Columns";
 import {
-    ChipsField,
     type FieldProps,
     IntegerField,
     MoneyField,
     PercentField,
+    SelectField,
 } from "@/components/form";
 
 type FormProps<Values extends FieldValues> = Pick<FieldProps<Values>, "form">;
 
-export const TERM_OPTIONS = TERMS.map((years) => ({ value: years, label: String(years) }));
+export const TERM_OPTIONS = TERMS.map((years) => ({ value: years, label: `${years} years` }));
 
 export function rateHint({ rates, ...sheet }: RateSheet): string {
     const [long, short] = [rates.conventional30, rates.conventional15].map((rate) =>
@@ -23,30 +23,26 @@ export function rateHint({ rates, ...sheet }: RateSheet): string {
     return `${rateSource({ rates, ...sheet })}: ${long} for 30 years, ${short} for 15`;
 }
 
-/** The form must have `rate` and `years`. A child stands before the rate, on its line. */
+/** The form must have `rate` and `years`. */
 export function RateAndTermFields<Values extends FieldValues>({
     form,
     sheet,
-    children,
-}: FormProps<Values> & { sheet: RateSheet; children?: ReactNode }): ReactElement {
+}: FormProps<Values> & { sheet: RateSheet }): ReactElement {
     return (
-        <>
-            <Columns>
-                {children}
-                <PercentField
-                    form={form}
-                    name={"rate" as FieldPath<Values>}
-                    label="Interest rate"
-                    hint={rateHint(sheet)}
-                />
-            </Columns>
-            <ChipsField
+        <Columns>
+            <PercentField
+                form={form}
+                name={"rate" as FieldPath<Values>}
+                label="Interest rate"
+                hint={rateHint(sheet)}
+            />
+            <SelectField
                 form={form}
                 name={"years" as FieldPath<Values>}
-                label="Term in years"
+                label="Term"
                 options={TERM_OPTIONS}
             />
-        </>
+        </Columns>
     );
 }
 

@@ -12,18 +12,18 @@ export interface Reopened {
 }
 
 /** Holds on to a scenario, so that no change from elsewhere takes the figures from under the user. */
-export function useReopened(scenarioId: string | undefined): {
+export function useReopened(scenarioId: string): {
     query: Loadable<unknown>;
     opened?: Reopened;
     takeLatest: () => void;
 } {
     /** Each version that this screen has opened or saved, the newest first. */
     const [versions, setVersions] = useState<SavedScenario[]>([]);
-    const id = versions[0]?.id ?? scenarioId ?? "";
+    const id = versions[0]?.id ?? scenarioId;
     const listed = useSavedScenarios().scenarios.find((each) => each.id === id);
     const query = useApiQuery("GET /scenarios/:id", {
         params: { id },
-        enabled: Boolean(id) && !listed,
+        enabled: !listed,
         persist: false,
     });
     const latest = listed ?? query.data;

@@ -7,13 +7,7 @@ import { formatPercent } from "@mortgage/core/text/amounts";
 import type { ReactElement } from "react";
 import { Fold } from "@/components/Fold";
 import { MenuGroup } from "@/components/MenuGroup";
-import {
-    MoneyField,
-    type TypedForm,
-    type Unfinished,
-    useCheckedValues,
-    useTypedForm,
-} from "@/components/form";
+import { MoneyField, type TypedForm, type Unfinished, useCheckedValues } from "@/components/form";
 import { Story } from "@/components/Story";
 import { Section } from "@/components/Section";
 import { Divider } from "@/components/Stack";
@@ -25,6 +19,7 @@ import { CalculatorStart, type Start } from "../components/CalculatorStart";
 import { PmiField, RateAndTermFields, UpkeepFields } from "../components/fields";
 import { PaymentRing } from "../components/PaymentRing";
 import { useFaultsInside } from "../hooks/useFaultsInside";
+import { WithForm } from "../components/WithForm";
 
 type Values = Unfinished<PaymentInputs>;
 type Props = { form: TypedForm<PaymentInputs, PaymentInputs> };
@@ -99,8 +94,7 @@ function Extras({ form }: Props): ReactElement {
     );
 }
 
-function PaymentCalculator({ start }: { start: Start<Values> }): ReactElement {
-    const form = useTypedForm(paymentInputs, start.values);
+function PaymentCalculator({ start, form }: Props & { start: Start<Values> }): ReactElement {
     return (
         <CalculatorFrame
             start={start}
@@ -113,9 +107,8 @@ function PaymentCalculator({ start }: { start: Start<Values> }): ReactElement {
             })}
         >
             <Headline form={form} />
-            <RateAndTermFields form={form} sheet={start.sheet}>
-                <MoneyField form={form} name="amount" label="Loan amount" />
-            </RateAndTermFields>
+            <MoneyField form={form} name="amount" label="Loan amount" />
+            <RateAndTermFields form={form} sheet={start.sheet} />
             <MenuGroup>
                 <Extras form={form} />
             </MenuGroup>
@@ -137,7 +130,11 @@ export default function PaymentScreen({ scenarioId }: ScreenProps<"Payment">): R
             fresh={(kept) => ({ years: 30, ...kept })}
             reopen={(inputs) => inputs}
         >
-            {(start) => <PaymentCalculator start={start} />}
+            {(start) => (
+                <WithForm schema={paymentInputs} initial={start.values}>
+                    {(form) => <PaymentCalculator start={start} form={form} />}
+                </WithForm>
+            )}
         </CalculatorStart>
     );
 }

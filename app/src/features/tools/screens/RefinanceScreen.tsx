@@ -12,7 +12,6 @@ import { z } from "zod";
 import { Fold } from "@/components/Fold";
 import { MenuGroup } from "@/components/MenuGroup";
 import { ProgressBar } from "@/components/ProgressBar";
-import type { Tone } from "@/theme/tokens";
 import { Banner } from "@/components/Banner";
 import { Columns } from "@/components/Columns";
 import {
@@ -20,13 +19,13 @@ import {
     IntegerField,
     MoneyField,
     PercentField,
+    SelectField,
     type TypedForm,
     type Unfinished,
     useCheckedValues,
-    useTypedForm,
 } from "@/components/form";
-import { Story } from "@/components/Story";
-import { Stack } from "@/components/Stack";
+import { Stat, Story } from "@/components/Story";
+import { Row, Stack } from "@/components/Stack";
 import { ValueRow } from "@/components/ValueRow";
 import type { ScreenProps } from "@/navigation/params";
 import { CalculatorFrame, LiveFigure } from "../components/CalculatorFrame";
@@ -34,6 +33,7 @@ import { NO_FIGURE } from "../calculators";
 import { CalculatorStart, type Start } from "../components/CalculatorStart";
 import { rateHint, TERM_OPTIONS } from "../components/fields";
 import { useFaultsInside } from "../hooks/useFaultsInside";
+import { WithForm } from "../components/WithForm";
 
 const { shape } = refinanceFields;
 const both = refinanceFields.pick({ closingCosts: true, oldMonthsLeft: true, newYears: true });
@@ -82,27 +82,8 @@ function breakEvenOf({ breakEvenMonths }: RefinanceResult): string {
     return `Break-even at ${countOf(breakEvenMonths, "month")}`;
 }
 
-interface PaymentBarProps {
-    label: string;
-    payment?: number;
-    most: number;
-    tone: Tone;
-}
-
-function PaymentBar({ label, payment, most, tone }: PaymentBarProps): ReactElement {
-    return (
-        <Stack gap="xs">
-            <ValueRow
-                label={`${label} loan, a month`}
-                value={payment === undefined ? NO_FIGURE : formatToTheCent(payment)}
-            />
-            <ProgressBar
-                label={`${label} loan: share of the higher payment`}
-                fraction={(payment ?? 0) / most}
-                tone={tone}
-            />
-        </Stack>
-    );
+function money(dollars?: number | null): string {
+    return typeof dollars === "number" ? formatToTheCent(Math.abs(dollars)) : NO_FIGURE;
 }
 
 function Headline(props: Props): ReactElement {
@@ -116,8 +97,15 @@ function Headline(props: Props): ReactElement {
             detail={result ? breakEvenOf(result) : "Fill in the old and the new below"}
             tone={result && result.monthlySavings > 0 ? "good" : undefined}
         >
-            <PaymentBar label="Old" payment={result?.oldPayment} most={most} tone="neutral" />
-            <PaymentBar label="New" payment={result?.newPayment} most={most} tone="accent" />
+            <ProgressBar
+                label="The new payment, with a tick at the old"
+                fraction={(result?.newPayment ?? 0) / most}
+                limit={result && result.oldPayment / most}
+            />
+            <Row spread wrap>
+                <Stat label="New loan, a month" value={money(result?.newPayment)} />
+                <Stat label="Old loan, at the tick" value={money(result?.oldPayment)} />
+            </Row>
         </Story>
     );
 }
@@ -148,12 +136,7 @@ function TermFields({ form, optional }: Props & { optional?: boolean }): ReactEl
                 label="Months left on the old loan"
                 optional={optional}
             />
-            <ChipsField
-                form={form}
-                name="newYears"
-                label="New term in years"
-                options={TERM_OPTIONS}
-            />
+            <SelectField form={form} name="newYears" label="New term" options={TERM_OPTIONS} />
         </>
     );
 }
@@ -163,8 +146,6 @@ function Lifetime({ form, asksTerms }: Props & { asksTerms: boolean }): ReactEle
     const held = useFaultsInside(form, ["oldMonthsLeft", "newYears"]);
     const { oldLifetime, newLifetime, lifetimeDifference } = useResult({ form }) ?? {};
     const difference = lifetimeDifference ?? undefined;
-    const money = (dollars?: number | null): string =>
-        typeof dollars === "number" ? formatToTheCent(Math.abs(dollars)) : NO_FIGURE;
     const isDearer = (difference ?? 0) < 0;
     return (
         <Fold
@@ -191,8 +172,7 @@ function Lifetime({ form, asksTerms }: Props & { asksTerms: boolean }): ReactEle
     );
 }
 
-function RefinanceCalculator({ start }: { start: Start<Values> }): ReactElement {
-    const form = useTypedForm(refinanceForm, start.values);
+function RefinanceCalculator({ start, form }: Props & { start: Start<Values> }): ReactElement {
     const fromLoans = useWatch({ control: form.control, name: "from" }) === "loans";
     return (
         <CalculatorFrame
@@ -266,7 +246,11 @@ export default function RefinanceScreen({ scenarioId }: ScreenProps<"Refinance">
                 };
             }}
         >
-            {(start) => <RefinanceCalculator start={start} />}
+            {(start) => (
+                <WithForm schema={refinanceForm} initial={start.values}>
+                    {(form) => <RefinanceCalculator start={start} form={form} />}
+                </WithForm>
+            )}
         </CalculatorStart>
     );
 }
