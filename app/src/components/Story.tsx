@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Defs, LinearGradient, Path, Stop } from "react-native-svg";
 import { usePalette } from "@/theme/ThemeScope";
 import { SPACE, type Tone } from "@/theme/tokens";
-import { Columns } from "./Columns";
 import { Money } from "./Money";
 import { Row, Stack } from "./Stack";
 import { Txt } from "./Txt";
@@ -11,7 +10,6 @@ import { Txt } from "./Txt";
 interface StatProps {
     label: string;
     value: string;
-    tone?: Tone;
 }
 
 interface StoryProps {
@@ -24,8 +22,6 @@ interface StoryProps {
     detail?: string;
     /** Ink if left out: an ordinary cost has no colour. */
     tone?: Tone;
-    /** Two or three smaller figures. */
-    stats?: readonly StatProps[];
     testID?: string;
     /** The picture: a Dial, a Ring, a chart. Without one, the words stand over a soft curve. */
     children?: ReactNode;
@@ -53,15 +49,14 @@ const Curve = memo(function Curve({ tone }: { tone: Tone }): ReactElement {
     );
 });
 
-export function Stat({ label, value, tone }: StatProps): ReactElement {
+/** A smaller figure, beside or under the picture. */
+export function Stat({ label, value }: StatProps): ReactElement {
     return (
         <View accessible>
             <Txt variant="caption" tone="secondary">
                 {label}
             </Txt>
-            <Money variant="section" tone={tone}>
-                {value}
-            </Money>
+            <Money variant="section">{value}</Money>
         </View>
     );
 }
@@ -73,7 +68,6 @@ export function Story({
     unit,
     detail,
     tone,
-    stats = [],
     testID,
     children,
 }: StoryProps): ReactElement {
@@ -94,13 +88,6 @@ export function Story({
                 {detail ? <Txt tone="secondary">{detail}</Txt> : null}
                 {!children && <Curve tone={tone ?? "accent"} />}
             </View>
-            {stats.length > 0 && (
-                <Columns least={96}>
-                    {stats.map((stat) => (
-                        <Stat key={stat.label} {...stat} />
-                    ))}
-                </Columns>
-            )}
             {children}
         </Stack>
     );

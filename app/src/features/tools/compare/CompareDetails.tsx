@@ -81,7 +81,7 @@ function leaderOf({ rows: [{ cells }] }: TableSection, names: string[]): string 
     const best = cells.findIndex(({ isBest }) => isBest);
     if (best >= 0) return `Lowest: ${names[best]}, ${cells[best].text}`;
     const figures = [...new Set(cells.map(({ text }) => text))];
-    return figures.length < cells.length && figures.length === 1
+    return figures.length === 1 && cells.length > 1
         ? `${figures[0]} for each`
         : figures.join(" · ");
 }
@@ -104,7 +104,7 @@ export const CompareDetails = memo(function CompareDetails({
     return (
         <>
             <Problems form={form} comparison={comparison} loans={loans} />
-            <Section quiet title="Side by side">
+            <Section quiet title="Side by side" detail="Green marks the best in each row.">
                 <MenuGroup>
                     <Fold {...head(monthly)} icon={CalendarDays} tone="accent">
                         <FigureTable rows={monthly.rows} names={names} />

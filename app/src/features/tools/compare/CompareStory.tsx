@@ -86,13 +86,19 @@ export function CompareStory({ form, onChange }: CompareStoryProps): ReactElemen
     const loans = result?.options;
     const names = loanNames(choices.map(({ program }) => program));
     const [width, scale] = [useCardWidth(), useTextScale()];
+    const { cheapest, ...verdict } = result ? verdictOf(result) : UNFINISHED;
     const caveat = result?.tradeOff[1];
     return (
         <NeverShrinks key={`${width} ${scale}`}>
             <Horizon form={form} />
-            <Story testID="headline" {...(result ? verdictOf(result) : UNFINISHED)}>
+            <Story testID="headline" {...verdict}>
                 <PaymentChart names={names} loans={loans}>
-                    <LoanHeads names={names} loans={loans} onChange={onChange} />
+                    <LoanHeads
+                        names={names}
+                        loans={loans}
+                        cheapest={cheapest}
+                        onChange={onChange}
+                    />
                 </PaymentChart>
                 <Txt center variant="caption" tone="secondary">
                     {`Tap a loan to change it.${comparison && loans ? sourceOfRates(loans, comparison.sheet) : ""}`}

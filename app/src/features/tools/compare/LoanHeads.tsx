@@ -21,11 +21,13 @@ const FITTED = {
 interface LoanHeadsProps {
     names: string[];
     loans?: ComparedLoan[];
+    /** The one that the headline is about. */
+    cheapest?: ComparedLoan;
     onChange: (column: number) => void;
 }
 
 /** Under each bar, its loan and monthly payment. A tap changes the loan. */
-export function LoanHeads({ names, loans, onChange }: LoanHeadsProps): ReactElement {
+export function LoanHeads({ names, loans, cheapest, onChange }: LoanHeadsProps): ReactElement {
     const styles = useStyles();
     return (
         <View style={styles.heads} testID="loan-heads">
@@ -46,6 +48,7 @@ export function LoanHeads({ names, loans, onChange }: LoanHeadsProps): ReactElem
                         style={({ pressed }) => [
                             styles.head,
                             isBroken && styles.broken,
+                            loan && loan === cheapest && styles.cheapest,
                             pressed && layout.pressed,
                         ]}
                     >
@@ -79,5 +82,6 @@ const useStyles = themedStyles((theme) => ({
         paddingVertical: SPACE.sm,
         borderRadius: RADIUS.field,
     },
+    cheapest: { backgroundColor: theme.tones.good.tint, borderColor: theme.tones.good.bar },
     broken: { backgroundColor: theme.tones.warn.tint },
 }));

@@ -1,4 +1,4 @@
-import type { CompareResult } from "@mortgage/core/finance/compare/comparison";
+import type { ComparedLoan, CompareResult } from "@mortgage/core/finance/compare/comparison";
 import { lowest, titleOf } from "@mortgage/core/finance/compare/tradeOff";
 import { countOf, formatWholeDollars } from "@mortgage/core/finance/money/format";
 import type { Tone } from "@/theme/tokens";
@@ -10,6 +10,8 @@ export interface Verdict {
     unit?: string;
     detail: string;
     tone?: Tone;
+    /** Set when it saves something. */
+    cheapest?: ComparedLoan;
 }
 
 /** The cheapest loan that keeps its rules, set against the one with the lowest payment, or else the next cheapest. */
@@ -60,5 +62,6 @@ export function verdictOf({ options, horizonYears, tradeOff }: CompareResult): V
         unit,
         detail: `against ${titleOf(rival)}, ${payment}.`,
         tone: "good",
+        cheapest,
     };
 }
