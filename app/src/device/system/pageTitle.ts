@@ -1,22 +1,7 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
-import { useEffect } from "react";
-import { Platform } from "react-native";
-import { APP_NAME } from "@/utils/appName";
+// A phone has no page to name.
 
-const titles = new Map<string, string>();
-
-export function pageTitleOf(route?: { key: string; name: string }): string {
-    return route ? `${titles.get(route.key) ?? route.name} · ${APP_NAME}` : APP_NAME;
+export function pageTitleOf(_route?: { key: string; name: string }): string {
+    return "";
 }
 
-/** Names the browser's tab. `setOptions` would draw every navigator again just as the screen opens. */
-export function usePageTitle(title: string): void {
-    const navigation = useNavigation();
-    const { key, name } = useRoute();
-    useEffect(() => {
-        if (Platform.OS !== "web") return undefined;
-        titles.set(key, title);
-        if (navigation.isFocused()) document.title = pageTitleOf({ key, name });
-        return () => void titles.delete(key);
-    }, [navigation, key, name, title]);
-}
+export function usePageTitle(_title: string): void {}
