@@ -139,4 +139,4 @@ export default function ListingsScreen({ searchId }: ScreenProps<"Listings">): R
     );
 }
 
-const styles = StyleSheet.create({ filters: { flexShrink: 1 } });
+const styles = StyleSheet.create({ filters: { flexGrow: 1, flexShrink: 1 } });
