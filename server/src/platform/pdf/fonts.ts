@@ -29,8 +29,8 @@ const FAMILIES = [
 /** Plain to look at, but it has nearly every character that the families lack. */
 const LAST_RESORT = "@fontsource/unifontex/files/unifontex-latin-400-normal.woff";
 
-/** Manrope's ligatures would print 501(c)(3) with a copyright sign. */
-const FEATURES = { liga: false };
+/** Manrope's ligatures would print 501(c)(3) with a copyright sign. Figures line up in columns. */
+const FEATURES = { liga: false, tnum: true };
 
 const MOST_SHAPES = 2000;
 
