@@ -146,6 +146,7 @@ test("a message that the server refuses is set aside with its reason", async ({ 
     await expect(page.getByText("Offer accepted!")).toBeVisible();
     await expect(page.getByText("Not sent. You are no longer in that conversation.")).toBeVisible();
     await checkScreen(page, "Unsent");
+    await page.getByRole("button", { name: /Not sent/ }).click();
     await page.getByRole("button", { name: /^Discard/ }).click();
     await page.getByRole("dialog").getByRole("button", { name: "Discard" }).click();
     await expect(page.getByText("Everything is sent")).toBeVisible();

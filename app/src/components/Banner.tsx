@@ -63,10 +63,10 @@ export function OfflineBanner(): ReactElement {
         <Card tone="warn" style={styles.offline}>
             <Row role="status" gap="sm">
                 <Glyph icon={WifiOff} tone="warn" size={16} />
-                <Txt variant="label" tone="warn">
+                <Txt variant="label" tone="warn" maxFontSizeMultiplier={1.25}>
                     Offline
                 </Txt>
-                <Txt variant="detail" style={layout.grow}>
+                <Txt variant="detail" maxFontSizeMultiplier={1.25} style={layout.grow}>
                     Showing what was last saved
                 </Txt>
             </Row>

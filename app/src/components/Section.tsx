@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useTextScale } from "@/device/accessibility/textSize";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
 import { Button } from "./Button";
@@ -18,8 +19,8 @@ interface SectionProps {
 export function Section({ title, detail, quiet, action, children }: SectionProps): ReactElement {
     return (
         <Stack gap={quiet ? "sm" : "md"} style={styles.section}>
-            <Row>
-                <Stack gap="xs" style={layout.grow}>
+            <Row wrap>
+                <Stack gap="xs" style={[layout.grow, { flexBasis: 100 * useTextScale() }]}>
                     <Txt
                         level={2}
                         variant={quiet ? "eyebrow" : "section"}

@@ -3,12 +3,15 @@ import {
     type Step,
     STEP_NAMES,
 } from "@mortgage/core/loan/application/steps";
+import ListChecks from "lucide-react-native/icons/list-checks";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 import { createStore, type StoreApi } from "zustand";
 import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
+import { IconButton } from "@/components/IconButton";
+import { useTextScale } from "@/device/accessibility/textSize";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { SPACE } from "@/theme/tokens";
 import { shown } from "../questions/pages";
@@ -50,6 +53,15 @@ function Following({ latest, children }: FollowingProps): ReactNode {
     return children(answers);
 }
 
+/** In large text its word would leave the step's name no room. */
+function ReviewButton({ onPress }: { onPress: () => void }): ReactElement {
+    return useTextScale() > 1.25 ? (
+        <IconButton kind="quiet" icon={ListChecks} label="Review" onPress={onPress} />
+    ) : (
+        <Button kind="text" size="small" label="Review" onPress={onPress} style={styles.review} />
+    );
+}
+
 /** One page of questions, for the wizard and for an amendment. Give each page its own key. */
 export function PageScreen(props: PageScreenProps): ReactElement {
     const { pageFor, openCard, onOpenCard, onBack, below } = props;
@@ -84,15 +96,7 @@ export function PageScreen(props: PageScreenProps): ReactElement {
         <StackScreen
             title={STEP_NAMES[props.step]}
             subtitle={props.subtitle}
-            action={
-                <Button
-                    kind="text"
-                    size="small"
-                    label="Review"
-                    onPress={props.onReview}
-                    style={styles.review}
-                />
-            }
+            action={<ReviewButton onPress={props.onReview} />}
             pinned={props.pinned}
             footer={
                 <Columns least={100}>

@@ -18,7 +18,7 @@ import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS, SPACE, TOUCH_TARGET, WHITE } from "@/theme/tokens";
 import { formatTime } from "@/utils/moments";
-import { JobActions, progressOf } from "@/features/unsent/components/UnsentCard";
+import { JobActions, progressOf } from "@/features/unsent/components/JobActions";
 import { firstName } from "@/utils/names";
 import { whyPrivate } from "../wording";
 import { ROLE_TITLES } from "./ContactCard";

@@ -74,8 +74,14 @@ export function Composer({ loanId, initial, thread }: ComposerProps): ReactEleme
 
     return (
         <Stack gap="sm" style={styles.composer}>
-            <Row gap="sm">
-                <Txt variant="caption" tone="secondary" aria-live="polite" style={layout.grow}>
+            <Row wrap gap="sm" style={styles.audience}>
+                <Txt
+                    variant="caption"
+                    tone="secondary"
+                    aria-live="polite"
+                    maxFontSizeMultiplier={1.5}
+                    style={styles.readers}
+                >
                     {thread ? whoReads(readers) : unknownReaders}
                 </Txt>
                 {(agent || hiddenFromAgent) && (
@@ -144,6 +150,8 @@ export function Composer({ loanId, initial, thread }: ComposerProps): ReactEleme
 
 const useStyles = themedStyles(({ colors, tones }) => ({
     composer: { marginVertical: -SPACE.xs },
+    audience: { rowGap: 0 },
+    readers: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
     file: { paddingLeft: SPACE.md, borderRadius: RADIUS.field, backgroundColor: tones.accent.tint },
     input: {
         ...layout.grow,

@@ -1,14 +1,16 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { PagedList } from "@/components/PagedList";
 import { EmptyState } from "@/components/States";
 import { Txt } from "@/components/Txt";
 import { retryPaused, useOutbox } from "@/data/outbox/outbox";
 import { StackScreen } from "@/features/shell/StackScreen";
-import { UnsentCard } from "../components/UnsentCard";
+import { UnsentRow, UnsentSheet } from "../components/UnsentRow";
 
 export default function UnsentScreen(): ReactElement {
     const { jobs } = useOutbox();
+    const [openId, setOpenId] = useState<string>();
+    const opened = jobs.find(({ id }) => id === openId);
     const refusedFirst = [
         ...jobs.filter(({ state }) => state === "refused"),
         ...jobs.filter(({ state }) => state !== "refused"),
@@ -26,7 +28,7 @@ export default function UnsentScreen(): ReactElement {
                         </Txt>
                     )
                 }
-                renderItem={(job) => <UnsentCard job={job} />}
+                renderItem={(job) => <UnsentRow job={job} onPress={() => setOpenId(job.id)} />}
                 empty={
                     <EmptyState
                         icon={CircleCheck}
@@ -36,6 +38,7 @@ export default function UnsentScreen(): ReactElement {
                     />
                 }
             />
+            {opened && <UnsentSheet job={opened} onClose={() => setOpenId(undefined)} />}
         </StackScreen>
     );
 }

@@ -1,14 +1,10 @@
 import Trash from "lucide-react-native/icons/trash";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import Clock from "lucide-react-native/icons/clock";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
-import { ListCard } from "@/components/ListCard";
 import { Row } from "@/components/Stack";
-import { Txt } from "@/components/Txt";
 import { useOnline } from "@/data/api/connection";
-import { describeJob, discardJob, type Job, otherWayFor, retryJob } from "@/data/outbox/outbox";
+import { discardJob, type Job, otherWayFor, retryJob } from "@/data/outbox/outbox";
 
 export function progressOf({ state, problem, progress }: Job, online: boolean): string {
     if (state === "refused") return `Not sent. ${problem?.message}`;
@@ -18,8 +14,15 @@ export function progressOf({ state, problem, progress }: Job, online: boolean): 
     return problem ? "Couldn't send. Trying again soon" : "Sending";
 }
 
+interface JobActionsProps {
+    job: Job;
+    name: string;
+    /** Fills a sheet's width. */
+    wide?: boolean;
+}
+
 /** Try again, where that can help, and Discard. */
-export function JobActions({ job, name }: { job: Job; name: string }): ReactElement {
+export function JobActions({ job, name, wide }: JobActionsProps): ReactElement {
     const online = useOnline();
     async function discard(): Promise<void> {
         const message = "It has not been sent, and this phone will no longer keep it.";
@@ -37,12 +40,16 @@ export function JobActions({ job, name }: { job: Job; name: string }): ReactElem
     }
     const otherWay = otherWayFor(job);
     const canRetry = online && job.problem && job.state !== "sending" && job.payload !== null;
+    const look = {
+        kind: "tinted",
+        size: wide ? "large" : "small",
+        style: wide && { flexGrow: 1 },
+    } as const;
     return (
         <Row gap="sm" wrap>
             {otherWay && (
                 <Button
-                    kind="tinted"
-                    size="small"
+                    {...look}
                     label={otherWay.label}
                     aria-label={`${otherWay.label}: ${name}`}
                     onPress={otherWay.take}
@@ -50,40 +57,19 @@ export function JobActions({ job, name }: { job: Job; name: string }): ReactElem
             )}
             {canRetry && (
                 <Button
-                    kind="tinted"
-                    size="small"
+                    {...look}
                     label="Try again"
                     aria-label={`Try again: ${name}`}
                     onPress={() => retryJob(job.id)}
                 />
             )}
             <Button
-                kind="text"
-                size="small"
+                {...look}
                 danger
                 label="Discard"
                 aria-label={`Discard ${name}`}
                 onPress={discard}
             />
         </Row>
-    );
-}
-
-export function UnsentCard({ job }: { job: Job }): ReactElement {
-    const online = useOnline();
-    const { title, detail } = describeJob(job);
-    const refused = job.state === "refused";
-    return (
-        <ListCard
-            icon={refused ? CircleAlert : Clock}
-            tone={refused ? "bad" : "warn"}
-            title={title}
-            detail={detail}
-        >
-            <Txt variant="detail" tone={refused ? "bad" : "secondary"}>
-                {progressOf(job, online)}
-            </Txt>
-            <JobActions job={job} name={`“${title}”`} />
-        </ListCard>
     );
 }
