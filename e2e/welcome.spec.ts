@@ -33,13 +33,10 @@ test("a new borrower signs in with a code, a role and a name", async ({ open, pe
     await field(page, "Full name").fill("Maya Okafor");
     await checkScreen(page, "welcome-profile");
     await button(page, "Create account").click();
-    await expect(page.getByRole("tab")).toHaveText([
-        "Loan",
-        "Tools",
-        "Listings",
-        "Messages",
-        "More",
-    ]);
+    const tabs = ["Loan", "Tools", "Listings", "Messages", "More"];
+    await expect(page.getByRole("tab")).toHaveCount(tabs.length);
+    for (const [index, name] of tabs.entries())
+        await expect(page.getByRole("tab").nth(index)).toHaveAccessibleName(name);
 });
 
 test("an invite link names its sender and links the new account", async ({
