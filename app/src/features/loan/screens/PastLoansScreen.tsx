@@ -11,7 +11,6 @@ import { EmptyState } from "@/components/States";
 import { usePagedQuery } from "@/data/api/queries";
 import { navigate } from "@/navigation/navigate";
 import { StackScreen } from "@/features/shell/StackScreen";
-import { STATUS_TONES } from "../wording";
 
 export default function PastLoansScreen(): ReactElement {
     const query = usePagedQuery("GET /loans");
@@ -23,7 +22,7 @@ export default function PastLoansScreen(): ReactElement {
                 renderItem={(loan) => (
                     <ListCard
                         icon={loan.status === "closed" ? KeyRound : Archive}
-                        tone={STATUS_TONES[loan.status]}
+                        tone={loan.status === "closed" ? "good" : "neutral"}
                         title={PROGRAM_NAMES[loan.program]}
                         value={formatDollars(loan.amount ?? 0)}
                         detail={[
