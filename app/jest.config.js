@@ -39,4 +39,6 @@ function project(platform, testMatch) {
 module.exports = {
     projects: [project("ios", ["<rootDir>/**/*.test.ts?(x)"]), project("android", androidTests())],
     testTimeout: 120_000,
+    // Each file leaves its modules behind, and a process that holds them all spends its time collecting.
+    workerIdleMemoryLimit: "1GB",
 };

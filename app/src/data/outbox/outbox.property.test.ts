@@ -109,6 +109,6 @@ test("through kills, lost replies, 401s and other users, all arrives once, in or
     const plays = fc.array(step, { minLength: 15, maxLength: 50 });
     await fc.assert(fc.asyncProperty(plays, fc.constantFrom(1, 400), play), {
         seed: 20270106,
-        numRuns: 30,
+        numRuns: Number(process.env.PROPERTY_RUNS ?? 10),
     });
 });

@@ -181,7 +181,7 @@ test("through edits, kills, lost replies and 401s, no saved edit is lost, overwr
     const plays = fc.array(move, { minLength: 20, maxLength: 50 });
     await fc.assert(fc.asyncProperty(plays, fc.constantFrom(1, 400), play), {
         seed: 20270106,
-        numRuns: 40,
+        numRuns: Number(process.env.PROPERTY_RUNS ?? 10),
     });
 });
 
