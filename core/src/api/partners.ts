@@ -81,7 +81,13 @@ export const partnerRoutes = {
     "PATCH /partnerships/:id": {
         summary: "The officer accepts with `active`. Either declines or ends it with `ended`.",
         access: ["agent", "officer"],
-        body: z.object({ status: z.enum(["active", "ended"]) }),
+        body: z.object({
+            status: z.enum(["active", "ended"]),
+            seenStatus: z
+                .enum(PARTNERSHIP_STATUSES)
+                .optional()
+                .describe("As it was shown. If it has moved on, 409."),
+        }),
         response: partnershipSchema,
     },
     "GET /clients": {

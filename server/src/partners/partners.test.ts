@@ -199,3 +199,12 @@ test("a draft's tick to share does not pass to another agent", async () => {
     });
     expect((await next.attempt("GET /loans/:id", { params })).statusCode).toBe(404);
 });
+
+test("withdrawing a request does not end the partnership that it has just become", async () => {
+    const [officer, agent] = [await server.person("officer"), await server.person("agent")];
+    await becomePartners(officer, agent);
+    const [params] = (await agent.call("GET /partnerships")).items;
+    const body = { status: "ended", seenStatus: "pending" } as const;
+    expect((await agent.attempt("PATCH /partnerships/:id", { params, body })).statusCode).toBe(409);
+    expect((await agent.call("GET /me")).officerId).toBe(officer.user.id);
+});

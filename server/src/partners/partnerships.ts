@@ -128,13 +128,18 @@ export function partnershipRoutes(api: Api): void {
         return { ...page, items: await withPartners(ctx, page.items) };
     });
 
-    api.on("PATCH /partnerships/:id", async (tx, { params, body: { status } }) => {
+    api.on("PATCH /partnerships/:id", async (tx, { params, body: { status, seenStatus } }) => {
         const agent = await lockUser(tx, (await ownPartnership(tx, params.id)).agentId);
         const row = await ownPartnership(tx, params.id);
         if (row.status !== status) {
             if (row.status === "ended") {
                 throw conflict("partnership_ended", "That request is no longer open.");
             }
+            if (seenStatus && seenStatus !== row.status)
+                throw conflict(
+                    "changed",
+                    "That request has just been accepted, so you are partners.",
+                );
             if (status === "active") await accept(tx, row, agent);
             else await endPartnership(tx, row, tx.user);
         }

@@ -194,6 +194,16 @@ export function retryJob(id: string): void {
     pump();
 }
 
+/** Not where the same bytes, or anything at all, would be turned down again. */
+export function mayRetry({ state, problem, payload }: Job): boolean {
+    return (
+        problem !== null &&
+        state !== "sending" &&
+        payload !== null &&
+        !/^(file_|loan_finished)/.test(problem.code)
+    );
+}
+
 /** What the user can do with a refused job besides trying it again, if anything. */
 export function otherWayFor(job: Job): { label: string; take: () => void } | undefined {
     const way =

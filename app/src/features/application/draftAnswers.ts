@@ -5,6 +5,7 @@ import {
     applicantKeys,
     type ApplicationDraft,
     type Step,
+    STEPS,
 } from "@mortgage/core/loan/application/steps";
 import { dayOf } from "@mortgage/core/time/days";
 import { answersOf, drafts, type Place, type StoredDraft } from "./storage/drafts";
@@ -120,4 +121,15 @@ export function placeToResume(step: Step, pagesFor: PagesFor): Place {
 
 export function goTo(place: Place): void {
     void drafts.update((draft) => ({ ...draft, place }));
+}
+
+/** Two devices' halves of a step, each unfinished while the other typed, can be whole together. */
+export function completeMergedSteps(): void {
+    const { steps } = currentDraft();
+    const answers = currentAnswers();
+    for (const step of STEPS.filter((each) => each < 6)) {
+        const { passed, complete, theirs } = steps[step] ?? {};
+        if (passed && !complete && !theirs && faultsIn(step, answers).length === 0)
+            keepStep(step, answers);
+    }
 }

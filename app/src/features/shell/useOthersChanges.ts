@@ -44,7 +44,8 @@ export function useOthersChanges<
             isNew = true;
             const sentence = sentenceFor(now as never);
             setChanges((earlier) => ({ ...earlier, [name]: sentence }));
-            if (typed === was) form.resetField(name, { defaultValue: now });
+            const isUntouched = typed === was || typed === get(form.formState.defaultValues, name);
+            if (isUntouched) form.resetField(name, { defaultValue: now });
             else clashes[name] = `${sentence} Save again to replace it with yours.`;
         }
         state.current.shown = next;

@@ -12,9 +12,9 @@ import { ChosenTab } from "./TabScene";
 
 /** Sends a document while a loan is under way, and otherwise opens the application. */
 function AddToLoan(): ReactElement {
-    const { data } = useApiQuery("GET /home", { enabled: false });
-    // The Loan tab fetches it, unless the app opened on another.
-    useApiQuery("GET /home", { enabled: useContext(ChosenTab) !== "Loan" && !data });
+    // The Loan tab fetches it while it is open. Elsewhere it is fetched only once it has gone stale.
+    const enabled = useContext(ChosenTab) !== "Loan";
+    const { data } = useApiQuery("GET /home", { enabled, staleTime: Infinity });
     const loan = data?.latest?.loan;
     const underWay = loan && loan.status !== "draft" && !isFinal(loan.status);
     return underWay ? (

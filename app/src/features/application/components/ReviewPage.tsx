@@ -2,7 +2,7 @@ import { hasLapsed } from "@mortgage/core/loan/application/signatures";
 import { describeApplication } from "@mortgage/core/loan/application/describe";
 import type { Gap } from "@mortgage/core/loan/application/gaps";
 import { applicantKeys, type Step, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
-import { type ReactElement, type ReactNode, useMemo } from "react";
+import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Txt } from "@/components/Txt";
@@ -12,7 +12,7 @@ import { useAction } from "@/data/api/mutations";
 import { useBrowserBack } from "@/device/system/browserBack";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { ApplicationSections } from "./ApplicationSections";
-import { goTo, isDone, placeToResume } from "../draftAnswers";
+import { completeMergedSteps, goTo, isDone, placeToResume } from "../draftAnswers";
 import { PageTitle } from "../form/PageTitle";
 import { LapsedSignatures } from "./LapsedSignatures";
 import { SummaryCard, useGaps, useSummaryRows } from "./LiveSummary";
@@ -29,6 +29,7 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
     const unfinished = STEPS.filter((step) => !isDone(step, draft));
     const mustSignAgain = applicantKeys(answers).some((who) => hasLapsed(answers, who));
     const submit = useAction(submitDraft);
+    useEffect(completeMergedSteps, [draft]);
 
     const edit = (step: Step): void => goTo(placeToResume(step, pagesFor));
     function fix({ step, path }: Gap): void {

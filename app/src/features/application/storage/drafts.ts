@@ -149,7 +149,13 @@ export function withServerSteps(draft: StoredDraft, saved: SavedStep[]): StoredD
         return isTied || revision > mine.revision;
     });
     if (newer.length === 0) return draft;
-    return withArrivals(draft, newer.map(copyOf));
+    // A step that another device is half way through editing has still been passed.
+    const passed = ({ step, complete }: SavedStep): boolean =>
+        complete || (step < 6 && Boolean(draft.steps[step]?.passed));
+    return withArrivals(
+        draft,
+        newer.map((each) => ({ ...copyOf(each), passed: passed(each) })),
+    );
 }
 
 /** Merges the unsent edits with what another device saved. Only a clash waits for a choice. */

@@ -13,7 +13,7 @@ import { Txt } from "@/components/Txt";
 import { catchUp } from "@/data/changes/channel";
 import { type Upload, uploads } from "../storage/uploads";
 import { useOnline } from "@/data/api/connection";
-import { discardJob, type Job, retryJob } from "@/data/outbox/outbox";
+import { discardJob, type Job, mayRetry, retryJob } from "@/data/outbox/outbox";
 
 /** All of the bytes may have gone, but only the server's reply makes a file sent. */
 function stateOf({ state, problem, progress }: Job, online: boolean): string {
@@ -28,9 +28,6 @@ function QueuedFile({ job }: { job: Job<Upload> }): ReactElement {
     const online = useOnline();
     const { file, corners } = job.payload;
     const refused = job.state === "refused";
-    // The same bytes would be turned down again.
-    const canRetry =
-        job.problem && job.state !== "sending" && !job.problem.code.startsWith("file_");
 
     async function cancel(): Promise<void> {
         const question = {
@@ -66,7 +63,7 @@ function QueuedFile({ job }: { job: Job<Upload> }): ReactElement {
                 {stateOf(job, online)}
             </Txt>
             <Row gap="sm" wrap>
-                {canRetry && (
+                {mayRetry(job) && (
                     <Button
                         kind="tinted"
                         size="small"

@@ -36,13 +36,13 @@ export function AnswerSheet({ letter, approves, onClose }: AnswerSheetProps): Re
     return (
         <Sheet
             open
-            title={writing ? "Decline the request" : "Letter request"}
+            title={writing && waits ? "Decline the request" : "Letter request"}
             detail={standingLine(letter)}
-            dirty={isDirty}
+            dirty={isDirty && waits}
             onClose={onClose}
         >
             <OfferFigure letter={letter} />
-            {writing ? (
+            {writing && waits ? (
                 <>
                     <TextField
                         multiline

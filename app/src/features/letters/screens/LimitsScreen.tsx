@@ -72,8 +72,8 @@ function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
     // The minimum follows the price for as long as it is the program's own.
     const [follows, setFollows] = useState(minDown === least);
     useEffect(() => {
-        if (follows && least !== null) form.setValue("letterMinDown", least);
-    }, [form, follows, least]);
+        if (follows && !changes && least !== null) form.setValue("letterMinDown", least);
+    }, [form, follows, changes, least]);
 
     const breaks =
         limits.widest !== null && brokenLimit(limits.widest, { maxPrice, minDown }) !== undefined;
@@ -111,7 +111,7 @@ function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
             {changes ? (
                 <Banner
                     tone="warn"
-                    title="The limits were changed while you had them open"
+                    title="The limits were changed elsewhere"
                     message={`${changes} What you typed is kept.`}
                 />
             ) : null}

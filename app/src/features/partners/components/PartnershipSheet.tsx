@@ -45,7 +45,8 @@ export function PartnershipSheet({ partnership, onClose }: PartnershipSheetProps
             danger: true,
             icon: UserMinus,
         });
-        if (sure) await changing.run({ params: { id }, body: { status: "ended" } });
+        if (sure)
+            await changing.run({ params: { id }, body: { status: "ended", seenStatus: status } });
     }
 
     const disabled = !changing.online || changing.pending;

@@ -68,6 +68,7 @@ export function AffordStory({ form, home }: { form: AffordForm; home: PriceForm 
     const name = useWatch({ control: form.control, name: "clientName" })?.trim();
     const mayApply = accountMay(useUser(), "apply");
     const buyer = name || (mayApply ? "You" : "Your client");
+    const isBegun = Boolean(useWatch({ control: form.control, name: "income" }));
     const scale = useTextScale();
     const result = inputs && calculateAffordability(inputs);
     const purchase = result?.atMaxPrice;
@@ -80,7 +81,13 @@ export function AffordStory({ form, home }: { form: AffordForm; home: PriceForm 
             label={isOutOfReach ? "Not affordable at these inputs" : `${buyer} can afford`}
             figure={whole(result?.maxPrice)}
             tone={isOutOfReach ? "bad" : undefined}
-            detail={result ? remarkOn(result, price) : "Start with the income below."}
+            detail={
+                result
+                    ? remarkOn(result, price)
+                    : isBegun
+                      ? "Check the figures below."
+                      : "Start with the income below."
+            }
         >
             <Row wrap gap="lg" style={styles.picture}>
                 <View style={[styles.part, { flexBasis: 170 * scale }]}>

@@ -4,7 +4,7 @@ import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
 import { Row } from "@/components/Stack";
 import { useOnline } from "@/data/api/connection";
-import { discardJob, type Job, otherWayFor, retryJob } from "@/data/outbox/outbox";
+import { discardJob, type Job, mayRetry, otherWayFor, retryJob } from "@/data/outbox/outbox";
 
 export function progressOf({ state, problem, progress }: Job, online: boolean): string {
     if (state === "refused") return `Not sent. ${problem?.message}`;
@@ -39,7 +39,7 @@ export function JobActions({ job, name, wide }: JobActionsProps): ReactElement {
         }
     }
     const otherWay = otherWayFor(job);
-    const canRetry = online && job.problem && job.state !== "sending" && job.payload !== null;
+    const canRetry = online && mayRetry(job);
     const look = {
         kind: "tinted",
         size: wide ? "large" : "small",
