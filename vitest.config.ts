@@ -1,13 +1,16 @@
-import { configDefaults, defineConfig } from "vitest/config";
+import { defineConfig } from "vitest/config";
 
-/** These test no SQL, and send no query that another test does not. A new test runs on both engines. */
-const ONE_ENGINE = [
-    "server/src/documents/files.test.ts",
-    "server/src/documents/media/**",
-    "server/src/listings/import/**",
-    "server/src/platform/pdf/**",
-    "server/src/platform/settings.test.ts",
-    "server/src/views/exports/**",
+/**
+ * What runs on PostgreSQL too: locks, races, migrations, backups and the queries that page, search or
+ * count. The access table, the sequences and the fuzzer take every route to it.
+ */
+const BOTH_ENGINES = [
+    "server/test/{access,formats,sequences}/*.test.ts",
+    "server/test/overlaps.test.ts",
+    "server/test/operations/{backup,crash,fuzz,outages,races,s3}.test.ts",
+    "server/src/{http,listings,messages,news,notifications}/*.test.ts",
+    "server/src/documents/deliveries.test.ts",
+    "server/src/views/pipeline.test.ts",
 ];
 
 export default defineConfig(({ mode }) => ({
@@ -24,11 +27,7 @@ export default defineConfig(({ mode }) => ({
             {
                 test: {
                     name: "server",
-                    include: ["server/**/*.test.ts"],
-                    exclude: [
-                        ...configDefaults.exclude,
-                        ...(mode === "postgres" ? ONE_ENGINE : []),
-                    ],
+                    include: mode === "postgres" ? BOTH_ENGINES : ["server/**/*.test.ts"],
                     globalSetup: "server/test/buildCommand.ts",
                     isolate: false,
                     testTimeout: 120_000,

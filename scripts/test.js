@@ -29,8 +29,9 @@ const workers = `-- --maxWorkers ${Math.max(1, cores >> 2)}`;
 const CHECKS = [
     "test:e2e",
     `test:app ${workers}`,
+    // It spends most of its time waiting for the database.
+    ...(TEST_DATABASE_URL ? ["test:postgres -- --maxWorkers 2"] : []),
     `test:unit ${workers}`,
-    ...(TEST_DATABASE_URL ? [`test:postgres ${workers}`] : []),
     "test:bundles",
     "lint",
     "types",

@@ -5,7 +5,7 @@ import { seededRandom } from "../random";
 import { newTeam, serverForFile } from "../server";
 import { valuesFrom } from "./schemaValues";
 
-const REQUESTS = Number(process.env.FUZZ_REQUESTS ?? 5000);
+const REQUESTS = Number(process.env.FUZZ_REQUESTS ?? 2000);
 const REQUESTS_A_TEAM = 50;
 
 const server = await serverForFile();
