@@ -105,8 +105,9 @@ export default {
         if (change === "debt") payload.debts[0].payment += 100;
         const body = { step, payload, baseRevision, note: answer(walk, loan) };
         await walk.send(loan.officer, "POST /loans/:id/amendments", { loan, body });
-        if (change !== "price" && change !== "employer") lapseLimits(loan);
-        walk.isPrivate = change === "employer" || (step !== 1 && !loan.limits);
+        if (change !== "price") lapseLimits(loan);
+        // Another employer brings a new condition, which the agent sees under a neutral title.
+        walk.isPrivate = (change === "pay" || change === "debt") && !loan.limits;
         await learnChecklist(walk, loan);
     }),
 
