@@ -283,7 +283,7 @@ test("Two open wizards follow each other, under an open sheet too", async ({ peo
     await b.press("Review");
     await expect(pages[1].getByText("Ready to submit")).toBeVisible();
     await borrower.call("DELETE /me/agent");
-    await expect(pages[1].getByText("Sharing is now off")).toBeVisible();
+    for (const page of pages) await expect(page.getByText("Sharing is now off")).toBeVisible();
     await submitWizard(pages[0]);
     await expect(pages[1].getByText("Your application is in")).toBeVisible();
 });
