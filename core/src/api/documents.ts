@@ -41,6 +41,12 @@ const uploadForm = z
         conditionId: id.optional(),
         notice: z.enum(NOTICE_KINDS).optional().describe("Officer: send it to the borrower"),
         attachment: z.stringbool().optional().describe("For a message, and listed nowhere else"),
+        longFile: z
+            .stringbool()
+            .optional()
+            .describe(
+                "A PDF goes as a document of the loan: it answers `conditionId`, but uses none of its pages",
+            ),
         corners: cornersField.optional(),
         seenVerdict: id
             .optional()

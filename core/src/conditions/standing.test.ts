@@ -2,6 +2,9 @@ import { expect, test } from "vitest";
 import { conditionStanding, type Answer, type Decisions } from "./standing";
 
 const waiting = (begunAt: number, pages = 1): Answer => ({
+    id: "",
+    longFile: 0,
+    replacesId: null,
     status: "uploaded",
     pages,
     begunAt,

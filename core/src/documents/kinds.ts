@@ -20,3 +20,11 @@ export const REJECT_REASONS = [
     "Not signed",
     "Not the document asked for",
 ] as const;
+
+export function scannedPageName(number: number): string {
+    return `Scanned page ${number}.jpg`;
+}
+
+export function isScannedPageName(name: string): boolean {
+    return /^Scanned page \d+\.jpg$/.test(name);
+}

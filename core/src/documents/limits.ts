@@ -5,7 +5,7 @@ export const MEGABYTE = 1024 * 1024;
 export const MAX_FILE_BYTES = 15 * MEGABYTE;
 /** PDF pages and photos of one condition, not counting rejected files. */
 export const MAX_CONDITION_PAGES = 20;
-/** For a file that answers no condition. */
+/** For a document of the loan. */
 export const MAX_FILE_PAGES = 200;
 export const MAX_DELIVERY_FILES = 200;
 export const MAX_LOAN_FILES = 1000;
@@ -45,6 +45,6 @@ export function pageLimitProblem(used: number, adding: number): string | null {
     const left = MAX_CONDITION_PAGES - used;
     if (adding <= left) return null;
     return left > 0
-        ? `This has ${formatPages(adding)}, and the item has room for ${left} of its ${MAX_CONDITION_PAGES}. Send only the pages that are needed.`
+        ? `This has ${formatPages(adding)}, and the item has room for ${left} of its ${MAX_CONDITION_PAGES}.`
         : `This item already has its ${MAX_CONDITION_PAGES} pages. Remove a file that is still in review, or ask the loan officer to add another item.`;
 }

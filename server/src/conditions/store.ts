@@ -37,7 +37,7 @@ export async function findCondition(
     loan: LoanRecord,
     id: string,
 ): Promise<StoredCondition> {
-    const row = (await paperworkOf(services.db, loan.id)).conditions.find((each) => each.id === id);
+    const [row] = (await paperworkOf(services.db, loan.id, id)).conditions;
     if (!row) throw new Refusal(404, "not_found", "That condition is no longer on the list.");
     return unseal(services, row);
 }

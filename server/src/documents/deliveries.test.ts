@@ -1,8 +1,10 @@
 import { PassThrough } from "node:stream";
 import { setTimeout as pause } from "node:timers/promises";
+import { scannedPageName } from "@mortgage/core/documents/kinds";
 import { expect, test } from "vitest";
 import { loanWithCondition, pdfOf } from "../../test/documents";
 import { inboxOf } from "../../test/loans";
+import { fileOf, markedPhoto } from "../../test/photos";
 import { newTeam, serverForFile } from "../../test/server";
 import type { Person } from "../demo/caller";
 
@@ -258,4 +260,63 @@ test("the officer is told when the rest of a delivery is cancelled after its fir
     expect(await news(officer)).toMatchObject([
         { title: expect.stringContaining("were not sent"), read: false },
     ]);
+});
+
+test("a 24-page contract goes as a document of the loan, and is reviewed as its condition's answer", async () => {
+    const { attempt, upload, review, condition, borrower, target, news, officer } = await setUp();
+    const contract = await pdfOf(24);
+    const sendLong = (file: File) =>
+        borrower.attempt("POST /documents", { form: { ...target, longFile: "true", file } });
+    expect((await attempt(contract)).json().code).toBe("too_many_pages");
+    const first = (await sendLong(contract)).json();
+    expect(first).toMatchObject({ conditionId: target.conditionId, pages: 24 });
+    expect(await condition()).toMatchObject({ status: "submitted", pages: 0, waiting: 1 });
+    expect(await news(officer)).toMatchObject([{ read: false }]);
+    await review(first, "Not signed");
+    expect((await condition()).status).toBe("rejected");
+
+    const addendum = await upload(await pdfOf(20));
+    const photo = fileOf(await markedPhoto().jpeg().toBuffer(), "page 21.jpg");
+    expect((await sendLong(photo)).json().code).toBe("too_many_pages");
+    await review((await sendLong(contract)).json());
+    await review(addendum);
+    expect(await condition()).toMatchObject({ status: "cleared", pages: 20 });
+    expect((await sendLong(contract)).json().code).toBe("condition_cleared");
+});
+
+test("a rescanned page takes the place and number of the rejected one, and a whole new copy follows", async () => {
+    const { review, documents, borrower, agent, target } = await setUp();
+    const photo = await markedPhoto().jpeg().toBuffer();
+    let deliveries = 0;
+    async function send(names: (number | string)[], who = borrower) {
+        const delivery = { deliveryId: `scan-${++deliveries}`, deliverySize: names.length };
+        const sent = [];
+        for (const [index, name] of names.entries()) {
+            const file = fileOf(photo, typeof name === "number" ? scannedPageName(name) : name);
+            const form = { ...target, ...delivery, deliveryPlace: index + 1, file };
+            sent.push(await who.call("POST /documents", { form }));
+        }
+        return sent;
+    }
+    const kept = async () =>
+        (await documents()).filter(({ status }) => status !== "rejected").map(({ id }) => id);
+
+    const [one, two, three, four] = await send([1, 2, 3, "divorce.jpg"]);
+    await review(four, "Too dark");
+    await review(two, "Too dark");
+    const [newTwo, newFour] = await send([3, 4], agent);
+    expect(await kept()).toEqual([one, newTwo, three, newFour].map(({ id }) => id));
+    expect([newTwo.name, newFour.name]).toEqual([2, 4].map(scannedPageName));
+
+    await review(newTwo, "Too dark");
+    await review(one, "Too dark");
+    await borrower.call("DELETE /documents/:id", { params: { id: (await send([3]))[0].id } });
+    const singly = [...(await send([3])), ...(await send([4]))];
+    expect(await kept()).toEqual([...singly, three, newFour].map(({ id }) => id));
+
+    await review(three, "Out of date");
+    const whole = await send([4, 5]);
+    await review(whole[1], "Too dark");
+    const last = await send([6]);
+    expect(await kept()).toEqual([...singly, newFour, whole[0], ...last].map(({ id }) => id));
 });

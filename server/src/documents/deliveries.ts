@@ -1,5 +1,5 @@
 import type { UploadForm } from "@mortgage/core/api/documents";
-import { findCondition, recordOnCondition, verdictMark } from "../conditions/store";
+import { recordOnCondition, verdictMark, type StoredCondition } from "../conditions/store";
 import type { Ctx, UserTx } from "../http/call";
 import { recordEvent } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
@@ -23,12 +23,12 @@ async function versionAt(tx: UserTx, loan: LoanRecord, startedAt: string): Promi
 async function beginningOf(
     tx: UserTx,
     loan: LoanRecord,
-    { conditionId, seenVerdict }: UploadForm,
+    { seenVerdict }: UploadForm,
+    condition: StoredCondition | undefined,
     startedAt: string,
 ): Promise<number> {
     const version = await versionAt(tx, loan, startedAt);
-    if (!conditionId || !seenVerdict) return version;
-    const condition = await findCondition(tx, loan, conditionId);
+    if (!condition || !seenVerdict) return version;
     return seenVerdict === verdictMark(tx, condition)
         ? version
         : Math.min(version, Math.max(condition.verdictAt - 1, 0));
@@ -61,6 +61,7 @@ export async function joinDelivery(
     tx: UserTx,
     loan: LoanRecord,
     form: UploadForm,
+    condition: StoredCondition | undefined,
     startedAt: string,
 ): Promise<DeliveryRow> {
     const { deliveryId: id = "", deliverySize = 1, conditionId = null } = form;
@@ -74,7 +75,7 @@ export async function joinDelivery(
               ...{
                   size: id ? deliverySize : 1,
                   arrived: 1,
-                  begunAt: await beginningOf(tx, loan, form, startedAt),
+                  begunAt: await beginningOf(tx, loan, form, condition, startedAt),
               },
           };
     if (id) await saveDelivery(tx, delivery);

@@ -16,6 +16,10 @@ export interface DocumentRow {
     mime: FileKind;
     sizeBytes: number;
     pages: number;
+    /** It answers its condition as a document of the loan, and uses none of its pages. */
+    longFile: Flag;
+    /** The rejected file whose place it took. Its id sorts just after that one. */
+    replacesId: string | null;
     status: DocumentStatus;
     /** Versions of the loan: when its delivery began, and when it was rejected. */
     begunAt: number;

@@ -1,6 +1,6 @@
 import { documentRoutes, type LoanDocument, type UploadForm } from "@mortgage/core/api/documents";
 import { fileNameFor } from "@mortgage/core/documents/fileKind";
-import { MAX_LOAN_FILES, pageLimitProblem } from "@mortgage/core/documents/limits";
+import { MAX_LOAN_FILES } from "@mortgage/core/documents/limits";
 import type { Right } from "@mortgage/core/loan/rights";
 import pLimit from "p-limit";
 import { findCondition } from "../conditions/store";
@@ -8,15 +8,14 @@ import type { Ctx, StagedHandler, UserTx } from "../http/call";
 import { validate } from "../http/input";
 import { openLoan, openLoanToChange } from "../loan/access";
 import { recordEvent } from "../loan/events";
-import type { LoanRecord } from "../loan/store";
 import { flag } from "../platform/database/types";
 import { conflict, Refusal } from "../platform/errors";
-import { idBeside } from "../platform/ids";
 import { joinDelivery, recordArrival } from "./deliveries";
 import { prepare } from "./media/prepare";
+import { placeFile } from "./placement";
 import { receive, type Fields } from "./receive";
 import { presentDocument } from "./store";
-import type { DeliveryRow, DocumentRow, DocumentWords } from "./tables";
+import type { DocumentRow, DocumentWords } from "./tables";
 
 type KeptFile = Pick<DocumentRow, "storageKey" | "mime" | "sizeBytes" | "pages"> & { name: string };
 
@@ -41,25 +40,6 @@ async function turnAwayStranger(ctx: Ctx, { loanId }: Fields): Promise<void> {
     if (loanId) await openLoan(ctx, validate(FORM, { loanId }).loanId, "talk");
 }
 
-/** No verdict on one page refuses the rest of its delivery. */
-async function checkRoom(
-    tx: UserTx,
-    loan: LoanRecord,
-    { conditionId, begunAt }: DeliveryRow,
-    pages: number,
-): Promise<void> {
-    if (!conditionId) return;
-    const condition = await findCondition(tx, loan, conditionId);
-    if (condition.status === "cleared" && begunAt >= condition.clearedAt!) {
-        throw conflict(
-            "condition_cleared",
-            "This item is already cleared, so it takes no more files.",
-        );
-    }
-    const problem = pageLimitProblem(condition.pages, pages);
-    if (problem) throw conflict("too_many_pages", problem);
-}
-
 /** The loan's lock makes the count of pages and the insert one step, across processes too. */
 async function record(
     tx: UserTx,
@@ -77,15 +57,17 @@ async function record(
     if (Number(count) >= MAX_LOAN_FILES) {
         throw conflict("too_many", `A loan holds at most ${MAX_LOAN_FILES} files.`);
     }
-    if (form.conditionId) await findCondition(tx, loan, form.conditionId);
-    const delivery = await joinDelivery(tx, loan, form, startedAt);
-    await checkRoom(tx, loan, delivery, file.pages);
-
-    const { name, ...stored } = file;
-    const id = idBeside(delivery.firstId, form.deliveryPlace ?? 1);
+    const condition = form.conditionId
+        ? await findCondition(tx, loan, form.conditionId)
+        : undefined;
+    const delivery = await joinDelivery(tx, loan, form, condition, startedAt);
+    const { name, ...stored } = {
+        ...file,
+        ...(await placeFile(tx, form, condition, delivery, file)),
+    };
+    const { id } = stored;
     const row: DocumentRow = {
         ...stored,
-        id,
         loanId: loan.id,
         conditionId: form.conditionId ?? null,
         uploaderId: tx.user.id,

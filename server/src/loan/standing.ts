@@ -10,6 +10,8 @@ const FILE_COLUMNS = [
     "notice",
     "status",
     "pages",
+    "longFile",
+    "replacesId",
     "begunAt",
     "rejectedAt",
     "createdAt",
@@ -18,20 +20,23 @@ const FILE_COLUMNS = [
 type FileState = Pick<Tables["documents"], (typeof FILE_COLUMNS)[number]>;
 export type JudgedCondition = Tables["conditions"] & ConditionStanding<FileState>;
 
-/** A loan's documents, and its conditions as those leave them. */
+/** A loan's documents, and its conditions as those leave them. `conditionId` narrows both to one. */
 export async function paperworkOf(
     db: Db,
     loanId: string,
+    conditionId?: string,
 ): Promise<{ conditions: JudgedCondition[]; files: FileState[] }> {
     const rows = await db
         .selectFrom("conditions")
         .selectAll()
         .where("loanId", "=", loanId)
+        .$if(conditionId !== undefined, (query) => query.where("id", "=", conditionId!))
         .execute();
     const files = await db
         .selectFrom("documents")
         .select(FILE_COLUMNS)
         .where("loanId", "=", loanId)
+        .$if(conditionId !== undefined, (query) => query.where("conditionId", "=", conditionId!))
         .where("attachment", "=", 0)
         .orderBy("id")
         .execute();

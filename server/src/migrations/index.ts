@@ -13,6 +13,7 @@ import { createPartnerTables } from "./firstTables/partners";
 import type { Migrations } from "../platform/database/migrate";
 import { createPlatformTables } from "./firstTables/platform";
 import { createScenarioTables } from "./firstTables/scenarios";
+import { addDocumentPlaces } from "./documentPlaces";
 import { rebuildLoanRecord } from "./loanRecord";
 import { addPostRevisions } from "./postRevisions";
 import { freezeSignedCopies } from "./signedCopies";
@@ -36,4 +37,5 @@ export const MIGRATIONS: Migrations = {
     "015-loan-record": rebuildLoanRecord,
     "016-signed-copies": freezeSignedCopies,
     "017-post-revisions": addPostRevisions,
+    "020-document-places": addDocumentPlaces,
 };

@@ -1,4 +1,4 @@
-import { randomBytes } from "node:crypto";
+import { randomBytes, randomInt } from "node:crypto";
 
 const TIME_DIGITS = 14;
 
@@ -23,6 +23,13 @@ export function idBeside(first: string, place: number): string {
         place.toString(16).padStart(2, "0") +
         randomBytes(7).toString("hex")
     );
+}
+
+/** An id that sorts between this one and its next neighbour. */
+export function idJustAfter(id: string): string {
+    return (BigInt(`0x${id}`) + BigInt(randomInt(1, 2 ** 32)))
+        .toString(16)
+        .padStart(id.length, "0");
 }
 
 export function newToken(): string {

@@ -35,6 +35,8 @@ export interface Upload {
     id: string;
     delivery: Delivery;
     place: number;
+    /** It came after a rejection, so it may stand in that file's place. */
+    mayReplace: boolean;
     notice?: string;
     status: "uploaded" | "accepted" | "rejected";
 }

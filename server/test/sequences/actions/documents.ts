@@ -33,7 +33,8 @@ async function sendPart(
     const stored = await walk.attempt(uploader, "POST /documents", { loan, form }, refusals);
     if (!stored) return false;
     walk.note(`  is ${stored.id}`);
-    loan.files.push({ id: stored.id, delivery, place, notice, status: "uploaded" });
+    const mayReplace = condition?.rejectedAt !== undefined;
+    loan.files.push({ id: stored.id, delivery, place, mayReplace, notice, status: "uploaded" });
     placesLeft.splice(placesLeft.indexOf(place), 1);
     return true;
 }
