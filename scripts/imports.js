@@ -7,8 +7,8 @@ import { cruise } from "dependency-cruiser";
 /** Each imports only from those after it. */
 const SERVER_FLOORS = [
     ...["cli", "demo", "backup", "product", "migrations", "workflows", "views"],
-    ...["notifications", "partners", "messages", "denials", "letters", "documents", "conditions"],
-    ...["milestones", "application", "news", "scenarios", "listings"],
+    ...["notifications", "partners", "messages", "denials", "letters", "listings", "documents"],
+    ...["conditions", "milestones", "application", "news", "scenarios"],
     ...["loan", "accounts", "events", "http", "platform"],
 ];
 

@@ -17,7 +17,7 @@ export function scratchFolder() {
 
 function launch(args: string[], env: Env) {
     const child = spawn(process.execPath, [CLI, ...args], {
-        env: { PATH: process.env.PATH, ...env },
+        env: { PATH: process.env.PATH, FETCH_PHOTOS: "false", ...env },
     });
     const printed = { out: "", err: "" };
     child.stdout.on("data", (chunk) => (printed.out += chunk));

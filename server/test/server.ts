@@ -27,6 +27,7 @@ export async function startServer(env: Record<string, string> = {}) {
         DATA_DIR: dataDir,
         DATA_KEY: TEST_KEY,
         DATABASE_URL: database.url,
+        FETCH_PHOTOS: "false",
         LOG_LEVEL: "error",
         RATE_LIMIT: "1000000",
         ...env,

@@ -18,12 +18,17 @@ export const listingSchema = z.object({
     zip: z.string(),
     price: z.number(),
     beds: z.number(),
+    /** 0 where the lender's file does not say. */
     baths: z.number(),
     sqft: z.number().nullable(),
     type: z.enum(HOME_TYPES),
-    /** An `https` address, a path on this server, or empty. */
+    /** A path on this server, or empty. */
     photoUrl: z.string(),
     status: z.enum(LISTING_STATUSES),
+    /** When an import first brought it. Null if that is not on record. */
+    listedAt: instant.nullable(),
+    /** The last change of its price, if that was a cut. */
+    priceCut: z.object({ from: z.number(), at: instant }).nullable(),
     updatedAt: instant,
 });
 export type Listing = z.infer<typeof listingSchema>;
@@ -78,6 +83,12 @@ export const listingRoutes = {
             })
             .refine(inOrder, OUT_OF_ORDER),
         response: pageOf(listingSchema),
+    },
+    "GET /listings/:id": { summary: "One home for sale", response: listingSchema },
+    "GET /listing-photos/:id/:photoId": {
+        summary: "A home's photo, at the path that its `photoUrl` gives",
+        access: "public",
+        produces: "image/jpeg",
     },
     "GET /listing-drawings/:number": {
         summary: "A drawing of an invented home, for the demo's listings",

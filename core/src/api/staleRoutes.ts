@@ -53,6 +53,7 @@ const DEPENDS_ON: Record<QueryRoute, Topic[]> = {
     "GET /scenarios": ["scenarios"],
     "GET /scenarios/:id": ["scenarios"],
     "GET /listings": ["listings"],
+    "GET /listings/:id": ["listings"],
     "GET /saved-searches": ["searches"],
 };
 

@@ -1,5 +1,5 @@
+import { STATES } from "../loan/application/states";
 import { folded } from "../text/folding";
-import { stateCode, STATES } from "../loan/application/states";
 
 export interface Place {
     address: string;
@@ -9,48 +9,130 @@ export interface Place {
     neighborhood?: string;
 }
 
+const STREET_KINDS = {
+    ...{ avenue: "ave", boulevard: "blvd", circle: "cir", court: "ct", drive: "dr" },
+    ...{ highway: "hwy", lane: "ln", parkway: "pkwy", path: "path", place: "pl", road: "rd" },
+    ...{ row: "row", street: "st", terrace: "ter", trail: "trl", way: "way" },
+};
 const SHORT_FORMS = new Map(
     Object.entries({
-        avenue: "ave",
-        boulevard: "blvd",
-        court: "ct",
-        drive: "dr",
-        fort: "ft",
-        lane: "ln",
-        mount: "mt",
-        road: "rd",
-        saint: "st",
-        street: "st",
+        ...STREET_KINDS,
+        ...{ fort: "ft", mount: "mt", saint: "st", north: "n", south: "s", east: "e", west: "w" },
+        ...{ northeast: "ne", northwest: "nw", southeast: "se", southwest: "sw" },
     }),
 );
-const SHORTEST_PREFIX = 3;
-const MOST_TERMS = 12;
+const NEW_YORK_CITY = /^(?:new york|manhattan|brooklyn|queens|(?:the )?bronx|staten island)$/;
+const STATE_NAMES = Object.entries(STATES).map((names) => names.map(folded));
 
-function wordsOf(text: string): string[] {
-    // Apostrophes and points stand inside a word. Other punctuation parts two.
-    return folded(text.replace(/[^\p{L}\p{M}\p{N}'\u2019.]/gu, " ")).match(/\S+/g) ?? [];
+/** What a word of `placeWords` starts with, to say what it names. */
+const [AREA, STATE, ZIP] = ["@", "#", "="];
+
+export const UNIT_SIGN = /\b(?:unit|apt|apartment|suite|ste)\b\.?|#/i;
+const BEFORE_UNIT = new RegExp(`(?:, ?)?(?:${UNIT_SIGN.source})`, "gi");
+
+const short = (word: string): string => SHORT_FORMS.get(word) ?? word;
+const isStreetKind = (word: string): boolean => Object.values(STREET_KINDS).includes(short(word));
+
+/** The words between each two commas. Apostrophes and points stand inside a word. */
+function partsOf(text: string): string[][] {
+    return text
+        .replace(BEFORE_UNIT, " ")
+        .split(",")
+        .map((part) => folded(part.replace(/[^\p{L}\p{M}\p{N}'\u2019.]/gu, " ")).match(/\S+/g))
+        .filter((words) => words !== null);
 }
 
-/** The words by which a home is found, each with a space on both sides. */
-export function placeWords({ address, city, state, zip, neighborhood = "" }: Place): string {
-    // An address in one piece still has its state near the end.
-    const code = state || (/,\s*([A-Z]{2})(?:[\s,]+[\d-]+)?$/.exec(address)?.[1] ?? "");
-    const words = wordsOf([address, neighborhood, city, code, STATES[code], zip].join(" "));
-    const short = words.flatMap((word) => SHORT_FORMS.get(word) ?? []);
-    return ` ${[...new Set([...words, ...short])].join(" ")} @${code.toLowerCase()} `;
+/** The same however a place is spelled: `12 Oak Street, Apt 4` and `12 oak st #4`. */
+export function plainName(text: string): string {
+    return partsOf(text).flat().map(short).join(" ");
+}
+
+/** An address in one piece still has its town, state and ZIP code at its end. */
+function withParts(place: Place): Place {
+    const [, city = "", state = "", zip = ""] =
+        /,([^,]+)[, ] ?([A-Z]{2})(?:[ ,]+(\d{5})[\d-]*)?$/.exec(place.address) ?? [];
+    return {
+        ...place,
+        city: place.city || city,
+        state: place.state || state,
+        zip: place.zip || zip,
+    };
+}
+
+/** What a search reads of a home: the plain name of its town, and its words between spaces. */
+export function placeWords(place: Place): { town: string; words: string } {
+    const { address, city, state, zip, neighborhood = "" } = withParts(place);
+    const town = plainName(city);
+    const alias = state === "NY" && NEW_YORK_CITY.test(town) ? "new york city nyc" : "";
+    const spelledOut = (text: string): string[] => {
+        const words = plainName(text).match(/\S+/g) ?? [];
+        const long = [...SHORT_FORMS].filter(([full, cut]) => full !== cut && words.includes(cut));
+        return [...words, ...long.map(([full]) => full)];
+    };
+    const area = `${city} ${neighborhood} ${alias}`;
+    const words = [
+        ...spelledOut(`${address}, ${area} ${zip}`),
+        ...spelledOut(area).map((word) => AREA + word),
+        STATE + folded(state),
+        ZIP + folded(zip),
+    ];
+    return { town, words: ` ${words.join(" ")} ` };
+}
+
+/** `lastIsArea` keeps "Austin" from finding Austin St. With `isOpen` the last word may be unfinished. */
+function termsOf(parts: string[][], lastIsArea: boolean, isOpen: boolean): string[] {
+    return parts.flatMap((words, index) => {
+        const isLast = index === parts.length - 1;
+        const isStreet = words.some((word, at) => /^\d/.test(word) || (at && isStreetKind(word)));
+        const mark = isLast && lastIsArea && !isStreet ? AREA : "";
+        const terms = words.map((word) => ` ${mark}${short(word)} `);
+        const last = words[words.length - 1];
+        // Alone, "St" or "Fr" would fit nearly any home, so it must follow the word before it.
+        const follows = words.length > 1 && (last.length < 3 || isStreetKind(last));
+        const isUnfinished = isLast && isOpen && (!follows || short(last) === last);
+        const end = terms.pop()!;
+        const lead = follows ? terms.pop()!.trimEnd() : "";
+        return [...terms, lead + (isUnfinished ? ` ${mark}${last}` : end)];
+    });
+}
+
+/** The states that the end of a location may name, and the parts before that. */
+function statesAtEnd(parts: string[][]): { codes: string[]; before: string[][] } {
+    const words = parts[parts.length - 1];
+    for (const start of words.keys()) {
+        const end = words.slice(start).join(" ");
+        const mayBeUnfinished = start === 0 && (parts.length > 1 || end.length > 2);
+        const exact = STATE_NAMES.filter((names) => names.includes(end));
+        const begun = STATE_NAMES.filter(([, name]) => mayBeUnfinished && name.startsWith(end));
+        const codes = (exact.length > 0 ? exact : begun).map(([code]) => code);
+        const before = [...parts.slice(0, -1), words.slice(0, start)].filter((part) => part[0]);
+        if (codes.length > 0) return { codes, before };
+    }
+    return { codes: [], before: parts };
 }
 
 /**
- * What a home's `placeWords` must all contain to be in a typed location. The last word may be
- * unfinished. A state alone means that state, so that "CT" does not find Oak Ct.
+ * The ways to read a typed location: "Washington" is a state or a town, and "Mill Ct" a street or in
+ * Connecticut. A home is there if its `placeWords` hold every term of one reading. `isTown` says
+ * that a listed home's town has this very name.
  */
-export function locationTerms(location: string): string[] {
-    const state = stateCode(location);
-    if (Object.hasOwn(STATES, state)) return [` @${state.toLowerCase()} `];
-    const words = wordsOf(location.replace(/(\d{5})-\d{4}\b/, "$1")).slice(0, MOST_TERMS);
-    return words.map((word, i) => {
-        const short = SHORT_FORMS.get(word);
-        const isOpen = !short && i === words.length - 1 && word.length >= SHORTEST_PREFIX;
-        return isOpen ? ` ${word}` : ` ${short ?? word} `;
-    });
+export function readLocation(location: string, isTown: boolean): string[][] {
+    const text = location.trim().replace(/[\s,]+(?:u\.?s\.?(?:a\.?)?|united states)$/i, "");
+    const [, rest = text, digits = ""] = /^(|.*[\s,])(\d{3,5})(?:-\d*)?$/.exec(text) ?? [];
+    const zip = digits ? [digits.length === 5 ? ` ${ZIP}${digits}` : ` ${digits}`] : [];
+    const parts = partsOf(rest);
+    if (parts.length === 0) return [zip];
+
+    const { codes, before } = statesAtEnd(parts);
+    const readings = codes.map((code) => [...termsOf(before, true, false), ` ${STATE}${code} `]);
+    const end = parts[parts.length - 1].join(" ");
+    if (!codes.includes(end)) {
+        const isName = isTown || STATE_NAMES.some(([, name]) => name === end);
+        readings.push(termsOf(parts, isName || parts.length > 1, !isName && !digits));
+    }
+    return readings.map((terms) => [...terms, ...zip]);
+}
+
+export function isAt(words: string, readings: string[][]): boolean {
+    return readings.some((terms) => terms.every((term) => words.includes(term)));
 }

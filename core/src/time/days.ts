@@ -28,6 +28,15 @@ export function dayOf(instant: Date | string, timeZone?: string): Day {
     return `${year}-${month}-${day}`;
 }
 
+/** The latest day on which a zone's clocks have shown this hour. Not every day there has 24. */
+export function lastDayAtHour(instant: string, timeZone: string, hour: number): Day {
+    const clock = new Intl.DateTimeFormat("en-US", { timeZone, hour: "numeric", hourCycle: "h23" });
+    return shiftDay(
+        dayOf(instant, timeZone),
+        Number(clock.format(new Date(instant))) < hour ? -1 : 0,
+    );
+}
+
 export function shiftDay(day: Day, days: number): Day {
     return new Date(Date.parse(day) + days * DAY).toISOString().slice(0, 10);
 }

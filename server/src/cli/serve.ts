@@ -1,9 +1,9 @@
 import { setupLink } from "../accounts/officers";
 import { buildProduct, listen } from "./listen";
-import { servicesFromEnvironment } from "./services";
+import { servicesToServe } from "./services";
 
 export async function serve(): Promise<void> {
-    const services = await servicesFromEnvironment();
+    const services = await servicesToServe();
     // A store that takes no files is better found now than at a borrower's first upload.
     await services.files.remove(await services.files.save(new Uint8Array(1)));
     await listen(await buildProduct(services), services);

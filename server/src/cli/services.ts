@@ -1,15 +1,24 @@
+import { SECOND } from "@mortgage/core/time/days";
 import { MIGRATIONS } from "../migrations";
 import { closeServices, openServices, openStorage } from "../platform/open";
 import type { Services } from "../platform/services";
 import { readSettings } from "../platform/settings";
 
-export function servicesFromEnvironment(): Promise<Services> {
+const QUERY_TIMEOUT = 30 * SECOND;
+
+function servicesFromEnvironment(queryTimeout?: number): Promise<Services> {
     const settings = readSettings(process.env);
-    return openServices(settings, openStorage(settings), MIGRATIONS);
+    return openServices(settings, openStorage(settings, queryTimeout), MIGRATIONS);
 }
 
 /** Runs a command on the installation's data, whether or not the server is running. */
 export async function withServices(work: (services: Services) => Promise<void>): Promise<void> {
     const services = await servicesFromEnvironment();
     await work(services).finally(() => closeServices(services));
+}
+
+/** A request's query has a time limit. Migrations, like commands, take what they need, so they run first. */
+export async function servicesToServe(): Promise<Services> {
+    if (process.env.DATABASE_URL) await (await servicesFromEnvironment()).db.destroy();
+    return servicesFromEnvironment(QUERY_TIMEOUT);
 }

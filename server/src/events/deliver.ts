@@ -7,7 +7,7 @@ import { newId } from "../platform/ids";
 import type { Tx } from "../platform/services";
 import type { ChangeRow, NotificationRow } from "./tables";
 
-const MERGE_WITHIN = MINUTE;
+export const MERGE_WITHIN = MINUTE;
 export const MAIL_AFTER = 15 * MINUTE;
 
 type Notice = Pick<NotificationRow, "type" | "refId" | "loanId" | "eventId"> & {

@@ -2,7 +2,7 @@ import type { Reader } from "@mortgage/core/loan/events/rule";
 import { ruleOf, type EventData, type EventType } from "@mortgage/core/loan/events/table";
 import type { Services, Tx } from "../platform/services";
 import { newId } from "../platform/ids";
-import { afterDelivery, deliveryTo, markChanged, MAIL_AFTER } from "./deliver";
+import { afterDelivery, deliveryTo, markChanged, MAIL_AFTER, MERGE_WITHIN } from "./deliver";
 import type { EventRow } from "./tables";
 
 /** The audience of a change that concerns every user. */
@@ -119,6 +119,24 @@ async function deliverToAudience(tx: Tx, audience: string, event: NewEvent): Pro
         ),
     );
     tx.afterCommit.push(await tx.signals.announce(tx.db, all));
+}
+
+/** By subject, what an unread notification says that a new one would replace, so that it can add to it. */
+export async function aboutToBeReplaced<Type extends EventType>(
+    tx: Tx,
+    type: Type,
+    refIds: string[],
+): Promise<Map<string, EventData<Type>>> {
+    const rows = await tx.db
+        .selectFrom("events")
+        .innerJoin("notifications as n", "n.eventId", "events.id")
+        .select(["events.id", "events.refId", "events.sealed"])
+        .where("events.refId", "in", refIds)
+        .where("events.type", "=", type)
+        .where("n.read", "=", 0)
+        .where((eb) => eb.between("n.createdAt", tx.now(-MERGE_WITHIN), tx.now(MERGE_WITHIN)))
+        .execute();
+    return new Map(rows.map((row) => [row.refId, dataOf<EventData<Type>>(tx, row)]));
 }
 
 /** Changes what the stored events about something say, and with them every notification of it. */

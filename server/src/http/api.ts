@@ -5,6 +5,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { forbidden, notFound, Refusal, signedOut } from "../platform/errors";
 import { transact, type Services, type Tx } from "../platform/services";
 import type { Api, Ctx, FileReply, Guards, SignedIn } from "./call";
+import { clientAddress } from "./clientAddress";
 import { validate, withoutBlanks } from "./input";
 import { claimKey, keepReply, keptReply, replayKey } from "./replays";
 
@@ -39,7 +40,7 @@ export function createApi(app: FastifyInstance, services: Services, guards: Guar
     const rateOf = app.createRateLimit({
         max: services.settings.RATE_LIMIT,
         timeWindow: "1 minute",
-        keyGenerator: (request) => request.user?.id ?? request.ip,
+        keyGenerator: (request) => request.user?.id ?? clientAddress(request),
     });
 
     async function admit(

@@ -12,7 +12,7 @@ const UNREACHABLE =
     /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|STORE_FAILED|SQLITE_(BUSY|IOERR)|08|57P|53|40)/;
 /** The PostgreSQL driver gives these no code. */
 const CONNECTION_LOST =
-    /Connection terminated|timeout exceeded when trying to connect|not queryable/;
+    /Connection terminated|timeout exceeded when trying to connect|not queryable|Query read timeout/;
 
 function asRefusal(error: Error & { statusCode?: number }): Refusal {
     if (error instanceof Refusal) return error;

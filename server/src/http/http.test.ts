@@ -83,6 +83,28 @@ test("behind a proxy, HSTS is sent and what reached the proxy in plain is refuse
     await proxied.close();
 });
 
+test.each([
+    ["127.0.0.9:#", "127.0.0.9"],
+    ["127.0.0.#, 127.0.0.9:#", "127.0.0.9"],
+    ["[::ffff:127.0.0.9]:#", "127.0.0.9"],
+    ["[::1]:#", "::1"],
+    ["::1:5000#", "::1"],
+])("behind a proxy, %s counts as one address whatever # is", async (forwarded, plain) => {
+    const proxied = await startServer({
+        TRUST_PROXY: "true",
+        PUBLIC_URL: "https://loans.example.com",
+    });
+    for (const address of [plain, ...["1", "2"].map((port) => forwarded.replaceAll("#", port))]) {
+        await proxied.nobody.call("POST /auth/code", {
+            body: { email: "a@example.com" },
+            headers: { "x-forwarded-for": address, "x-forwarded-proto": "https" },
+        });
+    }
+    const counts = await proxied.services.db.selectFrom("attempts").select("count").execute();
+    expect(new Set(counts.map(({ count }) => count))).toEqual(new Set([3]));
+    await proxied.close();
+});
+
 test("the files that link the phone app to this host are served once the lender gives them", async () => {
     const url = "/.well-known/assetlinks.json";
     expect((await server.app.inject(url)).statusCode).toBe(404);

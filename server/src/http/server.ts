@@ -15,6 +15,7 @@ import type { Services } from "../platform/services";
 import { isLoopback } from "../platform/settings";
 import { createApi } from "./api";
 import type { Area, Guards } from "./call";
+import { clientIp } from "./clientAddress";
 import { sendFailure } from "./failures";
 import { MAX_BODY_BYTES } from "./input";
 import { serveAppLinks, serveWebApp } from "./webApp";
@@ -24,8 +25,7 @@ const CONTENT_POLICY = {
     scriptSrc: ["'self'"],
     // React Native for Web writes its styles into the page.
     styleSrc: ["'self'", "'unsafe-inline'"],
-    // Listing photos stand wherever the lender's data says.
-    imgSrc: ["'self'", "data:", "blob:", "https:"],
+    imgSrc: ["'self'", "data:", "blob:"],
     connectSrc: ["'self'", "data:", "blob:"],
     frameSrc: ["blob:"],
     fontSrc: ["'self'", "data:"],
@@ -37,7 +37,9 @@ const CONTENT_POLICY = {
 };
 
 function cameInPlain(request: FastifyRequest): boolean {
-    return request.protocol !== "https" && !isLoopback(request.ip) && request.url !== "/health";
+    return (
+        request.protocol !== "https" && !isLoopback(clientIp(request)) && request.url !== "/health"
+    );
 }
 
 /** Takes an empty body for no body, as many clients send the JSON header on every request. */

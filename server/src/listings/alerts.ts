@@ -1,14 +1,14 @@
-import { locationTerms } from "@mortgage/core/listings/places";
+import { isAt, plainName, readLocation } from "@mortgage/core/listings/places";
 import { describeSearch } from "@mortgage/core/listings/search";
-import { tell } from "../events/publish";
+import { aboutToBeReplaced, tell } from "../events/publish";
 import { batches } from "../platform/database/paging";
 import { locksRows, transact, type Services, type Tx } from "../platform/services";
 import { presentSearch } from "./savedSearches";
-import { matcherFor } from "./search";
-import type { Home } from "./tables";
+import { fitsFilter } from "./search";
+import type { Home, ListingRow, SavedSearchRow } from "./tables";
 
 export interface Change {
-    before?: Home;
+    before?: ListingRow;
     after: Home;
 }
 
@@ -18,27 +18,33 @@ const SEARCHES_PER_WRITE = 200;
  * Gives a function that counts, by saved search, the homes that match now and did not before: new
  * ones, and those whose price fell into range. A home that already matched is not news.
  */
-export async function watchSearches({
-    db,
-}: Services): Promise<(changes: Change[]) => Map<string, number>> {
+export async function watchSearches(
+    { db }: Services,
+    incoming: Home[],
+): Promise<(changes: Change[]) => Map<string, number>> {
     const rows = await db.selectFrom("savedSearches").selectAll().where("alerts", "=", 1).execute();
-    const searches = rows.map((row) => ({
-        id: row.id,
-        matches: matcherFor(row),
-        place: locationTerms(row.location)[0] ?? "",
-    }));
+    const stored = await db.selectFrom("listings").select("town").distinct().execute();
+    const towns = new Set([...stored, ...incoming].map(({ town }) => town));
+    // Many searches name the same place, so each place is looked for once.
+    const places = new Map<string, { readings: string[][]; searches: SavedSearchRow[] }>();
+    for (const row of rows) {
+        const readings = readLocation(row.location, towns.has(plainName(row.location)));
+        const key = JSON.stringify(readings);
+        if (!places.has(key)) places.set(key, { readings, searches: [] });
+        places.get(key)!.searches.push(row);
+    }
     return (changes) => {
-        // Many searches name the same town, so each town is looked for once.
-        const byPlace = new Map<string, Change[]>();
         const counts = new Map<string, number>();
-        for (const { id, matches, place } of searches) {
-            const there =
-                byPlace.get(place) ?? changes.filter(({ after }) => after.words.includes(place));
-            byPlace.set(place, there);
-            const fresh = there.filter(
-                ({ before, after }) => matches(after) && !(before && matches(before)),
-            );
-            if (fresh.length > 0) counts.set(id, fresh.length);
+        for (const { readings, searches } of places.values()) {
+            const there = changes.filter(({ after }) => isAt(after.words, readings));
+            for (const search of searches) {
+                const fresh = there.filter(
+                    ({ before, after }) =>
+                        fitsFilter(after, search) &&
+                        !(before && fitsFilter(before, search) && isAt(before.words, readings)),
+                );
+                if (fresh.length > 0) counts.set(search.id, fresh.length);
+            }
         }
         return counts;
     };
@@ -81,9 +87,10 @@ export async function announceMatches(services: Services): Promise<number> {
                 .set({ newMatches: 0 })
                 .where("id", "in", ids)
                 .execute();
+            const unread = await aboutToBeReplaced(tx, "homesMatched", ids);
             for (const row of rows.filter(({ alerts, newMatches }) => alerts && newMatches > 0)) {
                 const matches = {
-                    count: row.newMatches,
+                    count: row.newMatches + (unread.get(row.id)?.count ?? 0),
                     search: describeSearch(presentSearch(row)),
                 };
                 await tell(tx, [row.ownerId], "homesMatched", matches, row.id);

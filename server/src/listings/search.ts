@@ -1,11 +1,13 @@
 import { PAGE_SIZE, type Page } from "@mortgage/core/api/fields";
 import type { Listing } from "@mortgage/core/api/listings";
 import { toCents, toDollars } from "@mortgage/core/finance/money/cents";
-import { locationTerms } from "@mortgage/core/listings/places";
+import { plainName, readLocation } from "@mortgage/core/listings/places";
 import type { Criteria } from "@mortgage/core/listings/search";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import type { Db } from "../platform/database/types";
-import type { Home, SearchFilter } from "./tables";
+import { notFound } from "../platform/errors";
+import { photoPath } from "./photos";
+import type { Home, ListingRow, SearchFilter } from "./tables";
 
 export function toFilter({
     location = "",
@@ -23,6 +25,26 @@ export function toFilter({
     };
 }
 
+function presentListing(row: ListingRow): Listing {
+    const { formerPrice, priceCutAt: at } = row;
+    return {
+        ...row,
+        price: toDollars(row.price),
+        photoUrl: photoPath(row),
+        priceCut: formerPrice && at ? { from: toDollars(formerPrice), at } : null,
+    };
+}
+
+export async function findListing(db: Db, id: string): Promise<Listing> {
+    const row = db.selectFrom("listings").selectAll().where("id", "=", id);
+    return presentListing(await row.executeTakeFirstOrThrow(() => notFound("home")));
+}
+
+async function isTown(db: Db, location: string): Promise<boolean> {
+    const there = db.selectFrom("listings").select("town").where("town", "=", plainName(location));
+    return (await there.limit(1).executeTakeFirst()) !== undefined;
+}
+
 export async function searchListings(
     db: Db,
     filter: SearchFilter,
@@ -34,29 +56,30 @@ export async function searchListings(
     if (maxPrice) found = found.where("price", "<=", maxPrice);
     if (minBeds) found = found.where("beds", ">=", minBeds);
     if (type !== "any") found = found.where("type", "=", type);
-    for (const term of locationTerms(location)) found = found.where("words", "like", `%${term}%`);
+    if (location) {
+        const readings = readLocation(location, await isTown(db, location));
+        found = found.where((eb) =>
+            eb.or(
+                readings.map((terms) =>
+                    eb.and(terms.map((term) => eb("words", "like", `%${term}%`))),
+                ),
+            ),
+        );
+    }
     if (cursor) found = found.where("id", "<", cursor);
     const rows = db
         .selectFrom("listings")
         .selectAll()
         .where("id", "in", found.orderBy("id", "desc").limit(PAGE_SIZE + 1));
-    const page = await newestFirst(rows, "id", undefined);
-    return mapPage(page, (row) => ({ ...row, price: toDollars(row.price) }));
+    return mapPage(await newestFirst(rows, "id", undefined), presentListing);
 }
 
-/** The test of `searchListings`, for an import, which asks it of every saved search and every change. */
-export function matcherFor({
-    location,
-    minPrice,
-    maxPrice,
-    minBeds,
-    type,
-}: SearchFilter): (home: Home) => boolean {
-    const terms = locationTerms(location);
-    return (home) =>
-        home.price >= (minPrice ?? 0) &&
-        home.price <= (maxPrice ?? Infinity) &&
-        home.beds >= (minBeds ?? 0) &&
-        (type === "any" || home.type === type) &&
-        terms.every((term) => home.words.includes(term));
+/** What `searchListings` tests beside the location, for an import, which asks it of every change. */
+export function fitsFilter(home: Home, filter: SearchFilter): boolean {
+    return (
+        home.price >= (filter.minPrice ?? 0) &&
+        home.price <= (filter.maxPrice ?? Infinity) &&
+        home.beds >= (filter.minBeds ?? 0) &&
+        (filter.type === "any" || home.type === filter.type)
+    );
 }

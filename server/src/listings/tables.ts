@@ -10,6 +10,7 @@ export interface Home {
     city: string;
     state: string;
     zip: string;
+    town: string;
     words: string;
     price: Cents;
     beds: number;
@@ -22,7 +23,20 @@ export interface Home {
 
 export interface ListingRow extends Home {
     id: string;
+    listedAt: string | null;
+    /** Both are set while the last change of its price was a cut. */
+    formerPrice: Cents | null;
+    priceCutAt: string | null;
     updatedAt: string;
+}
+
+interface PhotoRow {
+    id: string;
+    listingId: string;
+    url: string;
+    /** Null after a fetch that failed. The next waits until `retryAt`. */
+    storageKey: string | null;
+    retryAt: string;
 }
 
 export interface SearchFilter {
@@ -44,6 +58,7 @@ export interface SavedSearchRow extends SearchFilter {
 declare module "../platform/database/types" {
     interface Tables {
         listings: ListingRow;
+        listingPhotos: PhotoRow;
         savedSearches: SavedSearchRow;
     }
 }

@@ -14,6 +14,7 @@ import type { Migrations } from "../platform/database/migrate";
 import { createPlatformTables } from "./firstTables/platform";
 import { createScenarioTables } from "./firstTables/scenarios";
 import { addDocumentPlaces } from "./documentPlaces";
+import { rewordPlacesAndNames } from "./listingPlaces";
 import { rebuildLoanRecord } from "./loanRecord";
 import { addPostRevisions } from "./postRevisions";
 import { freezeSignedCopies } from "./signedCopies";
@@ -38,4 +39,5 @@ export const MIGRATIONS: Migrations = {
     "016-signed-copies": freezeSignedCopies,
     "017-post-revisions": addPostRevisions,
     "020-document-places": addDocumentPlaces,
+    "022-listing-places": rewordPlacesAndNames,
 };

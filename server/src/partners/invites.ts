@@ -14,6 +14,7 @@ import type { UserRow } from "../accounts/tables";
 import { activeUser } from "../accounts/users";
 import { tell } from "../events/publish";
 import type { Api, UserTx } from "../http/call";
+import { clientAddress } from "../http/clientAddress";
 import { countAttempt, refundAttempt, type AttemptLimit } from "../platform/attempts";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import { conflict, forbidden, notFound, Refusal } from "../platform/errors";
@@ -132,7 +133,7 @@ export function inviteRoutes(api: Api): void {
         const { kind, sender } = await findInvite(
             ctx,
             params.code,
-            request.ip,
+            clientAddress(request),
             GUESSES_FROM_ADDRESS,
         );
         return { kind, fromName: sender.name, fromRole: sender.role, role: INVITE_RULES[kind].to };

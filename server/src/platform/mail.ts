@@ -71,14 +71,31 @@ async function deliver({ settings, publicUrl }: Services, id: string, mail: Mail
     await rename(file, `${file}.eml`);
 }
 
-/** Sends the next mail that is due. False when none is left, or the relay is down. */
+/** What nodemailer adds to an error when the relay answered. */
+interface RelayError {
+    command?: string;
+    responseCode?: number;
+}
+
+/**
+ * Whether the relay refused this one mail. A refused greeting, password or sender concerns all mail
+ * and can be put right, as can 530, "sign in first", at any step.
+ */
+function isAboutThisMail({ command, responseCode }: RelayError): boolean {
+    return (command === "RCPT TO" || command === "DATA") && responseCode !== 530;
+}
+
+/**
+ * Sends the due mail that expires first, so a sign-in code goes ahead of every digest. False when none
+ * is left, or the relay takes none.
+ */
 async function sendNext(services: Services): Promise<boolean> {
     const { db, cipher, now, log } = services;
     const due = await db
         .selectFrom("mail")
         .selectAll()
         .where(waitIsOver(services, "dueAt", LEASE))
-        .orderBy("dueAt")
+        .orderBy("expiresAt")
         .limit(1)
         .executeTakeFirst();
     if (!due) return false;
@@ -92,9 +109,16 @@ async function sendNext(services: Services): Promise<boolean> {
         if (due.expiresAt > now()) await deliver(services, due.id, cipher.open(due.sealed, due.id));
         else log.warn({ mailId: due.id }, "mail expired unsent");
     } catch (error) {
-        log.warn({ mailId: due.id, code: codeOf(error) }, "mail delayed");
-        await update.set({ dueAt: now(Math.min(2 ** due.tries * SECOND, MINUTE)) }).execute();
-        return codeOf(error) === "EENVELOPE";
+        const { command, responseCode = 0 } = error as RelayError;
+        // The relay's own words are left out, since they quote the address.
+        const details = { mailId: due.id, code: codeOf(error), command, responseCode };
+        const isOwnFault = isAboutThisMail(error as RelayError);
+        if (!isOwnFault || responseCode < 500) {
+            log.warn(details, "mail delayed");
+            await update.set({ dueAt: now(Math.min(2 ** due.tries * SECOND, MINUTE)) }).execute();
+            return isOwnFault;
+        }
+        log.error(details, "mail refused");
     }
     await db.deleteFrom("mail").where("id", "=", due.id).execute();
     return true;

@@ -8,6 +8,7 @@ import { openPostgres } from "./database/postgres";
 import { openSqlite } from "./database/sqlite";
 import type { Db, Engine } from "./database/types";
 import { unlock } from "./dataKey";
+import { publicDownload } from "./download";
 import { codeOf, CommandError } from "./errors";
 import { folderStore } from "./files/folderStore";
 import { memoryStore } from "./files/memoryStore";
@@ -29,12 +30,12 @@ export function sqliteFile(settings: Settings): string {
     return path.join(settings.DATA_DIR, "mortgage.sqlite");
 }
 
-export function openStorage(settings: Settings): Storage {
+export function openStorage(settings: Settings, queryTimeout?: number): Storage {
     const { DATA_DIR, DATABASE_URL, S3_URL } = settings;
     if (!DATABASE_URL || !S3_URL) mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
     const store = S3_URL ? s3Store(S3_URL, settings) : folderStore(path.join(DATA_DIR, "files"));
     return DATABASE_URL
-        ? { db: openPostgres(DATABASE_URL), engine: "postgres", store }
+        ? { db: openPostgres(DATABASE_URL, queryTimeout), engine: "postgres", store }
         : { db: openSqlite(sqliteFile(settings)), engine: "sqlite", store };
 }
 
@@ -72,6 +73,7 @@ export async function openServices(
         files: new Vault(store, cipher),
         signals: new Signals(engine),
         sendMail: mailSender(() => services),
+        download: publicDownload(),
         settings,
         log: pino({ level: settings.LOG_LEVEL, base: { pid: process.pid } }, logStream),
         publicUrl: () =>

@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import type { Logger } from "pino";
 import type { Cipher } from "./cipher";
 import type { Db, Engine } from "./database/types";
+import type { Download } from "./download";
 import { loggable } from "./errors";
 import type { Vault } from "./files/vault";
 import { idAfter } from "./ids";
@@ -16,6 +17,8 @@ export interface Services {
     signals: Signals;
     /** Starts to send the queued mail. */
     sendMail(): Promise<void>;
+    /** The only way to a host that the settings do not name. */
+    download: Download;
     settings: Settings;
     log: Logger;
     /** The origin that links carry, with no slash at its end. */

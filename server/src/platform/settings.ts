@@ -47,6 +47,10 @@ const variables = z.object({
     S3_ACCESS_KEY_ID: z.string().optional().describe("Its access key"),
     S3_SECRET_ACCESS_KEY: z.string().optional().describe("Its secret"),
     S3_REGION: z.string().default("us-east-1").describe("Its region (us-east-1)"),
+    FETCH_PHOTOS: z
+        .stringbool("must be true or false")
+        .default(true)
+        .describe("false keeps the server from fetching listings' photos (true)"),
     RATE_LIMIT: wholeNumber(500, 1e9)
         .default(3000)
         .describe("Requests a minute for each user or address (3000)"),

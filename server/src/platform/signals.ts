@@ -1,10 +1,12 @@
 import { sql } from "kysely";
 import pg from "pg";
 import { batches } from "./database/paging";
+import { CONNECTION } from "./database/postgres";
 import type { Db, Engine } from "./database/types";
 
 const CHANNEL = "inbox";
 const RECONNECT_MS = 1000;
+const PING_MS = 10_000;
 const SQLITE_WATCH_MS = 500;
 
 /** Wakes the held polls of an audience that has news (a user, or many), whichever process holds them. */
@@ -35,15 +37,17 @@ export class Signals {
     }
 
     watchPostgres(connectionString: string): void {
-        const client = new pg.Client({
-            connectionString,
-            keepAlive: true,
-            connectionTimeoutMillis: 5000,
-        });
+        const client = new pg.Client({ ...CONNECTION, connectionString, query_timeout: PING_MS });
+        // A connection that only listens would never learn that the other end has gone.
+        const pings = setInterval(
+            () => client.query("select 1").catch(() => client.end()),
+            PING_MS,
+        ).unref();
         this.stopWatching = () => client.end();
         client.on("notification", ({ payload = "" }) => this.wake(payload.split(",")));
         client.on("error", () => void client.end());
         client.once("end", () => {
+            clearInterval(pings);
             setTimeout(
                 () => this.closed || this.watchPostgres(connectionString),
                 RECONNECT_MS,

@@ -23,7 +23,7 @@ test("views and counts hold the officer's own submitted loans, and a search read
     const { officer, borrower } = await newTeam(server);
     await draftLoan(borrower);
     await loanIn(server, "submitted");
-    const [jose, ann, li] = ["José O’Brien", "Ann-Marie Stone", "李 小龙"];
+    const [jose, ann, li] = ["José O’Brien", "Ann-Marie Đặng", "李 小龙"];
     await applicant(officer, jose);
     await advanceLoan(officer, (await applicant(officer, ann)).id, "closed");
     await applicant(officer, li);
@@ -38,7 +38,7 @@ test("views and counts hold the officer's own submitted loans, and a search read
     const searches = {
         "o'brien, JOSE": [jose],
         marie: [ann],
-        stone: [ann],
+        dang: [ann],
         小龙: [li],
         "j_se%": [],
     };

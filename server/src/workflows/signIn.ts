@@ -6,6 +6,7 @@ import { passwordFits } from "../accounts/passwords";
 import { endSessions, startSession } from "../accounts/sessions";
 import { createUser, userByEmail } from "../accounts/users";
 import type { Api } from "../http/call";
+import { clientAddress } from "../http/clientAddress";
 import { findInvite } from "../partners/invites";
 import { countAttempt, refundAttempt, type AttemptLimit } from "../platform/attempts";
 import { Refusal } from "../platform/errors";
@@ -23,7 +24,7 @@ const FAILURES_FROM_ADDRESS: AttemptLimit = {
 
 export function signInRoutes(api: Api): void {
     api.staged("POST /auth/code", async (ctx, { body, request, commit }) => {
-        await countAttempt(ctx, CODES_FROM_ADDRESS, request.ip);
+        await countAttempt(ctx, CODES_FROM_ADDRESS, clientAddress(request));
         await countAttempt(ctx, CODES_IN_A_ROW, body.email);
         await countAttempt(ctx, CODES_A_DAY, body.email);
         return commit(async (tx) => {
@@ -34,7 +35,7 @@ export function signInRoutes(api: Api): void {
 
     api.staged("POST /auth/verify", async (ctx, { body, request, commit }) => {
         const { email, code, password = "", role, name, inviteCode } = body;
-        await countAttempt(ctx, FAILURES_FROM_ADDRESS, request.ip);
+        await countAttempt(ctx, FAILURES_FROM_ADDRESS, clientAddress(request));
         const known = await userByEmail(ctx.db, email);
         if (code) await checkCode(ctx, email, code);
         else if (!(await passwordFits(ctx, email, known?.passwordHash, password))) {
@@ -42,7 +43,7 @@ export function signInRoutes(api: Api): void {
                 "That e-mail address and password don't match. You can sign in with a code instead.";
             throw new Refusal(401, "wrong_password", message, { password: message });
         }
-        await refundAttempt(ctx, FAILURES_FROM_ADDRESS, request.ip);
+        await refundAttempt(ctx, FAILURES_FROM_ADDRESS, clientAddress(request));
         if (known?.removedAt)
             throw new Refusal(403, "account_removed", "This account has been removed.");
         const invite = inviteCode && (await findInvite(ctx, inviteCode, email));

@@ -1,4 +1,3 @@
-import { execFileSync } from "node:child_process";
 import { once } from "node:events";
 import { existsSync, readdirSync, readFileSync, renameSync, statSync } from "node:fs";
 import http from "node:http";
@@ -6,6 +5,7 @@ import https from "node:https";
 import path from "node:path";
 import { json } from "node:stream/consumers";
 import { expect, test } from "vitest";
+import { certificateIn } from "../certificate";
 import { lastCode } from "../outbox";
 import { runCommand } from "../process";
 import { emptyInstallation, serve, testFolder } from "./installation";
@@ -96,12 +96,7 @@ test("a port in use, a wrong setting and a wrong option each get a sentence", as
 
 test("with a certificate it speaks TLS and sends HSTS", async () => {
     const DATA_DIR = testFolder();
-    const [TLS_CERT, TLS_KEY] = ["cert.pem", "key.pem"].map((name) => path.join(DATA_DIR, name));
-    const request =
-        "req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1";
-    execFileSync("openssl", [...request.split(" "), "-out", TLS_CERT, "-keyout", TLS_KEY], {
-        stdio: "ignore",
-    });
+    const { TLS_CERT, TLS_KEY } = certificateIn(DATA_DIR);
     const { url } = await serve({ DATA_DIR, TLS_CERT, TLS_KEY });
     const [response] = await once(
         https.get(`${url}/health`, { ca: readFileSync(TLS_CERT) }),

@@ -62,6 +62,7 @@ const OF_A_LOAN: [route: RouteKey, may: typeof follows, query?: string][] = [
 /** Single records, by the list that leads to them. */
 const OF_A_LIST: [route: RouteKey, list: RouteKey][] = [
     ["GET /news/:id", "GET /news"],
+    ["GET /listings/:id", "GET /listings"],
     ["GET /scenarios/:id", "GET /scenarios"],
     ["GET /letters/:id", "GET /loans/:id/letters"],
 ];

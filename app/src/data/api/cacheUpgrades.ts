@@ -86,6 +86,7 @@ const FROM_VERSION_1: Record<string, ((old: never, userId: string) => unknown) |
     "GET /loans/:id/letter-limits": adding({ lapsed: false, revision: 0 }),
     "GET /loans/:id/thread": thread,
     "GET /threads": each(thread),
+    "GET /listings": each(adding({ listedAt: null, priceCut: null })),
     "GET /news": each(unrevised),
     "GET /news/:id": unrevised,
     "GET /rate-sheet": unrevised,

@@ -1,3 +1,4 @@
+import { compile } from "html-to-text";
 import { CommandError } from "../../platform/errors";
 
 /** What each field may be called: our own name first, then Redfin's, RESO's and common others. */
@@ -9,6 +10,7 @@ const NAMES = {
     streetPrefix: ["StreetDirPrefix"],
     streetName: ["StreetName"],
     streetSuffix: ["StreetSuffix"],
+    streetDirection: ["StreetDirSuffix"],
     unit: ["unit", "UnitNumber"],
     city: ["city"],
     state: ["state", "state or province"],
@@ -48,7 +50,6 @@ const NEEDED: Record<string, Field[]> = {
     address: ["address", "streetName"],
     price: ["price"],
     beds: ["beds"],
-    baths: ["baths", "fullBaths", "bathCount"],
 };
 
 /** A name or label without its case, spacing, punctuation and any note in brackets. */
@@ -88,10 +89,31 @@ export function requireColumns(columns: Map<Field, unknown>, noun: "column" | "f
 /** What spreadsheets and people write for "nothing". */
 const BLANK = /^(?:[-\u2013\u2014]+|#?n\/?a|null|nan|)$/i;
 
+/** Feeds that were made for web pages leave tags and entities in these. */
+const WRITTEN_FOR_THE_WEB = /^(?:address|street|unit|city|state|zip|neighborhood)/;
+const MARKUP = /<\/?[a-z!][^<>]*>|&#?\w+;/i;
+const readHtml = compile({
+    wordwrap: false,
+    limits: { maxDepth: 20 },
+    selectors: [
+        ...["a", "h1", "h2", "h3", "h4", "h5", "h6"].map((selector) => ({
+            selector,
+            format: "inline",
+        })),
+        { selector: "img", format: "skip" },
+    ],
+});
+
+function withoutHtml(text: string): string {
+    // Twice, since some feeds escape their tags.
+    const once = MARKUP.test(text) ? readHtml(text) : text;
+    return MARKUP.test(once) ? readHtml(once) : once;
+}
+
 export function fieldsOf(columns: Map<Field, number>, cell: (column: number) => string): Fields {
     const fields: Fields = {};
     for (const [field, column] of columns) {
-        const text = cell(column)
+        const text = (WRITTEN_FOR_THE_WEB.test(field) ? withoutHtml(cell(column)) : cell(column))
             .normalize("NFKC")
             .replace(/[\s\p{Cc}\p{Surrogate}\u200b]+/gu, " ")
             .trim()

@@ -54,6 +54,14 @@ function records(text: string, { line, separator }: Header): string[][] {
     }
 }
 
+/** A file that writes 2,5 for two and a half means 289,900 by 289.900. */
+function hasDecimalCommas(rows: string[][], { columns }: Header): boolean {
+    const numbers = (["price", "baths", "sqft"] as const).flatMap(
+        (name) => columns.get(name) ?? [],
+    );
+    return rows.some((cells) => numbers.some((at) => /^\$?[\d.]+,\d\d?$/.test(cells[at] ?? "")));
+}
+
 export function* csvRows(text: string): Generator<FileRow> {
     const header = findHeader(text);
     const { line, names, columns } = header;
@@ -61,6 +69,7 @@ export function* csvRows(text: string): Generator<FileRow> {
     refuseTwins(header);
     const rows = records(text, header);
     const priceColumn = columns.get("price")!;
+    const groupsWithPoints = header.separator !== "," && hasDecimalCommas(rows, header);
     for (const [index, cells] of rows.entries()) {
         const isHeader = cells[priceColumn] === names[priceColumn];
         // One filled cell is a note, such as the one under the header of a Redfin download.
@@ -68,9 +77,12 @@ export function* csvRows(text: string): Generator<FileRow> {
         const isCut =
             index === rows.length - 1 && cells.length < names.length && !/[\r\n]$/.test(text);
         const isLong = cells.slice(names.length).some((cell) => cell.trim());
+        const fields = fieldsOf(columns, (column) => cells[column] ?? "");
+        if (groupsWithPoints)
+            fields.price &&= fields.price.replace(/^\$? ?(\d{1,3})\.(\d{3})(?: ?\$)?$/, "$1$2");
         yield {
             place: `Row ${line + index}`,
-            fields: fieldsOf(columns, (column) => cells[column] ?? ""),
+            fields,
             fault: isLong
                 ? `it has more cells than the header; put quotes around any value that holds "${header.separator}"`
                 : isCut

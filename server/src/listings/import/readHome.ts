@@ -1,5 +1,5 @@
 import { formatDollars, MAX_AMOUNT, toCents } from "@mortgage/core/finance/money/cents";
-import { placeWords, type Place } from "@mortgage/core/listings/places";
+import { placeWords, plainName, UNIT_SIGN, type Place } from "@mortgage/core/listings/places";
 import { MOST_BEDS, type HomeType, type ListingStatus } from "@mortgage/core/listings/search";
 import { stateCode, STATES } from "@mortgage/core/loan/application/states";
 import { readAmount } from "@mortgage/core/text/amounts";
@@ -77,25 +77,26 @@ export function whyNotShown({
     );
 }
 
+/** Adds the unit, unless the address names it already: after a sign such as "Apt", or at its end. */
+function withUnit(address: string, unit: string): string {
+    const [street, ...rest] = address.split(",");
+    const [name, words] = [plainName(unit), plainName(street)];
+    const afterSign = address.split(UNIT_SIGN).slice(1);
+    const hasIt =
+        afterSign.some((text) => `${plainName(text)} `.startsWith(`${name} `)) ||
+        // "8 Avenue A" is too short to end in a unit.
+        (words.endsWith(` ${name}`) && words.slice(0, -name.length).trim().split(" ").length > 2);
+    if (!address || !name || hasIt) return address;
+    return [`${street} ${UNIT_SIGN.test(unit) ? "" : "Unit "}${unit}`, ...rest].join(",");
+}
+
 function placeOf(fields: Fields): Place {
-    const {
-        streetNumber,
-        streetPrefix,
-        streetName,
-        streetSuffix,
-        unit,
-        city = "",
-        state = "",
-        zip = "",
-    } = fields;
-    const street =
-        fields.address ??
-        [streetNumber, streetPrefix, streetName, streetSuffix].filter(Boolean).join(" ");
-    const needsUnit = street && unit && !street.replace(/^\S+/, "").includes(unit);
+    const { streetNumber, streetPrefix, streetName, streetSuffix, streetDirection } = fields;
+    const { unit, city = "", state = "", zip = "" } = fields;
+    const parts = [streetNumber, streetPrefix, streetName, streetSuffix, streetDirection];
+    const street = fields.address ?? parts.filter(Boolean).join(" ");
     return {
-        address: needsUnit
-            ? `${street} ${/^(?:unit|apt|#)/i.test(unit) ? "" : "Unit "}${unit}`
-            : street,
+        address: unit ? withUnit(street, unit) : street,
         city,
         state: Object.hasOwn(STATES, state) ? state : stateCode(state),
         // A spreadsheet takes a ZIP code for a number and drops its leading zeros.
@@ -108,7 +109,10 @@ function placeOf(fields: Fields): Place {
 
 export function sourceKeyOf(fields: Fields): string {
     const { id, source = "" } = fields;
-    if (id === undefined) return `address:${placeWords({ ...placeOf(fields), neighborhood: "" })}`;
+    if (id === undefined) {
+        const { address, city, state, zip } = placeOf(fields);
+        return `address:${plainName([address, city, state, zip].join(" "))}`;
+    }
     if (/^\d[.,]\d+e\+\d+$/i.test(id)) {
         throw new BadRow(
             `a spreadsheet rounded the id to ${quoted(id)}; format that column as text`,
@@ -153,7 +157,8 @@ function bathsOf({
     halfBaths = "0",
     bathCount,
 }: Fields): number {
-    if (baths !== undefined || fullBaths === undefined) return rooms("baths", baths ?? bathCount);
+    if (baths !== undefined || fullBaths === undefined)
+        return rooms("baths", baths ?? bathCount ?? "0");
     return (
         rooms("baths", fullBaths) +
         0.75 * rooms("baths", threeQuarterBaths) +
@@ -165,6 +170,8 @@ function areaOf(text: string): number | null {
     const reading = readAmount(
         withoutExponent(text)
             .replace(/ ?(?:sq\.? ?ft\.?|sf)$/i, "")
+            // No home has 1.21 square feet.
+            .replace(/^(\d{1,2})\.(\d{3})$/, "$1$2")
             .replace(/^(\d+),(\d\d?)$/, "$1.$2"),
     );
     return "value" in reading && reading.value >= 0 && reading.value < 1e6
@@ -190,6 +197,8 @@ export function readHome(fields: Fields): { home: Home; leftOut: string[] } {
     const sqft = areaOf(fields.sqft ?? "0");
     if (sqft === null)
         leftOut.push(`its size, since ${quoted(fields.sqft!)} is not a number of square feet`);
+    const baths = bathsOf(fields);
+    if (!baths) leftOut.push("its baths, since it gives none");
     const { photoUrl = "" } = fields;
     const hasPhoto =
         /^https:\/\//i.test(photoUrl) && photoUrl.length <= LONGEST_URL && URL.canParse(photoUrl);
@@ -203,10 +212,10 @@ export function readHome(fields: Fields): { home: Home; leftOut: string[] } {
         city: place.city,
         state: place.state,
         zip: place.zip,
-        words: placeWords({ ...place, address }),
+        ...placeWords({ ...place, address }),
         price: priceOf(fields.price),
         beds: rooms("beds", fields.beds),
-        baths: bathsOf(fields),
+        baths,
         sqft: sqft || null,
         type: firstMatch(TYPES, bare(fields.subtype ?? fields.type ?? "")) ?? "other",
         photoUrl: hasPhoto ? new URL(photoUrl).href : "",

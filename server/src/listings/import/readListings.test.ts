@@ -45,6 +45,15 @@ describe("our own columns", () => {
 
     test.each([
         ["semicolons and a decimal comma", CLEAN.replaceAll(",", ";").replace("2.5", "2,5")],
+        [
+            "points for thousands beside decimal commas",
+            CLEAN.replaceAll(",", ";").replace("289900;3;2.5;1740", "289.900;3;2,5;1.740"),
+        ],
+        [
+            "tags",
+            CLEAN.replace("12 Oak St", "<a href=/7><b>12</b> Oak<br>St</a><script>x</script>"),
+        ],
+        ["entities", CLEAN.replace("4 Peña Way", "&lt;p&gt;4&nbsp;Pe&ntilde;a Way&lt;/p&gt;")],
         ["tabs", CLEAN.replaceAll(",", "\t")],
         ["Windows line ends", CLEAN.replaceAll("\n", "\r\n")],
         ["upper-case names", CLEAN.replace(HEADER, HEADER.toUpperCase())],
@@ -92,6 +101,30 @@ describe("our own columns", () => {
         const { homes, report } = withRow(OAK.replace("https", "http"));
         expect(homes[1].photoUrl).toBe("");
         expect(report[0]).toMatch(/^Row 3 loaded without its photo/);
+    });
+
+    test("a home with no baths is kept", () => {
+        const { homes, report } = withRow(OAK.replace("2.5", ""));
+        expect(homes[1]).toMatchObject({ address: "12 Oak St", baths: 0 });
+        expect(report).toEqual(["Row 3 loaded without its baths, since it gives none."]);
+    });
+
+    test("every unit is a home of its own, and is named once", () => {
+        const units = [
+            ["50 W 12th St", "1", "50 W 12th St Unit 1"],
+            ["50 W 12th St", "2", "50 W 12th St Unit 2"],
+            ["50 W 12th St", "1-2", "50 W 12th St Unit 1-2"],
+            ["50 W 12th St", "2-1", "50 W 12th St Unit 2-1"],
+            ["8 Birch Ave", "A", "8 Birch Ave Unit A"],
+            ["8 Birch Ave", "#B", "8 Birch Ave #B"],
+            ["8 Birch Ave Apt. C", "Unit c", "8 Birch Ave Apt. C"],
+            ["8 Birch Ave 4", "4", "8 Birch Ave 4"],
+            ["8 Avenue A", "A", "8 Avenue A Unit A"],
+            ["9 Elm St, Erie, PA", "P", "9 Elm St Unit P, Erie, PA"],
+        ];
+        const rows = units.map(([street, unit]) => `"${street}",${unit},210000,1,1\n`);
+        const { homes } = readListings(`address,unit,price,beds,baths\n${rows.join("")}`);
+        expect(homes.map(({ address }) => address)).toEqual(units.map((unit) => unit[2]));
     });
 
     test("of two rows for one listing the later wins", () => {
@@ -171,10 +204,11 @@ describe("RESO JSON", () => {
             StreetNumber: 60,
             StreetName: "Plover",
             StreetSuffix: "Path",
+            StreetDirSuffix: "NE",
             UnitNumber: "6",
         };
         expect(reso({ UnparsedAddress: null, ...parts }).homes[0].address).toBe(
-            "60 Plover Path Unit 6",
+            "60 Plover Path NE Unit 6",
         );
     });
 });

@@ -5,7 +5,7 @@ import { batches } from "../../platform/database/paging";
 import { newId } from "../../platform/ids";
 import { transact, type Services } from "../../platform/services";
 import { announceMatches, countMatches, watchSearches, type Change } from "../alerts";
-import type { Home } from "../tables";
+import type { Home, ListingRow } from "../tables";
 import type { ListingsFile } from "./readListings";
 
 /** SQLite has one writer. The running server gets its turn between these short transactions. */
@@ -35,7 +35,7 @@ export async function storeHomes(
         await pause(PAUSE_MS);
     }
 
-    const newMatchesIn = await watchSearches(services);
+    const newMatchesIn = await watchSearches(services, homes);
     for (const batch of batches(homes, HOMES_PER_WRITE)) {
         const changes = await changesIn(services, batch);
         if (changes.length > 0) await write(services, changes, newMatchesIn(changes));
@@ -64,6 +64,16 @@ async function changesIn({ db }: Services, homes: Home[]): Promise<Change[]> {
         );
 }
 
+function rowOf({ before, after }: Change, id: string, now: string): ListingRow {
+    const row = { ...after, id, updatedAt: now, formerPrice: null, priceCutAt: null };
+    if (!before) return { ...row, listedAt: now };
+    const { price, listedAt, formerPrice, priceCutAt } = before;
+    if (after.price > price) return { ...row, listedAt };
+    return after.price < price
+        ? { ...row, listedAt, formerPrice: price, priceCutAt: now }
+        : { ...row, listedAt, formerPrice, priceCutAt };
+}
+
 async function write(
     services: Services,
     changes: Change[],
@@ -72,10 +82,11 @@ async function write(
     const batchId = newId();
     const idAt = (index: number): string => batchId + String(index).padStart(3, "0");
     const updatedAt = services.now();
-    const replaced = [...Object.keys(changes[0].after), "updatedAt"];
+    const rows = changes.map((change, index) => rowOf(change, idAt(index), updatedAt));
+    const replaced = Object.keys(rows[0]).filter((column) => column !== "id");
     const upsert = services.db
         .insertInto("listings")
-        .values(changes.map(({ after }, index) => ({ id: idAt(index), updatedAt, ...after })))
+        .values(rows)
         .onConflict((clash) =>
             clash
                 .column("sourceKey")
