@@ -65,7 +65,7 @@ export function placeWords(place: Place): { town: string; words: string } {
     const town = plainName(city);
     const alias = state === "NY" && NEW_YORK_CITY.test(town) ? "new york city nyc" : "";
     const spelledOut = (text: string): string[] => {
-        const words = plainName(text).match(/\S+/g) ?? [];
+        const words = partsOf(text).flat().map(short);
         const long = [...SHORT_FORMS].filter(([full, cut]) => full !== cut && words.includes(cut));
         return [...words, ...long.map(([full]) => full)];
     };

@@ -24,7 +24,7 @@ function endingLateConnections(pool: pg.Pool): PostgresPool {
                     if (error.message === "Query read timeout") await client.end();
                     throw error;
                 });
-            return { query, release: () => client.release() } as PostgresPoolClient;
+            return { query, release: () => client.release() } as unknown as PostgresPoolClient;
         },
     };
 }
