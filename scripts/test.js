@@ -23,6 +23,8 @@ if (!chromiumPath() && !existsSync(chromium.executablePath())) {
 
 const { TEST_DATABASE_URL, POSTGRES_BIN, SEAWEEDFS, ...withoutServices } = process.env;
 const cores = availableParallelism();
+// A larger young generation saves the compilers a fifth of their time.
+const NODE_OPTIONS = "--max-semi-space-size=64";
 const workers = `-- --maxWorkers ${Math.max(1, cores >> 2)}`;
 
 /** The longest first, so that the short ones fill the cores at the end. */
@@ -47,7 +49,10 @@ async function check(script) {
     const child = spawn(`npm run ${script} 2>&1`, {
         shell: true,
         cwd: ROOT,
-        env: script.startsWith("test:postgres") ? process.env : withoutServices,
+        env: {
+            ...(/^test:(postgres|e2e)/.test(script) ? process.env : withoutServices),
+            NODE_OPTIONS,
+        },
         stdio: ["ignore", "pipe", "inherit"],
     });
     const [output, [status]] = await Promise.all([text(child.stdout), once(child, "close")]);
