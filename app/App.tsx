@@ -7,6 +7,7 @@ import { ToastHost } from "@/components/toast";
 import { startData } from "@/data/session/signIn";
 import { queryClient } from "@/data/api/cache";
 import { loadThemeChoice, useThemeChoice } from "@/data/storage/preferences";
+import { TapGuard } from "@/device/controls/TapGuard";
 import { DeviceRoot } from "@/device/system/DeviceRoot";
 import { loanArea } from "@/navigation/routes/loan";
 import { preload } from "@/navigation/navigators/LazyScreen";
@@ -30,15 +31,17 @@ export default function App(): ReactElement | null {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <QueryClientProvider client={queryClient}>
                 <AppTheme choice={themeChoice}>
-                    <LockGate>
-                        <DeviceRoot>
-                            <CrashGuard>
-                                <Root />
-                            </CrashGuard>
-                        </DeviceRoot>
-                        <ToastHost />
-                    </LockGate>
-                    <ConfirmHost />
+                    <TapGuard>
+                        <LockGate>
+                            <DeviceRoot>
+                                <CrashGuard>
+                                    <Root />
+                                </CrashGuard>
+                            </DeviceRoot>
+                            <ToastHost />
+                        </LockGate>
+                        <ConfirmHost />
+                    </TapGuard>
                 </AppTheme>
             </QueryClientProvider>
         </SafeAreaProvider>

@@ -1,4 +1,4 @@
-import type { Address } from "@mortgage/core/loan/application/parts";
+import { type AddressAnywhere, COUNTRIES } from "@mortgage/core/loan/application/addresses";
 import type { OwnedProperty } from "@mortgage/core/loan/application/schema";
 import { type Step } from "@mortgage/core/loan/application/steps";
 import { expect, type Locator, type Page } from "@playwright/test";
@@ -86,11 +86,17 @@ export class Borrowing {
         await expect(this.page.getByRole("dialog")).toBeHidden();
     }
 
-    async address({ street, city, state, zip }: Address) {
+    async address({ country, street, city, state, zip, region, postalCode }: AddressAnywhere) {
+        if (country) {
+            await this.press("Country, if not the U.S.");
+            await this.choose("Country, if not the U.S.", COUNTRIES[country]);
+        }
         await this.type("Street address", street);
         await this.type("City", city);
         await this.type("State", state);
         await this.type("ZIP code", zip);
+        await this.type("Province or region", region);
+        await this.type("Postal code", postalCode);
     }
 
     async mortgage({ lender, balance, payment }: NonNullable<OwnedProperty["mortgage"]>) {

@@ -37,6 +37,7 @@ async function fillProperty(hands: Borrowing, { property }: Application) {
 
 async function fillPerson(hands: Borrowing, person: Person & { livesWithBorrower?: boolean }) {
     await hands.type("First name", person.firstName);
+    if (person.oneName) await hands.tick("Only one legal name");
     await hands.type("Last name", person.lastName);
     await hands.type("Phone", person.phone);
     await hands.type("E-mail", person.email);

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useContext, useEffect, useState } fr
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardDock, KeyboardFit, KeyboardScroll } from "@/device/controls/keyboard";
+import { usePageChange } from "@/device/controls/strayTaps";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { SPACE } from "@/theme/tokens";
@@ -47,6 +48,7 @@ export function Screen({
     // Content scrolls on under the floating bar, and ends clear of it.
     const underBar = footer ? 0 : tabBar;
 
+    usePageChange(`page ${scrollKey}`);
     useEffect(() => {
         if (scrollKey !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
     }, [scroller, scrollKey]);

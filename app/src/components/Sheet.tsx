@@ -2,6 +2,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SheetFrame } from "@/device/controls/SheetFrame";
+import { usePageChange } from "@/device/controls/strayTaps";
 import { layout } from "@/styles/layout";
 import { COLUMN_WIDTH, SPACE } from "@/theme/tokens";
 import { confirmDiscard } from "./confirm";
@@ -25,6 +26,7 @@ export interface SheetProps {
 /** Its children exist only while it is open. End them with a `size="large"` Button. */
 export function Sheet({ open, onClose, title, detail, dirty, children }: SheetProps): ReactElement {
     const { scroller, content, reveal } = useRevealer();
+    usePageChange(open && title);
     async function close(): Promise<void> {
         if (!dirty || (await confirmDiscard())) onClose();
     }

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { Modal, ScrollView } from "react-native";
 import { Dialog } from "react-native-paper";
 import { create } from "zustand";
+import { usePageChange } from "@/device/controls/strayTaps";
 import { themedStyles } from "@/styles/themedStyles";
 import { RADIUS, SPACE } from "@/theme/tokens";
 import { Button } from "./Button";
@@ -55,6 +56,7 @@ export function confirmDiscard(): Promise<boolean> {
 export function ConfirmHost(): ReactElement | null {
     const styles = useStyles();
     const { asked } = useAsked();
+    usePageChange(asked);
     if (!asked) return null;
     return (
         <Modal

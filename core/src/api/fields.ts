@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { formatDollars, isWholeCents, MAX_AMOUNT, MIN_AMOUNT } from "../finance/money/cents";
+import { tidyPhone } from "../text/phone";
 
 export const PAGE_SIZE = 50;
 
@@ -18,6 +19,8 @@ function dollarsFrom(least: number): z.ZodNumber {
 export const amount = dollarsFrom(MIN_AMOUNT);
 /** Dollars where zero makes sense: a down payment, a debt, a cost. */
 export const amountOrZero = dollarsFrom(0);
+/** Dollars gained or, below zero, lost. */
+export const amountOrLoss = dollarsFrom(-MAX_AMOUNT);
 
 /** Free text. NUL and half a surrogate pair are refused: PostgreSQL and UTF-8 cannot hold them. */
 export function optionalText(most: number): z.ZodString {
@@ -50,14 +53,11 @@ export const nmlsId = z
     .trim()
     .regex(/^\d{1,12}$/, "An NMLS id is up to 12 digits");
 
-/** A US number however it is punctuated. It comes out as ten digits. */
+/** A US number however it is punctuated. It comes out as `5125550188` or `5125550188x204`. */
 export const phone = z
     .string("Enter a phone number")
-    .max(40, "Enter a 10-digit phone number")
-    .overwrite((value) =>
-        value.replace(/[\s().+\u2010-\u2015\u202a-\u202e-]/g, "").replace(/^1(?=\d{10}$)/, ""),
-    )
-    .regex(/^\d{10}$/, "Enter a 10-digit phone number");
+    .overwrite(tidyPhone)
+    .regex(/^\d{10}(x\d{1,8})?$/, "Enter a 10-digit phone number, and any extension after a #");
 
 export const done = z.object({ ok: z.boolean() });
 

@@ -7,7 +7,7 @@ export const notificationSchema = z.object({
     id,
     userId: id,
     type: z.enum(NOTIFICATION_TYPES),
-    /** The loan (milestone, message), the post (news), the saved search (listing) or the type's own record. */
+    /** The loan (milestone, message), an amendment (milestone), the post (news), the saved search (listing) or the type's own record. */
     refId: id,
     loanId: id.nullable(),
     title: z.string(),

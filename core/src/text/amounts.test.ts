@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { formatCents } from "../finance/money/cents";
-import { formatPercent, readAmount, readCount, readPercent } from "./amounts";
+import { formatPercent, readAmount, readCount, readDecimal, readPercent } from "./amounts";
 
 const SEEDED = { seed: 27, numRuns: 5000 };
 const numberish = fc.string({ unit: fc.constantFrom(..."0123456789012.,$%km -'/e½\u00a0") });
@@ -99,4 +99,10 @@ test("any text gives a finite number or a message, whatever space surrounds it",
         }),
         SEEDED,
     );
+});
+
+test("hours take a fraction, and a loss its sign or brackets", () => {
+    for (const text of ["37.5", "37,5", "37½"]) expect(readDecimal(text)).toEqual({ value: 37.5 });
+    for (const text of ["-12,000", "−$12k", "(12,000)", "($12,000)"])
+        expect(readAmount(text)).toEqual({ value: -12000 });
 });

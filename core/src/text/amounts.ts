@@ -2,6 +2,7 @@ import { LONGEST_TYPED, type Reading, tidy } from "./reading";
 
 const NOT_AN_AMOUNT = { problem: "Enter an amount like 300,000" };
 const NOT_A_PERCENT = { problem: "Enter a percentage like 6.5" };
+const NOT_A_NUMBER = { problem: "Enter a number like 37.5" };
 const NOT_A_COUNT = { problem: "Enter a whole number" };
 
 const POWERS: Record<string, number> = { k: 3, thousand: 3, m: 6, mm: 6, mil: 6, million: 6 };
@@ -31,10 +32,14 @@ function readDigits(digits: string, scaled: boolean): Reading<string> {
     return /\d/.test(digits) ? { problem: "Check the commas and points" } : NOT_AN_AMOUNT;
 }
 
-/** Dollars from `$300,000`, `300 000`, `300k` or `1.2m`. Limits are the schema's business. */
+/** Dollars from `$300,000`, `300 000`, `300k`, `1.2m` or a loss's `(500)`. Limits are the schema's business. */
 export function readAmount(text: string): Reading<number> {
     if (text.length > LONGEST_TYPED) return NOT_AN_AMOUNT;
-    const match = AMOUNT.exec(tidy(text).replaceAll("\u2019", "'"));
+    const match = AMOUNT.exec(
+        tidy(text)
+            .replaceAll("\u2019", "'")
+            .replace(/^\$?\((.*)\)$/, "-$1"),
+    );
     if (!match || (match[1] && match[2])) return NOT_AN_AMOUNT;
     const [, minusBefore, minusAfter, digits, scale] = match;
     const reading = readDigits(digits, Boolean(scale));
@@ -44,19 +49,22 @@ export function readAmount(text: string): Reading<number> {
     return { value: (minusBefore || minusAfter) && size > 0 ? -size : size };
 }
 
-/** A percentage from `6.5`, `6,5`, `6.5%`, `6 1/2` or `6½`. */
-export function readPercent(text: string): Reading<number> {
-    if (text.length > LONGEST_TYPED) return NOT_A_PERCENT;
+/** A small number from `6.5`, `6,5`, `6 1/2` or `6½`. */
+export function readDecimal(text: string): Reading<number> {
+    if (text.length > LONGEST_TYPED) return NOT_A_NUMBER;
     // Normalising would turn 6½ into 61⁄2.
-    const bare = tidy(text.replace(/[\u00bc-\u00be\u215b-\u215e]/g, " $&"))
-        .replace("\u2044", "/")
-        .replace(/ ?(?:%|percent)$/, "");
+    const bare = tidy(text.replace(/[\u00bc-\u00be\u215b-\u215e]/g, " $&")).replace("\u2044", "/");
     const [, whole = "0", above, below] = /^(?:(\d+)[ -])?([1-7])\/([248])$/.exec(bare) ?? [];
     if (Number(above) < Number(below)) {
         return { value: Number(whole) + Number(above) / Number(below) };
     }
     const decimal = bare.replace(",", ".");
-    return PLAIN.test(decimal.replace(/^-/, "")) ? { value: Number(decimal) || 0 } : NOT_A_PERCENT;
+    return PLAIN.test(decimal.replace(/^-/, "")) ? { value: Number(decimal) || 0 } : NOT_A_NUMBER;
+}
+
+export function readPercent(text: string): Reading<number> {
+    const reading = readDecimal(text.replace(/(?:[%\uff05]|percent)(?=[^\p{L}\p{N}%]*$)/iu, ""));
+    return "value" in reading ? reading : NOT_A_PERCENT;
 }
 
 export function readCount(text: string): Reading<number> {

@@ -1,4 +1,29 @@
-/** `(512) 555-0142` from ten digits. */
-export function formatPhone(digits: string): string {
-    return digits.replace(/^(\d{3})(\d{3})(\d{4})$/, "($1) $2-$3");
+import { LONGEST_TYPED, tidy } from "./reading";
+
+const TYPED = /^1?(\d{10})(?:,*(?:extension|extn?|ex?|x|#|;(?:ext=)?|,):?(\d{1,8}))?$/;
+
+/** Ten digits, then any extension after an `x`. Text that is no US number comes back as it is. */
+export function tidyPhone(text: string): string {
+    const bare = text.length > LONGEST_TYPED ? "" : tidy(text).replace(/[ ().+-]/g, "");
+    const [, number, extension] = TYPED.exec(bare) ?? [];
+    return number ? number + (extension ? `x${extension}` : "") : text;
+}
+
+export function phoneParts(phone: string): { number: string; extension?: string } {
+    const [number, extension] = phone.split("x");
+    return { number, extension };
+}
+
+/** `(512) 555-0188 ext. 204`, from a tidy number. */
+export function formatPhone(phone: string): string {
+    return phone.replace(
+        /^(\d{3})(\d{3})(\d{4})(?:x(\d+))?$/,
+        (_, area, exchange, line, extension) =>
+            `(${area}) ${exchange}-${line}${extension ? ` ext. ${extension}` : ""}`,
+    );
+}
+
+/** The comma is a pause, after which the phone keys in the extension. */
+export function phoneLink(phone: string): string {
+    return `tel:+1${phone.replace("x", ",")}`;
 }

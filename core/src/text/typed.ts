@@ -8,6 +8,20 @@ export function valueAt(values: unknown, path: readonly PropertyKey[]): unknown 
     return path.reduce((inner, key) => (inner as Record<PropertyKey, unknown>)?.[key], values);
 }
 
+/** A copy with one value set, or removed if undefined. The groups above it are made either way. */
+export function withValueAt<Values>(
+    values: Values,
+    [key, ...rest]: string[],
+    value: unknown,
+): Values {
+    const inner = rest.length > 0 ? withValueAt(valueAt(values, [key]), rest, value) : value;
+    if (Array.isArray(values))
+        return values.map((item, index) => (String(index) === key ? inner : item)) as Values;
+    const changed: Record<string, unknown> = { ...values, [key]: inner };
+    if (inner === undefined) delete changed[key];
+    return changed as Values;
+}
+
 function without(values: unknown, paths: Set<string>, path: string[] = []): unknown {
     if (paths.has(path.join("."))) return undefined;
     if (typeof values !== "object" || values === null) return values;

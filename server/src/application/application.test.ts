@@ -1,4 +1,5 @@
 import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/programs/rateSheet";
+import { findProblems } from "@mortgage/core/loan/application/problems";
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { draftFrom } from "@mortgage/core/loan/application/steps";
 import { describe, expect, test } from "vitest";
@@ -181,6 +182,70 @@ describe("Submit", () => {
             message: "Finish these steps first: Assets, Declarations and consent.",
             fields: { "statements.borrower.signature": "Type the name as given: Avery Stone" },
         });
+    });
+});
+
+describe("answers that depend on others", () => {
+    const couple = sampleApplication("selfEmployedCouple", { name: "Avery Stone" });
+    const { property: refinance } = sampleApplication("vaRefinance");
+    const complete = true;
+
+    test("a co-borrower who is added late reopens the income step", async () => {
+        const { put, submit, borrower, params } = await withLoan();
+        await put(2, { payload: couple.people, complete });
+        await put(6, { payload: couple.statements, complete });
+        const { items } = await borrower.call("GET /loans/:id/application", { params });
+        expect(items.filter((each) => !each.complete)).toMatchObject([{ step: 3 }]);
+        expect((await submit()).json().message).toBe("Finish these steps first: Income.");
+        await put(3, { payload: sample.income, complete });
+        expect((await submit()).statusCode).toBe(200);
+    });
+
+    test("what no longer applies is not signed, counted, asked for or exported", async () => {
+        const { put, submit, borrower, officer, params } = await withLoan(draftLoan, {
+            sample: "selfEmployedCouple",
+        });
+        await put(1, { payload: refinance, complete });
+        await put(2, { payload: { ...couple.people, coBorrower: null }, complete });
+        const assets = { ...couple.assets, gifts: [{ kind: "cash_gift", amount: "25,0" }] };
+        expect((await put(4, { payload: assets, complete })).json().complete).toBe(true);
+        await put(6, { payload: couple.statements, complete });
+        expect((await submit()).statusCode).toBe(200);
+
+        const { signedCopy, consents } = await borrower.call("GET /loans/:id/application", {
+            params,
+        });
+        expect(signedCopy?.summary).toContainEqual({ label: "Assets", value: "$91,000" });
+        const everywhere = [
+            JSON.stringify([signedCopy, consents]),
+            JSON.stringify(await officer.call("GET /loans/:id/conditions", { params })),
+            await officer.call("GET /loans/:id/export/mismo", { params }),
+            (await readPdf(await officer.call("GET /loans/:id/export/pdf", { params }))).text,
+        ];
+        for (const text of everywhere)
+            expect(String(text)).not.toMatch(/gift|earnest|together|\bjointly|Haddad|seller/i);
+    });
+
+    test("an amendment lists what it rules out in other steps, and that stays out", async () => {
+        const { amend, read } = await withLoan(submittedLoan, { sample: "selfEmployedCouple" });
+        const { changes } = (await amend({ step: 1, payload: refinance })).json();
+        expect(changes).toContainEqual(
+            expect.objectContaining({ label: "Removed: Gift or grant (Cash gift)" }),
+        );
+        await amend({ step: 1, payload: couple.property });
+        expect((await read()).assets).toMatchObject({ gifts: [], earnestMoney: 0 });
+        expect((await read("signed")).assets?.gifts).toHaveLength(1);
+    });
+
+    test("a reply says when two masks hide one SSN, and only while they do", async () => {
+        const { put, read } = await withLoan(draftLoan, { sample: "selfEmployedCouple" });
+        const saveWith = async (ssn: string) => {
+            const { people } = await read();
+            await put(2, { payload: { ...people, coBorrower: { ...people!.coBorrower, ssn } } });
+            return findProblems(await read(), "2027-01-06")["people.coBorrower.ssn"];
+        };
+        expect(await saveWith("512-44-8391")).toBe("This is the first borrower's number");
+        expect(await saveWith("401-22-8391")).toBeUndefined();
     });
 });
 

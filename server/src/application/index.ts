@@ -1,7 +1,13 @@
 import type { SavedApplication } from "@mortgage/core/api/application";
+import { reopenedIn } from "@mortgage/core/loan/application/applicable";
 import { fullName } from "@mortgage/core/loan/application/applicants";
 import { hasLapsed } from "@mortgage/core/loan/application/signatures";
-import { applicantKeys, draftFrom, STEP_KEYS } from "@mortgage/core/loan/application/steps";
+import {
+    applicantKeys,
+    draftFrom,
+    type Step,
+    STEP_KEYS,
+} from "@mortgage/core/loan/application/steps";
 import type { Area } from "../http/call";
 import { openLoan } from "../loan/access";
 import { recordEvent } from "../loan/events";
@@ -21,12 +27,14 @@ async function presentApplication(
     const signed = version === "signed" ? submission : undefined;
     const steps = await readSteps(ctx, id);
     const draft = draftFrom(steps);
-    const unsigned = !submission && applicantKeys(draft).some((who) => hasLapsed(draft, who));
+    const isReopened = (step: Step): boolean =>
+        reopenedIn(step, draft).length > 0 ||
+        (step === 6 && applicantKeys(draft).some((who) => hasLapsed(draft, who)));
     const items = steps.map((saved) =>
         presentStep({
             ...saved,
             payload: signed ? signed.original[STEP_KEYS[saved.step]] : saved.payload,
-            complete: saved.complete && !(saved.step === 6 && unsigned),
+            complete: saved.complete && (submission !== undefined || !isReopened(saved.step)),
         }),
     );
     const amendments = await readAmendments(ctx, id);

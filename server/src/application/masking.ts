@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
 import type { SavedStep } from "@mortgage/core/api/application";
-import { isMaskedSsn, maskSsn, ssnDigits } from "@mortgage/core/loan/application/ssn";
+import { isMaskedSsn, isSameSsn, maskSsn, ssnDigits } from "@mortgage/core/loan/application/ssn";
 import {
     type ApplicationDraft,
     type StepPayload,
     type Who,
     WHO,
 } from "@mortgage/core/loan/application/steps";
+import { withValueAt } from "@mortgage/core/text/typed";
 import type { StoredStep } from "./store";
 
 type People = NonNullable<ApplicationDraft["people"]>;
@@ -25,7 +26,10 @@ export function presentStep({ edit: _, ...saved }: StoredStep): SavedStep {
     if (saved.step !== 2) return saved;
     const masked = (ssn: string): string | undefined =>
         /^\d{9}$/.test(ssnDigits(ssn)) ? maskSsn(ssn) : undefined;
-    return { ...saved, payload: mapSsns(saved.payload, masked) };
+    const { borrower, coBorrower }: People = saved.payload;
+    const isShared = isSameSsn(borrower?.ssn, coBorrower?.ssn);
+    const flagged = isShared && { coBorrower: { ...coBorrower, sameSsn: true } };
+    return { ...saved, payload: mapSsns({ ...saved.payload, ...flagged }, masked) };
 }
 
 /**
@@ -42,7 +46,10 @@ function markFor(sent: Person, stored: Person): string | undefined {
 }
 
 /** Puts the stored numbers back behind their masks. A mask that stands for none is dropped. */
-export function unmask(people: People, stored: People = {}): StepPayload {
+export function unmask(shown: People, stored: People = {}): StepPayload {
+    const people = shown.coBorrower
+        ? withValueAt(shown, ["coBorrower", "sameSsn"], undefined)
+        : shown;
     const marked = WHO.flatMap((who) => {
         const [sent, kept] = [people[who], stored[who]];
         if (!sent || !kept) return [];

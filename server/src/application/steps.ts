@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import type { Received } from "@mortgage/core/api/routes";
+import { applicable } from "@mortgage/core/loan/application/applicable";
 import { withCardIds } from "@mortgage/core/loan/application/cardIds";
 import { draftSchemas } from "@mortgage/core/loan/application/draftSchema";
 import { judgeSave } from "@mortgage/core/loan/application/revisions";
@@ -92,10 +93,15 @@ export async function saveStep(
             ...steps,
             { step, payload: save.version > 1 ? sent : signedAfresh(sent) },
         ]);
+    // A program that names no version says "none" by leaving a co-borrower's income out.
+    if (step === 3 && save.complete && save.version === 1 && draftFrom(steps).people?.coBorrower)
+        payload = { ...sent, coBorrower: sent.coBorrower ?? {} };
     const schema = applicationSchema.shape[STEP_KEYS[step]];
-    if (save.complete) validate(schema, sent);
+    const inEffect = (answers: StepPayload): unknown =>
+        applicable({ ...draftFrom(steps), [STEP_KEYS[step]]: answers }, [step])[STEP_KEYS[step]];
+    if (save.complete) validate(schema, inEffect(sent));
     // A mask that stood for no stored number leaves the step unfinished.
-    const complete = save.complete && schema.safeParse(payload).success;
+    const complete = save.complete && schema.safeParse(inEffect(payload)).success;
 
     const standing = judgeSave(stored, save);
     if (stored && standing === "repeat") return stored;

@@ -1,5 +1,6 @@
 import type { Amendment, ConsentRecord, SavedStep } from "@mortgage/core/api/application";
-import { finishDraft } from "@mortgage/core/loan/application/questions";
+import { finishDraft } from "@mortgage/core/loan/application/applicable";
+import { tidyDraft } from "@mortgage/core/loan/application/questions";
 import type { Edit } from "@mortgage/core/loan/application/revisions";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import {
@@ -87,7 +88,7 @@ export async function readSubmission(
         version,
         payload: stored.original[STEP_KEYS[step]],
     }));
-    return { ...stored, original: finishDraft(draftFrom(steps)) };
+    return { ...stored, original: tidyDraft(draftFrom(steps)) };
 }
 
 export async function writeSubmission(

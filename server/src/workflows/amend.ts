@@ -1,9 +1,10 @@
+import { isDeepStrictEqual } from "node:util";
 import type { Amendment } from "@mortgage/core/api/application";
 import type { Received } from "@mortgage/core/api/routes";
 import { amendmentProblems, withAmendedStep } from "@mortgage/core/loan/application/amendment";
 import { undoesApproval } from "@mortgage/core/loan/application/approvalBasis";
-import { findChanges } from "@mortgage/core/loan/application/changes";
-import { finishDraft } from "@mortgage/core/loan/application/questions";
+import { amendedChanges } from "@mortgage/core/loan/application/changes";
+import { finishDraft } from "@mortgage/core/loan/application/applicable";
 import { draftFrom, STEP_KEYS } from "@mortgage/core/loan/application/steps";
 import { lenderToday } from "../accounts/lender";
 import { unmask } from "../application/masking";
@@ -36,11 +37,14 @@ async function amend(tx: UserTx, loan: LoanRecord, correction: Correction): Prom
     const [problem] = Object.values(problems);
     if (problem) throw new Refusal(400, "invalid", problem, problems);
     const application = finishDraft(draft);
-    const changes = findChanges(step, before, application);
+    const changes = amendedChanges(step, before, application);
     if (changes.length === 0) throw new Refusal(400, "unchanged", "Nothing has been changed.");
 
-    const payload = application[STEP_KEYS[step]];
-    await writeStep(tx, { ...stored, payload, revision: stored.revision + 1 });
+    for (const saved of steps) {
+        const payload = application[STEP_KEYS[saved.step]];
+        if (!isDeepStrictEqual(payload, saved.payload))
+            await writeStep(tx, { ...saved, payload, revision: saved.revision + 1 });
+    }
     const amendment = {
         id: newId(),
         step,

@@ -1,9 +1,9 @@
 import type { ConsentRecord } from "@mortgage/core/api/application";
 import { toCents } from "@mortgage/core/finance/money/cents";
-import { applicantsOf } from "@mortgage/core/loan/application/applicants";
+import { applicantsOf, shortName } from "@mortgage/core/loan/application/applicants";
 import { CONSENT_TEXTS, type ConsentKind } from "@mortgage/core/loan/application/consents";
 import { findProblems } from "@mortgage/core/loan/application/problems";
-import { finishDraft } from "@mortgage/core/loan/application/questions";
+import { finishDraft } from "@mortgage/core/loan/application/applicable";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { draftFrom, STEP_KEYS, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
 import { loanFigures } from "@mortgage/core/loan/application/summary";
@@ -28,9 +28,8 @@ import { loadRateSheet } from "../scenarios/rateSheet";
 export function loanTerms(application: Application): Partial<LoanRow> {
     const { purpose, program } = application.property;
     const { amount, price, downPayment } = loanFigures(application);
-    const { firstName, lastName } = application.people.borrower;
     return {
-        borrowerName: `${firstName} ${lastName}`,
+        borrowerName: shortName(application.people.borrower),
         purpose,
         program,
         amountCents: toCents(amount),

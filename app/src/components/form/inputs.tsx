@@ -2,8 +2,9 @@ import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { type ReactElement, useState } from "react";
 import type { FieldValues } from "react-hook-form";
+import { Platform } from "react-native";
 import { IconButton } from "../IconButton";
-import { COUNT, DOLLARS, PERCENT, PHONE, SSN } from "./notations";
+import { COUNT, DECIMAL, DOLLARS, PERCENT, PHONE, SSN } from "./notations";
 import { type InputFieldProps, type Notation, TypedField } from "./TypedField";
 
 type Props<Values extends FieldValues> = InputFieldProps<Values>;
@@ -30,9 +31,29 @@ export function IntegerField<Values extends FieldValues>(props: Props<Values>): 
     return <TypedField {...VERBATIM} inputMode="numeric" notation={COUNT} {...props} />;
 }
 
-export function PhoneField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+export function DecimalField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+    return <TypedField {...VERBATIM} inputMode="decimal" notation={DECIMAL} {...props} />;
+}
+
+/** The decimal keypads have no minus sign. */
+export function SignedMoneyField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+    const keyboardType = Platform.OS === "android" ? "numeric" : "numbers-and-punctuation";
+    return <MoneyField inputMode={undefined} keyboardType={keyboardType} {...props} />;
+}
+
+export function PhoneField<Values extends FieldValues>({
+    hint = "Any extension goes after a #",
+    ...props
+}: Props<Values>): ReactElement {
     return (
-        <TypedField {...VERBATIM} inputMode="tel" autoComplete="tel" notation={PHONE} {...props} />
+        <TypedField
+            {...VERBATIM}
+            inputMode="tel"
+            autoComplete="tel"
+            hint={hint}
+            notation={PHONE}
+            {...props}
+        />
     );
 }
 

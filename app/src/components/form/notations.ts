@@ -1,5 +1,5 @@
 import { phone } from "@mortgage/core/api/fields";
-import { readAmount, readCount, readPercent } from "@mortgage/core/text/amounts";
+import { readAmount, readCount, readDecimal, readPercent } from "@mortgage/core/text/amounts";
 import { dayAsTyped, readDay } from "@mortgage/core/text/dates";
 import { formatPhone } from "@mortgage/core/text/phone";
 import { formatSsn, readSsn } from "@mortgage/core/text/ssn";
@@ -15,6 +15,7 @@ function showAmount(value: string | number): string {
 
 export const DOLLARS: Notation = { read: readAmount, show: showAmount };
 export const PERCENT: Notation = { read: readPercent, show: String };
+export const DECIMAL: Notation = { read: readDecimal, show: String };
 export const COUNT: Notation = { read: readCount, show: String };
 export const DATE: Notation = { read: readDay, show: (value) => dayAsTyped(String(value)) };
 export const SSN: Notation = { read: readSsn, show: (value) => formatSsn(String(value)) };

@@ -36,13 +36,16 @@ export interface Attempt {
     onProgress: (share: number) => void;
 }
 
+/** `replaced` is the app's own doing, where `discarded` is the user's. */
+type Outcome = "sent" | "discarded" | "replaced";
+
 export interface JobKind<Payload> {
     /** Pass `attempt` on to `request`. A temporary `ApiError` is retried; anything else refuses. */
     send: (payload: Payload, attempt: Attempt) => Promise<unknown>;
     /** How the list of unsent work names it. */
     describe: (payload: Payload) => { title: string; detail?: string };
     /** Frees what the job kept, such as a file, once it has left the queue for good. */
-    release?: (payload: Payload, outcome: "sent" | "discarded") => unknown;
+    release?: (payload: Payload, outcome: Outcome) => unknown;
     /** Another form in which it could go, after a refusal with this code. */
     otherWay?: (payload: Payload, code: string) => { label: string; payload: Payload } | undefined;
     /** A slow transfer, which must leave room for small jobs. */
@@ -86,7 +89,7 @@ function endPause(id: string): void {
     pauses.delete(id);
 }
 
-async function remove(scope: UserScope, job: Job, outcome: "sent" | "discarded"): Promise<void> {
+async function remove(scope: UserScope, job: Job, outcome: Outcome): Promise<void> {
     endPause(job.id);
     const removing = removeStored(scope.userId, `outbox/${job.queuedAt}`);
     useOutbox.setState({ jobs: allJobs().filter(({ id }) => id !== job.id) });
@@ -221,11 +224,11 @@ export function otherWayFor(job: Job): { label: string; take: () => void } | und
 }
 
 /** Cancels the job if it is being sent, and forgets it. */
-export async function discardJob(id: string): Promise<void> {
+export async function discardJob(id: string, outcome: Outcome = "discarded"): Promise<void> {
     const job = allJobs().find((other) => other.id === id);
     if (!loaded || !job) return;
     attempts.get(id)?.abort();
-    await remove(loaded, job, "discarded");
+    await remove(loaded, job, outcome);
     pump();
 }
 

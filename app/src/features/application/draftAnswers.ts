@@ -1,3 +1,4 @@
+import { applicable, withSkipped } from "@mortgage/core/loan/application/applicable";
 import { stepProblems } from "@mortgage/core/loan/application/problems";
 import { stepPayload } from "@mortgage/core/loan/application/questions";
 import { hasLapsed, marksOf, tieSignature } from "@mortgage/core/loan/application/signatures";
@@ -55,7 +56,8 @@ function withNewSignatures(answers: ApplicationDraft): ApplicationDraft {
     return applicantKeys(answers)
         .filter((who) => answers.statements?.[who]?.signature !== before?.[who]?.signature)
         .reduce((draft, who) => {
-            const marks = draft.statements?.[who]?.signature && marksOf(draft, who).join(".");
+            const marks =
+                draft.statements?.[who]?.signature && marksOf(applicable(draft), who).join(".");
             return withAnswer(draft, `statements.${who}.signedFor`, marks);
         }, answers);
 }
@@ -68,11 +70,15 @@ export function keepStep(
 ): void {
     if (step !== 6) tieOldSignatures();
     const complete = Boolean(passed) && faultsIn(step, answers).length === 0;
-    void saveStep({ step, payload: stepPayload(step, answers), complete });
+    void saveStep({ step, payload: stepPayload(step, withSkipped(step, answers)), complete });
 }
 
 export function isDone(step: Step, draft: StoredDraft): boolean {
     return Boolean(draft.steps[step]?.complete) && faultsIn(step, answersOf(draft)).length === 0;
+}
+
+export function firstStepToDo(): Step | undefined {
+    return STEPS.find((step) => !isDone(step, currentDraft()));
 }
 
 function following(view: (answers: ApplicationDraft) => ApplicationDraft): Follow {
@@ -105,7 +111,7 @@ export function draftAnswers(step: Step): AnswerStore {
             keepStep(step, step === 2 ? withSsnMarks(answers, currentAnswers()) : answers);
             if (!lostCoBorrower) return;
             for (const later of [3, 6] as const)
-                if (currentDraft().steps[later]) keepStep(later, answers);
+                if (currentDraft().steps[later]) keepStep(later, applicable(answers));
         },
     };
 }

@@ -9,3 +9,14 @@ test.each([
     const notification = { type, refId: "1", loanId: null, title: "Any words" } as Notification;
     expect(destinationOf(notification, role)).toEqual([screen]);
 });
+
+test("an amendment's notice opens the changes, and another update the loan", () => {
+    const screens = ["amendment", "loan"].map(
+        (refId) =>
+            destinationOf(
+                { type: "milestone", refId, loanId: "loan" } as Notification,
+                "borrower",
+            )[0],
+    );
+    expect(screens).toEqual(["ApplicationCopy", "LoanHome"]);
+});

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TabBarRoom } from "@/components/bottomRoom";
 import { inWizard } from "@/data/storage/preferences";
 import { restoreFocus } from "@/device/accessibility/screenFocus";
+import { notePageChange } from "@/device/controls/strayTaps";
 import { pageTitleOf } from "@/device/system/pageTitle";
 import { LoanGate } from "@/features/shell/LoanGate";
 import { navigationThemeOf } from "@/theme/derived";
@@ -59,6 +60,11 @@ async function resumeWizard(): Promise<void> {
     if (wasOpen && route?.name === "Loan" && !route.path) navigate("Application");
 }
 
+function onScreenChange(): void {
+    notePageChange();
+    restoreFocus();
+}
+
 export function SignedInNavigator({ role }: { role: Role }): ReactElement {
     const palette = usePalette();
     const theme = useMemo(() => navigationThemeOf(palette), [palette]);
@@ -75,7 +81,7 @@ export function SignedInNavigator({ role }: { role: Role }): ReactElement {
             theme={theme}
             linking={linking}
             onReady={resumeWizard}
-            onStateChange={restoreFocus}
+            onStateChange={onScreenChange}
             documentTitle={DOCUMENT_TITLE}
         >
             <Stack.Navigator screenOptions={NO_HEADER}>

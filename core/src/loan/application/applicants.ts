@@ -1,6 +1,6 @@
-import type { Address } from "./parts";
-import type { Application, Earnings, Person, Statement } from "./schema";
-import { WHO, type Draft, type Who } from "./steps";
+import { type AddressAnywhere, COUNTRIES, isAbroad } from "./addresses";
+import type { Application, Earnings, Person, Residence, Statement } from "./schema";
+import { WHO, type ApplicationDraft, type Draft, type Who } from "./steps";
 
 /** Everything that the application says of one borrower, with implied answers filled in. */
 export interface Applicant extends Person, Earnings, Statement {
@@ -15,9 +15,29 @@ export function fullName(person: Draft<Person> | null | undefined): string {
         .join(" ");
 }
 
-export function formatAddress(address: Draft<Address> | null | undefined): string {
-    const { street, unit, city, state, zip } = address ?? {};
-    return [street, unit, city, [state, zip].filter(Boolean).join(" ")].filter(Boolean).join(", ");
+/** First and last name, or the only one. */
+export function shortName({ firstName, lastName }: Draft<Person> = {}): string {
+    return fullName({ firstName, lastName });
+}
+
+export function formatAddress(address: Draft<AddressAnywhere> | null | undefined): string {
+    const { street, unit, city, state, zip, region, postalCode, country = "" } = address ?? {};
+    const [area, nation] = isAbroad({ country })
+        ? [[region, postalCode], COUNTRIES[country]]
+        : [[state, zip]];
+    return [street, unit, city, area.filter(Boolean).join(" "), nation].filter(Boolean).join(", ");
+}
+
+export function latestFirst<Home extends Draft<Residence>>(residences: Home[] = []): Home[] {
+    return [...residences].sort((a, b) => (b.since ?? "").localeCompare(a.since ?? ""));
+}
+
+/** Where the borrower has not said, the use that they gave the home stands for the answer. */
+export function livesInRefinancedHome({ property, people }: ApplicationDraft): boolean {
+    return (
+        property?.purpose === "refinance" &&
+        (people?.borrower?.livesInProperty ?? property.occupancy === "primary")
+    );
 }
 
 /** The borrower, then any co-borrower. Residences come latest first. */
@@ -35,7 +55,7 @@ export function applicantsOf({ property, people, income, statements }: Applicati
             ...statement,
             who,
             name: fullName(person),
-            residences: [...residences].sort((a, b) => b.since.localeCompare(a.since)),
+            residences: latestFirst(residences),
             declarations: { ...statement.declarations, willLiveThere },
         };
     });

@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { EXAMPLE_RATE_SHEET } from "../../finance/programs/rateSheet";
+import { finishDraft } from "./applicable";
 import { applicantsOf } from "./applicants";
 import { findChanges } from "./changes";
 import { describeApplication } from "./describe";
@@ -8,7 +9,6 @@ import { findGaps, monthsMissing } from "./gaps";
 import { debtCounts, debtPayment, jobIncome } from "./income";
 import { readMonth } from "./months";
 import { findProblems } from "./problems";
-import { finishDraft } from "./questions";
 import { SAMPLE_KINDS, sampleApplication, type SampleKind } from "./samples";
 import { STEP_KEYS, STEPS } from "./steps";
 import { summarize } from "./summary";
@@ -52,6 +52,10 @@ describe("problems", () => {
             "This is the first borrower's number",
             "selfEmployedCouple",
         ],
+        ["people.borrower.residences.0.since", "1991-03", "That is before the date of birth"],
+        ["people.borrower.residences.0.address.zip", undefined, "Enter a 5-digit ZIP code"],
+        ["people.borrower.lastName", undefined, "Enter the last name"],
+        ["income.borrower.jobs.0.since", "1981-06", "That is before the date of birth"],
         ["income.borrower.jobs.0.until", "2019-01", "That is before the job began", "vaRefinance"],
         ["income.borrower.jobs.0.hoursPerWeek", undefined, "Enter the usual hours", "vaRefinance"],
         ["debts.debts.0.payment", undefined, "Enter the monthly payment", "selfEmployedCouple"],
@@ -85,6 +89,13 @@ describe("problems", () => {
         expect(JSON.stringify(alone)).not.toContain("Haddad");
     });
 
+    test("rent alone is income, and having none stops only the step that asks for rent", () => {
+        const draft = changed("income.borrower.jobs", []);
+        expect(Object.keys(findProblems(draft, TODAY))).toEqual(["assets.properties"]);
+        draft.assets.properties = sampleApplication("selfEmployedCouple").assets.properties;
+        expect(findProblems(draft, TODAY)).toEqual({});
+    });
+
     test("an address is tidied as it was pasted", () => {
         const address = { street: " 1 Elm St ", city: "Waco", state: "texas", zip: "767061234" };
         expect(finishDraft(changed("property.address", address)).property.address).toEqual({
@@ -105,6 +116,12 @@ test.each([
     ["year", 50000, 4166.67],
 ] as const)("pay by the %s of %d is %d a month", (payPeriod, pay, perMonth) => {
     expect(jobIncome({ kind: "employed", pay, payPeriod, hoursPerWeek: 40 }).total).toBe(perMonth);
+});
+
+test("a business's loss comes off the other income", () => {
+    const draft = changed("income.borrower.jobs.0.profitPerYear", -12000, "selfEmployedCouple");
+    expect(findProblems(draft, TODAY)).toEqual({});
+    expect(summarize(draft, EXAMPLE_RATE_SHEET).incomePerMonth).toBe(5200);
 });
 
 test("which debts count, and for how much", () => {

@@ -1,5 +1,5 @@
 import { type Answer, answersIn, groupBy, rowsOf, shownValue } from "./describe";
-import type { ApplicationDraft, Step } from "./steps";
+import { type ApplicationDraft, type Step, STEPS } from "./steps";
 
 /** What differs between two versions. Null is an answer that one of them lacks. */
 export interface Change {
@@ -54,4 +54,13 @@ export function findChanges(
             };
         });
     });
+}
+
+/** An amendment's own step first, then what it rules out in the others. */
+export function amendedChanges(
+    step: Step,
+    before: ApplicationDraft,
+    after: ApplicationDraft,
+): Change[] {
+    return [...new Set([step, ...STEPS])].flatMap((each) => findChanges(each, before, after));
 }

@@ -34,17 +34,23 @@ export interface Answer extends Row {
     heading: string;
 }
 
-function inWords({ question: { kind, options, labels = ["Yes", "No"] }, value }: Asked): string {
+function inWords({ question, value, skipped }: Asked): string {
+    const { kind, options, labels = ["Yes", "No"] } = question;
     const text = String(value ?? "");
-    if (value === undefined || kind === "cards") return "";
+    if (value === undefined || skipped || kind === "cards") return "";
     if (options)
         return [value as string]
             .flat()
             .map((key) => options[key])
             .join(", ");
     if (kind === "yesNo" || kind === "gate" || kind === "tick") return labels[value ? 0 : 1];
+    if (kind === "moneyOrLoss" && typeof value === "number" && value < 0)
+        return `A loss of ${formatDollars(-value)}`;
     if (typeof value === "number")
-        return { count: text, percent: `${text}%` }[kind as string] ?? formatDollars(value);
+        return (
+            { count: text, decimal: text, percent: `${text}%` }[kind as string] ??
+            formatDollars(value)
+        );
     if (kind === "date") return /^\d{4}-/.test(text) && Date.parse(text) ? formatDay(text) : text;
     const format = { month: formatMonth, phone: formatPhone, ssn: formatSsn }[kind as string];
     return format && text ? format(text) : text;

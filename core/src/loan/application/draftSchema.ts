@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { MOST_CARDS } from "./cardIds";
+import { questionOf } from "./questions";
 import { applicationSchema } from "./schema";
 import { STEP_KEYS, STEPS, type Step } from "./steps";
 
@@ -14,7 +15,10 @@ const foreign = z.union([
 ]);
 
 function looseObject(shape: Record<string, z.ZodType>): z.ZodType {
-    const fields = Object.entries(shape).map(([key, field]) => [key, loosen(field).optional()]);
+    const fields = Object.entries(shape).map(([key, field]) => [
+        key,
+        (questionOf(field).reopens ? loosen(field).nullable() : loosen(field)).optional(),
+    ]);
     return z.object(Object.fromEntries(fields)).catchall(foreign);
 }
 

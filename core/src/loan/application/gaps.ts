@@ -3,9 +3,10 @@ import { formatDollars } from "../../finance/money/cents";
 import { familyOf, programRatios } from "../../finance/programs/programs";
 import type { Day } from "../../time/days";
 import { PROGRAM_NAMES } from "../kinds";
+import { livesInRefinancedHome } from "./applicants";
 import { isMonth, monthNumber } from "./months";
 import { applicantKeys, type ApplicationDraft, type Step } from "./steps";
-import type { Summary } from "./summary";
+import { listsIncome, type Summary } from "./summary";
 
 const HISTORY_MONTHS = 24;
 
@@ -84,10 +85,27 @@ function fundsGaps(draft: ApplicationDraft, { assets, downPayment }: Summary): G
     return [{ step: 4, path: "assets.accounts", message }];
 }
 
+function incomeGaps(draft: ApplicationDraft, { incomePerMonth }: Summary): Gap[] {
+    if (!draft.income || incomePerMonth > 0) return [];
+    const message = listsIncome(draft)
+        ? "After losses and costs, no income is left to count. Your loan officer will ask about that."
+        : "No income is listed yet. If yours is rent, go on: it is listed with its property, under Assets.";
+    return [{ step: 3, path: `income.${applicantKeys(draft).at(-1)}.otherIncome`, message }];
+}
+
+function realEstateGaps(draft: ApplicationDraft): Gap[] {
+    const home = draft.assets?.properties?.find(({ occupancy }) => occupancy === "primary");
+    if (!home || !livesInRefinancedHome(draft)) return [];
+    const message = `${home.address?.street ?? "A property"} is listed as a main home. If it is the one being refinanced, remove it, or its mortgage counts twice.`;
+    return [{ step: 4, path: "assets.properties", message }];
+}
+
 export function findGaps(draft: ApplicationDraft, summary: Summary, today: Day): Gap[] {
     return [
         ...programGaps(draft, summary),
         ...historyGaps(draft, today),
+        ...incomeGaps(draft, summary),
         ...fundsGaps(draft, summary),
+        ...realEstateGaps(draft),
     ].sort((a, b) => a.step - b.step);
 }

@@ -39,10 +39,12 @@ export interface JobIncome {
     total: number;
 }
 
-/** What a job pays, or paid, each month. A business's profit is its `base`. */
+/** What a job pays, or paid, each month. A business's profit is its `base`, and a loss is below zero. */
 export function jobIncome(job: Draft<Job>): JobIncome {
     if (job.kind === "self_employed") {
-        const base = monthly(figure(job.profitPerYear));
+        const profit = job.profitPerYear;
+        const base =
+            monthly(figure(profit)) - monthly(typeof profit === "number" ? figure(-profit) : 0);
         return { base, overtime: 0, bonus: 0, commission: 0, total: base };
     }
     const hours = job.payPeriod === "hour" ? figure(job.hoursPerWeek) : 1;

@@ -3,7 +3,6 @@ import * as fields from "../../api/fields";
 import { MOST_CARDS } from "./cardIds";
 import { isMonth, NOT_A_MONTH } from "./months";
 import { ssnDigits } from "./ssn";
-import { stateCode, STATES } from "./states";
 
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- The answers' type is inferred from the questions, which so cannot name it.
 export type Answers = Record<string, any>;
@@ -16,7 +15,7 @@ export interface Context {
 }
 export type Depends<Value> = Value | ((context: Context) => Value);
 
-type Numeric = "money" | "count" | "percent" | "digits";
+type Numeric = "money" | "moneyOrLoss" | "count" | "decimal" | "percent" | "digits";
 export type TypedKind = Numeric | "text" | "date" | "month" | "ssn" | "phone" | "email" | "state";
 
 export interface Question {
@@ -26,6 +25,8 @@ export interface Question {
     /** Words to read before answering. Unlike a hint, an error does not replace them. */
     preface?: Depends<string>;
     when?: (context: Context) => unknown;
+    /** Another step decides whether it is asked. Passed over, it is null, which holds its step open once it is asked. */
+    reopens?: boolean;
     /** Makes an optional answer required while it is asked, with this message. */
     needed?: Depends<string | false>;
     /** The wizard's page, and the heading in a copy, for this question and those after it. */
@@ -34,7 +35,7 @@ export interface Question {
     /** A copy prints it on one line with its neighbours. */
     partOf?: "Address" | "Name";
     /** Shares its line in the wizard with the next question. */
-    paired?: boolean;
+    paired?: Depends<boolean>;
     /** A question asked first. A yes to it makes this answer null. */
     unless?: string;
     options?: Record<string, string>;
@@ -87,6 +88,10 @@ export function between(least: number, most: number): z.ZodNumber {
     return z.number(message).min(least, message).max(most, message);
 }
 
+export function count(label: string, least: number, most: number, more?: More): z.ZodNumber {
+    return asking("count", between(least, most).int("Enter a whole number"))(label, more);
+}
+
 type OneOf<Key extends string> = z.ZodEnum<{ [K in Key]: K }>;
 
 export function oneOf<Key extends string>(names: Record<Key, string>): OneOf<Key> {
@@ -130,24 +135,3 @@ export function cards<Card extends z.ZodType>(
 }
 
 export const id = fields.id.optional().describe("Kept through every edit. Given if left out");
-
-const partOf = "Address";
-const state = z
-    .string("Enter a state, like TX")
-    .overwrite(stateCode)
-    .refine((code) => Object.hasOwn(STATES, code), "Enter a state, like TX")
-    .describe("Two-letter postal code");
-const zip = z
-    .string("Enter a 5-digit ZIP code")
-    .overwrite((typed) => typed.trim().replace(/^(\d{5})[ -]?(\d{4})$/, "$1-$2"))
-    .regex(/^\d{5}(-\d{4})?$/, "Enter a 5-digit ZIP code");
-
-export const addressFields = {
-    street: words("Street address", fields.text(100, "Enter the street address"), { partOf }),
-    unit: words("Apartment or unit", fields.optionalText(20), { partOf }).optional(),
-    city: words("City", fields.text(60, "Enter the city"), { partOf }),
-    state: ask(state, { kind: "state", label: "State", partOf, paired: true }),
-    zip: ask(zip, { kind: "digits", label: "ZIP code", partOf }),
-};
-export const address = z.object(addressFields, "Enter the address");
-export type Address = z.infer<typeof address>;

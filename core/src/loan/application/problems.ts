@@ -1,14 +1,23 @@
 import { folded } from "../../text/folding";
 import { DOWN_TOO_LARGE } from "../../api/fields";
 import type { Day } from "../../time/days";
+import { applicable, reopenedIn } from "./applicable";
+import { shortName } from "./applicants";
 import { figure } from "./income";
 import { isMonth } from "./months";
 import { questionsWithCards, stepPayload, worded } from "./questions";
 import { applicationSchema } from "./schema";
 import { hasLapsed } from "./signatures";
-import { ssnDigits, isMaskedSsn } from "./ssn";
-import { applicantKeys, STEP_KEYS, STEPS, type ApplicationDraft, type Step } from "./steps";
-import { incomePerMonth, loanFigures } from "./summary";
+import { isSameSsn } from "./ssn";
+import {
+    applicantKeys,
+    STEP_KEYS,
+    STEPS,
+    type ApplicationDraft,
+    type Step,
+    type Who,
+} from "./steps";
+import { listsIncome, loanFigures } from "./summary";
 
 /** What stops Submit: a message for each answer at fault, by its dotted path. */
 export type Problems = Record<string, string>;
@@ -21,6 +30,23 @@ const FUTURE = "That is in the future";
 
 function isFuture(month: unknown, today: Day): boolean {
     return isMonth(month) && month > today;
+}
+
+/** When each of a borrower's homes or jobs began. */
+function* startRules(
+    draft: ApplicationDraft,
+    today: Day,
+    who: Who,
+    list: "residences" | "jobs",
+): ReturnType<Rules> {
+    const born = draft.people?.[who]?.birthDate?.slice(0, 7);
+    const cards = list === "jobs" ? draft.income?.[who]?.jobs : draft.people?.[who]?.residences;
+    for (const [index, { since }] of (cards ?? []).entries()) {
+        const path = `${who}.${list}.${index}.since`;
+        if (isFuture(since, today)) yield [path, FUTURE];
+        if (isMonth(since) && isMonth(born) && since < born)
+            yield [path, "That is before the date of birth"];
+    }
 }
 
 function* propertyRules(draft: ApplicationDraft): ReturnType<Rules> {
@@ -39,33 +65,35 @@ function* peopleRules(draft: ApplicationDraft, today: Day): ReturnType<Rules> {
     const { borrower, coBorrower } = draft.people ?? {};
     const latestBirth = `${Number(today.slice(0, 4)) - ADULT_AGE}${today.slice(4)}`;
     for (const who of applicantKeys(draft)) {
-        const { birthDate = "", residences = [] } = draft.people?.[who] ?? {};
+        const { birthDate = "" } = draft.people?.[who] ?? {};
         if (birthDate > latestBirth) yield [`${who}.birthDate`, "A borrower must be 18 or older"];
-        if (who === "coBorrower" && coBorrower?.livesWithBorrower) continue;
-        for (const [index, { since }] of residences.entries()) {
-            if (isFuture(since, today)) yield [`${who}.residences.${index}.since`, FUTURE];
-        }
+        yield* startRules(draft, today, who, "residences");
     }
-    const ssn = coBorrower?.ssn;
-    if (ssn && !isMaskedSsn(ssn) && ssnDigits(ssn) === ssnDigits(borrower?.ssn ?? "")) {
+    if (isSameSsn(borrower?.ssn, coBorrower?.ssn) ?? coBorrower?.sameSsn) {
         yield ["coBorrower.ssn", "This is the first borrower's number"];
     }
 }
 
 function* incomeRules(draft: ApplicationDraft, today: Day): ReturnType<Rules> {
     for (const who of applicantKeys(draft)) {
+        yield* startRules(draft, today, who, "jobs");
         for (const [index, job] of (draft.income?.[who]?.jobs ?? []).entries()) {
             const path = `${who}.jobs.${index}`;
-            if (isFuture(job.since, today)) yield [`${path}.since`, FUTURE];
             if (isFuture(job.until, today)) yield [`${path}.until`, FUTURE];
             if (isMonth(job.since) && isMonth(job.until) && job.until < job.since) {
                 yield [`${path}.until`, "That is before the job began"];
             }
         }
     }
-    if (incomePerMonth(draft) === 0) {
-        const last = applicantKeys(draft).at(-1);
-        yield [`${last}.otherIncome`, "Add a current job or some other income"];
+}
+
+/** Rent is the last kind of income to be asked for, so only here can there be none. */
+function* assetRules(draft: ApplicationDraft): ReturnType<Rules> {
+    if (draft.income && !listsIncome(draft)) {
+        yield [
+            "properties",
+            "No income is listed. Add a property with its rent, or go back to Income.",
+        ];
     }
 }
 
@@ -88,7 +116,10 @@ function* statementRules(draft: ApplicationDraft): ReturnType<Rules> {
             yield [`${who}.signature`, "The answers changed after this was signed. Sign again."];
         }
         if (![firstName, lastName].every((name) => signature.includes(letters(name)))) {
-            yield [`${who}.signature`, `Type the name as given: ${firstName} ${lastName}`];
+            yield [
+                `${who}.signature`,
+                `Type the name as given: ${shortName({ firstName, lastName })}`,
+            ];
         }
     }
 }
@@ -97,13 +128,16 @@ const RULES: Partial<Record<Step, Rules>> = {
     1: propertyRules,
     2: peopleRules,
     3: incomeRules,
+    4: assetRules,
     6: statementRules,
 };
 
-export function stepProblems(step: Step, draft: ApplicationDraft, today: Day): Problems {
+export function stepProblems(step: Step, typed: ApplicationDraft, today: Day): Problems {
+    const draft = applicable(typed, step === 6 ? [2, 6] : [step]);
     const key = STEP_KEYS[step];
     const { error } = applicationSchema.shape[key].safeParse(stepPayload(step, draft));
     const problems: Problems = {};
+    for (const path of reopenedIn(step, draft)) problems[path] = "Answer this now that it applies";
     for (const { path, message } of error?.issues ?? []) {
         problems[[key, ...path].join(".")] ??= message;
     }

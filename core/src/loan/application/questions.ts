@@ -9,6 +9,8 @@ interface Place extends Omit<Context, "here"> {
     key: string;
     /** It does not apply, given the other answers. */
     hidden?: boolean;
+    /** It did not apply when its step was answered, and has no answer since. */
+    skipped?: boolean;
     page?: string;
     heading?: string;
     card?: { key: string; number: number };
@@ -31,6 +33,10 @@ function unwrap(check: z.ZodType): { inner: z.ZodType; question: Question } {
     if (!("innerType" in check.def)) return { inner: check, question: question ?? {} };
     const within = unwrap(check.def.innerType as z.ZodType);
     return question ? { ...within, question } : within;
+}
+
+export function questionOf(check: z.ZodType): Question {
+    return unwrap(check).question;
 }
 
 type Field = ReturnType<typeof unwrap> & { name: string; check: z.ZodType; ofOtherKind: boolean };
@@ -67,9 +73,11 @@ function questionsIn(group: z.ZodType, here: Answers, at: Place, found: Asked[] 
     let { page, heading } = at;
     for (const { name, check, inner, question, ofOtherKind } of fieldsOf(group, here)) {
         ({ page = page, heading = heading } = question);
-        const { kind, when } = question;
+        const { kind, when, reopens } = question;
         const hidden = at.hidden || ofOtherKind || (when && !when({ here, all, who }));
         const [path, key, value] = [`${at.path}.${name}`, `${at.key}.${name}`, here[name]];
+        const skipped =
+            at.skipped || (reopens && (value === undefined ? defaultOf(check) : value) === null);
         const asked = {
             all,
             who,
@@ -79,6 +87,7 @@ function questionsIn(group: z.ZodType, here: Answers, at: Place, found: Asked[] 
             page,
             heading,
             hidden,
+            skipped,
             here,
             question,
             check,
@@ -127,7 +136,7 @@ export function stepPayload(step: Step, draft: ApplicationDraft): Answers {
     if (step !== 3 && step !== 6) return payload;
     const parts = applicantKeys(draft).map((who) =>
         step === 3
-            ? [who, { ...draft.income?.[who] }]
+            ? [who, draft.income?.[who] ?? (who === "borrower" ? {} : null)]
             : [who, { declarations: {}, demographics: {}, ...draft.statements?.[who] }],
     );
     return { ...payload, coBorrower: null, ...Object.fromEntries(parts) };
@@ -158,8 +167,8 @@ export function tidyStep(step: Step, payload: Answers = {}): Answers {
     return tidied(applicationSchema.shape[STEP_KEYS[step]], payload) as Answers;
 }
 
-/** The clean application that a draft stands for. An older one may lack the newer answers. */
-export function finishDraft(draft: ApplicationDraft): Application {
+/** Every answer of a draft, tidied. An older one may lack the newer answers. */
+export function tidyDraft(draft: ApplicationDraft): Application {
     const parts = STEPS.map((step) => [STEP_KEYS[step], tidyStep(step, stepPayload(step, draft))]);
     return Object.fromEntries(parts);
 }

@@ -1,7 +1,7 @@
 import { applicationSchema, type Application } from "./schema";
 import type { Program } from "../kinds";
 
-export const SAMPLE_KINDS = ["salaried", "selfEmployedCouple", "vaRefinance"] as const;
+export const SAMPLE_KINDS = ["salaried", "selfEmployedCouple", "vaRefinance", "newcomer"] as const;
 export type SampleKind = (typeof SAMPLE_KINDS)[number];
 
 export interface SampleOptions {
@@ -19,13 +19,20 @@ export interface SampleOptions {
 
 const HOME = { street: "418 Alder Court", city: "Round Rock", state: "TX", zip: "78664" };
 const FLAT = { street: "92 Lamar Boulevard", city: "Austin", state: "TX", zip: "78704" };
+const ABROAD = {
+    country: "CA",
+    street: "18 Larch Row",
+    city: "Guelph",
+    region: "ON",
+    postalCode: "N1H 3A4",
+};
 const RENTAL = { street: "7 Pecan Lane", city: "Waco", state: "TX", zip: "76706" };
 
 function person(name: string, email: string, more: object = {}): object {
     const [firstName, ...rest] = name.split(" ");
     return {
         firstName,
-        lastName: rest.join(" ") || firstName,
+        ...(rest.length > 0 ? { lastName: rest.join(" ") } : { oneName: true }),
         birthDate: "1991-04-17",
         ssn: "512448391",
         citizenship: "us_citizen",
@@ -77,6 +84,15 @@ const SALARIED_JOB = {
     payPeriod: "year",
 };
 
+const BUSINESS = {
+    kind: "self_employed",
+    employer: "Juniper Woodworks",
+    title: "Owner",
+    since: "2018-01",
+    ownershipPercent: 100,
+    profitPerYear: 96000,
+};
+
 type Parts = Record<keyof Application, object>;
 
 const SAMPLES: Record<SampleKind, (name: string, email: string) => Parts> = {
@@ -105,16 +121,7 @@ const SAMPLES: Record<SampleKind, (name: string, email: string) => Parts> = {
         },
         income: {
             borrower: {
-                jobs: [
-                    {
-                        kind: "self_employed",
-                        employer: "Juniper Woodworks",
-                        title: "Owner",
-                        since: "2018-01",
-                        ownershipPercent: 100,
-                        profitPerYear: 96000,
-                    },
-                ],
+                jobs: [BUSINESS],
             },
             coBorrower: {
                 jobs: [
@@ -174,6 +181,7 @@ const SAMPLES: Record<SampleKind, (name: string, email: string) => Parts> = {
         people: {
             borrower: person(name, email, {
                 military: "veteran",
+                livesInProperty: true,
                 residences: [{ address: HOME, since: "2019-08", housing: "own" }],
             }),
             coBorrower: null,
@@ -197,6 +205,29 @@ const SAMPLES: Record<SampleKind, (name: string, email: string) => Parts> = {
         assets: { accounts: [{ ...CHECKING, kind: "savings", balance: 22000 }] },
         debts: { debts: [CARD] },
         statements: { borrower: statement(name, { owner: true }) },
+    }),
+
+    /** Has one name if given one, an extension, a home abroad, part hours and a business at a loss. */
+    newcomer: (name, email) => ({
+        ...SAMPLES.salaried(name, email),
+        people: {
+            borrower: person(name, email, {
+                phone: "(512) 555-0188 ext. 204",
+                residences: [
+                    { address: FLAT, since: "2026-03", housing: "rent", costPerMonth: 1650 },
+                    { address: ABROAD, since: "2019-05", housing: "rent_free" },
+                ],
+            }),
+            coBorrower: null,
+        },
+        income: {
+            borrower: {
+                jobs: [
+                    { ...SALARIED_JOB, pay: 60, payPeriod: "hour", hoursPerWeek: 37.5 },
+                    { ...BUSINESS, profitPerYear: -12000 },
+                ],
+            },
+        },
     }),
 };
 

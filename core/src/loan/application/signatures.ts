@@ -1,3 +1,4 @@
+import { applicable } from "./applicable";
 import { tidyStep } from "./questions";
 import { maskSsn } from "./ssn";
 import { type ApplicationDraft, type Step, STEP_KEYS, STEPS, type Who } from "./steps";
@@ -9,7 +10,11 @@ function hash(text: string): string {
 }
 
 function seen(key: string, value: unknown): unknown {
-    return key === "id" || value === "" ? undefined : key === "ssn" ? maskSsn(`${value}`) : value;
+    return key === "id" || key === "sameSsn" || value === ""
+        ? undefined
+        : key === "ssn"
+          ? maskSsn(`${value}`)
+          : value;
 }
 
 /** Each keystroke of a signature asks for the marks of all the other steps. */
@@ -39,8 +44,14 @@ export function marksOf(draft: ApplicationDraft, who: Who): string[] {
 export function changedSinceSigning(draft: ApplicationDraft, who: Who): Step[] {
     const signed = draft.statements?.[who]?.signedFor?.split(".");
     if (!signed) return [];
-    const marks = marksOf(draft, who);
-    return STEPS.filter((_, index) => signed[index] && signed[index] !== marks[index]);
+    const differing = (answers: ApplicationDraft): Step[] => {
+        const marks = marksOf(answers, who);
+        return STEPS.filter((_, index) => signed[index] && signed[index] !== marks[index]);
+    };
+    // Answers that do not apply may come and go.
+    const changed = differing(draft);
+    const inEffect = changed.length > 0 ? differing(applicable(draft, changed)) : [];
+    return changed.filter((step) => inEffect.includes(step));
 }
 
 export function hasLapsed(draft: ApplicationDraft, who: Who): boolean {

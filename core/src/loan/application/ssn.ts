@@ -13,3 +13,9 @@ export function isMaskedSsn(value: unknown): boolean {
 export function maskSsn(ssn: string): string {
     return `***-**-${ssnDigits(ssn).slice(-4)}`;
 }
+
+/** Undefined where a mask hides what would tell. */
+export function isSameSsn(one = "", other = ""): boolean | undefined {
+    if (!one || !other || maskSsn(one) !== maskSsn(other)) return false;
+    return isMaskedSsn(one) || isMaskedSsn(other) ? undefined : ssnDigits(one) === ssnDigits(other);
+}

@@ -1,7 +1,7 @@
 import { folded } from "../../text/folding";
 import { isRespelling } from "../../text/respelling";
-import { formatAddress } from "./applicants";
-import type { Address } from "./parts";
+import { formatAddress, shortName } from "./applicants";
+import type { AddressAnywhere } from "./addresses";
 import type { Job, Person } from "./schema";
 
 /** A person, job, account, gift or home, as far as it takes to tell it from another. */
@@ -30,16 +30,24 @@ export function isSameSubject(was: Subject, now: Subject): boolean {
     );
 }
 
-export function personSubject({ firstName, lastName }: Person): Subject {
-    return { name: `${firstName} ${lastName}` };
+export function personSubject(person: Person): Subject {
+    return { name: shortName(person) };
 }
 
 export function jobSubject({ id, kind, employer }: Job): Subject {
     return { id, name: employer, exact: [kind] };
 }
 
-export function homeSubject(address: Address): Subject {
-    const { street, unit = "", city, state, zip } = address;
+export function homeSubject(address: AddressAnywhere): Subject {
+    const {
+        street,
+        unit = "",
+        city,
+        country,
+        state = country,
+        postalCode = "",
+        zip = postalCode,
+    } = address;
     return {
         name: street,
         exact: [street.match(/\d+/g)?.join(), folded(unit).split(" ").at(-1), state],

@@ -48,6 +48,16 @@ export function incomePerMonth(draft: ApplicationDraft): number {
     return total([...earned, ...netRents(draft).filter((net) => net > 0)]);
 }
 
+/** Whether any income is listed, even one that nets to a loss. A rental being financed has its rent. */
+export function listsIncome(draft: ApplicationDraft): boolean {
+    const earns = applicantKeys(draft).some((who) => {
+        const { jobs = [], otherIncome = [] } = draft.income?.[who] ?? {};
+        return jobs.some(isCurrentJob) || otherIncome.length > 0;
+    });
+    const lets = draft.assets?.properties?.some(({ rentPerMonth }) => figure(rentPerMonth));
+    return earns || lets || draft.property?.occupancy === "investment";
+}
+
 export function debtsPerMonth(draft: ApplicationDraft): number {
     return total([
         ...(draft.debts?.debts ?? []).filter(debtCounts).map(debtPayment),

@@ -1,5 +1,6 @@
 import type { Contact, Lender } from "@mortgage/core/api/accounts";
 import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
+import { shortName } from "@mortgage/core/loan/application/applicants";
 import { loadLender } from "../../accounts/lender";
 import { loadApplication, type SubmittedApplication } from "../../application/store";
 import type { Ctx } from "../../http/call";
@@ -29,6 +30,5 @@ export async function loadDeal(ctx: Ctx, loan: LoanRecord): Promise<Deal> {
 }
 
 export function asSigned(deal: Deal): Deal {
-    const { firstName, lastName } = deal.original.people.borrower;
-    return { ...deal, borrowerName: `${firstName} ${lastName}`, amendments: [] };
+    return { ...deal, borrowerName: shortName(deal.original.people.borrower), amendments: [] };
 }

@@ -221,6 +221,33 @@ describe("MISMO", () => {
     });
 });
 
+test("one name, an extension, a home abroad, part hours and a loss reach both exports", async () => {
+    const { xml, officer, params } = await exported({ sample: "newcomer", name: "Suryani" });
+    expect(xml).toMatch(
+        /<NAME>\s*<FullName>Suryani<.FullName>\s*<LastName>Suryani<.LastName>\s*<.NAME>/,
+    );
+    expect(xml).toMatch(
+        /TelephoneExtensionValue>204<\S+\s*<ContactPointTelephoneValue>5125550188</,
+    );
+    expect(xml).toMatch(
+        /Guelph<\S+\s*<CountryCode>CA<\S+\s*<PostalCode>N1H 3A4<\S+\s*<StateName>ON</,
+    );
+    expect(values(xml, "IncomeType")).toEqual(["Base", "SelfEmploymentLoss"]);
+    expect(values(xml, "CurrentIncomeMonthlyTotalAmount")).toEqual(["9750.00", "1000.00"]);
+    expect(values(xml, "EmploymentMonthlyIncomeAmount")).toEqual(["-1000.00"]);
+
+    const { text } = await readPdf(await officer.call("GET /loans/:id/export/pdf", { params }));
+    for (const words of [
+        "(512) 555-0188 ext. 204",
+        "18 Larch Row, Guelph, ON N1H 3A4, Canada",
+        "37.5",
+        "A loss of $12,000",
+        "$8,750",
+    ])
+        expect(text).toContain(words);
+    expect((await officer.call("GET /loans/:id", { params })).borrowerName).toBe("Suryani");
+});
+
 test("the PDF holds the answers, the consents and the amendments, and both exports are recorded", async () => {
     const { officer, borrower, params } = await exported({ sample: "selfEmployedCouple" });
     const payload = { ...sampleApplication("selfEmployedCouple").property, price: 525000 };

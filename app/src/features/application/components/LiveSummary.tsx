@@ -1,4 +1,5 @@
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
+import { applicable } from "@mortgage/core/loan/application/applicable";
 import { type Row, summaryRows } from "@mortgage/core/loan/application/describe";
 import { findGaps, type Gap } from "@mortgage/core/loan/application/gaps";
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
@@ -15,10 +16,10 @@ import { useRateSheet } from "@/features/tools/hooks/useRateSheet";
 
 export function useGaps(answers: ApplicationDraft): Gap[] {
     const sheet = useRateSheet();
-    return useMemo(
-        () => findGaps(answers, summarize(answers, sheet), dayOf(new Date())),
-        [answers, sheet],
-    );
+    return useMemo(() => {
+        const inEffect = applicable(answers);
+        return findGaps(inEffect, summarize(inEffect, sheet), dayOf(new Date()));
+    }, [answers, sheet]);
 }
 
 function Figures({ rows }: { rows: Row[] }): ReactElement {
@@ -50,7 +51,7 @@ export function useSummaryRows(answers: ApplicationDraft, withRatios = false): R
     return useMemo(
         () =>
             summaryRows(
-                answers,
+                applicable(answers),
                 sheet,
                 withRatios ? {} : { dollars: formatWholeDollars, ratios: false },
             ),

@@ -1,3 +1,4 @@
+import { applicable } from "@mortgage/core/loan/application/applicable";
 import { hasLapsed } from "@mortgage/core/loan/application/signatures";
 import { describeApplication } from "@mortgage/core/loan/application/describe";
 import type { Gap } from "@mortgage/core/loan/application/gaps";
@@ -111,7 +112,7 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
                 />
             ))}
             <ApplicationSections
-                sections={describeApplication(answers)}
+                sections={describeApplication(applicable(answers))}
                 action={{ label: "Edit", onPress: edit }}
                 noticeFor={noticeFor}
             />

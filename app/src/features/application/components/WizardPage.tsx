@@ -116,8 +116,8 @@ export function WizardPage({
             subtitle={`Step ${step} of ${STEPS.length}`}
             store={draftAnswers(step)}
             pageFor={(answers) => pageNow(pagesFor(step, answers), pages[index])}
-            openCard={place.card}
-            onOpenCard={(card) => goTo({ ...place, card })}
+            open={place}
+            onOpenCard={(card) => goTo({ step, page: place.page, ...card })}
             onBack={isFirst ? undefined : back}
             onContinue={forward}
             onReview={() => goTo(REVIEW)}

@@ -3,15 +3,15 @@ import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { randomUUID } from "expo-crypto";
 import Trash from "lucide-react-native/icons/trash";
 import Plus from "lucide-react-native/icons/plus";
-import { memo, type ReactElement, useState } from "react";
+import { memo, type ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
 import { FieldFrame, useField } from "@/components/form";
 import { ListCard } from "@/components/ListCard";
 import { MenuGroup } from "@/components/MenuGroup";
 import { Stack } from "@/components/Stack";
-import { same } from "../mergeAnswers";
 import type { CardsQuestion } from "../questions/question";
+import type { OpenCard } from "../storage/drafts";
 import { answerAt, fieldName, withAnswer } from "./answers";
 import { CardSheet } from "./CardSheet";
 import type { AnswerStore, QuestionForm } from "./useQuestionForm";
@@ -21,9 +21,8 @@ interface CardListProps {
     store: AnswerStore;
     answers: ApplicationDraft;
     list: CardsQuestion;
-    /** The path of the card whose sheet is open. */
-    openCard: string | undefined;
-    onOpenCard: (path: string | undefined) => void;
+    open: OpenCard;
+    onOpenCard: (open: OpenCard) => void;
 }
 
 export function cardsIn(answers: ApplicationDraft, { path }: { path: string }): never[] {
@@ -44,22 +43,23 @@ const Faces = memo(
                     icon={list.icon}
                     {...face}
                     {...(needsDetails && { tone: "warn", detail: "Needs details" })}
-                    onPress={() => onOpenCard(path)}
+                    onPress={() =>
+                        onOpenCard({ card: path, unedited: answerAt(store.read(), path) as object })
+                    }
                 />
             );
         });
         return rows.length > 0 ? <MenuGroup>{rows}</MenuGroup> : null;
     },
-    (_, after) => after.openCard !== undefined,
+    (_, after) => after.open.card !== undefined,
 );
 
 export function CardList(props: CardListProps): ReactElement {
-    const { form, store, answers, list, openCard, onOpenCard } = props;
+    const { form, store, answers, list, open, onOpenCard } = props;
     const name = fieldName(list);
     const { error, viewRef } = useField({ form, name });
-    const [added, setAdded] = useState<object | null>(null);
     const items = cardsIn(answers, list);
-    const openIndex = items.findIndex((_, index) => `${list.path}.${index}` === openCard);
+    const openIndex = items.findIndex((_, index) => `${list.path}.${index}` === open.card);
 
     function change(update: (cards: object[]) => object[]): void {
         const latest = store.read();
@@ -69,21 +69,21 @@ export function CardList(props: CardListProps): ReactElement {
     function add(): void {
         const card = { id: randomUUID(), ...list.blank };
         change((cards) => [...cards, card]);
-        setAdded(card);
-        onOpenCard(`${list.path}.${items.length}`);
+        onOpenCard({ card: `${list.path}.${items.length}`, unedited: card, isNew: true });
     }
 
-    function close(remove: boolean): void {
-        // Writing also when nothing is removed brings the page up to date with what was typed.
-        change((cards) => cards.filter((_, index) => !remove || index !== openIndex));
-        setAdded(null);
-        onOpenCard(undefined);
+    /** Leaves the open card as `outcome` gives it, or removes it for none. */
+    function close(outcome: (typed: object) => object | []): void {
+        change((cards) =>
+            cards.flatMap((card, index) => (index === openIndex ? outcome(card) : card)),
+        );
+        onOpenCard({});
         form.recheck(name, "change");
     }
 
     async function askToRemove(): Promise<void> {
         const title = `Remove this ${list.label}?`;
-        if (await confirm({ title, action: "Remove", danger: true, icon: Trash })) close(true);
+        if (await confirm({ title, action: "Remove", danger: true, icon: Trash })) close(() => []);
     }
 
     return (
@@ -100,13 +100,15 @@ export function CardList(props: CardListProps): ReactElement {
                     />
                 )}
             </Stack>
-            {openCard && openIndex >= 0 && (
+            {open.card && openIndex >= 0 && (
                 <CardSheet
                     key={(items[openIndex] as { id?: string }).id}
                     {...{ store, answers, list }}
-                    path={openCard}
-                    isNew={added !== null}
-                    onClose={() => close(same(cardsIn(store.read(), list)[openIndex], added))}
+                    path={open.card}
+                    unedited={open.unedited}
+                    isNew={open.isNew}
+                    onSave={() => close((typed) => typed)}
+                    onCancel={() => close((typed) => (open.isNew ? [] : (open.unedited ?? typed)))}
                     onRemove={askToRemove}
                 />
             )}

@@ -16,6 +16,7 @@ import { StackScreen } from "@/features/shell/StackScreen";
 import { SPACE } from "@/theme/tokens";
 import { shown } from "../questions/pages";
 import type { Page } from "../questions/question";
+import type { OpenCard } from "../storage/drafts";
 import { withKnown } from "./answers";
 import { CardList, cardsIn } from "./CardList";
 import { PageTitle } from "./PageTitle";
@@ -28,8 +29,8 @@ interface PageScreenProps {
     subtitle: string;
     store: AnswerStore;
     pageFor: (answers: ApplicationDraft) => Page;
-    openCard: string | undefined;
-    onOpenCard: (path: string | undefined) => void;
+    open: OpenCard;
+    onOpenCard: (open: OpenCard) => void;
     onBack: (() => void) | undefined;
     onContinue: () => void;
     onReview: () => void;
@@ -64,7 +65,7 @@ function ReviewButton({ onPress }: { onPress: () => void }): ReactElement {
 
 /** One page of questions, for the wizard and for an amendment. Give each page its own key. */
 export function PageScreen(props: PageScreenProps): ReactElement {
-    const { pageFor, openCard, onOpenCard, onBack, below } = props;
+    const { pageFor, open, onOpenCard, onBack, below } = props;
     const [answers, setAnswers] = useState(() =>
         withKnown(props.store.read(), pageFor(props.store.read())),
     );
@@ -74,7 +75,7 @@ export function PageScreen(props: PageScreenProps): ReactElement {
         write(changed, typing) {
             props.store.write(changed);
             if (!typing) setAnswers(changed);
-            if (!typing || !openCard) latest.setState(changed, true);
+            if (!typing || !open.card) latest.setState(changed, true);
         },
     };
     useArrivals(store.follow, (arrived) => {
@@ -83,6 +84,8 @@ export function PageScreen(props: PageScreenProps): ReactElement {
     });
     const page = pageFor(answers);
     const { form, current } = useQuestionForm(store, answers, (draft) => pageFor(draft).questions);
+    // Marks any answer that is given and at fault, which may be why the page was opened.
+    useEffect(() => form.recheck("", "settle"), [form]);
 
     function advance(): void {
         store.write(withKnown(current(), { ...page, known: unasked(page) }));
@@ -116,7 +119,7 @@ export function PageScreen(props: PageScreenProps): ReactElement {
                 renderCards={(list) => (
                     <CardList
                         key={list.path}
-                        {...{ form, store, answers, list, openCard, onOpenCard }}
+                        {...{ form, store, answers, list, open, onOpenCard }}
                     />
                 )}
             />

@@ -1,8 +1,6 @@
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
-import { valueAt } from "@mortgage/core/text/typed";
+import { valueAt, withValueAt } from "@mortgage/core/text/typed";
 import type { Page, Question, YesNoQuestion } from "../questions/question";
-
-type Tree = Record<string, unknown>;
 
 /** A form's fields by `fieldName`. It also remembers questions that no longer apply. */
 export type FieldValues = Record<string, unknown>;
@@ -11,23 +9,13 @@ export function answerAt(answers: unknown, path: string): unknown {
     return valueAt(answers, path.split("."));
 }
 
-function withValue(tree: unknown, [key, ...rest]: string[], value: unknown): unknown {
-    const inner =
-        rest.length > 0 ? withValue((tree as Tree | undefined)?.[key], rest, value) : value;
-    if (Array.isArray(tree))
-        return tree.map((item, index) => (String(index) === key ? inner : item));
-    const changed: Tree = { ...(tree as Tree), [key]: inner };
-    if (inner === undefined) delete changed[key];
-    return changed;
-}
-
 /** It makes the groups above the answer, even for a blank one, so that the blank is reported. */
 export function withAnswer(
     answers: ApplicationDraft,
     path: string,
     value: unknown,
 ): ApplicationDraft {
-    return withValue(answers, path.split("."), value) as ApplicationDraft;
+    return withValueAt(answers, path.split("."), value);
 }
 
 export function withKnown(answers: ApplicationDraft, { known = {} }: Page): ApplicationDraft {
@@ -44,8 +32,8 @@ export function fieldName({ path, kind }: Pick<Question, "path" | "kind">): stri
     return path.replace(/\.\d+\./, ".").replaceAll(".", "_") + (kind === "yesNo" ? "_asked" : "");
 }
 
-function saysYes({ yes }: YesNoQuestion, answer: unknown): boolean | undefined {
-    if (answer === undefined) return undefined;
+function saysYes({ yes, no }: YesNoQuestion, answer: unknown): boolean | undefined {
+    if (answer === undefined || (answer === null && yes !== null && no !== null)) return undefined;
     return yes === null ? answer === null : Boolean(answer);
 }
 
@@ -65,7 +53,7 @@ export function valuesFor(questions: Question[], answers: ApplicationDraft): Fie
 
 function answerFrom(question: Question, value: unknown, current: unknown): unknown {
     if (question.hidden) return undefined;
-    if (question.kind === "cards") return current;
+    if (question.kind === "cards") return current ?? undefined;
     if (question.kind === "yesNo") {
         if (value === undefined || value === saysYes(question, current)) return current;
         return value ? question.yes : question.no;

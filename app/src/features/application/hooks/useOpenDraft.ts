@@ -5,22 +5,10 @@ import { type ApiError, toApiError } from "@/data/api/errors";
 import { useConnection, useOnline } from "@/data/api/connection";
 import { useIsLoanLost } from "@/data/changes/lostLoans";
 import { onStale } from "@/data/changes/staleQueries";
-import { currentAnswers, currentDraft, goTo, keepStep } from "../draftAnswers";
+import { currentDraft } from "../draftAnswers";
+import { takePrefill } from "../prefill";
 
 const PATIENCE_MS = 2500;
-
-function takePrefill(): void {
-    const { prefill } = currentDraft();
-    if (!prefill) return;
-    const answers = currentAnswers();
-    keepStep(1, { ...answers, property: { ...answers.property, ...prefill } });
-    void drafts.update((draft) => ({
-        ...draft,
-        prefill: undefined,
-        generation: draft.generation + 1,
-    }));
-    goTo({ step: 1, page: "purpose" });
-}
 
 /** Fetches what other devices saved. A phone with nothing yet waits for that, but not for long. */
 export function useOpenDraft(): { opened: boolean; refusal: ApiError | null } {
@@ -46,7 +34,7 @@ export function useOpenDraft(): { opened: boolean; refusal: ApiError | null } {
         let current = true;
         function open(): void {
             if (!current) return;
-            takePrefill();
+            void takePrefill();
             setOpened(true);
         }
         function refuse(caught: unknown): void {

@@ -19,7 +19,7 @@ export interface OwnFigures {
 
 function figuresOf(answers: ApplicationDraft): OwnFigures | null {
     const income = incomePerMonth(answers);
-    if (income === 0) return null;
+    if (income <= 0) return null;
     const isPurchase = answers.property?.purpose === "purchase";
     return {
         incomePerMonth: income,

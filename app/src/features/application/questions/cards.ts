@@ -1,3 +1,5 @@
+import { COUNTRIES, isAbroad } from "@mortgage/core/loan/application/addresses";
+import { latestFirst, livesInRefinancedHome } from "@mortgage/core/loan/application/applicants";
 import * as names from "@mortgage/core/loan/application/choices";
 import {
     debtCounts,
@@ -7,7 +9,7 @@ import {
 } from "@mortgage/core/loan/application/income";
 import { formatMonth } from "@mortgage/core/loan/application/months";
 import type * as cards from "@mortgage/core/loan/application/schema";
-import type { ApplicationDraft, Draft } from "@mortgage/core/loan/application/steps";
+import type { ApplicationDraft, Draft, Who } from "@mortgage/core/loan/application/steps";
 import Briefcase from "lucide-react-native/icons/briefcase";
 import Building from "lucide-react-native/icons/building";
 import CreditCard from "lucide-react-native/icons/credit-card";
@@ -20,11 +22,20 @@ import { aMonth, dollarsOf, joined } from "./wording";
 
 type Look = Pick<CardsQuestion, "icon" | "addLabel" | "blank" | "face">;
 
+export function ownsCurrentHome(answers: ApplicationDraft): boolean {
+    return currentHome(answers)?.housing === "own";
+}
+
+function currentHome({ people }: ApplicationDraft): Draft<cards.Residence> | undefined {
+    return latestFirst(people?.borrower?.residences)[0];
+}
+
 /** The home that the borrower owns and lives in, while the list of real estate lacks it. */
-export function unlistedHome({ people, property, assets }: ApplicationDraft): object | undefined {
-    const home = people?.borrower?.residences?.[0];
-    const isOther = home?.housing === "own" && home.address?.street !== property?.address?.street;
-    return isOther && !assets?.properties?.length ? { address: home.address } : undefined;
+export function unlistedHome(answers: ApplicationDraft): object | undefined {
+    const isOther = ownsCurrentHome(answers) && !livesInRefinancedHome(answers);
+    return isOther && !answers.assets?.properties?.length
+        ? { address: currentHome(answers)?.address }
+        : undefined;
 }
 
 function jobDates(job: Draft<cards.Job>): string {
@@ -34,17 +45,24 @@ function jobDates(job: Draft<cards.Job>): string {
 }
 
 /** How each list draws its cards and what a new one starts with, by the list's field. */
-export const CARD_LOOKS: Record<string, (isEmpty: boolean, answers: ApplicationDraft) => Look> = {
-    residences: (isEmpty, { property }) => ({
+export const CARD_LOOKS: Record<
+    string,
+    (isEmpty: boolean, answers: ApplicationDraft, who?: Who) => Look
+> = {
+    residences: (isEmpty, answers, who) => ({
         icon: House,
         addLabel: isEmpty ? "Add current address" : "Add an earlier address",
         blank:
-            isEmpty && property?.purpose === "refinance" && property.occupancy === "primary"
-                ? { address: property.address, housing: "own" }
+            isEmpty && who === "borrower" && livesInRefinancedHome(answers)
+                ? { address: answers.property?.address, housing: "own" }
                 : undefined,
         face: ({ address, since, housing, costPerMonth }: Draft<cards.Residence>) => ({
             title: address?.street ?? "Address",
-            detail: joined(address?.city, since && `Since ${formatMonth(since)}`),
+            detail: joined(
+                address?.city,
+                address && isAbroad(address) && COUNTRIES[address.country!],
+                since && `Since ${formatMonth(since)}`,
+            ),
             value: housing === "rent" ? aMonth(costPerMonth) : undefined,
         }),
     }),

@@ -1,4 +1,4 @@
-import { fullName } from "@mortgage/core/loan/application/applicants";
+import { formatAddress, fullName } from "@mortgage/core/loan/application/applicants";
 import { type Asked, questionsOnCard, worded } from "@mortgage/core/loan/application/questions";
 import { type Program, PROGRAMS } from "@mortgage/core/loan/kinds";
 import KeyRound from "lucide-react-native/icons/key-round";
@@ -36,6 +36,9 @@ const TOUCHES: Record<string, Touch | undefined> = {
             PROGRAMS.map((key) => [key, joined(paymentFor(key), PROGRAM_NOTES[key])]),
         ),
     }),
+    "people.borrower.livesInProperty": ({ answers }) => ({
+        hint: formatAddress(answers.property?.address) || undefined,
+    }),
     "people.coBorrower": ({ answers }) => ({
         beforeNo: answers.people?.coBorrower?.firstName
             ? {
@@ -63,7 +66,7 @@ function isAboutUser({ answers: { property }, amending }: Setting, path: string)
 
 function controlFor(asked: Asked, setting: Setting): Question {
     const { question, path, hidden, check, value } = asked;
-    const { kind = "text", label, labels, options = {}, paired } = question;
+    const { kind = "text", label, labels, options = {} } = question;
     const base = { path, hidden, label, hint: worded(question.hint, asked) || undefined };
     const optional = check.def.type === "optional" || check.def.type === "default";
     const mayBeBlank = optional && !worded(question.needed, asked) && !question.unless;
@@ -75,6 +78,7 @@ function controlFor(asked: Asked, setting: Setting): Question {
                 ...CARD_LOOKS[path.split(".").at(-1)!](
                     !(value as [] | undefined)?.length,
                     setting.answers,
+                    asked.who,
                 ),
                 questions: (card, index) =>
                     questionsOnCard(asked, card, index).flatMap((each) =>
@@ -96,6 +100,7 @@ function controlFor(asked: Asked, setting: Setting): Question {
                 worded(question.preface, asked),
                 isAboutUser(setting, path),
             ];
+            const paired = worded(question.paired, asked);
             return { ...base, kind, paired, preface, autofill, optional: mayBeBlank };
         }
     }

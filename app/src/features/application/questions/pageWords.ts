@@ -1,6 +1,8 @@
+import { livesInRefinancedHome } from "@mortgage/core/loan/application/applicants";
 import { CONSENT_VERSION } from "@mortgage/core/loan/application/consents";
 import { applicantKeys, type Who } from "@mortgage/core/loan/application/steps";
-import { unlistedHome } from "./cards";
+import { splitName } from "@mortgage/core/text/names";
+import { ownsCurrentHome, unlistedHome } from "./cards";
 import type { Page, Setting } from "./question";
 import { type Voice, voiceFor } from "./wording";
 
@@ -13,11 +15,13 @@ interface About extends Setting, Voice {
     named: (title: string) => string;
 }
 
-function knownFromAccount({ account }: Setting): Page["known"] {
-    const [first, ...others] = account?.name.trim().split(/\s+/) ?? [];
+function knownFromAccount({ account, answers }: Setting): Page["known"] {
+    // Once the name is saved, a part that its owner cleared stays blank.
+    const name = answers.people?.borrower?.firstName ? {} : splitName(account?.name ?? "");
     return {
-        "people.borrower.firstName": first,
-        "people.borrower.lastName": others.join(" ") || undefined,
+        ...Object.fromEntries(
+            Object.entries(name).map(([part, text]) => [`people.borrower.${part}`, text]),
+        ),
         "people.borrower.email": account?.email,
         "people.borrower.phone": account?.phone ?? undefined,
     };
@@ -54,9 +58,13 @@ const WORDS: Record<string, (about: About) => Words> = {
         title: `About ${your} household`,
         why: "Marriage can affect who has rights in the home, and military service can open a VA loan. Your language does not affect the decision, and the lender may not have documents in it.",
     }),
-    homes: ({ doYou }) => ({
+    homes: ({ doYou, isUser, refinance, answers }) => ({
         title: `Where ${doYou} live?`,
         intro: "Start with the current home, and go back two years.",
+        known:
+            isUser && refinance
+                ? { "people.borrower.livesInProperty": livesInRefinancedHome(answers) }
+                : undefined,
     }),
     together: () => ({
         title: "Applying with someone?",
@@ -89,7 +97,7 @@ const WORDS: Record<string, (about: About) => Words> = {
         title: refinance ? "Own any other real estate?" : "Own any real estate?",
         intro: unlistedHome(answers)
             ? "You said that you own your home. Add it here, with its mortgage."
-            : "Include rentals and second homes, with their mortgages.",
+            : `Include rentals and second homes, with their mortgages.${refinance ? " Leave out the home being refinanced." : ""}`,
         skipLabel: "None",
     }),
 
@@ -103,7 +111,7 @@ const WORDS: Record<string, (about: About) => Words> = {
         title: named("About this loan"),
         intro: "Every lender must ask these. A yes does not rule you out.",
         known:
-            who === "borrower" && answers.people?.borrower?.residences?.[0]?.housing === "own"
+            who === "borrower" && ownsCurrentHome(answers)
                 ? { "statements.borrower.declarations.ownedHome": { occupancy: "primary" } }
                 : undefined,
     }),
@@ -116,7 +124,7 @@ const WORDS: Record<string, (about: About) => Words> = {
     sign: ({ named, isUser, you }) => ({
         title: named("Agree and sign"),
         intro: isUser
-            ? "Your loan officer sees none of this until you review and submit it."
+            ? "Your loan officer sees none of your answers until you review and submit them."
             : `Hand the phone to ${you}, who must agree and sign in person.`,
         known: { "statements.consentVersion": CONSENT_VERSION },
     }),

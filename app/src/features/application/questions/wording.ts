@@ -32,5 +32,7 @@ export function dollarsOf(value: unknown): string | undefined {
 }
 
 export function aMonth(value: unknown): string | undefined {
-    return figure(value) ? `${formatWholeDollars(figure(value))}/mo` : undefined;
+    return typeof value === "number" && figure(Math.abs(value))
+        ? `${formatWholeDollars(value)}/mo`
+        : undefined;
 }

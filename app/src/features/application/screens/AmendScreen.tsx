@@ -3,8 +3,9 @@ import {
     AMENDMENT_NOTE_LENGTH,
     amendmentProblems,
 } from "@mortgage/core/loan/application/amendment";
-import { findChanges } from "@mortgage/core/loan/application/changes";
-import { finishDraft, stepPayload } from "@mortgage/core/loan/application/questions";
+import { finishDraft } from "@mortgage/core/loan/application/applicable";
+import { amendedChanges } from "@mortgage/core/loan/application/changes";
+import { stepPayload } from "@mortgage/core/loan/application/questions";
 import { draftFrom, type Step, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
 import { ANSWERS_VERSION } from "@mortgage/core/loan/application/upgrades";
 import { dayOf } from "@mortgage/core/time/days";
@@ -25,6 +26,7 @@ import { QueryScreen, StackScreen, useLeaveGuard } from "@/features/shell/StackS
 import { Amendments } from "../components/Amendments";
 import { mergeAnswers } from "../mergeAnswers";
 import { ChangeList } from "../components/ChangeList";
+import type { OpenCard } from "../storage/drafts";
 import { PageScreen } from "../form/PageScreen";
 import { PageTitle } from "../form/PageTitle";
 import type { AnswerStore } from "../form/useQuestionForm";
@@ -50,11 +52,11 @@ function AmendmentForm({ loanId, step, saved, reload }: AmendmentFormProps): Rea
     const store = useAmendmentTyping(loanId, step, latest, saved.amendments.length);
     const { base, typed, note, seen, resumed } = useStore(store);
     const [index, setIndex] = useState(resumed ? REVIEW : 0);
-    const [card, setCard] = useState<string>();
+    const [card, setCard] = useState<OpenCard>({});
     const pagesFor = usePages({ amending: true });
     const meanwhile = saved.amendments.slice(seen).filter((each) => each.step === step);
     const answers = mergeAnswers(base, finishDraft(typed), latest);
-    const changes = findChanges(step, latest, answers);
+    const changes = amendedChanges(step, latest, answers);
     const pages = pagesFor(step, typed);
     useLeaveGuard(changes.length > 0, () => Boolean(store.getState().sent));
 
@@ -90,7 +92,7 @@ function AmendmentForm({ loanId, step, saved, reload }: AmendmentFormProps): Rea
                 subtitle={`Amending, page ${index + 1} of ${pages.length}`}
                 store={answerStore}
                 pageFor={(draft) => pageNow(pagesFor(step, draft), pages[index])}
-                openCard={card}
+                open={card}
                 onOpenCard={setCard}
                 onBack={index > 0 ? () => turnTo(index - 1) : undefined}
                 onContinue={() => turnTo(index + 1)}

@@ -1,5 +1,6 @@
 import type { ConsentRecord, SavedApplication } from "@mortgage/core/api/application";
 import type { Loan } from "@mortgage/core/api/loans";
+import { applicable } from "@mortgage/core/loan/application/applicable";
 import { CONSENT_NAMES } from "@mortgage/core/loan/application/consents";
 import { describeApplication } from "@mortgage/core/loan/application/describe";
 import { applicantKeys, draftFrom } from "@mortgage/core/loan/application/steps";
@@ -81,7 +82,7 @@ function Answers({ loanId, saved, isCurrent, loan }: AnswersProps): ReactElement
     const isOpen = loan !== undefined && !isFinal(loan.status);
     const isAmended = isCurrent && saved.amendments.length > 0;
     const signed = isAmended ? null : saved.signedCopy;
-    const answers = useMemo(() => draftFrom(saved.items), [saved]);
+    const answers = useMemo(() => applicable(draftFrom(saved.items)), [saved]);
     const today = useSummaryRows(answers, true);
     const reveals = applicantKeys(answers).map((who) => (
         <SsnReveal
@@ -98,12 +99,12 @@ function Answers({ loanId, saved, isCurrent, loan }: AnswersProps): ReactElement
     return (
         <>
             {loan && manages && !isCurrent && <SignedExport loan={loan} />}
+            {isAmended && <Amendments title="Amendments" amendments={saved.amendments} />}
             {signed ? (
                 <SummaryCard title="Summary, as signed" rows={signed.summary} />
             ) : (
                 <SummaryCard title="Summary, at today's rates" rows={today} />
             )}
-            {isAmended && <Amendments title="Amendments" amendments={saved.amendments} />}
             <ApplicationSections
                 sections={signed?.sections ?? describeApplication(answers)}
                 action={manages && isCurrent && isOpen ? amend : undefined}

@@ -2,24 +2,38 @@ import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { STEP_KEYS, STEPS } from "@mortgage/core/loan/application/steps";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
-import { answersOf, drafts, withConflict, withServerSteps } from "../storage/drafts";
+import { ConfirmHost } from "@/components/confirm";
+import {
+    answersOf,
+    drafts,
+    type Prefill,
+    startDraftWith,
+    withConflict,
+    withReceipt,
+    withServerSteps,
+} from "../storage/drafts";
 import { saveStep } from "../storage/sync";
 import { fakeServer, refuse, signInAs, stopApp } from "../../../../test/fakeServer";
 import { setConnected } from "../../../../test/phone";
 import { press, showScreen, type } from "../../../../test/showScreen";
+import { takePrefill } from "../prefill";
 import WizardScreen from "./WizardScreen";
 
 const answers = () => answersOf(drafts.useStore.getState().value);
 
-async function openAt(step, page, steps = [1]) {
+async function openAt(step, page, steps = [1], sample: any = sampleApplication()) {
     fakeServer();
     await signInAs();
     setConnected(false);
-    const sample = sampleApplication();
     for (const done of steps)
         await saveStep({ step: done as 1, payload: sample[STEP_KEYS[done]], complete: true });
     await drafts.update((draft) => ({ ...draft, place: { step, page } }));
-    showScreen(<WizardScreen />);
+    showScreen(
+        <>
+            <WizardScreen />
+            <ConfirmHost />
+        </>,
+    );
     await screen.findByText(`Step ${step} of 6`);
 }
 
@@ -163,4 +177,86 @@ test("an SSN with other first digits lapses the signature offline", async () => 
     await type("Social Security number", "401228391");
     await press("Review");
     expect(screen.getByText("Your signature has lapsed")).toBeOnTheScreen();
+});
+
+test("Cancel undoes what was typed in a card's sheet, after asking, and keeps another device's change", async () => {
+    await openAt(5, "debts", [1, 5]);
+    const [visa] = answers().debts!.debts!;
+    const saved = (revision, debt) =>
+        ({ step: 5, revision, version: 2, payload: { debts: [debt] } }) as never;
+    await act(() =>
+        drafts.update((draft) => withServerSteps({ ...draft, steps: {} }, [saved(1, visa)])),
+    );
+    await press(/Harbor Visa/);
+    await type("Paid to", "Harbor Gold");
+    await act(() =>
+        drafts.update((draft) => withConflict(draft, saved(2, { ...visa, payment: 70 }))),
+    );
+    await press("Cancel");
+    await press("Discard");
+    expect(answers().debts?.debts).toEqual([{ ...visa, payment: 70 }]);
+
+    await press("Add a debt");
+    await press("Cancel");
+    expect(answers().debts?.debts).toHaveLength(1);
+});
+
+test("a card that was left half filled holds its page", async () => {
+    await openAt(5, "debts", [5], { debts: { debts: [{ creditor: "Summit" }] } });
+    await press("Continue");
+    await screen.findByText("Finish or remove the card that needs details");
+});
+
+test("a co-borrower added from Review is asked for income next", async () => {
+    const { people } = sampleApplication("selfEmployedCouple");
+    await openAt(2, "coBorrower-homes", [1, 2, 3, 4, 5], { ...sampleApplication(), people });
+    await press("Continue");
+    await screen.findByText("Where does Noor work?");
+    await press("No job");
+    await press("No other income");
+    await screen.findByText("Step 6 of 6");
+});
+
+test("the field says so when the server finds the first borrower's SSN behind the mask", async () => {
+    const couple = sampleApplication("selfEmployedCouple");
+    couple.people.borrower.ssn = "***-**-8391";
+    await openAt(2, "coBorrower-identity", [1, 2], couple);
+    await type("Social Security number", "512448391");
+    const saved = { step: 2, revision: 1, payload: { coBorrower: { sameSsn: true } } } as never;
+    await act(() =>
+        drafts.update((draft) =>
+            withReceipt(draft, { ...draft.steps[2]!, complete: false }, saved),
+        ),
+    );
+    await press("Continue");
+    await screen.findByText("This is the first borrower's number");
+    await type("Social Security number", "401228391");
+    await press("Continue");
+    await screen.findByText("About Noor's household");
+});
+
+test("someone who lives in the refinanced home is not told to list it, however it is spelled", async () => {
+    const sample = sampleApplication("vaRefinance");
+    sample.people.borrower.residences[0].address.street = "418 Alder Ct";
+    await openAt(4, "properties", [1, 2, 3], sample);
+    expect(screen.getByText(/Leave out the home being refinanced/)).toBeOnTheScreen();
+});
+
+test("a calculator's loan replaces a draft's only on a yes, and a refinance carries its balance", async () => {
+    await openAt(1, "price");
+    const before = answers();
+    const loan: Prefill = {
+        purpose: "refinance",
+        program: "fha",
+        price: 500000,
+        downPayment: 180000,
+    };
+    const offer = () => act(() => startDraftWith(loan).then(() => void takePrefill()));
+    await offer();
+    expect(screen.getByText(/buying at \$380,000.*refinancing \$320,000/)).toBeOnTheScreen();
+    await press("Keep my draft as it is");
+    expect(answers()).toEqual(before);
+    await offer();
+    await press("Use this loan instead");
+    expect(answers().property).toMatchObject({ price: 500000, currentLoan: { balance: 320000 } });
 });

@@ -7,7 +7,7 @@ import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "re
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
 import { EmptyState, ErrorState, LoadingState } from "@/components/States";
-import { drafts, firstOpenStep, hasUnsent, stepsOf } from "../storage/drafts";
+import { drafts, hasUnsent, stepsOf } from "../storage/drafts";
 import { forgetDraft } from "../storage/sync";
 import { inWizard } from "@/data/storage/preferences";
 import { useApiQuery } from "@/data/api/queries";
@@ -18,7 +18,7 @@ import { goHome, replaceScreen, setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { ConflictChooser } from "../components/ConflictChooser";
-import { currentDraft, goTo, placeToResume, REVIEW } from "../draftAnswers";
+import { firstStepToDo, goTo, placeToResume, REVIEW } from "../draftAnswers";
 import { Discarded, Overtaken } from "../components/LeftoverAnswers";
 import { ReviewPage } from "../components/ReviewPage";
 import { useOpenDraft } from "../hooks/useOpenDraft";
@@ -70,7 +70,7 @@ function Wizard({ step }: ScreenProps<"Application">): ReactElement {
     const asked = STEPS.find((number) => number === step);
     const needsPlace = opened && !refusal && (!place || asked !== undefined);
     const findPlace = useEffectEvent(() => {
-        const open = asked ?? firstOpenStep(currentDraft());
+        const open = asked ?? firstStepToDo();
         if (place?.step !== open) goTo(open ? placeToResume(open, pagesFor) : REVIEW);
         else if (!place) goTo(REVIEW);
         if (asked) setScreenParams({ step: undefined });

@@ -9,10 +9,11 @@ import {
 } from "@mortgage/core/loan/application/steps";
 import { ANSWERS_VERSION, upgraded } from "@mortgage/core/loan/application/upgrades";
 import type { Program, Purpose } from "@mortgage/core/loan/kinds";
+import { valueAt, withValueAt } from "@mortgage/core/text/typed";
 import { randomUUID } from "expo-crypto";
 import { useShallow } from "zustand/react/shallow";
 import { createStoredState } from "@/data/storage/storedState";
-import { same } from "../mergeAnswers";
+import { mergeAnswers, same } from "../mergeAnswers";
 import { mergeStep, movedCard } from "./merging";
 
 export interface DraftStep {
@@ -33,18 +34,27 @@ export interface DraftStep {
     theirs?: SavedStep;
 }
 
-/** Where the wizard stands: a page and, if a sheet is open, the path of its card. */
-export interface Place {
+/** Empty unless a card's sheet is open. */
+export interface OpenCard {
+    /** The card's path. */
+    card?: string;
+    /** The card without what was typed in the sheet, for Cancel to put back. */
+    unedited?: object;
+    isNew?: boolean;
+}
+
+/** Where the wizard stands. */
+export interface Place extends OpenCard {
     step: Step;
     /** A page's id, or "review". */
     page: string;
-    card?: string;
 }
 
 export interface Prefill {
     purpose: Purpose;
     program: Program;
     price: number;
+    /** In a refinance, the equity that the new loan leaves. */
     downPayment: number;
 }
 
@@ -120,6 +130,14 @@ function sameJson(a: unknown, b: unknown): boolean {
     return JSON.stringify(a) === JSON.stringify(b);
 }
 
+/** Only the server can tell that a number typed here is the one behind the other borrower's mask. */
+function withSsnVerdict(sent: DraftStep, saved: SavedStep): DraftStep {
+    const path = ["coBorrower", "sameSsn"];
+    return valueAt(saved.payload, path)
+        ? { ...sent, payload: withValueAt(sent.payload, path, true) }
+        : sent;
+}
+
 /** After the server took `sent`. A finished step is replaced by the reply, whose SSNs are masked. */
 export function withReceipt(draft: StoredDraft, sent: DraftStep, saved: SavedStep): StoredDraft {
     const now = draft.steps[sent.step];
@@ -127,7 +145,7 @@ export function withReceipt(draft: StoredDraft, sent: DraftStep, saved: SavedSte
     if (now.unsent?.number !== sent.unsent?.number) {
         return withStep(draft, { ...now, revision: saved.revision, base: upgraded(sent).payload });
     }
-    const { payload, version } = sent.complete ? saved : sent;
+    const { payload, version } = sent.complete ? saved : withSsnVerdict(sent, saved);
     return withStep(draft, { ...copyOf(saved), payload, version, passed: now.passed });
 }
 
@@ -135,8 +153,14 @@ function withArrivals(draft: StoredDraft, entries: DraftStep[]): StoredDraft {
     const next = entries.reduce(withStep, { ...draft, arrivals: (draft.arrivals ?? 0) + 1 });
     const { place } = draft;
     if (!place?.card) return next;
-    const card = movedCard(place.card, answersOf(draft), answersOf(next));
-    return card === place.card ? next : { ...next, place: { ...place, card } };
+    const [before, after] = [draft, next].map(answersOf);
+    const card = movedCard(place.card, before, after);
+    const [was, now] = [
+        valueAt(before, place.card.split(".")),
+        card && valueAt(after, card.split(".")),
+    ];
+    const unedited = place.unedited && mergeAnswers(was, place.unedited, now, "theirs");
+    return { ...next, place: { ...place, card, unedited } };
 }
 
 /** Takes the server's newer steps, except those with unsent edits: sending them tells if they clash. */
@@ -144,9 +168,10 @@ export function withServerSteps(draft: StoredDraft, saved: SavedStep[]): StoredD
     const newer = saved.filter(({ step, revision, payload }) => {
         const mine = draft.steps[step];
         if (!mine || mine.unsent) return !mine;
-        // The server ties an old signature to the answers without making a new revision.
-        const isTied = step === 6 && revision === mine.revision && !sameJson(payload, mine.payload);
-        return isTied || revision > mine.revision;
+        // With no new revision, the server ties an old signature and points out a shared SSN.
+        const isServers = step === 6 || (step === 2 && mine.complete);
+        const isAddedTo = isServers && revision === mine.revision && !same(payload, mine.payload);
+        return isAddedTo || revision > mine.revision;
     });
     if (newer.length === 0) return draft;
     // A step that another device is half way through editing has still been passed.
@@ -186,6 +211,13 @@ export function asDiscarded(draft: StoredDraft): StoredDraft {
     return draft.discarded ? draft : { ...draft, discarded: true };
 }
 
+/** The steps that lose their edits come back from the server. */
+export function withoutUnsent(draft: StoredDraft): StoredDraft {
+    const sent = stepsOf(draft).filter(({ unsent }) => !unsent);
+    const generation = draft.generation + 1;
+    return sent.reduce(withStep, { ...draft, steps: {}, place: undefined, generation });
+}
+
 /** The same answers, to be sent whole as a new loan. */
 export function asNewLoan(draft: StoredDraft): StoredDraft {
     return stepsOf(draft)
@@ -199,7 +231,7 @@ export interface DraftProgress {
     step: Step;
 }
 
-export function firstOpenStep(draft: StoredDraft): Step | undefined {
+function firstOpenStep(draft: StoredDraft): Step | undefined {
     return STEPS.find((step) => !draft.steps[step]?.complete);
 }
 
@@ -216,7 +248,7 @@ export function useDraftProgress(): DraftProgress | null {
     return drafts.useStore(useShallow(({ value }) => progressOf(value)));
 }
 
-/** Figures for step 1, which the wizard takes when it next opens. */
+/** Figures for step 1, which the wizard offers when it next opens. */
 export function startDraftWith(prefill: Prefill): Promise<boolean> {
     return drafts.update((draft) => ({ ...draft, prefill }));
 }

@@ -228,7 +228,26 @@ test.each([
     },
 );
 
-test("edits to a draft that was submitted elsewhere are kept and set aside", async () => {
+async function discardJobAndRestart(server) {
+    await require("@/data/outbox/outbox").discardJob(sync().draftJobs.list()[0].id);
+    await wait(1000);
+    await server.start();
+    await wait(1000);
+    expect(sync().draftJobs.list()).toEqual([]);
+}
+
+test("discarding the unsent answers takes the edits with it, and brings the server's back", async () => {
+    const server = await begin();
+    await type(1, "sent before");
+    await wait(1000);
+    server.write("a", 1, { payload: { text: "theirs" } });
+    await type(1, "mine");
+    await wait(1000);
+    await discardJobAndRestart(server);
+    expect(draft().steps[1].payload).toEqual({ text: "theirs" });
+});
+
+test("edits to a draft that was submitted elsewhere are kept and set aside until they are discarded", async () => {
     const server = await begin();
     await type(1, "sent before");
     await wait(1000);
@@ -240,4 +259,6 @@ test("edits to a draft that was submitted elsewhere are kept and set aside", asy
         steps: { 1: { payload: { text: "typed after" } } },
     });
     expect(sync().draftJobs.list()).toMatchObject([{ state: "refused" }]);
+    await discardJobAndRestart(server);
+    expect(draft().steps).toEqual({});
 });

@@ -22,6 +22,7 @@ import {
     withChoice,
     withConflict,
     withEdit,
+    withoutUnsent,
     withReceipt,
     withServerSteps,
 } from "./drafts";
@@ -133,13 +134,29 @@ export const draftJobs = defineJob<null>("draft", {
         });
     },
     describe: () => ({ title: "Your application", detail: "Answers saved on this phone" }),
+    release: (_, outcome) => outcome === "discarded" && dropUnsent(),
 });
+
+/** The job only stands for the edits, so they go with it. Otherwise each start would queue them again. */
+async function dropUnsent(): Promise<void> {
+    const { read, update, signal } = await holdDraft();
+    const { overtaken, discarded, loanId: id } = read();
+    if (overtaken || discarded || !id) return forgetDraft();
+    await update(withoutUnsent);
+    await queueSync();
+    // If this fails, the wizard fetches them as it opens.
+    request("GET /loans/:id/application", { params: { id }, signal })
+        .then(({ items, submittedAt }) =>
+            update((draft) => withServerSteps(draft, submittedAt ? [] : items)),
+        )
+        .catch(() => {});
+}
 
 async function queueSync(): Promise<void> {
     syncSoon.clear();
     if (!currentScope()) return;
     const refused = draftJobs.list().filter(({ state }) => state === "refused");
-    const discarding = refused.map(({ id }) => discardJob(id));
+    const discarding = refused.map(({ id }) => discardJob(id, "replaced"));
     if (hasUnsent(drafts.useStore.getState().value)) {
         await draftJobs.enqueue(null, { lane: LANE, mergeKey: LANE });
     }
@@ -169,7 +186,7 @@ export async function keepAsNewDraft(): Promise<void> {
 export async function forgetDraft(): Promise<void> {
     letGo();
     await Promise.all([
-        ...draftJobs.list().map(({ id }) => discardJob(id)),
+        ...draftJobs.list().map(({ id }) => discardJob(id, "replaced")),
         drafts.update(({ prefill, generation }) => ({
             ...NO_DRAFT,
             prefill,

@@ -42,7 +42,7 @@ export function NoLoan(): ReactElement {
             <HeroCard
                 eyebrow="No loan yet"
                 title="Your next home starts here"
-                detail="Apply to buy or refinance. Nothing goes to the lender until you submit."
+                detail="Apply to buy or refinance. Your draft is kept, encrypted, on the lender's server. Until you submit, your loan officer sees your contact details, who referred you and your step, but no answers."
             >
                 <Button
                     kind="light"
@@ -100,7 +100,11 @@ export function Draft({ loanId, progress }: DraftProps): ReactElement {
                 eyebrow="Your application"
                 badge="Draft"
                 title={progress ? `Step ${progress.step} of ${STEPS.length}` : "Pick it up again"}
-                detail={progress ? STEP_NAMES[progress.step] : "Only you see it until you submit."}
+                detail={
+                    progress
+                        ? STEP_NAMES[progress.step]
+                        : "Your loan officer sees no answers until you submit."
+                }
             >
                 {progress && <StepsDone />}
                 <Button

@@ -1,6 +1,6 @@
 import type { Contact } from "@mortgage/core/api/accounts";
 import type { Role } from "@mortgage/core/loan/kinds";
-import { formatPhone } from "@mortgage/core/text/phone";
+import { formatPhone, phoneLink } from "@mortgage/core/text/phone";
 import Mail from "lucide-react-native/icons/mail";
 import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
@@ -38,7 +38,7 @@ export function ContactCard({ contact }: { contact: Contact }): ReactElement {
                             tone="accent"
                             label={`Call ${name}`}
                             onPress={() =>
-                                reach(`tel:+1${phone}`, `Call ${formatPhone(phone)} from a phone.`)
+                                reach(phoneLink(phone), `Call ${formatPhone(phone)} from a phone.`)
                             }
                         />
                     ) : null}

@@ -28,7 +28,7 @@ function payItems(links: Links, job: Job, employer: Labelled): Tree[] {
     const { base, overtime, bonus, commission } = jobIncome(job);
     const parts =
         job.kind === "self_employed"
-            ? { SelfEmploymentIncome: base }
+            ? { SelfEmploymentIncome: base, SelfEmploymentLoss: -base }
             : { Base: base, Overtime: overtime, Bonus: bonus, Commissions: commission };
     return Object.entries(parts)
         .filter(([, perMonth]) => perMonth > 0)
@@ -144,9 +144,10 @@ export function borrowerParty(
         INDIVIDUAL: {
             CONTACT_POINTS: contactPoints(applicant),
             NAME: {
-                FirstName: applicant.firstName,
+                // A person's only name goes where systems require one: in the last name.
+                FirstName: applicant.lastName && applicant.firstName,
                 FullName: applicant.name,
-                LastName: applicant.lastName,
+                LastName: applicant.lastName ?? applicant.firstName,
                 MiddleName: applicant.middleName,
                 SuffixName: applicant.suffix,
             },

@@ -1,24 +1,31 @@
-import type { Address } from "@mortgage/core/loan/application/parts";
+import { type AddressAnywhere, isAbroad } from "@mortgage/core/loan/application/addresses";
+import { phoneParts } from "@mortgage/core/text/phone";
 import type { Tree } from "./tree";
 
-export function addressTree(address: Address | null): Tree | null {
+export function addressTree(address: AddressAnywhere | null): Tree | null {
     return (
         address && {
             AddressLineText: address.street,
             AddressUnitIdentifier: address.unit,
             CityName: address.city,
-            CountryCode: "US",
-            PostalCode: address.zip.replace("-", ""),
-            StateCode: address.state,
+            CountryCode: address.country ?? "US",
+            ...(isAbroad(address)
+                ? { PostalCode: address.postalCode, StateName: address.region }
+                : { PostalCode: address.zip?.replace("-", ""), StateCode: address.state }),
         }
     );
 }
 
 export function contactPoints(contact: { phone?: string | null; email?: string }): Tree {
+    const { number, extension } = phoneParts(contact.phone ?? "");
+    const telephone = {
+        ContactPointTelephoneExtensionValue: extension,
+        ContactPointTelephoneValue: number,
+    };
     return {
         CONTACT_POINT: [
             { CONTACT_POINT_EMAIL: { ContactPointEmailValue: contact.email } },
-            { CONTACT_POINT_TELEPHONE: { ContactPointTelephoneValue: contact.phone } },
+            { CONTACT_POINT_TELEPHONE: telephone },
         ],
     };
 }

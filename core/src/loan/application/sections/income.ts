@@ -1,0 +1,76 @@
+import { z } from "zod";
+import { amountOrLoss, text } from "../../../api/fields";
+import * as names from "../choices";
+import {
+    ask,
+    asking,
+    between,
+    cards,
+    choice,
+    id,
+    money,
+    moneyOrZero,
+    month,
+    phone,
+    type Question,
+    words,
+} from "../parts";
+import { isJoint } from "./people";
+
+const jobKind: Question = {
+    kind: "choice",
+    label: "Kind of work",
+    hint: "Self-employed means owning 25% or more of the business.",
+    options: names.JOB_KINDS,
+};
+const position = {
+    title: words("Job title", text(100, "Enter the job title")),
+    since: month("Started"),
+    until: month("Left", { unless: "Still working there?" }).nullable().default(null),
+};
+const workPhone = phone("Work phone").optional();
+const employment = z.object({
+    id,
+    kind: ask(z.literal("employed"), jobKind),
+    employer: words("Employer", text(100, "Enter the name")),
+    ...position,
+    pay: money("Base pay before tax"),
+    payPeriod: choice("Pay period", names.PAY_PERIODS),
+    hoursPerWeek: asking("decimal", between(1, 100))("Hours a week", {
+        when: ({ here }) => here.payPeriod === "hour",
+        needed: "Enter the usual hours",
+    }).optional(),
+    overtimePerYear: moneyOrZero("Overtime a year").default(0),
+    bonusPerYear: moneyOrZero("Bonus a year").default(0),
+    commissionPerYear: moneyOrZero("Commission a year").default(0),
+    phone: workPhone,
+});
+const business = z.object({
+    id,
+    kind: ask(z.literal("self_employed"), jobKind),
+    employer: words("Business name", text(100, "Enter the name")),
+    ...position,
+    ownershipPercent: ask(between(25, 100), { kind: "percent", label: "Share owned" }),
+    profitPerYear: asking("moneyOrLoss", amountOrLoss)("Profit a year", {
+        hint: "That share, after expenses, as on the last tax return. A loss takes a minus sign.",
+    }),
+    phone: workPhone,
+});
+const job = z.discriminatedUnion("kind", [employment, business], "Choose one");
+const otherIncome = z.object({
+    id,
+    kind: choice("Kind of income", names.INCOME_KINDS),
+    perMonth: money("Amount a month"),
+});
+const earnings = z.object({
+    jobs: cards("job", job, { page: "jobs" }),
+    otherIncome: cards("income", otherIncome, { page: "other" }),
+});
+export const income = z.object({
+    borrower: earnings,
+    coBorrower: ask(earnings, { when: isJoint, reopens: true }).nullable().default(null),
+});
+
+export type Job = z.infer<typeof job>;
+export type OtherIncome = z.infer<typeof otherIncome>;
+export type Earnings = z.infer<typeof earnings>;

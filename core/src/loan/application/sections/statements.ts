@@ -1,0 +1,104 @@
+import { z } from "zod";
+import { text } from "../../../api/fields";
+import * as names from "../choices";
+import * as consents from "../consents";
+import {
+    ask,
+    choice,
+    type Context,
+    gate,
+    money,
+    type Question,
+    several,
+    words,
+    yesNo,
+} from "../parts";
+import { isJoint } from "./people";
+import { isPurchase } from "./property";
+
+/** Form 1003's declarations, in plain words. */
+const declarations = z.object({
+    willLiveThere: yesNo("Will you live in this home as your main home?", {
+        when: ({ all, here, who }) =>
+            all.property?.occupancy === "primary" &&
+            (who === "coBorrower"
+                ? !all.people?.coBorrower?.livesWithBorrower
+                : typeof here.willLiveThere === "boolean"),
+        reopens: true,
+    }).optional(),
+    ownedHome: gate("Have you owned a home in the last three years?", {
+        occupancy: choice("How it was used", names.OCCUPANCIES),
+        title: choice("How you owned it", names.TITLE_KINDS),
+    }),
+    tiedToSeller: yesNo("Are you related to the seller, or in business with them?", {
+        when: isPurchase,
+        needed: "Choose yes or no",
+    }).optional(),
+    borrowedMoney: gate("Are you borrowing any money for this that you have not listed?", {
+        amount: money("Amount borrowed"),
+    }),
+    priorityLien: yesNo(
+        "Will the home carry a lien that could outrank this mortgage, such as a PACE energy loan?",
+    ),
+    otherMortgage: yesNo("Are you applying for a mortgage on another property?", {
+        page: "finances",
+    }),
+    newCredit: yesNo("Will you apply for any other credit before closing?"),
+    coSigner: yesNo("Have you co-signed or guaranteed a debt that you have not listed?"),
+    judgments: yesNo("Are there unpaid court judgments against you?"),
+    federalDebt: yesNo("Are you behind on a federal debt, such as taxes or a student loan?"),
+    lawsuit: yesNo("Are you in a lawsuit that could cost you money?"),
+    deedInLieu: yesNo(
+        "In the last 7 years, have you handed a home to a lender to avoid foreclosure?",
+        { page: "past" },
+    ),
+    shortSale: yesNo("In the last 7 years, have you sold a home for less than its mortgage?"),
+    foreclosure: yesNo("In the last 7 years, have you had a property foreclosed on?"),
+    bankruptcy: gate("In the last 7 years, have you declared bankruptcy?", {
+        chapters: several("Which kind", names.BANKRUPTCY_CHAPTERS),
+    }),
+});
+const demographics = z.object({
+    ethnicity: several("Ethnicity", names.ETHNICITIES),
+    race: several("Race", names.RACES),
+    sex: several("Sex", names.SEXES),
+});
+
+function consentText(kind: consents.ConsentKind): (context: Context) => string {
+    return ({ all }) => {
+        const version: consents.ConsentVersion | undefined = all.statements?.consentVersion;
+        return consents.CONSENT_TEXTS[version ?? consents.CONSENT_VERSION][kind];
+    };
+}
+function consent(kind: consents.ConsentKind, more?: Partial<Question>): Question {
+    const [label, hint] = [consents.CONSENT_NAMES[kind], consentText(kind)];
+    return { kind: "tick", label, hint, labels: ["Agreed", "Not agreed"], page: "sign", ...more };
+}
+const agreed = z.literal(true, "This is needed to apply");
+const signature = text(200, "Type your name to sign").describe("Holds the first and last name");
+const statement = z.object({
+    declarations: ask(declarations, { page: "home", heading: "declarations" }),
+    demographics: ask(demographics, { page: "demographics", heading: "demographic information" }),
+    electronicRecords: ask(agreed, consent("electronicRecords", { heading: "consents" })),
+    creditCheck: ask(agreed, consent("creditCheck")),
+    jointApplication: ask(
+        z.boolean(),
+        consent("jointApplication", { when: isJoint, needed: "This is needed to apply together" }),
+    ).default(false),
+    signature: words(consents.CONSENT_NAMES.signature, signature, {
+        preface: consentText("signature"),
+    }),
+    signedFor: z.string().optional().describe("Marks the answers as signed. Leave it out to sign"),
+});
+export const statements = z.object({
+    borrower: statement,
+    coBorrower: ask(statement, { when: isJoint }).nullable().default(null),
+    shareWithAgent: ask(
+        z.boolean(),
+        consent("shareWithAgent", { page: "borrower-sign", heading: "Sharing" }),
+    ).default(false),
+    consentVersion: z.enum(consents.CONSENT_VERSIONS).default(consents.CONSENT_VERSION),
+});
+
+export type Demographics = z.infer<typeof demographics>;
+export type Statement = z.infer<typeof statement>;
