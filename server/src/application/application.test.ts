@@ -198,6 +198,7 @@ describe("answers that depend on others", () => {
         expect(items.filter((each) => !each.complete)).toMatchObject([{ step: 3 }]);
         expect((await submit()).json().message).toBe("Finish these steps first: Income.");
         await put(3, { payload: sample.income, complete });
+        await put(6, { payload: couple.statements, complete });
         expect((await submit()).statusCode).toBe(200);
     });
 

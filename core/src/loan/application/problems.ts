@@ -102,10 +102,12 @@ function letters(name = ""): string {
     return folded(name).replace(/\s/g, "");
 }
 
+/** A signature is for the draft as it was typed, with any answers that do not apply. */
 function* statementRules(draft: ApplicationDraft): ReturnType<Rules> {
+    const { people } = applicable(draft, [2]);
     for (const who of applicantKeys(draft)) {
         const { demographics = {}, signature: signed } = draft.statements?.[who] ?? {};
-        const { firstName, lastName } = draft.people?.[who] ?? {};
+        const { firstName, lastName } = people?.[who] ?? {};
         for (const [question, answers = []] of Object.entries<string[] | undefined>(demographics)) {
             if (answers.length > 1 && answers.includes("declined")) {
                 yield [`${who}.demographics.${question}`, "Either answer or decline"];
@@ -133,7 +135,7 @@ const RULES: Partial<Record<Step, Rules>> = {
 };
 
 export function stepProblems(step: Step, typed: ApplicationDraft, today: Day): Problems {
-    const draft = applicable(typed, step === 6 ? [2, 6] : [step]);
+    const draft = applicable(typed, [step]);
     const key = STEP_KEYS[step];
     const { error } = applicationSchema.shape[key].safeParse(stepPayload(step, draft));
     const problems: Problems = {};
@@ -149,7 +151,7 @@ export function stepProblems(step: Step, typed: ApplicationDraft, today: Day): P
             : question.kind === "tick" && !value;
         if (message && (isBlank || value === undefined)) problems[path] ??= message;
     }
-    for (const [path, message] of RULES[step]?.(draft, today) ?? []) {
+    for (const [path, message] of RULES[step]?.(step === 6 ? typed : draft, today) ?? []) {
         problems[`${key}.${path}`] ??= message;
     }
     return problems;
