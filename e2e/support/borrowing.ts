@@ -1,4 +1,5 @@
-import { type AddressAnywhere, COUNTRIES } from "@mortgage/core/loan/application/addresses";
+import type { AddressAnywhere } from "@mortgage/core/loan/application/addresses";
+import { COUNTRIES } from "@mortgage/core/loan/application/countries";
 import type { OwnedProperty } from "@mortgage/core/loan/application/schema";
 import { type Step } from "@mortgage/core/loan/application/steps";
 import { expect, type Locator, type Page } from "@playwright/test";

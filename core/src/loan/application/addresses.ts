@@ -1,11 +1,8 @@
 import { z } from "zod";
 import { optionalText, text } from "../../api/fields";
-import COUNTRY_NAMES from "./countries.json";
+import { COUNTRIES } from "./countries";
 import { ask, choice, type Context, words } from "./parts";
 import { stateCode, STATES } from "./states";
-
-/** By ISO 3166-1 code, in the Unicode CLDR's English names. */
-export const COUNTRIES: Record<string, string> = COUNTRY_NAMES;
 
 const partOf = "Address";
 const NO_STATE = "Enter a state, like TX";

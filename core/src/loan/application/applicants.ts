@@ -1,4 +1,5 @@
-import { type AddressAnywhere, COUNTRIES, isAbroad } from "./addresses";
+import { type AddressAnywhere, isAbroad } from "./addresses";
+import { COUNTRIES } from "./countries";
 import type { Application, Earnings, Person, Residence, Statement } from "./schema";
 import { WHO, type ApplicationDraft, type Draft, type Who } from "./steps";
 

@@ -1,6 +1,7 @@
-import { COUNTRIES, isAbroad } from "@mortgage/core/loan/application/addresses";
+import { isAbroad } from "@mortgage/core/loan/application/addresses";
 import { latestFirst, livesInRefinancedHome } from "@mortgage/core/loan/application/applicants";
 import * as names from "@mortgage/core/loan/application/choices";
+import { COUNTRIES } from "@mortgage/core/loan/application/countries";
 import {
     debtCounts,
     debtPayment,
