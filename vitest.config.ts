@@ -7,7 +7,7 @@ import { defineConfig } from "vitest/config";
 const BOTH_ENGINES = [
     "server/test/{access,formats,sequences}/*.test.ts",
     "server/test/overlaps.test.ts",
-    "server/test/operations/{backup,crash,deadConnection,fuzz,outages,races,s3}.test.ts",
+    "server/test/operations/{backup,crash,deadConnection,fuzz,key,outages,races,s3}.test.ts",
     "server/src/{http,listings,messages,news,notifications}/*.test.ts",
     "server/src/documents/deliveries.test.ts",
     "server/src/views/pipeline.test.ts",

@@ -63,6 +63,7 @@ if (only !== "web") {
             absWorkingDir: ROOT,
             entryPoints: {
                 cli: "server/src/cli/main.ts",
+                decoderProcess: "server/src/documents/media/decoderProcess.ts",
                 decoderThread: "server/src/documents/media/decoderThread.ts",
             },
             outdir: "dist",

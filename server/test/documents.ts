@@ -1,6 +1,8 @@
-import { arrayBuffer } from "node:stream/consumers";
+import { arrayBuffer, buffer } from "node:stream/consumers";
+import { promisify } from "node:util";
 import { MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
 import PdfKit from "pdfkit";
+import yauzl from "yauzl";
 import { submittedLoan } from "../src/demo/application";
 import type { Person } from "../src/demo/caller";
 import { samplePdf } from "../src/demo/sampleDocuments";
@@ -48,4 +50,17 @@ export async function fullPdf() {
     const pdf = Buffer.from(await (await pdfOf()).arrayBuffer());
     const end = pdf.subarray(pdf.lastIndexOf("startxref"));
     return Buffer.concat([pdf, Buffer.alloc(MAX_FILE_BYTES - pdf.length - end.length, " "), end]);
+}
+
+export async function unzip(bytes: Buffer) {
+    const zip = await promisify<Buffer, yauzl.ZipFile>(yauzl.fromBuffer)(bytes);
+    const entries: yauzl.Entry[] = [];
+    await new Promise((done) => zip.on("entry", (entry) => entries.push(entry)).on("end", done));
+    const open = promisify<yauzl.Entry, NodeJS.ReadableStream>(zip.openReadStream.bind(zip));
+    return Promise.all(
+        entries.map(async (entry) => ({
+            name: entry.fileName,
+            bytes: await buffer(await open(entry)),
+        })),
+    );
 }

@@ -1,5 +1,6 @@
 import { PDFiumLibrary } from "@hyzyla/pdfium";
 import jsQR from "jsqr";
+import sharp from "sharp";
 
 let library: Promise<PDFiumLibrary> | undefined;
 
@@ -14,4 +15,16 @@ export async function readPdf(bytes: Uint8Array, { qr = false } = {}) {
     } finally {
         document.destroy();
     }
+}
+
+/** Its first page as a PNG, drawn by a reader that has no fonts but Western European ones. */
+export async function firstPageOf(bytes: Uint8Array) {
+    const document = await (await (library ??= PDFiumLibrary.init())).loadDocument(bytes);
+    const { data, width, height } = await document
+        .getPage(0)
+        .render({ scale: 1, render: "bitmap" });
+    document.destroy();
+    return sharp(data, { raw: { width, height, channels: 4 } })
+        .png()
+        .toBuffer();
 }

@@ -36,6 +36,10 @@ export const FILE_PROBLEMS = {
     file_too_many_pixels:
         "This photo has too many megapixels. Take it at the camera's normal size, or scan the page.",
     file_too_many_pages: `This PDF has over ${MAX_FILE_PAGES} pages. Send only the pages that are needed.`,
+    file_dynamic_form:
+        "This form shows only in Adobe Acrobat Reader. Open it there, print it to a new PDF or scan a paper copy, and send that.",
+    file_portfolio:
+        "This PDF is a portfolio with other files inside. Open it in Adobe Acrobat Reader, save each file, and send those.",
     file_too_complex: "This file is too complex to open. Print it to a new PDF, or scan it.",
 } as const;
 export type FileProblem = keyof typeof FILE_PROBLEMS;

@@ -1,3 +1,4 @@
+import { countOf } from "@mortgage/core/finance/money/format";
 import { z } from "zod";
 
 /** A backup is a zip of these. Tables are one JSON row a line, and files stay encrypted. */
@@ -18,3 +19,10 @@ export const manifestSchema = z.object({
     files: z.array(z.string().regex(/^[\w-]+$/)),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
+
+const MOST_NAMED = 20;
+
+export function lostFiles(holder: string, keys: string[]): string {
+    const more = keys.length > MOST_NAMED ? ` and ${keys.length - MOST_NAMED} more` : "";
+    return `${holder} lacks ${countOf(keys.length, "file")} that the database names: ${keys.slice(0, MOST_NAMED).join(", ")}${more}.`;
+}

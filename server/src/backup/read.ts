@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import { writeFileSync } from "node:fs";
 import { Readable } from "node:stream";
 import { finished } from "node:stream/promises";
 import { buffer } from "node:stream/consumers";
@@ -8,17 +8,17 @@ import { crc32 } from "node:zlib";
 import { sql } from "kysely";
 import yauzl from "yauzl";
 import { MIGRATIONS } from "../migrations";
-import { Cipher } from "../platform/cipher";
+import { Cipher, derivedKeyring } from "../platform/cipher";
 import { migrate } from "../platform/database/migrate";
 import { batches } from "../platform/database/paging";
 import type { Db } from "../platform/database/types";
-import { generatedKeyFile, KEY_CHECK } from "../platform/dataKey";
+import { generatedKey, generatedKeyFile, KEY_CHECK, keyCheckOf, unlock } from "../platform/dataKey";
 import { codeOf, CommandError } from "../platform/errors";
 import { readValue } from "../platform/storedValues";
 import { openStorage, type Storage } from "../platform/open";
 import type { Settings } from "../platform/settings";
 import { ENTRIES, manifestSchema, type Manifest } from "./archive";
-import { tableNames } from "./snapshot";
+import { fileKeys, tableNames } from "./snapshot";
 
 const ROWS_AT_ONCE = 200;
 
@@ -81,10 +81,10 @@ async function keyOf(
         throw new CommandError(
             "This backup does not hold its key. Set DATA_KEY to the one that it was made with.",
         );
-    if (new Cipher(key).digest(KEY_CHECK) === manifest.keyCheck) return key;
+    if (keyCheckOf(key) === manifest.keyCheck) return key;
     const hint = inside
         ? ` That key is in the archive, as ${ENTRIES.key}: set DATA_KEY to it.`
-        : "";
+        : " A backup from before `key rotate` needs the key of its own time.";
     throw new CommandError(`DATA_KEY is not the key that this backup was made with.${hint}`);
 }
 
@@ -104,13 +104,14 @@ async function loadTable(db: Db, table: string, content: AsyncIterable<Buffer>):
     }
 }
 
+/** Returns the keys of files that its rows name and it does not hold. */
 async function load(
     archive: Archive,
     manifest: Manifest,
     { db, engine, store }: Storage,
-    cipher: Cipher,
-    keepKey: () => void,
-): Promise<void> {
+    settings: Settings,
+    dataKey: string,
+): Promise<string[]> {
     if ((await tableNames(db, engine)).includes("facts") && (await readValue(db, KEY_CHECK))) {
         throw new CommandError(
             "There is already an installation here. Restore into an empty DATA_DIR or database.",
@@ -119,19 +120,31 @@ async function load(
     const stepsThen = Object.entries(MIGRATIONS).filter(([name]) =>
         manifest.migrations.includes(name),
     );
-    await migrate(db, engine, Object.fromEntries(stepsThen), async () => cipher);
+    // These steps meet empty tables, and must not leave a keyring where the backup's own will go.
+    await migrate(
+        db,
+        engine,
+        Object.fromEntries(stepsThen),
+        async () => new Cipher(derivedKeyring(dataKey)),
+    );
     for (const key of manifest.files) await store.put(key, archive.read(ENTRIES.file(key)));
     await db.transaction().execute(async (trx) => {
         for (const table of manifest.tables)
             await loadTable(trx, table, archive.read(ENTRIES.table(table)));
-        keepKey();
+        if (!settings.DATA_KEY)
+            writeFileSync(generatedKeyFile(settings), `${dataKey}\n`, { mode: 0o600, flush: true });
     });
-    await migrate(db, engine, MIGRATIONS, async () => cipher);
+    await migrate(db, engine, MIGRATIONS, async (trx) => new Cipher(await unlock(trx, settings)));
     await sql`analyze`.execute(db);
+    const restored = new Set(manifest.files);
+    return (await fileKeys(db)).filter((key) => !restored.has(key));
 }
 
 /** Loads a backup from either engine into either. A failure leaves the target empty of rows. */
-export async function restoreBackup(settings: Settings, file: string): Promise<Manifest> {
+export async function restoreBackup(
+    settings: Settings,
+    file: string,
+): Promise<Manifest & { lost: string[] }> {
     const archive = await openArchive(file);
     try {
         const parsed = manifestSchema.safeParse(
@@ -147,25 +160,16 @@ export async function restoreBackup(settings: Settings, file: string): Promise<M
         // Reading every table through first finds damage before anything is written.
         for (const table of manifest.tables)
             await finished(Readable.from(archive.read(ENTRIES.table(table))).resume());
-        const keyFile = generatedKeyFile(settings);
-        if (
-            !settings.DATA_KEY &&
-            existsSync(keyFile) &&
-            readFileSync(keyFile, "utf8").trim() !== key
-        ) {
+        if (!settings.DATA_KEY && (generatedKey(settings) ?? key) !== key) {
             throw new CommandError(
-                `There is already an installation here, with its key in ${keyFile}. Restore into an empty DATA_DIR.`,
+                `There is already an installation here, with its key in ${generatedKeyFile(settings)}. Restore into an empty DATA_DIR.`,
             );
         }
         const storage = openStorage(settings);
-        const keepKey = (): void => {
-            if (!settings.DATA_KEY)
-                writeFileSync(keyFile, `${key}\n`, { mode: 0o600, flush: true });
-        };
-        await load(archive, manifest, storage, new Cipher(key), keepKey).finally(() =>
+        const lost = await load(archive, manifest, storage, settings, key).finally(() =>
             storage.db.destroy(),
         );
-        return manifest;
+        return { ...manifest, lost };
     } finally {
         archive.close();
     }

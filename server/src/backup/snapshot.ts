@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import type { Db, Engine } from "../platform/database/types";
+import { AREAS } from "../product";
 
 /** Reads the database as of one moment, without holding up those who write. */
 export function inSnapshot<Result>(
@@ -29,6 +30,18 @@ export async function tableNames(db: Db, engine: Engine): Promise<string[]> {
                 where relkind = 'r' and relnamespace = current_schema()::regnamespace order by oid`;
     const { rows } = await query.execute(db);
     return rows.map(({ name }) => name).filter((name) => !/^(kysely|sqlite)_/.test(name));
+}
+
+/** The keys of the stored files that rows name. */
+export async function fileKeys(db: Db): Promise<string[]> {
+    const keys = new Set<string>();
+    for (const [table, column] of AREAS.flatMap((area) => area.fileColumns ?? [])) {
+        const { rows } = await sql<{
+            key: string | null;
+        }>`select ${sql.id(column)} as key from ${sql.id(table)}`.execute(db);
+        for (const { key } of rows) if (key) keys.add(key);
+    }
+    return [...keys];
 }
 
 /** A table's rows, oldest first, a few at a time. Call it inside a snapshot. */

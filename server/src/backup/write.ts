@@ -2,20 +2,19 @@ import { createWriteStream, readFileSync } from "node:fs";
 import { rename, rm } from "node:fs/promises";
 import { Readable } from "node:stream";
 import { finished, pipeline } from "node:stream/promises";
-import { sql } from "kysely";
 import { ZipFile } from "yazl";
 import { MIGRATIONS } from "../migrations";
 import type { Db } from "../platform/database/types";
 import { generatedKeyFile, KEY_CHECK } from "../platform/dataKey";
-import { codeOf } from "../platform/errors";
+import { codeOf, CommandError } from "../platform/errors";
 import type { Services } from "../platform/services";
-import { AREAS } from "../product";
-import { ENTRIES, type Manifest } from "./archive";
-import { inSnapshot, rowsOf, tableNames } from "./snapshot";
+import { readValue } from "../platform/storedValues";
+import { ENTRIES, lostFiles, type Manifest } from "./archive";
+import { fileKeys, inSnapshot, rowsOf, tableNames } from "./snapshot";
 
 type Add = (
     name: string,
-    content: Iterable<string | Buffer> | AsyncIterable<string>,
+    content: Iterable<string | Buffer> | AsyncIterable<string | Buffer>,
     compress?: boolean,
 ) => Promise<void>;
 
@@ -23,17 +22,6 @@ export interface BackupSummary {
     files: number;
     /** Keys that rows name and the store does not have. */
     lost: string[];
-}
-
-async function fileKeys(db: Db): Promise<string[]> {
-    const keys = new Set<string>();
-    for (const [table, column] of AREAS.flatMap((area) => area.fileColumns ?? [])) {
-        const { rows } = await sql<{
-            key: string | null;
-        }>`select ${sql.id(column)} as key from ${sql.id(table)}`.execute(db);
-        for (const { key } of rows) if (key) keys.add(key);
-    }
-    return [...keys];
 }
 
 async function* asLines(rows: AsyncIterable<unknown>): AsyncGenerator<string> {
@@ -47,7 +35,7 @@ async function* asLines(rows: AsyncIterable<unknown>): AsyncGenerator<string> {
     yield lines;
 }
 
-async function fill(services: Services, add: Add): Promise<BackupSummary> {
+async function fill(services: Services, add: Add, allowMissing: boolean): Promise<BackupSummary> {
     const { engine, files, settings } = services;
     const copied = new Set<string>();
     const missing = new Set<string>();
@@ -56,11 +44,11 @@ async function fill(services: Services, add: Add): Promise<BackupSummary> {
     async function copyFiles(keys: string[]): Promise<boolean> {
         const known = missing.size;
         for (const key of keys.filter((each) => !copied.has(each) && !missing.has(each))) {
-            const bytes = await files.store.get(key).catch((error) => {
+            const sealed = await files.store.get(key).catch((error) => {
                 if (codeOf(error) !== "ENOENT") throw error;
             });
-            if (bytes) await add(ENTRIES.file(key), [bytes], false);
-            (bytes ? copied : missing).add(key);
+            if (sealed) await add(ENTRIES.file(key), sealed, false);
+            (sealed ? copied : missing).add(key);
         }
         return missing.size === known;
     }
@@ -69,10 +57,16 @@ async function fill(services: Services, add: Add): Promise<BackupSummary> {
         const keys = await fileKeys(db);
         // Its row has gone too if it was removed since the snapshot began, so a new one is taken.
         if (!(await copyFiles(keys))) return undefined;
+        const lost = keys.filter((key) => missing.has(key));
+        if (lost.length > 0 && !allowMissing) {
+            throw new CommandError(
+                `No backup was written. ${lostFiles("The store", lost)}\nCheck DATA_DIR and S3_URL and put them back, or back up the rest with --allow-missing.`,
+            );
+        }
         const manifest: Manifest = {
             format: 1,
             createdAt: services.now(),
-            keyCheck: services.cipher.digest(KEY_CHECK),
+            keyCheck: (await readValue<string>(db, KEY_CHECK))!,
             migrations: Object.keys(MIGRATIONS),
             tables: await tableNames(db, engine),
             files: keys.filter((key) => copied.has(key)),
@@ -81,7 +75,7 @@ async function fill(services: Services, add: Add): Promise<BackupSummary> {
             await add(ENTRIES.table(table), asLines(rowsOf(db, engine, table)));
         if (!settings.DATA_KEY) await add(ENTRIES.key, [readFileSync(generatedKeyFile(settings))]);
         await add(ENTRIES.manifest, [JSON.stringify(manifest)]);
-        return { files: manifest.files.length, lost: keys.filter((key) => missing.has(key)) };
+        return { files: manifest.files.length, lost };
     }
 
     // Most files are copied first, so that the snapshot is short.
@@ -93,7 +87,11 @@ async function fill(services: Services, add: Add): Promise<BackupSummary> {
 }
 
 /** The archive appears under its name only once it is whole. */
-export async function writeBackup(services: Services, file: string): Promise<BackupSummary> {
+export async function writeBackup(
+    services: Services,
+    file: string,
+    { allowMissing = false } = {},
+): Promise<BackupSummary> {
     const zip = new ZipFile();
     const unfinished = `${file}.part`;
     const written = pipeline(
@@ -107,7 +105,7 @@ export async function writeBackup(services: Services, file: string): Promise<Bac
     };
     try {
         const [summary] = await Promise.all([
-            fill(services, add).then((result) => (zip.end(), result)),
+            fill(services, add, allowMissing).then((result) => (zip.end(), result)),
             written,
         ]);
         await rename(unfinished, file);

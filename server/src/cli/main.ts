@@ -54,11 +54,19 @@ program
 program
     .command("backup <file>")
     .description("write everything stored to one archive, also while the server runs")
-    .action(async (file) => (await import("./backup")).backup(file));
+    .option("--allow-missing", "write it even if the store has lost files")
+    .action(async (file, options) => (await import("./backup")).backup(file, options));
 program
     .command("restore <file>")
     .description("load an archive into an empty installation")
     .action(async (file) => (await import("./backup")).restore(file));
+
+program
+    .command("key")
+    .description("manage the key that encrypts the data")
+    .command("rotate")
+    .description("move the data from DATA_KEY to NEW_DATA_KEY, while no server runs")
+    .action(async () => (await import("./key")).keyRotate());
 
 try {
     await program.parseAsync();

@@ -1,11 +1,12 @@
 import { setupLink } from "../accounts/officers";
+import { probeStore } from "../platform/files/store";
 import { buildProduct, listen } from "./listen";
 import { servicesToServe } from "./services";
 
 export async function serve(): Promise<void> {
     const services = await servicesToServe();
     // A store that takes no files is better found now than at a borrower's first upload.
-    await services.files.remove(await services.files.save(new Uint8Array(1)));
+    await probeStore(services.files.store);
     await listen(await buildProduct(services), services);
     const link = await setupLink(services);
     if (link)

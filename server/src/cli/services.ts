@@ -1,8 +1,18 @@
+import { existsSync } from "node:fs";
 import { SECOND } from "@mortgage/core/time/days";
 import { MIGRATIONS } from "../migrations";
-import { closeServices, openServices, openStorage } from "../platform/open";
+import { CommandError } from "../platform/errors";
+import { closeServices, openServices, openStorage, sqliteFile } from "../platform/open";
 import type { Services } from "../platform/services";
-import { readSettings } from "../platform/settings";
+import { readSettings, type Settings } from "../platform/settings";
+
+/** For a command that would otherwise go to work on a new, empty installation. */
+export function settingsOfExistingData(): Settings {
+    const settings = readSettings(process.env);
+    if (!settings.DATABASE_URL && !existsSync(sqliteFile(settings)))
+        throw new CommandError(`There is no data in ${settings.DATA_DIR}. Check DATA_DIR.`);
+    return settings;
+}
 
 const QUERY_TIMEOUT = 30 * SECOND;
 

@@ -1,42 +1,70 @@
-import { Readable } from "node:stream";
+import type { Readable } from "node:stream";
+import { finished } from "node:stream/promises";
 import { safeName } from "@mortgage/core/documents/fileKind";
+import type { FastifyReply } from "fastify";
 import { ZipFile } from "yazl";
-import pLimit from "p-limit";
 import { conditionsOf, type StoredCondition } from "../conditions/store";
-import type { FileReply } from "../http/call";
+import type { Ctx, FileReply } from "../http/call";
 import type { LoanRecord } from "../loan/store";
-import { conflict, notFound } from "../platform/errors";
+import { codeOf, conflict, notFound, type Refusal } from "../platform/errors";
+import { bytesOf } from "../platform/files/store";
 import type { Services } from "../platform/services";
 import { decode } from "./media/decoder";
-import type { PdfPart } from "./media/decoderThread";
-import { pictureOf } from "./media/prepare";
+import type { PdfPart } from "./media/join";
+import { drawingLane, whileWanted } from "./media/lanes";
 import { wordsOf } from "./store";
 import type { DocumentRow } from "./tables";
 
 /** A heavier PDF page is joined as a picture, which bounds the memory that a join takes. */
 const MOST_COPIED_PAGE_BYTES = 2 * 1024 * 1024;
 
-/** Apart from the uploads' line, so that a review does not wait behind them. */
-const drawing = pLimit(1);
-const joining = pLimit(1);
+/** Undefined if the document was removed since its row was read. A file that is lost is an error. */
+async function openIfKept(
+    { db, files }: Services,
+    row: DocumentRow,
+): Promise<Readable | undefined> {
+    try {
+        return await files.open(row.storageKey);
+    } catch (error) {
+        const stillThere = db.selectFrom("documents").select("id").where("id", "=", row.id);
+        if (codeOf(error) !== "ENOENT" || (await stillThere.executeTakeFirst())) throw error;
+    }
+}
+
+async function openDocument(services: Services, row: DocumentRow): Promise<Readable> {
+    return (await openIfKept(services, row)) ?? Promise.reject(notFound("document"));
+}
 
 /** The file itself. The caller has checked who may have it. */
 export async function fileReply(services: Services, row: DocumentRow): Promise<FileReply> {
-    const content = await services.files.read(row.storageKey);
-    return { content, type: row.mime, name: wordsOf(services, row).name };
+    const { name } = wordsOf(services, row);
+    return {
+        content: await openDocument(services, row),
+        size: row.sizeBytes,
+        type: row.mime,
+        name,
+    };
 }
 
 /** A picture of the page with this number, as an address gives it. */
 export async function pageReply(
-    { files }: Services,
+    ctx: Ctx,
     row: DocumentRow,
     number: string,
+    reply: FastifyReply,
 ): Promise<FileReply> {
     const page = Number(number);
     if (!Number.isInteger(page) || page < 1 || page > row.pages) throw notFound("page");
-    return drawing(async () => ({
-        content: await pictureOf(await files.read(row.storageKey), row.mime, page),
-    }));
+    const wanted = whileWanted(reply);
+    return drawingLane(`${ctx.user.id} views ${row.loanId}`, async () => {
+        wanted.throwIfAborted();
+        const bytes = await bytesOf(await openDocument(ctx, row));
+        return { content: await decode(wanted, "pictureOf", bytes, row.mime, page) };
+    });
+}
+
+function noFiles(): Refusal {
+    return conflict("no_files", "There are no files to download yet.");
 }
 
 async function keptDocuments(
@@ -53,18 +81,28 @@ async function keptDocuments(
         .where("status", "!=", "rejected")
         .orderBy("id")
         .execute();
-    if (rows.length === 0) throw conflict("no_files", "There are no files to download yet.");
+    if (rows.length === 0) throw noFiles();
     return rows;
 }
 
-async function partsOf({ files }: Services, row: DocumentRow): Promise<PdfPart[]> {
-    const bytes = await files.read(row.storageKey);
+async function partsOf(
+    services: Services,
+    row: DocumentRow,
+    wanted: AbortSignal,
+): Promise<PdfPart[]> {
+    const file = await openIfKept(services, row);
+    if (!file) return [];
+    const bytes = await bytesOf(file);
     const light =
         row.mime === "application/pdf" && bytes.length <= row.pages * MOST_COPIED_PAGE_BYTES;
-    if (light && (await decode("canCopyPages", bytes, row.pages))) return [{ kind: "pdf", bytes }];
+    if (light && (await decode(wanted, "canCopyPages", bytes, row.pages)))
+        return [{ kind: "pdf", bytes }];
     const parts: PdfPart[] = [];
     for (let page = 1; page <= row.pages; page++) {
-        parts.push({ kind: "jpeg", bytes: await pictureOf(bytes, row.mime, page) });
+        parts.push({
+            kind: "jpeg",
+            bytes: await decode(wanted, "pictureOf", bytes, row.mime, page),
+        });
     }
     return parts;
 }
@@ -72,20 +110,25 @@ async function partsOf({ files }: Services, row: DocumentRow): Promise<PdfPart[]
 export async function conditionPdf(
     services: Services,
     condition: StoredCondition,
+    reply: FastifyReply,
 ): Promise<FileReply> {
+    const wanted = whileWanted(reply);
     const rows = await keptDocuments(services, condition.loanId, condition.id);
-    return joining(async () => {
+    return drawingLane(`joins of ${condition.loanId}`, async () => {
         const parts: PdfPart[] = [];
-        for (const row of rows) parts.push(...(await partsOf(services, row)));
-        const { data } = await decode("joinPdf", parts, condition.title);
+        for (const row of rows) parts.push(...(await partsOf(services, row, wanted)));
+        if (parts.length === 0) throw noFiles();
         return {
-            content: Buffer.from(data.buffer, data.byteOffset, data.length),
+            content: await decode(wanted, "joinPdf", parts, condition.title),
             name: `${safeName(condition.title, "Condition")}.pdf`,
         };
     });
 }
 
-/** Streams one file at a time. Entries are numbered, so that no two share a name. */
+/**
+ * Streams one file at a time, and leaves out one that is removed before its turn. Entries are
+ * numbered, so that no two share a name.
+ */
 export async function loanZip(services: Services, loan: LoanRecord): Promise<FileReply> {
     const rows = await keptDocuments(services, loan.id);
     const titles = new Map(
@@ -93,21 +136,26 @@ export async function loanZip(services: Services, loan: LoanRecord): Promise<Fil
     );
     const zip = new ZipFile();
     const content = zip.outputStream as Readable;
+    const closed = new AbortController();
+    content.on("close", () => closed.abort());
+
+    async function fill(): Promise<void> {
+        let count = 0;
+        for (const row of rows) {
+            const other = row.notice ? "From the lender" : "Other documents";
+            const folder = safeName(titles.get(row.conditionId ?? "") ?? other, other);
+            const { name } = wordsOf(services, row);
+            const file = await openIfKept(services, row);
+            if (!file) continue;
+            zip.addReadStream(file, `${folder}/${String(++count).padStart(3, "0")} ${name}`, {
+                compress: false,
+                mtime: new Date(row.createdAt),
+            });
+            await finished(file, { signal: closed.signal }).finally(() => file.destroy());
+        }
+        zip.end();
+    }
     zip.on("error", (error) => content.destroy(error));
-    rows.forEach((row, index) => {
-        const other = row.notice ? "From the lender" : "Other documents";
-        const folder = safeName(titles.get(row.conditionId ?? "") ?? other, other);
-        const number = String(index + 1).padStart(3, "0");
-        zip.addReadStreamLazy(
-            `${folder}/${number} ${wordsOf(services, row).name}`,
-            { compress: false, mtime: new Date(row.createdAt) },
-            (give) =>
-                void services.files.read(row.storageKey).then(
-                    (bytes) => give(null, Readable.from(bytes)),
-                    (error) => content.destroy(error),
-                ),
-        );
-    });
-    zip.end();
+    fill().catch((error) => content.destroy(error));
     return { content, name: `${safeName(loan.borrowerName, "Loan")} documents.zip` };
 }

@@ -67,8 +67,8 @@ export const documentsArea: Area = {
             fileReply(ctx, await documentToOpen(ctx, params.id)),
         );
 
-        api.on("GET /documents/:id/pages/:page", async (ctx, { params }) =>
-            pageReply(ctx, await documentToOpen(ctx, params.id), params.page),
+        api.on("GET /documents/:id/pages/:page", async (ctx, { params, reply }) =>
+            pageReply(ctx, await documentToOpen(ctx, params.id), params.page, reply),
         );
 
         api.on("POST /documents/:id/review", async (tx, { params, body }) => {
@@ -89,9 +89,9 @@ export const documentsArea: Area = {
             return { ok: true };
         });
 
-        api.on("GET /loans/:id/conditions/:conditionId/pdf", async (ctx, { params }) => {
+        api.on("GET /loans/:id/conditions/:conditionId/pdf", async (ctx, { params, reply }) => {
             const loan = await openLoan(ctx, params.id, "finances");
-            return conditionPdf(ctx, await findCondition(ctx, loan, params.conditionId));
+            return conditionPdf(ctx, await findCondition(ctx, loan, params.conditionId), reply);
         });
 
         api.on("GET /loans/:id/documents/zip", async (ctx, { params }) =>

@@ -1,12 +1,17 @@
 import { unescape } from "node:querystring";
 import { setImmediate as nextTick } from "node:timers/promises";
 import { MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
+import type { Quad } from "@mortgage/core/scan/geometry";
 import type { Multipart, MultipartFile } from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
 import pLimit from "p-limit";
 import { invalidField, Refusal } from "../platform/errors";
+import { Spool } from "../platform/files/spool";
+import { bytesOf } from "../platform/files/store";
 import type { Vault } from "../platform/files/vault";
+import { decode } from "./media/decoder";
 import { refuseFile } from "./media/refusal";
+import type { DocumentRow } from "./tables";
 
 const FORM_BYTES = 64 * 1024;
 const LIMITS = { fileSize: MAX_FILE_BYTES + 1, fieldSize: 1024, parts: 20 };
@@ -18,10 +23,12 @@ export type Fields = Record<string, unknown>;
 
 export interface Arrival {
     fields: Fields;
-    /** The file, already encrypted in the vault. The caller keeps or removes it. */
-    key: string;
+    /** The caller closes it. */
+    spool: Spool;
     name: string;
 }
+
+export type KeptFile = Pick<DocumentRow, "storageKey" | "mime" | "sizeBytes" | "pages">;
 
 function cutOff(): Refusal {
     return new Refusal(400, "unreadable", "The upload was cut off or is not a form. Try again.");
@@ -47,10 +54,9 @@ function nameOf({ filename = "" }: MultipartFile): string {
     return unescape(filename);
 }
 
-/** Streams a form's file into the vault. `beforeFile` may refuse on the fields that came first. */
+/** Takes in a form with one file. `beforeFile` may refuse on the fields that came first. */
 export async function receive(
     request: FastifyRequest,
-    files: Vault,
     beforeFile: (fields: Fields) => Promise<void>,
 ): Promise<Arrival> {
     const fields: Fields = {};
@@ -69,16 +75,29 @@ export async function receive(
             }
             if (file || part.fieldname !== "file") throw oneFile();
             await beforeFile(fields);
-            file = { key: await files.save(chunksOf(part)), name: nameOf(part) };
+            file = { spool: await Spool.of(chunksOf(part)), name: nameOf(part) };
         }
         if (!file) throw oneFile();
         return { ...file, fields };
     } catch (error) {
         // Many clients read no reply until they have sent everything.
         request.raw.unpipe().resume();
-        if (file) await files.remove(file.key);
+        await file?.spool.close();
         throw error;
     }
+}
+
+/** Checks what arrived and stores it as it is kept. Call it in the uploads' lane. */
+export async function keep(
+    files: Vault,
+    spool: Spool,
+    corners: Quad | undefined,
+    wanted: AbortSignal,
+): Promise<KeptFile> {
+    const given = await bytesOf(spool.chunks());
+    const { content, mime, pages } = await decode(wanted, "prepare", given, corners);
+    const bytes = typeof content === "number" ? given.subarray(content) : content;
+    return { storageKey: await files.save(bytes), mime, pages, sizeBytes: bytes.length };
 }
 
 function oneFile(): Refusal {

@@ -1,8 +1,5 @@
-import { buffer } from "node:stream/consumers";
-import { promisify } from "node:util";
 import { expect, test } from "vitest";
-import yauzl from "yauzl";
-import { loanWithCondition, lockedPdf, pdfOf } from "../../test/documents";
+import { loanWithCondition, lockedPdf, pdfOf, unzip } from "../../test/documents";
 import { readPdf } from "../../test/pdf";
 import { fileOf, markedPhoto } from "../../test/photos";
 import { newTeam, serverForFile } from "../../test/server";
@@ -18,19 +15,6 @@ async function setUp() {
             body: reason === undefined ? { decision: "accept" } : { decision: "reject", reason },
         });
     return { ...team, ...(await loanWithCondition(team)), review };
-}
-
-async function unzip(bytes: Buffer) {
-    const zip = await promisify<Buffer, yauzl.ZipFile>(yauzl.fromBuffer)(bytes);
-    const entries: yauzl.Entry[] = [];
-    await new Promise((done) => zip.on("entry", (entry) => entries.push(entry)).on("end", done));
-    const open = promisify<yauzl.Entry, NodeJS.ReadableStream>(zip.openReadStream.bind(zip));
-    return Promise.all(
-        entries.map(async (entry) => ({
-            name: entry.fileName,
-            bytes: await buffer(await open(entry)),
-        })),
-    );
 }
 
 test("accepting the last waiting file clears the condition", async () => {

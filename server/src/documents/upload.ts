@@ -2,27 +2,21 @@ import { documentRoutes, type LoanDocument, type UploadForm } from "@mortgage/co
 import { fileNameFor } from "@mortgage/core/documents/fileKind";
 import { MAX_LOAN_FILES } from "@mortgage/core/documents/limits";
 import type { Right } from "@mortgage/core/loan/rights";
-import pLimit from "p-limit";
 import { findCondition } from "../conditions/store";
 import type { Ctx, StagedHandler, UserTx } from "../http/call";
 import { validate } from "../http/input";
 import { openLoan, openLoanToChange } from "../loan/access";
 import { recordEvent } from "../loan/events";
 import { flag } from "../platform/database/types";
-import { conflict, Refusal } from "../platform/errors";
+import { conflict } from "../platform/errors";
 import { joinDelivery, recordArrival } from "./deliveries";
-import { prepare } from "./media/prepare";
+import { uploadLane, whileWanted } from "./media/lanes";
 import { placeFile } from "./placement";
-import { receive, type Fields } from "./receive";
+import { keep, receive, type Fields, type KeptFile } from "./receive";
 import { presentDocument } from "./store";
 import type { DocumentRow, DocumentWords } from "./tables";
 
-type KeptFile = Pick<DocumentRow, "storageKey" | "mime" | "sizeBytes" | "pages"> & { name: string };
-
 const FORM = documentRoutes["POST /documents"].form;
-
-/** Uploads arrive side by side, but only one at a time is whole in memory. */
-const inTurn = pLimit(1);
 
 function rightFor({ attachment, notice }: UploadForm): Right {
     return attachment ? "talk" : notice ? "manage" : "follow";
@@ -44,7 +38,7 @@ async function turnAwayStranger(ctx: Ctx, { loanId }: Fields): Promise<void> {
 async function record(
     tx: UserTx,
     form: UploadForm,
-    file: KeptFile,
+    file: KeptFile & { name: string },
     startedAt: string,
 ): Promise<LoanDocument> {
     const open = form.attachment ? openLoan : openLoanToChange;
@@ -88,41 +82,26 @@ async function record(
     return presentDocument(tx, loan, row);
 }
 
-export const upload: StagedHandler<"POST /documents"> = async (ctx, { request, commit }) => {
-    const { files } = ctx;
+export const upload: StagedHandler<"POST /documents"> = async (ctx, { request, reply, commit }) => {
     const startedAt = ctx.now();
-    const { key, name, fields } = await receive(request, files, (first) =>
-        turnAwayStranger(ctx, first),
-    );
-    const strays = new Set([key]);
-    const checkWanted = (): void => {
-        if (request.socket.destroyed)
-            throw new Refusal(400, "cancelled", "The upload was cancelled.");
-    };
+    const wanted = whileWanted(reply);
+    const { spool, name, fields } = await receive(request, (first) => turnAwayStranger(ctx, first));
+    let stray: string | undefined;
     try {
         const form = await admit(ctx, fields);
-        const file = await inTurn(async (): Promise<KeptFile> => {
-            checkWanted();
-            const given = await files.read(key);
-            const { bytes, mime, pages } = await prepare(given, form.corners);
-            const storageKey = bytes === given ? key : await files.save(bytes);
-            strays.add(storageKey);
-            return {
-                storageKey,
-                mime,
-                pages,
-                sizeBytes: bytes.length,
-                name: fileNameFor(name, mime),
-            };
-        });
-        checkWanted();
+        const kept = await uploadLane(form.loanId, () =>
+            keep(ctx.files, spool, form.corners, wanted),
+        );
+        stray = kept.storageKey;
+        wanted.throwIfAborted();
         return await commit(async (tx) => {
+            const file = { ...kept, name: fileNameFor(name, kept.mime) };
             const document = await record(tx, form, file, startedAt);
             // From here on the commit may succeed even if its answer is lost, so the file stays.
-            strays.delete(file.storageKey);
+            stray = undefined;
             return document;
         });
     } finally {
-        await Promise.allSettled([...strays].map((stray) => files.remove(stray)));
+        await Promise.allSettled([spool.close(), stray && ctx.files.remove(stray)]);
     }
 };

@@ -23,13 +23,14 @@ type AnyHandler = (
 
 function sendFile(
     reply: FastifyReply,
-    { content, type, name }: FileReply,
+    { content, size, type, name }: FileReply,
     produces: string,
 ): FileReply["content"] {
     if (name) {
         const encoded = encodeURIComponent(Buffer.from(name).toString()).replace(/['()*]/g, "_");
         void reply.header("content-disposition", `attachment; filename*=UTF-8''${encoded}`);
     }
+    if (size !== undefined) void reply.header("content-length", size);
     void reply.type(type ?? produces);
     return content;
 }

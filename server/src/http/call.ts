@@ -20,7 +20,9 @@ export type Ctx = Services & Request;
 export type UserTx = Tx & Request;
 
 export interface FileReply {
-    content: Buffer | string | Readable;
+    content: Uint8Array | string | Readable;
+    /** The length of a stream, where it is known. */
+    size?: number;
     /** The route's `produces`, unless given. */
     type?: string;
     /** The name to save it under. */

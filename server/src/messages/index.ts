@@ -166,11 +166,12 @@ export const messagesArea: Area = {
 
         api.on(
             "GET /loans/:id/messages/:messageId/attachment/pages/:page",
-            async (ctx, { params }) =>
+            async (ctx, { params, reply }) =>
                 pageReply(
                     ctx,
                     await attachedTo(ctx, (await openMessage(ctx, params)).row),
                     params.page,
+                    reply,
                 ),
         );
     },

@@ -1,32 +1,39 @@
-import {
-    createCipheriv,
-    createDecipheriv,
-    createHmac,
-    hkdfSync,
-    randomBytes,
-    type CipherGCM,
-    type DecipherGCM,
-} from "node:crypto";
-import { copyBySlices } from "./slices";
+import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from "node:crypto";
 
-const FORMAT = 1;
-const HEAD_BYTES = 13;
-const TAG_BYTES = 16;
+export const WHOLE_FORMAT = 1;
+export const HEAD_BYTES = 13;
+export const TAG_BYTES = 16;
+
+/** The keys that the data is sealed with, in hex. Each list only grows, and its last key seals. */
+export interface Keyring {
+    digest: string;
+    /** The first is derived from the first data key, and also opens the files of release 0.1.0. */
+    values: string[];
+    files: string[];
+}
+
+export function randomKey(): string {
+    return randomBytes(32).toString("hex");
+}
+
+/** The keys that follow from a data key alone. */
+export function derivedKeyring(dataKey: string): Keyring {
+    const derive = (use: string): string =>
+        Buffer.from(hkdfSync("sha256", dataKey, "mortgage-lending", use, 32)).toString("hex");
+    return { digest: derive("digest"), values: [derive("seal")], files: [] };
+}
 
 /**
- * AES-256-GCM under keys derived from the installation's data key. Sealed bytes are a format byte,
- * the nonce, the ciphertext and the tag. The `place` is authenticated with them, so a value that
- * is moved to another row or file does not open.
+ * AES-256-GCM for columns. A sealed value is a format byte, the nonce, the ciphertext and the tag.
+ * The `place` is authenticated with it, so a value that is moved to another row does not open.
  */
 export class Cipher {
-    private readonly sealKey: Buffer;
     private readonly digestKey: Buffer;
+    private readonly newestFirst: Buffer[];
 
-    constructor(dataKey: string) {
-        const derive = (use: string): Buffer =>
-            Buffer.from(hkdfSync("sha256", dataKey, "mortgage-lending", use, 32));
-        this.sealKey = derive("seal");
-        this.digestKey = derive("digest");
+    constructor({ digest, values }: Keyring) {
+        this.digestKey = Buffer.from(digest, "hex");
+        this.newestFirst = values.map((key) => Buffer.from(key, "hex")).reverse();
     }
 
     /** A keyed hash, for looking up or checking a secret without storing it. */
@@ -36,46 +43,28 @@ export class Cipher {
             .digest("base64url");
     }
 
-    /** Any JSON value, as text for a column. */
+    /** Any JSON value, as text for a column. `key rotate` must know its place: see `SEALINGS`. */
     seal(value: unknown, place: string): string {
-        const { head, cipher } = this.begin(place);
-        const body = cipher.update(JSON.stringify(value), "utf8");
+        const head = randomBytes(HEAD_BYTES).fill(WHOLE_FORMAT, 0, 1);
+        const cipher = createCipheriv("aes-256-gcm", this.newestFirst[0], head.subarray(1));
+        const body = cipher.setAAD(Buffer.from(place)).update(JSON.stringify(value), "utf8");
         return Buffer.concat([head, body, cipher.final(), cipher.getAuthTag()]).toString("base64");
     }
 
     open<Value>(sealed: string, place: string): Value {
-        const { body, decipher } = this.beginOpening(Buffer.from(sealed, "base64"), place);
-        return JSON.parse(Buffer.concat([decipher.update(body), decipher.final()]).toString());
-    }
-
-    async *sealBytes(
-        chunks: Iterable<Uint8Array> | AsyncIterable<Uint8Array>,
-        place: string,
-    ): AsyncGenerator<Buffer> {
-        const { head, cipher } = this.begin(place);
-        yield head;
-        for await (const chunk of chunks) yield cipher.update(chunk);
-        yield Buffer.concat([cipher.final(), cipher.getAuthTag()]);
-    }
-
-    /** Nothing is returned until the tag has been checked. */
-    async openBytes(sealed: Buffer, place: string): Promise<Buffer> {
-        const { body, decipher } = this.beginOpening(sealed, place);
-        const bytes = await copyBySlices(body, (slice) => decipher.update(slice));
-        decipher.final();
-        return bytes;
-    }
-
-    private beginOpening(sealed: Buffer, place: string): { body: Buffer; decipher: DecipherGCM } {
-        const nonce = sealed.subarray(1, HEAD_BYTES);
-        const decipher = createDecipheriv("aes-256-gcm", this.sealKey, nonce);
-        decipher.setAAD(Buffer.from(place)).setAuthTag(sealed.subarray(-TAG_BYTES));
-        return { body: sealed.subarray(HEAD_BYTES, -TAG_BYTES), decipher };
-    }
-
-    private begin(place: string): { head: Buffer; cipher: CipherGCM } {
-        const head = randomBytes(HEAD_BYTES).fill(FORMAT, 0, 1);
-        const cipher = createCipheriv("aes-256-gcm", this.sealKey, head.subarray(1));
-        return { head, cipher: cipher.setAAD(Buffer.from(place)) };
+        const bytes = Buffer.from(sealed, "base64");
+        let failure: unknown;
+        for (const key of this.newestFirst) {
+            const decipher = createDecipheriv("aes-256-gcm", key, bytes.subarray(1, HEAD_BYTES));
+            decipher.setAAD(Buffer.from(place)).setAuthTag(bytes.subarray(-TAG_BYTES));
+            const text = decipher.update(bytes.subarray(HEAD_BYTES, -TAG_BYTES));
+            try {
+                decipher.final();
+                return JSON.parse(text.toString());
+            } catch (error) {
+                failure = error;
+            }
+        }
+        throw failure;
     }
 }

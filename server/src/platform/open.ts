@@ -2,7 +2,7 @@ import { mkdirSync } from "node:fs";
 import path from "node:path";
 import { sql } from "kysely";
 import pino from "pino";
-import type { Cipher } from "./cipher";
+import { Cipher } from "./cipher";
 import { migrate, type Migrations } from "./database/migrate";
 import { openPostgres } from "./database/postgres";
 import { openSqlite } from "./database/sqlite";
@@ -59,9 +59,8 @@ export async function openServices(
             `Cannot use the database at DATABASE_URL: ${error.message || codeOf(error)}.`,
         );
     });
-    const cipherIn = (trx: Db): Promise<Cipher> => unlock(trx, settings);
-    await migrate(db, engine, migrations, cipherIn);
-    const cipher = await db.transaction().execute(cipherIn);
+    await migrate(db, engine, migrations, async (trx) => new Cipher(await unlock(trx, settings)));
+    const keyring = await db.transaction().execute((trx) => unlock(trx, settings));
     // Logs that cannot be written, on a full disk, are dropped rather than held or thrown.
     const logStream = pino
         .destination({ dest: 2, sync: false, maxLength: 1 << 20 })
@@ -69,8 +68,8 @@ export async function openServices(
     const services: Services = {
         db,
         engine,
-        cipher,
-        files: new Vault(store, cipher),
+        cipher: new Cipher(keyring),
+        files: new Vault(store, keyring),
         signals: new Signals(engine),
         sendMail: mailSender(() => services),
         download: publicDownload(),

@@ -11,6 +11,11 @@ function wholeNumber(least: number, most: number): z.ZodCoercedNumber {
     return z.coerce.number(error).int(error).min(least, error).max(most, error);
 }
 
+const dataKey = z
+    .string()
+    .min(32, "must be at least 32 random characters; `openssl rand -hex 32` makes one")
+    .optional();
+
 const variables = z.object({
     PORT: wholeNumber(0, 65535).default(3000).describe("Port to listen on (3000)"),
     HOST: z.string().default("127.0.0.1").describe("Address to listen on (127.0.0.1)"),
@@ -21,11 +26,8 @@ const variables = z.object({
         .string()
         .default("data")
         .describe("Folder for SQLite, files and the outbox (./data)"),
-    DATA_KEY: z
-        .string()
-        .min(32, "must be at least 32 random characters; `openssl rand -hex 32` makes one")
-        .optional()
-        .describe("Key that encrypts applications and files"),
+    DATA_KEY: dataKey.describe("Key that encrypts applications and files"),
+    NEW_DATA_KEY: dataKey.describe("The key that `key rotate` moves the data to"),
     DATABASE_URL: url(/^postgres(ql)?$/, "postgres://user:password@host/name").describe(
         "PostgreSQL, in place of SQLite",
     ),

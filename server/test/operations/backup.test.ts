@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { expect, test } from "vitest";
 import { tableNames } from "../../src/backup/snapshot";
@@ -96,4 +96,25 @@ test("a generated key travels in the backup, and a damaged backup restores nothi
 
     await runCommand(["restore", archive], target);
     expect(await (await serve(target)).as(person).call("GET /me")).toEqual(person.user);
+});
+
+test("a backup that lacks files is not left behind, unless asked for, and then its restore warns", async () => {
+    const env = await emptyInstallation();
+    const { upload } = await loanWithCondition(await teamOn(await serve(env)));
+    await upload();
+    rmSync(path.join(env.DATA_DIR, "files"), { recursive: true });
+    await upload();
+    const folder = testFolder();
+    const archive = path.join(folder, "backup.zip");
+    const lacking = expect.stringMatching(/lacks 1 file that the database names: \w{30}\./);
+    expect(await runCommand(["backup", archive], env)).toMatchObject({
+        code: 1,
+        out: "",
+        err: lacking,
+    });
+    expect(readdirSync(folder)).toEqual([]);
+
+    const warned = { code: 0, out: expect.stringContaining("1 stored file"), err: lacking };
+    expect(await runCommand(["backup", archive, "--allow-missing"], env)).toMatchObject(warned);
+    expect(await runCommand(["restore", archive], await emptyInstallation())).toMatchObject(warned);
 });

@@ -100,7 +100,7 @@ test.runIf(SEAWEEDFS)(
             PORT: "0",
             S3_SECRET_ACCESS_KEY: "wrong",
         });
-        expect(wrongSecret.err).toContain("The store at S3_URL answered 403");
+        expect(wrongSecret.err).toContain("The store at S3_URL answered 403 SignatureDoesNotMatch");
 
         await store.stop();
         expect((await attempt(await pdfOf(2))).json().code).toBe("unavailable");

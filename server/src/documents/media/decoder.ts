@@ -1,74 +1,97 @@
-import { once } from "node:events";
-import { Worker } from "node:worker_threads";
-import { MEGABYTE } from "@mortgage/core/documents/limits";
-import { SECOND } from "@mortgage/core/time/days";
-import pLimit from "p-limit";
-import { copyBySlices } from "../../platform/slices";
-import type { Answer, Tasks } from "./decoderThread";
+import { fork, type ChildProcess } from "node:child_process";
+import { MINUTE, SECOND } from "@mortgage/core/time/days";
+import { Refusal } from "../../platform/errors";
+import type { Report } from "./decoderProcess";
+import type { Tasks } from "./decoderThread";
 import { refuseFile } from "./refusal";
 
-const MOST_TIME = 45 * SECOND;
-const MOST_GROWTH = 400 * MEGABYTE;
-/** WebAssembly never gives memory back, so an idle thread is ended. */
-const REST_AFTER = 20 * SECOND;
+/** WebAssembly never gives memory back, so an idle process is ended. */
+const MOST_IDLE = 20 * SECOND;
+/** A process holds each file to its limits itself. This is for one that has stopped altogether. */
+const MOST_SILENCE = 10 * MINUTE;
+/** Work that nobody waits for gets this long to end by itself, which saves starting a process. */
+const GRACE = SECOND;
 
-// A thread cannot load TypeScript, so the sources use the built one too.
-const THREAD = new URL(
-    import.meta.url.endsWith(".ts") ? "../../../../dist/decoderThread.js" : "./decoderThread.js",
+// A process cannot load TypeScript, so the sources use the built one too.
+const SCRIPT = new URL(
+    import.meta.url.endsWith(".ts") ? "../../../../dist/decoderProcess.js" : "./decoderProcess.js",
     import.meta.url,
 );
 
-const inTurn = pLimit(1);
-let thread: Worker | undefined;
-let rest: NodeJS.Timeout | undefined;
+const idle = new Map<ChildProcess, NodeJS.Timeout>();
 
-async function endThread(): Promise<void> {
-    const ending = thread?.terminate();
-    thread = undefined;
-    await ending;
+function stopIdling(child: ChildProcess): void {
+    clearTimeout(idle.get(child));
+    idle.delete(child);
 }
 
-function startThread(): Worker {
-    // The decoders print scraps of a bad file, which must not reach the log.
-    const worker = new Worker(THREAD, { execArgv: [], stdout: true, stderr: true });
-    return worker.on("error", endThread);
+function end(child: ChildProcess): void {
+    stopIdling(child);
+    child.kill("SIGKILL");
 }
 
-async function ask(name: string, [first, ...others]: unknown[]): Promise<Answer> {
-    // Posting a file would copy it in one go, and hold up every other request meanwhile.
-    const file = first instanceof Uint8Array ? await copyBySlices(first) : undefined;
-    clearTimeout(rest);
-    const worker = (thread ??= startThread());
-    const overrun = new AbortController();
-    const [startedAt, memory] = [performance.now(), process.memoryUsage.rss()];
-    const watch = setInterval(() => {
-        const growth = process.memoryUsage.rss() - memory;
-        if (growth > MOST_GROWTH || performance.now() - startedAt > MOST_TIME) overrun.abort();
-    }, 50);
-    try {
-        worker.postMessage([name, file ?? first, ...others], file && [file.buffer]);
-        return (await once(worker, "message", { signal: overrun.signal }))[0];
-    } catch (error) {
-        if (overrun.signal.aborted) return { problem: "file_too_complex" };
-        throw error;
-    } finally {
-        clearInterval(watch);
-        worker.unref();
-        rest = setTimeout(endThread, REST_AFTER).unref();
-    }
+function start(): ChildProcess {
+    const child = fork(SCRIPT, {
+        execArgv: [],
+        serialization: "advanced",
+        // It gets none of the server's secrets. The setting has glibc give freed bitmaps back.
+        env: { MALLOC_MMAP_THRESHOLD_: "131072" },
+        // The decoders print scraps of a bad file, which must not reach the log.
+        stdio: ["ignore", "ignore", "ignore", "ipc"],
+    });
+    child.unref();
+    child.channel?.unref();
+    return child.on("error", () => end(child)).on("exit", () => stopIdling(child));
 }
 
-/** Runs PDF and HEIC work off the event loop, and gives up on a file that takes too much. */
-export function decode<Name extends keyof Tasks>(
+/** Undefined if the process ended first. */
+function ask(
+    child: ChildProcess,
+    task: unknown[],
+    signal: AbortSignal,
+): Promise<Report | undefined> {
+    return new Promise((resolve) => {
+        let timer = setTimeout(settle, MOST_SILENCE);
+        function abandon(): void {
+            clearTimeout(timer);
+            timer = setTimeout(settle, GRACE);
+        }
+        function fail(): void {
+            settle();
+        }
+        function settle(report?: Report): void {
+            clearTimeout(timer);
+            signal.removeEventListener("abort", abandon);
+            child.off("message", settle).off("exit", fail).off("error", fail);
+            resolve(report);
+        }
+        signal.addEventListener("abort", abandon);
+        child.on("message", settle).on("exit", fail).on("error", fail);
+        if (child.connected) child.send(task);
+    });
+}
+
+/** Runs a task in a process of its own until `signal` aborts. Call it in a lane, which bounds their number. */
+export async function decode<Name extends keyof Tasks>(
+    signal: AbortSignal,
     name: Name,
     ...inputs: Parameters<Tasks[Name]>
 ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
-    return inTurn(async () => {
-        const answer = await ask(name, inputs);
-        // A decoder that failed may be left in any state, and HEIC's holds a whole photo's memory.
-        const spent = answer.problem ? answer.problem !== "file_locked" : name === "decodeHeic";
-        if (spent) await endThread();
-        if (answer.problem) throw refuseFile(answer.problem);
-        return answer.value as never;
-    }) as never;
+    signal.throwIfAborted();
+    // The one that worked last, so that the others stay idle and go.
+    const child = [...idle.keys()].at(-1) ?? start();
+    stopIdling(child);
+    const report = await ask(child, [name, ...inputs], signal);
+    if (!report || report.spent) end(child);
+    else idle.set(child, setTimeout(end, MOST_IDLE, child).unref());
+    signal.throwIfAborted();
+    if (!report) {
+        throw new Refusal(
+            503,
+            "unavailable",
+            "The server can't open files right now. Try again in a moment.",
+        );
+    }
+    if (report.problem) throw refuseFile(report.problem);
+    return report.value as never;
 }

@@ -29,13 +29,18 @@ async function cornerColours(image: Buffer) {
 }
 
 test("the page fills the result and none of the desk is left", async () => {
-    const page = await straighten(await photo.toBuffer(), PAGE);
+    const page = await straighten(sharp(await photo.toBuffer()), PAGE);
     expect(await cornerColours(page)).toEqual(["mark", "paper", "paper", "paper"]);
     expect(await sharp(page).metadata()).toMatchObject({ format: "jpeg", width: 320, height: 484 });
 });
 
 test("starting from the bottom left turns the page clockwise", async () => {
-    const page = await straighten(await photo.toBuffer(), [PAGE[3], PAGE[0], PAGE[1], PAGE[2]]);
+    const page = await straighten(sharp(await photo.toBuffer()), [
+        PAGE[3],
+        PAGE[0],
+        PAGE[1],
+        PAGE[2],
+    ]);
     expect(await cornerColours(page)).toEqual(["paper", "mark", "paper", "paper"]);
 });
 
@@ -44,14 +49,17 @@ test("corners belong to the upright photo, and its EXIF data is dropped", async 
         .rotate(-90)
         .withMetadata({ orientation: 6 })
         .toBuffer();
-    const page = await straighten(sideways, PAGE);
+    const page = await straighten(sharp(sideways), PAGE);
     expect(await cornerColours(page)).toEqual(["mark", "paper", "paper", "paper"]);
     expect((await sharp(page).metadata()).exif).toBeUndefined();
 });
 
 test("a grey picture with transparency comes out on white", async () => {
     const clear = sharp({ create: { width: 40, height: 40, channels: 4, background: "#0000" } });
-    const page = await straighten(await clear.toColourspace("b-w").png().toBuffer(), WHOLE_PHOTO);
+    const page = await straighten(
+        sharp(await clear.toColourspace("b-w").png().toBuffer()),
+        WHOLE_PHOTO,
+    );
     expect(await cornerColours(page)).toEqual(["paper", "paper", "paper", "paper"]);
 });
 

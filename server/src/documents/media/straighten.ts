@@ -1,12 +1,9 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
 import { clamp, inPixels, type Quad, type Size } from "@mortgage/core/scan/geometry";
 import { flatSize, projectionOnto, type Projection } from "@mortgage/core/scan/perspective";
-import sharp from "sharp";
+import sharp, { type Sharp } from "sharp";
 
 /** Above what the phone sends, so that only a photo from another client is shrunk. */
 const LONGEST_SIDE = 2600;
-/** A few milliseconds of work, after which other requests get their turn. */
-const PIXELS_PER_TURN = 60_000;
 const CHANNELS = 3;
 
 interface Raster extends Size {
@@ -17,8 +14,8 @@ interface Raster extends Size {
  * The page between `corners`, fractions of the upright photo, as a flat JPEG with no metadata.
  * The first corner becomes the top left, which is how a page is rotated.
  */
-export async function straighten(image: Buffer | string, corners: Quad): Promise<Buffer> {
-    const { data, info } = await sharp(image)
+export async function straighten(image: Sharp, corners: Quad): Promise<Buffer> {
+    const { data, info } = await image
         .autoOrient()
         .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: "inside", withoutEnlargement: true })
         .flatten({ background: "white" })
@@ -30,11 +27,7 @@ export async function straighten(image: Buffer | string, corners: Quad): Promise
     const size = flatSize(quad);
     const page = { ...size, data: new Uint8Array(size.width * size.height * CHANNELS) };
     const projection = projectionOnto(quad);
-    const rowsPerTurn = Math.ceil(PIXELS_PER_TURN / size.width);
-    for (let row = 0; row < size.height; row++) {
-        fillRow(page, row, photo, projection);
-        if (row % rowsPerTurn === 0) await nextTurn();
-    }
+    for (let row = 0; row < size.height; row++) fillRow(page, row, photo, projection);
     return sharp(page.data, { raw: { ...size, channels: CHANNELS } })
         .jpeg({ quality: 75 })
         .toBuffer();

@@ -1,5 +1,5 @@
 import { createWriteStream } from "node:fs";
-import { mkdir, open, readFile, rm } from "node:fs/promises";
+import { mkdir, open, rm } from "node:fs/promises";
 import path from "node:path";
 import { pipeline } from "node:stream/promises";
 import type { Store } from "./store";
@@ -26,7 +26,7 @@ export function folderStore(root: string): Store {
                 throw error;
             }
         },
-        get: (key) => readFile(fileOf(key)),
+        get: async (key) => (await open(fileOf(key))).createReadStream(),
         remove: (key) => rm(fileOf(key), { force: true }),
     };
 }

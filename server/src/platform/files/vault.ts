@@ -1,7 +1,8 @@
-import type { Cipher } from "../cipher";
+import { Readable } from "node:stream";
+import type { Keyring } from "../cipher";
 import { newId } from "../ids";
-import { slicesOf } from "../slices";
-import type { Store } from "./store";
+import { openFile, sealFile } from "./sealing";
+import { bytesOf, type Store } from "./store";
 
 /**
  * Encrypted files. A file is written once, before the row that names it commits, and is removed
@@ -10,21 +11,27 @@ import type { Store } from "./store";
 export class Vault {
     constructor(
         readonly store: Store,
-        private readonly cipher: Cipher,
+        private readonly keyring: Keyring,
     ) {}
 
     /** Returns the new file's key. */
-    async save(content: Uint8Array | AsyncIterable<Uint8Array>): Promise<string> {
+    async save(bytes: Uint8Array): Promise<string> {
         const key = newId();
-        await this.store.put(
-            key,
-            this.cipher.sealBytes(content instanceof Uint8Array ? slicesOf(content) : content, key),
-        );
+        await this.store.put(key, sealFile(this.keyring, bytes, key));
         return key;
     }
 
+    /** The stream fails where the file was altered. Read it to its end, or destroy it. */
+    async open(key: string): Promise<Readable> {
+        const sealed = await this.store.get(key);
+        return Readable.from(openFile(this.keyring, sealed, key), { objectMode: false }).on(
+            "close",
+            () => sealed.destroy(),
+        );
+    }
+
     async read(key: string): Promise<Buffer> {
-        return this.cipher.openBytes(await this.store.get(key), key);
+        return bytesOf(await this.open(key));
     }
 
     remove(key: string): Promise<void> {

@@ -1,0 +1,93 @@
+/// <reference types="emscripten" />
+import { init } from "@embedpdf/pdfium";
+import type { Size } from "@mortgage/core/scan/geometry";
+import sharp, { type Sharp } from "sharp";
+import { installFonts } from "./pdfFonts";
+import { refuseFile } from "./refusal";
+
+/** From fpdfview.h and fpdf_formfill.h. */
+const ERRORS_OF_A_LOCK = [4, 5];
+const WITH_ANNOTATIONS = 0x01;
+const RED_FIRST = 0x10;
+const DYNAMIC_XFA = 2;
+const WHITE = 0xffffffff;
+
+const api = await init({});
+const { pdfium } = api;
+const { malloc, free } = pdfium.wasmExports;
+api.PDFiumExt_Init();
+installFonts(api);
+
+/** What throws part-way leaks PDFium's memory, and the process is then replaced. */
+function withPdf<Result>(bytes: Uint8Array, use: (pdf: number) => Result): Result {
+    const at = malloc(bytes.length);
+    pdfium.HEAPU8.set(bytes, at);
+    const pdf = api.FPDF_LoadMemDocument(at, bytes.length, "");
+    try {
+        if (pdf) return use(pdf);
+        const isLocked = ERRORS_OF_A_LOCK.includes(api.FPDF_GetLastError());
+        throw refuseFile(isLocked ? "file_locked" : "file_damaged");
+    } finally {
+        api.FPDF_CloseDocument(pdf);
+        free(at);
+    }
+}
+
+/** It has no object streams, so its dictionaries can be read though it is locked against editing. */
+function savedCopy(pdf: number): Uint8Array {
+    const writer = api.PDFiumExt_OpenFileWriter();
+    api.PDFiumExt_SaveAsCopy(pdf, writer);
+    const size = api.PDFiumExt_GetFileWriterSize(writer);
+    const at = malloc(size);
+    api.PDFiumExt_GetFileWriterData(writer, at, size);
+    const bytes = pdfium.HEAPU8.slice(at, at + size);
+    free(at);
+    api.PDFiumExt_CloseFileWriter(writer);
+    return bytes;
+}
+
+/** Refuses a PDF whose pages are only a cover for what it really holds. */
+export async function countPages(bytes: Uint8Array): Promise<number> {
+    const { pages, withFiles } = withPdf(bytes, (pdf) => {
+        if (api.FPDF_GetFormType(pdf) === DYNAMIC_XFA) throw refuseFile("file_dynamic_form");
+        return {
+            pages: api.FPDF_GetPageCount(pdf),
+            withFiles: api.FPDFDoc_GetAttachmentCount(pdf) > 0 && savedCopy(pdf),
+        };
+    });
+    if (withFiles) {
+        const { PDFDocument, PDFName } = await import("pdf-lib");
+        const options = { ignoreEncryption: true, updateMetadata: false };
+        const { catalog } = await PDFDocument.load(withFiles, options);
+        if (catalog.has(PDFName.of("Collection"))) throw refuseFile("file_portfolio");
+    }
+    return pages;
+}
+
+/** A page with its filled-in form fields, at the size that `fit` gives for its size in points. */
+export function drawPage(bytes: Uint8Array, index: number, fit: (points: Size) => Size): Sharp {
+    return withPdf(bytes, (pdf) => {
+        const formInfo = api.PDFiumExt_OpenFormFillInfo();
+        const form = api.PDFiumExt_InitFormFillEnvironment(pdf, formInfo);
+        const page = api.FPDF_LoadPage(pdf, index);
+        if (!page) throw refuseFile("file_damaged");
+        api.FORM_OnAfterLoadPage(page, form);
+        const { width, height } = fit({
+            width: api.FPDF_GetPageWidthF(page),
+            height: api.FPDF_GetPageHeightF(page),
+        });
+        const bitmap = api.FPDFBitmap_Create(width, height, 0);
+        const whole = [0, 0, width, height] as const;
+        api.FPDFBitmap_FillRect(bitmap, ...whole, WHITE);
+        api.FPDF_RenderPageBitmap(bitmap, page, ...whole, 0, RED_FIRST | WITH_ANNOTATIONS);
+        api.FPDF_FFLDraw(form, bitmap, page, ...whole, 0, RED_FIRST);
+        const at = api.FPDFBitmap_GetBuffer(bitmap);
+        const pixels = pdfium.HEAPU8.slice(at, at + width * height * 4);
+        api.FPDFBitmap_Destroy(bitmap);
+        api.FORM_OnBeforeClosePage(page, form);
+        api.FPDF_ClosePage(page);
+        api.PDFiumExt_ExitFormFillEnvironment(form);
+        api.PDFiumExt_CloseFormFillInfo(formInfo);
+        return sharp(pixels, { raw: { width, height, channels: 4 } }).removeAlpha();
+    });
+}
