@@ -1,11 +1,9 @@
 import { createHash } from "node:crypto";
-import { checkFile } from "@mortgage/core/documents/fileKind";
 import { MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
 import { HOUR, MINUTE, SECOND } from "@mortgage/core/time/days";
 import pLimit from "p-limit";
-import sharp from "sharp";
-import { prepare } from "../documents/media/prepare";
-import { refuseFile } from "../documents/media/refusal";
+import { decode } from "../documents/media/decoder";
+import { drawingLane } from "../documents/media/lanes";
 import { waitIsOver } from "../platform/database/waits";
 import { codeOf, notFound, Refusal } from "../platform/errors";
 import type { Job } from "../platform/jobs";
@@ -38,12 +36,11 @@ export function photoPath(listing: Source): string {
 
 async function fetchPicture(services: Services, url: string): Promise<Buffer> {
     const given = await services.download(url, DOWNLOAD);
-    const check = checkFile(given);
-    if (!check.problem && check.kind === "application/pdf") throw refuseFile("file_wrong_kind");
-    return sharp((await prepare(given)).bytes)
-        .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: "inside", withoutEnlargement: true })
-        .jpeg({ quality: 80 })
-        .toBuffer();
+    // It is kept for later viewers, so it stays wanted when this one leaves.
+    const wanted = new AbortController().signal;
+    return Buffer.from(
+        await drawingLane("listings", () => decode(wanted, "shrinkPhoto", given, LONGEST_SIDE)),
+    );
 }
 
 async function fetchAndKeep(services: Services, listing: Source): Promise<Buffer> {

@@ -4,11 +4,11 @@ import sharp from "sharp";
 import { Refusal } from "../../platform/errors";
 import { canCopyPages, joinPdf } from "./join";
 import { pictureOf } from "./picture";
-import { prepare } from "./prepare";
+import { prepare, shrinkPhoto } from "./prepare";
 
 export type Answer = { value: unknown; problem?: undefined } | { problem: FileProblem };
 
-const TASKS = { prepare, pictureOf, canCopyPages, joinPdf };
+const TASKS = { prepare, shrinkPhoto, pictureOf, canCopyPages, joinPdf };
 export type Tasks = typeof TASKS;
 
 // Its cache would hold borrowers' pages in memory for no gain.

@@ -78,3 +78,13 @@ export async function prepare(given: Uint8Array, corners?: Quad): Promise<Prepar
         ? preparePdf(given)
         : preparePhoto(given, check.kind, corners);
 }
+
+/** A photo as a small JPEG, after the checks that an upload gets. */
+export async function shrinkPhoto(given: Uint8Array, longestSide: number): Promise<Uint8Array> {
+    const { content } = await prepare(given);
+    if (typeof content === "number") throw refuseFile("file_wrong_kind");
+    return sharp(content)
+        .resize(longestSide, longestSide, { fit: "inside", withoutEnlargement: true })
+        .jpeg({ quality: 80 })
+        .toBuffer();
+}
