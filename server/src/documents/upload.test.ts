@@ -112,12 +112,13 @@ test("an upload that is dropped or ends early leaves nothing", async () => {
     const { borrower, target, documents } = await newLoan();
     const before = filesOnDisk();
     const dropped = openForm(borrower.token, target);
-    await expect.poll(filesOnDisk, { timeout: 20_000 }).toBe(before + 1);
+    // More than the sockets hold, so the server is reading the file by the time it is written.
+    await new Promise((written) => dropped.form.write(Buffer.alloc(14e6), written));
     dropped.form.destroy();
     const short = openForm(borrower.token, target);
     short.form.end();
     expect(await short.status).toBe(400);
-    await expect.poll(filesOnDisk, { timeout: 20_000 }).toBe(before);
+    expect(filesOnDisk()).toBe(before);
     expect(await documents()).toEqual([]);
     expect(first.printed.err).not.toContain("request failed");
 });
