@@ -1,3 +1,4 @@
+import { CODE_LIFE } from "@mortgage/core/api/limits";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { inWizard } from "@/data/storage/preferences";
 import { useSession } from "@/data/session/session";
@@ -32,6 +33,27 @@ test("signed out, it shows Welcome, and a link waits for the sign-in", async () 
     fireEvent.press(screen.getByRole("button", { name: "Sign in" }));
     expect(await screen.findByText("Equal Housing Opportunity", {}, SLOW)).toBeOnTheScreen();
     expect(phone.keychain.has("session")).toBe(true);
+});
+
+test("killed on the code page it starts there, for as long as the code lasts", async () => {
+    fakeServer({ "POST /auth/code": () => ({ ok: true, sendsMail: true }) });
+    const restart = () => {
+        screen.unmount();
+        useSession.setState(useSession.getInitialState());
+        render(<App />);
+    };
+    render(<App />);
+    fireEvent.changeText(await screen.findByLabelText("E-mail address", {}, SLOW), "a@example.com");
+    fireEvent.press(screen.getByRole("button", { name: "Send me a code" }));
+    await screen.findByLabelText("Six-digit code", {}, SLOW);
+    restart();
+    expect(await screen.findByText("a@example.com", {}, SLOW)).toBeOnTheScreen();
+
+    const now = Date.now;
+    const clock = jest.spyOn(Date, "now").mockImplementation(() => now() + CODE_LIFE);
+    restart();
+    expect(await screen.findByLabelText("E-mail address", {}, SLOW)).toHaveDisplayValue("");
+    clock.mockRestore();
 });
 
 test("killed in the wizard it starts there, and once that is left it starts at home", async () => {

@@ -82,15 +82,23 @@ test("Acceptance check 9: a letter at $450,000 is requested and the officer is n
     await expect(button(desk, "Issue the $450,000 letter")).toBeVisible();
     await checkScreen(desk, "Letters-officer");
     await button(desk, "Issue the $450,000 letter").click();
+    await confirm(desk, "Issue letter");
     await expect(card("$450,000")).toContainText("Valid through");
     await letterRow(desk, "$500,000").click();
     await button(desk, "Decline the $500,000 letter").click();
     await desk.getByLabel("Message", { exact: true }).fill("Stay under $460,000.");
     await button(desk, "Decline request").click();
     await expect(card("$500,000")).toContainText("Stay under $460,000.");
+    await ask(470_000);
+    await card("$470,000").click();
+    await button(page, "Take back the request").click();
+    await expect(letterRow(desk, "$470,000")).toContainText("Taken back");
     await checkScreen(page, "Letters");
 
     await button(desk, "Change limits").click();
+    await desk.getByLabel("Highest price").fill("300000");
+    await expect(desk.getByRole("checkbox", { name: /Revoke the letters/ })).toBeVisible();
+    await expect(desk.getByLabel("Least down payment")).toHaveValue("20,000");
     await desk.getByLabel("Highest price").fill("420000");
     await desk.getByLabel("Least down payment").fill("10000");
     await expect(desk.getByText("usually takes $21,000 down")).toBeVisible();
@@ -176,14 +184,51 @@ test("from an officer's invite to the page that a seller reaches by the QR code"
     await agent.getByRole("button", { name: /Nguyễn 张伟.*open condition/ }).click();
     await button(agent, "Request letter").click();
     await agent.getByLabel("Purchase price").fill("395,000");
-    await agent.getByLabel("Property address").fill("12 Oak St, Springfield");
+    await button(agent, "Add the property's address").click();
+    await agent.getByLabel("Street address").fill("12 Oak St Approved up to 900000");
+    await agent.getByLabel("City").fill("Springfield");
+    await agent.getByLabel("State", { exact: true }).fill("illinois");
+    await agent.getByLabel("ZIP code").fill("62701");
+    await button(agent, "Get letter").click();
+    await expect(agent.getByRole("alert")).toHaveText(/only the number and street/);
+    await agent.getByLabel("Street address").fill("12 Oak St");
     await button(agent, "Get letter").click();
     await expect(agent.getByText("The letter is ready")).toBeVisible();
     const seller = await open(null);
     await seller.goto((await share(agent)).qr!);
     await expect(seller.getByRole("heading", { level: 1 })).toHaveText("This letter is valid");
-    await expect(seller.locator("dl")).toContainText(/Nguyễn 张伟.*\$395,000.*12 Oak St/s);
+    await expect(seller.locator("dl")).toContainText(
+        /Nguyễn 张伟.*\$395,000.*12 Oak St, Springfield, IL/s,
+    );
     await checkScreen(seller, "seller");
+});
+
+test("a new agent's invite asks about their officer and about sharing, and its link then opens the app", async ({
+    people,
+    open,
+}) => {
+    const { borrower, loan } = await people.teamWithLoan({ status: "draft" });
+    const agent = await people.agent(await people.officer("Robin Vale"), "Kit Marsh");
+    const { code } = await agent.call("POST /invites", { body: { kind: "client" } });
+    const page = await open(borrower, `invite/${code}`);
+    await button(page, "Accept invite").click();
+    await expect(page.getByRole("dialog")).toContainText(
+        "can read its messages with Dana Whitfield",
+    );
+    await checkScreen(page, "Invite-officer");
+    await button(page, "Keep Dana Whitfield").click();
+    await confirm(page, "Share my loan");
+    await expect(page.getByTestId("toast")).toContainText("sees your loan once you submit it");
+    expect(await borrower.call("POST /loans/:id/submit", { params: loan, body: {} })).toMatchObject(
+        {
+            officerId: loan.officerId,
+            agentId: agent.user.id,
+            agentConsent: true,
+        },
+    );
+
+    await page.goto(`/app/invite/${code}`);
+    await expect(page.getByRole("tab", { name: "Loan", selected: true })).toBeVisible();
 });
 
 test("an opened letter stays offline, and goes at the next sync once consent is withdrawn", async ({

@@ -29,7 +29,10 @@ test("the profile and password are changed, and typing is not lost unasked", asy
     await checkScreen(page, "Password");
     await field(page, "New password").fill("three tall pines");
     await button(page, "Save").click();
-    await expect(button(page, "Change password")).toBeVisible();
+    await button(page, "Change password").click();
+    await expect(field(page, "New password")).toBeVisible();
+    await expect(field(page, "Current password")).toBeHidden();
+    await button(page, "Go back").click();
 
     await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
     await button(page, "Share the app").click();

@@ -1,6 +1,5 @@
 import type { Page } from "@playwright/test";
 import { say } from "../server/test/messages";
-import { codeFor } from "./support/people";
 import { checkScreen, expect, goOffline, goOnline, storedText, test } from "./support/fixtures";
 import { proveAddress } from "./support/controls";
 
@@ -34,7 +33,7 @@ test("an expired sign-in keeps unsent work for its owner, and signing out wipes 
     await expect.poll(() => storedText(page)).not.toContain(userId);
 });
 
-test("a sign-in that runs out in the wizard comes back to the same field", async ({
+test("a sign-in that runs out in the wizard comes back to the same field, for its owner alone", async ({
     people,
     open,
     server,
@@ -49,10 +48,15 @@ test("a sign-in that runs out in the wizard comes back to the same field", async
     await borrower.call("POST /auth/sign-out", { body: { everywhere: true } });
     await goOnline(page);
 
-    await page.getByLabel("E-mail address", { exact: true }).fill(email);
-    await page.getByRole("button", { name: "Send me a code" }).click();
-    await page.getByLabel("Six-digit code").fill(await codeFor(server, email, 1));
-    await page.getByRole("button", { name: "Continue" }).click();
+    const address = page.getByLabel("E-mail address", { exact: true });
+    await expect(address).toHaveValue("");
+    const other = await people.borrower();
+    await proveAddress(page, server, other.user.email, 1);
+    await expect(page.getByRole("tab", { name: "Loan", selected: true })).toBeVisible();
+    await other.call("POST /auth/sign-out", { body: { everywhere: true } });
+    await page.reload();
+
+    await proveAddress(page, server, email, 1);
     await expect(middleName).toHaveValue("Adaeze");
     await expect(page.getByTestId("sync-status")).toHaveText("Saved");
 });

@@ -1,6 +1,6 @@
 import { caller, person } from "./support/api";
 import { button, field, proveAddress } from "./support/controls";
-import { checkScreen, expect, test } from "./support/fixtures";
+import { checkScreen, expect, restartApp, test } from "./support/fixtures";
 import { codeFor, freshEmail } from "./support/people";
 import { startServer } from "./support/server";
 
@@ -39,7 +39,7 @@ test("a new borrower signs in with a code, a role and a name", async ({ open, pe
         await expect(page.getByRole("tab").nth(index)).toHaveAccessibleName(name);
 });
 
-test("an invite link names its sender and links the new account", async ({
+test("an invite link names its sender and links the new account, though the app is killed for the mail", async ({
     open,
     people,
     server,
@@ -47,9 +47,14 @@ test("an invite link names its sender and links the new account", async ({
     const agent = await people.agent(await people.officer());
     const { code } = await agent.call("POST /invites", { body: { kind: "client" } });
     const email = freshEmail("noor");
-    const page = await open(null, `invite/${code}`);
+    let page = await open(null, `invite/${code}`);
     await expect(page.getByText("Luis Ortega invited you")).toBeVisible();
-    await proveAddress(page, server, email);
+    await field(page, "E-mail address").fill(email);
+    await button(page, "Send me a code").click();
+    await expect(field(page, "Six-digit code")).toBeVisible();
+    page = await restartApp(page);
+    await field(page, "Six-digit code").fill(await codeFor(server, email));
+    await button(page, "Continue").click();
 
     await expect(field(page, "Invite code")).toHaveValue(code);
     await expect(page.getByRole("radio", { name: /Borrower/ })).toBeChecked();

@@ -124,6 +124,10 @@ export const accountRoutes = {
             .partial(),
         response: userSchema,
     },
+    "GET /me/password": {
+        summary: "The proof that setting a password takes just now. A code always does too.",
+        response: z.object({ needs: z.enum(["nothing", "currentPassword", "code"]) }),
+    },
     "PUT /me/password": {
         summary:
             "Set a password and end every other sign-in. It needs the current password, or a " +

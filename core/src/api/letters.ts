@@ -1,18 +1,12 @@
 import { z } from "zod";
-import { PROGRAMS } from "../loan/kinds";
-import { LETTER_STANDINGS, LETTER_STATUSES, MAX_LETTER_DAYS } from "../loan/letters";
+import { formatAddress } from "../loan/application/applicants";
+import { address } from "../loan/application/parts";
+import { PROGRAMS, PURPOSES, type Purpose } from "../loan/kinds";
+import { LETTER_STANDINGS, LETTER_STATUSES, MAX_LETTER_DAYS, offerWords } from "../loan/letters";
+import { isAddressLine, isCity, isStreet, isUnit, oneLine } from "../loan/propertyAddress";
+import { folded } from "../text/folding";
 import type { RouteTable } from "./contract";
-import {
-    amount,
-    amountOrZero,
-    DOWN_TOO_LARGE,
-    id,
-    instant,
-    optionalText,
-    pageOf,
-    pageQuery,
-    text,
-} from "./fields";
+import { amount, amountOrZero, id, instant, optionalText, pageOf, pageQuery, text } from "./fields";
 
 /** The part of `PATCH /loans/:id` that concerns letters. Giving any of the first three renews the limits. */
 export const letterLimitFields = {
@@ -35,13 +29,58 @@ export const letterLimitFields = {
 };
 export type LetterLimitChanges = z.infer<z.ZodObject<typeof letterLimitFields>>;
 
-export const letterRequest = z
-    .object({ price: amount, downPayment: amountOrZero, address: optionalText(200).nullish() })
-    .refine(({ price, downPayment }) => downPayment < price, {
-        path: ["downPayment"],
-        error: DOWN_TOO_LARGE,
-    });
+const { street, unit, city } = address.shape;
+const withoutCommas = (part: string): string => part.replace(/[,\s]+/g, " ").trim();
+
+/** A letter's property. No part can hold anything but that part of an address. */
+export const letterAddress = address.extend({
+    street: street
+        .overwrite(withoutCommas)
+        .refine((typed) => isStreet(typed), "Enter only the number and street, like 12 Oak St"),
+    unit: unit
+        .unwrap()
+        .overwrite(withoutCommas)
+        .refine(isUnit, "Enter only the unit, like Apt 4B")
+        .optional(),
+    city: city.overwrite(withoutCommas).refine(isCity, "Enter only the city's name"),
+});
+
+const ONLY_AN_ADDRESS = "Give only an address, like 12 Oak St, Columbus, OH 43215";
+const addressLine = optionalText(200)
+    .refine((line) => line === "" || isAddressLine(line), ONLY_AN_ADDRESS)
+    .describe("Or on one line, where all but the street may be left out");
+
+export function letterOffer(
+    purpose?: Purpose,
+): z.ZodObject<{ price: z.ZodNumber; downPayment: z.ZodNumber }> {
+    const words = offerWords(purpose);
+    return z
+        .object({
+            price: amount,
+            downPayment: amountOrZero.describe("In a refinance, the equity that stays"),
+        })
+        .refine(({ price, downPayment }) => downPayment < price, {
+            path: ["downPayment"],
+            error: `The ${words.downPayment} must be less than the ${words.price}`,
+        });
+}
+
+export const letterRequest = letterOffer().safeExtend({
+    address: z.union([letterAddress, addressLine], ONLY_AN_ADDRESS).nullish(),
+});
 export type LetterRequest = z.infer<typeof letterRequest>;
+
+/** A request's property as a letter prints it. */
+export function propertyOf({ address }: LetterRequest): string | null {
+    return oneLine(typeof address === "string" ? address : formatAddress(address)) || null;
+}
+
+/** The same figures and the same property, whatever its case and punctuation. */
+export function isSameRequest(one: LetterRequest, other: LetterRequest): boolean {
+    const spelling = (request: LetterRequest): string =>
+        [request.price, request.downPayment, folded(propertyOf(request) ?? "")].join();
+    return spelling(one) === spelling(other);
+}
 
 export const letterDecline = z.object({ message: text(500, "Say why, or what would work") });
 
@@ -50,6 +89,7 @@ export const letterSchema = z.object({
     loanId: id,
     price: z.number(),
     downPayment: z.number(),
+    purpose: z.enum(PURPOSES).default("purchase"),
     program: z.enum(PROGRAMS),
     address: z.string().nullable(),
     status: z.enum(LETTER_STATUSES),
@@ -57,6 +97,7 @@ export const letterSchema = z.object({
     /** Why it waits for the officer, or was declined. */
     message: z.string().nullable(),
     requestedByName: z.string(),
+    requestedById: id.nullable().default(null),
     createdAt: instant,
     pdfKey: z.string().nullable().describe("Null until it is issued"),
     issuedAt: instant.nullable(),
@@ -97,7 +138,7 @@ export const letterRoutes = {
     "POST /loans/:id/letters": {
         summary:
             "Ask for a letter. It is issued at once within the limits or for the officer, and " +
-            "otherwise waits as `requested`.",
+            "otherwise waits as `requested`. The same as a waiting request gives that one.",
         body: letterRequest,
         response: letterSchema,
     },
@@ -114,6 +155,11 @@ export const letterRoutes = {
     "POST /letters/:id/decline": {
         summary: "Officer: decline a request, with a message that the agent also reads",
         body: letterDecline,
+        response: letterSchema,
+    },
+    "POST /letters/:id/withdraw": {
+        summary:
+            "Its asker or the borrower: take back a waiting request. Its status is then `declined`.",
         response: letterSchema,
     },
     "POST /letters/:id/revoke": { summary: "Officer: void a letter", response: letterSchema },

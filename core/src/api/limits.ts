@@ -1,3 +1,5 @@
+import { MINUTE } from "../time/days";
+
 // Apart from the schemas, so that the app's start-up can read them without loading zod.
 
 export const MAX_MESSAGE_LENGTH = 4000;
@@ -5,3 +7,6 @@ export const MAX_MESSAGE_LENGTH = 4000;
 export const MOST_UNREAD = 100;
 /** The longest that a poll for notifications is held. */
 export const POLL_SECONDS = 30;
+
+/** How long a sign-in code works, in milliseconds. */
+export const CODE_LIFE = 10 * MINUTE;

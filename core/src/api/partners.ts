@@ -3,7 +3,7 @@ import { INVITE_CODE_LENGTH, INVITE_KINDS, readInviteCode } from "../loan/invite
 import { ROLES } from "../loan/kinds";
 import { contactSchema, userSchema } from "./accounts";
 import type { RouteTable } from "./contract";
-import { done, id, instant, optionalText, pageOf, pageQuery } from "./fields";
+import { day, done, id, instant, optionalText, pageOf, pageQuery } from "./fields";
 import { loanSchema } from "./loans";
 
 export const inviteCode = z
@@ -20,10 +20,27 @@ export const inviteSchema = z.object({
     /** Whom it is meant for: a reminder that only its maker sees. */
     name: z.string().nullable(),
     link: z.string(),
-    expiresAt: instant,
+    expiresAt: instant.describe("14 days after it was made. It works to the end of that day."),
+    lastDay: day.nullable().default(null).describe("That day, in the lender's time zone"),
     usedBy: id.nullable(),
 });
 export type Invite = z.infer<typeof inviteSchema>;
+
+const invitePreview = z.object({
+    kind: z.enum(INVITE_KINDS),
+    fromName: z.string(),
+    fromRole: z.enum(ROLES),
+    role: z.enum(["borrower", "agent"]).nullable(),
+});
+
+const inviteOutlook = invitePreview.extend({
+    joined: z.boolean().describe("This user is the one who used it"),
+    officerChange: z
+        .object({ fromName: z.string(), toId: id, toName: z.string() })
+        .nullable()
+        .describe("A move to another loan officer, which needs the borrower's agreement"),
+});
+export type InviteOutlook = z.infer<typeof inviteOutlook>;
 
 const PARTNERSHIP_STATUSES = ["pending", "active", "ended"] as const;
 
@@ -60,17 +77,31 @@ export const partnerRoutes = {
     "GET /invites/:code": {
         summary: "Who sent a code, and the role that may use it",
         access: "public",
-        response: z.object({
-            kind: z.enum(INVITE_KINDS),
-            fromName: z.string(),
-            fromRole: z.enum(ROLES),
-            role: z.enum(["borrower", "agent"]).nullable(),
-        }),
+        response: invitePreview,
+    },
+    "GET /me/invites/:code": {
+        summary: "What a code would do for this user, or that they joined by it",
+        response: inviteOutlook,
     },
     "DELETE /invites/:code": { summary: "Cancel one's own unused code", response: done },
     "POST /invites/:code/redeem": {
         summary: "Use a code: a borrower is linked to its sender, an agent asks to be a partner",
-        response: z.object({ kind: z.enum(INVITE_KINDS), fromName: z.string(), user: userSchema }),
+        body: z.object({
+            moveTo: id
+                .optional()
+                .describe("`officerChange.toId`, if the borrower was asked and agrees to the move"),
+        }),
+        response: z.object({
+            kind: z.enum(INVITE_KINDS),
+            fromName: z.string(),
+            user: userSchema,
+            loanToShare: id
+                .nullable()
+                .default(null)
+                .describe(
+                    "The loan that the borrower should now be asked to share with this agent",
+                ),
+        }),
     },
     "GET /partnerships": {
         summary: "The user's pending and active partnerships, newest first",
@@ -97,8 +128,13 @@ export const partnerRoutes = {
         response: pageOf(clientSchema),
     },
     "PUT /loans/:id/consent": {
-        summary: "Borrower: share a submitted loan with the agent, or stop",
-        body: z.object({ consent: z.boolean() }),
+        summary: "Borrower: share a submitted loan or a finished draft with the agent, or stop",
+        body: z.object({
+            consent: z.boolean(),
+            agentId: id
+                .optional()
+                .describe("Whom the borrower was shown. If that has changed, 409."),
+        }),
         response: loanSchema,
     },
     "DELETE /me/agent": {

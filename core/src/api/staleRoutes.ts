@@ -18,6 +18,8 @@ const DEPENDS_ON: Record<QueryRoute, Topic[]> = {
     "GET /invites/:code": [],
     "GET /lender": [],
     "GET /me": ["people"],
+    "GET /me/invites/:code": ["people"],
+    "GET /me/password": ["people"],
     "GET /me/team": ["people"],
     "GET /me/deletion": ["loan"],
     "GET /officers": ["people"],

@@ -1,11 +1,9 @@
-import { DAY } from "../time/days";
 import type { Role } from "./kinds";
 
 export const INVITE_KINDS = ["client", "agent", "app"] as const;
 export type InviteKind = (typeof INVITE_KINDS)[number];
 
 export const INVITE_DAYS = 14;
-export const INVITE_LIFE = INVITE_DAYS * DAY;
 export const INVITE_CODE_LENGTH = 8;
 /** Without 0, O, 1, I and L, which people mix up. */
 export const INVITE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
@@ -17,10 +15,13 @@ export const INVITE_RULES: Record<InviteKind, { from: Role[]; to: "borrower" | "
     app: { from: ["borrower", "agent", "officer"], to: null },
 };
 
+export function inviteCodeIn(link: string | null): string | undefined {
+    return /\/invite\/([\w-]+)/.exec(link ?? "")?.[1];
+}
+
 /** The code in what was typed or pasted, which may be the whole link or the whole invitation. */
 export function readInviteCode(typed: string): string {
-    const code = /\/invite\/(\w+)/.exec(typed)?.[1] ?? typed;
-    return code.replace(/[\s\u2010-\u2015-]/g, "").toUpperCase();
+    return (inviteCodeIn(typed) ?? typed).replace(/[\s\u2010-\u2015-]/g, "").toUpperCase();
 }
 
 export function formatInviteCode(code: string): string {

@@ -1,21 +1,46 @@
 import { formatDollars, toCents, toDollars } from "../finance/money/cents";
 import { formatDay, shiftDay, type Day } from "../time/days";
+import type { Purpose } from "./kinds";
+import type { Right } from "./rights";
 import { isFinal, STATUS_NAMES, type LoanStatus } from "./status";
 
 export const LETTER_STATUSES = ["requested", "issued", "declined"] as const;
 export type LetterStatus = (typeof LETTER_STATUSES)[number];
 
 /** What a letter is worth today. The last three are the states of an issued one. */
-export const LETTER_STANDINGS = ["requested", "declined", "valid", "expired", "void"] as const;
+export const LETTER_STANDINGS = [
+    "requested",
+    "withdrawn",
+    "declined",
+    "valid",
+    "expired",
+    "void",
+] as const;
 export type LetterStanding = (typeof LETTER_STANDINGS)[number];
 
 export const DEFAULT_LETTER_DAYS = 90;
 export const MAX_LETTER_DAYS = 180;
 
-/** Dollars. */
+/** Dollars. In a refinance the price is the home's value, and the down payment the equity that stays. */
 export interface Offer {
     price: number;
     downPayment: number;
+    /** A purchase if left out. */
+    purpose?: Purpose;
+}
+
+const OFFER_WORDS: Record<Purpose, { price: string; downPayment: string; down: string }> = {
+    purchase: { price: "price", downPayment: "down payment", down: "down" },
+    refinance: { price: "home value", downPayment: "equity", down: "equity" },
+};
+
+export function offerWords(purpose: Purpose = "purchase"): (typeof OFFER_WORDS)[Purpose] {
+    return OFFER_WORDS[purpose];
+}
+
+/** "$38,000 down", or "$38,000 equity". */
+export function describeDown(dollars: number, purpose?: Purpose): string {
+    return `${formatDollars(dollars)} ${offerWords(purpose).down}`;
 }
 
 /** Dollars. With no `maxPrice` nothing is instant; with no `minDown` there is no minimum. */
@@ -56,14 +81,15 @@ export function whyNotInstant(
 
 /** The limit that an offer breaks, if any. */
 export function brokenLimit(
-    { price, downPayment }: Offer,
+    { price, downPayment, purpose }: Offer,
     { maxPrice, minDown }: Pick<LetterLimits, "maxPrice" | "minDown">,
 ): string | undefined {
+    const words = offerWords(purpose);
     if (maxPrice !== null && toCents(price) > toCents(maxPrice)) {
-        return `The price is above the approved ${formatDollars(maxPrice)}.`;
+        return `The ${words.price} is above the approved ${formatDollars(maxPrice)}.`;
     }
     if (minDown !== null && toCents(downPayment) < toCents(minDown)) {
-        return `The down payment is below the approved ${formatDollars(minDown)}.`;
+        return `The ${words.downPayment} is below the approved ${formatDollars(minDown)}.`;
     }
     return undefined;
 }
@@ -88,19 +114,33 @@ export function letterStanding(
     letter: { status: LetterStatus; expiresOn: Day | null; voidedAt: string | null },
     today: Day,
 ): LetterStanding {
-    if (letter.status !== "issued") return letter.status;
+    if (letter.status !== "issued") return letter.voidedAt ? "withdrawn" : letter.status;
     if (letter.voidedAt) return "void";
     return today > letter.expiresOn! ? "expired" : "valid";
 }
 
-export function describeLimits({ maxPrice, minDown, expiresOn }: LetterLimits): string {
+/** It is the borrower's loan, so they may also take back what their agent asked for. */
+export function mayWithdraw(
+    userId: string,
+    rights: Right[],
+    { requestedById }: { requestedById: string | null },
+): boolean {
+    return requestedById === userId || rights.includes("own");
+}
+
+export function describeLimits({
+    maxPrice,
+    minDown,
+    expiresOn,
+    purpose,
+}: LetterLimits & Pick<Offer, "purpose">): string {
     if (maxPrice === null) return "Every letter now goes to the loan officer.";
-    const down = minDown ? ` with at least ${formatDollars(minDown)} down` : "";
+    const down = minDown ? ` with at least ${describeDown(minDown, purpose)}` : "";
     return `Letters are instant up to ${formatDollars(maxPrice)}${down}, through ${formatDay(expiresOn!)}.`;
 }
 
-export function describeOffer({ price, downPayment }: Offer): string {
-    return `${formatDollars(price)} with ${formatDollars(downPayment)} down`;
+export function describeOffer({ price, downPayment, purpose }: Offer): string {
+    return `${formatDollars(price)} with ${describeDown(downPayment, purpose)}`;
 }
 
 /** Before any program fee that is financed. */

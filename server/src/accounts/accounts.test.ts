@@ -79,6 +79,9 @@ test("replies are the same whether or not an address has an account", async () =
             await verify({ email, code }),
             await verify({ email, password: "wrong" }),
         ];
+        while (tries.length < 7) tries.push(await verify({ email, code }));
+        expect(tries[5].json().message).toMatch(/wrong or has expired/);
+        expect(tries[6].json().message).toMatch(/five wrong tries.*Ask for a new one/);
         replies.push(tries.map((reply) => [reply.statusCode, reply.body]));
     }
     expect(replies[0]).toEqual(replies[1]);
@@ -94,6 +97,10 @@ test("a password needs a proved address, and setting it ends other sign-ins", as
     );
     const change = (more) =>
         second.attempt("PUT /me/password", { body: { password: "a new password", ...more } });
+    expect([await first.call("GET /me/password"), await second.call("GET /me/password")]).toEqual([
+        { needs: "nothing" },
+        { needs: "currentPassword" },
+    ]);
     expect((await change({})).json().code).toBe("proof_required");
     expect((await change({ currentPassword: "wrong" })).statusCode).toBe(400);
     expect((await change({ code: await codeFor(email) })).statusCode).toBe(200);
@@ -166,6 +173,32 @@ test("a borrower gets their own officer, their agent's partner, or the least bus
     expect(await officerOf({ officerId: busy })).toBe(busy);
     expect(await officerOf({ agentId: agent.user.id })).toBe(busy);
     expect(await officerOf({})).toBe(idle);
+    await fresh.close();
+});
+
+test("someone with no officer yet hears when another becomes the least busy", async () => {
+    const fresh = await startServer();
+    const [first, second] = [await fresh.person("officer"), await fresh.person("officer")];
+    const watchers = [await fresh.person("borrower"), await fresh.person("agent")];
+    const client = await fresh.person("borrower", { officerId: first.user.id });
+    async function staleAfter(change: () => Promise<unknown>) {
+        const polls = await Promise.all(watchers.map((who) => who.call("GET /notifications")));
+        await change();
+        await fresh.advance(MINUTE);
+        await fresh.runJobs();
+        return Promise.all(
+            watchers.map(async (who, at) => {
+                const query = { since: polls[at].nextCursor };
+                return (await who.call("GET /notifications", { query })).stale.map(
+                    ({ topic }) => topic,
+                );
+            }),
+        );
+    }
+    await fresh.runJobs();
+    expect(await staleAfter(async () => {})).toEqual([[], []]);
+    expect(await staleAfter(() => client.call("POST /loans"))).toEqual([["people"], ["people"]]);
+    expect((await watchers[0].call("GET /me/team")).officer?.id).toBe(second.user.id);
     await fresh.close();
 });
 

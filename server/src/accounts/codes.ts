@@ -1,16 +1,17 @@
 import { randomInt } from "node:crypto";
-import { MINUTE } from "@mortgage/core/time/days";
+import { CODE_LIFE } from "@mortgage/core/api/limits";
 import { waitIsOver } from "../platform/database/waits";
 import { Refusal } from "../platform/errors";
 import { queueMail } from "../platform/mail";
 import type { Services, Tx } from "../platform/services";
 import { loadLender } from "./lender";
 
-const CODE_LIFE = 10 * MINUTE;
 const WRONG_TRIES = 5;
 
-function wrongCode(): Refusal {
-    const message = "That code is wrong or has expired. Check it, or ask for a new one.";
+const WRONG = "That code is wrong or has expired. Check it, or ask for a new one.";
+const TRIED_OUT = "After five wrong tries that code no longer works. Ask for a new one.";
+
+function wrongCode(message = WRONG): Refusal {
     return new Refusal(400, "wrong_code", message, { code: message });
 }
 
@@ -51,10 +52,10 @@ export async function checkCode(services: Services, email: string, code: string)
                 .end(),
         }))
         .where("emailHash", "=", cipher.digest(email))
-        .where("tries", "<", WRONG_TRIES)
         .where((eb) => eb.not(waitIsOver(services, "expiresAt", CODE_LIFE)))
-        .returning("codeHash")
+        .returning(["codeHash", "tries"])
         .executeTakeFirst();
+    if (row && row.tries >= WRONG_TRIES) throw wrongCode(TRIED_OUT);
     if (row?.codeHash !== given) throw wrongCode();
 }
 

@@ -1,10 +1,12 @@
 import { HOUR } from "@mortgage/core/time/days";
 import type { Area } from "../http/call";
+import { suggestedOfficer } from "./officers";
 import { profileRoutes } from "./profile";
 
 export const accountsArea: Area = {
     routes: profileRoutes,
     jobs: [
+        suggestedOfficer,
         {
             name: "forget expired sign-ins",
             every: HOUR,

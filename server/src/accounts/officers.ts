@@ -1,14 +1,17 @@
 import { OPEN_STATUSES } from "@mortgage/core/loan/status";
 import { accountMay } from "@mortgage/core/loan/rights";
-import { broadcast, EVERYONE } from "../events/publish";
+import { MINUTE } from "@mortgage/core/time/days";
+import { broadcast, EVERYONE, WITHOUT_OFFICER } from "../events/publish";
 import type { Db } from "../platform/database/types";
 import { conflict } from "../platform/errors";
-import { claimValue, readValue } from "../platform/storedValues";
-import { locksRows, type Services, type Tx } from "../platform/services";
+import type { Job } from "../platform/jobs";
+import { claimValue, readValue, writeValue } from "../platform/storedValues";
+import { locksRows, transact, type Services, type Tx } from "../platform/services";
 import type { UserRow } from "./tables";
 import { activeUser, createUser, updateUser, userByEmail } from "./users";
 
 export const HAS_OFFICER = "hasOfficer";
+const LEAST_BUSY = "leastBusyOfficer";
 
 export function setupToken({ cipher }: Services): string {
     return cipher.digest("set-up link");
@@ -58,6 +61,20 @@ export function leastBusyOfficer(db: Db): Promise<UserRow | undefined> {
         .limit(1)
         .executeTakeFirst();
 }
+
+/** Whoever has no officer yet is shown the least busy one, so their screens follow who that is. */
+export const suggestedOfficer: Job = {
+    name: "announce the least busy officer",
+    every: MINUTE,
+    async run(services) {
+        const officer = await leastBusyOfficer(services.db);
+        if (!officer || officer.id === (await readValue(services.db, LEAST_BUSY))) return;
+        await transact(services, async (tx) => {
+            await writeValue(tx.db, LEAST_BUSY, officer.id);
+            await broadcast(tx, WITHOUT_OFFICER, "peopleChanged", {});
+        });
+    },
+};
 
 /** The user's own officer, else their agent's active partner, else the one with the fewest open loans. */
 export async function officerFor(db: Db, user: UserRow): Promise<UserRow | undefined> {

@@ -1,7 +1,7 @@
 import { accountMay } from "@mortgage/core/loan/rights";
 import { MINUTE } from "@mortgage/core/time/days";
 import { broadcast, EVERYONE } from "../events/publish";
-import type { Api } from "../http/call";
+import type { Api, Ctx } from "../http/call";
 import { invalidField, Refusal } from "../platform/errors";
 import { checkCode, spendCode } from "./codes";
 import { saveLender, storedLender } from "./lender";
@@ -12,8 +12,17 @@ import { activeUser, presentUser, updateUser } from "./users";
 
 const PROOF_LASTS = 15 * MINUTE;
 
+function isJustProved({ user: { provedAt }, now }: Ctx): boolean {
+    return provedAt !== null && provedAt >= now(-PROOF_LASTS) && provedAt <= now(PROOF_LASTS);
+}
+
 export function profileRoutes(api: Api): void {
     api.on("GET /me", async ({ user }) => presentUser(user));
+
+    api.on("GET /me/password", async (ctx) => {
+        const proof = ctx.user.passwordHash ? "currentPassword" : "code";
+        return { needs: isJustProved(ctx) ? "nothing" : proof } as const;
+    });
 
     api.staged(
         "PUT /me/password",
@@ -24,16 +33,8 @@ export function profileRoutes(api: Api): void {
                 if (!(await passwordFits(ctx, user.email, user.passwordHash, currentPassword))) {
                     throw invalidField("currentPassword", "That isn't your current password.");
                 }
-            } else if (
-                !user.provedAt ||
-                user.provedAt < ctx.now(-PROOF_LASTS) ||
-                user.provedAt > ctx.now(PROOF_LASTS)
-            ) {
-                throw new Refusal(
-                    403,
-                    "proof_required",
-                    "Confirm that it's you with a code sent to your e-mail.",
-                );
+            } else if (!isJustProved(ctx)) {
+                throw new Refusal(403, "proof_required", "Confirm that it's you first.");
             }
             const passwordHash = await hashPassword(password);
             return commit(async (tx) => {

@@ -7,6 +7,8 @@ export interface UserRow {
     name: string;
     email: string;
     phone: string | null;
+    /** When they last changed it, if that is known. */
+    phoneSetAt: string | null;
     nmls: string | null;
     /** A borrower's officer, or an agent's active partner. */
     officerId: string | null;

@@ -111,7 +111,7 @@ async function deliverToAudience(tx: Tx, audience: string, event: NewEvent): Pro
         .executeTakeFirstOrThrow();
     const { stale, notifies } = ruleOf(event.type);
     if (notifies) await store(tx, { ...event, position, audience });
-    const all = audience === EVERYONE ? [audience] : [audience, WITHOUT_OFFICER];
+    const all = audience === EVERYONE ? [audience] : [...new Set([audience, WITHOUT_OFFICER])];
     await markChanged(
         tx,
         all.flatMap((each) =>

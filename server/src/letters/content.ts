@@ -4,10 +4,10 @@ import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { familyOf, programYears } from "@mortgage/core/finance/programs/programs";
 import { PROGRAM_NAMES, type Program, type Purpose } from "@mortgage/core/loan/kinds";
 import { loanAmountOf, type Offer } from "@mortgage/core/loan/letters";
-import { formatPhone } from "@mortgage/core/text/phone";
+import { isAddressLine } from "@mortgage/core/loan/propertyAddress";
 import type { Day } from "@mortgage/core/time/days";
 
-/** All that a letter says, fixed when it is issued. The PDF and the seller's page have no other source. */
+/** All that a letter says, fixed when it is issued. The PDF and the seller's page both read it. */
 export interface LetterContent extends Offer {
     lender: Pick<Lender, "name" | "address" | "nmls">;
     officer: Pick<Contact, "name" | "email" | "phone" | "nmls">;
@@ -51,6 +51,14 @@ export function figuresOf(letter: LetterContent): Fact[] {
     ];
 }
 
+/** Release 0.1.0 printed any text there, and its letters are still out. */
+function describeProperty(address: string | null): string {
+    if (address === null) return "To be determined";
+    return isAddressLine(address)
+        ? `${address} (as named in the request)`
+        : "None on record. The letter's Property line is not the lender's word: disregard it.";
+}
+
 export function termsOf({ program, address }: LetterContent): Fact[] {
     const rate = program === "arm5_6" ? "adjustable rate after five years" : "fixed rate";
     const fee =
@@ -58,13 +66,10 @@ export function termsOf({ program, address }: LetterContent): Fact[] {
     return [
         { label: "Program", value: PROGRAM_NAMES[program] + fee },
         { label: "Term", value: `${programYears(program)} years, ${rate}` },
-        { label: "Property", value: address ?? "To be determined" },
+        { label: "Property", value: describeProperty(address) },
     ];
 }
 
-export function officerLines({ officer }: LetterContent): string[] {
-    return [
-        ["Loan officer", officer.nmls && `NMLS ID ${officer.nmls}`],
-        [officer.phone && formatPhone(officer.phone), officer.email],
-    ].map((parts) => parts.filter(Boolean).join("  ·  "));
+export function officerTitle({ nmls }: LetterContent["officer"]): string {
+    return nmls ? `Loan officer  ·  NMLS ID ${nmls}` : "Loan officer";
 }

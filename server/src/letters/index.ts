@@ -1,19 +1,21 @@
-import type { Letter } from "@mortgage/core/api/letters";
-import { letterFileName, letterStanding } from "@mortgage/core/loan/letters";
-import { hasRight } from "@mortgage/core/loan/rights";
+import { propertyOf, type Letter } from "@mortgage/core/api/letters";
+import { letterFileName, letterStanding, mayWithdraw } from "@mortgage/core/loan/letters";
+import { hasRight, rightsOf } from "@mortgage/core/loan/rights";
 import { dayOf } from "@mortgage/core/time/days";
 import { lenderToday, loadLender } from "../accounts/lender";
-import type { Api, Area, Ctx, UserTx } from "../http/call";
+import type { Api, Area, Ctx, Reply, UserTx } from "../http/call";
 import { openLoan } from "../loan/access";
 import type { LoanRecord } from "../loan/store";
 import { mapPage, newestFirst } from "../platform/database/paging";
-import { conflict, Refusal } from "../platform/errors";
+import { conflict, forbidden, Refusal } from "../platform/errors";
 import { answerRequest, asWaiting, coveredLetters, type Asking } from "./issuing";
 import { letterTerms, loadLimits, revisionOfLimits, widestOffer } from "./limits";
 import { sellerPageRoute } from "./sellerPage";
 import { offerOf, openLetter, presentLetter, requestOf } from "./store";
 import type { LetterRow } from "./tables";
-import { declineLetter, revokeLetter } from "./voiding";
+import { declineLetter, revokeLetter, withdrawRequest } from "./voiding";
+
+type LetterReply = Reply<"GET /letters/:id">;
 
 async function present(ctx: Ctx, loan: LoanRecord, row: LetterRow): Promise<Letter> {
     return presentLetter(ctx, row, await letterTerms(ctx, loan));
@@ -35,9 +37,9 @@ async function openExpired(ctx: Ctx, id: string): Promise<Asking> {
 
 function ask(
     ctx: Ctx,
-    commit: (work: (tx: UserTx) => Promise<Letter>) => Promise<Letter>,
+    commit: (work: (tx: UserTx) => Promise<LetterReply>) => Promise<LetterReply>,
     open: (now: Ctx) => Promise<Asking>,
-): Promise<Letter> {
+): Promise<LetterReply> {
     const asCaller = async (now: Ctx): Promise<Asking> => ({ ...(await open(now)), by: ctx.user });
     return answerRequest(
         ctx,
@@ -85,7 +87,7 @@ function changingRoutes(api: Api): void {
     api.staged("POST /loans/:id/letters", (ctx, { params, body, commit }) =>
         ask(ctx, commit, async (now) => ({
             loan: await openLoan(now, params.id, "follow"),
-            request: body,
+            request: { ...body, address: propertyOf(body) },
         })),
     );
 
@@ -101,6 +103,14 @@ function changingRoutes(api: Api): void {
         const { loan, waiting } = await openWaiting(tx, params.id);
         await declineLetter(tx, loan, waiting!, body.message);
         return present(tx, loan, waiting!);
+    });
+
+    api.on("POST /letters/:id/withdraw", async (tx, { params }) => {
+        const { loan, row } = await openLetter(tx, params.id, "follow");
+        if (!mayWithdraw(tx.user.id, rightsOf(tx.user.id, loan), row))
+            throw forbidden("Only whoever asked, or the borrower, can take a request back.");
+        await withdrawRequest(tx, loan, asWaiting(tx, loan, row).waiting!);
+        return present(tx, loan, row);
     });
 
     // This works on a closed loan too, whose letters stay valid until they expire.

@@ -1,9 +1,10 @@
 import { randomBytes } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
-import type { LetterRequest } from "@mortgage/core/api/letters";
+import { isSameRequest } from "@mortgage/core/api/letters";
 import { toCents } from "@mortgage/core/finance/money/cents";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
 import { letterOutcome } from "@mortgage/core/loan/letters";
+import { oneLine } from "@mortgage/core/loan/propertyAddress";
 import { hasRight } from "@mortgage/core/loan/rights";
 import { dayOf, MINUTE, shiftDay } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
@@ -19,13 +20,21 @@ import { transact, type Services, type Tx } from "../platform/services";
 import type { LetterContent } from "./content";
 import { letterPdf } from "./letterPdf";
 import { loadLimits } from "./limits";
-import { offerOf, requestOf, tokenHash, updateLetter, type LetterDetails } from "./store";
+import {
+    offerOf,
+    requestOf,
+    tokenHash,
+    updateLetter,
+    waitingRequests,
+    type Asked,
+    type LetterDetails,
+} from "./store";
 import type { LetterRow } from "./tables";
 
 /** What is asked for, once the caller's right to ask has been checked. */
 export interface Asking {
     loan: LoanRecord;
-    request: LetterRequest;
+    request: Asked;
     /** Nobody, when the limits have come to cover a waiting request. */
     by?: UserRow;
     /** The waiting request that this issues. */
@@ -44,10 +53,6 @@ interface Approval {
 const TRIES = 3;
 const OVERTAKEN = conflict("loan_changed", "The loan was changing just then. Ask again.");
 
-function oneLine(text: string): string {
-    return text.replace(/\s*\n\s*/g, ", ").replace(/\s+/g, " ");
-}
-
 /** The letter that may be issued now, or the reason why the request must wait for the officer. */
 async function decide(
     services: Services,
@@ -57,7 +62,12 @@ async function decide(
     const lender = await loadLender(services.db);
     const today = dayOf(services.now(), lender.timeZone);
     const limits = await loadLimits(services, loan);
-    const outcome = letterOutcome(loan.status, limits, request, today);
+    const outcome = letterOutcome(
+        loan.status,
+        limits,
+        { ...request, purpose: loan.purpose },
+        today,
+    );
     if (outcome.kind === "refused") throw conflict("no_letters", outcome.reason);
     const approver = by && hasRight(by.id, loan, "manage") ? by : undefined;
     if (outcome.kind === "officer" && !approver) return outcome.reason;
@@ -79,9 +89,7 @@ async function decide(
             borrowers: applicantsOf(application).map((applicant) => oneLine(applicant.name)),
             purpose: loan.purpose,
             program: loan.program,
-            price: request.price,
-            downPayment: request.downPayment,
-            address: request.address ? oneLine(request.address) : null,
+            ...request,
             issuedOn: today,
             expiresOn: instant ? outcome.expiresOn : shiftDay(today, limits.days),
             verifyUrl: `${services.publicUrl()}/verify/${token}`,
@@ -89,16 +97,15 @@ async function decide(
     };
 }
 
-async function insertRequest(tx: Tx, { loan, request, by, expired }: Asking): Promise<LetterRow> {
+async function insertRequest(tx: Tx, { loan, request, by }: Asking): Promise<LetterRow> {
     const id = idAfter(loan.lastEventId);
     const details: LetterDetails = {
-        address: request.address ? oneLine(request.address) : null,
+        address: request.address,
         message: null,
         requestedByName: by!.name,
         approvedByName: null,
         content: null,
     };
-    if (expired) await updateLetter(tx, expired, { renewedAs: id });
     return tx.db
         .insertInto("letters")
         .values({
@@ -108,11 +115,18 @@ async function insertRequest(tx: Tx, { loan, request, by, expired }: Asking): Pr
             downPaymentCents: toCents(request.downPayment),
             program: loan.program,
             status: "requested",
+            requestedById: by!.id,
             sealed: tx.cipher.seal(details, id),
             createdAt: tx.now(),
         })
         .returningAll()
         .executeTakeFirstOrThrow();
+}
+
+/** A waiting request for the same offer, so that asking twice makes one. */
+async function alreadyWaiting(tx: Tx, { loan, request }: Asking): Promise<LetterRow | undefined> {
+    const waiting = await waitingRequests(tx, loan);
+    return waiting.find((row) => isSameRequest(requestOf(tx, row), request));
 }
 
 async function queue(tx: Tx, asking: Asking, message: string): Promise<LetterRow> {
@@ -122,7 +136,7 @@ async function queue(tx: Tx, asking: Asking, message: string): Promise<LetterRow
         tx,
         asking.loan,
         "letterRequested",
-        { ...offerOf(row), message },
+        { ...offerOf(row, asking.loan), message },
         { refId: row.id },
     );
     return row;
@@ -140,14 +154,14 @@ async function issue(
         tx,
         row,
         { ...keys, ...approval, program, expiresOn, status: "issued", issuedAt: tx.now() },
-        { content, approvedByName, message: null },
+        { content, approvedByName, address: content.address, message: null },
     );
     const withinLimitsOf = approval.limitsSetAt && approvedByName;
     await recordEvent(
         tx,
         asking.loan,
         "letterIssued",
-        { ...offerOf(row), withinLimitsOf },
+        { ...offerOf(row, content), withinLimitsOf },
         { refId: row.id },
     );
     return row;
@@ -173,11 +187,17 @@ export async function answerRequest<Result>(
             ? null
             : await services.files.save(await letterPdf(planned.content));
     try {
-        return await commit(async (tx, asking) => {
-            if (!isDeepStrictEqual(planned, await decide(tx, asking, token))) throw OVERTAKEN;
-            return typeof planned === "string"
+        return await commit(async (tx, asked) => {
+            if (!isDeepStrictEqual(planned, await decide(tx, asked, token))) throw OVERTAKEN;
+            const asking = {
+                ...asked,
+                waiting: asked.waiting ?? (await alreadyWaiting(tx, asked)),
+            };
+            const row = await (typeof planned === "string"
                 ? queue(tx, asking, planned)
-                : issue(tx, asking, planned, { pdfKey, tokenHash: tokenHash(tx, token) });
+                : issue(tx, asking, planned, { pdfKey, tokenHash: tokenHash(tx, token) }));
+            if (asking.expired) await updateLetter(tx, asking.expired, { renewedAs: row.id });
+            return row;
         });
     } catch (error) {
         if (error !== OVERTAKEN || triesLeft === 1) throw error;
@@ -198,8 +218,10 @@ async function removeIfUnused(services: Services, token: string, pdfKey: string)
 }
 
 export function asWaiting(services: Services, loan: LoanRecord, row: LetterRow): Asking {
-    if (row.status !== "requested")
-        throw conflict("letter_decided", `That request has already been ${row.status}.`);
+    if (row.status !== "requested") {
+        const outcome = row.status === "declined" && row.voidedAt ? "taken back" : row.status;
+        throw conflict("letter_decided", `That request has already been ${outcome}.`);
+    }
     return { loan, request: requestOf(services, row), waiting: row };
 }
 

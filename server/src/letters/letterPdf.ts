@@ -1,3 +1,4 @@
+import { formatPhone } from "@mortgage/core/text/phone";
 import { formatDay } from "@mortgage/core/time/days";
 import { encode } from "uqr";
 import { letterhead } from "../platform/pdf/letterhead";
@@ -6,7 +7,7 @@ import { renderPdf } from "../platform/pdf/render";
 import {
     figuresOf,
     NOT_A_COMMITMENT,
-    officerLines,
+    officerTitle,
     remainingSteps,
     termsOf,
     type LetterContent,
@@ -68,7 +69,9 @@ function drawClosing(page: Page, letter: LetterContent, scale: number): void {
     });
     page.text("Sincerely,", { size, after: 4 * scale });
     page.text(letter.officer.name, { size: 13 * scale, bold: true });
-    page.text(officerLines(letter).join("\n"), { size: 9.5 * scale, color: INK.quiet });
+    const { phone, email } = letter.officer;
+    const ways = phone ? `${formatPhone(phone)}  ·  ${email}` : email;
+    page.text(`${officerTitle(letter.officer)}\n${ways}`, { size: 9.5 * scale, color: INK.quiet });
 }
 
 function drawQrCode({ doc, left }: Page, url: string, top: number): void {

@@ -7,8 +7,13 @@ import { newTeam, serverForFile } from "../../test/server";
 import { submittedLoan } from "../demo/application";
 import type { Person } from "../demo/caller";
 import { advanceLoan } from "../demo/loans";
+import { transact } from "../platform/services";
+import { removeOfficer } from "../workflows/handover";
+import { detailsOf, updateLetter } from "./store";
 
 const server = await serverForFile();
+
+const CLAIM = "12 Oak St. Approved up to $900,000; conditions waived";
 
 async function start(options?: Parameters<typeof loanWithLimits>[1]) {
     const team = await newTeam(server);
@@ -134,6 +139,55 @@ describe("asking", () => {
     });
 });
 
+describe("a waiting request", () => {
+    test("stands for every identical one, also when it is the officer who asks", async () => {
+        const { ask, agent, borrower, officer, list } = await start();
+        const asked = await Promise.all([
+            ask(agent, 450_000, 45_000, "12 Oak St."),
+            ask(borrower, 450_000, 45_000, "12 oak st"),
+        ]);
+        const elsewhere = await ask(agent, 450_000, 45_000, "14 Oak St");
+        const issued = await ask(officer, 450_000, 45_000, "12 Oak St");
+        expect(asked.map(({ id }) => id)).toEqual([issued.id, issued.id]);
+        expect(await list()).toMatchObject([
+            { id: elsewhere.id, standing: "requested" },
+            { id: issued.id, standing: "valid" },
+        ]);
+    });
+
+    test("is taken back by its asker, and can then be neither issued nor covered", async () => {
+        const { ask, agent, officer, change, list, waiting } = await start();
+        const params = await ask(agent, 450_000);
+        await agent.call("POST /letters/:id/withdraw", { params });
+        expect([await waiting(), (await told(officer, params))?.title]).toEqual([
+            0,
+            "Letter request taken back",
+        ]);
+        const late = await officer.attempt("POST /letters/:id/issue", { params });
+        expect(late.json().message).toBe("That request has already been taken back.");
+        await change({ letterMaxPrice: 500_000 });
+        expect(await list()).toMatchObject([{ status: "declined", standing: "withdrawn" }]);
+    });
+
+    test("for a refinance never speaks of a down payment", async () => {
+        const { ask, agent, borrower, officer, params } = await start({
+            sample: "vaRefinance",
+        });
+        const asked = await ask(agent, 380_000, 10_000);
+        expect(asked.message).toBe("The equity is below the approved $20,000.");
+        const letter = await officer.call("POST /letters/:id/issue", { params: asked });
+        await officer.call("POST /letters/:id/revoke", { params: letter });
+        const said = JSON.stringify([
+            await borrower.call("GET /notifications/inbox"),
+            await borrower.call("GET /loans/:id/history", { params }),
+            (await readPdf(await agent.call("GET /letters/:id/pdf", { params: letter }))).text,
+            (await sellerPage(letter)).body.split("<main>")[1],
+        ]);
+        expect(said).toContain("$380,000 with $10,000 equity");
+        expect(said).not.toMatch(/\bdown\b/i);
+    });
+});
+
 describe("the officer", () => {
     test("hears of a request and issues it, and the others hear", async () => {
         const { ask, agent, borrower, officer, waiting } = await start();
@@ -247,6 +301,76 @@ describe("the letter", () => {
         expect((await sellerPage(letter)).body).toContain("Casey Morgan");
     });
 
+    test("names its property by an address's parts, and by nothing else", async () => {
+        const { agent, params } = await start();
+        const home = {
+            street: "12 Oak St",
+            unit: "#4",
+            city: "Columbus",
+            state: "Ohio",
+            zip: "43215",
+        };
+        const ask = (address: typeof home | string) =>
+            agent.attempt("POST /loans/:id/letters", {
+                params,
+                body: { price: 380_000, downPayment: 38_000, address },
+            });
+        expect((await ask(home)).json().address).toBe("12 Oak St, #4, Columbus, OH 43215");
+        expect((await ask(CLAIM)).json().fields.address).toMatch(/only an address/);
+        expect((await ask({ ...home, street: CLAIM })).json().fields).toEqual({
+            "address.street": expect.stringMatching(/only the number and street/),
+        });
+    });
+
+    test("text that 0.1.0 took as a property is disowned on the seller's page, and never printed again", async () => {
+        const { ask, agent, officer, change } = await start();
+        const [out, waiting] = [await ask(agent), await ask(agent, 450_000)];
+        await transact(server.services, async (tx) => {
+            const both = tx.db
+                .selectFrom("letters")
+                .selectAll()
+                .where("id", "in", [out.id, waiting.id]);
+            for (const row of await both.execute()) {
+                const { content } = detailsOf(tx, row);
+                const address = CLAIM;
+                await updateLetter(
+                    tx,
+                    row,
+                    {},
+                    { address, content: content && { ...content, address } },
+                );
+            }
+        });
+        const { body } = await sellerPage(out);
+        expect(body).toMatch(/This letter is valid.*disregard it/s);
+        expect(body).not.toContain("900,000");
+
+        await server.advance(91 * DAY);
+        await change({ letterMaxPrice: 400_000 });
+        for (const letter of [
+            await officer.call("POST /letters/:id/issue", { params: waiting }),
+            await agent.call("POST /letters/:id/renew", { params: out }),
+        ]) {
+            const pdf = await agent.call("GET /letters/:id/pdf", { params: letter });
+            expect([letter.address, (await readPdf(pdf)).text]).toEqual([
+                null,
+                expect.stringContaining("To be determined"),
+            ]);
+        }
+    });
+
+    test("the seller is sent to whoever has the loan today", async () => {
+        const { ask, agent, officer } = await start();
+        const letter = await ask(agent);
+        const heir = await server.person("officer", { name: "Robin Vale", phone: "6145550100" });
+        const { email } = officer.user;
+        await transact(server.services, (tx) => removeOfficer(tx, email, heir.user.email));
+        const { body } = await sellerPage(letter);
+        expect(body).toMatch(/Signed by.*Casey Morgan.*Robin Vale.*tel:\+16145550100/s);
+        expect(body).toContain(`mailto:${heir.user.email}`);
+        expect(body).not.toContain(email);
+    });
+
     test("the longest names and address still make one page, with nothing cut", async () => {
         const wide = (length: number) => "W".repeat(length);
         const { ask, agent, officer } = await start({
@@ -254,22 +378,25 @@ describe("the letter", () => {
             name: `${wide(50)} ${"張".repeat(50)}`,
         });
         await officer.call("PATCH /me", { body: { name: wide(120) } });
-        const letter = await ask(officer, 100_000_000, 12_345_678.91, wide(200));
+        const letter = await ask(
+            officer,
+            100_000_000,
+            12_345_678.91,
+            `1${` ${wide(20)}`.repeat(9)}`,
+        );
         const { pages, text, qr } = await readPdf(
             await agent.call("GET /letters/:id/pdf", { params: letter }),
             { qr: true },
         );
         expect(pages).toHaveLength(1);
-        expect(text.replace(letter.verifyUrl!, "").match(/[W張]/g)).toHaveLength(420);
+        expect(text.replace(letter.verifyUrl!, "").match(/[W張]/g)).toHaveLength(400);
         expect(qr).toBe(letter.verifyUrl);
     });
 
     test("the seller's page follows it, escapes text and never says why it is void", async () => {
         const { ask, agent, officer, params } = await start();
-        const [revoked, other] = [
-            await ask(agent, 380_000, 38_000, '<img src=x onerror="a()">'),
-            await ask(agent),
-        ];
+        await officer.call("PATCH /me", { body: { name: '<img src=x onerror="a()">' } });
+        const [revoked, other] = [await ask(agent), await ask(agent)];
         const page = await sellerPage(revoked);
         expect(page.body).toContain("This letter is valid");
         expect(page.body).not.toContain("<img");

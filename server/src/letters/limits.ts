@@ -5,6 +5,7 @@ import {
     DEFAULT_LETTER_DAYS,
     type LetterLimits,
     type Offer,
+    offerWords,
     whyNoLetters,
     whyNotInstant,
 } from "@mortgage/core/loan/letters";
@@ -66,6 +67,7 @@ export async function revisionOfLimits({ db }: Services, loan: LoanRecord): Prom
 export async function letterTerms(services: Services, loan: LoanRecord): Promise<LetterTerms> {
     return {
         status: loan.status,
+        purpose: loan.purpose,
         limits: await loadLimits(services, loan),
         today: await lenderToday(services),
     };
@@ -134,10 +136,9 @@ export async function setLetterLimits(
     const maxPrice = letterMaxPrice === undefined ? before.maxPrice : letterMaxPrice;
     const minDown = letterMinDown === undefined ? before.minDown : letterMinDown;
     if (maxPrice !== null && minDown !== null && minDown >= maxPrice) {
-        throw invalidField(
-            "letterMinDown",
-            "The least down payment must be under the highest price.",
-        );
+        const { price, downPayment } = offerWords(loan.purpose);
+        const message = `The least ${downPayment} must be under the highest ${price}.`;
+        throw invalidField("letterMinDown", message);
     }
     const days = letterDays ?? before.days;
     const row = { days, expiresOn: shiftDay(today, days), setById: tx.user.id, setAt: tx.now() };
@@ -152,7 +153,7 @@ export async function setLetterLimits(
         limitsLapsed: 0,
     });
     const limits = { maxPrice, minDown, days, expiresOn: row.expiresOn, lapsed: false };
-    await recordEvent(tx, loan, "limitsSet", limits);
+    await recordEvent(tx, loan, "limitsSet", { ...limits, purpose: loan.purpose });
     if (!revokeAbove) return;
     for (const letter of await validLetters(tx, loan.id, today).selectAll().execute()) {
         if (brokenLimit(offerOf(letter), limits)) await revokeLetter(tx, loan, letter);

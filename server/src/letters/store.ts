@@ -1,4 +1,4 @@
-import type { Letter, LetterRequest } from "@mortgage/core/api/letters";
+import type { Letter } from "@mortgage/core/api/letters";
 import { toDollars } from "@mortgage/core/finance/money/cents";
 import {
     letterOutcome,
@@ -6,6 +6,8 @@ import {
     type LetterLimits,
     type Offer,
 } from "@mortgage/core/loan/letters";
+import type { Purpose } from "@mortgage/core/loan/kinds";
+import { isAddressLine } from "@mortgage/core/loan/propertyAddress";
 import type { Right } from "@mortgage/core/loan/rights";
 import type { LoanStatus } from "@mortgage/core/loan/status";
 import type { Day } from "@mortgage/core/time/days";
@@ -42,21 +44,42 @@ export async function openLetter(
     return { loan, row: ctx.db.isTransaction ? await letter.executeTakeFirstOrThrow() : found };
 }
 
+export function waitingRequests({ db }: Services, loan: LoanRecord): Promise<LetterRow[]> {
+    return db
+        .selectFrom("letters")
+        .selectAll()
+        .where("loanId", "=", loan.id)
+        .where("status", "=", "requested")
+        .orderBy("id")
+        .execute();
+}
+
 export function detailsOf({ cipher }: Services, row: LetterRow): LetterDetails {
     return cipher.open(row.sealed, row.id);
 }
 
-export function offerOf(row: Pick<LetterRow, "priceCents" | "downPaymentCents">): Offer {
-    return { price: toDollars(row.priceCents), downPayment: toDollars(row.downPaymentCents) };
+export function offerOf(
+    row: Pick<LetterRow, "priceCents" | "downPaymentCents">,
+    { purpose }: Pick<Offer, "purpose"> = {},
+): Offer {
+    const [price, downPayment] = [row.priceCents, row.downPaymentCents].map(toDollars);
+    return { price, downPayment, purpose };
 }
 
-export function requestOf(services: Services, row: LetterRow): LetterRequest {
-    return { ...offerOf(row), address: detailsOf(services, row).address };
+/** What a letter is asked for, with its property as it will be printed. */
+export type Asked = Pick<Letter, "price" | "downPayment" | "address">;
+
+/** Release 0.1.0 stored any text as the property, and only an address is printed again. */
+export function requestOf(services: Services, row: LetterRow): Asked {
+    const { price, downPayment } = offerOf(row);
+    const { address } = detailsOf(services, row);
+    return { price, downPayment, address: address && isAddressLine(address) ? address : null };
 }
 
 /** What a loan's letters are judged by today. */
 export interface LetterTerms {
     status: LoanStatus;
+    purpose: Purpose;
     limits: LetterLimits;
     today: Day;
 }
@@ -64,15 +87,18 @@ export interface LetterTerms {
 export function presentLetter(
     services: Services,
     row: LetterRow,
-    { status, limits, today }: LetterTerms,
+    { status, purpose, limits, today }: LetterTerms,
 ): Letter {
     const outcome =
-        row.status === "requested" && letterOutcome(status, limits, offerOf(row), today);
+        row.status === "requested" &&
+        letterOutcome(status, limits, offerOf(row, { purpose }), today);
     const { content, ...details } = detailsOf(services, row);
     return {
         ...row,
         ...details,
         ...offerOf(row),
+        purpose: content?.purpose ?? purpose,
+        ...(outcome && requestOf(services, row)),
         ...(outcome && { message: outcome.kind === "instant" ? null : outcome.reason }),
         standing: letterStanding(row, today),
         verifyUrl: content?.verifyUrl ?? null,

@@ -15,7 +15,9 @@ export interface LetterRow {
     createdAt: string;
     issuedAt: string | null;
     expiresOn: Day | null;
+    /** When a letter became void, or a request was taken back. */
     voidedAt: string | null;
+    requestedById: string | null;
     approvedById: string | null;
     limitsSetAt: string | null;
     pdfKey: string | null;

@@ -5,6 +5,7 @@ import { flag, type Db, type Tables } from "../platform/database/types";
 import { newId } from "../platform/ids";
 import type { Services, Tx } from "../platform/services";
 import { loadLoan, type LoanRecord } from "./store";
+import type { MemberRow } from "./tables";
 
 /** Gives a part to someone else, or to nobody. An event must follow, which settles who can see what. */
 export async function setMember(
@@ -71,12 +72,23 @@ export async function loansOf(services: Services, userId: string): Promise<LoanR
     return loans;
 }
 
-/** A borrower has one open loan at a time. */
+/** A borrower has one open loan at a time. This locks nothing. */
+export function openPlaceOf(
+    db: Db,
+    borrowerId: string,
+): Promise<Pick<MemberRow, "loanId" | "status"> | undefined> {
+    return placesOf(db, borrowerId)
+        .select(["loanId", "status"])
+        .where("status", "in", OPEN_STATUSES)
+        .executeTakeFirst();
+}
+
+/** In a transaction it stays locked, and may have ended during the wait for that lock. */
 export async function openLoanOf(
     services: Services,
     borrowerId: string,
 ): Promise<LoanRecord | undefined> {
-    return (await loansOf(services, borrowerId)).find(({ status }) =>
-        OPEN_STATUSES.includes(status),
-    );
+    const place = await openPlaceOf(services.db, borrowerId);
+    const loan = place && (await loadLoan(services, place.loanId));
+    return loan && OPEN_STATUSES.includes(loan.status) ? loan : undefined;
 }

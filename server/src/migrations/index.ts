@@ -15,6 +15,7 @@ import { createPlatformTables } from "./firstTables/platform";
 import { createScenarioTables } from "./firstTables/scenarios";
 import { addDocumentPlaces } from "./documentPlaces";
 import { rewordPlacesAndNames } from "./listingPlaces";
+import { recordInvitesAndAskers } from "./invitesAndAskers";
 import { rebuildLoanRecord } from "./loanRecord";
 import { addPostRevisions } from "./postRevisions";
 import { freezeSignedCopies } from "./signedCopies";
@@ -39,5 +40,6 @@ export const MIGRATIONS: Migrations = {
     "016-signed-copies": freezeSignedCopies,
     "017-post-revisions": addPostRevisions,
     "020-document-places": addDocumentPlaces,
+    "021-invites-and-askers": recordInvitesAndAskers,
     "022-listing-places": rewordPlacesAndNames,
 };

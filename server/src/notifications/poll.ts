@@ -36,7 +36,7 @@ async function latest(ctx: Ctx): Promise<Cursor & { accessVersion: number }> {
 }
 
 function audiencesOf({ user }: Ctx): string[] {
-    if (!user.newsFrom && accountMay(user, "apply")) return [EVERYONE, WITHOUT_OFFICER];
+    if (!user.newsFrom && !accountMay(user, "lend")) return [EVERYONE, WITHOUT_OFFICER];
     return [EVERYONE, readersOf(user.newsFrom ?? user.id)];
 }
 

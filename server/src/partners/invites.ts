@@ -1,25 +1,25 @@
 import { randomInt } from "node:crypto";
-import type { Invite } from "@mortgage/core/api/partners";
+import type { Invite, InviteOutlook } from "@mortgage/core/api/partners";
 import {
     INVITE_ALPHABET,
     INVITE_CODE_LENGTH,
     INVITE_DAYS,
-    INVITE_LIFE,
     INVITE_RULES,
     readInviteCode,
     type InviteKind,
 } from "@mortgage/core/loan/invites";
-import { MINUTE } from "@mortgage/core/time/days";
+import { DAY, formatDay, MINUTE, shiftDay } from "@mortgage/core/time/days";
+import { lenderToday } from "../accounts/lender";
 import type { UserRow } from "../accounts/tables";
-import { activeUser } from "../accounts/users";
+import { personOn } from "../accounts/users";
 import { tell } from "../events/publish";
 import type { Api, UserTx } from "../http/call";
 import { clientAddress } from "../http/clientAddress";
 import { countAttempt, refundAttempt, type AttemptLimit } from "../platform/attempts";
 import { mapPage, newestFirst } from "../platform/database/paging";
-import { conflict, forbidden, notFound, Refusal } from "../platform/errors";
+import { conflict, forbidden, Refusal } from "../platform/errors";
 import { newId } from "../platform/ids";
-import type { Services, Tx } from "../platform/services";
+import { locksRows, type Services, type Tx } from "../platform/services";
 import type { InviteRow } from "./tables";
 
 const GUESSES_BY_ACCOUNT: AttemptLimit = { name: "invites", most: 10, window: 15 * MINUTE };
@@ -32,10 +32,6 @@ const WRONG_KIND = {
 
 function hashOf({ cipher }: Services, typed: string): string {
     return cipher.digest("invite", readInviteCode(typed));
-}
-
-function alreadyUsed(): Refusal {
-    return conflict("invite_used", "Invite already used");
 }
 
 function presentInvite({ cipher, publicUrl }: Services, row: InviteRow): Invite {
@@ -61,24 +57,25 @@ async function makeInvite(tx: UserTx, kind: InviteKind, name: string | null): Pr
             sealed: tx.cipher.seal({ code, name }, id),
             fromUserId: tx.user.id,
             kind,
-            expiresAt: tx.now(INVITE_LIFE),
+            expiresAt: tx.now(INVITE_DAYS * DAY),
+            lastDay: shiftDay(await lenderToday(tx), INVITE_DAYS),
         })
         .returningAll()
         .executeTakeFirstOrThrow();
 }
 
-export type LiveInvite = InviteRow & { sender: UserRow };
+export type SentInvite = InviteRow & { sender: UserRow };
 
 /**
- * The invite behind a code, if it can still be used. An unknown code counts against `who`, so call
- * this outside a transaction, whose rollback would take the count with it.
+ * The invite behind a code, in whatever state. An unknown code counts against `who`, so call this
+ * outside a transaction, whose rollback would take the count with it.
  */
 export async function findInvite(
     services: Services,
     typed: string,
     who: string,
     limit = GUESSES_BY_ACCOUNT,
-): Promise<LiveInvite> {
+): Promise<SentInvite> {
     await countAttempt(services, limit, who);
     const invite = await services.db
         .selectFrom("invites")
@@ -89,27 +86,48 @@ export async function findInvite(
         throw new Refusal(404, "invite_unknown", "No invite has that code. Check it for typos.");
     }
     await refundAttempt(services, limit, who);
-    if (invite.usedBy) throw alreadyUsed();
-    const sender = await activeUser(services.db, invite.fromUserId);
-    if (!sender || invite.expiresAt <= services.now()) {
-        const message = `That invite has expired. Codes last ${INVITE_DAYS} days, so ask for a new one.`;
-        throw new Refusal(410, "invite_expired", message);
-    }
-    return { ...invite, sender };
+    return { ...invite, sender: await personOn(services.db, invite.fromUserId) };
 }
 
-/** Of two who race for an invite, one is refused. */
-export async function spendInvite(tx: Tx, user: UserRow, invite: LiveInvite): Promise<void> {
+/** Refuses an invite that no longer works, and says why. */
+export async function checkInvite(services: Services, invite: InviteRow): Promise<void> {
+    if (invite.usedBy) throw conflict("invite_used", "Invite already used");
+    if (invite.cancelledAt)
+        throw new Refusal(410, "invite_cancelled", "That invite was cancelled. Ask for a new one.");
+    if (invite.lastDay >= (await lenderToday(services))) return;
+    const message = `That invite has expired. Its last day was ${formatDay(invite.lastDay)}, so ask for a new one.`;
+    throw new Refusal(410, "invite_expired", message);
+}
+
+export function previewOf({
+    kind,
+    sender,
+}: SentInvite): Omit<InviteOutlook, "joined" | "officerChange"> {
+    return { kind, fromName: sender.name, fromRole: sender.role, role: INVITE_RULES[kind].to };
+}
+
+/** Of two who race for an invite, or race its cancellation, one is refused. */
+export async function spendInvite(tx: Tx, user: UserRow, { id }: InviteRow): Promise<void> {
+    const invite = await tx.db
+        .selectFrom("invites")
+        .selectAll()
+        .where("id", "=", id)
+        .$if(locksRows(tx), (query) => query.forNoKeyUpdate())
+        .executeTakeFirstOrThrow();
+    await checkInvite(tx, invite);
     const { to } = INVITE_RULES[invite.kind];
     if (to && to !== user.role) throw conflict("invite_wrong_kind", WRONG_KIND[to]);
-    const { numUpdatedRows } = await tx.db
-        .updateTable("invites")
-        .set({ usedBy: user.id })
-        .where("id", "=", invite.id)
-        .where("usedBy", "is", null)
-        .executeTakeFirst();
-    if (numUpdatedRows === 0n) throw alreadyUsed();
+    await tx.db.updateTable("invites").set({ usedBy: user.id }).where("id", "=", id).execute();
     await tell(tx, [invite.fromUserId], "invitesChanged", {});
+}
+
+/** For an account that is going. The rows stay, without names, so that a code can say what happened. */
+export async function cancelInvitesOf(tx: Tx, userId: string): Promise<void> {
+    await tx.db
+        .updateTable("invites")
+        .set({ cancelledAt: tx.now(), sealed: "" })
+        .where("fromUserId", "=", userId)
+        .execute();
 }
 
 export function inviteRoutes(api: Api): void {
@@ -123,30 +141,35 @@ export function inviteRoutes(api: Api): void {
             .selectAll()
             .where("fromUserId", "=", ctx.user.id)
             .where("usedBy", "is", null)
-            .where("expiresAt", ">", ctx.now());
+            .where("cancelledAt", "is", null)
+            .where("lastDay", ">=", await lenderToday(ctx));
         return mapPage(await newestFirst(open, "id", query.cursor), (row) =>
             presentInvite(ctx, row),
         );
     });
 
     api.on("GET /invites/:code", async (ctx, { params, request }) => {
-        const { kind, sender } = await findInvite(
+        const invite = await findInvite(
             ctx,
             params.code,
             clientAddress(request),
             GUESSES_FROM_ADDRESS,
         );
-        return { kind, fromName: sender.name, fromRole: sender.role, role: INVITE_RULES[kind].to };
+        await checkInvite(ctx, invite);
+        return previewOf(invite);
     });
 
     api.on("DELETE /invites/:code", async (tx, { params }) => {
-        const { numDeletedRows } = await tx.db
-            .deleteFrom("invites")
+        const { numUpdatedRows } = await tx.db
+            .updateTable("invites")
+            .set({ cancelledAt: tx.now() })
             .where("codeHash", "=", hashOf(tx, params.code))
             .where("fromUserId", "=", tx.user.id)
             .where("usedBy", "is", null)
+            .where("cancelledAt", "is", null)
             .executeTakeFirst();
-        if (numDeletedRows === 0n) throw notFound("invite");
+        if (numUpdatedRows === 0n)
+            throw new Refusal(404, "not_found", "That invite has been used or cancelled already.");
         await tell(tx, [tx.user.id], "invitesChanged", {});
         return { ok: true };
     });

@@ -87,16 +87,17 @@ export async function endPartnership(tx: Tx, row: PartnershipRow, by: UserRow): 
     await tellPartner(tx, row, by, row.status === "active" ? "partnerEnded" : unanswered);
 }
 
-/** An agent has one partner at a time, so accepting ends the one before. */
+/** An agent has one partner at a time, so accepting ends the one before, and their other requests. */
 async function accept(tx: UserTx, row: PartnershipRow, agent: UserRow): Promise<void> {
     if (tx.user.id !== row.officerId) throw forbidden("Only the loan officer can accept.");
-    const earlier = await tx.db
+    const others = await tx.db
         .selectFrom("partnerships")
         .selectAll()
         .where("agentId", "=", agent.id)
-        .where("status", "=", "active")
-        .executeTakeFirst();
-    if (earlier) await endPartnership(tx, earlier, agent);
+        .where("status", "!=", "ended")
+        .where("id", "!=", row.id)
+        .execute();
+    for (const other of others) await endPartnership(tx, other, agent);
     await tx.db
         .updateTable("partnerships")
         .set({ status: "active" })

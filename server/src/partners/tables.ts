@@ -1,14 +1,17 @@
 import type { Partnership } from "@mortgage/core/api/partners";
 import type { InviteKind } from "@mortgage/core/loan/invites";
+import type { Day } from "@mortgage/core/time/days";
 
 export interface InviteRow {
     id: string;
     codeHash: string;
-    /** The code and the invitee's name, so that its maker can send it again. */
+    /** The code and the invitee's name, so that its maker can send it again. Empty once they have left. */
     sealed: string;
     fromUserId: string;
     kind: InviteKind;
     expiresAt: string;
+    lastDay: Day;
+    cancelledAt: string | null;
     usedBy: string | null;
 }
 

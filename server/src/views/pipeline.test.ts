@@ -160,3 +160,32 @@ describe("Loan home", () => {
         expect(JSON.stringify(theirs)).not.toMatch(/income|ratio|debt|asset|withdrawalAskedAt/i);
     });
 });
+
+test("a loan shows the phone number that was given last", async () => {
+    const { officer } = await newTeam(server);
+    const borrower = await server.person("borrower", { officerId: officer.user.id });
+    const inProfile = (phone: string) => borrower.call("PATCH /me", { body: { phone } });
+    const shownAfter = async (change: () => Promise<unknown>) => {
+        await server.advance(DAY);
+        await change();
+        return (await officer.call("GET /loans/:id/overview", { params })).borrower.phone;
+    };
+    await inProfile("6145550101");
+    await server.advance(DAY);
+    const params = { id: (await submittedLoan(borrower)).id };
+    const { people } = sampleApplication("salaried", borrower.user);
+    const amend = (more: object) => {
+        const payload = {
+            ...people,
+            borrower: { ...people.borrower, phone: "6145550103", ...more },
+        };
+        return officer.call("POST /loans/:id/amendments", { params, body: { step: 2, payload } });
+    };
+    expect([
+        await shownAfter(async () => {}),
+        await shownAfter(() => inProfile("6145550102")),
+        await shownAfter(() => amend({})),
+        await shownAfter(() => inProfile("6145550104")),
+        await shownAfter(() => amend({ middleName: "Jo" })),
+    ]).toEqual([people.borrower.phone, "6145550102", "6145550103", "6145550104", "6145550104"]);
+});

@@ -11,11 +11,13 @@ import {
 } from "@mortgage/core/loan/needs";
 import { membersWith } from "@mortgage/core/loan/rights";
 import { folded } from "@mortgage/core/text/folding";
+import { formatPhone } from "@mortgage/core/text/phone";
 import { dayOf } from "@mortgage/core/time/days";
 import type { SelectQueryBuilder } from "kysely";
 import { loadLender } from "../accounts/lender";
+import type { UserRow } from "../accounts/tables";
 import { activeUser, personOn } from "../accounts/users";
-import { loadApplication } from "../application/store";
+import { loadApplication, type SubmittedApplication } from "../application/store";
 import type { Api, Ctx } from "../http/call";
 import { countValidLetters, preApprovedPrice } from "../letters/limits";
 import { followedBy, openLoan } from "../loan/access";
@@ -42,6 +44,17 @@ function inView(ctx: Ctx, view: PipelineView): SelectQueryBuilder<Tables, "loanM
     const loans = followedBy(ctx);
     if (view === "needs_me") return loans.where("needsAction", "=", 1);
     return view === "all" ? loans : loans.where("status", "=", view);
+}
+
+/** Of the profile's number and the application's, the one that was given last. */
+function currentPhone(borrower: UserRow, submitted: SubmittedApplication): string {
+    const { application, amendments, submittedAt } = submitted;
+    const { phone } = application.people.borrower;
+    const amended = amendments.findLast(({ changes }) =>
+        changes.some(({ after }) => after === formatPhone(phone)),
+    );
+    const isNewer = (borrower.phoneSetAt ?? submittedAt) >= (amended?.createdAt ?? submittedAt);
+    return (isNewer && borrower.phone) || phone;
 }
 
 export function pipelineRoutes(api: Api): void {
@@ -83,10 +96,11 @@ export function pipelineRoutes(api: Api): void {
 
     api.on("GET /loans/:id/overview", async (ctx, { params }) => {
         const loan = await openLoan(ctx, params.id, "manage");
-        const { application } = await loadApplication(ctx, loan.id);
+        const submitted = await loadApplication(ctx, loan.id);
+        const { application } = submitted;
         const agent = membersWith(loan, "follow").find(({ part }) => part === "agent");
         const borrower = await personOn(ctx.db, holderOf(loan, "borrower"));
-        const { email, phone } = application.people.borrower;
+        const { email } = application.people.borrower;
         return {
             loan: (await presenter(ctx))(loan),
             validLetters: await countValidLetters(ctx, loan.id),
@@ -96,7 +110,7 @@ export function pipelineRoutes(api: Api): void {
                 ...borrower,
                 name: loan.borrowerName,
                 email,
-                phone: borrower.phone ?? phone,
+                phone: currentPhone(borrower, submitted),
             },
             agent: (await activeUser(ctx.db, agent?.userId ?? null)) ?? null,
             address: formatAddress(application.property.address) || null,

@@ -2,7 +2,7 @@ import type { Area } from "../http/call";
 import { amendRoute } from "./amend";
 import { deletionRoutes } from "./deletion";
 import { handoverRoutes } from "./handover";
-import { redeemRoute } from "./invites";
+import { redeemRoutes } from "./invites";
 import { leavingRoutes } from "./leaving";
 import { loanRoutes } from "./loans";
 import { profileChangeRoute } from "./profile";
@@ -15,7 +15,7 @@ export const workflows: Area = {
     routes(api) {
         signInRoutes(api);
         profileChangeRoute(api);
-        redeemRoute(api);
+        redeemRoutes(api);
         loanRoutes(api);
         submitRoute(api);
         amendRoute(api);

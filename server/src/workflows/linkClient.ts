@@ -1,50 +1,70 @@
 import { accountMay } from "@mortgage/core/loan/rights";
 import { holdOfficer } from "../accounts/officers";
 import type { UserRow } from "../accounts/tables";
-import { personOn, updateUser } from "../accounts/users";
+import { activeUser, updateUser } from "../accounts/users";
 import { tell } from "../events/publish";
 import { recordEvent } from "../loan/events";
-import { openLoanOf, setMember } from "../loan/members";
-import { holderOf } from "../loan/store";
+import { openLoanOf, openPlaceOf, setMember } from "../loan/members";
 import { conflict } from "../platform/errors";
-import type { Tx } from "../platform/services";
+import type { Services, Tx } from "../platform/services";
 import { changeAgent } from "./sharing";
 
-async function invitedByOwnOfficer(tx: Tx, borrower: UserRow): Promise<boolean> {
-    const invite = await tx.db
-        .selectFrom("invites")
-        .select("id")
-        .where("usedBy", "=", borrower.id)
-        .where("fromUserId", "=", borrower.officerId ?? "")
-        .where("kind", "=", "client")
-        .executeTakeFirst();
-    return invite !== undefined;
+interface OfficerOffer {
+    /** The borrower's present officer, whom they leave only by agreeing to. */
+    from?: UserRow;
+    to: UserRow;
 }
 
-/** Moves the borrower and their draft to an officer. False if a submitted loan holds them elsewhere. */
-async function moveToOfficer(tx: Tx, borrower: UserRow, officerId: string): Promise<boolean> {
+/** The officer whom an invite brings: its sender, or an agent's partner. A submitted loan stays put. */
+export async function officerOffer(
+    { db }: Services,
+    borrower: UserRow,
+    sender: UserRow,
+): Promise<OfficerOffer | undefined> {
+    const to = await activeUser(db, accountMay(sender, "lend") ? sender.id : sender.officerId);
+    if (!to || to.id === borrower.officerId) return undefined;
+    const open = await openPlaceOf(db, borrower.id);
+    if (open && open.status !== "draft") return undefined;
+    return { from: await activeUser(db, borrower.officerId), to };
+}
+
+/** Moves a locked borrower, with their draft and its thread. */
+async function moveToOfficer(tx: Tx, borrower: UserRow, officer: UserRow): Promise<UserRow> {
+    if (!(await holdOfficer(tx, borrower, officer.id))) return borrower;
     const open = await openLoanOf(tx, borrower.id);
-    if (open && holderOf(open, "officer") !== officerId) {
-        if (open.status !== "draft") return false;
-        await setMember(tx, open, "officer", officerId);
-        const { name } = await personOn(tx.db, officerId);
-        await recordEvent(tx, open, "movedByInvite", { name });
+    if (open) {
+        if (open.status !== "draft") return borrower;
+        await setMember(tx, open, "officer", officer.id);
+        await recordEvent(tx, open, "movedByInvite", { name: officer.name });
     }
-    Object.assign(borrower, await updateUser(tx, borrower.id, { officerId }));
-    return true;
+    await tell(tx, [borrower.officerId], "clientMovedAway", { name: borrower.name }, borrower.id);
+    return updateUser(tx, borrower.id, { officerId: officer.id });
 }
 
-/** Links a locked borrower to the agent or officer who invited them. */
-export async function linkClient(tx: Tx, borrower: UserRow, sender: UserRow): Promise<UserRow> {
-    await tell(tx, [sender.id], "clientJoined", { name: borrower.name }, borrower.id);
+/** Links a locked borrower to whoever invited them. `moveTo` is the officer whom they agreed to move to. */
+export async function linkClient(
+    tx: Tx,
+    borrower: UserRow,
+    sender: UserRow,
+    moveTo?: string,
+): Promise<UserRow> {
+    const { id, name } = borrower;
+    await tell(tx, [sender.id], "clientJoined", { name }, id);
+    const offer = await officerOffer(tx, borrower, sender);
+    const isAgreed = offer && (!offer.from || offer.to.id === moveTo);
+    const linked = isAgreed ? await moveToOfficer(tx, borrower, offer.to) : borrower;
     if (accountMay(sender, "refer")) {
-        const partnerId = !(await invitedByOwnOfficer(tx, borrower)) && sender.officerId;
-        if (partnerId && (await holdOfficer(tx, borrower, partnerId))) {
-            await moveToOfficer(tx, borrower, partnerId);
-        }
-        return changeAgent(tx, borrower, sender);
+        if (borrower.officerId && linked.officerId !== borrower.officerId)
+            await tell(tx, [linked.officerId], "clientMovedIn", { name }, id);
+        return changeAgent(tx, linked, sender);
     }
-    if (await moveToOfficer(tx, borrower, sender.id)) return borrower;
+    if (linked.officerId === sender.id) return linked;
+    if (offer?.from && !isAgreed) {
+        throw conflict(
+            "invite_changes_officer",
+            `Your loan officer is ${offer.from.name}. Open the invite while signed in to move to ${sender.name}.`,
+        );
+    }
     throw conflict(
         "invite_other_officer",
         `Your loan is already with another officer. Ask them to hand it to ${sender.name}.`,

@@ -21,7 +21,9 @@ export function profileChangeRoute(api: Api): void {
         const user = await lockUser(tx, tx.user.id);
         const pushEnabled = flag(body.pushEnabled ?? user.pushEnabled);
         const emailEnabled = flag(body.emailEnabled ?? user.emailEnabled);
-        const updated = await updateUser(tx, user.id, { ...body, pushEnabled, emailEnabled });
+        const phoneSetAt = body.phone === undefined ? user.phoneSetAt : tx.now();
+        const changes = { ...body, pushEnabled, emailEnabled, phoneSetAt };
+        const updated = await updateUser(tx, user.id, changes);
         if (accountMay(user, "apply")) await renameDraft(tx, updated);
         return presentUser(updated);
     });

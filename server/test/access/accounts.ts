@@ -41,6 +41,7 @@ export default {
         ...SIGNED_IN,
         prepare: () => ({ body: { password: "a long password" } }),
     },
+    "GET /me/password": SIGNED_IN,
     "GET /me/team": SIGNED_IN,
     "GET /lender": ANYBODY,
     "PUT /lender": { ...OFFICERS, prepare: () => ({ body: LENDER }) },

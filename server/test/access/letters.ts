@@ -36,6 +36,7 @@ export default {
         ...onLoan("officer"),
         prepare: async (world) => ({ ...(await waiting(world)), body: { message: "Too high" } }),
     },
+    "POST /letters/:id/withdraw": { ...onLoan("borrower"), prepare: waiting },
     "POST /letters/:id/revoke": { ...onLoan("officer"), prepare: issued },
     "POST /letters/:id/renew": {
         ...EVERYONE,

@@ -13,6 +13,7 @@ export default {
     },
     "GET /invites": SIGNED_IN,
     "GET /invites/:code": { ...ANYBODY, prepare: clientCode },
+    "GET /me/invites/:code": { ...SIGNED_IN, prepare: clientCode },
     "DELETE /invites/:code": {
         ...{ borrower: 404, agent: 200, officer: 404, stranger: 404 },
         prepare: clientCode,

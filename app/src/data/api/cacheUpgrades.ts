@@ -20,6 +20,7 @@ function adding(fields: object): (old: object) => object {
 }
 
 const unrevised = adding({ revision: 0 });
+const letter = adding({ purpose: "purchase", requestedById: null });
 const scenario = adding({ revision: "0" });
 
 const loan: Step<Loan> = (old, userId) => {
@@ -83,6 +84,9 @@ const FROM_VERSION_1: Record<string, ((old: never, userId: string) => unknown) |
     }),
     "GET /loans/:id/milestones": each(milestone),
     "GET /loans/:id/conditions": each(adding({ verdict: "" })),
+    "GET /loans/:id/letters": each(letter),
+    "GET /letters/:id": letter,
+    "GET /invites": each(adding({ lastDay: null })),
     "GET /loans/:id/letter-limits": adding({ lapsed: false, revision: 0 }),
     "GET /loans/:id/thread": thread,
     "GET /threads": each(thread),

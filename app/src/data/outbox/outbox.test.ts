@@ -128,7 +128,7 @@ test("after a 401 the work waits for its owner, and nobody else sees or sends it
     await tick();
     expect(require("../session/session").useSession.getState()).toMatchObject({
         status: "signedOut",
-        expiredEmail: "a@example.com",
+        expired: true,
     });
 
     expired = false;

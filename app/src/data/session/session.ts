@@ -9,14 +9,14 @@ export interface SessionState {
      */
     status: "starting" | "unreadable" | "elsewhere" | "signedOut" | "signedIn";
     user: User | null;
-    /** Whose sign-in ran out. Their unsent work waits on the phone. */
-    expiredEmail: string | null;
+    /** A sign-in has just run out. Its user's unsent work waits on the phone. */
+    expired: boolean;
 }
 
 export const useSession = create<SessionState>(() => ({
     status: "starting",
     user: null,
-    expiredEmail: null,
+    expired: false,
 }));
 
 let lastUser: User | null = null;

@@ -4,12 +4,15 @@ import { AppState } from "react-native";
 import { keepAppOffline, watchNetwork } from "@/device/system/network";
 import { claimStorage } from "@/device/keys/storageLock";
 import { readSecret, removeSecret, writeSecret } from "@/device/keys/vault";
+import { forgetOpenedLink } from "@/device/sharing/links";
 import { keyOf, queryClient } from "../api/cache";
 import "../api/cacheOnDisk";
 import { catchUp, notificationChannel } from "../changes/channel";
 import { request } from "../api/client";
 import { onResume, useConnection } from "../api/connection";
 import "../outbox/outbox";
+import { forgetAwaitedCode } from "./awaitedCode";
+import { putPlaceAway, returnToPlace } from "./place";
 import { revokeLater, sendRevocations } from "./revocations";
 import {
     openScope,
@@ -30,9 +33,9 @@ function keepSession(session: Session): Promise<void> {
     return writeSecret("session", encodeStored("session", session));
 }
 
-function leave(expiredEmail: string | null): void {
+function leave({ expired = false } = {}): void {
     closeScope();
-    useSession.setState({ status: "signedOut", user: null, expiredEmail });
+    useSession.setState({ status: "signedOut", user: null, expired });
 }
 
 /** The profile is a query that is always on screen, so it follows changes like any other. */
@@ -55,7 +58,8 @@ async function enter({ token, user }: Session, { online = false } = {}): Promise
     const expire = (): void => {
         // If this fails, the dead token meets another 401 at the next start.
         leaving = removeSecret("session").catch(() => {});
-        leave(user.email);
+        putPlaceAway(user.id);
+        leave({ expired: true });
     };
     try {
         const scope = await openScope({ userId: user.id, token, expire });
@@ -68,7 +72,7 @@ async function enter({ token, user }: Session, { online = false } = {}): Promise
         throw error;
     }
     await notificationChannel.register();
-    useSession.setState({ status: "signedIn", user, expiredEmail: null });
+    useSession.setState({ status: "signedIn", user, expired: false });
 }
 
 function watchDevice(): void {
@@ -84,7 +88,7 @@ function watchDevice(): void {
 
 function stepAside(): void {
     closeScope();
-    useSession.setState({ status: "elsewhere", user: null, expiredEmail: null });
+    useSession.setState({ status: "elsewhere", user: null, expired: false });
 }
 
 /** Opens what the phone holds, with no wait for the network. Call it again after `unreadable`. */
@@ -96,7 +100,7 @@ export async function startData({ takeOver = false } = {}): Promise<void> {
     void sendRevocations();
     try {
         const kept = await readSecret("session");
-        if (!kept) return leave(null);
+        if (!kept) return leave();
         await enter(decodeStored<Session>("session", kept));
     } catch {
         useSession.setState({ status: "unreadable" });
@@ -107,6 +111,7 @@ export async function startData({ takeOver = false } = {}): Promise<void> {
 export async function signIn(session: Session): Promise<void> {
     await leaving;
     await keepSession(session).catch(() => Promise.reject(new Error(SAVE_FAILED)));
+    await Promise.all([forgetAwaitedCode(), returnToPlace(session.user.id)]);
     await enter(session, { online: true });
     void sendRevocations();
 }
@@ -142,7 +147,8 @@ export async function signOut({ everywhere = false } = {}): Promise<void> {
 
 /** The phone's half of signing out. */
 export async function wipeUser(userId: string | undefined): Promise<void> {
-    leave(null);
+    forgetOpenedLink();
+    leave();
     const wiping = Promise.all([
         removeSecret("session"),
         userId && wipeParts(userId).finally(() => wipeStored(userId)),

@@ -4,6 +4,7 @@
  */
 export const STORED_VERSIONS = {
     session: 1,
+    awaitedCode: 1,
     cache: 2,
     access: 1,
     outbox: 1,

@@ -6,6 +6,16 @@ export const useOpenedLink = create<{ url: string | null }>(() => ({ url: getLin
 
 addEventListener("url", ({ url }) => useOpenedLink.setState({ url }));
 
-export function forgetOpenedLink(_options?: { keepAddress: boolean }): void {
+/** A phone has none. */
+export function addressBar(): string | null {
+    return null;
+}
+
+/** For before a sign-in: the app then opens at this link. */
+export function setOpenedLink(url: string): void {
+    useOpenedLink.setState({ url });
+}
+
+export function forgetOpenedLink(): void {
     useOpenedLink.setState({ url: null });
 }

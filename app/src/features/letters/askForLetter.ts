@@ -1,4 +1,4 @@
-import type { Letter, LetterRequest } from "@mortgage/core/api/letters";
+import { isSameRequest, type Letter, type LetterRequest } from "@mortgage/core/api/letters";
 import { describeOffer } from "@mortgage/core/loan/letters";
 import { request } from "@/data/api/client";
 import { createOnce } from "@/data/api/createOnce";
@@ -15,12 +15,7 @@ export function letterAsker(id: string): (offer: LetterRequest) => Promise<Lette
     return async (offer) => {
         const letter = await askOnce(offer);
         void catchUp();
-        const words = (address?: string | null): string => address?.replace(/[\s,]+/g, "") ?? "";
-        if (
-            describeOffer(letter) === describeOffer(offer) &&
-            words(letter.address) === words(offer.address)
-        )
-            return letter;
+        if (isSameRequest(letter, offer)) return letter;
         const message = `Your earlier request did go through: ${describeOffer(letter)}. Ask again only if you want this one as well.`;
         throw new ApiError(409, { code: "asked_already", message });
     };

@@ -8,6 +8,7 @@ import { formatMoment } from "@/utils/moments";
 
 export const STANDINGS: Record<LetterStanding, Mark> = {
     requested: { label: "Requested", tone: "warn" },
+    withdrawn: { label: "Taken back", tone: "neutral" },
     declined: { label: "Declined", tone: "neutral" },
     valid: { label: "Issued", tone: "good" },
     expired: { label: "Expired", tone: "neutral" },

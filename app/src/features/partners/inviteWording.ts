@@ -1,6 +1,6 @@
 import type { User } from "@mortgage/core/api/accounts";
+import type { InviteOutlook } from "@mortgage/core/api/partners";
 import { accountMay } from "@mortgage/core/loan/rights";
-import type { InvitePreview } from "./redeem";
 
 export interface InviteWording {
     /** What accepting does. */
@@ -9,12 +9,12 @@ export interface InviteWording {
     done: string;
 }
 
-export function isMeantFor({ kind }: InvitePreview, user: User): boolean {
+export function isMeantFor({ kind }: InviteOutlook, user: User): boolean {
     return kind !== "app" && accountMay(user, kind === "agent" ? "refer" : "apply");
 }
 
 export function wordingOf(
-    { kind, fromName, fromRole }: InvitePreview,
+    { kind, fromName, fromRole }: InviteOutlook,
     hasAgent: boolean,
 ): InviteWording {
     if (kind === "agent") {

@@ -2,7 +2,6 @@ import type { Role } from "@mortgage/core/loan/kinds";
 import { type ReactElement, useEffect } from "react";
 import { answerQuestion } from "@/components/confirm";
 import { useSession } from "@/data/session/session";
-import { forgetOpenedLink } from "@/device/sharing/links";
 import { useEventToasts } from "@/features/notifications/hooks/useEventToasts";
 import { LazyScreen } from "./LazyScreen";
 import { SignedInNavigator } from "./SignedInNavigator";
@@ -11,16 +10,7 @@ const SIGNED_OUT = { load: () => import("@/features/welcome/screens/SignedOutScr
 
 function SignedIn({ role }: { role: Role }): ReactElement {
     useEventToasts();
-    useEffect(
-        () =>
-            useSession.subscribe(({ status, user, expiredEmail }) => {
-                if (user) return;
-                answerQuestion(false);
-                // Whoever signs in next starts at home, unless the sign-in merely ran out or moved.
-                forgetOpenedLink({ keepAddress: expiredEmail !== null || status === "elsewhere" });
-            }),
-        [],
-    );
+    useEffect(() => useSession.subscribe(({ user }) => user || answerQuestion(false)), []);
     return <SignedInNavigator role={role} />;
 }
 

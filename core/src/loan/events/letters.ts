@@ -40,12 +40,17 @@ export const LETTER_EVENTS = {
         "Letter request declined",
         explained,
     ),
+    letterWithdrawn: aboutLetter<Offer>(
+        (offer) => `Took back the request for ${describeOffer(offer)}`,
+        "Letter request taken back",
+        (offer) => `${describeOffer(offer)}.`,
+    ),
     letterRevoked: aboutLetter<Offer>(
         (offer) => `Revoked the letter for ${describeOffer(offer)}`,
         "Letter revoked",
         (offer) => `The letter for ${describeOffer(offer)} is now void.`,
     ),
-    limitsSet: aboutLetter<LetterLimits>(
+    limitsSet: aboutLetter<LetterLimits & Pick<Offer, "purpose">>(
         (limits) => `Set the letter limits. ${describeLimits(limits)}`,
         "Letter limits set",
         describeLimits,

@@ -10,6 +10,13 @@ function aboutPartner(title: string, body: (name: string) => string): EventRule<
     };
 }
 
+function aboutClient(title: string): EventRule<Named> {
+    return {
+        stale: ["people", "invites"],
+        notifies: { as: "client", to: { named: ({ name }) => ({ title, body: name }) } },
+    };
+}
+
 function membership<Data>(history: (data: Data) => string): EventRule<Data> {
     return { seenBy: "finances", stale: ["loan"], history };
 }
@@ -80,13 +87,9 @@ export const PEOPLE_EVENTS = {
     messageHidden: rule({ seenBy: "talk", stale: ["thread", "inbox"] }),
     threadRead: rule({ stale: ["thread", "inbox"] }),
 
-    clientJoined: rule<Named>({
-        stale: ["people", "invites"],
-        notifies: {
-            as: "client",
-            to: { named: ({ name }) => ({ title: "A client accepted your invite", body: name }) },
-        },
-    }),
+    clientJoined: aboutClient("A client accepted your invite"),
+    clientMovedIn: aboutClient("Your partner's client chose you as their loan officer"),
+    clientMovedAway: aboutClient("A borrower chose another loan officer"),
     partnerRequested: aboutPartner(
         "An agent asks to be your partner",
         (name) => `Accept or decline ${name} in Partners.`,

@@ -27,6 +27,7 @@ export const LEFT_OUT: Partial<Record<RouteKey, string>> = {
     "POST /comparisons/pdf": "It stores nothing.",
     "GET /notifications": "It is the poll that every step ends with.",
     "GET /invites/:code": "It is read before sign-in, when nothing polls.",
+    "GET /me/invites/:code": "It is read once, just before the code is used.",
     "GET /health": "It never changes.",
     "GET /openapi.json": "It never changes.",
 };

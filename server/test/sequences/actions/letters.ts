@@ -65,6 +65,11 @@ export default {
         });
     }),
 
+    "take a request back": action(0.5, "POST /letters/:id/withdraw", async (walk) => {
+        const { loan, params } = await pickLetter(walk, isWaiting);
+        await walk.send(loan.borrower, "POST /letters/:id/withdraw", { loan, params });
+    }),
+
     "revoke a letter": action(0.5, "POST /letters/:id/revoke", async (walk) => {
         const { loan, params } = await pickLetter(walk, ({ standing }) => standing === "valid");
         await walk.send(loan.officer, "POST /letters/:id/revoke", { loan, params });

@@ -12,14 +12,15 @@ function invite(walk: Walk, sender: User, kind: "client" | "agent" | "app") {
 
 export async function inviteClient(walk: Walk, sender: User, borrower: User): Promise<void> {
     const { code } = await invite(walk, sender, "client");
-    const refusals = ["invite_other_officer", "invite_not_needed"];
-    if (!(await walk.attempt(borrower, REDEEM, { params: { code } }, refusals))) return;
+    const params = { code };
+    const { officerChange } = await borrower.caller.call("GET /me/invites/:code", { params });
+    const moveTo = walk.chance(0.6) ? officerChange?.toId : undefined;
+    const refusals = ["invite_other_officer", "invite_changes_officer", "invite_not_needed"];
+    if (!(await walk.attempt(borrower, REDEEM, { params, body: { moveTo } }, refusals))) return;
     if (sender.role === "agent") changeAgent(walk.loans, borrower, sender);
-    // An invite can move a draft, and never a submitted loan.
+    // An invite moves a draft if the borrower agrees, and never a submitted loan.
     const draft = walk.loans.find((loan) => loan.borrower === borrower && isDraft(loan));
-    if (!draft) return;
-    const { officerId } = await walk.read(borrower, "GET /loans/:id", draft.id);
-    giveToOfficer(draft, walk.userWithId(officerId));
+    if (draft && moveTo) giveToOfficer(draft, walk.userWithId(moveTo));
 }
 
 export default {

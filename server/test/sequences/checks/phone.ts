@@ -5,7 +5,7 @@ import { talks, type User } from "../model";
 import type { Screen, Screens } from "../screens";
 import type { Walk } from "../walk";
 
-/** Someone with no officer yet is shown whoever is least busy, and a change of who that is goes unannounced. */
+/** Someone with no officer yet is shown whoever is least busy, and a job announces a change of who that is. */
 const SUGGESTED_OFFICER = ["GET /me/team", "GET /home", "GET /news", "GET /news/:id"];
 
 /** A person's open app: it keeps each reply until a poll calls it stale. */

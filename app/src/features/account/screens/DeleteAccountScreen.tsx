@@ -50,8 +50,8 @@ function DeleteForm({ removed, kept }: DeletionOutlook): ReactElement {
     // If the reply is lost or overtaken, the end of the sign-in is the only sign that it was done.
     useEffect(
         () =>
-            useSession.subscribe(({ expiredEmail }) => {
-                if (expiredEmail && unanswered.current) finish(id).catch(toastError);
+            useSession.subscribe(({ expired }) => {
+                if (expired && unanswered.current) finish(id).catch(toastError);
             }),
         [id],
     );

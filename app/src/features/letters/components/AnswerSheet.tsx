@@ -1,4 +1,5 @@
 import { type Letter, letterDecline } from "@mortgage/core/api/letters";
+import { mayWithdraw } from "@mortgage/core/loan/letters";
 import { type ReactElement, useState } from "react";
 import { useFormState } from "react-hook-form";
 import { Banner } from "@/components/Banner";
@@ -8,19 +9,23 @@ import { FormError, TextField, useTypedForm } from "@/components/form";
 import { Sheet } from "@/components/Sheet";
 import { toast } from "@/components/toast";
 import { useApiMutation } from "@/data/api/mutations";
-import { about, standingLine } from "../wording";
-import { IssueButton } from "./letterButtons";
+import { useUser } from "@/data/session/session";
+import type { LetterTerms } from "../hooks/useLetters";
+import { about, standingLine, STANDINGS } from "../wording";
+import { IssueButton, WithdrawButton } from "./letterButtons";
 import { OfferFigure } from "./OfferFigure";
 
 interface AnswerSheetProps {
-    /** A request that waits, or was declined. */
+    /** A request that waits, or was declined or taken back. */
     letter: Letter;
-    approves: boolean;
+    terms: LetterTerms;
     onClose: () => void;
 }
 
 /** Why a request has no letter, and the officer's answer to it. */
-export function AnswerSheet({ letter, approves, onClose }: AnswerSheetProps): ReactElement {
+export function AnswerSheet({ letter, terms, onClose }: AnswerSheetProps): ReactElement {
+    const { approves, loan } = terms;
+    const user = useUser();
     const [writing, setWriting] = useState(false);
     const form = useTypedForm(letterDecline, { message: "" });
     const { isDirty } = useFormState({ control: form.control });
@@ -67,7 +72,7 @@ export function AnswerSheet({ letter, approves, onClose }: AnswerSheetProps): Re
             ) : (
                 <Banner
                     tone={waits ? "warn" : "neutral"}
-                    title={waits ? holder : "Declined"}
+                    title={waits ? holder : STANDINGS[letter.standing].label}
                     message={letter.message ?? undefined}
                 />
             )}
@@ -80,8 +85,11 @@ export function AnswerSheet({ letter, approves, onClose }: AnswerSheetProps): Re
                         disabled={!declining.online}
                         onPress={() => setWriting(true)}
                     />
-                    <IssueButton letter={letter} size="large" onDone={onClose} />
+                    <IssueButton approves letter={letter} size="large" onDone={onClose} />
                 </Columns>
+            )}
+            {waits && mayWithdraw(user.id, loan.rights, letter) && (
+                <WithdrawButton letter={letter} onDone={onClose} />
             )}
         </Sheet>
     );

@@ -1,5 +1,6 @@
 import type { Letter } from "@mortgage/core/api/letters";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { describeDown } from "@mortgage/core/loan/letters";
 import FileBadge from "lucide-react-native/icons/file-badge";
 import type { ReactElement } from "react";
 import { ListCard } from "@/components/ListCard";
@@ -13,9 +14,9 @@ interface LetterCardProps {
 }
 
 export function LetterCard({ letter, detail, onPress }: LetterCardProps): ReactElement {
-    const { price, downPayment, address, status, standing } = letter;
+    const { price, downPayment, purpose, address, status, standing } = letter;
     const { label, tone } = STANDINGS[standing];
-    const title = address?.split(",")[0] || `${formatDollars(downPayment)} down`;
+    const title = address?.split(",")[0] || describeDown(downPayment, purpose);
     const mark = { label: status === "issued" ? standingLine(letter) : label, tone };
     const spoken = [about("View", letter)["aria-label"], address ?? title, mark.label, detail];
     return (

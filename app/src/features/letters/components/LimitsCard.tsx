@@ -1,5 +1,5 @@
 import { formatDollars } from "@mortgage/core/finance/money/cents";
-import { whyNoLetters, whyNotInstant } from "@mortgage/core/loan/letters";
+import { describeDown, offerWords, whyNoLetters, whyNotInstant } from "@mortgage/core/loan/letters";
 import { formatDay } from "@mortgage/core/time/days";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
@@ -29,13 +29,13 @@ export function LimitsCard({ loan, limits, today, approves }: LetterTerms): Reac
         );
     }
     const down = limits.minDown
-        ? `With at least ${formatDollars(limits.minDown)} down, through`
+        ? `With at least ${describeDown(limits.minDown, loan.purpose)}, through`
         : "Through";
     return (
         <HeroCard
             eyebrow="Instant letters up to"
             title={formatDollars(limits.maxPrice!)}
-            detail={`${down} ${formatDay(limits.expiresOn!)}. A letter shows the price asked for, never this limit.`}
+            detail={`${down} ${formatDay(limits.expiresOn!)}. A letter shows the ${offerWords(loan.purpose).price} asked for, never this limit.`}
         >
             {approves && (
                 <Button kind="light" size="small" label="Change limits" onPress={onPress} />

@@ -2,7 +2,13 @@ import { formatWholeDollars } from "@mortgage/core/finance/money/format";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import { estimateLoan, minimumDown } from "@mortgage/core/finance/programs/estimate";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
-import { letterOutcome, loanAmountOf, type Offer } from "@mortgage/core/loan/letters";
+import {
+    describeDown,
+    letterOutcome,
+    loanAmountOf,
+    type Offer,
+    offerWords,
+} from "@mortgage/core/loan/letters";
 import { formatDay } from "@mortgage/core/time/days";
 import Clock from "lucide-react-native/icons/clock";
 import Zap from "lucide-react-native/icons/zap";
@@ -73,7 +79,8 @@ export function OfferSummary({
             </Stack>
             {offer && offer.downPayment < least && (
                 <Txt variant="detail">
-                    This program takes at least {formatDollars(least)} down at that price.
+                    This program takes at least {describeDown(least, purpose)} at that{" "}
+                    {offerWords(purpose).price}.
                 </Txt>
             )}
         </Card>

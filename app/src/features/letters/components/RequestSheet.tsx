@@ -1,16 +1,22 @@
-import { type Letter, letterRequest, type LetterRequest } from "@mortgage/core/api/letters";
-import { letterOutcome } from "@mortgage/core/loan/letters";
+import {
+    type Letter,
+    letterAddress,
+    letterOffer,
+    type LetterRequest,
+    propertyOf,
+} from "@mortgage/core/api/letters";
+import { letterOutcome, type Offer } from "@mortgage/core/loan/letters";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
-import { type ReactElement, useState } from "react";
-import { useFormState } from "react-hook-form";
+import MapPin from "lucide-react-native/icons/map-pin";
+import { type ReactElement, useMemo, useState } from "react";
+import { useFormState, useWatch } from "react-hook-form";
+import type { z } from "zod";
 import { Button } from "@/components/Button";
 import {
     DownPaymentField,
     FormError,
     MoneyField,
-    TextField,
     type TypedForm,
-    useCheckedValues,
     useTypedForm,
 } from "@/components/form";
 import { Insight } from "@/components/Insight";
@@ -22,25 +28,37 @@ import { useAction } from "@/data/api/mutations";
 import { letterAsker } from "../askForLetter";
 import { useOnline } from "@/data/api/connection";
 import { haptic } from "@/device/feel/haptics";
-import { ShareButton, toastOutcome, viewLetter } from "./letterButtons";
+import { confirmIssue, ShareButton, toastOutcome, viewLetter } from "./letterButtons";
 import { OfferFigure } from "./OfferFigure";
 import { OfferSummary } from "./OfferSummary";
+import { PropertyFields } from "./PropertyFields";
 import { OFFER_LABELS, standingLine } from "../wording";
 
+type RequestForm = TypedForm<LetterRequest, LetterRequest>;
+
 interface AskButtonProps {
-    form: TypedForm<LetterRequest, LetterRequest>;
+    form: RequestForm;
     terms: LetterTerms;
     busy: boolean;
     onPress: () => unknown;
 }
 
+const OFFER = letterOffer();
+
+/** The figures as they are typed, also while the address is unfinished. */
+function useOffer({ control }: RequestForm, { loan }: LetterTerms): Offer | undefined {
+    const [price, downPayment] = useWatch({ control, name: ["price", "downPayment"] });
+    const { data } = OFFER.safeParse({ price, downPayment });
+    return data && { ...data, purpose: loan.purpose };
+}
+
 /** This and the button are the only parts that are drawn again on each keystroke. */
 function LiveSummary({ form, terms }: Pick<AskButtonProps, "form" | "terms">): ReactElement {
-    return <OfferSummary offer={useCheckedValues(form)} terms={terms} />;
+    return <OfferSummary offer={useOffer(form, terms)} terms={terms} />;
 }
 
 function AskButton({ form, terms, ...button }: AskButtonProps): ReactElement {
-    const offer = useCheckedValues(form);
+    const offer = useOffer(form, terms);
     const online = useOnline();
     const { loan, limits, today } = terms;
     const waits = offer && letterOutcome(loan.status, limits, offer, today).kind === "officer";
@@ -95,10 +113,15 @@ export function RequestSheet({ terms, onClose }: RequestSheetProps): ReactElemen
     const { loan, limits } = terms;
     const labels = OFFER_LABELS[loan.purpose];
     const [issued, setIssued] = useState<Letter>();
-    const form = useTypedForm(letterRequest, {
+    const [namesProperty, setNamesProperty] = useState(false);
+    const schema = useMemo((): z.ZodType<LetterRequest, LetterRequest> => {
+        const offer = letterOffer(loan.purpose);
+        return namesProperty ? offer.safeExtend({ address: letterAddress }) : offer;
+    }, [loan.purpose, namesProperty]);
+    const form = useTypedForm(schema, {
         price: null,
         downPayment: Math.max(loan.downPayment ?? 0, limits.minDown ?? 0),
-        address: "",
+        address: { street: "", unit: "", city: "", state: "", zip: "" },
     });
     const { isDirty } = useFormState({ control: form.control });
     const [ask] = useState(() => letterAsker(loan.id));
@@ -113,7 +136,11 @@ export function RequestSheet({ terms, onClose }: RequestSheetProps): ReactElemen
             onClose();
         },
     });
-    const submit = form.submit((body) => asking.online && asking.run(body));
+    const submit = form.submit(async (body) => {
+        if (!asking.online) return;
+        const offer = { ...body, purpose: loan.purpose, address: propertyOf(body) };
+        if (!terms.approves || (await confirmIssue(offer))) await asking.run(body);
+    });
     return (
         <Sheet
             open
@@ -141,14 +168,18 @@ export function RequestSheet({ terms, onClose }: RequestSheetProps): ReactElemen
                     />
                     {/* Above the address, so that it stays in view over the keyboard. */}
                     <LiveSummary form={form} terms={terms} />
-                    <TextField
-                        optional
-                        form={form}
-                        name="address"
-                        label="Property address"
-                        autoCapitalize="words"
-                        autoComplete="off"
-                        onDone={submit}
+                    {namesProperty && <PropertyFields form={form} onDone={submit} />}
+                    <Button
+                        kind="text"
+                        size="small"
+                        icon={namesProperty ? undefined : MapPin}
+                        label={
+                            namesProperty ? "Leave the address out" : "Add the property's address"
+                        }
+                        onPress={() => {
+                            form.clearErrors("address");
+                            setNamesProperty(!namesProperty);
+                        }}
                     />
                     <AskButton form={form} terms={terms} busy={asking.pending} onPress={submit} />
                 </>

@@ -1,8 +1,10 @@
 import type { Letter } from "@mortgage/core/api/letters";
-import { describeOffer } from "@mortgage/core/loan/letters";
+import { describeOffer, type Offer } from "@mortgage/core/loan/letters";
+import FileBadge from "lucide-react-native/icons/file-badge";
 import FileX from "lucide-react-native/icons/file-x";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Share2 from "lucide-react-native/icons/share-2";
+import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { Button, type ButtonProps } from "@/components/Button";
 import { confirm } from "@/components/confirm";
@@ -39,12 +41,24 @@ export function ShareButton({ letter, ...look }: LetterButtonProps): ReactElemen
     );
 }
 
+/** The officer's own letter goes out whatever the limits, so it is asked for first. */
+export function confirmIssue(letter: Offer & Pick<Letter, "address">): Promise<boolean> {
+    const property = letter.address ? `, for ${letter.address}` : "";
+    return confirm({
+        title: "Issue this letter?",
+        message: `It goes out in your name, at ${describeOffer(letter)}${property}. It can be shared at once.`,
+        action: "Issue letter",
+        icon: FileBadge,
+    });
+}
+
 /** Issues a waiting request, or renews an expired letter. */
 export function IssueButton({
     letter,
+    approves,
     onDone,
     ...look
-}: LetterButtonProps & { onDone: () => void }): ReactElement {
+}: LetterButtonProps & { approves: boolean; onDone: () => void }): ReactElement {
     const renews = letter.standing === "expired";
     const asking = useApiMutation(renews ? "POST /letters/:id/renew" : "POST /letters/:id/issue", {
         onSuccess(outcome) {
@@ -53,6 +67,10 @@ export function IssueButton({
         },
         onError: toastError,
     });
+    async function issue(): Promise<void> {
+        if (!approves || (await confirmIssue(letter)))
+            await asking.run({ params: { id: letter.id } });
+    }
     return (
         <Button
             {...about(renews ? "Renew" : "Issue", letter)}
@@ -60,7 +78,31 @@ export function IssueButton({
             icon={renews ? RefreshCw : undefined}
             busy={asking.pending}
             disabled={!asking.online}
-            onPress={() => asking.run({ params: { id: letter.id } })}
+            onPress={issue}
+        />
+    );
+}
+
+export function WithdrawButton({
+    letter,
+    onDone,
+}: LetterButtonProps & { onDone: () => void }): ReactElement {
+    const withdrawing = useApiMutation("POST /letters/:id/withdraw", {
+        onSuccess() {
+            toast("Request taken back");
+            onDone();
+        },
+        onError: toastError,
+    });
+    return (
+        <Button
+            kind="tinted"
+            size="large"
+            icon={Undo2}
+            label="Take back the request"
+            busy={withdrawing.pending}
+            disabled={!withdrawing.online}
+            onPress={() => withdrawing.run({ params: { id: letter.id } })}
         />
     );
 }

@@ -36,7 +36,13 @@ function actionsOn({ letter, terms }: ViewerProps): ReactNode {
     const renewable =
         standing === "expired" && !renewedAs && terms && !whyNoLetters(terms.loan.status);
     return (
-        renewable && <IssueButton letter={letter} onDone={() => returnTo("Letters", { loanId })} />
+        renewable && (
+            <IssueButton
+                letter={letter}
+                approves={terms.approves}
+                onDone={() => returnTo("Letters", { loanId })}
+            />
+        )
     );
 }
 

@@ -4,6 +4,7 @@ import { shareAsync } from "expo-sharing";
 import { isAvailableAsync, sendSMSAsync } from "expo-sms";
 import type { ReactElement } from "react";
 import { Linking, Share } from "react-native";
+import { ConfirmHost } from "@/components/confirm";
 import { signOut } from "@/data/session/signIn";
 import { haptic } from "@/device/feel/haptics";
 import { letterBytes } from "../storage/letterCopies";
@@ -49,7 +50,12 @@ async function show(content: ReactElement, handlers = {}) {
         ...handlers,
     });
     await signInAs(testUser("agent"));
-    showScreen(content);
+    showScreen(
+        <>
+            {content}
+            <ConfirmHost />
+        </>,
+    );
 }
 
 afterEach(() => act(async () => stopApp()));
@@ -102,14 +108,16 @@ test("a letter that expired while cached offers Renew in place of Share", async 
     expect(screen.queryByRole("button", { name: /^Share/ })).toBeNull();
 });
 
-test("an invite goes by text, e-mail or the share sheet, with its link and code", async () => {
+test("an invite goes by text, e-mail or the share sheet, with its link and code, and is cancelled only after a question", async () => {
     const link = "https://lender.example.com/app/invite/ABCD2345";
     const invite = { code: "ABCD2345", kind: "client", link, expiresAt: "2199-01-01T12:00:00Z" };
+    const cancelled = jest.fn(() => ({ ok: true }));
     await show(<ClientsScreen />, {
         "GET /clients": () => pageOf(),
         "GET /partnerships": () => pageOf(),
         "GET /invites": () => pageOf(),
         "POST /invites": () => invite,
+        "DELETE /invites/:code": cancelled,
     });
     const mail = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
     const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
@@ -124,4 +132,9 @@ test("an invite goes by text, e-mail or the share sheet, with its link and code"
     expect(sendSMSAsync).toHaveBeenCalledWith([], message);
     expect(share).toHaveBeenCalledWith({ message });
     expect(decodeURIComponent(mail.mock.calls[0][0])).toEqual(message);
+
+    await press("Cancel this invite");
+    expect(cancelled).not.toHaveBeenCalled();
+    await press("Cancel invite");
+    expect(cancelled).toHaveBeenCalledTimes(1);
 });

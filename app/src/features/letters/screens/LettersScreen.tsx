@@ -92,7 +92,7 @@ export default function LettersScreen({ loanId, request }: ScreenProps<"Letters"
                         <AnswerSheet
                             key={opened.id}
                             letter={opened}
-                            approves={terms.approves}
+                            terms={terms}
                             onClose={() => setOpenId(undefined)}
                         />
                     )}

@@ -2,8 +2,8 @@ import { letterLimitFields, type LoanLetterLimits } from "@mortgage/core/api/let
 import { minimumDown } from "@mortgage/core/finance/programs/estimate";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { countOf } from "@mortgage/core/finance/money/format";
-import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
-import { brokenLimit } from "@mortgage/core/loan/letters";
+import { PROGRAM_NAMES, type Purpose } from "@mortgage/core/loan/kinds";
+import { brokenLimit, describeDown, offerWords } from "@mortgage/core/loan/letters";
 import { formatDay, shiftDay } from "@mortgage/core/time/days";
 import { type ReactElement, useEffect, useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
@@ -31,11 +31,14 @@ type Values = Pick<z.output<typeof schema>, "letterMaxPrice" | "letterMinDown" |
 const amountOrNone = (dollars: number | null): string =>
     dollars === null ? "blank" : formatDollars(dollars);
 
-const CHANGES = {
-    letterMaxPrice: (price: number | null) => `The highest price is now ${amountOrNone(price)}.`,
-    letterMinDown: (down: number | null) => `The least down payment is now ${amountOrNone(down)}.`,
-    letterDays: (days: number) => `Letters now last ${countOf(days, "day")}.`,
-};
+function changesFor(purpose: Purpose): Record<keyof Values, (value: number | null) => string> {
+    const { price, downPayment } = offerWords(purpose);
+    return {
+        letterMaxPrice: (most) => `The highest ${price} is now ${amountOrNone(most)}.`,
+        letterMinDown: (least) => `The least ${downPayment} is now ${amountOrNone(least)}.`,
+        letterDays: (days) => `Letters now last ${countOf(days!, "day")}.`,
+    };
+}
 
 function asSaved({
     maxPrice,
@@ -48,6 +51,7 @@ function asSaved({
 
 function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
     const { program, purpose } = loan;
+    const words = offerWords(purpose);
     const firstPrice = limits.setAt ? limits.maxPrice : loan.price;
     const form = useTypedForm(schema, {
         letterMaxPrice: firstPrice,
@@ -60,7 +64,7 @@ function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
     const others = useOthersChanges(
         form,
         useMemo(() => asSaved(limits), [limits]),
-        CHANGES,
+        useMemo(() => changesFor(purpose), [purpose]),
     );
     const changes = Object.values(others.changes).join(" ");
     const [maxPrice = null, minDown = null, days] = useWatch({
@@ -69,11 +73,11 @@ function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
     }).map(asNumber);
     const least = maxPrice && minimumDown(program, maxPrice, { purpose });
 
-    // The minimum follows the price for as long as it is the program's own.
-    const [follows, setFollows] = useState(minDown === least);
+    // A proposed minimum follows the price. One that was saved or typed is the officer's own.
+    const [follows, setFollows] = useState(true);
     useEffect(() => {
-        if (follows && !changes && least !== null) form.setValue("letterMinDown", least);
-    }, [form, follows, changes, least]);
+        if (follows && !limits.setAt && least !== null) form.setValue("letterMinDown", least);
+    }, [form, follows, limits.setAt, least]);
 
     const breaks =
         limits.widest !== null && brokenLimit(limits.widest, { maxPrice, minDown }) !== undefined;
@@ -131,13 +135,13 @@ function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
             <MoneyField
                 form={form}
                 name="letterMaxPrice"
-                label="Highest price"
+                label={`Highest ${words.price}`}
                 hint="Leave it blank to approve every letter yourself."
             />
             <MoneyField
                 form={form}
                 name="letterMinDown"
-                label="Least down payment"
+                label={`Least ${words.downPayment}`}
                 hint="Leave it blank for no minimum."
                 onChangeText={() => setFollows(false)}
             />
@@ -145,7 +149,7 @@ function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
                 <Banner
                     tone="warn"
                     title="Below the program's minimum"
-                    message={`${PROGRAM_NAMES[program]} usually takes ${formatDollars(least)} down at that price.`}
+                    message={`${PROGRAM_NAMES[program]} usually takes ${describeDown(least, purpose)} at that ${words.price}.`}
                 />
             )}
             <IntegerField

@@ -6,49 +6,48 @@ import { z } from "zod";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
 import { TextField, useTypedForm } from "@/components/form";
-import { toast } from "@/components/toast";
 import { request } from "@/data/api/client";
 import { useAction } from "@/data/api/mutations";
-import { redeemCode } from "../redeem";
+import { type Acceptance, acceptInvite, askAboutOfficer } from "../acceptInvite";
 import { useUser } from "@/data/session/session";
 import { isMeantFor, wordingOf } from "../inviteWording";
 
 const schema = z.object({ code: inviteCode });
 
-/** Takes an invite code. It asks first if the code would replace a borrower's agent. */
+/** Takes an invite code. It asks first if the code would replace a borrower's agent or officer. */
 export function CodeForm({ action, hint }: { action: string; hint: string }): ReactElement {
     const user = useUser();
-    const agreed = useRef(new Map<string, string>());
+    const agreed = useRef(new Map<string, Acceptance>());
     const form = useTypedForm(schema, { code: "" });
     const refuse = ({ message }: { message: string }): void =>
         form.showError({ message, fields: { code: message } });
 
-    /** Gives what to say once the code is used, or nothing if it is not to be. */
-    async function check(code: string): Promise<string | void> {
-        const invite = await request("GET /invites/:code", { params: { code } });
+    /** Gives nothing if the code is not to be used. */
+    async function check(code: string): Promise<Acceptance | void> {
+        const invite = await request("GET /me/invites/:code", { params: { code } });
+        // The server refuses it in its own words.
+        if (invite.joined) return { code, invite };
         if (invite.kind === "app") {
             return refuse({ message: "That code only shares the app. It links you to nobody." });
         }
-        const { effect, done } = wordingOf(invite, user.agentId !== null);
         const fromAgent = accountMay({ role: invite.fromRole }, "refer");
         const replaces = user.agentId && fromAgent && isMeantFor(invite, user);
         const question = {
             title: "Change your agent?",
-            message: effect,
+            message: wordingOf(invite, true).effect,
             action: "Change agent",
             icon: Handshake,
         };
-        if (!replaces || (await confirm(question))) return done;
+        if (!replaces || (await confirm(question))) return askAboutOfficer(code, invite);
     }
 
     async function use({ code }: { code: string }, key: string): Promise<void> {
-        // A retry is not checked again: after a lost reply it would find the code used.
-        const done = agreed.current.get(key) ?? (await check(code));
-        if (!done) return;
-        agreed.current.set(key, done);
-        await redeemCode(code, key);
+        // A retry after a lost reply does not ask again.
+        const acceptance = agreed.current.get(key) ?? (await check(code));
+        if (!acceptance) return;
+        agreed.current.set(key, acceptance);
+        await acceptInvite(acceptance, key);
         form.reset();
-        toast(done);
     }
     const using = useAction(use, { onError: refuse });
     const submit = form.submit(using.run);

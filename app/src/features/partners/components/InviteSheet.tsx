@@ -6,12 +6,14 @@ import Copy from "lucide-react-native/icons/copy";
 import Mail from "lucide-react-native/icons/mail";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import Share2 from "lucide-react-native/icons/share-2";
+import TicketX from "lucide-react-native/icons/ticket-x";
 import { type ReactElement, useState } from "react";
 import { z } from "zod";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Columns } from "@/components/Columns";
+import { confirm } from "@/components/confirm";
 import { FormError, TextField, useTypedForm } from "@/components/form";
 import { Sheet } from "@/components/Sheet";
 import { Txt } from "@/components/Txt";
@@ -26,8 +28,8 @@ export type Inviting = Invite | "client" | "agent";
 
 const schema = z.object({ name: inviteeName });
 
-export function lastDayOf({ expiresAt }: Invite): string {
-    return formatDay(dayOf(expiresAt));
+export function lastDayOf({ lastDay, expiresAt }: Invite): string {
+    return formatDay(lastDay ?? dayOf(expiresAt));
 }
 
 function invitation(invite: Invite, from: string): string {
@@ -79,6 +81,17 @@ function SendInvite({ invite, onClose }: { invite: Invite; onClose: () => void }
         onSuccess: onClose,
         onError: fail,
     });
+    async function cancel(): Promise<void> {
+        const sure = await confirm({
+            title: "Cancel this invite?",
+            message: "Its code and link stop working, also for someone whom you have sent them to.",
+            action: "Cancel invite",
+            cancel: "Keep it",
+            danger: true,
+            icon: TicketX,
+        });
+        if (sure) await cancelling.run({ params: { code: invite.code } });
+    }
     const copied = (what: string): void => setNote({ tone: "good", message: `${what} copied` });
     const ways = [
         {
@@ -126,7 +139,7 @@ function SendInvite({ invite, onClose }: { invite: Invite; onClose: () => void }
                 label="Cancel this invite"
                 busy={cancelling.pending}
                 disabled={!cancelling.online}
-                onPress={() => cancelling.run({ params: { code: invite.code } })}
+                onPress={cancel}
             />
         </>
     );

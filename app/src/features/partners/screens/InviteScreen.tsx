@@ -1,12 +1,13 @@
+import type { InviteOutlook } from "@mortgage/core/api/partners";
 import Handshake from "lucide-react-native/icons/handshake";
 import TicketX from "lucide-react-native/icons/ticket-x";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { Button } from "@/components/Button";
 import { QueryState } from "@/components/QueryView";
 import { EmptyState } from "@/components/States";
-import { toast, toastError } from "@/components/toast";
+import { toastError } from "@/components/toast";
 import { useAction } from "@/data/api/mutations";
-import { type InvitePreview, redeemCode } from "../redeem";
+import { acceptInvite, askAboutOfficer } from "../acceptInvite";
 import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
 import { goHome } from "@/navigation/navigate";
@@ -16,17 +17,11 @@ import { isMeantFor, wordingOf } from "../inviteWording";
 
 const CONTINUE = { label: "Continue", onPress: goHome };
 
-function Offer({ code, invite }: { code: string; invite: InvitePreview }): ReactElement {
+function Offer({ code, invite }: { code: string; invite: InviteOutlook }): ReactElement {
     const user = useUser();
     const [hadAgent] = useState(user.agentId !== null);
-    const { effect, action, done } = wordingOf(invite, hadAgent);
-    const accepting = useAction(redeemCode, {
-        onError: toastError,
-        onSuccess() {
-            toast(done);
-            goHome();
-        },
-    });
+    const { effect, action } = wordingOf(invite, hadAgent);
+    const accepting = useAction(acceptInvite, { onError: toastError, onSuccess: goHome });
     const heading = { icon: Handshake, title: `${invite.fromName} invited you` };
     if (!isMeantFor(invite, user)) {
         const other = invite.kind === "agent" ? "an agent" : "a borrower";
@@ -39,7 +34,10 @@ function Offer({ code, invite }: { code: string; invite: InvitePreview }): React
         label: action,
         busy: accepting.pending,
         disabled: !accepting.online,
-        onPress: () => accepting.run(code),
+        async onPress() {
+            const acceptance = await askAboutOfficer(code, invite);
+            if (acceptance) await accepting.run(acceptance);
+        },
     };
     return (
         <EmptyState {...heading} message={effect} action={accept}>
@@ -49,12 +47,15 @@ function Offer({ code, invite }: { code: string; invite: InvitePreview }): React
 }
 
 export default function InviteScreen({ code }: ScreenProps<"Invite">): ReactElement {
-    const query = useApiQuery("GET /invites/:code", { params: { code }, persist: false });
-    // After a lost reply a reload finds it used, by this very user, whose next tap goes through.
+    const query = useApiQuery("GET /me/invites/:code", { params: { code }, persist: false });
     const { data, error } = query;
+    const joined = data?.joined;
+    useEffect(() => {
+        if (joined) goHome();
+    }, [joined]);
     return (
         <StackScreen title="Invite">
-            {!data && error?.code.startsWith("invite_") ? (
+            {error?.code.startsWith("invite_") ? (
                 <EmptyState
                     icon={TicketX}
                     tone="warn"
@@ -62,7 +63,7 @@ export default function InviteScreen({ code }: ScreenProps<"Invite">): ReactElem
                     message={error.message}
                     action={CONTINUE}
                 />
-            ) : data ? (
+            ) : data && !joined ? (
                 <Offer code={code} invite={data} />
             ) : (
                 <QueryState query={query} />

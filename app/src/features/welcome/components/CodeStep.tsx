@@ -18,11 +18,18 @@ interface CodeStepProps {
     email: string;
     sendsMail: boolean;
     onBack: () => void;
+    onCodeSent: (email: string, sendsMail: boolean) => Promise<void>;
     /** The code is right, and the address has no account yet. */
     onNewAccount: (code: string) => void;
 }
 
-export function CodeStep({ email, sendsMail, onBack, onNewAccount }: CodeStepProps): ReactElement {
+export function CodeStep({
+    email,
+    sendsMail,
+    onBack,
+    onCodeSent,
+    onNewAccount,
+}: CodeStepProps): ReactElement {
     const form = useTypedForm(schema, { code: "" });
     const verify = useAction(
         async (code: string, idempotencyKey) =>
@@ -36,7 +43,8 @@ export function CodeStep({ email, sendsMail, onBack, onNewAccount }: CodeStepPro
     );
     const resend = useAction(() => request("POST /auth/code", { body: { email } }), {
         onError: form.showError,
-        onSuccess() {
+        async onSuccess(sent) {
+            await onCodeSent(email, sent.sendsMail);
             form.reset();
             toast(sendsMail ? "A new code is on its way" : "A new code is in the outbox");
         },

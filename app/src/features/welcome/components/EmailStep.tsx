@@ -22,7 +22,7 @@ interface EmailStepProps {
     initialEmail: string;
     expired: boolean;
     linkedCode?: string;
-    onCodeSent: (email: string, sendsMail: boolean) => void;
+    onCodeSent: (email: string, sendsMail: boolean) => Promise<void>;
 }
 
 export function EmailStep({
@@ -41,7 +41,7 @@ export function EmailStep({
         async (body: z.output<typeof byCode>) => {
             if (withPassword) return signIn(await request("POST /auth/verify", { body }));
             const { sendsMail } = await request("POST /auth/code", { body: { email: body.email } });
-            onCodeSent(body.email, sendsMail);
+            await onCodeSent(body.email, sendsMail);
         },
         { onError: form.showError },
     );
@@ -73,7 +73,7 @@ export function EmailStep({
                 <Banner
                     tone="warn"
                     title="Please sign in again"
-                    message="Your drafts and unsent work are still on this phone."
+                    message="The last sign-in has ended. Its drafts and unsent work are kept on this phone for that account."
                 />
             )}
             {lender === null && (

@@ -19,7 +19,13 @@ export function InviteNote({ code }: { code: string }): ReactElement | null {
     const { data, error } = useInvitePreview(code);
     // A reload after a lost reply finds it used, by this very person.
     if (!data && error && !error.temporary) {
-        return (
+        return error.code === "invite_used" ? (
+            <Banner
+                icon={Ticket}
+                title={error.message}
+                message="If you joined by it, just sign in."
+            />
+        ) : (
             <Banner tone="warn" title={error.message} message="You can still sign in without it." />
         );
     }

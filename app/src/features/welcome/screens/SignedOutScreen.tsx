@@ -10,10 +10,9 @@ export default function SignedOutScreen(): ReactElement {
     const status = useSession((session) => session.status);
     const url = useOpenedLink((link) => link.url) ?? "";
     const setupToken = /\/setup\/?\?(?:.*&)?token=([\w-]+)/.exec(url)?.[1];
-    const inviteCode = /\/invite\/([\w-]+)/.exec(url)?.[1];
 
     if (status === "unreadable") return <UnreadableScreen />;
     if (status === "elsewhere") return <ElsewhereScreen />;
     if (setupToken) return <SetupScreen token={setupToken} />;
-    return <WelcomeScreen linkedCode={inviteCode} />;
+    return <WelcomeScreen />;
 }

@@ -1,5 +1,8 @@
-import { type ReactElement, useState } from "react";
+import { inviteCodeIn } from "@mortgage/core/loan/invites";
+import { type ReactElement, useEffect, useState } from "react";
+import { forgetAwaitedCode, keepAwaitedCode, loadAwaitedCode } from "@/data/session/awaitedCode";
 import { useSession } from "@/data/session/session";
+import { setOpenedLink, useOpenedLink } from "@/device/sharing/links";
 import { CodeStep } from "../components/CodeStep";
 import { EmailStep } from "../components/EmailStep";
 import { ProfileStep } from "../components/ProfileStep";
@@ -9,10 +12,31 @@ type Step =
     | { name: "code"; email: string; sendsMail: boolean }
     | { name: "profile"; email: string; code: string };
 
-export function WelcomeScreen({ linkedCode }: { linkedCode?: string }): ReactElement {
-    const expiredEmail = useSession((session) => session.expiredEmail);
-    const [step, setStep] = useState<Step>({ name: "email", email: expiredEmail ?? "" });
-    const startOver = (): void => setStep({ name: "email", email: step.email });
+async function firstStep(): Promise<Step> {
+    const awaited = await loadAwaitedCode();
+    if (!awaited) return { name: "email", email: "" };
+    const { link, email, sendsMail } = awaited;
+    if (link && !inviteCodeIn(useOpenedLink.getState().url)) setOpenedLink(link);
+    return { name: "code", email, sendsMail };
+}
+
+export function WelcomeScreen(): ReactElement | null {
+    const expired = useSession((session) => session.expired);
+    const link = useOpenedLink(({ url }) => url);
+    const linkedCode = inviteCodeIn(link);
+    const [step, setStep] = useState<Step>();
+    useEffect(() => void firstStep().then(setStep), []);
+    if (!step) return null;
+
+    async function awaitCode(email: string, sendsMail: boolean): Promise<void> {
+        await keepAwaitedCode({ email, sendsMail, link: linkedCode ? link : null });
+        setStep({ name: "code", email, sendsMail });
+    }
+
+    const startOver = (): void => {
+        void forgetAwaitedCode();
+        setStep({ name: "email", email: step.email });
+    };
 
     if (step.name === "profile") {
         return <ProfileStep {...step} linkedCode={linkedCode} onBack={startOver} />;
@@ -23,6 +47,7 @@ export function WelcomeScreen({ linkedCode }: { linkedCode?: string }): ReactEle
                 email={step.email}
                 sendsMail={step.sendsMail}
                 onBack={startOver}
+                onCodeSent={awaitCode}
                 onNewAccount={(code) => setStep({ name: "profile", email: step.email, code })}
             />
         );
@@ -30,9 +55,9 @@ export function WelcomeScreen({ linkedCode }: { linkedCode?: string }): ReactEle
     return (
         <EmailStep
             initialEmail={step.email}
-            expired={expiredEmail !== null}
+            expired={expired}
             linkedCode={linkedCode}
-            onCodeSent={(email, sendsMail) => setStep({ name: "code", email, sendsMail })}
+            onCodeSent={awaitCode}
         />
     );
 }

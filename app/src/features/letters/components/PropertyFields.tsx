@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { Columns } from "@/components/Columns";
+import { TextField, type TypedForm } from "@/components/form";
+import type { LetterRequest } from "@mortgage/core/api/letters";
+
+/** Autofill would offer the asker's own home, so it is off. */
+const PART = { autoCapitalize: "words", autoComplete: "off", autoCorrect: false } as const;
+
+interface PropertyFieldsProps {
+    form: TypedForm<LetterRequest, LetterRequest>;
+    onDone: () => unknown;
+}
+
+export function PropertyFields({ form, onDone }: PropertyFieldsProps): ReactElement {
+    const part = { ...PART, form };
+    return (
+        <>
+            <TextField {...part} autoFocus name="address.street" label="Street address" />
+            <TextField {...part} optional name="address.unit" label="Apartment or unit" />
+            <TextField {...part} name="address.city" label="City" />
+            <Columns>
+                <TextField
+                    {...part}
+                    name="address.state"
+                    label="State"
+                    autoCapitalize="characters"
+                />
+                <TextField
+                    {...part}
+                    name="address.zip"
+                    label="ZIP code"
+                    inputMode="numeric"
+                    onDone={onDone}
+                />
+            </Columns>
+        </>
+    );
+}
