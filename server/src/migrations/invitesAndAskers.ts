@@ -3,7 +3,7 @@ import { loadLender } from "../accounts/lender";
 import type { Cipher } from "../platform/cipher";
 import { rowsOf, type OldDb } from "./loanRecord/rows";
 
-const COLUMNS = [
+export const COLUMNS = [
     ["invites", "lastDay"],
     ["invites", "cancelledAt"],
     ["letters", "requestedById"],

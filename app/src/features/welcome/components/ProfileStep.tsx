@@ -2,7 +2,7 @@ import { accountRoutes } from "@mortgage/core/api/accounts";
 import { personName } from "@mortgage/core/api/fields";
 import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business";
 import House from "lucide-react-native/icons/house";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { z } from "zod";
 import { Button } from "@/components/Button";
 import { FormError, RadioField, TextField, useTypedForm } from "@/components/form";
@@ -41,11 +41,11 @@ interface ProfileStepProps {
 }
 
 export function ProfileStep({ email, code, linkedCode, onBack }: ProfileStepProps): ReactElement {
-    const form = useTypedForm(schema, {
-        role: useInvitePreview(linkedCode).data?.role,
-        name: "",
-        inviteCode: linkedCode ?? "",
-    });
+    const form = useTypedForm(schema, { name: "", inviteCode: linkedCode ?? "" });
+    const invitedAs = useInvitePreview(linkedCode).data?.role;
+    useEffect(() => {
+        if (invitedAs && !form.getValues("role")) form.setValue("role", invitedAs);
+    }, [form, invitedAs]);
     const create = useAction(
         async (profile: z.output<typeof schema>, idempotencyKey) => {
             const body = { ...profile, email, code, inviteCode: profile.inviteCode || undefined };
