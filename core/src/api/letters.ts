@@ -1,6 +1,6 @@
 import { z } from "zod";
+import { address } from "../loan/application/addresses";
 import { formatAddress } from "../loan/application/applicants";
-import { address } from "../loan/application/parts";
 import { PROGRAMS, PURPOSES, type Purpose } from "../loan/kinds";
 import { LETTER_STANDINGS, LETTER_STATUSES, MAX_LETTER_DAYS, offerWords } from "../loan/letters";
 import { isAddressLine, isCity, isStreet, isUnit, oneLine } from "../loan/propertyAddress";

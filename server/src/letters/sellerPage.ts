@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { letterStanding, type LetterStanding } from "@mortgage/core/loan/letters";
-import { formatPhone } from "@mortgage/core/text/phone";
+import { formatPhone, phoneLink } from "@mortgage/core/text/phone";
 import { formatDay } from "@mortgage/core/time/days";
 import { lenderToday } from "../accounts/lender";
 import { personOn } from "../accounts/users";
@@ -65,7 +65,7 @@ function verdict(standing: LetterStanding, { expiresOn }: LetterContent): [strin
 
 function contactCard(officer: LetterContent["officer"]): Markup {
     const { name, phone, email } = officer;
-    const call = phone ? [markup`<a href="tel:+1${phone}">${formatPhone(phone)}</a>`] : [];
+    const call = phone ? [markup`<a href="${phoneLink(phone)}">${formatPhone(phone)}</a>`] : [];
     const mailbox = encodeURIComponent(email).replace("%40", "@");
     return markup`<address><p class="quiet">Questions about this letter</p><h2>${name}</h2>
 <p class="quiet">${officerTitle(officer)}</p>${call}<a href="mailto:${mailbox}">${email}</a></address>`;
