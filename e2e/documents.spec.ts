@@ -11,9 +11,10 @@ import { checkScreen, expect, goOffline, goOnline, restartApp, test } from "./su
 
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
-/** Stands between app and server. It loses the first upload's reply, and stalls the third part-way. */
+/** Stands between app and server. It loses the first upload's and removal's replies, and stalls the third upload part-way. */
 async function flakyNetwork(serverUrl: string) {
     let uploads = 0;
+    let removals = 0;
     let onStall = () => {};
     const stalled = new Promise<void>((resolve) => (onStall = resolve));
     const relay = createServer((incoming, outgoing) => {
@@ -21,6 +22,8 @@ async function flakyNetwork(serverUrl: string) {
         const turn = method === "POST" && url === "/documents" ? ++uploads : 0;
         const onward = request(serverUrl + url, { method, headers, agent: false }, (reply) => {
             if (turn === 1) outgoing.destroy();
+            // Chromium would itself repeat a request that got no answer at all.
+            else if (method === "DELETE" && ++removals === 1) outgoing.writeHead(504).end();
             else reply.pipe(outgoing.writeHead(reply.statusCode!, reply.headers));
         });
         onward.on("error", () => outgoing.destroy());
@@ -78,10 +81,19 @@ test("Acceptance check 6: two photos make an open condition submitted, and Pipel
     await expect(page.getByRole("alert")).toContainText("This isn't a PDF, JPG or PNG");
     await checkScreen(page, "Upload");
     await button(page, "Go back").click();
-    await expect(button(page, /^Pay stub/)).toContainText("Submitted, 2 pages");
+    await expect(button(page, /^Pay stub/)).toContainText("Submitted, 2 files");
 
     const desk = await open(officer);
     await expect(button(desk, /Maya Okafor/)).toContainText("2 files to review");
+
+    await button(page, /^W-2/).click();
+    const long = await samplePdf({ title: "Tax return", pages: 24 });
+    await pickFiles(page, { "return.pdf": Buffer.from(await long.arrayBuffer()) });
+    await expect(page.getByTestId("queued")).toContainText("This has 24 pages");
+    await checkScreen(page, "Upload-long");
+    await button(page, /^Send as a loan document/).click();
+    await expect(page.getByTestId("document").filter({ visible: true })).toContainText("24 pages");
+    await expect(button(desk, /Maya Okafor/)).toContainText("3 files to review");
 });
 
 test("Acceptance check 7: a rejection reaches borrower and agent, and the condition shows its reason", async ({
@@ -127,6 +139,9 @@ test("Acceptance check 7: a rejection reaches borrower and agent, and the condit
     await button(phone, /^Pay stub/).click();
     await expect(shown(phone, "It must show the new salary")).toBeVisible();
 
+    await expect(shown(agents, /^\d+ supporting documents$/)).toBeVisible();
+    await expect(button(agents, /supporting document/i)).toHaveCount(1);
+    await checkScreen(agents, "Conditions-agent");
     await button(agents, /^Supporting document.*Rejected: Out of date/).click();
     await expect(agents.getByTestId("document")).toContainText("File from the borrower");
     await expect(agents.locator("body")).not.toContainText(/Pay stub|March pay|salary/);
@@ -176,6 +191,7 @@ test("an upload that is cut off and restarted ends with one copy of each page, i
     await button(page, /^3\.jpg/).click();
     await button(page, "Remove 3.jpg").click();
     await confirm(page, "Remove");
+    await expect(page.getByTestId("toast")).toHaveText("File removed");
     await expect(page.getByTestId("document")).toHaveCount(2);
     network.cut();
 });
@@ -196,6 +212,10 @@ test("the officer asks from a template, reviews file after file, and is prompted
     await button(desk, "Add condition").click();
     await button(desk, "Template").click();
     await desk.getByRole("radio", { name: "Gift letter" }).click();
+    await desk.getByLabel("Due date", { exact: true }).fill("1/23/2019");
+    await button(desk, "Save").click();
+    await expect(desk.getByRole("dialog")).toContainText("Jan 23, 2019 has passed");
+    await button(desk, "Change it").click();
     await desk.getByLabel("Due date", { exact: true }).fill("1/23/2099");
     await checkScreen(desk, "ConditionEditor");
     await button(desk, "Save").click();
@@ -239,7 +259,11 @@ test("the borrower confirms receipt of the Loan Estimate that the officer sends"
 
     const phone = await open(borrower, `loans/${loan.id}/documents`);
     await button(phone, /^Loan Estimate/).click();
-    await expect(phone.getByRole("img", { name: "le-final.pdf, page 1" })).toBeVisible();
+    for (const unseen of [2, 3]) {
+        await expect(shown(phone, `You haven't seen page ${unseen} of 3`)).toBeVisible();
+        await expect(button(phone, "Confirm receipt")).toBeDisabled();
+        await button(phone, "Next page").click();
+    }
     await button(phone, "Confirm receipt").click();
     await expect(desk.getByTestId("document")).toContainText("Received");
     await checkScreen(desk, "Documents");

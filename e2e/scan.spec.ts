@@ -23,6 +23,7 @@ async function openCondition(people: People) {
     });
     return {
         ...team,
+        conditionId: id,
         at: (screen: string) => `loans/${params.id}/${screen}?conditionId=${id}`,
         status: async () =>
             (await team.officer.call("GET /loans/:id/conditions", { params })).items.find(
@@ -85,11 +86,11 @@ test("two scanned pages submit a condition, straightened and in order", async ({
     await expect(pipeline.getByText("2 files to review")).toBeVisible();
 });
 
-test("corners move by dragging or by buttons, and scanned pages outlast a restart", async ({
+test("corners move by dragging or by buttons, and scanned pages outlast a restart and their condition", async ({
     people,
     open,
 }) => {
-    const { borrower, officer, at, documents } = await openCondition(people);
+    const { borrower, officer, loan, conditionId, at, documents } = await openCondition(people);
     let page = await open(borrower, at("scan"), await cameraShowing(photoOfPage()));
     await button(page, "Take photo").click();
     await button(page, "Corners").click();
@@ -107,28 +108,41 @@ test("corners move by dragging or by buttons, and scanned pages outlast a restar
     await expect.poll(position).toEqual([0, 0]);
     await button(page, "Done").click();
 
-    await button(page, "Go back").click();
+    await button(page, "Discard this scan").click();
     await expect(heading(page, "Discard 1 scanned page?")).toBeVisible();
-    await button(page, "Keep scanning").click();
-    page = await restartApp(page, at("scan"));
+    await button(page, "Keep").click();
+    await officer.call("DELETE /loans/:id/conditions/:conditionId", {
+        params: { id: loan.id, conditionId },
+    });
+    page = await restartApp(page, "loan");
+    const unsent = button(page, /^1 scanned page not sent.*no longer on the list/);
+    await expect(unsent).toBeVisible();
+    await checkScreen(page, "Loan-unsent-scan");
+    await unsent.click();
+    await expect(button(page, "Send for another item")).toBeVisible();
+    await checkScreen(page, "Scan-stranded");
+    await button(page, "Send for another item").click();
+    await button(page, /^Pay stub/).click();
     await button(page, "Upload 1 page").click();
     await expect(page.getByTestId("document")).toHaveCount(1);
-    const [{ id }] = await documents();
+    const [{ id, conditionId: answered }] = await documents();
+    expect([null, conditionId]).not.toContain(answered);
     expect(
         await lookAt(await officer.call("GET /documents/:id/file", { params: { id } })),
     ).toMatchObject({ desk: true });
 });
 
-test("a blurred page is pointed out before it is sent, and can be retaken or removed", async ({
+test("the officer scans too, and a blurred page is pointed out before it is sent, and can be retaken or removed", async ({
     people,
     open,
 }) => {
-    const { borrower, at, documents } = await openCondition(people);
+    const { officer, at, documents } = await openCondition(people);
     const page = await open(
-        borrower,
-        at("scan"),
+        officer,
+        at("upload"),
         await cameraShowing(photoOfPage({ blur: 0.003 })),
     );
+    await button(page, "Scan").click();
     await button(page, "Take photo").click();
     await expect(page.getByText("This page looks blurred")).toBeVisible();
     await checkScreen(page, "Scan-warning");

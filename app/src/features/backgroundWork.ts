@@ -3,8 +3,8 @@
 import "@/features/application/storage/sync";
 import "@/features/application/storage/amending";
 import "@/features/documents/storage/uploads";
-import "@/features/scan/storage/lostScans";
+import "@/features/scan/storage/scannedPages";
 import "@/features/tools/storage/scenarios";
 import "@/features/letters/storage/letterCopies";
 import "@/data/storage/sharedFiles";
-import "@/features/messages/storage/messageQueue";
+import "@/features/messages/storage/composer";

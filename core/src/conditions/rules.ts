@@ -1,4 +1,5 @@
-import type { LoanStatus } from "../loan/status";
+import type { Right } from "../loan/rights";
+import { isFinal, type LoanStatus } from "../loan/status";
 import { type Day, formatDay } from "../time/days";
 
 /** In the order that lists show them. */
@@ -13,6 +14,22 @@ export const NEUTRAL_TITLE = "Supporting document";
 
 export function waitsForBorrower(status: ConditionStatus): boolean {
     return status === "open" || status === "rejected";
+}
+
+/** Nobody can tell which file answers a condition whose words are kept from them. */
+export function isWithheld(
+    loan: { rights: Right[] },
+    { personal }: { personal: boolean },
+): boolean {
+    return personal && !loan.rights.includes("finances");
+}
+
+/** Whether this reader's screens offer to add a file to it. */
+export function takesFiles(
+    loan: { rights: Right[]; status: LoanStatus },
+    condition: { personal: boolean; status: ConditionStatus },
+): boolean {
+    return !isFinal(loan.status) && condition.status !== "cleared" && !isWithheld(loan, condition);
 }
 
 interface Listed {

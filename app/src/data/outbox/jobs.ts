@@ -2,7 +2,9 @@ import { useShallow } from "zustand/react/shallow";
 import { ApiError, cancelledError, offlineError } from "../api/errors";
 import { useConnection } from "../api/connection";
 import {
+    discardJob,
     enqueue,
+    isTransfer,
     type Job,
     type JobKind,
     type Placement,
@@ -31,13 +33,25 @@ export function defineJob<Payload>(name: string, kind: JobKind<Payload>): JobQue
     };
 }
 
-/** Everything that signing out would lose. */
-export function useUnsentCount(): number {
-    return useOutbox(({ jobs }) => jobs.length);
-}
-
 export function useRefusedCount(): number {
     return useOutbox(({ jobs }) => jobs.filter(({ state }) => state === "refused").length);
+}
+
+/** Discards a job if that can still stop it. Once all its bytes have gone, the server's answer decides. */
+export async function cancelJob(id: string): Promise<"stopped" | "sent" | "unknown"> {
+    const scope = currentScope();
+    const find = (): Job | undefined => useOutbox.getState().jobs.find((job) => job.id === id);
+    while (find()?.state === "sending" && find()?.progress === 1) {
+        await new Promise<void>((resolve) => {
+            const stop = useOutbox.subscribe(() => resolve(stop()));
+        });
+    }
+    if (!scope || scope.ended.aborted) throw cancelledError();
+    const job = find();
+    if (!job) return "sent";
+    const mayHaveArrived = job.unanswered || (job.state === "sending" && !isTransfer(job));
+    await discardJob(id);
+    return mayHaveArrived ? "unknown" : "stopped";
 }
 
 /** Sends a lane now. Resolves once it is empty, and rejects at the first failure or refusal. */

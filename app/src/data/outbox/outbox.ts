@@ -28,6 +28,8 @@ export interface Job<Payload = unknown> {
     /** Why the last try failed. */
     problem: { code: string; message: string } | null;
     progress: number;
+    /** A try may have reached the server, and no answer to it has come. */
+    unanswered?: boolean;
 }
 
 export interface Attempt {
@@ -70,6 +72,7 @@ const unsaved = new Set<string>();
 let loaded: UserScope | null = null;
 
 const allJobs = (): Job[] => useOutbox.getState().jobs;
+const findJob = (id: string): Job | undefined => allJobs().find((job) => job.id === id);
 const kindOf = (job: Job): JobKind<unknown> | undefined => kinds.get(job.kind);
 
 function change(id: string, changes: Partial<Job>): void {
@@ -80,7 +83,7 @@ function change(id: string, changes: Partial<Job>): void {
 
 /** A record is named by its place in the queue, so that a merge replaces it in one write. */
 function store(scope: UserScope, id: string): Promise<boolean> {
-    const job = allJobs().find((other) => other.id === id)!;
+    const job = findJob(id)!;
     return saveStored(scope.userId, `outbox/${job.queuedAt}`, job);
 }
 
@@ -108,7 +111,13 @@ async function attempt(scope: UserScope, job: Job, kind: JobKind<unknown>): Prom
     attempts.set(id, controller);
     change(id, { state: "sending", progress: 0 });
     try {
-        const onProgress = (progress: number): void => change(id, { progress });
+        const onProgress = (progress: number): void => {
+            change(id, { progress });
+            const isWhole = progress === 1 && findJob(id) && !findJob(id)?.unanswered;
+            if (!isWhole) return;
+            change(id, { unanswered: true });
+            void store(scope, id);
+        };
         await kind.send(job.payload, { idempotencyKey: id, signal, onProgress });
         if (!signal.aborted) await remove(scope, job, "sent");
     } catch (caught) {
@@ -120,7 +129,8 @@ async function attempt(scope: UserScope, job: Job, kind: JobKind<unknown>): Prom
             const resume = (): void => void (endPause(id), pump());
             pauses.set(id, setTimeout(resume, backoff(failures)));
         }
-        change(id, { state, failures, problem: { code, message }, progress: 0 });
+        const unanswered = temporary && (!kind.bulky || findJob(id)?.unanswered);
+        change(id, { state, failures, problem: { code, message }, progress: 0, unanswered });
         if (!temporary) void store(scope, id);
     } finally {
         if (attempts.get(id) === controller) attempts.delete(id);
@@ -189,7 +199,7 @@ export async function enqueue(kind: string, payload: unknown, place: Placement):
 
 /** Tries a refused or paused job now. */
 export function retryJob(id: string): void {
-    const job = allJobs().find((other) => other.id === id);
+    const job = findJob(id);
     if (!loaded || !job || job.state === "sending") return;
     endPause(id);
     change(id, { state: "waiting", problem: null });
@@ -203,8 +213,15 @@ export function mayRetry({ state, problem, payload }: Job): boolean {
         problem !== null &&
         state !== "sending" &&
         payload !== null &&
-        !/^(file_|loan_finished)/.test(problem.code)
+        !/^(file_|loan_finished|invalid)/.test(problem.code)
     );
+}
+
+/** Tries a refused job again, in another form. */
+export function retryJobAs<Payload>(job: Job<Payload>, payload: Payload, lane = job.lane): void {
+    if (findJob(job.id)?.state !== "refused") return;
+    change(job.id, { payload, lane });
+    retryJob(job.id);
 }
 
 /** What the user can do with a refused job besides trying it again, if anything. */
@@ -213,23 +230,21 @@ export function otherWayFor(job: Job): { label: string; take: () => void } | und
         job.state === "refused" &&
         job.problem &&
         kindOf(job)?.otherWay?.(job.payload, job.problem.code);
-    if (!way) return undefined;
-    return {
-        label: way.label,
-        take() {
-            change(job.id, { payload: way.payload });
-            retryJob(job.id);
-        },
-    };
+    return way ? { label: way.label, take: () => retryJobAs(job, way.payload) } : undefined;
 }
 
 /** Cancels the job if it is being sent, and forgets it. */
 export async function discardJob(id: string, outcome: Outcome = "discarded"): Promise<void> {
-    const job = allJobs().find((other) => other.id === id);
+    const job = findJob(id);
     if (!loaded || !job) return;
     attempts.get(id)?.abort();
     await remove(loaded, job, outcome);
     pump();
+}
+
+/** Whether its progress tells how much of it the server has. */
+export function isTransfer(job: Job): boolean {
+    return Boolean(kindOf(job)?.bulky) || job.progress > 0;
 }
 
 export function describeJob(job: Job): { title: string; detail?: string } {

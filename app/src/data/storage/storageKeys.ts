@@ -23,7 +23,6 @@ export const STORED_VERSIONS = {
 export const JOB_VERSIONS: Record<string, number | undefined> = {
     draft: 1,
     upload: 1,
-    lostScan: 1,
     message: 2,
     scenario: 1,
 };

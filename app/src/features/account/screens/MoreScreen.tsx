@@ -20,7 +20,7 @@ import { ListCard } from "@/components/ListCard";
 import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
 import { toast, toastError } from "@/components/toast";
-import { useUnsentCount } from "@/data/outbox/jobs";
+import { useUnsentCount } from "@/features/unsent/hooks/useUnsentCount";
 import { shareApp } from "@/features/partners/shareApp";
 import { useUser } from "@/data/session/session";
 import { CAN_LOCK } from "@/device/lock/biometrics";

@@ -9,6 +9,7 @@ import { confirm } from "@/components/confirm";
 import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { toast, toastError } from "@/components/toast";
 import { useApiMutation } from "@/data/api/mutations";
+import { useRemoval } from "@/features/loan/hooks/useRemoval";
 import { navigate, returnTo } from "@/navigation/navigate";
 
 interface ConditionActionsProps {
@@ -25,13 +26,11 @@ export function ConditionActions({ condition, hasFiles }: ConditionActionsProps)
             toast(moved.status === "cleared" ? "Condition cleared" : "Condition reopened"),
         onError: toastError,
     });
-    const remove = useApiMutation("DELETE /loans/:id/conditions/:conditionId", {
-        onSuccess() {
-            toast("Condition removed");
-            returnTo("Conditions", { loanId });
-        },
-        onError: toastError,
-    });
+    const remove = useRemoval(
+        "DELETE /loans/:id/conditions/:conditionId",
+        "Condition removed",
+        () => returnTo("Conditions", { loanId }),
+    );
 
     async function clear(): Promise<void> {
         const question = {

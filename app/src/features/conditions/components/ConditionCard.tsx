@@ -1,7 +1,7 @@
 import type { Condition } from "@mortgage/core/api/conditions";
-import { waitsForBorrower } from "@mortgage/core/conditions/rules";
-import { formatPages } from "@mortgage/core/documents/limits";
+import { NEUTRAL_TITLE, waitsForBorrower } from "@mortgage/core/conditions/rules";
 import { countOf } from "@mortgage/core/finance/money/format";
+import Lock from "lucide-react-native/icons/lock";
 import type { ReactElement } from "react";
 import type { Mark } from "@/components/Badge";
 import { ListCard } from "@/components/ListCard";
@@ -19,17 +19,18 @@ function useUnsentMark({ id: conditionId, loanId }: Condition): Mark | null {
     return label ? { label, tone: "warn" } : null;
 }
 
-function detailOf({ status, detail, pages }: Condition): string {
-    if (status === "submitted") return `Submitted, ${formatPages(pages)}`;
+function detailOf({ status, detail, waiting }: Condition): string {
+    if (status === "submitted") return `Submitted, ${countOf(waiting, "file")}`;
     return waitsForBorrower(status) ? detail : "";
 }
 
 interface ConditionCardProps {
     condition: Condition;
-    open?: typeof navigate;
+    /** In place of opening it. */
+    onPress?: () => void;
 }
 
-export function ConditionCard({ condition, open = navigate }: ConditionCardProps): ReactElement {
+export function ConditionCard({ condition, onPress }: ConditionCardProps): ReactElement {
     const { id, loanId, title, status, rejectReason, waiting } = condition;
     const { icon, tone } = CONDITION_LOOKS[status];
     const inReview: Mark | null =
@@ -50,7 +51,21 @@ export function ConditionCard({ condition, open = navigate }: ConditionCardProps
             marks={marks}
             detail={unmarked || status === "submitted" ? detailOf(condition) : undefined}
             excerpt={unmarked}
-            onPress={() => open("Upload", { loanId, conditionId: id })}
+            onPress={onPress ?? (() => navigate("Upload", { loanId, conditionId: id }))}
+        />
+    );
+}
+
+/** One line for the open conditions whose words an agent may not read. The most urgent comes first. */
+export function WithheldConditions({ conditions }: { conditions: Condition[] }): ReactElement {
+    const due = dueMark(conditions[0]);
+    return (
+        <ListCard
+            icon={Lock}
+            tone="neutral"
+            title={countOf(conditions.length, NEUTRAL_TITLE.toLowerCase())}
+            marks={due ? [due] : []}
+            detail="Only your client and the lender can see what is asked for"
         />
     );
 }

@@ -1,16 +1,23 @@
 import ListChecks from "lucide-react-native/icons/list-checks";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { EmptyState } from "@/components/States";
 import { returnTo } from "@/navigation/navigate";
 import { StackScreen } from "@/features/shell/StackScreen";
 
-export function ConditionGone({ loanId }: { loanId: string }): ReactElement {
+interface ConditionGoneProps {
+    loanId: string;
+    /** What this phone still holds for it. */
+    children?: ReactNode;
+}
+
+export function ConditionGone({ loanId, children }: ConditionGoneProps): ReactElement {
     return (
         <StackScreen title="Condition">
+            {children}
             <EmptyState
                 icon={ListChecks}
                 title="This is no longer on the list"
-                message="The loan officer removed it. A file that had not gone yet waits in Unsent work, and can go as something else."
+                message="The loan officer removed it. Anything that had not gone yet can be sent for another item."
                 action={{
                     label: "See the conditions",
                     onPress: () => returnTo("Conditions", { loanId }),

@@ -5,10 +5,14 @@ import {
 } from "@mortgage/core/api/conditions";
 import { NEUTRAL_TITLE } from "@mortgage/core/conditions/rules";
 import { type TemplateName, TEMPLATES } from "@mortgage/core/conditions/templates";
+import { dayOf, formatDay } from "@mortgage/core/time/days";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
+import { confirm } from "@/components/confirm";
 import { DateField, FieldFrame, SwitchField, TextField, useTypedForm } from "@/components/form";
 import { Select } from "@/components/Select";
+import { cancelledError } from "@/data/api/errors";
 import { catchUp } from "@/data/changes/channel";
 
 import { useLoanConditions } from "../hooks/useLoanConditions";
@@ -22,6 +26,17 @@ const TEMPLATE_OPTIONS = (Object.keys(TEMPLATES) as TemplateName[]).map((value) 
     value,
     label: TEMPLATES[value].title,
 }));
+
+function confirmDueDate(dueDate: ConditionFields["dueDate"]): Promise<boolean> | true {
+    if (!dueDate || dueDate >= dayOf(new Date())) return true;
+    return confirm({
+        title: `${formatDay(dueDate)} has passed`,
+        message: "The borrower would see this condition as late from the start.",
+        action: "Use this date",
+        cancel: "Change it",
+        icon: CalendarClock,
+    });
+}
 
 function Editor({ loanId, condition }: { loanId: string; condition?: Condition }): ReactElement {
     const [template, setTemplate] = useState<TemplateName>();
@@ -43,6 +58,8 @@ function Editor({ loanId, condition }: { loanId: string; condition?: Condition }
     }
 
     async function save(fields: ConditionFields): Promise<void> {
+        if (fields.dueDate !== opened?.dueDate && !(await confirmDueDate(fields.dueDate)))
+            throw cancelledError();
         await (opened ? editCondition(opened, fields) : add(fields));
         await catchUp();
     }

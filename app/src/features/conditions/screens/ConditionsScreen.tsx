@@ -1,5 +1,5 @@
 import type { Condition } from "@mortgage/core/api/conditions";
-import { isVoluntary, type ConditionStatus } from "@mortgage/core/conditions/rules";
+import { isVoluntary, isWithheld, type ConditionStatus } from "@mortgage/core/conditions/rules";
 import { countOf } from "@mortgage/core/finance/money/format";
 import type { Role } from "@mortgage/core/loan/kinds";
 import { closingHold } from "@mortgage/core/loan/needs";
@@ -23,7 +23,7 @@ import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { ClearToClosePrompt } from "../components/ClearToClosePrompt";
-import { ConditionCard } from "../components/ConditionCard";
+import { ConditionCard, WithheldConditions } from "../components/ConditionCard";
 
 const GROUPS: [title: string, ...statuses: ConditionStatus[]][] = [
     ["Open", "rejected", "open"],
@@ -38,13 +38,18 @@ const BEFORE_THE_ESTIMATE: Record<Role, string> = {
     officer: "Until the Loan Estimate is sent, the borrower sees these as a way to get ahead.",
 };
 
-type ListRow = { id: string; heading: string } | Condition;
+type ListRow = { id: string; heading: string } | { id: string; withheld: Condition[] } | Condition;
 
-function grouped(conditions: Condition[]): ListRow[] {
+function grouped({ loan, conditions }: LoanConditions): ListRow[] {
     return GROUPS.flatMap(([title, ...statuses]) => {
         const members = conditions.filter(({ status }) => statuses.includes(status));
-        const heading = { id: title, heading: `${title} (${members.length})` };
-        return members.length > 0 ? [heading, ...members] : [];
+        if (members.length === 0) return [];
+        const withheld = members.filter((each) => each.status === "open" && isWithheld(loan, each));
+        return [
+            { id: title, heading: `${title} (${members.length})` },
+            ...members.filter((each) => !withheld.includes(each)),
+            ...(withheld.length > 0 ? [{ id: "withheld", withheld }] : []),
+        ];
     });
 }
 
@@ -117,7 +122,7 @@ export default function ConditionsScreen({ loanId }: ScreenProps<"Conditions">):
         >
             <PagedList
                 query={query}
-                items={data && grouped(data.conditions)}
+                items={data && grouped(data)}
                 initialNumToRender={16}
                 header={
                     data?.conditions.length ? (
@@ -131,6 +136,8 @@ export default function ConditionsScreen({ loanId }: ScreenProps<"Conditions">):
                 renderItem={(row) =>
                     "heading" in row ? (
                         <Section quiet title={row.heading} />
+                    ) : "withheld" in row ? (
+                        <WithheldConditions conditions={row.withheld} />
                     ) : (
                         <ConditionCard condition={row} />
                     )

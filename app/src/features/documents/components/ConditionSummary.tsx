@@ -1,6 +1,6 @@
 import type { Condition } from "@mortgage/core/api/conditions";
 import type { Loan } from "@mortgage/core/api/loans";
-import { waitsForBorrower } from "@mortgage/core/conditions/rules";
+import { isWithheld, waitsForBorrower } from "@mortgage/core/conditions/rules";
 import type { ReactElement } from "react";
 import { Badge } from "@/components/Badge";
 import { Banner } from "@/components/Banner";
@@ -19,15 +19,14 @@ interface ConditionSummaryProps {
 export function ConditionSummary({ loan, condition }: ConditionSummaryProps): ReactElement {
     const judges = loan.rights.includes("manage");
     const arriving = useArriving(loan.id, condition.id);
-    const { title, detail, note, status, personal, voluntary, rejectReason, rejectNote } =
-        condition;
+    const { title, detail, note, status, voluntary, rejectReason, rejectNote } = condition;
+    const withheld = isWithheld(loan, condition);
     const due = dueMark(condition);
     const asides = [
         note && `Private note: ${note}`,
-        !loan.rights.includes("finances") &&
-            personal &&
-            "What this asks for is between the borrower and the lender.",
+        withheld && "What this asks for is between the borrower and the lender.",
         !judges &&
+            !withheld &&
             voluntary &&
             waitsForBorrower(status) &&
             "Not required yet. Sending it now is a way to get ahead.",
@@ -57,7 +56,9 @@ export function ConditionSummary({ loan, condition }: ConditionSummaryProps): Re
                 <Banner
                     tone="bad"
                     title={rejectReason}
-                    message={rejectNote ?? (judges ? undefined : "Please send a new copy.")}
+                    message={
+                        rejectNote ?? (judges || withheld ? undefined : "Please send a new copy.")
+                    }
                 />
             )}
         </>

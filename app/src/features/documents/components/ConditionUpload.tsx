@@ -1,5 +1,5 @@
 import type { Condition } from "@mortgage/core/api/conditions";
-import { waitsForBorrower } from "@mortgage/core/conditions/rules";
+import { isWithheld, takesFiles, waitsForBorrower } from "@mortgage/core/conditions/rules";
 import { safeName } from "@mortgage/core/documents/fileKind";
 import { formatSize, MAX_CONDITION_PAGES, MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
 import { isFinal } from "@mortgage/core/loan/status";
@@ -14,6 +14,7 @@ import { download } from "@/data/api/client";
 import type { LoanConditions } from "@/features/conditions/hooks/useLoanConditions";
 import { type RefusedFile, usePagesLeft } from "../storage/uploads";
 import { usePagedQuery } from "@/data/api/queries";
+import { useUser } from "@/data/session/session";
 import { canManage, whoseLoan } from "@/features/loan/wording";
 import { navigate, replaceScreen } from "@/navigation/navigate";
 import { ClearToClosePrompt } from "@/features/conditions/components/ClearToClosePrompt";
@@ -46,7 +47,7 @@ function AsOnePdf({ condition }: { condition: Condition }): ReactElement {
 function roomWords(left: number, waiting: number): string {
     const used = MAX_CONDITION_PAGES - left;
     if (left === 0)
-        return `All ${MAX_CONDITION_PAGES} pages are used. ${waiting > 0 ? "Remove a file to add another." : "The loan officer can add another item."}`;
+        return `All ${MAX_CONDITION_PAGES} pages are used. ${waiting > 0 ? "Remove a file to add another." : "The loan officer can add another item."} A PDF can still go as a loan document.`;
     const kinds = `PDF, JPG or PNG, up to ${formatSize(MAX_FILE_BYTES)} each.`;
     return used > 0
         ? `${used} of ${MAX_CONDITION_PAGES} pages. ${kinds}`
@@ -60,6 +61,7 @@ export function ConditionUpload({
 }: LoanConditions & { condition: Condition }): ReactElement {
     const judges = loan.rights.includes("manage");
     const { id: conditionId, loanId, status, waiting } = condition;
+    const { id: userId } = useUser();
     const [refused, setRefused] = useState<RefusedFile[]>([]);
     const documents = usePagedQuery("GET /loans/:id/documents", {
         params: { id: loanId },
@@ -67,9 +69,13 @@ export function ConditionUpload({
     });
     const left = usePagesLeft(loanId, conditionId);
     const finished = isFinal(loan.status);
-    const takesFiles = !finished && status !== "cleared";
+    // Whoever has sent a file for it knows what it is for.
+    const hasOwnFile = documents.items.some(({ uploaderId }) => uploaderId === userId);
+    const accepts = takesFiles(loan, hasOwnFile ? { status, personal: false } : condition);
     const manages = canManage(loan);
-    const next = conditions.find((other) => waitsForBorrower(other.status));
+    const next = conditions.find(
+        (other) => waitsForBorrower(other.status) && !isWithheld(loan, other),
+    );
     const firstWaiting = documents.items.find((document) => document.status === "uploaded");
 
     const bar =
@@ -79,10 +85,10 @@ export function ConditionUpload({
                 onPress={() => navigate("Review", { loanId, documentId: firstWaiting.id })}
             />
         ) : (
-            takesFiles && (
+            accepts && (
                 <UploadBar
                     target={{ loanId, conditionId }}
-                    disabled={left === 0}
+                    full={left === 0}
                     onRefused={setRefused}
                 />
             )
@@ -90,7 +96,7 @@ export function ConditionUpload({
 
     return (
         <StackScreen
-            title={judges || !takesFiles ? "Condition" : "Upload"}
+            title={judges || !accepts ? "Condition" : "Upload"}
             subtitle={whoseLoan(loan)}
             scroll={false}
             footer={bar}
@@ -105,11 +111,11 @@ export function ConditionUpload({
                     <>
                         <ClearToClosePrompt loan={loan} />
                         <ConditionSummary loan={loan} condition={condition} />
-                        {(takesFiles || documents.items.length > 0) && (
+                        {(accepts || documents.items.length > 0) && (
                             <Section
                                 quiet
                                 title="Files"
-                                detail={takesFiles ? roomWords(left, waiting) : undefined}
+                                detail={accepts ? roomWords(left, waiting) : undefined}
                             />
                         )}
                         <NotQueued target={{ loanId, conditionId }} refused={refused} />
@@ -132,7 +138,12 @@ export function ConditionUpload({
                         )}
                         {!judges && !finished && next && !waitsForBorrower(status) && (
                             <Section quiet title="Next">
-                                <ConditionCard condition={next} open={replaceScreen} />
+                                <ConditionCard
+                                    condition={next}
+                                    onPress={() =>
+                                        replaceScreen("Upload", { loanId, conditionId: next.id })
+                                    }
+                                />
                             </Section>
                         )}
                     </Stack>

@@ -3,7 +3,7 @@ import { formatSize } from "@mortgage/core/documents/limits";
 import { isFinal } from "@mortgage/core/loan/status";
 import Download from "lucide-react-native/icons/download";
 import Lock from "lucide-react-native/icons/lock";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Badge } from "@/components/Badge";
 import { IconButton } from "@/components/IconButton";
@@ -43,9 +43,15 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
     const user = useUser();
     const { id, name, mime, pages, status, notice, conditionId } = document;
     const { loan, conditions } = useLoanConditions(document.loanId).data ?? {};
-    const save = useSaveFile(name ?? "", mime, () =>
-        download("GET /documents/:id/file", { params: { id } }),
-    );
+    const [shown, setShown] = useState<number[]>([]);
+    const [saved, setSaved] = useState(false);
+    const save = useSaveFile(name ?? "", mime, async () => {
+        const bytes = await download("GET /documents/:id/file", { params: { id } });
+        setSaved(true);
+        return bytes;
+    });
+    const numbers = Array.from({ length: pages }, (_, index) => index + 1);
+    const unseen = saved ? undefined : numbers.find((page) => !shown.includes(page));
     const purpose = conditions?.find((condition) => condition.id === conditionId)?.title;
     const open = loan !== undefined && !isFinal(loan.status);
     const judges = open && loan.rights.includes("manage") && !notice && status !== "rejected";
@@ -98,7 +104,7 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                     <>
                         {removable && <RemoveButton document={document} />}
                         {judges && <VerdictBar document={document} onDecided={onDecided} />}
-                        {confirms && <ReceiptBar document={document} />}
+                        {confirms && <ReceiptBar document={document} unseen={unseen} />}
                     </>
                 )
             }
@@ -116,6 +122,9 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                     pages={pages}
                     route="GET /documents/:id/pages/:page"
                     params={{ id }}
+                    onShown={(page) =>
+                        setShown((old) => (old.includes(page) ? old : [...old, page]))
+                    }
                 />
             )}
         </StackScreen>

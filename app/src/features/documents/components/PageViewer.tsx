@@ -18,8 +18,14 @@ import { ZoomFrame } from "./ZoomFrame";
 const MOST_ZOOM = 5;
 const ZOOM_STEP = 1.75;
 
+interface PageViewerProps extends PagedFile {
+    name: string;
+    /** A page has been drawn. */
+    onShown?: (page: number) => void;
+}
+
 /** Pages through one file, filling its parent. Give it a `key` if the file can change. */
-export function PageViewer({ name, ...file }: PagedFile & { name: string }): ReactElement {
+export function PageViewer({ name, onShown, ...file }: PageViewerProps): ReactElement {
     const { colors } = usePalette();
     const [page, setPage] = useState(1);
     const [zoom, setZoom] = useState(1);
@@ -45,6 +51,7 @@ export function PageViewer({ name, ...file }: PagedFile & { name: string }): Rea
                             zoom={zoom}
                             quarterTurns={quarterTurns}
                             onZoom={zoomTo}
+                            onShown={() => onShown?.(page)}
                         />
                     )}
                 </QueryView>

@@ -1,19 +1,15 @@
 import { formatSize } from "@mortgage/core/documents/limits";
-import Trash from "lucide-react-native/icons/trash-2";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import type { ReactElement } from "react";
-import { Button } from "@/components/Button";
-import { confirm } from "@/components/confirm";
 import { ListCard } from "@/components/ListCard";
 import { MenuGroup } from "@/components/MenuGroup";
 import { ProgressBar } from "@/components/ProgressBar";
-import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
-import { catchUp } from "@/data/changes/channel";
 import { type Upload, uploads } from "../storage/uploads";
 import { useOnline } from "@/data/api/connection";
-import { discardJob, type Job, mayRetry, retryJob } from "@/data/outbox/outbox";
+import type { Job } from "@/data/outbox/outbox";
+import { UploadActions } from "./UploadActions";
 
 /** All of the bytes may have gone, but only the server's reply makes a file sent. */
 function stateOf({ state, problem, progress }: Job, online: boolean): string {
@@ -26,24 +22,8 @@ function stateOf({ state, problem, progress }: Job, online: boolean): string {
 
 function QueuedFile({ job }: { job: Job<Upload> }): ReactElement {
     const online = useOnline();
-    const { file, corners } = job.payload;
+    const { file } = job.payload;
     const refused = job.state === "refused";
-
-    async function cancel(): Promise<void> {
-        const question = {
-            title: "Discard this scan?",
-            message: "It has not been sent, and there is no other copy.",
-            action: "Discard",
-            cancel: "Keep it",
-            danger: true,
-            icon: Trash,
-        };
-        if (corners && !(await confirm(question))) return;
-        await discardJob(job.id);
-        await catchUp();
-    }
-
-    const drop = refused ? "Remove" : "Cancel";
     return (
         <ListCard
             testID="queued"
@@ -62,24 +42,7 @@ function QueuedFile({ job }: { job: Job<Upload> }): ReactElement {
             >
                 {stateOf(job, online)}
             </Txt>
-            <Row gap="sm" wrap>
-                {mayRetry(job) && (
-                    <Button
-                        kind="tinted"
-                        size="small"
-                        label="Retry"
-                        aria-label={`Retry ${file.name}`}
-                        onPress={() => retryJob(job.id)}
-                    />
-                )}
-                <Button
-                    kind="outline"
-                    size="small"
-                    label={drop}
-                    aria-label={`${drop} ${file.name}`}
-                    onPress={cancel}
-                />
-            </Row>
+            <UploadActions job={job} />
         </ListCard>
     );
 }

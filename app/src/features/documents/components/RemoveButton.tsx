@@ -3,20 +3,13 @@ import Trash from "lucide-react-native/icons/trash-2";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { confirm } from "@/components/confirm";
-import { toast, toastError } from "@/components/toast";
-import { useApiMutation } from "@/data/api/mutations";
+import { useRemoval } from "@/features/loan/hooks/useRemoval";
 import { goBack } from "@/navigation/navigate";
 import { titleOf } from "../wording";
 
 export function RemoveButton({ document }: { document: LoanDocument }): ReactElement {
     const title = titleOf(document);
-    const remove = useApiMutation("DELETE /documents/:id", {
-        onSuccess() {
-            toast("File removed");
-            goBack();
-        },
-        onError: toastError,
-    });
+    const remove = useRemoval("DELETE /documents/:id", "File removed", goBack);
     async function ask(): Promise<void> {
         const sure = await confirm({
             title: "Remove this file?",

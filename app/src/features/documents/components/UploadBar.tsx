@@ -13,11 +13,12 @@ import { navigate } from "@/navigation/navigate";
 
 interface UploadBarProps {
     target: UploadTarget;
-    disabled?: boolean;
+    /** No page is left, though a PDF can still go as a document of the loan. */
+    full?: boolean;
     onRefused: (files: RefusedFile[]) => void;
 }
 
-export function UploadBar({ target, disabled, onRefused }: UploadBarProps): ReactElement {
+export function UploadBar({ target, full, onRefused }: UploadBarProps): ReactElement {
     const choose = useAction(async () => queueUpload(target, await pickFiles()), {
         onSuccess: onRefused,
         onError: toastError,
@@ -27,13 +28,12 @@ export function UploadBar({ target, disabled, onRefused }: UploadBarProps): Reac
             <Button
                 icon={ScanLine}
                 label="Scan"
-                disabled={disabled}
+                disabled={full}
                 onPress={() => navigate("Scan", target)}
             />
             <Button
                 kind="tinted"
                 label="Choose file"
-                disabled={disabled}
                 busy={choose.pending}
                 onPress={() => choose.run()}
             />

@@ -65,7 +65,13 @@ export function VerdictBar({ document, onDecided }: VerdictBarProps): ReactEleme
     );
 }
 
-export function ReceiptBar({ document: { id, loanId } }: { document: LoanDocument }): ReactElement {
+interface ReceiptBarProps {
+    document: LoanDocument;
+    /** The first page that its reader has not been shown. */
+    unseen: number | undefined;
+}
+
+export function ReceiptBar({ document: { id, pages }, unseen }: ReceiptBarProps): ReactElement {
     const acknowledge = useApiMutation("POST /documents/:id/acknowledge", {
         onSuccess: () => toast("Receipt confirmed"),
         onError: toastError,
@@ -73,12 +79,14 @@ export function ReceiptBar({ document: { id, loanId } }: { document: LoanDocumen
     return (
         <>
             <Txt variant="detail" tone="secondary" center>
-                This says only that you received it. It doesn&apos;t commit you to the loan.
+                {unseen === undefined
+                    ? "This says only that you received it. It doesn't commit you to the loan."
+                    : `You haven't seen page ${unseen} of ${pages} yet. Look through every page, or save a copy, to confirm.`}
             </Txt>
             <Button
                 label="Confirm receipt"
                 busy={acknowledge.pending}
-                disabled={!acknowledge.online}
+                disabled={!acknowledge.online || unseen !== undefined}
                 onPress={() => acknowledge.run({ params: { id } })}
             />
         </>

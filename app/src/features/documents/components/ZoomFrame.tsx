@@ -11,6 +11,7 @@ interface ZoomFrameProps {
     zoom: number;
     quarterTurns: number;
     onZoom: (zoom: number) => void;
+    onShown: () => void;
 }
 
 const MARGIN = SPACE.md;
@@ -28,6 +29,7 @@ export function ZoomFrame({
     zoom,
     quarterTurns,
     onZoom,
+    onShown,
 }: ZoomFrameProps): ReactElement {
     const [frame, setFrame] = useState({ width: 0, height: 0 });
     const [pinch, setPinch] = useState<{ spread: number; zoom: number } | null>(null);
@@ -94,6 +96,7 @@ export function ZoomFrame({
                             source={{ uri: picture.uri }}
                             resizeMethod="scale"
                             fadeDuration={0}
+                            onLoad={onShown}
                             style={[
                                 styles.page,
                                 {

@@ -81,7 +81,7 @@ export default function ReviewScreen({ loanId, documentId }: ScreenProps<"Review
     // With the loan itself lost, the general words say so.
     const removed = loan.data && {
         title: "This file was removed",
-        message: "The person who sent it took it back.",
+        message: "It was taken back, and is no longer on the loan.",
         action: next
             ? {
                   label: "Review the next file",

@@ -1,9 +1,11 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { encode } from "jpeg-js";
-import { fakeServer, refuse, signInAs, stopApp } from "../../../../test/fakeServer";
-import { showScreen } from "../../../../test/showScreen";
+import { queryClient } from "@/data/api/cache";
+import { fakeServer, refuse, signInAs, stopApp, testUser } from "../../../../test/fakeServer";
+import { press, showScreen } from "../../../../test/showScreen";
+import { DocumentView } from "../components/DocumentView";
 import { PageViewer } from "../components/PageViewer";
 import UploadScreen from "./UploadScreen";
 
@@ -13,23 +15,40 @@ afterEach(() => {
     stopApp();
 });
 
-test("a chosen file shows why it failed, and goes on Retry", async () => {
-    const condition = {
-        id: "c",
-        loanId: "l",
-        title: "Pay stub",
-        status: "open",
-        rejectReason: null,
-        pages: 0,
-    };
-    let tries = 0;
-    fakeServer({
-        "GET /loans/:id": () => ({ id: "l", status: "processing", rights: ["own"] }),
+const jpegOf = (page: number) =>
+    encode({ width: 30 * page, height: 80, data: new Uint8Array(9600 * page) }).data;
+const offered = (name: RegExp) => screen.queryByRole("button", { name }) !== null;
+const reload = () => act(() => queryClient.invalidateQueries());
+
+function serveLoan(handlers: Parameters<typeof fakeServer>[0], rights = ["own", "finances"]) {
+    const conditions = ["Pay stub", "Contract"].map((title, index) => ({
+        ...{ id: `c${index}`, loanId: "l", title, status: "open" },
+        ...{ rejectReason: null, pages: 0, personal: index === 0 },
+    }));
+    const server = fakeServer({
+        "GET /loans/:id": () => ({ id: "l", status: "processing", rights, borrowerName: "Maya" }),
+        "GET /loans/:id/thread": () => ({}),
         "GET /loans/:id/deliveries": () => ({ items: [], nextCursor: null }),
-        "GET /loans/:id/conditions": () => ({ items: [condition], nextCursor: null }),
+        "GET /loans/:id/conditions": () => ({
+            items: conditions.map((each) => ({ ...each })),
+            nextCursor: null,
+        }),
         "GET /loans/:id/documents": () => ({ items: [], nextCursor: null }),
-        "POST /documents": () =>
-            ++tries === 1 ? Promise.reject(refuse(409, "too_many_pages", "No room.")) : {},
+        ...handlers,
+    });
+    return { ...server, conditions };
+}
+
+/** Chooses a PDF, which the server refuses once. `meanwhile` changes the conditions before it does. */
+async function chooseRefused(code: string, meanwhile: (conditions: any[]) => unknown = () => {}) {
+    const forms: string[][] = [];
+    const { conditions } = serveLoan({
+        "POST /documents"({ body }) {
+            if (forms.push(["conditionId", "longFile"].map((name) => body.getAll(name)[0])) > 1)
+                return {};
+            meanwhile(conditions);
+            throw refuse(409, code, "No.");
+        },
     });
     await signInAs();
     const picked = new File(Paths.cache, "picked");
@@ -37,18 +56,85 @@ test("a chosen file shows why it failed, and goes on Retry", async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({
         assets: [{ uri: picked.uri, name: "stub" }],
     } as never);
+    showScreen(<UploadScreen loanId="l" conditionId="c0" />);
+    await press("Choose file");
+    await screen.findByText(/^Failed\. No\./);
+    await reload();
+    async function sent() {
+        await waitFor(() => expect(screen.queryByText("stub.pdf")).toBeNull());
+        return forms[1];
+    }
+    return { conditions, sent };
+}
 
-    showScreen(<UploadScreen loanId="l" conditionId="c" />);
-    fireEvent.press(await screen.findByRole("button", { name: "Choose file" }));
-    await screen.findByText("Failed. No room.");
-    fireEvent.press(screen.getByRole("button", { name: "Retry stub.pdf" }));
-    await waitFor(() => expect(screen.queryByText("stub.pdf")).toBeNull());
-    expect(tries).toBe(2);
+test("a PDF that is too long is offered to go as a loan document, and not to be tried again", async () => {
+    const { sent } = await chooseRefused("too_many_pages");
+    expect(offered(/^Try again/)).toBe(false);
+    await press("Send as a loan document: stub.pdf");
+    expect(await sent()).toEqual(["c0", "true"]);
+});
+
+test("a file for a cleared condition can be tried again only once that is reopened", async () => {
+    const { sent, conditions } = await chooseRefused(
+        "condition_cleared",
+        ([stub]) => (stub.status = "cleared"),
+    );
+    await screen.findByText("Cleared");
+    expect(offered(/^Try again/)).toBe(false);
+    conditions[0].status = "open";
+    await reload();
+    await press("Try again: stub.pdf");
+    expect(await sent()).toEqual(["c0", undefined]);
+});
+
+test("a file whose condition was removed goes for another", async () => {
+    const { sent } = await chooseRefused("not_found", (conditions) => conditions.shift());
+    await screen.findByText("This is no longer on the list");
+    expect(offered(/^Try again/)).toBe(false);
+    await press("Send for another item: stub.pdf");
+    await press(/^Contract/);
+    expect(await sent()).toEqual(["c1", undefined]);
+});
+
+test("an agent is not asked for a file whose purpose they cannot read", async () => {
+    serveLoan({}, ["follow"]);
+    await signInAs(testUser("agent"));
+    showScreen(<UploadScreen loanId="l" />);
+    await screen.findByText("Contract");
+    expect(screen.queryByText("Pay stub")).toBeNull();
+    showScreen(<UploadScreen loanId="l" conditionId="c0" />);
+    await screen.findByText(/between the borrower and the lender/);
+    expect(offered(/Scan|Choose file/)).toBe(false);
+});
+
+test("receipt can be confirmed only once every page was drawn", async () => {
+    let failing = true;
+    serveLoan({
+        "GET /documents/:id/pages/:page": ({ params }) =>
+            failing && params.page === "2"
+                ? Promise.reject(refuse(500))
+                : new Uint8Array(jpegOf(1)).buffer,
+    });
+    await signInAs();
+    const estimate = {
+        ...{ id: "d", loanId: "l", name: "LE", pages: 2, notice: "loan_estimate" },
+        ...{ status: "uploaded", uploaderRole: "officer", createdAt: "2027-01-06T15:00:00.000Z" },
+    };
+    showScreen(<DocumentView document={estimate as never} onDecided={() => {}} />);
+    const confirmation = await screen.findByRole("button", { name: "Confirm receipt" });
+    fireEvent(await screen.findByLabelText("LE, page 1"), "load");
+    await press("Next page");
+    await screen.findByText("The server said no.");
+    expect(confirmation).toBeDisabled();
+    failing = false;
+    await press("Try again");
+    const second = await screen.findByLabelText("LE, page 2");
+    expect(confirmation).toBeDisabled();
+    fireEvent(second, "load");
+    expect(confirmation).toBeEnabled();
 });
 
 test("the viewer turns pages, which stay in memory, and zooms on a pinch", async () => {
-    const jpegOf = (page: number) =>
-        encode({ width: 30 * page, height: 80, data: new Uint8Array(9600 * page) }).data;
     fakeServer({
         "GET /documents/:id/pages/:page": ({ params }) =>
             new Uint8Array(jpegOf(Number(params.page))).buffer,

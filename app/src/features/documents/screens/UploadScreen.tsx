@@ -1,10 +1,7 @@
 import type { Loan } from "@mortgage/core/api/loans";
-import { waitsForBorrower } from "@mortgage/core/conditions/rules";
+import { takesFiles, waitsForBorrower } from "@mortgage/core/conditions/rules";
 import { isFinal } from "@mortgage/core/loan/status";
-import FilePlus from "lucide-react-native/icons/file-plus";
 import { type ReactElement, useState } from "react";
-import { ListCard } from "@/components/ListCard";
-import { MenuGroup } from "@/components/MenuGroup";
 import { PagedList } from "@/components/PagedList";
 import { Section } from "@/components/Section";
 import {
@@ -16,7 +13,8 @@ import { useOnline } from "@/data/api/connection";
 import { usePagedQuery } from "@/data/api/queries";
 import { whoseLoan } from "@/features/loan/wording";
 import type { ScreenProps } from "@/navigation/params";
-import { ConditionCard } from "@/features/conditions/components/ConditionCard";
+import { navigate } from "@/navigation/navigate";
+import { PurposeRows } from "@/features/conditions/components/PurposeRows";
 import { ConditionGone } from "@/features/conditions/components/ConditionGone";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { ConditionUpload } from "../components/ConditionUpload";
@@ -66,24 +64,22 @@ function OtherUpload({ loan }: { loan: Loan }): ReactElement {
 
 /** Asks what the file is for, since one sent beside its condition would leave that open. */
 function OpenUpload({ loan, conditions }: LoanConditions): ReactElement {
-    const open = conditions.filter(({ status }) => waitsForBorrower(status));
+    const open = conditions.filter(
+        (each) => waitsForBorrower(each.status) && takesFiles(loan, each),
+    );
     const [other, setOther] = useState(open.length === 0);
     if (other || isFinal(loan.status)) return <OtherUpload loan={loan} />;
     return (
         <StackScreen title="Upload" subtitle={whoseLoan(loan)}>
             <Section title="What is it for?">
-                <MenuGroup>
-                    {open.map((condition) => (
-                        <ConditionCard key={condition.id} condition={condition} />
-                    ))}
-                    <ListCard
-                        icon={FilePlus}
-                        tone="neutral"
-                        title="Something else"
-                        detail="A document that is not on the list"
-                        onPress={() => setOther(true)}
-                    />
-                </MenuGroup>
+                <PurposeRows
+                    conditions={open}
+                    onChoose={(conditionId) =>
+                        conditionId
+                            ? navigate("Upload", { loanId: loan.id, conditionId })
+                            : setOther(true)
+                    }
+                />
             </Section>
         </StackScreen>
     );
@@ -117,7 +113,13 @@ export default function UploadScreen({ loanId, conditionId }: ScreenProps<"Uploa
             {(paperwork) => {
                 if (!conditionId) return <OpenUpload {...paperwork} />;
                 const condition = paperwork.conditions.find(({ id }) => id === conditionId);
-                if (!condition) return <ConditionGone loanId={loanId} />;
+                if (!condition)
+                    return (
+                        <ConditionGone loanId={loanId}>
+                            <NotQueued target={{ loanId, conditionId }} refused={[]} />
+                            <QueuedFiles matches={(upload) => upload.conditionId === conditionId} />
+                        </ConditionGone>
+                    );
                 return <ConditionUpload key={conditionId} {...paperwork} condition={condition} />;
             }}
         </QueryScreen>

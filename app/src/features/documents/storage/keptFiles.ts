@@ -24,6 +24,8 @@ export interface Destination {
     conditionId?: string;
     notice?: NoticeKind;
     attachment?: boolean;
+    /** It answers the condition as a document of the loan, beyond its 20 pages. */
+    longFile?: boolean;
     corners?: Quad;
     /** Of the condition, as it was shown when the file was chosen. */
     seenVerdict?: string;
@@ -79,7 +81,7 @@ export async function keepFile(file: GivenFile): Promise<KeptFile> {
 
 export async function sendKeptFile(
     kept: KeptFile,
-    { corners, attachment, ...destination }: Destination,
+    { corners, attachment, longFile, ...destination }: Destination,
     transport: Transport,
 ): Promise<LoanDocument> {
     const sealed = (await files.readPrivateFile(currentUserId(), kept.key)) ?? fail("file_missing");
@@ -90,6 +92,7 @@ export async function sendKeptFile(
     const form = {
         ...destination,
         attachment: attachment ? "true" : undefined,
+        longFile: longFile ? "true" : undefined,
         corners: corners && JSON.stringify(corners),
         // Last, so that the server can refuse before it takes the file.
         file: part,

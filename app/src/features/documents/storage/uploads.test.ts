@@ -324,25 +324,77 @@ test("another user neither sees nor sends a queued file, and signing out deletes
     expect(keptFiles()).toEqual([]);
 });
 
-test("a file says which verdict it saw, and once its condition is gone it can go as something else", async () => {
-    const forms: object[] = [];
+test("files say which verdict they saw, and go together to another condition once theirs is gone", async () => {
+    const forms: string[][] = [];
     serveUploads(({ body }) => {
-        const [conditionId, seenVerdict] = ["conditionId", "seenVerdict"].map(
+        const form = ["conditionId", "seenVerdict", "deliveryPlace"].map(
             (name) => body.getAll(name)[0],
         );
-        forms.push({ conditionId, seenVerdict });
-        return conditionId ? Promise.reject(refuse(404, "not_found")) : {};
+        forms.push(form);
+        return form[0] === "other" ? {} : Promise.reject(refuse(404, "not_found"));
     });
     await signInAs();
-    const items = [{ id: TARGET.conditionId, pages: 0, verdict: "mark" }];
+    setConnected(false);
+    const items = [TARGET.conditionId, "other"].map((id) => ({
+        id,
+        pages: 0,
+        verdict: `of ${id}`,
+    }));
     require("@/data/api/cache").setCached(
         "GET /loans/:id/conditions",
         { params: { id: TARGET.loanId } },
         { items },
     );
-    await queue().queueUpload(TARGET, [{ name: "a.pdf", bytes: PDF }]);
-    await waitFor(() => expect(jobs()).toMatchObject([{ state: "refused" }]));
-    outbox().otherWayFor(jobs()[0])!.take();
-    await allSent();
-    expect(forms).toEqual([{ conditionId: TARGET.conditionId, seenVerdict: "mark" }, {}]);
+    await queue().queueUpload(TARGET, PAGES.slice(1));
+    setConnected(true);
+    await waitFor(() => expect(jobs()).toMatchObject([{ state: "refused" }, { state: "refused" }]));
+    queue().redirectUpload(jobs()[1], "other");
+    await nothingQueued();
+    expect(forms).toEqual(
+        [TARGET.conditionId, "other"].flatMap((id) =>
+            ["1", "2"].map((place) => [id, `of ${id}`, place]),
+        ),
+    );
+});
+
+describe("Cancel", () => {
+    const cancel = (id = jobs()[0].id) => require("@/data/outbox/jobs").cancelJob(id);
+
+    async function sending(loaded: number) {
+        let reply!: { resolve: (value: object) => void; reject: (error: unknown) => void };
+        serveUploads(({ config }) => {
+            config.onUploadProgress({ loaded, total: 100 });
+            return new Promise((resolve, reject) => (reply = { resolve, reject }));
+        });
+        await signInAs();
+        await queue().queueUpload(TARGET, [PAGES[0]]);
+        await waitFor(() => expect(jobs()).toMatchObject([{ progress: loaded / 100 }]));
+        return reply;
+    }
+
+    test("stops a file that is part-way", async () => {
+        await sending(40);
+        expect(await cancel()).toBe("stopped");
+    });
+
+    test.each([
+        ["sent", (reply) => reply.resolve({})],
+        ["stopped", (reply) => reply.reject(refuse(400, "file_damaged"))],
+        ["unknown", (reply) => reply.reject(new Error("Network Error"))],
+    ])("gives %s by the server's answer, once every byte has gone", async (outcome, answer) => {
+        const reply = await sending(100);
+        const cancelling = cancel();
+        answer(reply);
+        expect(await cancelling).toBe(outcome);
+        expect(jobs()).toEqual([]);
+    });
+
+    test("knows after a kill that the file may have arrived", async () => {
+        await sending(100);
+        await require("@/data/storage/storage").listStored(testUser().id, "outbox");
+        setConnected(false);
+        await restart();
+        await waitFor(() => expect(jobs()).toHaveLength(1));
+        expect(await cancel()).toBe("unknown");
+    });
 });

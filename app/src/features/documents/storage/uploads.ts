@@ -13,7 +13,7 @@ import { catchUp } from "@/data/changes/channel";
 import { type Reply, request } from "@/data/api/client";
 import { ApiError, cancelledError, toApiError } from "@/data/api/errors";
 import { defineJob, type JobQueue } from "@/data/outbox/jobs";
-import type { Job } from "@/data/outbox/outbox";
+import { type Job, retryJobAs } from "@/data/outbox/outbox";
 import { useApiQuery } from "@/data/api/queries";
 import { currentScope } from "@/data/session/session";
 import { dropKeptFile, keepFile, sendKeptFile, type Destination, type KeptFile } from "./keptFiles";
@@ -61,7 +61,11 @@ async function finishDelivery(upload: Upload): Promise<void> {
         );
 }
 
-const REFUSED_BY_CONDITION = ["not_found", "condition_cleared", "too_many_pages"];
+const LONG_FILE_OFFER = "It can go whole as a loan document, which still answers this item.";
+
+function isTooLong({ file }: Upload, code: string): boolean {
+    return code === "too_many_pages" && file.mime === "application/pdf";
+}
 
 export const uploads: JobQueue<Upload> = defineJob<Upload>("upload", {
     bulky: true,
@@ -70,8 +74,10 @@ export const uploads: JobQueue<Upload> = defineJob<Upload>("upload", {
         try {
             await sendKeptFile(file, destination, attempt);
         } catch (error) {
-            if (!toApiError(error).temporary) await finishDelivery(upload);
-            throw error;
+            const { temporary, code, message } = toApiError(error);
+            if (!temporary) await finishDelivery(upload);
+            if (!isTooLong(upload, code)) throw error;
+            throw new ApiError(409, { code, message: `${message} ${LONG_FILE_OFFER}` });
         }
         // If none of it had arrived when this file was refused, there was nothing to finish then.
         if (uploads.list().find(({ id }) => id === attempt.idempotencyKey)?.failures)
@@ -80,9 +86,9 @@ export const uploads: JobQueue<Upload> = defineJob<Upload>("upload", {
         await catchUp();
     },
     describe: ({ file }) => ({ title: file.name, detail: `Upload, ${formatSize(file.sizeBytes)}` }),
-    otherWay: ({ loanId, conditionId, corners, file }, code) =>
-        conditionId && REFUSED_BY_CONDITION.includes(code)
-            ? { label: "Send as something else", payload: { loanId, corners, file } }
+    otherWay: (upload, code) =>
+        isTooLong(upload, code)
+            ? { label: "Send as a loan document", payload: { ...upload, longFile: true } }
             : undefined,
     async release(upload, outcome) {
         if (outcome === "discarded") await finishDelivery(upload);
@@ -98,7 +104,8 @@ function pagesUsed(
 ): number {
     const stored = conditions?.items.find(({ id }) => id === conditionId)?.pages ?? 0;
     const queued = jobs.filter(
-        ({ payload, state }) => payload.conditionId === conditionId && state !== "refused",
+        ({ payload, state }) =>
+            payload.conditionId === conditionId && !payload.longFile && state !== "refused",
     );
     return stored + queued.length;
 }
@@ -114,9 +121,45 @@ function cachedConditions(id: string): Reply<typeof CONDITIONS> | undefined {
     return queryClient.getQueryData(keyOf(CONDITIONS, { params: { id } }));
 }
 
-function roomProblem({ loanId, conditionId }: UploadTarget, adding: number): string | null {
+function seenVerdictOf({ loanId, conditionId }: UploadTarget): string | undefined {
+    return (
+        cachedConditions(loanId)?.items.find(({ id }) => id === conditionId)?.verdict || undefined
+    );
+}
+
+/** Sends a refused file for another condition, or none, with the refused rest of its delivery. */
+export function redirectUpload(job: Job<Upload>, conditionId: string | undefined): void {
+    const { loanId, deliveryId } = job.payload;
+    const moving = uploads
+        .list()
+        .filter(
+            ({ id, payload, problem }) =>
+                id === job.id ||
+                (deliveryId &&
+                    payload.deliveryId === deliveryId &&
+                    problem?.code === job.problem?.code),
+        );
+    const target = { loanId, conditionId, seenVerdict: seenVerdictOf({ loanId, conditionId }) };
+    const placed = asDelivery(
+        moving.map(({ payload: { file, corners } }) => ({ ...target, file, corners })),
+    );
+    moving.forEach((each, index) => retryJobAs(each, placed[index], laneOf(placed[index])));
+}
+
+function asDelivery(files: Upload[]): Upload[] {
+    if (files.length < 2) return files;
+    const together = { deliveryId: randomUUID(), deliverySize: files.length };
+    return files.map((upload, index) => ({ ...upload, ...together, deliveryPlace: index + 1 }));
+}
+
+/** A PDF is let through, since one that does not fit can still go as a document of the loan. */
+function roomProblem(
+    { loanId, conditionId }: UploadTarget,
+    file: KeptFile,
+    adding: number,
+): string | null {
     if (adding >= MAX_DELIVERY_FILES) return `Choose up to ${MAX_DELIVERY_FILES} files at a time.`;
-    if (!conditionId) return null;
+    if (!conditionId || file.mime === "application/pdf") return null;
     return pageLimitProblem(
         pagesUsed(conditionId, cachedConditions(loanId), uploads.list()) + adding,
         1,
@@ -134,9 +177,7 @@ export interface Delivery {
 export function startDelivery(target: UploadTarget): Delivery {
     const scope = currentScope();
     const kept: Upload[] = [];
-    const seenVerdict =
-        cachedConditions(target.loanId)?.items.find(({ id }) => id === target.conditionId)
-            ?.verdict || undefined;
+    const seenVerdict = seenVerdictOf(target);
     function checkUser(): void {
         if (scope !== currentScope()) throw cancelledError();
     }
@@ -144,7 +185,7 @@ export function startDelivery(target: UploadTarget): Delivery {
         async add(given) {
             checkUser();
             const file = await keepFile(given);
-            const message = roomProblem(target, kept.length);
+            const message = roomProblem(target, file, kept.length);
             if (!message)
                 return void kept.push({ ...target, seenVerdict, corners: given.corners, file });
             await dropKeptFile(file);
@@ -152,13 +193,7 @@ export function startDelivery(target: UploadTarget): Delivery {
         },
         async queue() {
             checkUser();
-            const together = kept.length > 1 && {
-                deliveryId: randomUUID(),
-                deliverySize: kept.length,
-            };
-            const placed = kept.map((upload, index) =>
-                together ? { ...upload, ...together, deliveryPlace: index + 1 } : upload,
-            );
+            const placed = asDelivery(kept);
             await Promise.all(
                 placed.map((upload) => uploads.enqueue(upload, { lane: laneOf(upload) })),
             );

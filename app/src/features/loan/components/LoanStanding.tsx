@@ -3,6 +3,7 @@ import { formatDollars } from "@mortgage/core/finance/money/cents";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import type { ReactElement } from "react";
 import { Insight } from "@/components/Insight";
+import { UnsentScans } from "@/features/scan/components/UnsentScans";
 import { LoanHero } from "./LoanHero";
 import { LoanTiles } from "./LoanTiles";
 
@@ -24,6 +25,7 @@ export function LoanStanding({
                 </Insight>
             ) : null}
             <LoanTiles loan={loan} validLetters={validLetters} />
+            <UnsentScans loanId={loan.id} />
         </>
     );
 }

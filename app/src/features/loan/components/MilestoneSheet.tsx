@@ -10,6 +10,7 @@ import { ChipsField, DateField, FormError, TextField, useTypedForm } from "@/com
 import { Sheet } from "@/components/Sheet";
 import { useAction, useApiMutation } from "@/data/api/mutations";
 import { catchUp } from "@/data/changes/channel";
+import { useRemoval } from "../hooks/useRemoval";
 import { milestoneAdder } from "../addMilestone";
 
 const schema = milestoneForm.extend({ doneOn: day.nullish() });
@@ -40,7 +41,11 @@ export function MilestoneSheet({
     const [addOnce] = useState(() => milestoneAdder(id));
     const add = useAction(addOnce, { ...effects, onSuccess: () => catchUp().then(onClose) });
     const change = useApiMutation("PATCH /loans/:id/milestones/:milestoneId", effects);
-    const remove = useApiMutation("DELETE /loans/:id/milestones/:milestoneId", effects);
+    const remove = useRemoval(
+        "DELETE /loans/:id/milestones/:milestoneId",
+        "Milestone removed",
+        onClose,
+    );
     const params = milestone && { id, milestoneId: milestone.id };
     const others = milestones.filter((other) => other.id !== milestone?.id);
     const before = others[(useWatch({ control: form.control, name: "order" }) ?? 1) - 2];

@@ -1,4 +1,5 @@
 import type { LoanHome } from "@mortgage/core/api/home";
+import { isWithheld } from "@mortgage/core/conditions/rules";
 import { nextStepOf, type NextStep } from "@mortgage/core/loan/nextStep";
 import Archive from "lucide-react-native/icons/archive";
 import FileText from "lucide-react-native/icons/file-text";
@@ -35,6 +36,7 @@ function buttonOf(
 ): [string, Destination] | null {
     const loanId = home.loan.id;
     if (action === "upload") {
+        if (home.condition && isWithheld(home.loan, home.condition)) return null;
         const label = home.condition?.rejectReason ? "Upload again" : "Upload now";
         return [label, ["Upload", { loanId, conditionId: home.condition?.id }]];
     }

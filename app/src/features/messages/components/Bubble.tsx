@@ -8,6 +8,7 @@ import { Button } from "@/components/Button";
 import { Glyph } from "@/components/Glyph";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
+import { returnToComposer } from "../storage/composer";
 import type { OutgoingMessage } from "../storage/messageQueue";
 import { useOnline } from "@/data/api/connection";
 import type { Job } from "@/data/outbox/outbox";
@@ -153,6 +154,7 @@ export function PendingBubble({
     const online = useOnline();
     const { body, file, hiddenFromAgent } = job.payload;
     const failed = job.state === "refused";
+    const edit = { label: file ? "Change the file" : "Edit", take: () => returnToComposer(job) };
     return (
         <Bubble
             look="pending"
@@ -164,7 +166,7 @@ export function PendingBubble({
             {...privacy}
         >
             {(failed || file || (online && job.failures > 1)) && (
-                <JobActions job={job} name="this message" />
+                <JobActions job={job} name="this message" more={failed && body ? [edit] : []} />
             )}
         </Bubble>
     );

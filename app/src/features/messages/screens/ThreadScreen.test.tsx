@@ -1,10 +1,13 @@
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, render, renderHook, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { queryClient } from "@/data/api/cache";
-import { fakeServer, signInAs, stopApp, testUser } from "../../../../test/fakeServer";
+import { keepFile } from "@/features/documents/storage/keptFiles";
+import { useUnsentWarning } from "@/features/unsent/hooks/useUnsentWarning";
+import { fakeServer, refuse, signInAs, stopApp, testUser } from "../../../../test/fakeServer";
 import { setConnected } from "../../../../test/phone";
 import { press, showScreen, type } from "../../../../test/showScreen";
 import { ContactCard } from "../components/ContactCard";
+import { keepInComposer, sendMessage } from "../storage/composer";
 import ThreadScreen from "./ThreadScreen";
 
 const officer = { ...testUser("officer"), name: "Dana Whitfield", phone: "6145550142" };
@@ -15,6 +18,7 @@ async function openThread(post, others = [agent, officer]) {
     fakeServer({
         "GET /loans/:id/thread": () => ({ loanId: "L1", readers: [testUser(), ...others] }),
         "GET /loans/:id/messages": () => ({ items: [...items], nextCursor: null }),
+        "POST /documents": () => Promise.reject(refuse(400, "file_locked", "It needs a password.")),
         "POST /loans/:id/messages/read": () => ({ ok: true }),
         "POST /loans/:id/messages": ({ body }) => {
             const sentAt = "2027-01-06T15:00:00.000Z";
@@ -88,6 +92,40 @@ test("a message that is too long stays in the composer, with the reason", async 
     expect(screen.getByText(/Take out 10 of its 4010/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
     await act(async () => {});
+});
+
+test("the text of a refused attachment goes without it, or back to the composer, as private as it was", async () => {
+    const items = await openThread((message) => message);
+    async function sendLocked(body: string) {
+        const file = await keepFile({ name: "w2.pdf", bytes: Buffer.from("%PDF-1.7 %%EOF") });
+        await act(() =>
+            sendMessage({ loanId: "L1", body, file, hiddenFromAgent: true, readers: [officer.id] }),
+        );
+        await screen.findByText(/It needs a password/);
+        expect(screen.queryByRole("button", { name: /^Try again/ })).toBeNull();
+    }
+    await sendLocked("My W-2");
+    await press(/^Send without the file/);
+    await waitFor(() => expect(items).toMatchObject([{ body: "My W-2", hiddenFromAgent: true }]));
+
+    await sendLocked("And last year's");
+    await type("Message", "Thanks");
+    await press(/^Change the file/);
+    expect(screen.getByLabelText("Message")).toHaveDisplayValue("And last year's\nThanks");
+    expect(screen.getByText("Only Dana will see this")).toBeOnTheScreen();
+    expect(screen.queryByText("w2.pdf")).toBeNull();
+});
+
+test("signing out warns of a typed message, and not of a mere setting", async () => {
+    fakeServer();
+    await signInAs(testUser("borrower", "borrower-2"));
+    const { result } = renderHook(useUnsentWarning);
+    await act(async () => keepInComposer("L1", { body: " ", hiddenFromAgent: true }));
+    expect(result.current).toBeUndefined();
+    await act(async () => keepInComposer("L1", { body: "Half a", hiddenFromAgent: true }));
+    await waitFor(() =>
+        expect(result.current).toMatch(/^1 message that you began has not been sent/),
+    );
 });
 
 test("one tap calls or e-mails, and an address cannot add to the e-mail", () => {

@@ -1,4 +1,6 @@
 import { randomUUID } from "expo-crypto";
+import { create } from "zustand";
+import { discardJob, type Job } from "@/data/outbox/outbox";
 import { createStoredState } from "@/data/storage/storedState";
 import { messageQueue, type OutgoingMessage } from "./messageQueue";
 
@@ -34,6 +36,33 @@ export function keepInComposer(loanId: string, unsent: Unsent): void {
         unsent.body || unsent.file || unsent.hiddenFromAgent
             ? { ...others, [loanId]: unsent }
             : others,
+    );
+}
+
+/** Rises when a composer's text is set from outside it, so that it starts afresh from that. */
+export const useComposerResets = create<number>(() => 0);
+
+/** Puts a refused message's text back before whatever was typed since, for no more readers than either had. */
+export async function returnToComposer({ id, payload }: Job<OutgoingMessage>): Promise<void> {
+    const { loanId, body, hiddenFromAgent, readers } = payload;
+    if (!messageQueue.list().some((job) => job.id === id)) return;
+    const saved = composers.update(({ [loanId]: typed = BLANK, ...others }) => ({
+        ...others,
+        [loanId]: {
+            ...typed,
+            body: [body, typed.body].filter(Boolean).join("\n"),
+            hiddenFromAgent: hiddenFromAgent || typed.hiddenFromAgent,
+            begunWith: readers.filter((reader) => typed.begunWith?.includes(reader) ?? true),
+        },
+    }));
+    useComposerResets.setState((resets) => resets + 1);
+    await Promise.all([saved, discardJob(id)]);
+}
+
+/** How many threads have something typed or attached, and not sent. */
+export function useTypedMessageCount(): number {
+    return composers.useStore(
+        ({ value }) => Object.values(value).filter(({ body, file }) => body.trim() || file).length,
     );
 }
 

@@ -17,6 +17,8 @@ export interface OutgoingMessage {
     /** Whom its writer was shown as its readers. An agent who is not among them never gets it. */
     readers: string[];
     file?: KeptFile;
+    /** A refused file that it goes without, which is deleted with the job. */
+    leftOut?: KeptFile;
 }
 
 export type History = InfiniteData<Page<Message>>;
@@ -36,7 +38,7 @@ function showSent(message: Message): void {
 }
 
 async function deliver(
-    { loanId, file, ...message }: OutgoingMessage,
+    { loanId, file, leftOut: _, ...message }: OutgoingMessage,
     attempt: Attempt,
 ): Promise<void> {
     const document = file && (await sendKeptFile(file, { loanId, attachment: true }, attempt));
@@ -58,7 +60,11 @@ export const messageQueue = defineJob<OutgoingMessage>("message", {
         title: file ? `Message with ${file.name}` : "Message",
         detail: body,
     }),
+    otherWay: ({ file, ...message }, code) =>
+        file && message.body && /^(file_|too_many|phone_full)/.test(code)
+            ? { label: "Send without the file", payload: { ...message, leftOut: file } }
+            : undefined,
     // Nothing says whom its writer was shown, so it goes to no agent.
     upgrades: { 1: (old: object) => ({ ...old, readers: [] }) },
-    release: ({ file }) => file && dropKeptFile(file),
+    release: ({ leftOut, file = leftOut }) => file && dropKeptFile(file),
 });

@@ -71,6 +71,7 @@ const takePhoto = async () => tap(await cameraStarts());
 async function openScan(pagesUsed = 0) {
     const sent: { image: Bitmap; corners: number[][]; name: string }[] = [];
     fakeServer({
+        "GET /loans/:id": () => ({ id: TARGET.loanId, status: "processing", rights: ["own"] }),
         "GET /loans/:id/conditions": () => ({
             items: [{ id: TARGET.conditionId, title: "Pay stub", pages: pagesUsed }],
         }),
@@ -138,7 +139,7 @@ test("a photo whose pixels are already upright goes up cropped and is not turned
     );
 });
 
-test("a waiting page is on the phone only encrypted, and leaving asks before it is thrown away", async () => {
+test("a waiting page is on the phone only encrypted, and is thrown away only after a question", async () => {
     await openScan();
     await takePhoto();
     await button("Upload 1 page");
@@ -147,9 +148,12 @@ test("a waiting page is on the phone only encrypted, and leaving asks before it 
     expect(kept.map((bytes) => Buffer.from(bytes).includes("JFIF"))).toEqual([false, false]);
 
     await press("Go back");
-    await press("Keep scanning");
+    await isClosed();
+    await act(async () => navigate("Scan", TARGET));
+    await press("Discard this scan");
+    await press("Keep");
     expect(filesIn(Paths.document)).toHaveLength(2);
-    await press("Go back");
+    await press("Discard this scan");
     await press("Discard");
     await isClosed();
     expect(filesIn(Paths.document)).toEqual([]);

@@ -9,20 +9,24 @@ import { type ReactElement, useEffect, useState } from "react";
 import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
 import { confirm } from "@/components/confirm";
+import { IconButton } from "@/components/IconButton";
+import { Sheet } from "@/components/Sheet";
 import { EmptyState } from "@/components/States";
 import { Txt } from "@/components/Txt";
 import { usePagesLeft } from "@/features/documents/storage/uploads";
 import { toApiError } from "@/data/api/errors";
-import { useApiQuery } from "@/data/api/queries";
+import { PurposeRows } from "@/features/conditions/components/PurposeRows";
+import { discardScan } from "../discardScan";
+import { useScanPurpose } from "../hooks/useScanPurpose";
 import {
-    removePages,
+    movePages,
     type ScannedPage,
     scannedPages,
     useScannedPages,
 } from "../storage/scannedPages";
 import { sendPages } from "../storage/sendPages";
 import { clearSavedImages } from "@/device/camera/cameraPlatform";
-import { goBack, returnTo } from "@/navigation/navigate";
+import { goBack, returnTo, setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { CameraStep } from "../components/CameraStep";
@@ -37,7 +41,7 @@ function confirmFlawed(pages: ScannedPage[]): Promise<boolean> | true {
     if (flaws.length === 0) return true;
     return confirm({
         title: "Upload as it is?",
-        message: `${flaws.join(" ")} Your loan officer will ask again for anything that can't be read.`,
+        message: `${flaws.join(" ")} Anything that can't be read will be asked for again.`,
         action: "Upload anyway",
         cancel: "Check the pages",
         icon: ScanEye,
@@ -49,8 +53,8 @@ export default function ScanScreen({ loanId, conditionId }: ScreenProps<"Scan">)
     const navigation = useNavigation();
     const pages = useScannedPages(target);
     const pagesLeft = usePagesLeft(loanId, conditionId);
-    const conditions = useApiQuery("GET /loans/:id/conditions", { params: { id: loanId } });
-    const subtitle = conditions.data?.items.find(({ id }) => id === conditionId)?.title;
+    const { title: subtitle, obstacle, others } = useScanPurpose(target);
+    const [choosing, setChoosing] = useState(false);
     const [chosenId, setChosenId] = useState<string>();
     const [camera, setCamera] = useState<{ retaking?: string } | null>(null);
     const [corner, setCorner] = useState<number>();
@@ -62,28 +66,29 @@ export default function ScanScreen({ loanId, conditionId }: ScreenProps<"Scan">)
 
     useEffect(clearSavedImages, []);
 
-    usePreventRemove(pages.length > 0, async ({ data }) => {
-        if (scannedPages(target).length > 0) {
-            if (sending) return;
-            if (camera) return setCamera(null);
-            if (corner !== undefined) return setCorner(undefined);
-            const title = `Discard ${countOf(pages.length, "scanned page")}?`;
-            const message = "Nothing here has been uploaded yet.";
-            if (
-                !(await confirm({
-                    title,
-                    message,
-                    action: "Discard",
-                    cancel: "Keep scanning",
-                    danger: true,
-                    icon: Trash,
-                }))
-            )
-                return;
-            await removePages(pages);
-        }
-        navigation.dispatch(data.action);
-    });
+    // Back closes one step at a time. The pages stay on the phone, as unsent work.
+    usePreventRemove(
+        pages.length > 0 && Boolean(sending || camera || corner !== undefined),
+        ({ data }) => {
+            if (scannedPages(target).length > 0) {
+                if (sending) return;
+                if (camera) return setCamera(null);
+                if (corner !== undefined) return setCorner(undefined);
+            }
+            navigation.dispatch(data.action);
+        },
+    );
+
+    function moveTo(other?: string): void {
+        setChoosing(false);
+        setProblem(null);
+        void movePages(target, other);
+        setScreenParams({ conditionId: other });
+    }
+
+    async function discard(): Promise<void> {
+        if (await discardScan(pages)) goBack();
+    }
 
     async function upload(): Promise<void> {
         if (!(await confirmFlawed(pages))) return;
@@ -96,6 +101,21 @@ export default function ScanScreen({ loanId, conditionId }: ScreenProps<"Scan">)
         setSending(null);
     }
 
+    if (!page && obstacle) {
+        return (
+            <StackScreen title="Scan" subtitle={subtitle}>
+                <EmptyState
+                    icon={Files}
+                    title={obstacle}
+                    message="It takes no more pages."
+                    action={{
+                        label: "See the conditions",
+                        onPress: () => returnTo("Conditions", { loanId }),
+                    }}
+                />
+            </StackScreen>
+        );
+    }
     if (!page && pagesLeft === 0) {
         return (
             <StackScreen title="Scan" subtitle={subtitle}>
@@ -129,7 +149,19 @@ export default function ScanScreen({ loanId, conditionId }: ScreenProps<"Scan">)
     }
 
     const isFull = !sending && pages.length >= pagesLeft;
-    const actions = (
+    const noRoom =
+        !sending &&
+        pages.length > pagesLeft &&
+        `The item has room for ${countOf(pagesLeft, "more page")}`;
+    const stop = sending ? undefined : (obstacle ?? noRoom);
+    const actions = stop ? (
+        <>
+            <Txt center role="alert" variant="detail" tone="warn">
+                {`${stop}. Nothing here has been sent.`}
+            </Txt>
+            {others && <Button label="Send for another item" onPress={() => setChoosing(true)} />}
+        </>
+    ) : (
         <>
             {isFull && (
                 <Txt center variant="detail" tone="secondary">
@@ -157,6 +189,15 @@ export default function ScanScreen({ loanId, conditionId }: ScreenProps<"Scan">)
             title={`Page ${shown.indexOf(page) + 1} of ${shown.length}`}
             subtitle={subtitle}
             scroll={false}
+            action={
+                <IconButton
+                    kind="quiet"
+                    icon={Trash}
+                    label="Discard this scan"
+                    disabled={!!sending}
+                    onPress={discard}
+                />
+            }
             footer={
                 corner === undefined ? (
                     actions
@@ -175,6 +216,9 @@ export default function ScanScreen({ loanId, conditionId }: ScreenProps<"Scan">)
                 onChoose={setChosenId}
                 onRetake={() => setCamera({ retaking: page.id })}
             />
+            <Sheet open={choosing} title="What is it for?" onClose={() => setChoosing(false)}>
+                <PurposeRows conditions={others ?? []} onChoose={moveTo} />
+            </Sheet>
         </StackScreen>
     );
 }

@@ -101,17 +101,13 @@ export function swapPages(one: ScannedPage, other: ScannedPage): void {
     );
 }
 
-/** Hands each of a loan's scans to a new keeper, and unlists it once that has it. The pictures stay. */
-export async function handOverScans(
-    loanId: string,
-    keep: (pages: ScannedPage[]) => Promise<unknown>,
-): Promise<void> {
-    const ofLoan = (await scans.read()).filter((page) => page.loanId === loanId);
-    for (const conditionId of new Set(ofLoan.map((page) => page.conditionId))) {
-        const isInScan = isFor({ loanId, conditionId });
-        await keep(ofLoan.filter(isInScan));
-        await scans.update((pages) => pages.filter((page) => !isInScan(page)));
-    }
+/** Gives a scan another purpose. Its pages follow any that were scanned for that already. */
+export function movePages(from: ScanTarget, conditionId: string | undefined): Promise<boolean> {
+    const isMoved = isFor(from);
+    return scans.update((pages) => [
+        ...pages.filter((page) => !isMoved(page)),
+        ...pages.filter(isMoved).map((page) => ({ ...page, conditionId })),
+    ]);
 }
 
 export async function removePages(gone: ScannedPage[]): Promise<void> {
@@ -120,7 +116,19 @@ export async function removePages(gone: ScannedPage[]): Promise<void> {
     for (const { id } of gone) await dropPictures(userId, id);
 }
 
-/** Across all loans, for the warning before signing out. */
-export function useScannedPageCount(): number {
-    return scans.useStore((state) => state.value.length);
+/** The pages that were scanned for one purpose. */
+export interface Scan extends ScanTarget {
+    id: string;
+    pages: ScannedPage[];
+}
+
+/** Across all loans. */
+export function useUnsentScans(): Scan[] {
+    const all = scans.useStore((state) => state.value);
+    return all
+        .filter((page) => all.find(isFor(page)) === page)
+        .map(({ id, loanId, conditionId }) => ({
+            ...{ id, loanId, conditionId },
+            pages: all.filter(isFor({ loanId, conditionId })),
+        }));
 }

@@ -1,23 +1,15 @@
+import { scannedPageName } from "@mortgage/core/documents/kinds";
 import { startingAt } from "@mortgage/core/scan/geometry";
 import { cropForUpload } from "@/device/camera/pagePhoto";
 import { startDelivery } from "@/features/documents/storage/uploads";
-import {
-    readPicture,
-    removePages,
-    type ScannedPage,
-    scannedPages,
-    type ScanTarget,
-} from "./scannedPages";
+import { readPicture, removePages, scannedPages, type ScanTarget } from "./scannedPages";
 
 /**
  * Queues the scanned pages as one delivery, numbered from `firstNumber`. If one fails, all stay
  * and it rejects with the reason: the others alone could clear the condition without it.
  */
-export async function sendPages(
-    target: ScanTarget,
-    firstNumber: number,
-    pages: ScannedPage[] = scannedPages(target),
-): Promise<void> {
+export async function sendPages(target: ScanTarget, firstNumber: number): Promise<void> {
+    const pages = scannedPages(target);
     const delivery = startDelivery(target);
     try {
         for (const [index, page] of pages.entries()) {
@@ -30,7 +22,7 @@ export async function sendPages(
                 });
             // The server puts the first corner at the top left, which turns the page.
             const corners = startingAt(cropped.corners, -page.turns);
-            const name = `Scanned page ${firstNumber + index}.jpg`;
+            const name = scannedPageName(firstNumber + index);
             await delivery.add({ name, bytes: cropped.bytes, corners });
         }
     } catch (error) {

@@ -1,10 +1,10 @@
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
-import { confirm } from "@/components/confirm";
 import { Row } from "@/components/Stack";
-import { useOnline } from "@/data/api/connection";
-import { discardJob, type Job, mayRetry, otherWayFor, retryJob } from "@/data/outbox/outbox";
+import { type Job, otherWayFor, retryJob } from "@/data/outbox/outbox";
+import { useCancelJob } from "../hooks/useCancelJob";
+import { useMayRetry } from "../hooks/useMayRetry";
 
 export function progressOf({ state, problem, progress }: Job, online: boolean): string {
     if (state === "refused") return `Not sent. ${problem?.message}`;
@@ -19,27 +19,39 @@ interface JobActionsProps {
     name: string;
     /** Fills a sheet's width. */
     wide?: boolean;
+    /** Ways on that only its screen can offer. */
+    more?: JobAction[];
+    /** What refused it still stands. */
+    blocked?: boolean;
+    /** It has a copy elsewhere, so it goes with no question, under this label. */
+    dropLabel?: string;
 }
 
-/** Try again, where that can help, and Discard. */
-export function JobActions({ job, name, wide }: JobActionsProps): ReactElement {
-    const online = useOnline();
-    async function discard(): Promise<void> {
-        const message = "It has not been sent, and this phone will no longer keep it.";
-        if (
-            await confirm({
-                title: `Discard ${name}?`,
-                message,
-                action: "Discard",
-                danger: true,
-                icon: Trash,
-            })
-        ) {
-            await discardJob(job.id);
-        }
-    }
-    const otherWay = otherWayFor(job);
-    const canRetry = online && mayRetry(job);
+export interface JobAction {
+    label: string;
+    take: () => unknown;
+}
+
+/** Each way on that can work, and Discard. */
+export function JobActions({
+    job,
+    name,
+    wide,
+    more = [],
+    blocked,
+    dropLabel,
+}: JobActionsProps): ReactElement {
+    const question = {
+        title: `Discard ${name}?`,
+        message: "This phone will no longer keep it, or try to send it.",
+        action: "Discard",
+        danger: true,
+        icon: Trash,
+    };
+    const cancel = useCancelJob(job, dropLabel ? undefined : question);
+    const retry = useMayRetry(job) &&
+        !blocked && { label: "Try again", take: () => retryJob(job.id) };
+    const ways = [otherWayFor(job), ...more, retry].filter((way) => !!way);
     const look = {
         kind: "tinted",
         size: wide ? "large" : "small",
@@ -47,28 +59,23 @@ export function JobActions({ job, name, wide }: JobActionsProps): ReactElement {
     } as const;
     return (
         <Row gap="sm" wrap>
-            {otherWay && (
+            {ways.map(({ label, take }) => (
                 <Button
                     {...look}
-                    label={otherWay.label}
-                    aria-label={`${otherWay.label}: ${name}`}
-                    onPress={otherWay.take}
+                    key={label}
+                    label={label}
+                    aria-label={`${label}: ${name}`}
+                    onPress={take}
                 />
-            )}
-            {canRetry && (
-                <Button
-                    {...look}
-                    label="Try again"
-                    aria-label={`Try again: ${name}`}
-                    onPress={() => retryJob(job.id)}
-                />
-            )}
+            ))}
             <Button
                 {...look}
-                danger
-                label="Discard"
-                aria-label={`Discard ${name}`}
-                onPress={discard}
+                danger={!dropLabel}
+                kind={dropLabel ? "outline" : "tinted"}
+                label={dropLabel ?? "Discard"}
+                aria-label={`${dropLabel ?? "Discard"} ${name}`}
+                busy={cancel.pending && job.progress === 1}
+                onPress={() => cancel.run()}
             />
         </Row>
     );

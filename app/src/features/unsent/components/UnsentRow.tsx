@@ -6,6 +6,8 @@ import { ListCard } from "@/components/ListCard";
 import { Sheet } from "@/components/Sheet";
 import { useOnline } from "@/data/api/connection";
 import { describeJob, type Job } from "@/data/outbox/outbox";
+import { UploadActions } from "@/features/documents/components/UploadActions";
+import { uploads } from "@/features/documents/storage/uploads";
 import { JobActions, progressOf } from "./JobActions";
 
 const LOOKS = {
@@ -27,10 +29,15 @@ export function UnsentRow({ job, onPress }: { job: Job; onPress: () => void }): 
 export function UnsentSheet({ job, onClose }: { job: Job; onClose: () => void }): ReactElement {
     const online = useOnline();
     const { title, detail } = describeJob(job);
+    const upload = uploads.list().find(({ id }) => id === job.id);
     return (
         <Sheet open title={title} detail={detail} onClose={onClose}>
             <Banner {...lookOf(job)} message={progressOf(job, online)} />
-            <JobActions wide job={job} name={`“${title}”`} />
+            {upload ? (
+                <UploadActions wide job={upload} />
+            ) : (
+                <JobActions wide job={job} name={`“${title}”`} />
+            )}
         </Sheet>
     );
 }

@@ -4,15 +4,19 @@ import { PagedList } from "@/components/PagedList";
 import { EmptyState } from "@/components/States";
 import { Txt } from "@/components/Txt";
 import { retryPaused, useOutbox } from "@/data/outbox/outbox";
+import { UnsentScan } from "@/features/scan/components/UnsentScans";
+import { useUnsentScans } from "@/features/scan/storage/scannedPages";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { UnsentRow, UnsentSheet } from "../components/UnsentRow";
 
 export default function UnsentScreen(): ReactElement {
     const { jobs } = useOutbox();
+    const scans = useUnsentScans();
     const [openId, setOpenId] = useState<string>();
     const opened = jobs.find(({ id }) => id === openId);
     const refusedFirst = [
         ...jobs.filter(({ state }) => state === "refused"),
+        ...scans,
         ...jobs.filter(({ state }) => state !== "refused"),
     ];
     return (
@@ -21,14 +25,20 @@ export default function UnsentScreen(): ReactElement {
                 query={{ data: jobs, error: null, refetch: retryPaused }}
                 items={refusedFirst}
                 header={
-                    jobs.length > 0 && (
+                    refusedFirst.length > 0 && (
                         <Txt variant="detail" tone="secondary">
                             These stay on this phone until they are sent, you discard them or you
                             sign out.
                         </Txt>
                     )
                 }
-                renderItem={(job) => <UnsentRow job={job} onPress={() => setOpenId(job.id)} />}
+                renderItem={(item) =>
+                    "pages" in item ? (
+                        <UnsentScan scan={item} />
+                    ) : (
+                        <UnsentRow job={item} onPress={() => setOpenId(item.id)} />
+                    )
+                }
                 empty={
                     <EmptyState
                         icon={CircleCheck}
