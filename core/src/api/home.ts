@@ -13,6 +13,7 @@ const loanHome = z.object({
         .object({
             id,
             title: z.string(),
+            personal: z.boolean(),
             rejectReason: z.string().nullable(),
             dueDate: day.nullable(),
         })

@@ -49,7 +49,7 @@ const thread: Step<Thread> = (old, userId) => {
 
 const milestone: Step<Milestone> = (old) => ({ ...old, isClosing: old.name === "Closing" });
 
-type WithLoan = { loan: Loan | null; milestones?: Milestone[] };
+type WithLoan = { loan: Loan | null; milestones?: Milestone[]; condition?: object | null };
 
 const withLoan: Step<WithLoan> = (old, userId) => ({
     ...old,
@@ -59,6 +59,7 @@ const withLoan: Step<WithLoan> = (old, userId) => ({
 
 const standing: Step<WithLoan> = (old, userId) => ({
     ...withLoan(old, userId),
+    condition: old.condition && { ...old.condition, personal: false },
     preApprovedUpTo: null,
 });
 

@@ -84,7 +84,8 @@ function change(id: string, changes: Partial<Job>): void {
 /** A record is named by its place in the queue, so that a merge replaces it in one write. */
 function store(scope: UserScope, id: string): Promise<boolean> {
     const job = findJob(id)!;
-    return saveStored(scope.userId, `outbox/${job.queuedAt}`, job);
+    const atRest = job.state === "sending" ? { ...job, state: "waiting", progress: 0 } : job;
+    return saveStored(scope.userId, `outbox/${job.queuedAt}`, atRest);
 }
 
 function endPause(id: string): void {

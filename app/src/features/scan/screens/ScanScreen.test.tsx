@@ -56,7 +56,7 @@ function photo(light = 1) {
 const filesIn = (folder: Directory): File[] =>
     folder.list().flatMap((entry) => (entry instanceof File ? [entry] : filesIn(entry)));
 const button = (name: string) => screen.findByRole("button", { name, disabled: false }, PATIENCE);
-const tap = (control: any) => act(async () => fireEvent.press(control));
+const tap = (control: any) => act(async () => void fireEvent.press(control));
 const press = async (name: string) => tap(await button(name));
 
 async function cameraStarts() {
