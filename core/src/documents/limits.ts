@@ -48,6 +48,8 @@ export type FileProblem = keyof typeof FILE_PROBLEMS;
 export function pageLimitProblem(used: number, adding: number): string | null {
     const left = MAX_CONDITION_PAGES - used;
     if (adding <= left) return null;
+    if (used === 0)
+        return `This has ${formatPages(adding)}, and an item holds ${MAX_CONDITION_PAGES}.`;
     return left > 0
         ? `This has ${formatPages(adding)}, and the item has room for ${left} of its ${MAX_CONDITION_PAGES}.`
         : `This item already has its ${MAX_CONDITION_PAGES} pages. Remove a file that is still in review, or ask the loan officer to add another item.`;

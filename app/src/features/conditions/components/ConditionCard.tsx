@@ -65,7 +65,7 @@ export function WithheldConditions({ conditions }: { conditions: Condition[] }):
             tone="neutral"
             title={countOf(conditions.length, NEUTRAL_TITLE.toLowerCase())}
             marks={due ? [due] : []}
-            detail="Only your client and the lender can see what is asked for"
+            detail="Between your client and the lender"
         />
     );
 }

@@ -2,7 +2,7 @@ import { takesFiles } from "@mortgage/core/conditions/rules";
 import { isFinal } from "@mortgage/core/loan/status";
 import { type ReactElement, useState } from "react";
 import { Txt } from "@/components/Txt";
-import type { Job } from "@/data/outbox/outbox";
+import { type Job, otherWayFor } from "@/data/outbox/outbox";
 import { PurposeRows } from "@/features/conditions/components/PurposeRows";
 import { useLoanConditions } from "@/features/conditions/hooks/useLoanConditions";
 import { JobActions } from "@/features/unsent/components/JobActions";
@@ -22,7 +22,7 @@ export function UploadActions({ job, wide }: { job: Job<Upload>; wide?: boolean 
     };
     const refused = job.state === "refused";
     const blocked = refused && stillStands[job.problem?.code ?? ""];
-    const movable = blocked && loan && !isFinal(loan.status);
+    const movable = blocked && !otherWayFor(job) && loan && !isFinal(loan.status);
     const move = { label: "Send for another item", take: () => setChoosing(!choosing) };
     return (
         <>
@@ -31,6 +31,7 @@ export function UploadActions({ job, wide }: { job: Job<Upload>; wide?: boolean 
                 name={file.name}
                 wide={wide}
                 blocked={blocked}
+                retryLabel="Retry"
                 more={movable ? [move] : []}
                 dropLabel={corners ? undefined : refused ? "Remove" : "Cancel"}
             />

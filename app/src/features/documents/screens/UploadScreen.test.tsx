@@ -69,7 +69,7 @@ async function chooseRefused(code: string, meanwhile: (conditions: any[]) => unk
 
 test("a PDF that is too long is offered to go as a loan document, and not to be tried again", async () => {
     const { sent } = await chooseRefused("too_many_pages");
-    expect(offered(/^Try again/)).toBe(false);
+    expect(offered(/^Retry/)).toBe(false);
     await press("Send as a loan document: stub.pdf");
     expect(await sent()).toEqual(["c0", "true"]);
 });
@@ -80,17 +80,17 @@ test("a file for a cleared condition can be tried again only once that is reopen
         ([stub]) => (stub.status = "cleared"),
     );
     await screen.findByText("Cleared");
-    expect(offered(/^Try again/)).toBe(false);
+    expect(offered(/^Retry/)).toBe(false);
     conditions[0].status = "open";
     await reload();
-    await press("Try again: stub.pdf");
+    await press("Retry: stub.pdf");
     expect(await sent()).toEqual(["c0", undefined]);
 });
 
 test("a file whose condition was removed goes for another", async () => {
     const { sent } = await chooseRefused("not_found", (conditions) => conditions.shift());
     await screen.findByText("This is no longer on the list");
-    expect(offered(/^Try again/)).toBe(false);
+    expect(offered(/^Retry/)).toBe(false);
     await press("Send for another item: stub.pdf");
     await press(/^Contract/);
     expect(await sent()).toEqual(["c1", undefined]);

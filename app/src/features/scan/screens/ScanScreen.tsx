@@ -157,7 +157,7 @@ export default function ScanScreen({ loanId, conditionId }: ScreenProps<"Scan">)
     const actions = stop ? (
         <>
             <Txt center role="alert" variant="detail" tone="warn">
-                {`${stop}. Nothing here has been sent.`}
+                {stop}.
             </Txt>
             {others && <Button label="Send for another item" onPress={() => setChoosing(true)} />}
         </>

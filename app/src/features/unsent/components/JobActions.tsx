@@ -25,6 +25,7 @@ interface JobActionsProps {
     blocked?: boolean;
     /** It has a copy elsewhere, so it goes with no question, under this label. */
     dropLabel?: string;
+    retryLabel?: string;
 }
 
 export interface JobAction {
@@ -40,6 +41,7 @@ export function JobActions({
     more = [],
     blocked,
     dropLabel,
+    retryLabel = "Try again",
 }: JobActionsProps): ReactElement {
     const question = {
         title: `Discard ${name}?`,
@@ -50,7 +52,7 @@ export function JobActions({
     };
     const cancel = useCancelJob(job, dropLabel ? undefined : question);
     const retry = useMayRetry(job) &&
-        !blocked && { label: "Try again", take: () => retryJob(job.id) };
+        !blocked && { label: retryLabel, take: () => retryJob(job.id) };
     const ways = [otherWayFor(job), ...more, retry].filter((way) => !!way);
     const look = {
         kind: "tinted",

@@ -1,4 +1,4 @@
-import { useOnline } from "@/data/api/connection";
+import { useConnection } from "@/data/api/connection";
 import { useApiQuery } from "@/data/api/queries";
 import { type Job, mayRetry } from "@/data/outbox/outbox";
 
@@ -10,5 +10,6 @@ export function useMayRetry(job: Job): boolean {
         params: { id: loanId ?? "" },
         enabled: wasLost,
     });
-    return useOnline() && mayRetry(job) && (!wasLost || thread.data !== undefined);
+    const connected = useConnection((connection) => connection.connected);
+    return connected && mayRetry(job) && (!wasLost || thread.data !== undefined);
 }

@@ -40,19 +40,20 @@ test("the work of a lost loan can be discarded, and tried again only once the lo
         </>,
     );
 
-    await screen.findByRole("button", {
-        name: /^2 scanned pages not sent.*no longer on this loan/,
-    });
-    await press(/^1 scanned page not sent.*no longer on this loan/);
+    await waitFor(() =>
+        expect(screen.getAllByText("You are no longer on this loan")).toHaveLength(2),
+    );
+    expect(screen.getByText("2 scanned pages not sent")).toBeOnTheScreen();
+    await press("1 scanned page not sent");
     await press("Discard");
     expect(screen.queryByText("1 scanned page not sent")).toBeNull();
     await expect(readPicture(loose, "photo")).rejects.toThrow("no longer on this phone");
 
-    await press(/^plat\.jpg.*Not sent/);
+    await press("plat.jpg");
     await screen.findByRole("button", { name: "Remove plat.jpg" });
-    expect(screen.queryByRole("button", { name: /^Try again/ })).toBeNull();
+    expect(screen.queryByRole("button", { name: /^Retry/ })).toBeNull();
     lost = false;
     await act(() => queryClient.invalidateQueries());
-    await press("Try again: plat.jpg");
+    await press("Retry: plat.jpg");
     await waitFor(() => expect(server.callsTo("POST /documents")).toHaveLength(2));
 });
