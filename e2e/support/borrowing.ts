@@ -96,7 +96,7 @@ export class Borrowing {
         await this.type("City", city);
         await this.type("State", state);
         await this.type("ZIP code", zip);
-        await this.type("Province or region", region);
+        await this.type("Province", region);
         await this.type("Postal code", postalCode);
     }
 

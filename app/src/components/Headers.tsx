@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { TAKES_FOCUS } from "@/device/accessibility/screenFocus";
 import { useTextScale } from "@/device/accessibility/textSize";
+import { usePageChange } from "@/device/controls/strayTaps";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
 import { IconButton } from "./IconButton";
@@ -62,6 +63,7 @@ export interface StackHeaderProps {
 }
 
 export function StackHeader({ title, subtitle, onBack, action }: StackHeaderProps): ReactElement {
+    usePageChange(title);
     const squeezed = useTextScale() > 1 && Boolean(action);
     const crowded = Boolean(subtitle) || squeezed || title.length > LONGEST_TITLE;
     return (

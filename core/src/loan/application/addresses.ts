@@ -44,7 +44,7 @@ export const addressAnywhere = z.object(
         ...addressFields,
         state: ask(state, { ...STATE, ...atHome, needed: NO_STATE }).optional(),
         zip: ask(zip, { ...ZIP, ...atHome, needed: NO_ZIP }).optional(),
-        region: words("Province or region", optionalText(60), {
+        region: words("Province", optionalText(60), {
             ...abroad,
             paired: true,
         }).optional(),

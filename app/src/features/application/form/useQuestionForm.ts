@@ -35,7 +35,7 @@ function problemsByField(questions: Question[], problems: Problems): [string, st
 
 function isTyped(questions: Question[], name: string): boolean {
     const kind = questions.find((question) => fieldName(question) === name)?.kind;
-    return kind !== "choice" && kind !== "yesNo";
+    return kind !== "choice" && kind !== "yesNo" && kind !== "tick";
 }
 
 /** An SSN comes back masked or not at all, so only its mark tells whether it changed. */

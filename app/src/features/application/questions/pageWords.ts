@@ -29,7 +29,12 @@ function knownFromAccount({ account, answers }: Setting): Page["known"] {
 
 /** What each page says above its questions, by the name that core's questions give it. */
 const WORDS: Record<string, (about: About) => Words> = {
-    purpose: () => ({ title: "What are you planning?" }),
+    purpose: ({ isUser }) => ({
+        title: "What are you planning?",
+        intro: isUser
+            ? "Until you submit, your loan officer sees your contact details, who referred you and your step, but no answers."
+            : undefined,
+    }),
     address: () => ({ title: "Where is the home?" }),
     price: ({ answers, refinance }) => ({
         title: refinance ? "The home and its loan today" : "Price and down payment",

@@ -201,6 +201,14 @@ test("Cancel undoes what was typed in a card's sheet, after asking, and keeps an
     expect(answers().debts?.debts).toHaveLength(1);
 });
 
+test("someone with one name is asked for no other", async () => {
+    await openAt(2, "borrower-name");
+    await press("Only one legal name", "checkbox");
+    expect(screen.queryByLabelText("Last name")).toBeNull();
+    expect(answers().people?.borrower).toMatchObject({ firstName: "Maya", oneName: true });
+    expect(answers().people?.borrower?.lastName).toBeUndefined();
+});
+
 test("a card that was left half filled holds its page", async () => {
     await openAt(5, "debts", [5], { debts: { debts: [{ creditor: "Summit" }] } });
     await press("Continue");

@@ -42,7 +42,7 @@ export function NoLoan(): ReactElement {
             <HeroCard
                 eyebrow="No loan yet"
                 title="Your next home starts here"
-                detail="Apply to buy or refinance. Your draft is kept, encrypted, on the lender's server. Until you submit, your loan officer sees your contact details, who referred you and your step, but no answers."
+                detail="Apply to buy or refinance. Your draft is saved on the lender's server, but your loan officer sees no answers until you submit."
             >
                 <Button
                     kind="light"

@@ -28,6 +28,7 @@ import { sendPages } from "../storage/sendPages";
 import { clearSavedImages } from "@/device/camera/cameraPlatform";
 import { goBack, returnTo, setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
+import { usePageChange } from "@/device/controls/strayTaps";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { CameraStep } from "../components/CameraStep";
 import { PageReview } from "../components/PageReview";
@@ -58,6 +59,7 @@ export default function ScanScreen({ loanId, conditionId }: ScreenProps<"Scan">)
     const [chosenId, setChosenId] = useState<string>();
     const [camera, setCamera] = useState<{ retaking?: string } | null>(null);
     const [corner, setCorner] = useState<number>();
+    usePageChange(corner !== undefined);
     /** The pages as they stood when Upload was pressed, until the screen has closed. */
     const [sending, setSending] = useState<ScannedPage[] | null>(null);
     const [problem, setProblem] = useState<string | null>(null);

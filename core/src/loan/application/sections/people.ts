@@ -72,7 +72,7 @@ const details = {
     language: choice("Preferred language", names.LANGUAGES).optional(),
 };
 const livesWithBorrower = yesNo("Same addresses as the first borrower?", { page: "homes" });
-const livesInProperty = yesNo("Living in the home being refinanced?", {
+const livesInProperty = yesNo("Do you live in the home being refinanced?", {
     page: "homes",
     when: (context) => !isPurchase(context),
     reopens: true,
