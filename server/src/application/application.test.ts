@@ -202,6 +202,13 @@ describe("answers that depend on others", () => {
         expect((await submit()).statusCode).toBe(200);
     });
 
+    test("a step that was reopened while it waited on a phone is saved, as unfinished", async () => {
+        const { put } = await withLoan();
+        const payload = { ...sample.assets, earnestMoney: null, gifts: [{ amount: "25,0" }] };
+        const saved = await put(4, { payload, version: 2, complete });
+        expect(saved.json()).toMatchObject({ complete: false, payload });
+    });
+
     test("what no longer applies is not signed, counted, asked for or exported", async () => {
         const { put, submit, borrower, officer, params } = await withLoan(draftLoan, {
             sample: "selfEmployedCouple",

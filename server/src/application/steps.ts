@@ -1,13 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import type { Received } from "@mortgage/core/api/routes";
-import { applicable } from "@mortgage/core/loan/application/applicable";
+import { applicable, withoutDependent } from "@mortgage/core/loan/application/applicable";
 import { withCardIds } from "@mortgage/core/loan/application/cardIds";
 import { draftSchemas } from "@mortgage/core/loan/application/draftSchema";
 import { judgeSave } from "@mortgage/core/loan/application/revisions";
 import { applicationSchema } from "@mortgage/core/loan/application/schema";
 import { tieSignature } from "@mortgage/core/loan/application/signatures";
 import {
+    type ApplicationDraft,
     draftFrom,
     STEP_KEYS,
     STEPS,
@@ -96,12 +97,15 @@ export async function saveStep(
     // A program that names no version says "none" by leaving a co-borrower's income out.
     if (step === 3 && save.complete && save.version === 1 && draftFrom(steps).people?.coBorrower)
         payload = { ...sent, coBorrower: sent.coBorrower ?? {} };
-    const schema = applicationSchema.shape[STEP_KEYS[step]];
-    const inEffect = (answers: StepPayload): unknown =>
-        applicable({ ...draftFrom(steps), [STEP_KEYS[step]]: answers }, [step])[STEP_KEYS[step]];
-    if (save.complete) validate(schema, inEffect(sent));
-    // A mask that stood for no stored number leaves the step unfinished.
-    const complete = save.complete && schema.safeParse(inEffect(payload)).success;
+    const key = STEP_KEYS[step];
+    const schema = applicationSchema.shape[key];
+    const inEffect = (answers: StepPayload): ApplicationDraft =>
+        applicable({ ...draftFrom(steps), [key]: answers }, [step]);
+    // Another step may have changed since a phone called this one complete, which is no fault of this save.
+    const vouched = save.version > 1 ? withoutDependent(step, inEffect(sent)) : inEffect(sent);
+    if (save.complete) validate(schema, vouched[key]);
+    // That leaves the step unfinished, as does a mask that stood for no stored number.
+    const complete = save.complete && schema.safeParse(inEffect(payload)[key]).success;
 
     const standing = judgeSave(stored, save);
     if (stored && standing === "repeat") return stored;

@@ -4,7 +4,7 @@ import { total } from "@mortgage/core/loan/application/income";
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { loanFigures } from "@mortgage/core/loan/application/summary";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
-import Replace from "lucide-react-native/icons/replace";
+import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import { confirm } from "@/components/confirm";
 import { currentAnswers, currentDraft, keepStep } from "./draftAnswers";
 import { drafts, type Prefill } from "./storage/drafts";
@@ -44,7 +44,7 @@ function mayReplace(answers: ApplicationDraft, next: ApplicationDraft): Promise<
         message: `It is for ${loanInWords(answers)}. This one is for ${loanInWords(next)}.${signAgain}`,
         action: "Use this loan instead",
         cancel: "Keep my draft as it is",
-        icon: Replace,
+        icon: ArrowRightLeft,
     });
 }
 

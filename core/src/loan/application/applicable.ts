@@ -33,6 +33,14 @@ export function withSkipped(step: Step, draft: ApplicationDraft): ApplicationDra
     return withAnswers(draft, passedOver, null);
 }
 
+/** A step without the answers that another step can bring up or rule out. */
+export function withoutDependent(step: Step, draft: ApplicationDraft): ApplicationDraft {
+    const dependent = questionsOf(step, draft).filter(
+        ({ value, question }) => question.reopens && value !== undefined,
+    );
+    return withAnswers(draft, dependent, undefined);
+}
+
 /** The paths of the questions that were passed over and now apply. */
 export function reopenedIn(step: Step, draft: ApplicationDraft): string[] {
     return questionsOf(step, draft).flatMap(({ skipped, hidden, path }) =>
