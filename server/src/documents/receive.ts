@@ -1,11 +1,10 @@
 import { unescape } from "node:querystring";
-import { setImmediate as nextTick } from "node:timers/promises";
 import { MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
 import type { Quad } from "@mortgage/core/scan/geometry";
 import type { Multipart, MultipartFile } from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
-import pLimit from "p-limit";
 import { invalidField, Refusal } from "../platform/errors";
+import { paced } from "../platform/files/paced";
 import { Spool } from "../platform/files/spool";
 import { bytesOf } from "../platform/files/store";
 import type { Vault } from "../platform/files/vault";
@@ -15,9 +14,6 @@ import type { DocumentRow } from "./tables";
 
 const FORM_BYTES = 64 * 1024;
 const LIMITS = { fileSize: MAX_FILE_BYTES + 1, fieldSize: 1024, parts: 20 };
-
-/** All uploads together take one chunk a turn of the event loop, so that other requests get theirs. */
-const inTurn = pLimit(1);
 
 export type Fields = Record<string, unknown>;
 
@@ -34,13 +30,12 @@ function cutOff(): Refusal {
     return new Refusal(400, "unreadable", "The upload was cut off or is not a form. Try again.");
 }
 
-async function* chunksOf({ file }: MultipartFile): AsyncGenerator<Buffer> {
+async function* chunksOf({ file }: MultipartFile): AsyncGenerator<Uint8Array> {
     let size = 0;
     try {
-        for await (const chunk of file) {
+        for await (const chunk of paced(file)) {
             size += chunk.length;
             if (size > MAX_FILE_BYTES) break;
-            await inTurn(nextTick);
             yield chunk;
         }
     } catch {

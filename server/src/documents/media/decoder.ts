@@ -32,7 +32,8 @@ function end(child: ChildProcess): void {
 
 function start(): ChildProcess {
     const child = fork(SCRIPT, {
-        execArgv: [],
+        // Left to itself, V8 lets several files' worth of dead buffers pile up in each thread.
+        execArgv: ["--expose-gc"],
         serialization: "advanced",
         // It gets none of the server's secrets. The setting has glibc give freed bitmaps back.
         env: { MALLOC_MMAP_THRESHOLD_: "131072" },

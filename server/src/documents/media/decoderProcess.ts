@@ -40,6 +40,7 @@ process.on("disconnect", die).on("message", (task) => {
             report({ problem: "file_too_complex" }, true);
     }, 25);
     thread.postMessage(task);
+    setImmediate(() => globalThis.gc?.());
 });
 // A terminal or a service manager signals every process, and the server still finishes its requests.
 for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => {});

@@ -24,4 +24,7 @@ async function answer([name, ...inputs]: [keyof Tasks, ...never[]]): Promise<Ans
     }
 }
 
-parentPort?.on("message", async (task) => parentPort?.postMessage(await answer(task)));
+parentPort?.on("message", async (task) => {
+    parentPort?.postMessage(await answer(task));
+    setImmediate(() => globalThis.gc?.());
+});

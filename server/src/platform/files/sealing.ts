@@ -1,5 +1,6 @@
 import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from "node:crypto";
 import { HEAD_BYTES, TAG_BYTES, WHOLE_FORMAT, type Keyring } from "../cipher";
+import { paced } from "./paced";
 import { Spool } from "./spool";
 
 /*
@@ -40,16 +41,21 @@ type Take = (length: number) => Promise<Buffer>;
 
 function takerOf(source: AsyncIterable<Uint8Array>): Take {
     const chunks = source[Symbol.asyncIterator]();
-    let rest: Buffer = Buffer.alloc(0);
+    let rest: Uint8Array = new Uint8Array();
     return async (length) => {
-        while (rest.length < length) {
-            const { done, value } = await chunks.next();
-            if (done) break;
-            rest = Buffer.concat([rest, value]);
+        const parts: Uint8Array[] = [];
+        for (let lacking = length; lacking > 0;) {
+            if (rest.length === 0) {
+                const next = await chunks.next();
+                if (next.done) break;
+                rest = next.value;
+            }
+            const part = rest.subarray(0, lacking);
+            parts.push(part);
+            rest = rest.subarray(part.length);
+            lacking -= part.length;
         }
-        const taken = rest.subarray(0, length);
-        rest = rest.subarray(length);
-        return taken;
+        return Buffer.concat(parts);
     };
 }
 
@@ -96,7 +102,7 @@ export async function* openFile(
     }
     const spool = await Spool.of(unprovedWhole(take, Buffer.from(keyring.values[0], "hex"), place));
     try {
-        yield* spool.chunks();
+        yield* paced(spool.chunks());
     } finally {
         await spool.close();
     }

@@ -1,6 +1,7 @@
-import { createCipheriv, randomBytes } from "node:crypto";
+import { randomBytes } from "node:crypto";
 import { MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
 import { expect, test } from "vitest";
+import { sealedAsOneValue } from "../../../test/oldFiles";
 import { derivedKeyring, randomKey, TAG_BYTES } from "../cipher";
 import { memoryStore } from "./memoryStore";
 import { CHUNK_BYTES } from "./sealing";
@@ -8,7 +9,8 @@ import { Spool } from "./spool";
 import { bytesOf } from "./store";
 import { Vault } from "./vault";
 
-const keyring = { ...derivedKeyring("a data key"), files: [randomKey()] };
+const DATA_KEY = "a data key";
+const keyring = { ...derivedKeyring(DATA_KEY), files: [randomKey()] };
 const store = memoryStore();
 const vault = new Vault(store, keyring);
 const FILE = randomBytes(3 * CHUNK_BYTES + 100);
@@ -29,19 +31,12 @@ function flipped(sealed: Buffer, at: number) {
     return Buffer.from(sealed).fill(sealed[at] ^ 1, at, at + 1);
 }
 
-function sealedAsOneValue(bytes: Buffer, key: string) {
-    const nonce = randomBytes(12);
-    const cipher = createCipheriv("aes-256-gcm", Buffer.from(keyring.values[0], "hex"), nonce);
-    const body = cipher.setAAD(Buffer.from(key)).update(bytes);
-    return Buffer.concat([Buffer.of(1), nonce, body, cipher.final(), cipher.getAuthTag()]);
-}
-
 test.each([0, 1, CHUNK_BYTES - 1, CHUNK_BYTES, CHUNK_BYTES + 1, 3 * CHUNK_BYTES])(
     "a file of %i bytes comes back whole, in either format",
     async (size) => {
         const bytes = FILE.subarray(0, size);
         expect((await vault.read(await vault.save(bytes))).equals(bytes)).toBe(true);
-        await store.put("old", [sealedAsOneValue(bytes, "old")]);
+        await store.put("old", [sealedAsOneValue(DATA_KEY, bytes, "old")]);
         expect((await vault.read("old")).equals(bytes)).toBe(true);
     },
 );
@@ -78,7 +73,7 @@ test("a file does not open under another's key", async () => {
 });
 
 test("an altered file of release 0.1.0 gives no byte at all", async () => {
-    const sealed = sealedAsOneValue(FILE, "old");
+    const sealed = sealedAsOneValue(DATA_KEY, FILE, "old");
     for (const altered of [flipped(sealed, sealed.length - 20), sealed.subarray(0, -CHUNK_BYTES)]) {
         await store.put("old", [altered]);
         expect(await givenBeforeFailure("old")).toHaveLength(0);

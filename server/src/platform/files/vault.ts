@@ -1,6 +1,7 @@
 import { Readable } from "node:stream";
 import type { Keyring } from "../cipher";
 import { newId } from "../ids";
+import { paced } from "./paced";
 import { openFile, sealFile } from "./sealing";
 import { bytesOf, type Store } from "./store";
 
@@ -17,14 +18,14 @@ export class Vault {
     /** Returns the new file's key. */
     async save(bytes: Uint8Array): Promise<string> {
         const key = newId();
-        await this.store.put(key, sealFile(this.keyring, bytes, key));
+        await this.store.put(key, paced(sealFile(this.keyring, bytes, key)));
         return key;
     }
 
     /** The stream fails where the file was altered. Read it to its end, or destroy it. */
     async open(key: string): Promise<Readable> {
         const sealed = await this.store.get(key);
-        return Readable.from(openFile(this.keyring, sealed, key), { objectMode: false }).on(
+        return Readable.from(openFile(this.keyring, paced(sealed), key), { objectMode: false }).on(
             "close",
             () => sealed.destroy(),
         );
