@@ -14,6 +14,7 @@ import { cautionsOf, problemsOf } from "../programs/rules";
 import { describeTradeOff } from "./tradeOff";
 
 const CHART_YEARS = 30;
+const YEAR_ENDS = Array.from({ length: CHART_YEARS + 1 }, (_, year) => year * 12);
 
 export function loanNames(programs: readonly Program[]): string[] {
     return programs.map((program, index) => {
@@ -25,17 +26,22 @@ export function loanNames(programs: readonly Program[]): string[] {
 }
 
 function lastCrossing(costs: Cents[][], first: number, second: number): Crossing | null {
-    let crossing: Crossing | null = null;
+    const [one, other] = [costs[first], costs[second]];
+    let month = 0;
     let lead = 0;
-    costs[first].forEach((cost, month) => {
-        const sign = Math.sign(costs[second][month] - cost);
-        if (sign !== 0 && sign === -lead) {
-            const [cheaperAfter, cheaperBefore] = sign > 0 ? [first, second] : [second, first];
-            crossing = { month, cost: toDollars(cost), cheaperBefore, cheaperAfter };
+    // From the end: the earliest month in which the last leader leads, once the other is found leading.
+    for (let at = one.length - 1; at >= 0; at--) {
+        const gap = other[at] - one[at];
+        if (gap * lead < 0) {
+            const [cheaperAfter, cheaperBefore] = lead > 0 ? [first, second] : [second, first];
+            return { month, cost: toDollars(one[month]), cheaperBefore, cheaperAfter };
         }
-        lead = sign || lead;
-    });
-    return crossing;
+        if (gap !== 0) {
+            lead = gap;
+            month = at;
+        }
+    }
+    return null;
 }
 
 /** The crossing that matters most: that of the two cheapest loans that cross at all. */
@@ -64,7 +70,7 @@ export function compareLoans(inputs: CompareInputs): CompareResult {
             ...quoteOf(inputs, option, loan),
             problems: problemsOf(inputs, option),
             cautions: cautionsOf(inputs, option),
-            costByYear: costs[index].filter((_, month) => month % 12 === 0).map(toDollars),
+            costByYear: YEAR_ENDS.map((month) => toDollars(costs[index][month])),
         };
     });
     return {

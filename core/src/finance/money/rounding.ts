@@ -15,9 +15,12 @@ export function tidyRate(percent: number): number {
     return toRateUnits(percent) / UNITS_PER_PERCENT;
 }
 
+/** The most that a float here is out by, as a share of itself. */
+export const FLOAT_ERROR = 1e-13;
+
 /** Whether a float is so near a half that its own error could decide the rounding. */
 export function isNearHalf(value: number): boolean {
-    return Math.abs(value - Math.floor(value) - 0.5) < value * 1e-13;
+    return Math.abs(value - Math.floor(value) - 0.5) < value * FLOAT_ERROR;
 }
 
 export function divideHalfUp(numerator: bigint, denominator: bigint): Cents {

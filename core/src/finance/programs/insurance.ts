@@ -9,6 +9,7 @@ import {
     twelfthOf,
     WHOLE,
 } from "../money/rounding";
+import { highestPassing } from "../money/search";
 import { amortize, type Note, type Schedule, sumOf } from "../schedules/schedule";
 import { baseLoanOf, type Terms } from "./terms";
 
@@ -50,18 +51,27 @@ function fhaYearlyRate(terms: Terms): number {
     return tidyRate(byLtv + (baseLoan > toCents(largeLoan) ? largeExtra : 0));
 }
 
-function governmentPremium(terms: Terms, note: Note, { balances }: Schedule, year: number): Cents {
-    const start = year * 12;
-    const opening = year === 0 ? note.principal : balances[start - 1];
-    const openingSum = opening + sumOf(balances, start, start + 11);
-    return terms.program === "fha"
-        ? premiumOnAverageBalance(openingSum, fhaYearlyRate(terms), fha.upfront)
-        : premiumOnAverageBalance(openingSum, usda.yearly);
+/** Gives the monthly premium of a loan year, counted from 0. */
+function governmentPremium(
+    terms: Terms,
+    note: Note,
+    { balances }: Schedule,
+): (year: number) => Cents {
+    const [rate, upfront] =
+        terms.program === "fha" ? [fhaYearlyRate(terms), fha.upfront] : [usda.yearly, 0];
+    return (year) => {
+        const start = year * 12;
+        const opening = year === 0 ? note.principal : balances[start - 1];
+        return premiumOnAverageBalance(opening + sumOf(balances, start, start + 11), rate, upfront);
+    };
 }
 
 /** How many payments it takes for the balance to fall to a share of the price. */
 export function paymentsToLtv({ balances }: Schedule, price: Cents, ltv: number): number {
-    return balances.findIndex((balance) => !exceedsShare(balance, price, ltv)) + 1;
+    return (
+        highestPassing(1, balances.length, (paid) => exceedsShare(balances[paid - 1], price, ltv)) +
+        1
+    );
 }
 
 /** The mortgage insurance of each month, for as long as it lasts. */
@@ -78,8 +88,9 @@ export function premiumsOf(terms: Terms, note: Note, schedule: Schedule): Cents[
     const endsEarly =
         family === "fha" && !exceedsShare(baseLoanOf(terms), terms.price, fha.shortPremium.upToLtv);
     const premiums = new Array<Cents>(endsEarly ? fha.shortPremium.years * 12 : note.months);
+    const premiumIn = governmentPremium(terms, note, schedule);
     for (let month = 0; month < premiums.length; month += 12) {
-        premiums.fill(governmentPremium(terms, note, schedule, month / 12), month, month + 12);
+        premiums.fill(premiumIn(month / 12), month, month + 12);
     }
     return premiums;
 }
@@ -89,5 +100,5 @@ export function firstPremium(terms: Terms, note: Note): Cents {
     const family = familyOf(terms.program);
     if (family === "va") return 0;
     if (family === "conventional") return pmiOf(terms);
-    return governmentPremium(terms, note, amortize(note, 12), 0);
+    return governmentPremium(terms, note, amortize(note, 12))(0);
 }

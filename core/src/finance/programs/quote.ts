@@ -75,12 +75,23 @@ export function amountFinanced({ note, upfrontFee }: Financing, option: CompareO
     return note.principal - upfrontFee - lenderCharges(note, option);
 }
 
+function costAtClosing({ note, upfrontFee }: Projection, option: CompareOption): Cents {
+    return upfrontFee + lenderCharges(note, option) - toCents(option.lenderCredits ?? 0);
+}
+
 /** What a loan has cost by the end of each month, from closing (0) to `months`. */
 export function costsByMonth(loan: Projection, option: CompareOption, months: number): Cents[] {
-    const { note, upfrontFee, schedule, premiums } = loan;
-    const costs = [upfrontFee + lenderCharges(note, option) - toCents(option.lenderCredits ?? 0)];
+    const {
+        premiums,
+        schedule: { interest },
+    } = loan;
+    const [term, insured] = [interest.length, premiums.length];
+    const costs = new Array<Cents>(months + 1);
+    let cost = (costs[0] = costAtClosing(loan, option));
     for (let month = 0; month < months; month++) {
-        costs.push(costs[month] + (schedule.interest[month] ?? 0) + (premiums[month] ?? 0));
+        if (month < term) cost += interest[month];
+        if (month < insured) cost += premiums[month];
+        costs[month + 1] = cost;
     }
     return costs;
 }
@@ -95,7 +106,7 @@ function settledPayment(note: Note, { payments }: Schedule): Cents | null {
 function worstPayment(note: Note): Cents | null {
     if (!note.resets?.length) return null;
     const worst = { ...note, resets: worstResets(note.rate, note.months) };
-    return settledPayment(worst, amortize(worst));
+    return settledPayment(worst, amortize(worst, worst.resets[worst.resets.length - 1].payment));
 }
 
 export function quoteOf(home: Home, option: CompareOption, loan: Projection): Quote {
@@ -129,7 +140,11 @@ export function quoteOf(home: Home, option: CompareOption, loan: Projection): Qu
         mortgageInsuranceCancelMonth: hasPmi
             ? Math.min(paymentsToLtv(schedule, terms.price, FIGURES.pmi.aboveLtv), premiums.length)
             : null,
-        horizonCost: toDollars(costsByMonth(loan, option, horizon)[horizon]),
+        horizonCost: toDollars(
+            costAtClosing(loan, option) +
+                sumOf(schedule.interest, 0, horizon) +
+                sumOf(premiums, 0, horizon),
+        ),
         horizonEquity: toDollars(terms.price - (schedule.balances[horizon - 1] ?? 0)),
         totalInterest: toDollars(sumOf(schedule.interest)),
         expectedPrincipalAndInterest: toDollars(settledPayment(note, schedule) ?? level),

@@ -1,6 +1,7 @@
 import type { Cents } from "../money/cents";
 import {
     divideHalfUp,
+    FLOAT_ERROR,
     isNearHalf,
     monthlyPercentOf,
     scale,
@@ -56,18 +57,22 @@ export function amortize(note: Note, count = note.months): Schedule {
     const balances = new Array<Cents>(count);
     let balance = note.principal;
     let month = 0;
+    // From here up a float has no fraction, so adding it rounds.
+    const rounder = 2 ** 52;
 
     for (let period = 0; month < count; period++) {
         const rate = period === 0 ? note.rate : resets[period - 1].rate;
         const end = period < resets.length ? Math.min(resets[period].payment - 1, count) : count;
         const monthly = toRateUnits(rate) / MONTHLY_WHOLE;
         const level = levelPayment(balance, rate, months - month);
+        const clearOfHalf = 0.5 - balance * monthly * FLOAT_ERROR;
 
+        // Hermes interprets, so this loop calls nothing.
         for (; month < end; month++) {
             const nearly = balance * monthly;
-            const due = isNearHalf(nearly)
-                ? monthlyPercentOf(balance, rate)
-                : Math.floor(nearly + 0.5);
+            let due = nearly + rounder - rounder;
+            if (nearly - due > clearOfHalf || due - nearly > clearOfHalf)
+                due = monthlyPercentOf(balance, rate);
             const owed = balance + due;
             const paid = month === months - 1 || owed < level ? owed : level;
             balance = owed - paid;
@@ -82,6 +87,7 @@ export function amortize(note: Note, count = note.months): Schedule {
 /** The sum of the months from `start` up to, but not including, `end`. */
 export function sumOf(monthly: readonly Cents[], start = 0, end = monthly.length): Cents {
     let sum = 0;
-    for (let month = start; month < Math.min(end, monthly.length); month++) sum += monthly[month];
+    const stop = Math.min(end, monthly.length);
+    for (let month = start; month < stop; month++) sum += monthly[month];
     return sum;
 }
