@@ -1,6 +1,7 @@
 import { type RefObject, useContext, useEffect, useRef } from "react";
 import { type FieldPath, type FieldValues, useController } from "react-hook-form";
 import type { TextInput, View } from "react-native";
+import { showWholeField } from "@/device/controls/keyboard";
 import { RevealContext } from "../reveal";
 import type { TypedForm } from "./useTypedForm";
 
@@ -39,13 +40,19 @@ export function useField<Values extends FieldValues>(
         function goTo(): void {
             if (input) input.current?.focus();
             else reveal?.(view);
+            showWholeField(view);
         }
         return form.fields.add(name, { view, typed: Boolean(input), goTo });
     }, [form, name, input, reveal]);
 
+    const error = fieldState.error?.message;
+    useEffect(() => {
+        if (error) showWholeField(viewRef.current!);
+    }, [error]);
+
     return {
         value: field.value,
-        error: fieldState.error?.message,
+        error,
         change(value) {
             field.onChange(value);
             form.recheck(name, "change");

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from "react";
-import type { ScrollView, ScrollViewProps } from "react-native";
+import type { ScrollView, ScrollViewProps, View } from "react-native";
 import {
     KeyboardAvoidingView,
     KeyboardAwareScrollView,
@@ -22,6 +22,9 @@ export interface KeyboardRiderProps {
 export function KeyboardScroll({ clearance, ref, ...rest }: KeyboardScrollProps): ReactElement {
     return <KeyboardAwareScrollView {...rest} ref={ref as never} bottomOffset={clearance} />;
 }
+
+/** Shows the message under a field that has the focus. On a phone, `clearance` has left room for it. */
+export function showWholeField(_field: View): void {}
 
 /** Rides on top of the keyboard. */
 export function KeyboardDock({ padding, children }: KeyboardRiderProps): ReactElement {
