@@ -9,6 +9,7 @@ import { inWizard } from "@/data/storage/preferences";
 import { restoreFocus } from "@/device/accessibility/screenFocus";
 import { notePageChange } from "@/device/controls/strayTaps";
 import { pageTitleOf } from "@/device/system/pageTitle";
+import { KeptForOffline } from "@/features/shell/KeptForOffline";
 import { LoanGate } from "@/features/shell/LoanGate";
 import { navigationThemeOf } from "@/theme/derived";
 import { usePalette } from "@/theme/ThemeScope";
@@ -96,6 +97,7 @@ export function SignedInNavigator({ role }: { role: Role }): ReactElement {
                     </Stack.Screen>
                 ))}
             </Stack.Navigator>
+            <KeptForOffline />
         </NavigationContainer>
     );
 }
