@@ -150,6 +150,16 @@ test("an agent checks what a client can afford, and goes on to compare", async (
     await expect(check).toContainText("Yes, it fits");
     await expect(page.getByText(/^A comfortable price is \$224,/)).toBeVisible();
 
+    await tap(page, /^Rate, tax and insurance/);
+    await field(page, "Credit score").evaluate((box) => box.scrollIntoView({ block: "end" }));
+    await fill(page, { "Credit score": "9" });
+    const fault = page.getByText("Enter a whole number from 300 to 850");
+    await expect(fault).toBeInViewport({ ratio: 1 });
+    await headline.scrollIntoViewIfNeeded();
+    await tap(page, "Show what to fix");
+    await expect(fault).toBeInViewport({ ratio: 1 });
+    await fill(page, { "Credit score": "" });
+
     const fha = page.getByRole("button", { name: /^FHA 30-year/ });
     const [, payment] = /(\$[\d,]+) a month/.exec(await fha.innerText())!;
     await fha.click();
@@ -168,13 +178,20 @@ test("a borrower fills in affordability from their own application", async ({ pe
 });
 
 test("scenarios are saved, reopened, renamed and deleted offline", async ({ people, open }) => {
-    const borrower = await people.borrower();
+    const { borrower, officer } = await people.team();
     const inputs = { oldPayment: 2000, newPayment: 1800 };
     await borrower.call("POST /scenarios", { body: { kind: "refi", name: "Old idea", inputs } });
-    let page = await open(borrower, "tools");
+    let page = await open(borrower);
+    await page.waitForFunction(() => {
+        const fetched = performance.getEntriesByType("resource").map(({ name }) => name);
+        return ["/scenarios", "/me/team"].every((path) => fetched.join().includes(path));
+    });
+    await goOffline(page);
+    await page.getByRole("tab", { name: "Messages" }).click();
+    await expect(page.getByText(officer.user.name)).toBeVisible();
+    await page.getByRole("tab", { name: "Tools" }).click();
     await expect(page.getByText("Saves $200 a month")).toBeVisible();
     await checkScreen(page, "Tools");
-    await goOffline(page);
 
     await tap(page, /^Payment calculator/);
     await fill(page, { "Loan amount": "360000", "Interest rate": "0" });
@@ -186,6 +203,7 @@ test("scenarios are saved, reopened, renamed and deleted offline", async ({ peop
     page = await restartApp(page, "tools");
     await tap(page, /^Family loan.*Waiting to sync/);
     await expect(page.getByTestId("headline")).toContainText("$1,000.00");
+    await tap(page, /^Tax, insurance and HOA/);
     await tap(page, "Go back");
     await expect(page).toHaveTitle(/^Tools · /);
     await tap(page, "Rename or delete Family loan");

@@ -75,8 +75,10 @@ export type ToolsScreens = {
     Tools: undefined;
     Payment: Reopens | undefined;
     Refinance: Reopens | undefined;
-    Affordability: (Reopens & { clientName?: string; price?: number }) | undefined;
-    Compare: (Reopens & { price?: number }) | undefined;
+    Affordability:
+        (Reopens & { clientId?: string; clientName?: string; price?: number }) | undefined;
+    /** With `price`, or `linked` for figures that another screen has left, the last comparison is kept. */
+    Compare: (Reopens & { price?: number; linked?: "yes" }) | undefined;
     /** `loan` is a comparison of one, as JSON. */
     Schedule: { loan: string };
     RateSheet: undefined;

@@ -22,8 +22,18 @@ export type PublishedRateSheet = z.infer<typeof rateSheetSchema>;
 
 export const scenarioName = text(120, "Give it a name");
 
-/** `sheet` is the rate sheet that its calculator was filled in from. */
-const named = z.object({ name: scenarioName, sheet: datedSheet.nullish() });
+const LONGEST_FORM = 8000;
+
+const named = z.object({
+    name: scenarioName,
+    /** The rate sheet that it was made with. Left out of a request, it is today's. */
+    sheet: datedSheet.nullish(),
+    /** The app's fields as they were left. It reopens from them while they still give `inputs`. */
+    form: z
+        .record(z.string(), z.unknown())
+        .refine((form) => JSON.stringify(form).length <= LONGEST_FORM, "That is too long")
+        .optional(),
+});
 const payment = named.extend({ kind: z.literal("payment"), inputs: paymentInputs });
 const refi = named.extend({ kind: z.literal("refi"), inputs: refinanceInputs });
 const afford = named.extend({ kind: z.literal("afford"), inputs: affordInputs });

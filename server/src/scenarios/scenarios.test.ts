@@ -110,6 +110,20 @@ describe("a scenario", () => {
         expect([await edit(9, loser), await edit(9, winner)]).toEqual([409, 200]);
     });
 
+    it("keeps its form and today's sheet, and takes a change of form alone for an edit", async () => {
+        const user = await server.person("borrower");
+        const form = { veteran: true, choices: [{ rate: null }], typed: [] };
+        const saved = await user.call("POST /scenarios", { body: { ...payment, form } });
+        expect(saved).toMatchObject({ form, sheet: EXAMPLE_RATE_SHEET });
+        const edit = async (next: Record<string, unknown>) => {
+            const body = { ...payment, form: next, baseRevision: saved.revision };
+            return (await user.attempt("PUT /scenarios/:id", { params: { id: saved.id }, body }))
+                .statusCode;
+        };
+        expect(await edit({ note: "x".repeat(8000) })).toBe(400);
+        expect([await edit({ veteran: false }), await edit({ rural: true })]).toEqual([200, 409]);
+    });
+
     it("keeps the result of an earlier release through a rename, by either route", async () => {
         const user = await server.person("borrower");
         const { id, ownerId, result } = await user.call("POST /scenarios", { body: payment });

@@ -8,6 +8,7 @@ import type { Ctx, UserTx } from "../http/call";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import { conflict, invalidField, notFound } from "../platform/errors";
 import { newId } from "../platform/ids";
+import { loadRateSheet } from "./rateSheet";
 import type { ScenarioRow } from "./tables";
 
 function placeOf(ownerId: string, id: string): string {
@@ -48,12 +49,14 @@ export async function saveScenario(tx: UserTx, id: string, edit: ScenarioEdit): 
     const old = await findScenario(tx, id);
     const { baseRevision, newRevision, name = old?.name, ...figures } = edit;
     const isSame = old?.kind === edit.kind && isDeepStrictEqual(old.inputs, edit.inputs);
+    const isUnchanged = isSame && (!edit.form || isDeepStrictEqual(old.form, edit.form));
     if (baseRevision && !old) throw notFound("scenario");
-    if (baseRevision && !isSame && baseRevision !== (old?.revision ?? FIRST_REVISION))
+    if (baseRevision && !isUnchanged && baseRevision !== (old?.revision ?? FIRST_REVISION))
         throw conflict("changed", "That scenario has been changed on another device.");
     if (!name) throw invalidField("name", "Give it a name");
-    const kept = isSame ? old : { result: calculate(edit), revision: newId() };
-    return store(tx, id, { ...kept, ...figures, name, revision: newRevision ?? kept.revision });
+    const kept = isSame ? old : { result: calculate(edit), sheet: await loadRateSheet(tx.db) };
+    const revision = newRevision ?? (isUnchanged ? old.revision : newId());
+    return store(tx, id, { ...kept, ...figures, name, revision });
 }
 
 export async function renameScenario(tx: UserTx, id: string, name: string): Promise<Scenario> {

@@ -4,7 +4,7 @@ export interface ScenarioRow {
     id: string;
     /** Made by the server, so that it sorts by age. */
     position: string;
-    /** The kind, name, inputs, result, sheet and revision, which can hold income and debts. */
+    /** The kind, name, inputs, result, sheet, form and revision, which can hold income and debts. */
     sealed: string;
     createdAt: string;
 }

@@ -14,6 +14,8 @@ import { asNumber } from "./useTypedForm";
 interface DownPaymentFieldProps<Values extends FieldValues> extends InputFieldProps<Values> {
     /** The name of the form's price field. */
     priceName: NoInfer<FieldPath<Values>>;
+    /** A field to keep a typed percentage in, so that the form can reopen with it. */
+    percentName?: NoInfer<FieldPath<Values>>;
 }
 
 const UNITS = [
@@ -76,17 +78,27 @@ const Units = memo(function Units({ inPercent, onSwitch }: UnitsProps): ReactEle
 /** Typed in dollars or percent. Its value is always dollars, and a percentage follows the price. */
 export function DownPaymentField<Values extends FieldValues>({
     priceName,
+    percentName,
     hint,
     ...props
 }: DownPaymentFieldProps<Values>): ReactElement {
     const { form, name } = props;
     const watched = useWatch({ control: form.control, name: [priceName, name] });
     const [price, down] = (watched as unknown[]).map(asNumber);
-    const [inPercent, setInPercent] = useState(false);
-    const heldPercent = useRef<number | null>(null);
+    const kept = percentName && asNumber(form.getValues(percentName));
+    const [inPercent, setInPercent] = useState(kept !== undefined);
+    const heldPercent = useRef(kept);
+    const hold = useCallback(
+        (percent?: number) => {
+            if (percentName && percent !== heldPercent.current)
+                form.setValue(percentName, percent as never);
+            heldPercent.current = percent;
+        },
+        [form, percentName],
+    );
 
     useEffect(() => {
-        if (!price || heldPercent.current === null) return;
+        if (!price || heldPercent.current === undefined) return;
         form.setValue(name, shareOf(price, heldPercent.current) as never, { shouldDirty: true });
         form.recheck(name, "change");
     }, [form, name, price]);
@@ -94,11 +106,10 @@ export function DownPaymentField<Values extends FieldValues>({
     const switchTo = useCallback(
         (percent: boolean) => {
             const [whole, part] = (form.getValues([priceName, name]) as unknown[]).map(asNumber);
-            heldPercent.current =
-                percent && whole && part !== undefined ? (part / whole) * 100 : null;
+            hold(percent && whole && part !== undefined ? (part / whole) * 100 : undefined);
             setInPercent(percent);
         },
-        [form, name, priceName],
+        [form, name, priceName, hold],
     );
 
     const other =
@@ -119,7 +130,7 @@ export function DownPaymentField<Values extends FieldValues>({
             notation={notationFor(inPercent, price)}
             onChangeText={(text) => {
                 const reading = readPercent(text);
-                heldPercent.current = inPercent && "value" in reading ? reading.value : null;
+                hold(inPercent && "value" in reading ? reading.value : undefined);
             }}
             accessoryWidth={2 * TOUCH_TARGET}
             accessory={<Units inPercent={inPercent} onSwitch={switchTo} />}

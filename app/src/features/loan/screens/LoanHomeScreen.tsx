@@ -34,7 +34,10 @@ function AgentLinks({ home: { loan, officerName } }: { home: LoanHome }): ReactE
                 <LinkRow
                     icon={Calculator}
                     label="Check affordability"
-                    to={["Affordability", { clientName: loan.borrowerName }]}
+                    to={[
+                        "Affordability",
+                        { clientId: loan.borrowerId, clientName: loan.borrowerName },
+                    ]}
                 />
             </MenuGroup>
             <Txt center variant="detail" tone="secondary">

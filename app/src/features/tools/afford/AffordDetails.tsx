@@ -1,8 +1,4 @@
-import {
-    type AffordResult,
-    calculateAffordability,
-    type Purchase,
-} from "@mortgage/core/finance/afford/afford";
+import { type AffordResult, type Purchase } from "@mortgage/core/finance/afford/afford";
 import { formatToTheCent, formatWholeDollars } from "@mortgage/core/finance/money/format";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { FIGURES } from "@mortgage/core/finance/programs/programs";
@@ -22,8 +18,9 @@ import { Txt } from "@/components/Txt";
 import { ValueRow } from "@/components/ValueRow";
 import { RatioBars } from "./RatioBars";
 import { PaymentRing } from "../components/PaymentRing";
+import type { AffordForm } from "./affordForm";
 import { Levers } from "./Levers";
-import { PriceCheck, type PriceForm } from "./PriceCheck";
+import { PriceCheck } from "./PriceCheck";
 import { ProgramTable } from "./ProgramTable";
 
 const { housing, total } = FIGURES.guideline.ratios;
@@ -78,16 +75,17 @@ function CashToClose({ purchase }: { purchase: Purchase }): ReactElement {
 
 interface AffordDetailsProps {
     inputs: AffordInputs;
+    result: AffordResult;
     sheet: RateSheet;
-    home: PriceForm;
+    form: AffordForm;
 }
 
 export const AffordDetails = memo(function AffordDetails({
     inputs,
+    result,
     sheet,
-    home,
+    form,
 }: AffordDetailsProps): ReactElement {
-    const result = calculateAffordability(inputs);
     const purchase = result.atMaxPrice;
     return (
         <>
@@ -125,7 +123,7 @@ export const AffordDetails = memo(function AffordDetails({
             )}
             <Section quiet title="Go further">
                 <MenuGroup>
-                    <PriceCheck form={home} inputs={inputs} maxPrice={result.maxPrice} />
+                    <PriceCheck parent={form} inputs={inputs} maxPrice={result.maxPrice} />
                     <Fold
                         icon={TrendingUp}
                         tone="good"

@@ -29,8 +29,6 @@ import { useFaultsInside } from "../hooks/useFaultsInside";
 
 type Props = { form: AffordForm };
 
-const EDITED = { shouldDirty: true };
-
 const PERIODS = [
     { value: "year", label: "A year" },
     { value: "month", label: "A month" },
@@ -41,11 +39,11 @@ function FillFromApplication({ form }: Props): ReactElement | null {
     const own = useOwnFigures();
     if (!own) return null;
     function fill({ incomePerMonth, debtsPerMonth, downPayment }: NonNullable<typeof own>): void {
-        form.setValue("incomePeriod", "month", EDITED);
-        form.setValue("income", incomePerMonth, EDITED);
-        form.setValue("itemised", false, EDITED);
-        form.setValue("debtsPerMonth", debtsPerMonth, EDITED);
-        if (downPayment !== undefined) form.setValue("downPayment", downPayment, EDITED);
+        form.setValue("incomePeriod", "month");
+        form.setValue("income", incomePerMonth);
+        form.setValue("itemised", false);
+        form.setValue("debtsPerMonth", debtsPerMonth);
+        if (downPayment !== undefined) form.setValue("downPayment", downPayment);
     }
     return (
         <Button
@@ -70,7 +68,7 @@ function IncomeField({ form }: Props): ReactElement {
                     label="The income is for"
                     options={PERIODS}
                     value={period}
-                    onChange={(next) => form.setValue("incomePeriod", next, EDITED)}
+                    onChange={(next) => form.setValue("incomePeriod", next)}
                 />
             </View>
         </Row>
@@ -87,9 +85,9 @@ function DebtsAndDownPayment({ form }: Props): ReactElement {
             Object.fromEntries(items.map(([name, item]) => [name, asNumber(item)])),
         );
         const total = asNumber(form.getValues("debtsPerMonth"));
-        if (itemised) form.setValue("debtsPerMonth", sum, EDITED);
-        else if (sum !== (total ?? 0)) form.setValue("debtItems", { other: total }, EDITED);
-        form.setValue("itemised", !itemised, EDITED);
+        if (itemised) form.setValue("debtsPerMonth", sum);
+        else if (sum !== (total ?? 0)) form.setValue("debtItems", { other: total });
+        form.setValue("itemised", !itemised);
     }
 
     return (

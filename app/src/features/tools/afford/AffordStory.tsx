@@ -1,4 +1,4 @@
-import { type AffordResult, calculateAffordability } from "@mortgage/core/finance/afford/afford";
+import type { AffordResult } from "@mortgage/core/finance/afford/afford";
 import type { AffordInputs } from "@mortgage/core/finance/calculators/inputs";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
@@ -11,13 +11,12 @@ import { useWatch } from "react-hook-form";
 import { SPACE } from "@/theme/tokens";
 import { useUser } from "@/data/session/session";
 import { Dial } from "@/components/charts/Dial";
-import { useCheckedValues } from "@/components/form";
+import { asNumber } from "@/components/form";
 import { Row, Stack } from "@/components/Stack";
 import { Stat, Story } from "@/components/Story";
 import { useTextScale } from "@/device/accessibility/textSize";
 import { NO_FIGURE } from "../calculators";
-import type { AffordForm } from "./affordForm";
-import type { PriceForm } from "./PriceCheck";
+import { type AffordForm, useAffordability } from "./affordForm";
 import { RATIO_SCALE } from "./RatioBars";
 
 const { housing: HOUSING_LIMIT, total: LIMIT } = FIGURES.guideline.ratios;
@@ -62,15 +61,14 @@ function IncomeDial({
     );
 }
 
-export function AffordStory({ form, home }: { form: AffordForm; home: PriceForm }): ReactElement {
-    const price = useCheckedValues(home)?.price;
-    const inputs = useCheckedValues(form);
+export function AffordStory({ form }: { form: AffordForm }): ReactElement {
+    const price = asNumber(useWatch({ control: form.control, name: "checkedPrice" }));
+    const { inputs, result } = useAffordability() ?? {};
     const name = useWatch({ control: form.control, name: "clientName" })?.trim();
     const mayApply = accountMay(useUser(), "apply");
     const buyer = name || (mayApply ? "You" : "Your client");
-    const isBegun = Boolean(useWatch({ control: form.control, name: "income" }));
+    const isBegun = useWatch({ control: form.control, name: "income", compute: Boolean });
     const scale = useTextScale();
-    const result = inputs && calculateAffordability(inputs);
     const purchase = result?.atMaxPrice;
     const isOutOfReach = result?.affordable === false;
     const whole = (dollars?: number): string =>

@@ -1,8 +1,8 @@
-import { calculateAffordability } from "@mortgage/core/finance/afford/afford";
+import { amount } from "@mortgage/core/api/fields";
+import type { AffordInputs } from "@mortgage/core/finance/calculators/inputs";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { type ReactElement, useEffect } from "react";
-import { useCheckedValues } from "@/components/form";
 import { setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { CalculatorFrame, LiveFigure } from "../components/CalculatorFrame";
@@ -14,102 +14,86 @@ import {
     type AffordValues,
     BLANK_VALUES,
     fromSheet,
+    LiveAffordability,
+    useAffordability,
     valuesOf,
 } from "./affordForm";
-import { type PriceForm, priceForm } from "./PriceCheck";
 import { Details } from "../components/Details";
 import { AffordDetails } from "./AffordDetails";
 import { AffordStory } from "./AffordStory";
-import { WithForm } from "../components/WithForm";
 
-function Live({ form }: { form: AffordForm }): ReactElement {
-    const inputs = useCheckedValues(form);
-    const result = inputs && calculateAffordability(inputs);
+function Live(): ReactElement {
+    const result = useAffordability()?.result;
     const figure =
         result && (result.affordable ? formatDollars(result.maxPrice) : "Not affordable");
     return <LiveFigure label="Maximum price" figure={figure} />;
 }
 
-function LiveDetails({
-    form,
-    ...props
-}: {
-    form: AffordForm;
-    sheet: RateSheet;
-    home: PriceForm;
-}): ReactElement {
+function LiveDetails(props: { form: AffordForm; sheet: RateSheet }): ReactElement {
     return (
-        <Details of={useCheckedValues(form)}>
-            {(inputs) => <AffordDetails {...props} inputs={inputs} />}
+        <Details of={useAffordability()}>
+            {(figures) => <AffordDetails {...props} {...figures} />}
         </Details>
     );
 }
 
-function AffordCalculator({
-    start,
-    form,
-    home,
-    linkedName,
-}: {
-    start: Start<AffordValues>;
+interface AffordCalculatorProps {
+    start: Start<AffordInputs>;
     form: AffordForm;
-    home: PriceForm;
-    linkedName?: string;
-}): ReactElement {
+    /** Its address holds figures, which the form has now taken. */
+    isLinked: boolean;
+}
+
+function AffordCalculator({ start, form, isLinked }: AffordCalculatorProps): ReactElement {
     useEffect(() => {
-        if (linkedName) setScreenParams({ clientName: undefined });
-    }, [linkedName]);
+        if (isLinked) setScreenParams({ clientName: undefined, price: undefined });
+    }, [isLinked]);
     return (
-        <CalculatorFrame
-            start={start}
-            form={form}
-            live={<Live form={form} />}
-            toScenario={(inputs) => ({
-                kind: "afford",
-                inputs,
-                name: inputs.clientName || "My budget",
-            })}
-        >
-            <AffordStory form={form} home={home} />
-            <AffordFields form={form} sheet={start.sheet} />
-            <LiveDetails form={form} sheet={start.sheet} home={home} />
-        </CalculatorFrame>
+        <LiveAffordability form={form}>
+            <CalculatorFrame start={start} form={form} live={<Live />}>
+                <AffordStory form={form} />
+                <AffordFields form={form} sheet={start.sheet} />
+                <LiveDetails form={form} sheet={start.sheet} />
+            </CalculatorFrame>
+        </LiveAffordability>
     );
 }
 
 export default function AffordabilityScreen({
     scenarioId,
+    clientId,
     clientName,
     price,
 }: ScreenProps<"Affordability">): ReactElement {
     function fresh(kept?: AffordValues): AffordValues {
         // One client's figures must never appear under another's name.
-        const isSameClient = !clientName || clientName === kept?.clientName;
-        return kept && isSameClient ? kept : { ...BLANK_VALUES, clientName };
+        const isSameClient = clientId || !clientName || clientName === kept?.clientName;
+        const own = kept && isSameClient ? kept : BLANK_VALUES;
+        const values = { ...own, clientName: own.clientName || clientName };
+        const checkedPrice = amount.safeParse(price).data;
+        return checkedPrice ? { ...values, checkedPrice } : values;
     }
     return (
         <CalculatorStart
             kind="afford"
+            schema={affordForm}
+            toScenario={(inputs) => ({
+                kind: "afford",
+                inputs,
+                name: inputs.clientName || "My budget",
+            })}
             scenarioId={scenarioId}
+            draftKey={clientId ? `afford/${clientId}` : undefined}
             fromSheet={fromSheet}
             fresh={fresh}
             reopen={valuesOf}
         >
-            {(start) => (
-                <WithForm schema={affordForm} initial={start.values}>
-                    {(form) => (
-                        <WithForm schema={priceForm} initial={{ price: price || undefined }}>
-                            {(home) => (
-                                <AffordCalculator
-                                    start={start}
-                                    home={home}
-                                    linkedName={clientName}
-                                    form={form}
-                                />
-                            )}
-                        </WithForm>
-                    )}
-                </WithForm>
+            {(start, form) => (
+                <AffordCalculator
+                    start={start}
+                    form={form}
+                    isLinked={Boolean(clientName || price)}
+                />
             )}
         </CalculatorStart>
     );

@@ -7,21 +7,21 @@ import {
 import { formatToTheCent, formatWholeDollars } from "@mortgage/core/finance/money/format";
 import type { AffordInputs } from "@mortgage/core/finance/calculators/inputs";
 import { formatDollars, MAX_AMOUNT } from "@mortgage/core/finance/money/cents";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { z } from "zod";
 import House from "lucide-react-native/icons/house";
 import { Fold } from "@/components/Fold";
 import { Banner } from "@/components/Banner";
-import { MoneyField, type TypedForm, useCheckedValues } from "@/components/form";
+import { MoneyField, useCheckedValues, useTypedForm } from "@/components/form";
 import { Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { ValueRow } from "@/components/ValueRow";
 import { RangeSlider } from "@/device/controls/RangeSlider";
 import { usePalette } from "@/theme/ThemeScope";
+import type { AffordForm } from "./affordForm";
 import { RatioBars } from "./RatioBars";
 
-export const priceForm = z.object({ price: amount.optional() });
-export type PriceForm = TypedForm<z.input<typeof priceForm>, z.output<typeof priceForm>>;
+const priceForm = z.object({ price: amount.optional() });
 
 const STEP = 5000;
 const LEAST_RANGE = 400_000;
@@ -65,13 +65,17 @@ function Remedies({ gap }: { gap: Gap }): ReactElement {
 }
 
 interface PriceCheckProps {
-    form: PriceForm;
+    parent: AffordForm;
     inputs: AffordInputs;
     maxPrice: number;
 }
 
-export function PriceCheck({ form, inputs, maxPrice }: PriceCheckProps): ReactElement {
+export function PriceCheck({ parent, inputs, maxPrice }: PriceCheckProps): ReactElement {
+    const form = useTypedForm(priceForm, { price: parent.getValues("checkedPrice") });
     const price = useCheckedValues(form)?.price;
+    useEffect(() => {
+        if (price !== parent.getValues("checkedPrice")) parent.setValue("checkedPrice", price);
+    }, [parent, price]);
     const check = price === undefined ? undefined : checkPrice(inputs, price);
     const range = Math.min(Math.max(maxPrice * 2, LEAST_RANGE), MAX_AMOUNT);
 
@@ -85,7 +89,7 @@ export function PriceCheck({ form, inputs, maxPrice }: PriceCheckProps): ReactEl
             icon={House}
             tone="accent"
             title="Can I afford this one?"
-            detail="Check a home's price"
+            detail={price ? formatDollars(price) : "Check a home's price"}
             startOpen={price !== undefined}
         >
             <MoneyField form={form} name="price" label="Home price" />

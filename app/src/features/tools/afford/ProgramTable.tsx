@@ -14,7 +14,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { Glyph } from "@/components/Glyph";
 import { Divider, Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
-import { keepCalculatorDraft } from "../storage/calculatorDrafts";
+import { keepCalculatorDraft, LINKED_COMPARISON } from "../storage/calculatorDrafts";
 import { navigate } from "@/navigation/navigate";
 import { layout } from "@/styles/layout";
 import { SPACE, TOUCH_TARGET } from "@/theme/tokens";
@@ -44,8 +44,11 @@ function ProgramRow({
     const hasLoan = maxPrice >= (inputs.downPayment ?? 0) + 1 && maxPrice <= MAX_AMOUNT;
 
     function compare(): void {
-        void keepCalculatorDraft("compare", valuesForBuyer(inputs, program, maxPrice, sheet));
-        navigate("Compare");
+        void keepCalculatorDraft(
+            LINKED_COMPARISON,
+            valuesForBuyer(inputs, program, maxPrice, sheet),
+        );
+        navigate("Compare", { linked: "yes" });
     }
 
     return (

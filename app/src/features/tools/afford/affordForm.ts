@@ -1,4 +1,5 @@
 import { amount } from "@mortgage/core/api/fields";
+import { calculateAffordability } from "@mortgage/core/finance/afford/afford";
 import {
     affordFields,
     type AffordInputs,
@@ -11,10 +12,16 @@ import { formatDollars, MAX_AMOUNT, MIN_AMOUNT } from "@mortgage/core/finance/mo
 import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { z } from "zod";
 import type { TypedForm, Unfinished } from "@/components/form";
+import { createLiveResult } from "../components/liveResult";
 
 const shared = affordFields
     .omit({ incomePerMonth: true, incomePerYear: true, debtsPerMonth: true, debtItems: true })
-    .extend({ income: amount, incomePeriod: z.enum(["year", "month"]) });
+    .extend({
+        income: amount,
+        incomePeriod: z.enum(["year", "month"]),
+        /** Copied from the price check's own form, whose faults leave the rest standing. */
+        checkedPrice: amount.optional(),
+    });
 
 export const affordForm = z
     .discriminatedUnion("itemised", [
@@ -45,6 +52,11 @@ export const affordForm = z
 
 export type AffordValues = Unfinished<z.input<typeof affordForm>>;
 export type AffordForm = TypedForm<z.input<typeof affordForm>, AffordInputs>;
+
+export const [LiveAffordability, useAffordability] = createLiveResult((inputs: AffordInputs) => ({
+    inputs,
+    result: calculateAffordability(inputs),
+}));
 
 export const BLANK_VALUES: AffordValues = { incomePeriod: "year", itemised: false, years: 30 };
 

@@ -1,11 +1,8 @@
-import { compareLoans } from "@mortgage/core/finance/compare/compare";
-import { type ComparedLoan } from "@mortgage/core/finance/compare/comparison";
 import {
     compareSections,
     type Section as TableSection,
 } from "@mortgage/core/finance/compare/compareRows";
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
-import { less } from "@mortgage/core/finance/programs/rules";
 import Share from "lucide-react-native/icons/share";
 import { memo, type ReactElement } from "react";
 import Banknote from "lucide-react-native/icons/banknote";
@@ -19,7 +16,13 @@ import { Button } from "@/components/Button";
 import { Section } from "@/components/Section";
 import { download } from "@/data/api/client";
 import { useSaveFile } from "@/features/shell/useSaveFile";
-import { changeChoices, type CompareForm, type Comparison, suggestLoans } from "./compareForm";
+import {
+    type CompareForm,
+    type Comparison,
+    type ComparisonResult,
+    meetRule,
+    suggestLoans,
+} from "./compareForm";
 import { CostChart } from "./CostChart";
 import { FigureTable } from "./FigureTable";
 import { LoanRows } from "./LoanRows";
@@ -42,37 +45,25 @@ const SharePdf = memo(function SharePdf({ form }: { form: CompareForm }): ReactE
 
 interface DetailsProps {
     form: CompareForm;
-    comparison: Comparison;
+    comparison: ComparisonResult;
     onChange: (column: number) => void;
 }
 
-function Problems({
-    form,
-    comparison,
-    loans,
-}: Pick<DetailsProps, "form" | "comparison"> & { loans: ComparedLoan[] }): ReactElement[] {
-    const { purpose, price } = comparison.inputs;
-    function fixWith(column: number, downPayment: number): void {
-        const own =
-            purpose === "refinance" ? { loanAmount: less(price, downPayment) } : { downPayment };
-        changeChoices(form, (all) =>
-            all.map((each, index) => (index === column ? { ...each, ...own } : each)),
-        );
-    }
-    return loans.flatMap(({ name, problems }, column) =>
-        problems.map(({ rule, message, fix, downPayment }) => (
-            <Banner
-                key={`${column} ${rule}`}
-                tone="warn"
-                title={`${name} isn't allowed as entered`}
-                message={downPayment === null ? `${message} ${fix}.` : message}
-                action={
-                    downPayment === null
-                        ? undefined
-                        : { label: fix, onPress: () => fixWith(column, downPayment) }
-                }
-            />
-        )),
+function Problems({ form, comparison }: Omit<DetailsProps, "onChange">): ReactElement[] {
+    return comparison.result.options.flatMap(({ name, problems }, column) =>
+        problems.map((problem) => {
+            const { rule, message, fix, downPayment } = problem;
+            const onPress = (): void => meetRule(form, column, problem, comparison.downPayment);
+            return (
+                <Banner
+                    key={`${column} ${rule}`}
+                    tone="warn"
+                    title={`${name} isn't allowed as entered`}
+                    message={downPayment === null ? `${message} ${fix}.` : message}
+                    action={downPayment === null ? undefined : { label: fix, onPress }}
+                />
+            );
+        }),
     );
 }
 
@@ -91,8 +82,7 @@ export const CompareDetails = memo(function CompareDetails({
     comparison,
     onChange,
 }: DetailsProps): ReactElement {
-    const { inputs, suggested } = comparison;
-    const result = compareLoans(inputs);
+    const { inputs, suggested, result } = comparison;
     const loans = result.options;
     const names = loans.map(({ name }) => name);
     const [monthly, closing, overTime] = compareSections(inputs, result, formatWholeDollars);
@@ -103,7 +93,7 @@ export const CompareDetails = memo(function CompareDetails({
     const isMissing = suggested.some((each) => loans.every(({ program }) => program !== each));
     return (
         <>
-            <Problems form={form} comparison={comparison} loans={loans} />
+            <Problems form={form} comparison={comparison} />
             <Section quiet title="Side by side" detail="Green marks the best in each row.">
                 <MenuGroup>
                     <Fold {...head(monthly)} icon={CalendarDays} tone="accent">

@@ -1,4 +1,4 @@
-import { compareLoans, loanNames } from "@mortgage/core/finance/compare/compare";
+import { loanNames } from "@mortgage/core/finance/compare/compare";
 import type { ComparedLoan } from "@mortgage/core/finance/compare/comparison";
 import { countOf } from "@mortgage/core/finance/money/format";
 import { type RateSheet, rateSource } from "@mortgage/core/finance/programs/rateSheet";
@@ -10,12 +10,11 @@ import { View } from "react-native";
 import { Stack } from "@/components/Stack";
 import { useTextScale } from "@/device/accessibility/textSize";
 import { Chips } from "@/components/Chips";
-import { useCheckedValues } from "@/components/form";
 import { Insight } from "@/components/Insight";
 import { Story } from "@/components/Story";
 import { Txt } from "@/components/Txt";
 import { NO_FIGURE } from "../calculators";
-import type { CompareForm } from "./compareForm";
+import { type CompareForm, useComparison } from "./compareForm";
 import { LoanHeads } from "./LoanHeads";
 import { PaymentChart } from "./PaymentChart";
 import { type Verdict, verdictOf } from "./verdict";
@@ -45,7 +44,7 @@ const Horizon = memo(function Horizon({ form }: { form: CompareForm }): ReactEle
                 label="Years you expect to keep the loan"
                 options={options}
                 value={years}
-                onChange={(value) => form.setValue("horizonYears", value, { shouldDirty: true })}
+                onChange={(value) => form.setValue("horizonYears", value)}
             />
         </View>
     );
@@ -81,8 +80,8 @@ interface CompareStoryProps {
 
 export function CompareStory({ form, onChange }: CompareStoryProps): ReactElement {
     const choices = useWatch({ control: form.control, name: "choices" });
-    const comparison = useCheckedValues(form);
-    const result = comparison && compareLoans(comparison.inputs);
+    const comparison = useComparison();
+    const result = comparison?.result;
     const loans = result?.options;
     const names = loanNames(choices.map(({ program }) => program));
     const [width, scale] = [useCardWidth(), useTextScale()];

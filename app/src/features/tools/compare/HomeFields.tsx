@@ -49,7 +49,7 @@ function Eligibility({
                         key={name}
                         label={label}
                         chosen={chosen}
-                        onPress={() => form.setValue(name, !chosen, { shouldDirty: true })}
+                        onPress={() => form.setValue(name, !chosen)}
                     />
                 ))}
             </Row>
@@ -63,7 +63,7 @@ function Purpose({ form }: { form: CompareForm }): ReactElement {
             label="Purpose"
             options={PURPOSES}
             value={useWatch({ control: form.control, name: "purpose" })}
-            onChange={(next) => form.setValue("purpose", next, { shouldDirty: true })}
+            onChange={(next) => form.setValue("purpose", next)}
         />
     );
 }
@@ -120,6 +120,7 @@ export function HomeFields({ form, sheet, hasLoans }: Props & { hasLoans: boolea
                     form={form}
                     name="downPayment"
                     priceName="price"
+                    percentName="downPercent"
                     label="Down payment"
                 />
             ) : (

@@ -18,7 +18,7 @@ import {
 import { type Home, optionTerms } from "@mortgage/core/finance/programs/quote";
 import { type RateSheet, rateSource } from "@mortgage/core/finance/programs/rateSheet";
 import { less } from "@mortgage/core/finance/programs/rules";
-import { PROGRAMS } from "@mortgage/core/loan/kinds";
+import { type Program, PROGRAMS } from "@mortgage/core/loan/kinds";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import Copy from "lucide-react-native/icons/copy";
 import Trash from "lucide-react-native/icons/trash-2";
@@ -46,9 +46,11 @@ import { Txt } from "@/components/Txt";
 import { ValueRow } from "@/components/ValueRow";
 import { NO_FIGURE } from "../calculators";
 import { PmiField } from "../components/fields";
+import { useChanged } from "../hooks/useChanged";
 import { useFilledIn } from "../hooks/useFilledIn";
 import {
     changeChoices,
+    type Choice,
     choiceOf,
     type CompareForm,
     type Comparison,
@@ -57,18 +59,39 @@ import {
 } from "./compareForm";
 import { useFaultsInside } from "../hooks/useFaultsInside";
 
-const loanFields = compareOption.extend({ price: amount, loanAmount: amount });
-type LoanForm = TypedForm<z.input<typeof loanFields>, CompareOption>;
+const loanFields = compareOption.extend({ price: amount, loanAmount: amount.optional() });
+type LoanValues = z.input<typeof loanFields>;
+type LoanForm = TypedForm<LoanValues, CompareOption>;
 
 const PROGRAM_OPTIONS = PROGRAMS.map((value) => ({ value, label: PROGRAM_SHORT_NAMES[value] }));
 const VA_OPTIONS = VA_USES.map((value) => ({ value, label: VA_USE_NAMES[value] }));
 const FROM_SHEET = ["rate", "armIndex", "armMargin"] as const;
 
-function loanSchema(
-    home: Home,
-    sheet: RateSheet,
-): z.ZodType<CompareOption, z.input<typeof loanFields>> {
-    return loanFields.transform((values, context) => {
+/** The fields that only some loans have. What is left in one that is not shown counts for nothing. */
+function ownFields(
+    program: Program,
+    { purpose }: Home,
+): Partial<Record<keyof LoanValues, boolean>> {
+    const isRefinance = purpose === "refinance";
+    return {
+        downPayment: !isRefinance,
+        loanAmount: isRefinance,
+        mortgageInsuranceRate: familyOf(program) === "conventional",
+        vaUse: program === "va",
+        vaStreamline: program === "va" && isRefinance,
+        armIndex: program === "arm5_6",
+        armMargin: program === "arm5_6",
+    };
+}
+
+function loanSchema(home: Home, sheet: RateSheet): z.ZodType<CompareOption, LoanValues> {
+    function shown(values: LoanValues): object {
+        const own: Record<string, boolean> = ownFields(values.program, home);
+        return Object.fromEntries(Object.entries(values).filter(([name]) => own[name] ?? true));
+    }
+    const isRefinance = home.purpose === "refinance";
+    const fields = isRefinance ? loanFields.extend({ loanAmount: amount }) : loanFields;
+    return z.preprocess(shown, fields).transform((values, context) => {
         const option = compareOption.safeParse(optionOf(values, home, 0, sheet)).data;
         if (!option) refuse(context, ["loanAmount"], LOAN_TOO_LARGE);
         const issue =
@@ -101,17 +124,17 @@ function Summary({ form, home }: { form: LoanForm; home: Home }): ReactElement {
 }
 
 function ProgramFields({ form, home }: { form: LoanForm; home: Home }): ReactElement {
-    const program = useWatch({ control: form.control, name: "program" });
+    const own = ownFields(useWatch({ control: form.control, name: "program" }), home);
     const option = useCheckedValues(form);
     return (
         <>
-            {familyOf(program) === "conventional" && (
+            {own.mortgageInsuranceRate && (
                 <PmiField form={form} usual={option && typicalPmiRate(optionTerms(home, option))} />
             )}
-            {program === "va" && (
+            {own.vaUse && (
                 <ChipsField form={form} name="vaUse" label="VA funding fee" options={VA_OPTIONS} />
             )}
-            {program === "va" && home.purpose === "refinance" && (
+            {own.vaStreamline && (
                 <CheckField
                     form={form}
                     name="vaStreamline"
@@ -119,7 +142,7 @@ function ProgramFields({ form, home }: { form: LoanForm; home: Home }): ReactEle
                     hint="Replaces a VA loan, with no cash out"
                 />
             )}
-            {program === "arm5_6" && (
+            {own.armIndex && (
                 <Columns>
                     <PercentField form={form} name="armIndex" label="Index" hint="30-day SOFR" />
                     <PercentField form={form} name="armMargin" label="Margin" />
@@ -167,9 +190,9 @@ export function LoanSheet({
     onClose,
 }: LoanSheetProps): ReactElement {
     const { inputs: home, downPayment, suggested, sheet } = useCheckedValues(parent) ?? comparison;
-    const { rates, armIndex, armMargin } = sheet;
     const count = home.options.length;
     const isNew = column === count;
+    const [before] = useState(() => parent.getValues("choices")[column] as Choice | undefined);
     const [initial] = useState(() => {
         const unused = [...suggested, ...PROGRAMS].find((each) =>
             home.options.every(({ program }) => program !== each),
@@ -177,6 +200,7 @@ export function LoanSheet({
         const option =
             home.options[column] ?? optionOf({ program: unused! }, home, downPayment, sheet);
         const loanAmount = less(home.price, option.downPayment ?? 0);
+        const { armIndex, armMargin } = sheet;
         return { vaUse: "first", armIndex, armMargin, ...option, price: home.price, loanAmount };
     });
     const form = useTypedForm(
@@ -184,19 +208,31 @@ export function LoanSheet({
         initial,
     );
     const program = useWatch({ control: form.control, name: "program" });
+    const { downPayment: ownDown, loanAmount: ownLoan, meets } = before ?? {};
+    const size = { downPayment: ownDown, loanAmount: ownLoan, meets };
+    const down = optionOf({ ...size, program }, home, downPayment, sheet).downPayment ?? 0;
     const typed = useFilledIn(
         form,
-        useMemo(
-            () => ({ rate: rates[program], armIndex, armMargin }),
-            [rates, program, armIndex, armMargin],
-        ),
-        FROM_SHEET.filter((name) => parent.getValues("choices")[column]?.[name] !== undefined),
+        {
+            rate: sheet.rates[program],
+            armIndex: sheet.armIndex,
+            armMargin: sheet.armMargin,
+            downPayment: down,
+            loanAmount: less(home.price, down),
+        },
+        FROM_SHEET.filter((name) => before?.[name] !== undefined),
     );
+
+    const { isChanged } = useChanged(form, true);
 
     /** Puts the loan at a column, in place of so many others. */
     function place(at: number, replaced: number): () => Promise<void> {
         return form.submit((option) => {
-            const choice = choiceOf(option, home, downPayment, sheet);
+            const isResized = typed.has("downPayment") || typed.has("loanAmount");
+            const choice = {
+                ...choiceOf(option, home, downPayment, sheet),
+                ...(!isResized && size),
+            };
             for (const name of FROM_SHEET)
                 choice[name] = typed.has(name) ? option[name] : undefined;
             changeChoices(parent, (all) =>
@@ -215,7 +251,7 @@ export function LoanSheet({
         <Sheet
             open
             title={isNew ? "Add a loan" : "Change this loan"}
-            dirty={form.formState.isDirty}
+            dirty={isChanged}
             onClose={onClose}
         >
             <ChipsField

@@ -1,5 +1,5 @@
 import { amount, DOWN_TOO_LARGE } from "@mortgage/core/api/fields";
-import { loanNames, suggestPrograms } from "@mortgage/core/finance/compare/compare";
+import { compareLoans, loanNames, suggestPrograms } from "@mortgage/core/finance/compare/compare";
 import {
     type AffordInputs,
     compareFields,
@@ -10,20 +10,27 @@ import {
     rate,
     refuse,
 } from "@mortgage/core/finance/calculators/inputs";
+import type { CompareResult } from "@mortgage/core/finance/compare/comparison";
 import { compareInputs } from "@mortgage/core/finance/compare/compareInputs";
 import { MIN_AMOUNT } from "@mortgage/core/finance/money/cents";
+import { MAX_RATE } from "@mortgage/core/finance/programs/programs";
 import { DEFAULT_HORIZON_YEARS, type Home } from "@mortgage/core/finance/programs/quote";
-import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
+import { EXAMPLE_RATE_SHEET, type RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { shareOf } from "@mortgage/core/finance/money/rounding";
-import { less } from "@mortgage/core/finance/programs/rules";
+import { less, type Problem, problemsOf } from "@mortgage/core/finance/programs/rules";
 import type { Program } from "@mortgage/core/loan/kinds";
 import { Keyboard } from "react-native";
 import { z } from "zod";
 import type { TypedForm, Unfinished } from "@/components/form";
+import { createLiveResult } from "../components/liveResult";
 import type { CalculatorDraft } from "../storage/calculatorDrafts";
 
 /** A column. What it leaves out follows the home above it, or the rate sheet. */
-const choice = compareOption.partial({ rate: true }).extend({ loanAmount: amount.optional() });
+const choice = compareOption.partial({ rate: true }).extend({
+    loanAmount: amount.optional(),
+    /** The rules that its down payment rises to meet, whatever the price. */
+    meets: z.array(z.custom<Problem["rule"]>()).optional(),
+});
 export type Choice = z.infer<typeof choice>;
 
 const shared = compareFields.omit({ purpose: true, options: true }).extend({
@@ -32,13 +39,20 @@ const shared = compareFields.omit({ purpose: true, options: true }).extend({
     choices: z.array(choice),
     /** Among the values, so that the rates and the date shown with them change as one. */
     sheet: z.custom<RateSheet>(),
-    /** Typed in the affordability calculator, in place of the sheet's. */
+    /** Null where a scenario was saved with none. */
+    conformingLimit: amount.nullish(),
+    fhaLimit: amount.nullish(),
+    /** From the affordability calculator or a saved scenario, in place of the sheet's. */
     taxRate: rate.optional(),
     closingCostRate: rate.optional(),
 });
 
 const fields = z.discriminatedUnion("purpose", [
-    shared.extend({ purpose: z.literal("purchase"), downPayment: compareOption.shape.downPayment }),
+    shared.extend({
+        purpose: z.literal("purchase"),
+        downPayment: compareOption.shape.downPayment,
+        downPercent: z.number().optional(),
+    }),
     shared.extend({ purpose: z.literal("refinance"), loanAmount: amount }),
 ]);
 type Fields = z.infer<typeof fields>;
@@ -54,12 +68,17 @@ export interface Comparison {
     sheet: RateSheet;
 }
 
+export interface ComparisonResult extends Comparison {
+    result: CompareResult;
+}
+
 export type CompareForm = TypedForm<Fields, Comparison>;
 
 export const LOAN_TOO_LARGE = "The loan can't be more than the home's value";
 
 function homeOf(values: Fields): Home {
     const { purpose, price, insurancePerYear, hoaPerMonth, horizonYears, sheet } = values;
+    const { conformingLimit = sheet.conformingLimit, fhaLimit = sheet.fhaLimit } = values;
     return {
         purpose,
         price,
@@ -71,21 +90,25 @@ function homeOf(values: Fields): Home {
         horizonYears,
         creditScore: values.creditScore,
         firstTimeBuyer: values.firstTimeBuyer,
-        conformingLimit: values.conformingLimit ?? sheet.conformingLimit ?? undefined,
-        fhaLimit: values.fhaLimit ?? sheet.fhaLimit ?? undefined,
+        conformingLimit: conformingLimit ?? undefined,
+        fhaLimit: fhaLimit ?? undefined,
     };
 }
 
 export function optionOf(
-    { loanAmount, downPayment, ...rest }: Choice,
+    { loanAmount, downPayment, meets, ...rest }: Choice,
     home: Home,
     sharedDown: number,
     sheet: RateSheet,
 ): CompareOption {
     const equity = loanAmount === undefined ? undefined : less(home.price, loanAmount);
+    const given = (home.purpose === "refinance" ? equity : downPayment) ?? sharedDown;
+    const needed = (meets ? problemsOf(home, { ...rest, downPayment: given }) : [])
+        .filter(({ rule }) => meets?.includes(rule))
+        .map((problem) => problem.downPayment ?? 0);
     return {
         ...rest,
-        downPayment: (home.purpose === "refinance" ? equity : downPayment) ?? sharedDown,
+        downPayment: Math.max(given, ...needed),
         rate: rest.rate ?? sheet.rates[rest.program],
         ...(rest.program === "arm5_6" && {
             armIndex: rest.armIndex ?? sheet.armIndex,
@@ -95,8 +118,8 @@ export function optionOf(
 }
 
 /** Leaves out a figure that would be filled in anyway, so that it goes on following its source. */
-function unless(figure: number | undefined, filledIn: number | null): number | undefined {
-    return figure === filledIn ? undefined : figure;
+function unless<Figure>(figure: Figure, ...filledIn: unknown[]): Figure | undefined {
+    return filledIn.includes(figure) ? undefined : figure;
 }
 
 /** The reverse of `optionOf`. */
@@ -141,6 +164,13 @@ export const compareForm = fields.transform((values, context): Comparison => {
     return { inputs, downPayment, suggested: suggestPrograms(home, downPayment, values), sheet };
 });
 
+export const [LiveComparison, useComparison] = createLiveResult(
+    (comparison: Comparison): ComparisonResult | undefined =>
+        comparison.inputs.options.length > 0
+            ? { ...comparison, result: compareLoans(comparison.inputs) }
+            : undefined,
+);
+
 export const BLANK_VALUES: CompareValues = {
     purpose: "purchase",
     horizonYears: DEFAULT_HORIZON_YEARS,
@@ -151,19 +181,59 @@ export function fromSheet(sheet: RateSheet): CompareValues {
     return { sheet, insurancePerYear: sheet.insurancePerYear };
 }
 
+/** A draft that doesn't name what was typed holds a copy of the sheet's ARM figures in each changed loan. */
+export function withoutCopies(draft: CompareValues, sheet: RateSheet): CompareValues {
+    const choices = draft.choices?.map((each) => ({
+        ...each,
+        armIndex: unless(each?.armIndex, sheet.armIndex, EXAMPLE_RATE_SHEET.armIndex),
+        armMargin: unless(each?.armMargin, sheet.armMargin, EXAMPLE_RATE_SHEET.armMargin),
+    }));
+    return { ...draft, choices };
+}
+
+/** Dollars that are a round percentage of the price are taken to have come from it, and follow it. */
+function shareOrDollars(
+    price: number,
+    dollars = 0,
+    usual: number,
+): [share?: number, dollars?: number] {
+    const shares = [usual, Math.round((dollars / price) * 100_000) / 1000];
+    const share = shares.find((each) => each <= MAX_RATE && shareOf(price, each) === dollars);
+    return share === undefined ? [undefined, dollars] : [unless(share, usual)];
+}
+
+/** The down payment that most of the loans have, and of those the lowest. */
+function usualDown(options: CompareOption[]): number {
+    const downs = options.map(({ downPayment = 0 }) => downPayment);
+    const count = (down: number): number => downs.filter((other) => other === down).length;
+    return [...downs].sort((a, b) => count(b) - count(a) || a - b)[0];
+}
+
+/** The likeliest form behind a comparison of which only the inputs are known. */
 export function valuesOf({ options, ...home }: CompareInputs, sheet: RateSheet): CompareValues {
-    const downPayment = options[0].downPayment ?? 0;
+    const { price } = home;
+    const downPayment = usualDown(options);
+    const [taxRate, taxPerYear] = shareOrDollars(price, home.taxPerYear, sheet.taxRate);
+    const [closingCostRate, closingCosts] = shareOrDollars(
+        price,
+        home.closingCosts,
+        sheet.closingCostRate,
+    );
     return {
         purpose: "purchase",
         horizonYears: DEFAULT_HORIZON_YEARS,
         ...home,
         sheet,
-        taxPerYear: unless(home.taxPerYear ?? 0, shareOf(home.price, sheet.taxRate)),
-        closingCosts: unless(home.closingCosts ?? 0, shareOf(home.price, sheet.closingCostRate)),
-        conformingLimit: unless(home.conformingLimit, sheet.conformingLimit),
-        fhaLimit: unless(home.fhaLimit, sheet.fhaLimit),
+        taxRate,
+        taxPerYear,
+        closingCostRate,
+        closingCosts,
+        conformingLimit: unless(home.conformingLimit ?? null, sheet.conformingLimit),
+        fhaLimit: unless(home.fhaLimit ?? null, sheet.fhaLimit),
+        veteran: options.some(({ program }) => program === "va"),
+        rural: options.some(({ program }) => program === "usda"),
         downPayment,
-        loanAmount: less(home.price, downPayment),
+        loanAmount: less(price, downPayment),
         choices: options.map((option) => choiceOf(option, home, downPayment, sheet)),
     };
 }
@@ -195,7 +265,33 @@ export function valuesForBuyer(
 }
 
 export function changeChoices(form: CompareForm, change: (choices: Choice[]) => Choice[]): void {
-    form.setValue("choices", change(form.getValues("choices")), { shouldDirty: true });
+    form.setValue("choices", change(form.getValues("choices")));
+}
+
+/** Raises a loan's down payment to what a rule needs. Past the shared one, it then follows that too. */
+export function meetRule(
+    form: CompareForm,
+    column: number,
+    { rule, downPayment }: Problem,
+    sharedDown: number,
+): void {
+    const shared = (downPayment ?? 0) >= sharedDown && {
+        downPayment: undefined,
+        loanAmount: undefined,
+    };
+    changeChoices(form, (all) =>
+        all.map((each, index) =>
+            index === column ? { ...each, ...shared, meets: [...(each.meets ?? []), rule] } : each,
+        ),
+    );
+}
+
+/** Makes the rates and limits follow the sheet, for a scenario that cannot tell which were typed. */
+export function followSheet(form: CompareForm): void {
+    form.setValue("conformingLimit", undefined);
+    form.setValue("fhaLimit", undefined);
+    const rates = { rate: undefined, armIndex: undefined, armMargin: undefined };
+    changeChoices(form, (all) => all.map((each) => ({ ...each, ...rates })));
 }
 
 /** A handler for a button. */

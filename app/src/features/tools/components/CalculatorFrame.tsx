@@ -1,9 +1,9 @@
 import { ESTIMATE_DISCLAIMER } from "@mortgage/core/finance/calculators/disclaimer";
-import type { Calculation } from "@mortgage/core/finance/calculators/scenario";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
-import type { FieldValues } from "react-hook-form";
+import { type FieldValues, useFormState } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { type ControlFunctions, useDebouncedCallback } from "use-debounce";
 import { Button } from "@/components/Button";
@@ -12,10 +12,17 @@ import type { TypedForm } from "@/components/form";
 import { IconButton } from "@/components/IconButton";
 import { Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
+import { draftOf, fingerprint } from "../drafts";
+import { useChanged } from "../hooks/useChanged";
 import { useFilledIn } from "../hooks/useFilledIn";
-import { calculatorDrafts, keepCalculatorDraft } from "../storage/calculatorDrafts";
+import {
+    calculatorDrafts,
+    keepCalculatorDraft,
+    LINKED_COMPARISON,
+} from "../storage/calculatorDrafts";
 import { navigate } from "@/navigation/navigate";
-import { StackScreen } from "@/features/shell/StackScreen";
+import { StackScreen, useLeaveGuard } from "@/features/shell/StackScreen";
+import { SPACE } from "@/theme/tokens";
 import { CALCULATORS, NO_FIGURE } from "../calculators";
 import type { Start } from "./CalculatorStart";
 import { ReopenedNotices } from "./ReopenedNotices";
@@ -25,10 +32,8 @@ const PAUSE_MS = 500;
 const RATE_FIELDS = ["rate", "newRate"];
 
 interface CalculatorFrameProps<Values extends FieldValues, Output> {
-    start: Start<unknown>;
+    start: Start<Output>;
     form: TypedForm<Values, Output>;
-    /** What to save, and a name for it. */
-    toScenario: (checked: Output) => Calculation & { name: string };
     /** Docked beside the Save button, so that it shows above the keyboard: a `LiveFigure`. */
     live: ReactNode;
     /** In place of both and of the disclaimer, until there is a result. */
@@ -43,15 +48,15 @@ interface CalculatorFrameProps<Values extends FieldValues, Output> {
 /** After a pause in typing, shows what is at fault and keeps the values for the next visit. */
 function useTypingPause<Values extends FieldValues, Output>(
     form: TypedForm<Values, Output>,
-    { kind, reopened }: Start<unknown>,
+    { draftKey, filledIn, reopened }: Start<Output>,
     typed: Set<string>,
 ): ControlFunctions<void> {
     const settle = useDebouncedCallback((name: string = "") => {
         form.recheck(name, "settle");
         if (reopened) return;
-        const draft = JSON.stringify({ ...form.getValues(), typed: [...typed] });
-        const kept = JSON.stringify(calculatorDrafts.useStore.getState().value[kind]);
-        if (draft !== kept) void keepCalculatorDraft(kind, JSON.parse(draft));
+        const draft = draftOf(form.getValues(), filledIn, typed);
+        const kept = calculatorDrafts.useStore.getState().value[draftKey];
+        if (fingerprint(draft) !== fingerprint(kept)) void keepCalculatorDraft(draftKey, draft);
     }, PAUSE_MS);
     useEffect(() => {
         settle();
@@ -68,10 +73,32 @@ function useTypingPause<Values extends FieldValues, Output>(
     return settle;
 }
 
+/** A message can be out of sight, and there is then no figure. This leads to it from the figure's place. */
+function FigureOrFault({
+    form,
+    children,
+}: {
+    form: TypedForm<FieldValues, FieldValues>;
+    children: ReactNode;
+}): ReactNode {
+    const { errors } = useFormState({ control: form.control });
+    if (Object.keys(errors).length === 0) return children;
+    return (
+        <Button
+            danger
+            kind="text"
+            size="small"
+            icon={CircleAlert}
+            label="Show what to fix"
+            onPress={() => form.fields.goToFirst(Object.keys(form.check().problems ?? {}))}
+            style={styles.fault}
+        />
+    );
+}
+
 export function CalculatorFrame<Values extends FieldValues, Output>({
     start,
     form,
-    toScenario,
     live,
     footer,
     scrollKey,
@@ -79,14 +106,18 @@ export function CalculatorFrame<Values extends FieldValues, Output>({
     children,
 }: CalculatorFrameProps<Values, Output>): ReactElement {
     const [toSave, setToSave] = useState<Output | null>(null);
-    const { reopened, sheet } = start;
+    const { reopened, sheet, filledIn, toScenario } = start;
     const typed = useFilledIn(form, start.filledIn, start.typed);
     const settle = useTypingPause(form, start, typed);
+    // Tools leads back to a calculator's own figures, but not to changes in these.
+    const isGuarded = Boolean(reopened) || start.draftKey === LINKED_COMPARISON;
+    const { isChanged, markSaved } = useChanged(form, isGuarded);
+    useLeaveGuard(isChanged);
     const loose = form as unknown as TypedForm<FieldValues, FieldValues>;
 
     function dropOwnRate(): void {
         for (const name of RATE_FIELDS.filter((each) => typed.delete(each)))
-            loose.setValue(name, start.filledIn[name], { shouldDirty: true });
+            loose.setValue(name, filledIn[name]);
     }
 
     async function restart(): Promise<void> {
@@ -116,7 +147,7 @@ export function CalculatorFrame<Values extends FieldValues, Output>({
             footer={
                 footer || (
                     <Row wrap spread gap="sm" style={styles.dock}>
-                        {live}
+                        <FigureOrFault form={loose}>{live}</FigureOrFault>
                         <Button kind="tinted" size="small" label="Save scenario" onPress={save} />
                     </Row>
                 )
@@ -125,7 +156,7 @@ export function CalculatorFrame<Values extends FieldValues, Output>({
             {reopened && (
                 <ReopenedNotices
                     start={start}
-                    control={loose.control}
+                    isChanged={isChanged}
                     dropRates={dropRates ?? dropOwnRate}
                 />
             )}
@@ -133,9 +164,13 @@ export function CalculatorFrame<Values extends FieldValues, Output>({
             {!footer && <Disclaimer />}
             <SaveSheet
                 name={toSave && toScenario(toSave).name}
-                figures={() => ({ ...toScenario(form.check().data ?? toSave!), sheet })}
+                figures={() => ({
+                    ...toScenario(form.check().data ?? toSave!),
+                    sheet,
+                    form: { ...draftOf(form.getValues(), filledIn, typed) },
+                })}
                 reopened={reopened}
-                onSaved={() => form.reset(form.getValues(), { keepValues: true })}
+                onSaved={markSaved}
                 onClose={() => setToSave(null)}
             />
         </StackScreen>
@@ -173,5 +208,6 @@ export function Disclaimer(): ReactElement {
 
 const styles = StyleSheet.create({
     dock: { marginVertical: -6 },
+    fault: { marginLeft: -SPACE.md },
     live: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

@@ -1,28 +1,38 @@
 import { EXAMPLE_RATE_SHEET, type RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import type { Calculation, ScenarioKind } from "@mortgage/core/finance/calculators/scenario";
+import { checkTyped } from "@mortgage/core/text/typed";
 import { type ReactElement, useMemo, useState } from "react";
+import type { FieldValues } from "react-hook-form";
+import type { z } from "zod";
+import type { TypedForm, Unfinished } from "@/components/form";
 import { QueryState } from "@/components/QueryView";
 import { LoadingState } from "@/components/States";
 import { useApiQuery } from "@/data/api/queries";
+import { fillIn, fingerprint, typedIn } from "../drafts";
 import { differingFrom, type FilledIn } from "../hooks/useFilledIn";
 import { type Reopened, useReopened } from "../hooks/useReopened";
 import { useRateSheet } from "../hooks/useRateSheet";
 import {
     type CalculatorDraft,
     calculatorDrafts,
+    type DraftKey,
     keepCalculatorDraft,
 } from "../storage/calculatorDrafts";
+import type { SavedScenario } from "../storage/scenarios";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { CALCULATORS } from "../calculators";
+import { WithForm } from "./WithForm";
 
 const GONE = { title: "This scenario has been deleted", message: "Your others are under Tools." };
 
 type InputsOf<Kind> = Extract<Calculation, { kind: Kind }>["inputs"];
 
-export interface Start<Values> {
+export interface Start<Checked> {
     kind: ScenarioKind;
-    /** The form's starting values, and those of its filled-in fields that the user has typed over. */
-    values: Values;
+    draftKey: DraftKey;
+    /** What to save, and a name for it. */
+    toScenario: (checked: Checked) => Calculation & { name: string };
+    /** Those of the filled-in fields that the user had typed over when it opened. */
     typed: string[];
     /** Today's, or the one that a reopened scenario was made with. */
     sheet: RateSheet;
@@ -34,49 +44,68 @@ export interface Start<Values> {
     restart: () => void;
 }
 
-interface CalculatorStartProps<Kind, Values> {
+type FormSchema = z.ZodType<unknown, FieldValues>;
+type ValuesOf<Schema> = Unfinished<z.input<Schema>>;
+
+interface CalculatorStartProps<Kind, Schema extends FormSchema> {
     kind: Kind;
+    schema: Schema;
+    toScenario: Start<z.output<Schema>>["toScenario"];
     scenarioId?: string;
+    /** Where its figures are kept between visits, if not under its kind. */
+    draftKey?: DraftKey;
     /** The fields that follow the sheet until they are typed in. */
-    fromSheet: (sheet: RateSheet) => Partial<Values>;
+    fromSheet: (sheet: RateSheet) => ValuesOf<Schema>;
     /** The other values to start from, given what was last here. */
-    fresh: (kept: Values | undefined) => Values;
-    reopen: (inputs: InputsOf<Kind>, sheet: RateSheet) => Values;
-    children: (start: Start<Values>) => ReactElement;
+    fresh: (
+        kept: (ValuesOf<Schema> & CalculatorDraft) | undefined,
+        sheet: RateSheet,
+    ) => ValuesOf<Schema>;
+    /** For a scenario that has no form of its own. */
+    reopen: (inputs: InputsOf<Kind>, sheet: RateSheet) => ValuesOf<Schema>;
+    children: (
+        start: Start<z.output<Schema>>,
+        form: TypedForm<z.input<Schema>, z.output<Schema>>,
+    ) => ReactElement;
 }
 
-/** A draft that doesn't name what was typed takes any figure for typed that no known sheet gave. */
-function typedIn(draft: CalculatorDraft, filledIn: FilledIn, examples: FilledIn): string[] {
-    const notExamples = differingFrom(draft, examples);
-    return (
-        draft.typed ??
-        differingFrom(draft, filledIn).filter((name) => name in draft && notExamples.includes(name))
-    );
-}
-
-function Started<Kind extends ScenarioKind, Values extends object>({
+function Started<Kind extends ScenarioKind, Schema extends FormSchema>({
     kind,
+    schema,
+    toScenario,
+    draftKey = kind,
     fromSheet,
     fresh,
     reopen,
     children,
     reopened,
     restart,
-}: CalculatorStartProps<Kind, Values> & Pick<Start<Values>, "reopened" | "restart">): ReactElement {
+}: CalculatorStartProps<Kind, Schema> &
+    Pick<Start<unknown>, "reopened" | "restart">): ReactElement {
     const today = useRateSheet();
     const [ownSheet, setOwnSheet] = useState(reopened && (reopened.scenario.sheet ?? today));
     const sheet = ownSheet ?? today;
-    const filledIn: FilledIn = useMemo(() => fromSheet(sheet), [fromSheet, sheet]);
+    const filledIn = useMemo(() => fromSheet(sheet) as FilledIn, [fromSheet, sheet]);
 
-    const [first] = useState(() => {
-        if (reopened) {
-            const values = reopen(reopened.scenario.inputs as InputsOf<Kind>, sheet);
-            return { values, typed: differingFrom(values, filledIn) };
-        }
-        const draft = fresh(calculatorDrafts.useStore.getState().value[kind] as Values | undefined);
-        const typed = typedIn(draft, filledIn, fromSheet(EXAMPLE_RATE_SHEET));
-        const following = Object.entries(filledIn).filter(([name]) => !typed.includes(name));
-        return { values: { ...draft, ...Object.fromEntries(following) }, typed };
+    /** Another program may have changed the inputs, and sent the form back as it was. */
+    function fromScenario({ form, inputs }: SavedScenario): CalculatorDraft {
+        const checked =
+            Array.isArray(form?.typed) && checkTyped(schema, fillIn(form, filledIn)).data;
+        if (checked && fingerprint(toScenario(checked).inputs) === fingerprint(inputs)) return form;
+        const values = reopen(inputs as InputsOf<Kind>, sheet) as object;
+        return { ...values, typed: differingFrom(values, filledIn) };
+    }
+
+    function fromLastVisit(): CalculatorDraft {
+        const kept = calculatorDrafts.useStore.getState().value[draftKey];
+        const draft = fresh(kept as never, sheet) as object;
+        const examples = fromSheet(EXAMPLE_RATE_SHEET) as FilledIn;
+        return { ...draft, typed: typedIn(draft, filledIn, examples) };
+    }
+
+    const [{ values, typed }] = useState(() => {
+        const draft = reopened ? fromScenario(reopened.scenario) : fromLastVisit();
+        return { values: fillIn(draft, filledIn) as ValuesOf<Schema>, typed: draft.typed ?? [] };
     });
 
     const made = reopened?.scenario;
@@ -85,14 +114,29 @@ function Started<Kind extends ScenarioKind, Values extends object>({
         : (made?.createdAt ?? "") < (today.updatedAt ?? "");
     const takeTodaysSheet =
         ownSheet && today.updatedAt && isOlder ? () => setOwnSheet(undefined) : undefined;
-    return children({ ...first, kind, sheet, filledIn, takeTodaysSheet, reopened, restart });
+    const start = {
+        kind,
+        draftKey,
+        toScenario,
+        typed,
+        sheet,
+        filledIn,
+        takeTodaysSheet,
+        reopened,
+        restart,
+    };
+    return (
+        <WithForm schema={schema} initial={values}>
+            {(form) => children(start, form)}
+        </WithForm>
+    );
 }
 
-function Ready<Kind extends ScenarioKind, Values extends object>({
+function Ready<Kind extends ScenarioKind, Schema extends FormSchema>({
     saved,
     ...props
-}: CalculatorStartProps<Kind, Values> & { saved?: ReturnType<typeof useReopened> }): ReactElement {
-    const { kind } = props;
+}: CalculatorStartProps<Kind, Schema> & { saved?: ReturnType<typeof useReopened> }): ReactElement {
+    const { kind, draftKey = kind } = props;
     const [round, setRound] = useState(0);
     const sheet = useApiQuery("GET /rate-sheet");
     const isSheetKnown = sheet.isFetched || Boolean(sheet.data?.updatedAt);
@@ -110,22 +154,22 @@ function Ready<Kind extends ScenarioKind, Values extends object>({
 
     function restart(): void {
         if (reopened) saved?.takeLatest();
-        else void keepCalculatorDraft(kind, undefined);
+        else void keepCalculatorDraft(draftKey, undefined);
         setRound(round + 1);
     }
 
     return <Started key={round} {...props} reopened={reopened} restart={restart} />;
 }
 
-function Reopening<Kind extends ScenarioKind, Values extends object>(
-    props: CalculatorStartProps<Kind, Values> & { scenarioId: string },
+function Reopening<Kind extends ScenarioKind, Schema extends FormSchema>(
+    props: CalculatorStartProps<Kind, Schema> & { scenarioId: string },
 ): ReactElement {
     return <Ready {...props} saved={useReopened(props.scenarioId)} />;
 }
 
 /** Holds a calculator back until its starting values are known. Only a saved one follows the list of scenarios. */
-export function CalculatorStart<Kind extends ScenarioKind, Values extends object>(
-    props: CalculatorStartProps<Kind, Values>,
+export function CalculatorStart<Kind extends ScenarioKind, Schema extends FormSchema>(
+    props: CalculatorStartProps<Kind, Schema>,
 ): ReactElement {
     const { scenarioId } = props;
     return scenarioId ? <Reopening {...props} scenarioId={scenarioId} /> : <Ready {...props} />;

@@ -1,8 +1,6 @@
 import { rateSource } from "@mortgage/core/finance/programs/rateSheet";
 import { type ReactElement, useEffect } from "react";
-import { type Control, useFormState } from "react-hook-form";
 import { Banner } from "@/components/Banner";
-import { useLeaveGuard } from "@/features/shell/StackScreen";
 import type { Start } from "./CalculatorStart";
 
 export const ELSEWHERE = {
@@ -11,18 +9,20 @@ export const ELSEWHERE = {
 };
 
 interface ReopenedNoticesProps {
-    start: Start<unknown>;
-    control: Control;
+    start: Start<never>;
+    isChanged: boolean;
     /** Makes every rate follow the sheet, typed or not. */
     dropRates: () => void;
 }
 
 /** What has happened since a scenario was saved. With nothing typed, the screen follows another device. */
-export function ReopenedNotices({ start, control, dropRates }: ReopenedNoticesProps): ReactElement {
+export function ReopenedNotices({
+    start,
+    isChanged,
+    dropRates,
+}: ReopenedNoticesProps): ReactElement {
     const { reopened, sheet, takeTodaysSheet, restart } = start;
-    const { isDirty } = useFormState({ control });
-    useLeaveGuard(isDirty);
-    const follows = reopened?.elsewhere === "changed" && !isDirty;
+    const follows = reopened?.elsewhere === "changed" && !isChanged;
     useEffect(() => {
         if (follows) restart();
     }, [follows, restart]);

@@ -1,6 +1,5 @@
-import { scenarioName } from "@mortgage/core/api/scenarios";
+import { type ScenarioBody, scenarioName } from "@mortgage/core/api/scenarios";
 import type { Calculation } from "@mortgage/core/finance/calculators/scenario";
-import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { randomUUID } from "expo-crypto";
 import Trash from "lucide-react-native/icons/trash-2";
 import { type ReactElement, useRef } from "react";
@@ -70,7 +69,7 @@ interface SaveSheetProps {
     /** Open while there is one. It is a suggestion. */
     name: string | null;
     /** The figures as they stand at the tap, since the rates can change while this is open. */
-    figures: () => Calculation & { sheet: RateSheet };
+    figures: () => Calculation & Pick<ScenarioBody, "sheet" | "form">;
     reopened?: Reopened;
     onSaved: () => void;
     onClose: () => void;

@@ -28,7 +28,7 @@ export function useFilledIn<Values extends FieldValues, Output>(
     );
     useEffect(() => {
         for (const name of differingFrom(form.getValues(), filledIn)) {
-            if (!typed.has(name)) form.setValue(name, filledIn[name], { shouldDirty: true });
+            if (!typed.has(name)) form.setValue(name, filledIn[name]);
         }
     }, [form, typed, filledIn]);
     return typed;

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import type { Loadable } from "@/components/QueryView";
 import { useApiQuery } from "@/data/api/queries";
+import { setScreenParams } from "@/navigation/navigate";
 import { revisionOf, type SavedScenario, useSavedScenarios } from "../storage/scenarios";
 
 export interface Reopened {
@@ -38,7 +39,10 @@ export function useReopened(scenarioId: string): {
     const opened: Reopened = {
         scenario: { ...versions[0], name: (latest ?? versions[0]).name },
         elsewhere: isDeleted ? "deleted" : isChanged ? "changed" : undefined,
-        onSaved: (saved) => setVersions([saved, ...versions]),
+        onSaved(saved) {
+            setVersions([saved, ...versions]);
+            setScreenParams({ scenarioId: saved.id });
+        },
     };
     return { query, opened, takeLatest };
 }

@@ -1,7 +1,8 @@
 import { startTransition, useEffect, useState } from "react";
 import { useDebouncedCallback } from "use-debounce";
 
-const TRAIL_MS = 60;
+/** Longer than the gap between keys, so that a figure is drawn once and not for each digit. */
+const TRAIL_MS = 250;
 
 /**
  * A value that follows a moment behind, for the long part of a screen. `useDeferredValue` would

@@ -2,16 +2,18 @@ import { type PublishedRateSheet, rateSheetBody } from "@mortgage/core/api/scena
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { FIGURES, PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs/programs";
 import { rateSource } from "@mortgage/core/finance/programs/rateSheet";
+import { SHEET_FIGURES, unusualFigures } from "@mortgage/core/finance/programs/sheetFigures";
 import { PROGRAMS } from "@mortgage/core/loan/kinds";
-import { formatPercent } from "@mortgage/core/text/amounts";
 import type { ReactElement } from "react";
 import type { z } from "zod";
 import { Banner } from "@/components/Banner";
 import { Columns } from "@/components/Columns";
+import { confirm } from "@/components/confirm";
 import { MoneyField, PercentField, useTypedForm } from "@/components/form";
 import { Section } from "@/components/Section";
 import { setCached } from "@/data/api/cache";
 import { request } from "@/data/api/client";
+import { cancelledError } from "@/data/api/errors";
 import { useApiQuery } from "@/data/api/queries";
 import { FormScreen } from "@/features/shell/FormScreen";
 import { QueryScreen } from "@/features/shell/StackScreen";
@@ -24,25 +26,21 @@ function limitHint(limit: { everywhere: number; costlyCounties: number }): strin
     return `${formatDollars(limit.everywhere)} to ${formatDollars(limit.costlyCounties)}, by county`;
 }
 
-function isNow(label: string, format: (figure: number) => string): (now: number | null) => string {
-    return (now) => `${label} is now ${now === null ? "blank" : format(now)}.`;
-}
+const CHANGES = Object.fromEntries(
+    SHEET_FIGURES.map(({ name, label, format }) => [
+        name,
+        (now: number | null) => `${label} is now ${now === null ? "blank" : format(now)}.`,
+    ]),
+);
 
-const CHANGES = {
-    ...Object.fromEntries(
-        PROGRAMS.map((program) => [
-            `rates.${program}`,
-            isNow(PROGRAM_SHORT_NAMES[program], formatPercent),
-        ]),
-    ),
-    armIndex: isNow("The ARM index", formatPercent),
-    armMargin: isNow("The ARM margin", formatPercent),
-    taxRate: isNow("Property tax", formatPercent),
-    closingCostRate: isNow("The share for closing costs", formatPercent),
-    insurancePerYear: isNow("Home insurance", formatDollars),
-    conformingLimit: isNow("The conforming limit", formatDollars),
-    fhaLimit: isNow("The FHA limit", formatDollars),
-};
+function confirmUnusual(doubts: string[]): Promise<boolean> {
+    return confirm({
+        title: doubts.length > 1 ? "Are these figures right?" : "Is this figure right?",
+        message: doubts.join("\n"),
+        action: "Publish anyway",
+        cancel: "Keep editing",
+    });
+}
 
 function RateSheetForm({ sheet }: { sheet: PublishedRateSheet }): ReactElement {
     const form = useTypedForm(rateSheetBody, sheet);
@@ -50,6 +48,8 @@ function RateSheetForm({ sheet }: { sheet: PublishedRateSheet }): ReactElement {
     const changes = Object.values(others.changes);
 
     async function publish(figures: z.output<typeof rateSheetBody>): Promise<void> {
+        const doubts = unusualFigures(figures, sheet);
+        if (doubts.length > 0 && !(await confirmUnusual(doubts))) throw cancelledError();
         const published = await others.save(
             (baseRevision) => request("PUT /rate-sheet", { body: { ...figures, baseRevision } }),
             () => request("GET /rate-sheet"),

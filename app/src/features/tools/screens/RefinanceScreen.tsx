@@ -22,7 +22,6 @@ import {
     SelectField,
     type TypedForm,
     type Unfinished,
-    useCheckedValues,
 } from "@/components/form";
 import { Stat, Story } from "@/components/Story";
 import { Row, Stack } from "@/components/Stack";
@@ -33,7 +32,7 @@ import { NO_FIGURE } from "../calculators";
 import { CalculatorStart, type Start } from "../components/CalculatorStart";
 import { rateHint, TERM_OPTIONS } from "../components/fields";
 import { useFaultsInside } from "../hooks/useFaultsInside";
-import { WithForm } from "../components/WithForm";
+import { createLiveResult } from "../components/liveResult";
 
 const { shape } = refinanceFields;
 const both = refinanceFields.pick({ closingCosts: true, oldMonthsLeft: true, newYears: true });
@@ -64,10 +63,7 @@ const SOURCES = [
     { value: "loans", label: "Two loans" },
 ];
 
-function useResult({ form }: Props): RefinanceResult | undefined {
-    const inputs = useCheckedValues(form);
-    return inputs && calculateRefinance(inputs);
-}
+const [LiveRefinance, useResult] = createLiveResult(calculateRefinance);
 
 function headlineOf(result?: RefinanceResult): { label: string; figure: string } {
     return {
@@ -86,8 +82,8 @@ function money(dollars?: number | null): string {
     return typeof dollars === "number" ? formatToTheCent(Math.abs(dollars)) : NO_FIGURE;
 }
 
-function Headline(props: Props): ReactElement {
-    const result = useResult(props);
+function Headline(): ReactElement {
+    const result = useResult();
     const most = Math.max(result?.oldPayment ?? 0, result?.newPayment ?? 0, 1);
     return (
         <Story
@@ -110,12 +106,12 @@ function Headline(props: Props): ReactElement {
     );
 }
 
-function Live(props: Props): ReactElement {
-    return <LiveFigure {...headlineOf(useResult(props))} />;
+function Live(): ReactElement {
+    return <LiveFigure {...headlineOf(useResult())} />;
 }
 
-function HigherTotal(props: Props): ReactElement | null {
-    const result = useResult(props);
+function HigherTotal(): ReactElement | null {
+    const result = useResult();
     const difference = result?.lifetimeDifference ?? 0;
     if (!result || difference >= 0 || result.monthlySavings <= 0) return null;
     return (
@@ -144,7 +140,7 @@ function TermFields({ form, optional }: Props & { optional?: boolean }): ReactEl
 /** From two payments the terms matter only to the lifetime figures, so they are asked for here. */
 function Lifetime({ form, asksTerms }: Props & { asksTerms: boolean }): ReactElement {
     const held = useFaultsInside(form, ["oldMonthsLeft", "newYears"]);
-    const { oldLifetime, newLifetime, lifetimeDifference } = useResult({ form }) ?? {};
+    const { oldLifetime, newLifetime, lifetimeDifference } = useResult() ?? {};
     const difference = lifetimeDifference ?? undefined;
     const isDearer = (difference ?? 0) < 0;
     return (
@@ -172,54 +168,54 @@ function Lifetime({ form, asksTerms }: Props & { asksTerms: boolean }): ReactEle
     );
 }
 
-function RefinanceCalculator({ start, form }: Props & { start: Start<Values> }): ReactElement {
+function RefinanceCalculator({
+    start,
+    form,
+}: Props & { start: Start<RefinanceInputs> }): ReactElement {
     const fromLoans = useWatch({ control: form.control, name: "from" }) === "loans";
     return (
-        <CalculatorFrame
-            start={start}
-            form={form}
-            live={<Live form={form} />}
-            toScenario={(inputs) => ({ kind: "refi", inputs, name: "Refinance" })}
-        >
-            <Headline form={form} />
-            <ChipsField form={form} name="from" label="Work it out from" options={SOURCES} />
-            {fromLoans && (
-                <>
-                    <MoneyField form={form} name="balance" label="Balance owed" />
+        <LiveRefinance form={form}>
+            <CalculatorFrame start={start} form={form} live={<Live />}>
+                <Headline />
+                <ChipsField form={form} name="from" label="Work it out from" options={SOURCES} />
+                {fromLoans && (
+                    <>
+                        <MoneyField form={form} name="balance" label="Balance owed" />
+                        <Columns>
+                            <PercentField form={form} name="oldRate" label="Old rate" />
+                            <PercentField
+                                form={form}
+                                name="newRate"
+                                label="New rate"
+                                hint={rateHint(start.sheet)}
+                            />
+                        </Columns>
+                    </>
+                )}
+                {!fromLoans && (
                     <Columns>
-                        <PercentField form={form} name="oldRate" label="Old rate" />
-                        <PercentField
+                        <MoneyField
                             form={form}
-                            name="newRate"
-                            label="New rate"
-                            hint={rateHint(start.sheet)}
+                            name="oldPayment"
+                            label="Old payment"
+                            hint="Principal and interest"
+                        />
+                        <MoneyField
+                            form={form}
+                            name="newPayment"
+                            label="New payment"
+                            hint="Principal and interest"
                         />
                     </Columns>
-                </>
-            )}
-            {!fromLoans && (
-                <Columns>
-                    <MoneyField
-                        form={form}
-                        name="oldPayment"
-                        label="Old payment"
-                        hint="Principal and interest"
-                    />
-                    <MoneyField
-                        form={form}
-                        name="newPayment"
-                        label="New payment"
-                        hint="Principal and interest"
-                    />
-                </Columns>
-            )}
-            <MoneyField form={form} name="closingCosts" label="Closing costs" />
-            {fromLoans && <TermFields form={form} />}
-            <MenuGroup>
-                <Lifetime form={form} asksTerms={!fromLoans} />
-            </MenuGroup>
-            <HigherTotal form={form} />
-        </CalculatorFrame>
+                )}
+                <MoneyField form={form} name="closingCosts" label="Closing costs" />
+                {fromLoans && <TermFields form={form} />}
+                <MenuGroup>
+                    <Lifetime form={form} asksTerms={!fromLoans} />
+                </MenuGroup>
+                <HigherTotal />
+            </CalculatorFrame>
+        </LiveRefinance>
     );
 }
 
@@ -229,11 +225,13 @@ function fromSheet({ rates }: RateSheet): Values {
 
 export default function RefinanceScreen({ scenarioId }: ScreenProps<"Refinance">): ReactElement {
     return (
-        <CalculatorStart<"refi", Values>
+        <CalculatorStart
+            schema={refinanceForm}
+            toScenario={(inputs) => ({ kind: "refi", inputs, name: "Refinance" })}
             kind="refi"
             scenarioId={scenarioId}
             fromSheet={fromSheet}
-            fresh={(kept) => kept ?? { from: "payments", newYears: 30 }}
+            fresh={(kept) => kept ?? { from: "payments", newYears: 30 as const }}
             reopen={(inputs) => {
                 const { oldPayment, newPayment } = calculateRefinance(inputs);
                 const fromLoans =
@@ -246,11 +244,7 @@ export default function RefinanceScreen({ scenarioId }: ScreenProps<"Refinance">
                 };
             }}
         >
-            {(start) => (
-                <WithForm schema={refinanceForm} initial={start.values}>
-                    {(form) => <RefinanceCalculator start={start} form={form} />}
-                </WithForm>
-            )}
+            {(start, form) => <RefinanceCalculator start={start} form={form} />}
         </CalculatorStart>
     );
 }

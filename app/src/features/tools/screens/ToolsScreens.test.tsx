@@ -4,6 +4,7 @@ import { drafts } from "@/features/application/storage/drafts";
 import { setCached } from "@/data/api/cache";
 import { refreshStale } from "@/data/changes/staleQueries";
 import { enqueue } from "@/data/outbox/outbox";
+import { confirm } from "@/components/confirm";
 import { toast } from "@/components/toast";
 import { shareFile } from "@/device/sharing/sharing";
 import { navigate } from "@/navigation/navigate";
@@ -14,10 +15,12 @@ import CompareScreen from "../compare/CompareScreen";
 import { calculatorDrafts, keepCalculatorDraft } from "../storage/calculatorDrafts";
 import { renameScenario, saveScenario } from "../storage/scenarios";
 import PaymentScreen from "./PaymentScreen";
+import RateSheetScreen from "./RateSheetScreen";
 
 jest.mock("@/device/sharing/sharing", () => ({ shareFile: jest.fn() }));
 jest.mock("@/navigation/navigate");
 jest.mock("@/components/toast");
+jest.mock("@/components/confirm");
 
 const NONE = { items: [], nextCursor: null };
 
@@ -110,11 +113,224 @@ test.each([
     // As release 0.1.0 kept them.
     [{ rate: 6.5 }, "7"],
     [{ rate: 4.25 }, "4.25"],
+    [{ rate: 4.25, amount: null }, "7"],
 ])("with %j kept from last time and 7%% on the sheet, the rate is %s", async (kept, shown) => {
     await show(<PaymentScreen />, { "GET /rate-sheet": () => sheetAt(7) }, async () => {
         await keepCalculatorDraft("payment", { amount: 300_000, years: 30, ...kept });
     });
     expect(await screen.findByLabelText("Interest rate")).toHaveDisplayValue(shown);
+});
+
+test("Payment says why a typed insurance rate adds nothing, and refuses a value below the loan", async () => {
+    await show(<PaymentScreen />);
+    await type("Loan amount", "300000");
+    await press(/^Tax, insurance/);
+    await type("Mortgage insurance rate", "1");
+    await screen.findByText("Mortgage insurance isn't counted yet");
+    await type("Home value", "320000");
+    await screen.findByText("$250.00");
+    await press(/^Tax, insurance/);
+    await type("Loan amount", "330000");
+    await screen.findByText("The home's value can't be less than the loan");
+    expect(screen.getByRole("button", { name: "Show what to fix" })).toBeVisible();
+});
+
+test("an unusual figure is published only once it is confirmed", async () => {
+    const server = await show(<RateSheetScreen />, { "PUT /rate-sheet": () => sheetAt(6) });
+    await type("30-year", "0.065");
+    jest.mocked(confirm).mockResolvedValueOnce(false).mockResolvedValueOnce(true);
+    await press("Save");
+    expect(confirm).toHaveBeenCalledWith(
+        expect.objectContaining({ message: "30-year is 0.065%, where 2% to 12% is usual." }),
+    );
+    expect(server.callsTo("PUT /rate-sheet")).toEqual([]);
+    await press("Save");
+    await waitFor(() => expect(server.callsTo("PUT /rate-sheet")).toHaveLength(1));
+});
+
+test("two clients of one name each keep their own figures", async () => {
+    const client = (id) => <AffordabilityScreen clientId={id} clientName="Jo Park" />;
+    await show(client("one"));
+    await type("Income before tax", "96k");
+    screen.unmount();
+    showScreen(client("two"));
+    expect(await screen.findByLabelText("Income before tax")).toHaveDisplayValue("");
+    screen.unmount();
+    showScreen(client("one"));
+    expect(await screen.findByLabelText("Income before tax")).toHaveDisplayValue("96,000");
+});
+
+describe("a comparison", () => {
+    const kept = {
+        purpose: "purchase",
+        price: 350_000,
+        downPayment: 12_250,
+        choices: [{ program: "conventional30" }, { program: "arm5_6" }],
+    };
+    const showKept = (element, draft = kept) =>
+        show(element, { "GET /rate-sheet": () => ({ ...sheetAt(7), armIndex: 5 }) }, async () => {
+            await keepCalculatorDraft("compare", draft);
+        });
+
+    test("raises a loan's down payment to its rule, which then follows the price and the others", async () => {
+        await showKept(<CompareScreen />, {
+            ...kept,
+            choices: [kept.choices[0], { program: "fha" }],
+        });
+        await press("Put down $17,500");
+        await screen.findByText("7%, $17,500 down");
+        await press(/^30-year .*Change$/);
+        await type("Interest rate", "6");
+        await press("Update loan");
+        await type("Home price", "340000");
+        await screen.findByText("6%, $17,000 down");
+        await type("Down payment", "50000");
+        await screen.findByText("6%, $50,000 down");
+    });
+
+    test("takes a loan whose fault is in a field of another program", async () => {
+        // As release 0.1.0 kept it, with a copy of the index of its day.
+        await showKept(<CompareScreen />, {
+            ...kept,
+            choices: [{ program: "arm5_6", armIndex: 4 }],
+        });
+        await press(/^5\/6 ARM .*Change$/);
+        await press(/^Points and fees/);
+        expect(screen.getByLabelText("Index")).toHaveDisplayValue("5");
+        await type("Index", "99");
+        await press("FHA", "radio");
+        await press("Update loan");
+        await screen.findByText("6.25%, $12,250 down");
+    });
+
+    test("stays when an affordability row or a price opens another", async () => {
+        await showKept(<AffordabilityScreen />);
+        await type("Income before tax", "96k");
+        await press(/^The most each program allows/);
+        await press(/^VA /);
+        screen.unmount();
+        showScreen(<CompareScreen {...jest.mocked(navigate).mock.lastCall[1]} />);
+        await screen.findByText("6.125%, $0 down");
+        screen.unmount();
+        showScreen(<CompareScreen price={500_000} />);
+        await screen.findByDisplayValue("500,000");
+        screen.unmount();
+        expect((await calculatorDrafts.read()).compare).toEqual(kept);
+    });
+});
+
+describe("a scenario that is saved and reopened", () => {
+    /** A server that keeps what it is sent. */
+    function shelf(items = []) {
+        const state = { items, sheet: sheetAt(6) };
+        const routes = {
+            "GET /rate-sheet": () => state.sheet,
+            "GET /scenarios": () => ({ ...NONE, items: state.items }),
+            "PUT /scenarios/:id": ({ params: { id }, body }) => {
+                const old = state.items.find((each) => each.id === id);
+                const saved = {
+                    id,
+                    createdAt: "2027-01-06",
+                    ...old,
+                    ...body,
+                    revision: body.newRevision,
+                };
+                state.items = [saved, ...state.items.filter((each) => each !== old)];
+                return saved;
+            },
+        };
+        return { state, routes };
+    }
+
+    async function saveAndReopen(state, Screen) {
+        await press("Save scenario");
+        await press("Save");
+        await waitFor(() => expect(state.items).toHaveLength(1));
+        screen.unmount();
+        state.sheet = { ...sheetAt(7, 2), conformingLimit: 900_000 };
+        setCached("GET /rate-sheet", {}, state.sheet);
+        showScreen(<Screen scenarioId={state.items[0].id} />);
+    }
+
+    test("as a comparison is exactly as left, and what was filled in follows the price", async () => {
+        const { state, routes } = shelf();
+        await show(<CompareScreen price={400_000} />, routes);
+        await press("Use percent", "radio");
+        await type("Down payment", "10");
+        await press(/^First home, veteran/);
+        await press("Veteran", "checkbox");
+        await press("Compare loans");
+        await press(/^30-year .*Change$/);
+        await type("Down payment for this loan", "80000");
+        await press("Update loan");
+        await saveAndReopen(state, CompareScreen);
+
+        await screen.findByText("6%, $80,000 down");
+        expect(screen.getByText("Veteran")).toBeVisible();
+        expect(screen.getByLabelText("Down payment")).toHaveDisplayValue("10");
+        await type("Home price", "600000");
+        await screen.findByText("6.125%, $60,000 down");
+        await press(/^Each month/);
+        await screen.findByLabelText(/^Property tax: 30-year \$550/);
+        await press("Use today's rates");
+        await screen.findByLabelText(/^Property tax: 30-year \$1,000/);
+        expect(screen.getByText("7%, $80,000 down")).toBeVisible();
+    });
+
+    test("as a budget keeps the price being checked, and its programs' rates", async () => {
+        const { state, routes } = shelf();
+        await show(<AffordabilityScreen />, routes);
+        await type("Income before tax", "96k");
+        await type("Down payment", "40k");
+        await press(/^Can I afford this one/);
+        await type("Home price", "200000");
+        await screen.findByText("The $200,000 home fits.");
+        await saveAndReopen(state, AffordabilityScreen);
+
+        expect(await screen.findByLabelText("Home price")).toHaveDisplayValue("200,000");
+        await press(/^The most each program allows/);
+        expect(screen.getAllByText(/a month at/)[0]).toHaveTextContent(/at 6%$/);
+    });
+
+    test("from release 0.1.0 has its figures, and its tax follows the price", async () => {
+        const options = [
+            { program: "conventional30", rate: 5, downPayment: 20_000 },
+            { program: "va", rate: 5.5, downPayment: 14_000 },
+        ];
+        const inputs = { price: 400_000, taxPerYear: 6000, closingCosts: 7777, options };
+        const { routes } = shelf([
+            { id: "s1", kind: "compare", name: "Old", inputs, createdAt: "2027-01-01" },
+        ]);
+        await show(<CompareScreen scenarioId="s1" />, routes);
+        await screen.findByText("5%, $20,000 down");
+        expect(screen.getByLabelText("Down payment")).toHaveDisplayValue("14,000");
+        expect(screen.getByText("Veteran")).toBeVisible();
+        expect(screen.getByText("1.5% tax, $0 insurance, $7,777 closing costs")).toBeVisible();
+    });
+
+    const inputs = { amount: 300_000, rate: 6, years: 30 };
+    const plan = { id: "s1", kind: "payment", name: "Plan", inputs, createdAt: "2027-01-06" };
+
+    test("shows its inputs, if a program has changed them under its form", async () => {
+        const form = { ...inputs, amount: 1000, typed: [] };
+        await show(<PaymentScreen scenarioId="s1" />, shelf([{ ...plan, form }]).routes);
+        expect(await screen.findByLabelText("Loan amount")).toHaveDisplayValue("300,000");
+    });
+
+    test("and saved as a new one takes the next changes in the new one", async () => {
+        const { state, routes } = shelf([plan]);
+        await show(<PaymentScreen scenarioId="s1" />, routes);
+        for (const [rate, action] of [
+            [5, "Save as a new one"],
+            [4, "Save changes"],
+        ]) {
+            await type("Interest rate", `${rate}`);
+            await press("Save scenario");
+            await press(action);
+            await waitFor(() => expect(state.items[0].inputs.rate).toBe(rate));
+        }
+        expect(state.items.slice(1)).toEqual([plan]);
+    });
 });
 
 describe("a saved scenario", () => {

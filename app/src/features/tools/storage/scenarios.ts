@@ -63,8 +63,8 @@ function remember(id: string, saved?: Scenario): void {
 }
 
 function put({ scenario, only, baseRevision }: Change, attempt: Attempt): Promise<Scenario> {
-    const { id, name, kind, inputs, sheet, revision: newRevision } = scenario;
-    const figures = { kind, inputs, sheet, baseRevision, newRevision };
+    const { id, name, kind, inputs, sheet, form, revision: newRevision } = scenario;
+    const figures = { kind, inputs, sheet, form, baseRevision, newRevision };
     const body = { ...figures, name: only ? undefined : name } as ScenarioEdit;
     return request("PUT /scenarios/:id", { params: { id }, body, ...attempt });
 }
