@@ -8,7 +8,7 @@ const BOTH_ENGINES = [
     "server/test/{access,formats,sequences}/*.test.ts",
     "server/test/overlaps.test.ts",
     "server/test/operations/{backup,crash,deadConnection,fuzz,key,outages,races,s3}.test.ts",
-    "server/src/{http,listings,messages,news,notifications}/*.test.ts",
+    "server/src/{http,listings,loanLimits,messages,news,notifications}/*.test.ts",
     "server/src/documents/deliveries.test.ts",
     "server/src/views/pipeline.test.ts",
 ];

@@ -8,7 +8,7 @@ import { cruise } from "dependency-cruiser";
 const SERVER_FLOORS = [
     ...["cli", "demo", "backup", "product", "migrations", "workflows", "views"],
     ...["notifications", "partners", "messages", "denials", "letters", "listings", "documents"],
-    ...["conditions", "milestones", "application", "news", "scenarios"],
+    ...["conditions", "milestones", "application", "news", "scenarios", "loanLimits"],
     ...["loan", "accounts", "events", "http", "platform"],
 ];
 

@@ -10,6 +10,7 @@ import { serviceArea } from "./http/serviceArea";
 import { lettersArea } from "./letters";
 import { listingsArea } from "./listings";
 import { loadLoan } from "./loan/store";
+import { loanLimitsArea } from "./loanLimits";
 import { messagesArea } from "./messages";
 import { milestonesArea } from "./milestones";
 import { newsArea } from "./news";
@@ -33,6 +34,7 @@ export const AREAS: Area[] = [
     denialsArea,
     partnersArea,
     scenariosArea,
+    loanLimitsArea,
     messagesArea,
     listingsArea,
     newsArea,

@@ -7,6 +7,7 @@ import { documentRoutes } from "./documents";
 import { homeRoutes } from "./home";
 import { letterRoutes } from "./letters";
 import { listingRoutes } from "./listings";
+import { loanLimitRoutes } from "./loanLimits";
 import { loanRoutes } from "./loans";
 import { messageRoutes } from "./messages";
 import { milestoneRoutes } from "./milestones";
@@ -31,6 +32,7 @@ export const routes = {
     ...letterRoutes,
     ...partnerRoutes,
     ...scenarioRoutes,
+    ...loanLimitRoutes,
     ...messageRoutes,
     ...listingRoutes,
     ...newsRoutes,

@@ -3,14 +3,14 @@ import { countOf } from "@mortgage/core/finance/money/format";
 import { readListings, type ListingsFile } from "../listings/import/readListings";
 import { storeHomes } from "../listings/import/storeHomes";
 import { codeOf, CommandError } from "../platform/errors";
+import { FILE_PROBLEMS } from "./fileProblems";
 import { withServices } from "./services";
 
 const LARGEST_MB = 400;
 const HOMES_PER_REPORT = 10_000;
 
 const PROBLEMS: Record<string, string> = {
-    ENOENT: "There is no such file.",
-    EISDIR: "It is a folder.",
+    ...FILE_PROBLEMS,
     ERR_ENCODING_INVALID_ENCODED_DATA:
         'It is not UTF-8 text. In a spreadsheet, save it as "CSV UTF-8".',
 };

@@ -52,6 +52,13 @@ program
     .action(async (file) => (await import("./listings")).listingsImport(file));
 
 program
+    .command("limits")
+    .description("manage the county loan limits")
+    .command("import <file>")
+    .description("load HUD's FHA or conforming county file, also while the server runs")
+    .action(async (file) => (await import("./limits")).limitsImport(file));
+
+program
     .command("backup <file>")
     .description("write everything stored to one archive, also while the server runs")
     .option("--allow-missing", "write it even if the store has lost files")

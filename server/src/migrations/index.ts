@@ -13,6 +13,7 @@ import { createPartnerTables } from "./firstTables/partners";
 import type { Migrations } from "../platform/database/migrate";
 import { createPlatformTables } from "./firstTables/platform";
 import { createScenarioTables } from "./firstTables/scenarios";
+import { createCountyLimits } from "./countyLimits";
 import { addDocumentPlaces } from "./documentPlaces";
 import { rewordPlacesAndNames } from "./listingPlaces";
 import { recordInvitesAndAskers } from "./invitesAndAskers";
@@ -42,4 +43,5 @@ export const MIGRATIONS: Migrations = {
     "020-document-places": addDocumentPlaces,
     "021-invites-and-askers": recordInvitesAndAskers,
     "022-listing-places": rewordPlacesAndNames,
+    "023-county-limits": createCountyLimits,
 };

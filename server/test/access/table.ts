@@ -6,6 +6,7 @@ import documents from "./documents";
 import exported from "./exports";
 import letters from "./letters";
 import listings from "./listings";
+import loanLimits from "./loanLimits";
 import loans from "./loans";
 import messages from "./messages";
 import milestones from "./milestones";
@@ -26,6 +27,7 @@ export const ACCESS_TABLE: AccessCases = {
     ...letters,
     ...partners,
     ...scenarios,
+    ...loanLimits,
     ...messages,
     ...listings,
     ...news,

@@ -14,7 +14,7 @@ const KINDS = [
 ];
 
 /** Opens the system's picker. Cancelling it gives no files. */
-export async function pickFiles({ multiple = true } = {}): Promise<GivenFile[]> {
-    const { assets } = await getDocumentAsync({ type: KINDS, multiple });
+export async function pickFiles({ multiple = true, type = KINDS } = {}): Promise<GivenFile[]> {
+    const { assets } = await getDocumentAsync({ type, multiple });
     return (assets ?? []).map(({ name, size, uri }) => ({ name, size, uri }));
 }

@@ -1,7 +1,11 @@
 import type { Program } from "../../loan/kinds";
+import type { Day } from "../../time/days";
 import { familyOf } from "./programs";
 
-export type LimitKind = "conforming" | "fha";
+export const LIMIT_KINDS = ["conforming", "fha"] as const;
+export type LimitKind = (typeof LIMIT_KINDS)[number];
+
+export const LIMIT_NAMES: Record<LimitKind, string> = { conforming: "conforming", fha: "FHA" };
 
 /** Dollars, for one to four units. */
 export const LOAN_LIMITS = {
@@ -61,4 +65,16 @@ export function loanLimit(program: Program, place: Place, units = 1): LoanLimit 
     const isCurrent = county ? place.countyLimits![`${kind}Year`]! >= year : Boolean(known);
     const highest = Math.floor(ceiling[units - 1] * (isRemote(place.state) ? remote.multiple : 1));
     return { sure, most: isCurrent ? sure : Math.max(sure, highest) };
+}
+
+/** What to tell the lender once the built-in limits are a past year's. */
+export function outdatedLimitsNotice(today: Day): string | null {
+    const year = Number(today.slice(0, 4));
+    if (year <= LOAN_LIMITS.year) return null;
+    return `The built-in loan limits are for ${LOAN_LIMITS.year}, which has passed. They still apply wherever no county with ${year}'s limits is chosen, until a newer release is installed.`;
+}
+
+/** "3,234 counties for 2027" */
+export function describeLimitFile({ year, counties }: { year: number; counties: number }): string {
+    return `${counties.toLocaleString("en-US")} ${counties === 1 ? "county" : "counties"} for ${year}`;
 }

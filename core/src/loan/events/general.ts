@@ -34,6 +34,7 @@ export const GENERAL_EVENTS = {
     searchesChanged: rule({ stale: ["searches"] }),
     scenariosChanged: rule({ stale: ["scenarios"] }),
     ratesPublished: rule({ stale: ["rates"] }),
+    loanLimitsLoaded: rule({ stale: ["rates"] }),
     lenderChanged: rule({ stale: ["everything"] }),
     inboxRead: rule({ stale: ["inbox"] }),
 

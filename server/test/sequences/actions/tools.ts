@@ -1,5 +1,6 @@
 import { readListings } from "../../../src/listings/import/readListings";
 import { storeHomes } from "../../../src/listings/import/storeHomes";
+import { hudFile, hudUpload, TRAVIS } from "../../hudFiles";
 import type { User } from "../model";
 import { action, type Actions, type Walk } from "../walk";
 
@@ -48,6 +49,12 @@ export default {
         const body = await walk.read(officer, "GET /rate-sheet");
         body.rates.conventional30 = body.rates.fha = walk.pick([5.5, 6.5, 7.5]);
         await walk.send(officer, "PUT /rate-sheet", { body });
+    }),
+
+    "load county limits": action(0.4, "POST /loan-limits/files", (walk) => {
+        const counties = [{ ...TRAVIS, oneUnit: 900_000 + walk.step }];
+        const file = hudFile({ kind: walk.pick(["fha", "conforming"] as const), counties });
+        return walk.send(walk.pickUser("officer"), "POST /loan-limits/files", hudUpload(file));
     }),
 
     "save a scenario": action(0.7, "POST /scenarios", (walk) => {

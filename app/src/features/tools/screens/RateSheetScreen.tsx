@@ -15,6 +15,7 @@ import { setCached } from "@/data/api/cache";
 import { request } from "@/data/api/client";
 import { cancelledError } from "@/data/api/errors";
 import { useApiQuery } from "@/data/api/queries";
+import { LimitFiles } from "@/features/places/components/LimitFiles";
 import { FormScreen } from "@/features/shell/FormScreen";
 import { QueryScreen } from "@/features/shell/StackScreen";
 import { useOthersChanges } from "@/features/shell/useOthersChanges";
@@ -116,6 +117,7 @@ function RateSheetForm({ sheet }: { sheet: PublishedRateSheet }): ReactElement {
                     />
                 </Columns>
             </Section>
+            <LimitFiles />
         </FormScreen>
     );
 }

@@ -1,0 +1,74 @@
+import { STATES } from "@mortgage/core/loan/application/states";
+import type { ReactElement } from "react";
+import { type FieldPath, type FieldValues, useWatch } from "react-hook-form";
+import { type FieldProps, SelectField } from "@/components/form";
+import { useCounties } from "../hooks/useCounties";
+
+/** The armed forces' codes are for mail, and no home stands in them. */
+const STATE_OPTIONS = Object.entries(STATES)
+    .filter(([, name]) => !name.startsWith("Armed Forces"))
+    .map(([value, label]) => ({ value, label }));
+
+type Named<Values extends FieldValues> = NoInfer<FieldPath<Values>>;
+
+/**
+ * Draws nothing unless the state's counties are loaded. A county's code means another county in
+ * another state, so whatever changes the state must clear it.
+ */
+export function CountyField<Values extends FieldValues>({
+    state,
+    ...field
+}: Pick<FieldProps<Values>, "form" | "name"> & { state?: string | null }): ReactElement | null {
+    const counties = useCounties(state);
+    if (counties.length === 0) return null;
+    const options = counties.map(({ code, name }) => ({ value: code, label: name }));
+    return (
+        <SelectField<Values, string | null>
+            {...field}
+            optional
+            label="County"
+            hint="Loan limits are higher in some counties."
+            options={[{ value: null, label: "Not sure yet" }, ...options]}
+        />
+    );
+}
+
+interface PlaceFieldsProps<Values extends FieldValues> extends Pick<
+    FieldProps<Values>,
+    "form" | "hint" | "optional"
+> {
+    stateName: Named<Values>;
+    countyName: Named<Values>;
+    /** Called when another state is chosen, with the one before it. */
+    onState?: (state: string, before: string | undefined) => void;
+}
+
+/** A state, and then its county. */
+export function PlaceFields<Values extends FieldValues>({
+    form,
+    stateName,
+    countyName,
+    onState,
+    ...stateField
+}: PlaceFieldsProps<Values>): ReactElement {
+    const state: string | undefined =
+        useWatch({ control: form.control, name: stateName }) || undefined;
+    function changeState(next: string): void {
+        if (next === state) return;
+        form.setValue(countyName, null as never, { shouldDirty: true });
+        onState?.(next, state);
+    }
+    return (
+        <>
+            <SelectField
+                {...stateField}
+                form={form}
+                name={stateName}
+                label="State"
+                options={STATE_OPTIONS}
+                onChange={changeState}
+            />
+            <CountyField form={form} name={countyName} state={state} />
+        </>
+    );
+}
