@@ -216,6 +216,10 @@ test("a new agent's invite asks about their officer and about sharing, and its l
         "can read its messages with Dana Whitfield",
     );
     await checkScreen(page, "Invite-officer");
+    await page.route("**/redeem", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await button(page, "Keep Dana Whitfield").click();
+    await expect(page.getByTestId("toast")).toBeVisible();
+    await button(page, "Accept invite").click();
     await button(page, "Keep Dana Whitfield").click();
     await confirm(page, "Share my loan");
     await expect(page.getByTestId("toast")).toContainText("sees your loan once you submit it");

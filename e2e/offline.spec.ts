@@ -50,6 +50,7 @@ test("a sign-in that runs out in the wizard comes back to the same field, for it
 
     const address = page.getByLabel("E-mail address", { exact: true });
     await expect(address).toHaveValue("");
+    await expect(page).toHaveTitle("Home Loans");
     const other = await people.borrower();
     await proveAddress(page, server, other.user.email, 1);
     await expect(page.getByRole("tab", { name: "Loan", selected: true })).toBeVisible();

@@ -18,7 +18,7 @@ const DEPENDS_ON: Record<QueryRoute, Topic[]> = {
     "GET /invites/:code": [],
     "GET /lender": [],
     "GET /me": ["people"],
-    "GET /me/invites/:code": ["people"],
+    "GET /me/invites/:code": [],
     "GET /me/password": ["people"],
     "GET /me/team": ["people"],
     "GET /me/deletion": ["loan"],

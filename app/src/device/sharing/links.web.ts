@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { APP_NAME } from "@/utils/appName";
 
 /** The navigator reads the link from the address bar, which keeps it through a sign-in. */
 export const useOpenedLink = create<{ url: string | null }>(() => ({ url: location.href }));
@@ -14,5 +15,6 @@ export function setOpenedLink(url: string): void {
 
 export function forgetOpenedLink(): void {
     history.replaceState(null, "", `${process.env.EXPO_BASE_URL}/`);
+    document.title = APP_NAME;
     useOpenedLink.setState({ url: null });
 }

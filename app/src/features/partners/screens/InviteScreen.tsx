@@ -49,7 +49,10 @@ function Offer({ code, invite }: { code: string; invite: InviteOutlook }): React
 export default function InviteScreen({ code }: ScreenProps<"Invite">): ReactElement {
     const query = useApiQuery("GET /me/invites/:code", { params: { code }, persist: false });
     const { data, error } = query;
-    const joined = data?.joined;
+    // As it was first found. After a lost reply it is used, and the next tap must still go through.
+    const [invite, setInvite] = useState(data);
+    if (data && !invite) setInvite(data);
+    const joined = invite?.joined;
     useEffect(() => {
         if (joined) goHome();
     }, [joined]);
@@ -63,8 +66,8 @@ export default function InviteScreen({ code }: ScreenProps<"Invite">): ReactElem
                     message={error.message}
                     action={CONTINUE}
                 />
-            ) : data && !joined ? (
-                <Offer code={code} invite={data} />
+            ) : invite && !joined ? (
+                <Offer code={code} invite={invite} />
             ) : (
                 <QueryState query={query} />
             )}

@@ -53,7 +53,7 @@ function Consents({ loans, agent }: { loans: Loan[]; agent: Contact }): ReactEle
         return (
             <Banner
                 title="Nothing is shared yet"
-                message="You choose whether to share your loan in the last step of your application."
+                message="Your agent sees your loan once you submit it, if you have agreed. That choice is in the last step of your application."
             />
         );
     }
