@@ -28,6 +28,7 @@ export const LEFT_OUT: Partial<Record<RouteKey, string>> = {
     "GET /notifications": "It is the poll that every step ends with.",
     "GET /invites/:code": "It is read before sign-in, when nothing polls.",
     "GET /me/invites/:code": "It is read once, just before the code is used.",
+    "GET /me/password": "The clock alone changes it, and its form asks again when refused.",
     "GET /health": "It never changes.",
     "GET /openapi.json": "It never changes.",
 };
