@@ -81,9 +81,9 @@ const sameSsn = z
     .boolean()
     .optional()
     .describe("A reply says so where the two masks stand for one number. It is never stored");
-const person = z.object({ ...details, residences });
+const borrower = z.object({ ...details, livesInProperty, residences });
 export const people = z.object({
-    borrower: z.object({ ...details, livesInProperty, residences }),
+    borrower,
     coBorrower: gate(
         "Who is borrowing",
         { ...details, sameSsn, livesWithBorrower, residences },
@@ -91,5 +91,5 @@ export const people = z.object({
     ),
 });
 
-export type Person = z.infer<typeof person>;
+export type Person = Omit<z.infer<typeof borrower>, "livesInProperty">;
 export type Residence = z.infer<typeof residence>;
