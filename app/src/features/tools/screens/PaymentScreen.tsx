@@ -53,18 +53,19 @@ function Headline(): ReactElement {
             detail={
                 inputs
                     ? `${inputs.years} years at ${formatPercent(inputs.rate)}`
-                    : "Fill in the loan below"
+                    : "Finish the figures below"
             }
         />
     );
 }
 
 function Live(): ReactElement {
-    const total = usePayment()?.result.total;
+    const { inputs, result } = usePayment() ?? {};
+    const isLeftOut = inputs?.mortgageInsuranceRate && !result?.mortgageInsurance;
     return (
         <LiveFigure
-            label="Monthly payment"
-            figure={total === undefined ? total : formatToTheCent(total)}
+            label={isLeftOut ? "Without mortgage insurance" : "Monthly payment"}
+            figure={result && formatToTheCent(result.total)}
         />
     );
 }

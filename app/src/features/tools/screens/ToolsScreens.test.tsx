@@ -127,6 +127,7 @@ test("Payment says why a typed insurance rate adds nothing, and refuses a value 
     await press(/^Tax, insurance/);
     await type("Mortgage insurance rate", "1");
     await screen.findByText("Mortgage insurance isn't counted yet");
+    expect(screen.getByTestId("live-figure")).toHaveTextContent(/^Without mortgage insurance/);
     await type("Home value", "320000");
     await screen.findByText("$250.00");
     await press(/^Tax, insurance/);
