@@ -19,6 +19,7 @@ import { rewordPlacesAndNames } from "./listingPlaces";
 import { recordInvitesAndAskers } from "./invitesAndAskers";
 import { rebuildLoanRecord } from "./loanRecord";
 import { addPostRevisions } from "./postRevisions";
+import { freezeScenarioSheets } from "./scenarioSheets";
 import { freezeSignedCopies } from "./signedCopies";
 
 /** A released step never changes: add a new one after the last. */
@@ -40,6 +41,7 @@ export const MIGRATIONS: Migrations = {
     "015-loan-record": rebuildLoanRecord,
     "016-signed-copies": freezeSignedCopies,
     "017-post-revisions": addPostRevisions,
+    "018-scenario-sheets": freezeScenarioSheets,
     "020-document-places": addDocumentPlaces,
     "021-invites-and-askers": recordInvitesAndAskers,
     "022-listing-places": rewordPlacesAndNames,
