@@ -15,6 +15,7 @@ import { newsRoutes } from "./news";
 import { notificationRoutes } from "./notifications";
 import { partnerRoutes } from "./partners";
 import { pipelineRoutes } from "./pipeline";
+import { qualifyingRoutes } from "./qualifying";
 import { scenarioRoutes } from "./scenarios";
 import { serviceRoutes } from "./service";
 
@@ -26,6 +27,7 @@ export const routes = {
     ...homeRoutes,
     ...pipelineRoutes,
     ...applicationRoutes,
+    ...qualifyingRoutes,
     ...milestoneRoutes,
     ...conditionRoutes,
     ...documentRoutes,

@@ -36,6 +36,7 @@ const DEPENDS_ON: Record<QueryRoute, Topic[]> = {
     "GET /loans/:id/home": ["loan", "people"],
     "GET /loans/:id/overview": ["loan", "people", "rates"],
     "GET /loans/:id/application": ["loan", "application"],
+    "GET /loans/:id/qualification": ["loan", "application", "rates"],
     "GET /loans/:id/history": ["loan", "history", "people"],
     "GET /loans/:id/denial": ["loan"],
     "GET /loans/:id/milestones": ["loan"],

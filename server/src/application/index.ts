@@ -15,6 +15,7 @@ import type { LoanRecord } from "../loan/store";
 import { notFound } from "../platform/errors";
 import { transact, type Services } from "../platform/services";
 import { presentStep } from "./masking";
+import { qualifyingRoutes } from "./qualifying";
 import { openDraft, reuseLastAnswers, saveStep, stepNumber } from "./steps";
 import { loadApplication, readAmendments, readSteps, readSubmission } from "./store";
 
@@ -50,6 +51,8 @@ async function presentApplication(
 
 export const applicationArea: Area = {
     routes(api) {
+        qualifyingRoutes(api);
+
         api.on("GET /loans/:id/application", async (ctx, { params, query }) =>
             presentApplication(ctx, await openLoan(ctx, params.id, "finances"), query.version),
         );

@@ -1,11 +1,11 @@
-import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import {
     describeApplication,
-    summaryRows,
     type Row,
     type Section,
 } from "@mortgage/core/loan/application/describe";
 import type { Application } from "@mortgage/core/loan/application/schema";
+import { qualify, type Setting } from "@mortgage/core/loan/qualifying/qualify";
+import { summaryRows } from "@mortgage/core/loan/qualifying/summaryRows";
 
 /** An application written out, with whole SSNs. A reply's schema leaves those out. */
 export interface WrittenCopy {
@@ -13,9 +13,13 @@ export interface WrittenCopy {
     sections: Section[];
 }
 
-export function writeOut(application: Application, sheet: RateSheet | null): WrittenCopy {
+export function writeOut(
+    application: Application,
+    setting: Setting,
+    knowsRate = true,
+): WrittenCopy {
     return {
-        summary: summaryRows(application, sheet),
+        summary: summaryRows(qualify(application, setting), knowsRate ? setting.sheet : null),
         sections: describeApplication(application, true),
     };
 }

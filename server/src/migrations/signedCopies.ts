@@ -23,7 +23,7 @@ export async function freezeSignedCopies(
         const place = `application/${loanId}/signed`;
         const old = cipher.open<{ original: Application; submittedAt: string }>(sealed, place);
         const isSame = sheet.updatedAt === null || sheet.updatedAt <= old.submittedAt;
-        const copy = writeOut(old.original, isSame ? sheet : null);
+        const copy = writeOut(old.original, { sheet, today: old.submittedAt.slice(0, 10) }, isSame);
         await db
             .updateTable("submissions")
             .set({ sealed: cipher.seal({ ...old, version: 1, copy }, place) })

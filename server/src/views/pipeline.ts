@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from "@mortgage/core/api/fields";
 import type { PipelineLoan } from "@mortgage/core/api/pipeline";
 import { formatAddress } from "@mortgage/core/loan/application/applicants";
-import { summarize } from "@mortgage/core/loan/application/summary";
+import { qualify } from "@mortgage/core/loan/qualifying/qualify";
 import { deadlinesOf } from "@mortgage/core/loan/deadlines";
 import {
     MOST_COUNTED,
@@ -17,6 +17,7 @@ import type { SelectQueryBuilder } from "kysely";
 import { loadLender } from "../accounts/lender";
 import type { UserRow } from "../accounts/tables";
 import { activeUser, personOn } from "../accounts/users";
+import { loadSetting } from "../application/qualifying";
 import { loadApplication, type SubmittedApplication } from "../application/store";
 import type { Api, Ctx } from "../http/call";
 import { countValidLetters, preApprovedPrice } from "../letters/limits";
@@ -25,7 +26,6 @@ import { holderOf, loadLoans, presentLoan, type LoanRecord } from "../loan/store
 import { milestonesOf } from "../milestones/store";
 import { mapPage, toPage } from "../platform/database/paging";
 import type { Tables } from "../platform/database/types";
-import { loadRateSheet } from "../scenarios/rateSheet";
 
 async function presenter(ctx: Ctx): Promise<(row: LoanRecord) => PipelineLoan> {
     const { timeZone } = await loadLender(ctx.db);
@@ -114,7 +114,7 @@ export function pipelineRoutes(api: Api): void {
             },
             agent: (await activeUser(ctx.db, agent?.userId ?? null)) ?? null,
             address: formatAddress(application.property.address) || null,
-            ratios: summarize(application, await loadRateSheet(ctx.db)),
+            ratios: qualify(application, await loadSetting(ctx)),
         };
     });
 }

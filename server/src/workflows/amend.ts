@@ -2,13 +2,14 @@ import { isDeepStrictEqual } from "node:util";
 import type { Amendment } from "@mortgage/core/api/application";
 import type { Received } from "@mortgage/core/api/routes";
 import { amendmentProblems, withAmendedStep } from "@mortgage/core/loan/application/amendment";
-import { undoesApproval } from "@mortgage/core/loan/application/approvalBasis";
+import { undoesApproval } from "@mortgage/core/loan/qualifying/approvalBasis";
 import { amendedChanges } from "@mortgage/core/loan/application/changes";
 import { finishDraft } from "@mortgage/core/loan/application/applicable";
 import { draftFrom, STEP_KEYS } from "@mortgage/core/loan/application/steps";
 import { lenderToday } from "../accounts/lender";
 import { unmask } from "../application/masking";
 import { readPayload, stepChanged } from "../application/steps";
+import { loadSetting } from "../application/qualifying";
 import { readSteps, writeAmendment, writeStep } from "../application/store";
 import { requestDocuments } from "../conditions/checklist";
 import type { Api, UserTx } from "../http/call";
@@ -19,7 +20,7 @@ import { recordEvent } from "../loan/events";
 import { updateLoan, type LoanRecord } from "../loan/store";
 import { Refusal } from "../platform/errors";
 import { newId } from "../platform/ids";
-import { loadRateSheet } from "../scenarios/rateSheet";
+
 import { loanTerms } from "./submit";
 
 type Correction = Received<"POST /loans/:id/amendments", "body">;
@@ -59,7 +60,7 @@ async function amend(tx: UserTx, loan: LoanRecord, correction: Correction): Prom
     await requestDocuments(tx, loan, application, before);
     const event = { step, officerName: tx.user.name };
     await recordEvent(tx, loan, "amended", event, { refId: amendment.id });
-    const approval = { ...(await letterTerms(tx, loan)), sheet: await loadRateSheet(tx.db) };
+    const approval = { ...(await letterTerms(tx, loan)), ...(await loadSetting(tx)) };
     if (undoesApproval(before, application, approval)) await lapseLimits(tx, loan);
     return amendment;
 }

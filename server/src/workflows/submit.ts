@@ -6,10 +6,11 @@ import { findProblems } from "@mortgage/core/loan/application/problems";
 import { finishDraft } from "@mortgage/core/loan/application/applicable";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { draftFrom, STEP_KEYS, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
-import { loanFigures } from "@mortgage/core/loan/application/summary";
+import { loanFigures } from "@mortgage/core/loan/application/figures";
 import type { Day } from "@mortgage/core/time/days";
 import { lenderToday } from "../accounts/lender";
 import { stepChanged } from "../application/steps";
+import { loadSetting } from "../application/qualifying";
 import { readSteps, writeStep, writeSubmission, type StoredStep } from "../application/store";
 import { writeOut } from "../application/writtenCopy";
 import { requestDocuments } from "../conditions/checklist";
@@ -22,7 +23,6 @@ import { holderOf, presentLoan, updateLoan, type LoanRecord } from "../loan/stor
 import type { LoanRow } from "../loan/tables";
 import { startMilestones } from "../milestones/store";
 import { Refusal } from "../platform/errors";
-import { loadRateSheet } from "../scenarios/rateSheet";
 
 /** What the loan's own row says of the application. */
 export function loanTerms(application: Application): Partial<LoanRow> {
@@ -69,7 +69,7 @@ async function submit(tx: UserTx, loan: LoanRecord, reviewed?: number[]): Promis
     const application = finishedApplication(steps, await lenderToday(tx));
     const submittedAt = tx.now();
     const consents = consentsOf(application, submittedAt);
-    const copy = writeOut(application, await loadRateSheet(tx.db));
+    const copy = writeOut(application, await loadSetting(tx));
     await writeSubmission(tx, loan.id, { original: application, copy, consents, submittedAt });
     for (const saved of steps) {
         await writeStep(tx, { ...saved, payload: application[STEP_KEYS[saved.step]] });

@@ -10,6 +10,7 @@ const submitted = async ({ borrower }: World) => ({
 
 export default {
     "GET /loans/:id/application": { ...onLoan("borrower", "officer"), prepare: submitted },
+    "GET /loans/:id/qualification": { ...onLoan("borrower", "officer"), prepare: submitted },
     "PUT /loans/:id/application/:step": {
         ...BORROWER_ALONE,
         prepare: async ({ borrower }) => ({

@@ -57,6 +57,7 @@ const OF_A_LOAN: [route: RouteKey, may: typeof follows, query?: string][] = [
     ["GET /loans/:id/messages", talks],
     ["GET /loans/:id/overview", manages],
     ["GET /loans/:id/application", seesFinances],
+    ["GET /loans/:id/qualification", seesFinances],
     ["GET /loans/:id/application", seesFinances, "?version=signed"],
     ["GET /loans/:id/history", seesFinances],
     ["GET /loans/:id/denial", (user, loan) => confides(user, loan) && loan.status === "denied"],

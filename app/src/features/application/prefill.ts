@@ -2,7 +2,7 @@ import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { findChanges } from "@mortgage/core/loan/application/changes";
 import { total } from "@mortgage/core/loan/application/income";
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
-import { loanFigures } from "@mortgage/core/loan/application/summary";
+import { loanFigures } from "@mortgage/core/loan/application/figures";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import { confirm } from "@/components/confirm";

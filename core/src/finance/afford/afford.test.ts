@@ -17,7 +17,7 @@ import { reachByProgram } from "./affordPrograms";
 import { affordInputs } from "../calculators/inputs";
 import { toCents } from "../money/cents";
 import { EXAMPLE_RATE_SHEET } from "../programs/rateSheet";
-import { problemsOf } from "../programs/rules";
+import { checkChoice } from "../programs/rules";
 
 const buyer = {
     incomePerMonth: 8000,
@@ -193,7 +193,7 @@ describe("the table of programs", () => {
             usda: { limitedBy: "housing" },
         });
         expect(reach({ incomePerMonth: 30_000 }).fha).toMatchObject({
-            maxPrice: 581_287,
+            maxPrice: 596_010,
             limitedBy: "loanLimit",
         });
         expect(reach({ creditScore: 480 }).fha.maxPrice).toBe(0);
@@ -204,7 +204,7 @@ describe("the table of programs", () => {
             fc.property(anyBuyer, (inputs) => {
                 for (const { program, maxPrice } of reachByProgram(inputs, EXAMPLE_RATE_SHEET)) {
                     const choice = { program, downPayment: inputs.downPayment };
-                    expect(problemsOf({ price: maxPrice }, choice)).toEqual([]);
+                    expect(checkChoice({ price: maxPrice }, choice).problems).toEqual([]);
                 }
             }),
             { ...SEEDED, numRuns: 100 },

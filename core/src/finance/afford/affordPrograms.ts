@@ -1,11 +1,13 @@
 import { type Program, PROGRAMS } from "../../loan/kinds";
 import { budgetOf, highestPrice } from "./afford";
-import { estimateLoan, type LoanEstimate, minimumDownPercent } from "../programs/estimate";
+import { estimateLoan, type LoanEstimate } from "../programs/estimate";
 import type { AffordInputs } from "../calculators/inputs";
-import { toCents } from "../money/cents";
-import { programRatios } from "../programs/programs";
+import { MAX_AMOUNT } from "../money/cents";
+import { loanLimit } from "../programs/loanLimits";
 import type { RateSheet } from "../programs/rateSheet";
-import { isScoreTooLow, loanLimit } from "../programs/rules";
+import { minimumDown } from "../../loan/qualifying/deal";
+import { judge, ratioTiers } from "../../loan/qualifying/judge";
+import { highestPassing } from "../money/search";
 
 export interface ProgramReach {
     program: Program;
@@ -34,15 +36,20 @@ function reachOf(program: Program, inputs: AffordInputs, sheet: RateSheet): Prog
             local,
         );
 
-    const budget = budgetOf(inputs, programRatios(program));
-    const share = minimumDownPercent(program, inputs);
+    const budget = budgetOf(inputs, ratioTiers({ program, creditScore }).usual);
+    const isBarred = judge({ program, creditScore, price: 1, downPayment: 1 }).some(
+        ({ verdict }) => verdict === "does_not_fit",
+    );
     const ceilings: [ProgramReach["limitedBy"], number][] = [
-        ["creditScore", isScoreTooLow(program, creditScore) ? 0 : Infinity],
+        ["creditScore", isBarred ? 0 : Infinity],
         [
             budget.binding,
             highestPrice(budget.payment, downPayment, (at) => estimateAt(at).qualifyingPayment),
         ],
-        ["downPayment", share === 0 ? Infinity : Math.floor(toCents(downPayment) / share)],
+        [
+            "downPayment",
+            highestPassing(1, MAX_AMOUNT, (at) => minimumDown(program, at, inputs) <= downPayment),
+        ],
         ["loanLimit", Math.floor((loanLimit(program, sheet)?.sure ?? Infinity) + downPayment)],
     ];
     const [limitedBy, maxPrice] = ceilings.reduce((low, next) => (next[1] < low[1] ? next : low));

@@ -3,7 +3,7 @@ import { compareLoans, loanNames, suggestPrograms } from "./compare";
 import { compareSections } from "./compareRows";
 import { type CompareInputs } from "../calculators/inputs";
 import { compareInputs } from "./compareInputs";
-import { cautionsOf, problemsOf } from "../programs/rules";
+import { checkChoice } from "../programs/rules";
 import { describeCrossing } from "./tradeOff";
 
 const thirty = { program: "conventional30", downPayment: 80_000, rate: 6.5 } as const;
@@ -74,16 +74,18 @@ describe("program rules", () => {
         [{ price: 1_500_000 }, "conventional30", 100_000, "Put down $216,900"],
         [{ price: 700_000, fhaLimit: 600_000 }, "fha", 50_000, "Put down $100,000"],
     ] as const)("for %o, %s with $%d down says %s", (home, program, downPayment, fix) => {
-        const [problem] = problemsOf(home, { program, downPayment });
+        const [problem] = checkChoice(home, { program, downPayment }).problems;
         expect(problem.fix).toBe(fix);
-        expect(problemsOf(home, { program, downPayment: problem.downPayment! })).toEqual([]);
+        expect(checkChoice(home, { program, downPayment: problem.downPayment! }).problems).toEqual(
+            [],
+        );
     });
 
     it("leaves a loan between the two limits to the county", () => {
         const choice = { program: "fha", downPayment: 50_000 } as const;
-        expect(problemsOf({ price: 700_000 }, choice)).toEqual([]);
-        expect(cautionsOf({ price: 700_000 }, choice)).toEqual([
-            "Over $541,287, so it depends on the county's loan limit.",
+        expect(checkChoice({ price: 700_000 }, choice).problems).toEqual([]);
+        expect(checkChoice({ price: 700_000 }, choice).cautions).toEqual([
+            "Over $556,010, so it depends on the county's loan limit.",
         ]);
     });
 

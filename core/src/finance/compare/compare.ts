@@ -10,7 +10,7 @@ import {
     project,
     quoteOf,
 } from "../programs/quote";
-import { cautionsOf, problemsOf } from "../programs/rules";
+import { checkChoice } from "../programs/rules";
 import { describeTradeOff } from "./tradeOff";
 
 const CHART_YEARS = 30;
@@ -68,8 +68,7 @@ export function compareLoans(inputs: CompareInputs): CompareResult {
         return {
             name: names[index],
             ...quoteOf(inputs, option, loan),
-            problems: problemsOf(inputs, option),
-            cautions: cautionsOf(inputs, option),
+            ...checkChoice(inputs, option),
             costByYear: YEAR_ENDS.map((month) => toDollars(costs[index][month])),
         };
     });
@@ -99,6 +98,8 @@ export function suggestPrograms(home: Home, downPayment: number, buyer: Eligibil
         "conventional15",
         "arm5_6",
     ];
-    const open = offered.filter((program) => !problemsOf(home, { program, downPayment }).length);
+    const open = offered.filter(
+        (program) => checkChoice(home, { program, downPayment }).problems.length === 0,
+    );
     return open.length >= 2 ? open.slice(0, 4) : [...new Set([...open, ...offered])].slice(0, 2);
 }

@@ -28,3 +28,8 @@ export function formatDollars(dollars: number, showCents: "auto" | "always" = "a
 export function formatCents(cents: Cents, showCents: "auto" | "always" = "auto"): string {
     return formatDollars(toDollars(cents), showCents);
 }
+
+/** A difference of dollars, free of float noise. */
+export function less(dollars: number, others: number): number {
+    return toDollars(toCents(dollars) - toCents(others));
+}

@@ -3,21 +3,17 @@ import { armQualifyingRate } from "../schedules/arm";
 import { type HomeCosts, monthlyHomeCosts, type PaymentParts, paymentParts } from "./housing";
 import { firstPremium } from "./insurance";
 import { toCents, toDollars } from "../money/cents";
-import { familyOf, FIGURES, programYears, type VaUse } from "./programs";
+import { programYears, type VaUse } from "./programs";
 import type { RateSheet } from "./rateSheet";
 import { monthlyPercentOf } from "../money/rounding";
 import { levelPayment } from "../schedules/schedule";
 import { finance, type Terms } from "./terms";
 
-export interface Buyer {
-    purpose?: Purpose;
-    firstTimeBuyer?: boolean;
-    creditScore?: number;
-}
-
 /** Dollars. In a refinance `price` is the home's value and `downPayment` the equity left in it. */
-export interface EstimateInputs extends HomeCosts, Buyer {
+export interface EstimateInputs extends HomeCosts {
     program: Program;
+    purpose?: Purpose;
+    creditScore?: number;
     price: number;
     downPayment: number;
     /** The sheet's if left out, as are tax and insurance. */
@@ -74,22 +70,4 @@ export function estimateLoan(inputs: EstimateInputs, sheet: RateSheet): LoanEsti
                 ? paymentAt(armQualifyingRate(rate, sheet.armIndex, sheet.armMargin)).total
                 : payment.total,
     };
-}
-
-export function minimumDownPercent(program: Program, buyer: Buyer = {}): number {
-    const { conventional, fha } = FIGURES;
-    const family = familyOf(program);
-    if (family === "fha" && (buyer.creditScore ?? Infinity) < fha.lowScore.below) {
-        return fha.lowScore.minimumDown;
-    }
-    const isFirstFixed =
-        buyer.firstTimeBuyer && buyer.purpose !== "refinance" && program !== "arm5_6";
-    return family === "conventional" && isFirstFixed
-        ? conventional.firstTimeMinimumDown
-        : FIGURES[family].minimumDown;
-}
-
-/** The least down payment that the program takes at a price, in dollars. */
-export function minimumDown(program: Program, price: number, buyer: Buyer = {}): number {
-    return toDollars(Math.ceil((toCents(price) * minimumDownPercent(program, buyer)) / 100));
 }

@@ -21,18 +21,12 @@ export interface Ratios {
 }
 
 /**
- * Every program figure that the calculators use. Amounts are dollars and the rest percentages.
+ * Every figure that a program's payment is worked out from. Amounts are dollars and the rest percentages.
  * docs/calculators.md names the source of each.
  */
 export const FIGURES = {
     asOf: "January 2027",
     guideline: { ratios: { housing: 28, total: 43 } },
-    conventional: {
-        minimumDown: 5,
-        firstTimeMinimumDown: 3,
-        ratios: { housing: null, total: 45 },
-        limit: { everywhere: 855_400, costlyCounties: 1_283_100 },
-    },
     pmi: {
         aboveLtv: 80,
         endsAtLtv: 78,
@@ -64,25 +58,18 @@ export const FIGURES = {
         ],
     },
     fha: {
-        minimumDown: 3.5,
-        lowScore: { below: 580, minimumDown: 10 },
-        minimumScore: 500,
-        ratios: { housing: 31, total: 43 },
         upfront: 1.75,
         yearly: { rate: 0.5, highLtv: 95, highLtvRate: 0.55, largeLoan: 726_200, largeExtra: 0.2 },
         shortPremium: { upToLtv: 90, years: 11 },
-        limit: { everywhere: 541_287, costlyCounties: 1_249_125 },
     },
     va: {
-        minimumDown: 0,
-        ratios: { housing: null, total: 41 },
         fee: { first: 2.15, later: 3.3, streamline: 0.5 },
         reducedFees: [
             { fromDown: 10, fee: 1.25 },
             { fromDown: 5, fee: 1.5 },
         ],
     },
-    usda: { minimumDown: 0, ratios: { housing: 29, total: 41 }, upfront: 1, yearly: 0.35 },
+    usda: { upfront: 1, yearly: 0.35 },
     arm: {
         fixedMonths: 60,
         resetEvery: 6,
@@ -108,10 +95,6 @@ export function familyOf(program: Program): Family {
 
 export function programYears(program: Program): number {
     return program === "conventional15" ? 15 : 30;
-}
-
-export function programRatios(program: Program): Ratios {
-    return FIGURES[familyOf(program)].ratios;
 }
 
 /** A lender's ratio, in percent to two decimals: debts to income, or a loan to the home's value. */

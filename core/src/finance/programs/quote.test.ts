@@ -14,7 +14,8 @@ import {
 import { PROGRAMS } from "../../loan/kinds";
 import { expectedResets } from "../schedules/arm";
 import { compareLoans } from "../compare/compare";
-import { estimateLoan, minimumDown } from "./estimate";
+import { minimumDown } from "../../loan/qualifying/deal";
+import { estimateLoan } from "./estimate";
 import { compareInputs } from "../compare/compareInputs";
 import { toCents } from "../money/cents";
 import { VA_USES } from "./programs";

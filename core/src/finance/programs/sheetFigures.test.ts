@@ -12,7 +12,7 @@ it.each([
         ["The conforming limit is $855, where $855,400 to $1,283,100 is usual."],
     ],
     [{ insurancePerYear: 150 }, ["Home insurance is $150, where $400 to $15,000 is usual."]],
-    [{ rates: { ...rates, va: 7.25 }, fhaLimit: 541_287 }, []],
+    [{ rates: { ...rates, va: 7.25 }, fhaLimit: 556_010 }, []],
 ])("questions %o with %j, but not once it is published", (change, doubts) => {
     const next = { ...EXAMPLE_RATE_SHEET, ...change };
     expect(unusualFigures(next, EXAMPLE_RATE_SHEET)).toEqual(doubts);

@@ -2,7 +2,8 @@ import { PROGRAMS } from "../../loan/kinds";
 import { formatPercent } from "../../text/amounts";
 import { valueAt } from "../../text/typed";
 import { formatDollars } from "../money/cents";
-import { FIGURES, PROGRAM_SHORT_NAMES } from "./programs";
+import { floorOf, LOAN_LIMITS } from "./loanLimits";
+import { PROGRAM_SHORT_NAMES } from "./programs";
 import type { RateSheet } from "./rateSheet";
 
 type Figures = Omit<RateSheet, "updatedAt">;
@@ -23,7 +24,7 @@ function dollars(name: string, label: string, least: number, most: number): Shee
     return { name, label, format: formatDollars, usual: [least, most] };
 }
 
-const [conforming, fha] = [FIGURES.conventional.limit, FIGURES.fha.limit];
+const [CEILING] = LOAN_LIMITS.ceiling;
 
 export const SHEET_FIGURES: SheetFigure[] = [
     ...PROGRAMS.map((each) => percent(`rates.${each}`, PROGRAM_SHORT_NAMES[each], 2, 12)),
@@ -32,13 +33,8 @@ export const SHEET_FIGURES: SheetFigure[] = [
     percent("taxRate", "Property tax", 0.2, 4),
     percent("closingCostRate", "The share for closing costs", 0.5, 8),
     dollars("insurancePerYear", "Home insurance", 400, 15_000),
-    dollars(
-        "conformingLimit",
-        "The conforming limit",
-        conforming.everywhere,
-        conforming.costlyCounties,
-    ),
-    dollars("fhaLimit", "The FHA limit", fha.everywhere, fha.costlyCounties),
+    dollars("conformingLimit", "The conforming limit", floorOf("conforming", 1), CEILING),
+    dollars("fhaLimit", "The FHA limit", floorOf("fha", 1), CEILING),
 ];
 
 /** A sentence for each changed figure that looks like a slip, such as 0.065 for 6.5%. */

@@ -34,7 +34,8 @@ export function baseLoanOf({ price, down }: Pick<Terms, "price" | "down">): Cent
     return Math.max(price - down, 0);
 }
 
-function vaFeeRate({ price, down, purpose, vaUse = "first", vaStreamline }: Terms): number {
+export function vaFeeRate(terms: Omit<Terms, "program" | "rate">): number {
+    const { price, down, purpose, vaUse = "first", vaStreamline } = terms;
     const { fee, reducedFees } = FIGURES.va;
     if (vaUse === "exempt") return 0;
     if (purpose === "refinance") return vaStreamline ? fee.streamline : fee[vaUse];

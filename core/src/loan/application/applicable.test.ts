@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { EXAMPLE_RATE_SHEET } from "../../finance/programs/rateSheet";
+
 import { withValueAt } from "../../text/typed";
 import { applicable, finishDraft, reopenedIn, withSkipped } from "./applicable";
 import { livesInRefinancedHome } from "./applicants";
@@ -9,7 +9,6 @@ import { findProblems } from "./problems";
 import { sampleApplication } from "./samples";
 import { changedSinceSigning, tieSignature } from "./signatures";
 import { STEP_KEYS, STEPS } from "./steps";
-import { summarize } from "./summary";
 
 const TODAY = "2027-01-06";
 const [single, couple, refinance] = (
@@ -101,7 +100,7 @@ test.each([
 test("a main home that is listed beside the one refinanced is pointed out", () => {
     const home = { ...couple.assets.properties[0], occupancy: "primary", rentPerMonth: 0 };
     const draft = set(refinance, "assets.properties", [home]);
-    expect(findGaps(draft, summarize(draft, EXAMPLE_RATE_SHEET), TODAY)).toContainEqual(
+    expect(findGaps(draft, TODAY)).toContainEqual(
         expect.objectContaining({ step: 4, message: expect.stringContaining("counts twice") }),
     );
 });

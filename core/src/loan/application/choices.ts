@@ -15,7 +15,7 @@ export type PropertyType = keyof typeof PROPERTY_TYPES;
 
 const UNITS: Partial<Record<PropertyType, number>> = { two_unit: 2, three_unit: 3, four_unit: 4 };
 
-export function unitsOf(type: PropertyType): number {
+export function unitsOf(type: PropertyType = "single_family"): number {
     return UNITS[type] ?? 1;
 }
 
@@ -24,6 +24,7 @@ export const OCCUPANCIES = {
     second_home: "Second home",
     investment: "Rental or investment",
 } as const;
+export type Occupancy = keyof typeof OCCUPANCIES;
 
 export { VA_USE_NAMES as VA_USES } from "../../finance/programs/programs";
 
@@ -56,6 +57,22 @@ export const LANGUAGES = {
     vietnamese: "Vietnamese",
     other: "Another language",
     declined: "Prefer not to say",
+} as const;
+
+/** Each key holds its lowest score. The steps are those at which a price or a rule changes. */
+export const CREDIT_RANGES = {
+    from_760: "760 or more",
+    from_740: "740 to 759",
+    from_720: "720 to 739",
+    from_700: "700 to 719",
+    from_680: "680 to 699",
+    from_660: "660 to 679",
+    from_640: "640 to 659",
+    from_620: "620 to 639",
+    from_580: "580 to 619",
+    from_500: "500 to 579",
+    from_300: "Under 500",
+    unknown: "Not sure",
 } as const;
 
 export const HOUSING_KINDS = { rent: "Rent", own: "Own", rent_free: "Rent-free" } as const;
@@ -124,6 +141,17 @@ export const DEBT_KINDS = {
     lease: "Lease",
     alimony: "Alimony",
     child_support: "Child support",
+} as const;
+
+export const STUDENT_PLANS = {
+    standard: "Standard, or not sure",
+    income_driven: "Income-driven",
+    deferred: "Deferred for a year or more",
+} as const;
+
+export const SECOND_LOAN_KINDS = {
+    mortgage: "Second mortgage",
+    credit_line: "Credit line",
 } as const;
 
 export const TITLE_KINDS = {

@@ -1,6 +1,4 @@
 import { formatDollars } from "../../finance/money/cents";
-import type { RateSheet } from "../../finance/programs/rateSheet";
-import { formatPercent } from "../../text/amounts";
 import { formatPhone } from "../../text/phone";
 import { formatSsn } from "../../text/ssn";
 import { formatDay } from "../../time/days";
@@ -10,7 +8,6 @@ import { formatMonth } from "./months";
 import { type Asked, defaultOf, questionsWithCards, stepPayload, tidyStep } from "./questions";
 import { maskSsn } from "./ssn";
 import { type ApplicationDraft, type Step, STEP_KEYS, STEP_NAMES, STEPS } from "./steps";
-import { summarize } from "./summary";
 
 export interface Row {
     label: string;
@@ -140,33 +137,4 @@ export function describeStep(step: Step, draft: ApplicationDraft, showSsn = fals
 /** With `showSsn`, the row of a masked SSN also holds it `whole`. */
 export function describeApplication(draft: ApplicationDraft, showSsn = false): Section[] {
     return STEPS.map((step) => describeStep(step, draft, showSsn));
-}
-
-/** What the answers add up to, in words. With no sheet, what needs a rate is left out. */
-export function summaryRows(
-    draft: ApplicationDraft,
-    sheet: RateSheet | null,
-    { dollars = formatDollars, ratios = true } = {},
-): Row[] {
-    const { estimate, ...sums } = summarize(draft, sheet);
-    const share = (percent: number | null): unknown =>
-        ratios && percent && formatPercent(percent, 2);
-    const rows = Object.entries({
-        "Loan amount": sums.amount && dollars(sums.amount),
-        "Income a month": sums.incomePerMonth && dollars(sums.incomePerMonth),
-        Assets: sums.assets && dollars(sums.assets),
-        "Debts a month": (ratios || sums.debtsPerMonth) && dollars(sums.debtsPerMonth),
-        "Loan-to-value": share(sums.ltv),
-        "Housing ratio": share(sums.housingRatio),
-        "Total debt ratio": share(sums.debtRatio),
-    }).flatMap(([label, value]) => (value ? { label, value: `${value}` } : []));
-    const label = "Estimated payment";
-    if (!sheet)
-        return [
-            ...rows,
-            { label, value: "Not on record", note: "The rate of that day was not kept." },
-        ];
-    if (!estimate) return rows;
-    const note = `With tax and insurance, at ${sheet.updatedAt ? "the lender's" : "an example"} rate of ${formatPercent(estimate.rate)}. An estimate only, not an offer.`;
-    return [...rows, { label, value: `${dollars(estimate.total)}/mo`, note }];
 }

@@ -1,16 +1,13 @@
-import { minimumDown } from "../../finance/programs/estimate";
-import { formatDollars } from "../../finance/money/cents";
-import { familyOf, programRatios } from "../../finance/programs/programs";
 import type { Day } from "../../time/days";
-import { PROGRAM_NAMES } from "../kinds";
+
 import { livesInRefinancedHome } from "./applicants";
+import { listsIncome } from "./figures";
 import { isMonth, monthNumber } from "./months";
 import { applicantKeys, type ApplicationDraft, type Step } from "./steps";
-import { listsIncome, type Summary } from "./summary";
 
 const HISTORY_MONTHS = 24;
 
-/** Something that a lender will ask about. Unlike a problem, it does not stop Submit. */
+/** Something that the answers leave out or say twice. Unlike a problem, it does not stop Submit. */
 export interface Gap {
     step: Step;
     /** The dotted path of the answer that would close it. */
@@ -51,45 +48,10 @@ function historyGaps(draft: ApplicationDraft, today: Day): Gap[] {
     });
 }
 
-function programGaps(draft: ApplicationDraft, summary: Summary): Gap[] {
-    const { program, purpose, occupancy } = draft.property ?? {};
-    if (!program) return [];
-    const gaps: Gap[] = [];
-    const name = PROGRAM_NAMES[program];
-    const firstTimeBuyer = !draft.statements?.borrower?.declarations?.ownedHome;
-    const least = minimumDown(program, summary.price, { purpose, firstTimeBuyer });
-    if (purpose === "purchase" && summary.downPayment < least) {
-        const message = `A ${name} loan needs at least ${formatDollars(least)} down at this price.`;
-        gaps.push({ step: 1, path: "property.downPayment", message });
-    }
-    if (familyOf(program) !== "conventional" && occupancy && occupancy !== "primary") {
-        const message = `A ${name} loan is usually for a main home only.`;
-        gaps.push({ step: 1, path: "property.program", message });
-    }
-    const services = applicantKeys(draft).map((who) => draft.people?.[who]?.military);
-    if (program === "va" && services.every((service) => service === "none")) {
-        const message = "A VA loan needs military service, or a surviving spouse.";
-        gaps.push({ step: 2, path: "people.borrower.military", message });
-    }
-    const most = programRatios(program).total;
-    if (summary.debtRatio !== null && summary.debtRatio > most) {
-        const message = `The payment and your debts take ${Math.round(summary.debtRatio)}% of your income. This program usually allows ${most}%.`;
-        gaps.push({ step: 5, path: "debts.debts", message });
-    }
-    return gaps;
-}
-
-function fundsGaps(draft: ApplicationDraft, { assets, downPayment }: Summary): Gap[] {
-    if (draft.property?.purpose !== "purchase" || !draft.assets || assets >= downPayment) return [];
-    const message = `Your listed assets are ${formatDollars(downPayment - assets)} short of the down payment.`;
-    return [{ step: 4, path: "assets.accounts", message }];
-}
-
-function incomeGaps(draft: ApplicationDraft, { incomePerMonth }: Summary): Gap[] {
-    if (!draft.income || incomePerMonth > 0) return [];
-    const message = listsIncome(draft)
-        ? "After losses and costs, no income is left to count. Your loan officer will ask about that."
-        : "No income is listed yet. If yours is rent, go on: it is listed with its property, under Assets.";
+function incomeGaps(draft: ApplicationDraft): Gap[] {
+    if (!draft.income || listsIncome(draft)) return [];
+    const message =
+        "No income is listed yet. If yours is rent, go on: it is listed with its property, under Assets.";
     return [{ step: 3, path: `income.${applicantKeys(draft).at(-1)}.otherIncome`, message }];
 }
 
@@ -100,12 +62,6 @@ function realEstateGaps(draft: ApplicationDraft): Gap[] {
     return [{ step: 4, path: "assets.properties", message }];
 }
 
-export function findGaps(draft: ApplicationDraft, summary: Summary, today: Day): Gap[] {
-    return [
-        ...programGaps(draft, summary),
-        ...historyGaps(draft, today),
-        ...incomeGaps(draft, summary),
-        ...fundsGaps(draft, summary),
-        ...realEstateGaps(draft),
-    ].sort((a, b) => a.step - b.step);
+export function findGaps(draft: ApplicationDraft, today: Day): Gap[] {
+    return [...historyGaps(draft, today), ...incomeGaps(draft), ...realEstateGaps(draft)];
 }

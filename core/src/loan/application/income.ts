@@ -1,7 +1,7 @@
 import { MAX_AMOUNT, toCents, toDollars, type Cents } from "../../finance/money/cents";
 import { twelfthOf } from "../../finance/money/rounding";
 import type { PayPeriod } from "./choices";
-import type { Debt, Job, OwnedProperty } from "./schema";
+import type { Job } from "./schema";
 import type { Draft } from "./steps";
 
 const PERIODS_A_YEAR: Record<PayPeriod, number> = {
@@ -12,9 +12,6 @@ const PERIODS_A_YEAR: Record<PayPeriod, number> = {
     month: 12,
     year: 1,
 };
-const COUNTED_SHARE_OF_RENT = 0.75;
-const ASSUMED_CARD_PAYMENT = 0.05;
-const FEW_PAYMENTS_LEFT = 10;
 
 /** A draft's figure, or 0 while it is blank, half typed or out of range. */
 export function figure(value: unknown): number {
@@ -26,8 +23,8 @@ export function total(amounts: readonly unknown[]): number {
     return toDollars(cents.reduce((sum: Cents, each) => sum + each, 0));
 }
 
-function monthly(perYear: number): number {
-    return toDollars(twelfthOf(toCents(perYear)));
+export function monthly(perYear: number): number {
+    return toDollars(Math.sign(perYear) * twelfthOf(toCents(Math.abs(perYear))));
 }
 
 /** Dollars a month. */
@@ -43,8 +40,7 @@ export interface JobIncome {
 export function jobIncome(job: Draft<Job>): JobIncome {
     if (job.kind === "self_employed") {
         const profit = job.profitPerYear;
-        const base =
-            monthly(figure(profit)) - monthly(typeof profit === "number" ? figure(-profit) : 0);
+        const base = monthly(figure(profit) - (typeof profit === "number" ? figure(-profit) : 0));
         return { base, overtime: 0, bonus: 0, commission: 0, total: base };
     }
     const hours = job.payPeriod === "hour" ? figure(job.hoursPerWeek) : 1;
@@ -60,28 +56,4 @@ export function jobIncome(job: Draft<Job>): JobIncome {
 
 export function isCurrentJob(job: Draft<Job>): boolean {
     return job.until === null || job.until === undefined;
-}
-
-/** The monthly payment as stated, or as assumed for a card that states none. */
-export function debtPayment(debt: Draft<Debt>): number {
-    return debt.kind === "revolving" && !figure(debt.payment)
-        ? total([figure(debt.balance) * ASSUMED_CARD_PAYMENT])
-        : figure(debt.payment);
-}
-
-/** Whether a debt's payment enters the debt ratio. */
-export function debtCounts(debt: Draft<Debt>): boolean {
-    const left = figure(debt.paymentsLeft);
-    const endsSoon = debt.kind === "installment" && left > 0 && left <= FEW_PAYMENTS_LEFT;
-    return !debt.paidOffAtClosing && !endsSoon;
-}
-
-/** What a kept property adds to income each month or, if negative, to debts. */
-export function netRent(property: Draft<OwnedProperty>): number {
-    if (property.plan === "pending_sale") return 0;
-    return total([
-        figure(property.rentPerMonth) * COUNTED_SHARE_OF_RENT,
-        -figure(property.mortgage?.payment),
-        -figure(property.costsPerMonth),
-    ]);
 }

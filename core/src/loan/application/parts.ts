@@ -135,3 +135,8 @@ export function cards<Card extends z.ZodType>(
 }
 
 export const id = fields.id.optional().describe("Kept through every edit. Given if left out");
+
+/** For a question on a card that only some kinds of card ask. */
+export function ofKind(...kinds: string[]): (context: Context) => boolean {
+    return ({ here }) => kinds.includes(here.kind);
+}

@@ -17,7 +17,7 @@ import {
     type Step,
     type Who,
 } from "./steps";
-import { listsIncome, loanFigures } from "./summary";
+import { listsIncome, loanFigures } from "./figures";
 
 /** What stops Submit: a message for each answer at fault, by its dotted path. */
 export type Problems = Record<string, string>;

@@ -60,7 +60,7 @@ export function applicationPdf(deal: Deal): Promise<Buffer> {
         page.text(`Submitted ${day(deal.submittedAt)}. Exported ${day(deal.exportedAt)}.`, {
             color: INK.quiet,
         });
-        const amended = deal.amendments.length > 0 && writeOut(deal.application, deal.rateSheet);
+        const amended = deal.amendments.length > 0 && writeOut(deal.application, deal.setting);
         page.heading("Summary, as signed");
         drawRows(page, deal.copy.summary);
         if (amended) {

@@ -1,11 +1,12 @@
 import type { Contact, Lender } from "@mortgage/core/api/accounts";
-import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
+
 import { shortName } from "@mortgage/core/loan/application/applicants";
+import type { Setting } from "@mortgage/core/loan/qualifying/qualify";
 import { loadLender } from "../../accounts/lender";
+import { loadSetting } from "../../application/qualifying";
 import { loadApplication, type SubmittedApplication } from "../../application/store";
 import type { Ctx } from "../../http/call";
 import type { LoanRecord } from "../../loan/store";
-import { loadRateSheet } from "../../scenarios/rateSheet";
 
 /** All that an export says. */
 export interface Deal extends SubmittedApplication {
@@ -14,7 +15,7 @@ export interface Deal extends SubmittedApplication {
     exportedAt: string;
     lender: Lender;
     officer: Contact;
-    rateSheet: RateSheet;
+    setting: Setting;
 }
 
 export async function loadDeal(ctx: Ctx, loan: LoanRecord): Promise<Deal> {
@@ -25,7 +26,7 @@ export async function loadDeal(ctx: Ctx, loan: LoanRecord): Promise<Deal> {
         exportedAt: ctx.now(),
         lender: await loadLender(ctx.db),
         officer: ctx.user,
-        rateSheet: await loadRateSheet(ctx.db),
+        setting: await loadSetting(ctx),
     };
 }
 

@@ -32,7 +32,7 @@ function xmlOf(application: Application, updatedAt: string | null = null) {
         ...{ loanId: "1", borrowerName: "", submittedAt: at, exportedAt: at },
         lender: { name: "L", address: "", nmls: "", regulator: "", timeZone: "America/Chicago" },
         officer: { id: "2", role: "officer", name: "O", email: "o@x.co", phone: null, nmls: "7" },
-        rateSheet: { ...EXAMPLE_RATE_SHEET, updatedAt },
+        setting: { sheet: { ...EXAMPLE_RATE_SHEET, updatedAt }, today: "2027-01-10" },
     });
 }
 
@@ -242,7 +242,7 @@ test("one name, an extension, a home abroad, part hours and a loss reach both ex
         "18 Larch Row, Guelph, ON N1H 3A4, Canada",
         "37.5",
         "A loss of $12,000",
-        "$8,750",
+        "Income a month -$1,000",
     ])
         expect(text).toContain(words);
     expect((await officer.call("GET /loans/:id", { params })).borrowerName).toBe("Suryani");

@@ -1,10 +1,11 @@
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
 import { applicable } from "@mortgage/core/loan/application/applicable";
-import { type Row, summaryRows } from "@mortgage/core/loan/application/describe";
+import type { Row } from "@mortgage/core/loan/application/describe";
 import { findGaps, type Gap } from "@mortgage/core/loan/application/gaps";
-import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
-import { summarize } from "@mortgage/core/loan/application/summary";
-import { dayOf } from "@mortgage/core/time/days";
+import { type ApplicationDraft, STEP_KEYS, STEPS } from "@mortgage/core/loan/application/steps";
+import { pointOf } from "@mortgage/core/loan/qualifying/findings";
+import { qualify } from "@mortgage/core/loan/qualifying/qualify";
+import { summaryRows } from "@mortgage/core/loan/qualifying/summaryRows";
 import { memo, type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 import { Card } from "@/components/Card";
@@ -12,14 +13,19 @@ import { HeroCard } from "@/components/HeroCard";
 import { Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { ValueRow } from "@/components/ValueRow";
-import { useRateSheet } from "@/features/tools/hooks/useRateSheet";
+import { useSetting } from "../hooks/useSetting";
 
 export function useGaps(answers: ApplicationDraft): Gap[] {
-    const sheet = useRateSheet();
+    const setting = useSetting();
     return useMemo(() => {
         const inEffect = applicable(answers);
-        return findGaps(inEffect, summarize(inEffect, sheet), dayOf(new Date()));
-    }, [answers, sheet]);
+        const points = qualify(inEffect, setting).findings.flatMap(({ code, verdict, message }) => {
+            const { path } = pointOf(code);
+            const step = STEPS.find((each) => path.startsWith(STEP_KEYS[each]))!;
+            return verdict === "fits" || code === "no_income" ? [] : { step, path, message };
+        });
+        return [...points, ...findGaps(inEffect, setting.today)];
+    }, [answers, setting]);
 }
 
 function Figures({ rows }: { rows: Row[] }): ReactElement {
@@ -47,15 +53,15 @@ export function SummaryCard({ title, rows }: { title: string; rows: Row[] }): Re
 
 /** What the answers add up to at today's rates. A figure appears once there is one. */
 export function useSummaryRows(answers: ApplicationDraft, withRatios = false): Row[] {
-    const sheet = useRateSheet();
+    const setting = useSetting();
     return useMemo(
         () =>
             summaryRows(
-                applicable(answers),
-                sheet,
+                qualify(applicable(answers), setting),
+                setting.sheet,
                 withRatios ? {} : { dollars: formatWholeDollars, ratios: false },
             ),
-        [answers, sheet, withRatios],
+        [answers, setting, withRatios],
     );
 }
 

@@ -1,14 +1,11 @@
 import { type ApplicationDraft, draftFrom } from "@mortgage/core/loan/application/steps";
-import {
-    debtsPerMonth,
-    incomePerMonth,
-    loanFigures,
-} from "@mortgage/core/loan/application/summary";
+import { qualify, type Setting } from "@mortgage/core/loan/qualifying/qualify";
 import { accountMay } from "@mortgage/core/loan/rights";
 import { useShallow } from "zustand/react/shallow";
 import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
 import { drafts, stepsOf } from "../storage/drafts";
+import { useSetting } from "./useSetting";
 
 /** Dollars. */
 export interface OwnFigures {
@@ -17,19 +14,16 @@ export interface OwnFigures {
     downPayment?: number;
 }
 
-function figuresOf(answers: ApplicationDraft): OwnFigures | null {
-    const income = incomePerMonth(answers);
-    if (income <= 0) return null;
+function figuresOf(answers: ApplicationDraft, setting: Setting): OwnFigures | null {
+    const { incomePerMonth, debtsPerMonth, downPayment } = qualify(answers, setting);
+    if (incomePerMonth <= 0) return null;
     const isPurchase = answers.property?.purpose === "purchase";
-    return {
-        incomePerMonth: income,
-        debtsPerMonth: debtsPerMonth(answers),
-        downPayment: isPurchase ? loanFigures(answers).downPayment : undefined,
-    };
+    return { incomePerMonth, debtsPerMonth, downPayment: isPurchase ? downPayment : undefined };
 }
 
 /** What the borrower's draft or latest application says. Null until it has some income. */
 export function useOwnFigures(): OwnFigures | null {
+    const setting = useSetting();
     const isBorrower = accountMay(useUser(), "apply");
     const latest = useApiQuery("GET /loans", { enabled: isBorrower }).data?.items[0];
     const saved = useApiQuery("GET /loans/:id/application", {
@@ -39,7 +33,7 @@ export function useOwnFigures(): OwnFigures | null {
 
     return drafts.useStore(
         useShallow(({ value }) =>
-            figuresOf(draftFrom(value.steps[3] ? stepsOf(value) : (saved?.items ?? []))),
+            figuresOf(draftFrom(value.steps[3] ? stepsOf(value) : (saved?.items ?? [])), setting),
         ),
     );
 }

@@ -1,13 +1,9 @@
+import { debtPayment } from "@mortgage/core/loan/qualifying/debts";
 import { isAbroad } from "@mortgage/core/loan/application/addresses";
 import { latestFirst, livesInRefinancedHome } from "@mortgage/core/loan/application/applicants";
 import * as names from "@mortgage/core/loan/application/choices";
 import { COUNTRIES } from "@mortgage/core/loan/application/countries";
-import {
-    debtCounts,
-    debtPayment,
-    isCurrentJob,
-    jobIncome,
-} from "@mortgage/core/loan/application/income";
+import { isCurrentJob, jobIncome } from "@mortgage/core/loan/application/income";
 import { formatMonth } from "@mortgage/core/loan/application/months";
 import type * as cards from "@mortgage/core/loan/application/schema";
 import type { ApplicationDraft, Draft, Who } from "@mortgage/core/loan/application/steps";
@@ -124,7 +120,7 @@ export const CARD_LOOKS: Record<
             title: debt.creditor ?? "Debt",
             detail: joined(
                 debt.kind && names.DEBT_KINDS[debt.kind],
-                !debtCounts(debt) && "Not counted",
+                debt.paidOffAtClosing && "Paid off at closing",
             ),
             value: aMonth(debtPayment(debt)),
         }),

@@ -1,6 +1,7 @@
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
 import { formatPercent } from "@mortgage/core/text/amounts";
-import { estimateLoan, minimumDown } from "@mortgage/core/finance/programs/estimate";
+import { estimateLoan } from "@mortgage/core/finance/programs/estimate";
+import { minimumDown } from "@mortgage/core/loan/qualifying/deal";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import {
     describeDown,

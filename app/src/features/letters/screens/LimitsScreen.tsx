@@ -1,5 +1,5 @@
 import { letterLimitFields, type LoanLetterLimits } from "@mortgage/core/api/letters";
-import { minimumDown } from "@mortgage/core/finance/programs/estimate";
+import { minimumDown } from "@mortgage/core/loan/qualifying/deal";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { countOf } from "@mortgage/core/finance/money/format";
 import { PROGRAM_NAMES, type Purpose } from "@mortgage/core/loan/kinds";

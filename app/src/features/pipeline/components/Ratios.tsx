@@ -1,5 +1,5 @@
 import type { LoanOverview } from "@mortgage/core/api/pipeline";
-import { programRatios } from "@mortgage/core/finance/programs/programs";
+import { ratioTiers } from "@mortgage/core/loan/qualifying/judge";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import type { ReactElement } from "react";
 import { Card } from "@/components/Card";
@@ -36,7 +36,7 @@ function Ratio({ label, percent, guide }: RatioProps): ReactElement {
 }
 
 export function Ratios({ loan, ratios }: LoanOverview): ReactElement {
-    const guides = programRatios(loan.program);
+    const guides = ratioTiers(loan).fits;
     return (
         <Section quiet title="Ratios" detail="From the borrower's figures and an estimated payment">
             <Card>

@@ -2,6 +2,7 @@ import { type AffordResult, type Purchase } from "@mortgage/core/finance/afford/
 import { formatToTheCent, formatWholeDollars } from "@mortgage/core/finance/money/format";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { FIGURES } from "@mortgage/core/finance/programs/programs";
+import { FIRST_TIME_LTV } from "@mortgage/core/loan/qualifying/guidelines";
 import { memo, type ReactElement } from "react";
 import type { AffordInputs } from "@mortgage/core/finance/calculators/inputs";
 import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
@@ -50,7 +51,7 @@ function LeftOver({ dollars }: { dollars: number }): ReactElement {
 
 function CashToClose({ purchase }: { purchase: Purchase }): ReactElement {
     const { cashToClose, closingCosts, downPayment, price } = purchase;
-    const leastDown = FIGURES.conventional.firstTimeMinimumDown;
+    const leastDown = 100 - FIRST_TIME_LTV;
     const isLittleDown = downPayment < (price * leastDown) / 100;
     const littleDown = isLittleDown ? `, with under ${leastDown}% down` : "";
     return (

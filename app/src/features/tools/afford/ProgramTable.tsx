@@ -1,9 +1,10 @@
 import { type ProgramReach, reachByProgram } from "@mortgage/core/finance/afford/affordPrograms";
-import { minimumDownPercent } from "@mortgage/core/finance/programs/estimate";
+import { highestLtv } from "@mortgage/core/loan/qualifying/deal";
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
 import type { AffordInputs } from "@mortgage/core/finance/calculators/inputs";
 import { formatDollars, MAX_AMOUNT } from "@mortgage/core/finance/money/cents";
-import { FIGURES, programRatios } from "@mortgage/core/finance/programs/programs";
+import { SCORES } from "@mortgage/core/loan/qualifying/guidelines";
+import { ratioTiers } from "@mortgage/core/loan/qualifying/judge";
 import { type RateSheet, rateSource } from "@mortgage/core/finance/programs/rateSheet";
 import { ELIGIBILITY } from "@mortgage/core/finance/programs/rules";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
@@ -21,13 +22,13 @@ import { SPACE, TOUCH_TARGET } from "@/theme/tokens";
 import { valuesForBuyer } from "../compare/compareForm";
 
 function reasonOf({ program, limitedBy }: ProgramReach, inputs: AffordInputs): string {
-    const { housing, total } = programRatios(program);
+    const { housing, total } = ratioTiers({ program, creditScore: inputs.creditScore }).usual;
     return {
         housing: `Housing is held to ${housing}% of income.`,
         total: `Housing and debts are held to ${total}% of income.`,
-        downPayment: `Needs ${formatPercent(minimumDownPercent(program, inputs))} down.`,
+        downPayment: `Needs ${formatPercent(100 - highestLtv(program, inputs))} down.`,
         loanLimit: "At the loan limit, which varies by county.",
-        creditScore: `Needs a credit score of ${FIGURES.fha.minimumScore}.`,
+        creditScore: `Needs a credit score of ${SCORES.fhaLeast}.`,
     }[limitedBy];
 }
 

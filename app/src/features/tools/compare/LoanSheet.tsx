@@ -17,7 +17,7 @@ import {
 } from "@mortgage/core/finance/programs/programs";
 import { type Home, optionTerms } from "@mortgage/core/finance/programs/quote";
 import { type RateSheet, rateSource } from "@mortgage/core/finance/programs/rateSheet";
-import { less } from "@mortgage/core/finance/programs/rules";
+import { less } from "@mortgage/core/finance/money/cents";
 import { type Program, PROGRAMS } from "@mortgage/core/loan/kinds";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import Copy from "lucide-react-native/icons/copy";

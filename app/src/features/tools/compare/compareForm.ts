@@ -12,12 +12,12 @@ import {
 } from "@mortgage/core/finance/calculators/inputs";
 import type { CompareResult } from "@mortgage/core/finance/compare/comparison";
 import { compareInputs } from "@mortgage/core/finance/compare/compareInputs";
-import { MIN_AMOUNT } from "@mortgage/core/finance/money/cents";
+import { less, MIN_AMOUNT } from "@mortgage/core/finance/money/cents";
 import { MAX_RATE } from "@mortgage/core/finance/programs/programs";
 import { DEFAULT_HORIZON_YEARS, type Home } from "@mortgage/core/finance/programs/quote";
 import { EXAMPLE_RATE_SHEET, type RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { shareOf } from "@mortgage/core/finance/money/rounding";
-import { less, type Problem, problemsOf } from "@mortgage/core/finance/programs/rules";
+import { checkChoice, type Problem } from "@mortgage/core/finance/programs/rules";
 import type { Program } from "@mortgage/core/loan/kinds";
 import { Keyboard } from "react-native";
 import { z } from "zod";
@@ -103,7 +103,7 @@ export function optionOf(
 ): CompareOption {
     const equity = loanAmount === undefined ? undefined : less(home.price, loanAmount);
     const given = (home.purpose === "refinance" ? equity : downPayment) ?? sharedDown;
-    const needed = (meets ? problemsOf(home, { ...rest, downPayment: given }) : [])
+    const needed = (meets ? checkChoice(home, { ...rest, downPayment: given }).problems : [])
         .filter(({ rule }) => meets?.includes(rule))
         .map((problem) => problem.downPayment ?? 0);
     return {

@@ -1,6 +1,7 @@
 import { type PublishedRateSheet, rateSheetBody } from "@mortgage/core/api/scenarios";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
-import { FIGURES, PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs/programs";
+import { floorOf, type LimitKind, LOAN_LIMITS } from "@mortgage/core/finance/programs/loanLimits";
+import { PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs/programs";
 import { rateSource } from "@mortgage/core/finance/programs/rateSheet";
 import { SHEET_FIGURES, unusualFigures } from "@mortgage/core/finance/programs/sheetFigures";
 import { PROGRAMS } from "@mortgage/core/loan/kinds";
@@ -23,8 +24,8 @@ import { PriceShareFields } from "../components/fields";
 
 const TITLE = "Rate sheet";
 
-function limitHint(limit: { everywhere: number; costlyCounties: number }): string {
-    return `${formatDollars(limit.everywhere)} to ${formatDollars(limit.costlyCounties)}, by county`;
+function limitHint(kind: LimitKind): string {
+    return `${formatDollars(floorOf(kind, 1))} to ${formatDollars(LOAN_LIMITS.ceiling[0])}, by county`;
 }
 
 const CHANGES = Object.fromEntries(
@@ -106,14 +107,14 @@ function RateSheetForm({ sheet }: { sheet: PublishedRateSheet }): ReactElement {
                         form={form}
                         name="conformingLimit"
                         label="Conforming"
-                        hint={limitHint(FIGURES.conventional.limit)}
+                        hint={limitHint("conforming")}
                     />
                     <MoneyField
                         optional
                         form={form}
                         name="fhaLimit"
                         label="FHA limit"
-                        hint={limitHint(FIGURES.fha.limit)}
+                        hint={limitHint("fha")}
                     />
                 </Columns>
             </Section>

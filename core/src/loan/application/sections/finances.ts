@@ -3,19 +3,20 @@ import { text } from "../../../api/fields";
 import { addressAnywhere } from "../addresses";
 import * as names from "../choices";
 import {
+    type Answers,
     cards,
     choice,
-    type Context,
     count,
     gate,
     id,
     money,
     moneyOrZero,
+    ofKind,
     tick,
     words,
     yesNo,
 } from "../parts";
-import { isPurchase, mortgage } from "./property";
+import { earnsRent, isPurchase, mortgage } from "./property";
 
 const lastFour = z.string().regex(/^\d{4}$/, "Enter the last 4 digits");
 const account = z.object({
@@ -29,9 +30,11 @@ const gift = z.object({
     id,
     kind: choice("Kind", names.GIFT_KINDS),
     source: choice("From", names.GIFT_SOURCES),
+    giver: words("The giver's name", text(100, "Enter the name")).optional(),
     amount: money("Amount"),
     deposited: yesNo("Is it already in an account that you listed?"),
 });
+const isForSale = ({ plan }: Answers): boolean => plan === "pending_sale";
 const ownedProperty = z.object({
     id,
     address: addressAnywhere,
@@ -39,8 +42,13 @@ const ownedProperty = z.object({
     occupancy: choice("How it is used", names.OCCUPANCIES),
     plan: choice("Your plan for it", names.PROPERTY_PLANS),
     rentPerMonth: moneyOrZero("Rent received a month", {
-        when: ({ here }) => here.occupancy === "investment",
+        hint: ({ here }) => (here.occupancy === "primary" ? "If you will let it" : ""),
+        when: ({ here }) => here.occupancy && here.occupancy !== "second_home" && !isForSale(here),
     }).default(0),
+    saleProceeds: moneyOrZero("What the sale will bring", {
+        hint: "After its mortgage and costs, if it is under contract",
+        when: ({ here }) => isForSale(here),
+    }).optional(),
     costsPerMonth: moneyOrZero("Tax, insurance and dues a month").default(0),
     mortgage: gate("Does it have a mortgage?", mortgage),
 });
@@ -51,6 +59,9 @@ export const assets = z.object({
         when: (context) => isPurchase(context) && context.all.property?.address,
         reopens: true,
     }).default(0),
+    sellerCredit: moneyOrZero("The seller's credit toward closing costs", {
+        when: (context) => isPurchase(context) && context.all.property?.address,
+    }).optional(),
     gifts: cards("gift or grant", gift, {
         page: "gifts",
         when: isPurchase,
@@ -59,11 +70,15 @@ export const assets = z.object({
     properties: cards("property", ownedProperty, { page: "properties" }).describe(
         "Real estate owned, other than the one refinanced",
     ),
+    landlordForAYear: yesNo("Have you been a landlord for a year or more?", {
+        when: ({ here, all }) =>
+            earnsRent(all.property ?? {}) ||
+            here.properties?.some(({ occupancy }: Answers) => occupancy === "investment"),
+    }).optional(),
 });
 
-const isCard = ({ here }: Context): boolean => here.kind === "revolving";
-const isBorrowed = ({ here }: Context): boolean =>
-    ["revolving", "installment", "student"].includes(here.kind);
+const isCard = ofKind("revolving");
+const isBorrowed = ofKind("revolving", "installment", "student");
 const debt = z.object({
     id,
     kind: choice("Kind of debt", names.DEBT_KINDS),
@@ -74,12 +89,22 @@ const debt = z.object({
         needed: (debt) => !isCard(debt) && "Enter the monthly payment",
     }).optional(),
     paymentsLeft: count("Payments left", 1, 600, {
-        hint: "With 10 or fewer, it does not count against you.",
-        when: ({ here }) => here.kind === "installment",
+        hint: "With 10 or fewer, it may not count against you.",
+        when: ofKind("installment", "alimony", "child_support"),
+    }).optional(),
+    studentPlan: choice("Repayment plan", names.STUDENT_PLANS, {
+        when: ofKind("student"),
     }).optional(),
     paidOffAtClosing: tick("It will be paid off at closing", { when: isBorrowed }).default(false),
 });
-export const debts = z.object({ debts: cards("debt", debt, { page: "debts" }) });
+export const debts = z.object({
+    debts: cards("debt", debt, { page: "debts" }),
+    childCarePerMonth: moneyOrZero("Child care a month", {
+        when: ({ all: { property, people } }) =>
+            property?.program === "va" &&
+            (people?.borrower?.dependents || people?.coBorrower?.dependents),
+    }).optional(),
+});
 
 export type Account = z.infer<typeof account>;
 export type Gift = z.infer<typeof gift>;

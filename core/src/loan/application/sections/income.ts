@@ -11,9 +11,12 @@ import {
     money,
     moneyOrZero,
     month,
+    ofKind,
     phone,
     type Question,
+    tick,
     words,
+    yesNo,
 } from "../parts";
 import { isJoint } from "./people";
 
@@ -43,6 +46,9 @@ const employment = z.object({
     overtimePerYear: moneyOrZero("Overtime a year").default(0),
     bonusPerYear: moneyOrZero("Bonus a year").default(0),
     commissionPerYear: moneyOrZero("Commission a year").default(0),
+    variablePayYearBefore: moneyOrZero("Those three together, the year before", {
+        when: ({ here }) => here.overtimePerYear || here.bonusPerYear || here.commissionPerYear,
+    }).optional(),
     phone: workPhone,
 });
 const business = z.object({
@@ -54,6 +60,7 @@ const business = z.object({
     profitPerYear: asking("moneyOrLoss", amountOrLoss)("Profit a year", {
         hint: "That share, after expenses, as on the last tax return. A loss takes a minus sign.",
     }),
+    profitYearBefore: asking("moneyOrLoss", amountOrLoss)("Profit the year before").optional(),
     phone: workPhone,
 });
 const job = z.discriminatedUnion("kind", [employment, business], "Choose one");
@@ -61,6 +68,15 @@ const otherIncome = z.object({
     id,
     kind: choice("Kind of income", names.INCOME_KINDS),
     perMonth: money("Amount a month"),
+    untaxed: tick("None of it is taxed", {
+        when: ofKind("social_security", "retirement", "disability", "interest_dividends", "other"),
+    }).optional(),
+    seasonal: yesNo("Is it seasonal, and has it come for two years?", {
+        when: ofKind("unemployment"),
+    }).optional(),
+    lasting: yesNo("Has it come for 6 months, with 3 years still to run?", {
+        when: ofKind("alimony", "child_support"),
+    }).optional(),
 });
 const earnings = z.object({
     jobs: cards("job", job, { page: "jobs" }),

@@ -64,6 +64,9 @@ const details = {
         .optional()
         .describe("Random, and new whenever the SSN changes. Leave it out"),
     citizenship: choice("Citizenship", names.CITIZENSHIPS),
+    creditRange: choice("Credit score, roughly", names.CREDIT_RANGES, {
+        hint: "Only for the estimate. Nothing is checked until you submit.",
+    }).optional(),
     maritalStatus: choice("Marital status", names.MARITAL_STATUSES, { page: "household" }),
     dependents: count("Dependents", 0, 20, {
         hint: ({ who }) => (who === "borrower" ? "" : "Leave out any that are already counted"),

@@ -8,13 +8,19 @@ import {
     type Context,
     gate,
     money,
+    month,
     type Question,
     several,
+    tick,
     words,
     yesNo,
 } from "../parts";
 import { isJoint } from "./people";
 import { isPurchase } from "./property";
+
+function dateOf(event: string, label: string): z.ZodOptional<z.ZodString> {
+    return month(label, { when: ({ here }) => here[event] }).optional();
+}
 
 /** Form 1003's declarations, in plain words. */
 const declarations = z.object({
@@ -52,10 +58,15 @@ const declarations = z.object({
         "In the last 7 years, have you handed a home to a lender to avoid foreclosure?",
         { page: "past" },
     ),
+    deedInLieuOn: dateOf("deedInLieu", "When it was handed over"),
     shortSale: yesNo("In the last 7 years, have you sold a home for less than its mortgage?"),
+    shortSaleOn: dateOf("shortSale", "When it was sold"),
     foreclosure: yesNo("In the last 7 years, have you had a property foreclosed on?"),
+    foreclosureOn: dateOf("foreclosure", "When the foreclosure was completed"),
     bankruptcy: gate("In the last 7 years, have you declared bankruptcy?", {
         chapters: several("Which kind", names.BANKRUPTCY_CHAPTERS),
+        endedOn: month("When it was discharged or dismissed").optional(),
+        dismissed: tick("It was dismissed, not discharged").optional(),
     }),
 });
 const demographics = z.object({

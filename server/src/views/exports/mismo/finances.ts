@@ -1,5 +1,6 @@
 import { DEBT_KINDS } from "@mortgage/core/loan/application/choices";
-import { debtPayment, netRent } from "@mortgage/core/loan/application/income";
+import { debtPayment } from "@mortgage/core/loan/qualifying/debts";
+import { netRent } from "@mortgage/core/loan/qualifying/rents";
 import type {
     Account,
     Application,

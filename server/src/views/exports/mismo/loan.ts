@@ -4,7 +4,7 @@ import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
 import { unitsOf } from "@mortgage/core/loan/application/choices";
 import type { Application, Property } from "@mortgage/core/loan/application/schema";
-import { summarize } from "@mortgage/core/loan/application/summary";
+import { qualify, type Setting } from "@mortgage/core/loan/qualifying/qualify";
 import type { Day } from "@mortgage/core/time/days";
 import * as codes from "./codes";
 import { addressTree } from "./contacts";
@@ -92,13 +92,13 @@ function vaTree({ vaUse }: Property): Tree {
 export function loanTree(
     id: string,
     application: Application,
-    sheet: RateSheet,
+    setting: Setting,
     signedOn: Day,
 ): Tree {
     const { property, assets } = application;
     const { program } = property;
-    const { amount, estimate } = summarize(application, sheet);
-    const priced = sheet.updatedAt !== null;
+    const { amount, estimate } = qualify(application, setting);
+    const priced = setting.sheet.updatedAt !== null;
     const isArm = program === "arm5_6";
     const purchase = property.purpose === "purchase" ? property : null;
     const refinance = property.purpose === "refinance" ? property : null;

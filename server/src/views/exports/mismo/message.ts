@@ -52,7 +52,7 @@ function dealTree(deal: Deal): Tree {
         COLLATERALS: { COLLATERAL: { SUBJECT_PROPERTY: subjectTree(application.property) } },
         EXPENSES: { EXPENSE },
         LIABILITIES: { LIABILITY },
-        LOANS: { LOAN: loanTree(deal.loanId, application, deal.rateSheet, signedOn) },
+        LOANS: { LOAN: loanTree(deal.loanId, application, deal.setting, signedOn) },
         PARTIES: { PARTY: [...parties, ...originators(deal)] },
         RELATIONSHIPS: { RELATIONSHIP: links.relationships },
     };

@@ -1,0 +1,45 @@
+import { z } from "zod";
+import { STEPS } from "../loan/application/steps";
+import { PROGRAMS } from "../loan/kinds";
+import { FINDING_CODES, VERDICTS } from "../loan/qualifying/findings";
+import type { RouteTable } from "./contract";
+
+const dollars = z.number();
+const percent = z.number().nullable();
+const program = z.enum(PROGRAMS);
+const verdict = z.enum(VERDICTS);
+const lines = z.array(
+    z.object({ label: z.string(), stated: dollars, counts: dollars, why: z.string().optional() }),
+);
+
+const qualification = z.object({
+    program,
+    verdict,
+    price: dollars,
+    downPayment: dollars,
+    amount: dollars,
+    incomePerMonth: dollars.describe("What counts"),
+    debtsPerMonth: dollars.describe("What counts, without the new house payment"),
+    ltv: percent,
+    housingRatio: percent,
+    debtRatio: percent,
+    fundsNeeded: dollars,
+    fundsAvailable: dollars,
+    estimate: z.object({ rate: z.number(), total: dollars, qualifyingPayment: dollars }).nullable(),
+    residual: z.object({ needed: dollars, left: dollars, household: z.int() }).nullable(),
+    findings: z.array(z.object({ code: z.enum(FINDING_CODES), verdict, message: z.string() })),
+    worksheet: z.object({ income: lines, debts: lines, fundsNeeded: lines, fundsAvailable: lines }),
+    programs: z.array(z.object({ program, verdict })),
+    changes: z
+        .array(z.object({ dollars, message: z.string(), step: z.literal(STEPS) }))
+        .describe("Any one would settle the points that are a matter of amounts. Smallest first"),
+});
+export type StandingReply = z.infer<typeof qualification>;
+
+export const qualifyingRoutes = {
+    "GET /loans/:id/qualification": {
+        summary:
+            "An estimate of where the application stands. After Submit, a borrower is told only what will be reviewed.",
+        response: qualification,
+    },
+} as const satisfies RouteTable;

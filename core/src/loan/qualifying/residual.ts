@@ -1,0 +1,73 @@
+import { formatDollars } from "../../finance/money/cents";
+import { shareOf } from "../../finance/money/rounding";
+import { figure, monthly, total } from "../application/income";
+import { applicantKeys } from "../application/steps";
+import { type Finding, finding } from "./findings";
+import { FEDERAL_TAX, RESIDUAL } from "./guidelines";
+import type { Income } from "./income";
+import type { Reading } from "./worksheet";
+
+/** What VA wants a household to have left each month, and what it has. Dollars. */
+export interface Residual {
+    needed: number;
+    left: number;
+    household: number;
+}
+
+export function residualNeeded(state = "", household: number, loan: number): number {
+    const size = loan < RESIDUAL.smallLoanUnder ? "small" : "large";
+    const region = RESIDUAL.regions.find(({ states }) => states.split(" ").includes(state));
+    const table = (region ?? RESIDUAL.elsewhere)[size];
+    const people = Math.min(household, RESIDUAL.mostPeople);
+    const further = Math.max(people - table.length, 0);
+    return table[people - further - 1] + further * RESIDUAL.furtherPerson[size];
+}
+
+function federalTaxPerMonth(taxedPerMonth: number, adults: number, children: number): number {
+    const { deduction, bands, childCredit } = FEDERAL_TAX;
+    const each = (taxedPerMonth * 12) / adults - deduction;
+    const tax = bands.reduce(
+        (sum, { above, percent }, at) =>
+            sum +
+            (Math.max(Math.min(each, bands[at + 1]?.above ?? each) - above, 0) * percent) / 100,
+        0,
+    );
+    return monthly(Math.max(tax * adults - children * childCredit, 0));
+}
+
+export function residualOf(
+    { draft, hopeful }: Reading,
+    income: Pick<Income, "cash" | "untaxed" | "fromWork">,
+    { outgoings, loan, state }: { outgoings: number; loan: number; state?: string },
+): Residual {
+    const people = applicantKeys(draft).map((who) => draft.people?.[who]);
+    const adults = people.length > 1 || people[0]?.maritalStatus === "married" ? 2 : 1;
+    const children = total(people.map((person) => figure(person?.dependents)));
+    const { householdSize, squareFeet } = draft.property ?? {};
+    const household = Math.round(figure(householdSize) || adults + children) || 1;
+    const area = figure(squareFeet) || (hopeful ? 0 : RESIDUAL.typicalSquareFeet);
+    const needed = residualNeeded(state, household, loan);
+    const isServing = people.some((person) => person?.military === "active_duty");
+    return {
+        household,
+        needed: isServing ? shareOf(needed, RESIDUAL.activeDutyPercent) : needed,
+        left: total([
+            income.cash,
+            -federalTaxPerMonth(income.cash - income.untaxed, adults, children),
+            -shareOf(Math.max(income.fromWork, 0), FEDERAL_TAX.payrollPercent),
+            -outgoings,
+            -area * RESIDUAL.upkeepPerSquareFoot,
+        ]),
+    };
+}
+
+export function isStrong({ left, needed }: Residual): boolean {
+    return left >= shareOf(needed, RESIDUAL.strongPercent);
+}
+
+export function judgeResidual({ left, needed, household }: Residual): Finding[] {
+    if (left >= needed) return [];
+    const has = left > 0 ? `about ${formatDollars(Math.floor(left))}` : "nothing";
+    const message = `VA wants ${formatDollars(needed)} of residual income a month for a household of ${household}. After taxes, debts and the home, ${has} is left.`;
+    return [finding("residual_income", "does_not_fit", message)];
+}
