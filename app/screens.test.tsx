@@ -72,6 +72,7 @@ async function gatherParams() {
         conditionId: (await listOf("GET /loans/:id/conditions", loanId))[0].id,
         letterId,
         postId: (await listOf("GET /news"))[0].id,
+        listingId: (await listOf("GET /listings"))[0].id,
         messageId: await attachLetter(loanId, letterId),
         code,
     };

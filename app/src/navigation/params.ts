@@ -2,6 +2,15 @@ import type { PipelineView } from "@mortgage/core/loan/needs";
 
 type Reopens = { scenarioId?: string };
 
+/** What a letter request starts from. */
+export type HomeOffered = {
+    price?: number;
+    street?: string;
+    city?: string;
+    state?: string;
+    zip?: string;
+};
+
 export type AccountScreens = {
     More: undefined;
     Notifications: undefined;
@@ -30,7 +39,7 @@ export type DocumentsScreens = {
 export type LettersScreens = {
     Clients: undefined;
     Partners: undefined;
-    Letters: { loanId: string; request?: boolean };
+    Letters: { loanId: string; request?: boolean } & HomeOffered;
     Letter: { loanId: string; letterId: string };
     LetterLimits: { loanId: string };
     Partner: undefined;
@@ -41,6 +50,7 @@ export type LettersScreens = {
 export type ListingsScreens = {
     /** With `searchId`, it takes that saved search's criteria. */
     Listings: { searchId?: string } | undefined;
+    Listing: { listingId: string };
     SavedSearches: undefined;
 };
 

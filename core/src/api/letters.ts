@@ -71,7 +71,7 @@ export const letterRequest = letterOffer().safeExtend({
 export type LetterRequest = z.infer<typeof letterRequest>;
 
 /** A request's property as a letter prints it. */
-export function propertyOf({ address }: LetterRequest): string | null {
+export function propertyOf({ address }: Pick<LetterRequest, "address">): string | null {
     return oneLine(typeof address === "string" ? address : formatAddress(address)) || null;
 }
 

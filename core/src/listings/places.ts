@@ -9,6 +9,9 @@ export interface Place {
     neighborhood?: string;
 }
 
+/** Stands for the street of a home whose seller hides it. */
+export const HIDDEN_ADDRESS = "Address on request";
+
 const STREET_KINDS = {
     ...{ avenue: "ave", boulevard: "blvd", circle: "cir", court: "ct", drive: "dr" },
     ...{ highway: "hwy", lane: "ln", parkway: "pkwy", path: "path", place: "pl", road: "rd" },
@@ -21,6 +24,7 @@ const SHORT_FORMS = new Map(
         ...{ northeast: "ne", northwest: "nw", southeast: "se", southwest: "sw" },
     }),
 );
+const LONG_FORMS = [...SHORT_FORMS].filter(([full, cut]) => full !== cut);
 const NEW_YORK_CITY = /^(?:new york|manhattan|brooklyn|queens|(?:the )?bronx|staten island)$/;
 const STATE_NAMES = Object.entries(STATES).map((names) => names.map(folded));
 
@@ -59,22 +63,23 @@ function withParts(place: Place): Place {
     };
 }
 
+/** So that an unfinished "Moun" finds Mt Vernon. */
+function withLongForms(words: string[]): string[] {
+    const long = LONG_FORMS.filter(([, cut]) => words.includes(cut));
+    return words.concat(long.map(([full]) => full));
+}
+
 /** What a search reads of a home: the plain name of its town, and its words between spaces. */
 export function placeWords(place: Place): { town: string; words: string } {
     const { address, city, state, zip, neighborhood = "" } = withParts(place);
     const town = plainName(city);
-    const alias = state === "NY" && NEW_YORK_CITY.test(town) ? "new york city nyc" : "";
-    const spelledOut = (text: string): string[] => {
-        const words = partsOf(text).flat().map(short);
-        const long = [...SHORT_FORMS].filter(([full, cut]) => full !== cut && words.includes(cut));
-        return [...words, ...long.map(([full]) => full)];
-    };
-    const area = `${city} ${neighborhood} ${alias}`;
+    const alias = state === "NY" && NEW_YORK_CITY.test(town) ? " new york city nyc" : "";
+    const area = `${town} ${neighborhood && plainName(neighborhood)}${alias}`.match(/\S+/g) ?? [];
     const words = [
-        ...spelledOut(`${address}, ${area} ${zip}`),
-        ...spelledOut(area).map((word) => AREA + word),
-        STATE + folded(state),
-        ZIP + folded(zip),
+        ...withLongForms([...plainName(address).split(" "), ...area, zip.toLowerCase()]),
+        ...withLongForms(area).map((word) => AREA + word),
+        STATE + state.toLowerCase(),
+        ZIP + zip,
     ];
     return { town, words: ` ${words.join(" ")} ` };
 }

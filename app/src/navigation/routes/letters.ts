@@ -14,7 +14,7 @@ export const lettersArea: Area<LettersScreens> = {
     },
     Letters: {
         path: "loans/:loanId/letters",
-        parse: { request: (text) => text === "true" },
+        parse: { request: (text) => text === "true", price: Number },
         load: () => import("@/features/letters/screens/LettersScreen"),
     },
     Letter: {

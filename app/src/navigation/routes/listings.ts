@@ -6,6 +6,10 @@ export const listingsArea: Area<ListingsScreens> = {
         path: "listings",
         load: () => import("@/features/listings/screens/ListingsScreen"),
     },
+    Listing: {
+        path: "homes/:listingId",
+        load: () => import("@/features/listings/screens/ListingScreen"),
+    },
     SavedSearches: {
         path: "saved-searches",
         load: () => import("@/features/listings/screens/SavedSearchesScreen"),

@@ -1,5 +1,11 @@
 import { formatDollars, MAX_AMOUNT, toCents } from "@mortgage/core/finance/money/cents";
-import { placeWords, plainName, UNIT_SIGN, type Place } from "@mortgage/core/listings/places";
+import {
+    HIDDEN_ADDRESS,
+    placeWords,
+    plainName,
+    UNIT_SIGN,
+    type Place,
+} from "@mortgage/core/listings/places";
 import { MOST_BEDS, type HomeType, type ListingStatus } from "@mortgage/core/listings/search";
 import { stateCode, STATES } from "@mortgage/core/loan/application/states";
 import { readAmount } from "@mortgage/core/text/amounts";
@@ -94,7 +100,7 @@ function placeOf(fields: Fields): Place {
     const { streetNumber, streetPrefix, streetName, streetSuffix, streetDirection } = fields;
     const { unit, city = "", state = "", zip = "" } = fields;
     const parts = [streetNumber, streetPrefix, streetName, streetSuffix, streetDirection];
-    const street = fields.address ?? parts.filter(Boolean).join(" ");
+    const street = fields.address ?? (streetName ? parts.filter(Boolean).join(" ") : "");
     return {
         address: unit ? withUnit(street, unit) : street,
         city,
@@ -183,6 +189,8 @@ function areaOf(text: string): number | null {
 export function readHome(fields: Fields): { home: Home; leftOut: string[] } {
     const place = placeOf(fields);
     if (!place.address) throw new BadRow("it has no address");
+    if (/^(?:(?:grand|sub)?totals?|sum|average)$/.test(bare(place.address)))
+        throw new BadRow("it sums up other rows");
     const tooLong = [...Object.values(place), fields.id, fields.source].find(
         (text) => text?.length > LONGEST_TEXT,
     );
@@ -208,7 +216,7 @@ export function readHome(fields: Fields): { home: Home; leftOut: string[] } {
     const address = isAllowed(fields.displayAddress) ? place.address : "";
     const home = {
         sourceKey: sourceKeyOf(fields),
-        address: address || "Address on request",
+        address: address || HIDDEN_ADDRESS,
         city: place.city,
         state: place.state,
         zip: place.zip,

@@ -88,6 +88,7 @@ describe("our own columns", () => {
         [",3,", ",three,", '"three" is not a number of beds'],
         ["12 Oak St", "", "it has no address"],
         ["12 Oak St", "x".repeat(300), "longer than 200 characters"],
+        ["12 Oak St", "Total:", "it sums up other rows"],
         ["active", "maybe", 'the status "maybe"'],
         ["7,", "7.1E+12,", "a spreadsheet rounded the id"],
     ])("with %j as %j, the row is reported and nothing is withdrawn", (from, to, reason) => {

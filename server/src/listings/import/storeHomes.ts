@@ -65,13 +65,16 @@ async function changesIn({ db }: Services, homes: Home[]): Promise<Change[]> {
 }
 
 function rowOf({ before, after }: Change, id: string, now: string): ListingRow {
-    const row = { ...after, id, updatedAt: now, formerPrice: null, priceCutAt: null };
-    if (!before) return { ...row, listedAt: now };
-    const { price, listedAt, formerPrice, priceCutAt } = before;
-    if (after.price > price) return { ...row, listedAt };
-    return after.price < price
-        ? { ...row, listedAt, formerPrice: price, priceCutAt: now }
-        : { ...row, listedAt, formerPrice, priceCutAt };
+    const isCut = before && after.price < before.price;
+    const same = before?.price === after.price ? before : undefined;
+    return {
+        id,
+        listedAt: before ? before.listedAt : now,
+        formerPrice: isCut ? before.price : (same?.formerPrice ?? null),
+        priceCutAt: isCut ? now : (same?.priceCutAt ?? null),
+        updatedAt: now,
+        ...after,
+    };
 }
 
 async function write(

@@ -1,7 +1,9 @@
-import type { ReactElement } from "react";
+import MapPin from "lucide-react-native/icons/map-pin";
+import { type ReactElement, useState } from "react";
 import { Columns } from "@/components/Columns";
 import { TextField, type TypedForm } from "@/components/form";
-import type { LetterRequest } from "@mortgage/core/api/letters";
+import { ListCard } from "@/components/ListCard";
+import { letterAddress, type LetterRequest, propertyOf } from "@mortgage/core/api/letters";
 
 /** Autofill would offer the asker's own home, so it is off. */
 const PART = { autoCapitalize: "words", autoComplete: "off", autoCorrect: false } as const;
@@ -12,6 +14,14 @@ interface PropertyFieldsProps {
 }
 
 export function PropertyFields({ form, onDone }: PropertyFieldsProps): ReactElement {
+    // An address that is whole already takes one row, which keeps the sheet's button in view.
+    const [whole, setWhole] = useState(
+        () => letterAddress.safeParse(form.getValues("address")).data,
+    );
+    if (whole) {
+        const title = propertyOf({ address: whole })!;
+        return <ListCard icon={MapPin} title={title} onPress={() => setWhole(undefined)} />;
+    }
     const part = { ...PART, form };
     return (
         <>

@@ -28,6 +28,7 @@ import { useAction } from "@/data/api/mutations";
 import { letterAsker } from "../askForLetter";
 import { useOnline } from "@/data/api/connection";
 import { haptic } from "@/device/feel/haptics";
+import type { HomeOffered } from "@/navigation/params";
 import { confirmIssue, ShareButton, toastOutcome, viewLetter } from "./letterButtons";
 import { OfferFigure } from "./OfferFigure";
 import { OfferSummary } from "./OfferSummary";
@@ -105,23 +106,25 @@ function Ready({ letter, onClose }: { letter: Letter; onClose: () => void }): Re
 
 interface RequestSheetProps {
     terms: LetterTerms;
+    home: HomeOffered;
     onClose: () => void;
 }
 
 /** Mount it to open it, so that each request starts afresh. */
-export function RequestSheet({ terms, onClose }: RequestSheetProps): ReactElement {
+export function RequestSheet({ terms, home, onClose }: RequestSheetProps): ReactElement {
+    const { price = null, street = "", city = "", state = "", zip = "" } = home;
     const { loan, limits } = terms;
     const labels = OFFER_LABELS[loan.purpose];
     const [issued, setIssued] = useState<Letter>();
-    const [namesProperty, setNamesProperty] = useState(false);
+    const [namesProperty, setNamesProperty] = useState([street, city, state, zip].every(Boolean));
     const schema = useMemo((): z.ZodType<LetterRequest, LetterRequest> => {
         const offer = letterOffer(loan.purpose);
         return namesProperty ? offer.safeExtend({ address: letterAddress }) : offer;
     }, [loan.purpose, namesProperty]);
     const form = useTypedForm(schema, {
-        price: null,
+        price,
         downPayment: Math.max(loan.downPayment ?? 0, limits.minDown ?? 0),
-        address: { street: "", unit: "", city: "", state: "", zip: "" },
+        address: { street, unit: "", city, state, zip },
     });
     const { isDirty } = useFormState({ control: form.control });
     const [ask] = useState(() => letterAsker(loan.id));
@@ -154,7 +157,7 @@ export function RequestSheet({ terms, onClose }: RequestSheetProps): ReactElemen
                 <>
                     <MoneyField
                         big
-                        autoFocus
+                        autoFocus={!price}
                         form={form}
                         name="price"
                         label={labels.price}

@@ -25,7 +25,11 @@ function noteOn({ standing, message, requestedByName }: Letter): string | undefi
     return standing === "declined" ? (message ?? undefined) : undefined;
 }
 
-export default function LettersScreen({ loanId, request }: ScreenProps<"Letters">): ReactElement {
+export default function LettersScreen({
+    loanId,
+    request,
+    ...home
+}: ScreenProps<"Letters">): ReactElement {
     const online = useOnline();
     const query = useLetterTerms(loanId);
     const letters = usePagedQuery("GET /loans/:id/letters", { params: { id: loanId } });
@@ -86,7 +90,11 @@ export default function LettersScreen({ loanId, request }: ScreenProps<"Letters"
                         }
                     />
                     {(asking || (request && open)) && (
-                        <RequestSheet terms={terms} onClose={stopAsking} />
+                        <RequestSheet
+                            terms={terms}
+                            home={request ? home : {}}
+                            onClose={stopAsking}
+                        />
                     )}
                     {opened && (
                         <AnswerSheet

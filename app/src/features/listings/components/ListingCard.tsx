@@ -1,60 +1,45 @@
 import type { Listing } from "@mortgage/core/api/listings";
-import { countOf } from "@mortgage/core/finance/money/format";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { countOf } from "@mortgage/core/finance/money/format";
+import { recentChanges } from "@mortgage/core/listings/marks";
 import { TYPE_NAMES } from "@mortgage/core/listings/search";
-import House from "lucide-react-native/icons/house";
 import { memo, type ReactElement, useState } from "react";
-import { Image, StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
-import { Glyph } from "@/components/Glyph";
 import { Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
-import { serverAddress } from "@/data/api/client";
-import { themedStyles } from "@/styles/themedStyles";
-import { RADIUS, SPACE } from "@/theme/tokens";
+import { SPACE } from "@/theme/tokens";
+import { ListingPhoto } from "./ListingPhoto";
 
-function Photo({ url }: { url: string }): ReactElement {
-    const styles = useStyles();
-    const [failed, setFailed] = useState(false);
-    const uri = url.startsWith("/") ? serverAddress() + url : url;
-    return (
-        <View aria-hidden style={[styles.frame, url ? styles.photo : styles.noPhoto]}>
-            <Glyph icon={House} size={40} tone="neutral" />
-            {(!url || failed) && <Txt variant="detail">No photo</Txt>}
-            {url !== "" && !failed && (
-                <Image
-                    source={{ uri }}
-                    resizeMethod="resize"
-                    style={StyleSheet.absoluteFill}
-                    onError={() => setFailed(true)}
-                />
-            )}
-        </View>
-    );
+interface ListingCardProps {
+    listing: Listing;
+    onPress?: (listing: Listing) => void;
 }
 
 export const ListingCard = memo(function ListingCard({
     listing,
-}: {
-    listing: Listing;
-}): ReactElement {
-    const styles = useStyles();
+    onPress,
+}: ListingCardProps): ReactElement {
+    const [now] = useState(Date.now);
     const { address, city, state, zip, price, beds, baths, sqft, type, status, photoUrl } = listing;
     const facts = [
         beds ? countOf(beds, "bed") : "Studio",
-        countOf(baths, "bath"),
+        baths && countOf(baths, "bath"),
         sqft && `${sqft.toLocaleString("en-US")} sq ft`,
         TYPE_NAMES[type],
     ];
     return (
-        <Card aria-label={address} style={styles.card}>
-            <Photo key={photoUrl} url={photoUrl} />
+        <Card style={styles.card} onPress={onPress && (() => onPress(listing))}>
+            <ListingPhoto path={photoUrl} />
             <Stack gap="xs" style={styles.words}>
-                <Row wrap spread gap="sm">
-                    <Txt variant="heading" tabular>
+                <Row wrap gap="sm">
+                    <Txt variant="heading" tabular style={styles.price}>
                         {formatDollars(price)}
                     </Txt>
+                    {recentChanges(listing, now).map((change) => (
+                        <Badge key={change} tone="good" label={change} />
+                    ))}
                     {status === "pending" && <Badge tone="warn" label="Sale pending" />}
                     {status === "coming_soon" && <Badge label="Coming soon" />}
                 </Row>
@@ -67,18 +52,8 @@ export const ListingCard = memo(function ListingCard({
     );
 });
 
-const useStyles = themedStyles(({ tones }) => ({
+const styles = StyleSheet.create({
     card: { padding: 0, gap: 0 },
-    photo: { aspectRatio: 1.8 },
-    noPhoto: { padding: SPACE.lg },
-    frame: {
-        alignItems: "center",
-        justifyContent: "center",
-        gap: SPACE.xs,
-        overflow: "hidden",
-        borderTopLeftRadius: RADIUS.card,
-        borderTopRightRadius: RADIUS.card,
-        backgroundColor: tones.neutral.tint,
-    },
     words: { padding: SPACE.lg },
-}));
+    price: { flexGrow: 1 },
+});

@@ -1,6 +1,8 @@
 import type { Criteria } from "@mortgage/core/listings/search";
+import { useIsFetching } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { queryClient, readKey } from "@/data/api/cache";
+import { pagedKeyOf, queryClient, readKey } from "@/data/api/cache";
+import { useOnline } from "@/data/api/connection";
 import { type PagedQuery, usePagedQuery } from "@/data/api/queries";
 import { createStoredState } from "@/data/storage/storedState";
 
@@ -37,16 +39,16 @@ export function searchFor(criteria: Criteria): void {
 
 export interface Listings {
     query: Results;
-    /** Set when the call failed, and `query` holds earlier results: of which search, and from when. */
-    earlier?: { criteria: Criteria; foundAt: string };
+    /** Of which search its results are, and from when. They are old if the server cannot renew them. */
+    found?: { criteria: Criteria; at: string; isOld: boolean };
 }
 
 export function useListings(): Listings {
     const { wanted, answered } = searches.useStore(({ value }) => value);
     const enabled = searches.useStore(({ status }) => status !== "loading");
-    const query = usePagedQuery("GET /listings", { query: wanted, keepPrevious: true, enabled });
+    const query = usePagedQuery("GET /listings", { query: wanted, enabled });
     const last = usePagedQuery("GET /listings", { query: answered, enabled: false });
-    const isAnswered = enabled && query.isSuccess && !query.isPlaceholderData;
+    const isAnswered = enabled && query.isSuccess;
     useEffect(() => {
         if (isAnswered) void searches.update((value) => ({ ...value, answered: wanted }));
     }, [isAnswered, wanted]);
@@ -61,10 +63,13 @@ export function useListings(): Listings {
         });
     }, [pages]);
 
-    const [shown, criteria] = query.data ? [query, wanted] : [last, answered];
-    if (!query.error || query.isFetchNextPageError || !shown.data) return { query };
+    // A reload that brings nothing new still renews the time.
+    useIsFetching({ queryKey: pagedKeyOf("GET /listings", { query: wanted }) });
+    const isOld = !useOnline() || (query.isError && !query.isFetchNextPageError);
+    const [shown, criteria] = query.data || !isOld ? [query, wanted] : [last, answered];
+    if (!shown.data) return { query };
     return {
         query: { ...shown, refetch: query.refetch },
-        earlier: { criteria, foundAt: new Date(shown.dataUpdatedAt).toISOString() },
+        found: { criteria, at: new Date(shown.dataUpdatedAt).toISOString(), isOld },
     };
 }

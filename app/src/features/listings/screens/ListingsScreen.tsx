@@ -1,3 +1,4 @@
+import type { Listing } from "@mortgage/core/api/listings";
 import {
     type Criteria,
     describeFilters,
@@ -85,9 +86,13 @@ function NoHomes({ narrowed }: { narrowed: boolean }): ReactElement {
     );
 }
 
+function openListing({ id }: Listing): void {
+    navigate("Listing", { listingId: id });
+}
+
 export default function ListingsScreen({ searchId }: ScreenProps<"Listings">): ReactElement {
     const criteria = useCriteria();
-    const { query, earlier } = useListings();
+    const { query, found } = useListings();
     const saved = useApiQuery("GET /saved-searches", { enabled: !!searchId });
     const opened = saved.data?.items.find(({ id }) => id === searchId);
     useEffect(() => {
@@ -100,14 +105,17 @@ export default function ListingsScreen({ searchId }: ScreenProps<"Listings">): R
     const header = (
         <>
             {narrowed && <SearchSummary criteria={criteria} />}
-            {earlier && (
+            {found?.isOld && (
                 <Banner
                     tone="warn"
                     icon={Clock}
                     title="Showing your last results"
-                    message={`${describeSearch(earlier.criteria)}. Found: ${formatMoment(earlier.foundAt)}.`}
+                    message={`${describeSearch(found.criteria)}. Found: ${formatMoment(found.at)}.`}
                     action={{ label: "Try again", onPress: () => query.refetch() }}
                 />
+            )}
+            {found && !found.isOld && (
+                <Txt variant="caption" tone="secondary">{`Found: ${formatMoment(found.at)}`}</Txt>
             )}
         </>
     );
@@ -131,8 +139,8 @@ export default function ListingsScreen({ searchId }: ScreenProps<"Listings">): R
                 key={describeSearch(criteria)}
                 query={query}
                 initialNumToRender={4}
-                header={narrowed || earlier ? header : undefined}
-                renderItem={(listing) => <ListingCard listing={listing} />}
+                header={narrowed || found ? header : undefined}
+                renderItem={(listing) => <ListingCard listing={listing} onPress={openListing} />}
                 empty={<NoHomes narrowed={narrowed} />}
             />
         </TabScreen>
