@@ -114,7 +114,7 @@ export function pipelineRoutes(api: Api): void {
             },
             agent: (await activeUser(ctx.db, agent?.userId ?? null)) ?? null,
             address: formatAddress(application.property.address) || null,
-            ratios: qualify(application, await loadSetting(ctx)),
+            ratios: qualify(application, await loadSetting(ctx, application)),
         };
     });
 }

@@ -60,7 +60,7 @@ async function amend(tx: UserTx, loan: LoanRecord, correction: Correction): Prom
     await requestDocuments(tx, loan, application, before);
     const event = { step, officerName: tx.user.name };
     await recordEvent(tx, loan, "amended", event, { refId: amendment.id });
-    const approval = { ...(await letterTerms(tx, loan)), ...(await loadSetting(tx)) };
+    const approval = { ...(await letterTerms(tx, loan)), ...(await loadSetting(tx, application)) };
     if (undoesApproval(before, application, approval)) await lapseLimits(tx, loan);
     return amendment;
 }

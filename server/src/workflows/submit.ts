@@ -69,7 +69,7 @@ async function submit(tx: UserTx, loan: LoanRecord, reviewed?: number[]): Promis
     const application = finishedApplication(steps, await lenderToday(tx));
     const submittedAt = tx.now();
     const consents = consentsOf(application, submittedAt);
-    const copy = writeOut(application, await loadSetting(tx));
+    const copy = writeOut(application, await loadSetting(tx, application));
     await writeSubmission(tx, loan.id, { original: application, copy, consents, submittedAt });
     for (const saved of steps) {
         await writeStep(tx, { ...saved, payload: application[STEP_KEYS[saved.step]] });

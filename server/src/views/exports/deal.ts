@@ -19,14 +19,15 @@ export interface Deal extends SubmittedApplication {
 }
 
 export async function loadDeal(ctx: Ctx, loan: LoanRecord): Promise<Deal> {
+    const submitted = await loadApplication(ctx, loan.id);
     return {
-        ...(await loadApplication(ctx, loan.id)),
+        ...submitted,
         loanId: loan.id,
         borrowerName: loan.borrowerName,
         exportedAt: ctx.now(),
         lender: await loadLender(ctx.db),
         officer: ctx.user,
-        setting: await loadSetting(ctx),
+        setting: await loadSetting(ctx, submitted.application),
     };
 }
 
