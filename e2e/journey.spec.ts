@@ -4,9 +4,13 @@ import type { Page } from "@playwright/test";
 import { samplePdf } from "../server/src/demo/sampleDocuments";
 import { readPdf } from "../server/test/pdf";
 import { button, confirm, field, pickFiles, proveAddress } from "./support/controls";
-import { expect, test } from "./support/fixtures";
+import { expect, test as onSqlite } from "./support/fixtures";
 import { freshEmail } from "./support/people";
+import { withOwnServices } from "./support/server";
 import { fillWizard, submitWizard } from "./support/wizard";
+
+// eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from its pattern.
+const test = onSqlite.extend({ server: [({}, use) => withOwnServices(use), { scope: "worker" }] });
 
 const hero = (page: Page) => page.getByTestId("loan-hero");
 const back = (page: Page) => button(page, "Go back").click();

@@ -1,11 +1,14 @@
+import { randomBytes } from "node:crypto";
 import { rmSync } from "node:fs";
 import { addOfficer } from "../../server/src/accounts/officers";
 import { MIGRATIONS } from "../../server/src/migrations";
 import { closeServices, openServices, openStorage } from "../../server/src/platform/open";
 import { transact } from "../../server/src/platform/services";
 import { readSettings } from "../../server/src/platform/settings";
+import { scratchDatabase } from "../../server/test/database";
 import { mailTo } from "../../server/test/outbox";
-import { type Env, runCommand, spawnServer } from "../../server/test/process";
+import { type Env, runCommand, scratchFolder, spawnServer } from "../../server/test/process";
+import { KEYS, SEAWEEDFS, startStore } from "../../server/test/s3Store";
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
@@ -45,4 +48,22 @@ export async function startServer(command: "serve" | "demo" = "serve", settings:
             rmSync(dataDir, { recursive: true, force: true });
         },
     };
+}
+
+/** A server as a large lender runs it: on PostgreSQL and an S3 store, where the tests have those. */
+export async function withOwnServices(use: (server: TestServer) => Promise<void>) {
+    const database = await scratchDatabase();
+    const folder = scratchFolder();
+    const store = SEAWEEDFS ? await startStore(folder) : undefined;
+    try {
+        const server = await startServer("serve", {
+            DATA_KEY: randomBytes(32).toString("base64"),
+            DATABASE_URL: database.url,
+            ...(store && { S3_URL: store.bucket, ...KEYS }),
+        });
+        await use(server).finally(server.dispose);
+    } finally {
+        await Promise.all([store?.stop(), database.drop()]);
+        rmSync(folder, { recursive: true, force: true });
+    }
 }

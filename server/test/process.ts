@@ -1,6 +1,7 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdtempSync } from "node:fs";
+import { createServer, type AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import type { Role } from "@mortgage/core/loan/kinds";
@@ -13,6 +14,14 @@ const CLI = path.join(import.meta.dirname, "../../dist/cli.js");
 
 export function scratchFolder() {
     return mkdtempSync(path.join(tmpdir(), "mortgage-test-"));
+}
+
+export async function freePort() {
+    const probe = createServer().listen(0, "127.0.0.1");
+    await once(probe, "listening");
+    const { port } = probe.address() as AddressInfo;
+    await once(probe.close(), "close");
+    return port;
 }
 
 function launch(args: string[], env: Env) {

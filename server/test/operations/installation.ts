@@ -1,6 +1,4 @@
-import { once } from "node:events";
 import { rmSync } from "node:fs";
-import { createServer, type AddressInfo } from "node:net";
 import { onTestFinished } from "vitest";
 import { MIGRATIONS } from "../../src/migrations";
 import { closeServices, openServices, openStorage, type Clock } from "../../src/platform/open";
@@ -39,12 +37,4 @@ export async function inspect(env: Env, clock?: Clock) {
 
 export async function teamOn(server: ServerProcess) {
     return { officer: await server.person("officer"), borrower: await server.person("borrower") };
-}
-
-export async function freePort() {
-    const probe = createServer().listen(0, "127.0.0.1");
-    await once(probe, "listening");
-    const { port } = probe.address() as AddressInfo;
-    await once(probe.close(), "close");
-    return port;
 }

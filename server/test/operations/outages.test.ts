@@ -5,7 +5,8 @@ import { expect, onTestFinished, test } from "vitest";
 import { loanWithCondition, pdfOf } from "../documents";
 import { codeIn, startRelay } from "../relay";
 import { TEST_KEY } from "../server";
-import { emptyInstallation, freePort, serve, teamOn, testFolder } from "./installation";
+import { freePort } from "../process";
+import { emptyInstallation, serve, teamOn, testFolder } from "./installation";
 
 const EVENTUALLY = { timeout: 90_000, interval: 100 };
 const { POSTGRES_BIN } = process.env;
