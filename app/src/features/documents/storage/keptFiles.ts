@@ -97,7 +97,10 @@ export async function sendKeptFile(
         // Last, so that the server can refuse before it takes the file.
         file: part,
     };
-    return request("POST /documents", { ...transport, form }).finally(giveBack);
+    const document = await request("POST /documents", { ...transport, form }).finally(giveBack);
+    // A phone may report no progress for a small file, and Cancel goes by it.
+    transport.onProgress?.(1);
+    return document;
 }
 
 export function dropKeptFile(kept: KeptFile): Promise<void> {
