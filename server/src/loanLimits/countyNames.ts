@@ -13,7 +13,7 @@ const SPELLINGS = new Map(
 );
 
 /** What is left of "Census Area", "City and Borough", "Borough" or "Municipality". */
-const ALASKAN_KIND = / (C|CE\w*( A\w*)?|CITY A\w*|BOR\w*|MUNIC\w*)$/;
+const ALASKAN_KIND = / (C|CE\w*( A\w*)?|CITY A\w*|B|BOR\w*|MUNIC\w*)$/;
 
 /** Alaskan areas that no longer exist, and that the conforming file still lists. */
 const DISSOLVED = ["AK201", "AK232", "AK261", "AK280"];

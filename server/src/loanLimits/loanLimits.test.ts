@@ -143,6 +143,7 @@ it.each([
     ["VA", "FALLS CHURCH CI", "Falls Church City"],
     ["AK", "BETHEL CENSUS A", "Bethel"],
     ["AK", "SITKA CITY AND", "Sitka"],
+    ["AK", "KODIAK ISLAND B", "Kodiak Island"],
 ])("shows %s's %s as %s", (state, hudName, name) => {
     expect(countyName(state, hudName)).toBe(name);
 });

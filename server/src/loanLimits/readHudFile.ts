@@ -54,7 +54,7 @@ function readRow(text: string, line: number): HudRow {
     if (!limits.every((limit, index) => limit >= (limits[index - 1] ?? 1)))
         throw refuse(`The limits on line ${line} do not rise from one unit to four.`);
     const [state, county] = [place.slice(0, 2).trim(), place.slice(2).trim()];
-    const name = text.slice(132, 147).trim();
+    const name = text.slice(132, 147).replace(/\s+/g, " ").trim();
     if (state && !name) throw refuse(`Line ${line} names no county. Download the file again.`);
     return { state, county, name, limits, kind, day: text.slice(155, 163), line };
 }

@@ -93,7 +93,7 @@ export function LimitFiles(): ReactElement {
     return (
         <Section
             title="Limits for every county"
-            detail="HUD publishes two files each December. They take effect as soon as they load, and a chosen county then gives its own limits."
+            detail="HUD publishes two files each December. Once they are loaded, a chosen county gives its own limits. Loading needs no Save."
         >
             {notice && <Banner tone="warn" message={notice} />}
             {files.data && (
