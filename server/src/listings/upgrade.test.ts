@@ -1,8 +1,10 @@
 import { sql } from "kysely";
 import { expect, onTestFinished, test } from "vitest";
 import { scratchDatabase } from "../../test/database";
-import { TEST_KEY } from "../../test/server";
+import { newTeam, startServer, TEST_KEY } from "../../test/server";
+import { submittedLoan } from "../demo/application";
 import { MIGRATIONS } from "../migrations";
+import { refoldNames } from "../migrations/listingPlaces";
 import { closeServices, memoryStorage, openServices, openStorage } from "../platform/open";
 import { readSettings } from "../platform/settings";
 import { testFolder } from "../../test/operations/installation";
@@ -54,4 +56,15 @@ test("homes that 0.1.0 stored are found as new ones are, name no outside host, a
         added: 0,
         unchanged: 2,
     });
+});
+
+test("a name as 0.1.0 kept it for search is found from an English keyboard", async () => {
+    const server = await startServer();
+    onTestFinished(() => server.close());
+    const { borrower, officer } = await newTeam(server);
+    await submittedLoan(borrower);
+    await server.services.db.updateTable("loanMembers").set({ searchName: "łucja đang" }).execute();
+    await refoldNames(server.services.db);
+    const { items } = await officer.call("GET /pipeline", { query: { search: "Lucja Dang" } });
+    expect(items).toHaveLength(1);
 });

@@ -47,7 +47,7 @@ async function rewordListings(db: OldDb): Promise<void> {
     }
 }
 
-async function refoldNames(db: OldDb): Promise<void> {
+export async function refoldNames(db: OldDb): Promise<void> {
     for await (const rows of batchesOf(db, "loanMembers")) {
         for (const { id, searchName: old } of rows) {
             const searchName = folded(old);
