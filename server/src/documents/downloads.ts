@@ -6,7 +6,7 @@ import { ZipFile } from "yazl";
 import { conditionsOf, type StoredCondition } from "../conditions/store";
 import type { Ctx, FileReply } from "../http/call";
 import type { LoanRecord } from "../loan/store";
-import { codeOf, conflict, notFound, type Refusal } from "../platform/errors";
+import { codeOf, conflict, loggable, notFound, type Refusal } from "../platform/errors";
 import { bytesOf } from "../platform/files/store";
 import type { Services } from "../platform/services";
 import { decode } from "./media/decoder";
@@ -20,11 +20,17 @@ const MOST_COPIED_PAGE_BYTES = 2 * 1024 * 1024;
 
 /** Undefined if the document was removed since its row was read. A file that is lost is an error. */
 async function openIfKept(
-    { db, files }: Services,
+    { db, files, log }: Services,
     row: DocumentRow,
 ): Promise<Readable | undefined> {
     try {
-        return await files.open(row.storageKey);
+        // Once a reply has begun, a failure can only cut it off, and nothing else would log it.
+        return (await files.open(row.storageKey)).on("error", (error) =>
+            log.error(
+                { documentId: row.id, fault: loggable(error) },
+                "a stored file could not be read",
+            ),
+        );
     } catch (error) {
         const stillThere = db.selectFrom("documents").select("id").where("id", "=", row.id);
         if (codeOf(error) !== "ENOENT" || (await stillThere.executeTakeFirst())) throw error;

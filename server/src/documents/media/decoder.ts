@@ -35,10 +35,9 @@ function start(): ChildProcess {
         // Left to itself, V8 lets several files' worth of dead buffers pile up in each thread.
         execArgv: ["--expose-gc"],
         serialization: "advanced",
-        // It gets none of the server's secrets. The setting has glibc give freed bitmaps back.
-        env: { MALLOC_MMAP_THRESHOLD_: "131072" },
-        // The decoders print scraps of a bad file, which must not reach the log.
-        stdio: ["ignore", "ignore", "ignore", "ipc"],
+        // It gets none of the server's secrets. The last setting has glibc give freed bitmaps back.
+        env: { LD_LIBRARY_PATH: process.env.LD_LIBRARY_PATH, MALLOC_MMAP_THRESHOLD_: "131072" },
+        stdio: ["ignore", "ignore", "inherit", "ipc"],
     });
     child.unref();
     child.channel?.unref();

@@ -2,6 +2,7 @@
 import { Worker } from "node:worker_threads";
 import { MEGABYTE } from "@mortgage/core/documents/limits";
 import { SECOND } from "@mortgage/core/time/days";
+import { loggable } from "../../platform/errors";
 import type { Answer } from "./decoderThread";
 
 /** Processor time, so that a busy machine does not count against a file. */
@@ -13,7 +14,12 @@ const MOST_KEPT_MEMORY = 250 * MEGABYTE;
 /** A spent process must not be used again. */
 export type Report = Answer & { spent: boolean };
 
-const thread = new Worker(new URL("./decoderThread.js", import.meta.url));
+// The decoders print scraps of a bad file, which must not reach the log.
+const thread = new Worker(new URL("./decoderThread.js", import.meta.url), {
+    stdout: true,
+    stderr: true,
+});
+for (const output of [thread.stdout, thread.stderr]) output.resume();
 let watch: NodeJS.Timeout | undefined;
 
 function report(answer: Answer, overran = false): void {
@@ -31,7 +37,10 @@ function die(): void {
     process.kill(process.pid, "SIGKILL");
 }
 
-thread.on("message", report).on("error", die);
+thread.on("message", report).on("error", (error) => {
+    const line = { level: 50, time: Date.now(), fault: loggable(error), msg: "a decoder failed" };
+    process.stderr.write(`${JSON.stringify(line)}\n`, die);
+});
 process.on("disconnect", die).on("message", (task) => {
     const before = process.cpuUsage();
     watch = setInterval(() => {
