@@ -112,6 +112,7 @@ test("a loan runs from sign-in to closed, with borrower, officer and agent signe
         }
         await button(desk, "Mark clear to close").click();
         await confirm(desk, "Approve and mark");
+        await expect(desk.getByText("Every condition is cleared")).toBeHidden();
         await back(desk);
         await move(desk, "Close loan");
         await phone.goto("/app/loan");
