@@ -13,11 +13,12 @@ interface Run {
 /** Monthly payments, with equal neighbours counted once. */
 export function runsOf(payments: readonly Cents[], premiums: readonly Cents[] = []): Run[] {
     const runs: Run[] = [];
-    let run: Run = { amount: -1, count: 0 };
-    for (let month = 0; month < payments.length; month++) {
-        const amount = payments[month] + (month < premiums.length ? premiums[month] : 0);
-        if (amount !== run.amount) runs.push((run = { amount, count: 0 }));
-        run.count++;
+    const [term, insured] = [payments.length, premiums.length];
+    for (let start = 0, end = 0; start < term; start = end) {
+        const amount = payments[start] + (start < insured ? premiums[start] : 0);
+        do end++;
+        while (end < term && payments[end] + (end < insured ? premiums[end] : 0) === amount);
+        runs.push({ amount, count: end - start });
     }
     return runs;
 }
@@ -46,7 +47,8 @@ export function annualPercentageRate(financed: Cents, runs: readonly Run[], gues
         let slope = 0;
         let elapsed = 0;
         let before = 1;
-        for (const { amount, count } of runs) {
+        for (let index = 0; index < runs.length; index++) {
+            const { amount, count } = runs[index];
             const after = before * raise(discount, count);
             value += amount * (before - after);
             slope += amount * (elapsed * before - (elapsed + count) * after);
