@@ -15,6 +15,8 @@ interface ZoomFrameProps {
 }
 
 const MARGIN = SPACE.md;
+/** A page this many times as long as it is wide, such as a long screenshot, fills the width and scrolls. */
+const LONG_PAGE = 2.5;
 
 function spreadOf({ nativeEvent }: GestureResponderEvent): number | null {
     if (nativeEvent.touches.length !== 2) return null;
@@ -42,7 +44,11 @@ export function ZoomFrame({
     const [wide, high] = sideways
         ? [picture.height, picture.width]
         : [picture.width, picture.height];
-    const fit = Math.min((frame.width - 2 * MARGIN) / wide, (frame.height - 2 * MARGIN) / high);
+    const fitsAcross = (frame.width - 2 * MARGIN) / wide;
+    const fit =
+        high > LONG_PAGE * wide
+            ? fitsAcross
+            : Math.min(fitsAcross, (frame.height - 2 * MARGIN) / high);
     const scale = Math.max(fit, 0) * zoom;
     const width = Math.max(wide * scale + 2 * MARGIN, frame.width);
     const height = Math.max(high * scale + 2 * MARGIN, frame.height);

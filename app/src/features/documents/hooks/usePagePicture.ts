@@ -23,14 +23,20 @@ interface PictureQuery {
     refetch: () => void;
 }
 
-async function fetchPicture(route: string, params: Record<string, string>): Promise<Picture> {
-    const jpeg = (await send(route, { params }, true)) as Uint8Array;
+async function fetchPicture(
+    route: string,
+    params: Record<string, string>,
+    signal: AbortSignal,
+): Promise<Picture> {
+    const jpeg = (await send(route, { params, signal }, true)) as Uint8Array;
     return { uri: jpegAddress(jpeg), ...jpegSize(jpeg) };
 }
 
 /** One page of a file that stays the same for the hook's life. It holds the pages beside it too. */
 export function usePagePicture({ route, params, pages }: PagedFile, page: number): PictureQuery {
     const [held] = useState(() => new Map<number, Promise<Picture>>());
+    const [left] = useState(() => new AbortController());
+    useEffect(() => () => left.abort(), [left]);
     const [fileParams] = useState(params);
     const [tries, setTries] = useState(0);
     const [result, setResult] = useState<{ of: string; data?: Picture; error?: ApiError }>();
@@ -40,7 +46,8 @@ export function usePagePicture({ route, params, pages }: PagedFile, page: number
         let wanted = true;
         function load(number: number): Promise<Picture> {
             const picture =
-                held.get(number) ?? fetchPicture(route, { ...fileParams, page: String(number) });
+                held.get(number) ??
+                fetchPicture(route, { ...fileParams, page: String(number) }, left.signal);
             held.set(number, picture);
             picture.catch(() => held.delete(number));
             return picture;
@@ -55,7 +62,7 @@ export function usePagePicture({ route, params, pages }: PagedFile, page: number
             (error) => wanted && setResult({ of, error: toApiError(error) }),
         );
         return () => void (wanted = false);
-    }, [fileParams, held, of, page, pages, route]);
+    }, [fileParams, held, left, of, page, pages, route]);
 
     const current = result?.of === of ? result : undefined;
     return {
