@@ -1,6 +1,10 @@
+import type { Program } from "@mortgage/core/loan/kinds";
 import type { PipelineView } from "@mortgage/core/loan/needs";
 
 type Reopens = { scenarioId?: string };
+
+/** Starts from the borrower's own application, in these programs or else its own and those suggested. */
+type FromApplication = { fromApplication?: boolean; programs?: Program[] };
 
 /** What a letter request starts from. */
 export type HomeOffered = {
@@ -88,7 +92,7 @@ export type ToolsScreens = {
     Affordability:
         (Reopens & { clientId?: string; clientName?: string; price?: number }) | undefined;
     /** With `price`, or `linked` for figures that another screen has left, the last comparison is kept. */
-    Compare: (Reopens & { price?: number; linked?: "yes" }) | undefined;
+    Compare: (Reopens & { price?: number; linked?: "yes" } & FromApplication) | undefined;
     /** `loan` is a comparison of one, as JSON. */
     Schedule: { loan: string };
     RateSheet: undefined;
