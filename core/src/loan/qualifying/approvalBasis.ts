@@ -73,7 +73,9 @@ function ratioTooHigh(before: Version, after: Version, approval: Approval): bool
 function breaksRule(before: Version, after: Version, { today }: Approval): boolean {
     const [was, now] = [before, after].map(({ application, findings }) => [
         ...findGaps(application, today).map(({ path }) => path),
-        ...findings.filter(({ verdict }) => verdict === "does_not_fit").map(({ code }) => code),
+        ...findings
+            .filter(({ code, verdict }) => verdict === "does_not_fit" || code === "residual_income")
+            .map(({ code }) => code),
     ]);
     return now.some((point) => !was.includes(point) && !/(residences|_ratio)$/.test(point));
 }

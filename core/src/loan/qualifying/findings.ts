@@ -60,6 +60,12 @@ const POINTS = {
         amounts: true,
         sums: true,
     },
+    short_debt: {
+        topic: "your debts against your income",
+        path: "debts.debts",
+        amounts: true,
+        sums: true,
+    },
     residual_income: {
         topic: "what is left each month",
         path: "debts.debts",
@@ -80,6 +86,7 @@ const POINTS = {
         path: "statements.borrower.declarations.bankruptcy",
     },
     declaration: { topic: "your declarations", path: "statements.borrower.declarations.judgments" },
+    unanswered: { topic: "the answers that are missing", path: "statements" },
 } satisfies Record<string, Point>;
 
 export type FindingCode = keyof typeof POINTS;

@@ -5,9 +5,10 @@ import { ACCOUNT_KINDS, GIFT_KINDS, unitsOf } from "../application/choices";
 import { figure, total } from "../application/income";
 import type { ApplicationDraft } from "../application/steps";
 import { type Deal, eligibleLtv, valueOf } from "./deal";
+import { isPaidOff } from "./debts";
 import { type Finding, finding } from "./findings";
-import { FUNDS } from "./guidelines";
-import { isLivedIn, keptProperties, rentOf } from "./rents";
+import { FUNDS, SCORES } from "./guidelines";
+import { isLivedIn, keptProperties, omitsOwnHome, rentOf } from "./rents";
 import { counted, type Line, whole } from "./worksheet";
 
 export interface Purchase {
@@ -38,8 +39,8 @@ function giftLines(draft: ApplicationDraft): Line[] {
     return (draft.assets?.gifts ?? []).map(({ kind = "cash_gift", amount, deposited }) => {
         const line = whole(GIFT_KINDS[kind], figure(amount));
         const inAccount = deposited ? line.stated : 0;
-        if (!giftsCount(draft))
-            return { ...line, counts: total([-inAccount]), why: "A rental takes no gift." };
+        const why = `A rental takes no gift${deposited ? ", so it comes off the account that holds it" : ""}.`;
+        if (!giftsCount(draft)) return { ...line, counts: total([-inAccount]), why };
         return deposited ? { ...line, counts: 0, why: "Already in an account above." } : line;
     });
 }
@@ -47,7 +48,7 @@ function giftLines(draft: ApplicationDraft): Line[] {
 function saleLines({ assets }: ApplicationDraft): Line[] {
     const sales = (assets?.properties ?? []).filter(({ plan }) => plan === "pending_sale");
     return sales.map(({ address, value, mortgage, saleProceeds }) => {
-        const label = `Sale of ${address?.street ?? "a property"}`;
+        const label = `Sale of ${address?.street || "a property"}`;
         if (typeof saleProceeds === "number") return whole(label, figure(saleProceeds));
         const owed = figure(mortgage?.balance);
         return {
@@ -87,7 +88,8 @@ export function sellerCreditCap(deal: Deal): number {
 
 function monthsOfReserves({ draft, deal, debtRatio }: Purchase): number {
     const units = unitsOf(deal.type);
-    if (deal.program === "fha") return units > 2 ? 3 : 0;
+    const isByHand = (deal.creditScore ?? Infinity) < SCORES.fhaFullLoan;
+    if (deal.program === "fha") return units > 2 ? 3 : Number(isByHand);
     if (deal.program === "va") return units > 1 && figure(draft.property?.rentPerMonth) ? 6 : 0;
     if (deal.program === "usda") return 0;
     const isStretched = deal.takesCashOut && debtRatio > 45;
@@ -106,7 +108,7 @@ function otherReserves({ draft, deal }: Purchase): number {
         const payments = others
             .filter(rentOf)
             .flatMap((each) => [each.mortgage?.payment, each.costsPerMonth]);
-        return total([3 * total(payments)]);
+        return total([3 * total(payments.map(figure))]);
     }
     if ((deal.occupancy ?? "primary") === "primary") return 0;
     const { percent } = FUNDS.otherMortgages.find(({ upTo }) => financedProperties(draft) <= upTo)!;
@@ -124,9 +126,9 @@ export function fundsNeeded(purchase: Purchase): Needs {
     const { draft, deal, payment, closingCosts } = purchase;
     const isPurchase = deal.purpose !== "refinance";
     const owed = (draft.debts?.debts ?? [])
-        .filter(({ paidOffAtClosing }) => paidOffAtClosing)
+        .filter(isPaidOff)
         .map(({ creditor, balance }) =>
-            whole(`Paying off ${creditor ?? "a debt"}`, figure(balance)),
+            whole(`Paying off ${creditor || "a debt"}`, figure(balance)),
         );
     const down = isPurchase ? deal.downPayment : 0;
     const second = Math.min(deal.secondLoan ?? 0, down);
@@ -141,7 +143,13 @@ export function fundsNeeded(purchase: Purchase): Needs {
         { ...whole("Closing costs", closingCosts), why: "An estimate." },
         sellerCredit(purchase),
         whole("From the cash taken out", -spent),
-        { ...whole(`Reserves of ${months} payments`, total([months * payment])), why },
+        {
+            ...whole(
+                `Reserves of ${months} payment${months > 1 ? "s" : ""}`,
+                total([months * payment]),
+            ),
+            why,
+        },
         { ...whole("Reserves for other properties", otherReserves(purchase)), why },
     ];
     return {
@@ -150,21 +158,24 @@ export function fundsNeeded(purchase: Purchase): Needs {
     };
 }
 
-function judgeShortfall({ lines, certain }: Needs, atHand: number): Finding | false {
+function judgeShortfall(
+    { deal }: Purchase,
+    { lines, certain }: Needs,
+    atHand: number,
+): Finding | false {
     const [short, surely] = [less(counted(lines), atHand), less(certain, atHand)];
     if (short <= 0) return false;
-    const message = `The funds listed are ${formatDollars(surely > 0 ? surely : short)} short`;
-    return surely > 0
-        ? finding(
-              "funds_short",
-              "does_not_fit",
-              `${message} before closing costs and reserves, and about ${formatDollars(Math.ceil(short))} with them.`,
-          )
-        : finding(
-              "funds_short",
-              "review",
-              `${message} once estimated closing costs and reserves are added. A credit from the seller or lender can help.`,
-          );
+    const about = `about ${formatDollars(Math.ceil(short))}`;
+    if (surely > 0) {
+        const message = `The funds listed are ${formatDollars(surely)} short before closing costs and reserves, and ${about} with them.`;
+        return finding("funds_short", "does_not_fit", message);
+    }
+    const help =
+        deal.purpose === "refinance"
+            ? "Closing costs can often be added to the loan."
+            : "A credit from the seller or lender can help with the costs.";
+    const message = `The funds listed are ${about} short once estimated closing costs and any reserves are added. ${help}`;
+    return finding("funds_short", "review", message);
 }
 
 function judgeGifts({ draft, deal }: Purchase, atHand: number): Finding | false {
@@ -188,20 +199,20 @@ function judgeGifts({ draft, deal }: Purchase, atHand: number): Finding | false 
 
 function judgeProperties({ draft, deal }: Purchase): Finding | false {
     const most = FUNDS.mostFinancedProperties;
-    return (
-        (deal.occupancy ?? "primary") !== "primary" &&
-        financedProperties(draft) > most &&
-        finding(
-            "financed_properties",
-            "does_not_fit",
-            `At most ${most} properties can be financed.`,
-        )
-    );
+    const refuse = (message: string): Finding =>
+        finding("financed_properties", "does_not_fit", message);
+    if ((deal.occupancy ?? "primary") !== "primary" && financedProperties(draft) > most)
+        return refuse(`At most ${most} properties can be financed.`);
+    if (deal.program === "usda" && keptProperties(draft).length > 1)
+        return refuse("A USDA borrower can keep one other home at most.");
+    const message =
+        "A home that is owned and lived in now is not listed, so its costs are not counted yet.";
+    return omitsOwnHome(draft) && finding("financed_properties", "review", message);
 }
 
 export function judgeFunds(purchase: Purchase, needs: Needs, atHand: number): Finding[] {
     return [
-        judgeShortfall(needs, atHand),
+        judgeShortfall(purchase, needs, atHand),
         judgeGifts(purchase, atHand),
         judgeProperties(purchase),
     ].filter((found) => found !== false);

@@ -60,6 +60,12 @@ export const HIGHEST_LTV = {
 
 export const FIRST_TIME_LTV = 97;
 
+/** Both loans together on a main home, where the second is an approved assistance loan. */
+export const ASSISTED_LTV = 105;
+
+/** Dollars. No advice leads to a smaller loan than this. */
+export const LEAST_LOAN = 25_000;
+
 /** Cash back above the greater of these makes a refinance a cash-out. */
 export const CASH_BACK = { percentOfLoan: 1, dollars: 2000 };
 
@@ -86,6 +92,10 @@ export const DEBTS = {
     fewPaymentsLeft: 10,
     /** FHA and USDA leave out a debt that soon ends only up to this percent of income. */
     smallShare: 5,
+    /** Percent of income above which debts that soon end can strain a conventional borrower's budget. */
+    strainShare: 10,
+    /** Dollars a month from which VA counts a debt however soon it ends. */
+    vaSevere: 300,
 };
 
 export const FUNDS = {
@@ -123,6 +133,18 @@ export const WAITS = {
     shortSale: { conventional: 4, hardship: 2, fha: 3, va: 2, usda: 3 },
 } satisfies Record<string, Waits>;
 
+/** Years from which an underwriter may make an exception. */
+export const GOVERNMENT_EXCEPTIONS = {
+    chapter7: { fha: 1, va: 1, usda: 0 },
+    chapter13Discharged: { fha: 0, va: 0, usda: 0 },
+    chapter13Dismissed: { fha: 0, va: 0, usda: 0 },
+    foreclosure: { fha: 3, va: 1, usda: 0 },
+    shortSale: { fha: 3, va: 0, usda: 0 },
+} satisfies Record<keyof typeof WAITS, object>;
+
+/** Years: a conventional loan's wait after several filings, and how long FHA underwrites by hand after Chapter 13. */
+export const BANKRUPTCY = { severalFilings: 5, fhaByHand: 2 };
+
 export const RESIDUAL = {
     smallLoanUnder: 80_000,
     /** Dollars a month for households of one to five, and for each further person up to seven. */
@@ -157,6 +179,7 @@ export const FEDERAL_TAX = {
         { above: 50_400, percent: 22 },
         { above: 105_700, percent: 24 },
         { above: 201_775, percent: 32 },
+        { above: 256_225, percent: 35 },
     ],
     childCredit: 2200,
     payrollPercent: 7.65,

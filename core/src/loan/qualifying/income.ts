@@ -5,7 +5,15 @@ import type { Job, OtherIncome } from "../application/schema";
 import { applicantKeys, type Draft } from "../application/steps";
 import { finding } from "./findings";
 import { UNTAXED } from "./guidelines";
-import { type Line, type Lines, monthsSince, owned, type Reading, whole } from "./worksheet";
+import {
+    type Line,
+    type Lines,
+    monthsSince,
+    noteUncounted,
+    owned,
+    type Reading,
+    whole,
+} from "./worksheet";
 
 const NEVER_TAXED: readonly string[] = ["child_support", "va_compensation", "public_assistance"];
 const STEEP_FALL = 0.8;
@@ -31,7 +39,7 @@ function notCounted(line: Line, why: string): Line {
 /** The lesser of the last year and the two years' average. */
 function steadied(line: Line, yearBefore: unknown): Earned {
     if (typeof yearBefore !== "number") return line;
-    const before = monthly(yearBefore);
+    const before = monthly(figure(yearBefore) - figure(-yearBefore));
     const average = total([(line.stated + before) / 2]);
     if (average < line.stated) return { ...line, counts: average, why: "Two years' average." };
     const doubt = `${line.label} fell by over a fifth in a year, which an underwriter will ask about.`;
@@ -43,24 +51,22 @@ function variablePay(job: Draft<Job>): number {
     return total([overtime, bonus, commission]);
 }
 
-function wages(job: Draft<Job>, jobs: Draft<Job>[], { today }: Reading): Earned[] {
-    const name = job.employer ?? "Job";
-    const base = whole(name, jobIncome(job).base);
+function wages(job: Draft<Job>, jobs: Draft<Job>[], { family, today }: Reading): Earned[] {
+    const name = job.employer || "a job";
+    const base = whole(job.employer || "Job", jobIncome(job).base);
     if (variablePay(job) === 0) return [base];
     const extra = whole(`Overtime, bonus and commission at ${name}`, variablePay(job));
-    const hasHistory = jobs.some(
-        (each) => variablePay(each) > 0 && monthsSince(each.since, today) >= 12,
+    const months = Math.max(
+        ...jobs.filter(variablePay).map(({ since }) => monthsSince(since, today)),
     );
-    return [
-        base,
-        hasHistory
-            ? steadied(extra, job.variablePayYearBefore)
-            : notCounted(extra, "Such pay counts after 12 months."),
-    ];
+    if (months < 12) return [base, notCounted(extra, "Such pay counts after 12 months.")];
+    const steady = steadied(extra, job.variablePayYearBefore);
+    const doubt = `VA usually wants two years of the overtime, bonus or commission at ${name}.`;
+    return [base, family === "va" && months < 24 ? { ...steady, doubt } : steady];
 }
 
 function business(job: Draft<Job>, jobs: Draft<Job>[], { family, today }: Reading): Earned {
-    const line = whole(job.employer ?? "Business", jobIncome(job).base);
+    const line = whole(job.employer || "Business", jobIncome(job).base);
     if (line.stated < 0) {
         const current = jobs.filter(isCurrentJob);
         const livesOnWages =
@@ -73,7 +79,8 @@ function business(job: Draft<Job>, jobs: Draft<Job>[], { family, today }: Readin
     const months = monthsSince(job.since, today);
     if (months >= 24) return steadied(line, job.profitYearBefore);
     const hasTaxYear = months >= 11 + Number(today.slice(5, 7));
-    if (!hasTaxYear || jobs.length === 1)
+    const followsWork = jobs.some(({ since }) => monthsSince(since, today) > months);
+    if (!hasTaxYear || !followsWork)
         return notCounted(
             line,
             "A business counts after two years, or one full tax year that follows like work.",
@@ -82,10 +89,10 @@ function business(job: Draft<Job>, jobs: Draft<Job>[], { family, today }: Readin
     return { ...line, doubt };
 }
 
-function otherIncome(income: Draft<OtherIncome>, { hopeful }: Reading): Earned {
+function otherIncome(income: Draft<OtherIncome>): Earned {
     const { kind = "other" } = income;
     const line = whole(INCOME_KINDS[kind], figure(income.perMonth));
-    if (kind === "unemployment" && !(income.seasonal ?? hopeful))
+    if (kind === "unemployment" && !income.seasonal)
         return notCounted(line, "It counts only if it is seasonal and has come for two years.");
     if (income.lasting === false && (kind === "alimony" || kind === "child_support"))
         return notCounted(line, "Support counts after 6 months, with 3 years to come.");
@@ -106,7 +113,7 @@ export function incomeOf(reading: Reading): Income {
             );
         return [
             ...work.map((line) => ({ ...line, fromWork: true })),
-            ...others.map((each) => otherIncome(each, reading)),
+            ...others.map(otherIncome),
         ].map((line) => ({ ...line, label: owned(draft, who, line.label) }));
     });
 
@@ -121,10 +128,9 @@ export function incomeOf(reading: Reading): Income {
     const lines = earned.map(({ label, stated, counts, why }) => ({ label, stated, counts, why }));
     return {
         lines: untaxed > 0 ? [...lines, grossUp] : lines,
-        findings: earned.flatMap(({ label, stated, counts, why, doubt }) => {
-            if (doubt) return finding("income_history", "review", doubt);
-            if (counts !== 0 || stated <= 0) return [];
-            return finding("income_not_counted", "fits", `${label} is not counted. ${why}`);
+        findings: earned.flatMap((line) => {
+            if (line.doubt) return finding("income_history", "review", line.doubt);
+            return line.counts === 0 && line.stated > 0 ? noteUncounted(line) : [];
         }),
         cash: total(earned.map(({ counts }) => counts)),
         untaxed,

@@ -5,7 +5,7 @@ import { formatPercent } from "../../text/amounts";
 import { unitsOf } from "../application/choices";
 import { type Deal, eligibleLtv, highestLtv, minimumDown, valueOf } from "./deal";
 import { type Finding, finding } from "./findings";
-import { RATIO_TIERS, type RatioTiers, SCORES } from "./guidelines";
+import { ASSISTED_LTV, RATIO_TIERS, type RatioTiers, SCORES } from "./guidelines";
 
 /** Percent of the income that counts: for the house payment, and for that and all debts. */
 export interface Burden {
@@ -20,12 +20,18 @@ export const USDA_NEEDS =
 
 const USES = { primary: "", second_home: " on a second home", investment: " on a rental" };
 
-function kindOfLoan({ type, occupancy = "primary", takesCashOut }: Deal): string {
+function kindOfLoan(deal: Deal, cap: number): string {
+    const { program, type, occupancy = "primary", takesCashOut, creditScore = Infinity } = deal;
     const units = unitsOf(type);
     if (takesCashOut) return " when cash is taken out";
+    if (program === "fha")
+        return creditScore < SCORES.fhaFullLoan ? " at this level of credit" : "";
     if (occupancy !== "primary") return USES[occupancy];
     if (type === "manufactured") return " on a manufactured home";
-    return units > 1 ? ` on ${units} units` : "";
+    if (units > 1) return ` on ${units} units`;
+    const isFirstHome = deal.firstTimeBuyer && deal.purpose !== "refinance";
+    if (isFirstHome && deal.nonOccupant) return " when a borrower will live elsewhere";
+    return isFirstHome && highestLtv(program, deal) > cap ? " on a loan this large" : "";
 }
 
 function judgeLtv(deal: Deal, loan: number): Finding | false {
@@ -35,7 +41,9 @@ function judgeLtv(deal: Deal, loan: number): Finding | false {
     if (eligibleLtv(program, loan, value) > cap) {
         const needs = `${formatPercent(100 - cap, 2)} ${purpose === "refinance" ? "equity" : "down"}`;
         const why =
-            program === "va" && cap < 100 ? ", so that the funding fee fits" : kindOfLoan(deal);
+            program === "va" && cap < 100
+                ? ", so that the funding fee fits"
+                : kindOfLoan(deal, cap);
         const message =
             cap < 100
                 ? `Needs at least ${needs}${why}.`
@@ -43,14 +51,20 @@ function judgeLtv(deal: Deal, loan: number): Finding | false {
         const downPayment = minimumDown(program, price, deal);
         return { ...finding("loan_to_value", "does_not_fit", message), downPayment };
     }
-    return (
-        eligibleLtv(program, loan + secondLoan, value) > cap &&
-        finding(
-            "combined_loan_to_value",
-            "review",
-            `With the second loan, more than ${formatPercent(cap, 2)} of the value is borrowed. Only an approved assistance loan may do that.`,
-        )
-    );
+    const combined = eligibleLtv(program, loan + secondLoan, value);
+    if (secondLoan === 0 || combined <= cap) return false;
+    const over = `With the second loan, more than ${formatPercent(cap, 2)} of the value is borrowed`;
+    const canBeAssisted =
+        (deal.occupancy ?? "primary") === "primary" &&
+        !deal.takesCashOut &&
+        combined <= ASSISTED_LTV;
+    return canBeAssisted || familyOf(program) !== "conventional"
+        ? finding(
+              "combined_loan_to_value",
+              "review",
+              `${over}. Only some kinds of second loan may do that.`,
+          )
+        : finding("combined_loan_to_value", "does_not_fit", `${over}.`);
 }
 
 function judgeLimit(deal: Deal, loan: number): Finding | false {
@@ -117,7 +131,8 @@ export function ratioTiers({
 
 function judgeRatio(deal: Deal, burden: Burden, which: keyof Ratios): Finding | false {
     const { usual, fits, automated, ceiling } = ratioTiers(deal);
-    const isOver = (tier: Ratios): boolean => burden[which] > (tier[which] ?? Infinity);
+    const ratio = deal.program === "va" ? Math.round(burden[which]) : burden[which];
+    const isOver = (tier: Ratios): boolean => ratio > (tier[which] ?? Infinity);
     if (!isOver(usual)) return false;
     const code = which === "housing" ? "housing_ratio" : "debt_ratio";
     const what = which === "housing" ? "The house payment takes" : "The payment and debts take";
@@ -125,9 +140,16 @@ function judgeRatio(deal: Deal, burden: Burden, which: keyof Ratios): Finding | 
     if (isOver(ceiling))
         return finding(code, "does_not_fit", `${takes}, and the most is ${ceiling[which]}%.`);
     const passed = burden.strongResidual ? automated : fits;
-    return isOver(passed)
-        ? finding(code, "review", `${takes}. Above ${passed[which]}% it takes other strengths.`)
-        : finding(code, "fits", `${takes}, which fits automated underwriting.`);
+    if (isOver(passed))
+        return finding(
+            code,
+            "review",
+            `${takes}. Above ${passed[which]}% it takes other strengths.`,
+        );
+    const how = burden.strongResidual
+        ? "but enough is left each month"
+        : "which fits automated underwriting";
+    return finding(code, "fits", `${takes}, ${how}.`);
 }
 
 /**

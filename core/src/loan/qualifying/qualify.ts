@@ -1,7 +1,7 @@
 import { less } from "../../finance/money/cents";
 import { shareOf } from "../../finance/money/rounding";
 import { estimateLoan, type LoanEstimate } from "../../finance/programs/estimate";
-import { type CountyLimits, LOAN_LIMITS } from "../../finance/programs/loanLimits";
+import type { CountyLimits } from "../../finance/programs/loanLimits";
 import { familyOf, ratioOf } from "../../finance/programs/programs";
 import { typicalTaxRate } from "../../finance/programs/propertyTax";
 import type { RateSheet } from "../../finance/programs/rateSheet";
@@ -10,16 +10,25 @@ import { type LoanFigures, loanFigures, placeOf } from "../application/figures";
 import { figure, total } from "../application/income";
 import { applicantKeys, type ApplicationDraft } from "../application/steps";
 import type { Program } from "../kinds";
-import { judgePeople, loanScore, type Scores } from "./credit";
+import { judgePeople, judgeSeasoning, loanScore, type Scores } from "./credit";
 import { type Deal, isCashOut, valueOf } from "./deal";
-import { debtsOf } from "./debts";
-import { type Finding, finding, pointOf, type Verdict, worstFirst, worstOf } from "./findings";
+import { alimonyPaid, debtsOf, judgeShortDebts } from "./debts";
+import {
+    type Finding,
+    finding,
+    pointOf,
+    type Verdict,
+    VERDICTS,
+    worstFirst,
+    worstOf,
+} from "./findings";
 import { fundsAtHand, fundsNeeded, judgeFunds } from "./funds";
 import { incomeOf } from "./income";
 import { judge } from "./judge";
 import { newHomeRent, realEstateOf } from "./rents";
 import { isStrong, judgeResidual, type Residual, residualOf } from "./residual";
-import { counted, type Line, type Reading, willLiveThere } from "./worksheet";
+import { judgeUnanswered, openQuestions } from "./unanswered";
+import { counted, type Line, ownHomeOf, type Reading, willLiveThere } from "./worksheet";
 
 /** What the lender has confirmed. Each stands in for what the application states. Dollars. */
 export interface Verified {
@@ -63,8 +72,16 @@ function isFirstTimeBuyer(draft: ApplicationDraft): boolean {
     return applicantKeys(draft).some((who) => {
         const ownedHome = draft.statements?.[who]?.declarations?.ownedHome;
         const owns = who === "borrower" && draft.assets?.properties?.length;
+        if (ownHomeOf(draft, who)?.housing === "own") return false;
         return ownedHome === undefined ? !owns : !ownedHome;
     });
+}
+
+/** VA compensation brings exemption from the funding fee. */
+function isExempt(draft: ApplicationDraft): boolean {
+    return applicantKeys(draft).some((who) =>
+        draft.income?.[who]?.otherIncome?.some(({ kind }) => kind === "va_compensation"),
+    );
 }
 
 /** The loan that an application asks for. */
@@ -87,7 +104,7 @@ export function dealOf(
         firstTimeBuyer: isFirstTimeBuyer(draft),
         nonOccupant: applicantKeys(draft).some((who) => !willLiveThere(draft, who)),
         creditScore: loanScore(draft, verified?.scores),
-        vaUse,
+        vaUse: vaUse ?? (isExempt(draft) ? "exempt" : undefined),
         appraisal: verified?.appraisal,
         state: placeOf(draft).state,
         countyLimits,
@@ -126,7 +143,8 @@ function workOut(reading: Reading, deal: Deal, { sheet, verified = {} }: Setting
     const earned = incomeOf(reading);
     const estate = realEstateOf(reading);
     const rent = newHomeRent(reading, payment);
-    const income = [...earned.lines, ...estate.income, ...rent.income];
+    const alimony = reading.alimonyCutsIncome ? alimonyPaid(reading) : [];
+    const income = [...earned.lines, ...estate.income, ...rent.income, ...alimony];
     const incomePerMonth = verified.incomePerMonth ?? Math.max(counted(income), 0);
     const debts = [...debtsOf(reading, incomePerMonth), ...estate.debts];
     const debtsPerMonth = verified.debtsPerMonth ?? counted(debts);
@@ -152,34 +170,61 @@ function workOut(reading: Reading, deal: Deal, { sheet, verified = {} }: Setting
     const purchase = { draft, deal, payment, closingCosts, debtRatio: burden?.total ?? 0 };
     const needs = hasLoan ? fundsNeeded(purchase) : { lines: [], certain: 0 };
     const atHand = fundsAtHand(draft);
-    const fundsAvailable = verified.funds ?? Math.max(counted(atHand), 0);
+    const funds = verified.funds ?? counted(atHand);
 
     const hasNoIncome = draft.income !== undefined && incomePerMonth === 0;
     const findings = [
         ...(hasLoan ? judge(deal, burden) : []),
         ...(hasNoIncome ? [finding("no_income", "does_not_fit", "No income counts yet.")] : []),
-        ...(residual ? judgeResidual(residual) : []),
-        ...(hasLoan && draft.assets ? judgeFunds(purchase, needs, fundsAvailable) : []),
+        ...(residual ? judgeResidual(residual, burden?.total) : []),
+        ...(burden && verified.debtsPerMonth === undefined
+            ? judgeShortDebts(reading, incomePerMonth, outgoings)
+            : []),
+        ...(hasLoan && draft.assets ? judgeFunds(purchase, needs, funds) : []),
+        ...judgeSeasoning(reading, deal),
         ...judgePeople(reading),
-        ...(verified.incomePerMonth === undefined ? earned.findings : []),
+        ...(verified.incomePerMonth === undefined ? [...earned.findings, ...estate.findings] : []),
         ...rent.findings,
+        ...judgeUnanswered(draft, hasLoan),
     ];
     return {
         ...figures,
         program: deal.program,
         verdict: worstOf(findings),
-        findings,
+        findings: worstFirst(findings),
         incomePerMonth,
         debtsPerMonth,
         ltv: hasLoan ? ratioOf(figures.amount, valueOf(figures.price, deal)) : null,
         housingRatio: burden?.housing ?? null,
         debtRatio: burden?.total ?? null,
         fundsNeeded: counted(needs.lines),
-        fundsAvailable,
+        fundsAvailable: Math.max(funds, 0),
         estimate,
         residual,
         worksheet: { income, debts, fundsNeeded: needs.lines, fundsAvailable: atHand },
     };
+}
+
+function ratiosRank({ findings }: Qualification): number {
+    return VERDICTS.indexOf(worstOf(findings.filter(({ code }) => code.endsWith("_ratio"))));
+}
+
+/** On the answers as they are, which takes those that are missing at their most cautious. */
+export function asAnswered(
+    draft: ApplicationDraft,
+    setting: Setting,
+    deal = dealOf(draft, setting),
+): Qualification {
+    const { today, verified } = setting;
+    const reading = { draft, family: familyOf(deal.program), today };
+    const plain = workOut(reading, deal, setting);
+    const canMoveAlimony =
+        (reading.family === "conventional" || reading.family === "fha") &&
+        (verified?.incomePerMonth ?? verified?.debtsPerMonth) === undefined;
+    if (!canMoveAlimony || ratiosRank(plain) === 0 || alimonyPaid(reading).length === 0)
+        return plain;
+    const moved = workOut({ ...reading, alimonyCutsIncome: true }, deal, setting);
+    return moved.debtRatio !== null && ratiosRank(moved) < ratiosRank(plain) ? moved : plain;
 }
 
 /** Where an application stands in its own program, or in another. An estimate, never an approval. */
@@ -189,25 +234,36 @@ export function qualify(
     program?: Program,
 ): Qualification {
     const deal = dealOf(draft, setting, program);
-    const reading = { draft, family: familyOf(deal.program), today: setting.today };
-    const cautious = workOut(reading, deal, setting);
-    if (cautious.verdict !== "does_not_fit")
-        return { ...cautious, findings: worstFirst(cautious.findings) };
+    const cautious = asAnswered(draft, setting, deal);
+    if (cautious.verdict !== "does_not_fit") return cautious;
 
     // Only what would not fit whatever the missing answers are is said not to fit.
-    const hopefulDeal = {
-        ...deal,
-        state: deal.state ?? LOAN_LIMITS.remote.states[0],
-        vaUse: deal.vaUse ?? "exempt",
+    const { kindest, asksFor } = openQuestions(
+        { draft, deal },
+        cautious.estimate?.qualifyingPayment ?? 0,
+    );
+    const isOpen = kindest.draft !== draft || kindest.deal !== deal;
+    const hopeful = isOpen ? asAnswered(kindest.draft, setting, kindest.deal) : cautious;
+    const dependsOn = ({ code }: Finding): string | undefined => {
+        const { amounts, sums } = pointOf(code);
+        const { purpose, downPayment } = draft.property ?? {};
+        if (!(program ?? draft.property?.program)) return "the program that is chosen";
+        if (amounts && purpose !== "refinance" && typeof downPayment !== "number")
+            return "the down payment";
+        const stays = hopeful.findings.some(
+            (each) => each.code === code && each.verdict === "does_not_fit",
+        );
+        if (!stays) return asksFor(code);
+        return setting.unfinished && sums ? "the steps still to finish" : undefined;
     };
-    const certain = workOut({ ...reading, hopeful: true }, hopefulDeal, setting)
-        .findings.filter(({ verdict }) => verdict === "does_not_fit")
-        .map(({ code }) => code)
-        .filter((code) => !(setting.unfinished && pointOf(code).sums));
     const findings = cautious.findings.map((found): Finding => {
-        if (found.verdict !== "does_not_fit" || certain.includes(found.code)) return found;
-        const message = `${found.message} An answer that is still missing may change that.`;
-        return { ...found, verdict: "review", message };
+        const open = found.verdict === "does_not_fit" && dependsOn(found);
+        if (!open) return found;
+        return {
+            ...found,
+            verdict: "review",
+            message: `${found.message} That may change with ${open}.`,
+        };
     });
     return { ...cautious, verdict: worstOf(findings), findings: worstFirst(findings) };
 }

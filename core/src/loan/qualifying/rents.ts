@@ -7,13 +7,22 @@ import { earnsRent } from "../application/sections/property";
 import { applicantKeys, type ApplicationDraft, type Draft } from "../application/steps";
 import { type Finding, finding } from "./findings";
 import { RENT_SHARE } from "./guidelines";
-import { counted, type Line, ownHomeOf, type Reading, whole } from "./worksheet";
+import {
+    counted,
+    type Line,
+    noteUncounted,
+    ownHomeOf,
+    type Reading,
+    whole,
+    willLiveThere,
+} from "./worksheet";
 
 type Property = Draft<OwnedProperty>;
 
 export interface RealEstate {
     income: Line[];
     debts: Line[];
+    findings: Finding[];
 }
 
 export interface NewHomeRent {
@@ -54,17 +63,17 @@ export function isLivedIn(draft: ApplicationDraft, { occupancy, address }: Prope
 }
 
 /** Unanswered, someone who lets a property already is taken to have done so for a year. */
-function isLandlord({ draft, hopeful }: Reading): boolean {
+function isLandlord({ draft }: Reading): boolean {
     const { assets, property } = draft;
     const lets =
         (property?.purpose === "refinance" && figure(property.rentPerMonth) > 0) ||
         keptProperties(draft).some((each) => rentOf(each) > 0 && !isLivedIn(draft, each));
-    return assets?.landlordForAYear ?? (lets || Boolean(hopeful));
+    return assets?.landlordForAYear ?? lets;
 }
 
 function letLine(property: Property, reading: Reading): Line {
     const stated = total([rentOf(property), -paymentOf(property)]);
-    const line = { label: `Rent from ${property.address?.street ?? "a property"}`, stated };
+    const line = { label: `Rent from ${property.address?.street || "a property"}`, stated };
     const isLeft = isLivedIn(reading.draft, property);
     if (netRent(property) <= 0 || (!isLeft && isLandlord(reading))) {
         const why = `${RENT_SHARE.lease}% of the rent, less its payment of ${formatDollars(paymentOf(property))}.`;
@@ -77,17 +86,32 @@ function letLine(property: Property, reading: Reading): Line {
 /** Let properties are added up first: a gain is income, and a loss is a debt. */
 export function realEstateOf(reading: Reading): RealEstate {
     const kept = keptProperties(reading.draft);
-    const rents = kept.filter(rentOf).map((property) => letLine(property, reading));
+    const lets = kept.filter(rentOf);
+    const rents = lets.map((property) => letLine(property, reading));
     const costs = kept
         .filter((property) => !rentOf(property) && paymentOf(property) > 0)
-        .map((property) => whole(property.address?.street ?? "A property", paymentOf(property)));
-    if (counted(rents) >= 0) return { income: rents, debts: costs };
+        .map((property) => whole(property.address?.street || "A property", paymentOf(property)));
+    const findings = rents
+        .filter(({ counts }, at) => counts < netRent(lets[at]))
+        .map((line) => noteUncounted({ ...line, label: `${line.label} beyond its payment` }));
+    if (counted(rents) >= 0) return { income: rents, debts: costs, findings };
     const losses = rents.map((line) => ({
         ...line,
         stated: total([-line.stated]),
         counts: total([-line.counts]),
     }));
-    return { income: [], debts: [...costs, ...losses] };
+    return { income: [], debts: [...costs, ...losses], findings };
+}
+
+/** Whether someone owns the home that they live in, and no answer gives what it costs. */
+export function omitsOwnHome(draft: ApplicationDraft): boolean {
+    const isListed = draft.assets?.properties?.some(
+        (each) => each.plan === "pending_sale" || isLivedIn(draft, each),
+    );
+    return applicantKeys(draft).some((who) => {
+        const isRefinanced = draft.property?.purpose === "refinance" && willLiveThere(draft, who);
+        return ownHomeOf(draft, who)?.housing === "own" && !isRefinanced && !isListed;
+    });
 }
 
 function paysForHousing(draft: ApplicationDraft): boolean {
@@ -108,23 +132,24 @@ function selfSufficiency({ draft, family }: Reading, rent: number, payment: numb
 
 /** The rent from the home being financed. */
 export function newHomeRent(reading: Reading, payment: number): NewHomeRent {
-    const { draft, family, hopeful } = reading;
+    const { draft, family } = reading;
     const none = { income: [], offset: 0, findings: [] };
     if (!earnsRent(draft.property ?? {})) return none;
     const { rentPerMonth, shortTermLet, occupancy } = draft.property!;
     const share = shortTermLet ? RENT_SHARE.shortTerm : RENT_SHARE.lease;
-    const enough = Math.ceil((payment * 100) / share);
-    const stated = rentPerMonth === undefined && hopeful ? enough : figure(rentPerMonth);
+    const stated = figure(rentPerMonth);
     const findings = selfSufficiency(reading, stated, payment);
     if (stated === 0) return { ...none, findings };
 
     const line = { label: "Rent from this home", stated };
     if (family === "conventional" && !paysForHousing(draft)) {
         const why = "It counts only for someone who pays for their housing now.";
-        findings.push(
-            finding("income_not_counted", "fits", `${line.label} is not counted. ${why}`),
-        );
-        return { income: [{ ...line, counts: 0, why }], offset: 0, findings };
+        const uncounted = { ...line, counts: 0, why };
+        return { income: [uncounted], offset: 0, findings: [noteUncounted(uncounted)] };
+    }
+    if (family === "va" && !isLandlord(reading)) {
+        const message = "VA counts the other units' rent only with signs of success as a landlord.";
+        findings.push(finding("income_history", "review", message));
     }
     const rent = shareOf(stated, share);
     const isCapped = rent > payment && !isLandlord(reading);

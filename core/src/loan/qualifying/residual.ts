@@ -3,7 +3,7 @@ import { shareOf } from "../../finance/money/rounding";
 import { figure, monthly, total } from "../application/income";
 import { applicantKeys } from "../application/steps";
 import { type Finding, finding } from "./findings";
-import { FEDERAL_TAX, RESIDUAL } from "./guidelines";
+import { FEDERAL_TAX, RATIO_TIERS, RESIDUAL } from "./guidelines";
 import type { Income } from "./income";
 import type { Reading } from "./worksheet";
 
@@ -36,7 +36,7 @@ function federalTaxPerMonth(taxedPerMonth: number, adults: number, children: num
 }
 
 export function residualOf(
-    { draft, hopeful }: Reading,
+    { draft }: Reading,
     income: Pick<Income, "cash" | "untaxed" | "fromWork">,
     { outgoings, loan, state }: { outgoings: number; loan: number; state?: string },
 ): Residual {
@@ -45,7 +45,7 @@ export function residualOf(
     const children = total(people.map((person) => figure(person?.dependents)));
     const { householdSize, squareFeet } = draft.property ?? {};
     const household = Math.round(figure(householdSize) || adults + children) || 1;
-    const area = figure(squareFeet) || (hopeful ? 0 : RESIDUAL.typicalSquareFeet);
+    const area = figure(squareFeet) || RESIDUAL.typicalSquareFeet;
     const needed = residualNeeded(state, household, loan);
     const isServing = people.some((person) => person?.military === "active_duty");
     return {
@@ -65,9 +65,14 @@ export function isStrong({ left, needed }: Residual): boolean {
     return left >= shareOf(needed, RESIDUAL.strongPercent);
 }
 
-export function judgeResidual({ left, needed, household }: Residual): Finding[] {
+/** Of VA's two tests, the ratio and this one, a borrower may be excused one. */
+export function judgeResidual(
+    { left, needed, household }: Residual,
+    debtRatio = Infinity,
+): Finding[] {
     if (left >= needed) return [];
     const has = left > 0 ? `about ${formatDollars(Math.floor(left))}` : "nothing";
     const message = `VA wants ${formatDollars(needed)} of residual income a month for a household of ${household}. After taxes, debts and the home, ${has} is left.`;
-    return [finding("residual_income", "does_not_fit", message)];
+    const isExcusable = left > 0 && Math.round(debtRatio) <= RATIO_TIERS.va.usual.total;
+    return [finding("residual_income", isExcusable ? "review" : "does_not_fit", message)];
 }

@@ -11,11 +11,13 @@ export interface Standing extends Qualification {
 }
 
 export function standingOf(draft: ApplicationDraft, setting: Setting): Standing {
+    const own = qualify(draft, setting);
     return {
-        ...qualify(draft, setting),
+        ...own,
         programs: PROGRAMS.map((program) => ({
             program,
-            verdict: qualify(draft, setting, program).verdict,
+            verdict: (program === draft.property?.program ? own : qualify(draft, setting, program))
+                .verdict,
         })),
         changes: smallestChanges(draft, setting),
     };

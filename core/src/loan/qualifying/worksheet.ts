@@ -5,7 +5,7 @@ import { total } from "../application/income";
 import { isMonth, monthNumber } from "../application/months";
 import type { Residence } from "../application/schema";
 import type { ApplicationDraft, Draft, Who } from "../application/steps";
-import type { Finding } from "./findings";
+import { type Finding, finding } from "./findings";
 
 /** One income, debt or sum of money, in dollars. */
 export interface Line {
@@ -26,12 +26,17 @@ export interface Reading {
     draft: ApplicationDraft;
     family: Family;
     today: Day;
-    /** Takes each unanswered question in the borrower's favour. */
-    hopeful?: boolean;
+    /** Alimony paid is taken off the income, and is no debt. */
+    alimonyCutsIncome?: boolean;
 }
 
 export function whole(label: string, amount: number): Line {
-    return { label, stated: amount, counts: amount };
+    const dollars = total([amount]);
+    return { label, stated: dollars, counts: dollars };
+}
+
+export function noteUncounted({ label, why }: Line): Finding {
+    return finding("income_not_counted", "fits", `${label} is not counted. ${why}`);
 }
 
 export function counted(lines: readonly Line[]): number {
