@@ -76,7 +76,8 @@ const OPEN_QUESTIONS: OpenQuestion[] = [
     {
         name: "the home's square feet",
         bearsOn: ["residual_income"],
-        answer: (open) => given(open, ["property", "squareFeet"], open.deal.program === "va" && 1),
+        answer: (open) =>
+            given(open, ["property", "squareFeet"], open.deal.program === "va" && 100),
     },
     {
         name: "a year as a landlord",
