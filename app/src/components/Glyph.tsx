@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS, type Tone, WHITE } from "@/theme/tokens";
 
@@ -35,25 +35,21 @@ interface IconCircleProps {
     solid?: boolean;
 }
 
-export function IconCircle({
-    icon,
+export const IconCircle = memo(function IconCircle({
+    icon: Shape,
     size = 34,
     tone = "accent",
     solid,
 }: IconCircleProps): ReactElement {
     const colors = usePalette().tones[tone];
+    const backgroundColor = solid ? colors.solid : colors.tint;
     return (
-        <View
-            style={{
-                width: size,
-                height: size,
-                borderRadius: RADIUS.pill,
-                alignItems: "center",
-                justifyContent: "center",
-                backgroundColor: solid ? colors.solid : colors.tint,
-            }}
-        >
-            <Glyph icon={icon} size={Math.round(size * 0.48)} color={solid ? WHITE : colors.ink} />
+        <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+            <Shape size={Math.round(size * 0.48)} color={solid ? WHITE : colors.ink} />
         </View>
     );
-}
+});
+
+const styles = StyleSheet.create({
+    circle: { borderRadius: RADIUS.pill, alignItems: "center", justifyContent: "center" },
+});

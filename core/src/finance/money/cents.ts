@@ -16,10 +16,15 @@ export function isWholeCents(dollars: number): boolean {
     return toDollars(toCents(dollars)) === dollars;
 }
 
+/** A whole number as `1,210`. The first `toLocaleString` takes longer than a screen does to draw. */
+export function withCommas(whole: number): string {
+    return String(whole).replace(/\B(?=(\d{3})+$)/g, ",");
+}
+
 /** `$1,798.65`, or `$300,000` when there are no cents and `showCents` is not "always". */
 export function formatDollars(dollars: number, showCents: "auto" | "always" = "auto"): string {
     const cents = Math.abs(toCents(dollars));
-    const whole = String(Math.floor(cents / 100)).replace(/\B(?=(\d{3})+$)/g, ",");
+    const whole = withCommas(Math.floor(cents / 100));
     const rest = cents % 100;
     const fraction = rest > 0 || showCents === "always" ? `.${String(rest).padStart(2, "0")}` : "";
     return `${dollars < 0 && cents > 0 ? "-" : ""}$${whole}${fraction}`;

@@ -1,5 +1,6 @@
 import { type AddressAnywhere, isAbroad } from "./addresses";
 import { COUNTRIES } from "./countries";
+import { monthNumber } from "./months";
 import type { Application, Earnings, Person, Residence, Statement } from "./schema";
 import { WHO, type ApplicationDraft, type Draft, type Who } from "./steps";
 
@@ -30,7 +31,7 @@ export function formatAddress(address: Draft<AddressAnywhere> | null | undefined
 }
 
 export function latestFirst<Home extends Draft<Residence>>(residences: Home[] = []): Home[] {
-    return [...residences].sort((a, b) => (b.since ?? "").localeCompare(a.since ?? ""));
+    return [...residences].sort((a, b) => monthNumber(b.since ?? "") - monthNumber(a.since ?? ""));
 }
 
 /** Where the borrower has not said, the use that they gave the home stands for the answer. */

@@ -1,5 +1,5 @@
 import type { Listing } from "@mortgage/core/api/listings";
-import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { formatDollars, withCommas } from "@mortgage/core/finance/money/cents";
 import { countOf } from "@mortgage/core/finance/money/format";
 import { recentChanges } from "@mortgage/core/listings/marks";
 import { TYPE_NAMES } from "@mortgage/core/listings/search";
@@ -26,7 +26,7 @@ export const ListingCard = memo(function ListingCard({
     const facts = [
         beds ? countOf(beds, "bed") : "Studio",
         baths && countOf(baths, "bath"),
-        sqft && `${sqft.toLocaleString("en-US")} sq ft`,
+        sqft && `${withCommas(sqft)} sq ft`,
         TYPE_NAMES[type],
     ];
     return (
