@@ -59,7 +59,6 @@ export function estimateLoan(inputs: EstimateInputs, sheet: RateSheet): LoanEsti
         paymentParts(levelPayment(note.principal, percent, note.months), premium, costs);
     const payment = paymentAt(rate);
     return {
-        ...payment,
         rate,
         years: programYears(program),
         baseLoan: toDollars(baseLoan),
@@ -69,5 +68,6 @@ export function estimateLoan(inputs: EstimateInputs, sheet: RateSheet): LoanEsti
             program === "arm5_6"
                 ? paymentAt(armQualifyingRate(rate, sheet.armIndex, sheet.armMargin)).total
                 : payment.total,
+        ...payment,
     };
 }

@@ -19,8 +19,9 @@ export function figure(value: unknown): number {
 }
 
 export function total(amounts: readonly unknown[]): number {
-    const cents = amounts.map((value) => (typeof value === "number" ? toCents(value) : 0));
-    return toDollars(cents.reduce((sum: Cents, each) => sum + each, 0));
+    let cents: Cents = 0;
+    for (const value of amounts) if (typeof value === "number") cents += toCents(value);
+    return toDollars(cents);
 }
 
 export function monthly(perYear: number): number {
@@ -45,13 +46,11 @@ export function jobIncome(job: Draft<Job>): JobIncome {
     }
     const hours = job.payPeriod === "hour" ? figure(job.hoursPerWeek) : 1;
     const periods = job.payPeriod ? PERIODS_A_YEAR[job.payPeriod] : 0;
-    const parts = {
-        base: monthly(figure(job.pay) * hours * periods),
-        overtime: monthly(figure(job.overtimePerYear)),
-        bonus: monthly(figure(job.bonusPerYear)),
-        commission: monthly(figure(job.commissionPerYear)),
-    };
-    return { ...parts, total: total(Object.values(parts)) };
+    const base = monthly(figure(job.pay) * hours * periods);
+    const overtime = monthly(figure(job.overtimePerYear));
+    const bonus = monthly(figure(job.bonusPerYear));
+    const commission = monthly(figure(job.commissionPerYear));
+    return { base, overtime, bonus, commission, total: total([base, overtime, bonus, commission]) };
 }
 
 export function isCurrentJob(job: Draft<Job>): boolean {

@@ -140,7 +140,7 @@ export function fundsNeeded(purchase: Purchase): Needs {
         whole("Down payment", down),
         whole("From the second loan", -second),
         ...owed,
-        { ...whole("Closing costs", closingCosts), why: "An estimate." },
+        whole("Closing costs", closingCosts, "An estimate."),
         sellerCredit(purchase),
         whole("From the cash taken out", -spent),
         {
@@ -150,7 +150,7 @@ export function fundsNeeded(purchase: Purchase): Needs {
             ),
             why,
         },
-        { ...whole("Reserves for other properties", otherReserves(purchase)), why },
+        whole("Reserves for other properties", otherReserves(purchase), why),
     ];
     return {
         lines: lines.filter(({ stated }) => stated !== 0),

@@ -3,9 +3,11 @@ import { INCOME_KINDS } from "../application/choices";
 import { figure, isCurrentJob, jobIncome, monthly, total } from "../application/income";
 import type { Job, OtherIncome } from "../application/schema";
 import { applicantKeys, type Draft } from "../application/steps";
-import { finding } from "./findings";
+import { type Finding, finding } from "./findings";
 import { UNTAXED } from "./guidelines";
 import {
+    adjusted,
+    counted,
     type Line,
     type Lines,
     monthsSince,
@@ -21,8 +23,6 @@ const STEEP_FALL = 0.8;
 interface Earned extends Line {
     /** What an underwriter will ask about, though it counts. */
     doubt?: string;
-    untaxed?: number;
-    fromWork?: boolean;
 }
 
 export interface Income extends Lines {
@@ -32,34 +32,29 @@ export interface Income extends Lines {
     fromWork: number;
 }
 
-function notCounted(line: Line, why: string): Line {
-    return { ...line, counts: 0, why };
-}
-
 /** The lesser of the last year and the two years' average. */
 function steadied(line: Line, yearBefore: unknown): Earned {
     if (typeof yearBefore !== "number") return line;
     const before = monthly(figure(yearBefore) - figure(-yearBefore));
     const average = total([(line.stated + before) / 2]);
-    if (average < line.stated) return { ...line, counts: average, why: "Two years' average." };
+    if (average < line.stated) return adjusted(line, average, "Two years' average.");
     const doubt = `${line.label} fell by over a fifth in a year, which an underwriter will ask about.`;
     return line.stated < before * STEEP_FALL ? { ...line, doubt } : line;
 }
 
-function variablePay(job: Draft<Job>): number {
-    const { overtime, bonus, commission } = jobIncome(job);
-    return total([overtime, bonus, commission]);
+function hasVariablePay({ overtimePerYear, bonusPerYear, commissionPerYear }: Draft<Job>): boolean {
+    return figure(overtimePerYear) + figure(bonusPerYear) + figure(commissionPerYear) > 0;
 }
 
 function wages(job: Draft<Job>, jobs: Draft<Job>[], { family, today }: Reading): Earned[] {
+    const pay = jobIncome(job);
     const name = job.employer || "a job";
-    const base = whole(job.employer || "Job", jobIncome(job).base);
-    if (variablePay(job) === 0) return [base];
-    const extra = whole(`Overtime, bonus and commission at ${name}`, variablePay(job));
-    const months = Math.max(
-        ...jobs.filter(variablePay).map(({ since }) => monthsSince(since, today)),
-    );
-    if (months < 12) return [base, notCounted(extra, "Such pay counts after 12 months.")];
+    const base = whole(job.employer || "Job", pay.base);
+    if (pay.total === pay.base) return [base];
+    const extra = whole(`Overtime, bonus and commission at ${name}`, pay.total - pay.base);
+    const began = jobs.filter(hasVariablePay).map(({ since = "" }) => since);
+    const months = monthsSince(began.sort()[0], today);
+    if (months < 12) return [base, adjusted(extra, 0, "Such pay counts after 12 months.")];
     const steady = steadied(extra, job.variablePayYearBefore);
     const doubt = `VA usually wants two years of the overtime, bonus or commission at ${name}.`;
     return [base, family === "va" && months < 24 ? { ...steady, doubt } : steady];
@@ -73,7 +68,7 @@ function business(job: Draft<Job>, jobs: Draft<Job>[], { family, today }: Readin
             current.some(({ kind }) => kind === "employed") &&
             !current.some((each) => each.kind === "self_employed" && jobIncome(each).base > 0);
         return family === "conventional" && livesOnWages
-            ? { ...line, counts: 0, why: "A side business's loss is left out beside wages." }
+            ? adjusted(line, 0, "A side business's loss is left out beside wages.")
             : line;
     }
     const months = monthsSince(job.since, today);
@@ -81,43 +76,55 @@ function business(job: Draft<Job>, jobs: Draft<Job>[], { family, today }: Readin
     const hasTaxYear = months >= 11 + Number(today.slice(5, 7));
     const followsWork = jobs.some(({ since }) => monthsSince(since, today) > months);
     if (!hasTaxYear || !followsWork)
-        return notCounted(
+        return adjusted(
             line,
+            0,
             "A business counts after two years, or one full tax year that follows like work.",
         );
     const doubt = `${line.label} is under two years old, so it counts only if it follows like work.`;
     return { ...line, doubt };
 }
 
-function otherIncome(income: Draft<OtherIncome>): Earned {
+function otherIncome(income: Draft<OtherIncome>): Line {
     const { kind = "other" } = income;
     const line = whole(INCOME_KINDS[kind], figure(income.perMonth));
     if (kind === "unemployment" && !income.seasonal)
-        return notCounted(line, "It counts only if it is seasonal and has come for two years.");
+        return adjusted(line, 0, "It counts only if it is seasonal and has come for two years.");
     if (income.lasting === false && (kind === "alimony" || kind === "child_support"))
-        return notCounted(line, "Support counts after 6 months, with 3 years to come.");
+        return adjusted(line, 0, "Support counts after 6 months, with 3 years to come.");
+    return line;
+}
+
+function untaxedPart(income: Draft<OtherIncome>): number {
+    const { kind = "other" } = income;
     const someUntaxed = kind === "social_security" ? UNTAXED.socialSecurityShare : 0;
     const share = income.untaxed || NEVER_TAXED.includes(kind) ? 100 : someUntaxed;
-    return { ...line, untaxed: shareOf(line.stated, share) };
+    return shareOf(otherIncome(income).counts, share);
 }
 
 /** Every income but rent. */
 export function incomeOf(reading: Reading): Income {
     const { draft, family } = reading;
-    const earned = applicantKeys(draft).flatMap((who): Earned[] => {
+    const lines: Line[] = [];
+    const findings: Finding[] = [];
+    let [untaxed, fromWork] = [0, 0];
+    for (const who of applicantKeys(draft)) {
         const { jobs = [], otherIncome: others = [] } = draft.income?.[who] ?? {};
-        const work = jobs
-            .filter(isCurrentJob)
-            .flatMap((job) =>
-                (job.kind === "self_employed" ? business : wages)(job, jobs, reading),
-            );
-        return [
-            ...work.map((line) => ({ ...line, fromWork: true })),
-            ...others.map(otherIncome),
-        ].map((line) => ({ ...line, label: owned(draft, who, line.label) }));
-    });
+        const work: Earned[] = [];
+        for (const job of jobs.filter(isCurrentJob)) {
+            if (job.kind === "self_employed") work.push(business(job, jobs, reading));
+            else work.push(...wages(job, jobs, reading));
+        }
+        for (const { label, stated, counts, why, doubt } of work.concat(others.map(otherIncome))) {
+            const line = { label: owned(draft, who, label), stated, counts, why };
+            lines.push(line);
+            if (doubt) findings.push(finding("income_history", "review", doubt));
+            else if (counts === 0 && stated > 0) findings.push(noteUncounted(line));
+        }
+        fromWork = total([fromWork, counted(work)]);
+        untaxed = total([untaxed, ...others.map(untaxedPart)]);
+    }
 
-    const untaxed = total(earned.map((line) => line.untaxed));
     const percent = UNTAXED.grossUp[family];
     const grossUp = {
         label: "Added for untaxed income",
@@ -125,15 +132,7 @@ export function incomeOf(reading: Reading): Income {
         counts: shareOf(untaxed, percent),
         why: `Income that is not taxed counts for ${percent}% more.`,
     };
-    const lines = earned.map(({ label, stated, counts, why }) => ({ label, stated, counts, why }));
-    return {
-        lines: untaxed > 0 ? [...lines, grossUp] : lines,
-        findings: earned.flatMap((line) => {
-            if (line.doubt) return finding("income_history", "review", line.doubt);
-            return line.counts === 0 && line.stated > 0 ? noteUncounted(line) : [];
-        }),
-        cash: total(earned.map(({ counts }) => counts)),
-        untaxed,
-        fromWork: total(earned.map(({ counts, fromWork }) => fromWork && counts)),
-    };
+    const cash = counted(lines);
+    if (untaxed > 0) lines.push(grossUp);
+    return { lines, findings, cash, untaxed, fromWork };
 }

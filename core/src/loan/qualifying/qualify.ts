@@ -123,12 +123,12 @@ function estimateOf(
     const taxRate = (property.area?.state && typicalTaxRate(deal.state!)) || sheet.taxRate;
     return estimateLoan(
         {
-            ...deal,
             taxPerYear: stated(property.taxPerYear),
             insurancePerYear: stated(property.insurancePerYear),
             hoaPerMonth: stated(property.hoaPerMonth),
+            ...deal,
         },
-        { ...sheet, taxRate },
+        taxRate === sheet.taxRate ? sheet : { ...sheet, taxRate },
     );
 }
 
@@ -188,7 +188,9 @@ function workOut(reading: Reading, deal: Deal, { sheet, verified = {} }: Setting
         ...judgeUnanswered(draft, hasLoan),
     ];
     return {
-        ...figures,
+        price: figures.price,
+        downPayment: figures.downPayment,
+        amount: figures.amount,
         program: deal.program,
         verdict: worstOf(findings),
         findings: worstFirst(findings),

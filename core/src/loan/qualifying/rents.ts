@@ -8,6 +8,7 @@ import { applicantKeys, type ApplicationDraft, type Draft } from "../application
 import { type Finding, finding } from "./findings";
 import { RENT_SHARE } from "./guidelines";
 import {
+    adjusted,
     counted,
     type Line,
     noteUncounted,
@@ -75,12 +76,13 @@ function letLine(property: Property, reading: Reading): Line {
     const stated = total([rentOf(property), -paymentOf(property)]);
     const line = { label: `Rent from ${property.address?.street || "a property"}`, stated };
     const isLeft = isLivedIn(reading.draft, property);
-    if (netRent(property) <= 0 || (!isLeft && isLandlord(reading))) {
+    const net = netRent(property);
+    if (net <= 0 || (!isLeft && isLandlord(reading))) {
         const why = `${RENT_SHARE.lease}% of the rent, less its payment of ${formatDollars(paymentOf(property))}.`;
-        return { ...line, counts: netRent(property), why };
+        return adjusted(line, net, why);
     }
     const whose = isLeft ? "From the home being left" : "In a landlord's first year";
-    return { ...line, counts: 0, why: `${whose}, rent only offsets its own payment.` };
+    return adjusted(line, 0, `${whose}, rent only offsets its own payment.`);
 }
 
 /** Let properties are added up first: a gain is income, and a loss is a debt. */

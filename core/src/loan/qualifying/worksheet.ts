@@ -30,9 +30,18 @@ export interface Reading {
     alimonyCutsIncome?: boolean;
 }
 
-export function whole(label: string, amount: number): Line {
+export function whole(label: string, amount: number, why?: string): Line {
     const dollars = total([amount]);
-    return { label, stated: dollars, counts: dollars };
+    return { label, stated: dollars, counts: dollars, why };
+}
+
+/** Spelled out, since adding fields after a spread is many times slower on Node 20. */
+export function adjusted(
+    { label, stated }: Pick<Line, "label" | "stated">,
+    counts: number,
+    why?: string,
+): Line {
+    return { label, stated, counts, why };
 }
 
 export function noteUncounted({ label, why }: Line): Finding {
