@@ -143,13 +143,7 @@ export function fundsNeeded(purchase: Purchase): Needs {
         whole("Closing costs", closingCosts, "An estimate."),
         sellerCredit(purchase),
         whole("From the cash taken out", -spent),
-        {
-            ...whole(
-                `Reserves of ${months} payment${months > 1 ? "s" : ""}`,
-                total([months * payment]),
-            ),
-            why,
-        },
+        whole(`Reserves of ${months} payment${months > 1 ? "s" : ""}`, months * payment, why),
         whole("Reserves for other properties", otherReserves(purchase), why),
     ];
     return {
