@@ -1,23 +1,66 @@
 import { CODE_LIFE } from "@mortgage/core/api/limits";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { inWizard } from "@/data/storage/preferences";
+import { MINUTE } from "@mortgage/core/time/days";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { authenticateAsync } from "expo-local-authentication";
+import * as SMS from "expo-sms";
+import { AccessibilityInfo, Linking, Platform, RefreshControl } from "react-native";
+import { ScreenStackItem } from "react-native-screens";
+import { queryClient } from "@/data/api/cache";
+import { confirm } from "@/components/confirm";
+import { goBack, navigate, navigationRef } from "@/navigation/navigate";
+import { inWizard, lockSetting } from "@/data/storage/preferences";
 import { useSession } from "@/data/session/session";
 import { forgetOpenedLink } from "@/device/sharing/links";
 import { TABS_OF } from "@/navigation/tabs";
 import App from "./App";
-import { fakeServer, signInAs, stopApp, testUser } from "./test/fakeServer";
-import { phone } from "./test/phone";
+import { fakeServer, refuse, signInAs, stopApp, testUser } from "./test/fakeServer";
+import { moveApp, openLink, phone } from "./test/phone";
 
-jest.mock("expo-linking", () => ({
-    getLinkingURL: () => null,
-    addEventListener: (_: string, listener: never) => ((globalThis as any).openLink = listener),
+jest.mock("expo-sms", () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
+jest.mock("expo-local-authentication", () => ({
+    SecurityLevel: { NONE: 0 },
+    getEnrolledLevelAsync: async () => 1,
+    authenticateAsync: jest.fn(),
 }));
+jest.mock("expo-screen-capture");
+jest.mock("@/features/scan/screens/ScanScreen", () => ({ __esModule: true, default: () => null }));
 
 const SLOW = { timeout: 20_000 };
+const LEGAL = "https://lender.example.com/app/more/legal";
+const INVITE = {
+    code: "K7M2P9QX",
+    kind: "client",
+    name: null,
+    link: "https://lender.example.com/app/invite/K7M2P9QX",
+    lastDay: "2027-02-09",
+};
+
+const stack = () => navigationRef.getRootState().routes.map(({ name }) => name);
+const button = (name: string) => screen.findByRole("button", { name }, SLOW);
+
+async function press(name: string) {
+    const control = await button(name);
+    await act(async () => void fireEvent.press(control));
+}
+
+/** A cold start with a kept sign-in. `meanwhile` runs while that is being read. */
+async function launch(role: "borrower" | "agent" | "officer", handlers = {}, meanwhile = () => {}) {
+    const user = testUser(role);
+    const server = fakeServer({ "GET /me": () => user, ...handlers });
+    await signInAs(user);
+    stopApp();
+    useSession.setState(useSession.getInitialState());
+    render(<App />);
+    act(meanwhile);
+    await waitFor(() => expect(navigationRef.isReady()).toBe(true), SLOW);
+    return server;
+}
 
 beforeEach(() => {
     useSession.setState(useSession.getInitialState());
     forgetOpenedLink();
+    jest.clearAllMocks();
+    jest.mocked(Linking.openURL).mockResolvedValue(true);
 });
 afterEach(stopApp);
 
@@ -26,7 +69,7 @@ test("signed out, it shows Welcome, and a link waits for the sign-in", async () 
     fakeServer({ "POST /auth/verify": () => ({ token: "t", user }) });
     render(<App />);
     fireEvent.press(await screen.findByRole("button", { name: "Use a password instead" }, SLOW));
-    act(() => (globalThis as any).openLink({ url: "mortgage-lending://app/more/legal" }));
+    act(() => openLink("mortgage-lending://app/more/legal"));
 
     fireEvent.changeText(screen.getByLabelText("E-mail address"), user.email);
     fireEvent.changeText(screen.getByLabelText("Password"), "three tall pines");
@@ -71,12 +114,7 @@ test("killed in the wizard it starts there, and once that is left it starts at h
 });
 
 test.each(["borrower", "agent", "officer"] as const)("the %s gets their tabs", async (role) => {
-    const user = testUser(role);
-    fakeServer({ "GET /me": () => user });
-    await signInAs(user);
-    stopApp();
-    useSession.setState(useSession.getInitialState());
-    render(<App />);
+    await launch(role);
     await screen.findByRole("button", { name: "Notifications" }, SLOW);
 
     for (const name of TABS_OF[role]) {
@@ -85,4 +123,141 @@ test.each(["borrower", "agent", "officer"] as const)("the %s gets their tabs", a
         expect(screen.getByRole("tab", { name })).toBeSelected();
     }
     expect(screen.getByRole("switch", { name: "App lock" })).toBeOnTheScreen();
+});
+
+test("the privacy notice opens before a sign-in", async () => {
+    fakeServer();
+    render(<App />);
+    await press("Privacy notice");
+    expect(Linking.openURL).toHaveBeenCalledWith("https://lender.example.com/privacy");
+});
+
+test("each link acts once, whenever it comes and however often Android rebuilds the views", async () => {
+    await launch("borrower", {}, () => openLink(LEGAL));
+    expect(stack()).toEqual(["Tabs", "Legal"]);
+    const rebuild = async () => {
+        screen.unmount();
+        render(<App />);
+        await act(async () => moveApp("active"));
+    };
+    await rebuild();
+    expect(stack()).toEqual(["Tabs"]);
+
+    openLink(LEGAL, { withEvent: false });
+    await rebuild();
+    expect(stack()).toEqual(["Tabs", "Legal"]);
+    await act(async () => goBack());
+    await act(async () => moveApp("background", "active"));
+    expect(stack()).toEqual(["Tabs"]);
+    await act(async () => openLink(LEGAL));
+    expect(stack()).toEqual(["Tabs", "Legal"]);
+});
+
+test("an invite that meets an expired sign-in waits for the next", async () => {
+    await launch("borrower", {}, () => openLink(INVITE.link));
+    fakeServer({ "GET /me": () => Promise.reject(refuse(401)) });
+    await act(() => queryClient.invalidateQueries());
+    await button("Send me a code");
+    fakeServer();
+    await act(async () => void (await signInAs()));
+    expect(stack()).toEqual(["Tabs", "Invite"]);
+});
+
+test("only a swipe from the edge goes back, and none does from Scan", async () => {
+    await launch("borrower");
+    await act(async () => navigate("Legal"));
+    await act(async () => navigate("Scan", { loanId: "loan-1" }));
+    const [, legal, scan] = screen.UNSAFE_getAllByType(ScreenStackItem).map(({ props }) => props);
+    expect(legal).toMatchObject({
+        fullScreenSwipeEnabled: false,
+        gestureEnabled: Platform.OS === "ios",
+    });
+    expect(scan.gestureEnabled).toBe(false);
+});
+
+test("an invite goes by mail or text, and says so where the phone has neither", async () => {
+    await launch("agent", { "POST /invites": () => INVITE });
+    await press("Invite client");
+    await press("Make invite code");
+    await press("E-mail");
+    const [[mail]] = jest.mocked(Linking.openURL).mock.calls;
+    expect(mail).toMatch(/^mailto:\?subject=[^\s&]+&body=[^\s&]+$/);
+    expect(decodeURIComponent(mail)).toContain(INVITE.link);
+    jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error("No activity"));
+    await press("E-mail");
+    expect(screen.getByText(/No mail app opened/)).toBeOnTheScreen();
+
+    jest.mocked(SMS.isAvailableAsync).mockResolvedValueOnce(true).mockResolvedValueOnce(false);
+    await press("Text");
+    await press("Text");
+    expect(jest.mocked(SMS.sendSMSAsync).mock.calls).toEqual([
+        [[], expect.stringContaining(INVITE.link)],
+    ]);
+    expect(screen.getByText(/can't send texts/)).toBeOnTheScreen();
+});
+
+test("a sheet hides its screen from a screen reader, and it and a question close with that screen", async () => {
+    await launch("agent");
+    await press("Invite client");
+    await button("Make invite code");
+    expect(screen.queryByRole("tab", { name: "More" })).toBeNull();
+    expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(
+        expect.anything(),
+        "focus",
+    );
+
+    let answer: Promise<boolean>;
+    await act(async () => void (answer = confirm({ title: "Remove?", action: "Remove" })));
+    await act(async () => openLink(LEGAL));
+    expect(await answer!).toBe(false);
+    await press("Go back");
+    expect(screen.getByRole("tab", { name: "More" })).toBeOnTheScreen();
+    expect(screen.queryByText("Make invite code")).toBeNull();
+});
+
+test("a pull reloads the screen, and so does coming back from the background", async () => {
+    let reply = Promise.resolve();
+    const server = await launch("borrower", {
+        "GET /home": () => reply.then(() => ({ latest: null })),
+    });
+    const loads = () => server.callsTo("GET /home").length;
+    const control = () => screen.UNSAFE_getByType(RefreshControl);
+    await waitFor(control, SLOW);
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0), SLOW);
+    const before = loads();
+
+    let answer: () => void;
+    reply = new Promise((resolve) => (answer = resolve));
+    await act(async () => fireEvent(control(), "refresh"));
+    expect([loads(), control().props.refreshing]).toEqual([before + 1, true]);
+    await act(async () => answer());
+    await waitFor(() => expect(control().props.refreshing).toBe(false), SLOW);
+
+    await act(async () => moveApp("inactive", "active", "background"));
+    expect(loads()).toBe(before + 1);
+    expect(server.callsTo("GET /notifications").at(-1)!.signal.aborted).toBe(true);
+    await act(async () => moveApp("active"));
+    await waitFor(() => expect(loads()).toBeGreaterThan(before + 1), SLOW);
+    expect(control().props.refreshing).toBe(false);
+});
+
+test("a link that wakes a locked app shows its screen only to the owner", async () => {
+    await launch("borrower");
+    await act(async () => void (await lockSetting.update(() => true)));
+    jest.mocked(authenticateAsync).mockResolvedValue({ success: false } as never);
+    await act(async () => moveApp("background"));
+    const now = Date.now;
+    const clock = jest.spyOn(Date, "now").mockImplementation(() => now() + 5 * MINUTE);
+    await act(async () => {
+        openLink(LEGAL);
+        moveApp("active");
+    });
+    clock.mockRestore();
+    await button("Unlock");
+    expect(stack()).toEqual(["Tabs", "Legal"]);
+    expect(screen.queryByText("Equal Housing Opportunity")).toBeNull();
+
+    jest.mocked(authenticateAsync).mockResolvedValue({ success: true });
+    await press("Unlock");
+    expect(await screen.findByText("Equal Housing Opportunity", {}, SLOW)).toBeOnTheScreen();
 });

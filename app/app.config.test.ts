@@ -2,17 +2,13 @@ import { spawnSync } from "node:child_process";
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { Platform } from "react-native";
-import { FONT } from "@/theme/typography";
 
 const MODULES = path.join(__dirname, "../node_modules");
 const folder = mkdtempSync(path.join(tmpdir(), "prebuild-"));
 const read = (file: string) => readFileSync(path.join(folder, file), "utf8");
 
-function prebuild(serverUrl: string) {
-    const template = path.join(MODULES, "expo/template.tgz");
-    const options = ["--no-install", "--platform", Platform.OS, "--template", template];
-    return spawnSync("node", [path.join(MODULES, "expo/bin/cli"), "prebuild", ...options], {
+function run(...command: string[]) {
+    return spawnSync(process.execPath, command, {
         cwd: folder,
         encoding: "utf8",
         env: {
@@ -20,22 +16,39 @@ function prebuild(serverUrl: string) {
             CI: "1",
             EXPO_OFFLINE: "1",
             EXPO_NO_TELEMETRY: "1",
-            EXPO_PUBLIC_API_URL: serverUrl,
+            EXPO_PUBLIC_API_URL: "https://loans.example.com",
             EXPO_PUBLIC_LENDER_NAME: "Lakeside",
+            BUILD_NUMBER: "57",
+            APPLE_TEAM_ID: "AB12CD34EF",
+            ANDROID_KEYSTORE_PASSWORD: "three tall pines",
         },
     });
 }
 
+function configWith(settings: Record<string, string>) {
+    const env = jest.replaceProperty(process, "env", { NODE_ENV: "test", ...settings });
+    try {
+        jest.resetModules();
+        return require("./app.config").default;
+    } finally {
+        env.restore();
+    }
+}
+
 beforeAll(() => {
-    for (const name of ["package.json", "app.config.ts", "assets"]) {
+    for (const name of ["package.json", "app.config.ts", "assets", "plugins"]) {
         cpSync(path.join(__dirname, name), path.join(folder, name), { recursive: true });
     }
     symlinkSync(MODULES, path.join(folder, "node_modules"), "junction");
+    const [cli, template] = ["bin/cli", "template.tgz"].map((each) => `${MODULES}/expo/${each}`);
+    expect(run(cli, "prebuild", "--no-install", "--template", template)).toMatchObject({
+        status: 0,
+    });
 });
 
 afterAll(() => rmSync(folder, { recursive: true }));
 
-function checkAndroid() {
+test("Android has only the permissions, links and traffic that the app needs", () => {
     const manifest = read("android/app/src/main/AndroidManifest.xml");
     const asked = [...manifest.matchAll(/<uses-permission[^>]*\.(\w+)"[^>]*>/g)]
         .filter(([tag]) => !tag.includes('tools:node="remove"'))
@@ -49,31 +62,97 @@ function checkAndroid() {
     const rules = read("android/app/src/main/res/xml/network_rules.xml");
     expect(rules).toContain('<base-config cleartextTrafficPermitted="false"');
     expect(rules.match(/(?<=>)[^<\s]+(?=<\/domain>)/g)).toEqual(["localhost", "127.0.0.1"]);
-    expect(read(`android/app/src/main/assets/fonts/${FONT.semibold}.ttf`)).not.toBe("");
     expect(read("android/app/src/main/res/values/strings.xml")).toContain(">Lakeside<");
-}
+});
 
-function checkIos() {
+test("iOS has only the permissions, links and traffic that the app needs", () => {
     const info = read("ios/Lakeside/Info.plist");
     expect(info.match(/NS\w+UsageDescription/g)?.sort()).toEqual([
         "NSCameraUsageDescription",
         "NSFaceIDUsageDescription",
+        "NSPhotoLibraryUsageDescription",
     ]);
     expect(info).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
     expect(info).toContain("<string>Manrope_600SemiBold.ttf</string>");
     expect(info).not.toContain("NSAllowsLocalNetworking");
     expect(info).toContain("<string>mortgage-lending</string>");
     expect(read("ios/Lakeside/Lakeside.entitlements")).toContain("applinks:loans.example.com");
-}
-
-test("the native project has only the permissions, links and traffic that the app needs", () => {
-    expect(prebuild("https://loans.example.com")).toMatchObject({ status: 0 });
-    if (Platform.OS === "ios") checkIos();
-    else checkAndroid();
 });
 
-test("a plain HTTP address beyond loopback stops the build", () => {
-    const { status, stderr } = prebuild("http://loans.example.com");
-    expect(status).not.toBe(0);
-    expect(stderr).toContain("EXPO_PUBLIC_API_URL must start with https://");
+test("iOS starts the app from a scene", () => {
+    expect(read("ios/Lakeside/Info.plist")).toContain("<string>EXExpoAppSceneDelegate</string>");
+    const delegate = read("ios/Lakeside/AppDelegate.swift");
+    expect(delegate).toContain("ExpoReactNativeFactoryProvider");
+    expect(delegate).not.toContain("UIWindow(frame:");
+});
+
+test("Android drops an old link before anything reads it", () => {
+    expect(read("android/app/src/main/java/com/example/homeloans/MainActivity.kt")).toMatch(
+        /LAUNCHED_FROM_HISTORY[^]*savedInstanceState != null[^]*intent = [^]*super\.onCreate/,
+    );
+});
+
+test("the stores get the build number, the team and the answer on encryption", () => {
+    const info = read("ios/Lakeside/Info.plist");
+    expect(info).toMatch(/CFBundleVersion<\/key>\s*<string>57</);
+    expect(info).toMatch(/ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/);
+    expect(read("ios/Lakeside.xcodeproj/project.pbxproj")).toMatch(
+        /DEVELOPMENT_TEAM = "?AB12CD34EF/,
+    );
+    expect(read("android/app/build.gradle")).toContain("versionCode 57");
+});
+
+test("only a debug build has the debug key, and no password is written down", () => {
+    const gradle = read("android/app/build.gradle");
+    expect(gradle.match(/.*\n.*signingConfigs\.debug/g)).toEqual([
+        expect.stringMatching(/debug \{/),
+    ]);
+    expect(gradle).toContain('file(signingSetting("ANDROID_KEYSTORE"))');
+    expect(gradle).toContain("release.signingConfig = null");
+    expect(gradle).not.toContain("three tall pines");
+});
+
+test("every built-in font draws text as it was typed, one glyph for each character", () => {
+    const typed = "501(c)(3) a--b -> <3 office";
+    const files = ["ios/Fonts", "android/app/src/main/assets/fonts"].flatMap((fonts) =>
+        ["300Light", "400Regular", "600SemiBold", "700Bold"].map(
+            (face) => `${fonts}/Manrope_${face}.ttf`,
+        ),
+    );
+    const count = `for (const file of process.argv.slice(2))
+        console.log(require("fontkit").openSync(file).layout(process.argv[1]).glyphs.length)`;
+    expect(run("-e", count, typed, ...files).stdout).toBe(`${typed.length}\n`.repeat(8));
+    expect(read("ios/Lakeside.xcodeproj/project.pbxproj")).toContain(
+        'path = "Fonts/Manrope_700Bold.ttf"',
+    );
+});
+
+test("Reanimated keeps a sheet open, and `expo install --fix` cannot take it back to 4.5.1", () => {
+    const { version } = require("react-native-reanimated/package.json");
+    expect(version.localeCompare("4.5.3", "en", { numeric: true })).toBeGreaterThanOrEqual(0);
+    expect(require("./package.json").expo.install.exclude).toContain("react-native-reanimated");
+});
+
+test("left unset, the build number rises with time", () => {
+    const now = jest.spyOn(Date, "now");
+    const builds = ["2027-01-10T09:00Z", "2027-01-10T09:01Z"].map((time) => {
+        now.mockReturnValue(Date.parse(time));
+        const { ios, android } = configWith({});
+        expect(ios.buildNumber).toBe(String(android.versionCode));
+        return android.versionCode;
+    });
+    now.mockRestore();
+    expect(builds).toEqual([539_100, 539_101]);
+    expect(configWith({ NON_EXEMPT_ENCRYPTION: " True" }).ios.config.usesNonExemptEncryption).toBe(
+        true,
+    );
+});
+
+test.each([
+    ["EXPO_PUBLIC_API_URL", "http://loans.example.com"],
+    ["BUILD_NUMBER", "1.2"],
+    ["BUILD_NUMBER", "202701101200"],
+    ["NON_EXEMPT_ENCRYPTION", "maybe"],
+])("%s=%s stops the build", (name, value) => {
+    expect(() => configWith({ [name]: value })).toThrow(`${name} must`);
 });

@@ -1,11 +1,12 @@
 import type { ExpoConfig } from "expo/config";
-import { type ConfigPlugin, withAndroidManifest, withDangerousMod } from "expo/config-plugins";
 
 const serverUrl = process.env.EXPO_PUBLIC_API_URL;
 const name = process.env.EXPO_PUBLIC_LENDER_NAME?.trim() || "Home Loans";
 const appId = process.env.APP_ID ?? "com.example.homeloans";
 
 const LOOPBACK = ["localhost", "127.0.0.1"];
+/** Google Play's limit. */
+const HIGHEST_BUILD = 2_100_000_000;
 const BLUE = "#0066FF";
 const FONT_FILES = ["300Light", "400Regular", "600SemiBold", "700Bold"].map(
     (face) => `@expo-google-fonts/manrope/${face}/Manrope_${face}.ttf`,
@@ -19,35 +20,23 @@ function serverHost(): string | undefined {
     throw new Error("EXPO_PUBLIC_API_URL must start with https://, unless it is on localhost.");
 }
 
-const NETWORK_RULES = `<?xml version="1.0" encoding="utf-8"?>
-<network-security-config>
-    <base-config cleartextTrafficPermitted="false" />
-    <domain-config cleartextTrafficPermitted="true">
-        ${LOOPBACK.map((host) => `<domain includeSubdomains="false">${host}</domain>`).join("")}
-    </domain-config>
-</network-security-config>
-`;
+/** The stores want a higher one for each upload, so left unset it counts the minutes since 2026. */
+function buildNumber(): number {
+    const given = process.env.BUILD_NUMBER?.trim();
+    if (!given) return Math.floor((Date.now() - Date.UTC(2026, 0)) / 60_000);
+    if (/^[1-9]\d*$/.test(given) && Number(given) <= HIGHEST_BUILD) return Number(given);
+    throw new Error(`BUILD_NUMBER must be a whole number from 1 to ${HIGHEST_BUILD}.`);
+}
 
-/** Android's own switch for plain HTTP is all or nothing. */
-const withLoopbackOnly: ConfigPlugin = (config) => {
-    const withRules = withDangerousMod(config, [
-        "android",
-        async (mod) => {
-            const { mkdirSync, writeFileSync } = process.getBuiltinModule("node:fs");
-            const folder = `${mod.modRequest.platformProjectRoot}/app/src/main/res/xml`;
-            mkdirSync(folder, { recursive: true });
-            writeFileSync(`${folder}/network_rules.xml`, NETWORK_RULES);
-            return mod;
-        },
-    ]);
-    return withAndroidManifest(withRules, (mod) => {
-        const application = mod.modResults.manifest.application![0];
-        application.$["android:networkSecurityConfig"] = "@xml/network_rules";
-        return mod;
-    });
-};
+/** The app's own encryption is all the system's: TLS, the keychain and CryptoKit. */
+function usesNonExemptEncryption(): boolean {
+    const given = process.env.NON_EXEMPT_ENCRYPTION?.trim().toLowerCase() || "false";
+    if (given === "true" || given === "false") return given === "true";
+    throw new Error("NON_EXEMPT_ENCRYPTION must be true or false.");
+}
 
 const host = serverHost();
+const build = buildNumber();
 
 const config: ExpoConfig = {
     name,
@@ -62,6 +51,9 @@ const config: ExpoConfig = {
     web: { output: "single", favicon: "./assets/favicon.png" },
     ios: {
         bundleIdentifier: appId,
+        buildNumber: String(build),
+        appleTeamId: process.env.APPLE_TEAM_ID?.trim() || undefined,
+        config: { usesNonExemptEncryption: usesNonExemptEncryption() },
         supportsTablet: true,
         associatedDomains: host ? [`applinks:${host}`] : undefined,
         infoPlist: {
@@ -75,6 +67,7 @@ const config: ExpoConfig = {
     },
     android: {
         package: appId,
+        versionCode: build,
         allowBackup: false,
         adaptiveIcon: {
             foregroundImage: "./assets/mark.png",
@@ -112,7 +105,12 @@ const config: ExpoConfig = {
             },
         ],
         ["expo-local-authentication", { faceIDPermission: `Face ID unlocks ${name}.` }],
-        ["expo-font", { fonts: FONT_FILES }],
+        // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+        ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+        ["./plugins/plainFonts", FONT_FILES],
+        ["./plugins/loopbackOnly", LOOPBACK],
+        "./plugins/releaseSigning",
+        "./plugins/freshIntents",
         "expo-secure-store",
         [
             "expo-splash-screen",
@@ -121,4 +119,4 @@ const config: ExpoConfig = {
     ],
 };
 
-export default withLoopbackOnly(config);
+export default config;

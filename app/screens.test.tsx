@@ -13,7 +13,6 @@ import App from "./App";
 import { startDemo } from "./test/demoServer";
 import { stopApp } from "./test/fakeServer";
 
-jest.mock("expo-linking", () => ({ getLinkingURL: () => null, addEventListener() {} }));
 jest.mock("react-native-pdf", () => ({ __esModule: true, default: "Pdf" }));
 jest.mock("expo-camera", () => ({
     CameraView: "CameraView",

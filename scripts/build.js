@@ -16,6 +16,7 @@ const APP = [
     "App.tsx",
     "index.ts",
     "app.config.ts",
+    "plugins",
     "babel.config.js",
     "metro.config.js",
 ];

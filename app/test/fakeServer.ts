@@ -103,5 +103,7 @@ export function stopApp() {
 export function killApp() {
     stopApp();
     phone.networkListeners.clear();
+    phone.stateListeners.clear();
+    phone.linkListeners.clear();
     jest.resetModules();
 }

@@ -4,6 +4,10 @@ function blankPhone() {
         disk: new Map<string, string>(),
         /** expo-secure-store. */
         keychain: new Map<string, string>(),
+        /** The link that expo-linking holds until it is cleared. */
+        link: null as string | null,
+        linkListeners: new Set<() => void>(),
+        stateListeners: new Set<(state: string) => void>(),
         connected: true,
         failReads: false,
         failWrites: false,
@@ -22,6 +26,8 @@ export function setConnected(isConnected: boolean) {
 export function resetPhone() {
     phone.disk.clear();
     phone.keychain.clear();
+    phone.link = null;
+    appState.currentState = "active";
     phone.failReads = phone.failWrites = false;
     setConnected(true);
 }
@@ -53,6 +59,34 @@ export const secureStore = {
         writing(() => phone.keychain.set(checked(key), value)),
     deleteItemAsync: async (key: string) => void phone.keychain.delete(checked(key)),
 };
+
+export const linking = {
+    getLinkingURL: () => phone.link,
+    clearInitialURL: () => void (phone.link = null),
+    addEventListener: (_: "url", listener: () => void) => void phone.linkListeners.add(listener),
+};
+
+/** Android sends no event for a link that starts an activity, though the app may be running. */
+export function openLink(url: string, { withEvent = true } = {}) {
+    phone.link = url;
+    if (withEvent) for (const listener of phone.linkListeners) listener();
+}
+
+export const appState = {
+    currentState: "active",
+    isAvailable: true,
+    addEventListener: jest.fn((event: string, listener: (state: string) => void) => {
+        if (event === "change") phone.stateListeners.add(listener);
+        return { remove: () => void phone.stateListeners.delete(listener) };
+    }),
+};
+
+export function moveApp(...states: ("active" | "inactive" | "background")[]) {
+    for (const state of states) {
+        appState.currentState = state;
+        for (const listener of phone.stateListeners) listener(state);
+    }
+}
 
 export const netInfo = {
     configure() {},

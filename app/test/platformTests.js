@@ -29,7 +29,8 @@ exports.androidTests = () => {
         says(test, NAMES_A_PLATFORM) ||
         says(test, NAMES_A_NATIVE_MODULE);
     const found = files.filter((file) => TEST.test(file) && isNative(file));
-    return ["*.test.ts?(x)", "src/device/**/*.test.ts?(x)", ...found].map(
+    // One prebuild writes both projects.
+    return ["!(app.config).test.ts?(x)", "src/device/**/*.test.ts?(x)", ...found].map(
         (name) => `<rootDir>/${name.replaceAll(path.sep, "/")}`,
     );
 };

@@ -7,6 +7,11 @@ globalThis.FormData = require("react-native/Libraries/Network/FormData").default
 jest.mock("@react-native-async-storage/async-storage", () => require("./phone").asyncStorage);
 jest.mock("@react-native-community/netinfo", () => require("./phone").netInfo);
 jest.mock("expo-secure-store", () => require("./phone").secureStore);
+jest.mock("expo-linking", () => require("./phone").linking);
+jest.mock("react-native/Libraries/AppState/AppState", () => ({
+    __esModule: true,
+    default: require("./phone").appState,
+}));
 jest.mock("expo-crypto", () => require("./nativeCrypto"));
 jest.mock("@gorhom/bottom-sheet", () => require("./nativeSheet"));
 jest.mock("react-native-keyboard-controller", () =>

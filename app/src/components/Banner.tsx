@@ -6,6 +6,7 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAnnouncement } from "@/device/accessibility/announce";
+import { useLargeText } from "@/device/accessibility/largeText";
 import { layout } from "@/styles/layout";
 import { RADIUS, SPACE, type Tone } from "@/theme/tokens";
 import { Button, type ButtonProps } from "./Button";
@@ -63,11 +64,11 @@ export function OfflineBanner(): ReactElement {
         <Card tone="warn" style={styles.offline}>
             <Row role="status" gap="sm">
                 <Glyph icon={WifiOff} tone="warn" size={16} />
-                <Txt variant="label" tone="warn" maxFontSizeMultiplier={1.25}>
+                <Txt variant="label" tone="warn">
                     Offline
                 </Txt>
-                <Txt variant="detail" maxFontSizeMultiplier={1.25} style={layout.grow}>
-                    Showing what was last saved
+                <Txt variant="detail" style={layout.grow}>
+                    {useLargeText() ? "Saved copy" : "Showing what was last saved"}
                 </Txt>
             </Row>
         </Card>

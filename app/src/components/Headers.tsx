@@ -35,7 +35,7 @@ export function TabHeader({
                     {title}
                 </Txt>
                 {eyebrow ? (
-                    <Txt variant="detail" tone="secondary" maxFontSizeMultiplier={1.5}>
+                    <Txt variant="detail" tone="secondary">
                         {eyebrow}
                     </Txt>
                 ) : null}
@@ -64,22 +64,21 @@ export interface StackHeaderProps {
 
 export function StackHeader({ title, subtitle, onBack, action }: StackHeaderProps): ReactElement {
     usePageChange(title);
-    const squeezed = useTextScale() > 1 && Boolean(action);
-    const crowded = Boolean(subtitle) || squeezed || title.length > LONGEST_TITLE;
+    const scale = useTextScale();
+    const long = title.length > LONGEST_TITLE;
+    const crowded = long || Boolean(subtitle) || scale > (action ? 1 : 1.25);
+    // The header does not scroll, so enlarged text starts from a smaller size and leaves room below.
+    const enlarged = long ? "label" : "section";
+    const variant = scale > 1.5 ? enlarged : crowded ? "heading" : "title";
     return (
         <Row style={[layout.column, styles.stack]}>
             <IconButton icon={ArrowLeft} kind="quiet" label="Go back" onPress={onBack} />
             <View style={layout.grow}>
-                <Txt
-                    {...TAKES_FOCUS}
-                    variant={crowded ? "heading" : "title"}
-                    level={1}
-                    maxFontSizeMultiplier={1.25}
-                >
+                <Txt {...TAKES_FOCUS} variant={variant} level={1}>
                     {title}
                 </Txt>
                 {subtitle ? (
-                    <Txt variant="detail" tone="secondary" maxFontSizeMultiplier={1.5}>
+                    <Txt variant="detail" tone="secondary">
                         {subtitle}
                     </Txt>
                 ) : null}

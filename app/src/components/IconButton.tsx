@@ -1,5 +1,6 @@
 import { type ReactElement } from "react";
-import { Pressable, Text, View } from "react-native";
+import { Pressable, View } from "react-native";
+import { useTextScale } from "@/device/accessibility/textSize";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
@@ -7,6 +8,7 @@ import { RADIUS, type Tone, TOUCH_TARGET, WHITE } from "@/theme/tokens";
 import { formatUnread } from "@/utils/unread";
 import { FONT } from "@/theme/typography";
 import { Glyph, type Icon } from "./Glyph";
+import { Txt } from "./Txt";
 
 interface IconButtonProps {
     icon: Icon;
@@ -34,6 +36,8 @@ export function IconButton({
     const styles = useStyles();
     const { colors, tones } = usePalette();
     const color = kind === "solid" ? WHITE : tone ? tones[tone].ink : colors.onSurface;
+    // The count grows outwards, so that it does not hide the icon.
+    const overhang = 8 - 10 * Math.min(Math.max(useTextScale(), 1), 2);
     return (
         <Pressable
             role="button"
@@ -50,10 +54,10 @@ export function IconButton({
         >
             <Glyph icon={icon} size={size > 50 ? 24 : 20} color={color} />
             {count > 0 && (
-                <View aria-hidden style={styles.count}>
-                    <Text allowFontScaling={false} style={styles.countText}>
+                <View aria-hidden style={[styles.count, { top: overhang, right: overhang }]}>
+                    <Txt variant="caption" maxFontSizeMultiplier={2} style={styles.countText}>
                         {formatUnread(count)}
-                    </Text>
+                    </Txt>
                 </View>
             )}
         </Pressable>
@@ -67,17 +71,16 @@ const useStyles = themedStyles((theme) => ({
     disabled: { opacity: 0.4 },
     count: {
         position: "absolute",
-        top: -2,
-        right: -2,
         minWidth: 20,
         paddingHorizontal: 5,
+        paddingVertical: 4,
         borderRadius: RADIUS.pill,
         backgroundColor: theme.tones.accent.solid,
     },
     countText: {
         color: WHITE,
         fontSize: 11,
-        lineHeight: 20,
+        lineHeight: 12,
         fontFamily: FONT.bold,
         textAlign: "center",
     },

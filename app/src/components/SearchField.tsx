@@ -29,7 +29,6 @@ export function SearchField({ label, value, onChange, onSubmit }: SearchFieldPro
             enterKeyHint="search"
             autoCorrect={false}
             maxLength={100}
-            maxFontSizeMultiplier={1.5}
         />
     );
 }

@@ -1,8 +1,9 @@
 import X from "lucide-react-native/icons/x";
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactElement, type ReactNode, useRef } from "react";
+import { StyleSheet, type Text, View } from "react-native";
 import { SheetFrame } from "@/device/controls/SheetFrame";
 import { usePageChange } from "@/device/controls/strayTaps";
+import { useScreenInFront } from "@/device/system/screenInFront";
 import { layout } from "@/styles/layout";
 import { COLUMN_WIDTH, SPACE } from "@/theme/tokens";
 import { confirmDiscard } from "./confirm";
@@ -23,16 +24,22 @@ export interface SheetProps {
     children: ReactNode;
 }
 
-/** Its children exist only while it is open. End them with a `size="large"` Button. */
+/**
+ * Its children exist only while it is open. End them with a `size="large"` Button. It closes when
+ * another screen opens, or if it is `dirty` waits for the return.
+ */
 export function Sheet({ open, onClose, title, detail, dirty, children }: SheetProps): ReactElement {
     const { scroller, content, reveal } = useRevealer();
+    const heading = useRef<Text>(null);
+    const inFront = useScreenInFront(() => open && !dirty && onClose());
     usePageChange(open && title);
     async function close(): Promise<void> {
         if (!dirty || (await confirmDiscard())) onClose();
     }
     return (
         <SheetFrame
-            open={open}
+            open={open && inFront}
+            headingRef={heading}
             label={title}
             swipeable={!dirty}
             scrollRef={scroller}
@@ -41,7 +48,7 @@ export function Sheet({ open, onClose, title, detail, dirty, children }: SheetPr
             <View ref={content} style={styles.content}>
                 <View>
                     <Row style={styles.top}>
-                        <Txt variant="heading" level={2} style={layout.grow}>
+                        <Txt ref={heading} variant="heading" level={2} style={layout.grow}>
                             {title}
                         </Txt>
                         <IconButton icon={X} label="Close" tone="neutral" onPress={close} />

@@ -1,16 +1,13 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { useScaledText } from "@/device/accessibility/textSize";
 import { themedStyles } from "@/styles/themedStyles";
 import type { Tone } from "@/theme/tokens";
-import { TYPE_SCALE } from "@/theme/typography";
+import { mostGrowthOf, TYPE_SCALE } from "@/theme/typography";
 
 const variants = StyleSheet.create(TYPE_SCALE);
 
 export type TxtVariant = keyof typeof variants;
-
-/** Large type is already legible, and a figure must not break in two. */
-const MOST_GROWTH: Partial<Record<TxtVariant, number>> = { display: 1.1, figure: 1.3, title: 1.5 };
 
 export interface TxtProps extends TextProps {
     variant?: TxtVariant;
@@ -20,6 +17,7 @@ export interface TxtProps extends TextProps {
     tabular?: boolean;
     /** Announces it as a heading of this level. */
     level?: 1 | 2 | 3;
+    ref?: Ref<Text>;
 }
 
 export function Txt({
@@ -29,7 +27,7 @@ export function Txt({
     tabular,
     level,
     style,
-    maxFontSizeMultiplier = MOST_GROWTH[variant],
+    maxFontSizeMultiplier = mostGrowthOf(TYPE_SCALE[variant].fontSize),
     ...rest
 }: TxtProps): ReactElement {
     const ink = useInks()[tone ?? "plain"];

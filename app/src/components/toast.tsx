@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { useAnnouncement } from "@/device/accessibility/announce";
+import { useTextScale } from "@/device/accessibility/textSize";
 import { TopLayer } from "@/device/controls/TopLayer";
 import { haptic } from "@/device/feel/haptics";
 import { layout } from "@/styles/layout";
@@ -42,21 +43,15 @@ export function hideToast(): void {
 function ToastCard({ title, body, tone = "good", icon, onPress }: ToastContent): ReactElement {
     const styles = useStyles();
     const inverse = inverseOf(usePalette());
+    const scale = useTextScale();
     useAnnouncement(body ? `${title}. ${body}` : title);
     const content = (
         <ThemeScope value={inverse}>
             <IconCircle icon={icon ?? TONE_ICONS[tone]} tone={tone} size={32} solid />
             <View style={styles.words}>
-                <Txt variant="label" maxFontSizeMultiplier={1.5}>
-                    {title}
-                </Txt>
+                <Txt variant="label">{title}</Txt>
                 {body ? (
-                    <Txt
-                        variant="detail"
-                        tone="secondary"
-                        numberOfLines={4}
-                        maxFontSizeMultiplier={1.5}
-                    >
+                    <Txt variant="detail" tone="secondary" numberOfLines={Math.round(4 * scale)}>
                         {body}
                     </Txt>
                 ) : null}

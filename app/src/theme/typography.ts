@@ -16,6 +16,13 @@ export const FONT = {
     bold: fontFamilyFor("Bold"),
 } as const;
 
+/** No text grows past this many points: a larger price would break in two. */
+const LARGEST_TEXT = 44;
+
+export function mostGrowthOf(fontSize: number): number {
+    return LARGEST_TEXT / fontSize;
+}
+
 type TypeStyle = Required<
     Pick<TextStyle, "fontSize" | "lineHeight" | "fontFamily" | "letterSpacing">
 >;

@@ -148,6 +148,16 @@ export const accountRoutes = {
         access: "public",
         response: z.object({ lender: lenderSchema.nullable() }),
     },
+    "GET /privacy": {
+        summary: "The privacy notice, or a redirect to the lender's own",
+        access: "public",
+        produces: "text/html; charset=utf-8",
+    },
+    "GET /delete-account": {
+        summary: "The page that says how to delete an account without the phone app",
+        access: "public",
+        produces: "text/html; charset=utf-8",
+    },
     "PUT /lender": {
         summary: "Change the lender's details",
         access: ["officer"],

@@ -161,6 +161,30 @@ test("the set-up link makes the first officer and the lender, once", async () =>
     await fresh.close();
 });
 
+test("anyone can read the privacy notice and how to delete an account, in the lender's name", async () => {
+    const officer = await server.person("officer");
+    await officer.call("PUT /lender", { body: { ...LENDER, name: "Smith & <Sons>" } });
+    for (const [route, link] of [
+        ["GET /privacy", "/delete-account"],
+        ["GET /delete-account", "/app/more/delete-account"],
+    ] as const) {
+        const { body, headers } = await nobody.attempt(route);
+        expect(headers["content-type"]).toContain("text/html");
+        expect(body).toContain("Smith &#38; &#60;Sons&#62;");
+        expect(body).toContain(`href="${link}"`);
+    }
+});
+
+test("the lender's own privacy notice takes the place of the built-in one", async () => {
+    const fresh = await startServer({ PRIVACY_URL: "https://example.com/política de privacidad" });
+    const { statusCode, headers } = await fresh.nobody.attempt("GET /privacy");
+    expect([statusCode, headers.location]).toEqual([
+        302,
+        "https://example.com/pol%C3%ADtica%20de%20privacidad",
+    ]);
+    await fresh.close();
+});
+
 test("a borrower gets their own officer, their agent's partner, or the least busy one", async () => {
     const fresh = await startServer();
     const [busy, idle] = [

@@ -1,10 +1,14 @@
 import { HOUR } from "@mortgage/core/time/days";
 import type { Area } from "../http/call";
+import { noticeRoutes } from "./notices";
 import { suggestedOfficer } from "./officers";
 import { profileRoutes } from "./profile";
 
 export const accountsArea: Area = {
-    routes: profileRoutes,
+    routes(api) {
+        profileRoutes(api);
+        noticeRoutes(api);
+    },
     jobs: [
         suggestedOfficer,
         {

@@ -22,6 +22,9 @@ const variables = z.object({
     PUBLIC_URL: url(/^https?$/, "https://loans.example.com").describe(
         "Address that links and letters carry",
     ),
+    PRIVACY_URL: url(/^https$/, "https://example.com/privacy").describe(
+        "The lender's own privacy notice, in place of the built-in one",
+    ),
     DATA_DIR: z
         .string()
         .default("data")

@@ -44,5 +44,7 @@ export default {
     "GET /me/password": SIGNED_IN,
     "GET /me/team": SIGNED_IN,
     "GET /lender": ANYBODY,
+    "GET /privacy": ANYBODY,
+    "GET /delete-account": ANYBODY,
     "PUT /lender": { ...OFFICERS, prepare: () => ({ body: LENDER }) },
 } satisfies AccessCases;

@@ -1,6 +1,7 @@
 import { type ReactElement, useId } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
+import { useLargeText } from "@/device/accessibility/largeText";
 import { useSpring } from "@/device/feel/useSpring";
 import { usePalette } from "@/theme/ThemeScope";
 import { SPACE, type Tone } from "@/theme/tokens";
@@ -55,6 +56,12 @@ export function Dial({
     const hatch = useId();
     const share = clampShare(fraction);
     const unfilled = useSpring(LENGTH * (1 - share), { from: LENGTH, native: false });
+    const large = useLargeText();
+    const reading = (
+        <Money center variant="figure">
+            {figure}
+        </Money>
+    );
     return (
         <View accessible style={styles.dial}>
             <View style={styles.picture}>
@@ -80,10 +87,9 @@ export function Dial({
                         )}
                     </Svg>
                 </View>
-                <Money center variant="figure" maxFontSizeMultiplier={1.15}>
-                    {figure}
-                </Money>
+                {!large && reading}
             </View>
+            {large && reading}
             <Txt center variant="label">
                 {label}
             </Txt>

@@ -27,6 +27,8 @@ interface RingProps {
 }
 
 const [SIZE, THICKNESS, GAP] = [168, 18, 3];
+/** It grows with the text in it, up to the width of a card on a small phone. */
+const LARGEST = 272;
 const CIRCLE = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - THICKNESS) / 2, fill: "none" };
 const AROUND = 2 * Math.PI * CIRCLE.r;
 
@@ -35,12 +37,14 @@ export function Ring({ parts, total, label }: RingProps): ReactElement {
     const { colors } = usePalette();
     const values = parts.map(({ value }) => value);
     const segments = segmentsOf(values, AROUND, GAP);
+    const scale = useTextScale();
+    const size = Math.min(SIZE * Math.max(scale, 1), LARGEST);
     const empty = segments.every(({ length }) => length === 0);
     return (
         <Row wrap gap="lg" style={styles.whole}>
-            <View accessible style={styles.ring}>
+            <View accessible style={[styles.ring, { width: size, height: size }]}>
                 <View aria-hidden style={[StyleSheet.absoluteFill, styles.fromTop]}>
-                    <Svg width={SIZE} height={SIZE}>
+                    <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
                         {empty && (
                             <Circle
                                 {...CIRCLE}
@@ -60,14 +64,14 @@ export function Ring({ parts, total, label }: RingProps): ReactElement {
                         ))}
                     </Svg>
                 </View>
-                <Money center variant="heading" maxFontSizeMultiplier={1.15}>
+                <Money center variant="heading">
                     {total}
                 </Money>
-                <Txt center variant="caption" tone="secondary" maxFontSizeMultiplier={1.3}>
+                <Txt center variant="caption" tone="secondary">
                     {label}
                 </Txt>
             </View>
-            <Stack gap="sm" style={[styles.legend, { flexBasis: 240 * useTextScale() }]}>
+            <Stack gap="sm" style={[styles.legend, { flexBasis: 240 * scale }]}>
                 {parts.map((part) => (
                     <Row key={part.label} gap="sm">
                         <View style={[styles.swatch, { backgroundColor: part.color }]} />
@@ -83,7 +87,7 @@ export function Ring({ parts, total, label }: RingProps): ReactElement {
 
 const styles = StyleSheet.create({
     whole: { justifyContent: "center" },
-    ring: { width: SIZE, height: SIZE, justifyContent: "center", padding: THICKNESS },
+    ring: { justifyContent: "center", padding: THICKNESS },
     fromTop: { transform: [{ rotate: "-90deg" }] },
     legend: { flexGrow: 1, flexShrink: 1 },
     swatch: { width: SPACE.sm, height: SPACE.sm, borderRadius: RADIUS.pill },

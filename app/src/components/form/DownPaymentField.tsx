@@ -60,14 +60,17 @@ const Units = memo(function Units({ inPercent, onSwitch }: UnitsProps): ReactEle
                         onPress={() => onSwitch(sign === "%")}
                         style={styles.target}
                     >
-                        <Txt
-                            center
-                            variant="strong"
-                            allowFontScaling={false}
-                            style={[styles.unit, chosen && styles.chosen]}
-                        >
-                            {sign}
-                        </Txt>
+                        <View style={[styles.unit, chosen && styles.chosen]}>
+                            <Txt
+                                center
+                                variant="strong"
+                                tone="secondary"
+                                maxFontSizeMultiplier={2}
+                                style={chosen && styles.chosenSign}
+                            >
+                                {sign}
+                            </Txt>
+                        </View>
                     </Pressable>
                 );
             })}
@@ -142,11 +145,7 @@ export function DownPaymentField<Values extends FieldValues>({
 const useStyles = themedStyles(({ colors }) => ({
     units: { flexDirection: "row" },
     target: { width: TOUCH_TARGET, height: TOUCH_TARGET, padding: 3 },
-    unit: {
-        lineHeight: 38,
-        borderRadius: 8,
-        overflow: "hidden",
-        color: colors.onSurfaceVariant,
-    },
-    chosen: { color: colors.inverseOnSurface, backgroundColor: colors.inverseSurface },
+    unit: { flex: 1, justifyContent: "center", borderRadius: 8 },
+    chosen: { backgroundColor: colors.inverseSurface },
+    chosenSign: { color: colors.inverseOnSurface },
 }));

@@ -4,13 +4,13 @@ import { TextInput as PaperInput } from "react-native-paper";
 import { SheetAwareInput } from "@/device/controls/SheetFrame";
 import { useScaledText, useTextScale } from "@/device/accessibility/textSize";
 import { usePalette } from "@/theme/ThemeScope";
-import { FONT } from "@/theme/typography";
+import { FONT, mostGrowthOf } from "@/theme/typography";
 import { Glyph, type Icon } from "../Glyph";
 import { Txt } from "../Txt";
 
 export interface TextBoxProps extends Omit<
     TextInputProps,
-    "style" | "selectionColor" | "cursorColor"
+    "style" | "maxFontSizeMultiplier" | "selectionColor" | "cursorColor"
 > {
     invalid?: boolean;
     icon?: Icon;
@@ -37,14 +37,13 @@ export function TextBox({
     accessoryWidth = 44,
     big,
     placeholder,
-    maxFontSizeMultiplier,
     ref,
     ...rest
 }: TextBoxProps): ReactElement {
     const { colors, tones } = usePalette();
     const { ink } = tones[invalid ? "bad" : "accent"];
-    const scale = Math.min(Math.max(useTextScale(), 1), maxFontSizeMultiplier ?? (big ? 1.2 : 2));
     const fontSize = big ? 40 : 16;
+    const scale = Math.min(Math.max(useTextScale(), 1), mostGrowthOf(fontSize));
     const fontFamily = big ? FONT.light : FONT.regular;
     const height = rest.multiline ? undefined : big ? 64 : 30 + 20 * scale;
     const sized = useScaledText({ fontSize, fontFamily, height }, scale);

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from "react";
 import { Platform } from "react-native";
 import { Sheet } from "@/components/Sheet";
 import { usePalette } from "@/theme/ThemeScope";
+import { useScreenInFront } from "../system/screenInFront";
 
 export const HAS_DAY_PICKER: boolean = true;
 
@@ -18,6 +19,7 @@ export interface DayPickerProps {
 /** The phone's own calendar, open for as long as it is mounted. On Android it is a dialog. */
 export function DayPicker({ title, day, onPick, onClose }: DayPickerProps): ReactElement {
     const { tones } = usePalette();
+    useScreenInFront(() => Platform.OS === "android" && onClose());
     // Made once, because Android's dialog starts over whenever one of these changes.
     const [common] = useState(() => ({
         // parseISO gives local midnight. `new Date(day)` is the day before, west of Greenwich.

@@ -1,3 +1,4 @@
+import { NavigationContext } from "@react-navigation/native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { BackHandler, Platform, ScrollView, Text, TextInput } from "react-native";
 import { Sheet } from "@/components/Sheet";
@@ -74,4 +75,40 @@ test("a fault in a sheet leaves the app standing", () => {
     );
     expect(screen.getByText("The screen")).toBeOnTheScreen();
     expect(screen.getByText(/Something went wrong/)).toBeOnTheScreen();
+});
+
+test("a screen reader reaches only the top sheet", () => {
+    const inner = (open: boolean) => (
+        <Sheet open={open} title="State" onClose={() => {}}>
+            <TextInput />
+        </Sheet>
+    );
+    const reached = () => screen.queryAllByRole("heading").map(({ props }) => props.children);
+    render(<Page>{inner(false)}</Page>);
+    screen.rerender(<Page>{inner(true)}</Page>);
+    expect(reached()).toEqual(["State"]);
+    screen.rerender(<Page>{inner(false)}</Page>);
+    expect(reached()).toEqual(["Add job"]);
+});
+
+test("a sheet that was typed in steps aside while its screen is covered, and comes back", () => {
+    const listeners: Record<string, () => void> = {};
+    const navigation: any = {
+        isFocused: () => true,
+        addListener: (event: string, listener: () => void) => void (listeners[event] = listener),
+    };
+    const onClose = jest.fn();
+    render(
+        <NavigationContext value={navigation}>
+            <Sheet open dirty title="Add job" onClose={onClose}>
+                <TextInput />
+            </Sheet>
+        </NavigationContext>,
+    );
+    act(listeners.blur);
+    act(() => jest.advanceTimersByTime(SLIDE_MS));
+    expect(screen.queryByText("Add job")).toBeNull();
+    act(listeners.focus);
+    expect(screen.getByText("Add job")).toBeOnTheScreen();
+    expect(onClose).not.toHaveBeenCalled();
 });

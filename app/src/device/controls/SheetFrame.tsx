@@ -1,6 +1,9 @@
 import {
     BottomSheetBackdrop,
     type BottomSheetBackdropProps,
+    type BottomSheetBackgroundProps,
+    BottomSheetHandle,
+    type BottomSheetHandleProps,
     BottomSheetModal,
     BottomSheetScrollView,
     BottomSheetTextInput,
@@ -17,11 +20,13 @@ import {
     useRef,
 } from "react";
 import {
+    AccessibilityInfo,
     Keyboard,
     type LayoutChangeEvent,
     Pressable,
     type ScrollView,
     StyleSheet,
+    type Text,
     TextInput,
     type TextInputProps,
     View,
@@ -31,6 +36,7 @@ import { layout } from "@/styles/layout";
 import { usePalette } from "@/theme/ThemeScope";
 import { RADIUS, SPACE } from "@/theme/tokens";
 import { useBackKey } from "../system/backKey";
+import { useTopSheet } from "./openSheets";
 
 /** Under a field, for its message. */
 const NOTE_ROOM = 48;
@@ -43,6 +49,8 @@ export interface SheetFrameProps {
     /** False while closing needs a question first, which a swipe cannot wait for. */
     swipeable: boolean;
     scrollRef: RefObject<ScrollView | null>;
+    /** Where a screen reader starts. */
+    headingRef: RefObject<Text | null>;
     children: ReactNode;
 }
 
@@ -65,11 +73,25 @@ function OverScreens({ children }: PropsWithChildren): ReactElement {
     );
 }
 
+// The library's own are announced as sliders that do nothing.
+function Background({ style, pointerEvents }: BottomSheetBackgroundProps): ReactElement {
+    return <View pointerEvents={pointerEvents} style={style} />;
+}
+
+function Handle(props: BottomSheetHandleProps): ReactElement {
+    return (
+        <View aria-hidden>
+            <BottomSheetHandle {...props} />
+        </View>
+    );
+}
+
 function OpenSheet({
     label,
     onClose,
     swipeable,
     scrollRef,
+    headingRef,
     children,
 }: SheetFrameProps): ReactElement {
     const { colors } = usePalette();
@@ -77,6 +99,7 @@ function OpenSheet({
     const sheet = useRef<BottomSheetModal>(null);
     const content = useRef<View>(null);
     const room = useRef(0);
+    const onTop = useTopSheet();
     // The sheet outlives this component while it slides away, and reports its dismissal only then.
     const owner = useRef<(() => void) | null>(null);
     const close = useCallback(() => owner.current?.(), []);
@@ -97,6 +120,12 @@ function OpenSheet({
     }, []);
 
     useBackKey("sheet", onClose);
+
+    function startReading(index: number): void {
+        // The keyboard moves the sheet too, and must leave the reader on its field.
+        if (index < 0 || !headingRef.current || TextInput.State.currentlyFocusedInput()) return;
+        AccessibilityInfo.sendAccessibilityEvent(headingRef.current, "focus");
+    }
 
     /** A sheet too tall to rise above the keyboard shrinks, and does not scroll to the field. */
     function keepFieldInView({ nativeEvent }: LayoutChangeEvent): void {
@@ -136,7 +165,10 @@ function OpenSheet({
             topInset={insets.top + SPACE.lg}
             enablePanDownToClose={swipeable}
             keyboardBlurBehavior="restore"
+            onChange={startReading}
             onDismiss={close}
+            backgroundComponent={Background}
+            handleComponent={Handle}
             containerComponent={OverScreens}
             backdropComponent={backdrop}
             backgroundStyle={{
@@ -153,6 +185,7 @@ function OpenSheet({
                 <View
                     ref={content}
                     aria-label={label}
+                    aria-hidden={!onTop}
                     onAccessibilityEscape={close}
                     style={{ paddingBottom: insets.bottom }}
                 >

@@ -4,6 +4,10 @@ import { APP_NAME } from "@/utils/appName";
 /** The navigator reads the link from the address bar, which keeps it through a sign-in. */
 export const useOpenedLink = create<{ url: string | null }>(() => ({ url: location.href }));
 
+export const LINK_SOURCE = {};
+
+export function leaveLinkedScreen(): void {}
+
 export function addressBar(): string | null {
     return location.href;
 }

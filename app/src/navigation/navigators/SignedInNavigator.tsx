@@ -2,12 +2,14 @@ import type { Role } from "@mortgage/core/loan/kinds";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { type DocumentTitleOptions, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ReactElement, useEffect, useMemo } from "react";
+import { type ReactElement, useEffect, useMemo, useRef } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TabBarRoom } from "@/components/bottomRoom";
+import { answerQuestion } from "@/components/confirm";
 import { inWizard } from "@/data/storage/preferences";
 import { restoreFocus } from "@/device/accessibility/screenFocus";
 import { notePageChange } from "@/device/controls/strayTaps";
+import { leaveLinkedScreen } from "@/device/sharing/links";
 import { pageTitleOf } from "@/device/system/pageTitle";
 import { KeptForOffline } from "@/features/shell/KeptForOffline";
 import { LoanGate } from "@/features/shell/LoanGate";
@@ -25,6 +27,8 @@ const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
 const NO_HEADER = { headerShown: false };
+/** From iOS 26 a swipe anywhere goes back, which would take the drags of sliders and charts. */
+const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false };
 const DOCUMENT_TITLE: DocumentTitleOptions = { formatter: (_, route) => pageTitleOf(route) };
 
 function RoleTabs({ role }: { role: Role }): ReactElement {
@@ -61,34 +65,50 @@ async function resumeWizard(): Promise<void> {
     if (wasOpen && route?.name === "Loan" && !route.path) navigate("Application");
 }
 
-function onScreenChange(): void {
-    notePageChange();
-    restoreFocus();
-}
-
 export function SignedInNavigator({ role }: { role: Role }): ReactElement {
     const palette = usePalette();
     const theme = useMemo(() => navigationThemeOf(palette), [palette]);
     const linking = useMemo(() => linkingFor(role), [role]);
+    const screenKey = useRef<string>(undefined);
 
     useEffect(
         () => prefetch([...tabsFor(role), ...stackFor(role)].map(([, entry]) => entry)),
         [role],
     );
 
+    function onReady(): void {
+        screenKey.current = navigationRef.getCurrentRoute()?.key;
+        void resumeWizard();
+    }
+
+    function onStateChange(): void {
+        const route = navigationRef.getCurrentRoute();
+        notePageChange();
+        restoreFocus();
+        if (route?.key === screenKey.current) return;
+        screenKey.current = route?.key;
+        // A question is about the screen that asked it.
+        answerQuestion(false);
+        if (!route?.path) leaveLinkedScreen();
+    }
+
     return (
         <NavigationContainer
             ref={navigationRef}
             theme={theme}
             linking={linking}
-            onReady={resumeWizard}
-            onStateChange={onScreenChange}
+            onReady={onReady}
+            onStateChange={onStateChange}
             documentTitle={DOCUMENT_TITLE}
         >
-            <Stack.Navigator screenOptions={NO_HEADER}>
+            <Stack.Navigator screenOptions={STACK_OPTIONS}>
                 <Stack.Screen name="Tabs">{() => <RoleTabs role={role} />}</Stack.Screen>
                 {stackFor(role).map(([name, entry]) => (
-                    <Stack.Screen key={name} name={name}>
+                    <Stack.Screen
+                        key={name}
+                        name={name}
+                        options={{ gestureEnabled: entry.swipeBack ?? true }}
+                    >
                         {({ route }) => (
                             <LoanGate params={route.params}>
                                 <LazyScreen source={entry} params={route.params} />

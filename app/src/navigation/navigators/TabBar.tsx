@@ -12,6 +12,7 @@ import type { ReactElement, ReactNode } from "react";
 import { Animated, Platform, Pressable, useWindowDimensions, View } from "react-native";
 import { Glyph, type Icon } from "@/components/Glyph";
 import { Txt } from "@/components/Txt";
+import { useLargeText } from "@/device/accessibility/largeText";
 import { pressOnSpace } from "@/device/accessibility/pressOnSpace";
 import { useSpring } from "@/device/feel/useSpring";
 import { layout } from "@/styles/layout";
@@ -57,6 +58,8 @@ interface TabBarProps extends BottomTabBarProps {
 export function TabBar({ state, navigation, insets, action }: TabBarProps): ReactElement {
     const styles = useStyles();
     const { colors } = inverseOf(usePalette());
+    // The name would not fit its tab then, and the screen's title gives it.
+    const large = useLargeText();
     const room = useWindowDimensions().width;
     const width = Math.min(room - 2 * (room < NARROW ? SPACE.md : SPACE.gutter), WIDEST);
     const tabWidth = (width - TOUCH_TARGET - 2 * PADDING) / state.routes.length;
@@ -81,6 +84,8 @@ export function TabBar({ state, navigation, insets, action }: TabBarProps): Reac
                                 role="tab"
                                 aria-label={name}
                                 aria-selected={chosen}
+                                accessibilityShowsLargeContentViewer
+                                accessibilityLargeContentTitle={name}
                                 onPress={open}
                                 {...pressOnSpace(open)}
                                 style={({ pressed }) => [styles.tab, pressed && layout.pressed]}
@@ -90,11 +95,11 @@ export function TabBar({ state, navigation, insets, action }: TabBarProps): Reac
                                     size={21}
                                     color={chosen ? colors.onSurface : colors.onSurfaceVariant}
                                 />
-                                {chosen && (
+                                {chosen && !large && (
                                     <Txt
                                         center
                                         variant="caption"
-                                        maxFontSizeMultiplier={1.15}
+
                                         style={styles.name}
                                     >
                                         {name}
@@ -132,7 +137,7 @@ const useStyles = themedStyles((theme) => ({
     tab: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: RADIUS.large },
     // Wider than its tab, whose neighbours show no name.
     name: {
-        width: 68,
+        width: 80,
         marginBottom: 5,
         fontSize: 11,
         lineHeight: 15,

@@ -1,6 +1,6 @@
 import type { Role } from "@mortgage/core/loan/kinds";
 import type { LinkingOptions, ParamListBase } from "@react-navigation/native";
-import { useOpenedLink } from "@/device/sharing/links";
+import { LINK_SOURCE } from "@/device/sharing/links";
 import { type AnyEntry, stackFor, tabsFor } from "./registry";
 
 function pathsOf(entries: [string, AnyEntry][]): object {
@@ -11,7 +11,7 @@ function pathsOf(entries: [string, AnyEntry][]): object {
 export function linkingFor(role: Role): LinkingOptions<ParamListBase> {
     return {
         prefixes: ["mortgage-lending://", "https://*"],
-        getInitialURL: () => useOpenedLink.getState().url,
+        ...LINK_SOURCE,
         config: {
             path: "app",
             // Under any linked screen, so that it has somewhere to go back to.

@@ -9,6 +9,8 @@ export interface ScreenEntry<Params> {
     roles?: readonly Role[];
     /** Turns the text of an address into params that are not text. */
     parse?: { [Name in keyof PropsFor<Params>]?: (text: string) => PropsFor<Params>[Name] };
+    /** False where drags reach the edge of the glass, so that iOS's swipe must not go back. */
+    swipeBack?: false;
     /** The screen is the module's default export, and gets its params as props. */
     load: () => Promise<{ default: ComponentType<PropsFor<Params>> }>;
 }

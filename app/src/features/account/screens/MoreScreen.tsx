@@ -11,6 +11,7 @@ import Newspaper from "lucide-react-native/icons/newspaper";
 import Percent from "lucide-react-native/icons/percent";
 import Scale from "lucide-react-native/icons/scale";
 import Share2 from "lucide-react-native/icons/share-2";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { Avatar } from "@/components/Avatar";
@@ -22,6 +23,7 @@ import { Section } from "@/components/Section";
 import { toast, toastError } from "@/components/toast";
 import { useUnsentCount } from "@/features/unsent/hooks/useUnsentCount";
 import { shareApp } from "@/features/partners/shareApp";
+import { openPrivacyNotice } from "@/features/welcome/privacyNotice";
 import { useUser } from "@/data/session/session";
 import { CAN_LOCK } from "@/device/lock/biometrics";
 import { navigate } from "@/navigation/navigate";
@@ -177,6 +179,11 @@ export default function MoreScreen(): ReactElement {
             <Section quiet title="About">
                 <MenuGroup>
                     <MenuRow icon={Share2} tone="good" label="Share the app" onPress={share} />
+                    <MenuRow
+                        icon={ShieldCheck}
+                        label="Privacy notice"
+                        onPress={openPrivacyNotice}
+                    />
                     <MenuRow
                         icon={Scale}
                         tone="neutral"

@@ -31,7 +31,7 @@ function SyncStatus(): ReactElement {
     return (
         <Row gap="xs" testID="sync-status" style={{ minWidth: 68, justifyContent: "flex-end" }}>
             <Glyph icon={icon} tone={tone} size={16} />
-            <Txt variant="caption" tone={tone} maxFontSizeMultiplier={1.5}>
+            <Txt variant="caption" tone={tone}>
                 {label}
             </Txt>
         </Row>

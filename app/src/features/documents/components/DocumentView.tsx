@@ -15,6 +15,7 @@ import { useLoanConditions } from "@/features/conditions/hooks/useLoanConditions
 import { useUser } from "@/data/session/session";
 import { whoseLoan } from "@/features/loan/wording";
 import { formatMoment } from "@/utils/moments";
+import { useLargeText } from "@/device/accessibility/largeText";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { useSaveFile } from "@/features/shell/useSaveFile";
 import { useArriving } from "../hooks/useArriving";
@@ -41,6 +42,7 @@ function historyOf(document: LoanDocument, userId: string): string {
 
 export function DocumentView({ document, onDecided }: DocumentViewProps): ReactElement {
     const user = useUser();
+    const large = useLargeText();
     const { id, name, mime, pages, status, notice, conditionId } = document;
     const { loan, conditions } = useLoanConditions(document.loanId).data ?? {};
     const [shown, setShown] = useState<number[]>([]);
@@ -82,9 +84,8 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                     <Txt
                         variant="detail"
                         tone="secondary"
-                        style={styles.history}
+                        style={[styles.history, large && styles.wholeLine]}
                         numberOfLines={4}
-                        maxFontSizeMultiplier={1.5}
                     >
                         {historyOf(document, user.id)}
                         {judges && arriving && `\n${arriving}`}
@@ -131,4 +132,7 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
     );
 }
 
-const styles = StyleSheet.create({ history: { flexGrow: 1, flexShrink: 1, flexBasis: 200 } });
+const styles = StyleSheet.create({
+    wholeLine: { flexBasis: "100%" },
+    history: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+});

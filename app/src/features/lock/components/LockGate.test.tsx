@@ -7,6 +7,7 @@ import { startData } from "@/data/session/signIn";
 import { lockSetting } from "@/data/storage/preferences";
 import { useSession } from "@/data/session/session";
 import { fakeServer, signInAs, stopApp } from "../../../../test/fakeServer";
+import { moveApp } from "../../../../test/phone";
 import { LockSwitch } from "@/features/account/components/switches";
 import { LockGate } from "./LockGate";
 import { useLock } from "../lockState";
@@ -24,7 +25,6 @@ jest.mock("expo-screen-capture", () => ({
 }));
 
 const prompt = jest.mocked(authenticateAsync);
-const listeners = new Set<(status: any) => void>();
 let clock = 0;
 let mounts = 0;
 
@@ -35,7 +35,7 @@ function Content() {
 const countMount = (input: unknown) => void (input && mounts++);
 
 const content = () => screen.queryByLabelText("Income");
-const become = (status: string) => act(async () => listeners.forEach((each) => each(status)));
+const become = (status: Parameters<typeof moveApp>[0]) => act(async () => moveApp(status));
 const owner = (success: boolean) => prompt.mockResolvedValue({ success } as never);
 
 async function leaveFor(ms: number) {
@@ -64,10 +64,6 @@ beforeEach(() => {
     mounts = 0;
     clock = Date.parse("2027-01-23T12:00:00Z");
     jest.spyOn(Date, "now").mockImplementation(() => clock);
-    jest.spyOn(AppState, "addEventListener").mockImplementation((_, listener) => {
-        listeners.add(listener);
-        return { remove: () => void listeners.delete(listener) };
-    });
     jest.mocked(getEnrolledLevelAsync).mockResolvedValue(1);
     fakeServer();
     owner(true);

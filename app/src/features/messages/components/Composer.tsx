@@ -75,13 +75,7 @@ export function Composer({ loanId, initial, thread }: ComposerProps): ReactEleme
     return (
         <Stack gap="sm" style={styles.composer}>
             <Row wrap gap="sm" style={styles.audience}>
-                <Txt
-                    variant="caption"
-                    tone="secondary"
-                    aria-live="polite"
-                    maxFontSizeMultiplier={1.5}
-                    style={styles.readers}
-                >
+                <Txt variant="caption" tone="secondary" aria-live="polite" style={styles.readers}>
                     {thread ? whoReads(readers) : unknownReaders}
                 </Txt>
                 {(agent || hiddenFromAgent) && (

@@ -180,10 +180,10 @@ export function CalculatorFrame<Values extends FieldValues, Output>({
 export function LiveFigure({ label, figure }: { label: string; figure?: string }): ReactElement {
     return (
         <View accessible aria-live="polite" testID="live-figure" style={styles.live}>
-            <Txt variant="caption" tone="secondary" maxFontSizeMultiplier={1.5}>
+            <Txt variant="caption" tone="secondary">
                 {label}
             </Txt>
-            <Txt variant="heading" tabular maxFontSizeMultiplier={1.2}>
+            <Txt variant="heading" tabular>
                 {figure ?? NO_FIGURE}
             </Txt>
         </View>

@@ -12,6 +12,7 @@ import { request } from "@/data/api/client";
 import { useAction } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { APP_NAME } from "@/utils/appName";
+import { openPrivacyNotice } from "../privacyNotice";
 import { InviteNote } from "./InviteNote";
 import { WelcomeHero } from "./WelcomeHero";
 
@@ -103,6 +104,7 @@ export function EmailStep({
                 <PasswordField form={form} name="password" label="Password" onDone={submit} />
             )}
             <FormError form={form} />
+            <Button kind="text" size="small" label="Privacy notice" onPress={openPrivacyNotice} />
         </Screen>
     );
 }
