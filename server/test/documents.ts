@@ -46,8 +46,8 @@ export async function lockedPdf(userPassword?: string) {
 }
 
 /** A PDF of exactly the largest size. */
-export async function fullPdf() {
-    const pdf = Buffer.from(await (await pdfOf()).arrayBuffer());
+export async function fullPdf(pages = 1) {
+    const pdf = Buffer.from(await (await pdfOf(pages)).arrayBuffer());
     const end = pdf.subarray(pdf.lastIndexOf("startxref"));
     return Buffer.concat([pdf, Buffer.alloc(MAX_FILE_BYTES - pdf.length - end.length, " "), end]);
 }

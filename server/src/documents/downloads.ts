@@ -1,6 +1,7 @@
 import type { Readable } from "node:stream";
 import { finished } from "node:stream/promises";
 import { safeName } from "@mortgage/core/documents/fileKind";
+import { MEGABYTE } from "@mortgage/core/documents/limits";
 import type { FastifyReply } from "fastify";
 import { ZipFile } from "yazl";
 import { conditionsOf, type StoredCondition } from "../conditions/store";
@@ -15,8 +16,10 @@ import { drawingLane, whileWanted } from "./media/lanes";
 import { wordsOf } from "./store";
 import type { DocumentRow } from "./tables";
 
-/** A heavier PDF page is joined as a picture, which bounds the memory that a join takes. */
-const MOST_COPIED_PAGE_BYTES = 2 * 1024 * 1024;
+/** A heavier PDF page is joined as a picture, so that a condition's 20 pages always fit. */
+const MOST_COPIED_PAGE_BYTES = 2 * MEGABYTE;
+/** A join holds about five times its parts, which must stay within a decoder's memory. */
+const MOST_JOINED_BYTES = 70 * MEGABYTE;
 
 /** Undefined if the document was removed since its row was read. A file that is lost is an error. */
 async function openIfKept(
@@ -91,26 +94,31 @@ async function keptDocuments(
     return rows;
 }
 
-async function partsOf(
+async function* partsOf(
     services: Services,
-    row: DocumentRow,
+    rows: DocumentRow[],
     wanted: AbortSignal,
-): Promise<PdfPart[]> {
-    const file = await openIfKept(services, row);
-    if (!file) return [];
-    const bytes = await bytesOf(file);
-    const light =
-        row.mime === "application/pdf" && bytes.length <= row.pages * MOST_COPIED_PAGE_BYTES;
-    if (light && (await decode(wanted, "canCopyPages", bytes, row.pages)))
-        return [{ kind: "pdf", bytes }];
-    const parts: PdfPart[] = [];
-    for (let page = 1; page <= row.pages; page++) {
-        parts.push({
-            kind: "jpeg",
-            bytes: await decode(wanted, "pictureOf", bytes, row.mime, page),
-        });
+): AsyncGenerator<PdfPart> {
+    for (const row of rows) {
+        const file = await openIfKept(services, row);
+        if (!file) continue;
+        const bytes = await bytesOf(file);
+        const light =
+            row.mime === "application/pdf" && bytes.length <= row.pages * MOST_COPIED_PAGE_BYTES;
+        if (light && (await decode(wanted, "canCopyPages", bytes, row.pages))) {
+            yield { kind: "pdf", bytes };
+            continue;
+        }
+        for (let page = 1; page <= row.pages; page++)
+            yield { kind: "jpeg", bytes: await decode(wanted, "pictureOf", bytes, row.mime, page) };
     }
-    return parts;
+}
+
+function tooLargeToJoin(): Refusal {
+    return conflict(
+        "too_large_to_join",
+        "This is too much for one PDF. Open each file to save a copy, or download the zip under Documents.",
+    );
 }
 
 export async function conditionPdf(
@@ -122,7 +130,12 @@ export async function conditionPdf(
     const rows = await keptDocuments(services, condition.loanId, condition.id);
     return drawingLane(`joins of ${condition.loanId}`, async () => {
         const parts: PdfPart[] = [];
-        for (const row of rows) parts.push(...(await partsOf(services, row, wanted)));
+        let size = 0;
+        for await (const part of partsOf(services, rows, wanted)) {
+            size += part.bytes.length;
+            if (size > MOST_JOINED_BYTES) throw tooLargeToJoin();
+            parts.push(part);
+        }
         if (parts.length === 0) throw noFiles();
         return {
             content: await decode(wanted, "joinPdf", parts, condition.title),

@@ -245,3 +245,17 @@ test("a file that is removed while a zip or a joined PDF is under way is left ou
         500,
     );
 });
+
+test("long files that are too much for one PDF are refused with the way to get them", async () => {
+    const fresh = await newTeam(server);
+    const { target, params } = await loanWithCondition(fresh);
+    const form = { ...target, longFile: "true", file: fileOf(await fullPdf(24), "return.pdf") };
+    for (let sent = 0; sent < 5; sent++) await fresh.borrower.call("POST /documents", { form });
+    const reply = await fresh.officer.attempt("GET /loans/:id/conditions/:conditionId/pdf", {
+        params,
+    });
+    expect(reply.json()).toMatchObject({
+        code: "too_large_to_join",
+        message: expect.stringMatching(/zip/),
+    });
+});
