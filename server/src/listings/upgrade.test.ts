@@ -56,6 +56,8 @@ test("homes that 0.1.0 stored are found as new ones are, name no outside host, a
         added: 0,
         unchanged: 2,
     });
+    const stored = await services.db.selectFrom("listings").selectAll().execute();
+    expect(JSON.stringify(stored)).not.toMatch(/\boak\b/i);
 });
 
 test("a name as 0.1.0 kept it for search is found from an English keyboard", async () => {

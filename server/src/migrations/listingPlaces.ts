@@ -2,6 +2,7 @@ import { placeWords, plainName } from "@mortgage/core/listings/places";
 import { STATES } from "@mortgage/core/loan/application/states";
 import { folded } from "@mortgage/core/text/folding";
 import { sql } from "kysely";
+import { addressKey } from "../listings/import/readHome";
 import { batchesOf, type OldDb, type OldRow } from "./loanRecord/rows";
 
 /** The words of a list that release 0.1.0 made, less those that these texts account for. */
@@ -19,10 +20,9 @@ function reworded(row: OldRow): { sourceKey: string; town: string; words: string
     const town = [city, state, code, STATES[code], zip];
     const neighborhood = wordsBeyond(row.words, address, ...town);
     const oldKey = /^address:(.*)/.exec(row.sourceKey)?.[1];
-    const street = oldKey && (address || wordsBeyond(oldKey, ...town));
     return {
         sourceKey: oldKey
-            ? `address:${plainName([street, city, state, zip].join(" "))}`
+            ? addressKey(address || wordsBeyond(oldKey, ...town), city, state, zip)
             : row.sourceKey,
         ...placeWords({ address, city, state, zip, neighborhood }),
     };
@@ -36,7 +36,7 @@ async function rewordListings(db: OldDb): Promise<void> {
             // One home may have been stored under two spellings.
             const isTaken = keys.has(sourceKey);
             keys.add(sourceKey);
-            return { ...row, ...place, ...(!isTaken && { sourceKey }) };
+            return { ...row, ...place, sourceKey: isTaken ? `twin:${row.id}` : sourceKey };
         });
         await db
             .deleteFrom("listings")

@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import { formatDollars, MAX_AMOUNT, toCents } from "@mortgage/core/finance/money/cents";
 import {
     HIDDEN_ADDRESS,
@@ -113,11 +114,18 @@ function placeOf(fields: Fields): Place {
     };
 }
 
+/** A hash, since the seller may have hidden the address. */
+export function addressKey(...parts: string[]): string {
+    return `address:${createHash("sha256")
+        .update(plainName(parts.join(" ")))
+        .digest("base64url")}`;
+}
+
 export function sourceKeyOf(fields: Fields): string {
     const { id, source = "" } = fields;
     if (id === undefined) {
         const { address, city, state, zip } = placeOf(fields);
-        return `address:${plainName([address, city, state, zip].join(" "))}`;
+        return addressKey(address, city, state, zip);
     }
     if (/^\d[.,]\d+e\+\d+$/i.test(id)) {
         throw new BadRow(
