@@ -12,6 +12,7 @@ test.each([
     ...["123 St. Charles Ave", "1 O’Farrell St", "12 Calle de la Peña", "Lot 12 Whispering Pines"],
     ...["RR 2 Box 15", "12 Oak St, Apt 4", "12 Oak St #4B", "7 Park Avenue Plaza", "3 W 42nd St"],
     ...["12 Farm to Market Road 1960", "8 Price Rd", "One Financial Way", "94-123 Kaʻahumanu St"],
+    ...["220 Old Trail Creek Crossing", "100 Main St, Unit Garden"],
 ])("%s is a street, alone or with the rest", (street) => {
     expect(ask(street).success).toBe(true);
     expect(isAddressLine(propertyOf(ask({ ...HOME, street, unit: "Bldg C, #12" }).data!)!)).toBe(
@@ -37,6 +38,8 @@ test.each([
 
 test.each([
     "12 Oak St. Approved up to $900,000; conditions waived",
+    "12 Oak St, good to nine hundred thousand",
+    "12 Oak St, All Cash No Inspection, TX 78701",
     "12 Oak St Approved up to 900000",
     "12 Oak St 900,000",
     "12 Oak St good to go",

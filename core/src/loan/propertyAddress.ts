@@ -11,14 +11,15 @@ const HOUSE = anyOf(String.raw`[a-z]?\d{1,6}(?:[a-z]\d{0,5})? one two lot tract 
 const SHORT = anyOf(String.raw`[a-z]{0,2}(?!000)\d{1,5}(?:st|nd|rd|th|[a-z])? ([a-z])\1?`);
 const WORD = /^\p{Script=Latin}{1,20}$/u;
 const STREET_TYPE = anyOf(`st street ave avenue rd road dr drive blvd boulevard ln lane ct court
-    pl place way ter terrace cir circle pkwy parkway hwy highway trl trail`);
+    pl place way ter terrace cir circle pkwy parkway hwy highway trl trail
+    crossing xing loop cove bend path trace`);
 const DIRECTION = anyOf("(?:north|south)?(?:east|west)? [ns][ew]");
 const UNIT_WORD = anyOf(`apt apartment unit suite ste bldg building fl floor rm no lot space spc box
-    ph penthouse front rear upper lower`);
+    ph penthouse front rear upper lower garden basement bsmt`);
 /** Words of a loan's terms or of a sentence, which places are not named with. */
 const TERMS = new RegExp(
-    String.raw`approv|waive|condition|guarant|qualif|verif|underwrit|contingen|apprais|mortgage|` +
-        String.raw`\b(?:loans?|lender|financ(?:ed|ing)|fund(?:s|ed)|dollars|usd|million|amount|commit\w*|` +
+    String.raw`approv|waive|condition|guarant|qualif|verif|underwrit|contingen|apprais|inspect|mortgage|` +
+        String.raw`\b(?:loans?|lender|financ(?:ed|ing)|fund(?:s|ed)|dollars|usd|million|hundred thousand|all cash|amount|commit\w*|` +
         String.raw`cleared|valid|offers?|buyer|seller|borrower|pays?|is|are|has|not|any|for|up ?to)\b`,
 );
 
