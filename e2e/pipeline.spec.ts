@@ -34,6 +34,15 @@ test("the officer edits milestones, exports, and takes a loan to closed", async 
     }
     await expect(page.getByText("Loan Estimate sent")).toBeVisible();
 
+    await button(page, /^Record verified figures/).click();
+    await page.getByLabel("First").fill("611");
+    await page.getByLabel("Income a month").fill("9,100");
+    await expect(page.getByText("Hard to get with a credit score under 620.")).toBeVisible();
+    await checkScreen(page, "VerifiedFigures");
+    await button(page, "Save").click();
+    await expect(page.getByText(/^611 counts/)).toBeVisible();
+    await expect(button(page, /^Income a month.*9,100, verified/)).toBeVisible();
+
     await button(page, /^Milestones/).click();
     await button(page, "Add milestone").click();
     await page.getByLabel("Name", { exact: true }).fill("Appraisal");

@@ -65,6 +65,7 @@ export type LoanScreens = {
     LoanDetail: { loanId: string };
     Milestones: { loanId: string };
     LoanHistory: { loanId: string };
+    VerifiedFigures: { loanId: string };
     DenyLoan: { loanId: string };
     DenialNotice: { loanId: string };
     PastLoans: undefined;

@@ -8,10 +8,18 @@ import { folded } from "../text/folding";
 import type { RouteTable } from "./contract";
 import { amount, amountOrZero, id, instant, optionalText, pageOf, pageQuery, text } from "./fields";
 
-/** The part of `PATCH /loans/:id` that concerns letters. Giving any of the first three renews the limits. */
+/** The part of `PATCH /loans/:id` that concerns letters. Giving any of the first four renews the limits. */
 export const letterLimitFields = {
     letterMaxPrice: amount.nullable().optional(),
     letterMinDown: amountOrZero.nullable().optional(),
+    letterMinDownPercent: z
+        .number("Enter a percentage")
+        .min(0, "Enter 0 or more")
+        .lt(100, "Enter less than 100")
+        .multipleOf(0.01, "Use at most two decimals")
+        .nullable()
+        .optional()
+        .describe("Of the price. With `letterMinDown` too, an offer must meet both"),
     letterDays: z
         .int("Enter a number of days")
         .min(1, "Enter 1 day or more")
@@ -116,6 +124,10 @@ export type Letter = z.infer<typeof letterSchema>;
 export const letterLimitsSchema = z.object({
     maxPrice: z.number().nullable(),
     minDown: z.number().nullable(),
+    minDownPercent: z.number().nullable(),
+    bands: z
+        .array(z.object({ upTo: z.number().nullable(), leastPercent: z.number() }))
+        .describe("The loans that the program takes for an instant letter, while limits are set"),
     days: z.number(),
     expiresOn: z.string().nullable(),
     revision: z.number().default(0).describe("For the officer; 0 for anyone else"),
@@ -126,6 +138,8 @@ export const letterLimitsSchema = z.object({
     timeZone: z.string(),
     /** The highest price and the lowest down payment among the valid letters. */
     widest: z.object({ price: z.number(), downPayment: z.number() }).nullable(),
+    /** The valid letter with the least percent down. */
+    leanest: z.object({ price: z.number(), downPayment: z.number() }).nullable(),
 });
 export type LoanLetterLimits = z.infer<typeof letterLimitsSchema>;
 

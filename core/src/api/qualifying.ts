@@ -3,6 +3,7 @@ import { STEPS } from "../loan/application/steps";
 import { PROGRAMS } from "../loan/kinds";
 import { FINDING_CODES, VERDICTS } from "../loan/qualifying/findings";
 import type { RouteTable } from "./contract";
+import { amount, amountOrZero } from "./fields";
 
 const dollars = z.number();
 const percent = z.number().nullable();
@@ -36,10 +37,38 @@ const qualification = z.object({
 });
 export type StandingReply = z.infer<typeof qualification>;
 
+const SCORE_RANGE = "Enter a score from 300 to 850";
+export const creditScore = z.int(SCORE_RANGE).min(300, SCORE_RANGE).max(850, SCORE_RANGE);
+const scores = z.array(creditScore).max(3, "Give at most three scores").optional();
+
+export const verifiedSchema = z.object({
+    scores: z.object({ borrower: scores, coBorrower: scores }).optional(),
+    incomePerMonth: amountOrZero.optional().describe("What counts"),
+    debtsPerMonth: amountOrZero.optional().describe("What counts, without the new house payment"),
+    funds: amountOrZero.optional(),
+    appraisal: amount.optional(),
+});
+
+const revision = z.int().min(0);
+
 export const qualifyingRoutes = {
     "GET /loans/:id/qualification": {
         summary:
             "An estimate of where the application stands. After Submit, a borrower is told only what will be reviewed.",
         response: qualification,
+    },
+    "GET /loans/:id/verified": {
+        summary: "Officer: the credit scores and figures that the lender has verified",
+        response: z.object({ verified: verifiedSchema, revision }),
+    },
+    "PUT /loans/:id/verified": {
+        summary: "Officer: replace the verified figures. Each stands in for the stated one.",
+        body: z.object({
+            verified: verifiedSchema,
+            baseRevision: revision
+                .optional()
+                .describe("As shown. If they or the application have changed since, 409."),
+        }),
+        response: z.object({ revision, limitsLapsed: z.boolean() }),
     },
 } as const satisfies RouteTable;

@@ -1,4 +1,5 @@
 import { formatDollars, toCents, toDollars } from "../finance/money/cents";
+import { formatPercent } from "../text/amounts";
 import { formatDay, shiftDay, type Day } from "../time/days";
 import type { Purpose } from "./kinds";
 import type { Right } from "./rights";
@@ -43,16 +44,31 @@ export function describeDown(dollars: number, purpose?: Purpose): string {
     return `${formatDollars(dollars)} ${offerWords(purpose).down}`;
 }
 
-/** Dollars. With no `maxPrice` nothing is instant; with no `minDown` there is no minimum. */
-export interface LetterLimits {
+/** What an officer approves. Dollars. With no `maxPrice` nothing is instant. Both minimums must be met. */
+export interface OfferLimits {
     maxPrice: number | null;
     minDown: number | null;
+    minDownPercent?: number | null;
+}
+
+/** Loans up to a size in dollars, and the least percent down that the program takes for them. */
+export interface LoanBand {
+    upTo: number | null;
+    leastPercent: number;
+}
+
+export interface LetterLimits extends OfferLimits {
     /** How long letters last, and the limits with them. */
     days: number;
     /** The last day on which the limits hold. */
     expiresOn: Day | null;
     /** The loan changed hands or was amended since they were set, and no officer has confirmed them. */
     lapsed: boolean;
+}
+
+/** The officer's limits, with the program's own: smallest loans first, and none if it won't lend. */
+export interface LetterRules extends LetterLimits {
+    bands: LoanBand[];
 }
 
 export type LetterOutcome =
@@ -79,10 +95,20 @@ export function whyNotInstant(
     return today > expiresOn ? `The limits lapsed on ${formatDay(expiresOn)}.` : undefined;
 }
 
+/** A percentage of a price, rounded up to the cent. */
+export function downAtPercent(price: number, percent: number): number {
+    return toDollars(Math.ceil((toCents(price) * Math.round(percent * 100)) / 10_000));
+}
+
+/** The least down payment that an officer's limits take at a price. */
+export function leastDownAt(price: number, { minDown, minDownPercent }: OfferLimits): number {
+    return Math.max(minDown ?? 0, downAtPercent(price, minDownPercent ?? 0));
+}
+
 /** The limit that an offer breaks, if any. */
 export function brokenLimit(
     { price, downPayment, purpose }: Offer,
-    { maxPrice, minDown }: Pick<LetterLimits, "maxPrice" | "minDown">,
+    { maxPrice, minDown, minDownPercent }: OfferLimits,
 ): string | undefined {
     const words = offerWords(purpose);
     if (maxPrice !== null && toCents(price) > toCents(maxPrice)) {
@@ -91,19 +117,34 @@ export function brokenLimit(
     if (minDown !== null && toCents(downPayment) < toCents(minDown)) {
         return `The ${words.downPayment} is below the approved ${formatDollars(minDown)}.`;
     }
+    if (minDownPercent && downPayment < downAtPercent(price, minDownPercent)) {
+        return `The ${words.downPayment} is below the approved ${formatPercent(minDownPercent)}.`;
+    }
     return undefined;
+}
+
+function brokenBand(offer: Offer, bands: LoanBand[]): string | undefined {
+    if (bands.length === 0) return "This program is not usually for this kind of home.";
+    const band = bands.find(({ upTo }) => loanAmountOf(offer) <= (upTo ?? Infinity));
+    if (!band) return `A loan above ${formatDollars(bands.at(-1)!.upTo!)} needs a closer look.`;
+    if (offer.downPayment >= downAtPercent(offer.price, band.leastPercent)) return undefined;
+    const least = `${formatPercent(band.leastPercent)} ${offerWords(offer.purpose).down}`;
+    return `An instant letter in this program needs at least ${least}.`;
 }
 
 /** What becomes of a request. The sheet shows it while typing, and the server acts on it. */
 export function letterOutcome(
     status: LoanStatus,
-    limits: LetterLimits,
+    limits: LetterRules,
     offer: Offer,
     today: Day,
 ): LetterOutcome {
     const refusal = whyNoLetters(status);
     if (refusal) return { kind: "refused", reason: refusal };
-    const reason = whyNotInstant(status, limits, today) ?? brokenLimit(offer, limits);
+    const reason =
+        whyNotInstant(status, limits, today) ??
+        brokenLimit(offer, limits) ??
+        brokenBand(offer, limits.bands);
     if (reason) return { kind: "officer", reason };
     const [expiresOn] = [shiftDay(today, limits.days), limits.expiresOn!].sort();
     return { kind: "instant", expiresOn };
@@ -128,14 +169,24 @@ export function mayWithdraw(
     return requestedById === userId || rights.includes("own");
 }
 
-export function describeLimits({
-    maxPrice,
-    minDown,
-    expiresOn,
-    purpose,
-}: LetterLimits & Pick<Offer, "purpose">): string {
+/** "$20,000 and 5% down", if there is a minimum. */
+export function describeLeastDown(
+    { minDown, minDownPercent }: OfferLimits,
+    purpose?: Purpose,
+): string | undefined {
+    const least = [
+        minDown && formatDollars(minDown),
+        minDownPercent && formatPercent(minDownPercent),
+    ];
+    const both = least.filter(Boolean).join(" and ");
+    return both ? `${both} ${offerWords(purpose).down}` : undefined;
+}
+
+export function describeLimits(limits: LetterLimits & Pick<Offer, "purpose">): string {
+    const { maxPrice, expiresOn, purpose } = limits;
+    const least = describeLeastDown(limits, purpose);
     if (maxPrice === null) return "Every letter now goes to the loan officer.";
-    const down = minDown ? ` with at least ${describeDown(minDown, purpose)}` : "";
+    const down = least ? ` with at least ${least}` : "";
     return `Letters are instant up to ${formatDollars(maxPrice)}${down}, through ${formatDay(expiresOn!)}.`;
 }
 

@@ -1,7 +1,7 @@
 import { applicable } from "@mortgage/core/loan/application/applicable";
 import { placeOf } from "@mortgage/core/loan/application/figures";
 import { type ApplicationDraft, draftFrom, STEPS } from "@mortgage/core/loan/application/steps";
-import type { Setting } from "@mortgage/core/loan/qualifying/qualify";
+import type { Setting, Verified } from "@mortgage/core/loan/qualifying/qualify";
 import { asToldAfterSubmit, standingOf } from "@mortgage/core/loan/qualifying/standing";
 import { hasRight } from "@mortgage/core/loan/rights";
 import { lenderToday } from "../accounts/lender";
@@ -10,7 +10,7 @@ import { openLoan } from "../loan/access";
 import { countyLimits } from "../loanLimits/store";
 import type { Services } from "../platform/services";
 import { loadRateSheet } from "../scenarios/rateSheet";
-import { readSteps } from "./store";
+import { readSteps, readVerified } from "./store";
 
 export async function loadSetting(ctx: Services, draft: ApplicationDraft): Promise<Setting> {
     const { state, county } = placeOf(draft);
@@ -21,14 +21,26 @@ export async function loadSetting(ctx: Services, draft: ApplicationDraft): Promi
     };
 }
 
+/** With all that the lender has verified, scores included. */
+export async function loadLenderSetting(
+    ctx: Services,
+    loanId: string,
+    draft: ApplicationDraft,
+): Promise<Setting & { verified: Verified }> {
+    return { ...(await loadSetting(ctx, draft)), verified: await readVerified(ctx, loanId) };
+}
+
 export function qualifyingRoutes(api: Api): void {
     api.on("GET /loans/:id/qualification", async (ctx, { params }) => {
         const loan = await openLoan(ctx, params.id, "finances");
         const steps = await readSteps(ctx, loan.id);
         const draft = applicable(draftFrom(steps));
         const unfinished = steps.filter(({ complete }) => complete).length < STEPS.length;
-        const standing = standingOf(draft, { ...(await loadSetting(ctx, draft)), unfinished });
-        const isToldAll = loan.status === "draft" || hasRight(ctx.user.id, loan, "manage");
-        return isToldAll ? standing : asToldAfterSubmit(standing);
+        const setting = { ...(await loadLenderSetting(ctx, loan.id, draft)), unfinished };
+        if (loan.status === "draft" || hasRight(ctx.user.id, loan, "manage"))
+            return standingOf(draft, setting);
+        // A verdict that rested on a real score would give it away.
+        const verified = { ...setting.verified, scores: undefined };
+        return asToldAfterSubmit(standingOf(draft, { ...setting, verified }));
     });
 }

@@ -11,6 +11,7 @@ import {
     type StepPayload,
 } from "@mortgage/core/loan/application/steps";
 import { ANSWERS_VERSION, upgraded } from "@mortgage/core/loan/application/upgrades";
+import type { Verified } from "@mortgage/core/loan/qualifying/qualify";
 import { flag } from "../platform/database/types";
 import { notFound } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
@@ -28,7 +29,7 @@ export interface Submission {
     submittedAt: string;
 }
 
-function placeOf(loanId: string, part: Step | "signed"): string {
+function placeOf(loanId: string, part: Step | "signed" | "verified"): string {
     return `application/${loanId}/${part}`;
 }
 
@@ -121,6 +122,24 @@ export async function writeAmendment(tx: Tx, loanId: string, amendment: Amendmen
     const { id } = amendment;
     const sealed = tx.cipher.seal(amendment, id);
     await tx.db.insertInto("amendments").values({ id, loanId, sealed }).execute();
+}
+
+export async function readVerified({ db, cipher }: Services, loanId: string): Promise<Verified> {
+    const row = await db
+        .selectFrom("verifiedFigures")
+        .select("sealed")
+        .where("loanId", "=", loanId)
+        .executeTakeFirst();
+    return row ? cipher.open(row.sealed, placeOf(loanId, "verified")) : {};
+}
+
+export async function writeVerified(tx: Tx, loanId: string, verified: Verified): Promise<void> {
+    const sealed = tx.cipher.seal(verified, placeOf(loanId, "verified"));
+    await tx.db
+        .insertInto("verifiedFigures")
+        .values({ loanId, sealed })
+        .onConflict((clash) => clash.column("loanId").doUpdateSet({ sealed }))
+        .execute();
 }
 
 export interface SubmittedApplication extends Submission {

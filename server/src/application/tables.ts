@@ -20,6 +20,7 @@ declare module "../platform/database/types" {
         applicationSteps: StepRow;
         /** What was signed, with its consents. It is never updated. */
         submissions: { loanId: string; sealed: string };
+        verifiedFigures: { loanId: string; sealed: string };
         amendments: { id: string; loanId: string; sealed: string };
     }
 }

@@ -26,6 +26,7 @@ const SEALINGS: Record<string, Sealing> = {
     denials: { by: ["loanId"], placeOf: ({ loanId }) => `denial/${loanId}` },
     scenarios: { by: ["id"], placeOf: ({ ownerId, id }) => `scenario/${ownerId}/${id}` },
     submissions: { by: ["loanId"], placeOf: ({ loanId }) => `application/${loanId}/signed` },
+    verifiedFigures: { by: ["loanId"], placeOf: ({ loanId }) => `application/${loanId}/verified` },
     applicationSteps: {
         by: ["loanId", "step"],
         placeOf: ({ loanId, step }) => `application/${loanId}/${step}`,

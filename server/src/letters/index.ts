@@ -9,7 +9,7 @@ import type { LoanRecord } from "../loan/store";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import { conflict, forbidden, Refusal } from "../platform/errors";
 import { answerRequest, asWaiting, coveredLetters, type Asking } from "./issuing";
-import { letterTerms, loadLimits, revisionOfLimits, widestOffer } from "./limits";
+import { letterTerms, loadRules, revisionOfLimits, widestOffers } from "./limits";
 import { sellerPageRoute } from "./sellerPage";
 import { offerOf, openLetter, presentLetter, requestOf } from "./store";
 import type { LetterRow } from "./tables";
@@ -64,11 +64,11 @@ function readingRoutes(api: Api): void {
     api.on("GET /loans/:id/letter-limits", async (ctx, { params }) => {
         const loan = await openLoan(ctx, params.id, "follow");
         const { timeZone } = await loadLender(ctx.db);
-        const widest = await widestOffer(ctx, loan.id, dayOf(ctx.now(), timeZone));
+        const widest = await widestOffers(ctx, loan.id, dayOf(ctx.now(), timeZone));
         const revision = hasRight(ctx.user.id, loan, "manage")
             ? await revisionOfLimits(ctx, loan)
             : 0;
-        return { ...(await loadLimits(ctx, loan)), timeZone, widest, revision };
+        return { ...(await loadRules(ctx, loan)), timeZone, ...widest, revision };
     });
 
     api.on("GET /letters/:id", async (ctx, { params }) => {

@@ -13,13 +13,14 @@ import { personOn } from "../accounts/users";
 import { loadApplication } from "../application/store";
 import { recordEvent } from "../loan/events";
 import { holderOf, loadLoan, type LoanRecord } from "../loan/store";
+import { AFTER_NEW_LOAN_LIMITS } from "../loanLimits/changed";
 import { conflict, loggable } from "../platform/errors";
 import { idAfter } from "../platform/ids";
 import type { Job } from "../platform/jobs";
 import { transact, type Services, type Tx } from "../platform/services";
 import type { LetterContent } from "./content";
 import { letterPdf } from "./letterPdf";
-import { loadLimits } from "./limits";
+import { loadRules } from "./limits";
 import {
     offerOf,
     requestOf,
@@ -61,7 +62,7 @@ async function decide(
 ): Promise<Approval | string> {
     const lender = await loadLender(services.db);
     const today = dayOf(services.now(), lender.timeZone);
-    const limits = await loadLimits(services, loan);
+    const limits = await loadRules(services, loan);
     const outcome = letterOutcome(
         loan.status,
         limits,
@@ -261,9 +262,9 @@ export async function issueCovered(services: Services, loanId?: string): Promise
     }
 }
 
-/** For when the server stopped between a change to the limits and the letters that it covered. */
+/** After new loan limits, and for when the server stopped between a change and the letters that it covered. */
 export const coveredLetters: Job = {
-    name: "issue covered letters",
+    name: AFTER_NEW_LOAN_LIMITS,
     every: 10 * MINUTE,
     run: (services) => issueCovered(services),
 };

@@ -1,19 +1,27 @@
-import type { LetterLimitChanges } from "@mortgage/core/api/letters";
+import type { LetterLimitChanges, LoanLetterLimits } from "@mortgage/core/api/letters";
 import { toCents, toDollars } from "@mortgage/core/finance/money/cents";
+import { finishDraft } from "@mortgage/core/loan/application/applicable";
+import { draftFrom } from "@mortgage/core/loan/application/steps";
 import {
     brokenLimit,
     DEFAULT_LETTER_DAYS,
     type LetterLimits,
-    type Offer,
+    type LetterRules,
     offerWords,
     whyNoLetters,
     whyNotInstant,
 } from "@mortgage/core/loan/letters";
+import type { Deal } from "@mortgage/core/loan/qualifying/deal";
+import { letterBands, unmetPercent } from "@mortgage/core/loan/qualifying/letterBands";
+import { dealOf } from "@mortgage/core/loan/qualifying/qualify";
+import { formatPercent } from "@mortgage/core/text/amounts";
 import { shiftDay, type Day } from "@mortgage/core/time/days";
-import type { SelectQueryBuilder } from "kysely";
+import { type SelectQueryBuilder, sql } from "kysely";
 import { lenderToday } from "../accounts/lender";
+import { loadLenderSetting } from "../application/qualifying";
+import { readSteps } from "../application/store";
 import type { UserTx } from "../http/call";
-import { recordEvent } from "../loan/events";
+import { lastVersionOf, recordEvent } from "../loan/events";
 import { updateLoan, type LoanRecord } from "../loan/store";
 import type { Tables } from "../platform/database/types";
 import { conflict, invalidField } from "../platform/errors";
@@ -22,12 +30,14 @@ import { offerOf, type LetterTerms } from "./store";
 import { revokeLetter } from "./voiding";
 
 export interface RecordedLimits extends LetterLimits {
+    minDownPercent: number | null;
     setById: string | null;
     setByName: string | null;
     setAt: string | null;
 }
 
 const NEVER_SET = {
+    minDownBasisPoints: null,
     days: DEFAULT_LETTER_DAYS,
     expiresOn: null,
     setById: null,
@@ -39,36 +49,51 @@ export async function loadLimits({ db }: Services, loan: LoanRecord): Promise<Re
     const row = await db
         .selectFrom("letterLimits")
         .innerJoin("users", "users.id", "setById")
-        .select(["days", "expiresOn", "setById", "users.name as setByName", "setAt"])
+        .select([
+            "days",
+            "expiresOn",
+            "setById",
+            "users.name as setByName",
+            "setAt",
+            "minDownBasisPoints",
+        ])
         .where("loanId", "=", loan.id)
         .executeTakeFirst();
     const { letterMaxPriceCents: most, letterMinDownCents: least } = loan;
+    const { minDownBasisPoints: points, ...recorded } = row ?? NEVER_SET;
     return {
         maxPrice: most && toDollars(most),
         minDown: least && toDollars(least),
         lapsed: loan.limitsLapsed === 1,
-        ...(row ?? NEVER_SET),
+        minDownPercent: points && points / 100,
+        ...recorded,
     };
 }
 
+async function loadDeal(services: Services, loan: LoanRecord): Promise<Deal> {
+    const application = finishDraft(draftFrom(await readSteps(services, loan.id)));
+    return dealOf(application, await loadLenderSetting(services, loan.id, application));
+}
+
+export async function loadRules(
+    services: Services,
+    loan: LoanRecord,
+): Promise<RecordedLimits & LetterRules> {
+    const limits = await loadLimits(services, loan);
+    const inForce = limits.maxPrice !== null && !limits.lapsed;
+    return { ...limits, bands: inForce ? letterBands(await loadDeal(services, loan), limits) : [] };
+}
+
 /** The loan's version when the limits, or what they rest on, last changed. */
-export async function revisionOfLimits({ db }: Services, loan: LoanRecord): Promise<number> {
-    const last = await db
-        .selectFrom("events")
-        .select("position")
-        .where("loanId", "=", loan.id)
-        .where("type", "in", ["limitsSet", "amended", "handedOver"])
-        .orderBy("position", "desc")
-        .limit(1)
-        .executeTakeFirst();
-    return last?.position ?? 0;
+export function revisionOfLimits(services: Services, loan: LoanRecord): Promise<number> {
+    return lastVersionOf(services, loan, ["limitsSet", "amended", "verified", "handedOver"]);
 }
 
 export async function letterTerms(services: Services, loan: LoanRecord): Promise<LetterTerms> {
     return {
         status: loan.status,
         purpose: loan.purpose,
-        limits: await loadLimits(services, loan),
+        limits: await loadRules(services, loan),
         today: await lenderToday(services),
     };
 }
@@ -78,8 +103,8 @@ export async function preApprovedPrice(
     loan: LoanRecord,
 ): Promise<number | null> {
     if (loan.letterMaxPriceCents === null || whyNoLetters(loan.status)) return null;
-    const { status, limits, today } = await letterTerms(services, loan);
-    return whyNotInstant(status, limits, today) ? null : limits.maxPrice;
+    const limits = await loadLimits(services, loan);
+    return whyNotInstant(loan.status, limits, await lenderToday(services)) ? null : limits.maxPrice;
 }
 
 /** Limits belong to the officer who set them, and to the program and finances that they were set for. */
@@ -108,40 +133,66 @@ export async function countValidLetters(services: Services, loanId: string): Pro
     return count;
 }
 
-export async function widestOffer(
+export async function widestOffers(
     services: Services,
     loanId: string,
     today: Day,
-): Promise<Offer | null> {
-    const cents = await validLetters(services, loanId, today)
+): Promise<Pick<LoanLetterLimits, "widest" | "leanest">> {
+    const valid = validLetters(services, loanId, today);
+    const leanest = await valid
+        .select(["priceCents", "downPaymentCents"])
+        .orderBy(({ ref }) => sql`1.0 * ${ref("downPaymentCents")} / ${ref("priceCents")}`)
+        .orderBy("id")
+        .limit(1)
+        .executeTakeFirst();
+    if (!leanest) return { widest: null, leanest: null };
+    const widest = await valid
         .select(({ fn }) => [
             fn.max("priceCents").as("priceCents"),
             fn.min("downPaymentCents").as("downPaymentCents"),
         ])
         .executeTakeFirstOrThrow();
-    return cents.priceCents === null ? null : offerOf(cents);
+    return {
+        widest: widest.priceCents === null ? null : offerOf(widest),
+        leanest: offerOf(leanest),
+    };
 }
 
 /** Applies whichever changes are given to a locked loan. Any of them starts the period afresh. */
 export async function setLetterLimits(
     tx: UserTx,
     loan: LoanRecord,
-    { letterMaxPrice, letterMinDown, letterDays, revokeAbove, limitsRevision }: LetterLimitChanges,
+    { revokeAbove, limitsRevision, ...changes }: LetterLimitChanges,
 ): Promise<void> {
-    if ([letterMaxPrice, letterMinDown, letterDays].every((value) => value === undefined)) return;
+    if (Object.values(changes).every((value) => value === undefined)) return;
     if (limitsRevision !== undefined && limitsRevision !== (await revisionOfLimits(tx, loan)))
         throw conflict("changed", "The limits or the loan have changed since you opened them.");
     const before = await loadLimits(tx, loan);
     const today = await lenderToday(tx);
-    const maxPrice = letterMaxPrice === undefined ? before.maxPrice : letterMaxPrice;
-    const minDown = letterMinDown === undefined ? before.minDown : letterMinDown;
+    const {
+        letterMaxPrice: maxPrice = before.maxPrice,
+        letterMinDown: minDown = before.minDown,
+        letterMinDownPercent: minDownPercent = before.minDownPercent,
+        letterDays: days = before.days,
+    } = changes;
+    const approved = { maxPrice, minDown, minDownPercent };
+    const { price, downPayment, down } = offerWords(loan.purpose);
     if (maxPrice !== null && minDown !== null && minDown >= maxPrice) {
-        const { price, downPayment } = offerWords(loan.purpose);
         const message = `The least ${downPayment} must be under the highest ${price}.`;
         throw invalidField("letterMinDown", message);
     }
-    const days = letterDays ?? before.days;
-    const row = { days, expiresOn: shiftDay(today, days), setById: tx.user.id, setAt: tx.now() };
+    const needed = unmetPercent(await loadDeal(tx, loan), approved);
+    if (needed) {
+        const message = `This loan needs at least ${formatPercent(needed)} ${down}. Ask for that or more.`;
+        throw invalidField("letterMinDownPercent", message);
+    }
+    const row = {
+        minDownBasisPoints: minDownPercent && Math.round(minDownPercent * 100),
+        days,
+        expiresOn: shiftDay(today, days),
+        setById: tx.user.id,
+        setAt: tx.now(),
+    };
     await tx.db
         .insertInto("letterLimits")
         .values({ loanId: loan.id, ...row })
@@ -152,7 +203,7 @@ export async function setLetterLimits(
         letterMinDownCents: minDown && toCents(minDown),
         limitsLapsed: 0,
     });
-    const limits = { maxPrice, minDown, days, expiresOn: row.expiresOn, lapsed: false };
+    const limits = { ...approved, days, expiresOn: row.expiresOn, lapsed: false };
     await recordEvent(tx, loan, "limitsSet", { ...limits, purpose: loan.purpose });
     if (!revokeAbove) return;
     for (const letter of await validLetters(tx, loan.id, today).selectAll().execute()) {

@@ -3,7 +3,7 @@ import { toDollars } from "@mortgage/core/finance/money/cents";
 import {
     letterOutcome,
     letterStanding,
-    type LetterLimits,
+    type LetterRules,
     type Offer,
 } from "@mortgage/core/loan/letters";
 import type { Purpose } from "@mortgage/core/loan/kinds";
@@ -80,7 +80,7 @@ export function requestOf(services: Services, row: LetterRow): Asked {
 export interface LetterTerms {
     status: LoanStatus;
     purpose: Purpose;
-    limits: LetterLimits;
+    limits: LetterRules;
     today: Day;
 }
 

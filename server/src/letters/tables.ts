@@ -28,6 +28,7 @@ export interface LetterRow {
 /** The two amounts are on the loan's own row. */
 export interface LimitsRow {
     loanId: string;
+    minDownBasisPoints: number | null;
     days: number;
     expiresOn: Day;
     setById: string;

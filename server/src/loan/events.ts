@@ -3,7 +3,7 @@ import { membersWith } from "@mortgage/core/loan/rights";
 import { deliveryTo } from "../events/deliver";
 import { publish } from "../events/publish";
 import { idAfter } from "../platform/ids";
-import type { Tx } from "../platform/services";
+import type { Services, Tx } from "../platform/services";
 import { refreshCopies } from "./listCopies";
 import type { LoanRecord } from "./store";
 
@@ -33,4 +33,21 @@ export async function recordEvent<Type extends EventType>(
     for (const { userId } of membersWith(loan, "talk"))
         deliveryTo(tx, userId).makeStale(["loan"], loan.id);
     loan.changedForAll = false;
+}
+
+/** The loan's version at the last event of these types, or 0. */
+export async function lastVersionOf(
+    { db }: Services,
+    loan: LoanRecord,
+    types: EventType[],
+): Promise<number> {
+    const last = await db
+        .selectFrom("events")
+        .select("position")
+        .where("loanId", "=", loan.id)
+        .where("type", "in", types)
+        .orderBy("position", "desc")
+        .limit(1)
+        .executeTakeFirst();
+    return last?.position ?? 0;
 }

@@ -6,6 +6,7 @@ import {
     LIMIT_NAMES,
     LOAN_LIMITS,
 } from "@mortgage/core/finance/programs/loanLimits";
+import { loanLimitsChanged } from "./changed";
 import { broadcast, EVERYONE } from "../events/publish";
 import type { Db } from "../platform/database/types";
 import { conflict, invalidField } from "../platform/errors";
@@ -99,6 +100,7 @@ export async function storeLimits(tx: Tx, { kind, year, counties }: HudFile): Pr
         const some = rows.slice(start, start + ROWS_AT_ONCE);
         await tx.db.insertInto("countyLimits").values(some).execute();
     }
+    await loanLimitsChanged(tx);
     await broadcast(tx, EVERYONE, "loanLimitsLoaded", {});
     return { kind, year, counties: rows.length };
 }

@@ -21,6 +21,7 @@ import { rebuildLoanRecord } from "./loanRecord";
 import { addPostRevisions } from "./postRevisions";
 import { freezeScenarioSheets } from "./scenarioSheets";
 import { freezeSignedCopies } from "./signedCopies";
+import { addVerifiedFigures } from "./verifiedFigures";
 
 /** A released step never changes: add a new one after the last. */
 export const MIGRATIONS: Migrations = {
@@ -46,4 +47,5 @@ export const MIGRATIONS: Migrations = {
     "021-invites-and-askers": recordInvitesAndAskers,
     "022-listing-places": rewordPlacesAndNames,
     "023-county-limits": createCountyLimits,
+    "024-verified-figures": addVerifiedFigures,
 };

@@ -1,5 +1,6 @@
 import type { Received } from "@mortgage/core/api/routes";
 import { EXAMPLE_RATE_SHEET, type RateSheet } from "@mortgage/core/finance/programs/rateSheet";
+import { loanLimitsChanged } from "../loanLimits/changed";
 import { broadcast, EVERYONE } from "../events/publish";
 import type { Db } from "../platform/database/types";
 import { conflict } from "../platform/errors";
@@ -19,6 +20,7 @@ export async function publishRateSheet(
         throw conflict("changed", "The rate sheet has been changed since you opened it.");
     const sheet = { ...figures, updatedAt: tx.now(), revision: revision + 1 };
     await writeValue(tx.db, "rateSheet", sheet);
+    await loanLimitsChanged(tx);
     await broadcast(tx, EVERYONE, "ratesPublished", {});
     return sheet;
 }

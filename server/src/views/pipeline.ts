@@ -17,7 +17,7 @@ import type { SelectQueryBuilder } from "kysely";
 import { loadLender } from "../accounts/lender";
 import type { UserRow } from "../accounts/tables";
 import { activeUser, personOn } from "../accounts/users";
-import { loadSetting } from "../application/qualifying";
+import { loadLenderSetting } from "../application/qualifying";
 import { loadApplication, type SubmittedApplication } from "../application/store";
 import type { Api, Ctx } from "../http/call";
 import { countValidLetters, preApprovedPrice } from "../letters/limits";
@@ -114,7 +114,7 @@ export function pipelineRoutes(api: Api): void {
             },
             agent: (await activeUser(ctx.db, agent?.userId ?? null)) ?? null,
             address: formatAddress(application.property.address) || null,
-            ratios: qualify(application, await loadSetting(ctx, application)),
+            ratios: qualify(application, await loadLenderSetting(ctx, loan.id, application)),
         };
     });
 }

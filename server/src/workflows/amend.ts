@@ -3,17 +3,19 @@ import type { Amendment } from "@mortgage/core/api/application";
 import type { Received } from "@mortgage/core/api/routes";
 import { amendmentProblems, withAmendedStep } from "@mortgage/core/loan/application/amendment";
 import { undoesApproval } from "@mortgage/core/loan/qualifying/approvalBasis";
+import { verifiedAfter } from "@mortgage/core/loan/qualifying/verified";
 import { amendedChanges } from "@mortgage/core/loan/application/changes";
 import { finishDraft } from "@mortgage/core/loan/application/applicable";
 import { draftFrom, STEP_KEYS } from "@mortgage/core/loan/application/steps";
 import { lenderToday } from "../accounts/lender";
 import { unmask } from "../application/masking";
 import { readPayload, stepChanged } from "../application/steps";
-import { loadSetting } from "../application/qualifying";
-import { readSteps, writeAmendment, writeStep } from "../application/store";
+import { loadLenderSetting } from "../application/qualifying";
+import { readSteps, writeAmendment, writeStep, writeVerified } from "../application/store";
 import { requestDocuments } from "../conditions/checklist";
 import type { Api, UserTx } from "../http/call";
-import { lapseLimits, letterTerms } from "../letters/limits";
+import { issueCovered } from "../letters/issuing";
+import { lapseLimits, loadRules } from "../letters/limits";
 import { openLoanToChange } from "../loan/access";
 import { startEstimateClock } from "../loan/clocks";
 import { recordEvent } from "../loan/events";
@@ -41,6 +43,7 @@ async function amend(tx: UserTx, loan: LoanRecord, correction: Correction): Prom
     const changes = amendedChanges(step, before, application);
     if (changes.length === 0) throw new Refusal(400, "unchanged", "Nothing has been changed.");
 
+    const { bands } = await loadRules(tx, loan);
     for (const saved of steps) {
         const payload = application[STEP_KEYS[saved.step]];
         if (!isDeepStrictEqual(payload, saved.payload))
@@ -58,15 +61,27 @@ async function amend(tx: UserTx, loan: LoanRecord, correction: Correction): Prom
     await updateLoan(tx, loan, loanTerms(application));
     await startEstimateClock(tx, loan, application);
     await requestDocuments(tx, loan, application, before);
+    const limits = await loadRules(tx, loan);
+    loan.changedForAll ||= !isDeepStrictEqual(bands, limits.bands);
     const event = { step, officerName: tx.user.name };
     await recordEvent(tx, loan, "amended", event, { refId: amendment.id });
-    const approval = { ...(await letterTerms(tx, loan)), ...(await loadSetting(tx, application)) };
-    if (undoesApproval(before, application, approval)) await lapseLimits(tx, loan);
+    const setting = await loadLenderSetting(tx, loan.id, application);
+    const { verified, dropped } = verifiedAfter(before, application, setting);
+    if (dropped.length > 0) {
+        await writeVerified(tx, loan.id, verified);
+        await recordEvent(tx, loan, "verifiedDropped", { dropped });
+    }
+    if (undoesApproval(before, application, { ...setting, verified, limits }))
+        await lapseLimits(tx, loan);
     return amendment;
 }
 
 export function amendRoute(api: Api): void {
-    api.on("POST /loans/:id/amendments", async (tx, { params, body }) =>
-        amend(tx, await openLoanToChange(tx, params.id, "manage"), body),
-    );
+    api.staged("POST /loans/:id/amendments", async (ctx, { params, body, commit }) => {
+        const amendment = await commit(async (tx) =>
+            amend(tx, await openLoanToChange(tx, params.id, "manage"), body),
+        );
+        await issueCovered(ctx, params.id);
+        return amendment;
+    });
 }

@@ -9,6 +9,7 @@ import { profileChangeRoute } from "./profile";
 import { sharingRoutes } from "./sharing";
 import { signInRoutes } from "./signIn";
 import { submitRoute } from "./submit";
+import { verifyRoutes } from "./verify";
 
 /** Changes that span areas. */
 export const workflows: Area = {
@@ -19,6 +20,7 @@ export const workflows: Area = {
         loanRoutes(api);
         submitRoute(api);
         amendRoute(api);
+        verifyRoutes(api);
         sharingRoutes(api);
         leavingRoutes(api);
         handoverRoutes(api);

@@ -11,6 +11,14 @@ const submitted = async ({ borrower }: World) => ({
 export default {
     "GET /loans/:id/application": { ...onLoan("borrower", "officer"), prepare: submitted },
     "GET /loans/:id/qualification": { ...onLoan("borrower", "officer"), prepare: submitted },
+    "GET /loans/:id/verified": { ...onLoan("officer"), prepare: submitted },
+    "PUT /loans/:id/verified": {
+        ...onLoan("officer"),
+        prepare: async (world) => ({
+            ...(await submitted(world)),
+            body: { verified: { scores: { borrower: [701] } } },
+        }),
+    },
     "PUT /loans/:id/application/:step": {
         ...BORROWER_ALONE,
         prepare: async ({ borrower }) => ({

@@ -14,6 +14,8 @@ import { asNumber } from "./useTypedForm";
 interface DownPaymentFieldProps<Values extends FieldValues> extends InputFieldProps<Values> {
     /** The name of the form's price field. */
     priceName: NoInfer<FieldPath<Values>>;
+    /** What the price is called, such as "home value". */
+    priceWord?: string;
     /** A field to keep a typed percentage in, so that the form can reopen with it. */
     percentName?: NoInfer<FieldPath<Values>>;
 }
@@ -23,7 +25,7 @@ const UNITS = [
     { sign: "%", label: "Use percent" },
 ] as const;
 
-function notationFor(inPercent: boolean, price: number | undefined): Notation {
+function notationFor(inPercent: boolean, price: number | undefined, priceWord: string): Notation {
     return {
         read(text) {
             if (!inPercent && !text.includes("%")) return readAmount(text);
@@ -31,7 +33,7 @@ function notationFor(inPercent: boolean, price: number | undefined): Notation {
             if ("problem" in reading) return reading;
             return price
                 ? { value: shareOf(price, reading.value) }
-                : { problem: "Enter the price first" };
+                : { problem: `Enter the ${priceWord} first` };
         },
         show(value) {
             if (!inPercent || typeof value === "string") return DOLLARS.show(value);
@@ -81,6 +83,7 @@ const Units = memo(function Units({ inPercent, onSwitch }: UnitsProps): ReactEle
 /** Typed in dollars or percent. Its value is always dollars, and a percentage follows the price. */
 export function DownPaymentField<Values extends FieldValues>({
     priceName,
+    priceWord = "price",
     percentName,
     hint,
     ...props
@@ -120,7 +123,7 @@ export function DownPaymentField<Values extends FieldValues>({
             ? undefined
             : inPercent
               ? `That is ${formatDollars(down)}`
-              : `${formatPercent((down / price) * 100, 2)} of the price`;
+              : `${formatPercent((down / price) * 100, 2)} of the ${priceWord}`;
 
     return (
         <TypedField
@@ -130,7 +133,7 @@ export function DownPaymentField<Values extends FieldValues>({
             autoComplete="off"
             prefix={inPercent ? undefined : "$"}
             hint={[other, hint].filter(Boolean).join(". ") || undefined}
-            notation={notationFor(inPercent, price)}
+            notation={notationFor(inPercent, price, priceWord)}
             onChangeText={(text) => {
                 const reading = readPercent(text);
                 hold(inPercent && "value" in reading ? reading.value : undefined);

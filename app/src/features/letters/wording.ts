@@ -20,7 +20,8 @@ export const OFFER_LABELS: Record<Purpose, { price: string; downPayment: string 
     refinance: { price: "Home value", downPayment: "Equity that stays" },
 };
 
-export const WHY_LAPSED = "The loan changed hands or was amended after the limits were set.";
+export const WHY_LAPSED =
+    "Since the limits were set, the loan changed hands, was amended or had worse figures verified.";
 
 export function standingLine(letter: Letter): string {
     const { standing, expiresOn, voidedAt, requestedByName, createdAt } = letter;

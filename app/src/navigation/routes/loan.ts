@@ -31,6 +31,11 @@ export const loanArea: Area<LoanScreens> = {
         roles: ["borrower", "officer"],
         load: () => import("@/features/loan/screens/HistoryScreen"),
     },
+    VerifiedFigures: {
+        path: "loans/:loanId/verified",
+        roles: ["officer"],
+        load: () => import("@/features/pipeline/screens/VerifiedScreen"),
+    },
     DenyLoan: {
         path: "loans/:loanId/deny",
         roles: ["officer"],

@@ -95,6 +95,17 @@ export const PROGRESS_EVENTS = {
             },
         },
     }),
+    /** Neither holds a figure, since the borrowers read the history. */
+    verified: rule({
+        seenBy: "finances",
+        stale: ["loan"],
+        history: () => "Updated the verified figures",
+    }),
+    verifiedDropped: rule<{ dropped: string[] }>({
+        seenBy: "finances",
+        stale: ["loan"],
+        history: ({ dropped }) => `To be verified again after the amendment: ${dropped.join("; ")}`,
+    }),
     ssnViewed: lookedAt<Named>(({ name }) => `Viewed the SSN of ${name}`),
     exported: lookedAt<{ format: string }>(
         ({ format }) => `Exported the application as ${format}, with the full SSN`,

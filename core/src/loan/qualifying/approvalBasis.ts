@@ -3,17 +3,18 @@ import { findGaps } from "../application/gaps";
 import { isCurrentJob } from "../application/income";
 import type { Application } from "../application/schema";
 import { isSameSubject, jobSubject, personSubject, type Subject } from "../application/subjects";
-import { brokenLimit, type LetterLimits } from "../letters";
+import { brokenLimit, leastDownAt, type OfferLimits } from "../letters";
 import { fundsAtHand } from "./funds";
 import { ratioTiers } from "./judge";
-import { type Qualification, qualify, type Setting } from "./qualify";
+import { unmetPercent } from "./letterBands";
+import { dealOf, type Qualification, qualify, type Setting } from "./qualify";
 import { counted } from "./worksheet";
 
 /** Points of debt ratio by which a real home's costs may pass the rate sheet's typical ones. */
 const COSTS_ALLOWANCE = 3;
 
 interface Approval extends Setting {
-    limits: Pick<LetterLimits, "maxPrice" | "minDown">;
+    limits: OfferLimits;
 }
 
 /** An application, and where it stands on its own figures. */
@@ -52,14 +53,15 @@ function assetsChanged(before: Version, after: Version): boolean {
 function leavesLimits(was: Version, now: Version, { limits }: Approval): boolean {
     const maxPrice = Math.max(limits.maxPrice ?? 0, was.price);
     const minDown = Math.min(limits.minDown ?? 0, was.downPayment);
-    return brokenLimit(now, { maxPrice, minDown }) !== undefined;
+    const minDownPercent = Math.min(limits.minDownPercent ?? 0, Math.floor(100 - was.ltv!));
+    return brokenLimit(now, { maxPrice, minDown, minDownPercent }) !== undefined;
 }
 
 /** The officer accepted the program's guideline, the application as it was, and a home at the limits. */
 function ratioTooHigh(before: Version, after: Version, approval: Approval): boolean {
     const { program, purpose, vaUse } = before.application.property;
-    const { maxPrice, minDown } = approval.limits;
-    const downPayment = minDown ?? before.downPayment;
+    const { maxPrice } = approval.limits;
+    const downPayment = leastDownAt(maxPrice ?? 0, approval.limits) || before.downPayment;
     const property = { program, purpose, vaUse, price: maxPrice ?? 0, downPayment };
     const [now, was, atLimits] = [
         after,
@@ -89,6 +91,7 @@ export function undoesApproval(from: Application, to: Application, setting: Appr
     }));
     const known = earnersAndSources(before);
     return (
+        unmetPercent(dealOf(to, setting), setting.limits) !== undefined ||
         fixedFacts(before) !== fixedFacts(after) ||
         earnersAndSources(after).some((now) => !known.some((was) => isSameSubject(was, now))) ||
         [assetsChanged, leavesLimits, ratioTooHigh, breaksRule].some((test) =>

@@ -1,6 +1,13 @@
 import { CONSENT_NAMES } from "@mortgage/core/loan/application/consents";
 import { STEP_NAMES } from "@mortgage/core/loan/application/steps";
 import type { Row } from "@mortgage/core/loan/application/describe";
+import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
+import { VERDICT_NAMES } from "@mortgage/core/loan/qualifying/findings";
+import type { Setting } from "@mortgage/core/loan/qualifying/qualify";
+import { standingOf } from "@mortgage/core/loan/qualifying/standing";
+import { summaryRows } from "@mortgage/core/loan/qualifying/summaryRows";
+import { verifiedRows } from "@mortgage/core/loan/qualifying/verified";
+import { worksheetParts } from "@mortgage/core/loan/qualifying/worksheetParts";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
 import { writeOut } from "../../application/writtenCopy";
 import { letterhead } from "../../platform/pdf/letterhead";
@@ -22,6 +29,33 @@ function subheading(page: Page, text: string): void {
     page.y += 6;
     page.keep(48);
     page.text(text, { bold: true });
+}
+
+function drawWorksheet(page: Page, { application }: Deal, setting: Setting): void {
+    const standing = standingOf(application, setting);
+    page.heading("Qualifying worksheet, at today's rates");
+    const verdict = `${PROGRAM_NAMES[standing.program]}: ${VERDICT_NAMES[standing.verdict]}`;
+    page.text(`${verdict}. An estimate, not a decision.`, { bold: true });
+    for (const { message } of standing.findings) page.text(message, { size: SMALL });
+    const groups: [string, Row[]][] = [
+        ["Figures", summaryRows(standing, setting.sheet)],
+        ["Verified by the lender", verifiedRows(application, setting)],
+        ...worksheetParts(standing).map(({ title, rows, total }): [string, Row[]] => [
+            title,
+            [...rows, total],
+        ]),
+        [
+            "Each program",
+            standing.programs.map((each) => ({
+                label: PROGRAM_NAMES[each.program],
+                value: VERDICT_NAMES[each.verdict],
+            })),
+        ],
+    ];
+    for (const [title, rows] of groups.filter(([, some]) => some.length > 0)) {
+        subheading(page, title);
+        drawRows(page, rows);
+    }
 }
 
 function drawRecord(page: Page, { consents, amendments, lender }: Deal): void {
@@ -75,5 +109,6 @@ export function applicationPdf(deal: Deal): Promise<Buffer> {
             }
         }
         drawRecord(page, deal);
+        if (deal.verified) drawWorksheet(page, deal, { ...deal.setting, verified: deal.verified });
     });
 }

@@ -1,10 +1,10 @@
 import type { Contact, Lender } from "@mortgage/core/api/accounts";
 
 import { shortName } from "@mortgage/core/loan/application/applicants";
-import type { Setting } from "@mortgage/core/loan/qualifying/qualify";
+import type { Setting, Verified } from "@mortgage/core/loan/qualifying/qualify";
 import { loadLender } from "../../accounts/lender";
 import { loadSetting } from "../../application/qualifying";
-import { loadApplication, type SubmittedApplication } from "../../application/store";
+import { loadApplication, readVerified, type SubmittedApplication } from "../../application/store";
 import type { Ctx } from "../../http/call";
 import type { LoanRecord } from "../../loan/store";
 
@@ -16,6 +16,8 @@ export interface Deal extends SubmittedApplication {
     lender: Lender;
     officer: Contact;
     setting: Setting;
+    /** Null in a copy as it was signed. */
+    verified: Verified | null;
 }
 
 export async function loadDeal(ctx: Ctx, loan: LoanRecord): Promise<Deal> {
@@ -28,9 +30,15 @@ export async function loadDeal(ctx: Ctx, loan: LoanRecord): Promise<Deal> {
         lender: await loadLender(ctx.db),
         officer: ctx.user,
         setting: await loadSetting(ctx, submitted.application),
+        verified: await readVerified(ctx, loan.id),
     };
 }
 
 export function asSigned(deal: Deal): Deal {
-    return { ...deal, borrowerName: shortName(deal.original.people.borrower), amendments: [] };
+    return {
+        ...deal,
+        borrowerName: shortName(deal.original.people.borrower),
+        amendments: [],
+        verified: null,
+    };
 }

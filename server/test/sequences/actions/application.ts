@@ -111,6 +111,24 @@ export default {
         await learnChecklist(walk, loan);
     }),
 
+    "record verified figures": action(2, "PUT /loans/:id/verified", async (walk) => {
+        const loan = walk.pickLoan(isUnderway);
+        const { revision, verified: was } = await walk.read(
+            loan.officer,
+            "GET /loans/:id/verified",
+            loan.id,
+        );
+        // Each is either far worse than the last, or no worse than anything before it.
+        const isWorse = walk.chance(0.4);
+        const verified = isWorse
+            ? { ...was, debtsPerMonth: (was.debtsPerMonth ?? 0) + 20_000 }
+            : { ...was, scores: { borrower: [801, 812, 823] }, funds: (was.funds ?? 900_000) + 1 };
+        const body = { verified, baseRevision: revision };
+        await walk.send(loan.officer, "PUT /loans/:id/verified", { loan, body });
+        walk.isPrivate = !isWorse || !loan.limits;
+        if (isWorse) lapseLimits(loan);
+    }),
+
     "look at the SSN": action(1, "POST /loans/:id/application/ssn", async (walk) => {
         const loan = walk.pickLoan(isUnderway);
         await walk.send(loan.officer, "POST /loans/:id/application/ssn", { loan, body: {} });

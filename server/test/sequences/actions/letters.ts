@@ -33,7 +33,13 @@ export default {
     "set the letter limits": action(3, "PATCH /loans/:id", async (walk) => {
         const loan = walk.pickLoan(isUnderway);
         const letterMaxPrice = walk.pick([...PRICES, null]);
-        const body = { letterMaxPrice, letterDays: LIMIT_DAYS, revokeAbove: walk.chance(0.3) };
+        const letterMinDownPercent = walk.pick([null, 10]);
+        const body = {
+            letterMaxPrice,
+            letterMinDownPercent,
+            letterDays: LIMIT_DAYS,
+            revokeAbove: walk.chance(0.3),
+        };
         await walk.send(loan.officer, "PATCH /loans/:id", { loan, body });
         loan.limits = letterMaxPrice
             ? { maxPrice: letterMaxPrice, setOnDay: walk.day, lapsed: false }

@@ -23,6 +23,7 @@ import { useApiQuery } from "@/data/api/queries";
 import { returnTo } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { QueryScreen, StackScreen, useLeaveGuard } from "@/features/shell/StackScreen";
+import { AmendmentPreview } from "@/features/qualifying/components/AmendmentPreview";
 import { Amendments } from "../components/Amendments";
 import { mergeAnswers } from "../mergeAnswers";
 import { ChangeList } from "../components/ChangeList";
@@ -30,7 +31,6 @@ import type { OpenCard } from "../storage/drafts";
 import { PageScreen } from "../form/PageScreen";
 import { PageTitle } from "../form/PageTitle";
 import type { AnswerStore } from "../form/useQuestionForm";
-import { LiveSummary } from "../components/LiveSummary";
 import { pageAsking, pageNow } from "../questions/pages";
 import { useAmendmentTyping } from "../hooks/useAmendmentTyping";
 import { amending } from "../storage/amending";
@@ -194,7 +194,7 @@ function AmendmentForm({ loanId, step, saved, reload }: AmendmentFormProps): Rea
                     onChangeText={(text) => store.setState({ note: text })}
                 />
             </FieldFrame>
-            <LiveSummary answers={answers} title="After this amendment" withRatios />
+            <AmendmentPreview loanId={loanId} answers={answers} />
         </StackScreen>
     );
 }

@@ -1,5 +1,10 @@
 import { formatDollars } from "@mortgage/core/finance/money/cents";
-import { describeDown, offerWords, whyNoLetters, whyNotInstant } from "@mortgage/core/loan/letters";
+import {
+    describeLeastDown,
+    offerWords,
+    whyNoLetters,
+    whyNotInstant,
+} from "@mortgage/core/loan/letters";
 import { formatDay } from "@mortgage/core/time/days";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
@@ -28,9 +33,8 @@ export function LimitsCard({ loan, limits, today, approves }: LetterTerms): Reac
             />
         );
     }
-    const down = limits.minDown
-        ? `With at least ${describeDown(limits.minDown, loan.purpose)}, through`
-        : "Through";
+    const least = describeLeastDown(limits, loan.purpose);
+    const down = least ? `With at least ${least}, through` : "Through";
     return (
         <HeroCard
             eyebrow="Instant letters up to"

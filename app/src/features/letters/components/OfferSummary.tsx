@@ -78,7 +78,7 @@ export function OfferSummary({
                     note={`At ${sheet.updatedAt ? "" : "an example rate of "}${formatPercent(sheet.rates[program])}, with typical tax and insurance. Not on the letter.`}
                 />
             </Stack>
-            {offer && offer.downPayment < least && (
+            {offer && offer.downPayment < least && terms.limits.bands.length === 0 && (
                 <Txt variant="detail">
                     This program takes at least {describeDown(least, purpose)} at that{" "}
                     {offerWords(purpose).price}.

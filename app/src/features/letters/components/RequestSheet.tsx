@@ -5,7 +5,7 @@ import {
     type LetterRequest,
     propertyOf,
 } from "@mortgage/core/api/letters";
-import { letterOutcome, type Offer } from "@mortgage/core/loan/letters";
+import { leastDownAt, letterOutcome, type Offer, offerWords } from "@mortgage/core/loan/letters";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { type ReactElement, useMemo, useState } from "react";
@@ -123,7 +123,7 @@ export function RequestSheet({ terms, home, onClose }: RequestSheetProps): React
     }, [loan.purpose, namesProperty]);
     const form = useTypedForm(schema, {
         price,
-        downPayment: Math.max(loan.downPayment ?? 0, limits.minDown ?? 0),
+        downPayment: Math.max(loan.downPayment ?? 0, leastDownAt(price ?? 0, limits)),
         address: { street, unit: "", city, state, zip },
     });
     const { isDirty } = useFormState({ control: form.control });
@@ -167,6 +167,7 @@ export function RequestSheet({ terms, home, onClose }: RequestSheetProps): React
                         form={form}
                         name="downPayment"
                         priceName="price"
+                        priceWord={offerWords(loan.purpose).price}
                         label={labels.downPayment}
                     />
                     {/* Above the address, so that it stays in view over the keyboard. */}

@@ -42,6 +42,7 @@ async function show(content: ReactElement, handlers = {}) {
         }),
         "GET /loans/:id/letter-limits": () => ({
             ...{ maxPrice: 400_000, minDown: null, days: 90, expiresOn: "2199-01-01" },
+            bands: [{ upTo: 556_010, leastPercent: 3.5 }],
             timeZone: "America/Chicago",
         }),
         "GET /loans/:id/letters": () => pageOf(),
@@ -67,6 +68,10 @@ test("a price becomes a PDF in the share sheet, whose plain copy goes at sign-ou
     fireEvent.changeText(price, "400000.01");
     await screen.findByText("The price is above the approved $400,000.");
     fireEvent.changeText(price, "380k");
+    const down = screen.getByLabelText("Down payment");
+    fireEvent.changeText(down, "0");
+    await screen.findByText("An instant letter in this program needs at least 3.5% down.");
+    fireEvent.changeText(down, "38000");
     await press("Get letter");
     await press("Share the $380,000 letter");
     await waitFor(() => expect(shareAsync).toHaveBeenCalled());

@@ -1,15 +1,26 @@
 import { letterLimitFields, type LoanLetterLimits } from "@mortgage/core/api/letters";
-import { minimumDown } from "@mortgage/core/loan/qualifying/deal";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { countOf } from "@mortgage/core/finance/money/format";
-import { PROGRAM_NAMES, type Purpose } from "@mortgage/core/loan/kinds";
-import { brokenLimit, describeDown, offerWords } from "@mortgage/core/loan/letters";
+import type { Purpose } from "@mortgage/core/loan/kinds";
+import { brokenLimit, describeOffer, offerWords } from "@mortgage/core/loan/letters";
+import { proposedLimits } from "@mortgage/core/loan/qualifying/atLimits";
+import type { Deal } from "@mortgage/core/loan/qualifying/deal";
+import { leastPercentDown, letterBands } from "@mortgage/core/loan/qualifying/letterBands";
+import { dealOf } from "@mortgage/core/loan/qualifying/qualify";
+import { formatPercent } from "@mortgage/core/text/amounts";
 import { formatDay, shiftDay } from "@mortgage/core/time/days";
-import { type ReactElement, useEffect, useMemo, useState } from "react";
+import { type ReactElement, useMemo } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
 import { Banner } from "@/components/Banner";
-import { asNumber, CheckField, IntegerField, MoneyField, useTypedForm } from "@/components/form";
+import {
+    asNumber,
+    CheckField,
+    IntegerField,
+    MoneyField,
+    PercentField,
+    useTypedForm,
+} from "@/components/form";
 import { Txt } from "@/components/Txt";
 import { catchUp } from "@/data/changes/channel";
 import { setCached } from "@/data/api/cache";
@@ -18,15 +29,20 @@ import { request } from "@/data/api/client";
 import { type LetterTerms, useLetterTerms } from "../hooks/useLetters";
 import type { ScreenProps } from "@/navigation/params";
 import { formatMoment } from "@/utils/moments";
+import { type LoanFile, useLoanFile } from "@/features/qualifying/hooks/useLoanFile";
 import { FormScreen } from "@/features/shell/FormScreen";
 import { QueryScreen } from "@/features/shell/StackScreen";
 import { useOthersChanges } from "@/features/shell/useOthersChanges";
+import { AtLimits } from "../components/AtLimits";
 import { LettersOut } from "../components/LettersOut";
 import { WHY_LAPSED } from "../wording";
 
 const schema = z.object(letterLimitFields).required({ letterDays: true });
 
-type Values = Pick<z.output<typeof schema>, "letterMaxPrice" | "letterMinDown" | "letterDays">;
+type Values = Pick<
+    z.output<typeof schema>,
+    "letterMaxPrice" | "letterMinDown" | "letterMinDownPercent" | "letterDays"
+>;
 
 const amountOrNone = (dollars: number | null): string =>
     dollars === null ? "blank" : formatDollars(dollars);
@@ -36,29 +52,41 @@ function changesFor(purpose: Purpose): Record<keyof Values, (value: number | nul
     return {
         letterMaxPrice: (most) => `The highest ${price} is now ${amountOrNone(most)}.`,
         letterMinDown: (least) => `The least ${downPayment} is now ${amountOrNone(least)}.`,
+        letterMinDownPercent: (least) => `The least percent is now ${least ?? "blank"}.`,
         letterDays: (days) => `Letters now last ${countOf(days!, "day")}.`,
     };
 }
 
-function asSaved({
-    maxPrice,
-    minDown,
-    days,
-    revision,
-}: LoanLetterLimits): Values & { revision: number } {
-    return { letterMaxPrice: maxPrice, letterMinDown: minDown, letterDays: days, revision };
+function asSaved(limits: LoanLetterLimits): Values & { revision: number } {
+    return {
+        letterMaxPrice: limits.maxPrice,
+        letterMinDown: limits.minDown,
+        letterMinDownPercent: limits.minDownPercent,
+        letterDays: limits.days,
+        revision: limits.revision,
+    };
 }
 
-function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
-    const { program, purpose } = loan;
+function percentHint(deal: Deal): string {
+    const [ordinary] = letterBands(deal, { maxPrice: null, minDown: null });
+    if (!ordinary) return "The program does not lend on this kind of home.";
+    const [usual, own] = [ordinary.leastPercent, leastPercentDown(deal)].map((each) =>
+        formatPercent(each),
+    );
+    const blank = `Left blank, it is the program's ${usual}.`;
+    return own === usual ? blank : `${blank} This loan's own least is ${own}.`;
+}
+
+function LimitsForm({ loan, limits, today, file }: LetterTerms & { file: LoanFile }): ReactElement {
+    const { purpose } = loan;
     const words = offerWords(purpose);
-    const firstPrice = limits.setAt ? limits.maxPrice : loan.price;
+    const { application, setting } = file;
+    const deal = dealOf(application, setting);
+    const proposal = useMemo(() => proposedLimits(application, setting), [application, setting]);
+    const first = proposal ?? deal;
     const form = useTypedForm(schema, {
-        letterMaxPrice: firstPrice,
-        letterMinDown: limits.setAt
-            ? limits.minDown
-            : minimumDown(program, firstPrice ?? 0, { purpose }),
-        letterDays: limits.days,
+        ...asSaved(limits),
+        ...(!limits.setAt && { letterMaxPrice: first.price, letterMinDown: first.downPayment }),
         revokeAbove: false,
     });
     const others = useOthersChanges(
@@ -67,24 +95,29 @@ function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
         useMemo(() => changesFor(purpose), [purpose]),
     );
     const changes = Object.values(others.changes).join(" ");
-    const [maxPrice = null, minDown = null, days] = useWatch({
+    const [maxPrice = null, minDown = null, minDownPercent = null, days] = useWatch({
         control: form.control,
-        name: ["letterMaxPrice", "letterMinDown", "letterDays"],
+        name: ["letterMaxPrice", "letterMinDown", "letterMinDownPercent", "letterDays"],
     }).map(asNumber);
-    const least = maxPrice && minimumDown(program, maxPrice, { purpose });
+    const { widest, leanest } = limits;
+    const breaks = Boolean(
+        (widest && brokenLimit(widest, { maxPrice, minDown })) ||
+        (leanest && brokenLimit(leanest, { maxPrice, minDown, minDownPercent })),
+    );
 
-    // A proposed minimum follows the price. One that was saved or typed is the officer's own.
-    const [follows, setFollows] = useState(true);
-    useEffect(() => {
-        if (follows && !limits.setAt && least !== null) form.setValue("letterMinDown", least);
-    }, [form, follows, limits.setAt, least]);
+    function takeProposal(): void {
+        const figures = { letterMaxPrice: first.price, letterMinDown: first.downPayment };
+        for (const name of ["letterMaxPrice", "letterMinDown"] as const) {
+            form.setValue(name, figures[name], { shouldDirty: true });
+            form.recheck(name, "change");
+        }
+    }
 
-    const breaks =
-        limits.widest !== null && brokenLimit(limits.widest, { maxPrice, minDown }) !== undefined;
     async function save(values: z.output<typeof schema>): Promise<void> {
         const body = {
             letterMaxPrice: values.letterMaxPrice ?? null,
             letterMinDown: values.letterMinDown ?? null,
+            letterMinDownPercent: values.letterMinDownPercent ?? null,
             letterDays: values.letterDays,
             revokeAbove: breaks && values.revokeAbove,
         };
@@ -132,6 +165,21 @@ function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
                 {loan.status === "submitted" ? ", from when the loan is in processing" : ""}.
                 Anything else comes to you.
             </Txt>
+            {proposal ? (
+                <Banner
+                    title="The most that qualifies"
+                    message={`${describeOffer(proposal)}, by today's estimate.`}
+                    action={
+                        maxPrice === proposal.price && minDown === proposal.downPayment
+                            ? undefined
+                            : { label: "Use these figures", onPress: takeProposal }
+                    }
+                />
+            ) : (
+                purpose === "purchase" && (
+                    <Banner tone="warn" message="By today's estimate, no price qualifies." />
+                )
+            )}
             <MoneyField
                 form={form}
                 name="letterMaxPrice"
@@ -142,16 +190,15 @@ function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
                 form={form}
                 name="letterMinDown"
                 label={`Least ${words.downPayment}`}
-                hint="Leave it blank for no minimum."
-                onChangeText={() => setFollows(false)}
+                optional
             />
-            {least !== null && (minDown ?? 0) < least && (
-                <Banner
-                    tone="warn"
-                    title="Below the program's minimum"
-                    message={`${PROGRAM_NAMES[program]} usually takes ${describeDown(least, purpose)} at that ${words.price}.`}
-                />
-            )}
+            <PercentField
+                optional
+                form={form}
+                name="letterMinDownPercent"
+                label={`Least percent ${words.down}`}
+                hint={`${percentHint(deal)} An offer must meet both minimums, and the agent sees them.`}
+            />
             <IntegerField
                 form={form}
                 name="letterDays"
@@ -170,6 +217,7 @@ function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
                     hint="Otherwise they stay valid until they expire."
                 />
             )}
+            <AtLimits file={file} limits={{ maxPrice, minDown, minDownPercent }} />
             {limits.setAt ? (
                 <Txt variant="detail" tone="secondary">
                     Last set by {limits.setByName} · {formatMoment(limits.setAt)}
@@ -180,9 +228,15 @@ function LimitsForm({ loan, limits, today }: LetterTerms): ReactElement {
 }
 
 export default function LimitsScreen({ loanId }: ScreenProps<"LetterLimits">): ReactElement {
+    const [terms, file] = [useLetterTerms(loanId), useLoanFile(loanId)];
+    const query = {
+        data: terms.data && file.data && { ...terms.data, file: file.data },
+        error: terms.error ?? file.error,
+        refetch: () => Promise.all([terms.refetch(), file.refetch()]),
+    };
     return (
-        <QueryScreen title="Letter limits" query={useLetterTerms(loanId)}>
-            {(terms) => <LimitsForm {...terms} />}
+        <QueryScreen title="Letter limits" query={query}>
+            {(all) => <LimitsForm {...all} />}
         </QueryScreen>
     );
 }

@@ -1,6 +1,7 @@
 import type { LoanOverview, PipelineLoan } from "@mortgage/core/api/pipeline";
 
 import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { describeLeastDown } from "@mortgage/core/loan/letters";
 import { blockersOf, closingHold } from "@mortgage/core/loan/needs";
 import { isFinal, officerMoves } from "@mortgage/core/loan/status";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
@@ -29,7 +30,7 @@ import { Exports } from "../components/Exports";
 import { HandoverSheet } from "../components/HandoverSheet";
 import { People } from "../components/People";
 import { Prompts } from "../components/Prompts";
-import { Ratios } from "../components/Ratios";
+import { Qualifying } from "../components/Qualifying";
 import { type Move, MOVES, type StatusMove, useStatusMove } from "../hooks/useStatusMove";
 
 interface MoveProps {
@@ -58,15 +59,18 @@ function NextStatus({ loan, move }: MoveProps): ReactElement {
     );
 }
 
-function limitsLine({ letterMaxPrice, letterMinDown, needs }: PipelineLoan): string {
+function useLimitsLine({ id, letterMaxPrice, purpose, needs }: PipelineLoan): string {
+    const { data: limits } = useApiQuery("GET /loans/:id/letter-limits", { params: { id } });
     if (needs.includes("limits")) return "Paused until you confirm them";
     if (letterMaxPrice === null) return "Not set, so every request comes to you";
-    const down = letterMinDown ? `, ${formatDollars(letterMinDown)} down or more` : "";
+    const least = limits && describeLeastDown(limits, purpose);
+    const down = least ? `, ${least} or more` : "";
     return `Up to ${formatDollars(letterMaxPrice)}${down}`;
 }
 
 function Links({ loan }: { loan: PipelineLoan }): ReactElement {
     const loanId = loan.id;
+    const limitsLine = useLimitsLine(loan);
     return (
         <Section quiet title="This loan">
             <MenuGroup>
@@ -83,7 +87,7 @@ function Links({ loan }: { loan: PipelineLoan }): ReactElement {
                     <LinkRow
                         icon={SlidersHorizontal}
                         label="Letter limits"
-                        detail={limitsLine(loan)}
+                        detail={limitsLine}
                         to={["LetterLimits", { loanId }]}
                     />
                 )}
@@ -152,7 +156,7 @@ function LoanDetail({
             <Prompts loan={loan} move={move} />
             {open && <DueDates loan={loan} />}
             <Links loan={loan} />
-            <Ratios {...overview} />
+            <Qualifying loan={loan} />
             <People {...overview} />
             <Exports loan={loan} />
             {open && <WaysOut loan={loan} move={move} />}

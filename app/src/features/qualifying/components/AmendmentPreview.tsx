@@ -1,0 +1,80 @@
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { finishDraft } from "@mortgage/core/loan/application/applicable";
+import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
+import { VERDICT_NAMES } from "@mortgage/core/loan/qualifying/findings";
+import { type Qualification, qualify } from "@mortgage/core/loan/qualifying/qualify";
+import { verifiedAfter } from "@mortgage/core/loan/qualifying/verified";
+import { formatPercent } from "@mortgage/core/text/amounts";
+import type { ReactElement } from "react";
+import { Banner } from "@/components/Banner";
+import { Card } from "@/components/Card";
+import { Section } from "@/components/Section";
+import { ValueRow } from "@/components/ValueRow";
+import { useCountyLimitsOf, useLoanFile } from "../hooks/useLoanFile";
+import { Findings } from "./Findings";
+import { VerdictCard } from "./VerdictCard";
+import { Worksheet } from "./Worksheet";
+
+interface AmendmentPreviewProps {
+    loanId: string;
+    /** The application as it would be. */
+    answers: ApplicationDraft;
+}
+
+function figuresOf(standing: Qualification): Record<string, string> {
+    const percent = (ratio: number | null): string =>
+        ratio === null ? "Not known" : formatPercent(ratio, 2);
+    return {
+        "Loan amount": formatDollars(standing.amount),
+        "Estimated payment": standing.estimate
+            ? formatDollars(standing.estimate.total)
+            : "Not known",
+        "Income a month": formatDollars(standing.incomePerMonth),
+        "Debts a month": formatDollars(standing.debtsPerMonth),
+        "Housing ratio": percent(standing.housingRatio),
+        "Total debt ratio": percent(standing.debtRatio),
+        "Loan-to-value": percent(standing.ltv),
+        "Funds needed": formatDollars(standing.fundsNeeded),
+        "Funds at hand": formatDollars(standing.fundsAvailable),
+    };
+}
+
+export function AmendmentPreview({ loanId, answers }: AmendmentPreviewProps): ReactElement | null {
+    const { data: file, error } = useLoanFile(loanId);
+    const countyLimits = useCountyLimitsOf(answers);
+    if (!file) return error && <Banner tone="neutral" title="No preview" message={error.message} />;
+    const amended = finishDraft(answers);
+    const setting = { ...file.setting, countyLimits };
+    const { verified, dropped } = verifiedAfter(file.application, amended, setting);
+    const before = qualify(file.application, file.setting);
+    const after = qualify(amended, { ...setting, verified });
+    const was = figuresOf(before);
+    return (
+        <Section quiet title="After this amendment">
+            <VerdictCard
+                standing={after}
+                detail={`Before it: ${VERDICT_NAMES[before.verdict].toLowerCase()}.`}
+            />
+            {dropped.length > 0 && (
+                <Banner
+                    tone="warn"
+                    title="To be verified again"
+                    message={`Saving clears what was verified for: ${dropped.join("; ")}.`}
+                />
+            )}
+            <Findings findings={after.findings} />
+            <Card aria-label="After this amendment">
+                {Object.entries(figuresOf(after)).map(([label, value]) => (
+                    <ValueRow
+                        key={label}
+                        label={label}
+                        value={value}
+                        strong={value !== was[label]}
+                        note={value === was[label] ? undefined : `Was ${was[label]}`}
+                    />
+                ))}
+            </Card>
+            <Worksheet standing={after} />
+        </Section>
+    );
+}

@@ -1,0 +1,68 @@
+import type { Application } from "../application/schema";
+import { downAtPercent, leastDownAt, type OfferLimits } from "../letters";
+import { atOffer, highestPrice } from "./changes";
+import { letterBands, unmetPercent } from "./letterBands";
+import { dealOf, type Qualification, qualify, type Setting, type Verified } from "./qualify";
+
+/** A letter is for any home, and an appraisal is of one. */
+function forAnyHome({ property }: Application, setting: Setting): Setting {
+    if (property.purpose === "refinance") return setting;
+    return { ...setting, verified: { ...setting.verified, appraisal: undefined } };
+}
+
+/** Where the borrowers would stand at the highest price, with the least down that the limits take. */
+export function qualifyAtLimits(
+    application: Application,
+    own: Setting,
+    limits: OfferLimits & { maxPrice: number },
+): Qualification {
+    const setting = forAnyHome(application, own);
+    const [band] = letterBands(dealOf(application, setting), limits);
+    const { maxPrice } = limits;
+    const down = Math.max(
+        leastDownAt(maxPrice, limits),
+        downAtPercent(maxPrice, band?.leastPercent ?? 0),
+    );
+    return qualify(atOffer(application, maxPrice, down), setting);
+}
+
+/** The highest price that qualifies, and its down payment. A refinance has its home already. */
+export function proposedLimits(
+    application: Application,
+    setting: Setting,
+): ReturnType<typeof highestPrice> {
+    if (application.property.purpose === "refinance") return null;
+    const anyHome = forAnyHome(application, setting);
+    const best = highestPrice(application, anyHome);
+    if (!best) return null;
+    // A wait after a foreclosure, for one, rules out every price.
+    const { verdict } = qualify(atOffer(application, best.price, best.downPayment), anyHome);
+    return verdict === "does_not_fit" ? null : best;
+}
+
+/** Whether newly verified figures are worse in some way, and leave the loan or its limits short of a fit. */
+export function verifyingUndoesApproval(
+    application: Application,
+    setting: Setting,
+    before: Verified,
+    limits: OfferLimits,
+): boolean {
+    const { maxPrice } = limits;
+    if (maxPrice === null) return false;
+    const earlier = { ...setting, verified: before };
+    const [was, now] = [earlier, setting].map((each) => ({
+        ...qualify(application, each),
+        score: dealOf(application, each).creditScore ?? Number.MAX_VALUE,
+    }));
+    const isWorse =
+        now.incomePerMonth < was.incomePerMonth ||
+        now.debtsPerMonth > was.debtsPerMonth ||
+        now.fundsAvailable < was.fundsAvailable ||
+        now.ltv! > was.ltv! ||
+        now.score < was.score;
+    const atLimits = qualifyAtLimits(application, setting, { ...limits, maxPrice });
+    return (
+        unmetPercent(dealOf(application, setting), limits) !== undefined ||
+        (isWorse && [now, atLimits].some(({ verdict }) => verdict !== "fits"))
+    );
+}
