@@ -33,6 +33,7 @@ async function expectReceived(officer: Person, application: ReturnType<typeof sa
     expect(loan).toMatchObject({ status: "submitted", agentConsent: true });
     const masked = JSON.stringify(application).replace(/"ssn":"\d{5}/g, '"ssn":"***-**-');
     const wanted = JSON.parse(masked);
+    wanted.property.area = { state: "TX" };
     if (application.property.purpose === "refinance")
         delete wanted.statements.borrower.declarations.tiedToSeller;
     const given = (key: string, value: unknown) =>
@@ -49,7 +50,7 @@ function checking(page: Page, ...titles: string[]) {
     };
 }
 
-test("A first-time salaried buyer applies in at most 35 typed fields, and no secret rests in the clear", async ({
+test("A first-time salaried buyer applies in at most 26 typed fields, and no secret rests in the clear", async ({
     people,
     open,
     server,

@@ -30,8 +30,11 @@ async function fillProperty(hands: Borrowing, { property }: Application) {
     }
     await hands.next();
     await hands.choose("Loan program", PROGRAM_NAMES[property.program]);
-    if (property.vaUse) await hands.choose("Your VA benefit", names.VA_USES[property.vaUse]);
     await hands.next();
+    if (property.vaUse) {
+        await hands.choose("Your VA benefit", names.VA_USES[property.vaUse]);
+        await hands.next();
+    }
     if (property.address) await hands.next();
 }
 

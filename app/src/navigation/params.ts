@@ -29,6 +29,7 @@ export type ApplicationScreens = {
     Application: { loanId?: string; step?: number } | undefined;
     Receipt: { loanId: string };
     ApplicationCopy: { loanId: string };
+    Standing: { loanId: string };
     Amend: { loanId: string; step: number };
 };
 

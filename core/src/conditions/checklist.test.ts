@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { sampleApplication } from "../loan/application/samples";
 import type { Application } from "../loan/application/schema";
-import { documentsToAsk } from "./checklist";
+import { documentsToAsk, pairWanted } from "./checklist";
 
 const kindsFor = (application: Application) =>
     documentsToAsk(application).map(({ key }) => key.split("/")[0]);
@@ -100,4 +100,25 @@ test.each<[string, (application: Application) => unknown, string[]]>([
     const added = documentsToAsk(application).filter(({ key }) => !usual.includes(key));
     expect(added.map(({ key }) => key.split("/")[0])).toEqual(kinds);
     expect(added.every(({ personal }) => personal)).toBe(true);
+});
+
+test("leases are asked for where rent counts, and a sale's papers where it does not", () => {
+    const couple = sampleApplication("selfEmployedCouple");
+    Object.assign(couple.property, { type: "two_unit", rentPerMonth: 1500 });
+    expect(kindsFor(couple)).toEqual(expect.arrayContaining(["leases", "homeLeases"]));
+    couple.property.address = null;
+    couple.assets.properties[0].plan = "pending_sale";
+    expect(kindsFor(couple).filter((kind) => /lease|sale/i.test(kind))).toEqual(["sale"]);
+});
+
+test("a gift's papers name its giver, who may be filled in or respelled but not replaced", () => {
+    function letterFrom(giver?: string) {
+        const couple = sampleApplication("selfEmployedCouple");
+        couple.assets.gifts[0].giver = giver;
+        return documentsToAsk(couple).filter(({ kind }) => kind.startsWith("giftLetter"));
+    }
+    const now = letterFrom("Miriam Haddad");
+    expect(now[0].title).toBe("Gift letter: Miriam Haddad");
+    const stands = (was?: string) => pairWanted(letterFrom(was), now).size === 1;
+    expect([undefined, "Miriam Hadad", "Tom Whitfield"].map(stands)).toEqual([true, true, false]);
 });

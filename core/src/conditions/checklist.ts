@@ -2,6 +2,7 @@ import { formatDollars } from "../finance/money/cents";
 import { applicantsOf, type Applicant } from "../loan/application/applicants";
 import { ACCOUNT_KINDS, INCOME_KINDS } from "../loan/application/choices";
 import type { Application } from "../loan/application/schema";
+import { earnsRent } from "../loan/application/sections/property";
 import {
     homeSubject,
     isSameSubject,
@@ -9,6 +10,7 @@ import {
     personSubject,
     type Subject,
 } from "../loan/application/subjects";
+import { rentOf } from "../loan/qualifying/rents";
 import { TEMPLATES, type Template, type TemplateName } from "./templates";
 
 export interface Wanted extends Template {
@@ -93,15 +95,18 @@ function forFunds({ property, assets }: Application): Wanted[] {
                 name,
             ]);
         }),
-        ...assets.gifts.flatMap(({ id, kind, source, amount }) => {
+        ...assets.gifts.flatMap(({ id, kind, source, giver, amount }) => {
             const label = `the gift of ${formatDollars(amount)}`;
-            const gift = { id, name: source, exact: [kind], claims: [amount], label };
-            const letter = want("giftLetter", gift);
-            return kind === "equity_gift" ? [letter] : [letter, want("giftTransfer", gift)];
+            const gift = { id, name: source, from: giver, exact: [kind], claims: [amount], label };
+            const names = giver ? [giver] : [];
+            const letter = want("giftLetter", gift, names);
+            return kind === "equity_gift" ? [letter] : [letter, want("giftTransfer", gift, names)];
         }),
-        ...assets.properties
-            .filter(({ rentPerMonth }) => rentPerMonth > 0)
-            .map(({ id, address }) => want("leases", { id, ...homeSubject(address) })),
+        ...assets.properties.flatMap((owned) => {
+            const home = { id: owned.id, ...homeSubject(owned.address) };
+            if (owned.plan === "pending_sale") return want("sale", home);
+            return rentOf(owned) > 0 ? want("leases", home) : [];
+        }),
     ];
 }
 
@@ -127,6 +132,7 @@ function forLoan({ property, debts }: Application, applicants: Applicant[]): Wan
             : home
               ? [want("contract", home), want("earnestMoney", home)]
               : []),
+        ...(home && earnsRent(property) && property.rentPerMonth ? [want("homeLeases", home)] : []),
         ...(home ? [want("insurance", home)] : []),
     ];
 }

@@ -95,6 +95,14 @@ export const TEMPLATES = {
         "Leases",
         "The current signed lease for each unit that you rent out. They let the rent count as income.",
     ),
+    homeLeases: aboutBorrower(
+        "Leases for this home",
+        "The signed lease for each rented unit. They let its rent count. For an empty unit, the appraiser estimates the rent.",
+    ),
+    sale: aboutBorrower(
+        "Proof of your sale",
+        "The signed contract, and the settlement statement once it closes. They show what the sale brings, and that its mortgage is paid off.",
+    ),
     supportOrder: aboutBorrower(
         "Support order",
         "The court order or agreement for alimony or child support. It confirms the amount and how long it lasts.",

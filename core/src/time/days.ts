@@ -4,6 +4,9 @@ import { parseISO } from "date-fns/parseISO";
 /** A calendar day as `YYYY-MM-DD`. It has no time zone, so it reads the same everywhere. */
 export type Day = string;
 
+/** The lender's, until an officer gives its details. */
+export const DEFAULT_TIME_ZONE = "America/New_York";
+
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;

@@ -1,5 +1,5 @@
 import type { Lender } from "@mortgage/core/api/accounts";
-import { type Day, dayOf } from "@mortgage/core/time/days";
+import { type Day, dayOf, DEFAULT_TIME_ZONE } from "@mortgage/core/time/days";
 import type { Db } from "../platform/database/types";
 import { readValue, writeValue } from "../platform/storedValues";
 import type { Services } from "../platform/services";
@@ -9,7 +9,7 @@ const UNSET: Lender = {
     name: "Mortgage Lending",
     address: "",
     nmls: "",
-    timeZone: "America/New_York",
+    timeZone: DEFAULT_TIME_ZONE,
     regulator: "",
 };
 

@@ -18,6 +18,11 @@ export const applicationArea: Area<ApplicationScreens> = {
         roles: ["borrower", "officer"],
         load: async () => ({ default: (await import("@/features/application")).Copy }),
     },
+    Standing: {
+        path: "loans/:loanId/standing",
+        roles: ["borrower"],
+        load: async () => ({ default: (await import("@/features/application")).Standing }),
+    },
     Amend: {
         path: "loans/:loanId/amend/:step",
         roles: ["officer"],

@@ -104,3 +104,15 @@ test("a main home that is listed beside the one refinanced is pointed out", () =
         expect.objectContaining({ step: 4, message: expect.stringContaining("counts twice") }),
     );
 });
+
+test("a credit event cannot end in the future, and a write-in is no refusal to answer", () => {
+    const { declarations, demographics } = single.statements.borrower;
+    const draft = set(single, "statements.borrower", {
+        ...single.statements.borrower,
+        declarations: { ...declarations, foreclosure: true, foreclosureOn: "2028-01" },
+        demographics: { ...demographics, race: ["american_indian"], tribe: "declined to say" },
+    });
+    expect(findProblems(draft, TODAY)).toEqual({
+        "statements.borrower.declarations.foreclosureOn": "That is in the future",
+    });
+});

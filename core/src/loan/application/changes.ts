@@ -11,7 +11,7 @@ export interface Change {
 }
 
 /** "Debt (Harbor Visa)": a card goes by its first name-like answer, never by its place. */
-function titleOf(answers: Answer[]): string {
+export function titleOf(answers: Answer[]): string {
     const [{ heading, asked }] = answers;
     const named = answers.find((answer) => answer.asked.question.kind === "text") ?? answers[0];
     return asked.card ? `${heading} (${named.value})` : heading;

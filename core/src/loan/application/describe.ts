@@ -5,7 +5,14 @@ import { formatDay } from "../../time/days";
 import { formatAddress, fullName } from "./applicants";
 import { jobIncome } from "./income";
 import { formatMonth } from "./months";
-import { type Asked, defaultOf, questionsWithCards, stepPayload, tidyStep } from "./questions";
+import {
+    type Asked,
+    defaultOf,
+    questionsWithCards,
+    stepPayload,
+    tidyStep,
+    worded,
+} from "./questions";
 import { maskSsn } from "./ssn";
 import { type ApplicationDraft, type Step, STEP_KEYS, STEP_NAMES, STEPS } from "./steps";
 
@@ -31,10 +38,12 @@ export interface Answer extends Row {
     heading: string;
 }
 
-function inWords({ question, value, skipped }: Asked): string {
-    const { kind, options, labels = ["Yes", "No"] } = question;
+function inWords(asked: Asked): string {
+    const { question, value, skipped } = asked;
+    const { kind, options, implied, printed, labels = ["Yes", "No"] } = question;
     const text = String(value ?? "");
-    if (value === undefined || skipped || kind === "cards") return "";
+    if (value === undefined || skipped || kind === "cards" || worded(implied, asked)) return "";
+    if (printed) return printed(asked);
     if (options)
         return [value as string]
             .flat()

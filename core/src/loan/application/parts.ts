@@ -32,6 +32,10 @@ export interface Question {
     /** The wizard's page, and the heading in a copy, for this question and those after it. */
     page?: string;
     heading?: string;
+    /** It follows from another answer, so it is kept, but neither asked nor printed. */
+    implied?: Depends<boolean>;
+    /** What a copy prints for an answer that is a code. */
+    printed?: (context: Context) => string;
     /** A copy prints it on one line with its neighbours. */
     partOf?: "Address" | "Name";
     /** Shares its line in the wizard with the next question. */

@@ -103,13 +103,23 @@ function letters(name = ""): string {
 }
 
 /** A signature is for the draft as it was typed, with any answers that do not apply. */
-function* statementRules(draft: ApplicationDraft): ReturnType<Rules> {
+function* statementRules(draft: ApplicationDraft, today: Day): ReturnType<Rules> {
     const { people } = applicable(draft, [2]);
     for (const who of applicantKeys(draft)) {
-        const { demographics = {}, signature: signed } = draft.statements?.[who] ?? {};
+        const {
+            declarations = {},
+            demographics = {},
+            signature: signed,
+        } = draft.statements?.[who] ?? {};
         const { firstName, lastName } = people?.[who] ?? {};
-        for (const [question, answers = []] of Object.entries<string[] | undefined>(demographics)) {
-            if (answers.length > 1 && answers.includes("declined")) {
+        for (const event of ["deedInLieu", "shortSale", "foreclosure"] as const) {
+            if (declarations[event] && isFuture(declarations[`${event}On`], today))
+                yield [`${who}.declarations.${event}On`, FUTURE];
+        }
+        if (isFuture(declarations.bankruptcy?.endedOn, today))
+            yield [`${who}.declarations.bankruptcy.endedOn`, FUTURE];
+        for (const [question, answers] of Object.entries(demographics)) {
+            if (Array.isArray(answers) && answers.length > 1 && answers.includes("declined")) {
                 yield [`${who}.demographics.${question}`, "Either answer or decline"];
             }
         }

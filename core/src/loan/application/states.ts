@@ -68,3 +68,8 @@ export function stateCode(typed: string): string {
     );
     return found?.[0] ?? typed;
 }
+
+/** The armed forces' codes are for mail, and no home stands in them. */
+export const HOME_STATES: Record<string, string> = Object.fromEntries(
+    Object.entries(STATES).filter(([, name]) => !name.startsWith("Armed Forces")),
+);

@@ -9,6 +9,8 @@ export interface Subject {
     /** Of its card. A card can be typed over with something else, so this alone proves nothing. */
     id?: string;
     name: string;
+    /** A second name, which may also be filled in. */
+    from?: string;
     /** Each must stay as it is, but a blank may be filled in. */
     exact?: (string | undefined)[];
     /** City and ZIP code, of which one may be corrected. */
@@ -24,6 +26,7 @@ export function isSameSubject(was: Subject, now: Subject): boolean {
     const { exact = [], place = [], claims = [] } = was;
     return (
         isRespelling(was.name, now.name) &&
+        (!was.from || !now.from || isRespelling(was.from, now.from)) &&
         exact.every((fact, at) => !fact || !now.exact?.[at] || fact === now.exact[at]) &&
         (!now.place || now.place.some((part, at) => part === place[at])) &&
         claims.every((claim, at) => claim >= (now.claims?.[at] ?? 0))

@@ -11,7 +11,7 @@ export const VERDICT_NAMES: Record<Verdict, string> = {
 interface Point {
     /** Ends "Your loan officer will review ...". */
     topic: string;
-    /** The answer beside which the wizard raises it. */
+    /** The answer that it is about. */
     path: string;
     /** A different price, down payment or debt could settle it. */
     amounts?: true;

@@ -24,7 +24,9 @@ export function standingOf(draft: ApplicationDraft, setting: Setting): Standing 
 }
 
 /** From a lender who holds the application, "does not fit" would be a denial with no notice. */
-export function asToldAfterSubmit(standing: Standing): Standing {
+export function asToldAfterSubmit<
+    Told extends Pick<Standing, "verdict" | "findings" | "programs" | "changes">,
+>(standing: Told): Told {
     const softened = (verdict: Verdict): Verdict => (verdict === "fits" ? verdict : "review");
     const findings = standing.findings.map((found) =>
         found.verdict === "fits"

@@ -3,12 +3,14 @@ import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/programs/rateSheet";
 import * as choices from "@mortgage/core/loan/application/choices";
 import { SAMPLE_KINDS, sampleApplication } from "@mortgage/core/loan/application/samples";
 import { applicationSchema, type Application } from "@mortgage/core/loan/application/schema";
+import { STEP_KEYS, STEPS } from "@mortgage/core/loan/application/steps";
 import { PROGRAMS } from "@mortgage/core/loan/kinds";
+import { withValueAt } from "@mortgage/core/text/typed";
 import { describe, expect, test } from "vitest";
 import { convert } from "xmlbuilder2";
 import { readPdf } from "../../../test/pdf";
 import { newTeam, serverForFile } from "../../../test/server";
-import { submittedLoan, type SampleLoan } from "../../demo/application";
+import { draftLoan, submittedLoan, type SampleLoan } from "../../demo/application";
 import { mismoXml } from "./mismo/message";
 
 const server = await serverForFile();
@@ -147,6 +149,62 @@ function unusualApplication(n: number) {
     });
 }
 
+/** A couple who answer every question that only qualifying asks. */
+function thoroughApplication(kind = "mortgage") {
+    const answers = {
+        "property.type": "two_unit",
+        "property.program": "va",
+        "property.vaUse": "first",
+        "property.householdSize": 5,
+        "property.squareFeet": 2345,
+        "property.rentPerMonth": 1450,
+        "property.shortTermLet": true,
+        "property.secondLoan": { kind, amount: 12_500, payment: 95 },
+        "property.area": { state: "TX", county: "491", countyName: "Williamson County" },
+        "people.borrower.creditRange": "from_720",
+        "income.borrower.jobs.0.profitYearBefore": 81_000,
+        "income.coBorrower.jobs": [
+            {
+                ...sampleApplication("vaRefinance").income.borrower.jobs[0],
+                variablePayYearBefore: 4321,
+            },
+        ],
+        "income.borrower.otherIncome": [
+            { kind: "disability", perMonth: 300, untaxed: true },
+            { kind: "unemployment", perMonth: 200, seasonal: true },
+            { kind: "alimony", perMonth: 100, lasting: false },
+        ],
+        "assets.sellerCredit": 3456,
+        "assets.landlordForAYear": true,
+        "assets.gifts.0.giver": "Miriam Haddad",
+        "assets.properties.0.plan": "pending_sale",
+        "assets.properties.0.saleProceeds": 98_765,
+        "debts.debts.0.kind": "student",
+        "debts.debts.0.studentPlan": "income_driven",
+        "debts.childCarePerMonth": 678,
+        "statements.borrower.declarations.foreclosure": true,
+        "statements.borrower.declarations.foreclosureOn": "2021-03",
+        "statements.borrower.declarations.bankruptcy": {
+            chapters: ["chapter_13"],
+            endedOn: "2022-04",
+            dismissed: true,
+        },
+        "statements.borrower.demographics": {
+            ethnicity: ["other_hispanic"],
+            race: ["american_indian", "other_asian", "other_pacific_islander"],
+            sex: ["declined"],
+            ...{ otherHispanic: "Dominican", tribe: "Navajo", otherAsian: "Hmong" },
+            otherPacificIslander: "Tongan",
+        },
+    };
+    return applicationSchema.parse(
+        Object.entries(answers).reduce(
+            (all, [path, value]) => withValueAt(all, path.split("."), value),
+            sampleApplication("selfEmployedCouple"),
+        ),
+    );
+}
+
 describe("MISMO", () => {
     test("a salaried buyer's identity, pay and terms arrive", async () => {
         const { xml } = await exported({ sample: "salaried" });
@@ -180,6 +238,17 @@ describe("MISMO", () => {
         expect(values(xml, "NoteAmount")).toEqual(["310933.00"]);
     });
 
+    test.each([
+        [0, "NoCashOut"],
+        [2800, "LimitedCashOut"],
+        [3000, "CashOut"],
+    ])("$%d back on a balance of $286,000 is %s", async (cashOut, type) => {
+        const xml = await xmlOf(
+            withValueAt(sampleApplication("vaRefinance"), ["property", "cashOut"], cashOut),
+        );
+        expect(values(xml, "RefinanceCashOutDeterminationType")).toEqual([type]);
+    });
+
     test("an example rate never reaches the lender's system, and days are the lender's", async () => {
         const application = sampleApplication();
         const unpriced = await xmlOf(application);
@@ -210,6 +279,9 @@ describe("MISMO", () => {
         ...SAMPLE_KINDS.map(
             (sample) => [sample, async () => (await exported({ sample })).xml] as const,
         ),
+        ...Object.keys(choices.SECOND_LOAN_KINDS).map(
+            (kind) => [`a second ${kind}`, () => xmlOf(thoroughApplication(kind))] as const,
+        ),
         ...[0, 1, 2, 3, 4, 5, 6, 7].map(
             (n) => [`unusual answers ${n}`, () => xmlOf(unusualApplication(n), "2027")] as const,
         ),
@@ -219,6 +291,64 @@ describe("MISMO", () => {
         const options = ["--nonet", "--noout", "--schema", schema!, "-"];
         expect(() => execFileSync("xmllint", options, { input, stdio: "pipe" })).not.toThrow();
     });
+});
+
+test("every answer that qualifying asks for reaches both exports", async () => {
+    const { officer, borrower } = await newTeam(server);
+    const { id } = await draftLoan(borrower);
+    const application = thoroughApplication("credit_line");
+    for (const step of STEPS) {
+        const body = { payload: application[STEP_KEYS[step]], complete: true };
+        await borrower.call("PUT /loans/:id/application/:step", {
+            params: { id, step: `${step}` },
+            body,
+        });
+    }
+    const params = { id };
+    await borrower.call("POST /loans/:id/submit", { params, body: {} });
+
+    const xml = String(await officer.call("GET /loans/:id/export/mismo", { params }));
+    const elements = {
+        CountyCode: "491",
+        CountyName: "Williamson County",
+        VAHouseholdSizeCount: "5",
+        GrossLivingAreaSquareFeetNumber: "2345",
+        RentalEstimatedGrossMonthlyRentAmount: "1450.00",
+        HELOCMaximumBalanceAmount: "12500.00",
+        InitialPrincipalAndInterestPaymentAmount: "95.00",
+        IncomeFederalTaxExemptIndicator: "true",
+        SeasonalIncomeIndicator: "true",
+        SellerPaidClosingCostsAmount: "3456.00",
+        AssetDescription: "From Miriam Haddad",
+        AssetCashOrMarketValueAmount: "98765.00",
+        LiabilityDescription: "Student loan: Income-driven",
+        ExpenseMonthlyPaymentAmount: "678.00",
+        HMDAEthnicityOriginTypeOtherDescription: "Dominican",
+        HMDARaceTypeAdditionalDescription: "Navajo",
+        "ULAD:HMDARaceDesignationOtherAsianDescription": "Hmong",
+        "ULAD:HMDARaceDesignationOtherPacificIslanderDescription": "Tongan",
+    };
+    for (const [name, value] of Object.entries(elements))
+        expect(values(xml, name)).toContain(value);
+    expect(values(xml, "LoanCommentText")).toEqual([
+        "The home, It will be rented by the night: Yes",
+        "Dana's details, Credit score, roughly: 720 to 739",
+        "Dana's job (Juniper Woodworks), Profit the year before: $81,000",
+        expect.stringMatching(/^Dana's income \(Alimony\), Has it been paid.*No$/),
+        "Noor's job (Capitol Air Service), Such extra pay the year before: $4,321",
+        expect.stringMatching(/landlord for a year.*Yes$/),
+        expect.stringMatching(/^Dana's declarations, When the foreclosure.*2021$/),
+        expect.stringMatching(/discharged or dismissed.*2022$/),
+        expect.stringMatching(/dismissed, not discharged: Yes$/),
+    ]);
+
+    const { text } = await readPdf(await officer.call("GET /loans/:id/export/pdf", { params }));
+    for (const words of [
+        ...["Williamson County", "2345", "$1,450", "Credit line", "$12,500", "720 to 739"],
+        ...["$81,000", "$4,321", "$3,456", "Miriam Haddad", "$98,765", "Income-driven", "$678"],
+        ...["Dominican", "Navajo", "Hmong", "Tongan"],
+    ])
+        expect(text).toContain(words);
 });
 
 test("one name, an extension, a home abroad, part hours and a loss reach both exports", async () => {

@@ -1,9 +1,7 @@
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
 import { applicable } from "@mortgage/core/loan/application/applicable";
 import type { Row } from "@mortgage/core/loan/application/describe";
-import { findGaps, type Gap } from "@mortgage/core/loan/application/gaps";
-import { type ApplicationDraft, STEP_KEYS, STEPS } from "@mortgage/core/loan/application/steps";
-import { pointOf } from "@mortgage/core/loan/qualifying/findings";
+import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { qualify } from "@mortgage/core/loan/qualifying/qualify";
 import { summaryRows } from "@mortgage/core/loan/qualifying/summaryRows";
 import { memo, type ReactElement, useMemo } from "react";
@@ -14,19 +12,6 @@ import { Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { ValueRow } from "@/components/ValueRow";
 import { useSetting } from "../hooks/useSetting";
-
-export function useGaps(answers: ApplicationDraft): Gap[] {
-    const setting = useSetting();
-    return useMemo(() => {
-        const inEffect = applicable(answers);
-        const points = qualify(inEffect, setting).findings.flatMap(({ code, verdict, message }) => {
-            const { path } = pointOf(code);
-            const step = STEPS.find((each) => path.startsWith(STEP_KEYS[each]))!;
-            return verdict === "fits" || code === "no_income" ? [] : { step, path, message };
-        });
-        return [...points, ...findGaps(inEffect, setting.today)];
-    }, [answers, setting]);
-}
 
 function Figures({ rows }: { rows: Row[] }): ReactElement {
     return (
@@ -53,7 +38,7 @@ export function SummaryCard({ title, rows }: { title: string; rows: Row[] }): Re
 
 /** What the answers add up to at today's rates. A figure appears once there is one. */
 export function useSummaryRows(answers: ApplicationDraft, withRatios = false): Row[] {
-    const setting = useSetting();
+    const setting = useSetting(answers);
     return useMemo(
         () =>
             summaryRows(

@@ -1,22 +1,26 @@
 import { applicable } from "@mortgage/core/loan/application/applicable";
 import { hasLapsed } from "@mortgage/core/loan/application/signatures";
-import { describeApplication } from "@mortgage/core/loan/application/describe";
-import type { Gap } from "@mortgage/core/loan/application/gaps";
+import { describeApplication, groupBy } from "@mortgage/core/loan/application/describe";
+import { type Answer, answerFor, answerToChange } from "@mortgage/core/loan/qualifying/prompts";
 import { applicantKeys, type Step, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
 import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import { Section } from "@/components/Section";
 import { Txt } from "@/components/Txt";
-import { answersOf, drafts } from "../storage/drafts";
+import { answersOf, drafts, stepsOf } from "../storage/drafts";
 import { submitDraft } from "../storage/sync";
 import { useAction } from "@/data/api/mutations";
 import { useBrowserBack } from "@/device/system/browserBack";
+import { StandingView } from "@/features/qualifying/components/StandingView";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { ApplicationSections } from "./ApplicationSections";
 import { completeMergedSteps, goTo, isDone, placeToResume } from "../draftAnswers";
 import { PageTitle } from "../form/PageTitle";
 import { LapsedSignatures } from "./LapsedSignatures";
-import { SummaryCard, useGaps, useSummaryRows } from "./LiveSummary";
+import { SummaryCard, useSummaryRows } from "./LiveSummary";
+import { completeSteps, useDraftStanding, useGaps, usePrompts } from "../hooks/useDraftStanding";
+import { compareFromApplication } from "../compareFromApplication";
 import { pageAsking } from "../questions/pages";
 import type { PagesFor } from "../hooks/usePages";
 import { SharingCleared } from "./SharingCleared";
@@ -25,7 +29,11 @@ import { WizardProgress } from "./WizardProgress";
 export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
     const draft = drafts.useStore(({ value }) => value);
     const answers = useMemo(() => answersOf(draft), [draft]);
-    const gaps = useGaps(answers);
+    const done = completeSteps(stepsOf(draft));
+    const standing = useDraftStanding(answers, done);
+    const prompts = groupBy(usePrompts(answers, done), ({ message }) => message);
+    const early = standing ? [] : [...prompts.values()].map(([first]) => first);
+    const gaps = [...early, ...useGaps(answers)];
     const summary = useSummaryRows(answers);
     const unfinished = STEPS.filter((step) => !isDone(step, draft));
     const mustSignAgain = applicantKeys(answers).some((who) => hasLapsed(answers, who));
@@ -33,7 +41,7 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
     useEffect(completeMergedSteps, [draft]);
 
     const edit = (step: Step): void => goTo(placeToResume(step, pagesFor));
-    function fix({ step, path }: Gap): void {
+    function fix({ step, path }: Answer): void {
         const page = pageAsking(pagesFor(step, answers), path);
         goTo(page ? { step, page: page.id } : placeToResume(step, pagesFor));
     }
@@ -99,7 +107,7 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
             />
             <LapsedSignatures answers={answers} among={applicantKeys(answers)} />
             <SharingCleared />
-            <SummaryCard title="Summary" rows={summary} />
+            <SummaryCard title="Summary" rows={standing ? summary.slice(0, 1) : summary} />
             {gaps.map((gap) => (
                 <Banner
                     key={gap.message}
@@ -111,6 +119,21 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
                     }}
                 />
             ))}
+            {standing && (
+                <Section title="Where you stand">
+                    <StandingView
+                        standing={standing}
+                        detail={
+                            standing.verdict === "fits"
+                                ? undefined
+                                : "An estimate, not a decision. You can still submit."
+                        }
+                        onFinding={(finding) => fix(answerFor(finding))}
+                        onChange={(change) => fix(answerToChange(change))}
+                        onCompare={compareFromApplication}
+                    />
+                </Section>
+            )}
             <ApplicationSections
                 sections={describeApplication(applicable(answers))}
                 action={{ label: "Edit", onPress: edit }}

@@ -25,7 +25,8 @@ import {
 import { PageScreen } from "../form/PageScreen";
 import { useArrivals } from "../form/useArrivals";
 import { LapsedSignatures } from "./LapsedSignatures";
-import { LiveSummary, useGaps } from "./LiveSummary";
+import { LiveSummary } from "./LiveSummary";
+import { completeSteps, useGaps, usePrompts } from "../hooks/useDraftStanding";
 import { pageAsking, pageNow } from "../questions/pages";
 import type { Page } from "../questions/question";
 import type { PagesFor } from "../hooks/usePages";
@@ -57,7 +58,8 @@ function ReuseOffer(): ReactElement | null {
 }
 
 function Gaps({ answers, page }: { answers: ApplicationDraft; page: Page }): ReactElement {
-    const gaps = useGaps(answers).filter(({ path }) => pageAsking([page], path));
+    const prompts = usePrompts(answers, completeSteps(stepsOf(currentDraft())));
+    const gaps = [...prompts, ...useGaps(answers)].filter(({ path }) => pageAsking([page], path));
     return (
         <>
             {gaps.map(({ message }) => (
@@ -125,9 +127,9 @@ export function WizardPage({
             above={
                 isFirst ? <ReuseOffer /> : <LapsedSignatures answers={opening} among={signing} />
             }
-            below={(answers, page) => (
+            below={(answers, page, isTyping) => (
                 <>
-                    <Gaps answers={answers} page={page} />
+                    {!isTyping && <Gaps answers={answers} page={page} />}
                     {MONEY_STEPS.includes(step) && <LiveSummary answers={answers} />}
                 </>
             )}

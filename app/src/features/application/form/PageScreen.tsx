@@ -36,22 +36,28 @@ interface PageScreenProps {
     onReview: () => void;
     pinned?: ReactNode;
     above?: ReactNode;
-    below?: (answers: ApplicationDraft, page: Page) => ReactNode;
+    /** `isTyping` holds from a keystroke until its field is left, and while a card is open. */
+    below?: (answers: ApplicationDraft, page: Page, isTyping: boolean) => ReactNode;
 }
 
 const AFTER_PAINT_MS = 80;
 
+interface Latest {
+    answers: ApplicationDraft;
+    isTyping: boolean;
+}
+
 interface FollowingProps {
-    latest: StoreApi<ApplicationDraft>;
-    children: (answers: ApplicationDraft) => ReactNode;
+    latest: StoreApi<Latest>;
+    children: (latest: Latest) => ReactNode;
 }
 
 /** A keystroke draws only its field at once, and this a moment later. */
 function Following({ latest, children }: FollowingProps): ReactNode {
-    const [answers, setAnswers] = useState(latest.getState);
-    const follow = useDebouncedCallback(setAnswers, AFTER_PAINT_MS);
+    const [followed, setFollowed] = useState(latest.getState);
+    const follow = useDebouncedCallback(setFollowed, AFTER_PAINT_MS);
     useEffect(() => latest.subscribe((changed) => follow(changed)), [latest, follow]);
-    return children(answers);
+    return children(followed);
 }
 
 /** In large text its word would leave the step's name no room. */
@@ -69,18 +75,18 @@ export function PageScreen(props: PageScreenProps): ReactElement {
     const [answers, setAnswers] = useState(() =>
         withKnown(props.store.read(), pageFor(props.store.read())),
     );
-    const [latest] = useState(() => createStore(() => answers));
+    const [latest] = useState(() => createStore<Latest>(() => ({ answers, isTyping: false })));
     const store: AnswerStore = {
         ...props.store,
-        write(changed, typing) {
+        write(changed, typing = false) {
             props.store.write(changed);
             if (!typing) setAnswers(changed);
-            if (!typing || !open.card) latest.setState(changed, true);
+            if (!typing || !open.card) latest.setState({ answers: changed, isTyping: typing });
         },
     };
     useArrivals(store.follow, (arrived) => {
         setAnswers(arrived);
-        latest.setState(arrived, true);
+        latest.setState({ answers: arrived });
     });
     const page = pageFor(answers);
     const { form, current } = useQuestionForm(store, answers, (draft) => pageFor(draft).questions);
@@ -116,6 +122,7 @@ export function PageScreen(props: PageScreenProps): ReactElement {
             <QuestionList
                 form={form}
                 questions={page.questions}
+                onBlur={() => latest.setState({ isTyping: false })}
                 renderCards={(list) => (
                     <CardList
                         key={list.path}
@@ -123,7 +130,11 @@ export function PageScreen(props: PageScreenProps): ReactElement {
                     />
                 )}
             />
-            {below && <Following latest={latest}>{(typed) => below(typed, page)}</Following>}
+            {below && (
+                <Following latest={latest}>
+                    {(now) => below(now.answers, page, now.isTyping || open.card !== undefined)}
+                </Following>
+            )}
         </StackScreen>
     );
 }

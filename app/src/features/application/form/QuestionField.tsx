@@ -30,6 +30,7 @@ import {
 import type { InputFieldProps, Notation } from "@/components/form/TypedField";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
+import { CountyField } from "@/features/places/components/PlaceFields";
 import type { CardsQuestion, ChoiceQuestion, Question, YesNoQuestion } from "../questions/question";
 import { fieldName, type FieldValues } from "./answers";
 import { autofillFor } from "./autofill";
@@ -131,26 +132,55 @@ function Several({ form, question }: QuestionProps<ChoiceQuestion>): ReactElemen
     );
 }
 
-function AnyQuestion({
-    form,
-    question,
-}: QuestionProps<Exclude<Question, CardsQuestion>>): ReactElement {
+const MOST_OPTIONAL_CHIPS = 3;
+
+interface AnyQuestionProps extends QuestionProps<Exclude<Question, CardsQuestion>> {
+    /** Called when a typed field is left. */
+    onBlur?: () => void;
+}
+
+function AnyQuestion({ form, question, onBlur }: AnyQuestionProps): ReactElement | null {
     const field = { form, name: fieldName(question), label: question.label, hint: question.hint };
     switch (question.kind) {
         case "yesNo":
-            return <YesNo form={form} question={question} />;
+            return question.asTick ? (
+                <CheckField {...field} />
+            ) : (
+                <YesNo form={form} question={question} />
+            );
+        case "carried":
+            return null;
+        case "county": {
+            const name = fieldName({ kind: "carried", path: question.namePath });
+            return (
+                <CountyField
+                    form={form}
+                    name={field.name}
+                    state={question.state}
+                    onName={(county) => form.setValue(name, county ?? null)}
+                />
+            );
+        }
         case "several":
             return <Several form={form} question={question} />;
         case "choice": {
-            const { details, icons, optional } = question;
+            const { details, icons, optional, none } = question;
             const options = Object.entries(question.options).map(([value, label]) => ({
                 value,
                 label,
                 detail: details?.[value],
                 icon: icons?.[value],
             }));
-            const Field = optional ? SelectField : details ? RadioField : ChipsField;
-            return <Field {...field} optional={optional} options={options} />;
+            const isListed = optional && options.length > MOST_OPTIONAL_CHIPS;
+            const Field = isListed ? SelectField : details ? RadioField : ChipsField;
+            const first = none ? [{ value: null, label: none }] : [];
+            return (
+                <Field<FieldValues, string | null>
+                    {...field}
+                    optional={optional}
+                    options={[...first, ...options]}
+                />
+            );
         }
         case "tick":
             return <CheckField {...field} />;
@@ -159,6 +189,7 @@ function AnyQuestion({
                 <DownPaymentField
                     {...field}
                     maxLength={MOST_TYPED}
+                    onBlur={onBlur}
                     priceName={fieldName({ kind: "money", path: "property.price" })}
                 />
             );
@@ -169,7 +200,12 @@ function AnyQuestion({
             return (
                 <>
                     {preface ? <Txt>{preface}</Txt> : null}
-                    <Input {...field} {...filling} optional={optional} maxLength={MOST_TYPED} />
+                    <Input
+                        {...field}
+                        {...filling}
+                        {...{ optional, onBlur }}
+                        maxLength={MOST_TYPED}
+                    />
                 </>
             );
         }

@@ -11,18 +11,25 @@ interface QuestionListProps {
     form: QuestionForm;
     questions: Question[];
     renderCards?: (question: CardsQuestion) => ReactNode;
+    /** Called when a typed field is left. */
+    onBlur?: () => void;
 }
 
 function isPaired(question: Question | undefined): boolean {
     return question !== undefined && "paired" in question && Boolean(question.paired);
 }
 
-export function QuestionList({ form, questions, renderCards }: QuestionListProps): ReactElement {
+export function QuestionList({
+    form,
+    questions,
+    renderCards,
+    onBlur,
+}: QuestionListProps): ReactElement {
     const field = (question: Question): ReactNode =>
         question.kind === "cards" ? (
             renderCards?.(question)
         ) : (
-            <QuestionField key={fieldName(question)} form={form} question={question} />
+            <QuestionField key={fieldName(question)} {...{ form, question, onBlur }} />
         );
     return (
         <Stack gap="gutter">

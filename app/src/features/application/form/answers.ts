@@ -1,5 +1,6 @@
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { valueAt, withValueAt } from "@mortgage/core/text/typed";
+import { outlineOf } from "../questions/pages";
 import type { Page, Question, YesNoQuestion } from "../questions/question";
 
 /** A form's fields by `fieldName`. It also remembers questions that no longer apply. */
@@ -74,8 +75,6 @@ export function withFields(
     values: FieldValues,
     questionsFor: (answers: ApplicationDraft) => Question[],
 ): ApplicationDraft {
-    const asked = (questions: Question[]): string =>
-        questions.map(({ path, hidden }) => (hidden ? "" : path)).join();
     const questions = questionsFor(answers);
     const changed = questions.reduce((draft, question) => {
         const current = answerAt(draft, question.path);
@@ -84,7 +83,7 @@ export function withFields(
         const isAbsent = question.hidden && current === undefined;
         return isClosed || isAbsent ? draft : withAnswer(draft, question.path, answer);
     }, answers);
-    return asked(questionsFor(changed)) === asked(questions)
+    return outlineOf(questionsFor(changed)) === outlineOf(questions)
         ? changed
         : withFields(changed, values, questionsFor);
 }

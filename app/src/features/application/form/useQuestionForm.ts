@@ -1,9 +1,10 @@
+import { withArea } from "@mortgage/core/loan/application/area";
 import type { Problems } from "@mortgage/core/loan/application/problems";
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { z } from "zod";
 import { type TypedForm, useTypedForm } from "@/components/form";
-import { asks, shown } from "../questions/pages";
+import { asks, outlineOf, shown } from "../questions/pages";
 import type { Question } from "../questions/question";
 import { same } from "../mergeAnswers";
 import { answerAt, fieldName, type FieldValues, valuesFor, withFields } from "./answers";
@@ -33,11 +34,6 @@ function problemsByField(questions: Question[], problems: Problems): [string, st
     });
 }
 
-function isTyped(questions: Question[], name: string): boolean {
-    const kind = questions.find((question) => fieldName(question) === name)?.kind;
-    return kind !== "choice" && kind !== "yesNo" && kind !== "tick";
-}
-
 /** An SSN comes back masked or not at all, so only its mark tells whether it changed. */
 function comparable(questions: Question[], answers: ApplicationDraft): FieldValues {
     const marks = questions
@@ -53,8 +49,10 @@ export function useQuestionForm(
     questionsFor: (answers: ApplicationDraft) => Question[],
 ): { form: QuestionForm; current: () => ApplicationDraft } {
     const [initial] = useState(() => valuesFor(questionsFor(start), start));
-    const answersFrom = (values: FieldValues): ApplicationDraft =>
-        withFields(store.read(), values, questionsFor);
+    const answersFrom = (values: FieldValues): ApplicationDraft => {
+        const before = store.read();
+        return withArea(withFields(before, values, questionsFor), before);
+    };
     const schema = z.custom<FieldValues>().superRefine((values, context) => {
         const answers = answersFrom(values);
         for (const [name, message] of problemsByField(
@@ -84,7 +82,10 @@ export function useQuestionForm(
     });
 
     const save = useEffectEvent((name: string) => {
-        if (!isFollowing.current) store.write(current(), isTyped(questionsFor(start), name));
+        if (isFollowing.current) return;
+        const changed = current();
+        const [was, now] = [store.read(), changed].map((each) => outlineOf(questionsFor(each)));
+        store.write(changed, form.fields.isTyped(name) && was === now);
     });
     useEffect(
         () =>

@@ -1,4 +1,6 @@
 import { formatAddress, fullName } from "@mortgage/core/loan/application/applicants";
+import { countyMatters } from "@mortgage/core/loan/application/area";
+import { placeOf } from "@mortgage/core/loan/application/figures";
 import { type Asked, questionsOnCard, worded } from "@mortgage/core/loan/application/questions";
 import { type Program, PROGRAMS } from "@mortgage/core/loan/kinds";
 import KeyRound from "lucide-react-native/icons/key-round";
@@ -36,6 +38,7 @@ const TOUCHES: Record<string, Touch | undefined> = {
             PROGRAMS.map((key) => [key, joined(paymentFor(key), PROGRAM_NOTES[key])]),
         ),
     }),
+    "property.area.state": () => ({ none: "Not sure yet" }),
     "people.borrower.livesInProperty": ({ answers }) => ({
         hint: formatAddress(answers.property?.address) || undefined,
     }),
@@ -88,7 +91,14 @@ function controlFor(asked: Asked, setting: Setting): Question {
         case "yesNo":
             return { ...base, kind, labels, yes: true, no: false };
         case "gate":
-            return { ...base, kind: "yesNo", labels, yes: {}, no: null };
+            return {
+                ...base,
+                kind: "yesNo",
+                labels,
+                yes: {},
+                no: optional ? undefined : null,
+                asTick: optional,
+            };
         case "choice":
         case "several":
             return { ...base, kind, options, optional: mayBeBlank };
@@ -106,9 +116,23 @@ function controlFor(asked: Asked, setting: Setting): Question {
     }
 }
 
+function countyControls(
+    { path, value, question: { label } }: Asked,
+    { answers }: Setting,
+): Question[] {
+    const namePath = `${path}Name`;
+    const hidden = value === undefined && !countyMatters(answers);
+    return [
+        { kind: "county", path, label, hidden, namePath, state: placeOf(answers).state },
+        { kind: "carried", path: namePath, label, hidden },
+    ];
+}
+
 /** The controls that ask one of core's questions. */
 export function controlsFor(asked: Asked, setting: Setting): Question[] {
     const { path, hidden, value, question } = asked;
+    if (worded(question.implied, asked)) return [];
+    if (path === "property.area.county") return countyControls(asked, setting);
     const control = {
         ...controlFor(asked, setting),
         ...TOUCHES[path]?.(setting, asked),

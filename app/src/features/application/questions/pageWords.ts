@@ -44,6 +44,14 @@ const WORDS: Record<string, (about: About) => Words> = {
         title: "Which loan suits you?",
         intro: "Not sure? Take the first. Your loan officer can change it later.",
     }),
+    va: () => ({
+        title: "About the VA loan",
+        intro: "VA looks at what a household has left each month. A good guess is fine.",
+    }),
+    rent: () => ({
+        title: "What rent will it bring?",
+        intro: "Most of it can count toward the loan. Use the leases, or what homes nearby rent for.",
+    }),
     costs: () => ({
         title: "Know the home's costs?",
         intro: "Leave blank what you don't know, and we'll use typical figures.",

@@ -1,5 +1,5 @@
 import { groupBy } from "@mortgage/core/loan/application/describe";
-import { questionsOf } from "@mortgage/core/loan/application/questions";
+import { type Asked, questionsOf } from "@mortgage/core/loan/application/questions";
 import type { Step } from "@mortgage/core/loan/application/steps";
 import { controlsFor } from "./controls";
 import { pageWords } from "./pageWords";
@@ -16,18 +16,28 @@ export function pagesOf(step: Step, setting: Setting): Page[] {
         const [{ page = "", who }] = asked;
         if (asked.every(({ hidden }) => hidden)) return [];
         if (setting.amending && BORROWERS_ONLY.includes(page)) return [];
-        const questions = asked
-            .sort(
-                (a, b) =>
-                    Number(a.path.endsWith(".signature")) - Number(b.path.endsWith(".signature")),
-            )
-            .flatMap((each) => controlsFor(each, setting));
-        return { id, questions, ...pageWords(page, setting, who) };
+        const signsLast = ({ path }: Asked): number => Number(path.endsWith(".signature"));
+        let controls: Question[] | undefined;
+        return {
+            id,
+            ...pageWords(page, setting, who),
+            // A keystroke reads one page, and the programs' page prices six loans.
+            get questions() {
+                return (controls ??= asked
+                    .sort((a, b) => signsLast(a) - signsLast(b))
+                    .flatMap((each) => controlsFor(each, setting)));
+            },
+        };
     });
 }
 
 export function shown(questions: Question[]): Question[] {
     return questions.filter(({ hidden }) => !hidden);
+}
+
+/** Equal for two lists that show the same questions. */
+export function outlineOf(questions: Question[]): string {
+    return questions.map(({ path, hidden }) => (hidden ? "" : path)).join();
 }
 
 /** Whether the answer at `path` is given here. A list answers for all that is on its cards. */

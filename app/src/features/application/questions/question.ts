@@ -31,8 +31,10 @@ export interface ChoiceQuestion extends Asked {
     /** Lays the options out as rows, each with this line under it. */
     details?: Record<string, string | undefined>;
     icons?: Record<string, LucideIcon>;
-    /** Seldom needed, so its options open in a list. */
+    /** Seldom needed, so more than a few options open in a list. */
     optional?: boolean;
+    /** The words of a first option that takes the answer back. */
+    none?: string;
 }
 
 export interface YesNoQuestion extends Asked {
@@ -41,6 +43,8 @@ export interface YesNoQuestion extends Asked {
     yes: unknown;
     no: unknown;
     labels?: string[];
+    /** A yes is so rare that it is a box to tick, and no answer is a no. */
+    asTick?: boolean;
     /** Asked before a no takes the place of a yes. */
     beforeNo?: { title: string; message: string; action: string };
 }
@@ -51,6 +55,18 @@ export interface TickQuestion extends Asked {
 
 export interface DownPaymentQuestion extends Asked {
     kind: "downPayment";
+}
+
+export interface CountyQuestion extends Asked {
+    kind: "county";
+    state?: string;
+    /** The answer that takes the county's name. */
+    namePath: string;
+}
+
+/** It is not drawn: the form only carries its answer. */
+export interface CarriedQuestion extends Asked {
+    kind: "carried";
 }
 
 export interface CardFace {
@@ -77,6 +93,8 @@ export type Question =
     | YesNoQuestion
     | TickQuestion
     | DownPaymentQuestion
+    | CountyQuestion
+    | CarriedQuestion
     | CardsQuestion;
 
 /** A few questions that are asked together. */

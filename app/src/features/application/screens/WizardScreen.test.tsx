@@ -1,8 +1,9 @@
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { STEP_KEYS, STEPS } from "@mortgage/core/loan/application/steps";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 import { ConfirmHost } from "@/components/confirm";
+import { setCached } from "@/data/api/cache";
 import {
     answersOf,
     drafts,
@@ -16,6 +17,7 @@ import { saveStep } from "../storage/sync";
 import { fakeServer, refuse, signInAs, stopApp } from "../../../../test/fakeServer";
 import { setConnected } from "../../../../test/phone";
 import { press, showScreen, type } from "../../../../test/showScreen";
+import { goTo } from "../draftAnswers";
 import { takePrefill } from "../prefill";
 import WizardScreen from "./WizardScreen";
 
@@ -267,4 +269,96 @@ test("a calculator's loan replaces a draft's only on a yes, and a refinance carr
     await offer();
     await press("Use this loan instead");
     expect(answers().property).toMatchObject({ price: 500000, currentLoan: { balance: 320000 } });
+});
+
+async function choose(list: string | RegExp, option: string) {
+    await press(list);
+    await press(option, "radio");
+}
+
+test("step 1 of a signed draft without the newer answers can be walked through, and stays signed", async () => {
+    for (const stillLooking of [false, true]) {
+        const sample = sampleApplication("salaried", { stillLooking, price: 900_000 });
+        await openAt(1, "purpose", [...STEPS], sample);
+        for (let page = stillLooking ? 4 : 5; page > 0; page--) await press("Continue");
+        await screen.findByText("Ready to submit");
+        expect(answers().property).toEqual(sample.property);
+        await act(async () => stopApp());
+    }
+});
+
+test("a state is chosen while looking or comes with the address, and takes its county with it", async () => {
+    await openAt(
+        1,
+        "address",
+        [1],
+        sampleApplication("salaried", { stillLooking: true, price: 700_000 }),
+    );
+    const limits = { fha: null, conforming: null, fhaYear: null, conformingYear: null };
+    const items = [{ code: "453", name: "Travis County", limits }];
+    setCached("GET /loan-limits/counties", { query: { state: "TX" } }, { items, nextCursor: null });
+    await choose("State", "Texas");
+    await press("Continue");
+    await press("Continue");
+    await choose("County", "Travis County");
+    expect(answers().property?.area).toEqual({
+        state: "TX",
+        county: "453",
+        countyName: "Travis County",
+    });
+    await press("Review");
+    expect(screen.getByText("Travis County")).toBeOnTheScreen();
+
+    await act(async () => goTo({ step: 1, page: "address" }));
+    await press("I have an address", "radio");
+    await type("State", "Ohio");
+    expect(answers().property?.area).toEqual({ state: "OH" });
+});
+
+test("a second loan is one tick, and unticking it leaves no answer", async () => {
+    await openAt(1, "price");
+    await press(/There will be a second loan/, "checkbox");
+    await type("Second loan's amount", "10000");
+    expect(answers().property?.secondLoan).toEqual({ amount: 10000 });
+    await press(/There will be a second loan/, "checkbox");
+    expect(answers().property).toEqual(sampleApplication().property);
+});
+
+test("typed overtime brings up the year before", async () => {
+    await openAt(3, "borrower-jobs", [1, 2, 3]);
+    await press(/Brightline Health/);
+    expect(screen.queryByLabelText("Such extra pay the year before")).toBeNull();
+    await type("Overtime a year", "6000");
+    await type("Such extra pay the year before", "4000");
+    expect(answers().income?.borrower?.jobs?.[0].variablePayYearBefore).toBe(4000);
+});
+
+test("a write-in is asked only under its choice, and goes with it", async () => {
+    await openAt(6, "borrower-demographics", [...STEPS]);
+    await press("Other Asian", "checkbox");
+    await type("Other Asian race", "Hmong");
+    expect(answers().statements?.borrower?.demographics?.otherAsian).toBe("Hmong");
+    await press("Other Asian", "checkbox");
+    expect(answers().statements?.borrower?.demographics).not.toHaveProperty("otherAsian");
+});
+
+test("a point waits until its field is left", async () => {
+    const sample = sampleApplication("salaried", { downPayment: 0 });
+    await openAt(1, "price", [1], sample);
+    await screen.findByText("Needs at least 3% down.");
+    await type("Down payment", "3");
+    await screen.findByText("$379,997");
+    expect(screen.queryByText(/Needs at least/)).toBeNull();
+    await act(async () => fireEvent(screen.getByLabelText("Down payment"), "blur"));
+    await screen.findByText("Needs at least 3% down.");
+});
+
+test("offline, Review says where a draft stands, and its smallest change opens that page", async () => {
+    await openAt(5, "debts", [...STEPS], sampleApplication("salaried", { downPayment: 0 }));
+    await press("Review");
+    expect(screen.getByText(/doesn't fit as it stands/)).toBeOnTheScreen();
+    expect(screen.getAllByText("Needs at least 3% down.")).toHaveLength(1);
+    expect(screen.getByRole("button", { name: "Submit application" })).toBeOnTheScreen();
+    await press(/Put down \$11,400 more/);
+    expect(screen.getByText("Price and down payment")).toBeOnTheScreen();
 });

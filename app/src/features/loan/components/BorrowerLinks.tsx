@@ -1,7 +1,8 @@
 import type { LoanHome } from "@mortgage/core/api/home";
-import { isFinal } from "@mortgage/core/loan/status";
+import { hasReached, isFinal } from "@mortgage/core/loan/status";
 import FileText from "lucide-react-native/icons/file-text";
 import FolderOpen from "lucide-react-native/icons/folder-open";
+import Gauge from "lucide-react-native/icons/gauge";
 import History from "lucide-react-native/icons/history";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Undo2 from "lucide-react-native/icons/undo-2";
@@ -11,6 +12,7 @@ import { confirm } from "@/components/confirm";
 import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { toast, toastError } from "@/components/toast";
 import { useApiMutation } from "@/data/api/mutations";
+import { useApiQuery } from "@/data/api/queries";
 import { LinkRow } from "./LinkRow";
 
 function WithdrawalRow({ loan, officerName, withdrawalAsked }: LoanHome): ReactElement {
@@ -45,6 +47,23 @@ function WithdrawalRow({ loan, officerName, withdrawalAsked }: LoanHome): ReactE
     );
 }
 
+function StandingRow({ loanId }: { loanId: string }): ReactElement {
+    const verdict = useApiQuery("GET /loans/:id/qualification", { params: { id: loanId } }).data
+        ?.verdict;
+    const outlook =
+        verdict === "fits"
+            ? "Looks like a fit, by our estimate"
+            : "What your loan officer will review";
+    return (
+        <LinkRow
+            icon={Gauge}
+            label="Where you stand"
+            detail={verdict ? outlook : "An estimate from your answers"}
+            to={["Standing", { loanId }]}
+        />
+    );
+}
+
 interface BorrowerLinksProps {
     home: LoanHome;
     /** A row to put first. */
@@ -57,6 +76,7 @@ export function BorrowerLinks({ home, children }: BorrowerLinksProps): ReactElem
     return (
         <MenuGroup>
             {children}
+            {open && !hasReached(status, "approved") && <StandingRow loanId={loanId} />}
             <LinkRow
                 icon={MessageCircle}
                 label={`Message ${home.officerName}`}

@@ -18,6 +18,8 @@ import { navigate } from "@/navigation/navigate";
 import { LinkRow } from "./LinkRow";
 import { TimelineRow } from "./TimelineRow";
 import { useStepsDone } from "../hooks/useStepsDone";
+import { useVisibleDraft } from "../hooks/useVisibleDraft";
+import { useWizard } from "../hooks/useWizard";
 
 const AHEAD = [
     ["Apply", "Six short steps, saved as you type, even offline"],
@@ -73,6 +75,12 @@ function StepsDone(): ReactElement {
     return <ProgressBar label="Steps done" fraction={useStepsDone() / STEPS.length} />;
 }
 
+function Verdict({ loanId }: Pick<DraftProps, "loanId">): ReactElement | null {
+    const draft = useVisibleDraft();
+    const wizard = useWizard(true);
+    return wizard ? <wizard.DraftVerdict {...{ loanId, draft }} /> : null;
+}
+
 interface DraftProps {
     loanId: string | null;
     /** Null where the draft has not been opened on this phone. */
@@ -113,6 +121,7 @@ export function Draft({ loanId, progress }: DraftProps): ReactElement {
                     onPress={() => navigate("Application")}
                 />
             </HeroCard>
+            <Verdict loanId={loanId} />
             <Help>
                 <MenuRow icon={Trash2} tone="bad" label="Discard draft" onPress={askFirst} />
             </Help>

@@ -1,11 +1,14 @@
+import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/programs/rateSheet";
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { tieSignature } from "@mortgage/core/loan/application/signatures";
 import { type Step, STEP_KEYS, STEPS } from "@mortgage/core/loan/application/steps";
 import { DEFAULT_MILESTONES, withProgress } from "@mortgage/core/loan/milestones";
+import { standingOf } from "@mortgage/core/loan/qualifying/standing";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { answerQuestion, ConfirmHost } from "@/components/confirm";
 import { queryClient } from "@/data/api/cache";
 import { shareFile } from "@/device/sharing/sharing";
+import { Standing } from "@/features/application";
 import { drafts, withEdit } from "@/features/application/storage/drafts";
 import { navigate } from "@/navigation/navigate";
 import { fakeServer, signInAs, stopApp, testUser } from "../../../../test/fakeServer";
@@ -73,6 +76,29 @@ test("a draft's last step counts as done only while its signature stands", async
     await waitFor(() => expect(percentDone()).toBe(100));
     await keep(1, { ...signed.property, price: 512_000 });
     expect(percentDone()).toBe(83);
+});
+
+test("Loan home gives a draft's verdict once its finances are in", async () => {
+    fakeServer({ "GET /home": () => ({ latest: null, earlierLoans: 0, news: null }) });
+    await show("borrower", <LoanScreen />);
+    const sample = sampleApplication("salaried", { downPayment: 0 });
+    for (const step of [1, 2, 3, 4, 5] as const) {
+        expect(screen.queryByTestId("verdict")).toBeNull();
+        const edit = { step, payload: sample[STEP_KEYS[step]], complete: true };
+        await act(() => drafts.update((draft) => withEdit(draft, edit)));
+    }
+    await press(/doesn't fit as it stands/);
+    expect(navigate).toHaveBeenCalledWith("Application");
+    expect(drafts.useStore.getState().value.place?.page).toBe("review");
+});
+
+test("after Submit, even a reply from before it is not told as a loan that does not fit", async () => {
+    const setting = { sheet: EXAMPLE_RATE_SHEET, today: "2027-01-10" };
+    const standing = standingOf(sampleApplication("salaried", { downPayment: 0 }), setting);
+    fakeServer({ "GET /loans/:id/qualification": () => standing });
+    await show("borrower", <Standing loanId="L1" />);
+    await screen.findByText(/^Your loan officer will review the loan's size/);
+    expect(screen.queryByText(/n't fit|not fit|Needs at least|Put down/)).toBeNull();
 });
 
 test("the officer's prompt approves and clears only after a yes, and an export goes to the share sheet", async () => {

@@ -1,15 +1,21 @@
-import { STATES } from "@mortgage/core/loan/application/states";
+import { HOME_STATES } from "@mortgage/core/loan/application/states";
 import type { ReactElement } from "react";
 import { type FieldPath, type FieldValues, useWatch } from "react-hook-form";
 import { type FieldProps, SelectField } from "@/components/form";
 import { useCounties } from "../hooks/useCounties";
 
-/** The armed forces' codes are for mail, and no home stands in them. */
-const STATE_OPTIONS = Object.entries(STATES)
-    .filter(([, name]) => !name.startsWith("Armed Forces"))
-    .map(([value, label]) => ({ value, label }));
+const STATE_OPTIONS = Object.entries(HOME_STATES).map(([value, label]) => ({ value, label }));
 
 type Named<Values extends FieldValues> = NoInfer<FieldPath<Values>>;
+
+interface CountyFieldProps<Values extends FieldValues> extends Pick<
+    FieldProps<Values>,
+    "form" | "name"
+> {
+    state?: string | null;
+    /** Called with the name of the county chosen. */
+    onName?: (name: string | undefined) => void;
+}
 
 /**
  * Draws nothing unless the state's counties are loaded. A county's code means another county in
@@ -17,8 +23,9 @@ type Named<Values extends FieldValues> = NoInfer<FieldPath<Values>>;
  */
 export function CountyField<Values extends FieldValues>({
     state,
+    onName,
     ...field
-}: Pick<FieldProps<Values>, "form" | "name"> & { state?: string | null }): ReactElement | null {
+}: CountyFieldProps<Values>): ReactElement | null {
     const counties = useCounties(state);
     if (counties.length === 0) return null;
     const options = counties.map(({ code, name }) => ({ value: code, label: name }));
@@ -29,6 +36,7 @@ export function CountyField<Values extends FieldValues>({
             label="County"
             hint="Loan limits are higher in some counties."
             options={[{ value: null, label: "Not sure yet" }, ...options]}
+            onChange={(chosen) => onName?.(counties.find(({ code }) => code === chosen)?.name)}
         />
     );
 }

@@ -30,11 +30,15 @@ const gift = z.object({
     id,
     kind: choice("Kind", names.GIFT_KINDS),
     source: choice("From", names.GIFT_SOURCES),
-    giver: words("The giver's name", text(100, "Enter the name")).optional(),
+    giver: words("The giver's name", text(100, "Enter the name"), {
+        hint: "They will sign a short letter.",
+    }).optional(),
     amount: money("Amount"),
     deposited: yesNo("Is it already in an account that you listed?"),
 });
 const isForSale = ({ plan }: Answers): boolean => plan === "pending_sale";
+const isRental = (home: Answers): boolean =>
+    home.occupancy === "investment" && !isForSale(home) && Boolean(home.rentPerMonth);
 const ownedProperty = z.object({
     id,
     address: addressAnywhere,
@@ -42,11 +46,12 @@ const ownedProperty = z.object({
     occupancy: choice("How it is used", names.OCCUPANCIES),
     plan: choice("Your plan for it", names.PROPERTY_PLANS),
     rentPerMonth: moneyOrZero("Rent received a month", {
-        hint: ({ here }) => (here.occupancy === "primary" ? "If you will let it" : ""),
+        hint: ({ here }) =>
+            here.occupancy === "primary" ? "Only if you will move out and rent it" : "",
         when: ({ here }) => here.occupancy && here.occupancy !== "second_home" && !isForSale(here),
     }).default(0),
     saleProceeds: moneyOrZero("What the sale will bring", {
-        hint: "After its mortgage and costs, if it is under contract",
+        hint: "After its mortgage and costs. Leave it blank until there is a contract.",
         when: ({ here }) => isForSale(here),
     }).optional(),
     costsPerMonth: moneyOrZero("Tax, insurance and dues a month").default(0),
@@ -59,7 +64,8 @@ export const assets = z.object({
         when: (context) => isPurchase(context) && context.all.property?.address,
         reopens: true,
     }).default(0),
-    sellerCredit: moneyOrZero("The seller's credit toward closing costs", {
+    sellerCredit: moneyOrZero("Seller's credit", {
+        hint: "What the seller has agreed to pay toward your closing costs",
         when: (context) => isPurchase(context) && context.all.property?.address,
     }).optional(),
     gifts: cards("gift or grant", gift, {
@@ -71,21 +77,26 @@ export const assets = z.object({
         "Real estate owned, other than the one refinanced",
     ),
     landlordForAYear: yesNo("Have you been a landlord for a year or more?", {
-        when: ({ here, all }) =>
-            earnsRent(all.property ?? {}) ||
-            here.properties?.some(({ occupancy }: Answers) => occupancy === "investment"),
+        heading: "Rental experience",
+        hint: "If not, rent counts only up to that home's own payment.",
+        when: ({ here, all: { property = {} } }) =>
+            (earnsRent(property) && property.rentPerMonth) || here.properties?.some(isRental),
     }).optional(),
 });
 
 const isCard = ofKind("revolving");
 const isBorrowed = ofKind("revolving", "installment", "student");
+const PAYMENT_HINTS: Record<string, string | undefined> = {
+    revolving: "The minimum. If blank, 5% of the balance counts.",
+    student: "Enter 0 if nothing is due now.",
+};
 const debt = z.object({
     id,
     kind: choice("Kind of debt", names.DEBT_KINDS),
     creditor: words("Paid to", text(100, "Enter who is paid")),
     balance: moneyOrZero("Balance", { when: isBorrowed, needed: "Enter what is owed" }).optional(),
     payment: moneyOrZero("Payment a month", {
-        hint: (debt) => (isCard(debt) ? "The minimum. If blank, 5% of the balance counts." : ""),
+        hint: ({ here }) => PAYMENT_HINTS[here.kind],
         needed: (debt) => !isCard(debt) && "Enter the monthly payment",
     }).optional(),
     paymentsLeft: count("Payments left", 1, 600, {
@@ -100,6 +111,8 @@ const debt = z.object({
 export const debts = z.object({
     debts: cards("debt", debt, { page: "debts" }),
     childCarePerMonth: moneyOrZero("Child care a month", {
+        heading: "Household",
+        hint: "A VA loan counts it as a debt.",
         when: ({ all: { property, people } }) =>
             property?.program === "va" &&
             (people?.borrower?.dependents || people?.coBorrower?.dependents),

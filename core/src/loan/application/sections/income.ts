@@ -2,6 +2,7 @@ import { z } from "zod";
 import { amountOrLoss, text } from "../../../api/fields";
 import * as names from "../choices";
 import {
+    type Answers,
     ask,
     asking,
     between,
@@ -31,6 +32,7 @@ const position = {
     since: month("Started"),
     until: month("Left", { unless: "Still working there?" }).nullable().default(null),
 };
+const goesOn = ({ until = null }: Answers): boolean => until === null;
 const workPhone = phone("Work phone").optional();
 const employment = z.object({
     id,
@@ -46,8 +48,10 @@ const employment = z.object({
     overtimePerYear: moneyOrZero("Overtime a year").default(0),
     bonusPerYear: moneyOrZero("Bonus a year").default(0),
     commissionPerYear: moneyOrZero("Commission a year").default(0),
-    variablePayYearBefore: moneyOrZero("Those three together, the year before", {
-        when: ({ here }) => here.overtimePerYear || here.bonusPerYear || here.commissionPerYear,
+    variablePayYearBefore: moneyOrZero("Such extra pay the year before", {
+        hint: "Overtime, bonus and commission together. A lender looks at two years.",
+        when: ({ here }) =>
+            goesOn(here) && (here.overtimePerYear || here.bonusPerYear || here.commissionPerYear),
     }).optional(),
     phone: workPhone,
 });
@@ -60,7 +64,10 @@ const business = z.object({
     profitPerYear: asking("moneyOrLoss", amountOrLoss)("Profit a year", {
         hint: "That share, after expenses, as on the last tax return. A loss takes a minus sign.",
     }),
-    profitYearBefore: asking("moneyOrLoss", amountOrLoss)("Profit the year before").optional(),
+    profitYearBefore: asking("moneyOrLoss", amountOrLoss)("Profit the year before", {
+        hint: "A lender looks at two years. Leave it blank if the business is newer.",
+        when: ({ here }) => goesOn(here),
+    }).optional(),
     phone: workPhone,
 });
 const job = z.discriminatedUnion("kind", [employment, business], "Choose one");
@@ -69,12 +76,13 @@ const otherIncome = z.object({
     kind: choice("Kind of income", names.INCOME_KINDS),
     perMonth: money("Amount a month"),
     untaxed: tick("None of it is taxed", {
+        hint: "Untaxed income counts for more.",
         when: ofKind("social_security", "retirement", "disability", "interest_dividends", "other"),
     }).optional(),
-    seasonal: yesNo("Is it seasonal, and has it come for two years?", {
+    seasonal: yesNo("Is it for seasonal work, and has it come two years running?", {
         when: ofKind("unemployment"),
     }).optional(),
-    lasting: yesNo("Has it come for 6 months, with 3 years still to run?", {
+    lasting: yesNo("Has it been paid for 6 months, and will it go on for 3 more years?", {
         when: ofKind("alimony", "child_support"),
     }).optional(),
 });

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { text } from "../../../api/fields";
+import { optionalText, text } from "../../../api/fields";
 import { PROGRAM_NAMES } from "../../kinds";
 import { address, addressFields } from "../addresses";
 import * as names from "../choices";
@@ -15,7 +15,7 @@ import {
     tick,
     words,
 } from "../parts";
-import { STATES } from "../states";
+import { HOME_STATES } from "../states";
 
 export const isPurchase = ({ all }: Context): boolean => all.property?.purpose !== "refinance";
 
@@ -51,41 +51,78 @@ const knowsCosts = ({ here }: Context): unknown =>
 const cost = { page: "costs", heading: "The home", when: knowsCosts };
 const isVa = ({ here }: Context): boolean => here.program === "va";
 const canBeLet = ({ here }: Context): boolean => earnsRent(here);
+
 const area = z.object({
-    state: choice("State", STATES, { page: "address", heading: "Area" }).optional(),
-    county: words("County", z.string().regex(/^\d{3}$/, "Choose a county"), {
-        when: ({ here }) => here.state,
+    state: choice("State", HOME_STATES, {
+        hint: "If you know where you will buy. It sets the typical property tax.",
+        page: "address",
+        heading: "The home",
+        implied: ({ all }) => all.property?.address !== null,
     }).optional(),
+    county: words(
+        "County",
+        z
+            .string()
+            .regex(/^\d{3}$/, "Choose a county")
+            .describe("FIPS code"),
+        {
+            page: "program",
+            printed: ({ here }) => here.countyName ?? `FIPS code ${here.county}`,
+        },
+    ).optional(),
+    countyName: optionalText(100).optional().describe("What copies print for the county"),
 });
 const terms = {
     secondLoan: gate(
-        "Will there be a second loan on the home?",
+        "There will be a second loan on the home",
         {
             kind: choice("Kind of loan", names.SECOND_LOAN_KINDS),
-            amount: money("Its balance, or a credit line's limit", {
+            amount: money("Second loan's amount", {
                 hint: (context) =>
-                    isPurchase(context) ? "It is part of the down payment above." : "",
+                    [
+                        context.here.kind === "credit_line" ? "The line's whole limit." : "",
+                        isPurchase(context) ? "Count it in the down payment above too." : "",
+                    ]
+                        .join(" ")
+                        .trim(),
             }),
-            payment: moneyOrZero("Its payment a month"),
+            payment: moneyOrZero("Second loan's payment a month"),
         },
-        { page: "price", when: ({ here }) => here.secondLoan !== undefined },
+        {
+            page: "price",
+            hint: (context) =>
+                isPurchase(context)
+                    ? "Such as down payment assistance. Most buyers have none."
+                    : "A second mortgage or credit line that stays open after closing",
+        },
     ).optional(),
-    rentPerMonth: moneyOrZero("Rent it will bring a month", {
-        hint: ({ here }) => (here.occupancy === "primary" ? "From the other units" : ""),
-        when: canBeLet,
-    }).optional(),
-    shortTermLet: tick("It is let by the night", { when: canBeLet }).optional(),
     program: choice("Loan program", PROGRAM_NAMES, { page: "program" }),
     vaUse: choice("Your VA benefit", names.VA_USES, {
+        page: "va",
+        hint: "There is no funding fee with VA disability pay, a Purple Heart on active duty, or for an eligible surviving spouse.",
         when: isVa,
         needed: "Choose one",
     }).optional(),
-    householdSize: count("People in the household", 1, 20, { when: isVa }).optional(),
-    squareFeet: count("The home's square feet", 100, 20_000, { when: isVa }).optional(),
+    householdSize: count("People in the household", 1, 20, {
+        hint: "Everyone who will live there, on the loan or not",
+        when: isVa,
+    }).optional(),
+    squareFeet: count("The home's square feet", 100, 20_000, {
+        hint: "It sets what VA allows for upkeep and utilities.",
+        when: isVa,
+    }).optional(),
+    rentPerMonth: moneyOrZero("Rent it will bring a month", {
+        page: "rent",
+        heading: "The home",
+        hint: ({ here }) =>
+            here.occupancy === "primary" ? "From the other units, together" : "Before any costs",
+        when: canBeLet,
+    }).optional(),
+    shortTermLet: tick("It will be rented by the night", { when: canBeLet }).optional(),
     taxPerYear: moneyOrZero("Property tax a year", cost).optional(),
     insurancePerYear: moneyOrZero("Home insurance a year", cost).optional(),
     hoaPerMonth: moneyOrZero("HOA dues a month", cost).optional(),
-    area: ask(area, { when: ({ here }) => here.area !== undefined }).optional(),
+    area: area.optional().describe("Where the home is. With a state, its typical tax is used"),
 };
 const purchase = z.object({
     purpose: ask(z.literal("purchase"), purpose),

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { text } from "../../../api/fields";
+import { optionalText, text } from "../../../api/fields";
 import * as names from "../choices";
 import * as consents from "../consents";
 import {
@@ -65,13 +65,48 @@ const declarations = z.object({
     foreclosureOn: dateOf("foreclosure", "When the foreclosure was completed"),
     bankruptcy: gate("In the last 7 years, have you declared bankruptcy?", {
         chapters: several("Which kind", names.BANKRUPTCY_CHAPTERS),
-        endedOn: month("When it was discharged or dismissed").optional(),
-        dismissed: tick("It was dismissed, not discharged").optional(),
+        endedOn: month("When it was discharged or dismissed", {
+            hint: "Leave it blank if it is still open.",
+        }).optional(),
+        dismissed: tick("It was dismissed, not discharged", {
+            when: ({ here }) => here.chapters?.some((each: string) => /_1[23]$/.test(each)),
+        }).optional(),
     }),
 });
+
+function writeIn(
+    list: string,
+    key: string,
+    label: string,
+    hint?: string,
+): z.ZodOptional<z.ZodString> {
+    return words(label, optionalText(100), {
+        hint,
+        when: ({ here }) => here[list]?.includes(key),
+    }).optional();
+}
 const demographics = z.object({
     ethnicity: several("Ethnicity", names.ETHNICITIES),
+    otherHispanic: writeIn(
+        "ethnicity",
+        "other_hispanic",
+        "Other Hispanic or Latino origin",
+        "Such as Colombian, Dominican or Salvadoran",
+    ),
     race: several("Race", names.RACES),
+    tribe: writeIn("race", "american_indian", "Enrolled or principal tribe"),
+    otherAsian: writeIn(
+        "race",
+        "other_asian",
+        "Other Asian race",
+        "Such as Hmong, Pakistani or Thai",
+    ),
+    otherPacificIslander: writeIn(
+        "race",
+        "other_pacific_islander",
+        "Other Pacific Islander race",
+        "Such as Fijian or Tongan",
+    ),
     sex: several("Sex", names.SEXES),
 });
 

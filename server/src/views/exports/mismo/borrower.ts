@@ -1,7 +1,7 @@
 import type { Applicant } from "@mortgage/core/loan/application/applicants";
 import { isCurrentJob, jobIncome } from "@mortgage/core/loan/application/income";
 import { monthNumber } from "@mortgage/core/loan/application/months";
-import type { Job } from "@mortgage/core/loan/application/schema";
+import type { Job, OtherIncome } from "@mortgage/core/loan/application/schema";
 import type { Day } from "@mortgage/core/time/days";
 import * as codes from "./codes";
 import { addressTree, contactPoints } from "./contacts";
@@ -13,13 +13,22 @@ function firstOf(month: string | null | undefined): Day | undefined {
     return month ? `${month}-01` : undefined;
 }
 
-function incomeItem(links: Links, type: string, perMonth: number, employer?: Labelled): Tree {
+type Earned = Pick<OtherIncome, "perMonth" | "untaxed" | "seasonal">;
+
+function incomeItem(
+    links: Links,
+    type: string,
+    { perMonth, untaxed, seasonal }: Earned,
+    employer?: Labelled,
+): Tree {
     return {
         ...links.label("CURRENT_INCOME_ITEM", employer && { EMPLOYER: [employer["@xlink:label"]] }),
         CURRENT_INCOME_ITEM_DETAIL: {
             CurrentIncomeMonthlyTotalAmount: money(perMonth),
             EmploymentIncomeIndicator: employer !== undefined,
+            IncomeFederalTaxExemptIndicator: untaxed,
             IncomeType: type,
+            SeasonalIncomeIndicator: seasonal,
         },
     };
 }
@@ -32,7 +41,7 @@ function payItems(links: Links, job: Job, employer: Labelled): Tree[] {
             : { Base: base, Overtime: overtime, Bonus: bonus, Commissions: commission };
     return Object.entries(parts)
         .filter(([, perMonth]) => perMonth > 0)
-        .map(([type, perMonth]) => incomeItem(links, type, perMonth, employer));
+        .map(([type, perMonth]) => incomeItem(links, type, { perMonth }, employer));
 }
 
 function employerTree(job: Job, isMain: boolean): Tree {
@@ -70,9 +79,7 @@ function work(
             ...labelled.flatMap(({ job, label }) =>
                 isCurrentJob(job) ? payItems(links, job, label) : [],
             ),
-            ...otherIncome.map(({ kind, perMonth }) =>
-                incomeItem(links, codes.INCOME[kind], perMonth),
-            ),
+            ...otherIncome.map((each) => incomeItem(links, codes.INCOME[each.kind], each)),
         ],
         employers: labelled.map(({ job, label }) => ({
             ...label,

@@ -2,13 +2,14 @@ import { type AddressAnywhere, isAbroad } from "@mortgage/core/loan/application/
 import { phoneParts } from "@mortgage/core/text/phone";
 import type { Tree } from "./tree";
 
-export function addressTree(address: AddressAnywhere | null): Tree | null {
+export function addressTree(address: AddressAnywhere | null, county?: Tree): Tree | null {
     return (
         address && {
             AddressLineText: address.street,
             AddressUnitIdentifier: address.unit,
             CityName: address.city,
             CountryCode: address.country ?? "US",
+            ...county,
             ...(isAbroad(address)
                 ? { PostalCode: address.postalCode, StateName: address.region }
                 : { PostalCode: address.zip?.replace("-", ""), StateCode: address.state }),

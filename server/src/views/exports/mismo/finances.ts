@@ -1,4 +1,4 @@
-import { DEBT_KINDS } from "@mortgage/core/loan/application/choices";
+import { DEBT_KINDS, STUDENT_PLANS } from "@mortgage/core/loan/application/choices";
 import { debtPayment } from "@mortgage/core/loan/qualifying/debts";
 import { netRent } from "@mortgage/core/loan/qualifying/rents";
 import type {
@@ -39,11 +39,22 @@ function giftTree(gift: Gift): Tree {
     return {
         ASSET_DETAIL: {
             AssetCashOrMarketValueAmount: money(gift.amount),
+            AssetDescription: gift.giver && `From ${gift.giver}`,
             AssetType: codes.GIFT[gift.kind],
             FundsSourceType: codes.GIFT_SOURCE[gift.source],
             EXTENSION: ulad("ASSET_DETAIL", {
                 "ULAD:IncludedInAssetAccountIndicator": gift.deposited,
             }),
+        },
+    };
+}
+
+function proceedsTree({ address, saleProceeds }: OwnedProperty): Tree {
+    return {
+        ASSET_DETAIL: {
+            AssetCashOrMarketValueAmount: money(saleProceeds),
+            AssetDescription: `Sale of ${address.street}`,
+            AssetType: "PendingNetSaleProceedsFromRealEstateAssets",
         },
     };
 }
@@ -87,9 +98,10 @@ function mortgageTree({ mortgage, isSubject, plan }: Estate): Tree {
 }
 
 function liabilityTree(debt: Debt): Tree {
+    const plan = debt.studentPlan && STUDENT_PLANS[debt.studentPlan];
     return {
         LIABILITY_DETAIL: {
-            LiabilityDescription: DEBT_KINDS[debt.kind],
+            LiabilityDescription: [DEBT_KINDS[debt.kind], plan].filter(Boolean).join(": "),
             LiabilityMonthlyPaymentAmount: money(debtPayment(debt)),
             LiabilityPayoffStatusIndicator: debt.paidOffAtClosing,
             LiabilityRemainingTermMonthsCount: debt.paymentsLeft,
@@ -115,14 +127,19 @@ export function financeTrees(
     application: Application,
     borrowers: string[],
 ): Record<"ASSET" | "LIABILITY" | "EXPENSE", Tree[]> {
-    const { accounts, gifts } = application.assets;
+    const { accounts, gifts, properties } = application.assets;
+    const sales = properties.filter(
+        ({ plan, saleProceeds }) => plan === "pending_sale" && saleProceeds !== undefined,
+    );
     const theirs = (kind: string, tree: Tree, ties = {}): Tree => ({
         ...links.label(kind, { ROLE: borrowers, ...ties }),
         ...tree,
     });
-    const ASSET = [...accounts.map(accountTree), ...gifts.map(giftTree)].map((tree) =>
-        theirs("ASSET", tree),
-    );
+    const ASSET = [
+        ...accounts.map(accountTree),
+        ...gifts.map(giftTree),
+        ...sales.map(proceedsTree),
+    ].map((tree) => theirs("ASSET", tree));
     const LIABILITY: Tree[] = [];
     const EXPENSE: Tree[] = [];
     for (const estate of estatesOf(application)) {
@@ -134,6 +151,11 @@ export function financeTrees(
     for (const debt of application.debts.debts) {
         if (codes.DEBT[debt.kind].expense) EXPENSE.push(theirs("EXPENSE", expenseTree(debt)));
         else LIABILITY.push(theirs("LIABILITY", liabilityTree(debt)));
+    }
+    const childCare = application.debts.childCarePerMonth;
+    if (childCare) {
+        const care = { ExpenseMonthlyPaymentAmount: money(childCare), ExpenseType: "ChildCare" };
+        EXPENSE.push(theirs("EXPENSE", care));
     }
     return { ASSET, LIABILITY, EXPENSE };
 }

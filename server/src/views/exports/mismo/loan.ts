@@ -3,27 +3,34 @@ import { FIGURES, programYears } from "@mortgage/core/finance/programs/programs"
 import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
 import { unitsOf } from "@mortgage/core/loan/application/choices";
+import { placeOf } from "@mortgage/core/loan/application/figures";
 import type { Application, Property } from "@mortgage/core/loan/application/schema";
+import { isCashOut } from "@mortgage/core/loan/qualifying/deal";
 import { qualify, type Setting } from "@mortgage/core/loan/qualifying/qualify";
 import type { Day } from "@mortgage/core/time/days";
 import * as codes from "./codes";
+import { commentTrees } from "./comments";
 import { addressTree } from "./contacts";
 import { money, type Tree } from "./tree";
 
 export function subjectTree(property: Property): Tree {
     const { type, price } = property;
+    const { state, county } = placeOf({ property });
+    const place = { CountyCode: county, CountyName: county && property.area?.countyName };
     const isCondo = type === "condo";
     return {
-        ADDRESS: addressTree(property.address),
+        ADDRESS: addressTree(property.address, place) ?? { ...place, StateCode: state },
         PROJECT: isCondo ? { PROJECT_DETAIL: { ProjectLegalStructureType: "Condominium" } } : null,
         PROPERTY_DETAIL: {
             AttachmentType:
                 type === "townhouse" ? "Attached" : type === "single_family" ? "Detached" : null,
             ConstructionMethodType: type === "manufactured" ? "Manufactured" : "SiteBuilt",
             FinancedUnitCount: unitsOf(type),
+            GrossLivingAreaSquareFeetNumber: property.squareFeet,
             PropertyEstimatedValueAmount: money(price),
             PropertyInProjectIndicator: isCondo,
             PropertyUsageType: codes.USAGE[property.occupancy],
+            RentalEstimatedGrossMonthlyRentAmount: money(property.rentPerMonth),
         },
         SALES_CONTRACTS: {
             SALES_CONTRACT: {
@@ -66,11 +73,12 @@ function housingExpenses(
     estimate: LoanEstimate,
     priced: boolean,
 ): Tree[] {
-    const { taxPerYear, insurancePerYear } = application.property;
+    const { taxPerYear, insurancePerYear, secondLoan } = application.property;
     const [home] = applicantsOf(application)[0].residences;
     const present = { [home.housing === "rent" ? "Rent" : "FirstMortgagePITI"]: home.costPerMonth };
     const proposed = {
         FirstMortgagePrincipalAndInterest: priced ? estimate.principalAndInterest : 0,
+        OtherMortgageLoanPrincipalAndInterest: secondLoan?.payment,
         MIPremium: priced ? estimate.mortgageInsurance : 0,
         RealEstateTax: priced || taxPerYear ? estimate.tax : 0,
         HomeownersInsurance: priced || insurancePerYear ? estimate.insurance : 0,
@@ -82,10 +90,29 @@ function housingExpenses(
     ];
 }
 
-function vaTree({ vaUse }: Property): Tree {
+function vaTree({ vaUse, householdSize }: Property): Tree {
     return {
         PreviousVAHomeLoanIndicator: vaUse === "exempt" ? null : vaUse === "later",
         VAFundingFeeExemptionType: vaUse === "exempt" ? "CompletelyExempt" : "NotExempt",
+        VAHouseholdSizeCount: householdSize,
+    };
+}
+
+function cashOutType(cashOut: number, loan: number): string {
+    if (isCashOut(cashOut, loan)) return "CashOut";
+    return cashOut > 0 ? "LimitedCashOut" : "NoCashOut";
+}
+
+export function secondLoanTree({ secondLoan }: Property): Tree | null {
+    if (!secondLoan) return null;
+    const { kind, amount, payment } = secondLoan;
+    const isLine = kind === "credit_line";
+    return {
+        "@LoanRoleType": "RelatedLoan",
+        HELOC: isLine ? { HELOC_RULE: { HELOCMaximumBalanceAmount: money(amount) } } : null,
+        LOAN_DETAIL: { HELOCIndicator: isLine },
+        PAYMENT: { PAYMENT_RULE: { InitialPrincipalAndInterestPaymentAmount: money(payment) } },
+        TERMS_OF_LOAN: { LienPriorityType: "SecondLien", NoteAmount: money(amount) },
     };
 }
 
@@ -120,6 +147,7 @@ export function loanTree(
                         MIAndFundingFeeFinancedAmount:
                             estimate && money(estimate.loanAmount - estimate.baseLoan),
                         MIAndFundingFeeTotalAmount: money(estimate?.upfrontFee),
+                        SellerPaidClosingCostsAmount: money(assets.sellerCredit),
                     },
                 },
             },
@@ -129,6 +157,7 @@ export function loanTree(
         HOUSING_EXPENSES: estimate && {
             HOUSING_EXPENSE: housingExpenses(application, estimate, priced),
         },
+        LOAN_COMMENTS: { LOAN_COMMENT: commentTrees(application) },
         LOAN_DETAIL: {
             ApplicationReceivedDate: signedOn,
             BalloonIndicator: false,
@@ -151,7 +180,7 @@ export function loanTree(
         },
         REFINANCE: refinance && {
             RefinanceCashOutAmount: money(refinance.cashOut),
-            RefinanceCashOutDeterminationType: refinance.cashOut > 0 ? "CashOut" : "NoCashOut",
+            RefinanceCashOutDeterminationType: cashOutType(refinance.cashOut, amount),
         },
         TERMS_OF_LOAN: {
             BaseLoanAmount: money(amount),

@@ -4,7 +4,7 @@ import type { Deal } from "../deal";
 import { borrowerParty } from "./borrower";
 import { contactPoints } from "./contacts";
 import { financeTrees } from "./finances";
-import { loanTree, subjectTree } from "./loan";
+import { loanTree, secondLoanTree, subjectTree } from "./loan";
 import { Links, toXml, type Tree } from "./tree";
 
 function licensedAs(role: string, nmls: string | null): Tree {
@@ -52,7 +52,12 @@ function dealTree(deal: Deal): Tree {
         COLLATERALS: { COLLATERAL: { SUBJECT_PROPERTY: subjectTree(application.property) } },
         EXPENSES: { EXPENSE },
         LIABILITIES: { LIABILITY },
-        LOANS: { LOAN: loanTree(deal.loanId, application, deal.setting, signedOn) },
+        LOANS: {
+            LOAN: [
+                loanTree(deal.loanId, application, deal.setting, signedOn),
+                secondLoanTree(application.property),
+            ],
+        },
         PARTIES: { PARTY: [...parties, ...originators(deal)] },
         RELATIONSHIPS: { RELATIONSHIP: links.relationships },
     };

@@ -43,7 +43,7 @@ function genderOf(sex: Demographics["sex"]): string {
 }
 
 /** Only what was ticked: a category is never inferred from one of its details. */
-export function monitoringTree({ ethnicity, race, sex }: Demographics): Tree {
+export function monitoringTree({ ethnicity, race, sex, ...written }: Demographics): Tree {
     const ethnicities = ethnicity.map((answer) => codes.ETHNICITY[answer]);
     return {
         GOVERNMENT_MONITORING_DETAIL: {
@@ -61,6 +61,8 @@ export function monitoringTree({ ethnicity, race, sex }: Demographics): Tree {
         HMDA_ETHNICITY_ORIGINS: {
             HMDA_ETHNICITY_ORIGIN: ethnicities.map(({ detail }) => ({
                 HMDAEthnicityOriginType: detail,
+                HMDAEthnicityOriginTypeOtherDescription:
+                    detail === "Other" ? written.otherHispanic : null,
             })),
         },
         HMDA_RACES: {
@@ -68,11 +70,21 @@ export function monitoringTree({ ethnicity, race, sex }: Demographics): Tree {
                 HMDA_RACE_DESIGNATIONS: {
                     HMDA_RACE_DESIGNATION: {
                         EXTENSION: ulad("HMDA_RACE_DESIGNATION", {
+                            "ULAD:HMDARaceDesignationOtherAsianDescription":
+                                answer === "other_asian" ? written.otherAsian : null,
+                            "ULAD:HMDARaceDesignationOtherPacificIslanderDescription":
+                                answer === "other_pacific_islander"
+                                    ? written.otherPacificIslander
+                                    : null,
                             "ULAD:HMDARaceDesignationType": codes.RACE[answer].detail,
                         }),
                     },
                 },
-                HMDA_RACE_DETAIL: { HMDARaceType: codes.RACE[answer].category },
+                HMDA_RACE_DETAIL: {
+                    HMDARaceType: codes.RACE[answer].category,
+                    HMDARaceTypeAdditionalDescription:
+                        answer === "american_indian" ? written.tribe : null,
+                },
             })),
         },
         EXTENSION: ulad("GOVERNMENT_MONITORING", {

@@ -1,0 +1,39 @@
+import { applicable } from "@mortgage/core/loan/application/applicable";
+import { type ApplicationDraft, type Step, STEPS } from "@mortgage/core/loan/application/steps";
+import { promptsOf } from "@mortgage/core/loan/qualifying/prompts";
+import { findGaps, type Gap } from "@mortgage/core/loan/application/gaps";
+import { type Standing, standingOf } from "@mortgage/core/loan/qualifying/standing";
+import { useMemo } from "react";
+import { useApiQuery } from "@/data/api/queries";
+import { drafts } from "../storage/drafts";
+import { useSetting } from "./useSetting";
+
+export function completeSteps(steps: readonly { step: Step; complete: boolean }[]): Step[] {
+    return steps.flatMap(({ step, complete }) => (complete ? step : []));
+}
+
+/** This phone can still hold the draft of a loan that went in, and that is told no verdict. */
+function useIsSubmitted(): boolean {
+    const id = drafts.useStore(({ value }) => value.loanId);
+    const query = useApiQuery("GET /loans/:id", { params: { id: id ?? "" }, enabled: id !== null });
+    return Boolean(query.data?.submittedAt);
+}
+
+/** Null until all but the declarations are done: a verdict on less would mislead either way. */
+export function useDraftStanding(answers: ApplicationDraft, done: Step[]): Standing | null {
+    const setting = useSetting(answers, done.length < STEPS.length);
+    const isKnown = !useIsSubmitted() && STEPS.every((step) => step === 6 || done.includes(step));
+    return useMemo(
+        () => (isKnown ? standingOf(applicable(answers), setting) : null),
+        [isKnown, answers, setting],
+    );
+}
+
+export function usePrompts(answers: ApplicationDraft, done: Step[]): Gap[] {
+    const setting = useSetting(answers, done.length < STEPS.length);
+    return useIsSubmitted() ? [] : promptsOf(applicable(answers), setting, done);
+}
+
+export function useGaps(answers: ApplicationDraft): Gap[] {
+    return findGaps(applicable(answers), useSetting().today);
+}
