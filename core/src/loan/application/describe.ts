@@ -63,7 +63,7 @@ function inWords(asked: Asked): string {
 }
 
 /** Two of one first name go by their parts. */
-function headingOf({ all: { people }, who, heading = "" }: Asked): string {
+function headingOf({ all: { people = {} }, who, heading = "" }: Asked): string {
     if (!who) return heading.replace(/^./, (first) => first.toUpperCase());
     const differ = people.borrower?.firstName !== people.coBorrower?.firstName;
     const part = who === "borrower" ? "Borrower" : "Co-borrower";
