@@ -1,4 +1,6 @@
+import type { Gap } from "@mortgage/core/loan/application/gaps";
 import { type ApplicationDraft, STEPS, WHO } from "@mortgage/core/loan/application/steps";
+import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { useIsFocused } from "@react-navigation/native";
 import History from "lucide-react-native/icons/history";
 import { type ReactElement, useState } from "react";
@@ -59,10 +61,23 @@ function ReuseOffer(): ReactElement | null {
 
 function Gaps({ answers, page }: { answers: ApplicationDraft; page: Page }): ReactElement {
     const prompts = usePrompts(answers, completeSteps(stepsOf(currentDraft())));
-    const gaps = [...prompts, ...useGaps(answers)].filter(({ path }) => pageAsking([page], path));
+    const isHere = ({ path }: Gap): boolean => pageAsking([page], path) !== undefined;
+    const gaps = useGaps(answers);
+    const program = answers.property?.program;
     return (
         <>
-            {gaps.map(({ message }) => (
+            {program &&
+                prompts
+                    .filter(isHere)
+                    .map(({ message }) => (
+                        <Banner
+                            key={message}
+                            tone="warn"
+                            title={PROGRAM_NAMES[program]}
+                            message={message}
+                        />
+                    ))}
+            {gaps.filter(isHere).map(({ message }) => (
                 <Banner key={message} tone="warn" message={message} />
             ))}
         </>
