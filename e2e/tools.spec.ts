@@ -143,14 +143,13 @@ test("an agent checks what a client can afford, and goes on to compare", async (
     await tap(page, /^The most each program allows/);
     await fill(page, { "Living expenses a month": "4800", "Home price": "300000" });
     const check = page.getByTestId("price-check");
-    await expect(check).toContainText(/Not yet.*Less debt a month\$337/);
+    await expect(check).toContainText(/A stretch.*Less debt a month\$337.*FHA 30-yearFits/);
     await expectDisclaimer(page);
     await checkScreen(page, "Affordability");
     await page.getByRole("slider").fill("200000");
     await expect(check).toContainText("Yes, it fits");
     await expect(page.getByText(/^A comfortable price is \$224,/)).toBeVisible();
 
-    await tap(page, /^Rate, tax and insurance/);
     await field(page, "Credit score").evaluate((box) => box.scrollIntoView({ block: "end" }));
     await fill(page, { "Credit score": "9" });
     const fault = page.getByText("Enter a whole number from 300 to 850");
@@ -160,13 +159,14 @@ test("an agent checks what a client can afford, and goes on to compare", async (
     await expect(fault).toBeInViewport({ ratio: 1 });
     await fill(page, { "Credit score": "" });
 
-    const fha = page.getByRole("button", { name: /^FHA 30-year/ });
-    const [, payment] = /(\$[\d,]+) a month/.exec(await fha.innerText())!;
+    const fha = page.getByRole("button", { name: /^FHA 30-year, Usual/ });
+    const [, payment] = /(\$[\d,]+) a month/.exec((await fha.getAttribute("aria-label"))!)!;
     await fha.click();
+    await tap(page, "Compare loans at this price");
     await expect(page.getByRole("button", { name: `FHA ${payment} a month` })).toBeVisible();
     await tap(page, /^FHA 30-year/);
     await expect(button(page, "Schedule of FHA")).toBeVisible();
-    await expect(page.getByText("Apply with this")).toHaveCount(0);
+    await expect(page.getByText("Apply with th")).toHaveCount(0);
 });
 
 test("a borrower fills in affordability from their own application", async ({ people, open }) => {

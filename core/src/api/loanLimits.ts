@@ -7,7 +7,7 @@ import { pageOf } from "./fields";
 const NO_STATE = "Give the state's two letters";
 const NO_COUNTY = "Give the county's three-digit code, such as 053";
 
-const state = z
+export const twoLetterState = z
     .string(NO_STATE)
     .overwrite(stateCode)
     .regex(/^[A-Z]{2}$/, NO_STATE);
@@ -34,12 +34,12 @@ export type LimitFile = z.infer<typeof limitFileSchema>;
 export const loanLimitRoutes = {
     "GET /loan-limits": {
         summary: "A county's limits for one to four units, or null where no loaded file has it",
-        query: z.object({ state, county: countyCode }),
+        query: z.object({ state: twoLetterState, county: countyCode }),
         response: countyLimitsSchema,
     },
     "GET /loan-limits/counties": {
         summary: "All of a state's loaded counties by name, each with its limits",
-        query: z.object({ state }),
+        query: z.object({ state: twoLetterState }),
         response: pageOf(countySchema),
     },
     "GET /loan-limits/files": {

@@ -1,21 +1,30 @@
 import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { isTree, withCardIds } from "@mortgage/core/loan/application/cardIds";
 import { findChanges } from "@mortgage/core/loan/application/changes";
 import { total } from "@mortgage/core/loan/application/income";
-import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
-import { loanFigures } from "@mortgage/core/loan/application/figures";
+import {
+    applicantKeys,
+    type ApplicationDraft,
+    STEP_KEYS,
+    STEPS,
+} from "@mortgage/core/loan/application/steps";
+import { loanFigures, placeOf } from "@mortgage/core/loan/application/figures";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
+import { valueAt } from "@mortgage/core/text/typed";
+import { randomUUID } from "expo-crypto";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import { confirm } from "@/components/confirm";
+import { toast } from "@/components/toast";
 import { currentAnswers, currentDraft, keepStep } from "./draftAnswers";
 import { drafts, type Prefill } from "./storage/drafts";
 
 function withPrefill(
     answers: ApplicationDraft,
-    { downPayment, ...terms }: Prefill,
+    { downPayment, purpose, program, price }: Prefill,
 ): ApplicationDraft {
-    const property = { ...answers.property, ...terms };
-    if (terms.purpose === "purchase") return { ...answers, property: { ...property, downPayment } };
-    const balance = total([terms.price, -downPayment]);
+    const property = { ...answers.property, purpose, program, price };
+    if (purpose === "purchase") return { ...answers, property: { ...property, downPayment } };
+    const balance = total([price, -downPayment]);
     // A draft that already splits this amount into balance and cash out keeps its split.
     if (loanFigures({ property }).amount === balance) return { ...answers, property };
     const currentLoan = { ...property.currentLoan, balance };
@@ -48,6 +57,49 @@ function mayReplace(answers: ApplicationDraft, next: ApplicationDraft): Promise<
     });
 }
 
+/** The offered answers, without any that would stand against one already given. */
+function stillOpen(answers: ApplicationDraft, offered: ApplicationDraft): ApplicationDraft {
+    const { steps } = currentDraft();
+    const { state } = placeOf(answers);
+    const isElsewhere = state && state !== (offered.property?.area?.state ?? state);
+    const hasIncome = applicantKeys(answers).some((who) => {
+        const { jobs = [], otherIncome = [] } = answers.income?.[who] ?? {};
+        return jobs.length + otherIncome.length > 0;
+    });
+    // A step that was passed with no card has answered "none".
+    return {
+        property: isElsewhere ? undefined : offered.property,
+        people: offered.people,
+        income: hasIncome || steps[3]?.passed ? undefined : offered.income,
+        debts: answers.debts?.debts?.length || steps[5]?.passed ? undefined : offered.debts,
+    };
+}
+
+function withBlanksFilled(given: unknown, offered: unknown): unknown {
+    if (offered === undefined) return given;
+    if (Array.isArray(offered)) return [...((given as unknown[]) ?? []), ...offered];
+    if (!isTree(offered)) return given ?? offered;
+    const filled = Object.entries(offered)
+        .map(([key, inner]) => [key, withBlanksFilled(valueAt(given, [key]), inner)])
+        .filter(([, inner]) => inner !== undefined);
+    return { ...(given as object), ...Object.fromEntries(filled) };
+}
+
+/** A signed draft takes none, since any change would undo its signature. */
+function takeAnswers(offered: ApplicationDraft): void {
+    const answers = currentAnswers();
+    if (applicantKeys(answers).some((who) => answers.statements?.[who]?.signature)) return;
+    const open = withCardIds(stillOpen(answers, offered), undefined, () => randomUUID());
+    const filled = withBlanksFilled(answers, open) as ApplicationDraft;
+    for (const step of STEPS.filter((each) => open[STEP_KEYS[each]])) keepStep(step, filled);
+    const cards = [open.income && "income", open.debts && "debts"].filter(Boolean).join(" and ");
+    if (cards)
+        toast({
+            title: `The loan, and your ${cards}, are filled in`,
+            body: "Each card needs a few details.",
+        });
+}
+
 /** Puts a calculator's loan into step 1. Where that would replace an answer, it asks first. */
 export async function takePrefill(): Promise<void> {
     const { prefill } = currentDraft();
@@ -60,6 +112,7 @@ export async function takePrefill(): Promise<void> {
         findChanges(1, answers, next).some(({ before }) => before !== null);
     if (replaces && !(await mayReplace(answers, next))) return;
     keepStep(1, withPrefill(currentAnswers(), prefill));
+    if (prefill.answers) takeAnswers(prefill.answers);
     const place = { step: 1, page: "purpose" } as const;
     void drafts.update((draft) => ({ ...draft, place, generation: draft.generation + 1 }));
 }

@@ -1,8 +1,8 @@
 import { monthlyHomeCosts, type PaymentParts, paymentParts } from "../programs/housing";
 import type { AffordInputs } from "../calculators/inputs";
-import { monthlyPmi } from "../programs/insurance";
+import { monthlyPmi, typicalPmiRate } from "../programs/insurance";
 import { type Cents, toCents, toDollars } from "../money/cents";
-import { FIGURES, ratioOf, type Ratios } from "../programs/programs";
+import { FIGURES, ratioOf } from "../programs/programs";
 import { monthlyPercentOf, percentOf } from "../money/rounding";
 import { levelPayment } from "../schedules/schedule";
 import { highestPassing } from "../money/search";
@@ -37,10 +37,11 @@ export interface Budget {
     binding: "housing" | "total";
 }
 
-/** The house payment that a pair of ratios allows. Debts can make it negative. */
-export function budgetOf(inputs: AffordInputs, ratios: Ratios = FIGURES.guideline.ratios): Budget {
+/** The house payment that the two ratios allow. Debts can make it negative. */
+export function budgetOf(inputs: AffordInputs): Budget {
+    const { ratios } = FIGURES.guideline;
     const income = toCents(inputs.incomePerMonth);
-    const housing = ratios.housing === null ? Infinity : percentOf(income, ratios.housing);
+    const housing = percentOf(income, ratios.housing);
     const total = percentOf(income, ratios.total) - toCents(inputs.debtsPerMonth ?? 0);
     return { payment: Math.min(housing, total), binding: total < housing ? "total" : "housing" };
 }
@@ -49,17 +50,29 @@ function loanAt(inputs: AffordInputs, price: number): Cents {
     return Math.max(toCents(price) - toCents(inputs.downPayment ?? 0), 0);
 }
 
+export function pmiRateAt(inputs: AffordInputs, price: number): number | undefined {
+    const { mortgageInsuranceRate, pmiByScore, creditScore, years, downPayment = 0 } = inputs;
+    if (mortgageInsuranceRate !== undefined || !pmiByScore) return mortgageInsuranceRate;
+    const program = years > FIGURES.pmi.shortTermYears ? "conventional30" : "conventional15";
+    return typicalPmiRate({
+        program,
+        creditScore,
+        price: toCents(price),
+        down: toCents(downPayment),
+    });
+}
+
 export function paymentAt(inputs: AffordInputs, price: number): PaymentParts {
     const loan = loanAt(inputs, price);
     return paymentParts(
         levelPayment(loan, inputs.rate, inputs.years * 12),
-        monthlyPmi(loan, toCents(price), inputs.mortgageInsuranceRate),
+        monthlyPmi(loan, toCents(price), pmiRateAt(inputs, price)),
         { ...monthlyHomeCosts(inputs), tax: monthlyPercentOf(toCents(price), inputs.taxRate ?? 0) },
     );
 }
 
 /** What income leaves for a house payment after debts and living expenses. */
-function spareIncome(inputs: AffordInputs): Cents {
+export function spareIncome(inputs: AffordInputs): Cents {
     const { incomePerMonth, debtsPerMonth = 0, expensesPerMonth = 0 } = inputs;
     return toCents(incomePerMonth) - toCents(debtsPerMonth) - toCents(expensesPerMonth);
 }
@@ -84,20 +97,12 @@ export function purchaseAt(inputs: AffordInputs, price: number): Purchase {
     };
 }
 
-/** The highest whole-dollar price whose payment, in dollars, is within the budget; or 0. */
-export function highestPrice(
-    budget: Cents,
-    downPayment: number,
-    paymentOf: (price: number) => number,
-): number {
+/** The highest whole-dollar price whose payment is within the budget; or 0. */
+export function maxPriceOf(inputs: AffordInputs, budget = budgetOf(inputs).payment): number {
     if (budget <= 0) return 0;
     // No loan beyond this fits, even free of interest over the longest term.
-    const ceiling = Math.ceil(downPayment + toDollars((budget + 1) * 360));
-    return highestPassing(1, ceiling, (price) => toCents(paymentOf(price)) <= budget);
-}
-
-export function maxPriceOf(inputs: AffordInputs, budget = budgetOf(inputs).payment): number {
-    return highestPrice(budget, inputs.downPayment ?? 0, (price) => paymentAt(inputs, price).total);
+    const ceiling = Math.ceil((inputs.downPayment ?? 0) + toDollars((budget + 1) * 360));
+    return highestPassing(1, ceiling, (price) => toCents(paymentAt(inputs, price).total) <= budget);
 }
 
 export function calculateAffordability(inputs: AffordInputs): AffordResult {

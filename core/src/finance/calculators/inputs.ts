@@ -1,5 +1,7 @@
 import { z } from "zod";
 import { amount, amountOrZero, optionalText } from "../../api/fields";
+import { countyCode, twoLetterState } from "../../api/loanLimits";
+import { STATES } from "../../loan/application/states";
 import { PROGRAMS, PURPOSES } from "../../loan/kinds";
 import { toCents } from "../money/cents";
 import { MAX_RATE, TERMS, VA_USES } from "../programs/programs";
@@ -22,6 +24,25 @@ const extra = amountOrZero.optional();
 const buyer = {
     creditScore: wholeNumber(300, 850).optional(),
     firstTimeBuyer: z.boolean().optional(),
+};
+
+const byUnits = z.array(amount).length(4, "Give the limits for one to four units").nullable();
+const limitYear = z.int().nullable();
+
+/** Where the home is. The county's limits are a copy, so that a scenario keeps them. */
+const place = {
+    state: twoLetterState
+        .refine((code) => Object.hasOwn(STATES, code), "Choose a state")
+        .optional(),
+    county: countyCode.optional(),
+    countyLimits: z
+        .object({
+            fha: byUnits,
+            conforming: byUnits,
+            fhaYear: limitYear,
+            conformingYear: limitYear,
+        })
+        .optional(),
 };
 
 export function refuse(context: z.RefinementCtx, path: PropertyKey[], message: string): void {
@@ -97,6 +118,15 @@ export const affordFields = z.object({
     incomePerYear: amount.optional(),
     debtItems: debtItems.optional(),
     ...buyer,
+    pmiByScore: z
+        .boolean()
+        .optional()
+        .describe("With no `mortgageInsuranceRate`, `creditScore` sets it in the maximum price"),
+    veteran: z.boolean().optional(),
+    rural: z.boolean().optional(),
+    /** For VA's residual income. */
+    householdSize: wholeNumber(1, 20).optional(),
+    ...place,
 });
 
 export const affordInputs = affordFields.superRefine((inputs, context) => {

@@ -3,6 +3,7 @@ import { loanLimit } from "../../finance/programs/loanLimits";
 import { familyOf, type Ratios } from "../../finance/programs/programs";
 import { formatPercent } from "../../text/amounts";
 import { unitsOf } from "../application/choices";
+import type { Program } from "../kinds";
 import { type Deal, eligibleLtv, highestLtv, minimumDown, valueOf } from "./deal";
 import { type Finding, finding } from "./findings";
 import { ASSISTED_LTV, RATIO_TIERS, type RatioTiers, SCORES } from "./guidelines";
@@ -129,10 +130,14 @@ export function ratioTiers({
     return { usual, fits: usual, automated: usual, ceiling: usual };
 }
 
+/** VA rounds a ratio to a whole percent. */
+export function isOverRatio(program: Program, ratio: number, limit: number | null): boolean {
+    return (program === "va" ? Math.round(ratio) : ratio) > (limit ?? Infinity);
+}
+
 function judgeRatio(deal: Deal, burden: Burden, which: keyof Ratios): Finding | false {
     const { usual, fits, automated, ceiling } = ratioTiers(deal);
-    const ratio = deal.program === "va" ? Math.round(burden[which]) : burden[which];
-    const isOver = (tier: Ratios): boolean => ratio > (tier[which] ?? Infinity);
+    const isOver = (tier: Ratios): boolean => isOverRatio(deal.program, burden[which], tier[which]);
     if (!isOver(usual)) return false;
     const code = which === "housing" ? "housing_ratio" : "debt_ratio";
     const what = which === "housing" ? "The house payment takes" : "The payment and debts take";

@@ -36,7 +36,7 @@ function federalTaxPerMonth(taxedPerMonth: number, adults: number, children: num
 }
 
 export function residualOf(
-    { draft }: Reading,
+    { draft }: Pick<Reading, "draft">,
     income: Pick<Income, "cash" | "untaxed" | "fromWork">,
     { outgoings, loan, state }: { outgoings: number; loan: number; state?: string },
 ): Residual {

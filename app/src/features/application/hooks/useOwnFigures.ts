@@ -1,25 +1,11 @@
-import { type ApplicationDraft, draftFrom } from "@mortgage/core/loan/application/steps";
-import { qualify, type Setting } from "@mortgage/core/loan/qualifying/qualify";
+import { figuresFrom, type OwnFigures } from "@mortgage/core/finance/afford/affordAnswers";
+import { draftFrom } from "@mortgage/core/loan/application/steps";
 import { accountMay } from "@mortgage/core/loan/rights";
 import { useShallow } from "zustand/react/shallow";
 import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
 import { drafts, stepsOf } from "../storage/drafts";
 import { useSetting } from "./useSetting";
-
-/** Dollars. */
-export interface OwnFigures {
-    incomePerMonth: number;
-    debtsPerMonth: number;
-    downPayment?: number;
-}
-
-function figuresOf(answers: ApplicationDraft, setting: Setting): OwnFigures | null {
-    const { incomePerMonth, debtsPerMonth, downPayment } = qualify(answers, setting);
-    if (incomePerMonth <= 0) return null;
-    const isPurchase = answers.property?.purpose === "purchase";
-    return { incomePerMonth, debtsPerMonth, downPayment: isPurchase ? downPayment : undefined };
-}
 
 /** What the borrower's draft or latest application says. Null until it has some income. */
 export function useOwnFigures(): OwnFigures | null {
@@ -33,7 +19,7 @@ export function useOwnFigures(): OwnFigures | null {
 
     return drafts.useStore(
         useShallow(({ value }) =>
-            figuresOf(draftFrom(value.steps[3] ? stepsOf(value) : (saved?.items ?? [])), setting),
+            figuresFrom(draftFrom(value.steps[3] ? stepsOf(value) : (saved?.items ?? [])), setting),
         ),
     );
 }

@@ -56,6 +56,8 @@ export interface Prefill {
     price: number;
     /** In a refinance, the equity that the new loan leaves. */
     downPayment: number;
+    /** Beside the loan. They only ever fill what is blank. */
+    answers?: ApplicationDraft;
 }
 
 export interface StoredDraft {

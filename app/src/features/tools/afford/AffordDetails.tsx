@@ -1,16 +1,18 @@
 import { type AffordResult, type Purchase } from "@mortgage/core/finance/afford/afford";
+import { type Outlook, outlookAt } from "@mortgage/core/finance/afford/affordFit";
+import { furthest } from "@mortgage/core/finance/afford/affordPrograms";
 import { formatToTheCent, formatWholeDollars } from "@mortgage/core/finance/money/format";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { FIGURES } from "@mortgage/core/finance/programs/programs";
-import { FIRST_TIME_LTV } from "@mortgage/core/loan/qualifying/guidelines";
-import { memo, type ReactElement } from "react";
-import type { AffordInputs } from "@mortgage/core/finance/calculators/inputs";
-import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
+import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
+import { memo, type ReactElement, useState } from "react";
 import Banknote from "lucide-react-native/icons/banknote";
 import ChartPie from "lucide-react-native/icons/chart-pie";
+import FileUser from "lucide-react-native/icons/file-user";
 import Gauge from "lucide-react-native/icons/gauge";
 import Landmark from "lucide-react-native/icons/landmark";
 import TrendingUp from "lucide-react-native/icons/trending-up";
+import { Button } from "@/components/Button";
 import { Fold } from "@/components/Fold";
 import { MenuGroup } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
@@ -19,9 +21,11 @@ import { Txt } from "@/components/Txt";
 import { ValueRow } from "@/components/ValueRow";
 import { RatioBars } from "./RatioBars";
 import { PaymentRing } from "../components/PaymentRing";
-import type { AffordForm } from "./affordForm";
+import { useCanApply } from "../hooks/useCanApply";
+import type { AffordForm, Figures } from "./affordForm";
 import { Levers } from "./Levers";
 import { PriceCheck } from "./PriceCheck";
+import { type Choose, type Chosen, ProgramSheet } from "./ProgramSheet";
 import { ProgramTable } from "./ProgramTable";
 
 const { housing, total } = FIGURES.guideline.ratios;
@@ -49,24 +53,28 @@ function LeftOver({ dollars }: { dollars: number }): ReactElement {
     );
 }
 
-function CashToClose({ purchase }: { purchase: Purchase }): ReactElement {
-    const { cashToClose, closingCosts, downPayment, price } = purchase;
-    const leastDown = 100 - FIRST_TIME_LTV;
-    const isLittleDown = downPayment < (price * leastDown) / 100;
-    const littleDown = isLittleDown ? `, with under ${leastDown}% down` : "";
+function CashToClose({
+    purchase,
+    outlook,
+}: {
+    purchase: Purchase;
+    outlook: Outlook;
+}): ReactElement {
+    const { cashToClose, closingCosts, downPayment } = purchase;
+    const needed = outlook.obstacle?.kind === "cash" && outlook.obstacle.downPayment;
     return (
         <Fold
             icon={Banknote}
-            tone={isLittleDown ? "warn" : "good"}
+            tone={needed ? "warn" : "good"}
             title="Cash to close"
-            detail={formatWholeDollars(cashToClose) + littleDown}
+            detail={formatWholeDollars(cashToClose) + (needed ? ", with too little down" : "")}
         >
             <Stack gap="sm">
                 <ValueRow label="Down payment" value={formatWholeDollars(downPayment)} />
                 <ValueRow label="Closing costs" value={formatWholeDollars(closingCosts)} />
-                {isLittleDown && (
+                {needed && (
                     <Txt variant="detail" tone="warn">
-                        {`That is under ${leastDown}% down, which only VA and USDA loans allow.`}
+                        {`A loan at this price needs ${formatDollars(Math.ceil(needed))} down.`}
                     </Txt>
                 )}
             </Stack>
@@ -74,11 +82,27 @@ function CashToClose({ purchase }: { purchase: Purchase }): ReactElement {
     );
 }
 
-interface AffordDetailsProps {
-    inputs: AffordInputs;
-    result: AffordResult;
-    sheet: RateSheet;
-    form: AffordForm;
+/** The headline's price where a program takes it, or else the most that is comfortable in any. */
+function loanToApplyFor({ inputs, result, sheet }: Figures): Chosen | undefined {
+    const { fits } = outlookAt(result.comfortablePrice ?? result.maxPrice, inputs, sheet);
+    const fit = fits.find(({ verdict }) => verdict === "fits");
+    return fit ? { fit } : furthest("comfortable", inputs, sheet);
+}
+
+function ApplyButton({
+    onChoose,
+    ...figures
+}: Figures & { onChoose: Choose }): ReactElement | null {
+    const loan = loanToApplyFor(figures);
+    if (!loan) return null;
+    return (
+        <Button
+            kind="tinted"
+            icon={FileUser}
+            label="Apply with these figures"
+            onPress={() => onChoose(loan)}
+        />
+    );
 }
 
 export const AffordDetails = memo(function AffordDetails({
@@ -86,8 +110,12 @@ export const AffordDetails = memo(function AffordDetails({
     result,
     sheet,
     form,
-}: AffordDetailsProps): ReactElement {
+}: Figures & { form: AffordForm }): ReactElement {
+    const [chosen, setChosen] = useState<Chosen>();
+    const canApply = useCanApply();
     const purchase = result.atMaxPrice;
+    const outlook = outlookAt(result.maxPrice, inputs, sheet);
+    const most = furthest("most", inputs, sheet)?.fit.deal;
     return (
         <>
             {purchase && (
@@ -108,7 +136,7 @@ export const AffordDetails = memo(function AffordDetails({
                                 <LeftOver dollars={purchase.leftPerMonth} />
                             )}
                         </Fold>
-                        <CashToClose purchase={purchase} />
+                        <CashToClose purchase={purchase} outlook={outlook} />
                         <Fold
                             icon={Gauge}
                             title="What sets the limit"
@@ -124,24 +152,33 @@ export const AffordDetails = memo(function AffordDetails({
             )}
             <Section quiet title="Go further">
                 <MenuGroup>
-                    <PriceCheck parent={form} inputs={inputs} maxPrice={result.maxPrice} />
+                    <Fold
+                        icon={Landmark}
+                        title="The most each program allows"
+                        detail={
+                            most
+                                ? `Up to ${formatDollars(most.price)}, with ${PROGRAM_NAMES[most.program]}`
+                                : "None yet. See what each needs"
+                        }
+                    >
+                        <ProgramTable inputs={inputs} sheet={sheet} onChoose={setChosen} />
+                    </Fold>
+                    <PriceCheck parent={form} {...{ inputs, result, sheet }} onChoose={setChosen} />
                     <Fold
                         icon={TrendingUp}
                         tone="good"
                         title="What would help"
                         detail="How each change moves the price"
                     >
-                        <Levers inputs={inputs} />
-                    </Fold>
-                    <Fold
-                        icon={Landmark}
-                        title="The most each program allows"
-                        detail="Conventional, FHA, VA and more"
-                    >
-                        <ProgramTable inputs={inputs} sheet={sheet} />
+                        <Levers inputs={inputs} isHeld={outlook.verdict === "does_not_fit"} />
                     </Fold>
                 </MenuGroup>
             </Section>
+            {canApply && <ApplyButton {...{ inputs, result, sheet }} onChoose={setChosen} />}
+            <ProgramSheet
+                {...{ chosen, inputs, sheet, canApply }}
+                onClose={() => setChosen(undefined)}
+            />
         </>
     );
 });

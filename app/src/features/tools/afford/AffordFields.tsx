@@ -1,5 +1,8 @@
+import { pmiRateAt } from "@mortgage/core/finance/afford/afford";
+import type { OwnFigures } from "@mortgage/core/finance/afford/affordAnswers";
 import { sumDebts } from "@mortgage/core/finance/calculators/inputs";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { typicalTaxRate } from "@mortgage/core/finance/programs/propertyTax";
 import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { accountMay } from "@mortgage/core/loan/rights";
 import { formatPercent } from "@mortgage/core/text/amounts";
@@ -12,9 +15,10 @@ import { MenuGroup } from "@/components/MenuGroup";
 import { Button } from "@/components/Button";
 import { Chips } from "@/components/Chips";
 import { Columns } from "@/components/Columns";
-import { asNumber, CheckField, MoneyField, TextField } from "@/components/form";
+import { asNumber, CheckField, IntegerField, MoneyField, TextField } from "@/components/form";
 import { Row, Stack } from "@/components/Stack";
 import { useOwnFigures } from "@/features/application/hooks/useOwnFigures";
+import { PlaceFields } from "@/features/places/components/PlaceFields";
 import { useUser } from "@/data/session/session";
 import { SPACE } from "@/theme/tokens";
 import {
@@ -24,7 +28,7 @@ import {
     RateAndTermFields,
     UpkeepFields,
 } from "../components/fields";
-import type { AffordForm } from "./affordForm";
+import { type AffordForm, useAffordability } from "./affordForm";
 import { useFaultsInside } from "../hooks/useFaultsInside";
 
 type Props = { form: AffordForm };
@@ -38,12 +42,18 @@ const PERIODS = [
 function FillFromApplication({ form }: Props): ReactElement | null {
     const own = useOwnFigures();
     if (!own) return null;
-    function fill({ incomePerMonth, debtsPerMonth, downPayment }: NonNullable<typeof own>): void {
-        form.setValue("incomePeriod", "month");
-        form.setValue("income", incomePerMonth);
-        form.setValue("itemised", false);
-        form.setValue("debtsPerMonth", debtsPerMonth);
-        if (downPayment !== undefined) form.setValue("downPayment", downPayment);
+    function fill({ incomePerMonth, ...rest }: OwnFigures): void {
+        const county = rest.state && { county: rest.county ?? null };
+        const values = {
+            ...rest,
+            ...county,
+            income: incomePerMonth,
+            incomePeriod: "month",
+            itemised: false,
+        };
+        for (const [name, value] of Object.entries(values))
+            if (value !== undefined) form.setValue(name as "income", value as never);
+        form.recheck("income", "change");
     }
     return (
         <Button
@@ -122,18 +132,24 @@ function DebtsAndDownPayment({ form }: Props): ReactElement {
     );
 }
 
-function LivingExpenses({ form }: Props): ReactElement {
-    const held = useFaultsInside(form, ["expensesPerMonth"]);
-    const expenses = asNumber(useWatch({ control: form.control, name: "expensesPerMonth" }));
+function Buyer({ form }: Props): ReactElement {
+    const held = useFaultsInside(form, ["expensesPerMonth", "creditScore", "householdSize"]);
+    const [expenses, score, firstHome, veteran, rural] = useWatch({
+        control: form.control,
+        name: ["expensesPerMonth", "creditScore", "firstTimeBuyer", "veteran", "rural"],
+    });
+    const said = [
+        asNumber(expenses) && `${formatDollars(asNumber(expenses)!)} a month`,
+        asNumber(score) && `Score ${score}`,
+        firstHome && "First home",
+        veteran && "Veteran",
+        rural && "Rural",
+    ];
     return (
         <Fold
             {...held}
-            title="Living expenses"
-            detail={
-                expenses
-                    ? `${formatDollars(expenses)} a month`
-                    : "Add them to find a comfortable price"
-            }
+            title="Living expenses and credit"
+            detail={said.filter(Boolean).join(" · ") || "Also first home, veteran or rural"}
         >
             <MoneyField
                 optional
@@ -142,7 +158,57 @@ function LivingExpenses({ form }: Props): ReactElement {
                 label="Living expenses a month"
                 hint="Income tax, food, child care, savings: all but housing and debts"
             />
+            <CreditScoreField form={form} />
+            <Stack gap="xs">
+                <CheckField
+                    form={form}
+                    name="firstTimeBuyer"
+                    label="First home"
+                    hint="No home owned in the last three years"
+                />
+                <CheckField form={form} name="rural" label="Rural home" hint="Counts USDA loans" />
+                <CheckField
+                    form={form}
+                    name="veteran"
+                    label="Veteran, serving or a surviving spouse"
+                    hint="Counts VA loans"
+                />
+            </Stack>
+            {(veteran || form.check().problems?.householdSize) && (
+                <IntegerField
+                    optional
+                    form={form}
+                    name="householdSize"
+                    label="People in the household"
+                    hint="VA wants more left each month for more people. One if left blank."
+                />
+            )}
         </Fold>
+    );
+}
+
+/** Its hint gives the rate that the score brings at the maximum price. */
+function ScoredPmiField({ form }: Props): ReactElement {
+    const { inputs, result } = useAffordability() ?? {};
+    const usual =
+        inputs && pmiRateAt({ ...inputs, mortgageInsuranceRate: undefined }, result!.maxPrice);
+    return <PmiField form={form} usual={usual} />;
+}
+
+function Place({ form, state }: Props & { state?: string }): ReactElement {
+    const typical = typicalTaxRate(state ?? "");
+    return (
+        <PlaceFields
+            optional
+            form={form}
+            stateName="state"
+            countyName="county"
+            hint={
+                typical === undefined
+                    ? "Fills in its typical property tax"
+                    : `Property tax there is typically ${formatPercent(typical)}`
+            }
+        />
     );
 }
 
@@ -155,8 +221,8 @@ function Assumptions({ form, sheet }: Props & { sheet: RateSheet }): ReactElemen
         "insurancePerYear",
         "hoaPerMonth",
         "mortgageInsuranceRate",
-        "creditScore",
     ]);
+    const state = useWatch({ control: form.control, name: "state" }) || undefined;
     const [rate, years, taxRate, insurance] = useWatch({
         control: form.control,
         name: ["rate", "years", "taxRate", "insurancePerYear"],
@@ -167,19 +233,13 @@ function Assumptions({ form, sheet }: Props & { sheet: RateSheet }): ReactElemen
         <Fold
             {...held}
             title="Rate, tax and insurance"
-            detail={`${years} years at ${formatPercent(rate)}${example}, ${formatPercent(taxRate)} tax, ${formatDollars(insurance)} insurance`}
+            detail={`${years} years at ${formatPercent(rate)}${example}, ${formatPercent(taxRate)} tax${state ? ` in ${state}` : ""}, ${formatDollars(insurance)} insurance${state ? "" : ". Choose a state"}`}
         >
             <RateAndTermFields form={form} sheet={sheet} />
+            <Place form={form} state={state} />
             <PriceShareFields form={form} />
             <UpkeepFields form={form} />
-            <PmiField form={form} />
-            <CreditScoreField form={form} />
-            <CheckField
-                form={form}
-                name="firstTimeBuyer"
-                label="First home"
-                hint="No home owned in the last three years"
-            />
+            <ScoredPmiField form={form} />
         </Fold>
     );
 }
@@ -202,7 +262,7 @@ export function AffordFields({ form, sheet }: Props & { sheet: RateSheet }): Rea
                 />
             )}
             <MenuGroup>
-                <LivingExpenses form={form} />
+                <Buyer form={form} />
                 <Assumptions form={form} sheet={sheet} />
             </MenuGroup>
         </>

@@ -3,6 +3,7 @@ import type { AffordInputs } from "@mortgage/core/finance/calculators/inputs";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
 import { FIGURES, ratioOf } from "@mortgage/core/finance/programs/programs";
+import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -18,24 +19,9 @@ import { useTextScale } from "@/device/accessibility/textSize";
 import { NO_FIGURE } from "../calculators";
 import { type AffordForm, useAffordability } from "./affordForm";
 import { RATIO_SCALE } from "./RatioBars";
+import { type Headline, headlineOf } from "./wording";
 
-const { housing: HOUSING_LIMIT, total: LIMIT } = FIGURES.guideline.ratios;
-
-function remarkOn(result: AffordResult, price?: number): string {
-    const { affordable, binding, comfortablePrice, maxPayment, maxPrice } = result;
-    if (!affordable) {
-        return maxPayment > 0
-            ? "Insurance and HOA dues take the whole payment."
-            : `Debts already take ${LIMIT}% of income or more.`;
-    }
-    if (price && price > maxPrice) return `The ${formatDollars(price)} home is over it.`;
-    if (comfortablePrice === 0) return "But living expenses leave no room for it.";
-    if (comfortablePrice) return `A comfortable price is ${formatDollars(comfortablePrice)}.`;
-    if (price) return `The ${formatDollars(price)} home fits.`;
-    return binding === "total"
-        ? `That keeps home and debts within ${LIMIT}% of income.`
-        : `That keeps the payment within ${HOUSING_LIMIT}% of income.`;
-}
+const LIMIT = FIGURES.guideline.ratios.total;
 
 function IncomeDial({
     inputs,
@@ -61,7 +47,7 @@ function IncomeDial({
     );
 }
 
-export function AffordStory({ form }: { form: AffordForm }): ReactElement {
+export function AffordStory({ form, sheet }: { form: AffordForm; sheet: RateSheet }): ReactElement {
     const price = asNumber(useWatch({ control: form.control, name: "checkedPrice" }));
     const { inputs, result } = useAffordability() ?? {};
     const name = useWatch({ control: form.control, name: "clientName" })?.trim();
@@ -70,23 +56,17 @@ export function AffordStory({ form }: { form: AffordForm }): ReactElement {
     const isBegun = useWatch({ control: form.control, name: "income", compute: Boolean });
     const scale = useTextScale();
     const purchase = result?.atMaxPrice;
-    const isOutOfReach = result?.affordable === false;
+    const headline: Headline =
+        inputs && result
+            ? headlineOf({ inputs, result, sheet }, buyer, price)
+            : {
+                  label: `${buyer} can afford`,
+                  detail: isBegun ? "Check the figures below." : "Start with the income below.",
+              };
     const whole = (dollars?: number): string =>
         dollars === undefined ? NO_FIGURE : formatWholeDollars(dollars);
     return (
-        <Story
-            testID="headline"
-            label={isOutOfReach ? "Not affordable at these inputs" : `${buyer} can afford`}
-            figure={whole(result?.maxPrice)}
-            tone={isOutOfReach ? "bad" : undefined}
-            detail={
-                result
-                    ? remarkOn(result, price)
-                    : isBegun
-                      ? "Check the figures below."
-                      : "Start with the income below."
-            }
-        >
+        <Story testID="headline" {...headline} figure={whole(result?.maxPrice)}>
             <Row wrap gap="lg" style={styles.picture}>
                 <View style={[styles.part, { flexBasis: 170 * scale }]}>
                     <IncomeDial inputs={inputs} result={result} />
@@ -96,7 +76,10 @@ export function AffordStory({ form }: { form: AffordForm }): ReactElement {
                         label="Maximum payment"
                         value={result ? formatDollars(result.maxPayment) : NO_FIGURE}
                     />
-                    <Stat label="Loan" value={whole(purchase?.loanAmount)} />
+                    <Stat
+                        label="Loan"
+                        value={purchase?.loanAmount === 0 ? "None" : whole(purchase?.loanAmount)}
+                    />
                     <Stat label="Cash to close" value={whole(purchase?.cashToClose)} />
                 </Stack>
             </Row>

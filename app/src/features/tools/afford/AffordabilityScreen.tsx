@@ -1,4 +1,5 @@
 import { amount } from "@mortgage/core/api/fields";
+import { outlookAt } from "@mortgage/core/finance/afford/affordFit";
 import type { AffordInputs } from "@mortgage/core/finance/calculators/inputs";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
@@ -21,12 +22,16 @@ import {
 import { Details } from "../components/Details";
 import { AffordDetails } from "./AffordDetails";
 import { AffordStory } from "./AffordStory";
+import { usePlace } from "./usePlace";
+import { FIGURE_NAMES } from "./wording";
 
-function Live(): ReactElement {
-    const result = useAffordability()?.result;
+function Live({ sheet }: { sheet: RateSheet }): ReactElement {
+    const { inputs, result } = useAffordability() ?? {};
+    const outlook = inputs && result && outlookAt(result.maxPrice, inputs, sheet);
     const figure =
         result && (result.affordable ? formatDollars(result.maxPrice) : "Not affordable");
-    return <LiveFigure label="Maximum price" figure={figure} />;
+    const label = result?.affordable ? FIGURE_NAMES[outlook!.verdict] : FIGURE_NAMES.fits;
+    return <LiveFigure label={label} figure={figure} />;
 }
 
 function LiveDetails(props: { form: AffordForm; sheet: RateSheet }): ReactElement {
@@ -48,12 +53,18 @@ function AffordCalculator({ start, form, isLinked }: AffordCalculatorProps): Rea
     useEffect(() => {
         if (isLinked) setScreenParams({ clientName: undefined, price: undefined });
     }, [isLinked]);
+    const { sheet } = start;
+    const filledIn = usePlace(form, start);
     return (
         <LiveAffordability form={form}>
-            <CalculatorFrame start={start} form={form} live={<Live />}>
-                <AffordStory form={form} />
-                <AffordFields form={form} sheet={start.sheet} />
-                <LiveDetails form={form} sheet={start.sheet} />
+            <CalculatorFrame
+                start={{ ...start, filledIn }}
+                form={form}
+                live={<Live sheet={sheet} />}
+            >
+                <AffordStory form={form} sheet={sheet} />
+                <AffordFields form={form} sheet={sheet} />
+                <LiveDetails form={form} sheet={sheet} />
             </CalculatorFrame>
         </LiveAffordability>
     );

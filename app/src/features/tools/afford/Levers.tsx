@@ -14,10 +14,21 @@ const LABELS: Record<Lever["kind"], (value: number) => string> = {
     higherRate: (rate) => `Rate rises to ${formatPercent(rate)}`,
 };
 
-export function Levers({ inputs }: { inputs: AffordInputs }): ReactElement {
+interface LeversProps {
+    inputs: AffordInputs;
+    /** No program takes the maximum price as it is. */
+    isHeld: boolean;
+}
+
+export function Levers({ inputs, isHeld }: LeversProps): ReactElement {
     const levers = leversOf(inputs);
     return (
         <Stack gap="sm" testID="levers">
+            {isHeld && levers.length > 0 && (
+                <Txt variant="detail" tone="secondary">
+                    These move what the income supports. Each program still has its own limits.
+                </Txt>
+            )}
             {levers.length === 0 && (
                 <Txt variant="detail" tone="secondary">
                     No small change would move it.

@@ -1,47 +1,73 @@
 import { amount } from "@mortgage/core/api/fields";
-import {
-    checkPrice,
-    type Gap,
-    type PriceCheck as Check,
-} from "@mortgage/core/finance/afford/affordAdvice";
-import { formatToTheCent, formatWholeDollars } from "@mortgage/core/finance/money/format";
-import type { AffordInputs } from "@mortgage/core/finance/calculators/inputs";
+import { checkPrice, type Gap } from "@mortgage/core/finance/afford/affordAdvice";
+import { outlookAt } from "@mortgage/core/finance/afford/affordFit";
+import { formatWholeDollars } from "@mortgage/core/finance/money/format";
 import { formatDollars, MAX_AMOUNT } from "@mortgage/core/finance/money/cents";
-import { type ReactElement, useEffect } from "react";
+import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
+import { VERDICT_NAMES } from "@mortgage/core/loan/qualifying/findings";
+import { memo, type ReactElement, useEffect } from "react";
 import { z } from "zod";
 import House from "lucide-react-native/icons/house";
 import { Fold } from "@/components/Fold";
 import { Banner } from "@/components/Banner";
 import { MoneyField, useCheckedValues, useTypedForm } from "@/components/form";
+import { ListCard } from "@/components/ListCard";
+import { MenuGroup } from "@/components/MenuGroup";
 import { Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { ValueRow } from "@/components/ValueRow";
 import { RangeSlider } from "@/device/controls/RangeSlider";
 import { usePalette } from "@/theme/ThemeScope";
-import type { AffordForm } from "./affordForm";
+import { VERDICT_TONES } from "@/features/qualifying/wording";
+import { useTrailing } from "../hooks/useTrailing";
+import type { AffordForm, Figures } from "./affordForm";
+import type { Choose } from "./ProgramSheet";
 import { RatioBars } from "./RatioBars";
+import { verdictOn } from "./wording";
 
 const priceForm = z.object({ price: amount.optional() });
 
 const STEP = 5000;
 const LEAST_RANGE = 400_000;
 
-function Verdict({ check }: { check: Check }): ReactElement {
-    const payment = `${formatToTheCent(check.payment.total)} a month`;
-    if (check.gap) {
-        const over = formatToTheCent(check.gap.overPerMonth);
-        return (
-            <Banner tone="warn" title="Not yet" message={`${payment} is ${over} over the limit.`} />
-        );
-    }
-    if (check.verdict === "tight") {
-        const short = formatWholeDollars(-(check.leftPerMonth ?? 0));
-        const message = `A lender may allow ${payment}, but it leaves living expenses ${short} short.`;
-        return <Banner tone="warn" title="Yes, but it's tight" message={message} />;
-    }
-    const message = `${payment}, with ${formatWholeDollars(check.cashToClose)} in cash at closing.`;
-    return <Banner tone="good" title="Yes, it fits" message={message} />;
+interface CheckedProps extends Omit<Figures, "result"> {
+    price: number;
+    onChoose: Choose;
 }
+
+const Programs = memo(function Programs({
+    price,
+    inputs,
+    sheet,
+    onChoose,
+}: CheckedProps): ReactElement | null {
+    const { fits } = outlookAt(price, inputs, sheet);
+    if (fits.length === 0) return null;
+    return (
+        <Stack gap="sm">
+            <Txt variant="label" level={3}>
+                Which programs would take it
+            </Txt>
+            <MenuGroup>
+                {fits.map((fit) => (
+                    <ListCard
+                        key={fit.deal.program}
+                        title={PROGRAM_NAMES[fit.deal.program]}
+                        marks={[
+                            { label: VERDICT_NAMES[fit.verdict], tone: VERDICT_TONES[fit.verdict] },
+                        ]}
+                        detail={
+                            fit.verdict === "fits"
+                                ? `${formatWholeDollars(fit.estimate.total)} a month`
+                                : fit.findings[0].message
+                        }
+                        onPress={() => onChoose({ fit })}
+                    />
+                ))}
+            </MenuGroup>
+        </Stack>
+    );
+});
 
 function Remedies({ gap }: { gap: Gap }): ReactElement {
     const remedies = [
@@ -52,7 +78,7 @@ function Remedies({ gap }: { gap: Gap }): ReactElement {
     return (
         <Stack gap="sm">
             <Txt variant="label" level={3}>
-                Any one of these would close the gap
+                Any one of these would bring it within the budget
             </Txt>
             {remedies.map(
                 ([label, dollars]) =>
@@ -64,19 +90,38 @@ function Remedies({ gap }: { gap: Gap }): ReactElement {
     );
 }
 
-interface PriceCheckProps {
-    parent: AffordForm;
-    inputs: AffordInputs;
-    maxPrice: number;
+function Checked(props: CheckedProps): ReactElement {
+    const { price, inputs, sheet } = props;
+    const check = checkPrice(inputs, price);
+    const settledPrice = useTrailing(price);
+    return (
+        <Stack gap="lg" testID="price-check">
+            <Banner {...verdictOn(check, outlookAt(price, inputs, sheet))} />
+            <RatioBars purchase={check} />
+            {check.gap && <Remedies gap={check.gap} />}
+            <Programs {...props} price={settledPrice} />
+        </Stack>
+    );
 }
 
-export function PriceCheck({ parent, inputs, maxPrice }: PriceCheckProps): ReactElement {
+interface PriceCheckProps extends Figures {
+    parent: AffordForm;
+    onChoose: Choose;
+}
+
+export function PriceCheck({
+    parent,
+    inputs,
+    result,
+    sheet,
+    onChoose,
+}: PriceCheckProps): ReactElement {
+    const { maxPrice } = result;
     const form = useTypedForm(priceForm, { price: parent.getValues("checkedPrice") });
     const price = useCheckedValues(form)?.price;
     useEffect(() => {
         if (price !== parent.getValues("checkedPrice")) parent.setValue("checkedPrice", price);
     }, [parent, price]);
-    const check = price === undefined ? undefined : checkPrice(inputs, price);
     const range = Math.min(Math.max(maxPrice * 2, LEAST_RANGE), MAX_AMOUNT);
 
     function slideTo(next: number): void {
@@ -103,13 +148,7 @@ export function PriceCheck({ parent, inputs, maxPrice }: PriceCheckProps): React
                 color={usePalette().tones.accent.bar}
                 onChange={slideTo}
             />
-            {check && (
-                <Stack gap="lg" testID="price-check">
-                    <Verdict check={check} />
-                    <RatioBars purchase={check} />
-                    {check.gap && <Remedies gap={check.gap} />}
-                </Stack>
-            )}
+            {price !== undefined && <Checked {...{ price, inputs, sheet, onChoose }} />}
         </Fold>
     );
 }

@@ -1,113 +1,145 @@
-import { type ProgramReach, reachByProgram } from "@mortgage/core/finance/afford/affordPrograms";
-import { highestLtv } from "@mortgage/core/loan/qualifying/deal";
+import {
+    type Bound,
+    type ProgramReach,
+    reachByProgram,
+    type Tier,
+    type TierReach,
+    TIERS,
+} from "@mortgage/core/finance/afford/affordPrograms";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
-import type { AffordInputs } from "@mortgage/core/finance/calculators/inputs";
-import { formatDollars, MAX_AMOUNT } from "@mortgage/core/finance/money/cents";
-import { SCORES } from "@mortgage/core/loan/qualifying/guidelines";
-import { ratioTiers } from "@mortgage/core/loan/qualifying/judge";
-import { type RateSheet, rateSource } from "@mortgage/core/finance/programs/rateSheet";
+import { rateSource } from "@mortgage/core/finance/programs/rateSheet";
 import { ELIGIBILITY } from "@mortgage/core/finance/programs/rules";
-import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
+import { type Program, PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { formatPercent } from "@mortgage/core/text/amounts";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { Fragment, type ReactElement } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
-import { Glyph } from "@/components/Glyph";
+import { Fragment, memo, type ReactElement } from "react";
+import { Pressable } from "react-native";
 import { Divider, Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
-import { keepCalculatorDraft, LINKED_COMPARISON } from "../storage/calculatorDrafts";
-import { navigate } from "@/navigation/navigate";
+import { useTextScale } from "@/device/accessibility/textSize";
 import { layout } from "@/styles/layout";
-import { SPACE, TOUCH_TARGET } from "@/theme/tokens";
-import { valuesForBuyer } from "../compare/compareForm";
+import { themedStyles } from "@/styles/themedStyles";
+import { RADIUS, SPACE, TOUCH_TARGET } from "@/theme/tokens";
+import type { Figures } from "./affordForm";
+import type { Choose } from "./ProgramSheet";
 
-function reasonOf({ program, limitedBy }: ProgramReach, inputs: AffordInputs): string {
-    const { housing, total } = ratioTiers({ program, creditScore: inputs.creditScore }).usual;
-    return {
-        housing: `Housing is held to ${housing}% of income.`,
-        total: `Housing and debts are held to ${total}% of income.`,
-        downPayment: `Needs ${formatPercent(100 - highestLtv(program, inputs))} down.`,
-        loanLimit: "At the loan limit, which varies by county.",
-        creditScore: `Needs a credit score of ${SCORES.fhaLeast}.`,
-    }[limitedBy];
+const TIER_NAMES: Record<Tier, string> = {
+    comfortable: "Comfortable",
+    usual: "Usual",
+    most: "Most",
+};
+
+const BOUND_NAMES: Record<Bound["kind"], string> = {
+    ratio: "Set by ratio",
+    cash: "Set by cash",
+    limit: "Set by limit",
+    score: "Set by score",
+    residual: "Set by residual",
+    expenses: "Set by expenses",
+};
+
+interface TileProps extends TierReach {
+    program: Program;
+    tier: Tier;
+    onChoose: Choose;
 }
 
-function ProgramRow({
-    reach,
-    inputs,
-    sheet,
-}: {
-    reach: ProgramReach;
-    sheet: RateSheet;
-    inputs: AffordInputs;
-}): ReactElement {
-    const { program, maxPrice, payment, rate } = reach;
-    const hasLoan = maxPrice >= (inputs.downPayment ?? 0) + 1 && maxPrice <= MAX_AMOUNT;
-
-    function compare(): void {
-        void keepCalculatorDraft(
-            LINKED_COMPARISON,
-            valuesForBuyer(inputs, program, maxPrice, sheet),
-        );
-        navigate("Compare", { linked: "yes" });
-    }
-
+function Tile({ program, tier, fit, bound, onChoose }: TileProps): ReactElement {
+    const styles = useStyles();
+    const flexBasis = 88 * useTextScale();
+    const price = fit ? formatDollars(fit.deal.price) : "None";
+    const payment = fit && `${formatWholeDollars(fit.estimate.total)} a month`;
+    const reason = bound && BOUND_NAMES[bound.kind];
     return (
         <Pressable
             role="button"
-            disabled={!hasLoan}
-            onPress={compare}
-            style={({ pressed }) => [styles.row, pressed && layout.pressed]}
+            aria-label={[PROGRAM_NAMES[program], TIER_NAMES[tier], price, payment, reason]
+                .filter(Boolean)
+                .join(", ")}
+            disabled={!fit}
+            onPress={() => fit && onChoose({ fit, bound })}
+            style={({ pressed }) => [styles.tile, { flexBasis }, pressed && layout.pressed]}
         >
-            <View style={layout.grow}>
-                <Row spread wrap gap="xs">
-                    <Txt variant="label">{PROGRAM_NAMES[program]}</Txt>
-                    <Txt variant="strong" tabular tone={maxPrice > 0 ? undefined : "secondary"}>
-                        {maxPrice > 0 ? formatDollars(maxPrice) : "None"}
-                    </Txt>
-                </Row>
-                {maxPrice > 0 && (
-                    <Txt variant="detail" tabular>
-                        {`${formatWholeDollars(payment)} a month at ${formatPercent(rate)}`}
-                    </Txt>
-                )}
-                <Txt variant="caption" tone="secondary">
-                    {[reasonOf(reach, inputs), ELIGIBILITY[program]].join(" ").trim()}
-                </Txt>
-            </View>
-            {hasLoan && <Glyph icon={ChevronRight} size={18} />}
+            <Txt variant="caption" tone="secondary">
+                {TIER_NAMES[tier]}
+            </Txt>
+            <Txt variant="label" tabular>
+                {price}
+            </Txt>
+            <Txt variant="caption" tone="secondary">
+                {reason}
+            </Txt>
         </Pressable>
     );
 }
 
-export function ProgramTable({
-    inputs,
-    sheet,
-}: {
-    inputs: AffordInputs;
-    sheet: RateSheet;
-}): ReactElement {
-    return (
-        <Stack gap="sm">
-            <Txt variant="detail" tone="secondary">
-                {`Each has its own rules, so these are ceilings, not targets. Tap one to compare loans at that price. ${rateSource(sheet)}.`}
-            </Txt>
-            {reachByProgram(inputs, sheet).map((reach) => (
-                <Fragment key={reach.program}>
-                    <Divider />
-                    <ProgramRow reach={reach} inputs={inputs} sheet={sheet} />
-                </Fragment>
-            ))}
-        </Stack>
-    );
+/** What sets the most, and whatever would need a closer look there. */
+function notesOn({ program, isOpen, most: { fit, bound } }: ProgramReach): string {
+    const doubts = (fit?.findings ?? [])
+        .filter(({ verdict }) => verdict === "review")
+        .map(({ message }) => message);
+    return [...new Set([!isOpen && ELIGIBILITY[program], bound?.message, ...doubts])]
+        .filter(Boolean)
+        .join(" ");
 }
 
-const styles = StyleSheet.create({
-    row: {
-        flexDirection: "row",
-        alignItems: "center",
-        gap: SPACE.sm,
-        minHeight: TOUCH_TARGET,
-        paddingVertical: SPACE.xs,
-    },
+interface ProgramTableProps extends Omit<Figures, "result"> {
+    onChoose: Choose;
+}
+
+export const ProgramTable = memo(function ProgramTable({
+    inputs,
+    sheet,
+    onChoose,
+}: ProgramTableProps): ReactElement {
+    return (
+        <Stack testID="programs">
+            <Txt variant="detail" tone="secondary">
+                {`Usual is what an underwriter allows by hand, and Most is the ceiling of automated underwriting, not a target. Tap a price for its loan. ${rateSource(sheet)}.`}
+            </Txt>
+            {reachByProgram(inputs, sheet).map((reach) => {
+                const { program, isOpen, most } = reach;
+                const rate = formatPercent(sheet.rates[program]);
+                return (
+                    <Fragment key={program}>
+                        <Divider />
+                        <Stack gap="sm">
+                            <Row spread wrap gap="xs">
+                                <Txt variant="label" level={3}>
+                                    {PROGRAM_NAMES[program]}
+                                </Txt>
+                                <Txt variant="detail" tone={isOpen ? "secondary" : "warn"}>
+                                    {isOpen ? rate : `If eligible, ${rate}`}
+                                </Txt>
+                            </Row>
+                            {most.fit && (
+                                <Row wrap gap="xs" align="stretch">
+                                    {TIERS.map((tier) => (
+                                        <Tile
+                                            key={tier}
+                                            {...reach[tier]}
+                                            {...{ program, tier, onChoose }}
+                                        />
+                                    ))}
+                                </Row>
+                            )}
+                            <Txt variant="caption" tone="secondary">
+                                {(most.fit ? "" : "No loan. ") + notesOn(reach)}
+                            </Txt>
+                        </Stack>
+                    </Fragment>
+                );
+            })}
+        </Stack>
+    );
 });
+
+const useStyles = themedStyles(({ colors }) => ({
+    tile: {
+        flexGrow: 1,
+        minHeight: TOUCH_TARGET,
+        padding: SPACE.sm,
+        borderRadius: RADIUS.field,
+        backgroundColor: colors.surfaceVariant,
+    },
+}));

@@ -4,8 +4,6 @@ import { type CompareInputs, MAX_OPTIONS } from "@mortgage/core/finance/calculat
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs/programs";
 import { type Program, PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
-import { accountMay } from "@mortgage/core/loan/rights";
-import { isFinal } from "@mortgage/core/loan/status";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import { memo, type ReactElement } from "react";
 import Landmark from "lucide-react-native/icons/landmark";
@@ -17,9 +15,8 @@ import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
 import { Txt } from "@/components/Txt";
 import { startDraftWith } from "@/features/application/storage/drafts";
-import { useApiQuery } from "@/data/api/queries";
-import { useUser } from "@/data/session/session";
 import { navigate } from "@/navigation/navigate";
+import { useCanApply } from "../hooks/useCanApply";
 import type { CompareForm } from "./compareForm";
 
 const ABOUT: Record<Program, string> = {
@@ -30,13 +27,6 @@ const ABOUT: Record<Program, string> = {
     usda: "Nothing down, with a small yearly fee.",
     arm5_6: "The rate is fixed for 5 years, then can change every 6 months.",
 };
-
-/** A borrower has one open loan at a time, and can change only a draft. */
-function useCanApply(): boolean {
-    const mayApply = accountMay(useUser(), "apply");
-    const latest = useApiQuery("GET /loans", { enabled: mayApply }).data?.items[0];
-    return mayApply && (!latest || latest.status === "draft" || isFinal(latest.status));
-}
 
 interface LoanActionsProps {
     form: CompareForm;

@@ -54,8 +54,8 @@ interface CalculatorStartProps<Kind, Schema extends FormSchema> {
     scenarioId?: string;
     /** Where its figures are kept between visits, if not under its kind. */
     draftKey?: DraftKey;
-    /** The fields that follow the sheet until they are typed in. */
-    fromSheet: (sheet: RateSheet) => ValuesOf<Schema>;
+    /** The fields that follow the sheet, or the other values, until they are typed in. */
+    fromSheet: (sheet: RateSheet, values?: ValuesOf<Schema>) => ValuesOf<Schema>;
     /** The other values to start from, given what was last here. */
     fresh: (
         kept: (ValuesOf<Schema> & CalculatorDraft) | undefined,
@@ -86,14 +86,15 @@ function Started<Kind extends ScenarioKind, Schema extends FormSchema>({
     const [ownSheet, setOwnSheet] = useState(reopened && (reopened.scenario.sheet ?? today));
     const sheet = ownSheet ?? today;
     const filledIn = useMemo(() => fromSheet(sheet) as FilledIn, [fromSheet, sheet]);
+    const filledInFor = (values: object): FilledIn => fromSheet(sheet, values as never) as FilledIn;
 
     /** Another program may have changed the inputs, and sent the form back as it was. */
     function fromScenario({ form, inputs }: SavedScenario): CalculatorDraft {
         const checked =
-            Array.isArray(form?.typed) && checkTyped(schema, fillIn(form, filledIn)).data;
+            Array.isArray(form?.typed) && checkTyped(schema, fillIn(form, filledInFor(form))).data;
         if (checked && fingerprint(toScenario(checked).inputs) === fingerprint(inputs)) return form;
         const values = reopen(inputs as InputsOf<Kind>, sheet) as object;
-        return { ...values, typed: differingFrom(values, filledIn) };
+        return { ...values, typed: differingFrom(values, filledInFor(values)) };
     }
 
     function fromLastVisit(): CalculatorDraft {
@@ -105,7 +106,10 @@ function Started<Kind extends ScenarioKind, Schema extends FormSchema>({
 
     const [{ values, typed }] = useState(() => {
         const draft = reopened ? fromScenario(reopened.scenario) : fromLastVisit();
-        return { values: fillIn(draft, filledIn) as ValuesOf<Schema>, typed: draft.typed ?? [] };
+        return {
+            values: fillIn(draft, filledInFor(draft)) as ValuesOf<Schema>,
+            typed: draft.typed ?? [],
+        };
     });
 
     const made = reopened?.scenario;

@@ -1,10 +1,10 @@
-import type { AffordResult } from "@mortgage/core/finance/afford/afford";
 import { loanNames } from "@mortgage/core/finance/compare/compare";
 import { formatToTheCent } from "@mortgage/core/finance/money/format";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import type { PaymentResult } from "@mortgage/core/finance/calculators/payment";
 import type { RefinanceResult } from "@mortgage/core/finance/calculators/refinance";
 import { calculate } from "@mortgage/core/finance/calculators/scenario";
+import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/programs/rateSheet";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { memo, type ReactElement } from "react";
@@ -17,6 +17,7 @@ import type { SavedScenario } from "../storage/scenarios";
 import { navigate } from "@/navigation/navigate";
 import { layout } from "@/styles/layout";
 import { SPACE, TOUCH_TARGET } from "@/theme/tokens";
+import { gistOf } from "../afford/wording";
 import { CALCULATORS } from "../calculators";
 
 /** A saved result stands. One that is waiting to sync has none yet. */
@@ -30,12 +31,12 @@ function outcomeOf(scenario: SavedScenario): string {
             const savings = result<RefinanceResult>().monthlySavings;
             return `${savings > 0 ? "Saves" : "Costs"} ${formatDollars(Math.abs(savings))} a month`;
         }
-        case "afford": {
-            const { affordable, maxPrice } = result<AffordResult>();
-            return affordable
-                ? `Up to ${formatDollars(maxPrice)}`
-                : "Not affordable at these inputs";
-        }
+        case "afford":
+            return gistOf({
+                inputs,
+                result: result(),
+                sheet: scenario.sheet ?? EXAMPLE_RATE_SHEET,
+            });
         case "compare":
             return `${formatDollars(inputs.price)}: ${loanNames(inputs.options.map(({ program }) => program)).join(", ")}`;
     }

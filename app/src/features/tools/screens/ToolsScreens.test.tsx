@@ -70,6 +70,7 @@ test("a comparison is read out by row, shared, and handed to the application", a
 test("the native slider's float becomes a round price with a verdict", async () => {
     await show(<AffordabilityScreen />);
     await type("Income before tax", "96k");
+    await type("Down payment", "20k");
     await press(/^Can I afford this one/);
     const slider = await screen.findByLabelText("Price slider");
     fireEvent(slider, "valueChange", 199_999.98);
@@ -208,7 +209,8 @@ describe("a comparison", () => {
         await showKept(<AffordabilityScreen />);
         await type("Income before tax", "96k");
         await press(/^The most each program allows/);
-        await press(/^VA /);
+        await press(/^VA.*, Usual/);
+        await press("Compare loans at this price");
         screen.unmount();
         showScreen(<CompareScreen {...jest.mocked(navigate).mock.lastCall[1]} />);
         await screen.findByText("6.125%, $0 down");
@@ -290,7 +292,8 @@ describe("a scenario that is saved and reopened", () => {
 
         expect(await screen.findByLabelText("Home price")).toHaveDisplayValue("200,000");
         await press(/^The most each program allows/);
-        expect(screen.getAllByText(/a month at/)[0]).toHaveTextContent(/at 6%$/);
+        await press(/^Conventional 30.*, Usual/);
+        expect(screen.getByText("At 6%, with tax and insurance")).toBeVisible();
     });
 
     test("from release 0.1.0 has its figures, and its tax follows the price", async () => {
