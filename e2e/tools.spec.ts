@@ -169,7 +169,24 @@ test("an agent checks what a client can afford, and goes on to compare", async (
     await expect(page.getByText("Apply with th")).toHaveCount(0);
 });
 
-test("a borrower fills in affordability from their own application", async ({ people, open }) => {
+test("affordability's figures go into an application, and come from one", async ({
+    people,
+    open,
+}) => {
+    const starter = await open((await people.team()).borrower, "tools/affordability");
+    await fill(starter, {
+        "Down payment": "40000",
+        "Debt payments a month": "500",
+        "Income before tax": "96000",
+    });
+    await expect(starter.getByText(/^At \$3\d\d,\d{3}$/)).toBeVisible();
+    await tap(starter, "Apply with these figures");
+    await checkScreen(starter, "Affordability");
+    await tap(starter, "Apply with this loan");
+    await expect(
+        starter.getByText("The loan, and your income and debts, are filled in"),
+    ).toBeVisible();
+
     const { borrower } = await people.teamWithLoan({ status: "submitted" });
     const page = await open(borrower, "tools/affordability");
     await tap(page, "Fill in from my application");

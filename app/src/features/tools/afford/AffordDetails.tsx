@@ -115,7 +115,7 @@ export const AffordDetails = memo(function AffordDetails({
     const canApply = useCanApply();
     const purchase = result.atMaxPrice;
     const outlook = outlookAt(result.maxPrice, inputs, sheet);
-    const most = furthest("most", inputs, sheet)?.fit.deal;
+    const most = furthest("most", inputs, sheet)?.fit;
     return (
         <>
             {purchase && (
@@ -157,7 +157,7 @@ export const AffordDetails = memo(function AffordDetails({
                         title="The most each program allows"
                         detail={
                             most
-                                ? `Up to ${formatDollars(most.price)}, with ${PROGRAM_NAMES[most.program]}`
+                                ? `${most.verdict === "fits" ? "Up to" : "Perhaps"} ${formatDollars(most.deal.price)}, with ${PROGRAM_NAMES[most.deal.program]}`
                                 : "None yet. See what each needs"
                         }
                     >

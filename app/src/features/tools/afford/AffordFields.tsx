@@ -223,9 +223,9 @@ function Assumptions({ form, sheet }: Props & { sheet: RateSheet }): ReactElemen
         "mortgageInsuranceRate",
     ]);
     const state = useWatch({ control: form.control, name: "state" }) || undefined;
-    const [rate, years, taxRate, insurance] = useWatch({
+    const [rate, years, taxRate] = useWatch({
         control: form.control,
-        name: ["rate", "years", "taxRate", "insurancePerYear"],
+        name: ["rate", "years", "taxRate"],
     }).map((value) => asNumber(value) ?? 0);
     const example =
         !sheet.updatedAt && rate === sheet.rates.conventional30 ? " (an example rate)" : "";
@@ -233,7 +233,7 @@ function Assumptions({ form, sheet }: Props & { sheet: RateSheet }): ReactElemen
         <Fold
             {...held}
             title="Rate, tax and insurance"
-            detail={`${years} years at ${formatPercent(rate)}${example}, ${formatPercent(taxRate)} tax${state ? ` in ${state}` : ""}, ${formatDollars(insurance)} insurance${state ? "" : ". Choose a state"}`}
+            detail={`${years} years at ${formatPercent(rate)}${example}, ${formatPercent(taxRate)} tax${state ? ` in ${state}` : ". Choose a state"}`}
         >
             <RateAndTermFields form={form} sheet={sheet} />
             <Place form={form} state={state} />

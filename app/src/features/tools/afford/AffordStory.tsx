@@ -41,7 +41,7 @@ function IncomeDial({
                 ratio === undefined ? NO_FIGURE : ratio > 100 ? ">100%" : formatPercent(ratio, 0)
             }
             label={debtsOnly ? "of income on debts" : "of income on home and debts"}
-            detail={`The limit is ${LIMIT}%`}
+            detail={`The guideline is ${LIMIT}%`}
             tone={debtsOnly && result.maxPayment === 0 ? "bad" : "accent"}
         />
     );

@@ -78,7 +78,7 @@ function Remedies({ gap }: { gap: Gap }): ReactElement {
     return (
         <Stack gap="sm">
             <Txt variant="label" level={3}>
-                Any one of these would bring it within the budget
+                Any one of these would close the gap
             </Txt>
             {remedies.map(
                 ([label, dollars]) =>

@@ -77,7 +77,9 @@ function Tile({ program, tier, fit, bound, onChoose }: TileProps): ReactElement 
 function notesOn({ program, isOpen, most: { fit, bound } }: ProgramReach): string {
     const doubts = (fit?.findings ?? [])
         .filter(({ verdict }) => verdict === "review")
-        .map(({ message }) => message);
+        .map(({ code, message }) =>
+            code.endsWith("_ratio") ? "That high, it needs a closer look." : message,
+        );
     return [...new Set([!isOpen && ELIGIBILITY[program], bound?.message, ...doubts])]
         .filter(Boolean)
         .join(" ");

@@ -28,7 +28,7 @@ function RatioBar({
                     <Txt variant="label" tone={tone}>
                         {formatPercent(ratio, 1)}
                     </Txt>
-                    {` of income, limit ${limit}%`}
+                    {` of income, guideline ${limit}%`}
                 </Txt>
             </Row>
             <ProgressBar
