@@ -183,9 +183,7 @@ test("affordability's figures go into an application, and come from one", async 
     await tap(starter, "Apply with these figures");
     await checkScreen(starter, "Affordability");
     await tap(starter, "Apply with this loan");
-    await expect(
-        starter.getByText("The loan, and your income and debts, are filled in"),
-    ).toBeVisible();
+    await expect(starter.getByText("Filled in: the loan, and your income and debts")).toBeVisible();
 
     const { borrower } = await people.teamWithLoan({ status: "submitted" });
     const page = await open(borrower, "tools/affordability");

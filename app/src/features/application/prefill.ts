@@ -95,7 +95,7 @@ function takeAnswers(offered: ApplicationDraft): void {
     const cards = [open.income && "income", open.debts && "debts"].filter(Boolean).join(" and ");
     if (cards)
         toast({
-            title: `The loan, and your ${cards}, are filled in`,
+            title: `Filled in: the loan, and your ${cards}`,
             body: "Each card needs a few details.",
         });
 }

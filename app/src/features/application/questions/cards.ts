@@ -117,7 +117,7 @@ export const CARD_LOOKS: Record<
         icon: CreditCard,
         addLabel: "Add a debt",
         face: (debt: Draft<cards.Debt>) => ({
-            title: debt.creditor ?? "Debt",
+            title: debt.creditor ?? (debt.kind ? names.DEBT_KINDS[debt.kind] : "Debt"),
             detail: joined(
                 debt.kind && names.DEBT_KINDS[debt.kind],
                 debt.paidOffAtClosing && "Paid off at closing",
