@@ -1,7 +1,7 @@
-import { area, clamp, type Point, type Quad, type Size } from "./geometry";
+import { area, type Point, type Quad, type Size } from "./geometry";
 import type { Outline } from "./outlines";
-import { project, projectionOnto } from "./perspective";
-import { pixelAt, type Planes } from "./planes";
+import { project, type Projection, projectionOnto } from "./perspective";
+import { brightnessOf, HUE_WEIGHT, pixelAt, type Planes, PRINT_INK } from "./planes";
 
 /** What speaks for or against an outline being the page. Each is roughly between -1 and 1. */
 export interface Evidence {
@@ -46,201 +46,264 @@ interface Colour {
     yellow: number;
 }
 
-type Rim = Record<
-    "contrast" | "brighter" | "paperIn" | "paperOut" | "lightOut" | "print" | "ruled",
-    number
->;
+/** A pixel's paper, and from 0 to 1 the print on it. */
+interface Sample extends Colour {
+    print: number;
+}
+
+/** What lies along one side, whichever outline it is part of. */
+interface Rim extends Record<"contrast" | "brighter" | "lightOut" | "print" | "ruled", number> {
+    insides: Sample[];
+    outsides: Sample[];
+}
+
+type Spot = { x: number; y: number };
 
 const RIM_SAMPLES = 12;
 const RIM_DEPTH = 4;
 const GRID = 6;
 const PRINT_SPOTS = 120;
-const PRINT_INK = 18;
+const ZOOMS = [0.7, 1, 1.5];
 
 /** Prepares what all outlines of one photo share, and returns the measure of one outline. */
 export function evidenceIn(planes: Planes): (outline: Outline) => Evidence {
     const { width, height } = planes;
     const white = whiteLevel(planes);
     const spots = printSpots(planes, white);
+    const rims = new Map<Point, Map<Point, Rim>>();
+    function rimBetween(from: Point, to: Point): Rim {
+        const known = rims.get(from) ?? new Map<Point, Rim>();
+        const rim = known.get(to) ?? rimOf(from, to, planes);
+        rims.set(from, known.set(to, rim));
+        return rim;
+    }
     return ({ corners, sides }) => {
-        const within = gridWithin(corners, planes);
-        const colour = middleColour(within, planes);
-        const rims = corners.map((from, i) => rimOf(from, corners[(i + 1) % 4], colour, planes));
-        const seenSides = sides.filter((side) => !side.isBorder);
-        const seenRims = rims.filter((_, i) => !sides[i].isBorder);
-        const middle = project(projectionOnto(corners), 0.5, 0.5);
-        return {
-            backing: sum(seenSides, (side) => side.backing) / 4,
-            worstBacking: least(seenSides, (side) => side.backing),
-            endBacking: sum(seenSides, (side) => side.endBacking) / 4,
-            overrun: sum(seenSides, (side) => side.overrun) / 4,
-            contrast: sum(seenRims, (rim) => rim.contrast) / 4,
-            worstContrast: least(seenRims, (rim) => rim.contrast),
-            brighterInside: sum(seenRims, (rim) => rim.brighter) / 4,
-            paperWithin: sum(within, (at) => likeness(at, colour, planes)) / within.length,
-            paperAtRim: sum(rims, (rim) => rim.paperIn) / 4,
-            paperOutside: sum(seenRims, (rim) => rim.paperOut) / 4,
-            paperOutsideWorst: -least(seenRims, (rim) => -rim.paperOut),
+        const projection = projectionOnto(corners);
+        const { within, colour, print } = gridWithin(projection, planes);
+        const middle = project(projection, 0.5, 0.5);
+        const seen = sides.filter((side) => !side.isBorder).length;
+        const worst = seen === 0 ? 0 : Infinity;
+        const found: Evidence = {
+            backing: 0,
+            worstBacking: worst,
+            endBacking: 0,
+            overrun: 0,
+            contrast: 0,
+            worstContrast: worst,
+            brighterInside: 0,
+            paperWithin: likeness(within, colour),
+            paperAtRim: 0,
+            paperOutside: 0,
+            paperOutsideWorst: 0,
             whiteness: (colour.light - Math.hypot(colour.red, colour.yellow) / 2) / white,
-            printEnclosed: sum(spots, (spot) => (encloses(corners, spot) ? 1 : 0)) / PRINT_SPOTS,
-            printDensity: Math.sqrt(sum(within, (at) => printAt(at, planes)) / within.length),
-            printAtRim: sum(rims, (rim) => rim.print) / 4,
-            inkOnSides: sum(seenRims, (rim) => rim.ruled) / 4,
-            whiteOutside: sum(seenRims, (rim) => Math.max(0, rim.lightOut / white) ** 4) / 4,
-            darkerInside: sum(seenRims, (rim) => Math.max(0, -rim.brighter)) / 4,
+            printEnclosed: countEnclosed(corners, spots) / PRINT_SPOTS,
+            printDensity: Math.sqrt(print),
+            printAtRim: 0,
+            inkOnSides: 0,
+            whiteOutside: 0,
+            darkerInside: 0,
             size: Math.log(area(corners) / (width * height)) / 3,
             offCentre: Math.hypot(middle[0] / width - 0.5, middle[1] / height - 0.5),
-            skew: skewOf(corners, planes),
-            borderSides: 1 - seenSides.length / 4,
-            runsThrough: seenSides.length === 2 && sides[0].isBorder === sides[2].isBorder ? 1 : 0,
-            wholePhoto: seenSides.length === 0 ? 1 : 0,
-            printAllOver: seenSides.length === 0 ? spreadOf(spots, planes) : 0,
+            skew: skewOf(projection, planes),
+            borderSides: 1 - seen / 4,
+            runsThrough: seen === 2 && sides[0].isBorder === sides[2].isBorder ? 1 : 0,
+            wholePhoto: seen === 0 ? 1 : 0,
+            printAllOver: seen === 0 ? spreadOf(spots, planes) : 0,
         };
+        sides.forEach((side, i) => {
+            const rim = rimBetween(corners[i], corners[(i + 1) % 4]);
+            found.paperAtRim += likeness(rim.insides, colour) / 4;
+            found.printAtRim += rim.print / 4;
+            if (side.isBorder) return;
+            const paperOut = likeness(rim.outsides, colour);
+            found.backing += side.backing / 4;
+            found.worstBacking = Math.min(found.worstBacking, side.backing);
+            found.endBacking += side.endBacking / 4;
+            found.overrun += side.overrun / 4;
+            found.contrast += rim.contrast / 4;
+            found.worstContrast = Math.min(found.worstContrast, rim.contrast);
+            found.brighterInside += rim.brighter / 4;
+            found.paperOutside += paperOut / 4;
+            found.paperOutsideWorst = Math.max(found.paperOutsideWorst, paperOut);
+            found.inkOnSides += rim.ruled / 4;
+            found.whiteOutside += Math.max(0, rim.lightOut / white) ** 4 / 4;
+            found.darkerInside += Math.max(0, -rim.brighter) / 4;
+        });
+        return found;
     };
 }
 
-function sum<Item>(items: Item[], value: (item: Item) => number): number {
-    let total = 0;
-    for (const item of items) total += value(item);
-    return total;
-}
-
-function least<Item>(items: Item[], value: (item: Item) => number): number {
-    return items.length === 0 ? 0 : Math.min(...items.map(value));
-}
-
-function quantile(values: number[], share: number): number {
-    return Float32Array.from(values).sort()[Math.floor(values.length * share)];
+function quantile(values: Float32Array, share: number): number {
+    return values.sort()[Math.floor(values.length * share)];
 }
 
 function whiteLevel({ paper }: Planes): number {
-    const sample = [];
-    for (let at = 0; at < paper.length; at += 37) sample.push(paper[at]);
+    const sample = new Float32Array(Math.ceil(paper.length / 37));
+    for (let i = 0; i < sample.length; i++) sample[i] = paper[i * 37];
     return Math.max(1, quantile(sample, 0.97));
 }
 
-function printAt(at: number, { ink }: Planes): number {
-    return Math.min(1, ink[at] / (2 * PRINT_INK));
+function sampleAt(at: number, { paper, words }: Planes): Sample {
+    const word = words[at];
+    const light = paper[at];
+    const red = word & 255;
+    const green = (word >> 8) & 255;
+    const print = (light - brightnessOf(word)) / (2 * PRINT_INK);
+    return {
+        light,
+        red: HUE_WEIGHT * (red - green),
+        yellow: HUE_WEIGHT * ((red + green) / 2 - ((word >> 16) & 255)),
+        print: print < 1 ? print : 1,
+    };
 }
 
 /** An even sample of the dark marks that lie on something pale. */
-function printSpots({ ink, paper, yellow, width }: Planes, white: number): Point[] {
-    const marks: number[] = [];
-    for (let at = 0; at < ink.length; at++) {
-        if (ink[at] > PRINT_INK && paper[at] - Math.abs(yellow[at]) / 2 > 0.6 * white)
-            marks.push(at);
+function printSpots({ marks, paper, words, width }: Planes, white: number): Spot[] {
+    const pale: number[] = [];
+    for (let i = 0; i < marks.length; i++) {
+        const at = marks[i];
+        const word = words[at];
+        const yellow = ((word & 255) + ((word >> 8) & 255)) / 2 - ((word >> 16) & 255);
+        if (paper[at] - (HUE_WEIGHT * (yellow < 0 ? -yellow : yellow)) / 2 > 0.6 * white)
+            pale.push(at);
     }
-    const count = Math.min(PRINT_SPOTS, marks.length >> 1);
+    const count = Math.min(PRINT_SPOTS, pale.length >> 1);
     return Array.from({ length: count }, (_, i) => {
-        const at = marks[Math.floor((i * marks.length) / count)];
-        return [at % width, Math.floor(at / width)];
+        const at = pale[Math.floor((i * pale.length) / count)];
+        return { x: at % width, y: Math.floor(at / width) };
     });
 }
 
-function spreadOf(spots: Point[], { width, height }: Size): number {
+function spreadOf(spots: Spot[], { width, height }: Size): number {
     const cells = spots.map(
-        ([x, y]) => Math.floor((y / height) * GRID) * GRID + Math.floor((x / width) * GRID),
+        ({ x, y }) => Math.floor((y / height) * GRID) * GRID + Math.floor((x / width) * GRID),
     );
     return new Set(cells).size / (GRID * GRID);
 }
 
-function encloses(corners: Quad, spot: Point): boolean {
-    for (let i = 0; i < 4; i++) {
-        const a = corners[i];
-        const b = corners[(i + 1) % 4];
-        if ((b[0] - a[0]) * (spot[1] - a[1]) < (b[1] - a[1]) * (spot[0] - a[0])) return false;
+function countEnclosed(corners: Quad, spots: Spot[]): number {
+    const [[x0, y0], [x1, y1], [x2, y2], [x3, y3]] = corners;
+    let count = 0;
+    for (let i = 0, all = spots.length; i < all; i++) {
+        const { x, y } = spots[i];
+        if (
+            (x1 - x0) * (y - y0) >= (y1 - y0) * (x - x0) &&
+            (x2 - x1) * (y - y1) >= (y2 - y1) * (x - x1) &&
+            (x3 - x2) * (y - y2) >= (y3 - y2) * (x - x2) &&
+            (x0 - x3) * (y - y3) >= (y0 - y3) * (x - x3)
+        )
+            count++;
     }
-    return true;
+    return count;
 }
 
-function gridWithin(corners: Quad, { width, height }: Size): number[] {
-    const projection = projectionOnto(corners);
-    const pixels = [];
+const LIGHTS = new Float32Array(GRID * GRID);
+const REDS = new Float32Array(GRID * GRID);
+const YELLOWS = new Float32Array(GRID * GRID);
+
+/** An even spread of samples in an outline, with their middle colour and their mean print. */
+function gridWithin(
+    { a, b, c, d, e, f, g, h }: Projection,
+    planes: Planes,
+): { within: Sample[]; colour: Colour; print: number } {
+    const { width, height } = planes;
+    const within: Sample[] = [];
+    let print = 0;
     for (let i = 0; i < GRID * GRID; i++) {
-        const point = project(projection, ((i % GRID) + 0.5) / GRID, (i + 0.5) / (GRID * GRID));
-        pixels.push(
-            (clamp(point[1], 0, height - 1) | 0) * width + (clamp(point[0], 0, width - 1) | 0),
-        );
+        const u = ((i % GRID) + 0.5) / GRID;
+        const v = (i + 0.5) / (GRID * GRID);
+        const w = g * u + h * v + 1;
+        const x = ((a * u + b * v + c) / w) | 0;
+        const y = ((d * u + e * v + f) / w) | 0;
+        const row = y < 0 ? 0 : y < height ? y : height - 1;
+        const sample = sampleAt(row * width + (x < 0 ? 0 : x < width ? x : width - 1), planes);
+        within.push(sample);
+        print += sample.print;
+        LIGHTS[i] = sample.light;
+        REDS[i] = sample.red;
+        YELLOWS[i] = sample.yellow;
     }
-    return pixels;
+    const colour = {
+        light: quantile(LIGHTS, 0.6),
+        red: quantile(REDS, 0.5),
+        yellow: quantile(YELLOWS, 0.5),
+    };
+    return { within, colour, print: print / within.length };
 }
 
-function middleColour(pixels: number[], { paper, red, yellow }: Planes): Colour {
-    const of = (plane: Float32Array, share: number): number =>
-        quantile(
-            pixels.map((at) => plane[at]),
-            share,
-        );
-    return { light: of(paper, 0.6), red: of(red, 0.5), yellow: of(yellow, 0.5) };
+/** From 0 to 1, on average. Brightness may differ more than hue, since light falls unevenly on a page. */
+function likeness(samples: Colour[], { light, red, yellow }: Colour): number {
+    const leeway = 0.2 * light + 5;
+    const all = samples.length;
+    let total = 0;
+    for (let i = 0; i < all; i++) {
+        const sample = samples[i];
+        const lighter = (sample.light - light) / leeway;
+        const redder = sample.red - red;
+        const yellower = sample.yellow - yellow;
+        total += 1 / (1 + lighter * lighter + (redder * redder + yellower * yellower) / (18 * 18));
+    }
+    return total / (all || 1);
 }
 
-/** From 0 to 1. Brightness may differ more than hue, since light falls unevenly on a page. */
-function likeness(at: number, colour: Colour, { paper, red, yellow }: Planes): number {
-    const light = (paper[at] - colour.light) / (0.2 * colour.light + 5);
-    const hue = ((red[at] - colour.red) ** 2 + (yellow[at] - colour.yellow) ** 2) / 18 ** 2;
-    return 1 / (1 + light * light + hue);
-}
-
-function rimOf(from: Point, to: Point, colour: Colour, planes: Planes): Rim {
-    const { paper, red, yellow } = planes;
+function rimOf(from: Point, to: Point, planes: Planes): Rim {
+    const { abs, sqrt } = Math;
     const dx = to[0] - from[0];
     const dy = to[1] - from[1];
-    const depth = RIM_DEPTH / Math.sqrt(dx * dx + dy * dy);
-    const rim = {
-        contrast: 0,
-        brighter: 0,
-        paperIn: 0,
-        paperOut: 0,
-        lightOut: 0,
-        print: 0,
-        ruled: 0,
-    };
-    let insides = 0;
-    let pairs = 0;
-    for (let i = 0; i < RIM_SAMPLES; i++) {
-        const x = from[0] + (dx * (i + 1)) / (RIM_SAMPLES + 1);
-        const y = from[1] + (dy * (i + 1)) / (RIM_SAMPLES + 1);
-        const inside = pixelAt(planes, x - dy * depth, y + dx * depth);
-        if (inside < 0) continue;
-        insides++;
-        rim.paperIn += likeness(inside, colour, planes);
-        rim.print += printAt(inside, planes);
-        let outside = pixelAt(planes, x + dy * depth, y - dx * depth);
-        if (outside < 0) outside = pixelAt(planes, x + (dy * depth) / 3, y - (dx * depth) / 3);
-        if (outside < 0) continue;
-        pairs++;
-        const light = paper[inside] - paper[outside];
-        const hue = (red[inside] - red[outside]) ** 2 + (yellow[inside] - yellow[outside]) ** 2;
-        const change = Math.sqrt(light * light + hue);
-        rim.contrast += change / (change + 20);
-        rim.brighter += light / (Math.abs(light) + 12);
-        rim.paperOut += likeness(outside, colour, planes);
-        rim.lightOut += paper[outside] - (Math.abs(red[outside]) + Math.abs(yellow[outside])) / 3;
-        rim.ruled += printAt(pixelAt(planes, x, y), planes);
+    const depth = RIM_DEPTH / sqrt(dx * dx + dy * dy);
+    const insides: Sample[] = [];
+    const outsides: Sample[] = [];
+    let contrast = 0,
+        brighter = 0,
+        lightOut = 0,
+        print = 0,
+        ruled = 0;
+    for (let i = 1; i <= RIM_SAMPLES; i++) {
+        const x = from[0] + (dx * i) / (RIM_SAMPLES + 1);
+        const y = from[1] + (dy * i) / (RIM_SAMPLES + 1);
+        const inAt = pixelAt(planes, x - dy * depth, y + dx * depth);
+        if (inAt < 0) continue;
+        const inside = sampleAt(inAt, planes);
+        insides.push(inside);
+        print += inside.print;
+        let outAt = pixelAt(planes, x + dy * depth, y - dx * depth);
+        if (outAt < 0) outAt = pixelAt(planes, x + (dy * depth) / 3, y - (dx * depth) / 3);
+        if (outAt < 0) continue;
+        const outside = sampleAt(outAt, planes);
+        outsides.push(outside);
+        const light = inside.light - outside.light;
+        const red = inside.red - outside.red;
+        const yellow = inside.yellow - outside.yellow;
+        const change = sqrt(light * light + red * red + yellow * yellow);
+        contrast += change / (change + 20);
+        brighter += light / (abs(light) + 12);
+        lightOut += outside.light - (abs(outside.red) + abs(outside.yellow)) / 3;
+        ruled += sampleAt((y | 0) * planes.width + (x | 0), planes).print;
     }
+    const pairs = outsides.length || 1;
     return {
-        contrast: rim.contrast / (pairs || 1),
-        brighter: rim.brighter / (pairs || 1),
-        paperOut: rim.paperOut / (pairs || 1),
-        lightOut: rim.lightOut / (pairs || 1),
-        ruled: rim.ruled / (pairs || 1),
-        paperIn: rim.paperIn / (insides || 1),
-        print: rim.print / (insides || 1),
+        insides,
+        outsides,
+        contrast: contrast / pairs,
+        brighter: brighter / pairs,
+        lightOut: lightOut / pairs,
+        ruled: ruled / pairs,
+        print: print / (insides.length || 1),
     };
 }
 
 /** The cosine of the corner that the shape has in space, under the lens that makes it squarest. */
-function skewOf(corners: Quad, { width, height }: Size): number {
-    const { a, b, d, e, g, h } = projectionOnto(corners);
+function skewOf({ a, b, d, e, g, h }: Projection, { width, height }: Size): number {
     const acrossX = a - (g * width) / 2;
     const acrossY = d - (g * height) / 2;
     const downX = b - (h * width) / 2;
     const downY = e - (h * height) / 2;
-    return least([0.7, 1, 1.5], (zoom) => {
+    const cosines = ZOOMS.map((zoom) => {
         const focus = zoom * Math.max(width, height);
         const product = acrossX * downX + acrossY * downY + g * h * focus * focus;
         const lengths =
             Math.hypot(acrossX, acrossY, g * focus) * Math.hypot(downX, downY, h * focus);
         return Math.abs(product) / lengths;
     });
+    return Math.min(...cosines);
 }

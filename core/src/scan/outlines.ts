@@ -1,7 +1,6 @@
 import type { Edges } from "./edges";
 import { area, clamp, turn, type Point, type Quad } from "./geometry";
 import { crossing, type Line } from "./lines";
-import { pixelAt } from "./planes";
 
 /** A stretch of a line between two corners. */
 export interface Side {
@@ -25,6 +24,14 @@ interface Track extends Line {
     totals: Float32Array;
 }
 
+/** A side that joins two opposite lines. */
+interface Rung {
+    line: number;
+    side: Side;
+    from: Point;
+    to: Point;
+}
+
 const MOST_OUTLINES = 140;
 const SHORTEST_SIDE = 24;
 const LEAST_BACKING = 0.15;
@@ -46,7 +53,11 @@ export function findOutlines(lines: Line[], edges: Edges): Outline[] {
         { nx: 1, ny: 0, offset: 0 },
     ];
     const tracks = [...border, ...lines].map((line, i) => follow(line, edges, i < border.length));
-    const meetings = tracks.map((a) => tracks.map((b) => cornerOf(a, b, edges)));
+    const meetings: (Point | null)[][] = tracks.map(() => []);
+    for (let a = 0; a < tracks.length; a++) {
+        for (let b = 0; b <= a; b++)
+            meetings[b][a] = meetings[a][b] = cornerOf(tracks[a], tracks[b], edges);
+    }
     const known: (Side | null | undefined)[] = new Array(tracks.length ** 3);
     const sideOn = (line: number, from: number, to: number): Side | null => {
         const key = (line * tracks.length + from) * tracks.length + to;
@@ -58,27 +69,28 @@ export function findOutlines(lines: Line[], edges: Edges): Outline[] {
 
     const found: (Outline & { merit: number })[] = [];
     for (let a = 0; a < tracks.length; a++) {
+        const onA = meetings[a];
+        const crossers = tracks.map((_, b) => b).filter((b) => b > a && onA[b]);
         for (let c = a + 1; c < tracks.length; c++) {
-            const rungs = [];
-            for (let b = a + 1; b < tracks.length; b++) {
-                if (meetings[a][b] && meetings[c][b] && sideOn(b, a, c)) rungs.push(b);
+            const onC = meetings[c];
+            const rungs: Rung[] = [];
+            for (let i = 0; i < crossers.length; i++) {
+                const line = crossers[i];
+                const side = onC[line] && sideOn(line, a, c);
+                if (side) rungs.push({ line, side, from: onA[line]!, to: onC[line]! });
             }
-            for (const b of rungs) {
-                for (const d of rungs) {
-                    if (b === d) continue;
-                    if (turn(meetings[a][d]!, meetings[a][b]!, meetings[c][b]!) <= 0) continue;
-                    const first = sideOn(a, d, b);
-                    const third = first && sideOn(c, d, b);
+            for (let i = 0; i < rungs.length; i++) {
+                for (let j = 0; j < i; j++) {
+                    const first = sideOn(a, rungs[j].line, rungs[i].line);
+                    const third = first && sideOn(c, rungs[j].line, rungs[i].line);
                     if (!first || !third) continue;
-                    const corners = [
-                        meetings[a][d],
-                        meetings[a][b],
-                        meetings[c][b],
-                        meetings[c][d],
-                    ];
-                    const sides = [first, sideOn(b, a, c)!, third, sideOn(d, a, c)!];
-                    const merit = meritOf(corners as Quad, sides, width * height);
-                    if (merit > 0) found.push({ corners: corners as Quad, sides, merit });
+                    const isClockwise = turn(rungs[j].from, rungs[i].from, rungs[i].to) > 0;
+                    const b = rungs[isClockwise ? i : j];
+                    const d = rungs[isClockwise ? j : i];
+                    const corners: Quad = [d.from, b.from, b.to, d.to];
+                    const sides = [first, b.side, third, d.side];
+                    const merit = meritOf(corners, sides, width * height);
+                    if (merit > 0) found.push({ corners, sides, merit });
                 }
             }
         }
@@ -103,53 +115,58 @@ function meritOf(corners: Quad, sides: Side[], photoArea: number): number {
 
 function cornerOf(a: Line, b: Line, { width, height }: Edges): Point | null {
     if (Math.abs(a.nx * b.nx + a.ny * b.ny) > SQUAREST_MISS) return null;
-    const [x, y] = crossing(a, b);
-    return Math.max(-x, -y, x - width, y - height) > CORNER_REACH ? null : [x, y];
+    const corner = crossing(a, b);
+    const outside = Math.max(-corner[0], -corner[1], corner[0] - width, corner[1] - height);
+    return outside > CORNER_REACH ? null : corner;
 }
 
-function follow(line: Line, edges: Edges, isBorder: boolean): Track {
-    const { nx, ny, offset } = line;
-    const reach = Math.ceil(Math.hypot(edges.width, edges.height)) + 2 * CORNER_REACH;
+/** Paper curls, so an edge counts a little way off the line too, as long as it runs the same way. */
+function follow({ nx, ny, offset }: Line, edges: Edges, isBorder: boolean): Track {
+    const { width, height, strength, acrossX, acrossY } = edges;
+    const reach = Math.ceil(Math.hypot(width, height)) + 2 * CORNER_REACH;
     const totals = new Float32Array(2 * reach + 1);
-    for (let i = 0; i < 2 * reach; i++) {
-        const x = nx * offset - ny * (i - reach);
-        const y = ny * offset + nx * (i - reach);
-        const isSeen = !isBorder && pixelAt(edges, x, y) >= 0;
-        totals[i + 1] = totals[i] + (isSeen ? strengthNear(x, y, line, edges) : UNSEEN_BACKING);
+    let x = nx * offset + ny * reach;
+    let y = ny * offset - nx * reach;
+    for (let i = 1, total = 0; i <= 2 * reach; i++, x -= ny, y += nx) {
+        const isSeen = !isBorder && x >= 0 && y >= 0 && x < width && y < height;
+        let best = isSeen ? 0 : UNSEEN_BACKING;
+        for (let off = -2; isSeen && off <= 2; off++) {
+            const nearX = x + off * nx;
+            const nearY = y + off * ny;
+            if (nearX < 0 || nearY < 0 || nearX >= width || nearY >= height) continue;
+            const at = (nearY | 0) * width + (nearX | 0);
+            const stands = strength[at];
+            if (stands <= best) continue;
+            let agreement = acrossX[at] * nx + acrossY[at] * ny;
+            agreement *= agreement;
+            agreement *= agreement;
+            const counts = stands * agreement * agreement * (1 - 0.04 * off * off);
+            if (counts > best) best = counts;
+        }
+        totals[i] = total += best;
     }
     return { nx, ny, offset, isBorder, totals };
 }
 
-/** Paper curls, so an edge counts a little way off the line too, as long as it runs the same way. */
-function strengthNear(x: number, y: number, { nx, ny }: Line, edges: Edges): number {
-    let best = 0;
-    for (let off = -2; off <= 2; off++) {
-        const at = pixelAt(edges, x + off * nx, y + off * ny);
-        if (at < 0 || edges.strength[at] <= best) continue;
-        const agreement = (edges.acrossX[at] * nx + edges.acrossY[at] * ny) ** 2;
-        best = Math.max(best, edges.strength[at] * agreement ** 4 * (1 - 0.04 * off * off));
-    }
-    return best;
-}
-
 function sideBetween(track: Track, one: Point, other: Point): Side | null {
     const { nx, ny, totals, isBorder } = track;
-    const middle = (totals.length - 1) / 2;
-    const first = Math.round(middle + one[1] * nx - one[0] * ny);
-    const second = Math.round(middle + other[1] * nx - other[0] * ny);
-    const start = Math.min(first, second);
-    const end = Math.max(first, second);
+    const middle = totals.length / 2;
+    const first = (middle + one[1] * nx - one[0] * ny) | 0;
+    const second = (middle + other[1] * nx - other[0] * ny) | 0;
+    const start = first < second ? first : second;
+    const end = first + second - start;
     if (end - start < SHORTEST_SIDE) return null;
     const backing = (totals[end] - totals[start]) / (end - start);
     if (backing < LEAST_BACKING) return null;
-    const onFrom = (from: number): number => {
-        const at = clamp(from, 0, totals.length - 1 - PAST_END);
-        return (totals[at + PAST_END] - totals[at]) / PAST_END;
-    };
     return {
         isBorder,
         backing,
-        endBacking: (onFrom(start + 1) + onFrom(end - 1 - PAST_END)) / 2,
-        overrun: (onFrom(start - 3 - PAST_END) + onFrom(end + 3)) / 2,
+        endBacking: (onFrom(totals, start + 1) + onFrom(totals, end - 1 - PAST_END)) / 2,
+        overrun: (onFrom(totals, start - 3 - PAST_END) + onFrom(totals, end + 3)) / 2,
     };
+}
+
+function onFrom(totals: Float32Array, from: number): number {
+    const at = clamp(from, 0, totals.length - 1 - PAST_END);
+    return (totals[at + PAST_END] - totals[at]) / PAST_END;
 }

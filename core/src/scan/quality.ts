@@ -1,7 +1,7 @@
 import type { Box } from "./crop";
 import { clamp, inPixels, type Point, type Quad, type Size } from "./geometry";
 import { flatSize, project, projectionOnto } from "./perspective";
-import { brightnessOf, pixelAt, type Pixels } from "./planes";
+import { brightnessOf, pixelAt, type Pixels, wordsOf } from "./planes";
 
 export type PageWarning = "dark" | "blurred";
 
@@ -19,15 +19,14 @@ const SAMPLES = 10;
 
 /** Brightness at an even grid of points in one part of the page, which runs from 0 to 1 each way. */
 function sampler(small: Pixels, corners: Quad): (middle: Point, span: number) => number[] {
-    const brightness = brightnessOf(small);
+    const words = wordsOf(small);
     const projection = projectionOnto(inPixels(corners, small));
     return ([u, v], span) =>
         Array.from({ length: SAMPLES * SAMPLES }, (_, i) => {
             const across = ((i % SAMPLES) + 0.5) / SAMPLES - 0.5;
             const down = (i + 0.5) / (SAMPLES * SAMPLES) - 0.5;
-            return brightness[
-                pixelAt(small, ...project(projection, u + across * span, v + down * span))
-            ];
+            const point = project(projection, u + across * span, v + down * span);
+            return brightnessOf(words[pixelAt(small, point[0], point[1])]);
         });
 }
 
@@ -72,21 +71,42 @@ export function busiestPatch(small: Pixels, corners: Quad, photo: Size): Box {
  * over one pixel as a share of that over four, in the worse direction, since a shake smears only one.
  */
 function sharpnessOf(patch: Pixels): number {
-    const levels = brightnessOf(patch);
     const { width, height } = patch;
-    const shares = [1, width].map((stride) => {
-        let near = 0;
-        let far = 0;
-        for (let y = 0; y < height - FAR_STEP; y++) {
-            for (let at = y * width; at < (y + 1) * width - FAR_STEP; at++) {
-                near += Math.max(0, Math.abs(levels[at + stride] - levels[at]) - NOISE) ** 2;
-                far +=
-                    Math.max(0, Math.abs(levels[at + FAR_STEP * stride] - levels[at]) - NOISE) ** 2;
-            }
+    const words = wordsOf(patch);
+    const levels = new Float32Array(words.length);
+    for (let at = 0, all = words.length; at < all; at++) levels[at] = brightnessOf(words[at]);
+    const across = sharpnessAlong(levels, [height, width], [width, 1]);
+    return Math.min(across, sharpnessAlong(levels, [width, 1], [height, width]));
+}
+
+type Run = [count: number, stride: number];
+
+function sharpnessAlong(
+    levels: Float32Array,
+    [lines, lineStride]: Run,
+    [length, stride]: Run,
+): number {
+    let near = 0,
+        far = 0;
+    for (let line = 0; line < lines - FAR_STEP; line++) {
+        let at = line * lineStride;
+        let first = levels[at],
+            second = levels[(at += stride)],
+            third = levels[(at += stride)],
+            fourth = levels[(at += stride)];
+        for (let left = length - FAR_STEP; left > 0; left--) {
+            const fifth = levels[(at += stride)];
+            const nearChange = (second > first ? second - first : first - second) - NOISE;
+            const farChange = (fifth > first ? fifth - first : first - fifth) - NOISE;
+            if (nearChange > 0) near += nearChange * nearChange;
+            if (farChange > 0) far += farChange * farChange;
+            first = second;
+            second = third;
+            third = fourth;
+            fourth = fifth;
         }
-        return Math.sqrt(near / (far + levels.length));
-    });
-    return Math.min(...shares);
+    }
+    return Math.sqrt(near / (far + levels.length));
 }
 
 /** Darkness comes first: it blurs a photo too, and light cures both. */

@@ -46,7 +46,7 @@ function crestNear(x: number, y: number, { nx, ny }: Line, edges: Edges): Weight
     let best: WeightedPoint | null = null;
     for (let off = -SEARCH; off <= SEARCH; off++) {
         const at = pixelAt(edges, x + off * nx, y + off * ny);
-        if (at < 0) continue;
+        if (at < 0 || edges.strength[at] === 0) continue;
         const agreement = (edges.acrossX[at] * nx + edges.acrossY[at] * ny) ** 4;
         const weight = edges.strength[at] * agreement * (1 - 0.015 * off * off);
         if (weight > (best?.weight ?? 0.2)) {
