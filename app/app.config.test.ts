@@ -79,6 +79,32 @@ test("iOS has only the permissions, links and traffic that the app needs", () =>
     expect(read("ios/Lakeside/Lakeside.entitlements")).toContain("applinks:loans.example.com");
 });
 
+test("other apps can share PDFs and pictures with it, and iOS says why it wants photos", () => {
+    const manifest = read("android/app/src/main/AndroidManifest.xml");
+    for (const action of ["SEND", "SEND_MULTIPLE"]) {
+        const [filter] = manifest.match(`action\\.${action}"[^]*?</intent-filter>`)!;
+        expect(filter.match(/(?<=mimeType=")[^"]+/g)).toEqual(["application/pdf", "image/*"]);
+    }
+    const extension = read("ios/expo-sharing-extension/Info.plist");
+    expect(extension).toMatch(/CFBundleDisplayName<\/key>\s*<string>Lakeside</);
+    expect(extension).toMatch(/com\.adobe\.pdf[^]*public\.image/);
+    for (const target of ["Lakeside", "expo-sharing-extension"])
+        expect(read(`ios/${target}/${target}.entitlements`)).toContain(
+            "group.com.example.homeloans",
+        );
+    // The store refuses an extension whose build number or team is not the app's.
+    const project = read("ios/Lakeside.xcodeproj/project.pbxproj");
+    const settings = project.match(/buildSettings = \{[^}]*expo-sharing-extension\/Info[^}]*/g)!;
+    expect(settings).toHaveLength(2);
+    for (const each of settings) {
+        expect(each).toMatch(/CURRENT_PROJECT_VERSION = "?57/);
+        expect(each).toMatch(/DEVELOPMENT_TEAM = "?AB12CD34EF/);
+    }
+    expect(read("ios/Lakeside/Info.plist")).toMatch(
+        /uses the camera to scan[^]*Lakeside sends only the pictures that you choose/,
+    );
+});
+
 test("iOS starts the app from a scene", () => {
     expect(read("ios/Lakeside/Info.plist")).toContain("<string>EXExpoAppSceneDelegate</string>");
     const delegate = read("ios/Lakeside/AppDelegate.swift");

@@ -7,6 +7,11 @@ const appId = process.env.APP_ID ?? "com.example.homeloans";
 const LOOPBACK = ["localhost", "127.0.0.1"];
 /** Google Play's limit. */
 const HIGHEST_BUILD = 2_100_000_000;
+const SHARED_KINDS = ["application/pdf", "image/*"];
+/** When iOS's share sheet offers the app. Its simpler rules cannot name PDFs. */
+const ANY_PDF_OR_PICTURE = `SUBQUERY(extensionItems, $item, SUBQUERY($item.attachments, $file,
+    ANY $file.registeredTypeIdentifiers UTI-CONFORMS-TO "com.adobe.pdf" ||
+    ANY $file.registeredTypeIdentifiers UTI-CONFORMS-TO "public.image").@count > 0).@count > 0`;
 const BLUE = "#0066FF";
 const FONT_FILES = ["300Light", "400Regular", "600SemiBold", "700Bold"].map(
     (face) => `@expo-google-fonts/manrope/${face}/Manrope_${face}.ttf`,
@@ -104,6 +109,29 @@ const config: ExpoConfig = {
                 barcodeScannerEnabled: false,
             },
         ],
+        [
+            "expo-image-picker",
+            {
+                photosPermission: `${name} sends only the pictures that you choose for your loan.`,
+                microphonePermission: false,
+            },
+        ],
+        [
+            "expo-sharing",
+            {
+                ios: {
+                    enabled: true,
+                    appGroupId: `group.${appId}`,
+                    activationRule: ANY_PDF_OR_PICTURE,
+                },
+                android: {
+                    enabled: true,
+                    singleShareMimeTypes: SHARED_KINDS,
+                    multipleShareMimeTypes: SHARED_KINDS,
+                },
+            },
+        ],
+        "./plugins/shareExtension",
         ["expo-local-authentication", { faceIDPermission: `Face ID unlocks ${name}.` }],
         // Built with Xcode 27, an app without the scene life cycle crashes at launch.
         ["expo-build-properties", { ios: { enableSceneSupport: true } }],

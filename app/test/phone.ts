@@ -8,6 +8,8 @@ function blankPhone() {
         link: null as string | null,
         linkListeners: new Set<() => void>(),
         stateListeners: new Set<(state: string) => void>(),
+        /** What another app has shared with this one. */
+        shared: [] as { value: string; shareType: string }[],
         connected: true,
         failReads: false,
         failWrites: false,
@@ -28,6 +30,7 @@ export function resetPhone() {
     phone.keychain.clear();
     phone.link = null;
     appState.currentState = "active";
+    phone.shared = [];
     phone.failReads = phone.failWrites = false;
     setConnected(true);
 }

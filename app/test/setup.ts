@@ -12,7 +12,21 @@ jest.mock("react-native/Libraries/AppState/AppState", () => ({
     __esModule: true,
     default: require("./phone").appState,
 }));
+jest.mock("expo-sharing", () => require("./nativeSharing"));
 jest.mock("expo-crypto", () => require("./nativeCrypto"));
+jest.mock("expo-file-system", () => ({
+    ...jest.requireActual("expo-file-system"),
+    ...require("./nativeTransfers"),
+}));
+// Whoever is asked where a file is answers "Files", unless a test says otherwise.
+jest.mock("react-native/Libraries/ActionSheetIOS/ActionSheetIOS", () => ({
+    __esModule: true,
+    default: {
+        showActionSheetWithOptions: jest.fn(({ options }, choose) =>
+            choose(options.indexOf("Files")),
+        ),
+    },
+}));
 jest.mock("@gorhom/bottom-sheet", () => require("./nativeSheet"));
 jest.mock("react-native-keyboard-controller", () =>
     require("react-native-keyboard-controller/jest"),

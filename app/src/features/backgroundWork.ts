@@ -3,6 +3,7 @@
 import "@/features/application/storage/sync";
 import "@/features/application/storage/amending";
 import "@/features/documents/storage/uploads";
+import "@/features/documents/storage/sharedIn";
 import "@/features/scan/storage/scannedPages";
 import "@/features/tools/storage/scenarios";
 import "@/features/letters/storage/letterCopies";

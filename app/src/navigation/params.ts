@@ -39,6 +39,7 @@ export type DocumentsScreens = {
     Upload: { loanId: string; conditionId?: string };
     Review: { loanId: string; documentId?: string };
     Documents: { loanId: string };
+    SharedFiles: undefined;
 };
 
 export type LettersScreens = {

@@ -2,7 +2,7 @@ import { act, renderHook } from "@testing-library/react-native";
 import { fakeServer, refuse, signInAs, stopApp } from "../../../test/fakeServer";
 import { download, request, serverAddress } from "./client";
 import { useApiMutation } from "./mutations";
-import { isOnline } from "./connection";
+import { isOnline, useConnection } from "./connection";
 
 const ADDRESS = process.env.EXPO_PUBLIC_API_URL;
 
@@ -48,15 +48,19 @@ test("a parameter stays one part of the path", async () => {
     expect(calls[0].config.url).toBe("/loans/a%2Fb%3Fc");
 });
 
-test("an upload's progress is clamped, and it is given up only when it stalls", async () => {
+test("an upload's progress is clamped, and it is given up only when it stalls in the foreground", async () => {
     jest.useFakeTimers();
     const { calls } = fakeServer({ "POST /documents": () => new Promise(() => {}) });
     const shares = [];
-    const file = { uri: "file:///a.jpg", name: "a.jpg", type: "image/jpeg" };
+    const file = { uri: "file:///a.jpg", type: "image/jpeg" };
     const outcome = request("POST /documents", {
         form: { loanId: "L1", file },
         onProgress: (share) => shares.push(share),
     }).catch((error) => error.code);
+    // The system carries on while the app is suspended, and says nothing meanwhile.
+    useConnection.setState({ foreground: false });
+    await jest.advanceTimersByTimeAsync(600_000);
+    useConnection.setState({ foreground: true });
     for (const loaded of [50, 178]) {
         await jest.advanceTimersByTimeAsync(50_000);
         calls[0].config.onUploadProgress({ loaded, total: 100 });

@@ -1,9 +1,10 @@
 import type { PathParams } from "@mortgage/core/api/contract";
 import type { ErrorBody } from "@mortgage/core/api/fields";
 import type { Received, RouteKey, Routes, Sent } from "@mortgage/core/api/routes";
-import axios, { type AxiosResponse } from "axios";
+import axios from "axios";
+import { systemTransfers, type Transfer } from "@/device/files/transfers";
 import { configuredServer } from "@/device/system/network";
-import { ApiError, cancelledError, offlineError } from "./errors";
+import { ApiError, cancelledError, offlineError, phoneFullError } from "./errors";
 import { useConnection } from "./connection";
 import { currentScope } from "../session/session";
 
@@ -11,8 +12,8 @@ const SILENCE_MS = 20_000;
 const TRANSFER_SILENCE_MS = 60_000;
 const SAFE_ADDRESS = /^(https:\/\/|http:\/\/(localhost|127(\.\d{1,3}){3}|\[::1\])(:\d+)?(\/|$))/i;
 
-/** On a phone a file goes by its address, and Android needs all three parts. */
-export type FilePart = { uri: string; name: string; type: string } | File;
+/** On a phone a file goes by its address, under the name that it has on disk. */
+export type FilePart = { uri: string; type: string } | File;
 
 export interface Transport {
     signal?: AbortSignal;
@@ -20,6 +21,7 @@ export interface Transport {
     idempotencyKey?: string;
     /** The share of the upload or download that is done, from 0 to 1. */
     onProgress?: (share: number) => void;
+    onBytes?: (loaded: number, total?: number) => void;
     /** How long nothing may happen before the request counts as lost. */
     patienceMs?: number;
 }
@@ -47,7 +49,12 @@ export interface LooseInput extends Transport {
     params?: Record<string, string>;
     query?: object;
     body?: unknown;
-    form?: object;
+    form?: { file?: FilePart };
+}
+
+interface Answer {
+    status: number;
+    data: unknown;
 }
 
 export const http = axios.create({ validateStatus: null });
@@ -63,69 +70,99 @@ export function serverAddress(): string {
     });
 }
 
-function toFormData(form: object): FormData {
-    const data = new FormData();
-    for (const [name, value] of Object.entries(form)) {
-        if (value != null) data.append(name, name === "file" ? value : String(value));
-    }
-    return data;
+function fieldsOf(values: object): Record<string, string> {
+    const given = Object.entries(values).filter(([, value]) => value != null);
+    return Object.fromEntries(given.map(([name, value]) => [name, String(value)]));
 }
 
-function refusal({ status, data }: AxiosResponse): ApiError {
-    let body: Partial<ErrorBody> | null = data;
+function parsed(text: string): unknown {
     try {
-        if (data?.byteLength) body = JSON.parse(new TextDecoder().decode(data));
+        return JSON.parse(text);
     } catch {
-        body = null;
+        return null;
     }
+}
+
+function refusal({ status, data }: Answer): ApiError {
+    const bytes = data as ArrayBuffer | null;
+    const body = (
+        bytes?.byteLength ? parsed(new TextDecoder().decode(bytes)) : data
+    ) as Partial<ErrorBody> | null;
     if (body?.code && body.message) return new ApiError(status, body as ErrorBody);
     const message =
         status === 413 ? "That is too large to send." : "The server had a problem. Try again soon.";
     return new ApiError(status, { code: "server_problem", message });
 }
 
-/** `request` and `download` without their types, for code that handles any route. */
-export async function send(route: string, input: LooseInput, binary = false): Promise<unknown> {
-    const { params = {}, query, body, form, signal, idempotencyKey, onProgress } = input;
-    const [method, path] = route.split(" ");
+/** Calls `onSilence` unless it is fed in time. A transfer that the system carries cannot feed it while the app is away. */
+function watchdog(
+    patienceMs: number,
+    bySystem: boolean,
+    onSilence: () => void,
+): { feed: () => void; stop: () => void } {
+    let timer: ReturnType<typeof setTimeout>;
+    function feed(): void {
+        clearTimeout(timer);
+        if (!bySystem || useConnection.getState().foreground)
+            timer = setTimeout(onSilence, patienceMs);
+    }
+    const unsubscribe = useConnection.subscribe((now, before) => {
+        if (bySystem && now.foreground !== before.foreground) feed();
+    });
+    feed();
+    return {
+        feed,
+        stop() {
+            clearTimeout(timer);
+            unsubscribe();
+        },
+    };
+}
+
+interface Carrier {
+    kind: "json" | "transfer" | "system";
+    carry: (transfer: Transfer & { baseURL: string; path: string }) => Promise<Answer>;
+}
+
+/** What every request shares, whoever carries it: the token, patience, cancelling and refusals. */
+async function exchange(route: string, input: LooseInput, carrier: Carrier): Promise<unknown> {
+    const { params = {}, query, signal, idempotencyKey, onProgress, onBytes } = input;
     const baseURL = serverAddress();
+    const path = route
+        .split(" ")[1]
+        .replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name]));
     const scope = currentScope();
     const cancelled = (): boolean => Boolean(signal?.aborted || scope?.ended.aborted);
     if (cancelled()) throw cancelledError();
 
     const controller = new AbortController();
     const abort = (): void => controller.abort();
-    const patience = input.patienceMs ?? (form || binary ? TRANSFER_SILENCE_MS : SILENCE_MS);
-    let watchdog = setTimeout(abort, patience);
-    const progress = ({ loaded, total }: { loaded: number; total?: number }): void => {
-        if (controller.signal.aborted) return;
-        clearTimeout(watchdog);
-        watchdog = setTimeout(abort, patience);
-        if (total) onProgress?.(Math.min(loaded / total, 1));
-    };
+    const patience =
+        input.patienceMs ?? (carrier.kind === "json" ? SILENCE_MS : TRANSFER_SILENCE_MS);
+    const silence = watchdog(patience, carrier.kind === "system", abort);
     signal?.addEventListener("abort", abort);
     scope?.ended.addEventListener("abort", abort);
 
-    const response = await http
-        .request({
-            method,
+    const response = await carrier
+        .carry({
             baseURL,
-            url: path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name])),
-            params: query,
-            data: form ? toFormData(form) : body,
-            responseType: binary ? "arraybuffer" : "json",
-            headers: {
-                Authorization: scope ? `Bearer ${scope.token}` : undefined,
+            path,
+            url: http.getUri({ baseURL, url: path, params: query }),
+            headers: fieldsOf({
+                Authorization: scope && `Bearer ${scope.token}`,
                 "Idempotency-Key": idempotencyKey,
-                ...(form && { "Content-Type": "multipart/form-data" }),
-            },
+            }),
             signal: controller.signal,
-            onUploadProgress: form ? progress : undefined,
-            onDownloadProgress: binary ? progress : undefined,
+            onProgress({ loaded, total }) {
+                if (controller.signal.aborted) return;
+                silence.feed();
+                onBytes?.(loaded, total);
+                if (total) onProgress?.(Math.min(loaded / total, 1));
+            },
         })
         .catch(() => null);
 
-    clearTimeout(watchdog);
+    silence.stop();
     signal?.removeEventListener("abort", abort);
     scope?.ended.removeEventListener("abort", abort);
     abort();
@@ -134,9 +171,46 @@ export async function send(route: string, input: LooseInput, binary = false): Pr
         useConnection.setState({ reachable: Boolean(response) });
     }
     if (!response) throw offlineError();
-    if (response.status < 300) return binary ? new Uint8Array(response.data) : response.data;
+    if (response.status < 300) return response.data;
     if (response.status === 401 && route !== "POST /auth/verify") scope?.expire();
     throw refusal(response);
+}
+
+/** `request` and `download` without their types, for code that handles any route. */
+export async function send(route: string, input: LooseInput, binary = false): Promise<unknown> {
+    const { file, ...rest } = input.form ?? {};
+    const fields = fieldsOf(rest);
+    const system = systemTransfers;
+    if (system && file && "uri" in file) {
+        return exchange(route, input, {
+            kind: "system",
+            async carry(transfer) {
+                const { status, body } = await system.upload(transfer, fields, file);
+                return { status, data: parsed(body) };
+            },
+        });
+    }
+    const form = file && new FormData();
+    // The file goes last, so that the server can refuse before it takes it.
+    for (const [name, value] of Object.entries({ ...fields, file }))
+        form?.append(name, value as Blob);
+    const data = await exchange(route, input, {
+        kind: form || binary ? "transfer" : "json",
+        carry: ({ baseURL, path, headers, signal, onProgress }) =>
+            http.request({
+                method: route.split(" ")[0],
+                baseURL,
+                url: path,
+                params: input.query,
+                data: form ?? input.body,
+                responseType: binary ? "arraybuffer" : "json",
+                headers,
+                signal,
+                onUploadProgress: form ? onProgress : undefined,
+                onDownloadProgress: binary ? onProgress : undefined,
+            }),
+    });
+    return binary ? new Uint8Array(data as ArrayBuffer) : data;
 }
 
 /** Calls a JSON route as the signed-in user. It rejects with an `ApiError`. */
@@ -153,4 +227,27 @@ export function download<Key extends RouteKey>(
     ...[input]: Trailing<Input<Key> & Transport>
 ): Promise<Uint8Array> {
     return send(route, (input ?? {}) as LooseInput, true) as Promise<Uint8Array>;
+}
+
+/** A file of any size, for the share sheet. A phone writes it straight to disk, as a plain copy. */
+export async function fetchToSave<Key extends RouteKey>(
+    route: Key,
+    given: Input<Key> & Transport,
+    name: string,
+): Promise<{ uri: string } | { bytes: Uint8Array }> {
+    const input = given as LooseInput;
+    const system = systemTransfers;
+    if (system && route.startsWith("GET ")) {
+        const saved = (await exchange(route, input, {
+            kind: "system",
+            carry: async (transfer) => ({
+                status: 200,
+                data: await system.download(transfer, name),
+            }),
+        })) as Awaited<ReturnType<typeof system.download>>;
+        if (saved === "full") throw phoneFullError();
+        if (saved !== "refused") return saved;
+        // The system drops a refusal's words, so they are asked for again below.
+    }
+    return { bytes: (await send(route, input, true)) as Uint8Array };
 }

@@ -27,6 +27,13 @@ export function offlineError(): ApiError {
     });
 }
 
+export function phoneFullError(): ApiError {
+    return new ApiError(400, {
+        code: "phone_full",
+        message: "This phone has no room for the file. Free up some space, then try again.",
+    });
+}
+
 export function cancelledError(): ApiError {
     return new ApiError(0, { code: "cancelled", message: "That was cancelled." });
 }

@@ -84,7 +84,9 @@ function change(id: string, changes: Partial<Job>): void {
 /** A record is named by its place in the queue, so that a merge replaces it in one write. */
 function store(scope: UserScope, id: string): Promise<boolean> {
     const job = findJob(id)!;
-    const atRest = job.state === "sending" ? { ...job, state: "waiting", progress: 0 } : job;
+    // The system may finish an upload after the app has been killed.
+    const killed = { state: "waiting", progress: 0, unanswered: true };
+    const atRest = job.state === "sending" ? { ...job, ...killed } : job;
     return saveStored(scope.userId, `outbox/${job.queuedAt}`, atRest);
 }
 
@@ -111,13 +113,10 @@ async function attempt(scope: UserScope, job: Job, kind: JobKind<unknown>): Prom
     const { signal } = controller;
     attempts.set(id, controller);
     change(id, { state: "sending", progress: 0 });
+    if (kind.bulky) void store(scope, id);
     try {
         const onProgress = (progress: number): void => {
-            change(id, { progress });
-            const isWhole = progress === 1 && findJob(id) && !findJob(id)?.unanswered;
-            if (!isWhole) return;
-            change(id, { unanswered: true });
-            void store(scope, id);
+            change(id, progress === 1 ? { progress, unanswered: true } : { progress });
         };
         await kind.send(job.payload, { idempotencyKey: id, signal, onProgress });
         if (!signal.aborted) await remove(scope, job, "sent");
@@ -132,7 +131,7 @@ async function attempt(scope: UserScope, job: Job, kind: JobKind<unknown>): Prom
         }
         const unanswered = temporary && (!kind.bulky || findJob(id)?.unanswered);
         change(id, { state, failures, problem: { code, message }, progress: 0, unanswered });
-        if (!temporary) void store(scope, id);
+        if (!temporary || kind.bulky) void store(scope, id);
     } finally {
         if (attempts.get(id) === controller) attempts.delete(id);
         pump();

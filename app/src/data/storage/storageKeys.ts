@@ -13,6 +13,7 @@ export const STORED_VERSIONS = {
     tools: 1,
     listings: 1,
     scans: 1,
+    sharedIn: 1,
     letters: 1,
     composer: 2,
     preferences: 1,

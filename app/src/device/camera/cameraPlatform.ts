@@ -1,7 +1,17 @@
 import { Directory, File, Paths } from "expo-file-system";
-import { Linking, type View } from "react-native";
+import { Dimensions, Linking, useWindowDimensions, type View } from "react-native";
 
 export const HAS_TORCH = true;
+
+/**
+ * The photo's width over its height. iOS cuts the photo to the viewfinder's shape, so that must turn
+ * with the screen, which beside another app need not have the window's shape.
+ */
+export function usePhotoShape(): number {
+    useWindowDimensions();
+    const { width, height } = Dimensions.get("screen");
+    return width > height ? 4 / 3 : 3 / 4;
+}
 
 /** Resolves to the steps that the user must take instead, where the settings can't be opened. */
 export async function openCameraSettings(): Promise<string | null> {

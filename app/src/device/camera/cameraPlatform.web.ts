@@ -4,6 +4,11 @@ export const HAS_TORCH = false;
 
 const LARGEST_SIDE = 4096;
 
+/** A browser takes the whole frame, whatever the viewfinder's shape. */
+export function usePhotoShape(): number {
+    return 3 / 4;
+}
+
 export async function openCameraSettings(): Promise<string | null> {
     return "A page can't open your browser's settings. Tap the icon beside the address, open the site's settings, set Camera to Allow, then try again.";
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import type Pdf from "react-native-pdf";
 import { ErrorState, LoadingState } from "@/components/States";
 import { layout } from "@/styles/layout";
-import { writePlainCopy } from "./plainCopies";
+import { removePlainCopy, writePlainCopy } from "./plainCopies";
 
 export interface PdfViewProps {
     bytes: Uint8Array;
@@ -28,7 +28,7 @@ export function PdfView({ bytes, label }: PdfViewProps): ReactElement {
         opening.catch(() => gone || setShown("failed"));
         return () => {
             gone = true;
-            opening.then((file) => file.parentDirectory.delete()).catch(() => {});
+            opening.then(({ uri }) => removePlainCopy(uri)).catch(() => {});
         };
     }, [bytes]);
 

@@ -1,14 +1,17 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 import { clearSavedImages } from "../camera/cameraPlatform";
-import { writePlainCopy } from "./plainCopies";
+import { newPlainCopy, removePlainCopy, writePlainCopy } from "./plainCopies";
 
 export interface LentFile {
-    part: { uri: string; name: string; type: string } | globalThis.File;
+    part: { uri: string; type: string } | globalThis.File;
     giveBack: () => void;
 }
 
-const PICKED = "DocumentPicker";
+/** The folders of the cache in which the pickers leave their copies. */
+const PICKED = ["DocumentPicker", "ImagePicker"];
+/** A name on disk has at most 255 bytes. */
+const MOST_STEM_BYTES = 240;
 
 // iOS moves the app's folder at an update, so a path is worked out each time and never stored.
 function folderOf(owner: string): Directory {
@@ -19,8 +22,23 @@ function removeIfThere(entry: File | Directory): void {
     if (entry.exists) entry.delete();
 }
 
-export function readPicked(uri: string): Promise<Uint8Array> {
-    return new File(uri).bytes();
+/**
+ * `checkSize` may throw, to keep a huge file out of memory. Android's picker gives an address in
+ * another app, which may have to fetch the file first: only copying does that off the shared thread.
+ */
+export async function readPicked(
+    uri: string,
+    checkSize?: (bytes: number) => void,
+): Promise<Uint8Array> {
+    const source = new File(uri);
+    const file = uri.startsWith("content:") ? newPlainCopy("picked") : source;
+    try {
+        if (file !== source) await source.copy(file);
+        checkSize?.(file.size);
+        return await file.bytes();
+    } finally {
+        if (file !== source) removePlainCopy(file.uri);
+    }
 }
 
 /** iOS puts a copy of its own in `tmp/<app>-Inbox`, which the picker's module copies and leaves. */
@@ -39,7 +57,8 @@ function clearInbox(): void {
 
 /** Deletes the picker's plain copies. A file anywhere else is the user's own. */
 export function releasePicked(uri: string): void {
-    if (uri.startsWith("file:") && uri.includes(`/${PICKED}/`)) removeIfThere(new File(uri));
+    const isCopy = uri.startsWith("file:") && PICKED.some((folder) => uri.includes(`/${folder}/`));
+    if (isCopy) removeIfThere(new File(uri));
     clearInbox();
 }
 
@@ -71,24 +90,30 @@ export async function removePrivateFiles(owner: string): Promise<void> {
     removeIfThere(folderOf(owner));
 }
 
+/** The uploader sends the name on disk, which the server unescapes. Android's paths refuse brackets and the like. */
+function diskNameFor(name: string): string {
+    const escape = (text: string): string => text.replace(/[%#;[\]{}^`]/g, encodeURIComponent);
+    const dot = name.lastIndexOf(".");
+    const stem = [...name.slice(0, dot)];
+    while (new TextEncoder().encode(escape(stem.join(""))).length > MOST_STEM_BYTES) stem.pop();
+    return escape(stem.join("")) + name.slice(dot);
+}
+
 /** A phone sends a form's file only from disk, so a plain copy lasts as long as the request. */
 export async function lendAsFormPart(
     bytes: Uint8Array,
     name: string,
     type: string,
 ): Promise<LentFile> {
-    const file = writePlainCopy(name, bytes);
-    return {
-        part: { uri: file.uri, name, type },
-        giveBack: () => removeIfThere(file.parentDirectory),
-    };
+    const { uri } = writePlainCopy(diskNameFor(name), bytes);
+    return { part: { uri, type }, giveBack: () => removePlainCopy(uri) };
 }
 
 /** Deletes the plain copies that a kill left behind, of picked files and of photos. */
 export function forgetPicked(): void {
     clearInbox();
     try {
-        removeIfThere(new Directory(Paths.cache, PICKED));
+        for (const folder of PICKED) removeIfThere(new Directory(Paths.cache, folder));
         clearSavedImages();
     } catch {
         // The next start tries again, and this must not keep the user out.

@@ -1,23 +1,46 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 
-function folder(...parts: string[]): Directory {
-    return new Directory(Paths.cache, "plain-copies", ...parts);
-}
+const OURS = "plain-copies";
+/** Where iOS's uploader builds a form's body. It deletes that only if the app outlives the upload. */
+const UPLOAD_BODIES = "uploads";
 
-export function forgetPlainCopies(): void {
+/** A file in use must not stop a sign-in or fail a transfer. The next run tries again. */
+function removeFolder(folder: Directory): void {
     try {
-        if (folder().exists) folder().delete();
+        if (folder.exists) folder.delete();
     } catch {
-        // A file in use must not stop a sign-in. The next run tries again.
+        return;
     }
 }
 
-/** An unencrypted file, for code that needs a path. It lasts until sign-out or the next run at most. */
-export function writePlainCopy(name: string, bytes: Uint8Array): File {
-    const own = folder(randomUUID());
+export function forgetPlainCopies(): void {
+    for (const name of [OURS, UPLOAD_BODIES]) removeFolder(new Directory(Paths.cache, name));
+}
+
+/** The place for an unencrypted file, for code that needs a path. It lasts until sign-out or the next run at most. */
+export function newPlainCopy(diskName: string): File {
+    const own = new Directory(Paths.cache, OURS, randomUUID());
     own.create({ intermediates: true });
-    const file = new File(own, name.replace(/[^\w.\u00c0-\ud7ff-]+/g, "-").slice(-80));
-    file.write(bytes);
+    return new File(own, diskName);
+}
+
+export function removePlainCopy(uri: string): void {
+    removeFolder(new File(uri).parentDirectory);
+}
+
+/** A name that every file system and app takes. */
+export function plainName(name: string): string {
+    return name.replace(/[^\w.\u00c0-\ud7ff-]+/g, "-").slice(-80);
+}
+
+export function writePlainCopy(diskName: string, bytes: Uint8Array): File {
+    const file = newPlainCopy(diskName);
+    try {
+        file.write(bytes);
+    } catch (error) {
+        removePlainCopy(file.uri);
+        throw error;
+    }
     return file;
 }

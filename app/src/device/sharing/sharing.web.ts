@@ -10,7 +10,11 @@ async function offer(data: ShareData): Promise<boolean> {
 }
 
 /** The share sheet where the browser has one, and a download otherwise. */
-export async function shareFile({ name, mime, bytes }: SharedFile): Promise<void> {
+export async function shareFile({
+    name,
+    mime,
+    bytes,
+}: SharedFile & { bytes: Uint8Array }): Promise<void> {
     const file = new File([bytes as BlobPart], name, { type: mime });
     if (await offer({ files: [file] })) return;
     const href = URL.createObjectURL(file);

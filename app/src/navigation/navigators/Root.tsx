@@ -2,6 +2,7 @@ import type { Role } from "@mortgage/core/loan/kinds";
 import { type ReactElement, useEffect } from "react";
 import { answerQuestion } from "@/components/confirm";
 import { useSession } from "@/data/session/session";
+import { useIncomingShares } from "@/features/documents/hooks/useIncomingShares";
 import { useEventToasts } from "@/features/notifications/hooks/useEventToasts";
 import { LazyScreen } from "./LazyScreen";
 import { SignedInNavigator } from "./SignedInNavigator";
@@ -16,6 +17,7 @@ function SignedIn({ role }: { role: Role }): ReactElement {
 
 export function Root(): ReactElement | null {
     const { status, user } = useSession();
+    useIncomingShares();
     if (status === "starting") return null;
     return user ? <SignedIn key={user.id} role={user.role} /> : <LazyScreen source={SIGNED_OUT} />;
 }

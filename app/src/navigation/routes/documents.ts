@@ -15,6 +15,10 @@ export const documentsArea: Area<DocumentsScreens> = {
         path: "loans/:loanId/upload",
         load: () => import("@/features/documents/screens/UploadScreen"),
     },
+    SharedFiles: {
+        path: "shared",
+        load: () => import("@/features/documents/screens/SharedFilesScreen"),
+    },
     Review: {
         path: "loans/:loanId/review",
         load: () => import("@/features/documents/screens/ReviewScreen"),

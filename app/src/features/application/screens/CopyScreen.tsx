@@ -13,7 +13,6 @@ import { Chips } from "@/components/Chips";
 import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
 import { Txt } from "@/components/Txt";
-import { download } from "@/data/api/client";
 import { useApiQuery } from "@/data/api/queries";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
@@ -49,22 +48,18 @@ function Consents({ consents }: { consents: ConsentRecord[] }): ReactElement {
 }
 
 function SignedExport({ loan }: { loan: Loan }): ReactElement {
-    const { run, pending } = useSaveFile(
+    const { run, progress } = useSaveFile(
         `Application of ${loan.borrowerName}, as signed.pdf`,
         "application/pdf",
-        () =>
-            download("GET /loans/:id/export/pdf", {
-                params: { id: loan.id },
-                query: { version: "signed" },
-            }),
+        "GET /loans/:id/export/pdf",
     );
     return (
         <MenuGroup>
             <MenuRow
                 icon={FileDown}
                 label="Export as signed"
-                detail={pending ? "Preparing…" : "A PDF with the full SSN, recorded in the history"}
-                onPress={run}
+                detail={progress ?? "A PDF with the full SSN, recorded in the history"}
+                onPress={() => run({ params: { id: loan.id }, query: { version: "signed" } })}
             />
         </MenuGroup>
     );

@@ -10,7 +10,6 @@ import { ListCard } from "@/components/ListCard";
 import { PagedList } from "@/components/PagedList";
 import { Section } from "@/components/Section";
 import { Stack } from "@/components/Stack";
-import { download } from "@/data/api/client";
 import type { LoanConditions } from "@/features/conditions/hooks/useLoanConditions";
 import { type RefusedFile, usePagesLeft } from "../storage/uploads";
 import { usePagedQuery } from "@/data/api/queries";
@@ -32,14 +31,14 @@ function AsOnePdf({ condition }: { condition: Condition }): ReactElement {
     const save = useSaveFile(
         `${safeName(condition.title, "Condition")}.pdf`,
         "application/pdf",
-        () => download("GET /loans/:id/conditions/:conditionId/pdf", { params }),
+        "GET /loans/:id/conditions/:conditionId/pdf",
     );
     return (
         <ListCard
             icon={Download}
             title="Download as one PDF"
-            detail={save.pending ? "Preparing…" : undefined}
-            onPress={save.run}
+            detail={save.progress}
+            onPress={() => save.run({ params })}
         />
     );
 }

@@ -10,7 +10,6 @@ import { IconButton } from "@/components/IconButton";
 import { Row } from "@/components/Stack";
 import { EmptyState } from "@/components/States";
 import { Txt } from "@/components/Txt";
-import { download } from "@/data/api/client";
 import { useLoanConditions } from "@/features/conditions/hooks/useLoanConditions";
 import { useUser } from "@/data/session/session";
 import { whoseLoan } from "@/features/loan/wording";
@@ -47,11 +46,7 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
     const { loan, conditions } = useLoanConditions(document.loanId).data ?? {};
     const [shown, setShown] = useState<number[]>([]);
     const [saved, setSaved] = useState(false);
-    const save = useSaveFile(name ?? "", mime, async () => {
-        const bytes = await download("GET /documents/:id/file", { params: { id } });
-        setSaved(true);
-        return bytes;
-    });
+    const save = useSaveFile(name ?? "", mime, "GET /documents/:id/file");
     const numbers = Array.from({ length: pages }, (_, index) => index + 1);
     const unseen = saved ? undefined : numbers.find((page) => !shown.includes(page));
     const purpose = conditions?.find((condition) => condition.id === conditionId)?.title;
@@ -66,7 +61,9 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
     return (
         <StackScreen
             title={purpose ?? titleOf(document)}
-            subtitle={[whoseLoan(loan), purpose && name].filter(Boolean).join(" · ")}
+            subtitle={
+                save.progress ?? [whoseLoan(loan), purpose && name].filter(Boolean).join(" · ")
+            }
             scroll={false}
             action={
                 name !== null && (
@@ -75,7 +72,7 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                         icon={Download}
                         label="Save a copy"
                         disabled={save.pending || !save.online}
-                        onPress={() => save.run()}
+                        onPress={async () => (await save.run({ params: { id } })) && setSaved(true)}
                     />
                 )
             }

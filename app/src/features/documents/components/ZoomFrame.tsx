@@ -1,5 +1,6 @@
 import { type ReactElement, useLayoutEffect, useRef, useState } from "react";
-import { type GestureResponderEvent, Image, ScrollView, StyleSheet, View } from "react-native";
+import { Image, ScrollView, StyleSheet, View } from "react-native";
+import { PinchArea } from "@/device/files/PinchArea";
 import type { Picture } from "../hooks/usePagePicture";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
@@ -18,12 +19,6 @@ const MARGIN = SPACE.md;
 /** A page this many times as long as it is wide, such as a long screenshot, fills the width and scrolls. */
 const LONG_PAGE = 2.5;
 
-function spreadOf({ nativeEvent }: GestureResponderEvent): number | null {
-    if (nativeEvent.touches.length !== 2) return null;
-    const [first, second] = Array.from(nativeEvent.touches);
-    return Math.hypot(first.pageX - second.pageX, first.pageY - second.pageY);
-}
-
 /** A picture that pinches to zoom and scrolls both ways, by finger, wheel or arrow keys. */
 export function ZoomFrame({
     picture,
@@ -34,7 +29,8 @@ export function ZoomFrame({
     onShown,
 }: ZoomFrameProps): ReactElement {
     const [frame, setFrame] = useState({ width: 0, height: 0 });
-    const [pinch, setPinch] = useState<{ spread: number; zoom: number } | null>(null);
+    const [pinch, setPinch] = useState(false);
+    const zoomBefore = useRef(zoom);
     const down = useRef<ScrollView>(null);
     const across = useRef<ScrollView>(null);
     /** The point of the page that is mid-frame, as fractions, which zooming keeps there. Text starts top left. */
@@ -64,57 +60,58 @@ export function ZoomFrame({
             testID="zoom-frame"
             style={styles.frame}
             onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
-            onTouchStart={(event) => {
-                const spread = spreadOf(event);
-                if (spread) setPinch({ spread, zoom });
-            }}
-            onTouchMove={(event) => {
-                const spread = spreadOf(event);
-                if (spread && pinch) onZoom((pinch.zoom * spread) / pinch.spread);
-            }}
-            onTouchEnd={() => setPinch(null)}
-            onTouchCancel={() => setPinch(null)}
         >
-            <ScrollView
-                ref={down}
-                style={[layout.fill, styles.pans]}
-                scrollEnabled={!pinch}
-                scrollEventThrottle={32}
-                onScroll={({ nativeEvent }) => {
-                    focus.current.y = (nativeEvent.contentOffset.y + frame.height / 2) / height;
+            <PinchArea
+                onBegin={() => {
+                    zoomBefore.current = zoom;
+                    setPinch(true);
                 }}
+                onPinch={(spread) => onZoom(zoomBefore.current * spread)}
+                onEnd={() => setPinch(false)}
             >
                 <ScrollView
-                    ref={across}
-                    horizontal
-                    tabIndex={0}
-                    style={styles.pans}
+                    ref={down}
+                    style={[layout.fill, styles.pans]}
                     scrollEnabled={!pinch}
                     scrollEventThrottle={32}
                     onScroll={({ nativeEvent }) => {
-                        focus.current.x = (nativeEvent.contentOffset.x + frame.width / 2) / width;
+                        focus.current.y = (nativeEvent.contentOffset.y + frame.height / 2) / height;
                     }}
                 >
-                    <View style={[styles.stage, { width, height }]}>
-                        <Image
-                            accessible
-                            aria-label={label}
-                            source={{ uri: picture.uri }}
-                            resizeMethod="scale"
-                            fadeDuration={0}
-                            onLoad={onShown}
-                            style={[
-                                styles.page,
-                                {
-                                    width: picture.width * scale,
-                                    height: picture.height * scale,
-                                    transform: [{ rotate: `${quarterTurns * 90}deg` }],
-                                },
-                            ]}
-                        />
-                    </View>
+                    <ScrollView
+                        ref={across}
+                        horizontal
+                        tabIndex={0}
+                        style={styles.pans}
+                        scrollEnabled={!pinch}
+                        scrollEventThrottle={32}
+                        onScroll={({ nativeEvent }) => {
+                            focus.current.x =
+                                (nativeEvent.contentOffset.x + frame.width / 2) / width;
+                        }}
+                    >
+                        <View style={[styles.stage, { width, height }]}>
+                            <Image
+                                accessible
+                                aria-label={label}
+                                source={{ uri: picture.uri }}
+                                // Anything else lets Android halve a page over 2,048 pixels long.
+                                resizeMethod="none"
+                                fadeDuration={0}
+                                onLoad={onShown}
+                                style={[
+                                    styles.page,
+                                    {
+                                        width: picture.width * scale,
+                                        height: picture.height * scale,
+                                        transform: [{ rotate: `${quarterTurns * 90}deg` }],
+                                    },
+                                ]}
+                            />
+                        </View>
+                    </ScrollView>
                 </ScrollView>
-            </ScrollView>
+            </PinchArea>
         </View>
     );
 }

@@ -6,11 +6,11 @@ import Download from "lucide-react-native/icons/download";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
+import { Txt } from "@/components/Txt";
 import { Chips } from "@/components/Chips";
 import { Columns } from "@/components/Columns";
 import { PagedList } from "@/components/PagedList";
 import { EmptyState } from "@/components/States";
-import { download } from "@/data/api/client";
 import { useLoanConditions } from "@/features/conditions/hooks/useLoanConditions";
 import { usePagedQuery } from "@/data/api/queries";
 import { canManage, whoseLoan } from "@/features/loan/wording";
@@ -33,11 +33,16 @@ function DocumentsBar({ loan }: { loan: Loan }): ReactElement {
     const zip = useSaveFile(
         `${safeName(loan.borrowerName, "Loan")} documents.zip`,
         "application/zip",
-        () => download("GET /loans/:id/documents/zip", { params: { id: loan.id } }),
+        "GET /loans/:id/documents/zip",
     );
     const open = !isFinal(loan.status);
     return (
         <>
+            {zip.progress && (
+                <Txt center variant="detail" tone="secondary">
+                    {zip.progress}
+                </Txt>
+            )}
             <Columns>
                 {loan.rights.includes("finances") && (
                     <Button
@@ -46,7 +51,7 @@ function DocumentsBar({ loan }: { loan: Loan }): ReactElement {
                         label="Download zip"
                         busy={zip.pending}
                         disabled={!zip.online}
-                        onPress={() => zip.run()}
+                        onPress={() => zip.run({ params: { id: loan.id } })}
                     />
                 )}
                 {canManage(loan) && (

@@ -7,7 +7,7 @@ import { randomUUID } from "expo-crypto";
 import type { GivenFile } from "@/device/files/filePicker";
 import * as files from "@/device/files/files";
 import { request, type Transport } from "@/data/api/client";
-import { ApiError, cancelledError } from "@/data/api/errors";
+import { ApiError, cancelledError, phoneFullError } from "@/data/api/errors";
 import { addUserPart, currentUserId } from "@/data/session/session";
 import { decryptBytes, encryptBytes } from "@/data/storage/storage";
 
@@ -39,7 +39,7 @@ const PROBLEMS = {
     ...FILE_PROBLEMS,
     file_unreadable: "This file couldn't be read. Save it to this phone, then choose it again.",
     file_missing: "This file is no longer on the phone. Remove it here, then choose it again.",
-    phone_full: "This phone has no room for the file. Free up some space, then try again.",
+    phone_full: phoneFullError().message,
 };
 
 function fail(code: keyof typeof PROBLEMS): never {
@@ -58,7 +58,9 @@ async function bytesOf(file: GivenFile): Promise<Uint8Array> {
     if ("bytes" in file) return file.bytes;
     try {
         if ((file.size ?? 0) > MAX_FILE_BYTES) fail("file_too_large");
-        return await files.readPicked(file.uri);
+        return await files.readPicked(file.uri, (size) => {
+            if (size > MAX_FILE_BYTES) fail("file_too_large");
+        });
     } finally {
         files.releasePicked(file.uri);
     }
@@ -79,22 +81,24 @@ export async function keepFile(file: GivenFile): Promise<KeptFile> {
     return { key, name, mime: check.kind, sizeBytes: bytes.length };
 }
 
+export async function readKeptFile({ key }: KeptFile): Promise<Uint8Array> {
+    const sealed = (await files.readPrivateFile(currentUserId(), key)) ?? fail("file_missing");
+    return decryptBytes(sealed).catch(failWith("file_missing"));
+}
+
 export async function sendKeptFile(
     kept: KeptFile,
     { corners, attachment, longFile, ...destination }: Destination,
     transport: Transport,
 ): Promise<LoanDocument> {
-    const sealed = (await files.readPrivateFile(currentUserId(), kept.key)) ?? fail("file_missing");
-    const bytes = await decryptBytes(sealed).catch(failWith("file_missing"));
     const { part, giveBack } = await files
-        .lendAsFormPart(bytes, kept.name, kept.mime)
+        .lendAsFormPart(await readKeptFile(kept), kept.name, kept.mime)
         .catch(failWith("phone_full"));
     const form = {
         ...destination,
         attachment: attachment ? "true" : undefined,
         longFile: longFile ? "true" : undefined,
         corners: corners && JSON.stringify(corners),
-        // Last, so that the server can refuse before it takes the file.
         file: part,
     };
     const document = await request("POST /documents", { ...transport, form }).finally(giveBack);

@@ -6,10 +6,15 @@ import {
     stopApp,
     testUser,
 } from "../../../../test/fakeServer";
+import { transfers } from "../../../../test/nativeTransfers";
 import { setConnected } from "../../../../test/phone";
 import { waitFor } from "@testing-library/react-native";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-image-picker", () => ({
+    launchImageLibraryAsync: jest.fn(),
+    UIImagePickerPreferredAssetRepresentationMode: { Compatible: "compatible" },
+}));
 
 const FINISH = "POST /loans/:id/deliveries/:deliveryId/finish";
 const TARGET = { loanId: "loan-1", conditionId: "condition-1" };
@@ -56,12 +61,13 @@ function serveUploads(respond: (call: any) => unknown = () => ({})) {
 }
 
 /** The app's own folder outlives it. The cache does not, as iOS may clear it. */
-async function restart() {
+async function restart(meanwhile = () => {}) {
     const kept = await Promise.all(
         keptFiles().map(async (file) => [file.uri, await file.bytes()] as const),
     );
     killApp();
     for (const [uri, bytes] of kept) put(uri, bytes);
+    meanwhile();
     const server = serveUploads();
     require("@/features/backgroundWork");
     await require("@/data/session/signIn").startData();
@@ -124,6 +130,76 @@ test("the copy that iOS leaves in the app's inbox is deleted too", async () => {
     const uri = put(`${Paths.cache.uri}DocumentPicker/1`, PDF);
     await queue().queueUpload(TARGET, [{ uri, name: "stub.pdf" }]);
     expect(copy.exists).toBe(require("react-native").Platform.OS !== "ios");
+});
+
+test("iOS offers Photos beside Files, and Android's picker copies nothing", async () => {
+    const { ActionSheetIOS, Platform } = require("react-native");
+    const { pickFiles } = require("@/device/files/filePicker");
+    const { getDocumentAsync } = require("expo-document-picker");
+    const { launchImageLibraryAsync } = require("expo-image-picker");
+    const server = serveUploads();
+    await signInAs();
+    const uri = put(`${disk().Paths.cache.uri}ImagePicker/1.heic`, JPEG);
+    launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri, fileName: "IMG_1.heic" }] });
+    getDocumentAsync.mockResolvedValue({ assets: null });
+    const answer = (place: string) =>
+        ActionSheetIOS.showActionSheetWithOptions.mockImplementationOnce(
+            ({ options }: any, choose: any) => choose(options.indexOf(place)),
+        );
+
+    expect(await pickFiles()).toEqual([]);
+    expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(Platform.OS === "ios");
+    if (Platform.OS === "android")
+        return expect(ActionSheetIOS.showActionSheetWithOptions).not.toHaveBeenCalled();
+    answer("Cancel");
+    expect(await pickFiles()).toEqual([]);
+    answer("Photos");
+    await queue().queueUpload(TARGET, await pickFiles());
+    await allSent();
+    expect(getDocumentAsync).toHaveBeenCalledTimes(1);
+    expect(server.stored()[0].part.name).toBe("IMG_1.jpg");
+    await waitFor(() => expect(cachedFiles()).toEqual([]));
+});
+
+test("a cloud file that gives no size is measured before it is read, and leaves no copy", async () => {
+    await signInAs();
+    const uri = put("content://drive/7", new Uint8Array(16 * 2 ** 20));
+    const read = jest.spyOn(disk().File.prototype, "bytes");
+    const [refused] = await queue().queueUpload(TARGET, [{ uri, name: "big.pdf" }]);
+    expect(refused.message).toMatch(/over 15 MB/);
+    expect([read.mock.calls, cachedFiles()]).toEqual([[], []]);
+});
+
+test("a name arrives as it was given, or cut to what a disk takes", async () => {
+    const server = serveUploads();
+    await signInAs();
+    const names = ["W-2 [Año 2026] #1; 100%25.pdf", `${"税".repeat(100)}.pdf`];
+    await queue().queueUpload(
+        TARGET,
+        names.map((name) => ({ name, bytes: PDF })),
+    );
+    await allSent();
+    expect(server.stored().map(({ part }) => part.name)).toEqual([
+        names[0],
+        `${"税".repeat(80)}.pdf`,
+    ]);
+});
+
+test("killed mid-upload, the file goes again under its key, and both plain copies are deleted", async () => {
+    const first = serveUploads(() => new Promise(() => {}));
+    await signInAs();
+    await queue().queueUpload(TARGET, [{ name: "a.pdf", bytes: PDF }]);
+    await waitFor(() => expect(first.stored()).toHaveLength(1));
+    expect(transfers.at(-1)!.options.sessionType).toBe("background");
+
+    const left = [first.stored()[0].part.uri, `${disk().Paths.cache.uri}uploads/body`];
+    const second = await restart(() => left.forEach((uri) => put(uri, PDF)));
+    await allSent();
+    const [before, after] = [first, second].map(({ callsTo }) =>
+        callsTo("POST /documents").map(({ idempotencyKey }) => idempotencyKey),
+    );
+    expect(after).toEqual(before);
+    await waitFor(() => expect([...keptFiles(), ...cachedFiles()]).toEqual([]));
 });
 
 test("a phone with no room for the sending copy says so, and keeps the file", async () => {
@@ -389,8 +465,8 @@ describe("Cancel", () => {
         expect(jobs()).toEqual([]);
     });
 
-    test("knows after a kill that the file may have arrived", async () => {
-        await sending(100);
+    test("knows after a kill that the system may have finished sending the file", async () => {
+        await sending(40);
         await require("@/data/storage/storage").listStored(testUser().id, "outbox");
         setConnected(false);
         await restart();

@@ -166,6 +166,20 @@ function roomProblem(
     );
 }
 
+async function enqueueDelivery(files: Upload[]): Promise<void> {
+    const placed = asDelivery(files);
+    await Promise.all(placed.map((upload) => uploads.enqueue(upload, { lane: laneOf(upload) })));
+    if (placed.length > 0) haptic("success");
+}
+
+/** Queues files that are kept already as one delivery, or none of them if they do not all fit. */
+export async function queueKeptFiles(target: UploadTarget, files: KeptFile[]): Promise<void> {
+    const message = files.map((file, before) => roomProblem(target, file, before)).find(Boolean);
+    if (message) throw new ApiError(400, { code: "too_many_pages", message });
+    const seenVerdict = seenVerdictOf(target);
+    await enqueueDelivery(files.map((file) => ({ ...target, seenVerdict, file })));
+}
+
 export interface Delivery {
     /** Keeps a copy of the file, or rejects with why the phone turns it down. */
     add: (file: ChosenFile) => Promise<void>;
@@ -193,11 +207,7 @@ export function startDelivery(target: UploadTarget): Delivery {
         },
         async queue() {
             checkUser();
-            const placed = asDelivery(kept);
-            await Promise.all(
-                placed.map((upload) => uploads.enqueue(upload, { lane: laneOf(upload) })),
-            );
-            if (placed.length > 0) haptic("success");
+            await enqueueDelivery(kept);
         },
         async drop() {
             checkUser();

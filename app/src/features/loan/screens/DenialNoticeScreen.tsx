@@ -5,7 +5,6 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { QueryView } from "@/components/QueryView";
 import { Txt } from "@/components/Txt";
-import { download } from "@/data/api/client";
 import { useApiQuery } from "@/data/api/queries";
 import type { ScreenProps } from "@/navigation/params";
 import { StackScreen } from "@/features/shell/StackScreen";
@@ -14,9 +13,7 @@ import { useSaveFile } from "@/features/shell/useSaveFile";
 export default function DenialNoticeScreen({ loanId }: ScreenProps<"DenialNotice">): ReactElement {
     const params = { id: loanId };
     const query = useApiQuery("GET /loans/:id/denial", { params });
-    const save = useSaveFile(`${NOTICE_TITLE}.pdf`, "application/pdf", () =>
-        download("GET /loans/:id/denial/pdf", { params }),
-    );
+    const save = useSaveFile(`${NOTICE_TITLE}.pdf`, "application/pdf", "GET /loans/:id/denial/pdf");
     return (
         <StackScreen
             title={NOTICE_TITLE}
@@ -26,7 +23,7 @@ export default function DenialNoticeScreen({ loanId }: ScreenProps<"DenialNotice
                     label="Save as PDF"
                     busy={save.pending}
                     disabled={!save.online || !query.data}
-                    onPress={save.run}
+                    onPress={() => save.run({ params })}
                 />
             }
         >

@@ -3,7 +3,6 @@ import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
 import { IconButton } from "@/components/IconButton";
 import { GoneState } from "@/components/States";
-import { download } from "@/data/api/client";
 import { useApiQuery } from "@/data/api/queries";
 import type { ScreenProps } from "@/navigation/params";
 import { PageViewer } from "@/features/documents/components/PageViewer";
@@ -26,18 +25,18 @@ function Attachment({
 }): ReactElement {
     const { id, loanId, senderName } = message;
     const params = { id: loanId, messageId: id };
-    const share = useSaveFile(attachment.name, attachment.mime, () => download(FILE, { params }));
+    const share = useSaveFile(attachment.name, attachment.mime, FILE);
     return (
         <StackScreen
             title={attachment.name}
-            subtitle={`From ${senderName}`}
+            subtitle={share.progress ?? `From ${senderName}`}
             scroll={false}
             action={
                 <IconButton
                     icon={Share}
                     label="Save or share"
                     disabled={share.pending || !share.online}
-                    onPress={() => share.run()}
+                    onPress={() => share.run({ params })}
                 />
             }
         >

@@ -4,7 +4,6 @@ import FileDown from "lucide-react-native/icons/file-down";
 import type { ReactElement } from "react";
 import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
-import { download } from "@/data/api/client";
 import { useSaveFile } from "@/features/shell/useSaveFile";
 
 const FORMATS = [
@@ -32,13 +31,18 @@ function ExportRow({
     format: (typeof FORMATS)[number];
 }): ReactElement {
     const { route, ending, icon, label, detail } = format;
-    const { run, pending } = useSaveFile(
+    const { run, progress } = useSaveFile(
         `Application of ${loan.borrowerName}.${ending}`,
         `application/${ending}`,
-        () => download(route, { params: { id: loan.id } }),
+        route,
     );
     return (
-        <MenuRow icon={icon} label={label} detail={pending ? "Preparing…" : detail} onPress={run} />
+        <MenuRow
+            icon={icon}
+            label={label}
+            detail={progress ?? detail}
+            onPress={() => run({ params: { id: loan.id } })}
+        />
     );
 }
 

@@ -9,14 +9,11 @@ import { LoadingState } from "@/components/States";
 import { Txt } from "@/components/Txt";
 import { keepPage, type ScanTarget } from "../storage/scannedPages";
 import { type Shutter, useCameraAccess, Viewfinder } from "@/device/camera/camera";
-import { HAS_TORCH } from "@/device/camera/cameraPlatform";
+import { HAS_TORCH, usePhotoShape } from "@/device/camera/cameraPlatform";
 import { studyPhoto } from "@/device/camera/pagePhoto";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { NoCamera } from "./NoCamera";
 import { Stage } from "./Stage";
-
-/** The shape of a phone's photo. iOS cuts the photo to the viewfinder's, so any other would lose pixels. */
-const UPRIGHT_PHOTO = 3 / 4;
 
 interface CameraStepProps {
     target: ScanTarget;
@@ -38,6 +35,7 @@ export function CameraStep({
     const [state, setState] = useState<"starting" | "ready" | "taking" | "failed">("starting");
     const [torch, setTorch] = useState(false);
     const [missed, setMissed] = useState(false);
+    const shape = usePhotoShape();
     const shutter = useRef<Shutter>(null);
 
     async function take(): Promise<void> {
@@ -106,7 +104,7 @@ export function CameraStep({
                     message="That photo couldn't be kept. Check that the phone has free space, then take it again."
                 />
             )}
-            <Stage shape={UPRIGHT_PHOTO}>
+            <Stage shape={shape}>
                 {() => (
                     <Viewfinder
                         ref={shutter}

@@ -14,23 +14,14 @@ import { MenuGroup } from "@/components/MenuGroup";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Section } from "@/components/Section";
-import { download } from "@/data/api/client";
 import { useSaveFile } from "@/features/shell/useSaveFile";
-import {
-    type CompareForm,
-    type Comparison,
-    type ComparisonResult,
-    meetRule,
-    suggestLoans,
-} from "./compareForm";
+import { type CompareForm, type ComparisonResult, meetRule, suggestLoans } from "./compareForm";
 import { CostChart } from "./CostChart";
 import { FigureTable } from "./FigureTable";
 import { LoanRows } from "./LoanRows";
 
 const SharePdf = memo(function SharePdf({ form }: { form: CompareForm }): ReactElement {
-    const share = useSaveFile("Loan comparison.pdf", "application/pdf", ({ inputs }: Comparison) =>
-        download("POST /comparisons/pdf", { body: inputs }),
-    );
+    const share = useSaveFile("Loan comparison.pdf", "application/pdf", "POST /comparisons/pdf");
     return (
         <Button
             kind="tinted"
@@ -38,7 +29,7 @@ const SharePdf = memo(function SharePdf({ form }: { form: CompareForm }): ReactE
             label={share.online ? "Share as a PDF" : "Share as a PDF when online"}
             busy={share.pending}
             disabled={!share.online}
-            onPress={form.submit(share.run)}
+            onPress={form.submit(({ inputs }) => share.run({ body: inputs }))}
         />
     );
 });

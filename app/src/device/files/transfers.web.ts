@@ -1,0 +1,3 @@
+import type { SystemTransfers } from "./transfers";
+
+export const systemTransfers: SystemTransfers | null = null;
