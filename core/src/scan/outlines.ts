@@ -32,7 +32,7 @@ interface Rung {
     to: Point;
 }
 
-const MOST_OUTLINES = 140;
+const MOST_OUTLINES = 60;
 const SHORTEST_SIDE = 24;
 const LEAST_BACKING = 0.15;
 const LEAST_PAGE_SHARE = 0.04;
