@@ -47,7 +47,7 @@ test.each<[string, string[]]>([
     ["mtVernon", ["Mount Vernon", "Mt V", "Larkspur", "Larkspur, Mount Vernon, OH"]],
     ["dc seattle", ["Washington"]],
     ["dc", ["Washington, D.C.", "washington dc", "410 Quill St NE", "Quill Street Northeast"]],
-    ["seattle", ["WA", "Seattle Washington"]],
+    ["seattle", ["WA", "Seattle Washington", "Washington State"]],
     ["charleston", ["West Virginia"]],
     ["inOnePiece", ["Kent, Ohio", "Kent", "44240"]],
     ["", ["CT", "Louisiana", "st louis, IL", "ouis", "63102", "19 Cañada Court", "北京"]],

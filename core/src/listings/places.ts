@@ -26,7 +26,9 @@ const SHORT_FORMS = new Map(
 );
 const LONG_FORMS = [...SHORT_FORMS].filter(([full, cut]) => full !== cut);
 const NEW_YORK_CITY = /^(?:new york|manhattan|brooklyn|queens|(?:the )?bronx|staten island)$/;
-const STATE_NAMES = Object.entries(STATES).map((names) => names.map(folded));
+const STATE_NAMES = Object.entries(STATES).map(([code, name]) =>
+    [code, name, `${name} state`].map(folded),
+);
 
 /** What a word of `placeWords` starts with, to say what it names. */
 const [AREA, STATE, ZIP] = ["@", "#", "="];
