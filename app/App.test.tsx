@@ -187,12 +187,13 @@ test("an invite goes by mail or text, and says so where the phone has neither", 
     await press("E-mail");
     expect(screen.getByText(/No mail app opened/)).toBeOnTheScreen();
 
-    jest.mocked(SMS.isAvailableAsync).mockResolvedValueOnce(true).mockResolvedValueOnce(false);
+    jest.mocked(SMS.isAvailableAsync).mockResolvedValue(true);
+    jest.mocked(SMS.sendSMSAsync).mockResolvedValueOnce({ result: "sent" });
     await press("Text");
+    expect(SMS.sendSMSAsync).toHaveBeenCalledWith([], expect.stringContaining(INVITE.link));
+    expect(screen.queryByText(/can't send texts/)).toBeNull();
+    jest.mocked(SMS.sendSMSAsync).mockRejectedValueOnce(new Error("No messaging application"));
     await press("Text");
-    expect(jest.mocked(SMS.sendSMSAsync).mock.calls).toEqual([
-        [[], expect.stringContaining(INVITE.link)],
-    ]);
     expect(screen.getByText(/can't send texts/)).toBeOnTheScreen();
 });
 

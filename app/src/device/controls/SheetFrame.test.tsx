@@ -1,3 +1,4 @@
+import { BottomSheetModal } from "@gorhom/bottom-sheet";
 import { NavigationContext } from "@react-navigation/native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { BackHandler, Platform, ScrollView, Text, TextInput } from "react-native";
@@ -89,6 +90,9 @@ test("a screen reader reaches only the top sheet", () => {
     expect(reached()).toEqual(["State"]);
     screen.rerender(<Page>{inner(false)}</Page>);
     expect(reached()).toEqual(["Add job"]);
+
+    const Container = screen.UNSAFE_getByType(BottomSheetModal).props.containerComponent;
+    expect(render(<Container />).root).toHaveProp("accessibilityViewIsModal", true);
 });
 
 test("a sheet that was typed in steps aside while its screen is covered, and comes back", () => {

@@ -63,7 +63,8 @@ export function SheetFrame(props: SheetFrameProps): ReactElement | null {
 function OverScreens({ children }: PropsWithChildren): ReactElement {
     return (
         <View
-            aria-modal
+            // A View ignores `aria-modal`.
+            accessibilityViewIsModal
             collapsable={false}
             pointerEvents="box-none"
             style={StyleSheet.absoluteFill}

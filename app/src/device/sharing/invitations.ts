@@ -10,7 +10,8 @@ export async function composeMail(subject: string, body: string): Promise<void> 
 }
 
 export async function composeText(body: string): Promise<void> {
-    if (Platform.OS === "web") await Linking.openURL(`sms:?&body=${encodeURIComponent(body)}`);
-    else if (await isAvailableAsync()) await sendSMSAsync([], body);
-    else throw new Error("This device can't send texts. Share or copy the invite instead.");
+    if (Platform.OS === "web") return Linking.openURL(`sms:?&body=${encodeURIComponent(body)}`);
+    // Android calls texts available on any phone, and then fails if no app is set to send them.
+    const opened = (await isAvailableAsync()) && (await sendSMSAsync([], body).catch(() => false));
+    if (!opened) throw new Error("This device can't send texts. Share or copy the invite instead.");
 }
