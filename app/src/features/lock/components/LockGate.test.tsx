@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import { authenticateAsync, getEnrolledLevelAsync } from "expo-local-authentication";
 import * as capture from "expo-screen-capture";
 import { AppState, Platform, TextInput } from "react-native";
+import { confirm } from "@/components/confirm";
 import { startData } from "@/data/session/signIn";
 import { lockSetting } from "@/data/storage/preferences";
 import { useSession } from "@/data/session/session";
@@ -132,10 +133,12 @@ test("it holds when Android rebuilds the views of an app that was away", async (
     expect(screen.getByRole("button", { name: "Unlock" })).toBeOnTheScreen();
 });
 
-test("being inactive hides the content but starts no timer", async () => {
+test("being inactive hides the content and ends a question, but starts no timer", async () => {
     await coldStart(true);
     owner(false);
+    const answer = confirm({ title: "Withdraw Priya's loan?", action: "Withdraw" });
     await become("inactive");
+    expect(await answer).toBe(false);
     expect(content()).toBeNull();
     clock += 60 * MINUTE;
     await become("active");

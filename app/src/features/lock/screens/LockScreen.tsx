@@ -33,11 +33,8 @@ function Unlocker(): ReactElement {
         void tryUnlock().then(setOutcome);
     }, [away]);
 
-    useEffect(() => {
-        // These are drawn above the cover.
-        Keyboard.dismiss();
-        answerQuestion(false);
-    }, []);
+    // It is drawn above the cover.
+    useEffect(() => Keyboard.dismiss(), []);
 
     useBackKey("lock", BackHandler.exitApp);
 
@@ -63,6 +60,8 @@ function Unlocker(): ReactElement {
 
 /** With `locked` false it is only a cover, for the app switcher. */
 export function LockScreen({ locked }: { locked: boolean }): ReactElement {
+    // A dialog is a window of its own, which would show over the cover and in the app switcher.
+    useEffect(() => answerQuestion(false), [locked]);
     return (
         <LinearGradient
             testID="lock-cover"
