@@ -21,6 +21,8 @@ export interface Question {
     cancel?: string;
     danger?: boolean;
     icon?: Icon;
+    /** It stays open when the screen changes. Any other question is then answered with no. */
+    outlivesScreen?: boolean;
 }
 
 const WIDEST = 380;
@@ -36,6 +38,10 @@ export function answerQuestion(yes: boolean): void {
     const { asked } = useAsked.getState();
     useAsked.setState({ asked: null });
     asked?.answer(yes);
+}
+
+export function dropScreenQuestion(): void {
+    if (!useAsked.getState().asked?.outlivesScreen) answerQuestion(false);
 }
 
 export function confirm(question: Question): Promise<boolean> {

@@ -46,6 +46,7 @@ async function askToShare(id: string, agentId: string, agentName: string): Promi
         action: "Share my loan",
         cancel: "Not now",
         icon: Users,
+        outlivesScreen: true,
     });
     if (!agreed) return;
     const body = { consent: true, agentId };

@@ -5,7 +5,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useEffect, useMemo, useRef } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TabBarRoom } from "@/components/bottomRoom";
-import { answerQuestion } from "@/components/confirm";
+import { dropScreenQuestion } from "@/components/confirm";
 import { inWizard } from "@/data/storage/preferences";
 import { restoreFocus } from "@/device/accessibility/screenFocus";
 import { notePageChange } from "@/device/controls/strayTaps";
@@ -87,8 +87,7 @@ export function SignedInNavigator({ role }: { role: Role }): ReactElement {
         restoreFocus();
         if (route?.key === screenKey.current) return;
         screenKey.current = route?.key;
-        // A question is about the screen that asked it.
-        answerQuestion(false);
+        dropScreenQuestion();
         if (!route?.path) leaveLinkedScreen();
     }
 
