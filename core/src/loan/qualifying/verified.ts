@@ -34,7 +34,7 @@ export function statedAmounts(
 
 export function statedScore({ people }: Application, who: Who): string {
     const range = people[who]?.creditRange;
-    return range ? CREDIT_RANGES[range] : "Not given";
+    return range ? CREDIT_RANGES[range] : "none";
 }
 
 export function scoresLabel({ people }: Application, who: Who): string {

@@ -31,8 +31,8 @@ export function StandingView({
         <Stack>
             <VerdictCard standing={standing} detail={detail} />
             <Findings findings={standing.findings} onFinding={onFinding} />
-            <Changes changes={standing.changes} onChange={onChange} />
             <Measures standing={standing} />
+            <Changes changes={standing.changes} onChange={onChange} />
             <Section quiet title="What counts, and why">
                 <Worksheet standing={standing} />
             </Section>
