@@ -96,6 +96,9 @@ test("a buyer compares loans, fixes a broken rule, shares a PDF and applies", as
     await tap(sheet, "Remove");
     await changeLoan(page, "FHA");
     await tap(sheet, "Duplicate");
+    await changeLoan(page, "30-year");
+    await fill(sheet, { Name: "30-year <bank>" });
+    await tap(sheet, "Update loan");
     await page.getByRole("radio", { name: "10 years" }).click();
     await expect(row(page, "Cost over 10 years")).toHaveAccessibleName(
         /30-year.*FHA A.*FHA B.*ARM/,
@@ -105,9 +108,10 @@ test("a buyer compares loans, fixes a broken rule, shares a PDF and applies", as
     await tap(page, "Share as a PDF");
     const pdf = await readPdf(readFileSync(await (await saving).path()));
     expect(pdf.text).toContain("Monthly payment $2,942.11");
+    expect(pdf.text).toContain("30-year <bank>: Conventional 30-year.");
 
-    await tap(page, /^Conventional 30-year/);
-    await tap(page, "Schedule of 30-year");
+    await tap(page, /^30-year <bank> ?Conventional/);
+    await tap(page, "Schedule of 30-year <bank>");
     await tap(page, /^Year 1 /);
     await expect(page.getByText("$359,674.56 left")).toBeVisible();
     await checkScreen(page, "Schedule");
@@ -118,6 +122,11 @@ test("a buyer compares loans, fixes a broken rule, shares a PDF and applies", as
     await tap(page, /^FHA 30-year B/);
     await tap(page, "Apply with this: FHA B");
     await expect(page).toHaveURL(/\/application/);
+
+    await expect(page.getByRole("radio", { checked: true }).first()).toBeVisible();
+    await page.goBack();
+    await tap(page, "Start from my application");
+    await expect(page.getByTestId("loan-heads")).toContainText(/^FHA\$.*30-year\$/);
 });
 
 test("an agent checks what a client can afford, and goes on to compare", async ({

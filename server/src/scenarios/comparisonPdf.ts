@@ -8,29 +8,53 @@ import {
 } from "@mortgage/core/finance/calculators/disclaimer";
 import type { CompareInputs } from "@mortgage/core/finance/calculators/inputs";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
+import {
+    changesToday,
+    describeRefinancing,
+    TODAY_LEAVES_OUT,
+} from "@mortgage/core/finance/compare/refinancing";
+import { describeSaving } from "@mortgage/core/finance/compare/saving";
+import { describeHome } from "@mortgage/core/finance/compare/describeHome";
+import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { describeCrossing } from "@mortgage/core/finance/compare/tradeOff";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
 import { letterhead } from "../platform/pdf/letterhead";
 import { INK, type Page } from "../platform/pdf/page";
 import { renderPdf } from "../platform/pdf/render";
+import { drawCostBars } from "./costBars";
 
 const TITLE = "Loan comparison";
 const BEST = { bold: true, color: "#3E7049" };
 
 function writeNotes(page: Page, loans: ComparedLoan[]): void {
-    for (const { name, problems, cautions } of loans) {
+    for (const { name, isNamed, program, problems, cautions } of loans) {
         const broken = problems.map(({ message, fix }) => `${message} ${fix}.`);
         if (broken.length > 0) broken.unshift("Not allowed as entered.");
-        const notes = [...broken, ...cautions].join(" ");
+        const notes = [
+            ...(isNamed ? [`${PROGRAM_NAMES[program]}.`] : []),
+            ...broken,
+            ...cautions,
+        ].join(" ");
         if (notes) page.text(`${name}: ${notes}`, { size: 9, bold: broken.length > 0, after: 2 });
     }
+}
+
+function describeDeal(inputs: CompareInputs): string {
+    const { purpose, price, currentLoan, payoffs = [] } = inputs;
+    const home = describeHome(inputs).join(", ");
+    const worth = `${formatDollars(price)}${home && ` (${home})`}`;
+    if (purpose !== "refinance") return `Buying a home for ${worth}.`;
+    const paidOff = [
+        ...(currentLoan?.balance ? [`the mortgage, ${formatDollars(currentLoan.balance)}`] : []),
+        ...payoffs.map(({ name, balance }) => `${name || "a debt"}, ${formatDollars(balance)}`),
+    ].join("; ");
+    return `Refinancing a home worth ${worth}.${paidOff && ` It pays off ${paidOff}.`}`;
 }
 
 export function comparisonPdf(inputs: CompareInputs, lender: Lender, now: string): Promise<Buffer> {
     const result = compareLoans(inputs);
     const loans = result.options;
     const day = formatDay(dayOf(now, lender.timeZone), "long");
-    const deal = inputs.purpose === "refinance" ? "Refinancing a home worth" : "Buying a home for";
 
     return renderPdf(
         { title: TITLE, author: lender.name, footer: `${TITLE}, ${day}`, margin: 44 },
@@ -38,16 +62,22 @@ export function comparisonPdf(inputs: CompareInputs, lender: Lender, now: string
             page.text(WRITTEN_ESTIMATE_WARNING, { size: 12, bold: true, after: 12 });
             letterhead(page, lender);
             page.text(TITLE, { size: 16, bold: true });
-            page.text(`${deal} ${formatDollars(inputs.price)}. Prepared on ${day}.`, {
+            page.text(`${describeDeal(inputs)} Prepared on ${day}.`, {
                 color: INK.quiet,
                 after: 6,
             });
+            const saving = describeSaving(result);
+            if (saving) page.text(saving, { bold: true, after: 6 });
+            drawCostBars(page, result);
             const findings = [...result.tradeOff, describeCrossing(result)].filter(Boolean);
             if (findings.length > 0) page.text(findings.join(" "), { after: 4 });
+            const advice = describeRefinancing(result);
+            if (advice) page.text(advice.text, { after: 4 });
             writeNotes(page, loans);
 
             for (const { title, rows } of compareSections(inputs, result)) {
                 page.y += 10;
+                page.keep(60);
                 const head = [{ text: title, color: INK.accent }, ...loans.map(({ name }) => name)];
                 const body = rows.map(({ label, isMain, cells }) => [
                     { text: label, bold: isMain },
@@ -62,6 +92,7 @@ export function comparisonPdf(inputs: CompareInputs, lender: Lender, now: string
             }
 
             page.y += 10;
+            if (changesToday(loans)) page.text(TODAY_LEAVES_OUT, { size: 8, color: INK.quiet });
             page.text(
                 `Bold green marks the best figure in a row. Cost is interest, mortgage insurance and fees, less credits. The rates are those entered by whoever prepared this, and are not locked. ${ESTIMATE_DISCLAIMER}`,
                 { size: 8, color: INK.quiet },

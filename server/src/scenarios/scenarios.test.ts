@@ -1,5 +1,8 @@
+import type { CompareInputs } from "@mortgage/core/finance/calculators/inputs";
+import { LOAN_LIMITS } from "@mortgage/core/finance/programs/loanLimits";
 import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/programs/rateSheet";
 import { describe, expect, it } from "vitest";
+import { hudFile, hudUpload } from "../../test/hudFiles";
 import { readPdf } from "../../test/pdf";
 import { newTeam, serverForFile } from "../../test/server";
 
@@ -200,4 +203,37 @@ it("prints a comparison under Regulation Z's warning, with the rule that a loan 
     expect(text).toContain(
         "30-year: Not allowed as entered. Needs at least 5% down. Put down $10,000.",
     );
+});
+
+it("keeps a comparison's names and county limits, and prints why it wins and what it pays off", async () => {
+    const { officer, borrower } = await newTeam(server);
+    await officer.call("POST /loan-limits/files", hudUpload(hudFile({ year: LOAN_LIMITS.year })));
+    const name = "<b>(Žlutý)</b> \\ 銀行";
+    const inputs: CompareInputs = {
+        purpose: "refinance",
+        price: 1_200_000,
+        state: "TX",
+        county: "453",
+        currentLoan: { balance: 880_000, payment: 6000, rate: 7 },
+        payoffs: [{ name: "Car", balance: 40_000, payment: 900, rate: 7 }],
+        options: [
+            { program: "conventional30", downPayment: 280_000, rate: 6, name },
+            { program: "conventional30", downPayment: 280_000, rate: 6.5 },
+            { program: "fha", downPayment: 280_000, rate: 5 },
+        ],
+    };
+    const body = { kind: "compare", name: "Refinance", inputs } as const;
+    expect(await borrower.call("POST /scenarios", { body })).toMatchObject({
+        inputs: { countyLimits: { fhaYear: LOAN_LIMITS.year }, options: [{ name }, {}, {}] },
+        result: { options: [{ name }, {}, { problems: [{ rule: "loanLimit" }] }] },
+    });
+
+    const { text } = await readPdf(await borrower.call("POST /comparisons/pdf", { body: inputs }));
+    const told = text.replace(/\s+/g, " ");
+    expect(told).toMatch(
+        /“<b>\(Žlutý\)<\/b> \\ ?銀行 ?” saves (\$[\d,]+) .*?, with \1 less interest\./,
+    );
+    expect(told).toContain("It pays off the mortgage, $880,000; Car, $40,000.");
+    expect(told).toContain("Spread over 30 years, the debts cost");
+    expect(told).toContain("The loan is over the limit, which is $900,000 here.");
 });

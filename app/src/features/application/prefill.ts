@@ -1,7 +1,8 @@
+import { describeHome } from "@mortgage/core/finance/compare/describeHome";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { isTree, withCardIds } from "@mortgage/core/loan/application/cardIds";
 import { findChanges } from "@mortgage/core/loan/application/changes";
-import { total } from "@mortgage/core/loan/application/income";
+import { figure, total } from "@mortgage/core/loan/application/income";
 import {
     applicantKeys,
     type ApplicationDraft,
@@ -18,21 +19,36 @@ import { toast } from "@/components/toast";
 import { currentAnswers, currentDraft, keepStep } from "./draftAnswers";
 import { drafts, type Prefill } from "./storage/drafts";
 
-function withPrefill(
-    answers: ApplicationDraft,
-    { downPayment, purpose, program, price }: Prefill,
-): ApplicationDraft {
-    const property = { ...answers.property, purpose, program, price };
+type Property = NonNullable<ApplicationDraft["property"]>;
+
+/** An address says where the home is, and a county stands until another, or another state, is given. */
+function areaOf({ address, area }: Property, { state, county }: Prefill): Property["area"] {
+    if (!state || (address?.state && address.state.toUpperCase() !== state)) return area;
+    return county || area?.state !== state ? ({ state, county } as Property["area"]) : area;
+}
+
+function withPrefill(answers: ApplicationDraft, prefill: Prefill): ApplicationDraft {
+    const { purpose, program, price, downPayment, occupancy, type, vaUse, cashOut } = prefill;
+    const area = areaOf(answers.property ?? {}, prefill);
+    const terms = { purpose, program, price, occupancy, type, vaUse, area };
+    const given = Object.entries(terms).filter(([, answer]) => answer !== undefined);
+    const property: Property = { ...answers.property, ...Object.fromEntries(given) };
     if (purpose === "purchase") return { ...answers, property: { ...property, downPayment } };
-    const balance = total([price, -downPayment]);
+    const amount = total([price, -downPayment]);
     // A draft that already splits this amount into balance and cash out keeps its split.
-    if (loanFigures({ property }).amount === balance) return { ...answers, property };
-    const currentLoan = { ...property.currentLoan, balance };
-    return { ...answers, property: { ...property, currentLoan, cashOut: undefined } };
+    const keepsSplit = !cashOut && loanFigures({ property }).amount === amount;
+    const { balance, payment } = property.currentLoan ?? {};
+    const currentLoan = {
+        ...property.currentLoan,
+        balance: keepsSplit ? balance : total([amount, -(cashOut ?? 0)]),
+        payment: prefill.mortgagePayment ?? payment,
+    };
+    const split = { currentLoan, cashOut: keepsSplit ? property.cashOut : cashOut || undefined };
+    return { ...answers, property: { ...property, ...split } };
 }
 
 function loanInWords(answers: ApplicationDraft): string {
-    const { purpose, program } = answers.property ?? {};
+    const { purpose, program, occupancy, type, cashOut } = answers.property ?? {};
     const [price, down, amount] = (["price", "downPayment", "amount"] as const).map((name) =>
         formatDollars(loanFigures(answers)[name]),
     );
@@ -41,9 +57,19 @@ function loanInWords(answers: ApplicationDraft): string {
             ? `refinancing ${amount} on a ${price} home`
             : `buying at ${price} with ${down} down`;
     const begun = purpose === "refinance" ? "refinancing" : "buying a home";
-    return [loanFigures(answers).price ? what : begun, program && PROGRAM_NAMES[program]]
+    const home = describeHome({ occupancy, type, state: placeOf(answers).state }).join(", ");
+    const cash =
+        purpose === "refinance" &&
+        figure(cashOut) > 0 &&
+        `${formatDollars(figure(cashOut))} cash out`;
+    const words = [
+        loanFigures(answers).price ? what : begun,
+        cash,
+        program && PROGRAM_NAMES[program],
+    ]
         .filter(Boolean)
         .join(", ");
+    return home ? `${words} (${home})` : words;
 }
 
 function mayReplace(answers: ApplicationDraft, next: ApplicationDraft): Promise<boolean> {
@@ -100,6 +126,11 @@ function takeAnswers(offered: ApplicationDraft): void {
         });
 }
 
+function paidOff({ debts }: ApplicationDraft): number {
+    const marked = (debts?.debts ?? []).filter(({ paidOffAtClosing }) => paidOffAtClosing);
+    return total(marked.map(({ balance }) => figure(balance)));
+}
+
 /** Puts a calculator's loan into step 1. Where that would replace an answer, it asks first. */
 export async function takePrefill(): Promise<void> {
     const { prefill } = currentDraft();
@@ -113,6 +144,11 @@ export async function takePrefill(): Promise<void> {
     if (replaces && !(await mayReplace(answers, next))) return;
     keepStep(1, withPrefill(currentAnswers(), prefill));
     if (prefill.answers) takeAnswers(prefill.answers);
+    if (paidOff(prefill.answers ?? {}) > paidOff(currentAnswers()))
+        toast({
+            title: "The loan includes debts to pay off",
+            body: "Under Debts, mark each as paid off at closing.",
+        });
     const place = { step: 1, page: "purpose" } as const;
     void drafts.update((draft) => ({ ...draft, place, generation: draft.generation + 1 }));
 }

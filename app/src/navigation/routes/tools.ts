@@ -1,3 +1,4 @@
+import type { Program } from "@mortgage/core/loan/kinds";
 import type { ToolsScreens } from "../params";
 import type { Area } from "./screenEntry";
 
@@ -22,7 +23,11 @@ export const toolsArea: Area<ToolsScreens> = {
     },
     Compare: {
         path: "tools/compare",
-        parse: { price: Number },
+        parse: {
+            price: Number,
+            fromApplication: (text) => text === "true",
+            programs: (text) => text.split(",") as Program[],
+        },
         load: () => import("@/features/tools/compare/CompareScreen"),
     },
     Schedule: {

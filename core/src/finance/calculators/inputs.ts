@@ -1,6 +1,12 @@
 import { z } from "zod";
 import { amount, amountOrZero, optionalText } from "../../api/fields";
 import { countyCode, twoLetterState } from "../../api/loanLimits";
+import {
+    OCCUPANCIES,
+    type Occupancy,
+    PROPERTY_TYPES,
+    type PropertyType,
+} from "../../loan/application/choices";
 import { STATES } from "../../loan/application/states";
 import { PROGRAMS, PURPOSES } from "../../loan/kinds";
 import { toCents } from "../money/cents";
@@ -142,6 +148,8 @@ export const affordInputs = affordFields.superRefine((inputs, context) => {
 export type AffordInputs = z.infer<typeof affordInputs>;
 
 export const compareOption = z.object({
+    /** The column's heading, in place of its program's. */
+    name: optionalText(32).optional(),
     program: z.enum(PROGRAMS, "Choose a loan program"),
     /** In a refinance, the equity left in the home. */
     downPayment: extra,
@@ -158,6 +166,26 @@ export const compareOption = z.object({
 });
 export type CompareOption = z.infer<typeof compareOption>;
 
+export const MAX_PAYOFFS = 10;
+const DEBT_RATE_RANGE = "Enter 0 to 60%";
+const debtRate = z.number("Enter a rate").min(0, DEBT_RATE_RANGE).max(60, DEBT_RATE_RANGE);
+
+/** `payment` is principal and interest. With it and `rate`, what is left to pay is known. */
+export const currentLoan = z.object({
+    balance: amountOrZero,
+    payment: amount.optional(),
+    rate: rate.optional(),
+});
+
+/** A debt that a refinance pays off. */
+export const payoff = z.object({
+    name: optionalText(100).optional(),
+    balance: amount,
+    payment: amountOrZero,
+    rate: debtRate.optional(),
+});
+export type Payoff = z.infer<typeof payoff>;
+
 const OPTION_COUNT = `Compare 1 to ${MAX_OPTIONS} loans`;
 
 export const compareFields = z.object({
@@ -172,6 +200,12 @@ export const compareFields = z.object({
     horizonYears: wholeNumber(1, MAX_YEARS).optional(),
     conformingLimit: amount.optional(),
     fhaLimit: amount.optional(),
+    occupancy: z.enum(Object.keys(OCCUPANCIES) as Occupancy[]).optional(),
+    type: z.enum(Object.keys(PROPERTY_TYPES) as PropertyType[]).optional(),
+    ...place,
+    /** In a refinance. Whatever a loan borrows beyond its balance is cash out. */
+    currentLoan: currentLoan.optional(),
+    payoffs: z.array(payoff).max(MAX_PAYOFFS, `List ${MAX_PAYOFFS} debts at most`).optional(),
     options: z.array(compareOption).min(1, OPTION_COUNT).max(MAX_OPTIONS, OPTION_COUNT),
     ...buyer,
 });

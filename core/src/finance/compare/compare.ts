@@ -11,16 +11,17 @@ import {
     quoteOf,
 } from "../programs/quote";
 import { checkChoice } from "../programs/rules";
+import { refinancingOf } from "./refinancing";
 import { describeTradeOff } from "./tradeOff";
 
 const CHART_YEARS = 30;
 const YEAR_ENDS = Array.from({ length: CHART_YEARS + 1 }, (_, year) => year * 12);
 
-export function loanNames(programs: readonly Program[]): string[] {
-    return programs.map((program, index) => {
-        const name = PROGRAM_SHORT_NAMES[program];
-        if (programs.indexOf(program) === programs.lastIndexOf(program)) return name;
-        const earlier = programs.slice(0, index).filter((other) => other === program).length;
+export function loanNames(loans: readonly { program: Program; name?: string }[]): string[] {
+    const names = loans.map(({ program, name }) => name || PROGRAM_SHORT_NAMES[program]);
+    return names.map((name, index) => {
+        if (names.indexOf(name) === names.lastIndexOf(name)) return name;
+        const earlier = names.slice(0, index).filter((other) => other === name).length;
         return `${name} ${"ABCD"[earlier]}`;
     });
 }
@@ -60,14 +61,18 @@ function findCrossing(loans: ComparedLoan[], costs: Cents[][]): Crossing | null 
 
 export function compareLoans(inputs: CompareInputs): CompareResult {
     const { horizonYears = DEFAULT_HORIZON_YEARS } = inputs;
-    const names = loanNames(inputs.options.map(({ program }) => program));
+    const names = loanNames(inputs.options);
     const costs: Cents[][] = [];
     const options = inputs.options.map((option, index): ComparedLoan => {
         const loan = project(inputs, option);
         costs[index] = costsByMonth(loan, option, CHART_YEARS * 12);
+        const quote = quoteOf(inputs, option, loan);
+        const refinancing = refinancingOf(inputs, quote);
         return {
             name: names[index],
-            ...quoteOf(inputs, option, loan),
+            isNamed: Boolean(option.name),
+            ...quote,
+            ...(refinancing && { refinancing }),
             ...checkChoice(inputs, option),
             costByYear: YEAR_ENDS.map((month) => toDollars(costs[index][month])),
         };
@@ -87,7 +92,7 @@ export interface Eligibility {
 
 /**
  * Up to four programs worth comparing: those open to this buyer at this down payment. If fewer than
- * two are, the nearest are added, so that the comparison can say what they would take.
+ * two are, those that a larger down payment would open are added, to say what they would take.
  */
 export function suggestPrograms(home: Home, downPayment: number, buyer: Eligibility): Program[] {
     const offered: Program[] = [
@@ -98,8 +103,9 @@ export function suggestPrograms(home: Home, downPayment: number, buyer: Eligibil
         "conventional15",
         "arm5_6",
     ];
-    const open = offered.filter(
-        (program) => checkChoice(home, { program, downPayment }).problems.length === 0,
-    );
-    return open.length >= 2 ? open.slice(0, 4) : [...new Set([...open, ...offered])].slice(0, 2);
+    const problems = offered.map((program) => checkChoice(home, { program, downPayment }).problems);
+    const open = offered.filter((_, at) => problems[at].length === 0);
+    if (open.length >= 2) return open.slice(0, 4);
+    const near = offered.filter((_, at) => problems[at].every((each) => each.downPayment !== null));
+    return [...new Set([...open, ...near, ...offered])].slice(0, 2);
 }

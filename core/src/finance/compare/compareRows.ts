@@ -1,8 +1,11 @@
 import { formatPercent } from "../../text/amounts";
-import type { ComparedLoan, CompareResult } from "./comparison";
-import { countOf, formatMonths, formatToTheCent } from "../money/format";
+import type { ComparedLoan, CompareResult, Refinancing } from "./comparison";
+import { countOf, formatMonths, formatToTheCent, formatWholeDollars } from "../money/format";
 import { PAYMENT_PARTS } from "../programs/housing";
 import type { CompareInputs } from "../calculators/inputs";
+import { changesToday } from "./refinancing";
+import { COST_PARTS } from "./saving";
+import { allowedOf } from "./tradeOff";
 
 export interface Cell {
     text: string;
@@ -35,7 +38,7 @@ interface RowRule extends Omit<Row, "cells"> {
 
 /** Marks the best figure among loans that keep their program's rules, unless they all tie. */
 function bestOf(loans: ComparedLoan[], { value, best, tiesWithin = 0.0005 }: RowRule): boolean[] {
-    const allowed = loans.filter(({ problems }) => problems.length === 0);
+    const allowed = allowedOf(loans);
     const winner = (best === "lowest" ? Math.min : Math.max)(...allowed.map(value));
     const winners = allowed.filter((loan) => Math.abs(value(loan) - winner) < tiesWithin);
     return loans.map((loan) => !!best && winners.length < allowed.length && winners.includes(loan));
@@ -100,6 +103,12 @@ function costRules(span: string): RowRule[] {
             value: (loan) => loan.horizonCost,
             best: "lowest",
         },
+        ...COST_PARTS.map(({ part, label }): RowRule => ({
+            label: `${label} over ${span}`,
+            value: ({ costParts }) => costParts[part],
+            best: "lowest",
+            optional: true,
+        })),
         {
             label: `Equity after ${span}`,
             hint: "What you own, at today's price",
@@ -136,6 +145,50 @@ function costRules(span: string): RowRule[] {
     ];
 }
 
+function refinancingRules(
+    { monthlyChange, lifetimeChange, debtInterestNow }: Refinancing,
+    formatSum: (dollars: number) => string,
+): RowRule[] {
+    const of = (figure: keyof Refinancing) => (loan: ComparedLoan) => loan.refinancing![figure]!;
+    const signed = (format: typeof formatSum) => (dollars: number) =>
+        `${dollars > 0 ? "+" : ""}${format(dollars)}`;
+    const asTheyStand =
+        debtInterestNow === null ? "" : `, against ${formatWholeDollars(debtInterestNow)} if kept`;
+    const rules: (RowRule | false)[] = [
+        monthlyChange !== null && {
+            label: "Change in monthly payments",
+            hint: "The new loan's, less the mortgage and debts that it pays off",
+            isMain: true,
+            value: of("monthlyChange"),
+            format: signed(formatToTheCent),
+            best: "lowest",
+        },
+        {
+            label: "Cash in hand",
+            hint: "After debts and closing costs. Below zero, you bring it",
+            isMain: true,
+            value: of("cashInHand"),
+        },
+        lifetimeChange !== null && {
+            label: "Change in lifetime cost",
+            hint: "Interest, insurance and fees to the last payment",
+            isMain: true,
+            value: of("lifetimeChange"),
+            format: signed(formatWholeDollars),
+            best: "lowest",
+        },
+        {
+            label: "Interest on the debts",
+            hint: `Inside the new loan${asTheyStand}`,
+            value: of("debtInterest"),
+            format: formatWholeDollars,
+            best: "lowest",
+            optional: true,
+        },
+    ];
+    return rules.filter((rule) => rule !== false);
+}
+
 /** The comparison as a table, for the screen and the PDF alike. Payments always show cents. */
 export function compareSections(
     { purpose }: Pick<CompareInputs, "purpose">,
@@ -156,6 +209,7 @@ export function compareSections(
                 return { label, hint, isMain, cells };
             }),
     });
+    const today = changesToday(loans) && refinancingRules(loans[0].refinancing!, formatSum);
     return [
         section(
             "Each month",
@@ -164,5 +218,6 @@ export function compareSections(
         ),
         section("At closing", closingRules(purpose !== "refinance")),
         section("Over time", costRules(countOf(horizonYears, "year"))),
+        ...(today ? [section("Against today", today)] : []),
     ];
 }

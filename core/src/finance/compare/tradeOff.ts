@@ -4,12 +4,22 @@ import { FIGURES } from "../programs/programs";
 
 type Figure = "total" | "horizonCost" | "cashToClose";
 
-export function titleOf({ name }: ComparedLoan): string {
+export function titleOf({ name, isNamed }: ComparedLoan): string {
+    if (isNamed) return `“${name}”`;
     return `the ${name} loan`.replace(/ ([A-D]) loan$/, " loan $1").replace("ARM loan", "ARM");
 }
 
-function sentence(text: string): string {
-    return `${text[0].toUpperCase()}${text.slice(1)}.`;
+export function capitalized(text: string): string {
+    return `${text[0].toUpperCase()}${text.slice(1)}`;
+}
+
+export function sentence(text: string): string {
+    return `${capitalized(text)}.`;
+}
+
+/** Only these can win. */
+export function allowedOf(loans: ComparedLoan[]): ComparedLoan[] {
+    return loans.filter(({ problems }) => problems.length === 0);
 }
 
 /** Ties go to the loan that does better on the other figures. */
@@ -25,7 +35,7 @@ function gap(a: ComparedLoan, b: ComparedLoan, figure: Figure): string {
 
 /** One or two sentences on what each leading loan wins and gives up. Rule breakers are left out. */
 export function describeTradeOff(all: ComparedLoan[], horizonYears: number): string[] {
-    const loans = all.filter(({ problems }) => problems.length === 0);
+    const loans = allowedOf(all);
     if (loans.length === 0) return ["No loan here meets its program's rules as entered."];
     if (loans.length === 1) {
         return all.length === 1

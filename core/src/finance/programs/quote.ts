@@ -14,6 +14,15 @@ export const DEFAULT_HORIZON_YEARS = 5;
 
 export type Home = Omit<CompareInputs, "options">;
 
+/** What a loan costs up to the horizon. The parts add up to `horizonCost` to the cent. */
+export interface CostParts {
+    interest: number;
+    /** Mortgage insurance. */
+    insurance: number;
+    /** The program's fee, points and lender fees, less credits, which can take it below zero. */
+    fees: number;
+}
+
 /** One loan's figures in dollars. The payment's parts are the first month's. */
 export interface Quote extends PaymentParts {
     program: Program;
@@ -32,6 +41,7 @@ export interface Quote extends PaymentParts {
     mortgageInsuranceCancelMonth: number | null;
     /** Interest, mortgage insurance and fees less credits, up to the horizon. */
     horizonCost: number;
+    costParts: CostParts;
     /** The price less the balance at the horizon. */
     horizonEquity: number;
     totalInterest: number;
@@ -120,6 +130,9 @@ export function quoteOf(home: Home, option: CompareOption, loan: Projection): Qu
         toCents(option.lenderCredits ?? 0);
     const hasPmi = familyOf(terms.program) === "conventional" && premiums.length > 0;
     const runs = runsOf(schedule.payments, premiums);
+    const interest = sumOf(schedule.interest, 0, horizon);
+    const insurance = sumOf(premiums, 0, horizon);
+    const fees = costAtClosing(loan, option);
 
     return {
         program: terms.program,
@@ -140,11 +153,12 @@ export function quoteOf(home: Home, option: CompareOption, loan: Projection): Qu
         mortgageInsuranceCancelMonth: hasPmi
             ? Math.min(paymentsToLtv(schedule, terms.price, FIGURES.pmi.aboveLtv), premiums.length)
             : null,
-        horizonCost: toDollars(
-            costAtClosing(loan, option) +
-                sumOf(schedule.interest, 0, horizon) +
-                sumOf(premiums, 0, horizon),
-        ),
+        horizonCost: toDollars(interest + insurance + fees),
+        costParts: {
+            interest: toDollars(interest),
+            insurance: toDollars(insurance),
+            fees: toDollars(fees),
+        },
         horizonEquity: toDollars(terms.price - (schedule.balances[horizon - 1] ?? 0)),
         totalInterest: toDollars(sumOf(schedule.interest)),
         expectedPrincipalAndInterest: toDollars(settledPayment(note, schedule) ?? level),

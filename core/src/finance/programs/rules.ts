@@ -1,9 +1,10 @@
 import type { Program } from "../../loan/kinds";
-import type { Deal } from "../../loan/qualifying/deal";
+import { type Deal, isCashOut } from "../../loan/qualifying/deal";
 import type { Finding, FindingCode } from "../../loan/qualifying/findings";
 import { judge, USDA_NEEDS } from "../../loan/qualifying/judge";
 import type { CompareOption } from "../calculators/inputs";
 import { formatDollars, less } from "../money/cents";
+import { familyOf } from "./programs";
 import type { Home } from "./quote";
 
 /** A program rule that a loan breaks. */
@@ -31,13 +32,44 @@ export const ELIGIBILITY: Partial<Record<Program, string>> = {
     usda: USDA_NEEDS,
 };
 
-function dealFor(home: Home, choice: Choice): Deal {
-    return { ...home, ...choice, downPayment: choice.downPayment ?? 0 };
+/** What a refinance borrows beyond the loan that it replaces. Below zero, the borrower makes up the rest. */
+export function cashOutOf({ purpose, currentLoan }: Home, loan: number): number {
+    return purpose === "refinance" && currentLoan ? less(loan, currentLoan.balance) : 0;
 }
 
-function fixFor(home: Home, { code, downPayment }: Finding): string {
+function dealFor(home: Home, choice: Choice): Deal {
+    const { downPayment = 0 } = choice;
+    const loan = less(home.price, downPayment);
+    return {
+        ...home,
+        ...choice,
+        downPayment,
+        takesCashOut: isCashOut(cashOutOf(home, loan), loan),
+    };
+}
+
+/** Where even the present balance is over the cap for cash out, taking none may allow more. */
+function downToSettle(home: Home, choice: Choice, { code, downPayment }: Finding): number | null {
+    if (downPayment === undefined) return null;
+    if (cashOutOf(home, less(home.price, downPayment)) >= 0) return downPayment;
+    const equity = Math.max(less(home.price, home.currentLoan!.balance), choice.downPayment ?? 0);
+    const still = judge(dealFor(home, { ...choice, downPayment: equity })).find(
+        (found) => found.code === code && found.verdict === "does_not_fit",
+    );
+    return still?.downPayment ?? equity;
+}
+
+function fixFor(
+    home: Home,
+    { program }: Choice,
+    code: FindingCode,
+    downPayment: number | null,
+): string {
     if (code === "credit_score") return "Ask your loan officer how to raise your score";
-    if (downPayment === undefined) return "Choose another program";
+    if (code === "cash_out") return "Take no cash out, or choose another loan";
+    if (code === "occupancy" && familyOf(program) === "conventional")
+        return "Check the kind of home and how it will be used";
+    if (downPayment === null) return "Choose another program";
     return home.purpose === "refinance"
         ? `Borrow ${formatDollars(less(home.price, downPayment))} or less`
         : `Put down ${formatDollars(downPayment)}`;
@@ -59,12 +91,12 @@ export function checkChoice(
     return {
         problems: findings
             .filter(({ verdict }) => verdict === "does_not_fit")
-            .map((found) => ({
-                rule: RULES[found.code] ?? "eligibility",
-                message: found.message,
-                fix: fixFor(home, found),
-                downPayment: found.downPayment ?? null,
-            })),
+            .map((found) => {
+                const { code, message } = found;
+                const downPayment = downToSettle(home, choice, found);
+                const fix = fixFor(home, choice, code, downPayment);
+                return { rule: RULES[code] ?? "eligibility", message, fix, downPayment };
+            }),
         cautions: cautions.filter((caution) => typeof caution === "string"),
     };
 }

@@ -107,6 +107,11 @@ function judgeUsda({ program, purpose, takesCashOut }: Deal): Finding | false {
     );
 }
 
+function judgeStreamline({ program, vaStreamline, takesCashOut }: Deal): Finding | false {
+    const isBroken = program === "va" && vaStreamline === true && takesCashOut === true;
+    return isBroken && finding("cash_out", "does_not_fit", "A VA streamline allows no cash out.");
+}
+
 function judgeScore({ program, creditScore = Infinity }: Deal): Finding | false {
     if (program === "fha" && creditScore < SCORES.fhaLeast) {
         const message = `Needs a credit score of ${SCORES.fhaLeast} or more.`;
@@ -169,6 +174,7 @@ export function judge(deal: Deal, burden?: Burden | null): Finding[] {
         judgeLimit(deal, loan),
         judgeScore(deal),
         judgeUsda(deal),
+        judgeStreamline(deal),
         ...(burden ? [judgeRatio(deal, burden, "housing"), judgeRatio(deal, burden, "total")] : []),
     ].filter((found) => found !== false);
 }

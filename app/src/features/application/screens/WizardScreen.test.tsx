@@ -1,3 +1,4 @@
+import { placeOf } from "@mortgage/core/loan/application/figures";
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { STEP_KEYS, STEPS } from "@mortgage/core/loan/application/steps";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
@@ -361,4 +362,34 @@ test("offline, Review says where a draft stands, and its smallest change opens t
     expect(screen.getByRole("button", { name: "Submit application" })).toBeOnTheScreen();
     await press(/Put down \$11,400 more/);
     expect(screen.getByText("Price and down payment")).toBeOnTheScreen();
+});
+
+test("a comparison carries its home, its place, its cash out and the debts that it pays off", async () => {
+    await openAt(1, "price", [1]);
+    const debts = [{ creditor: "Car", balance: 30000, payment: 700, paidOffAtClosing: true }];
+    const { state } = placeOf(answers());
+    const loan: Prefill = {
+        purpose: "refinance",
+        program: "conventional30",
+        price: 500000,
+        downPayment: 180000,
+        occupancy: "second_home",
+        state,
+        county: "453",
+        cashOut: 40000,
+        mortgagePayment: 1800,
+        answers: { debts: { debts } },
+    };
+    await act(() => startDraftWith(loan).then(() => void takePrefill()));
+    expect(screen.getByText(/This one is for .*\$40,000 cash out.*Second home/)).toBeOnTheScreen();
+    await press("Use this loan instead");
+    expect(answers()).toMatchObject({
+        property: {
+            occupancy: "second_home",
+            area: { state, county: "453" },
+            currentLoan: { balance: 280000, payment: 1800 },
+            cashOut: 40000,
+        },
+        debts: { debts },
+    });
 });

@@ -1,4 +1,6 @@
 import type { SavedStep } from "@mortgage/core/api/application";
+import type { VaUse } from "@mortgage/core/finance/programs/programs";
+import type { Occupancy, PropertyType } from "@mortgage/core/loan/application/choices";
 import type { Edit } from "@mortgage/core/loan/application/revisions";
 import {
     type ApplicationDraft,
@@ -56,6 +58,14 @@ export interface Prefill {
     price: number;
     /** In a refinance, the equity that the new loan leaves. */
     downPayment: number;
+    occupancy?: Occupancy;
+    type?: PropertyType;
+    vaUse?: VaUse;
+    state?: string;
+    county?: string;
+    /** In a refinance, what is borrowed beyond the present mortgage, and that mortgage's payment. */
+    cashOut?: number;
+    mortgagePayment?: number;
     /** Beside the loan. They only ever fill what is blank. */
     answers?: ApplicationDraft;
 }

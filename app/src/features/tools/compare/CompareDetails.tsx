@@ -2,9 +2,11 @@ import {
     compareSections,
     type Section as TableSection,
 } from "@mortgage/core/finance/compare/compareRows";
+import { TODAY_LEAVES_OUT } from "@mortgage/core/finance/compare/refinancing";
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
 import Share from "lucide-react-native/icons/share";
 import { memo, type ReactElement } from "react";
+import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import Banknote from "lucide-react-native/icons/banknote";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChartLine from "lucide-react-native/icons/chart-line";
@@ -14,6 +16,7 @@ import { MenuGroup } from "@/components/MenuGroup";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Section } from "@/components/Section";
+import { Txt } from "@/components/Txt";
 import { useSaveFile } from "@/features/shell/useSaveFile";
 import { type CompareForm, type ComparisonResult, meetRule, suggestLoans } from "./compareForm";
 import { CostChart } from "./CostChart";
@@ -43,11 +46,11 @@ interface DetailsProps {
 function Problems({ form, comparison }: Omit<DetailsProps, "onChange">): ReactElement[] {
     return comparison.result.options.flatMap(({ name, problems }, column) =>
         problems.map((problem) => {
-            const { rule, message, fix, downPayment } = problem;
+            const { message, fix, downPayment } = problem;
             const onPress = (): void => meetRule(form, column, problem, comparison.downPayment);
             return (
                 <Banner
-                    key={`${column} ${rule}`}
+                    key={`${column} ${message}`}
                     tone="warn"
                     title={`${name} isn't allowed as entered`}
                     message={downPayment === null ? `${message} ${fix}.` : message}
@@ -76,7 +79,7 @@ export const CompareDetails = memo(function CompareDetails({
     const { inputs, suggested, result } = comparison;
     const loans = result.options;
     const names = loans.map(({ name }) => name);
-    const [monthly, closing, overTime] = compareSections(inputs, result, formatWholeDollars);
+    const [monthly, closing, overTime, today] = compareSections(inputs, result, formatWholeDollars);
     const head = (section: TableSection): { title: string; detail: string } => ({
         title: section.title,
         detail: leaderOf(section, names),
@@ -87,6 +90,14 @@ export const CompareDetails = memo(function CompareDetails({
             <Problems form={form} comparison={comparison} />
             <Section quiet title="Side by side" detail="Green marks the best in each row.">
                 <MenuGroup>
+                    {today && (
+                        <Fold {...head(today)} icon={ArrowRightLeft} tone="accent">
+                            <FigureTable rows={today.rows} names={names} />
+                            <Txt variant="caption" tone="secondary">
+                                {TODAY_LEAVES_OUT}
+                            </Txt>
+                        </Fold>
+                    )}
                     <Fold {...head(monthly)} icon={CalendarDays} tone="accent">
                         <FigureTable rows={monthly.rows} names={names} />
                     </Fold>

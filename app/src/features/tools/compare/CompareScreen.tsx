@@ -1,7 +1,7 @@
 import { countOf } from "@mortgage/core/finance/money/format";
 import type { Calculation } from "@mortgage/core/finance/calculators/scenario";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
-import { lowest } from "@mortgage/core/finance/compare/tradeOff";
+import { leadOf } from "@mortgage/core/finance/compare/saving";
 import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { type ReactElement, useCallback, useEffect, useState } from "react";
@@ -25,24 +25,25 @@ import {
     suggestLoans,
     useComparison,
     valuesOf,
+    withBalance,
     withoutCopies,
 } from "./compareForm";
+import { FromApplication, StartFromApplication } from "./FromApplication";
 import { HomeFields } from "./HomeFields";
 import { LoanSheet } from "./LoanSheet";
 import { Details } from "../components/Details";
 import { CompareDetails } from "./CompareDetails";
 import { CompareStory } from "./CompareStory";
+import { useLimitsInForm } from "../hooks/useLimitsInForm";
 import { type CalculatorDraft, LINKED_COMPARISON } from "../storage/calculatorDrafts";
 
 function Live(): ReactElement {
     const result = useComparison()?.result;
     if (!result) return <LiveFigure label="Lowest cost" />;
-    const { options, horizonYears } = result;
-    const allowed = options.filter(({ problems }) => problems.length === 0);
     return (
         <LiveFigure
-            label={`Lowest cost over ${countOf(horizonYears, "year")}`}
-            figure={allowed.length > 0 ? lowest(allowed, "horizonCost").name : undefined}
+            label={`Lowest cost over ${countOf(result.horizonYears, "year")}`}
+            figure={leadOf(result)?.cheapest.name}
         />
     );
 }
@@ -77,6 +78,7 @@ function CompareCalculator({
         name: "choices",
         compute: (choices) => choices.length > 0,
     });
+    useLimitsInForm(form, start.reopened);
     const [editing, setEditing] = useState<{ column: number; comparison: Comparison } | null>(null);
     const edit = useCallback(
         (column: number) => void form.submit((comparison) => setEditing({ column, comparison }))(),
@@ -117,6 +119,9 @@ function CompareCalculator({
                     </Stack>
                 )}
                 <HomeFields form={form} sheet={start.sheet} hasLoans={hasLoans} />
+                {start.draftKey === "compare" && !start.reopened && (
+                    <StartFromApplication hasLoans={hasLoans} />
+                )}
                 {hasLoans && <LiveDetails form={form} onChange={edit} />}
                 {editing && <LoanSheet {...editing} form={form} onClose={() => setEditing(null)} />}
             </CalculatorFrame>
@@ -128,14 +133,17 @@ export default function CompareScreen({
     scenarioId,
     price,
     linked,
+    fromApplication,
+    programs,
 }: ScreenProps<"Compare">): ReactElement {
     function fresh(
         kept: (CompareValues & CalculatorDraft) | undefined,
         sheet: RateSheet,
     ): CompareValues {
         if (price || !kept) return { ...BLANK_VALUES, price: price || undefined };
-        return kept.typed ? kept : withoutCopies(kept, sheet);
+        return withBalance(kept.typed ? kept : withoutCopies(kept, sheet));
     }
+    if (fromApplication) return <FromApplication programs={programs} />;
     return (
         <CalculatorStart
             kind="compare"

@@ -1,5 +1,7 @@
 import { loanNames } from "@mortgage/core/finance/compare/compare";
 import type { ComparedLoan } from "@mortgage/core/finance/compare/comparison";
+import { describeRefinancing } from "@mortgage/core/finance/compare/refinancing";
+import { COST_PARTS, costLayers } from "@mortgage/core/finance/compare/saving";
 import { countOf } from "@mortgage/core/finance/money/format";
 import { type RateSheet, rateSource } from "@mortgage/core/finance/programs/rateSheet";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
@@ -9,14 +11,16 @@ import { DEFAULT_HORIZON_YEARS } from "@mortgage/core/finance/programs/quote";
 import { View } from "react-native";
 import { Stack } from "@/components/Stack";
 import { useTextScale } from "@/device/accessibility/textSize";
+import { Banner } from "@/components/Banner";
 import { Chips } from "@/components/Chips";
 import { Insight } from "@/components/Insight";
 import { Story } from "@/components/Story";
 import { Txt } from "@/components/Txt";
+import { usePartColors } from "@/theme/charts";
 import { NO_FIGURE } from "../calculators";
 import { type CompareForm, useComparison } from "./compareForm";
 import { LoanHeads } from "./LoanHeads";
-import { PaymentChart } from "./PaymentChart";
+import { StackedBars } from "./StackedBars";
 import { type Verdict, verdictOf } from "./verdict";
 import { useCardWidth } from "./columns";
 
@@ -83,26 +87,38 @@ export function CompareStory({ form, onChange }: CompareStoryProps): ReactElemen
     const comparison = useComparison();
     const result = comparison?.result;
     const loans = result?.options;
-    const names = loanNames(choices.map(({ program }) => program));
+    const names = loanNames(choices);
     const [width, scale] = [useCardWidth(), useTextScale()];
     const { cheapest, ...verdict } = result ? verdictOf(result) : UNFINISHED;
     const caveat = result?.tradeOff[1];
+    const advice = result && describeRefinancing(result);
+    const { principalAndInterest, mortgageInsurance, principal } = usePartColors();
+    const colors = [principalAndInterest, mortgageInsurance, principal];
     return (
         <NeverShrinks key={`${width} ${scale}`}>
             <Horizon form={form} />
             <Story testID="headline" {...verdict}>
-                <PaymentChart names={names} loans={loans}>
+                <StackedBars
+                    title="what each loan costs"
+                    names={names}
+                    layers={COST_PARTS.map(({ label }, at) => ({ label, color: colors[at] }))}
+                    bars={loans?.map((loan) => ({
+                        total: loan.horizonCost,
+                        sizes: costLayers(loan.costParts),
+                    }))}
+                >
                     <LoanHeads
                         names={names}
                         loans={loans}
                         cheapest={cheapest}
                         onChange={onChange}
                     />
-                </PaymentChart>
+                </StackedBars>
                 <Txt center variant="caption" tone="secondary">
                     {`Tap a loan to change it.${comparison && loans ? sourceOfRates(loans, comparison.sheet) : ""}`}
                 </Txt>
             </Story>
+            {advice && <Banner tone={advice.isWarning ? "warn" : "accent"} message={advice.text} />}
             {caveat && <Insight icon={Lightbulb}>{caveat}</Insight>}
         </NeverShrinks>
     );

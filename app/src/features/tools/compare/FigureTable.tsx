@@ -54,9 +54,9 @@ export function FigureTable({ rows, names }: { rows: Row[]; names: string[] }): 
     return (
         <View style={styles.table}>
             <View aria-hidden style={styles.names}>
-                {names.map((name) => (
+                {names.map((name, column) => (
                     <Txt
-                        key={name}
+                        key={column}
                         center
                         variant="caption"
                         maxFontSizeMultiplier={1.2}

@@ -5,11 +5,12 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { Fold } from "@/components/Fold";
 import { MenuGroup } from "@/components/MenuGroup";
-import { Chip, Chips } from "@/components/Chips";
+import { Chips } from "@/components/Chips";
 import { asNumber, DownPaymentField, MoneyField } from "@/components/form";
-import { Row } from "@/components/Stack";
 import { CreditScoreField, UpkeepFields } from "../components/fields";
-import type { CompareForm } from "./compareForm";
+import { AboutHome } from "./AboutHome";
+import { type CompareForm, usualTaxRate } from "./compareForm";
+import { PaymentsNow, RefinanceFields } from "./RefinanceFields";
 import { useFaultsInside } from "../hooks/useFaultsInside";
 
 type Props = { form: CompareForm; sheet: RateSheet };
@@ -18,44 +19,6 @@ const PURPOSES = [
     { value: "purchase", label: "Buying" },
     { value: "refinance", label: "Refinancing" },
 ] as const;
-
-const TRAITS = [
-    { name: "firstTimeBuyer", label: "First home" },
-    { name: "veteran", label: "Veteran" },
-    { name: "rural", label: "Rural home" },
-] as const;
-
-function Eligibility({
-    form,
-    isPurchase,
-}: {
-    form: CompareForm;
-    isPurchase: boolean;
-}): ReactElement {
-    const values = useWatch({ control: form.control, name: TRAITS.map(({ name }) => name) });
-    const traits = TRAITS.map((trait, index) => ({
-        ...trait,
-        chosen: values[index] === true,
-    })).filter(({ name }) => isPurchase || name !== "firstTimeBuyer");
-    const chosenLabels = traits.filter(({ chosen }) => chosen).map(({ label }) => label);
-    return (
-        <Fold
-            title={isPurchase ? "First home, veteran or rural?" : "Veteran or rural?"}
-            detail={chosenLabels.join(", ") || "They open up other loans"}
-        >
-            <Row wrap gap="sm">
-                {traits.map(({ name, label, chosen }) => (
-                    <Chip
-                        key={name}
-                        label={label}
-                        chosen={chosen}
-                        onPress={() => form.setValue(name, !chosen)}
-                    />
-                ))}
-            </Row>
-        </Fold>
-    );
-}
 
 function Purpose({ form }: { form: CompareForm }): ReactElement {
     return (
@@ -76,7 +39,8 @@ function Costs({ form, sheet }: Props): ReactElement {
         "closingCosts",
         "creditScore",
     ]);
-    const [tax, insurance, closing, taxRate = sheet.taxRate, closingRate = sheet.closingCostRate] =
+    const usualTax = usualTaxRate(useWatch({ control: form.control, name: "state" }), sheet);
+    const [tax, insurance, closing, taxRate = usualTax, closingRate = sheet.closingCostRate] =
         useWatch({
             control: form.control,
             name: ["taxPerYear", "insurancePerYear", "closingCosts", "taxRate", "closingCostRate"],
@@ -124,12 +88,7 @@ export function HomeFields({ form, sheet, hasLoans }: Props & { hasLoans: boolea
                     label="Down payment"
                 />
             ) : (
-                <MoneyField
-                    form={form}
-                    name="loanAmount"
-                    label="New loan"
-                    hint="What is owed now, and any cash taken out"
-                />
+                <RefinanceFields form={form} />
             )}
             <MenuGroup>
                 {hasLoans && (
@@ -137,7 +96,8 @@ export function HomeFields({ form, sheet, hasLoans }: Props & { hasLoans: boolea
                         <Purpose form={form} />
                     </Fold>
                 )}
-                <Eligibility form={form} isPurchase={isPurchase} />
+                {!isPurchase && <PaymentsNow form={form} />}
+                <AboutHome form={form} isPurchase={isPurchase} />
                 <Costs form={form} sheet={sheet} />
             </MenuGroup>
         </>

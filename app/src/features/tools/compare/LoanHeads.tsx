@@ -8,7 +8,12 @@ import { themedStyles } from "@/styles/themedStyles";
 import { RADIUS, SPACE } from "@/theme/tokens";
 import { NO_FIGURE } from "../calculators";
 
+const WIDEST_COST = 999_999;
 const WIDEST_PAYMENT = 99_999;
+
+function fitted(dollars: number, widest: number): string {
+    return dollars > widest ? formatCompactDollars(dollars) : formatWholeDollars(dollars);
+}
 
 /** Each must stay under its bar at large text. The table has the same figures, at any size. */
 const FITTED = {
@@ -26,23 +31,21 @@ interface LoanHeadsProps {
     onChange: (column: number) => void;
 }
 
-/** Under each bar, its loan and monthly payment. A tap changes the loan. */
+/** Under each bar, its loan, cost and monthly payment. A tap changes the loan. */
 export function LoanHeads({ names, loans, cheapest, onChange }: LoanHeadsProps): ReactElement {
     const styles = useStyles();
     return (
         <View style={styles.heads} testID="loan-heads">
             {names.map((name, column) => {
                 const loan = loans?.[column];
-                const format =
-                    loan && loan.total > WIDEST_PAYMENT ? formatCompactDollars : formatWholeDollars;
-                const figure = loan ? format(loan.total) : NO_FIGURE;
+                const cost = loan ? fitted(loan.horizonCost, WIDEST_COST) : NO_FIGURE;
+                const payment = loan ? fitted(loan.total, WIDEST_PAYMENT) : NO_FIGURE;
                 const isBroken = Boolean(loan?.problems.length);
-                const note = isBroken ? "not allowed" : "a month";
                 return (
                     <Pressable
                         key={column}
                         role="button"
-                        aria-label={`${name} ${figure} ${note}. Change`}
+                        aria-label={`${name} ${cost}, ${isBroken ? "not allowed" : `${payment} a month`}. Change`}
                         disabled={!loan}
                         onPress={() => onChange(column)}
                         style={({ pressed }) => [
@@ -52,11 +55,16 @@ export function LoanHeads({ names, loans, cheapest, onChange }: LoanHeadsProps):
                             pressed && layout.pressed,
                         ]}
                     >
-                        <Txt {...FITTED} variant="caption">
+                        <Txt
+                            {...FITTED}
+                            numberOfLines={loan?.isNamed ? 2 : 1}
+                            variant="caption"
+                            style={styles.name}
+                        >
                             {name}
                         </Txt>
                         <Txt {...FITTED} variant="strong" tabular>
-                            {figure}
+                            {cost}
                         </Txt>
                         <Txt
                             center
@@ -64,7 +72,7 @@ export function LoanHeads({ names, loans, cheapest, onChange }: LoanHeadsProps):
                             maxFontSizeMultiplier={1.1}
                             tone={isBroken ? "warn" : "secondary"}
                         >
-                            {note}
+                            {isBroken ? "not allowed" : `${payment}/mo`}
                         </Txt>
                     </Pressable>
                 );
@@ -82,6 +90,7 @@ const useStyles = themedStyles((theme) => ({
         paddingVertical: SPACE.sm,
         borderRadius: RADIUS.field,
     },
+    name: { marginVertical: "auto" },
     cheapest: { backgroundColor: theme.tones.good.tint, borderColor: theme.tones.good.bar },
     broken: { backgroundColor: theme.tones.warn.tint },
 }));

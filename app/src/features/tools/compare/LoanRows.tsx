@@ -17,6 +17,7 @@ import { Txt } from "@/components/Txt";
 import { startDraftWith } from "@/features/application/storage/drafts";
 import { navigate } from "@/navigation/navigate";
 import { useCanApply } from "../hooks/useCanApply";
+import { prefillOf } from "./application";
 import type { CompareForm } from "./compareForm";
 
 const ABOUT: Record<Program, string> = {
@@ -46,9 +47,8 @@ const LoanActions = memo(function LoanActions({
     const withInputs = (act: (inputs: CompareInputs) => unknown): (() => Promise<void>) =>
         form.submit(({ inputs }) => act({ ...inputs, options: [inputs.options[column]] }));
 
-    async function apply({ purpose = "purchase", price, options }: CompareInputs): Promise<void> {
-        const [{ program, downPayment = 0 }] = options;
-        await startDraftWith({ purpose, program, price, downPayment });
+    async function apply(inputs: CompareInputs): Promise<void> {
+        await startDraftWith(prefillOf(inputs));
         navigate("Application");
     }
 
@@ -108,11 +108,15 @@ export function LoanRows({ form, loans, isPurchase, onChange }: LoanRowsProps): 
         const hasWarning = problems.length + cautions.length > 0;
         return (
             <Fold
-                key={name}
+                key={column}
                 icon={hasWarning ? TriangleAlert : Landmark}
                 tone={hasWarning ? "warn" : "neutral"}
-                title={name.replace(PROGRAM_SHORT_NAMES[program], PROGRAM_NAMES[program])}
-                detail={`${formatPercent(loan.rate)}, ${size}`}
+                title={
+                    loan.isNamed
+                        ? name
+                        : name.replace(PROGRAM_SHORT_NAMES[program], PROGRAM_NAMES[program])
+                }
+                detail={`${loan.isNamed ? `${PROGRAM_NAMES[program]}, ` : ""}${formatPercent(loan.rate)}, ${size}`}
             >
                 <Txt variant="detail" tone="secondary">
                     {[ABOUT[program], cancel, ...cautions].filter(Boolean).join(" ")}

@@ -37,6 +37,7 @@ import {
     FormError,
     MoneyField,
     PercentField,
+    TextField,
     type TypedForm,
     useCheckedValues,
     useTypedForm,
@@ -116,8 +117,8 @@ function Summary({ form, home }: { form: LoanForm; home: Home }): ReactElement {
                         : "Check the figures below"
                 }
             />
-            {loan?.problems.map(({ rule, message, fix }) => (
-                <Txt key={rule} variant="detail" tone="warn">{`${message} ${fix}.`}</Txt>
+            {loan?.problems.map(({ message, fix }) => (
+                <Txt key={message} variant="detail" tone="warn">{`${message} ${fix}.`}</Txt>
             ))}
         </Card>
     );
@@ -278,6 +279,14 @@ export function LoanSheet({
                     label="Down payment for this loan"
                 />
             )}
+            <TextField
+                optional
+                form={form}
+                name="name"
+                label="Name"
+                placeholder={PROGRAM_SHORT_NAMES[program]}
+                hint="Such as the lender who quoted it"
+            />
             <PointsAndFees form={form} home={home} />
             <FormError form={form} />
             <Button

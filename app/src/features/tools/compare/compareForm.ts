@@ -1,4 +1,4 @@
-import { amount, DOWN_TOO_LARGE } from "@mortgage/core/api/fields";
+import { amount, amountOrZero, DOWN_TOO_LARGE } from "@mortgage/core/api/fields";
 import { compareLoans, loanNames, suggestPrograms } from "@mortgage/core/finance/compare/compare";
 import {
     type AffordInputs,
@@ -6,13 +6,17 @@ import {
     type CompareInputs,
     type CompareOption,
     compareOption,
+    currentLoan,
     MAX_OPTIONS,
+    payoff,
     rate,
     refuse,
 } from "@mortgage/core/finance/calculators/inputs";
 import type { CompareResult } from "@mortgage/core/finance/compare/comparison";
-import { compareInputs } from "@mortgage/core/finance/compare/compareInputs";
-import { less, MIN_AMOUNT } from "@mortgage/core/finance/money/cents";
+import { checkDebts, compareInputs } from "@mortgage/core/finance/compare/compareInputs";
+import { totalOf } from "@mortgage/core/finance/compare/refinancing";
+import { typicalTaxRate } from "@mortgage/core/finance/programs/propertyTax";
+import { less, MIN_AMOUNT, toCents, toDollars } from "@mortgage/core/finance/money/cents";
 import { MAX_RATE } from "@mortgage/core/finance/programs/programs";
 import { DEFAULT_HORIZON_YEARS, type Home } from "@mortgage/core/finance/programs/quote";
 import { EXAMPLE_RATE_SHEET, type RateSheet } from "@mortgage/core/finance/programs/rateSheet";
@@ -21,7 +25,7 @@ import { checkChoice, type Problem } from "@mortgage/core/finance/programs/rules
 import type { Program } from "@mortgage/core/loan/kinds";
 import { Keyboard } from "react-native";
 import { z } from "zod";
-import type { TypedForm, Unfinished } from "@/components/form";
+import { asNumber, type TypedForm, type Unfinished } from "@/components/form";
 import { createLiveResult } from "../components/liveResult";
 import type { CalculatorDraft } from "../storage/calculatorDrafts";
 
@@ -33,19 +37,29 @@ const choice = compareOption.partial({ rate: true }).extend({
 });
 export type Choice = z.infer<typeof choice>;
 
-const shared = compareFields.omit({ purpose: true, options: true }).extend({
-    veteran: z.boolean().optional(),
-    rural: z.boolean().optional(),
-    choices: z.array(choice),
-    /** Among the values, so that the rates and the date shown with them change as one. */
-    sheet: z.custom<RateSheet>(),
-    /** Null where a scenario was saved with none. */
-    conformingLimit: amount.nullish(),
-    fhaLimit: amount.nullish(),
-    /** From the affordability calculator or a saved scenario, in place of the sheet's. */
-    taxRate: rate.optional(),
-    closingCostRate: rate.optional(),
-});
+const shared = compareFields
+    .omit({ purpose: true, options: true, currentLoan: true, payoffs: true })
+    .extend({
+        veteran: z.boolean().optional(),
+        rural: z.boolean().optional(),
+        choices: z.array(choice),
+        /** Among the values, so that the rates and the date shown with them change as one. */
+        sheet: z.custom<RateSheet>(),
+        /** Null where a scenario was saved with none. */
+        conformingLimit: amount.nullish(),
+        fhaLimit: amount.nullish(),
+        county: compareFields.shape.county.nullable(),
+        /** From the affordability calculator or a saved scenario, in place of the state's or the sheet's. */
+        taxRate: rate.optional(),
+        closingCostRate: rate.optional(),
+    });
+
+/** A row that is wholly blank counts for nothing. */
+const debt = z.preprocess(
+    (row: Partial<z.input<typeof payoff>>) =>
+        Object.values(row ?? {}).some(Boolean) ? row : undefined,
+    payoff.optional(),
+);
 
 const fields = z.discriminatedUnion("purpose", [
     shared.extend({
@@ -53,10 +67,16 @@ const fields = z.discriminatedUnion("purpose", [
         downPayment: compareOption.shape.downPayment,
         downPercent: z.number().optional(),
     }),
-    shared.extend({ purpose: z.literal("refinance"), loanAmount: amount }),
+    shared.extend({
+        purpose: z.literal("refinance"),
+        currentLoan,
+        cashOut: amountOrZero.optional(),
+        payoffs: z.array(debt).optional(),
+    }),
 ]);
-type Fields = z.infer<typeof fields>;
+type Fields = z.input<typeof fields>;
 
+export type RefinanceValues = Extract<Fields, { purpose: "refinance" }>;
 export type CompareValues = Unfinished<Fields>;
 
 export interface Comparison {
@@ -75,14 +95,23 @@ export interface ComparisonResult extends Comparison {
 export type CompareForm = TypedForm<Fields, Comparison>;
 
 export const LOAN_TOO_LARGE = "The loan can't be more than the home's value";
+const CASH_TOO_LARGE = "With the cash and any debts, the loan is more than the home's value";
 
-function homeOf(values: Fields): Home {
-    const { purpose, price, insurancePerYear, hoaPerMonth, horizonYears, sheet } = values;
+/** Percent of the price a year, where no tax is typed. */
+export function usualTaxRate(state: string | undefined, sheet: RateSheet): number {
+    return typicalTaxRate(state ?? "") ?? sheet.taxRate;
+}
+
+function homeOf(values: z.output<typeof fields>): Home {
+    const { purpose, price, insurancePerYear, hoaPerMonth, horizonYears, state, sheet } = values;
+    const county = (state && values.county) || undefined;
+    const payoffs = values.purpose === "refinance" && values.payoffs?.filter((each) => !!each);
     const { conformingLimit = sheet.conformingLimit, fhaLimit = sheet.fhaLimit } = values;
     return {
         purpose,
         price,
-        taxPerYear: values.taxPerYear ?? shareOf(price, values.taxRate ?? sheet.taxRate),
+        taxPerYear:
+            values.taxPerYear ?? shareOf(price, values.taxRate ?? usualTaxRate(state, sheet)),
         insurancePerYear,
         hoaPerMonth,
         closingCosts:
@@ -92,7 +121,22 @@ function homeOf(values: Fields): Home {
         firstTimeBuyer: values.firstTimeBuyer,
         conformingLimit: conformingLimit ?? undefined,
         fhaLimit: fhaLimit ?? undefined,
+        occupancy: values.occupancy,
+        type: values.type,
+        state,
+        county,
+        countyLimits: county ? values.countyLimits : undefined,
+        currentLoan: values.purpose === "refinance" ? values.currentLoan : undefined,
+        payoffs: payoffs && payoffs.length > 0 ? payoffs : undefined,
     };
+}
+
+/** The mortgage and the debts that a refinance pays off. */
+export function owedOn({
+    currentLoan,
+    payoffs = [],
+}: Pick<Home, "currentLoan" | "payoffs">): number {
+    return toDollars(toCents(currentLoan?.balance ?? 0) + totalOf(payoffs, "balance"));
 }
 
 export function optionOf(
@@ -108,6 +152,7 @@ export function optionOf(
         .map((problem) => problem.downPayment ?? 0);
     return {
         ...rest,
+        name: rest.name || undefined,
         downPayment: Math.max(given, ...needed),
         rate: rest.rate ?? sheet.rates[rest.program],
         ...(rest.program === "arm5_6" && {
@@ -142,23 +187,36 @@ export function choiceOf(
     };
 }
 
+function checkRefinance(
+    values: Extract<z.output<typeof fields>, { purpose: "refinance" }>,
+    equity: number,
+    isNoLoan: boolean,
+    context: z.RefinementCtx,
+): void {
+    const balance = ["currentLoan", "balance"];
+    if (values.currentLoan.balance > values.price) refuse(context, balance, LOAN_TOO_LARGE);
+    else if (equity < 0) refuse(context, ["cashOut"], CASH_TOO_LARGE);
+    else if (isNoLoan) refuse(context, balance, "Enter what is owed, or some cash to take out");
+    checkDebts(values, context);
+}
+
 export const compareForm = fields.transform((values, context): Comparison => {
     const { sheet } = values;
     const home = homeOf(values);
     const downPayment =
         values.purpose === "purchase"
             ? (values.downPayment ?? 0)
-            : less(home.price, values.loanAmount);
+            : less(less(home.price, owedOn(home)), values.cashOut ?? 0);
     const options = values.choices.map((each) => optionOf(each, home, downPayment, sheet));
     const inputs = { ...home, options };
 
-    if (downPayment < 0) refuse(context, ["loanAmount"], LOAN_TOO_LARGE);
-    else if (less(home.price, downPayment) < MIN_AMOUNT)
-        refuse(context, ["downPayment"], DOWN_TOO_LARGE);
-    else if (options.length > 0) {
+    const isNoLoan = less(home.price, downPayment) < MIN_AMOUNT;
+    if (values.purpose === "refinance") checkRefinance(values, downPayment, isNoLoan, context);
+    else if (isNoLoan) refuse(context, ["downPayment"], DOWN_TOO_LARGE);
+    if (context.issues.length === 0 && options.length > 0) {
         // A column has no field on this screen, so its fault is told at the price that caused it.
         const column = compareInputs.safeParse(inputs).error?.issues[0].path[1];
-        const name = loanNames(options.map(({ program }) => program))[Number(column)];
+        const name = loanNames(options)[Number(column)];
         if (name) refuse(context, ["price"], `Too low for the figures given for ${name}`);
     }
     return { inputs, downPayment, suggested: suggestPrograms(home, downPayment, values), sheet };
@@ -191,6 +249,21 @@ export function withoutCopies(draft: CompareValues, sheet: RateSheet): CompareVa
     return { ...draft, choices };
 }
 
+/** A refinance that says only how much is borrowed is taken to owe its largest loan, so that none takes cash out. */
+export function withBalance(draft: CompareValues & { loanAmount?: unknown }): CompareValues {
+    const { loanAmount, choices = [], ...rest } = draft;
+    if (loanAmount === undefined) return draft;
+    const own = (choices ?? []).map((each) => asNumber(each?.loanAmount) ?? 0);
+    const isRaised = typeof loanAmount === "number" && Math.max(...own) > loanAmount;
+    return {
+        ...rest,
+        currentLoan: { balance: isRaised ? Math.max(...own) : loanAmount },
+        choices: isRaised
+            ? choices!.map((each, at) => ({ ...each, loanAmount: own[at] || loanAmount }))
+            : choices,
+    } as CompareValues;
+}
+
 /** Dollars that are a round percentage of the price are taken to have come from it, and follow it. */
 function shareOrDollars(
     price: number,
@@ -212,8 +285,18 @@ function usualDown(options: CompareOption[]): number {
 /** The likeliest form behind a comparison of which only the inputs are known. */
 export function valuesOf({ options, ...home }: CompareInputs, sheet: RateSheet): CompareValues {
     const { price } = home;
-    const downPayment = usualDown(options);
-    const [taxRate, taxPerYear] = shareOrDollars(price, home.taxPerYear, sheet.taxRate);
+    const usual = usualDown(options);
+    const isRefinance = home.purpose === "refinance";
+    const leastEquity = Math.min(...options.map(({ downPayment = 0 }) => downPayment));
+    const { currentLoan = { balance: less(price, isRefinance ? leastEquity : usual) } } = home;
+    const equity = less(price, owedOn({ ...home, currentLoan }));
+    const cashOut = Math.max(less(equity, usual), 0);
+    const downPayment = isRefinance ? less(equity, cashOut) : usual;
+    const [taxRate, taxPerYear] = shareOrDollars(
+        price,
+        home.taxPerYear,
+        usualTaxRate(home.state, sheet),
+    );
     const [closingCostRate, closingCosts] = shareOrDollars(
         price,
         home.closingCosts,
@@ -233,7 +316,9 @@ export function valuesOf({ options, ...home }: CompareInputs, sheet: RateSheet):
         veteran: options.some(({ program }) => program === "va"),
         rural: options.some(({ program }) => program === "usda"),
         downPayment,
-        loanAmount: less(price, downPayment),
+        currentLoan,
+        cashOut: cashOut || undefined,
+        payoffs: home.payoffs ?? [],
         choices: options.map((option) => choiceOf(option, home, downPayment, sheet)),
     };
 }
@@ -246,14 +331,17 @@ export function valuesForBuyer(
     sheet: RateSheet,
 ): CompareValues & CalculatorDraft {
     const { downPayment = 0, creditScore, firstTimeBuyer, mortgageInsuranceRate } = buyer;
-    const home = { price, creditScore, firstTimeBuyer };
-    const programs = [...new Set([program, ...suggestPrograms(home, downPayment, {})])];
+    const { state, county, countyLimits, veteran, rural } = buyer;
+    const home = { price, creditScore, firstTimeBuyer, state, county, countyLimits };
+    const programs = [...new Set([program, ...suggestPrograms(home, downPayment, buyer)])];
     return {
         ...home,
+        veteran,
+        rural,
         purpose: "purchase",
         downPayment,
         horizonYears: DEFAULT_HORIZON_YEARS,
-        taxRate: unless(buyer.taxRate ?? 0, sheet.taxRate),
+        taxRate: unless(buyer.taxRate ?? 0, usualTaxRate(state, sheet)),
         closingCostRate: unless(buyer.closingCostRate ?? 0, sheet.closingCostRate),
         typed: buyer.insurancePerYear === sheet.insurancePerYear ? [] : ["insurancePerYear"],
         insurancePerYear: buyer.insurancePerYear,

@@ -8,11 +8,15 @@ const broken = loan("fha", 3, 0);
 test.each([
     [
         [thirty, loan("conventional15", 5.75)],
-        /^The 15-year loan saves \$\d\d,\d{3} over 5 years against the 30-year loan, but its payment is \$635 a month higher\.$/,
+        /^The 15-year loan saves (\$\d\d,\d{3}) over 5 years against the 30-year loan, with \1 less interest, but its payment is \$635 a month higher\.$/,
     ],
     [
         [thirty, loan("conventional30", 6), broken],
-        /^The 30-year loan B saves .* against the 30-year loan A, and it has the lowest monthly payment too\.$/,
+        /^The 30-year loan B saves .* against the 30-year loan A, with .* less interest, and it has the lowest payment too\.$/,
+    ],
+    [
+        [thirty, { ...loan("conventional30", 6), name: "the bank", points: 1 }],
+        /^“the bank” saves .* against the 30-year loan, with .* despite \$3,200 more in fees, and/,
     ],
     [[thirty, thirty], /^The 30-year loan A costs .* the same as the 30-year loan B\.$/],
     [[thirty, broken], /^The 30-year loan costs .* Only the 30-year loan meets/],

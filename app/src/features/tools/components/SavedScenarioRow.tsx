@@ -38,7 +38,7 @@ function outcomeOf(scenario: SavedScenario): string {
                 sheet: scenario.sheet ?? EXAMPLE_RATE_SHEET,
             });
         case "compare":
-            return `${formatDollars(inputs.price)}: ${loanNames(inputs.options.map(({ program }) => program)).join(", ")}`;
+            return `${formatDollars(inputs.price)}: ${loanNames(inputs.options).join(", ")}`;
     }
 }
 

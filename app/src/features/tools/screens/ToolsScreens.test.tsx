@@ -260,7 +260,7 @@ describe("a scenario that is saved and reopened", () => {
         await show(<CompareScreen price={400_000} />, routes);
         await press("Use percent", "radio");
         await type("Down payment", "10");
-        await press(/^First home, veteran/);
+        await press(/^The home and you/);
         await press("Veteran", "checkbox");
         await press("Compare loans");
         await press(/^30-year .*Change$/);

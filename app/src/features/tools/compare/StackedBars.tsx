@@ -1,13 +1,10 @@
-import type { ComparedLoan } from "@mortgage/core/finance/compare/comparison";
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
-import { PAYMENT_PARTS } from "@mortgage/core/finance/programs/housing";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { usePalette } from "@/theme/ThemeScope";
 import { Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
-import { usePartColors } from "@/theme/charts";
 import { RADIUS, SPACE } from "@/theme/tokens";
 import { useCardWidth } from "./columns";
 
@@ -28,62 +25,73 @@ function block(x: number, top: number, height: number, isTop = true, isBottom = 
     ].join("");
 }
 
-interface PaymentChartProps {
+interface StackedBarsProps {
+    /** What the bars show, for a screen reader. */
+    title: string;
     names: string[];
-    /** Left out while a field is at fault. The bars are then blank. */
-    loans?: ComparedLoan[];
+    layers: { label: string; color: string }[];
+    /** Each bar's total and its layers from the bottom up. Left out while a field is at fault: the bars are then blank. */
+    bars?: { total: number; sizes: number[] }[];
     /** The bars' labels. */
     children: ReactNode;
 }
 
-/** Each loan's payment as a stacked bar. */
-export function PaymentChart({ names, loans = [], children }: PaymentChartProps): ReactElement {
-    const partColors = usePartColors();
+export function StackedBars({
+    title,
+    names,
+    layers,
+    bars = [],
+    children,
+}: StackedBarsProps): ReactElement {
     const { colors } = usePalette();
     const width = useCardWidth();
     const leftOf = (column: number): number =>
         ((column + 0.5) * width) / names.length - BAR_WIDTH / 2;
-    const perDollar = HEIGHT / Math.max(...loans.map(({ total }) => total), 1);
-    const parts = PAYMENT_PARTS.filter(({ part }) => loans.some((loan) => loan[part] > 0));
+    const sumOf = (sizes: number[]): number => sizes.reduce((sum, size) => sum + size, 0);
+    const perDollar = HEIGHT / Math.max(...bars.map(({ sizes }) => sumOf(sizes)), 1);
+    const shown = layers
+        .map((layer, at) => ({ ...layer, at }))
+        .filter(({ at }) => bars.some(({ sizes }) => sizes[at] > 0));
 
-    function pathOf(layer: number): string {
-        const blocks = loans.map((loan, column) => {
-            const height = loan[parts[layer].part] * perDollar;
-            const upTo = parts.slice(0, layer + 1).reduce((sum, { part }) => sum + loan[part], 0);
-            const isTop = parts.slice(layer + 1).every(({ part }) => loan[part] === 0);
-            const top = HEIGHT - upTo * perDollar;
+    function pathOf(at: number): string {
+        const blocks = bars.map(({ sizes }, column) => {
+            const height = sizes[at] * perDollar;
+            const [below, above] = [sizes.slice(0, at), sizes.slice(at + 1)].map(sumOf);
+            const top = HEIGHT - below * perDollar - height;
             return height > 0
-                ? block(leftOf(column), top, Math.max(height - GAP, 1), isTop, layer === 0)
+                ? block(leftOf(column), top, Math.max(height - GAP, 1), above === 0, below === 0)
                 : "";
         });
         return blocks.join("");
     }
 
-    const figures = loans.map(({ name, total }) => `${name} ${formatWholeDollars(total)}`);
+    const figures = bars.map(
+        ({ total }, column) => `${names[column]} ${formatWholeDollars(total)}`,
+    );
     return (
         <Stack gap="sm">
             <View
                 accessible
                 role="img"
-                aria-label={`Bar chart of monthly payments: ${figures.join(", ") || "none yet"}`}
+                aria-label={`Bar chart of ${title}: ${figures.join(", ") || "none yet"}`}
             >
                 <Svg width={width} height={HEIGHT}>
-                    {loans.length === 0 && (
+                    {bars.length === 0 && (
                         <Path
                             d={names.map((_, column) => block(leftOf(column), 0, HEIGHT)).join("")}
                             fill={colors.surfaceVariant}
                         />
                     )}
-                    {parts.map(({ part }, layer) => (
-                        <Path key={part} d={pathOf(layer)} fill={partColors[part]} />
+                    {shown.map(({ at, color }) => (
+                        <Path key={at} d={pathOf(at)} fill={color} />
                     ))}
                 </Svg>
             </View>
             {children}
             <Row wrap style={styles.legend}>
-                {parts.map(({ part, label }) => (
-                    <Row key={part} gap="xs">
-                        <View style={[styles.swatch, { backgroundColor: partColors[part] }]} />
+                {shown.map(({ label, color }) => (
+                    <Row key={label} gap="xs">
+                        <View style={[styles.swatch, { backgroundColor: color }]} />
                         <Txt variant="caption" tone="secondary">
                             {label}
                         </Txt>

@@ -1,0 +1,59 @@
+import { placeOf } from "@mortgage/core/loan/application/figures";
+import type { Program } from "@mortgage/core/loan/kinds";
+import FileText from "lucide-react-native/icons/file-text";
+import { type ReactElement, useEffect, useRef } from "react";
+import { Button } from "@/components/Button";
+import { QueryState } from "@/components/QueryView";
+import { LoadingState } from "@/components/States";
+import { toast } from "@/components/toast";
+import { useOwnAnswers } from "@/features/application/hooks/useOwnAnswers";
+import { useCountyLimits } from "@/features/places/hooks/useCounties";
+import { StackScreen } from "@/features/shell/StackScreen";
+import { navigate, setScreenParams } from "@/navigation/navigate";
+import { CALCULATORS } from "../calculators";
+import { useRateSheet } from "../hooks/useRateSheet";
+import { keepCalculatorDraft, LINKED_COMPARISON } from "../storage/calculatorDrafts";
+import { valuesForApplication } from "./application";
+
+const STARTED = { fromApplication: undefined, programs: undefined };
+
+/** Leaves the application's figures as the linked comparison, and then opens that in its own place. */
+export function FromApplication({ programs }: { programs?: Program[] }): ReactElement {
+    const { answers, awaited } = useOwnAnswers();
+    const { state, county } = placeOf(answers ?? {});
+    const countyLimits = useCountyLimits(state, county);
+    const sheet = useRateSheet();
+    const hasBegun = useRef(false);
+    useEffect(() => {
+        if (!answers || hasBegun.current) return;
+        hasBegun.current = true;
+        if (!answers.property) return setScreenParams(STARTED);
+        const values = valuesForApplication(answers, { sheet, countyLimits }, programs);
+        void keepCalculatorDraft(LINKED_COMPARISON, values).then(() =>
+            setScreenParams({ ...STARTED, linked: "yes" }),
+        );
+    }, [answers, sheet, countyLimits, programs]);
+    return (
+        <StackScreen title={CALCULATORS.compare.title}>
+            {awaited ? <QueryState query={awaited} /> : <LoadingState />}
+        </StackScreen>
+    );
+}
+
+/** Only for a borrower whose application has a price. */
+export function StartFromApplication({ hasLoans }: { hasLoans: boolean }): ReactElement | null {
+    if (!useOwnAnswers().answers?.property?.price) return null;
+    function start(): void {
+        if (hasLoans) toast("Your other comparison is kept under Tools");
+        navigate("Compare", { fromApplication: true });
+    }
+    return (
+        <Button
+            kind="text"
+            size="small"
+            icon={FileText}
+            label="Start from my application"
+            onPress={start}
+        />
+    );
+}

@@ -1,0 +1,120 @@
+import {
+    type CompareInputs,
+    MAX_OPTIONS,
+    MAX_PAYOFFS,
+    type Payoff,
+    payoff,
+} from "@mortgage/core/finance/calculators/inputs";
+import { suggestPrograms } from "@mortgage/core/finance/compare/compare";
+import { rateOf } from "@mortgage/core/finance/compare/refinancing";
+import { less } from "@mortgage/core/finance/money/cents";
+import { cashOutOf } from "@mortgage/core/finance/programs/rules";
+import { loanFigures, placeOf } from "@mortgage/core/loan/application/figures";
+import { figure } from "@mortgage/core/loan/application/income";
+import { STATES } from "@mortgage/core/loan/application/states";
+import { applicantKeys, type ApplicationDraft } from "@mortgage/core/loan/application/steps";
+import { type Program, PROGRAMS } from "@mortgage/core/loan/kinds";
+import { debtPayment } from "@mortgage/core/loan/qualifying/debts";
+import { dealOf, type Setting } from "@mortgage/core/loan/qualifying/qualify";
+import { asNumber } from "@/components/form";
+import type { Prefill } from "@/features/application/storage/drafts";
+import type { CalculatorDraft } from "../storage/calculatorDrafts";
+import { BLANK_VALUES, type CompareValues, owedOn } from "./compareForm";
+
+function payoffsOf({ debts }: ApplicationDraft): Payoff[] {
+    const marked = (debts?.debts ?? []).filter(({ paidOffAtClosing }) => paidOffAtClosing);
+    return marked.slice(0, MAX_PAYOFFS).flatMap((debt) => {
+        const owed = {
+            name: debt.creditor,
+            balance: figure(debt.balance),
+            payment: debtPayment(debt),
+        };
+        const rate = rateOf(owed, figure(debt.paymentsLeft));
+        return payoff.safeParse({ ...owed, rate }).data ?? payoff.safeParse(owed).data ?? [];
+    });
+}
+
+/** A comparison of the loan that an application asks for: in these programs, or else its own and those suggested. */
+export function valuesForApplication(
+    answers: ApplicationDraft,
+    setting: Pick<Setting, "sheet" | "countyLimits">,
+    programs: Program[] = [],
+): CompareValues & CalculatorDraft {
+    const { property = {} } = answers;
+    const { price, downPayment, amount } = loanFigures(answers);
+    const { program, vaUse, occupancy, type, creditScore, ...deal } = dealOf(answers, setting);
+    const { purpose = "purchase" } = property;
+    const isRefinance = purpose === "refinance";
+    const home = {
+        purpose,
+        price,
+        occupancy,
+        type,
+        creditScore,
+        ...placeOf(answers),
+        countyLimits: setting.countyLimits ?? undefined,
+        // The smaller down payment of a first home is only for those who will all live in it.
+        firstTimeBuyer: deal.firstTimeBuyer && !deal.nonOccupant,
+        ...(isRefinance && {
+            currentLoan: {
+                balance: figure(property.currentLoan?.balance),
+                payment: figure(property.currentLoan?.payment) || undefined,
+            },
+            payoffs: payoffsOf(answers),
+        }),
+    };
+    if (!Object.hasOwn(STATES, home.state ?? "")) home.state = undefined;
+    const served = applicantKeys(answers).map((who) => answers.people?.[who]?.military ?? "none");
+    const buyer = {
+        veteran: program === "va" || served.some((service) => service !== "none"),
+        rural: program === "usda",
+    };
+    const asked = programs.filter((each) => PROGRAMS.includes(each));
+    const offered = (): Program[] => [program, ...suggestPrograms(home, downPayment, buyer)];
+    const chosen = price === 0 || amount === 0 ? [] : asked.length > 0 ? asked : offered();
+    // Where the application pays part of the debts from savings, its loan is less than all that is owed.
+    const cashOut = isRefinance ? less(amount, owedOn(home)) : 0;
+    const insurancePerYear = asNumber(property.insurancePerYear);
+    return {
+        ...BLANK_VALUES,
+        ...home,
+        ...buyer,
+        price: price || undefined,
+        ...(isRefinance ? { cashOut: Math.max(cashOut, 0) || undefined } : { downPayment }),
+        taxPerYear: asNumber(property.taxPerYear),
+        hoaPerMonth: asNumber(property.hoaPerMonth),
+        insurancePerYear,
+        typed: insurancePerYear === undefined ? [] : ["insurancePerYear"],
+        choices: [...new Set(chosen)].slice(0, MAX_OPTIONS).map((each) => ({
+            program: each,
+            ...(each === "va" && { vaUse }),
+            ...(cashOut < 0 && { loanAmount: amount }),
+        })),
+    };
+}
+
+/** The answers that a comparison's first loan gives an application. What was not chosen is left out. */
+export function prefillOf(inputs: CompareInputs): Prefill {
+    const { purpose = "purchase", price, occupancy, type, state, county } = inputs;
+    const [{ program, downPayment = 0, vaUse }] = inputs.options;
+    const cashOut = Math.max(cashOutOf(inputs, less(price, downPayment)), 0);
+    const debts = (inputs.payoffs ?? []).map(({ name, balance, payment }) => ({
+        creditor: name || undefined,
+        balance,
+        payment,
+        paidOffAtClosing: true,
+    }));
+    return {
+        ...(debts.length > 0 && { answers: { debts: { debts } } }),
+        purpose,
+        program,
+        price,
+        downPayment,
+        occupancy,
+        type,
+        vaUse,
+        state,
+        county,
+        ...(purpose === "refinance" && { cashOut, mortgagePayment: inputs.currentLoan?.payment }),
+    };
+}
