@@ -13,6 +13,7 @@ test.each([
     ...["RR 2 Box 15", "12 Oak St, Apt 4", "12 Oak St #4B", "7 Park Avenue Plaza", "3 W 42nd St"],
     ...["12 Farm to Market Road 1960", "8 Price Rd", "One Financial Way", "94-123 Kaʻahumanu St"],
     ...["220 Old Trail Creek Crossing", "100 Main St, Unit Garden"],
+    ...["7 Rue St Jean Baptiste", "900 Lake St Clair Shores", "1 Million Dollar Hwy"],
 ])("%s is a street, alone or with the rest", (street) => {
     expect(ask(street).success).toBe(true);
     expect(isAddressLine(propertyOf(ask({ ...HOME, street, unit: "Bldg C, #12" }).data!)!)).toBe(
@@ -43,6 +44,7 @@ test.each([
     "12 Oak St Approved up to 900000",
     "12 Oak St 900,000",
     "12 Oak St good to go",
+    "12 Lake St good to go",
     "12 Oak St Pre-Approved",
     "12 Appr0ved Way",
     "12 Аpproved Way",

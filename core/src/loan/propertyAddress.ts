@@ -13,13 +13,15 @@ const WORD = /^\p{Script=Latin}{1,20}$/u;
 const STREET_TYPE = anyOf(`st street ave avenue rd road dr drive blvd boulevard ln lane ct court
     pl place way ter terrace cir circle pkwy parkway hwy highway trl trail
     crossing xing loop cove bend path trace`);
+/** After these, "St" is a saint. */
+const BEFORE_SAINT = anyOf("rue chemin lake bay bayou mount mt port fort ft cape pointe? old");
 const DIRECTION = anyOf("(?:north|south)?(?:east|west)? [ns][ew]");
 const UNIT_WORD = anyOf(`apt apartment unit suite ste bldg building fl floor rm no lot space spc box
     ph penthouse front rear upper lower garden basement bsmt`);
 /** Words of a loan's terms or of a sentence, which places are not named with. */
 const TERMS = new RegExp(
     String.raw`approv|waive|condition|guarant|qualif|verif|underwrit|contingen|apprais|inspect|mortgage|` +
-        String.raw`\b(?:loans?|lender|financ(?:ed|ing)|fund(?:s|ed)|dollars|usd|million|hundred thousand|all cash|amount|commit\w*|` +
+        String.raw`\b(?:loans?|lender|financ(?:ed|ing)|fund(?:s|ed)|dollars|usd|million(?! dollar h)|hundred thousand|all cash|amount|commit\w*|` +
         String.raw`cleared|valid|offers?|buyer|seller|borrower|pays?|is|are|has|not|any|for|up ?to)\b`,
 );
 
@@ -38,7 +40,11 @@ function fits(words: string[], most: number, allows: (word: string) => boolean):
 /** `spare` is how many words of a name may follow "St" or "Road", as in Park Avenue Plaza. */
 export function isStreet(text: string, spare = 1): boolean {
     const [house = "", ...words] = wordsOf(text);
-    const type = words.findLastIndex((word) => STREET_TYPE.test(word));
+    const type = words.findLastIndex(
+        (word, at) =>
+            STREET_TYPE.test(word) &&
+            !(word === "st" && BEFORE_SAINT.test(words[at - 1] ?? "") && at + 3 >= words.length),
+    );
     const name = words.slice(0, Math.max(type, 0)).filter((word) => !DIRECTION.test(word));
     const after = name.length > 0 ? words.slice(type + 1) : [];
     return (
