@@ -1,5 +1,5 @@
 import type { Size } from "./geometry";
-import { HUE_WEIGHT, type Planes, RED_UNIT, YELLOW_UNIT } from "./planes";
+import type { Planes } from "./planes";
 
 /** Where colour changes. Each plane has one value a pixel. */
 export interface Edges extends Size {
@@ -20,8 +20,6 @@ const TEXTURE_CELL = 8;
 /** The sine and cosine of the angle at which a vector is nearer the next of the eight neighbours. */
 const SLIGHT = 0.385;
 const STEEP = 0.923;
-/** Adding this and taking it away again rounds a number, with no call. */
-const ROUNDER = 1.5 * 2 ** 52;
 
 export function findEdges(planes: Planes): Edges {
     const { width, height } = planes;
@@ -52,86 +50,101 @@ export function findEdges(planes: Planes): Edges {
             const around = texture[cellRow + (((at - row) / TEXTURE_CELL) | 0)];
             const stands = here / (here + FAINT_STEP + 2 * around);
             strength[at] = stands;
-            acrossY[at] = sqrt(1 - x * x);
+            acrossY[at] = x * x < 1 ? sqrt(1 - x * x) : 0;
             if (stands >= STRONG) strong.push(at);
         }
     }
     return { width, height, strength, acrossX, acrossY, strong };
 }
 
+type Steps = Record<"step" | "acrossX", Float32Array>;
+
+/** The steeper of red's and yellow's gradients, at the top left corner of each of their values. */
+function findHueSteps({ red, yellow, hueWidth }: Planes): Steps {
+    const { sqrt } = Math;
+    const step = new Float32Array(red.length + 2 * hueWidth);
+    const acrossX = new Float32Array(step.length);
+    for (let row = hueWidth, all = red.length; row < all; row += hueWidth) {
+        let redAbove = red[row - hueWidth],
+            redHere = red[row];
+        let yellowAbove = yellow[row - hueWidth],
+            yellowHere = yellow[row];
+        for (let at = row + 1, end = row + hueWidth; at < end; at++) {
+            const up = at - hueWidth;
+            let falling = -redAbove,
+                rising = -redHere;
+            falling += redHere = red[at];
+            rising += redAbove = red[up];
+            let yellowFalling = -yellowAbove,
+                yellowRising = -yellowHere;
+            yellowFalling += yellowHere = yellow[at];
+            yellowRising += yellowAbove = yellow[up];
+            let squared = falling * falling + rising * rising;
+            const yellowSquared = yellowFalling * yellowFalling + yellowRising * yellowRising;
+            if (yellowSquared > squared) {
+                squared = yellowSquared;
+                falling = yellowFalling;
+                rising = yellowRising;
+            }
+            const steepness = sqrt(squared / 2);
+            step[at] = steepness;
+            acrossX[at] = (falling + rising) / (falling < rising ? -2 : 2) / steepness;
+        }
+    }
+    return { step, acrossX };
+}
+
 /**
- * Scharr's gradient, of brightness, red or yellow, whichever is steepest. `texture` is the typical
- * step in each cell: a harmonic mean, which one strong edge through the cell hardly raises.
+ * Scharr's gradient of brightness, or hue's where that is steeper. `texture` is the typical step in
+ * each cell: a harmonic mean, which one strong edge through the cell hardly raises.
  */
-function findSteps({
-    blend,
-    width,
-    height,
-}: Planes): Record<"step" | "acrossX" | "texture", Float32Array> {
-    const { sqrt, min, ceil } = Math;
+function findSteps(planes: Planes): Steps & { texture: Float32Array } {
+    const { faded, width, height, hueWidth } = planes;
+    const { sqrt, ceil } = Math;
+    const { step: hueStep, acrossX: hueAcrossX } = findHueSteps(planes);
     const step = new Float32Array(width * height);
     const acrossX = new Float32Array(step.length);
     const cellsWide = ceil(width / TEXTURE_CELL);
     const inverses = new Float32Array(cellsWide * ceil(height / TEXTURE_CELL));
     const counts = new Float32Array(inverses.length);
-    const toYellows = ROUNDER * YELLOW_UNIT;
-    const toReds = ROUNDER * RED_UNIT;
-    const yellowScale = HUE_WEIGHT / 2 / YELLOW_UNIT;
-    const redScale = HUE_WEIGHT / RED_UNIT;
-    const yellowWeight = yellowScale * yellowScale;
-    const redWeight = redScale * redScale;
 
     // Each column of three pixels gives a smoothed sum and a fall, which serve three pixels in turn.
-    let sum = 3 * (blend[0] + blend[2 * width]) + 10 * blend[width];
-    let fall = blend[2 * width] - blend[0];
+    let sum = 0.1875 * (faded[0] + faded[2 * width]) + 0.625 * faded[width];
+    let fall = faded[2 * width] - faded[0];
     let sumBefore = sum,
         fallBefore = fall;
     for (let y = 0; y < height; y++) {
+        const row = y * width;
         const isInner = y > 0 && y < height - 1;
-        for (let left = 0; left < width; left += TEXTURE_CELL) {
-            const count = min(TEXTURE_CELL, width - left);
+        const toHue = 2 * ((y + 1) >> 1) * hueWidth - row;
+        let cell = ((y / TEXTURE_CELL) | 0) * cellsWide;
+        for (let left = 0; left < width; left += TEXTURE_CELL, cell++) {
+            const count = left + TEXTURE_CELL < width ? TEXTURE_CELL : width - left;
             let inverse = isInner ? 0 : count;
-            for (let at = y * width + left, end = isInner ? at + count : 0; at < end; at++) {
+            for (let at = row + left, end = isInner ? at + count : 0; at < end;) {
                 const after = at + 1;
-                const above = blend[after - width];
-                const below = blend[after + width];
-                const sumAfter = 3 * (above + below) + 10 * blend[after];
+                const above = faded[after - width];
+                const below = faded[after + width];
+                const sumAfter = 0.1875 * (above + below) + 0.625 * faded[after];
                 const fallAfter = below - above;
-                let dx = sumAfter - sumBefore;
-                let dy = 3 * (fallBefore + fallAfter) + 10 * fall;
+                const dx = sumAfter - sumBefore;
+                const dy = 0.1875 * (fallBefore + fallAfter) + 0.625 * fall;
                 sumBefore = sum;
                 sum = sumAfter;
                 fallBefore = fall;
                 fall = fallAfter;
 
-                const yellowX = dx + toYellows - toYellows;
-                const yellowY = dy + toYellows - toYellows;
-                dx -= yellowX;
-                dy -= yellowY;
-                const redX = dx + toReds - toReds;
-                const redY = dy + toReds - toReds;
-                dx -= redX;
-                dy -= redY;
-                let squared = dx * dx + dy * dy;
-                let scale = 1;
-                const red = (redX * redX + redY * redY) * redWeight;
-                const yellow = (yellowX * yellowX + yellowY * yellowY) * yellowWeight;
-                if (red > squared || yellow > squared) {
-                    const isRed = red >= yellow;
-                    dx = isRed ? redX : yellowX;
-                    dy = isRed ? redY : yellowY;
-                    squared = isRed ? red : yellow;
-                    scale = isRed ? redScale : yellowScale;
-                }
-                const length = sqrt(squared);
-                const steepest = length / 16;
-                inverse += 1 / (1 + steepest);
-                // A step that is left at zero loses to any crest, as it would have anyway.
-                if (steepest < NOISE_STEP) continue;
+                const hueAt = (after + toHue) >> 1;
+                const squared = dx * dx + dy * dy;
+                let steepest = hueStep[hueAt];
+                if (squared > steepest * steepest) {
+                    steepest = sqrt(squared);
+                    acrossX[at] = (dy < 0 ? -dx : dx) / steepest;
+                } else if (steepest > 0) acrossX[at] = hueAcrossX[hueAt];
                 step[at] = steepest;
-                acrossX[at] = ((dy < 0 ? -dx : dx) * scale) / length;
+                inverse += 1 / (1 + steepest);
+                at = after;
             }
-            const cell = ((y / TEXTURE_CELL) | 0) * cellsWide + left / TEXTURE_CELL;
             inverses[cell] += inverse;
             counts[cell] += count;
         }

@@ -1,7 +1,7 @@
 import { area, type Point, type Quad, type Size } from "./geometry";
 import type { Outline } from "./outlines";
 import { project, type Projection, projectionOnto } from "./perspective";
-import { brightnessOf, HUE_WEIGHT, pixelAt, type Planes, PRINT_INK } from "./planes";
+import { type Planes, PRINT_INK } from "./planes";
 
 /** What speaks for or against an outline being the page. Each is roughly between -1 and 1. */
 export interface Evidence {
@@ -63,6 +63,7 @@ const RIM_SAMPLES = 12;
 const RIM_DEPTH = 4;
 const GRID = 6;
 const PRINT_SPOTS = 120;
+const FULL_INK = 2 * PRINT_INK;
 const ZOOMS = [0.7, 1, 1.5];
 
 /** Prepares what all outlines of one photo share, and returns the measure of one outline. */
@@ -138,34 +139,37 @@ function quantile(values: Float32Array, share: number): number {
 }
 
 function whiteLevel({ paper }: Planes): number {
-    const sample = new Float32Array(Math.ceil(paper.length / 37));
-    for (let i = 0; i < sample.length; i++) sample[i] = paper[i * 37];
-    return Math.max(1, quantile(sample, 0.97));
+    const counts = new Uint16Array(256);
+    for (let at = 0; at < paper.length; at += 37) counts[paper[at]]++;
+    let level = 255;
+    for (let above = counts[level]; above < (0.03 * paper.length) / 37 && level > 1;)
+        above += counts[--level];
+    return level;
 }
 
-function sampleAt(at: number, { paper, words }: Planes): Sample {
-    const word = words[at];
-    const light = paper[at];
-    const red = word & 255;
-    const green = (word >> 8) & 255;
-    const print = (light - brightnessOf(word)) / (2 * PRINT_INK);
+/** Null outside the photo. */
+function sampleAt(planes: Planes, x: number, y: number): Sample | null {
+    if (x < 0 || y < 0 || x >= planes.width || y >= planes.height) return null;
+    const at = (y | 0) * planes.width + (x | 0);
+    const hueAt = (y >> 1) * planes.hueWidth + (x >> 1);
+    const light = planes.paper[at];
+    const print = (light - planes.luma[at]) / FULL_INK;
     return {
         light,
-        red: HUE_WEIGHT * (red - green),
-        yellow: HUE_WEIGHT * ((red + green) / 2 - ((word >> 16) & 255)),
+        red: planes.red[hueAt],
+        yellow: planes.yellow[hueAt],
         print: print < 1 ? print : 1,
     };
 }
 
 /** An even sample of the dark marks that lie on something pale. */
-function printSpots({ marks, paper, words, width }: Planes, white: number): Spot[] {
+function printSpots({ marks, paper, yellow, width, hueWidth }: Planes, white: number): Spot[] {
     const pale: number[] = [];
-    for (let i = 0; i < marks.length; i++) {
+    for (let i = 0, all = marks.length; i < all; i++) {
         const at = marks[i];
-        const word = words[at];
-        const yellow = ((word & 255) + ((word >> 8) & 255)) / 2 - ((word >> 16) & 255);
-        if (paper[at] - (HUE_WEIGHT * (yellow < 0 ? -yellow : yellow)) / 2 > 0.6 * white)
-            pale.push(at);
+        const y = (at / width) | 0;
+        const tint = yellow[(y >> 1) * hueWidth + ((at - y * width) >> 1)];
+        if (paper[at] - (tint < 0 ? -tint : tint) / 2 > 0.6 * white) pale.push(at);
     }
     const count = Math.min(PRINT_SPOTS, pale.length >> 1);
     return Array.from({ length: count }, (_, i) => {
@@ -216,7 +220,7 @@ function gridWithin(
         const x = ((a * u + b * v + c) / w) | 0;
         const y = ((d * u + e * v + f) / w) | 0;
         const row = y < 0 ? 0 : y < height ? y : height - 1;
-        const sample = sampleAt(row * width + (x < 0 ? 0 : x < width ? x : width - 1), planes);
+        const sample = sampleAt(planes, x < 0 ? 0 : x < width ? x : width - 1, row)!;
         within.push(sample);
         print += sample.print;
         LIGHTS[i] = sample.light;
@@ -261,15 +265,14 @@ function rimOf(from: Point, to: Point, planes: Planes): Rim {
     for (let i = 1; i <= RIM_SAMPLES; i++) {
         const x = from[0] + (dx * i) / (RIM_SAMPLES + 1);
         const y = from[1] + (dy * i) / (RIM_SAMPLES + 1);
-        const inAt = pixelAt(planes, x - dy * depth, y + dx * depth);
-        if (inAt < 0) continue;
-        const inside = sampleAt(inAt, planes);
+        const inside = sampleAt(planes, x - dy * depth, y + dx * depth);
+        if (!inside) continue;
         insides.push(inside);
         print += inside.print;
-        let outAt = pixelAt(planes, x + dy * depth, y - dx * depth);
-        if (outAt < 0) outAt = pixelAt(planes, x + (dy * depth) / 3, y - (dx * depth) / 3);
-        if (outAt < 0) continue;
-        const outside = sampleAt(outAt, planes);
+        const outside =
+            sampleAt(planes, x + dy * depth, y - dx * depth) ??
+            sampleAt(planes, x + (dy * depth) / 3, y - (dx * depth) / 3);
+        if (!outside) continue;
         outsides.push(outside);
         const light = inside.light - outside.light;
         const red = inside.red - outside.red;
@@ -278,7 +281,7 @@ function rimOf(from: Point, to: Point, planes: Planes): Rim {
         contrast += change / (change + 20);
         brighter += light / (abs(light) + 12);
         lightOut += outside.light - (abs(outside.red) + abs(outside.yellow)) / 3;
-        ruled += sampleAt((y | 0) * planes.width + (x | 0), planes).print;
+        ruled += sampleAt(planes, x, y)!.print;
     }
     const pairs = outsides.length || 1;
     return {

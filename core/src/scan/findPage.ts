@@ -13,6 +13,8 @@ type Scored = Outline & { score: number; evidence: Evidence };
 const KINDS = Object.keys(WEIGHTS) as (keyof Evidence)[];
 const CLEAR_CONTRAST = 0.4;
 const FINALISTS = 16;
+/** An outline that scores this much under the best has too little weight to sway anything. */
+const HOPELESS = 5;
 const LEAST_AGREEMENT = 0.4;
 
 /**
@@ -44,7 +46,9 @@ export function findPage(photo: Pixels): Quad | null {
  * and share its odds, so the highest single score can lose to their agreement.
  */
 function consensusOf(scored: Scored[]): Scored | null {
-    const finalists = scored.sort((a, b) => b.score - a.score).slice(0, FINALISTS);
+    const finalists = scored
+        .sort((a, b) => b.score - a.score)
+        .filter(({ score }, rank) => rank < FINALISTS && score > scored[0].score - HOPELESS);
     const odds = finalists.map(({ score }) => Math.exp(score - finalists[0].score));
     const agreement = [...odds];
     for (let i = 0; i < finalists.length; i++) {

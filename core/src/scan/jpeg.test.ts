@@ -1,6 +1,7 @@
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { decodeBaselineJpeg } from "./jpeg";
+import { yccOf } from "./planes";
 
 /** Smooth colour under sharp, noisy brightness, at a size that fills no whole block. */
 function picture(width: number, height: number) {
@@ -12,23 +13,25 @@ function picture(width: number, height: number) {
     return sharp(data, { raw: { width, height, channels: 3 } });
 }
 
-async function worstError(file: Uint8Array): Promise<number> {
-    const { data, info } = await sharp(file)
-        .ensureAlpha()
-        .raw()
-        .toBuffer({ resolveWithObject: true });
-    const found = decodeBaselineJpeg(file)!;
-    expect([found.width, found.height]).toEqual([info.width, info.height]);
-    return Math.max(...data.map((value, at) => Math.abs(value - found.data[at])));
-}
-
-test.each([
-    { quality: 95, chromaSubsampling: "4:2:0" },
-    { quality: 100, chromaSubsampling: "4:4:4", optimiseCoding: false },
-    { quality: 70, chromaSubsampling: "4:4:4" },
-])("it reads what libjpeg reads, from %o", async (options) => {
-    expect(await worstError(await picture(61, 43).jpeg(options).toBuffer())).toBeLessThan(7);
-});
+test.each([{ quality: 95 }, { quality: 100, optimiseCoding: false }, { quality: 70 }])(
+    "it reads what libjpeg reads, from %o",
+    async (options) => {
+        const file = await picture(61, 43).jpeg(options).toBuffer();
+        const { data, info } = await sharp(file)
+            .ensureAlpha()
+            .raw()
+            .toBuffer({ resolveWithObject: true });
+        const [found, expected] = [decodeBaselineJpeg(file)!, yccOf({ ...info, data })];
+        expect([found.width, found.height]).toEqual([61, 43]);
+        for (const plane of ["luma", "cb", "cr"] as const) {
+            expect(found[plane]).toHaveLength(expected[plane].length);
+            const errors = [...found[plane]].map((value, at) =>
+                Math.abs(value - expected[plane][at]),
+            );
+            expect(Math.max(...errors)).toBeLessThan(4);
+        }
+    },
+);
 
 test("it starts afresh at the restart markers that iOS writes", async () => {
     const strip = await picture(48, 16).jpeg({ quality: 95, optimiseCoding: false }).toBuffer();
@@ -42,7 +45,7 @@ test("it starts afresh at the restart markers that iOS writes", async () => {
         strip.subarray(-2),
     ]);
     file.writeUInt16BE(48, frame + 5);
-    const [one, three] = [strip, file].map((each) => [...decodeBaselineJpeg(each)!.data]);
+    const [one, three] = [strip, file].map((each) => [...decodeBaselineJpeg(each)!.luma]);
     expect(three).toEqual([...one, ...one, ...one]);
     expect((await sharp(file).raw().toBuffer()).length).toBe(48 * 48 * 3);
 });
@@ -52,6 +55,7 @@ test("it leaves other kinds to the library, and ends on a file that is cut off",
     const others = [
         small.clone().jpeg({ progressive: true }),
         small.clone().toColourspace("b-w").jpeg(),
+        small.clone().jpeg({ chromaSubsampling: "4:4:4" }),
         small.clone().png(),
     ];
     for (const other of others) expect(decodeBaselineJpeg(await other.toBuffer())).toBeNull();

@@ -1,12 +1,11 @@
 // A phone gives pixels only as a JPEG, and on Hermes jpeg-js takes over half of the corner finder's
 // time to read one. This reads the one kind that phones write, in the style that planes.ts explains.
 import type { Size } from "./geometry";
-import type { Pixels } from "./planes";
+import type { Ycc } from "./planes";
 
-/** Luma or a chroma, whose blocks lie `across` by `down` in each unit of the picture. */
+/** Luma or a chroma, which has `side` by `side` blocks in each 16 by 16 pixels. */
 interface Channel {
-    across: number;
-    down: number;
+    side: number;
     scales: Float64Array;
     dcCodes: Uint16Array;
     acCodes: Uint16Array;
@@ -42,8 +41,8 @@ const FACTORS = Array.from({ length: 8 }, (_, k) =>
     k === 0 ? 1 : Math.SQRT2 * Math.cos((k * Math.PI) / 16),
 );
 
-/** Null for anything but a baseline JPEG in colour, with its chroma at full or half size. */
-export function decodeBaselineJpeg(bytes: Uint8Array): Pixels | null {
+/** Null for anything but a baseline JPEG in colour, with its chroma at half size. */
+export function decodeBaselineJpeg(bytes: Uint8Array): Ycc | null {
     const scan = readHeader(bytes);
     if (!scan) return null;
     const block = new Float64Array(64);
@@ -54,22 +53,18 @@ export function decodeBaselineJpeg(bytes: Uint8Array): Pixels | null {
         const top = 8 * ((unit / scan.unitsWide) | 0);
         for (let each = 0; each < 3; each++) {
             const channel = scan.channels[each];
-            const { across, down, stride, samples } = channel;
-            for (let i = 0; i < across * down; i++) {
+            const { side, stride, samples } = channel;
+            for (let i = 0; i < side * side; i++) {
                 const rows = readBlock(scan, channel, block.fill(0));
-                const y = top * down + 8 * ((i / across) | 0);
+                const y = top * side + 8 * (i >> 1);
                 transform(block, rows, turned.fill(0), 0, 8);
-                transform(
-                    turned,
-                    0xff,
-                    samples,
-                    y * stride + left * across + 8 * (i % across),
-                    stride,
-                );
+                transform(turned, 0xff, samples, y * stride + left * side + 8 * (i & 1), stride);
             }
         }
     }
-    return toPixels(scan);
+    const { width, height, channels } = scan;
+    const [luma, cb, cr] = channels.map((channel) => trimmed(channel, scan));
+    return { width, height, luma, cb, cr };
 }
 
 function readHeader(bytes: Uint8Array): Scan | null {
@@ -96,25 +91,23 @@ function readHeader(bytes: Uint8Array): Scan | null {
     }
     if (!frame || bytes[frame + 5] !== 3 || bytes[at + 1] !== SCAN || bytes[at + 4] !== 3)
         return null;
-    const [luma, blue, red] = [7, 10, 13].map((offset) => bytes[frame + offset]);
-    if (luma & ~0x33 || luma >> 4 === 3 || (luma & 15) === 3 || blue !== 0x11 || red !== 0x11)
-        return null;
+    const samplings = [7, 10, 13].map((offset) => bytes[frame + offset].toString(16));
+    if (samplings.join() !== "22,11,11") return null;
 
     const [height, width] = [pair(frame + 1), pair(frame + 3)];
-    const unitsWide = Math.ceil(width / (8 * (luma >> 4)));
-    const unitsHigh = Math.ceil(height / (8 * (luma & 15)));
-    const channels = [luma, blue, red].map((sampling, i): Channel => {
-        const [across, down, tables] = [sampling >> 4, sampling & 15, bytes[at + 6 + 2 * i]];
-        const stride = 8 * across * unitsWide;
+    const unitsWide = Math.ceil(width / 16);
+    const unitsHigh = Math.ceil(height / 16);
+    const channels = [2, 1, 1].map((side, i): Channel => {
+        const tables = bytes[at + 6 + 2 * i];
+        const stride = 8 * side * unitsWide;
         return {
-            across,
-            down,
+            side,
             scales: scales[bytes[frame + 8 + 3 * i]],
             dcCodes: codes[tables >> 4],
             acCodes: codes[0x10 | (tables & 15)],
             lastDc: 0,
             stride,
-            samples: new Uint8ClampedArray(stride * 8 * down * unitsHigh),
+            samples: new Uint8ClampedArray(stride * 8 * side * unitsHigh),
         };
     });
     at += 2 + pair(at + 2);
@@ -246,34 +239,11 @@ function transform(
     }
 }
 
-function toPixels({ width, height, channels: [luma, blue, red] }: Scan): Pixels {
-    const words = new Int32Array(width * height);
-    const { across, down, stride, samples } = luma;
-    const [blues, reds] = [blue.samples, red.samples];
-    for (let top = 0; top < height; top += down) {
-        const bottom = top + down < height ? top + down : height;
-        for (let left = 0, at = (top / down) * blue.stride; left < width; left += across, at++) {
-            const cb = blues[at] - 128;
-            const cr = reds[at] - 128;
-            // Made positive first, so that cutting off the fraction rounds.
-            const toRed = ((1.402 * cr + 256.5) | 0) - 256;
-            const toGreen = ((256.5 - 0.344136 * cb - 0.714136 * cr) | 0) - 256;
-            const toBlue = ((1.772 * cb + 256.5) | 0) - 256;
-            const right = left + across < width ? left + across : width;
-            for (let y = top; y < bottom; y++) {
-                for (let x = left; x < right; x++) {
-                    const light = samples[y * stride + x];
-                    const r = light + toRed,
-                        g = light + toGreen,
-                        b = light + toBlue;
-                    words[y * width + x] =
-                        (r < 0 ? 0 : r > 255 ? 255 : r) |
-                        ((g < 0 ? 0 : g > 255 ? 255 : g) << 8) |
-                        ((b < 0 ? 0 : b > 255 ? 255 : b) << 16) |
-                        -0x1000000;
-                }
-            }
-        }
-    }
-    return { width, height, data: new Uint8Array(words.buffer) };
+/** Without the samples that only fill up the last blocks. */
+function trimmed({ side, stride, samples }: Channel, picture: Size): Uint8ClampedArray {
+    const width = Math.ceil((picture.width * side) / 2);
+    const height = Math.ceil((picture.height * side) / 2);
+    for (let y = 1; y < height && stride > width; y++)
+        samples.copyWithin(y * width, y * stride, y * stride + width);
+    return samples.subarray(0, width * height);
 }

@@ -130,10 +130,11 @@ function follow({ nx, ny, offset }: Line, edges: Edges, isBorder: boolean): Trac
     for (let i = 1, total = 0; i <= 2 * reach; i++, x -= ny, y += nx) {
         const isSeen = !isBorder && x >= 0 && y >= 0 && x < width && y < height;
         let best = isSeen ? 0 : UNSEEN_BACKING;
-        for (let off = -2; isSeen && off <= 2; off++) {
+        const isDeep = x > 2 && y > 2 && x < width - 2 && y < height - 2;
+        for (let off = isSeen ? -2 : 3; off <= 2; off++) {
             const nearX = x + off * nx;
             const nearY = y + off * ny;
-            if (nearX < 0 || nearY < 0 || nearX >= width || nearY >= height) continue;
+            if (!isDeep && (nearX < 0 || nearY < 0 || nearX >= width || nearY >= height)) continue;
             const at = (nearY | 0) * width + (nearX | 0);
             const stands = strength[at];
             if (stands <= best) continue;

@@ -1,7 +1,7 @@
 import type { Box } from "./crop";
 import { clamp, inPixels, type Point, type Quad, type Size } from "./geometry";
 import { flatSize, project, projectionOnto } from "./perspective";
-import { brightnessOf, pixelAt, type Pixels, wordsOf } from "./planes";
+import { pixelAt, type Pixels, type Run, yccOf } from "./planes";
 
 export type PageWarning = "dark" | "blurred";
 
@@ -19,14 +19,14 @@ const SAMPLES = 10;
 
 /** Brightness at an even grid of points in one part of the page, which runs from 0 to 1 each way. */
 function sampler(small: Pixels, corners: Quad): (middle: Point, span: number) => number[] {
-    const words = wordsOf(small);
+    const { luma } = yccOf(small);
     const projection = projectionOnto(inPixels(corners, small));
     return ([u, v], span) =>
         Array.from({ length: SAMPLES * SAMPLES }, (_, i) => {
             const across = ((i % SAMPLES) + 0.5) / SAMPLES - 0.5;
             const down = (i + 0.5) / (SAMPLES * SAMPLES) - 0.5;
             const point = project(projection, u + across * span, v + down * span);
-            return brightnessOf(words[pixelAt(small, point[0], point[1])]);
+            return luma[pixelAt(small, point[0], point[1])];
         });
 }
 
@@ -71,18 +71,13 @@ export function busiestPatch(small: Pixels, corners: Quad, photo: Size): Box {
  * over one pixel as a share of that over four, in the worse direction, since a shake smears only one.
  */
 function sharpnessOf(patch: Pixels): number {
-    const { width, height } = patch;
-    const words = wordsOf(patch);
-    const levels = new Float32Array(words.length);
-    for (let at = 0, all = words.length; at < all; at++) levels[at] = brightnessOf(words[at]);
+    const { width, height, luma: levels } = yccOf(patch);
     const across = sharpnessAlong(levels, [height, width], [width, 1]);
     return Math.min(across, sharpnessAlong(levels, [width, 1], [height, width]));
 }
 
-type Run = [count: number, stride: number];
-
 function sharpnessAlong(
-    levels: Float32Array,
+    levels: Uint8ClampedArray,
     [lines, lineStride]: Run,
     [length, stride]: Run,
 ): number {

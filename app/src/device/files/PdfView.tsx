@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from "react";
+import { memo, type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
 import type Pdf from "react-native-pdf";
 import { ErrorState, LoadingState } from "@/components/States";
@@ -13,8 +13,11 @@ export interface PdfViewProps {
 
 type Shown = { Viewer: typeof Pdf; uri: string } | "loading" | "failed";
 
-/** Fills the room that it is given, and scrolls and zooms by itself. */
-export function PdfView({ bytes, label }: PdfViewProps): ReactElement {
+/**
+ * Fills the room that it is given, and scrolls and zooms by itself. On Android every new prop makes
+ * the viewer open the file again, which can crash it mid-page, so its parent's updates stop here.
+ */
+export const PdfView = memo(function PdfView({ bytes, label }: PdfViewProps): ReactElement {
     const [shown, setShown] = useState<Shown>("loading");
 
     useEffect(() => {
@@ -49,4 +52,4 @@ export function PdfView({ bytes, label }: PdfViewProps): ReactElement {
             />
         </View>
     );
-}
+});
