@@ -17,11 +17,30 @@ import { isMeantFor, wordingOf } from "../inviteWording";
 
 const CONTINUE = { label: "Continue", onPress: goHome };
 
+const DEAD = /^invite_(used|expired|cancelled)$/;
+
+function DeadInvite({ message }: { message: string }): ReactElement {
+    return (
+        <EmptyState
+            icon={TicketX}
+            tone="warn"
+            title="This invite can't be used"
+            message={message}
+            action={CONTINUE}
+        />
+    );
+}
+
 function Offer({ code, invite }: { code: string; invite: InviteOutlook }): ReactElement {
     const user = useUser();
     const [hadAgent] = useState(user.agentId !== null);
     const { effect, action } = wordingOf(invite, hadAgent);
-    const accepting = useAction(acceptInvite, { onError: toastError, onSuccess: goHome });
+    const accepting = useAction(acceptInvite, {
+        onError: (error) => DEAD.test(error.code) || toastError(error),
+        onSuccess: goHome,
+    });
+    if (accepting.error && DEAD.test(accepting.error.code))
+        return <DeadInvite message={accepting.error.message} />;
     const heading = { icon: Handshake, title: `${invite.fromName} invited you` };
     if (!isMeantFor(invite, user)) {
         const other = invite.kind === "agent" ? "an agent" : "a borrower";
@@ -59,13 +78,7 @@ export default function InviteScreen({ code }: ScreenProps<"Invite">): ReactElem
     return (
         <StackScreen title="Invite">
             {error?.code.startsWith("invite_") ? (
-                <EmptyState
-                    icon={TicketX}
-                    tone="warn"
-                    title="This invite can't be used"
-                    message={error.message}
-                    action={CONTINUE}
-                />
+                <DeadInvite message={error.message} />
             ) : invite && !joined ? (
                 <Offer code={code} invite={invite} />
             ) : (
