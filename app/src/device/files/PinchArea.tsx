@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { layout } from "@/styles/layout";
@@ -13,22 +13,16 @@ export interface PinchAreaProps {
 }
 
 /** Raw touches would not do: a native scroll view takes them away as soon as it moves. */
-export function PinchArea({ children, ...handlers }: PinchAreaProps): ReactElement {
-    const latest = useRef(handlers);
-    useEffect(() => void (latest.current = handlers));
-    const pinch = useMemo(
-        () =>
-            Gesture.Pinch()
-                .withTestId("pinch")
-                .runOnJS(true)
-                .onTouchesDown(({ numberOfTouches }) => {
-                    if (numberOfTouches === 2) latest.current.onBegin();
-                })
-                .onStart(() => latest.current.onBegin())
-                .onUpdate(({ scale }) => latest.current.onPinch(scale))
-                .onFinalize(() => latest.current.onEnd()),
-        [],
-    );
+export function PinchArea({ onBegin, onPinch, onEnd, children }: PinchAreaProps): ReactElement {
+    const pinch = Gesture.Pinch()
+        .withTestId("pinch")
+        .runOnJS(true)
+        .onTouchesDown(({ numberOfTouches }) => {
+            if (numberOfTouches === 2) onBegin();
+        })
+        .onStart(onBegin)
+        .onUpdate(({ scale }) => onPinch(scale))
+        .onFinalize(onEnd);
     return (
         <GestureDetector gesture={pinch}>
             <View collapsable={false} style={layout.fill}>
