@@ -16,6 +16,8 @@ import { randomUUID } from "expo-crypto";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import { confirm } from "@/components/confirm";
 import { toast } from "@/components/toast";
+import { keyOf, queryClient } from "@/data/api/cache";
+import type { Reply } from "@/data/api/client";
 import { currentAnswers, currentDraft, keepStep } from "./draftAnswers";
 import { drafts, type Prefill } from "./storage/drafts";
 
@@ -111,6 +113,12 @@ function withBlanksFilled(given: unknown, offered: unknown): unknown {
     return { ...(given as object), ...Object.fromEntries(filled) };
 }
 
+/** The lender has a draft that this phone could not fetch, so nothing is known to be blank. */
+function isUnseen(): boolean {
+    const loans = queryClient.getQueryData<Reply<"GET /loans">>(keyOf("GET /loans"));
+    return currentDraft().loanId === null && loans?.items[0]?.status === "draft";
+}
+
 /** A signed draft takes none, since any change would undo its signature. */
 function takeAnswers(offered: ApplicationDraft): void {
     const answers = currentAnswers();
@@ -143,7 +151,7 @@ export async function takePrefill(): Promise<void> {
         findChanges(1, answers, next).some(({ before }) => before !== null);
     if (replaces && !(await mayReplace(answers, next))) return;
     keepStep(1, withPrefill(currentAnswers(), prefill));
-    if (prefill.answers) takeAnswers(prefill.answers);
+    if (prefill.answers && !isUnseen()) takeAnswers(prefill.answers);
     if (paidOff(prefill.answers ?? {}) > paidOff(currentAnswers()))
         toast({
             title: "The loan includes debts to pay off",

@@ -11,22 +11,13 @@ import {
     SEEDED,
     share,
 } from "../../../test/exactLoans";
+import { BUYER as buyer } from "../../../test/buyer";
 import { calculateAffordability } from "./afford";
 import { checkPrice, leversOf } from "./affordAdvice";
 import { reachByProgram } from "./affordPrograms";
 import { affordInputs } from "../calculators/inputs";
 import { toCents } from "../money/cents";
 import { EXAMPLE_RATE_SHEET } from "../programs/rateSheet";
-
-const buyer = {
-    incomePerMonth: 8000,
-    debtsPerMonth: 500,
-    downPayment: 40_000,
-    rate: 6.5,
-    years: 30,
-    taxRate: 1.1,
-    insurancePerYear: 1800,
-} as const;
 
 const small = maybe(fc.integer({ min: 0, max: 3000_00 }).map((cents) => cents / 100));
 const anyBuyer = fc.record({

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
+import { BUYER } from "../../../test/buyer";
 import { maybe, SEEDED } from "../../../test/exactLoans";
 import { judge } from "../../loan/qualifying/judge";
 import { asAnswered } from "../../loan/qualifying/qualify";
@@ -11,16 +12,7 @@ import { outlookAt } from "./affordFit";
 import { furthest, reachByProgram, TIERS } from "./affordPrograms";
 
 const today = "2027-01-10";
-const buyer = {
-    incomePerMonth: 8000,
-    debtsPerMonth: 500,
-    downPayment: 40_000,
-    rate: 6.5,
-    years: 30,
-    taxRate: 1.1,
-    insurancePerYear: 1800,
-    pmiByScore: true,
-} as const;
+const buyer = { ...BUYER, pmiByScore: true };
 const costlyCounty = {
     fha: [900_000, 1e6, 1.1e6, 1.2e6],
     conforming: [1e6, 1.2e6, 1.4e6, 1.7e6],

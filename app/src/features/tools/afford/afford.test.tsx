@@ -157,6 +157,13 @@ test("a scenario whose score priced nothing reopens at its price, and another sc
 });
 
 describe("the application", () => {
+    const loan = {
+        purpose: "purchase",
+        program: "fha",
+        price: 250_000,
+        downPayment: 9000,
+    } as const;
+
     test("starts from the figures, with cards for the income and each debt", async () => {
         await show();
         await type("Income before tax", "96k");
@@ -196,18 +203,22 @@ describe("the application", () => {
         for (const step of STEPS.slice(0, 5))
             await saveStep({ step, payload: sample[STEP_KEYS[step]], complete: true });
         const { property: home, ...before } = currentAnswers();
-        const loan = {
-            purpose: "purchase",
-            program: "fha",
-            price: 250_000,
-            downPayment: 9000,
-        } as const;
         const answers = answersFrom({ ...buyer, creditScore: 600, state: "HI" }, loan, sheet);
         jest.mocked(confirm).mockResolvedValue(true);
         await startDraftWith({ ...loan, answers });
         await takePrefill();
         expect(currentAnswers()).toMatchObject({ property: { ...home, ...loan }, ...before });
         expect(currentAnswers().property?.area).toBeUndefined();
+    });
+
+    test("gets no cards while the lender has a draft that this phone has not seen", async () => {
+        fakeServer();
+        await signInAs();
+        setConnected(false);
+        setCached("GET /loans", {}, page([{ id: "loan-1", status: "draft" }]));
+        await startDraftWith({ ...loan, answers: answersFrom(buyer, loan, sheet) });
+        await takePrefill();
+        expect(currentAnswers()).toEqual({ property: expect.objectContaining(loan) });
     });
 
     test("is never offered for an agent's client", async () => {
