@@ -90,7 +90,8 @@ function Apply({ chosen: { fit }, inputs, sheet, onClose }: LoanProps): ReactEle
         const all = answersFrom(inputs, fit.deal, sheet);
         // The wizard offers someone's last answers, which hold far more, only for steps that are blank.
         const answers = hasApplied ? { property: all.property } : all;
-        await startDraftWith({ purpose: "purchase", program, price, downPayment, answers });
+        const loan = { program, price, downPayment, state: inputs.state, county: inputs.county };
+        await startDraftWith({ purpose: "purchase", ...loan, answers });
         onClose();
         navigate("Application");
     }
