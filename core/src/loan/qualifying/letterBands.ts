@@ -10,21 +10,17 @@ export function leastPercentDown(deal: Deal, loan = 0): number {
 }
 
 /**
- * An agent can find any threshold by asking for letters, so none may rest on the borrowers' credit,
- * history or finances. These are a program's ordinary terms for the kind of home, or its best once the
- * officer names a percentage.
+ * An agent can find any threshold by asking for letters, so none may rest on a credit score, an
+ * appraisal, or the disability that excuses VA's fee. The officer's percentage covers those.
  */
 function impersonal(deal: Deal, { minDownPercent = null }: OfferLimits): Deal {
-    const { program, purpose, occupancy, type, state, countyLimits, conformingLimit, fhaLimit } =
-        deal;
-    const isBest = minDownPercent !== null;
     return {
-        ...{ program, purpose, occupancy, type, state, countyLimits, conformingLimit, fhaLimit },
+        ...deal,
         price: 1,
         downPayment: 0,
-        firstTimeBuyer: isBest,
-        takesCashOut: purpose === "refinance" && !isBest,
-        vaUse: isBest ? "exempt" : "later",
+        creditScore: undefined,
+        appraisal: undefined,
+        vaUse: minDownPercent === null ? "later" : "exempt",
     };
 }
 
