@@ -1,14 +1,24 @@
 import type { Role } from "@mortgage/core/loan/kinds";
+import { MINUTE } from "@mortgage/core/time/days";
 import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { type Directory, File, Paths } from "expo-file-system";
+import { authenticateAsync } from "expo-local-authentication";
 import { getResolvedSharedPayloadsAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import { useSession } from "@/data/session/session";
 import { signOut } from "@/data/session/signIn";
+import { lockSetting } from "@/data/storage/preferences";
 import App from "./App";
 import { fakeServer, signInAs, stopApp, testUser } from "./test/fakeServer";
 import { moveApp, phone } from "./test/phone";
 import { press, type } from "./test/showScreen";
+
+jest.mock("expo-local-authentication", () => ({
+    SecurityLevel: { NONE: 0 },
+    getEnrolledLevelAsync: async () => 1,
+    authenticateAsync: jest.fn(),
+}));
+jest.mock("expo-screen-capture");
 
 const pdf = (words: string) => `%PDF-1.7 ${words} %%EOF`;
 const page = (items: object[]) => ({ items, nextCursor: null });
@@ -156,4 +166,22 @@ test("with no loan, or with only a link, it says what to do and fetches nothing"
     share(["Stub.pdf", pdf("pay")]);
     await comeForward();
     await screen.findByText("Start an application, then share the file again.");
+});
+
+test("a share that wakes a locked app shows its files only to the owner", async () => {
+    serve("borrower");
+    await startAs("borrower");
+    await act(async () => void (await lockSetting.update(() => true)));
+    jest.mocked(authenticateAsync).mockResolvedValue({ success: false } as never);
+    await act(async () => moveApp("background"));
+    const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 5 * MINUTE);
+    share(["Stub.pdf", pdf("pay")]);
+    await act(async () => moveApp("active"));
+    clock.mockRestore();
+    await screen.findByText("What is it for?", { includeHiddenElements: true });
+    expect(screen.queryByText("Stub.pdf")).toBeNull();
+
+    jest.mocked(authenticateAsync).mockResolvedValue({ success: true });
+    await press("Unlock");
+    await screen.findByText("Stub.pdf");
 });
