@@ -172,7 +172,11 @@ test("an agent checks what a client can afford, and goes on to compare", async (
     const [, payment] = /(\$[\d,]+) a month/.exec((await fha.getAttribute("aria-label"))!)!;
     await fha.click();
     await tap(page, "Compare loans at this price");
-    await expect(page.getByRole("button", { name: `FHA ${payment} a month` })).toBeVisible();
+    await expect(
+        page
+            .getByRole("button", { name: `, ${payment} a month. Change` })
+            .filter({ hasText: "FHA" }),
+    ).toBeVisible();
     await tap(page, /^FHA 30-year/);
     await expect(button(page, "Schedule of FHA")).toBeVisible();
     await expect(page.getByText("Apply with th")).toHaveCount(0);
