@@ -3,12 +3,15 @@ import { formatCompactDollars, formatWholeDollars } from "@mortgage/core/finance
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { Txt } from "@/components/Txt";
+import { useTextScale } from "@/device/accessibility/textSize";
 import { hairlineCard, layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { RADIUS, SPACE } from "@/theme/tokens";
 import { NO_FIGURE } from "../calculators";
+import { useCardWidth } from "./columns";
 
-const WIDEST_COST = 999_999;
+/** A column of this width has room for six digits. */
+const WIDE_COLUMN = 82;
 const WIDEST_PAYMENT = 99_999;
 
 function fitted(dollars: number, widest: number): string {
@@ -34,11 +37,13 @@ interface LoanHeadsProps {
 /** Under each bar, its loan, cost and monthly payment. A tap changes the loan. */
 export function LoanHeads({ names, loans, cheapest, onChange }: LoanHeadsProps): ReactElement {
     const styles = useStyles();
+    const scale = Math.min(useTextScale(), FITTED.maxFontSizeMultiplier);
+    const widestCost = useCardWidth() / names.length / scale >= WIDE_COLUMN ? 999_999 : 99_999;
     return (
         <View style={styles.heads} testID="loan-heads">
             {names.map((name, column) => {
                 const loan = loans?.[column];
-                const cost = loan ? fitted(loan.horizonCost, WIDEST_COST) : NO_FIGURE;
+                const cost = loan ? fitted(loan.horizonCost, widestCost) : NO_FIGURE;
                 const payment = loan ? fitted(loan.total, WIDEST_PAYMENT) : NO_FIGURE;
                 const isBroken = Boolean(loan?.problems.length);
                 return (
