@@ -31,6 +31,7 @@ export function answersFrom(
     inputs: AffordInputs,
     { program, price }: Pick<Deal, "program" | "price">,
     sheet: RateSheet,
+    countyName?: string,
 ): ApplicationDraft {
     const { state, county, creditScore, incomePerYear, taxRate = 0, insurancePerYear = 0 } = inputs;
     const usualTaxRate = typicalTaxRate(state ?? "") ?? sheet.taxRate;
@@ -46,7 +47,7 @@ export function answersFrom(
     } as const;
     return {
         property: {
-            area: state ? { state, county } : undefined,
+            area: state ? { state, county, countyName } : undefined,
             taxPerYear:
                 taxRate === usualTaxRate
                     ? undefined

@@ -94,11 +94,17 @@ test("Loan home gives a draft's verdict once its finances are in", async () => {
 
 test("after Submit, even a reply from before it is not told as a loan that does not fit", async () => {
     const setting = { sheet: EXAMPLE_RATE_SHEET, today: "2027-01-10" };
-    const standing = standingOf(sampleApplication("salaried", { downPayment: 0 }), setting);
+    const standing = standingOf(
+        sampleApplication("salaried", { program: "fha", downPayment: 12_000 }),
+        setting,
+    );
     fakeServer({ "GET /loans/:id/qualification": () => standing });
     await show("borrower", <Standing loanId="L1" />);
     await screen.findByText(/^Your loan officer will review the loan's size/);
     expect(screen.queryByText(/n't fit|not fit|Needs at least|Put down/)).toBeNull();
+    await press(/^Conventional 30-year/);
+    const programs = ["conventional30", "conventional15"];
+    expect(navigate).toHaveBeenCalledWith("Compare", { fromApplication: true, programs });
 });
 
 test("the officer's prompt approves and clears only after a yes, and an export goes to the share sheet", async () => {

@@ -17,6 +17,7 @@ import { Txt } from "@/components/Txt";
 import { ValueRow } from "@/components/ValueRow";
 import { useApiQuery } from "@/data/api/queries";
 import { startDraftWith } from "@/features/application/storage/drafts";
+import { useCounties } from "@/features/places/hooks/useCounties";
 import { VERDICT_TONES } from "@/features/qualifying/wording";
 import { navigate } from "@/navigation/navigate";
 import { valuesForBuyer } from "../compare/compareForm";
@@ -85,9 +86,10 @@ function Amounts({ chosen: { fit, bound }, inputs }: LoanProps): ReactElement {
 
 function Apply({ chosen: { fit }, inputs, sheet, onClose }: LoanProps): ReactElement {
     const hasApplied = useApiQuery("GET /loans").data?.items.some(({ submittedAt }) => submittedAt);
+    const county = useCounties(inputs.state).find(({ code }) => code === inputs.county);
     async function apply(): Promise<void> {
         const { program, price, downPayment } = fit.deal;
-        const all = answersFrom(inputs, fit.deal, sheet);
+        const all = answersFrom(inputs, fit.deal, sheet, county?.name);
         // The wizard offers someone's last answers, which hold far more, only for steps that are blank.
         const answers = hasApplied ? { property: all.property } : all;
         const loan = { program, price, downPayment, state: inputs.state, county: inputs.county };
