@@ -67,8 +67,8 @@ test("A first-time salaried buyer applies in at most 26 typed fields, and no sec
     );
     const typedFields = await fillWizard(page, application, { onFilled });
     expect(typedFields).toBe(25);
-    await expect(page.getByTestId("verdict")).toContainText("looks like a fit");
-    await expect(page.getByText("$9,869.75")).toBeVisible();
+    await expect(page.getByRole("main").getByTestId("verdict")).toContainText("looks like a fit");
+    await expect(page.getByText("$9,869.75").first()).toBeVisible();
     await checkScreen(page, "Application-review");
     const whileDraft = await storedText(page);
 

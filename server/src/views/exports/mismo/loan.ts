@@ -1,6 +1,5 @@
 import type { LoanEstimate } from "@mortgage/core/finance/programs/estimate";
 import { FIGURES, programYears } from "@mortgage/core/finance/programs/programs";
-import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
 import { unitsOf } from "@mortgage/core/loan/application/choices";
 import { placeOf } from "@mortgage/core/loan/application/figures";
