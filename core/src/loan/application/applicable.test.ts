@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { withValueAt } from "../../text/typed";
 import { applicable, finishDraft, reopenedIn, withSkipped } from "./applicable";
 import { livesInRefinancedHome } from "./applicants";
+import { describeStep } from "./describe";
 import { draftSchemas } from "./draftSchema";
 import { findGaps } from "./gaps";
 import { findProblems } from "./problems";
@@ -115,4 +116,14 @@ test("a credit event cannot end in the future, and a write-in is no refusal to a
     expect(findProblems(draft, TODAY)).toEqual({
         "statements.borrower.declarations.foreclosureOn": "That is in the future",
     });
+});
+
+test.each([
+    [{ state: "TX", county: "491", countyName: "Williamson" }, ["Williamson"]],
+    [{ state: "TX", county: "491" }, ["FIPS code 491"]],
+    [{ state: "OH", county: "049", countyName: "Franklin" }, []],
+])("beside an address in Texas, a copy prints the area %j as %j", (area, words) => {
+    const [{ rows }] = describeStep(1, set(single, "property.area", area)).groups;
+    const place = rows.filter(({ label }) => label === "State" || label === "County");
+    expect(place.map(({ value }) => value)).toEqual(words);
 });

@@ -52,6 +52,11 @@ const cost = { page: "costs", heading: "The home", when: knowsCosts };
 const isVa = ({ here }: Context): boolean => here.program === "va";
 const canBeLet = ({ here }: Context): boolean => earnsRent(here);
 
+/** A county of another state than the address's is not used, and so not printed. */
+function countyInWords({ here, all }: Context): string {
+    const isUsed = here.state && here.state === (all.property?.address?.state ?? here.state);
+    return isUsed ? (here.countyName ?? `FIPS code ${here.county}`) : "";
+}
 const area = z.object({
     state: choice("State", HOME_STATES, {
         hint: "If you know where you will buy. It sets the typical property tax.",
@@ -67,7 +72,7 @@ const area = z.object({
             .describe("FIPS code"),
         {
             page: "program",
-            printed: ({ here }) => here.countyName ?? `FIPS code ${here.county}`,
+            printed: countyInWords,
         },
     ).optional(),
     countyName: optionalText(100).optional().describe("What copies print for the county"),
