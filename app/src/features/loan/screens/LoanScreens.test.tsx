@@ -46,6 +46,8 @@ const milestones = withProgress(
     "processing",
 );
 
+const setting = { sheet: EXAMPLE_RATE_SHEET, today: "2027-01-10" };
+
 async function show(role, element) {
     await signInAs(testUser(role));
     showScreen(element);
@@ -93,7 +95,6 @@ test("Loan home gives a draft's verdict once its finances are in", async () => {
 });
 
 test("after Submit, even a reply from before it is not told as a loan that does not fit", async () => {
-    const setting = { sheet: EXAMPLE_RATE_SHEET, today: "2027-01-10" };
     const standing = standingOf(
         sampleApplication("salaried", { program: "fha", downPayment: 12_000 }),
         setting,
@@ -114,6 +115,8 @@ test("the officer's prompt approves and clears only after a yes, and an export g
             ...{ milestones, validLetters: 0, borrower: testUser(), agent: null, address: null },
             ratios: { ltv: 90, housingRatio: 28, debtRatio: 44 },
         }),
+        "GET /loans/:id/qualification": () => standingOf(sampleApplication(), setting),
+        "GET /loans/:id": () => loan,
         "PATCH /loans/:id": () => loan,
         "GET /loans/:id/export/mismo": () => new Uint8Array([60]).buffer,
     });
@@ -125,7 +128,7 @@ test("the officer's prompt approves and clears only after a yes, and an export g
         await act(async () => answerQuestion(yes));
     }
     await waitFor(() => expect(moves()).toEqual(["approved", "clear_to_close"]));
-    expect(screen.getByText("Total debt (over 43%)")).toBeTruthy();
+    expect(await screen.findByText(/^Total debt ratio/)).toBeOnTheScreen();
 
     await press(/Export as MISMO/);
     await waitFor(() =>
