@@ -143,6 +143,7 @@ test("the officer's prompt approves and clears only after a yes, and an export g
 
 function showClearToClose(changes: object, steps: object[]) {
     fakeServer({
+        "GET /loans/:id": () => loan,
         "GET /loans/:id/overview": () => ({
             loan: { ...loan, status: "clear_to_close", needs: [], ...changes },
             ...{ milestones: steps, validLetters: 0, borrower: testUser(), agent: null },
