@@ -271,6 +271,11 @@ test("the borrower confirms receipt of the Loan Estimate that the officer sends"
     const saving = desk.waitForEvent("download");
     await button(desk, "Download zip").click();
     expect((await saving).suggestedFilename()).toBe("Maya Okafor documents.zip");
+
+    // A browser takes no shares, so it has only this screen's empty state.
+    await phone.goto(new URL("/app/shared", phone.url()).href);
+    await expect(shown(phone, "No files to send")).toBeVisible();
+    await checkScreen(phone, "SharedFiles");
 });
 
 test("the officer sees that more of a delivery is coming, and goes on when a file is taken back", async ({
