@@ -26,7 +26,8 @@ type Property = NonNullable<ApplicationDraft["property"]>;
 /** An address says where the home is, and a county stands until another, or another state, is given. */
 function areaOf({ address, area }: Property, { state, county }: Prefill): Property["area"] {
     if (!state || (address?.state && address.state.toUpperCase() !== state)) return area;
-    return county || area?.state !== state ? ({ state, county } as Property["area"]) : area;
+    const isNews = county || (!address?.state && area?.state !== state);
+    return isNews ? ({ state, county } as Property["area"]) : area;
 }
 
 function withPrefill(answers: ApplicationDraft, prefill: Prefill): ApplicationDraft {

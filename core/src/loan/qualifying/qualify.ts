@@ -113,14 +113,16 @@ export function dealOf(
     };
 }
 
-function estimateOf(
-    { property = {} }: ApplicationDraft,
-    deal: Deal,
-    sheet: RateSheet,
-): LoanEstimate {
+/** Percent of the price a year, where no tax is stated. */
+export function taxRateOf(draft: ApplicationDraft, sheet: RateSheet): number {
+    return (draft.property?.area?.state && typicalTaxRate(placeOf(draft).state!)) || sheet.taxRate;
+}
+
+function estimateOf(draft: ApplicationDraft, deal: Deal, sheet: RateSheet): LoanEstimate {
+    const { property = {} } = draft;
     const stated = (cost: unknown): number | undefined =>
         typeof cost === "number" ? figure(cost) : undefined;
-    const taxRate = (property.area?.state && typicalTaxRate(deal.state!)) || sheet.taxRate;
+    const taxRate = taxRateOf(draft, sheet);
     return estimateLoan(
         {
             taxPerYear: stated(property.taxPerYear),

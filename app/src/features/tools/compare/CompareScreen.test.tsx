@@ -3,6 +3,7 @@ import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { loanFigures } from "@mortgage/core/loan/application/figures";
 import { ANSWERS_VERSION } from "@mortgage/core/loan/application/upgrades";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { qualify } from "@mortgage/core/loan/qualifying/qualify";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { setCached } from "@/data/api/cache";
 import { drafts, withEdit } from "@/features/application/storage/drafts";
@@ -201,7 +202,9 @@ describe("from the borrower's application", () => {
     });
 
     test("a submitted one opens in the programs that were asked for", async () => {
-        const { property } = sampleApplication("salaried");
+        const property = { ...sampleApplication("salaried").property, taxPerYear: undefined };
+        const setting = { sheet: EXAMPLE_RATE_SHEET, today: "2027-01-10" };
+        const { total } = qualify({ property }, setting, "fha").estimate;
         await show(<CompareScreen fromApplication programs={["fha", "conventional15"]} />, {
             "GET /loans": () => page({ id: "l1", status: "processing" }),
             "GET /loans/:id/application": () =>
@@ -216,5 +219,9 @@ describe("from the borrower's application", () => {
         await opened();
         await screen.findByText(`6.25%, ${formatDollars(property.downPayment)} down`);
         expect(screen.getAllByRole("button", { name: /Change$/ })).toHaveLength(2);
+        await press(/^Each month/);
+        await screen.findByLabelText(`Monthly payment: FHA ${formatDollars(total, "always")}`, {
+            exact: false,
+        });
     });
 });

@@ -15,11 +15,11 @@ import { STATES } from "@mortgage/core/loan/application/states";
 import { applicantKeys, type ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { type Program, PROGRAMS } from "@mortgage/core/loan/kinds";
 import { debtPayment } from "@mortgage/core/loan/qualifying/debts";
-import { dealOf, type Setting } from "@mortgage/core/loan/qualifying/qualify";
+import { dealOf, type Setting, taxRateOf } from "@mortgage/core/loan/qualifying/qualify";
 import { asNumber } from "@/components/form";
 import type { Prefill } from "@/features/application/storage/drafts";
 import type { CalculatorDraft } from "../storage/calculatorDrafts";
-import { BLANK_VALUES, type CompareValues, owedOn } from "./compareForm";
+import { BLANK_VALUES, type CompareValues, owedOn, usualTaxRate } from "./compareForm";
 
 function payoffsOf({ debts }: ApplicationDraft): Payoff[] {
     const marked = (debts?.debts ?? []).filter(({ paidOffAtClosing }) => paidOffAtClosing);
@@ -74,6 +74,7 @@ export function valuesForApplication(
     const chosen = price === 0 || amount === 0 ? [] : asked.length > 0 ? asked : offered();
     // Where the application pays part of the debts from savings, its loan is less than all that is owed.
     const cashOut = isRefinance ? less(amount, owedOn(home)) : 0;
+    const taxRate = taxRateOf(answers, setting.sheet);
     const insurancePerYear = asNumber(property.insurancePerYear);
     return {
         ...BLANK_VALUES,
@@ -81,6 +82,7 @@ export function valuesForApplication(
         ...buyer,
         price: price || undefined,
         ...(isRefinance ? { cashOut: Math.max(cashOut, 0) || undefined } : { downPayment }),
+        taxRate: taxRate === usualTaxRate(home.state, setting.sheet) ? undefined : taxRate,
         taxPerYear: asNumber(property.taxPerYear),
         hoaPerMonth: asNumber(property.hoaPerMonth),
         insurancePerYear,
