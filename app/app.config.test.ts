@@ -105,6 +105,17 @@ test("other apps can share PDFs and pictures with it, and iOS says why it wants 
     );
 });
 
+test("the app and its share extension each carry a privacy manifest", () => {
+    for (const target of ["Lakeside", "expo-sharing-extension"])
+        expect(read(`ios/${target}/PrivacyInfo.xcprivacy`)).toMatch(
+            /UserDefaults<[^]*>1C8F\.1<[^]*FileTimestamp<[^]*>C617\.1</,
+        );
+    const phases = read("ios/Lakeside.xcodeproj/project.pbxproj").match(
+        /isa = PBXResourcesBuildPhase;[^}]*/g,
+    )!;
+    expect(phases.map((phase) => phase.match(/PrivacyInfo\.xcprivacy/g)?.length)).toEqual([1, 1]);
+});
+
 test("iOS starts the app from a scene", () => {
     expect(read("ios/Lakeside/Info.plist")).toContain("<string>EXExpoAppSceneDelegate</string>");
     const delegate = read("ios/Lakeside/AppDelegate.swift");

@@ -12,6 +12,8 @@ const SHARED_KINDS = ["application/pdf", "image/*"];
 const ANY_PDF_OR_PICTURE = `SUBQUERY(extensionItems, $item, SUBQUERY($item.attachments, $file,
     ANY $file.registeredTypeIdentifiers UTI-CONFORMS-TO "com.adobe.pdf" ||
     ANY $file.registeredTypeIdentifiers UTI-CONFORMS-TO "public.image").@count > 0).@count > 0`;
+/** Apple's codes for why sharing in uses these: to pass files within the app group, and to clear old ones. */
+const API_REASONS = { UserDefaults: ["1C8F.1"], FileTimestamp: ["C617.1"] };
 const BLUE = "#0066FF";
 const FONT_FILES = ["300Light", "400Regular", "600SemiBold", "700Bold"].map(
     (face) => `@expo-google-fonts/manrope/${face}/Manrope_${face}.ttf`,
@@ -59,6 +61,12 @@ const config: ExpoConfig = {
         buildNumber: String(build),
         appleTeamId: process.env.APPLE_TEAM_ID?.trim() || undefined,
         config: { usesNonExemptEncryption: usesNonExemptEncryption() },
+        privacyManifests: {
+            NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([kind, reasons]) => ({
+                NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${kind}`,
+                NSPrivacyAccessedAPITypeReasons: reasons,
+            })),
+        },
         supportsTablet: true,
         associatedDomains: host ? [`applinks:${host}`] : undefined,
         infoPlist: {
