@@ -64,12 +64,13 @@ beforeEach(() => {
 });
 afterEach(stopApp);
 
-test("signed out, it shows Welcome, and a link waits for the sign-in", async () => {
+test("signed out, it shows Welcome, and a link waits for the sign-in though a share comes", async () => {
     const user = testUser();
     fakeServer({ "POST /auth/verify": () => ({ token: "t", user }) });
     render(<App />);
     fireEvent.press(await screen.findByRole("button", { name: "Use a password instead" }, SLOW));
     act(() => openLink("mortgage-lending://app/more/legal"));
+    act(() => openLink("mortgage-lending://expo-sharing"));
 
     fireEvent.changeText(screen.getByLabelText("E-mail address"), user.email);
     fireEvent.changeText(screen.getByLabelText("Password"), "three tall pines");

@@ -7,6 +7,9 @@ export const useOpenedLink = create<{ url: string | null; followed?: boolean }>(
     url: null,
 }));
 
+/** It only brings the app forward for a share, and must not displace a link that waits. */
+const SHARE_LINK = "mortgage-lending://expo-sharing";
+
 let onArrival: (() => void) | undefined;
 
 /** The system holds the newest link until it is cleared, so each is taken from there once. */
@@ -14,6 +17,7 @@ function collectLink(): void {
     const url = getLinkingURL();
     if (!url) return;
     clearInitialURL();
+    if (url === SHARE_LINK) return;
     setOpenedLink(url);
     onArrival?.();
 }
