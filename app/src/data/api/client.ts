@@ -70,6 +70,17 @@ export function serverAddress(): string {
     });
 }
 
+/** A phone can miss the network's return while the app is away, and then says "none" until the next change. */
+export async function recheckNetwork(): Promise<void> {
+    if (useConnection.getState().connected) return;
+    try {
+        await http.get("/health", { baseURL: serverAddress(), timeout: SILENCE_MS });
+        useConnection.setState({ connected: true });
+    } catch {
+        // The phone was right.
+    }
+}
+
 function fieldsOf(values: object): Record<string, string> {
     const given = Object.entries(values).filter(([, value]) => value != null);
     return Object.fromEntries(given.map(([name, value]) => [name, String(value)]));

@@ -1,5 +1,6 @@
 import { QueryObserver } from "@tanstack/react-query";
 import { fakeServer, refuse, signInAs, stopApp, testUser } from "../../../test/fakeServer";
+import { moveApp, phone, setConnected } from "../../../test/phone";
 import { keyOf, pagedKeyOf, queryClient, setCached } from "../api/cache";
 import { request } from "../api/client";
 import { isOnline, useConnection } from "../api/connection";
@@ -186,6 +187,25 @@ test("when a message is hidden, the copy of a thread that is not on screen goes"
     state.accessVersion = 1;
     await announce({ topic: "everything", loanId: "L2" });
     expect(queryClient.getQueryData(keyOf("GET /loans/:id/messages", parts))).toBeUndefined();
+});
+
+test("back in front, it is online though the phone never said that the network returned", async () => {
+    const { announce } = await listen();
+    setConnected(false);
+    moveApp("background", "active");
+    await tick();
+    expect(useConnection.getState().connected).toBe(false);
+
+    moveApp("background");
+    phone.connected = true;
+    moveApp("active");
+    await tick();
+    expect(isOnline()).toBe(true);
+    const heard = jest.fn();
+    const stop = notificationChannel.onEvent(heard);
+    await announce({ topic: "everything", notice: { id: "N1" } });
+    stop();
+    expect(heard).toHaveBeenCalledWith({ id: "N1" });
 });
 
 test("a 404 takes the cached loan off the screen, with all that is under it", async () => {

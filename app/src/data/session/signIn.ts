@@ -8,7 +8,7 @@ import { forgetOpenedLink } from "@/device/sharing/links";
 import { keyOf, queryClient } from "../api/cache";
 import "../api/cacheOnDisk";
 import { catchUp, notificationChannel } from "../changes/channel";
-import { request } from "../api/client";
+import { recheckNetwork, request } from "../api/client";
 import { onResume, useConnection } from "../api/connection";
 import "../outbox/outbox";
 import { forgetAwaitedCode } from "./awaitedCode";
@@ -80,6 +80,7 @@ function watchDevice(): void {
     watchNetwork((connected) => useConnection.setState({ connected }));
     AppState.addEventListener("change", (state) => {
         useConnection.setState({ foreground: state !== "background" });
+        if (state === "active") void recheckNetwork();
     });
     onResume(() => void queryClient.invalidateQueries({}, { cancelRefetch: false }));
     onResume(sendRevocations);
