@@ -5,6 +5,7 @@ import { Modal, ScrollView } from "react-native";
 import { Dialog } from "react-native-paper";
 import { create } from "zustand";
 import { usePageChange } from "@/device/controls/strayTaps";
+import { useCover } from "@/device/lock/cover";
 import { themedStyles } from "@/styles/themedStyles";
 import { RADIUS, SPACE } from "@/theme/tokens";
 import { Button } from "./Button";
@@ -23,6 +24,8 @@ export interface Question {
     icon?: Icon;
     /** It stays open when the screen changes. Any other question is then answered with no. */
     outlivesScreen?: boolean;
+    /** It may be asked of someone who has not unlocked the app. Any other question waits. */
+    overLock?: boolean;
 }
 
 const WIDEST = 380;
@@ -61,7 +64,8 @@ export function confirmDiscard(): Promise<boolean> {
 
 export function ConfirmHost(): ReactElement | null {
     const styles = useStyles();
-    const { asked } = useAsked();
+    const covered = useCover((cover) => cover.covered);
+    const asked = useAsked(({ asked }) => (covered && !asked?.overLock ? null : asked));
     usePageChange(asked);
     if (!asked) return null;
     return (

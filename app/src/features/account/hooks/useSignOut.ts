@@ -15,6 +15,7 @@ export function useSignOut(): (options?: { everywhere: boolean }) => Promise<voi
             action: unsent ? "Sign out anyway" : "Sign out",
             danger: Boolean(unsent),
             icon: LogOut,
+            overLock: true,
         });
         if (agreed) await signOut(options).catch(toastError);
     };

@@ -1,9 +1,13 @@
 import { MINUTE } from "@mortgage/core/time/days";
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, render, renderHook, screen, waitFor } from "@testing-library/react-native";
 import { authenticateAsync, getEnrolledLevelAsync } from "expo-local-authentication";
 import * as capture from "expo-screen-capture";
-import { AppState, Platform, TextInput } from "react-native";
-import { confirm } from "@/components/confirm";
+import { File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { AccessibilityInfo, AppState, Platform, TextInput } from "react-native";
+import { confirm, ConfirmHost } from "@/components/confirm";
+import { useAnnouncement } from "@/device/accessibility/announce";
+import { shareFile } from "@/device/sharing/sharing";
 import { startData } from "@/data/session/signIn";
 import { lockSetting } from "@/data/storage/preferences";
 import { useSession } from "@/data/session/session";
@@ -52,10 +56,13 @@ async function coldStart(enabled: boolean) {
     useSession.setState(useSession.getInitialState());
     useLock.setState(useLock.getInitialState());
     render(
-        <LockGate>
-            <Content />
-            <LockSwitch />
-        </LockGate>,
+        <>
+            <LockGate>
+                <Content />
+                <LockSwitch />
+            </LockGate>
+            <ConfirmHost />
+        </>,
     );
     await act(startData);
 }
@@ -136,13 +143,47 @@ test("it holds when Android rebuilds the views of an app that was away", async (
 test("being inactive hides the content and ends a question, but starts no timer", async () => {
     await coldStart(true);
     owner(false);
-    const answer = confirm({ title: "Withdraw Priya's loan?", action: "Withdraw" });
+    let answer;
+    act(() => void (answer = confirm({ title: "Withdraw Priya's loan?", action: "Withdraw" })));
     await become("inactive");
     expect(await answer).toBe(false);
     expect(content()).toBeNull();
     clock += 60 * MINUTE;
     await become("active");
     expect(content()).toBeOnTheScreen();
+});
+
+test("what comes late is neither asked nor spoken over the lock", async () => {
+    owner(false);
+    await coldStart(true);
+    const ask = () => act(() => void confirm({ title: "Share with Dana?", action: "Share" }));
+    const press = (name: string) =>
+        act(async () => void fireEvent.press(screen.getByRole("button", { name })));
+    await press("Sign out");
+    await press("Cancel");
+
+    ask();
+    expect(screen.queryByText("Share with Dana?")).toBeNull();
+    owner(true);
+    await press("Unlock");
+    expect(screen.getByText("Share with Dana?")).toBeOnTheScreen();
+
+    owner(false);
+    await leaveFor(5 * MINUTE);
+    renderHook(() => useAnnouncement("Your loan was denied"));
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+});
+
+test("iOS's share sheet, which stays above the lock, has nothing left to send", async () => {
+    await coldStart(true);
+    owner(false);
+    jest.mocked(shareAsync).mockReturnValueOnce(new Promise(() => {}));
+    void shareFile({ name: "Letter.pdf", mime: "application/pdf", bytes: Uint8Array.of(1) });
+    const file = new File(jest.mocked(shareAsync).mock.lastCall![0]);
+    await leaveFor(MINUTE);
+    expect(file.exists).toBe(true);
+    await leaveFor(5 * MINUTE);
+    expect(file.exists).toBe(Platform.OS === "android");
 });
 
 test("setting the clock back does not get round it", async () => {

@@ -1,8 +1,9 @@
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect } from "react";
 import { View } from "react-native";
 import { useLockEnabled } from "@/data/storage/preferences";
 import { useSession } from "@/data/session/session";
 import { CAN_LOCK, hideFromSwitcher } from "@/device/lock/biometrics";
+import { useCover } from "@/device/lock/cover";
 import { layout } from "@/styles/layout";
 import { LockScreen } from "../screens/LockScreen";
 import { unlock, useLock, watchAbsences } from "../lockState";
@@ -14,6 +15,11 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
     const locked = useLock((lock) => lock.locked);
     const covered = useLock((lock) => guarding && (lock.locked || lock.away));
     const open = status === "signedOut" || (status === "signedIn" && !guarding);
+
+    useLayoutEffect(
+        () => useCover.setState({ covered, locked: covered && locked }),
+        [covered, locked],
+    );
 
     useEffect(() => {
         if (open) unlock();
