@@ -16,7 +16,8 @@ export function usePages(setting: Omit<Setting, "answers" | "paymentFor">): Page
             ...setting,
             answers,
             paymentFor(program) {
-                const { estimate } = qualify({ property: answers.property }, qualifying, program);
+                const { property, people } = answers;
+                const { estimate } = qualify({ property, people }, qualifying, program);
                 return estimate ? `About ${formatWholeDollars(estimate.total)} a month` : undefined;
             },
         });

@@ -38,7 +38,9 @@ const TOUCHES: Record<string, Touch | undefined> = {
             PROGRAMS.map((key) => [key, joined(paymentFor(key), PROGRAM_NOTES[key])]),
         ),
     }),
-    "property.area.state": () => ({ none: "Not sure yet" }),
+    // A calculator may have given it, so the form holds it before it is asked.
+    "property.area.state": ({ answers }) =>
+        answers.property?.address === null ? { none: "Not sure yet" } : { kind: "carried" },
     "people.borrower.livesInProperty": ({ answers }) => ({
         hint: formatAddress(answers.property?.address) || undefined,
     }),

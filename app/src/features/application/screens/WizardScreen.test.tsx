@@ -67,6 +67,23 @@ test("a no takes the answers under it out of the draft, and a yes brings them ba
     expect(answers().property?.address).toEqual(address);
 });
 
+test("a calculator's state and score price every payment shown, through Still looking", async () => {
+    const area = { state: "TX", county: "453", countyName: "Travis" };
+    const { address: _, ...property } = sampleApplication().property;
+    const people = { borrower: { creditRange: "from_640" } };
+    await openAt(1, "address", [1, 2], { property: { ...property, area }, people });
+    expect(screen.queryByText("State")).toBeNull();
+    await press("Still looking", "radio");
+    expect(screen.getByText("Texas")).toBeOnTheScreen();
+    expect(answers().property?.area).toEqual(area);
+    await press("Continue");
+    await press("Continue");
+    expect(await screen.findByText(/^About \$3,\d+ a month · The usual/)).toHaveTextContent(
+        screen.getByText(/\/mo$/).props.children.replace("/mo", ""),
+        { exact: false },
+    );
+});
+
 test("a job that has ended asks when, and does not count as income", async () => {
     await openAt(3, "borrower-jobs", [1, 2, 3]);
     await press(/Brightline Health/);

@@ -62,7 +62,7 @@ const area = z.object({
         hint: "If you know where you will buy. It sets the typical property tax.",
         page: "address",
         heading: "The home",
-        implied: ({ all }) => all.property?.address !== null,
+        implied: ({ all }) => Boolean(all.property?.address),
     }).optional(),
     county: words(
         "County",
