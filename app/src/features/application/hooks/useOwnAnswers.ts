@@ -9,6 +9,8 @@ import { answersOf, drafts } from "../storage/drafts";
 interface OwnAnswers {
     /** Undefined while they load, and empty for someone who has no application. */
     answers?: ApplicationDraft;
+    /** The lender has them, so nothing may say that their loan does not fit. */
+    isSubmitted?: boolean;
     /** The request that they wait for. */
     awaited?: Loadable<unknown>;
 }
@@ -35,7 +37,8 @@ export function useOwnAnswers(): OwnAnswers {
     );
     if (!isBorrower) return { answers: NONE };
     if (isLoading) return {};
-    if (answers) return { answers };
+    const isLatest = latest !== undefined && (!local || local.loanId === latest.id);
+    if (answers) return { answers, isSubmitted: isLatest && latest.status !== "draft" };
     if (!loans.data) return { awaited: loans };
     return latest ? { awaited: saved } : { answers: NONE };
 }

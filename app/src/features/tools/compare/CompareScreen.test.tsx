@@ -224,4 +224,28 @@ describe("from the borrower's application", () => {
             exact: false,
         });
     });
+
+    function submitted(downPayment: number) {
+        const { property } = sampleApplication("salaried", { price: 400_000, downPayment });
+        const payload = { ...property, type: "manufactured" };
+        return {
+            "GET /loans": () => page({ id: "l1", status: "submitted" }),
+            "GET /loans/:id/application": () =>
+                page({ step: 1, payload, version: ANSWERS_VERSION, complete: true, revision: 1 }),
+        };
+    }
+
+    test("a submitted one is never shown in a program that would not take it", async () => {
+        await show(<CompareScreen fromApplication />, submitted(14_000));
+        await opened();
+        await screen.findByText("6.25%, $14,000 down");
+        expect(screen.getAllByRole("button", { name: /Change$/ })).toHaveLength(1);
+        expect(screen.queryByText(/allowed/)).toBeNull();
+    });
+
+    test("a submitted one that no program takes starts no comparison", async () => {
+        await show(<CompareScreen fromApplication />, submitted(0));
+        await waitFor(() => expect(setScreenParams).toHaveBeenCalled());
+        expect(jest.mocked(setScreenParams).mock.lastCall[0]).not.toHaveProperty("linked");
+    });
 });

@@ -1,9 +1,9 @@
 import { placeOf } from "@mortgage/core/loan/application/figures";
 import type { Program } from "@mortgage/core/loan/kinds";
 import FileText from "lucide-react-native/icons/file-text";
-import { type ReactElement, useEffect, useRef } from "react";
+import { type ReactElement, useEffect, useMemo, useRef } from "react";
 import { Button } from "@/components/Button";
-import { QueryState } from "@/components/QueryView";
+import { type Loadable, QueryState } from "@/components/QueryView";
 import { LoadingState } from "@/components/States";
 import { toast } from "@/components/toast";
 import { useOwnAnswers } from "@/features/application/hooks/useOwnAnswers";
@@ -17,22 +17,35 @@ import { valuesForApplication } from "./application";
 
 const STARTED = { fromApplication: undefined, programs: undefined };
 
-/** Leaves the application's figures as the linked comparison, and then opens that in its own place. */
-export function FromApplication({ programs }: { programs?: Program[] }): ReactElement {
-    const { answers, awaited } = useOwnAnswers();
+/** Undefined while the answers load, and null where they give no comparison. */
+function useApplicationValues(programs?: Program[]): {
+    values?: ReturnType<typeof valuesForApplication> | null;
+    awaited?: Loadable<unknown>;
+} {
+    const { answers, awaited, isSubmitted } = useOwnAnswers();
     const { state, county } = placeOf(answers ?? {});
     const countyLimits = useCountyLimits(state, county);
     const sheet = useRateSheet();
+    const values = useMemo(() => {
+        if (!answers?.property) return answers && null;
+        const found = valuesForApplication(answers, { sheet, countyLimits, isSubmitted }, programs);
+        return isSubmitted && !found.choices?.length ? null : found;
+    }, [answers, sheet, countyLimits, isSubmitted, programs]);
+    return { values, awaited };
+}
+
+/** Leaves the application's figures as the linked comparison, and then opens that in its own place. */
+export function FromApplication({ programs }: { programs?: Program[] }): ReactElement {
+    const { values, awaited } = useApplicationValues(programs);
     const hasBegun = useRef(false);
     useEffect(() => {
-        if (!answers || hasBegun.current) return;
+        if (values === undefined || hasBegun.current) return;
         hasBegun.current = true;
-        if (!answers.property) return setScreenParams(STARTED);
-        const values = valuesForApplication(answers, { sheet, countyLimits }, programs);
+        if (!values) return setScreenParams(STARTED);
         void keepCalculatorDraft(LINKED_COMPARISON, values).then(() =>
             setScreenParams({ ...STARTED, linked: "yes" }),
         );
-    }, [answers, sheet, countyLimits, programs]);
+    }, [values]);
     return (
         <StackScreen title={CALCULATORS.compare.title}>
             {awaited ? <QueryState query={awaited} /> : <LoadingState />}
@@ -42,7 +55,7 @@ export function FromApplication({ programs }: { programs?: Program[] }): ReactEl
 
 /** Only for a borrower whose application has a price. */
 export function StartFromApplication({ hasLoans }: { hasLoans: boolean }): ReactElement | null {
-    if (!useOwnAnswers().answers?.property?.price) return null;
+    if (!useApplicationValues().values?.price) return null;
     function start(): void {
         if (hasLoans) toast("Your other comparison is kept under Tools");
         navigate("Compare", { fromApplication: true });

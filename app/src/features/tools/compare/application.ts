@@ -15,6 +15,8 @@ import { STATES } from "@mortgage/core/loan/application/states";
 import { applicantKeys, type ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { type Program, PROGRAMS } from "@mortgage/core/loan/kinds";
 import { debtPayment } from "@mortgage/core/loan/qualifying/debts";
+import { worstOf } from "@mortgage/core/loan/qualifying/findings";
+import { judge } from "@mortgage/core/loan/qualifying/judge";
 import { dealOf, type Setting, taxRateOf } from "@mortgage/core/loan/qualifying/qualify";
 import { asNumber } from "@/components/form";
 import type { Prefill } from "@/features/application/storage/drafts";
@@ -34,10 +36,20 @@ function payoffsOf({ debts }: ApplicationDraft): Payoff[] {
     });
 }
 
+type Known = Pick<Setting, "sheet" | "countyLimits"> & { isSubmitted?: boolean };
+
+/** A comparison names each broken rule, which for a submitted loan would be a denial with no notice. */
+function comparablePrograms(answers: ApplicationDraft, known: Known): readonly Program[] {
+    if (!known.isSubmitted) return PROGRAMS;
+    return PROGRAMS.filter(
+        (program) => worstOf(judge(dealOf(answers, known, program))) !== "does_not_fit",
+    );
+}
+
 /** A comparison of the loan that an application asks for: in these programs, or else its own and those suggested. */
 export function valuesForApplication(
     answers: ApplicationDraft,
-    setting: Pick<Setting, "sheet" | "countyLimits">,
+    setting: Known,
     programs: Program[] = [],
 ): CompareValues & CalculatorDraft {
     const { property = {} } = answers;
@@ -69,8 +81,10 @@ export function valuesForApplication(
         veteran: program === "va" || served.some((service) => service !== "none"),
         rural: program === "usda",
     };
-    const asked = programs.filter((each) => PROGRAMS.includes(each));
-    const offered = (): Program[] => [program, ...suggestPrograms(home, downPayment, buyer)];
+    const open = comparablePrograms(answers, setting);
+    const among = (some: Program[]): Program[] => some.filter((each) => open.includes(each));
+    const asked = among(programs);
+    const offered = (): Program[] => among([program, ...suggestPrograms(home, downPayment, buyer)]);
     const chosen = price === 0 || amount === 0 ? [] : asked.length > 0 ? asked : offered();
     // Where the application pays part of the debts from savings, its loan is less than all that is owed.
     const cashOut = isRefinance ? less(amount, owedOn(home)) : 0;
