@@ -189,3 +189,12 @@ test("an amendment clears the verified figures that it outdates, and a stale sav
         message: "This loan has no co-borrower.",
     });
 });
+
+test("the officer's PDF gives a VA loan's residual income, also when it is enough", async () => {
+    const { officer, params } = await setUp((application) => {
+        Object.assign(application.property, { program: "va", vaUse: "first", householdSize: 5 });
+        application.people.borrower.military = "veteran";
+    });
+    const reply = await officer.attempt("GET /loans/:id/export/pdf", { params });
+    expect((await readPdf(reply.rawPayload)).text).toMatch(/Left each month\s+\$[^]*wants \$1,039/);
+});

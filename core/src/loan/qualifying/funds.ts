@@ -39,7 +39,7 @@ function giftLines(draft: ApplicationDraft): Line[] {
     return (draft.assets?.gifts ?? []).map(({ kind = "cash_gift", amount, deposited }) => {
         const line = whole(GIFT_KINDS[kind], figure(amount));
         const inAccount = deposited ? line.stated : 0;
-        const why = `A rental takes no gift${deposited ? ", so it comes off the account that holds it" : ""}.`;
+        const why = `Gifts cannot go toward a rental${deposited ? ", so it comes off the account that holds it" : ""}.`;
         if (!giftsCount(draft)) return { ...line, counts: total([-inAccount]), why };
         return deposited ? { ...line, counts: 0, why: "Already in an account above." } : line;
     });
@@ -176,7 +176,11 @@ function judgeGifts({ draft, deal }: Purchase, atHand: number): Finding | false 
     const given = total((draft.assets?.gifts ?? []).map(({ amount }) => figure(amount)));
     if (given === 0 || deal.purpose === "refinance") return false;
     if (!giftsCount(draft))
-        return finding("gift_not_counted", "fits", "The gift is not counted: a rental takes none.");
+        return finding(
+            "gift_not_counted",
+            "fits",
+            "The gift is not counted: gifts cannot go toward a rental.",
+        );
     const own = shareOf(deal.price, FUNDS.ownShare);
     return (
         familyOf(deal.program) === "conventional" &&

@@ -3,6 +3,15 @@ import type { RateSheet } from "../../finance/programs/rateSheet";
 import { formatPercent } from "../../text/amounts";
 import type { Row } from "../application/describe";
 import type { Qualification } from "./qualify";
+import type { Residual } from "./residual";
+
+export function residualRow({ left, needed, household }: Residual): Row {
+    return {
+        label: "Left each month",
+        value: formatDollars(Math.floor(left)),
+        note: `After taxes, debts and the home. VA wants ${formatDollars(needed)} for a household of ${household}.`,
+    };
+}
 
 /** What the answers add up to, in words. With no sheet, what needs a rate is left out. */
 export function summaryRows(

@@ -5,7 +5,7 @@ import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { VERDICT_NAMES } from "@mortgage/core/loan/qualifying/findings";
 import type { Setting } from "@mortgage/core/loan/qualifying/qualify";
 import { standingOf } from "@mortgage/core/loan/qualifying/standing";
-import { summaryRows } from "@mortgage/core/loan/qualifying/summaryRows";
+import { residualRow, summaryRows } from "@mortgage/core/loan/qualifying/summaryRows";
 import { verifiedRows } from "@mortgage/core/loan/qualifying/verified";
 import { worksheetParts } from "@mortgage/core/loan/qualifying/worksheetParts";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
@@ -39,6 +39,7 @@ function drawWorksheet(page: Page, { application }: Deal, setting: Setting): voi
     for (const { message } of standing.findings) page.text(message, { size: SMALL });
     const groups: [string, Row[]][] = [
         ["Figures", summaryRows(standing, setting.sheet)],
+        ["Residual income", standing.residual ? [residualRow(standing.residual)] : []],
         ["Verified by the lender", verifiedRows(application, setting)],
         ...worksheetParts(standing).map(({ title, rows, total }): [string, Row[]] => [
             title,

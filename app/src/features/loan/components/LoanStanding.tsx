@@ -1,8 +1,7 @@
 import type { LoanHome } from "@mortgage/core/api/home";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
-import BadgeCheck from "lucide-react-native/icons/badge-check";
 import type { ReactElement } from "react";
-import { Insight } from "@/components/Insight";
+import { Banner } from "@/components/Banner";
 import { UnsentScans } from "@/features/scan/components/UnsentScans";
 import { LoanHero } from "./LoanHero";
 import { LoanTiles } from "./LoanTiles";
@@ -20,9 +19,10 @@ export function LoanStanding({
         <>
             <LoanHero loan={loan} milestones={milestones} />
             {preApprovedUpTo ? (
-                <Insight icon={BadgeCheck} tone="good">
-                    {`Pre-approved up to ${formatDollars(preApprovedUpTo)}`}
-                </Insight>
+                <Banner
+                    tone="good"
+                    title={`Pre-approved up to ${formatDollars(preApprovedUpTo)}`}
+                />
             ) : null}
             <LoanTiles loan={loan} validLetters={validLetters} />
             <UnsentScans loanId={loan.id} />

@@ -3,6 +3,7 @@ import { finishDraft } from "@mortgage/core/loan/application/applicable";
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { VERDICT_NAMES } from "@mortgage/core/loan/qualifying/findings";
 import { type Qualification, qualify } from "@mortgage/core/loan/qualifying/qualify";
+import { residualRow } from "@mortgage/core/loan/qualifying/summaryRows";
 import { verifiedAfter } from "@mortgage/core/loan/qualifying/verified";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import type { ReactElement } from "react";
@@ -33,6 +34,7 @@ function figuresOf(standing: Qualification): Record<string, string> {
         "Debts a month": formatDollars(standing.debtsPerMonth),
         "Housing ratio": percent(standing.housingRatio),
         "Total debt ratio": percent(standing.debtRatio),
+        ...(standing.residual && { "Left each month": residualRow(standing.residual).value }),
         "Loan-to-value": percent(standing.ltv),
         "Funds needed": formatDollars(standing.fundsNeeded),
         "Funds at hand": formatDollars(standing.fundsAvailable),
@@ -70,7 +72,7 @@ export function AmendmentPreview({ loanId, answers }: AmendmentPreviewProps): Re
                         label={label}
                         value={value}
                         strong={value !== was[label]}
-                        note={value === was[label] ? undefined : `Was ${was[label]}`}
+                        note={was[label] && value !== was[label] ? `Was ${was[label]}` : undefined}
                     />
                 ))}
             </Card>

@@ -2,6 +2,8 @@ import type { StandingReply } from "@mortgage/core/api/qualifying";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { type FindingCode, worstOf } from "@mortgage/core/loan/qualifying/findings";
 import { ratioTiers } from "@mortgage/core/loan/qualifying/judge";
+import { isStrong } from "@mortgage/core/loan/qualifying/residual";
+import { residualRow } from "@mortgage/core/loan/qualifying/summaryRows";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import type { ReactElement } from "react";
 import { Card } from "@/components/Card";
@@ -43,8 +45,8 @@ function Ratio({ label, percent, guide, tone }: RatioProps): ReactElement {
 
 /** The ratios, and the funds needed against those at hand. A bar takes the colour of its findings. */
 export function Measures({ standing }: MeasuresProps): ReactElement {
-    const { findings, fundsNeeded, fundsAvailable, estimate } = standing;
-    const guides = ratioTiers(standing).fits;
+    const { findings, fundsNeeded, fundsAvailable, estimate, residual } = standing;
+    const guides = ratioTiers(standing)[residual && isStrong(residual) ? "automated" : "fits"];
     const toneOf = (...codes: FindingCode[]): Tone =>
         VERDICT_TONES[worstOf(findings.filter(({ code }) => codes.includes(code)))];
     const scale = Math.max(fundsNeeded, fundsAvailable, 1);
@@ -55,6 +57,13 @@ export function Measures({ standing }: MeasuresProps): ReactElement {
                     label="Estimated payment"
                     value={`${formatDollars(estimate.total)}/mo`}
                     note={`With tax and insurance, at ${formatPercent(estimate.rate)}. Not an offer.`}
+                />
+            )}
+            {estimate && estimate.qualifyingPayment > estimate.total && (
+                <ValueRow
+                    label="Payment in the ratios"
+                    value={`${formatDollars(estimate.qualifyingPayment)}/mo`}
+                    note="The rate can rise, so a higher one is tested."
                 />
             )}
             <Ratio
@@ -69,6 +78,7 @@ export function Measures({ standing }: MeasuresProps): ReactElement {
                 guide={guides.total}
                 tone={toneOf("debt_ratio")}
             />
+            {residual && <ValueRow {...residualRow(residual)} />}
             <Ratio
                 label="Loan-to-value"
                 percent={standing.ltv}
