@@ -5,6 +5,8 @@ import { ANSWERS_VERSION } from "@mortgage/core/loan/application/upgrades";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { qualify } from "@mortgage/core/loan/qualifying/qualify";
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { Dimensions, StyleSheet, Text } from "react-native";
+import { Text as SvgText } from "react-native-svg";
 import { setCached } from "@/data/api/cache";
 import { drafts, withEdit } from "@/features/application/storage/drafts";
 import { navigate, setScreenParams } from "@/navigation/navigate";
@@ -83,6 +85,28 @@ test("a state's tax follows the price, and a scenario keeps its names and its co
     showScreen(<CompareScreen scenarioId={saved[0].id} />);
     await screen.findByText("“Credit union” costs");
     await screen.findByText("The loan is over the limit, which is $600,000 here.");
+});
+
+test("at 200% the loans' names and figures, and the chart's axes, are twice the size", async () => {
+    const window = Dimensions.get("window");
+    Dimensions.set({ window: { ...window, width: 390, fontScale: 2 } });
+    try {
+        await show(<CompareScreen price={400_000} />);
+        await type("Down payment", "40000");
+        await press("Compare loans");
+        await press(/^Over time/);
+        await screen.findByLabelText(/^Line chart/);
+        expect(screen.getByText(/^\d · 30-year$/)).toBeOnTheScreen();
+        const stunted = screen.UNSAFE_getAllByType(Text).filter(({ props }) => {
+            const { fontSize } = StyleSheet.flatten(props.style);
+            return fontSize * (props.maxFontSizeMultiplier ?? 2) < Math.min(2 * fontSize, 43);
+        });
+        expect(stunted.map(({ props }) => props.children)).toEqual([]);
+        const axes = screen.UNSAFE_getAllByType(SvgText).map(({ props }) => props.fontSize);
+        expect(new Set(axes)).toEqual(new Set([22]));
+    } finally {
+        act(() => Dimensions.set({ window }));
+    }
 });
 
 test("a rental is held to its own rules, which go on to the application", async () => {

@@ -10,6 +10,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path, Text } from "react-native-svg";
 import { Divider, Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
+import { useTextScale } from "@/device/accessibility/textSize";
 import { useLoanMarks } from "@/theme/charts";
 import { usePalette } from "@/theme/ThemeScope";
 import { SPACE } from "@/theme/tokens";
@@ -18,7 +19,16 @@ import { useCardWidth } from "./columns";
 
 const HEIGHT = 200;
 const MARGIN = { left: 44, right: 14, top: 10, bottom: 22 };
+/** The room for a label of the time axis, at the usual text size. */
+const TICK_WIDTH = 32;
 const SPANS = [10, 15, 20, 30];
+
+/** An SVG's text ignores the phone's text size, so it and its margins are enlarged here. */
+function useAxes(): { scale: number; margin: typeof MARGIN } {
+    const scale = Math.min(useTextScale(), 2);
+    const sides = Object.entries(MARGIN).map(([side, size]) => [side, size * scale]);
+    return { scale, margin: Object.fromEntries(sides) };
+}
 
 /** A round step that divides `most` into at most four. */
 function stepFor(most: number): number {
@@ -52,12 +62,18 @@ function Leads({
     share: number;
 }): ReactElement {
     const loanMarks = useLoanMarks();
+    const { left, right } = useAxes().margin;
     const { cheaperBefore, cheaperAfter } = crossing;
     return (
-        <View aria-hidden style={styles.leads}>
+        <View aria-hidden style={{ marginLeft: left, marginRight: right, gap: 2 }}>
             <Row spread wrap gap="xs">
                 {[cheaperBefore, cheaperAfter].map((column) => (
-                    <Txt key={column} variant="caption" tone="secondary">
+                    <Txt
+                        key={column}
+                        variant="caption"
+                        tone="secondary"
+                        style={column === cheaperAfter && styles.after}
+                    >
                         {`${result.options[column].name} cheaper`}
                     </Txt>
                 ))}
@@ -86,21 +102,25 @@ export function CostChart({ result }: { result: CompareResult }): ReactElement {
     const { options: loans, crossing, horizonYears } = result;
     const { colors } = usePalette();
     const width = useCardWidth() - 2 * SPACE.lg;
+    const { scale, margin } = useAxes();
 
     const needed = Math.max(horizonYears, (crossing?.month ?? 0) / 12) + 2;
     const span = SPANS.find((years) => years >= needed) ?? 30;
     const lines = loans.map(({ costByYear }) => costByYear.slice(0, span + 1));
     const [least, most] = [Math.min(0, ...lines.flat()), Math.max(100, ...lines.flat())];
     const x = (year: number): number =>
-        MARGIN.left + (year / span) * (width - MARGIN.left - MARGIN.right);
+        margin.left + (year / span) * (width - margin.left - margin.right);
     const y = (cost: number): number =>
-        MARGIN.top + ((most - cost) / (most - least)) * (HEIGHT - MARGIN.top - MARGIN.bottom);
+        margin.top + ((most - cost) / (most - least)) * (HEIGHT - margin.top - margin.bottom);
 
     const levels = [0, 1, 2, 3, 4]
         .map((n) => n * stepFor(most - least))
         .filter((cost) => cost <= most);
-    const ticks = (span === 30 ? [10, 20, 30] : [5, 10, 15, 20]).filter((year) => year <= span);
-    const label = { fill: colors.onSurfaceVariant, fontSize: 11, fontFamily: FONT.regular };
+    const every = [span === 30 ? 10 : 5, 10, 15, span].find(
+        (years) => years === span || (span % years === 0 && x(years) - x(0) >= TICK_WIDTH * scale),
+    )!;
+    const ticks = Array.from({ length: span / every }, (_, at) => (at + 1) * every);
+    const label = { fill: colors.onSurfaceVariant, fontSize: 11 * scale, fontFamily: FONT.regular };
     const figures = loans.map(
         ({ name, horizonCost }) => `${name} ${formatWholeDollars(horizonCost)}`,
     );
@@ -126,15 +146,21 @@ export function CostChart({ result }: { result: CompareResult }): ReactElement {
                         <Text
                             key={index}
                             {...label}
-                            x={MARGIN.left - 6}
-                            y={y(cost) + 4}
+                            x={margin.left - 6}
+                            y={y(cost) + 4 * scale}
                             textAnchor="end"
                         >
                             {formatCompactDollars(cost)}
                         </Text>
                     ))}
                     {ticks.map((year) => (
-                        <Text key={year} {...label} x={x(year)} y={HEIGHT - 4} textAnchor="middle">
+                        <Text
+                            key={year}
+                            {...label}
+                            x={x(year)}
+                            y={HEIGHT - 4 * scale}
+                            textAnchor="middle"
+                        >
                             {`${year} yr`}
                         </Text>
                     ))}
@@ -183,7 +209,7 @@ export function CostChart({ result }: { result: CompareResult }): ReactElement {
 const styles = StyleSheet.create({
     legend: { justifyContent: "center", rowGap: SPACE.xs },
     ring: { width: 14, height: 14, borderRadius: 7, borderWidth: 2.5 },
-    leads: { marginLeft: MARGIN.left, marginRight: MARGIN.right, gap: 2 },
+    after: { marginLeft: "auto", textAlign: "right" },
     track: { flexDirection: "row", alignItems: "center", gap: 2 },
     lead: { height: 6, borderRadius: 3 },
 });

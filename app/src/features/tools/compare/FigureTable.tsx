@@ -3,6 +3,7 @@ import { memo, type ReactElement } from "react";
 import { Text, View } from "react-native";
 import { CELL_PADDING } from "@/components/GroupCell";
 import { Txt } from "@/components/Txt";
+import { useLargeText } from "@/device/accessibility/largeText";
 import { useScaledText, useTextScale } from "@/device/accessibility/textSize";
 import { themedStyles } from "@/styles/themedStyles";
 import { SPACE } from "@/theme/tokens";
@@ -51,25 +52,31 @@ const Label = memo(function Label({ label, hint, isMain }: Omit<Row, "cells">): 
 export function FigureTable({ rows, names }: { rows: Row[]; names: string[] }): ReactElement {
     const styles = useStyles();
     const room = (useCardWidth() - 2 * COLUMN_INSET) / names.length / useTextScale();
+    // Large heads would not fit side by side, so each figure then carries its loan's name.
+    const hasHeads = !useLargeText();
     return (
         <View style={styles.table}>
-            <View aria-hidden style={styles.names}>
-                {names.map((name, column) => (
-                    <Txt
-                        key={column}
-                        center
-                        variant="caption"
-                        maxFontSizeMultiplier={1.2}
-                        style={styles.name}
-                    >
-                        {name}
-                    </Txt>
-                ))}
-            </View>
+            {hasHeads && (
+                <View aria-hidden style={styles.names}>
+                    {names.map((name, column) => (
+                        <Txt
+                            key={column}
+                            center
+                            variant="caption"
+                            maxFontSizeMultiplier={1.2}
+                            style={styles.name}
+                        >
+                            {name}
+                        </Txt>
+                    ))}
+                </View>
+            )}
             {rows.map(({ cells, ...row }) => {
-                const fits = cells.every(
-                    ({ text }) => text.replace(/[ ,.]/g, "").length * CHARACTER + 12 <= room,
-                );
+                const fits =
+                    hasHeads &&
+                    cells.every(
+                        ({ text }) => text.replace(/[ ,.]/g, "").length * CHARACTER + 12 <= room,
+                    );
                 const spoken = cells.map(
                     ({ text, isBest }, column) =>
                         `${names[column]} ${text}${isBest ? ", best" : ""}`,

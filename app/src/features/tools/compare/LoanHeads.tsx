@@ -3,6 +3,7 @@ import { formatCompactDollars, formatWholeDollars } from "@mortgage/core/finance
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { Txt } from "@/components/Txt";
+import { useLargeText } from "@/device/accessibility/largeText";
 import { useTextScale } from "@/device/accessibility/textSize";
 import { hairlineCard, layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
@@ -18,7 +19,7 @@ function fitted(dollars: number, widest: number): string {
     return dollars > widest ? formatCompactDollars(dollars) : formatWholeDollars(dollars);
 }
 
-/** Each must stay under its bar at large text. The table has the same figures, at any size. */
+/** Side by side, each must stay under its bar. */
 const FITTED = {
     center: true,
     numberOfLines: 1,
@@ -34,13 +35,25 @@ interface LoanHeadsProps {
     onChange: (column: number) => void;
 }
 
-/** Under each bar, its loan, cost and monthly payment. A tap changes the loan. */
+/** Under each bar, its loan, cost and monthly payment. A tap changes the loan. Large text goes in a list, numbered like the bars. */
 export function LoanHeads({ names, loans, cheapest, onChange }: LoanHeadsProps): ReactElement {
     const styles = useStyles();
     const scale = Math.min(useTextScale(), FITTED.maxFontSizeMultiplier);
-    const widestCost = useCardWidth() / names.length / scale >= WIDE_COLUMN ? 999_999 : 99_999;
+    const listed = useLargeText();
+    const isWide = useCardWidth() / names.length / scale >= WIDE_COLUMN;
+    const widestCost = listed || isWide ? 999_999 : 99_999;
+    const fit = listed ? { center: true } : FITTED;
     return (
-        <View style={styles.heads} testID="loan-heads">
+        <View style={listed ? styles.list : styles.heads} testID="loan-heads">
+            {listed && (
+                <View aria-hidden style={styles.heads}>
+                    {names.map((_, column) => (
+                        <Txt key={column} center variant="caption" style={layout.fill}>
+                            {column + 1}
+                        </Txt>
+                    ))}
+                </View>
+            )}
             {names.map((name, column) => {
                 const loan = loans?.[column];
                 const cost = loan ? fitted(loan.horizonCost, widestCost) : NO_FIGURE;
@@ -55,26 +68,29 @@ export function LoanHeads({ names, loans, cheapest, onChange }: LoanHeadsProps):
                         onPress={() => onChange(column)}
                         style={({ pressed }) => [
                             styles.head,
+                            !listed && layout.fill,
                             isBroken && styles.broken,
                             loan && loan === cheapest && styles.cheapest,
                             pressed && layout.pressed,
                         ]}
                     >
                         <Txt
-                            {...FITTED}
-                            numberOfLines={loan?.isNamed ? 2 : 1}
+                            {...fit}
+                            {...(loan?.isNamed && !listed && { numberOfLines: 2 })}
                             variant="caption"
                             style={styles.name}
                         >
-                            {name}
+                            {listed ? `${column + 1} · ${name}` : name}
                         </Txt>
-                        <Txt {...FITTED} variant="strong" tabular>
+                        <Txt {...fit} variant="strong" tabular>
                             {cost}
                         </Txt>
                         <Txt
                             center
                             variant="caption"
-                            maxFontSizeMultiplier={1.1}
+                            maxFontSizeMultiplier={
+                                listed ? undefined : FITTED.maxFontSizeMultiplier
+                            }
                             tone={isBroken ? "warn" : "secondary"}
                         >
                             {isBroken ? "not allowed" : `${payment}/mo`}
@@ -88,9 +104,9 @@ export function LoanHeads({ names, loans, cheapest, onChange }: LoanHeadsProps):
 
 const useStyles = themedStyles((theme) => ({
     heads: { flexDirection: "row" },
+    list: { gap: SPACE.xs },
     head: {
         ...hairlineCard(theme),
-        flex: 1,
         marginHorizontal: 2,
         paddingVertical: SPACE.sm,
         borderRadius: RADIUS.field,
