@@ -10,6 +10,7 @@ import { signOut } from "@/data/session/signIn";
 import { lockSetting } from "@/data/storage/preferences";
 import App from "./App";
 import { fakeServer, signInAs, stopApp, testUser } from "./test/fakeServer";
+import { writeSharedCopy } from "./test/nativeSharing";
 import { moveApp, phone } from "./test/phone";
 import { press, type } from "./test/showScreen";
 
@@ -68,11 +69,11 @@ const comeForward = () => act(async () => moveApp("background", "active"));
 /** As each system hands files over: iOS a copy's address, Android the other app's and then a copy. */
 function share(...files: [name: string, content: string | Uint8Array][]) {
     phone.shared = files.map(([originalName, content], place) => {
-        const copy = new File(Paths.cache, "expo-sharing", `${place}`, originalName);
-        copy.create({ intermediates: true, overwrite: true });
-        copy.write(content);
-        const value = Platform.OS === "ios" ? copy.uri : `content://bank/${place}`;
-        return { value, shareType: "file", contentUri: copy.uri, originalName };
+        const value =
+            Platform.OS === "ios"
+                ? writeSharedCopy(place, originalName, content)
+                : `content://bank/${place}`;
+        return { value, shareType: "file", originalName, content };
     });
 }
 
@@ -166,6 +167,25 @@ test("with no loan, or with only a link, it says what to do and fetches nothing"
     share(["Stub.pdf", pdf("pay")]);
     await comeForward();
     await screen.findByText("Start an application, then share the file again.");
+});
+
+test("a kill while a share is read leaves no plain copy, and a damaged list stops no share", async () => {
+    serve("borrower");
+    const { id } = await signInAs();
+    phone.disk.set(`${id}/sharedIn`, "damaged");
+    share(["Stub.pdf", pdf("pay")]);
+    // Android forgets a share with the process.
+    if (Platform.OS === "android") {
+        await getResolvedSharedPayloadsAsync();
+        phone.shared = [];
+    }
+    start();
+    if (Platform.OS === "ios") await screen.findByText("Stub.pdf");
+    else await screen.findAllByRole("tab");
+    expect(onDisk().filter((file) => file.textSync().includes("pay"))).toEqual([]);
+    share(["W-2.pdf", pdf("wages")]);
+    await comeForward();
+    await screen.findByText("W-2.pdf");
 });
 
 test("a share that wakes a locked app shows its files only to the owner", async () => {

@@ -9,7 +9,12 @@ function blankPhone() {
         linkListeners: new Set<() => void>(),
         stateListeners: new Set<(state: string) => void>(),
         /** What another app has shared with this one. */
-        shared: [] as { value: string; shareType: string }[],
+        shared: [] as {
+            value: string;
+            shareType: string;
+            originalName?: string;
+            content?: string | Uint8Array;
+        }[],
         connected: true,
         failReads: false,
         failWrites: false,

@@ -10,6 +10,8 @@ export interface LentFile {
 
 /** The folders of the cache in which the pickers leave their copies. */
 const PICKED = ["DocumentPicker", "ImagePicker"];
+/** Where Android copies what was shared in, as it is read. */
+const SHARED_IN = "expo-sharing";
 /** A name on disk has at most 255 bytes. */
 const MOST_STEM_BYTES = 240;
 
@@ -109,11 +111,12 @@ export async function lendAsFormPart(
     return { part: { uri, type }, giveBack: () => removePlainCopy(uri) };
 }
 
-/** Deletes the plain copies that a kill left behind, of picked files and of photos. */
+/** Deletes the plain copies that a kill left behind, of picked and shared files and of photos. */
 export function forgetPicked(): void {
     clearInbox();
     try {
-        for (const folder of PICKED) removeIfThere(new Directory(Paths.cache, folder));
+        for (const folder of [...PICKED, SHARED_IN])
+            removeIfThere(new Directory(Paths.cache, folder));
         clearSavedImages();
     } catch {
         // The next start tries again, and this must not keep the user out.

@@ -54,6 +54,8 @@ export function collectShare(): Promise<boolean> {
     return inTurn(async () => {
         const share = incomingShare();
         if (!share || scope?.ended.aborted) return false;
+        // The other apps still have the originals of any that it listed.
+        if (sharedIn.useStore.getState().status === "unreadable") await sharedIn.reset();
         const { files } = await sharedIn.read();
         const given = await share.files().catch(() => null);
         const message = given ? NOT_A_FILE : TAKEN_BACK;
