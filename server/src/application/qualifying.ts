@@ -1,6 +1,7 @@
 import { applicable } from "@mortgage/core/loan/application/applicable";
 import { placeOf } from "@mortgage/core/loan/application/figures";
-import { type ApplicationDraft, draftFrom, STEPS } from "@mortgage/core/loan/application/steps";
+import { type ApplicationDraft, draftFrom } from "@mortgage/core/loan/application/steps";
+import { hasItsFigures } from "@mortgage/core/loan/qualifying/prompts";
 import type { Setting, Verified } from "@mortgage/core/loan/qualifying/qualify";
 import { asToldAfterSubmit, standingOf } from "@mortgage/core/loan/qualifying/standing";
 import { hasRight } from "@mortgage/core/loan/rights";
@@ -35,7 +36,9 @@ export function qualifyingRoutes(api: Api): void {
         const loan = await openLoan(ctx, params.id, "finances");
         const steps = await readSteps(ctx, loan.id);
         const draft = applicable(draftFrom(steps));
-        const unfinished = steps.filter(({ complete }) => complete).length < STEPS.length;
+        const unfinished = !hasItsFigures(
+            steps.flatMap(({ step, complete }) => (complete ? step : [])),
+        );
         const setting = { ...(await loadLenderSetting(ctx, loan.id, draft)), unfinished };
         if (loan.status === "draft" || hasRight(ctx.user.id, loan, "manage"))
             return standingOf(draft, setting);

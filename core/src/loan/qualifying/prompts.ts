@@ -45,6 +45,11 @@ export function answerToChange({ step }: Change): Answer {
     );
 }
 
+/** Whether all but the declarations are done, which change no sum for the better. */
+export function hasItsFigures(done: readonly Step[]): boolean {
+    return STEPS.every((step) => step === 6 || done.includes(step));
+}
+
 function hasItsAnswers(code: FindingCode, draft: ApplicationDraft, done: readonly Step[]): boolean {
     if (code === "self_sufficiency") return typeof draft.property?.rentPerMonth === "number";
     if (code === "military_service") return done.includes(2);

@@ -45,7 +45,7 @@ export interface Setting {
     today: Day;
     countyLimits?: CountyLimits | null;
     verified?: Verified;
-    /** Some of the steps are still to be finished. */
+    /** Some of the steps with figures are still to be finished. */
     unfinished?: boolean;
 }
 

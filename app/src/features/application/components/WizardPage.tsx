@@ -1,6 +1,8 @@
 import type { Gap } from "@mortgage/core/loan/application/gaps";
 import { type ApplicationDraft, STEPS, WHO } from "@mortgage/core/loan/application/steps";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
+import type { Change } from "@mortgage/core/loan/qualifying/changes";
+import { answerToChange } from "@mortgage/core/loan/qualifying/prompts";
 import { useIsFocused } from "@react-navigation/native";
 import History from "lucide-react-native/icons/history";
 import { type ReactElement, useState } from "react";
@@ -13,6 +15,7 @@ import { useApiQuery } from "@/data/api/queries";
 import { haptic } from "@/device/feel/haptics";
 import { useBackKey } from "@/device/system/backKey";
 import { useBrowserBack } from "@/device/system/browserBack";
+import { Changes } from "@/features/qualifying/components/Changes";
 import {
     currentAnswers,
     currentDraft,
@@ -28,7 +31,7 @@ import { PageScreen } from "../form/PageScreen";
 import { useArrivals } from "../form/useArrivals";
 import { LapsedSignatures } from "./LapsedSignatures";
 import { LiveSummary } from "./LiveSummary";
-import { completeSteps, useGaps, usePrompts } from "../hooks/useDraftStanding";
+import { completeSteps, useDraftStanding, useGaps, usePrompts } from "../hooks/useDraftStanding";
 import { pageAsking, pageNow } from "../questions/pages";
 import type { Page } from "../questions/question";
 import type { PagesFor } from "../hooks/usePages";
@@ -59,13 +62,26 @@ function ReuseOffer(): ReactElement | null {
     );
 }
 
-function Gaps({ answers, page }: { answers: ApplicationDraft; page: Page }): ReactElement {
+interface NoticeProps {
+    answers: ApplicationDraft;
+    page: Page;
+}
+
+/** Review's advice, beside the fields that it is typed into. */
+function Advice({ answers, page }: NoticeProps): ReactElement {
+    const standing = useDraftStanding(answers, completeSteps(stepsOf(currentDraft())));
+    const isHere = (change: Change): unknown => pageAsking([page], answerToChange(change).path);
+    return <Changes changes={standing?.changes.filter(isHere) ?? []} />;
+}
+
+function Gaps({ answers, page }: NoticeProps): ReactElement {
     const prompts = usePrompts(answers, completeSteps(stepsOf(currentDraft())));
     const isHere = ({ path }: Gap): boolean => pageAsking([page], path) !== undefined;
     const gaps = useGaps(answers);
     const program = answers.property?.program;
     return (
         <>
+            {prompts.some(isHere) && <Advice answers={answers} page={page} />}
             {program &&
                 prompts
                     .filter(isHere)

@@ -1,6 +1,6 @@
 import { applicable } from "@mortgage/core/loan/application/applicable";
-import { type ApplicationDraft, type Step, STEPS } from "@mortgage/core/loan/application/steps";
-import { promptsOf } from "@mortgage/core/loan/qualifying/prompts";
+import type { ApplicationDraft, Step } from "@mortgage/core/loan/application/steps";
+import { hasItsFigures, promptsOf } from "@mortgage/core/loan/qualifying/prompts";
 import { findGaps, type Gap } from "@mortgage/core/loan/application/gaps";
 import { type Standing, standingOf } from "@mortgage/core/loan/qualifying/standing";
 import { useMemo } from "react";
@@ -21,8 +21,8 @@ function useIsSubmitted(): boolean {
 
 /** Null until all but the declarations are done: a verdict on less would mislead either way. */
 export function useDraftStanding(answers: ApplicationDraft, done: Step[]): Standing | null {
-    const setting = useSetting(answers, done.length < STEPS.length);
-    const isKnown = !useIsSubmitted() && STEPS.every((step) => step === 6 || done.includes(step));
+    const setting = useSetting(answers);
+    const isKnown = !useIsSubmitted() && hasItsFigures(done);
     return useMemo(
         () => (isKnown ? standingOf(applicable(answers), setting) : null),
         [isKnown, answers, setting],
@@ -30,7 +30,7 @@ export function useDraftStanding(answers: ApplicationDraft, done: Step[]): Stand
 }
 
 export function usePrompts(answers: ApplicationDraft, done: Step[]): Gap[] {
-    const setting = useSetting(answers, done.length < STEPS.length);
+    const setting = useSetting(answers, !hasItsFigures(done));
     return useIsSubmitted() ? [] : promptsOf(applicable(answers), setting, done);
 }
 

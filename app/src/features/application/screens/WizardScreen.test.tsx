@@ -84,6 +84,17 @@ test("a calculator's state and score price every payment shown, through Still lo
     );
 });
 
+test("the verdict is firm before signing, and its advice stays in sight where it is followed", async () => {
+    const sample = sampleApplication("salaried", { price: 750_000, downPayment: 38_000 });
+    await openAt(1, "purpose", [1, 2, 3, 4, 5], sample);
+    await press("Review");
+    expect(screen.getByText(/doesn't fit as it stands/)).toBeOnTheScreen();
+    const advice = screen.getByText(/^Look at homes up to/).props.children;
+    await press(advice);
+    expect(screen.getByLabelText("Purchase price")).toBeOnTheScreen();
+    expect(screen.getByText(advice)).toBeOnTheScreen();
+});
+
 test("a job that has ended asks when, and does not count as income", async () => {
     await openAt(3, "borrower-jobs", [1, 2, 3]);
     await press(/Brightline Health/);
