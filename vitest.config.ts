@@ -1,16 +1,23 @@
-import { defineConfig } from "vitest/config";
+import { defaultExclude, defineConfig } from "vitest/config";
+
+/** Slow, and sharper where writers overlap. `npm test` leaves them to PostgreSQL when it has one. */
+const BEST_ON_POSTGRES = [
+    "server/test/access/*.test.ts",
+    "server/test/operations/{deadConnection,races}.test.ts",
+    "server/src/views/pipeline.test.ts",
+];
 
 /**
- * What runs on PostgreSQL too: locks, races, migrations, backups and the queries that page, search or
- * count. The access table, the sequences and the fuzzer take every route to it.
+ * What else depends on the engine: locks, migrations, backups and the queries that page, search or
+ * count. The fuzzer takes every route to SQLite, as the access table does to PostgreSQL.
  */
-const BOTH_ENGINES = [
-    "server/test/{access,formats,sequences}/*.test.ts",
+const ON_POSTGRES = [
+    ...BEST_ON_POSTGRES,
+    "server/test/{formats,sequences}/*.test.ts",
     "server/test/overlaps.test.ts",
-    "server/test/operations/{backup,crash,deadConnection,fuzz,key,outages,races,s3}.test.ts",
-    "server/src/{http,listings,loanLimits,messages,news,notifications}/*.test.ts",
+    "server/test/operations/{backup,crash,key,outages,s3}.test.ts",
+    "server/src/{http,listings,messages,news,notifications}/*.test.ts",
     "server/src/documents/deliveries.test.ts",
-    "server/src/views/pipeline.test.ts",
 ];
 
 export default defineConfig(({ mode }) => ({
@@ -27,7 +34,11 @@ export default defineConfig(({ mode }) => ({
             {
                 test: {
                     name: "server",
-                    include: mode === "postgres" ? BOTH_ENGINES : ["server/**/*.test.ts"],
+                    include: mode === "postgres" ? ON_POSTGRES : ["server/**/*.test.ts"],
+                    exclude: [
+                        ...defaultExclude,
+                        ...(mode === "beside-postgres" ? BEST_ON_POSTGRES : []),
+                    ],
                     globalSetup: "server/test/buildCommand.ts",
                     isolate: false,
                     testTimeout: 120_000,

@@ -115,7 +115,7 @@ test("shared files wait for a sign-in, survive a kill, and go once to the chosen
     share(...statements, ["June.pdf", pdf("not wanted")]);
     await comeForward();
     await press("Leave out June.pdf");
-    await waitFor(() => expect(screen.queryByText("June.pdf")).toBeNull());
+    await waitFor(() => expect(screen.queryByText("June.pdf")).not.toBeOnTheScreen());
     await press(/Bank statements/);
     await screen.findByRole("button", { name: "Choose file" });
     await waitFor(() => expect(onDisk()).toEqual([]));

@@ -33,7 +33,7 @@ const CHECKS = [
     `test:app ${workers}`,
     // It spends most of its time waiting for the database.
     ...(TEST_DATABASE_URL ? ["test:postgres -- --maxWorkers 2"] : []),
-    `test:unit ${workers}`,
+    `test:unit ${workers}${TEST_DATABASE_URL ? " --mode beside-postgres" : ""}`,
     "test:bundles",
     "lint",
     "types",

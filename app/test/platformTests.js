@@ -4,10 +4,7 @@ const path = require("node:path");
 const APP = path.dirname(require.resolve("../package.json"));
 const TEST = /\.test\.tsx?$/;
 const NAMES_A_PLATFORM = /["'](ios|android)["']|\b(ios|android):/;
-const NAMES_A_NATIVE_MODULE = /["'](expo-|react-native-|@\/device\/)/;
-
-/** `src/features/lock`, `src/data/outbox`, `src/theme` and so on. */
-const homeOf = (file) => path.dirname(file).split(path.sep).slice(0, 3).join(path.sep);
+const NAMES_A_NATIVE_MODULE = /["'](expo-|react-native-)/;
 
 const says = (file, pattern) => pattern.test(readFileSync(path.join(APP, file), "utf8"));
 
@@ -23,9 +20,9 @@ exports.androidTests = () => {
         (file) =>
             !TEST.test(file) && (/\.(ios|android)\./.test(file) || says(file, NAMES_A_PLATFORM)),
     );
-    const homes = new Set(branching.map(homeOf));
+    const folders = new Set(branching.map(path.dirname));
     const isNative = (test) =>
-        homes.has(homeOf(test)) ||
+        folders.has(path.dirname(test)) ||
         says(test, NAMES_A_PLATFORM) ||
         says(test, NAMES_A_NATIVE_MODULE);
     const found = files.filter((file) => TEST.test(file) && isNative(file));

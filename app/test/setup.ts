@@ -1,6 +1,8 @@
 import { resetPhone } from "./phone";
 
 process.env.EXPO_PUBLIC_API_URL = "https://lender.example.com";
+// React records a stack for each element that it makes, and Jest asks for 100 frames.
+Error.stackTraceLimit = 12;
 // Node's would turn a phone's `{uri, name, type}` into text.
 globalThis.FormData = require("react-native/Libraries/Network/FormData").default;
 

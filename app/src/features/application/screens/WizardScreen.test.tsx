@@ -104,7 +104,7 @@ test("a job that has ended asks when, and does not count as income", async () =>
     expect(await screen.findByText("That is before the job began")).toBeOnTheScreen();
     await type("Left", "");
     expect(answers().income?.borrower?.jobs?.[0].until).toBe("");
-    await waitFor(() => expect(screen.queryByText("Income a month")).toBeNull());
+    await waitFor(() => expect(screen.queryByText("Income a month")).not.toBeOnTheScreen());
     await press("Yes", "radio");
     expect(answers().income?.borrower?.jobs?.[0].until).toBeNull();
 });

@@ -62,7 +62,7 @@ async function chooseRefused(code: string, meanwhile: (conditions: any[]) => unk
     await screen.findByText(/^Failed\. No\./);
     await reload();
     async function sent() {
-        await waitFor(() => expect(screen.queryByText("stub.pdf")).toBeNull());
+        await waitFor(() => expect(screen.queryByText("stub.pdf")).not.toBeOnTheScreen());
         return forms[1];
     }
     return { conditions, sent };

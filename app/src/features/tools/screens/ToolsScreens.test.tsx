@@ -84,7 +84,7 @@ test("what was unfolded stays so through a fault, and a fault keeps its own fold
     await press(/^What would help/);
     await press(/^Rate, tax and insurance/);
     await type("Interest rate", "26");
-    await waitFor(() => expect(screen.queryByTestId("levers")).toBeNull());
+    await waitFor(() => expect(screen.queryByTestId("levers")).not.toBeOnTheScreen());
     await press(/^Rate, tax and insurance/);
     await type("Interest rate", "6");
     expect(await screen.findByText("Rate falls to 5.5%")).toBeVisible();
