@@ -1,6 +1,6 @@
 import type { Application } from "../application/schema";
 import { downAtPercent, leastDownAt, type OfferLimits } from "../letters";
-import { atOffer, highestPrice } from "./changes";
+import { atOffer, highestPrice, STEP } from "./changes";
 import { letterBands, unmetPercent } from "./letterBands";
 import { dealOf, type Qualification, qualify, type Setting, type Verified } from "./qualify";
 
@@ -32,12 +32,16 @@ export function proposedLimits(
     setting: Setting,
 ): ReturnType<typeof highestPrice> {
     if (application.property.purpose === "refinance") return null;
-    const anyHome = forAnyHome(application, setting);
-    const best = highestPrice(application, anyHome);
+    const best = highestPrice(application, forAnyHome(application, setting));
     if (!best) return null;
+    const limits = { maxPrice: best.price, minDown: best.downPayment };
+    const { downPayment } = qualifyAtLimits(application, setting, limits);
+    // A letter takes the whole percentage down, where the program's rounding forgives a few dollars.
+    const share = downPayment > best.downPayment ? best.downPayment / downPayment : 1;
+    const price = Math.floor((best.price * share) / STEP) * STEP;
     // A wait after a foreclosure, for one, rules out every price.
-    const { verdict } = qualify(atOffer(application, best.price, best.downPayment), anyHome);
-    return verdict === "does_not_fit" ? null : best;
+    const { verdict } = qualifyAtLimits(application, setting, { ...limits, maxPrice: price });
+    return verdict === "does_not_fit" ? null : { ...best, price };
 }
 
 /** Whether newly verified figures are worse in some way, and leave the loan or its limits short of a fit. */

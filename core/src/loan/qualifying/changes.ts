@@ -9,7 +9,7 @@ import { LEAST_LOAN } from "./guidelines";
 import { asAnswered, dealOf, type Qualification, qualify, type Setting } from "./qualify";
 
 /** Advice is given in round figures. */
-const STEP = 100;
+export const STEP = 100;
 const FUNDS: FindingCode[] = ["funds_short", "own_funds"];
 
 /** One thing that, done alone, would settle every point that is a matter of amounts. */
