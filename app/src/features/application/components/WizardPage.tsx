@@ -81,7 +81,6 @@ function Gaps({ answers, page }: NoticeProps): ReactElement {
     const program = answers.property?.program;
     return (
         <>
-            {prompts.some(isHere) && <Advice answers={answers} page={page} />}
             {program &&
                 prompts
                     .filter(isHere)
@@ -93,6 +92,7 @@ function Gaps({ answers, page }: NoticeProps): ReactElement {
                             message={message}
                         />
                     ))}
+            {prompts.some(isHere) && <Advice answers={answers} page={page} />}
             {gaps.filter(isHere).map(({ message }) => (
                 <Banner key={message} tone="warn" message={message} />
             ))}

@@ -21,7 +21,7 @@ export function LoanStanding({
             {preApprovedUpTo ? (
                 <Banner
                     tone="good"
-                    title={`Pre-approved up to ${formatDollars(preApprovedUpTo)}`}
+                    title={`Pre-approved ${loan.purpose === "refinance" ? "on a home value " : ""}up to ${formatDollars(preApprovedUpTo)}`}
                 />
             ) : null}
             <LoanTiles loan={loan} validLetters={validLetters} />

@@ -67,6 +67,16 @@ test("Loan home draws a dot for each milestone, and its next step opens that con
     expect(new Set(dots).size).toBe(milestones.length);
 });
 
+test.each([
+    ["purchase", "Pre-approved up to $425,000"],
+    ["refinance", "Pre-approved on a home value up to $425,000"],
+])("Loan home says what a %s is pre-approved for", async (purpose, words) => {
+    const latest = { loan: { ...loan, purpose }, milestones, preApprovedUpTo: 425_000 };
+    fakeServer({ "GET /home": () => ({ latest, earlierLoans: 0, news: null }) });
+    await show("borrower", <LoanScreen />);
+    expect(await screen.findByText(words)).toBeOnTheScreen();
+});
+
 test("a draft's last step counts as done only while its signature stands", async () => {
     fakeServer({ "GET /home": () => ({ latest: null, earlierLoans: 0, news: null }) });
     await show("borrower", <LoanScreen />);
