@@ -67,9 +67,9 @@ test("Loan home loads from one route, names the next step, and shows offline", a
         performance.getEntriesByType("resource").map(({ name }) => new URL(name).pathname),
     );
     // A phone's very first poll reloads what is on screen, so the one route can be asked twice.
-    expect(new Set(asked.filter((path) => /^\/(home|loans|news)/.test(path)))).toEqual(
-        new Set(["/home"]),
-    );
+    // The line under "Where you stand" is fetched once the screen is drawn.
+    const needed = asked.filter((path) => /^\/(home|loans|news)(?!.*\/qualification$)/.test(path));
+    expect(new Set(needed)).toEqual(new Set(["/home"]));
     await checkScreen(page, "Loan");
     await button(page, /^Milestones/).click();
     await expect(page.getByText("In progress")).toBeVisible();
