@@ -15,7 +15,7 @@ export interface Edges extends Size {
 /** A step of this many levels on a plain ground has half strength. */
 const FAINT_STEP = 3;
 const NOISE_STEP = 1.5;
-const STRONG = 0.4;
+const STRONG = 0.33;
 const TEXTURE_CELL = 8;
 /** The sine and cosine of the angle at which a vector is nearer the next of the eight neighbours. */
 const SLIGHT = 0.385;

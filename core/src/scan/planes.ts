@@ -5,15 +5,10 @@ import type { Size } from "./geometry";
 /** The long side, in pixels, of the copy of a photo in which corners are looked for. */
 export const FINDER_SIDE = 256;
 
-/** A picture as a JPEG holds it, row by row: brightness, and two chromas with a value for each 2 by 2 pixels. */
-export interface Ycc extends Size {
-    luma: Uint8ClampedArray;
-    cb: Uint8ClampedArray;
-    cr: Uint8ClampedArray;
+/** Red, green, blue and alpha bytes, row by row. */
+export interface Pixels extends Size {
+    data: ArrayLike<number>;
 }
-
-/** That, or red, green, blue and alpha bytes. */
-export type Pixels = Ycc | (Size & { data: ArrayLike<number> });
 
 /** A photo split into what the corner finder looks at. */
 export interface Planes extends Size {
@@ -36,30 +31,34 @@ const FADED_INK = 14;
 /** A shadow changes brightness and hardly hue, so hue is the better witness of a page's edge. */
 const HUE_WEIGHT = 1.5;
 
-export function yccOf(photo: Pixels): Ycc {
-    if ("luma" in photo) return photo;
-    const { data, width, height } = photo;
+export function lumaOf({ data, width, height }: Pixels): Uint8ClampedArray {
     const luma = new Uint8ClampedArray(width * height);
+    for (let at = 0, from = 0, all = luma.length; at < all; at++, from += 4)
+        luma[at] = 0.299 * data[from] + 0.587 * data[from + 1] + 0.114 * data[from + 2];
+    return luma;
+}
+
+/** Red less green, and their mean less blue. A JPEG has one hue for each 2 by 2 pixels, so two of them tell it. */
+function huesOf({ data, width, height }: Pixels): Pick<Planes, "red" | "yellow" | "hueWidth"> {
     const hueWidth = (width + 1) >> 1;
-    const [blues, reds, counts] = [0, 1, 2].map(
-        () => new Float32Array(hueWidth * ((height + 1) >> 1)),
-    );
-    for (let at = 0; at < luma.length; at++) {
-        const light = 0.299 * data[at * 4] + 0.587 * data[at * 4 + 1] + 0.114 * data[at * 4 + 2];
-        const cell = ((at / width) >> 1) * hueWidth + ((at % width) >> 1);
-        luma[at] = light;
-        blues[cell] += (data[at * 4 + 2] - light) / 1.772;
-        reds[cell] += (data[at * 4] - light) / 1.402;
-        counts[cell]++;
+    const red = new Float32Array(hueWidth * ((height + 1) >> 1));
+    const yellow = new Float32Array(red.length);
+    for (let y = 0, cell = 0, weight = HUE_WEIGHT / 2; y < height; y += 2) {
+        const below = y + 1 < height ? 4 * width : 0;
+        for (let at = 4 * y * width, end = at + 4 * width; at < end; at += 8, cell++) {
+            const other = at + below + (at + 4 < end ? 4 : 0);
+            const reds = data[at] + data[other];
+            const greens = data[at + 1] + data[other + 1];
+            red[cell] = weight * (reds - greens);
+            yellow[cell] = weight * ((reds + greens) / 2 - data[at + 2] - data[other + 2]);
+        }
     }
-    const [cb, cr] = [blues, reds].map((sums) =>
-        Uint8ClampedArray.from(sums, (sum, cell) => 128 + sum / counts[cell]),
-    );
-    return { width, height, luma, cb, cr };
+    return { red, yellow, hueWidth };
 }
 
 export function splitPlanes(photo: Pixels): Planes {
-    const { width, height, luma, cb, cr } = yccOf(photo);
+    const { width, height } = photo;
+    const luma = lumaOf(photo);
     // Spreading the light and then, on the negative, the dark removes only what is thin and dark.
     const paper = new Uint8Array(luma);
     for (let pass = 0; pass < 2; pass++) {
@@ -74,16 +73,7 @@ export function splitPlanes(photo: Pixels): Planes {
         faded[at] = plain - (FADED_INK * ink) / (FADED_INK + ink);
         if (ink > printInk) marks.push(at);
     }
-    // Red less green, and their mean less blue.
-    const red = new Float32Array(cb.length);
-    const yellow = new Float32Array(cb.length);
-    for (let at = 0, all = cb.length; at < all; at++) {
-        const bluer = HUE_WEIGHT * (cb[at] - 128);
-        const redder = HUE_WEIGHT * (cr[at] - 128);
-        red[at] = 0.344 * bluer + 2.116 * redder;
-        yellow[at] = 0.344 * redder - 1.944 * bluer;
-    }
-    return { width, height, luma, paper, faded, marks, red, yellow, hueWidth: (width + 1) >> 1 };
+    return { width, height, luma, paper, faded, marks, ...huesOf(photo) };
 }
 
 /** The index of the pixel under a point, or -1 outside the photo. */

@@ -1,7 +1,7 @@
 import type { Box } from "./crop";
 import { clamp, inPixels, type Point, type Quad, type Size } from "./geometry";
 import { flatSize, project, projectionOnto } from "./perspective";
-import { pixelAt, type Pixels, type Run, yccOf } from "./planes";
+import { lumaOf, pixelAt, type Pixels, type Run } from "./planes";
 
 export type PageWarning = "dark" | "blurred";
 
@@ -19,7 +19,7 @@ const SAMPLES = 10;
 
 /** Brightness at an even grid of points in one part of the page, which runs from 0 to 1 each way. */
 function sampler(small: Pixels, corners: Quad): (middle: Point, span: number) => number[] {
-    const { luma } = yccOf(small);
+    const luma = lumaOf(small);
     const projection = projectionOnto(inPixels(corners, small));
     return ([u, v], span) =>
         Array.from({ length: SAMPLES * SAMPLES }, (_, i) => {
@@ -71,7 +71,8 @@ export function busiestPatch(small: Pixels, corners: Quad, photo: Size): Box {
  * over one pixel as a share of that over four, in the worse direction, since a shake smears only one.
  */
 function sharpnessOf(patch: Pixels): number {
-    const { width, height, luma: levels } = yccOf(patch);
+    const { width, height } = patch;
+    const levels = lumaOf(patch);
     const across = sharpnessAlong(levels, [height, width], [width, 1]);
     return Math.min(across, sharpnessAlong(levels, [width, 1], [height, width]));
 }

@@ -1,6 +1,6 @@
 import type { Box } from "@mortgage/core/scan/crop";
 import type { Size } from "@mortgage/core/scan/geometry";
-import { decodeBaselineJpeg } from "@mortgage/core/scan/jpeg";
+
 import type { Pixels } from "@mortgage/core/scan/planes";
 import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
 import { decode } from "jpeg-js";
@@ -33,6 +33,5 @@ export async function jpegOf(picture: Picture, quality: number): Promise<Uint8Ar
 
 /** The image library gives no pixels, only files. */
 export async function pixelsOf(picture: Picture): Promise<Pixels> {
-    const jpeg = await jpegOf(picture, 0.95);
-    return decodeBaselineJpeg(jpeg) ?? decode(jpeg, { useTArray: true });
+    return decode(await jpegOf(picture, 0.95), { useTArray: true });
 }
