@@ -74,8 +74,10 @@ function paymentRules(hasArm: boolean): RowRule[] {
 function closingRules(isPurchase: boolean): RowRule[] {
     return [
         {
-            label: "Cash to close",
-            hint: isPurchase ? "Down payment and closing costs" : "Closing costs",
+            label: isPurchase ? "Cash to close" : "Closing costs",
+            hint: isPurchase
+                ? "Down payment and closing costs"
+                : "Apart from any cash out or debts paid off",
             isMain: true,
             value: (loan) => loan.cashToClose,
             // FHA's odd cents should not lose it the row.
@@ -216,7 +218,10 @@ export function compareSections(
             paymentRules(loans.some(({ program }) => program === "arm5_6")),
             formatToTheCent,
         ),
-        section("At closing", closingRules(purpose !== "refinance")),
+        section(
+            purpose === "refinance" ? "Cost to close" : "At closing",
+            closingRules(purpose !== "refinance"),
+        ),
         section("Over time", costRules(countOf(horizonYears, "year"))),
         ...(today ? [section("Against today", today)] : []),
     ];

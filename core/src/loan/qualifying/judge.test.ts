@@ -14,6 +14,7 @@ import {
 import { PROGRAMS } from "../kinds";
 import { minimumDown } from "./deal";
 import { judge } from "./judge";
+import { summaryRows } from "./summaryRows";
 
 describe("loan-to-value", () => {
     test.each(PROGRAMS)("cash out to 100%% of the value does not fit %s", (program) => {
@@ -72,6 +73,10 @@ describe("loan-to-value", () => {
     test("a second loan counts toward the down payment, the ratio and the combined value", () => {
         const result = stand({ "property.secondLoan": { amount: 76_000, payment: 400 } });
         expect(result).toMatchObject({ fundsNeeded: 14_000, debtRatio: 36.74 });
+        expect(summaryRows(result, null)).toContainEqual({
+            label: "Second loan a month",
+            value: "$400",
+        });
         expect(found(result)).toEqual({ combined_loan_to_value: "review" });
     });
 

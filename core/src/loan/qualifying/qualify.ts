@@ -63,6 +63,8 @@ export interface Qualification extends LoanFigures {
     fundsNeeded: number;
     fundsAvailable: number;
     estimate: LoanEstimate | null;
+    /** A month, beside the estimate's. */
+    secondPayment: number;
     residual: Residual | null;
     worksheet: Record<"income" | "debts" | "fundsNeeded" | "fundsAvailable", Line[]>;
 }
@@ -204,6 +206,7 @@ function workOut(reading: Reading, deal: Deal, { sheet, verified = {} }: Setting
         fundsNeeded: counted(needs.lines),
         fundsAvailable: Math.max(funds, 0),
         estimate,
+        secondPayment,
         residual,
         worksheet: { income, debts, fundsNeeded: needs.lines, fundsAvailable: atHand },
     };

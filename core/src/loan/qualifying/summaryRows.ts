@@ -26,6 +26,7 @@ export function summaryRows(
         "Income a month": sums.incomePerMonth && dollars(sums.incomePerMonth),
         Assets: sums.fundsAvailable && dollars(sums.fundsAvailable),
         "Debts a month": (ratios || sums.debtsPerMonth) && dollars(sums.debtsPerMonth),
+        "Second loan a month": sums.secondPayment && dollars(sums.secondPayment),
         "Loan-to-value": share(sums.ltv),
         "Housing ratio": sheet && share(sums.housingRatio),
         "Total debt ratio": sheet && share(sums.debtRatio),

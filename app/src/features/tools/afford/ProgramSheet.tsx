@@ -20,7 +20,7 @@ import { startDraftWith } from "@/features/application/storage/drafts";
 import { useCounties } from "@/features/places/hooks/useCounties";
 import { VERDICT_TONES } from "@/features/qualifying/wording";
 import { navigate } from "@/navigation/navigate";
-import { valuesForBuyer } from "../compare/compareForm";
+import { valuesForBuyer } from "../compare/startingValues";
 import { keepCalculatorDraft, LINKED_COMPARISON } from "../storage/calculatorDrafts";
 import type { Figures } from "./affordForm";
 

@@ -14,20 +14,15 @@ import type { ScreenProps } from "@/navigation/params";
 import { CalculatorFrame, LiveFigure } from "../components/CalculatorFrame";
 import { CalculatorStart, type Start } from "../components/CalculatorStart";
 import {
-    BLANK_VALUES,
     type CompareForm,
     compareForm,
     type CompareValues,
     type Comparison,
-    followSheet,
-    fromSheet,
     LiveComparison,
-    suggestLoans,
     useComparison,
-    valuesOf,
-    withBalance,
-    withoutCopies,
 } from "./compareForm";
+import { BLANK_VALUES, fromSheet, valuesOf, withBalance, withoutCopies } from "./startingValues";
+import { followSheet, suggestLoans } from "./changeLoans";
 import { FromApplication, StartFromApplication } from "./FromApplication";
 import { HomeFields } from "./HomeFields";
 import { LoanSheet } from "./LoanSheet";

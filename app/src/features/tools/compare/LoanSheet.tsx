@@ -50,7 +50,6 @@ import { PmiField } from "../components/fields";
 import { useChanged } from "../hooks/useChanged";
 import { useFilledIn } from "../hooks/useFilledIn";
 import {
-    changeChoices,
     type Choice,
     choiceOf,
     type CompareForm,
@@ -58,6 +57,7 @@ import {
     LOAN_TOO_LARGE,
     optionOf,
 } from "./compareForm";
+import { changeChoices } from "./changeLoans";
 import { useFaultsInside } from "../hooks/useFaultsInside";
 
 const loanFields = compareOption.extend({ price: amount, loanAmount: amount.optional() });

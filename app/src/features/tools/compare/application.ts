@@ -21,7 +21,8 @@ import { dealOf, type Setting, taxRateOf } from "@mortgage/core/loan/qualifying/
 import { asNumber } from "@/components/form";
 import type { Prefill } from "@/features/application/storage/drafts";
 import type { CalculatorDraft } from "../storage/calculatorDrafts";
-import { BLANK_VALUES, type CompareValues, owedOn, usualTaxRate } from "./compareForm";
+import { type CompareValues, owedOn, usualTaxRate } from "./compareForm";
+import { BLANK_VALUES } from "./startingValues";
 
 function payoffsOf({ debts }: ApplicationDraft): Payoff[] {
     const marked = (debts?.debts ?? []).filter(({ paidOffAtClosing }) => paidOffAtClosing);
