@@ -71,6 +71,10 @@ test("Loan home loads from one route, names the next step, and shows offline", a
     const needed = asked.filter((path) => /^\/(home|loans|news)(?!.*\/qualification$)/.test(path));
     expect(new Set(needed)).toEqual(new Set(["/home"]));
     await checkScreen(page, "Loan");
+    await button(page, /^Where you stand/).click();
+    await expect(page.getByTestId("verdict")).toContainText("looks like a fit");
+    await checkScreen(page, "Standing");
+    await button(page, "Go back").click();
     await button(page, /^Milestones/).click();
     await expect(page.getByText("In progress")).toBeVisible();
     await checkScreen(page, "Milestones");

@@ -1,7 +1,6 @@
 import { routes } from "@mortgage/core/api/routes";
 import { expect, test } from "vitest";
 import { ON_POSTGRES } from "../database";
-import { ON_POSTGRES } from "../database";
 import { ACTIONS, LEFT_OUT } from "./actions";
 import { runCrowd, runSequence } from "./run";
 import { SCREEN_ROUTES } from "./screens";
