@@ -110,7 +110,7 @@ test("the set-up link makes the first officer and the lender", async ({ open }) 
         await button(early, "Back to Loan").click();
         await expect(button(early, "Start application")).toBeVisible();
 
-        await page.goto(/http\S+setup\?token=\S+/.exec(server.log())![0]);
+        await page.goto((await server.setupLink()).href);
         await button(page, "Finish set-up").click();
         await expect(field(page, "Full name")).toBeFocused();
         for (const [label, text] of Object.entries({

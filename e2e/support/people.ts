@@ -74,7 +74,7 @@ export async function peopleOf(server: TestServer) {
     await nobody.call("GET /lender");
     await nobody.call("POST /setup", {
         body: {
-            token: /setup\?token=(\S+)/.exec(server.log())![1],
+            token: (await server.setupLink()).searchParams.get("token")!,
             officer: { name: "Ruth Calloway", email: "first@example.com", nmls: "100200" },
             lender: {
                 name: "Prairie Home Lending",

@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { rmSync } from "node:fs";
+import { setTimeout } from "node:timers/promises";
 import { addOfficer } from "../../server/src/accounts/officers";
 import { MIGRATIONS } from "../../server/src/migrations";
 import { closeServices, openServices, openStorage } from "../../server/src/platform/open";
@@ -22,6 +23,14 @@ export async function startServer(command: "serve" | "demo" = "serve", settings:
         dataDir,
         /** All that it has printed since it last started. */
         log: () => running.printed.out + running.printed.err,
+        /** It is printed a moment after the server starts to listen. */
+        async setupLink() {
+            for (;;) {
+                const link = /http\S+setup\?token=\S+(?=\n)/.exec(running.printed.out)?.[0];
+                if (link) return new URL(link);
+                await setTimeout(15);
+            }
+        },
         /** The text of each e-mail to this address, oldest first. */
         mailTo: (email: string) => mailTo(dataDir, email).map((mail) => mail.replace(/=3D/g, "=")),
         /** Runs another command on the same data, and gives what it printed. */

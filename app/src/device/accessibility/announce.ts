@@ -5,7 +5,6 @@ import { useCover } from "../lock/cover";
 /** Has a phone's screen reader say this when it appears. On the web the element's role does that. */
 export function useAnnouncement(words: string | undefined): void {
     useEffect(() => {
-        if (words && !useCover.getState().locked)
-            AccessibilityInfo.announceForAccessibility(words);
+        if (words && !useCover.getState().locked) AccessibilityInfo.announceForAccessibility(words);
     }, [words]);
 }
