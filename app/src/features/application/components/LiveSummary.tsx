@@ -52,22 +52,18 @@ export function useSummaryRows(answers: ApplicationDraft, withRatios = false): R
 
 interface LiveSummaryProps {
     answers: ApplicationDraft;
-    title?: string;
-    withRatios?: boolean;
 }
 
 /** Under a form. */
 export const LiveSummary = memo(function LiveSummary({
     answers,
-    title = "So far",
-    withRatios,
 }: LiveSummaryProps): ReactElement | null {
-    const rows = useSummaryRows(answers, withRatios);
+    const rows = useSummaryRows(answers);
     if (rows.length === 0) return null;
     return (
-        <Card aria-label={title}>
+        <Card aria-label="So far">
             <Txt variant="eyebrow" tone="secondary">
-                {title}
+                So far
             </Txt>
             <Figures rows={rows} />
         </Card>
