@@ -1,3 +1,4 @@
+import { giveDisclosures } from "../server/src/demo/disclosures";
 import { readFileSync } from "node:fs";
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import type { Page } from "@playwright/test";
@@ -114,6 +115,7 @@ test("a loan runs from sign-in to closed, with borrower, officer and agent signe
         await confirm(desk, "Approve and mark");
         await expect(desk.getByText("Every condition is cleared")).toBeHidden();
         await back(desk);
+        await giveDisclosures(officer, id);
         await move(desk, "Close loan");
         await phone.goto("/app/loan");
         for (const page of [phone, agents]) await expect(hero(page)).toContainText("Closed");

@@ -7,8 +7,17 @@ import { cruise } from "dependency-cruiser";
 /** Each imports only from those after it. */
 const SERVER_FLOORS = [
     ...["cli", "demo", "backup", "product", "migrations", "workflows", "views"],
+    ...["closing", "contracts", "paperless", "signing", "terms"],
     ...["notifications", "partners", "messages", "denials", "letters", "listings", "documents"],
-    ...["conditions", "milestones", "application", "news", "scenarios", "loanLimits"],
+    ...[
+        "disclosures",
+        "conditions",
+        "milestones",
+        "application",
+        "news",
+        "scenarios",
+        "loanLimits",
+    ],
     ...["loan", "accounts", "events", "http", "platform"],
 ];
 

@@ -2,8 +2,10 @@ import { hasRight } from "@mortgage/core/loan/rights";
 import { accountsArea } from "./accounts";
 import { signedInUser } from "./accounts/sessions";
 import { applicationArea } from "./application";
+import { closingArea } from "./closing";
 import { conditionsArea } from "./conditions";
 import { denialsArea } from "./denials";
+import { disclosuresArea } from "./disclosures";
 import { documentsArea } from "./documents";
 import type { Area, Guards } from "./http/call";
 import { serviceArea } from "./http/serviceArea";
@@ -30,6 +32,8 @@ export const AREAS: Area[] = [
     milestonesArea,
     conditionsArea,
     documentsArea,
+    disclosuresArea,
+    closingArea,
     lettersArea,
     denialsArea,
     partnersArea,

@@ -6,6 +6,7 @@ import { pdfOf } from "./documents";
 import { loanIn } from "./loans";
 import { readPdf } from "./pdf";
 import { serverForFile } from "./server";
+import { giveDisclosures } from "../src/demo/disclosures";
 import { transact } from "../src/platform/services";
 import { removeOfficer } from "../src/workflows/handover";
 
@@ -43,6 +44,11 @@ test("what comes up at clear to close blocks the closing by name, and everyone r
     const other = await upload();
     await expectHeld("1 file to review");
     await accept(other);
+    expect((await close()).json()).toMatchObject({
+        code: "waiting_period",
+        message: expect.stringMatching(/^The Loan Estimate has not been given. The Closing Disc/),
+    });
+    await giveDisclosures(officer, id);
     expect((await close()).json().status).toBe("closed");
 });
 
@@ -54,6 +60,7 @@ test("an added milestone that is open at clear to close is the next step, and cl
         "Title search",
         "Title search",
     ]);
+    await giveDisclosures(officer, params.id);
     await officer.call("PATCH /loans/:id", { params, body: { status: "closed" } });
     const { items } = await borrower.call("GET /loans/:id/milestones", { params });
     expect(items.filter(({ doneAt }) => !doneAt)).toMatchObject([{ name: "Title search" }]);

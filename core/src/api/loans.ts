@@ -5,7 +5,7 @@ import { RIGHTS } from "../loan/rights";
 import { LOAN_STATUSES } from "../loan/status";
 import { contactSchema } from "./accounts";
 import type { RouteTable } from "./contract";
-import { done, id, instant, pageOf, pageQuery, text } from "./fields";
+import { day, done, id, instant, pageOf, pageQuery, text } from "./fields";
 import { letterLimitFields } from "./letters";
 
 /** What everyone on a loan may see of it. The figures are null until Submit. */
@@ -13,6 +13,8 @@ export const loanSchema = z.object({
     id,
     borrowerId: id,
     borrowerName: z.string(),
+    coBorrowerId: id.nullable().default(null).describe("Once they have signed in and joined"),
+    coBorrowerName: z.string().nullable().default(null),
     agentId: id.nullable(),
     agentConsent: z.boolean(),
     officerId: id,
@@ -31,6 +33,8 @@ export const loanSchema = z.object({
     clearedConditions: z.number(),
     waitingFiles: z.number().default(0),
     requestedLetters: z.number(),
+    closingDate: day.nullable().default(null),
+    financingDate: day.nullable().default(null),
     createdAt: instant,
     submittedAt: instant.nullable(),
     estimateSentAt: instant.nullable(),

@@ -1,8 +1,10 @@
 import type { z } from "zod";
 import { accountRoutes } from "./accounts";
 import { applicationRoutes } from "./application";
+import { closingRoutes } from "./closing";
 import { conditionRoutes } from "./conditions";
 import { deletionRoutes } from "./deletion";
+import { disclosureRoutes } from "./disclosures";
 import { documentRoutes } from "./documents";
 import { homeRoutes } from "./home";
 import { letterRoutes } from "./letters";
@@ -31,6 +33,8 @@ export const routes = {
     ...milestoneRoutes,
     ...conditionRoutes,
     ...documentRoutes,
+    ...disclosureRoutes,
+    ...closingRoutes,
     ...letterRoutes,
     ...partnerRoutes,
     ...scenarioRoutes,

@@ -45,6 +45,8 @@ const DEPENDS_ON: Record<QueryRoute, Topic[]> = {
     "GET /loans/:id/documents": ["loan"],
     "GET /loans/:id/deliveries": ["loan"],
     "GET /documents/:id": ["loan"],
+    "GET /loans/:id/disclosures": ["loan"],
+    "GET /loans/:id/timeline": ["loan", "people"],
     "GET /loans/:id/letters": ["loan", "rates"],
     "GET /loans/:id/letter-limits": ["loan", "people", "rates"],
     "GET /letters/:id": ["loan", "rates"],

@@ -1,5 +1,5 @@
 import { countOf } from "../finance/money/format";
-import type { Clocks } from "./deadlines";
+import type { Clocks } from "./clocks/deadlines";
 import { isFinal, LOAN_STATUSES, STATUS_NAMES, type LoanStatus } from "./status";
 
 /** What a loan can want of its officer, the most pressing first. */
@@ -70,7 +70,7 @@ export function needsOf(
         limits: Boolean(loan.limitsLapsed),
         application: status === "submitted",
         documents: loan.waitingFiles > 0,
-        estimate: loan.estimateClockAt !== null && loan.estimateSentAt === null,
+        estimate: loan.estimateClockAt !== null && !loan.estimateGiven,
         cleared:
             !blockersOf(loan) &&
             (status === "approved" || (status === "processing" && loan.clearedConditions > 0)),

@@ -1,24 +1,25 @@
+import { WHO, type Who } from "./application/steps";
 import type { Role } from "./kinds";
 import type { LoanStatus } from "./status";
 
-export const PARTS = ["borrower", "agent", "officer"] as const;
+export const PARTS = [...WHO, "agent", "officer"] as const;
 export type Part = (typeof PARTS)[number];
 
 /** Who holds each right on a loan. */
 const HOLDERS = {
     /** The thread. */
-    talk: ["borrower", "agent", "officer"],
+    talk: [...WHO, "agent", "officer"],
     /** All of the thread, and keeping a message from the agent. */
-    confide: ["borrower", "officer"],
+    confide: [...WHO, "officer"],
     /** Status, milestones, conditions, uploads and letters. */
-    follow: ["borrower", "agent", "officer"],
+    follow: [...WHO, "agent", "officer"],
     /** The application, what is derived from it, private notes and everyone's files. */
-    finances: ["borrower", "officer"],
+    finances: [...WHO, "officer"],
     /** Answering, signing, sharing and confirming receipt. */
-    own: ["borrower"],
+    own: WHO,
     /** The lender's decisions. */
     manage: ["officer"],
-} as const satisfies Record<string, Part[]>;
+} as const satisfies Record<string, readonly Part[]>;
 
 export type Right = keyof typeof HOLDERS;
 export const RIGHTS = Object.keys(HOLDERS) as [Right, ...Right[]];
@@ -36,9 +37,19 @@ export interface Membership {
     members: Member[];
 }
 
+export function isBorrower(part: Part | undefined): part is Who {
+    return WHO.includes(part as Who);
+}
+
+/** Which borrower someone is, if either. */
+export function whoOf(userId: string, { members }: Pick<Membership, "members">): Who | undefined {
+    const part = members.find((member) => member.userId === userId)?.part;
+    return isBorrower(part) ? part : undefined;
+}
+
 /** Sharing needs every borrower. */
 export function isShared({ members }: Membership): boolean {
-    return members.every(({ part, shares }) => part !== "borrower" || shares);
+    return members.every(({ part, shares }) => !isBorrower(part) || shares);
 }
 
 /** The one access policy. A draft's answers are the borrowers' alone. */

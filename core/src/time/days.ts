@@ -59,3 +59,17 @@ export function middayOf(day: Day, timeZone: string): string {
         .map((hour) => new Date(Date.parse(day) + hour * HOUR).toISOString())
         .find((instant) => dayOf(instant, timeZone) === day)!;
 }
+
+type MaybeDay = Day | null | undefined;
+
+function inOrder(days: MaybeDay[]): Day[] {
+    return days.filter((day) => typeof day === "string").sort();
+}
+
+export function earliest(days: MaybeDay[]): Day | null {
+    return inOrder(days).at(0) ?? null;
+}
+
+export function latest(days: MaybeDay[]): Day | null {
+    return inOrder(days).at(-1) ?? null;
+}

@@ -1,6 +1,7 @@
 import type { Received } from "@mortgage/core/api/routes";
-import { membersWith } from "@mortgage/core/loan/rights";
+import { membersWith, whoOf } from "@mortgage/core/loan/rights";
 import { findCondition, recordOnCondition, updateCondition } from "../conditions/store";
+import { markReceived } from "../disclosures/store";
 import type { UserTx } from "../http/call";
 import { nextVersion, recordEvent } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
@@ -88,6 +89,7 @@ export async function acknowledge(tx: UserTx, loan: LoanRecord, row: DocumentRow
         .insertInto("receipts")
         .values({ documentId: row.id, userId: tx.user.id, at })
         .execute();
+    await markReceived(tx, row.id, whoOf(tx.user.id, loan)!);
     if (owing.length === 1)
         await updateDocument(tx, row, { status: "accepted", acknowledgedAt: at });
     await recordEvent(tx, loan, "noticeReceived", { notice: row.notice }, { refId: row.id });

@@ -2,11 +2,14 @@ import { documentRoutes, type LoanDocument, type UploadForm } from "@mortgage/co
 import { fileNameFor } from "@mortgage/core/documents/fileKind";
 import { MAX_LOAN_FILES } from "@mortgage/core/documents/limits";
 import type { Right } from "@mortgage/core/loan/rights";
+import { lenderToday } from "../accounts/lender";
 import { findCondition } from "../conditions/store";
+import { giveDisclosure } from "../disclosures/store";
 import type { Ctx, StagedHandler, UserTx } from "../http/call";
 import { validate } from "../http/input";
 import { openLoan, openLoanToChange } from "../loan/access";
 import { recordEvent } from "../loan/events";
+import { borrowersOf } from "../loan/store";
 import { flag } from "../platform/database/types";
 import { conflict } from "../platform/errors";
 import { joinDelivery, recordArrival } from "./deliveries";
@@ -76,6 +79,16 @@ async function record(
         createdAt: tx.now(),
     };
     await tx.db.insertInto("documents").values(row).execute();
+    if (form.notice && form.notice !== "other") {
+        const to = borrowersOf(loan).flatMap(({ who, userId }) => (userId ? who : []));
+        const sending = { sendingId: id, documentId: id, sentOn: await lenderToday(tx) };
+        await giveDisclosure(tx, loan, to, {
+            ...sending,
+            kind: form.notice,
+            by: "app",
+            restartsWait: false,
+        });
+    }
     if (form.notice)
         await recordEvent(tx, loan, "noticeSent", { notice: form.notice }, { refId: id });
     else if (!form.attachment) await recordArrival(tx, loan, delivery, id);

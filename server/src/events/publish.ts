@@ -1,4 +1,4 @@
-import type { Reader } from "@mortgage/core/loan/events/rule";
+import { noticeFor, type Reader } from "@mortgage/core/loan/events/rule";
 import { ruleOf, type EventData, type EventType } from "@mortgage/core/loan/events/table";
 import type { Services, Tx } from "../platform/services";
 import { newId } from "../platform/ids";
@@ -63,7 +63,7 @@ export async function publish(
     const { stale, history, notifies } = ruleOf(type);
     const notified =
         notifies && (notifies.when?.(data) ?? true)
-            ? readers.filter(({ part }) => notifies.to[part])
+            ? readers.filter(({ part }) => noticeFor(notifies.to, part))
             : [];
     for (const { userId } of readers) deliveryTo(tx, userId).makeStale(stale, loanId);
     if (!history && notified.length === 0) return;

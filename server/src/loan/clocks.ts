@@ -1,5 +1,7 @@
 import type { Application } from "@mortgage/core/loan/application/schema";
+import type { LoanDates } from "@mortgage/core/loan/events/closing";
 import type { Tx } from "../platform/services";
+import { recordEvent } from "./events";
 import { updateLoan, type LoanRecord } from "./store";
 
 /** Call at Submit and after an amendment. The clock starts once there is an address, and never again. */
@@ -10,4 +12,15 @@ export async function startEstimateClock(
 ): Promise<void> {
     if (application.property.address && !loan.estimateClockAt)
         await updateLoan(tx, loan, { estimateClockAt: tx.now() });
+}
+
+/** The one way to set or move the closing date and the financing deadline. Everyone is told. */
+export async function moveDates(tx: Tx, loan: LoanRecord, dates: LoanDates): Promise<void> {
+    const changes = Object.entries(dates).filter(
+        ([name, day]) => day !== undefined && day !== loan[name as keyof LoanDates],
+    );
+    if (changes.length === 0) return;
+    const moved: LoanDates = Object.fromEntries(changes);
+    await updateLoan(tx, loan, moved);
+    await recordEvent(tx, loan, "datesMoved", moved);
 }

@@ -6,7 +6,7 @@ import { afterDelivery, deliveryTo } from "../events/deliver";
 import { flag, type Db, type Tables } from "../platform/database/types";
 import type { Tx } from "../platform/services";
 import { talliesOf } from "./standing";
-import { updateLoan, type LoanRecord } from "./store";
+import { borrowersOf, updateLoan, type LoanRecord } from "./store";
 import type { ListCopy, LoanRow } from "./tables";
 
 /** The messages of a loan that a member with these rights may read. */
@@ -38,7 +38,11 @@ async function copyFor(
         canFollow: flag(rights.includes("follow")),
         status: loan.status,
         needsAction: flag(rights.includes("manage") && needsOf(loan).length),
-        searchName: folded(loan.borrowerName),
+        searchName: folded(
+            borrowersOf(loan)
+                .map(({ name }) => name)
+                .join(" "),
+        ),
         // The officer learns of a draft's thread only when someone writes in it.
         threadActivity: latest?.id ?? (rights.includes("follow") ? loan.id : null),
     };

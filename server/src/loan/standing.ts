@@ -1,7 +1,8 @@
 import { conditionStanding, type ConditionStanding } from "@mortgage/core/conditions/standing";
 import { waitsForBorrower } from "@mortgage/core/conditions/rules";
 import { withProgress } from "@mortgage/core/loan/milestones";
-import type { Db, Tables } from "../platform/database/types";
+import { DEFAULT_TIME_ZONE, earliest, middayOf } from "@mortgage/core/time/days";
+import { flag, type Db, type Tables } from "../platform/database/types";
 import type { LoanRow } from "./tables";
 
 const FILE_COLUMNS = [
@@ -67,6 +68,15 @@ export async function talliesOf(db: Db, loan: LoanRow): Promise<Partial<LoanRow>
         .where("status", "=", "requested")
         .execute();
     const estimate = files.find(({ notice }) => notice === "loan_estimate");
+    const recorded = await db
+        .selectFrom("disclosures")
+        .select(["sentOn", "documentId"])
+        .where("loanId", "=", loan.id)
+        .where("kind", "=", "loan_estimate")
+        .execute();
+    const onPaper = recorded.flatMap(({ sentOn, documentId }) =>
+        documentId ? [] : middayOf(sentOn, DEFAULT_TIME_ZONE),
+    );
     return {
         openConditions: conditions.filter(({ status }) => waitsForBorrower(status)).length,
         submittedConditions: conditions.filter(({ status }) => status === "submitted").length,
@@ -76,7 +86,7 @@ export async function talliesOf(db: Db, loan: LoanRow): Promise<Partial<LoanRow>
         currentMilestone:
             withProgress(milestones, loan.status).find(({ status }) => status === "current")
                 ?.name ?? null,
-        estimateSentAt:
-            [loan.estimateMarkedAt, estimate?.createdAt].filter(Boolean).sort()[0] ?? null,
+        estimateSentAt: earliest([loan.estimateMarkedAt, estimate?.createdAt, ...onPaper]),
+        estimateGiven: flag(loan.estimateMarkedAt ?? recorded.length),
     };
 }

@@ -1,5 +1,6 @@
 import type { Loan } from "@mortgage/core/api/loans";
 import { toDollars, type Cents } from "@mortgage/core/finance/money/cents";
+import { WHO, type Who } from "@mortgage/core/loan/application/steps";
 import { isShared, rightsOf, type Member, type Part } from "@mortgage/core/loan/rights";
 import type { SelectQueryBuilder } from "kysely";
 import { lookup } from "../platform/database/lookup";
@@ -73,6 +74,22 @@ export function holderOf({ members }: LoanRecord, part: Part): string | null {
     return members.find((member) => member.part === part)?.userId ?? null;
 }
 
+export interface Borrower {
+    who: Who;
+    name: string;
+    /** Null for a co-borrower who has not signed in. */
+    userId: string | null;
+}
+
+/** The people who borrow on a submitted loan. */
+export function borrowersOf(loan: LoanRecord): Borrower[] {
+    const names = { borrower: loan.borrowerName, coBorrower: loan.coBorrowerName };
+    return WHO.flatMap((who) => {
+        const name = names[who];
+        return name === null ? [] : { who, name, userId: holderOf(loan, who) };
+    });
+}
+
 function dollars(cents: Cents | null): number | null {
     return cents === null ? null : toDollars(cents);
 }
@@ -81,6 +98,7 @@ export function presentLoan({ user }: { user: { id: string } }, loan: LoanRecord
     return {
         ...loan,
         borrowerId: holderOf(loan, "borrower"),
+        coBorrowerId: holderOf(loan, "coBorrower"),
         officerId: holderOf(loan, "officer"),
         agentId: holderOf(loan, "agent"),
         agentConsent: isShared(loan),
@@ -100,6 +118,7 @@ const PRIVATE_COLUMNS = [
     "withdrawalAskedAt",
     "estimateClockAt",
     "estimateMarkedAt",
+    "estimateGiven",
 ];
 
 /** Stores the changes and applies them to `loan` too. An event must follow. */

@@ -2,6 +2,7 @@ import type { Cents } from "@mortgage/core/finance/money/cents";
 import type { Program, Purpose } from "@mortgage/core/loan/kinds";
 import type { Part } from "@mortgage/core/loan/rights";
 import type { LoanStatus } from "@mortgage/core/loan/status";
+import type { Day } from "@mortgage/core/time/days";
 import type { Flag } from "../platform/database/types";
 
 export interface LoanRow {
@@ -11,6 +12,8 @@ export interface LoanRow {
     /** Ids that are made under the loan sort after this one, whatever the clock says. */
     lastEventId: string;
     borrowerName: string;
+    /** As the submitted application has it, whether or not they have signed in. */
+    coBorrowerName: string | null;
     purpose: Purpose;
     program: Program;
     amountCents: Cents | null;
@@ -29,10 +32,13 @@ export interface LoanRow {
     /** When the officer recorded that it went out by other means. */
     estimateMarkedAt: string | null;
     withdrawalAskedAt: string | null;
+    closingDate: Day | null;
+    financingDate: Day | null;
     updatedAt: string;
 
     /** From here on, copies that only `refreshCopies` writes. */
     estimateSentAt: string | null;
+    estimateGiven: Flag;
     currentMilestone: string | null;
     openConditions: number;
     submittedConditions: number;

@@ -14,6 +14,7 @@ import type { Migrations } from "../platform/database/migrate";
 import { createPlatformTables } from "./firstTables/platform";
 import { createScenarioTables } from "./firstTables/scenarios";
 import { createCountyLimits } from "./countyLimits";
+import { addDisclosures } from "./disclosures";
 import { addDocumentPlaces } from "./documentPlaces";
 import { rewordPlacesAndNames } from "./listingPlaces";
 import { recordInvitesAndAskers } from "./invitesAndAskers";
@@ -48,4 +49,5 @@ export const MIGRATIONS: Migrations = {
     "022-listing-places": rewordPlacesAndNames,
     "023-county-limits": createCountyLimits,
     "024-verified-figures": addVerifiedFigures,
+    "025-disclosures": addDisclosures,
 };

@@ -1,6 +1,6 @@
 import type { Notification } from "@mortgage/core/api/notifications";
 import { sharedTitle } from "@mortgage/core/conditions/rules";
-import type { Reader } from "@mortgage/core/loan/events/rule";
+import { noticeFor, type Reader } from "@mortgage/core/loan/events/rule";
 import { ruleOf } from "@mortgage/core/loan/events/table";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { UserRow } from "../accounts/tables";
@@ -36,7 +36,7 @@ function worded(services: Services, row: Stored): Entry {
     const condition = conditionWords
         ? { ...services.cipher.open<{ title: string }>(conditionWords, refId), personal }
         : undefined;
-    const { title, body = "" } = ruleOf(eventType).notifies!.to[row.part ?? "named"]!(
+    const { title, body = "" } = noticeFor(ruleOf(eventType).notifies!.to, row.part ?? "named")!(
         dataOf(services, { id: eventId, sealed }),
         { borrowerName: row.borrowerName ?? "", sharedTitle: sharedTitle(condition) },
     );

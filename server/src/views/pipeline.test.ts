@@ -1,5 +1,5 @@
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
-import { addBusinessDays } from "@mortgage/core/loan/deadlines";
+import { daysAfter, openOn, USUAL_OPEN_DAYS } from "@mortgage/core/loan/clocks/businessDays";
 import { DAY, shiftDay } from "@mortgage/core/time/days";
 import { describe, expect, test } from "vitest";
 import { pdfOf } from "../../test/documents";
@@ -108,7 +108,10 @@ test("the Loan Estimate's clock starts when an address is added, and stops when 
     const payload = sampleApplication().property;
     await officer.call("POST /loans/:id/amendments", { params, body: { step: 1, payload } });
     const { loan } = await overview();
-    expect(loan).toMatchObject({ estimateDue: addBusinessDays(loan.today, 3), decisionDue });
+    expect(loan).toMatchObject({
+        estimateDue: daysAfter(loan.today, 3, openOn(USUAL_OPEN_DAYS)),
+        decisionDue,
+    });
 
     const sent = await officer.call("POST /loans/:id/estimate-sent", { params });
     await server.advance(DAY);

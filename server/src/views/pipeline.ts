@@ -2,7 +2,7 @@ import { PAGE_SIZE } from "@mortgage/core/api/fields";
 import type { PipelineLoan } from "@mortgage/core/api/pipeline";
 import { formatAddress } from "@mortgage/core/loan/application/applicants";
 import { qualify } from "@mortgage/core/loan/qualifying/qualify";
-import { deadlinesOf } from "@mortgage/core/loan/deadlines";
+import { deadlinesOf } from "@mortgage/core/loan/clocks/deadlines";
 import {
     MOST_COUNTED,
     needsOf,
@@ -28,11 +28,11 @@ import { mapPage, toPage } from "../platform/database/paging";
 import type { Tables } from "../platform/database/types";
 
 async function presenter(ctx: Ctx): Promise<(row: LoanRecord) => PipelineLoan> {
-    const { timeZone } = await loadLender(ctx.db);
-    const today = dayOf(ctx.now(), timeZone);
+    const lender = await loadLender(ctx.db);
+    const today = dayOf(ctx.now(), lender.timeZone);
     return (row) => ({
         ...presentLoan(ctx, row),
-        ...deadlinesOf(row, timeZone),
+        ...deadlinesOf(row, lender),
         today,
         needs: needsOf(row),
         estimateMarkedAt: row.estimateMarkedAt,

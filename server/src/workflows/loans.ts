@@ -11,7 +11,7 @@ import { startDraft } from "./start";
 
 async function markEstimate(tx: UserTx, loanId: string, sent: boolean): Promise<Loan> {
     const loan = await openLoanToChange(tx, loanId, "manage");
-    if (sent ? !loan.estimateSentAt : loan.estimateMarkedAt) {
+    if (sent ? !loan.estimateGiven : loan.estimateMarkedAt) {
         await updateLoan(tx, loan, { estimateMarkedAt: sent ? tx.now() : null });
         const { files } = await paperworkOf(tx.db, loan.id);
         const isUploaded = files.some(({ notice }) => notice === "loan_estimate");

@@ -1,10 +1,12 @@
+import { waitsOf } from "@mortgage/core/loan/clocks/waits";
 import { blockersOf, unclearedConditions } from "@mortgage/core/loan/needs";
 import { isFinal, officerMoves, STATUS_NAMES, type LoanStatus } from "@mortgage/core/loan/status";
+import { timelineFactsOf } from "../closing/timeline";
 import { recordDenial } from "../denials";
 import type { UserTx } from "../http/call";
 import { voidLetters } from "../letters/voiding";
 import { recordEvent } from "../loan/events";
-import { updateLoan, type LoanRecord } from "../loan/store";
+import { borrowersOf, updateLoan, type LoanRecord } from "../loan/store";
 import { followStatus } from "../milestones/store";
 import { conflict, invalidField } from "../platform/errors";
 
@@ -25,6 +27,11 @@ function checkMove(loan: LoanRecord, status: LoanStatus): void {
         );
 }
 
+async function checkWaits(tx: UserTx, loan: LoanRecord): Promise<void> {
+    const waits = waitsOf(await timelineFactsOf(tx, loan), borrowersOf(loan));
+    if (waits.length > 0) throw conflict("waiting_period", waits.join(" "));
+}
+
 export async function moveLoan(
     tx: UserTx,
     loan: LoanRecord,
@@ -32,6 +39,7 @@ export async function moveLoan(
     reasons?: string[],
 ): Promise<void> {
     checkMove(loan, status);
+    if (status === "closed") await checkWaits(tx, loan);
     if (status === "denied") {
         if (!reasons) throw invalidField("reasons", "Give at least one reason for the denial.");
         await recordDenial(tx, loan, reasons);

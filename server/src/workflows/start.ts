@@ -22,7 +22,12 @@ export async function startDraft(tx: UserTx): Promise<LoanRecord> {
         .insertInto("loans")
         .values({
             ...{ id, version: 0, lastEventId: id, borrowerName: borrower.name, status: "draft" },
-            ...{ purpose: "purchase", program: "conventional30", limitsLapsed: 0 },
+            ...{
+                purpose: "purchase",
+                program: "conventional30",
+                limitsLapsed: 0,
+                estimateGiven: 0,
+            },
             ...{ openConditions: 0, submittedConditions: 0, clearedConditions: 0 },
             ...{ waitingFiles: 0, requestedLetters: 0, createdAt: tx.now(), updatedAt: tx.now() },
         })

@@ -27,9 +27,11 @@ import { Refusal } from "../platform/errors";
 /** What the loan's own row says of the application. */
 export function loanTerms(application: Application): Partial<LoanRow> {
     const { purpose, program } = application.property;
+    const { borrower, coBorrower } = application.people;
     const { amount, price, downPayment } = loanFigures(application);
     return {
-        borrowerName: shortName(application.people.borrower),
+        borrowerName: shortName(borrower),
+        coBorrowerName: coBorrower ? shortName(coBorrower) : null,
         purpose,
         program,
         amountCents: toCents(amount),

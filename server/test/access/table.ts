@@ -1,5 +1,6 @@
 import accounts from "./accounts";
 import application from "./application";
+import closing from "./closing";
 import conditions from "./conditions";
 import deletion from "./deletion";
 import documents from "./documents";
@@ -24,6 +25,7 @@ export const ACCESS_TABLE: AccessCases = {
     ...milestones,
     ...conditions,
     ...documents,
+    ...closing,
     ...letters,
     ...partners,
     ...scenarios,

@@ -68,6 +68,8 @@ export interface Loan {
     composers: Map<User, string[]>;
     limits?: { maxPrice: number; setOnDay: number; lapsed: boolean };
     estimateMarked: boolean;
+    /** Disclosures handed to every borrower, long ago. */
+    paper: { kind: string; sendingId: string }[];
 }
 
 export const isDraft = (loan: Loan): boolean => loan.status === "draft";

@@ -32,6 +32,7 @@ const loan: Step<Loan> = (old, userId) => {
     return {
         ...old,
         rights: rightsOf(userId, { status: old.status, members }),
+        ...{ coBorrowerId: null, coBorrowerName: null, closingDate: null, financingDate: null },
         waitingFiles: old.submittedConditions,
         finishedAt: isFinal(old.status) ? old.updatedAt : null,
     };

@@ -18,6 +18,11 @@ export type Reader = Part | "named";
 
 export type Notices<Data> = Partial<Record<Reader, (data: Data, present: Present) => Wording>>;
 
+/** A co-borrower is told what the borrower is, unless the rule has words of their own. */
+export function noticeFor<Data>(to: Notices<Data>, reader: Reader): Notices<Data>[Reader] {
+    return reader === "coBorrower" ? (to.coBorrower ?? to.borrower) : to[reader];
+}
+
 export interface EventRule<Data> {
     /** On a loan, the right that it takes to learn of it. */
     seenBy?: Right;

@@ -1,3 +1,4 @@
+import { CLOSING_EVENTS } from "./closing";
 import { GENERAL_EVENTS } from "./general";
 import { LETTER_EVENTS } from "./letters";
 import { PAPERWORK_EVENTS } from "./paperwork";
@@ -13,6 +14,7 @@ const EVENTS = {
     ...PROGRESS_EVENTS,
     ...PAPERWORK_EVENTS,
     ...LETTER_EVENTS,
+    ...CLOSING_EVENTS,
     ...PEOPLE_EVENTS,
     ...GENERAL_EVENTS,
 };

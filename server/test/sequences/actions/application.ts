@@ -38,7 +38,7 @@ export default {
         const [officer, { agent }] = [walk.userWithId(officerId), borrower];
         const loan: Loan = {
             ...{ id, label: `loan${walk.loans.length + 1}`, status: "draft", shared: false },
-            ...{ borrower, officer, agent, estimateMarked: false, composers: new Map() },
+            ...{ borrower, officer, agent, estimateMarked: false, paper: [], composers: new Map() },
             ...{ conditions: [], deliveries: [], files: [], messages: [] },
             everyone: new Set([borrower, officer, ...(agent ? [agent] : [])]),
         };

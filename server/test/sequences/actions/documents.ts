@@ -119,7 +119,7 @@ export default {
     }),
 
     "send a notice": action(1.5, "POST /documents", async (walk) => {
-        const loan = walk.pickLoan(isUnderway);
+        const loan = walk.pickLoan((each) => isUnderway(each) && each.paper.length < 2);
         const delivery = newDelivery(walk, { uploader: loan.officer, size: 1 });
         await sendPart(walk, loan, delivery, [], walk.pick(["loan_estimate", "other"] as const));
     }),

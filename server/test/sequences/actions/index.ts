@@ -2,6 +2,7 @@ import type { RouteKey } from "@mortgage/core/api/routes";
 import type { Actions } from "../walk";
 import accounts from "./accounts";
 import application from "./application";
+import closing from "./closing";
 import conditions from "./conditions";
 import documents from "./documents";
 import letters from "./letters";
@@ -15,7 +16,7 @@ import tools from "./tools";
 /** An action makes one valid change through the real routes, and the same change to the model. */
 export const ACTIONS: Actions = {
     ...{ ...accounts, ...people, ...application, ...loans, ...milestones, ...conditions },
-    ...{ ...documents, ...letters, ...messages, ...tools, ...time },
+    ...{ ...documents, ...closing, ...letters, ...messages, ...tools, ...time },
 };
 
 /** The routes that have no action and no screen, and why. */

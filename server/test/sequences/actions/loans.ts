@@ -16,9 +16,14 @@ export default {
             loan.officer,
             "PATCH /loans/:id",
             { loan, body: { status } },
-            ["conditions_uncleared", "files_waiting"],
+            ["conditions_uncleared", "files_waiting", "waiting_period"],
         );
-        expect(!moved, "a move is refused when something blocks it, and only then").toBe(isBlocked);
+        const onPaper = loan.paper.map(({ kind }) => kind);
+        const isUndisclosed = status === "closed" && !onPaper.includes("closing_disclosure");
+        const mayWait =
+            status === "closed" && (onPaper.length < 2 || loan.files.some(({ notice }) => notice));
+        if (isBlocked || isUndisclosed) expect(moved, "a blocked move is refused").toBeFalsy();
+        else if (!mayWait) expect(moved, "a move that nothing blocks is made").toBeTruthy();
         if (moved) loan.status = status;
     }),
 
@@ -48,7 +53,10 @@ export default {
 
     "mark the Loan Estimate as sent": action(1, "POST /loans/:id/estimate-sent", async (walk) => {
         const loan = walk.pickLoan(
-            (each) => isUnderway(each) && !each.files.some(({ notice }) => notice),
+            (each) =>
+                isUnderway(each) &&
+                !each.files.some(({ notice }) => notice) &&
+                each.paper.length === 0,
         );
         await walk.send(loan.officer, "POST /loans/:id/estimate-sent", { loan });
         loan.estimateMarked = true;

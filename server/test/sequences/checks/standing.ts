@@ -27,7 +27,9 @@ export function checkStanding(walk: Walk, screens: Screens): void {
         });
         expect(shown.finishedAt !== null, `${where} has a last day`).toBe(isFinished(loan));
         expect(shown.estimateSentAt !== null, `${where} has its Loan Estimate`).toBe(
-            loan.estimateMarked || loan.files.some(({ notice }) => notice === "loan_estimate"),
+            loan.estimateMarked ||
+                loan.paper.some(({ kind }) => kind === "loan_estimate") ||
+                loan.files.some(({ notice }) => notice === "loan_estimate"),
         );
         if (loan.status === "closed")
             expect([waitingFiles, count("cleared")], where).toEqual([0, conditions.length]);

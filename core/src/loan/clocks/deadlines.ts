@@ -1,0 +1,40 @@
+import { dayOf, shiftDay, type Day } from "../../time/days";
+import { isFinal, type LoanStatus } from "../status";
+import { daysAfter, openOn, USUAL_OPEN_DAYS, type OpenDays } from "./businessDays";
+
+export const ESTIMATE_OPEN_DAYS = 3;
+const DECISION_DAYS = 30;
+
+export interface LenderCalendar {
+    timeZone: string;
+    openDays?: OpenDays;
+}
+
+/** What a loan's own row says of its clocks, so that a list needs nothing else. */
+export interface Clocks {
+    status: LoanStatus;
+    submittedAt: string | null;
+    estimateClockAt: string | null;
+    /** A borrower has been given the Loan Estimate in a way that counts. */
+    estimateGiven: 0 | 1;
+}
+
+/** Each is null once it is met, or while its clock has not started. */
+export interface Deadlines {
+    estimateDue: Day | null;
+    decisionDue: Day | null;
+}
+
+export function deadlinesOf(loan: Clocks, lender: LenderCalendar): Deadlines {
+    const { status, submittedAt, estimateClockAt, estimateGiven } = loan;
+    const { timeZone, openDays = USUAL_OPEN_DAYS } = lender;
+    const undecided = status === "submitted" || status === "processing";
+    return {
+        estimateDue:
+            estimateClockAt && !estimateGiven && !isFinal(status)
+                ? daysAfter(dayOf(estimateClockAt, timeZone), ESTIMATE_OPEN_DAYS, openOn(openDays))
+                : null,
+        decisionDue:
+            submittedAt && undecided ? shiftDay(dayOf(submittedAt, timeZone), DECISION_DAYS) : null,
+    };
+}

@@ -1,0 +1,72 @@
+import { NOTICE_NAMES } from "../../documents/kinds";
+import { formatDay, type Day } from "../../time/days";
+import type { DisclosureKind } from "../clocks/disclosures";
+import { rule, type Wording } from "./rule";
+
+interface Recorded {
+    kind: DisclosureKind;
+    by: "hand" | "mail";
+    sentOn: Day;
+    names: string[];
+}
+
+export interface LoanDates {
+    closingDate?: Day | null;
+    financingDate?: Day | null;
+}
+
+function givenWords({ kind, by, sentOn, names }: Recorded): string {
+    const how = by === "hand" ? "handed" : "mailed";
+    return `${NOTICE_NAMES[kind]} was ${how} to ${names.join(" and ")} on ${formatDay(sentOn)}`;
+}
+
+function movedWords({ closingDate, financingDate }: LoanDates): string {
+    const moves = { "Closing date": closingDate, "Financing deadline": financingDate };
+    return Object.entries(moves)
+        .filter(([, day]) => day !== undefined)
+        .map(([name, day]) => `${name}: ${day ? formatDay(day) : "none"}`)
+        .join(". ");
+}
+
+function moved(dates: LoanDates): Wording {
+    return { title: "The loan's dates changed", body: movedWords(dates) };
+}
+
+export const CLOSING_EVENTS = {
+    disclosureRecorded: rule<Recorded>({
+        seenBy: "finances",
+        stale: ["loan"],
+        history: (data) => `Recorded that the ${givenWords(data)}`,
+        notifies: {
+            as: "milestone",
+            to: { borrower: (data) => ({ title: `The ${givenWords(data)}` }) },
+        },
+    }),
+    disclosureUnrecorded: rule<{ kind: DisclosureKind }>({
+        seenBy: "finances",
+        stale: ["loan"],
+        history: ({ kind }) => `Took back the record that a ${NOTICE_NAMES[kind]} was given`,
+        notifies: {
+            as: "milestone",
+            to: {
+                borrower: ({ kind }) => ({
+                    title: `The ${NOTICE_NAMES[kind]}'s record was corrected`,
+                }),
+            },
+        },
+    }),
+    datesMoved: rule<LoanDates>({
+        stale: ["loan"],
+        history: movedWords,
+        notifies: {
+            as: "milestone",
+            to: {
+                borrower: moved,
+                agent: (dates, { borrowerName }) => ({
+                    ...moved(dates),
+                    title: `${borrowerName}'s dates changed`,
+                }),
+            },
+        },
+    }),
+};

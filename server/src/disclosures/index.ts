@@ -1,0 +1,60 @@
+import type { Received } from "@mortgage/core/api/routes";
+import { receivedOn } from "@mortgage/core/loan/clocks/disclosures";
+import { lenderToday } from "../accounts/lender";
+import type { Area, UserTx } from "../http/call";
+import { openLoan, openLoanToChange } from "../loan/access";
+import { recordEvent } from "../loan/events";
+import { borrowersOf, type LoanRecord } from "../loan/store";
+import { invalidField, notFound } from "../platform/errors";
+import { newId } from "../platform/ids";
+import { disclosuresOf, giveDisclosure } from "./store";
+
+type Outside = Received<"POST /loans/:id/disclosures", "body">;
+
+async function record(tx: UserTx, loan: LoanRecord, { who, ...given }: Outside): Promise<string> {
+    const { kind, by, sentOn } = given;
+    if (sentOn > (await lenderToday(tx)))
+        throw invalidField("sentOn", "That day has not come yet. Record it once it is given.");
+    const to = borrowersOf(loan).filter((each) => !who || each.who === who);
+    if (to.length === 0) throw invalidField("who", "This loan has no co-borrower.");
+    const sendingId = newId();
+    const [whom, names] = [to.map((each) => each.who), to.map(({ name }) => name)];
+    await giveDisclosure(tx, loan, whom, { ...given, sendingId });
+    await recordEvent(
+        tx,
+        loan,
+        "disclosureRecorded",
+        { kind, by, sentOn, names },
+        { refId: sendingId },
+    );
+    return sendingId;
+}
+
+export const disclosuresArea: Area = {
+    routes(api) {
+        api.on("GET /loans/:id/disclosures", async (ctx, { params }) => {
+            const loan = await openLoan(ctx, params.id, "finances");
+            const given = await disclosuresOf(ctx.db, loan.id);
+            const items = given.map((each) => ({ ...each, receivedOn: receivedOn(each) }));
+            return { items, nextCursor: null };
+        });
+
+        api.on("POST /loans/:id/disclosures", async (tx, { params, body }) => ({
+            sendingId: await record(tx, await openLoanToChange(tx, params.id, "manage"), body),
+        }));
+
+        api.on("DELETE /loans/:id/disclosures/:sendingId", async (tx, { params }) => {
+            const loan = await openLoanToChange(tx, params.id, "manage");
+            const [gone] = await tx.db
+                .deleteFrom("disclosures")
+                .where("loanId", "=", loan.id)
+                .where("sendingId", "=", params.sendingId)
+                .where("documentId", "is", null)
+                .returning("kind")
+                .execute();
+            if (!gone) throw notFound("record");
+            await recordEvent(tx, loan, "disclosureUnrecorded", gone, { refId: params.sendingId });
+            return { ok: true };
+        });
+    },
+};

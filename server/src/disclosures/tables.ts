@@ -1,0 +1,18 @@
+import type { GivenDisclosure } from "@mortgage/core/loan/clocks/disclosures";
+import type { Flag } from "../platform/database/types";
+
+/** One borrower's copy, from the moment that it counts as given. */
+export interface DisclosureRow extends Omit<GivenDisclosure, "restartsWait"> {
+    id: string;
+    loanId: string;
+    restartsWait: Flag;
+    /** For one that went through the app, which is also its `sendingId`. */
+    documentId: string | null;
+    createdAt: string;
+}
+
+declare module "../platform/database/types" {
+    interface Tables {
+        disclosures: DisclosureRow;
+    }
+}
