@@ -32,6 +32,12 @@ function project(platform, testMatch) {
         setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
         // Looking up a global is slow in Jest's sandbox, and the scanner does so for every pixel.
         sandboxInjectedGlobals: ["Math"],
+        // Time passes only while a test waits, so a slow machine sees what a fast one does.
+        fakeTimers: {
+            enableGlobally: true,
+            now: Date.parse("2027-01-10T17:00:00Z"),
+            doNotFake: ["nextTick", "queueMicrotask", "setImmediate", "clearImmediate"],
+        },
         setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     };
 }

@@ -19,6 +19,9 @@ jest.mock("expo-camera", () => ({
     Camera: { requestCameraPermissionsAsync: async () => ({ granted: true }) },
 }));
 
+// The server is real, and takes real time.
+jest.useRealTimers();
+
 const PATIENT = { timeout: 60_000, interval: 20 };
 const TEXT_HOLDERS = ["Text", "TextInput"];
 

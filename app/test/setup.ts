@@ -29,6 +29,9 @@ jest.mock("react-native/Libraries/ActionSheetIOS/ActionSheetIOS", () => ({
         ),
     },
 }));
+// Only the sheet uses it, and the gesture handler does without.
+jest.mock("react-native-reanimated", () => ({}));
+jest.mock("@/device/accessibility/reduceMotion", () => ({ isMotionReduced: () => true }));
 jest.mock("@gorhom/bottom-sheet", () => require("./nativeSheet"));
 jest.mock("react-native-keyboard-controller", () =>
     require("react-native-keyboard-controller/jest"),

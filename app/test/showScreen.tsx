@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { queryClient } from "@/data/api/cache";
 import { AppTheme } from "@/components/AppTheme";
 
-configure({ asyncUtilTimeout: 60_000 });
+configure({ asyncUtilTimeout: 10_000 });
 
 const Stack = createNativeStackNavigator();
 
@@ -25,12 +25,20 @@ export function showScreen(content: ReactElement) {
     );
 }
 
+/** Does something, and lets all that follows without a delay happen. */
+export async function settle(action: () => unknown = () => {}) {
+    await act(async () => {
+        void action();
+        await jest.advanceTimersByTimeAsync(0);
+    });
+}
+
 export async function press(name: string | RegExp, role = "button") {
     const control = await screen.findByRole(role, { name });
-    await act(async () => void fireEvent.press(control));
+    await settle(() => fireEvent.press(control));
 }
 
 export async function type(label: string, text: string) {
     const field = await screen.findByLabelText(label);
-    await act(async () => void fireEvent.changeText(field, text));
+    await settle(() => fireEvent.changeText(field, text));
 }

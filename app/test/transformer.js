@@ -1,4 +1,4 @@
-// Babel takes minutes over the libraries, so esbuild compiles those that only need to become CommonJS.
+// Babel takes minutes, so esbuild compiles the files that only need to become CommonJS.
 const { createHash } = require("node:crypto");
 const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require("node:fs");
 const path = require("node:path");
@@ -17,9 +17,10 @@ const TOOLS = digest(
 );
 
 function withEsbuild(source, file, platform) {
-    if (!file.includes("node_modules") || NEEDS_BABEL.test(source)) return undefined;
+    if (NEEDS_BABEL.test(source)) return undefined;
     try {
-        const { code } = transformSync(source, {
+        const { code, map } = transformSync(source, {
+            ...(!file.includes("node_modules") && { sourcefile: file, sourcemap: true }),
             loader: LOADERS[path.extname(file)] ?? "jsx",
             format: "cjs",
             jsx: "automatic",
@@ -27,7 +28,7 @@ function withEsbuild(source, file, platform) {
             supported: { "dynamic-import": false },
             tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
         });
-        return { code };
+        return { code, map: map || undefined };
     } catch {
         // Flow that does not say so.
         return undefined;

@@ -312,7 +312,8 @@ test("step 1 of a signed draft without the newer answers can be walked through, 
         for (let page = stillLooking ? 4 : 5; page > 0; page--) await press("Continue");
         await screen.findByText("Ready to submit");
         expect(answers().property).toEqual(sample.property);
-        await act(async () => stopApp());
+        screen.unmount();
+        stopApp();
     }
 });
 

@@ -174,6 +174,8 @@ describe("the application", () => {
         await press(/^Living expenses and credit/);
         await type(/^Credit score/, "705");
         await screen.findByText("Score 705");
+        // The details follow once typing has paused.
+        await act(() => jest.advanceTimersByTimeAsync(1000));
         await press(/^Can I afford this one/);
         await type("Home price", "250000");
         await press(/^FHA 30-year/);
