@@ -2,6 +2,7 @@ import { routes, type RouteKey } from "@mortgage/core/api/routes";
 import { expect, test } from "vitest";
 import type { Person } from "../../src/demo/caller";
 import { newTeam, serverForFile, type Team } from "../server";
+import type { AccessCases } from "./cases";
 import { ACCESS_TABLE } from "./table";
 
 const server = await serverForFile();
@@ -25,19 +26,42 @@ const CALLERS: Record<string, (team: Team) => Promise<Person> | Person | undefin
     officer: (team) => team.officer,
 };
 
+/** A new team, and a valid call of the route in it. */
+async function prepared(prepare: AccessCases[RouteKey]["prepare"], who: string) {
+    const team = await newTeam(server);
+    const caller = await CALLERS[who](team);
+    let suitsAnyCaller = true;
+    const input = await prepare?.({
+        ...team,
+        server,
+        get caller() {
+            suitsAnyCaller = false;
+            return caller;
+        },
+    });
+    return { team, caller, input, suitsAnyCaller };
+}
+
+// Refusals and reads change nothing, so refusals go first and a call is prepared anew only after a write.
 test.each(Object.entries(ACCESS_TABLE))(
     "%s",
     async (key, { prepare, stranger, nobody = 401, ...own }) => {
         const strangers = Array.isArray(stranger) ? stranger : [stranger, stranger, stranger];
-        const wanted = [nobody, ...strangers, own.borrower, own.agent, own.officer];
-        for (const [index, [who, pick]] of Object.entries(CALLERS).entries()) {
-            const team = await newTeam(server);
-            const caller = await pick(team);
-            const input = await prepare?.({ ...team, server, caller });
-            const reply = await (caller ?? server.nobody).attempt(key as RouteKey, input as never);
-            expect
-                .soft(reply.statusCode, `${who}: ${reply.body.slice(0, 200)}`)
-                .toBe(wanted[index]);
+        const statuses = [nobody, ...strangers, own.borrower, own.agent, own.officer];
+        const tries = Object.keys(CALLERS)
+            .map((who, index) => ({ who, wanted: statuses[index] }))
+            .sort((a, b) => b.wanted - a.wanted);
+        let unused: Awaited<ReturnType<typeof prepared>> | undefined;
+        for (const { who, wanted } of tries) {
+            const call = unused ?? (await prepared(prepare, who));
+            const caller = unused ? await CALLERS[who](call.team) : call.caller;
+            const { statusCode, body } = await (caller ?? server.nobody).attempt(
+                key as RouteKey,
+                call.input as never,
+            );
+            expect.soft(statusCode, `${who}: ${body.slice(0, 200)}`).toBe(wanted);
+            const wrote = statusCode < 400 && !key.startsWith("GET");
+            unused = call.suitsAnyCaller && !wrote ? call : undefined;
         }
     },
 );

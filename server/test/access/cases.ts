@@ -2,7 +2,7 @@ import type { RouteKey } from "@mortgage/core/api/routes";
 import type { CallInput, Person } from "../../src/demo/caller";
 import type { Team, TestServer } from "../server";
 
-/** A team made for one try, with no loan yet, and who is about to call. */
+/** A new team with no loan yet, and who is about to call. A row that reads `caller` is prepared for each. */
 export type World = Team & { server: TestServer; caller: Person | undefined };
 
 export interface Statuses {
