@@ -5,6 +5,7 @@ import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { availableParallelism } from "node:os";
 import { text } from "node:stream/consumers";
+import { describeFailures } from "./failures.js";
 import { ROOT, run } from "./run.js";
 
 run("node scripts/ready.js");
@@ -42,7 +43,7 @@ const CHECKS = [
 /**
  * Prints the script's output whole when it ends.
  * @param {string} script
- * @returns {Promise<boolean>} Whether it passed.
+ * @returns {Promise<{ script: string, passed: boolean, output: string }>}
  */
 async function check(script) {
     const began = Date.now();
@@ -58,15 +59,15 @@ async function check(script) {
     const [output, [status]] = await Promise.all([text(child.stdout), once(child, "close")]);
     const seconds = Math.round((Date.now() - began) / 1000);
     console.log(`${output}\n${script} ${status === 0 ? "passed" : "failed"} in ${seconds} s`);
-    return status === 0;
+    return { script, passed: status === 0, output };
 }
 
 console.log("Running lint, types, the phone bundles and the tests. This takes some minutes.");
 // One more than there are cores, since each spends part of its time waiting.
 const limit = pLimit(cores + 1);
-const passed = await Promise.all(CHECKS.map((script) => limit(check, script)));
-const failed = CHECKS.filter((_, index) => !passed[index]);
+const results = await Promise.all(CHECKS.map((script) => limit(check, script)));
+const failed = results.filter(({ passed }) => !passed);
 if (failed.length > 0) {
-    console.error(`Failed: ${failed.join(", ")}`);
+    console.log(describeFailures(failed));
     process.exitCode = 1;
 }
