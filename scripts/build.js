@@ -9,6 +9,8 @@ import { METRO_WORKERS, ROOT, run, whenChanged } from "./run.js";
 const only = process.argv[2];
 const DIST = path.join(ROOT, "dist");
 const COMMON = ["core/src", "package-lock.json", "scripts/build.js"];
+/** Node loads these several times faster as one file than as their hundreds. */
+const BUNDLED = ["date-fns", "kysely", "pdf-lib", "zod"];
 const APP = [
     "src",
     "assets",
@@ -73,7 +75,8 @@ if (only !== "web") {
             target: "node20",
             format: "esm",
             splitting: true,
-            external: Object.keys(dependencies),
+            mainFields: ["module", "main"],
+            external: Object.keys(dependencies).filter((name) => !BUNDLED.includes(name)),
         });
     });
 }

@@ -1,5 +1,4 @@
 import type { HomeType } from "@mortgage/core/listings/search";
-import sharp from "sharp";
 import { notFound } from "../platform/errors";
 
 export const DRAWINGS = 24;
@@ -116,9 +115,11 @@ export function drawing(number: number): Promise<Buffer> {
     if (!Number.isInteger(number) || number < 0 || number >= DRAWINGS) throw notFound("drawing");
     const picture =
         drawn.get(number) ??
-        sharp(Buffer.from(scene(number)))
-            .jpeg({ quality: 88 })
-            .toBuffer();
+        import("sharp").then(({ default: sharp }) =>
+            sharp(Buffer.from(scene(number)))
+                .jpeg({ quality: 88 })
+                .toBuffer(),
+        );
     drawn.set(number, picture);
     return picture;
 }

@@ -1,7 +1,6 @@
 import { mkdir, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { DAY, MINUTE, SECOND } from "@mortgage/core/time/days";
-import nodemailer from "nodemailer";
 import pLimit from "p-limit";
 import { waitIsOver } from "./database/waits";
 import { codeOf, loggable } from "./errors";
@@ -40,6 +39,7 @@ export function outboxFolder(settings: Settings): string {
 }
 
 async function deliver({ settings, publicUrl }: Services, id: string, mail: Mail): Promise<void> {
+    const { default: nodemailer } = await import("nodemailer");
     const host = new URL(publicUrl()).hostname;
     const message = {
         ...mail,
