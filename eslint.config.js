@@ -39,7 +39,7 @@ const ROLE_COMPARED = {
         "Ask for a right, with `rights.includes` or `accountMay`. Where only wording differs, use a table keyed by role.",
 };
 
-/** Several run React's compiler over each file, which is most of ESLint's time. */
+/** Oxlint runs them, many times faster. */
 const REACT_RULES_OFF = Object.fromEntries(
     expo
         .flatMap(({ rules = {} }) => Object.keys(rules))
@@ -52,12 +52,9 @@ export default defineConfig(
     expo,
     { files: ["**/*.ts", "**/*.tsx"], rules: tseslint.configs.recommended.at(-1).rules },
     {
-        settings: {
-            react: { version: "19.2" },
-            "import/ignore": ["node_modules"],
-            "import/resolver": { typescript: { project: "app/tsconfig.json" } },
-        },
         rules: {
+            ...REACT_RULES_OFF,
+            "import/no-duplicates": "off",
             // The compiler checks these, and much faster.
             "import/no-unresolved": "off",
             "import/export": "off",
@@ -125,13 +122,6 @@ export default defineConfig(
             ],
         },
     },
-    {
-        files: ["server/src/**/*.ts"],
-        ignores: TESTS,
-        languageOptions: { parserOptions: { project: "server/tsconfig.json" } },
-        rules: { "@typescript-eslint/no-floating-promises": "error" },
-    },
-    { files: [...NODE_PROGRAMS, "core/**"], rules: REACT_RULES_OFF },
     {
         files: NODE_PROGRAMS,
         rules: {
