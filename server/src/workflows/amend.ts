@@ -4,9 +4,15 @@ import type { Received } from "@mortgage/core/api/routes";
 import { amendmentProblems, withAmendedStep } from "@mortgage/core/loan/application/amendment";
 import { undoesApproval } from "@mortgage/core/loan/qualifying/approvalBasis";
 import { verifiedAfter } from "@mortgage/core/loan/qualifying/verified";
-import { amendedChanges } from "@mortgage/core/loan/application/changes";
+import { amendedChanges, findChanges } from "@mortgage/core/loan/application/changes";
 import { finishDraft } from "@mortgage/core/loan/application/applicable";
-import { draftFrom, STEP_KEYS } from "@mortgage/core/loan/application/steps";
+import {
+    type ApplicationDraft,
+    draftFrom,
+    type Step,
+    STEP_KEYS,
+    STEPS,
+} from "@mortgage/core/loan/application/steps";
 import { lenderToday } from "../accounts/lender";
 import { unmask } from "../application/masking";
 import { readPayload, stepChanged } from "../application/steps";
@@ -27,21 +33,24 @@ import { loanTerms } from "./submit";
 
 type Correction = Received<"POST /loans/:id/amendments", "body">;
 
-async function amend(tx: UserTx, loan: LoanRecord, correction: Correction): Promise<Amendment> {
-    const { step, baseRevision, note } = correction;
+/**
+ * Replaces a submitted application, in any number of steps, as one recorded amendment. Conditions,
+ * limits, verified figures and the estimate's clock follow. Null if no answer differs.
+ * The caller checks the answers first, and calls `issueCovered` once the transaction has committed.
+ */
+export async function amendApplication(
+    tx: UserTx,
+    loan: LoanRecord,
+    draft: ApplicationDraft,
+    { note = "", step: named }: { note?: string; step?: Step } = {},
+): Promise<Amendment | null> {
     const steps = await readSteps(tx, loan.id);
-    const stored = steps[step - 1];
-    if (baseRevision !== undefined && baseRevision !== stored.revision) throw stepChanged();
-
     const before = finishDraft(draftFrom(steps));
-    const sent = readPayload(step, correction, stored);
-    const draft = withAmendedStep(before, step, step === 2 ? unmask(sent, stored.payload) : sent);
-    const problems = amendmentProblems(before, step, draft, await lenderToday(tx));
-    const [problem] = Object.values(problems);
-    if (problem) throw new Refusal(400, "invalid", problem, problems);
     const application = finishDraft(draft);
+    const changed = STEPS.find((each) => findChanges(each, before, application).length > 0);
+    if (!changed) return null;
+    const step = named ?? changed;
     const changes = amendedChanges(step, before, application);
-    if (changes.length === 0) throw new Refusal(400, "unchanged", "Nothing has been changed.");
 
     const { bands } = await loadRules(tx, loan);
     for (const saved of steps) {
@@ -76,10 +85,31 @@ async function amend(tx: UserTx, loan: LoanRecord, correction: Correction): Prom
     return amendment;
 }
 
+async function correctStep(
+    tx: UserTx,
+    loan: LoanRecord,
+    correction: Correction,
+): Promise<Amendment> {
+    const { step, baseRevision, note } = correction;
+    const steps = await readSteps(tx, loan.id);
+    const stored = steps[step - 1];
+    if (baseRevision !== undefined && baseRevision !== stored.revision) throw stepChanged();
+
+    const before = finishDraft(draftFrom(steps));
+    const sent = readPayload(step, correction, stored);
+    const draft = withAmendedStep(before, step, step === 2 ? unmask(sent, stored.payload) : sent);
+    const problems = amendmentProblems(before, step, draft, await lenderToday(tx));
+    const [problem] = Object.values(problems);
+    if (problem) throw new Refusal(400, "invalid", problem, problems);
+    const amendment = await amendApplication(tx, loan, draft, { note, step });
+    if (!amendment) throw new Refusal(400, "unchanged", "Nothing has been changed.");
+    return amendment;
+}
+
 export function amendRoute(api: Api): void {
     api.staged("POST /loans/:id/amendments", async (ctx, { params, body, commit }) => {
         const amendment = await commit(async (tx) =>
-            amend(tx, await openLoanToChange(tx, params.id, "manage"), body),
+            correctStep(tx, await openLoanToChange(tx, params.id, "manage"), body),
         );
         await issueCovered(ctx, params.id);
         return amendment;
