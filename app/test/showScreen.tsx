@@ -26,11 +26,16 @@ export function showScreen(content: ReactElement) {
 }
 
 /** Does something, and lets all that follows without a delay happen. */
-export async function settle(action: () => unknown = () => {}) {
+async function settle(action: () => unknown) {
     await act(async () => {
         void action();
         await jest.advanceTimersByTimeAsync(0);
     });
+}
+
+/** Lets time pass. It goes in steps, since React draws only at the end of an `act`. */
+export async function pause(ms = 1000) {
+    for (let left = ms; left > 0; left -= 50) await act(() => jest.advanceTimersByTimeAsync(50));
 }
 
 export async function press(name: string | RegExp, role = "button") {

@@ -17,7 +17,7 @@ import { saveStep } from "@/features/application/storage/sync";
 import { navigate } from "@/navigation/navigate";
 import { fakeServer, signInAs, stopApp, testUser } from "../../../../test/fakeServer";
 import { setConnected } from "../../../../test/phone";
-import { press, showScreen, type } from "../../../../test/showScreen";
+import { pause, press, showScreen, type } from "../../../../test/showScreen";
 import AffordabilityScreen from "./AffordabilityScreen";
 import { gistOf, headlineOf, verdictOn } from "./wording";
 
@@ -175,7 +175,7 @@ describe("the application", () => {
         await type(/^Credit score/, "705");
         await screen.findByText("Score 705");
         // The details follow once typing has paused.
-        await act(() => jest.advanceTimersByTimeAsync(1000));
+        await pause();
         await press(/^Can I afford this one/);
         await type("Home price", "250000");
         await press(/^FHA 30-year/);
