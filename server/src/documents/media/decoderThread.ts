@@ -3,12 +3,13 @@ import type { FileProblem } from "@mortgage/core/documents/limits";
 import sharp from "sharp";
 import { Refusal } from "../../platform/errors";
 import { canCopyPages, joinPdf } from "./join";
+import { appendPages } from "./pdfium";
 import { pictureOf } from "./picture";
 import { prepare, shrinkPhoto } from "./prepare";
 
 export type Answer = { value: unknown; problem?: undefined } | { problem: FileProblem };
 
-const TASKS = { prepare, shrinkPhoto, pictureOf, canCopyPages, joinPdf };
+const TASKS = { prepare, shrinkPhoto, pictureOf, canCopyPages, joinPdf, appendPages };
 export type Tasks = typeof TASKS;
 
 // Its cache would hold borrowers' pages in memory for no gain.

@@ -9,7 +9,9 @@ import { refuseFile } from "./refusal";
 const ERRORS_OF_A_LOCK = [4, 5];
 const WITH_ANNOTATIONS = 0x01;
 const RED_FIRST = 0x10;
+const NO_FORM = 0;
 const DYNAMIC_XFA = 2;
+const WITHOUT_LOCK = 3;
 const WHITE = 0xffffffff;
 
 const api = await init({});
@@ -33,10 +35,10 @@ function withPdf<Result>(bytes: Uint8Array, use: (pdf: number) => Result): Resul
     }
 }
 
-/** It has no object streams, so its dictionaries can be read though it is locked against editing. */
+/** It is no longer locked against editing, so that pdf-lib can read it. */
 function savedCopy(pdf: number): Uint8Array {
     const writer = api.PDFiumExt_OpenFileWriter();
-    api.PDFiumExt_SaveAsCopy(pdf, writer);
+    if (!api.FPDF_SaveAsCopy(pdf, writer, WITHOUT_LOCK)) throw refuseFile("file_damaged");
     const size = api.PDFiumExt_GetFileWriterSize(writer);
     const at = malloc(size);
     api.PDFiumExt_GetFileWriterData(writer, at, size);
@@ -57,8 +59,7 @@ export async function countPages(bytes: Uint8Array): Promise<number> {
     });
     if (withFiles) {
         const { PDFDocument, PDFName } = await import("pdf-lib");
-        const options = { ignoreEncryption: true, updateMetadata: false };
-        const { catalog } = await PDFDocument.load(withFiles, options);
+        const { catalog } = await PDFDocument.load(withFiles, { updateMetadata: false });
         if (catalog.has(PDFName.of("Collection"))) throw refuseFile("file_portfolio");
     }
     return pages;
@@ -90,4 +91,32 @@ export function drawPage(bytes: Uint8Array, index: number, fit: (points: Size) =
         api.PDFiumExt_CloseFormFillInfo(formInfo);
         return sharp(pixels, { raw: { width, height, channels: 4 } }).removeAlpha();
     });
+}
+
+/** Its answers can no longer be changed, and no reader draws it from XFA, which has only the old pages. */
+async function lockForm(bytes: Uint8Array): Promise<Uint8Array> {
+    const { PDFDocument, PDFName, PDFSignature } = await import("pdf-lib");
+    const pdf = await PDFDocument.load(bytes, { updateMetadata: false });
+    for (const field of pdf.getForm().getFields()) {
+        field.enableReadOnly();
+        // A certificate over the old bytes would now read as tampered with.
+        if (field instanceof PDFSignature) field.acroField.dict.delete(PDFName.of("V"));
+    }
+    pdf.catalog.delete(PDFName.of("Perms"));
+    return pdf.save({ updateFieldAppearances: false });
+}
+
+/** Adds to the document itself, whose pages thus keep their layers, turns and answers. */
+export async function appendPages(
+    bytes: Uint8Array,
+    more: Uint8Array,
+): Promise<{ bytes: Uint8Array; pages: number }> {
+    const { isForm, ...joined } = withPdf(bytes, (pdf) => {
+        const end = api.FPDF_GetPageCount(pdf);
+        if (!withPdf(more, (last) => api.FPDF_ImportPagesByIndex(pdf, last, 0, 0, end)))
+            throw refuseFile("file_damaged");
+        const isForm = api.FPDF_GetFormType(pdf) !== NO_FORM;
+        return { isForm, bytes: savedCopy(pdf), pages: api.FPDF_GetPageCount(pdf) };
+    });
+    return isForm ? { ...joined, bytes: await lockForm(joined.bytes) } : joined;
 }
