@@ -1,5 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
+import { colourFaults } from "./support/axe";
 import { doubleText } from "./support/checkScreen";
 import { findClipping } from "./support/clipping";
 import { field, tap } from "./support/controls";
@@ -37,6 +38,22 @@ test("the clipping check sees each kind of fault", async ({ page }) => {
         "breaks a word: $380,000",
         "no room to scroll: Squeezed",
     ]);
+});
+
+test("the contrast check judges a text that has passed again on other paint", async ({ page }) => {
+    const fine = `<p style="color: #555">Fine</p>`;
+    await page.setContent(fine);
+    expect(await colourFaults(page)).toEqual([]);
+    await page.setContent(`${fine}
+        <div style="background: #777"><p style="color: #555">On grey</p></div>
+        <div style="opacity: 0.4"><p style="color: #555">Faded</p></div>
+        <div style="position: relative">
+            <div style="position: absolute; inset: 0; z-index: -1; background: #333"></div>
+            <p style="color: #555">Underlaid</p>
+        </div>`);
+    const faults = ["On grey", "Faded", "Underlaid"].map((text) => expect.stringContaining(text));
+    expect(await colourFaults(page)).toEqual(faults);
+    expect(await colourFaults(page)).toEqual(faults);
 });
 
 test("text follows the browser's size, and errors and toasts are announced", async ({

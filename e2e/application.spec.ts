@@ -4,6 +4,7 @@ import { sampleApplication, type SampleKind } from "@mortgage/core/loan/applicat
 import { draftFrom } from "@mortgage/core/loan/application/steps";
 import type { Locator, Page } from "@playwright/test";
 import type { Person } from "./support/api";
+import { expectStored } from "./support/browser";
 import { button, field } from "./support/controls";
 import {
     checkScreen,
@@ -162,14 +163,14 @@ test("Acceptance check 2: a draft begun offline and killed in mid-field resumes 
 }) => {
     const borrower = await people.borrower();
     let page = await open(borrower);
+    await expect(page.getByText("No loan yet")).toBeVisible();
     await goOffline(page);
     await page.getByRole("button", { name: "Start application" }).click();
     await fillWizard(page, sampleFor(borrower), { steps: [1, 2] });
     await page.getByRole("button", { name: "Add a job" }).click();
     await page.getByLabel("Employer", { exact: true }).fill("Brightline Health");
     await page.getByLabel("Started", { exact: true }).pressSequentially("03/20");
-    // Each write is sealed afresh, so two equal readings mean that the last one has landed.
-    await expect.poll(async () => (await storedText(page)) === (await storedText(page))).toBe(true);
+    await expectStored(page, borrower, '"03/20"');
     await expect(page.getByTestId("sync-status")).toHaveText("Saved on this phone");
 
     page = await restartApp(page);
@@ -371,7 +372,7 @@ test("The officer reveals and corrects an SSN while another device amends that s
     await page.getByLabel("Social Security number").fill("512 44 8319");
     await hands.press("Review");
     await page.getByLabel("Note to the borrower").fill("Two digits were swapped.");
-    await page.waitForTimeout(300);
+    await expectStored(page, officer, "Two digits were swapped.");
     await page.reload();
     await expect(page.getByText("You began this amendment before the app closed")).toBeVisible();
     const { people: theirs } = sampleFor(borrower);

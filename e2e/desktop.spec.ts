@@ -24,6 +24,7 @@ test("on a desktop an officer works by keyboard and mouse, and Back and reload k
     await page.goForward();
 
     await tap(page, /^Milestones/);
+    await expect(page).toHaveURL(/milestones$/);
     await page.reload();
     await button(page, "Add milestone").press("Enter");
     const sheet = page.getByRole("dialog");
@@ -46,13 +47,16 @@ test("the browser's Back closes a sheet, then turns the wizard back a page", asy
     const page = await open(borrower, "", DESKTOP);
     const title = page.getByRole("heading", { level: 2 }).first();
     async function back() {
-        await page.evaluate(() => history.back());
+        const place = () => page.evaluate("navigation.currentEntry.index");
+        const before = await place();
+        await page.evaluate("navigation.back().committed.then(() => {})");
         // The app undoes the browser's step, and a second Back must not overtake that.
-        await page.waitForTimeout(300);
+        await expect.poll(place).toBe(before);
     }
     await tap(page, /^(Continue|Review and submit)/);
     await tap(page, "Edit Income");
     await tap(page, /Brightline Health/);
+    await expect(page.getByRole("dialog")).toBeVisible();
     await back();
     await expect(page.getByRole("dialog")).toBeHidden();
     await expect(page.getByRole("main").getByText("Step 3 of 6")).toBeVisible();

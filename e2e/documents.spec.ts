@@ -128,11 +128,12 @@ test("Acceptance check 7: a rejection reaches borrower and agent, and the condit
     await desk.getByLabel("Private note", { exact: true }).fill("It must show the new salary");
     await button(desk, "Reject file").click();
 
-    for (const page of [phone, agents]) {
-        await expect(
-            page.getByTestId("toast").filter({ hasText: "A document was rejected" }),
-        ).toContainText("Out of date");
-    }
+    // Together, since a toast goes by itself.
+    await Promise.all(
+        [phone, agents].map((page) =>
+            expect(page.getByTestId("toast")).toContainText(/A document was rejected.*Out of date/),
+        ),
+    );
     await expect(shown(desk, "Nothing left to review")).toBeVisible();
     await expect(button(phone, /^Pay stub/)).toContainText("Rejected: Out of date");
     await checkScreen(phone, "Conditions");

@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { readPdf } from "../server/test/pdf";
 import { button, confirm, proveAddress } from "./support/controls";
 import { checkScreen, expect, goOffline, goOnline, restartApp, test } from "./support/fixtures";
-import { decryptedText } from "./support/browser";
+import { decryptedText, expectStored } from "./support/browser";
 import { freshEmail, makeLoan, type People } from "./support/people";
 
 async function loanWithLimits(people: People) {
@@ -73,10 +73,10 @@ test("Acceptance check 9: a letter at $450,000 is requested and the officer is n
     await button(page, "Send to loan officer").click();
     await expect(page.getByRole("alert")).toContainText("The server had a problem");
     await button(page, "Send to loan officer").click();
+    await desk.getByTestId("toast").getByText("Letter requested").click();
     const card = (price: string) => letterRow(page, price);
     await expect(card("$450,000")).toContainText("Requested");
 
-    await desk.getByTestId("toast").getByText("Letter requested").click();
     await letterRow(desk, "$450,000").click();
     await expect(desk.getByRole("dialog")).toContainText("above the approved $400,000");
     await expect(button(desk, "Issue the $450,000 letter")).toBeVisible();
@@ -90,9 +90,11 @@ test("Acceptance check 9: a letter at $450,000 is requested and the officer is n
     await button(desk, "Decline request").click();
     await expect(card("$500,000")).toContainText("Stay under $460,000.");
     await ask(470_000);
+    await expect(letterRow(desk, "$470,000")).toBeVisible();
     await card("$470,000").click();
     await button(page, "Take back the request").click();
     await expect(letterRow(desk, "$470,000")).toContainText("Taken back");
+    await expect(card("$470,000")).toContainText("Taken back");
     await checkScreen(page, "Letters");
 
     await button(desk, "Change limits").click();
@@ -178,6 +180,7 @@ test("from an officer's invite to the page that a seller reaches by the QR code"
     await expect(client.getByRole("switch")).toBeChecked();
     await checkScreen(client, "Sharing");
     await desk.goto(`/app/loans/${loan.id}/letter-limits`);
+    await expect(desk.getByLabel("Highest price")).not.toHaveValue("");
     const proposed = await desk.getByLabel("Highest price").inputValue();
     await expect(desk.getByText(`$${proposed} with $38,000 down, by today's`)).toBeVisible();
     await desk.getByLabel("Highest price").fill("400000");
@@ -249,15 +252,15 @@ test("an opened letter stays offline, and goes at the next sync once consent is 
     let page = await open(agent, letters);
     await letterRow(page, "$380,000").click();
     await expect(page.locator("canvas")).toContainText("Maya Okafor");
-    await expect.poll(() => decryptedText(page, agent)).toContain("GET /letters/:id");
+    const PDF_IN_BASE64 = "JVBERi0";
+    await expectStored(page, agent, "GET /letters/:id");
+    await expectStored(page, agent, PDF_IN_BASE64);
 
     await goOffline(page);
     page = await restartApp(page, letters);
     await expect(button(page, "Request letter")).toBeDisabled();
     await letterRow(page, "$380,000").click();
     await expect(page.locator("canvas")).toContainText("Maya Okafor");
-    const PDF_IN_BASE64 = "JVBERi0";
-    expect(await decryptedText(page, agent)).toContain(PDF_IN_BASE64);
 
     await borrower.call("PUT /loans/:id/consent", { params, body: { consent: false } });
     await goOnline(page);

@@ -1,5 +1,6 @@
 import { writeFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
+import { expectStored } from "./support/browser";
 import { button } from "./support/controls";
 import { checkScreen, expect, goOffline, restartApp, test } from "./support/fixtures";
 import type { TestServer } from "./support/server";
@@ -59,7 +60,8 @@ test("filters narrow the list, and the last results stay with their time when th
         "3 Yew Ln,Yarrow,OH,610000,5,3,house,active",
         "6 Elm Ln,Yarrow,OH,380000,3,2,house,active",
     );
-    let page = await open(await people.borrower(), "listings");
+    const borrower = await people.borrower();
+    let page = await open(borrower, "listings");
     await page.getByRole("searchbox").fill("yarrow, oh");
     await expect(button(page, "Save search")).toBeVisible();
     await button(page, "Filters").click();
@@ -84,6 +86,7 @@ test("filters narrow the list, and the last results stay with their time when th
     const notice = /yarrow, oh · Up to \$400,000 · 3\+ beds. Found: Today, \d+:\d\d/;
     await expect(page.getByText(notice)).toBeVisible();
     await checkScreen(page, "Listings-offline");
+    await expectStored(page, borrower, "2 Fir Ln");
     page = await restartApp(page, "listings");
     await expect(page.getByText(notice)).toBeVisible();
     await expect(home(page, "2 Fir Ln")).toBeVisible();

@@ -1,5 +1,5 @@
 import { draftLoan } from "../server/src/demo/application";
-import { decryptedText } from "./support/browser";
+import { decryptedText, expectStored } from "./support/browser";
 import { button, confirm } from "./support/controls";
 import { checkScreen, expect, goOffline, restartApp, test } from "./support/fixtures";
 
@@ -48,7 +48,7 @@ test("Acceptance check 10: an agent sees a client's milestones and conditions, a
     await expect(page.getByText("Supporting document").last()).toBeVisible();
     await expect(page.getByText("Termite report").last()).toBeVisible();
     await expect(page.locator("body")).not.toContainText(/salary|debt/i);
-    await expect.poll(() => decryptedText(page, agent)).toContain("Termite report");
+    await expectStored(page, agent, "Termite report");
     expect(await decryptedText(page, agent)).not.toMatch(/incomePerMonth|employer|debtRatio/);
 
     const seen = (await page.locator("body").textContent()) + (await Promise.all(replies)).join();
@@ -60,7 +60,8 @@ test("Loan home loads from one route, names the next step, and shows offline", a
     demo,
     open,
 }) => {
-    let page = await open(await demo("borrower"));
+    const borrower = await demo("borrower");
+    let page = await open(borrower);
     await expect(page.getByTestId("next-step")).toContainText("Your turn");
     await expect(page.getByTestId("loan-hero")).toContainText("$342,000");
     const asked = await page.evaluate(() =>
@@ -79,6 +80,7 @@ test("Loan home loads from one route, names the next step, and shows offline", a
     await expect(page.getByText("In progress")).toBeVisible();
     await checkScreen(page, "Milestones");
 
+    await expectStored(page, borrower, "GET /home");
     await goOffline(page);
     page = await restartApp(page);
     await expect(page.getByText("Offline", { exact: true })).toBeVisible();

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { picture, say } from "../server/test/messages";
 import type { Person } from "./support/api";
+import { expectStored } from "./support/browser";
 import { pickFiles } from "./support/controls";
 import {
     checkScreen,
@@ -101,6 +102,8 @@ test("messages written offline outlive a kill and a lost reply, and arrive once,
     await composer(page).fill("Half a thought");
     await expect(bubble(page, "Third of three")).toContainText("Waiting for a connection");
     await checkScreen(page, "Thread-offline");
+    await expectStored(page, borrower, "Half a thought");
+    await expectStored(page, borrower, "Any questions?");
     expect(await storedText(page)).not.toMatch(/of three|Half a|Any questions|PNG|Okafor/);
 
     page = await restartApp(page, thread);
@@ -132,6 +135,7 @@ test("a message that the server refuses is set aside with its reason", async ({ 
     const { borrower, agent, loan } = await people.teamWithLoan();
     const page = await open(agent, "messages");
     await page.getByRole("button", { name: /Maya Okafor/ }).click();
+    await expect(page.getByText(/will see this/)).toBeVisible();
     await goOffline(page);
     await send(page, "Offer accepted!");
     await page.getByRole("button", { name: "Go back" }).click();

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { say } from "../server/test/messages";
 import { checkScreen, expect, goOffline, goOnline, storedText, test } from "./support/fixtures";
+import { expectStored } from "./support/browser";
 import { proveAddress } from "./support/controls";
 
 test("an expired sign-in keeps unsent work for its owner, and signing out wipes it", async ({
@@ -120,7 +121,7 @@ test("with the server down the app opens from its copy, and recovers by itself",
     await expect(page.getByText("Dana: Before the outage")).toBeVisible();
     await goOffline(page);
     await goOnline(page);
-    await expect.poll(() => storedText(page)).toContain("/cache");
+    await expectStored(page, borrower, "Before the outage");
 
     await server.kill();
     try {

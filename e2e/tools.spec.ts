@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/programs/rateSheet";
 import type { Page } from "@playwright/test";
 import { readPdf } from "../server/test/pdf";
+import { expectStored } from "./support/browser";
 import { button, field, fill, tap } from "./support/controls";
 import { checkScreen, expect, goOffline, goOnline, restartApp, test } from "./support/fixtures";
 
@@ -29,7 +30,7 @@ test("Acceptance check 4: $300,000 at 6% for 30 years is $1,798.65", async ({ pe
     await expect(page.getByTestId("headline")).not.toContainText("$");
 
     await field(page, "Interest rate").fill("22.");
-    await page.waitForTimeout(700);
+    await expect(page.getByTestId("headline")).toContainText("at 22%");
     await page.keyboard.type("2");
     await expect(page.getByTestId("headline")).toContainText("at 22.2%");
     await fill(page, { "Loan amount": "300k", "Interest rate": "6,5" });
@@ -227,6 +228,8 @@ test("scenarios are saved, reopened, renamed and deleted offline", async ({ peop
     await fill(page, { Name: "Family loan" });
     await tap(page, "Save");
     await expect(page.getByRole("dialog")).toHaveCount(0);
+    await expectStored(page, borrower, "Family loan");
+    await expectStored(page, borrower, "Old idea");
 
     page = await restartApp(page, "tools");
     await tap(page, /^Family loan.*Waiting to sync/);

@@ -1,5 +1,10 @@
 import path from "node:path";
-import type { BrowserContextOptions, LaunchOptions, Page } from "@playwright/test";
+import {
+    type BrowserContextOptions,
+    expect,
+    type LaunchOptions,
+    type Page,
+} from "@playwright/test";
 import { buildSync } from "esbuild";
 import { chromiumPath } from "../../scripts/chromium.js";
 
@@ -27,7 +32,7 @@ export function launchOptions(cameraFile?: string): LaunchOptions {
 }
 
 /**
- * For a test with no camera, at a quarter less CPU: Chromium's shell where it is installed, and
+ * For a test, at much less CPU: Chromium's shell where it is installed, and
  * no optimising compiler, which a page that lives for seconds does not repay.
  */
 export function lightLaunchOptions(): LaunchOptions {
@@ -36,7 +41,24 @@ export function lightLaunchOptions(): LaunchOptions {
         args: [
             ...launchOptions().args!,
             "--disable-gpu",
-            "--js-flags=--max-opt=1 --single-threaded-gc --min-semi-space-size=32",
+            // A phone's pages share one process, and with it the code that it has compiled.
+            "--process-per-site",
+            // Else Chromium compiles every script of the offline copy, whole, as it stores it.
+            "--v8-cache-options=none",
+            "--js-flags=--max-opt=1 --single-threaded-gc --min-semi-space-size=32 --no-flush-bytecode",
+        ],
+    };
+}
+
+/** True allows the camera, a path also gives its picture, and false denies it. */
+export function cameraLaunchOptions(camera: boolean | string): LaunchOptions {
+    const { executablePath, args } = lightLaunchOptions();
+    return {
+        executablePath,
+        args: [
+            ...args!,
+            `--use-fake-ui-for-media-stream${camera ? "" : "=deny"}`,
+            ...(typeof camera === "string" ? [`--use-file-for-fake-video-capture=${camera}`] : []),
         ],
     };
 }
@@ -93,13 +115,28 @@ export function decryptedText(page: Page, { user }: { user: { id: string } }): P
     return withVault(page, `${records}.then(String)`);
 }
 
-/** Leaves a sign-in in the browser's storage, as the app would, without loading the app. */
-export async function plantSession(
+/** The app stores a moment after it shows. Wait for that before a reload or a restart. */
+export function expectStored(
     page: Page,
-    serverUrl: string,
-    { token, user }: { token: string; user: object },
+    who: { user: { id: string } },
+    text: string,
 ): Promise<void> {
+    return expect.poll(() => decryptedText(page, who)).toContain(text);
+}
+
+interface SignIn {
+    token: string;
+    user: object;
+}
+
+/** Leaves a sign-in in the browser's storage, as the app would, without loading the app. */
+export async function plantSession(page: Page, serverUrl: string, who: SignIn): Promise<void> {
     await page.goto(`${serverUrl}/health`);
+    await storeSession(page, who);
+}
+
+/** The same, from a page that is on the server's origin already. */
+export async function storeSession(page: Page, { token, user }: SignIn): Promise<void> {
     const stored = `{ version: STORED_VERSIONS.session, value: ${JSON.stringify({ token, user })} }`;
     await withVault(page, `vault.writeSecret("session", JSON.stringify(${stored}))`);
 }

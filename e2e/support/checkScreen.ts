@@ -1,12 +1,9 @@
 import path from "node:path";
 import { expect, type Page } from "@playwright/test";
-import axe from "axe-core";
+import { colourFaults, structureFaults } from "./axe";
 import { findClipping } from "./clipping";
 import { SCREEN_PATHS } from "./screens";
 
-const WCAG_22_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
-/** The themes differ in colour alone, and no other rule looks at colour. */
-const COLOUR_RULES = ["color-contrast", "link-in-text-block"];
 const NARROW = { width: 320, height: 640 };
 const USUAL_TEXT = 16;
 
@@ -19,19 +16,6 @@ export async function settle(page: Page): Promise<void> {
             .filter((animation) => animation.effect?.getComputedTiming().endTime !== Infinity);
         await Promise.allSettled(ending.map((animation) => animation.finished));
     });
-}
-
-async function violations(page: Page, runOnly: string[]): Promise<string[]> {
-    if (await page.evaluate(() => !("axe" in window))) await page.evaluate(axe.source);
-    return page.evaluate(async (runOnly) => {
-        const { run } = (window as unknown as { axe: typeof axe }).axe;
-        const results = await run({ runOnly, resultTypes: ["violations"], selectors: false });
-        return results.violations.flatMap(({ id, nodes }) =>
-            nodes.map(
-                ({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 240)}`,
-            ),
-        );
-    }, runOnly);
 }
 
 /** Changes the browser's own text size setting. It holds until the returned function is called. */
@@ -71,7 +55,10 @@ export async function checkScreen(page: Page, name: string): Promise<void> {
     const clipping = () => page.evaluate(findClipping);
     const viewport = page.viewportSize()!;
 
-    await check("light", () => violations(page, WCAG_22_AA));
+    await check("light", async () => [
+        ...(await structureFaults(page)),
+        ...(await colourFaults(page)),
+    ]);
 
     const restoreText = await doubleText(page);
     await check("200", clipping);
@@ -81,13 +68,10 @@ export async function checkScreen(page: Page, name: string): Promise<void> {
         page.emulateMedia({ colorScheme: "dark" }),
         page.setViewportSize(NARROW),
     ]);
-    await check("320", async () => [
-        ...(await clipping()),
-        ...(await violations(page, COLOUR_RULES)),
-    ]);
+    await check("320", async () => [...(await clipping()), ...(await colourFaults(page))]);
     if (folder) {
         await page.setViewportSize(viewport);
-        await check("dark", () => violations(page, COLOUR_RULES));
+        await check("dark", () => colourFaults(page));
     }
     await Promise.all([
         page.emulateMedia({ colorScheme: "light" }),

@@ -1,15 +1,15 @@
 /* eslint-disable no-empty-pattern -- Playwright reads what a fixture needs from its pattern. */
 import {
     type Browser,
-    type BrowserContext,
     type BrowserContextOptions,
     test as base,
     expect,
     type Page,
 } from "@playwright/test";
 import type { Person } from "./api";
-import { holdOfflineCopy, launchOptions, PHONE, plantSession } from "./browser";
+import { cameraLaunchOptions, storeSession } from "./browser";
 import { type DemoAccount, type People, peopleOf, signInToDemo } from "./people";
+import { appPagesOf, newPhone, type Phone, wipe } from "./phones";
 import { startServer, type TestServer } from "./server";
 
 export { expect };
@@ -32,6 +32,8 @@ interface WorkerFixtures {
     people: People;
     /** Signs in to the demo, which the worker's tests share: look, but change nothing. */
     demo: (account: DemoAccount) => Promise<Person>;
+    /** Wiped after a test. The app starts on one at a third of the CPU that a new one takes. */
+    sparePhones: Phone[];
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
@@ -52,44 +54,44 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         },
         { scope: "worker" },
     ],
-    async open({ browser, playwright, server }, use, testInfo) {
-        const contexts: BrowserContext[] = [];
+    sparePhones: [({}, use) => use([]), { scope: "worker" }],
+    async open({ browser, playwright, server, sparePhones }, use, testInfo) {
+        const phones: Phone[] = [];
+        const reusable = new Set<Phone>();
         const browsers: Browser[] = [];
-        const problems: string[] = [];
 
-        await use(async (who, path = "", { camera, ...options } = {}) => {
+        await use(async (who, path = "", given) => {
+            const { camera, ...options } = given ?? {};
             let host = browser;
             if (camera !== undefined) {
-                const file = typeof camera === "string" ? camera : undefined;
-                host = await playwright.chromium.launch(launchOptions(file));
+                host = await playwright.chromium.launch(cameraLaunchOptions(camera));
                 browsers.push(host);
             }
             const baseURL = who?.serverUrl ?? server.url;
-            const context = await host.newContext({ ...PHONE, ...options, baseURL });
-            contexts.push(context);
-            context.setDefaultTimeout(testInfo.project.use.actionTimeout!);
-            await context.addInitScript(holdOfflineCopy);
-            if (camera) await context.grantPermissions(["camera"]);
-            const page = await context.newPage();
-            if (who) await plantSession(page, baseURL, who);
-            context.on("weberror", (failure) => problems.push(String(failure.error().stack)));
-            context.on("console", (message) => {
-                // React logs what an error boundary has caught, and Chromium what the CSP refused.
-                const text = message.text();
-                if (/^\w*Error: |Content Security/.test(text)) problems.push(text);
-            });
+            const isUsual = !given && baseURL === server.url;
+            const phone =
+                (isUsual && sparePhones.pop()) || (await newPhone(host, { ...options, baseURL }));
+            phones.push(phone);
+            if (isUsual) reusable.add(phone);
+            phone.context.setDefaultTimeout(testInfo.project.use.actionTimeout!);
+            if (who) await storeSession(phone.anchor, who);
+            const page = await phone.context.newPage();
             await page.goto(`/app/${path}`);
             return page;
         });
 
-        if (testInfo.status !== testInfo.expectedStatus) {
-            for (const [index, page] of contexts.flatMap((each) => each.pages()).entries()) {
-                const path = testInfo.outputPath(`phone-${index + 1}.png`);
-                await page.screenshot({ path }).catch(() => {});
-            }
+        const failed = testInfo.status !== testInfo.expectedStatus;
+        for (const [index, page] of (failed ? phones.flatMap(appPagesOf) : []).entries()) {
+            const path = testInfo.outputPath(`phone-${index + 1}.png`);
+            await page.screenshot({ path }).catch(() => {});
         }
-        await Promise.all(contexts.map((context) => context.close()));
+        // The first phone goes on top, as the one most often used.
+        for (const phone of phones.reverse()) {
+            if (!failed && reusable.has(phone) && (await wipe(phone))) sparePhones.push(phone);
+            else await phone.context.close();
+        }
         await Promise.all(browsers.map((each) => each.close()));
+        const problems = phones.flatMap((phone) => phone.problems.splice(0));
         expect(problems, "errors in the page").toEqual([]);
     },
 });
@@ -109,6 +111,10 @@ export async function goOffline(page: Page): Promise<void> {
     await expect
         .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
         .toBe("activated");
+    // What an earlier test left in the browser's cache must not stand in for the copy.
+    const devtools = await page.context().newCDPSession(page);
+    await devtools.send("Network.clearBrowserCache");
+    await devtools.detach();
     await page.context().setOffline(true);
 }
 

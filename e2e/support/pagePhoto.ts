@@ -56,3 +56,25 @@ export async function photoOfPage({
         .jpeg({ quality: 92 })
         .toBuffer();
 }
+
+/** A photo as a `.y4m` film of two frames a second. A fake camera decodes `.mjpeg` thirty times a second. */
+export async function slowFilmOf(photo: Buffer): Promise<Buffer> {
+    const { width, height } = await sharp(photo).metadata();
+    /** One plane of BT.601. */
+    async function plane(shrink: number, offset: number, [red, green, blue]: number[]) {
+        const rgb = await sharp(photo)
+            .resize(width / shrink)
+            .raw()
+            .toBuffer();
+        const values = Buffer.alloc(rgb.length / 3);
+        for (let at = 0; at < rgb.length; at += 3)
+            values[at / 3] = offset + red * rgb[at] + green * rgb[at + 1] + blue * rgb[at + 2];
+        return values;
+    }
+    return Buffer.concat([
+        Buffer.from(`YUV4MPEG2 W${width} H${height} F2:1 Ip A1:1 C420jpeg\nFRAME\n`),
+        await plane(1, 16, [0.257, 0.504, 0.098]),
+        await plane(2, 128, [-0.148, -0.291, 0.439]),
+        await plane(2, 128, [0.439, -0.368, -0.071]),
+    ]);
+}

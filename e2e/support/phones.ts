@@ -1,0 +1,49 @@
+import type { Browser, BrowserContext, BrowserContextOptions, Page } from "@playwright/test";
+import { holdOfflineCopy, PHONE } from "./browser";
+
+export interface Phone {
+    context: BrowserContext;
+    /** An empty page on the server's origin. It keeps the app's compiled code alive between pages. */
+    anchor: Page;
+    /** What went wrong in its pages since it was last wiped. */
+    problems: string[];
+}
+
+export async function newPhone(browser: Browser, options: BrowserContextOptions): Promise<Phone> {
+    const context = await browser.newContext({ ...PHONE, ...options });
+    await context.addInitScript(holdOfflineCopy);
+    const anchor = await context.newPage();
+    await anchor.goto("/health");
+    const problems: string[] = [];
+    context.on("weberror", (failure) => problems.push(String(failure.error().stack)));
+    context.on("console", (message) => {
+        // React logs what an error boundary has caught, and Chromium what the CSP refused.
+        const text = message.text();
+        if (/^\w*Error: |Content Security/.test(text)) problems.push(text);
+    });
+    return { context, anchor, problems };
+}
+
+export function appPagesOf({ context, anchor }: Phone): Page[] {
+    return context.pages().filter((page) => page !== anchor);
+}
+
+/** Makes the phone as new for another test. False if it cannot be: a fake clock stays for good. */
+export async function wipe(phone: Phone): Promise<boolean> {
+    const { context, anchor } = phone;
+    await Promise.all(appPagesOf(phone).map((page) => page.close()));
+    await context.unrouteAll({ behavior: "ignoreErrors" });
+    await context.setOffline(false);
+    await context.clearPermissions();
+    const devtools = await context.newCDPSession(anchor);
+    const { origin } = new URL(anchor.url());
+    const storageTypes = "cookies,file_systems,indexeddb,local_storage,service_workers";
+    await devtools.send("Storage.clearDataForOrigin", { origin, storageTypes });
+    await devtools.detach();
+    return anchor.evaluate(async () => {
+        localStorage.clear();
+        // The offline copy holds only the build, and does nothing without its service worker.
+        for (const name of await caches.keys()) if (name !== "app") await caches.delete(name);
+        return String(Date).includes("[native code]");
+    });
+}
