@@ -29,6 +29,11 @@ test("what comes up at clear to close blocks the closing by name, and everyone r
     const accept = (file: { id: string }) =>
         officer.call("POST /documents/:id/review", { params: file, body: { decision: "accept" } });
 
+    expect((await close()).json()).toMatchObject({
+        code: "waiting_period",
+        message: expect.stringMatching(/^The Loan Estimate has not been given. The Closing Disc/),
+    });
+    await giveDisclosures(officer, id);
     const added = await officer.call("POST /loans/:id/conditions", {
         params,
         body: { title: "Survey" },
@@ -44,11 +49,6 @@ test("what comes up at clear to close blocks the closing by name, and everyone r
     const other = await upload();
     await expectHeld("1 file to review");
     await accept(other);
-    expect((await close()).json()).toMatchObject({
-        code: "waiting_period",
-        message: expect.stringMatching(/^The Loan Estimate has not been given. The Closing Disc/),
-    });
-    await giveDisclosures(officer, id);
     expect((await close()).json().status).toBe("closed");
 });
 

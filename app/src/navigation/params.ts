@@ -70,6 +70,8 @@ export type LoanScreens = {
     VerifiedFigures: { loanId: string };
     DenyLoan: { loanId: string };
     DenialNotice: { loanId: string };
+    Dates: { loanId: string };
+    ArrangeClosing: { loanId: string };
     PastLoans: undefined;
 };
 

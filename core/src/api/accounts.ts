@@ -57,6 +57,19 @@ export const lenderSchema = z.object({
     ),
     /** The name and address that a denial notice must give. */
     regulator: text(400, "Enter the regulator's name and address"),
+    openDays: z
+        .object({
+            weekdays: z
+                .array(z.int().min(0).max(6))
+                .min(1, "Choose at least one day")
+                .max(7)
+                .describe("Sunday is 0"),
+            onHolidays: z.boolean(),
+        })
+        .optional()
+        .describe(
+            "At first Monday to Friday, shut on federal holidays. Left out, it stays as it is",
+        ),
 });
 export type Lender = z.infer<typeof lenderSchema>;
 

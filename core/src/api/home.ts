@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { closingSchema, timelineSchema } from "./closing";
 import type { RouteTable } from "./contract";
 import { day, id } from "./fields";
 import { loanSchema } from "./loans";
@@ -23,6 +24,8 @@ const loanHome = z.object({
         .object({ id, name: z.string() })
         .nullable()
         .describe("A document to acknowledge. Never given to an agent."),
+    timeline: timelineSchema.nullable().default(null),
+    closing: closingSchema.nullable().default(null).describe("Once it has a date"),
     validLetters: z.number(),
     preApprovedUpTo: z.number().nullable().describe("The highest price, while the limits stand"),
     withdrawalAsked: z.boolean().describe("Always false for an agent"),

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { MOST_COUNTED, NEEDS, PIPELINE_VIEWS } from "../loan/needs";
 import { contactSchema } from "./accounts";
+import { closingSchema, timelineSchema } from "./closing";
 import type { RouteTable } from "./contract";
 import { day, instant, optionalText, pageOf, pageQuery } from "./fields";
 import { loanSchema } from "./loans";
@@ -22,6 +23,8 @@ const percent = z.number().nullable();
 const overview = z.object({
     loan: pipelineLoan,
     milestones: z.array(milestoneSchema),
+    timeline: timelineSchema.nullable().default(null),
+    closing: closingSchema.nullable().default(null).describe("Once it has a date"),
     validLetters: z.number(),
     preApprovedUpTo: z.number().nullable().describe("The highest price, while the limits stand"),
     borrower: contactSchema,

@@ -47,6 +47,8 @@ const DEPENDS_ON: Record<QueryRoute, Topic[]> = {
     "GET /documents/:id": ["loan"],
     "GET /loans/:id/disclosures": ["loan"],
     "GET /loans/:id/timeline": ["loan", "people"],
+    "GET /loans/:id/closing": ["loan", "people"],
+    "GET /loans/:id/closing/checks": ["loan", "people"],
     "GET /loans/:id/letters": ["loan", "rates"],
     "GET /loans/:id/letter-limits": ["loan", "people", "rates"],
     "GET /letters/:id": ["loan", "rates"],

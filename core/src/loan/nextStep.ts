@@ -1,6 +1,7 @@
 import { describeDue, isVoluntary } from "../conditions/rules";
 import { countOf } from "../finance/money/format";
 import type { Day } from "../time/days";
+import { formatDayAt } from "./closing";
 import type { MilestoneStatus } from "./milestones";
 import { closingHold, type Tallies } from "./needs";
 import { isFinal, type LoanStatus } from "./status";
@@ -12,6 +13,7 @@ export interface Standing {
     /** A document from the lender whose receipt the borrower has not acknowledged. */
     disclosure: { name: string } | null;
     withdrawalAsked: boolean;
+    closing?: { closingDate: Day | null; time: string | null } | null;
     milestones: { name: string; status: MilestoneStatus; isClosing: boolean }[];
 }
 
@@ -79,6 +81,10 @@ export function nextStepOf(standing: Standing): NextStep {
     const current = milestones.find(({ status }) => status === "current");
     if (loan.status === "clear_to_close" && current && !current.isClosing) {
         return { holder: "officer", title: current.name, detail: "It comes before the signing." };
+    }
+    if (loan.status === "clear_to_close" && standing.closing?.time) {
+        const detail = `On ${formatDayAt(standing.closing.closingDate!, standing.closing.time)}.`;
+        return { holder: "borrower", title: "Sign at the closing", detail };
     }
     return { holder: loan.status === "draft" ? "borrower" : "officer", title, detail };
 }

@@ -53,8 +53,12 @@ export function profileRoutes(api: Api): void {
     api.on("GET /lender", async ({ db }) => ({ lender: (await storedLender(db)) ?? null }));
 
     api.on("PUT /lender", async (tx, { body }) => {
-        await saveLender(tx.db, body);
+        const lender = {
+            ...body,
+            openDays: body.openDays ?? (await storedLender(tx.db))?.openDays,
+        };
+        await saveLender(tx.db, lender);
         await broadcast(tx, EVERYONE, "lenderChanged", {});
-        return body;
+        return lender;
     });
 }

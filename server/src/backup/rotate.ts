@@ -23,6 +23,7 @@ interface Sealing {
 const BY_ID: Sealing = { by: ["id"], placeOf: ({ id }) => id };
 const SEALINGS: Record<string, Sealing> = {
     replies: { by: ["key"], placeOf: ({ key }) => key },
+    closings: { by: ["loanId"], placeOf: ({ loanId }) => `closing/${loanId}` },
     denials: { by: ["loanId"], placeOf: ({ loanId }) => `denial/${loanId}` },
     scenarios: { by: ["id"], placeOf: ({ ownerId, id }) => `scenario/${ownerId}/${id}` },
     submissions: { by: ["loanId"], placeOf: ({ loanId }) => `application/${loanId}/signed` },

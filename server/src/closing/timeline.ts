@@ -1,8 +1,8 @@
-import type { LoanTimeline } from "@mortgage/core/api/closing";
+import { timelineSchema, type LoanTimeline } from "@mortgage/core/api/closing";
 import type { GivenDisclosure } from "@mortgage/core/loan/clocks/disclosures";
 import { timelineOf, type TimelineFacts } from "@mortgage/core/loan/clocks/timeline";
 import { hasRight } from "@mortgage/core/loan/rights";
-import { dayOf } from "@mortgage/core/time/days";
+import { dayOf, type Day } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
 import { loadApplication } from "../application/store";
 import { disclosuresOf } from "../disclosures/store";
@@ -36,13 +36,15 @@ export async function timelineFactsOf(ctx: Services, loan: LoanRecord): Promise<
     };
 }
 
-/** The dates that the caller may know. The reply's schema fills in null for the rest. */
+/** The dates that the caller may know, as they are or with another closing date. */
 export async function presentTimeline(
     ctx: Ctx,
     loan: LoanRecord,
-): Promise<Partial<LoanTimeline> & Pick<LoanTimeline, "today">> {
-    const facts = await timelineFactsOf(ctx, loan);
+    tried?: Day,
+): Promise<LoanTimeline> {
+    const facts = await timelineFactsOf(ctx, { ...loan, closingDate: tried ?? loan.closingDate });
     const all = { ...timelineOf(facts), today: facts.today };
-    const { today, closingDate, financingDate } = all;
-    return hasRight(ctx.user.id, loan, "finances") ? all : { today, closingDate, financingDate };
+    if (hasRight(ctx.user.id, loan, "finances")) return all;
+    const { today, closingDate, financingDate, clash } = all;
+    return timelineSchema.parse({ today, closingDate, financingDate, clash: tried && clash });
 }

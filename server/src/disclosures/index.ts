@@ -20,13 +20,7 @@ async function record(tx: UserTx, loan: LoanRecord, { who, ...given }: Outside):
     const sendingId = newId();
     const [whom, names] = [to.map((each) => each.who), to.map(({ name }) => name)];
     await giveDisclosure(tx, loan, whom, { ...given, sendingId });
-    await recordEvent(
-        tx,
-        loan,
-        "disclosureRecorded",
-        { kind, by, sentOn, names },
-        { refId: sendingId },
-    );
+    await recordEvent(tx, loan, "disclosureRecorded", { kind, by, sentOn, names });
     return sendingId;
 }
 
@@ -53,7 +47,7 @@ export const disclosuresArea: Area = {
                 .returning("kind")
                 .execute();
             if (!gone) throw notFound("record");
-            await recordEvent(tx, loan, "disclosureUnrecorded", gone, { refId: params.sendingId });
+            await recordEvent(tx, loan, "disclosureUnrecorded", gone);
             return { ok: true };
         });
     },

@@ -113,7 +113,7 @@ function changingRoutes(api: Api): void {
         return present(tx, loan, row);
     });
 
-    // This works on a closed loan too, whose letters stay valid until they expire.
+    // This works on a finished loan too: one that release 0.1.0 closed can still have valid letters.
     api.on("POST /letters/:id/revoke", async (tx, { params }) => {
         const { loan, row } = await openLetter(tx, params.id, "manage");
         if (row.status !== "issued") {

@@ -38,12 +38,11 @@ export async function revokeLetter(tx: Tx, loan: LoanRecord, row: LetterRow): Pr
     await recordEvent(tx, loan, "letterRevoked", offerOf(row, loan), { refId: row.id });
 }
 
-/** Once a loan is finished its waiting requests end, and unless it closed, letters are void. */
+/** Once a loan is finished its waiting requests end, and its letters are void. */
 export async function voidLetters(tx: Tx, loan: LoanRecord): Promise<void> {
     const reason = whyNoLetters(loan.status);
     if (!reason) return;
     for (const row of await waitingRequests(tx, loan)) await declineLetter(tx, loan, row, reason);
-    if (loan.status === "closed") return;
     await tx.db
         .updateTable("letters")
         .set({ voidedAt: tx.now() })

@@ -13,6 +13,7 @@ import { createPartnerTables } from "./firstTables/partners";
 import type { Migrations } from "../platform/database/migrate";
 import { createPlatformTables } from "./firstTables/platform";
 import { createScenarioTables } from "./firstTables/scenarios";
+import { createClosings } from "./closings";
 import { createCountyLimits } from "./countyLimits";
 import { addDisclosures } from "./disclosures";
 import { addDocumentPlaces } from "./documentPlaces";
@@ -50,4 +51,5 @@ export const MIGRATIONS: Migrations = {
     "023-county-limits": createCountyLimits,
     "024-verified-figures": addVerifiedFigures,
     "025-disclosures": addDisclosures,
+    "031-closings": createClosings,
 };

@@ -1,6 +1,7 @@
 import type { LoanHome } from "@mortgage/core/api/home";
 import { hasRight } from "@mortgage/core/loan/rights";
 import { personOn } from "../accounts/users";
+import { closingOutlook } from "../closing";
 import { nextCondition } from "../conditions/store";
 import { noticeToConfirm } from "../documents/store";
 import type { Api, Ctx } from "../http/call";
@@ -26,6 +27,7 @@ async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
         officerName: officer.name,
         condition,
         disclosure,
+        ...(await closingOutlook(ctx, loan)),
         validLetters: letters,
         preApprovedUpTo,
         withdrawalAsked: hasRight(ctx.user.id, loan, "finances") && loan.withdrawalAskedAt !== null,

@@ -19,6 +19,7 @@ import type { UserRow } from "../accounts/tables";
 import { activeUser, personOn } from "../accounts/users";
 import { loadLenderSetting } from "../application/qualifying";
 import { loadApplication, type SubmittedApplication } from "../application/store";
+import { closingOutlook } from "../closing";
 import type { Api, Ctx } from "../http/call";
 import { countValidLetters, preApprovedPrice } from "../letters/limits";
 import { followedBy, openLoan } from "../loan/access";
@@ -103,6 +104,7 @@ export function pipelineRoutes(api: Api): void {
         const { email } = application.people.borrower;
         return {
             loan: (await presenter(ctx))(loan),
+            ...(await closingOutlook(ctx, loan)),
             validLetters: await countValidLetters(ctx, loan.id),
             preApprovedUpTo: await preApprovedPrice(ctx, loan),
             milestones: await milestonesOf(ctx.db, loan),

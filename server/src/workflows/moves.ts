@@ -1,35 +1,34 @@
-import { waitsOf } from "@mortgage/core/loan/clocks/waits";
-import { blockersOf, unclearedConditions } from "@mortgage/core/loan/needs";
+import { unclearedConditions } from "@mortgage/core/loan/needs";
 import { isFinal, officerMoves, STATUS_NAMES, type LoanStatus } from "@mortgage/core/loan/status";
-import { timelineFactsOf } from "../closing/timeline";
+import { closingBlockers, paperworkBlockers } from "../closing/checks";
 import { recordDenial } from "../denials";
 import type { UserTx } from "../http/call";
 import { voidLetters } from "../letters/voiding";
 import { recordEvent } from "../loan/events";
-import { borrowersOf, updateLoan, type LoanRecord } from "../loan/store";
+import { updateLoan, type LoanRecord } from "../loan/store";
 import { followStatus } from "../milestones/store";
 import { conflict, invalidField } from "../platform/errors";
 
-function checkMove(loan: LoanRecord, status: LoanStatus): void {
+function checkOrder(loan: LoanRecord, status: LoanStatus): void {
     const moves = officerMoves(loan.status);
-    if (!moves.includes(status)) {
-        const [now, next] = [loan.status, moves[0]].map((one) => STATUS_NAMES[one]);
-        throw conflict(
-            "status_order",
-            `This loan's status is ${now}. It can move to ${next}, Withdrawn or Denied.`,
-        );
-    }
-    const blockers = (status === "clear_to_close" || status === "closed") && blockersOf(loan);
-    if (blockers)
-        throw conflict(
-            unclearedConditions(loan) > 0 ? "conditions_uncleared" : "files_waiting",
-            `This loan still has ${blockers}.`,
-        );
+    if (moves.includes(status)) return;
+    const [now, next] = [loan.status, moves[0]].map((one) => STATUS_NAMES[one]);
+    throw conflict(
+        "status_order",
+        `This loan's status is ${now}. It can move to ${next}, Withdrawn or Denied.`,
+    );
 }
 
-async function checkWaits(tx: UserTx, loan: LoanRecord): Promise<void> {
-    const waits = waitsOf(await timelineFactsOf(tx, loan), borrowersOf(loan));
-    if (waits.length > 0) throw conflict("waiting_period", waits.join(" "));
+async function checkBlockers(tx: UserTx, loan: LoanRecord, status: LoanStatus): Promise<void> {
+    if (status !== "clear_to_close" && status !== "closed") return;
+    const blockers =
+        status === "closed" ? await closingBlockers(tx, loan) : paperworkBlockers(loan);
+    if (blockers.length === 0) return;
+    const waiting = loan.waitingFiles > 0 ? "files_waiting" : "waiting_period";
+    throw conflict(
+        unclearedConditions(loan) > 0 ? "conditions_uncleared" : waiting,
+        blockers.join(" "),
+    );
 }
 
 export async function moveLoan(
@@ -38,8 +37,8 @@ export async function moveLoan(
     status: LoanStatus,
     reasons?: string[],
 ): Promise<void> {
-    checkMove(loan, status);
-    if (status === "closed") await checkWaits(tx, loan);
+    checkOrder(loan, status);
+    await checkBlockers(tx, loan, status);
     if (status === "denied") {
         if (!reasons) throw invalidField("reasons", "Give at least one reason for the denial.");
         await recordDenial(tx, loan, reasons);

@@ -54,6 +54,8 @@ const OF_A_LOAN: [route: RouteKey, may: typeof follows, query?: string][] = [
     ["GET /loans/:id/letters", follows],
     ["GET /loans/:id/letter-limits", follows],
     ["GET /loans/:id/timeline", follows],
+    ["GET /loans/:id/closing", follows],
+    ["GET /loans/:id/closing/checks", manages],
     ["GET /loans/:id/disclosures", seesFinances],
     ["GET /loans/:id/thread", talks],
     ["GET /loans/:id/messages", talks],

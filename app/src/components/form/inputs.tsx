@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { Platform } from "react-native";
 import { IconButton } from "../IconButton";
-import { COUNT, DECIMAL, DOLLARS, PERCENT, PHONE, SSN } from "./notations";
+import { COUNT, DECIMAL, DOLLARS, PERCENT, PHONE, SSN, TIME } from "./notations";
 import { type InputFieldProps, type Notation, TypedField } from "./TypedField";
 
 type Props<Values extends FieldValues> = InputFieldProps<Values>;
@@ -55,6 +55,11 @@ export function PhoneField<Values extends FieldValues>({
             {...props}
         />
     );
+}
+
+/** Its value is `HH:MM`. */
+export function TimeField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+    return <TypedField {...VERBATIM} placeholder="2:30 PM" notation={TIME} {...props} />;
 }
 
 export function EmailField<Values extends FieldValues>(props: Props<Values>): ReactElement {

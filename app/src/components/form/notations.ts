@@ -3,6 +3,7 @@ import { readAmount, readCount, readDecimal, readPercent } from "@mortgage/core/
 import { dayAsTyped, readDay } from "@mortgage/core/text/dates";
 import { formatPhone } from "@mortgage/core/text/phone";
 import { formatSsn, readSsn } from "@mortgage/core/text/ssn";
+import { formatTimeOfDay, readTime } from "@mortgage/core/text/times";
 import type { Notation } from "./TypedField";
 
 /** Unlike `formatDollars` it never rounds, so that a third decimal stays beside its message. */
@@ -18,6 +19,7 @@ export const PERCENT: Notation = { read: readPercent, show: String };
 export const DECIMAL: Notation = { read: readDecimal, show: String };
 export const COUNT: Notation = { read: readCount, show: String };
 export const DATE: Notation = { read: readDay, show: (value) => dayAsTyped(String(value)) };
+export const TIME: Notation = { read: readTime, show: (value) => formatTimeOfDay(String(value)) };
 export const SSN: Notation = { read: readSsn, show: (value) => formatSsn(String(value)) };
 
 export const PHONE: Notation = {

@@ -62,6 +62,8 @@ const standing: Step<WithLoan> = (old, userId) => ({
     ...withLoan(old, userId),
     condition: old.condition && { ...old.condition, personal: false },
     preApprovedUpTo: null,
+    timeline: null,
+    closing: null,
 });
 
 /** What the replies of version 1 lack. These are near enough to show until the server answers. */

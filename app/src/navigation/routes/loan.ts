@@ -46,6 +46,15 @@ export const loanArea: Area<LoanScreens> = {
         roles: ["borrower", "officer"],
         load: () => import("@/features/loan/screens/DenialNoticeScreen"),
     },
+    Dates: {
+        path: "loans/:loanId/dates",
+        load: () => import("@/features/closing/screens/DatesScreen"),
+    },
+    ArrangeClosing: {
+        path: "loans/:loanId/closing",
+        roles: ["officer"],
+        load: () => import("@/features/closing/screens/ArrangeClosingScreen"),
+    },
     PastLoans: {
         path: "loans",
         roles: ["borrower"],

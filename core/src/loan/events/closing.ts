@@ -1,6 +1,7 @@
 import { NOTICE_NAMES } from "../../documents/kinds";
 import { formatDay, type Day } from "../../time/days";
 import type { DisclosureKind } from "../clocks/disclosures";
+import { formatDayAt } from "../closing";
 import { rule, type Wording } from "./rule";
 
 interface Recorded {
@@ -8,6 +9,12 @@ interface Recorded {
     by: "hand" | "mail";
     sentOn: Day;
     names: string[];
+}
+
+interface Arranged {
+    day: Day;
+    time: string | null;
+    place: string | null;
 }
 
 export interface LoanDates {
@@ -32,6 +39,13 @@ function moved(dates: LoanDates): Wording {
     return { title: "The loan's dates changed", body: movedWords(dates) };
 }
 
+function arranged({ day, time, place }: Arranged): Wording {
+    const title = time
+        ? `Closing is ${formatDayAt(day, time)}`
+        : "The closing's time is to be confirmed";
+    return { title, body: place ?? undefined };
+}
+
 export const CLOSING_EVENTS = {
     disclosureRecorded: rule<Recorded>({
         seenBy: "finances",
@@ -53,6 +67,32 @@ export const CLOSING_EVENTS = {
                     title: `The ${NOTICE_NAMES[kind]}'s record was corrected`,
                 }),
             },
+        },
+    }),
+    closingArranged: rule<Arranged>({
+        stale: ["loan"],
+        history: (data) =>
+            data.time
+                ? `Set the closing for ${formatDayAt(data.day, data.time)}, at ${data.place}`
+                : "Took the closing's time off",
+        notifies: {
+            as: "milestone",
+            to: {
+                borrower: arranged,
+                agent: (data, { borrowerName }) => ({
+                    ...arranged(data),
+                    body: [borrowerName, data.place].filter(Boolean).join(". "),
+                }),
+            },
+        },
+    }),
+    closingDetailed: rule({
+        seenBy: "finances",
+        stale: ["loan"],
+        history: () => "Changed the closing's details",
+        notifies: {
+            as: "milestone",
+            to: { borrower: () => ({ title: "The closing's details changed" }) },
         },
     }),
     datesMoved: rule<LoanDates>({

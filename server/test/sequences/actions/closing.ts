@@ -1,9 +1,19 @@
-import { isUnderway } from "../model";
+import { shiftDay } from "@mortgage/core/time/days";
+import { isUnderway, seesFinances } from "../model";
 import { action, type Actions } from "../walk";
 
 const KINDS = ["loan_estimate", "closing_disclosure"] as const;
 
 export default {
+    "arrange the closing": action(2, "PUT /loans/:id/closing", async (walk) => {
+        const loan = walk.pickLoan(isUnderway);
+        const { today } = await walk.read(loan.officer, "GET /loans/:id/timeline", loan.id);
+        const bring = walk.secrets.plant("what to bring", (user) => seesFinances(user, loan));
+        const closingDate = shiftDay(today, walk.pick([2, 20]));
+        const body = { closingDate, time: walk.pick(["10:00", null]), place: "Elm Street", bring };
+        await walk.send(loan.officer, "PUT /loans/:id/closing", { loan, body });
+    }),
+
     "record a disclosure on paper": action(3, "POST /loans/:id/disclosures", async (walk) => {
         const loan = walk.pickLoan(isUnderway);
         const kind = walk.pick(KINDS.filter((one) => !loan.paper.some((has) => has.kind === one)));

@@ -1,4 +1,5 @@
 import { type Lender, lenderSchema } from "@mortgage/core/api/accounts";
+import { USUAL_OPEN_DAYS } from "@mortgage/core/loan/clocks/businessDays";
 import type { ReactElement } from "react";
 import { z } from "zod";
 import { useTypedForm } from "@/components/form";
@@ -9,6 +10,8 @@ import { FormScreen } from "@/features/shell/FormScreen";
 import { QueryScreen } from "@/features/shell/StackScreen";
 import { blankLender, LenderFields } from "@/features/welcome/components/LenderFields";
 
+import { OpenDaysFields } from "../components/OpenDaysFields";
+
 const TITLE = "Lender details";
 const schema = z.object({ lender: lenderSchema });
 
@@ -17,10 +20,13 @@ async function save({ lender: body }: { lender: Lender }): Promise<void> {
 }
 
 function LenderForm({ lender }: { lender: Lender | null }): ReactElement {
-    const form = useTypedForm(schema, { lender: lender ?? blankLender() });
+    const form = useTypedForm(schema, {
+        lender: { ...(lender ?? blankLender()), openDays: lender?.openDays ?? USUAL_OPEN_DAYS },
+    });
     return (
         <FormScreen title={TITLE} form={form} save={save} done="Lender details saved">
             <LenderFields form={form} />
+            <OpenDaysFields form={form} />
         </FormScreen>
     );
 }

@@ -1,12 +1,17 @@
 import type { LoanHome } from "@mortgage/core/api/home";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
+import KeyRound from "lucide-react-native/icons/key-round";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
+import { fromToday } from "@/features/closing/wording";
 import { UnsentScans } from "@/features/scan/components/UnsentScans";
 import { LoanHero } from "./LoanHero";
 import { LoanTiles } from "./LoanTiles";
 
-type Standing = Pick<LoanHome, "loan" | "milestones" | "validLetters" | "preApprovedUpTo">;
+type Standing = Pick<
+    LoanHome,
+    "loan" | "milestones" | "validLetters" | "preApprovedUpTo" | "timeline"
+>;
 
 /** The top of a loan's screen, for everyone on it. */
 export function LoanStanding({
@@ -14,11 +19,19 @@ export function LoanStanding({
     milestones,
     validLetters,
     preApprovedUpTo,
+    timeline,
 }: Standing): ReactElement {
+    const closingDate = loan.finishedAt ? null : loan.closingDate;
     return (
         <>
             <LoanHero loan={loan} milestones={milestones} />
-            {preApprovedUpTo ? (
+            {timeline && closingDate && closingDate >= timeline.today ? (
+                <Banner
+                    tone="good"
+                    icon={KeyRound}
+                    title={`Closing ${fromToday(closingDate, timeline.today)}`}
+                />
+            ) : preApprovedUpTo ? (
                 <Banner
                     tone="good"
                     title={`Pre-approved ${loan.purpose === "refinance" ? "on a home value " : ""}up to ${formatDollars(preApprovedUpTo)}`}

@@ -12,6 +12,7 @@ import { useApiQuery } from "@/data/api/queries";
 
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
+import { RoadToClosing } from "@/features/closing/components/RoadToClosing";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { BorrowerLinks } from "../components/BorrowerLinks";
 import { LinkRow } from "../components/LinkRow";
@@ -78,6 +79,7 @@ export default function LoanHomeScreen({ loanId }: ScreenProps<"LoanHome">): Rea
                     >
                         <LoanStanding {...home} />
                         <NextStepCard home={home} own={own} />
+                        <RoadToClosing home={home} />
                         {own ? <BorrowerLinks home={home} /> : <AgentLinks home={home} />}
                     </StackScreen>
                 )

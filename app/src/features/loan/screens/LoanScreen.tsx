@@ -10,6 +10,7 @@ import { type Loadable, QueryState } from "@/components/QueryView";
 import { type DraftProgress, useDraftProgress } from "@/features/application/storage/drafts";
 import { useApiQuery } from "@/data/api/queries";
 import { navigate } from "@/navigation/navigate";
+import { RoadToClosing } from "@/features/closing/components/RoadToClosing";
 import { LatestNews } from "@/features/news/components/LatestNews";
 import { TabScreen, useGreeting } from "@/features/shell/TabScreen";
 import { BorrowerLinks } from "../components/BorrowerLinks";
@@ -28,6 +29,7 @@ function Submitted({ home }: { home: LoanHome }): ReactElement {
         <>
             <LoanStanding {...home} />
             <NextStepCard home={home} own />
+            <RoadToClosing home={home} />
             {isFinal(status) && <StartButton label="Start a new application" />}
             <BorrowerLinks home={home}>
                 {!isFinal(status) && purpose === "purchase" && (

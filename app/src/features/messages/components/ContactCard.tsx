@@ -4,22 +4,18 @@ import { formatPhone, phoneLink } from "@mortgage/core/text/phone";
 import Mail from "lucide-react-native/icons/mail";
 import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
-import { Linking, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { Avatar } from "@/components/Avatar";
 import { IconButton } from "@/components/IconButton";
 import { ListCard } from "@/components/ListCard";
 import { Row } from "@/components/Stack";
-import { toastError } from "@/components/toast";
+import { reach } from "@/device/system/reach";
 
 export const ROLE_TITLES: Record<Role, string> = {
     borrower: "Borrower",
     agent: "Agent",
     officer: "Loan officer",
 };
-
-function reach(url: string, otherwise: string): Promise<void> {
-    return Linking.openURL(url).catch(() => toastError({ message: otherwise }));
-}
 
 export function ContactCard({ contact }: { contact: Contact }): ReactElement {
     const { name, role, email, phone, nmls } = contact;

@@ -1,5 +1,9 @@
-import type { PipelineLoan } from "@mortgage/core/api/pipeline";
+import type { LoanOverview, PipelineLoan } from "@mortgage/core/api/pipeline";
+import { dateListOf } from "@mortgage/core/loan/clocks/dateList";
+import { formatDayAt } from "@mortgage/core/loan/closing";
 import { type Day, dayOf, formatDay } from "@mortgage/core/time/days";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import KeyRound from "lucide-react-native/icons/key-round";
 import Send from "lucide-react-native/icons/send";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
@@ -7,11 +11,14 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Columns } from "@/components/Columns";
 import { confirm } from "@/components/confirm";
+import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
 import { Divider } from "@/components/Stack";
 import { toastError } from "@/components/toast";
 import { ValueRow } from "@/components/ValueRow";
 import { useApiMutation } from "@/data/api/mutations";
+import { ClashBanner } from "@/features/closing/components/ClashNote";
+import { LinkRow } from "@/features/loan/components/LinkRow";
 import { navigate } from "@/navigation/navigate";
 import { dueNote } from "../wording";
 
@@ -93,9 +100,19 @@ function Estimate({ loan }: { loan: PipelineLoan }): ReactElement {
     );
 }
 
-export function DueDates({ loan }: { loan: PipelineLoan }): ReactElement {
+export function DueDates({ loan, timeline, closing }: LoanOverview): ReactElement {
+    const loanId = loan.id;
+    const arrange = (): void => navigate("ArrangeClosing", { loanId });
+    const next = timeline && dateListOf(timeline, loan.rights).find(({ day }) => day >= loan.today);
+    const when = closing?.closingDate && formatDayAt(closing.closingDate, closing.time);
     return (
         <Section quiet title="Due dates">
+            {timeline?.clash && (
+                <ClashBanner
+                    clash={timeline.clash}
+                    action={{ label: "Move the closing", onPress: arrange }}
+                />
+            )}
             <Card>
                 <Estimate loan={loan} />
                 {loan.decisionDue && <Divider />}
@@ -103,6 +120,20 @@ export function DueDates({ loan }: { loan: PipelineLoan }): ReactElement {
                     <DueRow what="Decision" due={loan.decisionDue} today={loan.today} />
                 )}
             </Card>
+            <MenuGroup>
+                <MenuRow
+                    icon={KeyRound}
+                    label="Closing"
+                    detail={when || "Set its date, time and place"}
+                    onPress={arrange}
+                />
+                <LinkRow
+                    icon={CalendarDays}
+                    label="All dates"
+                    detail={next ? `${next.title}: ${formatDay(next.day)}` : undefined}
+                    to={["Dates", { loanId }]}
+                />
+            </MenuGroup>
         </Section>
     );
 }

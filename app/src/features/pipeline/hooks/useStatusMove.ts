@@ -1,4 +1,3 @@
-import type { Milestone } from "@mortgage/core/api/milestones";
 import type { LoanOverview } from "@mortgage/core/api/pipeline";
 import type { LoanStatus } from "@mortgage/core/loan/status";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
@@ -59,19 +58,12 @@ export interface StatusMove {
     online: boolean;
 }
 
-/** They block nothing, but closing leaves them undone for good. */
-async function closingQuestion(id: string, milestones: Milestone[]): Promise<Question> {
-    const open = milestones.filter(({ doneAt, isClosing }) => !doneAt && !isClosing);
-    const names = open.map(({ name }) => `“${name}”`).join(", ");
+/** What is missing blocks nothing, but closing leaves it so for good. */
+async function closingQuestion(id: string): Promise<Question> {
     // If this fails, so will the move, which says why.
-    const arriving = await request("GET /loans/:id/deliveries", { params: { id } }).catch(
-        () => undefined,
+    const { cautions } = await request("GET /loans/:id/closing/checks", { params: { id } }).catch(
+        () => ({ cautions: [] }),
     );
-    const cautions = [
-        open.length > 0 &&
-            `${names} ${open.length === 1 ? "is" : "are"} not done, and will stay so.`,
-        arriving?.items.length && "More files are on their way, and will be refused.",
-    ].filter(Boolean);
     if (cautions.length === 0) return MOVES.closed;
     return {
         ...MOVES.closed,
@@ -80,7 +72,7 @@ async function closingQuestion(id: string, milestones: Milestone[]): Promise<Que
     };
 }
 
-export function useStatusMove({ loan, milestones }: LoanOverview): StatusMove {
+export function useStatusMove({ loan }: LoanOverview): StatusMove {
     const moving = useAction(
         async (way: Move[]) => {
             try {
@@ -102,9 +94,7 @@ export function useStatusMove({ loan, milestones }: LoanOverview): StatusMove {
             : MOVES[move].title;
         if (
             await confirm(
-                move === "closed"
-                    ? await closingQuestion(loan.id, milestones)
-                    : { ...MOVES[move], title },
+                move === "closed" ? await closingQuestion(loan.id) : { ...MOVES[move], title },
             )
         )
             await moving.run(approvesToo ? ["approved", move] : [move]);

@@ -2,7 +2,7 @@ import type { LoanOverview, PipelineLoan } from "@mortgage/core/api/pipeline";
 
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { describeLeastDown } from "@mortgage/core/loan/letters";
-import { blockersOf, closingHold } from "@mortgage/core/loan/needs";
+import { blockersOf } from "@mortgage/core/loan/needs";
 import { isFinal, officerMoves } from "@mortgage/core/loan/status";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import Ban from "lucide-react-native/icons/ban";
@@ -40,13 +40,20 @@ interface MoveProps {
 
 function NextStatus({ loan, move }: MoveProps): ReactElement {
     const next = officerMoves(loan.status)[0] as Move;
+    const { data: checks } = useApiQuery("GET /loans/:id/closing/checks", {
+        params: { id: loan.id },
+        enabled: next === "closed",
+        staleTime: 0,
+    });
     const blockers = next === "clear_to_close" && blockersOf(loan);
-    const inTheWay = blockers ? `It still has ${blockers}` : closingHold(loan);
+    const inTheWay = blockers
+        ? `It still has ${blockers}.`
+        : next === "closed" && checks?.blockers.join(" ");
     return (
         <>
-            {inTheWay && (
+            {Boolean(inTheWay) && (
                 <Txt center variant="detail" tone="secondary">
-                    {inTheWay}.
+                    {inTheWay}
                 </Txt>
             )}
             <Button
@@ -154,7 +161,7 @@ function LoanDetail({
         >
             <LoanStanding {...overview} />
             <Prompts loan={loan} move={move} />
-            {open && <DueDates loan={loan} />}
+            {open && <DueDates {...overview} />}
             <Links loan={loan} />
             <Qualifying loan={loan} />
             <People {...overview} />

@@ -1,0 +1,53 @@
+import type { Closing, LoanTimeline } from "@mortgage/core/api/closing";
+import { formatToTheCent } from "@mortgage/core/finance/money/format";
+import { formatDay } from "@mortgage/core/time/days";
+import Download from "lucide-react-native/icons/download";
+import type { ReactElement } from "react";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Txt } from "@/components/Txt";
+import { ValueRow } from "@/components/ValueRow";
+import { useSaveFile } from "@/features/shell/useSaveFile";
+
+interface AfterClosingProps {
+    loanId: string;
+    timeline: LoanTimeline;
+    closing: Closing;
+}
+
+/** For the borrowers of a loan that has closed. */
+export function AfterClosing({ loanId, timeline, closing }: AfterClosingProps): ReactElement {
+    const { today, firstPayment, rescissionEnds, fundingDate } = timeline;
+    const papers = useSaveFile(
+        "Loan papers.zip",
+        "application/zip",
+        "GET /loans/:id/documents/zip",
+    );
+    return (
+        <Card testID="after-closing">
+            {rescissionEnds && rescissionEnds >= today && (
+                <ValueRow
+                    label="You can cancel until"
+                    value={formatDay(rescissionEnds)}
+                    note={`In writing, until midnight, as the notice from your closing says. Otherwise the loan is funded on ${formatDay(fundingDate!)}.`}
+                />
+            )}
+            <ValueRow label="First payment due" value={formatDay(firstPayment!)} />
+            {closing.payment !== null && (
+                <ValueRow strong label="Amount" value={formatToTheCent(closing.payment)} />
+            )}
+            <Txt variant="caption" tone="secondary">
+                The first payment letter among your closing papers says where to send it.
+            </Txt>
+            <Button
+                kind="tinted"
+                size="small"
+                icon={Download}
+                label={papers.progress ?? "Download your papers"}
+                busy={papers.pending}
+                disabled={!papers.online}
+                onPress={() => papers.run({ params: { id: loanId } })}
+            />
+        </Card>
+    );
+}

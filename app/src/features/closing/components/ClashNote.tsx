@@ -1,0 +1,47 @@
+import { day } from "@mortgage/core/api/fields";
+import { describeClash } from "@mortgage/core/loan/clocks/dateList";
+import type { Clash } from "@mortgage/core/loan/clocks/timeline";
+import { formatDay } from "@mortgage/core/time/days";
+import type { ComponentProps, ReactElement } from "react";
+import { Banner } from "@/components/Banner";
+import { useApiQuery } from "@/data/api/queries";
+
+export function ClashBanner({
+    clash,
+    action,
+}: { clash: Clash } & Pick<ComponentProps<typeof Banner>, "action">): ReactElement {
+    return (
+        <Banner
+            tone="warn"
+            title="This closing date is too soon"
+            message={describeClash(clash)}
+            action={action}
+        />
+    );
+}
+
+/** Goes under a closing date as it is typed, and says whether the clocks can meet it. */
+export function ClashNote({
+    loanId,
+    closingDate: typed,
+}: {
+    loanId: string;
+    closingDate: unknown;
+}): ReactElement | null {
+    const closingDate = day.safeParse(typed).data;
+    const { data } = useApiQuery("GET /loans/:id/timeline", {
+        params: { id: loanId },
+        query: { closingDate },
+        enabled: closingDate !== undefined,
+        persist: false,
+    });
+    if (!closingDate || !data || closingDate < data.today) return null;
+    if (data.clash) return <ClashBanner clash={data.clash} />;
+    if (!data.lockTooShort || !data.lockEndsOn) return null;
+    return (
+        <Banner
+            tone="warn"
+            message={`The rate lock ends before then, on ${formatDay(data.lockEndsOn)}.`}
+        />
+    );
+}

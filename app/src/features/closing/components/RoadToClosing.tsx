@@ -1,0 +1,21 @@
+import type { LoanHome } from "@mortgage/core/api/home";
+import { isFinal } from "@mortgage/core/loan/status";
+import type { ReactElement } from "react";
+import { AfterClosing } from "./AfterClosing";
+import { ClosingCard } from "./ClosingCard";
+import { ComingDates } from "./ComingDates";
+
+/** The closing and the dates that lead to it, as a borrower or an agent follows them. */
+export function RoadToClosing({ home }: { home: LoanHome }): ReactElement | null {
+    const { loan, timeline, closing } = home;
+    if (loan.status === "closed" && loan.rights.includes("own") && timeline && closing)
+        return <AfterClosing loanId={loan.id} timeline={timeline} closing={closing} />;
+    if (isFinal(loan.status)) return null;
+    const isNear = closing && (closing.time || loan.status === "clear_to_close");
+    return (
+        <>
+            {isNear && <ClosingCard loan={loan} closing={closing} />}
+            <ComingDates loan={loan} timeline={timeline} />
+        </>
+    );
+}

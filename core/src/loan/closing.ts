@@ -1,0 +1,20 @@
+import { formatTimeOfDay } from "../text/times";
+import { formatDay, type Day } from "../time/days";
+
+export const USUAL_THINGS_TO_BRING =
+    "A photo id for each borrower, your Closing Disclosure, and proof of homeowner's insurance.";
+
+export const WIRE_WARNING =
+    "Thieves send wire instructions that look real. We never send or change them by app, e-mail or text. Before you send money, call to check them.";
+
+/** `Jan 22, 2027 at 2:00 PM`, or the day alone. */
+export function formatDayAt(day: Day, time: string | null): string {
+    return time ? `${formatDay(day)} at ${formatTimeOfDay(time)}` : formatDay(day);
+}
+
+/** Ten or eleven digits may be a phone number. */
+export function looksLikeWireInstructions(text: string): boolean {
+    return /\b(routing|aba|swift code|iban|account (number|no\b|#)|acct)\b|\b(\d{9}|\d{12,})\b/i.test(
+        text,
+    );
+}

@@ -1,0 +1,11 @@
+import type { Db } from "../platform/database/types";
+
+export async function createClosings({ schema }: Db): Promise<void> {
+    await schema
+        .createTable("closings")
+        .addColumn("loanId", "text", (c) =>
+            c.notNull().references("loans.id").onDelete("cascade").primaryKey(),
+        )
+        .addColumn("sealed", "text", (c) => c.notNull())
+        .execute();
+}
