@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { clearConditions } from "../server/src/demo/conditions";
+import { giveDisclosures } from "../server/src/demo/disclosures";
 import { button, confirm } from "./support/controls";
 import { checkScreen, expect, test } from "./support/fixtures";
 
@@ -60,6 +61,7 @@ test("the officer edits milestones, exports, and takes a loan to closed", async 
     expect(readFileSync(await (await download).path(), "utf8")).toContain("<LastName>Okafor<");
 
     await clearConditions(officer, loan.id);
+    await giveDisclosures(officer, loan.id);
     await page.reload();
     await expect(page.getByText("All conditions are cleared")).toBeVisible();
     for (const action of ["Mark clear to close", "Close loan"]) {

@@ -61,6 +61,10 @@ test("an added milestone that is open at clear to close is the next step, and cl
         "Title search",
     ]);
     await giveDisclosures(officer, params.id);
+    expect(await officer.call("GET /loans/:id/closing/checks", { params })).toEqual({
+        blockers: [],
+        cautions: ["“Title search” is not done."],
+    });
     await officer.call("PATCH /loans/:id", { params, body: { status: "closed" } });
     const { items } = await borrower.call("GET /loans/:id/milestones", { params });
     expect(items.filter(({ doneAt }) => !doneAt)).toMatchObject([{ name: "Title search" }]);
