@@ -31,7 +31,7 @@ test("the officer arranges the closing, everyone follows their dates, and the wa
 
     await expect(phone.getByTestId("closing")).toContainText(/at 2:30 PM.*Acme Title.*photo id/s);
     await expect(button(phone, "Call (217) 555-0100")).toBeVisible();
-    await expect(phone.getByTestId("next-step")).toContainText("Sign at the closing");
+    await expect(phone.getByTestId("next-step")).toHaveCount(0);
     await checkScreen(phone, "Loan-closing");
     await phone.getByTestId("dates").click();
     await expect(phone.getByTestId("date").last()).toContainText("First payment");

@@ -22,7 +22,7 @@ export interface NextStep {
     holder: "borrower" | "officer" | null;
     title: string;
     detail: string;
-    action?: "upload" | "acknowledge" | "notice";
+    action?: "upload" | "acknowledge" | "notice" | "close";
 }
 
 const BY_STATUS: Record<LoanStatus, [title: string, detail: string]> = {
@@ -84,7 +84,7 @@ export function nextStepOf(standing: Standing): NextStep {
     }
     if (loan.status === "clear_to_close" && standing.closing?.time) {
         const detail = `On ${formatDayAt(standing.closing.closingDate!, standing.closing.time)}.`;
-        return { holder: "borrower", title: "Sign at the closing", detail };
+        return { holder: "borrower", title: "Sign at the closing", detail, action: "close" };
     }
     return { holder: loan.status === "draft" ? "borrower" : "officer", title, detail };
 }

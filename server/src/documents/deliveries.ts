@@ -99,6 +99,9 @@ export async function recordArrival(
 export async function finishDelivery(tx: UserTx, loan: LoanRecord, id: string): Promise<void> {
     const delivery = await findDelivery(tx, loan, id);
     if (!delivery || delivery.arrived >= delivery.size) return;
+    const wasAwaited = (await arrivingDeliveries(tx, loan)).some(
+        (each) => each.firstId === delivery.firstId,
+    );
     delivery.size = delivery.arrived;
     await saveDelivery(tx, delivery);
     const waiting = await tx.db
@@ -110,6 +113,7 @@ export async function finishDelivery(tx: UserTx, loan: LoanRecord, id: string): 
         .where("begunAt", "=", delivery.begunAt)
         .where("status", "=", "uploaded")
         .executeTakeFirst();
+    if (!waiting && !wasAwaited) return;
     if (waiting) await recordArrival(tx, loan, delivery, waiting.id);
     else if (delivery.conditionId)
         await recordOnCondition(tx, loan, delivery.conditionId, "answerCutShort", {});

@@ -45,8 +45,10 @@ function buttonOf(
     return action === "notice" && own ? ["Read the notice", ["DenialNotice", { loanId }]] : null;
 }
 
-export function NextStepCard({ home, own }: NextStepCardProps): ReactElement {
+export function NextStepCard({ home, own }: NextStepCardProps): ReactElement | null {
     const step = nextStepOf(home);
+    // The closing has a card of its own.
+    if (step.action === "close") return null;
     const [icon, tone] = lookOf(home, step);
     const button = buttonOf({ home, own }, step);
     const holders = {
