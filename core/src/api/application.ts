@@ -2,11 +2,12 @@ import { z } from "zod";
 import { AMENDMENT_NOTE_LENGTH } from "../loan/application/amendment";
 import { CONSENT_NAMES } from "../loan/application/consents";
 import { oneOf } from "../loan/application/parts";
+import { SIGNATURE_STATES } from "../loan/application/progress";
 import { applicationSchema } from "../loan/application/schema";
 import { STEP_KEYS, STEP_NAMES, STEPS, WHO } from "../loan/application/steps";
 import { ANSWERS_VERSION } from "../loan/application/upgrades";
 import type { RouteTable } from "./contract";
-import { id, instant, optionalText } from "./fields";
+import { done, id, instant, optionalText } from "./fields";
 import { copyQuery, loanSchema } from "./loans";
 
 const step = z.literal(STEPS, "A step is a number from 1 to 6");
@@ -29,6 +30,14 @@ const payload = anyPayload.meta({
     })),
 });
 
+const yours = z
+    .enum(WHO)
+    .nullable()
+    .default(null)
+    .describe(
+        "Once both borrowers have signed in, the reader's part of steps 2, 3 and 6. They can write only that, and get none of the other's private answers",
+    );
+
 const savedStep = z.object({
     loanId: id,
     step,
@@ -37,6 +46,7 @@ const savedStep = z.object({
     complete: z.boolean(),
     revision,
     updatedAt: instant,
+    yours,
 });
 export type SavedStep = z.infer<typeof savedStep>;
 
@@ -83,6 +93,12 @@ const savedApplication = z.object({
     consents: z.array(consentRecord),
     amendments: z.array(amendment),
     signedCopy: signedCopy.nullable().default(null).describe("Its figures and words at signing"),
+    yours,
+    other: z
+        .object({ toDo: z.array(step), signature: z.enum(SIGNATURE_STATES) })
+        .nullable()
+        .default(null)
+        .describe("In a draft that each fills in for themselves, what the other borrower has left"),
 });
 export type SavedApplication = z.infer<typeof savedApplication>;
 
@@ -113,6 +129,10 @@ export const applicationRoutes = {
     "POST /loans/:id/application/reuse": {
         summary: "Fill a draft's empty steps from the last application, but for its declarations",
         response: savedApplication,
+    },
+    "POST /loans/:id/application/nudge": {
+        summary: "Remind the other borrower of their part of a draft, at most once in four hours",
+        response: done,
     },
     "POST /loans/:id/submit": {
         summary: "Submit a complete draft. Submitting again changes nothing.",

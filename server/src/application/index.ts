@@ -1,52 +1,20 @@
-import type { SavedApplication } from "@mortgage/core/api/application";
-import { reopenedIn } from "@mortgage/core/loan/application/applicable";
 import { fullName } from "@mortgage/core/loan/application/applicants";
-import { hasLapsed } from "@mortgage/core/loan/application/signatures";
-import {
-    applicantKeys,
-    draftFrom,
-    type Step,
-    STEP_KEYS,
-} from "@mortgage/core/loan/application/steps";
-import type { Area } from "../http/call";
+import type { Who } from "@mortgage/core/loan/application/steps";
+import type { Area, Ctx } from "../http/call";
 import { openLoan } from "../loan/access";
 import { recordEvent } from "../loan/events";
-import type { LoanRecord } from "../loan/store";
 import { notFound } from "../platform/errors";
-import { transact, type Services } from "../platform/services";
-import { presentStep } from "./masking";
+import { transact } from "../platform/services";
+import { ownPartOf, readingAs } from "./parts";
+import { keptStepSeenBy, presentApplication, presentStep } from "./present";
 import { qualifyingRoutes } from "./qualifying";
-import { openDraft, reuseLastAnswers, saveStep, stepNumber } from "./steps";
-import { loadApplication, readAmendments, readSteps, readSubmission } from "./store";
+import { reuseLastAnswers } from "./reuse";
+import { openDraft, saveStep, stepNumber } from "./steps";
+import { loadApplication } from "./store";
+import { nudge, tellOfTurn } from "./turns";
 
-async function presentApplication(
-    ctx: Services,
-    { id, submittedAt }: LoanRecord,
-    version: "current" | "signed" = "current",
-): Promise<SavedApplication> {
-    const submission = await readSubmission(ctx, id);
-    const signed = version === "signed" ? submission : undefined;
-    const steps = await readSteps(ctx, id);
-    const draft = draftFrom(steps);
-    const isReopened = (step: Step): boolean =>
-        reopenedIn(step, draft).length > 0 ||
-        (step === 6 && applicantKeys(draft).some((who) => hasLapsed(draft, who)));
-    const items = steps.map((saved) =>
-        presentStep({
-            ...saved,
-            payload: signed ? signed.original[STEP_KEYS[saved.step]] : saved.payload,
-            complete: saved.complete && (submission !== undefined || !isReopened(saved.step)),
-        }),
-    );
-    const amendments = await readAmendments(ctx, id);
-    return {
-        items,
-        nextCursor: null,
-        submittedAt,
-        consents: submission?.consents ?? [],
-        amendments,
-        signedCopy: submission?.copy ?? null,
-    };
+async function readerOf(ctx: Ctx, loanId: string): Promise<Who | null> {
+    return readingAs(ctx, await openLoan(ctx, loanId, "own"));
 }
 
 export const applicationArea: Area = {
@@ -57,18 +25,37 @@ export const applicationArea: Area = {
             presentApplication(ctx, await openLoan(ctx, params.id, "finances"), query.version),
         );
 
-        api.on("PUT /loans/:id/application/:step", async (tx, { params, body }) => {
-            const loan = await openDraft(tx, params.id);
-            const saved = await saveStep(tx, loan.id, stepNumber(params.step), body);
-            await recordEvent(tx, loan, "draftSaved", {});
-            return presentStep(saved);
-        });
+        api.on(
+            "PUT /loans/:id/application/:step",
+            async (tx, { params, body }) => {
+                const loan = await openDraft(tx, params.id);
+                const yours = ownPartOf(tx.user.id, loan);
+                const saved = await saveStep(tx, loan.id, stepNumber(params.step), body, yours);
+                await recordEvent(tx, loan, "draftSaved", {});
+                await tellOfTurn(tx, loan);
+                return presentStep(saved, yours);
+            },
+            async (ctx, { params }, kept) => keptStepSeenBy(await readerOf(ctx, params.id), kept),
+        );
 
-        api.on("POST /loans/:id/application/reuse", async (tx, { params }) => {
-            const loan = await openDraft(tx, params.id);
-            await reuseLastAnswers(tx, loan);
-            await recordEvent(tx, loan, "draftSaved", {});
-            return presentApplication(tx, loan);
+        api.on(
+            "POST /loans/:id/application/reuse",
+            async (tx, { params }) => {
+                const loan = await openDraft(tx, params.id);
+                await reuseLastAnswers(tx, loan);
+                await recordEvent(tx, loan, "draftSaved", {});
+                await tellOfTurn(tx, loan);
+                return presentApplication(tx, loan);
+            },
+            async (ctx, { params }, kept) => {
+                const yours = await readerOf(ctx, params.id);
+                return { ...kept, items: kept.items.map((each) => keptStepSeenBy(yours, each)) };
+            },
+        );
+
+        api.on("POST /loans/:id/application/nudge", async (tx, { params }) => {
+            await nudge(tx, await openDraft(tx, params.id));
+            return { ok: true };
         });
 
         // Staged, so that the number is not among the replies kept for an Idempotency-Key.

@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import type { SavedStep } from "@mortgage/core/api/application";
 import { isMaskedSsn, isSameSsn, maskSsn, ssnDigits } from "@mortgage/core/loan/application/ssn";
 import {
     type ApplicationDraft,
@@ -8,7 +7,6 @@ import {
     WHO,
 } from "@mortgage/core/loan/application/steps";
 import { withValueAt } from "@mortgage/core/text/typed";
-import type { StoredStep } from "./store";
 
 type People = NonNullable<ApplicationDraft["people"]>;
 type Person = NonNullable<People["borrower"]>;
@@ -22,14 +20,13 @@ function mapSsns(people: People, change: (ssn: string, who: Who) => string | und
 }
 
 /** A half-typed number has no last four digits to show, so it is left out. */
-export function presentStep({ edit: _, ...saved }: StoredStep): SavedStep {
-    if (saved.step !== 2) return saved;
+export function withMasks(people: People): StepPayload {
     const masked = (ssn: string): string | undefined =>
         /^\d{9}$/.test(ssnDigits(ssn)) ? maskSsn(ssn) : undefined;
-    const { borrower, coBorrower }: People = saved.payload;
+    const { borrower, coBorrower } = people;
     const isShared = isSameSsn(borrower?.ssn, coBorrower?.ssn);
     const flagged = isShared && { coBorrower: { ...coBorrower, sameSsn: true } };
-    return { ...saved, payload: mapSsns({ ...saved.payload, ...flagged }, masked) };
+    return mapSsns({ ...people, ...flagged }, masked);
 }
 
 /**

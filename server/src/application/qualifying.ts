@@ -1,6 +1,11 @@
 import { applicable } from "@mortgage/core/loan/application/applicable";
 import { placeOf } from "@mortgage/core/loan/application/figures";
-import { type ApplicationDraft, draftFrom } from "@mortgage/core/loan/application/steps";
+import { seenBy } from "@mortgage/core/loan/application/ownParts";
+import {
+    applicantKeys,
+    type ApplicationDraft,
+    draftFrom,
+} from "@mortgage/core/loan/application/steps";
 import { hasItsFigures } from "@mortgage/core/loan/qualifying/prompts";
 import type { Setting, Verified } from "@mortgage/core/loan/qualifying/qualify";
 import { asToldAfterSubmit, standingOf } from "@mortgage/core/loan/qualifying/standing";
@@ -11,6 +16,7 @@ import { openLoan } from "../loan/access";
 import { countyLimits } from "../loanLimits/store";
 import type { Services } from "../platform/services";
 import { loadRateSheet } from "../scenarios/rateSheet";
+import { isCompleteFor, readingAs } from "./parts";
 import { readSteps, readVerified } from "./store";
 
 export async function loadSetting(ctx: Services, draft: ApplicationDraft): Promise<Setting> {
@@ -35,10 +41,14 @@ export function qualifyingRoutes(api: Api): void {
     api.on("GET /loans/:id/qualification", async (ctx, { params }) => {
         const loan = await openLoan(ctx, params.id, "finances");
         const steps = await readSteps(ctx, loan.id);
-        const draft = applicable(draftFrom(steps));
-        const unfinished = !hasItsFigures(
-            steps.flatMap(({ step, complete }) => (complete ? step : [])),
-        );
+        const draft = applicable(seenBy(draftFrom(steps), await readingAs(ctx, loan)));
+        const unfinished =
+            loan.status === "draft" &&
+            !hasItsFigures(
+                steps.flatMap((each) =>
+                    applicantKeys(draft).every((who) => isCompleteFor(who, each)) ? each.step : [],
+                ),
+            );
         const setting = { ...(await loadLenderSetting(ctx, loan.id, draft)), unfinished };
         if (loan.status === "draft" || hasRight(ctx.user.id, loan, "manage"))
             return standingOf(draft, setting);

@@ -4,7 +4,8 @@ import type { Received } from "@mortgage/core/api/routes";
 import { applicable, withoutDependent } from "@mortgage/core/loan/application/applicable";
 import { withCardIds } from "@mortgage/core/loan/application/cardIds";
 import { draftSchemas } from "@mortgage/core/loan/application/draftSchema";
-import { judgeSave } from "@mortgage/core/loan/application/revisions";
+import { OWN_STEPS, partToFill } from "@mortgage/core/loan/application/ownParts";
+import { type Edit, judgeSave } from "@mortgage/core/loan/application/revisions";
 import { applicationSchema } from "@mortgage/core/loan/application/schema";
 import { tieSignature } from "@mortgage/core/loan/application/signatures";
 import {
@@ -15,24 +16,27 @@ import {
     WHO,
     type Step,
     type StepPayload,
+    type Who,
 } from "@mortgage/core/loan/application/steps";
 import { upgraded } from "@mortgage/core/loan/application/upgrades";
+import { valueAt, withValueAt } from "@mortgage/core/text/typed";
+import { z } from "zod";
 import type { UserTx } from "../http/call";
 import { validate } from "../http/input";
 import { openLoan } from "../loan/access";
-import { loansOf } from "../loan/members";
 import type { LoanRecord } from "../loan/store";
 import { conflict, notFound, type Refusal } from "../platform/errors";
 import type { Tx } from "../platform/services";
 import { unmask } from "./masking";
-import { readSteps, writeStep, type StoredStep } from "./store";
+import { partOf, withPartState } from "./parts";
+import { blankStep, readSteps, writeStep, type StoredStep } from "./store";
 
 type Save = Received<"PUT /loans/:id/application/:step", "body">;
 
 /** Stands where a device's run of edits would, on a step that a change of agent wrote last. */
 const AGENT_CHANGED = { series: "agent-changed", number: 0 };
 
-export function stepChanged(changed?: StoredStep): Refusal {
+export function stepChanged(changed?: { edit?: Edit }): Refusal {
     return conflict(
         "step_changed",
         changed?.edit?.series === AGENT_CHANGED.series
@@ -79,63 +83,134 @@ function signedAfresh(statements: StepPayload): StepPayload {
     );
 }
 
+/** What a save may change of a step that has a part for each borrower: the sender's, and their tick. */
+function withOwnPart(step: Step, stored: StepPayload, sent: StepPayload, who: Who): StepPayload {
+    if (!sent[who]) return stored;
+    const { shareWithAgent, consentVersion } = {
+        ...sent,
+        consentVersion: stored.consentVersion ?? sent.consentVersion,
+    } as StepPayload;
+    const separately = valueAt(stored, [who, "separately"]);
+    const beside =
+        step === 2 ? { separately } : step === 6 && who === "coBorrower" && { shareWithAgent };
+    const shared = step === 6 && { consentVersion, ...(who === "borrower" && { shareWithAgent }) };
+    return JSON.parse(JSON.stringify({ ...stored, ...shared, [who]: { ...sent[who], ...beside } }));
+}
+
+/** What is to be stored of a save, and the same with its SSNs as they were sent. */
+function payloadsOf(
+    step: Step,
+    steps: StoredStep[],
+    save: Save,
+    yours: Who | null,
+): [payload: StepPayload, sent: StepPayload] {
+    const stored = steps.find((each) => each.step === step);
+    const draft = draftFrom(steps);
+    let sent = readPayload(step, save, stored);
+    // A program that names no version says "none" by leaving a co-borrower's income out.
+    const fillsIn = draft.people?.coBorrower && partToFill(draft, yours) !== "borrower";
+    if (step === 3 && save.complete && save.version === 1 && fillsIn)
+        sent = { ...sent, coBorrower: sent.coBorrower ?? {} };
+    if (step === 6 && save.version === 1) sent = signedAfresh(sent);
+    if (step === 6 && sent.coBorrower)
+        sent = withValueAt(sent, ["coBorrower", "shareWithAgent"], undefined);
+    const own = (answers: StepPayload): StepPayload =>
+        yours ? withOwnPart(step, stored?.payload ?? {}, answers, yours) : answers;
+    const payload = own(step === 2 ? unmask(sent, stored?.payload) : sent);
+    return [step === 6 ? tiedStatements([...steps, { step, payload }]) : payload, own(sent)];
+}
+
+/** Refuses a save that is called complete and is not valid. One borrower vouches only for their part. */
+function isComplete(
+    step: Step,
+    draft: ApplicationDraft,
+    [payload, sent]: StepPayload[],
+    save: Save,
+    yours: Who | null,
+): boolean {
+    if (!save.complete) return false;
+    const key = STEP_KEYS[step];
+    const inEffect = (answers: StepPayload): ApplicationDraft =>
+        applicable({ ...draft, [key]: answers }, [step]);
+    const part = OWN_STEPS.includes(step) ? partToFill(inEffect(payload), yours) : null;
+    const whole = applicationSchema.shape[key];
+    const schema = part ? z.object({ [part]: (whole as z.ZodObject).shape[part] }) : whole;
+    // Another step may have changed since a phone called this one complete, which is no fault of this save.
+    const vouched = save.version > 1 ? withoutDependent(step, inEffect(sent)) : inEffect(sent);
+    validate(schema, vouched[key]);
+    // That leaves the step unfinished, as does a mask that stood for no stored number.
+    return schema.safeParse(inEffect(payload)[key]).success;
+}
+
+/** Notes when each signature was given. News for its signer starts afresh with it. */
+function withSigningTimes(tx: Tx, next: StoredStep, stored: StoredStep): StoredStep {
+    const signing = (payload: StepPayload, who: Who): string =>
+        ["signature", "signedFor"].map((name) => valueAt(payload, [who, name])).join();
+    return WHO.filter((who) => valueAt(next.payload, [who, "signature"]))
+        .filter((who) => signing(next.payload, who) !== signing(stored.payload, who))
+        .reduce((all, who) => withPartState(all, who, { signedAt: tx.now(), told: [] }), next);
+}
+
+/** `part` is the sender's, once both borrowers have signed in. */
 export async function saveStep(
     tx: UserTx,
     loanId: string,
     step: Step,
     save: Save,
+    part: Who | null,
 ): Promise<StoredStep> {
+    const yours = OWN_STEPS.includes(step) ? part : null;
     const steps = await readSteps(tx, loanId);
-    const [stored, signed] = [step, 6].map((number) => steps.find((each) => each.step === number));
-    const sent = readPayload(step, save, stored);
-    let payload = step === 2 ? unmask(sent, stored?.payload) : sent;
-    if (step === 6)
-        payload = tiedStatements([
-            ...steps,
-            { step, payload: save.version > 1 ? sent : signedAfresh(sent) },
-        ]);
-    // A program that names no version says "none" by leaving a co-borrower's income out.
-    if (step === 3 && save.complete && save.version === 1 && draftFrom(steps).people?.coBorrower)
-        payload = { ...sent, coBorrower: sent.coBorrower ?? {} };
-    const key = STEP_KEYS[step];
-    const schema = applicationSchema.shape[key];
-    const inEffect = (answers: StepPayload): ApplicationDraft =>
-        applicable({ ...draftFrom(steps), [key]: answers }, [step]);
-    // Another step may have changed since a phone called this one complete, which is no fault of this save.
-    const vouched = save.version > 1 ? withoutDependent(step, inEffect(sent)) : inEffect(sent);
-    if (save.complete) validate(schema, vouched[key]);
-    // That leaves the step unfinished, as does a mask that stood for no stored number.
-    const complete = save.complete && schema.safeParse(inEffect(payload)[key]).success;
+    const [begun, signed] = [step, 6].map((number) => steps.find((each) => each.step === number));
+    const stored = begun ?? blankStep(loanId, step);
+    const payloads = payloadsOf(step, steps, save, yours);
+    const [payload] = payloads;
+    const complete = isComplete(step, draftFrom(steps), payloads, save, yours);
 
-    const standing = judgeSave(stored, save);
-    if (stored && standing === "repeat") return stored;
-    if (standing === "stale" && !isDeepStrictEqual(stored?.payload, payload))
-        throw stepChanged(stored);
+    const own = begun && yours ? partOf(begun, yours) : begun;
+    const standing = judgeSave(own && { ...own, latest: stored.revision }, save);
+    if (standing === "repeat") return stored;
+    if (standing === "stale" && !isDeepStrictEqual(stored.payload, payload)) throw stepChanged(own);
     if (signed && step !== 6) {
         // A signature that is not tied to this step yet was given for it as it was first saved.
         const tied = tiedStatements([{ step, payload }, ...steps]);
         if (!isDeepStrictEqual(tied, signed.payload))
             await writeStep(tx, { ...signed, payload: tied });
     }
-    const revision = (stored?.revision ?? 0) + 1;
-    return writeStep(tx, { loanId, step, payload, complete, revision, edit: save.edit });
+    const state = { complete, revision: stored.revision + 1, edit: save.edit };
+    const writers: readonly Who[] = yours ? [yours] : OWN_STEPS.includes(step) ? WHO : [];
+    const parted = writers.reduce((all, who) => withPartState(all, who, state), stored);
+    const next = { ...parted, ...(!yours && state), payload };
+    return writeStep(tx, step === 6 ? withSigningTimes(tx, next, stored) : next);
 }
 
-/** Copied answers count as unfinished, so that the borrower passes each one before signing again. */
-export async function reuseLastAnswers(tx: UserTx, draft: LoanRecord): Promise<void> {
-    const last = (await loansOf(tx, tx.user.id)).findLast(({ submittedAt }) => submittedAt);
-    if (!last) throw conflict("no_application", "You have no earlier application.");
-    const begun = new Set((await readSteps(tx, draft.id)).map(({ step }) => step));
-    for (const { step, payload } of await readSteps(tx, last.id)) {
-        if (step === 6 || begun.has(step)) continue;
-        await writeStep(tx, { loanId: draft.id, step, payload, complete: false, revision: 1 });
-    }
+function tickPath(who: Who): string[] {
+    return who === "borrower" ? ["shareWithAgent"] : [who, "shareWithAgent"];
 }
 
-/** The borrower agreed to one agent. The step moves on, so that no device sends the tick back unseen. */
-export async function untickSharing(tx: Tx, draftId: string): Promise<void> {
+/** Whether a borrower has ticked to share a draft with the agent. Undefined until they reach step 6. */
+export async function sharingTick(tx: Tx, draftId: string, who: Who): Promise<boolean | undefined> {
+    const { statements } = draftFrom(await readSteps(tx, draftId));
+    return statements?.[who] ? valueAt(statements, tickPath(who)) === true : undefined;
+}
+
+/** The step moves on, so that no device sends the old tick back unseen. */
+export async function setSharingTick(
+    tx: Tx,
+    draftId: string,
+    who: Who,
+    shares: boolean,
+    edit?: Edit,
+): Promise<void> {
     const signed = (await readSteps(tx, draftId)).find(({ step }) => step === 6);
-    if (!signed?.payload.shareWithAgent) return;
-    const payload = { ...signed.payload, shareWithAgent: false };
-    await writeStep(tx, { ...signed, payload, revision: signed.revision + 1, edit: AGENT_CHANGED });
+    if (!signed || (valueAt(signed.payload, tickPath(who)) === true) === shares) return;
+    await writeStep(tx, {
+        ...withPartState(signed, who, { revision: signed.revision + 1, edit }),
+        payload: withValueAt(signed.payload, tickPath(who), shares),
+    });
+}
+
+/** Each borrower agreed to one agent. */
+export async function untickSharing(tx: Tx, draftId: string): Promise<void> {
+    for (const who of WHO) await setSharingTick(tx, draftId, who, false, AGENT_CHANGED);
 }

@@ -9,6 +9,7 @@ import {
     STEPS,
     type Step,
     type StepPayload,
+    type Who,
 } from "@mortgage/core/loan/application/steps";
 import { ANSWERS_VERSION, upgraded } from "@mortgage/core/loan/application/upgrades";
 import type { Verified } from "@mortgage/core/loan/qualifying/qualify";
@@ -17,14 +18,33 @@ import { notFound } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
 import type { WrittenCopy } from "./writtenCopy";
 
-/** A step with its real SSNs. Only `presentStep` makes it fit to send. */
-export interface StoredStep extends SavedStep {
+export interface PartState {
+    complete: boolean;
+    /** The step's, when this part last changed. */
+    revision: number;
     edit?: Edit;
+    /** In step 6: when they signed, and the news that they have had since. */
+    signedAt?: string;
+    told?: string[];
+}
+
+/** A step with its real SSNs. Only `presentStep` makes it fit to send. */
+export interface StoredStep extends Omit<SavedStep, "yours"> {
+    edit?: Edit;
+    /** As of that revision. Read it through `partOf`. */
+    parts?: { revision: number } & Record<Who, PartState>;
+}
+
+export function blankStep(loanId: string, step: Step): StoredStep {
+    const unsaved = { revision: 0, version: ANSWERS_VERSION, updatedAt: "" };
+    return { loanId, step, payload: {}, complete: false, ...unsaved };
 }
 
 export interface Submission {
     original: Application;
     copy: WrittenCopy;
+    /** For each of two borrowers, since a payment would give away the other's credit score. */
+    summaries?: Partial<Record<Who, WrittenCopy["summary"]>>;
     consents: ConsentRecord[];
     submittedAt: string;
 }
@@ -40,12 +60,13 @@ export async function readSteps({ db, cipher }: Services, loanId: string): Promi
         .where("loanId", "=", loanId)
         .orderBy("step")
         .execute();
-    return rows.map(({ sealed, complete, editSeries, editNumber, ...row }) =>
+    return rows.map(({ sealed, complete, editSeries, editNumber, parts, ...row }) =>
         upgraded({
             ...row,
             payload: cipher.open<StepPayload>(sealed, placeOf(loanId, row.step)),
             complete: complete === 1,
             edit: editSeries ? { series: editSeries, number: editNumber ?? 0 } : undefined,
+            parts: parts ? JSON.parse(parts) : undefined,
         }),
     );
 }
@@ -54,7 +75,7 @@ export async function writeStep(
     tx: Tx,
     step: Omit<StoredStep, "updatedAt" | "version">,
 ): Promise<StoredStep> {
-    const { payload, complete, edit, ...rest } = step;
+    const { payload, complete, edit, parts, ...rest } = step;
     const row = {
         ...rest,
         version: ANSWERS_VERSION,
@@ -62,6 +83,7 @@ export async function writeStep(
         complete: flag(complete),
         editSeries: edit?.series ?? null,
         editNumber: edit?.number ?? null,
+        parts: parts ? JSON.stringify(parts) : null,
         updatedAt: tx.now(),
     };
     await tx.db

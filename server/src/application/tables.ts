@@ -12,6 +12,8 @@ export interface StepRow {
     /** The run of edits that wrote it, and the place in that run. */
     editSeries: string | null;
     editNumber: number | null;
+    /** JSON: where each borrower's own part stands. */
+    parts: string | null;
     updatedAt: string;
 }
 

@@ -137,10 +137,18 @@ export function createApi(app: FastifyInstance, services: Services, guards: Guar
     }
 
     return {
-        on(key, typed) {
+        on(key, typed, again) {
             const handler = typed as unknown as AnyHandler;
-            const inTransaction: AnyHandler = (_, input) =>
-                input.commit((tx) => handler(tx, input));
+            const inTransaction: AnyHandler = async (ctx, input) => {
+                let isRepeat = true;
+                const reply = await input.commit((tx) => {
+                    isRepeat = false;
+                    return handler(tx, input);
+                });
+                return isRepeat && again
+                    ? again(ctx as Ctx, input as never, reply as never)
+                    : reply;
+            };
             bind(key, key.startsWith("GET") ? handler : inTransaction, false);
         },
         staged: (key, handler) => bind(key, handler as unknown as AnyHandler, true),

@@ -57,9 +57,16 @@ export type StagedHandler<Key extends RouteKey> = (
     input: Input<Key> & { commit: Commit<Key> },
 ) => Promise<Reply<Key>>;
 
+/** Takes out of a kept reply what its caller may no longer read. */
+type Again<Key extends RouteKey> = (
+    ctx: Ctx,
+    input: Input<Key>,
+    kept: Received<Key, "response">,
+) => Promise<Received<Key, "response">>;
+
 export interface Api {
     /** A GET reads. Any other method runs whole in one transaction, once for each Idempotency-Key. */
-    on<Key extends RouteKey>(key: Key, handler: Handler<Key>): void;
+    on<Key extends RouteKey>(key: Key, handler: Handler<Key>, again?: Again<Key>): void;
     /** For slow work (files, hashing, PDFs), which must hold no transaction: do it, then `commit`. */
     staged<Key extends RouteKey>(key: Key, handler: StagedHandler<Key>): void;
 }

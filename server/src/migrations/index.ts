@@ -20,6 +20,7 @@ import { addDocumentPlaces } from "./documentPlaces";
 import { rewordPlacesAndNames } from "./listingPlaces";
 import { recordInvitesAndAskers } from "./invitesAndAskers";
 import { rebuildLoanRecord } from "./loanRecord";
+import { addOwnParts } from "./ownParts";
 import { addPostRevisions } from "./postRevisions";
 import { freezeScenarioSheets } from "./scenarioSheets";
 import { freezeSignedCopies } from "./signedCopies";
@@ -51,5 +52,6 @@ export const MIGRATIONS: Migrations = {
     "023-county-limits": createCountyLimits,
     "024-verified-figures": addVerifiedFigures,
     "025-disclosures": addDisclosures,
+    "026-own-parts": addOwnParts,
     "031-closings": createClosings,
 };

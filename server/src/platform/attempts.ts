@@ -8,6 +8,8 @@ export interface AttemptLimit {
     most: number;
     /** Milliseconds. */
     window: number;
+    /** Stands for "Too many tries." */
+    refusal?: string;
 }
 
 /**
@@ -40,7 +42,11 @@ export async function countAttempt(
             : minutes > 1
               ? `${minutes} minutes`
               : "a minute";
-    throw new Refusal(429, "too_many_attempts", `Too many tries. Try again in ${wait}.`);
+    throw new Refusal(
+        429,
+        "too_many_attempts",
+        `${limit.refusal ?? "Too many tries."} Try again in ${wait}.`,
+    );
 }
 
 /** Takes back an attempt that succeeded, so that only failures add up. */

@@ -37,6 +37,13 @@ export default {
             return { params: { id: (await borrower.call("POST /loans")).id } };
         },
     },
+    "POST /loans/:id/application/nudge": {
+        ...BORROWER_ALONE,
+        borrower: 409,
+        prepare: async ({ borrower }) => ({
+            params: { id: (await borrower.call("POST /loans")).id },
+        }),
+    },
     "POST /loans/:id/submit": {
         ...BORROWER_ALONE,
         prepare: async ({ borrower }) => ({ params: { id: (await draftLoan(borrower)).id } }),

@@ -83,8 +83,8 @@ const FROM_VERSION_1: Record<string, ((old: never, userId: string) => unknown) |
         latest: old.latest && standing(old.latest, userId),
     }),
     "GET /loans/:id/application": (old: { items: object[] }, userId) => ({
-        ...each(adding({ version: 1 }))(old, userId),
-        signedCopy: null,
+        ...each(adding({ version: 1, yours: null }))(old, userId),
+        ...{ signedCopy: null, yours: null, other: null },
     }),
     "GET /loans/:id/milestones": each(milestone),
     "GET /loans/:id/conditions": each(adding({ verdict: "" })),

@@ -1,5 +1,6 @@
 import { type Answer, answersIn, groupBy, rowsOf, shownValue } from "./describe";
-import { type ApplicationDraft, type Step, STEPS } from "./steps";
+import { privateTo } from "./ownParts";
+import { type ApplicationDraft, type Step, STEPS, type Who } from "./steps";
 
 /** What differs between two versions. Null is an answer that one of them lacks. */
 export interface Change {
@@ -8,6 +9,8 @@ export interface Change {
     after: string | null;
     /** A whole card came or went. Its answers stand one to a line. */
     card?: "added" | "removed";
+    /** The other borrower may not read it. */
+    privateTo?: Who;
 }
 
 /** "Debt (Harbor Visa)": a card goes by its first name-like answer, never by its place. */
@@ -47,7 +50,9 @@ export function findChanges(
             const [from, to] = [was, is].map((answers) => answers.find((each) => each.key === key));
             if (from?.value === to?.value) return [];
             const label = `${titleOf(named)}: ${(to ?? from)!.label}`;
+            const owner = privateTo(key);
             return {
+                ...(owner && { privateTo: owner }),
                 label,
                 before: from ? shownValue(from) : null,
                 after: to ? shownValue(to) : null,

@@ -19,7 +19,7 @@ export function loanFigures({ property = {} }: ApplicationDraft): LoanFigures {
 }
 
 /** Whether any income is listed, even one that nets to a loss. A rental being financed has its rent. */
-export function listsIncome(draft: ApplicationDraft): boolean {
+function listsIncome(draft: ApplicationDraft): boolean {
     const earns = applicantKeys(draft).some((who) => {
         const { jobs = [], otherIncome = [] } = draft.income?.[who] ?? {};
         return jobs.some(isCurrentJob) || otherIncome.length > 0;
@@ -33,4 +33,9 @@ export function placeOf({ property }: ApplicationDraft): { state?: string; count
     const { address, area } = property ?? {};
     const state = address?.state?.toUpperCase() ?? area?.state;
     return { state, county: area?.state === state ? area?.county : undefined };
+}
+
+/** Nothing is listed, and nobody's income is still to come. */
+export function lacksIncome(draft: ApplicationDraft): boolean {
+    return applicantKeys(draft).every((who) => draft.income?.[who]) && !listsIncome(draft);
 }

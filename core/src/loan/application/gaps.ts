@@ -1,9 +1,10 @@
 import type { Day } from "../../time/days";
 
 import { livesInRefinancedHome } from "./applicants";
-import { listsIncome } from "./figures";
+import { lacksIncome } from "./figures";
 import { isMonth, monthNumber } from "./months";
-import { applicantKeys, type ApplicationDraft, type Step } from "./steps";
+import { isFor } from "./ownParts";
+import { applicantKeys, type ApplicationDraft, type Step, type Who } from "./steps";
 
 const HISTORY_MONTHS = 24;
 
@@ -30,10 +31,10 @@ export function monthsMissing(
     ).length;
 }
 
-function historyGaps(draft: ApplicationDraft, today: Day): Gap[] {
+function historyGaps(draft: ApplicationDraft, today: Day, reader: Who): Gap[] {
     return applicantKeys(draft).flatMap((who) => {
         const person = draft.people?.[who];
-        const whose = who === "borrower" ? "Your" : `${person?.firstName ?? "Your co-borrower"}'s`;
+        const whose = who === reader ? "Your" : `${person?.firstName ?? "Your co-borrower"}'s`;
         const sharesHome = who === "coBorrower" && draft.people?.coBorrower?.livesWithBorrower;
         const histories = [
             [2, `people.${who}.residences`, sharesHome ? [] : person?.residences, "address"],
@@ -48,11 +49,13 @@ function historyGaps(draft: ApplicationDraft, today: Day): Gap[] {
     });
 }
 
-function incomeGaps(draft: ApplicationDraft): Gap[] {
-    if (!draft.income || listsIncome(draft)) return [];
+function incomeGaps(draft: ApplicationDraft, part: Who | null): Gap[] {
+    if (!lacksIncome(draft)) return [];
     const message =
         "No income is listed yet. If yours is rent, go on: it is listed with its property, under Assets.";
-    return [{ step: 3, path: `income.${applicantKeys(draft).at(-1)}.otherIncome`, message }];
+    return [
+        { step: 3, path: `income.${part ?? applicantKeys(draft).at(-1)}.otherIncome`, message },
+    ];
 }
 
 function realEstateGaps(draft: ApplicationDraft): Gap[] {
@@ -62,6 +65,10 @@ function realEstateGaps(draft: ApplicationDraft): Gap[] {
     return [{ step: 4, path: "assets.properties", message }];
 }
 
-export function findGaps(draft: ApplicationDraft, today: Day): Gap[] {
-    return [...historyGaps(draft, today), ...incomeGaps(draft), ...realEstateGaps(draft)];
+/** Those that the person with that part can close. */
+export function findGaps(draft: ApplicationDraft, today: Day, part: Who | null = null): Gap[] {
+    const history = historyGaps(draft, today, part ?? "borrower");
+    return [...history, ...incomeGaps(draft, part), ...realEstateGaps(draft)].filter(({ path }) =>
+        isFor(part, path),
+    );
 }

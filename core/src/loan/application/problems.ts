@@ -17,7 +17,7 @@ import {
     type Step,
     type Who,
 } from "./steps";
-import { listsIncome, loanFigures } from "./figures";
+import { lacksIncome, loanFigures } from "./figures";
 
 /** What stops Submit: a message for each answer at fault, by its dotted path. */
 export type Problems = Record<string, string>;
@@ -89,7 +89,7 @@ function* incomeRules(draft: ApplicationDraft, today: Day): ReturnType<Rules> {
 
 /** Rent is the last kind of income to be asked for, so only here can there be none. */
 function* assetRules(draft: ApplicationDraft): ReturnType<Rules> {
-    if (draft.income && !listsIncome(draft)) {
+    if (lacksIncome(draft)) {
         yield [
             "properties",
             "No income is listed. Add a property with its rent, or go back to Income.",

@@ -1,4 +1,5 @@
 import { applicable } from "./applicable";
+import { withoutOthersPrivate } from "./ownParts";
 import { tidyStep } from "./questions";
 import { maskSsn } from "./ssn";
 import { type ApplicationDraft, type Step, STEP_KEYS, STEPS, type Who } from "./steps";
@@ -10,7 +11,7 @@ function hash(text: string): string {
 }
 
 function seen(key: string, value: unknown): unknown {
-    return key === "id" || key === "sameSsn" || value === ""
+    return ["id", "sameSsn", "separately"].includes(key) || value === ""
         ? undefined
         : key === "ssn"
           ? maskSsn(`${value}`)
@@ -18,19 +19,27 @@ function seen(key: string, value: unknown): unknown {
 }
 
 /** Each keystroke of a signature asks for the marks of all the other steps. */
-const known = new WeakMap<object, string>();
+const KNOWN = {
+    borrower: new WeakMap<object, string>(),
+    coBorrower: new WeakMap<object, string>(),
+};
 
 /**
  * A mark for each step of what one borrower signs: steps 1 to 5, and their own declarations. A phone
- * that holds SSNs masked, or answers untidied, comes to the same marks as the server. An SSN's hidden
- * digits count through `ssnMark`, since any hash of them could be guessed.
+ * that holds SSNs masked, answers untidied, or none of the other borrower's private ones, comes to the
+ * same marks as the server. An SSN's hidden digits count through `ssnMark`, since any hash of them
+ * could be guessed.
  */
 export function marksOf(draft: ApplicationDraft, who: Who): string[] {
+    const known = KNOWN[who];
     return STEPS.map((step) => {
         const { declarations = {} } = draft.statements?.[who] ?? {};
         const part = step < 6 ? (draft[STEP_KEYS[step]] ?? {}) : declarations;
         if (!known.has(part)) {
-            const tidy = tidyStep(step, step < 6 ? part : { borrower: { declarations } });
+            const tidy = tidyStep(
+                step,
+                step < 6 ? withoutOthersPrivate(step, part, who) : { borrower: { declarations } },
+            );
             known.set(
                 part,
                 hash(JSON.stringify(step < 6 ? tidy : tidy.borrower.declarations, seen)),

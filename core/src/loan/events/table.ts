@@ -1,5 +1,6 @@
 import { CLOSING_EVENTS } from "./closing";
 import { GENERAL_EVENTS } from "./general";
+import { JOINT_DRAFT_EVENTS } from "./jointDraft";
 import { LETTER_EVENTS } from "./letters";
 import { PAPERWORK_EVENTS } from "./paperwork";
 import { PEOPLE_EVENTS } from "./people";
@@ -12,6 +13,7 @@ import type { EventRule } from "./rule";
  */
 const EVENTS = {
     ...PROGRESS_EVENTS,
+    ...JOINT_DRAFT_EVENTS,
     ...PAPERWORK_EVENTS,
     ...LETTER_EVENTS,
     ...CLOSING_EVENTS,

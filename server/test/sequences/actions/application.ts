@@ -77,6 +77,16 @@ export default {
         walk.isPrivate = true;
     }),
 
+    "nudge the other borrower": action(1, "POST /loans/:id/application/nudge", async (walk) => {
+        const loan = walk.pickLoan(isDraft);
+        await walk.attempt(loan.borrower, "POST /loans/:id/application/nudge", { loan }, [
+            "not_joined",
+            "nothing_left",
+            "too_many_attempts",
+        ]);
+        walk.isPrivate = true;
+    }),
+
     submit: action(12, "POST /loans/:id/submit", async (walk) => {
         const loan = walk.pickLoan((each) => isDraft(each) && each.signed);
         await walk.send(loan.borrower, "POST /loans/:id/submit", { loan, body: {} });

@@ -84,12 +84,18 @@ const sameSsn = z
     .boolean()
     .optional()
     .describe("A reply says so where the two masks stand for one number. It is never stored");
+const separately = z
+    .boolean()
+    .optional()
+    .describe(
+        "They are invited to fill in their own part, so only a name and an e-mail are needed",
+    );
 const borrower = z.object({ ...details, livesInProperty, residences });
 export const people = z.object({
     borrower,
     coBorrower: gate(
         "Who is borrowing",
-        { ...details, sameSsn, livesWithBorrower, residences },
+        { ...details, separately, sameSsn, livesWithBorrower, residences },
         { page: "together", heading: "Borrowers", labels: ["With a co-borrower", "Just me"] },
     ),
 });

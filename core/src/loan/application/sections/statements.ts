@@ -136,11 +136,14 @@ const statement = z.object({
     }),
     signedFor: z.string().optional().describe("Marks the answers as signed. Leave it out to sign"),
 });
+const coBorrowersTick = z.boolean().optional().describe("Only in the officer's replies");
 export const statements = z.object({
     borrower: statement,
-    coBorrower: ask(statement, { when: isJoint }).nullable().default(null),
+    coBorrower: ask(statement.extend({ shareWithAgent: coBorrowersTick }), { when: isJoint })
+        .nullable()
+        .default(null),
     shareWithAgent: ask(
-        z.boolean(),
+        z.boolean().describe("Once both borrowers have signed in, each reads and sends their own"),
         consent("shareWithAgent", { page: "borrower-sign", heading: "Sharing" }),
     ).default(false),
     consentVersion: z.enum(consents.CONSENT_VERSIONS).default(consents.CONSENT_VERSION),

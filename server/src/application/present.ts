@@ -1,0 +1,112 @@
+import type { Amendment, SavedApplication, SavedStep } from "@mortgage/core/api/application";
+import { reopenedIn } from "@mortgage/core/loan/application/applicable";
+import { fullName } from "@mortgage/core/loan/application/applicants";
+import type { Change } from "@mortgage/core/loan/application/changes";
+import { describeApplication } from "@mortgage/core/loan/application/describe";
+import {
+    isFor,
+    otherThan,
+    OWN_STEPS,
+    partToFill,
+    seenBy,
+    stepSeenBy,
+} from "@mortgage/core/loan/application/ownParts";
+import { hasLapsed } from "@mortgage/core/loan/application/signatures";
+import { isMaskedSsn } from "@mortgage/core/loan/application/ssn";
+import {
+    applicantKeys,
+    draftFrom,
+    type Step,
+    STEP_KEYS,
+    type Who,
+} from "@mortgage/core/loan/application/steps";
+import { lenderToday } from "../accounts/lender";
+import type { Ctx } from "../http/call";
+import type { LoanRecord } from "../loan/store";
+import { withMasks } from "./masking";
+import { isCompleteFor, progressIn, readingAs } from "./parts";
+import {
+    readAmendments,
+    readSteps,
+    readSubmission,
+    type StoredStep,
+    type Submission,
+} from "./store";
+
+/** A stored step, fit to send to someone who has that part, or who may read both. */
+export function presentStep(stored: StoredStep, yours: Who | null): SavedStep {
+    const { loanId, step, version, revision, updatedAt } = stored;
+    const seen = yours ? stepSeenBy(step, stored.payload, yours) : stored.payload;
+    const payload = step === 2 ? withMasks(seen) : seen;
+    const complete = isCompleteFor(yours, stored);
+    return { loanId, step, payload, version, complete, revision, updatedAt, yours };
+}
+
+function amendmentSeenBy(reader: Who, amendment: Amendment): Amendment {
+    // Release 0.1.0 did not record whose SSN a change was to.
+    const isOthers = ({ privateTo, after }: Change): boolean =>
+        privateTo ? privateTo !== reader : isMaskedSsn(after);
+    const changes = amendment.changes.map((change) =>
+        isOthers(change) ? { label: change.label, before: null, after: "Private" } : change,
+    );
+    return { ...amendment, changes };
+}
+
+function submissionSeenBy(reader: Who, submission: Submission): Submission {
+    const { original, copy, summaries } = submission;
+    return {
+        ...submission,
+        copy: {
+            summary: summaries?.[reader] ?? copy.summary,
+            sections: describeApplication(seenBy(original, reader)),
+        },
+        consents: submission.consents.map((consent) =>
+            consent.who === reader
+                ? consent
+                : { ...consent, name: fullName(original.people[consent.who]) },
+        ),
+    };
+}
+
+export async function presentApplication(
+    ctx: Ctx,
+    loan: LoanRecord,
+    version: "current" | "signed" = "current",
+): Promise<SavedApplication> {
+    const yours = await readingAs(ctx, loan);
+    const whole = await readSubmission(ctx, loan.id);
+    const submission = whole && yours ? submissionSeenBy(yours, whole) : whole;
+    const signed = version === "signed" ? submission : undefined;
+    const steps = await readSteps(ctx, loan.id);
+    const draft = draftFrom(steps);
+    const part = submission ? null : partToFill(draft, yours);
+    const own = part && progressIn(steps, part, await lenderToday(ctx));
+    const isReopened = (step: Step): boolean =>
+        own && OWN_STEPS.includes(step)
+            ? own.toDo.includes(step) || (step === 6 && own.signature !== "signed")
+            : reopenedIn(step, draft).some((path) => isFor(part, path)) ||
+              (step === 6 && applicantKeys(draft).some((who) => hasLapsed(draft, who)));
+    const items = steps.map((saved) => {
+        const payload = signed ? signed.original[STEP_KEYS[saved.step]] : saved.payload;
+        const shown = presentStep({ ...saved, payload }, yours);
+        const complete = submission !== undefined || (shown.complete && !isReopened(saved.step));
+        return { ...shown, complete };
+    });
+    const amendments = await readAmendments(ctx, loan.id);
+    return {
+        items,
+        nextCursor: null,
+        submittedAt: loan.submittedAt,
+        consents: submission?.consents ?? [],
+        amendments: yours ? amendments.map((each) => amendmentSeenBy(yours, each)) : amendments,
+        signedCopy: submission?.copy ?? null,
+        yours,
+        other: part && progressIn(steps, otherThan(part), await lenderToday(ctx)),
+    };
+}
+
+/** A reply that was kept from before the other borrower signed in. */
+export function keptStepSeenBy(yours: Who | null, kept: SavedStep): SavedStep {
+    if (!yours || kept.yours) return kept;
+    return { ...kept, payload: stepSeenBy(kept.step, kept.payload, yours), yours };
+}
