@@ -1,6 +1,27 @@
-// Exports the iOS and Android bundles, which catches imports that only the web accepts.
-import { run } from "./run.js";
+// Exports the iOS and Android bundles, which catches imports that only the web accepts, and
+// compiles them, which catches code that Hermes refuses. Nothing runs them, so nothing optimises.
+import { readdirSync } from "node:fs";
+import path from "node:path";
+import { ROOT, run } from "./run.js";
 
-// Hermes ships no compiler for Linux on Arm.
-const bytecode = process.platform === "linux" && process.arch === "arm64" ? "--no-bytecode" : "";
-run(`expo export --platform ios --platform android ${bytecode} --output-dir dist`, { cwd: "app" });
+/** @type {Record<string, string | undefined>} Hermes ships no compiler for Linux on Arm. */
+const COMPILERS = {
+    "linux x64": "linux64-bin",
+    "darwin x64": "osx-bin",
+    "darwin arm64": "osx-bin",
+    "win32 x64": "win64-bin",
+};
+
+run("expo export --platform ios --platform android --no-bytecode --no-minify --output-dir dist", {
+    cwd: "app",
+});
+
+const compiler = COMPILERS[`${process.platform} ${process.arch}`];
+if (compiler) {
+    const hermesc = path.join(ROOT, "node_modules/hermes-compiler/hermesc", compiler, "hermesc");
+    for (const platform of ["ios", "android"]) {
+        const cwd = `app/dist/_expo/static/js/${platform}`;
+        for (const bundle of readdirSync(path.join(ROOT, cwd)))
+            run(`"${hermesc}" -O0 -w -emit-binary -out ${bundle}.hbc ${bundle}`, { cwd });
+    }
+}
