@@ -44,7 +44,8 @@ function project(platform, testMatch) {
 
 module.exports = {
     projects: [project("ios", ["<rootDir>/**/*.test.ts?(x)"]), project("android", androidTests())],
-    testTimeout: 120_000,
+    // With a cold cache, a test compiles each library that it is the first to use.
+    testTimeout: 300_000,
     // Each file leaves its modules behind, and a process that holds them all spends its time collecting.
     workerIdleMemoryLimit: "1GB",
 };

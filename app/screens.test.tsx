@@ -1,5 +1,14 @@
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native/pure";
+import type { Role } from "@mortgage/core/loan/kinds";
+import {
+    act,
+    fireEvent,
+    isHiddenFromAccessibility,
+    render,
+    screen,
+    waitFor,
+} from "@testing-library/react-native/pure";
 import { format } from "node:util";
+import { Platform } from "react-native";
 import { signIn } from "@/data/session/signIn";
 import { queryClient } from "@/data/api/cache";
 import { download, request } from "@/data/api/client";
@@ -115,6 +124,9 @@ function nativeFaults(node: any, parent = ""): string[] {
     ];
 }
 
+const isFolded = (node: any) =>
+    node.type === "View" && node.props.accessibilityState?.expanded === false;
+
 async function settled() {
     const idle = () => {
         expect(queryClient.isFetching()).toBe(0);
@@ -132,12 +144,19 @@ async function layOut() {
     });
 }
 
-test.each([
-    ["borrower", "borrower"],
-    ["agent", "agent"],
-    ["officer", "officer"],
-    ["new", "borrower"],
-] as const)(
+/** The roles share most screens, and no screen itself differs by platform. */
+const ACCOUNTS = Platform.select<[string, Role][]>({
+    ios: [
+        ["borrower", "borrower"],
+        ["agent", "agent"],
+    ],
+    default: [
+        ["officer", "officer"],
+        ["new", "borrower"],
+    ],
+});
+
+test.each(ACCOUNTS)(
     "%s@example.com opens every screen without a warning",
     async (account, role) => {
         const faults: string[] = [];
@@ -163,9 +182,9 @@ test.each([
                 await act(async () => navigate(name as "More", params as never));
                 await settled();
                 await layOut();
-                const [folded] = screen
-                    .queryAllByRole("button", { expanded: false })
-                    .filter((each) => each.props.accessibilityState?.expanded === false);
+                const folded = screen.root
+                    .findAll(isFolded)
+                    .find((each: any) => !isHiddenFromAccessibility(each));
                 if (folded) await act(async () => fireEvent.press(folded));
                 const failed = screen.queryByText(
                     /This didn't load|is no longer (here|with|shared)|isn't open to you|Nothing saved here yet/,

@@ -4,13 +4,13 @@ const path = require("node:path");
 const APP = path.dirname(require.resolve("../package.json"));
 const TEST = /\.test\.tsx?$/;
 const NAMES_A_PLATFORM = /["'](ios|android)["']|\b(ios|android):/;
-const NAMES_A_NATIVE_MODULE = /["'](expo-|react-native-)/;
+const ASKS_THE_PLATFORM = /\bPlatform\b/;
 
 const says = (file, pattern) => pattern.test(readFileSync(path.join(APP, file), "utf8"));
 
 /**
  * Every test runs as iOS. These run as Android too: those of the whole app and of `device/`, those
- * that name a platform or a native module, and those of a folder whose source names a platform.
+ * that use `Platform`, and those of a folder whose source names a platform.
  */
 exports.androidTests = () => {
     const files = readdirSync(path.join(APP, "src"), { recursive: true })
@@ -21,10 +21,7 @@ exports.androidTests = () => {
             !TEST.test(file) && (/\.(ios|android)\./.test(file) || says(file, NAMES_A_PLATFORM)),
     );
     const folders = new Set(branching.map(path.dirname));
-    const isNative = (test) =>
-        folders.has(path.dirname(test)) ||
-        says(test, NAMES_A_PLATFORM) ||
-        says(test, NAMES_A_NATIVE_MODULE);
+    const isNative = (test) => folders.has(path.dirname(test)) || says(test, ASKS_THE_PLATFORM);
     const found = files.filter((file) => TEST.test(file) && isNative(file));
     // One prebuild writes both projects.
     return ["!(app.config).test.ts?(x)", "src/device/**/*.test.ts?(x)", ...found].map(

@@ -1,12 +1,20 @@
-// Babel takes minutes, so esbuild compiles the files that only need to become CommonJS.
+// Babel takes minutes, so esbuild compiles all that it can.
 const { createHash } = require("node:crypto");
 const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require("node:fs");
 const path = require("node:path");
+const babelCore = require("@babel/core");
 const babelJest = require("babel-jest").default;
 const { transformSync } = require("esbuild");
 
-/** Flow, worklets, native specs and Jest's hoisting. */
-const NEEDS_BABEL = /@flow|@noflow|["']worklet["']|codegenNative|jest\.mock\(/;
+const NEEDS_HOISTING = /jest\.mock\(/;
+const FLOW = /@flow/;
+const TEST = /\.test\.tsx?$|[\\/]app[\\/]test[\\/]/;
+const IMPORT = /^var (import_\w+) = (.*require\("(.+)"\).*);$/gm;
+const FLOW_PLUGINS = [
+    "babel-plugin-syntax-hermes-parser",
+    "babel-plugin-transform-flow-enums",
+    "@babel/plugin-transform-flow-strip-types",
+].map((name) => require.resolve(name));
 const LOADERS = { ".ts": "ts", ".tsx": "tsx" };
 
 const digest = (...parts) => createHash("sha1").update(parts.join("\0")).digest("hex");
@@ -16,19 +24,53 @@ const TOOLS = digest(
     ),
 );
 
+function withoutFlow(source, file) {
+    return babelCore.transformSync(source, {
+        filename: file,
+        configFile: false,
+        babelrc: false,
+        browserslistConfigFile: false,
+        comments: false,
+        compact: false,
+        plugins: FLOW_PLUGINS,
+    }).code;
+}
+
+/** As in the phone's bundle, a library's module runs when it is first used. Ours run in order. */
+function withInlineRequires(code, isLibrary) {
+    const loads = new Map();
+    return code
+        .replace(IMPORT, (line, name, load, from) => {
+            const isOurs = !isLibrary && /^(\.|@\/)/.test(from);
+            const isForItsEffect = !code.includes(`${name}.`);
+            if (isOurs || isForItsEffect) return line;
+            loads.set(name, `(${name} ??= ${load})`);
+            return `var ${name};`;
+        })
+        .replace(/\bimport_\w+(?=[.[])/g, (name) => loads.get(name) ?? name);
+}
+
 function withEsbuild(source, file, platform) {
-    if (NEEDS_BABEL.test(source)) return undefined;
+    if (NEEDS_HOISTING.test(source)) return undefined;
+    const isLibrary = file.includes("node_modules");
     try {
-        const { code, map } = transformSync(source, {
-            ...(!file.includes("node_modules") && { sourcefile: file, sourcemap: true }),
-            loader: LOADERS[path.extname(file)] ?? "jsx",
-            format: "cjs",
-            jsx: "automatic",
-            define: { "process.env.EXPO_OS": JSON.stringify(platform) },
-            supported: { "dynamic-import": false },
-            tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
-        });
-        return { code, map: map || undefined };
+        const { code, map } = transformSync(
+            FLOW.test(source) ? withoutFlow(source, file) : source,
+            {
+                ...(!isLibrary && { sourcefile: file, sourcemap: true }),
+                loader: LOADERS[path.extname(file)] ?? "jsx",
+                format: "cjs",
+                jsx: "automatic",
+                define: { "process.env.EXPO_OS": JSON.stringify(platform) },
+                supported: { "dynamic-import": false },
+                tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
+            },
+        );
+        const isEager = !isLibrary && TEST.test(file);
+        return {
+            code: isEager ? code : withInlineRequires(code, isLibrary),
+            map: map || undefined,
+        };
     } catch {
         // Flow that does not say so.
         return undefined;
