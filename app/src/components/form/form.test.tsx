@@ -22,7 +22,6 @@ const schema = z
     .refine(({ price, down }) => down < price, { path: ["down"], message: "Less than the price" });
 
 // A form shows its checks and figures on timers.
-jest.useFakeTimers();
 
 let form: TypedForm<any>;
 const drawn = jest.fn();

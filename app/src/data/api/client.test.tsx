@@ -8,7 +8,6 @@ const ADDRESS = process.env.EXPO_PUBLIC_API_URL;
 
 afterEach(() => {
     stopApp();
-    jest.useRealTimers();
     process.env.EXPO_PUBLIC_API_URL = ADDRESS;
 });
 
@@ -49,7 +48,6 @@ test("a parameter stays one part of the path", async () => {
 });
 
 test("an upload's progress is clamped, and it is given up only when it stalls in the foreground", async () => {
-    jest.useFakeTimers();
     const { calls } = fakeServer({ "POST /documents": () => new Promise(() => {}) });
     const shares = [];
     const file = { uri: "file:///a.jpg", type: "image/jpeg" };
