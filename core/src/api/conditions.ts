@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { CONDITION_STATUSES } from "../conditions/rules";
+import { WHO } from "../loan/application/steps";
 import type { RouteTable } from "./contract";
 import { day, done, id, instant, optionalText, pageOf, text } from "./fields";
 
@@ -12,6 +13,11 @@ export const conditionSchema = z.object({
     note: z.string().nullable(),
     /** The agent gets a neutral title and no detail. */
     personal: z.boolean(),
+    who: z
+        .enum(WHO)
+        .nullable()
+        .default(null)
+        .describe("Whose it is, on a loan with two borrowers. Either may upload."),
     status: z.enum(CONDITION_STATUSES),
     rejectReason: z.string().nullable(),
     rejectNote: z.string().nullable(),
@@ -35,6 +41,7 @@ export const conditionFields = z.object({
     detail: optionalText(2000).nullish(),
     note: optionalText(2000).nullish().describe("For borrower and officer alone"),
     personal: z.boolean().optional().describe("Give the agent a neutral label instead"),
+    who: z.enum(WHO).nullish().describe("The borrower whose it is. Null for both."),
     dueDate: day.nullish(),
 });
 export type ConditionFields = z.infer<typeof conditionFields>;

@@ -1,5 +1,7 @@
 import { z } from "zod";
 import { closingSchema, timelineSchema } from "./closing";
+import { invitationSchema } from "./coBorrower";
+import { conditionSchema } from "./conditions";
 import type { RouteTable } from "./contract";
 import { day, id } from "./fields";
 import { loanSchema } from "./loans";
@@ -15,11 +17,14 @@ const loanHome = z.object({
             id,
             title: z.string(),
             personal: z.boolean(),
+            who: conditionSchema.shape.who,
             rejectReason: z.string().nullable(),
             dueDate: day.nullable(),
         })
         .nullable()
-        .describe("The most pressing of those that wait for the borrower"),
+        .describe(
+            "The most pressing of those that wait for the reader, else for the other borrower",
+        ),
     disclosure: z
         .object({ id, name: z.string() })
         .nullable()
@@ -35,6 +40,7 @@ export type LoanHome = z.infer<typeof loanHome>;
 const home = z.object({
     latest: loanHome.nullable().describe("The open loan, or else the last one"),
     earlierLoans: z.number(),
+    invitations: z.array(invitationSchema).describe("Loans to join as the co-borrower"),
     news: postSchema.omit({ body: true }).nullable(),
 });
 export type Home = z.infer<typeof home>;

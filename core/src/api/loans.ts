@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { WHO } from "../loan/application/steps";
 import { MAX_DENIAL_REASONS } from "../loan/denial";
 import { PROGRAMS, PURPOSES } from "../loan/kinds";
 import { RIGHTS } from "../loan/rights";
@@ -17,6 +18,10 @@ export const loanSchema = z.object({
     coBorrowerName: z.string().nullable().default(null),
     agentId: id.nullable(),
     agentConsent: z.boolean(),
+    consentMissing: z
+        .array(z.enum(WHO))
+        .default([])
+        .describe("The borrowers who have signed in and do not share it with the agent"),
     officerId: id,
     purpose: z.enum(PURPOSES),
     program: z.enum(PROGRAMS),

@@ -31,6 +31,11 @@ export type Message = z.infer<typeof messageSchema>;
 const threadSchema = z.object({
     loanId: id,
     borrowerName: z.string(),
+    coBorrowerName: z.string().nullable(),
+    toJoin: z
+        .string()
+        .nullable()
+        .describe("A co-borrower who has not signed in, and will read all of it once they do"),
     status: z.enum(LOAN_STATUSES),
     /** Everyone who reads what is sent now. */
     readers: z.array(contactSchema),

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { INVITE_CODE_LENGTH, INVITE_KINDS, readInviteCode } from "../loan/invites";
 import { ROLES } from "../loan/kinds";
 import { contactSchema, userSchema } from "./accounts";
+import { joiningFields } from "./coBorrower";
 import type { RouteTable } from "./contract";
 import { day, done, id, instant, optionalText, pageOf, pageQuery } from "./fields";
 import { loanSchema } from "./loans";
@@ -35,6 +36,7 @@ const invitePreview = z.object({
 
 const inviteOutlook = invitePreview.extend({
     joined: z.boolean().describe("This user is the one who used it"),
+    loanId: id.nullable().describe("The loan that a co-borrower's invite is to"),
     officerChange: z
         .object({ fromName: z.string(), toId: id, toName: z.string() })
         .nullable()
@@ -85,8 +87,9 @@ export const partnerRoutes = {
     },
     "DELETE /invites/:code": { summary: "Cancel one's own unused code", response: done },
     "POST /invites/:code/redeem": {
-        summary: "Use a code: a borrower is linked to its sender, an agent asks to be a partner",
-        body: z.object({
+        summary:
+            "Use a code: a borrower is linked to its sender, an agent asks to be a partner, a co-borrower joins the loan",
+        body: joiningFields.extend({
             moveTo: id
                 .optional()
                 .describe("`officerChange.toId`, if the borrower was asked and agrees to the move"),

@@ -28,6 +28,10 @@ const overview = z.object({
     validLetters: z.number(),
     preApprovedUpTo: z.number().nullable().describe("The highest price, while the limits stand"),
     borrower: contactSchema,
+    coBorrower: contactSchema
+        .omit({ id: true })
+        .nullable()
+        .describe("Whether or not they have signed in"),
     /** Null unless the borrower shares the loan. */
     agent: contactSchema.nullable(),
     address: z.string().nullable(),
@@ -43,7 +47,7 @@ export const pipelineRoutes = {
         access: ["officer"],
         query: pageQuery.extend({
             view: view.default("all"),
-            search: optionalText(100).default("").describe("Parts of the borrower's name"),
+            search: optionalText(100).default("").describe("Parts of either borrower's name"),
         }),
         response: pageOf(pipelineLoan),
     },

@@ -2,6 +2,7 @@ import type { z } from "zod";
 import { accountRoutes } from "./accounts";
 import { applicationRoutes } from "./application";
 import { closingRoutes } from "./closing";
+import { coBorrowerRoutes } from "./coBorrower";
 import { conditionRoutes } from "./conditions";
 import { deletionRoutes } from "./deletion";
 import { disclosureRoutes } from "./disclosures";
@@ -37,6 +38,7 @@ export const routes = {
     ...closingRoutes,
     ...letterRoutes,
     ...partnerRoutes,
+    ...coBorrowerRoutes,
     ...scenarioRoutes,
     ...loanLimitRoutes,
     ...messageRoutes,

@@ -3,6 +3,7 @@ import { applicantsOf, type Applicant } from "../loan/application/applicants";
 import { ACCOUNT_KINDS, INCOME_KINDS } from "../loan/application/choices";
 import type { Application } from "../loan/application/schema";
 import { earnsRent } from "../loan/application/sections/property";
+import { WHO, type Who } from "../loan/application/steps";
 import {
     homeSubject,
     isSameSubject,
@@ -16,6 +17,8 @@ import { TEMPLATES, type Template, type TemplateName } from "./templates";
 export interface Wanted extends Template {
     /** The kind of document, and whose it is. */
     kind: string;
+    /** Left out where it concerns the home or what the borrowers share. */
+    who?: Who;
     /** What it vouches for. Anything else needs a document of its own. */
     subject?: Subject;
     key: string;
@@ -24,7 +27,7 @@ export interface Wanted extends Template {
 }
 
 interface Owner {
-    who: string;
+    who: Who;
     /** Given where there are two borrowers to tell apart. */
     firstName?: string;
 }
@@ -52,7 +55,7 @@ function want(name: TemplateName, subject?: Subject, names: string[] = [], owner
     const kind = `${name}/${owner?.who ?? ""}`;
     const key = kind + (subject ? JSON.stringify({ ...subject, label: undefined }) : "");
     const formerKey = `${name}/${(owner ? [owner.who, ...names] : names).join()}`;
-    return { ...template, title, kind, subject, key, formerKey };
+    return { ...template, title, kind, who: owner?.who, subject, key, formerKey };
 }
 
 function forApplicant(applicant: Applicant, alone: boolean): Wanted[] {
@@ -114,14 +117,19 @@ function forLoan({ property, debts }: Application, applicants: Applicant[]): Wan
     const home = property.address ? homeSubject(property.address) : undefined;
     const supports = [
         ...applicants.flatMap(({ who, otherIncome }) =>
-            otherIncome.filter(isSupport).map(({ id, kind }) => ({ id, name: kind, exact: [who] })),
+            otherIncome
+                .filter(isSupport)
+                .map(({ id, kind }) => ({ id, name: kind, exact: [who as string] })),
         ),
         ...debts.debts
             .filter(isSupport)
             .map(({ id, kind }) => ({ id, name: kind, exact: ["paid"] })),
     ];
     return [
-        ...supports.map((support) => want("supportOrder", support)),
+        ...supports.map((support) => ({
+            ...want("supportOrder", support),
+            who: WHO.find((who) => support.exact.includes(who)),
+        })),
         ...(property.program === "va" ? [want("vaCertificate"), want("vaService")] : []),
         ...(property.program === "usda" ? [want("householdIncome")] : []),
         ...(property.purpose === "refinance"

@@ -1,6 +1,6 @@
 import type { Role } from "./kinds";
 
-export const INVITE_KINDS = ["client", "agent", "app"] as const;
+export const INVITE_KINDS = ["client", "agent", "app", "coBorrower"] as const;
 export type InviteKind = (typeof INVITE_KINDS)[number];
 
 export const INVITE_DAYS = 14;
@@ -13,6 +13,8 @@ export const INVITE_RULES: Record<InviteKind, { from: Role[]; to: "borrower" | "
     client: { from: ["agent", "officer"], to: "borrower" },
     agent: { from: ["officer"], to: "agent" },
     app: { from: ["borrower", "agent", "officer"], to: null },
+    // A loan makes these, for one address.
+    coBorrower: { from: [], to: "borrower" },
 };
 
 export function inviteCodeIn(link: string | null): string | undefined {

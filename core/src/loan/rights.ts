@@ -47,9 +47,13 @@ export function whoOf(userId: string, { members }: Pick<Membership, "members">):
     return isBorrower(part) ? part : undefined;
 }
 
+export function consentMissing({ members }: Membership): Who[] {
+    return WHO.filter((who) => members.some(({ part, shares }) => part === who && !shares));
+}
+
 /** Sharing needs every borrower. */
-export function isShared({ members }: Membership): boolean {
-    return members.every(({ part, shares }) => !isBorrower(part) || shares);
+export function isShared(loan: Membership): boolean {
+    return consentMissing(loan).length === 0;
 }
 
 /** The one access policy. A draft's answers are the borrowers' alone. */

@@ -1,14 +1,12 @@
-import { accountMay } from "@mortgage/core/loan/rights";
 import { MINUTE } from "@mortgage/core/time/days";
 import { broadcast, EVERYONE } from "../events/publish";
 import type { Api, Ctx } from "../http/call";
 import { invalidField, Refusal } from "../platform/errors";
 import { checkCode, spendCode } from "./codes";
 import { saveLender, storedLender } from "./lender";
-import { officerFor } from "./officers";
 import { hashPassword, passwordFits } from "./passwords";
 import { endSessions } from "./sessions";
-import { activeUser, presentUser, updateUser } from "./users";
+import { presentUser, updateUser } from "./users";
 
 const PROOF_LASTS = 15 * MINUTE;
 
@@ -44,11 +42,6 @@ export function profileRoutes(api: Api): void {
             });
         },
     );
-
-    api.on("GET /me/team", async ({ db, user }) => ({
-        officer: (!accountMay(user, "lend") && (await officerFor(db, user))) || null,
-        agent: (await activeUser(db, user.agentId)) ?? null,
-    }));
 
     api.on("GET /lender", async ({ db }) => ({ lender: (await storedLender(db)) ?? null }));
 

@@ -3,6 +3,7 @@ import type { Who } from "@mortgage/core/loan/application/steps";
 import type { Area, Ctx } from "../http/call";
 import { openLoan } from "../loan/access";
 import { recordEvent } from "../loan/events";
+import { dropInvite } from "../loan/invite";
 import { notFound } from "../platform/errors";
 import { transact } from "../platform/services";
 import { ownPartOf, readingAs } from "./parts";
@@ -31,6 +32,7 @@ export const applicationArea: Area = {
                 const loan = await openDraft(tx, params.id);
                 const yours = ownPartOf(tx.user.id, loan);
                 const saved = await saveStep(tx, loan.id, stepNumber(params.step), body, yours);
+                if (saved.step === 2 && !saved.payload.coBorrower) await dropInvite(tx, loan);
                 await recordEvent(tx, loan, "draftSaved", {});
                 await tellOfTurn(tx, loan);
                 return presentStep(saved, yours);

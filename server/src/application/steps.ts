@@ -26,7 +26,7 @@ import { validate } from "../http/input";
 import { openLoan } from "../loan/access";
 import type { LoanRecord } from "../loan/store";
 import { conflict, notFound, type Refusal } from "../platform/errors";
-import type { Tx } from "../platform/services";
+import type { Services, Tx } from "../platform/services";
 import { unmask } from "./masking";
 import { partOf, withPartState } from "./parts";
 import { blankStep, readSteps, writeStep, type StoredStep } from "./store";
@@ -189,7 +189,11 @@ function tickPath(who: Who): string[] {
 }
 
 /** Whether a borrower has ticked to share a draft with the agent. Undefined until they reach step 6. */
-export async function sharingTick(tx: Tx, draftId: string, who: Who): Promise<boolean | undefined> {
+export async function sharingTick(
+    tx: Services,
+    draftId: string,
+    who: Who,
+): Promise<boolean | undefined> {
     const { statements } = draftFrom(await readSteps(tx, draftId));
     return statements?.[who] ? valueAt(statements, tickPath(who)) === true : undefined;
 }

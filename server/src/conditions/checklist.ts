@@ -1,11 +1,22 @@
 import { documentsToAsk, pairWanted, type Wanted } from "@mortgage/core/conditions/checklist";
 import type { Application } from "@mortgage/core/loan/application/schema";
+import type { Who } from "@mortgage/core/loan/application/steps";
 import { recordEvent } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
 import type { Tx } from "../platform/services";
-import { addCondition, conditionsOf, recordOnCondition, updateCondition } from "./store";
+import {
+    addCondition,
+    conditionsOf,
+    recordOnCondition,
+    updateCondition,
+    type StoredCondition,
+} from "./store";
 
 const NUMBER = / \(\d+\)$/;
+
+function isAnswered({ files, status }: StoredCondition): boolean {
+    return files > 0 || status === "cleared";
+}
 
 /** The title, or the first of "title (2)", "title (3)" and so on that is free. It is then taken. */
 function takeTitle(title: string, taken: Set<string>): string {
@@ -13,6 +24,23 @@ function takeTitle(title: string, taken: Set<string>): string {
     for (let number = 2; taken.has(free); number++) free = `${title} (${number})`;
     taken.add(free);
     return free;
+}
+
+/**
+ * For someone who leaves the loan. Their conditions go, unless cleared or with files, and those
+ * that stay are nobody's, so that none answers for whoever comes next. An event must follow.
+ */
+export async function releaseConditions(tx: Tx, loan: LoanRecord, who: Who): Promise<void> {
+    for (const condition of await conditionsOf(tx, loan.id)) {
+        if (condition.who !== who) continue;
+        await tx.db
+            .deleteFrom("checklist")
+            .where("loanId", "=", loan.id)
+            .where("conditionId", "=", condition.id)
+            .execute();
+        if (isAnswered(condition)) await updateCondition(tx, condition, { who: null });
+        else await tx.db.deleteFrom("conditions").where("id", "=", condition.id).execute();
+    }
 }
 
 /**
@@ -48,7 +76,7 @@ export async function requestDocuments(
     for (const [need, id] of asked) {
         const condition = conditions.get(id);
         if (!condition || continued.has(id)) continue;
-        if (condition.files || condition.status === "cleared") list.set(need, id);
+        if (isAnswered(condition)) list.set(need, id);
         else {
             await tx.db.deleteFrom("conditions").where("id", "=", id).execute();
             conditions.delete(id);

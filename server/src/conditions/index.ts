@@ -5,7 +5,7 @@ import { openLoan, openLoanToChange } from "../loan/access";
 import { nextVersion, recordEvent } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
 import { flag } from "../platform/database/types";
-import { conflict } from "../platform/errors";
+import { conflict, invalidField } from "../platform/errors";
 import { reminders } from "./reminders";
 import {
     addCondition,
@@ -21,22 +21,27 @@ import {
 
 type Edit = Received<"PATCH /loans/:id/conditions/:conditionId", "body">;
 
+function checkWho(loan: LoanRecord, { who }: Edit): void {
+    if (who === "coBorrower" && !loan.coBorrowerName)
+        throw invalidField("who", "This loan has no co-borrower.");
+}
+
 async function reword(
     tx: UserTx,
     loan: LoanRecord,
     old: StoredCondition,
     edit: Edit,
 ): Promise<StoredCondition> {
-    const { title, detail, note, personal, dueDate } = { ...old, ...edit };
+    const { title, detail, note, personal, dueDate, who } = { ...old, ...edit };
     const words = { title, detail: detail ?? "", note: note || null, personal: flag(personal) };
-    const changes = { ...words, ...(dueDate !== old.dueDate && dueOn(dueDate)) };
+    const changes = { ...words, who, ...(dueDate !== old.dueDate && dueOn(dueDate)) };
     if (Object.entries(changes).every(([name, value]) => old[name as keyof typeof old] === value))
         return old;
     await updateCondition(tx, old, changes);
     const isPrivate =
         dueDate === old.dueDate &&
         words.personal === old.personal &&
-        (old.personal || (title === old.title && words.detail === old.detail));
+        (old.personal || (title === old.title && who === old.who && words.detail === old.detail));
     const type = isPrivate ? "conditionEditedPrivately" : "conditionEdited";
     return recordOnCondition(tx, loan, old.id, type, {});
 }
@@ -81,6 +86,7 @@ export const conditionsArea: Area = {
 
         api.on("POST /loans/:id/conditions", async (tx, { params, body }) => {
             const loan = await openLoanToChange(tx, params.id, "manage");
+            checkWho(loan, body);
             const count = loan.openConditions + loan.submittedConditions + loan.clearedConditions;
             if (count >= MAX_CONDITIONS)
                 throw conflict("too_many", `A loan has at most ${MAX_CONDITIONS} conditions.`);
@@ -94,6 +100,7 @@ export const conditionsArea: Area = {
 
         api.on("PATCH /loans/:id/conditions/:conditionId", async (tx, { params, body }) => {
             const loan = await openLoanToChange(tx, params.id, "manage");
+            checkWho(loan, body);
             const condition = await reword(
                 tx,
                 loan,

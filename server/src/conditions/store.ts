@@ -4,10 +4,11 @@ import {
     isVoluntary,
     REMIND_DAYS_BEFORE,
     sharedTitle,
+    waitsForBorrower,
 } from "@mortgage/core/conditions/rules";
 import type { ConditionData } from "@mortgage/core/loan/events/paperwork";
 import type { EventData, EventType } from "@mortgage/core/loan/events/table";
-import { hasRight } from "@mortgage/core/loan/rights";
+import { hasRight, whoOf } from "@mortgage/core/loan/rights";
 import { shiftDay, type Day } from "@mortgage/core/time/days";
 import type { Ctx } from "../http/call";
 import { recordEvent } from "../loan/events";
@@ -74,6 +75,7 @@ export async function presentCondition(
         detail: trusted || !condition.personal ? condition.detail : "",
         note: trusted ? condition.note : null,
         personal: condition.personal === 1,
+        who: loan.coBorrowerName && (trusted || !condition.personal) ? condition.who : null,
         rejectReason: rejection?.reason ?? null,
         rejectNote: (trusted && rejection?.note) || null,
         voluntary: isVoluntary(loan),
@@ -81,10 +83,14 @@ export async function presentCondition(
     };
 }
 
-/** The most urgent condition that waits for the borrower, as the caller may see it. */
+/** The most urgent condition that waits for the caller, else for the other borrower, as the caller may see it. */
 export async function nextCondition(ctx: Ctx, loan: LoanRecord): Promise<Condition | null> {
     if (loan.openConditions === 0) return null;
-    const [next] = await conditionsOf(ctx, loan.id);
+    const me = whoOf(ctx.user.id, loan);
+    const all = await conditionsOf(ctx, loan.id);
+    const next =
+        all.find(({ who, status }) => waitsForBorrower(status) && (!me || (who ?? me) === me)) ??
+        all[0];
     return next ? presentCondition(ctx, loan, next) : null;
 }
 
@@ -110,6 +116,7 @@ export async function addCondition(
             loanId: loan.id,
             sealed: tx.cipher.seal(words, id),
             personal: flag(fields.personal),
+            who: fields.who ?? null,
             openedAt: 0,
             ...dueOn(fields.dueDate ?? null),
             createdAt: tx.now(),

@@ -1,3 +1,4 @@
+import type { Who } from "@mortgage/core/loan/application/steps";
 import type { Day } from "@mortgage/core/time/days";
 import type { Flag } from "../platform/database/types";
 
@@ -7,6 +8,8 @@ export interface ConditionRow {
     /** Its `ConditionWords`, which can name an employer or an account. */
     sealed: string;
     personal: Flag;
+    /** Null where it is the borrowers' together. */
+    who: Who | null;
     /** Versions of the loan. Its status follows from these and its files. */
     openedAt: number;
     clearedAt: number | null;

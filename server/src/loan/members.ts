@@ -1,6 +1,9 @@
+import { WHO } from "@mortgage/core/loan/application/steps";
 import type { Part } from "@mortgage/core/loan/rights";
 import { OPEN_STATUSES } from "@mortgage/core/loan/status";
 import type { SelectQueryBuilder } from "kysely";
+import type { UserRow } from "../accounts/tables";
+import { lockUser } from "../accounts/users";
 import { flag, type Db, type Tables } from "../platform/database/types";
 import { newId } from "../platform/ids";
 import type { Services, Tx } from "../platform/services";
@@ -61,6 +64,24 @@ export function placesOf(
     return db.selectFrom("loanMembers").where("userId", "=", userId).where("leftAt", "is", null);
 }
 
+/** Locks a loan's borrowers, as must be done before the loan, and gives the first borrower. */
+export async function lockBorrowers(tx: Tx, loanId: string): Promise<UserRow | undefined> {
+    const places = await tx.db
+        .selectFrom("loanMembers")
+        .select(["userId", "part"])
+        .where("loanId", "=", loanId)
+        .where("part", "in", WHO)
+        .where("leftAt", "is", null)
+        .orderBy("userId")
+        .execute();
+    let borrower: UserRow | undefined;
+    for (const { userId, part } of places) {
+        const user = await lockUser(tx, userId);
+        if (part === "borrower") borrower = user;
+    }
+    return borrower;
+}
+
 /** Every loan that someone is on, oldest first. In a transaction they stay locked. */
 export async function loansOf(services: Services, userId: string): Promise<LoanRecord[]> {
     const places = await placesOf(services.db, userId).select("loanId").orderBy("loanId").execute();
@@ -76,9 +97,9 @@ export async function loansOf(services: Services, userId: string): Promise<LoanR
 export function openPlaceOf(
     db: Db,
     borrowerId: string,
-): Promise<Pick<MemberRow, "loanId" | "status"> | undefined> {
+): Promise<Pick<MemberRow, "loanId" | "status" | "part"> | undefined> {
     return placesOf(db, borrowerId)
-        .select(["loanId", "status"])
+        .select(["loanId", "status", "part"])
         .where("status", "in", OPEN_STATUSES)
         .executeTakeFirst();
 }

@@ -1,7 +1,13 @@
 import type { Loan } from "@mortgage/core/api/loans";
 import { toDollars, type Cents } from "@mortgage/core/finance/money/cents";
 import { WHO, type Who } from "@mortgage/core/loan/application/steps";
-import { isShared, rightsOf, type Member, type Part } from "@mortgage/core/loan/rights";
+import {
+    consentMissing,
+    isShared,
+    rightsOf,
+    type Member,
+    type Part,
+} from "@mortgage/core/loan/rights";
 import type { SelectQueryBuilder } from "kysely";
 import { lookup } from "../platform/database/lookup";
 import type { Db, Tables } from "../platform/database/types";
@@ -102,6 +108,7 @@ export function presentLoan({ user }: { user: { id: string } }, loan: LoanRecord
         officerId: holderOf(loan, "officer"),
         agentId: holderOf(loan, "agent"),
         agentConsent: isShared(loan),
+        consentMissing: consentMissing(loan),
         amount: dollars(loan.amountCents),
         price: dollars(loan.priceCents),
         downPayment: dollars(loan.downPaymentCents),
@@ -115,6 +122,7 @@ export function presentLoan({ user }: { user: { id: string } }, loan: LoanRecord
 const PRIVATE_COLUMNS = [
     "version",
     "lastEventId",
+    "listedEmailHash",
     "withdrawalAskedAt",
     "estimateClockAt",
     "estimateMarkedAt",

@@ -14,6 +14,8 @@ export interface LoanRow {
     borrowerName: string;
     /** As the submitted application has it, whether or not they have signed in. */
     coBorrowerName: string | null;
+    /** A digest of their listed address, for as long as the loan is offered to whoever signs in with it. */
+    listedEmailHash: string | null;
     purpose: Purpose;
     program: Program;
     amountCents: Cents | null;

@@ -4,7 +4,7 @@ import type { Thread } from "@mortgage/core/api/messages";
 import { membersWith, PARTS, rightsOf } from "@mortgage/core/loan/rights";
 import { sql } from "kysely";
 import type { Ctx } from "../http/call";
-import { loadLoans, type LoanRecord } from "../loan/store";
+import { holderOf, loadLoans, type LoanRecord } from "../loan/store";
 import { toPage } from "../platform/database/paging";
 import { presentMessage, unreadBy, withSenders, type SignedRow } from "./store";
 
@@ -67,6 +67,8 @@ export async function describeThreads(ctx: Ctx, loans: LoanRecord[]): Promise<Th
         return {
             loanId: loan.id,
             borrowerName: loan.borrowerName,
+            coBorrowerName: loan.coBorrowerName,
+            toJoin: holderOf(loan, "coBorrower") ? null : loan.coBorrowerName,
             status: loan.status,
             readers: membersWith(loan, "talk")
                 .sort((a, b) => PARTS.indexOf(a.part) - PARTS.indexOf(b.part))

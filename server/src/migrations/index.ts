@@ -14,6 +14,7 @@ import type { Migrations } from "../platform/database/migrate";
 import { createPlatformTables } from "./firstTables/platform";
 import { createScenarioTables } from "./firstTables/scenarios";
 import { createClosings } from "./closings";
+import { addCoBorrowers } from "./coBorrowers";
 import { createCountyLimits } from "./countyLimits";
 import { addDisclosures } from "./disclosures";
 import { addDocumentPlaces } from "./documentPlaces";
@@ -53,5 +54,6 @@ export const MIGRATIONS: Migrations = {
     "024-verified-figures": addVerifiedFigures,
     "025-disclosures": addDisclosures,
     "026-own-parts": addOwnParts,
+    "027-co-borrowers": addCoBorrowers,
     "031-closings": createClosings,
 };

@@ -24,6 +24,7 @@ export type Entry = Notification & { position: number };
 type Stored = Omit<NotificationRow, "mailAt"> &
     Pick<EventRow, "sealed"> & {
         eventType: EventRow["type"];
+        actorId?: string | null;
         part?: Reader | null;
         borrowerName?: string | null;
         conditionWords?: string | null;
@@ -38,7 +39,11 @@ function worded(services: Services, row: Stored): Entry {
         : undefined;
     const { title, body = "" } = noticeFor(ruleOf(eventType).notifies!.to, row.part ?? "named")!(
         dataOf(services, { id: eventId, sealed }),
-        { borrowerName: row.borrowerName ?? "", sharedTitle: sharedTitle(condition) },
+        {
+            borrowerName: row.borrowerName ?? "",
+            isOwn: row.actorId === row.userId,
+            sharedTitle: sharedTitle(condition),
+        },
     );
     return { ...row, title, body, read: Boolean(row.read) };
 }
@@ -69,7 +74,7 @@ export async function ownEntries(
         .leftJoin("conditions", "conditions.id", "n.refId")
         .selectAll("n")
         .select(["events.type as eventType", "events.sealed", "loans.borrowerName", "m.part"])
-        .select(["conditions.sealed as conditionWords", "conditions.personal"])
+        .select(["conditions.sealed as conditionWords", "conditions.personal", "events.actorId"])
         .where("n.userId", "=", userId)
         .where("n.position", ">", stretch.after ?? 0)
         .where("n.position", "<=", stretch.through)

@@ -34,34 +34,42 @@ function hashOf({ cipher }: Services, typed: string): string {
     return cipher.digest("invite", readInviteCode(typed));
 }
 
-function presentInvite({ cipher, publicUrl }: Services, row: InviteRow): Invite {
+export function presentInvite({ cipher, publicUrl }: Services, row: InviteRow): Invite {
     const { code, name } = cipher.open<Pick<Invite, "code" | "name">>(row.sealed, row.id);
     return { ...row, code, name, link: `${publicUrl()}/app/invite/${code}` };
+}
+
+/** `about` is sealed with the new code. */
+export async function insertInvite(
+    tx: Tx,
+    about: Pick<Invite, "name">,
+    columns: Pick<InviteRow, "kind" | "fromUserId"> & Partial<InviteRow>,
+): Promise<InviteRow> {
+    const id = newId();
+    const code = Array.from(
+        { length: INVITE_CODE_LENGTH },
+        () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)],
+    ).join("");
+    return tx.db
+        .insertInto("invites")
+        .values({
+            id,
+            codeHash: hashOf(tx, code),
+            sealed: tx.cipher.seal({ ...about, code }, id),
+            ...columns,
+            expiresAt: tx.now(INVITE_DAYS * DAY),
+            lastDay: shiftDay(await lenderToday(tx), INVITE_DAYS),
+        })
+        .returningAll()
+        .executeTakeFirstOrThrow();
 }
 
 async function makeInvite(tx: UserTx, kind: InviteKind, name: string | null): Promise<InviteRow> {
     if (!INVITE_RULES[kind].from.includes(tx.user.role)) {
         throw forbidden("Your account can't make that kind of invite.");
     }
-    const id = newId();
-    const code = Array.from(
-        { length: INVITE_CODE_LENGTH },
-        () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)],
-    ).join("");
     await tell(tx, [tx.user.id], "invitesChanged", {});
-    return tx.db
-        .insertInto("invites")
-        .values({
-            id,
-            codeHash: hashOf(tx, code),
-            sealed: tx.cipher.seal({ code, name }, id),
-            fromUserId: tx.user.id,
-            kind,
-            expiresAt: tx.now(INVITE_DAYS * DAY),
-            lastDay: shiftDay(await lenderToday(tx), INVITE_DAYS),
-        })
-        .returningAll()
-        .executeTakeFirstOrThrow();
+    return insertInvite(tx, { name }, { kind, fromUserId: tx.user.id });
 }
 
 export type SentInvite = InviteRow & { sender: UserRow };
@@ -92,6 +100,8 @@ export async function findInvite(
 /** Refuses an invite that no longer works, and says why. */
 export async function checkInvite(services: Services, invite: InviteRow): Promise<void> {
     if (invite.usedBy) throw conflict("invite_used", "Invite already used");
+    if (invite.declinedAt)
+        throw new Refusal(410, "invite_cancelled", "That invite was declined. Ask for a new one.");
     if (invite.cancelledAt)
         throw new Refusal(410, "invite_cancelled", "That invite was cancelled. Ask for a new one.");
     if (invite.lastDay >= (await lenderToday(services))) return;
@@ -102,7 +112,7 @@ export async function checkInvite(services: Services, invite: InviteRow): Promis
 export function previewOf({
     kind,
     sender,
-}: SentInvite): Omit<InviteOutlook, "joined" | "officerChange"> {
+}: SentInvite): Omit<InviteOutlook, "joined" | "loanId" | "officerChange"> {
     return { kind, fromName: sender.name, fromRole: sender.role, role: INVITE_RULES[kind].to };
 }
 
@@ -125,7 +135,7 @@ export async function spendInvite(tx: Tx, user: UserRow, { id }: InviteRow): Pro
 export async function cancelInvitesOf(tx: Tx, userId: string): Promise<void> {
     await tx.db
         .updateTable("invites")
-        .set({ cancelledAt: tx.now(), sealed: "" })
+        .set({ cancelledAt: tx.now(), sealed: "", loanId: null, emailHash: null })
         .where("fromUserId", "=", userId)
         .execute();
 }
@@ -140,6 +150,7 @@ export function inviteRoutes(api: Api): void {
             .selectFrom("invites")
             .selectAll()
             .where("fromUserId", "=", ctx.user.id)
+            .where("kind", "!=", "coBorrower")
             .where("usedBy", "is", null)
             .where("cancelledAt", "is", null)
             .where("lastDay", ">=", await lenderToday(ctx));
@@ -165,6 +176,7 @@ export function inviteRoutes(api: Api): void {
             .set({ cancelledAt: tx.now() })
             .where("codeHash", "=", hashOf(tx, params.code))
             .where("fromUserId", "=", tx.user.id)
+            .where("kind", "!=", "coBorrower")
             .where("usedBy", "is", null)
             .where("cancelledAt", "is", null)
             .executeTakeFirst();

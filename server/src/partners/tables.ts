@@ -13,6 +13,10 @@ export interface InviteRow {
     lastDay: Day;
     cancelledAt: string | null;
     usedBy: string | null;
+    /** A co-borrower's invite has a loan and a digest of its one address, until the loan drops it. */
+    loanId: string | null;
+    emailHash: string | null;
+    declinedAt: string | null;
 }
 
 export type PartnershipRow = Omit<Partnership, "partner">;

@@ -1,5 +1,6 @@
 import type { LoanHome } from "@mortgage/core/api/home";
 import { hasRight } from "@mortgage/core/loan/rights";
+import { isFinal } from "@mortgage/core/loan/status";
 import { personOn } from "../accounts/users";
 import { closingOutlook } from "../closing";
 import { nextCondition } from "../conditions/store";
@@ -10,6 +11,7 @@ import { followedBy, openLoan } from "../loan/access";
 import { holderOf, loadLoan, presentLoan, type LoanRecord } from "../loan/store";
 import { milestonesOf } from "../milestones/store";
 import { latestPost } from "../news";
+import { invitationsOf } from "../partners/coBorrowerInvites";
 
 async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
     const [milestones, officer, condition, disclosure, letters, preApprovedUpTo] =
@@ -36,15 +38,16 @@ async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
 
 export function homeRoutes(api: Api): void {
     api.on("GET /home", async (ctx) => {
-        // An open loan is always the newest, since no other can start before it ends.
-        const [newest, ...earlier] = await followedBy(ctx)
-            .select("loanId")
+        const places = await followedBy(ctx)
+            .select(["loanId", "status"])
             .orderBy("loanId", "desc")
             .execute();
-        const latest = newest && (await loadLoan(ctx, newest.loanId));
+        const shown = places.find(({ status }) => !isFinal(status)) ?? places.at(0);
+        const latest = shown && (await loadLoan(ctx, shown.loanId));
         return {
             latest: latest ? await homeOf(ctx, latest) : null,
-            earlierLoans: earlier.length,
+            earlierLoans: Math.max(places.length - 1, 0),
+            invitations: await invitationsOf(ctx, ctx.user),
             news: await latestPost(ctx),
         };
     });

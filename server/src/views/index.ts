@@ -4,12 +4,14 @@ import { historyRoutes } from "./history";
 import { homeRoutes } from "./home";
 import { loanListRoutes } from "./loans";
 import { pipelineRoutes } from "./pipeline";
+import { teamRoute } from "./team";
 
 /** Replies that join areas. */
 export const views: Area = {
     routes(api) {
         loanListRoutes(api);
         homeRoutes(api);
+        teamRoute(api);
         pipelineRoutes(api);
         historyRoutes(api);
         exportRoutes(api);

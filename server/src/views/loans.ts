@@ -51,7 +51,10 @@ export function loanListRoutes(api: Api): void {
         ).map((loan) => presentLoan(ctx, loan));
         return mapPage(page, (client) => ({
             ...client,
-            loan: loans.findLast(({ borrowerId }) => borrowerId === client.id) ?? null,
+            loan:
+                loans.findLast(({ borrowerId, coBorrowerId }) =>
+                    [borrowerId, coBorrowerId].includes(client.id),
+                ) ?? null,
         }));
     });
 }

@@ -128,6 +128,7 @@ describe("Loan home", () => {
         expect(await borrower.call("GET /home")).toEqual({
             latest: null,
             earlierLoans: 0,
+            invitations: [],
             news: null,
         });
         await advanceLoan(officer, (await submittedLoan(borrower)).id, "withdrawn");

@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from "@mortgage/core/api/fields";
-import type { PipelineLoan } from "@mortgage/core/api/pipeline";
+import type { LoanOverview, PipelineLoan } from "@mortgage/core/api/pipeline";
 import { formatAddress } from "@mortgage/core/loan/application/applicants";
 import { qualify } from "@mortgage/core/loan/qualifying/qualify";
 import { deadlinesOf } from "@mortgage/core/loan/clocks/deadlines";
@@ -48,14 +48,28 @@ function inView(ctx: Ctx, view: PipelineView): SelectQueryBuilder<Tables, "loanM
 }
 
 /** Of the profile's number and the application's, the one that was given last. */
-function currentPhone(borrower: UserRow, submitted: SubmittedApplication): string {
-    const { application, amendments, submittedAt } = submitted;
-    const { phone } = application.people.borrower;
+function currentPhone(borrower: UserRow, phone: string, submitted: SubmittedApplication): string {
+    const { amendments, submittedAt } = submitted;
     const amended = amendments.findLast(({ changes }) =>
         changes.some(({ after }) => after === formatPhone(phone)),
     );
     const isNewer = (borrower.phoneSetAt ?? submittedAt) >= (amended?.createdAt ?? submittedAt);
     return (isNewer && borrower.phone) || phone;
+}
+
+async function coBorrowerContact(
+    { db }: Ctx,
+    loan: LoanRecord,
+    submitted: SubmittedApplication,
+): Promise<LoanOverview["coBorrower"]> {
+    const listed = submitted.application.people.coBorrower;
+    if (!listed) return null;
+    const user = await activeUser(db, holderOf(loan, "coBorrower"));
+    return {
+        ...{ role: "borrower", nmls: null, name: loan.coBorrowerName! },
+        email: user?.email ?? listed.email,
+        phone: user ? currentPhone(user, listed.phone, submitted) : listed.phone,
+    };
 }
 
 export function pipelineRoutes(api: Api): void {
@@ -101,7 +115,7 @@ export function pipelineRoutes(api: Api): void {
         const { application } = submitted;
         const agent = membersWith(loan, "follow").find(({ part }) => part === "agent");
         const borrower = await personOn(ctx.db, holderOf(loan, "borrower"));
-        const { email } = application.people.borrower;
+        const { email, phone } = application.people.borrower;
         return {
             loan: (await presenter(ctx))(loan),
             ...(await closingOutlook(ctx, loan)),
@@ -112,8 +126,9 @@ export function pipelineRoutes(api: Api): void {
                 ...borrower,
                 name: loan.borrowerName,
                 email,
-                phone: currentPhone(borrower, submitted),
+                phone: currentPhone(borrower, phone, submitted),
             },
+            coBorrower: await coBorrowerContact(ctx, loan, submitted),
             agent: (await activeUser(ctx.db, agent?.userId ?? null)) ?? null,
             address: formatAddress(application.property.address) || null,
             ratios: qualify(application, await loadLenderSetting(ctx, loan.id, application)),

@@ -29,6 +29,7 @@ import { updateLoan, type LoanRecord } from "../loan/store";
 import { Refusal } from "../platform/errors";
 import { newId } from "../platform/ids";
 
+import { followCoBorrower } from "./coBorrower/seat";
 import { loanTerms } from "./submit";
 
 type Correction = Received<"POST /loans/:id/amendments", "body">;
@@ -68,6 +69,7 @@ export async function amendApplication(
     };
     await writeAmendment(tx, loan.id, amendment);
     await updateLoan(tx, loan, loanTerms(application));
+    await followCoBorrower(tx, loan, application, before);
     await startEstimateClock(tx, loan, application);
     await requestDocuments(tx, loan, application, before);
     const limits = await loadRules(tx, loan);

@@ -8,15 +8,17 @@ import type { Api } from "../http/call";
 import { lapseLimits } from "../letters/limits";
 import { openLoanToChange } from "../loan/access";
 import { recordEvent } from "../loan/events";
-import { loansOf, setMember } from "../loan/members";
+import { loansOf, lockBorrowers, setMember } from "../loan/members";
 import { holderOf, type LoanRecord } from "../loan/store";
 import { CommandError, invalidField, notFound } from "../platform/errors";
 import type { Tx } from "../platform/services";
+import { followOfficer } from "./coBorrower/seat";
 import { releasePartners } from "./release";
 
 async function handOver(tx: Tx, loan: LoanRecord, heir: UserRow): Promise<void> {
     const finished = isFinal(loan.status);
     await setMember(tx, loan, "officer", heir.id);
+    await followOfficer(tx, loan);
     await recordEvent(tx, loan, "handedOver", { name: heir.name, finished });
     if (!finished) await lapseLimits(tx, loan);
 }
@@ -74,21 +76,16 @@ export function handoverRoutes(api: Api): void {
     }));
 
     api.on("POST /loans/:id/handover", async (tx, { params, body }) => {
-        // Locks are taken in one order: the borrower, an officer, the loan.
-        const { userId: borrowerId } = await tx.db
-            .selectFrom("loanMembers")
-            .select("userId")
-            .where("loanId", "=", params.id)
-            .where("part", "=", "borrower")
-            .executeTakeFirstOrThrow(() => notFound("loan"));
-        const borrower = await lockUser(tx, borrowerId);
+        // Locks are taken in one order: the borrowers, an officer, the loan.
+        const borrower = await lockBorrowers(tx, params.id);
+        if (!borrower) throw notFound("loan");
         const heir = await activeUser(tx.db, body.officerId);
         const canTake =
             heir && accountMay(heir, "lend") && (await holdOfficer(tx, borrower, heir.id));
         const loan = await openLoanToChange(tx, params.id, "manage");
         if (!canTake || heir.id === holderOf(loan, "officer"))
             throw invalidField("officerId", "Choose another loan officer.");
-        await updateUser(tx, borrowerId, { officerId: heir.id });
+        await updateUser(tx, borrower.id, { officerId: heir.id });
         await handOver(tx, loan, heir);
         return { ok: true };
     });

@@ -1,5 +1,8 @@
 import type { Area } from "../http/call";
 import { amendRoute } from "./amend";
+import { invitingRoutes } from "./coBorrower/invite";
+import { joiningRoutes } from "./coBorrower/join";
+import { removalRoute } from "./coBorrower/removal";
 import { deletionRoutes } from "./deletion";
 import { handoverRoutes } from "./handover";
 import { redeemRoutes } from "./invites";
@@ -17,6 +20,9 @@ export const workflows: Area = {
         signInRoutes(api);
         profileChangeRoute(api);
         redeemRoutes(api);
+        invitingRoutes(api);
+        joiningRoutes(api);
+        removalRoute(api);
         loanRoutes(api);
         submitRoute(api);
         amendRoute(api);

@@ -1,3 +1,4 @@
+import type { Joining } from "@mortgage/core/api/coBorrower";
 import type { InviteOutlook } from "@mortgage/core/api/partners";
 import { accountMay } from "@mortgage/core/loan/rights";
 import type { UserRow } from "../accounts/tables";
@@ -12,6 +13,7 @@ import {
 } from "../partners/invites";
 import { requestPartnership } from "../partners/partnerships";
 import type { Tx } from "../platform/services";
+import { checkAddress, joinByInvite } from "./coBorrower/join";
 import { linkClient, officerOffer } from "./linkClient";
 import { loanToShare } from "./sharing";
 
@@ -20,9 +22,10 @@ export async function redeemInvite(
     tx: Tx,
     userId: string,
     invite: SentInvite,
-    moveTo?: string,
+    { moveTo, ...joining }: Joining & { moveTo?: string } = {},
 ): Promise<UserRow> {
     const user = await lockUser(tx, userId);
+    if (invite.kind === "coBorrower") return joinByInvite(tx, user, invite, joining);
     await spendInvite(tx, user, invite);
     if (invite.kind === "client") return linkClient(tx, user, invite.sender, moveTo);
     if (invite.kind === "agent") await requestPartnership(tx, user, invite.sender);
@@ -32,12 +35,13 @@ export async function redeemInvite(
 async function outlookOf(ctx: Ctx, invite: SentInvite): Promise<InviteOutlook> {
     const joined = invite.usedBy === ctx.user.id;
     if (!joined) await checkInvite(ctx, invite);
+    if (!joined && invite.kind === "coBorrower") checkAddress(ctx, ctx.user, invite);
     const links = !joined && invite.kind === "client" && accountMay(ctx.user, "apply");
     const offer = links ? await officerOffer(ctx, ctx.user, invite.sender) : undefined;
     const officerChange = offer?.from
         ? { fromName: offer.from.name, toId: offer.to.id, toName: offer.to.name }
         : null;
-    return { ...previewOf(invite), joined, officerChange };
+    return { ...previewOf(invite), joined, loanId: invite.loanId, officerChange };
 }
 
 export function redeemRoutes(api: Api): void {
@@ -48,7 +52,7 @@ export function redeemRoutes(api: Api): void {
     api.staged("POST /invites/:code/redeem", async (ctx, { params, body, commit }) => {
         const invite = await findInvite(ctx, params.code, ctx.user.email);
         return commit(async (tx) => {
-            const user = await redeemInvite(tx, tx.user.id, invite, body.moveTo);
+            const user = await redeemInvite(tx, tx.user.id, invite, body);
             const isFromAgent = invite.kind === "client" && user.agentId === invite.sender.id;
             return {
                 ...previewOf(invite),

@@ -1,4 +1,4 @@
-import { PARTS } from "@mortgage/core/loan/rights";
+import { PARTS, whoOf } from "@mortgage/core/loan/rights";
 import { removeLoanFiles } from "../documents/store";
 import { afterDelivery } from "../events/deliver";
 import type { Api, UserTx } from "../http/call";
@@ -7,8 +7,9 @@ import { openLoanToChange } from "../loan/access";
 import { recordEvent } from "../loan/events";
 import { setMember } from "../loan/members";
 import { updateLoan, type LoanRecord } from "../loan/store";
-import { conflict } from "../platform/errors";
+import { conflict, forbidden } from "../platform/errors";
 import type { Tx } from "../platform/services";
+import { removeFromDraft, unseat } from "./coBorrower/seat";
 
 async function setWithdrawal(tx: UserTx, loan: LoanRecord, asked: boolean): Promise<void> {
     if (asked === (loan.withdrawalAskedAt !== null)) return;
@@ -17,12 +18,18 @@ async function setWithdrawal(tx: UserTx, loan: LoanRecord, asked: boolean): Prom
     await recordEvent(tx, loan, asked ? "withdrawalAsked" : "withdrawalDropped", {});
 }
 
-export async function discardDraft(tx: Tx, loan: LoanRecord): Promise<void> {
+async function discardDraft(tx: Tx, loan: LoanRecord): Promise<void> {
+    await unseat(tx, loan, { discarded: true });
     for (const part of PARTS) await setMember(tx, loan, part, null);
     await recordEvent(tx, loan, "draftDiscarded", {});
     await removeLoanFiles(tx, loan.id);
     await forgetReplies(tx, loan.id);
     afterDelivery(tx, () => tx.db.deleteFrom("loans").where("id", "=", loan.id).execute());
+}
+
+/** The borrower's draft goes with them. A co-borrower only leaves it. */
+export function giveUpDraft(tx: Tx, draft: LoanRecord, userId: string): Promise<void> {
+    return (whoOf(userId, draft) === "borrower" ? discardDraft : removeFromDraft)(tx, draft);
 }
 
 /** The borrower's two ways out: a draft is discarded, a submitted loan withdrawn by the officer. */
@@ -35,6 +42,8 @@ export function leavingRoutes(api: Api): void {
                 "This application has been submitted. Ask your loan officer to withdraw it.",
             );
         }
+        if (whoOf(tx.user.id, loan) !== "borrower")
+            throw forbidden(`Only ${loan.borrowerName} can discard this draft. You can leave it.`);
         await discardDraft(tx, loan);
         return { ok: true };
     });

@@ -4,14 +4,15 @@ import { lockUser, presentUser, updateUser } from "../accounts/users";
 import type { Api } from "../http/call";
 import { recordEvent } from "../loan/events";
 import { openLoanOf } from "../loan/members";
-import { updateLoan } from "../loan/store";
+import { holderOf, updateLoan } from "../loan/store";
 import { flag } from "../platform/database/types";
 import type { Tx } from "../platform/services";
 
 /** A draft goes by the account's name. From Submit on, a loan goes by the application's. */
 async function renameDraft(tx: Tx, { id, name }: UserRow): Promise<void> {
     const loan = await openLoanOf(tx, id);
-    if (loan?.status !== "draft" || loan.borrowerName === name) return;
+    if (loan?.status !== "draft" || holderOf(loan, "borrower") !== id || loan.borrowerName === name)
+        return;
     await updateLoan(tx, loan, { borrowerName: name });
     await recordEvent(tx, loan, "draftRenamed", {});
 }

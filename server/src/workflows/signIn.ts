@@ -7,6 +7,7 @@ import { endSessions, startSession } from "../accounts/sessions";
 import { createUser, userByEmail } from "../accounts/users";
 import type { Api } from "../http/call";
 import { clientAddress } from "../http/clientAddress";
+import { inviteeOf } from "../loan/invite";
 import { findInvite } from "../partners/invites";
 import { countAttempt, refundAttempt, type AttemptLimit } from "../platform/attempts";
 import { Refusal } from "../platform/errors";
@@ -34,7 +35,7 @@ export function signInRoutes(api: Api): void {
     });
 
     api.staged("POST /auth/verify", async (ctx, { body, request, commit }) => {
-        const { email, code, password = "", role, name, inviteCode } = body;
+        const { email, code, password = "", inviteCode } = body;
         await countAttempt(ctx, FAILURES_FROM_ADDRESS, clientAddress(request));
         const known = await userByEmail(ctx.db, email);
         if (code) await checkCode(ctx, email, code);
@@ -47,6 +48,10 @@ export function signInRoutes(api: Api): void {
         if (known?.removedAt)
             throw new Refusal(403, "account_removed", "This account has been removed.");
         const invite = inviteCode && (await findInvite(ctx, inviteCode, email));
+        const isCoBorrower = invite && invite.kind === "coBorrower";
+        const { role = isCoBorrower ? "borrower" : undefined } = body;
+        const name =
+            body.name ?? (isCoBorrower && invite.sealed ? inviteeOf(ctx, invite).name : undefined);
 
         return commit(async (tx) => {
             if (code) await spendCode(tx, email, code);

@@ -34,6 +34,7 @@ import { holderOf, presentLoan, updateLoan, type LoanRecord } from "../loan/stor
 import type { LoanRow } from "../loan/tables";
 import { startMilestones } from "../milestones/store";
 import { Refusal } from "../platform/errors";
+import { followCoBorrower } from "./coBorrower/seat";
 
 /** What the loan's own row says of the application. */
 export function loanTerms(application: Application): Partial<LoanRow> {
@@ -129,6 +130,7 @@ async function submit(tx: UserTx, loan: LoanRecord, reviewed?: number[]): Promis
         if (userId) await setSharing(tx, loan, userId, shares);
     }
     await updateLoan(tx, loan, { ...loanTerms(application), status: "submitted", submittedAt });
+    await followCoBorrower(tx, loan, application);
     await startMilestones(tx, loan);
     await startEstimateClock(tx, loan, application);
     await requestDocuments(tx, loan, application);

@@ -1,6 +1,7 @@
 import accounts from "./accounts";
 import application from "./application";
 import closing from "./closing";
+import coBorrower from "./coBorrower";
 import conditions from "./conditions";
 import deletion from "./deletion";
 import documents from "./documents";
@@ -28,6 +29,7 @@ export const ACCESS_TABLE: AccessCases = {
     ...closing,
     ...letters,
     ...partners,
+    ...coBorrower,
     ...scenarios,
     ...loanLimits,
     ...messages,

@@ -55,7 +55,16 @@ export interface Loan {
     borrower: User;
     officer: User;
     agent?: User;
+    /** The first borrower's consent. */
     shared: boolean;
+    /** The application names a co-borrower, who may not have joined. */
+    isJoint?: boolean;
+    /** Once they have joined. */
+    coBorrower?: User;
+    coShared?: boolean;
+    invited?: User;
+    /** Everyone whose address it has ever listed or invited. */
+    everNamed: Set<User>;
     /** Everyone who has ever had a part on it. */
     everyone: Set<User>;
     /** Set while every step of its draft is complete. */
@@ -77,17 +86,31 @@ export const isFinished = (loan: Loan): boolean =>
     ["closed", "withdrawn", "denied", "discarded"].includes(loan.status);
 export const isUnderway = (loan: Loan): boolean => !isDraft(loan) && !isFinished(loan);
 
+export function borrowersOf({ borrower, coBorrower }: Loan): User[] {
+    return coBorrower ? [borrower, coBorrower] : [borrower];
+}
+
+/** Sharing needs both, and the going of one who said no does not start it. */
+export function unseat(loan: Loan): void {
+    if (loan.coBorrower && !loan.coShared) loan.shared = false;
+    Object.assign(loan, { coBorrower: undefined, invited: undefined, isJoint: false });
+    if (isDraft(loan)) loan.signed = undefined;
+}
+
+export const isShared = (loan: Loan): boolean =>
+    loan.shared && (!loan.coBorrower || loan.coShared === true);
+
 export function confides(user: User, loan: Loan): boolean {
-    const isOnIt = user === loan.borrower || user === loan.officer;
+    const isOnIt = borrowersOf(loan).includes(user) || user === loan.officer;
     return isOnIt && !user.gone && loan.status !== "discarded";
 }
 
 export function talks(user: User, loan: Loan): boolean {
-    return confides(user, loan) || (user === loan.agent && loan.shared);
+    return confides(user, loan) || (user === loan.agent && isShared(loan));
 }
 
 export function follows(user: User, loan: Loan): boolean {
-    return talks(user, loan) && (!isDraft(loan) || user === loan.borrower);
+    return talks(user, loan) && (!isDraft(loan) || borrowersOf(loan).includes(user));
 }
 
 export function seesFinances(user: User, loan: Loan): boolean {
@@ -153,12 +176,16 @@ export function giveToOfficer(loan: Loan, officer: User): void {
 
 /** Consent is given to one agent. A finished loan keeps the one that it had. */
 export function changeAgent(loans: Loan[], borrower: User, agent?: User): void {
+    if (agent && borrower.agent === agent) return;
+    for (const loan of loans)
+        if (loan.coBorrower === borrower && loan.agent !== agent) loan.coShared = false;
     if (borrower.agent === agent) return;
     borrower.agent = agent;
     for (const loan of loans.filter((each) => each.borrower === borrower)) {
         loan.shared = false;
         if (isFinished(loan)) continue;
         if (loan.signed) loan.signed.shareWithAgent = false;
+        loan.coShared = false;
         loan.agent = agent;
         if (agent) loan.everyone.add(agent);
     }

@@ -33,6 +33,7 @@ const loan: Step<Loan> = (old, userId) => {
         ...old,
         rights: rightsOf(userId, { status: old.status, members }),
         ...{ coBorrowerId: null, coBorrowerName: null, closingDate: null, financingDate: null },
+        consentMissing: old.agentConsent ? [] : ["borrower"],
         waitingFiles: old.submittedConditions,
         finishedAt: isFinal(old.status) ? old.updatedAt : null,
     };
@@ -45,7 +46,8 @@ const pipelineLoan: Step<Loan> = (old, userId) => ({
 
 const thread: Step<Thread> = (old, userId) => {
     const members = old.readers.map(({ id, role }) => ({ userId: id, part: role, shares: true }));
-    return { ...old, rights: rightsOf(userId, { status: old.status, members }) };
+    const rights = rightsOf(userId, { status: old.status, members });
+    return { ...old, rights, coBorrowerName: null, toJoin: null };
 };
 
 const milestone: Step<Milestone> = (old) => ({ ...old, isClosing: old.name === "Closing" });
@@ -60,7 +62,7 @@ const withLoan: Step<WithLoan> = (old, userId) => ({
 
 const standing: Step<WithLoan> = (old, userId) => ({
     ...withLoan(old, userId),
-    condition: old.condition && { ...old.condition, personal: false },
+    condition: old.condition && { ...old.condition, personal: false, who: null },
     preApprovedUpTo: null,
     timeline: null,
     closing: null,
@@ -76,9 +78,11 @@ const FROM_VERSION_1: Record<string, ((old: never, userId: string) => unknown) |
     "GET /loans/:id/overview": (old: { loan: Loan }, userId) => ({
         ...standing(old, userId),
         loan: pipelineLoan(old.loan, userId),
+        coBorrower: null,
     }),
     "GET /home": (old: { latest: WithLoan | null; news: object | null }, userId) => ({
         ...old,
+        invitations: [],
         news: old.news && unrevised(old.news),
         latest: old.latest && standing(old.latest, userId),
     }),
@@ -87,7 +91,7 @@ const FROM_VERSION_1: Record<string, ((old: never, userId: string) => unknown) |
         ...{ signedCopy: null, yours: null, other: null },
     }),
     "GET /loans/:id/milestones": each(milestone),
-    "GET /loans/:id/conditions": each(adding({ verdict: "" })),
+    "GET /loans/:id/conditions": each(adding({ verdict: "", who: null })),
     "GET /loans/:id/letters": each(letter),
     "GET /letters/:id": letter,
     "GET /invites": each(adding({ lastDay: null })),

@@ -43,8 +43,8 @@ export function amendmentProblems(
     draft: ApplicationDraft,
     today: Day,
 ): Problems {
-    if (applicantKeys(draft).length !== applicantKeys(before).length) {
-        return { "people.coBorrower": "Adding or removing a borrower takes a new application" };
+    if (applicantKeys(draft).length > applicantKeys(before).length) {
+        return { "people.coBorrower": "Adding a borrower takes a new application" };
     }
     // A question that is newer than the application may stay unanswered.
     const neverAsked = Object.keys(stepProblems(step, before, today)).map((path) =>

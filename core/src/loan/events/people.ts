@@ -1,6 +1,7 @@
 import { rule, type EventRule, type Present, type Wording } from "./rule";
 
 type Named = { name: string };
+type Consent = Named & { wording: string };
 type Sent = { senderName: string; byBorrower: boolean };
 
 function aboutPartner(title: string, body: (name: string) => string): EventRule<Named> {
@@ -20,6 +21,13 @@ function aboutClient(title: string): EventRule<Named> {
 function membership<Data>(history: (data: Data) => string): EventRule<Data> {
     return { seenBy: "finances", stale: ["loan"], history };
 }
+
+const BOTH_AGREE = "An agent sees the loan only while you both agree, in More, Your agent.";
+
+const doer = ({ isOwn }: Present): string => (isOwn ? "You" : "Your co-borrower");
+
+const agreed = ({ name, wording }: Consent): string =>
+    `Agreed to share the loan with ${name} (wording of ${wording})`;
 
 /** It quotes nothing, since the message can be hidden later. */
 const messageFrom = ({ senderName, byBorrower }: Sent, { borrowerName }: Present): Wording => ({
@@ -51,16 +59,51 @@ export const PEOPLE_EVENTS = {
     movedByInvite: membership<Named>(
         ({ name }) => `Moved the application to ${name} with an invite`,
     ),
-    agentChanged: membership<{ name: string | null }>(({ name }) =>
-        name ? `Chose ${name} as agent` : "Removed the agent",
-    ),
+    agentChanged: {
+        ...membership<{ name: string | null }>(({ name }) =>
+            name ? `Chose ${name} as agent` : "Removed the agent",
+        ),
+        notifies: {
+            as: "milestone",
+            to: {
+                coBorrower: ({ name }, { borrowerName }) => ({
+                    title: `${borrowerName} ${name ? `chose ${name} as agent` : "removed the agent"}`,
+                    body: name ? BOTH_AGREE : undefined,
+                }),
+            },
+        },
+    } as EventRule<{ name: string | null }>,
     agentLeft: membership<object>(() => "Left the loan by deleting their account"),
-    sharingStopped: membership<object>(() => "Stopped sharing the loan with the agent"),
-    sharingStarted: rule<Named & { wording: string }>({
+    sharingStopped: rule<{ isJoint?: boolean }>({
+        ...membership(() => "Stopped sharing the loan with the agent"),
+        notifies: {
+            as: "milestone",
+            when: ({ isJoint = false }) => isJoint,
+            to: {
+                borrower: (_, now) => ({
+                    title: `${doer(now)} stopped sharing with the agent`,
+                    body: BOTH_AGREE,
+                }),
+            },
+        },
+    }),
+    /** One of two has agreed. */
+    sharingAgreed: rule<Consent>({
+        ...membership(agreed),
+        notifies: {
+            as: "milestone",
+            to: {
+                borrower: ({ name }, now) => ({
+                    title: `${doer(now)} agreed to share with ${name}`,
+                    body: BOTH_AGREE,
+                }),
+            },
+        },
+    }),
+    sharingStarted: rule<Consent>({
         seenBy: "follow",
         stale: ["loan"],
-        history: ({ name, wording }) =>
-            `Agreed to share the loan with ${name} (wording of ${wording})`,
+        history: agreed,
         notifies: {
             as: "milestone",
             to: {

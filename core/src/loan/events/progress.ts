@@ -31,7 +31,11 @@ function progress<Data>(
 }
 
 /** The agent is not told: until the officer acts, it is between the two of them. */
-function withdrawal(history: string, toBorrower: string, toOfficer: string): EventRule<object> {
+function withdrawal(
+    history: string,
+    toBorrower: (isOwn: boolean) => string,
+    toOfficer: string,
+): EventRule<object> {
     return {
         seenBy: "finances",
         stale: ["loan"],
@@ -39,7 +43,7 @@ function withdrawal(history: string, toBorrower: string, toOfficer: string): Eve
         notifies: {
             as: "milestone",
             to: {
-                borrower: () => ({ title: toBorrower }),
+                borrower: (_, { isOwn }) => ({ title: toBorrower(isOwn) }),
                 officer: (_, { borrowerName }) => ({ title: toOfficer, body: borrowerName }),
             },
         },
@@ -128,12 +132,12 @@ export const PROGRESS_EVENTS = {
     ),
     withdrawalAsked: withdrawal(
         "Asked to withdraw the loan",
-        "You asked to withdraw the loan",
+        (isOwn) => `${isOwn ? "You" : "Your co-borrower"} asked to withdraw the loan`,
         "Withdrawal requested",
     ),
     withdrawalDropped: withdrawal(
         "Dropped the request to withdraw",
-        "Your loan goes on",
+        () => "Your loan goes on",
         "Withdrawal request dropped",
     ),
     milestoneAdded: progress<Named>(({ name }) => `Added the milestone “${name}”`),

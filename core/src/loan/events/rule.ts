@@ -9,6 +9,8 @@ export interface Wording {
 /** What is true as a notification is read, which its event cannot know. */
 export interface Present {
     borrowerName: string;
+    /** The reader did it themselves. */
+    isOwn: boolean;
     /** All that an agent may now read of the condition that it is about. */
     sharedTitle: string;
 }

@@ -1,4 +1,5 @@
 import { CLOSING_EVENTS } from "./closing";
+import { CO_BORROWER_EVENTS } from "./coBorrower";
 import { GENERAL_EVENTS } from "./general";
 import { JOINT_DRAFT_EVENTS } from "./jointDraft";
 import { LETTER_EVENTS } from "./letters";
@@ -18,6 +19,7 @@ const EVENTS = {
     ...LETTER_EVENTS,
     ...CLOSING_EVENTS,
     ...PEOPLE_EVENTS,
+    ...CO_BORROWER_EVENTS,
     ...GENERAL_EVENTS,
 };
 

@@ -8,7 +8,7 @@ import { forgetReplies } from "../../http/replays";
 import { openLoanOf } from "../../loan/members";
 import { conflict } from "../../platform/errors";
 import type { Mail } from "../../platform/mail";
-import { discardDraft } from "../leaving";
+import { giveUpDraft } from "../leaving";
 import { releasePartners } from "../release";
 import { outlookFor, submittedLoanCount } from "./outlook";
 
@@ -42,7 +42,7 @@ async function deleteAccount(tx: UserTx): Promise<void> {
     const { obstacle } = await outlookFor(tx, user);
     if (obstacle) throw conflict("loan_open", obstacle);
 
-    if (loan?.status === "draft") await discardDraft(tx, loan);
+    if (loan?.status === "draft") await giveUpDraft(tx, loan, user.id);
     await releasePartners(tx, user);
     await endSessions(tx, user.id);
     await db.deleteFrom("scenarios").where("ownerId", "=", user.id).execute();

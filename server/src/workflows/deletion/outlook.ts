@@ -1,7 +1,8 @@
 import type { DeletionOutlook } from "@mortgage/core/api/deletion";
-import { accountMay } from "@mortgage/core/loan/rights";
+import { accountMay, whoOf } from "@mortgage/core/loan/rights";
 import type { UserRow } from "../../accounts/tables";
 import { openLoanOf, placesOf } from "../../loan/members";
+import { holderOf } from "../../loan/store";
 import type { Db } from "../../platform/database/types";
 import type { Services } from "../../platform/services";
 
@@ -43,12 +44,16 @@ function recordsOf(loans: number): string {
 export async function outlookFor(services: Services, user: UserRow): Promise<DeletionOutlook> {
     if (!accountMay(user, "apply")) return accountMay(user, "lend") ? OFFICER : AGENT;
     const open = await openLoanOf(services, user.id);
+    const isCoBorrower = open && whoOf(user.id, open) === "coBorrower";
+    const draft = isCoBorrower
+        ? `your own answers on ${open.borrowerName}'s draft, which keeps its messages`
+        : `any draft application with its messages${open && holderOf(open, "coBorrower") ? ", which your co-borrower then loses too" : ""}`;
     return {
         obstacle:
             open && open.status !== "draft"
-                ? "Ask your loan officer to withdraw your loan, or wait until it closes. Then you can delete your account."
+                ? `Ask your loan officer to ${isCoBorrower ? "take you off the" : "withdraw your"} loan, or wait until it closes. Then you can delete your account.`
                 : null,
-        removed: `${REMOVED}, and any draft application with its messages.`,
+        removed: `${REMOVED}, and ${draft}.`,
         kept: recordsOf(await submittedLoanCount(services.db, user.id)),
     };
 }

@@ -1,21 +1,42 @@
 import { Caller } from "../../../src/demo/caller";
 import { LENDER } from "../../access/accounts";
 import { lastCode } from "../../outbox";
-import { changeAgent, isDraft, isUnderway, type User } from "../model";
+import {
+    borrowersOf,
+    changeAgent,
+    confides,
+    isDraft,
+    isUnderway,
+    unseat,
+    type User,
+} from "../model";
 import { action, type Actions, type Walk } from "../walk";
 
-export const WANTED = { borrower: 3, agent: 2 };
+export const WANTED = { borrower: 4, agent: 2 };
 
-/** No borrower ever learns another's name. */
+function haveMet(walk: Walk, ...two: User[]): boolean {
+    return walk.loans.some(({ everyone, everNamed }) =>
+        two.every((user) => everyone.has(user) || everNamed.has(user)),
+    );
+}
+
+/** No borrower learns another's name, unless one has named the other on a loan. */
 function nameFor(walk: Walk, role: User["role"], whose: () => User): string {
     const mayRead = (user: User): boolean =>
-        role !== "borrower" || user.role !== "borrower" || user === whose();
+        role !== "borrower" ||
+        user.role !== "borrower" ||
+        user === whose() ||
+        haveMet(walk, user, whose());
     return `Robin ${walk.secrets.plant("a person's name", mayRead)}`;
 }
 
 export async function signUp(walk: Walk, role: "borrower" | "agent"): Promise<User> {
     const { app, nobody, dataDir } = walk.server;
-    const email = `${walk.secrets.plant("a deleted account's address", () => !joined.gone)}@example.com`;
+    // An application keeps the address that it was given for its co-borrower.
+    const mayRead = (user: User): boolean =>
+        !joined.gone ||
+        walk.loans.some((loan) => loan.everNamed.has(joined) && confides(user, loan));
+    const email = `${walk.secrets.plant("a deleted account's address", mayRead)}@example.com`;
     await nobody.call("POST /auth/code", { body: { email } });
     const name = nameFor(walk, role, () => joined);
     const body = { email, role, name, code: lastCode(dataDir, email) };
@@ -51,12 +72,20 @@ export default {
 
     "delete one's account": action(0.7, "DELETE /me", async (walk) => {
         const user = walk.pickUser("borrower", "agent");
-        const own = walk.loans.filter(({ borrower }) => borrower === user);
+        const own = walk.loans.filter((loan) => borrowersOf(loan).includes(user));
         const refusals = own.some(isUnderway) ? ["loan_open"] : [];
         if (!(await walk.attempt(user, "DELETE /me", {}, refusals))) return;
         user.gone = true;
-        for (const draft of own.filter(isDraft)) draft.status = "discarded";
-        for (const client of walk.users.filter((each) => each === user || each.agent === user))
-            changeAgent(walk.loans, client, undefined);
+        for (const draft of own.filter(isDraft)) {
+            if (draft.borrower === user) draft.status = "discarded";
+            else unseat(draft);
+        }
+        changeAgent(walk.loans, user, undefined);
+        for (const client of walk.users.filter(({ agent }) => agent === user))
+            changeAgent(
+                walk.loans.filter(({ borrower }) => borrower === client),
+                client,
+                undefined,
+            );
     }),
 } satisfies Actions;

@@ -1,6 +1,15 @@
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { STEP_KEYS, STEPS } from "@mortgage/core/loan/application/steps";
-import { isDraft, isFinished, isUnderway, lapseLimits, seesFinances, type Loan } from "../model";
+import {
+    borrowersOf,
+    isDraft,
+    isFinished,
+    isUnderway,
+    lapseLimits,
+    seesFinances,
+    type Loan,
+    type User,
+} from "../model";
 import { action, type Actions, type Walk } from "../walk";
 
 const SAVE = "PUT /loans/:id/application/:step";
@@ -10,7 +19,7 @@ function answer(walk: Walk, loan: Loan): string {
 }
 
 /** The product makes the list, so the model takes it from there. */
-async function learnChecklist(walk: Walk, loan: Loan): Promise<void> {
+export async function learnChecklist(walk: Walk, loan: Loan): Promise<void> {
     const { items } = await walk.read(loan.officer, "GET /loans/:id/conditions", loan.id);
     const ids = items.map(({ id }) => id).sort();
     const hasFiles = (id: string): boolean =>
@@ -31,15 +40,15 @@ async function savedStep(walk: Walk, loan: Loan, step: number) {
 
 export default {
     "start a draft": action(6, "POST /loans", async (walk) => {
-        const isBusy = (user: unknown): boolean =>
-            walk.loans.some((loan) => loan.borrower === user && !isFinished(loan));
+        const isBusy = (user: User): boolean =>
+            walk.loans.some((loan) => borrowersOf(loan).includes(user) && !isFinished(loan));
         const borrower = walk.pick(walk.present("borrower").filter((user) => !isBusy(user)));
         const { id, officerId } = await walk.send(borrower, "POST /loans", { body: {} });
         const [officer, { agent }] = [walk.userWithId(officerId), borrower];
         const loan: Loan = {
             ...{ id, label: `loan${walk.loans.length + 1}`, status: "draft", shared: false },
             ...{ borrower, officer, agent, estimateMarked: false, paper: [], composers: new Map() },
-            ...{ conditions: [], deliveries: [], files: [], messages: [] },
+            ...{ conditions: [], deliveries: [], files: [], messages: [], everNamed: new Set() },
             everyone: new Set([borrower, officer, ...(agent ? [agent] : [])]),
         };
         walk.loans.push(loan);
@@ -55,7 +64,7 @@ export default {
     }),
 
     "fill in and sign a draft": action(12, SAVE, async (walk) => {
-        const loan = walk.pickLoan((each) => isDraft(each) && !each.signed);
+        const loan = walk.pickLoan((each) => isDraft(each) && !each.signed && !each.coBorrower);
         const shareWithAgent = loan.agent !== undefined && walk.chance(0.8);
         const stillLooking = walk.chance(0.3);
         const application = sampleApplication("salaried", { shareWithAgent, stillLooking });
@@ -65,7 +74,7 @@ export default {
             const body = { payload: application[STEP_KEYS[step]], complete: true };
             await walk.send(loan.borrower, SAVE, { loan, params: { step: `${step}` }, body });
         }
-        loan.signed = { shareWithAgent };
+        Object.assign(loan, { signed: { shareWithAgent }, isJoint: false, invited: undefined });
         walk.isPrivate = true;
     }),
 

@@ -3,6 +3,7 @@ import type { Actions } from "../walk";
 import accounts from "./accounts";
 import application from "./application";
 import closing from "./closing";
+import coBorrower from "./coBorrower";
 import conditions from "./conditions";
 import documents from "./documents";
 import letters from "./letters";
@@ -15,7 +16,15 @@ import tools from "./tools";
 
 /** An action makes one valid change through the real routes, and the same change to the model. */
 export const ACTIONS: Actions = {
-    ...{ ...accounts, ...people, ...application, ...loans, ...milestones, ...conditions },
+    ...{
+        ...accounts,
+        ...people,
+        ...coBorrower,
+        ...application,
+        ...loans,
+        ...milestones,
+        ...conditions,
+    },
     ...{ ...documents, ...closing, ...letters, ...messages, ...tools, ...time },
 };
 
@@ -29,6 +38,7 @@ export const LEFT_OUT: Partial<Record<RouteKey, string>> = {
     "GET /notifications": "It is the poll that every step ends with.",
     "GET /invites/:code": "It is read before sign-in, when nothing polls.",
     "GET /me/invites/:code": "It is read once, just before the code is used.",
+    "GET /me/invitations/:loanId": "It is read once, just before joining.",
     "GET /me/password": "The clock alone changes it, and its form asks again when refused.",
     "GET /health": "It never changes.",
     "GET /openapi.json": "It never changes.",

@@ -15,7 +15,12 @@ export async function inviteClient(walk: Walk, sender: User, borrower: User): Pr
     const params = { code };
     const { officerChange } = await borrower.caller.call("GET /me/invites/:code", { params });
     const moveTo = walk.chance(0.6) ? officerChange?.toId : undefined;
-    const refusals = ["invite_other_officer", "invite_changes_officer", "invite_not_needed"];
+    const refusals = [
+        "invite_other_officer",
+        "invite_changes_officer",
+        "invite_not_needed",
+        "invite_not_yours",
+    ];
     if (!(await walk.attempt(borrower, REDEEM, { params, body: { moveTo } }, refusals))) return;
     if (sender.role === "agent") changeAgent(walk.loans, borrower, sender);
     // An invite moves a draft if the borrower agrees, and never a submitted loan.

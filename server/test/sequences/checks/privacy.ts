@@ -15,7 +15,9 @@ export function checkPrivacy(walk: Walk, screens: Screens): void {
         if (!(allowed ? [200] : refusals).includes(status))
             expect.fail(`${where} answered ${status}: ${text}`);
         walk.secrets.expectKeptFrom(user, text, url);
-        const named = closed.find(({ id }) => text.includes(id));
+        const named = closed.find(
+            ({ id, everNamed }) => text.includes(id) && !(url === "/home" && everNamed.has(user)),
+        );
         if (named) expect.fail(`${where} names ${named.label}: ${text}`);
         if (SAMPLE_SSN.test(text)) expect.fail(`${where} holds an SSN`);
     }
@@ -35,10 +37,14 @@ export function checkPrivacy(walk: Walk, screens: Screens): void {
     }
 }
 
-/** Mail is not private, so it holds nothing that anyone typed. */
+/** Mail is not private, so it holds nothing that anyone typed, but for who invites a co-borrower. */
 export function checkMail(walk: Walk): void {
     for (const { label, caller } of walk.users) {
-        const mail = walk.server.mailTo(caller.user.email).join().replaceAll(caller.user.email, "");
+        const mail = walk.server
+            .mailTo(caller.user.email)
+            .join()
+            .replaceAll(caller.user.email, "")
+            .replace(/\S+ has named you/g, "");
         expect(walk.secrets.foundIn(mail), `mail to ${label}`).toEqual([]);
     }
 }

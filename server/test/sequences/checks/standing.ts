@@ -1,5 +1,13 @@
 import { expect } from "vitest";
-import { filesOf, isFinished, isUnderway, limitsCover, statusesOf, waits } from "../model";
+import {
+    filesOf,
+    isFinished,
+    isUnderway,
+    limitsCover,
+    statusesOf,
+    waits,
+    isShared,
+} from "../model";
 import type { Screens } from "../screens";
 import type { Walk } from "../walk";
 
@@ -19,7 +27,7 @@ export function checkStanding(walk: Walk, screens: Screens): void {
             status: loan.status,
             officerId: loan.officer.id,
             agentId: loan.agent?.id ?? null,
-            agentConsent: loan.shared,
+            agentConsent: isShared(loan),
             waitingFiles,
             openConditions: count("open", "rejected"),
             submittedConditions: count("submitted"),

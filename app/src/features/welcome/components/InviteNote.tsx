@@ -8,6 +8,7 @@ import { useApiQuery } from "@/data/api/queries";
 const PROMISES = {
     client: "Sign in, and you will be connected.",
     agent: "Sign in to ask to be their partner.",
+    coBorrower: "Sign in with the address that the invite was sent to, and join the loan.",
     app: "Sign in to get started.",
 };
 

@@ -1,0 +1,97 @@
+import { shortName } from "@mortgage/core/loan/application/applicants";
+import type { Application } from "@mortgage/core/loan/application/schema";
+import { isFinal } from "@mortgage/core/loan/status";
+import { personOn, updateUser } from "../../accounts/users";
+import { withPartState } from "../../application/parts";
+import { readSteps, writeStep } from "../../application/store";
+import { releaseConditions } from "../../conditions/checklist";
+import { tell } from "../../events/publish";
+import { recordEvent } from "../../loan/events";
+import { setMember, setSharing } from "../../loan/members";
+import { holderOf, updateLoan, type LoanRecord } from "../../loan/store";
+import { dropInvite, tellAddress } from "../../loan/invite";
+import { hashOfAddress, inviteFor, mailInvite } from "../../partners/coBorrowerInvites";
+import type { Tx } from "../../platform/services";
+
+/** An open loan's officer is its co-borrower's too, for their card and their news. */
+export async function followOfficer(tx: Tx, loan: LoanRecord): Promise<void> {
+    const userId = holderOf(loan, "coBorrower");
+    if (userId && !isFinal(loan.status))
+        await updateUser(tx, userId, { officerId: holderOf(loan, "officer") });
+}
+
+/** Ends the invite, and takes off the account that joined by it. An event must follow. */
+export async function unseat(tx: Tx, loan: LoanRecord, { discarded = false } = {}): Promise<void> {
+    await dropInvite(tx, loan);
+    const leaver = loan.members.find(({ part }) => part === "coBorrower");
+    if (!leaver) return;
+    // Their "no" outlives them, or their going would start the sharing with nobody asked.
+    if (!leaver.shares) await setSharing(tx, loan, holderOf(loan, "borrower"), false);
+    await setMember(tx, loan, "coBorrower", null);
+    if (leaver.userId === tx.actorId) return;
+    await tell(tx, [leaver.userId], "takenOffLoan", { discarded });
+}
+
+/** Takes the co-borrower off a draft, with their own part of its answers. */
+export async function removeFromDraft(tx: Tx, draft: LoanRecord): Promise<void> {
+    const leaves = holderOf(draft, "coBorrower") === tx.actorId;
+    await unseat(tx, draft);
+    for (const saved of await readSteps(tx, draft.id)) {
+        if (!saved.payload.coBorrower) continue;
+        const payload = { ...saved.payload, coBorrower: null };
+        const blank = {
+            complete: false,
+            revision: saved.revision + 1,
+            signedAt: undefined,
+            told: [],
+        };
+        await writeStep(tx, {
+            ...withPartState(saved, "coBorrower", { ...blank, edit: undefined }),
+            payload,
+        });
+    }
+    await recordEvent(tx, draft, leaves ? "coBorrowerLeft" : "coBorrowerRemoved", {});
+}
+
+/** What the co-borrower's account was given in the app counts for nobody else. */
+export async function forgetDisclosures(
+    tx: Tx,
+    loan: LoanRecord,
+    which: "all" | "inApp",
+): Promise<void> {
+    await tx.db
+        .deleteFrom("disclosures")
+        .where("loanId", "=", loan.id)
+        .where("who", "=", "coBorrower")
+        .$if(which === "inApp", (query) => query.where("by", "=", "app"))
+        .execute();
+}
+
+/**
+ * Makes the co-borrower's place follow the application, at Submit and with each amendment, before
+ * the conditions do. One who has not joined is invited at the listed address. An event must follow.
+ */
+export async function followCoBorrower(
+    tx: Tx,
+    loan: LoanRecord,
+    application: Application,
+    before?: Application,
+): Promise<void> {
+    const [named, was] = [application.people.coBorrower, before?.people.coBorrower];
+    if (before && named?.email === was?.email) return;
+    if (was) await tellAddress(tx, was.email);
+    if (!named) {
+        await unseat(tx, loan);
+        await updateLoan(tx, loan, { listedEmailHash: null });
+        if (!was) return;
+        await forgetDisclosures(tx, loan, "all");
+        await releaseConditions(tx, loan, "coBorrower");
+    } else if (!holderOf(loan, "coBorrower")) {
+        const { email } = named;
+        await updateLoan(tx, loan, { listedEmailHash: hashOfAddress(tx, email) });
+        // Two who share an address need another for the second sign-in, which the borrower gives.
+        if (email === (await personOn(tx.db, holderOf(loan, "borrower"))).email) return;
+        if (!before || !(await inviteFor(tx, loan.id, email)))
+            await mailInvite(tx, loan, { name: shortName(named), email });
+    }
+}
