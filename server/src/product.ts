@@ -11,6 +11,7 @@ import type { Area, Guards } from "./http/call";
 import { serviceArea } from "./http/serviceArea";
 import { lettersArea } from "./letters";
 import { listingsArea } from "./listings";
+import { followers } from "./loan/events";
 import { loadLoan } from "./loan/store";
 import { loanLimitsArea } from "./loanLimits";
 import { messagesArea } from "./messages";
@@ -19,8 +20,12 @@ import { newsArea } from "./news";
 import { notificationsArea } from "./notifications";
 import { partnersArea } from "./partners";
 import { scenariosArea } from "./scenarios";
+import { termsArea } from "./terms";
 import { views } from "./views";
 import { workflows } from "./workflows";
+import { followTerms } from "./workflows/followTerms";
+
+followers.add(followTerms);
 
 export const AREAS: Area[] = [
     serviceArea,
@@ -35,6 +40,7 @@ export const AREAS: Area[] = [
     disclosuresArea,
     closingArea,
     lettersArea,
+    termsArea,
     denialsArea,
     partnersArea,
     scenariosArea,

@@ -90,6 +90,13 @@ export type ScanScreens = {
     Scan: { loanId: string; conditionId?: string };
 };
 
+export type TermsScreens = {
+    Terms: { loanId: string };
+    TermsEditor: { loanId: string };
+    /** A disclosure beside the last estimate or, with no id, today's figures beside the last disclosure. */
+    TermsChanges: { loanId: string; sendingId?: string };
+};
+
 export type ToolsScreens = {
     Tools: undefined;
     Payment: Reopens | undefined;
@@ -111,6 +118,7 @@ export type Screens = AccountScreens &
     LoanScreens &
     MessagesScreens &
     ScanScreens &
+    TermsScreens &
     ToolsScreens;
 
 export type ScreenName = keyof Screens;

@@ -7,6 +7,7 @@ import { day, id } from "./fields";
 import { loanSchema } from "./loans";
 import { milestoneSchema } from "./milestones";
 import { postSchema } from "./news";
+import { termsSummary } from "./terms";
 
 const loanHome = z.object({
     loan: loanSchema,
@@ -32,6 +33,7 @@ const loanHome = z.object({
     timeline: timelineSchema.nullable().default(null),
     closing: closingSchema.nullable().default(null).describe("Once it has a date"),
     validLetters: z.number(),
+    terms: termsSummary.nullable().default(null).describe("Never given to an agent"),
     preApprovedUpTo: z.number().nullable().describe("The highest price, while the limits stand"),
     withdrawalAsked: z.boolean().describe("Always false for an agent"),
 });

@@ -6,6 +6,7 @@ import type { RouteTable } from "./contract";
 import { day, instant, optionalText, pageOf, pageQuery } from "./fields";
 import { loanSchema } from "./loans";
 import { milestoneSchema } from "./milestones";
+import { termsSummary } from "./terms";
 
 const pipelineLoan = loanSchema.extend({
     needs: z.array(z.enum(NEEDS)),
@@ -35,6 +36,7 @@ const overview = z.object({
     /** Null unless the borrower shares the loan. */
     agent: contactSchema.nullable(),
     address: z.string().nullable(),
+    terms: termsSummary.nullable().default(null),
     ratios: z.object({ ltv: percent, housingRatio: percent, debtRatio: percent }),
 });
 export type LoanOverview = z.infer<typeof overview>;

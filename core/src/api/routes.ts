@@ -21,6 +21,7 @@ import { pipelineRoutes } from "./pipeline";
 import { qualifyingRoutes } from "./qualifying";
 import { scenarioRoutes } from "./scenarios";
 import { serviceRoutes } from "./service";
+import { termsRoutes } from "./terms";
 
 /** Every route of the API. The app imports only the types below, never this value. */
 export const routes = {
@@ -37,6 +38,7 @@ export const routes = {
     ...disclosureRoutes,
     ...closingRoutes,
     ...letterRoutes,
+    ...termsRoutes,
     ...partnerRoutes,
     ...coBorrowerRoutes,
     ...scenarioRoutes,

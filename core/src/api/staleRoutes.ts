@@ -40,6 +40,7 @@ const DEPENDS_ON: Record<QueryRoute, Topic[]> = {
     "GET /loans/:id/qualification": ["loan", "application", "rates"],
     "GET /loans/:id/co-borrower": ["loan", "application", "people"],
     "GET /loans/:id/verified": ["loan"],
+    "GET /loans/:id/terms": ["loan", "people", "rates"],
     "GET /loans/:id/history": ["loan", "history", "people"],
     "GET /loans/:id/denial": ["loan"],
     "GET /loans/:id/milestones": ["loan"],

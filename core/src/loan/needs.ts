@@ -1,15 +1,21 @@
 import { countOf } from "../finance/money/format";
+import type { Day } from "../time/days";
 import type { Clocks } from "./clocks/deadlines";
 import { isFinal, LOAN_STATUSES, STATUS_NAMES, type LoanStatus } from "./status";
 
 /** What a loan can want of its officer, the most pressing first. */
 export const NEEDS = [
     "withdrawal",
+    "lockRequest",
+    "lockEnded",
+    "lockTooShort",
     "letters",
     "limits",
     "application",
     "documents",
     "estimate",
+    "terms",
+    "revisedEstimate",
     "cleared",
 ] as const;
 export type Need = (typeof NEEDS)[number];
@@ -59,8 +65,19 @@ export function statusLabel(loan: Tallies): string {
     return closingHold(loan) ? "Closing on hold" : STATUS_NAMES[loan.status];
 }
 
+/** What a loan's row keeps of its terms. */
+export interface TermsMarks {
+    lockAskedAt: string | null;
+    /** These three follow from the rest of the loan. The last is a lock that no disclosure has followed. */
+    termsAmended: 0 | 1;
+    lockAlert: "tooShort" | "ended" | null;
+    changeKnownOn: Day | null;
+}
+
 export function needsOf(
-    loan: Tallies & Clocks & { withdrawalAskedAt: string | null; limitsLapsed: unknown },
+    loan: Tallies &
+        Clocks &
+        TermsMarks & { withdrawalAskedAt: string | null; limitsLapsed: unknown },
 ): Need[] {
     const { status } = loan;
     if (status === "draft" || isFinal(status)) return [];
@@ -71,6 +88,11 @@ export function needsOf(
         application: status === "submitted",
         documents: loan.waitingFiles > 0,
         estimate: loan.estimateClockAt !== null && !loan.estimateGiven,
+        lockRequest: loan.lockAskedAt !== null,
+        lockEnded: loan.lockAlert === "ended" && loan.lockAskedAt === null,
+        lockTooShort: loan.lockAlert === "tooShort",
+        terms: loan.termsAmended === 1,
+        revisedEstimate: loan.changeKnownOn !== null && loan.estimateGiven === 1,
         cleared:
             !blockersOf(loan) &&
             (status === "approved" || (status === "processing" && loan.clearedConditions > 0)),

@@ -7,6 +7,11 @@ import type { Services, Tx } from "../platform/services";
 import { refreshCopies } from "./listCopies";
 import type { LoanRecord } from "./store";
 
+type Follower = (tx: Tx, loan: LoanRecord, type: EventType) => Promise<void>;
+
+/** Steps of the floors above, which follow every event in its transaction. `product.ts` adds them. */
+export const followers = new Set<Follower>();
+
 /** The version that the loan's next event will give it. Facts that must be ordered carry it. */
 export function nextVersion(loan: LoanRecord): number {
     return loan.version + 1;
@@ -29,10 +34,10 @@ export async function recordEvent<Type extends EventType>(
         ({ userId }) => only?.(userId) ?? true,
     );
     await publish(tx, { type, data, refId, loanId: loan.id, position: version }, readers);
-    if (!loan.changedForAll) return;
-    for (const { userId } of membersWith(loan, "talk"))
+    for (const { userId } of loan.changedForAll ? membersWith(loan, "talk") : [])
         deliveryTo(tx, userId).makeStale(["loan"], loan.id);
     loan.changedForAll = false;
+    for (const follow of followers) await follow(tx, loan, type);
 }
 
 /** The loan's version at the last event of these types, or 0. */

@@ -126,6 +126,7 @@ const PRIVATE_COLUMNS = [
     "withdrawalAskedAt",
     "estimateClockAt",
     "estimateMarkedAt",
+    ...["hasTerms", "termsAmended", "lockAskedAt", "lockEndsOn", "lockAlert", "changeKnownOn"],
     "estimateGiven",
 ];
 

@@ -1,11 +1,12 @@
 import type { Cents } from "@mortgage/core/finance/money/cents";
 import type { Program, Purpose } from "@mortgage/core/loan/kinds";
+import type { TermsMarks } from "@mortgage/core/loan/needs";
 import type { Part } from "@mortgage/core/loan/rights";
 import type { LoanStatus } from "@mortgage/core/loan/status";
 import type { Day } from "@mortgage/core/time/days";
 import type { Flag } from "../platform/database/types";
 
-export interface LoanRow {
+export interface LoanRow extends TermsMarks {
     id: string;
     /** Rises by one with each event. */
     version: number;
@@ -36,6 +37,8 @@ export interface LoanRow {
     withdrawalAskedAt: string | null;
     closingDate: Day | null;
     financingDate: Day | null;
+    hasTerms: Flag;
+    lockEndsOn: Day | null;
     updatedAt: string;
 
     /** From here on, copies that only `refreshCopies` writes. */

@@ -22,6 +22,7 @@ import { rewordPlacesAndNames } from "./listingPlaces";
 import { recordInvitesAndAskers } from "./invitesAndAskers";
 import { rebuildLoanRecord } from "./loanRecord";
 import { addOwnParts } from "./ownParts";
+import { addLoanTerms } from "./loanTerms";
 import { addPostRevisions } from "./postRevisions";
 import { freezeScenarioSheets } from "./scenarioSheets";
 import { freezeSignedCopies } from "./signedCopies";
@@ -55,5 +56,6 @@ export const MIGRATIONS: Migrations = {
     "025-disclosures": addDisclosures,
     "026-own-parts": addOwnParts,
     "027-co-borrowers": addCoBorrowers,
+    "030-loan-terms": addLoanTerms,
     "031-closings": createClosings,
 };

@@ -12,6 +12,7 @@ import { holderOf, loadLoan, presentLoan, type LoanRecord } from "../loan/store"
 import { milestonesOf } from "../milestones/store";
 import { latestPost } from "../news";
 import { invitationsOf } from "../partners/coBorrowerInvites";
+import { termsSummaryOf } from "./terms";
 
 async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
     const [milestones, officer, condition, disclosure, letters, preApprovedUpTo] =
@@ -31,6 +32,7 @@ async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
         disclosure,
         ...(await closingOutlook(ctx, loan)),
         validLetters: letters,
+        terms: await termsSummaryOf(ctx, loan),
         preApprovedUpTo,
         withdrawalAsked: hasRight(ctx.user.id, loan, "finances") && loan.withdrawalAskedAt !== null,
     };

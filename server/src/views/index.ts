@@ -5,6 +5,7 @@ import { homeRoutes } from "./home";
 import { loanListRoutes } from "./loans";
 import { pipelineRoutes } from "./pipeline";
 import { teamRoute } from "./team";
+import { termsRoute } from "./terms";
 
 /** Replies that join areas. */
 export const views: Area = {
@@ -13,6 +14,7 @@ export const views: Area = {
         homeRoutes(api);
         teamRoute(api);
         pipelineRoutes(api);
+        termsRoute(api);
         historyRoutes(api);
         exportRoutes(api);
     },

@@ -27,6 +27,7 @@ import { holderOf, loadLoans, presentLoan, type LoanRecord } from "../loan/store
 import { milestonesOf } from "../milestones/store";
 import { mapPage, toPage } from "../platform/database/paging";
 import type { Tables } from "../platform/database/types";
+import { termsSummaryOf } from "./terms";
 
 async function presenter(ctx: Ctx): Promise<(row: LoanRecord) => PipelineLoan> {
     const lender = await loadLender(ctx.db);
@@ -131,6 +132,7 @@ export function pipelineRoutes(api: Api): void {
             coBorrower: await coBorrowerContact(ctx, loan, submitted),
             agent: (await activeUser(ctx.db, agent?.userId ?? null)) ?? null,
             address: formatAddress(application.property.address) || null,
+            terms: await termsSummaryOf(ctx, loan),
             ratios: qualify(application, await loadLenderSetting(ctx, loan.id, application)),
         };
     });

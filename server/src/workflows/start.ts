@@ -26,6 +26,8 @@ export async function startDraft(tx: UserTx): Promise<LoanRecord> {
                 purpose: "purchase",
                 program: "conventional30",
                 limitsLapsed: 0,
+                hasTerms: 0,
+                termsAmended: 0,
                 estimateGiven: 0,
             },
             ...{ openConditions: 0, submittedConditions: 0, clearedConditions: 0 },

@@ -16,6 +16,7 @@ import news from "./news";
 import notifications from "./notifications";
 import partners from "./partners";
 import scenarios from "./scenarios";
+import terms from "./terms";
 import type { AccessCases } from "./cases";
 
 export const ACCESS_TABLE: AccessCases = {
@@ -28,6 +29,7 @@ export const ACCESS_TABLE: AccessCases = {
     ...documents,
     ...closing,
     ...letters,
+    ...terms,
     ...partners,
     ...coBorrower,
     ...scenarios,

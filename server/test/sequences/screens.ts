@@ -64,6 +64,7 @@ const OF_A_LOAN: [route: RouteKey, may: typeof follows, query?: string][] = [
     ["GET /loans/:id/verified", manages],
     ["GET /loans/:id/application", seesFinances],
     ["GET /loans/:id/qualification", seesFinances],
+    ["GET /loans/:id/terms", (user, loan) => seesFinances(user, loan) && loan.status !== "draft"],
     ["GET /loans/:id/application", seesFinances, "?version=signed"],
     ["GET /loans/:id/history", seesFinances],
     ["GET /loans/:id/denial", (user, loan) => confides(user, loan) && loan.status === "denied"],

@@ -66,6 +66,7 @@ const standing: Step<WithLoan> = (old, userId) => ({
     preApprovedUpTo: null,
     timeline: null,
     closing: null,
+    terms: null,
 });
 
 /** What the replies of version 1 lack. These are near enough to show until the server answers. */

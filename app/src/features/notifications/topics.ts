@@ -10,6 +10,7 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import MapPinHouse from "lucide-react-native/icons/map-pin-house";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Newspaper from "lucide-react-native/icons/newspaper";
+import Percent from "lucide-react-native/icons/percent";
 import type { Icon } from "@/components/Glyph";
 import { markNotificationsRead } from "@/data/changes/channel";
 import { navigate } from "@/navigation/navigate";
@@ -26,6 +27,7 @@ export const TOPIC_ICONS: Record<NotificationType, Icon> = {
     listing: MapPinHouse,
     partner: Handshake,
     client: Handshake,
+    terms: Percent,
 };
 
 const PARTNER_SCREENS: Record<Role, Destination> = {
@@ -41,6 +43,7 @@ export function destinationOf({ type, refId, loanId }: Notification, role: Role)
     if (type === "client") return accountMay({ role }, "refer") ? ["Clients"] : ["Partners"];
     if (!loanId) return type === "partner" ? PARTNER_SCREENS[role] : [TABS_OF[role][0]];
     if (type === "message") return ["Thread", { loanId }];
+    if (type === "terms") return ["Terms", { loanId }];
     if (type === "letter") return ["Letters", { loanId }];
     if (accountMay({ role }, "lend")) {
         return type === "document"

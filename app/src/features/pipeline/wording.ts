@@ -46,6 +46,11 @@ const NEED_NOTES: Record<Need, (loan: PipelineLoan) => Mark> = {
     }),
     estimate: ({ estimateDue, today }) =>
         named("Loan Estimate", dueNote(estimateDue ?? today, today)),
+    lockRequest: () => ({ label: "Asks to lock", tone: "warn" }),
+    lockEnded: () => ({ label: "Lock ended", tone: "bad" }),
+    lockTooShort: () => ({ label: "Lock ends before closing", tone: "warn" }),
+    terms: () => ({ label: "Check the terms", tone: "warn" }),
+    revisedEstimate: () => ({ label: "Disclose the lock", tone: "warn" }),
     cleared: () => ({ label: "All conditions cleared", tone: "good" }),
 };
 

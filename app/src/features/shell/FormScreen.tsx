@@ -14,6 +14,8 @@ interface FormScreenProps<Values extends FieldValues, Output> {
     action?: string;
     /** The toast after a save. */
     done: string;
+    /** Docked above the button. */
+    summary?: ReactNode;
     children: ReactNode;
 }
 
@@ -24,6 +26,7 @@ export function FormScreen<Values extends FieldValues, Output>({
     save,
     action = "Save",
     done,
+    summary,
     children,
 }: FormScreenProps<Values, Output>): ReactElement {
     const saved = useRef(false);
@@ -41,6 +44,7 @@ export function FormScreen<Values extends FieldValues, Output>({
             title={title}
             footer={
                 <>
+                    {summary}
                     <FormError form={form} />
                     <Button
                         label={action}

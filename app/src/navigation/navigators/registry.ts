@@ -8,6 +8,7 @@ import { listingsArea } from "../routes/listings";
 import { loanArea } from "../routes/loan";
 import { messagesArea } from "../routes/messages";
 import { scanArea } from "../routes/scan";
+import { termsArea } from "../routes/terms";
 import { toolsArea } from "../routes/tools";
 import type { Screens } from "../params";
 import { isTab, type TabName, TABS_OF } from "../tabs";
@@ -18,6 +19,7 @@ const AREAS: Area<Screens> = {
     ...applicationArea,
     ...lettersArea,
     ...toolsArea,
+    ...termsArea,
     ...messagesArea,
     ...accountArea,
     ...scanArea,

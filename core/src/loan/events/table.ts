@@ -7,6 +7,7 @@ import { PAPERWORK_EVENTS } from "./paperwork";
 import { PEOPLE_EVENTS } from "./people";
 import { PROGRESS_EVENTS } from "./progress";
 import type { EventRule } from "./rule";
+import { TERMS_EVENTS } from "./terms";
 
 /**
  * Every kind of change: who learns of it, who is notified and in what words, and what goes stale.
@@ -20,6 +21,7 @@ const EVENTS = {
     ...CLOSING_EVENTS,
     ...PEOPLE_EVENTS,
     ...CO_BORROWER_EVENTS,
+    ...TERMS_EVENTS,
     ...GENERAL_EVENTS,
 };
 

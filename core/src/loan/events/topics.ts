@@ -9,6 +9,7 @@ export const NOTIFICATION_TYPES = [
     "listing",
     "partner",
     "client",
+    "terms",
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
@@ -23,6 +24,7 @@ export const MAIL_LINES: Record<NotificationType, string> = {
     listing: "New homes match your saved search",
     partner: "There is news about a partner",
     client: "There is news about a client",
+    terms: "A loan has an update",
 };
 
 /** What an event can make stale. `api/staleRoutes.ts` says which replies each one covers. */

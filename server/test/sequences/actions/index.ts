@@ -11,6 +11,7 @@ import loans from "./loans";
 import messages from "./messages";
 import milestones from "./milestones";
 import people from "./people";
+import terms from "./terms";
 import time from "./time";
 import tools from "./tools";
 
@@ -25,6 +26,8 @@ export const ACTIONS: Actions = {
         ...milestones,
         ...conditions,
     },
+    ...terms,
+    ...{ ...accounts, ...people, ...application, ...loans, ...milestones, ...conditions },
     ...{ ...documents, ...closing, ...letters, ...messages, ...tools, ...time },
 };
 

@@ -25,6 +25,9 @@ export function checkFrozen(walk: Walk, screens: Screens): void {
             hold(`signed ${loan.label}`, { ...signed, items, amendments: null });
             for (const amendment of signed.amendments) hold(`amendment ${amendment.id}`, amendment);
         }
+        const terms = screens.get("GET /loans/:id/terms", loan);
+        for (const { sendingId, figures } of terms?.disclosed ?? [])
+            if (sendingId !== loan.id) hold(`figures of ${sendingId}`, figures);
         hold(`denial of ${loan.label}`, screens.get("GET /loans/:id/denial", loan));
         for (const { id, summary, at } of screens.get("GET /loans/:id/history", loan)?.items ?? [])
             hold(`history ${id}`, [summary, at]);
@@ -38,6 +41,7 @@ export function checkFrozen(walk: Walk, screens: Screens): void {
         if (!isFinished(loan)) continue;
         const shown = screens.get("GET /loans/:id", loan);
         hold(`end of ${loan.label}`, shown && [shown.finishedAt, shown.amount, shown.program]);
+        hold(`terms of ${loan.label}`, terms?.recorded);
         hold(`milestones of ${loan.label}`, screens.get("GET /loans/:id/milestones", loan));
         for (const route of ["GET /loans/:id/conditions", "GET /loans/:id/documents"] as const)
             hold(`${route} of ${loan.label} for ${screens.user.label}`, screens.get(route, loan));

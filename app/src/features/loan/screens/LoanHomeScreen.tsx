@@ -14,6 +14,7 @@ import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { RoadToClosing } from "@/features/closing/components/RoadToClosing";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+import { TermsCard } from "@/features/terms/components/TermsCard";
 import { BorrowerLinks } from "../components/BorrowerLinks";
 import { LinkRow } from "../components/LinkRow";
 import { LoanStanding } from "../components/LoanStanding";
@@ -80,6 +81,7 @@ export default function LoanHomeScreen({ loanId }: ScreenProps<"LoanHome">): Rea
                         <LoanStanding {...home} />
                         <NextStepCard home={home} own={own} />
                         <RoadToClosing home={home} />
+                        <TermsCard {...home} />
                         {own ? <BorrowerLinks home={home} /> : <AgentLinks home={home} />}
                     </StackScreen>
                 )

@@ -13,6 +13,7 @@ import { navigate } from "@/navigation/navigate";
 import { RoadToClosing } from "@/features/closing/components/RoadToClosing";
 import { LatestNews } from "@/features/news/components/LatestNews";
 import { TabScreen, useGreeting } from "@/features/shell/TabScreen";
+import { TermsCard } from "@/features/terms/components/TermsCard";
 import { BorrowerLinks } from "../components/BorrowerLinks";
 import { LoanStanding } from "../components/LoanStanding";
 import { Draft, NoLoan } from "../components/StartCards";
@@ -30,6 +31,7 @@ function Submitted({ home }: { home: LoanHome }): ReactElement {
             <LoanStanding {...home} />
             <NextStepCard home={home} own />
             <RoadToClosing home={home} />
+            <TermsCard {...home} />
             {isFinal(status) && <StartButton label="Start a new application" />}
             <BorrowerLinks home={home}>
                 {!isFinal(status) && purpose === "purchase" && (

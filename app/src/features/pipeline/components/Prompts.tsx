@@ -15,6 +15,7 @@ import { Section } from "@/components/Section";
 import { toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
 import { useApiMutation } from "@/data/api/mutations";
+import { termsPrompts } from "@/features/terms/components/termsPrompts";
 import { navigate } from "@/navigation/navigate";
 import { MOVES, type StatusMove } from "../hooks/useStatusMove";
 
@@ -88,6 +89,7 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
             />
         ),
         estimate: null,
+        ...termsPrompts(loanId),
         cleared: (
             <ListCard
                 icon={CircleCheck}

@@ -25,6 +25,7 @@ import type { ScreenProps } from "@/navigation/params";
 import { LinkRow } from "@/features/loan/components/LinkRow";
 import { LoanStanding } from "@/features/loan/components/LoanStanding";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+import { TermsCard } from "@/features/terms/components/TermsCard";
 import { DueDates } from "../components/DueDates";
 import { Exports } from "../components/Exports";
 import { HandoverSheet } from "../components/HandoverSheet";
@@ -162,6 +163,7 @@ function LoanDetail({
             <LoanStanding {...overview} />
             <Prompts loan={loan} move={move} />
             {open && <DueDates {...overview} />}
+            <TermsCard {...overview} />
             <Links loan={loan} />
             <Qualifying loan={loan} />
             <People {...overview} />

@@ -1,0 +1,133 @@
+import { formatToTheCent } from "@mortgage/core/finance/money/format";
+import { changesBetween, type LineChange } from "@mortgage/core/finance/terms/disclosed";
+import type { Figures } from "@mortgage/core/finance/terms/schema";
+import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
+import { formatPercent } from "@mortgage/core/text/amounts";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Card } from "@/components/Card";
+import { Chips } from "@/components/Chips";
+import { Txt } from "@/components/Txt";
+import { useLargeText } from "@/device/accessibility/largeText";
+import { SPACE } from "@/theme/tokens";
+
+export interface Side {
+    name: string;
+    figures: Figures;
+}
+
+interface PairProps {
+    label: string;
+    names: [string, string];
+    values: [string, string];
+    note?: string;
+    strong?: boolean;
+}
+
+/** In large text the two figures go one under the other, each with its name. */
+function Pair({ label, names, values, note, strong }: PairProps): ReactElement {
+    const isStacked = useLargeText();
+    const named = values.map((value, side) => `${names[side]}: ${value}`);
+    const isChanged = values[0] !== values[1];
+    return (
+        <View
+            accessible
+            role="group"
+            aria-label={[label, ...named, note].filter(Boolean).join(". ")}
+        >
+            <Txt variant={strong ? "section" : "label"}>{label}</Txt>
+            <View style={!isStacked && styles.columns}>
+                {values.map((value, side) => (
+                    <Txt
+                        tabular
+                        key={side}
+                        variant={side === 1 && isChanged ? "strong" : "body"}
+                        tone={side === 1 && isChanged ? undefined : "secondary"}
+                        style={!isStacked && styles.column}
+                    >
+                        {isStacked ? named[side] : value}
+                    </Txt>
+                ))}
+            </View>
+            {note ? (
+                <Txt variant="caption" tone="accent" style={!isStacked && styles.note}>
+                    {note}
+                </Txt>
+            ) : null}
+        </View>
+    );
+}
+
+export function describeChange(change: number): string {
+    return `${formatToTheCent(Math.abs(change))} ${change > 0 ? "more" : "less"}`;
+}
+
+function pairOf({ label, before, after, change }: LineChange): Omit<PairProps, "names"> {
+    const shown = (amount: number | null): string =>
+        amount === null ? "None" : formatToTheCent(amount);
+    const isCredit = (after ?? before ?? 0) < 0;
+    const note = isCredit ? `${describeChange(change)} to pay` : describeChange(change);
+    return { label, values: [shown(before), shown(after)], note: change ? note : undefined };
+}
+
+const OF_THE_LOAN: Record<string, (figures: Figures) => string> = {
+    Program: ({ program }) => PROGRAM_NAMES[program],
+    "Loan amount": ({ loanAmount }) => formatToTheCent(loanAmount),
+    Rate: ({ rate }) => formatPercent(rate),
+    APR: ({ apr }) => (apr === null ? "None" : formatPercent(apr)),
+};
+
+const VIEWS = [
+    { value: "changed", label: "What changed" },
+    { value: "all", label: "Every line" },
+];
+
+function Heads({ names }: Pick<PairProps, "names">): ReactElement | null {
+    if (useLargeText()) return null;
+    return (
+        <View aria-hidden style={styles.columns}>
+            {names.map((name) => (
+                <Txt key={name} variant="eyebrow" tone="secondary" style={styles.column}>
+                    {name}
+                </Txt>
+            ))}
+        </View>
+    );
+}
+
+export function SideBySide({ before, after }: { before: Side; after: Side }): ReactElement {
+    const [view, setView] = useState("changed");
+    const names: PairProps["names"] = [before.name, after.name];
+    const loan = Object.entries(OF_THE_LOAN).map(([label, show]) => ({
+        label,
+        values: [show(before.figures), show(after.figures)] as PairProps["values"],
+    }));
+    const isShown = ({ values }: Pick<PairProps, "values">): boolean =>
+        view === "all" || values[0] !== values[1];
+    const cards = [
+        loan.filter((pair) => pair.label === "Rate" || isShown(pair)),
+        ...changesBetween(before.figures, after.figures).map((part) => [
+            ...part.lines.map(pairOf).filter(isShown),
+            { ...pairOf(part), strong: true },
+        ]),
+    ];
+    return (
+        <>
+            <Chips label="Lines to show" options={VIEWS} value={view} onChange={setView} />
+            {cards.map((pairs, card) => (
+                <Card key={card}>
+                    <Heads names={names} />
+                    {pairs.map((pair, index) => (
+                        <Pair key={index} names={names} {...pair} />
+                    ))}
+                </Card>
+            ))}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    columns: { flexDirection: "row", gap: SPACE.md },
+    column: { flex: 1, textAlign: "right" },
+    note: { textAlign: "right" },
+});

@@ -1,0 +1,73 @@
+import type { Disclosed } from "@mortgage/core/api/terms";
+import type { Figures } from "@mortgage/core/finance/terms/schema";
+import { DISCLOSURE_KINDS, type DisclosureKind } from "@mortgage/core/loan/clocks/disclosures";
+import { dayOf } from "@mortgage/core/time/days";
+import { loadLender } from "../accounts/lender";
+import { disclosuresOf } from "../disclosures/store";
+import type { LoanRecord } from "../loan/store";
+import { newId } from "../platform/ids";
+import type { Services, Tx } from "../platform/services";
+
+/** `counts` is false for one that was sent in the app to people who must have it on paper. */
+type Sending = Omit<Disclosed, "figures"> & { counts: boolean };
+export type FrozenSending = Sending & Disclosed & { version: number };
+
+async function sendingsOf({ db }: Services, loan: LoanRecord): Promise<Sending[]> {
+    const { timeZone } = await loadLender(db);
+    const documents = await db
+        .selectFrom("documents")
+        .select(["id", "notice", "createdAt"])
+        .where("loanId", "=", loan.id)
+        .where("notice", "in", DISCLOSURE_KINDS)
+        .execute();
+    const sending = (sendingId: string, kind: DisclosureKind, at: string): Sending => ({
+        ...{ sendingId, kind, counts: sendingId === loan.id },
+        sentOn: dayOf(at, timeZone),
+    });
+    const all = [
+        ...(loan.estimateMarkedAt
+            ? [sending(loan.id, "loan_estimate", loan.estimateMarkedAt)]
+            : []),
+        ...(await disclosuresOf(db, loan.id)).map((copy) => ({ ...copy, counts: true })),
+        ...documents.map((each) => sending(each.id, each.notice as DisclosureKind, each.createdAt)),
+    ];
+    return all.filter(
+        ({ sendingId }, index) => all.findIndex((one) => one.sendingId === sendingId) === index,
+    );
+}
+
+function frozenRows({ db }: Services, loan: LoanRecord) {
+    return db.selectFrom("disclosedTerms").selectAll().where("loanId", "=", loan.id).execute();
+}
+
+/** Each Loan Estimate and Closing Disclosure with its figures, oldest first. */
+export async function disclosedOf(ctx: Services, loan: LoanRecord): Promise<FrozenSending[]> {
+    const rows = await frozenRows(ctx, loan);
+    return (await sendingsOf(ctx, loan))
+        .map((sending) => {
+            const row = rows.find(({ sendingId }) => sendingId === sending.sendingId);
+            const figures = row ? ctx.cipher.open<Figures | null>(row.sealed, row.id) : null;
+            return { ...sending, figures, version: row?.version ?? 0 };
+        })
+        .sort((a, b) => a.sentOn.localeCompare(b.sentOn) || a.version - b.version);
+}
+
+/** Gives these figures to each disclosure that has just gone out, and drops those taken back. */
+export async function freezeDisclosed(
+    tx: Tx,
+    loan: LoanRecord,
+    figures: Figures | null,
+): Promise<void> {
+    const rows = await frozenRows(tx, loan);
+    const sent = (await sendingsOf(tx, loan)).map(({ sendingId }) => sendingId);
+    for (const { id } of rows.filter(({ sendingId }) => !sent.includes(sendingId)))
+        await tx.db.deleteFrom("disclosedTerms").where("id", "=", id).execute();
+    for (const sendingId of sent.filter((one) => !rows.some((row) => row.sendingId === one))) {
+        const id = newId();
+        const sealed = tx.cipher.seal(figures, id);
+        await tx.db
+            .insertInto("disclosedTerms")
+            .values({ id, loanId: loan.id, sendingId, version: loan.version, sealed })
+            .execute();
+    }
+}

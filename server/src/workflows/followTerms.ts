@@ -1,0 +1,45 @@
+import { amendedSince } from "@mortgage/core/finance/terms/basis";
+import { timelineOf } from "@mortgage/core/loan/clocks/timeline";
+import { ruleOf, type EventType } from "@mortgage/core/loan/events/table";
+import { isFinal } from "@mortgage/core/loan/status";
+import { timelineFactsOf } from "../closing/timeline";
+import { recordEvent } from "../loan/events";
+import { updateLoan, type LoanRecord } from "../loan/store";
+import { flag } from "../platform/database/types";
+import type { Tx } from "../platform/services";
+import { disclosedOf, freezeDisclosed } from "../terms/disclosed";
+import { figuresOn, loadBasis, readTerms, writeTerms } from "../terms/store";
+
+/**
+ * After any change to a loan with terms: freezes their figures for a disclosure that has gone out or
+ * a loan that has ended, and keeps what Needs me and the timeline read of them.
+ */
+export async function followTerms(tx: Tx, loan: LoanRecord, type: EventType): Promise<void> {
+    const stored = ruleOf(type).stale.includes("loan") && (await readTerms(tx, loan));
+    if (!stored || stored.final) return;
+    const facts = await timelineFactsOf(tx, loan);
+    const { fundingDate, lockTooShort } = timelineOf(facts);
+    const { basis } = await loadBasis(tx, loan, fundingDate);
+    const figures = figuresOn(stored, basis);
+    if (isFinal(loan.status)) return writeTerms(tx, loan, { ...stored, final: figures });
+    await freezeDisclosed(tx, loan, figures);
+
+    const endsOn = loan.lockEndsOn;
+    const locked = endsOn ? stored.locked : undefined;
+    const isDisclosed = (await disclosedOf(tx, loan)).some(
+        ({ counts, version, sentOn }) =>
+            locked && counts && version >= locked.version && sentOn >= locked.on,
+    );
+    const hasEnded = endsOn !== null && endsOn < facts.today;
+    const kept = {
+        changeKnownOn: locked && !isDisclosed ? locked.on : null,
+        lockAlert: hasEnded ? "ended" : lockTooShort ? "tooShort" : null,
+        termsAmended: flag(amendedSince(stored.pricedFor, basis).length),
+    } as const;
+    if (Object.entries(kept).every(([name, value]) => loan[name as keyof typeof kept] === value))
+        return;
+    const isNewlyShort = kept.lockAlert === "tooShort" && loan.lockAlert !== "tooShort";
+    await updateLoan(tx, loan, kept);
+    if (!isNewlyShort) return recordEvent(tx, loan, "termsFollowed", {});
+    await recordEvent(tx, loan, "lockTooShort", { endsOn: endsOn! }, { refId: `alert-${loan.id}` });
+}
