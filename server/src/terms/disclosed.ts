@@ -5,6 +5,7 @@ import { dayOf } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
 import { disclosuresOf } from "../disclosures/store";
 import type { LoanRecord } from "../loan/store";
+import type { Tables } from "../platform/database/types";
 import { newId } from "../platform/ids";
 import type { Services, Tx } from "../platform/services";
 
@@ -36,7 +37,7 @@ async function sendingsOf({ db }: Services, loan: LoanRecord): Promise<Sending[]
     );
 }
 
-function frozenRows({ db }: Services, loan: LoanRecord) {
+function frozenRows({ db }: Services, loan: LoanRecord): Promise<Tables["disclosedTerms"][]> {
     return db.selectFrom("disclosedTerms").selectAll().where("loanId", "=", loan.id).execute();
 }
 

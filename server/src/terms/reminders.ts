@@ -1,15 +1,20 @@
 import { isFinal } from "@mortgage/core/loan/status";
 import { lastDayAtHour, MINUTE, shiftDay, type Day } from "@mortgage/core/time/days";
+import type { SelectQueryBuilder } from "kysely";
 import { loadLender } from "../accounts/lender";
 import { recordEvent } from "../loan/events";
 import { loadLoan } from "../loan/store";
+import type { Tables } from "../platform/database/types";
 import type { Job } from "../platform/jobs";
-import { transact, type Tx } from "../platform/services";
+import { transact, type Services, type Tx } from "../platform/services";
 import { remindOn } from "./lock";
 
 const MORNING_HOUR = 8;
 
-function dueBy({ db }: Pick<Tx, "db">, today: Day) {
+function dueBy(
+    { db }: Services,
+    today: Day,
+): SelectQueryBuilder<Tables, "loanTerms", { id: string }> {
     return db.selectFrom("loanTerms").select("id").where("remindOn", "<=", today);
 }
 

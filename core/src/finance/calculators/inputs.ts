@@ -163,6 +163,7 @@ export const compareOption = z.object({
     vaStreamline: z.boolean().optional(),
     armIndex: rate.optional(),
     armMargin: rate.optional(),
+    recorded: z.boolean().optional().describe("A loan's own terms: no program rule is checked"),
 });
 export type CompareOption = z.infer<typeof compareOption>;
 

@@ -18,7 +18,7 @@ export interface Problem {
 
 type Choice = Pick<
     CompareOption,
-    "program" | "downPayment" | "armIndex" | "vaUse" | "vaStreamline"
+    "program" | "downPayment" | "armIndex" | "vaUse" | "vaStreamline" | "recorded"
 >;
 
 const RULES: Partial<Record<FindingCode, Problem["rule"]>> = {
@@ -80,6 +80,7 @@ export function checkChoice(
     home: Home,
     choice: Choice,
 ): { problems: Problem[]; cautions: string[] } {
+    if (choice.recorded) return { problems: [], cautions: [] };
     const findings = judge(dealFor(home, choice));
     const cautions = [
         choice.program === "va" && ELIGIBILITY.va,

@@ -30,12 +30,14 @@ import type { TermsForm } from "../termsForm";
 
 const OPEN_AT_FIRST: FeeSection[] = ["origination", "required", "shoppable"];
 
-function monthFields(section: FeeSection) {
+type MonthsName = `${"prepaid" | "escrow"}${"Insurance" | "Tax"}Months`;
+
+function monthFields(section: FeeSection): { name: MonthsName; label: string }[] {
     if (section !== "prepaid" && section !== "escrow") return [];
     return [
         { name: `${section}InsuranceMonths`, label: "Months of insurance" },
         { name: `${section}TaxMonths`, label: "Months of tax" },
-    ] as const;
+    ];
 }
 
 interface RowProps {
@@ -77,7 +79,10 @@ function SectionFold({ form, section, indexes, children }: SectionProps): ReactE
             return [...ahead, ...(sum ? [formatDollars(sum)] : [])].join(", ") || "None";
         },
     });
-    const inside = [...months.map(({ name }) => name), ...indexes.map((at) => `fees.${at}`)];
+    const inside = [
+        ...months.map(({ name }) => name),
+        ...indexes.flatMap((at) => [`fees.${at}.name`, `fees.${at}.amount`] as const),
+    ];
     return (
         <Fold
             title={SECTION_TITLES[section]}

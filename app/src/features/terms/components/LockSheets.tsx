@@ -1,5 +1,9 @@
-import { lockSchema, reasonSchema, type RecordedTerms } from "@mortgage/core/api/terms";
-import type { TermsReply } from "@mortgage/core/api/terms";
+import {
+    lockSchema,
+    reasonSchema,
+    type RecordedTerms,
+    type TermsReply,
+} from "@mortgage/core/api/terms";
 import { formatPricing, isSamePricing } from "@mortgage/core/finance/terms/lock";
 import { formatDay, shiftDay } from "@mortgage/core/time/days";
 import { type ReactElement, useState } from "react";
@@ -134,6 +138,7 @@ export function ReasonSheet({
     const { route, title, action, done } = REFUSALS[kind];
     const form = useTypedForm(reasonSchema, { reason: "" });
     const { isDirty } = useFormState({ control: form.control });
+    const seen = { baseRevision: reply.revision };
     const refuse = useApiMutation(route, {
         onError: form.showError,
         onSuccess() {
@@ -150,11 +155,8 @@ export function ReasonSheet({
                 label={action}
                 busy={refuse.pending}
                 disabled={!refuse.online}
-                onPress={form.submit(({ reason }) =>
-                    refuse.run({
-                        params: { id: loanId },
-                        body: { reason, baseRevision: reply.revision },
-                    }),
+                onPress={form.submit((typed) =>
+                    refuse.run({ params: { id: loanId }, body: { ...typed, ...seen } }),
                 )}
             />
         </Sheet>

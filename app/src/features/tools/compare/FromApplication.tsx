@@ -1,11 +1,13 @@
 import { placeOf } from "@mortgage/core/loan/application/figures";
 import type { Program } from "@mortgage/core/loan/kinds";
+import { isFinal } from "@mortgage/core/loan/status";
 import FileText from "lucide-react-native/icons/file-text";
 import { type ReactElement, useEffect, useMemo, useRef } from "react";
 import { Button } from "@/components/Button";
 import { type Loadable, QueryState } from "@/components/QueryView";
 import { LoadingState } from "@/components/States";
 import { toast } from "@/components/toast";
+import { useApiQuery } from "@/data/api/queries";
 import { useOwnAnswers } from "@/features/application/hooks/useOwnAnswers";
 import { useCountyLimits } from "@/features/places/hooks/useCounties";
 import { StackScreen } from "@/features/shell/StackScreen";
@@ -13,7 +15,7 @@ import { navigate, setScreenParams } from "@/navigation/navigate";
 import { CALCULATORS } from "../calculators";
 import { useRateSheet } from "../hooks/useRateSheet";
 import { keepCalculatorDraft, LINKED_COMPARISON } from "../storage/calculatorDrafts";
-import { valuesForApplication } from "./application";
+import { valuesForApplication, withOwnLoan } from "./application";
 
 const STARTED = { fromApplication: undefined, programs: undefined };
 
@@ -21,31 +23,40 @@ const STARTED = { fromApplication: undefined, programs: undefined };
 function useApplicationValues(programs?: Program[]): {
     values?: ReturnType<typeof valuesForApplication> | null;
     awaited?: Loadable<unknown>;
+    isRefreshing: boolean;
 } {
     const { answers, awaited, isSubmitted } = useOwnAnswers();
     const { state, county } = placeOf(answers ?? {});
     const countyLimits = useCountyLimits(state, county);
     const sheet = useRateSheet();
+    const loan = useApiQuery("GET /loans", { enabled: Boolean(isSubmitted) }).data?.items[0];
+    const mayHaveTerms = Boolean(isSubmitted && loan && !isFinal(loan.status));
+    const terms = useApiQuery("GET /loans/:id/terms", {
+        params: { id: loan?.id ?? "" },
+        enabled: mayHaveTerms,
+    });
+    const own = mayHaveTerms ? terms.data : undefined;
     const values = useMemo(() => {
         if (!answers?.property) return answers && null;
-        const found = valuesForApplication(answers, { sheet, countyLimits, isSubmitted }, programs);
+        const asked = valuesForApplication(answers, { sheet, countyLimits, isSubmitted }, programs);
+        const found = own ? withOwnLoan(asked, own) : asked;
         return isSubmitted && !found.choices?.length ? null : found;
-    }, [answers, sheet, countyLimits, isSubmitted, programs]);
-    return { values, awaited };
+    }, [answers, sheet, countyLimits, isSubmitted, programs, own]);
+    return { values, awaited, isRefreshing: terms.isFetching };
 }
 
 /** Leaves the application's figures as the linked comparison, and then opens that in its own place. */
 export function FromApplication({ programs }: { programs?: Program[] }): ReactElement {
-    const { values, awaited } = useApplicationValues(programs);
+    const { values, awaited, isRefreshing } = useApplicationValues(programs);
     const hasBegun = useRef(false);
     useEffect(() => {
-        if (values === undefined || hasBegun.current) return;
+        if (values === undefined || isRefreshing || hasBegun.current) return;
         hasBegun.current = true;
         if (!values) return setScreenParams(STARTED);
         void keepCalculatorDraft(LINKED_COMPARISON, values).then(() =>
             setScreenParams({ ...STARTED, linked: "yes" }),
         );
-    }, [values]);
+    }, [values, isRefreshing]);
     return (
         <StackScreen title={CALCULATORS.compare.title}>
             {awaited ? <QueryState query={awaited} /> : <LoadingState />}

@@ -60,7 +60,9 @@ import {
 import { changeChoices } from "./changeLoans";
 import { useFaultsInside } from "../hooks/useFaultsInside";
 
-const loanFields = compareOption.extend({ price: amount, loanAmount: amount.optional() });
+const loanFields = compareOption
+    .omit({ recorded: true })
+    .extend({ price: amount, loanAmount: amount.optional() });
 type LoanValues = z.input<typeof loanFields>;
 type LoanForm = TypedForm<LoanValues, CompareOption>;
 

@@ -1,3 +1,4 @@
+import type { TermsReply } from "@mortgage/core/api/terms";
 import {
     type CompareInputs,
     MAX_OPTIONS,
@@ -9,6 +10,7 @@ import { suggestPrograms } from "@mortgage/core/finance/compare/compare";
 import { rateOf } from "@mortgage/core/finance/compare/refinancing";
 import { less } from "@mortgage/core/finance/money/cents";
 import { cashOutOf } from "@mortgage/core/finance/programs/rules";
+import { asCompared, sumOfLines } from "@mortgage/core/finance/terms/figures";
 import { loanFigures, placeOf } from "@mortgage/core/loan/application/figures";
 import { figure } from "@mortgage/core/loan/application/income";
 import { STATES } from "@mortgage/core/loan/application/states";
@@ -108,6 +110,29 @@ export function valuesForApplication(
             ...(cashOut < 0 && { loanAmount: amount }),
         })),
     };
+}
+
+/** Puts the loan's own terms first, and gives the other loans the same home and the same other costs. */
+export function withOwnLoan(
+    values: CompareValues & CalculatorDraft,
+    { basis, recorded }: TermsReply,
+): CompareValues & CalculatorDraft {
+    if (!recorded) return values;
+    const { home, option } = asCompared(recorded.terms, basis);
+    const shared = recorded.figures.costs.filter(
+        ({ id, section }) => section !== "origination" && id !== "upfrontFee",
+    );
+    const own = {
+        ...{ ...option, name: "Your loan", recorded: true },
+        ...(basis.purpose === "refinance" && { downPayment: undefined, loanAmount: basis.amount }),
+    };
+    const others = (values.choices ?? []).filter((each) => each?.program !== basis.program);
+    return {
+        ...{ ...values, ...home },
+        closingCosts: Math.max(sumOfLines(shared), 0),
+        typed: ["insurancePerYear"],
+        choices: [own, ...others].slice(0, MAX_OPTIONS),
+    } as CompareValues & CalculatorDraft;
 }
 
 /** The answers that a comparison's first loan gives an application. What was not chosen is left out. */
