@@ -27,7 +27,6 @@ export const ACTIONS: Actions = {
         ...conditions,
     },
     ...terms,
-    ...{ ...accounts, ...people, ...application, ...loans, ...milestones, ...conditions },
     ...{ ...documents, ...closing, ...letters, ...messages, ...tools, ...time },
 };
 
