@@ -4,6 +4,7 @@ import { signedInUser } from "./accounts/sessions";
 import { applicationArea } from "./application";
 import { closingArea } from "./closing";
 import { conditionsArea } from "./conditions";
+import { contractsArea } from "./contracts";
 import { denialsArea } from "./denials";
 import { disclosuresArea } from "./disclosures";
 import { documentsArea } from "./documents";
@@ -41,6 +42,7 @@ export const AREAS: Area[] = [
     closingArea,
     lettersArea,
     termsArea,
+    contractsArea,
     denialsArea,
     partnersArea,
     scenariosArea,

@@ -33,6 +33,11 @@ export type ApplicationScreens = {
     Amend: { loanId: string; step: number };
 };
 
+export type ContractScreens = {
+    Contract: { loanId: string };
+    ContractForm: { loanId: string; letterId?: string };
+};
+
 export type DocumentsScreens = {
     Conditions: { loanId: string };
     ConditionEditor: { loanId: string; conditionId?: string };
@@ -112,6 +117,7 @@ export type ToolsScreens = {
 
 export type Screens = AccountScreens &
     ApplicationScreens &
+    ContractScreens &
     DocumentsScreens &
     LettersScreens &
     ListingsScreens &

@@ -3,6 +3,7 @@ import { closingSchema, timelineSchema } from "./closing";
 import { invitationSchema } from "./coBorrower";
 import { conditionSchema } from "./conditions";
 import type { RouteTable } from "./contract";
+import { contractSummary } from "./contracts";
 import { day, id } from "./fields";
 import { loanSchema } from "./loans";
 import { milestoneSchema } from "./milestones";
@@ -32,6 +33,7 @@ const loanHome = z.object({
         .describe("A document to acknowledge. Never given to an agent."),
     timeline: timelineSchema.nullable().default(null),
     closing: closingSchema.nullable().default(null).describe("Once it has a date"),
+    contract: contractSummary.nullable().default(null),
     validLetters: z.number(),
     terms: termsSummary.nullable().default(null).describe("Never given to an agent"),
     preApprovedUpTo: z.number().nullable().describe("The highest price, while the limits stand"),

@@ -4,6 +4,7 @@ import { applicationRoutes } from "./application";
 import { closingRoutes } from "./closing";
 import { coBorrowerRoutes } from "./coBorrower";
 import { conditionRoutes } from "./conditions";
+import { contractRoutes } from "./contracts";
 import { deletionRoutes } from "./deletion";
 import { disclosureRoutes } from "./disclosures";
 import { documentRoutes } from "./documents";
@@ -39,6 +40,7 @@ export const routes = {
     ...closingRoutes,
     ...letterRoutes,
     ...termsRoutes,
+    ...contractRoutes,
     ...partnerRoutes,
     ...coBorrowerRoutes,
     ...scenarioRoutes,

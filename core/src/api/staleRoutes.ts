@@ -52,6 +52,7 @@ const DEPENDS_ON: Record<QueryRoute, Topic[]> = {
     "GET /loans/:id/timeline": ["loan", "people"],
     "GET /loans/:id/closing": ["loan", "people"],
     "GET /loans/:id/closing/checks": ["loan", "people"],
+    "GET /loans/:id/contract": ["loan"],
     "GET /loans/:id/letters": ["loan", "rates"],
     "GET /loans/:id/letter-limits": ["loan", "people", "rates"],
     "GET /letters/:id": ["loan", "rates"],

@@ -20,6 +20,8 @@ export const LETTER_STANDINGS = [
 export type LetterStanding = (typeof LETTER_STANDINGS)[number];
 
 export const DEFAULT_LETTER_DAYS = 90;
+export const MAY_START_CLOCK =
+    "A letter that names a property may start the three days for the Loan Estimate.";
 export const MAX_LETTER_DAYS = 180;
 
 /** Dollars. In a refinance the price is the home's value, and the down payment the equity that stays. */

@@ -9,6 +9,7 @@ export const NEEDS = [
     "lockRequest",
     "lockEnded",
     "lockTooShort",
+    "contract",
     "letters",
     "limits",
     "application",
@@ -77,12 +78,13 @@ export interface TermsMarks {
 export function needsOf(
     loan: Tallies &
         Clocks &
-        TermsMarks & { withdrawalAskedAt: string | null; limitsLapsed: unknown },
+        TermsMarks & { withdrawalAskedAt: string | null; limitsLapsed: unknown; waitingContract?: unknown },
 ): Need[] {
     const { status } = loan;
     if (status === "draft" || isFinal(status)) return [];
     const wanted: Record<Need, boolean> = {
         withdrawal: loan.withdrawalAskedAt !== null,
+        contract: Boolean(loan.waitingContract),
         letters: loan.requestedLetters > 0,
         limits: Boolean(loan.limitsLapsed),
         application: status === "submitted",

@@ -2,6 +2,7 @@ import { describeDue, isVoluntary } from "../conditions/rules";
 import { countOf } from "../finance/money/format";
 import type { Day } from "../time/days";
 import { formatDayAt } from "./closing";
+import type { ContractStatus, ProposalKind } from "./contracts";
 import type { MilestoneStatus } from "./milestones";
 import { closingHold, type Tallies } from "./needs";
 import { isFinal, type LoanStatus } from "./status";
@@ -14,6 +15,7 @@ export interface Standing {
     disclosure: { name: string } | null;
     withdrawalAsked: boolean;
     closing?: { closingDate: Day | null; time: string | null } | null;
+    contract?: { kind: ProposalKind; status: ContractStatus } | null;
     milestones: { name: string; status: MilestoneStatus; isClosing: boolean }[];
 }
 
@@ -34,6 +36,12 @@ const BY_STATUS: Record<LoanStatus, [title: string, detail: string]> = {
     closed: ["The loan has closed", "Its documents and history stay here."],
     withdrawn: ["The loan was withdrawn", "Nothing more will happen with it."],
     denied: ["The loan was not approved", "The lender has sent a written notice."],
+};
+
+const CONTRACT_STEPS: Record<ProposalKind, [title: string, detail: string]> = {
+    offer: ["Accept the contract", "It then joins the loan, with its dates and conditions."],
+    change: ["Accept the contract's change", "The earlier terms stand until then."],
+    end: ["Confirm that the contract fell through", "The search for a home then resumes."],
 };
 
 function uploadStep(
@@ -74,6 +82,10 @@ export function nextStepOf(standing: Standing): NextStep {
         return { holder: "borrower", title: disclosure.name, detail, action: "acknowledge" };
     }
     if (condition) return uploadStep(condition, loan);
+    if (standing.contract?.status === "waiting") {
+        const [title, detail] = CONTRACT_STEPS[standing.contract.kind];
+        return { holder: "officer", title, detail };
+    }
     if (loan.waitingFiles > 0) {
         const detail = `${closingHold(loan) ?? `${countOf(loan.waitingFiles, "file")} sent in and waiting`}.`;
         return { holder: "officer", title: "Review the documents", detail };

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { letterRequest, propertyOf } from "../api/letters";
-import { isAddressLine } from "./propertyAddress";
+import { addressParts, isAddressLine } from "./propertyAddress";
 
 const HOME = { street: "12 Oak St", city: "Columbus", state: "OH", zip: "43215" };
 const ask = (address: unknown) => letterRequest.safeParse({ price: 9000, downPayment: 0, address });
@@ -70,4 +70,13 @@ test("a sentence cannot stand as the unit or the city", () => {
         expect(ask({ ...HOME, unit: words }).error?.issues[0].path).toEqual(["address", "unit"]);
         expect(ask({ ...HOME, city: words }).error?.issues[0].path).toEqual(["address", "city"]);
     }
+});
+
+test.each([
+    ["12 Oak St, Apt 4B, Columbus, OH 43215", "12 Oak St|Apt 4B|Columbus|OH|43215"],
+    ["12 Oak Ct, Washington, DC 20001-1234", "12 Oak Ct||Washington|DC|20001-1234"],
+    ["12 Oak St, Unit 2", "12 Oak St|Unit 2|||"],
+    ["12 Oak Ct", "12 Oak Ct||||"],
+])("%s comes apart", (line, parts) => {
+    expect(Object.values(addressParts(line)).join("|")).toBe(parts);
 });

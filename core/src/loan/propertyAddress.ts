@@ -92,3 +92,17 @@ export function isAddressLine(text: string): boolean {
         isStreet(street) && rest.length <= 2 && rest.every(isUnit) && (isCity(last) || isUnit(last))
     );
 }
+
+/** A letter's line in parts, for a form to start from. A part that cannot be told is blank. */
+export function addressParts(
+    text: string,
+): Record<"street" | "unit" | "city" | "state" | "zip", string> {
+    const line = oneLine(text);
+    const { index, groups = {} } = STATE_AND_ZIP.exec(line)!;
+    const [street, ...rest] = line.slice(0, index).split(/, */);
+    // With no comma, "Ct" and "NE" belong to the street.
+    if (rest.length === 0) return { street: line, unit: "", city: "", state: "", zip: "" };
+    const [state, zip] = [groups.state, groups.zip].map((part = "") => part.replace(/^[, ]+/, ""));
+    const city = rest.length > 1 || !isUnit(rest[0]) ? rest.pop()! : "";
+    return { street, unit: rest.join(" "), city, state, zip };
+}

@@ -16,6 +16,7 @@ export async function disclosuresOf(db: Db, loanId: string): Promise<StoredDiscl
         .selectFrom("disclosures")
         .selectAll()
         .where("loanId", "=", loanId)
+        .where("voidedAt", "is", null)
         .orderBy("id")
         .execute();
     return rows.map((row) => ({ ...row, restartsWait: row.restartsWait === 1 }));

@@ -8,6 +8,8 @@ export interface DisclosureRow extends Omit<GivenDisclosure, "restartsWait"> {
     restartsWait: Flag;
     /** For one that went through the app, which is also its `sendingId`. */
     documentId: string | null;
+    /** It was for a home that the loan has left, and no longer counts. */
+    voidedAt: string | null;
     createdAt: string;
 }
 

@@ -130,6 +130,10 @@ async function alreadyWaiting(tx: Tx, { loan, request }: Asking): Promise<Letter
     return waiting.find((row) => isSameRequest(requestOf(tx, row), request));
 }
 
+function namesHome({ loan, request }: Asking): boolean {
+    return request.address !== null && !loan.estimateClockAt;
+}
+
 async function queue(tx: Tx, asking: Asking, message: string): Promise<LetterRow> {
     if (asking.waiting) return asking.waiting;
     const row = await insertRequest(tx, asking);
@@ -137,7 +141,7 @@ async function queue(tx: Tx, asking: Asking, message: string): Promise<LetterRow
         tx,
         asking.loan,
         "letterRequested",
-        { ...offerOf(row, asking.loan), message },
+        { ...offerOf(row, asking.loan), message, namesHome: namesHome(asking) },
         { refId: row.id },
     );
     return row;
@@ -162,7 +166,7 @@ async function issue(
         tx,
         asking.loan,
         "letterIssued",
-        { ...offerOf(row, content), withinLimitsOf },
+        { ...offerOf(row, content), withinLimitsOf, namesHome: namesHome(asking) },
         { refId: row.id },
     );
     return row;

@@ -4,7 +4,7 @@ import type { Tx } from "../platform/services";
 import { recordEvent } from "./events";
 import { updateLoan, type LoanRecord } from "./store";
 
-/** Call at Submit and after an amendment. The clock starts once there is an address, and never again. */
+/** Call at Submit and after an amendment. The clock starts once for a home, when there is its address. */
 export async function startEstimateClock(
     tx: Tx,
     loan: LoanRecord,

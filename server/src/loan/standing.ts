@@ -67,13 +67,23 @@ export async function talliesOf(db: Db, loan: LoanRow): Promise<Partial<LoanRow>
         .where("loanId", "=", loan.id)
         .where("status", "=", "requested")
         .execute();
-    const estimate = files.find(({ notice }) => notice === "loan_estimate");
-    const recorded = await db
+    const contract = await db
+        .selectFrom("contracts")
+        .select("kind")
+        .where("loanId", "=", loan.id)
+        .where("status", "=", "waiting")
+        .executeTakeFirst();
+    const copies = await db
         .selectFrom("disclosures")
-        .select(["sentOn", "documentId"])
+        .select(["sentOn", "documentId", "voidedAt"])
         .where("loanId", "=", loan.id)
         .where("kind", "=", "loan_estimate")
         .execute();
+    const recorded = copies.filter(({ voidedAt }) => !voidedAt);
+    const voided = copies.flatMap(({ voidedAt, documentId }) => (voidedAt ? documentId : []));
+    const estimate = files.find(
+        ({ id, notice }) => notice === "loan_estimate" && !voided.includes(id),
+    );
     const onPaper = recorded.flatMap(({ sentOn, documentId }) =>
         documentId ? [] : middayOf(sentOn, DEFAULT_TIME_ZONE),
     );
@@ -83,6 +93,7 @@ export async function talliesOf(db: Db, loan: LoanRow): Promise<Partial<LoanRow>
         clearedConditions: conditions.filter(({ status }) => status === "cleared").length,
         waitingFiles: files.filter(({ status, notice }) => status === "uploaded" && !notice).length,
         requestedLetters: requested.length,
+        waitingContract: contract?.kind ?? null,
         currentMilestone:
             withProgress(milestones, loan.status).find(({ status }) => status === "current")
                 ?.name ?? null,

@@ -1,4 +1,5 @@
 import type { Cents } from "@mortgage/core/finance/money/cents";
+import type { ProposalKind } from "@mortgage/core/loan/contracts";
 import type { Program, Purpose } from "@mortgage/core/loan/kinds";
 import type { TermsMarks } from "@mortgage/core/loan/needs";
 import type { Part } from "@mortgage/core/loan/rights";
@@ -30,7 +31,7 @@ export interface LoanRow extends TermsMarks {
     createdAt: string;
     submittedAt: string | null;
     finishedAt: string | null;
-    /** When the application first named a property, which starts the Loan Estimate's clock. */
+    /** When the application first named the property, which starts the Loan Estimate's clock. */
     estimateClockAt: string | null;
     /** When the officer recorded that it went out by other means. */
     estimateMarkedAt: string | null;
@@ -50,6 +51,7 @@ export interface LoanRow extends TermsMarks {
     clearedConditions: number;
     waitingFiles: number;
     requestedLetters: number;
+    waitingContract: ProposalKind | null;
 }
 
 /** What a member's lists filter and sort by, so that an index serves them. Only `refreshCopies` writes it. */

@@ -15,6 +15,7 @@ import { createPlatformTables } from "./firstTables/platform";
 import { createScenarioTables } from "./firstTables/scenarios";
 import { createClosings } from "./closings";
 import { addCoBorrowers } from "./coBorrowers";
+import { addContracts } from "./contracts";
 import { createCountyLimits } from "./countyLimits";
 import { addDisclosures } from "./disclosures";
 import { addDocumentPlaces } from "./documentPlaces";
@@ -56,6 +57,7 @@ export const MIGRATIONS: Migrations = {
     "025-disclosures": addDisclosures,
     "026-own-parts": addOwnParts,
     "027-co-borrowers": addCoBorrowers,
+    "029-contracts": addContracts,
     "030-loan-terms": addLoanTerms,
     "031-closings": createClosings,
 };

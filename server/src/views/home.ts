@@ -4,6 +4,7 @@ import { isFinal } from "@mortgage/core/loan/status";
 import { personOn } from "../accounts/users";
 import { closingOutlook } from "../closing";
 import { nextCondition } from "../conditions/store";
+import { summaryOfContracts } from "../contracts/store";
 import { noticeToConfirm } from "../documents/store";
 import type { Api, Ctx } from "../http/call";
 import { countValidLetters, preApprovedPrice } from "../letters/limits";
@@ -31,6 +32,7 @@ async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
         condition,
         disclosure,
         ...(await closingOutlook(ctx, loan)),
+        contract: await summaryOfContracts(ctx, loan),
         validLetters: letters,
         terms: await termsSummaryOf(ctx, loan),
         preApprovedUpTo,

@@ -19,6 +19,8 @@ import { readPayload, stepChanged } from "../application/steps";
 import { loadLenderSetting } from "../application/qualifying";
 import { readSteps, writeAmendment, writeStep, writeVerified } from "../application/store";
 import { requestDocuments } from "../conditions/checklist";
+import { releaseConditions } from "../contracts/filing";
+import { resumeSearch } from "../contracts/leaving";
 import type { Api, UserTx } from "../http/call";
 import { issueCovered } from "../letters/issuing";
 import { lapseLimits, loadRules } from "../letters/limits";
@@ -34,9 +36,13 @@ import { loanTerms } from "./submit";
 
 type Correction = Received<"POST /loans/:id/amendments", "body">;
 
+function buysHome({ property }: ApplicationDraft): boolean {
+    return property?.purpose === "purchase" && Boolean(property.address);
+}
+
 /**
  * Replaces a submitted application, in any number of steps, as one recorded amendment. Conditions,
- * limits, verified figures and the estimate's clock follow. Null if no answer differs.
+ * limits, verified figures, the contract and the clocks follow. Null if no answer differs.
  * The caller checks the answers first, and calls `issueCovered` once the transaction has committed.
  */
 export async function amendApplication(
@@ -70,8 +76,11 @@ export async function amendApplication(
     await writeAmendment(tx, loan.id, amendment);
     await updateLoan(tx, loan, loanTerms(application));
     await followCoBorrower(tx, loan, application, before);
+    const leavesHome = buysHome(before) && !buysHome(application);
+    const endsContract = leavesHome && (await resumeSearch(tx, loan));
     await startEstimateClock(tx, loan, application);
     await requestDocuments(tx, loan, application, before);
+    if (endsContract) await releaseConditions(tx, loan, before);
     const limits = await loadRules(tx, loan);
     loan.changedForAll ||= !isDeepStrictEqual(bands, limits.bands);
     const event = { step, officerName: tx.user.name };

@@ -3,6 +3,7 @@ import { amendRoute } from "./amend";
 import { invitingRoutes } from "./coBorrower/invite";
 import { joiningRoutes } from "./coBorrower/join";
 import { removalRoute } from "./coBorrower/removal";
+import { contractChangeRoutes } from "./contract";
 import { deletionRoutes } from "./deletion";
 import { handoverRoutes } from "./handover";
 import { redeemRoutes } from "./invites";
@@ -26,6 +27,7 @@ export const workflows: Area = {
         loanRoutes(api);
         submitRoute(api);
         amendRoute(api);
+        contractChangeRoutes(api);
         verifyRoutes(api);
         sharingRoutes(api);
         leavingRoutes(api);

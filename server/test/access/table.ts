@@ -3,6 +3,7 @@ import application from "./application";
 import closing from "./closing";
 import coBorrower from "./coBorrower";
 import conditions from "./conditions";
+import contracts from "./contracts";
 import deletion from "./deletion";
 import documents from "./documents";
 import exported from "./exports";
@@ -30,6 +31,7 @@ export const ACCESS_TABLE: AccessCases = {
     ...closing,
     ...letters,
     ...terms,
+    ...contracts,
     ...partners,
     ...coBorrower,
     ...scenarios,

@@ -67,6 +67,7 @@ const standing: Step<WithLoan> = (old, userId) => ({
     timeline: null,
     closing: null,
     terms: null,
+    contract: null,
 });
 
 /** What the replies of version 1 lack. These are near enough to show until the server answers. */

@@ -6,6 +6,7 @@ import FileBadge from "lucide-react-native/icons/file-badge";
 import FileText from "lucide-react-native/icons/file-text";
 import Flag from "lucide-react-native/icons/flag";
 import Handshake from "lucide-react-native/icons/handshake";
+import House from "lucide-react-native/icons/house";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import MapPinHouse from "lucide-react-native/icons/map-pin-house";
 import MessageCircle from "lucide-react-native/icons/message-circle";
@@ -22,6 +23,7 @@ export const TOPIC_ICONS: Record<NotificationType, Icon> = {
     condition: ListChecks,
     document: FileText,
     letter: FileBadge,
+    contract: House,
     message: MessageCircle,
     news: Newspaper,
     listing: MapPinHouse,
@@ -45,6 +47,7 @@ export function destinationOf({ type, refId, loanId }: Notification, role: Role)
     if (type === "message") return ["Thread", { loanId }];
     if (type === "terms") return ["Terms", { loanId }];
     if (type === "letter") return ["Letters", { loanId }];
+    if (type === "contract") return ["Contract", { loanId }];
     if (accountMay({ role }, "lend")) {
         return type === "document"
             ? ["Review", { loanId, documentId: refId }]

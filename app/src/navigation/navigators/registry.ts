@@ -2,6 +2,7 @@ import type { Role } from "@mortgage/core/loan/kinds";
 import type { Area, ScreenEntry } from "../routes/screenEntry";
 import { accountArea } from "../routes/account";
 import { applicationArea } from "../routes/application";
+import { contractArea } from "../routes/contract";
 import { documentsArea } from "../routes/documents";
 import { lettersArea } from "../routes/letters";
 import { listingsArea } from "../routes/listings";
@@ -18,6 +19,7 @@ const AREAS: Area<Screens> = {
     ...documentsArea,
     ...applicationArea,
     ...lettersArea,
+    ...contractArea,
     ...toolsArea,
     ...termsArea,
     ...messagesArea,

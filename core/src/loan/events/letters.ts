@@ -1,5 +1,14 @@
-import { describeLimits, describeOffer, type LetterLimits, type Offer } from "../letters";
+import {
+    describeLimits,
+    describeOffer,
+    MAY_START_CLOCK,
+    type LetterLimits,
+    type Offer,
+} from "../letters";
 import type { EventRule, Present, Wording } from "./rule";
+
+/** It names a property, on a loan that had none. */
+type Naming = { namesHome?: boolean };
 
 function aboutLetter<Data>(
     history: (data: Data) => string,
@@ -10,12 +19,18 @@ function aboutLetter<Data>(
         title,
         body: `${borrowerName}: ${body(data)}`,
     });
+    const officer = (data: Data, present: Present): Wording => {
+        const told = named(data, present);
+        return (data as Naming).namesHome
+            ? { title, body: `${told.body} ${MAY_START_CLOCK}` }
+            : told;
+    };
     const borrower = (data: Data): Wording => ({ title, body: body(data) });
     return {
         seenBy: "follow",
         stale: ["loan"],
         history,
-        notifies: { as: "letter", to: { borrower, agent: named, officer: named } },
+        notifies: { as: "letter", to: { borrower, agent: named, officer } },
     };
 }
 
@@ -24,12 +39,12 @@ type Explained = Offer & { message: string };
 const explained = (data: Explained): string => `${describeOffer(data)}. ${data.message}`;
 
 export const LETTER_EVENTS = {
-    letterRequested: aboutLetter<Explained>(
+    letterRequested: aboutLetter<Explained & Naming>(
         (offer) => `Asked for a letter for ${describeOffer(offer)}`,
         "Letter requested",
         explained,
     ),
-    letterIssued: aboutLetter<Offer & { withinLimitsOf: string | null }>(
+    letterIssued: aboutLetter<Offer & Naming & { withinLimitsOf: string | null }>(
         ({ withinLimitsOf: name, ...offer }) =>
             `Issued a letter for ${describeOffer(offer)}${name ? `, within the limits that ${name} set` : ""}`,
         "Pre-approval letter ready",

@@ -1,5 +1,6 @@
 import { CLOSING_EVENTS } from "./closing";
 import { CO_BORROWER_EVENTS } from "./coBorrower";
+import { CONTRACT_EVENTS } from "./contracts";
 import { GENERAL_EVENTS } from "./general";
 import { JOINT_DRAFT_EVENTS } from "./jointDraft";
 import { LETTER_EVENTS } from "./letters";
@@ -18,6 +19,7 @@ const EVENTS = {
     ...JOINT_DRAFT_EVENTS,
     ...PAPERWORK_EVENTS,
     ...LETTER_EVENTS,
+    ...CONTRACT_EVENTS,
     ...CLOSING_EVENTS,
     ...PEOPLE_EVENTS,
     ...CO_BORROWER_EVENTS,

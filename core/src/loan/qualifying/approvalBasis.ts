@@ -39,7 +39,7 @@ function earnersAndSources({ application }: Version): Subject[] {
     ]);
 }
 
-/** Earnest money comes with a home that is found, whether or not an account is lowered for it. */
+/** Earnest money comes and goes with a home, whether or not an account is lowered for it. */
 function assetsChanged(before: Version, after: Version): boolean {
     const { earnestMoney } = before.application.assets;
     const { assets } = after.application;
@@ -47,7 +47,8 @@ function assetsChanged(before: Version, after: Version): boolean {
         fundsAtHand({ ...after.application, assets: { ...assets, earnestMoney } }),
     );
     const [was, now] = [before.fundsAvailable, after.fundsAvailable];
-    return now < was || (now !== was && apart !== was);
+    const isHomeGone = before.application.property.address && !after.application.property.address;
+    return (now < was && !isHomeGone) || (now !== was && apart !== was);
 }
 
 function leavesLimits(was: Version, now: Version, { limits }: Approval): boolean {

@@ -5,6 +5,7 @@ import application from "./application";
 import closing from "./closing";
 import coBorrower from "./coBorrower";
 import conditions from "./conditions";
+import contracts from "./contracts";
 import documents from "./documents";
 import letters from "./letters";
 import loans from "./loans";
@@ -28,6 +29,7 @@ export const ACTIONS: Actions = {
     },
     ...terms,
     ...{ ...documents, ...closing, ...letters, ...messages, ...tools, ...time },
+    ...contracts,
 };
 
 /** The routes that have no action and no screen, and why. */

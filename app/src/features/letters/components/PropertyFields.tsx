@@ -8,12 +8,15 @@ import { letterAddress, type LetterRequest, propertyOf } from "@mortgage/core/ap
 /** Autofill would offer the asker's own home, so it is off. */
 const PART = { autoCapitalize: "words", autoComplete: "off", autoCorrect: false } as const;
 
-interface PropertyFieldsProps {
-    form: TypedForm<LetterRequest, LetterRequest>;
-    onDone: () => unknown;
+interface PropertyFieldsProps<Values extends LetterRequest> {
+    form: TypedForm<Values, Values>;
+    onDone?: () => unknown;
 }
 
-export function PropertyFields({ form, onDone }: PropertyFieldsProps): ReactElement {
+export function PropertyFields<Values extends LetterRequest>(
+    props: PropertyFieldsProps<Values>,
+): ReactElement {
+    const { form, onDone } = props as unknown as PropertyFieldsProps<LetterRequest>;
     // An address that is whole already takes one row, which keeps the sheet's button in view.
     const [whole, setWhole] = useState(
         () => letterAddress.safeParse(form.getValues("address")).data,

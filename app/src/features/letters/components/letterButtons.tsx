@@ -1,5 +1,5 @@
 import type { Letter } from "@mortgage/core/api/letters";
-import { describeOffer, type Offer } from "@mortgage/core/loan/letters";
+import { describeOffer, MAY_START_CLOCK, type Offer } from "@mortgage/core/loan/letters";
 import FileBadge from "lucide-react-native/icons/file-badge";
 import FileX from "lucide-react-native/icons/file-x";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
@@ -44,9 +44,10 @@ export function ShareButton({ letter, ...look }: LetterButtonProps): ReactElemen
 /** The officer's own letter goes out whatever the limits, so it is asked for first. */
 export function confirmIssue(letter: Offer & Pick<Letter, "address">): Promise<boolean> {
     const property = letter.address ? `, for ${letter.address}` : "";
+    const clock = letter.address && letter.purpose !== "refinance" ? ` ${MAY_START_CLOCK}` : "";
     return confirm({
         title: "Issue this letter?",
-        message: `It goes out in your name, at ${describeOffer(letter)}${property}. It can be shared at once.`,
+        message: `It goes out in your name, at ${describeOffer(letter)}${property}. It can be shared at once.${clock}`,
         action: "Issue letter",
         icon: FileBadge,
     });

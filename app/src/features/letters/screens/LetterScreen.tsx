@@ -14,6 +14,10 @@ import { PdfView } from "@/device/files/PdfView";
 import { returnTo } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+import {
+    OfferAcceptedButton,
+    useTakesOffer,
+} from "@/features/contract/components/OfferAcceptedButton";
 import { IssueButton, RevokeButton, ShareButton } from "../components/letterButtons";
 import { approvalLine, standingLine, STANDINGS } from "../wording";
 
@@ -23,12 +27,14 @@ interface ViewerProps {
     terms?: LetterTerms;
 }
 
-function actionsOn({ letter, terms }: ViewerProps): ReactNode {
+function actionsOn({ letter, terms }: ViewerProps, takesOffer: boolean): ReactNode {
     const { standing, renewedAs, loanId } = letter;
+    const offerAccepted = takesOffer && <OfferAcceptedButton letter={letter} />;
     if (standing === "valid") {
         return (
             <Columns>
                 {terms?.approves && <RevokeButton letter={letter} />}
+                {offerAccepted}
                 <ShareButton letter={letter} />
             </Columns>
         );
@@ -37,17 +43,21 @@ function actionsOn({ letter, terms }: ViewerProps): ReactNode {
         standing === "expired" && !renewedAs && terms && !whyNoLetters(terms.loan.status);
     return (
         renewable && (
-            <IssueButton
-                letter={letter}
-                approves={terms.approves}
-                onDone={() => returnTo("Letters", { loanId })}
-            />
+            <Columns>
+                {offerAccepted}
+                <IssueButton
+                    letter={letter}
+                    approves={terms.approves}
+                    onDone={() => returnTo("Letters", { loanId })}
+                />
+            </Columns>
         )
     );
 }
 
 function Viewer({ letter, terms }: ViewerProps): ReactElement {
     const pdf = useLetterPdf(letter);
+    const takesOffer = useTakesOffer(letter.loanId) && !terms?.approves;
     const { label, tone } = STANDINGS[letter.standing];
     return (
         <StackScreen
@@ -67,7 +77,7 @@ function Viewer({ letter, terms }: ViewerProps): ReactElement {
                     ) : null}
                 </>
             }
-            footer={actionsOn({ letter, terms })}
+            footer={actionsOn({ letter, terms }, takesOffer)}
         >
             <QueryView query={pdf}>
                 {(bytes) => <PdfView bytes={bytes} label="The letter" />}

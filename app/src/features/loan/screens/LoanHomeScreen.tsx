@@ -13,6 +13,7 @@ import { useApiQuery } from "@/data/api/queries";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { RoadToClosing } from "@/features/closing/components/RoadToClosing";
+import { ContractRow } from "@/features/contract/components/ContractRow";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { TermsCard } from "@/features/terms/components/TermsCard";
 import { BorrowerLinks } from "../components/BorrowerLinks";
@@ -80,6 +81,7 @@ export default function LoanHomeScreen({ loanId }: ScreenProps<"LoanHome">): Rea
                     >
                         <LoanStanding {...home} />
                         <NextStepCard home={home} own={own} />
+                        <ContractRow {...home} />
                         <RoadToClosing home={home} />
                         <TermsCard {...home} />
                         {own ? <BorrowerLinks home={home} /> : <AgentLinks home={home} />}

@@ -11,6 +11,7 @@ import { type DraftProgress, useDraftProgress } from "@/features/application/sto
 import { useApiQuery } from "@/data/api/queries";
 import { navigate } from "@/navigation/navigate";
 import { RoadToClosing } from "@/features/closing/components/RoadToClosing";
+import { ContractRow } from "@/features/contract/components/ContractRow";
 import { LatestNews } from "@/features/news/components/LatestNews";
 import { TabScreen, useGreeting } from "@/features/shell/TabScreen";
 import { TermsCard } from "@/features/terms/components/TermsCard";
@@ -30,6 +31,7 @@ function Submitted({ home }: { home: LoanHome }): ReactElement {
         <>
             <LoanStanding {...home} />
             <NextStepCard home={home} own />
+            <ContractRow {...home} />
             <RoadToClosing home={home} />
             <TermsCard {...home} />
             {isFinal(status) && <StartButton label="Start a new application" />}

@@ -5,6 +5,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import FileBadge from "lucide-react-native/icons/file-badge";
 import FileCheck from "lucide-react-native/icons/file-check";
 import FileText from "lucide-react-native/icons/file-text";
+import House from "lucide-react-native/icons/house";
 import { Fragment, type ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -55,6 +56,15 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
     const loanId = loan.id;
     const prompts: Record<Need, ReactElement | null> = {
         withdrawal: <WithdrawalPrompt loan={loan} move={move} />,
+        contract: (
+            <ListCard
+                icon={House}
+                tone="warn"
+                title="Review the contract"
+                detail="See what would change, and accept it"
+                onPress={() => navigate("Contract", { loanId })}
+            />
+        ),
         letters: (
             <ListCard
                 icon={FileBadge}

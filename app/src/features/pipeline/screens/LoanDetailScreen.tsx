@@ -10,6 +10,7 @@ import FileText from "lucide-react-native/icons/file-text";
 import FileX from "lucide-react-native/icons/file-x";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import History from "lucide-react-native/icons/history";
+import House from "lucide-react-native/icons/house";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Undo2 from "lucide-react-native/icons/undo-2";
@@ -98,6 +99,9 @@ function Links({ loan }: { loan: PipelineLoan }): ReactElement {
                         detail={limitsLine}
                         to={["LetterLimits", { loanId }]}
                     />
+                )}
+                {loan.purpose === "purchase" && (
+                    <LinkRow icon={House} label="Contract" to={["Contract", { loanId }]} />
                 )}
                 <LinkRow icon={FolderOpen} label="Documents" to={["Documents", { loanId }]} />
                 <LinkRow icon={History} label="History" to={["LoanHistory", { loanId }]} />

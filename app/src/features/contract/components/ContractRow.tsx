@@ -1,0 +1,34 @@
+import type { LoanHome } from "@mortgage/core/api/home";
+import { whyNoContract } from "@mortgage/core/loan/contracts";
+import House from "lucide-react-native/icons/house";
+import type { ReactElement } from "react";
+import { ListCard } from "@/components/ListCard";
+import { navigate } from "@/navigation/navigate";
+import { isLive, standingOf } from "../wording";
+
+/** On Loan home: the contract, or the way to report one. */
+export function ContractRow({ loan, contract }: LoanHome): ReactElement | null {
+    const loanId = loan.id;
+    const isOpen = !whyNoContract(loan);
+    if (contract && (isLive(contract) || !isOpen || contract.status === "declined")) {
+        return (
+            <ListCard
+                icon={House}
+                tone={contract.status === "declined" ? "warn" : "accent"}
+                title={contract.street}
+                detail={standingOf(contract)}
+                onPress={() => navigate("Contract", { loanId })}
+            />
+        );
+    }
+    if (!isOpen) return null;
+    const fell = contract?.status === "fell_through";
+    return (
+        <ListCard
+            icon={House}
+            title="Offer accepted?"
+            detail={fell ? `${contract.street} fell through` : "Send the contract and its dates"}
+            onPress={() => navigate(contract ? "Contract" : "ContractForm", { loanId })}
+        />
+    );
+}

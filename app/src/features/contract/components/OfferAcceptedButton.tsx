@@ -1,0 +1,24 @@
+import type { Letter } from "@mortgage/core/api/letters";
+import { whyNoContract } from "@mortgage/core/loan/contracts";
+import House from "lucide-react-native/icons/house";
+import type { ReactElement } from "react";
+import { Button } from "@/components/Button";
+import { navigate } from "@/navigation/navigate";
+import { useContracts } from "../hooks/useContracts";
+
+export function useTakesOffer(loanId: string): boolean {
+    const { data } = useContracts(loanId);
+    return !!data && !whyNoContract(data.loan) && !data.current && !data.waiting;
+}
+
+export function OfferAcceptedButton({ letter }: { letter: Letter }): ReactElement {
+    const { loanId, id: letterId } = letter;
+    return (
+        <Button
+            kind="tinted"
+            icon={House}
+            label="Offer accepted"
+            onPress={() => navigate("ContractForm", { loanId, letterId })}
+        />
+    );
+}

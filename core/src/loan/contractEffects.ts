@@ -1,0 +1,45 @@
+import { documentsToAsk, pairWanted } from "../conditions/checklist";
+import { countyMatters } from "./application/area";
+import { amendedChanges, type Change } from "./application/changes";
+import type { Application } from "./application/schema";
+import { afterProposal, isSameHome, type Proposal } from "./contracts";
+
+/** What the officer should know before accepting. */
+export interface ContractEffects {
+    after: Application;
+    changes: Change[];
+    /** The titles of conditions. */
+    brings: string[];
+    drops: string[];
+    notes: string[];
+}
+
+export function effectsOf(
+    before: Application,
+    proposal: Proposal,
+    hasContract: boolean,
+): ContractEffects {
+    const after = afterProposal(before, proposal);
+    const [asked, wanted] = [before, after].map(documentsToAsk);
+    const pairs = pairWanted(asked, wanted);
+    const kept = new Set(pairs.values());
+    const isOffer = proposal.kind === "offer";
+    const isNewHome = isOffer && !isSameHome(before.property.address, proposal.address);
+    const notes = [
+        isOffer && hasContract && "This is another home, so the present contract ends.",
+        (proposal.kind === "end" || (isOffer && hasContract)) &&
+            "The disclosures given so far stop counting. The next home needs its own Loan Estimate.",
+        isNewHome &&
+            countyMatters(after) &&
+            "The loan limit depends on the county. Check it in the application afterwards.",
+        after.assets.earnestMoney > before.assets.earnestMoney &&
+            "The earnest money counts on top of the stated balances. If it came out of one, amend that.",
+    ];
+    return {
+        after,
+        changes: amendedChanges(1, before, after),
+        brings: wanted.filter((each) => !pairs.has(each)).map(({ title }) => title),
+        drops: asked.filter((each) => !kept.has(each)).map(({ title }) => title),
+        notes: notes.filter((note) => typeof note === "string"),
+    };
+}
