@@ -78,7 +78,11 @@ export interface TermsMarks {
 export function needsOf(
     loan: Tallies &
         Clocks &
-        TermsMarks & { withdrawalAskedAt: string | null; limitsLapsed: unknown; waitingContract?: unknown },
+        TermsMarks & {
+            withdrawalAskedAt: string | null;
+            limitsLapsed: unknown;
+            waitingContract?: unknown;
+        },
 ): Need[] {
     const { status } = loan;
     if (status === "draft" || isFinal(status)) return [];
