@@ -14,7 +14,8 @@ import { fillWizard, submitWizard } from "./support/wizard";
 const test = onSqlite.extend({ server: [({}, use) => withOwnServices(use), { scope: "worker" }] });
 
 const hero = (page: Page) => page.getByTestId("loan-hero");
-const back = (page: Page) => button(page, "Go back").click();
+// A tap would wait for the toast that lies over the button to go.
+const back = (page: Page) => button(page, "Go back").press("Enter");
 
 async function upload(page: Page, title: string) {
     const buffer = Buffer.from(await (await samplePdf({ title })).arrayBuffer());

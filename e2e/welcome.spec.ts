@@ -1,6 +1,6 @@
 import { caller, person } from "./support/api";
 import { button, field, proveAddress } from "./support/controls";
-import { checkScreen, expect, restartApp, test } from "./support/fixtures";
+import { checkScreen, expect, restartApp, storedText, test } from "./support/fixtures";
 import { codeFor, freshEmail } from "./support/people";
 import { startServer } from "./support/server";
 
@@ -52,6 +52,7 @@ test("an invite link names its sender and links the new account, though the app 
     await field(page, "E-mail address").fill(email);
     await button(page, "Send me a code").click();
     await expect(field(page, "Six-digit code")).toBeVisible();
+    await expect.poll(() => storedText(page)).toContain("awaitedCode");
     page = await restartApp(page);
     await field(page, "Six-digit code").fill(await codeFor(server, email));
     await button(page, "Continue").click();
