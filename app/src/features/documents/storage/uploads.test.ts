@@ -26,7 +26,7 @@ const disk = (): typeof import("expo-file-system") => require("expo-file-system"
 const queue = (): typeof import("./uploads") => require("./uploads");
 const outbox = (): typeof import("@/data/outbox/outbox") => require("@/data/outbox/outbox");
 const jobs = () => queue().uploads.list();
-const allSent = () => waitFor(() => expect(jobs()).toEqual([]), { timeout: 20_000 });
+const allSent = () => waitFor(() => expect(jobs()).toEqual([]));
 
 function filesIn(folder: import("expo-file-system").Directory): import("expo-file-system").File[] {
     return folder

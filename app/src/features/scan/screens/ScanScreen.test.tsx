@@ -31,7 +31,6 @@ jest.mock("expo-camera", () => ({
 }));
 
 const TARGET = { loanId: "loan-1", conditionId: "condition-1" };
-const PATIENCE = { timeout: 20_000 };
 const Stack = createNativeStackNavigator();
 
 /** An upright page on a dark desk, with a red mark at its top left. */
@@ -55,13 +54,13 @@ function photo(light = 1) {
 
 const filesIn = (folder: Directory): File[] =>
     folder.list().flatMap((entry) => (entry instanceof File ? [entry] : filesIn(entry)));
-const button = (name: string) => screen.findByRole("button", { name, disabled: false }, PATIENCE);
+const button = (name: string) => screen.findByRole("button", { name, disabled: false });
 const tap = (control: any) => act(async () => void fireEvent.press(control));
 const press = async (name: string) => tap(await button(name));
 
 async function cameraStarts() {
     const layout = { width: 350, height: 500 };
-    fireEvent(await screen.findByTestId("stage", {}, PATIENCE), "layout", {
+    fireEvent(await screen.findByTestId("stage"), "layout", {
         nativeEvent: { layout },
     });
     return button("Take photo");
@@ -102,8 +101,7 @@ async function openScan(pagesUsed = 0) {
     return sent;
 }
 
-const isClosed = () =>
-    waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe("Upload"), PATIENCE);
+const isClosed = () => waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe("Upload"));
 
 beforeEach(() => {
     for (const file of [...filesIn(Paths.document), ...filesIn(Paths.cache)]) file.delete();
@@ -116,7 +114,7 @@ test("a photo whose pixels are already upright goes up cropped and is not turned
     const sent = await openScan();
     await takePhoto();
     await press("Upload 1 page");
-    await waitFor(() => expect(sent).toHaveLength(1), PATIENCE);
+    await waitFor(() => expect(sent).toHaveLength(1));
 
     expect(mockCamera.takePictureAsync).toHaveBeenCalledWith(
         expect.objectContaining({ pictureRef: true, exif: false }),
@@ -133,10 +131,7 @@ test("a photo whose pixels are already upright goes up cropped and is not turned
     expect(images.unreleased.size).toBe(0);
     expect((await mockCamera.takePictureAsync.mock.results[0].value).release).toHaveBeenCalled();
     await isClosed();
-    await waitFor(
-        () => expect([...filesIn(Paths.document), ...filesIn(Paths.cache)]).toEqual([]),
-        PATIENCE,
-    );
+    await waitFor(() => expect([...filesIn(Paths.document), ...filesIn(Paths.cache)]).toEqual([]));
 });
 
 test("a waiting page is on the phone only encrypted, and is thrown away only after a question", async () => {
@@ -165,11 +160,11 @@ test("a dark page is pointed out, a failed retake keeps it, and a good one repla
         .mockRejectedValueOnce(new Error("Camera closed"));
     await openScan(19);
     await takePhoto();
-    await screen.findByText("This page looks dark", {}, PATIENCE);
+    await screen.findByText("This page looks dark");
     expect(screen.getByRole("button", { name: "Add page" })).toBeDisabled();
     await press("Retake");
     await takePhoto();
-    await screen.findByText(/couldn't be kept/, {}, PATIENCE);
+    await screen.findByText(/couldn't be kept/);
     expect(filesIn(Paths.document)).toHaveLength(2);
     await takePhoto();
     await button("Upload 1 page");
@@ -203,6 +198,6 @@ describe("Acceptance check 12: with the camera denied", () => {
         } as never);
         await press("Choose file");
         await isClosed();
-        await waitFor(() => expect(sent).toMatchObject([{ name: "stub.pdf" }]), PATIENCE);
+        await waitFor(() => expect(sent).toMatchObject([{ name: "stub.pdf" }]));
     });
 });
