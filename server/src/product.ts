@@ -21,6 +21,7 @@ import { newsArea } from "./news";
 import { notificationsArea } from "./notifications";
 import { partnersArea } from "./partners";
 import { scenariosArea } from "./scenarios";
+import { signingArea } from "./signing";
 import { termsArea } from "./terms";
 import { views } from "./views";
 import { workflows } from "./workflows";
@@ -39,6 +40,7 @@ export const AREAS: Area[] = [
     conditionsArea,
     documentsArea,
     disclosuresArea,
+    signingArea,
     closingArea,
     lettersArea,
     termsArea,

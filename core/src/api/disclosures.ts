@@ -40,6 +40,7 @@ export const disclosureRoutes = {
     },
     "DELETE /loans/:id/disclosures/:sendingId": {
         summary: "Officer: take back such a record",
+        query: z.object({ who: z.enum(WHO).optional().describe("Only this borrower's copy") }),
         response: done,
     },
 } as const satisfies RouteTable;

@@ -1,6 +1,7 @@
 import { z } from "zod";
-import { DOCUMENT_STATUSES, NOTICE_KINDS } from "../documents/kinds";
+import { ASKS, DOCUMENT_STATUSES, NOTICE_KINDS } from "../documents/kinds";
 import { MAX_DELIVERY_FILES } from "../documents/limits";
+import { WHO } from "../loan/application/steps";
 import { ROLES } from "../loan/kinds";
 import { cornersField } from "../scan/cornersField";
 import type { RouteTable } from "./contract";
@@ -24,6 +25,7 @@ export const documentSchema = z.object({
     rejectNote: z.string().nullable(),
     /** Set on what the officer sent to the borrower, which is acknowledged and not reviewed. */
     notice: z.enum(NOTICE_KINDS).nullable(),
+    asks: z.enum(ASKS).nullable().default(null),
     acknowledgedAt: instant.nullable(),
     createdAt: instant,
 });
@@ -39,7 +41,16 @@ const uploadForm = z
     .object({
         loanId: id,
         conditionId: id.optional(),
-        notice: z.enum(NOTICE_KINDS).optional().describe("Officer: send it to the borrower"),
+        notice: z.enum(NOTICE_KINDS).optional().describe("Officer: send it to the borrowers"),
+        asks: z.enum(ASKS).optional().describe("With `notice`. A receipt, unless given."),
+        sentTo: z
+            .enum(WHO)
+            .optional()
+            .describe("With `notice`. Left out, it is for every borrower."),
+        restartsWait: z
+            .stringbool()
+            .optional()
+            .describe("A corrected Closing Disclosure whose change starts the three days again"),
         attachment: z.stringbool().optional().describe("For a message, and listed nowhere else"),
         longFile: z
             .stringbool()
@@ -66,6 +77,14 @@ const uploadForm = z
         ({ conditionId, notice, attachment }) =>
             [conditionId, notice, attachment].filter(Boolean).length <= 1,
         "Give only one of conditionId, notice and attachment",
+    )
+    .refine(
+        ({ notice, asks, sentTo }) => notice || !(asks || sentTo),
+        "Give asks and sentTo only with a notice",
+    )
+    .refine(
+        ({ notice, restartsWait }) => !restartsWait || notice === "closing_disclosure",
+        "Only a Closing Disclosure restarts the wait",
     );
 export type UploadForm = z.infer<typeof uploadForm>;
 
@@ -129,7 +148,7 @@ export const documentRoutes = {
         response: documentSchema,
     },
     "DELETE /documents/:id": {
-        summary: "Remove one's own upload before it is reviewed or acknowledged",
+        summary: "Remove one's own upload before it is reviewed, confirmed or signed",
         response: done,
     },
     "GET /loans/:id/conditions/:conditionId/pdf": {

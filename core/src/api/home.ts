@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { closingSchema, timelineSchema } from "./closing";
+import { SIGNING_STEPS } from "../documents/sent";
 import { invitationSchema } from "./coBorrower";
 import { conditionSchema } from "./conditions";
 import type { RouteTable } from "./contract";
@@ -30,7 +31,8 @@ const loanHome = z.object({
     disclosure: z
         .object({ id, name: z.string() })
         .nullable()
-        .describe("A document to acknowledge. Never given to an agent."),
+        .describe("A document that waits for the caller. Never given to an agent."),
+    signingStep: z.enum(SIGNING_STEPS).nullable().default(null).describe("What it waits for"),
     timeline: timelineSchema.nullable().default(null),
     closing: closingSchema.nullable().default(null).describe("Once it has a date"),
     contract: contractSummary.nullable().default(null),

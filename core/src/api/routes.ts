@@ -22,6 +22,7 @@ import { pipelineRoutes } from "./pipeline";
 import { qualifyingRoutes } from "./qualifying";
 import { scenarioRoutes } from "./scenarios";
 import { serviceRoutes } from "./service";
+import { signingRoutes } from "./signing";
 import { termsRoutes } from "./terms";
 
 /** Every route of the API. The app imports only the types below, never this value. */
@@ -37,6 +38,7 @@ export const routes = {
     ...conditionRoutes,
     ...documentRoutes,
     ...disclosureRoutes,
+    ...signingRoutes,
     ...closingRoutes,
     ...letterRoutes,
     ...termsRoutes,

@@ -11,6 +11,18 @@ export const NOTICE_NAMES = {
 export type NoticeKind = keyof typeof NOTICE_NAMES;
 export const NOTICE_KINDS = Object.keys(NOTICE_NAMES) as [NoticeKind, ...NoticeKind[]];
 
+/** What a sent document wants of each borrower. */
+export const ASKS = ["receipt", "signature"] as const;
+export type Ask = (typeof ASKS)[number];
+
+export function sentTitle(notice: NoticeKind, fileName: string): string {
+    return notice === "other" ? fileName.replace(/\.\w+$/, "") : NOTICE_NAMES[notice];
+}
+
+export function signedName(fileName: string): string {
+    return fileName.replace(/(\.pdf)?$/i, " (signed).pdf");
+}
+
 /** The agent reads a reason, so none of these says what the document holds. */
 export const REJECT_REASONS = [
     "Too blurry or dark to read",

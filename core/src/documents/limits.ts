@@ -40,6 +40,8 @@ export const FILE_PROBLEMS = {
         "This form shows only in Adobe Acrobat Reader. Open it there, print it to a new PDF or scan a paper copy, and send that.",
     file_portfolio:
         "This PDF is a portfolio with other files inside. Open it in Adobe Acrobat Reader, save each file, and send those.",
+    file_not_signable:
+        "Only an ordinary PDF can be sent for signature. Print this file to a new PDF, and send that.",
     file_too_complex: "This file is too complex to open. Print it to a new PDF, or scan it.",
 } as const;
 export type FileProblem = keyof typeof FILE_PROBLEMS;

@@ -14,6 +14,7 @@ export const NEEDS = [
     "limits",
     "application",
     "documents",
+    "paper",
     "estimate",
     "terms",
     "revisedEstimate",
@@ -81,6 +82,7 @@ export function needsOf(
         TermsMarks & {
             withdrawalAskedAt: string | null;
             limitsLapsed: unknown;
+            paperOwed: unknown;
             waitingContract?: unknown;
         },
 ): Need[] {
@@ -93,6 +95,7 @@ export function needsOf(
         limits: Boolean(loan.limitsLapsed),
         application: status === "submitted",
         documents: loan.waitingFiles > 0,
+        paper: Boolean(loan.paperOwed),
         estimate: loan.estimateClockAt !== null && !loan.estimateGiven,
         lockRequest: loan.lockAskedAt !== null,
         lockEnded: loan.lockAlert === "ended" && loan.lockAskedAt === null,

@@ -1,4 +1,5 @@
 import { describeDue, isVoluntary } from "../conditions/rules";
+import type { SigningStep } from "../documents/sent";
 import { countOf } from "../finance/money/format";
 import type { Day } from "../time/days";
 import { formatDayAt } from "./closing";
@@ -11,8 +12,9 @@ export interface Standing {
     loan: Tallies & { estimateSentAt: string | null };
     /** The most pressing of those that wait for the borrower, in words that the reader may see. */
     condition: { title: string; rejectReason: string | null; dueDate: Day | null } | null;
-    /** A document from the lender whose receipt the borrower has not acknowledged. */
+    /** A document from the lender that waits for the reader, and what it waits for. */
     disclosure: { name: string } | null;
+    signingStep?: SigningStep | null;
     withdrawalAsked: boolean;
     closing?: { closingDate: Day | null; time: string | null } | null;
     contract?: { kind: ProposalKind; status: ContractStatus } | null;
@@ -24,7 +26,7 @@ export interface NextStep {
     holder: "borrower" | "officer" | null;
     title: string;
     detail: string;
-    action?: "upload" | "acknowledge" | "notice" | "close";
+    action?: "upload" | SigningStep | "notice" | "close";
 }
 
 const BY_STATUS: Record<LoanStatus, [title: string, detail: string]> = {
@@ -62,6 +64,22 @@ function uploadStep(
     return { holder: "borrower", title: condition.title, detail, action: "upload" };
 }
 
+function signingWords(step: SigningStep, name = ""): [title: string, detail: string] {
+    const words: Record<SigningStep, [string, string]> = {
+        consent: [
+            "Choose how you get documents",
+            `${name} is waiting. Agree to read and sign in the app, or ask for paper.`,
+        ],
+        receipt: [name, "Read it, then confirm that it reached you."],
+        signature: [name, "Read every page, then sign it."],
+        intent: [
+            "Do you want to go ahead?",
+            "Once you have compared your Loan Estimate, say whether you intend to proceed.",
+        ],
+    };
+    return words[step];
+}
+
 /** The one thing that the loan waits for, and who holds it. */
 export function nextStepOf(standing: Standing): NextStep {
     const { loan, condition, disclosure, withdrawalAsked, milestones } = standing;
@@ -77,9 +95,10 @@ export function nextStepOf(standing: Standing): NextStep {
         const detail = "The loan stays open until the loan officer withdraws it.";
         return { holder: "officer", title: "Confirm the withdrawal", detail };
     }
-    if (disclosure) {
-        const detail = "Read it, then confirm that it reached you.";
-        return { holder: "borrower", title: disclosure.name, detail, action: "acknowledge" };
+    const action = standing.signingStep ?? (disclosure && "receipt");
+    if (action) {
+        const [title, detail] = signingWords(action, disclosure?.name);
+        return { holder: "borrower", title, detail, action };
     }
     if (condition) return uploadStep(condition, loan);
     if (standing.contract?.status === "waiting") {

@@ -1,23 +1,13 @@
 import { timelineSchema, type LoanTimeline } from "@mortgage/core/api/closing";
-import type { GivenDisclosure } from "@mortgage/core/loan/clocks/disclosures";
 import { timelineOf, type TimelineFacts } from "@mortgage/core/loan/clocks/timeline";
 import { hasRight } from "@mortgage/core/loan/rights";
 import { dayOf, type Day } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
 import { loadApplication } from "../application/store";
-import { disclosuresOf } from "../disclosures/store";
 import type { Ctx } from "../http/call";
 import { borrowersOf, type LoanRecord } from "../loan/store";
 import type { Services } from "../platform/services";
-
-/** An estimate that is only marked as sent counts as mailed on that day, unless a record says more. */
-function withMark(given: GivenDisclosure[], loan: LoanRecord, timeZone: string): GivenDisclosure[] {
-    if (!loan.estimateMarkedAt) return given;
-    const sentOn = dayOf(loan.estimateMarkedAt, timeZone);
-    if (given.some((each) => each.kind === "loan_estimate" && each.sentOn <= sentOn)) return given;
-    const marked = { sentOn, receiptOn: null, restartsWait: false, sendingId: loan.id };
-    return [{ ...marked, kind: "loan_estimate", who: "borrower", by: "mail" }, ...given];
-}
+import { clockFactsOf } from "../signing/facts";
 
 async function canRescind(ctx: Services, loan: LoanRecord): Promise<boolean> {
     if (loan.purpose !== "refinance" || !loan.submittedAt) return false;
@@ -31,7 +21,7 @@ export async function timelineFactsOf(ctx: Services, loan: LoanRecord): Promise<
         lender,
         today: dayOf(ctx.now(), lender.timeZone),
         borrowers: borrowersOf(loan).map(({ who }) => who),
-        disclosures: withMark(await disclosuresOf(ctx.db, loan.id), loan, lender.timeZone),
+        ...(await clockFactsOf(ctx, loan)),
         canRescind: await canRescind(ctx, loan),
     };
 }

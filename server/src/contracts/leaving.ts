@@ -1,3 +1,4 @@
+import { DISCLOSURE_KINDS } from "@mortgage/core/loan/clocks/disclosures";
 import { moveDates } from "../loan/clocks";
 import { updateLoan, type LoanRecord } from "../loan/store";
 import type { Tx } from "../platform/services";
@@ -20,6 +21,19 @@ export async function leaveHome(tx: Tx, loan: LoanRecord, arrival?: Arrival): Pr
         .set({ voidedAt: tx.now() })
         .where("loanId", "=", loan.id)
         .where("voidedAt", "is", null)
+        .$if(arrival !== undefined, (query) => query.where("id", "<", arrival!.id))
+        .execute();
+    await tx.db
+        .updateTable("documents")
+        .set({ voidedAt: tx.now(), cancelledAt: tx.now() })
+        .where("loanId", "=", loan.id)
+        .where("notice", "in", DISCLOSURE_KINDS)
+        .where("voidedAt", "is", null)
+        .$if(arrival !== undefined, (query) => query.where("id", "<", arrival!.id))
+        .execute();
+    await tx.db
+        .deleteFrom("intents")
+        .where("loanId", "=", loan.id)
         .$if(arrival !== undefined, (query) => query.where("id", "<", arrival!.id))
         .execute();
     await tx.db.deleteFrom("closings").where("loanId", "=", loan.id).execute();

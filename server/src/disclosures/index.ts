@@ -1,13 +1,15 @@
 import type { Received } from "@mortgage/core/api/routes";
+import { copiesOwed } from "@mortgage/core/documents/sent";
 import { receivedOn } from "@mortgage/core/loan/clocks/disclosures";
 import { lenderToday } from "../accounts/lender";
 import type { Area, UserTx } from "../http/call";
 import { openLoan, openLoanToChange } from "../loan/access";
 import { recordEvent } from "../loan/events";
+import { disclosuresOf, sendingsOf } from "../loan/sendings";
 import { borrowersOf, type LoanRecord } from "../loan/store";
 import { invalidField, notFound } from "../platform/errors";
 import { newId } from "../platform/ids";
-import { disclosuresOf, giveDisclosure } from "./store";
+import { giveDisclosure } from "./store";
 
 type Outside = Received<"POST /loans/:id/disclosures", "body">;
 
@@ -17,9 +19,19 @@ async function record(tx: UserTx, loan: LoanRecord, { who, ...given }: Outside):
         throw invalidField("sentOn", "That day has not come yet. Record it once it is given.");
     const to = borrowersOf(loan).filter((each) => !who || each.who === who);
     if (to.length === 0) throw invalidField("who", "This loan has no co-borrower.");
-    const sendingId = newId();
     const [whom, names] = [to.map((each) => each.who), to.map(({ name }) => name)];
-    await giveDisclosure(tx, loan, whom, { ...given, sendingId });
+    const sendings = await sendingsOf(tx.db, loan.id);
+    // The paper copy of one that went through the app is part of that sending.
+    const original = whom
+        .flatMap((each) => copiesOwed(sendings, each))
+        .find(
+            (sent) =>
+                sent.notice === kind &&
+                sent.sentOn <= sentOn &&
+                (sent.restartsWait || !given.restartsWait),
+        );
+    const { id: sendingId, restartsWait } = original ?? { ...given, id: newId() };
+    await giveDisclosure(tx, loan, whom, { ...given, sendingId, restartsWait });
     await recordEvent(tx, loan, "disclosureRecorded", { kind, by, sentOn, names });
     return sendingId;
 }
@@ -37,13 +49,14 @@ export const disclosuresArea: Area = {
             sendingId: await record(tx, await openLoanToChange(tx, params.id, "manage"), body),
         }));
 
-        api.on("DELETE /loans/:id/disclosures/:sendingId", async (tx, { params }) => {
+        api.on("DELETE /loans/:id/disclosures/:sendingId", async (tx, { params, query }) => {
             const loan = await openLoanToChange(tx, params.id, "manage");
             const [gone] = await tx.db
                 .deleteFrom("disclosures")
                 .where("loanId", "=", loan.id)
                 .where("sendingId", "=", params.sendingId)
                 .where("documentId", "is", null)
+                .$if(query.who !== undefined, (rows) => rows.where("who", "=", query.who!))
                 .returning("kind")
                 .execute();
             if (!gone) throw notFound("record");

@@ -13,8 +13,21 @@ export interface DisclosureRow extends Omit<GivenDisclosure, "restartsWait"> {
     createdAt: string;
 }
 
+/** One person's consent to electronic records, or its withdrawal. Rows are only added. */
+export interface ConsentRow {
+    id: string;
+    loanId: string;
+    userId: string;
+    given: Flag;
+    version: string;
+    /** The words that they agreed to. */
+    sealed: string;
+    at: string;
+}
+
 declare module "../platform/database/types" {
     interface Tables {
         disclosures: DisclosureRow;
+        eConsents: ConsentRow;
     }
 }

@@ -7,6 +7,7 @@ import { inboxOf } from "../../test/loans";
 import { fileOf, markedPhoto } from "../../test/photos";
 import { newTeam, serverForFile } from "../../test/server";
 import type { Person } from "../demo/caller";
+import { giveConsent } from "../demo/signing";
 
 const server = await serverForFile();
 
@@ -213,6 +214,7 @@ test("a Loan Estimate that is removed, or unmarked, is unsent and has its deadli
     const overview = async () => (await officer.call("GET /loans/:id/overview", { params })).loan;
     const { estimateDue } = await overview();
     const unsent = { estimateSentAt: null, estimateMarkedAt: null, estimateDue: estimateDue! };
+    await giveConsent(borrower, loan.id);
     const sent = await officer.call("POST /documents", {
         form: { loanId: loan.id, notice: "loan_estimate", file: await pdfOf() },
     });

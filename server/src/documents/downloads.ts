@@ -1,6 +1,7 @@
 import type { Readable } from "node:stream";
 import { finished } from "node:stream/promises";
 import { safeName } from "@mortgage/core/documents/fileKind";
+import { signedName } from "@mortgage/core/documents/kinds";
 import { MEGABYTE } from "@mortgage/core/documents/limits";
 import type { FastifyReply } from "fastify";
 import { ZipFile } from "yazl";
@@ -13,7 +14,7 @@ import type { Services } from "../platform/services";
 import { decode } from "./media/decoder";
 import type { PdfPart } from "./media/join";
 import { drawingLane, whileWanted } from "./media/lanes";
-import { wordsOf } from "./store";
+import { signaturesOn, signedCopyFor, wordsOf } from "./store";
 import type { DocumentRow } from "./tables";
 
 /** A heavier PDF page is joined as a picture, so that a condition's 20 pages always fit. */
@@ -53,6 +54,17 @@ export async function fileReply(services: Services, row: DocumentRow): Promise<F
         type: row.mime,
         name,
     };
+}
+
+export async function signedReply(
+    ctx: Ctx,
+    loan: LoanRecord,
+    row: DocumentRow,
+): Promise<FileReply> {
+    const key = signedCopyFor(ctx, loan, await signaturesOn(ctx.db, loan.id), row.id);
+    if (!key) throw notFound("signed copy");
+    const content = await openDocument(ctx, { ...row, storageKey: key });
+    return { content, name: signedName(wordsOf(ctx, row).name) };
 }
 
 /** A picture of the page with this number, as an address gives it. */
@@ -148,29 +160,35 @@ export async function conditionPdf(
  * Streams one file at a time, and leaves out one that is removed before its turn. Entries are
  * numbered, so that no two share a name.
  */
-export async function loanZip(services: Services, loan: LoanRecord): Promise<FileReply> {
-    const rows = await keptDocuments(services, loan.id);
-    const titles = new Map(
-        (await conditionsOf(services, loan.id)).map(({ id, title }) => [id, title]),
-    );
+export async function loanZip(ctx: Ctx, loan: LoanRecord): Promise<FileReply> {
+    const rows = await keptDocuments(ctx, loan.id);
+    const signatures = await signaturesOn(ctx.db, loan.id);
+    const titles = new Map((await conditionsOf(ctx, loan.id)).map(({ id, title }) => [id, title]));
     const zip = new ZipFile();
     const content = zip.outputStream as Readable;
     const closed = new AbortController();
     content.on("close", () => closed.abort());
 
+    let count = 0;
+
+    async function append(row: DocumentRow, name: string): Promise<void> {
+        const other = row.notice ? "From the lender" : "Other documents";
+        const folder = safeName(titles.get(row.conditionId ?? "") ?? other, other);
+        const file = await openIfKept(ctx, row);
+        if (!file) return;
+        zip.addReadStream(file, `${folder}/${String(++count).padStart(3, "0")} ${name}`, {
+            compress: false,
+            mtime: new Date(row.createdAt),
+        });
+        await finished(file, { signal: closed.signal }).finally(() => file.destroy());
+    }
+
     async function fill(): Promise<void> {
-        let count = 0;
         for (const row of rows) {
-            const other = row.notice ? "From the lender" : "Other documents";
-            const folder = safeName(titles.get(row.conditionId ?? "") ?? other, other);
-            const { name } = wordsOf(services, row);
-            const file = await openIfKept(services, row);
-            if (!file) continue;
-            zip.addReadStream(file, `${folder}/${String(++count).padStart(3, "0")} ${name}`, {
-                compress: false,
-                mtime: new Date(row.createdAt),
-            });
-            await finished(file, { signal: closed.signal }).finally(() => file.destroy());
+            const { name } = wordsOf(ctx, row);
+            await append(row, name);
+            const storageKey = signedCopyFor(ctx, loan, signatures, row.id);
+            if (storageKey) await append({ ...row, storageKey }, signedName(name));
         }
         zip.end();
     }

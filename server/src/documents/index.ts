@@ -1,4 +1,5 @@
 import { PAGE_SIZE } from "@mortgage/core/api/fields";
+import { hasRight } from "@mortgage/core/loan/rights";
 import { isFinal } from "@mortgage/core/loan/status";
 import { findCondition } from "../conditions/store";
 import type { Area, Ctx } from "../http/call";
@@ -6,7 +7,8 @@ import { openLoan, openLoanToChange } from "../loan/access";
 import { mapPage, toPage } from "../platform/database/paging";
 import { arrivingDeliveries, finishDelivery } from "./deliveries";
 import { conditionPdf, fileReply, loanZip, pageReply } from "./downloads";
-import { acknowledge, remove, review } from "./review";
+import { remove, review } from "./review";
+import { acknowledge } from "./sending";
 import { checkMayOpen, findDocument, presentDocument } from "./store";
 import type { DocumentRow } from "./tables";
 import { upload } from "./upload";
@@ -49,6 +51,8 @@ export const documentsArea: Area = {
                 .where("attachment", "=", 0)
                 .orderBy("id", order === "newest" ? "desc" : "asc")
                 .limit(PAGE_SIZE + 1);
+            if (!hasRight(ctx.user.id, loan, "finances"))
+                rows = rows.where((eb) => eb("notice", "is", null).or("asks", "=", "receipt"));
             if (cursor) rows = rows.where("id", order === "newest" ? "<" : ">", cursor);
             if (only === "other") rows = rows.where("conditionId", "is", null);
             if (conditionId) rows = rows.where("conditionId", "=", conditionId);

@@ -1,6 +1,6 @@
 import { unescape } from "node:querystring";
+import type { UploadForm } from "@mortgage/core/api/documents";
 import { MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
-import type { Quad } from "@mortgage/core/scan/geometry";
 import type { Multipart, MultipartFile } from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
 import { invalidField, Refusal } from "../platform/errors";
@@ -86,12 +86,13 @@ export async function receive(
 export async function keep(
     files: Vault,
     spool: Spool,
-    corners: Quad | undefined,
+    { corners, asks }: Pick<UploadForm, "corners" | "asks">,
     wanted: AbortSignal,
 ): Promise<KeptFile> {
     const given = await bytesOf(spool.chunks());
     const { content, mime, pages } = await decode(wanted, "prepare", given, corners);
     const bytes = typeof content === "number" ? given.subarray(content) : content;
+    if (asks === "signature") await decode(wanted, "checkSignable", bytes, pages);
     return { storageKey: await files.save(bytes), mime, pages, sizeBytes: bytes.length };
 }
 

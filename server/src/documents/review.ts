@@ -1,25 +1,16 @@
 import type { Received } from "@mortgage/core/api/routes";
-import { membersWith, whoOf } from "@mortgage/core/loan/rights";
+import { hasRight } from "@mortgage/core/loan/rights";
 import { findCondition, recordOnCondition, updateCondition } from "../conditions/store";
-import { markReceived } from "../disclosures/store";
 import type { UserTx } from "../http/call";
 import { nextVersion, recordEvent } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
 import { conflict, forbidden } from "../platform/errors";
 import { arrivingDeliveries } from "./deliveries";
-import { wordsOf } from "./store";
+import { receiversOf, recordTakenBack } from "./sending";
+import { updateDocument, wordsOf } from "./store";
 import type { DocumentRow } from "./tables";
 
 type Verdict = Received<"POST /documents/:id/review", "body">;
-
-async function updateDocument(
-    tx: UserTx,
-    row: DocumentRow,
-    changes: Partial<DocumentRow>,
-): Promise<void> {
-    await tx.db.updateTable("documents").set(changes).where("id", "=", row.id).execute();
-    Object.assign(row, changes);
-}
 
 /** Accepting the last waiting file of a submitted condition clears it, once its delivery is whole. */
 async function accept(tx: UserTx, loan: LoanRecord, row: DocumentRow): Promise<void> {
@@ -71,36 +62,13 @@ export async function review(
     else if (row.status !== "accepted") await accept(tx, loan, row);
 }
 
-/** A receipt is one person's. The document counts as received once every borrower has given theirs. */
-export async function acknowledge(tx: UserTx, loan: LoanRecord, row: DocumentRow): Promise<void> {
-    const { db } = tx;
-    if (!row.notice) throw conflict("not_a_notice", "This document needs no confirmation.");
-    const receipts = await db
-        .selectFrom("receipts")
-        .select("userId")
-        .where("documentId", "=", row.id)
-        .execute();
-    const owing = membersWith(loan, "own").filter(
-        ({ userId }) => !receipts.some((each) => each.userId === userId),
-    );
-    if (!owing.some(({ userId }) => userId === tx.user.id)) return;
-    const at = tx.now();
-    await db
-        .insertInto("receipts")
-        .values({ documentId: row.id, userId: tx.user.id, at })
-        .execute();
-    await markReceived(tx, row.id, whoOf(tx.user.id, loan)!);
-    if (owing.length === 1)
-        await updateDocument(tx, row, { status: "accepted", acknowledgedAt: at });
-    await recordEvent(tx, loan, "noticeReceived", { notice: row.notice }, { refId: row.id });
-}
-
 export async function remove(tx: UserTx, loan: LoanRecord, row: DocumentRow): Promise<void> {
-    if (row.uploaderId !== tx.user.id)
+    // What the lender sent passes to the next officer with the loan.
+    if (row.uploaderId !== tx.user.id && !(row.notice && hasRight(tx.user.id, loan, "manage")))
         throw forbidden("Only whoever uploaded a file can remove it.");
     if (row.attachment) throw conflict("in_a_message", "A message's file stays with the message.");
-    if (row.status !== "uploaded") {
-        const done = row.notice ? "received" : "reviewed";
+    if (row.status !== "uploaded" || (await receiversOf(tx, row.id)).length > 0) {
+        const done = row.notice ? "received or signed" : "reviewed";
         throw conflict("already_reviewed", `This file was already ${done}, so it stays on record.`);
     }
     await tx.db.deleteFrom("documents").where("id", "=", row.id).execute();
@@ -108,7 +76,6 @@ export async function remove(tx: UserTx, loan: LoanRecord, row: DocumentRow): Pr
     const { name } = wordsOf(tx, row);
     if (row.conditionId)
         await recordOnCondition(tx, loan, row.conditionId, "answerRemoved", { name });
-    else if (row.notice)
-        await recordEvent(tx, loan, "noticeRemoved", { notice: row.notice }, { refId: row.id });
+    else if (row.notice) await recordTakenBack(tx, loan, row);
     else await recordEvent(tx, loan, "documentRemoved", { name }, { refId: row.id });
 }

@@ -1,15 +1,59 @@
 import type { LoanDocument } from "@mortgage/core/api/documents";
-import { NOTICE_NAMES } from "@mortgage/core/documents/kinds";
+import { MAX_LOAN_FILES } from "@mortgage/core/documents/limits";
 import { hasRight, type Right } from "@mortgage/core/loan/rights";
 import { isFinal } from "@mortgage/core/loan/status";
 import type { Ctx, UserTx } from "../http/call";
+import { openLoan } from "../loan/access";
 import type { LoanRecord } from "../loan/store";
-import { forbidden, notFound } from "../platform/errors";
+import type { Db } from "../platform/database/types";
+import { conflict, forbidden, notFound } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
-import type { DocumentRow, DocumentWords } from "./tables";
+import type { DocumentRow, DocumentWords, SignatureRow } from "./tables";
 
-export function wordsOf({ cipher }: Services, row: DocumentRow): DocumentWords {
+export function wordsOf(
+    { cipher }: Services,
+    row: Pick<DocumentRow, "id" | "sealed">,
+): DocumentWords {
     return cipher.open<DocumentWords>(row.sealed, row.id);
+}
+
+type NewDocument = Pick<DocumentRow, "id" | "storageKey" | "mime" | "sizeBytes" | "pages"> &
+    Partial<DocumentRow>;
+
+/** Adds the caller's file to a locked loan. An event must follow. */
+export async function insertDocument(
+    tx: UserTx,
+    loan: LoanRecord,
+    name: string,
+    given: NewDocument,
+): Promise<DocumentRow> {
+    const { count } = await tx.db
+        .selectFrom("documents")
+        .select((eb) => eb.fn.countAll().as("count"))
+        .where("loanId", "=", loan.id)
+        .executeTakeFirstOrThrow();
+    if (Number(count) >= MAX_LOAN_FILES)
+        throw conflict("too_many", `A loan holds at most ${MAX_LOAN_FILES} files.`);
+    const row: DocumentRow = {
+        ...{ loanId: loan.id, uploaderId: tx.user.id, uploaderRole: tx.user.role },
+        ...{ status: "uploaded", begunAt: loan.version, createdAt: tx.now(), rejectedAt: null },
+        ...{ conditionId: null, longFile: 0, replacesId: null, attachment: 0, notice: null },
+        ...{ asks: null, sentTo: null, restartsWait: 0, acknowledgedAt: null },
+        ...{ cancelledAt: null, voidedAt: null },
+        sealed: tx.cipher.seal({ name, rejection: null } satisfies DocumentWords, given.id),
+        ...given,
+    };
+    await tx.db.insertInto("documents").values(row).execute();
+    return row;
+}
+
+export async function updateDocument(
+    tx: Tx,
+    row: DocumentRow,
+    changes: Partial<DocumentRow>,
+): Promise<void> {
+    await tx.db.updateTable("documents").set(changes).where("id", "=", row.id).execute();
+    Object.assign(row, changes);
 }
 
 function mayOpen({ user }: Ctx, loan: LoanRecord, row: DocumentRow): boolean {
@@ -35,6 +79,11 @@ export async function findDocument<Context extends Ctx>(
 ): Promise<{ loan: LoanRecord; row: DocumentRow }> {
     const document = ctx.db.selectFrom("documents").selectAll().where("id", "=", id);
     const found = await document.executeTakeFirstOrThrow(() => notFound("document"));
+    // Whoever may not know of it gets 404 before any other refusal.
+    if (found.notice && found.asks !== "receipt") {
+        const loan = await openLoan(ctx, found.loanId, "talk", "document");
+        if (!hasRight(ctx.user.id, loan, "finances")) throw notFound("document");
+    }
     const loan = await open(ctx, found.loanId, right, "document");
     // Read again, now that the loan is locked.
     const row = ctx.db.isTransaction ? await document.executeTakeFirst() : found;
@@ -82,20 +131,24 @@ export async function removeLoanFiles(tx: Tx, loanId: string): Promise<void> {
     for (const { storageKey } of rows) tx.afterCommit.push(() => tx.files.remove(storageKey));
 }
 
-/** The oldest document from the officer that the borrower has yet to confirm. An agent gets none. */
-export async function noticeToConfirm(
-    ctx: Ctx,
-    loan: LoanRecord,
-): Promise<{ id: string; name: string } | null> {
-    if (!hasRight(ctx.user.id, loan, "finances")) return null;
-    const row = await ctx.db
-        .selectFrom("documents")
-        .select(["id", "notice"])
-        .where("loanId", "=", loan.id)
-        .where("notice", "is not", null)
-        .where("acknowledgedAt", "is", null)
+export function signaturesOn(db: Db, loanId: string): Promise<SignatureRow[]> {
+    return db
+        .selectFrom("signatures")
+        .selectAll()
+        .where("loanId", "=", loanId)
         .orderBy("id")
-        .limit(1)
-        .executeTakeFirst();
-    return row?.notice ? { id: row.id, name: NOTICE_NAMES[row.notice] } : null;
+        .execute();
+}
+
+/** The key of a document's latest signed copy. A signature is for the officer, and for those who signed beside it. */
+export function signedCopyFor(
+    { user }: Ctx,
+    loan: LoanRecord,
+    signatures: SignatureRow[],
+    documentId: string,
+): string | undefined {
+    const signed = signatures.filter((each) => each.documentId === documentId && each.storageKey);
+    const may =
+        hasRight(user.id, loan, "manage") || signed.some(({ userId }) => userId === user.id);
+    return (may && signed.at(-1)?.storageKey) || undefined;
 }

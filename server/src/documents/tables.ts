@@ -1,5 +1,6 @@
 import type { FileKind } from "@mortgage/core/documents/fileKind";
-import type { DocumentStatus, NoticeKind } from "@mortgage/core/documents/kinds";
+import type { Ask, DocumentStatus, NoticeKind } from "@mortgage/core/documents/kinds";
+import type { Who } from "@mortgage/core/loan/application/steps";
 import type { Role } from "@mortgage/core/loan/kinds";
 import type { Rejection } from "../conditions/tables";
 import type { Flag } from "../platform/database/types";
@@ -25,9 +26,18 @@ export interface DocumentRow {
     begunAt: number;
     rejectedAt: number | null;
     notice: NoticeKind | null;
+    /** Of a notice. An agent knows only of those that ask for a receipt. */
+    asks: Ask | null;
+    /** Null for every borrower. */
+    sentTo: Who | null;
+    restartsWait: Flag;
+    /** When it stopped asking for signatures. */
+    cancelledAt: string | null;
+    /** Of a disclosure, when the purchase that it was for fell through. */
+    voidedAt: string | null;
     /** It belongs to a message, and only the thread gives it to anyone but its uploader. */
     attachment: Flag;
-    /** When the last borrower gave their receipt. */
+    /** When the last borrower who had signed in gave their receipt. */
     acknowledgedAt: string | null;
     createdAt: string;
 }
@@ -46,6 +56,19 @@ export interface DeliveryRow {
     begunAt: number;
 }
 
+/** One person's answer to a request for a signature. Rows are only added. */
+export interface SignatureRow {
+    id: string;
+    loanId: string;
+    documentId: string;
+    userId: string;
+    /** The frozen PDF with this signature and those before it. Null if they declined. */
+    storageKey: string | null;
+    /** Its `Signer`, or the note of one who declined. */
+    sealed: string;
+    at: string;
+}
+
 export interface DocumentWords {
     name: string;
     rejection: Rejection | null;
@@ -55,6 +78,7 @@ declare module "../platform/database/types" {
     interface Tables {
         documents: DocumentRow;
         deliveries: DeliveryRow;
+        signatures: SignatureRow;
         receipts: { documentId: string; userId: string; at: string };
     }
 }

@@ -1,23 +1,17 @@
 import { documentRoutes, type LoanDocument, type UploadForm } from "@mortgage/core/api/documents";
 import { fileNameFor } from "@mortgage/core/documents/fileKind";
-import { MAX_LOAN_FILES } from "@mortgage/core/documents/limits";
 import type { Right } from "@mortgage/core/loan/rights";
-import { lenderToday } from "../accounts/lender";
 import { findCondition } from "../conditions/store";
-import { giveDisclosure } from "../disclosures/store";
 import type { Ctx, StagedHandler, UserTx } from "../http/call";
 import { validate } from "../http/input";
 import { openLoan, openLoanToChange } from "../loan/access";
-import { recordEvent } from "../loan/events";
-import { borrowersOf } from "../loan/store";
 import { flag } from "../platform/database/types";
-import { conflict } from "../platform/errors";
 import { joinDelivery, recordArrival } from "./deliveries";
 import { uploadLane, whileWanted } from "./media/lanes";
 import { placeFile } from "./placement";
 import { keep, receive, type Fields, type KeptFile } from "./receive";
-import { presentDocument } from "./store";
-import type { DocumentRow, DocumentWords } from "./tables";
+import { sendToBorrowers } from "./sending";
+import { insertDocument, presentDocument } from "./store";
 
 const FORM = documentRoutes["POST /documents"].form;
 
@@ -46,14 +40,6 @@ async function record(
 ): Promise<LoanDocument> {
     const open = form.attachment ? openLoan : openLoanToChange;
     const loan = await open(tx, form.loanId, rightFor(form));
-    const { count } = await tx.db
-        .selectFrom("documents")
-        .select((eb) => eb.fn.countAll().as("count"))
-        .where("loanId", "=", loan.id)
-        .executeTakeFirstOrThrow();
-    if (Number(count) >= MAX_LOAN_FILES) {
-        throw conflict("too_many", `A loan holds at most ${MAX_LOAN_FILES} files.`);
-    }
     const condition = form.conditionId
         ? await findCondition(tx, loan, form.conditionId)
         : undefined;
@@ -62,36 +48,20 @@ async function record(
         ...file,
         ...(await placeFile(tx, form, condition, delivery, file)),
     };
-    const { id } = stored;
-    const row: DocumentRow = {
+    const row = await insertDocument(tx, loan, name, {
         ...stored,
-        loanId: loan.id,
         conditionId: form.conditionId ?? null,
-        uploaderId: tx.user.id,
-        uploaderRole: tx.user.role,
-        sealed: tx.cipher.seal({ name, rejection: null } satisfies DocumentWords, id),
-        status: "uploaded",
         begunAt: delivery.begunAt,
-        rejectedAt: null,
-        notice: form.notice ?? null,
         attachment: flag(form.attachment),
-        acknowledgedAt: null,
-        createdAt: tx.now(),
-    };
-    await tx.db.insertInto("documents").values(row).execute();
-    if (form.notice && form.notice !== "other") {
-        const to = borrowersOf(loan).flatMap(({ who, userId }) => (userId ? who : []));
-        const sending = { sendingId: id, documentId: id, sentOn: await lenderToday(tx) };
-        await giveDisclosure(tx, loan, to, {
-            ...sending,
-            kind: form.notice,
-            by: "app",
-            restartsWait: false,
-        });
-    }
-    if (form.notice)
-        await recordEvent(tx, loan, "noticeSent", { notice: form.notice }, { refId: id });
-    else if (!form.attachment) await recordArrival(tx, loan, delivery, id);
+        ...(form.notice && {
+            notice: form.notice,
+            asks: form.asks ?? "receipt",
+            sentTo: form.sentTo ?? null,
+            restartsWait: flag(form.restartsWait),
+        }),
+    });
+    if (form.notice) await sendToBorrowers(tx, loan, row);
+    else if (!form.attachment) await recordArrival(tx, loan, delivery, row.id);
     return presentDocument(tx, loan, row);
 }
 
@@ -102,9 +72,7 @@ export const upload: StagedHandler<"POST /documents"> = async (ctx, { request, r
     let stray: string | undefined;
     try {
         const form = await admit(ctx, fields);
-        const kept = await uploadLane(form.loanId, () =>
-            keep(ctx.files, spool, form.corners, wanted),
-        );
+        const kept = await uploadLane(form.loanId, () => keep(ctx.files, spool, form, wanted));
         stray = kept.storageKey;
         wanted.throwIfAborted();
         return await commit(async (tx) => {

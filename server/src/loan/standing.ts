@@ -1,8 +1,11 @@
 import { conditionStanding, type ConditionStanding } from "@mortgage/core/conditions/standing";
 import { waitsForBorrower } from "@mortgage/core/conditions/rules";
+import { copiesOwed } from "@mortgage/core/documents/sent";
+import { WHO } from "@mortgage/core/loan/application/steps";
 import { withProgress } from "@mortgage/core/loan/milestones";
 import { DEFAULT_TIME_ZONE, earliest, middayOf } from "@mortgage/core/time/days";
 import { flag, type Db, type Tables } from "../platform/database/types";
+import { sendingsOf } from "./sendings";
 import type { LoanRow } from "./tables";
 
 const FILE_COLUMNS = [
@@ -73,17 +76,12 @@ export async function talliesOf(db: Db, loan: LoanRow): Promise<Partial<LoanRow>
         .where("loanId", "=", loan.id)
         .where("status", "=", "waiting")
         .executeTakeFirst();
-    const copies = await db
-        .selectFrom("disclosures")
-        .select(["sentOn", "documentId", "voidedAt"])
-        .where("loanId", "=", loan.id)
-        .where("kind", "=", "loan_estimate")
-        .execute();
-    const recorded = copies.filter(({ voidedAt }) => !voidedAt);
-    const voided = copies.flatMap(({ voidedAt, documentId }) => (voidedAt ? documentId : []));
-    const estimate = files.find(
-        ({ id, notice }) => notice === "loan_estimate" && !voided.includes(id),
+    const sendings = await sendingsOf(db, loan.id);
+    const recorded = sendings.given.filter(({ kind }) => kind === "loan_estimate");
+    const estimate = sendings.sent.find(
+        ({ notice, voidedAt }) => notice === "loan_estimate" && !voidedAt,
     );
+    const borrowers = loan.coBorrowerName === null ? WHO.slice(0, 1) : WHO;
     const onPaper = recorded.flatMap(({ sentOn, documentId }) =>
         documentId ? [] : middayOf(sentOn, DEFAULT_TIME_ZONE),
     );
@@ -99,5 +97,6 @@ export async function talliesOf(db: Db, loan: LoanRow): Promise<Partial<LoanRow>
                 ?.name ?? null,
         estimateSentAt: earliest([loan.estimateMarkedAt, estimate?.createdAt, ...onPaper]),
         estimateGiven: flag(loan.estimateMarkedAt ?? recorded.length),
+        paperOwed: flag(borrowers.some((who) => copiesOwed(sendings, who).length > 0)),
     };
 }

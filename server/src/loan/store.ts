@@ -128,6 +128,7 @@ const PRIVATE_COLUMNS = [
     "estimateMarkedAt",
     ...["hasTerms", "termsAmended", "lockAskedAt", "lockEndsOn", "lockAlert", "changeKnownOn"],
     "estimateGiven",
+    "paperOwed",
 ];
 
 /** Stores the changes and applies them to `loan` too. An event must follow. */

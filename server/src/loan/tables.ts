@@ -45,6 +45,8 @@ export interface LoanRow extends TermsMarks {
     /** From here on, copies that only `refreshCopies` writes. */
     estimateSentAt: string | null;
     estimateGiven: Flag;
+    /** A disclosure was sent for a borrower who must get it on paper. */
+    paperOwed: Flag;
     currentMilestone: string | null;
     openConditions: number;
     submittedConditions: number;

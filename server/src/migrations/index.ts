@@ -27,6 +27,7 @@ import { addLoanTerms } from "./loanTerms";
 import { addPostRevisions } from "./postRevisions";
 import { freezeScenarioSheets } from "./scenarioSheets";
 import { freezeSignedCopies } from "./signedCopies";
+import { addSigning } from "./signing";
 import { addVerifiedFigures } from "./verifiedFigures";
 
 /** A released step never changes: add a new one after the last. */
@@ -57,6 +58,7 @@ export const MIGRATIONS: Migrations = {
     "025-disclosures": addDisclosures,
     "026-own-parts": addOwnParts,
     "027-co-borrowers": addCoBorrowers,
+    "028-signing": addSigning,
     "029-contracts": addContracts,
     "030-loan-terms": addLoanTerms,
     "031-closings": createClosings,

@@ -3,7 +3,7 @@ import type { Figures } from "@mortgage/core/finance/terms/schema";
 import { DISCLOSURE_KINDS, type DisclosureKind } from "@mortgage/core/loan/clocks/disclosures";
 import { dayOf } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
-import { disclosuresOf } from "../disclosures/store";
+import { disclosuresOf } from "../loan/sendings";
 import type { LoanRecord } from "../loan/store";
 import type { Tables } from "../platform/database/types";
 import { newId } from "../platform/ids";

@@ -5,7 +5,6 @@ import { personOn } from "../accounts/users";
 import { closingOutlook } from "../closing";
 import { nextCondition } from "../conditions/store";
 import { summaryOfContracts } from "../contracts/store";
-import { noticeToConfirm } from "../documents/store";
 import type { Api, Ctx } from "../http/call";
 import { countValidLetters, preApprovedPrice } from "../letters/limits";
 import { followedBy, openLoan } from "../loan/access";
@@ -13,24 +12,24 @@ import { holderOf, loadLoan, presentLoan, type LoanRecord } from "../loan/store"
 import { milestonesOf } from "../milestones/store";
 import { latestPost } from "../news";
 import { invitationsOf } from "../partners/coBorrowerInvites";
+import { signingOnHome } from "../signing/overview";
 import { termsSummaryOf } from "./terms";
 
 async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
-    const [milestones, officer, condition, disclosure, letters, preApprovedUpTo] =
-        await Promise.all([
-            milestonesOf(ctx.db, loan),
-            personOn(ctx.db, holderOf(loan, "officer")),
-            nextCondition(ctx, loan),
-            noticeToConfirm(ctx, loan),
-            countValidLetters(ctx, loan.id),
-            preApprovedPrice(ctx, loan),
-        ]);
+    const [milestones, officer, condition, signing, letters, preApprovedUpTo] = await Promise.all([
+        milestonesOf(ctx.db, loan),
+        personOn(ctx.db, holderOf(loan, "officer")),
+        nextCondition(ctx, loan),
+        signingOnHome(ctx, loan),
+        countValidLetters(ctx, loan.id),
+        preApprovedPrice(ctx, loan),
+    ]);
     return {
         loan: presentLoan(ctx, loan),
         milestones,
         officerName: officer.name,
         condition,
-        disclosure,
+        ...signing,
         ...(await closingOutlook(ctx, loan)),
         contract: await summaryOfContracts(ctx, loan),
         validLetters: letters,

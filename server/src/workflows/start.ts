@@ -29,6 +29,7 @@ export async function startDraft(tx: UserTx): Promise<LoanRecord> {
                 hasTerms: 0,
                 termsAmended: 0,
                 estimateGiven: 0,
+                paperOwed: 0,
             },
             ...{ openConditions: 0, submittedConditions: 0, clearedConditions: 0 },
             ...{ waitingFiles: 0, requestedLetters: 0, createdAt: tx.now(), updatedAt: tx.now() },

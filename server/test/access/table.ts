@@ -17,6 +17,7 @@ import news from "./news";
 import notifications from "./notifications";
 import partners from "./partners";
 import scenarios from "./scenarios";
+import signing from "./signing";
 import terms from "./terms";
 import type { AccessCases } from "./cases";
 
@@ -29,6 +30,7 @@ export const ACCESS_TABLE: AccessCases = {
     ...conditions,
     ...documents,
     ...closing,
+    ...signing,
     ...letters,
     ...terms,
     ...contracts,

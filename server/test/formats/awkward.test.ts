@@ -12,6 +12,7 @@ const { tokens, ids, kept, cursor, answers } = recordedIn(FIXTURE);
 
 /** Each difference from what 0.1.0 answered must be one of these, and each of these must show. */
 const CORRECTIONS: Record<string, RegExp> = {
+    "a document that waits goes by its own name": /disclosure\/name: "Document from the lender"/,
     "a loose waiting file needs the officer":
         /^Olive (.*needs_me\/items: gained Lee|loans\/Lee's.*needs: \[\] → \["documents"\])/,
     "limits lapse after a handover, or an amendment of the program or the income":

@@ -58,6 +58,7 @@ const OF_A_LOAN: [route: RouteKey, may: typeof follows, query?: string][] = [
     ["GET /loans/:id/closing", follows],
     ["GET /loans/:id/closing/checks", manages],
     ["GET /loans/:id/disclosures", seesFinances],
+    ["GET /loans/:id/signing", seesFinances],
     ["GET /loans/:id/thread", talks],
     ["GET /loans/:id/messages", talks],
     ["GET /loans/:id/overview", manages],

@@ -1,3 +1,4 @@
+import type { LoanDocument } from "@mortgage/core/api/documents";
 import type { Page } from "@mortgage/core/api/fields";
 import type { Loan } from "@mortgage/core/api/loans";
 import type { Thread } from "@mortgage/core/api/messages";
@@ -50,6 +51,8 @@ const thread: Step<Thread> = (old, userId) => {
     return { ...old, rights, coBorrowerName: null, toJoin: null };
 };
 
+const document: Step<LoanDocument> = (old) => ({ ...old, asks: old.notice && "receipt" });
+
 const milestone: Step<Milestone> = (old) => ({ ...old, isClosing: old.name === "Closing" });
 
 type WithLoan = { loan: Loan | null; milestones?: Milestone[]; condition?: object | null };
@@ -64,6 +67,7 @@ const standing: Step<WithLoan> = (old, userId) => ({
     ...withLoan(old, userId),
     condition: old.condition && { ...old.condition, personal: false, who: null },
     preApprovedUpTo: null,
+    signingStep: null,
     timeline: null,
     closing: null,
     terms: null,
@@ -94,6 +98,8 @@ const FROM_VERSION_1: Record<string, ((old: never, userId: string) => unknown) |
     }),
     "GET /loans/:id/milestones": each(milestone),
     "GET /loans/:id/conditions": each(adding({ verdict: "", who: null })),
+    "GET /loans/:id/documents": each(document),
+    "GET /documents/:id": document,
     "GET /loans/:id/letters": each(letter),
     "GET /letters/:id": letter,
     "GET /invites": each(adding({ lastDay: null })),

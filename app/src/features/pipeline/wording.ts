@@ -45,6 +45,7 @@ const NEED_NOTES: Record<Need, (loan: PipelineLoan) => Mark> = {
         label: `${countOf(loan.waitingFiles, "file")} to review`,
         tone: "warn",
     }),
+    paper: () => ({ label: "Send paper", tone: "warn" }),
     estimate: ({ estimateDue, today }) =>
         named("Loan Estimate", dueNote(estimateDue ?? today, today)),
     lockRequest: () => ({ label: "Asks to lock", tone: "warn" }),

@@ -52,7 +52,10 @@ export function closingDisclosureReceivedOn(given: GivenDisclosure[], who: Who):
     const all = ofKind(given, "closing_disclosure");
     const restart = all.findLast(({ restartsWait }) => restartsWait);
     const from = restart ? all.findIndex(({ sendingId }) => sendingId === restart.sendingId) : 0;
-    const current = all.slice(from).filter(({ sentOn }) => !restart || sentOn >= restart.sentOn);
+    const since = earliest(
+        all.filter((each) => each.sendingId === restart?.sendingId).map(({ sentOn }) => sentOn),
+    );
+    const current = all.slice(from).filter(({ sentOn }) => !since || sentOn >= since);
     return earliest(current.filter((each) => each.who === who).map(receivedOn));
 }
 

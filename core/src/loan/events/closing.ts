@@ -52,7 +52,7 @@ export const CLOSING_EVENTS = {
         stale: ["loan"],
         history: (data) => `Recorded that the ${givenWords(data)}`,
         notifies: {
-            as: "milestone",
+            as: "document",
             to: { borrower: (data) => ({ title: `The ${givenWords(data)}` }) },
         },
     }),
@@ -61,7 +61,7 @@ export const CLOSING_EVENTS = {
         stale: ["loan"],
         history: ({ kind }) => `Took back the record that a ${NOTICE_NAMES[kind]} was given`,
         notifies: {
-            as: "milestone",
+            as: "document",
             to: {
                 borrower: ({ kind }) => ({
                     title: `The ${NOTICE_NAMES[kind]}'s record was corrected`,

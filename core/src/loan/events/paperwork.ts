@@ -182,9 +182,10 @@ export const PAPERWORK_EVENTS = {
         title: ({ notice }) => `${NOTICE_NAMES[notice]} taken back`,
         advice: "Disregard it. Your loan officer removed it.",
     }),
-    noticeReceived: aboutDocument<Notice>({
+    noticeReceived: aboutDocument<Notice & { by?: string }>({
         history: ({ notice }) => `Confirmed receipt: ${NOTICE_NAMES[notice]}`,
         title: ({ notice }) => `${NOTICE_NAMES[notice]} received`,
+        detail: ({ by }) => by && `Confirmed by ${by}`,
         toOfficer: true,
     }),
 };

@@ -8,6 +8,7 @@ import { PAPERWORK_EVENTS } from "./paperwork";
 import { PEOPLE_EVENTS } from "./people";
 import { PROGRESS_EVENTS } from "./progress";
 import type { EventRule } from "./rule";
+import { SIGNING_EVENTS } from "./signing";
 import { TERMS_EVENTS } from "./terms";
 
 /**
@@ -18,6 +19,7 @@ const EVENTS = {
     ...PROGRESS_EVENTS,
     ...JOINT_DRAFT_EVENTS,
     ...PAPERWORK_EVENTS,
+    ...SIGNING_EVENTS,
     ...LETTER_EVENTS,
     ...CONTRACT_EVENTS,
     ...CLOSING_EVENTS,

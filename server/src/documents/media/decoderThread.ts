@@ -3,13 +3,21 @@ import type { FileProblem } from "@mortgage/core/documents/limits";
 import sharp from "sharp";
 import { Refusal } from "../../platform/errors";
 import { canCopyPages, joinPdf } from "./join";
-import { appendPages } from "./pdfium";
+import { appendPages, checkSignable } from "./pdfium";
 import { pictureOf } from "./picture";
 import { prepare, shrinkPhoto } from "./prepare";
 
 export type Answer = { value: unknown; problem?: undefined } | { problem: FileProblem };
 
-const TASKS = { prepare, shrinkPhoto, pictureOf, canCopyPages, joinPdf, appendPages };
+const TASKS = {
+    prepare,
+    shrinkPhoto,
+    pictureOf,
+    canCopyPages,
+    joinPdf,
+    appendPages,
+    checkSignable,
+};
 export type Tasks = typeof TASKS;
 
 // Its cache would hold borrowers' pages in memory for no gain.

@@ -120,3 +120,13 @@ export async function appendPages(
     });
     return isForm ? { ...joined, bytes: await lockForm(joined.bytes) } : joined;
 }
+
+/** Tries a last page on it, so that its sender hears of a fault and not its signer. */
+export async function checkSignable(bytes: Uint8Array, pages: number): Promise<void> {
+    const { PDFDocument } = await import("pdf-lib");
+    const blank = await (await PDFDocument.create()).save();
+    const count = await appendPages(bytes, blank)
+        .then((joined) => countPages(joined.bytes))
+        .catch(() => 0);
+    if (count !== pages + 1) throw refuseFile("file_not_signable");
+}

@@ -5,6 +5,7 @@ import { personOn, updateUser } from "../../accounts/users";
 import { withPartState } from "../../application/parts";
 import { readSteps, writeStep } from "../../application/store";
 import { releaseConditions } from "../../conditions/checklist";
+import { cancelCoBorrowerRequests } from "../../documents/sending";
 import { tell } from "../../events/publish";
 import { recordEvent } from "../../loan/events";
 import { setMember, setSharing } from "../../loan/members";
@@ -85,6 +86,7 @@ export async function followCoBorrower(
         await updateLoan(tx, loan, { listedEmailHash: null });
         if (!was) return;
         await forgetDisclosures(tx, loan, "all");
+        await cancelCoBorrowerRequests(tx, loan);
         await releaseConditions(tx, loan, "coBorrower");
     } else if (!holderOf(loan, "coBorrower")) {
         const { email } = named;

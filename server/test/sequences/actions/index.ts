@@ -12,6 +12,7 @@ import loans from "./loans";
 import messages from "./messages";
 import milestones from "./milestones";
 import people from "./people";
+import signing from "./signing";
 import terms from "./terms";
 import time from "./time";
 import tools from "./tools";
@@ -28,7 +29,6 @@ export const ACTIONS: Actions = {
         ...conditions,
     },
     ...terms,
-    ...{ ...documents, ...closing, ...letters, ...messages, ...tools, ...time },
     ...contracts,
 };
 

@@ -25,7 +25,7 @@ interface NextStepCardProps {
 
 function lookOf({ loan, condition }: LoanHome, { holder, action }: NextStep): [Icon, Tone] {
     if (action === "upload") return [Upload, condition?.rejectReason ? "bad" : "accent"];
-    if (action === "acknowledge") return [FileText, "accent"];
+    if (action && action !== "notice") return [FileText, "accent"];
     if (holder) return [Hourglass, "neutral"];
     return loan.status === "closed" ? [KeyRound, "good"] : [Archive, "neutral"];
 }
@@ -40,7 +40,7 @@ function buttonOf(
         const label = home.condition?.rejectReason ? "Upload again" : "Upload now";
         return [label, ["Upload", { loanId, conditionId: home.condition?.id }]];
     }
-    if (action === "acknowledge")
+    if (home.disclosure && action && action !== "notice")
         return ["Read it", ["Review", { loanId, documentId: home.disclosure?.id }]];
     return action === "notice" && own ? ["Read the notice", ["DenialNotice", { loanId }]] : null;
 }

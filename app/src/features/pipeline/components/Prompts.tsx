@@ -6,6 +6,7 @@ import FileBadge from "lucide-react-native/icons/file-badge";
 import FileCheck from "lucide-react-native/icons/file-check";
 import FileText from "lucide-react-native/icons/file-text";
 import House from "lucide-react-native/icons/house";
+import Printer from "lucide-react-native/icons/printer";
 import { Fragment, type ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -96,6 +97,15 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
                 title="Review documents"
                 detail={`${countOf(loan.waitingFiles, "file")} waiting`}
                 onPress={() => navigate("Review", { loanId })}
+            />
+        ),
+        paper: (
+            <ListCard
+                icon={Printer}
+                tone="warn"
+                title="Give a disclosure on paper"
+                detail="A borrower has no electronic consent"
+                onPress={() => navigate("Documents", { loanId })}
             />
         ),
         estimate: null,
