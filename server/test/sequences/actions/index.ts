@@ -28,6 +28,7 @@ export const ACTIONS: Actions = {
         ...milestones,
         ...conditions,
     },
+    ...{ ...documents, ...signing, ...closing, ...letters, ...messages, ...tools, ...time },
     ...terms,
     ...contracts,
 };
