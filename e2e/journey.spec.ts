@@ -117,7 +117,8 @@ test("a loan runs from sign-in to closed, with borrower, officer and agent signe
         await expect(desk.getByText("Every condition is cleared")).toBeHidden();
         await back(desk);
         await giveDisclosures(officer, id);
-        await move(desk, "Close loan");
+        await button(desk, "Close loan").click();
+        await confirm(desk, "Close anyway");
         await phone.goto("/app/loan");
         for (const page of [phone, agents]) await expect(hero(page)).toContainText("Closed");
     });

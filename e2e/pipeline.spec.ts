@@ -64,10 +64,10 @@ test("the officer edits milestones, exports, and takes a loan to closed", async 
     await giveDisclosures(officer, loan.id);
     await page.reload();
     await expect(page.getByText("All conditions are cleared")).toBeVisible();
-    for (const action of ["Mark clear to close", "Close loan"]) {
-        await button(page, action).click();
-        await confirm(page, action);
-    }
+    await button(page, "Mark clear to close").click();
+    await confirm(page, "Mark clear to close");
+    await button(page, "Close loan").click();
+    await confirm(page, "Close anyway");
     await expect(home.getByTestId("next-step")).toContainText("The loan has closed");
     await expect(button(page, "Deny loan")).toHaveCount(0);
 });

@@ -40,16 +40,10 @@ export const closingSchema = z.object({
     place: words,
     titleCompany: words,
     bring: words,
-    cashToClose: z
-        .number()
-        .nullable()
-        .default(null)
-        .describe("Negative when it is paid to the borrower"),
     fundsDueOn: date,
     fundsDueTime: words,
     phone: words.describe("The number to call before sending money"),
     phoneOwner: words,
-    payment: z.number().nullable().default(null).describe("The first month's"),
     revision: z.number().default(0),
 });
 export type Closing = z.infer<typeof closingSchema>;
@@ -95,7 +89,8 @@ export const closingRoutes = {
         produces: "text/calendar",
     },
     "GET /loans/:id/closing": {
-        summary: "The closing. An agent gets its day, time and place.",
+        summary:
+            "The closing. An agent gets its day, time and place. The amounts are in the terms.",
         response: closingSchema,
     },
     "PUT /loans/:id/closing": {

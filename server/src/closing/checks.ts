@@ -34,6 +34,9 @@ export async function closingCautions(ctx: Ctx, loan: LoanRecord): Promise<strin
         lockEndsOn &&
             lockEndsOn < facts.today &&
             `The rate lock ended on ${formatDay(lockEndsOn)}.`,
+        !loan.hasTerms && "No terms are recorded, so the borrower will not see their payment.",
+        !facts.hasIntent && "No intent to proceed is on record.",
+        loan.waitingContract && "A change to the contract still waits for you.",
         ...undone.map(({ name }) => `“${name}” is not done.`),
         arriving.length > 0 && "More files are on their way, and will be refused.",
     ].filter((line) => typeof line === "string");

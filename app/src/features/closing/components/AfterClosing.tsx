@@ -1,4 +1,4 @@
-import type { Closing, LoanTimeline } from "@mortgage/core/api/closing";
+import type { LoanTimeline } from "@mortgage/core/api/closing";
 import { formatToTheCent } from "@mortgage/core/finance/money/format";
 import { formatDay } from "@mortgage/core/time/days";
 import Download from "lucide-react-native/icons/download";
@@ -12,11 +12,11 @@ import { useSaveFile } from "@/features/shell/useSaveFile";
 interface AfterClosingProps {
     loanId: string;
     timeline: LoanTimeline;
-    closing: Closing;
+    payment?: number;
 }
 
 /** For the borrowers of a loan that has closed. */
-export function AfterClosing({ loanId, timeline, closing }: AfterClosingProps): ReactElement {
+export function AfterClosing({ loanId, timeline, payment }: AfterClosingProps): ReactElement {
     const { today, firstPayment, rescissionEnds, fundingDate } = timeline;
     const papers = useSaveFile(
         "Loan papers.zip",
@@ -33,8 +33,8 @@ export function AfterClosing({ loanId, timeline, closing }: AfterClosingProps): 
                 />
             )}
             <ValueRow label="First payment due" value={formatDay(firstPayment!)} />
-            {closing.payment !== null && (
-                <ValueRow strong label="Amount" value={formatToTheCent(closing.payment)} />
+            {payment !== undefined && (
+                <ValueRow strong label="Amount" value={formatToTheCent(payment)} />
             )}
             <Txt variant="caption" tone="secondary">
                 The first payment letter among your closing papers says where to send it.

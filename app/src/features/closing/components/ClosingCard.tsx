@@ -15,9 +15,16 @@ import { ValueRow } from "@/components/ValueRow";
 import { reach } from "@/device/system/reach";
 import { layout } from "@/styles/layout";
 
-function Cash({ closing }: { closing: Closing }): ReactElement {
-    const { cashToClose, fundsDueOn, fundsDueTime, closingDate, time } = closing;
-    if (cashToClose === null)
+interface ClosingCardProps {
+    loan: Loan;
+    closing: Closing;
+    /** Negative when the borrower is paid, and missing until the terms are recorded. */
+    cashToClose?: number;
+}
+
+function Cash({ closing, cashToClose }: Omit<ClosingCardProps, "loan">): ReactElement {
+    const { fundsDueOn, fundsDueTime, closingDate, time } = closing;
+    if (cashToClose === undefined)
         return (
             <ValueRow
                 label="Cash to close"
@@ -71,7 +78,7 @@ function WireWarning({ closing: { phone, phoneOwner } }: { closing: Closing }): 
 }
 
 /** When and where to sign. A borrower also gets what to bring and the money. */
-export function ClosingCard({ loan, closing }: { loan: Loan; closing: Closing }): ReactElement {
+export function ClosingCard({ loan, closing, cashToClose }: ClosingCardProps): ReactElement {
     const { closingDate, time, place, titleCompany, bring } = closing;
     const where = place ?? titleCompany;
     return (
@@ -95,7 +102,7 @@ export function ClosingCard({ loan, closing }: { loan: Loan; closing: Closing })
             {loan.rights.includes("own") && (
                 <>
                     <Divider />
-                    <Cash closing={closing} />
+                    <Cash closing={closing} cashToClose={cashToClose} />
                     <Stack gap="xs">
                         <Txt variant="label">What to bring</Txt>
                         <Txt variant="detail" tone="secondary">

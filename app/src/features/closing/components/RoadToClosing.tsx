@@ -7,14 +7,16 @@ import { ComingDates } from "./ComingDates";
 
 /** The closing and the dates that lead to it, as a borrower or an agent follows them. */
 export function RoadToClosing({ home }: { home: LoanHome }): ReactElement | null {
-    const { loan, timeline, closing } = home;
-    if (loan.status === "closed" && loan.rights.includes("own") && timeline && closing)
-        return <AfterClosing loanId={loan.id} timeline={timeline} closing={closing} />;
+    const { loan, timeline, closing, terms } = home;
+    if (loan.status === "closed" && loan.rights.includes("own") && timeline)
+        return <AfterClosing loanId={loan.id} timeline={timeline} payment={terms?.payment} />;
     if (isFinal(loan.status)) return null;
     const isNear = closing && (closing.time || loan.status === "clear_to_close");
     return (
         <>
-            {isNear && <ClosingCard loan={loan} closing={closing} />}
+            {isNear && (
+                <ClosingCard loan={loan} closing={closing} cashToClose={terms?.cashToClose} />
+            )}
             <ComingDates loan={loan} timeline={timeline} />
         </>
     );
