@@ -38,6 +38,11 @@ export type ContractScreens = {
     ContractForm: { loanId: string; letterId?: string };
 };
 
+export type CoBorrowerScreens = {
+    CoBorrower: { loanId: string };
+    Join: { loanId: string };
+};
+
 export type DocumentsScreens = {
     Conditions: { loanId: string };
     ConditionEditor: { loanId: string; conditionId?: string };
@@ -118,6 +123,7 @@ export type ToolsScreens = {
 export type Screens = AccountScreens &
     ApplicationScreens &
     ContractScreens &
+    CoBorrowerScreens &
     DocumentsScreens &
     LettersScreens &
     ListingsScreens &

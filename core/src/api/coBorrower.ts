@@ -26,6 +26,7 @@ export type Invitation = z.infer<typeof invitationSchema>;
 
 const invitationOutlook = invitationSchema.extend({
     obstacle: z.string().nullable().describe("Why this account cannot join, and what to do"),
+    finished: z.boolean().describe("It can only be read, so no loan of one's own is in the way"),
     hasDraft: z.boolean().describe("Joining takes `discardDraft`"),
     agent: z
         .object({ id, name: z.string().nullable() })

@@ -18,6 +18,7 @@ export const conditionSchema = z.object({
         .nullable()
         .default(null)
         .describe("Whose it is, on a loan with two borrowers. Either may upload."),
+    whoName: z.string().nullable().default(null),
     status: z.enum(CONDITION_STATUSES),
     rejectReason: z.string().nullable(),
     rejectNote: z.string().nullable(),

@@ -2,6 +2,7 @@ import { describeDue, isVoluntary } from "../conditions/rules";
 import type { SigningStep } from "../documents/sent";
 import { countOf } from "../finance/money/format";
 import type { Day } from "../time/days";
+import type { Who } from "./application/steps";
 import { formatDayAt } from "./closing";
 import type { ContractStatus, ProposalKind } from "./contracts";
 import type { MilestoneStatus } from "./milestones";
@@ -11,7 +12,7 @@ import { isFinal, type LoanStatus } from "./status";
 export interface Standing {
     loan: Tallies & { estimateSentAt: string | null };
     /** The most pressing of those that wait for the borrower, in words that the reader may see. */
-    condition: { title: string; rejectReason: string | null; dueDate: Day | null } | null;
+    condition: { title: string; rejectReason: string | null; dueDate: Day | null; who?: Who | null } | null;
     /** A document from the lender that waits for the reader, and what it waits for. */
     disclosure: { name: string } | null;
     signingStep?: SigningStep | null;
@@ -24,6 +25,8 @@ export interface Standing {
 export interface NextStep {
     /** Null once nobody has anything left to do. */
     holder: "borrower" | "officer" | null;
+    /** Which borrower, where it is one of two. */
+    who?: Who | null;
     title: string;
     detail: string;
     action?: "upload" | SigningStep | "notice" | "close";
@@ -61,7 +64,13 @@ function uploadStep(
         waiting > 1 && `${countOf(waiting - 1, "more condition")} after this one.`,
     ];
     const detail = notes.filter(Boolean).join(" ") || "It is the last one.";
-    return { holder: "borrower", title: condition.title, detail, action: "upload" };
+    return {
+        holder: "borrower",
+        who: condition.who,
+        title: condition.title,
+        detail,
+        action: "upload",
+    };
 }
 
 function signingWords(step: SigningStep, name = ""): [title: string, detail: string] {

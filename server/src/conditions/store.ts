@@ -13,7 +13,7 @@ import { shiftDay, type Day } from "@mortgage/core/time/days";
 import type { Ctx } from "../http/call";
 import { recordEvent } from "../loan/events";
 import { paperworkOf, type JudgedCondition } from "../loan/standing";
-import type { LoanRecord } from "../loan/store";
+import { borrowersOf, type LoanRecord } from "../loan/store";
 import { flag } from "../platform/database/types";
 import { Refusal } from "../platform/errors";
 import { newId } from "../platform/ids";
@@ -69,13 +69,16 @@ export async function presentCondition(
 ): Promise<Condition> {
     const trusted = hasRight(ctx.user.id, loan, "finances");
     const rejection = await rejectionOf(ctx, condition);
+    const isNamed = loan.coBorrowerName && (trusted || !condition.personal);
+    const owner = isNamed ? borrowersOf(loan).find(({ who }) => who === condition.who) : undefined;
     return {
         ...condition,
         title: trusted ? condition.title : sharedTitle(condition),
         detail: trusted || !condition.personal ? condition.detail : "",
         note: trusted ? condition.note : null,
         personal: condition.personal === 1,
-        who: loan.coBorrowerName && (trusted || !condition.personal) ? condition.who : null,
+        who: owner?.who ?? null,
+        whoName: owner?.name ?? null,
         rejectReason: rejection?.reason ?? null,
         rejectNote: (trusted && rejection?.note) || null,
         voluntary: isVoluntary(loan),

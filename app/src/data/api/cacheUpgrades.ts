@@ -97,7 +97,7 @@ const FROM_VERSION_1: Record<string, ((old: never, userId: string) => unknown) |
         ...{ signedCopy: null, yours: null, other: null },
     }),
     "GET /loans/:id/milestones": each(milestone),
-    "GET /loans/:id/conditions": each(adding({ verdict: "", who: null })),
+    "GET /loans/:id/conditions": each(adding({ verdict: "", who: null, whoName: null })),
     "GET /loans/:id/documents": each(document),
     "GET /documents/:id": document,
     "GET /loans/:id/letters": each(letter),

@@ -2,7 +2,7 @@ import type { Condition, ConditionFields } from "@mortgage/core/api/conditions";
 import { request } from "@/data/api/client";
 import { createOnce } from "@/data/api/createOnce";
 
-const FIELDS = ["title", "detail", "note", "personal", "dueDate"] as const;
+const FIELDS = ["title", "detail", "note", "personal", "who", "dueDate"] as const;
 
 /**
  * Sends only what was changed, but words and who reads them go together: what was typed as hidden

@@ -2,26 +2,34 @@ import type { Contact, User } from "@mortgage/core/api/accounts";
 import type { Thread } from "@mortgage/core/api/messages";
 import { accountMay } from "@mortgage/core/loan/rights";
 import { firstName } from "@/utils/names";
+import { borrowerNames } from "@/features/coBorrower/wording";
 
 export function othersIn(thread: Thread | undefined, user: User): Contact[] {
     return thread?.readers.filter(({ id }) => id !== user.id).reverse() ?? [];
 }
 
+function inWords(names: string[]): string {
+    return [names.slice(0, -1).join(", "), names.at(-1)].filter(Boolean).join(" and ");
+}
+
 /** A borrower's thread is named for whom it reaches, and anyone else's for its borrower. */
 export function threadTitle(thread: Thread, user: User): string {
-    if (!accountMay(user, "apply")) return thread.borrowerName;
+    if (!accountMay(user, "apply")) return borrowerNames(thread);
     const names = othersIn(thread, user).map(({ name }) => name);
-    return (names.length > 1 ? names.map(firstName) : names).join(" and ") || "Your loan";
+    return inWords(names.length > 1 ? names.map(firstName) : names) || "Your loan";
 }
 
 export function agentAmong(readers: Contact[]): Contact | undefined {
     return readers.find((reader) => accountMay(reader, "refer"));
 }
 
-export function whoReads(readers: Contact[]): string {
-    const [first, second] = readers.map(({ name }) => firstName(name));
-    if (second) return `${first} and ${second} will see this`;
-    return first ? `Only ${first} will see this` : "Nobody else is on this loan";
+/** `toJoin` is a co-borrower who has not signed in yet. */
+export function whoReads(readers: Contact[], toJoin: string | null): string {
+    const names = readers.map(({ name }) => firstName(name));
+    if (names.length === 0) return "Nobody else is on this loan";
+    const now = `${inWords(names)} will see this`;
+    if (toJoin) return `${now}, and ${firstName(toJoin)} on joining`;
+    return names.length > 1 ? now : `Only ${now}`;
 }
 
 export function whyPrivate(agentName: string): string {

@@ -3,6 +3,7 @@ import type { Area, ScreenEntry } from "../routes/screenEntry";
 import { accountArea } from "../routes/account";
 import { applicationArea } from "../routes/application";
 import { contractArea } from "../routes/contract";
+import { coBorrowerArea } from "../routes/coBorrower";
 import { documentsArea } from "../routes/documents";
 import { lettersArea } from "../routes/letters";
 import { listingsArea } from "../routes/listings";
@@ -18,6 +19,7 @@ const AREAS: Area<Screens> = {
     ...loanArea,
     ...documentsArea,
     ...applicationArea,
+    ...coBorrowerArea,
     ...lettersArea,
     ...contractArea,
     ...toolsArea,

@@ -7,6 +7,7 @@ export type SampleKind = (typeof SAMPLE_KINDS)[number];
 export interface SampleOptions {
     name?: string;
     email?: string;
+    coBorrowerEmail?: string;
     price?: number;
     downPayment?: number;
     program?: Program;
@@ -255,5 +256,7 @@ export function sampleApplication(
         application.property.vaUse ??= "first";
         application.people.borrower.military = "veteran";
     }
+    const { coBorrower } = application.people;
+    if (coBorrower && options.coBorrowerEmail) coBorrower.email = options.coBorrowerEmail;
     return application;
 }

@@ -82,7 +82,7 @@ async function outlookOf(ctx: Ctx, loanId: string): Promise<InvitationOutlook> {
     const hasDraft = own?.status === "draft";
     const agent = await activeUser(ctx.db, holderOf(loan, "agent"));
     return {
-        ...{ loanId, fromName, hasDraft },
+        ...{ loanId, fromName, hasDraft, finished: isFinal(loan.status) },
         obstacle: mayBorrow ? (own && !hasDraft ? HAS_A_LOAN : null) : NOT_A_BORROWER,
         agent:
             agent && (await takesConsent(ctx, loan))

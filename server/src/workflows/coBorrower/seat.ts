@@ -30,7 +30,7 @@ export async function unseat(tx: Tx, loan: LoanRecord, { discarded = false } = {
     if (!leaver.shares) await setSharing(tx, loan, holderOf(loan, "borrower"), false);
     await setMember(tx, loan, "coBorrower", null);
     if (leaver.userId === tx.actorId) return;
-    await tell(tx, [leaver.userId], "takenOffLoan", { discarded });
+    await tell(tx, [leaver.userId], "takenOffLoan", { discarded }, leaver.userId);
 }
 
 /** Takes the co-borrower off a draft, with their own part of its answers. */

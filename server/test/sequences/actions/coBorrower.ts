@@ -66,8 +66,10 @@ export default {
         const loan = walk.pickLoan((each) => isDraft(each) && !each.signed && !each.isJoint);
         const { email } = pickOther(walk, loan).caller.user;
         const shareWithAgent = loan.agent !== undefined;
-        const application = sampleApplication("selfEmployedCouple", { shareWithAgent });
-        application.people.coBorrower!.email = email;
+        const application = sampleApplication("selfEmployedCouple", {
+            shareWithAgent,
+            coBorrowerEmail: email,
+        });
         for (const step of STEPS) {
             const body = { payload: application[STEP_KEYS[step]], complete: true };
             await walk.send(loan.borrower, SAVE, { loan, params: { step: `${step}` }, body });

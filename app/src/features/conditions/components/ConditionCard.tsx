@@ -8,6 +8,7 @@ import { ListCard } from "@/components/ListCard";
 import { useArriving } from "@/features/documents/hooks/useArriving";
 import { uploads } from "@/features/documents/storage/uploads";
 import { navigate } from "@/navigation/navigate";
+import { firstName } from "@/utils/names";
 import { CONDITION_LOOKS, dueMark } from "../wording";
 
 function useUnsentMark({ id: conditionId, loanId }: Condition): Mark | null {
@@ -22,6 +23,12 @@ function useUnsentMark({ id: conditionId, loanId }: Condition): Mark | null {
 function detailOf({ status, detail, waiting }: Condition): string {
     if (status === "submitted") return `Submitted, ${countOf(waiting, "file")}`;
     return waitsForBorrower(status) ? detail : "";
+}
+
+/** A generated title says whose it is already. */
+function ownerMarks({ title, whoName }: Condition): Mark[] {
+    const name = whoName && firstName(whoName);
+    return name && !title.includes(`: ${name}`) ? [{ label: `For ${name}`, tone: "accent" }] : [];
 }
 
 interface ConditionCardProps {
@@ -48,7 +55,7 @@ export function ConditionCard({ condition, onPress }: ConditionCardProps): React
             icon={icon}
             tone={tone}
             title={title}
-            marks={marks}
+            marks={[...ownerMarks(condition), ...marks]}
             detail={unmarked || status === "submitted" ? detailOf(condition) : undefined}
             excerpt={unmarked}
             onPress={onPress ?? (() => navigate("Upload", { loanId, conditionId: id }))}

@@ -3,8 +3,10 @@ import {
     conditionFields,
     type ConditionFields,
 } from "@mortgage/core/api/conditions";
+import type { Loan } from "@mortgage/core/api/loans";
 import { NEUTRAL_TITLE } from "@mortgage/core/conditions/rules";
 import { type TemplateName, TEMPLATES } from "@mortgage/core/conditions/templates";
+import { WHO } from "@mortgage/core/loan/application/steps";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import { type ReactElement, useState } from "react";
@@ -19,6 +21,7 @@ import { useLoanConditions } from "../hooks/useLoanConditions";
 import type { ScreenProps } from "@/navigation/params";
 import { FormScreen } from "@/features/shell/FormScreen";
 import { QueryScreen } from "@/features/shell/StackScreen";
+import { nameOf } from "@/features/coBorrower/wording";
 import { conditionAdder, editCondition } from "../saveCondition";
 import { ConditionGone } from "../components/ConditionGone";
 
@@ -38,18 +41,22 @@ function confirmDueDate(dueDate: ConditionFields["dueDate"]): Promise<boolean> |
     });
 }
 
-function Editor({ loanId, condition }: { loanId: string; condition?: Condition }): ReactElement {
+const BOTH = "both";
+
+function Editor({ loan, condition }: { loan: Loan; condition?: Condition }): ReactElement {
     const [template, setTemplate] = useState<TemplateName>();
     const [opened] = useState(condition);
-    const [add] = useState(() => conditionAdder(loanId));
+    const [add] = useState(() => conditionAdder(loan.id));
     const form = useTypedForm(conditionFields, {
         title: opened?.title ?? "",
         detail: opened?.detail ?? "",
         note: opened?.note ?? "",
         personal: opened?.personal ?? false,
+        who: opened?.who ?? null,
         dueDate: opened?.dueDate ?? null,
     });
     const personal = useWatch({ control: form.control, name: "personal" });
+    const who = useWatch({ control: form.control, name: "who" });
     const readers = personal ? "Hidden from the agent." : "The agent sees this.";
 
     function startFrom(name: TemplateName): void {
@@ -90,6 +97,23 @@ function Editor({ loanId, condition }: { loanId: string; condition?: Condition }
                 optional
                 multiline
             />
+            {loan.coBorrowerName && (
+                <FieldFrame label="Whose is it?">
+                    <Select
+                        label="Whose is it?"
+                        options={[
+                            { value: BOTH, label: "Both borrowers" },
+                            ...WHO.map((value) => ({ value, label: nameOf(loan, value) })),
+                        ]}
+                        value={who ?? BOTH}
+                        onChange={(chosen) =>
+                            form.setValue("who", WHO.find((each) => each === chosen) ?? null, {
+                                shouldDirty: true,
+                            })
+                        }
+                    />
+                </FieldFrame>
+            )}
             <SwitchField
                 form={form}
                 name="personal"
@@ -123,10 +147,10 @@ export default function ConditionEditorScreen({
     const query = useLoanConditions(loanId);
     return (
         <QueryScreen title="Condition" query={query}>
-            {({ conditions }) => {
+            {({ loan, conditions }) => {
                 const condition = conditions.find(({ id }) => id === conditionId);
                 if (conditionId && !condition) return <ConditionGone loanId={loanId} />;
-                return <Editor loanId={loanId} condition={condition} />;
+                return <Editor loan={loan} condition={condition} />;
             }}
         </QueryScreen>
     );

@@ -6,6 +6,7 @@ import Gauge from "lucide-react-native/icons/gauge";
 import History from "lucide-react-native/icons/history";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Undo2 from "lucide-react-native/icons/undo-2";
+import UserPlus from "lucide-react-native/icons/user-plus";
 import Users from "lucide-react-native/icons/users";
 import type { ReactElement, ReactNode } from "react";
 import { confirm } from "@/components/confirm";
@@ -13,6 +14,8 @@ import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { toast, toastError } from "@/components/toast";
 import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
+import { useUser } from "@/data/session/session";
+import { consentNeeded } from "@/features/coBorrower/wording";
 import { LinkRow } from "./LinkRow";
 
 function WithdrawalRow({ loan, officerName, withdrawalAsked }: LoanHome): ReactElement {
@@ -71,7 +74,8 @@ interface BorrowerLinksProps {
 }
 
 export function BorrowerLinks({ home, children }: BorrowerLinksProps): ReactElement {
-    const { id: loanId, status, agentConsent } = home.loan;
+    const { id: loanId, status, agentConsent, coBorrowerId, coBorrowerName } = home.loan;
+    const user = useUser();
     const open = !isFinal(status);
     return (
         <MenuGroup>
@@ -90,11 +94,23 @@ export function BorrowerLinks({ home, children }: BorrowerLinksProps): ReactElem
             />
             <LinkRow icon={FolderOpen} label="Documents" to={["Documents", { loanId }]} />
             <LinkRow icon={History} label="History" to={["LoanHistory", { loanId }]} />
+            {coBorrowerName && coBorrowerId !== user.id && (
+                <LinkRow
+                    icon={UserPlus}
+                    label={coBorrowerName}
+                    detail={coBorrowerId ? "Your co-borrower" : "Has not signed in yet"}
+                    to={["CoBorrower", { loanId }]}
+                />
+            )}
             {open && (
                 <LinkRow
                     icon={Users}
                     label="Your agent"
-                    detail={agentConsent ? "Follows this loan" : "No agent sees this loan"}
+                    detail={
+                        agentConsent
+                            ? "Follows this loan"
+                            : (consentNeeded(home.loan, user.id) ?? "No agent sees this loan")
+                    }
                     to={["Sharing"]}
                 />
             )}

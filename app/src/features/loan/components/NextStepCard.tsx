@@ -16,6 +16,8 @@ import { navigate } from "@/navigation/navigate";
 import type { Destination } from "@/navigation/params";
 import { layout } from "@/styles/layout";
 import type { Tone } from "@/theme/tokens";
+import { useUser } from "@/data/session/session";
+import { borrowerNames, nameOf, whoIs } from "@/features/coBorrower/wording";
 
 interface NextStepCardProps {
     home: LoanHome;
@@ -47,12 +49,16 @@ function buttonOf(
 
 export function NextStepCard({ home, own }: NextStepCardProps): ReactElement | null {
     const step = nextStepOf(home);
+    const me = whoIs(home.loan, useUser().id);
     // The closing has a card of its own.
     if (step.action === "close") return null;
     const [icon, tone] = lookOf(home, step);
     const button = buttonOf({ home, own }, step);
+    const isMine = own && (step.who ?? me) === me;
     const holders = {
-        borrower: own ? "Your turn" : `With ${home.loan.borrowerName}`,
+        borrower: isMine
+            ? "Your turn"
+            : `With ${step.who ? nameOf(home.loan, step.who) : borrowerNames(home.loan)}`,
         officer: `With ${home.officerName}`,
     };
     return (
@@ -75,7 +81,7 @@ export function NextStepCard({ home, own }: NextStepCardProps): ReactElement | n
             </Row>
             {button && (
                 <Button
-                    kind={own ? "primary" : "tinted"}
+                    kind={isMine ? "primary" : "tinted"}
                     size="small"
                     label={button[0]}
                     onPress={() => navigate(...button[1])}

@@ -16,6 +16,7 @@ import { RoadToClosing } from "@/features/closing/components/RoadToClosing";
 import { ContractRow } from "@/features/contract/components/ContractRow";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { TermsCard } from "@/features/terms/components/TermsCard";
+import { borrowerNames } from "@/features/coBorrower/wording";
 import { BorrowerLinks } from "../components/BorrowerLinks";
 import { LinkRow } from "../components/LinkRow";
 import { LoanStanding } from "../components/LoanStanding";
@@ -30,7 +31,7 @@ function AgentLinks({ home: { loan, officerName } }: { home: LoanHome }): ReactE
                 <LinkRow
                     icon={MessageCircle}
                     label="Messages"
-                    detail={`With ${loan.borrowerName} and ${officerName}`}
+                    detail={`With ${borrowerNames(loan)} and ${officerName}`}
                     to={["Thread", { loanId }]}
                 />
                 <LinkRow icon={FolderOpen} label="Documents" to={["Documents", { loanId }]} />
@@ -75,7 +76,7 @@ export default function LoanHomeScreen({ loanId }: ScreenProps<"LoanHome">): Rea
                     </StackScreen>
                 ) : (
                     <StackScreen
-                        title={own ? "Your loan" : home.loan.borrowerName}
+                        title={own ? "Your loan" : borrowerNames(home.loan)}
                         onRefresh={query.refetch}
                         footer={!isFinal(home.loan.status) && <Actions loanId={loanId} />}
                     >

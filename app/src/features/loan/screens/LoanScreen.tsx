@@ -15,6 +15,7 @@ import { ContractRow } from "@/features/contract/components/ContractRow";
 import { LatestNews } from "@/features/news/components/LatestNews";
 import { TabScreen, useGreeting } from "@/features/shell/TabScreen";
 import { TermsCard } from "@/features/terms/components/TermsCard";
+import { Invitations } from "@/features/coBorrower/Invitations";
 import { BorrowerLinks } from "../components/BorrowerLinks";
 import { LoanStanding } from "../components/LoanStanding";
 import { Draft, NoLoan } from "../components/StartCards";
@@ -69,7 +70,12 @@ function NotSubmitted({
     const draftId = loan?.status === "draft" ? loan.id : null;
     if (progress || draftId)
         return <Draft loanId={draftId ?? progress?.loanId ?? null} progress={progress} />;
-    if (query.data) return <NoLoan />;
+    if (query.data)
+        return query.data.invitations.length > 0 ? (
+            <StartButton label="Start my own application" />
+        ) : (
+            <NoLoan />
+        );
     return (
         <>
             <QueryState query={query} />
@@ -81,11 +87,12 @@ function NotSubmitted({
 export default function LoanScreen(): ReactElement {
     const query = useApiQuery("GET /home");
     const progress = useDraftProgress();
-    const { latest, earlierLoans = 0, news } = query.data ?? {};
+    const { latest, earlierLoans = 0, invitations = [], news } = query.data ?? {};
     const shown = shownLoan(latest, progress);
     const past = earlierLoans + (latest && !shown && isFinal(latest.loan.status) ? 1 : 0);
     return (
         <TabScreen eyebrow={useGreeting()} title="Your loan" onRefresh={query.refetch}>
+            <Invitations invitations={invitations} leads={!latest && !progress} />
             {shown ? (
                 <Submitted home={shown} />
             ) : (

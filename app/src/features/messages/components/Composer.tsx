@@ -76,7 +76,7 @@ export function Composer({ loanId, initial, thread }: ComposerProps): ReactEleme
         <Stack gap="sm" style={styles.composer}>
             <Row wrap gap="sm" style={styles.audience}>
                 <Txt variant="caption" tone="secondary" aria-live="polite" style={styles.readers}>
-                    {thread ? whoReads(readers) : unknownReaders}
+                    {thread ? whoReads(readers, thread.toJoin) : unknownReaders}
                 </Txt>
                 {(agent || hiddenFromAgent) && (
                     <Chip

@@ -17,15 +17,23 @@ export const ROLE_TITLES: Record<Role, string> = {
     officer: "Loan officer",
 };
 
-export function ContactCard({ contact }: { contact: Contact }): ReactElement {
-    const { name, role, email, phone, nmls } = contact;
+interface ContactCardProps {
+    contact: Omit<Contact, "id">;
+    title?: string;
+}
+
+export function ContactCard({
+    contact,
+    title = ROLE_TITLES[contact.role],
+}: ContactCardProps): ReactElement {
+    const { name, email, phone, nmls } = contact;
     const address = encodeURIComponent(email).replace("%40", "@");
     return (
         <ListCard
-            aria-label={`${ROLE_TITLES[role]} ${name}`}
+            aria-label={`${title} ${name}`}
             leading={<Avatar name={name} />}
             title={name}
-            detail={nmls ? `${ROLE_TITLES[role]} · NMLS\u00a0${nmls}` : ROLE_TITLES[role]}
+            detail={nmls ? `${title} · NMLS\u00a0${nmls}` : title}
             trailing={
                 <Row style={styles.ways}>
                     {phone ? (

@@ -26,7 +26,7 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
                 accountMay(user, "apply") ? (
                     <IconCircle icon={MessageCircle} />
                 ) : (
-                    <Avatar name={title} />
+                    <Avatar name={thread.borrowerName} />
                 )
             }
             title={isFinal(status) ? `${title} · ${STATUS_NAMES[status]}` : title}

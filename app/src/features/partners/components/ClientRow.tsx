@@ -7,6 +7,7 @@ import { Avatar } from "@/components/Avatar";
 import { FeedRow } from "@/components/FeedRow";
 import { Money } from "@/components/Money";
 import { navigate } from "@/navigation/navigate";
+import { borrowerNames } from "@/features/coBorrower/wording";
 
 function standingOf(loan: NonNullable<Client["loan"]>): string {
     const { status, currentMilestone, openConditions, requestedLetters } = loan;
@@ -19,7 +20,10 @@ function standingOf(loan: NonNullable<Client["loan"]>): string {
 }
 
 export function ClientRow({ name, loan }: Client): ReactElement {
-    const person = { leading: <Avatar name={name} />, title: name };
+    const person = {
+        leading: <Avatar name={name} />,
+        title: loan?.coBorrowerName ? borrowerNames(loan) : name,
+    };
     if (!loan) return <FeedRow {...person} detail="Hasn't applied or shared their loan yet" />;
     return (
         <FeedRow

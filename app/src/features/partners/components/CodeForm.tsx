@@ -10,6 +10,7 @@ import { request } from "@/data/api/client";
 import { useAction } from "@/data/api/mutations";
 import { type Acceptance, acceptInvite, askAboutOfficer } from "../acceptInvite";
 import { useUser } from "@/data/session/session";
+import { navigate } from "@/navigation/navigate";
 import { isMeantFor, wordingOf } from "../inviteWording";
 
 const schema = z.object({ code: inviteCode });
@@ -27,6 +28,7 @@ export function CodeForm({ action, hint }: { action: string; hint: string }): Re
         const invite = await request("GET /me/invites/:code", { params: { code } });
         // The server refuses it in its own words.
         if (invite.joined) return { code, invite };
+        if (invite.loanId) return navigate("Join", { loanId: invite.loanId });
         if (invite.kind === "app") {
             return refuse({ message: "That code only shares the app. It links you to nobody." });
         }

@@ -12,6 +12,7 @@ import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
 import { goHome } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
+import JoinScreen from "@/features/coBorrower/JoinScreen";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { isMeantFor, wordingOf } from "../inviteWording";
 
@@ -75,6 +76,7 @@ export default function InviteScreen({ code }: ScreenProps<"Invite">): ReactElem
     useEffect(() => {
         if (joined) goHome();
     }, [joined]);
+    if (invite?.loanId && !joined) return <JoinScreen loanId={invite.loanId} />;
     return (
         <StackScreen title="Invite">
             {error?.code.startsWith("invite_") ? (

@@ -19,16 +19,21 @@ import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { ContactCard } from "@/features/messages/components/ContactCard";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+import { useUser } from "@/data/session/session";
+import { consentNeeded, whoIs } from "@/features/coBorrower/wording";
 import { CodeForm } from "../components/CodeForm";
 
 function ConsentSwitch({ loan, agent }: { loan: Loan; agent: Contact }): ReactElement {
+    const { id: userId } = useUser();
     const setting = useApiMutation("PUT /loans/:id/consent", {
         onError: toastError,
-        onSuccess: ({ agentConsent }) =>
+        onSuccess: (saved, { body }) =>
             toast(
-                agentConsent
+                saved.agentConsent
                     ? `Shared with ${agent.name}`
-                    : `${agent.name} no longer sees this loan`,
+                    : body.consent
+                      ? `${agent.name} sees it once you both agree`
+                      : `${agent.name} no longer sees this loan`,
             ),
     });
     const past = `${STATUS_NAMES[loan.status]}, started ${formatDay(dayOf(loan.createdAt))}`;
@@ -38,11 +43,14 @@ function ConsentSwitch({ loan, agent }: { loan: Loan; agent: Contact }): ReactEl
             detail={
                 isFinal(loan.status)
                     ? past
-                    : "Turning this off also takes them out of the messages."
+                    : (consentNeeded(loan, userId) ??
+                      "Turning this off also takes them out of the messages.")
             }
-            value={loan.agentConsent}
+            value={!loan.consentMissing.includes(whoIs(loan, userId))}
             disabled={!setting.online}
-            onChange={(consent) => setting.run({ params: { id: loan.id }, body: { consent } })}
+            onChange={(consent) =>
+                setting.run({ params: { id: loan.id }, body: { consent, agentId: agent.id } })
+            }
         />
     );
 }
@@ -103,6 +111,10 @@ function RemoveAgent({ agent }: { agent: Contact }): ReactElement {
 export default function SharingScreen(): ReactElement {
     const team = useApiQuery("GET /me/team");
     const loans = useApiQuery("GET /loans");
+    const { id: userId } = useUser();
+    const joined = loans.data?.items.find(
+        ({ coBorrowerId, status }) => coBorrowerId === userId && !isFinal(status),
+    );
     return (
         <QueryScreen title="Your agent" query={team}>
             {({ agent }) => (
@@ -113,13 +125,23 @@ export default function SharingScreen(): ReactElement {
                             {({ items }) => <Consents loans={items} agent={agent} />}
                         </QueryView>
                     )}
-                    <Section
-                        title={agent ? "Change agent" : "Add your agent"}
-                        detail="A new agent sees nothing until you agree to share your loan."
-                    >
-                        <CodeForm action="Use code" hint="Ask your real-estate agent for one." />
-                    </Section>
-                    {agent && <RemoveAgent agent={agent} />}
+                    {joined ? (
+                        <Txt variant="detail" tone="secondary">
+                            {joined.borrowerName} chooses the agent for your loan. An agent sees it
+                            only while you both agree.
+                        </Txt>
+                    ) : (
+                        <Section
+                            title={agent ? "Change agent" : "Add your agent"}
+                            detail="A new agent sees nothing until you agree to share your loan."
+                        >
+                            <CodeForm
+                                action="Use code"
+                                hint="Ask your real-estate agent for one."
+                            />
+                        </Section>
+                    )}
+                    {agent && !joined && <RemoveAgent agent={agent} />}
                 </StackScreen>
             )}
         </QueryScreen>

@@ -1,14 +1,28 @@
 import type { LoanOverview } from "@mortgage/core/api/pipeline";
+import UserPlus from "lucide-react-native/icons/user-plus";
 import type { ReactElement } from "react";
-import { MenuGroup } from "@/components/MenuGroup";
+import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
 import { ContactCard } from "@/features/messages/components/ContactCard";
+import { navigate } from "@/navigation/navigate";
+import { firstName } from "@/utils/names";
 
-export function People({ borrower, agent }: LoanOverview): ReactElement {
+export function People({ loan, borrower, coBorrower, agent }: LoanOverview): ReactElement {
     return (
         <Section quiet title="People">
             <MenuGroup>
                 <ContactCard contact={borrower} />
+                {coBorrower && <ContactCard contact={coBorrower} title="Co-borrower" />}
+                {coBorrower && (
+                    <MenuRow
+                        icon={UserPlus}
+                        label={`${firstName(coBorrower.name)} has ${loan.coBorrowerId ? "signed in" : "not signed in"}`}
+                        detail={
+                            loan.coBorrowerId ? "Their place on the loan" : "Invite or remove them"
+                        }
+                        onPress={() => navigate("CoBorrower", { loanId: loan.id })}
+                    />
+                )}
                 {agent && <ContactCard contact={agent} />}
             </MenuGroup>
         </Section>

@@ -11,6 +11,7 @@ import { Txt } from "@/components/Txt";
 import { navigate } from "@/navigation/navigate";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
+import { borrowerNames } from "@/features/coBorrower/wording";
 import { notesOf, SHORT_PROGRAM_NAMES, standingOf } from "../wording";
 
 /** Unlike a ListCard's, its second line runs on under the amount: it has more to say. */
@@ -26,7 +27,7 @@ export const PipelineRow = memo(function PipelineRow({
                 <View style={layout.grow}>
                     <View style={styles.top}>
                         <Txt variant="label" style={styles.name}>
-                            {loan.borrowerName}
+                            {borrowerNames(loan)}
                         </Txt>
                         <Txt variant="caption" tone="secondary">
                             {SHORT_PROGRAM_NAMES[loan.program]}

@@ -21,6 +21,7 @@ import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
 import { Txt } from "@/components/Txt";
 import { useApiQuery } from "@/data/api/queries";
+import { borrowerNames } from "@/features/coBorrower/wording";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { LinkRow } from "@/features/loan/components/LinkRow";
@@ -150,7 +151,7 @@ function LoanDetail({
     const open = !isFinal(loan.status);
     return (
         <StackScreen
-            title={loan.borrowerName}
+            title={borrowerNames(loan)}
             subtitle={overview.address ?? "Still looking for a home"}
             action={
                 <IconButton

@@ -1,8 +1,10 @@
 import { accountRoutes } from "@mortgage/core/api/accounts";
 import { personName } from "@mortgage/core/api/fields";
+import type { InviteKind } from "@mortgage/core/loan/invites";
 import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business";
 import House from "lucide-react-native/icons/house";
 import { type ReactElement, useEffect } from "react";
+import { useWatch } from "react-hook-form";
 import { z } from "zod";
 import { Button } from "@/components/Button";
 import { FormError, RadioField, TextField, useTypedForm } from "@/components/form";
@@ -33,6 +35,12 @@ const ROLES = [
 
 const CODE_EXPIRED = "Your sign-in code has expired. Go back and ask for a new one.";
 
+/** Nothing for a code that does not work, which signing up then refuses in the server's words. */
+async function kindOf(code: string, known?: { kind: InviteKind }): Promise<InviteKind | undefined> {
+    return (known ?? (await request("GET /invites/:code", { params: { code } }).catch(() => null)))
+        ?.kind;
+}
+
 interface ProfileStepProps {
     email: string;
     code: string;
@@ -42,16 +50,25 @@ interface ProfileStepProps {
 
 export function ProfileStep({ email, code, linkedCode, onBack }: ProfileStepProps): ReactElement {
     const form = useTypedForm(schema, { name: "", inviteCode: linkedCode ?? "" });
-    const invitedAs = useInvitePreview(linkedCode).data?.role;
+    const typedCode = inviteCode.safeParse(
+        useWatch({ control: form.control, name: "inviteCode" }),
+    ).data;
+    const invite = useInvitePreview(typedCode).data;
+    const invitedAs = invite?.role;
+    const isCoBorrower = invite?.kind === "coBorrower";
     useEffect(() => {
-        if (invitedAs && !form.getValues("role")) form.setValue("role", invitedAs);
-    }, [form, invitedAs]);
+        if (invitedAs && (isCoBorrower || !form.getValues("role")))
+            form.setValue("role", invitedAs);
+    }, [form, invitedAs, isCoBorrower]);
     const create = useAction(
         async (profile: z.output<typeof schema>, idempotencyKey) => {
-            const body = { ...profile, email, code, inviteCode: profile.inviteCode || undefined };
+            const given = profile.inviteCode || undefined;
+            // A co-borrower is told what joining shares, and asked, on the invite's own screen.
+            const isAsked = given && (await kindOf(given, invite)) === "coBorrower";
+            const body = { ...profile, email, code, inviteCode: isAsked ? undefined : given };
             const session = await request("POST /auth/verify", { body, idempotencyKey });
-            // The invite has been taken or turned down here, so its screen must not open next.
-            if (linkedCode) forgetOpenedLink();
+            // Any other has been taken or turned down here, so its screen must not open next.
+            if (linkedCode && !isAsked) forgetOpenedLink();
             await signIn(session);
         },
         {
@@ -89,7 +106,7 @@ export function ProfileStep({ email, code, linkedCode, onBack }: ProfileStepProp
             }
         >
             {linkedCode ? <InviteNote code={linkedCode} /> : null}
-            <RadioField form={form} name="role" label="I am a" options={ROLES} />
+            {!isCoBorrower && <RadioField form={form} name="role" label="I am a" options={ROLES} />}
             <TextField
                 form={form}
                 name="name"
@@ -101,7 +118,7 @@ export function ProfileStep({ email, code, linkedCode, onBack }: ProfileStepProp
                 form={form}
                 name="inviteCode"
                 label="Invite code"
-                hint="From your agent or loan officer, if they sent you one."
+                hint="If your agent, loan officer or co-borrower sent you one."
                 optional
                 autoCapitalize="characters"
                 autoCorrect={false}

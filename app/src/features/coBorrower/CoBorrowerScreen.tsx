@@ -1,0 +1,108 @@
+import type { CoBorrower } from "@mortgage/core/api/coBorrower";
+import type { Loan } from "@mortgage/core/api/loans";
+import { isFinal } from "@mortgage/core/loan/status";
+import UserMinus from "lucide-react-native/icons/user-minus";
+import UserX from "lucide-react-native/icons/user-x";
+import type { ReactElement } from "react";
+import { confirm } from "@/components/confirm";
+import { MenuGroup, MenuRow } from "@/components/MenuGroup";
+import { toast, toastError } from "@/components/toast";
+import { Txt } from "@/components/Txt";
+import { useApiMutation } from "@/data/api/mutations";
+import { useApiQuery } from "@/data/api/queries";
+import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+import { goBack } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/params";
+import { InviteCard } from "./InviteCard";
+
+function OfficerActions({ loan, person }: { loan: Loan; person: CoBorrower }): ReactElement {
+    const params = { id: loan.id };
+    const removing = useApiMutation("DELETE /loans/:id/co-borrower", {
+        onError: toastError,
+        onSuccess(_, { query }) {
+            toast(query?.only ? "Account taken off" : "Co-borrower removed");
+            if (!query?.only) goBack();
+        },
+    });
+    async function takeOff(): Promise<void> {
+        const sure = await confirm({
+            title: "Take this account off the loan?",
+            message: `${person.email} loses the loan at once, and what it received in the app no longer counts. ${person.name} stays on the application, and can be invited again.`,
+            action: "Take it off",
+            danger: true,
+            icon: UserX,
+        });
+        if (sure) await removing.run({ params, query: { only: "account" } });
+    }
+    async function remove(): Promise<void> {
+        const sure = await confirm({
+            title: `Remove ${person.name} from the loan?`,
+            message:
+                "They lose it at once. The application is amended and the signed original kept. Their income stops counting, and instant letters pause. Amend any accounts and debts that are theirs alone.",
+            action: "Remove",
+            danger: true,
+            icon: UserMinus,
+        });
+        if (sure) await removing.run({ params });
+    }
+    return (
+        <MenuGroup>
+            {person.state === "joined" && (
+                <MenuRow
+                    icon={UserX}
+                    tone="neutral"
+                    label="The wrong person joined"
+                    detail="Take the account off, and keep the application"
+                    onPress={takeOff}
+                />
+            )}
+            {!isFinal(loan.status) && (
+                <MenuRow icon={UserMinus} tone="bad" label="Remove co-borrower" onPress={remove} />
+            )}
+        </MenuGroup>
+    );
+}
+
+function Standing({ loan, person }: { loan: Loan; person: CoBorrower }): ReactElement {
+    if (!person.name) return <Txt tone="secondary">This loan has no co-borrower.</Txt>;
+    const joined = person.state === "joined";
+    const manages = loan.rights.includes("manage");
+    return (
+        <>
+            <Txt tone="secondary">
+                {joined
+                    ? "Both borrowers see the application, its documents and its messages. Each signs for themselves."
+                    : `${person.name} has not signed in, so gets disclosures on paper. With a sign-in they follow the loan on their own phone.`}
+            </Txt>
+            <InviteCard loanId={loan.id} />
+            {manages && (joined || !isFinal(loan.status)) && (
+                <OfficerActions loan={loan} person={person} />
+            )}
+            {!manages && joined && loan.status !== "draft" && (
+                <Txt variant="detail" tone="secondary">
+                    If the wrong person has joined, or one of you should come off the loan, tell
+                    your loan officer.
+                </Txt>
+            )}
+        </>
+    );
+}
+
+export default function CoBorrowerScreen({ loanId }: ScreenProps<"CoBorrower">): ReactElement {
+    const params = { id: loanId };
+    const loan = useApiQuery("GET /loans/:id", { params });
+    const person = useApiQuery("GET /loans/:id/co-borrower", { params });
+    return (
+        <QueryScreen title="Co-borrower" query={loan}>
+            {(shown) => (
+                <QueryScreen title="Co-borrower" query={person}>
+                    {(named) => (
+                        <StackScreen title="Co-borrower">
+                            <Standing loan={shown} person={named} />
+                        </StackScreen>
+                    )}
+                </QueryScreen>
+            )}
+        </QueryScreen>
+    );
+}

@@ -1,0 +1,11 @@
+import type { CoBorrowerScreens } from "../params";
+import type { Area } from "./screenEntry";
+
+export const coBorrowerArea: Area<CoBorrowerScreens> = {
+    CoBorrower: {
+        path: "loans/:loanId/co-borrower",
+        roles: ["borrower", "officer"],
+        load: () => import("@/features/coBorrower/CoBorrowerScreen"),
+    },
+    Join: { path: "join/:loanId", load: () => import("@/features/coBorrower/JoinScreen") },
+};
