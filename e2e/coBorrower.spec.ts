@@ -29,7 +29,7 @@ test("A co-borrower signs up by the invite, follows the loan, and loses it when 
     await field(second, "Full name").fill("Noor Haddad");
     await expect(second.getByRole("radio")).toHaveCount(0);
     await button(second, "Create account").click();
-    await expect(second.getByText("Join Maya Okafor's loan")).toBeVisible();
+    await expect(button(second, "Join the loan")).toBeVisible();
     await second.goto("/app/");
     await expect(button(second, "See the invitation")).toBeVisible();
     await checkScreen(second, "Loan-invited");

@@ -12,7 +12,12 @@ import { isFinal, type LoanStatus } from "./status";
 export interface Standing {
     loan: Tallies & { estimateSentAt: string | null };
     /** The most pressing of those that wait for the borrower, in words that the reader may see. */
-    condition: { title: string; rejectReason: string | null; dueDate: Day | null; who?: Who | null } | null;
+    condition: {
+        title: string;
+        rejectReason: string | null;
+        dueDate: Day | null;
+        who?: Who | null;
+    } | null;
     /** A document from the lender that waits for the reader, and what it waits for. */
     disclosure: { name: string } | null;
     signingStep?: SigningStep | null;
