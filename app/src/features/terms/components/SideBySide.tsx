@@ -1,14 +1,16 @@
 import { formatToTheCent } from "@mortgage/core/finance/money/format";
 import { changesBetween, type LineChange } from "@mortgage/core/finance/terms/disclosed";
 import type { Figures } from "@mortgage/core/finance/terms/schema";
-import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
+import { PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs/programs";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Card } from "@/components/Card";
 import { Chips } from "@/components/Chips";
+import { MenuGroup } from "@/components/MenuGroup";
 import { Txt } from "@/components/Txt";
 import { useLargeText } from "@/device/accessibility/largeText";
+import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
 
 export interface Side {
@@ -24,9 +26,14 @@ interface PairProps {
     strong?: boolean;
 }
 
-/** In large text the two figures go one under the other, each with its name. */
+/** With no room for three columns, the two figures go under the label, each with its name. */
+function useIsStacked(): boolean {
+    const isNarrow = useWindowDimensions().width < 360;
+    return useLargeText() || isNarrow;
+}
+
 function Pair({ label, names, values, note, strong }: PairProps): ReactElement {
-    const isStacked = useLargeText();
+    const isStacked = useIsStacked();
     const named = values.map((value, side) => `${names[side]}: ${value}`);
     const isChanged = values[0] !== values[1];
     return (
@@ -35,13 +42,15 @@ function Pair({ label, names, values, note, strong }: PairProps): ReactElement {
             role="group"
             aria-label={[label, ...named, note].filter(Boolean).join(". ")}
         >
-            <Txt variant={strong ? "section" : "label"}>{label}</Txt>
             <View style={!isStacked && styles.columns}>
+                <Txt variant={strong ? "label" : "detail"} style={!isStacked && layout.grow}>
+                    {label}
+                </Txt>
                 {values.map((value, side) => (
                     <Txt
                         tabular
                         key={side}
-                        variant={side === 1 && isChanged ? "strong" : "body"}
+                        variant={side === 1 && isChanged ? "label" : "detail"}
                         tone={side === 1 && isChanged ? undefined : "secondary"}
                         style={!isStacked && styles.column}
                     >
@@ -71,7 +80,7 @@ function pairOf({ label, before, after, change }: LineChange): Omit<PairProps, "
 }
 
 const OF_THE_LOAN: Record<string, (figures: Figures) => string> = {
-    Program: ({ program }) => PROGRAM_NAMES[program],
+    Program: ({ program }) => PROGRAM_SHORT_NAMES[program],
     "Loan amount": ({ loanAmount }) => formatToTheCent(loanAmount),
     Rate: ({ rate }) => formatPercent(rate),
     APR: ({ apr }) => (apr === null ? "None" : formatPercent(apr)),
@@ -83,7 +92,7 @@ const VIEWS = [
 ];
 
 function Heads({ names }: Pick<PairProps, "names">): ReactElement | null {
-    if (useLargeText()) return null;
+    if (useIsStacked()) return null;
     return (
         <View aria-hidden style={styles.columns}>
             {names.map((name) => (
@@ -114,20 +123,27 @@ export function SideBySide({ before, after }: { before: Side; after: Side }): Re
     return (
         <>
             <Chips label="Lines to show" options={VIEWS} value={view} onChange={setView} />
-            {cards.map((pairs, card) => (
-                <Card key={card}>
-                    <Heads names={names} />
-                    {pairs.map((pair, index) => (
-                        <Pair key={index} names={names} {...pair} />
-                    ))}
-                </Card>
-            ))}
+            <MenuGroup>
+                {cards.map((pairs, card) => (
+                    <Card key={card}>
+                        {(card === 0 || view === "all") && <Heads names={names} />}
+                        {pairs.map((pair, index) => (
+                            <Pair key={index} names={names} {...pair} />
+                        ))}
+                    </Card>
+                ))}
+            </MenuGroup>
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    columns: { flexDirection: "row", gap: SPACE.md },
-    column: { flex: 1, textAlign: "right" },
+    columns: {
+        flexDirection: "row",
+        justifyContent: "flex-end",
+        alignItems: "baseline",
+        gap: SPACE.sm,
+    },
+    column: { minWidth: 88, textAlign: "right" },
     note: { textAlign: "right" },
 });

@@ -14,6 +14,8 @@ import { DisclosureChecks } from "../components/DisclosureChecks";
 import { describeChange, SideBySide } from "../components/SideBySide";
 import { type LoanWithTerms, useTerms } from "../useTerms";
 
+const COLUMN_NAMES = { loan_estimate: "Estimate", closing_disclosure: "Disclosure" };
+
 function nameOf({ kind, sentOn }: Disclosed): string {
     return `${NOTICE_NAMES[kind]} of ${formatDay(sentOn)}`;
 }
@@ -50,8 +52,8 @@ function Changes({ loan, reply, sendingId }: LoanWithTerms & { sendingId?: strin
                 <DisclosureChecks reply={reply} sendingId={sendingId} />
             )}
             <SideBySide
-                before={{ name: NOTICE_NAMES[earlier.kind], figures: earlier.figures }}
-                after={{ name: later ? NOTICE_NAMES[later.kind] : "Today", figures }}
+                before={{ name: COLUMN_NAMES[earlier.kind], figures: earlier.figures }}
+                after={{ name: later ? COLUMN_NAMES[later.kind] : "Today", figures }}
             />
         </>
     );

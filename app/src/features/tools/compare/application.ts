@@ -112,7 +112,7 @@ export function valuesForApplication(
     };
 }
 
-/** Puts the loan's own terms first, and gives the other loans the same home and the same other costs. */
+/** Puts the loan's own terms first, and gives the other loans the same home, lender fees and other costs. */
 export function withOwnLoan(
     values: CompareValues & CalculatorDraft,
     { basis, recorded }: TermsReply,
@@ -126,7 +126,9 @@ export function withOwnLoan(
         ...{ ...option, name: "Your loan", recorded: true },
         ...(basis.purpose === "refinance" && { downPayment: undefined, loanAmount: basis.amount }),
     };
-    const others = (values.choices ?? []).filter((each) => each?.program !== basis.program);
+    const others = (values.choices ?? [])
+        .filter((each) => each?.program !== basis.program)
+        .map((each) => ({ ...each, lenderFees: option.lenderFees }));
     return {
         ...{ ...values, ...home },
         closingCosts: Math.max(sumOfLines(shared), 0),
