@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { ownCostsSchema } from "../finance/terms/schema";
 import { STEPS } from "../loan/application/steps";
 import { PROGRAMS } from "../loan/kinds";
 import { FINDING_CODES, VERDICTS } from "../loan/qualifying/findings";
@@ -59,7 +60,11 @@ export const qualifyingRoutes = {
     },
     "GET /loans/:id/verified": {
         summary: "Officer: the credit scores and figures that the lender has verified",
-        response: z.object({ verified: verifiedSchema, revision }),
+        response: z.object({
+            verified: verifiedSchema,
+            revision,
+            own: ownCostsSchema.optional().describe("From the loan's terms"),
+        }),
     },
     "PUT /loans/:id/verified": {
         summary: "Officer: replace the verified figures. Each stands in for the stated one.",

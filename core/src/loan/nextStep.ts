@@ -1,6 +1,7 @@
 import { describeDue, isVoluntary } from "../conditions/rules";
 import type { SigningStep } from "../documents/sent";
 import { countOf } from "../finance/money/format";
+import type { LockState } from "../finance/terms/lock";
 import type { Day } from "../time/days";
 import type { Who } from "./application/steps";
 import { formatDayAt } from "./closing";
@@ -24,6 +25,7 @@ export interface Standing {
     withdrawalAsked: boolean;
     closing?: { closingDate: Day | null; time: string | null } | null;
     contract?: { kind: ProposalKind; status: ContractStatus } | null;
+    terms?: { lockState: LockState } | null;
     milestones: { name: string; status: MilestoneStatus; isClosing: boolean }[];
 }
 
@@ -118,6 +120,10 @@ export function nextStepOf(standing: Standing): NextStep {
     if (standing.contract?.status === "waiting") {
         const [title, detail] = CONTRACT_STEPS[standing.contract.kind];
         return { holder: "officer", title, detail };
+    }
+    if (standing.terms?.lockState === "asked") {
+        const detail = "The rate floats until the loan officer confirms.";
+        return { holder: "officer", title: "Answer the request to lock", detail };
     }
     if (loan.waitingFiles > 0) {
         const detail = `${closingHold(loan) ?? `${countOf(loan.waitingFiles, "file")} sent in and waiting`}.`;

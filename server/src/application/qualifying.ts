@@ -28,13 +28,26 @@ export async function loadSetting(ctx: Services, draft: ApplicationDraft): Promi
     };
 }
 
-/** With all that the lender has verified, scores included. */
+export async function readOwnCosts(ctx: Services, loanId: string): Promise<Setting["own"]> {
+    const row = await ctx.db
+        .selectFrom("loanTerms")
+        .select("sealed")
+        .where("id", "=", loanId)
+        .executeTakeFirst();
+    return row && ctx.cipher.open<Pick<Setting, "own">>(row.sealed, loanId).own;
+}
+
+/** With the loan's terms and all that the lender has verified, scores included. */
 export async function loadLenderSetting(
     ctx: Services,
     loanId: string,
     draft: ApplicationDraft,
 ): Promise<Setting & { verified: Verified }> {
-    return { ...(await loadSetting(ctx, draft)), verified: await readVerified(ctx, loanId) };
+    return {
+        ...(await loadSetting(ctx, draft)),
+        verified: await readVerified(ctx, loanId),
+        own: await readOwnCosts(ctx, loanId),
+    };
 }
 
 export function qualifyingRoutes(api: Api): void {

@@ -1,7 +1,7 @@
 import { basisOf, type PricedFor } from "@mortgage/core/finance/terms/basis";
 import { figuresOf } from "@mortgage/core/finance/terms/figures";
 import type { Pricing } from "@mortgage/core/finance/terms/lock";
-import type { Basis, Figures, LoanTerms } from "@mortgage/core/finance/terms/schema";
+import type { Basis, Figures, LoanTerms, OwnCosts } from "@mortgage/core/finance/terms/schema";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { dealOf, type Setting } from "@mortgage/core/loan/qualifying/qualify";
 import type { Day } from "@mortgage/core/time/days";
@@ -20,6 +20,8 @@ export interface StoredTerms {
     locked?: { on: Day; version: number };
     request?: Pricing & { name: string; askedAt: string };
     declinedFor?: string;
+    /** A copy for qualifying, which is a floor below. Only `followTerms` writes it. */
+    own?: OwnCosts;
     /** As the loan ended. */
     final?: Figures;
 }

@@ -74,6 +74,18 @@ test("the figures follow the application and the closing date, and say what was 
     expect(await officer.call("PUT /loans/:id/terms", { params, body })).toEqual({ revision });
 });
 
+test("qualifying takes the loan's own rate and costs, and letter limits do not lapse for them", async () => {
+    const { officer, borrower, id, params, recorded } = await loanWithTerms();
+    await officer.call("PATCH /loans/:id", { params, body: { letterMaxPrice: 400_000 } });
+    await recordTerms(officer, id, { rate: 9.875, taxPerYear: 9000, mortgageInsuranceRate: 0.3 });
+    const { figures } = await recorded();
+    expect(await borrower.call("GET /loans/:id/qualification", { params })).toMatchObject({
+        estimate: { rate: 9.875, total: figures.payment },
+        fundsNeeded: figures.cashToClose,
+    });
+    expect((await officer.call("GET /loans/:id/letter-limits", { params })).lapsed).toBe(false);
+});
+
 test("a request names the rate that was seen, and can be taken back, declined or confirmed", async () => {
     const { officer, borrower, id, params, today, recorded, needs } = await loanWithTerms();
     const ask = (rate: number) =>
@@ -188,6 +200,9 @@ test("each disclosure keeps the figures that it went out with, and closing freez
     expect(disclosed.map(({ figures }) => figures?.rate)).toEqual([undefined, 6]);
     expect(disclosed[1].sendingId).toBe(revised.id);
 
+    const { today: sentOn } = await read();
+    const paper = { kind: "loan_estimate", by: "hand", sentOn } as const;
+    await officer.call("POST /loans/:id/disclosures", { params, body: paper });
     await server.advance(15 * DAY);
     await lockRate(officer, id, 10);
     await advanceLoan(officer, id, "closed");

@@ -1,4 +1,5 @@
 import { amendedSince } from "@mortgage/core/finance/terms/basis";
+import { ownCostsOf } from "@mortgage/core/finance/terms/figures";
 import { timelineOf } from "@mortgage/core/loan/clocks/timeline";
 import { ruleOf, type EventType } from "@mortgage/core/loan/events/table";
 import { isFinal } from "@mortgage/core/loan/status";
@@ -12,7 +13,7 @@ import { figuresOn, loadBasis, readTerms, writeTerms } from "../terms/store";
 
 /**
  * After any change to a loan with terms: freezes their figures for a disclosure that has gone out or
- * a loan that has ended, and keeps what Needs me and the timeline read of them.
+ * a loan that has ended, and keeps what Needs me, the timeline and qualifying read of them.
  */
 export async function followTerms(tx: Tx, loan: LoanRecord, type: EventType): Promise<void> {
     const stored = ruleOf(type).stale.includes("loan") && (await readTerms(tx, loan));
@@ -21,7 +22,10 @@ export async function followTerms(tx: Tx, loan: LoanRecord, type: EventType): Pr
     const { fundingDate, lockTooShort } = timelineOf(facts);
     const { basis } = await loadBasis(tx, loan, fundingDate);
     const figures = figuresOn(stored, basis);
-    if (isFinal(loan.status)) return writeTerms(tx, loan, { ...stored, final: figures });
+    const own = ownCostsOf(stored.terms, figures);
+    if (isFinal(loan.status)) return writeTerms(tx, loan, { ...stored, own, final: figures });
+    if (JSON.stringify(own) !== JSON.stringify(stored.own))
+        await writeTerms(tx, loan, { ...stored, own });
     await freezeDisclosed(tx, loan, figures);
 
     const endsOn = loan.lockEndsOn;

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { verifyingUndoesApproval } from "@mortgage/core/loan/qualifying/atLimits";
-import { loadLenderSetting } from "../application/qualifying";
+import { loadLenderSetting, readOwnCosts } from "../application/qualifying";
 import { loadApplication, readVerified, writeVerified } from "../application/store";
 import type { Api } from "../http/call";
 import { lapseLimits, loadLimits } from "../letters/limits";
@@ -19,7 +19,8 @@ export function verifyRoutes(api: Api): void {
         const loan = await openLoan(ctx, params.id, "manage");
         // First, so that a change in between makes the next save a conflict.
         const revision = await revisionOf(ctx, loan);
-        return { revision, verified: await readVerified(ctx, loan.id) };
+        const own = await readOwnCosts(ctx, loan.id);
+        return { revision, own, verified: await readVerified(ctx, loan.id) };
     });
 
     // Its reply is kept for an Idempotency-Key, so it holds no figure.

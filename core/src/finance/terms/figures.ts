@@ -9,7 +9,16 @@ import { PAYMENT_PARTS } from "../programs/housing";
 import { monthlyPmi } from "../programs/insurance";
 import { familyOf, FIGURES } from "../programs/programs";
 import { amountFinanced, type Home, project, type Quote, quoteOf } from "../programs/quote";
-import type { Basis, Cost, Fee, Figures, Line, LoanTerms } from "./schema";
+import {
+    type Basis,
+    type Cost,
+    type Fee,
+    type Figures,
+    type Line,
+    type LoanTerms,
+    type OwnCosts,
+    ownCostsSchema,
+} from "./schema";
 import { FEE_SECTIONS, isCost } from "./sections";
 
 /** Half a month, until there is a closing date. */
@@ -178,4 +187,12 @@ export function figuresOf(terms: LoanTerms, basis: Basis): Figures {
         ...{ costs, lenderCredits, closingCosts, cashLines },
         cashToClose: sumOfLines(cashLines),
     };
+}
+
+/** Its closing costs are those still to be paid in cash. */
+export function ownCostsOf(terms: LoanTerms, { program, cashLines }: Figures): OwnCosts {
+    const toPay = cashLines.filter(({ id }) => ["costs", "financed", "paid"].includes(id));
+    const { mortgageInsuranceRate = FIGURES.pmi.defaultRate } = terms;
+    const closingCosts = Math.max(sumOfLines(toPay), 0);
+    return ownCostsSchema.parse({ ...terms, mortgageInsuranceRate, program, closingCosts });
 }

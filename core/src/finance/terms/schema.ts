@@ -109,3 +109,12 @@ export const figuresSchema = z.object({
     cashToClose: z.number().describe("Below zero, the borrower receives it"),
 });
 export type Figures = z.infer<typeof figuresSchema>;
+
+/** What qualifying takes from a loan's terms, in place of the rate sheet's figures. */
+export const ownCostsSchema = termsFields
+    .pick({
+        ...({ rate: true, mortgageInsuranceRate: true, armIndex: true, armMargin: true } as const),
+        ...({ taxPerYear: true, insurancePerYear: true, hoaPerMonth: true } as const),
+    })
+    .extend({ program: z.enum(PROGRAMS), closingCosts: z.number() });
+export type OwnCosts = z.infer<typeof ownCostsSchema>;

@@ -1,11 +1,19 @@
 import { describe, expect, test } from "vitest";
+import type { Disclosed } from "../../api/terms";
 import { sampleApplication } from "../../loan/application/samples";
 import { PROGRAMS } from "../../loan/kinds";
 import { dealOf } from "../../loan/qualifying/qualify";
 import { compareLoans } from "../compare/compare";
 import { EXAMPLE_RATE_SHEET as sheet } from "../programs/rateSheet";
 import { amendedSince, basisOf, CURRENT_LOAN, pricedFor } from "./basis";
-import { changesBetween, creditLines, excessesOf, restartReasons } from "./disclosed";
+import {
+    changesBetween,
+    checksOf,
+    creditLines,
+    excessesOf,
+    pairFor,
+    restartReasons,
+} from "./disclosed";
 import { asCompared, figuresOf, prepaidInterest, sumOfLines } from "./figures";
 import { lockStateOf } from "./lock";
 import { type Basis, type Fee, type Figures, type LoanTerms, termsSchema } from "./schema";
@@ -236,6 +244,24 @@ test("the wait restarts for an APR off by over an eighth, or a new product", () 
     expect(restartReasons(sent, { ...sent, apr: 6.225 })).toEqual([]);
     expect(restartReasons(sent, { ...sent, apr: 6.226 })).toHaveLength(1);
     expect(restartReasons(sent, { ...sent, program: "arm5_6" })).toHaveLength(1);
+});
+
+test("a Closing Disclosure is set beside the last estimate, and checked against the one it corrects", () => {
+    const sent = (sendingId: string, day: number, figures: Figures | null): Disclosed => ({
+        ...{ sendingId, figures, sentOn: `2027-03-0${day}` },
+        kind: sendingId.startsWith("estimate") ? "loan_estimate" : "closing_disclosure",
+    });
+    const disclosed = [
+        sent("estimate", 1, null),
+        sent("final", 2, DISCLOSURE),
+        sent("estimateOfThatDay", 2, ESTIMATE),
+        sent("corrected", 3, { ...DISCLOSURE, program: "fha" }),
+    ];
+    const reply = { disclosed, recorded: null };
+    for (const id of ["final", "corrected"]) expect(pairFor(reply, id).earlier).toBe(disclosed[2]);
+    expect(pairFor(reply).earlier).toBe(disclosed[3]);
+    expect(checksOf(reply, "final")).toEqual({ excesses: [], restarts: null });
+    expect(checksOf(reply, "corrected").restarts).toHaveLength(1);
 });
 
 test("a lock holds through its last day", () => {

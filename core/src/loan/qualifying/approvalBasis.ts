@@ -85,7 +85,7 @@ function breaksRule(before: Version, after: Version, { today }: Approval): boole
 
 /** Whether an amendment changes what an officer's letter limits rest on. */
 export function undoesApproval(from: Application, to: Application, setting: Approval): boolean {
-    const approval = { ...setting, verified: undefined };
+    const approval = { ...setting, verified: undefined, own: undefined };
     const [before, after] = [from, to].map((application) => ({
         ...qualify(application, approval),
         application,

@@ -4,10 +4,10 @@ import { atOffer, highestPrice, STEP } from "./changes";
 import { letterBands, unmetPercent } from "./letterBands";
 import { dealOf, type Qualification, qualify, type Setting, type Verified } from "./qualify";
 
-/** A letter is for any home, and an appraisal is of one. */
+/** A letter is for any home, and an appraisal and a loan's terms are of one. */
 function forAnyHome({ property }: Application, setting: Setting): Setting {
     if (property.purpose === "refinance") return setting;
-    return { ...setting, verified: { ...setting.verified, appraisal: undefined } };
+    return { ...setting, own: undefined, verified: { ...setting.verified, appraisal: undefined } };
 }
 
 /** Where the borrowers would stand at the highest price, with the least down that the limits take. */

@@ -5,6 +5,7 @@ import type { CountyLimits } from "../../finance/programs/loanLimits";
 import { familyOf, ratioOf } from "../../finance/programs/programs";
 import { typicalTaxRate } from "../../finance/programs/propertyTax";
 import type { RateSheet } from "../../finance/programs/rateSheet";
+import type { OwnCosts } from "../../finance/terms/schema";
 import type { Day } from "../../time/days";
 import { type LoanFigures, loanFigures, placeOf } from "../application/figures";
 import { figure, total } from "../application/income";
@@ -45,6 +46,8 @@ export interface Setting {
     today: Day;
     countyLimits?: CountyLimits | null;
     verified?: Verified;
+    /** Once the loan has terms. */
+    own?: OwnCosts;
     /** Some of the steps with figures are still to be finished. */
     unfinished?: boolean;
 }
@@ -120,8 +123,10 @@ export function taxRateOf(draft: ApplicationDraft, sheet: RateSheet): number {
     return (draft.property?.area?.state && typicalTaxRate(placeOf(draft).state!)) || sheet.taxRate;
 }
 
-function estimateOf(draft: ApplicationDraft, deal: Deal, sheet: RateSheet): LoanEstimate {
-    const { property = {} } = draft;
+function estimateOf(draft: ApplicationDraft, deal: Deal, { sheet, own }: Setting): LoanEstimate {
+    const property = own ?? draft.property ?? {};
+    const priced = own?.program === deal.program ? own : undefined;
+    const { armIndex = sheet.armIndex, armMargin = sheet.armMargin } = priced ?? {};
     const stated = (cost: unknown): number | undefined =>
         typeof cost === "number" ? figure(cost) : undefined;
     const taxRate = taxRateOf(draft, sheet);
@@ -130,17 +135,20 @@ function estimateOf(draft: ApplicationDraft, deal: Deal, sheet: RateSheet): Loan
             taxPerYear: stated(property.taxPerYear),
             insurancePerYear: stated(property.insurancePerYear),
             hoaPerMonth: stated(property.hoaPerMonth),
+            rate: priced?.rate,
+            mortgageInsuranceRate: priced?.mortgageInsuranceRate,
             ...deal,
         },
-        taxRate === sheet.taxRate ? sheet : { ...sheet, taxRate },
+        { ...sheet, taxRate, armIndex, armMargin },
     );
 }
 
-function workOut(reading: Reading, deal: Deal, { sheet, verified = {} }: Setting): Qualification {
+function workOut(reading: Reading, deal: Deal, setting: Setting): Qualification {
+    const { sheet, own, verified = {} } = setting;
     const { draft, family } = reading;
     const figures = loanFigures(draft);
     const hasLoan = figures.amount > 0 && figures.price > 0;
-    const estimate = hasLoan ? estimateOf(draft, deal, sheet) : null;
+    const estimate = hasLoan ? estimateOf(draft, deal, setting) : null;
     const secondPayment = figure(draft.property?.secondLoan?.payment);
     const payment = total([estimate?.qualifyingPayment, secondPayment]);
 
@@ -170,7 +178,7 @@ function workOut(reading: Reading, deal: Deal, { sheet, verified = {} }: Setting
               }
             : null;
 
-    const closingCosts = shareOf(figures.price, sheet.closingCostRate);
+    const closingCosts = own?.closingCosts ?? shareOf(figures.price, sheet.closingCostRate);
     const purchase = { draft, deal, payment, closingCosts, debtRatio: burden?.total ?? 0 };
     const needs = hasLoan ? fundsNeeded(purchase) : { lines: [], certain: 0 };
     const atHand = fundsAtHand(draft);

@@ -39,8 +39,8 @@ export function useLoanFile(loanId: string): {
     const today = dayOf(new Date());
     const data = useMemo(() => {
         if (!application || !recorded || !sheet) return undefined;
-        const { verified, revision } = recorded;
-        return { application, revision, setting: { sheet, today, countyLimits, verified } };
+        const { revision, ...known } = recorded;
+        return { application, revision, setting: { sheet, today, countyLimits, ...known } };
     }, [application, recorded, sheet, today, countyLimits]);
     return {
         data,
