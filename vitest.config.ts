@@ -40,6 +40,7 @@ export default defineConfig(({ mode }) => ({
                         ...defaultExclude,
                         ...(mode === "beside-postgres" ? BEST_ON_POSTGRES : []),
                     ],
+                    env: { BESIDE_POSTGRES: String(mode === "beside-postgres") },
                     globalSetup: "server/test/buildCommand.ts",
                     isolate: false,
                     testTimeout: 300_000,

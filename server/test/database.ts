@@ -2,6 +2,8 @@ import { randomBytes } from "node:crypto";
 import pg from "pg";
 
 export const ON_POSTGRES = Boolean(process.env.TEST_DATABASE_URL);
+/** This run is on SQLite, and another takes the tests that depend on the engine to PostgreSQL. */
+export const BESIDE_POSTGRES = process.env.BESIDE_POSTGRES === "true";
 
 async function administer(statement: string) {
     const client = new pg.Client(process.env.TEST_DATABASE_URL);

@@ -6,11 +6,15 @@ import { buildServer } from "../../src/http/server";
 import { sqliteFile } from "../../src/platform/open";
 import { readSettings } from "../../src/platform/settings";
 import { PRODUCT } from "../../src/product";
+import { ON_POSTGRES } from "../database";
 import { emptyInstallation, inspect, testFolder } from "../operations/installation";
 import type { Env } from "../process";
 
 export const FIXTURES = path.join(import.meta.dirname, "fixtures");
-export const SOURCES = ["database file", "backup"] as const;
+
+type Source = "database file" | "backup";
+/** The database file is SQLite's. */
+export const SOURCES: Source[] = ON_POSTGRES ? ["backup"] : ["database file", "backup"];
 
 function unpacked(name: string, file: string): Buffer {
     return brotliDecompressSync(readFileSync(path.join(FIXTURES, name, file)));
@@ -21,16 +25,18 @@ export function recordedIn(name: string) {
 }
 
 /** Today's server on a fixture, at the time of its recording. A backup goes into the engine under test. */
-export async function openFixture(name: string, source: (typeof SOURCES)[number]) {
+export async function openFixture(name: string, source: Source) {
     const restore = (env: Env) =>
         restoreBackup(readSettings(env), path.join(FIXTURES, name, "backup.zip"));
     const DATA_DIR = testFolder();
     let env: Env = { DATA_DIR };
     await restore(env);
-    if (source === "backup") {
+    if (source === "database file")
+        writeFileSync(sqliteFile(readSettings(env)), unpacked(name, "mortgage.sqlite.br"));
+    else if (ON_POSTGRES) {
         const DATA_KEY = readFileSync(path.join(DATA_DIR, "data.key"), "utf8").trim();
         await restore((env = await emptyInstallation({ DATA_KEY })));
-    } else writeFileSync(sqliteFile(readSettings(env)), unpacked(name, "mortgage.sqlite.br"));
+    }
     const services = await inspect(
         { ...env, LOG_LEVEL: "error", RATE_LIMIT: "1000000" },
         { shift: Date.parse(recordedIn(name).at) - Date.now() },

@@ -1,10 +1,11 @@
 import { rmSync } from "node:fs";
 import { onTestFinished } from "vitest";
+import { enrol } from "../../src/demo/people";
 import { MIGRATIONS } from "../../src/migrations";
 import { closeServices, openServices, openStorage, type Clock } from "../../src/platform/open";
 import { readSettings } from "../../src/platform/settings";
 import { scratchDatabase } from "../database";
-import { scratchFolder, spawnServer, type Env, type ServerProcess } from "../process";
+import { overHttp, scratchFolder, spawnServer, type Env, type ServerProcess } from "../process";
 import { TEST_KEY } from "../server";
 
 export function testFolder() {
@@ -35,6 +36,17 @@ export async function inspect(env: Env, clock?: Clock) {
     return services;
 }
 
+let officers = 0;
+
+/** The officer is written straight to the database, which saves starting the command. */
 export async function teamOn(server: ServerProcess) {
-    return { officer: await server.person("officer"), borrower: await server.person("borrower") };
+    const settings = readSettings(server.env);
+    const services = await openServices(settings, openStorage(settings), MIGRATIONS);
+    const officer = await enrol(overHttp(server.url), services, {
+        role: "officer",
+        name: "Robin Hale",
+        email: `team.officer${++officers}@example.com`,
+        nmls: "1234567",
+    }).finally(() => closeServices(services));
+    return { officer, borrower: await server.person("borrower") };
 }

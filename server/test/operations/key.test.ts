@@ -13,6 +13,7 @@ import { closeServices, openServices, openStorage } from "../../src/platform/ope
 import type { Services } from "../../src/platform/services";
 import { readSettings } from "../../src/platform/settings";
 import { PRODUCT } from "../../src/product";
+import { ON_POSTGRES } from "../database";
 import { everythingStored } from "../decrypted";
 import { loanWithCondition } from "../documents";
 import { FIXTURES, recordedIn } from "../formats/fixtures";
@@ -21,6 +22,8 @@ import { runCommand, type Env } from "../process";
 import { emptyInstallation, inspect, serve, teamOn, testFolder } from "./installation";
 
 const NEW_DATA_KEY = "the key that the data is moved to";
+
+const onSqlite = test.skipIf(ON_POSTGRES);
 
 const rotate = (env: Env) => runCommand(["key", "rotate"], { NEW_DATA_KEY, ...env });
 
@@ -121,7 +124,20 @@ test("a rotation that stops at its last write changes nothing, and a damaged row
     });
 });
 
-test("a rotation is refused beside a server, a wrong key or no new one, and can be repeated", async () => {
+onSqlite("a rotation is refused with a wrong key or no new one", async () => {
+    const env = await emptyInstallation();
+    await look(env, async () => {});
+    expect((await rotate({ ...env, NEW_DATA_KEY: "" })).err).toContain("Set NEW_DATA_KEY");
+    expect((await rotate({ ...env, NEW_DATA_KEY: env.DATA_KEY })).err).toContain(
+        "Set NEW_DATA_KEY",
+    );
+    expect((await rotate({ ...env, NEW_DATA_KEY: "short" })).err).toContain("at least 32");
+    expect((await rotate({ ...env, DATA_KEY: "x".repeat(32) })).err).toContain(
+        "DATA_KEY is not the key",
+    );
+});
+
+test("a rotation is refused with no data or beside a server, and can be repeated", async () => {
     const env = await emptyInstallation();
     expect((await rotate(env)).err).toContain("There is no data");
     const server = await serve(env);
@@ -134,14 +150,6 @@ test("a rotation is refused beside a server, a wrong key or no new one, and can 
     const { id, sizeBytes } = await upload();
     await server.stop();
 
-    expect((await rotate({ ...env, NEW_DATA_KEY: "" })).err).toContain("Set NEW_DATA_KEY");
-    expect((await rotate({ ...env, NEW_DATA_KEY: env.DATA_KEY })).err).toContain(
-        "Set NEW_DATA_KEY",
-    );
-    expect((await rotate({ ...env, NEW_DATA_KEY: "short" })).err).toContain("at least 32");
-    expect((await rotate({ ...env, DATA_KEY: "x".repeat(32) })).err).toContain(
-        "DATA_KEY is not the key",
-    );
     expect(await rotate(env)).toMatchObject({
         code: 0,
         out: expect.stringContaining("is now under"),
@@ -154,7 +162,7 @@ test("a rotation is refused beside a server, a wrong key or no new one, and can 
     );
 });
 
-test("a generated key is removed, and each backup opens with the key of its time", async () => {
+onSqlite("a generated key is removed, and each backup opens with the key of its time", async () => {
     const env = { DATA_DIR: testFolder() };
     const fileKey = await look(env, ({ files }) => files.save(Buffer.from("kept")));
     const [earlier, later] = ["earlier.zip", "later.zip"].map((name) =>

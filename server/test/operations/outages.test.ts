@@ -2,6 +2,7 @@ import { execFileSync, spawnSync } from "node:child_process";
 import { rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { expect, onTestFinished, test } from "vitest";
+import { ON_POSTGRES } from "../database";
 import { loanWithCondition, pdfOf } from "../documents";
 import { codeIn, startRelay } from "../relay";
 import { TEST_KEY } from "../server";
@@ -35,6 +36,7 @@ test("while the relay is down nothing fails, and then two processes send each ma
 test("a full disk gets a clear error and keeps nothing half, and space brings it back", async ({
     skip,
 }) => {
+    skip(ON_POSTGRES, "the database must be on that disk too");
     const env = await emptyInstallation();
     const small = spawnSync("mount", ["-t", "tmpfs", "-o", "size=24m", "tmpfs", env.DATA_DIR]);
     skip(small.status !== 0, "needs the right to mount a small disk");
@@ -55,10 +57,9 @@ test("a full disk gets a clear error and keeps nothing half, and space brings it
             params,
             body: { body: "x".repeat(3000) },
         });
-    if (!env.DATABASE_URL)
-        await expect
-            .poll(async () => (await send()).json().code, { ...EVENTUALLY, interval: 1 })
-            .toBe("storage_full");
+    await expect
+        .poll(async () => (await send()).json().code, { ...EVENTUALLY, interval: 1 })
+        .toBe("storage_full");
     expect(await documents()).toEqual([]);
 
     rmSync(filler);
