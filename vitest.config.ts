@@ -44,6 +44,7 @@ export default defineConfig(({ mode }) => ({
                     globalSetup: "server/test/buildCommand.ts",
                     isolate: false,
                     testTimeout: 300_000,
+                    expect: { poll: { timeout: 60_000 } },
                     hookTimeout: 300_000,
                 },
             },

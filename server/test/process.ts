@@ -1,7 +1,8 @@
 import { spawn } from "node:child_process";
+import { randomInt } from "node:crypto";
 import { once } from "node:events";
 import { mkdtempSync } from "node:fs";
-import { createServer, type AddressInfo } from "node:net";
+import { createServer } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import type { Role } from "@mortgage/core/loan/kinds";
@@ -16,10 +17,18 @@ export function scratchFolder() {
     return mkdtempSync(path.join(tmpdir(), "mortgage-test-"));
 }
 
-export async function freePort() {
-    const probe = createServer().listen(0, "127.0.0.1");
-    await once(probe, "listening");
-    const { port } = probe.address() as AddressInfo;
+let nextPort = randomInt(10_000, 30_000);
+
+/** From below the range that the system hands out, so that nothing takes it before its user does. */
+export async function freePort(): Promise<number> {
+    const port = nextPort++;
+    const probe = createServer().listen(port, "127.0.0.1");
+    try {
+        await once(probe, "listening");
+    } catch (error) {
+        if ((error as NodeJS.ErrnoException).code === "EADDRINUSE") return freePort();
+        throw error;
+    }
     await once(probe.close(), "close");
     return port;
 }

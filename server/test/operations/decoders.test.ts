@@ -41,7 +41,10 @@ async function drawingServer() {
         signal: leave.signal,
     });
     view.catch(() => {});
-    await expect.poll(() => secondsSpentBy(decoder), { timeout: 60_000 }).toBeGreaterThan(before);
+    // The count is in whole seconds, and the tidying after the upload alone can turn one.
+    await expect
+        .poll(() => secondsSpentBy(decoder), { timeout: 120_000, interval: 250 })
+        .toBeGreaterThan(before + 1);
     return { server, team, loan, decoder, view, leave };
 }
 
