@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { clearConditions } from "../server/src/demo/conditions";
 import { giveDisclosures } from "../server/src/demo/disclosures";
-import { button, confirm } from "./support/controls";
+import { button, confirm, fill } from "./support/controls";
 import { checkScreen, expect, test } from "./support/fixtures";
 
 test("Pipeline opens on what needs the officer, and filters and searches", async ({
@@ -75,7 +75,12 @@ test("the officer edits milestones, exports, and takes a loan to closed", async 
 test("a denial takes reasons, and the borrower reads the notice", async ({ people, open }) => {
     const { officer, borrower, loan } = await people.teamWithLoan();
     const page = await open(officer, `loans/${loan.id}`);
+    const body = { verified: { scores: { borrower: [598, 611, 640] } } };
+    await officer.call("PUT /loans/:id/verified", { params: { id: loan.id }, body });
     await button(page, "Deny loan").click();
+    await page.getByRole("radio", { name: "Yes" }).click();
+    await page.getByRole("checkbox", { name: /^Experian/ }).click();
+    await fill(page, { "Its date": "6/1/2026", "Provided by": "Experian", "Factor 2": "Balances" });
     await button(page, "Deny and send notice").click();
     await expect(page.getByText("Give at least one reason")).toBeVisible();
     await page.getByRole("checkbox", { name: "Unable to verify income" }).click();
@@ -88,6 +93,8 @@ test("a denial takes reasons, and the borrower reads the notice", async ({ peopl
     const home = await open(borrower);
     await button(home, "Read the notice").click();
     await expect(home.getByText("1. Unable to verify income")).toBeVisible();
+    await expect(home.getByText(/score: 611, on June 1, 2026/)).toBeVisible();
+    await expect(home.getByText("1. Balances")).toBeVisible();
     await checkScreen(home, "DenialNotice");
     const download = home.waitForEvent("download");
     await button(home, "Save as PDF").click();

@@ -7,6 +7,7 @@ import { expect, test } from "vitest";
 import { startSession } from "../src/accounts/sessions";
 import { lockUser } from "../src/accounts/users";
 import { Caller, type Person } from "../src/demo/caller";
+import { nameLender } from "../src/demo/lender";
 import { renderPdf } from "../src/platform/pdf/render";
 import { transact } from "../src/platform/services";
 import { ACCESS_TABLE } from "./access/table";
@@ -210,6 +211,7 @@ test(
         expect(heard.filter(({ ok, aboutLoan }) => ok && aboutLoan).length).toBeGreaterThan(15);
         expect(leaks([...heard, ...mail])).toEqual([]);
 
+        await nameLender(officer);
         const reasons = ["Zqxjvw gift could not be sourced"];
         await officer.call("PATCH /loans/:id", { params, body: { status: "denied", reasons } });
         expect(leaks(await callEverything(agent, ids, isRead))).toEqual([]);

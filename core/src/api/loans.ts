@@ -1,12 +1,12 @@
 import { z } from "zod";
 import { WHO } from "../loan/application/steps";
-import { MAX_DENIAL_REASONS } from "../loan/denial";
 import { PROGRAMS, PURPOSES } from "../loan/kinds";
 import { RIGHTS } from "../loan/rights";
 import { LOAN_STATUSES } from "../loan/status";
 import { contactSchema } from "./accounts";
 import type { RouteTable } from "./contract";
-import { day, done, id, instant, pageOf, pageQuery, text } from "./fields";
+import { denialFields } from "./denials";
+import { day, done, id, instant, pageOf, pageQuery } from "./fields";
 import { letterLimitFields } from "./letters";
 
 /** What everyone on a loan may see of it. The figures are null until Submit. */
@@ -52,12 +52,6 @@ export const loanSchema = z.object({
 });
 export type Loan = z.infer<typeof loanSchema>;
 
-export const denialReason = text(200, "Give the reason");
-export const denialReasons = z
-    .array(denialReason, "Give the reasons as a list")
-    .min(1, "Give at least one reason")
-    .max(MAX_DENIAL_REASONS, `Give at most ${MAX_DENIAL_REASONS} reasons`);
-
 const historyEntry = z.object({
     id,
     summary: z.string(),
@@ -87,7 +81,7 @@ export const loanRoutes = {
             "Waiting letters that the limits then cover are issued.",
         body: z.object({
             status: z.enum(LOAN_STATUSES, "That is not a status").optional(),
-            reasons: denialReasons.optional().describe("Required with the status `denied`"),
+            ...denialFields,
             ...letterLimitFields,
         }),
         response: loanSchema,
@@ -127,13 +121,6 @@ export const loanRoutes = {
         query: pageQuery,
         response: pageOf(historyEntry),
     },
-    "GET /loans/:id/denial": {
-        summary: "Borrower or officer: the written notice of a denial",
-        response: z.object({
-            parts: z.array(z.object({ heading: z.string(), paragraphs: z.array(z.string()) })),
-        }),
-    },
-    "GET /loans/:id/denial/pdf": { summary: "That notice as a PDF", produces: "application/pdf" },
     "GET /loans/:id/export/pdf": {
         summary: "Officer: the application as a PDF. The loan's history records it.",
         query: copyQuery,

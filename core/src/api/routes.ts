@@ -6,6 +6,7 @@ import { coBorrowerRoutes } from "./coBorrower";
 import { conditionRoutes } from "./conditions";
 import { contractRoutes } from "./contracts";
 import { deletionRoutes } from "./deletion";
+import { denialRoutes } from "./denials";
 import { disclosureRoutes } from "./disclosures";
 import { documentRoutes } from "./documents";
 import { homeRoutes } from "./home";
@@ -30,6 +31,7 @@ export const routes = {
     ...accountRoutes,
     ...notificationRoutes,
     ...loanRoutes,
+    ...denialRoutes,
     ...homeRoutes,
     ...pipelineRoutes,
     ...applicationRoutes,

@@ -1,7 +1,10 @@
 import type { Lender } from "@mortgage/core/api/accounts";
+import type { DenialFields } from "@mortgage/core/api/denials";
 import { toDollars } from "@mortgage/core/finance/money/cents";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
+import { WHO, type Who } from "@mortgage/core/loan/application/steps";
 import { denialNotice, NOTICE_TITLE, type NoticePart } from "@mortgage/core/loan/denial";
+import { hasRight, whoOf } from "@mortgage/core/loan/rights";
 import { dayOf } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
 import { personOn } from "../accounts/users";
@@ -9,7 +12,7 @@ import { loadApplication } from "../application/store";
 import type { Api, Area, Ctx } from "../http/call";
 import { openLoan } from "../loan/access";
 import { holderOf, type LoanRecord } from "../loan/store";
-import { notFound } from "../platform/errors";
+import { conflict, forbidden, invalidField, notFound } from "../platform/errors";
 import { letterhead } from "../platform/pdf/letterhead";
 import { renderPdf } from "../platform/pdf/render";
 import type { Tx } from "../platform/services";
@@ -18,40 +21,70 @@ import type { Tx } from "../platform/services";
 interface SentNotice {
     lender: Lender;
     parts: NoticePart[];
+    /** In its place, for each borrower whose score was used. */
+    withScore?: Partial<Record<Who, NoticePart[]>>;
 }
 
-export async function recordDenial(tx: Tx, loan: LoanRecord, reasons: string[]): Promise<void> {
-    const at = tx.now();
+export async function recordDenial(tx: Tx, loan: LoanRecord, denial: DenialFields): Promise<void> {
+    const { reasons, creditReport, otherSource } = denial;
+    if (!reasons) throw invalidField("reasons", "Give at least one reason for the denial.");
     const lender = await loadLender(tx.db);
-    const { application } = await loadApplication(tx, loan.id);
-    const parts = denialNotice({
+    if (!lender.address || !lender.regulator) {
+        const message = "The notice needs the lender's address and regulator. Add them first.";
+        throw conflict("lender_unset", message);
+    }
+    const at = tx.now();
+    const applicants = applicantsOf((await loadApplication(tx, loan.id)).application);
+    const facts = {
         day: dayOf(at, lender.timeZone),
-        applicants: applicantsOf(application).map(({ name }) => name),
+        applicants: applicants.map(({ name }) => name),
         program: loan.program,
         amount: toDollars(loan.amountCents ?? 0),
         reasons: [...new Set(reasons)],
+        bureaus: creditReport?.bureaus,
+        otherSource,
         lender,
         officer: await personOn(tx.db, holderOf(loan, "officer")),
-    });
-    const sealed = tx.cipher.seal({ lender, parts } satisfies SentNotice, `denial/${loan.id}`);
+    };
+    const withScore: SentNotice["withScore"] = {};
+    for (const who of WHO) {
+        const score = creditReport?.scores?.[who];
+        if (!score) continue;
+        const field = `creditReport.scores.${who}`;
+        const name = applicants.find((each) => each.who === who)?.name;
+        if (!name) throw invalidField(field, "This loan has no co-borrower.");
+        if (score.date > facts.day)
+            throw invalidField(`${field}.date`, "A score's date can't be in the future.");
+        withScore[who] = denialNotice({ ...facts, score: { ...score, name } });
+    }
+    const notice: SentNotice = { lender, parts: denialNotice(facts), withScore };
+    const sealed = tx.cipher.seal(notice, `denial/${loan.id}`);
     await tx.db.insertInto("denials").values({ loanId: loan.id, sealed, at }).execute();
 }
 
-async function noticeOf(ctx: Ctx, loanId: string): Promise<SentNotice> {
+/** A borrower's own copy, or for the officer the one asked for. */
+async function noticeOf(ctx: Ctx, loanId: string, asked?: Who): Promise<SentNotice> {
     const loan = await openLoan(ctx, loanId, "finances");
+    const own = whoOf(ctx.user.id, loan);
+    if (asked && asked !== own && !hasRight(ctx.user.id, loan, "manage"))
+        throw forbidden("Each borrower reads only their own notice.");
     const { sealed } = await ctx.db
         .selectFrom("denials")
         .select("sealed")
         .where("loanId", "=", loan.id)
         .executeTakeFirstOrThrow(() => notFound("notice"));
-    return ctx.cipher.open(sealed, `denial/${loan.id}`);
+    const { lender, parts, withScore } = ctx.cipher.open<SentNotice>(sealed, `denial/${loan.id}`);
+    const who = hasRight(ctx.user.id, loan, "manage") ? (asked ?? "borrower") : own;
+    return { lender, parts: (who && withScore?.[who]) ?? parts };
 }
 
 function denialRoutes(api: Api): void {
-    api.on("GET /loans/:id/denial", (ctx, { params }) => noticeOf(ctx, params.id));
+    api.on("GET /loans/:id/denial", (ctx, { params, query }) =>
+        noticeOf(ctx, params.id, query.who),
+    );
 
-    api.on("GET /loans/:id/denial/pdf", async (ctx, { params }) => {
-        const { lender, parts } = await noticeOf(ctx, params.id);
+    api.on("GET /loans/:id/denial/pdf", async (ctx, { params, query }) => {
+        const { lender, parts } = await noticeOf(ctx, params.id, query.who);
         const content = await renderPdf(
             { title: NOTICE_TITLE, author: lender.name, margin: 72 },
             (page) => {

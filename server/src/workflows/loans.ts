@@ -31,9 +31,10 @@ export function loanRoutes(api: Api): void {
     api.staged("PATCH /loans/:id", async (ctx, { params, body, commit }) => {
         const changed = await commit(async (tx) => {
             const loan = await openLoanToChange(tx, params.id, "manage");
-            const { status = loan.status, reasons, ...limits } = body;
+            const { status = loan.status, reasons, creditReport, otherSource, ...limits } = body;
             await setLetterLimits(tx, loan, limits);
-            if (status !== loan.status) await moveLoan(tx, loan, status, reasons);
+            if (status !== loan.status)
+                await moveLoan(tx, loan, status, { reasons, creditReport, otherSource });
             return presentLoan(tx, loan);
         });
         if (changed.requestedLetters === 0) return changed;

@@ -4,8 +4,10 @@ import { inboxOf, loanIn } from "../../test/loans";
 import { readPdf } from "../../test/pdf";
 import { serverForFile } from "../../test/server";
 import { saveLender } from "../accounts/lender";
+import { nameLender } from "../demo/lender";
 
 const server = await serverForFile();
+await nameLender(await server.person("officer"));
 const reasons = ["Length of employment", "Too few <assets> & reserves"];
 
 describe("the order of statuses", () => {

@@ -1,3 +1,4 @@
+import type { DenialFields } from "@mortgage/core/api/denials";
 import { unclearedConditions } from "@mortgage/core/loan/needs";
 import { isFinal, officerMoves, STATUS_NAMES, type LoanStatus } from "@mortgage/core/loan/status";
 import { closingBlockers, paperworkBlockers } from "../closing/checks";
@@ -7,7 +8,7 @@ import { voidLetters } from "../letters/voiding";
 import { recordEvent } from "../loan/events";
 import { updateLoan, type LoanRecord } from "../loan/store";
 import { followStatus } from "../milestones/store";
-import { conflict, invalidField } from "../platform/errors";
+import { conflict } from "../platform/errors";
 
 function checkOrder(loan: LoanRecord, status: LoanStatus): void {
     const moves = officerMoves(loan.status);
@@ -35,14 +36,11 @@ export async function moveLoan(
     tx: UserTx,
     loan: LoanRecord,
     status: LoanStatus,
-    reasons?: string[],
+    denial: DenialFields,
 ): Promise<void> {
     checkOrder(loan, status);
     await checkBlockers(tx, loan, status);
-    if (status === "denied") {
-        if (!reasons) throw invalidField("reasons", "Give at least one reason for the denial.");
-        await recordDenial(tx, loan, reasons);
-    }
+    if (status === "denied") await recordDenial(tx, loan, denial);
     await updateLoan(tx, loan, { status, finishedAt: isFinal(status) ? tx.now() : null });
     await followStatus(tx, loan);
     await voidLetters(tx, loan);

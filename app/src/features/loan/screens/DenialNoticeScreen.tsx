@@ -1,8 +1,10 @@
+import type { Who } from "@mortgage/core/loan/application/steps";
 import { NOTICE_TITLE } from "@mortgage/core/loan/denial";
 import Share from "lucide-react-native/icons/share";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { Chips } from "@/components/Chips";
 import { QueryView } from "@/components/QueryView";
 import { Txt } from "@/components/Txt";
 import { useApiQuery } from "@/data/api/queries";
@@ -12,7 +14,16 @@ import { useSaveFile } from "@/features/shell/useSaveFile";
 
 export default function DenialNoticeScreen({ loanId }: ScreenProps<"DenialNotice">): ReactElement {
     const params = { id: loanId };
-    const query = useApiQuery("GET /loans/:id/denial", { params });
+    const { data: loan, error } = useApiQuery("GET /loans/:id", { params });
+    const [who, setWho] = useState<Who>();
+    const call = { params, query: { who } };
+    const decides = loan?.rights.includes("manage");
+    // It can hold a credit score, which only its owner's phone keeps.
+    const query = useApiQuery("GET /loans/:id/denial", {
+        ...call,
+        persist: !decides,
+        enabled: !!(loan ?? error),
+    });
     const save = useSaveFile(`${NOTICE_TITLE}.pdf`, "application/pdf", "GET /loans/:id/denial/pdf");
     return (
         <StackScreen
@@ -23,10 +34,21 @@ export default function DenialNoticeScreen({ loanId }: ScreenProps<"DenialNotice
                     label="Save as PDF"
                     busy={save.pending}
                     disabled={!save.online || !query.data}
-                    onPress={() => save.run({ params })}
+                    onPress={() => save.run(call)}
                 />
             }
         >
+            {decides && loan?.coBorrowerName && (
+                <Chips<Who>
+                    label="Whose copy"
+                    options={[
+                        { value: "borrower", label: loan.borrowerName },
+                        { value: "coBorrower", label: loan.coBorrowerName },
+                    ]}
+                    value={who ?? "borrower"}
+                    onChange={setWho}
+                />
+            )}
             <QueryView query={query}>
                 {({ parts }) =>
                     parts.map(({ heading, paragraphs }) => (
