@@ -24,7 +24,7 @@ test("an offer goes from its letter to the loan with one tap, moves, and falls t
     await expect(page.getByText("This must be on or before the closing date")).toBeVisible();
     await fill(page, { "Closing date": inDays(35) });
     await pickFiles(page, { "contract.pdf": Buffer.from(await (await pdfOf(22)).arrayBuffer()) });
-    await expectStored(page, "contract.pdf");
+    await expectStored(page, agent, "contract.pdf");
 
     page = await restartApp(page, `loans/${loan.id}/contract/edit`);
     await expect(field(page, "Closing date")).toHaveValue(inDays(35));
