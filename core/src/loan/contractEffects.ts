@@ -1,4 +1,5 @@
 import { documentsToAsk, pairWanted } from "../conditions/checklist";
+import { formatAddress } from "./application/applicants";
 import { countyMatters } from "./application/area";
 import { amendedChanges, type Change } from "./application/changes";
 import type { Application } from "./application/schema";
@@ -12,6 +13,20 @@ export interface ContractEffects {
     brings: string[];
     drops: string[];
     notes: string[];
+}
+
+/** With the address on one line. */
+function changesBetween(before: Application, after: Application): Change[] {
+    const [was, now] = [before, after].map(
+        ({ property }) => formatAddress(property.address) || "Still looking",
+    );
+    const address = after.property.address ?? before.property.address;
+    const [from, to] = [before, after].map((each) => ({
+        ...each,
+        property: { ...each.property, address },
+    }));
+    const moved = was === now ? [] : [{ label: "Address", before: was, after: now }];
+    return [...moved, ...amendedChanges(1, from, to)];
 }
 
 export function effectsOf(
@@ -37,7 +52,7 @@ export function effectsOf(
     ];
     return {
         after,
-        changes: amendedChanges(1, before, after),
+        changes: changesBetween(before, after),
         brings: wanted.filter((each) => !pairs.has(each)).map(({ title }) => title),
         drops: asked.filter((each) => !kept.has(each)).map(({ title }) => title),
         notes: notes.filter((note) => typeof note === "string"),

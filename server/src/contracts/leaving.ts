@@ -50,8 +50,8 @@ export async function resumeSearch(tx: Tx, loan: LoanRecord): Promise<boolean> {
     const next = waiting?.kind === "offer" && loan.purpose === "purchase" ? waiting : undefined;
     await leaveHome(tx, loan, next?.arrival);
     if (waiting && !next) await deleteContract(tx, waiting);
-    if (current) await endContract(tx, loan, current, waiting?.kind === "end" ? waiting : null);
     await moveDates(tx, loan, { closingDate: null, financingDate: null });
+    if (current) await endContract(tx, loan, current, waiting?.kind === "end" ? waiting : null);
     return current !== null;
 }
 

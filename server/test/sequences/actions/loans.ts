@@ -33,7 +33,14 @@ export default {
         const reason = walk.secrets.plant("a reason for denial", (user) =>
             seesFinances(user, loan),
         );
-        const body = { status, reasons: status === "denied" ? [reason] : undefined };
+        const factor = walk.secrets.plant(
+            "a factor of the borrower's score",
+            (user) => seesFinances(user, loan) && [loan.borrower, loan.officer].includes(user),
+        );
+        const borrower = { score: 600, date: "2025-01-02", provider: "Acme", factors: [factor] };
+        const bureaus = [{ name: "Acme", address: "1 Elm St", phone: "8005550100" }];
+        const denial = { reasons: [reason], creditReport: { bureaus, scores: { borrower } } };
+        const body = { status, ...(status === "denied" && denial) };
         await walk.send(loan.officer, "PATCH /loans/:id", { loan, body });
         loan.status = status;
     }),

@@ -28,7 +28,10 @@ export function checkFrozen(walk: Walk, screens: Screens): void {
         const terms = screens.get("GET /loans/:id/terms", loan);
         for (const { sendingId, figures } of terms?.disclosed ?? [])
             if (sendingId !== loan.id) hold(`figures of ${sendingId}`, figures);
-        hold(`denial of ${loan.label}`, screens.get("GET /loans/:id/denial", loan));
+        hold(
+            `${screens.user.label}'s denial of ${loan.label}`,
+            screens.get("GET /loans/:id/denial", loan),
+        );
         for (const { id, summary, at } of screens.get("GET /loans/:id/history", loan)?.items ?? [])
             hold(`history ${id}`, [summary, at]);
         for (const message of screens.get("GET /loans/:id/messages", loan)?.items ?? [])

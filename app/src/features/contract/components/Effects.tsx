@@ -8,8 +8,8 @@ import { QueryState } from "@/components/QueryView";
 import { Section } from "@/components/Section";
 import { Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
+import { ValueRow } from "@/components/ValueRow";
 import { useApiQuery } from "@/data/api/queries";
-import { ChangeList } from "@/features/application/components/ChangeList";
 import { AmendmentPreview } from "@/features/qualifying/components/AmendmentPreview";
 import { useLoanFile } from "@/features/qualifying/hooks/useLoanFile";
 
@@ -54,10 +54,17 @@ export function Effects({ proposal, hasContract }: EffectsProps): ReactElement {
         <>
             <Section quiet title="What would change">
                 <Card>
-                    <ChangeList changes={changes} names={["Now", "After"]} />
+                    {changes.map((change) => (
+                        <ValueRow
+                            key={change.label}
+                            label={change.label.split(": ").at(-1)!}
+                            value={change.after ?? "None"}
+                            note={`Was: ${change.before ?? "none"}`}
+                        />
+                    ))}
                     <Lines label="New conditions" lines={brings} />
                     <Lines label="Conditions that go, unless they have files" lines={drops} />
-                    <Lines label="Also" lines={pauses ? [...notes, PAUSES] : notes} />
+                    <Lines label="Before you accept" lines={pauses ? [...notes, PAUSES] : notes} />
                 </Card>
             </Section>
             {proposal.kind !== "end" && <AmendmentPreview loanId={loanId} answers={after} />}
