@@ -57,7 +57,9 @@ interface FileChooserProps {
 }
 
 export function FileChooser({ loanId, sentIds, disabled }: FileChooserProps): ReactElement {
-    const files = useChosenFiles(loanId);
+    const files = useChosenFiles(loanId).filter(
+        ({ documentId = "" }) => !sentIds.includes(documentId),
+    );
     const choosing = useAction(() => chooseFiles(loanId, MAX_CONTRACT_FILES - sentIds.length));
     return (
         <>
