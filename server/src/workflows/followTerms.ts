@@ -22,7 +22,7 @@ export async function followTerms(tx: Tx, loan: LoanRecord, type: EventType): Pr
     const { fundingDate, lockTooShort } = timelineOf(facts);
     const { basis } = await loadBasis(tx, loan, fundingDate);
     const figures = figuresOn(stored, basis);
-    const own = ownCostsOf(stored.terms, figures);
+    const own = ownCostsOf(stored.terms, basis);
     if (isFinal(loan.status)) return writeTerms(tx, loan, { ...stored, own, final: figures });
     if (JSON.stringify(own) !== JSON.stringify(stored.own))
         await writeTerms(tx, loan, { ...stored, own });

@@ -4,7 +4,7 @@ import { formatPercent } from "../../text/amounts";
 import { folded } from "../../text/folding";
 import { less } from "../money/cents";
 import { shareOf, tidyRate } from "../money/rounding";
-import { sumOfLines } from "./figures";
+import { cashBackLines, sumOfLines } from "./figures";
 import type { Cost, Figures, Line } from "./schema";
 import { COST_SECTIONS } from "./sections";
 
@@ -60,7 +60,9 @@ export function changesBetween(before: Figures, after: Figures): PartChange[] {
     const parts: [id: string, label: string, linesOf: (figures: Figures) => Line[]][] = [
         ["payment", "Monthly payment", ({ paymentLines }) => paymentLines],
         ["costs", "Closing costs", (figures) => [...figures.costs, ...creditLines(figures)]],
-        ["cash", "Cash to close", ({ cashLines }) => cashLines],
+        before.cashToClose < 0 && after.cashToClose < 0
+            ? ["cash", "Cash back", cashBackLines]
+            : ["cash", "Cash to close", ({ cashLines }) => cashLines],
     ];
     return parts.map(([id, label, linesOf]) => {
         const [was, now] = [before, after].map(linesOf);

@@ -128,16 +128,20 @@ function sellerCreditLine({ sellerCredit, sellerCreditCap }: Basis, closingCosts
     };
 }
 
+function paidBefore({ fees }: LoanTerms): number {
+    return sumOfLines(fees.filter((fee) => fee.paidBefore && isCost(fee.section)));
+}
+
 function cashLinesOf(terms: LoanTerms, basis: Basis, quote: Quote, closingCosts: number): Line[] {
     const minus = (id: string, label: string, amount: number): Line => ({
         ...{ id, label },
         amount: -amount,
     });
-    const paid = terms.fees.filter(({ section, paidBefore }) => paidBefore && isCost(section));
+    const isPurchase = basis.purpose === "purchase";
     const lines = [
-        basis.purpose === "purchase"
+        isPurchase
             ? { id: "down", label: "Down payment", amount: quote.downPayment }
-            : minus("loan", "Your new loan", quote.baseLoan),
+            : minus("loan", "The new loan", quote.loanAmount),
         ...basis.payoffs.map(({ id, name, balance }) => {
             const exact = terms.payoffs.find((payoff) => payoff.id === id)?.amount;
             return {
@@ -146,8 +150,12 @@ function cashLinesOf(terms: LoanTerms, basis: Basis, quote: Quote, closingCosts:
             };
         }),
         { id: "costs", label: "Closing costs", amount: closingCosts },
-        minus("financed", "Fee added to the loan", less(quote.loanAmount, quote.baseLoan)),
-        minus("paid", "Costs already paid", sumOfLines(paid)),
+        minus(
+            "financed",
+            "Fee added to the loan",
+            isPurchase ? less(quote.loanAmount, quote.baseLoan) : 0,
+        ),
+        minus("paid", "Costs already paid", paidBefore(terms)),
         minus("secondLoan", "From the second loan", basis.secondLoan),
         minus("earnestMoney", "Earnest money", basis.earnestMoney),
         sellerCreditLine(basis, closingCosts),
@@ -189,10 +197,15 @@ export function figuresOf(terms: LoanTerms, basis: Basis): Figures {
     };
 }
 
+/** The cash lines from the borrower's side when they receive cash: the loan, less what it pays. */
+export function cashBackLines({ cashLines }: Figures): Line[] {
+    return cashLines.map((line) => ({ ...line, amount: -line.amount }));
+}
+
 /** Its closing costs are those still to be paid in cash. */
-export function ownCostsOf(terms: LoanTerms, { program, cashLines }: Figures): OwnCosts {
-    const toPay = cashLines.filter(({ id }) => ["costs", "financed", "paid"].includes(id));
+export function ownCostsOf(terms: LoanTerms, basis: Basis): OwnCosts {
+    const { program, loanAmount, closingCosts: all } = figuresOf(terms, basis);
     const { mortgageInsuranceRate = FIGURES.pmi.defaultRate } = terms;
-    const closingCosts = Math.max(sumOfLines(toPay), 0);
+    const closingCosts = Math.max(total([all, basis.amount, -loanAmount, -paidBefore(terms)]), 0);
     return ownCostsSchema.parse({ ...terms, mortgageInsuranceRate, program, closingCosts });
 }

@@ -1,5 +1,6 @@
 import { formatMonths, formatToTheCent } from "@mortgage/core/finance/money/format";
 import { creditLines } from "@mortgage/core/finance/terms/disclosed";
+import { cashBackLines } from "@mortgage/core/finance/terms/figures";
 import type { Figures, Line } from "@mortgage/core/finance/terms/schema";
 import { FEE_SECTIONS, SECTION_TITLES } from "@mortgage/core/finance/terms/sections";
 import { Fragment, type ReactElement } from "react";
@@ -45,7 +46,9 @@ export function FigureLines({ figures }: { figures: Figures }): ReactElement {
             </Section>
             <Section quiet title="At closing">
                 <Card testID="cash-lines">
-                    <Lines lines={figures.cashLines} />
+                    <Lines
+                        lines={figures.cashToClose < 0 ? cashBackLines(figures) : figures.cashLines}
+                    />
                     <ValueRow strong {...cashWords(figures.cashToClose)} />
                 </Card>
                 <Fold title="Closing costs, line by line" detail={closingCosts}>

@@ -1,5 +1,5 @@
 import { describeLock, formatPricing, isSamePricing } from "@mortgage/core/finance/terms/lock";
-import { formatDay } from "@mortgage/core/time/days";
+import { dayOf, formatDay } from "@mortgage/core/time/days";
 import Lock from "lucide-react-native/icons/lock";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import { type ReactElement, useState } from "react";
@@ -13,7 +13,6 @@ import { toast, toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
 import { useApiMutation } from "@/data/api/mutations";
 import { layout } from "@/styles/layout";
-import { formatMoment } from "@/utils/moments";
 import { LOCK_TONES } from "../wording";
 import { type LockProps, LockSheet, ReasonSheet } from "./LockSheets";
 
@@ -21,7 +20,7 @@ function explain({ reply, recorded }: LockProps): string {
     const { summary, request, declinedFor, terms } = recorded;
     if (request) {
         const moved = isSamePricing(request, terms) ? "" : ` It is now ${formatPricing(terms)}.`;
-        return `${request.name} asked to lock ${formatPricing(request)}, ${formatMoment(request.askedAt)}.${moved} It floats until the loan officer confirms.`;
+        return `${request.name} asked to lock ${formatPricing(request)} on ${formatDay(dayOf(request.askedAt))}.${moved} It floats until the loan officer confirms.`;
     }
     if (summary.lockTooShort) {
         const { fundingDate } = reply.basis;

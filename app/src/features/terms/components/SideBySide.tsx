@@ -74,8 +74,8 @@ export function describeChange(change: number): string {
 function pairOf({ label, before, after, change }: LineChange): Omit<PairProps, "names"> {
     const shown = (amount: number | null): string =>
         amount === null ? "None" : formatToTheCent(amount);
-    const isCredit = (after ?? before ?? 0) < 0;
-    const note = isCredit ? `${describeChange(change)} to pay` : describeChange(change);
+    // A credit that grows is "more", though it takes the total down.
+    const note = describeChange(Math.max(before ?? 0, after ?? 0) <= 0 ? -change : change);
     return { label, values: [shown(before), shown(after)], note: change ? note : undefined };
 }
 
