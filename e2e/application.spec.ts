@@ -66,8 +66,8 @@ test("A first-time salaried buyer applies in at most 26 typed fields, and no sec
         "job",
         "Agree and sign",
     );
-    const typedFields = await fillWizard(page, application, { onFilled });
-    expect(typedFields).toBe(25);
+    const { taps, typedFields } = await fillWizard(page, application, { onFilled });
+    expect([taps, typedFields]).toEqual([63, 25]);
     await expect(page.getByRole("main").getByTestId("verdict")).toContainText("looks like a fit");
     await expect(page.getByText("$9,869.75").first()).toBeVisible();
     await checkScreen(page, "Application-review");

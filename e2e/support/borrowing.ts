@@ -1,12 +1,14 @@
 import type { AddressAnywhere } from "@mortgage/core/loan/application/addresses";
 import { COUNTRIES } from "@mortgage/core/loan/application/countries";
 import type { OwnedProperty } from "@mortgage/core/loan/application/schema";
-import { type Step } from "@mortgage/core/loan/application/steps";
+import { type Step, type Who } from "@mortgage/core/loan/application/steps";
 import { expect, type Locator, type Page } from "@playwright/test";
 import { button, field } from "./controls";
 
 export interface WizardOptions {
     steps?: readonly Step[];
+    /** Fills in only this part, and leaves the signing for after Review. */
+    part?: Who;
     /** Reaches every control with Tab, and uses it with Space or Enter. */
     keyboardOnly?: boolean;
     /** Runs on each filled page or sheet, just before it is left. */
@@ -16,10 +18,11 @@ export interface WizardOptions {
 /** Fills the wizard by what its screens say, as a borrower would. */
 export class Borrowing {
     typedFields = 0;
+    taps = 0;
 
     constructor(
         private readonly page: Page,
-        private readonly options: WizardOptions = {},
+        readonly options: WizardOptions = {},
     ) {}
 
     private async reach(control: Locator) {
@@ -32,6 +35,7 @@ export class Borrowing {
     }
 
     private async use(control: Locator, key: string) {
+        this.taps += 1;
         if (!this.options.keyboardOnly) return control.click();
         await this.reach(control);
         await this.page.keyboard.press(key);
@@ -52,12 +56,12 @@ export class Borrowing {
         await this.page.keyboard.insertText(String(value));
     }
 
-    choose(group: string, option: string) {
+    choose(group: string | RegExp, option: string) {
         const options = this.page.getByRole("radiogroup", { name: group, exact: true });
         return this.use(options.getByRole("radio", { name: new RegExp(`^${option}`) }), "Space");
     }
 
-    answer(question: string, yes: unknown) {
+    answer(question: string | RegExp, yes: unknown) {
         return this.choose(question, yes ? "Yes" : "No");
     }
 
@@ -75,7 +79,7 @@ export class Borrowing {
     async next() {
         const title = (await this.page.getByRole("heading", { level: 2 }).first().textContent())!;
         await this.options.onFilled?.(title);
-        await this.press(/^(Continue|None|No [a-z ]+)$/);
+        await this.press(/^(Continue|Send invite|None|No [a-z ]+)$/);
         await expect(this.page.getByRole("heading", { name: title, exact: true })).toBeHidden();
     }
 

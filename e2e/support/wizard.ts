@@ -2,13 +2,17 @@ import { applicantsOf } from "@mortgage/core/loan/application/applicants";
 import * as names from "@mortgage/core/loan/application/choices";
 import { monthAsTyped } from "@mortgage/core/loan/application/months";
 import { questionsOf } from "@mortgage/core/loan/application/questions";
-import type { Application, Job, Person } from "@mortgage/core/loan/application/schema";
-import { STEPS } from "@mortgage/core/loan/application/steps";
+import type { Application, Job, Person, Statement } from "@mortgage/core/loan/application/schema";
+import { type Step, STEPS } from "@mortgage/core/loan/application/steps";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { dayAsTyped } from "@mortgage/core/text/dates";
 import { formatSsn } from "@mortgage/core/text/ssn";
 import { expect, type Page } from "@playwright/test";
 import { Borrowing, type WizardOptions } from "./borrowing";
+
+function askedOf({ options: { part } }: Borrowing, application: Application) {
+    return applicantsOf(application).filter(({ who }) => who === (part ?? who));
+}
 
 async function fillProperty(hands: Borrowing, { property }: Application) {
     await hands.choose("I want to", names.PURPOSE_NAMES[property.purpose]);
@@ -54,7 +58,7 @@ async function fillPerson(hands: Borrowing, person: Person & { livesWithBorrower
     await hands.choose("U.S. military service", names.MILITARY_SERVICES[person.military]);
     await hands.next();
     if (person.livesWithBorrower !== undefined) {
-        await hands.answer("Same addresses as the first borrower?", person.livesWithBorrower);
+        await hands.answer(/^Same addresses as/, person.livesWithBorrower);
     }
     for (const home of person.residences) {
         await hands.card("address", async () => {
@@ -68,10 +72,19 @@ async function fillPerson(hands: Borrowing, person: Person & { livesWithBorrower
 }
 
 async function fillPeople(hands: Borrowing, { people }: Application) {
-    await fillPerson(hands, people.borrower);
-    await hands.choose("Who is borrowing", people.coBorrower ? "With" : "Just me");
-    await hands.next();
-    if (people.coBorrower) await fillPerson(hands, people.coBorrower);
+    const { part } = hands.options;
+    const { borrower, coBorrower } = people;
+    if (part !== "coBorrower") {
+        await fillPerson(hands, borrower);
+        await hands.choose("Who is borrowing", part ? "Invite" : coBorrower ? "We'll" : "Just me");
+        if (part) {
+            await hands.type("First name", coBorrower!.firstName);
+            await hands.type("Last name", coBorrower!.lastName);
+            await hands.type("Their e-mail", coBorrower!.email);
+        }
+        await hands.next();
+    }
+    if (coBorrower && part !== "borrower") await fillPerson(hands, coBorrower);
 }
 
 async function fillJob(hands: Borrowing, job: Job) {
@@ -94,7 +107,7 @@ async function fillJob(hands: Borrowing, job: Job) {
 }
 
 async function fillIncome(hands: Borrowing, application: Application) {
-    for (const { jobs, otherIncome } of applicantsOf(application)) {
+    for (const { jobs, otherIncome } of askedOf(hands, application)) {
         for (const job of jobs) await hands.card("job", () => fillJob(hands, job));
         await hands.next();
         for (const { kind, perMonth } of otherIncome) {
@@ -154,7 +167,7 @@ async function fillDebts(hands: Borrowing, { debts }: Application) {
 }
 
 async function fillStatements(hands: Borrowing, application: Application) {
-    for (const { who, declarations, demographics, ...signed } of applicantsOf(application)) {
+    for (const { who, declarations, demographics, ...signed } of askedOf(hands, application)) {
         async function declare(...keys: (keyof typeof declarations)[]) {
             for (const key of keys) {
                 const asked = questionsOf(6, application).find(({ path }) =>
@@ -190,14 +203,22 @@ async function fillStatements(hands: Borrowing, application: Application) {
         for (const key of demographics.race) await hands.tick(names.RACES[key], "Race");
         for (const key of demographics.sex) await hands.tick(names.SEXES[key], "Sex");
         await hands.next();
-        await hands.tick("Electronic records");
-        await hands.tick("Credit check");
-        if (signed.jointApplication) await hands.tick("Applying together");
-        if (who === "borrower" && application.statements.shareWithAgent)
-            await hands.tick("Sharing with the agent");
-        await hands.type("Signature", signed.signature);
-        await hands.next();
+        const shares = who === "borrower" && application.statements.shareWithAgent;
+        if (!hands.options.part) await agreeAndSign(hands, signed, shares);
     }
+}
+
+export async function agreeAndSign(
+    hands: Borrowing,
+    { jointApplication, signature }: Pick<Statement, "jointApplication" | "signature">,
+    shares: boolean,
+) {
+    await hands.tick("Electronic records");
+    await hands.tick("Credit check");
+    if (jointApplication) await hands.tick("Applying together");
+    if (shares) await hands.tick("Sharing with the agent");
+    await hands.type("Signature", signature);
+    await hands.next();
 }
 
 const FILLERS = {
@@ -209,15 +230,23 @@ const FILLERS = {
     6: fillStatements,
 };
 
-/** From the first page of an open wizard to its review page. Gives the number of fields typed. */
+export async function fillSteps(
+    hands: Borrowing,
+    application: Application,
+    steps: readonly Step[],
+) {
+    for (const step of steps) await FILLERS[step](hands, application);
+}
+
+/** From the first page of an open wizard to its review page. The hands have counted the work. */
 export async function fillWizard(
     page: Page,
     application: Application,
     options: WizardOptions = {},
 ) {
     const hands = new Borrowing(page, options);
-    for (const step of options.steps ?? STEPS) await FILLERS[step](hands, application);
-    return hands.typedFields;
+    await fillSteps(hands, application, options.steps ?? STEPS);
+    return hands;
 }
 
 /** From the review page to the receipt. */

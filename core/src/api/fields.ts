@@ -23,16 +23,16 @@ export const amountOrZero = dollarsFrom(0);
 export const amountOrLoss = dollarsFrom(-MAX_AMOUNT);
 
 /** Free text. NUL and half a surrogate pair are refused: PostgreSQL and UTF-8 cannot hold them. */
-export function optionalText(most: number): z.ZodString {
+export function optionalText(most: number, whenMissing = "Enter some text"): z.ZodString {
     return z
-        .string("Enter some text")
+        .string(whenMissing)
         .trim()
         .max(most, `Use ${most} characters or fewer`)
         .refine((value) => !/[\0\p{Surrogate}]/u.test(value), "Remove the unreadable characters");
 }
 
 export function text(most: number, whenEmpty = "Fill this in"): z.ZodString {
-    return optionalText(most).min(1, whenEmpty);
+    return optionalText(most, whenEmpty).min(1, whenEmpty);
 }
 
 export const id = z.string("Give an id").regex(/^[\w-]{1,64}$/, "That is not an id");

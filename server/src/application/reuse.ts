@@ -1,11 +1,5 @@
-import { OWN_STEPS, seenBy } from "@mortgage/core/loan/application/ownParts";
-import {
-    type ApplicationDraft,
-    draftFrom,
-    STEP_KEYS,
-    STEPS,
-    type Who,
-} from "@mortgage/core/loan/application/steps";
+import { OWN_STEPS, ownAnswers, seenBy } from "@mortgage/core/loan/application/ownParts";
+import { draftFrom, STEP_KEYS, STEPS } from "@mortgage/core/loan/application/steps";
 import { whoOf } from "@mortgage/core/loan/rights";
 import { valueAt } from "@mortgage/core/text/typed";
 import type { UserTx } from "../http/call";
@@ -14,24 +8,6 @@ import type { LoanRecord } from "../loan/store";
 import { conflict } from "../platform/errors";
 import { ownPartOf, readingAs, withPartState } from "./parts";
 import { blankStep, readSteps, writeStep } from "./store";
-
-/** The shared answers and one person's own, which move to the part that they have now. */
-function ownAnswers(last: ApplicationDraft, was: Who, is: Who): ApplicationDraft {
-    const {
-        livesWithBorrower,
-        separately: _,
-        livesInProperty: __,
-        ...person
-    } = {
-        ...last.people?.[was],
-    } as Record<string, unknown>;
-    const { residences } = last.people?.[livesWithBorrower ? "borrower" : was] ?? {};
-    return {
-        ...last,
-        people: { [is]: { ...person, residences } },
-        income: { [is]: last.income?.[was] ?? {} },
-    };
-}
 
 /** Copied answers count as unfinished, so that the borrower passes each one before signing again. */
 export async function reuseLastAnswers(tx: UserTx, draft: LoanRecord): Promise<void> {

@@ -1,5 +1,13 @@
 import { applicable, withSkipped } from "@mortgage/core/loan/application/applicable";
-import { stepProblems } from "@mortgage/core/loan/application/problems";
+import {
+    INVITE_PATHS,
+    otherThan,
+    OWN_STEPS,
+    partToFill,
+    withPart,
+} from "@mortgage/core/loan/application/ownParts";
+import { type Problems, stepProblems } from "@mortgage/core/loan/application/problems";
+import { isQuestionOfStep6, problemsFor } from "@mortgage/core/loan/application/progress";
 import { stepPayload } from "@mortgage/core/loan/application/questions";
 import { hasLapsed, marksOf, tieSignature } from "@mortgage/core/loan/application/signatures";
 import {
@@ -7,8 +15,10 @@ import {
     type ApplicationDraft,
     type Step,
     STEPS,
+    type Who,
 } from "@mortgage/core/loan/application/steps";
 import { dayOf } from "@mortgage/core/time/days";
+import { useSession } from "@/data/session/session";
 import { answersOf, drafts, type Place, type StoredDraft } from "./storage/drafts";
 import { saveStep } from "./storage/sync";
 import { withAnswer } from "./form/answers";
@@ -28,8 +38,27 @@ export function currentAnswers(): ApplicationDraft {
     return answersOf(currentDraft());
 }
 
+/** The one part that the user fills in, or null where they fill in all. */
+export function currentPart(answers = currentAnswers()): Who | null {
+    return partToFill(answers, currentDraft().yours);
+}
+
+/** The problems that are the user's to put right. Of someone whom they invite, that is a name and an address. */
+function problemsIn(step: Step, answers: ApplicationDraft): Problems {
+    const all = stepProblems(step, answers, dayOf(new Date()));
+    const part = currentPart(answers);
+    const own = problemsFor(part, all);
+    if (!part || step !== 2 || currentDraft().yours) return own;
+    const [firstName, , email] = INVITE_PATHS;
+    for (const path of [firstName, email]) if (all[path]) own[path] = all[path];
+    const address = answers.people?.coBorrower?.email?.trim().toLowerCase();
+    if (address && address === useSession.getState().user?.email)
+        own[email] = "That is your address. They need their own to sign in.";
+    return own;
+}
+
 function faultsIn(step: Step, answers: ApplicationDraft): string[] {
-    return Object.keys(stepProblems(step, answers, dayOf(new Date())));
+    return Object.keys(problemsIn(step, answers));
 }
 
 /** A signature that was stored before signatures were tied belongs to the answers as they stand. */
@@ -70,15 +99,38 @@ export function keepStep(
 ): void {
     if (step !== 6) tieOldSignatures();
     const complete = Boolean(passed) && faultsIn(step, answers).length === 0;
-    void saveStep({ step, payload: stepPayload(step, withSkipped(step, answers)), complete });
+    const whole = stepPayload(step, withSkipped(step, answers));
+    const { yours, steps } = currentDraft();
+    const part = step === 2 ? yours : OWN_STEPS.includes(step) && currentPart(answers);
+    const payload = part ? withPart(whole, otherThan(part), steps[step]?.payload) : whole;
+    void saveStep({ step, payload, complete });
 }
 
 export function isDone(step: Step, draft: StoredDraft): boolean {
     return Boolean(draft.steps[step]?.complete) && faultsIn(step, answersOf(draft)).length === 0;
 }
 
-export function firstStepToDo(): Step | undefined {
-    return STEPS.find((step) => !isDone(step, currentDraft()));
+export function isSigningPage(id: string): boolean {
+    return id.endsWith("-sign");
+}
+
+/** Where each signs for themselves, they review the whole first. */
+export function signsAfterReview(): boolean {
+    return currentPart() !== null && !isDone(6, currentDraft());
+}
+
+/** Whether a step has questions left to answer. A co-borrower who has just come also looks over the shared ones. */
+function isAhead(step: Step, after?: Step): boolean {
+    const draft = currentDraft();
+    const answers = answersOf(draft);
+    if (step === 6 && signsAfterReview()) return faultsIn(step, answers).some(isQuestionOfStep6);
+    const declared = Object.values(answers.statements?.coBorrower?.declarations ?? {});
+    const isNew = draft.yours === "coBorrower" && declared.every((answer) => answer === null);
+    return !isDone(step, draft) || (isNew && after !== undefined && !OWN_STEPS.includes(step));
+}
+
+export function firstStepToDo(after?: Step): Step | undefined {
+    return STEPS.slice(after).find((step) => isAhead(step, after));
 }
 
 function following(view: (answers: ApplicationDraft) => ApplicationDraft): Follow {
@@ -97,14 +149,14 @@ export function draftAnswers(step: Step): AnswerStore {
         return {
             follow: followStatements,
             read: () => withoutLapsed(currentAnswers()),
-            problems: (answers) => stepProblems(6, withNewSignatures(answers), dayOf(new Date())),
+            problems: (answers) => problemsIn(6, withNewSignatures(answers)),
             write: (answers) => keepStep(6, withNewSignatures(answers)),
         };
     }
     return {
         follow: followAnswers,
         read: currentAnswers,
-        problems: (answers) => stepProblems(step, answers, dayOf(new Date())),
+        problems: (answers) => problemsIn(step, answers),
         write(answers) {
             const lostCoBorrower =
                 applicantKeys(answers).length < applicantKeys(currentAnswers()).length;
@@ -119,7 +171,9 @@ export function draftAnswers(step: Step): AnswerStore {
 /** The first page of a step that has something wrong or missing, or else its first page. */
 export function placeToResume(step: Step, pagesFor: PagesFor): Place {
     const answers = currentAnswers();
-    const pages = pagesFor(step, answers);
+    const pages = pagesFor(step, answers).filter(
+        ({ id }) => !isSigningPage(id) || !signsAfterReview(),
+    );
     const faults = currentDraft().steps[step] ? faultsIn(step, answers) : [];
     const faulty = faults.map((path) => pageAsking(pages, path));
     return { step, page: (pages.find((page) => faulty.includes(page)) ?? pages[0]).id };

@@ -4,5 +4,7 @@ export { default as Copy } from "./screens/CopyScreen";
 export { default as Receipt } from "./screens/ReceiptScreen";
 export { default as Standing } from "./screens/StandingScreen";
 export { default as Wizard } from "./screens/WizardScreen";
-export { DraftVerdict } from "./components/DraftVerdict";
+export { DraftVerdict, openReview } from "./components/DraftVerdict";
 export { isDone } from "./draftAnswers";
+export { OtherBorrower } from "./components/OtherBorrower";
+export { headlineOf, jointOf } from "./turns";

@@ -8,6 +8,7 @@ import {
     type ApplicationDraft,
     STEP_KEYS,
     STEPS,
+    type Who,
 } from "@mortgage/core/loan/application/steps";
 import { loanFigures, placeOf } from "@mortgage/core/loan/application/figures";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
@@ -75,8 +76,13 @@ function loanInWords(answers: ApplicationDraft): string {
     return home ? `${words} (${home})` : words;
 }
 
+function isSigned(answers: ApplicationDraft): boolean {
+    const hasSigned = (who: Who): unknown => answers.statements?.[who]?.signature;
+    return applicantKeys(answers).some(hasSigned) || currentDraft().other?.signature === "signed";
+}
+
 function mayReplace(answers: ApplicationDraft, next: ApplicationDraft): Promise<boolean> {
-    const signAgain = answers.statements?.borrower?.signature ? " You would sign again." : "";
+    const signAgain = isSigned(answers) ? " You would sign again." : "";
     return confirm({
         title: "Change the loan in your draft?",
         message: `It is for ${loanInWords(answers)}. This one is for ${loanInWords(next)}.${signAgain}`,
@@ -88,7 +94,9 @@ function mayReplace(answers: ApplicationDraft, next: ApplicationDraft): Promise<
 
 /** The offered answers, without any that would stand against one already given. */
 function stillOpen(answers: ApplicationDraft, offered: ApplicationDraft): ApplicationDraft {
-    const { steps } = currentDraft();
+    const { steps, yours } = currentDraft();
+    // A calculator's answers about a person are written for the first borrower's part.
+    const { people, income } = yours === "coBorrower" ? ({} as ApplicationDraft) : offered;
     const { state } = placeOf(answers);
     const isElsewhere = state && state !== (offered.property?.area?.state ?? state);
     const hasIncome = applicantKeys(answers).some((who) => {
@@ -98,8 +106,8 @@ function stillOpen(answers: ApplicationDraft, offered: ApplicationDraft): Applic
     // A step that was passed with no card has answered "none".
     return {
         property: isElsewhere ? undefined : offered.property,
-        people: offered.people,
-        income: hasIncome || steps[3]?.passed ? undefined : offered.income,
+        people,
+        income: hasIncome || steps[3]?.passed ? undefined : income,
         debts: answers.debts?.debts?.length || steps[5]?.passed ? undefined : offered.debts,
     };
 }
@@ -123,7 +131,7 @@ function isUnseen(): boolean {
 /** A signed draft takes none, since any change would undo its signature. */
 function takeAnswers(offered: ApplicationDraft): void {
     const answers = currentAnswers();
-    if (applicantKeys(answers).some((who) => answers.statements?.[who]?.signature)) return;
+    if (isSigned(answers)) return;
     const open = withCardIds(stillOpen(answers, offered), undefined, () => randomUUID());
     const filled = withBlanksFilled(answers, open) as ApplicationDraft;
     for (const step of STEPS.filter((each) => open[STEP_KEYS[each]])) keepStep(step, filled);

@@ -40,7 +40,7 @@ export function privateTo(path: string): Who | undefined {
  * The one part that someone fills in, or null where they fill in both. `yours` is their part once
  * both borrowers have signed in.
  */
-export function partToFill(draft: ApplicationDraft, yours: Who | null = null): Who | null {
+export function partToFill(draft: ApplicationDraft, yours?: Who | null): Who | null {
     return yours ?? (draft.people?.coBorrower?.separately ? "borrower" : null);
 }
 
@@ -85,4 +85,23 @@ export function seenBy<Answers extends ApplicationDraft>(
 /** A step with one borrower's part as `from` has it, or without it. */
 export function withPart(payload: StepPayload, who: Who, from: StepPayload = {}): StepPayload {
     return withValueAt(payload, [who], from[who]);
+}
+
+const ONLY_IN_ONE_PART = ["separately", "livesWithBorrower", "livesInProperty"];
+
+/** The shared answers and one person's own, unsigned, moved to the part that they have now. */
+export function ownAnswers(draft: ApplicationDraft, was: Who, is: Who): ApplicationDraft {
+    const { people, income, statements } = draft;
+    const sharesHome = was === "coBorrower" && people?.coBorrower?.livesWithBorrower;
+    const { residences } = people?.[sharesHome ? "borrower" : was] ?? {};
+    const details = Object.entries({ ...people?.[was], residences }).filter(
+        ([name]) => !ONLY_IN_ONE_PART.includes(name),
+    );
+    const { declarations, demographics } = statements?.[was] ?? {};
+    return {
+        ...draft,
+        people: { [is]: Object.fromEntries(details) },
+        income: { [is]: income?.[was] ?? {} },
+        statements: { [is]: { declarations, demographics } },
+    };
 }

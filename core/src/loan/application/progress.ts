@@ -24,6 +24,11 @@ export function problemsFor(part: Who | null, problems: Problems): Problems {
     return Object.fromEntries(Object.entries(problems).filter(([path]) => isFor(part, path)));
 }
 
+/** As against a consent or the signature. */
+export function isQuestionOfStep6(path: string): boolean {
+    return /\.(declarations|demographics)\b/.test(path);
+}
+
 /** `passed` holds the steps whose own part they have called complete. */
 export function progressOf(
     draft: ApplicationDraft,
@@ -35,7 +40,7 @@ export function progressOf(
     const faults = (step: Step): string[] =>
         Object.keys(stepProblems(step, seen, today)).filter((path) => ownerOf(path) === who);
     const isDone = (step: Step): boolean => passed.includes(step) && faults(step).length === 0;
-    const isAnswered = !faults(6).some((path) => /\.(declarations|demographics)\b/.test(path));
+    const isAnswered = !faults(6).some(isQuestionOfStep6);
     return {
         toDo: OWN_STEPS.filter((step) => !(step === 6 ? isAnswered : isDone(step))),
         signature: hasLapsed(seen, who) ? "lapsed" : isDone(6) ? "signed" : "unsigned",

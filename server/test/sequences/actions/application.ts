@@ -1,5 +1,5 @@
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
-import { STEP_KEYS, STEPS } from "@mortgage/core/loan/application/steps";
+import { STEP_KEYS, STEPS, WHO } from "@mortgage/core/loan/application/steps";
 import {
     borrowersOf,
     isDraft,
@@ -78,6 +78,35 @@ export default {
         walk.isPrivate = true;
     }),
 
+    "each fill in and sign their own part": action(24, SAVE, async (walk) => {
+        const loan = walk.pickLoan((each) => isDraft(each) && !each.signed && each.coBorrower);
+        const { email } = loan.coBorrower!.caller.user;
+        const ticks = WHO.map(() => loan.agent !== undefined && walk.chance(0.8));
+        // Each sends a whole application, of which only their own part may count.
+        const sent = WHO.map((who, index) => {
+            const all = sampleApplication("selfEmployedCouple", { shareWithAgent: ticks[index] });
+            all.people.coBorrower!.email = email;
+            for (const part of WHO)
+                all.statements[part]!.signature += ` ${walk.secrets.plant(
+                    `a signature on ${loan.label}`,
+                    (user) =>
+                        part === who &&
+                        seesFinances(user, loan) &&
+                        [loan[who], loan.officer].includes(user),
+                )}`;
+            return all;
+        });
+        for (const step of STEPS) {
+            for (const index of walk.chance(0.5) ? [0, 1] : [1, 0]) {
+                const body = { payload: sent[index][STEP_KEYS[step]], complete: true };
+                const input = { loan, params: { step: `${step}` }, body };
+                await walk.send(loan[WHO[index]]!, SAVE, input);
+            }
+        }
+        Object.assign(loan, { signed: { shareWithAgent: ticks[0] }, coShared: ticks[1] });
+        walk.isPrivate = true;
+    }),
+
     "start from the last answers": action(1, "POST /loans/:id/application/reuse", async (walk) => {
         const loan = walk.pickLoan(isDraft);
         await walk.attempt(loan.borrower, "POST /loans/:id/application/reuse", { loan }, [
@@ -88,17 +117,18 @@ export default {
 
     "nudge the other borrower": action(1, "POST /loans/:id/application/nudge", async (walk) => {
         const loan = walk.pickLoan(isDraft);
-        await walk.attempt(loan.borrower, "POST /loans/:id/application/nudge", { loan }, [
-            "not_joined",
-            "nothing_left",
-            "too_many_attempts",
-        ]);
+        await walk.attempt(
+            walk.pick(borrowersOf(loan)),
+            "POST /loans/:id/application/nudge",
+            { loan },
+            ["not_joined", "nothing_left", "too_many_attempts"],
+        );
         walk.isPrivate = true;
     }),
 
     submit: action(12, "POST /loans/:id/submit", async (walk) => {
         const loan = walk.pickLoan((each) => isDraft(each) && each.signed);
-        await walk.send(loan.borrower, "POST /loans/:id/submit", { loan, body: {} });
+        await walk.send(walk.pick(borrowersOf(loan)), "POST /loans/:id/submit", { loan, body: {} });
         loan.status = "submitted";
         loan.shared = loan.signed!.shareWithAgent;
         await learnChecklist(walk, loan);

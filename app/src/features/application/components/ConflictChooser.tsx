@@ -1,5 +1,6 @@
 import type { SavedStep } from "@mortgage/core/api/application";
 import { findChanges } from "@mortgage/core/loan/application/changes";
+import { OWN_STEPS } from "@mortgage/core/loan/application/ownParts";
 import { draftFrom, STEP_NAMES } from "@mortgage/core/loan/application/steps";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
@@ -11,13 +12,16 @@ import { useAction } from "@/data/api/mutations";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { ChangeList } from "./ChangeList";
 import { PageTitle } from "../form/PageTitle";
-import { currentAnswers } from "../draftAnswers";
+import { currentAnswers, currentDraft } from "../draftAnswers";
+import { jointOf } from "../turns";
 
 const ONLY_ON = { removed: "Only on this device", added: "Only on the other device" };
 
 export function ConflictChooser({ theirs }: { theirs: SavedStep }): ReactElement {
     const { step } = theirs;
     const mine = currentAnswers();
+    const sharer =
+        currentDraft().yours && !OWN_STEPS.includes(step) && jointOf(currentDraft())?.name;
     // The other copy's SSNs are masked, so equal masks are no difference.
     const changes = findChanges(step, mine, { ...mine, ...draftFrom([theirs]) })
         .filter(({ before, after }) => before !== after)
@@ -45,7 +49,7 @@ export function ConflictChooser({ theirs }: { theirs: SavedStep }): ReactElement
         >
             <PageTitle
                 title="Which answers are right?"
-                intro="This step was also changed on another device. Both versions are kept until you choose, and the other steps are not affected."
+                intro={`This step was also changed on another device${sharer ? `, such as ${sharer}'s` : ""}. Both versions are kept until you choose, and the other steps are not affected.`}
             />
             <Card>
                 <ChangeList changes={changes} names={["This device", "Other device"]} />

@@ -7,7 +7,7 @@ import { goTo, REVIEW } from "../draftAnswers";
 import { completeSteps, useDraftStanding } from "../hooks/useDraftStanding";
 import { stepsOf, type StoredDraft } from "../storage/drafts";
 
-function openReview(): void {
+export function openReview(): void {
     goTo(REVIEW);
     navigate("Application");
 }
@@ -26,7 +26,10 @@ export function DraftVerdict({ loanId, draft }: DraftVerdictProps): ReactElement
     }).data;
     const steps = own.length === 0 && saved && !saved.submittedAt ? saved.items : own;
     const answers = useMemo(() => draftFrom(steps), [steps]);
-    const standing = useDraftStanding(answers, completeSteps(steps));
+    const standing = useDraftStanding(
+        answers,
+        completeSteps(steps, steps === own ? draft : saved!),
+    );
     return (
         standing && (
             <VerdictCard standing={standing} detail="See where you stand" onPress={openReview} />

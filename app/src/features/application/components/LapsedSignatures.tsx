@@ -9,6 +9,7 @@ import {
 import Signature from "lucide-react-native/icons/signature";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
+import { currentPart } from "../draftAnswers";
 
 interface LapsedSignaturesProps {
     answers: ApplicationDraft;
@@ -22,7 +23,8 @@ export function LapsedSignatures({ answers, among }: LapsedSignaturesProps): Rea
     const changed = signers.flatMap((who) => changedSinceSigning(answers, who));
     const steps = STEPS.filter((step) => changed.includes(step)).map((step) => STEP_NAMES[step]);
     const names = signers.map((who) => answers.people?.[who]?.firstName ?? "The co-borrower");
-    const whose = applicantKeys(answers).length > 1 ? `${names[0]}'s` : "Your";
+    const whose =
+        applicantKeys(answers).length > 1 && !currentPart(answers) ? `${names[0]}'s` : "Your";
     return (
         <Banner
             tone="warn"

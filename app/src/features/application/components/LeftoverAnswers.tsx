@@ -41,7 +41,11 @@ export function Overtaken(): ReactElement {
         >
             <Banner
                 tone="warn"
-                title={draft.submitting ? "Already submitted" : "Submitted from another device"}
+                title={
+                    draft.submitting || draft.yours
+                        ? "Already submitted"
+                        : "Submitted from another device"
+                }
                 message="The answers below had not left this phone by then. If they matter, ask your loan officer to amend the application."
             />
             <Answers steps={stepsOf(draft).filter(({ unsent }) => unsent)} />
@@ -52,6 +56,16 @@ export function Overtaken(): ReactElement {
 /** The draft is gone from the server, and this phone still has its answers. */
 export function Discarded(): ReactElement {
     const keep = useAction(keepAsNewDraft, { onError: toastError });
+    const [title, cause] =
+        currentDraft().notice === "takenOff"
+            ? [
+                  "You are no longer on this application",
+                  "It was discarded, or you left it or were taken off it. Your own answers and the shared ones",
+              ]
+            : [
+                  "This draft was discarded",
+                  "It was removed from your account, probably on another device. The answers below",
+              ];
     return (
         <StackScreen
             title="Application"
@@ -64,8 +78,8 @@ export function Discarded(): ReactElement {
         >
             <Banner
                 tone="warn"
-                title="This draft was discarded"
-                message="It was removed from your account, probably on another device. The answers below are only on this phone. If you keep them, you may be asked for your SSN again."
+                title={title}
+                message={`${cause} are only on this phone. If you keep them, you may be asked for your SSN again.`}
             />
             <Answers steps={stepsOf(currentDraft())} />
         </StackScreen>

@@ -16,6 +16,10 @@ import { StandingView } from "@/features/qualifying/components/StandingView";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { ApplicationSections } from "./ApplicationSections";
 import { completeMergedSteps, goTo, isDone, placeToResume } from "../draftAnswers";
+import { goHome } from "@/navigation/navigate";
+import { headlineOf, jointOf } from "../turns";
+import { OtherBorrower } from "./OtherBorrower";
+import { SeatNotice } from "./SeatNotice";
 import { PageTitle } from "../form/PageTitle";
 import { LapsedSignatures } from "./LapsedSignatures";
 import { SummaryCard, useSummaryRows } from "./LiveSummary";
@@ -29,23 +33,34 @@ import { WizardProgress } from "./WizardProgress";
 export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
     const draft = drafts.useStore(({ value }) => value);
     const answers = useMemo(() => answersOf(draft), [draft]);
-    const done = completeSteps(stepsOf(draft));
+    const done = completeSteps(stepsOf(draft), draft);
     const standing = useDraftStanding(answers, done);
     const prompts = groupBy(usePrompts(answers, done), ({ message }) => message);
     const early = standing ? [] : [...prompts.values()].map(([first]) => first);
     const gaps = [...early, ...useGaps(answers)];
     const summary = useSummaryRows(answers);
     const unfinished = STEPS.filter((step) => !isDone(step, draft));
-    const mustSignAgain = applicantKeys(answers).some((who) => hasLapsed(answers, who));
+    const joint = jointOf(draft);
+    const headline = headlineOf(joint);
+    const signers = joint ? [joint.part] : applicantKeys(answers);
+    const mustSignAgain = signers.some((who) => hasLapsed(answers, who));
     const submit = useAction(submitDraft);
     useEffect(completeMergedSteps, [draft]);
 
     const edit = (step: Step): void => goTo(placeToResume(step, pagesFor));
     function fix({ step, path }: Answer): void {
-        const page = pageAsking(pagesFor(step, answers), path);
+        const own = joint ? path.replace(".borrower.", `.${joint.part}.`) : path;
+        const page = pageAsking(pagesFor(step, answers), own);
         goTo(page ? { step, page: page.id } : placeToResume(step, pagesFor));
     }
     function noticeFor(step: Step): ReactNode {
+        if (headline && step === 6 && unfinished.includes(step))
+            return (
+                <Banner
+                    tone="neutral"
+                    title={mustSignAgain ? "Needs signing again" : "Not signed yet"}
+                />
+            );
         if (!unfinished.includes(step)) return null;
         return (
             <Banner
@@ -65,31 +80,41 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
     useBrowserBack(() =>
         next ? edit(next) : goTo({ step: 6, page: pagesFor(6, answers).at(-1)!.id }),
     );
-    const footer = next ? (
-        <Button
-            label={
-                next === 6 && mustSignAgain
-                    ? "Sign again"
-                    : `Continue with ${STEP_NAMES[next].toLowerCase()}`
-            }
-            onPress={() => edit(next)}
-        />
-    ) : (
-        <>
-            {submit.error && submit.online && <Banner tone="bad" message={submit.error.message} />}
-            {!submit.online && (
-                <Txt center variant="detail" tone="secondary">
-                    Your answers are safe. Connect to submit them.
-                </Txt>
-            )}
+    const footer =
+        joint?.turn === "sign" ? (
             <Button
-                label="Submit application"
-                disabled={!submit.online}
-                busy={submit.pending}
-                onPress={() => submit.run()}
+                label={mustSignAgain ? "Sign again" : "Sign the application"}
+                onPress={() => goTo({ step: 6, page: `${joint.part}-sign` })}
             />
-        </>
-    );
+        ) : headline && joint?.turn !== "submit" ? (
+            <Button kind="tinted" label="Back to my loan" onPress={goHome} />
+        ) : next ? (
+            <Button
+                label={
+                    next === 6 && mustSignAgain && !joint
+                        ? "Sign again"
+                        : `Continue with ${STEP_NAMES[next].toLowerCase()}`
+                }
+                onPress={() => edit(next)}
+            />
+        ) : (
+            <>
+                {submit.error && submit.online && (
+                    <Banner tone="bad" message={submit.error.message} />
+                )}
+                {!submit.online && (
+                    <Txt center variant="detail" tone="secondary">
+                        Your answers are safe. Connect to submit them.
+                    </Txt>
+                )}
+                <Button
+                    label="Submit application"
+                    disabled={!submit.online}
+                    busy={submit.pending}
+                    onPress={() => submit.run()}
+                />
+            </>
+        );
 
     return (
         <StackScreen
@@ -104,8 +129,13 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
                         ? `${STEPS.length - unfinished.length} of ${STEPS.length} steps are done.`
                         : "Check it over. After you submit, only your loan officer can change it."
                 }
+                {...headline}
             />
-            <LapsedSignatures answers={answers} among={applicantKeys(answers)} />
+            {joint?.turn !== "awaitAnswers" && (
+                <LapsedSignatures answers={answers} among={signers} />
+            )}
+            <SeatNotice />
+            <OtherBorrower draft={draft} />
             <SharingCleared />
             <SummaryCard title="Summary" rows={standing ? summary.slice(0, 1) : summary} />
             {gaps.map((gap) => (

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { Banner } from "@/components/Banner";
 import { useApiQuery } from "@/data/api/queries";
-import { goTo } from "../draftAnswers";
+import { currentPart, goTo } from "../draftAnswers";
 import { drafts } from "../storage/drafts";
 
 /** Says so if a change of agent clears the sharing tick while the borrower is looking. */
@@ -13,7 +13,7 @@ export function SharingCleared(): ReactElement | null {
     const [agreedTo, setAgreedTo] = useState<string>();
     if (isTicked && agentId && !agreedTo) setAgreedTo(agentId);
     if (isTicked || !agreedTo || agentId === undefined || agentId === agreedTo) return null;
-    const choose = (): void => goTo({ step: 6, page: "borrower-sign" });
+    const choose = (): void => goTo({ step: 6, page: `${currentPart() ?? "borrower"}-sign` });
     return (
         <Banner
             tone="warn"

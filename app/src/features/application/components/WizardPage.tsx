@@ -8,8 +8,8 @@ import History from "lucide-react-native/icons/history";
 import { type ReactElement, useState } from "react";
 import { Banner } from "@/components/Banner";
 import { toast, toastError } from "@/components/toast";
-import { drafts, type Place, stepsOf } from "../storage/drafts";
-import { reuseLastAnswers } from "../storage/sync";
+import { answersOf, drafts, type Place, stepsOf } from "../storage/drafts";
+import { inviteCoBorrower, reuseLastAnswers } from "../storage/sync";
 import { useAction } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { haptic } from "@/device/feel/haptics";
@@ -22,7 +22,10 @@ import {
     draftAnswers,
     followAnswers,
     goTo,
-    isDone,
+    currentPart,
+    firstStepToDo,
+    isSigningPage,
+    signsAfterReview,
     keepStep,
     placeToResume,
     REVIEW,
@@ -30,6 +33,9 @@ import {
 import { PageScreen } from "../form/PageScreen";
 import { useArrivals } from "../form/useArrivals";
 import { LapsedSignatures } from "./LapsedSignatures";
+import { Invite } from "./OtherBorrower";
+import { SeatNotice } from "./SeatNotice";
+import { useIsInvited } from "../hooks/useIsInvited";
 import { LiveSummary } from "./LiveSummary";
 import { completeSteps, useDraftStanding, useGaps, usePrompts } from "../hooks/useDraftStanding";
 import { pageAsking, pageNow } from "../questions/pages";
@@ -40,7 +46,11 @@ import { WizardProgress } from "./WizardProgress";
 const MONEY_STEPS = [1, 3, 4, 5];
 
 function ReuseOffer(): ReactElement | null {
-    const isBlank = drafts.useStore(({ value }) => stepsOf(value).every(({ step }) => step === 1));
+    const isBlank = drafts.useStore(({ value }) =>
+        value.yours
+            ? !answersOf(value).people?.[value.yours]?.birthDate
+            : stepsOf(value).every(({ step }) => step === 1),
+    );
     const hasEarlier = useApiQuery("GET /loans").data?.items.some(({ submittedAt }) => submittedAt);
     const reuse = useAction(reuseLastAnswers, {
         onSuccess: () => toast("Your last answers are filled in. Check each one."),
@@ -69,13 +79,16 @@ interface NoticeProps {
 
 /** Review's advice, beside the fields that it is typed into. */
 function Advice({ answers, page }: NoticeProps): ReactElement {
-    const standing = useDraftStanding(answers, completeSteps(stepsOf(currentDraft())));
+    const standing = useDraftStanding(
+        answers,
+        completeSteps(stepsOf(currentDraft()), currentDraft()),
+    );
     const isHere = (change: Change): unknown => pageAsking([page], answerToChange(change).path);
     return <Changes changes={standing?.changes.filter(isHere) ?? []} />;
 }
 
 function Gaps({ answers, page }: NoticeProps): ReactElement {
-    const prompts = usePrompts(answers, completeSteps(stepsOf(currentDraft())));
+    const prompts = usePrompts(answers, completeSteps(stepsOf(currentDraft()), currentDraft()));
     const isHere = ({ path }: Gap): boolean => pageAsking([page], path) !== undefined;
     const gaps = useGaps(answers);
     const program = answers.property?.program;
@@ -116,6 +129,9 @@ export function WizardPage({
     const [opening, setOpening] = useState(currentAnswers);
     const signing = WHO.filter((who) => place.page === `${who}-sign`);
     const isFirst = step === 1 && index === 0;
+    const isTogether = pages[index].id === "together";
+    const isInvited = useIsInvited();
+    const startsOwn = currentDraft().yours === "coBorrower" ? step === 2 && index === 0 : isFirst;
 
     useArrivals(followAnswers, (answers) => {
         const now = pagesFor(step, answers);
@@ -134,9 +150,11 @@ export function WizardPage({
         if (signing.length > 0) haptic("success");
         const now = pagesFor(step, currentAnswers());
         const following = now[now.some(({ id }) => id === pages[index].id) ? index + 1 : index];
-        if (following) return goTo({ step, page: following.id });
+        if (following && !(isSigningPage(following.id) && signsAfterReview()))
+            return goTo({ step, page: following.id });
         keepStep(step, currentAnswers(), true);
-        const open = STEPS.slice(step).find((later) => !isDone(later, currentDraft()));
+        if (isTogether && currentPart() && !isInvited) inviteCoBorrower();
+        const open = firstStepToDo(step);
         goTo(open ? placeToResume(open, pagesFor) : REVIEW);
     }
 
@@ -156,10 +174,15 @@ export function WizardPage({
             onReview={() => goTo(REVIEW)}
             pinned={<WizardProgress step={step} within={(index + 0.5) / pages.length} />}
             above={
-                isFirst ? <ReuseOffer /> : <LapsedSignatures answers={opening} among={signing} />
+                <>
+                    <SeatNotice />
+                    {startsOwn && <ReuseOffer />}
+                    <LapsedSignatures answers={opening} among={signing} />
+                </>
             }
             below={(answers, page, isTyping) => (
                 <>
+                    {isTogether && answers.people?.coBorrower && <Invite />}
                     {!isTyping && <Gaps answers={answers} page={page} />}
                     {MONEY_STEPS.includes(step) && <LiveSummary answers={answers} />}
                 </>

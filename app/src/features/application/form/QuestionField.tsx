@@ -29,6 +29,7 @@ import {
 } from "@/components/form";
 import type { InputFieldProps, Notation } from "@/components/form/TypedField";
 import { Row } from "@/components/Stack";
+import { RadioRows } from "@/components/ToggleRows";
 import { Txt } from "@/components/Txt";
 import { CountyField } from "@/features/places/components/PlaceFields";
 import type { CardsQuestion, ChoiceQuestion, Question, YesNoQuestion } from "../questions/question";
@@ -82,26 +83,55 @@ const INPUTS: Record<TypedKind, (props: InputProps) => ReactElement> = {
     ),
 };
 
-function YesNo({ form, question }: QuestionProps<YesNoQuestion>): ReactElement {
-    const { label, hint, labels: [yes, no] = ["Yes", "No"], beforeNo } = question;
+const WAYS = [
+    { value: "alone", label: "Just me" },
+    {
+        value: "together",
+        label: "We'll fill it in together",
+        detail: "On this phone. You both sign here in the last step.",
+    },
+    {
+        value: "invited",
+        label: "Invite them",
+        detail: "They answer their own part and sign on their own phone.",
+    },
+];
+
+function WhoBorrows({ form, question }: QuestionProps<YesNoQuestion>): ReactElement {
+    const { label, beforeNo } = question;
     const { value, error, change, viewRef } = useField({ form, name: fieldName(question) });
-    async function choose(answer: boolean): Promise<void> {
+    const name = fieldName({ kind: "carried", path: question.separatelyPath! });
+    const separately = useWatch({ control: form.control, name });
+    async function choose(way: string): Promise<void> {
+        const isAlone = way === "alone";
         if (
             value &&
-            !answer &&
+            isAlone &&
             beforeNo &&
             !(await confirm({ ...beforeNo, danger: true, icon: Trash }))
         )
             return;
-        change(answer);
+        form.setValue(name, way === "invited" || null);
+        change(!isAlone);
     }
+    const way = value ? (separately ? "invited" : "together") : value === false ? "alone" : "";
+    return (
+        <FieldFrame {...{ label, error }} ref={viewRef}>
+            <RadioRows label={label} options={WAYS} value={way} onChange={choose} />
+        </FieldFrame>
+    );
+}
+
+function YesNo({ form, question }: QuestionProps<YesNoQuestion>): ReactElement {
+    const { label, hint, labels: [yes, no] = ["Yes", "No"] } = question;
+    const { value, error, change, viewRef } = useField({ form, name: fieldName(question) });
     const options = [
         { value: true, label: yes },
         { value: false, label: no },
     ];
     return (
         <FieldFrame {...{ label, hint, error }} ref={viewRef}>
-            <Chips label={label} options={options} value={value as boolean} onChange={choose} />
+            <Chips label={label} options={options} value={value as boolean} onChange={change} />
         </FieldFrame>
     );
 }
@@ -143,6 +173,7 @@ function AnyQuestion({ form, question, onBlur }: AnyQuestionProps): ReactElement
     const field = { form, name: fieldName(question), label: question.label, hint: question.hint };
     switch (question.kind) {
         case "yesNo":
+            if (question.separatelyPath) return <WhoBorrows form={form} question={question} />;
             return question.asTick ? (
                 <CheckField {...field} />
             ) : (

@@ -1,5 +1,13 @@
 import { applicable } from "@mortgage/core/loan/application/applicable";
-import type { ApplicationDraft, Step } from "@mortgage/core/loan/application/steps";
+import { OWN_STEPS, partToFill } from "@mortgage/core/loan/application/ownParts";
+import type { PartProgress } from "@mortgage/core/loan/application/progress";
+import {
+    type ApplicationDraft,
+    draftFrom,
+    type Step,
+    type Who,
+} from "@mortgage/core/loan/application/steps";
+import type { StepAnswers } from "@mortgage/core/loan/application/upgrades";
 import { hasItsFigures, promptsOf } from "@mortgage/core/loan/qualifying/prompts";
 import { findGaps, type Gap } from "@mortgage/core/loan/application/gaps";
 import { type Standing, standingOf } from "@mortgage/core/loan/qualifying/standing";
@@ -8,8 +16,13 @@ import { useApiQuery } from "@/data/api/queries";
 import { drafts } from "../storage/drafts";
 import { useSetting } from "./useSetting";
 
-export function completeSteps(steps: readonly { step: Step; complete: boolean }[]): Step[] {
-    return steps.flatMap(({ step, complete }) => (complete ? step : []));
+/** The steps that are complete for both borrowers. */
+export function completeSteps(
+    steps: readonly (StepAnswers & { step: Step; complete: boolean })[],
+    { yours, other }: { yours?: Who | null; other?: PartProgress | null },
+): Step[] {
+    const awaited = partToFill(draftFrom(steps), yours) ? (other?.toDo ?? OWN_STEPS) : [];
+    return steps.flatMap(({ step, complete }) => (complete && !awaited.includes(step) ? step : []));
 }
 
 /** This phone can still hold the draft of a loan that went in, and that is told no verdict. */
@@ -35,5 +48,6 @@ export function usePrompts(answers: ApplicationDraft, done: Step[]): Gap[] {
 }
 
 export function useGaps(answers: ApplicationDraft): Gap[] {
-    return findGaps(applicable(answers), useSetting().today);
+    const yours = drafts.useStore(({ value }) => value.yours);
+    return findGaps(applicable(answers), useSetting().today, partToFill(answers, yours));
 }

@@ -7,7 +7,7 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { CARD_LOOKS } from "./cards";
 import type { Question, Setting } from "./question";
-import { joined } from "./wording";
+import { joined, partIn } from "./wording";
 
 const PROGRAM_NOTES: Record<Program, string> = {
     conventional30: "The usual choice",
@@ -17,6 +17,8 @@ const PROGRAM_NOTES: Record<Program, string> = {
     usda: "For rural homes",
     arm5_6: "Fixed for 5 years",
 };
+
+const SEPARATELY = "people.coBorrower.separately";
 
 type Touch = (setting: Setting, asked: Asked) => Partial<Question>;
 
@@ -44,11 +46,23 @@ const TOUCHES: Record<string, Touch | undefined> = {
     "people.borrower.livesInProperty": ({ answers }) => ({
         hint: formatAddress(answers.property?.address) || undefined,
     }),
-    "people.coBorrower": ({ answers }) => ({
+    "people.coBorrower.email": (setting) =>
+        partIn(setting) === "borrower"
+            ? {
+                  label: "Their e-mail",
+                  hint: "Whoever has this address can then read the application, its documents and all its messages.",
+              }
+            : {},
+    "people.coBorrower.livesWithBorrower": ({ answers, yours }) => {
+        const name = yours && answers.people?.borrower?.firstName;
+        return name ? { label: `Same addresses as ${name}?` } : {};
+    },
+    "people.coBorrower": ({ answers, isInvited }) => ({
+        separatelyPath: SEPARATELY,
         beforeNo: answers.people?.coBorrower?.firstName
             ? {
                   title: "Remove the co-borrower?",
-                  message: "Their details, income and signature will be deleted.",
+                  message: `Their details, income and signature will be deleted${isInvited ? ", and their invite will stop working" : ""}.`,
                   action: "Remove",
               }
             : undefined,
@@ -61,11 +75,14 @@ const TOUCHES: Record<string, Touch | undefined> = {
     "statements.coBorrower.signature": signatureHint,
 };
 
-function isAboutUser({ answers: { property }, amending }: Setting, path: string): boolean {
+function isAboutUser(
+    { answers: { property }, amending, yours = "borrower" }: Setting,
+    path: string,
+): boolean {
     const livesInIt = property?.purpose === "refinance" && property.occupancy === "primary";
     return (
         !amending &&
-        (path.startsWith("people.borrower.") || (livesInIt && path.startsWith("property.address.")))
+        (path.startsWith(`people.${yours}.`) || (livesInIt && path.startsWith("property.address.")))
     );
 }
 
@@ -139,6 +156,11 @@ export function controlsFor(asked: Asked, setting: Setting): Question[] {
         ...controlFor(asked, setting),
         ...TOUCHES[path]?.(setting, asked),
     } as Question;
+    if (path === "people.coBorrower")
+        return [
+            control,
+            { kind: "carried", path: SEPARATELY, label: question.label, hidden: !value },
+        ];
     if (!question.unless) return [control];
     const first: Question = {
         kind: "yesNo",

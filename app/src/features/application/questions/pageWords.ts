@@ -1,37 +1,46 @@
 import { livesInRefinancedHome } from "@mortgage/core/loan/application/applicants";
 import { CONSENT_VERSION } from "@mortgage/core/loan/application/consents";
+import { otherThan } from "@mortgage/core/loan/application/ownParts";
 import { applicantKeys, type Who } from "@mortgage/core/loan/application/steps";
 import { splitName } from "@mortgage/core/text/names";
 import { ownsCurrentHome, unlistedHome } from "./cards";
 import type { Page, Setting } from "./question";
-import { type Voice, voiceFor } from "./wording";
+import { partIn, type Voice, voiceFor } from "./wording";
 
 type Words = Omit<Page, "id" | "questions">;
 
 interface About extends Setting, Voice {
     who: Who;
     refinance: boolean;
+    /** The other borrower's name, where each fills in their own part. */
+    other?: string;
     /** Puts the borrower's name before a title, where there are two of them. */
     named: (title: string) => string;
 }
 
-function knownFromAccount({ account, answers }: Setting): Page["known"] {
+function knownFromAccount({ account, answers, who }: About): Page["known"] {
     // Once the name is saved, a part that its owner cleared stays blank.
-    const name = answers.people?.borrower?.firstName ? {} : splitName(account?.name ?? "");
+    const name = answers.people?.[who]?.firstName ? {} : splitName(account?.name ?? "");
     return {
         ...Object.fromEntries(
-            Object.entries(name).map(([part, text]) => [`people.borrower.${part}`, text]),
+            Object.entries(name).map(([part, text]) => [`people.${who}.${part}`, text]),
         ),
-        "people.borrower.email": account?.email,
-        "people.borrower.phone": account?.phone ?? undefined,
+        [`people.${who}.email`]: account?.email,
+        [`people.${who}.phone`]: account?.phone ?? undefined,
     };
+}
+
+function alsoOf(other?: string): string {
+    return other
+        ? `. You and ${other} share this list, so add any of yours that it lacks`
+        : ", a co-borrower's too";
 }
 
 /** What each page says above its questions, by the name that core's questions give it. */
 const WORDS: Record<string, (about: About) => Words> = {
-    purpose: ({ isUser }) => ({
+    purpose: ({ amending }) => ({
         title: "What are you planning?",
-        intro: isUser
+        intro: !amending
             ? "Until you submit, your loan officer sees your contact details, who referred you and your step, but no answers."
             : undefined,
     }),
@@ -59,29 +68,33 @@ const WORDS: Record<string, (about: About) => Words> = {
 
     name: (about) => ({
         title:
-            about.who === "borrower" ? `${about.Your} name and contact` : "Who is the co-borrower?",
+            about.isUser || about.who === "borrower"
+                ? `${about.Your} name and contact`
+                : "Who is the co-borrower?",
         intro: "The legal name, as on a driver's license or passport.",
         known: about.isUser ? knownFromAccount(about) : undefined,
     }),
-    identity: ({ Your }) => ({
+    identity: ({ Your, other }) => ({
         title: `${Your} identity`,
+        intro: other && `${other} does not see your Social Security number or credit score.`,
         why: "A lender must confirm who is borrowing and get a credit report. The number is stored encrypted, and nothing is checked until you submit.",
     }),
     household: ({ your }) => ({
         title: `About ${your} household`,
         why: "Marriage can affect who has rights in the home, and military service can open a VA loan. Your language does not affect the decision, and the lender may not have documents in it.",
     }),
-    homes: ({ doYou, isUser, refinance, answers }) => ({
+    homes: ({ doYou, isUser, who, refinance, answers }) => ({
         title: `Where ${doYou} live?`,
         intro: "Start with the current home, and go back two years.",
         known:
-            isUser && refinance
+            isUser && who === "borrower" && refinance
                 ? { "people.borrower.livesInProperty": livesInRefinancedHome(answers) }
                 : undefined,
     }),
-    together: () => ({
+    together: ({ other, isInvited }) => ({
         title: "Applying with someone?",
-        intro: "A co-borrower's income counts toward the loan, and so do their debts. They sign on this phone in the last step.",
+        intro: "A co-borrower's income counts toward the loan, and so do their debts.",
+        skipLabel: other && !isInvited ? "Send invite" : undefined,
     }),
 
     jobs: ({ doYou }) => ({
@@ -95,9 +108,9 @@ const WORDS: Record<string, (about: About) => Words> = {
         skipLabel: "No other income",
     }),
 
-    accounts: () => ({
+    accounts: ({ other }) => ({
         title: "Where is your money?",
-        intro: "List the accounts that will cover closing and savings, a co-borrower's too.",
+        intro: `List the accounts that will cover closing and savings${alsoOf(other)}.`,
         why: "A lender checks that you can pay what is due at closing and still have something put by. Your agent never sees this.",
         skipLabel: "No accounts",
     }),
@@ -114,9 +127,9 @@ const WORDS: Record<string, (about: About) => Words> = {
         skipLabel: "None",
     }),
 
-    debts: () => ({
+    debts: ({ other }) => ({
         title: "What do you owe?",
-        intro: "Cards, loans, leases and support payments, a co-borrower's too. Leave out rent, mortgages and everyday bills.",
+        intro: `Cards, loans, leases and support payments${alsoOf(other)}. Leave out rent, mortgages and everyday bills.`,
         skipLabel: "No debts",
     }),
 
@@ -130,9 +143,9 @@ const WORDS: Record<string, (about: About) => Words> = {
     }),
     finances: ({ named }) => ({ title: named("About your finances") }),
     past: ({ named }) => ({ title: named("The last seven years") }),
-    demographics: ({ named }) => ({
+    demographics: ({ named, other }) => ({
         title: named("Fair lending questions"),
-        intro: "Federal law has lenders ask, so that it can check that everyone is treated fairly. You need not answer, and neither your answers nor declining may affect the decision. Choose all that apply.",
+        intro: `Federal law has lenders ask, so that it can check that everyone is treated fairly. You need not answer, and neither your answers nor declining may affect the decision. Choose all that apply.${other ? ` ${other} does not see your answers.` : ""}`,
     }),
     sign: ({ named, isUser, you }) => ({
         title: named("Agree and sign"),
@@ -145,11 +158,15 @@ const WORDS: Record<string, (about: About) => Words> = {
 
 export function pageWords(page: string, setting: Setting, who: Who = "borrower"): Words {
     const { answers } = setting;
-    const name = applicantKeys(answers).length > 1 && answers.people?.[who]?.firstName;
+    const part = partIn(setting);
+    const name = !part && applicantKeys(answers).length > 1 && answers.people?.[who]?.firstName;
     return WORDS[page]({
         ...setting,
         ...voiceFor(setting, who),
         who,
+        other: part
+            ? answers.people?.[otherThan(part)]?.firstName?.trim() || "Your co-borrower"
+            : undefined,
         refinance: answers.property?.purpose === "refinance",
         named: (title) => (name ? `${name}: ${title.toLowerCase()}` : title),
     });

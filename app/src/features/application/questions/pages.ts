@@ -1,17 +1,32 @@
 import { groupBy } from "@mortgage/core/loan/application/describe";
+import { INVITE_PATHS, isFor } from "@mortgage/core/loan/application/ownParts";
 import { type Asked, questionsOf } from "@mortgage/core/loan/application/questions";
 import type { Step } from "@mortgage/core/loan/application/steps";
 import { controlsFor } from "./controls";
 import { pageWords } from "./pageWords";
 import type { Page, Question, Setting } from "./question";
+import { partIn } from "./wording";
 
 const BORROWERS_ONLY = ["together", "demographics", "sign"];
 
+/** The questions that are for this user, each with the id of its page. */
+function placed(step: Step, setting: Setting): (Asked & { pageId: string })[] {
+    const part = partIn(setting);
+    const isInviting = part !== null && !setting.yours && !setting.isInvited;
+    return questionsOf(step, setting.answers).flatMap((asked) => {
+        const { who, page = "", path } = asked;
+        if (isInviting && INVITE_PATHS.includes(path))
+            return { ...asked, hidden: false, pageId: "together" };
+        if (page === "together" ? setting.yours : !isFor(part, path)) return [];
+        if (path === "statements.shareWithAgent")
+            return { ...asked, pageId: `${part ?? "borrower"}-sign` };
+        return { ...asked, pageId: who ? `${who}-${page}` : page };
+    });
+}
+
 /** The pages that apply, given the answers so far. */
 export function pagesOf(step: Step, setting: Setting): Page[] {
-    const pages = groupBy(questionsOf(step, setting.answers), ({ who, page = "" }) =>
-        who ? `${who}-${page}` : page,
-    );
+    const pages = groupBy(placed(step, setting), ({ pageId }) => pageId);
     return [...pages].flatMap(([id, asked]) => {
         const [{ page = "", who }] = asked;
         if (asked.every(({ hidden }) => hidden)) return [];

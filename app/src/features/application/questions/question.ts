@@ -1,5 +1,5 @@
 import type { TypedKind } from "@mortgage/core/loan/application/parts";
-import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
+import type { ApplicationDraft, Who } from "@mortgage/core/loan/application/steps";
 import type { Program } from "@mortgage/core/loan/kinds";
 import type { LucideIcon } from "lucide-react-native";
 
@@ -43,6 +43,8 @@ export interface YesNoQuestion extends Asked {
     yes: unknown;
     no: unknown;
     labels?: string[];
+    /** A yes comes in two ways, one of which sets the answer at this path. */
+    separatelyPath?: string;
     /** A yes is so rare that it is a box to tick, and no answer is a no. */
     asTick?: boolean;
     /** Asked before a no takes the place of a yes. */
@@ -117,6 +119,10 @@ export interface Setting {
     account?: { name: string; email: string; phone?: string | null };
     /** An officer's correction, which leaves consents and signatures alone. */
     amending?: boolean;
+    /** The user's part, once both borrowers have signed in. Only its pages and the shared ones are asked. */
+    yours?: Who;
+    /** The co-borrower's invite has gone, so their name and address are no longer asked. */
+    isInvited?: boolean;
     /** Undefined until the server has said. */
     hasAgent?: boolean;
     paymentFor: (program: Program) => string | undefined;

@@ -1,10 +1,11 @@
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { figure } from "@mortgage/core/loan/application/income";
+import { partToFill } from "@mortgage/core/loan/application/ownParts";
 import type { Who } from "@mortgage/core/loan/application/steps";
 import type { Setting } from "./question";
 
-/** How questions speak of one borrower: "you" to the borrower, by name otherwise. */
+/** How questions speak of one borrower: "you" to the user, by name otherwise. */
 export interface Voice {
     isUser: boolean;
     you: string;
@@ -13,8 +14,13 @@ export interface Voice {
     doYou: string;
 }
 
-export function voiceFor({ answers, amending }: Setting, who: Who): Voice {
-    if (who === "borrower" && !amending) {
+/** The one part that is asked for, or null where all are. */
+export function partIn({ answers, yours, amending }: Setting): Who | null {
+    return amending ? null : partToFill(answers, yours);
+}
+
+export function voiceFor({ answers, amending, yours = "borrower" }: Setting, who: Who): Voice {
+    if (who === yours && !amending) {
         return { isUser: true, you: "you", your: "your", Your: "Your", doYou: "do you" };
     }
     const name = answers.people?.[who]?.firstName?.trim() || "the co-borrower";

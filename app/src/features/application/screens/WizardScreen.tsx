@@ -21,6 +21,7 @@ import { ConflictChooser } from "../components/ConflictChooser";
 import { firstStepToDo, goTo, placeToResume, REVIEW } from "../draftAnswers";
 import { Discarded, Overtaken } from "../components/LeftoverAnswers";
 import { ReviewPage } from "../components/ReviewPage";
+import { useIsInvited } from "../hooks/useIsInvited";
 import { useOpenDraft } from "../hooks/useOpenDraft";
 import { usePages } from "../hooks/usePages";
 import { WizardPage } from "../components/WizardPage";
@@ -58,6 +59,7 @@ function Wizard({ step }: ScreenProps<"Application">): ReactElement {
     const generation = drafts.useStore(({ value }) => value.generation);
     const overtaken = drafts.useStore(({ value }) => value.overtaken);
     const discarded = drafts.useStore(({ value }) => value.discarded);
+    const yours = drafts.useStore(({ value }) => value.yours);
     const theirs = drafts.useStore(
         ({ value }) => stepsOf(value).find((entry) => entry.theirs)?.theirs,
     );
@@ -65,7 +67,12 @@ function Wizard({ step }: ScreenProps<"Application">): ReactElement {
         params: { id: loanId ?? "" },
         enabled: loanId !== null,
     }).data;
-    const pagesFor = usePages({ account: useUser(), hasAgent: loan && loan.agentId !== null });
+    const pagesFor = usePages({
+        account: useUser(),
+        hasAgent: loan && loan.agentId !== null,
+        yours,
+        isInvited: useIsInvited(),
+    });
 
     const asked = STEPS.find((number) => number === step);
     const needsPlace = opened && !refusal && (!place || asked !== undefined);
@@ -124,7 +131,7 @@ function Wizard({ step }: ScreenProps<"Application">): ReactElement {
     if (place.page === REVIEW.page) return <ReviewPage pagesFor={pagesFor} />;
     return (
         <WizardPage
-            key={`${generation} ${place.step} ${place.page}`}
+            key={`${generation} ${yours} ${place.step} ${place.page}`}
             place={place}
             pagesFor={pagesFor}
         />

@@ -1,6 +1,8 @@
 import type { SavedStep } from "@mortgage/core/api/application";
 import type { VaUse } from "@mortgage/core/finance/programs/programs";
 import type { Occupancy, PropertyType } from "@mortgage/core/loan/application/choices";
+import { otherThan, withPart } from "@mortgage/core/loan/application/ownParts";
+import type { PartProgress } from "@mortgage/core/loan/application/progress";
 import type { Edit } from "@mortgage/core/loan/application/revisions";
 import {
     type ApplicationDraft,
@@ -8,6 +10,7 @@ import {
     type Step,
     type StepPayload,
     STEPS,
+    type Who,
 } from "@mortgage/core/loan/application/steps";
 import { ANSWERS_VERSION, upgraded } from "@mortgage/core/loan/application/upgrades";
 import type { Program, Purpose } from "@mortgage/core/loan/kinds";
@@ -86,6 +89,15 @@ export interface StoredDraft {
     discarded?: boolean;
     /** Submit was pressed on this phone, which owes the borrower a receipt if it went through. */
     submitting?: boolean;
+    /** The user's part, once both borrowers have signed in. */
+    yours?: Who;
+    /** How far the other borrower is, where each fills in their own part. */
+    other?: PartProgress;
+    /** A change in who is on the draft, until the user has read of it. */
+    notice?: "joined" | "overruled" | "left" | "takenOff";
+    /** Present while the co-borrower's invite waits to be sent. It is that request's idempotency key. */
+    inviteKey?: string;
+    inviteRefusal?: string;
 }
 
 export const NO_DRAFT: StoredDraft = { loanId: null, steps: {}, generation: 0 };
@@ -103,7 +115,7 @@ export function hasUnsent(draft: StoredDraft): boolean {
     return stepsOf(draft).some(({ unsent }) => unsent);
 }
 
-function withStep(draft: StoredDraft, entry: DraftStep): StoredDraft {
+export function withStep(draft: StoredDraft, entry: DraftStep): StoredDraft {
     return { ...draft, steps: { ...draft.steps, [entry.step]: entry } };
 }
 
@@ -112,7 +124,7 @@ function copyOf({ step, payload, version, complete, revision }: SavedStep): Draf
 }
 
 /** The clock keeps numbers rising even if a kill forgets an edit that was already sent. */
-function nextEdit(last?: Edit): Edit {
+export function nextEdit(last?: Edit): Edit {
     return {
         series: last?.series ?? randomUUID(),
         number: Math.max(Date.now(), (last?.number ?? 0) + 1),
@@ -142,8 +154,10 @@ function sameJson(a: unknown, b: unknown): boolean {
     return JSON.stringify(a) === JSON.stringify(b);
 }
 
-/** Only the server can tell that a number typed here is the one behind the other borrower's mask. */
-function withSsnVerdict(sent: DraftStep, saved: SavedStep): DraftStep {
+/** What only the server knows: the other borrower's part, or that one SSN is behind both masks. */
+function withAdditions(sent: DraftStep, saved: SavedStep): DraftStep {
+    if (saved.yours)
+        return { ...sent, payload: withPart(sent.payload, otherThan(saved.yours), saved.payload) };
     const path = ["coBorrower", "sameSsn"];
     return valueAt(saved.payload, path)
         ? { ...sent, payload: withValueAt(sent.payload, path, true) }
@@ -155,13 +169,16 @@ export function withReceipt(draft: StoredDraft, sent: DraftStep, saved: SavedSte
     const now = draft.steps[sent.step];
     if (!now || now.unsent?.series !== sent.unsent?.series) return draft;
     if (now.unsent?.number !== sent.unsent?.number) {
-        return withStep(draft, { ...now, revision: saved.revision, base: upgraded(sent).payload });
+        const [{ payload }, base] = [now, upgraded(sent)].map((each) =>
+            saved.yours ? withAdditions(each, saved) : each,
+        );
+        return withStep(draft, { ...now, payload, revision: saved.revision, base: base.payload });
     }
-    const { payload, version } = sent.complete ? saved : withSsnVerdict(sent, saved);
+    const { payload, version } = sent.complete ? saved : withAdditions(sent, saved);
     return withStep(draft, { ...copyOf(saved), payload, version, passed: now.passed });
 }
 
-function withArrivals(draft: StoredDraft, entries: DraftStep[]): StoredDraft {
+export function withArrivals(draft: StoredDraft, entries: DraftStep[]): StoredDraft {
     const next = entries.reduce(withStep, { ...draft, arrivals: (draft.arrivals ?? 0) + 1 });
     const { place } = draft;
     if (!place?.card) return next;
@@ -219,22 +236,24 @@ export function withChoice(draft: StoredDraft, step: Step, keep: "mine" | "their
     return withStep({ ...draft, generation: draft.generation + 1 }, chosen);
 }
 
-export function asDiscarded(draft: StoredDraft): StoredDraft {
-    return draft.discarded ? draft : { ...draft, discarded: true };
-}
-
 /** The steps that lose their edits come back from the server. */
 export function withoutUnsent(draft: StoredDraft): StoredDraft {
     const sent = stepsOf(draft).filter(({ unsent }) => !unsent);
     const generation = draft.generation + 1;
-    return sent.reduce(withStep, { ...draft, steps: {}, place: undefined, generation });
+    return sent.reduce(withStep, {
+        ...draft,
+        steps: {},
+        place: undefined,
+        inviteKey: undefined,
+        generation,
+    });
 }
 
 /** The same answers, to be sent whole as a new loan. */
 export function asNewLoan(draft: StoredDraft): StoredDraft {
     return stepsOf(draft)
         .map((entry) => ({ ...entry, revision: 0, theirs: undefined, unsent: nextEdit() }))
-        .reduce(withStep, { ...draft, loanId: null, discarded: undefined });
+        .reduce(withStep, { ...draft, loanId: null, discarded: undefined, notice: undefined });
 }
 
 export interface DraftProgress {

@@ -1,17 +1,19 @@
-import type { SavedApplication } from "@mortgage/core/api/application";
+import type { SavedApplication, SavedStep } from "@mortgage/core/api/application";
 import type { Loan } from "@mortgage/core/api/loans";
 import { type Step, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
 import { isFinal } from "@mortgage/core/loan/status";
 import debounce from "debounce";
+import { randomUUID } from "expo-crypto";
+import { toast } from "@/components/toast";
 import { setCached } from "@/data/api/cache";
 import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
-import { ApiError, cancelledError } from "@/data/api/errors";
+import { ApiError, cancelledError, toApiError } from "@/data/api/errors";
 import { defineJob, flushLane } from "@/data/outbox/jobs";
 import { discardJob, useOutbox } from "@/data/outbox/outbox";
 import { addUserPart, currentScope } from "@/data/session/session";
 import {
-    asDiscarded,
+    answersOf,
     asNewLoan,
     drafts,
     type DraftStep,
@@ -24,8 +26,8 @@ import {
     withEdit,
     withoutUnsent,
     withReceipt,
-    withServerSteps,
 } from "./drafts";
+import { asDiscarded, withServerCopy } from "./seating";
 
 const LANE = "draft";
 const TYPING_PAUSE_MS = 600;
@@ -78,34 +80,86 @@ async function ensureLoan({ read, update, signal }: Hold): Promise<string> {
     return id;
 }
 
-async function sendStep(hold: Hold, id: string, entry: DraftStep): Promise<void> {
+const fetches = { begun: 0, takenIn: 0 };
+
+/** Fetches the server's copy and takes it in, unless a later one has come first. */
+async function takeIn({ update, signal }: Hold, id: string): Promise<SavedApplication> {
+    const number = ++fetches.begun;
+    const saved = await request("GET /loans/:id/application", { params: { id }, signal });
+    await update((draft) => {
+        const isThisDraft = draft.loanId ? draft.loanId === id : !saved.submittedAt;
+        if (number < fetches.takenIn || !isThisDraft) return draft;
+        fetches.takenIn = number;
+        return withServerCopy(draft.loanId ? draft : { ...draft, loanId: id }, saved);
+    });
+    return saved;
+}
+
+/** Resolves to whether the step must go again, as it now stands. */
+async function sendStep(hold: Hold, id: string, entry: DraftStep): Promise<boolean> {
     const { step, payload, version, complete, revision, unsent } = entry;
-    const { signal } = hold;
+    const { yours } = hold.read();
+    let saved: SavedStep;
     try {
-        const saved = await request("PUT /loans/:id/application/:step", {
+        saved = await request("PUT /loans/:id/application/:step", {
             params: { id, step: String(step) },
             body: { payload, version, complete, baseRevision: revision, edit: unsent },
-            signal,
+            signal: hold.signal,
         });
-        await hold.update((draft) => withReceipt(draft, entry, saved));
     } catch (error) {
         if (!isError(error, 409, "step_changed")) throw error;
-        const { items } = await request("GET /loans/:id/application", { params: { id }, signal });
-        const theirs = items.find((item) => item.step === step);
+        const theirs = (await takeIn(hold, id)).items.find((item) => item.step === step);
         if (!theirs) throw error;
         await hold.update((draft) => withConflict(draft, theirs));
-        const merged = hold.read().steps[step];
-        if (merged?.unsent && !merged.theirs) await sendStep(hold, id, merged);
+        return true;
     }
+    // What was sent was written for other borrowers than the draft now has.
+    const isReseated = [saved.yours ?? undefined, hold.read().yours].some((now) => now !== yours);
+    if (isReseated) await takeIn(hold, id);
+    else await hold.update((draft) => withReceipt(draft, entry, saved));
+    return isReseated;
+}
+
+async function sendInvite({ read, update, signal }: Hold): Promise<void> {
+    const { inviteKey, loanId: id, yours } = read();
+    if (!inviteKey || !id) return;
+    const { separately, firstName, lastName, email } = answersOf(read()).people?.coBorrower ?? {};
+    let inviteRefusal: string | undefined;
+    if (separately && firstName && email && !yours) {
+        const params = { id };
+        const body = { name: `${firstName} ${lastName ?? ""}`, email };
+        try {
+            const input = { params, body, signal, idempotencyKey: inviteKey };
+            const invited = await request("POST /loans/:id/co-borrower", input);
+            setCached("GET /loans/:id/co-borrower", { params }, invited);
+            toast(`Invite sent to ${invited.email}`);
+        } catch (caught) {
+            const error = toApiError(caught);
+            if (
+                error.code === "cancelled" ||
+                error.status === 404 ||
+                (error.temporary && error.status !== 429)
+            )
+                throw error;
+            inviteRefusal = error.message;
+            toast({ title: "The invite was not sent", body: inviteRefusal });
+        }
+    }
+    await update((draft) =>
+        draft.inviteKey === inviteKey ? { ...draft, inviteKey: undefined, inviteRefusal } : draft,
+    );
 }
 
 async function sendSteps(hold: Hold): Promise<void> {
     for (const step of STEPS) {
         if (!hold.read().steps[step]?.unsent) continue;
         const id = await ensureLoan(hold);
-        const entry = hold.read().steps[step];
-        if (entry?.unsent && !entry.theirs) await sendStep(hold, id, entry);
+        for (let isDue = true; isDue;) {
+            const entry = hold.read().steps[step];
+            isDue = entry?.unsent && !entry.theirs ? await sendStep(hold, id, entry) : false;
+        }
     }
+    await sendInvite(hold);
 }
 
 /** The job carries nothing. It sends whatever the draft holds when its turn comes. */
@@ -123,7 +177,7 @@ export const draftJobs = defineJob<null>("draft", {
             throw new ApiError(404, {
                 code: "draft_discarded",
                 message:
-                    "The draft was discarded. Open the application to keep these answers or let them go.",
+                    "The draft was discarded, or you are no longer on it. Open the application to keep these answers or let them go.",
             });
         }
         const clash = stepsOf(hold.read()).find(({ theirs }) => theirs);
@@ -139,17 +193,13 @@ export const draftJobs = defineJob<null>("draft", {
 
 /** The job only stands for the edits, so they go with it. Otherwise each start would queue them again. */
 async function dropUnsent(): Promise<void> {
-    const { read, update, signal } = await holdDraft();
-    const { overtaken, discarded, loanId: id } = read();
+    const hold = await holdDraft();
+    const { overtaken, discarded, loanId: id } = hold.read();
     if (overtaken || discarded || !id) return forgetDraft();
-    await update(withoutUnsent);
+    await hold.update(withoutUnsent);
     await queueSync();
     // If this fails, the wizard fetches them as it opens.
-    request("GET /loans/:id/application", { params: { id }, signal })
-        .then(({ items, submittedAt }) =>
-            update((draft) => withServerSteps(draft, submittedAt ? [] : items)),
-        )
-        .catch(() => {});
+    takeIn(hold, id).catch(() => {});
 }
 
 async function queueSync(): Promise<void> {
@@ -157,7 +207,8 @@ async function queueSync(): Promise<void> {
     if (!currentScope()) return;
     const refused = draftJobs.list().filter(({ state }) => state === "refused");
     const discarding = refused.map(({ id }) => discardJob(id, "replaced"));
-    if (hasUnsent(drafts.useStore.getState().value)) {
+    const { value: draft } = drafts.useStore.getState();
+    if (hasUnsent(draft) || draft.inviteKey) {
         await draftJobs.enqueue(null, { lane: LANE, mergeKey: LANE });
     }
     await Promise.all(discarding);
@@ -167,6 +218,12 @@ async function queueSync(): Promise<void> {
 export function saveStep(edit: Pick<DraftStep, "step" | "payload" | "complete">): Promise<boolean> {
     syncSoon();
     return drafts.update((draft) => withEdit(draft, edit));
+}
+
+/** The invite goes after the steps, to the co-borrower that the draft then lists. */
+export function inviteCoBorrower(): void {
+    syncSoon();
+    void drafts.update((draft) => ({ ...draft, inviteKey: randomUUID() }));
 }
 
 export async function chooseVersion(step: Step, keep: "mine" | "theirs"): Promise<void> {
@@ -208,23 +265,33 @@ export async function pullDraft(): Promise<void> {
     const id = await ensureLoan(hold);
     let saved: SavedApplication;
     try {
-        saved = await request("GET /loans/:id/application", {
-            params: { id },
-            signal: hold.signal,
-        });
+        saved = await takeIn(hold, id);
     } catch (error) {
         if (!isError(error, 404)) throw error;
         if (stepsOf(hold.read()).length > 0) return hold.update(asDiscarded);
         await forgetDraft();
         return pullDraft();
     }
-    if (!saved.submittedAt) {
-        await hold.update((draft) => withServerSteps(draft, saved.items));
-    } else if (hasUnsent(hold.read())) {
-        await hold.update((draft) => ({ ...draft, overtaken: true }));
-    } else if (!hold.read().submitting || isFinal((await reloadLoan(id)).status)) {
+    if (!saved.submittedAt) return;
+    if (hasUnsent(hold.read())) return hold.update((draft) => ({ ...draft, overtaken: true }));
+    // Whichever of two borrowers pressed Submit, each is owed a receipt.
+    if (saved.yours) await hold.update((draft) => ({ ...draft, submitting: true }));
+    if (!hold.read().submitting || isFinal((await reloadLoan(id)).status)) {
         await forgetDraft();
         await pullDraft();
+    }
+}
+
+/** As `pullDraft`, for a closed wizard: it starts no new draft. */
+export async function followDraft(id: string): Promise<void> {
+    const hold = await holdDraft();
+    try {
+        const { submittedAt } = await takeIn(hold, id);
+        const draft = hold.read();
+        if (submittedAt && draft.loanId === id && !hasUnsent(draft)) await forgetDraft();
+    } catch (error) {
+        if (!isError(error, 404)) throw error;
+        await hold.update((draft) => (draft.loanId === id ? asDiscarded(draft) : draft));
     }
 }
 
@@ -232,8 +299,8 @@ export async function pullDraft(): Promise<void> {
 export async function reuseLastAnswers(): Promise<void> {
     const hold = await holdDraft();
     const params = { id: await ensureLoan(hold) };
-    const { items } = await request("POST /loans/:id/application/reuse", { params });
-    await hold.update((draft) => withServerSteps(draft, items));
+    const saved = await request("POST /loans/:id/application/reuse", { params });
+    await hold.update((draft) => withServerCopy(draft, saved));
 }
 
 /** Sends the pending steps, then submits exactly the revisions that this phone shows. */

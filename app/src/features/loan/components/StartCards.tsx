@@ -2,7 +2,8 @@ import { STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
 import Calculator from "lucide-react-native/icons/calculator";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import type { ReactElement } from "react";
+import UserMinus from "lucide-react-native/icons/user-minus";
+import { type ReactElement, type ReactNode, useMemo } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { confirm } from "@/components/confirm";
@@ -13,7 +14,7 @@ import { Section } from "@/components/Section";
 import { toast, toastError } from "@/components/toast";
 import type { DraftProgress } from "@/features/application/storage/drafts";
 import { discardDraft } from "../discardDraft";
-import { useAction } from "@/data/api/mutations";
+import { useAction, useApiMutation } from "@/data/api/mutations";
 import { navigate } from "@/navigation/navigate";
 import { LinkRow } from "./LinkRow";
 import { TimelineRow } from "./TimelineRow";
@@ -28,7 +29,7 @@ const AHEAD = [
     ["Follow it to closing", "You hear of each step as it happens"],
 ];
 
-function Help({ children }: { children?: ReactElement }): ReactElement {
+function Help({ children }: { children?: ReactNode }): ReactElement {
     return (
         <MenuGroup>
             <LinkRow icon={Calculator} label="See what you can afford" to={["Affordability"]} />
@@ -75,19 +76,13 @@ function StepsDone(): ReactElement {
     return <ProgressBar label="Steps done" fraction={useStepsDone() / STEPS.length} />;
 }
 
-function Verdict({ loanId }: Pick<DraftProps, "loanId">): ReactElement | null {
-    const draft = useVisibleDraft();
-    const wizard = useWizard(true);
-    return wizard ? <wizard.DraftVerdict {...{ loanId, draft }} /> : null;
-}
-
 interface DraftProps {
     loanId: string | null;
     /** Null where the draft has not been opened on this phone. */
     progress: DraftProgress | null;
 }
 
-export function Draft({ loanId, progress }: DraftProps): ReactElement {
+function DiscardRow({ loanId, other }: { loanId: string | null; other?: string }): ReactElement {
     const discard = useAction(discardDraft, {
         onSuccess: () => toast("Draft discarded"),
         onError: toastError,
@@ -95,35 +90,85 @@ export function Draft({ loanId, progress }: DraftProps): ReactElement {
     async function askFirst(): Promise<void> {
         const sure = await confirm({
             title: "Discard this draft?",
-            message: "Your answers and its messages are deleted, on every device.",
+            message: `Your answers${other ? `, ${other}'s answers` : ""} and its messages are deleted, on every device.`,
             action: "Discard draft",
             danger: true,
             icon: Trash2,
         });
         if (sure) await discard.run(loanId);
     }
+    return <MenuRow icon={Trash2} tone="bad" label="Discard draft" onPress={askFirst} />;
+}
+
+/** The co-borrower leaves, or the borrower removes the one who is named. */
+function PartingRow({ loanId, name }: { loanId: string; name?: string }): ReactElement {
+    const part = useApiMutation("DELETE /loans/:id/co-borrower", { onError: toastError });
+    const label = name ? `Remove ${name}` : "Leave this application";
+    async function askFirst(): Promise<void> {
+        const sure = await confirm({
+            title: `${label}?`,
+            message: name
+                ? "They lose the application at once, and their details, income and signature are deleted from it."
+                : "Your details, income and signature are deleted from it. You can keep them for an application of your own.",
+            action: name ? "Remove" : "Leave",
+            danger: true,
+            icon: UserMinus,
+        });
+        if (sure) await part.run({ params: { id: loanId } });
+    }
+    return <MenuRow icon={UserMinus} tone="bad" label={label} onPress={askFirst} />;
+}
+
+function Leftover(): ReactElement {
     return (
         <>
             <HeroCard
                 eyebrow="Your application"
-                badge="Draft"
-                title={progress ? `Step ${progress.step} of ${STEPS.length}` : "Pick it up again"}
-                detail={
-                    progress
-                        ? STEP_NAMES[progress.step]
-                        : "Your loan officer sees no answers until you submit."
-                }
+                title="That draft is gone"
+                detail="Your answers are still on this phone. Keep them as a new draft, or let them go."
             >
-                {progress && <StepsDone />}
                 <Button
                     kind="light"
-                    label="Continue application"
+                    label="See my answers"
                     onPress={() => navigate("Application")}
                 />
             </HeroCard>
-            <Verdict loanId={loanId} />
+            <Help />
+        </>
+    );
+}
+
+export function Draft({ loanId, progress }: DraftProps): ReactElement {
+    const draft = useVisibleDraft();
+    const wizard = useWizard(true);
+    const joint = useMemo(() => wizard?.jointOf(draft) ?? null, [wizard, draft]);
+    if (draft.discarded) return <Leftover />;
+    const headline = wizard?.headlineOf(joint);
+    const step = progress && {
+        title: `Step ${progress.step} of ${STEPS.length}`,
+        intro: STEP_NAMES[progress.step],
+    };
+    const { title, intro } = headline ??
+        step ?? {
+            title: "Pick it up again",
+            intro: "Your loan officer sees no answers until you submit.",
+        };
+    const other = draft.yours === "borrower" ? joint?.name : undefined;
+    return (
+        <>
+            <HeroCard eyebrow="Your application" badge="Draft" title={title} detail={intro}>
+                {progress && <StepsDone />}
+                <Button
+                    kind="light"
+                    label={headline ? "Review application" : "Continue application"}
+                    onPress={headline ? wizard!.openReview : () => navigate("Application")}
+                />
+            </HeroCard>
+            {wizard && <wizard.OtherBorrower draft={draft} />}
+            {wizard && <wizard.DraftVerdict {...{ loanId, draft }} />}
             <Help>
-                <MenuRow icon={Trash2} tone="bad" label="Discard draft" onPress={askFirst} />
+                {loanId && draft.yours && joint && <PartingRow loanId={loanId} name={other} />}
+                {draft.yours !== "coBorrower" && <DiscardRow loanId={loanId} other={other} />}
             </Help>
         </>
     );

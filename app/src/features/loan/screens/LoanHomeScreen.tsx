@@ -12,6 +12,7 @@ import { useApiQuery } from "@/data/api/queries";
 
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
+import { useJointDraft } from "@/features/application/hooks/useJointDraft";
 import { RoadToClosing } from "@/features/closing/components/RoadToClosing";
 import { ContractRow } from "@/features/contract/components/ContractRow";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
@@ -67,6 +68,7 @@ function Actions({ loanId }: { loanId: string }): ReactElement {
 export default function LoanHomeScreen({ loanId }: ScreenProps<"LoanHome">): ReactElement {
     const query = useApiQuery("GET /loans/:id/home", { params: { id: loanId } });
     const own = query.data?.loan.rights.includes("own") ?? false;
+    useJointDraft(own ? query.data?.loan : undefined);
     return (
         <QueryScreen title="Loan" query={query}>
             {(home) =>

@@ -7,6 +7,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { ListCard } from "@/components/ListCard";
 import { type Loadable, QueryState } from "@/components/QueryView";
+import { useJointDraft } from "@/features/application/hooks/useJointDraft";
 import { type DraftProgress, useDraftProgress } from "@/features/application/storage/drafts";
 import { useApiQuery } from "@/data/api/queries";
 import { navigate } from "@/navigation/navigate";
@@ -88,6 +89,7 @@ export default function LoanScreen(): ReactElement {
     const query = useApiQuery("GET /home");
     const progress = useDraftProgress();
     const { latest, earlierLoans = 0, invitations = [], news } = query.data ?? {};
+    useJointDraft(latest?.loan);
     const shown = shownLoan(latest, progress);
     const past = earlierLoans + (latest && !shown && isFinal(latest.loan.status) ? 1 : 0);
     return (
