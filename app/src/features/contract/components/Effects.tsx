@@ -63,7 +63,7 @@ export function Effects({ proposal, hasContract }: EffectsProps): ReactElement {
                         />
                     ))}
                     <Lines label="New conditions" lines={brings} />
-                    <Lines label="Conditions that go, unless they have files" lines={drops} />
+                    <Lines label="The last home’s, which go unless they have files" lines={drops} />
                     <Lines label="Before you accept" lines={pauses ? [...notes, PAUSES] : notes} />
                 </Card>
             </Section>

@@ -6,6 +6,7 @@ import { EmptyState } from "@/components/States";
 import { toast } from "@/components/toast";
 import { useAction } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
+import { useUser } from "@/data/session/session";
 import { QueryScreen, StackScreen, useLeaveGuard } from "@/features/shell/StackScreen";
 import { returnTo } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
@@ -17,6 +18,7 @@ import { contractTyping, forgetTyping, hasTyping, keepTyping, typingOf } from ".
 
 const TITLE = "Offer accepted";
 const RESUMED = "This is what you had typed before the app closed.";
+const ARRIVED = "It has reached the loan officer. Send it again only to change it.";
 const OVERTAKEN =
     "The contract was updated meanwhile. What you typed is kept, and the rest is new.";
 
@@ -31,6 +33,7 @@ function Editor({ contracts, letter }: EditorProps): ReactElement {
     const letterId = letter?.id;
     const [opened] = useState(() => ({ revision, resumed: hasTyping(typingOf(loanId)) }));
     const isDirty = contractTyping.useStore(({ value }) => hasTyping(value[loanId]));
+    const user = useUser();
     const sent = useRef(false);
     const accept = loan.rights.includes("manage");
     const sending = useAction(
@@ -54,11 +57,12 @@ function Editor({ contracts, letter }: EditorProps): ReactElement {
     }, [loanId, letterId]);
     const start = useMemo(() => startingTerms(contracts, letter), [contracts, letter]);
     const isOvertaken = revision !== opened.revision && isDirty && !sending.pending;
+    const news = waiting?.proposedById === user.id ? ARRIVED : OVERTAKEN;
     return (
         <ContractForm
             key={JSON.stringify(start)}
             {...{ contracts, start, sending }}
-            notice={isOvertaken ? OVERTAKEN : opened.resumed ? RESUMED : undefined}
+            notice={isOvertaken ? news : opened.resumed ? RESUMED : undefined}
         />
     );
 }
