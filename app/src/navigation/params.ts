@@ -100,6 +100,13 @@ export type ScanScreens = {
     Scan: { loanId: string; conditionId?: string };
 };
 
+export type SigningScreens = {
+    Disclosures: { loanId: string };
+    /** With `documentId`, that document opens once the consent is given. */
+    EConsent: { loanId: string; documentId?: string };
+    Waiver: { loanId: string };
+};
+
 export type TermsScreens = {
     Terms: { loanId: string };
     TermsEditor: { loanId: string };
@@ -130,6 +137,7 @@ export type Screens = AccountScreens &
     LoanScreens &
     MessagesScreens &
     ScanScreens &
+    SigningScreens &
     TermsScreens &
     ToolsScreens;
 

@@ -10,6 +10,7 @@ export const STORED_VERSIONS = {
     outbox: 1,
     drafts: 1,
     amending: 1,
+    unsigned: 1,
     contracts: 1,
     tools: 1,
     listings: 1,

@@ -1,7 +1,9 @@
 import type { LoanDocument } from "@mortgage/core/api/documents";
+import type { Signing } from "@mortgage/core/api/signing";
 import { NOTICE_NAMES, type DocumentStatus } from "@mortgage/core/documents/kinds";
 import type { Role } from "@mortgage/core/loan/kinds";
 import type { Mark } from "@/components/Badge";
+import { sendingMark } from "@/features/signing/wording";
 
 const MARKS: Record<DocumentStatus, Mark> = {
     uploaded: { label: "In review", tone: "warn" },
@@ -15,8 +17,16 @@ export const UPLOADERS: Record<Role, string> = {
     officer: "the loan officer",
 };
 
-export function markOf({ status, notice, acknowledgedAt }: LoanDocument): Mark {
+/** With `signing`, what the lender sent is marked for each person. */
+export function markOf(
+    { id, status, notice, asks, acknowledgedAt }: LoanDocument,
+    signing?: Signing,
+): Mark {
     if (!notice) return MARKS[status];
+    const sending = signing?.sendings.find(({ documentId }) => documentId === id);
+    const mark = signing && sending && sendingMark(sending, signing.you);
+    if (mark) return mark;
+    if (asks !== "receipt") return { label: "On file", tone: "neutral" };
     return acknowledgedAt
         ? { label: "Received", tone: "good" }
         : { label: "To confirm", tone: "warn" };

@@ -46,6 +46,7 @@ export function destinationOf({ type, refId, loanId }: Notification, role: Role)
     if (!loanId) return type === "partner" ? PARTNER_SCREENS[role] : [TABS_OF[role][0]];
     if (type === "message") return ["Thread", { loanId }];
     if (type === "terms") return ["Terms", { loanId }];
+    if (type === "document" && refId === loanId) return ["Disclosures", { loanId }];
     if (type === "letter") return ["Letters", { loanId }];
     if (type === "contract") return ["Contract", { loanId }];
     if (accountMay({ role }, "lend")) {

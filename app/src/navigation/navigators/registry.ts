@@ -10,6 +10,7 @@ import { listingsArea } from "../routes/listings";
 import { loanArea } from "../routes/loan";
 import { messagesArea } from "../routes/messages";
 import { scanArea } from "../routes/scan";
+import { signingArea } from "../routes/signing";
 import { termsArea } from "../routes/terms";
 import { toolsArea } from "../routes/tools";
 import type { Screens } from "../params";
@@ -27,6 +28,7 @@ const AREAS: Area<Screens> = {
     ...messagesArea,
     ...accountArea,
     ...scanArea,
+    ...signingArea,
     ...listingsArea,
 };
 

@@ -1,4 +1,5 @@
 import type { LoanDocument } from "@mortgage/core/api/documents";
+import type { Signing } from "@mortgage/core/api/signing";
 import { formatPages } from "@mortgage/core/documents/limits";
 import FileImage from "lucide-react-native/icons/file-image";
 import FileText from "lucide-react-native/icons/file-text";
@@ -13,11 +14,12 @@ interface DocumentCardProps {
     document: LoanDocument;
     /** What it answers, where the screen does not say. */
     purpose?: string;
+    signing?: Signing;
 }
 
-export function DocumentCard({ document, purpose }: DocumentCardProps): ReactElement {
+export function DocumentCard({ document, purpose, signing }: DocumentCardProps): ReactElement {
     const { id, loanId, name, mime, pages, createdAt, rejectReason } = document;
-    const { label, tone } = markOf(document);
+    const { label, tone } = markOf(document, signing);
     const opens = name !== null;
     return (
         <ListCard

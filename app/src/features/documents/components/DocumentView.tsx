@@ -17,11 +17,14 @@ import { formatMoment } from "@/utils/moments";
 import { useLargeText } from "@/device/accessibility/largeText";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { useSaveFile } from "@/features/shell/useSaveFile";
+import { answerBar } from "@/features/signing/components/AnswerBar";
+import { useSigning } from "@/features/signing/hooks/useSigning";
+import { standingsOf } from "@/features/signing/wording";
 import { useArriving } from "../hooks/useArriving";
 import { markOf, titleOf, UPLOADERS } from "../wording";
 import { PageViewer } from "./PageViewer";
 import { RemoveButton } from "./RemoveButton";
-import { ReceiptBar, VerdictBar } from "./Verdicts";
+import { VerdictBar } from "./Verdicts";
 
 interface DocumentViewProps {
     document: LoanDocument;
@@ -29,9 +32,7 @@ interface DocumentViewProps {
 }
 
 function historyOf(document: LoanDocument, userId: string): string {
-    const { uploaderId, uploaderRole, createdAt, acknowledgedAt, rejectReason, rejectNote } =
-        document;
-    if (acknowledgedAt) return `Receipt confirmed · ${formatMoment(acknowledgedAt)}`;
+    const { uploaderId, uploaderRole, createdAt, rejectReason, rejectNote } = document;
     const sender = uploaderId === userId ? "you" : UPLOADERS[uploaderRole];
     const sent = `From ${sender} · ${formatMoment(createdAt)} · ${formatSize(document.sizeBytes)}`;
     return rejectReason
@@ -42,8 +43,8 @@ function historyOf(document: LoanDocument, userId: string): string {
 export function DocumentView({ document, onDecided }: DocumentViewProps): ReactElement {
     const user = useUser();
     const large = useLargeText();
-    const { id, name, mime, pages, status, notice, conditionId } = document;
-    const { loan, conditions } = useLoanConditions(document.loanId).data ?? {};
+    const { id, loanId, name, mime, pages, status, notice, conditionId } = document;
+    const { loan, conditions } = useLoanConditions(loanId).data ?? {};
     const [shown, setShown] = useState<number[]>([]);
     const [saved, setSaved] = useState(false);
     const save = useSaveFile(name ?? "", mime, "GET /documents/:id/file");
@@ -52,11 +53,25 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
     const purpose = conditions?.find((condition) => condition.id === conditionId)?.title;
     const open = loan !== undefined && !isFinal(loan.status);
     const judges = open && loan.rights.includes("manage") && !notice && status !== "rejected";
-    const confirms = open && loan.rights.includes("own") && notice && status === "uploaded";
-    const removable = open && document.uploaderId === user.id && status === "uploaded";
-    const mark = markOf(document);
+    const { data: signing } = useSigning(loanId, notice !== null && name !== null);
+    const sending = signing?.sendings.find(({ documentId }) => documentId === id);
+    const answer =
+        signing &&
+        sending &&
+        answerBar({
+            loanId,
+            signing,
+            sending,
+            unseen: unseen ? `page ${unseen} of ${pages}` : undefined,
+        });
+    const removable =
+        open &&
+        (notice
+            ? loan.rights.includes("manage") && sending?.removable
+            : document.uploaderId === user.id && status === "uploaded");
+    const mark = markOf(document, signing);
     const waiting = loan?.waitingFiles ?? 0;
-    const arriving = useArriving(document.loanId, conditionId);
+    const arriving = useArriving(loanId, conditionId);
 
     return (
         <StackScreen
@@ -85,6 +100,7 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                         numberOfLines={4}
                     >
                         {historyOf(document, user.id)}
+                        {sending && `\n${standingsOf(sending, signing!.you)}`}
                         {judges && arriving && `\n${arriving}`}
                     </Txt>
                     <Badge
@@ -98,11 +114,11 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                 </Row>
             }
             footer={
-                (removable || judges || confirms) && (
+                (removable || judges || answer) && (
                     <>
                         {removable && <RemoveButton document={document} />}
                         {judges && <VerdictBar document={document} onDecided={onDecided} />}
-                        {confirms && <ReceiptBar document={document} unseen={unseen} />}
+                        {answer}
                     </>
                 )
             }

@@ -1,5 +1,5 @@
 import type { Loan } from "@mortgage/core/api/loans";
-import { NOTICE_KINDS, NOTICE_NAMES, type NoticeKind } from "@mortgage/core/documents/kinds";
+import { NOTICE_KINDS, NOTICE_NAMES } from "@mortgage/core/documents/kinds";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import { type ReactElement, useState } from "react";
 import { Banner } from "@/components/Banner";
@@ -9,6 +9,8 @@ import { RadioRows } from "@/components/ToggleRows";
 import { queueUpload } from "../storage/uploads";
 import { useAction } from "@/data/api/mutations";
 import { type GivenFile, pickFiles } from "@/device/files/filePicker";
+import { type Notice, NoticeChoices } from "@/features/signing/components/NoticeChoices";
+import { useSigning } from "@/features/signing/hooks/useSigning";
 
 const OPTIONS = NOTICE_KINDS.map((value) => ({
     value,
@@ -21,13 +23,15 @@ interface SendNoticeProps {
 }
 
 function NoticeForm({ loan, onClose }: SendNoticeProps): ReactElement {
-    const [notice, setNotice] = useState<NoticeKind>(
-        loan.estimateSentAt ? "closing_disclosure" : "loan_estimate",
-    );
+    const { data: signing } = useSigning(loan.id);
+    const [choices, setChoices] = useState<Notice>({
+        notice: loan.estimateSentAt ? "closing_disclosure" : "loan_estimate",
+        asks: "receipt",
+    });
     const [file, setFile] = useState<GivenFile>();
     const send = useAction(
         async (chosen: GivenFile) => {
-            const [refused] = await queueUpload({ loanId: loan.id, notice }, [chosen]);
+            const [refused] = await queueUpload({ loanId: loan.id, ...choices }, [chosen]);
             if (refused) throw new Error(refused.message);
         },
         { onSuccess: onClose, onError: () => setFile(undefined) },
@@ -44,9 +48,10 @@ function NoticeForm({ loan, onClose }: SendNoticeProps): ReactElement {
             <RadioRows
                 label="Kind of document"
                 options={OPTIONS}
-                value={notice}
-                onChange={setNotice}
+                value={choices.notice}
+                onChange={(notice) => setChoices({ ...choices, notice, restartsWait: false })}
             />
+            {signing && <NoticeChoices signing={signing} value={choices} onChange={setChoices} />}
             <Button
                 kind="outline"
                 icon={Paperclip}
@@ -74,7 +79,7 @@ export function SendNoticeSheet({
             open={open}
             onClose={props.onClose}
             title="Send a document"
-            detail={`${props.loan.borrowerName} is asked to confirm receipt. The agent can't open it.`}
+            detail="The agent can't open it."
         >
             <NoticeForm {...props} />
         </Sheet>

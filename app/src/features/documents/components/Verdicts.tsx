@@ -4,8 +4,7 @@ import X from "lucide-react-native/icons/x";
 import { type ReactElement, useEffect, useState } from "react";
 import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
-import { toast, toastError } from "@/components/toast";
-import { Txt } from "@/components/Txt";
+import { toastError } from "@/components/toast";
 import { useApiMutation } from "@/data/api/mutations";
 import { RejectSheet } from "./RejectSheet";
 
@@ -60,34 +59,6 @@ export function VerdictBar({ document, onDecided }: VerdictBarProps): ReactEleme
                 open={rejecting}
                 onClose={() => setRejecting(false)}
                 onRejected={onDecided}
-            />
-        </>
-    );
-}
-
-interface ReceiptBarProps {
-    document: LoanDocument;
-    /** The first page that its reader has not been shown. */
-    unseen: number | undefined;
-}
-
-export function ReceiptBar({ document: { id, pages }, unseen }: ReceiptBarProps): ReactElement {
-    const acknowledge = useApiMutation("POST /documents/:id/acknowledge", {
-        onSuccess: () => toast("Receipt confirmed"),
-        onError: toastError,
-    });
-    return (
-        <>
-            <Txt variant="detail" tone="secondary" center>
-                {unseen === undefined
-                    ? "This says only that you received it. It doesn't commit you to the loan."
-                    : `You haven't seen page ${unseen} of ${pages} yet. Look through every page, or save a copy, to confirm.`}
-            </Txt>
-            <Button
-                label="Confirm receipt"
-                busy={acknowledge.pending}
-                disabled={!acknowledge.online || unseen !== undefined}
-                onPress={() => acknowledge.run({ params: { id } })}
             />
         </>
     );

@@ -18,6 +18,7 @@ import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { useSaveFile } from "@/features/shell/useSaveFile";
+import { useSigning } from "@/features/signing/hooks/useSigning";
 import { DocumentCard } from "../components/DocumentCard";
 import { QueuedFiles } from "../components/QueuedFiles";
 import { SendNoticeSheet } from "../components/SendNoticeSheet";
@@ -76,6 +77,7 @@ export default function DocumentsScreen({ loanId }: ScreenProps<"Documents">): R
         params: { id: loanId },
         query: { only: filter === "all" ? undefined : filter, order: "newest" },
     });
+    const { data: signing } = useSigning(loanId, loan?.rights.includes("finances") ?? false);
     const finished = !loan || isFinal(loan.status);
     const purposeOf = ({ conditionId }: LoanDocument): string | undefined =>
         conditions?.find(({ id }) => id === conditionId)?.title;
@@ -97,7 +99,11 @@ export default function DocumentsScreen({ loanId }: ScreenProps<"Documents">): R
                 query={documents}
                 header={<QueuedFiles matches={(upload) => upload.loanId === loanId} />}
                 renderItem={(document) => (
-                    <DocumentCard document={document} purpose={purposeOf(document)} />
+                    <DocumentCard
+                        document={document}
+                        purpose={purposeOf(document)}
+                        signing={signing}
+                    />
                 )}
                 empty={
                     <EmptyState

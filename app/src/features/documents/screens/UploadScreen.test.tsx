@@ -110,7 +110,12 @@ test("an agent is not asked for a file whose purpose they cannot read", async ()
 
 test("receipt can be confirmed only once every page was drawn", async () => {
     let failing = true;
+    const recipients = [{ who: "borrower", step: "receipt", copies: [] }];
     serveLoan({
+        "GET /loans/:id/signing": () => ({
+            ...{ isOpen: true, you: "borrower", borrowers: [] },
+            sendings: [{ sendingId: "d", documentId: "d", asks: "receipt", recipients }],
+        }),
         "GET /documents/:id/pages/:page": ({ params }) =>
             failing && params.page === "2"
                 ? Promise.reject(refuse(500))

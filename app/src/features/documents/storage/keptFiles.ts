@@ -1,7 +1,8 @@
 import type { LoanDocument } from "@mortgage/core/api/documents";
 import { checkFile, fileNameFor, type FileKind } from "@mortgage/core/documents/fileKind";
-import type { NoticeKind } from "@mortgage/core/documents/kinds";
+import type { Ask, NoticeKind } from "@mortgage/core/documents/kinds";
 import { FILE_PROBLEMS, MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
+import type { Who } from "@mortgage/core/loan/application/steps";
 import type { Quad } from "@mortgage/core/scan/geometry";
 import { randomUUID } from "expo-crypto";
 import type { GivenFile } from "@/device/files/filePicker";
@@ -23,6 +24,9 @@ export interface Destination {
     loanId: string;
     conditionId?: string;
     notice?: NoticeKind;
+    asks?: Ask;
+    sentTo?: Who;
+    restartsWait?: boolean;
     attachment?: boolean;
     /** It answers the condition as a document of the loan, beyond its 20 pages. */
     longFile?: boolean;
@@ -88,7 +92,7 @@ export async function readKeptFile({ key }: KeptFile): Promise<Uint8Array> {
 
 export async function sendKeptFile(
     kept: KeptFile,
-    { corners, attachment, longFile, ...destination }: Destination,
+    { corners, attachment, longFile, restartsWait, ...destination }: Destination,
     transport: Transport,
 ): Promise<LoanDocument> {
     const { part, giveBack } = await files
@@ -98,6 +102,7 @@ export async function sendKeptFile(
         ...destination,
         attachment: attachment ? "true" : undefined,
         longFile: longFile ? "true" : undefined,
+        restartsWait: restartsWait ? "true" : undefined,
         corners: corners && JSON.stringify(corners),
         file: part,
     };

@@ -24,7 +24,10 @@ export interface Upload extends Destination {
     file: KeptFile;
 }
 
-export type UploadTarget = Pick<Destination, "loanId" | "conditionId" | "notice">;
+export type UploadTarget = Pick<
+    Destination,
+    "loanId" | "conditionId" | "notice" | "asks" | "sentTo" | "restartsWait"
+>;
 
 export interface RefusedFile {
     name: string;

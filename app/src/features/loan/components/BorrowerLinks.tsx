@@ -1,5 +1,6 @@
 import type { LoanHome } from "@mortgage/core/api/home";
 import { hasReached, isFinal } from "@mortgage/core/loan/status";
+import FilePen from "lucide-react-native/icons/file-pen";
 import FileText from "lucide-react-native/icons/file-text";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import Gauge from "lucide-react-native/icons/gauge";
@@ -91,6 +92,12 @@ export function BorrowerLinks({ home, children }: BorrowerLinksProps): ReactElem
                 icon={FileText}
                 label="Your application"
                 to={["ApplicationCopy", { loanId }]}
+            />
+            <LinkRow
+                icon={FilePen}
+                label="Disclosures"
+                detail="Signing and electronic delivery"
+                to={["Disclosures", { loanId }]}
             />
             <LinkRow icon={FolderOpen} label="Documents" to={["Documents", { loanId }]} />
             <LinkRow icon={History} label="History" to={["LoanHistory", { loanId }]} />

@@ -42,8 +42,11 @@ function buttonOf(
         const label = home.condition?.rejectReason ? "Upload again" : "Upload now";
         return [label, ["Upload", { loanId, conditionId: home.condition?.id }]];
     }
-    if (home.disclosure && action && action !== "notice")
-        return ["Read it", ["Review", { loanId, documentId: home.disclosure?.id }]];
+    const document = { loanId, documentId: home.disclosure?.id };
+    if (action === "consent") return ["Choose now", ["EConsent", document]];
+    if (action === "receipt") return ["Read it", ["Review", document]];
+    if (action === "signature") return ["Read and sign", ["Review", document]];
+    if (action === "intent") return ["Decide", ["Disclosures", { loanId }]];
     return action === "notice" && own ? ["Read the notice", ["DenialNotice", { loanId }]] : null;
 }
 

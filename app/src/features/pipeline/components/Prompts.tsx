@@ -105,7 +105,7 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
                 tone="warn"
                 title="Give a disclosure on paper"
                 detail="A borrower has no electronic consent"
-                onPress={() => navigate("Documents", { loanId })}
+                onPress={() => navigate("Disclosures", { loanId })}
             />
         ),
         estimate: null,
