@@ -4,6 +4,7 @@ import { createServer, request } from "node:http";
 import type { AddressInfo } from "node:net";
 import type { Page } from "@playwright/test";
 import { samplePdf } from "../server/src/demo/sampleDocuments";
+import { giveConsent } from "../server/src/demo/signing";
 import { markedPhoto, noisyPhoto } from "../server/test/photos";
 import type { Person } from "./support/api";
 import { button, confirm, pickFiles } from "./support/controls";
@@ -251,6 +252,7 @@ test("the borrower confirms receipt of the Loan Estimate that the officer sends"
     open,
 }) => {
     const { borrower, officer, loan } = await people.teamWithLoan();
+    await giveConsent(borrower, loan.id);
     const desk = await open(officer, `loans/${loan.id}/documents`);
     await button(desk, "Send document").click();
     const estimate = await samplePdf({ title: "Loan Estimate", pages: 3 });
