@@ -8,14 +8,19 @@ import { checkScreen, expect, restartApp, test } from "./support/fixtures";
 const STATEMENT = "Our home goes to auction on Friday. We give up both waits.";
 
 async function pdfOf(title: string, pages: number): Promise<Record<string, Buffer>> {
-    return { [`${title}.pdf`]: Buffer.from(await (await samplePdf({ title, pages })).arrayBuffer()) };
+    return {
+        [`${title}.pdf`]: Buffer.from(await (await samplePdf({ title, pages })).arrayBuffer()),
+    };
 }
 
 function choose(page: Page, name: string): Promise<void> {
     return page.getByRole("radio", { name, exact: true }).click();
 }
 
-test("a borrower consents, confirms, signs and waives, while the other gets paper", async ({ people, open }) => {
+test("a borrower consents, confirms, signs and waives, while the other gets paper", async ({
+    people,
+    open,
+}) => {
     const { officer, borrower, loan } = await people.teamWithLoan({ sample: "selfEmployedCouple" });
     await seatCoBorrower(borrower, loan.id, await people.borrower(undefined, "Noor Haddad"));
     const path = `loans/${loan.id}`;
@@ -23,7 +28,9 @@ test("a borrower consents, confirms, signs and waives, while the other gets pape
     let phone = await open(borrower);
 
     await tap(desk, "Send document");
-    await expect(desk.getByText("No electronic consent from Maya Okafor and Noor Haddad")).toBeVisible();
+    await expect(
+        desk.getByText("No electronic consent from Maya Okafor and Noor Haddad"),
+    ).toBeVisible();
     await pickFiles(desk, await pdfOf("Estimate", 2));
     await tap(desk, "Send");
 
@@ -44,7 +51,7 @@ test("a borrower consents, confirms, signs and waives, while the other gets pape
     await expect(desk.getByText("Maya Okafor gave it in the app")).toBeVisible();
     await expect(desk.getByText("Give Noor Haddad the Loan Estimate on paper.")).toBeVisible();
     await checkScreen(desk, "Disclosures");
-    for (const next of ["Handed over", "Emergency waiver"]) {
+    for (const next of [/^Handed over/, /^Emergency waiver/]) {
         await tap(desk, /^Record paper/);
         await choose(desk, "By hand");
         await tap(desk, "Record it");
@@ -64,7 +71,8 @@ test("a borrower consents, confirms, signs and waives, while the other gets pape
     await pad.hover({ position: { x: 30, y: 90 } });
     const { x, y } = (await pad.boundingBox())!;
     await phone.mouse.down();
-    for (const step of [1, 2, 3, 4]) await phone.mouse.move(x + step * 60, y + (step % 2 ? 20 : 110));
+    for (const step of [1, 2, 3, 4])
+        await phone.mouse.move(x + step * 60, y + (step % 2 ? 20 : 110));
     await phone.mouse.up();
     await expect(phone.getByRole("img", { name: "Your drawn signature" })).toBeVisible();
     await tap(phone, "Sign the document");

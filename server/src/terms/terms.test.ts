@@ -6,6 +6,7 @@ import { serverForFile } from "../../test/server";
 import type { SampleLoan } from "../demo/application";
 import type { Person } from "../demo/caller";
 import { advanceLoan } from "../demo/loans";
+import { giveConsent } from "../demo/signing";
 import { lockRate, recordTerms } from "../demo/terms";
 import { moveDates } from "../loan/clocks";
 import { loadLoan } from "../loan/store";
@@ -192,6 +193,7 @@ test("each disclosure keeps the figures that it went out with, and closing freez
     const send = async (notice: "loan_estimate" | "closing_disclosure") =>
         officer.call("POST /documents", { form: { loanId: id, notice, file: await pdfOf() } });
     const read = () => borrower.call("GET /loans/:id/terms", { params });
+    await giveConsent(borrower, id);
     await send("loan_estimate");
     await recordTerms(officer, id, { rate: 6 });
     const revised = await send("loan_estimate");

@@ -41,7 +41,7 @@ export function recipientFacts(recipient: SendingRecipient): string {
     const on = (instant: string): string => formatDay(dayOf(instant));
     const given = copies.map(({ by, sentOn, receivedOn }) => {
         const isKnown = by === "hand" || (by === "app" && confirmedAt);
-        return `${GIVEN[by]} ${formatDay(sentOn)} · ${isKnown ? "Received" : "Counts as received"} ${formatDay(receivedOn)}`;
+        return `${GIVEN[by]} ${formatDay(sentOn)}\n${isKnown ? "Received" : "Counts as received"} ${formatDay(receivedOn)}`;
     });
     return [
         ...given,

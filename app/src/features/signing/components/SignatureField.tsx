@@ -21,7 +21,8 @@ function DrawnSignature<Values extends FieldValues>(
     const { value, error, change, viewRef } = useField(props);
     const strokes = Array.isArray(value) ? (value as Stroke[]) : [];
     return (
-        <FieldFrame label="Your signature" error={error} ref={viewRef}>
+        // An error takes the hint's place, so the pad does not move under the finger.
+        <FieldFrame label="Your signature" hint="Sign above the line" error={error} ref={viewRef}>
             <SignaturePad
                 strokes={strokes}
                 invalid={Boolean(error)}
