@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { seatCoBorrower } from "../server/src/demo/couple";
 import { samplePdf } from "../server/src/demo/sampleDocuments";
 import { readPdf } from "../server/test/pdf";
+import { expectStored } from "./support/browser";
 import { button, confirm, field, pickFiles, tap } from "./support/controls";
 import { checkScreen, expect, restartApp, test } from "./support/fixtures";
 
@@ -82,9 +83,10 @@ test("a borrower consents, confirms, signs and waives, while the other gets pape
     expect((await readPdf(signed)).pages[1]).toMatch(/Maya Okafor.*Drawn.*one-time code/);
 
     await phone.goto(`/app/${path}/waiver`);
-    await field(phone, "In your own words").fill(STATEMENT);
     await field(phone, "Your full name").fill("Maya Okafor");
+    await field(phone, "In your own words").fill(STATEMENT);
     await checkScreen(phone, "Waiver");
+    await expectStored(phone, borrower, STATEMENT);
     phone = await restartApp(phone, `${path}/waiver`);
     await expect(field(phone, "In your own words")).toHaveValue(STATEMENT);
     await tap(phone, "Sign the waiver");

@@ -36,7 +36,11 @@ export default {
     "DELETE /loans/:id/e-consent": { ...onLoan("borrower"), prepare: submitted },
     "POST /documents/:id/sign": { ...onLoan("borrower"), ...HIDDEN, prepare: request },
     "POST /documents/:id/decline": { ...onLoan("borrower"), ...HIDDEN, prepare: request },
-    "POST /documents/:id/cancel": { ...onLoan("officer"), ...HIDDEN, prepare: request },
+    "POST /documents/:id/cancel": {
+        ...onLoan("officer"),
+        ...HIDDEN,
+        prepare: async (world) => ({ params: (await request(world)).params }),
+    },
     "GET /documents/:id/signed": {
         ...onLoan("borrower", "officer"),
         ...HIDDEN,
