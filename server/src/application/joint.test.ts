@@ -98,6 +98,12 @@ describe("own parts", () => {
         expect((await noor.read()).other).toEqual({ toDo: [], signature: "lapsed" });
     });
 
+    test("answers left in an invited part, as by an earlier application, wait for their owner", async () => {
+        const { avery } = await jointDraft("invited");
+        await avery.fill(3);
+        expect((await avery.read()).other?.toDo).toContain(3);
+    });
+
     test("neither can write the other's part, remove them or tick for them", async () => {
         const { avery, noor, stored } = await joined("together");
         const before = await stored();

@@ -179,7 +179,13 @@ export async function saveStep(
     }
     const state = { complete, revision: stored.revision + 1, edit: save.edit };
     const writers: readonly Who[] = yours ? [yours] : OWN_STEPS.includes(step) ? WHO : [];
-    const parted = writers.reduce((all, who) => withPartState(all, who, state), stored);
+    // Whatever stands in an invited co-borrower's part waits for them to pass it.
+    const filled = partToFill(draftFrom([...steps, { step, payload }]), yours);
+    const parted = writers.reduce(
+        (all, who) =>
+            withPartState(all, who, { ...state, complete: complete && who === (filled ?? who) }),
+        stored,
+    );
     const next = { ...parted, ...(!yours && state), payload };
     return writeStep(tx, step === 6 ? withSigningTimes(tx, next, stored) : next);
 }

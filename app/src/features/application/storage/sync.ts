@@ -288,7 +288,8 @@ export async function followDraft(id: string): Promise<void> {
     try {
         const { submittedAt } = await takeIn(hold, id);
         const draft = hold.read();
-        if (submittedAt && draft.loanId === id && !hasUnsent(draft)) await forgetDraft();
+        const isOwed = hasUnsent(draft) || draft.submitting;
+        if (submittedAt && draft.loanId === id && !isOwed) await forgetDraft();
     } catch (error) {
         if (!isError(error, 404)) throw error;
         await hold.update((draft) => (draft.loanId === id ? asDiscarded(draft) : draft));
