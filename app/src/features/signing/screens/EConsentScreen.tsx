@@ -160,8 +160,8 @@ function Consent({ signing, ...props }: Props & { signing: Signing }): ReactElem
                 <Banner tone={hasConsented ? "good" : "neutral"} title={consentWords(own)} />
             ) : (
                 <Txt tone="secondary">
-                    Read and sign your loan's papers here, with no wait for the mail. To show that
-                    you can open them, you will type a code from a PDF.
+                    Read and sign your papers here, with no wait for the mail. To show that you can
+                    open them, you will type a code from a PDF.
                 </Txt>
             )}
             <Card>
