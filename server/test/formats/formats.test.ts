@@ -1,5 +1,7 @@
 import { readdirSync } from "node:fs";
+import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { describe, expect, test } from "vitest";
+import { enrol } from "../../src/demo/people";
 import { FIXTURES, openFixture, recordedIn, SOURCES } from "./fixtures";
 import { readEverything } from "./readEverything";
 
@@ -8,4 +10,16 @@ describe.each(readdirSync(FIXTURES))("what was stored in %s opens whole", (name)
         const { app } = await openFixture(name, source);
         expect(await readEverything(app)).toMatchObject(recordedIn(name).answers);
     });
+});
+
+test("a co-borrower whom 0.1.0 listed can join, and finds which conditions are theirs", async () => {
+    const { app, services } = await openFixture("0.1.0", SOURCES[0]);
+    const { email, birthDate } = sampleApplication("selfEmployedCouple").people.coBorrower!;
+    const noor = await enrol(app, services, { role: "borrower", name: "Noor Haddad", email });
+    const [{ loanId }] = (await noor.call("GET /home")).invitations;
+    await noor.call("POST /me/invitations/:loanId", { params: { loanId }, body: { birthDate } });
+    const { items } = await noor.call("GET /loans/:id/conditions", { params: { id: loanId } });
+    const owners = Object.fromEntries(items.map(({ title, who }) => [title, who]));
+    expect(owners).toMatchObject({ "Photo ID: Noor": "coBorrower", "Photo ID: Elias": "borrower" });
+    expect(Object.values(owners)).toContain(null);
 });

@@ -2,6 +2,7 @@ import type { Joining } from "@mortgage/core/api/coBorrower";
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { DAY } from "@mortgage/core/time/days";
 import { describe, expect, test } from "vitest";
+import { pdfOf } from "../../../test/documents";
 import { inboxOf } from "../../../test/loans";
 import { say } from "../../../test/messages";
 import { lastCode } from "../../../test/outbox";
@@ -323,6 +324,9 @@ describe("coming off", () => {
         await giveDisclosures(officer, id);
         const body = { title: "Explain the gap", who: "coBorrower" } as const;
         await officer.call("POST /loans/:id/conditions", { params, body });
+        const form = { loanId: id, notice: "other", file: await pdfOf(1) } as const;
+        const sent = { params: { id: (await officer.call("POST /documents", { form })).id } };
+        await borrower.call("POST /documents/:id/acknowledge", sent);
         for (const either of [borrower, noor])
             expect((await either.attempt(REMOVE, { params })).statusCode).toBe(403);
 
@@ -346,6 +350,7 @@ describe("coming off", () => {
         expect(JSON.stringify(conditions)).not.toMatch(/Noor|Explain the gap/);
         const given = await officer.call("GET /loans/:id/disclosures", { params });
         expect(JSON.stringify(given)).not.toContain("coBorrower");
+        expect((await officer.call("GET /documents/:id", sent)).acknowledgedAt).not.toBeNull();
         const mismo = await officer.call("GET /loans/:id/export/mismo", { params });
         expect(String(mismo)).not.toContain("Noor");
         expect((await noor.call("POST /loans")).id).not.toBe(id);

@@ -68,6 +68,21 @@ export async function forgetDisclosures(
         .execute();
 }
 
+/** What the borrower has confirmed now waits for nobody. */
+async function settleReceipts({ db }: Tx, loan: LoanRecord): Promise<void> {
+    const receipts = db.selectFrom("receipts").where("userId", "=", holderOf(loan, "borrower"));
+    await db
+        .updateTable("documents")
+        .set((eb) => ({
+            status: "accepted",
+            acknowledgedAt: receipts.select("at").where("documentId", "=", eb.ref("documents.id")),
+        }))
+        .where("loanId", "=", loan.id)
+        .where("acknowledgedAt", "is", null)
+        .where("id", "in", receipts.select("documentId"))
+        .execute();
+}
+
 /**
  * Makes the co-borrower's place follow the application, at Submit and with each amendment, before
  * the conditions do. One who has not joined is invited at the listed address. An event must follow.
@@ -87,13 +102,14 @@ export async function followCoBorrower(
         if (!was) return;
         await forgetDisclosures(tx, loan, "all");
         await cancelCoBorrowerRequests(tx, loan);
+        await settleReceipts(tx, loan);
         await releaseConditions(tx, loan, "coBorrower");
     } else if (!holderOf(loan, "coBorrower")) {
         const { email } = named;
         await updateLoan(tx, loan, { listedEmailHash: hashOfAddress(tx, email) });
         // Two who share an address need another for the second sign-in, which the borrower gives.
-        if (email === (await personOn(tx.db, holderOf(loan, "borrower"))).email) return;
-        if (!before || !(await inviteFor(tx, loan.id, email)))
-            await mailInvite(tx, loan, { name: shortName(named), email });
+        const isOwn = email === (await personOn(tx.db, holderOf(loan, "borrower"))).email;
+        if (!isOwn) await mailInvite(tx, loan, { name: shortName(named), email });
+        else if (was && (await inviteFor(tx, loan.id, was.email))) await dropInvite(tx, loan);
     }
 }

@@ -23,17 +23,17 @@ import { useUser } from "@/data/session/session";
 import { consentNeeded, whoIs } from "@/features/coBorrower/wording";
 import { CodeForm } from "../components/CodeForm";
 
-function ConsentSwitch({ loan, agent }: { loan: Loan; agent: Contact }): ReactElement {
+function ConsentSwitch({ loan, agentName }: { loan: Loan; agentName: string }): ReactElement {
     const { id: userId } = useUser();
     const setting = useApiMutation("PUT /loans/:id/consent", {
         onError: toastError,
         onSuccess: (saved, { body }) =>
             toast(
                 saved.agentConsent
-                    ? `Shared with ${agent.name}`
+                    ? `${agentName} sees this loan`
                     : body.consent
-                      ? `${agent.name} sees it once you both agree`
-                      : `${agent.name} no longer sees this loan`,
+                      ? `${agentName} sees it once you both agree`
+                      : `${agentName} no longer sees this loan`,
             ),
     });
     const past = `${STATUS_NAMES[loan.status]}, started ${formatDay(dayOf(loan.createdAt))}`;
@@ -49,26 +49,39 @@ function ConsentSwitch({ loan, agent }: { loan: Loan; agent: Contact }): ReactEl
             value={!loan.consentMissing.includes(whoIs(loan, userId))}
             disabled={!setting.online}
             onChange={(consent) =>
-                setting.run({ params: { id: loan.id }, body: { consent, agentId: agent.id } })
+                setting.run({ params: { id: loan.id }, body: { consent, agentId: loan.agentId! } })
             }
         />
     );
 }
 
-function Consents({ loans, agent }: { loans: Loan[]; agent: Contact }): ReactElement {
-    const shareable = loans.filter((loan) => loan.agentId === agent.id && loan.status !== "draft");
+function Consents({ loans, agent }: { loans: Loan[]; agent: Contact | null }): ReactElement | null {
+    const { id: userId } = useUser();
+    // A loan that someone was on with another borrower can have an agent who is not theirs.
+    const shareable = loans.filter(
+        ({ status, agentId, agentConsent, coBorrowerId }) =>
+            agentId &&
+            status !== "draft" &&
+            (agentId === agent?.id || agentConsent || coBorrowerId === userId),
+    );
     if (shareable.length === 0) {
         return (
-            <Banner
-                title="Nothing is shared yet"
-                message="Your agent sees your loan once you submit it, if you have agreed. That choice is in the last step of your application."
-            />
+            agent && (
+                <Banner
+                    title="Nothing is shared yet"
+                    message="Your agent sees your loan once you submit it, if you have agreed. That choice is in the last step of your application."
+                />
+            )
         );
     }
     return (
         <Card>
             {shareable.map((loan) => (
-                <ConsentSwitch key={loan.id} loan={loan} agent={agent} />
+                <ConsentSwitch
+                    key={loan.id}
+                    loan={loan}
+                    agentName={loan.agentId === agent?.id ? agent.name : "Its agent"}
+                />
             ))}
             <Txt variant="detail" tone="secondary">
                 {CONSENT_TEXTS[CONSENT_VERSION].shareWithAgent}
@@ -120,11 +133,9 @@ export default function SharingScreen(): ReactElement {
             {({ agent }) => (
                 <StackScreen title="Your agent">
                     {agent && <ContactCard contact={agent} />}
-                    {agent && (
-                        <QueryView query={loans}>
-                            {({ items }) => <Consents loans={items} agent={agent} />}
-                        </QueryView>
-                    )}
+                    <QueryView query={loans}>
+                        {({ items }) => <Consents loans={items} agent={agent} />}
+                    </QueryView>
                     {joined ? (
                         <Txt variant="detail" tone="secondary">
                             {joined.borrowerName} chooses the agent for your loan. An agent sees it
