@@ -4,8 +4,12 @@ import { firstName } from "@/utils/names";
 
 type Named = Pick<Loan, "borrowerName" | "coBorrowerName">;
 
+/** A last name that the two share is given once. */
 export function borrowerNames({ borrowerName, coBorrowerName }: Named): string {
-    return coBorrowerName ? `${borrowerName} & ${coBorrowerName}` : borrowerName;
+    if (!coBorrowerName) return borrowerName;
+    const lastName = /\s.+/.exec(borrowerName)?.[0];
+    const isShared = lastName && coBorrowerName.endsWith(lastName);
+    return `${isShared ? firstName(borrowerName) : borrowerName} & ${coBorrowerName}`;
 }
 
 export function nameOf(loan: Named, who: Who): string {

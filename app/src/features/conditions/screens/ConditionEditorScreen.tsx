@@ -98,9 +98,9 @@ function Editor({ loan, condition }: { loan: Loan; condition?: Condition }): Rea
                 multiline
             />
             {loan.coBorrowerName && (
-                <FieldFrame label="Whose is it?">
+                <FieldFrame label="For">
                     <Select
-                        label="Whose is it?"
+                        label="For"
                         options={[
                             { value: BOTH, label: "Both borrowers" },
                             ...WHO.map((value) => ({ value, label: nameOf(loan, value) })),

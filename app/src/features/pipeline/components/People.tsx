@@ -18,7 +18,9 @@ export function People({ loan, borrower, coBorrower, agent }: LoanOverview): Rea
                         icon={UserPlus}
                         label={`${firstName(coBorrower.name)} has ${loan.coBorrowerId ? "signed in" : "not signed in"}`}
                         detail={
-                            loan.coBorrowerId ? "Their place on the loan" : "Invite or remove them"
+                            loan.coBorrowerId
+                                ? "See their account, or remove them"
+                                : "Invite or remove them"
                         }
                         onPress={() => navigate("CoBorrower", { loanId: loan.id })}
                     />
