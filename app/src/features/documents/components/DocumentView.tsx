@@ -20,6 +20,7 @@ import { useSaveFile } from "@/features/shell/useSaveFile";
 import { answerBar } from "@/features/signing/components/AnswerBar";
 import { useSigning } from "@/features/signing/hooks/useSigning";
 import { standingsOf } from "@/features/signing/wording";
+import { ChangesButton } from "@/features/terms/components/WithDisclosures";
 import { useArriving } from "../hooks/useArriving";
 import { markOf, titleOf, UPLOADERS } from "../wording";
 import { PageViewer } from "./PageViewer";
@@ -111,6 +112,9 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                                 : mark.label
                         }
                     />
+                    {sending?.kind === "closing_disclosure" && (
+                        <ChangesButton loanId={loanId} sendingId={id} />
+                    )}
                 </Row>
             }
             footer={

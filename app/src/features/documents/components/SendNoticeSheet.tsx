@@ -11,6 +11,7 @@ import { useAction } from "@/data/api/mutations";
 import { type GivenFile, pickFiles } from "@/device/files/filePicker";
 import { type Notice, NoticeChoices } from "@/features/signing/components/NoticeChoices";
 import { useSigning } from "@/features/signing/hooks/useSigning";
+import { BeforeSending } from "@/features/terms/components/WithDisclosures";
 
 const OPTIONS = NOTICE_KINDS.map((value) => ({
     value,
@@ -52,6 +53,7 @@ function NoticeForm({ loan, onClose }: SendNoticeProps): ReactElement {
                 onChange={(notice) => setChoices({ ...choices, notice, restartsWait: false })}
             />
             {signing && <NoticeChoices signing={signing} value={choices} onChange={setChoices} />}
+            <BeforeSending loanId={loan.id} kind={choices.notice} />
             <Button
                 kind="outline"
                 icon={Paperclip}

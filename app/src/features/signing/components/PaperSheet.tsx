@@ -13,6 +13,7 @@ import { ChipsField, DateField, FormError, SwitchField, useTypedForm } from "@/c
 import { Sheet } from "@/components/Sheet";
 import { toast } from "@/components/toast";
 import { useApiMutation } from "@/data/api/mutations";
+import { BeforeSending } from "@/features/terms/components/WithDisclosures";
 import { borrowerOptions, hasSent, RESTART_WORDS } from "../wording";
 
 interface PaperProps {
@@ -89,6 +90,7 @@ function PaperForm({ loanId, signing, onClose }: PaperProps): ReactElement {
                 hint="Mail counts as received three business days later."
             />
             <DateField calendar form={form} name="sentOn" label="Day handed over or mailed" />
+            <BeforeSending loanId={loanId} kind={kind} />
             {mayRestart && (
                 <SwitchField
                     form={form}

@@ -37,7 +37,7 @@ export function termsPrompts(loanId: string): Record<TermsNeed, ReactElement> {
                 {...lock}
                 title="Disclose the locked rate"
                 detail="Send a revised Loan Estimate, or the Closing Disclosure"
-                onPress={() => navigate("Documents", { loanId })}
+                onPress={() => navigate("Disclosures", { loanId })}
             />
         ),
     };
