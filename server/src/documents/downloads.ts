@@ -3,6 +3,7 @@ import { finished } from "node:stream/promises";
 import { safeName } from "@mortgage/core/documents/fileKind";
 import { signedName } from "@mortgage/core/documents/kinds";
 import { MEGABYTE } from "@mortgage/core/documents/limits";
+import { MINUTE } from "@mortgage/core/time/days";
 import type { FastifyReply } from "fastify";
 import { ZipFile } from "yazl";
 import { conditionsOf, type StoredCondition } from "../conditions/store";
@@ -11,7 +12,7 @@ import type { LoanRecord } from "../loan/store";
 import { codeOf, conflict, loggable, notFound, type Refusal } from "../platform/errors";
 import { bytesOf } from "../platform/files/store";
 import type { Services } from "../platform/services";
-import { decode } from "./media/decoder";
+import { decode, expectWork } from "./media/decoder";
 import type { PdfPart } from "./media/join";
 import { drawingLane, whileWanted } from "./media/lanes";
 import { signaturesOn, signedCopyFor, wordsOf } from "./store";
@@ -21,6 +22,8 @@ import type { DocumentRow } from "./tables";
 const MOST_COPIED_PAGE_BYTES = 2 * MEGABYTE;
 /** A join holds about five times its parts, which must stay within a decoder's memory. */
 const MOST_JOINED_BYTES = 70 * MEGABYTE;
+/** From the last page that a signer turns to. Starting a decoder takes longer than signing does. */
+const TIME_TO_SIGN = 10 * MINUTE;
 
 /** Undefined if the document was removed since its row was read. A file that is lost is an error. */
 async function openIfKept(
@@ -76,6 +79,7 @@ export async function pageReply(
 ): Promise<FileReply> {
     const page = Number(number);
     if (!Number.isInteger(page) || page < 1 || page > row.pages) throw notFound("page");
+    if (row.asks === "signature" && !row.acknowledgedAt) expectWork(TIME_TO_SIGN);
     const wanted = whileWanted(reply);
     return drawingLane(`${ctx.user.id} views ${row.loanId}`, async () => {
         wanted.throwIfAborted();

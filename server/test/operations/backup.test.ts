@@ -41,6 +41,7 @@ bestOnPostgres(
         await seedDemo(await setStage(await buildServer(services, PRODUCT), services, clock));
         const wanted = await contents(services, source.DATA_DIR);
         expect(wanted.files.length).toBeGreaterThan(2);
+        expect(wanted.tables).toHaveProperty("signatures.0");
 
         let from = services;
         for (const target of [

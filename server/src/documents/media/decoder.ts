@@ -30,6 +30,19 @@ function end(child: ChildProcess): void {
     child.kill("SIGKILL");
 }
 
+let expectedUntil = 0;
+
+/** Keeps one process for a while longer, for work that someone is about to ask for and wait on. */
+export function expectWork(within: number): void {
+    expectedUntil = Date.now() + within;
+}
+
+function rest(child: ChildProcess): void {
+    const retire = (): void =>
+        idle.size === 1 && Date.now() < expectedUntil ? rest(child) : end(child);
+    idle.set(child, setTimeout(retire, MOST_IDLE).unref());
+}
+
 function start(): ChildProcess {
     const child = fork(SCRIPT, {
         // Left to itself, V8 lets several files' worth of dead buffers pile up in each thread.
@@ -83,7 +96,7 @@ export async function decode<Name extends keyof Tasks>(
     stopIdling(child);
     const report = await ask(child, [name, ...inputs], signal);
     if (!report || report.spent) end(child);
-    else idle.set(child, setTimeout(end, MOST_IDLE, child).unref());
+    else rest(child);
     signal.throwIfAborted();
     if (!report) {
         throw new Refusal(

@@ -1,12 +1,14 @@
 import { hash } from "node:crypto";
+import type { Sending } from "@mortgage/core/api/signing";
 import { expect } from "vitest";
 import { consentCodeOf } from "../../../src/demo/signing";
 import { expectFrozen } from "../checks/frozen";
-import { isUnderway, seesFinances, type Loan } from "../model";
+import { borrowersOf, isUnderway, seesFinances, type Loan, type User } from "../model";
 import { action, NothingToPick, type Actions, type Walk } from "../walk";
 import { fileNamed } from "./documents";
 
 const CONSENT = "POST /loans/:id/e-consent";
+const WITHDRAW = "DELETE /loans/:id/e-consent";
 const SIGN = "POST /documents/:id/sign";
 const DECLINE = "POST /documents/:id/decline";
 const CANCEL = "POST /documents/:id/cancel";
@@ -17,12 +19,12 @@ const INTENT = [
 ] as const;
 const WAIVE = ["POST /loans/:id/waiver", "POST /loans/:id/waiver/record"] as const;
 
-/** No agent may learn of any step here. */
 async function pickSigning(walk: Walk, fits: (loan: Loan) => unknown = () => true) {
     const loan = walk.pickLoan((each) => isUnderway(each) && fits(each));
     return { loan, ...(await walk.read(loan.officer, "GET /loans/:id/signing", loan.id)) };
 }
 
+/** No agent may learn of such a step. */
 function privately(
     weight: number,
     routes: Parameters<typeof action>[1],
@@ -34,21 +36,22 @@ function privately(
     });
 }
 
-async function consent(walk: Walk, loan: Loan): Promise<void> {
-    const code = await consentCodeOf(loan.borrower.caller, loan.id);
-    if (code) await walk.send(loan.borrower, CONSENT, { loan, body: { code } });
+async function consent(walk: Walk, loan: Loan, user = loan.borrower): Promise<void> {
+    const code = await consentCodeOf(user.caller, loan.id);
+    if (code) await walk.send(user, CONSENT, { loan, body: { code } });
+}
+
+function hasSigned({ recipients }: Sending, loan: Loan, user: User): boolean {
+    return Boolean(recipients[borrowersOf(loan).indexOf(user)]?.signedAt);
 }
 
 export default {
-    "give or withdraw electronic consent": privately(
-        1,
-        [CONSENT, "DELETE /loans/:id/e-consent"],
-        async (walk) => {
-            const { loan, borrowers } = await pickSigning(walk);
-            if (borrowers[0].consent !== "given") await consent(walk, loan);
-            else await walk.send(loan.borrower, "DELETE /loans/:id/e-consent", { loan });
-        },
-    ),
+    "give or withdraw electronic consent": privately(1, [CONSENT, WITHDRAW], async (walk) => {
+        const loan = walk.pickLoan(isUnderway);
+        const user = walk.pick(borrowersOf(loan));
+        if (await consentCodeOf(user.caller, loan.id)) await consent(walk, loan, user);
+        else await walk.send(user, WITHDRAW, { loan });
+    }),
 
     "ask for a signature": privately(1, "POST /documents", async (walk) => {
         const loan = walk.pickLoan(isUnderway);
@@ -59,41 +62,34 @@ export default {
 
     "sign, decline or cancel": privately(2, [CONSENT, SIGN, DECLINE, CANCEL], async (walk) => {
         const { loan, sendings } = await pickSigning(walk);
-        const { sendingId: id } = walk.pick(
-            sendings.filter(
-                ({ asks, cancelled, recipients }) =>
-                    asks === "signature" && !cancelled && !recipients[0].signedAt,
-            ),
-        );
-        const params = { id };
+        const user = walk.pick(borrowersOf(loan));
+        const open = sendings.filter(({ asks, cancelled }) => asks === "signature" && !cancelled);
+        const params = {
+            id: walk.pick(open.filter((each) => !hasSigned(each, loan, user))).sendingId,
+        };
         const route = walk.pick([SIGN, SIGN, DECLINE, CANCEL] as const);
         if (route === CANCEL) return walk.send(loan.officer, CANCEL, { loan, params });
         const note = walk.secrets.plant(
             "a note",
-            (user) => user === loan.borrower || user === loan.officer,
+            (reader) => reader === user || reader.role === "officer",
         );
-        if (route === DECLINE)
-            return walk.send(loan.borrower, DECLINE, { loan, params, body: { note } });
-        await consent(walk, loan);
+        if (route === DECLINE) return walk.send(user, DECLINE, { loan, params, body: { note } });
+        await consent(walk, loan, user);
         const signature = walk.secrets.plant("a signature", () => false);
-        await walk.send(loan.borrower, SIGN, { loan, params, body: { signature } });
+        await walk.send(user, SIGN, { loan, params, body: { signature } });
+        walk.frozen.delete(`signed copy ${params.id}`);
     }),
 
     "download a signed copy as each person": action(0.5, [], async (walk) => {
         const { loan, sendings } = await pickSigning(walk);
-        const { sendingId: id, recipients } = walk.pick(
-            sendings.filter((each) => each.hasSignedCopy),
-        );
-        const signers = recipients.filter(({ signedAt }) => signedAt).map(({ who }) => who);
+        const sending = walk.pick(sendings.filter((each) => each.hasSignedCopy));
+        const params = { id: sending.sendingId };
         for (const user of walk.present()) {
-            const reply = await user.caller.attempt("GET /documents/:id/signed", {
-                params: { id },
-            });
-            const may =
-                user === loan.officer || (user === loan.borrower && signers.includes("borrower"));
+            const reply = await user.caller.attempt("GET /documents/:id/signed", { params });
+            const may = user === loan.officer || hasSigned(sending, loan, user);
             expect(reply.statusCode, user.label).toBe(may ? 200 : 404);
             if (may)
-                expectFrozen(walk, `${id} signed by ${signers}`, hash("sha256", reply.rawPayload));
+                expectFrozen(walk, `signed copy ${params.id}`, hash("sha256", reply.rawPayload));
         }
         walk.isRepeat = true;
     }),
