@@ -19,6 +19,8 @@ import { messagesArea } from "./messages";
 import { milestonesArea } from "./milestones";
 import { newsArea } from "./news";
 import { notificationsArea } from "./notifications";
+import { paperlessArea } from "./paperless";
+import { endStaleLinks } from "./paperless/giftLinks";
 import { partnersArea } from "./partners";
 import { scenariosArea } from "./scenarios";
 import { signingArea } from "./signing";
@@ -28,6 +30,7 @@ import { workflows } from "./workflows";
 import { followTerms } from "./workflows/followTerms";
 
 followers.add(followTerms);
+followers.add(endStaleLinks);
 
 export const AREAS: Area[] = [
     serviceArea,
@@ -41,6 +44,7 @@ export const AREAS: Area[] = [
     documentsArea,
     disclosuresArea,
     signingArea,
+    paperlessArea,
     closingArea,
     lettersArea,
     termsArea,

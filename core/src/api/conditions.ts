@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { CONDITION_STATUSES } from "../conditions/rules";
+import { TEMPLATE_NAMES } from "../conditions/templates";
 import { WHO } from "../loan/application/steps";
 import type { RouteTable } from "./contract";
 import { day, done, id, instant, optionalText, pageOf, text } from "./fields";
@@ -19,6 +20,11 @@ export const conditionSchema = z.object({
         .default(null)
         .describe("Whose it is, on a loan with two borrowers. Either may upload."),
     whoName: z.string().nullable().default(null),
+    template: z
+        .enum(TEMPLATE_NAMES)
+        .nullable()
+        .default(null)
+        .describe("What kind it is. An agent is told only a kind that concerns the property."),
     status: z.enum(CONDITION_STATUSES),
     rejectReason: z.string().nullable(),
     rejectNote: z.string().nullable(),
@@ -44,6 +50,7 @@ export const conditionFields = z.object({
     personal: z.boolean().optional().describe("Give the agent a neutral label instead"),
     who: z.enum(WHO).nullish().describe("The borrower whose it is. Null for both."),
     dueDate: day.nullish(),
+    template: z.enum(TEMPLATE_NAMES).nullish().describe("What kind it is, which stays so"),
 });
 export type ConditionFields = z.infer<typeof conditionFields>;
 
@@ -59,7 +66,10 @@ export const conditionRoutes = {
     },
     "PATCH /loans/:id/conditions/:conditionId": {
         summary: "Officer: edit, clear or reopen a condition. Clearing accepts its waiting files.",
-        body: conditionFields.partial().extend({ status: z.enum(["open", "cleared"]).optional() }),
+        body: conditionFields
+            .omit({ template: true })
+            .partial()
+            .extend({ status: z.enum(["open", "cleared"]).optional() }),
         response: conditionSchema,
     },
     "DELETE /loans/:id/conditions/:conditionId": {

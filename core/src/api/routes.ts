@@ -18,6 +18,7 @@ import { messageRoutes } from "./messages";
 import { milestoneRoutes } from "./milestones";
 import { newsRoutes } from "./news";
 import { notificationRoutes } from "./notifications";
+import { paperlessRoutes } from "./paperless";
 import { partnerRoutes } from "./partners";
 import { pipelineRoutes } from "./pipeline";
 import { qualifyingRoutes } from "./qualifying";
@@ -41,6 +42,7 @@ export const routes = {
     ...documentRoutes,
     ...disclosureRoutes,
     ...signingRoutes,
+    ...paperlessRoutes,
     ...closingRoutes,
     ...letterRoutes,
     ...termsRoutes,

@@ -50,6 +50,7 @@ const DEPENDS_ON: Record<QueryRoute, Topic[]> = {
     "GET /documents/:id": ["loan"],
     "GET /loans/:id/disclosures": ["loan"],
     "GET /loans/:id/signing": ["loan", "people"],
+    "GET /loans/:id/paperless": ["loan", "people"],
     "GET /loans/:id/timeline": ["loan", "people"],
     "GET /loans/:id/closing": ["loan", "people"],
     "GET /loans/:id/closing/checks": ["loan", "people"],

@@ -15,6 +15,7 @@ import { rentOf } from "../loan/qualifying/rents";
 import { TEMPLATES, type Template, type TemplateName } from "./templates";
 
 export interface Wanted extends Template {
+    template: TemplateName;
     /** The kind of document, and whose it is. */
     kind: string;
     /** Left out where it concerns the home or what the borrowers share. */
@@ -55,7 +56,7 @@ function want(name: TemplateName, subject?: Subject, names: string[] = [], owner
     const kind = `${name}/${owner?.who ?? ""}`;
     const key = kind + (subject ? JSON.stringify({ ...subject, label: undefined }) : "");
     const formerKey = `${name}/${(owner ? [owner.who, ...names] : names).join()}`;
-    return { ...template, title, kind, who: owner?.who, subject, key, formerKey };
+    return { ...template, template: name, title, kind, who: owner?.who, subject, key, formerKey };
 }
 
 function forApplicant(applicant: Applicant, alone: boolean): Wanted[] {

@@ -134,3 +134,13 @@ export const TEMPLATES = {
 } as const satisfies Record<string, Template>;
 
 export type TemplateName = keyof typeof TEMPLATES;
+export const TEMPLATE_NAMES = Object.keys(TEMPLATES) as [TemplateName, ...TemplateName[]];
+
+/** What an agent may know of a condition's kind. A new title does not make a personal kind public. */
+export function sharedTemplate(condition: {
+    template: TemplateName | null;
+    personal: unknown;
+}): TemplateName | null {
+    const { template, personal } = condition;
+    return !template || personal || TEMPLATES[template].personal ? null : template;
+}

@@ -6,6 +6,7 @@ import {
     sharedTitle,
     waitsForBorrower,
 } from "@mortgage/core/conditions/rules";
+import { sharedTemplate } from "@mortgage/core/conditions/templates";
 import type { ConditionData } from "@mortgage/core/loan/events/paperwork";
 import type { EventData, EventType } from "@mortgage/core/loan/events/table";
 import { hasRight, whoOf } from "@mortgage/core/loan/rights";
@@ -24,8 +25,8 @@ import type { ConditionRow, ConditionWords, Rejection } from "./tables";
 export type StoredCondition = JudgedCondition & ConditionWords;
 
 function unseal({ cipher }: Services, row: JudgedCondition): StoredCondition {
-    const { title, detail, note } = cipher.open<ConditionWords>(row.sealed, row.id);
-    return { ...row, title, detail, note };
+    const { title, detail, note, template } = cipher.open<ConditionWords>(row.sealed, row.id);
+    return { ...row, title, detail, note, template };
 }
 
 export async function conditionsOf(services: Services, loanId: string): Promise<StoredCondition[]> {
@@ -76,6 +77,7 @@ export async function presentCondition(
         title: trusted ? condition.title : sharedTitle(condition),
         detail: trusted || !condition.personal ? condition.detail : "",
         note: trusted ? condition.note : null,
+        template: trusted ? condition.template : sharedTemplate(condition),
         personal: condition.personal === 1,
         who: owner?.who ?? null,
         whoName: owner?.name ?? null,
@@ -111,6 +113,7 @@ export async function addCondition(
         title: fields.title,
         detail: fields.detail ?? "",
         note: fields.note || null,
+        template: fields.template ?? null,
     };
     await tx.db
         .insertInto("conditions")
@@ -138,9 +141,10 @@ export async function updateCondition(
         title = condition.title,
         detail = condition.detail,
         note = condition.note,
+        template = condition.template,
         ...columns
     } = changes;
-    const sealed = tx.cipher.seal({ title, detail, note }, condition.id);
+    const sealed = tx.cipher.seal({ title, detail, note, template }, condition.id);
     await tx.db
         .updateTable("conditions")
         .set({ ...columns, sealed })

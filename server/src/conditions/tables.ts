@@ -1,3 +1,4 @@
+import type { TemplateName } from "@mortgage/core/conditions/templates";
 import type { Who } from "@mortgage/core/loan/application/steps";
 import type { Day } from "@mortgage/core/time/days";
 import type { Flag } from "../platform/database/types";
@@ -23,6 +24,7 @@ export interface ConditionWords {
     title: string;
     detail: string;
     note: string | null;
+    template: TemplateName | null;
 }
 
 export interface Rejection {

@@ -14,7 +14,7 @@ const UNREACHABLE =
 const CONNECTION_LOST =
     /Connection terminated|timeout exceeded when trying to connect|not queryable|Query read timeout/;
 
-function asRefusal(error: Error & { statusCode?: number }): Refusal {
+export function asRefusal(error: Error & { statusCode?: number }): Refusal {
     if (error instanceof Refusal) return error;
     const { statusCode = 500 } = error;
     if (statusCode >= 400 && statusCode < 500) {

@@ -2,8 +2,11 @@ import { randomUUID } from "node:crypto";
 import type { ServerOptions } from "node:https";
 import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
+import type { RouteSpec } from "@mortgage/core/api/contract";
+import { routes, type RouteKey } from "@mortgage/core/api/routes";
 import { MINUTE } from "@mortgage/core/time/days";
 import Fastify, {
+    errorCodes,
     LogController,
     type FastifyBaseLogger,
     type FastifyInstance,
@@ -32,7 +35,7 @@ const CONTENT_POLICY = {
     manifestSrc: ["'self'"],
     workerSrc: ["'self'"],
     baseUri: ["'none'"],
-    formAction: ["'none'"],
+    formAction: ["'self'"],
     frameAncestors: ["'none'"],
 };
 
@@ -50,6 +53,20 @@ function acceptJsonOnly(app: FastifyInstance): void {
         "application/json",
         { parseAs: "string" },
         (request, body, done) => (body ? void parse(request, body, done) : done(null)),
+    );
+}
+
+/** A page with no script posts its form in the browser's own encoding. No other route takes that. */
+function acceptPageForms(app: FastifyInstance): void {
+    app.addContentTypeParser<string>(
+        "application/x-www-form-urlencoded",
+        { parseAs: "string" },
+        ({ method, routeOptions }, body, done) => {
+            const spec: RouteSpec | undefined = routes[`${method} ${routeOptions.url}` as RouteKey];
+            if (spec?.produces?.startsWith("text/html"))
+                done(null, Object.fromEntries(new URLSearchParams(body)));
+            else done(new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE());
+        },
     );
 }
 
@@ -71,6 +88,7 @@ export async function buildServer(
         return503OnClosing: false,
     });
     acceptJsonOnly(app);
+    acceptPageForms(app);
     app.setErrorHandler(sendFailure);
     app.setNotFoundHandler(() => Promise.reject(notFound("address")));
     const addSafetyHeaders = helmet({

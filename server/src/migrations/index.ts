@@ -24,6 +24,7 @@ import { recordInvitesAndAskers } from "./invitesAndAskers";
 import { rebuildLoanRecord } from "./loanRecord";
 import { addOwnParts } from "./ownParts";
 import { addLoanTerms } from "./loanTerms";
+import { addPaperless } from "./paperless";
 import { addPostRevisions } from "./postRevisions";
 import { freezeScenarioSheets } from "./scenarioSheets";
 import { freezeSignedCopies } from "./signedCopies";
@@ -62,4 +63,5 @@ export const MIGRATIONS: Migrations = {
     "029-contracts": addContracts,
     "030-loan-terms": addLoanTerms,
     "031-closings": createClosings,
+    "032-paperless": addPaperless,
 };

@@ -15,6 +15,7 @@ import messages from "./messages";
 import milestones from "./milestones";
 import news from "./news";
 import notifications from "./notifications";
+import paperless from "./paperless";
 import partners from "./partners";
 import scenarios from "./scenarios";
 import signing from "./signing";
@@ -31,6 +32,7 @@ export const ACCESS_TABLE: AccessCases = {
     ...documents,
     ...closing,
     ...signing,
+    ...paperless,
     ...letters,
     ...terms,
     ...contracts,

@@ -51,6 +51,7 @@ const OF_A_LOAN: [route: RouteKey, may: typeof follows, query?: string][] = [
     ["GET /loans/:id/conditions", follows],
     ["GET /loans/:id/documents", follows],
     ["GET /loans/:id/deliveries", follows],
+    ["GET /loans/:id/paperless", follows],
     ["GET /loans/:id/letters", follows],
     ["GET /loans/:id/contract", follows],
     ["GET /loans/:id/letter-limits", follows],

@@ -65,7 +65,7 @@ const withLoan: Step<WithLoan> = (old, userId) => ({
 
 const standing: Step<WithLoan> = (old, userId) => ({
     ...withLoan(old, userId),
-    condition: old.condition && { ...old.condition, personal: false, who: null },
+    condition: old.condition && { ...old.condition, template: null, personal: false, who: null },
     preApprovedUpTo: null,
     signingStep: null,
     timeline: null,
@@ -97,7 +97,9 @@ const FROM_VERSION_1: Record<string, ((old: never, userId: string) => unknown) |
         ...{ signedCopy: null, yours: null, other: null },
     }),
     "GET /loans/:id/milestones": each(milestone),
-    "GET /loans/:id/conditions": each(adding({ verdict: "", who: null, whoName: null })),
+    "GET /loans/:id/conditions": each(
+        adding({ verdict: "", template: null, who: null, whoName: null }),
+    ),
     "GET /loans/:id/documents": each(document),
     "GET /documents/:id": document,
     "GET /loans/:id/letters": each(letter),

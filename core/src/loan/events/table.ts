@@ -4,6 +4,7 @@ import { CONTRACT_EVENTS } from "./contracts";
 import { GENERAL_EVENTS } from "./general";
 import { JOINT_DRAFT_EVENTS } from "./jointDraft";
 import { LETTER_EVENTS } from "./letters";
+import { PAPERLESS_EVENTS } from "./paperless";
 import { PAPERWORK_EVENTS } from "./paperwork";
 import { PEOPLE_EVENTS } from "./people";
 import { PROGRESS_EVENTS } from "./progress";
@@ -20,6 +21,7 @@ const EVENTS = {
     ...JOINT_DRAFT_EVENTS,
     ...PAPERWORK_EVENTS,
     ...SIGNING_EVENTS,
+    ...PAPERLESS_EVENTS,
     ...LETTER_EVENTS,
     ...CONTRACT_EVENTS,
     ...CLOSING_EVENTS,

@@ -1,3 +1,4 @@
+import { loanNumberOf } from "@mortgage/core/loan/loanNumber";
 import { CONSENT_NAMES } from "@mortgage/core/loan/application/consents";
 import { STEP_NAMES } from "@mortgage/core/loan/application/steps";
 import type { Row } from "@mortgage/core/loan/application/describe";
@@ -86,7 +87,7 @@ function drawRecord(page: Page, { consents, amendments, lender }: Deal): void {
 export function applicationPdf(deal: Deal): Promise<Buffer> {
     const { lender, officer, borrowerName } = deal;
     const title = `Loan application of ${borrowerName}`;
-    const footer = `Confidential. Loan ${deal.loanId}`;
+    const footer = `Confidential. Loan ${loanNumberOf(deal.loanId)}`;
     const day = (at: string): string => formatDay(dayOf(at, lender.timeZone), "long");
     return renderPdf({ title, author: lender.name, footer }, (page) => {
         letterhead(page, lender);

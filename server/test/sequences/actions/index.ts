@@ -11,6 +11,7 @@ import letters from "./letters";
 import loans from "./loans";
 import messages from "./messages";
 import milestones from "./milestones";
+import paperless from "./paperless";
 import people from "./people";
 import signing from "./signing";
 import terms from "./terms";
@@ -31,6 +32,7 @@ export const ACTIONS: Actions = {
     ...{ ...documents, ...signing, ...closing, ...letters, ...messages, ...tools, ...time },
     ...terms,
     ...contracts,
+    ...paperless,
 };
 
 /** The routes that have no action and no screen, and why. */

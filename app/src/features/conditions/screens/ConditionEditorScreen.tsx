@@ -5,7 +5,7 @@ import {
 } from "@mortgage/core/api/conditions";
 import type { Loan } from "@mortgage/core/api/loans";
 import { NEUTRAL_TITLE } from "@mortgage/core/conditions/rules";
-import { type TemplateName, TEMPLATES } from "@mortgage/core/conditions/templates";
+import { TEMPLATE_NAMES, type TemplateName, TEMPLATES } from "@mortgage/core/conditions/templates";
 import { WHO } from "@mortgage/core/loan/application/steps";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
@@ -25,7 +25,7 @@ import { nameOf } from "@/features/coBorrower/wording";
 import { conditionAdder, editCondition } from "../saveCondition";
 import { ConditionGone } from "../components/ConditionGone";
 
-const TEMPLATE_OPTIONS = (Object.keys(TEMPLATES) as TemplateName[]).map((value) => ({
+const TEMPLATE_OPTIONS = TEMPLATE_NAMES.map((value) => ({
     value,
     label: TEMPLATES[value].title,
 }));
@@ -67,7 +67,7 @@ function Editor({ loan, condition }: { loan: Loan; condition?: Condition }): Rea
     async function save(fields: ConditionFields): Promise<void> {
         if (fields.dueDate !== opened?.dueDate && !(await confirmDueDate(fields.dueDate)))
             throw cancelledError();
-        await (opened ? editCondition(opened, fields) : add(fields));
+        await (opened ? editCondition(opened, fields) : add({ ...fields, template }));
         await catchUp();
     }
 

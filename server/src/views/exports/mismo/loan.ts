@@ -1,3 +1,4 @@
+import { loanNumberOf } from "@mortgage/core/loan/loanNumber";
 import type { LoanEstimate } from "@mortgage/core/finance/programs/estimate";
 import { FIGURES, programYears } from "@mortgage/core/finance/programs/programs";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
@@ -166,7 +167,14 @@ export function loanTree(
             NegativeAmortizationIndicator: false,
         },
         LOAN_IDENTIFIERS: {
-            LOAN_IDENTIFIER: { LoanIdentifier: id, LoanIdentifierType: "LenderLoan" },
+            LOAN_IDENTIFIER: [
+                { LoanIdentifier: loanNumberOf(id), LoanIdentifierType: "LenderLoan" },
+                {
+                    LoanIdentifier: id,
+                    LoanIdentifierType: "Other",
+                    LoanIdentifierTypeOtherDescription: "RecordId",
+                },
+            ],
         },
         PURCHASE_CREDITS: {
             PURCHASE_CREDIT:
