@@ -7,5 +7,6 @@ import "@/features/documents/storage/sharedIn";
 import "@/features/scan/storage/scannedPages";
 import "@/features/tools/storage/scenarios";
 import "@/features/letters/storage/letterCopies";
+import "@/features/paperless/storage/explanations";
 import "@/data/storage/sharedFiles";
 import "@/features/messages/storage/composer";

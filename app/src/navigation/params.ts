@@ -107,6 +107,10 @@ export type SigningScreens = {
     Waiver: { loanId: string };
 };
 
+export type PaperlessScreens = {
+    Explanation: { loanId: string; conditionId: string };
+};
+
 export type TermsScreens = {
     Terms: { loanId: string };
     TermsEditor: { loanId: string };
@@ -136,6 +140,7 @@ export type Screens = AccountScreens &
     ListingsScreens &
     LoanScreens &
     MessagesScreens &
+    PaperlessScreens &
     ScanScreens &
     SigningScreens &
     TermsScreens &

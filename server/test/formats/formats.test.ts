@@ -8,7 +8,17 @@ import { readEverything } from "./readEverything";
 describe.each(readdirSync(FIXTURES))("what was stored in %s opens whole", (name) => {
     test.each(SOURCES)("from its %s", async (source) => {
         const { app } = await openFixture(name, source);
-        expect(await readEverything(app)).toMatchObject(recordedIn(name).answers);
+        const answers = await readEverything(app);
+        expect(answers).toMatchObject(recordedIn(name).answers);
+        const conditions = Object.keys(answers)
+            .filter((key) => /^officer.*conditions$/.test(key))
+            .flatMap((key) => answers[key].items);
+        expect(
+            Object.fromEntries(conditions.map(({ title, template }) => [title, template])),
+        ).toMatchObject({
+            "Gift letter": "giftLetter",
+            "Homeowner's insurance": "insurance",
+        });
     });
 });
 

@@ -12,6 +12,7 @@ export const STORED_VERSIONS = {
     amending: 1,
     unsigned: 1,
     contracts: 1,
+    explanations: 1,
     tools: 1,
     listings: 1,
     scans: 1,

@@ -9,6 +9,7 @@ import { lettersArea } from "../routes/letters";
 import { listingsArea } from "../routes/listings";
 import { loanArea } from "../routes/loan";
 import { messagesArea } from "../routes/messages";
+import { paperlessArea } from "../routes/paperless";
 import { scanArea } from "../routes/scan";
 import { signingArea } from "../routes/signing";
 import { termsArea } from "../routes/terms";
@@ -24,6 +25,7 @@ const AREAS: Area<Screens> = {
     ...lettersArea,
     ...contractArea,
     ...toolsArea,
+    ...paperlessArea,
     ...termsArea,
     ...messagesArea,
     ...accountArea,

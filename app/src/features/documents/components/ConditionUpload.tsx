@@ -19,6 +19,7 @@ import { navigate, replaceScreen } from "@/navigation/navigate";
 import { ClearToClosePrompt } from "@/features/conditions/components/ClearToClosePrompt";
 import { ConditionActions } from "@/features/conditions/components/ConditionActions";
 import { ConditionCard } from "@/features/conditions/components/ConditionCard";
+import { isSignedInApp, PaperlessWay } from "@/features/paperless/components/PaperlessWay";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { useSaveFile } from "@/features/shell/useSaveFile";
 import { ConditionSummary } from "./ConditionSummary";
@@ -88,6 +89,7 @@ export function ConditionUpload({
                 <UploadBar
                     target={{ loanId, conditionId }}
                     full={left === 0}
+                    quiet={isSignedInApp(condition)}
                     onRefused={setRefused}
                 />
             )
@@ -110,6 +112,7 @@ export function ConditionUpload({
                     <>
                         <ClearToClosePrompt loan={loan} />
                         <ConditionSummary loan={loan} condition={condition} />
+                        <PaperlessWay loan={loan} condition={condition} />
                         {(accepts || documents.items.length > 0) && (
                             <Section
                                 quiet

@@ -15,10 +15,12 @@ interface UploadBarProps {
     target: UploadTarget;
     /** No page is left, though a PDF can still go as a document of the loan. */
     full?: boolean;
+    /** The screen leads with another way. */
+    quiet?: boolean;
     onRefused: (files: RefusedFile[]) => void;
 }
 
-export function UploadBar({ target, full, onRefused }: UploadBarProps): ReactElement {
+export function UploadBar({ target, full, quiet, onRefused }: UploadBarProps): ReactElement {
     const choose = useAction(async () => queueUpload(target, await pickFiles()), {
         onSuccess: onRefused,
         onError: toastError,
@@ -26,6 +28,7 @@ export function UploadBar({ target, full, onRefused }: UploadBarProps): ReactEle
     return (
         <Columns>
             <Button
+                kind={quiet ? "tinted" : "primary"}
                 icon={ScanLine}
                 label="Scan"
                 disabled={full}

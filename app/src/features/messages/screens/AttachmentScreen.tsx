@@ -6,6 +6,10 @@ import { GoneState } from "@/components/States";
 import { useApiQuery } from "@/data/api/queries";
 import type { ScreenProps } from "@/navigation/params";
 import { PageViewer } from "@/features/documents/components/PageViewer";
+import {
+    FileUnderCondition,
+    useFilingChoices,
+} from "@/features/paperless/components/FileUnderCondition";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { useSaveFile } from "@/features/shell/useSaveFile";
 
@@ -26,11 +30,15 @@ function Attachment({
     const { id, loanId, senderName } = message;
     const params = { id: loanId, messageId: id };
     const share = useSaveFile(attachment.name, attachment.mime, FILE);
+    const choices = useFilingChoices(message);
     return (
         <StackScreen
             title={attachment.name}
             subtitle={share.progress ?? `From ${senderName}`}
             scroll={false}
+            footer={
+                choices.length > 0 && <FileUnderCondition message={message} choices={choices} />
+            }
             action={
                 <IconButton
                     icon={Share}

@@ -1,15 +1,19 @@
 import { countOf } from "@mortgage/core/finance/money/format";
 import { useTypedMessageCount } from "@/features/messages/storage/composer";
+import { useBegunLetterCount } from "@/features/paperless/storage/explanations";
 import { useUnsentCount } from "./useUnsentCount";
 
 /** What signing out would lose, if anything. */
 export function useUnsentWarning(): string | undefined {
     const items = useUnsentCount();
     const typed = useTypedMessageCount();
-    if (items + typed === 0) return undefined;
+    const letters = useBegunLetterCount();
+    const all = items + typed + letters;
+    if (all === 0) return undefined;
     const what = [
         items > 0 && countOf(items, "item"),
         typed > 0 && `${countOf(typed, "message")} that you began`,
+        letters > 0 && `${countOf(letters, "letter")} that you began`,
     ].filter(Boolean);
-    return `${what.join(" and ")} ${items + typed === 1 ? "has" : "have"} not been sent yet, and will be lost. Send your work first to keep it.`;
+    return `${what.join(" and ")} ${all === 1 ? "has" : "have"} not been sent yet, and will be lost. Send your work first to keep it.`;
 }
