@@ -51,8 +51,8 @@ export type AskedGift = z.infer<typeof askedGiftSchema>;
 const paperlessSchema = z.object({
     loanNumber: z.string(),
     mortgageeClause: z.string().nullable().describe("Null until the lender's address is set"),
-    explanations: z.array(explanationSchema).describe("Empty for an agent"),
-    gifts: z.array(askedGiftSchema).describe("Empty for an agent"),
+    explanations: z.array(explanationSchema).optional().describe("Not for an agent"),
+    gifts: z.array(askedGiftSchema).optional().describe("Not for an agent"),
 });
 export type Paperless = z.infer<typeof paperlessSchema>;
 

@@ -15,8 +15,8 @@ import { giverRoutes } from "./giver";
 type Letters = Pick<Paperless, "explanations" | "gifts">;
 
 async function lettersOn(ctx: Ctx, loan: LoanRecord): Promise<Letters> {
-    const letters: Letters = { explanations: [], gifts: [] };
-    if (!loan.submittedAt || !hasRight(ctx.user.id, loan, "finances")) return letters;
+    if (!loan.submittedAt || !hasRight(ctx.user.id, loan, "finances")) return {};
+    const letters: Required<Letters> = { explanations: [], gifts: [] };
     const { application } = await loadApplication(ctx, loan.id);
     for (const condition of await conditionsOf(ctx, loan.id)) {
         letters.gifts.push(...(await giftsUnder(ctx, condition, application)));

@@ -1,3 +1,4 @@
+import type { Paperless } from "@mortgage/core/api/paperless";
 import { GIFT_COPY_DAYS, GIFT_LINK_DAYS } from "@mortgage/core/conditions/giftLetter";
 import { draftFrom, STEP_KEYS } from "@mortgage/core/loan/application/steps";
 import { DAY, HOUR } from "@mortgage/core/time/days";
@@ -27,7 +28,8 @@ async function couple() {
         ...team,
         conditions,
         of: async (name: string) => (await conditions()).find((each) => each.template === name)!,
-        paperless: (who = borrower) => who.call("GET /loans/:id/paperless", { params }),
+        paperless: (who = borrower) =>
+            who.call("GET /loans/:id/paperless", { params }) as Promise<Required<Paperless>>,
         documents: async (who = officer) =>
             (await who.call("GET /loans/:id/documents", { params })).items,
         review: (id: string, decision: "accept" | "reject") =>
@@ -61,10 +63,7 @@ function submit(token: string, changes: object = {}) {
 async function agentsView({ agent, params }: Couple) {
     const routes = ["conditions", "documents", "paperless", "home"] as const;
     const replies = routes.map((each) => agent.call(`GET /loans/:id/${each}`, { params }));
-    return JSON.stringify([await Promise.all(replies), await inboxOf(agent)]).replace(
-        '"gifts":[]',
-        "",
-    );
+    return JSON.stringify([await Promise.all(replies), await inboxOf(agent)]);
 }
 
 test("a condition keeps its kind through a new title, and an agent learns only the property's", async () => {

@@ -31,7 +31,7 @@ export default {
             const { gifts } = await world.borrower.call("GET /loans/:id/paperless", {
                 params: { id },
             });
-            const [{ conditionId, giftId }] = gifts;
+            const [{ conditionId, giftId }] = gifts!;
             return { params: { id, conditionId }, body: { giftId, giver: "Rosa Stone" } };
         },
     },

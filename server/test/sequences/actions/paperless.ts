@@ -46,7 +46,7 @@ async function addGift(walk: Walk, loan: Loan): Promise<void> {
 export default {
     "ask for a letter of explanation, or sign one": action(1.5, [ASK, EXPLAIN], async (walk) => {
         const loan = walk.pickLoan(isUnderway);
-        const { explanations } = await walk.read(
+        const { explanations = [] } = await walk.read(
             loan.borrower,
             "GET /loans/:id/paperless",
             loan.id,
@@ -72,7 +72,11 @@ export default {
         [AMEND, LINK, CANCEL, SIGN],
         async (walk) => {
             const loan = walk.pickLoan(isUnderway);
-            const { gifts } = await walk.read(loan.officer, "GET /loans/:id/paperless", loan.id);
+            const { gifts = [] } = await walk.read(
+                loan.officer,
+                "GET /loans/:id/paperless",
+                loan.id,
+            );
             if (gifts.length === 0) {
                 if (loan.limits) throw new NothingToPick();
                 return addGift(walk, loan);
@@ -80,7 +84,11 @@ export default {
             const [{ conditionId, giftId, link }] = gifts;
             const user = walk.pick(membersOf(loan, seesFinances));
             if (!link || walk.chance(link.state === "open" ? 0.15 : 0.7)) {
-                const input = { loan, params: { conditionId }, body: { giftId } };
+                const input = {
+                    loan,
+                    params: { conditionId },
+                    body: { giftId, giver: "Rosa Stone" },
+                };
                 const made = await walk.attempt(user, LINK, input, [
                     "condition_cleared",
                     "already_signed",

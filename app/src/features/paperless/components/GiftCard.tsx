@@ -49,8 +49,10 @@ function standingOf(
                 title: "The letter's details changed",
                 message: "The last link no longer works.",
             };
-        default:
+        case "cancelled":
             return { tone: "neutral", title: "The last link was cancelled" };
+        default:
+            return { tone: "neutral", title: "The last link no longer works" };
     }
 }
 

@@ -23,7 +23,7 @@ function Way({ loan, condition }: PaperlessWayProps): ReactElement | null {
     const { id, template, status } = condition;
     const query = useApiQuery("GET /loans/:id/paperless", { params: { id: loan.id } });
     const { data, error } = query;
-    const explanation = data?.explanations.find(({ conditionId }) => conditionId === id);
+    const explanation = data?.explanations?.find(({ conditionId }) => conditionId === id);
     const begun = useBegunLetter(id);
     const isOpen = takesFiles(loan, condition);
     // The reply to its sending may have been lost, and the app closed.
@@ -41,7 +41,7 @@ function Way({ loan, condition }: PaperlessWayProps): ReactElement | null {
         const retry = { label: "Try again", onPress: () => query.refetch() };
         return error && <Banner tone="warn" message={error.message} action={retry} />;
     }
-    const gifts = data.gifts.filter(({ conditionId }) => conditionId === id);
+    const gifts = data.gifts?.filter(({ conditionId }) => conditionId === id) ?? [];
     if (template === "giftLetter" && gifts.length === 0 && waitsForBorrower(status))
         return (
             <Banner message="The application lists no gift for this letter. Once the loan officer adds it, the giver can sign by a link." />

@@ -139,7 +139,7 @@ export default function ExplanationScreen({
     const isLoading = begunLetters.useStore(({ status }) => status === "loading");
     const online = useOnline();
     const isReady = !isLoading && (paperless.data || paperless.error || !online);
-    const explanation = paperless.data?.explanations.find(
+    const explanation = paperless.data?.explanations?.find(
         (each) => each.conditionId === conditionId,
     );
     return (
