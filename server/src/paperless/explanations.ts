@@ -4,6 +4,7 @@ import { TEMPLATES } from "@mortgage/core/conditions/templates";
 import { consentStateOf } from "@mortgage/core/documents/eConsent";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
 import type { Application } from "@mortgage/core/loan/application/schema";
+import { loanNumberOf } from "@mortgage/core/loan/loanNumber";
 import { whoOf } from "@mortgage/core/loan/rights";
 import { findCondition, recordOnCondition, type StoredCondition } from "../conditions/store";
 import { consentsOn } from "../disclosures/consents";
@@ -96,6 +97,7 @@ export const signExplanation: StagedHandler<
     const signer = signerOf(ctx, asBorrower(ctx, seen).name, body.signature);
     const facts = [
         { label: "From", value: signer.name },
+        { label: "Loan number", value: loanNumberOf(seen.id) },
         { label: "In answer to", value: detail && detail !== STOCK_DETAIL ? detail : title },
     ];
     const letter = { title: TITLE, loanId: seen.id, facts, text };

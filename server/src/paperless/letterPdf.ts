@@ -1,4 +1,3 @@
-import { loanNumberOf } from "@mortgage/core/loan/loanNumber";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
 import { uploadLane } from "../documents/media/lanes";
@@ -25,7 +24,7 @@ export async function signedLetterPdf(
     const day = formatDay(dayOf(signer.at, lender.timeZone), "long");
     const bytes = await renderPdf({ title, author: signer.name }, (page) => {
         page.text(title, { size: 20, bold: true });
-        page.text(`${day}  ·  For ${lender.name}, loan ${loanNumberOf(loanId)}`, {
+        page.text(`${day}  ·  For ${lender.name}`, {
             color: INK.quiet,
             after: 12,
         });

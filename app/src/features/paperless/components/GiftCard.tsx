@@ -1,6 +1,8 @@
 import type { AskedGift, GiftLink } from "@mortgage/core/api/paperless";
 import { giftFacts } from "@mortgage/core/conditions/giftLetter";
-import { type ConditionStatus } from "@mortgage/core/conditions/rules";
+import type { ConditionStatus } from "@mortgage/core/conditions/rules";
+import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { GIFT_KINDS } from "@mortgage/core/loan/application/choices";
 import { formatDay } from "@mortgage/core/time/days";
 import Link2Off from "lucide-react-native/icons/link-2-off";
 import Send from "lucide-react-native/icons/send";
@@ -12,7 +14,6 @@ import { confirm } from "@/components/confirm";
 import { Stack } from "@/components/Stack";
 import { toast, toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
-import { ValueRow } from "@/components/ValueRow";
 import { useApiMutation } from "@/data/api/mutations";
 import type { Tone } from "@/theme/tokens";
 import { formatMoment } from "@/utils/moments";
@@ -87,10 +88,17 @@ export function GiftCard({ loanId, gift, status }: GiftCardProps): ReactElement 
                     It is already filled in. They need no account, and see only the letter.
                 </Txt>
             )}
-            <Stack gap="sm">
-                {giftFacts(letter).map((fact) => (
-                    <ValueRow key={fact.label} {...fact} />
-                ))}
+            <Stack gap="xs">
+                <Txt variant="strong">
+                    {GIFT_KINDS[letter.kind]} of {formatDollars(letter.amount)}
+                </Txt>
+                {giftFacts(letter)
+                    .filter(({ label }) => label !== GIFT_KINDS[letter.kind])
+                    .map(({ label, value }) => (
+                        <Txt key={label} variant="detail" tone="secondary">
+                            {label}: {value}
+                        </Txt>
+                    ))}
             </Stack>
             {!link?.inReview && (
                 <Button

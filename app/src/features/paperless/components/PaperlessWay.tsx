@@ -44,7 +44,7 @@ function Way({ loan, condition }: PaperlessWayProps): ReactElement | null {
     const gifts = data.gifts?.filter(({ conditionId }) => conditionId === id) ?? [];
     if (template === "giftLetter" && gifts.length === 0 && waitsForBorrower(status))
         return (
-            <Banner message="The application lists no gift for this letter. Once the loan officer adds it, the giver can sign by a link." />
+            <Banner message="The application lists no gift for this item, so there is no letter to fill in. A signed letter can still be sent as a file." />
         );
     return (
         <>
