@@ -56,24 +56,6 @@ export async function inReview(
         .executeTakeFirst();
 }
 
-/**
- * Stores files for a transaction, and removes them unless it calls `keep`. Call that as its last
- * step: a commit may succeed even if its answer is lost.
- */
-export async function withStoredFiles<Result>(
-    { files }: Services,
-    contents: Uint8Array[],
-    work: (keys: string[], keep: () => void) => Promise<Result>,
-): Promise<Result> {
-    let strays: string[] = [];
-    try {
-        for (const bytes of contents) strays.push(await files.save(bytes));
-        return await work(strays, () => (strays = []));
-    } finally {
-        await Promise.allSettled(strays.map((key) => files.remove(key)));
-    }
-}
-
 /** Adds a stored file to a condition, as a delivery of one. An event must follow. */
 export async function addAnswer(
     tx: UserTx,

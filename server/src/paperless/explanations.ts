@@ -18,7 +18,7 @@ import { conflict } from "../platform/errors";
 import { idAfter } from "../platform/ids";
 import { asBorrower } from "../signing/consent";
 import { signerOf } from "../signing/signedPdf";
-import { addSignedLetter, checkUncleared, inReview, wantedUnder, withStoredFiles } from "./answers";
+import { addSignedLetter, checkUncleared, inReview, wantedUnder } from "./answers";
 import { signedLetterPdf } from "./letterPdf";
 
 const { title: TITLE, detail: STOCK_DETAIL } = TEMPLATES.explanation;
@@ -103,7 +103,7 @@ export const signExplanation: StagedHandler<
     const letter = { title: TITLE, loanId: seen.id, facts, text };
     const signed = await signedLetterPdf(ctx, letter, signer, wanted);
 
-    return withStoredFiles(ctx, [signed.bytes], ([storageKey], keep) =>
+    return ctx.files.saveFor([signed.bytes], ([storageKey], keep) =>
         commit(async (tx) => {
             const loan = await openLoanToChange(tx, params.id, "own");
             const condition = await conditionToExplain(tx, loan, params.conditionId);

@@ -8,7 +8,7 @@ import { openLoanToChange } from "../loan/access";
 import { attachedTo } from "../messages/attachments";
 import { openMessage } from "../messages/store";
 import { forbidden } from "../platform/errors";
-import { addAnswer, withStoredFiles } from "./answers";
+import { addAnswer } from "./answers";
 
 /**
  * The condition gets a copy of its own, which belongs to whoever files it. So an agent files only
@@ -26,7 +26,7 @@ export const fileFromMessage: StagedHandler<"POST /loans/:id/messages/:messageId
     const { name } = wordsOf(ctx, original);
 
     return uploadLane(seen.id, async () =>
-        withStoredFiles(ctx, [await ctx.files.read(original.storageKey)], ([storageKey], keep) =>
+        ctx.files.saveFor([await ctx.files.read(original.storageKey)], ([storageKey], keep) =>
             commit(async (tx) => {
                 const loan = await openLoanToChange(tx, params.id, "follow");
                 const condition = await findCondition(tx, loan, conditionId);

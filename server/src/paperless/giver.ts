@@ -24,7 +24,7 @@ import { countAttempt, refundAttempt, type AttemptLimit } from "../platform/atte
 import { loggable } from "../platform/errors";
 import { transact, type Services } from "../platform/services";
 import type { SignedPdf } from "../signing/signedPdf";
-import { addSignedLetter, withStoredFiles } from "./answers";
+import { addSignedLetter } from "./answers";
 import { endLink, stateOf, tokenHash, wordsOfLink } from "./giftLinks";
 import {
     deadLinkPage,
@@ -122,7 +122,7 @@ function storeSigned(
     link: GiftLinkRow,
     signed: SignedPdf & { title: string },
 ): Promise<FileReply> {
-    return withStoredFiles(services, [signed.bytes, signed.bytes], ([storageKey, copyKey], keep) =>
+    return services.files.saveFor([signed.bytes, signed.bytes], ([storageKey, copyKey], keep) =>
         transact(services, async (tx) => {
             const loan = (await loadLoan(tx, link.loanId))!;
             const ended = await endedPage(tx, visit, (await findLink(tx, visit.params.token))!);

@@ -101,25 +101,22 @@ const sign: StagedHandler<"POST /documents/:id/sign"> = async (
             throw codeOf(error) === "ENOENT" ? notFound("document") : error;
         });
         const original = { title: titleOf(ctx, row), bytes: await bytesOf(file) };
-        const storageKey = await ctx.files.save(
-            (await signedPdf(ctx, original, signers, wanted)).bytes,
-        );
-        let isKept = false;
+        const { bytes } = await signedPdf(ctx, original, signers, wanted);
         try {
-            return await commit(async (tx) => {
-                const locked = await findDocument(tx, params.id, openLoanToChange, "own");
-                if ((await openRequest(tx, locked.loan, locked.row)).length !== earlier.length)
-                    throw new Overtaken();
-                await checkConsent(tx, locked.loan);
-                await storeSignature(tx, locked.loan, locked.row, signer, storageKey);
-                isKept = true;
-                return { ok: true };
-            });
+            return await ctx.files.saveFor([bytes], ([storageKey], keep) =>
+                commit(async (tx) => {
+                    const locked = await findDocument(tx, params.id, openLoanToChange, "own");
+                    if ((await openRequest(tx, locked.loan, locked.row)).length !== earlier.length)
+                        throw new Overtaken();
+                    await checkConsent(tx, locked.loan);
+                    await storeSignature(tx, locked.loan, locked.row, signer, storageKey);
+                    keep();
+                    return { ok: true };
+                }),
+            );
         } catch (error) {
             if (error instanceof Overtaken) return await attempt();
             throw error;
-        } finally {
-            if (!isKept) await Promise.allSettled([ctx.files.remove(storageKey)]);
         }
     }
 

@@ -96,11 +96,8 @@ const write: StagedHandler<"POST /loans/:id/waiver"> = async (
     const signed = await uploadLane(seen.id, () =>
         signedPdf(ctx, { title: TITLE, bytes }, [signer], wanted),
     );
-    const strays: string[] = [];
-    try {
-        for (const file of [bytes, signed.bytes]) strays.push(await ctx.files.save(file));
-        const [storageKey, signedKey] = strays;
-        return await commit(async (tx) => {
+    return ctx.files.saveFor([bytes, signed.bytes], ([storageKey, signedKey], keep) =>
+        commit(async (tx) => {
             const loan = await openLoanToChange(tx, params.id, "own");
             await checkMayWrite(tx, loan);
             const row = await insertDocument(tx, loan, `${TITLE}.pdf`, {
@@ -109,12 +106,10 @@ const write: StagedHandler<"POST /loans/:id/waiver"> = async (
             });
             await storeWaiver(tx, loan, row.id, null);
             await storeSignature(tx, loan, row, signer, signedKey);
-            strays.length = 0;
+            keep();
             return { documentId: row.id };
-        });
-    } finally {
-        await Promise.allSettled(strays.map((key) => ctx.files.remove(key)));
-    }
+        }),
+    );
 };
 
 async function claimScan(tx: UserTx, loan: LoanRecord, id: string): Promise<DocumentRow> {

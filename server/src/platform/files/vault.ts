@@ -22,6 +22,23 @@ export class Vault {
         return key;
     }
 
+    /**
+     * Saves files for a transaction, and removes them unless it calls `keep`. Call that as its last
+     * step: a commit may succeed even if its answer is lost.
+     */
+    async saveFor<Result>(
+        contents: Uint8Array[],
+        work: (keys: string[], keep: () => void) => Promise<Result>,
+    ): Promise<Result> {
+        let strays: string[] = [];
+        try {
+            for (const bytes of contents) strays.push(await this.save(bytes));
+            return await work(strays, () => (strays = []));
+        } finally {
+            await Promise.allSettled(strays.map((key) => this.remove(key)));
+        }
+    }
+
     /** The stream fails where the file was altered. Read it to its end, or destroy it. */
     async open(key: string): Promise<Readable> {
         const sealed = await this.store.get(key);

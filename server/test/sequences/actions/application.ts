@@ -10,7 +10,7 @@ import {
     type Loan,
     type User,
 } from "../model";
-import { action, type Actions, type Walk } from "../walk";
+import { action, NothingToPick, type Actions, type Walk } from "../walk";
 
 const SAVE = "PUT /loans/:id/application/:step";
 
@@ -146,6 +146,7 @@ export default {
         const change = walk.pick(["price", "program", "pay", "employer", "debt"] as const);
         const step = ({ price: 1, program: 1, pay: 3, employer: 3, debt: 5 } as const)[change];
         const { payload, revision: baseRevision } = await savedStep(walk, loan, step);
+        if (change === "pay" && !payload.borrower.jobs[0].pay) throw new NothingToPick();
         if (change === "price") payload.price += 1000;
         if (change === "program")
             payload.program = payload.program === "fha" ? "conventional30" : "fha";

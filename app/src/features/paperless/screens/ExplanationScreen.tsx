@@ -114,6 +114,7 @@ function Letter({ loan, condition, explanation }: LetterProps): ReactElement {
             <Prompt condition={condition} explanation={explanation} />
             <TextField
                 multiline
+                numberOfLines={10}
                 form={form}
                 name="text"
                 label="Your letter"
