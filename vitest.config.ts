@@ -5,6 +5,7 @@ const BEST_ON_POSTGRES = [
     "server/test/access/*.test.ts",
     "server/test/operations/{deadConnection,races}.test.ts",
     "server/src/views/pipeline.test.ts",
+    "server/src/paperless/*.test.ts",
 ];
 
 /**

@@ -47,7 +47,13 @@ describe.each([
                 .replace("Lone Star Credit Union", "Lonestar CU")
                 .replace("Haddad", "Hadad")
                 .replace(": Noor", ": Nour");
-        expect(await list()).toEqual(before.map((old) => ({ ...old, title: respell(old.title) })));
+        expect(await list()).toEqual(
+            before.map((old) => ({
+                ...old,
+                title: respell(old.title),
+                whoName: old.whoName?.replace("Noor", "Nour") ?? null,
+            })),
+        );
     });
 
     test("another bank is asked for afresh, and what was cleared stays", async () => {
