@@ -51,7 +51,11 @@ export const applicationArea: Area = {
             },
             async (ctx, { params }, kept) => {
                 const yours = await readerOf(ctx, params.id);
-                return { ...kept, items: kept.items.map((each) => keptStepSeenBy(yours, each)) };
+                return {
+                    ...kept,
+                    yours: yours ?? kept.yours,
+                    items: kept.items.map((each) => keptStepSeenBy(yours, each)),
+                };
             },
         );
 

@@ -150,7 +150,10 @@ export default {
         if (change === "price") payload.price += 1000;
         if (change === "program")
             payload.program = payload.program === "fha" ? "conventional30" : "fha";
-        if (change === "pay") payload.borrower.jobs[0].pay -= 1000;
+        if (change === "pay") {
+            const [job] = payload.borrower.jobs;
+            job[job.kind === "employed" ? "pay" : "profitPerYear"] -= 1000;
+        }
         if (change === "employer") payload.borrower.jobs[0].employer = answer(walk, loan);
         if (change === "debt") payload.debts[0].payment += 100;
         const body = { step, payload, baseRevision, note: answer(walk, loan) };

@@ -22,8 +22,10 @@ export function checkFrozen(walk: Walk, screens: Screens): void {
         const signed = screens.get("GET /loans/:id/application", loan, "signed");
         if (signed && !isDraft(loan)) {
             const items = signed.items.map(({ payload }) => payload);
-            hold(`signed ${loan.label}`, { ...signed, items, amendments: null });
-            for (const amendment of signed.amendments) hold(`amendment ${amendment.id}`, amendment);
+            const copy = `${signed.yours ?? "the whole"} copy`;
+            hold(`${copy} of ${loan.label}`, { ...signed, items, amendments: null });
+            for (const amendment of signed.amendments)
+                hold(`${copy} of ${amendment.id}`, amendment);
         }
         const terms = screens.get("GET /loans/:id/terms", loan);
         for (const { sendingId, figures } of terms?.disclosed ?? [])
