@@ -27,10 +27,12 @@ import { signingArea } from "./signing";
 import { termsArea } from "./terms";
 import { views } from "./views";
 import { workflows } from "./workflows";
+import { followAddition } from "./workflows/coBorrower/addedPlace";
 import { followTerms } from "./workflows/followTerms";
 
 followers.add(followTerms);
 followers.add(endStaleLinks);
+followers.add(followAddition);
 
 export const AREAS: Area[] = [
     serviceArea,

@@ -74,6 +74,7 @@ const amendment = z.object({
         }),
     ),
     createdAt: instant,
+    consents: z.array(consentRecord).default([]).describe("Of one that adds a co-borrower"),
 });
 export type Amendment = z.infer<typeof amendment>;
 

@@ -55,7 +55,8 @@ export const coBorrowerRoutes = {
     "POST /loans/:id/co-borrower": {
         summary:
             "Borrower or officer: mail the co-borrower an invite that works only for that address. " +
-            "The same address gets the same code again, and another address ends the old code.",
+            "The same address gets the same code again, and another address ends the old code. " +
+            "Only the officer adds one to a submitted loan: see `added-part`.",
         body: inviteeFields,
         response: coBorrowerSchema.extend({ code: z.string() }),
     },

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { additionSummary } from "./addedPart";
 import { closingSchema, timelineSchema } from "./closing";
 import { SIGNING_STEPS } from "../documents/sent";
 import { invitationSchema } from "./coBorrower";
@@ -36,6 +37,10 @@ const loanHome = z.object({
     timeline: timelineSchema.nullable().default(null),
     closing: closingSchema.nullable().default(null).describe("Once it has a date"),
     contract: contractSummary.nullable().default(null),
+    addition: additionSummary
+        .nullable()
+        .default(null)
+        .describe("A co-borrower who is being added. Never given to an agent"),
     validLetters: z.number(),
     terms: termsSummary.nullable().default(null).describe("Never given to an agent"),
     preApprovedUpTo: z.number().nullable().describe("The highest price, while the limits stand"),

@@ -1,5 +1,6 @@
 import type { z } from "zod";
 import { accountRoutes } from "./accounts";
+import { addedPartRoutes } from "./addedPart";
 import { applicationRoutes } from "./application";
 import { closingRoutes } from "./closing";
 import { coBorrowerRoutes } from "./coBorrower";
@@ -49,6 +50,7 @@ export const routes = {
     ...contractRoutes,
     ...partnerRoutes,
     ...coBorrowerRoutes,
+    ...addedPartRoutes,
     ...scenarioRoutes,
     ...loanLimitRoutes,
     ...messageRoutes,

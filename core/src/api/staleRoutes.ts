@@ -39,6 +39,7 @@ const DEPENDS_ON: Record<QueryRoute, Topic[]> = {
     "GET /loans/:id/application": ["loan", "application"],
     "GET /loans/:id/qualification": ["loan", "application", "rates"],
     "GET /loans/:id/co-borrower": ["loan", "application", "people"],
+    "GET /loans/:id/added-part": ["loan", "application"],
     "GET /loans/:id/verified": ["loan"],
     "GET /loans/:id/terms": ["loan", "people", "rates"],
     "GET /loans/:id/history": ["loan", "history", "people"],

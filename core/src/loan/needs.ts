@@ -10,6 +10,7 @@ export const NEEDS = [
     "lockEnded",
     "lockTooShort",
     "contract",
+    "addedPart",
     "letters",
     "limits",
     "application",
@@ -84,6 +85,7 @@ export function needsOf(
             limitsLapsed: unknown;
             paperOwed: unknown;
             waitingContract?: unknown;
+            addedPart?: string | null;
         },
 ): Need[] {
     const { status } = loan;
@@ -91,6 +93,7 @@ export function needsOf(
     const wanted: Record<Need, boolean> = {
         withdrawal: loan.withdrawalAskedAt !== null,
         contract: Boolean(loan.waitingContract),
+        addedPart: loan.addedPart === "sent",
         letters: loan.requestedLetters > 0,
         limits: Boolean(loan.limitsLapsed),
         application: status === "submitted",

@@ -1,3 +1,4 @@
+import type { AdditionSummary } from "../api/addedPart";
 import { describeDue, isVoluntary } from "../conditions/rules";
 import type { SigningStep } from "../documents/sent";
 import { countOf } from "../finance/money/format";
@@ -23,6 +24,7 @@ export interface Standing {
     disclosure: { name: string } | null;
     signingStep?: SigningStep | null;
     withdrawalAsked: boolean;
+    addition?: AdditionSummary | null;
     closing?: { closingDate: Day | null; time: string | null } | null;
     contract?: { kind: ProposalKind; status: ContractStatus } | null;
     terms?: { lockState: LockState } | null;
@@ -36,7 +38,7 @@ export interface NextStep {
     who?: Who | null;
     title: string;
     detail: string;
-    action?: "upload" | SigningStep | "notice" | "close";
+    action?: "upload" | SigningStep | "notice" | "close" | "addedPart" | "agree";
 }
 
 const BY_STATUS: Record<LoanStatus, [title: string, detail: string]> = {
@@ -96,6 +98,26 @@ function signingWords(step: SigningStep, name = ""): [title: string, detail: str
     return words[step];
 }
 
+const ADDED_STEP_WORDS = {
+    open: ["Fill in your part", "Your details, income and declarations. Then sign and send it."],
+    returned: ["Correct your part", "Your loan officer sent it back with a note."],
+    lapsed: ["Sign your part again", "The application was amended after you signed."],
+} as const;
+
+/** For a co-borrower who is being added, or for a borrower who has yet to agree to that. */
+function additionStep({ name, state, agreed, isYours }: AdditionSummary): NextStep {
+    if (isYours && state !== "sent") {
+        const [title, detail] = ADDED_STEP_WORDS[state];
+        return { holder: "borrower", who: "coBorrower", title, detail, action: "addedPart" };
+    }
+    const detail = "The application changes only once the loan officer accepts the new part.";
+    if (agreed)
+        return { holder: "officer", title: "Accept your part", detail, action: "addedPart" };
+    const title = `Agree to apply with ${isYours ? "you" : name}`;
+    const action = isYours ? "addedPart" : "agree";
+    return { holder: "borrower", who: "borrower", title, detail, action };
+}
+
 /** The one thing that the loan waits for, and who holds it. */
 export function nextStepOf(standing: Standing): NextStep {
     const { loan, condition, disclosure, withdrawalAsked, milestones } = standing;
@@ -111,11 +133,14 @@ export function nextStepOf(standing: Standing): NextStep {
         const detail = "The loan stays open until the loan officer withdraws it.";
         return { holder: "officer", title: "Confirm the withdrawal", detail };
     }
+    const { addition } = standing;
+    if (addition?.isYours) return additionStep(addition);
     const action = standing.signingStep ?? (disclosure && "receipt");
     if (action) {
         const [title, detail] = signingWords(action, disclosure?.name);
         return { holder: "borrower", title, detail, action };
     }
+    if (addition?.joined && !addition.agreed) return additionStep(addition);
     if (condition) return uploadStep(condition, loan);
     if (standing.contract?.status === "waiting") {
         const [title, detail] = CONTRACT_STEPS[standing.contract.kind];

@@ -1,4 +1,9 @@
-import type { Amendment, SavedApplication, SavedStep } from "@mortgage/core/api/application";
+import type {
+    Amendment,
+    ConsentRecord,
+    SavedApplication,
+    SavedStep,
+} from "@mortgage/core/api/application";
 import { reopenedIn } from "@mortgage/core/loan/application/applicable";
 import { fullName } from "@mortgage/core/loan/application/applicants";
 import type { Change } from "@mortgage/core/loan/application/changes";
@@ -18,6 +23,7 @@ import {
     draftFrom,
     type Step,
     STEP_KEYS,
+    WHO,
     type Who,
 } from "@mortgage/core/loan/application/steps";
 import { lenderToday } from "../accounts/lender";
@@ -42,30 +48,58 @@ export function presentStep(stored: StoredStep, yours: Who | null): SavedStep {
     return { loanId, step, payload, version, complete, revision, updatedAt, yours };
 }
 
-function amendmentSeenBy(reader: Who, amendment: Amendment): Amendment {
+/** Whose signature it is stays, and how they typed it goes. */
+function consentsSeenBy(
+    reader: Who | null,
+    consents: ConsentRecord[],
+    nameOf: (who: Who) => string,
+): ConsentRecord[] {
+    return consents.map((each) =>
+        each.who === reader ? each : { ...each, name: nameOf(each.who) },
+    );
+}
+
+/** A reader of null came later, so that neither part of it is theirs. */
+function amendmentSeenBy(reader: Who | null, amendment: Amendment): Amendment {
     // Release 0.1.0 did not record whose SSN a change was to.
     const isOthers = ({ privateTo, after }: Change): boolean =>
         privateTo ? privateTo !== reader : isMaskedSsn(after);
     const changes = amendment.changes.map((change) =>
         isOthers(change) ? { label: change.label, before: null, after: "Private" } : change,
     );
-    return { ...amendment, changes };
+    const consents = consentsSeenBy(reader, amendment.consents, (who) =>
+        who === "borrower" ? "The borrower" : "The co-borrower",
+    );
+    return { ...amendment, changes, consents };
 }
 
-function submissionSeenBy(reader: Who, submission: Submission): Submission {
-    const { original, copy, summaries } = submission;
+/** These rest on a rate, and so on a credit score. */
+const PRICED = ["Housing ratio", "Total debt ratio", "Estimated payment"];
+
+function submissionSeenBy(reader: Who | null, submission: Submission): Submission {
+    const { copy, summaries } = submission;
+    const original = (reader ? [reader] : WHO).reduce(
+        (all, who) => seenBy(all, who),
+        submission.original,
+    );
+    const summary = reader
+        ? (summaries?.[reader] ?? copy.summary)
+        : copy.summary.filter(({ label }) => !PRICED.includes(label));
     return {
         ...submission,
-        copy: {
-            summary: summaries?.[reader] ?? copy.summary,
-            sections: describeApplication(seenBy(original, reader)),
-        },
-        consents: submission.consents.map((consent) =>
-            consent.who === reader
-                ? consent
-                : { ...consent, name: fullName(original.people[consent.who]) },
+        original: reader ? submission.original : original,
+        copy: { summary, sections: describeApplication(original) },
+        consents: consentsSeenBy(reader, submission.consents, (who) =>
+            fullName(original.people[who]),
         ),
     };
+}
+
+/** How many amendments came before a co-borrower was added, or -1 for a reader who signed the original. */
+function amendmentsBefore(reader: Who | null, loan: LoanRecord, amendments: Amendment[]): number {
+    if (reader !== "coBorrower") return -1;
+    if (loan.addedPart) return amendments.length;
+    return amendments.findLastIndex(({ consents }) => consents.length > 0);
 }
 
 export async function presentApplication(
@@ -75,7 +109,9 @@ export async function presentApplication(
 ): Promise<SavedApplication> {
     const yours = await readingAs(ctx, loan);
     const whole = await readSubmission(ctx, loan.id);
-    const submission = whole && yours ? submissionSeenBy(yours, whole) : whole;
+    const amendments = await readAmendments(ctx, loan.id);
+    const earlier = amendmentsBefore(yours, loan, amendments);
+    const submission = whole && yours ? submissionSeenBy(earlier < 0 ? yours : null, whole) : whole;
     const signed = version === "signed" ? submission : undefined;
     const steps = await readSteps(ctx, loan.id);
     const draft = draftFrom(steps);
@@ -92,13 +128,14 @@ export async function presentApplication(
         const complete = submission !== undefined || (shown.complete && !isReopened(saved.step));
         return { ...shown, complete };
     });
-    const amendments = await readAmendments(ctx, loan.id);
     return {
         items,
         nextCursor: null,
         submittedAt: loan.submittedAt,
         consents: submission?.consents ?? [],
-        amendments: yours ? amendments.map((each) => amendmentSeenBy(yours, each)) : amendments,
+        amendments: yours
+            ? amendments.map((each, index) => amendmentSeenBy(index < earlier ? null : yours, each))
+            : amendments,
         signedCopy: submission?.copy ?? null,
         yours,
         other: part && progressIn(steps, otherThan(part), await lenderToday(ctx)),

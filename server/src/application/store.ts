@@ -137,7 +137,10 @@ export async function readAmendments(
         .where("loanId", "=", loanId)
         .orderBy("id")
         .execute();
-    return rows.map(({ id, sealed }) => cipher.open(sealed, id));
+    return rows.map(({ id, sealed }) => ({
+        consents: [],
+        ...cipher.open<Omit<Amendment, "consents">>(sealed, id),
+    }));
 }
 
 export async function writeAmendment(tx: Tx, loanId: string, amendment: Amendment): Promise<void> {

@@ -37,6 +37,8 @@ export async function closingCautions(ctx: Ctx, loan: LoanRecord): Promise<strin
         !loan.hasTerms && "No terms are recorded, so the borrower will not see their payment.",
         !facts.hasIntent && "No intent to proceed is on record.",
         loan.waitingContract && "A change to the contract still waits for you.",
+        loan.addedPart &&
+            "A co-borrower is being added. They will not be on the closed loan, and lose sight of it.",
         ...undone.map(({ name }) => `“${name}” is not done.`),
         arriving.length > 0 && "More files are on their way, and will be refused.",
     ].filter((line) => typeof line === "string");

@@ -4,7 +4,7 @@ import type { SelectQueryBuilder } from "kysely";
 import type { Ctx, UserTx } from "../http/call";
 import type { Tables } from "../platform/database/types";
 import { conflict, forbidden, notFound } from "../platform/errors";
-import { loadLoan, type LoanRecord } from "./store";
+import { isBeingAdded, loadLoan, type LoanRecord } from "./store";
 
 /** The loans that a user follows, for lists. `canFollow` is the policy's answer, kept by `refreshCopies`. */
 export function followedBy({ db, user }: Ctx): SelectQueryBuilder<Tables, "loanMembers", object> {
@@ -43,5 +43,7 @@ export async function openLoanToChange(
             `This loan is ${STATUS_NAMES[loan.status].toLowerCase()}, so it can't be changed.`,
         );
     }
+    if ((right === "own" || right === "finances") && isBeingAdded(tx.user.id, loan))
+        throw conflict("not_accepted", "You can do that once your part has been accepted.");
     return loan;
 }

@@ -80,6 +80,10 @@ export function holderOf({ members }: LoanRecord, part: Part): string | null {
     return members.find((member) => member.part === part)?.userId ?? null;
 }
 
+export function isBeingAdded(userId: string, loan: LoanRecord): boolean {
+    return loan.addedPart !== null && holderOf(loan, "coBorrower") === userId;
+}
+
 export interface Borrower {
     who: Who;
     name: string;
@@ -123,6 +127,7 @@ const PRIVATE_COLUMNS = [
     "version",
     "lastEventId",
     "listedEmailHash",
+    "addedPart",
     "withdrawalAskedAt",
     "estimateClockAt",
     "estimateMarkedAt",

@@ -1,4 +1,5 @@
 import type { Cents } from "@mortgage/core/finance/money/cents";
+import type { AddedState } from "@mortgage/core/loan/application/addedPart";
 import type { ProposalKind } from "@mortgage/core/loan/contracts";
 import type { Program, Purpose } from "@mortgage/core/loan/kinds";
 import type { TermsMarks } from "@mortgage/core/loan/needs";
@@ -18,6 +19,8 @@ export interface LoanRow extends TermsMarks {
     coBorrowerName: string | null;
     /** A digest of their listed address, for as long as the loan is offered to whoever signs in with it. */
     listedEmailHash: string | null;
+    /** While a co-borrower is being added after Submit. They are no borrower until it is accepted. */
+    addedPart: AddedState | null;
     purpose: Purpose;
     program: Program;
     amountCents: Cents | null;

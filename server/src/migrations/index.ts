@@ -13,6 +13,7 @@ import { createPartnerTables } from "./firstTables/partners";
 import type { Migrations } from "../platform/database/migrate";
 import { createPlatformTables } from "./firstTables/platform";
 import { createScenarioTables } from "./firstTables/scenarios";
+import { createAddedParts } from "./addedParts";
 import { createClosings } from "./closings";
 import { addCoBorrowers } from "./coBorrowers";
 import { addContracts } from "./contracts";
@@ -64,4 +65,5 @@ export const MIGRATIONS: Migrations = {
     "030-loan-terms": addLoanTerms,
     "031-closings": createClosings,
     "032-paperless": addPaperless,
+    "033-added-parts": createAddedParts,
 };

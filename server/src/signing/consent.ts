@@ -39,7 +39,7 @@ const TODAYS_WORDS: ConsentWords = { points: E_CONSENT_POINTS, statement: E_CONS
 /** The caller as a borrower of a submitted loan. */
 export function asBorrower({ user }: Ctx, loan: LoanRecord): Borrower {
     const own = loan.submittedAt && borrowersOf(loan).find(({ userId }) => userId === user.id);
-    if (!own) throw conflict("not_submitted", "This comes after the application is submitted.");
+    if (!own) throw conflict("not_submitted", "This comes once the lender has your application.");
     return own;
 }
 

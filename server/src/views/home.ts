@@ -2,6 +2,7 @@ import type { LoanHome } from "@mortgage/core/api/home";
 import { hasRight } from "@mortgage/core/loan/rights";
 import { isFinal } from "@mortgage/core/loan/status";
 import { personOn } from "../accounts/users";
+import { additionOn } from "../application/addedPart";
 import { closingOutlook } from "../closing";
 import { nextCondition } from "../conditions/store";
 import { summaryOfContracts } from "../contracts/store";
@@ -32,6 +33,7 @@ async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
         ...signing,
         ...(await closingOutlook(ctx, loan)),
         contract: await summaryOfContracts(ctx, loan),
+        addition: await additionOn(ctx, loan),
         validLetters: letters,
         terms: await termsSummaryOf(ctx, loan),
         preApprovedUpTo,

@@ -9,7 +9,6 @@ import { finishDraft } from "@mortgage/core/loan/application/applicable";
 import {
     type ApplicationDraft,
     draftFrom,
-    type Step,
     STEP_KEYS,
     STEPS,
 } from "@mortgage/core/loan/application/steps";
@@ -49,7 +48,7 @@ export async function amendApplication(
     tx: UserTx,
     loan: LoanRecord,
     draft: ApplicationDraft,
-    { note = "", step: named }: { note?: string; step?: Step } = {},
+    { note = "", step: named, consents = [] }: Partial<Amendment> = {},
 ): Promise<Amendment | null> {
     const steps = await readSteps(tx, loan.id);
     const before = finishDraft(draftFrom(steps));
@@ -72,6 +71,7 @@ export async function amendApplication(
         note,
         changes,
         createdAt: tx.now(),
+        consents,
     };
     await writeAmendment(tx, loan.id, amendment);
     await updateLoan(tx, loan, loanTerms(application));

@@ -1,5 +1,6 @@
 import type { Area } from "../http/call";
 import { amendRoute } from "./amend";
+import { addedPartRoutes } from "./coBorrower/addedPart";
 import { invitingRoutes } from "./coBorrower/invite";
 import { joiningRoutes } from "./coBorrower/join";
 import { removalRoute } from "./coBorrower/removal";
@@ -24,6 +25,7 @@ export const workflows: Area = {
         invitingRoutes(api);
         joiningRoutes(api);
         removalRoute(api);
+        addedPartRoutes(api);
         loanRoutes(api);
         submitRoute(api);
         amendRoute(api);

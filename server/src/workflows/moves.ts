@@ -9,6 +9,7 @@ import { recordEvent } from "../loan/events";
 import { updateLoan, type LoanRecord } from "../loan/store";
 import { followStatus } from "../milestones/store";
 import { conflict } from "../platform/errors";
+import { endAddition } from "./coBorrower/addedPlace";
 
 function checkOrder(loan: LoanRecord, status: LoanStatus): void {
     const moves = officerMoves(loan.status);
@@ -41,6 +42,7 @@ export async function moveLoan(
     checkOrder(loan, status);
     await checkBlockers(tx, loan, status);
     if (status === "denied") await recordDenial(tx, loan, denial);
+    if (isFinal(status)) await endAddition(tx, loan);
     await updateLoan(tx, loan, { status, finishedAt: isFinal(status) ? tx.now() : null });
     await followStatus(tx, loan);
     await voidLetters(tx, loan);

@@ -81,7 +81,10 @@ function finishedApplication(steps: StoredStep[], day: Day, yours: Who | null): 
     return finishDraft(draft);
 }
 
-function consentsOf(application: Application, timeOf: (who: Who) => string): ConsentRecord[] {
+export function consentsOf(
+    application: Application,
+    timeOf: (who: Who) => string,
+): ConsentRecord[] {
     const version = application.statements.consentVersion;
     return applicantsOf(application).flatMap((applicant) => {
         const { who, signature: name } = applicant;

@@ -1,4 +1,5 @@
 import accounts from "./accounts";
+import addedPart from "./addedPart";
 import application from "./application";
 import closing from "./closing";
 import coBorrower from "./coBorrower";
@@ -38,6 +39,7 @@ export const ACCESS_TABLE: AccessCases = {
     ...contracts,
     ...partners,
     ...coBorrower,
+    ...addedPart,
     ...scenarios,
     ...loanLimits,
     ...messages,

@@ -61,8 +61,13 @@ export interface Loan {
     isJoint?: boolean;
     /** Once they have joined. */
     coBorrower?: User;
+    seatedAt?: number;
     coShared?: boolean;
     invited?: User;
+    /** While a co-borrower is being added after Submit. */
+    adding?: { agreed?: boolean; sent?: boolean };
+    /** One was, and may lack the disclosures from before. */
+    addedLate?: boolean;
     /** Everyone whose address it has ever listed or invited. */
     everNamed: Set<User>;
     /** Everyone who has ever had a part on it. */
@@ -94,6 +99,7 @@ export function borrowersOf({ borrower, coBorrower }: Loan): User[] {
 export function unseat(loan: Loan): void {
     if (loan.coBorrower && !loan.coShared) loan.shared = false;
     Object.assign(loan, { coBorrower: undefined, invited: undefined, isJoint: false });
+    loan.adding = undefined;
     if (isDraft(loan)) loan.signed = undefined;
 }
 

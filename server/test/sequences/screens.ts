@@ -64,6 +64,7 @@ const OF_A_LOAN: [route: RouteKey, may: typeof follows, query?: string][] = [
     ["GET /loans/:id/messages", talks],
     ["GET /loans/:id/overview", manages],
     ["GET /loans/:id/co-borrower", seesFinances],
+    ["GET /loans/:id/added-part", seesFinances],
     ["GET /loans/:id/verified", manages],
     ["GET /loans/:id/application", seesFinances],
     ["GET /loans/:id/qualification", seesFinances],

@@ -71,6 +71,7 @@ const standing: Step<WithLoan> = (old, userId) => ({
     timeline: null,
     closing: null,
     terms: null,
+    addition: null,
     contract: null,
 });
 
@@ -92,8 +93,9 @@ const FROM_VERSION_1: Record<string, ((old: never, userId: string) => unknown) |
         news: old.news && unrevised(old.news),
         latest: old.latest && standing(old.latest, userId),
     }),
-    "GET /loans/:id/application": (old: { items: object[] }, userId) => ({
+    "GET /loans/:id/application": (old: { items: object[]; amendments: object[] }, userId) => ({
         ...each(adding({ version: 1, yours: null }))(old, userId),
+        amendments: old.amendments.map(adding({ consents: [] })),
         ...{ signedCopy: null, yours: null, other: null },
     }),
     "GET /loans/:id/milestones": each(milestone),

@@ -38,6 +38,7 @@ function named(what: string, { label, tone }: Mark): Mark {
 const NEED_NOTES: Record<Need, (loan: PipelineLoan) => Mark> = {
     withdrawal: () => ({ label: "Asks to withdraw", tone: "warn" }),
     contract: () => ({ label: "Contract to review", tone: "warn" }),
+    addedPart: () => ({ label: "Co-borrower to review", tone: "warn" }),
     letters: (loan) => ({ label: countOf(loan.requestedLetters, "letter request"), tone: "warn" }),
     limits: () => ({ label: "Confirm letter limits", tone: "warn" }),
     application: () => ({ label: "New application", tone: "accent" }),

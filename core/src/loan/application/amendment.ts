@@ -44,7 +44,9 @@ export function amendmentProblems(
     today: Day,
 ): Problems {
     if (applicantKeys(draft).length > applicantKeys(before).length) {
-        return { "people.coBorrower": "Adding a borrower takes a new application" };
+        return {
+            "people.coBorrower": "To add a co-borrower, invite them: they sign their own part",
+        };
     }
     // A question that is newer than the application may stay unanswered.
     const neverAsked = Object.keys(stepProblems(step, before, today)).map((path) =>

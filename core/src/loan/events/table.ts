@@ -1,3 +1,4 @@
+import { ADDED_PART_EVENTS } from "./addedPart";
 import { CLOSING_EVENTS } from "./closing";
 import { CO_BORROWER_EVENTS } from "./coBorrower";
 import { CONTRACT_EVENTS } from "./contracts";
@@ -27,6 +28,7 @@ const EVENTS = {
     ...CLOSING_EVENTS,
     ...PEOPLE_EVENTS,
     ...CO_BORROWER_EVENTS,
+    ...ADDED_PART_EVENTS,
     ...TERMS_EVENTS,
     ...GENERAL_EVENTS,
 };

@@ -60,8 +60,7 @@ function drawWorksheet(page: Page, { application }: Deal, setting: Setting): voi
     }
 }
 
-function drawRecord(page: Page, { consents, amendments, lender }: Deal): void {
-    page.heading("Consents, as signed");
+function drawConsents(page: Page, consents: Deal["consents"]): void {
     for (const { kind, name, version, text, givenAt } of consents) {
         subheading(page, CONSENT_NAMES[kind]);
         page.text(text, { size: SMALL });
@@ -70,8 +69,13 @@ function drawRecord(page: Page, { consents, amendments, lender }: Deal): void {
             color: INK.quiet,
         });
     }
+}
+
+function drawRecord(page: Page, { consents, amendments, lender }: Deal): void {
+    page.heading("Consents, as signed");
+    drawConsents(page, consents);
     if (amendments.length > 0) page.heading("Amendments since signing");
-    for (const { step, officerName, note, changes, createdAt } of amendments) {
+    for (const { step, officerName, note, changes, createdAt, consents: given } of amendments) {
         const day = formatDay(dayOf(createdAt, lender.timeZone));
         subheading(page, `${STEP_NAMES[step]}, by ${officerName} on ${day}`);
         if (note) page.text(note, { size: SMALL });
@@ -81,6 +85,7 @@ function drawRecord(page: Page, { consents, amendments, lender }: Deal): void {
             header: true,
             size: SMALL,
         });
+        drawConsents(page, given);
     }
 }
 

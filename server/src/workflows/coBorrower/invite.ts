@@ -4,9 +4,10 @@ import { draftFrom, type ApplicationDraft } from "@mortgage/core/loan/applicatio
 import { splitName } from "@mortgage/core/text/names";
 import { isDeepStrictEqual } from "node:util";
 import { activeUser, personOn } from "../../accounts/users";
+import { readHeldPart } from "../../application/addedPart";
 import { withPartState } from "../../application/parts";
 import { blankStep, readSteps, writeStep } from "../../application/store";
-import type { Api } from "../../http/call";
+import type { Api, UserTx } from "../../http/call";
 import { openLoan } from "../../loan/access";
 import { recordEvent } from "../../loan/events";
 import { holderOf, type LoanRecord } from "../../loan/store";
@@ -15,10 +16,13 @@ import { countInvite, mailInvite, stillWorks } from "../../partners/coBorrowerIn
 import { presentInvite } from "../../partners/invites";
 import { conflict, invalidField } from "../../platform/errors";
 import type { Services, Tx } from "../../platform/services";
+import { beginAddition } from "./addedPlace";
 
 type Named = NonNullable<ApplicationDraft["people"]>["coBorrower"];
 
 export async function namedCoBorrower(services: Services, loan: LoanRecord): Promise<Named> {
+    const added = (await readHeldPart(services, loan))?.invitee;
+    if (added) return { firstName: added.name, email: added.email };
     return draftFrom(await readSteps(services, loan.id)).people?.coBorrower;
 }
 
@@ -65,15 +69,9 @@ async function listOnDraft(tx: Tx, draft: LoanRecord, { name, email }: Invitee):
     });
 }
 
-async function invite(tx: Tx, loan: LoanRecord, invitee: Invitee): Promise<void> {
+async function invite(tx: UserTx, loan: LoanRecord, invitee: Invitee): Promise<void> {
     if (holderOf(loan, "coBorrower"))
         throw conflict("co_borrower_joined", "The co-borrower has joined already.");
-    if (loan.status !== "draft" && !loan.coBorrowerName) {
-        throw conflict(
-            "no_co_borrower",
-            "This application was submitted without a co-borrower. Adding one takes a new application.",
-        );
-    }
     if (invitee.email === (await personOn(tx.db, holderOf(loan, "borrower"))).email) {
         throw invalidField(
             "email",
@@ -82,6 +80,7 @@ async function invite(tx: Tx, loan: LoanRecord, invitee: Invitee): Promise<void>
     }
     await countInvite(tx, loan);
     if (loan.status === "draft") await listOnDraft(tx, loan, invitee);
+    else if (!loan.coBorrowerName) await beginAddition(tx, loan, invitee);
     await mailInvite(tx, loan, invitee);
     await recordEvent(tx, loan, "coBorrowerInvited", {});
 }

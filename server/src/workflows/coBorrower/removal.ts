@@ -4,10 +4,11 @@ import type { Api, UserTx } from "../../http/call";
 import { issueCovered } from "../../letters/issuing";
 import { openLoan, openLoanToChange } from "../../loan/access";
 import { recordEvent } from "../../loan/events";
-import { holderOf, type LoanRecord } from "../../loan/store";
+import { holderOf, isBeingAdded, type LoanRecord } from "../../loan/store";
 import { dropInvite } from "../../loan/invite";
 import { conflict, forbidden } from "../../platform/errors";
 import { amendApplication } from "../amend";
+import { endAddition } from "./addedPlace";
 import { namedCoBorrower } from "./invite";
 import { forgetDisclosures, removeFromDraft, unseat } from "./seat";
 
@@ -49,7 +50,9 @@ async function remove(tx: UserTx, loanId: string, only?: "invite" | "account"): 
         return;
     }
     if (only === "account") return takeOffAccount(tx, loan);
-    if (hasRight(tx.user.id, loan, "manage")) return amendWithout(tx, loanId);
+    const manages = hasRight(tx.user.id, loan, "manage");
+    if (isBeingAdded(tx.user.id, loan) || (manages && loan.addedPart)) return endAddition(tx, loan);
+    if (manages) return amendWithout(tx, loanId);
     if (hasJoined) throw forbidden(ASK_THE_OFFICER);
     return cancelInvite(tx, loan);
 }

@@ -6,8 +6,10 @@ import { forget, tell } from "../../events/publish";
 import type { Api, UserTx } from "../../http/call";
 import { forgetReplies } from "../../http/replays";
 import { openLoanOf } from "../../loan/members";
+import { isBeingAdded } from "../../loan/store";
 import { conflict } from "../../platform/errors";
 import type { Mail } from "../../platform/mail";
+import { endAddition } from "../coBorrower/addedPlace";
 import { giveUpDraft } from "../leaving";
 import { releasePartners } from "../release";
 import { outlookFor, submittedLoanCount } from "./outlook";
@@ -43,6 +45,7 @@ async function deleteAccount(tx: UserTx): Promise<void> {
     if (obstacle) throw conflict("loan_open", obstacle);
 
     if (loan?.status === "draft") await giveUpDraft(tx, loan, user.id);
+    if (loan && isBeingAdded(user.id, loan)) await endAddition(tx, loan);
     await releasePartners(tx, user);
     await endSessions(tx, user.id);
     await db.deleteFrom("scenarios").where("ownerId", "=", user.id).execute();

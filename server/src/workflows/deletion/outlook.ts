@@ -2,7 +2,7 @@ import type { DeletionOutlook } from "@mortgage/core/api/deletion";
 import { accountMay, whoOf } from "@mortgage/core/loan/rights";
 import type { UserRow } from "../../accounts/tables";
 import { openLoanOf, placesOf } from "../../loan/members";
-import { holderOf } from "../../loan/store";
+import { holderOf, isBeingAdded } from "../../loan/store";
 import type { Db } from "../../platform/database/types";
 import type { Services } from "../../platform/services";
 
@@ -45,15 +45,16 @@ export async function outlookFor(services: Services, user: UserRow): Promise<Del
     if (!accountMay(user, "apply")) return accountMay(user, "lend") ? OFFICER : AGENT;
     const open = await openLoanOf(services, user.id);
     const isCoBorrower = open && whoOf(user.id, open) === "coBorrower";
+    const isAdded = open !== undefined && isBeingAdded(user.id, open);
     const draft = isCoBorrower
-        ? `your own answers on ${open.borrowerName}'s draft, which keeps its messages`
+        ? `your own answers on ${open.borrowerName}'s ${isAdded ? "loan" : "draft"}, which keeps its messages`
         : `any draft application with its messages${open && holderOf(open, "coBorrower") ? ", which your co-borrower then loses too" : ""}`;
     return {
         obstacle:
-            open && open.status !== "draft"
+            open && open.status !== "draft" && !isAdded
                 ? `Ask your loan officer to ${isCoBorrower ? "take you off the" : "withdraw your"} loan, or wait until it closes. Then you can delete your account.`
                 : null,
         removed: `${REMOVED}, and ${draft}.`,
-        kept: recordsOf(await submittedLoanCount(services.db, user.id)),
+        kept: recordsOf((await submittedLoanCount(services.db, user.id)) - Number(isAdded)),
     };
 }

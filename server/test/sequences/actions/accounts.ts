@@ -73,9 +73,11 @@ export default {
     "delete one's account": action(0.7, "DELETE /me", async (walk) => {
         const user = walk.pickUser("borrower", "agent");
         const own = walk.loans.filter((loan) => borrowersOf(loan).includes(user));
-        const refusals = own.some(isUnderway) ? ["loan_open"] : [];
+        const added = own.find((loan) => loan.adding && loan.coBorrower === user);
+        const refusals = !added && own.some(isUnderway) ? ["loan_open"] : [];
         if (!(await walk.attempt(user, "DELETE /me", {}, refusals))) return;
         user.gone = true;
+        if (added) unseat(added);
         for (const draft of own.filter(isDraft)) {
             if (draft.borrower === user) draft.status = "discarded";
             else unseat(draft);

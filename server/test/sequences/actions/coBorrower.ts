@@ -23,7 +23,7 @@ const SAVE = "PUT /loans/:id/application/:step";
 const isStanding = (loan: Loan): boolean => loan.status !== "discarded" && !loan.borrower.gone;
 const waitsForOne = (loan: Loan): boolean => isStanding(loan) && !loan.coBorrower;
 
-function pickOther(walk: Walk, loan: Loan): User {
+export function pickOther(walk: Walk, loan: Loan): User {
     const other = walk.pick(walk.present("borrower").filter((user) => user !== loan.borrower));
     loan.everNamed.add(other);
     return other;
@@ -41,7 +41,7 @@ export async function inviteCoBorrower(walk: Walk, loan: Loan, guest: User): Pro
 }
 
 /** By the code, or from the Loan tab. Their own open loan may be in the way. */
-async function join(walk: Walk, loan: Loan, guest: User, code: string): Promise<void> {
+export async function join(walk: Walk, loan: Loan, guest: User, code: string): Promise<void> {
     const own = walk.loans.find(
         (each) => !isFinished(loan) && !isFinished(each) && borrowersOf(each).includes(guest),
     );
@@ -57,6 +57,7 @@ async function join(walk: Walk, loan: Loan, guest: User, code: string): Promise<
     else if (own) unseat(own);
     loan.everyone.add(guest);
     loan.coBorrower = guest;
+    loan.seatedAt = walk.step;
     loan.invited = undefined;
     loan.coShared = body.shareWithAgent && loan.agent !== undefined && !isDraft(loan);
 }
@@ -108,8 +109,9 @@ export default {
     "take off an account that joined": action(0.5, REMOVE, async (walk) => {
         const loan = walk.pickLoan((each) => isUnderway(each) && each.coBorrower);
         await walk.send(loan.officer, REMOVE, { loan, query: { only: "account" } });
+        const { isJoint, adding } = loan;
         unseat(loan);
-        loan.isJoint = true;
+        Object.assign(loan, { isJoint, adding: adding && {} });
     }),
 
     "remove a co-borrower": action(1.5, REMOVE, async (walk) => {

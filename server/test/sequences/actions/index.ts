@@ -1,6 +1,7 @@
 import type { RouteKey } from "@mortgage/core/api/routes";
 import type { Actions } from "../walk";
 import accounts from "./accounts";
+import addedPart from "./addedPart";
 import application from "./application";
 import closing from "./closing";
 import coBorrower from "./coBorrower";
@@ -33,6 +34,7 @@ export const ACTIONS: Actions = {
     ...terms,
     ...contracts,
     ...paperless,
+    ...addedPart,
 };
 
 /** The routes that have no action and no screen, and why. */

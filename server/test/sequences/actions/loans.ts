@@ -1,5 +1,5 @@
 import { expect } from "vitest";
-import { isUnderway, seesFinances, waits } from "../model";
+import { isUnderway, seesFinances, unseat, waits } from "../model";
 import { action, type Actions } from "../walk";
 
 const ORDER = ["submitted", "processing", "approved", "clear_to_close", "closed"] as const;
@@ -21,10 +21,12 @@ export default {
         const onPaper = loan.paper.map(({ kind }) => kind);
         const isUndisclosed = status === "closed" && !onPaper.includes("closing_disclosure");
         const mayWait =
-            status === "closed" && (onPaper.length < 2 || loan.files.some(({ notice }) => notice));
+            status === "closed" &&
+            (onPaper.length < 2 || loan.addedLate || loan.files.some(({ notice }) => notice));
         if (isBlocked || isUndisclosed) expect(moved, "a blocked move is refused").toBeFalsy();
         else if (!mayWait) expect(moved, "a move that nothing blocks is made").toBeTruthy();
         if (moved) loan.status = status;
+        if (loan.adding && !isUnderway(loan)) unseat(loan);
     }),
 
     "withdraw or deny a loan": action(0.8, "PATCH /loans/:id", async (walk) => {
@@ -43,6 +45,7 @@ export default {
         const body = { status, ...(status === "denied" && denial) };
         await walk.send(loan.officer, "PATCH /loans/:id", { loan, body });
         loan.status = status;
+        if (loan.adding) unseat(loan);
     }),
 
     "ask to withdraw": action(1, "POST /loans/:id/withdrawal", async (walk) => {

@@ -22,10 +22,11 @@ export function checkFrozen(walk: Walk, screens: Screens): void {
         const signed = screens.get("GET /loans/:id/application", loan, "signed");
         if (signed && !isDraft(loan)) {
             const items = signed.items.map(({ payload }) => payload);
-            const copy = `${signed.yours ?? "the whole"} copy`;
-            hold(`${copy} of ${loan.label}`, { ...signed, items, amendments: null });
+            // One of two borrowers reads it without the other's private answers.
+            const view = signed.yours ? `${screens.user.label} since ${loan.seatedAt}` : "whole";
+            hold(`signed ${loan.label}, ${view}`, { ...signed, items, amendments: null });
             for (const amendment of signed.amendments)
-                hold(`${copy} of ${amendment.id}`, amendment);
+                hold(`amendment ${amendment.id}, ${view}`, amendment);
         }
         const terms = screens.get("GET /loans/:id/terms", loan);
         for (const { sendingId, figures } of terms?.disclosed ?? [])

@@ -7,6 +7,7 @@ import FileCheck from "lucide-react-native/icons/file-check";
 import FileText from "lucide-react-native/icons/file-text";
 import House from "lucide-react-native/icons/house";
 import Printer from "lucide-react-native/icons/printer";
+import UserPlus from "lucide-react-native/icons/user-plus";
 import { Fragment, type ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -64,6 +65,14 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
                 title="Review the contract"
                 detail="See what would change, and accept it"
                 onPress={() => navigate("Contract", { loanId })}
+            />
+        ),
+        addedPart: (
+            <ListCard
+                icon={UserPlus}
+                tone="warn"
+                title="Review the new co-borrower's part"
+                onPress={() => navigate("CoBorrower", { loanId })}
             />
         ),
         letters: (

@@ -1,5 +1,6 @@
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
-import { dayOf } from "@mortgage/core/time/days";
+import type { Who } from "@mortgage/core/loan/application/steps";
+import { type Day, dayOf } from "@mortgage/core/time/days";
 import type { Deal } from "../deal";
 import { borrowerParty } from "./borrower";
 import { contactPoints } from "./contacts";
@@ -34,6 +35,14 @@ function originators({ lender, officer }: Deal): Tree[] {
     ];
 }
 
+/** A co-borrower who was added after Submit signed on a day of their own. */
+function signedBy({ amendments, submittedAt, lender }: Deal, who: Who): Day {
+    const later = amendments
+        .flatMap(({ consents }) => consents)
+        .findLast((consent) => consent.who === who && consent.kind === "signature");
+    return dayOf(later?.givenAt ?? submittedAt, lender.timeZone);
+}
+
 function dealTree(deal: Deal): Tree {
     const { application } = deal;
     const signedOn = dayOf(deal.submittedAt, deal.lender.timeZone);
@@ -45,7 +54,7 @@ function dealTree(deal: Deal): Tree {
     const labels = borrowers.map(({ label }) => label["@xlink:label"]);
     const { ASSET, EXPENSE, LIABILITY } = financeTrees(links, application, labels);
     const parties = borrowers.map(({ applicant, label }) =>
-        borrowerParty(links, applicant, label, signedOn),
+        borrowerParty(links, applicant, label, signedBy(deal, applicant.who)),
     );
     return {
         ASSETS: { ASSET },
