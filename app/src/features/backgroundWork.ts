@@ -2,6 +2,7 @@
 
 import "@/features/application/storage/sync";
 import "@/features/application/storage/amending";
+import "@/features/coBorrower/added/storage";
 import "@/features/documents/storage/uploads";
 import "@/features/documents/storage/sharedIn";
 import "@/features/scan/storage/scannedPages";

@@ -40,6 +40,7 @@ export type ContractScreens = {
 
 export type CoBorrowerScreens = {
     CoBorrower: { loanId: string };
+    AddedPart: { loanId: string };
     Join: { loanId: string };
 };
 

@@ -59,6 +59,7 @@ export const addedPartRoutes = {
                 .min(1)
                 .max(ANSWERS_VERSION, "These answers are newer than the server")
                 .default(ANSWERS_VERSION),
+            partId: id.optional().describe("As shown. For a part that has ended, 409"),
             baseRevision: revision.optional().describe("A newer one answers 409"),
         }),
         response: z.object({ answers, revision }),

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { MOST_COUNTED, NEEDS, PIPELINE_VIEWS } from "../loan/needs";
 import { contactSchema } from "./accounts";
 import { closingSchema, timelineSchema } from "./closing";
+import { additionSummary } from "./addedPart";
 import type { RouteTable } from "./contract";
 import { day, instant, optionalText, pageOf, pageQuery } from "./fields";
 import { loanSchema } from "./loans";
@@ -29,6 +30,7 @@ const overview = z.object({
     validLetters: z.number(),
     preApprovedUpTo: z.number().nullable().describe("The highest price, while the limits stand"),
     borrower: contactSchema,
+    addition: additionSummary.nullable().default(null),
     coBorrower: contactSchema
         .omit({ id: true })
         .nullable()

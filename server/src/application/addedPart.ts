@@ -1,7 +1,6 @@
 import type { AdditionSummary } from "@mortgage/core/api/addedPart";
 import type { ConsentRecord } from "@mortgage/core/api/application";
-import { ADDED_STEPS } from "@mortgage/core/loan/application/addedPart";
-import { type ApplicationDraft, draftFrom, STEP_KEYS } from "@mortgage/core/loan/application/steps";
+import { type ApplicationDraft, upgradedAnswers } from "@mortgage/core/loan/application/steps";
 import { ANSWERS_VERSION } from "@mortgage/core/loan/application/upgrades";
 import { hasRight } from "@mortgage/core/loan/rights";
 import type { Ctx } from "../http/call";
@@ -26,15 +25,6 @@ export interface HeldPart {
     jointConsent?: ConsentRecord;
     /** The officer's, until it is sent again. */
     note?: string;
-}
-
-export function upgradedAnswers(answers: ApplicationDraft, version: number): ApplicationDraft {
-    return draftFrom(
-        ADDED_STEPS.flatMap((step) => {
-            const payload = answers[STEP_KEYS[step]];
-            return payload ? { step, version, payload } : [];
-        }),
-    );
 }
 
 export async function readHeldPart(

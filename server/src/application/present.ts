@@ -23,7 +23,6 @@ import {
     draftFrom,
     type Step,
     STEP_KEYS,
-    WHO,
     type Who,
 } from "@mortgage/core/loan/application/steps";
 import { lenderToday } from "../accounts/lender";
@@ -78,10 +77,9 @@ const PRICED = ["Housing ratio", "Total debt ratio", "Estimated payment"];
 
 function submissionSeenBy(reader: Who | null, submission: Submission): Submission {
     const { copy, summaries } = submission;
-    const original = (reader ? [reader] : WHO).reduce(
-        (all, who) => seenBy(all, who),
-        submission.original,
-    );
+    const original = reader
+        ? seenBy(submission.original, reader)
+        : seenBy(seenBy(submission.original, "borrower"), "coBorrower");
     const summary = reader
         ? (summaries?.[reader] ?? copy.summary)
         : copy.summary.filter(({ label }) => !PRICED.includes(label));

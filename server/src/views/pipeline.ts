@@ -17,6 +17,7 @@ import type { SelectQueryBuilder } from "kysely";
 import { loadLender } from "../accounts/lender";
 import type { UserRow } from "../accounts/tables";
 import { activeUser, personOn } from "../accounts/users";
+import { additionOn } from "../application/addedPart";
 import { loadLenderSetting } from "../application/qualifying";
 import { loadApplication, type SubmittedApplication } from "../application/store";
 import { closingOutlook } from "../closing";
@@ -129,6 +130,7 @@ export function pipelineRoutes(api: Api): void {
                 email,
                 phone: currentPhone(borrower, phone, submitted),
             },
+            addition: await additionOn(ctx, loan),
             coBorrower: await coBorrowerContact(ctx, loan, submitted),
             agent: (await activeUser(ctx.db, agent?.userId ?? null)) ?? null,
             address: formatAddress(application.property.address) || null,

@@ -10,6 +10,7 @@ export const STORED_VERSIONS = {
     outbox: 1,
     drafts: 1,
     amending: 1,
+    addedPart: 1,
     unsigned: 1,
     contracts: 1,
     explanations: 1,
@@ -26,6 +27,7 @@ export const STORED_VERSIONS = {
 /** The same for the payload of each kind of queued job, whose steps go to `defineJob`. */
 export const JOB_VERSIONS: Record<string, number | undefined> = {
     draft: 1,
+    addedPart: 1,
     upload: 1,
     message: 2,
     scenario: 1,

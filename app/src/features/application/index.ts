@@ -1,4 +1,5 @@
 // One entry for all of these: on the web, code that two lazy entries share loads at start-up.
+export { default as AddedPart } from "../coBorrower/added/AddedPartScreen";
 export { default as Amend } from "./screens/AmendScreen";
 export { default as Copy } from "./screens/CopyScreen";
 export { default as Receipt } from "./screens/ReceiptScreen";

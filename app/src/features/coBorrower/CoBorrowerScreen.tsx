@@ -13,6 +13,7 @@ import { useApiQuery } from "@/data/api/queries";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { goBack } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
+import { Addition } from "./added/Addition";
 import { InviteCard } from "./InviteCard";
 
 function OfficerActions({ loan, person }: { loan: Loan; person: CoBorrower }): ReactElement {
@@ -27,7 +28,9 @@ function OfficerActions({ loan, person }: { loan: Loan; person: CoBorrower }): R
     async function takeOff(): Promise<void> {
         const sure = await confirm({
             title: "Take this account off the loan?",
-            message: `${person.email} loses the loan at once, and what it received in the app no longer counts. ${person.name} stays on the application, and can be invited again.`,
+            message: !loan.coBorrowerName
+                ? `${person.email} loses the loan at once, and its answers are deleted. You can then invite ${person.name} again.`
+                : `${person.email} loses the loan at once, and what it received in the app no longer counts. ${person.name} stays on the application, and can be invited again.`,
             action: "Take it off",
             danger: true,
             icon: UserX,
@@ -37,8 +40,9 @@ function OfficerActions({ loan, person }: { loan: Loan; person: CoBorrower }): R
     async function remove(): Promise<void> {
         const sure = await confirm({
             title: `Remove ${person.name} from the loan?`,
-            message:
-                "They lose it at once. The application is amended and the signed original kept. Their income stops counting, and instant letters pause. Amend any accounts and debts that are theirs alone.",
+            message: !loan.coBorrowerName
+                ? "They lose it at once, and their answers are deleted. The application stays as it is."
+                : "They lose it at once. The application is amended and the signed original kept. Their income stops counting, and instant letters pause. Amend any accounts and debts that are theirs alone.",
             action: "Remove",
             danger: true,
             icon: UserMinus,
@@ -64,6 +68,13 @@ function OfficerActions({ loan, person }: { loan: Loan; person: CoBorrower }): R
 }
 
 function Standing({ loan, person }: { loan: Loan; person: CoBorrower }): ReactElement {
+    if (loan.submittedAt && !loan.coBorrowerName) {
+        return (
+            <Addition loan={loan}>
+                <OfficerActions loan={loan} person={person} />
+            </Addition>
+        );
+    }
     if (!person.name) return <Txt tone="secondary">This loan has no co-borrower.</Txt>;
     const joined = person.state === "joined";
     const manages = loan.rights.includes("manage");

@@ -7,5 +7,10 @@ export const coBorrowerArea: Area<CoBorrowerScreens> = {
         roles: ["borrower", "officer"],
         load: () => import("@/features/coBorrower/CoBorrowerScreen"),
     },
+    AddedPart: {
+        path: "loans/:loanId/added-part",
+        roles: ["borrower", "officer"],
+        load: async () => ({ default: (await import("@/features/application")).AddedPart }),
+    },
     Join: { path: "join/:loanId", load: () => import("@/features/coBorrower/JoinScreen") },
 };

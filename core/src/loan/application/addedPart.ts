@@ -1,9 +1,10 @@
 import { valueAt, withValueAt } from "../../text/typed";
 import type { Day } from "../../time/days";
+import { applicable } from "./applicable";
 import { ownerOf, seenBy } from "./ownParts";
-import { findProblems, type Problems } from "./problems";
+import { type Problems, stepProblems } from "./problems";
 import type { PartProgress } from "./progress";
-import { hasLapsed } from "./signatures";
+import { hasLapsed, marksOf } from "./signatures";
 import { type ApplicationDraft, type Step, STEP_KEYS } from "./steps";
 
 /** Where the part of a co-borrower who is added after Submit stands, until the officer accepts it. */
@@ -54,7 +55,7 @@ function laidOver(
 ): ApplicationDraft {
     const listed = ADDED_LISTS.reduce(
         (all, list) => put(all, list, join(cardsAt(application, list), cardsAt(part, list))),
-        put(application, "statements.borrower.jointApplication", true),
+        application,
     );
     return PARTS.reduce((all, path) => put(all, path, at(part, path) ?? {}), listed);
 }
@@ -75,14 +76,27 @@ export function asAskedOfAdded(
     return laidOver(application, part, (_, own) => own);
 }
 
+/** A signature that has no marks yet is for the answers as they stand. */
+export function withSignatureTied(
+    application: ApplicationDraft,
+    part: ApplicationDraft,
+): ApplicationDraft {
+    const { signature, signedFor } = part.statements?.coBorrower ?? {};
+    if (!signature || signedFor) return part;
+    const marks = marksOf(applicable(withAddedPart(application, part)), "coBorrower");
+    return put(part, "statements.coBorrower.signedFor", marks.join("."));
+}
+
 /** What they must put right before sending. A card's index is its place among their own. */
 export function addedProblems(
     application: ApplicationDraft,
     part: ApplicationDraft,
     today: Day,
+    steps = ADDED_STEPS,
 ): Problems {
     const whole = seenBy(withAddedPart(application, part), "coBorrower");
-    const own = Object.entries(findProblems(whole, today)).flatMap(([path, message]) => {
+    const all = steps.flatMap((step) => Object.entries(stepProblems(step, whole, today)));
+    const own = all.flatMap(([path, message]) => {
         const list = ADDED_LISTS.find((each) => `${path}.`.startsWith(`${each}.`));
         if (!list) return ownerOf(path) === "coBorrower" ? [[path, message]] : [];
         if (path === list) return [[path, message]];

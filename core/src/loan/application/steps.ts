@@ -51,6 +51,15 @@ export function draftFrom(steps: readonly (StepAnswers & { step: Step })[]): App
     return Object.fromEntries(steps.map((each) => [STEP_KEYS[each.step], upgraded(each).payload]));
 }
 
+export function upgradedAnswers(answers: ApplicationDraft, version: number): ApplicationDraft {
+    return draftFrom(
+        STEPS.flatMap((step) => {
+            const payload = answers[STEP_KEYS[step]];
+            return payload ? { step, version, payload } : [];
+        }),
+    );
+}
+
 export function applicantKeys(draft: ApplicationDraft): readonly Who[] {
     return draft.people?.coBorrower ? WHO : ["borrower"];
 }

@@ -8,15 +8,15 @@ import {
     addedProblems,
     addedProgress,
     withAddedPart,
+    withSignatureTied,
 } from "@mortgage/core/loan/application/addedPart";
-import { applicable, finishDraft } from "@mortgage/core/loan/application/applicable";
+import { finishDraft } from "@mortgage/core/loan/application/applicable";
 import { fullName } from "@mortgage/core/loan/application/applicants";
 import { withCardIds } from "@mortgage/core/loan/application/cardIds";
 import { CONSENT_TEXTS } from "@mortgage/core/loan/application/consents";
 import { seenBy } from "@mortgage/core/loan/application/ownParts";
 import { leftInWords } from "@mortgage/core/loan/application/progress";
 import type { Application } from "@mortgage/core/loan/application/schema";
-import { marksOf } from "@mortgage/core/loan/application/signatures";
 import { isSameSsn } from "@mortgage/core/loan/application/ssn";
 import { type ApplicationDraft, STEP_KEYS, type Who } from "@mortgage/core/loan/application/steps";
 import { whoOf } from "@mortgage/core/loan/rights";
@@ -103,7 +103,6 @@ async function presentPart(ctx: Ctx, loan: LoanRecord): Promise<AddedPart | null
 
 type Save = Received<"PUT /loans/:id/added-part", "body">;
 
-/** A signature that comes without its marks is for the answers as they stand. */
 function answersFrom({ loan, held, application }: Addition, save: Save): ApplicationDraft {
     const steps = ADDED_STEPS.filter((step) => save.answers[STEP_KEYS[step]]).map((step) => {
         const key = STEP_KEYS[step];
@@ -112,10 +111,7 @@ function answersFrom({ loan, held, application }: Addition, save: Save): Applica
         return [key, step === 2 ? unmask(sent, held.answers.people) : sent];
     });
     const answers = JSON.parse(JSON.stringify(addedAnswersIn(Object.fromEntries(steps))));
-    const { signature, signedFor } = answers.statements?.coBorrower ?? {};
-    if (!signature || signedFor) return answers;
-    const marks = marksOf(applicable(withAddedPart(application, answers)), "coBorrower");
-    return withValueAt(answers, ["statements", "coBorrower", "signedFor"], marks.join("."));
+    return withSignatureTied(application, answers);
 }
 
 function signingIn({ statements }: ApplicationDraft): string {
@@ -124,6 +120,8 @@ function signingIn({ statements }: ApplicationDraft): string {
 
 async function savePart(tx: UserTx, addition: Addition, save: Save): Promise<HeldPart> {
     const { loan, held } = addition;
+    if ((save.partId ?? held.id) !== held.id)
+        throw conflict("no_added_part", "These answers were for an earlier invite.");
     const answers = answersFrom(addition, save);
     if (isDeepStrictEqual(answers, held.answers)) return held;
     if ((save.baseRevision ?? held.revision) !== held.revision) throw stepChanged();
@@ -178,9 +176,8 @@ async function accept(tx: UserTx, addition: Addition): Promise<void> {
     const { loan, held, application } = addition;
     const obstacle = obstacleTo(addition);
     if (obstacle) throw conflict("part_not_ready", obstacle);
-    const whole = withCardIds(withAddedPart(application, held.answers), undefined, () =>
-        randomUUID(),
-    );
+    const joint = withValueAt(application, ["statements", "borrower", "jointApplication"], true);
+    const whole = withCardIds(withAddedPart(joint, held.answers), undefined, () => randomUUID());
     const signed = consentsOf(finishDraft(whole), () => held.signedAt!);
     const consents = [held.jointConsent!, ...signed.filter(({ who }) => who === "coBorrower")];
     await dropHeldPart(tx, loan);

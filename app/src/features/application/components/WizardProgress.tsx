@@ -9,7 +9,7 @@ import { Glyph } from "@/components/Glyph";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
-import { useSyncState } from "../storage/sync";
+import { type SyncState, useSyncState } from "../storage/sync";
 import { useOnline } from "@/data/api/connection";
 import { useSaveProblem } from "@/data/storage/storage";
 import { layout } from "@/styles/layout";
@@ -22,8 +22,7 @@ const LOOKS = {
     failed: { label: "Not saved", icon: CircleAlert, tone: "bad" },
 } as const;
 
-function SyncStatus(): ReactElement {
-    const state = useSyncState();
+function SyncStatus({ state }: { state: SyncState }): ReactElement {
     const online = useOnline();
     const failed = useSaveProblem() !== null && state !== "saved";
     const { label, icon, tone } =
@@ -38,6 +37,23 @@ function SyncStatus(): ReactElement {
     );
 }
 
+export function SavedProgress({
+    fraction,
+    state,
+}: {
+    fraction: number;
+    state: SyncState;
+}): ReactElement {
+    return (
+        <Row>
+            <View style={layout.grow}>
+                <ProgressBar label="Application progress" fraction={fraction} />
+            </View>
+            <SyncStatus state={state} />
+        </Row>
+    );
+}
+
 /** How far the wizard has come, and where the answers are. `within` is the share of the step. */
 export const WizardProgress = memo(function WizardProgress({
     step,
@@ -46,15 +62,5 @@ export const WizardProgress = memo(function WizardProgress({
     step: Step;
     within: number;
 }): ReactElement {
-    return (
-        <Row>
-            <View style={layout.grow}>
-                <ProgressBar
-                    label="Application progress"
-                    fraction={(step - 1 + within) / STEPS.length}
-                />
-            </View>
-            <SyncStatus />
-        </Row>
-    );
+    return <SavedProgress fraction={(step - 1 + within) / STEPS.length} state={useSyncState()} />;
 });

@@ -34,7 +34,7 @@ function Consents({ consents }: { consents: ConsentRecord[] }): ReactElement {
         <Section title="What was agreed to">
             <MenuGroup>
                 {consents.map(({ kind, who, name, text, version, givenAt }) => (
-                    <Card key={who + kind}>
+                    <Card key={who + kind + givenAt}>
                         <Txt variant="label">{CONSENT_NAMES[kind]}</Txt>
                         <Txt variant="detail">{text}</Txt>
                         <Txt variant="caption" tone="secondary">
@@ -87,6 +87,7 @@ function Answers({ loanId, saved, isCurrent, loan }: AnswersProps): ReactElement
             name={answers.people?.[who]?.firstName ?? ""}
         />
     ));
+    const later = isCurrent ? saved.amendments.flatMap(({ consents }) => consents) : [];
     const amend = {
         label: "Amend",
         onPress: (step: number) => navigate("Amend", { loanId, step }),
@@ -105,7 +106,7 @@ function Answers({ loanId, saved, isCurrent, loan }: AnswersProps): ReactElement
                 action={manages && isCurrent && isOpen ? amend : undefined}
                 noticeFor={(step) => step === 2 && manages && isCurrent && reveals}
             />
-            {saved.consents.length > 0 && <Consents consents={saved.consents} />}
+            {saved.consents.length > 0 && <Consents consents={[...saved.consents, ...later]} />}
         </>
     );
 }

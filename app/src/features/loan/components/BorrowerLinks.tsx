@@ -16,6 +16,7 @@ import { toast, toastError } from "@/components/toast";
 import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
+import { AdditionRow } from "@/features/coBorrower/added/AdditionRow";
 import { consentNeeded } from "@/features/coBorrower/wording";
 import { LinkRow } from "./LinkRow";
 
@@ -101,6 +102,7 @@ export function BorrowerLinks({ home, children }: BorrowerLinksProps): ReactElem
             />
             <LinkRow icon={FolderOpen} label="Documents" to={["Documents", { loanId }]} />
             <LinkRow icon={History} label="History" to={["LoanHistory", { loanId }]} />
+            {home.addition && <AdditionRow loanId={loanId} addition={home.addition} />}
             {coBorrowerName && coBorrowerId !== user.id && (
                 <LinkRow
                     icon={UserPlus}
@@ -121,7 +123,7 @@ export function BorrowerLinks({ home, children }: BorrowerLinksProps): ReactElem
                     to={["Sharing"]}
                 />
             )}
-            {open && <WithdrawalRow {...home} />}
+            {open && !home.addition?.isYours && <WithdrawalRow {...home} />}
         </MenuGroup>
     );
 }

@@ -37,6 +37,8 @@ function buttonOf(
     { action }: NextStep,
 ): [string, Destination] | null {
     const loanId = home.loan.id;
+    if (action === "agree") return ["Read and agree", ["CoBorrower", { loanId }]];
+    if (action === "addedPart") return ["Open your part", ["AddedPart", { loanId }]];
     if (action === "upload") {
         if (home.condition && isWithheld(home.loan, home.condition)) return null;
         const label = home.condition?.rejectReason ? "Upload again" : "Upload now";

@@ -1,13 +1,21 @@
 import type { LoanOverview } from "@mortgage/core/api/pipeline";
+import { isFinal } from "@mortgage/core/loan/status";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { ReactElement } from "react";
 import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
+import { AdditionRow } from "@/features/coBorrower/added/AdditionRow";
 import { ContactCard } from "@/features/messages/components/ContactCard";
 import { navigate } from "@/navigation/navigate";
 import { firstName } from "@/utils/names";
 
-export function People({ loan, borrower, coBorrower, agent }: LoanOverview): ReactElement {
+export function People({
+    loan,
+    borrower,
+    coBorrower,
+    addition,
+    agent,
+}: LoanOverview): ReactElement {
     return (
         <Section quiet title="People">
             <MenuGroup>
@@ -24,6 +32,9 @@ export function People({ loan, borrower, coBorrower, agent }: LoanOverview): Rea
                         }
                         onPress={() => navigate("CoBorrower", { loanId: loan.id })}
                     />
+                )}
+                {!coBorrower && !isFinal(loan.status) && (
+                    <AdditionRow loanId={loan.id} addition={addition} />
                 )}
                 {agent && <ContactCard contact={agent} />}
             </MenuGroup>

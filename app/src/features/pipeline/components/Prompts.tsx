@@ -72,7 +72,7 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
                 icon={UserPlus}
                 tone="warn"
                 title="Review the new co-borrower's part"
-                onPress={() => navigate("CoBorrower", { loanId })}
+                onPress={() => navigate("AddedPart", { loanId })}
             />
         ),
         letters: (

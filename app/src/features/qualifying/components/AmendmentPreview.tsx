@@ -20,6 +20,8 @@ interface AmendmentPreviewProps {
     loanId: string;
     /** The application as it would be. */
     answers: ApplicationDraft;
+    /** Without the worksheet. */
+    brief?: boolean;
 }
 
 function figuresOf(standing: Qualification): Record<string, string> {
@@ -41,7 +43,11 @@ function figuresOf(standing: Qualification): Record<string, string> {
     };
 }
 
-export function AmendmentPreview({ loanId, answers }: AmendmentPreviewProps): ReactElement | null {
+export function AmendmentPreview({
+    loanId,
+    answers,
+    brief,
+}: AmendmentPreviewProps): ReactElement | null {
     const { data: file, error } = useLoanFile(loanId);
     const countyLimits = useCountyLimitsOf(answers);
     if (!file) return error && <Banner tone="neutral" title="No preview" message={error.message} />;
@@ -76,7 +82,7 @@ export function AmendmentPreview({ loanId, answers }: AmendmentPreviewProps): Re
                     />
                 ))}
             </Card>
-            <Worksheet standing={after} />
+            {!brief && <Worksheet standing={after} />}
         </Section>
     );
 }
