@@ -14,8 +14,8 @@ export interface SentDocument {
     id: string;
     notice: NoticeKind;
     asks: Ask | null;
-    /** Null for every borrower, one who joins later too. */
-    sentTo: Who | null;
+    /** Null for every borrower, one who joins later too. "former" is a co-borrower who came off. */
+    sentTo: Who | "former" | null;
     sentOn: Day;
     restartsWait: boolean;
     voidedAt: string | null;

@@ -7,7 +7,7 @@ import { consents } from "../disclosures/consents";
 import { checkNotTooLate, giveDisclosure, markReceived } from "../disclosures/store";
 import type { UserTx } from "../http/call";
 import { recordEvent } from "../loan/events";
-import { borrowersOf, type Borrower, type LoanRecord } from "../loan/store";
+import { borrowersOf, holderOf, type Borrower, type LoanRecord } from "../loan/store";
 import { conflict, forbidden, invalidField } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
 import { updateDocument, wordsOf } from "./store";
@@ -143,13 +143,24 @@ export function recordTakenBack(tx: UserTx, loan: LoanRecord, row: DocumentRow):
         : recordFor(tx, loan, to, row.id, "signatureCancelled", { title: titleOf(tx, row) });
 }
 
-/** For when a loan no longer has a co-borrower: the next one owes nothing that was asked of them alone. */
-export async function cancelCoBorrowerRequests({ db, now }: Tx, { id }: LoanRecord): Promise<void> {
-    await db
-        .updateTable("documents")
-        .set({ cancelledAt: now() })
-        .where("loanId", "=", id)
-        .where("sentTo", "=", "coBorrower")
-        .where("cancelledAt", "is", null)
+/**
+ * For when a loan no longer has a co-borrower. The next one is not asked what was asked of them
+ * alone, nor to sign beside their signature.
+ */
+export async function cancelCoBorrowerRequests({ db, now }: Tx, loan: LoanRecord): Promise<void> {
+    const documents = db.updateTable("documents").where("loanId", "=", loan.id);
+    const theirs = documents.where("sentTo", "=", "coBorrower");
+    await theirs.set({ cancelledAt: now() }).where("cancelledAt", "is", null).execute();
+    await theirs.set({ sentTo: "former" }).execute();
+    const signed = db
+        .selectFrom("signatures")
+        .select("documentId")
+        .where("loanId", "=", loan.id)
+        .where("userId", "!=", holderOf(loan, "borrower"))
+        .where("storageKey", "is not", null);
+    await documents
+        .set({ sentTo: "borrower" })
+        .where("sentTo", "is", null)
+        .where("id", "in", signed)
         .execute();
 }

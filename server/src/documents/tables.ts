@@ -29,7 +29,7 @@ export interface DocumentRow {
     /** Of a notice. An agent knows only of those that ask for a receipt. */
     asks: Ask | null;
     /** Null for every borrower. */
-    sentTo: Who | null;
+    sentTo: Who | "former" | null;
     restartsWait: Flag;
     /** When it stopped asking for signatures. */
     cancelledAt: string | null;

@@ -4,6 +4,7 @@ import { withValueAt } from "@mortgage/core/text/typed";
 import { DAY, dayOf } from "@mortgage/core/time/days";
 import { expect, test } from "vitest";
 import { everythingStored } from "../../../test/decrypted";
+import { pdfOf } from "../../../test/documents";
 import { loanWithLimits } from "../../../test/letters";
 import { inboxOf } from "../../../test/loans";
 import { readPdf } from "../../../test/pdf";
@@ -14,6 +15,7 @@ import type { Person } from "../../demo/caller";
 import { seatCoBorrower } from "../../demo/couple";
 import { giveDisclosures } from "../../demo/disclosures";
 import { advanceLoan } from "../../demo/loans";
+import { giveConsent } from "../../demo/signing";
 
 const server = await serverForFile();
 
@@ -297,3 +299,25 @@ test.each(["signed the original", "was added too"])(
         expect(JSON.stringify(sendings)).not.toContain("Omar");
     },
 );
+
+test("a later co-borrower is asked nothing that was the earlier one's, nor to sign beside them", async () => {
+    const { borrower, officer, noor, id, on } = await sent();
+    await officer.call(ACCEPT, on);
+    await giveConsent(noor, id);
+    const file = await pdfOf();
+    const form = { loanId: id, notice: "other", asks: "signature", file } as const;
+    const forBoth = await officer.call("POST /documents", { form });
+    await officer.call("POST /documents", { form: { ...form, sentTo: "coBorrower" } });
+    const body = { signature: "Noor Haddad" };
+    await noor.call("POST /documents/:id/sign", { params: forBoth, body });
+    await officer.call(REMOVE, on);
+
+    const omar = await server.person("borrower", { name: "Omar Reyes" });
+    await seatCoBorrower(officer, id, omar);
+    await sendAddedPart(omar, id);
+    await borrower.call(AGREE, on);
+    await officer.call(ACCEPT, on);
+    const { sendings } = await omar.call("GET /loans/:id/signing", on);
+    const asked = sendings.map(({ recipients }) => recipients.map(({ who }) => who));
+    expect(asked).toEqual([["borrower"], []]);
+});

@@ -31,7 +31,7 @@ function Progress({ loan, part }: PartProps): ReactElement {
                 {left
                     ? `Still to do: ${left}.`
                     : part.state === "sent"
-                      ? "Signed and sent."
+                      ? "The loan officer reviews it next."
                       : "Signed, and not sent yet."}
             </Txt>
             {part.note && <Txt variant="detail">Sent back with the note: {part.note}</Txt>}

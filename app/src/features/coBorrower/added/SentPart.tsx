@@ -132,7 +132,7 @@ export function SentPart(props: SentPartProps): ReactElement {
                 title={`${part.name}'s part`}
                 intro={
                     manages
-                        ? "Accepting amends the application and keeps the signed original. Conditions follow, instant letters pause, and they are owed a Closing Disclosure too."
+                        ? "Accepting amends the application and keeps the signed original. Conditions follow, instant letters pause, and both need a Closing Disclosure."
                         : "It joins your application once your loan officer accepts it."
                 }
             />

@@ -54,7 +54,9 @@ export function useAddedPages(application: ApplicationDraft): PagesFor {
     const pagesFor = usePages({ account: useUser(), yours: "coBorrower", hasAgent: false });
     return (step, answers) => {
         const pages = pagesFor(step, answers);
-        return step === 4 || step === 5 ? listPages(application, pages) : pages;
+        if (step === 4 || step === 5) return listPages(application, pages);
+        const intro = "Nobody else sees your answers until you send them.";
+        return pages.map((page) => (page.id === SIGNING.page ? { ...page, intro } : page));
     };
 }
 

@@ -4,12 +4,9 @@ const STATES = {
     open: "Filling in their part",
     returned: "Correcting their part",
     lapsed: "To sign again, after an amendment",
-    sent: "Their part is with the loan officer",
+    sent: "Has signed and sent their part",
 };
 
-export function standingInWords({ joined, state, agreed }: AdditionSummary): string {
-    if (!joined) return "Has not joined yet";
-    return state === "sent" && !agreed
-        ? "Has signed. The borrower has yet to agree"
-        : STATES[state];
+export function standingInWords({ joined, state }: AdditionSummary): string {
+    return joined ? STATES[state] : "Has not joined yet";
 }

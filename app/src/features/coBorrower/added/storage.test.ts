@@ -1,0 +1,73 @@
+import { fakeServer, killApp, refuse, signInAs, stopApp } from "../../../../test/fakeServer";
+import { resetPhone, setConnected } from "../../../../test/phone";
+
+const storage = () => require("./storage");
+const kept = () => storage().keptPart.useStore.getState().value;
+const settle = () => jest.advanceTimersByTimeAsync(30_000);
+const person = (coBorrower: object) => ({ people: { coBorrower } });
+
+/** It masks the SSN and refuses an old revision, as the real one does. */
+function lender() {
+    const held = { answers: {} as object, revision: 0, losesReply: false };
+    const shown = () => ({ answers: held.answers, revision: held.revision });
+    const handlers = {
+        "GET /loans/:id/added-part": () => ({ part: { shown: shown() } }),
+        "PUT /loans/:id/added-part": ({ body }) => {
+            if (body.baseRevision !== held.revision) throw refuse(409, "step_changed");
+            held.answers = JSON.parse(
+                JSON.stringify(body.answers).replace("467219054", "***-**-9054"),
+            );
+            held.revision++;
+            if (!held.losesReply) return shown();
+            held.losesReply = false;
+            throw new Error("connection reset");
+        },
+        "POST /loans/:id/added-part/send": () => ({ ok: true }),
+    };
+    return { held, handlers, ...fakeServer(handlers) };
+}
+
+async function opened() {
+    const server = lender();
+    await signInAs();
+    await storage().takeIn("L1", "P1", { answers: {}, revision: 0 });
+    return server;
+}
+
+afterEach(() => {
+    stopApp();
+    resetPhone();
+});
+
+test("answers typed offline outlast a kill and a lost reply, and the SSN then leaves the phone", async () => {
+    const { held, handlers } = await opened();
+    setConnected(false);
+    storage().keepAnswers(person({ ssn: "467219054" }));
+    await jest.advanceTimersByTimeAsync(100);
+    killApp();
+
+    fakeServer(handlers);
+    held.losesReply = true;
+    setConnected(true);
+    require("@/features/backgroundWork");
+    await require("@/data/session/signIn").startData();
+    await settle();
+    expect(held.answers).toEqual(person({ ssn: "***-**-9054" }));
+    expect(JSON.stringify(kept())).not.toContain("467219054");
+});
+
+test("another device's answers are merged in, and must be reviewed before sending", async () => {
+    const { held, callsTo } = await opened();
+    Object.assign(held, { answers: person({ lastName: "Haddad" }), revision: 1 });
+    storage().keepAnswers(person({ firstName: "Noor" }));
+    const sending = storage()
+        .sendPart()
+        .catch((error) => error.code);
+    await settle();
+    expect(await sending).toBe("step_changed");
+    expect(held.answers).toEqual(person({ firstName: "Noor", lastName: "Haddad" }));
+    expect(callsTo("POST /loans/:id/added-part/send")).toEqual([]);
+
+    await storage().takeIn("L1", "P2", { answers: {}, revision: 0 });
+    expect(kept().answers).toEqual({});
+});
