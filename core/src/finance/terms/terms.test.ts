@@ -157,6 +157,12 @@ test.each(PROGRAMS)("%s adds up, and has Compare's payment and APR", (program) =
     expect(all.worstPayment !== null).toBe(program === "arm5_6");
 });
 
+test("Compare names no broken rule of a recorded loan, which would be a denial with no notice", () => {
+    const { home, option } = asCompared(TERMS, { ...BASIS, amount: 179_000 });
+    const { options } = compareLoans({ ...home, options: [option, { ...option, recorded: true }] });
+    expect(options.map(({ problems }) => problems.length)).toEqual([1, 0]);
+});
+
 test("credits pay costs and never the down payment, and a seller's stops at the program's cap", () => {
     expect(figures({ lenderCredits: 5000 }, { sellerCredit: 900 }).cashToClose).toBe(8000);
     const costly = { fees: fees({ other: { all: 20_000 } }) };

@@ -35,6 +35,7 @@ async function show(element, routes = {}, before = async () => {}) {
         "GET /rate-sheet": () => EXAMPLE_RATE_SHEET,
         "GET /scenarios": () => page(),
         "GET /loans": () => page(),
+        "GET /loans/:id/terms": () => ({ recorded: null }),
         "GET /loan-limits/counties": () => page(travis(600_000)),
         ...routes,
     });

@@ -42,7 +42,7 @@ function useApplicationValues(programs?: Program[]): {
         const found = own ? withOwnLoan(asked, own) : asked;
         return isSubmitted && !found.choices?.length ? null : found;
     }, [answers, sheet, countyLimits, isSubmitted, programs, own]);
-    return { values, awaited, isRefreshing: terms.isFetching };
+    return { values, awaited, isRefreshing: terms.isFetching && terms.failureCount === 0 };
 }
 
 /** Leaves the application's figures as the linked comparison, and then opens that in its own place. */
