@@ -31,7 +31,7 @@ test("a borrower answers four conditions with no paper", async ({ people, open }
     await expect(field(phone, "Your letter")).toHaveValue("I was ill in 2021.");
     await expect(field(phone, "Your full name")).toHaveValue("");
 
-    await phone.goto(`/app/${pathOf("giftLetter")}`);
+    phone = await restartApp(phone, pathOf("giftLetter"));
     await tap(phone, "Send the link");
     await phone.getByRole("radio", { name: "Share it myself" }).click();
     await field(phone, "The giver's full name").fill("Rosa Alvarez");
@@ -64,11 +64,11 @@ test("a borrower answers four conditions with no paper", async ({ people, open }
         params,
         body: { attachmentKey },
     });
-    await phone.goto(`/app/loans/${loan.id}/messages/${message.id}`);
+    phone = await restartApp(phone, `loans/${loan.id}/messages/${message.id}`);
     await tap(phone, "File under a condition");
     await tap(phone.getByRole("dialog"), /^Homeowner's insurance/);
     await expect(phone.getByRole("dialog")).toBeHidden();
-    await phone.goto(`/app/${pathOf("insurance")}`);
+    phone = await restartApp(phone, pathOf("insurance"));
     await expect(phone.getByTestId("document")).toContainText("Binder");
     await expect(phone.getByText("Prairie Home Lending, ISAOA/ATIMA")).toBeVisible();
     await expect(button(phone, "Copy the loan number")).toBeVisible();
