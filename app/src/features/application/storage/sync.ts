@@ -12,6 +12,7 @@ import { ApiError, cancelledError, toApiError } from "@/data/api/errors";
 import { defineJob, flushLane } from "@/data/outbox/jobs";
 import { discardJob, useOutbox } from "@/data/outbox/outbox";
 import { addUserPart, currentScope } from "@/data/session/session";
+import { same } from "../mergeAnswers";
 import {
     answersOf,
     asNewLoan,
@@ -304,13 +305,25 @@ export async function reuseLastAnswers(): Promise<void> {
     await hold.update((draft) => withServerCopy(draft, saved));
 }
 
+function revisionsOf({ steps }: StoredDraft): number[] {
+    return STEPS.map((step) => steps[step]?.revision ?? 0);
+}
+
+/** It has moved on only in what this user cannot see, such as the other borrower's signature. */
+function looksTheSame(before: StoredDraft, after: StoredDraft): boolean {
+    return (
+        !same(revisionsOf(before), revisionsOf(after)) && same(answersOf(before), answersOf(after))
+    );
+}
+
 /** Sends the pending steps, then submits exactly the revisions that this phone shows. */
 export async function submitDraft(): Promise<Loan> {
     const hold = await holdDraft();
     await queueSync();
     await flushLane(LANE);
     const id = await ensureLoan(hold);
-    const revisions = STEPS.map((step) => hold.read().steps[step]?.revision ?? 0);
+    const reviewed = hold.read();
+    const revisions = revisionsOf(reviewed);
     await hold.update((draft) => ({ ...draft, submitting: true }));
     try {
         const loan = await request("POST /loans/:id/submit", {
@@ -323,6 +336,8 @@ export async function submitDraft(): Promise<Loan> {
     } catch (error) {
         // The reply may be all that was lost. A refusal may rest on answers that this phone lacks.
         await pullDraft().catch(() => {});
+        if (isError(error, 409, "step_changed") && looksTheSame(reviewed, hold.read()))
+            return submitDraft();
         throw error;
     }
 }
