@@ -3,6 +3,7 @@ import { accountsArea } from "./accounts";
 import { signedInUser } from "./accounts/sessions";
 import { applicationArea } from "./application";
 import { closingArea } from "./closing";
+import { followClosing } from "./closing/alerts";
 import { conditionsArea } from "./conditions";
 import { contractsArea } from "./contracts";
 import { denialsArea } from "./denials";
@@ -30,7 +31,7 @@ import { workflows } from "./workflows";
 import { followAddition } from "./workflows/coBorrower/addedPlace";
 import { followTerms } from "./workflows/followTerms";
 
-followers.add(followTerms);
+followers.add(followTerms).add(followClosing);
 followers.add(endStaleLinks);
 followers.add(followAddition);
 

@@ -64,6 +64,7 @@ test("an added milestone that is open at clear to close is the next step, and cl
     expect(await officer.call("GET /loans/:id/closing/checks", { params })).toEqual({
         blockers: [],
         cautions: [
+            expect.stringMatching(/^No closing date/),
             expect.stringMatching(/^No terms/),
             expect.stringMatching(/^No intent/),
             "“Title search” is not done.",

@@ -1,11 +1,20 @@
 import { formatTimeOfDay } from "../text/times";
-import { formatDay, type Day } from "../time/days";
+import { formatDay, shiftDay, type Day } from "../time/days";
 
 export const USUAL_THINGS_TO_BRING =
     "A photo id for each borrower, your Closing Disclosure, and proof of homeowner's insurance.";
 
 export const WIRE_WARNING =
     "Thieves send wire instructions that look real. We never send or change them by app, e-mail or text. Before you send money, call to check them.";
+
+/** Long enough for a home that is still to be built. */
+const FURTHEST_CLOSING_DAYS = 730;
+
+export function whyTooFarOff(closingDate: Day, today: Day): string | undefined {
+    return closingDate > shiftDay(today, FURTHEST_CLOSING_DAYS)
+        ? "That is over two years away. Check the year"
+        : undefined;
+}
 
 /** `Jan 22, 2027 at 2:00 PM`, or the day alone. */
 export function formatDayAt(day: Day, time: string | null): string {

@@ -3,7 +3,7 @@ import { formatAddress } from "./application/applicants";
 import { countyMatters } from "./application/area";
 import { amendedChanges, type Change } from "./application/changes";
 import type { Application } from "./application/schema";
-import { afterProposal, isSameHome, type Proposal } from "./contracts";
+import { afterProposal, isSameHome, leavesHome, type Proposal } from "./contracts";
 
 /** What the officer should know before accepting. */
 export interface ContractEffects {
@@ -32,7 +32,7 @@ function changesBetween(before: Application, after: Application): Change[] {
 export function effectsOf(
     before: Application,
     proposal: Proposal,
-    hasContract: boolean,
+    { hasContract, isLocked }: { hasContract: boolean; isLocked: boolean },
 ): ContractEffects {
     const after = afterProposal(before, proposal);
     const [asked, wanted] = [before, after].map(documentsToAsk);
@@ -40,10 +40,11 @@ export function effectsOf(
     const kept = new Set(pairs.values());
     const isOffer = proposal.kind === "offer";
     const isNewHome = isOffer && !isSameHome(before.property.address, proposal.address);
+    const leaves = leavesHome(before, proposal);
     const notes = [
         isOffer && hasContract && "This is another home, so the present contract ends.",
-        (proposal.kind === "end" || (isOffer && hasContract)) &&
-            "The disclosures given so far stop counting. The next home needs its own Loan Estimate.",
+        leaves && "Any disclosures for the last home stop counting. The next needs its own.",
+        leaves && isLocked && "The rate lock stays. If it was for the last home alone, release it.",
         isNewHome &&
             countyMatters(after) &&
             "The loan limit depends on the county. Check it in the application afterwards.",

@@ -9,6 +9,7 @@ import { homeSubject, isSameSubject } from "./application/subjects";
 import { formatDollars } from "../finance/money/cents";
 import { formatPhone } from "../text/phone";
 import { type Day, formatDay, shiftDay } from "../time/days";
+import { whyTooFarOff } from "./closing";
 import type { Purpose } from "./kinds";
 import { isFinal, type LoanStatus } from "./status";
 
@@ -94,6 +95,12 @@ export function isSameHome(one: Address | null | undefined, other: Address): boo
     return !!one && isSameSubject(homeSubject(one), homeSubject(other));
 }
 
+/** Accepting it takes the loan from the home that its application names. */
+export function leavesHome({ property }: Application, proposal: Proposal): boolean {
+    const isAnother = proposal.kind === "offer" && !isSameHome(property.address, proposal.address);
+    return Boolean(property.address) && (isAnother || proposal.kind === "end");
+}
+
 /** A message for each term at fault. A date that `standing` already has may have passed. */
 export function contractProblems(
     terms: Partial<ContractTerms>,
@@ -108,6 +115,8 @@ export function contractProblems(
     }
     if (closingDate && closingDate < today && closingDate !== standing?.closingDate)
         problems.closingDate = "That day has passed";
+    const farOff = closingDate && whyTooFarOff(closingDate, today);
+    if (farOff) problems.closingDate = farOff;
     if (!financingDate) return problems;
     if (closingDate && financingDate > closingDate && !problems.closingDate)
         problems.financingDate = "This must be on or before the closing date";

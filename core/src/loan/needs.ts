@@ -1,11 +1,15 @@
 import { countOf } from "../finance/money/format";
 import type { Day } from "../time/days";
+import type { ClosingAlert } from "./clocks/closingAlert";
 import type { Clocks } from "./clocks/deadlines";
 import { isFinal, LOAN_STATUSES, STATUS_NAMES, type LoanStatus } from "./status";
 
 /** What a loan can want of its officer, the most pressing first. */
 export const NEEDS = [
     "withdrawal",
+    "closingTooSoon",
+    "closingDisclosure",
+    "closingPassed",
     "lockRequest",
     "lockEnded",
     "lockTooShort",
@@ -86,12 +90,16 @@ export function needsOf(
             paperOwed: unknown;
             waitingContract?: unknown;
             addedPart?: string | null;
+            closingAlert: ClosingAlert | null;
         },
 ): Need[] {
     const { status } = loan;
     if (status === "draft" || isFinal(status)) return [];
     const wanted: Record<Need, boolean> = {
         withdrawal: loan.withdrawalAskedAt !== null,
+        closingTooSoon: loan.closingAlert === "tooSoon",
+        closingDisclosure: loan.closingAlert === "disclose",
+        closingPassed: loan.closingAlert === "passed",
         contract: Boolean(loan.waitingContract),
         addedPart: loan.addedPart === "sent",
         letters: loan.requestedLetters > 0,

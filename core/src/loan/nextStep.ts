@@ -3,7 +3,7 @@ import { describeDue, isVoluntary } from "../conditions/rules";
 import type { SigningStep } from "../documents/sent";
 import { countOf } from "../finance/money/format";
 import type { LockState } from "../finance/terms/lock";
-import type { Day } from "../time/days";
+import { formatDay, type Day } from "../time/days";
 import type { Who } from "./application/steps";
 import { formatDayAt } from "./closing";
 import type { ContractStatus, ProposalKind } from "./contracts";
@@ -26,6 +26,7 @@ export interface Standing {
     withdrawalAsked: boolean;
     addition?: AdditionSummary | null;
     closing?: { closingDate: Day | null; time: string | null } | null;
+    timeline?: { today: Day } | null;
     contract?: { kind: ProposalKind; status: ContractStatus } | null;
     terms?: { lockState: LockState } | null;
     milestones: { name: string; status: MilestoneStatus; isClosing: boolean }[];
@@ -158,8 +159,13 @@ export function nextStepOf(standing: Standing): NextStep {
     if (loan.status === "clear_to_close" && current && !current.isClosing) {
         return { holder: "officer", title: current.name, detail: "It comes before the signing." };
     }
-    if (loan.status === "clear_to_close" && standing.closing?.time) {
-        const detail = `On ${formatDayAt(standing.closing.closingDate!, standing.closing.time)}.`;
+    const { closingDate, time } = (loan.status === "clear_to_close" && standing.closing) || {};
+    if (closingDate && standing.timeline && closingDate < standing.timeline.today) {
+        const detail = `It was set for ${formatDay(closingDate)}.`;
+        return { holder: "officer", title: "Record the closing", detail };
+    }
+    if (closingDate && time) {
+        const detail = `On ${formatDayAt(closingDate, time)}.`;
         return { holder: "borrower", title: "Sign at the closing", detail, action: "close" };
     }
     return { holder: loan.status === "draft" ? "borrower" : "officer", title, detail };

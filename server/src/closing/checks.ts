@@ -1,13 +1,12 @@
 import { waitsOf } from "@mortgage/core/loan/clocks/waits";
-import { timelineOf } from "@mortgage/core/loan/clocks/timeline";
 import { blockersOf } from "@mortgage/core/loan/needs";
-import { formatDay } from "@mortgage/core/time/days";
+import { formatDay, type Day } from "@mortgage/core/time/days";
 import { arrivingDeliveries } from "../documents/deliveries";
 import type { Ctx } from "../http/call";
 import { borrowersOf, type LoanRecord } from "../loan/store";
 import { milestonesOf } from "../milestones/store";
 import type { Services } from "../platform/services";
-import { timelineFactsOf } from "./timeline";
+import { timelineFactsOf, timelineIfClosed } from "./timeline";
 
 export function paperworkBlockers(loan: LoanRecord): string[] {
     const blockers = blockersOf(loan);
@@ -20,20 +19,30 @@ export async function closingBlockers(ctx: Services, loan: LoanRecord): Promise<
     return [...paperworkBlockers(loan), ...waits];
 }
 
+function dayCaution(planned: Day | null, signedOn: Day, today: Day): string | false {
+    const recorded = `It will be recorded as signed ${signedOn === today ? "today" : `on ${formatDay(signedOn)}`}.`;
+    const advice = "If it was another day, set that under Closing first.";
+    if (!planned) return `No closing date is set. ${recorded} ${advice}`;
+    if (planned === signedOn) return planned < today && `${recorded} ${advice}`;
+    return `The closing is set for ${formatDay(planned)}. ${recorded}`;
+}
+
 /** What else is missing, and will stay so once the loan is closed. */
 export async function closingCautions(ctx: Ctx, loan: LoanRecord): Promise<string[]> {
     const facts = await timelineFactsOf(ctx, loan);
-    const { closingDate, lockEndsOn } = timelineOf(facts);
+    const { today, lockEndsOn } = facts;
+    const { closingDate, rescissionEnds, fundingDate } = timelineIfClosed(ctx, facts);
     const milestones = await milestonesOf(ctx.db, loan);
     const undone = milestones.filter(({ doneAt, isClosing }) => !doneAt && !isClosing);
     const arriving = await arrivingDeliveries(ctx, loan);
     return [
-        closingDate &&
-            closingDate > facts.today &&
-            `The closing is set for ${formatDay(closingDate)}.`,
+        dayCaution(loan.closingDate, closingDate!, today),
+        rescissionEnds &&
+            rescissionEnds >= today &&
+            `It can be cancelled until midnight on ${formatDay(rescissionEnds)}, so do not fund it before ${formatDay(fundingDate!)}. You can wait until then to close it.`,
         lockEndsOn &&
-            lockEndsOn < facts.today &&
-            `The rate lock ended on ${formatDay(lockEndsOn)}.`,
+            lockEndsOn < fundingDate! &&
+            `The rate lock runs only to ${formatDay(lockEndsOn)}.`,
         !loan.hasTerms && "No terms are recorded, so the borrower will not see their payment.",
         !facts.hasIntent && "No intent to proceed is on record.",
         loan.waitingContract && "A change to the contract still waits for you.",

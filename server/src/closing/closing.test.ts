@@ -1,7 +1,8 @@
-import { shiftDay } from "@mortgage/core/time/days";
+import { DAY, formatDay, shiftDay } from "@mortgage/core/time/days";
 import { expect, test } from "vitest";
-import { loanIn } from "../../test/loans";
+import { inboxOf, loanIn } from "../../test/loans";
 import { serverForFile } from "../../test/server";
+import { nextStepOf } from "@mortgage/core/loan/nextStep";
 import { giveDisclosures } from "../demo/disclosures";
 
 const server = await serverForFile();
@@ -61,6 +62,8 @@ test("a stale edit is refused, a repeat changes nothing, and wire instructions s
         fundsDueOn: shiftDay(today, 31),
     }))
         expect(Object.keys((await put({ [field]: value })).fields)).toEqual([field]);
+    for (const wrongYear of [{ closingDate: shiftDay(today, 999) }, { fundsDueOn: "2020-01-01" }])
+        expect(Object.keys((await put(wrongYear)).fields)).toEqual(Object.keys(wrongYear));
 });
 
 test("a date that the clocks cannot meet says so when it is tried, to the agent too", async () => {
@@ -92,6 +95,8 @@ test("closing waits for each borrower's disclosure, and a refinance can then be 
 
     const { officer, borrower, id, params, today } = await arranged({ sample: "vaRefinance" });
     await giveDisclosures(officer, id);
+    const { cautions } = await officer.call("GET /loans/:id/closing/checks", { params });
+    expect(cautions[1]).toMatch(/can be cancelled until midnight/);
     await officer.call("PATCH /loans/:id", { params, body: { status: "closed" } });
     const { closingDate, rescissionEnds, fundingDate } = await borrower.call(TIMELINE, { params });
     expect([
@@ -99,6 +104,29 @@ test("closing waits for each borrower's disclosure, and a refinance can then be 
         closingDate! < rescissionEnds!,
         rescissionEnds! < fundingDate!,
     ]).toEqual([true, true, true]);
+    expect(await borrower.call("GET /loans/:id", { params })).toMatchObject({ closingDate });
+});
+
+test("as the days pass the officer is told, and a late record says which day it keeps", async () => {
+    const { officer, borrower, id, params, body } = await arranged();
+    const needs = async () =>
+        (await officer.call("GET /pipeline", { query: { view: "needs_me" } })).items[0].needs;
+    const pass = async (days) => server.advance(days * DAY).then(server.runJobs);
+    await pass(28);
+    expect(await needs()).toContain("closingTooSoon");
+    expect((await inboxOf(officer))[0]).toMatchObject({
+        title: "The closing date is too soon",
+        read: false,
+    });
+    await giveDisclosures(officer, id);
+    expect((await officer.call("GET /loans/:id/overview", { params })).loan.needs).toEqual([]);
+
+    await pass(5);
+    expect(await needs()).toEqual(["closingPassed"]);
+    const { cautions } = await officer.call("GET /loans/:id/closing/checks", { params });
+    expect(cautions[0]).toContain(`recorded as signed on ${formatDay(body.closingDate)}`);
+    const home = await borrower.call("GET /loans/:id/home", { params });
+    expect(nextStepOf({ ...home, milestones: [] }).title).toBe("Record the closing");
 });
 
 test("the lender's open days outlast a save that leaves them out", async () => {

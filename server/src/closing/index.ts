@@ -2,6 +2,7 @@ import type { LoanHome } from "@mortgage/core/api/home";
 import type { Area, Ctx } from "../http/call";
 import { openLoan, openLoanToChange } from "../loan/access";
 import type { LoanRecord } from "../loan/store";
+import { closingAlerts } from "./alerts";
 import { arrangeClosing, presentClosing } from "./appointment";
 import { calendarFile } from "./calendar";
 import { closingBlockers, closingCautions } from "./checks";
@@ -17,6 +18,7 @@ export async function closingOutlook(
 }
 
 export const closingArea: Area = {
+    jobs: [closingAlerts],
     routes(api) {
         api.on("GET /loans/:id/timeline", async (ctx, { params, query }) =>
             presentTimeline(ctx, await openLoan(ctx, params.id, "follow"), query.closingDate),

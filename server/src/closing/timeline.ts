@@ -1,5 +1,5 @@
 import { timelineSchema, type LoanTimeline } from "@mortgage/core/api/closing";
-import { timelineOf, type TimelineFacts } from "@mortgage/core/loan/clocks/timeline";
+import { timelineOf, type Timeline, type TimelineFacts } from "@mortgage/core/loan/clocks/timeline";
 import { hasRight } from "@mortgage/core/loan/rights";
 import { dayOf, type Day } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
@@ -24,6 +24,11 @@ export async function timelineFactsOf(ctx: Services, loan: LoanRecord): Promise<
         ...(await clockFactsOf(ctx, loan)),
         canRescind: await canRescind(ctx, loan),
     };
+}
+
+/** The dates that a loan would have if it were closed now. */
+export function timelineIfClosed(ctx: Services, facts: TimelineFacts): Timeline {
+    return timelineOf({ ...facts, status: "closed", finishedAt: ctx.now() });
 }
 
 /** The dates that the caller may know, as they are or with another closing date. */

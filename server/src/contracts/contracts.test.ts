@@ -78,6 +78,7 @@ describe("an accepted offer", () => {
         const good = { address: OFFERED_HOME, price: 3e5, downPayment: 3e4, closingDate: today };
         for (const bad of [
             { closingDate: shiftDay(today, -2) },
+            { closingDate: shiftDay(today, 999) },
             { financingDate: shiftDay(today, 1) },
             { financingDate: shiftDay(today, -350) },
             { downPayment: 3e5 },
@@ -88,6 +89,15 @@ describe("an accepted offer", () => {
             const body = { ...good, closingDate: today, ...bad };
             const reply = await agent.attempt("POST /loans/:id/contract", { params, body });
             expect(Object.keys(reply.json().fields)).toEqual(Object.keys(bad));
+        }
+    });
+
+    test("keeps the disclosures only if it is for the application's home", async () => {
+        for (const terms of [{}, { address: OTHER_HOME }]) {
+            const loan = await searching({});
+            await loan.giveEstimate();
+            await underContract(loan, loan.id, terms);
+            expect((await loan.overview()).needs.includes("estimate")).toBe("address" in terms);
         }
     });
 

@@ -20,7 +20,10 @@ function verdict(standing: LetterStanding, { expiresOn }: LetterContent): [strin
     }
     return standing === "expired"
         ? ["This letter has expired", `Its last day was ${lastDay}. Ask for a new one.`]
-        : ["This letter is void", "The lender no longer stands behind it. Do not rely on it."];
+        : [
+              "This letter is void",
+              "It has served its purpose or been taken back. Do not rely on it.",
+          ];
 }
 
 function contactCard(officer: LetterContent["officer"]): Markup {

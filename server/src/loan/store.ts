@@ -134,6 +134,7 @@ const PRIVATE_COLUMNS = [
     ...["hasTerms", "termsAmended", "lockAskedAt", "lockEndsOn", "lockAlert", "changeKnownOn"],
     "estimateGiven",
     "paperOwed",
+    "closingAlert",
 ];
 
 /** Stores the changes and applies them to `loan` too. An event must follow. */

@@ -1,5 +1,6 @@
 import type { Cents } from "@mortgage/core/finance/money/cents";
 import type { AddedState } from "@mortgage/core/loan/application/addedPart";
+import type { ClosingAlert } from "@mortgage/core/loan/clocks/closingAlert";
 import type { ProposalKind } from "@mortgage/core/loan/contracts";
 import type { Program, Purpose } from "@mortgage/core/loan/kinds";
 import type { TermsMarks } from "@mortgage/core/loan/needs";
@@ -41,6 +42,8 @@ export interface LoanRow extends TermsMarks {
     withdrawalAskedAt: string | null;
     closingDate: Day | null;
     financingDate: Day | null;
+    /** Only `closing/alerts.ts` writes it. */
+    closingAlert: ClosingAlert | null;
     hasTerms: Flag;
     lockEndsOn: Day | null;
     updatedAt: string;

@@ -1,6 +1,11 @@
 import { DOWN_TOO_LARGE } from "@mortgage/core/api/fields";
 import { formatAddress } from "@mortgage/core/loan/application/applicants";
-import { afterProposal, whyNoContract, withoutHome } from "@mortgage/core/loan/contracts";
+import {
+    afterProposal,
+    leavesHome,
+    whyNoContract,
+    withoutHome,
+} from "@mortgage/core/loan/contracts";
 import { hasRight } from "@mortgage/core/loan/rights";
 import { loadApplication } from "../application/store";
 import { fileContract } from "../contracts/filing";
@@ -41,11 +46,9 @@ async function accept(tx: UserTx, loan: LoanRecord, shownId?: string): Promise<S
     const { property } = amended;
     if (property.purpose === "purchase" && property.downPayment >= property.price)
         throw invalidField("downPayment", DOWN_TOO_LARGE);
+    if (leavesHome(application, offer)) await leaveHome(tx, loan, offer.arrival);
     if (current && isChange) await settle(tx, current, "replaced");
-    else if (current) {
-        await leaveHome(tx, loan, offer.arrival);
-        await endContract(tx, loan, current, null);
-    }
+    else if (current) await endContract(tx, loan, current, null);
     const filed = isChange ? current!.documentIds : [];
     const documentIds = [...new Set([...filed, ...offer.documentIds])];
     const accepted = await settle(tx, { ...offer, documentIds }, "accepted");

@@ -2,6 +2,7 @@ import type { DenialFields } from "@mortgage/core/api/denials";
 import { unclearedConditions } from "@mortgage/core/loan/needs";
 import { isFinal, officerMoves, STATUS_NAMES, type LoanStatus } from "@mortgage/core/loan/status";
 import { closingBlockers, paperworkBlockers } from "../closing/checks";
+import { timelineFactsOf, timelineIfClosed } from "../closing/timeline";
 import { recordDenial } from "../denials";
 import type { UserTx } from "../http/call";
 import { voidLetters } from "../letters/voiding";
@@ -43,7 +44,10 @@ export async function moveLoan(
     await checkBlockers(tx, loan, status);
     if (status === "denied") await recordDenial(tx, loan, denial);
     if (isFinal(status)) await endAddition(tx, loan);
-    await updateLoan(tx, loan, { status, finishedAt: isFinal(status) ? tx.now() : null });
+    const { closingDate } =
+        status === "closed" ? timelineIfClosed(tx, await timelineFactsOf(tx, loan)) : loan;
+    const finishedAt = isFinal(status) ? tx.now() : null;
+    await updateLoan(tx, loan, { status, finishedAt, closingDate });
     await followStatus(tx, loan);
     await voidLetters(tx, loan);
     await recordEvent(tx, loan, "moved", { status });

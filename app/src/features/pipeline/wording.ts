@@ -37,6 +37,9 @@ function named(what: string, { label, tone }: Mark): Mark {
 
 const NEED_NOTES: Record<Need, (loan: PipelineLoan) => Mark> = {
     withdrawal: () => ({ label: "Asks to withdraw", tone: "warn" }),
+    closingTooSoon: () => ({ label: "Closing date too soon", tone: "bad" }),
+    closingDisclosure: () => ({ label: "Closing Disclosure due", tone: "warn" }),
+    closingPassed: () => ({ label: "Closing date passed", tone: "warn" }),
     contract: () => ({ label: "Contract to review", tone: "warn" }),
     addedPart: () => ({ label: "Co-borrower to review", tone: "warn" }),
     letters: (loan) => ({ label: countOf(loan.requestedLetters, "letter request"), tone: "warn" }),

@@ -69,9 +69,8 @@ export function daysAfter(start: Day, count: number, counts: BusinessDays): Day 
     return daysAfter(next, counts(next) ? count - 1 : count, counts);
 }
 
-/** The last day on which a period can start and still be over by `end`. */
+/** The last business day on which a period can start and still be over by `end`. */
 export function lastStart(end: Day, count: number, counts: BusinessDays): Day {
-    return count === 0
-        ? end
-        : lastStart(shiftDay(end, -1), counts(end) ? count - 1 : count, counts);
+    if (count === 0 && counts(end)) return end;
+    return lastStart(shiftDay(end, -1), counts(end) ? count - 1 : count, counts);
 }

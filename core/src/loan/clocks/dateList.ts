@@ -100,9 +100,19 @@ export function dateListOf(timeline: Record<DateName, Day | null>, rights: Right
         .sort((a, b) => a.day.localeCompare(b.day));
 }
 
-export function describeClash({ soonest, cause, lastDay }: Clash): string {
-    return (
-        `The ${NOTICE_NAMES[cause]} had to be given by ${formatDay(lastDay)}. ` +
-        `The law's waiting periods allow closing from ${formatDay(soonest)}.`
-    );
+export function describeClash(
+    { soonest, cause, lastDay }: Clash,
+    today: Day,
+): { title: string; message: string } {
+    const [name, last] = [NOTICE_NAMES[cause], formatDay(lastDay)];
+    const allowed = `waiting periods allow closing from ${formatDay(soonest)}.`;
+    return lastDay < today
+        ? {
+              title: "This closing date is too soon",
+              message: `The ${name} had to be given by ${last}. The law's ${allowed}`,
+          }
+        : {
+              title: "This closing date is at risk",
+              message: `The ${name} must be confirmed as received, or handed over, by ${last}. Otherwise the law's ${allowed}`,
+          };
 }

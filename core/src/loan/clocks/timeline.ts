@@ -47,7 +47,7 @@ export interface TimelineFacts extends Clocks {
 export interface Clash {
     /** If everything still owed were handed over today. */
     soonest: Day;
-    /** The disclosure that is too late, and the last day on which it could have been given. */
+    /** The disclosure that is late, and its last day. Until that has passed, a receipt saves the date. */
     cause: DisclosureKind;
     lastDay: Day;
 }
@@ -100,18 +100,36 @@ function waitsEnd(
     };
 }
 
-function clashOf(facts: TimelineFacts, sent: Day | null, received: (Day | null)[]): Clash | null {
-    const { closingDate, today } = facts;
-    const ends = waitsEnd(facts, sent ?? today, latest(received.map((day) => day ?? today))!);
+/** What is still owed is taken to be handed over today. */
+function lateOne(facts: TimelineFacts, closingDate: Day): Clash | null {
+    const { today, disclosures, borrowers } = facts;
+    const sent = estimateSentOn(disclosures) ?? today;
+    const received = borrowers.map((who) => closingDisclosureReceivedOn(disclosures, who) ?? today);
+    const ends = waitsEnd(facts, sent, latest(received)!);
     const soonest = latest(Object.values(ends))!;
-    if (!closingDate || soonest <= closingDate) return null;
+    if (soonest <= closingDate) return null;
     if (ends.closing_disclosure === soonest) {
         const lastDay = before(closingDate, WAITS.closingDisclosure)!;
         return { soonest, cause: "closing_disclosure", lastDay };
     }
-    const isFirst = after(sent ?? today, WAITS.estimate) === soonest;
+    const isFirst = after(sent, WAITS.estimate) === soonest;
     const lastDay = before(closingDate, isFirst ? WAITS.estimate : WAITS.revisedEstimate)!;
     return { soonest, cause: "loan_estimate", lastDay };
+}
+
+/** A disclosure that is on its way can still be in time, if its receipt is proved. */
+function clashOf(facts: TimelineFacts, closingDate: Day): Clash | null {
+    const { today } = facts;
+    const clash = lateOne(facts, closingDate);
+    if (!clash) return null;
+    const disclosures = facts.disclosures.map((each) => ({
+        ...each,
+        receiptOn: each.receiptOn ?? today,
+    }));
+    const forGood = lateOne({ ...facts, disclosures }, closingDate);
+    return forGood
+        ? { ...forGood, soonest: clash.soonest }
+        : { ...clash, lastDay: latest([clash.lastDay, today])! };
 }
 
 /** The first of the month that follows a whole month. */
@@ -144,7 +162,7 @@ export function timelineOf(facts: TimelineFacts): Timeline {
               )
             : null;
     const fundingDate = rescissionEnds ? daysAfter(rescissionEnds, 1, isOpen) : closingDate;
-    const disclosureReceiveBy = allReceived ? null : before(planned, WAITS.closingDisclosure);
+    const receiveBy = before(planned, WAITS.closingDisclosure);
     const isEstimating = isLive && sent !== null && received.every((day) => !day);
     const fundedBy = latest([fundingDate, earliestClosing]);
     return {
@@ -158,8 +176,8 @@ export function timelineOf(facts: TimelineFacts): Timeline {
                 ? daysAfter(changeKnownOn, ESTIMATE_OPEN_DAYS, isOpen)
                 : null,
         estimateSendBy: sent ? null : before(planned, WAITS.estimate),
-        disclosureMailBy: before(disclosureReceiveBy, WAITS.mail),
-        disclosureReceiveBy,
+        disclosureMailBy: allReceived ? null : before(receiveBy, WAITS.mail),
+        disclosureReceiveBy: allReceived && allReceived <= facts.today ? null : receiveBy,
         earliestClosing,
         closingDate,
         financingDate: isLive ? facts.financingDate : null,
@@ -168,7 +186,7 @@ export function timelineOf(facts: TimelineFacts): Timeline {
         rescissionEnds,
         fundingDate,
         firstPayment: fundingDate && firstPaymentAfter(fundingDate),
-        clash: isLive ? clashOf(facts, sent, received) : null,
+        clash: planned ? clashOf(facts, planned) : null,
         lockTooShort: isLive && lockEndsOn !== null && fundedBy !== null && lockEndsOn < fundedBy,
     };
 }

@@ -1,5 +1,6 @@
 import { NOTICE_NAMES } from "../../documents/kinds";
 import { formatDay, type Day } from "../../time/days";
+import type { ClosingAlert } from "../clocks/closingAlert";
 import type { DisclosureKind } from "../clocks/disclosures";
 import { formatDayAt } from "../closing";
 import { rule, type Wording } from "./rule";
@@ -46,7 +47,27 @@ function arranged({ day, time, place }: Arranged): Wording {
     return { title, body: place ?? undefined };
 }
 
+const ALERTS: Record<ClosingAlert, string> = {
+    disclose: "The Closing Disclosure is due",
+    tooSoon: "The closing date is too soon",
+    passed: "The closing date has passed",
+};
+
 export const CLOSING_EVENTS = {
+    closingAlerted: rule<{ alert: ClosingAlert | null; closingDate: Day | null; isNews: boolean }>({
+        seenBy: "manage",
+        stale: ["loan"],
+        notifies: {
+            as: "milestone",
+            when: ({ isNews }) => isNews,
+            to: {
+                officer: ({ alert, closingDate }, { borrowerName }) => ({
+                    title: ALERTS[alert!],
+                    body: `${borrowerName}'s closing, set for ${formatDay(closingDate!)}`,
+                }),
+            },
+        },
+    }),
     disclosureRecorded: rule<Recorded>({
         seenBy: "finances",
         stale: ["loan"],

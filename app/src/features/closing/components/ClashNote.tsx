@@ -1,22 +1,21 @@
+import type { LoanTimeline } from "@mortgage/core/api/closing";
 import { day } from "@mortgage/core/api/fields";
 import { describeClash } from "@mortgage/core/loan/clocks/dateList";
-import type { Clash } from "@mortgage/core/loan/clocks/timeline";
 import { formatDay } from "@mortgage/core/time/days";
 import type { ComponentProps, ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { useApiQuery } from "@/data/api/queries";
 
 export function ClashBanner({
-    clash,
+    timeline,
     action,
-}: { clash: Clash } & Pick<ComponentProps<typeof Banner>, "action">): ReactElement {
+}: {
+    timeline: LoanTimeline | null;
+    action?: ComponentProps<typeof Banner>["action"];
+}): ReactElement | null {
+    if (!timeline?.clash) return null;
     return (
-        <Banner
-            tone="warn"
-            title="This closing date is too soon"
-            message={describeClash(clash)}
-            action={action}
-        />
+        <Banner tone="warn" {...describeClash(timeline.clash, timeline.today)} action={action} />
     );
 }
 
@@ -36,7 +35,7 @@ export function ClashNote({
         persist: false,
     });
     if (!closingDate || !data || closingDate < data.today) return null;
-    if (data.clash) return <ClashBanner clash={data.clash} />;
+    if (data.clash) return <ClashBanner timeline={data} />;
     if (!data.lockTooShort || !data.lockEndsOn) return null;
     return (
         <Banner

@@ -24,7 +24,7 @@ export function ComingDates({
     const lines = coming.slice(0, SHOWN).map(({ title, day }) => `${title}: ${formatDay(day)}`);
     return (
         <>
-            {timeline.clash && <ClashBanner clash={timeline.clash} />}
+            <ClashBanner timeline={timeline} />
             <ListCard
                 testID="dates"
                 icon={CalendarDays}

@@ -11,7 +11,8 @@ export function RoadToClosing({ home }: { home: LoanHome }): ReactElement | null
     if (loan.status === "closed" && loan.rights.includes("own") && timeline)
         return <AfterClosing loanId={loan.id} timeline={timeline} payment={terms?.payment} />;
     if (isFinal(loan.status)) return null;
-    const isNear = closing && (closing.time || loan.status === "clear_to_close");
+    const isAhead = closing?.closingDate && timeline && closing.closingDate >= timeline.today;
+    const isNear = isAhead && (closing.time || loan.status === "clear_to_close");
     return (
         <>
             {isNear && (

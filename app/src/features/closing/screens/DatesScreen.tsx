@@ -48,10 +48,10 @@ function DateRow({
 }
 
 function Warnings({ timeline }: { timeline: LoanTimeline }): ReactElement {
-    const { clash, lockTooShort, lockEndsOn } = timeline;
+    const { lockTooShort, lockEndsOn } = timeline;
     return (
         <>
-            {clash && <ClashBanner clash={clash} />}
+            <ClashBanner timeline={timeline} />
             {lockTooShort && (
                 <Banner
                     tone="warn"

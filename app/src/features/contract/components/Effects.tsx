@@ -41,9 +41,13 @@ export function Effects({ proposal, hasContract }: EffectsProps): ReactElement {
     const { data: limits } = useApiQuery("GET /loans/:id/letter-limits", {
         params: { id: loanId },
     });
+    const { data: timeline } = useApiQuery("GET /loans/:id/timeline", { params: { id: loanId } });
     if (!query.data) return <QueryState query={query} />;
     const { application, setting } = query.data;
-    const { after, changes, brings, drops, notes } = effectsOf(application, proposal, hasContract);
+    const { after, changes, brings, drops, notes } = effectsOf(application, proposal, {
+        hasContract,
+        isLocked: Boolean(timeline?.lockEndsOn),
+    });
     if (changes.length === 0)
         return <Banner tone="neutral" message="No answer in the application changes." />;
     const pauses =

@@ -107,12 +107,10 @@ export function DueDates({ loan, timeline, closing }: LoanOverview): ReactElemen
     const when = closing?.closingDate && formatDayAt(closing.closingDate, closing.time);
     return (
         <Section quiet title="Due dates">
-            {timeline?.clash && (
-                <ClashBanner
-                    clash={timeline.clash}
-                    action={{ label: "Move the closing", onPress: arrange }}
-                />
-            )}
+            <ClashBanner
+                timeline={timeline}
+                action={{ label: "Move the closing", onPress: arrange }}
+            />
             <Card>
                 <Estimate loan={loan} />
                 {loan.decisionDue && <Divider />}

@@ -1,6 +1,7 @@
 import type { PipelineLoan } from "@mortgage/core/api/pipeline";
 import { countOf } from "@mortgage/core/finance/money/format";
 import type { Need } from "@mortgage/core/loan/needs";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import FileBadge from "lucide-react-native/icons/file-badge";
 import FileCheck from "lucide-react-native/icons/file-check";
@@ -58,6 +59,33 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
     const loanId = loan.id;
     const prompts: Record<Need, ReactElement | null> = {
         withdrawal: <WithdrawalPrompt loan={loan} move={move} />,
+        closingTooSoon: (
+            <ListCard
+                icon={CalendarClock}
+                tone="bad"
+                title="The closing date is too soon"
+                detail="See what the waiting periods allow"
+                onPress={() => navigate("ArrangeClosing", { loanId })}
+            />
+        ),
+        closingDisclosure: (
+            <ListCard
+                icon={CalendarClock}
+                tone="warn"
+                title="Give the Closing Disclosure"
+                detail="The closing date depends on it"
+                onPress={() => navigate("Disclosures", { loanId })}
+            />
+        ),
+        closingPassed: (
+            <ListCard
+                icon={CalendarClock}
+                tone="warn"
+                title="The closing date has passed"
+                detail="Close the loan, or move the date"
+                onPress={() => navigate("ArrangeClosing", { loanId })}
+            />
+        ),
         contract: (
             <ListCard
                 icon={House}

@@ -37,7 +37,7 @@ export const MOVES: Record<Move, Question> = {
     },
     closed: {
         title: "Close this loan?",
-        message: "Do this once it is signed and funded. Nothing on it can change afterwards.",
+        message: "Do this once the note is signed. Nothing on it can change afterwards.",
         action: "Close loan",
         icon: KeyRound,
     },
@@ -67,7 +67,7 @@ async function closingQuestion(id: string): Promise<Question> {
     if (cautions.length === 0) return MOVES.closed;
     return {
         ...MOVES.closed,
-        message: `${cautions.join(" ")} Nothing on a closed loan can change.`,
+        message: [...cautions, "Nothing on a closed loan can change."].join("\n\n"),
         action: "Close anyway",
     };
 }
