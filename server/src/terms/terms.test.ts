@@ -51,9 +51,10 @@ test("the figures follow the application and the closing date, and say what was 
     });
     expect((await borrower.call("GET /loans/:id/terms", { params })).starting).toBeNull();
 
-    await closeOn("2099-03-30");
+    const year = new Date().getFullYear() + 1;
+    await closeOn(`${year}-03-30`);
     const interest = (await recorded()).figures.costs.find((cost) => cost.id === "interest");
-    expect(interest?.detail).toBe("$61.75 a day for 2 days from Mar 30, 2099");
+    expect(interest?.detail).toBe(`$61.75 a day for 2 days from Mar 30, ${year}`);
 
     const { items } = await officer.call("GET /loans/:id/application", { params });
     const payload = { ...items[0].payload, downPayment: 76_000 };

@@ -1,3 +1,4 @@
+import { dayOf, shiftDay } from "@mortgage/core/time/days";
 import { OFFERED_HOME, reportOffer, underContract } from "../../src/demo/contracts";
 import { onLoan, type AccessCases, type World } from "./cases";
 import { submitted } from "./loans";
@@ -21,7 +22,7 @@ export default {
                 address: OFFERED_HOME,
                 price: 4e5,
                 downPayment: 4e4,
-                closingDate: "2199-01-15",
+                closingDate: shiftDay(dayOf(new Date()), 60),
             },
         }),
     },

@@ -1,3 +1,4 @@
+import { shiftDay } from "@mortgage/core/time/days";
 import type { LoanContracts } from "@mortgage/core/api/contracts";
 import { expect } from "vitest";
 import { OFFERED_HOME } from "../../../src/demo/contracts";
@@ -42,11 +43,12 @@ export default {
     "report an offer or a change": action(3, "POST /loans/:id/contract", async (walk) => {
         const { loan, applied } = await pickContracts(walk, () => true);
         const sender = walk.pick(membersOf(loan));
+        const { today } = await walk.read(sender, "GET /loans/:id/timeline", loan.id);
         const body = {
             address: applied?.address ?? OFFERED_HOME,
             price: walk.pick([380_000, 400_000]),
             downPayment: 80_000,
-            closingDate: walk.pick(["2199-03-01", "2199-03-15"]),
+            closingDate: shiftDay(today, walk.pick([400, 414])),
             earnestMoney: 5000,
             titleCompany: words(walk, loan),
         };
