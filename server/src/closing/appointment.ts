@@ -6,7 +6,7 @@ import { hasRight } from "@mortgage/core/loan/rights";
 import { dayOf, type Day } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
 import { personOn } from "../accounts/users";
-import { titleCompanyOf } from "../contracts/store";
+import { contractsOf } from "../contracts/store";
 import type { Ctx, UserTx } from "../http/call";
 import { moveDates } from "../loan/clocks";
 import { lastVersionOf, recordEvent } from "../loan/events";
@@ -57,7 +57,7 @@ function revisionOf(ctx: Services, loan: LoanRecord): Promise<number> {
 export async function presentClosing(ctx: Ctx, loan: LoanRecord): Promise<Closing> {
     const appointment = await appointmentOf(ctx, loan);
     const { time, place, bring, phone } = appointment;
-    const { name: titleCompany } = await titleCompanyOf(ctx, loan);
+    const titleCompany = (await contractsOf(ctx, loan)).current?.titleCompany;
     const shared = { closingDate: loan.closingDate, time, place, titleCompany };
     if (!hasRight(ctx.user.id, loan, "finances")) return closingSchema.parse(shared);
     const officer = await personOn(ctx.db, holderOf(loan, "officer"));

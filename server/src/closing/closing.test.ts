@@ -115,7 +115,7 @@ test("as the days pass the officer is told, and a late record says which day it 
     await pass(28);
     expect(await needs()).toContain("closingTooSoon");
     expect((await inboxOf(officer))[0]).toMatchObject({
-        title: "The closing date is too soon",
+        title: "The closing date is at risk",
         read: false,
     });
     await giveDisclosures(officer, id);

@@ -60,14 +60,6 @@ export async function contractsOf(services: Services, loan: LoanRecord): Promise
     };
 }
 
-export async function titleCompanyOf(
-    services: Services,
-    loan: LoanRecord,
-): Promise<{ name: string | null; phone: string | null }> {
-    const { current } = await contractsOf(services, loan);
-    return { name: current?.titleCompany ?? null, phone: current?.titlePhone ?? null };
-}
-
 /** What waits, or else what stands, or else the last one. */
 export async function summaryOfContracts(
     services: Services,

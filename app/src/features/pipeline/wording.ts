@@ -37,7 +37,7 @@ function named(what: string, { label, tone }: Mark): Mark {
 
 const NEED_NOTES: Record<Need, (loan: PipelineLoan) => Mark> = {
     withdrawal: () => ({ label: "Asks to withdraw", tone: "warn" }),
-    closingTooSoon: () => ({ label: "Closing date too soon", tone: "bad" }),
+    closingTooSoon: () => ({ label: "Closing date at risk", tone: "bad" }),
     closingDisclosure: () => ({ label: "Closing Disclosure due", tone: "warn" }),
     closingPassed: () => ({ label: "Closing date passed", tone: "warn" }),
     contract: () => ({ label: "Contract to review", tone: "warn" }),

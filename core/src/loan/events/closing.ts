@@ -49,7 +49,7 @@ function arranged({ day, time, place }: Arranged): Wording {
 
 const ALERTS: Record<ClosingAlert, string> = {
     disclose: "The Closing Disclosure is due",
-    tooSoon: "The closing date is too soon",
+    tooSoon: "The closing date is at risk",
     passed: "The closing date has passed",
 };
 

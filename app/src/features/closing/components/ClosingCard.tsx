@@ -3,6 +3,7 @@ import type { Loan } from "@mortgage/core/api/loans";
 import { formatToTheCent } from "@mortgage/core/finance/money/format";
 import { formatDayAt, WIRE_WARNING } from "@mortgage/core/loan/closing";
 import { formatPhone, phoneLink } from "@mortgage/core/text/phone";
+import { type Day, formatDay } from "@mortgage/core/time/days";
 import KeyRound from "lucide-react-native/icons/key-round";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import type { ReactElement } from "react";
@@ -20,9 +21,11 @@ interface ClosingCardProps {
     closing: Closing;
     /** Negative when the borrower is paid, and missing until the terms are recorded. */
     cashToClose?: number;
+    /** When the loan is funded. */
+    paidOn: Day | null;
 }
 
-function Cash({ closing, cashToClose }: Omit<ClosingCardProps, "loan">): ReactElement {
+function Cash({ closing, cashToClose, paidOn }: Omit<ClosingCardProps, "loan">): ReactElement {
     const { fundsDueOn, fundsDueTime, closingDate, time } = closing;
     if (cashToClose === undefined)
         return (
@@ -38,7 +41,7 @@ function Cash({ closing, cashToClose }: Omit<ClosingCardProps, "loan">): ReactEl
                 strong
                 label="Cash to you"
                 value={formatToTheCent(-cashToClose)}
-                note="You bring no money."
+                note={`You bring no money.${paidOn && paidOn !== closingDate ? ` It is paid on ${formatDay(paidOn)}.` : ""}`}
             />
         );
     const due = formatDayAt(fundsDueOn ?? closingDate!, fundsDueTime ?? (fundsDueOn ? null : time));
@@ -78,7 +81,12 @@ function WireWarning({ closing: { phone, phoneOwner } }: { closing: Closing }): 
 }
 
 /** When and where to sign. A borrower also gets what to bring and the money. */
-export function ClosingCard({ loan, closing, cashToClose }: ClosingCardProps): ReactElement {
+export function ClosingCard({
+    loan,
+    closing,
+    cashToClose,
+    paidOn,
+}: ClosingCardProps): ReactElement {
     const { closingDate, time, place, titleCompany, bring } = closing;
     const where = place ?? titleCompany;
     return (
@@ -102,7 +110,7 @@ export function ClosingCard({ loan, closing, cashToClose }: ClosingCardProps): R
             {loan.rights.includes("own") && (
                 <>
                     <Divider />
-                    <Cash closing={closing} cashToClose={cashToClose} />
+                    <Cash closing={closing} cashToClose={cashToClose} paidOn={paidOn} />
                     <Stack gap="xs">
                         <Txt variant="label">What to bring</Txt>
                         <Txt variant="detail" tone="secondary">

@@ -16,7 +16,12 @@ export function RoadToClosing({ home }: { home: LoanHome }): ReactElement | null
     return (
         <>
             {isNear && (
-                <ClosingCard loan={loan} closing={closing} cashToClose={terms?.cashToClose} />
+                <ClosingCard
+                    loan={loan}
+                    closing={closing}
+                    cashToClose={terms?.cashToClose}
+                    paidOn={timeline.fundingDate}
+                />
             )}
             <ComingDates loan={loan} timeline={timeline} />
         </>

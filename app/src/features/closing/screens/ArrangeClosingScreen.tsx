@@ -95,7 +95,7 @@ function Editor({ loanId, closing }: { loanId: string; closing: Closing }): Reac
                     form={form}
                     name="phone"
                     label="Number to call"
-                    hint="To check wire instructions. Left blank, it is yours."
+                    hint={`To check wire instructions. ${closing.phone ? "Left blank, it is yours." : "Give one, since your profile has none."}`}
                 />
             </Section>
         </FormScreen>

@@ -27,7 +27,7 @@ export function LoanStanding({
             <LoanHero loan={loan} milestones={milestones} />
             {timeline && closingDate && closingDate >= timeline.today ? (
                 <Banner
-                    tone="good"
+                    tone={timeline.clash ? "warn" : "good"}
                     icon={KeyRound}
                     title={`Closing ${fromToday(closingDate, timeline.today)}`}
                 />

@@ -2,6 +2,7 @@ import type { Who } from "@mortgage/core/loan/application/steps";
 import { NOTICE_TITLE } from "@mortgage/core/loan/denial";
 import Share from "lucide-react-native/icons/share";
 import { type ReactElement, useState } from "react";
+import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Chips } from "@/components/Chips";
@@ -47,6 +48,13 @@ export default function DenialNoticeScreen({ loanId }: ScreenProps<"DenialNotice
                     ]}
                     value={who ?? "borrower"}
                     onChange={setWho}
+                />
+            )}
+            {decides && loan?.coBorrowerName && !loan.coBorrowerId && (
+                <Banner
+                    tone="warn"
+                    title={`Mail ${loan.coBorrowerName} their copy`}
+                    message="They have not signed in, so the app cannot give it to them."
                 />
             )}
             <QueryView query={query}>

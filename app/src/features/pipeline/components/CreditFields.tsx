@@ -35,7 +35,7 @@ function Bureaus({ form }: { form: DenialForm }): ReactElement {
                         form={form}
                         name={`report.national.${index}`}
                         label={name}
-                        hint={`${address}, ${formatPhone(phone)}`}
+                        hint={`${address}\n${formatPhone(phone)}`}
                     />
                 ))}
                 <CheckField form={form} name="report.another.used" label="Another agency" />

@@ -63,7 +63,7 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
             <ListCard
                 icon={CalendarClock}
                 tone="bad"
-                title="The closing date is too soon"
+                title="The closing date is at risk"
                 detail="See what the waiting periods allow"
                 onPress={() => navigate("ArrangeClosing", { loanId })}
             />

@@ -49,7 +49,7 @@ function Denial({ loan, scores }: { loan: Loan; scores: (number | undefined)[] }
         const sure = await confirm({
             title: "Deny this loan?",
             message:
-                "This is final. Each borrower gets the written notice now, and the loan's letters become void.",
+                "This is final. Each borrower who has signed in gets the written notice now, and the loan's letters become void.",
             action: "Deny loan",
             danger: true,
             icon: Ban,
