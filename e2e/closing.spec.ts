@@ -20,6 +20,8 @@ test("the officer arranges the closing, everyone follows their dates, and the wa
     await expect(button(desk, "Close loan")).toBeDisabled();
 
     await tap(desk, /^Closing.*Set its date/);
+    await fill(desk, { "Closing date": dayAsTyped(shiftDay(today, 999)) });
+    await expect(desk.getByText(/Check the year/)).toBeVisible();
     await fill(desk, { "Closing date": dayAsTyped(shiftDay(today, 3)), Time: "2:30" });
     await fill(desk, { Place: "Acme Title, 1 Elm Street, Springfield" });
     await expect(desk.getByText("This closing date is too soon")).toBeVisible();

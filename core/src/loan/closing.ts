@@ -10,10 +10,8 @@ export const WIRE_WARNING =
 /** Long enough for a home that is still to be built. */
 const FURTHEST_CLOSING_DAYS = 730;
 
-export function whyTooFarOff(closingDate: Day, today: Day): string | undefined {
-    return closingDate > shiftDay(today, FURTHEST_CLOSING_DAYS)
-        ? "That is over two years away. Check the year"
-        : undefined;
+export function looksLikeWrongYear(closingDate: Day, today: Day): boolean {
+    return closingDate > shiftDay(today, FURTHEST_CLOSING_DAYS);
 }
 
 /** `Jan 22, 2027 at 2:00 PM`, or the day alone. */

@@ -9,7 +9,6 @@ import { homeSubject, isSameSubject } from "./application/subjects";
 import { formatDollars } from "../finance/money/cents";
 import { formatPhone } from "../text/phone";
 import { type Day, formatDay, shiftDay } from "../time/days";
-import { whyTooFarOff } from "./closing";
 import type { Purpose } from "./kinds";
 import { isFinal, type LoanStatus } from "./status";
 
@@ -115,8 +114,6 @@ export function contractProblems(
     }
     if (closingDate && closingDate < today && closingDate !== standing?.closingDate)
         problems.closingDate = "That day has passed";
-    const farOff = closingDate && whyTooFarOff(closingDate, today);
-    if (farOff) problems.closingDate = farOff;
     if (!financingDate) return problems;
     if (closingDate && financingDate > closingDate && !problems.closingDate)
         problems.financingDate = "This must be on or before the closing date";

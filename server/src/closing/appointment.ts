@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { closingSchema, type Closing } from "@mortgage/core/api/closing";
 import type { Received } from "@mortgage/core/api/routes";
-import { USUAL_THINGS_TO_BRING, whyTooFarOff } from "@mortgage/core/loan/closing";
+import { USUAL_THINGS_TO_BRING } from "@mortgage/core/loan/closing";
 import { hasRight } from "@mortgage/core/loan/rights";
 import { dayOf, type Day } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
@@ -95,8 +95,6 @@ export async function arrangeClosing(
         if (day && day < dayOf(loan.submittedAt!, timeZone))
             throw invalidField(field, "That is before the application was made");
     }
-    const farOff = whyTooFarOff(closingDate, dayOf(tx.now(), timeZone));
-    if (farOff) throw invalidField("closingDate", farOff);
 
     const appointment: Appointment = { ...details, day: closingDate };
     const sealed = tx.cipher.seal(appointment, placeOf(loan.id));

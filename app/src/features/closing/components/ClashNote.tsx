@@ -1,6 +1,7 @@
 import type { LoanTimeline } from "@mortgage/core/api/closing";
 import { day } from "@mortgage/core/api/fields";
 import { describeClash } from "@mortgage/core/loan/clocks/dateList";
+import { looksLikeWrongYear } from "@mortgage/core/loan/closing";
 import { formatDay } from "@mortgage/core/time/days";
 import type { ComponentProps, ReactElement } from "react";
 import { Banner } from "@/components/Banner";
@@ -35,6 +36,10 @@ export function ClashNote({
         persist: false,
     });
     if (!closingDate || !data || closingDate < data.today) return null;
+    if (looksLikeWrongYear(closingDate, data.today))
+        return (
+            <Banner tone="warn" message="That closing is over two years away. Check the year." />
+        );
     if (data.clash) return <ClashBanner timeline={data} />;
     if (!data.lockTooShort || !data.lockEndsOn) return null;
     return (
