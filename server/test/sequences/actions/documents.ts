@@ -128,7 +128,9 @@ export default {
         const [loan, file] = pickFile(walk, ({ notice }) => notice);
         const params = { id: file.id };
         await walk.send(loan.borrower, "POST /documents/:id/acknowledge", { loan, params });
-        file.status = "accepted";
+        // With two borrowers it waits for both.
+        const { status } = await walk.read(loan.borrower, "GET /documents/:id", file.id);
+        file.status = loan.seatedAt && status === "uploaded" ? file.status : "accepted";
     }),
 
     "open a file as each person": action(1, [], async (walk) => {
