@@ -125,7 +125,7 @@ function PartReview({ part, application }: PartProps): ReactElement {
     const answers = keptPart.useStore(({ value }) => value!.answers);
     const isSent = keptPart.useStore(({ value }) => part.state === "sent" && !hasUnsent(value));
     const pagesFor = useAddedPages(application);
-    const today = dayOf(new Date());
+    const [today] = useState(() => dayOf(new Date()));
     const { toDo, signature } = addedProgress(application, answers, today);
     const whole = withAddedPart(application, answers);
     const [home, ...sections] = describeApplication(applicable(whole));
