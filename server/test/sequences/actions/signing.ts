@@ -41,6 +41,11 @@ async function consent(walk: Walk, loan: Loan, user = loan.borrower): Promise<vo
     if (code) await walk.send(user, CONSENT, { loan, body: { code } });
 }
 
+/** One who is being added signs nothing until the officer accepts their part. */
+function signersOf(loan: Loan): User[] {
+    return loan.adding ? [loan.borrower] : borrowersOf(loan);
+}
+
 function hasSigned({ recipients }: Sending, loan: Loan, user: User): boolean {
     return Boolean(recipients[borrowersOf(loan).indexOf(user)]?.signedAt);
 }
@@ -48,7 +53,7 @@ function hasSigned({ recipients }: Sending, loan: Loan, user: User): boolean {
 export default {
     "give or withdraw electronic consent": privately(1, [CONSENT, WITHDRAW], async (walk) => {
         const loan = walk.pickLoan(isUnderway);
-        const user = walk.pick(borrowersOf(loan));
+        const user = walk.pick(signersOf(loan));
         if (await consentCodeOf(user.caller, loan.id)) await consent(walk, loan, user);
         else await walk.send(user, WITHDRAW, { loan });
     }),
@@ -62,7 +67,7 @@ export default {
 
     "sign, decline or cancel": privately(2, [CONSENT, SIGN, DECLINE, CANCEL], async (walk) => {
         const { loan, sendings } = await pickSigning(walk);
-        const user = walk.pick(borrowersOf(loan));
+        const user = walk.pick(signersOf(loan));
         const open = sendings.filter(({ asks, cancelled }) => asks === "signature" && !cancelled);
         const params = {
             id: walk.pick(open.filter((each) => !hasSigned(each, loan, user))).sendingId,
