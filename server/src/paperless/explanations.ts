@@ -5,7 +5,6 @@ import { consentStateOf } from "@mortgage/core/documents/eConsent";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { loanNumberOf } from "@mortgage/core/loan/loanNumber";
-import { whoOf } from "@mortgage/core/loan/rights";
 import { findCondition, recordOnCondition, type StoredCondition } from "../conditions/store";
 import { consentsOn } from "../disclosures/consents";
 import { whileWanted } from "../documents/media/lanes";
@@ -45,7 +44,7 @@ async function obstacleFor(
     loan: LoanRecord,
     condition: StoredCondition,
 ): Promise<string | null> {
-    const me = whoOf(user.id, loan);
+    const me = borrowersOf(loan).find(({ userId }) => userId === user.id)?.who;
     const writer = borrowersOf(loan).find(({ who }) => who === condition.who);
     if (writer && writer.who !== me)
         return `${writer.name} can write and sign this in the app${writer.userId ? "" : ", once they have joined the loan"}.`;
