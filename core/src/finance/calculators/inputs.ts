@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { amount, amountOrZero, optionalText } from "../../api/fields";
+import { amountOrLoss, amount, amountOrZero, optionalText } from "../../api/fields";
 import { countyCode, twoLetterState } from "../../api/loanLimits";
 import {
     OCCUPANCIES,
@@ -198,6 +198,9 @@ export const compareFields = z.object({
     hoaPerMonth: extra,
     /** Title, appraisal, prepaids and the like: the same whichever loan is chosen. */
     closingCosts: extra,
+    credits: amountOrLoss
+        .optional()
+        .describe("Earnest money and other credits, which come off every loan's cash"),
     horizonYears: wholeNumber(1, MAX_YEARS).optional(),
     conformingLimit: amount.optional(),
     fhaLimit: amount.optional(),

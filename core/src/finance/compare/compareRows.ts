@@ -71,12 +71,12 @@ function paymentRules(hasArm: boolean): RowRule[] {
     ];
 }
 
-function closingRules(isPurchase: boolean): RowRule[] {
+function closingRules(isPurchase: boolean, credits = 0): RowRule[] {
     return [
         {
             label: isPurchase ? "Cash to close" : "Closing costs",
             hint: isPurchase
-                ? "Down payment and closing costs"
+                ? `Down payment and closing costs${credits ? ", less credits" : ""}`
                 : "Apart from any cash out or debts paid off",
             isMain: true,
             value: (loan) => loan.cashToClose,
@@ -85,6 +85,12 @@ function closingRules(isPurchase: boolean): RowRule[] {
             best: "lowest",
         },
         { label: isPurchase ? "Down payment" : "Equity", value: (loan) => loan.downPayment },
+        {
+            label: isPurchase ? "Earnest money and credits" : "Credits and adjustments",
+            hint: isPurchase ? undefined : "Counted in the cash in hand",
+            value: () => credits,
+            optional: true,
+        },
         { label: "Points", value: (loan) => loan.pointsCost, best: "lowest", optional: true },
         {
             label: "Loan amount",
@@ -193,7 +199,7 @@ function refinancingRules(
 
 /** The comparison as a table, for the screen and the PDF alike. Payments always show cents. */
 export function compareSections(
-    { purpose }: Pick<CompareInputs, "purpose">,
+    { purpose, credits }: Pick<CompareInputs, "purpose" | "credits">,
     { options: loans, horizonYears }: CompareResult,
     formatSum = formatToTheCent,
 ): Section[] {
@@ -220,7 +226,7 @@ export function compareSections(
         ),
         section(
             purpose === "refinance" ? "Cost to close" : "At closing",
-            closingRules(purpose !== "refinance"),
+            closingRules(purpose !== "refinance", credits),
         ),
         section("Over time", costRules(countOf(horizonYears, "year"))),
         ...(today ? [section("Against today", today)] : []),

@@ -42,7 +42,7 @@ export function totalOf(debts: readonly Payoff[], figure: "balance" | "payment")
 }
 
 export function refinancingOf(home: Home, loan: Quote): Refinancing | undefined {
-    const { purpose, currentLoan, payoffs = [] } = home;
+    const { purpose, currentLoan, payoffs = [], credits = 0 } = home;
     if (purpose !== "refinance" || !currentLoan) return undefined;
     const cashOut = cashOutOf(home, loan.baseLoan);
     const debts = totalOf(payoffs, "balance");
@@ -55,7 +55,7 @@ export function refinancingOf(home: Home, loan: Quote): Refinancing | undefined 
     const debtShare = Math.min(debts / toCents(loan.loanAmount), 1);
     return {
         cashOut,
-        cashInHand: toDollars(toCents(cashOut - loan.cashToClose) - debts),
+        cashInHand: toDollars(toCents(cashOut - loan.cashToClose + credits) - debts),
         monthlyChange:
             currentLoan.payment === undefined
                 ? null

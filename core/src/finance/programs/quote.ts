@@ -128,6 +128,7 @@ export function quoteOf(home: Home, option: CompareOption, loan: Projection): Qu
         loan.feeInCash +
         toCents(home.closingCosts ?? 0) -
         toCents(option.lenderCredits ?? 0);
+    const toSeller = home.purpose === "refinance" ? 0 : terms.down - toCents(home.credits ?? 0);
     const hasPmi = familyOf(terms.program) === "conventional" && premiums.length > 0;
     const runs = runsOf(schedule.payments, premiums);
     const interest = sumOf(schedule.interest, 0, horizon);
@@ -143,10 +144,8 @@ export function quoteOf(home: Home, option: CompareOption, loan: Projection): Qu
         upfrontFee: toDollars(loan.upfrontFee),
         loanAmount: toDollars(note.principal),
         pointsCost: toDollars(pointsCostOf(note, option)),
-        // Credits can cancel closing costs, but never pay for the down payment.
-        cashToClose: toDollars(
-            (home.purpose === "refinance" ? 0 : terms.down) + Math.max(closing, 0),
-        ),
+        // A lender's credits can cancel closing costs, but never pay for the down payment.
+        cashToClose: toDollars(toSeller + Math.max(closing, 0)),
         ...paymentParts(level, premiums[0] ?? 0, monthlyHomeCosts(home)),
         mortgageInsuranceMonths: premiums.length,
         mortgageInsuranceTotal: toDollars(sumOf(premiums)),

@@ -197,6 +197,26 @@ export function figuresOf(terms: LoanTerms, basis: Basis): Figures {
     };
 }
 
+/**
+ * What Compare needs besides, to give this loan the same cash as its figures do. `owed` is what
+ * Compare has a refinance pay off.
+ */
+export function comparedCosts(
+    terms: LoanTerms,
+    basis: Basis,
+    owed: number,
+): Required<Pick<Home, "closingCosts" | "credits">> {
+    const { costs, cashToClose } = figuresOf(terms, basis);
+    const shared = costs.filter(
+        ({ id, section }) => section !== "origination" && id !== "upfrontFee",
+    );
+    const closingCosts = Math.max(sumOfLines(shared), 0);
+    const { home, option } = asCompared(terms, basis);
+    const quote = quoteOf({ ...home, closingCosts }, option, project(home, option));
+    const cashOut = basis.purpose === "refinance" ? less(basis.amount, owed) : 0;
+    return { closingCosts, credits: total([quote.cashToClose, -cashOut, -cashToClose]) };
+}
+
 /** The cash lines from the borrower's side when they receive cash: the loan, less what it pays. */
 export function cashBackLines({ cashLines }: Figures): Line[] {
     return cashLines.map((line) => ({ ...line, amount: -line.amount }));

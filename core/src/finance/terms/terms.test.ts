@@ -14,7 +14,7 @@ import {
     pairFor,
     restartReasons,
 } from "./disclosed";
-import { asCompared, figuresOf, prepaidInterest, sumOfLines } from "./figures";
+import { asCompared, comparedCosts, figuresOf, prepaidInterest, sumOfLines } from "./figures";
 import { lockStateOf } from "./lock";
 import { type Basis, type Fee, type Figures, type LoanTerms, termsSchema } from "./schema";
 import { COST_SECTIONS, type FeeSection } from "./sections";
@@ -155,6 +155,29 @@ test.each(PROGRAMS)("%s adds up, and has Compare's payment and APR", (program) =
     const interest = all.costs.find(({ id }) => id === "interest")!.amount;
     expect(all.cashToClose).toBeCloseTo(column.cashToClose + interest - 10_000, 2);
     expect(all.worstPayment !== null).toBe(program === "arm5_6");
+});
+
+test.each(PROGRAMS)("Compare gives %s the cash of its terms, bought or refinanced", (program) => {
+    const terms = { ...TERMS, points: 1, payoffs: [{ id: "old", amount: 140_321.5 }] };
+    const bought = { ...BASIS, program, sellerCredit: 900 };
+    const payoffs = [{ id: "old", name: "Bank", balance: 140_000 }];
+    const refinanced = {
+        ...BASIS,
+        program,
+        purpose: "refinance",
+        earnestMoney: 0,
+        payoffs,
+    } as const;
+    for (const basis of [bought, refinanced]) {
+        const { home, option } = asCompared(terms, basis);
+        const [{ cashToClose, refinancing }] = compareLoans({
+            ...{ ...home, ...comparedCosts(terms, basis, 140_000) },
+            ...{ currentLoan: { balance: 140_000 }, options: [option] },
+        }).options;
+        expect(refinancing ? -refinancing.cashInHand : cashToClose).toBe(
+            figuresOf(terms, basis).cashToClose,
+        );
+    }
 });
 
 test("Compare names no broken rule of a recorded loan, which would be a denial with no notice", () => {

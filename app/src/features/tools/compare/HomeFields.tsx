@@ -6,7 +6,7 @@ import { useWatch } from "react-hook-form";
 import { Fold } from "@/components/Fold";
 import { MenuGroup } from "@/components/MenuGroup";
 import { Chips } from "@/components/Chips";
-import { asNumber, DownPaymentField, MoneyField } from "@/components/form";
+import { asNumber, DownPaymentField, MoneyField, SignedMoneyField } from "@/components/form";
 import { CreditScoreField, UpkeepFields } from "../components/fields";
 import { AboutHome } from "./AboutHome";
 import { type CompareForm, usualTaxRate } from "./compareForm";
@@ -37,6 +37,7 @@ function Costs({ form, sheet }: Props): ReactElement {
         "insurancePerYear",
         "hoaPerMonth",
         "closingCosts",
+        "credits",
         "creditScore",
     ]);
     const usualTax = usualTaxRate(useWatch({ control: form.control, name: "state" }), sheet);
@@ -67,6 +68,13 @@ function Costs({ form, sheet }: Props): ReactElement {
                 name="closingCosts"
                 label="Closing costs"
                 hint={`Title, appraisal and prepaids. ${ifBlank(closingRate)}`}
+            />
+            <SignedMoneyField
+                optional
+                form={form}
+                name="credits"
+                label="Already paid or credited"
+                hint="Such as earnest money or a seller's credit. Below zero for more that is owed"
             />
             <CreditScoreField form={form} />
         </Fold>

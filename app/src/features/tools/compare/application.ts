@@ -9,8 +9,9 @@ import {
 import { suggestPrograms } from "@mortgage/core/finance/compare/compare";
 import { rateOf } from "@mortgage/core/finance/compare/refinancing";
 import { less } from "@mortgage/core/finance/money/cents";
+import type { Home } from "@mortgage/core/finance/programs/quote";
 import { cashOutOf } from "@mortgage/core/finance/programs/rules";
-import { asCompared, sumOfLines } from "@mortgage/core/finance/terms/figures";
+import { asCompared, comparedCosts } from "@mortgage/core/finance/terms/figures";
 import { loanFigures, placeOf } from "@mortgage/core/loan/application/figures";
 import { figure } from "@mortgage/core/loan/application/income";
 import { STATES } from "@mortgage/core/loan/application/states";
@@ -112,16 +113,15 @@ export function valuesForApplication(
     };
 }
 
-/** Puts the loan's own terms first, and gives the other loans the same home, lender fees and other costs. */
+/** Puts the loan's own terms first, and gives the other loans the same home, lender fees, other costs and credits. */
 export function withOwnLoan(
     values: CompareValues & CalculatorDraft,
     { basis, recorded }: TermsReply,
 ): CompareValues & CalculatorDraft {
     if (!recorded) return values;
     const { home, option } = asCompared(recorded.terms, basis);
-    const shared = recorded.figures.costs.filter(
-        ({ id, section }) => section !== "origination" && id !== "upfrontFee",
-    );
+    const owed = basis.purpose === "refinance" ? owedOn(values as Home) : 0;
+    const { closingCosts, credits } = comparedCosts(recorded.terms, basis, owed);
     const own = {
         ...{ ...option, name: "Your loan", recorded: true },
         ...(basis.purpose === "refinance" && { downPayment: undefined, loanAmount: basis.amount }),
@@ -130,8 +130,8 @@ export function withOwnLoan(
         .filter((each) => each?.program !== basis.program)
         .map((each) => ({ ...each, lenderFees: option.lenderFees }));
     return {
-        ...{ ...values, ...home },
-        closingCosts: Math.max(sumOfLines(shared), 0),
+        ...{ ...values, ...home, closingCosts },
+        credits: credits || undefined,
         typed: ["insurancePerYear"],
         choices: [own, ...others].slice(0, MAX_OPTIONS),
     } as CompareValues & CalculatorDraft;

@@ -111,6 +111,7 @@ function homeOf(values: z.output<typeof fields>): Home {
         hoaPerMonth,
         closingCosts:
             values.closingCosts ?? shareOf(price, values.closingCostRate ?? sheet.closingCostRate),
+        credits: values.credits,
         horizonYears,
         creditScore: values.creditScore,
         firstTimeBuyer: values.firstTimeBuyer,
