@@ -42,7 +42,7 @@ export async function addSigning(db: OldDb): Promise<void> {
         )
         .addColumn("storageKey", "text")
         .execute();
-    await underLoan(db, "intents", ["name", "by", "givenOn"]).execute();
+    await underLoan(db, "intents", ["who", "name", "by", "givenOn"]).execute();
     await underLoan(db, "waivers", [])
         .addColumn("signedOn", "text")
         .addForeignKeyConstraint("waivers_document", ["id"], "documents", ["id"], (key) =>

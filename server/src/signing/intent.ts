@@ -31,7 +31,7 @@ export function intentRoutes(api: Api): void {
                 "estimate_not_received",
                 "First read your Loan Estimate and confirm that you received it.",
             );
-        if (!intent) await storeIntent(tx, loan, { name, by: "app", givenOn: today });
+        if (!intent) await storeIntent(tx, loan, { who, name, by: "app", givenOn: today });
         return { ok: true };
     });
 
@@ -48,7 +48,7 @@ export function intentRoutes(api: Api): void {
                 "givenOn",
                 `${name} had not received the Loan Estimate by that day, and intent counts only after that.`,
             );
-        await storeIntent(tx, loan, { name, by, givenOn });
+        await storeIntent(tx, loan, { who, name, by, givenOn });
         return { ok: true };
     });
 

@@ -1,8 +1,9 @@
 import type { Signing } from "@mortgage/core/api/signing";
+import type { Who } from "@mortgage/core/loan/application/steps";
 import type { Day } from "@mortgage/core/time/days";
 
 /** A loan has at most one. Either borrower's is enough. */
-export type IntentRow = NonNullable<Signing["intent"]> & { id: string; loanId: string };
+export type IntentRow = NonNullable<Signing["intent"]> & { id: string; loanId: string; who: Who };
 
 export interface WaiverRow {
     /** Its document's. */

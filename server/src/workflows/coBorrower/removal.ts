@@ -25,12 +25,6 @@ async function takeOffAccount(tx: UserTx, loan: LoanRecord): Promise<void> {
     if (!holderOf(loan, "coBorrower")) return;
     await unseat(tx, loan);
     await forgetDisclosures(tx, loan, "inApp");
-    await tx.db
-        .deleteFrom("intents")
-        .where("loanId", "=", loan.id)
-        .where("by", "=", "app")
-        .where("name", "=", loan.coBorrowerName)
-        .execute();
     await recordEvent(tx, loan, "coBorrowerSignedOff", {});
 }
 

@@ -54,18 +54,19 @@ export async function removeFromDraft(tx: Tx, draft: LoanRecord): Promise<void> 
     await recordEvent(tx, draft, leaves ? "coBorrowerLeft" : "coBorrowerRemoved", {});
 }
 
-/** What the co-borrower's account was given in the app counts for nobody else. */
+/** The co-borrower's disclosures and intent to proceed count for nobody else. */
 export async function forgetDisclosures(
     tx: Tx,
     loan: LoanRecord,
     which: "all" | "inApp",
 ): Promise<void> {
-    await tx.db
-        .deleteFrom("disclosures")
-        .where("loanId", "=", loan.id)
-        .where("who", "=", "coBorrower")
-        .$if(which === "inApp", (query) => query.where("by", "=", "app"))
-        .execute();
+    for (const table of ["disclosures", "intents"] as const)
+        await tx.db
+            .deleteFrom(table)
+            .where("loanId", "=", loan.id)
+            .where("who", "=", "coBorrower")
+            .$if(which === "inApp", (query) => query.where("by", "=", "app"))
+            .execute();
 }
 
 /** What the borrower has confirmed now waits for nobody. */
