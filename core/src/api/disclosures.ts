@@ -26,6 +26,10 @@ export const outsideDisclosure = z.object({
         .boolean()
         .default(false)
         .describe("A corrected Closing Disclosure whose change starts the three days again"),
+    hasTodaysTerms: z
+        .boolean()
+        .optional()
+        .describe("Keep today's figures with it, in place of those recorded on its day"),
 });
 
 export const disclosureRoutes = {

@@ -71,6 +71,9 @@ export type TermsReply = z.infer<typeof loanTerms>;
 export const termsRoutes = {
     "GET /loans/:id/terms": {
         summary: "Borrowers and officer: the rate, its lock, the payment and the cash to close",
+        query: z.object({
+            on: day.optional().describe("`recorded.figures` as they stood on that earlier day"),
+        }),
         response: loanTerms,
     },
     "PUT /loans/:id/terms": {

@@ -1,3 +1,6 @@
+import type { SendingRecipient } from "@mortgage/core/api/signing";
+import { areDifferent } from "@mortgage/core/finance/terms/disclosed";
+import { timelineOf } from "@mortgage/core/loan/clocks/timeline";
 import { waitsOf } from "@mortgage/core/loan/clocks/waits";
 import { blockersOf } from "@mortgage/core/loan/needs";
 import { formatDay, type Day } from "@mortgage/core/time/days";
@@ -6,6 +9,9 @@ import type { Ctx } from "../http/call";
 import { borrowersOf, type LoanRecord } from "../loan/store";
 import { milestonesOf } from "../milestones/store";
 import type { Services } from "../platform/services";
+import { presentSigning } from "../signing/overview";
+import { disclosedOf } from "../terms/disclosed";
+import { loadFigures } from "../terms/store";
 import { timelineFactsOf, timelineIfClosed } from "./timeline";
 
 export function paperworkBlockers(loan: LoanRecord): string[] {
@@ -27,6 +33,41 @@ function dayCaution(planned: Day | null, signedOn: Day, today: Day): string | fa
     return `The closing is set for ${formatDay(planned)}. ${recorded}`;
 }
 
+/** Each document that a borrower has yet to sign, confirm or be given. */
+async function unanswered(ctx: Ctx, loan: LoanRecord): Promise<string[]> {
+    const { sendings } = await presentSigning(ctx, loan);
+    return sendings.flatMap(({ title, asks, cancelled, recipients }) => {
+        const lacking = (verb: string, lacks: (each: SendingRecipient) => unknown): string[] => {
+            const names = recipients.filter(lacks).map(({ name }) => name);
+            return names.length > 0
+                ? [`“${title}” has not been ${verb} ${names.join(" and ")}.`]
+                : [];
+        };
+        const signs = asks === "signature" && !cancelled;
+        return [
+            ...lacking("given on paper to", ({ needsPaper }) => needsPaper),
+            ...lacking("signed by", ({ signedAt }) => signs && !signedAt),
+            ...lacking("confirmed by", ({ step }) => step === "receipt"),
+        ];
+    });
+}
+
+/** Any change needs a corrected Closing Disclosure by the closing: 12 CFR 1026.19(f)(2). */
+async function termsCaution(
+    ctx: Ctx,
+    loan: LoanRecord,
+    fundingDate: Day | null,
+): Promise<string | false> {
+    const now = await loadFigures(ctx, loan, fundingDate);
+    if (!now) return "No terms are recorded, so the borrower will not see their payment.";
+    const disclosed = await disclosedOf(ctx, loan);
+    const was = disclosed.findLast(({ kind }) => kind === "closing_disclosure")?.figures;
+    return (
+        Boolean(was && areDifferent(was, now)) &&
+        "The figures have changed since the Closing Disclosure, so a corrected one is due."
+    );
+}
+
 /** What else is missing, and will stay so once the loan is closed. */
 export async function closingCautions(ctx: Ctx, loan: LoanRecord): Promise<string[]> {
     const facts = await timelineFactsOf(ctx, loan);
@@ -43,7 +84,8 @@ export async function closingCautions(ctx: Ctx, loan: LoanRecord): Promise<strin
         lockEndsOn &&
             lockEndsOn < fundingDate! &&
             `The rate lock runs only to ${formatDay(lockEndsOn)}.`,
-        !loan.hasTerms && "No terms are recorded, so the borrower will not see their payment.",
+        await termsCaution(ctx, loan, timelineOf(facts).fundingDate),
+        ...(await unanswered(ctx, loan)),
         !facts.hasIntent && "No intent to proceed is on record.",
         loan.waitingContract && "A change to the contract still waits for you.",
         loan.addedPart &&

@@ -1,21 +1,10 @@
-import type { LoanHome } from "@mortgage/core/api/home";
-import type { Area, Ctx } from "../http/call";
+import type { Area } from "../http/call";
 import { openLoan, openLoanToChange } from "../loan/access";
-import type { LoanRecord } from "../loan/store";
 import { closingAlerts } from "./alerts";
 import { arrangeClosing, presentClosing } from "./appointment";
 import { calendarFile } from "./calendar";
 import { closingBlockers, closingCautions } from "./checks";
 import { presentTimeline } from "./timeline";
-
-/** What a loan's first screen shows of its dates and its closing. */
-export async function closingOutlook(
-    ctx: Ctx,
-    loan: LoanRecord,
-): Promise<Pick<LoanHome, "timeline" | "closing">> {
-    const timeline = loan.submittedAt ? await presentTimeline(ctx, loan) : null;
-    return { timeline, closing: timeline?.closingDate ? await presentClosing(ctx, loan) : null };
-}
 
 export const closingArea: Area = {
     jobs: [closingAlerts],

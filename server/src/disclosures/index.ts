@@ -13,9 +13,14 @@ import { giveDisclosure } from "./store";
 
 type Outside = Received<"POST /loans/:id/disclosures", "body">;
 
-async function record(tx: UserTx, loan: LoanRecord, { who, ...given }: Outside): Promise<string> {
+async function record(
+    tx: UserTx,
+    loan: LoanRecord,
+    { who, hasTodaysTerms, ...given }: Outside,
+): Promise<string> {
     const { kind, by, sentOn } = given;
-    if (sentOn > (await lenderToday(tx)))
+    const today = await lenderToday(tx);
+    if (sentOn > today)
         throw invalidField("sentOn", "That day has not come yet. Record it once it is given.");
     const to = borrowersOf(loan).filter((each) => !who || each.who === who);
     if (to.length === 0) throw invalidField("who", "This loan has no co-borrower.");
@@ -31,7 +36,8 @@ async function record(tx: UserTx, loan: LoanRecord, { who, ...given }: Outside):
                 (sent.restartsWait || !given.restartsWait),
         );
     const { id: sendingId, restartsWait } = original ?? { ...given, id: newId() };
-    await giveDisclosure(tx, loan, whom, { ...given, sendingId, restartsWait });
+    const termsOn = hasTodaysTerms ? today : undefined;
+    await giveDisclosure(tx, loan, whom, { ...given, sendingId, restartsWait, termsOn });
     await recordEvent(tx, loan, "disclosureRecorded", { kind, by, sentOn, names });
     return sendingId;
 }

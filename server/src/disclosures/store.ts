@@ -1,5 +1,6 @@
 import type { Who } from "@mortgage/core/loan/application/steps";
 import { isTooLateToRevise, type GivenDisclosure } from "@mortgage/core/loan/clocks/disclosures";
+import type { Day } from "@mortgage/core/time/days";
 import { lenderToday } from "../accounts/lender";
 import { disclosuresOf } from "../loan/sendings";
 import type { LoanRecord } from "../loan/store";
@@ -8,7 +9,7 @@ import { conflict } from "../platform/errors";
 import { idAfter } from "../platform/ids";
 import type { Tx } from "../platform/services";
 
-type Sending = Omit<GivenDisclosure, "who" | "receiptOn"> & { documentId?: string };
+type Sending = Omit<GivenDisclosure, "who" | "receiptOn"> & { documentId?: string; termsOn?: Day };
 
 export async function checkNotTooLate(
     tx: Tx,

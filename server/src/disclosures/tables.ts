@@ -1,4 +1,5 @@
 import type { GivenDisclosure } from "@mortgage/core/loan/clocks/disclosures";
+import type { Day } from "@mortgage/core/time/days";
 import type { Flag } from "../platform/database/types";
 
 /** One borrower's copy, from the moment that it counts as given. */
@@ -8,6 +9,8 @@ export interface DisclosureRow extends Omit<GivenDisclosure, "restartsWait"> {
     restartsWait: Flag;
     /** For one that went through the app, which is also its `sendingId`. */
     documentId: string | null;
+    /** The day whose terms it has, if not the day of its sending. */
+    termsOn: Day | null;
     /** It was for a home that the loan has left, and no longer counts. */
     voidedAt: string | null;
     createdAt: string;

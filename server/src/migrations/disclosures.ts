@@ -20,6 +20,7 @@ async function createTables({ schema }: OldDb): Promise<void> {
         .addColumn("loanId", "text", (c) => c.notNull().references("loans.id").onDelete("cascade"))
         .addColumn("documentId", "text", (c) => c.references("documents.id").onDelete("cascade"))
         .addColumn("receiptOn", "text")
+        .addColumn("termsOn", "text")
         .addColumn("restartsWait", "integer", (c) => c.notNull());
     for (const name of ["sendingId", "kind", "who", "by", "sentOn", "createdAt"])
         table = table.addColumn(name, "text", (c) => c.notNull());

@@ -1,5 +1,6 @@
 import { hash } from "node:crypto";
 import type { UploadForm } from "@mortgage/core/api/documents";
+import { onlyWaitsRemain } from "@mortgage/core/loan/clocks/waits";
 import { nextStepOf } from "@mortgage/core/loan/nextStep";
 import { DAY, MINUTE, shiftDay } from "@mortgage/core/time/days";
 import { describe, expect, test } from "vitest";
@@ -293,12 +294,45 @@ test("intent to proceed comes after receipt and never by silence", async () => {
     expect((await signing()).intent).toMatchObject({ by: "app", name: "Avery Stone" });
 });
 
+test("an intent to proceed leaves with the co-borrower who gave it", async () => {
+    const { borrower, sam, params, paper, step, setCoBorrower } = await setUp({ couple: true });
+    await paper("loan_estimate");
+    await sam.call("POST /loans/:id/intent", { params });
+    expect(await step(borrower)).not.toBe("intent");
+    await setCoBorrower(null, null);
+    expect(await step(borrower)).toBe("intent");
+});
+
+test("closing points out what is still to be given, signed or confirmed", async () => {
+    const { officer, borrower, params, send, paper, setCoBorrower } = await setUp({
+        consenting: true,
+    });
+    await setCoBorrower("Sam Lee", null);
+    const disclosure = await send({ notice: "closing_disclosure" });
+    const rider = await send({ notice: "other", asks: "signature" });
+    await borrower.call("POST /documents/:id/sign", { ...rider, ...signed() });
+    const cautions = async () =>
+        (await officer.call("GET /loans/:id/closing/checks", { params })).cautions.flatMap(
+            (line) => line.split("has not been ")[1] ?? [],
+        );
+    expect(await cautions()).toEqual([
+        "given on paper to Sam Lee.",
+        "confirmed by Avery Stone.",
+        "signed by Sam Lee.",
+    ]);
+    await paper("closing_disclosure", { who: "coBorrower" });
+    await borrower.call("POST /documents/:id/acknowledge", disclosure);
+    await officer.call("POST /documents/:id/cancel", rider);
+    expect(await cautions()).toEqual([]);
+});
+
 describe("an emergency waiver", () => {
     test("needs the disclosures and every signature, and ends when a wait restarts", async () => {
-        const { borrower, sam, params, send, paper, timeline, signing, step } = await setUp({
-            couple: true,
-            consenting: true,
-        });
+        const { officer, borrower, sam, params, send, paper, timeline, signing, step } =
+            await setUp({
+                couple: true,
+                consenting: true,
+            });
         const write = (as: Person) =>
             as.attempt("POST /loans/:id/waiver", {
                 params,
@@ -307,7 +341,13 @@ describe("an emergency waiver", () => {
         await paper("loan_estimate");
         await paper("closing_disclosure", { who: "coBorrower" });
         expect((await write(borrower)).json().message).toContain("received by Avery Stone");
+        await officer.call("PUT /loans/:id/closing", {
+            params,
+            body: { closingDate: (await timeline()).today },
+        });
+        expect(onlyWaitsRemain(await timeline())).toBe(false);
         await paper("closing_disclosure");
+        expect(onlyWaitsRemain(await timeline())).toBe(true);
         const waiver = { params: { id: (await write(borrower)).json().documentId } };
         expect([
             (await write(sam)).json().code,

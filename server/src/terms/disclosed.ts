@@ -1,16 +1,17 @@
 import type { Disclosed } from "@mortgage/core/api/terms";
 import type { Figures } from "@mortgage/core/finance/terms/schema";
 import { DISCLOSURE_KINDS, type DisclosureKind } from "@mortgage/core/loan/clocks/disclosures";
-import { dayOf } from "@mortgage/core/time/days";
+import { dayOf, type Day } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
 import { disclosuresOf } from "../loan/sendings";
 import type { LoanRecord } from "../loan/store";
 import type { Tables } from "../platform/database/types";
 import { newId } from "../platform/ids";
 import type { Services, Tx } from "../platform/services";
+import { figuresOfDay, type StoredTerms } from "./store";
 
 /** `counts` is false for one that was sent in the app to people who must have it on paper. */
-type Sending = Omit<Disclosed, "figures"> & { counts: boolean };
+type Sending = Omit<Disclosed, "figures"> & { counts: boolean; termsOn?: Day | null };
 export type FrozenSending = Sending & Disclosed & { version: number };
 
 async function sendingsOf({ db }: Services, loan: LoanRecord): Promise<Sending[]> {
@@ -20,6 +21,7 @@ async function sendingsOf({ db }: Services, loan: LoanRecord): Promise<Sending[]
         .select(["id", "notice", "createdAt"])
         .where("loanId", "=", loan.id)
         .where("notice", "in", DISCLOSURE_KINDS)
+        .where("voidedAt", "is", null)
         .execute();
     const sending = (sendingId: string, kind: DisclosureKind, at: string): Sending => ({
         ...{ sendingId, kind, counts: sendingId === loan.id },
@@ -53,19 +55,21 @@ export async function disclosedOf(ctx: Services, loan: LoanRecord): Promise<Froz
         .sort((a, b) => a.sentOn.localeCompare(b.sentOn) || a.version - b.version);
 }
 
-/** Gives these figures to each disclosure that has just gone out, and drops those taken back. */
+/** Gives each new disclosure the figures of its day, and drops those that no longer count. */
 export async function freezeDisclosed(
     tx: Tx,
     loan: LoanRecord,
-    figures: Figures | null,
+    stored: StoredTerms | null,
 ): Promise<void> {
     const rows = await frozenRows(tx, loan);
-    const sent = (await sendingsOf(tx, loan)).map(({ sendingId }) => sendingId);
-    for (const { id } of rows.filter(({ sendingId }) => !sent.includes(sendingId)))
+    const sent = await sendingsOf(tx, loan);
+    const notIn = (some: { sendingId: string }[]) => (one: { sendingId: string }) =>
+        !some.some(({ sendingId }) => sendingId === one.sendingId);
+    for (const { id } of rows.filter(notIn(sent)))
         await tx.db.deleteFrom("disclosedTerms").where("id", "=", id).execute();
-    for (const sendingId of sent.filter((one) => !rows.some((row) => row.sendingId === one))) {
+    for (const { sendingId, sentOn, termsOn } of sent.filter(notIn(rows))) {
         const id = newId();
-        const sealed = tx.cipher.seal(figures, id);
+        const sealed = tx.cipher.seal(stored && figuresOfDay(stored, termsOn ?? sentOn), id);
         await tx.db
             .insertInto("disclosedTerms")
             .values({ id, loanId: loan.id, sendingId, version: loan.version, sealed })

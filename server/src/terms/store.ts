@@ -22,6 +22,8 @@ export interface StoredTerms {
     declinedFor?: string;
     /** A copy for qualifying, which is a floor below. Only `followTerms` writes it. */
     own?: OwnCosts;
+    /** The figures as they ended each day on which they changed. Only `followTerms` writes it. */
+    daily?: { on: Day; figures: Figures }[];
     /** As the loan ended. */
     final?: Figures;
 }
@@ -70,6 +72,11 @@ export async function loadBasis(
 
 export function figuresOn({ final, terms }: StoredTerms, basis: Basis): Figures {
     return final ?? figuresOf(terms, basis);
+}
+
+/** The figures as that day ended. A day before there were any gets the first. */
+export function figuresOfDay({ daily = [] }: StoredTerms, day: Day): Figures | undefined {
+    return (daily.findLast(({ on }) => on <= day) ?? daily.at(0))?.figures;
 }
 
 /** A loan's present figures, or null with no terms. `fundingDate` is the timeline's. */

@@ -221,6 +221,42 @@ test("each disclosure keeps the figures that it went out with, and closing freez
     expect((await officer.attempt("PUT /loans/:id/terms", { params, body })).statusCode).toBe(409);
 });
 
+test("paper keeps the figures of its own day, and closing points out a change since", async () => {
+    const { officer, id, params, today, read, give } = await loanWithTerms();
+    await server.advance(3 * DAY);
+    await recordTerms(officer, id, { rate: 7 });
+    await give("loan_estimate", shiftDay(today, -2));
+    await give("closing_disclosure", shiftDay(today, 1));
+    const isOutdated = async () =>
+        /corrected one is due/.test(
+            (await officer.call("GET /loans/:id/closing/checks", { params })).cautions.join(),
+        );
+    expect(await isOutdated()).toBe(true);
+    await officer.call("POST /loans/:id/disclosures", {
+        params,
+        body: {
+            kind: "closing_disclosure",
+            by: "mail",
+            sentOn: shiftDay(today, 1),
+            hasTodaysTerms: true,
+        },
+    });
+    expect(await isOutdated()).toBe(false);
+    expect((await read()).disclosed.map(({ figures }) => figures?.rate)).toEqual([6.5, 6.5, 7]);
+    const then = await officer.call("GET /loans/:id/terms", { params, query: { on: today } });
+    expect(then.recorded?.figures.rate).toBe(6.5);
+});
+
+test("nothing is compared with the disclosures for a home that the loan has left", async () => {
+    const { officer, id, params, read } = await loanWithTerms();
+    const form = { loanId: id, notice: "closing_disclosure", file: await pdfOf() } as const;
+    await officer.call("POST /documents", { form });
+    const { items } = await officer.call("GET /loans/:id/application", { params });
+    const payload = { ...items[0].payload, address: null };
+    await officer.call("POST /loans/:id/amendments", { params, body: { step: 1, payload } });
+    expect((await read()).disclosed).toEqual([]);
+});
+
 test("both are reminded before a lock ends, and told when it has", async () => {
     const { officer, borrower, id, recorded, needs } = await loanWithTerms();
     await lockRate(officer, id, 20);

@@ -3,7 +3,6 @@ import { hasRight } from "@mortgage/core/loan/rights";
 import { isFinal } from "@mortgage/core/loan/status";
 import { personOn } from "../accounts/users";
 import { additionOn } from "../application/addedPart";
-import { closingOutlook } from "../closing";
 import { nextCondition } from "../conditions/store";
 import { summaryOfContracts } from "../contracts/store";
 import type { Api, Ctx } from "../http/call";
@@ -14,7 +13,7 @@ import { milestonesOf } from "../milestones/store";
 import { latestPost } from "../news";
 import { invitationsOf } from "../partners/coBorrowerInvites";
 import { signingOnHome } from "../signing/overview";
-import { termsSummaryOf } from "./terms";
+import { outlookOf } from "./terms";
 
 async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
     const [milestones, officer, condition, signing, letters, preApprovedUpTo] = await Promise.all([
@@ -31,11 +30,10 @@ async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
         officerName: officer.name,
         condition,
         ...signing,
-        ...(await closingOutlook(ctx, loan)),
+        ...(await outlookOf(ctx, loan)),
         contract: await summaryOfContracts(ctx, loan),
         addition: await additionOn(ctx, loan),
         validLetters: letters,
-        terms: await termsSummaryOf(ctx, loan),
         preApprovedUpTo,
         withdrawalAsked: hasRight(ctx.user.id, loan, "finances") && loan.withdrawalAskedAt !== null,
     };

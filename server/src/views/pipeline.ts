@@ -20,7 +20,6 @@ import { activeUser, personOn } from "../accounts/users";
 import { additionOn } from "../application/addedPart";
 import { loadLenderSetting } from "../application/qualifying";
 import { loadApplication, type SubmittedApplication } from "../application/store";
-import { closingOutlook } from "../closing";
 import type { Api, Ctx } from "../http/call";
 import { countValidLetters, preApprovedPrice } from "../letters/limits";
 import { followedBy, openLoan } from "../loan/access";
@@ -28,7 +27,7 @@ import { holderOf, loadLoans, presentLoan, type LoanRecord } from "../loan/store
 import { milestonesOf } from "../milestones/store";
 import { mapPage, toPage } from "../platform/database/paging";
 import type { Tables } from "../platform/database/types";
-import { termsSummaryOf } from "./terms";
+import { outlookOf } from "./terms";
 
 async function presenter(ctx: Ctx): Promise<(row: LoanRecord) => PipelineLoan> {
     const lender = await loadLender(ctx.db);
@@ -120,7 +119,7 @@ export function pipelineRoutes(api: Api): void {
         const { email, phone } = application.people.borrower;
         return {
             loan: (await presenter(ctx))(loan),
-            ...(await closingOutlook(ctx, loan)),
+            ...(await outlookOf(ctx, loan)),
             validLetters: await countValidLetters(ctx, loan.id),
             preApprovedUpTo: await preApprovedPrice(ctx, loan),
             milestones: await milestonesOf(ctx.db, loan),
@@ -134,7 +133,6 @@ export function pipelineRoutes(api: Api): void {
             coBorrower: await coBorrowerContact(ctx, loan, submitted),
             agent: (await activeUser(ctx.db, agent?.userId ?? null)) ?? null,
             address: formatAddress(application.property.address) || null,
-            terms: await termsSummaryOf(ctx, loan),
             ratios: qualify(application, await loadLenderSetting(ctx, loan.id, application)),
         };
     });

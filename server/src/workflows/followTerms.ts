@@ -11,6 +11,10 @@ import type { Tx } from "../platform/services";
 import { disclosedOf, freezeDisclosed } from "../terms/disclosed";
 import { figuresOn, loadBasis, readTerms, writeTerms } from "../terms/store";
 
+function isSame(one: unknown, other: unknown): boolean {
+    return JSON.stringify(one) === JSON.stringify(other);
+}
+
 /**
  * After any change to a loan with terms: freezes their figures for a disclosure that has gone out or
  * a loan that has ended, and keeps what Needs me, the timeline and qualifying read of them.
@@ -24,9 +28,12 @@ export async function followTerms(tx: Tx, loan: LoanRecord, type: EventType): Pr
     const figures = figuresOn(stored, basis);
     const own = ownCostsOf(stored.terms, basis);
     if (isFinal(loan.status)) return writeTerms(tx, loan, { ...stored, own, final: figures });
-    if (JSON.stringify(own) !== JSON.stringify(stored.own))
-        await writeTerms(tx, loan, { ...stored, own });
-    await freezeDisclosed(tx, loan, figures);
+    const earlier = (stored.daily ?? []).filter(({ on }) => on < facts.today);
+    const isNew = !isSame(figures, earlier.at(-1)?.figures);
+    const daily = isNew ? [...earlier, { on: facts.today, figures }] : earlier;
+    const followed = { ...stored, own, daily };
+    if (!isSame(followed, stored)) await writeTerms(tx, loan, followed);
+    await freezeDisclosed(tx, loan, followed);
 
     const endsOn = loan.lockEndsOn;
     const locked = endsOn ? stored.locked : undefined;

@@ -18,7 +18,8 @@ export function recipientMark(
     if (needsPaper) return { label: "Needs paper", tone: "warn" };
     if (cancelled) return { label: "No longer needed", tone: "neutral" };
     if (declinedAt) return { label: "Declined", tone: "warn" };
-    if (asks === "signature") return { label: "To sign", tone: "warn" };
+    if (step === "consent") return { label: "No consent yet", tone: "warn" };
+    if (asks === "signature") return { label: step ? "To sign" : "Not signed", tone: "warn" };
     if (confirmedAt) return { label: "Received", tone: "good" };
     if (step) return { label: "To confirm", tone: "warn" };
     const onPaper = !asks || copies.some(({ by }) => by !== "app");

@@ -74,6 +74,12 @@ export function changesBetween(before: Figures, after: Figures): PartChange[] {
     });
 }
 
+export function areDifferent(before: Figures, after: Figures): boolean {
+    return changesBetween(before, after).some(({ lines }) =>
+        lines.some(({ change }) => change !== 0),
+    );
+}
+
 export interface Excess {
     label: string;
     /** The most that may be charged, or for a credit the least that must be given. */

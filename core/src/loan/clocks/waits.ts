@@ -1,7 +1,13 @@
 import { formatDay } from "../../time/days";
 import type { Who } from "../application/steps";
 import { closingDisclosureReceivedOn, estimateSentOn } from "./disclosures";
-import { timelineOf, type TimelineFacts } from "./timeline";
+import { timelineOf, type Timeline, type TimelineFacts } from "./timeline";
+
+/** Everyone has the disclosures, yet the closing date is too soon: only then would a waiver help. */
+export function onlyWaitsRemain(timeline: Timeline): boolean {
+    const { clash, earliestClosing, disclosureReceiveBy } = timeline;
+    return clash !== null && earliestClosing !== null && disclosureReceiveBy === null;
+}
 
 /** What the disclosures put in the way of closing today, a sentence each. */
 export function waitsOf(facts: TimelineFacts, borrowers: { who: Who; name: string }[]): string[] {

@@ -6,7 +6,7 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import type { ReactElement } from "react";
 import { ListCard } from "@/components/ListCard";
 import { navigate } from "@/navigation/navigate";
-import { ClashBanner } from "./ClashNote";
+import { ClashOnLoan } from "./ClashNote";
 
 const SHOWN = 3;
 
@@ -24,7 +24,7 @@ export function ComingDates({
     const lines = coming.slice(0, SHOWN).map(({ title, day }) => `${title}: ${formatDay(day)}`);
     return (
         <>
-            <ClashBanner timeline={timeline} />
+            <ClashOnLoan loanId={loan.id} timeline={timeline} />
             <ListCard
                 testID="dates"
                 icon={CalendarDays}

@@ -18,7 +18,7 @@ import { whoseLoan } from "@/features/loan/wording";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { useSaveFile } from "@/features/shell/useSaveFile";
 import type { ScreenProps } from "@/navigation/params";
-import { ClashBanner } from "../components/ClashNote";
+import { ClashOnLoan } from "../components/ClashNote";
 import { fromToday } from "../wording";
 
 const TITLE = "Dates";
@@ -47,11 +47,11 @@ function DateRow({
     );
 }
 
-function Warnings({ timeline }: { timeline: LoanTimeline }): ReactElement {
+function Warnings({ loanId, timeline }: { loanId: string; timeline: LoanTimeline }): ReactElement {
     const { lockTooShort, lockEndsOn } = timeline;
     return (
         <>
-            <ClashBanner timeline={timeline} />
+            <ClashOnLoan loanId={loanId} timeline={timeline} />
             {lockTooShort && (
                 <Banner
                     tone="warn"
@@ -88,7 +88,7 @@ function Dates({ home, onRefresh }: { home: LoanHome; onRefresh: () => unknown }
                 )
             }
         >
-            {timeline && <Warnings timeline={timeline} />}
+            {timeline && <Warnings loanId={loan.id} timeline={timeline} />}
             {dates.length > 0 ? (
                 <Card>
                     {dates.map((date, index) => (

@@ -93,7 +93,7 @@ function Estimate({ loan }: { loan: PipelineLoan }): ReactElement {
                     kind="tinted"
                     size="small"
                     label="Send it"
-                    onPress={() => navigate("Documents", { loanId: id })}
+                    onPress={() => navigate("Disclosures", { loanId: id })}
                 />
             </Columns>
         </>

@@ -6,6 +6,7 @@ import { blockersOf } from "@mortgage/core/loan/needs";
 import { isFinal, officerMoves } from "@mortgage/core/loan/status";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import Ban from "lucide-react-native/icons/ban";
+import FilePen from "lucide-react-native/icons/file-pen";
 import FileText from "lucide-react-native/icons/file-text";
 import FileX from "lucide-react-native/icons/file-x";
 import FolderOpen from "lucide-react-native/icons/folder-open";
@@ -104,6 +105,12 @@ function Links({ loan }: { loan: PipelineLoan }): ReactElement {
                 {loan.purpose === "purchase" && (
                     <LinkRow icon={House} label="Contract" to={["Contract", { loanId }]} />
                 )}
+                <LinkRow
+                    icon={FilePen}
+                    label="Disclosures"
+                    detail="Send, record paper, see who signed"
+                    to={["Disclosures", { loanId }]}
+                />
                 <LinkRow icon={FolderOpen} label="Documents" to={["Documents", { loanId }]} />
                 <LinkRow icon={History} label="History" to={["LoanHistory", { loanId }]} />
             </MenuGroup>

@@ -1,4 +1,5 @@
 import { outsideDisclosure } from "@mortgage/core/api/disclosures";
+import { day } from "@mortgage/core/api/fields";
 import type { Signing } from "@mortgage/core/api/signing";
 import { NOTICE_NAMES } from "@mortgage/core/documents/kinds";
 import { WHO } from "@mortgage/core/loan/application/steps";
@@ -12,8 +13,9 @@ import { confirm } from "@/components/confirm";
 import { ChipsField, DateField, FormError, SwitchField, useTypedForm } from "@/components/form";
 import { Sheet } from "@/components/Sheet";
 import { toast } from "@/components/toast";
+import { Txt } from "@/components/Txt";
 import { useApiMutation } from "@/data/api/mutations";
-import { BeforeSending } from "@/features/terms/components/WithDisclosures";
+import { BeforeSending, useChangedSince } from "@/features/terms/components/WithDisclosures";
 import { borrowerOptions, hasSent, RESTART_WORDS } from "../wording";
 
 interface PaperProps {
@@ -40,11 +42,25 @@ function PaperForm({ loanId, signing, onClose }: PaperProps): ReactElement {
         who: lacking.length === 1 ? lacking[0].who : "both",
         sentOn: today,
         restartsWait: false,
+        hasTodaysTerms: false,
     });
-    const kind = useWatch({ control: form.control, name: "kind" });
-    // The paper copy of a correction restarts the wait if its original does.
-    const mayRestart =
-        kind === "closing_disclosure" && hasSent(signing, kind) && owed?.kind !== kind;
+    const [kind, to, typedDay, isAsToday] = useWatch({
+        control: form.control,
+        name: ["kind", "who", "sentOn", "hasTodaysTerms"],
+    });
+    const sentOn = day.safeParse(typedDay).data ?? today;
+    // A paper copy has its original's figures, and restarts the wait if that does.
+    const original = sendings.find(
+        (each) =>
+            each.kind === kind &&
+            each.sentOn <= sentOn &&
+            each.recipients.some(
+                ({ who, needsPaper }) => needsPaper && [who, "both"].includes(to!),
+            ),
+    );
+    const mayRestart = kind === "closing_disclosure" && hasSent(signing, kind) && !original;
+    const earlierDay = sentOn < today ? sentOn : undefined;
+    const asksWhichTerms = useChangedSince(loanId, earlierDay) && !original;
     const record = useApiMutation("POST /loans/:id/disclosures", {
         onError: form.showError,
         onSuccess() {
@@ -90,7 +106,26 @@ function PaperForm({ loanId, signing, onClose }: PaperProps): ReactElement {
                 hint="Mail counts as received three business days later."
             />
             <DateField calendar form={form} name="sentOn" label="Day handed over or mailed" />
-            <BeforeSending loanId={loanId} kind={kind} />
+            {asksWhichTerms && (
+                <SwitchField
+                    form={form}
+                    name="hasTodaysTerms"
+                    label="It has today's terms"
+                    hint="The terms in the app have changed since that day"
+                />
+            )}
+            {original ? (
+                <Txt variant="detail" tone="secondary">
+                    This is the paper copy of the one sent in the app on{" "}
+                    {formatDay(original.sentOn)}.
+                </Txt>
+            ) : (
+                <BeforeSending
+                    loanId={loanId}
+                    kind={kind}
+                    on={asksWhichTerms && !isAsToday ? earlierDay : undefined}
+                />
+            )}
             {mayRestart && (
                 <SwitchField
                     form={form}

@@ -22,7 +22,7 @@ import { IntentCard } from "../components/Intent";
 import { PaperSheet } from "../components/PaperSheet";
 import { SendingGroup } from "../components/SendingGroup";
 import { useSigning } from "../hooks/useSigning";
-import { consentWords, hasSent, namesOf } from "../wording";
+import { consentWords, hasSent } from "../wording";
 
 const TITLE = "Disclosures";
 
@@ -64,9 +64,13 @@ function Disclosures({
     const onClose = (): void => setSheet(undefined);
     const manages = loan !== undefined && canManage(loan);
     const { sendings, waiver, isOpen } = signing;
-    const paperOwed = sendings.flatMap(({ title, recipients }) => {
-        const lacking = recipients.filter(({ needsPaper }) => needsPaper);
-        return lacking.length > 0 ? `Give ${namesOf(lacking)} the ${title} on paper.` : [];
+    const paperOwed = signing.borrowers.flatMap(({ who, name }) => {
+        const titles = sendings
+            .filter(({ recipients }) =>
+                recipients.some((each) => each.who === who && each.needsPaper),
+            )
+            .map(({ title }) => `the ${title}`);
+        return titles.length > 0 ? `Give ${name} ${titles.join(" and ")} on paper.` : [];
     });
     return (
         <StackScreen

@@ -38,6 +38,16 @@ function Standing({ waiver }: { waiver: NonNullable<Signing["waiver"]> }): React
     );
 }
 
+function WhoCannotSign({ borrowers, you }: Signing): ReactElement | null {
+    const other = borrowers.find(({ who, consent }) => you && who !== you && consent !== "given");
+    if (!other) return null;
+    return (
+        <Banner
+            message={`${other.name} must sign too, and can do that here only after ${other.signedIn ? "agreeing" : "signing in and agreeing"} to electronic delivery. Or both sign one on paper, and give it to your loan officer.`}
+        />
+    );
+}
+
 function NewWaiver({ loanId, signing }: WaiverProps): ReactElement | null {
     const { you, borrowers, waiver, waiverObstacle, today } = signing;
     const [rewriting, setRewriting] = useState(false);
@@ -91,6 +101,7 @@ function Waiver({ loanId, signing }: WaiverProps): ReactElement {
                 give that time up.
             </Txt>
             {waiver && <Standing waiver={waiver} />}
+            {isOpen && waiver?.state !== "counts" && <WhoCannotSign {...signing} />}
             {sending && <SendingGroup {...{ loanId, signing, sending }} />}
             {isOpen && waiver?.state !== "counts" && (
                 <NewWaiver loanId={loanId} signing={signing} />
