@@ -69,6 +69,17 @@ export async function mailInvite(tx: Tx, loan: LoanRecord, invitee: Invitee): Pr
     await queueMail(tx, { to: invitee.email, subject, text });
 }
 
+/** Nobody chose to let this address in, and it may be mistyped: so no code, and no name. */
+export async function mailListed(tx: Tx, email: string): Promise<void> {
+    await tellAddress(tx, email);
+    const lender = await loadLender(tx.db);
+    const text =
+        `A home loan application with ${lender.name} gives this address for its co-borrower.\n\n` +
+        `To follow the loan, sign in as a borrower with this e-mail address, and confirm your date of birth:\n${tx.publicUrl()}/app/\n\n` +
+        "If this is not meant for you, you can ignore it.\n";
+    await queueMail(tx, { to: email, subject: `Follow your home loan with ${lender.name}`, text });
+}
+
 /** The loans that invite this user's address, then those that only list it. */
 export async function invitationsOf(services: Services, user: UserRow): Promise<Invitation[]> {
     const { db, cipher } = services;

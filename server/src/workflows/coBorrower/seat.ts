@@ -1,4 +1,3 @@
-import { shortName } from "@mortgage/core/loan/application/applicants";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { isFinal } from "@mortgage/core/loan/status";
 import { personOn, updateUser } from "../../accounts/users";
@@ -11,7 +10,7 @@ import { recordEvent } from "../../loan/events";
 import { setMember, setSharing } from "../../loan/members";
 import { holderOf, updateLoan, type LoanRecord } from "../../loan/store";
 import { dropInvite, tellAddress } from "../../loan/invite";
-import { hashOfAddress, inviteFor, mailInvite } from "../../partners/coBorrowerInvites";
+import { hashOfAddress, inviteFor, mailListed } from "../../partners/coBorrowerInvites";
 import type { Tx } from "../../platform/services";
 
 /** An open loan's officer is its co-borrower's too, for their card and their news. */
@@ -86,7 +85,7 @@ async function settleReceipts({ db }: Tx, loan: LoanRecord): Promise<void> {
 
 /**
  * Makes the co-borrower's place follow the application, at Submit and with each amendment, before
- * the conditions do. One who has not joined is invited at the listed address. An event must follow.
+ * the conditions do. One who has no invite is told at the listed address. An event must follow.
  */
 export async function followCoBorrower(
     tx: Tx,
@@ -110,7 +109,9 @@ export async function followCoBorrower(
         await updateLoan(tx, loan, { listedEmailHash: hashOfAddress(tx, email) });
         // Two who share an address need another for the second sign-in, which the borrower gives.
         const isOwn = email === (await personOn(tx.db, holderOf(loan, "borrower"))).email;
-        if (!isOwn) await mailInvite(tx, loan, { name: shortName(named), email });
-        else if (was && (await inviteFor(tx, loan.id, was.email))) await dropInvite(tx, loan);
+        if (await inviteFor(tx, loan.id, email)) return;
+        if (!isOwn || (was && (await inviteFor(tx, loan.id, was.email))))
+            await dropInvite(tx, loan);
+        if (!isOwn) await mailListed(tx, email);
     }
 }
