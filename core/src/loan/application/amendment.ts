@@ -1,7 +1,10 @@
+import { isRespelling } from "../../text/respelling";
 import { valueAt } from "../../text/typed";
 import type { Day } from "../../time/days";
+import { shortName } from "./applicants";
 import { type Problems, stepProblems } from "./problems";
 import type { Application } from "./schema";
+import { isSameSsn } from "./ssn";
 import {
     applicantKeys,
     type ApplicationDraft,
@@ -37,6 +40,17 @@ function blankAt(draft: ApplicationDraft, path: string): string | undefined {
     return keys.map((key, at) => valueAt(draft, [...keys.slice(0, at + 1), "id"]) ?? key).join();
 }
 
+/** Typed over the co-borrower, they would inherit that person's sign-in, consents and private answers. */
+function namesAnother(before: Application, draft: ApplicationDraft): boolean {
+    const [was, now] = [before.people.coBorrower, draft.people?.coBorrower];
+    if (!was || !now?.ssn) return false;
+    return (
+        !isRespelling(shortName(was), shortName(now)) &&
+        !isSameSsn(was.ssn, now.ssn) &&
+        was.birthDate !== now.birthDate
+    );
+}
+
 export function amendmentProblems(
     before: Application,
     step: Step,
@@ -46,6 +60,12 @@ export function amendmentProblems(
     if (applicantKeys(draft).length > applicantKeys(before).length) {
         return {
             "people.coBorrower": "To add a co-borrower, invite them: they sign their own part",
+        };
+    }
+    if (namesAnother(before, draft)) {
+        return {
+            "people.coBorrower.firstName":
+                "This is another person. Remove the co-borrower, then add the new one, who signs their own part",
         };
     }
     // A question that is newer than the application may stay unanswered.

@@ -123,22 +123,31 @@ describe("the invite", () => {
         expect(await titlesOf(borrower)).toContain("Your co-borrower declined the invite");
     });
 
-    test("goes out at Submit, and follows an amendment of the address", async () => {
+    test("goes only on purpose: Submit and an amendment mail the address no name and no way in", async () => {
         const { officer, borrower, noor, id, params } = await listed();
-        const { code } = await stateOf(borrower, id);
-        expect(server.mailTo(noor.user.email)[0]).toContain(code);
+        expect(await stateOf(borrower, id)).toMatchObject({ state: "none", code: null });
+        const [mail] = server.mailTo(noor.user.email);
+        expect(mail).toContain("date of birth");
+        expect(mail).not.toMatch(/Avery|Noor|invite/);
+        expect((await join(noor, id)).statusCode).toBe(400);
+
+        const { code } = await invite(borrower, id, noor.user.email);
         const { items } = await officer.call("GET /loans/:id/application", { params });
         const payload = items[1].payload as { coBorrower: { email: string } };
         payload.coBorrower.email = "corrected@example.com";
         await officer.call("POST /loans/:id/amendments", { params, body: { step: 2, payload } });
         expect(await invitationsOf(noor)).toEqual([]);
+        expect((await redeem(noor, code)).code).toBe("invite_cancelled");
         expect(server.mailTo("corrected@example.com")).toHaveLength(1);
+        const corrected = await server.person("borrower", { email: "corrected@example.com" });
+        expect(await invitationsOf(corrected)).toEqual([{ loanId: id, fromName: null }]);
     });
 });
 
 describe("joining", () => {
     test("with no invite takes the birth date, five guesses a day, and shows no name before", async () => {
         const { borrower, noor, id, params } = await listed();
+        await invite(borrower, id, noor.user.email);
         await borrower.call(REMOVE, { params });
         expect((await borrower.call("GET /loans/:id", { params })).coBorrowerName).toBeTruthy();
         expect(await invitationsOf(noor)).toEqual([{ loanId: id, fromName: null }]);
@@ -177,7 +186,7 @@ describe("joining", () => {
         const { officer, noor, id } = await listed();
         await advanceLoan(officer, id, "withdrawn");
         const draft = await noor.call("POST /loans");
-        await join(noor, id);
+        await join(noor, id, BIRTH_DATE);
         expect([await sees(noor, id), await sees(noor, draft.id)]).toEqual([true, true]);
         expect((await noor.call("GET /me")).officerId).toBe(draft.officerId);
     });
@@ -219,6 +228,14 @@ describe("sharing with the agent", () => {
             agentId: other.user.id,
             agentConsent: false,
         });
+    });
+
+    test("of a finished loan is stopped by either", async () => {
+        const { officer, agent, noor, id } = await joined();
+        await advanceLoan(officer, id, "withdrawn");
+        expect(await sees(agent, id)).toBe(true);
+        await share(noor, id, false);
+        expect(await sees(agent, id)).toBe(false);
     });
 
     test("does not start when the one who said no is removed", async () => {
@@ -350,9 +367,27 @@ describe("coming off", () => {
         expect((await noor.call("POST /loans")).id).not.toBe(id);
     });
 
+    test("an amendment corrects a co-borrower, and cannot put another person in their place", async () => {
+        const { officer, params } = await joined();
+        const { people } = sampleApplication("selfEmployedCouple");
+        const amend = (changes: object) => {
+            const payload = { ...people, coBorrower: { ...people.coBorrower, ...changes } };
+            return officer.call("POST /loans/:id/amendments", {
+                params,
+                body: { step: 2, payload },
+            });
+        };
+        const corrected = { ssn: "467213318", birthDate: "1989-02-11" };
+        await expect(amend({ ...corrected, firstName: "Pat" })).rejects.toThrow(/another person/);
+        await amend(corrected);
+    });
+
     test("an account that joined by mistake is taken off for good, and the right one invited", async () => {
         const { borrower, officer, noor: wrong, id, params } = await joined();
+        await giveDisclosures(officer, id);
+        await wrong.call("POST /loans/:id/intent", { params });
         await officer.call(REMOVE, { params, query: { only: "account" } });
+        expect((await officer.call("GET /loans/:id/signing", { params })).intent).toBeNull();
         expect(await sees(wrong, id)).toBe(false);
         expect((await join(wrong, id, BIRTH_DATE)).statusCode).toBe(404);
         const right = await server.person("borrower");
