@@ -7,7 +7,7 @@ export default defineConfig({
     fullyParallel: true,
     workers: process.env.E2E_WORKERS
         ? Number(process.env.E2E_WORKERS)
-        : Math.max(2, availableParallelism() >> 1),
+        : Math.min(4, Math.max(2, availableParallelism() - 1)),
     // A second try would hide a flaky test.
     retries: 0,
     forbidOnly: Boolean(process.env.CI),
