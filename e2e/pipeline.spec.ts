@@ -13,7 +13,7 @@ test("Pipeline opens on what needs the officer, and filters and searches", async
     await expect(button(page, /Hannah O’Rourke.*New application/)).toBeVisible();
     await checkScreen(page, "Pipeline");
 
-    await page.getByRole("radio", { name: "Closed 1" }).click();
+    await page.getByRole("radio", { name: "Closed 2" }).click();
     await page.reload();
     await expect(button(page, /Grace Lindqvist/)).toBeVisible();
     await expect(button(page, /Hannah/)).toHaveCount(0);
