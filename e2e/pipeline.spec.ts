@@ -68,7 +68,7 @@ test("the officer edits milestones, exports, and takes a loan to closed", async 
     await confirm(page, "Mark clear to close");
     await button(page, "Close loan").click();
     await confirm(page, "Close anyway");
-    await expect(home.getByTestId("next-step")).toContainText("The loan has closed");
+    await expect(home.getByTestId("after-closing")).toContainText("The loan has closed");
     await expect(button(page, "Deny loan")).toHaveCount(0);
 });
 

@@ -11,7 +11,7 @@ export const LOCK_TONES: Record<LockState, Tone> = {
 
 export function cashWords(cashToClose: number): { label: string; value: string } {
     return {
-        label: cashToClose < 0 ? "Cash back at closing" : "Cash to close",
+        label: cashToClose < 0 ? "Cash to you" : "Cash to close",
         value: formatToTheCent(Math.abs(cashToClose)),
     };
 }

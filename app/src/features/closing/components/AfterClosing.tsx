@@ -2,12 +2,16 @@ import type { LoanTimeline } from "@mortgage/core/api/closing";
 import { formatToTheCent } from "@mortgage/core/finance/money/format";
 import { formatDay } from "@mortgage/core/time/days";
 import Download from "lucide-react-native/icons/download";
+import KeyRound from "lucide-react-native/icons/key-round";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { IconCircle } from "@/components/Glyph";
+import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { ValueRow } from "@/components/ValueRow";
 import { useSaveFile } from "@/features/shell/useSaveFile";
+import { layout } from "@/styles/layout";
 
 interface AfterClosingProps {
     loanId: string;
@@ -25,6 +29,12 @@ export function AfterClosing({ loanId, timeline, payment }: AfterClosingProps): 
     );
     return (
         <Card testID="after-closing">
+            <Row>
+                <IconCircle icon={KeyRound} tone="good" />
+                <Txt variant="strong" level={2} style={layout.grow}>
+                    The loan has closed
+                </Txt>
+            </Row>
             {rescissionEnds && rescissionEnds >= today && (
                 <ValueRow
                     label="You can cancel until"

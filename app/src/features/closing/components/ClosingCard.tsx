@@ -15,17 +15,23 @@ import { Txt } from "@/components/Txt";
 import { ValueRow } from "@/components/ValueRow";
 import { reach } from "@/device/system/reach";
 import { layout } from "@/styles/layout";
+import { fromToday } from "../wording";
 
 interface ClosingCardProps {
     loan: Loan;
     closing: Closing;
+    today: Day;
     /** Negative when the borrower is paid, and missing until the terms are recorded. */
     cashToClose?: number;
     /** When the loan is funded. */
     paidOn: Day | null;
 }
 
-function Cash({ closing, cashToClose, paidOn }: Omit<ClosingCardProps, "loan">): ReactElement {
+function Cash({
+    closing,
+    cashToClose,
+    paidOn,
+}: Omit<ClosingCardProps, "loan" | "today">): ReactElement {
     const { fundsDueOn, fundsDueTime, closingDate, time } = closing;
     if (cashToClose === undefined)
         return (
@@ -84,6 +90,7 @@ function WireWarning({ closing: { phone, phoneOwner } }: { closing: Closing }): 
 export function ClosingCard({
     loan,
     closing,
+    today,
     cashToClose,
     paidOn,
 }: ClosingCardProps): ReactElement {
@@ -95,7 +102,7 @@ export function ClosingCard({
                 <IconCircle icon={KeyRound} tone="good" />
                 <Stack gap="xs" style={layout.grow}>
                     <Txt variant="eyebrow" tone="good">
-                        Closing
+                        Closing {fromToday(closingDate!, today)}
                     </Txt>
                     <Txt variant="strong" level={2}>
                         {formatDayAt(closingDate!, time)}

@@ -14,14 +14,19 @@ const SHOWN = 3;
 export function ComingDates({
     loan,
     timeline,
+    hasClosingCard,
 }: {
     loan: Loan;
     timeline: LoanTimeline | null;
+    hasClosingCard: boolean;
 }): ReactElement | null {
     if (!timeline) return null;
     const coming = dateListOf(timeline, loan.rights).filter(({ day }) => day >= timeline.today);
     if (coming.length === 0) return null;
-    const lines = coming.slice(0, SHOWN).map(({ title, day }) => `${title}: ${formatDay(day)}`);
+    const lines = coming
+        .filter(({ name }) => !(hasClosingCard && name === "closingDate"))
+        .slice(0, SHOWN)
+        .map(({ title, day }) => `${title}: ${formatDay(day)}`);
     return (
         <>
             <ClashOnLoan loanId={loan.id} timeline={timeline} />
@@ -29,7 +34,7 @@ export function ComingDates({
                 testID="dates"
                 icon={CalendarDays}
                 title="Coming dates"
-                detail={lines.join("\n")}
+                detail={lines.join("\n") || "Add the closing to your calendar"}
                 onPress={() => navigate("Dates", { loanId: loan.id })}
             />
         </>

@@ -1,5 +1,6 @@
 import type { LoanHome } from "@mortgage/core/api/home";
 import { whyNoContract } from "@mortgage/core/loan/contracts";
+import { isFinal } from "@mortgage/core/loan/status";
 import House from "lucide-react-native/icons/house";
 import type { ReactElement } from "react";
 import { ListCard } from "@/components/ListCard";
@@ -16,7 +17,7 @@ export function ContractRow({ loan, contract }: LoanHome): ReactElement | null {
                 icon={House}
                 tone={contract.status === "declined" ? "warn" : "accent"}
                 title={contract.street}
-                detail={standingOf(contract)}
+                detail={isFinal(loan.status) ? "The purchase contract" : standingOf(contract)}
                 onPress={() => navigate("Contract", { loanId })}
             />
         );

@@ -52,11 +52,9 @@ function buttonOf(
     return action === "notice" && own ? ["Read the notice", ["DenialNotice", { loanId }]] : null;
 }
 
-export function NextStepCard({ home, own }: NextStepCardProps): ReactElement | null {
+export function NextStepCard({ home, own }: NextStepCardProps): ReactElement {
     const step = nextStepOf(home);
     const me = whoIs(home.loan, useUser().id);
-    // The closing has a card of its own.
-    if (step.action === "close") return null;
     const [icon, tone] = lookOf(home, step);
     const button = buttonOf({ home, own }, step);
     const isMine = own && (step.who ?? me) === me;

@@ -13,16 +13,12 @@ import { useApiQuery } from "@/data/api/queries";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { useJointDraft } from "@/features/application/hooks/useJointDraft";
-import { RoadToClosing } from "@/features/closing/components/RoadToClosing";
-import { ContractRow } from "@/features/contract/components/ContractRow";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
-import { TermsCard } from "@/features/terms/components/TermsCard";
 import { borrowerNames } from "@/features/coBorrower/wording";
 import { BorrowerLinks } from "../components/BorrowerLinks";
 import { LinkRow } from "../components/LinkRow";
-import { LoanStanding } from "../components/LoanStanding";
+import { LoanCards } from "../components/LoanCards";
 import { Draft } from "../components/StartCards";
-import { NextStepCard } from "../components/NextStepCard";
 
 function AgentLinks({ home: { loan, officerName } }: { home: LoanHome }): ReactElement {
     const loanId = loan.id;
@@ -82,11 +78,7 @@ export default function LoanHomeScreen({ loanId }: ScreenProps<"LoanHome">): Rea
                         onRefresh={query.refetch}
                         footer={!isFinal(home.loan.status) && <Actions loanId={loanId} />}
                     >
-                        <LoanStanding {...home} />
-                        <NextStepCard home={home} own={own} />
-                        <ContractRow {...home} />
-                        <RoadToClosing home={home} />
-                        <TermsCard {...home} />
+                        <LoanCards home={home} />
                         {own ? <BorrowerLinks home={home} /> : <AgentLinks home={home} />}
                     </StackScreen>
                 )

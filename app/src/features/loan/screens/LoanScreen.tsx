@@ -11,17 +11,13 @@ import { useJointDraft } from "@/features/application/hooks/useJointDraft";
 import { type DraftProgress, useDraftProgress } from "@/features/application/storage/drafts";
 import { useApiQuery } from "@/data/api/queries";
 import { navigate } from "@/navigation/navigate";
-import { RoadToClosing } from "@/features/closing/components/RoadToClosing";
-import { ContractRow } from "@/features/contract/components/ContractRow";
 import { LatestNews } from "@/features/news/components/LatestNews";
 import { TabScreen, useGreeting } from "@/features/shell/TabScreen";
-import { TermsCard } from "@/features/terms/components/TermsCard";
 import { Invitations } from "@/features/coBorrower/Invitations";
 import { BorrowerLinks } from "../components/BorrowerLinks";
-import { LoanStanding } from "../components/LoanStanding";
+import { LoanCards } from "../components/LoanCards";
 import { Draft, NoLoan } from "../components/StartCards";
 import { LinkRow } from "../components/LinkRow";
-import { NextStepCard } from "../components/NextStepCard";
 
 function StartButton({ label }: { label: string }): ReactElement {
     return <Button kind="tinted" label={label} onPress={() => navigate("Application")} />;
@@ -29,16 +25,14 @@ function StartButton({ label }: { label: string }): ReactElement {
 
 function Submitted({ home }: { home: LoanHome }): ReactElement {
     const { id: loanId, status, purpose } = home.loan;
+    const isShopping =
+        !isFinal(status) && purpose === "purchase" && home.contract?.status !== "accepted";
     return (
         <>
-            <LoanStanding {...home} />
-            <NextStepCard home={home} own />
-            <ContractRow {...home} />
-            <RoadToClosing home={home} />
-            <TermsCard {...home} />
+            <LoanCards home={home} />
             {isFinal(status) && <StartButton label="Start a new application" />}
             <BorrowerLinks home={home}>
-                {!isFinal(status) && purpose === "purchase" && (
+                {isShopping && (
                     <LinkRow
                         icon={FileBadge}
                         label="Request letter"

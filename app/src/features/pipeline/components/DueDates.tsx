@@ -1,5 +1,5 @@
 import type { LoanOverview, PipelineLoan } from "@mortgage/core/api/pipeline";
-import { dateListOf } from "@mortgage/core/loan/clocks/dateList";
+import { dateListOf, type DateName } from "@mortgage/core/loan/clocks/dateList";
 import { formatDayAt } from "@mortgage/core/loan/closing";
 import { type Day, dayOf, formatDay } from "@mortgage/core/time/days";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
@@ -100,10 +100,30 @@ function Estimate({ loan }: { loan: PipelineLoan }): ReactElement {
     );
 }
 
+const SHOWN_ABOVE: DateName[] = ["estimateDue", "decisionDue", "closingDate"];
+
+export function AllDates({
+    loan,
+    timeline,
+}: Pick<LoanOverview, "loan" | "timeline">): ReactElement {
+    const next =
+        timeline &&
+        dateListOf(timeline, loan.rights).find(
+            ({ name, day }) => day >= loan.today && !SHOWN_ABOVE.includes(name),
+        );
+    return (
+        <LinkRow
+            icon={CalendarDays}
+            label="All dates"
+            detail={next ? `${next.title}: ${formatDay(next.day)}` : undefined}
+            to={["Dates", { loanId: loan.id }]}
+        />
+    );
+}
+
 export function DueDates({ loan, timeline, closing }: LoanOverview): ReactElement {
     const loanId = loan.id;
     const arrange = (): void => navigate("ArrangeClosing", { loanId });
-    const next = timeline && dateListOf(timeline, loan.rights).find(({ day }) => day >= loan.today);
     const when = closing?.closingDate && formatDayAt(closing.closingDate, closing.time);
     return (
         <Section quiet title="Due dates">
@@ -125,12 +145,7 @@ export function DueDates({ loan, timeline, closing }: LoanOverview): ReactElemen
                     detail={when || "Set its date, time and place"}
                     onPress={arrange}
                 />
-                <LinkRow
-                    icon={CalendarDays}
-                    label="All dates"
-                    detail={next ? `${next.title}: ${formatDay(next.day)}` : undefined}
-                    to={["Dates", { loanId }]}
-                />
+                <AllDates loan={loan} timeline={timeline} />
             </MenuGroup>
         </Section>
     );

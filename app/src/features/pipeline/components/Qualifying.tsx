@@ -14,22 +14,29 @@ import { useLoanFile } from "@/features/qualifying/hooks/useLoanFile";
 
 export function Qualifying({ loan }: { loan: PipelineLoan }): ReactElement {
     const loanId = loan.id;
-    const query = useApiQuery("GET /loans/:id/qualification", { params: { id: loanId } });
+    // An estimate at today's rates says nothing of a loan that has been made.
+    const isEstimated = loan.status !== "closed";
+    const query = useApiQuery("GET /loans/:id/qualification", {
+        params: { id: loanId },
+        enabled: isEstimated,
+    });
     const { data: file } = useLoanFile(loanId);
     const rows = file ? verifiedRows(file.application, file.setting) : [];
     const isOpen = !isFinal(loan.status);
     return (
         <>
-            <Section quiet title="Qualifying">
-                <QueryView query={query}>
-                    {(standing) => (
-                        <StandingView
-                            standing={standing}
-                            detail="At today's rates. A verified figure stands in for the stated one."
-                        />
-                    )}
-                </QueryView>
-            </Section>
+            {isEstimated && (
+                <Section quiet title="Qualifying">
+                    <QueryView query={query}>
+                        {(standing) => (
+                            <StandingView
+                                standing={standing}
+                                detail="At today's rates. A verified figure stands in for the stated one."
+                            />
+                        )}
+                    </QueryView>
+                </Section>
+            )}
             {(isOpen || rows.length > 0) && (
                 <Section quiet title="Verified">
                     <MenuGroup>

@@ -29,7 +29,7 @@ import { LinkRow } from "@/features/loan/components/LinkRow";
 import { LoanStanding } from "@/features/loan/components/LoanStanding";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { TermsCard } from "@/features/terms/components/TermsCard";
-import { DueDates } from "../components/DueDates";
+import { AllDates, DueDates } from "../components/DueDates";
 import { Exports } from "../components/Exports";
 import { HandoverSheet } from "../components/HandoverSheet";
 import { People } from "../components/People";
@@ -79,19 +79,20 @@ function useLimitsLine({ id, letterMaxPrice, purpose, needs }: PipelineLoan): st
     return `Up to ${formatDollars(letterMaxPrice)}${down}`;
 }
 
-function Links({ loan }: { loan: PipelineLoan }): ReactElement {
+function Links({ loan, timeline }: LoanOverview): ReactElement {
     const loanId = loan.id;
     const limitsLine = useLimitsLine(loan);
     return (
         <Section quiet title="This loan">
             <MenuGroup>
+                {loan.status === "closed" && <AllDates loan={loan} timeline={timeline} />}
                 {loan.status === "denied" && (
                     <LinkRow icon={FileX} label="Denial notice" to={["DenialNotice", { loanId }]} />
                 )}
                 <LinkRow
                     icon={FileText}
                     label="Application"
-                    detail="Read, amend, reveal the SSN"
+                    detail={isFinal(loan.status) ? undefined : "Read, amend, reveal the SSN"}
                     to={["ApplicationCopy", { loanId }]}
                 />
                 {!isFinal(loan.status) && (
@@ -176,7 +177,7 @@ function LoanDetail({
             <Prompts loan={loan} move={move} />
             {open && <DueDates {...overview} />}
             <TermsCard {...overview} />
-            <Links loan={loan} />
+            <Links {...overview} />
             <Qualifying loan={loan} />
             <People {...overview} />
             <Exports loan={loan} />

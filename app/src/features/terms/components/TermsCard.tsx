@@ -34,7 +34,7 @@ export function Totals(figures: Pick<TermsSummary, "payment" | "cashToClose">): 
     );
 }
 
-/** On Loan home and Loan detail. With no terms, only their officer has a row. */
+/** On Loan home and Loan detail. With no terms only their officer has a row, and a finished loan has just a row. */
 export function TermsCard({
     loan,
     terms,
@@ -54,6 +54,15 @@ export function TermsCard({
                 onPress={() => navigate("TermsEditor", { loanId })}
             />
         ) : null;
+    if (!isOpen)
+        return (
+            <ListCard
+                icon={Percent}
+                title="The loan's terms"
+                detail={`${formatPercent(terms.rate)} rate`}
+                onPress={() => navigate("Terms", { loanId })}
+            />
+        );
     const { lockState, lockEndsOn, lockTooShort, isAmended } = terms;
     const cautions = [
         lockTooShort && "The lock ends before the loan can close.",
@@ -61,16 +70,14 @@ export function TermsCard({
     ].filter(Boolean);
     return (
         <Card testID="terms" onPress={() => navigate("Terms", { loanId })}>
-            {!manages && isOpen && !loan.estimateSentAt && <EstimateWarning />}
+            {!manages && !loan.estimateSentAt && <EstimateWarning />}
             <Row>
                 <Row wrap gap="sm" style={layout.grow}>
                     <Txt variant="strong">{formatPercent(terms.rate)} rate</Txt>
-                    {isOpen && (
-                        <Badge
-                            label={describeLock(lockState, lockEndsOn)}
-                            tone={lockTooShort ? "warn" : LOCK_TONES[lockState]}
-                        />
-                    )}
+                    <Badge
+                        label={describeLock(lockState, lockEndsOn)}
+                        tone={lockTooShort ? "warn" : LOCK_TONES[lockState]}
+                    />
                 </Row>
                 <Glyph icon={ChevronRight} size={18} />
             </Row>
