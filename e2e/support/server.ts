@@ -60,12 +60,13 @@ export async function startServer(command: "serve" | "demo" = "serve", settings:
 }
 
 /** A server as a large lender runs it: on PostgreSQL and an S3 store, where the tests have those. */
-export async function withOwnServices(use: (server: TestServer) => Promise<void>) {
+export async function withOwnServices(use: (server: TestServer) => Promise<void>, settings: Env) {
     const database = await scratchDatabase();
     const folder = scratchFolder();
     const store = SEAWEEDFS ? await startStore(folder) : undefined;
     try {
         const server = await startServer("serve", {
+            ...settings,
             DATA_KEY: randomBytes(32).toString("base64"),
             DATABASE_URL: database.url,
             ...(store && { S3_URL: store.bucket, ...KEYS }),
