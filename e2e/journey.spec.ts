@@ -77,7 +77,7 @@ async function clearToClose(desk: Page, officer: Person, id: string) {
 }
 
 async function send(desk: Page, notice: string, ...choices: string[]) {
-    await tap(desk, "Disclosures");
+    await tap(desk, /^Disclosures/);
     await tap(desk, "Send document");
     for (const name of [notice, ...choices]) await choose(desk, name);
     await upload(desk, notice);
@@ -394,12 +394,12 @@ test("a cash-out refinance goes from sign-in to closed, and its days to cancel p
         await back(phone);
         await clearToClose(desk, officer, params.id);
         clock.passDays(DAYS_TO_DISCLOSURE);
+        await arrangeClosing(desk, { "Closing date": dayAsTyped(closingDate) });
         await send(desk, "Closing Disclosure");
         await tap(phone, "Read it");
         await tap(phone, "Confirm receipt");
         await expect(button(phone, "Confirm receipt")).toBeHidden();
         await back(phone);
-        await arrangeClosing(desk, { "Closing date": dayAsTyped(closingDate) });
         await expect(shown(phone, "closing")).toContainText(/Cash to you\$.*You bring no money/);
     });
 
