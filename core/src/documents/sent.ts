@@ -32,6 +32,18 @@ export function isFor({ sentTo }: Pick<SentDocument, "sentTo">, who: Who): boole
     return sentTo === null || sentTo === who;
 }
 
+/** A later disclosure of its kind went to everyone that this one did. */
+export function isReplaced(document: SentDocument, sent: SentDocument[]): boolean {
+    const { id, notice, sentTo } = document;
+    return (
+        notice !== "other" &&
+        sent.some(
+            (each) =>
+                each.id > id && each.notice === notice && [null, sentTo].includes(each.sentTo),
+        )
+    );
+}
+
 /** The latest disclosure of each kind that was sent for a borrower and does not yet count as given. */
 export function copiesOwed(
     { sent, given }: Sendings,
@@ -79,7 +91,7 @@ export interface Recipient {
     consent: ConsentState;
     /** It is among their `copiesOwed`. */
     needsPaper: boolean;
-    /** It is a disclosure that counts as given to them through the app, or no disclosure at all. */
+    /** It is no disclosure, or one that was given in the app, or mailed to one who now consents. */
     isDelivered: boolean;
     hasConfirmed: boolean;
     /** They signed or declined, or the request was cancelled. */

@@ -9,7 +9,7 @@ import { disclosuresOf, sendingsOf } from "../loan/sendings";
 import { borrowersOf, type LoanRecord } from "../loan/store";
 import { invalidField, notFound } from "../platform/errors";
 import { newId } from "../platform/ids";
-import { giveDisclosure } from "./store";
+import { deliverOwed, giveDisclosure } from "./store";
 
 type Outside = Received<"POST /loans/:id/disclosures", "body">;
 
@@ -66,6 +66,7 @@ export const disclosuresArea: Area = {
                 .returning("kind")
                 .execute();
             if (!gone) throw notFound("record");
+            for (const each of borrowersOf(loan)) await deliverOwed(tx, loan, each);
             await recordEvent(tx, loan, "disclosureUnrecorded", gone);
             return { ok: true };
         });

@@ -108,7 +108,7 @@ export async function storeReceipt(
     loan: LoanRecord,
     row: DocumentRow,
 ): Promise<boolean> {
-    const { who } = asRecipient(tx.user.id, loan, row);
+    const own = asRecipient(tx.user.id, loan, row);
     const receivers = await receiversOf(tx, row.id);
     if (receivers.includes(tx.user.id)) return false;
     const at = tx.now();
@@ -116,7 +116,7 @@ export async function storeReceipt(
         .insertInto("receipts")
         .values({ documentId: row.id, userId: tx.user.id, at })
         .execute();
-    await markReceived(tx, row.id, who);
+    await markReceived(tx, loan, row.id, own);
     const owing = recipientsOf(loan, row).filter(
         ({ userId }) => userId && !receivers.includes(userId),
     );

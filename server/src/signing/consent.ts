@@ -6,17 +6,14 @@ import {
     E_CONSENT_VERSION,
     type ConsentPoint,
 } from "@mortgage/core/documents/eConsent";
-import { copiesOwed } from "@mortgage/core/documents/sent";
 import { MINUTE } from "@mortgage/core/time/days";
-import { lenderToday, loadLender } from "../accounts/lender";
+import { loadLender } from "../accounts/lender";
 import { consentsOn } from "../disclosures/consents";
-import { giveDisclosure, markReceived } from "../disclosures/store";
+import { deliverOwed } from "../disclosures/store";
 import type { ConsentRow } from "../disclosures/tables";
-import { receiversOf } from "../documents/sending";
 import type { Api, Ctx, UserTx } from "../http/call";
 import { openLoan, openLoanToChange } from "../loan/access";
 import { recordEvent } from "../loan/events";
-import { sendingsOf } from "../loan/sendings";
 import { borrowersOf, type Borrower, type LoanRecord } from "../loan/store";
 import { countAttempt, refundAttempt, type AttemptLimit } from "../platform/attempts";
 import { flag } from "../platform/database/types";
@@ -95,22 +92,10 @@ async function storeConsent(tx: UserTx, loan: LoanRecord, given: boolean): Promi
 
 /** The disclosures that waited for it count from today. */
 async function giveConsent(tx: UserTx, loan: LoanRecord): Promise<void> {
-    const { who, name } = asBorrower(tx, loan);
+    const own = asBorrower(tx, loan);
     await storeConsent(tx, loan, true);
-    const sentOn = await lenderToday(tx);
-    const owed = copiesOwed(await sendingsOf(tx.db, loan.id), who);
-    for (const { id, notice: kind, restartsWait } of owed) {
-        await giveDisclosure(tx, loan, [who], {
-            sendingId: id,
-            documentId: id,
-            kind,
-            by: "app",
-            sentOn,
-            restartsWait,
-        });
-        if ((await receiversOf(tx, id)).includes(tx.user.id)) await markReceived(tx, id, who);
-    }
-    await recordEvent(tx, loan, "eConsentGiven", { name, delivered: owed.length > 0 });
+    const delivered = await deliverOwed(tx, loan, own);
+    await recordEvent(tx, loan, "eConsentGiven", { name: own.name, delivered });
 }
 
 export function consentRoutes(api: Api): void {

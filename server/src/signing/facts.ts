@@ -1,5 +1,6 @@
 import type { Signing } from "@mortgage/core/api/signing";
 import {
+    isReplaced,
     waiverStands,
     withoutOutdated,
     type Copy,
@@ -99,13 +100,14 @@ export function currentWaiver({ waivers }: SigningFacts): Waiver | undefined {
     return waivers.find(({ state }) => state === "counts") ?? waivers.at(-1);
 }
 
-/** No more signatures are taken on it. */
+/** Nobody is asked to sign or confirm it any more. */
 export function isCancelled(
-    { waivers }: SigningFacts,
+    { waivers, sent }: SigningFacts,
     { id, cancelledAt }: { id: string; cancelledAt: string | null },
 ): boolean {
     return (
         cancelledAt !== null ||
+        sent.some((each) => each.id === id && isReplaced(each, sent)) ||
         waivers.some(({ documentId, state }) => documentId === id && state === "lapsed")
     );
 }

@@ -44,12 +44,16 @@ function recipientOf(
     const decline = answer?.storageKey === null ? answer : undefined;
     const readsNote = userId === ctx.user.id || hasRight(ctx.user.id, loan, "manage");
     const needsPaper = isOpen && copiesOwed(view, who).some(({ id }) => id === sendingId);
+    const consent = consentStateOf(view.consents.get(userId));
+    const isDelivered = copies.some(
+        ({ by }) => by === "app" || (by === "mail" && consent === "given"),
+    );
     const step =
         isOpen && document
             ? stepFor(document.asks, {
-                  consent: consentStateOf(view.consents.get(userId)),
+                  consent,
                   needsPaper,
-                  isDelivered: document.notice === "other" || copies.some(({ by }) => by === "app"),
+                  isDelivered: document.notice === "other" || isDelivered,
                   hasConfirmed: confirmedAt !== null,
                   isSettled: answer !== undefined || isCancelled(view, document),
               })

@@ -2,7 +2,7 @@ import { hash } from "node:crypto";
 import type { UploadForm } from "@mortgage/core/api/documents";
 import { onlyWaitsRemain } from "@mortgage/core/loan/clocks/waits";
 import { nextStepOf } from "@mortgage/core/loan/nextStep";
-import { DAY, MINUTE, shiftDay } from "@mortgage/core/time/days";
+import { DAY, dayOf, MINUTE, shiftDay } from "@mortgage/core/time/days";
 import { describe, expect, test } from "vitest";
 import { lockedPdf, pdfOf, unzip } from "../../test/documents";
 import { inboxOf, loanIn } from "../../test/loans";
@@ -141,6 +141,33 @@ describe("electronic consent", () => {
         expect([(await given()).length, await step(borrower)]).toEqual([1, "upload"]);
     });
 
+    test("lets a mailed copy be confirmed, and still counts it when that record is taken back", async () => {
+        const { officer, borrower, id, params, send, given, timeline, needsPaper, step } =
+            await setUp();
+        const sent = await send({ notice: "closing_disclosure" });
+        const body = {
+            kind: "closing_disclosure",
+            by: "mail",
+            sentOn: (await timeline()).today,
+        } as const;
+        const record = await officer.call("POST /loans/:id/disclosures", { params, body });
+        await giveConsent(borrower, id);
+        expect(await step(borrower)).toBe("receipt");
+        await borrower.call("POST /documents/:id/acknowledge", sent);
+        const { confirmedAt } = (await borrower.call("GET /loans/:id/signing", { params }))
+            .sendings[0].recipients[0];
+        const receivedOn = dayOf(confirmedAt!, (await officer.call("GET /lender")).timeZone);
+        expect(await given()).toMatchObject([{ by: "mail", receivedOn }]);
+        await server.advance(2 * DAY);
+        await officer.call("DELETE /loans/:id/disclosures/:sendingId", {
+            params: { id, ...record },
+        });
+        expect([await given(), await needsPaper()]).toMatchObject([
+            [{ by: "app", receivedOn }],
+            false,
+        ]);
+    });
+
     test("a correction restarts the wait though nobody has it yet, and one borrower's late copy keeps the other's", async () => {
         const { borrower, sam, id, send, paper, timeline } = await setUp({ couple: true });
         await paper("loan_estimate");
@@ -252,6 +279,22 @@ describe("a sent document", () => {
         expect(
             (await sam.attempt("POST /documents/:id/sign", { ...sent, ...signed() })).json().code,
         ).toBe("request_cancelled");
+    });
+
+    test("asks nothing once a later disclosure of its kind has gone to the same people", async () => {
+        const { officer, borrower, params, send } = await setUp({ couple: true, consenting: true });
+        const asked = async () =>
+            (await borrower.call("GET /loans/:id/home", { params })).disclosure?.id;
+        const form = { notice: "closing_disclosure", asks: "signature" } as const;
+        const first = await send(form);
+        await send({ ...form, sentTo: "coBorrower" });
+        expect(await asked()).toBe(first.params.id);
+        const corrected = await send(form);
+        expect(await asked()).toBe(corrected.params.id);
+        const late = await borrower.attempt("POST /documents/:id/sign", { ...first, ...signed() });
+        expect(late.json().code).toBe("request_cancelled");
+        await officer.call("DELETE /documents/:id", corrected);
+        expect(await asked()).toBe(first.params.id);
     });
 
     test("is signed only with consent, and only if it is a PDF", async () => {

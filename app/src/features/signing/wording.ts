@@ -41,7 +41,10 @@ export function recipientFacts(recipient: SendingRecipient): string {
     const { copies, confirmedAt, signedAt, declinedAt, note } = recipient;
     const on = (instant: string): string => formatDay(dayOf(instant));
     const given = copies.map(({ by, sentOn, receivedOn }) => {
-        const isKnown = by === "hand" || (by === "app" && confirmedAt);
+        const isKnown =
+            by === "hand" ||
+            (confirmedAt && receivedOn <= dayOf(confirmedAt)) ||
+            (by === "app" && confirmedAt);
         return `${GIVEN[by]} ${formatDay(sentOn)}\n${isKnown ? "Received" : "Counts as received"} ${formatDay(receivedOn)}`;
     });
     return [

@@ -190,6 +190,17 @@ test.each([
         "2026-06-12",
     ],
     [
+        "after a second copy of the same estimate",
+        {
+            disclosures: [
+                early,
+                { ...early, sentOn: "2026-06-04", by: "mail" },
+                disclosure("2026-06-05"),
+            ],
+        },
+        "2026-06-09",
+    ],
+    [
         "waived",
         { waivedOn: "2026-06-06", disclosures: [estimate("2026-06-05"), disclosure("2026-06-05")] },
         "2026-06-06",

@@ -38,8 +38,10 @@ export function estimateSentOn(given: GivenDisclosure[]): Day | null {
 /** The day by which the estimates that followed a borrower's first have all arrived. */
 export function revisedEstimateReceivedOn(given: GivenDisclosure[]): Day | null {
     const estimates = ofKind(given, "loan_estimate");
-    const revised = estimates.filter(({ who, sentOn }) =>
-        estimates.some((other) => other.who === who && other.sentOn < sentOn),
+    const revised = estimates.filter(({ who, sentOn, sendingId }) =>
+        estimates.some(
+            (other) => other.who === who && other.sentOn < sentOn && other.sendingId !== sendingId,
+        ),
     );
     const arrivals = revised.map(({ who, sentOn }) =>
         earliest(revised.filter((one) => one.who === who && one.sentOn >= sentOn).map(receivedOn)),

@@ -1,6 +1,6 @@
 import type { Sending, Signing } from "@mortgage/core/api/signing";
 import PenLine from "lucide-react-native/icons/pen-line";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
 import { confirm } from "@/components/confirm";
@@ -8,7 +8,7 @@ import { toast, toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
 import { useApiMutation } from "@/data/api/mutations";
 import { navigate } from "@/navigation/navigate";
-import { useHasUnsigned } from "../storage/unsigned";
+import { forgetUnsigned, useHasUnsigned } from "../storage/unsigned";
 import { namesOf } from "../wording";
 import { asksIntent, IntentButton } from "./Intent";
 import { SignedCopyButton } from "./SignedCopyButton";
@@ -141,13 +141,20 @@ function actionFor(props: AnswerProps): ReactElement | undefined {
     );
 }
 
+/** Also clears the kept signature, whose reply may have been lost. */
+function Signed({ loanId, sending }: AnswerProps): ReactElement {
+    const key = sending.sendingId;
+    useEffect(() => forgetUnsigned({ loanId, key }), [loanId, key]);
+    return <SignedCopyButton sending={sending} />;
+}
+
 /** What the reader can do about a document that the lender sent, or null for a screen with no bar. */
 export function answerBar(props: AnswerProps): ReactElement | null {
     const action = actionFor(props);
     if (!action && !props.sending.hasSignedCopy) return null;
     return (
         <>
-            {props.sending.hasSignedCopy && <SignedCopyButton sending={props.sending} />}
+            {props.sending.hasSignedCopy && <Signed {...props} />}
             {action}
         </>
     );

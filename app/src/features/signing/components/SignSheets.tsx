@@ -5,7 +5,7 @@ import { FormError, TextField, useTypedForm } from "@/components/form";
 import { Sheet } from "@/components/Sheet";
 import { toast } from "@/components/toast";
 import { useApiMutation } from "@/data/api/mutations";
-import { forgetUnsigned, useKeptUntilSigned } from "../storage/unsigned";
+import { useKeptUntilSigned } from "../storage/unsigned";
 import { SignatureField } from "./SignatureField";
 import { SignButton } from "./SignButton";
 
@@ -23,7 +23,6 @@ export function SignSheet({ loanId, sending, open, onClose }: SheetProps): React
     const sign = useApiMutation("POST /documents/:id/sign", {
         onError: form.showError,
         onSuccess() {
-            forgetUnsigned(subject);
             onClose();
             toast("Signed");
         },
