@@ -16,6 +16,7 @@ import {
     seenBy,
     stepSeenBy,
 } from "@mortgage/core/loan/application/ownParts";
+import type { Application } from "@mortgage/core/loan/application/schema";
 import { hasLapsed } from "@mortgage/core/loan/application/signatures";
 import { isMaskedSsn } from "@mortgage/core/loan/application/ssn";
 import {
@@ -58,8 +59,13 @@ function consentsSeenBy(
     );
 }
 
-/** A reader of null came later, so that neither part of it is theirs. */
-function amendmentSeenBy(reader: Who | null, amendment: Amendment): Amendment {
+/** It may be all about a former co-borrower. */
+function amendmentBeforeReader(amendment: Amendment): Amendment {
+    const changes = [{ label: "From before you joined", before: null, after: "Private" }];
+    return { ...amendment, changes, note: "", consents: [] };
+}
+
+function amendmentSeenBy(reader: Who, amendment: Amendment): Amendment {
     // Release 0.1.0 did not record whose SSN a change was to.
     const isOthers = ({ privateTo, after }: Change): boolean =>
         privateTo ? privateTo !== reader : isMaskedSsn(after);
@@ -72,24 +78,33 @@ function amendmentSeenBy(reader: Who | null, amendment: Amendment): Amendment {
     return { ...amendment, changes, consents };
 }
 
-/** These rest on a rate, and so on a credit score. */
-const PRICED = ["Housing ratio", "Total debt ratio", "Estimated payment"];
+/** These rest on a credit score, or on a former co-borrower's income. */
+const TELLING = ["Housing ratio", "Total debt ratio", "Estimated payment", "Income a month"];
 
+function withoutCoBorrower({ people, income, statements, ...shared }: Application): Application {
+    return {
+        ...shared,
+        people: { ...people, coBorrower: null },
+        income: { ...income, coBorrower: null },
+        statements: { ...statements, coBorrower: null },
+    };
+}
+
+/** A reader of null came later, so that neither part of it is theirs. */
 function submissionSeenBy(reader: Who | null, submission: Submission): Submission {
     const { copy, summaries } = submission;
     const original = reader
         ? seenBy(submission.original, reader)
-        : seenBy(seenBy(submission.original, "borrower"), "coBorrower");
+        : seenBy(withoutCoBorrower(submission.original), "coBorrower");
+    const consents = submission.consents.filter(({ who }) => original.people[who]);
     const summary = reader
         ? (summaries?.[reader] ?? copy.summary)
-        : copy.summary.filter(({ label }) => !PRICED.includes(label));
+        : copy.summary.filter(({ label }) => !TELLING.includes(label));
     return {
         ...submission,
         original: reader ? submission.original : original,
         copy: { summary, sections: describeApplication(original) },
-        consents: consentsSeenBy(reader, submission.consents, (who) =>
-            fullName(original.people[who]),
-        ),
+        consents: consentsSeenBy(reader, consents, (who) => fullName(original.people[who])),
     };
 }
 
@@ -132,7 +147,9 @@ export async function presentApplication(
         submittedAt: loan.submittedAt,
         consents: submission?.consents ?? [],
         amendments: yours
-            ? amendments.map((each, index) => amendmentSeenBy(index < earlier ? null : yours, each))
+            ? amendments.map((each, index) =>
+                  index < earlier ? amendmentBeforeReader(each) : amendmentSeenBy(yours, each),
+              )
             : amendments,
         signedCopy: submission?.copy ?? null,
         yours,

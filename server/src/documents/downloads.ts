@@ -15,7 +15,7 @@ import type { Services } from "../platform/services";
 import { decode, expectWork } from "./media/decoder";
 import type { PdfPart } from "./media/join";
 import { drawingLane, whileWanted } from "./media/lanes";
-import { signaturesOn, signedCopyFor, wordsOf } from "./store";
+import { isBeforeTheirTime, signaturesOn, signedCopyFor, wordsOf } from "./store";
 import type { DocumentRow } from "./tables";
 
 /** A heavier PDF page is joined as a picture, so that a condition's 20 pages always fit. */
@@ -93,19 +93,20 @@ function noFiles(): Refusal {
 }
 
 async function keptDocuments(
-    services: Services,
-    loanId: string,
+    ctx: Ctx,
+    loan: LoanRecord,
     conditionId?: string,
 ): Promise<DocumentRow[]> {
-    const rows = await services.db
+    const all = await ctx.db
         .selectFrom("documents")
         .selectAll()
-        .where("loanId", "=", loanId)
+        .where("loanId", "=", loan.id)
         .$if(conditionId !== undefined, (query) => query.where("conditionId", "=", conditionId!))
         .where("attachment", "=", 0)
         .where("status", "!=", "rejected")
         .orderBy("id")
         .execute();
+    const rows = all.filter((row) => !isBeforeTheirTime(ctx, loan, row));
     if (rows.length === 0) throw noFiles();
     return rows;
 }
@@ -138,16 +139,17 @@ function tooLargeToJoin(): Refusal {
 }
 
 export async function conditionPdf(
-    services: Services,
+    ctx: Ctx,
+    loan: LoanRecord,
     condition: StoredCondition,
     reply: FastifyReply,
 ): Promise<FileReply> {
     const wanted = whileWanted(reply);
-    const rows = await keptDocuments(services, condition.loanId, condition.id);
+    const rows = await keptDocuments(ctx, loan, condition.id);
     return drawingLane(`joins of ${condition.loanId}`, async () => {
         const parts: PdfPart[] = [];
         let size = 0;
-        for await (const part of partsOf(services, rows, wanted)) {
+        for await (const part of partsOf(ctx, rows, wanted)) {
             size += part.bytes.length;
             if (size > MOST_JOINED_BYTES) throw tooLargeToJoin();
             parts.push(part);
@@ -165,7 +167,7 @@ export async function conditionPdf(
  * numbered, so that no two share a name.
  */
 export async function loanZip(ctx: Ctx, loan: LoanRecord): Promise<FileReply> {
-    const rows = await keptDocuments(ctx, loan.id);
+    const rows = await keptDocuments(ctx, loan);
     const signatures = await signaturesOn(ctx.db, loan.id);
     const titles = new Map((await conditionsOf(ctx, loan.id)).map(({ id, title }) => [id, title]));
     const zip = new ZipFile();

@@ -95,7 +95,12 @@ export const documentsArea: Area = {
 
         api.on("GET /loans/:id/conditions/:conditionId/pdf", async (ctx, { params, reply }) => {
             const loan = await openLoan(ctx, params.id, "finances");
-            return conditionPdf(ctx, await findCondition(ctx, loan, params.conditionId), reply);
+            return conditionPdf(
+                ctx,
+                loan,
+                await findCondition(ctx, loan, params.conditionId),
+                reply,
+            );
         });
 
         api.on("GET /loans/:id/documents/zip", async (ctx, { params }) =>

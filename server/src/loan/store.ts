@@ -127,6 +127,7 @@ const PRIVATE_COLUMNS = [
     "version",
     "lastEventId",
     "listedEmailHash",
+    "coBorrowerRemovedAt",
     "addedPart",
     "withdrawalAskedAt",
     "estimateClockAt",

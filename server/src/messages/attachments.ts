@@ -1,5 +1,5 @@
 import type { Message } from "@mortgage/core/api/messages";
-import { claimAttachment, wordsOf } from "../documents/store";
+import { checkInTheirTime, claimAttachment, wordsOf } from "../documents/store";
 import type { DocumentRow } from "../documents/tables";
 import type { Ctx, UserTx } from "../http/call";
 import { recordEvent } from "../loan/events";
@@ -25,10 +25,15 @@ export async function attach(
     return { name: wordsOf(tx, row).name, mime, sizeBytes, pages };
 }
 
-export function attachedTo({ db }: Ctx, { attachmentKey }: MessageRow): Promise<DocumentRow> {
-    return db
+export async function attachedTo(
+    ctx: Ctx,
+    { loan, row: message }: { loan: LoanRecord; row: MessageRow },
+): Promise<DocumentRow> {
+    const row = await ctx.db
         .selectFrom("documents")
         .selectAll()
-        .where("id", "=", attachmentKey ?? "")
+        .where("id", "=", message.attachmentKey ?? "")
         .executeTakeFirstOrThrow(() => notFound("file"));
+    checkInTheirTime(ctx, loan, row);
+    return row;
 }

@@ -161,7 +161,7 @@ export const messagesArea: Area = {
         );
 
         api.on("GET /loans/:id/messages/:messageId/attachment", async (ctx, { params }) =>
-            fileReply(ctx, await attachedTo(ctx, (await openMessage(ctx, params)).row)),
+            fileReply(ctx, await attachedTo(ctx, await openMessage(ctx, params))),
         );
 
         api.on(
@@ -169,7 +169,7 @@ export const messagesArea: Area = {
             async (ctx, { params, reply }) =>
                 pageReply(
                     ctx,
-                    await attachedTo(ctx, (await openMessage(ctx, params)).row),
+                    await attachedTo(ctx, await openMessage(ctx, params)),
                     params.page,
                     reply,
                 ),

@@ -12,6 +12,7 @@ async function addColumns({ schema }: OldDb): Promise<void> {
     await schema.alterTable("invites").addColumn("emailHash", "text").execute();
     await schema.alterTable("invites").addColumn("declinedAt", "text").execute();
     await schema.alterTable("loans").addColumn("listedEmailHash", "text").execute();
+    await schema.alterTable("loans").addColumn("coBorrowerRemovedAt", "text").execute();
     await schema.alterTable("conditions").addColumn("who", "text").execute();
     for (const [table, column] of [
         ["invites", "loanId"],

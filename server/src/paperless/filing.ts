@@ -21,7 +21,7 @@ export const fileFromMessage: StagedHandler<"POST /loans/:id/messages/:messageId
     const { loan: seen, row: message } = await openMessage(ctx, params);
     if (message.senderId !== ctx.user.id && !hasRight(ctx.user.id, seen, "confide"))
         throw forbidden("You can file only what you sent.");
-    const original = await attachedTo(ctx, message);
+    const original = await attachedTo(ctx, { loan: seen, row: message });
     const { mime, pages, sizeBytes } = original;
     const { name } = wordsOf(ctx, original);
 

@@ -100,6 +100,7 @@ export async function followCoBorrower(
         await unseat(tx, loan);
         await updateLoan(tx, loan, { listedEmailHash: null });
         if (!was) return;
+        await updateLoan(tx, loan, { coBorrowerRemovedAt: tx.now() });
         await forgetDisclosures(tx, loan, "all");
         await cancelCoBorrowerRequests(tx, loan);
         await settleReceipts(tx, loan);

@@ -132,7 +132,7 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                     icon={Lock}
                     tone="neutral"
                     title="This file is private"
-                    message="You can open only the files that you uploaded."
+                    message="The borrower and the loan officer can open it."
                 />
             ) : (
                 <PageViewer
