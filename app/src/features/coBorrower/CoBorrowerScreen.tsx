@@ -83,7 +83,7 @@ function Standing({ loan, person }: { loan: Loan; person: CoBorrower }): ReactEl
             <Txt tone="secondary">
                 {joined
                     ? "Both borrowers see the application, its documents and its messages. Each signs for themselves."
-                    : `${person.name} has not signed in, so gets disclosures on paper. They can sign in with the application's address and their date of birth, or by an invite.`}
+                    : `${person.name} has not signed in, so gets disclosures on paper. They can sign in with the application's e-mail address and their date of birth, or by an invite.`}
             </Txt>
             <InviteCard loanId={loan.id} />
             {manages && (joined || !isFinal(loan.status)) && (

@@ -7,7 +7,6 @@ import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Section } from "@/components/Section";
-import { Txt } from "@/components/Txt";
 import { answersOf, drafts, stepsOf } from "../storage/drafts";
 import { submitDraft } from "../storage/sync";
 import { useAction } from "@/data/api/mutations";
@@ -22,6 +21,7 @@ import { OtherBorrower } from "./OtherBorrower";
 import { SeatNotice } from "./SeatNotice";
 import { PageTitle } from "../form/PageTitle";
 import { LapsedSignatures } from "./LapsedSignatures";
+import { SubmitButton } from "./SubmitButton";
 import { SummaryCard, useSummaryRows } from "./LiveSummary";
 import { completeSteps, useDraftStanding, useGaps, usePrompts } from "../hooks/useDraftStanding";
 import { compareFromApplication } from "../compareFromApplication";
@@ -98,22 +98,7 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
                 onPress={() => edit(next)}
             />
         ) : (
-            <>
-                {submit.error && submit.online && (
-                    <Banner tone="bad" message={submit.error.message} />
-                )}
-                {!submit.online && (
-                    <Txt center variant="detail" tone="secondary">
-                        Your answers are safe. Connect to submit them.
-                    </Txt>
-                )}
-                <Button
-                    label="Submit application"
-                    disabled={!submit.online}
-                    busy={submit.pending}
-                    onPress={() => submit.run()}
-                />
-            </>
+            <SubmitButton label="Submit application" verb="submit" action={submit} />
         );
 
     return (

@@ -21,7 +21,6 @@ import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { ErrorState, LoadingState } from "@/components/States";
 import { toast } from "@/components/toast";
-import { Txt } from "@/components/Txt";
 import { useAction } from "@/data/api/mutations";
 import { READ_FAILED } from "@/data/storage/storage";
 import { haptic } from "@/device/feel/haptics";
@@ -29,6 +28,7 @@ import { useBackKey } from "@/device/system/backKey";
 import { useBrowserBack } from "@/device/system/browserBack";
 import { ApplicationSections } from "@/features/application/components/ApplicationSections";
 import { LapsedSignatures } from "@/features/application/components/LapsedSignatures";
+import { SubmitButton } from "@/features/application/components/SubmitButton";
 import { SavedProgress } from "@/features/application/components/WizardProgress";
 import { PageScreen } from "@/features/application/form/PageScreen";
 import { PageTitle } from "@/features/application/form/PageTitle";
@@ -159,22 +159,7 @@ function PartReview({ part, application }: PartProps): ReactElement {
             const label = signature === "lapsed" ? "Sign again" : "Sign the application";
             return <Button label={label} onPress={() => goTo(SIGNING)} />;
         }
-        return (
-            <>
-                {send.error && send.online && <Banner tone="bad" message={send.error.message} />}
-                {!send.online && (
-                    <Txt center variant="detail" tone="secondary">
-                        Your answers are safe. Connect to send them.
-                    </Txt>
-                )}
-                <Button
-                    label="Send to the loan officer"
-                    disabled={!send.online}
-                    busy={send.pending}
-                    onPress={() => send.run()}
-                />
-            </>
-        );
+        return <SubmitButton label="Send to the loan officer" verb="send" action={send} />;
     }
 
     const [title, intro] = isSent
