@@ -88,7 +88,7 @@ const WAYS = [
     {
         value: "together",
         label: "We'll fill it in together",
-        detail: "On this phone. You both sign here in the last step.",
+        detail: "You both sign on this phone. They can sign in later, and then see its documents and messages too.",
     },
     {
         value: "invited",
