@@ -86,6 +86,8 @@ export function valuesFrom(random: () => number) {
                         .map(([name, inner]) => [name, generate(inner, depth + 1)]),
                 );
             case "array":
+                if (schema.prefixItems)
+                    return schema.prefixItems.map((inner) => generate(inner, depth + 1));
                 return Array.from({ length: pick([0, 1, 1, 2, 4]) }, () =>
                     generate(schema.items ?? {}, depth + 1),
                 );
