@@ -15,6 +15,7 @@ import { type ServerClock, serverClock } from "./support/clock";
 import { button, confirm, field, fill, pickFiles, proveAddress, tap } from "./support/controls";
 import { checkScreen, expect, goOffline, goOnline, test as onSqlite } from "./support/fixtures";
 import { freshEmail } from "./support/people";
+import { expectReceived } from "./support/received";
 import { type TestServer, withOwnServices } from "./support/server";
 import { agreeAndSign, fillSteps, fillWizard, submitWizard } from "./support/wizard";
 
@@ -34,6 +35,8 @@ const test = onSqlite.extend<object, { clock: ServerClock }>({
 /** Long enough for both waits, whichever Sundays and holidays fall in them. */
 const DAYS_TO_DISCLOSURE = 8;
 const DAYS_TO_CLOSING = 14;
+
+test.describe.configure({ timeout: 1_200_000 });
 
 const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
 // A tap would wait for the toast that lies over the button to go.
@@ -133,7 +136,6 @@ test("a couple goes from sign-in to closed on two phones, with their officer and
     server,
     clock,
 }) => {
-    test.setTimeout(1_200_000);
     const officer = await people.officer();
     const agent = await people.agent(officer);
     const invite = await agent.call("POST /invites", { body: { kind: "client" } });
@@ -357,17 +359,19 @@ test("a cash-out refinance goes from sign-in to closed, and its days to cancel p
     server,
     clock,
 }) => {
-    test.slow();
     const officer = await people.officer();
-    const invite = await officer.call("POST /invites", { body: { kind: "client" } });
+    const agent = await people.agent(officer);
+    const invite = await agent.call("POST /invites", { body: { kind: "client" } });
     const who = { name: "Walter Jennings", email: freshEmail("walter") };
     const phone = await open(null, `invite/${invite.code}`);
 
-    await test.step("Walter signs in and applies", async () => {
+    await test.step("Walter signs in, and applies with the keyboard alone", async () => {
         await signUp(phone, server, who);
         await tap(phone, "Start application");
-        await fillWizard(phone, sampleApplication("vaRefinance", who));
-        await submitWizard(phone);
+        const application = sampleApplication("vaRefinance", { ...who, shareWithAgent: true });
+        await fillWizard(phone, application, { keyboardOnly: true });
+        await submitWizard(phone, { keyboardOnly: true });
+        await expectReceived(officer, application);
         await tap(phone, "Go to my loan");
     });
 

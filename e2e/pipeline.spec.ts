@@ -11,6 +11,8 @@ test("Pipeline opens on what needs the officer, and filters and searches", async
     const page = await open(await demo("officer"));
     await expect(page.getByRole("radio", { name: /^Needs me \d/ })).toBeChecked();
     await expect(button(page, /Hannah O’Rourke.*New application/)).toBeVisible();
+    await expect(button(page, /Devon Pryce.*Contract to review/)).toBeVisible();
+    await expect(button(page, /Camille Dorsey.*Asks to lock/)).toBeVisible();
     await checkScreen(page, "Pipeline");
 
     await page.getByRole("radio", { name: "Closed 2" }).click();
