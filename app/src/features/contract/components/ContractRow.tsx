@@ -22,7 +22,7 @@ export function ContractRow({ loan, contract }: LoanHome): ReactElement | null {
             />
         );
     }
-    if (!isOpen) return null;
+    if (!isOpen || (loan.status === "clear_to_close" && !contract)) return null;
     const fell = contract?.status === "fell_through";
     return (
         <ListCard
