@@ -14,3 +14,11 @@ export async function everythingStored({ db, engine, cipher }: Services): Promis
     }
     return lines.join("\n");
 }
+
+/** Those rows in order, without the facts that hold the keyring. */
+export async function openedRows(services: Services) {
+    return (await everythingStored(services))
+        .split("\n")
+        .filter((row) => !row.startsWith("facts"))
+        .sort();
+}

@@ -1,13 +1,21 @@
 import { readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
+import { draftFrom } from "@mortgage/core/loan/application/steps";
 import { expect, test } from "vitest";
+import { restoreBackup } from "../../src/backup/read";
+import { rotateKey } from "../../src/backup/rotate";
 import { tableNames } from "../../src/backup/snapshot";
 import { writeBackup } from "../../src/backup/write";
 import { PRODUCT } from "../../src/product";
+import { seatCoBorrower } from "../../src/demo/couple";
+import { askByTemplate } from "../../src/demo/paperless";
 import { seedDemo } from "../../src/demo/seed";
-import { setStage } from "../../src/demo/stage";
+import { setStage, type Stage } from "../../src/demo/stage";
 import { buildServer } from "../../src/http/server";
+import { openStorage } from "../../src/platform/open";
+import { readSettings } from "../../src/platform/settings";
 import { BESIDE_POSTGRES, ON_POSTGRES } from "../database";
+import { openedRows } from "../decrypted";
 import { loanWithCondition } from "../documents";
 import { runCommand } from "../process";
 import { TEST_KEY } from "../server";
@@ -18,7 +26,7 @@ const bestOnPostgres = test.skipIf(BESIDE_POSTGRES);
 const onSqlite = test.skipIf(ON_POSTGRES);
 
 async function contents(services, dataDir: string) {
-    const tables = {};
+    const tables: Record<string, string[]> = {};
     for (const name of await tableNames(services.db, services.engine)) {
         tables[name] = (await services.db.selectFrom(name).selectAll().execute())
             .map((row) => JSON.stringify(row))
@@ -32,31 +40,59 @@ async function contents(services, dataDir: string) {
     };
 }
 
+/** The kinds of sealed row that the demo has none of. */
+async function addOtherRows({ officer, borrower, loans: [{ id }], addPerson }: Stage) {
+    const { id: conditionId } = await askByTemplate(officer, id, "explanation");
+    await borrower.call("POST /loans/:id/conditions/:conditionId/explanation", {
+        params: { id, conditionId },
+        body: { text: "I was ill.", signature: borrower.user.name },
+    });
+    const { items } = await officer.call("GET /loans/:id/application", { params: { id } });
+    await officer.call("POST /loans/:id/amendments", {
+        params: { id },
+        body: { step: 4, payload: { ...draftFrom(items).assets, earnestMoney: 1234 } },
+        headers: { "idempotency-key": "one-kept-reply" },
+    });
+    const added = await addPerson({ role: "borrower", name: "Ivo Lund", email: "ivo@example.com" });
+    await seatCoBorrower(officer, id, added);
+}
+
 bestOnPostgres(
-    "every row and file moves from SQLite to the engine under test, and back",
+    "every row and file moves from SQLite to the engine under test and back, and then to a new key",
     async () => {
         const clock = { shift: 0 };
         const source = { DATA_DIR: testFolder(), DATA_KEY: TEST_KEY, LOG_LEVEL: "error" };
         const services = await inspect(source, clock);
-        await seedDemo(await setStage(await buildServer(services, PRODUCT), services, clock));
+        const stage = await setStage(await buildServer(services, PRODUCT), services, clock);
+        await seedDemo(stage);
+        await addOtherRows(stage);
+        const [there, back] = ["there", "back"].map((name) => path.join(testFolder(), name));
         const wanted = await contents(services, source.DATA_DIR);
         expect(wanted.files.length).toBeGreaterThan(2);
-        expect(wanted.tables).toHaveProperty("signatures.0");
+        const untried = (await services.db.introspection.getTables()).filter(
+            ({ name, columns }) =>
+                columns.some((column) => column.name === "sealed") && !wanted.tables[name].length,
+        );
+        // Mail leaves its table as soon as it is sent.
+        expect(untried.map(({ name }) => name)).toEqual(["mail"]);
 
-        let from = services;
-        for (const target of [
-            await emptyInstallation(),
-            { DATA_DIR: testFolder(), DATA_KEY: TEST_KEY },
-        ]) {
-            const archive = path.join(testFolder(), "backup.zip");
-            await writeBackup(from, archive);
-            expect(await runCommand(["restore", archive], target)).toMatchObject({
-                code: 0,
-                err: "",
-            });
-            from = await inspect(target);
-            expect(await contents(from, target.DATA_DIR)).toEqual(wanted);
-        }
+        const target = await emptyInstallation();
+        await writeBackup(services, there);
+        expect(await runCommand(["restore", there], target)).toMatchObject({ code: 0, err: "" });
+        const moved = await inspect(target);
+        expect(await contents(moved, target.DATA_DIR)).toEqual(wanted);
+
+        const last = { DATA_DIR: testFolder(), DATA_KEY: TEST_KEY };
+        const settings = readSettings(last);
+        await writeBackup(moved, back);
+        await restoreBackup(settings, back);
+        const storage = openStorage(settings);
+        const DATA_KEY = "the key that the data is moved to";
+        const unopened = rotateKey(settings, storage, DATA_KEY).finally(() => storage.db.destroy());
+        expect(await unopened).toBe(0);
+        const rotated = await inspect({ ...last, DATA_KEY });
+        expect(await openedRows(rotated)).toEqual(await openedRows(services));
+        expect((await contents(rotated, last.DATA_DIR)).files).toEqual(wanted.files);
     },
 );
 

@@ -14,7 +14,7 @@ import type { Services } from "../../src/platform/services";
 import { readSettings } from "../../src/platform/settings";
 import { PRODUCT } from "../../src/product";
 import { ON_POSTGRES } from "../database";
-import { everythingStored } from "../decrypted";
+import { everythingStored, openedRows } from "../decrypted";
 import { loanWithCondition } from "../documents";
 import { FIXTURES, recordedIn } from "../formats/fixtures";
 import { readEverything } from "../formats/readEverything";
@@ -37,13 +37,6 @@ async function look<Result>(env: Env, use: (services: Services) => Promise<Resul
     return use(services).finally(() => closeServices(services));
 }
 
-async function rowsOf(services: Services) {
-    return (await everythingStored(services))
-        .split("\n")
-        .filter((row) => !row.startsWith("facts"))
-        .sort();
-}
-
 function filesIn({ DATA_DIR }: Env) {
     return readdirSync(path.join(DATA_DIR!, "files"), { recursive: true, withFileTypes: true })
         .filter((entry) => entry.isFile())
@@ -64,7 +57,7 @@ async function oldInstallation() {
 test("two rotations move every row, rewrite no file, and leave the old keys opening nothing new", async () => {
     const old = await oldInstallation();
     const before = await look(old, async (services) => ({
-        rows: await rowsOf(services),
+        rows: await openedRows(services),
         fileKey: await services.files.save(Buffer.from("before")),
         keyring: await unlock(services.db, services.settings),
     }));
@@ -74,12 +67,12 @@ test("two rotations move every row, rewrite no file, and leave the old keys open
     expect(await rotate({ ...old, NEW_DATA_KEY: between })).toMatchObject({ code: 0, err: "" });
     expect(await rotate({ ...old, DATA_KEY: between })).toMatchObject({ code: 0, err: "" });
     expect(filesIn(old)).toEqual(files);
-    await expect(look(old, rowsOf)).rejects.toThrow("DATA_KEY is not the key");
+    await expect(look(old, openedRows)).rejects.toThrow("DATA_KEY is not the key");
 
     const { at, answers } = recordedIn("0.1.0");
     const env = { ...old, DATA_KEY: NEW_DATA_KEY, LOG_LEVEL: "error", RATE_LIMIT: "1000000" };
     const services = await inspect(env, { shift: Date.parse(at) - Date.now() });
-    expect(await rowsOf(services)).toEqual(before.rows);
+    expect(await openedRows(services)).toEqual(before.rows);
     expect(String(await services.files.read(before.fileKey))).toBe("before");
 
     const oldCipher = new Cipher(before.keyring);
@@ -171,7 +164,7 @@ onSqlite("a generated key is removed, and each backup opens with the key of its 
     await runCommand(["backup", earlier], env);
     expect((await rotate(env)).out).toContain("data.key is removed");
     expect(existsSync(path.join(env.DATA_DIR, "data.key"))).toBe(false);
-    await expect(look(env, rowsOf)).rejects.toThrow("its key is missing");
+    await expect(look(env, openedRows)).rejects.toThrow("its key is missing");
 
     const moved = { ...env, DATA_KEY: NEW_DATA_KEY };
     expect((await runCommand(["backup", later], moved)).out).toContain("key is NOT in it");
