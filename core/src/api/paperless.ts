@@ -3,6 +3,7 @@ import { MAX_EXPLANATION_LENGTH } from "../conditions/explanation";
 import { GIFT_LINK_STATES } from "../conditions/giftLetter";
 import { signatureSchema } from "../documents/signature";
 import { GIFT_KINDS, GIFT_SOURCES } from "../loan/application/choices";
+import { phoneAbroad, tidyPhone } from "../text/phone";
 import type { RouteTable } from "./contract";
 import { documentSchema } from "./documents";
 import { day, done, email, id, instant, optionalText, personName, phone, text } from "./fields";
@@ -24,7 +25,9 @@ export type Explanation = z.infer<typeof explanationSchema>;
 
 const giftLinkSchema = z.object({
     id,
-    state: z.enum(GIFT_LINK_STATES),
+    state: z
+        .enum(GIFT_LINK_STATES)
+        .describe("`outdated` also once a signed letter is no longer true"),
     giver: z.string(),
     email: z.string().nullable().describe("Null for one that was shared by hand"),
     lastDay: day,
@@ -71,7 +74,13 @@ export const giftLinkFields = z.object({
 export const giverFields = z.object({
     relation: optionalText(60),
     address: text(200, "Enter your address"),
-    phone,
+    phone: z
+        .string("Enter a phone number")
+        .overwrite((typed) => phoneAbroad(typed) ?? tidyPhone(typed))
+        .refine(
+            (tidied) => phoneAbroad(tidied) || phone.safeParse(tidied).success,
+            "Enter a 10-digit number or, outside the US, one that starts with + and the country code",
+        ),
     institution: text(100, "Enter the bank or other institution"),
     agrees: z.literal("yes", "Tick this to sign here, or ask for a paper letter"),
     signature: optionalText(120).regex(/\p{L}/u, "Type your full name to sign"),

@@ -9,6 +9,12 @@ export function tidyPhone(text: string): string {
     return number ? number + (extension ? `x${extension}` : "") : text;
 }
 
+/** A number with another country's code, as `+44 20 7946 0958`. It keeps its grouping. */
+export function phoneAbroad(text: string): string | undefined {
+    const typed = text.length > LONGEST_TYPED ? "" : tidy(text).replace(/^(011|00) ?/, "+");
+    return /^\+[2-9]\d{6,14}$/.test(typed.replace(/[ ().-]/g, "")) ? typed : undefined;
+}
+
 export function phoneParts(phone: string): { number: string; extension?: string } {
     const [number, extension] = phone.split("x");
     return { number, extension };

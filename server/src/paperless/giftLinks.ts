@@ -3,6 +3,7 @@ import {
     GIFT_LINK_DAYS,
     giftLetterOf,
     isStillTrue,
+    type GiftLetter,
     type GiftLinkEnd,
     type GiftLinkState,
 } from "@mortgage/core/conditions/giftLetter";
@@ -60,26 +61,31 @@ export async function endLink(
         .execute();
 }
 
+/** A larger gift gets a new condition, which shows what became of the old one's link until it has its own. */
 async function latestLink(
     services: Services,
     { id, loanId }: StoredCondition,
     giftId: string,
+    letter: GiftLetter,
 ): Promise<GiftLink | null> {
-    const row = await services.db
+    const rows = await services.db
         .selectFrom("giftLinks")
         .selectAll()
         .where("loanId", "=", loanId)
-        .where("conditionId", "=", id)
         .where("giftId", "=", giftId)
         .orderBy("id", "desc")
-        .executeTakeFirst();
+        .execute();
+    const row = rows.find(({ conditionId }) => conditionId === id) ?? rows[0];
     if (!row) return null;
-    const { giver, email } = wordsOfLink(services, row);
+    const { giver, email, letter: asSent } = wordsOfLink(services, row);
+    const isSigned = row.endedAs === "signed";
+    const isOutdated = isSigned ? !isStillTrue(asSent, letter) : row.endedAs === "outdated";
+    if (row.conditionId !== id && !isOutdated) return null;
     return {
         ...{ id: row.id, giver, email, lastDay: row.lastDay },
-        state: stateOf(row, await lenderToday(services)),
-        signedAt: row.endedAs === "signed" ? row.endedAt : null,
-        inReview: Boolean(await inReview(services, row.documentId)),
+        state: isOutdated ? "outdated" : stateOf(row, await lenderToday(services)),
+        signedAt: isSigned ? row.endedAt : null,
+        inReview: !isOutdated && Boolean(await inReview(services, row.documentId)),
     };
 }
 
@@ -95,12 +101,11 @@ export async function giftsUnder(
         ({ id }) => wanted?.some(({ subject }) => subject?.id === id) ?? true,
     );
     return Promise.all(
-        gifts.map(async (gift) => ({
-            conditionId: condition.id,
-            giftId: gift.id!,
-            letter: giftLetterOf(application, gift),
-            link: await latestLink(services, condition, gift.id!),
-        })),
+        gifts.map(async (gift) => {
+            const letter = giftLetterOf(application, gift);
+            const link = await latestLink(services, condition, gift.id!, letter);
+            return { conditionId: condition.id, giftId: gift.id!, letter, link };
+        }),
     );
 }
 
@@ -116,17 +121,19 @@ export async function endStaleLinks(tx: Tx, loan: LoanRecord, type: EventType): 
     if (links.length === 0) return;
     const { application } = await loadApplication(tx, loan.id);
     const conditions = await conditionsOf(tx, loan.id);
+    const today = await lenderToday(tx);
+    const stranded: string[] = [];
     for (const link of links) {
         const gift = application.assets.gifts.find(({ id }) => id === link.giftId);
         const condition = conditions.find(({ id }) => id === link.conditionId);
-        if (isFinal(loan.status) || !condition || condition.status === "cleared")
-            await endLink(tx, link.id, "unneeded");
-        else if (
-            !gift ||
-            !isStillTrue(wordsOfLink(tx, link).letter, giftLetterOf(application, gift))
-        )
+        const { letter, giver } = wordsOfLink(tx, link);
+        if (gift && !isStillTrue(letter, giftLetterOf(application, gift))) {
             await endLink(tx, link.id, "outdated");
+            if (stateOf(link, today) === "open") stranded.push(giver);
+        } else if (isFinal(loan.status) || !gift || !condition || condition.status === "cleared")
+            await endLink(tx, link.id, "unneeded");
     }
+    if (stranded.length > 0) await recordEvent(tx, loan, "giftLinksOutdated", { givers: stranded });
 }
 
 /** Mail is not private, so it holds no figure and no address of the home. */

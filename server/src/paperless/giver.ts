@@ -46,7 +46,9 @@ interface Visit {
     reply: FastifyReply;
 }
 
-function findLink(services: Services, token: string): Promise<GiftLinkRow | undefined> {
+/** A pasted link often brings the sentence's full stop or bracket with it. */
+function findLink(services: Services, pasted: string): Promise<GiftLinkRow | undefined> {
+    const [token] = pasted.split(/[^\w-]/);
     return services.db
         .selectFrom("giftLinks")
         .selectAll()

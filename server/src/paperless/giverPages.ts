@@ -100,7 +100,7 @@ export function letterPage(
     const details = [
         field(
             "address",
-            "Your address, with city and ZIP code",
+            "Your address, with city and ZIP code or country",
             'autocomplete="street-address" required',
             filled,
         ),

@@ -28,6 +28,19 @@ export const PAPERLESS_EVENTS = {
     giftLinkCancelled: unseenByAgent<Giver>(
         ({ giver }) => `Cancelled the gift letter's link for ${giver}`,
     ),
+    giftLinksOutdated: rule<{ givers: string[] }>({
+        seenBy: "finances",
+        stale: ["loan"],
+        notifies: {
+            as: "condition",
+            to: {
+                borrower: ({ givers }) => ({
+                    title: `Send ${givers.join(" and ")} a new gift letter`,
+                    body: "Its details changed, so the last link no longer works.",
+                }),
+            },
+        },
+    }),
     giftLetterSigned: likeAnUpload<Giver>(({ giver }) => `${giver} signed the gift letter`, {
         borrower: ({ giver }) => ({
             title: `${giver} signed the gift letter`,

@@ -48,7 +48,9 @@ function standingOf(
             return {
                 tone: "warn",
                 title: "The letter's details changed",
-                message: "The last link no longer works.",
+                message: signedAt
+                    ? `${giver} signed the earlier wording. Send a new link for this one.`
+                    : "The last link no longer works.",
             };
         case "cancelled":
             return { tone: "neutral", title: "The last link was cancelled" };
