@@ -69,16 +69,20 @@ function closes(gate: Question, question: Question, answers: ApplicationDraft): 
     return gate.kind === "yesNo" && isAbove && (answerAt(answers, gate.path) ?? null) === null;
 }
 
-/** Writes the fields into the answers. An answer can bring up more questions, so it goes round. */
+/**
+ * Writes the fields into the answers. An answer can bring up more questions, so it goes round. One
+ * that has no field yet keeps its answer.
+ */
 export function withFields(
     answers: ApplicationDraft,
     values: FieldValues,
     questionsFor: (answers: ApplicationDraft) => Question[],
 ): ApplicationDraft {
     const questions = questionsFor(answers);
+    const fields = { ...valuesFor(questions, answers), ...values };
     const changed = questions.reduce((draft, question) => {
         const current = answerAt(draft, question.path);
-        const answer = answerFrom(question, values[fieldName(question)], current);
+        const answer = answerFrom(question, fields[fieldName(question)], current);
         const isClosed = questions.some((other) => closes(other, question, draft));
         const isAbsent = question.hidden && current === undefined;
         return isClosed || isAbsent ? draft : withAnswer(draft, question.path, answer);

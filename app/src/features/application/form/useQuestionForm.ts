@@ -49,9 +49,11 @@ export function useQuestionForm(
     questionsFor: (answers: ApplicationDraft) => Question[],
 ): { form: QuestionForm; current: () => ApplicationDraft } {
     const [initial] = useState(() => valuesFor(questionsFor(start), start));
+    const [filled] = useState(() => new Set(Object.keys(initial)));
     const answersFrom = (values: FieldValues): ApplicationDraft => {
         const before = store.read();
-        return withArea(withFields(before, values, questionsFor), before);
+        const fields = Object.fromEntries([...filled].map((name) => [name, values[name]]));
+        return withArea(withFields(before, fields, questionsFor), before);
     };
     const schema = z.custom<FieldValues>().superRefine((values, context) => {
         const answers = answersFrom(values);
@@ -81,8 +83,21 @@ export function useQuestionForm(
         isFollowing.current = false;
     });
 
+    // A question can move here from another page, and brings its answer.
+    const fillNewcomers = useEffectEvent(() => {
+        const answers = store.read();
+        isFollowing.current = true;
+        for (const [name, value] of Object.entries(valuesFor(questionsFor(answers), answers))) {
+            if (!filled.has(name) && value !== undefined) form.setValue(name, value);
+            filled.add(name);
+        }
+        isFollowing.current = false;
+    });
+    useEffect(() => fillNewcomers());
+
     const save = useEffectEvent((name: string) => {
         if (isFollowing.current) return;
+        filled.add(name);
         const changed = current();
         const [was, now] = [store.read(), changed].map((each) => outlineOf(questionsFor(each)));
         store.write(changed, form.fields.isTyped(name) && was === now);

@@ -210,6 +210,16 @@ test("a co-borrower added from Review is asked for income next", async () => {
     await screen.findByText("Step 6 of 6");
 });
 
+test("inviting a co-borrower who was typed in keeps their answers, and shows their name", async () => {
+    await openAt(2, "together", [1, 2], sampleApplication("selfEmployedCouple"));
+    const typed = answers().people?.coBorrower;
+    await press(/^Invite them/, "radio");
+    expect(screen.getByLabelText("Their e-mail").props.value).toBe("noor@example.com");
+    expect(answers().people?.coBorrower).toEqual({ ...typed, separately: true });
+    await press(/^We'll fill it in together/, "radio");
+    expect(answers().people?.coBorrower).toMatchObject({ firstName: "Noor", ssn: typed?.ssn });
+});
+
 test("the field says so when the server finds the first borrower's SSN behind the mask", async () => {
     const couple = sampleApplication("selfEmployedCouple");
     couple.people.borrower.ssn = "***-**-8391";
