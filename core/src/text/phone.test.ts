@@ -19,7 +19,10 @@ test.each([
     ]);
 });
 
-test.each(["512 555 0188 204", "512 555 0188 ext.", "555-0188 x204", "+44 20 7946 0958"])(
-    "%s is refused",
-    (typed) => expect(phone.safeParse(typed).success).toBe(false),
-);
+test.each([
+    "512 555 0188 204",
+    "512 555 0188 ext.",
+    "555-0188 x204",
+    "+44 20 7946 0958",
+    "+65 6123 4567",
+])("%s is refused", (typed) => expect(phone.safeParse(typed).success).toBe(false));

@@ -4,6 +4,7 @@ const TYPED = /^1?(\d{10})(?:,*(?:extension|extn?|ex?|x|#|;(?:ext=)?|,):?(\d{1,8
 
 /** Ten digits, then any extension after an `x`. Text that is no US number comes back as it is. */
 export function tidyPhone(text: string): string {
+    if (phoneAbroad(text)) return text;
     const bare = text.length > LONGEST_TYPED ? "" : tidy(text).replace(/[ ().+-]/g, "");
     const [, number, extension] = TYPED.exec(bare) ?? [];
     return number ? number + (extension ? `x${extension}` : "") : text;
