@@ -62,6 +62,8 @@ export interface Loan {
     /** Once they have joined. */
     coBorrower?: User;
     seatedAt?: number;
+    /** The ids of its files and messages when a co-borrower was last amended off. */
+    formerTime?: string[];
     coShared?: boolean;
     invited?: User;
     /** While a co-borrower is being added after Submit. */
@@ -102,6 +104,9 @@ export function unseat(loan: Loan): void {
     loan.adding = undefined;
     if (isDraft(loan)) loan.signed = undefined;
 }
+
+export const cameLater = (user: User, loan: Loan, id: string): boolean =>
+    user === loan.coBorrower && Boolean(loan.formerTime?.includes(id));
 
 export const isShared = (loan: Loan): boolean =>
     loan.shared && (!loan.coBorrower || loan.coShared === true);

@@ -1,6 +1,14 @@
 import { expect } from "vitest";
 import { pdfOf } from "../../documents";
-import { follows, isUnderway, membersOf, seesFinances, statusesOf, waits } from "../model";
+import {
+    cameLater,
+    follows,
+    isUnderway,
+    membersOf,
+    seesFinances,
+    statusesOf,
+    waits,
+} from "../model";
 import type { Delivery, Loan, Upload } from "../model";
 import { action, type Actions, type Walk } from "../walk";
 
@@ -134,10 +142,11 @@ export default {
     }),
 
     "open a file as each person": action(1, [], async (walk) => {
-        const [loan, { id, delivery }] = pickFile(walk, () => true);
+        const [loan, { id, delivery, notice }] = pickFile(walk, () => true);
         for (const user of walk.present()) {
             const reply = await user.caller.attempt("GET /documents/:id/file", { params: { id } });
-            const mayOpen = seesFinances(user, loan) || user === delivery.uploader;
+            const isClosed = !notice && cameLater(user, loan, id);
+            const mayOpen = (seesFinances(user, loan) && !isClosed) || user === delivery.uploader;
             expect(reply.statusCode, user.label).toBe(
                 follows(user, loan) ? (mayOpen ? 200 : 403) : 404,
             );

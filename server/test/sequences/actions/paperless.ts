@@ -2,7 +2,7 @@ import { hash } from "node:crypto";
 import { expect } from "vitest";
 import { GIVER_ANSWERS } from "../../../src/demo/paperless";
 import { expectFrozen } from "../checks/frozen";
-import { confides, follows, isUnderway, membersOf, seesFinances } from "../model";
+import { cameLater, confides, follows, isUnderway, membersOf, seesFinances } from "../model";
 import type { Condition, Loan, User } from "../model";
 import { action, NothingToPick, type Actions, type Walk } from "../walk";
 import { learnChecklist } from "./application";
@@ -130,7 +130,7 @@ export default {
         const user = walk.pick(
             membersOf(loan, follows).filter(
                 (each) =>
-                    confides(each, loan) ||
+                    (confides(each, loan) && !cameLater(each, loan, messageId)) ||
                     (each.id === senderId && isReadable(each) && !condition.personal),
             ),
         );
