@@ -1,14 +1,13 @@
-import type { SavedApplication, SavedStep } from "@mortgage/core/api/application";
+import type { SavedApplication } from "@mortgage/core/api/application";
 import type { Loan } from "@mortgage/core/api/loans";
 import { type Step, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
 import { isFinal } from "@mortgage/core/loan/status";
 import debounce from "debounce";
 import { randomUUID } from "expo-crypto";
-import { toast } from "@/components/toast";
 import { setCached } from "@/data/api/cache";
 import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
-import { ApiError, cancelledError, toApiError } from "@/data/api/errors";
+import { ApiError } from "@/data/api/errors";
 import { defineJob, flushLane } from "@/data/outbox/jobs";
 import { discardJob, useOutbox } from "@/data/outbox/outbox";
 import { addUserPart, currentScope } from "@/data/session/session";
@@ -23,144 +22,22 @@ import {
     stepsOf,
     type StoredDraft,
     withChoice,
-    withConflict,
     withEdit,
     withoutUnsent,
-    withReceipt,
 } from "./drafts";
+import { ensureLoan, holdDraft, isError, releaseHolds, takeIn } from "./hold";
 import { asDiscarded, withServerCopy } from "./seating";
+import { sendSteps } from "./sendSteps";
 
 const LANE = "draft";
 const TYPING_PAUSE_MS = 600;
 
 // The outbox opens beside the draft. If it is not open yet, the next edit or start queues it.
 const syncSoon = debounce(() => void queueSync().catch(() => {}), TYPING_PAUSE_MS);
-let drafting = new AbortController();
-
-/** The draft as one user holds it now. It throws once they have left or the draft is forgotten. */
-interface Hold {
-    signal: AbortSignal;
-    read: () => StoredDraft;
-    update: (change: (draft: StoredDraft) => StoredDraft) => Promise<void>;
-}
-
-async function holdDraft(): Promise<Hold> {
-    const { signal } = drafting;
-    await drafts.read();
-    const read = (): StoredDraft => {
-        if (signal.aborted) throw cancelledError();
-        return drafts.useStore.getState().value;
-    };
-    return {
-        signal,
-        read,
-        async update(change) {
-            const changed = change(read());
-            if (changed !== read()) await drafts.update(() => changed);
-            read();
-        },
-    };
-}
 
 function letGo(): void {
     syncSoon.clear();
-    drafting.abort();
-    drafting = new AbortController();
-}
-
-function isError(error: unknown, status: number, code?: string): boolean {
-    return error instanceof ApiError && error.status === status && (!code || error.code === code);
-}
-
-async function ensureLoan({ read, update, signal }: Hold): Promise<string> {
-    const known = read().loanId;
-    if (known) return known;
-    const { id } = await request("POST /loans", { body: {}, signal });
-    await update((draft) => ({ ...draft, loanId: id }));
-    void catchUp();
-    return id;
-}
-
-const fetches = { begun: 0, takenIn: 0 };
-
-/** Fetches the server's copy and takes it in, unless a later one has come first. */
-async function takeIn({ update, signal }: Hold, id: string): Promise<SavedApplication> {
-    const number = ++fetches.begun;
-    const saved = await request("GET /loans/:id/application", { params: { id }, signal });
-    await update((draft) => {
-        const isThisDraft = draft.loanId ? draft.loanId === id : !saved.submittedAt;
-        if (number < fetches.takenIn || !isThisDraft) return draft;
-        fetches.takenIn = number;
-        return withServerCopy(draft.loanId ? draft : { ...draft, loanId: id }, saved);
-    });
-    return saved;
-}
-
-/** Resolves to whether the step must go again, as it now stands. */
-async function sendStep(hold: Hold, id: string, entry: DraftStep): Promise<boolean> {
-    const { step, payload, version, complete, revision, unsent } = entry;
-    const { yours } = hold.read();
-    let saved: SavedStep;
-    try {
-        saved = await request("PUT /loans/:id/application/:step", {
-            params: { id, step: String(step) },
-            body: { payload, version, complete, baseRevision: revision, edit: unsent },
-            signal: hold.signal,
-        });
-    } catch (error) {
-        if (!isError(error, 409, "step_changed")) throw error;
-        const theirs = (await takeIn(hold, id)).items.find((item) => item.step === step);
-        if (!theirs) throw error;
-        await hold.update((draft) => withConflict(draft, theirs));
-        return true;
-    }
-    // What was sent was written for other borrowers than the draft now has.
-    const isReseated = [saved.yours ?? undefined, hold.read().yours].some((now) => now !== yours);
-    if (isReseated) await takeIn(hold, id);
-    else await hold.update((draft) => withReceipt(draft, entry, saved));
-    return isReseated;
-}
-
-async function sendInvite({ read, update, signal }: Hold): Promise<void> {
-    const { inviteKey, loanId: id, yours } = read();
-    if (!inviteKey || !id) return;
-    const { separately, firstName, lastName, email } = answersOf(read()).people?.coBorrower ?? {};
-    let inviteRefusal: string | undefined;
-    if (separately && firstName && email && !yours) {
-        const params = { id };
-        const body = { name: `${firstName} ${lastName ?? ""}`, email };
-        try {
-            const input = { params, body, signal, idempotencyKey: inviteKey };
-            const invited = await request("POST /loans/:id/co-borrower", input);
-            setCached("GET /loans/:id/co-borrower", { params }, invited);
-            toast(`Invite sent to ${invited.email}`);
-        } catch (caught) {
-            const error = toApiError(caught);
-            if (
-                error.code === "cancelled" ||
-                error.status === 404 ||
-                (error.temporary && error.status !== 429)
-            )
-                throw error;
-            inviteRefusal = error.message;
-            toast({ title: "The invite was not sent", body: inviteRefusal });
-        }
-    }
-    await update((draft) =>
-        draft.inviteKey === inviteKey ? { ...draft, inviteKey: undefined, inviteRefusal } : draft,
-    );
-}
-
-async function sendSteps(hold: Hold): Promise<void> {
-    for (const step of STEPS) {
-        if (!hold.read().steps[step]?.unsent) continue;
-        const id = await ensureLoan(hold);
-        for (let isDue = true; isDue;) {
-            const entry = hold.read().steps[step];
-            isDue = entry?.unsent && !entry.theirs ? await sendStep(hold, id, entry) : false;
-        }
-    }
-    await sendInvite(hold);
+    releaseHolds();
 }
 
 /** The job carries nothing. It sends whatever the draft holds when its turn comes. */
