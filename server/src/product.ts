@@ -31,9 +31,8 @@ import { workflows } from "./workflows";
 import { followAddition } from "./workflows/coBorrower/addedPlace";
 import { followTerms } from "./workflows/followTerms";
 
-followers.add(followTerms).add(followClosing);
-followers.add(endStaleLinks);
-followers.add(followAddition);
+for (const follower of [followTerms, followClosing, endStaleLinks, followAddition])
+    followers.add(follower);
 
 export const AREAS: Area[] = [
     serviceArea,
