@@ -67,7 +67,13 @@ function Editor({ loanId, closing }: { loanId: string; closing: Closing }): Reac
             {changes ? <Banner tone="warn" title="Changed meanwhile" message={changes} /> : null}
             <DateField calendar form={form} name="closingDate" label="Closing date" />
             <ClashNote loanId={loanId} closingDate={closingDate} />
-            <TimeField optional form={form} name="time" label="Time" hint="Where it is signed." />
+            <TimeField
+                optional
+                form={form}
+                name="time"
+                label="Time"
+                hint="Local to the place below."
+            />
             <TextField
                 optional
                 multiline
