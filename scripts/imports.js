@@ -7,7 +7,7 @@ import { cruise } from "dependency-cruiser";
 /** Each imports only from those after it. */
 const SERVER_FLOORS = [
     ...["cli", "demo", "backup", "product", "migrations", "workflows", "views"],
-    ...["closing", "contracts", "paperless", "signing", "terms"],
+    ...["closing", "contracts", "paperless", "signing", "reading", "terms", "notes"],
     ...["notifications", "partners", "messages", "denials", "letters", "listings", "documents"],
     ...[
         "disclosures",

@@ -1,0 +1,18 @@
+/** A word and its box, in thousandths of the upright page's width, from its top left corner. */
+export interface Word {
+    text: string;
+    left: number;
+    top: number;
+    right: number;
+    bottom: number;
+    /** From 0 to 1. A PDF's own text has 1. */
+    confidence: number;
+}
+
+/** What stands on one page, however it was read. */
+export interface PageText {
+    source: "text" | "ocr";
+    /** In the same unit as the words. */
+    height: number;
+    words: Word[];
+}
