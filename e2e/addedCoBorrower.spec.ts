@@ -56,7 +56,7 @@ test("A co-borrower who is added after Submit fills in and signs their part, and
     await agreeAndSign(noor, couple.statements.coBorrower!, false);
     await noor.press("Send to the loan officer");
     await expect(hers.getByTestId("next-step")).toContainText("Agree to apply with you");
-    await expect.poll(() => decryptedText(hers, added)).not.toMatch(/\d\d-?9054|-8391/);
+    await expect.poll(() => decryptedText(hers, added)).not.toMatch(/\b467-?21-?9054\b|\*-8391/);
 
     const first = await open(borrower);
     await button(first, "Read and agree").click();

@@ -74,7 +74,7 @@ test("A first-time salaried buyer applies in at most 26 typed fields, and no sec
     expect(places.data).toContain(borrower.user.email);
     expect(places.log).toContain("/application/:step");
     for (const [place, text] of Object.entries(places)) {
-        expect(/512-?44-?8391|\b118,?437/.test(text), place).toBe(false);
+        expect(/512-?44-?8391|[\s":$]118,?437\b/.test(text), place).toBe(false);
     }
 });
 

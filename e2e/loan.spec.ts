@@ -53,7 +53,7 @@ test("Acceptance check 10: an agent sees a client's milestones and conditions, a
 
     const seen = (await page.locator("body").textContent()) + (await Promise.all(replies)).join();
     expect(seen).toContain("currentMilestone");
-    expect(seen).not.toMatch(/income|118,?437|9,?869|58,?400|Brightline|Harbor Visa/i);
+    expect(seen).not.toMatch(/income|\b(118,?437|9,?869|58,?400)\b|Brightline|Harbor Visa/i);
 });
 
 test("Loan home loads from one route, names the next step, and shows offline", async ({

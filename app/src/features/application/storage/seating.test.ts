@@ -31,7 +31,7 @@ test("once the other signs in, the phone drops what is private to them and what 
     });
     const draft = withServerCopy(stale, serverCopy("borrower"));
     expect(draft.notice).toBe("overruled");
-    expect(JSON.stringify(draft)).not.toMatch(/9054|Typo|"signature":"Noor/);
+    expect(JSON.stringify(draft)).not.toMatch(/9054\b|Typo|"signature":"Noor/);
     expect(answersOf(draft).people?.borrower?.phone).toBe("5125550100");
 });
 

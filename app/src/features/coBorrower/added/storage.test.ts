@@ -56,6 +56,21 @@ test("answers typed offline outlast a kill and a lost reply, and the SSN then le
     expect(JSON.stringify(kept())).not.toContain("467219054");
 });
 
+test("the SSN leaves the phone though an answer is typed while it is sent", async () => {
+    const { handlers } = await opened();
+    const save = handlers["PUT /loans/:id/added-part"];
+    fakeServer({
+        "PUT /loans/:id/added-part": (call) => {
+            storage().changeKept(() => ({ answers: person({ ssn: "467219054", lastName: "H" }) }));
+            return save(call);
+        },
+    });
+    storage().keepAnswers(person({ ssn: "467219054" }));
+    await settle();
+    expect(kept().answers).toEqual(person({ ssn: "***-**-9054", lastName: "H" }));
+    expect(JSON.stringify(kept())).not.toContain("467219054");
+});
+
 test("another device's answers are merged in, and must be reviewed before sending", async () => {
     const { held, callsTo } = await opened();
     Object.assign(held, { answers: person({ lastName: "Haddad" }), revision: 1 });

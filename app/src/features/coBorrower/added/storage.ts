@@ -82,12 +82,13 @@ async function sendAnswers(): Promise<void> {
     try {
         const body = { answers, version, baseRevision, partId };
         const saved = await request("PUT /loans/:id/added-part", { params, body });
-        // Once nothing newer is typed, the server's copy takes the SSN's place with its mask.
-        await keep((now) =>
-            same(now.answers, answers)
-                ? { ...saved, synced: saved.answers, version: ANSWERS_VERSION }
-                : { synced: answers, revision: saved.revision },
-        );
+        // The server's copy takes the SSN's place with its mask, under whatever was typed since.
+        await keep((now) => ({
+            answers: mergeAnswers(answers, now.answers, saved.answers),
+            synced: saved.answers,
+            revision: saved.revision,
+            version: ANSWERS_VERSION,
+        }));
     } catch (error) {
         if (toApiError(error).code !== "step_changed") throw error;
         const { part } = await request("GET /loans/:id/added-part", { params });
