@@ -23,6 +23,7 @@ import { notificationsArea } from "./notifications";
 import { paperlessArea } from "./paperless";
 import { endStaleLinks } from "./paperless/giftLinks";
 import { partnersArea } from "./partners";
+import { findingsArea } from "./reading/routes";
 import { scenariosArea } from "./scenarios";
 import { signingArea } from "./signing";
 import { termsArea } from "./terms";
@@ -44,6 +45,7 @@ export const AREAS: Area[] = [
     milestonesArea,
     conditionsArea,
     documentsArea,
+    findingsArea,
     disclosuresArea,
     signingArea,
     paperlessArea,

@@ -23,6 +23,7 @@ import { paperlessRoutes } from "./paperless";
 import { partnerRoutes } from "./partners";
 import { pipelineRoutes } from "./pipeline";
 import { qualifyingRoutes } from "./qualifying";
+import { readingRoutes } from "./reading";
 import { scenarioRoutes } from "./scenarios";
 import { serviceRoutes } from "./service";
 import { signingRoutes } from "./signing";
@@ -41,6 +42,7 @@ export const routes = {
     ...milestoneRoutes,
     ...conditionRoutes,
     ...documentRoutes,
+    ...readingRoutes,
     ...disclosureRoutes,
     ...signingRoutes,
     ...paperlessRoutes,

@@ -49,6 +49,8 @@ const DEPENDS_ON: Record<QueryRoute, Topic[]> = {
     "GET /loans/:id/documents": ["loan"],
     "GET /loans/:id/deliveries": ["loan"],
     "GET /documents/:id": ["loan"],
+    "GET /documents/:id/reading": ["loan", "application", "readings"],
+    "GET /loans/:id/readings": ["loan", "application", "readings"],
     "GET /loans/:id/disclosures": ["loan"],
     "GET /loans/:id/signing": ["loan", "people"],
     "GET /loans/:id/paperless": ["loan", "people"],

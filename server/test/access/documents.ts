@@ -31,6 +31,8 @@ export default {
     "GET /loans/:id/deliveries": { ...EVERYONE, prepare: answered },
     "GET /loans/:id/documents": { ...EVERYONE, prepare: answered },
     "GET /documents/:id": { ...EVERYONE, prepare: document },
+    "GET /documents/:id/reading": { ...NOT_THE_AGENT, prepare: document },
+    "GET /loans/:id/readings": { ...NOT_THE_AGENT, prepare: answered },
     "GET /documents/:id/file": { ...NOT_THE_AGENT, prepare: document },
     "GET /documents/:id/pages/:page": { ...NOT_THE_AGENT, prepare: document },
     "POST /documents/:id/review": {

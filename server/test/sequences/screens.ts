@@ -59,6 +59,7 @@ const OF_A_LOAN: [route: RouteKey, may: typeof follows, query?: string][] = [
     ["GET /loans/:id/closing", follows],
     ["GET /loans/:id/closing/checks", manages],
     ["GET /loans/:id/disclosures", seesFinances],
+    ["GET /loans/:id/readings", seesFinances],
     ["GET /loans/:id/signing", seesFinances],
     ["GET /loans/:id/thread", talks],
     ["GET /loans/:id/messages", talks],
@@ -85,6 +86,7 @@ const OF_A_LIST: [route: RouteKey, list: RouteKey][] = [
 export const SCREEN_ROUTES: RouteKey[] = [
     ...[...OWN, ...OF_A_LOAN, ...OF_A_LIST].map(([route]) => route),
     "GET /documents/:id",
+    "GET /documents/:id/reading",
     "GET /loans/:id/messages/:messageId",
 ];
 
@@ -128,6 +130,7 @@ export async function readScreens(fetch: Fetch, user: User, loans: Loan[]): Prom
         const [file, message] = [loan.files.at(-1), loan.messages.at(-1)];
         if (file)
             await read("GET /documents/:id", [file.id], { loan, allowed: follows(user, loan) });
+        if (file) await read("GET /documents/:id/reading", [file.id], { loan });
         if (!message) continue;
         const allowed = readsMessage(user, loan, message);
         await read("GET /loans/:id/messages/:messageId", [loan.id, message.id], { loan, allowed });

@@ -35,6 +35,7 @@ export const TOPICS = [
     "loan",
     "application",
     "history",
+    "readings",
     "thread",
     "inbox",
     "people",
