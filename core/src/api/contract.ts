@@ -6,6 +6,8 @@ export interface RouteSpec {
     summary: string;
     /** Who may call it: anybody, or signed-in users of these roles. Every signed-in user if left out. */
     access?: "public" | readonly Role[];
+    /** Of the staff, loan officers only: a processor gets 403. */
+    licensed?: true;
     query?: z.ZodType;
     body?: z.ZodType;
     /** The text fields of a multipart form that also carries `file`. */

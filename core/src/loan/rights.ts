@@ -2,23 +2,31 @@ import { WHO, type Who } from "./application/steps";
 import type { Role } from "./kinds";
 import type { LoanStatus } from "./status";
 
-export const PARTS = [...WHO, "agent", "officer"] as const;
+/** The colleagues on a loan beside its officer: another loan officer, or a processor. */
+const TEAMMATES = ["teammate", "processor"] as const;
+const STAFF = ["officer", ...TEAMMATES] as const;
+
+export const PARTS = [...WHO, "agent", ...STAFF] as const;
 export type Part = (typeof PARTS)[number];
 
 /** Who holds each right on a loan. */
 const HOLDERS = {
     /** The thread. */
-    talk: [...WHO, "agent", "officer"],
+    talk: PARTS,
     /** All of the thread, and keeping a message from the agent. */
-    confide: [...WHO, "officer"],
+    confide: [...WHO, ...STAFF],
     /** Status, milestones, conditions, uploads and letters. */
-    follow: [...WHO, "agent", "officer"],
+    follow: PARTS,
     /** The application, what is derived from it, private notes and everyone's files. */
-    finances: [...WHO, "officer"],
+    finances: [...WHO, ...STAFF],
     /** Answering, signing, sharing and confirming receipt. */
     own: WHO,
-    /** The lender's decisions. */
-    manage: ["officer"],
+    /** The staff's work. */
+    manage: STAFF,
+    /** What takes an NMLS id: limits, letters, terms, locks, approval and denial. */
+    decide: ["officer", "teammate"],
+    /** Choosing the teammates, and handing over. */
+    assign: ["officer"],
 } as const satisfies Record<string, readonly Part[]>;
 
 export type Right = keyof typeof HOLDERS;
@@ -41,6 +49,10 @@ export function isBorrower(part: Part | undefined): part is Who {
     return WHO.includes(part as Who);
 }
 
+export function isTeammate(part: string): boolean {
+    return (TEAMMATES as readonly string[]).includes(part);
+}
+
 /** Which borrower someone is, if either. */
 export function whoOf(userId: string, { members }: Pick<Membership, "members">): Who | undefined {
     const part = members.find((member) => member.userId === userId)?.part;
@@ -61,7 +73,7 @@ export function rightsOf(userId: string, loan: Membership): Right[] {
     const part = loan.members.find((member) => member.userId === userId)?.part;
     const isDraft = loan.status === "draft";
     if (!part || (part === "agent" && (isDraft || !isShared(loan)))) return [];
-    if (part === "officer" && isDraft) return ["talk", "confide"];
+    if (isDraft && !isBorrower(part)) return ["talk", "confide"];
     return RIGHTS.filter((right) => (HOLDERS[right] as readonly Part[]).includes(part));
 }
 
@@ -79,7 +91,7 @@ const ACCOUNT_RIGHTS = {
     apply: ["borrower"],
     /** Have clients, and partner with an officer. */
     refer: ["agent"],
-    /** Take loans, publish news and rates, and speak for the lender. */
+    /** Work for the lender. */
     lend: ["officer"],
 } as const satisfies Record<string, Role[]>;
 
@@ -87,4 +99,12 @@ export type AccountRight = keyof typeof ACCOUNT_RIGHTS;
 
 export function accountMay({ role }: { role: Role }, right: AccountRight): boolean {
     return (ACCOUNT_RIGHTS[right] as readonly Role[]).includes(role);
+}
+
+/**
+ * Whether someone may hold loans, have clients and partners, publish news and rates, and speak for
+ * the lender. Staff with no NMLS id are processors, who may not.
+ */
+export function isLicensed(user: { role: Role; nmls: string | null }): boolean {
+    return accountMay(user, "lend") && user.nmls !== null;
 }

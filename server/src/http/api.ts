@@ -1,5 +1,6 @@
 import type { RouteSpec } from "@mortgage/core/api/contract";
 import { routes, type RouteKey } from "@mortgage/core/api/routes";
+import { accountMay, isLicensed } from "@mortgage/core/loan/rights";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 
 import { forbidden, notFound, Refusal, signedOut } from "../platform/errors";
@@ -45,7 +46,7 @@ export function createApi(app: FastifyInstance, services: Services, guards: Guar
     });
 
     async function admit(
-        { access }: RouteSpec,
+        { access, licensed }: RouteSpec,
         request: FastifyRequest,
         reply: FastifyReply,
     ): Promise<void> {
@@ -63,6 +64,8 @@ export function createApi(app: FastifyInstance, services: Services, guards: Guar
         if (access === "public") return;
         if (!request.user) throw signedOut();
         if (access && !access.includes(request.user.role)) throw forbidden();
+        if (licensed && accountMay(request.user, "lend") && !isLicensed(request.user))
+            throw forbidden("Only a loan officer can do that.");
     }
 
     async function refuseStranger(ctx: Ctx, loanId: string | null): Promise<void> {

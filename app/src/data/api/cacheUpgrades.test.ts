@@ -22,7 +22,7 @@ test.each(Object.values(stored).flatMap(open))(
 test.each([
     ["agent", ["talk", "follow"]],
     ["borrower", ["talk", "confide", "follow", "finances", "own"]],
-    ["officer", ["talk", "confide", "follow", "finances", "manage"]],
+    ["officer", ["talk", "confide", "follow", "finances", "manage", "decide", "assign"]],
 ])("the %s keeps their rights on a cached loan and thread", (who, rights) => {
     const replies = Object.fromEntries(open(stored[who]));
     expect(replies["GET /loans/:id"].rights).toEqual(rights);

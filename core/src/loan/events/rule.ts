@@ -1,4 +1,4 @@
-import type { Part, Right } from "../rights";
+import { isTeammate, type Part, type Right } from "../rights";
 import type { NotificationType, Topic } from "./topics";
 
 export interface Wording {
@@ -20,8 +20,9 @@ export type Reader = Part | "named";
 
 export type Notices<Data> = Partial<Record<Reader, (data: Data, present: Present) => Wording>>;
 
-/** A co-borrower is told what the borrower is, unless the rule has words of their own. */
+/** A co-borrower is told what the borrower is, and teammates what the officer is, unless they have words of their own. */
 export function noticeFor<Data>(to: Notices<Data>, reader: Reader): Notices<Data>[Reader] {
+    if (isTeammate(reader)) return to.teammate ?? to.officer;
     return reader === "coBorrower" ? (to.coBorrower ?? to.borrower) : to[reader];
 }
 
