@@ -14,14 +14,14 @@ const DYNAMIC_XFA = 2;
 const WITHOUT_LOCK = 3;
 const WHITE = 0xffffffff;
 
-const api = await init({});
+export const api = await init({});
 const { pdfium } = api;
 const { malloc, free } = pdfium.wasmExports;
 api.PDFiumExt_Init();
 installFonts(api);
 
 /** What throws part-way leaks PDFium's memory, and the process is then replaced. */
-function withPdf<Result>(bytes: Uint8Array, use: (pdf: number) => Result): Result {
+export function withPdf<Result>(bytes: Uint8Array, use: (pdf: number) => Result): Result {
     const at = malloc(bytes.length);
     pdfium.HEAPU8.set(bytes, at);
     const pdf = api.FPDF_LoadMemDocument(at, bytes.length, "");
@@ -65,14 +65,28 @@ export async function countPages(bytes: Uint8Array): Promise<number> {
     return pages;
 }
 
-/** A page with its filled-in form fields, at the size that `fit` gives for its size in points. */
+/** Opens a page with its form fields filled in. */
+export function withPage<Result>(
+    pdf: number,
+    index: number,
+    use: (page: number, form: number) => Result,
+): Result {
+    const formInfo = api.PDFiumExt_OpenFormFillInfo();
+    const form = api.PDFiumExt_InitFormFillEnvironment(pdf, formInfo);
+    const page = api.FPDF_LoadPage(pdf, index);
+    if (!page) throw refuseFile("file_damaged");
+    api.FORM_OnAfterLoadPage(page, form);
+    const result = use(page, form);
+    api.FORM_OnBeforeClosePage(page, form);
+    api.FPDF_ClosePage(page);
+    api.PDFiumExt_ExitFormFillEnvironment(form);
+    api.PDFiumExt_CloseFormFillInfo(formInfo);
+    return result;
+}
+
+/** A page at the size that `fit` gives for its size in points. */
 export function drawPage(bytes: Uint8Array, index: number, fit: (points: Size) => Size): Sharp {
-    return withPdf(bytes, (pdf) => {
-        const formInfo = api.PDFiumExt_OpenFormFillInfo();
-        const form = api.PDFiumExt_InitFormFillEnvironment(pdf, formInfo);
-        const page = api.FPDF_LoadPage(pdf, index);
-        if (!page) throw refuseFile("file_damaged");
-        api.FORM_OnAfterLoadPage(page, form);
+    function draw(page: number, form: number): Sharp {
         const { width, height } = fit({
             width: api.FPDF_GetPageWidthF(page),
             height: api.FPDF_GetPageHeightF(page),
@@ -85,12 +99,9 @@ export function drawPage(bytes: Uint8Array, index: number, fit: (points: Size) =
         const at = api.FPDFBitmap_GetBuffer(bitmap);
         const pixels = pdfium.HEAPU8.slice(at, at + width * height * 4);
         api.FPDFBitmap_Destroy(bitmap);
-        api.FORM_OnBeforeClosePage(page, form);
-        api.FPDF_ClosePage(page);
-        api.PDFiumExt_ExitFormFillEnvironment(form);
-        api.PDFiumExt_CloseFormFillInfo(formInfo);
         return sharp(pixels, { raw: { width, height, channels: 4 } }).removeAlpha();
-    });
+    }
+    return withPdf(bytes, (pdf) => withPage(pdf, index, draw));
 }
 
 /** Its answers can no longer be changed, and no reader draws it from XFA, which has only the old pages. */
