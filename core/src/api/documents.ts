@@ -58,6 +58,10 @@ const uploadForm = z
             .describe(
                 "A PDF goes as a document of the loan: it answers `conditionId`, but uses none of its pages",
             ),
+        unplaced: z
+            .stringbool()
+            .optional()
+            .describe("Its sender will say later, by a move, which condition it answers"),
         corners: cornersField.optional(),
         seenVerdict: id
             .optional()
@@ -74,9 +78,9 @@ const uploadForm = z
         "With a deliveryId, give deliverySize, and a deliveryPlace within it",
     )
     .refine(
-        ({ conditionId, notice, attachment }) =>
-            [conditionId, notice, attachment].filter(Boolean).length <= 1,
-        "Give only one of conditionId, notice and attachment",
+        ({ conditionId, notice, attachment, unplaced }) =>
+            [conditionId, notice, attachment, unplaced].filter(Boolean).length <= 1,
+        "Give only one of conditionId, notice, attachment and unplaced",
     )
     .refine(
         ({ notice, asks, sentTo }) => notice || !(asks || sentTo),
@@ -92,6 +96,10 @@ export const rejectionFields = z.object({
     reason: text(300, "Choose or type a reason").describe("The agent reads it"),
     note: optionalText(2000).nullish().describe("For borrower and officer alone"),
 });
+
+const seenUnder = id
+    .nullish()
+    .describe("The condition under which it was shown. If it has moved since, this is refused.");
 
 export const documentRoutes = {
     "POST /documents": {
@@ -115,9 +123,11 @@ export const documentRoutes = {
         query: pageQuery.extend({
             conditionId: id.optional(),
             only: z
-                .enum(["waiting", "notices", "other"])
+                .enum(["waiting", "notices", "other", "unplaced"])
                 .optional()
-                .describe("Waiting for review, sent by the officer, or uploaded for no condition"),
+                .describe(
+                    "Waiting for review, sent by the officer, uploaded for no condition, or still to be placed",
+                ),
             order: z.enum(["oldest", "newest"]).default("oldest"),
         }),
         response: pageOf(documentSchema),
@@ -136,11 +146,21 @@ export const documentRoutes = {
         body: z.discriminatedUnion(
             "decision",
             [
-                z.object({ decision: z.literal("accept") }),
-                rejectionFields.extend({ decision: z.literal("reject") }),
+                z.object({ decision: z.literal("accept"), conditionId: seenUnder }),
+                rejectionFields.extend({ decision: z.literal("reject"), conditionId: seenUnder }),
             ],
             "Choose accept or reject",
         ),
+        response: documentSchema,
+    },
+    "POST /documents/:id/move": {
+        summary: "Borrowers and staff: move a file that waits for review to another condition",
+        body: z.object({
+            conditionId: id.nullable().describe("Null for a document that is not on the list"),
+            from: seenUnder,
+            seenVerdict: uploadForm.shape.seenVerdict,
+            longFile: z.boolean().optional().describe("A PDF uses none of the condition's pages"),
+        }),
         response: documentSchema,
     },
     "POST /documents/:id/acknowledge": {

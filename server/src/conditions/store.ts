@@ -16,7 +16,7 @@ import { recordEvent } from "../loan/events";
 import { paperworkOf, type JudgedCondition } from "../loan/standing";
 import { borrowersOf, type LoanRecord } from "../loan/store";
 import { flag } from "../platform/database/types";
-import { Refusal } from "../platform/errors";
+import { conflict, Refusal } from "../platform/errors";
 import { newId } from "../platform/ids";
 import type { Services, Tx } from "../platform/services";
 import type { ConditionRow, ConditionWords, Rejection } from "./tables";
@@ -42,6 +42,11 @@ export async function findCondition(
     const [row] = (await paperworkOf(services.db, loan.id, id)).conditions;
     if (!row) throw new Refusal(404, "not_found", "That condition is no longer on the list.");
     return unseal(services, row);
+}
+
+export function checkUncleared({ status }: StoredCondition): void {
+    if (status === "cleared")
+        throw conflict("condition_cleared", "This item is already cleared, so it needs no more.");
 }
 
 async function rejectionOf(

@@ -7,9 +7,10 @@ import { openLoan, openLoanToChange } from "../loan/access";
 import { mapPage, toPage } from "../platform/database/paging";
 import { arrivingDeliveries, finishDelivery } from "./deliveries";
 import { conditionPdf, fileReply, loanZip, pageReply } from "./downloads";
+import { move } from "./move";
 import { remove, review } from "./review";
 import { acknowledge } from "./sending";
-import { checkMayOpen, findDocument, presentDocument } from "./store";
+import { checkMayOpen, checkStillUnder, findDocument, presentDocument } from "./store";
 import type { DocumentRow } from "./tables";
 import { upload } from "./upload";
 
@@ -57,7 +58,9 @@ export const documentsArea: Area = {
             if (only === "other") rows = rows.where("conditionId", "is", null);
             if (conditionId) rows = rows.where("conditionId", "=", conditionId);
             if (only) rows = rows.where("notice", only === "notices" ? "is not" : "is", null);
-            if (only === "waiting") rows = rows.where("status", "=", "uploaded");
+            if (only === "unplaced") rows = rows.where("unplaced", "=", 1);
+            if (only === "waiting" || only === "unplaced")
+                rows = rows.where("status", "=", "uploaded");
             const page = toPage(await rows.execute(), (last) => last.id);
             return mapPage(page, (row) => presentDocument(ctx, loan, row));
         });
@@ -77,7 +80,14 @@ export const documentsArea: Area = {
 
         api.on("POST /documents/:id/review", async (tx, { params, body }) => {
             const { loan, row } = await findDocument(tx, params.id, openLoanToChange, "manage");
+            checkStillUnder(row, body.conditionId);
             await review(tx, loan, row, body);
+            return presentDocument(tx, loan, row);
+        });
+
+        api.on("POST /documents/:id/move", async (tx, { params, body }) => {
+            const { loan, row } = await findDocument(tx, params.id, openLoanToChange, "finances");
+            await move(tx, loan, row, body);
             return presentDocument(tx, loan, row);
         });
 

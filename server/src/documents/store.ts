@@ -39,7 +39,7 @@ export async function insertDocument(
         ...{ status: "uploaded", begunAt: loan.version, createdAt: tx.now(), rejectedAt: null },
         ...{ conditionId: null, longFile: 0, replacesId: null, attachment: 0, notice: null },
         ...{ asks: null, sentTo: null, restartsWait: 0, acknowledgedAt: null },
-        ...{ cancelledAt: null, voidedAt: null },
+        ...{ cancelledAt: null, voidedAt: null, unplaced: 0 },
         sealed: tx.cipher.seal({ name, rejection: null } satisfies DocumentWords, given.id),
         ...given,
     };
@@ -111,6 +111,12 @@ export async function findDocument<Context extends Ctx>(
 export function checkMayOpen(ctx: Ctx, loan: LoanRecord, row: DocumentRow): void {
     checkInTheirTime(ctx, loan, row);
     if (!mayOpen(ctx, loan, row)) throw forbidden("You can open only the files that you uploaded.");
+}
+
+/** For a write that names the condition under which its writer saw the file. */
+export function checkStillUnder(row: DocumentRow, seen: string | null | undefined): void {
+    if (seen !== undefined && seen !== row.conditionId)
+        throw conflict("moved", "This file has just been moved to another item. Look at it again.");
 }
 
 /** For a message: the sender's own upload to that loan, which answers no condition. */

@@ -19,7 +19,9 @@ export interface DocumentRow {
     pages: number;
     /** It answers its condition as a document of the loan, and uses none of its pages. */
     longFile: Flag;
-    /** The rejected file whose place it took. Its id sorts just after that one. */
+    /** It came with many, and nobody has said yet which condition it answers. */
+    unplaced: Flag;
+    /** The rejected file whose place it took. Unless it was moved there, its id sorts just after that one. */
     replacesId: string | null;
     status: DocumentStatus;
     /** Versions of the loan: when its delivery began, and when it was rejected. */

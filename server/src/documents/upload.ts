@@ -53,6 +53,7 @@ async function record(
         conditionId: form.conditionId ?? null,
         begunAt: delivery.begunAt,
         attachment: flag(form.attachment),
+        unplaced: flag(form.unplaced),
         ...(form.notice && {
             notice: form.notice,
             asks: form.asks ?? "receipt",

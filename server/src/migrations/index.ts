@@ -30,6 +30,7 @@ import { addPostRevisions } from "./postRevisions";
 import { freezeScenarioSheets } from "./scenarioSheets";
 import { freezeSignedCopies } from "./signedCopies";
 import { addSigning } from "./signing";
+import { addUnplacedFiles } from "./unplacedFiles";
 import { addVerifiedFigures } from "./verifiedFigures";
 
 /** A released step never changes: add a new one after the last. */
@@ -66,4 +67,5 @@ export const MIGRATIONS: Migrations = {
     "031-closings": createClosings,
     "032-paperless": addPaperless,
     "033-added-parts": createAddedParts,
+    "036-unplaced-files": addUnplacedFiles,
 };

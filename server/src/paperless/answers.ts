@@ -3,7 +3,7 @@ import { documentsToAsk, type Wanted } from "@mortgage/core/conditions/checklist
 import { signedName } from "@mortgage/core/documents/kinds";
 import { pageLimitProblem } from "@mortgage/core/documents/limits";
 import type { Application } from "@mortgage/core/loan/application/schema";
-import type { StoredCondition } from "../conditions/store";
+import { checkUncleared, type StoredCondition } from "../conditions/store";
 import { joinDelivery } from "../documents/deliveries";
 import { placeFile } from "../documents/placement";
 import type { KeptFile } from "../documents/receive";
@@ -11,7 +11,6 @@ import { insertDocument } from "../documents/store";
 import type { DocumentRow } from "../documents/tables";
 import type { UserTx } from "../http/call";
 import type { LoanRecord } from "../loan/store";
-import { conflict } from "../platform/errors";
 import type { Services } from "../platform/services";
 import type { SignedPdf } from "../signing/signedPdf";
 
@@ -35,11 +34,6 @@ export async function wantedUnder(
     return documentsToAsk(application).filter(
         ({ key, formerKey }) => isListed(key) || isListed(formerKey),
     );
-}
-
-export function checkUncleared({ status }: StoredCondition): void {
-    if (status === "cleared")
-        throw conflict("condition_cleared", "This item is already cleared, so it needs no more.");
 }
 
 /** The document, if it still waits for the officer. */

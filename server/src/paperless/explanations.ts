@@ -5,7 +5,12 @@ import { consentStateOf } from "@mortgage/core/documents/eConsent";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { loanNumberOf } from "@mortgage/core/loan/loanNumber";
-import { findCondition, recordOnCondition, type StoredCondition } from "../conditions/store";
+import {
+    checkUncleared,
+    findCondition,
+    recordOnCondition,
+    type StoredCondition,
+} from "../conditions/store";
 import { consentsOn } from "../disclosures/consents";
 import { whileWanted } from "../documents/media/lanes";
 import { presentDocument } from "../documents/store";
@@ -17,7 +22,7 @@ import { conflict } from "../platform/errors";
 import { idAfter } from "../platform/ids";
 import { asBorrower } from "../signing/consent";
 import { signerOf } from "../signing/signedPdf";
-import { addSignedLetter, checkUncleared, inReview, wantedUnder } from "./answers";
+import { addSignedLetter, inReview, wantedUnder } from "./answers";
 import { signedLetterPdf } from "./letterPdf";
 
 const { title: TITLE, detail: STOCK_DETAIL } = TEMPLATES.explanation;

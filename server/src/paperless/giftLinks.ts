@@ -13,7 +13,12 @@ import { isFinal } from "@mortgage/core/loan/status";
 import { DAY, formatDay, shiftDay, type Day } from "@mortgage/core/time/days";
 import { lenderToday, loadLender } from "../accounts/lender";
 import { loadApplication } from "../application/store";
-import { conditionsOf, findCondition, type StoredCondition } from "../conditions/store";
+import {
+    checkUncleared,
+    conditionsOf,
+    findCondition,
+    type StoredCondition,
+} from "../conditions/store";
 import type { Api, UserTx } from "../http/call";
 import { openLoanToChange } from "../loan/access";
 import { recordEvent } from "../loan/events";
@@ -23,7 +28,7 @@ import { conflict, invalidField, notFound } from "../platform/errors";
 import { idAfter, newToken } from "../platform/ids";
 import { queueMail } from "../platform/mail";
 import type { Services, Tx } from "../platform/services";
-import { checkUncleared, inReview, wantedUnder } from "./answers";
+import { inReview, wantedUnder } from "./answers";
 import type { GiftLinkRow, GiftLinkWords } from "./tables";
 
 const LINKS: AttemptLimit = {

@@ -39,6 +39,10 @@ export default {
         ...onLoan("officer"),
         prepare: async (world) => ({ ...(await document(world)), body: { decision: "accept" } }),
     },
+    "POST /documents/:id/move": {
+        ...NOT_THE_AGENT,
+        prepare: async (world) => ({ ...(await document(world)), body: { conditionId: null } }),
+    },
     "POST /documents/:id/acknowledge": {
         ...onLoan("borrower"),
         async prepare(world) {

@@ -141,7 +141,7 @@ export const PAPERWORK_EVENTS = {
     }),
     conditionDue: aboutCondition({ title: "Reminder: a document is still open", detail: due }),
 
-    /** A file came or went, with nothing to tell yet: its delivery is not whole, or a message took it. */
+    /** A file came or went, with nothing to tell yet: its delivery is not whole, a message took it, or it stays off the list. */
     filesChanged: rule({ seenBy: "follow", stale: ["loan"] }),
     answerDelivered: aboutCondition<{ files: number }>({
         history: ({ title, files }) =>
@@ -163,7 +163,22 @@ export const PAPERWORK_EVENTS = {
         ...REMOVED,
         when: ({ status }) => status !== "submitted",
     }),
+    answerMovedAway: aboutCondition({
+        title: "A file was moved to another item",
+        toOfficer: true,
+        when: ({ status }) => status !== "submitted",
+    }),
+    answerMovedIn: aboutCondition<File>({
+        history: ({ name, title }) => `Moved ${name} to "${title}"`,
+        title: "A file was moved here for review",
+        toOfficer: true,
+    }),
 
+    documentMovedIn: aboutDocument<File>({
+        history: ({ name }) => `Moved ${name} to the loan's other documents`,
+        title: "A file was moved to the other documents",
+        toOfficer: true,
+    }),
     documentDelivered: aboutDocument<{ files: number }>({
         history: ({ files }) => `Uploaded ${files === 1 ? "a document" : countOf(files, "file")}`,
         title: "A document was uploaded",

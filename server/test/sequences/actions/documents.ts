@@ -14,6 +14,7 @@ import { action, type Actions, type Walk } from "../walk";
 
 const FINISH = "POST /loans/:id/deliveries/:deliveryId/finish";
 const REVIEW = "POST /documents/:id/review";
+const MOVE = "POST /documents/:id/move";
 const PAGE = await pdfOf();
 
 export function fileNamed(name: string): File {
@@ -114,6 +115,26 @@ export default {
         file.status = "rejected";
         const { condition } = file.delivery;
         if (condition) Object.assign(condition, { rejectedAt: walk.step, lastDecision: undefined });
+    }),
+
+    "move a file": action(3, MOVE, async (walk) => {
+        const [loan, file] = pickFile(walk, waits);
+        const { uploader, condition: from } = file.delivery;
+        const condition = walk.chance(0.8) ? walk.pickRecent(loan.conditions) : undefined;
+        const mover = walk.pick([loan.borrower, loan.officer]);
+        const body = { conditionId: condition?.id ?? null, from: from?.id ?? null };
+        const mayBeCleared = condition && statusesOf(loan, condition).includes("cleared");
+        const refusals = ["too_many_pages", "signed_here"];
+        if (mayBeCleared) refusals.push("condition_cleared");
+        const params = { id: file.id };
+        const moved = await walk.attempt(mover, MOVE, { loan, params, body }, refusals);
+        if (condition === from) walk.isRepeat = true;
+        // It is a new delivery, which keeps its place in the list.
+        else if (moved)
+            Object.assign(file, {
+                delivery: newDelivery(walk, { uploader, condition, size: 1 }),
+                mayReplace: true,
+            });
     }),
 
     "remove a file": action(3, "DELETE /documents/:id", async (walk) => {
