@@ -126,7 +126,9 @@ test("Acceptance check 7: a rejection reaches borrower and agent, and the condit
     await button(desk, "Reject file").click();
     await expect(desk.getByText("Choose or type a reason")).toBeVisible();
     await desk.getByRole("radio", { name: "Out of date" }).click();
-    await desk.getByLabel("Private note", { exact: true }).fill("It must show the new salary");
+    await desk
+        .getByLabel("Note to the borrower", { exact: true })
+        .fill("It must show the new salary");
     await button(desk, "Reject file").click();
 
     // Together, since a toast goes by itself.

@@ -17,7 +17,7 @@ const HOLDERS = {
     confide: [...WHO, ...STAFF],
     /** Status, milestones, conditions, uploads and letters. */
     follow: PARTS,
-    /** The application, what is derived from it, private notes and everyone's files. */
+    /** The application, what is derived from it, notes to the borrower and everyone's files. */
     finances: [...WHO, ...STAFF],
     /** Answering, signing, sharing and confirming receipt. */
     own: WHO,

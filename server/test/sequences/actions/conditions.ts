@@ -19,7 +19,7 @@ function newTitle(walk: Walk, loan: Loan, condition: Condition): string {
     return (condition.title = title);
 }
 
-function privateNote(walk: Walk, loan: Loan): string {
+function noteToBorrower(walk: Walk, loan: Loan): string {
     return walk.secrets.plant("a condition's note", (user) => seesFinances(user, loan));
 }
 
@@ -39,7 +39,7 @@ export default {
         const condition: Condition = { id: "", personal: walk.chance(0.3) };
         const body = {
             title: newTitle(walk, loan, condition),
-            note: privateNote(walk, loan),
+            note: noteToBorrower(walk, loan),
             personal: condition.personal,
             dueDate: walk.pick([null, dayIn(walk, 1), dayIn(walk, 3)]),
         };
@@ -56,7 +56,7 @@ export default {
             () => ({ title: newTitle(walk, loan, condition) }),
             () => ({ personal: (condition.personal = !condition.personal) }),
             () => ({ dueDate: dayIn(walk, 2) }),
-            () => ({ note: privateNote(walk, loan) }),
+            () => ({ note: noteToBorrower(walk, loan) }),
         ])();
         await walk.send(loan.officer, EDIT, { loan, params: { conditionId: condition.id }, body });
         walk.isPrivate = "note" in body || ("title" in body && condition.personal);

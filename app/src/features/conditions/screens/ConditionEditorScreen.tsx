@@ -131,8 +131,8 @@ function Editor({ loan, condition }: { loan: Loan; condition?: Condition }): Rea
             <TextField
                 form={form}
                 name="note"
-                label="Private note"
-                hint="Only you and the borrower see this."
+                label="Note to the borrower"
+                hint="The agent does not see this."
                 optional
                 multiline
             />

@@ -23,7 +23,7 @@ export function ConditionSummary({ loan, condition }: ConditionSummaryProps): Re
     const withheld = isWithheld(loan, condition);
     const due = dueMark(condition);
     const asides = [
-        note && `Private note: ${note}`,
+        note && `${judges ? "Note to the borrower" : "From your lender"}: ${note}`,
         withheld && "What this asks for is between the borrower and the lender.",
         !judges &&
             !withheld &&

@@ -52,8 +52,8 @@ export function RejectSheet({
             <TextField
                 form={form}
                 name="note"
-                label="Private note"
-                hint="Only you and the borrower see this."
+                label="Note to the borrower"
+                hint="The agent does not see this."
                 optional
             />
             <FormError form={form} />
