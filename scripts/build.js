@@ -68,6 +68,7 @@ if (only !== "web") {
                 cli: "server/src/cli/main.ts",
                 decoderProcess: "server/src/documents/media/decoderProcess.ts",
                 decoderThread: "server/src/documents/media/decoderThread.ts",
+                readerThread: "server/src/reading/extract/readerThread.ts",
             },
             outdir: "dist",
             bundle: true,

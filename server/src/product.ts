@@ -23,6 +23,7 @@ import { notificationsArea } from "./notifications";
 import { paperlessArea } from "./paperless";
 import { endStaleLinks } from "./paperless/giftLinks";
 import { partnersArea } from "./partners";
+import { readingArea } from "./reading";
 import { findingsArea } from "./reading/routes";
 import { scenariosArea } from "./scenarios";
 import { signingArea } from "./signing";
@@ -45,6 +46,7 @@ export const AREAS: Area[] = [
     milestonesArea,
     conditionsArea,
     documentsArea,
+    readingArea,
     findingsArea,
     disclosuresArea,
     signingArea,

@@ -11,6 +11,7 @@ import { Refusal } from "../src/platform/errors";
 import { runDueJobs } from "../src/platform/jobs";
 import { closeServices, memoryStorage, openServices, openStorage } from "../src/platform/open";
 import { readSettings } from "../src/platform/settings";
+import { readWaiting } from "../src/reading/queue";
 import { scratchDatabase } from "./database";
 import { mailTo } from "./outbox";
 import { scratchFolder } from "./process";
@@ -74,6 +75,8 @@ export async function startServer(env: Record<string, string> = {}) {
                 services,
                 PRODUCT.areas.flatMap((area) => area.jobs ?? []),
             ),
+        /** Reads the uploads that wait, as a listening server does by itself. */
+        readFiles: () => readWaiting(services),
         mailTo: (address: string) => mailTo(dataDir, address),
         async close() {
             await app.close();

@@ -11,7 +11,8 @@ export interface Word {
 
 /** What stands on one page, however it was read. */
 export interface PageText {
-    source: "text" | "ocr";
+    /** A `skipped` page was past the limits of reading, and may hold anything. */
+    source: "text" | "ocr" | "skipped";
     /** In the same unit as the words. */
     height: number;
     words: Word[];

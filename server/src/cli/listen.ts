@@ -53,11 +53,12 @@ export async function listen(app: FastifyInstance, services: Services): Promise<
         services,
         AREAS.flatMap((area) => area.jobs ?? []),
     );
+    const stopAreas = AREAS.map((area) => area.start?.(services));
 
     async function stop(): Promise<void> {
         setTimeout(() => process.exit(1), SHUTDOWN_GRACE).unref();
         setInterval(() => app.server.closeIdleConnections(), 50).unref();
-        await Promise.all([app.close(), stopJobs()]);
+        await Promise.all([app.close(), stopJobs(), ...stopAreas.map((each) => each?.())]);
         await closeServices(services);
         process.exit(0);
     }

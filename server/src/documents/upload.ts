@@ -11,6 +11,7 @@ import { uploadLane, whileWanted } from "./media/lanes";
 import { placeFile } from "./placement";
 import { keep, receive, type Fields, type KeptFile } from "./receive";
 import { sendToBorrowers } from "./sending";
+import { queueReading, uploads } from "./toRead";
 import { insertDocument, presentDocument } from "./store";
 
 const FORM = documentRoutes["POST /documents"].form;
@@ -61,6 +62,7 @@ async function record(
             restartsWait: flag(form.restartsWait),
         }),
     });
+    if (!form.attachment) await queueReading(tx, row);
     if (form.notice) await sendToBorrowers(tx, loan, row);
     else if (!form.attachment) await recordArrival(tx, loan, delivery, row.id);
     return presentDocument(tx, loan, row);
@@ -73,6 +75,7 @@ export const upload: StagedHandler<"POST /documents"> = async (ctx, { request, r
     let stray: string | undefined;
     try {
         const form = await admit(ctx, fields);
+        if (!form.attachment) uploads.emit("begun");
         const kept = await uploadLane(form.loanId, () => keep(ctx.files, spool, form, wanted));
         stray = kept.storageKey;
         wanted.throwIfAborted();

@@ -82,6 +82,8 @@ export interface Guards {
 export interface Area {
     routes(api: Api): void;
     jobs?: Job[];
+    /** Work that goes on while the server listens, until the returned function is called. */
+    start?(services: Services): () => Promise<void>;
     /** The columns that hold keys of stored files. A backup takes the files that they name. */
     fileColumns?: [table: string, column: string][];
 }

@@ -27,6 +27,7 @@ import { addOwnParts } from "./ownParts";
 import { addLoanTerms } from "./loanTerms";
 import { addPaperless } from "./paperless";
 import { addPostRevisions } from "./postRevisions";
+import { createReadings } from "./readings";
 import { freezeScenarioSheets } from "./scenarioSheets";
 import { freezeSignedCopies } from "./signedCopies";
 import { addSigning } from "./signing";
@@ -67,5 +68,6 @@ export const MIGRATIONS: Migrations = {
     "031-closings": createClosings,
     "032-paperless": addPaperless,
     "033-added-parts": createAddedParts,
+    "034-readings": createReadings,
     "036-unplaced-files": addUnplacedFiles,
 };

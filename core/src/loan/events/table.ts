@@ -9,6 +9,7 @@ import { PAPERLESS_EVENTS } from "./paperless";
 import { PAPERWORK_EVENTS } from "./paperwork";
 import { PEOPLE_EVENTS } from "./people";
 import { PROGRESS_EVENTS } from "./progress";
+import { READER_EVENTS } from "./reader";
 import type { EventRule } from "./rule";
 import { SIGNING_EVENTS } from "./signing";
 import { TERMS_EVENTS } from "./terms";
@@ -23,6 +24,7 @@ const EVENTS = {
     ...PAPERWORK_EVENTS,
     ...SIGNING_EVENTS,
     ...PAPERLESS_EVENTS,
+    ...READER_EVENTS,
     ...LETTER_EVENTS,
     ...CONTRACT_EVENTS,
     ...CLOSING_EVENTS,

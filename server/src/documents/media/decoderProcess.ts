@@ -1,21 +1,25 @@
 // Runs the server's tasks on a thread, and stays free to hold that thread to its limits.
 import { Worker } from "node:worker_threads";
-import { MEGABYTE } from "@mortgage/core/documents/limits";
-import { SECOND } from "@mortgage/core/time/days";
 import { loggable } from "../../platform/errors";
-import type { Answer } from "./decoderThread";
+import type { Answer } from "./tasks";
 
-/** Processor time, so that a busy machine does not count against a file. */
-const MOST_TIME = 45 * SECOND;
-const MOST_MEMORY = 750 * MEGABYTE;
-/** A process that is left larger is replaced, so that no file pays for an earlier one. */
-const MOST_KEPT_MEMORY = 250 * MEGABYTE;
+export interface ThreadLimits {
+    /** The entry point in `scripts/build.js` that has the tasks. */
+    thread: string;
+    /** Processor time, so that a busy machine does not count against a file. */
+    mostTime: number;
+    mostMemory: number;
+    /** A process that is left larger is replaced, so that no file pays for an earlier one. */
+    mostKeptMemory: number;
+}
+
+const limits: ThreadLimits = JSON.parse(process.argv[2]);
 
 /** A spent process must not be used again. */
 export type Report = Answer & { spent: boolean };
 
 // The decoders print scraps of a bad file, which must not reach the log.
-const thread = new Worker(new URL("./decoderThread.js", import.meta.url), {
+const thread = new Worker(new URL(`./${limits.thread}.js`, import.meta.url), {
     stdout: true,
     stderr: true,
 });
@@ -28,7 +32,7 @@ function report(answer: Answer, overran = false): void {
     const spent =
         overran ||
         answer.problem === "file_damaged" ||
-        process.memoryUsage.rss() > MOST_KEPT_MEMORY;
+        process.memoryUsage.rss() > limits.mostKeptMemory;
     process.send!({ ...answer, spent } satisfies Report);
 }
 
@@ -45,7 +49,10 @@ process.on("disconnect", die).on("message", (task) => {
     const before = process.cpuUsage();
     watch = setInterval(() => {
         const { user, system } = process.cpuUsage(before);
-        if ((user + system) / 1000 > MOST_TIME || process.memoryUsage.rss() > MOST_MEMORY)
+        if (
+            (user + system) / 1000 > limits.mostTime ||
+            process.memoryUsage.rss() > limits.mostMemory
+        )
             report({ problem: "file_too_complex" }, true);
     }, 25);
     thread.postMessage(task);

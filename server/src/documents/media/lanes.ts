@@ -5,7 +5,7 @@ import { Refusal } from "../../platform/errors";
 type Lane = <Result>(owner: string, work: () => Promise<Result>) => Promise<Result>;
 
 /** Runs so many pieces of work at once but only one of each owner's, who thus cannot fill it. */
-function lane(width: number): Lane {
+export function lane(width: number): Lane {
     const inTurn = pLimit(width);
     const lastOf = new Map<string, Promise<unknown>>();
     return (owner, work) => {

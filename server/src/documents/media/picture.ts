@@ -9,7 +9,7 @@ const AREA = 1700 * 2200;
 const LEAST_WIDTH = 1000;
 const MOST_LENGTH = 16_000;
 
-function previewSize({ width, height }: Size): Size {
+export function previewSize({ width, height }: Size): Size {
     const [short, long] = [Math.min(width, height), Math.max(width, height)];
     const wanted = Math.max(Math.sqrt(AREA / (width * height)), LEAST_WIDTH / short);
     const scale = Math.min(wanted, MOST_LENGTH / long);

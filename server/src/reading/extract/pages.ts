@@ -2,21 +2,23 @@ import type { FileKind } from "@mortgage/core/documents/fileKind";
 import type { PageText } from "@mortgage/core/reading/page";
 import sharp from "sharp";
 import { drawPage } from "../../documents/media/pdfium";
+import { previewSize } from "../../documents/media/picture";
 import { recognize } from "./ocr";
 import { readPdfText } from "./pdfText";
 
-/** What stands on each page of a kept file. */
+export function recognizePhoto(bytes: Uint8Array): Promise<PageText> {
+    return recognize(sharp(bytes));
+}
+
+export function recognizePage(bytes: Uint8Array, index: number): Promise<PageText> {
+    return recognize(drawPage(bytes, index, previewSize));
+}
+
+/** Every page of a kept file, in this process and with no limits: for tests and benchmarks. */
 export async function readPages(bytes: Uint8Array, mime: FileKind): Promise<PageText[]> {
-    if (mime !== "application/pdf") return [await recognize(sharp(bytes))];
+    if (mime !== "application/pdf") return [await recognizePhoto(bytes)];
     const pages = readPdfText(bytes);
-    for (const [index, { words }] of pages.entries()) {
-        if (words.length >= 10) continue;
-        pages[index] = await recognize(
-            drawPage(bytes, index, ({ width, height }) => ({
-                width: 1700,
-                height: Math.round((1700 * height) / width),
-            })),
-        );
-    }
+    for (const [index, { source }] of pages.entries())
+        if (source === "skipped") pages[index] = await recognizePage(bytes, index);
     return pages;
 }

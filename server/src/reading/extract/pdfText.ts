@@ -80,7 +80,11 @@ function textOf(page: number): PageText {
         right: (word.right - paper.left) * scale,
         bottom: (word.bottom - paper.top) * scale,
     }));
-    return { source: "text", height: (paper.bottom - paper.top) * scale, words };
+    return {
+        source: words.length < 10 ? "skipped" : "text",
+        height: (paper.bottom - paper.top) * scale,
+        words,
+    };
 }
 
 /** Each page's own text, with what was typed into its form fields. */

@@ -1,0 +1,5 @@
+import { rule } from "./rule";
+
+export const READER_EVENTS = {
+    documentRead: rule({ seenBy: "finances", stale: ["readings"] }),
+};

@@ -1,0 +1,78 @@
+import type { FileKind } from "@mortgage/core/documents/fileKind";
+import { MAX_CONDITION_PAGES, MEGABYTE } from "@mortgage/core/documents/limits";
+import type { PageText } from "@mortgage/core/reading/page";
+import type { DocumentReading } from "@mortgage/core/reading/reading";
+import { MINUTE, SECOND } from "@mortgage/core/time/days";
+import { decode } from "../documents/media/decoder";
+import { lane, uploadLane } from "../documents/media/lanes";
+import { ProcessPool } from "../documents/media/processPool";
+import { Refusal } from "../platform/errors";
+import type { ReaderTasks } from "./extract/readerThread";
+
+/** Of one file's scanned pages, only so many are read. */
+const MOST_SCANNED_PAGES = MAX_CONDITION_PAGES;
+
+const READER = { thread: "readerThread", mostIdle: MINUTE, niceness: 5 };
+
+// One process each, so that a PDF's own text never waits for OCR. Loans take turns page by page.
+export const textReaders = new ProcessPool<ReaderTasks>({
+    ...READER,
+    mostTime: 20 * SECOND,
+    mostMemory: 500 * MEGABYTE,
+    mostKeptMemory: 250 * MEGABYTE,
+});
+const ocrReaders = new ProcessPool<ReaderTasks>({
+    ...READER,
+    mostTime: 45 * SECOND,
+    mostMemory: 900 * MEGABYTE,
+    mostKeptMemory: 650 * MEGABYTE,
+});
+const [textLane, ocrLane] = [lane(1), lane(1)];
+
+/** For a file that is past a limit or cannot be opened. Any other failure may pass, and is thrown. */
+function unread(error: unknown): null {
+    if (error instanceof Refusal && error.code.startsWith("file_")) return null;
+    throw error;
+}
+
+/** Reads a file as it is kept. Null if it cannot be read. The work of each `owner` takes turns with the others'. */
+export async function readFile(
+    owner: string,
+    bytes: Uint8Array,
+    mime: FileKind,
+    signal: AbortSignal,
+): Promise<DocumentReading | null> {
+    if (mime !== "application/pdf")
+        return ocrLane(owner, () => ocrReaders.run(signal, "readPhoto", bytes)).catch(unread);
+    const readPdf = (
+        scans?: Map<number, PageText>,
+    ): Promise<ReturnType<ReaderTasks["readPdf"]> | null> =>
+        textLane(owner, () => textReaders.run(signal, "readPdf", bytes, scans)).catch(unread);
+    const first = await readPdf();
+    if (!first || first.reading) return first?.reading ?? null;
+    const scans = new Map<number, PageText>();
+    for (const index of first.scanned.slice(0, MOST_SCANNED_PAGES)) {
+        const page = await ocrLane(owner, () =>
+            ocrReaders.run(signal, "recognizePage", bytes, index),
+        ).catch(unread);
+        if (!page) break;
+        scans.set(index, page);
+    }
+    return (await readPdf(scans))?.reading ?? null;
+}
+
+/** Reads any file that could be uploaded, refuses any other as an upload would, and stores nothing. */
+export async function readBytes(
+    owner: string,
+    given: Uint8Array,
+    signal: AbortSignal,
+): Promise<DocumentReading | null> {
+    textReaders.warmUp();
+    const { content, mime } = await uploadLane(owner, () => decode(signal, "prepare", given));
+    return readFile(
+        owner,
+        typeof content === "number" ? given.subarray(content) : content,
+        mime,
+        signal,
+    );
+}
