@@ -14,6 +14,7 @@ export const LOAN_FEATURES = [
     "negativeAmortization",
     "stepPayment",
     "seasonalPayment",
+    "notMonthly",
 ] as const;
 export type LoanFeature = (typeof LOAN_FEATURES)[number];
 

@@ -1,0 +1,75 @@
+/** The labels of forms H-24 and H-25, and of their Spanish versions H-28, as a line's `letters`. */
+export const LABELS = {
+    loanAmount: /^(loanamount|montodelprestamo)/,
+    rate: /^(interestrate|tasadeinteres)/,
+    payment: /^([a-z]{0,8}lyprincipal(and)?(interest)?|pagomensual)/,
+    notMonthly: /^(biweekly|weekly|semimonthly|quarterly)principal/,
+    projected: /^(principal(and)?interest|capitaleintereses)/,
+    mortgageInsurance: /^(mortgageinsurance|segurohipotecario)/,
+    escrow: /^(estimatedescrow|depositoestimado)/,
+    totalPayment: /^(estimatedtotal|monthlypayment|pagototalmensual)/,
+    penalty: /^(prepaymentpenalty|multaporpagoanticipado)/,
+    balloon: /^(balloonpayment|cuotaextraordinaria)/,
+    mayRise: /canthisamountincrease|puedeaumentarestemonto/,
+    closingCosts: /^((estimated)?closingcosts|costosdecierre)(?!financ|paid|pagados|subtotal)/,
+    cash: /^((estimated)?cashtoclose|dineroenefectivo)/,
+    fromOrTo: /from.{0,4}to.{0,2}borrower|deudor.{0,2}para(el)?deudor/,
+    price: /^(saleprice|preciodeventa|valorestimado|valor(de)?tasa|(est|estimated|appraised)?prop(erty)?value)/,
+    term: /loanterm(?!s)|plazodelprestamo/,
+    purpose: /purpose|finalidad/,
+    product: /producto?/,
+    loanType: /loantype|tipode(prestamo)?/,
+    issued: /dateissued|fechadeemision/,
+    applicants: /^(applicants?|solicitantes?)(?!ignature)/,
+    borrower: /(?<!to|from|del|para)(borrowers?|deudor)/,
+    lender: /(?<!your)lender(?!credit)|(?<!del)prestamista/,
+    points: /ofloanamount|points|puntos/,
+    prepaidInterest: /prepaidinterest|diariosdurante|anticipadodeintereses/,
+    lenderCredits: /^(lendercredits|creditosdelprestamista)/,
+    subtotal: /^(d[il]?$|closingcostssubtotals|subtotalesdecostosdecierre)/,
+    closingTotal: /^.?(totalclosingcosts|totaldecostosdecierre)/,
+    downPayment: /^(downpayment|pagoinicialfondos)/,
+    paidBefore: /^(closingcostspaidbefore|costosdecierrepagadosantes)/,
+    payoffs: /^((estimated)?totalpayoffs|liquidacionesypagos|totaldeliquidaciones)/,
+    changed: /didthischange|estocambio/,
+    margin: /indexmargin|indicemargen/,
+    apr: /^(annualpercentagerate|tasaporcentualanual)/,
+    aprEnd: /^(interestrate|estanoessutasadeinteres)/,
+    totalInterest: /^(totalinterestpercentage|totaldeinteresespagados)/,
+    paidInFiveYears: /totalyouwillhavepaidin|totalquehabrapagadoen/,
+    principalInFiveYears: /principalyouwillhavepaid|capitalquehabrapagado/,
+};
+
+/** The headings of the second page. OCR often loses or changes the letter before each. */
+export const SECTIONS = {
+    A: /^.?(originationcharges|gastosportramitacion)/,
+    B: /^.?(services(youcannot|borrowerdidnot)shop|serviciosque(usted|eldeudor)no)/,
+    C: /^.?(services(youcan|borrowerdid)shop|serviciosque(ustedpuede|eldeudorcontrat))/,
+    D: /^.?(totalloancosts|costostotalesdelprestamo)/,
+    E: /^.?(taxesandothergovernment|impuestosyotroscargos)/,
+    F: /^.?(prepaids|pagosanticipados)/,
+    G: /^.?(initialescrowpayment|pagoinicialdelacuenta)/,
+    H: /^h(other|otros)$/,
+    I: /^.?(totalothercosts|totaldeotroscostos)/,
+    J: LABELS.closingTotal,
+};
+export type Letter = keyof typeof SECTIONS;
+
+/** What only one of the two forms prints. */
+export const MARKS = {
+    loan_estimate: [
+        /^(loanestimate|estimaciondeprestamo)(?!final)/,
+        /savethisloanestimate|guardeestaestimacion/,
+        /servicesyoucan|serviciosqueusted/,
+        /^estimated(closingcosts|cashtoclose)/,
+        /usethesemeasures|utiliceestasmedidas/,
+    ],
+    closing_disclosure: [
+        /^(closingdisclosure|declaraciondecierre)./,
+        /^closingdisclosure$/,
+        /statementoffinalloanterms|disbursementdate|fechadedesembolso/,
+        /servicesborrowerdid|serviciosqueeldeudor/,
+        /^(amountfinanced|montofinanciado)/,
+        LABELS.changed,
+    ],
+};
