@@ -4,13 +4,21 @@ import { contactSchema } from "./accounts";
 import { closingSchema, timelineSchema } from "./closing";
 import { additionSummary } from "./addedPart";
 import type { RouteTable } from "./contract";
-import { day, instant, optionalText, pageOf, pageQuery } from "./fields";
+import { day, done, id, instant, optionalText, pageOf, pageQuery } from "./fields";
 import { loanSchema } from "./loans";
 import { milestoneSchema } from "./milestones";
 import { termsSummary } from "./terms";
 
 const pipelineLoan = loanSchema.extend({
     needs: z.array(z.enum(NEEDS)),
+    due: z
+        .array(z.object({ need: z.enum(NEEDS), day }))
+        .describe("The needs with their last days, the most pressing first"),
+    unanswered: z
+        .object({ id, senderName: z.string(), preview: z.string() })
+        .nullable()
+        .describe("The last message that waits for an answer"),
+    address: z.string().nullable(),
     /** Days in the lender's time zone. A due date is null once met, or before its clock starts. */
     today: day,
     estimateDue: day.nullable(),
@@ -47,11 +55,14 @@ const view = z.enum(PIPELINE_VIEWS, "That is not a view of the pipeline");
 
 export const pipelineRoutes = {
     "GET /pipeline": {
-        summary: "The officer's loans: newest first, but oldest first where they wait for them",
+        summary:
+            "The caller's loans: newest first, but by what is due soonest in `needs_me`, and by closing date in `closing_this_week`",
         access: ["officer"],
         query: pageQuery.extend({
             view: view.default("all"),
-            search: optionalText(100).default("").describe("Parts of either borrower's name"),
+            search: optionalText(100)
+                .default("")
+                .describe("Parts of either borrower's name, the address or the agent's name"),
         }),
         response: pageOf(pipelineLoan),
     },
@@ -59,6 +70,10 @@ export const pipelineRoutes = {
         summary: `How many loans each view holds. ${MOST_COUNTED + 1} means that many or more.`,
         access: ["officer"],
         response: z.record(view, z.number()),
+    },
+    "POST /loans/:id/messages/:messageId/settle": {
+        summary: "Staff: this message, and those before it, need no answer",
+        response: done,
     },
     "GET /loans/:id/overview": {
         summary: "Officer: the loan with its people, ratios and due dates",

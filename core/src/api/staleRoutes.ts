@@ -29,7 +29,7 @@ const DEPENDS_ON: Record<QueryRoute, Topic[]> = {
     "GET /clients": ["loan", "people"],
     "GET /notifications/inbox": ["inbox", "loan", "news", "people"],
     "GET /home": ["loan", "invites", "news", "people"],
-    "GET /pipeline": ["loan"],
+    "GET /pipeline": ["loan", "people"],
     "GET /pipeline/counts": ["loan"],
     "GET /threads": ["thread", "loan", "people"],
     "GET /loans": ["loan"],

@@ -1,12 +1,14 @@
+import { isVoluntary } from "../conditions/rules";
 import { countOf } from "../finance/money/format";
 import type { Day } from "../time/days";
 import type { ClosingAlert } from "./clocks/closingAlert";
-import type { Clocks } from "./clocks/deadlines";
+import { isUndecided, type Clocks } from "./clocks/deadlines";
 import { isFinal, LOAN_STATUSES, STATUS_NAMES, type LoanStatus } from "./status";
 
-/** What a loan can want of its officer, the most pressing first. */
+/** What a loan can want of its staff. `agenda.ts` says by when. */
 export const NEEDS = [
     "withdrawal",
+    "message",
     "closingTooSoon",
     "closingDisclosure",
     "closingPassed",
@@ -23,16 +25,22 @@ export const NEEDS = [
     "estimate",
     "terms",
     "revisedEstimate",
+    "decision",
+    "overdue",
     "cleared",
 ] as const;
 export type Need = (typeof NEEDS)[number];
 
 export const PIPELINE_VIEWS = [
     "needs_me",
+    "closing_this_week",
     "all",
     ...LOAN_STATUSES.filter((status) => status !== "draft"),
 ] as const;
 export type PipelineView = (typeof PIPELINE_VIEWS)[number];
+
+/** Closing this week is today and the six days after it. */
+export const CLOSING_WEEK_DAYS = 7;
 
 /** Counting stops one past this, so that it costs the same however many loans there are. */
 export const MOST_COUNTED = 999;
@@ -81,22 +89,29 @@ export interface TermsMarks {
     changeKnownOn: Day | null;
 }
 
-export function needsOf(
-    loan: Tallies &
-        Clocks &
-        TermsMarks & {
-            withdrawalAskedAt: string | null;
-            limitsLapsed: unknown;
-            paperOwed: unknown;
-            waitingContract?: unknown;
-            addedPart?: string | null;
-            closingAlert: ClosingAlert | null;
-        },
-): Need[] {
+export interface NeedFacts extends Tallies, Clocks, TermsMarks {
+    withdrawalAskedAt: string | null;
+    estimateSentAt: string | null;
+    limitsLapsed: unknown;
+    paperOwed: unknown;
+    waitingContract?: unknown;
+    addedPart?: string | null;
+    closingAlert: ClosingAlert | null;
+    /** When the last message that waits for an answer was sent. */
+    unansweredAt: string | null;
+    /** The earliest due date of a condition that the borrower owes. */
+    conditionDue: Day | null;
+}
+
+/** What a loan needs now, or will once a day has come. */
+export function pendingNeeds(loan: NeedFacts): Need[] {
     const { status } = loan;
     if (status === "draft" || isFinal(status)) return [];
     const wanted: Record<Need, boolean> = {
         withdrawal: loan.withdrawalAskedAt !== null,
+        message: loan.unansweredAt !== null,
+        decision: isUndecided(status),
+        overdue: loan.conditionDue !== null && !isVoluntary(loan),
         closingTooSoon: loan.closingAlert === "tooSoon",
         closingDisclosure: loan.closingAlert === "disclose",
         closingPassed: loan.closingAlert === "passed",

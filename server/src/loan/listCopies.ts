@@ -1,12 +1,15 @@
-import { needsOf } from "@mortgage/core/loan/needs";
-import { rightsOf, type Right } from "@mortgage/core/loan/rights";
+import { membersWith, rightsOf, type Right } from "@mortgage/core/loan/rights";
+import { isFinal } from "@mortgage/core/loan/status";
 import { folded } from "@mortgage/core/text/folding";
 import type { Expression, SelectQueryBuilder } from "kysely";
+import { loadLender } from "../accounts/lender";
+import { personOn } from "../accounts/users";
 import { afterDelivery, deliveryTo } from "../events/deliver";
 import { flag, type Db, type Tables } from "../platform/database/types";
 import type { Tx } from "../platform/services";
+import { agendaAt, needsSinceOf, unansweredOn } from "./agenda";
 import { talliesOf } from "./standing";
-import { borrowersOf, updateLoan, type LoanRecord } from "./store";
+import { borrowersOf, holderOf, updateLoan, type LoanRecord } from "./store";
 import type { ListCopy, LoanRow } from "./tables";
 
 /** The messages of a loan that a member with these rights may read. */
@@ -20,11 +23,31 @@ export function messagesFor(
     return rights.includes("confide") ? all : all.where("messages.agentId", "=", userId);
 }
 
+function searchNameOf(loan: LoanRecord, agentName?: string): string {
+    const names = borrowersOf(loan).map(({ name }) => name);
+    return folded([...names, loan.address, agentName].filter(Boolean).join(" "));
+}
+
+/** What the copies of a loan's staff hold beyond the others'. */
+async function staffCopyOf({ db, now }: Tx, loan: LoanRecord): Promise<Partial<ListCopy>> {
+    if (loan.status === "draft") return {};
+    const agentId = holderOf(loan, "agent");
+    const agent = agentId ? await personOn(db, agentId) : undefined;
+    const { rank, changesOn } = agendaAt(now(), loan, await loadLender(db));
+    return {
+        needsRank: rank && rank + loan.id,
+        closingRank: isFinal(loan.status) ? null : loan.closingDate && loan.closingDate + loan.id,
+        rerankOn: changesOn,
+        searchName: searchNameOf(loan, agent?.name),
+    };
+}
+
 async function copyFor(
     db: Db,
     loan: LoanRecord,
     userId: string,
     rights: Right[],
+    staffCopy: Partial<ListCopy>,
 ): Promise<ListCopy> {
     const latest = rights.includes("talk")
         ? await messagesFor(db, loan.id, userId, rights)
@@ -37,12 +60,8 @@ async function copyFor(
         canTalk: flag(rights.includes("talk")),
         canFollow: flag(rights.includes("follow")),
         status: loan.status,
-        needsAction: flag(rights.includes("manage") && needsOf(loan).length),
-        searchName: folded(
-            borrowersOf(loan)
-                .map(({ name }) => name)
-                .join(" "),
-        ),
+        ...{ needsRank: null, closingRank: null, rerankOn: null, searchName: searchNameOf(loan) },
+        ...(rights.includes("manage") && staffCopy),
         // The officer learns of a draft's thread only when someone writes in it.
         threadActivity: latest?.id ?? (rights.includes("follow") ? loan.id : null),
     };
@@ -58,7 +77,13 @@ export async function refreshCopies(
     changes: Partial<LoanRow>,
 ): Promise<void> {
     const { db } = tx;
-    await updateLoan(tx, loan, { ...changes, ...(await talliesOf(db, loan)) });
+    const kept = { ...changes, ...(await talliesOf(db, loan)), ...(await unansweredOn(db, loan)) };
+    if (kept.unansweredId !== loan.unansweredId)
+        for (const { userId } of membersWith(loan, "manage"))
+            deliveryTo(tx, userId).makeStale(["loan"], loan.id);
+    const needsSince = needsSinceOf({ ...loan, ...kept }, tx.now());
+    await updateLoan(tx, loan, { ...kept, needsSince });
+    const staffCopy = await staffCopyOf(tx, loan);
     const members = await db
         .selectFrom("loanMembers")
         .selectAll()
@@ -67,7 +92,8 @@ export async function refreshCopies(
         .execute();
     for (const member of members) {
         const { id, userId, leftAt } = member;
-        const copy = await copyFor(db, loan, userId, leftAt ? [] : rightsOf(userId, loan));
+        const rights = leftAt ? [] : rightsOf(userId, loan);
+        const copy = await copyFor(db, loan, userId, rights, staffCopy);
         if (Object.entries(copy).every(([name, value]) => member[name as keyof ListCopy] === value))
             continue;
         await db.updateTable("loanMembers").set(copy).where("id", "=", id).execute();

@@ -85,11 +85,15 @@ export async function talliesOf(db: Db, loan: LoanRow): Promise<Partial<LoanRow>
     const onPaper = recorded.flatMap(({ sentOn, documentId }) =>
         documentId ? [] : middayOf(sentOn, DEFAULT_TIME_ZONE),
     );
+    const owed = conditions.filter(({ status }) => waitsForBorrower(status));
+    const waiting = files.filter(({ status, notice }) => status === "uploaded" && !notice);
     return {
-        openConditions: conditions.filter(({ status }) => waitsForBorrower(status)).length,
+        openConditions: owed.length,
+        conditionDue: earliest(owed.map(({ dueDate }) => dueDate)),
         submittedConditions: conditions.filter(({ status }) => status === "submitted").length,
         clearedConditions: conditions.filter(({ status }) => status === "cleared").length,
-        waitingFiles: files.filter(({ status, notice }) => status === "uploaded" && !notice).length,
+        waitingFiles: waiting.length,
+        fileWaitsSince: earliest(waiting.map(({ createdAt }) => createdAt)),
         requestedLetters: requested.length,
         waitingContract: contract?.kind ?? null,
         currentMilestone:

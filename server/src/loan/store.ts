@@ -136,6 +136,8 @@ const PRIVATE_COLUMNS = [
     "estimateGiven",
     "paperOwed",
     "closingAlert",
+    ...["conditionDue", "fileWaitsSince", "needsSince"],
+    ...["unansweredId", "unansweredAt", "settledMessageId"],
 ];
 
 /** Stores the changes and applies them to `loan` too. An event must follow. */

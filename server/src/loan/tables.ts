@@ -24,6 +24,8 @@ export interface LoanRow extends TermsMarks {
     coBorrowerRemovedAt: string | null;
     /** While a co-borrower is being added after Submit. They are no borrower until it is accepted. */
     addedPart: AddedState | null;
+    /** The property, from Submit on. */
+    address: string | null;
     purpose: Purpose;
     program: Program;
     amountCents: Cents | null;
@@ -42,6 +44,8 @@ export interface LoanRow extends TermsMarks {
     /** When the officer recorded that it went out by other means. */
     estimateMarkedAt: string | null;
     withdrawalAskedAt: string | null;
+    /** Staff have said that messages up to this one need no answer. */
+    settledMessageId: string | null;
     closingDate: Day | null;
     financingDate: Day | null;
     /** Only `closing/alerts.ts` writes it. */
@@ -62,6 +66,12 @@ export interface LoanRow extends TermsMarks {
     waitingFiles: number;
     requestedLetters: number;
     waitingContract: ProposalKind | null;
+    conditionDue: Day | null;
+    fileWaitsSince: string | null;
+    unansweredId: string | null;
+    unansweredAt: string | null;
+    /** `NeedsSince`, as JSON. */
+    needsSince: string | null;
 }
 
 /** What a member's lists filter and sort by, so that an index serves them. Only `refreshCopies` writes it. */
@@ -69,7 +79,12 @@ export interface ListCopy {
     canTalk: Flag;
     canFollow: Flag;
     status: LoanStatus;
-    needsAction: Flag;
+    /** For staff: the loan's place in Needs me and among the closings, or null if it has none. */
+    needsRank: string | null;
+    closingRank: string | null;
+    /** The day on which time alone may change `needsRank`. */
+    rerankOn: Day | null;
+    /** The borrowers and the address, and for staff the agent. */
     searchName: string;
     /** The last message that they may read, or else the loan's id. Null keeps it out of their threads. */
     threadActivity: string | null;

@@ -7,7 +7,7 @@ import { publish } from "../events/publish";
 import type { Area, UserTx } from "../http/call";
 import { openLoan } from "../loan/access";
 import { recordEvent } from "../loan/events";
-import type { LoanRecord } from "../loan/store";
+import { updateLoan, type LoanRecord } from "../loan/store";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import { flag } from "../platform/database/types";
 import { forbidden } from "../platform/errors";
@@ -154,6 +154,15 @@ export const messagesArea: Area = {
         api.on("POST /loans/:id/messages/:messageId/hide", async (tx, { params }) => {
             const { loan, row } = await openMessage(tx, params);
             return hide(tx, loan, row);
+        });
+
+        api.on("POST /loans/:id/messages/:messageId/settle", async (tx, { params }) => {
+            const { loan, row } = await openMessage(tx, params, "manage");
+            if (row.id > (loan.settledMessageId ?? "")) {
+                await updateLoan(tx, loan, { settledMessageId: row.id });
+                await recordEvent(tx, loan, "messageSettled", {});
+            }
+            return { ok: true };
         });
 
         api.on("GET /loans/:id/messages/:messageId", async (ctx, { params }) =>

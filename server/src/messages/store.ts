@@ -1,5 +1,5 @@
 import type { Message } from "@mortgage/core/api/messages";
-import { rightsOf } from "@mortgage/core/loan/rights";
+import { rightsOf, type Right } from "@mortgage/core/loan/rights";
 import type { SelectQueryBuilder } from "kysely";
 import type { Ctx } from "../http/call";
 import { openLoan } from "../loan/access";
@@ -43,8 +43,9 @@ export function withSenders(
 export async function openMessage(
     ctx: Ctx,
     { id, messageId }: { id: string; messageId: string },
+    right: Right = "talk",
 ): Promise<{ loan: LoanRecord; row: SignedRow }> {
-    const loan = await openLoan(ctx, id, "talk");
+    const loan = await openLoan(ctx, id, right);
     const row = await withSenders(readableBy(ctx, ctx.user.id, loan))
         .where("messages.id", "=", messageId)
         .executeTakeFirstOrThrow(() => notFound("message"));

@@ -1,6 +1,6 @@
 import { PAGE_SIZE, type Page } from "@mortgage/core/api/fields";
 import { MOST_UNREAD } from "@mortgage/core/api/limits";
-import type { Thread } from "@mortgage/core/api/messages";
+import type { Message, Thread } from "@mortgage/core/api/messages";
 import { membersWith, PARTS, rightsOf } from "@mortgage/core/loan/rights";
 import { sql } from "kysely";
 import type { Ctx } from "../http/call";
@@ -10,7 +10,10 @@ import { presentMessage, unreadBy, withSenders, type SignedRow } from "./store";
 
 const PREVIEW = /^.{0,120}/su;
 
-function preview(ctx: Ctx, row: SignedRow): Thread["latest"] {
+export function preview(
+    ctx: Ctx,
+    row: SignedRow,
+): Omit<Message, "body" | "attachment"> & { preview: string } {
     const { body, attachment, ...message } = presentMessage(ctx, row);
     const text = (body || attachment!.name).replace(/\s+/g, " ");
     return { ...message, preview: PREVIEW.exec(text)![0] };

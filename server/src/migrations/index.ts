@@ -14,6 +14,7 @@ import type { Migrations } from "../platform/database/migrate";
 import { createPlatformTables } from "./firstTables/platform";
 import { createScenarioTables } from "./firstTables/scenarios";
 import { createAddedParts } from "./addedParts";
+import { addAgenda } from "./agenda";
 import { createClosings } from "./closings";
 import { addCoBorrowers } from "./coBorrowers";
 import { addContracts } from "./contracts";
@@ -70,4 +71,5 @@ export const MIGRATIONS: Migrations = {
     "033-added-parts": createAddedParts,
     "034-readings": createReadings,
     "036-unplaced-files": addUnplacedFiles,
+    "038-agenda": addAgenda,
 };

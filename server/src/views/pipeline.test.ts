@@ -1,9 +1,11 @@
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { daysAfter, openOn, USUAL_OPEN_DAYS } from "@mortgage/core/loan/clocks/businessDays";
+import type { PipelineView } from "@mortgage/core/loan/needs";
 import { DAY, shiftDay } from "@mortgage/core/time/days";
 import { describe, expect, test } from "vitest";
 import { pdfOf } from "../../test/documents";
 import { loanIn } from "../../test/loans";
+import { say } from "../../test/messages";
 import { newTeam, serverForFile } from "../../test/server";
 import { draftLoan, submittedLoan } from "../demo/application";
 import type { Person } from "../demo/caller";
@@ -29,7 +31,7 @@ test("views and counts hold the officer's own submitted loans, and a search read
     await applicant(officer, li);
 
     expect(await officer.call("GET /pipeline/counts")).toEqual({
-        ...{ needs_me: 2, all: 3, submitted: 2, closed: 1 },
+        ...{ needs_me: 2, closing_this_week: 0, all: 3, submitted: 2, closed: 1 },
         ...{ processing: 0, approved: 0, clear_to_close: 0, withdrawn: 0, denied: 0 },
     });
     expect(await names(officer, {})).toEqual([li, ann, jose]);
@@ -44,6 +46,72 @@ test("views and counts hold the officer's own submitted loans, and a search read
     };
     for (const [search, found] of Object.entries(searches))
         expect(await names(officer, { search }), search).toEqual(found);
+});
+
+test("a search finds the address and the agent, as they are now", async () => {
+    const { officer, agent, borrower, params } = await loanIn(server, "processing");
+    const finds = async (...searches: string[]) =>
+        Promise.all(searches.map(async (search) => (await names(officer, { search })).length));
+    const { property } = sampleApplication();
+    const old = property.address!.street;
+    await agent.call("PATCH /me", { body: { name: "Søren Vale" } });
+    expect(await finds(old, `soren ${old}`, "quill")).toEqual([1, 1, 0]);
+
+    const payload = { ...property, address: { ...property.address, street: "410 Quill St." } };
+    await officer.call("POST /loans/:id/amendments", { params, body: { step: 1, payload } });
+    await agent.call("PATCH /me", { body: { name: "Søren Okafor" } });
+    expect(await finds(old, "410 quill st", "vale", "okafor")).toEqual([0, 1, 0, 1]);
+    await borrower.call("DELETE /me/agent");
+    expect(await finds("okafor")).toEqual([0]);
+});
+
+test("a message waits until staff reply where its writer can read, or say that it needs none", async () => {
+    const { officer, agent, borrower, id, params } = await loanIn(server, "processing");
+    const waiting = async () =>
+        (await officer.call("GET /loans/:id/overview", { params })).loan.unanswered?.preview;
+    const settle = (messageId: string) =>
+        officer.call("POST /loans/:id/messages/:messageId/settle", { params: { id, messageId } });
+    const asked = await say(agent, id, "The seller wants to close Friday");
+    await officer.call("POST /loans/:id/messages/read", { params, body: { messageId: asked.id } });
+    await say(officer, id, "Can you?", { hiddenFromAgent: true });
+    expect(await waiting()).toBe("The seller wants to close Friday");
+    await say(officer, id, "Friday works");
+    expect(await waiting()).toBeUndefined();
+
+    const thanks = await say(borrower, id, "Thanks");
+    const more = await say(borrower, id, "One more thing");
+    await settle(thanks.id);
+    expect(await waiting()).toBe("One more thing");
+    await settle(more.id);
+    await settle(thanks.id);
+    expect(await waiting()).toBeUndefined();
+});
+
+test("a condition becomes overdue and a closing comes near with no event, and open screens hear", async () => {
+    const { officer, id, params } = await loanIn(server, "processing");
+    await officer.call("POST /loans/:id/estimate-sent", { params });
+    const { today } = await officer.call("GET /loans/:id/timeline", { params });
+    const dueDate = shiftDay(today, 1);
+    await officer.call("POST /loans/:id/conditions", { params, body: { title: "W-2", dueDate } });
+    await officer.call("PUT /loans/:id/closing", {
+        params,
+        body: { closingDate: shiftDay(today, 40) },
+    });
+    const list = async (view: PipelineView) =>
+        (await officer.call("GET /pipeline", { query: { view } })).items;
+    await server.runJobs();
+    expect([await list("needs_me"), await list("closing_this_week")]).toEqual([[], []]);
+    const { nextCursor: since } = await officer.call("GET /notifications");
+
+    await server.advance(3 * DAY);
+    expect(await list("needs_me")).toMatchObject([{ due: [{ need: "overdue", day: dueDate }] }]);
+    await server.runJobs();
+    const { stale } = await officer.call("GET /notifications", {
+        query: { since, changes: "true" },
+    });
+    expect(stale).toContainEqual({ topic: "loan", loanId: null });
+    await server.advance(33 * DAY);
+    expect(await list("closing_this_week")).toMatchObject([{ id }]);
 });
 
 test("the pages of a view hold each loan once", async () => {

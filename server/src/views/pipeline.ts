@@ -1,20 +1,21 @@
 import { PAGE_SIZE } from "@mortgage/core/api/fields";
 import type { LoanOverview, PipelineLoan } from "@mortgage/core/api/pipeline";
-import { formatAddress } from "@mortgage/core/loan/application/applicants";
 import { qualify } from "@mortgage/core/loan/qualifying/qualify";
 import { deadlinesOf } from "@mortgage/core/loan/clocks/deadlines";
 import {
+    CLOSING_WEEK_DAYS,
     MOST_COUNTED,
-    needsOf,
+    NEEDS,
     PIPELINE_VIEWS,
     type PipelineView,
 } from "@mortgage/core/loan/needs";
 import { membersWith } from "@mortgage/core/loan/rights";
+import { isFinal } from "@mortgage/core/loan/status";
 import { folded } from "@mortgage/core/text/folding";
 import { formatPhone } from "@mortgage/core/text/phone";
-import { dayOf } from "@mortgage/core/time/days";
+import { dayOf, shiftDay, type Day } from "@mortgage/core/time/days";
 import type { SelectQueryBuilder } from "kysely";
-import { loadLender } from "../accounts/lender";
+import { lenderToday, loadLender } from "../accounts/lender";
 import type { UserRow } from "../accounts/tables";
 import { activeUser, personOn } from "../accounts/users";
 import { additionOn } from "../application/addedPart";
@@ -23,29 +24,58 @@ import { loadApplication, type SubmittedApplication } from "../application/store
 import type { Api, Ctx } from "../http/call";
 import { countValidLetters, preApprovedPrice } from "../letters/limits";
 import { followedBy, openLoan } from "../loan/access";
+import { agendaAt } from "../loan/agenda";
 import { holderOf, loadLoans, presentLoan, type LoanRecord } from "../loan/store";
+import { withSenders } from "../messages/store";
+import { preview } from "../messages/threads";
 import { milestonesOf } from "../milestones/store";
-import { mapPage, toPage } from "../platform/database/paging";
+import { toPage } from "../platform/database/paging";
 import type { Tables } from "../platform/database/types";
+import { rerankOwn } from "./newDay";
 import { outlookOf } from "./terms";
 
-async function presenter(ctx: Ctx): Promise<(row: LoanRecord) => PipelineLoan> {
-    const lender = await loadLender(ctx.db);
-    const today = dayOf(ctx.now(), lender.timeZone);
-    return (row) => ({
-        ...presentLoan(ctx, row),
-        ...deadlinesOf(row, lender),
-        today,
-        needs: needsOf(row),
-        estimateMarkedAt: row.estimateMarkedAt,
-        withdrawalAskedAt: row.withdrawalAskedAt,
+async function presentAll(ctx: Ctx, loans: LoanRecord[]): Promise<PipelineLoan[]> {
+    const [lender, now] = [await loadLender(ctx.db), ctx.now()];
+    const today = dayOf(now, lender.timeZone);
+    const ids = loans.flatMap((loan) => (isFinal(loan.status) ? [] : (loan.unansweredId ?? [])));
+    const messages = withSenders(ctx.db.selectFrom("messages")).where("messages.id", "in", ids);
+    const unanswered = ids.length > 0 ? await messages.execute() : [];
+    return loans.map((loan) => {
+        const { due } = agendaAt(now, loan, lender);
+        const message = unanswered.find(({ loanId }) => loanId === loan.id);
+        return {
+            ...presentLoan(ctx, loan),
+            ...deadlinesOf(loan, lender),
+            today,
+            due,
+            needs: NEEDS.filter((need) => due.some((each) => each.need === need)),
+            unanswered: message ? preview(ctx, message) : null,
+            address: loan.address,
+            estimateMarkedAt: loan.estimateMarkedAt,
+            withdrawalAskedAt: loan.withdrawalAskedAt,
+        };
     });
 }
 
-function inView(ctx: Ctx, view: PipelineView): SelectQueryBuilder<Tables, "loanMembers", object> {
+interface View {
+    loans: SelectQueryBuilder<Tables, "loanMembers", object>;
+    /** What it is sorted and paged by. */
+    key: "needsRank" | "closingRank" | "loanId";
+    order: "asc" | "desc";
+}
+
+function viewOf(ctx: Ctx, view: PipelineView, today: Day): View {
     const loans = followedBy(ctx);
-    if (view === "needs_me") return loans.where("needsAction", "=", 1);
-    return view === "all" ? loans : loans.where("status", "=", view);
+    if (view === "needs_me")
+        return { loans: loans.where("needsRank", "is not", null), key: "needsRank", order: "asc" };
+    if (view === "closing_this_week") {
+        const soon = loans
+            .where("closingRank", ">", today)
+            .where("closingRank", "<", shiftDay(today, CLOSING_WEEK_DAYS));
+        return { loans: soon, key: "closingRank", order: "asc" };
+    }
+    const some = view === "all" ? loans : loans.where("status", "=", view);
+    return { loans: some, key: "loanId", order: "desc" };
 }
 
 /** Of the profile's number and the application's, the one that was given last. */
@@ -75,31 +105,33 @@ async function coBorrowerContact(
 
 export function pipelineRoutes(api: Api): void {
     api.on("GET /pipeline", async (ctx, { query: { view, search, cursor } }) => {
-        const order = view === "needs_me" ? "asc" : "desc";
-        let ids = inView(ctx, view).select("loanId");
-        if (cursor) ids = ids.where("loanId", order === "asc" ? ">" : "<", cursor);
+        const today = await lenderToday(ctx);
+        if (view === "needs_me") await rerankOwn(ctx, today);
+        const { loans, key, order } = viewOf(ctx, view, today);
+        let places = loans.select(["loanId", `${key} as key`]);
+        if (cursor) places = places.where(key, order === "asc" ? ">" : "<", cursor);
         for (const word of new Set(folded(search).match(/\S+/g))) {
-            ids = ids.where("searchName", "like", `%${word}%`);
+            places = places.where("searchName", "like", `%${word}%`);
         }
-        const page = toPage(
-            await ids
-                .orderBy("loanId", order)
+        const { items, nextCursor } = toPage(
+            await places
+                .orderBy(key, order)
                 .limit(PAGE_SIZE + 1)
                 .execute(),
-            ({ loanId }) => loanId,
+            (last) => last.key!,
         );
-        const items = await loadLoans(
-            ctx.db,
-            page.items.map(({ loanId }) => loanId),
-        );
-        return mapPage({ ...page, items }, await presenter(ctx));
+        const ids = items.map(({ loanId }) => loanId);
+        return { items: await presentAll(ctx, await loadLoans(ctx.db, ids)), nextCursor };
     });
 
     api.on("GET /pipeline/counts", async (ctx) => {
+        const today = await lenderToday(ctx);
+        await rerankOwn(ctx, today);
         const counts = PIPELINE_VIEWS.map((view) => {
-            const first = inView(ctx, view)
+            const { loans, key } = viewOf(ctx, view, today);
+            const first = loans
                 .select("loanId")
-                .orderBy("loanId")
+                .orderBy(key)
                 .limit(MOST_COUNTED + 1);
             return ctx.db
                 .selectFrom(first.as("first"))
@@ -118,7 +150,7 @@ export function pipelineRoutes(api: Api): void {
         const borrower = await personOn(ctx.db, holderOf(loan, "borrower"));
         const { email, phone } = application.people.borrower;
         return {
-            loan: (await presenter(ctx))(loan),
+            loan: (await presentAll(ctx, [loan]))[0],
             ...(await outlookOf(ctx, loan)),
             validLetters: await countValidLetters(ctx, loan.id),
             preApprovedUpTo: await preApprovedPrice(ctx, loan),
@@ -132,7 +164,7 @@ export function pipelineRoutes(api: Api): void {
             addition: await additionOn(ctx, loan),
             coBorrower: await coBorrowerContact(ctx, loan, submitted),
             agent: (await activeUser(ctx.db, agent?.userId ?? null)) ?? null,
-            address: formatAddress(application.property.address) || null,
+            address: loan.address,
             ratios: qualify(application, await loadLenderSetting(ctx, loan.id, application)),
         };
     });

@@ -3,7 +3,8 @@ import type { UserRow } from "../accounts/tables";
 import { lockUser, presentUser, updateUser } from "../accounts/users";
 import type { Api } from "../http/call";
 import { recordEvent } from "../loan/events";
-import { openLoanOf } from "../loan/members";
+import { refreshCopies } from "../loan/listCopies";
+import { loansOf, openLoanOf } from "../loan/members";
 import { holderOf, updateLoan } from "../loan/store";
 import { flag } from "../platform/database/types";
 import type { Tx } from "../platform/services";
@@ -26,6 +27,9 @@ export function profileChangeRoute(api: Api): void {
         const changes = { ...body, pushEnabled, emailEnabled, phoneSetAt };
         const updated = await updateUser(tx, user.id, changes);
         if (accountMay(user, "apply")) await renameDraft(tx, updated);
+        // Staff search their loans by the agent's name.
+        if (accountMay(user, "refer") && updated.name !== user.name)
+            for (const loan of await loansOf(tx, user.id)) await refreshCopies(tx, loan, {});
         return presentUser(updated);
     });
 }

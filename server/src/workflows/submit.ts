@@ -1,6 +1,6 @@
 import type { ConsentRecord } from "@mortgage/core/api/application";
 import { toCents } from "@mortgage/core/finance/money/cents";
-import { applicantsOf, shortName } from "@mortgage/core/loan/application/applicants";
+import { applicantsOf, formatAddress, shortName } from "@mortgage/core/loan/application/applicants";
 import { CONSENT_TEXTS, type ConsentKind } from "@mortgage/core/loan/application/consents";
 import { otherThan, partToFill, seenBy } from "@mortgage/core/loan/application/ownParts";
 import { leftInWords, problemsFor } from "@mortgage/core/loan/application/progress";
@@ -44,6 +44,7 @@ export function loanTerms(application: Application): Partial<LoanRow> {
     return {
         borrowerName: shortName(borrower),
         coBorrowerName: coBorrower ? shortName(coBorrower) : null,
+        address: formatAddress(application.property.address) || null,
         purpose,
         program,
         amountCents: toCents(amount),

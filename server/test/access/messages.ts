@@ -34,6 +34,10 @@ export default {
         ...onLoan("borrower", "officer"),
         prepare: (world) => message(world),
     },
+    "POST /loans/:id/messages/:messageId/settle": {
+        ...onLoan("officer"),
+        prepare: (world) => message(world),
+    },
     "GET /loans/:id/messages/:messageId/attachment": {
         ...READERS,
         prepare: (world) => message(world, true),

@@ -17,6 +17,8 @@ const CORRECTIONS: Record<string, RegExp> = {
         /^Olive (.*needs_me\/items: gained Lee|loans\/Lee's.*needs: \[\] → \["documents"\])/,
     "limits lapse after a handover, or an amendment of the program or the income":
         /^O(live|scar) (.*needs_me\/items: gained (Amy|Ian)|.*(Amy|Ian|Hal)'s loan.*needs: .* → \["limits")/,
+    "so does an unanswered message": /^Olive .*(Pat|Chad)'s loan.*needs: .* → \["message",/,
+    "what is due soonest comes first": /^Olive .*needs_me\/items: in another order$/,
     "those loans are counted": /^Olive pipeline\/counts\/needs_me: 3 → 6$/,
     "a removed Loan Estimate is unsent, with its deadline":
         /Lou's loan.*(estimateSentAt: ".*" → null|estimateDue: null → "|needs: .* → .*"estimate"|voluntary: false → true)|^Lou home.*estimateSentAt: ".*" → null/,

@@ -3,6 +3,7 @@ import type { Page } from "@mortgage/core/api/fields";
 import type { Loan } from "@mortgage/core/api/loans";
 import type { Thread } from "@mortgage/core/api/messages";
 import type { Milestone } from "@mortgage/core/api/milestones";
+import type { PipelineLoan } from "@mortgage/core/api/pipeline";
 import { type Member, rightsOf } from "@mortgage/core/loan/rights";
 import { isFinal } from "@mortgage/core/loan/status";
 import type { PersistedClient } from "@tanstack/query-persist-client-core";
@@ -40,9 +41,14 @@ const loan: Step<Loan> = (old, userId) => {
     };
 };
 
-const pipelineLoan: Step<Loan> = (old, userId) => ({
+const pipelineLoan: Step<PipelineLoan> = (old, userId) => ({
+    ...old,
     ...loan(old, userId),
-    estimateMarkedAt: null,
+    ...{ estimateMarkedAt: null, unanswered: null, address: null },
+    due: old.needs.map((need) => ({
+        need,
+        day: (need === "estimate" && old.estimateDue) || old.today,
+    })),
 });
 
 const thread: Step<Thread> = (old, userId) => {
@@ -82,7 +88,7 @@ const FROM_VERSION_1: Record<string, ((old: never, userId: string) => unknown) |
     "GET /pipeline": each(pipelineLoan),
     "GET /clients": each(withLoan),
     "GET /loans/:id/home": standing,
-    "GET /loans/:id/overview": (old: { loan: Loan }, userId) => ({
+    "GET /loans/:id/overview": (old: { loan: PipelineLoan }, userId) => ({
         ...standing(old, userId),
         loan: pipelineLoan(old.loan, userId),
         coBorrower: null,

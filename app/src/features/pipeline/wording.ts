@@ -3,8 +3,9 @@ import { countOf } from "@mortgage/core/finance/money/format";
 import type { Program } from "@mortgage/core/loan/kinds";
 import { closingHold, MOST_COUNTED, type Need, type PipelineView } from "@mortgage/core/loan/needs";
 import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
-import { type Day, daysBetween } from "@mortgage/core/time/days";
+import { type Day, daysBetween, formatDay } from "@mortgage/core/time/days";
 import type { Mark } from "@/components/Badge";
+import { firstName } from "@/utils/names";
 
 const SOON = 3;
 
@@ -17,8 +18,15 @@ export const SHORT_PROGRAM_NAMES: Record<Program, string> = {
     arm5_6: "5/6 ARM",
 };
 
+export const VIEW_NAMES: Record<PipelineView, string> = {
+    ...STATUS_NAMES,
+    needs_me: "Needs me",
+    closing_this_week: "Closing this week",
+    all: "All",
+};
+
 export function viewLabel(view: PipelineView, count?: number): string {
-    const name = view === "needs_me" ? "Needs me" : view === "all" ? "All" : STATUS_NAMES[view];
+    const name = VIEW_NAMES[view];
     if (count === undefined) return name;
     return `${name} ${count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}`;
 }
@@ -31,33 +39,53 @@ export function dueNote(due: Day, today: Day): Mark {
     return { label, tone: days <= SOON ? "warn" : "neutral" };
 }
 
-function named(what: string, { label, tone }: Mark): Mark {
-    return { label: `${what} ${label}`, tone };
+type Note = (loan: PipelineLoan, day: Day) => Mark;
+
+function by(what: string | ((loan: PipelineLoan) => string), joint = ", "): Note {
+    return (loan, day) => {
+        const { label, tone } = dueNote(day, loan.today);
+        return { label: (typeof what === "string" ? what : what(loan)) + joint + label, tone };
+    };
 }
 
-const NEED_NOTES: Record<Need, (loan: PipelineLoan) => Mark> = {
-    withdrawal: () => ({ label: "Asks to withdraw", tone: "warn" }),
-    closingTooSoon: () => ({ label: "Closing date at risk", tone: "bad" }),
-    closingDisclosure: () => ({ label: "Closing Disclosure due", tone: "warn" }),
-    closingPassed: () => ({ label: "Closing date passed", tone: "warn" }),
-    contract: () => ({ label: "Contract to review", tone: "warn" }),
-    addedPart: () => ({ label: "Co-borrower to review", tone: "warn" }),
-    letters: (loan) => ({ label: countOf(loan.requestedLetters, "letter request"), tone: "warn" }),
-    limits: () => ({ label: "Confirm letter limits", tone: "warn" }),
-    application: () => ({ label: "New application", tone: "accent" }),
-    documents: (loan) => ({
-        label: `${countOf(loan.waitingFiles, "file")} to review`,
-        tone: "warn",
+function on(what: string, tone: Mark["tone"]): Note {
+    return (_, day) => ({ label: `${what} ${formatDay(day)}`, tone });
+}
+
+const NEED_NOTES: Record<Need, Note> = {
+    withdrawal: by("Asks to withdraw", ", answer "),
+    message: by("Reply", " "),
+    closingTooSoon: ({ closingDate }, day) => ({
+        label: `Closing on ${formatDay(closingDate ?? day)} at risk`,
+        tone: "bad",
     }),
-    paper: () => ({ label: "Send paper", tone: "warn" }),
-    estimate: ({ estimateDue, today }) =>
-        named("Loan Estimate", dueNote(estimateDue ?? today, today)),
-    lockRequest: () => ({ label: "Asks to lock", tone: "warn" }),
-    lockEnded: () => ({ label: "Lock ended", tone: "bad" }),
-    lockTooShort: () => ({ label: "Lock ends before closing", tone: "warn" }),
-    terms: () => ({ label: "Check the terms", tone: "warn" }),
-    revisedEstimate: () => ({ label: "Disclose the lock", tone: "warn" }),
-    cleared: () => ({ label: "All conditions cleared", tone: "good" }),
+    closingDisclosure: by("Closing Disclosure", " "),
+    closingPassed: on("Closing was set for", "warn"),
+    contract: by("Contract to review"),
+    addedPart: by("Co-borrower to review"),
+    letters: by((loan) => countOf(loan.requestedLetters, "letter request")),
+    limits: by("Confirm letter limits"),
+    application: (loan, day) => {
+        const { label, tone } = by("New application", ", review ")(loan, day);
+        return { label, tone: tone === "bad" ? tone : "accent" };
+    },
+    documents: by((loan) => `${countOf(loan.waitingFiles, "file")} to review`),
+    paper: by("Send paper"),
+    estimate: by("Loan Estimate", " "),
+    lockRequest: by("Asks to lock", ", answer "),
+    lockEnded: on("Lock ended", "bad"),
+    lockTooShort: on("Lock ends before closing, on", "warn"),
+    terms: by("Check the terms"),
+    revisedEstimate: by("Disclose the lock"),
+    decision: by("Decision", " "),
+    overdue: ({ today }, day) => ({
+        label: `Condition ${countOf(daysBetween(day, today), "day")} overdue`,
+        tone: "bad",
+    }),
+    cleared: (loan, day) => ({
+        ...by("All conditions cleared", ", sign-off ")(loan, day),
+        tone: "good",
+    }),
 };
 
 /** `Processing · 4 open conditions`. */
@@ -70,9 +98,12 @@ export function standingOf(loan: PipelineLoan): string {
     return closingHold(loan) ?? STATUS_NAMES[status] + open;
 }
 
-/** What a loan wants of its officer, and a decision once that is nearly due. */
+/** What a loan wants of its staff and by when, the most pressing first. */
 export function notesOf(loan: PipelineLoan): Mark[] {
-    const decision = loan.decisionDue && named("Decision", dueNote(loan.decisionDue, loan.today));
-    const notes = loan.needs.map((need) => NEED_NOTES[need](loan));
-    return decision && decision.tone !== "neutral" ? [...notes, decision] : notes;
+    return loan.due.map(({ need, day }) => NEED_NOTES[need](loan, day));
+}
+
+/** `Rosa: The seller wants to close Friday`. */
+export function unansweredLine({ unanswered }: PipelineLoan): string | null {
+    return unanswered && `${firstName(unanswered.senderName)}: ${unanswered.preview}`;
 }

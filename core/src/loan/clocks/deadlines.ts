@@ -25,16 +25,21 @@ export interface Deadlines {
     decisionDue: Day | null;
 }
 
+export function isUndecided(status: LoanStatus): boolean {
+    return status === "submitted" || status === "processing";
+}
+
 export function deadlinesOf(loan: Clocks, lender: LenderCalendar): Deadlines {
     const { status, submittedAt, estimateClockAt, estimateGiven } = loan;
     const { timeZone, openDays = USUAL_OPEN_DAYS } = lender;
-    const undecided = status === "submitted" || status === "processing";
     return {
         estimateDue:
             estimateClockAt && !estimateGiven && !isFinal(status)
                 ? daysAfter(dayOf(estimateClockAt, timeZone), ESTIMATE_OPEN_DAYS, openOn(openDays))
                 : null,
         decisionDue:
-            submittedAt && undecided ? shiftDay(dayOf(submittedAt, timeZone), DECISION_DAYS) : null,
+            submittedAt && isUndecided(status)
+                ? shiftDay(dayOf(submittedAt, timeZone), DECISION_DAYS)
+                : null,
     };
 }

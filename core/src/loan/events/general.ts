@@ -36,6 +36,7 @@ export const GENERAL_EVENTS = {
     ratesPublished: rule({ stale: ["rates"] }),
     loanLimitsLoaded: rule({ stale: ["rates"] }),
     lenderChanged: rule({ stale: ["everything"] }),
+    dayTurned: rule({ stale: ["loan"] }),
     inboxRead: rule({ stale: ["inbox"] }),
 
     /** Release 0.1.0 stored sentences. These two keep them as they were written. */

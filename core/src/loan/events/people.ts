@@ -128,6 +128,7 @@ export const PEOPLE_EVENTS = {
         },
     }),
     messageHidden: rule({ seenBy: "talk", stale: ["thread", "inbox"] }),
+    messageSettled: rule({ seenBy: "manage", stale: ["loan"] }),
     threadRead: rule({ stale: ["thread", "inbox"] }),
 
     clientJoined: aboutClient("A client accepted your invite"),

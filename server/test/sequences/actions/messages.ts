@@ -1,9 +1,11 @@
-import { confides, membersOf, readsMessage, talks, type Message } from "../model";
+import { expect } from "vitest";
+import { confides, isDraft, membersOf, readsMessage, talks, type Message } from "../model";
 import { action, type Actions } from "../walk";
 import { fileNamed } from "./documents";
 
 const SEND = "POST /loans/:id/messages";
 const HIDE = "POST /loans/:id/messages/:messageId/hide";
+const SETTLE = "POST /loans/:id/messages/:messageId/settle";
 const READ = "POST /loans/:id/messages/read";
 
 export default {
@@ -55,6 +57,15 @@ export default {
         await walk.send(user, HIDE, { loan, params: { messageId: message.id } });
         walk.isPrivate = !message.agent || !talks(message.agent, loan);
         message.agent = undefined;
+    }),
+
+    "say that a message needs no answer": action(1, SETTLE, async (walk) => {
+        const loan = walk.pickLoan((each) => !isDraft(each) && each.messages.length > 0);
+        const { id } = walk.pickRecent(loan.messages);
+        await walk.send(loan.officer, SETTLE, { loan, params: { messageId: id } });
+        const { loan: after } = await walk.read(loan.officer, "GET /loans/:id/overview", loan.id);
+        expect(after.unanswered === null || after.unanswered.id > id).toBe(true);
+        walk.isPrivate = true;
     }),
 
     "read a thread": action(2, READ, async (walk) => {

@@ -10,6 +10,7 @@ import House from "lucide-react-native/icons/house";
 import Printer from "lucide-react-native/icons/printer";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { Fragment, type ReactElement } from "react";
+import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Columns } from "@/components/Columns";
@@ -19,6 +20,7 @@ import { Section } from "@/components/Section";
 import { toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
 import { useApiMutation } from "@/data/api/mutations";
+import { usePageChange } from "@/device/controls/strayTaps";
 import { termsPrompts } from "@/features/terms/components/termsPrompts";
 import { navigate } from "@/navigation/navigate";
 import { MOVES, type StatusMove } from "../hooks/useStatusMove";
@@ -54,7 +56,43 @@ function WithdrawalPrompt({ loan, move }: PromptsProps): ReactElement {
     );
 }
 
-/** What waits for the officer. The Loan Estimate has its prompt among the due dates. */
+function MessagePrompt({ loan }: Pick<PromptsProps, "loan">): ReactElement | null {
+    const settle = useApiMutation("POST /loans/:id/messages/:messageId/settle", {
+        onError: toastError,
+    });
+    const { id, unanswered } = loan;
+    // The next message can take this one's place under a finger.
+    usePageChange(unanswered?.id);
+    if (!unanswered) return null;
+    return (
+        <Card>
+            <View>
+                <Txt variant="label">{unanswered.senderName} waits for an answer</Txt>
+                <Txt variant="detail" tone="secondary">
+                    {unanswered.preview}
+                </Txt>
+            </View>
+            <Columns least={150}>
+                <Button
+                    kind="outline"
+                    size="small"
+                    label="No answer needed"
+                    busy={settle.pending}
+                    disabled={!settle.online}
+                    onPress={() => settle.run({ params: { id, messageId: unanswered.id } })}
+                />
+                <Button
+                    kind="tinted"
+                    size="small"
+                    label="Reply"
+                    onPress={() => navigate("Thread", { loanId: id })}
+                />
+            </Columns>
+        </Card>
+    );
+}
+
+/** What waits for the staff. The Loan Estimate and the decision are among the due dates. */
 export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
     const loanId = loan.id;
     const prompts: Record<Need, ReactElement | null> = {
@@ -145,7 +183,18 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
                 onPress={() => navigate("Disclosures", { loanId })}
             />
         ),
+        message: loan.unanswered && <MessagePrompt loan={loan} />,
+        overdue: (
+            <ListCard
+                icon={CalendarClock}
+                tone="bad"
+                title="A condition is overdue"
+                detail="Ask for it, or give it a new date"
+                onPress={() => navigate("Conditions", { loanId })}
+            />
+        ),
         estimate: null,
+        decision: null,
         ...termsPrompts(loanId),
         cleared: (
             <ListCard
@@ -167,7 +216,7 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
             </ListCard>
         ),
     };
-    const needs = loan.needs.filter((need) => prompts[need]);
+    const needs = loan.due.map(({ need }) => need).filter((need) => prompts[need]);
     if (needs.length === 0) return null;
     return (
         <Section quiet title="Needs you">
