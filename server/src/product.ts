@@ -19,6 +19,7 @@ import { loanLimitsArea } from "./loanLimits";
 import { messagesArea } from "./messages";
 import { milestonesArea } from "./milestones";
 import { newsArea } from "./news";
+import { notesArea } from "./notes";
 import { notificationsArea } from "./notifications";
 import { paperlessArea } from "./paperless";
 import { endStaleLinks } from "./paperless/giftLinks";
@@ -32,8 +33,9 @@ import { views } from "./views";
 import { workflows } from "./workflows";
 import { followAddition } from "./workflows/coBorrower/addedPlace";
 import { followTerms } from "./workflows/followTerms";
+import { followLead } from "./workflows/leads";
 
-for (const follower of [followTerms, followClosing, endStaleLinks, followAddition])
+for (const follower of [followTerms, followClosing, endStaleLinks, followLead, followAddition])
     followers.add(follower);
 
 export const AREAS: Area[] = [
@@ -60,6 +62,7 @@ export const AREAS: Area[] = [
     scenariosArea,
     loanLimitsArea,
     messagesArea,
+    notesArea,
     listingsArea,
     newsArea,
 ];

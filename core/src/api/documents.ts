@@ -101,6 +101,16 @@ const seenUnder = id
     .nullish()
     .describe("The condition under which it was shown. If it has moved since, this is refused.");
 
+const seenAs = z
+    .enum(DOCUMENT_STATUSES)
+    .optional()
+    .describe("The status that it was shown with. If it has been reviewed since, this is refused.");
+
+const reviewedDocument = documentSchema.extend({
+    reviewer: z.object({ id, name: z.string() }).nullable().describe("Given only to staff"),
+});
+export type Reviewer = z.infer<typeof reviewedDocument>["reviewer"];
+
 export const documentRoutes = {
     "POST /documents": {
         summary:
@@ -132,7 +142,7 @@ export const documentRoutes = {
         }),
         response: pageOf(documentSchema),
     },
-    "GET /documents/:id": { summary: "One document", response: documentSchema },
+    "GET /documents/:id": { summary: "One document", response: reviewedDocument },
     "GET /documents/:id/file": {
         summary: "The file. An agent gets only their own uploads.",
         produces: "application/octet-stream",
@@ -142,12 +152,16 @@ export const documentRoutes = {
         produces: "image/jpeg",
     },
     "POST /documents/:id/review": {
-        summary: "Officer: accept or reject a document. A rejection is final.",
+        summary: "Staff: accept or reject a document. An accepted one can still be rejected.",
         body: z.discriminatedUnion(
             "decision",
             [
-                z.object({ decision: z.literal("accept"), conditionId: seenUnder }),
-                rejectionFields.extend({ decision: z.literal("reject"), conditionId: seenUnder }),
+                z.object({ decision: z.literal("accept"), conditionId: seenUnder, seenAs }),
+                rejectionFields.extend({
+                    decision: z.literal("reject"),
+                    conditionId: seenUnder,
+                    seenAs,
+                }),
             ],
             "Choose accept or reject",
         ),

@@ -11,6 +11,7 @@ import { denialRoutes } from "./denials";
 import { disclosureRoutes } from "./disclosures";
 import { documentRoutes } from "./documents";
 import { homeRoutes } from "./home";
+import { leadRoutes } from "./leads";
 import { letterRoutes } from "./letters";
 import { listingRoutes } from "./listings";
 import { loanLimitRoutes } from "./loanLimits";
@@ -18,12 +19,14 @@ import { loanRoutes } from "./loans";
 import { messageRoutes } from "./messages";
 import { milestoneRoutes } from "./milestones";
 import { newsRoutes } from "./news";
+import { noteRoutes } from "./notes";
 import { notificationRoutes } from "./notifications";
 import { paperlessRoutes } from "./paperless";
 import { partnerRoutes } from "./partners";
 import { pipelineRoutes } from "./pipeline";
 import { qualifyingRoutes } from "./qualifying";
 import { readingRoutes } from "./reading";
+import { reviewRoutes } from "./review";
 import { scenarioRoutes } from "./scenarios";
 import { serviceRoutes } from "./service";
 import { signingRoutes } from "./signing";
@@ -44,6 +47,9 @@ export const routes = {
     ...documentRoutes,
     ...readingRoutes,
     ...disclosureRoutes,
+    ...reviewRoutes,
+    ...noteRoutes,
+    ...leadRoutes,
     ...signingRoutes,
     ...paperlessRoutes,
     ...closingRoutes,

@@ -1,3 +1,4 @@
+import type { Step } from "@mortgage/core/loan/application/steps";
 import type { Role } from "@mortgage/core/loan/kinds";
 import type { Flag } from "../platform/database/types";
 
@@ -39,6 +40,13 @@ interface SessionRow {
 declare module "../platform/database/types" {
     interface Tables {
         users: UserRow;
+        /** A row lasts from joining, or from starting again, until Submit. `step` goes with `loanId`. */
+        leads: {
+            userId: string;
+            loanId: string | null;
+            step: Step | null;
+            nudgedAt: string | null;
+        };
         sessions: SessionRow;
         signInCodes: { emailHash: string; codeHash: string; tries: number; expiresAt: string };
     }

@@ -5,6 +5,7 @@ import { broadcast, EVERYONE, tell } from "../events/publish";
 import type { Db } from "../platform/database/types";
 import { newId } from "../platform/ids";
 import { locksRows, type Tx } from "../platform/services";
+import { addLead, followLeadsOf } from "./leads";
 import type { UserRow } from "./tables";
 
 export function presentUser(row: UserRow): User {
@@ -51,6 +52,7 @@ export async function createUser(tx: Tx, details: NewUser): Promise<UserRow> {
         .insertInto("users")
         .values({ id, pushEnabled: 1, emailEnabled: 1, createdAt: tx.now(), ...news, ...details })
         .execute();
+    await addLead(tx, { id, role: details.role });
     return updateUser(tx, id, { officerId: details.officerId ?? null });
 }
 
@@ -105,6 +107,7 @@ export async function updateUser(tx: Tx, id: string, changes: Partial<UserRow>):
     const isOfficer = accountMay(user, "lend");
     const others = shown && !isOfficer ? await peopleAround(tx, user) : [];
     await tell(tx, [id, ...agents, ...others, ...moved.map((row) => row.id)], "peopleChanged", {});
+    if (shown || "officerId" in changes || "agentId" in changes) await followLeadsOf(tx, user);
     if (shown && isOfficer) await broadcast(tx, EVERYONE, "peopleChanged", {});
     return user;
 }

@@ -13,6 +13,7 @@ import { acknowledge } from "./sending";
 import { checkMayOpen, checkStillUnder, findDocument, presentDocument } from "./store";
 import type { DocumentRow } from "./tables";
 import { upload } from "./upload";
+import { lastVerdictOn } from "./verdicts";
 
 async function documentToOpen(ctx: Ctx, id: string): Promise<DocumentRow> {
     const { loan, row } = await findDocument(ctx, id, openLoan, "talk");
@@ -67,7 +68,10 @@ export const documentsArea: Area = {
 
         api.on("GET /documents/:id", async (ctx, { params }) => {
             const { loan, row } = await findDocument(ctx, params.id, openLoan, "talk");
-            return presentDocument(ctx, loan, row);
+            const isStaff = hasRight(ctx.user.id, loan, "manage");
+            const last = isStaff && (await lastVerdictOn(ctx.db, row.id));
+            const reviewer = last ? { id: last.userId, name: last.userName } : null;
+            return { ...presentDocument(ctx, loan, row), reviewer };
         });
 
         api.on("GET /documents/:id/file", async (ctx, { params }) =>

@@ -1,6 +1,11 @@
 import type { Received } from "@mortgage/core/api/routes";
 import { hasRight } from "@mortgage/core/loan/rights";
-import { findCondition, recordOnCondition, updateCondition } from "../conditions/store";
+import {
+    findCondition,
+    recordOnCondition,
+    updateCondition,
+    type StoredCondition,
+} from "../conditions/store";
 import type { UserTx } from "../http/call";
 import { nextVersion, recordEvent } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
@@ -9,13 +14,18 @@ import { arrivingDeliveries } from "./deliveries";
 import { receiversOf, recordTakenBack } from "./sending";
 import { updateDocument, wordsOf } from "./store";
 import type { DocumentRow } from "./tables";
+import { keepVerdict, lastVerdictOn } from "./verdicts";
 
 type Verdict = Received<"POST /documents/:id/review", "body">;
 
 /** Accepting the last waiting file of a submitted condition clears it, once its delivery is whole. */
-async function accept(tx: UserTx, loan: LoanRecord, row: DocumentRow): Promise<void> {
+async function accept(
+    tx: UserTx,
+    loan: LoanRecord,
+    row: DocumentRow,
+    condition?: StoredCondition,
+): Promise<void> {
     const { name } = wordsOf(tx, row);
-    const condition = row.conditionId && (await findCondition(tx, loan, row.conditionId));
     await updateDocument(tx, row, { status: "accepted" });
     if (!condition) return recordEvent(tx, loan, "documentAccepted", { name }, { refId: row.id });
     if (
@@ -36,12 +46,19 @@ async function reject(
     reason: string,
     note: string | null,
 ): Promise<void> {
-    const { name } = wordsOf(tx, row);
-    const sealed = tx.cipher.seal({ name, rejection: { reason, note } }, row.id);
+    const { name, ...words } = wordsOf(tx, row);
+    const sealed = tx.cipher.seal({ ...words, name, rejection: { reason, note } }, row.id);
     await updateDocument(tx, row, { status: "rejected", rejectedAt: nextVersion(loan), sealed });
     if (row.conditionId)
         await recordOnCondition(tx, loan, row.conditionId, "answerRejected", { name, reason });
     else await recordEvent(tx, loan, "documentRejected", { name, reason }, { refId: row.id });
+}
+
+async function whatBecameOf({ db, user }: UserTx, { id, status }: DocumentRow): Promise<string> {
+    if (status === "uploaded") return "This document waits for review again. Look at it again.";
+    const last = await lastVerdictOn(db, id);
+    if (!last) return `This document was already ${status}.`;
+    return `${last.userId === user.id ? "You" : last.userName} already ${status} this document.`;
 }
 
 export async function review(
@@ -55,11 +72,15 @@ export async function review(
             "not_reviewed",
             "Only a document that was uploaded for the loan is reviewed.",
         );
-    if (row.status === "rejected")
-        throw conflict("already_reviewed", "This document was already rejected.");
-    if (verdict.decision === "reject")
-        await reject(tx, loan, row, verdict.reason, verdict.note || null);
-    else if (row.status !== "accepted") await accept(tx, loan, row);
+    if (row.status === "rejected" || (verdict.seenAs ?? row.status) !== row.status)
+        throw conflict("already_reviewed", await whatBecameOf(tx, row));
+    if (verdict.decision === "accept" && row.status === "accepted") return;
+    const condition = row.conditionId ? await findCondition(tx, loan, row.conditionId) : undefined;
+    await keepVerdict(tx, loan, row, condition, () =>
+        verdict.decision === "accept"
+            ? accept(tx, loan, row, condition)
+            : reject(tx, loan, row, verdict.reason, verdict.note || null),
+    );
 }
 
 export async function remove(tx: UserTx, loan: LoanRecord, row: DocumentRow): Promise<void> {

@@ -2,7 +2,9 @@ import type { FileKind } from "@mortgage/core/documents/fileKind";
 import type { Ask, DocumentStatus, NoticeKind } from "@mortgage/core/documents/kinds";
 import type { Who } from "@mortgage/core/loan/application/steps";
 import type { Role } from "@mortgage/core/loan/kinds";
+import type { LoanStatus } from "@mortgage/core/loan/status";
 import type { Rejection } from "../conditions/tables";
+import type { NoticeState } from "../events/retract";
 import type { Flag } from "../platform/database/types";
 
 export interface DocumentRow {
@@ -71,6 +73,28 @@ export interface SignatureRow {
     at: string;
 }
 
+/** An acceptance or a rejection that has not been taken back. */
+export interface VerdictRow {
+    /** Also its event's. */
+    id: string;
+    loanId: string;
+    documentId: string;
+    userId: string;
+    /** The loan's. */
+    version: number;
+    /** JSON: its `Replaced`. */
+    replaced: string;
+    at: string;
+}
+
+/** How things stood just before a verdict. */
+export interface Replaced {
+    status: DocumentStatus;
+    loanStatus: LoanStatus;
+    clearedAt: number | null;
+    notices: NoticeState[];
+}
+
 export interface DocumentWords {
     name: string;
     rejection: Rejection | null;
@@ -80,6 +104,7 @@ declare module "../platform/database/types" {
     interface Tables {
         documents: DocumentRow;
         deliveries: DeliveryRow;
+        verdicts: VerdictRow;
         signatures: SignatureRow;
         receipts: { documentId: string; userId: string; at: string };
     }

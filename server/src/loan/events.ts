@@ -1,5 +1,5 @@
 import { ruleOf, type EventData, type EventType } from "@mortgage/core/loan/events/table";
-import { membersWith } from "@mortgage/core/loan/rights";
+import { isBorrower, membersWith } from "@mortgage/core/loan/rights";
 import { deliveryTo } from "../events/deliver";
 import { publish } from "../events/publish";
 import { idAfter } from "../platform/ids";
@@ -38,6 +38,16 @@ export async function recordEvent<Type extends EventType>(
         deliveryTo(tx, userId).makeStale(["loan"], loan.id);
     loan.changedForAll = false;
     for (const follow of followers) await follow(tx, loan, type);
+}
+
+/** For what only staff may know of. It leaves the loan's row be, so that nobody else can tell. */
+export function tellStaff(
+    tx: Tx,
+    loan: LoanRecord,
+    type: "noteChanged" | "leadsChanged",
+): Promise<void> {
+    const staff = membersWith(loan, "confide").filter(({ part }) => !isBorrower(part));
+    return publish(tx, { type, data: {}, refId: loan.id, loanId: loan.id }, staff);
 }
 
 /** The loan's version at the last event of these types, or 0. */

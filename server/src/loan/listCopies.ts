@@ -60,6 +60,7 @@ async function copyFor(
         canTalk: flag(rights.includes("talk")),
         canFollow: flag(rights.includes("follow")),
         status: loan.status,
+        filesToReview: rights.includes("manage") && !isFinal(loan.status) ? loan.waitingFiles : 0,
         ...{ needsRank: null, closingRank: null, rerankOn: null, searchName: searchNameOf(loan) },
         ...(rights.includes("manage") && staffCopy),
         // The officer learns of a draft's thread only when someone writes in it.

@@ -84,6 +84,8 @@ export interface ListCopy {
     closingRank: string | null;
     /** The day on which time alone may change `needsRank`. */
     rerankOn: Day | null;
+    /** What the loan adds to their review queue. */
+    filesToReview: number;
     /** The borrowers and the address, and for staff the agent. */
     searchName: string;
     /** The last message that they may read, or else the loan's id. Null keeps it out of their threads. */

@@ -19,6 +19,7 @@ import { createClosings } from "./closings";
 import { addCoBorrowers } from "./coBorrowers";
 import { addContracts } from "./contracts";
 import { createCountyLimits } from "./countyLimits";
+import { addDesk } from "./desk";
 import { addDisclosures } from "./disclosures";
 import { addDocumentPlaces } from "./documentPlaces";
 import { rewordPlacesAndNames } from "./listingPlaces";
@@ -72,4 +73,5 @@ export const MIGRATIONS: Migrations = {
     "034-readings": createReadings,
     "036-unplaced-files": addUnplacedFiles,
     "038-agenda": addAgenda,
+    "039-desk": addDesk,
 };

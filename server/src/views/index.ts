@@ -2,10 +2,12 @@ import type { Area } from "../http/call";
 import { exportRoutes } from "./exports";
 import { historyRoutes } from "./history";
 import { homeRoutes } from "./home";
+import { leadsRoute } from "./leads";
 import { loanListRoutes } from "./loans";
 import { newDay } from "./newDay";
 import { pipelineRoutes } from "./pipeline";
 import { teamRoute } from "./team";
+import { reviewQueueRoute } from "./reviewQueue";
 import { termsRoute } from "./terms";
 
 /** Replies that join areas. */
@@ -16,6 +18,8 @@ export const views: Area = {
         homeRoutes(api);
         teamRoute(api);
         pipelineRoutes(api);
+        reviewQueueRoute(api);
+        leadsRoute(api);
         termsRoute(api);
         historyRoutes(api);
         exportRoutes(api);

@@ -8,12 +8,14 @@ import { contractChangeRoutes } from "./contract";
 import { deletionRoutes } from "./deletion";
 import { handoverRoutes } from "./handover";
 import { redeemRoutes } from "./invites";
+import { nudgeRoute } from "./leads";
 import { leavingRoutes } from "./leaving";
 import { loanRoutes } from "./loans";
 import { profileChangeRoute } from "./profile";
 import { sharingRoutes } from "./sharing";
 import { signInRoutes } from "./signIn";
 import { submitRoute } from "./submit";
+import { undoVerdictRoute } from "./undoVerdict";
 import { verifyRoutes } from "./verify";
 
 /** Changes that span areas. */
@@ -31,6 +33,8 @@ export const workflows: Area = {
         amendRoute(api);
         contractChangeRoutes(api);
         verifyRoutes(api);
+        undoVerdictRoute(api);
+        nudgeRoute(api);
         sharingRoutes(api);
         leavingRoutes(api);
         handoverRoutes(api);

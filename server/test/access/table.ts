@@ -6,6 +6,7 @@ import coBorrower from "./coBorrower";
 import conditions from "./conditions";
 import contracts from "./contracts";
 import deletion from "./deletion";
+import desk from "./desk";
 import documents from "./documents";
 import exported from "./exports";
 import letters from "./letters";
@@ -32,6 +33,7 @@ export const ACCESS_TABLE: AccessCases = {
     ...conditions,
     ...documents,
     ...closing,
+    ...desk,
     ...signing,
     ...paperless,
     ...letters,

@@ -4,6 +4,7 @@ import { startServer } from "../server";
 import { ACTIONS } from "./actions";
 import { signUp, WANTED } from "./actions/accounts";
 import { inviteClient } from "./actions/people";
+import { checkDesk } from "./checks/desk";
 import { checkFrozen } from "./checks/frozen";
 import { checkLists } from "./checks/lists";
 import { Phone } from "./checks/phone";
@@ -13,7 +14,7 @@ import type { User } from "./model";
 import { readScreens } from "./screens";
 import { NothingToPick, Walk } from "./walk";
 
-const CHECKS = [checkPrivacy, checkStanding, checkLists, checkFrozen];
+const CHECKS = [checkPrivacy, checkStanding, checkLists, checkFrozen, checkDesk];
 /** Early in the lender's day, so that only whole days turn the date. */
 const START = Date.parse("2030-03-04T07:00:00Z");
 

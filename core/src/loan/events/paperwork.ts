@@ -118,6 +118,10 @@ const REMOVED: Words<File> = {
     title: "A file was removed",
     toOfficer: true,
 };
+/** For whoever has read of a verdict, or been mailed, before it was taken back. */
+const UNDONE: Words<{ wasRejected: boolean }> = {
+    title: ({ wasRejected }) => `${wasRejected ? "A rejection" : "An acceptance"} was taken back`,
+};
 const CLEARED = "A condition is cleared";
 
 export const PAPERWORK_EVENTS = {
@@ -159,6 +163,7 @@ export const PAPERWORK_EVENTS = {
         title: ({ status }) => (status === "cleared" ? CLEARED : ACCEPTED.title),
     }),
     answerRejected: aboutCondition<Rejected>(REJECTED, { isRejection: true }),
+    answerVerdictUndone: aboutCondition<{ wasRejected: boolean }>(UNDONE),
     answerRemoved: aboutCondition<File>({
         ...REMOVED,
         when: ({ status }) => status !== "submitted",
@@ -186,6 +191,7 @@ export const PAPERWORK_EVENTS = {
     }),
     documentAccepted: aboutDocument(ACCEPTED),
     documentRejected: aboutDocument(REJECTED),
+    documentVerdictUndone: aboutDocument(UNDONE),
     documentRemoved: aboutDocument(REMOVED),
     noticeSent: aboutDocument<Notice>({
         history: ({ notice }) => `Sent: ${NOTICE_NAMES[notice]}`,

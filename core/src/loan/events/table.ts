@@ -2,6 +2,7 @@ import { ADDED_PART_EVENTS } from "./addedPart";
 import { CLOSING_EVENTS } from "./closing";
 import { CO_BORROWER_EVENTS } from "./coBorrower";
 import { CONTRACT_EVENTS } from "./contracts";
+import { DESK_EVENTS } from "./desk";
 import { GENERAL_EVENTS } from "./general";
 import { JOINT_DRAFT_EVENTS } from "./jointDraft";
 import { LETTER_EVENTS } from "./letters";
@@ -25,6 +26,7 @@ const EVENTS = {
     ...SIGNING_EVENTS,
     ...PAPERLESS_EVENTS,
     ...READER_EVENTS,
+    ...DESK_EVENTS,
     ...LETTER_EVENTS,
     ...CONTRACT_EVENTS,
     ...CLOSING_EVENTS,

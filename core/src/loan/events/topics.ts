@@ -37,6 +37,8 @@ export const TOPICS = [
     "history",
     "readings",
     "thread",
+    "notes",
+    "leads",
     "inbox",
     "people",
     "invites",

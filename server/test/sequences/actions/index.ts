@@ -7,6 +7,7 @@ import closing from "./closing";
 import coBorrower from "./coBorrower";
 import conditions from "./conditions";
 import contracts from "./contracts";
+import desk from "./desk";
 import documents from "./documents";
 import letters from "./letters";
 import loans from "./loans";
@@ -33,6 +34,7 @@ export const ACTIONS: Actions = {
     ...{ ...documents, ...signing, ...closing, ...letters, ...messages, ...tools, ...time },
     ...terms,
     ...contracts,
+    ...desk,
     ...paperless,
     ...addedPart,
 };
