@@ -26,6 +26,7 @@ import { endStaleLinks } from "./paperless/giftLinks";
 import { partnersArea } from "./partners";
 import { readingArea } from "./reading";
 import { findingsArea } from "./reading/routes";
+import type { Job } from "./platform/jobs";
 import { scenariosArea } from "./scenarios";
 import { signingArea } from "./signing";
 import { termsArea } from "./terms";
@@ -34,6 +35,7 @@ import { workflows } from "./workflows";
 import { followAddition } from "./workflows/coBorrower/addedPlace";
 import { followTerms } from "./workflows/followTerms";
 import { followLead } from "./workflows/leads";
+import { settleTeams } from "./workflows/team/teammates";
 
 for (const follower of [followTerms, followClosing, endStaleLinks, followLead, followAddition])
     followers.add(follower);
@@ -68,11 +70,23 @@ export const AREAS: Area[] = [
 ];
 
 const guards: Guards = {
-    authenticate: signedInUser,
+    async authenticate(services, authorization) {
+        const user = await signedInUser(services, authorization);
+        if (user) await settleTeams(services, user.teamsDueOn);
+        return user;
+    },
     async isOnLoan(ctx, loanId) {
         const loan = await loadLoan(ctx, loanId);
         return loan !== undefined && hasRight(ctx.user.id, loan, "talk");
     },
 };
 
-export const PRODUCT = { areas: AREAS, guards };
+/** So that no job mails or signs for a teammate whose days have ended. */
+function afterTeams(job: Job): Job {
+    return { ...job, run: (services) => settleTeams(services).then(() => job.run(services)) };
+}
+
+export const PRODUCT = {
+    areas: AREAS.map((area): Area => ({ ...area, jobs: area.jobs?.map(afterTeams) })),
+    guards,
+};

@@ -8,7 +8,7 @@ import { readPdf } from "./pdf";
 import { serverForFile } from "./server";
 import { giveDisclosures } from "../src/demo/disclosures";
 import { transact } from "../src/platform/services";
-import { removeOfficer } from "../src/workflows/handover";
+import { removeOfficer } from "../src/workflows/team/staff";
 
 const server = await serverForFile();
 const EDIT = "PATCH /loans/:id/milestones/:milestoneId";

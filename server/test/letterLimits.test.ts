@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { submittedLoan } from "../src/demo/application";
 import type { Person } from "../src/demo/caller";
 import { transact } from "../src/platform/services";
-import { removeOfficer } from "../src/workflows/handover";
+import { removeOfficer } from "../src/workflows/team/staff";
 import { loanWithLimits } from "./letters";
 import { newTeam, serverForFile } from "./server";
 

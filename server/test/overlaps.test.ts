@@ -2,7 +2,7 @@ import { setTimeout as pause } from "node:timers/promises";
 import { expect, test } from "vitest";
 import { holdOfficer } from "../src/accounts/officers";
 import { lockUser } from "../src/accounts/users";
-import { removeOfficer } from "../src/workflows/handover";
+import { removeOfficer } from "../src/workflows/team/staff";
 import { changeAgent } from "../src/workflows/sharing";
 import { transact, type Tx } from "../src/platform/services";
 import { loanIn } from "./loans";

@@ -1,7 +1,18 @@
 import { z } from "zod";
 import { ROLES } from "../loan/kinds";
 import type { RouteTable } from "./contract";
-import { done, email, id, instant, nmlsId, optionalText, personName, phone, text } from "./fields";
+import {
+    day,
+    done,
+    email,
+    id,
+    instant,
+    nmlsId,
+    optionalText,
+    personName,
+    phone,
+    text,
+} from "./fields";
 
 export const MIN_PASSWORD_LENGTH = 10;
 
@@ -25,6 +36,12 @@ export const contactSchema = z.object({
     nmls: z.string().nullable(),
 });
 export type Contact = z.infer<typeof contactSchema>;
+
+/** A colleague who works on a loan beside its officer. */
+export const teammateSchema = contactSchema.extend({
+    endsOn: day.nullable().describe("Their last day, if it is set"),
+});
+export type Teammate = z.infer<typeof teammateSchema>;
 
 export const userSchema = contactSchema.extend({
     officerId: id.nullable(),
@@ -154,7 +171,11 @@ export const accountRoutes = {
     },
     "GET /me/team": {
         summary: "The user's loan officer and agent, with or without a loan",
-        response: z.object({ officer: contactSchema.nullable(), agent: contactSchema.nullable() }),
+        response: z.object({
+            officer: contactSchema.nullable(),
+            agent: contactSchema.nullable(),
+            teammates: z.array(teammateSchema),
+        }),
     },
     "GET /lender": {
         summary: "The lender's details, null until they are set",
@@ -174,6 +195,7 @@ export const accountRoutes = {
     "PUT /lender": {
         summary: "Change the lender's details",
         access: ["officer"],
+        licensed: true,
         body: lenderSchema,
         response: lenderSchema,
     },

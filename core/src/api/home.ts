@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { teammateSchema } from "./accounts";
 import { additionSummary } from "./addedPart";
 import { closingSchema, timelineSchema } from "./closing";
 import { SIGNING_STEPS } from "../documents/sent";
@@ -16,6 +17,7 @@ const loanHome = z.object({
     loan: loanSchema,
     milestones: z.array(milestoneSchema),
     officerName: z.string(),
+    teammates: z.array(teammateSchema),
     condition: z
         .object({
             id,

@@ -50,6 +50,7 @@ export const loanLimitRoutes = {
         summary:
             "Load one of HUD's county files in place of the last of its kind. 409 if it is for an earlier year.",
         access: ["officer"],
+        licensed: true,
         form: z.looseObject({}),
         response: limitFileSchema,
     },

@@ -3,7 +3,6 @@ import { WHO } from "../loan/application/steps";
 import { PROGRAMS, PURPOSES } from "../loan/kinds";
 import { RIGHTS } from "../loan/rights";
 import { LOAN_STATUSES } from "../loan/status";
-import { contactSchema } from "./accounts";
 import type { RouteTable } from "./contract";
 import { denialFields } from "./denials";
 import { day, done, id, instant, pageOf, pageQuery } from "./fields";
@@ -105,16 +104,6 @@ export const loanRoutes = {
     "DELETE /loans/:id/estimate-sent": {
         summary: "Officer: take that record back. An uploaded Loan Estimate still counts.",
         response: loanSchema,
-    },
-    "GET /officers": {
-        summary: "The other officers, to whom a loan can be handed",
-        access: ["officer"],
-        response: pageOf(contactSchema),
-    },
-    "POST /loans/:id/handover": {
-        summary: "Officer: hand the loan and its borrower to another officer",
-        body: z.object({ officerId: id }),
-        response: done,
     },
     "GET /loans/:id/history": {
         summary: "Borrower or officer: every change, with who and when, newest first",

@@ -30,6 +30,7 @@ export const newsRoutes = {
     "POST /news": {
         summary: "Publish a post, and notify the officer's borrowers and partner agents",
         access: ["officer"],
+        licensed: true,
         body: newsForm,
         response: postSchema,
     },
@@ -37,8 +38,14 @@ export const newsRoutes = {
         summary:
             "Edit a post. Nobody is notified again. With `baseRevision`: 409 if it has changed since.",
         access: ["officer"],
+        licensed: true,
         body: newsForm.extend({ baseRevision: z.int() }).partial(),
         response: postSchema,
     },
-    "DELETE /news/:id": { summary: "Delete a post", access: ["officer"], response: done },
+    "DELETE /news/:id": {
+        summary: "Delete a post",
+        access: ["officer"],
+        licensed: true,
+        response: done,
+    },
 } as const satisfies RouteTable;

@@ -30,6 +30,7 @@ import { reviewRoutes } from "./review";
 import { scenarioRoutes } from "./scenarios";
 import { serviceRoutes } from "./service";
 import { signingRoutes } from "./signing";
+import { teamRoutes } from "./team";
 import { termsRoutes } from "./terms";
 
 /** Every route of the API. The app imports only the types below, never this value. */
@@ -37,6 +38,7 @@ export const routes = {
     ...accountRoutes,
     ...notificationRoutes,
     ...loanRoutes,
+    ...teamRoutes,
     ...denialRoutes,
     ...homeRoutes,
     ...pipelineRoutes,

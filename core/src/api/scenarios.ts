@@ -132,6 +132,7 @@ export const scenarioRoutes = {
     "PUT /rate-sheet": {
         summary: "Replace the lender's rates. With `baseRevision`: 409 if they have changed since.",
         access: ["officer"],
+        licensed: true,
         body: rateSheetBody.extend({ baseRevision: z.int().optional() }),
         response: rateSheetSchema,
     },

@@ -1,4 +1,5 @@
 import type { Role } from "./kinds";
+import { isProcessor } from "./rights";
 
 export const INVITE_KINDS = ["client", "agent", "app", "coBorrower"] as const;
 export type InviteKind = (typeof INVITE_KINDS)[number];
@@ -16,6 +17,12 @@ export const INVITE_RULES: Record<InviteKind, { from: Role[]; to: "borrower" | "
     // A loan makes these, for one address.
     coBorrower: { from: [], to: "borrower" },
 };
+
+/** A processor has no clients or partners. */
+export function mayInvite(user: { role: Role; nmls: string | null }, kind: InviteKind): boolean {
+    const { from, to } = INVITE_RULES[kind];
+    return from.includes(user.role) && (!to || !isProcessor(user));
+}
 
 export function inviteCodeIn(link: string | null): string | undefined {
     return /\/invite\/([\w-]+)/.exec(link ?? "")?.[1];

@@ -101,7 +101,7 @@ function signingWords(step: SigningStep, name = ""): [title: string, detail: str
 
 const ADDED_STEP_WORDS = {
     open: ["Fill in your part", "Your details, income and declarations. Then sign and send it."],
-    returned: ["Correct your part", "Your loan officer sent it back with a note."],
+    returned: ["Correct your part", "The lender sent it back with a note."],
     lapsed: ["Sign your part again", "The application was amended after you signed."],
 } as const;
 

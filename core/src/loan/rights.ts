@@ -53,6 +53,13 @@ export function isTeammate(part: string): boolean {
     return (TEAMMATES as readonly string[]).includes(part);
 }
 
+/** Also on a draft, where staff do not yet manage. */
+export function isStaffOn(userId: string, { members }: Pick<Membership, "members">): boolean {
+    return members.some(
+        (member) => member.userId === userId && (STAFF as readonly Part[]).includes(member.part),
+    );
+}
+
 /** Which borrower someone is, if either. */
 export function whoOf(userId: string, { members }: Pick<Membership, "members">): Who | undefined {
     const part = members.find((member) => member.userId === userId)?.part;
@@ -107,4 +114,8 @@ export function accountMay({ role }: { role: Role }, right: AccountRight): boole
  */
 export function isLicensed(user: { role: Role; nmls: string | null }): boolean {
     return accountMay(user, "lend") && user.nmls !== null;
+}
+
+export function isProcessor(user: { role: Role; nmls: string | null }): boolean {
+    return accountMay(user, "lend") && !isLicensed(user);
 }

@@ -40,3 +40,13 @@ export function officerMoves(status: LoanStatus): LoanStatus[] {
     const next = LOAN_STATUSES[LOAN_STATUSES.indexOf(status) + 1];
     return [next, "withdrawn", "denied"];
 }
+
+/**
+ * Whether staff who may not decide can make a move. They withdraw a loan only at its borrower's
+ * request, since any other withdrawal turns the borrower down.
+ */
+export function isClerical(move: LoanStatus, withdrawalAskedAt: string | null): boolean {
+    return move === "withdrawn"
+        ? withdrawalAskedAt !== null
+        : move === "processing" || move === "closed";
+}

@@ -1,17 +1,19 @@
 import { OPEN_STATUSES } from "@mortgage/core/loan/status";
-import { accountMay } from "@mortgage/core/loan/rights";
+import { accountMay, isLicensed } from "@mortgage/core/loan/rights";
 import { MINUTE } from "@mortgage/core/time/days";
+import type { SelectQueryBuilder } from "kysely";
 import { broadcast, EVERYONE, WITHOUT_OFFICER } from "../events/publish";
-import type { Db } from "../platform/database/types";
-import { conflict } from "../platform/errors";
+import type { Db, Tables } from "../platform/database/types";
+import { conflict, Refusal } from "../platform/errors";
 import type { Job } from "../platform/jobs";
-import { claimValue, readValue, writeValue } from "../platform/storedValues";
+import { lockValue, readValue, writeValue } from "../platform/storedValues";
 import { locksRows, transact, type Services, type Tx } from "../platform/services";
 import type { UserRow } from "./tables";
-import { activeUser, createUser, updateUser, userByEmail } from "./users";
+import { activeUser, createUser, lockUser, personOn, updateUser, userByEmail } from "./users";
 
 export const HAS_OFFICER = "hasOfficer";
 const LEAST_BUSY = "leastBusyOfficer";
+const HOLDER_NAMES = { borrower: "a borrower", agent: "an agent", officer: "one of the staff" };
 
 export function setupToken({ cipher }: Services): string {
     return cipher.digest("set-up link");
@@ -23,37 +25,58 @@ export async function setupLink(services: Services): Promise<string | undefined>
     return `${services.publicUrl()}/app/setup?token=${setupToken(services)}`;
 }
 
-/** Adds an officer, or brings back one who was removed. */
-export async function addOfficer(
-    tx: Tx,
-    details: { name: string; email: string; nmls: string; phone?: string | null },
-): Promise<UserRow> {
-    await claimValue(tx.db, HAS_OFFICER, true);
-    const known = await userByEmail(tx.db, details.email);
-    if (!known) {
-        const officer = await createUser(tx, { ...details, role: "officer" });
-        await broadcast(tx, EVERYONE, "peopleChanged", {});
-        return officer;
-    }
-    if (accountMay(known, "lend") && known.removedAt)
-        return updateUser(tx, known.id, { ...details, removedAt: null });
-    throw conflict(
-        "email_taken",
-        `That address already belongs to ${/^[aeiou]/.test(known.role) ? "an" : "a"} ${known.role}.`,
-    );
+/** Changes to the staff happen one at a time, so that two who manage it cannot both go. */
+export async function lockStaff({ db }: Tx): Promise<void> {
+    await lockValue(db, HAS_OFFICER, true);
 }
 
-export function leastBusyOfficer(db: Db): Promise<UserRow | undefined> {
+export function activeStaff(db: Db): SelectQueryBuilder<Tables, "users", UserRow> {
     return db
         .selectFrom("users")
         .selectAll()
         .where("role", "=", "officer")
-        .where("removedAt", "is", null)
+        .where("removedAt", "is", null);
+}
+
+/** If nobody manages the staff, this loan officer now does. */
+export async function keepStaffManaged(tx: Tx, officer: UserRow | undefined): Promise<void> {
+    const managed = await activeStaff(tx.db).where("managesStaff", "=", 1).executeTakeFirst();
+    if (officer && isLicensed(officer) && !managed)
+        await updateUser(tx, officer.id, { managesStaff: 1 });
+}
+
+/** Adds an officer or, with no NMLS id, a processor. One who was removed comes back. */
+export async function addOfficer(
+    tx: Tx,
+    given: { name: string; email: string; nmls?: string | null; phone?: string | null },
+): Promise<UserRow> {
+    const { name, email, phone, nmls = null } = given;
+    const details = { name, email, phone, nmls };
+    await lockStaff(tx);
+    if (!nmls && !(await leastBusyOfficer(tx.db)))
+        throw conflict("no_officer", "Add a loan officer before the first processor.");
+    const known = await userByEmail(tx.db, email);
+    if (known && !(accountMay(known, "lend") && known.removedAt)) {
+        const message = `That address already belongs to ${HOLDER_NAMES[known.role]}.`;
+        throw new Refusal(409, "email_taken", message, { email: message });
+    }
+    const added = await (known
+        ? updateUser(tx, known.id, { ...details, removedAt: null })
+        : createUser(tx, { ...details, role: "officer" }));
+    await keepStaffManaged(tx, added);
+    await broadcast(tx, EVERYONE, "peopleChanged", {});
+    return personOn(tx.db, added.id);
+}
+
+export function leastBusyOfficer(db: Db): Promise<UserRow | undefined> {
+    return activeStaff(db)
+        .where("nmls", "is not", null)
         .orderBy((eb) =>
             eb
                 .selectFrom("loanMembers")
                 .select(eb.fn.countAll().as("open"))
                 .whereRef("userId", "=", "users.id")
+                .where("part", "=", "officer")
                 .where("leftAt", "is", null)
                 .where("status", "in", OPEN_STATUSES),
         )
@@ -89,12 +112,29 @@ export async function officerFor(db: Db, user: UserRow): Promise<UserRow | undef
  * Whether a locked borrower can go to this officer, who then cannot be removed until the
  * transaction ends. A removal waits for the officer's own borrowers, so they need no such hold.
  */
-export async function holdOfficer(tx: Tx, borrower: UserRow, officerId: string): Promise<boolean> {
+export async function holdOfficer(
+    tx: Tx,
+    borrower: UserRow | undefined,
+    officerId: string,
+): Promise<boolean> {
     const officer = await tx.db
         .selectFrom("users")
         .select("removedAt")
         .where("id", "=", officerId)
-        .$if(locksRows(tx) && borrower.officerId !== officerId, (query) => query.forShare())
+        .$if(locksRows(tx) && borrower?.officerId !== officerId, (query) => query.forShare())
         .executeTakeFirstOrThrow();
     return officer.removedAt === null;
+}
+
+/** Locks an officer and their borrowers, so that none of their loans starts or moves meanwhile. */
+export async function lockClients(tx: Tx, officerId: string): Promise<{ id: string }[]> {
+    await lockUser(tx, officerId);
+    return tx.db
+        .selectFrom("users")
+        .select("id")
+        .where("officerId", "=", officerId)
+        .where("role", "=", "borrower")
+        .orderBy("id")
+        .$if(locksRows(tx), (query) => query.forNoKeyUpdate())
+        .execute();
 }

@@ -1,6 +1,7 @@
 import { hash } from "node:crypto";
 import type { Session } from "@mortgage/core/api/accounts";
 import { DAY } from "@mortgage/core/time/days";
+import { sql } from "kysely";
 import { lookup } from "../platform/database/lookup";
 import { newToken } from "../platform/ids";
 import type { Services, Tx } from "../platform/services";
@@ -39,6 +40,7 @@ const sessionByHash = lookup(
             .selectFrom("sessions")
             .innerJoin("users", "users.id", "sessions.userId")
             .selectAll("users")
+            .select(sql<string | null>`(select min("dueOn") from teammates)`.as("teamsDueOn"))
             .select(["tokenHash", "provedAt", "expiresAt"]),
     "tokenHash",
 );

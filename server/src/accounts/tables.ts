@@ -10,7 +10,10 @@ export interface UserRow {
     phone: string | null;
     /** When they last changed it, if that is known. */
     phoneSetAt: string | null;
+    /** Staff with none are processors. */
     nmls: string | null;
+    /** They add and remove staff. While there is a loan officer, at least one does. */
+    managesStaff: Flag;
     /** A borrower's officer, or an agent's active partner. */
     officerId: string | null;
     /** A borrower's agent. */

@@ -50,7 +50,15 @@ export async function createUser(tx: Tx, details: NewUser): Promise<UserRow> {
     const news = { newsSince: 0, newsRead: 0, newsMailed: 0 };
     await tx.db
         .insertInto("users")
-        .values({ id, pushEnabled: 1, emailEnabled: 1, createdAt: tx.now(), ...news, ...details })
+        .values({
+            id,
+            pushEnabled: 1,
+            emailEnabled: 1,
+            managesStaff: 0,
+            createdAt: tx.now(),
+            ...news,
+            ...details,
+        })
         .execute();
     await addLead(tx, { id, role: details.role });
     return updateUser(tx, id, { officerId: details.officerId ?? null });

@@ -26,18 +26,21 @@ program
     .description("run it in memory with invented data, on loopback only")
     .action(async () => (await import("./demo")).demo());
 
-const officer = program.command("officer").description("add or remove a loan officer");
+const officer = program
+    .command("officer")
+    .description("add or remove a loan officer or a processor");
 officer
     .command("add")
-    .description("add a loan officer, who then signs in with a mailed code")
+    .description("add a loan officer or a processor, who then signs in with a mailed code")
     .requiredOption("--email <address>")
     .requiredOption("--name <name>")
-    .requiredOption("--nmls <id>")
+    .option("--nmls <id>", "a loan officer's NMLS id")
+    .option("--processor", "add a processor, who has none")
     .option("--phone <number>")
     .action(async (options) => (await import("./officer")).officerAdd(options));
 officer
     .command("remove")
-    .description("end a loan officer's sign-ins and partnerships, and hand their loans over")
+    .description("end someone's sign-ins and partnerships, and hand their loans over")
     .requiredOption("--email <address>")
     .option("--to <address>", "the officer who takes them (default: the least busy)")
     .action(async (options) => (await import("./officer")).officerRemove(options));

@@ -1,22 +1,21 @@
-import { email, nmlsId, personName, phone } from "@mortgage/core/api/fields";
+import { email } from "@mortgage/core/api/fields";
+import { newStaff } from "@mortgage/core/api/team";
 import { countOf } from "@mortgage/core/finance/money/format";
+import { staffTitle } from "@mortgage/core/loan/team";
 import { z } from "zod";
 import { storedLender } from "../accounts/lender";
 import { addOfficer } from "../accounts/officers";
 import { validate } from "../http/input";
-import { removeOfficer } from "../workflows/handover";
+import { removeOfficer } from "../workflows/team/staff";
 import { transact } from "../platform/services";
 import { withServices } from "./services";
 
 export async function officerAdd(options: unknown): Promise<void> {
-    const details = validate(
-        z.object({ email, name: personName, nmls: nmlsId, phone: phone.optional() }),
-        options,
-    );
+    const details = validate(newStaff, options);
     await withServices(async (services) => {
-        await transact(services, (tx) => addOfficer(tx, details));
+        const added = await transact(services, (tx) => addOfficer(tx, details));
         console.log(
-            `${details.name} is now a loan officer, and signs in with a code sent to ${details.email}.`,
+            `${details.name} is now a ${staffTitle(added).toLowerCase()}, and signs in with a code sent to ${details.email}.`,
         );
         if (!(await storedLender(services.db))) {
             console.log(
@@ -32,7 +31,7 @@ export async function officerRemove(options: unknown): Promise<void> {
         const { name, heirName, loans } = await transact(services, (tx) =>
             removeOfficer(tx, details.email, details.to),
         );
-        console.log(`${name} is no longer a loan officer, and is signed out everywhere.`);
+        console.log(`${name} is no longer on the staff, and is signed out everywhere.`);
         if (loans > 0) console.log(`${heirName} has taken over ${countOf(loans, "loan")}.`);
     });
 }

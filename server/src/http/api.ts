@@ -1,6 +1,6 @@
 import type { RouteSpec } from "@mortgage/core/api/contract";
 import { routes, type RouteKey } from "@mortgage/core/api/routes";
-import { accountMay, isLicensed } from "@mortgage/core/loan/rights";
+import { isProcessor } from "@mortgage/core/loan/rights";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 
 import { forbidden, notFound, Refusal, signedOut } from "../platform/errors";
@@ -64,7 +64,7 @@ export function createApi(app: FastifyInstance, services: Services, guards: Guar
         if (access === "public") return;
         if (!request.user) throw signedOut();
         if (access && !access.includes(request.user.role)) throw forbidden();
-        if (licensed && accountMay(request.user, "lend") && !isLicensed(request.user))
+        if (licensed && isProcessor(request.user))
             throw forbidden("Only a loan officer can do that.");
     }
 

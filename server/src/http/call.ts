@@ -6,7 +6,11 @@ import type { Tables } from "../platform/database/types";
 import type { Job } from "../platform/jobs";
 import type { Services, Tx } from "../platform/services";
 
-export type SignedIn = Tables["users"] & Pick<Tables["sessions"], "tokenHash" | "provedAt">;
+export type SignedIn = Tables["users"] &
+    Pick<Tables["sessions"], "tokenHash" | "provedAt"> & {
+        /** The next day on which any teammate starts or ends. It comes with the sign-in to save a query. */
+        teamsDueOn: string | null;
+    };
 
 interface Request {
     user: SignedIn;

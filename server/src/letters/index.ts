@@ -22,7 +22,7 @@ async function present(ctx: Ctx, loan: LoanRecord, row: LetterRow): Promise<Lett
 }
 
 async function openWaiting(ctx: Ctx, id: string): Promise<Asking> {
-    const { loan, row } = await openLetter(ctx, id, "manage");
+    const { loan, row } = await openLetter(ctx, id, "decide");
     return asWaiting(ctx, loan, row);
 }
 
@@ -65,7 +65,7 @@ function readingRoutes(api: Api): void {
         const loan = await openLoan(ctx, params.id, "follow");
         const { timeZone } = await loadLender(ctx.db);
         const widest = await widestOffers(ctx, loan.id, dayOf(ctx.now(), timeZone));
-        const revision = hasRight(ctx.user.id, loan, "manage")
+        const revision = hasRight(ctx.user.id, loan, "decide")
             ? await revisionOfLimits(ctx, loan)
             : 0;
         return { ...(await loadRules(ctx, loan)), timeZone, ...widest, revision };
@@ -115,7 +115,7 @@ function changingRoutes(api: Api): void {
 
     // This works on a finished loan too: one that release 0.1.0 closed can still have valid letters.
     api.on("POST /letters/:id/revoke", async (tx, { params }) => {
-        const { loan, row } = await openLetter(tx, params.id, "manage");
+        const { loan, row } = await openLetter(tx, params.id, "decide");
         if (row.status !== "issued") {
             throw conflict("not_issued", "That letter has not been issued.");
         }

@@ -12,7 +12,7 @@ import type { UserRow } from "../accounts/tables";
 import { personOn } from "../accounts/users";
 import { loadApplication } from "../application/store";
 import { recordEvent } from "../loan/events";
-import { holderOf, loadLoan, type LoanRecord } from "../loan/store";
+import { loadLoan, type LoanRecord } from "../loan/store";
 import { AFTER_NEW_LOAN_LIMITS } from "../loanLimits/changed";
 import { conflict, loggable } from "../platform/errors";
 import { idAfter } from "../platform/ids";
@@ -70,15 +70,19 @@ async function decide(
         today,
     );
     if (outcome.kind === "refused") throw conflict("no_letters", outcome.reason);
-    const approver = by && hasRight(by.id, loan, "manage") ? by : undefined;
+    const approver = by && hasRight(by.id, loan, "decide") ? by : undefined;
     if (outcome.kind === "officer" && !approver) return outcome.reason;
 
     const instant = outcome.kind === "instant" && !approver;
     const { application } = await loadApplication(services, loan.id);
-    const { name, email, phone, nmls } = await personOn(services.db, holderOf(loan, "officer"));
+    // Whoever approved it, by hand or by their limits, signs it.
+    const { id, name, email, phone, nmls } = await personOn(
+        services.db,
+        approver?.id ?? limits.setById!,
+    );
     return {
-        approvedById: approver?.id ?? limits.setById!,
-        approvedByName: approver?.name ?? limits.setByName!,
+        approvedById: id,
+        approvedByName: name,
         limitsSetAt: instant ? limits.setAt : null,
         content: {
             lender: {

@@ -8,7 +8,7 @@ import { submittedLoan } from "../demo/application";
 import type { Person } from "../demo/caller";
 import { advanceLoan } from "../demo/loans";
 import { transact } from "../platform/services";
-import { removeOfficer } from "../workflows/handover";
+import { removeOfficer } from "../workflows/team/staff";
 import { detailsOf, updateLetter } from "./store";
 
 const server = await serverForFile();

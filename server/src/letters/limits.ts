@@ -21,6 +21,7 @@ import { lenderToday } from "../accounts/lender";
 import { loadLenderSetting } from "../application/qualifying";
 import { readSteps } from "../application/store";
 import type { UserTx } from "../http/call";
+import { checkDecides } from "../loan/access";
 import { lastVersionOf, recordEvent } from "../loan/events";
 import { updateLoan, type LoanRecord } from "../loan/store";
 import type { Tables } from "../platform/database/types";
@@ -108,10 +109,14 @@ export async function preApprovedPrice(
 }
 
 /** Limits belong to the officer who set them, and to the program and finances that they were set for. */
-export async function lapseLimits(tx: Tx, loan: LoanRecord): Promise<void> {
+export async function lapseLimits(
+    tx: Tx,
+    loan: LoanRecord,
+    only?: (userId: string) => boolean,
+): Promise<void> {
     if (loan.letterMaxPriceCents === null || loan.limitsLapsed) return;
     await updateLoan(tx, loan, { limitsLapsed: 1 });
-    await recordEvent(tx, loan, "limitsLapsed", {});
+    await recordEvent(tx, loan, "limitsLapsed", {}, { only });
 }
 
 function validLetters(
@@ -165,6 +170,7 @@ export async function setLetterLimits(
     { revokeAbove, limitsRevision, ...changes }: LetterLimitChanges,
 ): Promise<void> {
     if (Object.values(changes).every((value) => value === undefined)) return;
+    checkDecides(tx, loan);
     if (limitsRevision !== undefined && limitsRevision !== (await revisionOfLimits(tx, loan)))
         throw conflict("changed", "The limits or the loan have changed since you opened them.");
     const before = await loadLimits(tx, loan);

@@ -29,6 +29,11 @@ export async function openLoan(
     return loan;
 }
 
+/** For the part of a change that a processor may not make. */
+export function checkDecides({ user }: Ctx, loan: LoanRecord): void {
+    if (!hasRight(user.id, loan, "decide")) throw forbidden("Only a loan officer can do that.");
+}
+
 /** As `openLoan`, for a change. Nothing changes on a finished loan. */
 export async function openLoanToChange(
     tx: UserTx,

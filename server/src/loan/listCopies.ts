@@ -100,7 +100,7 @@ export async function refreshCopies(
         await db.updateTable("loanMembers").set(copy).where("id", "=", id).execute();
         if (copy.canTalk >= member.canTalk && copy.canFollow === member.canFollow) continue;
         deliveryTo(tx, userId).changeAccess(loan.id);
-        if (copy.canTalk) continue;
+        if (rightsOf(userId, loan).includes("talk")) continue;
         const told = db.deleteFrom("notifications").where("loanId", "=", loan.id);
         afterDelivery(tx, () => told.where("userId", "=", userId).execute());
     }

@@ -1,5 +1,5 @@
 import { WHO } from "@mortgage/core/loan/application/steps";
-import type { Part } from "@mortgage/core/loan/rights";
+import type { Member, Part } from "@mortgage/core/loan/rights";
 import { OPEN_STATUSES } from "@mortgage/core/loan/status";
 import type { SelectQueryBuilder } from "kysely";
 import type { UserRow } from "../accounts/tables";
@@ -8,27 +8,16 @@ import { flag, type Db, type Tables } from "../platform/database/types";
 import { newId } from "../platform/ids";
 import type { Services, Tx } from "../platform/services";
 import { loadLoan, type LoanRecord } from "./store";
-import type { MemberRow } from "./tables";
+import type { LoanRow, MemberRow } from "./tables";
 
-/** Gives a part to someone else, or to nobody. An event must follow, which settles who can see what. */
-export async function setMember(
+/** An event must follow a change of members, which settles who can see what. */
+export async function addMember(
     tx: Tx,
     loan: LoanRecord,
     part: Part,
-    userId: string | null,
+    userId: string,
 ): Promise<void> {
-    const { db } = tx;
-    await db
-        .updateTable("loanMembers")
-        .set({ leftAt: tx.now() })
-        .where("loanId", "=", loan.id)
-        .where("part", "=", part)
-        .where("leftAt", "is", null)
-        .execute();
-    loan.members = loan.members.filter((member) => member.part !== part);
-    loan.changedForAll = true;
-    if (!userId) return;
-    await db
+    await tx.db
         .insertInto("loanMembers")
         .values({
             ...{ id: newId(), loanId: loan.id, userId, part, shares: 0, joinedAt: tx.now() },
@@ -36,6 +25,37 @@ export async function setMember(
         })
         .execute();
     loan.members.push({ userId, part, shares: false });
+    loan.changedForAll = true;
+}
+
+export async function dropMembers(
+    tx: Tx,
+    loan: LoanRecord,
+    leaves: (member: Member) => boolean,
+): Promise<void> {
+    for (const { userId } of loan.members.filter(leaves)) {
+        await tx.db
+            .updateTable("loanMembers")
+            .set({ leftAt: tx.now() })
+            .where("loanId", "=", loan.id)
+            .where("userId", "=", userId)
+            .where("leftAt", "is", null)
+            .execute();
+        loan.changedForAll = true;
+    }
+    loan.members = loan.members.filter((member) => !leaves(member));
+}
+
+/** Gives a part to someone else, or to nobody. An event must follow. */
+export async function setMember(
+    tx: Tx,
+    loan: LoanRecord,
+    part: Part,
+    userId: string | null,
+): Promise<void> {
+    await dropMembers(tx, loan, (member) => member.part === part || member.userId === userId);
+    loan.changedForAll = true;
+    if (userId) await addMember(tx, loan, part, userId);
 }
 
 /** Gives or ends a borrower's consent to share the loan with its agent. An event must follow. */
@@ -91,6 +111,23 @@ export async function loansOf(services: Services, userId: string): Promise<LoanR
         if (loan?.members.some((member) => member.userId === userId)) loans.push(loan);
     }
     return loans;
+}
+
+/** The open loans and drafts whose officer someone is. */
+export function openLoansHeldBy(
+    db: Db,
+    officerId: string,
+): Promise<Pick<LoanRow, "id" | "borrowerName" | "status">[]> {
+    const held = placesOf(db, officerId)
+        .where("part", "=", "officer")
+        .where("status", "in", OPEN_STATUSES);
+    return db
+        .selectFrom("loans")
+        .select(["id", "borrowerName", "status"])
+        .where("id", "in", held.select("loanId"))
+        .orderBy(({ fn }) => fn("lower", ["borrowerName"]))
+        .orderBy("id")
+        .execute();
 }
 
 /** A borrower has one open loan at a time. This locks nothing. */

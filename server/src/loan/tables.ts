@@ -6,6 +6,7 @@ import type { Program, Purpose } from "@mortgage/core/loan/kinds";
 import type { TermsMarks } from "@mortgage/core/loan/needs";
 import type { Part } from "@mortgage/core/loan/rights";
 import type { LoanStatus } from "@mortgage/core/loan/status";
+import type { TeammateDays } from "@mortgage/core/loan/team";
 import type { Day } from "@mortgage/core/time/days";
 import type { Flag } from "../platform/database/types";
 
@@ -102,10 +103,21 @@ export interface MemberRow extends ListCopy {
     leftAt: string | null;
 }
 
+/** A colleague on one loan, or else on all of one officer's. Their places as members follow from it. */
+export interface TeammateRow extends TeammateDays {
+    id: string;
+    userId: string;
+    loanId: string | null;
+    officerId: string | null;
+    /** The day on which those places must next change. */
+    dueOn: Day | null;
+}
+
 declare module "../platform/database/types" {
     interface Tables {
         loans: LoanRow;
         loanMembers: MemberRow;
+        teammates: TeammateRow;
         /** The notice as it was sent. It is never updated. */
         denials: { loanId: string; sealed: string; at: string };
     }

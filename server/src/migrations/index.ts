@@ -34,6 +34,7 @@ import { freezeScenarioSheets } from "./scenarioSheets";
 import { freezeSignedCopies } from "./signedCopies";
 import { addSigning } from "./signing";
 import { addUnplacedFiles } from "./unplacedFiles";
+import { addTeammates } from "./teammates";
 import { addVerifiedFigures } from "./verifiedFigures";
 
 /** A released step never changes: add a new one after the last. */
@@ -74,4 +75,5 @@ export const MIGRATIONS: Migrations = {
     "036-unplaced-files": addUnplacedFiles,
     "038-agenda": addAgenda,
     "039-desk": addDesk,
+    "040-teammates": addTeammates,
 };

@@ -5,6 +5,7 @@ import {
     INVITE_CODE_LENGTH,
     INVITE_DAYS,
     INVITE_RULES,
+    mayInvite,
     readInviteCode,
     type InviteKind,
 } from "@mortgage/core/loan/invites";
@@ -65,7 +66,7 @@ export async function insertInvite(
 }
 
 async function makeInvite(tx: UserTx, kind: InviteKind, name: string | null): Promise<InviteRow> {
-    if (!INVITE_RULES[kind].from.includes(tx.user.role)) {
+    if (!mayInvite(tx.user, kind)) {
         throw forbidden("Your account can't make that kind of invite.");
     }
     await tell(tx, [tx.user.id], "invitesChanged", {});

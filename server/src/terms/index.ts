@@ -47,7 +47,7 @@ export const termsArea: Area = {
     jobs: [lockReminders],
     routes(api) {
         api.on("PUT /loans/:id/terms", async (tx, { params, body }) => {
-            const loan = await openLoanToChange(tx, params.id, "manage");
+            const loan = await openLoanToChange(tx, params.id, "decide");
             await setTerms(tx, loan, body);
             return { revision: await revisionOf(tx, loan) };
         });

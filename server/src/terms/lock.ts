@@ -129,7 +129,7 @@ export function lockRoutes(api: Api): void {
     });
 
     api.on("POST /loans/:id/lock-request/decline", async (tx, { params, body }) => {
-        const loan = await openLoanToChange(tx, params.id, "manage");
+        const loan = await openLoanToChange(tx, params.id, "decide");
         const { request, ...stored } = await recordedTerms(tx, loan);
         if (!request) throw requestGone();
         await saveRequest(tx, loan, { ...stored, declinedFor: body.reason });
@@ -138,12 +138,12 @@ export function lockRoutes(api: Api): void {
     });
 
     api.on("PUT /loans/:id/lock", async (tx, { params, body }) => {
-        await lock(tx, await openLoanToChange(tx, params.id, "manage"), body);
+        await lock(tx, await openLoanToChange(tx, params.id, "decide"), body);
         return { ok: true };
     });
 
     api.on("POST /loans/:id/lock/release", async (tx, { params, body }) => {
-        const loan = await openLoanToChange(tx, params.id, "manage");
+        const loan = await openLoanToChange(tx, params.id, "decide");
         if (!loan.lockEndsOn) throw conflict("not_locked", "The rate is not locked.");
         await checkRevision(tx, loan, body.baseRevision);
         await setLockEnd(tx, loan, null);

@@ -78,7 +78,7 @@ export function termsRoute(api: Api): void {
         const revision = await revisionOf(ctx, loan);
         const timeline = await presentTimeline(ctx, loan);
         const { basis, application, setting } = await loadBasis(ctx, loan, timeline.fundingDate);
-        const mayRecord = hasRight(ctx.user.id, loan, "manage") && !isFinal(loan.status);
+        const mayRecord = hasRight(ctx.user.id, loan, "decide") && !isFinal(loan.status);
         return {
             revision,
             today: await todayFor(ctx, loan, timeline),

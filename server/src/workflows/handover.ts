@@ -1,92 +1,80 @@
-import { accountMay } from "@mortgage/core/loan/rights";
+import { isLicensed, isStaffOn } from "@mortgage/core/loan/rights";
 import { isFinal } from "@mortgage/core/loan/status";
-import { holdOfficer, leastBusyOfficer } from "../accounts/officers";
-import { endSessions } from "../accounts/sessions";
+import { holdOfficer, lockClients, lockStaff } from "../accounts/officers";
 import type { UserRow } from "../accounts/tables";
-import { activeUser, lockUser, updateUser, userByEmail } from "../accounts/users";
-import type { Api } from "../http/call";
+import { activeUser, updateUser } from "../accounts/users";
+import { tell } from "../events/publish";
+import type { Api, UserTx } from "../http/call";
 import { lapseLimits } from "../letters/limits";
 import { openLoanToChange } from "../loan/access";
 import { recordEvent } from "../loan/events";
-import { loansOf, lockBorrowers, setMember } from "../loan/members";
-import { holderOf, type LoanRecord } from "../loan/store";
-import { CommandError, invalidField, notFound } from "../platform/errors";
+import { lockBorrowers, openLoansHeldBy } from "../loan/members";
+import { holderOf, loadLoan, type LoanRecord } from "../loan/store";
+import { setOfficer } from "../loan/teammates";
+import { invalidField, notFound } from "../platform/errors";
+import { newId } from "../platform/ids";
 import type { Tx } from "../platform/services";
 import { followOfficer } from "./coBorrower/seat";
-import { releasePartners } from "./release";
 
-async function handOver(tx: Tx, loan: LoanRecord, heir: UserRow): Promise<void> {
-    const finished = isFinal(loan.status);
-    await setMember(tx, loan, "officer", heir.id);
-    await followOfficer(tx, loan);
-    await recordEvent(tx, loan, "handedOver", { name: heir.name, finished });
-    if (!finished) await lapseLimits(tx, loan);
-}
-
-async function officerByEmail(tx: Tx, email: string): Promise<UserRow> {
-    const user = await userByEmail(tx.db, email);
-    if (!user || !accountMay(user, "lend") || user.removedAt)
-        throw new CommandError(`No loan officer has the address ${email}.`);
-    return lockUser(tx, user.id);
-}
-
-export interface Removal {
-    name: string;
-    heirName?: string;
-    loans: number;
-}
-
-/** Finished loans go to the heir too, so that somebody can still read them. */
-export async function removeOfficer(tx: Tx, email: string, heirEmail?: string): Promise<Removal> {
-    if (email === heirEmail) throw new CommandError("Name another officer with --to.");
-    const officer = await officerByEmail(tx, email);
-    const { id, name } = officer;
-    await releasePartners(tx, officer);
-    await updateUser(tx, id, { removedAt: tx.now(), passwordHash: null });
-    await endSessions(tx, id);
-    const heir = await (heirEmail ? officerByEmail(tx, heirEmail) : leastBusyOfficer(tx.db));
-    const borrowers = await tx.db
-        .selectFrom("users")
-        .select("id")
-        .where("officerId", "=", id)
-        .where("role", "=", "borrower")
-        .orderBy("id")
-        .execute();
-    for (const borrower of borrowers)
-        await updateUser(tx, borrower.id, { officerId: heir?.id ?? null });
-    const loans = await loansOf(tx, id);
+/** Of several open loans, the staff are told once and not for each. */
+export async function handOver(
+    tx: Tx,
+    loans: LoanRecord[],
+    from: UserRow,
+    heir: UserRow,
+): Promise<void> {
+    const count = loans.filter(({ status }) => !isFinal(status)).length;
     for (const loan of loans) {
-        if (!heir) throw new CommandError(`${name} has loans. Add another officer to take them.`);
-        await handOver(tx, loan, heir);
+        const finished = isFinal(loan.status);
+        await setOfficer(tx, loan, heir.id);
+        await followOfficer(tx, loan);
+        const only = (userId: string): boolean => count < 2 || !isStaffOn(userId, loan);
+        await recordEvent(tx, loan, "handedOver", { name: heir.name, finished }, { only });
+        if (!finished) await lapseLimits(tx, loan, only);
     }
-    return { name, heirName: heir?.name, loans: loans.length };
+    if (count > 1)
+        await tell(tx, [heir.id], "loansHandedOver", { name: from.name, count }, newId());
+}
+
+/** Locks are taken in one order: the borrowers, an officer, the loans. */
+async function holdHeir(
+    tx: UserTx,
+    borrower: UserRow | undefined,
+    officerId: string,
+): Promise<UserRow | undefined> {
+    const heir = await activeUser(tx.db, officerId);
+    if (!heir || !isLicensed(heir) || heir.id === tx.user.id) return undefined;
+    return (await holdOfficer(tx, borrower, heir.id)) ? heir : undefined;
+}
+
+async function giveAway(tx: UserTx, loans: LoanRecord[], heir?: UserRow): Promise<void> {
+    if (!heir) throw invalidField("officerId", "Choose another loan officer.");
+    for (const loan of loans)
+        await updateUser(tx, holderOf(loan, "borrower"), { officerId: heir.id });
+    await handOver(tx, loans, tx.user, heir);
 }
 
 export function handoverRoutes(api: Api): void {
-    api.on("GET /officers", async ({ db, user }) => ({
-        items: await db
-            .selectFrom("users")
-            .selectAll()
-            .where("role", "=", "officer")
-            .where("removedAt", "is", null)
-            .where("id", "!=", user.id)
-            .orderBy("name")
-            .execute(),
-        nextCursor: null,
-    }));
-
     api.on("POST /loans/:id/handover", async (tx, { params, body }) => {
-        // Locks are taken in one order: the borrowers, an officer, the loan.
         const borrower = await lockBorrowers(tx, params.id);
         if (!borrower) throw notFound("loan");
-        const heir = await activeUser(tx.db, body.officerId);
-        const canTake =
-            heir && accountMay(heir, "lend") && (await holdOfficer(tx, borrower, heir.id));
-        const loan = await openLoanToChange(tx, params.id, "manage");
-        if (!canTake || heir.id === holderOf(loan, "officer"))
-            throw invalidField("officerId", "Choose another loan officer.");
-        await updateUser(tx, borrower.id, { officerId: heir.id });
-        await handOver(tx, loan, heir);
+        const heir = await holdHeir(tx, borrower, body.officerId);
+        await giveAway(tx, [await openLoanToChange(tx, params.id, "assign")], heir);
         return { ok: true };
+    });
+
+    api.on("POST /me/handover", async (tx, { body: { officerId, loanIds } }) => {
+        await lockStaff(tx);
+        await lockClients(tx, tx.user.id);
+        const heir = await holdHeir(tx, undefined, officerId);
+        const held = (await openLoansHeldBy(tx.db, tx.user.id)).map(({ id }) => id).sort();
+        const chosen = new Set(loanIds ?? held);
+        const loans: LoanRecord[] = [];
+        for (const id of held.filter((each) => chosen.has(each))) {
+            const loan = await loadLoan(tx, id);
+            if (loan && !isFinal(loan.status)) loans.push(loan);
+        }
+        await giveAway(tx, loans, heir);
+        return { handed: loans.length, skipped: chosen.size - loans.length };
     });
 }

@@ -16,10 +16,13 @@ import { sharingRoutes } from "./sharing";
 import { signInRoutes } from "./signIn";
 import { submitRoute } from "./submit";
 import { undoVerdictRoute } from "./undoVerdict";
+import { staffRoutes } from "./team/staff";
+import { teammateDays, teammateRoutes } from "./team/teammates";
 import { verifyRoutes } from "./verify";
 
 /** Changes that span areas. */
 export const workflows: Area = {
+    jobs: [teammateDays],
     routes(api) {
         signInRoutes(api);
         profileChangeRoute(api);
@@ -38,6 +41,8 @@ export const workflows: Area = {
         sharingRoutes(api);
         leavingRoutes(api);
         handoverRoutes(api);
+        staffRoutes(api);
+        teammateRoutes(api);
         deletionRoutes(api);
     },
 };

@@ -1,11 +1,11 @@
-import { PARTS, whoOf } from "@mortgage/core/loan/rights";
+import { whoOf } from "@mortgage/core/loan/rights";
 import { removeLoanFiles } from "../documents/store";
 import { afterDelivery } from "../events/deliver";
 import type { Api, UserTx } from "../http/call";
 import { forgetReplies } from "../http/replays";
 import { openLoanToChange } from "../loan/access";
 import { recordEvent } from "../loan/events";
-import { setMember } from "../loan/members";
+import { dropMembers } from "../loan/members";
 import { updateLoan, type LoanRecord } from "../loan/store";
 import { conflict, forbidden } from "../platform/errors";
 import type { Tx } from "../platform/services";
@@ -20,7 +20,7 @@ async function setWithdrawal(tx: UserTx, loan: LoanRecord, asked: boolean): Prom
 
 async function discardDraft(tx: Tx, loan: LoanRecord): Promise<void> {
     await unseat(tx, loan, { discarded: true });
-    for (const part of PARTS) await setMember(tx, loan, part, null);
+    await dropMembers(tx, loan, () => true);
     await recordEvent(tx, loan, "draftDiscarded", {});
     await removeLoanFiles(tx, loan.id);
     await forgetReplies(tx, loan.id);

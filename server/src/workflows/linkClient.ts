@@ -4,7 +4,8 @@ import type { UserRow } from "../accounts/tables";
 import { activeUser, updateUser } from "../accounts/users";
 import { tell } from "../events/publish";
 import { recordEvent } from "../loan/events";
-import { lockBorrowers, openLoanOf, openPlaceOf, setMember } from "../loan/members";
+import { lockBorrowers, openLoanOf, openPlaceOf } from "../loan/members";
+import { setOfficer } from "../loan/teammates";
 import { conflict } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
 import { followOfficer } from "./coBorrower/seat";
@@ -37,7 +38,7 @@ async function moveToOfficer(tx: Tx, borrower: UserRow, officer: UserRow): Promi
     const open = await openLoanOf(tx, borrower.id);
     if (open) {
         if (open.status !== "draft") return borrower;
-        await setMember(tx, open, "officer", officer.id);
+        await setOfficer(tx, open, officer.id);
         await followOfficer(tx, open);
         await recordEvent(tx, open, "movedByInvite", { name: officer.name });
     }

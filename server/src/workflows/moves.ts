@@ -1,11 +1,18 @@
 import type { DenialFields } from "@mortgage/core/api/denials";
 import { unclearedConditions } from "@mortgage/core/loan/needs";
-import { isFinal, officerMoves, STATUS_NAMES, type LoanStatus } from "@mortgage/core/loan/status";
+import {
+    isClerical,
+    isFinal,
+    officerMoves,
+    STATUS_NAMES,
+    type LoanStatus,
+} from "@mortgage/core/loan/status";
 import { closingBlockers, paperworkBlockers } from "../closing/checks";
 import { timelineFactsOf, timelineIfClosed } from "../closing/timeline";
 import { recordDenial } from "../denials";
 import type { UserTx } from "../http/call";
 import { voidLetters } from "../letters/voiding";
+import { checkDecides } from "../loan/access";
 import { recordEvent } from "../loan/events";
 import { updateLoan, type LoanRecord } from "../loan/store";
 import { followStatus } from "../milestones/store";
@@ -40,6 +47,7 @@ export async function moveLoan(
     status: LoanStatus,
     denial: DenialFields,
 ): Promise<void> {
+    if (!isClerical(status, loan.withdrawalAskedAt)) checkDecides(tx, loan);
     checkOrder(loan, status);
     await checkBlockers(tx, loan, status);
     if (status === "denied") await recordDenial(tx, loan, denial);

@@ -7,7 +7,7 @@ import { draftLoan, submittedLoan } from "../demo/application";
 import { becomePartners } from "../demo/partners";
 import { transact } from "../platform/services";
 import { advanceLoan } from "../demo/loans";
-import { removeOfficer } from "./handover";
+import { removeOfficer } from "./team/staff";
 
 const server = await serverForFile();
 
@@ -131,7 +131,7 @@ describe("removing an officer", () => {
         const remove = (email: string) =>
             transact(small.services, (tx) => removeOfficer(tx, email));
         await expect(remove(officer.user.email)).rejects.toThrow("Add another officer");
-        await expect(remove(agent.user.email)).rejects.toThrow("No loan officer has");
+        await expect(remove(agent.user.email)).rejects.toThrow("No loan officer or processor has");
         expect((await officer.call("GET /pipeline/counts")).all).toBe(1);
     });
 });

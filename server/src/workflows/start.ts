@@ -4,6 +4,7 @@ import type { UserTx } from "../http/call";
 import { recordEvent } from "../loan/events";
 import { openLoanOf, setMember } from "../loan/members";
 import type { LoanRecord } from "../loan/store";
+import { setOfficer } from "../loan/teammates";
 import { conflict } from "../platform/errors";
 import { newId } from "../platform/ids";
 
@@ -39,7 +40,7 @@ export async function startDraft(tx: UserTx): Promise<LoanRecord> {
     const loan = { ...row, members: [] };
     await setMember(tx, loan, "borrower", borrower.id);
     await setMember(tx, loan, "agent", borrower.agentId);
-    await setMember(tx, loan, "officer", officer.id);
+    await setOfficer(tx, loan, officer.id);
     await updateUser(tx, borrower.id, { officerId: officer.id });
     await recordEvent(tx, loan, "draftStarted", {});
     return loan;

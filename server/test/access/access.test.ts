@@ -2,8 +2,10 @@ import { routes, type RouteKey } from "@mortgage/core/api/routes";
 import { expect, test } from "vitest";
 import type { Person } from "../../src/demo/caller";
 import { newTeam, serverForFile, type Team } from "../server";
+import { newColleague, newProcessor, onAllLoans } from "../team";
 import type { AccessCases } from "./cases";
 import { ACCESS_TABLE } from "./table";
+import { NO_PROCESSOR, THE_OFFICER_ALONE } from "./team";
 
 const server = await serverForFile();
 
@@ -24,7 +26,18 @@ const CALLERS: Record<string, (team: Team) => Promise<Person> | Person | undefin
     borrower: (team) => team.borrower,
     agent: (team) => team.agent,
     officer: (team) => team.officer,
+    teammate: async ({ officer }) => onAllLoans(officer, await newColleague(server)),
+    processor: async ({ officer }) => onAllLoans(officer, await newProcessor(server)),
 };
+
+/** For a teammate and a processor. A write that a processor may make is not tried again as a teammate. */
+function teamStatuses(key: RouteKey, officer: number): (number | undefined)[] {
+    const isOnLoan = /^\w+ \/(loans\/:id|documents|letters)/.test(key);
+    if (THE_OFFICER_ALONE.includes(key)) return [403, 403];
+    if (NO_PROCESSOR.includes(key)) return [isOnLoan ? officer : undefined, 403];
+    if (!isOnLoan) return [];
+    return [key.startsWith("GET") || officer >= 400 ? officer : undefined, officer];
+}
 
 /** A new team, and a valid call of the route in it. */
 async function prepared(prepare: AccessCases[RouteKey]["prepare"], who: string) {
@@ -47,9 +60,17 @@ test.each(Object.entries(ACCESS_TABLE))(
     "%s",
     async (key, { prepare, stranger, nobody = 401, ...own }) => {
         const strangers = Array.isArray(stranger) ? stranger : [stranger, stranger, stranger];
-        const statuses = [nobody, ...strangers, own.borrower, own.agent, own.officer];
+        const statuses = [
+            nobody,
+            ...strangers,
+            own.borrower,
+            own.agent,
+            own.officer,
+            ...teamStatuses(key as RouteKey, own.officer),
+        ];
         const tries = Object.keys(CALLERS)
-            .map((who, index) => ({ who, wanted: statuses[index] }))
+            .map((who, index) => ({ who, wanted: statuses[index] ?? 0 }))
+            .filter(({ wanted }) => wanted)
             .sort((a, b) => b.wanted - a.wanted);
         let unused: Awaited<ReturnType<typeof prepared>> | undefined;
         for (const { who, wanted } of tries) {

@@ -21,6 +21,7 @@ import paperless from "./paperless";
 import partners from "./partners";
 import scenarios from "./scenarios";
 import signing from "./signing";
+import team from "./team";
 import terms from "./terms";
 import type { AccessCases } from "./cases";
 
@@ -28,6 +29,7 @@ export const ACCESS_TABLE: AccessCases = {
     ...accounts,
     ...notifications,
     ...loans,
+    ...team,
     ...application,
     ...milestones,
     ...conditions,

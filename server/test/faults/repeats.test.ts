@@ -4,7 +4,7 @@ import { draftLoan } from "../../src/demo/application";
 import { Caller } from "../../src/demo/caller";
 import { queueMail } from "../../src/platform/mail";
 import { transact } from "../../src/platform/services";
-import { removeOfficer } from "../../src/workflows/handover";
+import { removeOfficer } from "../../src/workflows/team/staff";
 import { ACCESS_TABLE } from "../access/table";
 import { everythingStored } from "../decrypted";
 import { say } from "../messages";

@@ -5,12 +5,18 @@ import type { Person } from "../../src/demo/caller";
 export interface User {
     /** How the log of steps names them. */
     label: string;
-    role: "borrower" | "agent" | "officer";
+    role: "borrower" | "agent" | "officer" | "processor";
     caller: Person;
     id: string;
     gone: boolean;
     agent?: User;
+    /** Those on all of an officer's loans. */
+    places?: Places;
+    managesStaff?: boolean;
 }
+
+/** Each colleague's first and last day, counted from the walk's start. */
+export type Places = Map<User, [first: number, last: number]>;
 
 export interface Condition {
     id: string;
@@ -54,6 +60,9 @@ export interface Loan {
     status: string;
     borrower: User;
     officer: User;
+    places?: Places;
+    /** Its teammates of today. */
+    team?: User[];
     agent?: User;
     /** The first borrower's consent. */
     shared: boolean;
@@ -82,7 +91,7 @@ export interface Loan {
     messages: Message[];
     /** The readers that each person's composer last showed. */
     composers: Map<User, string[]>;
-    limits?: { maxPrice: number; setOnDay: number; lapsed: boolean };
+    limits?: { maxPrice: number; setOnDay: number; lapsed: boolean; setBy?: User };
     estimateMarked: boolean;
     /** Disclosures handed to every borrower, long ago. */
     paper: { kind: string; sendingId: string }[];
@@ -111,8 +120,14 @@ export const cameLater = (user: User, loan: Loan, id: string): boolean =>
 export const isShared = (loan: Loan): boolean =>
     loan.shared && (!loan.coBorrower || loan.coShared === true);
 
+export const isStaffOn = (user: User, loan: Loan): boolean =>
+    user === loan.officer || Boolean(loan.team?.includes(user));
+
+export const decides = (user: User, loan: Loan): boolean =>
+    isStaffOn(user, loan) && user.role === "officer";
+
 export function confides(user: User, loan: Loan): boolean {
-    const isOnIt = borrowersOf(loan).includes(user) || user === loan.officer;
+    const isOnIt = borrowersOf(loan).includes(user) || isStaffOn(user, loan);
     return isOnIt && !user.gone && loan.status !== "discarded";
 }
 
@@ -182,7 +197,18 @@ export function lapseLimits(loan: Loan): void {
 export function giveToOfficer(loan: Loan, officer: User): void {
     loan.officer = officer;
     loan.everyone.add(officer);
+    loan.places?.delete(officer);
     lapseLimits(loan);
+}
+
+export function seatTeam(loan: Loan, today: number): void {
+    const placed = [...(loan.places ?? []), ...(loan.officer.places ?? [])]
+        .filter(([user, [first, last]]) => !user.gone && first <= today && today <= last)
+        .map(([user]) => user);
+    loan.team = [...new Set(placed)];
+    for (const user of placed) loan.everyone.add(user);
+    const setBy = loan.limits?.setBy;
+    if (setBy && !isStaffOn(setBy, loan)) lapseLimits(loan);
 }
 
 /** Consent is given to one agent. A finished loan keeps the one that it had. */

@@ -1,6 +1,7 @@
 import { MINUTE } from "@mortgage/core/time/days";
 import { LENDER } from "../access/accounts";
 import { startServer } from "../server";
+import { newProcessor } from "../team";
 import { ACTIONS } from "./actions";
 import { signUp, WANTED } from "./actions/accounts";
 import { inviteClient } from "./actions/people";
@@ -10,7 +11,7 @@ import { checkLists } from "./checks/lists";
 import { Phone } from "./checks/phone";
 import { checkMail, checkPrivacy } from "./checks/privacy";
 import { checkStanding } from "./checks/standing";
-import type { User } from "./model";
+import { seatTeam, type User } from "./model";
 import { readScreens } from "./screens";
 import { NothingToPick, Walk } from "./walk";
 
@@ -31,6 +32,8 @@ async function gatherPeople(walk: Walk): Promise<void> {
     server.clock.shift = START - Date.now();
     for (const name of ["Casey Morgan", "Dana Whitfield"])
         walk.addUser("officer", await server.person("officer", { name }));
+    walk.users[0].managesStaff = true;
+    walk.addUser("processor", await newProcessor(server));
     await walk.users[0].caller.call("PUT /lender", { body: LENDER });
     for (let count = 0; count < WANTED.agent; count++) await signUp(walk, "agent");
     walk.action = ACTIONS["invite a client"];
@@ -57,6 +60,7 @@ async function takeStep(walk: Walk, taken: Set<string>): Promise<string> {
         });
         try {
             await walk.action!.run(walk);
+            for (const loan of walk.loans) seatTeam(loan, walk.day);
             return name;
         } catch (error) {
             if (!(error instanceof NothingToPick)) throw error;

@@ -1,5 +1,6 @@
 import type { Received, RouteKey } from "@mortgage/core/api/routes";
-import { confides, follows, readsMessage, seesFinances, talks } from "./model";
+import { NO_PROCESSOR } from "../access/team";
+import { confides, follows, isStaffOn, readsMessage, seesFinances, talks } from "./model";
 import type { Loan, User } from "./model";
 
 /** One reply that a person could have on screen. */
@@ -39,16 +40,19 @@ const OWN: [route: RouteKey, roles: Role[], query?: string][] = [
     ["GET /leads", ["officer"]],
     ["GET /partnerships", ["agent", "officer"]],
     ["GET /officers", ["officer"]],
+    ["GET /me/teammates", ["officer"]],
+    ["GET /me/handover", ["officer"]],
     ["GET /pipeline", ["officer"]],
     ["GET /pipeline", ["officer"], "?view=needs_me"],
     ["GET /pipeline/counts", ["officer"]],
 ];
 
-const manages = (user: User, loan: Loan): boolean => follows(user, loan) && user === loan.officer;
+const manages = (user: User, loan: Loan): boolean => follows(user, loan) && isStaffOn(user, loan);
 
 const OF_A_LOAN: [route: RouteKey, may: typeof follows, query?: string][] = [
     ["GET /loans/:id", follows],
     ["GET /loans/:id/home", follows],
+    ["GET /loans/:id/teammates", follows],
     ["GET /loans/:id/milestones", follows],
     ["GET /loans/:id/conditions", follows],
     ["GET /loans/:id/documents", follows],
@@ -125,7 +129,10 @@ export async function readScreens(fetch: Fetch, user: User, loans: Loan[]): Prom
         screens.all.push({ ...more, route, url, status, text });
     };
     for (const [route, roles, query] of OWN) {
-        if (roles.includes(user.role)) await read(route, [], { allowed: true }, query);
+        const isProcessor = user.role === "processor";
+        const allowed = !isProcessor || !NO_PROCESSOR.includes(route);
+        if (roles.includes(isProcessor ? "officer" : user.role))
+            await read(route, [], { allowed }, query);
     }
     for (const loan of loans) {
         for (const [route, may, query] of OF_A_LOAN)

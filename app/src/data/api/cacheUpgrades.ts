@@ -73,6 +73,7 @@ const standing: Step<WithLoan> = (old, userId) => ({
     ...withLoan(old, userId),
     condition: old.condition && { ...old.condition, template: null, personal: false, who: null },
     preApprovedUpTo: null,
+    teammates: [],
     signingStep: null,
     timeline: null,
     closing: null,
@@ -112,6 +113,8 @@ const FROM_VERSION_1: Record<string, ((old: never, userId: string) => unknown) |
     "GET /documents/:id": document,
     "GET /loans/:id/letters": each(letter),
     "GET /letters/:id": letter,
+    "GET /me/team": adding({ teammates: [] }),
+    "GET /officers": each(adding({ managesStaff: false })),
     "GET /invites": each(adding({ lastDay: null })),
     "GET /loans/:id/letter-limits": adding({
         lapsed: false,

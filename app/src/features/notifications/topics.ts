@@ -12,6 +12,7 @@ import MapPinHouse from "lucide-react-native/icons/map-pin-house";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Percent from "lucide-react-native/icons/percent";
+import Users from "lucide-react-native/icons/users";
 import type { Icon } from "@/components/Glyph";
 import { markNotificationsRead } from "@/data/changes/channel";
 import { navigate } from "@/navigation/navigate";
@@ -30,6 +31,7 @@ export const TOPIC_ICONS: Record<NotificationType, Icon> = {
     partner: Handshake,
     client: Handshake,
     terms: Percent,
+    team: Users,
 };
 
 const PARTNER_SCREENS: Record<Role, Destination> = {
@@ -56,6 +58,7 @@ export function destinationOf({ type, refId, loanId }: Notification, role: Role)
     }
     if (type === "condition") return ["Conditions", { loanId }];
     if (type === "document") return ["Documents", { loanId }];
+    if (type === "team") return ["Thread", { loanId }];
     // Of a loan's updates, only an amendment has a record of its own.
     if (type === "milestone" && refId !== loanId) return ["ApplicationCopy", { loanId }];
     return ["LoanHome", { loanId }];

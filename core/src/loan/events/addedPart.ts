@@ -38,7 +38,7 @@ export const ADDED_PART_EVENTS = {
     addedPartReturned: news("Sent the new co-borrower's part back", {
         coBorrower: () => ({
             title: "Your part was sent back",
-            body: "Your loan officer's note says what to change.",
+            body: "The lender's note says what to change.",
         }),
     }),
     addedPartLapsed: news("The new co-borrower's signature lapsed with the amendment", {

@@ -201,7 +201,7 @@ export const PAPERWORK_EVENTS = {
     noticeRemoved: aboutDocument<Notice>({
         history: ({ notice }) => `Took back: ${NOTICE_NAMES[notice]}`,
         title: ({ notice }) => `${NOTICE_NAMES[notice]} taken back`,
-        advice: "Disregard it. Your loan officer removed it.",
+        advice: "Disregard it. The lender removed it.",
     }),
     noticeReceived: aboutDocument<Notice & { by?: string }>({
         history: ({ notice }) => `Confirmed receipt: ${NOTICE_NAMES[notice]}`,

@@ -35,6 +35,11 @@ const messageFrom = ({ senderName, byBorrower }: Sent, { borrowerName }: Present
     body: byBorrower ? undefined : `About ${borrowerName}'s loan`,
 });
 
+const newOfficer = ({ name }: Named, { borrowerName }: Present): Wording => ({
+    title: `${name} is now the loan officer`,
+    body: borrowerName,
+});
+
 export const PEOPLE_EVENTS = {
     handedOver: rule<Named & { finished: boolean }>({
         seenBy: "talk",
@@ -45,10 +50,8 @@ export const PEOPLE_EVENTS = {
             when: ({ finished }) => !finished,
             to: {
                 borrower: ({ name }) => ({ title: `${name} is now your loan officer` }),
-                agent: ({ name }, now) => ({
-                    title: `${name} is now the loan officer`,
-                    body: now.borrowerName,
-                }),
+                agent: newOfficer,
+                teammate: newOfficer,
                 officer: (_, now) => ({
                     title: "A loan was handed to you",
                     body: now.borrowerName,

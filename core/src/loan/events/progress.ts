@@ -3,7 +3,7 @@ import { STATUS_NAMES, type LoanStatus } from "../status";
 import { rule, type EventRule, type Present, type Wording } from "./rule";
 
 const MOVES: Partial<Record<LoanStatus, [title: string, advice: string]>> = {
-    processing: ["The loan is in processing", "Your loan officer has started work on it."],
+    processing: ["The loan is in processing", "The lender has started work on it."],
     approved: ["The loan is approved", "Any conditions that remain must clear before closing."],
     clear_to_close: ["The loan is clear to close", "Your loan officer will arrange the signing."],
     closed: ["The loan has closed", "Congratulations. Its records stay in the app."],

@@ -49,7 +49,7 @@ export const SIGNING_EVENTS = {
     }),
     signatureCancelled: privately<Titled>(({ title }) => `Took back: ${title}`, {
         borrower: ({ title }) => ({
-            title: "Your loan officer took a document back",
+            title: "A document was taken back",
             body: `${title} needs nothing more from you.`,
         }),
     }),

@@ -13,6 +13,7 @@ import { PROGRESS_EVENTS } from "./progress";
 import { READER_EVENTS } from "./reader";
 import type { EventRule } from "./rule";
 import { SIGNING_EVENTS } from "./signing";
+import { TEAM_EVENTS } from "./team";
 import { TERMS_EVENTS } from "./terms";
 
 /**
@@ -31,6 +32,7 @@ const EVENTS = {
     ...CONTRACT_EVENTS,
     ...CLOSING_EVENTS,
     ...PEOPLE_EVENTS,
+    ...TEAM_EVENTS,
     ...CO_BORROWER_EVENTS,
     ...ADDED_PART_EVENTS,
     ...TERMS_EVENTS,

@@ -11,6 +11,7 @@ export const NOTIFICATION_TYPES = [
     "partner",
     "client",
     "terms",
+    "team",
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
@@ -27,6 +28,7 @@ export const MAIL_LINES: Record<NotificationType, string> = {
     partner: "There is news about a partner",
     client: "There is news about a client",
     terms: "A loan has an update",
+    team: "There is news about who works on a loan",
 };
 
 /** What an event can make stale. `api/staleRoutes.ts` says which replies each one covers. */

@@ -13,7 +13,7 @@ import { seatCoBorrower } from "../../demo/couple";
 import { giveDisclosures } from "../../demo/disclosures";
 import { advanceLoan } from "../../demo/loans";
 import { transact } from "../../platform/services";
-import { removeOfficer } from "../handover";
+import { removeOfficer } from "../team/staff";
 
 const server = await serverForFile();
 

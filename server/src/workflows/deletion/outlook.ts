@@ -11,7 +11,7 @@ const REMOVED =
 
 const OFFICER: DeletionOutlook = {
     obstacle:
-        "Ask whoever runs the lender's server to remove you. Your loans then go to another officer.",
+        "Ask an officer who manages the staff, or whoever runs the lender's server, to remove you. Your loans then go to another officer.",
     removed: "Your sign-ins.",
     kept: "Your name and NMLS id, on the loans, letters and notices that you handled.",
 };

@@ -1,7 +1,7 @@
 import { withValueAt } from "@mortgage/core/text/typed";
 import { expect } from "vitest";
 import { samplePart } from "../../../src/demo/addedCoBorrower";
-import { isUnderway, lapseLimits, seesFinances, unseat, type Loan } from "../model";
+import { isStaffOn, isUnderway, lapseLimits, seesFinances, unseat, type Loan } from "../model";
 import { action, type Actions, type Walk } from "../walk";
 import { learnChecklist } from "./application";
 import { join, pickOther } from "./coBorrower";
@@ -27,7 +27,7 @@ async function fillIn(walk: Walk, loan: Loan): Promise<void> {
     );
     const tribe = walk.secrets.plant(
         "an added co-borrower's demographics",
-        (user) => user === added || (user === loan.officer && adding.wasSent),
+        (user) => user === added || (isStaffOn(user, loan) && adding.wasSent),
     );
     const part = samplePart({ name: "Noor Haddad", email: added.caller.user.email });
     const answers = withValueAt(

@@ -2,7 +2,7 @@ import { shiftDay } from "@mortgage/core/time/days";
 import type { LoanContracts } from "@mortgage/core/api/contracts";
 import { expect } from "vitest";
 import { OFFERED_HOME } from "../../../src/demo/contracts";
-import { follows, isUnderway, membersOf, seesFinances, type Loan } from "../model";
+import { isStaffOn, follows, isUnderway, membersOf, seesFinances, type Loan } from "../model";
 import { action, type Actions, type Walk } from "../walk";
 import { learnChecklist } from "./application";
 
@@ -83,7 +83,7 @@ export default {
             const sender = walk.pick(membersOf(loan));
             const body = { reason: words(walk, loan) };
             await walk.send(sender, "POST /loans/:id/contract/end", { loan, body });
-            if (sender === loan.officer) await learnOutcome(walk, loan);
+            if (isStaffOn(sender, loan)) await learnOutcome(walk, loan);
         },
     ),
 } satisfies Actions;

@@ -16,6 +16,7 @@ import milestones from "./milestones";
 import paperless from "./paperless";
 import people from "./people";
 import signing from "./signing";
+import team from "./team";
 import terms from "./terms";
 import time from "./time";
 import tools from "./tools";
@@ -32,6 +33,7 @@ export const ACTIONS: Actions = {
         ...conditions,
     },
     ...{ ...documents, ...signing, ...closing, ...letters, ...messages, ...tools, ...time },
+    ...team,
     ...terms,
     ...contracts,
     ...desk,

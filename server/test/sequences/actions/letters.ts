@@ -1,7 +1,15 @@
 import type { Letter } from "@mortgage/core/api/letters";
 import { expect } from "vitest";
 import { expectFrozen } from "../checks/frozen";
-import { follows, isDraft, isUnderway, LIMIT_DAYS, limitsCover, membersOf } from "../model";
+import {
+    decides,
+    follows,
+    isDraft,
+    isUnderway,
+    LIMIT_DAYS,
+    limitsCover,
+    membersOf,
+} from "../model";
 import type { Loan, User } from "../model";
 import { action, type Actions, type Walk } from "../walk";
 
@@ -23,7 +31,7 @@ async function pickLetter(
 
 /** Only the officer, or limits that this officer set and that still hold, can issue a letter. */
 function expectOutcome(walk: Walk, loan: Loan, asker: User, letter: Letter): void {
-    const isIssued = asker === loan.officer || limitsCover(loan, letter.price, walk.day);
+    const isIssued = decides(asker, loan) || limitsCover(loan, letter.price, walk.day);
     expect(letter.status).toBe(isIssued ? "issued" : "requested");
 }
 
@@ -40,9 +48,13 @@ export default {
             letterDays: LIMIT_DAYS,
             revokeAbove: walk.chance(0.3),
         };
-        await walk.send(loan.officer, "PATCH /loans/:id", { loan, body });
+        const setBy = walk.pick([loan.officer, ...(loan.team ?? [])]);
+        const refusals = decides(setBy, loan) ? [] : ["forbidden"];
+        const isSet = await walk.attempt(setBy, "PATCH /loans/:id", { loan, body }, refusals);
+        expect(Boolean(isSet), "only a loan officer sets limits").toBe(decides(setBy, loan));
+        if (!isSet) return;
         loan.limits = letterMaxPrice
-            ? { maxPrice: letterMaxPrice, setOnDay: walk.day, lapsed: false }
+            ? { maxPrice: letterMaxPrice, setOnDay: walk.day, lapsed: false, setBy }
             : undefined;
     }),
 

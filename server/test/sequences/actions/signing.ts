@@ -3,7 +3,7 @@ import type { Sending } from "@mortgage/core/api/signing";
 import { expect } from "vitest";
 import { consentCodeOf } from "../../../src/demo/signing";
 import { expectFrozen } from "../checks/frozen";
-import { borrowersOf, isUnderway, seesFinances, type Loan, type User } from "../model";
+import { isStaffOn, borrowersOf, isUnderway, seesFinances, type Loan, type User } from "../model";
 import { action, NothingToPick, type Actions, type Walk } from "../walk";
 import { fileNamed } from "./documents";
 
@@ -76,7 +76,7 @@ export default {
         if (route === CANCEL) return walk.send(loan.officer, CANCEL, { loan, params });
         const note = walk.secrets.plant(
             "a note",
-            (reader) => reader === user || reader.role === "officer",
+            (reader) => reader === user || ["officer", "processor"].includes(reader.role),
         );
         if (route === DECLINE) return walk.send(user, DECLINE, { loan, params, body: { note } });
         await consent(walk, loan, user);
@@ -91,7 +91,7 @@ export default {
         const params = { id: sending.sendingId };
         for (const user of walk.present()) {
             const reply = await user.caller.attempt("GET /documents/:id/signed", { params });
-            const may = user === loan.officer || hasSigned(sending, loan, user);
+            const may = isStaffOn(user, loan) || hasSigned(sending, loan, user);
             expect(reply.statusCode, user.label).toBe(may ? 200 : 404);
             if (may)
                 expectFrozen(walk, `signed copy ${params.id}`, hash("sha256", reply.rawPayload));

@@ -13,7 +13,8 @@ async function repeat(walk: Walk, sent: SentRequest): Promise<void> {
     walk.note(`${user.label} again: ${route} ${loan?.label ?? ""} → ${again.statusCode}`);
     const lostLoan = loan && !talks(user, loan) && !GIVES_UP.includes(route);
     const namesDeleted = walk.users.some(
-        ({ gone, role, caller }) => gone && role !== "officer" && reply.includes(caller.user.email),
+        ({ gone, role, caller }) =>
+            gone && (role === "borrower" || role === "agent") && reply.includes(caller.user.email),
     );
     const status = user.gone ? 401 : lostLoan || namesDeleted ? 404 : 200;
     expect(again.statusCode, again.body).toBe(status);

@@ -1,0 +1,27 @@
+import { formatDay, shiftDay, type Day } from "../time/days";
+
+/** When a teammate is on a loan. Both days count, and null leaves that end open. */
+export interface TeammateDays {
+    startsOn: Day | null;
+    endsOn: Day | null;
+}
+
+export function isInForce({ startsOn, endsOn }: TeammateDays, today: Day): boolean {
+    return (startsOn ?? today) <= today && today <= (endsOn ?? today);
+}
+
+/** The next day on which their access starts or is gone. */
+export function nextChangeOf({ startsOn, endsOn }: TeammateDays, today: Day): Day | null {
+    return startsOn && startsOn > today ? startsOn : endsOn && shiftDay(endsOn, 1);
+}
+
+/** "from Jul 1, 2030 through Jul 14, 2030", or nothing if it is for good. */
+export function describeDays({ startsOn, endsOn }: Partial<TeammateDays>): string {
+    return [startsOn && `from ${formatDay(startsOn)}`, endsOn && `through ${formatDay(endsOn)}`]
+        .filter(Boolean)
+        .join(" ");
+}
+
+export function staffTitle({ nmls }: { nmls: string | null }): string {
+    return nmls === null ? "Processor" : "Loan officer";
+}

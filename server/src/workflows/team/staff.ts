@@ -1,0 +1,132 @@
+import type { Staff } from "@mortgage/core/api/team";
+import { accountMay, isLicensed } from "@mortgage/core/loan/rights";
+import { staffTitle } from "@mortgage/core/loan/team";
+import { loadLender } from "../../accounts/lender";
+import {
+    activeStaff,
+    addOfficer,
+    keepStaffManaged,
+    leastBusyOfficer,
+    lockClients,
+    lockStaff,
+} from "../../accounts/officers";
+import { endSessions } from "../../accounts/sessions";
+import type { UserRow } from "../../accounts/tables";
+import { lockUser, updateUser, userByEmail } from "../../accounts/users";
+import { broadcast, EVERYONE } from "../../events/publish";
+import type { Api, UserTx } from "../../http/call";
+import { loansOf } from "../../loan/members";
+import { holderOf } from "../../loan/store";
+import { flag } from "../../platform/database/types";
+import { CommandError, conflict, forbidden, invalidField, notFound } from "../../platform/errors";
+import { queueMail } from "../../platform/mail";
+import type { Tx } from "../../platform/services";
+import { handOver } from "../handover";
+import { releasePartners } from "../release";
+import { followTeam } from "./teammates";
+
+export interface Removal {
+    name: string;
+    heirName?: string;
+    loans: number;
+}
+
+/** Finished loans go to the heir too, so that somebody can still read them. */
+async function removeStaff(tx: Tx, leaver: UserRow, named?: UserRow): Promise<Removal> {
+    const { id, name } = await lockUser(tx, leaver.id);
+    if (named && (named.id === id || !isLicensed(named)))
+        throw invalidField("to", "Name another loan officer to take their loans.");
+    await releasePartners(tx, leaver);
+    await updateUser(tx, id, { removedAt: tx.now(), passwordHash: null, managesStaff: 0 });
+    await endSessions(tx, id);
+    const heir = named ?? (await leastBusyOfficer(tx.db));
+    if (heir) await lockUser(tx, heir.id);
+    await keepStaffManaged(tx, heir);
+    for (const borrower of await lockClients(tx, id))
+        await updateUser(tx, borrower.id, { officerId: heir?.id ?? null });
+    const loans = await loansOf(tx, id);
+    await tx.db
+        .deleteFrom("teammates")
+        .where((eb) => eb("userId", "=", id).or("officerId", "=", id))
+        .execute();
+    const held = loans.filter((loan) => holderOf(loan, "officer") === id);
+    for (const loan of loans) if (!held.includes(loan)) await followTeam(tx, loan);
+    if (heir) await handOver(tx, held, leaver, heir);
+    else if (held.length > 0)
+        throw conflict("no_officer", `${name} has loans. Add another officer to take them.`);
+    return { name, heirName: heir?.name, loans: held.length };
+}
+
+async function staffByEmail({ db }: Tx, email: string): Promise<UserRow> {
+    const user = await userByEmail(db, email);
+    if (!user || !accountMay(user, "lend") || user.removedAt)
+        throw new CommandError(`No loan officer or processor has the address ${email}.`);
+    return user;
+}
+
+export async function removeOfficer(tx: Tx, email: string, heirEmail?: string): Promise<Removal> {
+    await lockStaff(tx);
+    const leaver = await staffByEmail(tx, email);
+    return removeStaff(tx, leaver, heirEmail ? await staffByEmail(tx, heirEmail) : undefined);
+}
+
+function staffById({ db }: Tx, id: string): Promise<UserRow | undefined> {
+    return activeStaff(db).where("id", "=", id).executeTakeFirst();
+}
+
+async function checkManages(tx: UserTx): Promise<void> {
+    await lockStaff(tx);
+    if (!(await staffById(tx, tx.user.id))?.managesStaff)
+        throw forbidden("Only an officer who manages the staff can do that.");
+}
+
+/** Nobody changes their own standing, so whoever makes a change is left to manage the staff. */
+async function openColleague(tx: UserTx, id: string): Promise<UserRow> {
+    await checkManages(tx);
+    if (id === tx.user.id)
+        throw conflict("not_yourself", "Another officer who manages the staff must do that.");
+    const colleague = await staffById(tx, id);
+    if (!colleague) throw notFound("colleague");
+    return colleague;
+}
+
+function presentStaff(row: UserRow): Staff {
+    return { ...row, managesStaff: row.managesStaff === 1 };
+}
+
+export function staffRoutes(api: Api): void {
+    api.on("GET /officers", async ({ db, user }) => {
+        const others = await activeStaff(db).where("id", "!=", user.id).orderBy("name").execute();
+        return { items: others.map(presentStaff), nextCursor: null };
+    });
+
+    api.on("POST /officers", async (tx, { body }) => {
+        await checkManages(tx);
+        const added = await addOfficer(tx, body);
+        const { name } = await loadLender(tx.db);
+        await queueMail(tx, {
+            to: added.email,
+            subject: `You have been added to ${name}`,
+            text: `You are now a ${staffTitle(added).toLowerCase()} at ${name}. Sign in with this address:\n${tx.publicUrl()}/app/\n`,
+        });
+        return presentStaff(added);
+    });
+
+    api.on("PATCH /officers/:id", async (tx, { params, body }) => {
+        const colleague = await openColleague(tx, params.id);
+        if (body.managesStaff && !isLicensed(colleague))
+            throw invalidField("managesStaff", "Only a loan officer can manage the staff.");
+        await broadcast(tx, EVERYONE, "peopleChanged", {});
+        return presentStaff(
+            await updateUser(tx, colleague.id, { managesStaff: flag(body.managesStaff) }),
+        );
+    });
+
+    api.on("DELETE /officers/:id", async (tx, { params, query: { to } }) => {
+        const leaver = await openColleague(tx, params.id);
+        const heir = to ? await staffById(tx, to) : undefined;
+        if (to && !heir) throw invalidField("to", "That officer is no longer on the staff.");
+        await removeStaff(tx, leaver, heir);
+        return { ok: true };
+    });
+}
