@@ -2,7 +2,7 @@ import { dayOf, daysBetween, earliest, shiftDay, type Day } from "../time/days";
 import { daysAfter, isSetDay, lastStart, openOn, USUAL_OPEN_DAYS } from "./clocks/businessDays";
 import { deadlinesOf, ESTIMATE_OPEN_DAYS, type LenderCalendar } from "./clocks/deadlines";
 import { WAITS } from "./clocks/disclosures";
-import { pendingNeeds, type Need, type NeedFacts } from "./needs";
+import { DECISIONS, pendingNeeds, type Need, type NeedFacts } from "./needs";
 
 /** In open days: for someone who waits for an answer, and for other work. */
 const [ANSWER_WITHIN, WORK_WITHIN] = [1, 2];
@@ -115,8 +115,9 @@ export interface Agenda {
     changesOn: Day | null;
 }
 
-export function agendaOf(loan: AgendaFacts, lender: LenderCalendar, today: Day): Agenda {
-    const tasks = pendingNeeds(loan).map((need) => {
+export function agendaOf(loan: AgendaFacts, lender: LenderCalendar, today: Day, decides = true): Agenda {
+    const needs = pendingNeeds(loan).filter((need) => decides || !DECISIONS.includes(need));
+ const tasks = needs.map((need) => {
         const task = taskOf(need, loan, lender, today);
         return { ...task, need, rank: `${groupOf(task, today)}${task.day}` };
     });

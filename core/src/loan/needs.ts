@@ -31,6 +31,12 @@ export const NEEDS = [
 ] as const;
 export type Need = (typeof NEEDS)[number];
 
+/** Those that a processor cannot meet. */
+export const DECISIONS: readonly Need[] = [
+    ...(["lockRequest", "lockEnded", "lockTooShort", "terms"] as const),
+    ...(["letters", "limits", "decision", "cleared"] as const),
+];
+
 export const PIPELINE_VIEWS = [
     "needs_me",
     "closing_this_week",

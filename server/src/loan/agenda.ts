@@ -41,7 +41,7 @@ export function needsSinceOf(loan: LoanRow, now: string): string {
     );
 }
 
-export function agendaAt(now: string, loan: LoanRow, lender: LenderCalendar): Agenda {
+export function agendaAt(now: string, loan: LoanRecord, lender: LenderCalendar, userId: string): Agenda {
     const since: NeedsSince = JSON.parse(loan.needsSince ?? "{}");
-    return agendaOf({ ...loan, since }, lender, dayOf(now, lender.timeZone));
+    return agendaOf({ ...loan, since }, lender, dayOf(now, lender.timeZone), hasRight(userId, loan, "decide"));
 }

@@ -28,18 +28,22 @@ function searchNameOf(loan: LoanRecord, agentName?: string): string {
     return folded([...names, loan.address, agentName].filter(Boolean).join(" "));
 }
 
+type StaffCopy = (userId: string) => Partial<ListCopy>;
+
 /** What the copies of a loan's staff hold beyond the others'. */
-async function staffCopyOf({ db, now }: Tx, loan: LoanRecord): Promise<Partial<ListCopy>> {
-    if (loan.status === "draft") return {};
+async function staffCopyOf({ db, now }: Tx, loan: LoanRecord): Promise<StaffCopy> {
+    if (loan.status === "draft") return () => ({});
     const agentId = holderOf(loan, "agent");
     const agent = agentId ? await personOn(db, agentId) : undefined;
-    const { rank, changesOn } = agendaAt(now(), loan, await loadLender(db));
+    const lender = await loadLender(db);
+    return (userId) => {
+    const { rank, changesOn } = agendaAt(now(), loan, lender, userId);
     return {
         needsRank: rank && rank + loan.id,
         closingRank: isFinal(loan.status) ? null : loan.closingDate && loan.closingDate + loan.id,
         rerankOn: changesOn,
         searchName: searchNameOf(loan, agent?.name),
-    };
+    };};
 }
 
 async function copyFor(
@@ -47,7 +51,7 @@ async function copyFor(
     loan: LoanRecord,
     userId: string,
     rights: Right[],
-    staffCopy: Partial<ListCopy>,
+    staffCopy: StaffCopy,
 ): Promise<ListCopy> {
     const latest = rights.includes("talk")
         ? await messagesFor(db, loan.id, userId, rights)
@@ -62,7 +66,7 @@ async function copyFor(
         status: loan.status,
         filesToReview: rights.includes("manage") && !isFinal(loan.status) ? loan.waitingFiles : 0,
         ...{ needsRank: null, closingRank: null, rerankOn: null, searchName: searchNameOf(loan) },
-        ...(rights.includes("manage") && staffCopy),
+        ...(rights.includes("manage") && staffCopy(userId)),
         // The officer learns of a draft's thread only when someone writes in it.
         threadActivity: latest?.id ?? (rights.includes("follow") ? loan.id : null),
     };

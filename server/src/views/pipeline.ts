@@ -41,7 +41,7 @@ async function presentAll(ctx: Ctx, loans: LoanRecord[]): Promise<PipelineLoan[]
     const messages = withSenders(ctx.db.selectFrom("messages")).where("messages.id", "in", ids);
     const unanswered = ids.length > 0 ? await messages.execute() : [];
     return loans.map((loan) => {
-        const { due } = agendaAt(now, loan, lender);
+        const { due } = agendaAt(now, loan, lender, ctx.user.id);
         const message = unanswered.find(({ loanId }) => loanId === loan.id);
         return {
             ...presentLoan(ctx, loan),

@@ -35,7 +35,8 @@ function teamStatuses(key: RouteKey, officer: number): (number | undefined)[] {
     const isOnLoan = /^\w+ \/(loans\/:id|documents|letters)/.test(key);
     if (THE_OFFICER_ALONE.includes(key)) return [403, 403];
     if (NO_PROCESSOR.includes(key)) return [isOnLoan ? officer : undefined, 403];
-    if (!isOnLoan) return [];
+    // A waiver's scan is its uploader's alone until it is recorded.
+    if (!isOnLoan || key === "POST /loans/:id/waiver/record") return [];
     return [key.startsWith("GET") || officer >= 400 ? officer : undefined, officer];
 }
 
