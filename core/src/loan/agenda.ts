@@ -115,9 +115,14 @@ export interface Agenda {
     changesOn: Day | null;
 }
 
-export function agendaOf(loan: AgendaFacts, lender: LenderCalendar, today: Day, decides = true): Agenda {
+export function agendaOf(
+    loan: AgendaFacts,
+    lender: LenderCalendar,
+    today: Day,
+    decides = true,
+): Agenda {
     const needs = pendingNeeds(loan).filter((need) => decides || !DECISIONS.includes(need));
- const tasks = needs.map((need) => {
+    const tasks = needs.map((need) => {
         const task = taskOf(need, loan, lender, today);
         return { ...task, need, rank: `${groupOf(task, today)}${task.day}` };
     });

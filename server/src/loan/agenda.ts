@@ -41,7 +41,17 @@ export function needsSinceOf(loan: LoanRow, now: string): string {
     );
 }
 
-export function agendaAt(now: string, loan: LoanRecord, lender: LenderCalendar, userId: string): Agenda {
+export function agendaAt(
+    now: string,
+    loan: LoanRecord,
+    lender: LenderCalendar,
+    userId: string,
+): Agenda {
     const since: NeedsSince = JSON.parse(loan.needsSince ?? "{}");
-    return agendaOf({ ...loan, since }, lender, dayOf(now, lender.timeZone), hasRight(userId, loan, "decide"));
+    return agendaOf(
+        { ...loan, since },
+        lender,
+        dayOf(now, lender.timeZone),
+        hasRight(userId, loan, "decide"),
+    );
 }

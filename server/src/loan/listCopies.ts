@@ -37,13 +37,16 @@ async function staffCopyOf({ db, now }: Tx, loan: LoanRecord): Promise<StaffCopy
     const agent = agentId ? await personOn(db, agentId) : undefined;
     const lender = await loadLender(db);
     return (userId) => {
-    const { rank, changesOn } = agendaAt(now(), loan, lender, userId);
-    return {
-        needsRank: rank && rank + loan.id,
-        closingRank: isFinal(loan.status) ? null : loan.closingDate && loan.closingDate + loan.id,
-        rerankOn: changesOn,
-        searchName: searchNameOf(loan, agent?.name),
-    };};
+        const { rank, changesOn } = agendaAt(now(), loan, lender, userId);
+        return {
+            needsRank: rank && rank + loan.id,
+            closingRank: isFinal(loan.status)
+                ? null
+                : loan.closingDate && loan.closingDate + loan.id,
+            rerankOn: changesOn,
+            searchName: searchNameOf(loan, agent?.name),
+        };
+    };
 }
 
 async function copyFor(

@@ -1,6 +1,14 @@
 import type { Received, RouteKey } from "@mortgage/core/api/routes";
 import { NO_PROCESSOR } from "../access/team";
-import { confides, follows, isStaffOn, readsMessage, seesFinances, talks } from "./model";
+import {
+    cameLater,
+    confides,
+    follows,
+    isStaffOn,
+    readsMessage,
+    seesFinances,
+    talks,
+} from "./model";
 import type { Loan, User } from "./model";
 
 /** One reply that a person could have on screen. */
@@ -140,7 +148,11 @@ export async function readScreens(fetch: Fetch, user: User, loans: Loan[]): Prom
         const [file, message] = [loan.files.at(-1), loan.messages.at(-1)];
         if (file)
             await read("GET /documents/:id", [file.id], { loan, allowed: follows(user, loan) });
-        if (file) await read("GET /documents/:id/reading", [file.id], { loan });
+        if (file)
+            await read("GET /documents/:id/reading", [file.id], {
+                loan,
+                allowed: seesFinances(user, loan) && !cameLater(user, loan, file.id),
+            });
         if (!message) continue;
         const allowed = readsMessage(user, loan, message);
         await read("GET /loans/:id/messages/:messageId", [loan.id, message.id], { loan, allowed });
