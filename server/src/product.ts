@@ -25,6 +25,7 @@ import { paperlessArea } from "./paperless";
 import { endStaleLinks } from "./paperless/giftLinks";
 import { partnersArea } from "./partners";
 import { readingArea } from "./reading";
+import { estimatesArea } from "./reading/estimates";
 import { findingsArea } from "./reading/routes";
 import type { Job } from "./platform/jobs";
 import { scenariosArea } from "./scenarios";
@@ -51,6 +52,7 @@ export const AREAS: Area[] = [
     conditionsArea,
     documentsArea,
     readingArea,
+    estimatesArea,
     findingsArea,
     disclosuresArea,
     signingArea,

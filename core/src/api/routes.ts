@@ -25,6 +25,7 @@ import { paperlessRoutes } from "./paperless";
 import { partnerRoutes } from "./partners";
 import { pipelineRoutes } from "./pipeline";
 import { qualifyingRoutes } from "./qualifying";
+import { estimateRoutes } from "./estimates";
 import { readingRoutes } from "./reading";
 import { reviewRoutes } from "./review";
 import { scenarioRoutes } from "./scenarios";
@@ -48,6 +49,7 @@ export const routes = {
     ...conditionRoutes,
     ...documentRoutes,
     ...readingRoutes,
+    ...estimateRoutes,
     ...disclosureRoutes,
     ...reviewRoutes,
     ...noteRoutes,

@@ -13,6 +13,7 @@ import {
     describeRefinancing,
     TODAY_LEAVES_OUT,
 } from "@mortgage/core/finance/compare/refinancing";
+import { NOT_WORKED_OUT, PRINTED_LEAVES_OUT, printedSection } from "@mortgage/core/finance/compare/printed";
 import { describeSaving } from "@mortgage/core/finance/compare/saving";
 import { describeHome } from "@mortgage/core/finance/compare/describeHome";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
@@ -74,11 +75,20 @@ export function comparisonPdf(inputs: CompareInputs, lender: Lender, now: string
             const advice = describeRefinancing(result);
             if (advice) page.text(advice.text, { after: 4 });
             writeNotes(page, loans);
+            for (const { name, printed } of inputs.estimates ?? []) {
+                const product = printed.product ? ` ${printed.product}.` : "";
+                page.text(`${name}:${product} ${NOT_WORKED_OUT}`, { size: 9, after: 2 });
+            }
 
-            for (const { title, rows } of compareSections(inputs, result)) {
+            const printed = printedSection(inputs, result);
+            const sections = compareSections(inputs, result).map((section) => ({
+                ...section,
+                names: loans.map(({ name }) => name),
+            }));
+            for (const { title, rows, names } of [...sections, ...(printed ? [printed] : [])]) {
                 page.y += 10;
                 page.keep(60);
-                const head = [{ text: title, color: INK.accent }, ...loans.map(({ name }) => name)];
+                const head = [{ text: title, color: INK.accent }, ...names];
                 const body = rows.map(({ label, isMain, cells }) => [
                     { text: label, bold: isMain },
                     ...cells.map(({ text, isBest }) => (isBest ? { text, ...BEST } : text)),
@@ -86,12 +96,13 @@ export function comparisonPdf(inputs: CompareInputs, lender: Lender, now: string
                 page.table([head, ...body], {
                     header: true,
                     size: 9,
-                    widths: [1.8, ...loans.map(() => 1)],
-                    columns: [{}, ...loans.map(() => ({ align: "right" as const }))],
+                    widths: [1.8, ...names.map(() => 1)],
+                    columns: [{}, ...names.map(() => ({ align: "right" as const }))],
                 });
             }
 
             page.y += 10;
+            if (printed) page.text(PRINTED_LEAVES_OUT, { size: 8, color: INK.quiet });
             if (changesToday(loans)) page.text(TODAY_LEAVES_OUT, { size: 8, color: INK.quiet });
             page.text(
                 `Bold green marks the best figure in a row. Cost is interest, mortgage insurance and fees, less credits. The rates are those entered by whoever prepared this, and are not locked. ${ESTIMATE_DISCLAIMER}`,

@@ -31,6 +31,7 @@ export default {
         ...SIGNED_IN,
         prepare: () => ({ body: { price: 300_000, options: [{ program: "va", rate: 6 }] } }),
     },
+    "POST /estimates/read": { ...SIGNED_IN, prepare: async () => ({ form: { file: await pdfOf() } }) },
     "GET /rate-sheet": SIGNED_IN,
     "PUT /rate-sheet": { ...OFFICERS, prepare: () => ({ body: EXAMPLE_RATE_SHEET }) },
 } satisfies AccessCases;

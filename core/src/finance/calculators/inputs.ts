@@ -147,9 +147,31 @@ export const affordInputs = affordFields.superRefine((inputs, context) => {
 });
 export type AffordInputs = z.infer<typeof affordInputs>;
 
+/** A lender's Loan Estimate, as it was read and checked. */
+export const printedTerms = z.object({
+    product: optionalText(80).optional(),
+    price: amount.optional(),
+    loanAmount: amount.optional().describe("With any financed fee"),
+    rate: rate.optional(),
+    principalAndInterest: amount.optional(),
+    highestPayment: amount.optional(),
+    mortgageInsurance: extra,
+    originationCharges: extra,
+    points: extra.describe("The dollars of the origination charges that are points"),
+    lenderCredits: extra,
+    closingCosts: amountOrLoss.optional(),
+    cashToClose: amountOrLoss.optional().describe("Below zero, the borrower receives it"),
+    apr: rate.optional(),
+    paidInFiveYears: extra,
+    hasPrepaymentPenalty: z.boolean().optional(),
+});
+export type Printed = z.infer<typeof printedTerms>;
+
+export const columnName = optionalText(32);
+
 export const compareOption = z.object({
     /** The column's heading, in place of its program's. */
-    name: optionalText(32).optional(),
+    name: columnName.optional(),
     program: z.enum(PROGRAMS, "Choose a loan program"),
     /** In a refinance, the equity left in the home. */
     downPayment: extra,
@@ -164,6 +186,7 @@ export const compareOption = z.object({
     armIndex: rate.optional(),
     armMargin: rate.optional(),
     recorded: z.boolean().optional().describe("A loan's own terms: no program rule is checked"),
+    printed: printedTerms.optional().describe("Its estimate. At that amount, no rule is checked"),
 });
 export type CompareOption = z.infer<typeof compareOption>;
 
@@ -187,7 +210,7 @@ export const payoff = z.object({
 });
 export type Payoff = z.infer<typeof payoff>;
 
-const OPTION_COUNT = `Compare 1 to ${MAX_OPTIONS} loans`;
+export const OPTION_COUNT = `Compare 1 to ${MAX_OPTIONS} loans`;
 
 export const compareFields = z.object({
     purpose: z.enum(PURPOSES).optional(),
@@ -211,6 +234,11 @@ export const compareFields = z.object({
     currentLoan: currentLoan.optional(),
     payoffs: z.array(payoff).max(MAX_PAYOFFS, `List ${MAX_PAYOFFS} debts at most`).optional(),
     options: z.array(compareOption).min(1, OPTION_COUNT).max(MAX_OPTIONS, OPTION_COUNT),
+    estimates: z
+        .array(z.object({ name: columnName.min(1, "Name the lender"), printed: printedTerms }))
+        .max(MAX_OPTIONS - 1, OPTION_COUNT)
+        .optional()
+        .describe("Those of a kind that no program models. They are shown and not ranked"),
     ...buyer,
 });
 export type CompareInputs = z.infer<typeof compareFields>;

@@ -11,6 +11,7 @@ import {
     quoteOf,
 } from "../programs/quote";
 import { checkChoice } from "../programs/rules";
+import { isAsPrinted, printedCautions } from "./printed";
 import { refinancingOf } from "./refinancing";
 import { describeTradeOff } from "./tradeOff";
 
@@ -68,12 +69,15 @@ export function compareLoans(inputs: CompareInputs): CompareResult {
         costs[index] = costsByMonth(loan, option, CHART_YEARS * 12);
         const quote = quoteOf(inputs, option, loan);
         const refinancing = refinancingOf(inputs, quote);
+        const recorded = option.recorded || isAsPrinted(option, quote);
+        const { problems, cautions } = checkChoice(inputs, { ...option, recorded });
         return {
             name: names[index],
             isNamed: Boolean(option.name),
             ...quote,
             ...(refinancing && { refinancing }),
-            ...checkChoice(inputs, option),
+            problems,
+            cautions: [...printedCautions(option, quote), ...cautions],
             costByYear: YEAR_ENDS.map((month) => toDollars(costs[index][month])),
         };
     });

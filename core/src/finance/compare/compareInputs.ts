@@ -1,6 +1,6 @@
 import type { z } from "zod";
 import { DOWN_TOO_LARGE } from "../../api/fields";
-import { compareFields, type CompareInputs, type Payoff, refuse } from "../calculators/inputs";
+import { compareFields, type CompareInputs, MAX_OPTIONS, OPTION_COUNT, type Payoff, refuse } from "../calculators/inputs";
 import { MIN_AMOUNT, toCents } from "../money/cents";
 import { amountFinanced, optionTerms } from "../programs/quote";
 import { finance } from "../programs/terms";
@@ -26,7 +26,9 @@ export function checkDebts(
 export const compareInputs = compareFields.superRefine((inputs, context) => {
     if (context.issues.length > 0) return;
     if (inputs.county && !inputs.state) refuse(context, ["state"], "Give the county's state");
-    const { currentLoan, payoffs = [] } = inputs;
+    const { currentLoan, payoffs = [], estimates = [] } = inputs;
+    if (inputs.options.length + estimates.length > MAX_OPTIONS)
+        refuse(context, ["estimates"], OPTION_COUNT);
     if (payoffs.length > 0 && !currentLoan)
         refuse(context, ["currentLoan"], "Give the mortgage that is being replaced");
     checkDebts(inputs, context);

@@ -32,7 +32,7 @@ function amountsOn({ figures }: Line): Sighting[] {
 }
 
 function nameOn({ words }: Line, amount: Sighting): string {
-    return textOf(words.filter(({ right }) => right <= amount.left))
+    return textOf(words.filter(({ right, bottom }) => right <= amount.left || bottom <= amount.top + heightOf(amount) / 2))
         .replace(
             /^[^\p{L}]+| (to|para) .*| (Deed|Inmueble):.*| ?\((optional|opcional)\).*|[^\p{L}\d)]+$/gu,
             "",
@@ -69,6 +69,13 @@ function isExact({ words }: Line): boolean {
     return words.every(({ confidence }) => confidence === 1);
 }
 
+/** A long name runs on to the line that has its amount. */
+function withItsStart(line: Line, above?: Line): Line {
+    if (!above || amountsOn(above).length > 0 || !/^[\p{Ll}(]/u.test(line.text)) return line;
+    const letters = above.letters + line.letters;
+    return { ...line, letters, words: [...above.words, ...line.words] };
+}
+
 function middleEdge(lines: Line[]): number {
     const edges = lines.flatMap((line) => amountsOn(line).at(0)?.right ?? []).sort((a, b) => a - b);
     return edges[Math.floor((edges.length - 1) / 2)];
@@ -80,7 +87,7 @@ export function sectionsOf(lines: Line[], hasTwoColumns: boolean): Sections {
     for (const line of lines) {
         const letter = LETTERS.find((each) => SECTIONS[each].test(line.letters));
         if (letter) groups.push({ letter, heading: line, items: [] });
-        else groups.at(-1)?.items.push(line);
+        else groups.at(-1)?.items.push(withItsStart(line, groups.at(-1)!.items.at(-1)));
     }
     const listed = groups.filter(({ letter }) => letter in SECTIONS_OF);
     const pageEdge = middleEdge(listed.flatMap(({ items }) => items));

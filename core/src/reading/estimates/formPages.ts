@@ -58,6 +58,10 @@ function describe(page: PageText): Page {
     };
 }
 
+export function isFormPage(page: PageText): boolean {
+    return describe(page).parts.length > 0;
+}
+
 const RIGHT_COLUMN = [
     /e?(taxesandothergovernment|impuestosyotroscargos)/,
     /f?(prepaids|pagosanticipados)/,

@@ -25,7 +25,7 @@ export interface Spot extends Omit<Word, "text" | "confidence"> {
 }
 
 const FIGURE =
-    /(?<![\w.,/$])(?<minus>[-–—−~] ?)?(?<dollar>S?\$ ?(?<inner>[-–−] ?)?)?(?<digits>\d{1,3}(?: ?, ?\d{3})+(?: ?\.\d\d)?|\d*\.\d+|\d+)(?<percent> ?%)?(?![\w/]|[.,]\d)/g;
+    /(?<![\w.,/$])(?<minus>[-–—−~] ?)?(?<dollar>S?\$ ?(?<inner>[-–−] ?)?)?(?<digits>(?:(?<=\$ ?)\d(?: ?\d){1,2}|\d{1,3})(?: ?, ?\d(?: ?\d){2})+(?: ?\.\d\d)?|\d*\.\d+|\d+)(?<percent> ?%)?(?![\w/]|[.,]\d)/g;
 
 function figuresOf(words: Word[], text: string): Sighting[] {
     let next = 0;

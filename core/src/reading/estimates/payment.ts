@@ -1,7 +1,5 @@
-import { toCents } from "../../finance/money/cents";
-import { monthlyPercentOf } from "../../finance/money/rounding";
+import { centsOff } from "../../finance/compare/printed";
 import { MAX_RATE } from "../../finance/programs/programs";
-import { levelPayment } from "../../finance/schedules/schedule";
 import type { Form } from "./formPages";
 import { termOf } from "./heading";
 import { LABELS } from "./labels";
@@ -27,15 +25,6 @@ export interface Note {
 
 /** A large figure is not always level with its label, and the first page leaves room around each. */
 export const ROOMY = 1.3;
-
-/** How many cents a first payment is from the one that its rate gives. No months is interest only. */
-function centsOff(amount: number, rate: number, payment: number, months: number): number {
-    const loan = toCents(amount);
-    const due = months ? levelPayment(loan, rate, months) : monthlyPercentOf(loan, rate);
-    // A form may drop the cents, and a lender may round them up.
-    const off = Math.abs(due - toCents(payment));
-    return Number.isInteger(payment) && off < 100 ? Math.min(off, 1) : off;
-}
 
 /**
  * The amount, rate and payment vouch for each other. Where they should and do not, one is misread:

@@ -48,6 +48,7 @@ export const LEFT_OUT: Partial<Record<RouteKey, string>> = {
     "POST /auth/revoke": "It ends a sign-in, which no reply shows.",
     "PUT /me/password": "Its hashing would take most of the run.",
     "POST /comparisons/pdf": "It stores nothing.",
+    "POST /estimates/read": "It stores nothing.",
     "GET /notifications": "It is the poll that every step ends with.",
     "GET /invites/:code": "It is read before sign-in, when nothing polls.",
     "GET /me/invites/:code": "It is read once, just before the code is used.",
