@@ -8,7 +8,14 @@ const pageText = z.object({
     source: z.enum(["text", "ocr", "skipped"]),
     height: edge,
     words: z.array(
-        z.object({ text: z.string(), left: edge, top: edge, right: edge, bottom: edge, confidence: z.number() }),
+        z.object({
+            text: z.string(),
+            left: edge,
+            top: edge,
+            right: edge,
+            bottom: edge,
+            confidence: z.number(),
+        }),
     ),
 });
 
@@ -19,7 +26,10 @@ export const estimateRoutes = {
             withPages: z.stringbool().optional().describe("To read several photos as one form"),
         }),
         response: estimateSchema.extend({
-            pages: z.array(pageText).optional().describe("The words on those pages that hold figures"),
+            pages: z
+                .array(pageText)
+                .optional()
+                .describe("The words on those pages that hold figures"),
         }),
     },
 } as const satisfies RouteTable;

@@ -1,31 +1,36 @@
 import { estimateRoutes } from "@mortgage/core/api/estimates";
 import { HOUR } from "@mortgage/core/time/days";
-import { whileWanted } from "../documents/media/lanes";
+import { lane, whileWanted } from "../documents/media/lanes";
 import { refuseFile } from "../documents/media/refusal";
 import { receive } from "../documents/receive";
 import type { Area } from "../http/call";
 import { validate } from "../http/input";
 import { type AttemptLimit, countAttempt } from "../platform/attempts";
+import { bytesOf } from "../platform/files/store";
 import { readBytes } from "./read";
 
-const READINGS: AttemptLimit = {
+export const ESTIMATES_READ: AttemptLimit = {
     name: "estimates",
     most: 60,
     window: HOUR,
     refusal: "Too many files were read.",
 };
 
+/** A file is whole in memory only in its turn. */
+const inTurn = lane(4);
+
 export const estimatesArea: Area = {
     routes(api) {
         // It never commits, so that no reply with these figures is kept for an Idempotency-Key.
         api.staged("POST /estimates/read", async (ctx, { request, reply }) => {
+            const { id } = ctx.user;
             const wanted = whileWanted(reply);
-            const { spool, fields } = await receive(request, () =>
-                countAttempt(ctx, READINGS, ctx.user.id),
-            );
+            const { spool, fields } = await receive(request, () => countAttempt(ctx, ESTIMATES_READ, id));
             try {
                 const { withPages } = validate(estimateRoutes["POST /estimates/read"].form, fields);
-                const read = await readBytes("estimate", ctx.user.id, spool, wanted);
+                const read = await inTurn(id, async () =>
+                    readBytes(id, await bytesOf(spool.chunks()), wanted, "estimate"),
+                );
                 if (!read) throw refuseFile("file_damaged");
                 return withPages ? read : { ...read, pages: undefined };
             } finally {

@@ -1,13 +1,12 @@
 import type { FileKind } from "@mortgage/core/documents/fileKind";
 import { MAX_CONDITION_PAGES, MEGABYTE } from "@mortgage/core/documents/limits";
 import type { PageText } from "@mortgage/core/reading/page";
-import type { DocumentReading } from "@mortgage/core/reading/reading";
 import { MINUTE, SECOND } from "@mortgage/core/time/days";
 import { decode } from "../documents/media/decoder";
 import { lane, uploadLane } from "../documents/media/lanes";
 import { ProcessPool } from "../documents/media/processPool";
 import { Refusal } from "../platform/errors";
-import type { ReaderTasks } from "./extract/readerThread";
+import type { Meanings, ReaderTasks } from "./extract/readerThread";
 
 /** Of one file's scanned pages, only so many are read. */
 const MOST_SCANNED_PAGES = MAX_CONDITION_PAGES;
@@ -36,20 +35,24 @@ function unread(error: unknown): null {
 }
 
 /** Reads a file as it is kept. Null if it cannot be read. The work of each `owner` takes turns with the others'. */
-export async function readFile(
+export async function readFile<As extends keyof Meanings = "document">(
     owner: string,
     bytes: Uint8Array,
     mime: FileKind,
     signal: AbortSignal,
-): Promise<DocumentReading | null> {
+    as = "document" as As,
+): Promise<Meanings[As] | null> {
     if (mime !== "application/pdf")
-        return ocrLane(owner, () => ocrReaders.run(signal, "readPhoto", bytes)).catch(unread);
+        return ocrLane(
+            owner,
+            () => ocrReaders.run(signal, "readPhoto", bytes, as) as Promise<Meanings[As]>,
+        ).catch(unread);
     const readPdf = (
         scans?: Map<number, PageText>,
     ): Promise<ReturnType<ReaderTasks["readPdf"]> | null> =>
-        textLane(owner, () => textReaders.run(signal, "readPdf", bytes, scans)).catch(unread);
+        textLane(owner, () => textReaders.run(signal, "readPdf", bytes, as, scans)).catch(unread);
     const first = await readPdf();
-    if (!first || first.reading) return first?.reading ?? null;
+    if (!first || first.reading) return (first?.reading as Meanings[As]) ?? null;
     const scans = new Map<number, PageText>();
     for (const index of first.scanned.slice(0, MOST_SCANNED_PAGES)) {
         const page = await ocrLane(owner, () =>
@@ -58,15 +61,16 @@ export async function readFile(
         if (!page) break;
         scans.set(index, page);
     }
-    return (await readPdf(scans))?.reading ?? null;
+    return ((await readPdf(scans))?.reading as Meanings[As]) ?? null;
 }
 
 /** Reads any file that could be uploaded, refuses any other as an upload would, and stores nothing. */
-export async function readBytes(
+export async function readBytes<As extends keyof Meanings = "document">(
     owner: string,
     given: Uint8Array,
     signal: AbortSignal,
-): Promise<DocumentReading | null> {
+    as = "document" as As,
+): Promise<Meanings[As] | null> {
     textReaders.warmUp();
     const { content, mime } = await uploadLane(owner, () => decode(signal, "prepare", given));
     return readFile(
@@ -74,5 +78,6 @@ export async function readBytes(
         typeof content === "number" ? given.subarray(content) : content,
         mime,
         signal,
+        as,
     );
 }

@@ -13,7 +13,11 @@ import {
     describeRefinancing,
     TODAY_LEAVES_OUT,
 } from "@mortgage/core/finance/compare/refinancing";
-import { NOT_WORKED_OUT, PRINTED_LEAVES_OUT, printedSection } from "@mortgage/core/finance/compare/printed";
+import {
+    NOT_WORKED_OUT,
+    PRINTED_LEAVES_OUT,
+    printedSection,
+} from "@mortgage/core/finance/compare/printed";
 import { describeSaving } from "@mortgage/core/finance/compare/saving";
 import { describeHome } from "@mortgage/core/finance/compare/describeHome";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";

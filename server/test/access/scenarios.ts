@@ -1,4 +1,5 @@
 import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/programs/rateSheet";
+import { pdfOf } from "../documents";
 import { type AccessCases, OFFICERS, SIGNED_IN, type World } from "./cases";
 
 const body = {
@@ -31,7 +32,10 @@ export default {
         ...SIGNED_IN,
         prepare: () => ({ body: { price: 300_000, options: [{ program: "va", rate: 6 }] } }),
     },
-    "POST /estimates/read": { ...SIGNED_IN, prepare: async () => ({ form: { file: await pdfOf() } }) },
+    "POST /estimates/read": {
+        ...SIGNED_IN,
+        prepare: async () => ({ form: { file: await pdfOf() } }),
+    },
     "GET /rate-sheet": SIGNED_IN,
     "PUT /rate-sheet": { ...OFFICERS, prepare: () => ({ body: EXAMPLE_RATE_SHEET }) },
 } satisfies AccessCases;

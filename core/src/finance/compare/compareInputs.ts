@@ -1,6 +1,13 @@
 import type { z } from "zod";
 import { DOWN_TOO_LARGE } from "../../api/fields";
-import { compareFields, type CompareInputs, MAX_OPTIONS, OPTION_COUNT, type Payoff, refuse } from "../calculators/inputs";
+import {
+    compareFields,
+    type CompareInputs,
+    MAX_OPTIONS,
+    OPTION_COUNT,
+    type Payoff,
+    refuse,
+} from "../calculators/inputs";
 import { MIN_AMOUNT, toCents } from "../money/cents";
 import { amountFinanced, optionTerms } from "../programs/quote";
 import { finance } from "../programs/terms";

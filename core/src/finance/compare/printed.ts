@@ -118,7 +118,11 @@ const ROWS: [figure: Figure, label: string, hint?: string][] = [
     ["lenderCredits", "Lender credits"],
     ["closingCosts", "Closing costs"],
     ["cashToClose", "Cash to close", "Below zero, you receive it"],
-    ["paidInFiveYears", "Paid in 5 years", "Principal, interest, mortgage insurance and loan costs"],
+    [
+        "paidInFiveYears",
+        "Paid in 5 years",
+        "Principal, interest, mortgage insurance and loan costs",
+    ],
 ];
 
 /** Every column in a Loan Estimate's terms, with those that cannot be worked out. Null with no estimate. */
@@ -142,7 +146,10 @@ export function printedSection(
         rows: ROWS.filter(([figure]) => columns.some((column) => column[figure])).map(
             ([figure, label, hint], at) => ({
                 ...{ label, hint, isMain: at === 0 },
-                cells: columns.map((column) => ({ text: format(figure, column[figure]), isBest: false })),
+                cells: columns.map((column) => ({
+                    text: format(figure, column[figure]),
+                    isBest: false,
+                })),
             }),
         ),
     };

@@ -7,8 +7,14 @@ import type { Program } from "../../loan/kinds";
 import type { Estimate } from "./schema";
 
 /** "other" is a kind of loan that no program here models. Null where the form does not tell. */
-export function programOf({ features, loanType, product, details: { years } }: Estimate): Program | "other" | null {
-    const isFiveSix = features?.join() === "adjustable" && /\b5 ?(y\w*\.?)? ?\/ ?6(?!\d)/i.test(product ?? "");
+export function programOf({
+    features,
+    loanType,
+    product,
+    details: { years },
+}: Estimate): Program | "other" | null {
+    const isFiveSix =
+        features?.join() === "adjustable" && /\b5 ?(y\w*\.?)? ?\/ ?6(?!\d)/i.test(product ?? "");
     if (features?.join() === "adjustable" && product === null) return null;
     if ((features?.length && !isFiveSix) || (years && years !== 15 && years !== 30)) return "other";
     if (!features || !loanType || !years) return null;
@@ -18,20 +24,45 @@ export function programOf({ features, loanType, product, details: { years } }: E
 }
 
 /** The use whose funding fee is the one that is charged. */
-export function vaUseOf({ terms: { loanAmount }, details: { upfrontFee, price }, purpose }: Estimate): VaUse | undefined {
+export function vaUseOf({
+    terms: { loanAmount },
+    details: { upfrontFee, price },
+    purpose,
+}: Estimate): VaUse | undefined {
     if (loanAmount === null || upfrontFee === null || price === null) return undefined;
     const base = less(loanAmount, upfrontFee);
-    const loan = { price: toCents(price), down: toCents(Math.max(less(price, base), 0)), purpose: purpose ?? undefined };
-    const off = (vaUse: VaUse): number => Math.abs(shareOf(base, vaFeeRate({ ...loan, vaUse })) - upfrontFee);
+    const loan = {
+        price: toCents(price),
+        down: toCents(Math.max(less(price, base), 0)),
+        purpose: purpose ?? undefined,
+    };
+    const off = (vaUse: VaUse): number =>
+        Math.abs(shareOf(base, vaFeeRate({ ...loan, vaUse })) - upfrontFee);
     return [...VA_USES].sort((one, other) => off(one) - off(other))[0];
 }
 
 /** Cash whose direction is not known is left out. */
-export function printedOf({ terms, details, isCashBack, product, hasPrepaymentPenalty }: Estimate): Printed {
-    const { price, points, lenderCredits, mortgageInsurance, highestPayment, paidInFiveYears } = details;
-    const cash = terms.cashToClose === null || isCashBack === null ? null : Math.abs(terms.cashToClose);
+export function printedOf({
+    terms,
+    details,
+    isCashBack,
+    product,
+    hasPrepaymentPenalty,
+}: Estimate): Printed {
+    const { price, points, lenderCredits, mortgageInsurance, highestPayment, paidInFiveYears } =
+        details;
+    const cash =
+        terms.cashToClose === null || isCashBack === null ? null : Math.abs(terms.cashToClose);
     const all = {
-        ...{ ...terms, price, points, lenderCredits, mortgageInsurance, highestPayment, paidInFiveYears },
+        ...{
+            ...terms,
+            price,
+            points,
+            lenderCredits,
+            mortgageInsurance,
+            highestPayment,
+            paidInFiveYears,
+        },
         ...{ cashToClose: cash && isCashBack ? -cash : cash, hasPrepaymentPenalty },
         product: product?.slice(0, 80) ?? null,
     };

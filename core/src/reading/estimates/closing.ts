@@ -40,19 +40,15 @@ function tableOf({ cash, kind }: Form): Line[] {
 
 /** "$8,054 Includes $5,672 in Loan Costs + $2,382 in Other Costs – $0 in Lender Credits." */
 function summaryOf({ terms }: Form): (Sighting | undefined)[] {
-    const total = beside(terms, LABELS.closingCosts, (each) => isMoney(each), ROOMY);
-    const at = terms.findIndex(({ letters }) => /inloancosts|porcostosdelprestamo/.test(letters));
-    if (at < 0) return [total.at(0)];
-    const start = spotsOf([terms[at]], /includes|incluye/).at(0)?.left;
-    if (start === undefined) return [];
-    const all = terms
-        .slice(Math.max(at - 1, 0), at + 2)
-        .flatMap(({ figures }) => figures.filter(isMoney));
-    const parts = all.filter(({ left }) => left >= start);
-    return [
-        all.find(({ left }) => left < start),
-        ...(parts.length === 3 ? parts.map(unsigned) : []),
-    ];
+    const includes = spotsOf(terms, /(includes|incluye)(?=inloan|porcostos)/).at(0);
+    const isTotal = (each: Sighting): boolean => isMoney(each) && each.right <= (includes?.left ?? Infinity);
+    const total = beside(terms, LABELS.closingCosts, isTotal, ROOMY).at(0);
+    if (!includes) return [total];
+    const at = terms.indexOf(includes.line);
+    const parts = terms
+        .slice(at, at + 2)
+        .flatMap(({ figures }) => figures.filter((each) => isMoney(each) && each.left >= includes.left));
+    return [total, ...(parts.length === 3 ? parts.map(unsigned) : [])];
 }
 
 export interface Totals {

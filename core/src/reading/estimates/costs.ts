@@ -32,7 +32,12 @@ function amountsOn({ figures }: Line): Sighting[] {
 }
 
 function nameOn({ words }: Line, amount: Sighting): string {
-    return textOf(words.filter(({ right, bottom }) => right <= amount.left || bottom <= amount.top + heightOf(amount) / 2))
+    return textOf(
+        words.filter(
+            ({ right, bottom }) =>
+                right <= amount.left || bottom <= amount.top + heightOf(amount) / 2,
+        ),
+    )
         .replace(
             /^[^\p{L}]+| (to|para) .*| (Deed|Inmueble):.*| ?\((optional|opcional)\).*|[^\p{L}\d)]+$/gu,
             "",
