@@ -1,5 +1,9 @@
 import { arrayBuffer } from "node:stream/consumers";
-import { SAMPLE_TYPE, type SampleChanges, sampleForm } from "@mortgage/core/reading/estimates/samples";
+import {
+    SAMPLE_TYPE,
+    type SampleChanges,
+    sampleForm,
+} from "@mortgage/core/reading/estimates/samples";
 import PdfKit from "pdfkit";
 
 const POINTS = 0.612;
@@ -12,7 +16,9 @@ export async function estimatePdf(changes?: SampleChanges, only?: number[]) {
         rows.forEach((row, at) => {
             const y = (SAMPLE_TYPE.top + at * SAMPLE_TYPE.leading) * POINTS;
             for (const [x, text] of row)
-                pdf.text(text, x < 0 ? -x * POINTS - pdf.widthOfString(text) : x * POINTS, y, { lineBreak: false });
+                pdf.text(text, x < 0 ? -x * POINTS - pdf.widthOfString(text) : x * POINTS, y, {
+                    lineBreak: false,
+                });
         });
     }
     pdf.end();

@@ -25,7 +25,9 @@ export const estimatesArea: Area = {
         api.staged("POST /estimates/read", async (ctx, { request, reply }) => {
             const { id } = ctx.user;
             const wanted = whileWanted(reply);
-            const { spool, fields } = await receive(request, () => countAttempt(ctx, ESTIMATES_READ, id));
+            const { spool, fields } = await receive(request, () =>
+                countAttempt(ctx, ESTIMATES_READ, id),
+            );
             try {
                 const { withPages } = validate(estimateRoutes["POST /estimates/read"].form, fields);
                 const read = await inTurn(id, async () =>

@@ -17,7 +17,7 @@ import {
     NOT_WORKED_OUT,
     PRINTED_LEAVES_OUT,
     printedSection,
-} from "@mortgage/core/finance/compare/printed";
+} from "@mortgage/core/finance/compare/printedRows";
 import { describeSaving } from "@mortgage/core/finance/compare/saving";
 import { describeHome } from "@mortgage/core/finance/compare/describeHome";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";

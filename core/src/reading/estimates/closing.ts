@@ -41,13 +41,16 @@ function tableOf({ cash, kind }: Form): Line[] {
 /** "$8,054 Includes $5,672 in Loan Costs + $2,382 in Other Costs – $0 in Lender Credits." */
 function summaryOf({ terms }: Form): (Sighting | undefined)[] {
     const includes = spotsOf(terms, /(includes|incluye)(?=inloan|porcostos)/).at(0);
-    const isTotal = (each: Sighting): boolean => isMoney(each) && each.right <= (includes?.left ?? Infinity);
+    const isTotal = (each: Sighting): boolean =>
+        isMoney(each) && each.right <= (includes?.left ?? Infinity);
     const total = beside(terms, LABELS.closingCosts, isTotal, ROOMY).at(0);
     if (!includes) return [total];
     const at = terms.indexOf(includes.line);
     const parts = terms
         .slice(at, at + 2)
-        .flatMap(({ figures }) => figures.filter((each) => isMoney(each) && each.left >= includes.left));
+        .flatMap(({ figures }) =>
+            figures.filter((each) => isMoney(each) && each.left >= includes.left),
+        );
     return [total, ...(parts.length === 3 ? parts.map(unsigned) : [])];
 }
 

@@ -2,7 +2,8 @@ import { describe, expect, test } from "vitest";
 import type { CompareInputs } from "../../finance/calculators/inputs";
 import { compareLoans } from "../../finance/compare/compare";
 import { compareInputs } from "../../finance/compare/compareInputs";
-import { baseOfPrinted, optionOfPrinted, printedSection } from "../../finance/compare/printed";
+import { baseOfPrinted, optionOfPrinted } from "../../finance/compare/printed";
+import { printedSection } from "../../finance/compare/printedRows";
 import type { Program } from "../../loan/kinds";
 import type { PageText } from "../page";
 import { printedOf, programOf, vaUseOf } from "./asCompared";
@@ -31,7 +32,15 @@ describe("a form's own text", () => {
         const cover = samplePage([[[50, "This sample Loan Estimate has a loan amount of $1,000"]]]);
         expect(readEstimate([cover, ...pagesOf().reverse()])).toMatchObject({
             ...{ kind: "loan_estimate", terms: TERMS, missingPages: [], isMixed: false },
-            details: { price: 400_000, points: 1800, lenderCredits: 500, mortgageInsurance: 114, taxPerMonth: 400, escrowTaxMonths: 3, prepaidInsuranceMonths: 12 },
+            details: {
+                price: 400_000,
+                points: 1800,
+                lenderCredits: 500,
+                mortgageInsurance: 114,
+                taxPerMonth: 400,
+                escrowTaxMonths: 3,
+                prepaidInsuranceMonths: 12,
+            },
             ...{ lender: "Juniper Bank", borrowers: "Dana Whitfield and Omar Haddad" },
             ...{ issuedOn: "2026-03-02", purpose: "purchase", isCashBack: false },
         });
@@ -56,10 +65,13 @@ describe("a form's own text", () => {
         [{ payoff: 355_000 }, 4855, false],
         [{ ...FINAL, payoff: 300_000 }, 50_890, true],
         [{ amount: 400_000, credits: 6000 }, -645, true],
-    ])("tells which way the cash goes in %o, even with no tick", (changes, cashToClose, isCashBack) => {
-        const unticked = changed(pagesOf(changes), (text) => (text === "x" ? "" : text));
-        expect(readEstimate(unticked)).toMatchObject({ terms: { cashToClose }, isCashBack });
-    });
+    ])(
+        "tells which way the cash goes in %o, even with no tick",
+        (changes, cashToClose, isCashBack) => {
+            const unticked = changed(pagesOf(changes), (text) => (text === "x" ? "" : text));
+            expect(readEstimate(unticked)).toMatchObject({ terms: { cashToClose }, isCashBack });
+        },
+    );
 
     test("names the pages that are missing, and gives the rest", () => {
         expect(readEstimate(pagesOf().slice(0, 1))).toMatchObject({
@@ -72,18 +84,38 @@ describe("a form's own text", () => {
     test("never joins the pages of two forms", () => {
         const other = pagesOf({ rate: 7, underwriting: 2000, apr: "7.301%" });
         const blanks = { ...TERMS, originationCharges: null, apr: null };
-        expect(readEstimate([pagesOf()[0], ...other])).toMatchObject({ terms: blanks, isMixed: true });
-        expect(readEstimate([pagesOf()[0], ...other.slice(1)])).toMatchObject({ terms: blanks, isMixed: true });
-        expect(readEstimate([...pagesOf(), ...pagesOf(FINAL)])).toMatchObject({ terms: TERMS, isMixed: true });
-        expect(readEstimate([...pagesOf(), ...pagesOf()])).toMatchObject({ terms: TERMS, isMixed: false });
+        expect(readEstimate([pagesOf()[0], ...other])).toMatchObject({
+            terms: blanks,
+            isMixed: true,
+        });
+        expect(readEstimate([pagesOf()[0], ...other.slice(1)])).toMatchObject({
+            terms: blanks,
+            isMixed: true,
+        });
+        expect(readEstimate([...pagesOf(), ...pagesOf(FINAL)])).toMatchObject({
+            terms: TERMS,
+            isMixed: true,
+        });
+        expect(readEstimate([...pagesOf(), ...pagesOf()])).toMatchObject({
+            terms: TERMS,
+            isMixed: false,
+        });
     });
 
     test("leaves a fixed loan's rate and payment blank if one does not follow from the other", () => {
-        expect(read({ payment: 2345.93 }).terms).toEqual({ ...TERMS, rate: null, principalAndInterest: null });
+        expect(read({ payment: 2345.93 }).terms).toEqual({
+            ...TERMS,
+            rate: null,
+            principalAndInterest: null,
+        });
     });
 
     test("finds nothing in another kind of page", () => {
-        const note = samplePage([[[50, "Loan Amount $5,000"]], [[50, "Interest Rate 5%"]], [[50, "Prepayment Penalty NO"]]]);
+        const note = samplePage([
+            [[50, "Loan Amount $5,000"]],
+            [[50, "Interest Rate 5%"]],
+            [[50, "Prepayment Penalty NO"]],
+        ]);
         const { kind, terms } = readEstimate([note]);
         expect([kind, ...Object.values(terms)]).toEqual(Array(8).fill(null));
     });
@@ -95,19 +127,27 @@ describe("a scan", () => {
         expect(readEstimate(pagesOf({}, 0.8)).terms).toEqual({ ...TERMS, apr: null });
     });
 
-    test.each([{}, FINAL, { payoff: 300_000 }])("gives no wrong figure of %o, whichever is misread", (changes) => {
-        const truth = read(changes).terms;
-        const pages = pagesOf(changes, 0.85);
-        for (const word of pages.flatMap(({ words }) => words).filter(({ text }) => /^\$|%$/.test(text))) {
-            const { text } = word;
-            for (const digit of [/\d/, /\d(?=\D*$)/]) {
-                word.text = text.replace(digit, (was) => String((Number(was) + 1) % 10));
-                for (const [name, value] of Object.entries(readEstimate(pages).terms))
-                    expect([null, truth[name as keyof typeof truth]], `${text} as ${word.text}`).toContain(value);
+    test.each([{}, FINAL, { payoff: 300_000 }])(
+        "gives no wrong figure of %o, whichever is misread",
+        (changes) => {
+            const truth = read(changes).terms;
+            const pages = pagesOf(changes, 0.85);
+            for (const word of pages
+                .flatMap(({ words }) => words)
+                .filter(({ text }) => /^\$|%$/.test(text))) {
+                const { text } = word;
+                for (const digit of [/\d/, /\d(?=\D*$)/]) {
+                    word.text = text.replace(digit, (was) => String((Number(was) + 1) % 10));
+                    for (const [name, value] of Object.entries(readEstimate(pages).terms))
+                        expect(
+                            [null, truth[name as keyof typeof truth]],
+                            `${text} as ${word.text}`,
+                        ).toContain(value);
+                }
+                word.text = text;
             }
-            word.text = text;
-        }
-    });
+        },
+    );
 
     test("joins a figure that OCR split", () => {
         const split = changed(pagesOf({}, 0.95), (text) => text.replace("$360,000", "$36 0 ,000"));
@@ -116,8 +156,17 @@ describe("a scan", () => {
 });
 
 describe("as a column", () => {
-    const FHA = { type: "Conventional x FHA VA", amount: 392_755, required: [["Mortgage Insurance Premium", 6755]] } satisfies SampleChanges;
-    const VA = { type: "Conventional FHA VA", amount: 413_200, insurance: 0, required: [["VA Funding Fee", 13_200]] } satisfies SampleChanges;
+    const FHA = {
+        type: "Conventional x FHA VA",
+        amount: 392_755,
+        required: [["Mortgage Insurance Premium", 6755]],
+    } satisfies SampleChanges;
+    const VA = {
+        type: "Conventional FHA VA",
+        amount: 413_200,
+        insurance: 0,
+        required: [["VA Funding Fee", 13_200]],
+    } satisfies SampleChanges;
 
     function compared(changes: SampleChanges, home: Partial<CompareInputs> = {}) {
         const estimate = read(changes);
@@ -137,7 +186,13 @@ describe("as a column", () => {
         [{ product: "5/6 mo. Adjustable Rate" }, "arm5_6"],
     ])("%o gives back the printed amount, payment and charges", (changes, program) => {
         const { printed, loan } = compared(changes);
-        expect(loan).toMatchObject({ program, loanAmount: printed.loanAmount, principalAndInterest: printed.principalAndInterest, pointsCost: 1800, problems: [] });
+        expect(loan).toMatchObject({
+            program,
+            loanAmount: printed.loanAmount,
+            principalAndInterest: printed.principalAndInterest,
+            pointsCost: 1800,
+            problems: [],
+        });
         expect(loan.costParts.fees).toBeCloseTo(loan.upfrontFee + 2950 - 500, 2);
     });
 
@@ -159,7 +214,10 @@ describe("as a column", () => {
         const estimate = read(changes);
         expect(programOf(estimate)).toBe("other");
         expect(Object.values(estimate.terms)).not.toContain(null);
-        const { inputs } = compared({}, { estimates: [{ name: "Other", printed: printedOf(estimate) }] });
+        const { inputs } = compared(
+            {},
+            { estimates: [{ name: "Other", printed: printedOf(estimate) }] },
+        );
         const { names, rows } = printedSection(inputs, compareLoans(inputs))!;
         expect(names).toEqual(["30-year", "Other"]);
         expect(rows.find(({ label }) => label === "APR")!.cells[1].text).toBe("6.712%");

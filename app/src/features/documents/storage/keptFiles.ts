@@ -7,7 +7,7 @@ import type { Quad } from "@mortgage/core/scan/geometry";
 import { randomUUID } from "expo-crypto";
 import type { GivenFile } from "@/device/files/filePicker";
 import * as files from "@/device/files/files";
-import { request, type Transport } from "@/data/api/client";
+import { type Reply, request, type Transport } from "@/data/api/client";
 import { ApiError, cancelledError, phoneFullError } from "@/data/api/errors";
 import { addUserPart, currentUserId } from "@/data/session/session";
 import { decryptBytes, encryptBytes } from "@/data/storage/storage";
@@ -38,6 +38,9 @@ export interface Destination {
     deliverySize?: number;
     deliveryPlace?: number;
 }
+
+/** A long scan takes the server a while, in silence. */
+const READING_MS = 180_000;
 
 const PROBLEMS = {
     ...FILE_PROBLEMS,
@@ -70,19 +73,40 @@ async function bytesOf(file: GivenFile): Promise<Uint8Array> {
     }
 }
 
-/** Checks a file and copies it at once, since its address may not last. It rejects with an `ApiError`. */
-export async function keepFile(file: GivenFile): Promise<KeptFile> {
-    const userId = currentUserId();
+export type OpenedFile = Pick<KeptFile, "name" | "mime"> & { bytes: Uint8Array };
+
+/** Checks a file and takes it into memory, since its address may not last. It rejects with an `ApiError`. */
+export async function openFile(file: GivenFile): Promise<OpenedFile> {
     const bytes = await bytesOf(file).catch(failWith("file_unreadable"));
     const check = checkFile(bytes);
     if (check.problem) fail(check.problem);
+    return { bytes, name: fileNameFor(file.name, check.kind), mime: check.kind };
+}
+
+export async function keepFile(file: GivenFile): Promise<KeptFile> {
+    const userId = currentUserId();
+    const { bytes, name, mime } = await openFile(file);
     if (currentUserId() !== userId) throw cancelledError();
     const key = randomUUID();
     await files
         .writePrivateFile(userId, key, await encryptBytes(bytes))
         .catch(failWith("phone_full"));
-    const name = fileNameFor(file.name, check.kind);
-    return { key, name, mime: check.kind, sizeBytes: bytes.length };
+    return { key, name, mime, sizeBytes: bytes.length };
+}
+
+/** Has the server read a Loan Estimate or Closing Disclosure. Neither side keeps the file. */
+export async function readEstimateIn(
+    { bytes, name, mime }: OpenedFile,
+    signal: AbortSignal,
+    withPages = false,
+): Promise<Reply<"POST /estimates/read">> {
+    const { part, giveBack } = await files
+        .lendAsFormPart(bytes, name, mime)
+        .catch(failWith("phone_full"));
+    const form = { withPages: String(withPages), file: part };
+    return request("POST /estimates/read", { form, signal, patienceMs: READING_MS }).finally(
+        giveBack,
+    );
 }
 
 export async function readKeptFile({ key }: KeptFile): Promise<Uint8Array> {
