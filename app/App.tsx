@@ -13,6 +13,8 @@ import { loanArea } from "@/navigation/routes/loan";
 import { preload } from "@/navigation/navigators/LazyScreen";
 import { Root } from "@/navigation/navigators/Root";
 import "@/features/backgroundWork";
+// Most who open the app are borrowers, so their first screen comes with its start.
+import "@/features/loan/screens/LoanScreen";
 import { LockGate } from "@/features/lock/components/LockGate";
 import { AppTheme } from "@/components/AppTheme";
 
@@ -22,7 +24,7 @@ export default function App(): ReactElement | null {
     useEffect(() => {
         void loadThemeChoice();
         void startData();
-        // While the sign-in is read: most who open the app are borrowers.
+
         void preload(loanArea.Loan!);
     }, []);
 

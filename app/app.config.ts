@@ -50,12 +50,12 @@ const config: ExpoConfig = {
     slug: "mortgage-lending",
     version: "0.2.0",
     scheme: "mortgage-lending",
-    platforms: ["ios", "android", "web"],
+    platforms: ["ios", "android"],
     userInterfaceStyle: "automatic",
     icon: "./assets/icon.png",
-    experiments: { baseUrl: "/app" },
+
     updates: { enabled: false },
-    web: { output: "single", favicon: "./assets/favicon.png" },
+
     ios: {
         bundleIdentifier: appId,
         buildNumber: String(build),

@@ -4,11 +4,7 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
-config.resolver.assetExts.push("woff2");
-
 config.resolver.resolveRequest = (context, name, platform) => {
-    // Lucide's icons for the web draw faster there than those made with react-native-svg.
-    if (platform === "web") name = name.replace(/^lucide-react-native\//, "lucide-react/");
     // zod's English messages are imported by their own path. The other languages are 250 kB.
     const zodLocales =
         /[\\/]zod[\\/]/.test(context.originModulePath) && /locales\/index/.test(name);

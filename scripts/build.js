@@ -4,24 +4,14 @@ import path from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { build } from "esbuild";
-import { METRO_WORKERS, ROOT, run, whenChanged } from "./run.js";
+import { ROOT, run, whenChanged } from "./run.js";
 
 const only = process.argv[2];
 const DIST = path.join(ROOT, "dist");
 const COMMON = ["core/src", "package-lock.json", "scripts/build.js"];
 /** Node loads these several times faster as one file than as their hundreds. */
 const BUNDLED = ["date-fns", "kysely", "pdf-lib", "zod"];
-const APP = [
-    "src",
-    "assets",
-    "public",
-    "App.tsx",
-    "index.ts",
-    "app.config.ts",
-    "plugins",
-    "babel.config.js",
-    "metro.config.js",
-];
+const APP = ["src", "assets", "public", "App.tsx", "index.ts", "index.html", "vite.config.mts"];
 
 /**
  * Writes a gzip and a Brotli copy beside each text file, for the server to send as they are.
@@ -39,21 +29,6 @@ async function compress(folder) {
             await promisify(brotliCompress)(readFileSync(file), { params }),
         );
     }
-}
-
-/**
- * Has the page fetch its font beside its script, so that the first text is drawn in it.
- * @param {string} folder
- * @returns {void}
- */
-function preloadFont(folder) {
-    const names = readdirSync(folder, { recursive: true, encoding: "utf8" });
-    const font = names.find((name) => name.includes("manrope-latin-wght"));
-    if (!font) throw new Error("The web build has no font.");
-    const href = `/app/${font.replaceAll(path.sep, "/")}`;
-    const link = `<link rel="preload" as="font" crossorigin href="${href}" />`;
-    const page = path.join(folder, "index.html");
-    writeFileSync(page, readFileSync(page, "utf8").replace("</head>", `${link}</head>`));
 }
 
 if (only !== "web") {
@@ -87,10 +62,7 @@ if (only !== "cli") {
         "dist/.web-built",
         [...COMMON, ...APP.map((name) => `app/${name}`)],
         async () => {
-            run(`expo export --platform web --output-dir ../dist/web ${METRO_WORKERS}`, {
-                cwd: "app",
-            });
-            preloadFont(path.join(DIST, "web"));
+            run("vite build --logLevel error", { cwd: "app" });
             await compress(path.join(DIST, "web"));
         },
     );

@@ -1,11 +1,8 @@
 import { spawnSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
-import { availableParallelism } from "node:os";
-import path from "node:path";
 
-/** Metro would leave one core idle, which on two cores doubles a build's time. */
-export const METRO_WORKERS = `--max-workers ${Math.min(availableParallelism(), 8)}`;
+import path from "node:path";
 
 export const ROOT = path.join(import.meta.dirname, "..");
 

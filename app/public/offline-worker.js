@@ -3,26 +3,19 @@ const SHELF = "app";
 const ROOT = self.registration.scope;
 const PAGE_PATIENCE_MS = 3000;
 const ANY_ENCODING = { ignoreVary: true };
-const HASHED_FILE = /\/app\/(?:_expo|assets)\/[^"'\s\\)]+\.\w+/g;
-const UNHASHED_FILE = /(?<=")\/app\/[\w.-]+(?=")/g;
+const FILE = /(?<=")\/app\/[^"]+(?=")/g;
 
-/** Stores the page with every script that it can load, then drops those of older builds. */
+/** Stores the page with every file that it names, then drops those of older builds. */
 async function keepBuild() {
     const shelf = await caches.open(SHELF);
     const page = await fetch(ROOT, { cache: "no-cache" });
     if (!page.ok) return;
     const html = await page.clone().text();
-    const wanted = new Set(html.match(UNHASHED_FILE));
-    await shelf.addAll([...wanted]);
     if (html === (await (await shelf.match(ROOT, ANY_ENCODING))?.text())) return;
 
-    for (const path of html.match(HASHED_FILE)) wanted.add(path);
+    const wanted = new Set(html.match(FILE));
     for (const path of wanted) {
-        if (!(await shelf.match(path, ANY_ENCODING))) await shelf.add(path).catch(() => {});
-        const file = await shelf.match(path, ANY_ENCODING);
-        if (!path.endsWith(".js")) continue;
-        if (!file) return;
-        for (const found of (await file.text()).match(HASHED_FILE) ?? []) wanted.add(found);
+        if (!(await shelf.match(path, ANY_ENCODING))) await shelf.add(path);
     }
     await shelf.put(ROOT, page);
     for (const { url } of await shelf.keys()) {

@@ -4,9 +4,6 @@ import fastifyStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
 import { notFound } from "../platform/errors";
 
-/** The build names these by their content. */
-const UNCHANGING = /[.-][0-9a-f]{32}[.@]/;
-
 /** Serves the web build under /app/. Any address there that is not a file is a screen. */
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
     for (const url of ["/", "/app"]) app.get(url, (_, reply) => reply.redirect("/app/"));
@@ -18,7 +15,8 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
                 cacheControl: false,
                 dotfiles: "ignore",
                 setHeaders(response, file) {
-                    const lasting = UNCHANGING.test(path.basename(file));
+                    // The build names these by their content.
+                    const lasting = path.dirname(file) === path.resolve(root, "assets");
                     response.setHeader(
                         "cache-control",
                         lasting ? "public, max-age=31536000, immutable" : "no-cache",
@@ -29,7 +27,7 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
             scope.setNotFoundHandler((request, reply) => {
                 if (
                     !["GET", "HEAD"].includes(request.method) ||
-                    /^\/app\/(_expo|assets)\//.test(request.url)
+                    /^\/app\/assets\/|\.js$/.test(request.url)
                 )
                     throw notFound("file");
                 return reply.sendFile("index.html");

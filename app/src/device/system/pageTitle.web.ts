@@ -4,6 +4,8 @@ import { APP_NAME } from "@/utils/appName";
 
 const titles = new Map<string, string>();
 
+document.title = APP_NAME;
+
 export function pageTitleOf(route?: { key: string; name: string }): string {
     return route ? `${titles.get(route.key) ?? route.name} · ${APP_NAME}` : APP_NAME;
 }

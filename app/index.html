@@ -9,7 +9,8 @@
         <meta name="color-scheme" content="light dark" />
         <meta name="theme-color" content="#f7f4ef" media="(prefers-color-scheme: light)" />
         <meta name="theme-color" content="#15130f" media="(prefers-color-scheme: dark)" />
-        <title>%WEB_TITLE%</title>
+
+        <link rel="icon" href="/favicon.png" />
         <style>
             html,
             body,
@@ -52,5 +53,6 @@
     <body>
         <noscript>This app needs JavaScript.</noscript>
         <div id="root"></div>
+        <script type="module" src="/index.ts"></script>
     </body>
 </html>

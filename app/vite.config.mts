@@ -1,0 +1,71 @@
+// The web build. Metro bundles the phone apps, but on the web it drops no unused code, and loads
+// at start-up whatever two screens share.
+import path from "node:path";
+import { defineConfig, loadEnv, type Plugin } from "vite";
+
+const BASE = "/app/";
+const settings = loadEnv("production", import.meta.dirname, "EXPO_PUBLIC_");
+
+/** Has the page fetch its font beside its script, and name every file for the offline copy. */
+const pageLinks: Plugin = {
+    name: "page-links",
+    transformIndexHtml(_, { bundle = {} }) {
+        const files = Object.keys(bundle).map((name) => BASE + name);
+        const font = files.find((name) => name.includes("manrope-latin-wght"));
+        return [
+            {
+                tag: "link",
+                attrs: { rel: "preload", as: "font", crossorigin: true, href: font },
+                injectTo: "head",
+            },
+            { tag: "template", children: JSON.stringify(files), injectTo: "body" },
+        ];
+    },
+};
+
+export default defineConfig({
+    base: BASE,
+    plugins: [pageLinks],
+    define: {
+        __DEV__: false,
+        global: "globalThis",
+        "process.env.EXPO_OS": '"web"',
+        "process.env.EXPO_BASE_URL": JSON.stringify(BASE.slice(0, -1)),
+        "process.env.EXPO_PUBLIC_LENDER_NAME": JSON.stringify(
+            settings.EXPO_PUBLIC_LENDER_NAME ?? "",
+        ),
+    },
+    resolve: {
+        extensions: [".web.tsx", ".web.ts", ".web.js", ".tsx", ".ts", ".mjs", ".js", ".json"],
+        alias: [
+            { find: /^@\//, replacement: path.join(import.meta.dirname, "src/") },
+            { find: /^react-native$/, replacement: "react-native-web" },
+            // Lucide's icons for the web draw faster there than those made with react-native-svg.
+            { find: /^lucide-react-native\//, replacement: "lucide-react/" },
+        ],
+    },
+
+    build: {
+        outDir: "../dist/web",
+        emptyOutDir: true,
+        assetsInlineLimit: 0,
+        // The minifier would rewrite the page's `light-dark()` colours.
+        cssMinify: false,
+        reportCompressedSize: false,
+        chunkSizeWarningLimit: 2000,
+        rolldownOptions: {
+            // React Native's libraries ship JSX as .js, and Expo's core imports types as values.
+            moduleTypes: { ".js": "jsx" },
+            shimMissingExports: true,
+            checks: { moduleLevelDirective: false, eval: false, ineffectiveDynamicImport: false },
+            output: {
+                codeSplitting: {
+                    groups: [
+                        { name: "start", tags: ["$initial"] },
+                        { name: "shared", minShareCount: 2 },
+                    ],
+                },
+            },
+        },
+    },
+});
