@@ -109,19 +109,6 @@ function printOf(pages: PageText[]): DocumentReading["print"] {
     return clear < 3 && pages.every(({ source }) => source === "ocr") ? "empty" : "clear";
 }
 
-/** Two rounds of FNV-1a. It only tells apart the files of one loan. */
-function fingerprintOf(pages: PageText[]): string | null {
-    const words = pages.flatMap((page) => page.words.map(({ text }) => text));
-    if (words.length === 0) return null;
-    const text = words.join(" ");
-    const hashes = [0x01000193, 0x5bd1e995].map((prime) => {
-        let hash = 0x811c9dc5;
-        for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), prime);
-        return (hash >>> 0).toString(36);
-    });
-    return hashes.join("-");
-}
-
 /** What a file is and says, from the words on its pages. */
 export function readDocument(texts: PageText[]): DocumentReading {
     const pages = texts.map(pageOf);
@@ -136,10 +123,9 @@ export function readDocument(texts: PageText[]): DocumentReading {
     return {
         version: READING_VERSION,
         kind,
-        pages: pages.length,
+        isWhole: texts.every(({ source }) => source !== "skipped"),
         papers: runs.map(paperOf),
         print: pages.some(({ isSure }) => isSure) ? "clear" : printOf(texts),
-        fingerprint: fingerprintOf(texts),
         ...(isEstimate && { estimate: readEstimate(texts) }),
     };
 }

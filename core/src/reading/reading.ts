@@ -47,14 +47,12 @@ export interface Paper {
 export interface DocumentReading {
     version: number;
     kind: PaperKind;
-    /** How many of its pages were read. */
-    pages: number;
+    /** Whether every page was read. */
+    isWhole: boolean;
     /** In the order of the file, which may hold several. */
     papers: Paper[];
     /** `blurred` has print that can't be made out. `empty` is a blank page, a picture, or all blur. */
     print: "clear" | "blurred" | "empty";
-    /** The same for files with the same words. Null with too few to tell. */
-    fingerprint: string | null;
     /** Of a Loan Estimate or Closing Disclosure. */
     estimate?: Estimate;
 }

@@ -4,14 +4,15 @@ const FILLER = /^(the|of|and|inc|llc|ltd|co|corp|company|bank|na|credit|union|f?
 const SHORT = 4;
 const LONG = 7;
 
-function wordsOf(text: string): string[] {
+/** A name's folded words, without "the", "bank" and the like. */
+export function tellingWords(text: string): string[] {
     const words = folded(text.replaceAll("-", " ")).match(/\S+/g) ?? [];
     const telling = words.filter((word) => !FILLER.test(word));
     return telling.length > 0 ? telling : words;
 }
 
 /** One letter added, dropped or changed, or two swapped. In a short word that makes another word. */
-function isTypo(a: string, b: string): boolean {
+export function isTypo(a: string, b: string): boolean {
     const at = [...a, ""].findIndex((letter, index) => letter !== b[index]);
     const [x, y] = [a.slice(at), b.slice(at)];
     const ends = [x.slice(1), y.slice(1)];
@@ -36,7 +37,7 @@ function abbreviates(short: string, long: string): boolean {
 
 /** Whether two names differ only by typos, spacing, abbreviations or one word more. */
 export function isRespelling(a: string, b: string): boolean {
-    const [few, many] = [wordsOf(a), wordsOf(b)].sort((x, y) => x.length - y.length);
+    const [few, many] = [tellingWords(a), tellingWords(b)].sort((x, y) => x.length - y.length);
     const matches = (words: string[]): boolean =>
         words.length === few.length &&
         words.some((word, at) => isAlike(word, few[at])) &&

@@ -1,6 +1,6 @@
 import { folded } from "../../text/folding";
 import type { PaperKind } from "../kinds";
-import { cellsBelow, heightOf, joined, labelsOn, matchesIn, type Phrase, type Sheet } from "./sheet";
+import { cellsBelow, heightOf, joined, labelsOn, matchesIn, phraseOf, type Phrase, type Sheet } from "./sheet";
 
 const LABELS: Partial<Record<PaperKind, RegExp>> = {
     pay_stub:
@@ -16,6 +16,9 @@ const LABELS: Partial<Record<PaperKind, RegExp>> = {
     closing_disclosure: /^borrower\b(?!-)/gi,
 };
 
+/** These print their holder over an address. */
+const MAILED: PaperKind[] = ["pay_stub", "w2", "1099", "bank_statement", "mortgage_statement", "insurance"];
+
 /** Words of firms, addresses and forms. Firms that bear a person's name come last. */
 const NOT_A_NAME = new RegExp(
     `\\b(${`inc llc llp ltd corp corporation company co na fsb group holdings partners associates association
@@ -27,12 +30,12 @@ const NOT_A_NAME = new RegExp(
     pay earnings tax taxes wages income total balance amount information code id ssn social security status rate
     policy insured property location mailing customer member checking savings deposit contact your you the for of to
     buyer seller borrower lender form copy license driver drivers class usa initial last first see attn important
-    void sample return requested control hours fargo schwab vanguard fidelity`
+    part schedule void sample return requested control hours fargo schwab vanguard fidelity`
         .split(/\s+/)
         .join("|")}|edward jones|raymond james|morgan stanley|merrill lynch|john hancock)\\b`,
 );
 const NAME = /^\p{Lu}[\p{L}\p{M}'’.-]{0,30},?( (\p{Lu}[\p{L}\p{M}'’.-]{0,30},?|de|del|la|van|von|der|da|bin)){1,5}$/u;
-const STREET = /^(\d{1,6}[a-z]? (\p{L}|\d+(st|nd|rd|th))|p\.? ?o\.? box \d)/iu;
+const STREET = /^(\d{1,6}[a-z]? (\p{L}|\d+(st|nd|rd|th))|p\.? ?o\.? box \d)|\b(street|avenue|road)\b/iu;
 const TOWN = /\b[A-Z]{2},? \d{5}/;
 const BUYER = /(?:\band|offer from) ((?:\p{Lu}[\p{L}'’.-]{0,30} |and ){2,9})\(["“]?Buyer/gu;
 const PASSPORT_NAME = /^P[<A-Z][A-Z]{3}([A-Z]{2,30}(?:<[A-Z]{2,30})?)<<([A-Z]{2,30}(?:<[A-Z]{2,30})?)<</;
@@ -55,7 +58,8 @@ function peopleIn(text: string): string[] {
 }
 
 function namedIn(phrase: Phrase | undefined): string[] {
-    return phrase && phrase.confidence >= CLEARLY_READ ? peopleIn(phrase.text) : [];
+    const name = phraseOf(phrase?.words.filter(({ text }) => /[\p{L}\d&]/u.test(text)) ?? []);
+    return name.confidence >= CLEARLY_READ ? peopleIn(name.text) : [];
 }
 
 function labelled(sheet: Sheet, label: RegExp): string[] {
@@ -106,7 +110,7 @@ export function holdersOn(sheet: Sheet, kind: PaperKind): string[] {
     if (names.length === 0 && kind === "contract") {
         names = sheet.rows
             .flatMap((cells) => matchesIn(joined(cells, 40), BUYER))
-            .flatMap((match) => namedIn({ ...match, text: match.parts[1] }));
-    } else if (names.length === 0 && label) names = addressed(sheet);
+            .flatMap((match) => (match.confidence >= CLEARLY_READ ? peopleIn(match.parts[1]) : []));
+    } else if (names.length === 0 && MAILED.includes(kind)) names = addressed(sheet);
     return [...new Map(names.map((name) => [folded(name), name])).values()].slice(0, MOST_NAMES);
 }

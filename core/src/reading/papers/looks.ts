@@ -13,7 +13,12 @@ interface Cues {
     hints?: string;
     /** Its cues count within sentences too. Elsewhere, a letter that mentions a form is not one. */
     isProse?: boolean;
+    /** A card. It has few words, of which OCR may find only its title. */
+    isSmall?: boolean;
 }
+
+/** Stands for the line of a passport or a green card that machines read. */
+const CODED = "machine readable zone";
 
 const LOOKS = {
     pay_stub: {
@@ -29,7 +34,7 @@ const LOOKS = {
     },
     w2: {
         kind: "w2",
-        titles: "wage and tax statement|w2 wage and|form w2|w2 and earnings, 15450008",
+        titles: "wage and tax statement|w2 wage and, form w2|w2 and earnings, 15450008",
         marks: `wages tips other|tips other comp, social security wages, medicare wages,
             social security tax withheld, medicare tax withheld, allocated tips, social security tips`,
         hints: `dependent care benefits, nonqualified plans, employers name, control number,
@@ -90,8 +95,9 @@ const LOOKS = {
     },
     photo_id: {
         kind: "photo_id",
+        isSmall: true,
         titles: `driver license|drivers license|driver licence|identification card|operator license|passport|passeport|
-            permanent resident|pasaporte, pusa`,
+            permanent resident|pasaporte, ${CODED}`,
         marks: `dob|date of birth|date de naissance, exp|expires|date of expir|expiration date|expiry,
             hgt|wgt, eyes, restr|rstr|restrictions, surname, given name, nationality, uscis`,
         hints: "sex, class, iss|date of issue|issued, donor, hair, endorsements|end none, dln|dl no|lic no, place of birth",
@@ -157,7 +163,7 @@ const LOOKS = {
         kind: "other",
         one: "a receipt or a bill",
         titles: "invoice|receipt",
-        marks: "subtotal, sales tax, bill to|ship to, qty|unit price, cashier|change due, kwh|meter reading, service address",
+        marks: "subtotal, sales associate, sales tax, bill to|ship to, qty|unit price, cashier|change due, kwh|meter reading, service address",
     },
     letter: {
         kind: "other",
@@ -188,14 +194,19 @@ export function describeLook(look: Look | null): Pick<Cues, "kind" | "one"> {
     return look ? LOOKS[look] : { kind: "other" };
 }
 
+/** A hint weighs 1, a mark 2 and a title 3. */
+const TITLE = 3;
 const ENOUGH = 6;
 const CERTAIN = 9;
+const CARD_WORDS = 220;
+const BARE_CARD_WORDS = 45;
 /** A cue shorter than this must be a whole word. A longer one is found whatever OCR did to its spaces. */
 const SHORT_CUE = 7;
 
 const WEIGHED = (Object.entries(LOOKS) as [Look, Cues][]).map(([look, cues]) => ({
     look,
     isProse: cues.isProse,
+    isSmall: cues.isSmall,
     cues: [cues.hints ?? "", cues.marks, cues.titles].flatMap((list, weight) =>
         (list.match(/[^,]+/g) ?? []).map((cue) => ({
             weight: weight + 1,
@@ -220,16 +231,26 @@ export interface Likeness {
     isSure: boolean;
 }
 
-export function likenessOf({ rows }: Sheet): Likeness {
+export function likenessOf({ rows, isScan }: Sheet): Likeness {
     const cells = rows.flat();
-    const inLabels = finderIn(cells.filter((cell) => !isProse(cell)).map(({ text }) => text));
-    const anywhere = finderIn([cells.map(({ text }) => text).join(" ")]);
-    const [best, ...rest] = WEIGHED.map(({ look, cues, isProse }) => {
-        const found = cues.filter(({ wordings }) => wordings.some(isProse ? anywhere : inLabels));
+    const texts = cells.map(({ text }) => text);
+    const words = texts.join(" ").match(/\p{L}{3,}/gu)?.length ?? 0;
+    const labels = cells.filter((cell) => !isProse(cell)).map(({ text }) => text);
+    const isCoded = texts.some((text) => /[A-Z]< ?<[A-Z]{2}|\d[MF]\d{7}.{0,20}<</.test(text));
+    const inLabels = finderIn([...labels, ...(isCoded ? [CODED] : [])]);
+    const anywhere = finderIn([texts.join(" ")]);
+    const [best, ...rest] = WEIGHED.map(({ look, cues, isProse, isSmall }) => {
+        if (isSmall && words > CARD_WORDS) return { look, score: 0 };
+        const isBare = isSmall && isScan && words < BARE_CARD_WORDS;
+        const found = cues.filter(({ wordings }) =>
+            wordings.some(isProse || isBare ? anywhere : inLabels),
+        );
         const score = found.reduce((sum, { weight }) => sum + weight, 0);
-        // Hints alone, or one cue and hints, are on many papers.
-        const telling = found.filter(({ weight }) => weight > 1).length;
-        return { look, score: telling > 1 ? score : Math.min(score, ENOUGH - 1) };
+        const hasTitle = found.some(({ weight }) => weight === TITLE);
+        if (isBare && hasTitle) return { look, score: Math.max(score, ENOUGH) };
+        // Hints alone, or one mark and hints, are on many papers.
+        const isTelling = hasTitle || found.filter(({ weight }) => weight > 1).length > 1;
+        return { look, score: isTelling ? score : Math.min(score, ENOUGH - 1) };
     }).sort((a, b) => b.score - a.score);
     if (best.score < ENOUGH) return { look: null, score: 0, isSure: false };
     const rival = rest.find(({ look }) => LOOKS[look].kind !== LOOKS[best.look].kind)!;

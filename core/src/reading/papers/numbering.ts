@@ -28,5 +28,6 @@ export function numberOn({ rows, height }: Sheet): PageNumber | null {
             return isRead && page >= 1 && page <= of ? { page, of } : [];
         });
     });
-    return numbers.sort((a, b) => b.of - a.of)[0] ?? null;
+    const [first = null, second] = numbers.sort((a, b) => b.of - a.of);
+    return second?.of === first?.of && second?.page !== first?.page ? null : first;
 }
