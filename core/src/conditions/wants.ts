@@ -84,7 +84,11 @@ const BY_TEMPLATE: Record<TemplateName, Partial<Wants>> = {
         ...{ needed: "proof of service", allows: ["pay_stub", "photo_id"] },
         signs: ["discharge", "active", "duty"],
     },
-    householdIncome: { needed: "proof of income", allows: [...INCOME, "bank_statement"], whose: "anyone" },
+    householdIncome: {
+        needed: "proof of income",
+        allows: [...INCOME, "bank_statement"],
+        whose: "anyone",
+    },
     leases: LEASE,
     homeLeases: LEASE,
     sale: { ...ANYTHING, takes: ["closing_disclosure"], isCurrent: false },
@@ -99,7 +103,10 @@ const BY_TEMPLATE: Record<TemplateName, Partial<Wants>> = {
 
 /** On folded text, in which "W-2" is "w2". */
 const CALLED: [PaperKind, RegExp][] = [
-    ["pay_stub", /\b(pay ?(check )?(stub|slip|statement)s?|(check )?stubs?|earnings statements?|les)\b/g],
+    [
+        "pay_stub",
+        /\b(pay ?(check )?(stub|slip|statement)s?|(check )?stubs?|earnings statements?|les)\b/g,
+    ],
     ["w2", /\bw ?2s?\b/g],
     ["1099", /\b(ssa ?)?1099\w{0,4}\b/g],
     ["tax_return", /\b((tax|federal) returns?|1040s?|1120s?|1065s?)\b/g],
@@ -134,7 +141,9 @@ function kindsIn(text: string): PaperKind[] {
 }
 
 function plain(text: string): string {
-    return folded(text.replace(/[/,&+]|(?<=\d{4})-/g, (mark) => (/[&+]/.test(mark) ? " and " : " ")));
+    return folded(
+        text.replace(/[/,&+]|(?<=\d{4})-/g, (mark) => (/[&+]/.test(mark) ? " and " : " ")),
+    );
 }
 
 /** Null for a title from which nothing can safely be told. */
@@ -149,12 +158,16 @@ function fromTitle(title: string): Partial<Wants> | null {
         takes,
         beside: INCOME.includes(takes[0]) ? INCOME : [],
         ...(isOpen && { allows: "any" }),
-        ...(takes.includes("tax_return") && /\b(business|corporate|1120s?|1065)\b/.test(title) && { isBusiness: true }),
+        ...(takes.includes("tax_return") &&
+            /\b(business|corporate|1120s?|1065)\b/.test(title) && { isBusiness: true }),
     };
 }
 
 /** `firstNames` are the borrowers'. A title that names anybody else may be for that person's paper. */
-export function wantsOf({ title, detail, note, template }: Asked, firstNames: string[]): Wants | null {
+export function wantsOf(
+    { title, detail, note, template }: Asked,
+    firstNames: string[],
+): Wants | null {
     const made = template && title.startsWith(TEMPLATES[template].title) ? template : null;
     const lastFour = /(?:ending(?: in)?|x|#|\*) ?(\d{4})\b/i.exec(title)?.[1];
     const rest = title.slice(made ? TEMPLATES[made].title.length : 0).replace(lastFour ?? "", "");
@@ -170,7 +183,11 @@ export function wantsOf({ title, detail, note, template }: Asked, firstNames: st
     const owners = [...typed.matchAll(/(\p{L}{2,30})['’]s\b/gu)].map(([, name]) => folded(name));
     const isAnothers =
         SOMEONE_ELSE.test(plain(typed)) ||
-        owners.some((name) => !own.includes(name) && !/^(driver|homeowner|owner|borrower|year|month|employer)$/.test(name));
+        owners.some(
+            (name) =>
+                !own.includes(name) &&
+                !/^(driver|homeowner|owner|borrower|year|month|employer)$/.test(name),
+        );
     const { takes = [], allows = [] } = base;
     const hasYears = !/\b(to|through|thru|since)\b|\d-\d/.test(rest);
     const years = hasYears && !/\b20\d\d\b/.test(more) ? (words.match(/\b20\d\d\b/g) ?? []) : [];
@@ -181,7 +198,8 @@ export function wantsOf({ title, detail, note, template }: Asked, firstNames: st
         allows: allows === "any" ? allows : [...allows, ...kindsIn(plain(typed))],
         ...(isAnothers && base.whose !== "giver" && { whose: "anyone" }),
         isCurrent: base.isCurrent ?? !(OTHER_TIME.test(plain(typed)) || OTHER_TIME.test(typed)),
-        years: isNames && years.length !== words.trim().split(/\s+/).length ? [] : years.map(Number),
+        years:
+            isNames && years.length !== words.trim().split(/\s+/).length ? [] : years.map(Number),
         about: (about.match(/\p{L}{3,}/gu) ?? []).filter(
             (word) => !UNTELLING.has(word) && !own.includes(word),
         ),

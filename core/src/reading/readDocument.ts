@@ -40,7 +40,8 @@ function differ<Type>(one: Type | null | undefined, other: Type | null): boolean
 function continues(run: Page[], { number, look, fields, sheet }: Page): boolean {
     const numbers = run.flatMap((page) => page.number ?? []);
     const lead = run.find((page) => page.look);
-    const isRedated = differ(lead?.fields.date, fields.date) || differ(lead?.fields.year, fields.year);
+    const isRedated =
+        differ(lead?.fields.date, fields.date) || differ(lead?.fields.year, fields.year);
     if (number && numbers.length > 0) {
         const isNew = numbers.every(({ page, of }) => of === number.of && page !== number.page);
         return isNew && (sheet.isScan || !isRedated || number.page === numbers.at(-1)!.page + 1);
@@ -105,7 +106,8 @@ const LEAST_CLEAR_SHARE = 0.25;
 function printOf(pages: PageText[]): DocumentReading["print"] {
     const words = pages.flatMap((page) => page.words).filter(({ text }) => /\w{3}/.test(text));
     const clear = words.filter(({ confidence }) => confidence >= CLEAR_WORD).length;
-    if (words.length >= FEW_WORDS) return clear < words.length * LEAST_CLEAR_SHARE ? "blurred" : "clear";
+    if (words.length >= FEW_WORDS)
+        return clear < words.length * LEAST_CLEAR_SHARE ? "blurred" : "clear";
     return clear < 3 && pages.every(({ source }) => source === "ocr") ? "empty" : "clear";
 }
 

@@ -1,26 +1,28 @@
-import type { CheckedDocument } from "@mortgage/core/api/reading";
-import { checkInTheirTime, findDocument } from "../documents/store";
+import { checkInTheirTime, findDocument, isBeforeTheirTime } from "../documents/store";
+import type { DocumentRow } from "../documents/tables";
 import type { Area } from "../http/call";
 import { openLoan } from "../loan/access";
-
-function waiting(documentId: string): CheckedDocument {
-    return {
-        ...{ documentId, state: "waiting", kind: null, findings: [], suggestedConditionId: null },
-        ...{ facts: [], deposits: [], rejectReason: null },
-    };
-}
+import { notFound } from "../platform/errors";
+import { checkDocuments } from "./findings";
 
 export const findingsArea: Area = {
     routes(api) {
         api.on("GET /documents/:id/reading", async (ctx, { params }) => {
             const { loan, row } = await findDocument(ctx, params.id, openLoan, "finances");
             checkInTheirTime(ctx, loan, row);
-            return waiting(row.id);
+            const [checked] = await checkDocuments(ctx, loan, ({ id }) => id === row.id);
+            if (!checked) throw notFound("document");
+            return checked;
         });
 
         api.on("GET /loans/:id/readings", async (ctx, { params }) => {
-            await openLoan(ctx, params.id, "finances");
-            return { items: [] };
+            const loan = await openLoan(ctx, params.id, "finances");
+            const isListed = (row: DocumentRow): boolean =>
+                row.status === "uploaded" &&
+                !row.notice &&
+                !row.attachment &&
+                !isBeforeTheirTime(ctx, loan, row);
+            return { items: await checkDocuments(ctx, loan, isListed) };
         });
     },
 };

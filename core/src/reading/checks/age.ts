@@ -14,7 +14,9 @@ function daysAllowed({ kind, period, words }: Paper): number | undefined {
     if (kind === "pay_stub") return STUB_DAYS;
     if (kind === "mortgage_statement") return MONTHLY_DAYS;
     if (kind !== "bank_statement") return undefined;
-    const isMonthly = period ? daysBetween(period.from, period.until) < 45 : words.includes("checking");
+    const isMonthly = period
+        ? daysBetween(period.from, period.until) < 45
+        : words.includes("checking");
     return isMonthly ? MONTHLY_DAYS : QUARTERLY_DAYS;
 }
 
@@ -24,7 +26,8 @@ export function isOld(paper: Paper, today: Day): boolean {
 
 export function describeOld({ kind, date }: Paper, today: Day): string {
     const days = daysBetween(date!, today);
-    const when = days < 62 ? formatDay(date!) : format(parseISO(date!), days < 300 ? "MMMM" : "MMMM yyyy");
+    const when =
+        days < 62 ? formatDay(date!) : format(parseISO(date!), days < 300 ? "MMMM" : "MMMM yyyy");
     return kind === "pay_stub"
         ? `This stub is from ${when}; send one from the last 30 days.`
         : `This statement is from ${when}; send the latest one.`;
@@ -41,7 +44,11 @@ export function describeExpired({ kind, date }: Paper): string {
 }
 
 /** The day from which last year's form can be expected: W-2s go out in January, and a return can wait until October. */
-const DUE: Partial<Record<PaperKind, string>> = { w2: "02-15", "1099": "02-15", tax_return: "10-15" };
+const DUE: Partial<Record<PaperKind, string>> = {
+    w2: "02-15",
+    "1099": "02-15",
+    tax_return: "10-15",
+};
 
 /** The two latest years whose forms are out. */
 function yearsDue(kind: PaperKind, today: Day): number[] {
@@ -49,12 +56,19 @@ function yearsDue(kind: PaperKind, today: Day): number[] {
     return [last - 1, last];
 }
 
-export function isWrongYear({ kind, year }: Paper, { years, isCurrent }: Wants, today: Day): boolean {
+export function isWrongYear(
+    { kind, year }: Paper,
+    { years, isCurrent }: Wants,
+    today: Day,
+): boolean {
     if (year === null || !DUE[kind]) return false;
     return years.length > 0 ? !years.includes(year) : isCurrent && year < yearsDue(kind, today)[0];
 }
 
 export function describeWrongYear({ kind, year }: Paper, { years }: Wants): string {
-    const needed = years.length === 0 ? "the last two years are" : `${years.join(" and ")} ${years.length > 1 ? "are" : "is"}`;
+    const needed =
+        years.length === 0
+            ? "the last two years are"
+            : `${years.join(" and ")} ${years.length > 1 ? "are" : "is"}`;
     return `This is ${PAPER_NAMES[kind].one} for ${year}, and ${needed} needed.`;
 }

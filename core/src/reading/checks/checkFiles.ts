@@ -33,8 +33,13 @@ function contentOf({ reading, fingerprint }: LoanFile): string | null {
 /** Holds each file of a loan against its condition, the files beside it and the application. */
 export function fileChecker(loan: LoanFiles): (file: LoanFile) => FileCheck {
     const { application, arriving } = loan;
-    const firstNames = application ? applicantsOf(application).map(({ firstName }) => firstName) : [];
-    const conditions = loan.conditions.map((each) => ({ ...each, wants: wantsOf(each, firstNames) }));
+    const firstNames = application
+        ? applicantsOf(application).map(({ firstName }) => firstName)
+        : [];
+    const conditions = loan.conditions.map((each) => ({
+        ...each,
+        wants: wantsOf(each, firstNames),
+    }));
     const conditionOf = ({ conditionId }: LoanFile): WantingCondition | undefined =>
         conditions.find(({ id }) => id === conditionId);
     const uploads = loan.files.filter(({ notice }) => !notice);
@@ -43,7 +48,10 @@ export function fileChecker(loan: LoanFiles): (file: LoanFile) => FileCheck {
     const copiesOf = new Map<LoanFile, LoanFile[]>();
     for (const file of uploads) {
         const content = contentOf(file) ?? file.id;
-        copies.set(content, copies.get(content) ?? []).get(content)!.push(file);
+        copies
+            .set(content, copies.get(content) ?? [])
+            .get(content)!
+            .push(file);
         copiesOf.set(file, copies.get(content)!);
     }
 
@@ -65,7 +73,9 @@ export function fileChecker(loan: LoanFiles): (file: LoanFile) => FileCheck {
             kept.filter((file) => {
                 const isNumbered = file.reading?.papers.every(({ numbered }) => numbered);
                 const isHere = file.conditionId === conditionId;
-                const isCopy = twinOf(file)?.conditionId === file.conditionId && twinOf(file)?.status !== "rejected";
+                const isCopy =
+                    twinOf(file)?.conditionId === file.conditionId &&
+                    twinOf(file)?.status !== "rejected";
                 return !isCopy && (isHere || (isNumbered && !(conditionId && file.conditionId)));
             }),
         ),
@@ -79,9 +89,11 @@ export function fileChecker(loan: LoanFiles): (file: LoanFile) => FileCheck {
 
     /** A later page goes where its first page does. */
     function placeForLoose(file: LoanFile): WantingCondition | undefined {
-        const set = pagesUnder(null).sets.find(({ parts }) => parts.some((part) => part.file === file));
+        const set = pagesUnder(null).sets.find(({ parts }) =>
+            parts.some((part) => part.file === file),
+        );
         const lead = set?.parts[0].file ?? file;
-        const place = (conditionOf(lead) ?? placeFor(lead)) ?? placeFor(file);
+        const place = conditionOf(lead) ?? placeFor(lead) ?? placeFor(file);
         return place?.status === "cleared" ? undefined : place;
     }
 
@@ -93,19 +105,21 @@ export function fileChecker(loan: LoanFiles): (file: LoanFile) => FileCheck {
         const better = notice ? undefined : present ? placeFor(file) : placeForLoose(file);
         const place = present ?? better;
         const isBeside = (other: LoanFile): boolean =>
-            other !== file && (other.conditionId === conditionId || other.conditionId === place?.id);
+            other !== file &&
+            (other.conditionId === conditionId || other.conditionId === place?.id);
         const others = notice ? [] : kept.filter(isBeside);
         const found = findingsOf({
             ...{ file, reading, others, whose, twin: twinOf(file), owner: place?.who ?? null },
             wants: notice ? wantsOnly(notice) : (place?.wants ?? null),
             pages: notice ? countPages([file]) : pagesUnder(conditionId),
-            hasBorrowers: application !== null,
+            knowsEveryone: application !== null && !loan.isJoining,
         });
         const isReading = others.some((other) => other.state === "waiting");
         const isUnsettled = isReading || (!notice && arriving.includes(conditionId));
         const settled = found.filter(({ isOpen }) => !(isOpen && isUnsettled));
         const isMisplaced = settled.some(({ code }) => MISPLACED.includes(code));
-        const isOfItsKind = present?.wants?.takes.includes(reading.kind) && present.wants.whose === "borrower";
+        const isOfItsKind =
+            present?.wants?.takes.includes(reading.kind) && present.wants.whose === "borrower";
         const suggested = (!present || isMisplaced || isOfItsKind ? better?.id : null) ?? null;
         return {
             state: isReading && settled.length < found.length ? "waiting" : "done",

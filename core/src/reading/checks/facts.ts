@@ -30,7 +30,8 @@ function matching<Item>(items: Item[], score: (item: Item) => number): Item | un
 
 function paysAYear({ from, until }: Period): number | undefined {
     const days = daysBetween(from, until) + 1;
-    const isHalfMonth = (from.endsWith("-01") && days === 15) || (from.endsWith("02-16") && days < 15);
+    const isHalfMonth =
+        (from.endsWith("-01") && days === 15) || (from.endsWith("02-16") && days < 15);
     if (isHalfMonth || days === 15 || days === 16) return 24;
     return days === 7 ? 52 : days === 14 ? 26 : days >= 28 && days <= 31 ? 12 : undefined;
 }
@@ -46,7 +47,8 @@ function jobFact(label: string, isYearly: boolean): FigureFact {
         const pays = isYearly ? 1 : paper.period && paysAYear(paper.period);
         const perMonth = pays ? (figure * pays) / 12 : null;
         const isConverted = perMonth !== null && !isYearly && pays !== 12;
-        const read = formatDollars(figure) + (isConverted ? `, about ${whole(perMonth)} a month` : "");
+        const read =
+            formatDollars(figure) + (isConverted ? `, about ${whole(perMonth)} a month` : "");
         if (!job) return alone(label, read);
         const { base, total } = jobIncome(job);
         const isEnough = perMonth !== null && perMonth >= base * (1 - NEAR);
@@ -60,9 +62,16 @@ function jobFact(label: string, isYearly: boolean): FigureFact {
     };
 }
 
-function beside(label: string, figure: number, stated: number | undefined, agrees: (stated: number) => boolean): Fact {
+function beside(
+    label: string,
+    figure: number,
+    stated: number | undefined,
+    agrees: (stated: number) => boolean,
+): Fact {
     const read = formatDollars(figure);
-    return stated ? { label, read, stated: formatDollars(stated), agrees: agrees(stated) } : alone(label, read);
+    return stated
+        ? { label, read, stated: formatDollars(stated), agrees: agrees(stated) }
+        : alone(label, read);
 }
 
 const FIGURES: Partial<Record<PaperKind, FigureFact>> = {
@@ -71,25 +80,43 @@ const FIGURES: Partial<Record<PaperKind, FigureFact>> = {
     "1099": (_paper, figure) => alone("Income", formatDollars(figure)),
     tax_return: (_paper, figure) => alone("Adjusted gross income", formatDollars(figure)),
     bank_statement(paper, figure, { assets }, { possible }) {
-        const score = ({ lastFour = "", institution, kind }: (typeof assets.accounts)[number]): number =>
+        const score = ({
+            lastFour = "",
+            institution,
+            kind,
+        }: (typeof assets.accounts)[number]): number =>
             (paper.accounts.includes(lastFour) ? 2 : lastFour && paper.accounts[0] ? -2 : 0) +
             shareOn(paper, institution) * (paper.words.includes(kind) ? 1.5 : 1);
-        const account = matching(assets.accounts.filter((each) => score(each) > 0.5), score);
+        const account = matching(
+            assets.accounts.filter((each) => score(each) > 0.5),
+            score,
+        );
         // The balance of a statement of several accounts may be any one's.
         const isItsOwn = possible.length > 0 && paper.accounts.length <= 1;
         const stated = isItsOwn ? account?.balance : undefined;
-        return beside("Ending balance", figure, stated, (balance) => figure >= balance * (1 - NEAR));
+        return beside(
+            "Ending balance",
+            figure,
+            stated,
+            (balance) => figure >= balance * (1 - NEAR),
+        );
     },
     mortgage_statement(paper, figure, { property }) {
         const loan = property.purpose === "refinance" ? property.currentLoan : undefined;
         const isThisHome = shareOn(paper, property.address?.street ?? "") >= 0.5;
         const stated = isThisHome ? loan?.balance : undefined;
-        return beside("Principal balance", figure, stated, (owed) => Math.abs(figure - owed) <= owed * 0.02);
+        return beside(
+            "Principal balance",
+            figure,
+            stated,
+            (owed) => Math.abs(figure - owed) <= owed * 0.02,
+        );
     },
     insurance: (_paper, figure, { property }) =>
         beside("Premium", figure, property.insurancePerYear, (cost) => figure <= cost * (1 + NEAR)),
     contract(_paper, figure, { property }, { named }) {
-        const stated = property.purpose === "purchase" && named.length > 0 ? property.price : undefined;
+        const stated =
+            property.purpose === "purchase" && named.length > 0 ? property.price : undefined;
         return beside("Price", figure, stated, (price) => price === figure);
     },
 };
@@ -105,7 +132,9 @@ const DATE_LABELS: Partial<Record<PaperKind, string>> = {
 /** The name, date and main figure of a file's latest paper, beside what the application states. */
 export function factsOf({ kind, papers }: DocumentReading, application: Application): Fact[] {
     const when = ({ date, year }: Paper): string => date ?? String(year ?? "");
-    const [paper] = papers.filter((each) => each.kind === kind).sort((a, b) => when(b).localeCompare(when(a)));
+    const [paper] = papers
+        .filter((each) => each.kind === kind)
+        .sort((a, b) => when(b).localeCompare(when(a)));
     if (!paper || kind === "other") return [];
     const whose = whoseOf(paper, application);
     const { named, possible } = whose;

@@ -5,7 +5,14 @@ import type { Who } from "../../loan/application/steps";
 import { PAPER_NAMES, type FindingCode, type PaperKind } from "../kinds";
 import { describeLook } from "../papers/looks";
 import type { DocumentReading, Paper } from "../reading";
-import { describeExpired, describeOld, describeWrongYear, hasExpired, isOld, isWrongYear } from "./age";
+import {
+    describeExpired,
+    describeOld,
+    describeWrongYear,
+    hasExpired,
+    isOld,
+    isWrongYear,
+} from "./age";
 import type { LoanFile } from "./loanFiles";
 import { describeGaps, WANTED_WHOLE, type PageCount } from "./pageSets";
 import { otherBorrower, type Whose } from "./whose";
@@ -25,7 +32,7 @@ export interface Case {
     twin?: LoanFile;
     pages: PageCount;
     whose: (paper: Paper) => Whose;
-    hasBorrowers: boolean;
+    knowsEveryone: boolean;
 }
 
 /** `isOpen`: another file could still put it right. */
@@ -48,12 +55,17 @@ const wrongKind: Check = ({ reading, wants, others }) => {
     const isTaken = ({ kind }: Paper): boolean => takes.includes(kind);
     const paper = reading.papers.find(({ kind, isSure }) => isSure && kind === reading.kind);
     if (!paper || reading.papers.some(isTaken) || allows.includes(paper.kind)) return undefined;
-    const seems = paper.kind === "other" ? describeLook(paper.look).one : PAPER_NAMES[paper.kind].one;
+    const seems =
+        paper.kind === "other" ? describeLook(paper.look).one : PAPER_NAMES[paper.kind].one;
     // Where the kind that is wanted can't be recognized, it may be among the other pages.
     const mayHoldIt = takes.length === 0 && reading.papers.some(({ kind }) => kind === "other");
     const isOpen = beside.includes(paper.kind);
     if (!seems || mayHoldIt || (isOpen && papersOf(others).some(isTaken))) return undefined;
-    return { message: `This looks like ${seems}, and ${needed} is needed.`, fixes: ["replace"], isOpen };
+    return {
+        message: `This looks like ${seems}, and ${needed} is needed.`,
+        fixes: ["replace"],
+        isOpen,
+    };
 };
 
 /** "RIVERA, JORDAN A" as "Jordan A Rivera". */
@@ -68,43 +80,65 @@ export function asWritten(name: string): string {
 const PERSONAL: PaperKind[] = ["pay_stub", "w2", "1099", "photo_id"];
 
 const otherName: Check = (given) => {
-    const { reading, wants, owner, whose, hasBorrowers } = given;
-    if (!hasBorrowers || (wants && wants.whose !== "borrower")) return undefined;
+    const { reading, wants, owner, whose, knowsEveryone } = given;
+    if (!knowsEveryone || (wants && wants.whose !== "borrower")) return undefined;
     const paper = answering(given).find(
-        ({ isSure, names, numbered }) => isSure && names.length > 0 && (numbered?.pages.includes(1) ?? true),
+        ({ isSure, names, numbered }) =>
+            isSure && names.length > 0 && (numbered?.pages.includes(1) ?? true),
     );
     if (!paper) return undefined;
     const all = reading.papers.map(whose);
     if (all.every(({ possible, isGivers }) => possible.length === 0 && (wants || !isGivers))) {
         const names = paper.names.slice(0, 2).map(asWritten).join(" and ");
-        return { message: `This seems to be for ${names}, and names nobody on the loan.`, fixes: ["replace"] };
+        return {
+            message: `This seems to be for ${names}, and names nobody on the loan.`,
+            fixes: ["replace"],
+        };
     }
     const other = PERSONAL.includes(paper.kind) && otherBorrower(whose(paper), owner);
-    if (!other || all.some(({ possible }) => possible.some(({ who }) => who === owner))) return undefined;
-    return { message: `This is ${other.firstName}'s, and this item is for the other borrower.`, fixes: ["replace"] };
+    if (!other || all.some(({ possible }) => possible.some(({ who }) => who === owner)))
+        return undefined;
+    return {
+        message: `This is ${other.firstName}'s, and this item is for the other borrower.`,
+        fixes: ["replace"],
+    };
 };
 
 const duplicate: Check = ({ twin, others }) => {
     if (!twin) return undefined;
-    if (twin.status !== "rejected") return { message: "This same file was already sent.", fixes: ["remove"] };
+    if (twin.status !== "rejected")
+        return { message: "This same file was already sent.", fixes: ["remove"] };
     // It may have been rejected only for the pages that now come with it.
     if (others.length > 0) return undefined;
-    return { message: "This is the same file that was rejected.", fixes: ["replace"], isOpen: true };
+    return {
+        message: "This is the same file that was rejected.",
+        fixes: ["replace"],
+        isOpen: true,
+    };
 };
 
 /** OCR reads sharp ids and handwriting badly too, and finds nothing on a blank page or in a picture. */
 const blurred: Check = ({ reading, wants, others }) => {
-    const isPrinted = wants?.allows.length === 0 && wants.takes.length > 0 && !wants.takes.includes("photo_id");
+    const isPrinted =
+        wants?.allows.length === 0 && wants.takes.length > 0 && !wants.takes.includes("photo_id");
     if (!isPrinted || reading.print === "clear") return undefined;
     if (reading.print === "blurred")
-        return { message: "This is too blurred to read. Take it again in good light.", fixes: ["replace"] };
+        return {
+            message: "This is too blurred to read. Take it again in good light.",
+            fixes: ["replace"],
+        };
     if (others.some((other) => other.reading?.print === "clear")) return undefined;
-    const message = "No print can be made out. If this is blurred or dark, take it again in good light.";
+    const message =
+        "No print can be made out. If this is blurred or dark, take it again in good light.";
     return { message, fixes: ["replace"], isOpen: true };
 };
 
 function isSameAccount({ accounts }: Paper, other: Paper): boolean {
-    return accounts.length === 0 || other.accounts.length === 0 || accounts.some((each) => other.accounts.includes(each));
+    return (
+        accounts.length === 0 ||
+        other.accounts.length === 0 ||
+        accounts.some((each) => other.accounts.includes(each))
+    );
 }
 
 /** An older one may come with the latest, as two months of statements do. */
@@ -117,7 +151,9 @@ const outOfDate: Check = (given) => {
     const mayBeNewer = (other: Paper): boolean =>
         other.kind === paper.kind &&
         isSameAccount(paper, other) &&
-        (other.date ? !isOld(other, file.sentOn) : other.isSure && (other.numbered?.pages.includes(1) ?? true));
+        (other.date
+            ? !isOld(other, file.sentOn)
+            : other.isSure && (other.numbered?.pages.includes(1) ?? true));
     if (!given.reading.isWhole || papersOf([file, ...others]).some(mayBeNewer)) return undefined;
     return { message: describeOld(paper, file.sentOn), fixes: ["replace"], isOpen: true };
 };
@@ -147,10 +183,14 @@ const missingPages: Check = ({ file, wants, pages }) => {
         );
         const isWanted =
             set.parts.some(({ paper }) => kinds.includes(paper.kind)) ||
-            (file.conditionId && kinds.length > 0 && set.parts.every(({ paper }) => !paper.look) && !set.pages.has(1));
+            (file.conditionId &&
+                kinds.length > 0 &&
+                set.parts.every(({ paper }) => !paper.look) &&
+                !set.pages.has(1));
         return (first?.file === file && isWanted && describeGaps(set, pages)) || [];
     });
-    if (gaps.length === 0 || (!wants && file.conditionId) || wants?.whose === "giver") return undefined;
+    if (gaps.length === 0 || (!wants && file.conditionId) || wants?.whose === "giver")
+        return undefined;
     return { message: gaps.slice(0, 3).join(" "), fixes: ["add_pages", "replace"], isOpen: true };
 };
 
@@ -182,5 +222,8 @@ const REASONS: Record<FindingCode, string> = {
 /** The agent reads the reason, so it is one of the usual ones. What was read goes in the note. */
 export function rejectReasonOf(findings: Found[]): { reason: string; note: string } | null {
     if (findings.length === 0) return null;
-    return { reason: REASONS[findings[0].code], note: findings.map(({ message }) => message).join(" ") };
+    return {
+        reason: REASONS[findings[0].code],
+        note: findings.map(({ message }) => message).join(" "),
+    };
 }

@@ -44,5 +44,7 @@ export function betterPlace(
         .map((condition) => ({ condition, fit: fitOf(paper, whose, condition) }))
         .sort((a, b) => b.fit - a.fit || 0);
     if (!best || best.fit === NO_FIT || best.fit === second?.fit) return undefined;
-    return !present || best.fit >= fitOf(paper, whose, present) + CLEAR_LEAD ? best.condition : undefined;
+    return !present || best.fit >= fitOf(paper, whose, present) + CLEAR_LEAD
+        ? best.condition
+        : undefined;
 }

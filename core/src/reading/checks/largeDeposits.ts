@@ -16,7 +16,11 @@ const PLAIN_SOURCE =
 const TRANSFER = /\b(transfer|xfer|tfr|trnsfr|zelle)\b/;
 const OWN_ACCOUNT = /\bfrom (\w+ ){0,2}(checking|savings|chk|sav|share|money market|mma)\b/;
 
-function isExplained({ description }: Deposit, accounts: string[], application: Application): boolean {
+function isExplained(
+    { description }: Deposit,
+    accounts: string[],
+    application: Application,
+): boolean {
     const text = folded(description.replace(/[-*/:]/g, " "));
     const words = text.split(" ");
     const people = applicantsOf(application);
@@ -24,13 +28,21 @@ function isExplained({ description }: Deposit, accounts: string[], application: 
     const isFromEmployer = people
         .flatMap(({ jobs }) => jobs)
         .filter(({ kind }) => kind === "employed")
-        .some(({ employer }) => text.replaceAll(" ", "").includes(tellingWords(employer).join("").slice(0, 12).padEnd(5)));
+        .some(({ employer }) =>
+            text
+                .replaceAll(" ", "")
+                .includes(tellingWords(employer).join("").slice(0, 12).padEnd(5)),
+        );
     if (PLAIN_SOURCE.test(text) || isFromEmployer) return true;
     if (!TRANSFER.test(text)) return false;
-    const own = [...accounts, ...application.assets.accounts.flatMap(({ lastFour }) => lastFour ?? [])];
+    const own = [
+        ...accounts,
+        ...application.assets.accounts.flatMap(({ lastFour }) => lastFour ?? []),
+    ];
     const from = /\bfrom (?:[a-z]+ ){0,4} ?x*(?:\d*)(\d{4})\b/.exec(text)?.[1];
     // An account with a number that the application does not list may be anyone's.
-    if (from && application.assets.accounts.every(({ lastFour }) => lastFour)) return own.includes(from);
+    if (from && application.assets.accounts.every(({ lastFour }) => lastFour))
+        return own.includes(from);
     const sender = words.slice(words.indexOf("from") + 1).slice(0, 3);
     const isFromSelf =
         words.includes("from") &&

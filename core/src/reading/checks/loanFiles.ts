@@ -30,6 +30,8 @@ export interface WantingCondition extends ListedCondition {
 export interface LoanFiles {
     /** Null for a draft. */
     application: Application | null;
+    /** Someone is being added, whom the application does not name yet. */
+    isJoining: boolean;
     conditions: ListedCondition[];
     /** Oldest first. */
     files: LoanFile[];

@@ -4,7 +4,12 @@ import type { Paper } from "../reading";
 import type { LoanFile } from "./loanFiles";
 
 /** Of these the lender needs every page. A policy's or a bill's first page will do. */
-export const WANTED_WHOLE: PaperKind[] = ["bank_statement", "contract", "loan_estimate", "closing_disclosure"];
+export const WANTED_WHOLE: PaperKind[] = [
+    "bank_statement",
+    "contract",
+    "loan_estimate",
+    "closing_disclosure",
+];
 
 interface Part {
     file: LoanFile;
@@ -43,12 +48,17 @@ function isFirst({ paper }: Part): boolean {
  * lacks it. OCR misreads numbers, so a scanned page that fits nowhere is only a spare.
  */
 export function countPages(files: LoanFile[]): PageCount {
-    const parts = files.flatMap((file) => file.reading?.papers.map((paper) => ({ file, paper })) ?? []);
+    const parts = files.flatMap(
+        (file) => file.reading?.papers.map((paper) => ({ file, paper })) ?? [],
+    );
     const numbered = parts.filter(({ paper }) => paper.numbered);
     const places = new Map(parts.map((part, at) => [part, at]));
     const sets: PageSet[] = [];
     let spare = 0;
-    for (const part of [...numbered.filter(isFirst), ...numbered.filter((each) => !isFirst(each))]) {
+    for (const part of [
+        ...numbered.filter(isFirst),
+        ...numbered.filter((each) => !isFirst(each)),
+    ]) {
         const { paper } = part;
         const { pages, of } = paper.numbered!;
         const alike = sets.filter((set) => set.of === of);
@@ -66,7 +76,8 @@ export function countPages(files: LoanFile[]): PageCount {
     }
     for (const { paper } of parts) {
         const isApart = paper.isSure && !WANTED_WHOLE.includes(paper.kind);
-        if (!isApart && (paper.isScan || paper.numbered || paper.words.length < 20)) spare += paper.unnumbered;
+        if (!isApart && (paper.isScan || paper.numbered || paper.words.length < 20))
+            spare += paper.unnumbered;
     }
     const unread = files.some(({ state, reading }) => state === "done" && !reading);
     return { sets, spare: unread ? Infinity : spare };
@@ -79,17 +90,27 @@ function formatRuns(pages: number[]): string {
         if (runs.at(-1)?.at(-1) === page - 1) runs.at(-1)!.push(page);
         else runs.push([page]);
     }
-    const texts = runs.flatMap((run) => (run.length > 2 ? `${run[0]} to ${run.at(-1)}` : run.map(String)));
+    const texts = runs.flatMap((run) =>
+        run.length > 2 ? `${run[0]} to ${run.at(-1)}` : run.map(String),
+    );
     return [texts.slice(0, -1).join(", "), texts.at(-1)].filter(Boolean).join(" and ");
 }
 
 /** Null if the set is whole, or may be. */
-export function describeGaps({ of, pages, parts }: PageSet, { sets, spare }: PageCount): string | null {
-    const missing = Array.from({ length: of }, (_, at) => at + 1).filter((page) => !pages.has(page));
+export function describeGaps(
+    { of, pages, parts }: PageSet,
+    { sets, spare }: PageCount,
+): string | null {
+    const missing = Array.from({ length: of }, (_, at) => at + 1).filter(
+        (page) => !pages.has(page),
+    );
     const least = missing.length - spare;
     if (least <= 0) return null;
     const { date, kind } = parts[0].paper;
-    const which = sets.length > 1 && date && kind === "bank_statement" ? ` from the statement of ${formatDay(date)}` : "";
+    const which =
+        sets.length > 1 && date && kind === "bank_statement"
+            ? ` from the statement of ${formatDay(date)}`
+            : "";
     const what =
         spare > 0
             ? `At least ${least} of ${of} pages`

@@ -4,15 +4,16 @@ import { isTypo, tellingWords } from "../../text/respelling";
 import type { Paper } from "../reading";
 
 /** Those that neither begin their name nor share its first two letters. */
-const NICKNAMES = `william bill billy liam, robert bob bobby bert, richard dick, john jack sean, james jim jimmy,
+const NICKNAMES =
+    `william bill billy liam, robert bob bobby bert, richard dick, john jack sean, james jim jimmy,
     edward ted ned, theodore ted, margaret peggy meg greta, elizabeth beth betty betsy liz lisa libby,
     anthony tony, antonio tony, andrew drew, charles chuck, henry hank harry, thomas tom, katherine catherine kate cathy kathy,
     rebecca becky, patricia trish tricia, christina christine kristina tina, alexander alejandro alexandra sasha sandy xander,
     sarah sally, mary molly polly, ann anne nancy, virginia ginny, eugene gene, victoria tori, amanda mandy,
     cynthia cindy, lawrence larry, gerald jerry, jose pepe, francisco paco pancho, guillermo memo, jesus chuy,
     ignacio nacho, guadalupe lupe, enrique kike, mohammed muhammad, geoffrey jeff, frederick rick, barbara babs`
-    .split(",")
-    .map((names) => names.trim().split(" "));
+        .split(",")
+        .map((names) => names.trim().split(" "));
 
 const NOT_PART = /^(mr|mrs|ms|dr|jr|sr|ii|iii|iv|de|del|la|van|von|der|da|bin)$/;
 
@@ -39,15 +40,23 @@ function isShortFor(word: string, name: string): boolean {
 /** `maybe` is for a former last name, an initial, or a name that stands elsewhere on the page. */
 export type Naming = "yes" | "maybe" | "no";
 
-export function namingOf({ names, words }: Pick<Paper, "names" | "words">, person: NameParts): Naming {
-    const [firsts, middles, lasts] = [person.firstName, person.middleName, person.lastName].map(partsOf);
+export function namingOf(
+    { names, words }: Pick<Paper, "names" | "words">,
+    person: NameParts,
+): Naming {
+    const [firsts, middles, lasts] = [person.firstName, person.middleName, person.lastName].map(
+        partsOf,
+    );
     const givens = [...firsts, ...middles.filter((middle) => middle.length > 1)];
     // A bank prints De La Cruz as DELACRUZ, or runs a whole name together.
     const whole = folded(person.lastName ?? "").replaceAll(" ", "");
     const isLast = (word: string): boolean =>
-        [...lasts, whole].some((last) => isSpelled(word, last) || (last.length > 4 && word.includes(last)));
+        [...lasts, whole].some(
+            (last) => isSpelled(word, last) || (last.length > 4 && word.includes(last)),
+        );
     const isFirst = (word: string): boolean =>
-        word === firsts.join("") || firsts.some((first) => word.length > 1 && isShortFor(word, first));
+        word === firsts.join("") ||
+        firsts.some((first) => word.length > 1 && isShortFor(word, first));
     const isGiven = (word: string): boolean =>
         givens.some((given) => isShortFor(word, given) || word.slice(0, 2) === given.slice(0, 2));
 

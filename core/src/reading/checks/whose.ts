@@ -32,6 +32,9 @@ export function whoseOf(paper: Paper, application: Application | null): Whose {
 }
 
 /** The borrower whose it is, if it is certainly not the one's whose condition this is. */
-export function otherBorrower({ named, possible }: Whose, owner: Applicant["who"] | null): Applicant | undefined {
+export function otherBorrower(
+    { named, possible }: Whose,
+    owner: Applicant["who"] | null,
+): Applicant | undefined {
     return owner && possible.every(({ who }) => who !== owner) ? named[0] : undefined;
 }

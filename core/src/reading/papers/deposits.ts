@@ -4,11 +4,16 @@ import type { Deposit } from "../reading";
 import { heightOf, isProse, joined, type Phrase, type Sheet } from "./sheet";
 import { amountsIn, dayBefore, dayFrom, SHORT_DATE, TRUSTED, type Value } from "./values";
 
-const DATED = new RegExp(`^(\\d{4}-\\d\\d-\\d\\d|(?:${SHORT_DATE})(?:[/-]\\d{2,4}|, \\d{4})?)(?: |$)`, "i");
+const DATED = new RegExp(
+    `^(\\d{4}-\\d\\d-\\d\\d|(?:${SHORT_DATE})(?:[/-]\\d{2,4}|, \\d{4})?)(?: |$)`,
+    "i",
+);
 const IN = /\b(deposits?|credits?|additions|money in|paid in)\b/i;
-const OUT = /\b(withdrawals?|debits?|subtractions|checks|payments|purchases|fees|money out|paid out)\b/i;
+const OUT =
+    /\b(withdrawals?|debits?|subtractions|checks|payments|purchases|fees|money out|paid out)\b/i;
 const BALANCE = /\bbalances?\b/i;
-const NO_MOVEMENT = /\b(total|(beginning|opening|starting|previous|ending|closing|new) balance|balance forward)\b/i;
+const NO_MOVEMENT =
+    /\b(total|(beginning|opening|starting|previous|ending|closing|new) balance|balance forward)\b/i;
 const SAYS_IN = /\b(deposit|dep|incoming|wire in|received|(transfer|zelle|wire|payment) from)\b/i;
 const SAYS_OUT = /\b(withdrawal|debit|purchase|returned|reversal|to)\b/i;
 /** No loan's rule reaches below this. */
@@ -53,7 +58,9 @@ function readHeading(ledger: Ledger, cells: Phrase[], line: Phrase): void {
 
 function isNegative({ text }: Phrase, { parts }: Value<number>): boolean {
     const end = parts.index + parts[0].length;
-    return /(-\$?|- \$|\(\$?)$/.test(text.slice(0, parts.index)) || /^(-| ?DR\b)/.test(text.slice(end));
+    return (
+        /(-\$?|- \$|\(\$?)$/.test(text.slice(0, parts.index)) || /^(-| ?DR\b)/.test(text.slice(end))
+    );
 }
 
 /** By the best evidence that the line has: its sign, the running balance, its column, its section, its words. */
@@ -83,7 +90,9 @@ export function depositsOn(sheets: Sheet[], firstPage: number, until: Day | null
             const height = heightOf(line);
             if (amounts.length === 0) {
                 const goesOn =
-                    last && line.left > last.line.left + height && line.top < last.line.bottom + height;
+                    last &&
+                    line.left > last.line.left + height &&
+                    line.top < last.line.bottom + height;
                 if (goesOn && last?.deposit) last.deposit.description += ` ${line.text}`;
                 if (!goesOn && !dated && !cells.some(isProse)) readHeading(ledger, cells, line);
                 last = undefined;
@@ -98,8 +107,15 @@ export function depositsOn(sheets: Sheet[], firstPage: number, until: Day | null
                 const isKept = amount.value >= LEAST_KEPT && amount.confidence >= TRUSTED;
                 last = { line };
                 if (isKept && /[a-z]{2}/i.test(description) && isPaidIn(ledger, line, figures)) {
-                    const date = (until && dayBefore(day, until)) ?? (/\d.\d+.\d{2}|,/.test(day) ? dayFrom(day) : null);
-                    last.deposit = { date, amount: amount.value, description, page: firstPage + index };
+                    const date =
+                        (until && dayBefore(day, until)) ??
+                        (/\d.\d+.\d{2}|,/.test(day) ? dayFrom(day) : null);
+                    last.deposit = {
+                        date,
+                        amount: amount.value,
+                        description,
+                        page: firstPage + index,
+                    };
                     deposits.push(last.deposit);
                 }
                 ledger.balance = balance?.value;

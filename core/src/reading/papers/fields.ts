@@ -26,13 +26,15 @@ function periodBetween(sheet: Sheet, start: RegExp, end: RegExp): Period | null 
     return from && until && from < until ? { from, until } : null;
 }
 
-const PAY_DATE = /\b(pay|check|cheque|advice|payment|deposit) ?(date|day)\b|\bdate paid\b|\bpaid on\b/gi;
+const PAY_DATE =
+    /\b(pay|check|cheque|advice|payment|deposit) ?(date|day)\b|\bdate paid\b|\bpaid on\b/gi;
 const PAY_PERIOD = /\b(pay |earnings )?period( covered| dates?)?\b/gi;
 const PERIOD_START = /\b(period|pay) (begin(ning)?|start(ing)?)( date)?\b/gi;
 const PERIOD_END = /\b(period|pay|week) end(ing|ed)?( date)?\b/gi;
 const GROSS =
     /(?<!(ytd|to date|taxable) )\b(gross( pay| earnings| wages| income)?|total (earnings|pay)|tot ent)\b(?! ytd)/gi;
-const NET = /(?<!(ytd|to date) )\b(net (pay|amt|amount|check|earnings)|take home( pay)?)\b(?! ytd)/gi;
+const NET =
+    /(?<!(ytd|to date) )\b(net (pay|amt|amount|check|earnings)|take home( pay)?)\b(?! ytd)/gi;
 /** Pay comes within this many days of its period's end. */
 export const PAY_LAG_DAYS = 21;
 
@@ -53,7 +55,8 @@ function onStub(sheet: Sheet): Partial<Fields> {
     };
 }
 
-const YEAR = /(?<![\d/$#,.-]|(rev\.?|revised|©|created|box|suite) ?(\w{3,9} )?)20[1-4]\d(?![\d/-]|[.,]\d)/gi;
+const YEAR =
+    /(?<![\d/$#,.-]|(rev\.?|revised|©|created|box|suite) ?(\w{3,9} )?)20[1-4]\d(?![\d/-]|[.,]\d)/gi;
 const OF_THE_YEAR = /\b(w-?2|1099|1040|1065|1120|form|tax|year|statement|return|benefits)\b/i;
 
 /** A tax form prints its year large, or beside its own name. */
@@ -83,7 +86,9 @@ const BALANCE =
 const HEAD = 0.4;
 
 function onStatement(sheet: Sheet): Partial<Fields> {
-    const head = sheet.rows.flat().filter((cell) => cell.top < sheet.height * HEAD && !isProse(cell));
+    const head = sheet.rows
+        .flat()
+        .filter((cell) => cell.top < sheet.height * HEAD && !isProse(cell));
     const period =
         firstsBy(sheet, /\b(statement (period|dates)|for the period)\b/gi, periodsIn).at(0) ??
         head.flatMap(periodsIn).find(({ confidence }) => confidence >= TRUSTED)?.value;
@@ -107,14 +112,16 @@ function onMortgageStatement(sheet: Sheet): Partial<Fields> {
     };
 }
 
-const EXPIRES = /(\b|4b ?)(exp|expires( on)?|expir(ation|y)( date)?|date of expir(ation|y)(.{0,60}caducidad)?)\b/gi;
+const EXPIRES =
+    /(\b|4b ?)(exp|expires( on)?|expir(ation|y)( date)?|date of expir(ation|y)(.{0,60}caducidad)?)\b/gi;
 const ISSUED = /(\b|4a ?)(iss|issued?( date)?|date of issue|dob|date of birth)\b/gi;
 /** In a passport's or green card's coded line: birth, its check digit, sex, expiry and its check digit. */
 const CODED_EXPIRY = /\d{7}[MFX<](\d\d)(\d\d)(\d\d)(\d)/;
 
 function codedExpiry({ rows }: Sheet): Day | null {
     for (const cells of rows) {
-        const [, year, month, day, check] = CODED_EXPIRY.exec(joined(cells).text.replaceAll(" ", "")) ?? [];
+        const [, year, month, day, check] =
+            CODED_EXPIRY.exec(joined(cells).text.replaceAll(" ", "")) ?? [];
         const sum = [...`${year}${month}${day}`].reduce(
             (total, digit, at) => total + Number(digit) * [7, 3, 1][at % 3],
             0,
@@ -126,9 +133,16 @@ function codedExpiry({ rows }: Sheet): Day | null {
 
 /** No date on an id is later than its end, so any that is shows a slip. */
 function onId(sheet: Sheet): Partial<Fields> {
-    const last = latest(sheet.rows.flat().flatMap(datesIn).map(({ value }) => value));
+    const last = latest(
+        sheet.rows
+            .flat()
+            .flatMap(datesIn)
+            .map(({ value }) => value),
+    );
     const isLabelled = (label: RegExp): boolean => firstsBy(sheet, label, datesIn).includes(last!);
-    return { date: codedExpiry(sheet) ?? (isLabelled(EXPIRES) && !isLabelled(ISSUED) ? last : null) };
+    return {
+        date: codedExpiry(sheet) ?? (isLabelled(EXPIRES) && !isLabelled(ISSUED) ? last : null),
+    };
 }
 
 const PREMIUM = /\b(total (annual |policy |12.month ){0,2}|annual |policy )premium\b/gi;
@@ -141,7 +155,8 @@ function onPolicy(sheet: Sheet): Partial<Fields> {
     return { date: latest(ends), figure: firstsBy(sheet, PREMIUM, dollarsIn)[0] };
 }
 
-const PRICE = /(?<!(of|toward|to)( the)? )\b(purchase|sales?) price( (offered )?(is|shall be|will be))?/gi;
+const PRICE =
+    /(?<!(of|toward|to)( the)? )\b(purchase|sales?) price( (offered )?(is|shall be|will be))?/gi;
 const LEAST_PRICE = 10_000;
 
 function onContract(sheet: Sheet): Partial<Fields> {
@@ -152,7 +167,9 @@ function onContract(sheet: Sheet): Partial<Fields> {
 const READERS: Partial<Record<PaperKind, (sheet: Sheet) => Partial<Fields>>> = {
     pay_stub: onStub,
     w2: onTaxForm(/(?<=(^|[1T] ))wages,? tips,? other comp(ensation)?\b/gi),
-    "1099": onTaxForm(/(?<=1a? )(nonemployee compensation|gross distribution|interest income|total ordinary dividends)|net benefits for \d{4}/gi),
+    "1099": onTaxForm(
+        /(?<=1a? )(nonemployee compensation|gross distribution|interest income|total ordinary dividends)|net benefits for \d{4}/gi,
+    ),
     tax_return: onTaxForm(/\bis your adjusted gross income\b/gi, dollarsIn),
     bank_statement: onStatement,
     mortgage_statement: onMortgageStatement,

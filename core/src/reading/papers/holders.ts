@@ -1,23 +1,42 @@
 import { folded } from "../../text/folding";
 import type { PaperKind } from "../kinds";
-import { cellsBelow, heightOf, joined, labelsOn, matchesIn, phraseOf, type Phrase, type Sheet } from "./sheet";
+import {
+    cellsBelow,
+    heightOf,
+    joined,
+    labelsOn,
+    matchesIn,
+    phraseOf,
+    type Phrase,
+    type Sheet,
+} from "./sheet";
 
 const LABELS: Partial<Record<PaperKind, RegExp>> = {
     pay_stub:
         /^(employee(['’]s)?( full)? name|employee(?=:|$)|name(?=:|$| \()|pay to the order of|paid to)( \(last, first,? mi\))?/gi,
     w2: /employee['’]?s? (first )?name(,? (and )?address(,? and zip code)?| and initial)?/gi,
     "1099": /(recipient['’]?s name|box 1\. name)/gi,
-    tax_return: /(your first name( and( middle)? initial)?|name\(s\) shown on return|name of proprietor)/gi,
-    bank_statement: /^(account (holder|owner)s?( name)?|(customer|member) name|prepared for|name(?=:))/gi,
+    tax_return:
+        /(your first name( and( middle)? initial)?|name\(s\) shown on return|name of proprietor)/gi,
+    bank_statement:
+        /^(account (holder|owner)s?( name)?|(customer|member) name|prepared for|name(?=:))/gi,
     mortgage_statement: /^(borrowers?|mortgagors?)(\(s\))?( name)?(?=:|$)/gi,
-    insurance: /^(named insureds?(\(s\))?( and( mailing)? address)?|(insured|policyholder|prepared for)(?=:|$))/gi,
+    insurance:
+        /^(named insureds?(\(s\))?( and( mailing)? address)?|(insured|policyholder|prepared for)(?=:|$))/gi,
     contract: /^(\d\. )?(buyer|purchaser)(s|\(s\))?(?=:)/gi,
     loan_estimate: /^applicants?\b/gi,
     closing_disclosure: /^borrower\b(?!-)/gi,
 };
 
 /** These print their holder over an address. */
-const MAILED: PaperKind[] = ["pay_stub", "w2", "1099", "bank_statement", "mortgage_statement", "insurance"];
+const MAILED: PaperKind[] = [
+    "pay_stub",
+    "w2",
+    "1099",
+    "bank_statement",
+    "mortgage_statement",
+    "insurance",
+];
 
 /** Words of firms, addresses and forms. Firms that bear a person's name come last. */
 const NOT_A_NAME = new RegExp(
@@ -34,11 +53,14 @@ const NOT_A_NAME = new RegExp(
         .split(/\s+/)
         .join("|")}|edward jones|raymond james|morgan stanley|merrill lynch|john hancock)\\b`,
 );
-const NAME = /^\p{Lu}[\p{L}\p{M}'’.-]{0,30},?( (\p{Lu}[\p{L}\p{M}'’.-]{0,30},?|de|del|la|van|von|der|da|bin)){1,5}$/u;
-const STREET = /^(\d{1,6}[a-z]? (\p{L}|\d+(st|nd|rd|th))|p\.? ?o\.? box \d)|\b(street|avenue|road)\b/iu;
+const NAME =
+    /^\p{Lu}[\p{L}\p{M}'’.-]{0,30},?( (\p{Lu}[\p{L}\p{M}'’.-]{0,30},?|de|del|la|van|von|der|da|bin)){1,5}$/u;
+const STREET =
+    /^(\d{1,6}[a-z]? (\p{L}|\d+(st|nd|rd|th))|p\.? ?o\.? box \d)|\b(street|avenue|road)\b/iu;
 const TOWN = /\b[A-Z]{2},? \d{5}/;
 const BUYER = /(?:\band|offer from) ((?:\p{Lu}[\p{L}'’.-]{0,30} |and ){2,9})\(["“]?Buyer/gu;
-const PASSPORT_NAME = /^P[<A-Z][A-Z]{3}([A-Z]{2,30}(?:<[A-Z]{2,30})?)<<([A-Z]{2,30}(?:<[A-Z]{2,30})?)<</;
+const PASSPORT_NAME =
+    /^P[<A-Z][A-Z]{3}([A-Z]{2,30}(?:<[A-Z]{2,30})?)<<([A-Z]{2,30}(?:<[A-Z]{2,30})?)<</;
 const CLEARLY_READ = 0.8;
 const MOST_NAMES = 4;
 
@@ -94,12 +116,13 @@ function onId(sheet: Sheet): string[] {
         const coded = PASSPORT_NAME.exec(joined(cells).text.replaceAll(" ", ""));
         if (coded) return [`${coded[2]} ${coded[1]}`.replaceAll("<", " ")];
     }
-    const parts = [/^(fn|2|given names?(\/.*)?)(?= |$)/gi, /^(ln|1|surname(\/.*)?)(?= |$)/gi].flatMap(
-        (label) => {
-            const [{ after = [], below = [] } = {}] = labelsOn(sheet, label);
-            return [after[0], below[0]].find((part) => /^[A-Z' -]{2,40}$/.test(part?.text)) ?? [];
-        },
-    );
+    const parts = [
+        /^(fn|2|given names?(\/.*)?)(?= |$)/gi,
+        /^(ln|1|surname(\/.*)?)(?= |$)/gi,
+    ].flatMap((label) => {
+        const [{ after = [], below = [] } = {}] = labelsOn(sheet, label);
+        return [after[0], below[0]].find((part) => /^[A-Z' -]{2,40}$/.test(part?.text)) ?? [];
+    });
     return parts.length === 2 ? namedIn(joined(parts)) : addressed(sheet);
 }
 

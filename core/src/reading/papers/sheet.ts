@@ -120,7 +120,9 @@ function labelAt(sheet: Sheet, row: number, cell: Phrase, match: Match): Label {
         .slice(Math.max(row - 2, 0), row + 3)
         .flat()
         .filter(({ left }) => left > cell.right)
-        .filter(({ top, bottom }) => Math.abs(top + bottom - last.top - last.bottom) < heightOf(last))
+        .filter(
+            ({ top, bottom }) => Math.abs(top + bottom - last.top - last.bottom) < heightOf(last),
+        )
         .sort((a, b) => a.left - b.left)
         .slice(0, WORDS_AFTER_LABEL);
     const reach = Math.min(beside[0]?.left ?? Infinity, match.right + 6 * heightOf(last));

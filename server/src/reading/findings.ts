@@ -1,0 +1,78 @@
+import type { CheckedDocument } from "@mortgage/core/api/reading";
+import type { Application } from "@mortgage/core/loan/application/schema";
+import { qualify } from "@mortgage/core/loan/qualifying/qualify";
+import { hasRight } from "@mortgage/core/loan/rights";
+import { fileChecker } from "@mortgage/core/reading/checks/checkFiles";
+import { factsOf } from "@mortgage/core/reading/checks/facts";
+import { rejectReasonOf } from "@mortgage/core/reading/checks/findings";
+import { largeDepositsOf } from "@mortgage/core/reading/checks/largeDeposits";
+import type { LoanFile } from "@mortgage/core/reading/checks/loanFiles";
+import { dayOf } from "@mortgage/core/time/days";
+import { loadLender } from "../accounts/lender";
+import { loadLenderSetting } from "../application/qualifying";
+import { loadApplication } from "../application/store";
+import { conditionsOf } from "../conditions/store";
+import { arrivingDeliveries } from "../documents/deliveries";
+import type { DocumentRow } from "../documents/tables";
+import type { Ctx } from "../http/call";
+import type { LoanRecord } from "../loan/store";
+import { readingsOf, type StoredReading } from "./store";
+
+const UNREAD: StoredReading = { state: "done", fingerprint: null, reading: null };
+
+async function incomeOn(ctx: Ctx, loan: LoanRecord, application: Application): Promise<number> {
+    return qualify(application, await loadLenderSetting(ctx, loan.id, application)).incomePerMonth;
+}
+
+/** What was read from some of a loan's documents, held against the loan as it stands. The caller has `finances`. */
+export async function checkDocuments(
+    ctx: Ctx,
+    loan: LoanRecord,
+    isWanted: (row: DocumentRow) => boolean,
+): Promise<CheckedDocument[]> {
+    const rows = await ctx.db
+        .selectFrom("documents")
+        .selectAll()
+        .where("loanId", "=", loan.id)
+        .orderBy("createdAt")
+        .orderBy("id")
+        .execute();
+    if (!rows.some(isWanted)) return [];
+    const readings = await readingsOf(ctx, loan.id);
+    const { timeZone } = await loadLender(ctx.db);
+    const files = rows.map((row): DocumentRow & LoanFile => ({
+        ...row,
+        ...(readings.get(row.id) ?? UNREAD),
+        sentOn: dayOf(row.createdAt, timeZone),
+    }));
+    const application =
+        loan.status === "draft" ? null : (await loadApplication(ctx, loan.id)).application;
+    const conditions = await conditionsOf(ctx, loan.id);
+    const check = fileChecker({
+        application,
+        isJoining: Boolean(loan.addedPart),
+        conditions,
+        files: files.filter(({ id }) => readings.has(id)),
+        arriving: (await arrivingDeliveries(ctx, loan)).map(({ conditionId }) => conditionId),
+    });
+    const wanted = files.filter(isWanted);
+    const isStaff = hasRight(ctx.user.id, loan, "manage");
+    const stated = isStaff ? application : null;
+    const hasDeposits = wanted.some(({ reading }) =>
+        reading?.papers.some(({ deposits }) => deposits.length > 0),
+    );
+    const income = stated && hasDeposits ? await incomeOn(ctx, loan, stated) : 0;
+
+    return wanted.map((file) => {
+        const { id, reading, notice } = file;
+        const { state, findings, suggestedConditionId } = check(file);
+        return {
+            ...{ documentId: id, state, kind: reading?.kind ?? null, suggestedConditionId },
+            // A notice is the lender's to put right.
+            findings: notice && !isStaff ? [] : findings,
+            facts: stated && reading ? factsOf(reading, stated) : [],
+            deposits: stated && reading ? largeDepositsOf(reading, stated, income) : [],
+            rejectReason: isStaff && !notice ? rejectReasonOf(findings) : null,
+        };
+    });
+}
