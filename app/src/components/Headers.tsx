@@ -19,6 +19,7 @@ export interface TabHeaderProps {
     onBell: () => void;
     /** Beside the bell: an IconButton of kind "quiet". */
     action?: ReactNode;
+    wide?: boolean;
 }
 
 export function TabHeader({
@@ -27,9 +28,10 @@ export function TabHeader({
     unread,
     onBell,
     action,
+    wide,
 }: TabHeaderProps): ReactElement {
     return (
-        <Row gap="sm" style={[layout.column, styles.tab]}>
+        <Row gap="sm" style={[layout.column, wide && layout.wide, styles.tab]}>
             <View style={layout.grow}>
                 <Txt variant="title" level={1}>
                     {title}

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useContext } from "react";
+import { type ReactElement, type ReactNode, type Ref, useContext } from "react";
 import { FlatList, type FlatListProps, StyleSheet, View } from "react-native";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
@@ -30,6 +30,9 @@ interface PagedListProps<Item> extends Omit<
     footer?: ReactNode;
     /** Separate cards in place of grouped rows, for items with pictures or paragraphs. */
     cards?: boolean;
+    /** For a `wide` screen. */
+    wide?: boolean;
+    ref?: Ref<FlatList<Item>>;
     /** Picks out the items that stand between groups, such as a quiet Section. */
     isHeading?: (item: Item) => boolean;
 }
@@ -43,6 +46,7 @@ export function PagedList<Item>({
     header,
     footer,
     cards,
+    wide,
     isHeading,
     ...rest
 }: PagedListProps<Item>): ReactElement {
@@ -101,7 +105,7 @@ export function PagedList<Item>({
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
             style={scrollClearOf(room)}
-            contentContainerStyle={[layout.page, { paddingBottom }]}
+            contentContainerStyle={[layout.page, wide && layout.wide, { paddingBottom }]}
             {...rest}
         />
     );

@@ -19,6 +19,10 @@ export interface ScreenBodyProps {
     scroll?: boolean;
     /** The content goes back to its top when this changes. */
     scrollKey?: string | number;
+    /** What is pinned takes the whole window, over a table that does. */
+    wide?: boolean;
+    /** It stands beside the screen that is open, which has the banners. */
+    aside?: boolean;
     onRefresh?: () => unknown;
     children: ReactNode;
 }
@@ -35,6 +39,8 @@ export function Screen({
     footer,
     scroll = true,
     scrollKey,
+    wide,
+    aside,
     onRefresh,
     children,
 }: ScreenProps): ReactElement {
@@ -56,8 +62,8 @@ export function Screen({
     const top = (
         <View style={{ paddingTop: insets.top }}>
             {header ?? <View style={styles.headless} />}
-            <View style={layout.column}>
-                {banners}
+            <View style={[layout.column, wide && layout.wide]}>
+                {!aside && banners}
                 {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
             </View>
         </View>
@@ -106,7 +112,7 @@ export function Screen({
 
     return (
         <View
-            role="main"
+            role={aside ? "complementary" : "main"}
             style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
         >
             {body}

@@ -73,9 +73,10 @@ export type ListingsScreens = {
 
 export type LoanScreens = {
     Loan: undefined;
-    Pipeline: { view?: PipelineView } | undefined;
+    /** It gets `loanId` while it stands beside that loan. */
+    Pipeline: { view?: PipelineView; loanId?: string } | undefined;
     LoanHome: { loanId: string };
-    LoanDetail: { loanId: string };
+    LoanDetail: { loanId: string; view?: PipelineView };
     Milestones: { loanId: string };
     LoanHistory: { loanId: string };
     VerifiedFigures: { loanId: string };

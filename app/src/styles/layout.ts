@@ -14,6 +14,8 @@ export const layout = StyleSheet.create({
     grow: { flex: 1, minWidth: 0 },
     pressed: { opacity: 0.65 },
     column,
+    /** After `column` or `page`: the whole of a wide window. */
+    wide: { maxWidth: "100%" },
     /** The content of a screen's scroll view or list. */
     page: { ...column, flexGrow: 1, paddingTop: SPACE.sm, paddingBottom: SPACE.xl },
 });

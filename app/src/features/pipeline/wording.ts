@@ -18,7 +18,7 @@ export const SHORT_PROGRAM_NAMES: Record<Program, string> = {
     arm5_6: "5/6 ARM",
 };
 
-export const VIEW_NAMES: Record<PipelineView, string> = {
+const VIEW_NAMES: Record<PipelineView, string> = {
     ...STATUS_NAMES,
     needs_me: "Needs me",
     closing_this_week: "Closing this week",
@@ -41,11 +41,16 @@ export function dueNote(due: Day, today: Day): Mark {
 
 type Note = (loan: PipelineLoan, day: Day) => Mark;
 
-function by(what: string | ((loan: PipelineLoan) => string), joint = ", "): Note {
-    return (loan, day) => {
-        const { label, tone } = dueNote(day, loan.today);
-        return { label: (typeof what === "string" ? what : what(loan)) + joint + label, tone };
+function deadline(what: string): Note {
+    return ({ today }, day) => {
+        const { label, tone } = dueNote(day, today);
+        return { label: `${what} ${label}`, tone };
     };
+}
+
+/** Its day is the lender's own aim, so being late is not red. */
+function task(what: string, tone: Mark["tone"] = "warn"): Note {
+    return (loan, day) => ({ ...deadline(what)(loan, day), tone });
 }
 
 function on(what: string, tone: Mark["tone"]): Note {
@@ -53,49 +58,47 @@ function on(what: string, tone: Mark["tone"]): Note {
 }
 
 const NEED_NOTES: Record<Need, Note> = {
-    withdrawal: by("Asks to withdraw", ", answer "),
-    message: by("Reply", " "),
-    closingTooSoon: ({ closingDate }, day) => ({
-        label: `Closing on ${formatDay(closingDate ?? day)} at risk`,
-        tone: "bad",
-    }),
-    closingDisclosure: by("Closing Disclosure", " "),
-    closingPassed: on("Closing was set for", "warn"),
-    contract: by("Contract to review"),
-    addedPart: by("Co-borrower to review"),
-    letters: by((loan) => countOf(loan.requestedLetters, "letter request")),
-    limits: by("Confirm letter limits"),
-    application: (loan, day) => {
-        const { label, tone } = by("New application", ", review ")(loan, day);
-        return { label, tone: tone === "bad" ? tone : "accent" };
-    },
-    documents: by((loan) => `${countOf(loan.waitingFiles, "file")} to review`),
-    paper: by("Send paper"),
-    estimate: by("Loan Estimate", " "),
-    lockRequest: by("Asks to lock", ", answer "),
-    lockEnded: on("Lock ended", "bad"),
+    withdrawal: task("Asks to withdraw, answer"),
+    message: task("Reply"),
+    closingTooSoon: (loan, day) => on("Closing at risk on", "bad")(loan, loan.closingDate ?? day),
+    closingDisclosure: deadline("Closing Disclosure"),
+    closingPassed: on("Closing date passed on", "warn"),
+    contract: task("Contract to review,"),
+    addedPart: task("Co-borrower to review,"),
+    letters: (loan, day) => task(`${countOf(loan.requestedLetters, "letter request")},`)(loan, day),
+    limits: task("Confirm letter limits,"),
+    application: task("New application,", "accent"),
+    documents: (loan, day) => task(`${countOf(loan.waitingFiles, "file")} to review,`)(loan, day),
+    paper: task("Send paper,"),
+    estimate: deadline("Loan Estimate"),
+    lockRequest: task("Asks to lock, answer"),
+    lockEnded: on("Lock ended on", "bad"),
     lockTooShort: on("Lock ends before closing, on", "warn"),
-    terms: by("Check the terms"),
-    revisedEstimate: by("Disclose the lock"),
-    decision: by("Decision", " "),
+    terms: task("Check the terms,"),
+    revisedEstimate: deadline("Disclose the lock,"),
+    decision: deadline("Decision"),
     overdue: ({ today }, day) => ({
         label: `Condition ${countOf(daysBetween(day, today), "day")} overdue`,
-        tone: "bad",
+        tone: "warn",
     }),
-    cleared: (loan, day) => ({
-        ...by("All conditions cleared", ", sign-off ")(loan, day),
-        tone: "good",
-    }),
+    cleared: task("All conditions cleared, next step", "good"),
 };
 
-/** `Processing · 4 open conditions`. */
-export function standingOf(loan: PipelineLoan): string {
-    const { status, openConditions } = loan;
+export function openConditionsOf({ status, openConditions }: PipelineLoan): string | null {
     const waits = openConditions > 0 && !isFinal(status);
-    const open = waits
-        ? ` · ${countOf(openConditions, "open condition").replace(" ", "\u00a0")}`
-        : "";
-    return closingHold(loan) ?? STATUS_NAMES[status] + open;
+    return waits ? countOf(openConditions, "open condition").replace(" ", "\u00a0") : null;
+}
+
+/** `Processing · 4 open conditions · Closes Jan 15, 2027`. */
+export function standingOf(loan: PipelineLoan): string {
+    const { status, closingDate } = loan;
+    const hold = closingHold(loan);
+    return [
+        ...(hold ? [hold] : [STATUS_NAMES[status], openConditionsOf(loan)]),
+        closingDate && !isFinal(status) && `Closes ${formatDay(closingDate)}`,
+    ]
+        .filter(Boolean)
+        .join(" · ");
 }
 
 /** What a loan wants of its staff and by when, the most pressing first. */

@@ -29,7 +29,7 @@ export function TabScreen({
     return (
         <Screen
             {...body}
-            header={<LiveHeader eyebrow={eyebrow} title={title} action={action} />}
+            header={<LiveHeader eyebrow={eyebrow} title={title} action={action} wide={body.wide} />}
             banners={<StatusBanners withRefused />}
         />
     );

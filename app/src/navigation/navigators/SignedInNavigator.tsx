@@ -15,6 +15,7 @@ import { KeptForOffline } from "@/features/shell/KeptForOffline";
 import { LoanGate } from "@/features/shell/LoanGate";
 import { navigationThemeOf } from "@/theme/derived";
 import { usePalette } from "@/theme/ThemeScope";
+import { BesideList } from "./BesideList";
 import { LazyScreen, prefetch } from "./LazyScreen";
 import { linkingFor } from "./linking";
 import { MAIN_ACTIONS } from "./MainAction";
@@ -109,9 +110,11 @@ export function SignedInNavigator({ role }: { role: Role }): ReactElement {
                         options={{ gestureEnabled: entry.swipeBack ?? true }}
                     >
                         {({ route }) => (
-                            <LoanGate params={route.params}>
-                                <LazyScreen source={entry} params={route.params} />
-                            </LoanGate>
+                            <BesideList list={entry.beside} params={route.params}>
+                                <LoanGate params={route.params}>
+                                    <LazyScreen source={entry} params={route.params} />
+                                </LoanGate>
+                            </BesideList>
                         )}
                     </Stack.Screen>
                 ))}

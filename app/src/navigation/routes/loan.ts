@@ -1,5 +1,11 @@
 import type { LoanScreens } from "../params";
-import type { Area } from "./screenEntry";
+import type { Area, ScreenEntry } from "./screenEntry";
+
+const PIPELINE: ScreenEntry<LoanScreens["Pipeline"]> = {
+    path: "pipeline",
+    roles: ["officer"],
+    load: () => import("@/features/pipeline/screens/PipelineScreen"),
+};
 
 export const loanArea: Area<LoanScreens> = {
     Loan: {
@@ -7,11 +13,7 @@ export const loanArea: Area<LoanScreens> = {
         roles: ["borrower"],
         load: () => import("@/features/loan/screens/LoanScreen"),
     },
-    Pipeline: {
-        path: "pipeline",
-        roles: ["officer"],
-        load: () => import("@/features/pipeline/screens/PipelineScreen"),
-    },
+    Pipeline: PIPELINE,
     LoanHome: {
         path: "loans/:loanId",
         roles: ["borrower", "agent"],
@@ -20,6 +22,7 @@ export const loanArea: Area<LoanScreens> = {
     LoanDetail: {
         path: "loans/:loanId",
         roles: ["officer"],
+        beside: PIPELINE,
         load: () => import("@/features/pipeline/screens/LoanDetailScreen"),
     },
     Milestones: {

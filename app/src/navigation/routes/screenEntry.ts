@@ -11,6 +11,8 @@ export interface ScreenEntry<Params> {
     parse?: { [Name in keyof PropsFor<Params>]?: (text: string) => PropsFor<Params>[Name] };
     /** False where drags reach the edge of the glass, so that iOS's swipe must not go back. */
     swipeBack?: false;
+    /** A list that a wide window shows at its left. It gets the same params. */
+    beside?: Pick<ScreenEntry<Partial<Params>>, "load">;
     /** The screen is the module's default export, and gets its params as props. */
     load: () => Promise<{ default: ComponentType<PropsFor<Params>> }>;
 }

@@ -12,7 +12,7 @@ import { navigate } from "@/navigation/navigate";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
 import { borrowerNames } from "@/features/coBorrower/wording";
-import { notesOf, SHORT_PROGRAM_NAMES, standingOf } from "../wording";
+import { notesOf, SHORT_PROGRAM_NAMES, standingOf, unansweredLine } from "../wording";
 
 /** Unlike a ListCard's, its second line runs on under the amount: it has more to say. */
 export const PipelineRow = memo(function PipelineRow({
@@ -35,6 +35,7 @@ export const PipelineRow = memo(function PipelineRow({
                         <Money variant="label">{formatDollars(loan.amount ?? 0)}</Money>
                     </View>
                     <RowDetail marks={notesOf(loan)} detail={standingOf(loan)} />
+                    <RowDetail excerpt detail={unansweredLine(loan) ?? undefined} />
                 </View>
             </Row>
         </Card>

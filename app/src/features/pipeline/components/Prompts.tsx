@@ -10,13 +10,14 @@ import House from "lucide-react-native/icons/house";
 import Printer from "lucide-react-native/icons/printer";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { Fragment, type ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Columns } from "@/components/Columns";
 import { ListCard } from "@/components/ListCard";
 import { MenuGroup } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
+import { Row } from "@/components/Stack";
 import { toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
 import { useApiMutation } from "@/data/api/mutations";
@@ -72,7 +73,7 @@ function MessagePrompt({ loan }: Pick<PromptsProps, "loan">): ReactElement | nul
                     {unanswered.preview}
                 </Txt>
             </View>
-            <Columns least={150}>
+            <Row gap="sm" style={styles.answers}>
                 <Button
                     kind="outline"
                     size="small"
@@ -87,7 +88,7 @@ function MessagePrompt({ loan }: Pick<PromptsProps, "loan">): ReactElement | nul
                     label="Reply"
                     onPress={() => navigate("Thread", { loanId: id })}
                 />
-            </Columns>
+            </Row>
         </Card>
     );
 }
@@ -228,3 +229,5 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
         </Section>
     );
 }
+
+const styles = StyleSheet.create({ answers: { flexWrap: "wrap", justifyContent: "flex-end" } });

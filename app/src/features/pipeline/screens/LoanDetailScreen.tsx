@@ -189,7 +189,7 @@ function LoanDetail({
 export default function LoanDetailScreen({ loanId }: ScreenProps<"LoanDetail">): ReactElement {
     const query = useApiQuery("GET /loans/:id/overview", { params: { id: loanId } });
     return (
-        <QueryScreen title="Loan" query={query}>
+        <QueryScreen key={loanId} title="Loan" query={query}>
             {(overview) => <LoanDetail overview={overview} onRefresh={query.refetch} />}
         </QueryScreen>
     );

@@ -2,22 +2,27 @@ import { PIPELINE_VIEWS, type PipelineView } from "@mortgage/core/loan/needs";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
 import Inbox from "lucide-react-native/icons/inbox";
 import SearchX from "lucide-react-native/icons/search-x";
-import { type ReactElement, useState } from "react";
-import { useDebounce } from "use-debounce";
-import { Chips } from "@/components/Chips";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { PagedList } from "@/components/PagedList";
 import { SearchField } from "@/components/SearchField";
-import { Stack } from "@/components/Stack";
 import { EmptyState } from "@/components/States";
 import { useApiQuery, usePagedQuery } from "@/data/api/queries";
 import { navigate, setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { TabScreen, useGreeting } from "@/features/shell/TabScreen";
+import { useIsWide } from "@/features/shell/useIsWide";
+import { SPACE } from "@/theme/tokens";
 import { LenderPrompt, useLenderUnset } from "../components/LenderPrompt";
 import { PipelineRow } from "../components/PipelineRow";
-import { viewLabel } from "../wording";
+import { PipelineTable } from "../components/PipelineTable";
+import { ViewChips } from "../components/ViewChips";
+import { useSearch } from "../hooks/useSearch";
 
-const TYPING_PAUSE_MS = 200;
+const NOTHING_IN: Partial<Record<PipelineView, string>> = {
+    needs_me: "Nothing is waiting for you",
+    closing_this_week: "Nothing closes in the next seven days",
+};
 
 function show(view: PipelineView): void {
     setScreenParams({ view });
@@ -36,8 +41,8 @@ function Nothing({
         return (
             <EmptyState
                 icon={SearchX}
-                title="No borrower by that name"
-                message="Try part of the first or last name."
+                title="No loan matches"
+                message="Try part of a borrower's name, the address or the agent's name."
             />
         );
     }
@@ -56,7 +61,7 @@ function Nothing({
         <EmptyState
             icon={caughtUp ? CircleCheckBig : Inbox}
             tone={caughtUp ? "good" : "accent"}
-            title={caughtUp ? "Nothing is waiting for you" : "No loans in this status"}
+            title={NOTHING_IN[view] ?? "No loans in this status"}
             action={{ label: "See all loans", kind: "tinted", onPress: () => show("all") }}
         />
     );
@@ -64,40 +69,73 @@ function Nothing({
 
 export default function PipelineScreen(props: ScreenProps<"Pipeline">): ReactElement {
     const view = PIPELINE_VIEWS.find((known) => known === props.view) ?? "needs_me";
-    const [typed, setTyped] = useState("");
-    const [paused] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
-    const search = typed && paused;
+    const isWide = useIsWide();
+    const { typed, setTyped, search } = useSearch();
     const counts = useApiQuery("GET /pipeline/counts").data;
     const query = usePagedQuery(
         "GET /pipeline",
         search ? { query: { search }, keepPrevious: true, persist: false } : { query: { view } },
     );
-    const options = PIPELINE_VIEWS.map((value) => ({
-        value,
-        label: viewLabel(value, counts?.[value]),
-    }));
+    const prompt = useLenderUnset() && <LenderPrompt />;
+    const empty = <Nothing view={view} search={search} total={counts?.all} />;
+    const list = search ? "search" : view;
     return (
         <TabScreen
             eyebrow={useGreeting()}
             title="Pipeline"
             scroll={false}
+            wide={isWide}
+            aside={Boolean(props.loanId)}
             pinned={
-                <Stack>
-                    <SearchField label="Search by borrower" value={typed} onChange={setTyped} />
-                    {!search && (
-                        <Chips scroll label="Show" options={options} value={view} onChange={show} />
-                    )}
-                </Stack>
+                <>
+                    {isWide && prompt}
+                    <View style={[styles.filters, isWide && styles.inLine]}>
+                        <View style={isWide && styles.search}>
+                            <SearchField
+                                label="Borrower, address or agent"
+                                value={typed}
+                                onChange={setTyped}
+                            />
+                        </View>
+                        {!search && (
+                            <ViewChips
+                                view={view}
+                                counts={counts}
+                                folded={isWide}
+                                onChange={show}
+                            />
+                        )}
+                    </View>
+                </>
             }
         >
-            <PagedList
-                key={view}
-                query={query}
-                initialNumToRender={10}
-                header={useLenderUnset() && <LenderPrompt />}
-                renderItem={(loan) => <PipelineRow loan={loan} />}
-                empty={<Nothing view={view} search={search} total={counts?.all} />}
-            />
+            {isWide ? (
+                <PipelineTable
+                    key={list}
+                    list={list}
+                    query={query}
+                    chosenId={props.loanId}
+                    onChoose={(loanId) =>
+                        navigate("LoanDetail", props.view ? { loanId, view } : { loanId })
+                    }
+                    empty={empty}
+                />
+            ) : (
+                <PagedList
+                    key={view}
+                    query={query}
+                    initialNumToRender={10}
+                    header={prompt}
+                    renderItem={(loan) => <PipelineRow loan={loan} />}
+                    empty={empty}
+                />
+            )}
         </TabScreen>
     );
 }
+
+const styles = StyleSheet.create({
+    filters: { gap: SPACE.md },
+    inLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+    search: { flexGrow: 1, flexBasis: 250, maxWidth: 420 },
+});
