@@ -12,6 +12,7 @@ export interface CardProps {
     /** Makes the whole card a button, so it must then hold no other control. */
     onPress?: () => unknown;
     "aria-label"?: string;
+    "aria-expanded"?: boolean;
     style?: StyleProp<ViewStyle>;
     testID?: string;
     children: ReactNode;

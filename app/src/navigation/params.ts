@@ -50,6 +50,7 @@ export type DocumentsScreens = {
     Upload: { loanId: string; conditionId?: string };
     Review: { loanId: string; documentId?: string };
     Documents: { loanId: string };
+    PlaceFiles: { loanId: string };
     SharedFiles: undefined;
 };
 

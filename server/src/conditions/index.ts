@@ -1,5 +1,4 @@
 import type { Received } from "@mortgage/core/api/routes";
-import { MAX_CONDITIONS } from "@mortgage/core/conditions/rules";
 import type { Area, UserTx } from "../http/call";
 import { openLoan, openLoanToChange } from "../loan/access";
 import { nextVersion, recordEvent } from "../loan/events";
@@ -8,7 +7,7 @@ import { flag } from "../platform/database/types";
 import { conflict, invalidField } from "../platform/errors";
 import { reminders } from "./reminders";
 import {
-    addCondition,
+    askFor,
     conditionsOf,
     describeCondition,
     dueOn,
@@ -87,15 +86,7 @@ export const conditionsArea: Area = {
         api.on("POST /loans/:id/conditions", async (tx, { params, body }) => {
             const loan = await openLoanToChange(tx, params.id, "manage");
             checkWho(loan, body);
-            const count = loan.openConditions + loan.submittedConditions + loan.clearedConditions;
-            if (count >= MAX_CONDITIONS)
-                throw conflict("too_many", `A loan has at most ${MAX_CONDITIONS} conditions.`);
-            const id = await addCondition(tx, loan, body);
-            return presentCondition(
-                tx,
-                loan,
-                await recordOnCondition(tx, loan, id, "conditionAdded", {}),
-            );
+            return presentCondition(tx, loan, await askFor(tx, loan, body));
         });
 
         api.on("PATCH /loans/:id/conditions/:conditionId", async (tx, { params, body }) => {

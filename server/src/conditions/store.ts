@@ -2,6 +2,7 @@ import type { Condition, ConditionFields } from "@mortgage/core/api/conditions";
 import {
     byUrgency,
     isVoluntary,
+    MAX_CONDITIONS,
     REMIND_DAYS_BEFORE,
     sharedTitle,
     waitsForBorrower,
@@ -25,8 +26,11 @@ import type { ConditionRow, ConditionWords, Rejection } from "./tables";
 export type StoredCondition = JudgedCondition & ConditionWords;
 
 function unseal({ cipher }: Services, row: JudgedCondition): StoredCondition {
-    const { title, detail, note, template } = cipher.open<ConditionWords>(row.sealed, row.id);
-    return { ...row, title, detail, note, template };
+    const { title, detail, note, template, deposit } = cipher.open<ConditionWords>(
+        row.sealed,
+        row.id,
+    );
+    return { ...row, title, detail, note, template, deposit };
 }
 
 export async function conditionsOf(services: Services, loanId: string): Promise<StoredCondition[]> {
@@ -111,7 +115,7 @@ export function dueOn(dueDate: Day | null): Pick<ConditionRow, "dueDate" | "remi
 export async function addCondition(
     tx: Tx,
     loan: LoanRecord,
-    fields: ConditionFields,
+    fields: ConditionFields & Pick<ConditionWords, "deposit">,
 ): Promise<string> {
     const id = newId();
     const words: ConditionWords = {
@@ -119,6 +123,7 @@ export async function addCondition(
         detail: fields.detail ?? "",
         note: fields.note || null,
         template: fields.template ?? null,
+        deposit: fields.deposit,
     };
     await tx.db
         .insertInto("conditions")
@@ -147,9 +152,10 @@ export async function updateCondition(
         detail = condition.detail,
         note = condition.note,
         template = condition.template,
+        deposit = condition.deposit,
         ...columns
     } = changes;
-    const sealed = tx.cipher.seal({ title, detail, note, template }, condition.id);
+    const sealed = tx.cipher.seal({ title, detail, note, template, deposit }, condition.id);
     await tx.db
         .updateTable("conditions")
         .set({ ...columns, sealed })
@@ -173,6 +179,18 @@ export async function recordOnCondition<Type extends ConditionEvent>(
     const data = { ...describeCondition(loan, condition), ...more } as EventData<Type>;
     await recordEvent(tx, loan, type, data, { refId: id });
     return condition;
+}
+
+/** Adds a condition that staff ask for, and tells of it. */
+export async function askFor(
+    tx: Tx,
+    loan: LoanRecord,
+    fields: Parameters<typeof addCondition>[2],
+): Promise<StoredCondition> {
+    const count = loan.openConditions + loan.submittedConditions + loan.clearedConditions;
+    if (count >= MAX_CONDITIONS)
+        throw conflict("too_many", `A loan has at most ${MAX_CONDITIONS} conditions.`);
+    return recordOnCondition(tx, loan, await addCondition(tx, loan, fields), "conditionAdded", {});
 }
 
 export function describeCondition(

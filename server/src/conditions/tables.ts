@@ -25,6 +25,8 @@ export interface ConditionWords {
     detail: string;
     note: string | null;
     template: TemplateName | null;
+    /** Names the deposit that it asks about. */
+    deposit?: string;
 }
 
 export interface Rejection {

@@ -3,6 +3,7 @@ import type { Ask, DocumentStatus, NoticeKind } from "@mortgage/core/documents/k
 import type { Who } from "@mortgage/core/loan/application/steps";
 import type { Role } from "@mortgage/core/loan/kinds";
 import type { LoanStatus } from "@mortgage/core/loan/status";
+import type { FindingCode } from "@mortgage/core/reading/kinds";
 import type { Rejection } from "../conditions/tables";
 import type { NoticeState } from "../events/retract";
 import type { Flag } from "../platform/database/types";
@@ -98,6 +99,8 @@ export interface Replaced {
 export interface DocumentWords {
     name: string;
     rejection: Rejection | null;
+    /** The findings in spite of which a borrower left it under its condition. */
+    sentAnyway?: FindingCode[];
 }
 
 declare module "../platform/database/types" {

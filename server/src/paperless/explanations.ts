@@ -1,5 +1,5 @@
 import type { Explanation } from "@mortgage/core/api/paperless";
-import { pointsToCover } from "@mortgage/core/conditions/explanation";
+import { DEPOSIT_POINTS, pointsToCover } from "@mortgage/core/conditions/explanation";
 import { TEMPLATES } from "@mortgage/core/conditions/templates";
 import { consentStateOf } from "@mortgage/core/documents/eConsent";
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
@@ -70,7 +70,7 @@ export async function presentExplanation(
     const last = await ownLastLetter(ctx, condition);
     return {
         conditionId: condition.id,
-        points: pointsToCover(applicant?.declarations),
+        points: condition.deposit ? DEPOSIT_POINTS : pointsToCover(applicant?.declarations),
         lastText: last?.text ?? null,
         inReview: Boolean(last?.waiting),
         obstacle: await obstacleFor(ctx, loan, condition),

@@ -2,7 +2,10 @@ import type { LoanDocument } from "@mortgage/core/api/documents";
 import type { Signing } from "@mortgage/core/api/signing";
 import { NOTICE_NAMES, type DocumentStatus } from "@mortgage/core/documents/kinds";
 import type { Role } from "@mortgage/core/loan/kinds";
+import FileImage from "lucide-react-native/icons/file-image";
+import FileText from "lucide-react-native/icons/file-text";
 import type { Mark } from "@/components/Badge";
+import type { Icon } from "@/components/Glyph";
 import { sendingMark } from "@/features/signing/wording";
 
 const MARKS: Record<DocumentStatus, Mark> = {
@@ -30,6 +33,10 @@ export function markOf(
     return acknowledgedAt
         ? { label: "Received", tone: "good" }
         : { label: "To confirm", tone: "warn" };
+}
+
+export function iconOf({ mime }: { mime: string }): Icon {
+    return mime === "application/pdf" ? FileText : FileImage;
 }
 
 export function titleOf({ name, notice, uploaderRole }: LoanDocument): string {

@@ -15,6 +15,11 @@ export const documentsArea: Area<DocumentsScreens> = {
         path: "loans/:loanId/upload",
         load: () => import("@/features/documents/screens/UploadScreen"),
     },
+    PlaceFiles: {
+        path: "loans/:loanId/place",
+        roles: ["borrower"],
+        load: () => import("@/features/reading/screens/PlaceFilesScreen"),
+    },
     SharedFiles: {
         path: "shared",
         load: () => import("@/features/documents/screens/SharedFilesScreen"),

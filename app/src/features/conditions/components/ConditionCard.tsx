@@ -2,11 +2,13 @@ import type { Condition } from "@mortgage/core/api/conditions";
 import { NEUTRAL_TITLE, waitsForBorrower } from "@mortgage/core/conditions/rules";
 import { countOf } from "@mortgage/core/finance/money/format";
 import Lock from "lucide-react-native/icons/lock";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import type { Mark } from "@/components/Badge";
 import { ListCard } from "@/components/ListCard";
 import { useArriving } from "@/features/documents/hooks/useArriving";
 import { uploads } from "@/features/documents/storage/uploads";
+import { useFlagged } from "@/features/reading/hooks/useReadings";
 import { navigate } from "@/navigation/navigate";
 import { firstName } from "@/utils/names";
 import { CONDITION_LOOKS, dueMark } from "../wording";
@@ -40,6 +42,7 @@ interface ConditionCardProps {
 export function ConditionCard({ condition, onPress }: ConditionCardProps): ReactElement {
     const { id, loanId, title, status, rejectReason, waiting } = condition;
     const { icon, tone } = CONDITION_LOOKS[status];
+    const isFlagged = useFlagged(loanId).some(({ conditionId }) => conditionId === id);
     const inReview: Mark | null =
         status === "rejected" && waiting > 0
             ? { label: `${countOf(waiting, "file")} in review`, tone: "neutral" }
@@ -52,7 +55,7 @@ export function ConditionCard({ condition, onPress }: ConditionCardProps): React
     const unmarked = marks.length === 0;
     return (
         <ListCard
-            icon={icon}
+            icon={isFlagged && status === "submitted" ? TriangleAlert : icon}
             tone={tone}
             title={title}
             marks={[...ownerMarks(condition), ...marks]}

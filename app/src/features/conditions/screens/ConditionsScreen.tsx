@@ -1,8 +1,14 @@
 import type { Condition } from "@mortgage/core/api/conditions";
-import { isVoluntary, isWithheld, type ConditionStatus } from "@mortgage/core/conditions/rules";
+import {
+    isVoluntary,
+    isWithheld,
+    takesFiles,
+    type ConditionStatus,
+} from "@mortgage/core/conditions/rules";
 import { countOf } from "@mortgage/core/finance/money/format";
 import type { Role } from "@mortgage/core/loan/kinds";
 import { closingHold } from "@mortgage/core/loan/needs";
+import { isFinal } from "@mortgage/core/loan/status";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Plus from "lucide-react-native/icons/plus";
@@ -19,6 +25,7 @@ import { Txt } from "@/components/Txt";
 import { type LoanConditions, useLoanConditions } from "../hooks/useLoanConditions";
 import { useUser } from "@/data/session/session";
 import { canManage, whoseLoan } from "@/features/loan/wording";
+import { DropBar } from "@/features/reading/components/DropBar";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { StackScreen } from "@/features/shell/StackScreen";
@@ -105,6 +112,10 @@ export default function ConditionsScreen({ loanId }: ScreenProps<"Conditions">):
     const query = useLoanConditions(loanId);
     const { data } = query;
     const manages = data && canManage(data.loan);
+    const sends =
+        data?.loan.rights.includes("own") &&
+        !isFinal(data.loan.status) &&
+        (data.loan.waitingFiles > 0 || data.conditions.some((each) => takesFiles(data.loan, each)));
     return (
         <StackScreen
             title="Conditions"
@@ -118,7 +129,7 @@ export default function ConditionsScreen({ loanId }: ScreenProps<"Conditions">):
                     onPress={() => navigate("Documents", { loanId })}
                 />
             }
-            footer={manages && <OfficerBar {...data} />}
+            footer={manages ? <OfficerBar {...data} /> : sends && <DropBar loanId={loanId} />}
         >
             <PagedList
                 query={query}

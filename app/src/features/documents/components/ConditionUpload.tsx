@@ -20,6 +20,7 @@ import { ClearToClosePrompt } from "@/features/conditions/components/ClearToClos
 import { ConditionActions } from "@/features/conditions/components/ConditionActions";
 import { ConditionCard } from "@/features/conditions/components/ConditionCard";
 import { isSignedInApp, PaperlessWay } from "@/features/paperless/components/PaperlessWay";
+import { FindingsNotice } from "@/features/reading/components/FindingsNotice";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { useSaveFile } from "@/features/shell/useSaveFile";
 import { ConditionSummary } from "./ConditionSummary";
@@ -86,12 +87,15 @@ export function ConditionUpload({
             />
         ) : (
             accepts && (
-                <UploadBar
-                    target={{ loanId, conditionId }}
-                    full={left === 0}
-                    quiet={isSignedInApp(condition)}
-                    onRefused={setRefused}
-                />
+                <>
+                    <FindingsNotice loanId={loanId} conditionId={conditionId} />
+                    <UploadBar
+                        target={{ loanId, conditionId }}
+                        full={left === 0}
+                        quiet={isSignedInApp(condition)}
+                        onRefused={setRefused}
+                    />
+                </>
             )
         );
 

@@ -1,14 +1,14 @@
 import type { LoanDocument } from "@mortgage/core/api/documents";
 import type { Signing } from "@mortgage/core/api/signing";
 import { formatPages } from "@mortgage/core/documents/limits";
-import FileImage from "lucide-react-native/icons/file-image";
-import FileText from "lucide-react-native/icons/file-text";
 import Lock from "lucide-react-native/icons/lock";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { ListCard } from "@/components/ListCard";
+import { useFlagged } from "@/features/reading/hooks/useReadings";
 import { navigate } from "@/navigation/navigate";
 import { formatMoment } from "@/utils/moments";
-import { markOf, titleOf } from "../wording";
+import { iconOf, markOf, titleOf } from "../wording";
 
 interface DocumentCardProps {
     document: LoanDocument;
@@ -18,17 +18,20 @@ interface DocumentCardProps {
 }
 
 export function DocumentCard({ document, purpose, signing }: DocumentCardProps): ReactElement {
-    const { id, loanId, name, mime, pages, createdAt, rejectReason } = document;
+    const { id, loanId, name, pages, createdAt, rejectReason } = document;
     const { label, tone } = markOf(document, signing);
     const opens = name !== null;
+    const finding = useFlagged(loanId).find(({ documentId }) => documentId === id)?.findings[0];
     return (
         <ListCard
             testID="document"
-            icon={!opens ? Lock : mime === "application/pdf" ? FileText : FileImage}
-            tone={opens ? "accent" : "neutral"}
+            icon={!opens ? Lock : finding ? TriangleAlert : iconOf(document)}
+            tone={!opens ? "neutral" : finding ? "warn" : "accent"}
             title={titleOf(document)}
             marks={[{ label: rejectReason ? `${label}: ${rejectReason}` : label, tone }]}
-            detail={`${formatPages(pages)} · ${purpose ?? formatMoment(createdAt)}`}
+            detail={
+                finding?.message ?? `${formatPages(pages)} · ${purpose ?? formatMoment(createdAt)}`
+            }
             excerpt={opens}
             onPress={opens ? () => navigate("Review", { loanId, documentId: id }) : undefined}
         />

@@ -6,6 +6,7 @@ import Lock from "lucide-react-native/icons/lock";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Badge } from "@/components/Badge";
+import { Columns } from "@/components/Columns";
 import { IconButton } from "@/components/IconButton";
 import { Row } from "@/components/Stack";
 import { EmptyState } from "@/components/States";
@@ -15,6 +16,8 @@ import { useUser } from "@/data/session/session";
 import { whoseLoan } from "@/features/loan/wording";
 import { formatMoment } from "@/utils/moments";
 import { useLargeText } from "@/device/accessibility/largeText";
+import { MoveButton } from "@/features/reading/components/MoveSheet";
+import { WithReading } from "@/features/reading/components/WithReading";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { useSaveFile } from "@/features/shell/useSaveFile";
 import { answerBar } from "@/features/signing/components/AnswerBar";
@@ -70,6 +73,8 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
         (notice
             ? loan.rights.includes("manage") && sending?.removable
             : document.uploaderId === user.id && status === "uploaded");
+    const movable =
+        open && loan.rights.includes("own") && !notice && status === "uploaded" && name !== null;
     const mark = markOf(document, signing);
     const waiting = loan?.waitingFiles ?? 0;
     const arriving = useArriving(loanId, conditionId);
@@ -118,10 +123,21 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                 </Row>
             }
             footer={
-                (removable || judges || answer) && (
+                (removable || movable || judges || answer) && (
                     <>
-                        {removable && <RemoveButton document={document} />}
-                        {judges && <VerdictBar document={document} onDecided={onDecided} />}
+                        {(removable || movable) && (
+                            <Columns least={100}>
+                                {movable && <MoveButton document={document} />}
+                                {removable && <RemoveButton document={document} />}
+                            </Columns>
+                        )}
+                        {judges && (
+                            <VerdictBar
+                                key={conditionId}
+                                document={document}
+                                onDecided={onDecided}
+                            />
+                        )}
                         {answer}
                     </>
                 )
@@ -135,15 +151,17 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                     message="The borrower and the loan officer can open it."
                 />
             ) : (
-                <PageViewer
-                    name={name}
-                    pages={pages}
-                    route="GET /documents/:id/pages/:page"
-                    params={{ id }}
-                    onShown={(page) =>
-                        setShown((old) => (old.includes(page) ? old : [...old, page]))
-                    }
-                />
+                <WithReading document={document}>
+                    <PageViewer
+                        name={name}
+                        pages={pages}
+                        route="GET /documents/:id/pages/:page"
+                        params={{ id }}
+                        onShown={(page) =>
+                            setShown((old) => (old.includes(page) ? old : [...old, page]))
+                        }
+                    />
+                </WithReading>
             )}
         </StackScreen>
     );

@@ -2,11 +2,13 @@ import { type LoanDocument, rejectionFields } from "@mortgage/core/api/documents
 import { REJECT_REASONS } from "@mortgage/core/documents/kinds";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
+import type { z } from "zod";
 import { Button } from "@/components/Button";
 import { Chips } from "@/components/Chips";
 import { FormError, TextField, useTypedForm } from "@/components/form";
 import { Sheet } from "@/components/Sheet";
 import { useApiMutation } from "@/data/api/mutations";
+import { ReadyReason } from "@/features/reading/components/ReadyReason";
 
 const PRESETS = REJECT_REASONS.map((reason): { value: string; label: string } => ({
     value: reason,
@@ -35,8 +37,15 @@ export function RejectSheet({
             return onRejected();
         },
     });
+    const state = { busy: reject.pending, disabled: !reject.online };
+    const send = (fields: z.infer<typeof rejectionFields>): unknown =>
+        reject.run({
+            params: { id: document.id },
+            body: { ...fields, decision: "reject", conditionId: document.conditionId },
+        });
     return (
         <Sheet open={open} onClose={onClose} title="Reject this file">
+            <ReadyReason {...state} document={document} onSend={send} />
             <Chips
                 label="Common reasons"
                 options={PRESETS}
@@ -61,14 +70,8 @@ export function RejectSheet({
                 size="large"
                 danger
                 label="Reject file"
-                busy={reject.pending}
-                disabled={!reject.online}
-                onPress={form.submit((fields) =>
-                    reject.run({
-                        params: { id: document.id },
-                        body: { ...fields, decision: "reject" },
-                    }),
-                )}
+                {...state}
+                onPress={form.submit(send)}
             />
         </Sheet>
     );

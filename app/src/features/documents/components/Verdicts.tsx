@@ -48,7 +48,7 @@ export function VerdictBar({ document, onDecided }: VerdictBarProps): ReactEleme
                         onPress={() =>
                             accept.run({
                                 params: { id: document.id },
-                                body: { decision: "accept" },
+                                body: { decision: "accept", conditionId: document.conditionId },
                             })
                         }
                     />

@@ -2,8 +2,6 @@ import { takesFiles, waitsForBorrower } from "@mortgage/core/conditions/rules";
 import { formatSize } from "@mortgage/core/documents/limits";
 import { accountMay } from "@mortgage/core/loan/rights";
 import { useNavigation } from "@react-navigation/native";
-import FileImage from "lucide-react-native/icons/file-image";
-import FileText from "lucide-react-native/icons/file-text";
 import Share from "lucide-react-native/icons/share";
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, useEffect, useState } from "react";
@@ -26,6 +24,7 @@ import { goBack, replaceScreen } from "@/navigation/navigate";
 import { LoanChoice } from "../components/LoanChoice";
 import { RefusedFiles } from "../components/UploadBar";
 import { dropSharedFiles, sendSharedFiles, sharedIn } from "../storage/sharedIn";
+import { iconOf } from "../wording";
 
 const TITLE = "Add to a loan";
 
@@ -39,7 +38,7 @@ function WaitingFiles(): ReactElement {
                     {files.map((file) => (
                         <ListCard
                             key={file.key}
-                            icon={file.mime === "application/pdf" ? FileText : FileImage}
+                            icon={iconOf(file)}
                             title={file.name}
                             detail={formatSize(file.sizeBytes)}
                             trailing={

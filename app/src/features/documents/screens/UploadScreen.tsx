@@ -16,6 +16,7 @@ import type { ScreenProps } from "@/navigation/params";
 import { navigate } from "@/navigation/navigate";
 import { PurposeRows } from "@/features/conditions/components/PurposeRows";
 import { ConditionGone } from "@/features/conditions/components/ConditionGone";
+import { FindingsNotice } from "@/features/reading/components/FindingsNotice";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { ConditionUpload } from "../components/ConditionUpload";
 import { DocumentCard } from "../components/DocumentCard";
@@ -38,7 +39,14 @@ function OtherUpload({ loan }: { loan: Loan }): ReactElement {
             title="Upload"
             subtitle={whoseLoan(loan)}
             scroll={false}
-            footer={!finished && <UploadBar target={target} onRefused={setRefused} />}
+            footer={
+                !finished && (
+                    <>
+                        <FindingsNotice loanId={loan.id} conditionId={null} />
+                        <UploadBar target={target} onRefused={setRefused} />
+                    </>
+                )
+            }
         >
             <PagedList
                 query={

@@ -30,6 +30,8 @@ export interface Destination {
     attachment?: boolean;
     /** It answers the condition as a document of the loan, beyond its 20 pages. */
     longFile?: boolean;
+    /** Its condition is chosen after it has arrived. */
+    unplaced?: boolean;
     corners?: Quad;
     /** Of the condition, as it was shown when the file was chosen. */
     seenVerdict?: string;
@@ -116,7 +118,7 @@ export async function readKeptFile({ key }: KeptFile): Promise<Uint8Array> {
 
 export async function sendKeptFile(
     kept: KeptFile,
-    { corners, attachment, longFile, restartsWait, ...destination }: Destination,
+    { corners, attachment, longFile, restartsWait, unplaced, ...destination }: Destination,
     transport: Transport,
 ): Promise<LoanDocument> {
     const { part, giveBack } = await files
@@ -127,6 +129,7 @@ export async function sendKeptFile(
         attachment: attachment ? "true" : undefined,
         longFile: longFile ? "true" : undefined,
         restartsWait: restartsWait ? "true" : undefined,
+        unplaced: unplaced ? "true" : undefined,
         corners: corners && JSON.stringify(corners),
         file: part,
     };

@@ -26,7 +26,7 @@ export interface Upload extends Destination {
 
 export type UploadTarget = Pick<
     Destination,
-    "loanId" | "conditionId" | "notice" | "asks" | "sentTo" | "restartsWait"
+    "loanId" | "conditionId" | "notice" | "asks" | "sentTo" | "restartsWait" | "unplaced"
 >;
 
 export interface RefusedFile {
@@ -64,7 +64,7 @@ async function finishDelivery(upload: Upload): Promise<void> {
         );
 }
 
-const LONG_FILE_OFFER = "It can go whole as a loan document, which still answers this item.";
+export const LONG_FILE_OFFER = "It can go whole as a loan document, which still answers this item.";
 
 function isTooLong({ file }: Upload, code: string): boolean {
     return code === "too_many_pages" && file.mime === "application/pdf";

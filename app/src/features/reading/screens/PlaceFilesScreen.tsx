@@ -1,0 +1,232 @@
+import type { Condition } from "@mortgage/core/api/conditions";
+import type { LoanDocument } from "@mortgage/core/api/documents";
+import type { CheckedDocument } from "@mortgage/core/api/reading";
+import { takesFiles } from "@mortgage/core/conditions/rules";
+import { formatPages } from "@mortgage/core/documents/limits";
+import { countOf } from "@mortgage/core/finance/money/format";
+import { isFinal } from "@mortgage/core/loan/status";
+import { PAPER_NAMES } from "@mortgage/core/reading/kinds";
+import Eye from "lucide-react-native/icons/eye";
+import Files from "lucide-react-native/icons/files";
+import { type ReactElement, useState } from "react";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { Columns } from "@/components/Columns";
+import { ListCard } from "@/components/ListCard";
+import { PagedList } from "@/components/PagedList";
+import { Section } from "@/components/Section";
+import { EmptyState } from "@/components/States";
+import { toastError } from "@/components/toast";
+import { Txt } from "@/components/Txt";
+import { useAction } from "@/data/api/mutations";
+import { pickFiles } from "@/device/files/filePicker";
+import {
+    type LoanConditions,
+    useLoanConditions,
+} from "@/features/conditions/hooks/useLoanConditions";
+import { QueuedFiles } from "@/features/documents/components/QueuedFiles";
+import { RefusedFiles } from "@/features/documents/components/UploadBar";
+import { queueUpload, type RefusedFile } from "@/features/documents/storage/uploads";
+import { iconOf, titleOf } from "@/features/documents/wording";
+import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+import { navigate, returnTo } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/params";
+import { MoveSheet } from "../components/MoveSheet";
+import { useMove } from "../hooks/useMove";
+import { openFindings, useReadings } from "../hooks/useReadings";
+import { isUnplacedOn, useUnplaced } from "../hooks/useUnplaced";
+
+const TITLE = "Drop them all in";
+
+interface Guess {
+    document: LoanDocument;
+    reading?: CheckedDocument;
+    to?: Condition;
+}
+
+function placeWords({ reading, to }: Guess): string {
+    if (to) return `For: ${to.title}`;
+    return reading?.state === "waiting" ? "Reading it…" : "Choose what it is for";
+}
+
+/** Each line keeps its height as the reading arrives. */
+function GuessRow({ guess, onPress }: { guess: Guess; onPress: () => void }): ReactElement {
+    const { document, reading, to } = guess;
+    const kind = reading?.kind && reading.kind !== "other" && PAPER_NAMES[reading.kind].title;
+    const finding = openFindings(reading).at(0);
+    return (
+        <ListCard
+            testID="unplaced"
+            icon={iconOf(document)}
+            tone={finding ? "warn" : "accent"}
+            title={titleOf(document)}
+            marks={finding && [{ label: finding.message, tone: "warn" }]}
+            detail={[kind, formatPages(document.pages)].filter(Boolean).join(" · ")}
+            excerpt
+            onPress={onPress}
+        >
+            <Txt
+                variant="label"
+                tone={to ? "accent" : "secondary"}
+                numberOfLines={1}
+                testID="excerpt"
+            >
+                {placeWords(guess)}
+            </Txt>
+        </ListCard>
+    );
+}
+
+function PlaceFiles({ loan, conditions }: LoanConditions): ReactElement {
+    const { id: loanId } = loan;
+    const { files, queued } = useUnplaced(loanId);
+    const readings = useReadings(loanId);
+    const [refused, setRefused] = useState<RefusedFile[]>([]);
+    // The sheet keeps the guess that it opened with, so that a late one moves nothing in it.
+    const [asked, setAsked] = useState<Guess & { open: boolean }>();
+    const [hasPlaced, setHasPlaced] = useState(false);
+    const move = useMove(() => setHasPlaced(true));
+    const choose = useAction(
+        async () => queueUpload({ loanId, unplaced: true }, await pickFiles()),
+        { onSuccess: setRefused, onError: toastError },
+    );
+    const guesses = files.items.map((document): Guess => {
+        const reading = readings?.find(({ documentId }) => documentId === document.id);
+        const to = conditions.find(
+            (each) => each.id === reading?.suggestedConditionId && takesFiles(loan, each),
+        );
+        const isCopy = openFindings(reading).some(({ code }) => code === "duplicate");
+        return { document, reading, to: isCopy ? undefined : to };
+    });
+    const sure = guesses.filter(({ to }) => to);
+    const hasFiles = guesses.length + queued > 0;
+    const close = (): void => setAsked((old) => old && { ...old, open: false });
+
+    return (
+        <StackScreen
+            title={TITLE}
+            scroll={false}
+            footer={
+                <Columns>
+                    <Button
+                        kind={hasFiles || hasPlaced ? "tinted" : "primary"}
+                        label={hasFiles || hasPlaced ? "Add more" : "Choose files"}
+                        busy={choose.pending}
+                        onPress={() => choose.run()}
+                    />
+                    {hasFiles && (
+                        <Button
+                            label={
+                                sure.length > 0
+                                    ? `Confirm ${countOf(sure.length, "file")}`
+                                    : "Confirm"
+                            }
+                            busy={move.pending}
+                            disabled={sure.length === 0 || !move.online}
+                            onPress={() => move.run(sure)}
+                        />
+                    )}
+                </Columns>
+            }
+        >
+            <PagedList
+                query={files.error?.code === "offline" ? { ...files, data: null } : files}
+                header={
+                    <>
+                        {hasFiles && (
+                            <Section
+                                title="Where does each one go?"
+                                detail="Tap a file to change it. If you leave, they wait here, and the loan officer can already open those that have arrived."
+                            />
+                        )}
+                        <RefusedFiles files={refused} />
+                    </>
+                }
+                renderItem={(_, index) => (
+                    <GuessRow
+                        guess={guesses[index]}
+                        onPress={() => setAsked({ ...guesses[index], open: true })}
+                    />
+                )}
+                items={files.items}
+                footer={<QueuedFiles matches={isUnplacedOn(loanId)} />}
+                empty={
+                    !hasFiles &&
+                    (hasPlaced ? (
+                        <EmptyState
+                            icon={Files}
+                            tone="good"
+                            title="Every file has its place"
+                            message="The loan officer has them, and you'll hear when they are reviewed."
+                            action={{
+                                label: "See what is left",
+                                onPress: () => returnTo("Conditions", { loanId }),
+                            }}
+                        />
+                    ) : (
+                        <EmptyState
+                            icon={Files}
+                            title="Pick everything at once"
+                            message="Pay stubs, W-2s, statements, your ID. Each is matched to an item on your list, for you to confirm."
+                        />
+                    ))
+                }
+            />
+            {asked && (
+                <MoveSheet
+                    document={asked.document}
+                    open={asked.open}
+                    except={asked.to?.id}
+                    onClose={close}
+                    onChoose={(chosen) => move.run([chosen])}
+                >
+                    {openFindings(asked.reading).map(({ message }) => (
+                        <Banner key={message} tone="warn" message={message} />
+                    ))}
+                    {asked.to && (
+                        <Button
+                            label={`Confirm for ${asked.to.title}`}
+                            onPress={() => {
+                                close();
+                                void move.run([asked]);
+                            }}
+                        />
+                    )}
+                    <Button
+                        kind="tinted"
+                        icon={Eye}
+                        label="Open the file"
+                        onPress={() =>
+                            navigate("Review", { loanId, documentId: asked.document.id })
+                        }
+                    />
+                </MoveSheet>
+            )}
+        </StackScreen>
+    );
+}
+
+export default function PlaceFilesScreen({ loanId }: ScreenProps<"PlaceFiles">): ReactElement {
+    return (
+        <QueryScreen title={TITLE} query={useLoanConditions(loanId)}>
+            {(paperwork) =>
+                isFinal(paperwork.loan.status) ? (
+                    <StackScreen title={TITLE}>
+                        <EmptyState
+                            icon={Files}
+                            tone="neutral"
+                            title="This loan is finished"
+                            message="It takes no more files, and keeps those that it has."
+                            action={{
+                                label: "See the documents",
+                                onPress: () => navigate("Documents", { loanId }),
+                            }}
+                        />
+                    </StackScreen>
+                ) : (
+                    <PlaceFiles {...paperwork} />
+                )
+            }
+        </QueryScreen>
+    );
+}
