@@ -1,23 +1,15 @@
-import { dayAsTyped } from "@mortgage/core/text/dates";
+import { DEPOSIT_POINTS } from "@mortgage/core/conditions/explanation";
 import { dayOf, shiftDay } from "@mortgage/core/time/days";
 import { expect, test } from "vitest";
 import { loanWithCondition } from "../../test/documents";
+import { inboxOf } from "../../test/loans";
 import { newTeam, serverForFile } from "../../test/server";
-import { samplePdf } from "../demo/sampleDocuments";
+import { sampleStatement, sampleStub } from "../demo/sampleDocuments";
 
 const server = await serverForFile();
 
-const daysAgo = (days: number) => dayAsTyped(shiftDay(dayOf(server.services.now()), -days));
-
-function stub(person: string, age: number) {
-    const rows: [string, string][] = [
-        ["Employee name", person],
-        ["Pay date", daysAgo(age)],
-        ["Gross pay", "$4,555.27"],
-        ["Net pay", "$3,310.02"],
-    ];
-    return samplePdf({ title: "Earnings Statement", issuer: "Brightline Health", rows });
-}
+const stub = (person: string, age: number) =>
+    sampleStub(person, shiftDay(dayOf(server.services.now()), -age));
 
 async function loanWithList() {
     const team = await newTeam(server);
@@ -69,19 +61,7 @@ test("findings follow a file to the condition that it fits, and only staff get t
 
 test("staff see the large deposits, and a second copy is pointed out", async () => {
     const { borrower, officer, idOf, send, name } = await loanWithList();
-    const rows: [string, string][] = [
-        ["Account holder", name],
-        ["Statement date", daysAgo(5)],
-        ["Beginning balance", "$40,000.00"],
-        ["Ending balance", "$58,400.00"],
-        [`${daysAgo(20)} Payroll deposit`, "$6,400.00"],
-        [`${daysAgo(12)} Counter deposit`, "$12,000.00"],
-    ];
-    const file = await samplePdf({
-        title: "Account Statement",
-        issuer: "Lone Star Credit Union",
-        rows,
-    });
+    const file = await sampleStatement(name, dayOf(server.services.now()));
     const first = await send(file, { conditionId: idOf("statements") });
     const second = await send(file, { conditionId: idOf("statements") });
     expect(await officer.call("GET /documents/:id/reading", first)).toMatchObject({
@@ -100,4 +80,53 @@ test("what is wrong with a notice is told to staff alone", async () => {
     const { findings } = await officer.call("GET /documents/:id/reading", sent);
     expect(findings.map(({ code }) => code)).toEqual(["wrong_kind"]);
     expect((await borrower.call("GET /documents/:id/reading", sent)).findings).toEqual([]);
+});
+
+test("what is sent anyway still shows to staff, and is asked again under another condition", async () => {
+    const { borrower, officer, idOf, send, name } = await loanWithList();
+    const sent = await send(await stub(name, 100), { conditionId: idOf("w2") });
+    const seen = async () => (await officer.call("GET /documents/:id/reading", sent)).findings;
+    const body = { codes: ["wrong_kind" as const, "out_of_date" as const] };
+    await borrower.call("POST /documents/:id/send-anyway", { ...sent, body });
+    expect(await seen()).toMatchObject([{ code: "wrong_kind", sentAnyway: true }]);
+
+    const to = { conditionId: idOf("payStub") };
+    await borrower.call("POST /documents/:id/move", { ...sent, body: to });
+    expect(await seen()).toMatchObject([{ code: "out_of_date", sentAnyway: false }]);
+});
+
+test("a deposit is asked about once, on any copy, and the agent learns nothing of it", async () => {
+    const { borrower, officer, agent, params, idOf, send, name } = await loanWithList();
+    const file = await sampleStatement(name, dayOf(server.services.now()));
+    async function sendAndAsk() {
+        const sent = await send(file, { conditionId: idOf("statements") });
+        const [deposit] = (await officer.call("GET /documents/:id/reading", sent)).deposits;
+        const { id } = await officer.call("POST /documents/:id/deposits/:depositId/ask", {
+            params: { ...sent.params, depositId: deposit.id },
+        });
+        return { id, askedBefore: deposit.conditionId };
+    }
+    const { id, askedBefore } = await sendAndAsk();
+    expect(askedBefore).toBeNull();
+    const asked = { params: { ...params, conditionId: id } };
+    const EDIT = "PATCH /loans/:id/conditions/:conditionId";
+    const { title } = await officer.call(EDIT, { ...asked, body: { note: "By Friday, please" } });
+    expect(title).toMatch(/^Explain a deposit of \$12,000 on /);
+    expect(await sendAndAsk()).toEqual({ id, askedBefore: id });
+
+    const { items } = await agent.call("GET /loans/:id/conditions", { params });
+    expect(items.find((each) => each.id === id)).toMatchObject({ detail: "", template: null });
+    expect(JSON.stringify([items, await inboxOf(agent)])).not.toContain("$12,000");
+
+    const { explanations } = await borrower.call("GET /loans/:id/paperless", { params });
+    expect(explanations).toMatchObject([{ conditionId: id, points: DEPOSIT_POINTS }]);
+    const letter = await borrower.call("POST /loans/:id/conditions/:conditionId/explanation", {
+        ...asked,
+        body: { text: "I sold my car.", signature: name },
+    });
+    const moved = await borrower.attempt("POST /documents/:id/move", {
+        params: { id: letter.id },
+        body: { conditionId: null },
+    });
+    expect(moved.json().code).toBe("signed_here");
 });

@@ -1,4 +1,5 @@
 import type { CheckedDocument } from "@mortgage/core/api/reading";
+import { depositKey } from "@mortgage/core/conditions/explanation";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { qualify } from "@mortgage/core/loan/qualifying/qualify";
 import { hasRight } from "@mortgage/core/loan/rights";
@@ -13,6 +14,7 @@ import { loadLenderSetting } from "../application/qualifying";
 import { loadApplication } from "../application/store";
 import { conditionsOf } from "../conditions/store";
 import { arrivingDeliveries } from "../documents/deliveries";
+import { wordsOf } from "../documents/store";
 import type { DocumentRow } from "../documents/tables";
 import type { Ctx } from "../http/call";
 import type { LoanRecord } from "../loan/store";
@@ -55,6 +57,7 @@ export async function checkDocuments(
         files: files.filter(({ id }) => readings.has(id)),
         arriving: (await arrivingDeliveries(ctx, loan)).map(({ conditionId }) => conditionId),
     });
+    const askedUnder = new Map(conditions.map(({ deposit, id }) => [deposit, id]));
     const wanted = files.filter(isWanted);
     const isStaff = hasRight(ctx.user.id, loan, "manage");
     const stated = isStaff ? application : null;
@@ -64,14 +67,29 @@ export async function checkDocuments(
     const income = stated && hasDeposits ? await incomeOn(ctx, loan, stated) : 0;
 
     return wanted.map((file) => {
-        const { id, reading, notice } = file;
+        const { id, conditionId, reading, notice } = file;
         const { state, findings, suggestedConditionId } = check(file);
+        const { sentAnyway = [] } = wordsOf(ctx, file);
+        // A notice is the lender's to put right.
+        const shown = notice && !isStaff ? [] : findings;
+        const deposits = stated && reading ? largeDepositsOf(reading, stated, income) : [];
         return {
-            ...{ documentId: id, state, kind: reading?.kind ?? null, suggestedConditionId },
-            // A notice is the lender's to put right.
-            findings: notice && !isStaff ? [] : findings,
+            ...{
+                documentId: id,
+                conditionId,
+                state,
+                kind: reading?.kind ?? null,
+                suggestedConditionId,
+            },
+            findings: shown.map((each) => ({
+                ...each,
+                sentAnyway: sentAnyway.includes(each.code),
+            })),
             facts: stated && reading ? factsOf(reading, stated) : [],
-            deposits: stated && reading ? largeDepositsOf(reading, stated, income) : [],
+            deposits: deposits.map((each) => ({
+                ...each,
+                conditionId: askedUnder.get(depositKey(each, deposits)) ?? null,
+            })),
             rejectReason: isStaff && !notice ? rejectReasonOf(findings) : null,
         };
     });

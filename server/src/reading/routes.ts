@@ -4,6 +4,7 @@ import type { Area } from "../http/call";
 import { openLoan } from "../loan/access";
 import { notFound } from "../platform/errors";
 import { checkDocuments } from "./findings";
+import { fixRoutes } from "./fixes";
 
 export const findingsArea: Area = {
     routes(api) {
@@ -24,5 +25,7 @@ export const findingsArea: Area = {
                 !isBeforeTheirTime(ctx, loan, row);
             return { items: await checkDocuments(ctx, loan, isListed) };
         });
+
+        fixRoutes(api);
     },
 };

@@ -1,3 +1,5 @@
+import { dayOf } from "@mortgage/core/time/days";
+import { sampleStatement } from "../../src/demo/sampleDocuments";
 import { loanWithCondition, pdfOf } from "../documents";
 import { onLoan, type AccessCases, type World } from "./cases";
 
@@ -42,6 +44,26 @@ export default {
     "POST /documents/:id/move": {
         ...NOT_THE_AGENT,
         prepare: async (world) => ({ ...(await document(world)), body: { conditionId: null } }),
+    },
+    "POST /documents/:id/send-anyway": {
+        ...onLoan("borrower"),
+        prepare: async (world) => ({ ...(await document(world)), body: { codes: ["blurred"] } }),
+    },
+    "POST /documents/:id/deposits/:depositId/ask": {
+        ...onLoan("officer"),
+        async prepare(world) {
+            const { borrower, officer, server } = world;
+            const { upload } = await loanWithCondition(world);
+            const today = dayOf(server.services.now());
+            const params = {
+                id: (await upload(await sampleStatement(borrower.user.name, today))).id,
+            };
+            // The files of earlier rows need no reading.
+            await server.services.db.deleteFrom("readings").where("id", "!=", params.id).execute();
+            await server.readFiles();
+            const { deposits } = await officer.call("GET /documents/:id/reading", { params });
+            return { params: { ...params, depositId: deposits[0].id } };
+        },
     },
     "POST /documents/:id/acknowledge": {
         ...onLoan("borrower"),

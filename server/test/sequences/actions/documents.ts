@@ -1,3 +1,4 @@
+import { FINDING_CODES } from "@mortgage/core/reading/kinds";
 import { expect } from "vitest";
 import { pdfOf } from "../../documents";
 import {
@@ -135,6 +136,17 @@ export default {
                 delivery: newDelivery(walk, { uploader, condition, size: 1 }),
                 mayReplace: true,
             });
+    }),
+
+    "send a file anyway": action(1, "POST /documents/:id/send-anyway", async (walk) => {
+        const [loan, { id }] = pickFile(walk, waits);
+        const body = { codes: [walk.pick(FINDING_CODES)] };
+        await walk.send(loan.borrower, "POST /documents/:id/send-anyway", {
+            loan,
+            params: { id },
+            body,
+        });
+        walk.isPrivate = true;
     }),
 
     "remove a file": action(3, "DELETE /documents/:id", async (walk) => {

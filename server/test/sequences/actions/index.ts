@@ -47,6 +47,8 @@ export const LEFT_OUT: Partial<Record<RouteKey, string>> = {
     "POST /auth/sign-out": "It ends a sign-in, which no reply shows.",
     "POST /auth/revoke": "It ends a sign-in, which no reply shows.",
     "PUT /me/password": "Its hashing would take most of the run.",
+    "POST /documents/:id/deposits/:depositId/ask":
+        "It needs a statement that was read, and then adds a condition like any other.",
     "POST /comparisons/pdf": "It stores nothing.",
     "POST /estimates/read": "It stores nothing.",
     "GET /notifications": "It is the poll that every step ends with.",
