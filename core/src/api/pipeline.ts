@@ -24,6 +24,7 @@ const pipelineLoan = loanSchema.extend({
     estimateDue: day.nullable(),
     estimateMarkedAt: instant.nullable().describe("When the officer marked it as sent"),
     decisionDue: day.nullable(),
+    incompleteNoticeAt: instant.nullable(),
     withdrawalAskedAt: instant.nullable(),
 });
 export type PipelineLoan = z.infer<typeof pipelineLoan>;
@@ -73,6 +74,15 @@ export const pipelineRoutes = {
     },
     "POST /loans/:id/messages/:messageId/settle": {
         summary: "Staff: this message, and those before it, need no answer",
+        response: done,
+    },
+    "POST /loans/:id/incomplete-notice": {
+        summary:
+            "Staff: record a written notice of what is missing. The decision is due 30 days after the borrower owes no condition.",
+        response: done,
+    },
+    "DELETE /loans/:id/incomplete-notice": {
+        summary: "Staff: take that record back",
         response: done,
     },
     "GET /loans/:id/overview": {

@@ -2,7 +2,7 @@ import { isVoluntary } from "../conditions/rules";
 import { countOf } from "../finance/money/format";
 import type { Day } from "../time/days";
 import type { ClosingAlert } from "./clocks/closingAlert";
-import { isUndecided, type Clocks } from "./clocks/deadlines";
+import { decisionClockOf, type Clocks } from "./clocks/deadlines";
 import { isFinal, LOAN_STATUSES, STATUS_NAMES, type LoanStatus } from "./status";
 
 /** What a loan can want of its staff. `agenda.ts` says by when. */
@@ -116,7 +116,7 @@ export function pendingNeeds(loan: NeedFacts): Need[] {
     const wanted: Record<Need, boolean> = {
         withdrawal: loan.withdrawalAskedAt !== null,
         message: loan.unansweredAt !== null,
-        decision: isUndecided(status),
+        decision: decisionClockOf(loan) !== null,
         overdue: loan.conditionDue !== null && !isVoluntary(loan),
         closingTooSoon: loan.closingAlert === "tooSoon",
         closingDisclosure: loan.closingAlert === "disclose",

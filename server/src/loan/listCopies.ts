@@ -89,6 +89,8 @@ export async function refreshCopies(
     if (kept.unansweredId !== loan.unansweredId)
         for (const { userId } of membersWith(loan, "manage"))
             deliveryTo(tx, userId).makeStale(["loan"], loan.id);
+    if (loan.incompleteNoticeAt && kept.openConditions === 0)
+        kept.completedAt = loan.completedAt ?? tx.now();
     const needsSince = needsSinceOf({ ...loan, ...kept }, tx.now());
     await updateLoan(tx, loan, { ...kept, needsSince });
     const staffCopy = await staffCopyOf(tx, loan);

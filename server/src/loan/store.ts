@@ -136,7 +136,7 @@ const PRIVATE_COLUMNS = [
     "estimateGiven",
     "paperOwed",
     "closingAlert",
-    ...["conditionDue", "fileWaitsSince", "needsSince"],
+    ...["conditionDue", "fileWaitsSince", "needsSince", "incompleteNoticeAt", "completedAt"],
     ...["unansweredId", "unansweredAt", "settledMessageId"],
 ];
 

@@ -44,6 +44,9 @@ export interface LoanRow extends TermsMarks {
     estimateClockAt: string | null;
     /** When the officer recorded that it went out by other means. */
     estimateMarkedAt: string | null;
+    incompleteNoticeAt: string | null;
+    /** When, after that notice, the borrower first owed no condition. */
+    completedAt: string | null;
     withdrawalAskedAt: string | null;
     /** Staff have said that messages up to this one need no answer. */
     settledMessageId: string | null;

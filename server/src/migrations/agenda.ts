@@ -8,7 +8,13 @@ import { rowsOf, type OldDb } from "./loanRecord/rows";
 const COLUMNS = {
     loans: [
         ...["address", "conditionDue", "fileWaitsSince", "needsSince"],
-        ...["unansweredId", "unansweredAt", "settledMessageId"],
+        ...[
+            "unansweredId",
+            "unansweredAt",
+            "settledMessageId",
+            "incompleteNoticeAt",
+            "completedAt",
+        ],
     ],
     loanMembers: ["needsRank", "closingRank", "rerankOn"],
 };

@@ -1,7 +1,7 @@
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { daysAfter, openOn, USUAL_OPEN_DAYS } from "@mortgage/core/loan/clocks/businessDays";
 import type { PipelineView } from "@mortgage/core/loan/needs";
-import { DAY, shiftDay } from "@mortgage/core/time/days";
+import { DAY, daysBetween, shiftDay } from "@mortgage/core/time/days";
 import { describe, expect, test } from "vitest";
 import { pdfOf } from "../../test/documents";
 import { loanIn } from "../../test/loans";
@@ -9,6 +9,7 @@ import { say } from "../../test/messages";
 import { newTeam, serverForFile } from "../../test/server";
 import { draftLoan, submittedLoan } from "../demo/application";
 import type { Person } from "../demo/caller";
+import { clearConditions } from "../demo/conditions";
 import { advanceLoan } from "../demo/loans";
 
 const server = await serverForFile();
@@ -112,6 +113,26 @@ test("a condition becomes overdue and a closing comes near with no event, and op
     expect(stale).toContainEqual({ topic: "loan", loanId: null });
     await server.advance(33 * DAY);
     expect(await list("closing_this_week")).toMatchObject([{ id }]);
+});
+
+test("an incomplete notice stops the decision's clock until the borrower owes nothing", async () => {
+    const { officer, id, params } = await loanIn(server, "processing");
+    const read = async () => (await officer.call("GET /loans/:id/overview", { params })).loan;
+    await server.advance(25 * DAY);
+    const before = await read();
+    expect(before.needs).toContain("decision");
+    await officer.call("POST /loans/:id/incomplete-notice", { params });
+    expect(await read()).toMatchObject({ decisionDue: null, needs: ["estimate"] });
+    await officer.call("DELETE /loans/:id/incomplete-notice", { params });
+    expect((await read()).decisionDue).toBe(before.decisionDue);
+
+    await officer.call("POST /loans/:id/incomplete-notice", { params });
+    await server.advance(10 * DAY);
+    await clearConditions(officer, id);
+    const { decisionDue, today } = await read();
+    expect(daysBetween(today, decisionDue!)).toBeGreaterThan(28);
+    const again = await officer.attempt("POST /loans/:id/incomplete-notice", { params });
+    expect(again.json().code).toBe("nothing_missing");
 });
 
 test("the pages of a view hold each loan once", async () => {

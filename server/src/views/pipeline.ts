@@ -51,6 +51,7 @@ async function presentAll(ctx: Ctx, loans: LoanRecord[]): Promise<PipelineLoan[]
             needs: NEEDS.filter((need) => due.some((each) => each.need === need)),
             unanswered: message ? preview(ctx, message) : null,
             address: loan.address,
+            incompleteNoticeAt: loan.incompleteNoticeAt,
             estimateMarkedAt: loan.estimateMarkedAt,
             withdrawalAskedAt: loan.withdrawalAskedAt,
         };

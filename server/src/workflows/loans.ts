@@ -1,4 +1,5 @@
 import type { Loan } from "@mortgage/core/api/loans";
+import { decisionClockOf, isUndecided } from "@mortgage/core/loan/clocks/deadlines";
 import type { Api, UserTx } from "../http/call";
 import { issueCovered } from "../letters/issuing";
 import { setLetterLimits } from "../letters/limits";
@@ -6,6 +7,7 @@ import { openLoanToChange } from "../loan/access";
 import { recordEvent } from "../loan/events";
 import { paperworkOf } from "../loan/standing";
 import { loadLoan, presentLoan, updateLoan } from "../loan/store";
+import { conflict } from "../platform/errors";
 import { moveLoan } from "./moves";
 import { startDraft } from "./start";
 
@@ -19,6 +21,22 @@ async function markEstimate(tx: UserTx, loanId: string, sent: boolean): Promise<
         else await recordEvent(tx, loan, "estimateUnmarked", { isUploaded });
     }
     return presentLoan(tx, loan);
+}
+
+async function markIncomplete(tx: UserTx, loanId: string, sent: boolean): Promise<{ ok: true }> {
+    const loan = await openLoanToChange(tx, loanId, "manage");
+    if (sent && !isUndecided(loan.status))
+        throw conflict("already_decided", "This loan has been approved already.");
+    if (sent && loan.openConditions === 0)
+        throw conflict("nothing_missing", "Add a condition for each thing that is missing first.");
+    if (sent ? decisionClockOf(loan) : loan.incompleteNoticeAt) {
+        await updateLoan(tx, loan, {
+            incompleteNoticeAt: sent ? tx.now() : null,
+            completedAt: null,
+        });
+        await recordEvent(tx, loan, "incompleteNoticeMarked", { sent });
+    }
+    return { ok: true };
 }
 
 export function loanRoutes(api: Api): void {
@@ -41,6 +59,13 @@ export function loanRoutes(api: Api): void {
         await issueCovered(ctx, params.id);
         return presentLoan(ctx, (await loadLoan(ctx, params.id))!);
     });
+
+    api.on("POST /loans/:id/incomplete-notice", (tx, { params }) =>
+        markIncomplete(tx, params.id, true),
+    );
+    api.on("DELETE /loans/:id/incomplete-notice", (tx, { params }) =>
+        markIncomplete(tx, params.id, false),
+    );
 
     api.on("POST /loans/:id/estimate-sent", (tx, { params }) => markEstimate(tx, params.id, true));
     api.on("DELETE /loans/:id/estimate-sent", (tx, { params }) =>

@@ -39,6 +39,8 @@ export default {
     "GET /pipeline/counts": OFFICERS,
     "GET /officers": OFFICERS,
     "GET /loans/:id/overview": { ...onLoan("officer"), prepare: submitted },
+    "POST /loans/:id/incomplete-notice": { ...onLoan("officer"), prepare: submitted },
+    "DELETE /loans/:id/incomplete-notice": { ...onLoan("officer"), prepare: submitted },
     "POST /loans/:id/estimate-sent": { ...onLoan("officer"), prepare: submitted },
     "DELETE /loans/:id/estimate-sent": { ...onLoan("officer"), prepare: submitted },
     "POST /loans/:id/handover": {

@@ -44,7 +44,7 @@ const loan: Step<Loan> = (old, userId) => {
 const pipelineLoan: Step<PipelineLoan> = (old, userId) => ({
     ...old,
     ...loan(old, userId),
-    ...{ estimateMarkedAt: null, unanswered: null, address: null },
+    ...{ estimateMarkedAt: null, incompleteNoticeAt: null, unanswered: null, address: null },
     due: old.needs.map((need) => ({
         need,
         day: (need === "estimate" && old.estimateDue) || old.today,

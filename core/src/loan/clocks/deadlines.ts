@@ -17,6 +17,9 @@ export interface Clocks {
     estimateClockAt: string | null;
     /** A borrower has been given the Loan Estimate in a way that counts. */
     estimateGiven: 0 | 1;
+    /** A notice of what is missing stops the decision's clock until that has come: 12 CFR 1002.9(c). */
+    incompleteNoticeAt?: string | null;
+    completedAt?: string | null;
 }
 
 /** Each is null once it is met, or while its clock has not started. */
@@ -29,17 +32,21 @@ export function isUndecided(status: LoanStatus): boolean {
     return status === "submitted" || status === "processing";
 }
 
+/** When the decision's clock started, while it runs. */
+export function decisionClockOf(loan: Clocks): string | null {
+    if (!isUndecided(loan.status)) return null;
+    return loan.incompleteNoticeAt ? (loan.completedAt ?? null) : loan.submittedAt;
+}
+
 export function deadlinesOf(loan: Clocks, lender: LenderCalendar): Deadlines {
-    const { status, submittedAt, estimateClockAt, estimateGiven } = loan;
+    const { status, estimateClockAt, estimateGiven } = loan;
     const { timeZone, openDays = USUAL_OPEN_DAYS } = lender;
+    const start = decisionClockOf(loan);
     return {
         estimateDue:
             estimateClockAt && !estimateGiven && !isFinal(status)
                 ? daysAfter(dayOf(estimateClockAt, timeZone), ESTIMATE_OPEN_DAYS, openOn(openDays))
                 : null,
-        decisionDue:
-            submittedAt && isUndecided(status)
-                ? shiftDay(dayOf(submittedAt, timeZone), DECISION_DAYS)
-                : null,
+        decisionDue: start && shiftDay(dayOf(start, timeZone), DECISION_DAYS),
     };
 }

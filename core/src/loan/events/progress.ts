@@ -130,6 +130,12 @@ export const PROGRESS_EVENTS = {
                 ? "The Loan Estimate's date was corrected"
                 : "The Loan Estimate is still to come",
     ),
+    incompleteNoticeMarked: rule<{ sent: boolean }>({
+        seenBy: "finances",
+        stale: ["loan"],
+        history: ({ sent }) =>
+            `${sent ? "Recorded" : "Took back the record"} that a notice of what is missing was sent`,
+    }),
     withdrawalAsked: withdrawal(
         "Asked to withdraw the loan",
         (isOwn) => `${isOwn ? "You" : "Your co-borrower"} asked to withdraw the loan`,

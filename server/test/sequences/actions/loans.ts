@@ -72,6 +72,28 @@ export default {
         loan.estimateMarked = true;
     }),
 
+    "record a notice of what is missing": action(
+        1,
+        "POST /loans/:id/incomplete-notice",
+        async (walk) => {
+            const loan = walk.pickLoan(({ status }) =>
+                ["submitted", "processing"].includes(status),
+            );
+            const read = async () =>
+                (await walk.read(loan.officer, "GET /loans/:id/overview", loan.id)).loan;
+            walk.pick([await read()].filter(({ openConditions }) => openConditions > 0));
+            await walk.send(loan.officer, "POST /loans/:id/incomplete-notice", { loan });
+            expect((await read()).decisionDue).toBeNull();
+            walk.isPrivate = true;
+        },
+    ),
+
+    "take that notice back": action(1, "DELETE /loans/:id/incomplete-notice", async (walk) => {
+        const loan = walk.pickLoan(isUnderway);
+        await walk.send(loan.officer, "DELETE /loans/:id/incomplete-notice", { loan });
+        walk.isPrivate = true;
+    }),
+
     "take that mark back": action(1, "DELETE /loans/:id/estimate-sent", async (walk) => {
         const loan = walk.pickLoan(isUnderway);
         await walk.send(loan.officer, "DELETE /loans/:id/estimate-sent", { loan });

@@ -1,5 +1,6 @@
 import type { LoanOverview, PipelineLoan } from "@mortgage/core/api/pipeline";
 import { dateListOf, type DateName } from "@mortgage/core/loan/clocks/dateList";
+import { isUndecided } from "@mortgage/core/loan/clocks/deadlines";
 import { formatDayAt } from "@mortgage/core/loan/closing";
 import { type Day, dayOf, formatDay } from "@mortgage/core/time/days";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
@@ -17,6 +18,7 @@ import { Divider } from "@/components/Stack";
 import { toastError } from "@/components/toast";
 import { ValueRow } from "@/components/ValueRow";
 import { useApiMutation } from "@/data/api/mutations";
+import { usePageChange } from "@/device/controls/strayTaps";
 import { ClashBanner } from "@/features/closing/components/ClashNote";
 import { LinkRow } from "@/features/loan/components/LinkRow";
 import { navigate } from "@/navigation/navigate";
@@ -100,6 +102,57 @@ function Estimate({ loan }: { loan: PipelineLoan }): ReactElement {
     );
 }
 
+function Decision({ loan }: { loan: PipelineLoan }): ReactElement {
+    const { id, decisionDue, incompleteNoticeAt, today, needs } = loan;
+    const mark = useApiMutation("POST /loans/:id/incomplete-notice", { onError: toastError });
+    const unmark = useApiMutation("DELETE /loans/:id/incomplete-notice", { onError: toastError });
+    usePageChange(incompleteNoticeAt);
+    async function markIfSure(): Promise<void> {
+        const sure = await confirm({
+            title: "Was an incomplete notice sent?",
+            message:
+                "Use this once the borrower has been told in writing what is missing, and by when to send it. The decision is then due 30 days after they have answered every condition.",
+            action: "Record it",
+            icon: Send,
+        });
+        if (sure) await mark.run({ params: { id } });
+    }
+    return (
+        <>
+            <Divider />
+            {decisionDue ? (
+                <DueRow what="Decision" due={decisionDue} today={today} />
+            ) : (
+                <ValueRow
+                    label="Incomplete notice sent"
+                    value={formatDay(dayOf(incompleteNoticeAt!))}
+                    note="The decision is due 30 days after every condition is answered."
+                />
+            )}
+            {needs.includes("decision") && (
+                <Button
+                    kind="outline"
+                    size="small"
+                    label="Record an incomplete notice"
+                    busy={mark.pending}
+                    disabled={!mark.online}
+                    onPress={markIfSure}
+                />
+            )}
+            {!decisionDue && (
+                <Button
+                    kind="outline"
+                    size="small"
+                    label="Take the notice back"
+                    busy={unmark.pending}
+                    disabled={!unmark.online}
+                    onPress={() => unmark.run({ params: { id } })}
+                />
+            )}
+        </>
+    );
+}
+
 const SHOWN_ABOVE: DateName[] = ["estimateDue", "decisionDue", "closingDate"];
 
 export function AllDates({
@@ -133,9 +186,8 @@ export function DueDates({ loan, timeline, closing }: LoanOverview): ReactElemen
             />
             <Card>
                 <Estimate loan={loan} />
-                {loan.decisionDue && <Divider />}
-                {loan.decisionDue && (
-                    <DueRow what="Decision" due={loan.decisionDue} today={loan.today} />
+                {isUndecided(loan.status) && (loan.decisionDue ?? loan.incompleteNoticeAt) && (
+                    <Decision loan={loan} />
                 )}
             </Card>
             <MenuGroup>
