@@ -5,6 +5,9 @@ const BEST_ON_POSTGRES = [
     "server/test/access/*.test.ts",
     "server/test/operations/{deadConnection,races}.test.ts",
     "server/src/views/pipeline.test.ts",
+    "server/src/views/clients.test.ts",
+    "server/src/accounts/secondStep/*.test.ts",
+    "server/src/partners/inviteLinks.test.ts",
     "server/src/paperless/*.test.ts",
 ];
 

@@ -20,6 +20,7 @@ export type AccountScreens = {
     Notifications: undefined;
     Profile: undefined;
     Password: undefined;
+    SecondStepSettings: undefined;
     Lender: undefined;
     Legal: undefined;
     DeleteAccount: undefined;
@@ -63,6 +64,8 @@ export type LettersScreens = {
     Partner: undefined;
     Sharing: undefined;
     Invite: { code: string };
+    ScannedInvite: { linkKey: string };
+    OpenHouse: undefined;
 };
 
 export type ListingsScreens = {

@@ -53,7 +53,7 @@ export const userSchema = contactSchema.extend({
 });
 export type User = z.infer<typeof userSchema>;
 
-const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
 function isTimeZone(name: string): boolean {
@@ -102,7 +102,7 @@ export const accountRoutes = {
     "POST /auth/verify": {
         summary:
             "Sign in with a code or a password. A right code for a new address with no role gets " +
-            "`profile_required` and stays usable.",
+            "`profile_required` and stays usable. Staff may get 403 `second_step_required`, with a `ticket`.",
         access: "public",
         body: z
             .object({

@@ -66,6 +66,10 @@ export const errorBody = z.object({
     message: z.string(),
     /** A message for each field at fault, by its dotted path. */
     fields: z.record(z.string(), z.string()).optional(),
+    ticket: z
+        .string()
+        .optional()
+        .describe("With `second_step_required`: for POST /auth/second-step"),
 });
 export type ErrorBody = z.infer<typeof errorBody>;
 

@@ -10,3 +10,5 @@ export const POLL_SECONDS = 30;
 
 /** How long a sign-in code works, in milliseconds. */
 export const CODE_LIFE = 10 * MINUTE;
+/** How long the second step of a sign-in waits, which may include installing an authenticator app. */
+export const SECOND_STEP_LIFE = 30 * MINUTE;

@@ -6,6 +6,7 @@ import { joiningFields } from "./coBorrower";
 import type { RouteTable } from "./contract";
 import { day, done, id, instant, optionalText, pageOf, pageQuery } from "./fields";
 import { loanSchema } from "./loans";
+import { qrCodeSchema } from "./qrCode";
 
 export const inviteCode = z
     .string("Enter the code")
@@ -27,6 +28,9 @@ export const inviteSchema = z.object({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
+const inviteLinkSchema = z.object({ link: z.string(), qrCode: qrCodeSchema });
+export type InviteLink = z.infer<typeof inviteLinkSchema>;
+
 const invitePreview = z.object({
     kind: z.enum(INVITE_KINDS),
     fromName: z.string(),
@@ -35,7 +39,9 @@ const invitePreview = z.object({
 });
 
 const inviteOutlook = invitePreview.extend({
-    joined: z.boolean().describe("This user is the one who used it"),
+    joined: z
+        .boolean()
+        .describe("This user used it, or scanned the link of their own agent or officer"),
     loanId: id.nullable().describe("The loan that a co-borrower's invite is to"),
     officerChange: z
         .object({ fromName: z.string(), toId: id, toName: z.string() })
@@ -62,6 +68,7 @@ export const clientSchema = z.object({
     name: z.string(),
     /** Null until the client has both applied and consented. Which is missing stays private. */
     loan: loanSchema.nullable(),
+    address: z.string().nullable().describe("The home under contract on that loan"),
 });
 export type Client = z.infer<typeof clientSchema>;
 
@@ -72,7 +79,7 @@ export const partnerRoutes = {
         response: inviteSchema,
     },
     "GET /invites": {
-        summary: "The user's codes that can still be used, newest first",
+        summary: "The user's codes that can still be used, newest first, without those from scans",
         query: pageQuery,
         response: pageOf(inviteSchema),
     },
@@ -106,6 +113,34 @@ export const partnerRoutes = {
                 ),
         }),
     },
+    "GET /me/invite-link": {
+        summary: "The user's lasting link for an open house, with its QR code",
+        access: ["agent", "officer"],
+        licensed: true,
+        response: inviteLinkSchema,
+    },
+    "GET /me/invite-link/pdf": {
+        summary: "That QR code on a page to print",
+        access: ["agent", "officer"],
+        licensed: true,
+        produces: "application/pdf",
+    },
+    "POST /me/invite-link": {
+        summary: "Replace that link. The old one stops working, with its unused invites.",
+        access: ["agent", "officer"],
+        licensed: true,
+        response: inviteLinkSchema,
+    },
+    "POST /invite-links/:key/invite": {
+        summary: "Make a one-use client invite from the key that ends a lasting link",
+        access: "public",
+        body: z.object({
+            held: optionalText(40)
+                .optional()
+                .describe("The code from an earlier scan, which comes back while it still works"),
+        }),
+        response: inviteSchema.pick({ code: true, link: true }),
+    },
     "GET /partnerships": {
         summary: "The user's pending and active partnerships, newest first",
         access: ["agent", "officer"],
@@ -125,9 +160,13 @@ export const partnerRoutes = {
         response: partnershipSchema,
     },
     "GET /clients": {
-        summary: "The agent's clients, newest first, each with the latest loan that they share",
+        summary:
+            "The agent's clients, each with the latest loan that they share: loans under way, " +
+            "then clients with none, then finished loans, each newest first",
         access: ["agent"],
-        query: pageQuery,
+        query: pageQuery.extend({
+            search: optionalText(100).default("").describe("Words of a name or an address"),
+        }),
         response: pageOf(clientSchema),
     },
     "PUT /loans/:id/consent": {

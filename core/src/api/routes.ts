@@ -29,6 +29,7 @@ import { estimateRoutes } from "./estimates";
 import { readingRoutes } from "./reading";
 import { reviewRoutes } from "./review";
 import { scenarioRoutes } from "./scenarios";
+import { secondStepRoutes } from "./secondStep";
 import { serviceRoutes } from "./service";
 import { signingRoutes } from "./signing";
 import { teamRoutes } from "./team";
@@ -37,6 +38,7 @@ import { termsRoutes } from "./terms";
 /** Every route of the API. The app imports only the types below, never this value. */
 export const routes = {
     ...accountRoutes,
+    ...secondStepRoutes,
     ...notificationRoutes,
     ...loanRoutes,
     ...teamRoutes,

@@ -21,6 +21,8 @@ const DEPENDS_ON: Record<QueryRoute, Topic[]> = {
     "GET /me/invites/:code": [],
     "GET /me/invitations/:loanId": [],
     "GET /me/password": ["people"],
+    "GET /me/second-step": ["people"],
+    "GET /me/invite-link": ["invites"],
     "GET /me/team": ["people", "loan"],
     "GET /me/deletion": ["loan"],
     "GET /officers": ["people"],

@@ -28,11 +28,20 @@ export function inviteCodeIn(link: string | null): string | undefined {
     return /\/invite\/([\w-]+)/.exec(link ?? "")?.[1];
 }
 
+/** The key of an agent's or officer's lasting link, which makes an invite for whoever opens it. */
+export function inviteKeyIn(link: string | null): string | undefined {
+    return /\/meet\/([\w-]+)/.exec(link ?? "")?.[1];
+}
+
+export function leadsToInvite(link: string | null): boolean {
+    return Boolean(inviteCodeIn(link) ?? inviteKeyIn(link));
+}
+
 /** The code in what was typed or pasted, which may be the whole link or the whole invitation. */
 export function readInviteCode(typed: string): string {
     return (inviteCodeIn(typed) ?? typed).replace(/[\s\u2010-\u2015-]/g, "").toUpperCase();
 }
 
 export function formatInviteCode(code: string): string {
-    return `${code.slice(0, 4)}-${code.slice(4)}`;
+    return code.replace(/.{4}(?=.)/g, "$&-");
 }

@@ -3,10 +3,12 @@ import type { Area } from "../http/call";
 import { noticeRoutes } from "./notices";
 import { suggestedOfficer } from "./officers";
 import { profileRoutes } from "./profile";
+import { secondStepRoutes } from "./secondStep/routes";
 
 export const accountsArea: Area = {
     routes(api) {
         profileRoutes(api);
+        secondStepRoutes(api);
         noticeRoutes(api);
     },
     jobs: [
@@ -15,8 +17,8 @@ export const accountsArea: Area = {
             name: "forget expired sign-ins",
             every: HOUR,
             async run({ db, now }) {
-                await db.deleteFrom("sessions").where("expiresAt", "<", now()).execute();
-                await db.deleteFrom("signInCodes").where("expiresAt", "<", now()).execute();
+                for (const table of ["sessions", "signInCodes", "enrolments"] as const)
+                    await db.deleteFrom(table).where("expiresAt", "<", now()).execute();
             },
         },
     ],

@@ -1,25 +1,18 @@
-import { MINUTE } from "@mortgage/core/time/days";
 import { broadcast, EVERYONE } from "../events/publish";
-import type { Api, Ctx } from "../http/call";
+import type { Api } from "../http/call";
 import { invalidField, Refusal } from "../platform/errors";
 import { checkCode, spendCode } from "./codes";
 import { saveLender, storedLender } from "./lender";
 import { hashPassword, passwordFits } from "./passwords";
-import { endSessions } from "./sessions";
+import { endSessions, isRecent } from "./sessions";
 import { presentUser, updateUser } from "./users";
-
-const PROOF_LASTS = 15 * MINUTE;
-
-function isJustProved({ user: { provedAt }, now }: Ctx): boolean {
-    return provedAt !== null && provedAt >= now(-PROOF_LASTS) && provedAt <= now(PROOF_LASTS);
-}
 
 export function profileRoutes(api: Api): void {
     api.on("GET /me", async ({ user }) => presentUser(user));
 
     api.on("GET /me/password", async (ctx) => {
         const proof = ctx.user.passwordHash ? "currentPassword" : "code";
-        return { needs: isJustProved(ctx) ? "nothing" : proof } as const;
+        return { needs: isRecent(ctx, ctx.user.provedAt) ? "nothing" : proof } as const;
     });
 
     api.staged(
@@ -31,7 +24,7 @@ export function profileRoutes(api: Api): void {
                 if (!(await passwordFits(ctx, user.email, user.passwordHash, currentPassword))) {
                     throw invalidField("currentPassword", "That isn't your current password.");
                 }
-            } else if (!isJustProved(ctx)) {
+            } else if (!isRecent(ctx, ctx.user.provedAt)) {
                 throw new Refusal(403, "proof_required", "Confirm that it's you first.");
             }
             const passwordHash = await hashPassword(password);

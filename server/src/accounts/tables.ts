@@ -37,6 +37,8 @@ interface SessionRow {
     userId: string;
     /** When a code proved the address, if this sign-in was by code. */
     provedAt: string | null;
+    /** When it passed the second step, if it did. */
+    secondStepAt: string | null;
     expiresAt: string;
 }
 
@@ -51,6 +53,11 @@ declare module "../platform/database/types" {
             nudgedAt: string | null;
         };
         sessions: SessionRow;
+        /** By user: the app's key, and the 30-second step of the last code that was used. */
+        authenticators: { id: string; sealed: string; usedStep: number };
+        recoveryCodes: { codeHash: string; userId: string };
+        /** By sign-in: a key and recovery codes that work once the app's first code is given. */
+        enrolments: { id: string; sealed: string; expiresAt: string };
         signInCodes: { emailHash: string; codeHash: string; tries: number; expiresAt: string };
     }
 }

@@ -44,6 +44,11 @@ officer
     .requiredOption("--email <address>")
     .option("--to <address>", "the officer who takes them (default: the least busy)")
     .action(async (options) => (await import("./officer")).officerRemove(options));
+officer
+    .command("reset-second-step")
+    .description("remove a lost authenticator app, so that its owner can set up a new one")
+    .requiredOption("--email <address>")
+    .action(async (options) => (await import("./secondStep")).secondStepReset(options));
 
 program
     .command("listings")

@@ -5,6 +5,7 @@ import { pickTerms, TERM_NAMES, termInWords, TERMS } from "@mortgage/core/loan/c
 import type { CONTRACT_EVENTS } from "@mortgage/core/loan/events/contracts";
 import { recordEvent } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
+import { batches } from "../platform/database/paging";
 import { conflict } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
 import type { ContractRow } from "./tables";
@@ -58,6 +59,25 @@ export async function contractsOf(services: Services, loan: LoanRecord): Promise
             .slice(0, EARLIER_SHOWN)
             .map((row) => unseal(services, row)),
     };
+}
+
+/** By loan, the home whose offer waits, or else the one under contract. */
+export async function homesOf(
+    services: Services,
+    loanIds: string[],
+): Promise<Map<string, Contract["address"]>> {
+    const homes = new Map<string, Contract["address"]>();
+    for (const some of batches(loanIds)) {
+        const rows = await services.db
+            .selectFrom("contracts")
+            .selectAll()
+            .where("loanId", "in", some)
+            .where("status", "in", ["accepted", "waiting"])
+            .orderBy("status")
+            .execute();
+        for (const row of rows) homes.set(row.loanId, unseal(services, row).address);
+    }
+    return homes;
 }
 
 /** What waits, or else what stands, or else the last one. */

@@ -50,8 +50,7 @@ export function createApi(app: FastifyInstance, services: Services, guards: Guar
         request: FastifyRequest,
         reply: FastifyReply,
     ): Promise<void> {
-        if (access !== "public")
-            request.user = await guards.authenticate(services, request.headers.authorization);
+        if (access !== "public") request.user = await guards.authenticate(services, request);
         const rate = await rateOf(request);
         if (!rate.isAllowed && rate.isExceeded) {
             void reply.header("retry-after", rate.ttlInSeconds);

@@ -7,7 +7,7 @@ import type { Job } from "../platform/jobs";
 import type { Services, Tx } from "../platform/services";
 
 export type SignedIn = Tables["users"] &
-    Pick<Tables["sessions"], "tokenHash" | "provedAt"> & {
+    Pick<Tables["sessions"], "tokenHash" | "provedAt" | "secondStepAt"> & {
         /** The next day on which any teammate starts or ends. It comes with the sign-in to save a query. */
         teamsDueOn: string | null;
     };
@@ -77,7 +77,7 @@ export interface Api {
 
 /** What the router asks of the floors above it. */
 export interface Guards {
-    authenticate(services: Services, authorization?: string): Promise<SignedIn | null>;
+    authenticate(services: Services, request: FastifyRequest): Promise<SignedIn | null>;
     /** Whether the user has any right on the loan. */
     isOnLoan(ctx: Ctx, loanId: string): Promise<boolean>;
 }

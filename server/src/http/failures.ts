@@ -46,7 +46,7 @@ export function asRefusal(error: Error & { statusCode?: number }): Refusal {
 }
 
 export function sendFailure(error: Error, request: FastifyRequest, reply: FastifyReply): void {
-    const { status, code, message, fields } = asRefusal(error);
+    const { status, code, message, fields, ticket } = asRefusal(error);
     if (status >= 500) request.log.error({ fault: loggable(error) }, "request failed");
-    void reply.status(status).type("application/json").send({ code, message, fields });
+    void reply.status(status).type("application/json").send({ code, message, fields, ticket });
 }

@@ -1,8 +1,8 @@
 import { formatPhone } from "@mortgage/core/text/phone";
 import { formatDay } from "@mortgage/core/time/days";
-import { encode } from "uqr";
 import { letterhead } from "../platform/pdf/letterhead";
 import { INK, type Page } from "../platform/pdf/page";
+import { drawQrCode } from "../platform/pdf/qrCode";
 import { renderPdf } from "../platform/pdf/render";
 import {
     figuresOf,
@@ -74,18 +74,6 @@ function drawClosing(page: Page, letter: LetterContent, scale: number): void {
     page.text(`${officerTitle(letter.officer)}\n${ways}`, { size: 9.5 * scale, color: INK.quiet });
 }
 
-function drawQrCode({ doc, left }: Page, url: string, top: number): void {
-    const { data, size } = encode(url, { ecc: "M", border: 0 });
-    doc.save()
-        .translate(left, top)
-        .scale(QR_SIZE / size);
-    // One path, so that no seams show between its squares.
-    const squares = data.flatMap((row, y) =>
-        row.map((dark, x) => (dark ? `${x} ${y} 1 1 re` : "")),
-    );
-    doc.addContent(squares.filter(Boolean).join("\n")).fill("#000000").restore();
-}
-
 function drawEqualHousing(page: Page, top: number): void {
     const width = 64;
     const x = page.left + page.width - width;
@@ -104,7 +92,7 @@ function drawFoot(page: Page, { verifyUrl }: LetterContent): void {
     page.y = page.bottom - FOOT_HEIGHT;
     page.rule();
     const top = page.y + 16;
-    drawQrCode(page, verifyUrl, top);
+    drawQrCode(page, verifyUrl, page.left, top, QR_SIZE);
     const place = { x: page.left + QR_SIZE + 18, width: page.width - QR_SIZE - 96, after: 2 };
     const advice =
         "Scan the code or open this address to see whether it is still valid, and that its names and figures match our records.";

@@ -31,6 +31,7 @@ import { addPaperless } from "./paperless";
 import { addPostRevisions } from "./postRevisions";
 import { createReadings } from "./readings";
 import { freezeScenarioSheets } from "./scenarioSheets";
+import { addSecondStepAndLinks } from "./secondStepAndLinks";
 import { freezeSignedCopies } from "./signedCopies";
 import { addSigning } from "./signing";
 import { addUnplacedFiles } from "./unplacedFiles";
@@ -76,4 +77,5 @@ export const MIGRATIONS: Migrations = {
     "038-agenda": addAgenda,
     "039-desk": addDesk,
     "040-teammates": addTeammates,
+    "041-second-step-and-links": addSecondStepAndLinks,
 };

@@ -90,7 +90,7 @@ export const notificationsArea: Area = {
                 { ms: wait, anyChange: Boolean(query.changes) },
                 reply,
             );
-            const user = await signedInUser(ctx, request.headers.authorization);
+            const user = await signedInUser(ctx, request);
             if (!user) throw signedOut();
             return readNews({ ...ctx, user }, since);
         });

@@ -1,7 +1,5 @@
-import { randomInt } from "node:crypto";
 import type { Invite, InviteOutlook } from "@mortgage/core/api/partners";
 import {
-    INVITE_ALPHABET,
     INVITE_CODE_LENGTH,
     INVITE_DAYS,
     INVITE_RULES,
@@ -9,7 +7,8 @@ import {
     readInviteCode,
     type InviteKind,
 } from "@mortgage/core/loan/invites";
-import { DAY, formatDay, MINUTE, shiftDay } from "@mortgage/core/time/days";
+import { DAY, formatDay, MINUTE, shiftDay, type Day } from "@mortgage/core/time/days";
+import type { SelectQueryBuilder } from "kysely";
 import { lenderToday } from "../accounts/lender";
 import type { UserRow } from "../accounts/tables";
 import { personOn } from "../accounts/users";
@@ -18,8 +17,9 @@ import type { Api, UserTx } from "../http/call";
 import { clientAddress } from "../http/clientAddress";
 import { countAttempt, refundAttempt, type AttemptLimit } from "../platform/attempts";
 import { mapPage, newestFirst } from "../platform/database/paging";
+import type { Db, Tables } from "../platform/database/types";
 import { conflict, forbidden, Refusal } from "../platform/errors";
-import { newId } from "../platform/ids";
+import { newCode, newId } from "../platform/ids";
 import { locksRows, type Services, type Tx } from "../platform/services";
 import type { InviteRow } from "./tables";
 
@@ -31,7 +31,7 @@ const WRONG_KIND = {
     agent: "That code is for a real-estate agent. Ask for one that is meant for you.",
 };
 
-function hashOf({ cipher }: Services, typed: string): string {
+export function hashOfCode({ cipher }: Services, typed: string): string {
     return cipher.digest("invite", readInviteCode(typed));
 }
 
@@ -47,15 +47,12 @@ export async function insertInvite(
     columns: Pick<InviteRow, "kind" | "fromUserId"> & Partial<InviteRow>,
 ): Promise<InviteRow> {
     const id = newId();
-    const code = Array.from(
-        { length: INVITE_CODE_LENGTH },
-        () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)],
-    ).join("");
+    const code = newCode(INVITE_CODE_LENGTH);
     return tx.db
         .insertInto("invites")
         .values({
             id,
-            codeHash: hashOf(tx, code),
+            codeHash: hashOfCode(tx, code),
             sealed: tx.cipher.seal({ ...about, code }, id),
             ...columns,
             expiresAt: tx.now(INVITE_DAYS * DAY),
@@ -71,6 +68,20 @@ async function makeInvite(tx: UserTx, kind: InviteKind, name: string | null): Pr
     }
     await tell(tx, [tx.user.id], "invitesChanged", {});
     return insertInvite(tx, { name }, { kind, fromUserId: tx.user.id });
+}
+
+export function unusedInvitesOf(
+    db: Db,
+    userId: string,
+    today: Day,
+): SelectQueryBuilder<Tables, "invites", InviteRow> {
+    return db
+        .selectFrom("invites")
+        .selectAll()
+        .where("fromUserId", "=", userId)
+        .where("usedBy", "is", null)
+        .where("cancelledAt", "is", null)
+        .where("lastDay", ">=", today);
 }
 
 export type SentInvite = InviteRow & { sender: UserRow };
@@ -89,7 +100,7 @@ export async function findInvite(
     const invite = await services.db
         .selectFrom("invites")
         .selectAll()
-        .where("codeHash", "=", hashOf(services, typed))
+        .where("codeHash", "=", hashOfCode(services, typed))
         .executeTakeFirst();
     if (!invite) {
         throw new Refusal(404, "invite_unknown", "No invite has that code. Check it for typos.");
@@ -134,6 +145,7 @@ export async function spendInvite(tx: Tx, user: UserRow, { id }: InviteRow): Pro
 
 /** For an account that is going. The rows stay, without names, so that a code can say what happened. */
 export async function cancelInvitesOf(tx: Tx, userId: string): Promise<void> {
+    await tx.db.deleteFrom("inviteLinks").where("id", "=", userId).execute();
     await tx.db
         .updateTable("invites")
         .set({ cancelledAt: tx.now(), sealed: "", loanId: null, emailHash: null })
@@ -147,14 +159,9 @@ export function inviteRoutes(api: Api): void {
     );
 
     api.on("GET /invites", async (ctx, { query }) => {
-        const open = ctx.db
-            .selectFrom("invites")
-            .selectAll()
-            .where("fromUserId", "=", ctx.user.id)
+        const open = unusedInvitesOf(ctx.db, ctx.user.id, await lenderToday(ctx))
             .where("kind", "!=", "coBorrower")
-            .where("usedBy", "is", null)
-            .where("cancelledAt", "is", null)
-            .where("lastDay", ">=", await lenderToday(ctx));
+            .where("scannedAt", "is", null);
         return mapPage(await newestFirst(open, "id", query.cursor), (row) =>
             presentInvite(ctx, row),
         );
@@ -175,7 +182,7 @@ export function inviteRoutes(api: Api): void {
         const { numUpdatedRows } = await tx.db
             .updateTable("invites")
             .set({ cancelledAt: tx.now() })
-            .where("codeHash", "=", hashOf(tx, params.code))
+            .where("codeHash", "=", hashOfCode(tx, params.code))
             .where("fromUserId", "=", tx.user.id)
             .where("kind", "!=", "coBorrower")
             .where("usedBy", "is", null)

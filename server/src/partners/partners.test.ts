@@ -211,7 +211,9 @@ describe("clients and consent", () => {
     test("a client who has not applied looks the same as one who has not consented", async () => {
         const { agent, borrower } = await newTeam(server);
         const clients = async () => (await agent.call("GET /clients")).items;
-        const bare = [{ id: borrower.user.id, name: borrower.user.name, loan: null }];
+        const bare = [
+            { id: borrower.user.id, name: borrower.user.name, loan: null, address: null },
+        ];
         expect(await clients()).toEqual(bare);
         const params = await submittedLoan(borrower, { shareWithAgent: false });
         expect(await clients()).toEqual(bare);

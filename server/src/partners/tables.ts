@@ -17,6 +17,8 @@ export interface InviteRow {
     loanId: string | null;
     emailHash: string | null;
     declinedAt: string | null;
+    /** When someone made it by opening its sender's lasting link. */
+    scannedAt: string | null;
 }
 
 export type PartnershipRow = Omit<Partnership, "partner">;
@@ -24,6 +26,8 @@ export type PartnershipRow = Omit<Partnership, "partner">;
 declare module "../platform/database/types" {
     interface Tables {
         invites: InviteRow;
+        /** By user: the key that ends their lasting link. */
+        inviteLinks: { id: string; keyHash: string; sealed: string };
         partnerships: PartnershipRow;
     }
 }

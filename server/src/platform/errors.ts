@@ -1,5 +1,8 @@
 /** A request that the server turns down, with a message fit to show. */
 export class Refusal extends Error {
+    /** What the caller goes on with, where a sign-in needs its second step. */
+    ticket?: string;
+
     constructor(
         readonly status: number,
         readonly code: string,

@@ -1,4 +1,5 @@
 import { randomBytes, randomInt } from "node:crypto";
+import { INVITE_ALPHABET } from "@mortgage/core/loan/invites";
 
 const TIME_DIGITS = 14;
 
@@ -30,6 +31,13 @@ export function idJustAfter(id: string): string {
     return (BigInt(`0x${id}`) + BigInt(randomInt(1, 2 ** 32)))
         .toString(16)
         .padStart(id.length, "0");
+}
+
+/** A code that people may have to type. */
+export function newCode(length: number): string {
+    return Array.from({ length }, () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)]).join(
+        "",
+    );
 }
 
 export function newToken(): string {

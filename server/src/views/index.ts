@@ -1,4 +1,5 @@
 import type { Area } from "../http/call";
+import { clientRoutes } from "./clients";
 import { exportRoutes } from "./exports";
 import { historyRoutes } from "./history";
 import { homeRoutes } from "./home";
@@ -15,6 +16,7 @@ export const views: Area = {
     jobs: [newDay],
     routes(api) {
         loanListRoutes(api);
+        clientRoutes(api);
         homeRoutes(api);
         teamRoute(api);
         pipelineRoutes(api);

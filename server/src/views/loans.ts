@@ -20,41 +20,4 @@ export function loanListRoutes(api: Api): void {
     api.on("GET /loans/:id", async (ctx, { params }) =>
         presentLoan(ctx, await openLoan(ctx, params.id, "follow")),
     );
-
-    api.on("GET /clients", async (ctx, { query }) => {
-        const { db, user } = ctx;
-        const linked = db
-            .selectFrom("users")
-            .select(["id", "name"])
-            .where("agentId", "=", user.id)
-            .where("removedAt", "is", null);
-        const page = await newestFirst(linked, "id", query.cursor);
-        if (page.items.length === 0) return { items: [], nextCursor: null };
-        const theirs = db
-            .selectFrom("loanMembers")
-            .select("loanId")
-            .where(
-                "userId",
-                "in",
-                page.items.map(({ id }) => id),
-            );
-        const shared = await followedBy(ctx)
-            .select("loanId")
-            .where("loanId", "in", theirs)
-            .orderBy("loanId")
-            .execute();
-        const loans = (
-            await loadLoans(
-                db,
-                shared.map(({ loanId }) => loanId),
-            )
-        ).map((loan) => presentLoan(ctx, loan));
-        return mapPage(page, (client) => ({
-            ...client,
-            loan:
-                loans.findLast(({ borrowerId, coBorrowerId }) =>
-                    [borrowerId, coBorrowerId].includes(client.id),
-                ) ?? null,
-        }));
-    });
 }

@@ -33,7 +33,10 @@ export async function redeemInvite(
 }
 
 async function outlookOf(ctx: Ctx, invite: SentInvite): Promise<InviteOutlook> {
-    const joined = invite.usedBy === ctx.user.id;
+    const { id, agentId, officerId } = ctx.user;
+    const isTheirs =
+        accountMay(ctx.user, "apply") && [agentId, officerId].includes(invite.fromUserId);
+    const joined = invite.usedBy === id || (invite.scannedAt !== null && isTheirs);
     if (!joined) await checkInvite(ctx, invite);
     if (!joined && invite.kind === "coBorrower") checkAddress(ctx, ctx.user, invite);
     const links = !joined && invite.kind === "client" && accountMay(ctx.user, "apply");

@@ -1,5 +1,8 @@
+import { inviteKeyIn } from "@mortgage/core/loan/invites";
 import { invite } from "../../src/demo/partners";
-import { ANYBODY, SIGNED_IN, type AccessCases, type World } from "./cases";
+import { ANYBODY, SIGNED_IN, type AccessCases, type Statuses, type World } from "./cases";
+
+const HOSTS: Statuses = { borrower: 403, agent: 200, officer: 200, stranger: [403, 200, 200] };
 
 async function clientCode({ agent }: World) {
     const { code } = await agent.call("POST /invites", { body: { kind: "client" } });
@@ -8,7 +11,7 @@ async function clientCode({ agent }: World) {
 
 export default {
     "POST /invites": {
-        ...{ borrower: 403, agent: 200, officer: 200, stranger: [403, 200, 200] },
+        ...HOSTS,
         prepare: () => ({ body: { kind: "client" } }),
     },
     "GET /invites": SIGNED_IN,
@@ -22,7 +25,16 @@ export default {
         ...{ borrower: 200, agent: 409, officer: 409, stranger: [200, 409, 409] },
         prepare: clientCode,
     },
-    "GET /partnerships": { borrower: 403, agent: 200, officer: 200, stranger: [403, 200, 200] },
+    "GET /me/invite-link": HOSTS,
+    "GET /me/invite-link/pdf": HOSTS,
+    "POST /me/invite-link": HOSTS,
+    "POST /invite-links/:key/invite": {
+        ...ANYBODY,
+        prepare: async ({ agent }) => ({
+            params: { key: inviteKeyIn((await agent.call("GET /me/invite-link")).link)! },
+        }),
+    },
+    "GET /partnerships": HOSTS,
     "PATCH /partnerships/:id": {
         ...{ borrower: 403, agent: 403, officer: 200, stranger: [403, 404, 404] },
         async prepare({ officer, agent }) {

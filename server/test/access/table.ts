@@ -20,6 +20,7 @@ import notifications from "./notifications";
 import paperless from "./paperless";
 import partners from "./partners";
 import scenarios from "./scenarios";
+import secondStep from "./secondStep";
 import signing from "./signing";
 import team from "./team";
 import terms from "./terms";
@@ -27,6 +28,7 @@ import type { AccessCases } from "./cases";
 
 export const ACCESS_TABLE: AccessCases = {
     ...accounts,
+    ...secondStep,
     ...notifications,
     ...loans,
     ...team,

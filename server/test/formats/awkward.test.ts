@@ -19,6 +19,7 @@ const CORRECTIONS: Record<string, RegExp> = {
         /^O(live|scar) (.*needs_me\/items: gained (Amy|Ian)|.*(Amy|Ian|Hal)'s loan.*needs: .* → \["limits")/,
     "so does an unanswered message": /^Olive .*(Pat|Chad)'s loan.*needs: .* → \["message",/,
     "what is due soonest comes first": /^Olive .*needs_me\/items: in another order$/,
+    "an agent's loans under way come first": /^Abe clients\/items: in another order$/,
     "those loans are counted": /^Olive pipeline\/counts\/needs_me: 3 → 6$/,
     "a removed Loan Estimate is unsent, with its deadline":
         /Lou's loan.*(estimateSentAt: ".*" → null|estimateDue: null → "|needs: .* → .*"estimate"|voluntary: false → true)|^Lou home.*estimateSentAt: ".*" → null/,

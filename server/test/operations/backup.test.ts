@@ -18,6 +18,7 @@ import { BESIDE_POSTGRES, ON_POSTGRES } from "../database";
 import { openedRows } from "../decrypted";
 import { loanWithCondition } from "../documents";
 import { runCommand } from "../process";
+import { setUpApp, startAppSetup } from "../secondStep";
 import { TEST_KEY } from "../server";
 import { emptyInstallation, inspect, serve, teamOn, testFolder } from "./installation";
 
@@ -55,6 +56,7 @@ async function addOtherRows({ officer, borrower, loans: [{ id }], addPerson }: S
     });
     const added = await addPerson({ role: "borrower", name: "Ivo Lund", email: "ivo@example.com" });
     await seatCoBorrower(officer, id, added);
+    await officer.call("GET /me/invite-link");
 }
 
 bestOnPostgres(
@@ -66,6 +68,8 @@ bestOnPostgres(
         const stage = await setStage(await buildServer(services, PRODUCT), services, clock);
         await seedDemo(stage);
         await addOtherRows(stage);
+        await setUpApp({ services }, stage.officer);
+        await startAppSetup(stage.officer);
         const [there, back] = ["there", "back"].map((name) => path.join(testFolder(), name));
         const wanted = await contents(services, source.DATA_DIR);
         expect(wanted.files.length).toBeGreaterThan(2);

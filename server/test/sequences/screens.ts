@@ -46,6 +46,7 @@ const OWN: [route: RouteKey, roles: Role[], query?: string][] = [
     ["GET /clients", ["agent"]],
     ["GET /review-queue", ["officer"]],
     ["GET /leads", ["officer"]],
+    ["GET /me/invite-link", ["agent", "officer"]],
     ["GET /partnerships", ["agent", "officer"]],
     ["GET /officers", ["officer"]],
     ["GET /me/teammates", ["officer"]],

@@ -5,13 +5,16 @@ export class ApiError extends Error {
     readonly status: number;
     readonly code: string;
     readonly fields: Record<string, string>;
+    /** What a sign-in goes on with, where it needs a second step. */
+    readonly ticket?: string;
 
-    constructor(status: number, { code, message, fields = {} }: ErrorBody) {
+    constructor(status: number, { code, message, fields = {}, ticket }: ErrorBody) {
         super(message);
         this.name = "ApiError";
         this.status = status;
         this.code = code;
         this.fields = fields;
+        this.ticket = ticket;
     }
 
     /** The server has not refused: the same request may work later, or may have worked already. */

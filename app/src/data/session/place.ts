@@ -1,4 +1,4 @@
-import { inviteCodeIn } from "@mortgage/core/loan/invites";
+import { leadsToInvite } from "@mortgage/core/loan/invites";
 import { addressBar, forgetOpenedLink, setOpenedLink, useOpenedLink } from "@/device/sharing/links";
 import { loadStored, removeStored, saveStored } from "../storage/storage";
 
@@ -7,7 +7,7 @@ export function putPlaceAway(userId: string): void {
     const address = addressBar();
     const link = address ?? useOpenedLink.getState().url;
     // An invite is for whoever opened it.
-    if (link && inviteCodeIn(link)) return setOpenedLink(link);
+    if (link && leadsToInvite(link)) return setOpenedLink(link);
     forgetOpenedLink();
     if (address) void saveStored(userId, "preferences/place", address);
 }
@@ -17,5 +17,5 @@ export async function returnToPlace(userId: string): Promise<void> {
     const place = await loadStored<string>(userId, "preferences/place").catch(() => undefined);
     if (!place) return;
     removeStored(userId, "preferences/place").catch(() => {});
-    if (!inviteCodeIn(useOpenedLink.getState().url)) setOpenedLink(place);
+    if (!leadsToInvite(useOpenedLink.getState().url)) setOpenedLink(place);
 }

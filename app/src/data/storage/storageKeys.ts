@@ -5,6 +5,7 @@
 export const STORED_VERSIONS = {
     session: 1,
     awaitedCode: 1,
+    scannedInvite: 1,
     cache: 2,
     access: 1,
     outbox: 1,

@@ -1,6 +1,7 @@
 import type { Role } from "@mortgage/core/loan/kinds";
 import { type ReactElement, useEffect } from "react";
 import { answerQuestion } from "@/components/confirm";
+import { useSecondStep } from "@/data/session/awaitedCode";
 import { useSession } from "@/data/session/session";
 import { useIncomingShares } from "@/features/documents/hooks/useIncomingShares";
 import { useEventToasts } from "@/features/notifications/hooks/useEventToasts";
@@ -8,6 +9,9 @@ import { LazyScreen } from "./LazyScreen";
 import { SignedInNavigator } from "./SignedInNavigator";
 
 const SIGNED_OUT = { load: () => import("@/features/welcome/screens/SignedOutScreen") };
+const SECOND_STEP = {
+    load: async () => ({ default: (await import("@/features/secondStep")).SecondStep }),
+};
 
 function SignedIn({ role }: { role: Role }): ReactElement {
     useEventToasts();
@@ -17,7 +21,10 @@ function SignedIn({ role }: { role: Role }): ReactElement {
 
 export function Root(): ReactElement | null {
     const { status, user } = useSession();
+    const { ticket } = useSecondStep();
     useIncomingShares();
     if (status === "starting") return null;
-    return user ? <SignedIn key={user.id} role={user.role} /> : <LazyScreen source={SIGNED_OUT} />;
+    if (user) return <SignedIn key={user.id} role={user.role} />;
+    if (ticket && status === "signedOut") return <LazyScreen key={ticket} source={SECOND_STEP} />;
+    return <LazyScreen source={SIGNED_OUT} />;
 }

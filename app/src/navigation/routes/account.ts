@@ -15,6 +15,11 @@ export const accountArea: Area<AccountScreens> = {
         path: "more/password",
         load: () => import("@/features/account/screens/PasswordScreen"),
     },
+    SecondStepSettings: {
+        path: "more/two-step",
+        roles: ["officer"],
+        load: async () => ({ default: (await import("@/features/secondStep")).SecondStepSettings }),
+    },
     Lender: {
         path: "more/lender",
         roles: ["officer"],

@@ -40,4 +40,15 @@ export const lettersArea: Area<LettersScreens> = {
         path: "invite/:code",
         load: () => import("@/features/partners/screens/InviteScreen"),
     },
+    ScannedInvite: {
+        path: "meet/:linkKey",
+        load: async () => ({
+            default: (await import("@/features/partners/screens/InviteScreen")).ScannedInviteScreen,
+        }),
+    },
+    OpenHouse: {
+        path: "open-house",
+        roles: ["agent", "officer"],
+        load: () => import("@/features/partners/screens/OpenHouseScreen"),
+    },
 };

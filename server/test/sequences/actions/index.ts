@@ -9,6 +9,7 @@ import conditions from "./conditions";
 import contracts from "./contracts";
 import desk from "./desk";
 import documents from "./documents";
+import entry from "./entry";
 import letters from "./letters";
 import loans from "./loans";
 import messages from "./messages";
@@ -39,6 +40,7 @@ export const ACTIONS: Actions = {
     ...desk,
     ...paperless,
     ...addedPart,
+    ...entry,
 };
 
 /** The routes that have no action and no screen, and why. */
@@ -46,6 +48,10 @@ export const LEFT_OUT: Partial<Record<RouteKey, string>> = {
     "POST /setup": "It works once, before there is anyone to act.",
     "POST /auth/sign-out": "It ends a sign-in, which no reply shows.",
     "POST /auth/revoke": "It ends a sign-in, which no reply shows.",
+    "POST /auth/second-step": "It starts a sign-in, and everyone here keeps their first.",
+    "POST /auth/second-step/enrolment": "It is read before sign-in, when nothing polls.",
+    "POST /me/recovery-codes": "It takes a new code from the app, which comes every 30 seconds.",
+    "GET /me/second-step": "The clock alone changes it, and its screen asks again when refused.",
     "PUT /me/password": "Its hashing would take most of the run.",
     "POST /documents/:id/deposits/:depositId/ask":
         "It needs a statement that was read, and then adds a condition like any other.",

@@ -9,7 +9,15 @@ function invite(walk: Walk, sender: User, kind: "client" | "agent" | "app") {
 }
 
 export async function inviteClient(walk: Walk, sender: User, borrower: User): Promise<void> {
-    const { code } = await invite(walk, sender, "client");
+    await redeemAsClient(walk, sender, borrower, (await invite(walk, sender, "client")).code);
+}
+
+export async function redeemAsClient(
+    walk: Walk,
+    sender: User,
+    borrower: User,
+    code: string,
+): Promise<void> {
     const params = { code };
     const { officerChange } = await borrower.caller.call("GET /me/invites/:code", { params });
     const moveTo = walk.chance(0.6) ? officerChange?.toId : undefined;

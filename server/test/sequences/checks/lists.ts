@@ -41,7 +41,14 @@ export function checkLists(walk: Walk, screens: Screens): void {
     const clients = screens.get("GET /clients")?.items;
     if (clients) {
         const linked = walk.present("borrower").filter(({ agent }) => agent === user);
-        expect(idsOf(clients), `${user.label}'s clients`).toEqual(idsOf(linked).reverse());
+        const rankOf = (id: string): number => {
+            const loan = clients.find((client) => client.id === id)?.loan;
+            return loan ? (loan.finishedAt ? 2 : 0) : 1;
+        };
+        const liveFirst = idsOf(linked)
+            .reverse()
+            .sort((a, b) => rankOf(a) - rankOf(b));
+        expect(idsOf(clients), `${user.label}'s clients`).toEqual(liveFirst);
         for (const { id, loan } of clients)
             expect(loan).toEqual(
                 listed.find((each) => [each.borrowerId, each.coBorrowerId].includes(id)) ?? null,

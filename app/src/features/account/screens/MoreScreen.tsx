@@ -1,4 +1,5 @@
 import type { Role } from "@mortgage/core/loan/kinds";
+import { accountMay } from "@mortgage/core/loan/rights";
 import Archive from "lucide-react-native/icons/archive";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
@@ -12,6 +13,7 @@ import Percent from "lucide-react-native/icons/percent";
 import Scale from "lucide-react-native/icons/scale";
 import Share2 from "lucide-react-native/icons/share-2";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
+import Smartphone from "lucide-react-native/icons/smartphone";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { Avatar } from "@/components/Avatar";
@@ -173,6 +175,13 @@ export default function MoreScreen(): ReactElement {
                         label={user.hasPassword ? "Change password" : "Set a password"}
                         onPress={() => navigate("Password")}
                     />
+                    {accountMay(user, "lend") && (
+                        <MenuRow
+                            icon={Smartphone}
+                            label="Two-step sign-in"
+                            onPress={() => navigate("SecondStepSettings")}
+                        />
+                    )}
                     <MenuRow icon={LogOut} tone="neutral" label="Sign out" onPress={signOut} />
                 </MenuGroup>
             </Section>

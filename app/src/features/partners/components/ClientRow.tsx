@@ -2,6 +2,7 @@ import type { Client } from "@mortgage/core/api/partners";
 import { countOf, formatWholeDollars } from "@mortgage/core/finance/money/format";
 import { closingHold } from "@mortgage/core/loan/needs";
 import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
+import { formatDay } from "@mortgage/core/time/days";
 import type { ReactElement } from "react";
 import { Avatar } from "@/components/Avatar";
 import { FeedRow } from "@/components/FeedRow";
@@ -19,7 +20,13 @@ function standingOf(loan: NonNullable<Client["loan"]>): string {
         : progress;
 }
 
-export function ClientRow({ name, loan }: Client): ReactElement {
+function linesOf(loan: NonNullable<Client["loan"]>, address: string | null): string {
+    const closing =
+        loan.closingDate && !isFinal(loan.status) && `Closes ${formatDay(loan.closingDate)}`;
+    return [address, closing, standingOf(loan)].filter(Boolean).join("\n");
+}
+
+export function ClientRow({ name, loan, address }: Client): ReactElement {
     const person = {
         leading: <Avatar name={name} />,
         title: loan?.coBorrowerName ? borrowerNames(loan) : name,
@@ -29,7 +36,7 @@ export function ClientRow({ name, loan }: Client): ReactElement {
         <FeedRow
             {...person}
             aside={<Money variant="label">{formatWholeDollars(loan.amount ?? 0)}</Money>}
-            detail={standingOf(loan)}
+            detail={linesOf(loan, address)}
             tone={closingHold(loan) ? "warn" : undefined}
             onPress={() => navigate("LoanHome", { loanId: loan.id })}
         />

@@ -5,6 +5,7 @@ import { setStringAsync } from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
 import Mail from "lucide-react-native/icons/mail";
 import MessageSquare from "lucide-react-native/icons/message-square";
+import QrCode from "lucide-react-native/icons/qr-code";
 import Share2 from "lucide-react-native/icons/share-2";
 import TicketX from "lucide-react-native/icons/ticket-x";
 import { type ReactElement, useState } from "react";
@@ -21,6 +22,7 @@ import { useApiMutation } from "@/data/api/mutations";
 import { useUser } from "@/data/session/session";
 import { composeMail, composeText } from "@/device/sharing/invitations";
 import { shareText } from "@/device/sharing/sharing";
+import { navigate } from "@/navigation/navigate";
 import { APP_NAME } from "@/utils/appName";
 
 /** An invite to send again, or the kind to make. */
@@ -43,9 +45,11 @@ function invitation(invite: Invite, from: string): string {
 function MakeInvite({
     kind,
     onMade,
+    onShowQrCode,
 }: {
     kind: Invite["kind"];
     onMade: (invite: Invite) => void;
+    onShowQrCode: () => void;
 }): ReactElement {
     const form = useTypedForm(schema, { name: "" });
     const making = useApiMutation("POST /invites", { onSuccess: onMade, onError: form.showError });
@@ -69,6 +73,14 @@ function MakeInvite({
                 disabled={!making.online}
                 onPress={submit}
             />
+            {kind === "client" && (
+                <Button
+                    kind="text"
+                    icon={QrCode}
+                    label="QR code for an open house"
+                    onPress={onShowQrCode}
+                />
+            )}
         </>
     );
 }
@@ -155,6 +167,10 @@ export function InviteSheet({
 }): ReactElement {
     const [step, setStep] = useState(inviting);
     const kind = typeof step === "string" ? step : step.kind;
+    function showQrCode(): void {
+        onClose();
+        navigate("OpenHouse");
+    }
     return (
         <Sheet
             open
@@ -163,7 +179,7 @@ export function InviteSheet({
             onClose={onClose}
         >
             {typeof step === "string" ? (
-                <MakeInvite kind={step} onMade={setStep} />
+                <MakeInvite kind={step} onMade={setStep} onShowQrCode={showQrCode} />
             ) : (
                 <SendInvite invite={step} onClose={onClose} />
             )}

@@ -1,10 +1,11 @@
-import type { Client } from "@mortgage/core/api/partners";
-import { isFinal } from "@mortgage/core/loan/status";
 import Handshake from "lucide-react-native/icons/handshake";
+import SearchX from "lucide-react-native/icons/search-x";
 import Users from "lucide-react-native/icons/users";
 import { type ReactElement, useState } from "react";
+import { useDebounce } from "use-debounce";
 import { Banner } from "@/components/Banner";
 import { PagedList } from "@/components/PagedList";
+import { SearchField } from "@/components/SearchField";
 import { EmptyState } from "@/components/States";
 import { usePagedQuery } from "@/data/api/queries";
 import { navigate } from "@/navigation/navigate";
@@ -13,10 +14,7 @@ import { OpenInvites } from "../components/OpenInvites";
 import { TabScreen, useGreeting } from "@/features/shell/TabScreen";
 import { ClientRow } from "../components/ClientRow";
 
-/** Loans under way, then people who have not shared one, then finished loans. */
-function rankOf({ loan }: Client): number {
-    return loan ? (isFinal(loan.status) ? 2 : 0) : 1;
-}
+const TYPING_PAUSE_MS = 200;
 
 function PartnerPrompt(): ReactElement | null {
     const { data, items } = usePagedQuery("GET /partnerships");
@@ -43,29 +41,46 @@ function PartnerPrompt(): ReactElement | null {
 }
 
 export default function ClientsScreen(): ReactElement {
-    const query = usePagedQuery("GET /clients");
+    const [typed, setTyped] = useState("");
+    const [search] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
+    const all = usePagedQuery("GET /clients");
+    const found = usePagedQuery("GET /clients", {
+        query: { search },
+        enabled: search !== "",
+        keepPrevious: true,
+        persist: false,
+    });
     const [inviting, setInviting] = useState<Inviting>();
+    const field = (
+        <SearchField label="Search by name or address" value={typed} onChange={setTyped} />
+    );
+    const nothing = search ? (
+        <EmptyState
+            icon={SearchX}
+            title="No client matches"
+            message="Try part of a name, or the street of a home under contract."
+        />
+    ) : (
+        <EmptyState
+            icon={Users}
+            title="No clients yet"
+            message="Invite one to follow their loan and get pre-approval letters for their offers."
+            action={{ label: "Invite your first client", onPress: () => setInviting("client") }}
+        />
+    );
     return (
-        <TabScreen eyebrow={useGreeting()} title="Clients" scroll={false}>
+        <TabScreen
+            eyebrow={useGreeting()}
+            title="Clients"
+            scroll={false}
+            pinned={(all.items.length > 0 || typed !== "") && field}
+        >
             <PagedList
-                query={query}
-                items={query.data?.pages.flatMap(({ items }) =>
-                    [...items].sort((a, b) => rankOf(a) - rankOf(b)),
-                )}
-                header={<PartnerPrompt />}
+                query={search ? found : all}
+                header={search ? null : <PartnerPrompt />}
                 renderItem={(client) => <ClientRow {...client} />}
-                empty={
-                    <EmptyState
-                        icon={Users}
-                        title="No clients yet"
-                        message="Invite one to follow their loan and get pre-approval letters for their offers."
-                        action={{
-                            label: "Invite your first client",
-                            onPress: () => setInviting("client"),
-                        }}
-                    />
-                }
-                footer={<OpenInvites onOpen={setInviting} />}
+                empty={nothing}
+                footer={search ? null : <OpenInvites onOpen={setInviting} />}
             />
             {inviting && <InviteSheet inviting={inviting} onClose={() => setInviting(undefined)} />}
         </TabScreen>

@@ -15,6 +15,7 @@ import type { ScreenProps } from "@/navigation/params";
 import JoinScreen from "@/features/coBorrower/JoinScreen";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { isMeantFor, wordingOf } from "../inviteWording";
+import { useScannedInvite } from "../useScannedInvite";
 
 const CONTINUE = { label: "Continue", onPress: goHome };
 
@@ -83,6 +84,20 @@ export default function InviteScreen({ code }: ScreenProps<"Invite">): ReactElem
                 <DeadInvite message={error.message} />
             ) : invite && !joined ? (
                 <Offer code={code} invite={invite} />
+            ) : (
+                <QueryState query={query} />
+            )}
+        </StackScreen>
+    );
+}
+
+export function ScannedInviteScreen({ linkKey }: ScreenProps<"ScannedInvite">): ReactElement {
+    const query = useScannedInvite(linkKey);
+    if (query.data) return <InviteScreen key={query.data} code={query.data} />;
+    return (
+        <StackScreen title="Invite">
+            {query.error?.code === "invite_unknown" ? (
+                <DeadInvite message={query.error.message} />
             ) : (
                 <QueryState query={query} />
             )}

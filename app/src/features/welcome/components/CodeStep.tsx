@@ -7,9 +7,9 @@ import { Button } from "@/components/Button";
 import { FormError, TextField, useTypedForm } from "@/components/form";
 import { ListCard } from "@/components/ListCard";
 import { toast } from "@/components/toast";
-import { signIn } from "@/data/session/signIn";
 import { request } from "@/data/api/client";
 import { useAction } from "@/data/api/mutations";
+import { finishFirstStep } from "../finishFirstStep";
 import { StepScreen } from "./StepScreen";
 
 const schema = z.object({ code: signInCode });
@@ -32,8 +32,10 @@ export function CodeStep({
 }: CodeStepProps): ReactElement {
     const form = useTypedForm(schema, { code: "" });
     const verify = useAction(
-        async (code: string, idempotencyKey) =>
-            signIn(await request("POST /auth/verify", { body: { email, code }, idempotencyKey })),
+        (code: string, idempotencyKey) =>
+            finishFirstStep(
+                request("POST /auth/verify", { body: { email, code }, idempotencyKey }),
+            ),
         {
             onError(error, code) {
                 if (error.code === "profile_required") onNewAccount(code);

@@ -7,11 +7,11 @@ import { EmailField, FormError, PasswordField, useTypedForm } from "@/components
 import { Screen } from "@/components/Screen";
 import { Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
-import { signIn } from "@/data/session/signIn";
 import { request } from "@/data/api/client";
 import { useAction } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { APP_NAME } from "@/utils/appName";
+import { finishFirstStep } from "../finishFirstStep";
 import { openPrivacyNotice } from "../privacyNotice";
 import { InviteNote } from "./InviteNote";
 import { WelcomeHero } from "./WelcomeHero";
@@ -23,6 +23,8 @@ interface EmailStepProps {
     initialEmail: string;
     expired: boolean;
     linkedCode?: string;
+    /** Why a lasting link gave no invite. */
+    linkProblem?: string;
     onCodeSent: (email: string, sendsMail: boolean) => Promise<void>;
 }
 
@@ -30,6 +32,7 @@ export function EmailStep({
     initialEmail,
     expired,
     linkedCode,
+    linkProblem,
     onCodeSent,
 }: EmailStepProps): ReactElement {
     const [withPassword, setWithPassword] = useState(false);
@@ -40,7 +43,7 @@ export function EmailStep({
     });
     const proceed = useAction(
         async (body: z.output<typeof byCode>) => {
-            if (withPassword) return signIn(await request("POST /auth/verify", { body }));
+            if (withPassword) return finishFirstStep(request("POST /auth/verify", { body }));
             const { sendsMail } = await request("POST /auth/code", { body: { email: body.email } });
             await onCodeSent(body.email, sendsMail);
         },
@@ -85,6 +88,13 @@ export function EmailStep({
                 />
             )}
             {linkedCode ? <InviteNote code={linkedCode} /> : null}
+            {linkProblem ? (
+                <Banner
+                    tone="warn"
+                    title={linkProblem}
+                    message="You can still sign in without it."
+                />
+            ) : null}
             <Stack gap="xs">
                 <Txt variant="heading" level={1}>
                     {withPassword ? "Sign in" : "Sign in or get started"}

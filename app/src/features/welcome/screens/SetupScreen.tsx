@@ -8,11 +8,11 @@ import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { Stack } from "@/components/Stack";
 import { toast } from "@/components/toast";
-import { signIn } from "@/data/session/signIn";
 import { request } from "@/data/api/client";
 import { useAction } from "@/data/api/mutations";
 import { forgetOpenedLink } from "@/device/sharing/links";
 import { blankLender, LenderFields } from "../components/LenderFields";
+import { finishFirstStep } from "../finishFirstStep";
 
 const schema = accountRoutes["POST /setup"].body;
 
@@ -24,9 +24,10 @@ export function SetupScreen({ token }: { token: string }): ReactElement {
     });
     const finish = useAction(
         async (body: z.output<typeof schema>, idempotencyKey) => {
-            const session = await request("POST /setup", { body, idempotencyKey });
-            forgetOpenedLink();
-            await signIn(session);
+            await finishFirstStep(
+                request("POST /setup", { body, idempotencyKey }),
+                forgetOpenedLink,
+            );
             toast(`${body.lender.name} is ready`);
         },
         { onError: form.showError },

@@ -1,8 +1,14 @@
-import { inviteCodeIn } from "@mortgage/core/loan/invites";
+import { inviteCodeIn, inviteKeyIn, leadsToInvite } from "@mortgage/core/loan/invites";
 import { type ReactElement, useEffect, useState } from "react";
-import { forgetAwaitedCode, keepAwaitedCode, loadAwaitedCode } from "@/data/session/awaitedCode";
+import {
+    forgetAwaitedCode,
+    keepAwaitedCode,
+    loadAwaitedCode,
+    useSecondStep,
+} from "@/data/session/awaitedCode";
 import { useSession } from "@/data/session/session";
 import { setOpenedLink, useOpenedLink } from "@/device/sharing/links";
+import { useScannedInvite } from "@/features/partners/useScannedInvite";
 import { CodeStep } from "../components/CodeStep";
 import { EmailStep } from "../components/EmailStep";
 import { ProfileStep } from "../components/ProfileStep";
@@ -12,24 +18,26 @@ type Step =
     | { name: "code"; email: string; sendsMail: boolean }
     | { name: "profile"; email: string; code: string };
 
-async function firstStep(): Promise<Step> {
+async function firstStep(): Promise<Step | undefined> {
     const awaited = await loadAwaitedCode();
     if (!awaited) return { name: "email", email: "" };
+    if ("ticket" in awaited) return void useSecondStep.setState({ ticket: awaited.ticket });
     const { link, email, sendsMail } = awaited;
-    if (link && !inviteCodeIn(useOpenedLink.getState().url)) setOpenedLink(link);
+    if (link && !leadsToInvite(useOpenedLink.getState().url)) setOpenedLink(link);
     return { name: "code", email, sendsMail };
 }
 
 export function WelcomeScreen(): ReactElement | null {
     const expired = useSession((session) => session.expired);
     const link = useOpenedLink(({ url }) => url);
-    const linkedCode = inviteCodeIn(link);
+    const scanned = useScannedInvite(inviteKeyIn(link));
+    const linkedCode = inviteCodeIn(link) ?? scanned.data;
     const [step, setStep] = useState<Step>();
     useEffect(() => void firstStep().then(setStep), []);
     if (!step) return null;
 
     async function awaitCode(email: string, sendsMail: boolean): Promise<void> {
-        await keepAwaitedCode({ email, sendsMail, link: linkedCode ? link : null });
+        await keepAwaitedCode({ email, sendsMail, link: leadsToInvite(link) ? link : null });
         setStep({ name: "code", email, sendsMail });
     }
 
@@ -39,7 +47,9 @@ export function WelcomeScreen(): ReactElement | null {
     };
 
     if (step.name === "profile") {
-        return <ProfileStep {...step} linkedCode={linkedCode} onBack={startOver} />;
+        return (
+            <ProfileStep key={scanned.data} {...step} linkedCode={linkedCode} onBack={startOver} />
+        );
     }
     if (step.name === "code") {
         return (
@@ -57,6 +67,7 @@ export function WelcomeScreen(): ReactElement | null {
             initialEmail={step.email}
             expired={expired}
             linkedCode={linkedCode}
+            linkProblem={scanned.error?.message}
             onCodeSent={awaitCode}
         />
     );

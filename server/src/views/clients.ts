@@ -1,0 +1,77 @@
+import { PAGE_SIZE } from "@mortgage/core/api/fields";
+import { formatAddress } from "@mortgage/core/loan/application/applicants";
+import { WHO } from "@mortgage/core/loan/application/steps";
+import { isFinal, type LoanStatus } from "@mortgage/core/loan/status";
+import { folded } from "@mortgage/core/text/folding";
+import { homesOf } from "../contracts/store";
+import type { Api, Ctx } from "../http/call";
+import { followedBy } from "../loan/access";
+import { loadLoans, presentLoan } from "../loan/store";
+import { mapPage, toPage } from "../platform/database/paging";
+
+interface Listed {
+    id: string;
+    name: string;
+    loan?: { id: string; status: LoanStatus; searchName: string };
+    /** The list runs from the highest to the lowest. */
+    place: string;
+}
+
+/** Every client, with the latest loan that they share. One agent has few enough to sort here. */
+async function clientsOf(ctx: Ctx): Promise<Listed[]> {
+    const { db, user } = ctx;
+    const shared = followedBy(ctx).select(["loanId", "status", "searchName"]);
+    const places = await db
+        .selectFrom(shared.as("shared"))
+        .innerJoin("loanMembers as client", "client.loanId", "shared.loanId")
+        .select(["client.userId", "shared.loanId as id", "shared.status", "shared.searchName"])
+        .where("client.part", "in", WHO)
+        .where("client.leftAt", "is", null)
+        .orderBy("shared.loanId")
+        .execute();
+    const latest = new Map(places.map((place) => [place.userId, place]));
+    const clients = await db
+        .selectFrom("users")
+        .select(["id", "name"])
+        .where("agentId", "=", user.id)
+        .where("removedAt", "is", null)
+        .execute();
+    return clients
+        .map((client) => {
+            const loan = latest.get(client.id);
+            const rank = loan ? (isFinal(loan.status) ? 0 : 2) : 1;
+            return { ...client, loan, place: `${rank}${client.id}` };
+        })
+        .sort((a, b) => (a.place < b.place ? 1 : -1));
+}
+
+function loanIdsOf(clients: Listed[]): string[] {
+    return clients.flatMap(({ loan }) => loan?.id ?? []);
+}
+
+export function clientRoutes(api: Api): void {
+    api.on("GET /clients", async (ctx, { query: { search, cursor } }) => {
+        const words = folded(search).match(/\S+/g) ?? [];
+        const rest = (await clientsOf(ctx)).filter(({ place }) => !cursor || place < cursor);
+        const candidates = words.length > 0 ? rest : rest.slice(0, PAGE_SIZE + 1);
+        // The application's address is not the agent's to see, or to search by.
+        const homes = await homesOf(ctx, loanIdsOf(candidates));
+        const addressOf = ({ loan }: Listed): string => formatAddress(loan && homes.get(loan.id));
+        const found = candidates.filter((client) => {
+            const text = folded(
+                `${client.name} ${client.loan?.searchName ?? ""} ${addressOf(client)}`,
+            );
+            return words.every((word) => text.includes(word));
+        });
+        const page = toPage(found, ({ place }) => place);
+        const loans = await loadLoans(ctx.db, loanIdsOf(page.items));
+        return mapPage(page, (client) => {
+            const loan = loans.find(({ id }) => id === client.loan?.id);
+            return {
+                ...client,
+                loan: loan ? presentLoan(ctx, loan) : null,
+                address: addressOf(client) || null,
+            };
+        });
+    });
+}
