@@ -1,3 +1,4 @@
+import { TOTP } from "otpauth";
 import { caller, person } from "./support/api";
 import { button, field, proveAddress } from "./support/controls";
 import { checkScreen, expect, restartApp, storedText, test } from "./support/fixtures";
@@ -39,15 +40,20 @@ test("a new borrower signs in with a code, a role and a name", async ({ open, pe
         await expect(page.getByRole("tab").nth(index)).toHaveAccessibleName(name);
 });
 
-test("an invite link names its sender and links the new account, though the app is killed for the mail", async ({
+test("an agent's lasting link names its sender and links the new account, though the app is killed for the mail", async ({
     open,
     people,
     server,
 }) => {
     const agent = await people.agent(await people.officer());
-    const { code } = await agent.call("POST /invites", { body: { kind: "client" } });
+    const host = await open(agent, "open-house");
+    const path = (await host.getByTestId("invite-link").innerText()).split("/app/")[1];
+    await checkScreen(host, "OpenHouse");
+    await host.goto(`/app/${path}`);
+    await expect(host.getByText(/This invite is for a borrower/)).toBeVisible();
+    await checkScreen(host, "ScannedInvite");
     const email = freshEmail("noor");
-    let page = await open(null, `invite/${code}`);
+    let page = await open(null, path);
     await expect(page.getByText("Luis Ortega invited you")).toBeVisible();
     await field(page, "E-mail address").fill(email);
     await button(page, "Send me a code").click();
@@ -57,7 +63,8 @@ test("an invite link names its sender and links the new account, though the app 
     await field(page, "Six-digit code").fill(await codeFor(server, email));
     await button(page, "Continue").click();
 
-    await expect(field(page, "Invite code")).toHaveValue(code);
+    await expect(field(page, "Invite code")).toHaveValue(/^\w{8}$/);
+    const code = await field(page, "Invite code").inputValue();
     await expect(page.getByRole("radio", { name: /Borrower/ })).toBeChecked();
     await field(page, "Full name").fill("Noor Haddad");
     await button(page, "Create account").click();
@@ -94,10 +101,12 @@ test("a link opened while signed out opens after a password sign-in", async ({ o
     await expect(page.getByRole("tab", { name: "Loan", selected: true })).toBeVisible();
 });
 
-test("the set-up link makes the first officer and the lender", async ({ open }) => {
+test("the set-up link makes the first officer, who behind a proxy adds an authenticator app", async ({
+    open,
+}) => {
     const server = await startServer();
     try {
-        const page = await open(null);
+        const page = await open(null, "", { extraHTTPHeaders: { via: "1.1 proxy" } });
         await page.goto(`${server.url}/app/`);
         await expect(page.getByText("This lender is not set up yet")).toBeVisible();
 
@@ -133,8 +142,22 @@ test("the set-up link makes the first officer and the lender", async ({ open }) 
         await expect(button(page, "Time zone, Mountain")).toBeFocused();
         await button(page, "Finish set-up").click();
 
-        await expect(page.getByRole("tab", { name: "Pipeline", selected: true })).toBeVisible();
+        await expect(page.getByTestId("recovery-code")).toHaveCount(10);
         expect(page.url()).not.toContain("token");
+        await button(page, "I have saved them").click();
+        const key = await page.getByTestId("authenticator-key").innerText();
+        await page.reload();
+        await button(page, "I have saved them").click();
+        await expect(page.getByTestId("authenticator-key")).toHaveText(key);
+        await checkScreen(page, "second-step-enrolment");
+        const app = new TOTP({ secret: key.replaceAll(" ", "") });
+        await field(page, "Code from the app").fill(app.generate());
+        await button(page, "Finish").click();
+
+        await expect(page.getByRole("tab", { name: "Pipeline", selected: true })).toBeVisible();
+        await page.goto(`${server.url}/app/more/two-step`);
+        await expect(page.getByText("10 codes left")).toBeVisible();
+        await checkScreen(page, "SecondStepSettings");
         const { lender } = await (await page.request.get(`${server.url}/lender`)).json();
         expect(lender).toMatchObject({ name: "Lakeside Mortgage", timeZone: "America/Denver" });
     } finally {

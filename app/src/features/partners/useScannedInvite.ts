@@ -19,7 +19,7 @@ export function useScannedInvite(key = ""): UseQueryResult<string> {
         queryFn: () => inviteFrom(key),
         enabled: key !== "",
         // Once a form holds the code, it must not change.
-        staleTime: "static",
+        staleTime: ({ state }) => (state.data ? "static" : 0),
         gcTime: 0,
         meta: { persist: false },
     });
