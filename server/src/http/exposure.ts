@@ -1,7 +1,8 @@
 import type { FastifyRequest } from "fastify";
 import { isLoopback, type Settings } from "../platform/settings";
 
-const PROXY_HEADER = /^(via|forwarded|x-forwarded-.+|x-original-.+|.+-(real|client|connecting)-ip)$/;
+const PROXY_HEADER =
+    /^(via|forwarded|x-forwarded-.+|x-original-.+|.+-(real|client|connecting)-ip)$/;
 
 function namesAnotherMachine(url: string | undefined): boolean {
     return url !== undefined && !(URL.canParse(url) && isLoopback(new URL(url).hostname));

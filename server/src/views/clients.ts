@@ -12,7 +12,7 @@ import { mapPage, toPage } from "../platform/database/paging";
 interface Listed {
     id: string;
     name: string;
-    loan?: { id: string; status: LoanStatus; searchName: string };
+    loan?: { id: string; status: LoanStatus; borrowerName: string; coBorrowerName: string | null };
     /** The list runs from the highest to the lowest. */
     place: string;
 }
@@ -20,11 +20,12 @@ interface Listed {
 /** Every client, with the latest loan that they share. One agent has few enough to sort here. */
 async function clientsOf(ctx: Ctx): Promise<Listed[]> {
     const { db, user } = ctx;
-    const shared = followedBy(ctx).select(["loanId", "status", "searchName"]);
+    const shared = followedBy(ctx).select("loanId");
     const places = await db
         .selectFrom(shared.as("shared"))
+        .innerJoin("loans", "loans.id", "shared.loanId")
         .innerJoin("loanMembers as client", "client.loanId", "shared.loanId")
-        .select(["client.userId", "shared.loanId as id", "shared.status", "shared.searchName"])
+        .select(["client.userId", "loans.id", "loans.status", "borrowerName", "coBorrowerName"])
         .where("client.part", "in", WHO)
         .where("client.leftAt", "is", null)
         .orderBy("shared.loanId")
@@ -58,9 +59,9 @@ export function clientRoutes(api: Api): void {
         const homes = await homesOf(ctx, loanIdsOf(candidates));
         const addressOf = ({ loan }: Listed): string => formatAddress(loan && homes.get(loan.id));
         const found = candidates.filter((client) => {
-            const text = folded(
-                `${client.name} ${client.loan?.searchName ?? ""} ${addressOf(client)}`,
-            );
+            const { name, loan } = client;
+            const known = [name, loan?.borrowerName, loan?.coBorrowerName, addressOf(client)];
+            const text = folded(known.join(" "));
             return words.every((word) => text.includes(word));
         });
         const page = toPage(found, ({ place }) => place);

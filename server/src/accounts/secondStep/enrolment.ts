@@ -32,7 +32,10 @@ async function secretsOf(services: Services, sessionId: string): Promise<Secrets
 }
 
 /** One that is under way stays as it is, since its key may be in the app already. */
-export async function startEnrolment(tx: Tx, { id: userId, tokenHash: id }: SignedIn): Promise<void> {
+export async function startEnrolment(
+    tx: Tx,
+    { id: userId, tokenHash: id }: SignedIn,
+): Promise<void> {
     await lockUser(tx, userId);
     if (await secretsOf(tx, id)) return;
     const secrets = { key: new Secret({ size: 20 }).base32, recoveryCodes: newRecoveryCodes() };
