@@ -72,8 +72,8 @@ export const AREAS: Area[] = [
 ];
 
 const guards: Guards = {
-    async authenticate(services, authorization) {
-        const user = await signedInUser(services, authorization);
+    async authenticate(services, request) {
+        const user = await signedInUser(services, request);
         if (user) await settleTeams(services, user.teamsDueOn);
         return user;
     },

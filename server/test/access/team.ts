@@ -11,6 +11,9 @@ export const THE_OFFICER_ALONE: RouteKey[] = [
 ];
 
 export const NO_PROCESSOR: RouteKey[] = [
+    "GET /me/invite-link",
+    "GET /me/invite-link/pdf",
+    "POST /me/invite-link",
     "POST /letters/:id/issue",
     "POST /letters/:id/decline",
     "POST /letters/:id/revoke",

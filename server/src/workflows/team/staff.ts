@@ -10,6 +10,7 @@ import {
     lockClients,
     lockStaff,
 } from "../../accounts/officers";
+import { forgetAuthenticator } from "../../accounts/secondStep/authenticator";
 import { endSessions } from "../../accounts/sessions";
 import type { UserRow } from "../../accounts/tables";
 import { lockUser, updateUser, userByEmail } from "../../accounts/users";
@@ -39,6 +40,7 @@ async function removeStaff(tx: Tx, leaver: UserRow, named?: UserRow): Promise<Re
     await releasePartners(tx, leaver);
     await updateUser(tx, id, { removedAt: tx.now(), passwordHash: null, managesStaff: 0 });
     await endSessions(tx, id);
+    await forgetAuthenticator(tx, id);
     const heir = named ?? (await leastBusyOfficer(tx.db));
     if (heir) await lockUser(tx, heir.id);
     await keepStaffManaged(tx, heir);
@@ -57,7 +59,7 @@ async function removeStaff(tx: Tx, leaver: UserRow, named?: UserRow): Promise<Re
     return { name, heirName: heir?.name, loans: held.length };
 }
 
-async function staffByEmail({ db }: Tx, email: string): Promise<UserRow> {
+export async function staffByEmail({ db }: Tx, email: string): Promise<UserRow> {
     const user = await userByEmail(db, email);
     if (!user || !accountMay(user, "lend") || user.removedAt)
         throw new CommandError(`No loan officer or processor has the address ${email}.`);
