@@ -2,6 +2,7 @@ import {
     compareSections,
     type Section as TableSection,
 } from "@mortgage/core/finance/compare/compareRows";
+import { PRINTED_LEAVES_OUT, printedSection } from "@mortgage/core/finance/compare/printedRows";
 import { TODAY_LEAVES_OUT } from "@mortgage/core/finance/compare/refinancing";
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
 import Share from "lucide-react-native/icons/share";
@@ -10,6 +11,7 @@ import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import Banknote from "lucide-react-native/icons/banknote";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChartLine from "lucide-react-native/icons/chart-line";
+import FileText from "lucide-react-native/icons/file-text";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { Fold } from "@/components/Fold";
 import { MenuGroup } from "@/components/MenuGroup";
@@ -42,9 +44,10 @@ interface DetailsProps {
     form: CompareForm;
     comparison: ComparisonResult;
     onChange: (column: number) => void;
+    onAddEstimate: () => void;
 }
 
-function Problems({ form, comparison }: Omit<DetailsProps, "onChange">): ReactElement[] {
+function Problems({ form, comparison }: Pick<DetailsProps, "form" | "comparison">): ReactElement[] {
     return comparison.result.options.flatMap(({ name, problems }, column) =>
         problems.map((problem) => {
             const { message, fix, downPayment } = problem;
@@ -76,6 +79,7 @@ export const CompareDetails = memo(function CompareDetails({
     form,
     comparison,
     onChange,
+    onAddEstimate,
 }: DetailsProps): ReactElement {
     const { inputs, suggested, result } = comparison;
     const loans = result.options;
@@ -85,12 +89,28 @@ export const CompareDetails = memo(function CompareDetails({
         title: section.title,
         detail: leaderOf(section, names),
     });
-    const isMissing = suggested.some((each) => loans.every(({ program }) => program !== each));
+    const printed = printedSection(inputs, result);
+    const isMissing =
+        !printed && suggested.some((each) => loans.every(({ program }) => program !== each));
     return (
         <>
             <Problems form={form} comparison={comparison} />
             <Section quiet title="Side by side" detail="Green marks the best in each row.">
                 <MenuGroup>
+                    {printed && (
+                        <Fold
+                            title={printed.title}
+                            detail="Each estimate's own figures"
+                            icon={FileText}
+                            tone="neutral"
+                            startOpen={Boolean(inputs.estimates)}
+                        >
+                            <FigureTable rows={printed.rows} names={printed.names} />
+                            <Txt variant="caption" tone="secondary">
+                                {PRINTED_LEAVES_OUT}
+                            </Txt>
+                        </Fold>
+                    )}
                     {today && (
                         <Fold {...head(today)} icon={ArrowRightLeft} tone="accent">
                             <FigureTable rows={today.rows} names={names} />
@@ -115,7 +135,8 @@ export const CompareDetails = memo(function CompareDetails({
                 <LoanRows
                     form={form}
                     loans={loans}
-                    isPurchase={inputs.purpose !== "refinance"}
+                    inputs={inputs}
+                    onAddEstimate={onAddEstimate}
                     onChange={onChange}
                 />
                 {isMissing && (

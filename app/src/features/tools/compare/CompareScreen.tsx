@@ -3,6 +3,7 @@ import type { Calculation } from "@mortgage/core/finance/calculators/scenario";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { leadOf } from "@mortgage/core/finance/compare/saving";
 import type { RateSheet } from "@mortgage/core/finance/programs/rateSheet";
+import FileSearch from "lucide-react-native/icons/file-search";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { type ReactElement, useCallback, useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
@@ -24,6 +25,8 @@ import {
 import { BLANK_VALUES, fromSheet, valuesOf, withBalance, withoutCopies } from "./startingValues";
 import { followSheet, suggestLoans } from "./changeLoans";
 import { FromApplication, StartFromApplication } from "./FromApplication";
+import { EstimateSheet } from "./estimates/EstimateSheet";
+import { valuesOfColumn } from "./estimates/estimateForm";
 import { HomeFields } from "./HomeFields";
 import { LoanSheet } from "./LoanSheet";
 import { Details } from "../components/Details";
@@ -46,6 +49,7 @@ function Live(): ReactElement {
 function LiveDetails(props: {
     form: CompareForm;
     onChange: (column: number) => void;
+    onAddEstimate: () => void;
 }): ReactElement {
     return (
         <Details of={useComparison()}>
@@ -75,10 +79,23 @@ function CompareCalculator({
     });
     useLimitsInForm(form, start.reopened);
     const [editing, setEditing] = useState<{ column: number; comparison: Comparison } | null>(null);
+    const [estimate, setEstimate] = useState<{ column?: number } | null>(null);
     const edit = useCallback(
-        (column: number) => void form.submit((comparison) => setEditing({ column, comparison }))(),
+        (column: number) =>
+            void form.submit((comparison) =>
+                valuesOfColumn(comparison, column)
+                    ? setEstimate({ column })
+                    : setEditing({ column, comparison }),
+            )(),
         [form],
     );
+    // The home's fields start again, since an estimate may have replaced what they hold.
+    const [round, setRound] = useState(0);
+    function closeEstimate(): void {
+        setEstimate(null);
+        setRound(round + 1);
+    }
+    const addEstimate = useCallback(() => void form.submit(() => setEstimate({}))(), [form]);
     useEffect(() => {
         if (linkedPrice) setScreenParams({ price: undefined, linked: "yes" });
     }, [linkedPrice]);
@@ -113,11 +130,24 @@ function CompareCalculator({
                         </Txt>
                     </Stack>
                 )}
-                <HomeFields form={form} sheet={start.sheet} hasLoans={hasLoans} />
+                <HomeFields key={round} form={form} sheet={start.sheet} hasLoans={hasLoans} />
                 {start.draftKey === "compare" && !start.reopened && (
                     <StartFromApplication hasLoans={hasLoans} />
                 )}
-                {hasLoans && <LiveDetails form={form} onChange={edit} />}
+                {hasLoans ? (
+                    <LiveDetails form={form} onChange={edit} onAddEstimate={addEstimate} />
+                ) : (
+                    <Button
+                        kind="text"
+                        size="small"
+                        icon={FileSearch}
+                        label="Add a lender's estimate"
+                        onPress={() => setEstimate({})}
+                    />
+                )}
+                {estimate && (
+                    <EstimateSheet {...estimate} form={form} onClose={closeEstimate} />
+                )}
                 {editing && <LoanSheet {...editing} form={form} onClose={() => setEditing(null)} />}
             </CalculatorFrame>
         </LiveComparison>

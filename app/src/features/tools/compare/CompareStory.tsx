@@ -1,5 +1,6 @@
 import { loanNames } from "@mortgage/core/finance/compare/compare";
 import type { ComparedLoan } from "@mortgage/core/finance/compare/comparison";
+import { NOT_WORKED_OUT } from "@mortgage/core/finance/compare/printedRows";
 import { describeRefinancing } from "@mortgage/core/finance/compare/refinancing";
 import { COST_PARTS, costLayers } from "@mortgage/core/finance/compare/saving";
 import { countOf } from "@mortgage/core/finance/money/format";
@@ -119,6 +120,9 @@ export function CompareStory({ form, onChange }: CompareStoryProps): ReactElemen
                 </Txt>
             </Story>
             {advice && <Banner tone={advice.isWarning ? "warn" : "accent"} message={advice.text} />}
+            {comparison?.inputs.estimates?.map(({ name }, at) => (
+                <Banner key={at} tone="neutral" title={name} message={NOT_WORKED_OUT} />
+            ))}
             {caveat && <Insight icon={Lightbulb}>{caveat}</Insight>}
         </NeverShrinks>
     );

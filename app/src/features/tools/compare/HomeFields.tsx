@@ -15,7 +15,7 @@ import { useFaultsInside } from "../hooks/useFaultsInside";
 
 type Props = { form: CompareForm; sheet: RateSheet };
 
-const PURPOSES = [
+export const PURPOSES = [
     { value: "purchase", label: "Buying" },
     { value: "refinance", label: "Refinancing" },
 ] as const;

@@ -6,6 +6,8 @@ import { PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs/programs";
 import { type Program, PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import { memo, type ReactElement } from "react";
+import FileSearch from "lucide-react-native/icons/file-search";
+import FileText from "lucide-react-native/icons/file-text";
 import Landmark from "lucide-react-native/icons/landmark";
 import Plus from "lucide-react-native/icons/plus";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -45,7 +47,9 @@ const LoanActions = memo(function LoanActions({
     onChange,
 }: LoanActionsProps): ReactElement {
     const withInputs = (act: (inputs: CompareInputs) => unknown): (() => Promise<void>) =>
-        form.submit(({ inputs }) => act({ ...inputs, options: [inputs.options[column]] }));
+        form.submit(({ inputs }) =>
+            act({ ...inputs, estimates: undefined, options: [inputs.options[column]] }),
+        );
 
     async function apply(inputs: CompareInputs): Promise<void> {
         await startDraftWith(prefillOf(inputs));
@@ -85,11 +89,19 @@ const LoanActions = memo(function LoanActions({
 interface LoanRowsProps {
     form: CompareForm;
     loans: ComparedLoan[];
-    isPurchase: boolean;
+    inputs: CompareInputs;
+    onAddEstimate: () => void;
     onChange: (column: number) => void;
 }
 
-export function LoanRows({ form, loans, isPurchase, onChange }: LoanRowsProps): ReactElement {
+export function LoanRows({
+    form,
+    loans,
+    inputs,
+    onChange,
+    onAddEstimate,
+}: LoanRowsProps): ReactElement {
+    const { purpose, options, estimates = [] } = inputs;
     const canApply = useCanApply();
     const rows = loans.map((loan, column) => {
         const {
@@ -99,9 +111,10 @@ export function LoanRows({ form, loans, isPurchase, onChange }: LoanRowsProps): 
             cautions,
             mortgageInsuranceCancelMonth: cancelMonth,
         } = loan;
-        const size = isPurchase
-            ? `${formatDollars(loan.downPayment)} down`
-            : `${formatDollars(loan.baseLoan)} borrowed`;
+        const size =
+            purpose !== "refinance"
+                ? `${formatDollars(loan.downPayment)} down`
+                : `${formatDollars(loan.baseLoan)} borrowed`;
         const cancel =
             cancelMonth &&
             `You can ask to cancel mortgage insurance after ${formatMonths(cancelMonth)}.`;
@@ -123,7 +136,7 @@ export function LoanRows({ form, loans, isPurchase, onChange }: LoanRowsProps): 
                 </Txt>
                 <LoanActions
                     {...{ form, column, name, onChange }}
-                    canApply={canApply && problems.length === 0}
+                    canApply={canApply && problems.length === 0 && !options[column].printed}
                 />
             </Fold>
         );
@@ -131,14 +144,30 @@ export function LoanRows({ form, loans, isPurchase, onChange }: LoanRowsProps): 
     return (
         <MenuGroup>
             {rows}
-            {loans.length < MAX_OPTIONS && (
+            {estimates.map(({ name, printed }, at) => (
+                <MenuRow
+                    key={at}
+                    icon={FileText}
+                    tone="neutral"
+                    label={name}
+                    detail={`${printed.product ?? "Another kind of loan"}. Not ranked`}
+                    onPress={() => onChange(loans.length + at)}
+                />
+            ))}
+            {loans.length + estimates.length < MAX_OPTIONS && (
                 <MenuRow
                     icon={Plus}
                     tone="accent"
                     label="Add a loan"
-                    onPress={() => onChange(loans.length)}
+                    onPress={() => onChange(loans.length + estimates.length)}
                 />
             )}
+            <MenuRow
+                icon={FileSearch}
+                tone="accent"
+                label="Add a lender's estimate"
+                onPress={onAddEstimate}
+            />
         </MenuGroup>
     );
 }

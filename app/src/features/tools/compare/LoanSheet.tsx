@@ -61,13 +61,16 @@ import { changeChoices } from "./changeLoans";
 import { useFaultsInside } from "../hooks/useFaultsInside";
 
 const loanFields = compareOption
-    .omit({ recorded: true })
+    .omit({ recorded: true, printed: true })
     .extend({ price: amount, loanAmount: amount.optional() });
 type LoanValues = z.input<typeof loanFields>;
 type LoanForm = TypedForm<LoanValues, CompareOption>;
 
-const PROGRAM_OPTIONS = PROGRAMS.map((value) => ({ value, label: PROGRAM_SHORT_NAMES[value] }));
-const VA_OPTIONS = VA_USES.map((value) => ({ value, label: VA_USE_NAMES[value] }));
+export const PROGRAM_OPTIONS = PROGRAMS.map((value) => ({
+    value,
+    label: PROGRAM_SHORT_NAMES[value],
+}));
+export const VA_OPTIONS = VA_USES.map((value) => ({ value, label: VA_USE_NAMES[value] }));
 const FROM_SHEET = ["rate", "armIndex", "armMargin"] as const;
 
 /** The fields that only some loans have. What is left in one that is not shown counts for nothing. */
@@ -181,7 +184,7 @@ function PointsAndFees({ form, home }: { form: LoanForm; home: Home }): ReactEle
 interface LoanSheetProps {
     form: CompareForm;
     comparison: Comparison;
-    /** One past the last column adds a loan. */
+    /** Any past the last column adds a loan. */
     column: number;
     onClose: () => void;
 }
@@ -193,8 +196,9 @@ export function LoanSheet({
     onClose,
 }: LoanSheetProps): ReactElement {
     const { inputs: home, downPayment, suggested, sheet } = useCheckedValues(parent) ?? comparison;
-    const count = home.options.length;
-    const isNew = column === count;
+    const room = MAX_OPTIONS - (home.estimates?.length ?? 0);
+    const isFull = home.options.length >= room;
+    const isNew = column >= home.options.length;
     const [before] = useState(() => parent.getValues("choices")[column] as Choice | undefined);
     const [initial] = useState(() => {
         const unused = [...suggested, ...PROGRAMS].find((each) =>
@@ -239,7 +243,7 @@ export function LoanSheet({
             for (const name of FROM_SHEET)
                 choice[name] = typed.has(name) ? option[name] : undefined;
             changeChoices(parent, (all) =>
-                [...all.slice(0, at), choice, ...all.slice(at + replaced)].slice(0, MAX_OPTIONS),
+                [...all.slice(0, at), choice, ...all.slice(at + replaced)].slice(0, room),
             );
             onClose();
         });
@@ -303,7 +307,7 @@ export function LoanSheet({
                         size="small"
                         icon={Copy}
                         label="Duplicate"
-                        disabled={count >= MAX_OPTIONS}
+                        disabled={isFull}
                         onPress={place(column + 1, 0)}
                     />
                     <Button
@@ -316,7 +320,7 @@ export function LoanSheet({
                     />
                 </Columns>
             )}
-            {!isNew && count >= MAX_OPTIONS && (
+            {!isNew && isFull && (
                 <Txt center variant="caption" tone="secondary">
                     {`${MAX_OPTIONS} loans is the most. Remove one to duplicate another.`}
                 </Txt>

@@ -24,7 +24,8 @@ import { dealOf, type Setting, taxRateOf } from "@mortgage/core/loan/qualifying/
 import { asNumber } from "@/components/form";
 import type { Prefill } from "@/features/application/storage/drafts";
 import type { CalculatorDraft } from "../storage/calculatorDrafts";
-import { type CompareValues, owedOn, usualTaxRate } from "./compareForm";
+import { withSameFees } from "./changeLoans";
+import { type Choice, type CompareValues, owedOn, usualTaxRate } from "./compareForm";
 import { BLANK_VALUES } from "./startingValues";
 
 function payoffsOf({ debts }: ApplicationDraft): Payoff[] {
@@ -126,9 +127,10 @@ export function withOwnLoan(
         ...{ ...option, name: "Your loan", recorded: true },
         ...(basis.purpose === "refinance" && { downPayment: undefined, loanAmount: basis.amount }),
     };
-    const others = (values.choices ?? [])
-        .filter((each) => each?.program !== basis.program)
-        .map((each) => ({ ...each, lenderFees: option.lenderFees }));
+    const others = withSameFees(
+        (values.choices as Choice[]).filter((each) => each.program !== basis.program),
+        option.lenderFees,
+    );
     return {
         ...{ ...values, ...home, closingCosts },
         credits: credits || undefined,

@@ -1,9 +1,31 @@
+import { MAX_OPTIONS } from "@mortgage/core/finance/calculators/inputs";
+import type { Program } from "@mortgage/core/loan/kinds";
 import type { Problem } from "@mortgage/core/finance/programs/rules";
 import { Keyboard } from "react-native";
 import type { Choice, CompareForm } from "./compareForm";
 
 export function changeChoices(form: CompareForm, change: (choices: Choice[]) => Choice[]): void {
     form.setValue("choices", change(form.getValues("choices")));
+}
+
+/** Its figures are a lender's own, and follow no rate sheet. */
+export function isQuoted({ recorded, printed }: Pick<Choice, "recorded" | "printed">): boolean {
+    return Boolean(recorded || printed);
+}
+
+/** Beside a lender's own figures, a loan with no fees entered would win by that alone. */
+export function withSameFees(choices: Choice[], lenderFees?: number): Choice[] {
+    return choices.map((each) =>
+        each.name || each.lenderFees !== undefined || !lenderFees ? each : { ...each, lenderFees },
+    );
+}
+
+/** The lenders' own columns, and as many of these programs as there is room for. */
+export function suggestedBeside(form: CompareForm, programs: Program[]): Choice[] {
+    const quoted = form.getValues("choices").filter(isQuoted);
+    const room = MAX_OPTIONS - (form.getValues("estimates")?.length ?? 0);
+    const all = [...quoted, ...programs.map((program) => ({ program }))].slice(0, room);
+    return withSameFees(all, quoted[0]?.lenderFees);
 }
 
 /** Raises a loan's down payment to what a rule needs. Past the shared one, it then follows that too. */
@@ -29,13 +51,15 @@ export function followSheet(form: CompareForm): void {
     form.setValue("conformingLimit", undefined);
     form.setValue("fhaLimit", undefined);
     const rates = { rate: undefined, armIndex: undefined, armMargin: undefined };
-    changeChoices(form, (all) => all.map((each) => ({ ...each, ...rates })));
+    changeChoices(form, (all) =>
+        all.map((each) => (isQuoted(each) ? each : { ...each, ...rates })),
+    );
 }
 
 /** A handler for a button. */
 export function suggestLoans(form: CompareForm): () => Promise<void> {
     return form.submit(({ suggested }) => {
         Keyboard.dismiss();
-        changeChoices(form, () => suggested.map((program) => ({ program })));
+        changeChoices(form, () => suggestedBeside(form, suggested));
     });
 }

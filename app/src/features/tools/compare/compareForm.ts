@@ -124,6 +124,7 @@ function homeOf(values: z.output<typeof fields>): Home {
         countyLimits: county ? values.countyLimits : undefined,
         currentLoan: values.purpose === "refinance" ? values.currentLoan : undefined,
         payoffs: payoffs && payoffs.length > 0 ? payoffs : undefined,
+        estimates: values.estimates,
     };
 }
 
@@ -177,7 +178,7 @@ export function choiceOf(
     return {
         ...rest,
         ...(downPayment !== sharedDown && own),
-        rate: unless(rest.rate, sheet.rates[rest.program]),
+        rate: rest.printed ? rest.rate : unless(rest.rate, sheet.rates[rest.program]),
         armIndex: unless(rest.armIndex, sheet.armIndex),
         armMargin: unless(rest.armMargin, sheet.armMargin),
     };

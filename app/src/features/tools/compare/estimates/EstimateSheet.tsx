@@ -1,0 +1,174 @@
+import { NOTICE_NAMES } from "@mortgage/core/documents/kinds";
+import type { Estimate } from "@mortgage/core/reading/estimates/schema";
+import FileSearch from "lucide-react-native/icons/file-search";
+import Trash from "lucide-react-native/icons/trash-2";
+import { type ReactElement, useState } from "react";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { FormError, useTypedForm } from "@/components/form";
+import { Sheet } from "@/components/Sheet";
+import { Txt } from "@/components/Txt";
+import { useChanged } from "../../hooks/useChanged";
+import { isQuoted } from "../changeLoans";
+import type { CompareForm } from "../compareForm";
+import { PrintedFields, RoomField, SizeFields } from "./EstimateFields";
+import {
+    estimateForm,
+    type EstimateValues,
+    placeEstimate,
+    replaceColumn,
+    valuesOfColumn,
+    valuesOfEstimate,
+} from "./estimateForm";
+import { type EstimateFiles, useEstimateFiles } from "./useEstimateFiles";
+
+function Notices({ estimate, files }: { estimate?: Estimate; files: EstimateFiles }): ReactElement {
+    const { choose, progress, problems } = files;
+    const missing = estimate?.missingPages ?? [];
+    const message = [...problems, choose.error?.message].filter(Boolean).join("\n");
+    return (
+        <>
+            {message !== "" && !choose.pending && <Banner tone="bad" message={message} />}
+            {estimate?.isMixed && (
+                <Banner
+                    tone="warn"
+                    message="These pages are from more than one form. Only the first was read."
+                />
+            )}
+            {missing.length > 0 && (
+                <Banner
+                    tone="warn"
+                    title={
+                        missing.length > 1
+                            ? `Pages ${missing.join(", ").replace(/, (?=\d$)/, " and ")} weren't found`
+                            : `Page ${missing[0]} wasn't found`
+                    }
+                    action={{
+                        label: progress ?? "Add pages",
+                        onPress: () => choose.run(),
+                        busy: choose.pending,
+                        disabled: !choose.online,
+                    }}
+                />
+            )}
+        </>
+    );
+}
+
+interface EstimateSheetProps {
+    form: CompareForm;
+    /** Without one, it adds a column. */
+    column?: number;
+    onClose: () => void;
+}
+
+export function EstimateSheet({ form: parent, column, onClose }: EstimateSheetProps): ReactElement {
+    const [comparison] = useState(() => parent.check().data);
+    const [schema] = useState(() => estimateForm(comparison?.inputs.price));
+    const isNew = column === undefined;
+    const hasQuotes = comparison?.inputs.options.some(isQuoted) || comparison?.inputs.estimates;
+    const form = useTypedForm(schema, {
+        name: "",
+        purpose: parent.getValues("purpose"),
+        size: hasQuotes ? "mine" : "its",
+        ...(!isNew && comparison && valuesOfColumn(comparison, column)),
+    });
+    const [estimate, setEstimate] = useState<Estimate>();
+    const [isChecking, setChecking] = useState(!isNew);
+    const { isChanged } = useChanged(form, true);
+
+    // Later pages fill in the blanks, and change nothing that is there.
+    const files = useEstimateFiles((read) => {
+        for (const [name, value] of Object.entries(valuesOfEstimate(read))) {
+            const field = name as keyof EstimateValues;
+            const isOpen =
+                (form.getValues(field) ?? "") === "" || (field === "purpose" && !estimate?.purpose);
+            if (value !== undefined && isOpen) form.setValue(field, value as never);
+        }
+        form.clearErrors();
+        setEstimate(read);
+        setChecking(true);
+    });
+    const { choose, progress } = files;
+
+    function remove(): void {
+        replaceColumn(parent, column!);
+        onClose();
+    }
+
+    const read =
+        estimate?.kind &&
+        `Read from the ${NOTICE_NAMES[estimate.kind]}. What wasn't certain is left blank.`;
+    return (
+        <Sheet
+            open
+            title={
+                !isNew
+                    ? "Change this estimate"
+                    : estimate
+                      ? "Check the figures"
+                      : "Add a lender's estimate"
+            }
+            detail={read ?? undefined}
+            dirty={isChanged}
+            onClose={onClose}
+        >
+            <Notices estimate={estimate} files={files} />
+            {isChecking ? (
+                <>
+                    <PrintedFields form={form} wasRead={Boolean(estimate)} />
+                    <SizeFields {...{ form, comparison, isNew }} />
+                    <RoomField {...{ form, comparison, isNew }} />
+                    {isNew && (
+                        <Txt variant="detail" tone="secondary">
+                            To keep it fair, loans with no lender fees entered are given the same
+                            fees.
+                        </Txt>
+                    )}
+                    <FormError form={form} />
+                    <Button
+                        size="large"
+                        label={isNew ? "Add to the comparison" : "Update estimate"}
+                        disabled={choose.pending}
+                        onPress={form.submit((values) => {
+                            placeEstimate(parent, values, column);
+                            onClose();
+                        })}
+                    />
+                    {!isNew && (
+                        <Button
+                            danger
+                            kind="outline"
+                            size="small"
+                            icon={Trash}
+                            label="Remove"
+                            onPress={remove}
+                        />
+                    )}
+                </>
+            ) : (
+                <>
+                    <Txt tone="secondary">
+                        Choose another lender's Loan Estimate: its PDF, or a photo of each of its
+                        three pages. The file is read and then dropped, and no loan officer sees it.
+                    </Txt>
+                    <Button
+                        size="large"
+                        icon={FileSearch}
+                        label={
+                            choose.online ? "Choose PDF or photos" : "Reading needs a connection"
+                        }
+                        busy={choose.pending}
+                        disabled={!choose.online}
+                        onPress={() => choose.run()}
+                    />
+                    {progress ? (
+                        <Txt center role="status" tone="secondary">{`${progress}…`}</Txt>
+                    ) : (
+                        <Button kind="text" label="Type the figures instead" onPress={() => setChecking(true)} />
+                    )}
+                </>
+            )}
+        </Sheet>
+    );
+}
