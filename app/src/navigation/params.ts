@@ -119,7 +119,7 @@ export type PaperlessScreens = {
 
 export type TermsScreens = {
     Terms: { loanId: string };
-    TermsEditor: { loanId: string };
+    TermsEditor: { loanId: string; documentId?: string };
     /** A disclosure beside the last estimate or, with no id, today's figures beside the last disclosure. */
     TermsChanges: { loanId: string; sendingId?: string };
 };

@@ -58,6 +58,7 @@ const DEPENDS_ON: Record<QueryRoute, Topic[]> = {
     "GET /loans/:id/deliveries": ["loan"],
     "GET /documents/:id": ["loan", "people"],
     "GET /documents/:id/reading": ["loan", "application", "readings"],
+    "GET /loans/:id/sent-checks": ["loan", "people", "rates", "readings"],
     "GET /loans/:id/readings": ["loan", "application", "readings"],
     "GET /loans/:id/disclosures": ["loan"],
     "GET /loans/:id/signing": ["loan", "people"],

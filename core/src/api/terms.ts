@@ -78,7 +78,14 @@ export const termsRoutes = {
     },
     "PUT /loans/:id/terms": {
         summary: "Officer: record the rate, points, fees and credits",
-        body: z.object({ terms: termsSchema, baseRevision, lockChangeReason }),
+        body: z.object({
+            terms: termsSchema,
+            baseRevision,
+            lockChangeReason,
+            documentId: id
+                .optional()
+                .describe("The disclosure that they were read from, which then has these figures"),
+        }),
         response: z.object({ revision }),
     },
     "POST /loans/:id/lock-request": {

@@ -92,6 +92,14 @@ export async function remove(tx: UserTx, loan: LoanRecord, row: DocumentRow): Pr
         const done = row.notice ? "received or signed" : "reviewed";
         throw conflict("already_reviewed", `This file was already ${done}, so it stays on record.`);
     }
+    await deleteDocument(tx, loan, row);
+}
+
+export async function deleteDocument(
+    tx: UserTx,
+    loan: LoanRecord,
+    row: DocumentRow,
+): Promise<void> {
     await tx.db.deleteFrom("documents").where("id", "=", row.id).execute();
     tx.afterCommit.push(() => tx.files.remove(row.storageKey));
     const { name } = wordsOf(tx, row);

@@ -1,7 +1,14 @@
+import type { NoticeKind } from "@mortgage/core/documents/kinds";
+import { checksOf } from "@mortgage/core/finance/terms/disclosed";
+import type { SampleChanges } from "@mortgage/core/reading/estimates/samples";
 import { expect, test } from "vitest";
 import { pdfOf } from "../../test/documents";
 import { estimatePdf } from "../../test/estimates";
+import { inboxOf, loanIn } from "../../test/loans";
 import { newTeam, serverForFile } from "../../test/server";
+import type { Person } from "../demo/caller";
+import { giveConsent } from "../demo/signing";
+import { recordTerms } from "../demo/terms";
 import { countAttempt } from "../platform/attempts";
 import { ESTIMATES_READ } from "./estimates";
 
@@ -41,5 +48,91 @@ test("gives blanks for another document, refuses what is no document, and has a 
 
     for (let count = 2; count < ESTIMATES_READ.most; count++)
         await countAttempt(server.services, ESTIMATES_READ, borrower.user.id);
-    expect((await borrower.attempt(READ, { form })).status).toBe(429);
+    expect((await borrower.attempt(READ, { form })).statusCode).toBe(429);
+});
+
+async function loanToDisclose() {
+    const team = await loanIn(server, "processing");
+    const { borrower, officer, params, id: loanId } = team;
+    await giveConsent(borrower, loanId);
+    const { borrowerName } = await officer.call("GET /loans/:id", { params });
+    return {
+        ...team,
+        async send(notice: NoticeKind, changes: SampleChanges = {}) {
+            const file = await estimatePdf({ borrowers: borrowerName, ...changes });
+            const { id } = await officer.call("POST /documents", {
+                form: { loanId, notice, file },
+            });
+            await server.readFiles();
+            return { id };
+        },
+        checks: () => officer.call("GET /loans/:id/sent-checks", { params }),
+        terms: () => officer.call("GET /loans/:id/terms", { params }),
+    };
+}
+
+test("a sent disclosure's terms wait for the officer, and once confirmed are kept with it", async () => {
+    const { officer, params, id: loanId, send, checks, terms } = await loanToDisclose();
+    const { id } = await send("loan_estimate");
+    expect((await terms()).recorded).toBeNull();
+    const filled = (await checks()).toConfirm!;
+    expect(filled).toMatchObject({
+        documentId: id,
+        unread: [],
+        terms: { rate: 6.375, points: 0.5, lenderCredits: 500, taxPerYear: 4800 },
+    });
+    await officer.call("PUT /loans/:id/terms", {
+        params,
+        body: { terms: filled.terms, documentId: id },
+    });
+    expect(await checks()).toEqual({ missent: [], toConfirm: null });
+
+    const final = await send("closing_disclosure", {
+        kind: "closing_disclosure",
+        underwriting: 1400,
+    });
+    const second = (await checks()).toConfirm!;
+    expect(second.changes).toEqual([
+        "A. Origination charges: $1,150 to $1,400",
+        "E. Transfer taxes: $700 to $0",
+    ]);
+    await officer.call("PUT /loans/:id/terms", {
+        params,
+        body: { terms: second.terms, documentId: final.id },
+    });
+    expect(checksOf(await terms(), final.id).excesses).toMatchObject([
+        { label: "Underwriting", excess: 250 },
+    ]);
+
+    await send("closing_disclosure", { kind: "closing_disclosure", rate: 7 });
+    await recordTerms(officer, loanId, { rate: 6 });
+    expect((await checks()).toConfirm).toBeNull();
+});
+
+test("another borrower's disclosure warns the officer alone, and can be taken back even once received", async () => {
+    const { borrower, agent, officer, params, send, checks } = await loanToDisclose();
+    const warnings = async (person: Person) =>
+        (await inboxOf(person)).filter(({ title }) => title.startsWith("Another borrower's"));
+    const { id } = await send("loan_estimate", { borrowers: "Quentin Zabriskie" });
+    expect(await warnings(officer)).toMatchObject([{ read: false }]);
+    expect([...(await warnings(borrower)), ...(await warnings(agent))]).toEqual([]);
+
+    await borrower.call("POST /documents/:id/acknowledge", { params: { id } });
+    expect(await checks()).toMatchObject({
+        missent: [{ documentId: id, code: "other_borrower", isReceived: true }],
+        toConfirm: null,
+    });
+    await officer.call("DELETE /documents/:id/missent", { params: { id } });
+    expect((await borrower.attempt("GET /documents/:id/file", { params: { id } })).statusCode).toBe(
+        404,
+    );
+    expect((await officer.call("GET /loans/:id", { params })).estimateSentAt).toBeNull();
+
+    const swapped = await send("loan_estimate", { kind: "closing_disclosure" });
+    expect((await checks()).missent).toMatchObject([{ code: "other_kind" }]);
+    await officer.call("POST /documents/:id/missent/dismiss", { params: swapped });
+    expect((await checks()).missent).toEqual([]);
+    expect(
+        (await officer.attempt("DELETE /documents/:id/missent", { params: swapped })).statusCode,
+    ).toBe(409);
 });

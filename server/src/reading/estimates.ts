@@ -8,6 +8,7 @@ import { validate } from "../http/input";
 import { type AttemptLimit, countAttempt } from "../platform/attempts";
 import { bytesOf } from "../platform/files/store";
 import { readBytes } from "./read";
+import { sentDisclosureRoutes } from "./sentDisclosures";
 
 export const ESTIMATES_READ: AttemptLimit = {
     name: "estimates",
@@ -21,6 +22,7 @@ const inTurn = lane(4);
 
 export const estimatesArea: Area = {
     routes(api) {
+        sentDisclosureRoutes(api);
         // It never commits, so that no reply with these figures is kept for an Idempotency-Key.
         api.staged("POST /estimates/read", async (ctx, { request, reply }) => {
             const { id } = ctx.user;

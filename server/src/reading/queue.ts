@@ -12,6 +12,7 @@ import { waitIsOver } from "../platform/database/waits";
 import { codeOf, loggable } from "../platform/errors";
 import { transact, type Services } from "../platform/services";
 import { readFile, textReaders } from "./read";
+import { warnIfMissent } from "./sentDisclosures";
 
 /** A claim ends this long after its process last renewed it. */
 const LEASE = 12 * SECOND;
@@ -93,6 +94,7 @@ function finish(
         if (!loan || !(await update(tx, claim, done))) return;
         const event = { type: "documentRead", data: {}, refId: id, loanId } as const;
         await publish(tx, event, membersWith(loan, "finances"));
+        await warnIfMissent(tx, loan, id, reading);
     });
 }
 

@@ -8,7 +8,7 @@ import type { LoanRecord } from "../loan/store";
 import type { Tables } from "../platform/database/types";
 import { newId } from "../platform/ids";
 import type { Services, Tx } from "../platform/services";
-import { figuresOfDay, type StoredTerms } from "./store";
+import { figuresOfDay, readTerms, revisionOf, type StoredTerms } from "./store";
 
 /** `counts` is false for one that was sent in the app to people who must have it on paper. */
 type Sending = Omit<Disclosed, "figures"> & { counts: boolean; termsOn?: Day | null };
@@ -55,6 +55,31 @@ export async function disclosedOf(ctx: Services, loan: LoanRecord): Promise<Froz
         .sort((a, b) => a.sentOn.localeCompare(b.sentOn) || a.version - b.version);
 }
 
+/** The last disclosure, unless the terms were confirmed from it, or they or the application have changed since. */
+export async function unconfirmedDisclosure(
+    ctx: Services,
+    loan: LoanRecord,
+): Promise<FrozenSending | undefined> {
+    const last = (await disclosedOf(ctx, loan)).at(-1);
+    const stored = await readTerms(ctx, loan);
+    if (!last || !stored) return last;
+    const isNewest = last.figures && last.version >= (await revisionOf(ctx, loan));
+    return isNewest && stored.confirmedFrom !== last.sendingId ? last : undefined;
+}
+
+/** With the next event it takes the figures that were confirmed from it. */
+export async function thawDisclosed(
+    { db }: Tx,
+    loan: LoanRecord,
+    sendingId: string,
+): Promise<void> {
+    await db
+        .deleteFrom("disclosedTerms")
+        .where("loanId", "=", loan.id)
+        .where("sendingId", "=", sendingId)
+        .execute();
+}
+
 /** Gives each new disclosure the figures of its day, and drops those that no longer count. */
 export async function freezeDisclosed(
     tx: Tx,
@@ -69,7 +94,9 @@ export async function freezeDisclosed(
         await tx.db.deleteFrom("disclosedTerms").where("id", "=", id).execute();
     for (const { sendingId, sentOn, termsOn } of sent.filter(notIn(rows))) {
         const id = newId();
-        const sealed = tx.cipher.seal(stored && figuresOfDay(stored, termsOn ?? sentOn), id);
+        const confirmed = stored?.confirmedFrom === sendingId && stored.daily?.at(-1)?.figures;
+        const figures = confirmed || (stored && figuresOfDay(stored, termsOn ?? sentOn));
+        const sealed = tx.cipher.seal(figures, id);
         await tx.db
             .insertInto("disclosedTerms")
             .values({ id, loanId: loan.id, sendingId, version: loan.version, sealed })

@@ -8,7 +8,7 @@ import { openLoanToChange } from "../loan/access";
 import { recordEvent } from "../loan/events";
 import { updateLoan, type LoanRecord } from "../loan/store";
 import { invalidField } from "../platform/errors";
-import { freezeDisclosed } from "./disclosed";
+import { freezeDisclosed, thawDisclosed, unconfirmedDisclosure } from "./disclosed";
 import { changeLock, isLocked, lockRoutes, setLockEnd } from "./lock";
 import { lockReminders } from "./reminders";
 import { checkRevision, loadBasis, readTerms, revisionOf, writeTerms } from "./store";
@@ -22,7 +22,16 @@ async function setTerms(tx: UserTx, loan: LoanRecord, change: Change): Promise<v
     const usual = before?.terms ?? startingTerms(application, setting);
     const { armIndex = usual.armIndex, armMargin = usual.armMargin } = change.terms;
     const terms = { ...change.terms, armIndex, armMargin };
-    const stored = { ...before, terms, pricedFor: pricedFor(basis), setAt: tx.now() };
+    const { documentId } = change;
+    const confirms =
+        documentId && (await unconfirmedDisclosure(tx, loan))?.sendingId === documentId;
+    const stored = {
+        ...before,
+        terms,
+        pricedFor: pricedFor(basis),
+        setAt: tx.now(),
+        ...(confirms && { confirmedFrom: documentId }),
+    };
     const isRepeat = JSON.stringify(before) === JSON.stringify({ ...stored, setAt: before?.setAt });
     if (isRepeat) return;
     await checkRevision(tx, loan, change.baseRevision);
@@ -38,6 +47,7 @@ async function setTerms(tx: UserTx, loan: LoanRecord, change: Change): Promise<v
         await writeTerms(tx, loan, stored);
         if (isRepriced) await setLockEnd(tx, loan, null);
     }
+    if (confirms) await thawDisclosed(tx, loan, documentId);
     await updateLoan(tx, loan, { hasTerms: 1 });
     const { rate, points } = terms;
     await recordEvent(tx, loan, "termsSet", { rate, points, isFirst: !before });

@@ -20,6 +20,8 @@ export interface StoredTerms {
     locked?: { on: Day; version: number };
     request?: Pricing & { name: string; askedAt: string };
     declinedFor?: string;
+    /** The last disclosure whose figures the officer confirmed. */
+    confirmedFrom?: string;
     /** A copy for qualifying, which is a floor below. Only `followTerms` writes it. */
     own?: OwnCosts;
     /** The figures as they ended each day on which they changed. Only `followTerms` writes it. */

@@ -1,5 +1,4 @@
 import { EXAMPLE_RATE_SHEET } from "@mortgage/core/finance/programs/rateSheet";
-import { pdfOf } from "../documents";
 import { type AccessCases, OFFICERS, SIGNED_IN, type World } from "./cases";
 
 const body = {
@@ -31,10 +30,6 @@ export default {
     "POST /comparisons/pdf": {
         ...SIGNED_IN,
         prepare: () => ({ body: { price: 300_000, options: [{ program: "va", rate: 6 }] } }),
-    },
-    "POST /estimates/read": {
-        ...SIGNED_IN,
-        prepare: async () => ({ form: { file: await pdfOf() } }),
     },
     "GET /rate-sheet": SIGNED_IN,
     "PUT /rate-sheet": { ...OFFICERS, prepare: () => ({ body: EXAMPLE_RATE_SHEET }) },

@@ -8,6 +8,7 @@ import contracts from "./contracts";
 import deletion from "./deletion";
 import desk from "./desk";
 import documents from "./documents";
+import estimates from "./estimates";
 import exported from "./exports";
 import letters from "./letters";
 import listings from "./listings";
@@ -36,6 +37,7 @@ export const ACCESS_TABLE: AccessCases = {
     ...milestones,
     ...conditions,
     ...documents,
+    ...estimates,
     ...closing,
     ...desk,
     ...signing,

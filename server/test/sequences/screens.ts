@@ -83,6 +83,7 @@ const OF_A_LOAN: [route: RouteKey, may: typeof follows, query?: string][] = [
     ["GET /loans/:id/added-part", seesFinances],
     ["GET /loans/:id/verified", manages],
     ["GET /loans/:id/notes", manages],
+    ["GET /loans/:id/sent-checks", manages],
     ["GET /loans/:id/application", seesFinances],
     ["GET /loans/:id/qualification", seesFinances],
     ["GET /loans/:id/terms", (user, loan) => seesFinances(user, loan) && loan.status !== "draft"],

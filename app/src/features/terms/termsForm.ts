@@ -2,7 +2,7 @@ import type { TermsReply } from "@mortgage/core/api/terms";
 import { optionalText } from "@mortgage/core/api/fields";
 import { type Fee, feeSchema, termsFields } from "@mortgage/core/finance/terms/schema";
 import { FEE_SECTIONS } from "@mortgage/core/finance/terms/sections";
-import { USUAL_FEES } from "@mortgage/core/finance/terms/starting";
+import { USUAL_FEES, usualFeeId } from "@mortgage/core/finance/terms/starting";
 import { z } from "zod";
 import type { TypedForm, Unfinished } from "@/components/form";
 
@@ -27,7 +27,7 @@ export type TermsForm = TypedForm<Values, z.output<typeof termsForm>>;
 function rowsOf(fees: Fee[]): Unfinished<Fee>[] {
     const usual = FEE_SECTIONS.flatMap((section) =>
         USUAL_FEES[section].map((name) => {
-            const id = `${section}-${name.replace(/\W+/g, "-")}`;
+            const id = usualFeeId(section, name);
             const recorded = fees.find((fee) => fee.section === section && fee.name === name);
             const isTaken = fees.some((fee) => fee.id === id);
             return recorded ?? { id: isTaken ? `${id}-2` : id, section, name, amount: null };
@@ -36,8 +36,10 @@ function rowsOf(fees: Fee[]): Unfinished<Fee>[] {
     return [...usual, ...fees.filter((fee) => !usual.includes(fee))];
 }
 
-export function valuesOf({ recorded, starting, basis }: TermsReply): Unfinished<Values> {
-    const terms = recorded?.terms ?? starting!;
+export function valuesOf(
+    { recorded, starting, basis }: TermsReply,
+    terms = recorded?.terms ?? starting!,
+): Unfinished<Values> {
     return {
         ...terms,
         fees: rowsOf(terms.fees),

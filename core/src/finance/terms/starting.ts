@@ -20,6 +20,10 @@ export const USUAL_FEES: Record<FeeSection, string[]> = {
     credit: ["Tax owed by the seller", "Agent's credit"],
 };
 
+export function usualFeeId(section: FeeSection, name: string): string {
+    return `${section}-${name.replace(/\W+/g, "-").slice(0, 40)}`;
+}
+
 /** Where the officer starts: the rate sheet and the application. */
 export function startingTerms(application: Application, setting: Setting): LoanTerms {
     const { property } = application;

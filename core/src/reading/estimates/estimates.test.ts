@@ -7,6 +7,7 @@ import { printedSection } from "../../finance/compare/printedRows";
 import type { Program } from "../../loan/kinds";
 import type { PageText } from "../page";
 import { printedOf, programOf, vaUseOf } from "./asCompared";
+import { missentAs } from "./missent";
 import { readEstimate } from "./readEstimate";
 import { type SampleChanges, sampleForm, samplePage } from "./samples";
 
@@ -222,4 +223,18 @@ describe("as a column", () => {
         expect(names).toEqual(["30-year", "Other"]);
         expect(rows.find(({ label }) => label === "APR")!.cells[1].text).toBe("6.712%");
     });
+});
+
+test.each([
+    ["Dana Whitfield and Omar Haddad", "Omar Haddad", undefined],
+    ["DANA M. WHITFIELD", "Dana Whitfield", undefined],
+    ["Whitfield, Dana", "Dana Whitfield", undefined],
+    ["Dana and Omar Haddad", "Dana Haddad", undefined],
+    ["Robert King, Jr.", "Bob King", undefined],
+    ["See addendum", "Dana Whitfield", undefined],
+    ["Dana Whitfield and Omar Haddad", "Dana Haddad", "other_borrower"],
+    ["Dana Whitfield", "Paul Whitfield", "other_borrower"],
+])("a form for %s, sent to %s", (borrowers, borrowerName, code) => {
+    const loan = { borrowerName, coBorrowerName: null };
+    expect(missentAs("other", read({ borrowers }), loan)?.code).toBe(code);
 });

@@ -57,6 +57,9 @@ export const LEFT_OUT: Partial<Record<RouteKey, string>> = {
         "It needs a statement that was read, and then adds a condition like any other.",
     "POST /comparisons/pdf": "It stores nothing.",
     "POST /estimates/read": "It stores nothing.",
+    "DELETE /documents/:id/missent":
+        "It needs a file to be read, which would take most of the run.",
+    "POST /documents/:id/missent/dismiss": "It needs a file to be read, as above.",
     "GET /notifications": "It is the poll that every step ends with.",
     "GET /invites/:code": "It is read before sign-in, when nothing polls.",
     "GET /me/invites/:code": "It is read once, just before the code is used.",

@@ -23,6 +23,7 @@ import { useSaveFile } from "@/features/shell/useSaveFile";
 import { answerBar } from "@/features/signing/components/AnswerBar";
 import { useSigning } from "@/features/signing/hooks/useSigning";
 import { standingsOf } from "@/features/signing/wording";
+import { SentChecks } from "@/features/terms/components/SentChecks";
 import { ChangesButton } from "@/features/terms/components/WithDisclosures";
 import { useArriving } from "../hooks/useArriving";
 import { markOf, titleOf, UPLOADERS } from "../wording";
@@ -98,29 +99,32 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                 )
             }
             pinned={
-                <Row gap="sm" wrap>
-                    <Txt
-                        variant="detail"
-                        tone="secondary"
-                        style={[styles.history, large && styles.wholeLine]}
-                        numberOfLines={4}
-                    >
-                        {historyOf(document, user.id)}
-                        {sending && `\n${standingsOf(sending, signing!.you)}`}
-                        {judges && arriving && `\n${arriving}`}
-                    </Txt>
-                    <Badge
-                        {...mark}
-                        label={
-                            judges && status === "uploaded" && waiting > 0
-                                ? `${waiting} to review`
-                                : mark.label
-                        }
-                    />
-                    {sending?.kind === "closing_disclosure" && (
-                        <ChangesButton loanId={loanId} sendingId={id} />
-                    )}
-                </Row>
+                <>
+                    {notice && loan && <SentChecks loan={loan} documentId={id} />}
+                    <Row gap="sm" wrap>
+                        <Txt
+                            variant="detail"
+                            tone="secondary"
+                            style={[styles.history, large && styles.wholeLine]}
+                            numberOfLines={4}
+                        >
+                            {historyOf(document, user.id)}
+                            {sending && `\n${standingsOf(sending, signing!.you)}`}
+                            {judges && arriving && `\n${arriving}`}
+                        </Txt>
+                        <Badge
+                            {...mark}
+                            label={
+                                judges && status === "uploaded" && waiting > 0
+                                    ? `${waiting} to review`
+                                    : mark.label
+                            }
+                        />
+                        {sending?.kind === "closing_disclosure" && (
+                            <ChangesButton loanId={loanId} sendingId={id} />
+                        )}
+                    </Row>
+                </>
             }
             footer={
                 (removable || movable || judges || answer) && (

@@ -14,6 +14,7 @@ import { EmptyState } from "@/components/States";
 import { useLoanConditions } from "@/features/conditions/hooks/useLoanConditions";
 import { usePagedQuery } from "@/data/api/queries";
 import { canManage, whoseLoan } from "@/features/loan/wording";
+import { SentChecks } from "@/features/terms/components/SentChecks";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { StackScreen } from "@/features/shell/StackScreen";
@@ -97,7 +98,12 @@ export default function DocumentsScreen({ loanId }: ScreenProps<"Documents">): R
         >
             <PagedList
                 query={documents}
-                header={<QueuedFiles matches={(upload) => upload.loanId === loanId} />}
+                header={
+                    <>
+                        {loan && <SentChecks loan={loan} />}
+                        <QueuedFiles matches={(upload) => upload.loanId === loanId} />
+                    </>
+                }
                 renderItem={(document) => (
                     <DocumentCard
                         document={document}

@@ -16,6 +16,7 @@ import { SendNoticeSheet } from "@/features/documents/components/SendNoticeSheet
 import { LinkRow } from "@/features/loan/components/LinkRow";
 import { canManage, whoseLoan } from "@/features/loan/wording";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+import { SentChecks } from "@/features/terms/components/SentChecks";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { IntentCard } from "../components/Intent";
@@ -95,6 +96,7 @@ function Disclosures({
                 )
             }
         >
+            {loan && <SentChecks loan={loan} />}
             {manages && paperOwed.length > 0 && (
                 <Banner
                     tone="warn"

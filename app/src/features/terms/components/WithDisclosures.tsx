@@ -32,11 +32,14 @@ export function BeforeSending({
     loanId,
     kind,
     on,
+    isRead,
 }: {
     loanId: string;
     kind: NoticeKind;
     /** Its day, if that was before today. */
     on?: Day;
+    /** Its figures were read from its file. */
+    isRead?: boolean;
 }): ReactElement | null {
     const reply = useTermsOn(loanId, on);
     if (!reply || (kind !== "loan_estimate" && kind !== "closing_disclosure")) return null;
@@ -45,9 +48,11 @@ export function BeforeSending({
     return (
         <>
             <Txt variant="detail" tone="secondary">
-                {figures && cash
-                    ? `${on ? "That day's" : "Today's"} terms are kept with it: ${formatPricing(figures)}, ${formatToTheCent(figures.payment)} a month, ${cash.value} ${cash.label.toLowerCase()}.${on ? "" : " If it says otherwise, edit the terms first."}`
-                    : "No terms are recorded, so it will have no figures to compare."}
+                {isRead
+                    ? "Once it is sent, its figures are offered as the loan's terms, for the loan officer to confirm."
+                    : figures && cash
+                      ? `${on ? "That day's" : "Today's"} terms are kept with it: ${formatPricing(figures)}, ${formatToTheCent(figures.payment)} a month, ${cash.value} ${cash.label.toLowerCase()}.${on ? "" : " If it says otherwise, edit the terms first."}`
+                      : "No terms are recorded, so it will have no figures to compare."}
             </Txt>
             {kind === "closing_disclosure" && <DisclosureChecks reply={reply} />}
         </>

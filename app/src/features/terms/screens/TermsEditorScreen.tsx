@@ -1,3 +1,4 @@
+import type { TermsToConfirm } from "@mortgage/core/api/estimates";
 import type { TermsReply } from "@mortgage/core/api/terms";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { figuresOf, needsPmi } from "@mortgage/core/finance/terms/figures";
@@ -31,6 +32,7 @@ import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import type { ScreenProps } from "@/navigation/params";
 import { AmendedBanner } from "../components/AmendedBanner";
 import { FeeFields } from "../components/FeeFields";
+import { FilledFrom } from "../components/FilledFrom";
 import { Totals } from "../components/TermsCard";
 import { type TermsForm, termsForm, valuesOf } from "../termsForm";
 
@@ -77,22 +79,27 @@ interface EditorProps {
     /** As it is now, and as it was when the form began. */
     reply: TermsReply;
     opened: TermsReply;
+    filled?: TermsToConfirm;
+    isBehind: boolean;
     reopen: () => void;
 }
 
-function Editor({ loanId, reply, opened, reopen }: EditorProps): ReactElement {
+function Editor({ loanId, reply, opened, filled, isBehind, reopen }: EditorProps): ReactElement {
     const { basis, recorded } = reply;
-    const form = useTypedForm(termsForm, valuesOf(opened));
+    const form = useTypedForm(termsForm, valuesOf(opened, filled?.terms));
     const { isDirty, isSubmitting, isSubmitted } = useFormState({ control: form.control });
     const baseRevision = useRef(opened.revision);
-    const isBehind = reply.revision !== opened.revision;
     const isUntouched = !isDirty && !isSubmitting && !isSubmitted;
     useEffect(() => void (isBehind && isUntouched && reopen()), [isBehind, isUntouched, reopen]);
 
     async function save(change: z.output<typeof termsForm>): Promise<void> {
         const params = { id: loanId };
         try {
-            const body = { ...change, baseRevision: baseRevision.current };
+            const body = {
+                ...change,
+                baseRevision: baseRevision.current,
+                documentId: filled?.documentId,
+            };
             await request("PUT /loans/:id/terms", { params, body });
             void catchUp();
         } catch (error) {
@@ -121,6 +128,7 @@ function Editor({ loanId, reply, opened, reopen }: EditorProps): ReactElement {
                     action={{ label: "Start again from what is saved", onPress: reopen }}
                 />
             )}
+            {filled && <FilledFrom {...filled} />}
             <AmendedBanner
                 amended={recorded?.amended ?? []}
                 advice="Check the rate, tax and fees, then save to confirm them."
@@ -172,23 +180,46 @@ function Editor({ loanId, reply, opened, reopen }: EditorProps): ReactElement {
     );
 }
 
-function Reopening({ loanId, reply }: Pick<EditorProps, "loanId" | "reply">): ReactElement {
-    const [opened, setOpened] = useState(reply);
+function Reopening({
+    loanId,
+    reply,
+    ...props
+}: Pick<EditorProps, "loanId" | "reply" | "filled">): ReactElement {
+    const [{ opened, filled, round }, setStart] = useState({
+        opened: reply,
+        filled: props.filled,
+        round: 0,
+    });
     if (!reply.starting)
         return (
             <StackScreen title={TITLE}>
                 <EmptyState icon={Lock} title="This loan has ended, so its terms are final" />
             </StackScreen>
         );
-    const reopen = (): void => setOpened(reply);
-    return <Editor key={opened.revision} {...{ loanId, reply, opened, reopen }} />;
+    const isBehind = reply.revision !== opened.revision || filled !== props.filled;
+    const reopen = (): void => setStart({ opened: reply, filled: props.filled, round: round + 1 });
+    return <Editor key={round} {...{ loanId, reply, opened, filled, isBehind, reopen }} />;
 }
 
-export default function TermsEditorScreen({ loanId }: ScreenProps<"TermsEditor">): ReactElement {
-    const query = useApiQuery("GET /loans/:id/terms", { params: { id: loanId } });
+export default function TermsEditorScreen({
+    loanId,
+    documentId,
+}: ScreenProps<"TermsEditor">): ReactElement {
+    const params = { id: loanId };
+    const terms = useApiQuery("GET /loans/:id/terms", { params });
+    const checks = useApiQuery("GET /loans/:id/sent-checks", {
+        params,
+        enabled: Boolean(documentId),
+        persist: false,
+    });
+    const offered = checks.data?.toConfirm;
+    const filled = documentId && offered?.documentId === documentId ? offered : undefined;
     return (
-        <QueryScreen title={TITLE} query={query}>
-            {(reply) => <Reopening loanId={loanId} reply={reply} />}
+        <QueryScreen
+            title={TITLE}
+            query={documentId && !checks.data ? { ...checks, data: undefined } : terms}
+        >
+            {(reply) => <Reopening loanId={loanId} reply={reply} filled={filled} />}
         </QueryScreen>
     );
 }

@@ -23,6 +23,7 @@ import type { ScreenProps } from "@/navigation/params";
 import { AmendedBanner } from "../components/AmendedBanner";
 import { FigureLines } from "../components/FigureLines";
 import { LockCard } from "../components/LockCard";
+import { SentChecks } from "../components/SentChecks";
 import { EstimateWarning } from "../components/TermsCard";
 import { type LoanWithTerms, useTerms } from "../useTerms";
 
@@ -113,6 +114,7 @@ export default function TermsScreen({ loanId }: ScreenProps<"Terms">): ReactElem
                         )
                     }
                 >
+                    <SentChecks loan={loan} />
                     {reply.recorded ? (
                         <Recorded loan={loan} reply={reply} recorded={reply.recorded} />
                     ) : (

@@ -145,9 +145,7 @@ function CompareCalculator({
                         onPress={() => setEstimate({})}
                     />
                 )}
-                {estimate && (
-                    <EstimateSheet {...estimate} form={form} onClose={closeEstimate} />
-                )}
+                {estimate && <EstimateSheet {...estimate} form={form} onClose={closeEstimate} />}
                 {editing && <LoanSheet {...editing} form={form} onClose={() => setEditing(null)} />}
             </CalculatorFrame>
         </LiveComparison>

@@ -166,7 +166,10 @@ export function SizeFields({ form, comparison }: PlaceProps): ReactElement {
                     name="size"
                     label="Compare every loan at"
                     options={[
-                        { value: "its", label: `This estimate's ${formatDollars(its!)} loan and its price` },
+                        {
+                            value: "its",
+                            label: `This estimate's ${formatDollars(its!)} loan and its price`,
+                        },
                         { value: "mine", label: `My ${formatDollars(mine)} loan and my price` },
                     ]}
                 />

@@ -165,7 +165,11 @@ export function EstimateSheet({ form: parent, column, onClose }: EstimateSheetPr
                     {progress ? (
                         <Txt center role="status" tone="secondary">{`${progress}…`}</Txt>
                     ) : (
-                        <Button kind="text" label="Type the figures instead" onPress={() => setChecking(true)} />
+                        <Button
+                            kind="text"
+                            label="Type the figures instead"
+                            onPress={() => setChecking(true)}
+                        />
                     )}
                 </>
             )}

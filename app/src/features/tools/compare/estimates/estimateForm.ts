@@ -135,7 +135,9 @@ export function placeEstimate(
     const isFirst = form.getValues("choices").length === 0;
     const { name, program, vaUse, loanAmount, rate } = values;
     const printed = printedTerms.parse(values);
-    const others = before?.inputs.estimates?.filter((_, at) => at !== column - before.inputs.options.length);
+    const others = before?.inputs.estimates?.filter(
+        (_, at) => at !== column - before.inputs.options.length,
+    );
     if (program === "other" && others?.length === MAX_OPTIONS - 1)
         throw new Error("One of the loans must be of a kind that can be worked out.");
     if (values.size === "its") takeItsSize(form, values, before);
