@@ -121,13 +121,14 @@ export function readDocument(texts: PageText[]): DocumentReading {
         else runs.push([page]);
     }
     const kind = pages.length > 0 ? leadOf(pages).kind : "other";
-    const isEstimate = kind === "loan_estimate" || kind === "closing_disclosure";
+    // A package of disclosures may hold one among many other pages.
+    const estimate = readEstimate(texts);
     return {
         version: READING_VERSION,
         kind,
         isWhole: texts.every(({ source }) => source !== "skipped"),
         papers: runs.map(paperOf),
         print: pages.some(({ isSure }) => isSure) ? "clear" : printOf(texts),
-        ...(isEstimate && { estimate: readEstimate(texts) }),
+        ...(estimate.kind && { estimate }),
     };
 }

@@ -31,7 +31,7 @@ function namesNobody({ borrowers }: Estimate, loan: Named): boolean {
 /** What is wrong with sending this form to a loan's borrowers under that name, the worst first. */
 export function missentAs(notice: NoticeKind, estimate: Estimate, loan: Named): Missent | null {
     const { kind, borrowers } = estimate;
-    if (!kind) return null;
+    if (!kind || estimate.missingPages.includes(1)) return null;
     if (namesNobody(estimate, loan)) {
         const message = `This ${NOTICE_NAMES[kind]} names ${borrowers}, and nobody on this loan.`;
         return { code: "other_borrower", message };
