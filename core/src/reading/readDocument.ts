@@ -115,7 +115,11 @@ function printOf(pages: PageText[]): DocumentReading["print"] {
 export function readDocument(texts: PageText[]): DocumentReading {
     const pages = texts.map(pageOf);
     const runs: Page[][] = [];
-    for (const page of pages) {
+    for (const [at, page] of pages.entries()) {
+        // Many forms leave the number off their first page.
+        const next = pages[at + 1]?.number;
+        if (next?.page === 2 && pages[at - 1]?.number?.page !== 1)
+            page.number ??= { ...next, page: 1 };
         const run = runs.at(-1);
         if (run && continues(run, page)) run.push(page);
         else runs.push([page]);

@@ -61,13 +61,13 @@ const TOWN = /\b[A-Z]{2},? \d{5}/;
 const BUYER = /(?:\band|offer from) ((?:\p{Lu}[\p{L}'’.-]{0,30} |and ){2,9})\(["“]?Buyer/gu;
 const PASSPORT_NAME =
     /^P[<A-Z][A-Z]{3}([A-Z]{2,30}(?:<[A-Z]{2,30})?)<<([A-Z]{2,30}(?:<[A-Z]{2,30})?)<</;
-const CLEARLY_READ = 0.8;
+const CLEARLY_READ = 0.75;
 const MOST_NAMES = 4;
 
 /** "Dana and Sam Ortiz" gives both their last name. */
 function peopleIn(text: string): string[] {
     const parts = text
-        .replace(/^[:\s]+|,? \(?(jtwros|jt ten|ttee)\b.{0,40}$/gi, "")
+        .replace(/^[:\s]+|^(and|or|&) |,? \(?(jtwros|jt ten|ttee)\b.{0,40}$/gi, "")
         .split(/ (?:and|or|&) |; ?/i)
         .map((part) => part.trim().replace(/ (and|or|&)$|,$/i, ""));
     const lastName = parts.at(-1)!.split(" ").at(-1);
@@ -81,7 +81,8 @@ function peopleIn(text: string): string[] {
 
 function namedIn(phrase: Phrase | undefined): string[] {
     const name = phraseOf(phrase?.words.filter(({ text }) => /[\p{L}\d&]/u.test(text)) ?? []);
-    return name.confidence >= CLEARLY_READ ? peopleIn(name.text) : [];
+    const sureness = name.words.reduce((sum, { confidence }) => sum + confidence, 0);
+    return sureness >= CLEARLY_READ * name.words.length ? peopleIn(name.text) : [];
 }
 
 function labelled(sheet: Sheet, label: RegExp): string[] {
@@ -98,15 +99,17 @@ function labelled(sheet: Sheet, label: RegExp): string[] {
 function addressed(sheet: Sheet): string[] {
     return sheet.rows.flatMap((cells, row) =>
         cells.slice(0, 8).flatMap((cell) => {
-            const names = namedIn(cell);
+            const streetAt = cell.words.findIndex(({ text }) => /^\d+$/.test(text));
+            const isOneLine = streetAt > 1 && TOWN.test(phraseOf(cell.words.slice(streetAt)).text);
+            const names = namedIn(isOneLine ? phraseOf(cell.words.slice(0, streetAt)) : cell);
             if (names.length === 0 || row === 0 || heightOf(cell) > 1.4 * sheet.size) return [];
-            const lines = cellsBelow(sheet, row, cell, 5);
+            const lines = cellsBelow(sheet, row, cell, 7);
             const [street, ...rest] = lines.slice(namedIn(lines[0]).length > 0 ? 1 : 0);
             const isAddress =
                 street &&
                 STREET.test(street.text) &&
                 [street, ...rest].some(({ text }) => TOWN.test(text));
-            return isAddress ? names : [];
+            return isAddress || isOneLine ? names : [];
         }),
     );
 }

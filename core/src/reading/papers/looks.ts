@@ -1,6 +1,6 @@
 import { folded } from "../../text/folding";
 import type { PaperKind } from "../kinds";
-import { isProse, type Sheet } from "./sheet";
+import { isProse, joined, type Sheet } from "./sheet";
 
 /** Cues are parted by commas, and other wordings of one cue by bars. Each counts once. */
 interface Cues {
@@ -45,7 +45,7 @@ const LOOKS = {
         titles: `form 1099|1099 misc|1099 nec|1099 int|1099 div|1099 r|1099 g|1099 k|1099 b|1099 composite|consolidated 1099,
             ssa 1099|social security benefit statement`,
         marks: `payers tin|payers federal, recipients tin|recipients identification|recipients id,
-            payers name, recipients name, nonemployee compensation, gross distribution, net benefits for,
+            payers name, recipients name, nonemployee compensation, gross distribution, net benefits for, benefits paid in, beneficiarys social security,
             benefits repaid, total ordinary dividends, early withdrawal penalty, proceeds from broker`,
         hints: "federal income tax withheld, for recipient, corrected if checked, payers state",
     },
@@ -165,10 +165,12 @@ const LOOKS = {
         titles: "invoice|receipt",
         marks: "subtotal, sales associate, sales tax, bill to|ship to, qty|unit price, cashier|change due, kwh|meter reading, service address",
     },
+    // Its greeting and its close count twice, to outweigh all that it lists.
     letter: {
         kind: "other",
         titles: "to whom it may concern|dear, sincerely|regards|yours truly",
-        marks: "verification of employment|employment verification|verification of deposit, offer of employment, gift letter",
+        marks: `to whom it may concern|dear, sincerely|regards|yours truly, offer of employment, gift letter,
+            verification of employment|employment verification|verification of deposit`,
     },
     lease: {
         kind: "other",
@@ -236,9 +238,12 @@ export function likenessOf({ rows, isScan }: Sheet): Likeness {
     const texts = cells.map(({ text }) => text);
     const words = texts.join(" ").match(/\p{L}{3,}/gu)?.length ?? 0;
     const labels = cells.filter((cell) => !isProse(cell)).map(({ text }) => text);
-    const isCoded = texts.some((text) => /[A-Z]< ?<[A-Z]{2}|\d[MF]\d{7}.{0,20}<</.test(text));
-    const inLabels = finderIn([...labels, ...(isCoded ? [CODED] : [])]);
-    const anywhere = finderIn([texts.join(" ")]);
+    const isCoded = rows.some((row) =>
+        /[A-Z]< ?<[A-Z]{2}|\d[MF]\d{7}.{0,20}<</.test(joined(row).text),
+    );
+    const [inLabels, anywhere] = [labels, [texts.join(" ")]].map((some) =>
+        finderIn(isCoded ? [...some, CODED] : some),
+    );
     const [best, ...rest] = WEIGHED.map(({ look, cues, isProse, isSmall }) => {
         if (isSmall && words > CARD_WORDS) return { look, score: 0 };
         const isBare = isSmall && isScan && words < BARE_CARD_WORDS;
