@@ -38,6 +38,18 @@ const NET =
 /** Pay comes within this many days of its period's end. */
 export const PAY_LAG_DAYS = 21;
 
+/** No period has more hours. */
+const MOST_HOURS = 250;
+
+/** Hours stand before it in its line, and the year's total after it. */
+function grossOn(sheet: Sheet): number | undefined {
+    const [net] = firstsBy(sheet, NET, amountsIn);
+    const lines = valuesBy(sheet, GROSS, amountsIn);
+    if (net) return lines.flat().find((amount) => amount >= net && amount <= 3 * net);
+    const [gross, toDate] = lines[0]?.slice(-2) ?? [];
+    return gross > MOST_HOURS && gross <= toDate ? gross : undefined;
+}
+
 function onStub(sheet: Sheet): Partial<Fields> {
     const period =
         firstsBy(sheet, PAY_PERIOD, periodsIn)[0] ?? periodBetween(sheet, PERIOD_START, PERIOD_END);
@@ -45,13 +57,11 @@ function onStub(sheet: Sheet): Partial<Fields> {
     const paid = latest(firstsBy(sheet, PAY_DATE, datesIn));
     // One of the two was misread, or is another date, such as a soldier's first day of pay.
     const isAtOdds = paid && ended && Math.abs(daysBetween(ended, paid)) > PAY_LAG_DAYS;
-    // Hours and the year's total stand in the same line.
-    const [net] = firstsBy(sheet, NET, amountsIn);
-    const gross = valuesBy(sheet, GROSS, amountsIn).flat();
+
     return {
         date: isAtOdds ? latest([paid, ended]) : (paid ?? ended),
         period,
-        figure: gross.find((amount) => amount >= net && amount <= 3 * net),
+        figure: grossOn(sheet),
     };
 }
 
@@ -93,9 +103,15 @@ function onStatement(sheet: Sheet): Partial<Fields> {
         firstsBy(sheet, /\b(statement (period|dates)|for the period)\b/gi, periodsIn).at(0) ??
         head.flatMap(periodsIn).find(({ confidence }) => confidence >= TRUSTED)?.value;
     const dated = [period?.until, ...firstsBy(sheet, STATEMENT_DATE, datesIn)];
-    const implied = [BALANCE, /^(for|as of|date)\b/gi].flatMap((label) =>
-        firstsBy(sheet, label, datesIn),
-    );
+    const header = sheet.rows.find((cells) => /\bpage ?\d/i.test(joined(cells).text)) ?? [];
+    const implied = [
+        ...[BALANCE, /^(for|as of|date)\b/gi].flatMap((label) => firstsBy(sheet, label, datesIn)),
+        ...header
+            .flatMap(datesIn)
+            .flatMap(({ value, confidence, top }) =>
+                confidence >= TRUSTED && top < sheet.height * HEAD ? value : [],
+            ),
+    ];
     return {
         date: latest(dated) ?? latest(implied),
         period,

@@ -1,9 +1,7 @@
-import { folded } from "../../text/folding";
 import type { PaperKind } from "../kinds";
-import { isProse, joined, type Sheet } from "./sheet";
 
 /** Cues are parted by commas, and other wordings of one cue by bars. Each counts once. */
-interface Cues {
+export interface Cues {
     kind: PaperKind;
     /** Of a look-alike that is never what a kind's condition wants. */
     one?: string;
@@ -11,6 +9,10 @@ interface Cues {
     /** What few other papers print. */
     marks: string;
     hints?: string;
+    /** What speaks against it. */
+    doubts?: string;
+    /** It has amounts on it, as a page about such papers has not. */
+    hasAmounts?: boolean;
     /** Its cues count within sentences too. Elsewhere, a letter that mentions a form is not one. */
     isProse?: boolean;
     /** A card. It has few words, of which OCR may find only its title. */
@@ -18,15 +20,17 @@ interface Cues {
 }
 
 /** Stands for the line of a passport or a green card that machines read. */
-const CODED = "machine readable zone";
+export const CODED = "machine readable zone";
 
-const LOOKS = {
+export const LOOKS = {
     pay_stub: {
         kind: "pay_stub",
+        hasAmounts: true,
+        doubts: "cost of goods sold|gross profit",
         titles: `earnings statement|statement of earnings|pay stub|pay slip|pay statement|pay advice|
             check stub|payroll statement|earning statement|salary slip|retiree account statement`,
         marks: `net pay|take home|net amt|net check|net earnings, gross pay|gross earnings|total gross|gross wages|current total,
-            pay period|period ending|period beginning|period covered|period start|pay begin date,
+            pay period|period ending|period beginning|period covered|period start|pay begin date|pay end date,
             pay date|check date|pay day|advice date, entitlements, allotments`,
         hints: `ytd|year to date, deductions, earnings, regular|base pay|salary, overtime,
             medicare|fica|oasdi, federal income tax|federal withholding|federal tax|fed tax|fed withholding,
@@ -68,6 +72,8 @@ const LOOKS = {
     },
     bank_statement: {
         kind: "bank_statement",
+        hasAmounts: true,
+        doubts: "amount due|balance due|total due, dues|patient|tuition|rent due",
         titles: `bank statement|account statement|statement of account|consolidated statement|combined statement|
             member statement|checking statement|savings statement|brokerage statement|investment report|
             retirement savings statement|quarterly statement`,
@@ -86,6 +92,8 @@ const LOOKS = {
     },
     mortgage_statement: {
         kind: "mortgage_statement",
+        hasAmounts: true,
+        doubts: "vehicle|vin|student loan",
         titles: "mortgage statement|mortgage loan statement|mortgage account statement|home loan statement|mortgage billing",
         marks: `outstanding principal|principal balance|unpaid principal, escrow balance,
             explanation of amount due|explanation of payment, past payment, regular monthly payment,
@@ -194,70 +202,4 @@ export type Look = keyof typeof LOOKS;
 
 export function describeLook(look: Look | null): Pick<Cues, "kind" | "one"> {
     return look ? LOOKS[look] : { kind: "other" };
-}
-
-/** A hint weighs 1, a mark 2 and a title 3. */
-const TITLE = 3;
-const ENOUGH = 6;
-const CERTAIN = 9;
-const CARD_WORDS = 220;
-const BARE_CARD_WORDS = 45;
-/** A cue shorter than this must be a whole word. A longer one is found whatever OCR did to its spaces. */
-const SHORT_CUE = 7;
-
-const WEIGHED = (Object.entries(LOOKS) as [Look, Cues][]).map(([look, cues]) => ({
-    look,
-    isProse: cues.isProse,
-    isSmall: cues.isSmall,
-    cues: [cues.hints ?? "", cues.marks, cues.titles].flatMap((list, weight) =>
-        (list.match(/[^,]+/g) ?? []).map((cue) => ({
-            weight: weight + 1,
-            wordings: cue.split("|").map((wording) => wording.trim()),
-        })),
-    ),
-}));
-
-function finderIn(texts: string[]): (wording: string) => boolean {
-    const spaced = ` ${texts.map((text) => folded(text.replace(/[:/-](?=\D{2})/g, " "))).join(" | ")} `;
-    const squashed = spaced.replaceAll(" ", "");
-    return (wording) => {
-        const letters = wording.replaceAll(" ", "");
-        if (letters.length >= SHORT_CUE) return squashed.includes(letters);
-        return spaced.includes(` ${wording} `) || spaced.includes(` ${letters} `);
-    };
-}
-
-export interface Likeness {
-    look: Look | null;
-    score: number;
-    isSure: boolean;
-}
-
-export function likenessOf({ rows, isScan }: Sheet): Likeness {
-    const cells = rows.flat();
-    const texts = cells.map(({ text }) => text);
-    const words = texts.join(" ").match(/\p{L}{3,}/gu)?.length ?? 0;
-    const labels = cells.filter((cell) => !isProse(cell)).map(({ text }) => text);
-    const isCoded = rows.some((row) =>
-        /[A-Z]< ?<[A-Z]{2}|\d[MF]\d{7}.{0,20}<</.test(joined(row).text),
-    );
-    const [inLabels, anywhere] = [labels, [texts.join(" ")]].map((some) =>
-        finderIn(isCoded ? [...some, CODED] : some),
-    );
-    const [best, ...rest] = WEIGHED.map(({ look, cues, isProse, isSmall }) => {
-        if (isSmall && words > CARD_WORDS) return { look, score: 0 };
-        const isBare = isSmall && isScan && words < BARE_CARD_WORDS;
-        const found = cues.filter(({ wordings }) =>
-            wordings.some(isProse || isBare ? anywhere : inLabels),
-        );
-        const score = found.reduce((sum, { weight }) => sum + weight, 0);
-        const hasTitle = found.some(({ weight }) => weight === TITLE);
-        if (isBare && hasTitle) return { look, score: Math.max(score, ENOUGH) };
-        // Hints alone, or one mark and hints, are on many papers.
-        const isTelling = hasTitle || found.filter(({ weight }) => weight > 1).length > 1;
-        return { look, score: isTelling ? score : Math.min(score, ENOUGH - 1) };
-    }).sort((a, b) => b.score - a.score);
-    if (best.score < ENOUGH) return { look: null, score: 0, isSure: false };
-    const rival = rest.find(({ look }) => LOOKS[look].kind !== LOOKS[best.look].kind)!;
-    return { ...best, isSure: best.score >= CERTAIN && best.score >= 1.5 * rival.score };
 }

@@ -45,7 +45,7 @@ function cellsOf(row: Word[]): Phrase[] {
         const cell = cells.at(-1) ?? [];
         const last = cell.at(-1);
         const isNear =
-            last && Math.abs(word.left - last.right) < Math.max(heightOf(word), heightOf(last));
+            last && Math.abs(word.left - last.right) < Math.min(heightOf(word), heightOf(last));
         if (isNear && cell.length < LONGEST_CELL) cell.push(word);
         else cells.push([word]);
     }
