@@ -35,6 +35,7 @@ export interface Asked {
 }
 
 const INCOME: PaperKind[] = ["pay_stub", "w2", "1099", "tax_return"];
+const WITH_A_RETURN: PaperKind[] = [...INCOME, "closing_disclosure", "other"];
 const ANYTHING = { allows: "any", whose: "anyone" } as const;
 const LEASE = {
     ...{ needed: "a lease", allows: ["tax_return", "bank_statement", "contract"], whose: "anyone" },
@@ -45,8 +46,13 @@ const BY_TEMPLATE: Record<TemplateName, Partial<Wants>> = {
     photoId: { takes: ["photo_id"] },
     payStub: { takes: ["pay_stub"] },
     w2: { takes: ["w2"], beside: INCOME },
-    personalReturns: { takes: ["tax_return"], beside: INCOME, isBusiness: false },
-    businessReturns: { takes: ["tax_return"], beside: INCOME, isBusiness: true, whose: "anyone" },
+    personalReturns: { takes: ["tax_return"], beside: WITH_A_RETURN, isBusiness: false },
+    businessReturns: {
+        takes: ["tax_return"],
+        beside: WITH_A_RETURN,
+        isBusiness: true,
+        whose: "anyone",
+    },
     profitAndLoss: {
         ...{ needed: "a profit and loss statement", allows: ["bank_statement", "tax_return"] },
         ...{ whose: "anyone", signs: ["profit", "loss", "expenses"] },
@@ -115,7 +121,10 @@ const CALLED: [PaperKind, RegExp][] = [
         /\b(bank|checking|savings|brokerage|investment|401k|ira|asset|^account)( account)? (statement|stmt)s?\b/g,
     ],
     ["mortgage_statement", /\bmortgage statements?\b/g],
-    ["photo_id", /\b((photo|government|state|issued) id|drivers? licen[cs]e|passport)\b/g],
+    [
+        "photo_id",
+        /\b(((photo|government|state|issued|valid) |^)id|drivers? licen[cs]e|passport)\b/g,
+    ],
     ["insurance", /\b((home ?owners?|hazard|home) (insurance|policy)|hoi)\b/g],
     ["contract", /\b(purchase|sales?) (contract|agreement)\b/g],
     ["loan_estimate", /\bloan estimate\b/g],
@@ -189,6 +198,7 @@ export function wantsOf(
                 !/^(driver|homeowner|owner|borrower|year|month|employer)$/.test(name),
         );
     const { takes = [], allows = [] } = base;
+    const times = typed.replace(/\b(two|2|last) years?\b|year.to.date/gi, "");
     const hasYears = !/\b(to|through|thru|since)\b|\d-\d/.test(rest);
     const years = hasYears && !/\b20\d\d\b/.test(more) ? (words.match(/\b20\d\d\b/g) ?? []) : [];
     const about = CALLED.reduce((text, [, called]) => text.replace(called, " "), words);
@@ -197,7 +207,7 @@ export function wantsOf(
         needed: base.needed ?? takes.map((kind) => PAPER_NAMES[kind].one).join(" or "),
         allows: allows === "any" ? allows : [...allows, ...kindsIn(plain(typed))],
         ...(isAnothers && base.whose !== "giver" && { whose: "anyone" }),
-        isCurrent: base.isCurrent ?? !(OTHER_TIME.test(plain(typed)) || OTHER_TIME.test(typed)),
+        isCurrent: base.isCurrent ?? ![times, plain(times)].some((text) => OTHER_TIME.test(text)),
         years:
             isNames && years.length !== words.trim().split(/\s+/).length ? [] : years.map(Number),
         about: (about.match(/\p{L}{3,}/gu) ?? []).filter(

@@ -131,6 +131,7 @@ export function readDocument(texts: PageText[]): DocumentReading {
     return {
         version: READING_VERSION,
         kind,
+        kinds: [...new Set(pages.map((page) => page.kind))],
         isWhole: texts.every(({ source }) => source !== "skipped"),
         papers: runs.map(paperOf),
         print: pages.some(({ isSure }) => isSure) ? "clear" : printOf(texts),

@@ -5,7 +5,7 @@ import type { Look } from "./papers/looks";
 import type { Period } from "./papers/values";
 
 /** A stored reading of an older version is read again. */
-export const READING_VERSION = 2;
+export const READING_VERSION = 3;
 
 export interface Deposit {
     date: Day | null;
@@ -47,6 +47,8 @@ export interface Paper {
 export interface DocumentReading {
     version: number;
     kind: PaperKind;
+    /** Of all its pages. A bank's statement may go on with a credit card's. */
+    kinds: PaperKind[];
     /** Whether every page was read. */
     isWhole: boolean;
     /** In the order of the file, which may hold several. */

@@ -54,7 +54,13 @@ function check(title: string | null, sent: Sent[], more: Partial<LoanFiles> = {}
         who: ("who" in each && each.who) || null,
     }));
     const files = sent.map((each, at): LoanFile => ({
-        ...{ id: `${at}`, conditionId: title, notice: null, status: "uploaded" },
+        ...{
+            id: `${at}`,
+            conditionId: title,
+            notice: null,
+            status: "uploaded",
+            unplaced: title ? 0 : 1,
+        },
         ...{ sentOn: "2027-01-10", state: "done", fingerprint: `${at}`, reading: null },
         ...("papers" in each ? { reading: each } : each),
     }));
@@ -94,6 +100,11 @@ test.each([
         "This statement is from September 2025; send the latest one.",
     ],
     [W2, w2({ year: 2023 }), "This is a W-2 for 2023, and the last two years are needed."],
+    [
+        "W-2s for the last two years",
+        w2({ year: 2021 }),
+        "This is a W-2 for 2021, and the last two years are needed.",
+    ],
     ["2026 W2", w2(), "This is a W-2 for 2025, and 2026 is needed."],
     [
         ID,
@@ -169,6 +180,7 @@ test.each([
     ["D M Whitfield", "Dana Whitfield", "maybe"],
     ["Marie Whitfield", "Dana Marie Whitfield", "maybe"],
     ["Dana Greer", "Dana Whitfield", "maybe"],
+    ["Wei Wang", "伟 王", "maybe"],
     ["Ruth D Whitfield", "Dana Whitfield", "no"],
     ["John Doe", "Jane Doe", "no"],
     ["Priya Raman", "Dana Whitfield", "no"],
@@ -226,7 +238,7 @@ test("a copy counts under one condition, also when it was downloaded again or re
 test("blur is told only where print is expected", () => {
     const blur = readDocument([pageOf("Eamngs Stalernenl wer lhe grss poy nel oay ytd", 0.3)]);
     expect(codes(STUB, blur)).toEqual(["blurred"]);
-    expect(codes(STUB, scan(""))).toEqual(["blurred"]);
+    expect(codes("Recent pay stubs", scan(""))).toEqual(["blurred"]);
     expect(codes("Gift letter: Ruth Whitfield", blur)).toEqual([]);
 });
 
@@ -251,6 +263,17 @@ test.each([
     expect(check(null, [read(page)])).toMatchObject([
         { suggestedConditionId: place, findings: [] },
     ]);
+});
+
+test("a file that was sent for no condition is not too old for one", () => {
+    const reading = read(stub({ paid: "04/29/2026" }));
+    expect(codes(null, reading)).toEqual(["out_of_date"]);
+    expect(codes(null, { reading, unplaced: 0 })).toEqual([]);
+});
+
+test("a statement that goes on with a credit card's pages is still one", () => {
+    const cards = [2, 3].map((page) => `${papers.CARD_STATEMENT}\nPage ${page} of 3`);
+    expect(codes(BANK, read(first(3), ...cards))).toEqual([]);
 });
 
 test("a loose page follows its first page, also once that is placed", () => {
@@ -294,9 +317,11 @@ test("a deposit is large above half a month's income, unless its source is plain
 12/07   Mobile deposit   5,000.00
 12/08   Mobile deposit   5,000.01
 12/09   Online transfer from CHK ...7000   6,000.00
-12/10   Zelle from Ruth Whitfield   6,000.00`;
+12/10   Zelle from Ruth Whitfield   6,000.00
+12/11   Transfer from Whitfield D savings   6,000.00
+12/12   Transfer from Whitfield R savings   6,000.00`;
     const reading = read(statement({ lines }));
     const days = largeDepositsOf(reading, couple(), 10_000).map(({ date }) => date);
-    expect(days).toEqual(["2026-12-08", "2026-12-09", "2026-12-10"]);
+    expect(days).toEqual(["2026-12-08", "2026-12-09", "2026-12-10", "2026-12-12"]);
     expect(largeDepositsOf(reading, sampleApplication("vaRefinance"), 10_000)).toEqual([]);
 });

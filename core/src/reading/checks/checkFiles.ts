@@ -58,9 +58,10 @@ export function fileChecker(loan: LoanFiles): (file: LoanFile) => FileCheck {
     /** One statement may answer two conditions. A loose copy of a file that has its place is one too many. */
     const twinOf = remembered((file: LoanFile) => {
         const all = copiesOf.get(file) ?? [];
+        const own = all.indexOf(file);
         const twins = all.filter((other, at) =>
             other.conditionId === file.conditionId
-                ? at < all.indexOf(file) || (other !== file && other.status !== "uploaded")
+                ? at < own || (other !== file && other.status !== "uploaded")
                 : !file.conditionId && other.status !== "rejected",
         );
         return twins.find(({ status }) => status !== "rejected") ?? twins[0];
@@ -103,7 +104,7 @@ export function fileChecker(loan: LoanFiles): (file: LoanFile) => FileCheck {
             return { state, findings: [], suggestedConditionId: null };
         const present = conditionOf(file);
         const better = notice ? undefined : present ? placeFor(file) : placeForLoose(file);
-        const place = present ?? better;
+        const place = present ?? (file.unplaced ? better : undefined);
         const isBeside = (other: LoanFile): boolean =>
             other !== file &&
             (other.conditionId === conditionId || other.conditionId === place?.id);

@@ -14,7 +14,7 @@ import {
     isWrongYear,
 } from "./age";
 import type { LoanFile } from "./loanFiles";
-import { describeGaps, WANTED_WHOLE, type PageCount } from "./pageSets";
+import { describeGaps, mayShareAccount, WANTED_WHOLE, type PageCount } from "./pageSets";
 import { otherBorrower, type Whose } from "./whose";
 
 export type Found = Pick<Finding, "code" | "message" | "fixes" | "conditionId">;
@@ -23,7 +23,7 @@ export type Found = Pick<Finding, "code" | "message" | "fixes" | "conditionId">;
 export interface Case {
     file: LoanFile;
     reading: DocumentReading;
-    /** Of its condition, or of the one that a loose file seems to be for. */
+    /** Of its condition, or of the one that an unplaced file seems to be for. */
     wants: Wants | null;
     owner: Who | null;
     /** The other files there that are not rejected. */
@@ -43,6 +43,10 @@ function papersOf(files: LoanFile[]): Paper[] {
     return files.flatMap(({ reading }) => reading?.papers ?? []);
 }
 
+function hasItsStart({ numbered }: Paper): boolean {
+    return numbered?.pages.includes(1) ?? true;
+}
+
 /** The papers that it is judged by: not a cover letter, nor the W-2s that come with a return. */
 function answering({ reading, wants }: Case): Paper[] {
     const kinds = wants?.takes ?? [reading.kind];
@@ -54,7 +58,8 @@ const wrongKind: Check = ({ reading, wants, others }) => {
     const { takes, allows, beside, needed } = wants;
     const isTaken = ({ kind }: Paper): boolean => takes.includes(kind);
     const paper = reading.papers.find(({ kind, isSure }) => isSure && kind === reading.kind);
-    if (!paper || reading.papers.some(isTaken) || allows.includes(paper.kind)) return undefined;
+    if (!paper || reading.kinds.some((kind) => takes.includes(kind)) || allows.includes(paper.kind))
+        return undefined;
     const seems =
         paper.kind === "other" ? describeLook(paper.look).one : PAPER_NAMES[paper.kind].one;
     // Where the kind that is wanted can't be recognized, it may be among the other pages.
@@ -83,8 +88,7 @@ const otherName: Check = (given) => {
     const { reading, wants, owner, whose, knowsEveryone } = given;
     if (!knowsEveryone || (wants && wants.whose !== "borrower")) return undefined;
     const paper = answering(given).find(
-        ({ isSure, names, numbered }) =>
-            isSure && names.length > 0 && (numbered?.pages.includes(1) ?? true),
+        (each) => each.isSure && each.names.length > 0 && hasItsStart(each),
     );
     if (!paper) return undefined;
     const all = reading.papers.map(whose);
@@ -120,7 +124,7 @@ const duplicate: Check = ({ twin, others }) => {
 /** OCR reads sharp ids and handwriting badly too, and finds nothing on a blank page or in a picture. */
 const blurred: Check = ({ reading, wants, others }) => {
     const isPrinted =
-        wants?.allows.length === 0 && wants.takes.length > 0 && !wants.takes.includes("photo_id");
+        wants?.whose === "borrower" && wants.takes.length > 0 && !wants.takes.includes("photo_id");
     if (!isPrinted || reading.print === "clear") return undefined;
     if (reading.print === "blurred")
         return {
@@ -133,14 +137,6 @@ const blurred: Check = ({ reading, wants, others }) => {
     return { message, fixes: ["replace"], isOpen: true };
 };
 
-function isSameAccount({ accounts }: Paper, other: Paper): boolean {
-    return (
-        accounts.length === 0 ||
-        other.accounts.length === 0 ||
-        accounts.some((each) => other.accounts.includes(each))
-    );
-}
-
 /** An older one may come with the latest, as two months of statements do. */
 const outOfDate: Check = (given) => {
     const { file, wants, others } = given;
@@ -150,10 +146,8 @@ const outOfDate: Check = (given) => {
     if (!wants?.isCurrent || !paper?.isSure || !isOld(paper, file.sentOn)) return undefined;
     const mayBeNewer = (other: Paper): boolean =>
         other.kind === paper.kind &&
-        isSameAccount(paper, other) &&
-        (other.date
-            ? !isOld(other, file.sentOn)
-            : other.isSure && (other.numbered?.pages.includes(1) ?? true));
+        mayShareAccount(paper, other) &&
+        (other.date ? !isOld(other, file.sentOn) : other.isSure && hasItsStart(other));
     if (!given.reading.isWhole || papersOf([file, ...others]).some(mayBeNewer)) return undefined;
     return { message: describeOld(paper, file.sentOn), fixes: ["replace"], isOpen: true };
 };

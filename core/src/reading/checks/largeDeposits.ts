@@ -14,7 +14,8 @@ const SHARE_OF_INCOME = 0.5;
 const PLAIN_SOURCE =
     /\b(payroll|salary|wages|dir(ect)? ?dep(osit)?|dfas|fed sal|treas|tax ?ref(und)?|soc sec|ssa|pension|va benef\w*)\b/;
 const TRANSFER = /\b(transfer|xfer|tfr|trnsfr|zelle)\b/;
-const OWN_ACCOUNT = /\bfrom (\w+ ){0,2}(checking|savings|chk|sav|share|money market|mma)\b/;
+const FROM_ACCOUNT = /\bfrom ((?:\w+ ){0,3}?)(checking|savings|chk|sav|share|money market|mma)\b/;
+const ACCOUNT_NAME = /^(my|your|regular|primary|online|high|yield|personal|everyday|joint|\d+)$/;
 
 function isExplained(
     { description }: Deposit,
@@ -47,7 +48,11 @@ function isExplained(
     const isFromSelf =
         words.includes("from") &&
         people.some((person) => namingOf({ names: [], words: sender }, person) === "yes");
-    return isFromSelf || own.includes(from ?? "") || OWN_ACCOUNT.test(text);
+    // "From Whitfield D savings" is Dana's, and "from Whitfield R savings" is not.
+    const ownWords = people.flatMap(({ name }) => [...folded(name).split(" "), folded(name)[0]]);
+    const holder = FROM_ACCOUNT.exec(text)?.[1].split(" ").slice(0, -1);
+    const isFromOwn = holder?.every((word) => ACCOUNT_NAME.test(word) || ownWords.includes(word));
+    return isFromSelf || own.includes(from ?? "") || isFromOwn === true;
 }
 
 /** The deposits on a borrower's statement whose source a lender must ask for. A refinance needs none. */

@@ -8,6 +8,8 @@ import type { DocumentReading } from "../reading";
 export interface LoanFile {
     id: string;
     conditionId: string | null;
+    /** Its sender has yet to say which condition it answers. */
+    unplaced: 0 | 1;
     notice: NoticeKind | null;
     status: DocumentStatus;
     /** Its age is judged on this day, so that a slow review does not make it old. */

@@ -29,14 +29,18 @@ export interface PageCount {
     spare: number;
 }
 
-function conflicts({ date, accounts }: Paper, { parts }: PageSet): boolean {
-    return parts.some(
-        ({ paper }) =>
-            (date && paper.date && date !== paper.date) ||
-            (accounts.length > 0 &&
-                paper.accounts.length > 0 &&
-                !accounts.some((account) => paper.accounts.includes(account))),
-    );
+export function mayShareAccount({ accounts }: Paper, other: Paper): boolean {
+    const isUnknown = accounts.length === 0 || other.accounts.length === 0;
+    return isUnknown || accounts.some((each) => other.accounts.includes(each));
+}
+
+/** A later page may show the day on which it was printed, and another of the holder's accounts. */
+function conflicts(part: Part, { parts: [{ paper: lead }] }: PageSet): boolean {
+    const { date, period } = part.paper;
+    const isRedated = Boolean(date && lead.date) && date !== lead.date;
+    return isFirst(part)
+        ? isRedated || !mayShareAccount(part.paper, lead)
+        : isRedated && period !== null;
 }
 
 function isFirst({ paper }: Part): boolean {
@@ -63,7 +67,7 @@ export function countPages(files: LoanFile[]): PageCount {
         const { pages, of } = paper.numbered!;
         const alike = sets.filter((set) => set.of === of);
         const lacking = alike.filter((set) => pages.some((page) => !set.pages.has(page)));
-        const agreeing = (isFirst(part) ? alike : lacking).filter((set) => !conflicts(paper, set));
+        const agreeing = (isFirst(part) ? alike : lacking).filter((set) => !conflicts(part, set));
         const isLoose = paper.isScan && !isFirst(part);
         const choices = agreeing.length === 0 && isLoose ? lacking : agreeing;
         const before = choices.filter((set) => places.get(set.parts[0])! < places.get(part)!);
@@ -96,6 +100,9 @@ function formatRuns(pages: number[]): string {
     return [texts.slice(0, -1).join(", "), texts.at(-1)].filter(Boolean).join(" and ");
 }
 
+/** In letters. */
+const LONGEST_LIST = 40;
+
 /** Null if the set is whole, or may be. */
 export function describeGaps(
     { of, pages, parts }: PageSet,
@@ -111,9 +118,10 @@ export function describeGaps(
         sets.length > 1 && date && kind === "bank_statement"
             ? ` from the statement of ${formatDay(date)}`
             : "";
+    const runs = formatRuns(missing);
     const what =
-        spare > 0
-            ? `At least ${least} of ${of} pages`
-            : `${least > 1 ? "Pages" : "Page"} ${formatRuns(missing)} of ${of}`;
+        spare > 0 || runs.length > LONGEST_LIST
+            ? `${spare > 0 ? "At least " : ""}${least} of ${of} pages`
+            : `${least > 1 ? "Pages" : "Page"} ${runs} of ${of}`;
     return `${what} ${least > 1 ? "are" : "is"} missing${which}.`;
 }

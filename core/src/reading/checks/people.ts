@@ -29,7 +29,8 @@ function asSeen(word: string): string {
 }
 
 function isSpelled(word: string, name: string): boolean {
-    return Math.abs(word.length - name.length) < 3 && isTypo(asSeen(word), asSeen(name));
+    const isNear = word[0] === name[0] || word.at(-1) === name.at(-1);
+    return isNear && Math.abs(word.length - name.length) < 3 && isTypo(asSeen(word), asSeen(name));
 }
 
 function isShortFor(word: string, name: string): boolean {
@@ -69,7 +70,8 @@ export function namingOf(
         const spelled = others.filter((part, at) => part.length > 1 || at === 0);
         return hasLast(parts) ? spelled.length === 0 || spelled.some(isGiven) : parts.some(isFirst);
     };
-    if (holders.some(isRelated)) return "maybe";
+    // A paper spells a name of another script in Latin letters.
+    if (holders.some(isRelated) || !/[a-z]/.test(firsts.join(""))) return "maybe";
     const hasFirst = words.some((word) => firsts.some((first) => isSpelled(word, first)));
     if (hasFirst && hasLast(words)) return names.length === 0 ? "yes" : "maybe";
     const isLastTaken = holders.some((parts) => parts.some(isLast));

@@ -148,6 +148,7 @@ export const LOOKS = {
     card_statement: {
         kind: "other",
         one: "a credit card statement",
+        doubts: "home equity|heloc, property address",
         titles: "minimum payment warning, credit card statement|card ending in",
         marks: `minimum payment, credit limit|credit line|credit access line, available credit, cash advance,
             late payment warning, interest charged`,

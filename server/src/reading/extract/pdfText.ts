@@ -56,7 +56,9 @@ function wordsOf(letters: Letter[], turns: number): Word[] {
         if (
             word &&
             Math.abs(box.left - word.right) < reach &&
-            Math.abs(box.bottom - word.bottom) < reach
+            // A ligature has a smaller box than the letters beside it.
+            box.top < word.bottom &&
+            box.bottom > word.top
         ) {
             word.text += letter.text;
             word.right = Math.max(word.right, box.right);
