@@ -62,9 +62,16 @@ export interface StackHeaderProps {
     onBack: () => void;
     /** At the right: an IconButton or a small text Button. */
     action?: ReactNode;
+    wide?: boolean;
 }
 
-export function StackHeader({ title, subtitle, onBack, action }: StackHeaderProps): ReactElement {
+export function StackHeader({
+    title,
+    subtitle,
+    onBack,
+    action,
+    wide,
+}: StackHeaderProps): ReactElement {
     usePageChange(title);
     const scale = useTextScale();
     const long = title.length > LONGEST_TITLE;
@@ -73,7 +80,7 @@ export function StackHeader({ title, subtitle, onBack, action }: StackHeaderProp
     const enlarged = long ? "label" : "section";
     const variant = scale > 1.5 ? enlarged : crowded ? "heading" : "title";
     return (
-        <Row style={[layout.column, styles.stack]}>
+        <Row style={[layout.column, wide && layout.wide, styles.stack]}>
             <IconButton icon={ArrowLeft} kind="quiet" label="Go back" onPress={onBack} />
             <View style={layout.grow}>
                 <Txt {...TAKES_FOCUS} variant={variant} level={1}>

@@ -11,3 +11,4 @@ import "@/features/letters/storage/letterCopies";
 import "@/features/paperless/storage/explanations";
 import "@/data/storage/sharedFiles";
 import "@/features/messages/storage/composer";
+import "@/features/notes/storage";

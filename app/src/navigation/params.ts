@@ -45,6 +45,12 @@ export type CoBorrowerScreens = {
     Join: { loanId: string };
 };
 
+export type DeskScreens = {
+    ReviewQueue: { documentId?: string } | undefined;
+    Notes: { loanId: string };
+    Leads: undefined;
+};
+
 export type DocumentsScreens = {
     Conditions: { loanId: string };
     ConditionEditor: { loanId: string; conditionId?: string };
@@ -141,6 +147,7 @@ export type Screens = AccountScreens &
     ApplicationScreens &
     ContractScreens &
     CoBorrowerScreens &
+    DeskScreens &
     DocumentsScreens &
     LettersScreens &
     ListingsScreens &

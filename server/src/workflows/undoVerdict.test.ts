@@ -1,9 +1,10 @@
 import { MINUTE } from "@mortgage/core/time/days";
 import { expect, test } from "vitest";
 import { loanWithCondition, pdfOf } from "../../test/documents";
-import { inboxOf } from "../../test/loans";
+import { inboxOf, loanIn } from "../../test/loans";
 import { newTeam, serverForFile } from "../../test/server";
 import { advanceLoan } from "../demo/loans";
+import { shareGiftLink } from "../demo/paperless";
 
 const server = await serverForFile();
 
@@ -15,13 +16,10 @@ async function setUp() {
     return {
         ...team,
         ...made,
-        review: ({ id }: { id: string }, reason?: string, seenAs?: "uploaded") =>
+        review: ({ id }: { id: string }, reason?: string) =>
             officer.attempt("POST /documents/:id/review", {
                 params: { id },
-                body: {
-                    seenAs,
-                    ...(reason ? { decision: "reject", reason } : { decision: "accept" }),
-                },
+                body: reason ? { decision: "reject", reason } : { decision: "accept" },
             }),
         undo: async ({ id }: { id: string }, from?: "accepted" | "rejected") => {
             const input = { params: { id }, body: { from } };
@@ -49,7 +47,7 @@ test("undoing in turn puts back the condition, the notices and the mail, and dro
     expect(await undo(second, "rejected")).toBe("This file is now accepted.");
     expect((await condition()).status).toBe("cleared");
     expect([await undo(second), await undo(first)]).toEqual(["uploaded", "uploaded"]);
-    expect(await undo(first)).toBe("This file has no verdict to take back.");
+    expect(await undo(first)).toBe("uploaded");
     expect(await shown()).toEqual(before);
 
     const history = (await borrower.call("GET /loans/:id/history", { params })).items;
@@ -95,23 +93,42 @@ test("a verdict stays once something rests on it, and the refusal says what", as
     expect(await undo(last)).toBe("The loan has since been marked clear to close.");
 });
 
-test("a verdict on a file that someone has just judged is refused, by their name", async () => {
-    const { upload, review, undo, officer, params } = await setUp();
-    const file = await upload();
-    await review(file);
-    expect((await review(file, "Too dark", "uploaded")).json().message).toBe(
-        "You already accepted this document.",
-    );
-    const heir = await server.person("officer", { name: "Robin Vale" });
-    await officer.call("POST /loans/:id/handover", { params, body: { officerId: heir.user.id } });
-    const input = { params: { id: file.id }, body: {} };
-    expect((await heir.call("GET /documents/:id", { params: input.params })).reviewer?.name).toBe(
-        "Casey Morgan",
-    );
-    expect((await heir.attempt("POST /documents/:id/review/undo", input)).json().message).toBe(
-        "Casey Morgan accepted this file, and only they can undo that.",
-    );
-    expect(await undo(file)).toMatch(/document/);
+test("a teammate shares the queue, and is told whose verdict came first", async () => {
+    const { upload, review, undo, officer, loan } = await setUp();
+    const mate = await server.person("officer", { name: "Robin Vale", nmls: null });
+    const place = { id: loan.id, userId: mate.user.id };
+    await officer.call("PUT /loans/:id/teammates/:userId", { params: place, body: {} });
+    const params = { id: (await upload()).id };
+    expect((await mate.call("GET /review-queue")).items).toMatchObject([params]);
+
+    await review(params);
+    const body = { decision: "reject", reason: "Too dark", seenAs: "uploaded" } as const;
+    const late = await mate.attempt("POST /documents/:id/review", { params, body });
+    expect(late.json().message).toBe("Casey Morgan already accepted this document.");
+    expect((await mate.call("GET /documents/:id", { params })).reviewer?.name).toBe("Casey Morgan");
+    const undone = await mate.attempt("POST /documents/:id/review/undo", { params, body: {} });
+    expect(undone.json().message).toMatch(/only they can undo/);
+
+    await undo(params);
+    await officer.call("DELETE /loans/:id/teammates/:userId", { params: place });
+    expect(await mate.call("GET /review-queue")).toMatchObject({ total: 0, items: [] });
+});
+
+test("a giver's link that ended as its condition cleared works again", async () => {
+    const { officer, borrower, id } = await loanIn(server, "processing", {
+        sample: "selfEmployedCouple",
+    });
+    const { token } = await shareGiftLink(borrower, id);
+    const { items } = await borrower.call("GET /loans/:id/conditions", { params: { id } });
+    const conditionId = items.find(({ template }) => template === "giftLetter")!.id;
+    const form = { loanId: id, conditionId, file: await pdfOf() };
+    const params = { id: (await borrower.call("POST /documents", { form })).id };
+    const visit = async () =>
+        (await server.nobody.attempt("GET /gift/:token", { params: { token } })).statusCode;
+    await officer.call("POST /documents/:id/review", { params, body: { decision: "accept" } });
+    expect(await visit()).toBe(410);
+    await officer.call("POST /documents/:id/review/undo", { params, body: {} });
+    expect(await visit()).toBe(200);
 });
 
 test("the queue pages across loans, and leaves out a loan that has ended", async () => {

@@ -45,8 +45,13 @@ async function undo(tx: UserTx, loan: LoanRecord, row: DocumentRow, from?: strin
     const { db } = tx;
     const { conditionId } = row;
     const refuse = (why: string): Error => conflict("cannot_undo", why);
+    // A repeat finds the file waiting already.
+    if (row.status === "uploaded") return;
     const verdict = await lastVerdictOn(db, row.id);
-    if (!verdict) throw refuse("This file has no verdict to take back.");
+    if (!verdict)
+        throw refuse(
+            "It was not accepted or rejected by itself, so there is no verdict to take back.",
+        );
     if (verdict.userId !== tx.user.id)
         throw refuse(`${verdict.userName} ${row.status} this file, and only they can undo that.`);
     if (from && from !== row.status) throw refuse(`This file is now ${row.status}.`);

@@ -15,6 +15,7 @@ export const STORED_VERSIONS = {
     unsigned: 1,
     contracts: 1,
     explanations: 1,
+    notes: 1,
     tools: 1,
     listings: 1,
     scans: 1,
@@ -32,6 +33,7 @@ export const JOB_VERSIONS: Record<string, number | undefined> = {
     upload: 1,
     message: 2,
     scenario: 1,
+    note: 1,
 };
 
 export type StoredName = keyof typeof STORED_VERSIONS;

@@ -34,6 +34,7 @@ export function StackScreen({
                         subtitle={subtitle}
                         action={action}
                         onBack={onBack}
+                        wide={body.wide}
                     />
                 }
                 banners={<StatusBanners />}

@@ -4,6 +4,7 @@ import { accountArea } from "../routes/account";
 import { applicationArea } from "../routes/application";
 import { contractArea } from "../routes/contract";
 import { coBorrowerArea } from "../routes/coBorrower";
+import { deskArea } from "../routes/desk";
 import { documentsArea } from "../routes/documents";
 import { lettersArea } from "../routes/letters";
 import { listingsArea } from "../routes/listings";
@@ -20,6 +21,7 @@ import { isTab, type TabName, TABS_OF } from "../tabs";
 const AREAS: Area<Screens> = {
     ...loanArea,
     ...documentsArea,
+    ...deskArea,
     ...applicationArea,
     ...coBorrowerArea,
     ...lettersArea,

@@ -1,6 +1,6 @@
-import type { LoanDocument } from "@mortgage/core/api/documents";
+import type { LoanDocument, Reviewer } from "@mortgage/core/api/documents";
 import { formatSize } from "@mortgage/core/documents/limits";
-import { isFinal } from "@mortgage/core/loan/status";
+import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
 import Download from "lucide-react-native/icons/download";
 import Lock from "lucide-react-native/icons/lock";
 import { type ReactElement, useState } from "react";
@@ -18,7 +18,10 @@ import { formatMoment } from "@/utils/moments";
 import { useLargeText } from "@/device/accessibility/largeText";
 import { MoveButton } from "@/features/reading/components/MoveSheet";
 import { WithReading } from "@/features/reading/components/WithReading";
+import { QueueBar } from "@/features/review/QueueBar";
+import type { ReviewQueue } from "@/features/review/useReviewQueue";
 import { StackScreen } from "@/features/shell/StackScreen";
+import { useIsWide } from "@/features/shell/useIsWide";
 import { useSaveFile } from "@/features/shell/useSaveFile";
 import { answerBar } from "@/features/signing/components/AnswerBar";
 import { useSigning } from "@/features/signing/hooks/useSigning";
@@ -27,13 +30,15 @@ import { SentChecks } from "@/features/terms/components/SentChecks";
 import { ChangesButton } from "@/features/terms/components/WithDisclosures";
 import { useArriving } from "../hooks/useArriving";
 import { markOf, titleOf, UPLOADERS } from "../wording";
+import { ConditionSummary } from "./ConditionSummary";
 import { PageViewer } from "./PageViewer";
 import { RemoveButton } from "./RemoveButton";
-import { VerdictBar } from "./Verdicts";
 
 interface DocumentViewProps {
     document: LoanDocument;
-    onDecided: () => unknown;
+    reviewer?: Reviewer;
+    /** For staff, on a file that is reviewed. */
+    queue?: ReviewQueue;
 }
 
 function historyOf(document: LoanDocument, userId: string): string {
@@ -45,9 +50,10 @@ function historyOf(document: LoanDocument, userId: string): string {
         : sent;
 }
 
-export function DocumentView({ document, onDecided }: DocumentViewProps): ReactElement {
+export function DocumentView({ document, reviewer, queue }: DocumentViewProps): ReactElement {
     const user = useUser();
     const large = useLargeText();
+    const isWide = useIsWide();
     const { id, loanId, name, mime, pages, status, notice, conditionId } = document;
     const { loan, conditions } = useLoanConditions(loanId).data ?? {};
     const [shown, setShown] = useState<number[]>([]);
@@ -55,7 +61,8 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
     const save = useSaveFile(name ?? "", mime, "GET /documents/:id/file");
     const numbers = Array.from({ length: pages }, (_, index) => index + 1);
     const unseen = saved ? undefined : numbers.find((page) => !shown.includes(page));
-    const purpose = conditions?.find((condition) => condition.id === conditionId)?.title;
+    const condition = conditions?.find((each) => each.id === conditionId);
+    const purpose = condition?.title;
     const open = loan !== undefined && !isFinal(loan.status);
     const judges = open && loan.rights.includes("manage") && !notice && status !== "rejected";
     const { data: signing } = useSigning(loanId, notice !== null && name !== null);
@@ -77,7 +84,14 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
     const movable =
         open && loan.rights.includes("own") && !notice && status === "uploaded" && name !== null;
     const mark = markOf(document, signing);
-    const waiting = loan?.waitingFiles ?? 0;
+    const waiting = queue?.total ?? 0;
+    const isOwnVerdict = reviewer?.id === user.id;
+    const verdict = reviewer
+        ? `${mark.label} by ${isOwnVerdict ? "you" : reviewer.name}`
+        : undefined;
+    const hasEnded = queue && loan && !open && status === "uploaded";
+    const leadsOn =
+        queue && (judges || queue.total > 0 || queue.lastJudged || (open && isOwnVerdict));
     const arriving = useArriving(loanId, conditionId);
 
     return (
@@ -87,6 +101,7 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                 save.progress ?? [whoseLoan(loan), purpose && name].filter(Boolean).join(" · ")
             }
             scroll={false}
+            wide={isWide && queue !== undefined}
             action={
                 name !== null && (
                     <IconButton
@@ -110,6 +125,9 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                         >
                             {historyOf(document, user.id)}
                             {sending && `\n${standingsOf(sending, signing!.you)}`}
+                            {verdict && `\n${verdict}`}
+                            {hasEnded &&
+                                `\nThe loan is ${STATUS_NAMES[loan.status].toLowerCase()}, so it needs no review.`}
                             {judges && arriving && `\n${arriving}`}
                         </Txt>
                         <Badge
@@ -127,7 +145,7 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                 </>
             }
             footer={
-                (removable || movable || judges || answer) && (
+                (removable || movable || leadsOn || answer) && (
                     <>
                         {(removable || movable) && (
                             <Columns least={100}>
@@ -135,11 +153,16 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                                 {removable && <RemoveButton document={document} />}
                             </Columns>
                         )}
-                        {judges && (
-                            <VerdictBar
-                                key={conditionId}
+                        {leadsOn && (
+                            <QueueBar
+                                queue={queue}
                                 document={document}
-                                onDecided={onDecided}
+                                isOwnVerdict={open && isOwnVerdict}
+                                judging={
+                                    judges
+                                        ? { isSeen: saved || shown.length > 0, accepted: verdict }
+                                        : undefined
+                                }
                             />
                         )}
                         {answer}
@@ -155,7 +178,12 @@ export function DocumentView({ document, onDecided }: DocumentViewProps): ReactE
                     message="The borrower and the loan officer can open it."
                 />
             ) : (
-                <WithReading document={document}>
+                <WithReading
+                    document={document}
+                    purpose={
+                        loan && condition && <ConditionSummary loan={loan} condition={condition} />
+                    }
+                >
                     <PageViewer
                         name={name}
                         pages={pages}

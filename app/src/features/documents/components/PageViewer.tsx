@@ -10,6 +10,7 @@ import { IconButton } from "@/components/IconButton";
 import { QueryView } from "@/components/QueryView";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
+import { useShortcuts } from "@/device/controls/shortcuts";
 import { type PagedFile, usePagePicture } from "../hooks/usePagePicture";
 import { layout } from "@/styles/layout";
 import { usePalette } from "@/theme/ThemeScope";
@@ -38,6 +39,11 @@ export function PageViewer({ name, onShown, ...file }: PageViewerProps): ReactEl
         setPage(number);
         setZoom(1);
     }
+    // Zoomed in, the arrows move about the page.
+    useShortcuts({
+        arrowleft: zoom === 1 && page > 1 && (() => turnTo(page - 1)),
+        arrowright: zoom === 1 && page < file.pages && (() => turnTo(page + 1)),
+    });
 
     return (
         <View style={layout.fill}>

@@ -3,27 +3,28 @@ import { REJECT_REASONS } from "@mortgage/core/documents/kinds";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import type { z } from "zod";
+import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Chips } from "@/components/Chips";
 import { FormError, TextField, useTypedForm } from "@/components/form";
 import { Sheet } from "@/components/Sheet";
 import { useApiMutation } from "@/data/api/mutations";
+import { HAS_SHORTCUTS, useShortcuts } from "@/device/controls/shortcuts";
+import { useIsWide } from "@/features/shell/useIsWide";
 import { ReadyReason } from "@/features/reading/components/ReadyReason";
-
-const PRESETS = REJECT_REASONS.map((reason): { value: string; label: string } => ({
-    value: reason,
-    label: reason,
-}));
 
 interface RejectSheetProps {
     document: LoanDocument;
+    /** Says that someone has accepted it, perhaps while the sheet was open. */
+    accepted?: string;
     open: boolean;
     onClose: () => void;
-    onRejected: () => unknown;
+    onRejected: (judged: LoanDocument) => void;
 }
 
 export function RejectSheet({
     document,
+    accepted,
     open,
     onClose,
     onRejected,
@@ -32,23 +33,43 @@ export function RejectSheet({
     const reason = useWatch({ control: form.control, name: "reason" });
     const reject = useApiMutation("POST /documents/:id/review", {
         onError: form.showError,
-        onSuccess() {
+        onSuccess(judged) {
             onClose();
-            return onRejected();
+            onRejected(judged);
         },
     });
     const state = { busy: reject.pending, disabled: !reject.online };
     const send = (fields: z.infer<typeof rejectionFields>): unknown =>
         reject.run({
             params: { id: document.id },
-            body: { ...fields, decision: "reject", conditionId: document.conditionId },
+            body: {
+                ...fields,
+                decision: "reject",
+                conditionId: document.conditionId,
+                seenAs: document.status,
+            },
         });
+    const byNumber = REJECT_REASONS.map((preset, index) => [
+        index + 1,
+        open && reject.online && (() => send({ ...form.getValues(), reason: preset })),
+    ]);
+    useShortcuts(Object.fromEntries(byNumber), "sheet");
+    const showsKeys = useIsWide() && HAS_SHORTCUTS;
     return (
-        <Sheet open={open} onClose={onClose} title="Reject this file">
+        <Sheet
+            open={open}
+            onClose={onClose}
+            title="Reject this file"
+            detail={showsKeys ? "A number key rejects it for that reason." : undefined}
+        >
+            {accepted && <Banner tone="warn" message={`${accepted}. You can still reject it.`} />}
             <ReadyReason {...state} document={document} onSend={send} />
             <Chips
                 label="Common reasons"
-                options={PRESETS}
+                options={REJECT_REASONS.map((value: string, index) => ({
+                    value,
+                    label: showsKeys ? `${index + 1}. ${value}` : value,
+                }))}
                 value={reason}
                 onChange={(preset) => form.reset({ ...form.getValues(), reason: preset })}
             />
@@ -57,6 +78,7 @@ export function RejectSheet({
                 name="reason"
                 label="Reason"
                 hint="The borrower and the agent see this."
+                onDone={form.submit(send)}
             />
             <TextField
                 form={form}

@@ -13,15 +13,17 @@ import FolderOpen from "lucide-react-native/icons/folder-open";
 import History from "lucide-react-native/icons/history";
 import House from "lucide-react-native/icons/house";
 import MessageCircle from "lucide-react-native/icons/message-circle";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
+import { ListCard } from "@/components/ListCard";
 import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
 import { Txt } from "@/components/Txt";
-import { useApiQuery } from "@/data/api/queries";
+import { useApiQuery, usePagedQuery } from "@/data/api/queries";
 import { borrowerNames } from "@/features/coBorrower/wording";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
@@ -82,6 +84,7 @@ function useLimitsLine({ id, letterMaxPrice, purpose, needs }: PipelineLoan): st
 function Links({ loan, timeline }: LoanOverview): ReactElement {
     const loanId = loan.id;
     const limitsLine = useLimitsLine(loan);
+    const [note] = usePagedQuery("GET /loans/:id/notes", { params: { id: loanId } }).items;
     return (
         <Section quiet title="This loan">
             <MenuGroup>
@@ -89,6 +92,15 @@ function Links({ loan, timeline }: LoanOverview): ReactElement {
                 {loan.status === "denied" && (
                     <LinkRow icon={FileX} label="Denial notice" to={["DenialNotice", { loanId }]} />
                 )}
+                <ListCard
+                    excerpt
+                    icon={NotebookPen}
+                    title="Staff notes"
+                    detail={
+                        note ? `${note.authorName}: ${note.body}` : "No borrower or agent sees them"
+                    }
+                    onPress={() => navigate("Notes", { loanId })}
+                />
                 <LinkRow
                     icon={FileText}
                     label="Application"

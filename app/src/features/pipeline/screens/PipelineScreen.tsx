@@ -10,6 +10,7 @@ import { EmptyState } from "@/components/States";
 import { useApiQuery, usePagedQuery } from "@/data/api/queries";
 import { navigate, setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
+import { DeskLinks } from "@/features/review/DeskLinks";
 import { TabScreen, useGreeting } from "@/features/shell/TabScreen";
 import { useIsWide } from "@/features/shell/useIsWide";
 import { SPACE } from "@/theme/tokens";
@@ -84,6 +85,7 @@ export default function PipelineScreen(props: ScreenProps<"Pipeline">): ReactEle
             eyebrow={useGreeting()}
             title="Pipeline"
             scroll={false}
+            action={isWide && <DeskLinks />}
             wide={isWide}
             aside={Boolean(props.loanId)}
             pinned={
@@ -125,7 +127,12 @@ export default function PipelineScreen(props: ScreenProps<"Pipeline">): ReactEle
                     key={view}
                     query={query}
                     initialNumToRender={10}
-                    header={prompt}
+                    header={
+                        <>
+                            {prompt}
+                            {!search && <DeskLinks />}
+                        </>
+                    }
                     renderItem={(loan) => <PipelineRow loan={loan} />}
                     empty={empty}
                 />

@@ -6,6 +6,7 @@ import {
     type LoanConditions,
     useLoanConditions,
 } from "@/features/conditions/hooks/useLoanConditions";
+import { useIsWide } from "@/features/shell/useIsWide";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
 import { openFindings, useReading } from "../hooks/useReadings";
@@ -44,12 +45,16 @@ function ForSender(props: LoanConditions & { document: LoanDocument }): ReactEle
 /** Puts what was read above a file's pages, or beside them. It takes its room from the picture alone. */
 export function WithReading({
     document,
+    purpose,
     children,
 }: {
     document: LoanDocument;
+    /** Heads the panel where that stands beside the pages. */
+    purpose?: ReactNode;
     children: ReactNode;
 }): ReactElement {
-    const [beside, setBeside] = useState(false);
+    // A first guess, so that each file of a queue does not open in the other layout.
+    const [beside, setBeside] = useState(useIsWide());
     const paperwork = useLoanConditions(document.loanId).data;
     const known = paperwork?.loan.rights.includes("finances") && !document.notice && paperwork;
     const mayFix = known && document.status === "uploaded" && !isFinal(known.loan.status);
@@ -63,6 +68,7 @@ export function WithReading({
         >
             {forStaff ? (
                 <Panel beside={beside}>
+                    {beside && purpose}
                     <StaffReading {...known} document={document} roomy={beside} />
                 </Panel>
             ) : (
