@@ -8,7 +8,8 @@ import { expect, test } from "vitest";
 import { certificateIn } from "../certificate";
 import { lastCode } from "../outbox";
 import { runCommand } from "../process";
-import { emptyInstallation, serve, testFolder } from "./installation";
+import { setUpApp } from "../secondStep";
+import { emptyInstallation, inspect, serve, teamOn, testFolder } from "./installation";
 
 test("data and sign-ins are still there after a restart", async () => {
     const env = await emptyInstallation();
@@ -22,6 +23,18 @@ test("data and sign-ins are still there after a restart", async () => {
     const second = await serve(env);
     expect((await second.as(borrower).call("GET /loans")).items).toEqual([loan]);
     expect((await second.stop()).out).not.toContain("setup");
+});
+
+test("a second step is reset while the server runs, whose log never held its key", async () => {
+    const env = await emptyInstallation();
+    const server = await serve(env);
+    const { officer } = await teamOn(server);
+    const { key, recoveryCodes } = await setUpApp({ services: await inspect(env) }, officer);
+    const args = ["officer", "reset-second-step", "--email", officer.user.email.toUpperCase()];
+    expect(await runCommand(args, env)).toMatchObject({ code: 0, err: "" });
+    expect((await officer.attempt("GET /me")).statusCode).toBe(401);
+    const { err } = await server.stop();
+    for (const secret of [key, ...recoveryCodes]) expect(err).not.toContain(secret);
 });
 
 test("files are their owner's alone, and logs hold no address, code or token", async () => {

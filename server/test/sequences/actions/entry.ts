@@ -9,18 +9,25 @@ const START = "POST /me/second-step/enrolment";
 const GIVE_UP = "DELETE /me/second-step/enrolment";
 
 export default {
-    "scan a lasting link": action(1.5, [SCAN, "POST /me/invite-link"], async (walk) => {
-        const host = walk.pick(walk.present("agent", "officer"));
-        const { nobody } = walk.server;
-        const params = { key: inviteKeyIn((await walk.read(host, "GET /me/invite-link")).link)! };
-        const { code } = await nobody.call(SCAN, { params });
-        const open = (await walk.read(host, "GET /invites")).items;
-        expect(open.map((invite) => invite.code)).not.toContain(code);
-        if (walk.chance(0.7)) return redeemAsClient(walk, host, walk.pickUser("borrower"), code);
-        await walk.send(host, "POST /me/invite-link");
-        const again = await nobody.attempt(SCAN, { params, body: { held: code } });
-        expect(again.statusCode).toBe(404);
-    }),
+    "scan a lasting link": action(
+        1.5,
+        [SCAN, "POST /invites/:code/redeem", "POST /me/invite-link"],
+        async (walk) => {
+            const host = walk.pick(walk.present("agent", "officer"));
+            const { nobody } = walk.server;
+            const params = {
+                key: inviteKeyIn((await walk.read(host, "GET /me/invite-link")).link)!,
+            };
+            const { code } = await nobody.call(SCAN, { params });
+            const open = (await walk.read(host, "GET /invites")).items;
+            expect(open.map((invite) => invite.code)).not.toContain(code);
+            if (walk.chance(0.7))
+                return redeemAsClient(walk, host, walk.pickUser("borrower"), code);
+            await walk.send(host, "POST /me/invite-link");
+            const again = await nobody.attempt(SCAN, { params, body: { held: code } });
+            expect(again.statusCode).toBe(404);
+        },
+    ),
 
     "set up an authenticator app": action(
         0.7,

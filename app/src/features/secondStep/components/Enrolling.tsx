@@ -68,7 +68,7 @@ export function Enrolling({
             </Txt>
             <Card>
                 <Stack>
-                    <QrCode {...qrCode} label="QR code for an authenticator app" maxWidth={220} />
+                    <QrCode {...qrCode} label="QR code for an authenticator app" maxWidth={280} />
                     <Stack gap="xs">
                         <Txt center variant="eyebrow" tone="secondary">
                             Or type this key

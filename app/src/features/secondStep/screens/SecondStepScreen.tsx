@@ -40,7 +40,7 @@ function AskForCode({ finish }: { finish: SendCode }): ReactElement {
                 detail={
                     code.isRecovery
                         ? "You saved them when you set up the app"
-                        : "This page waits for you"
+                        : "Then come back with the code that it shows"
                 }
             />
             <CodeField of={code} autoFocus orRecovery />
