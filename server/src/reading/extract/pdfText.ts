@@ -1,17 +1,25 @@
 import type { PageText, Word } from "@mortgage/core/reading/page";
 import { api, withPage, withPdf } from "../../documents/media/pdfium";
-
-type Box = Pick<Word, "left" | "top" | "right" | "bottom">;
+import { heightOf, widthOf, type Box } from "./ink";
 
 interface Letter extends Box {
     text: string;
-    /** Clockwise quarter turns. */
+    /** Clockwise quarter turns, or a fraction for a slanting watermark. */
     turns: number;
+    isHidden: boolean;
 }
 
-/** From fpdf_flatten.h. */
+/** From fpdf_flatten.h and fpdf_edit.h. */
 const AS_DISPLAYED = 0;
 const FLATTENED = 1;
+const INVISIBLE = 3;
+const [PATH, IMAGE, FORM] = [2, 3, 5];
+
+/** A scanner's stamp or a printer's header and footer have fewer words than this. */
+const FEW_WORDS = 40;
+/** Letters that were turned into outlines are drawn with more strokes than this. */
+const MANY_STROKES = 500;
+const MOST_LETTERS = 30_000;
 
 const { pdfium } = api;
 /** Where PDFium writes a rectangle. */
@@ -23,20 +31,32 @@ function lastBox(): Box {
     return { left, top: -top, right, bottom: -bottom };
 }
 
-function turnedBack(box: Box, turns: number): Box {
-    const { left, top, right, bottom } = box;
+function turnedBack({ left, top, right, bottom }: Box, turns: number): Box {
     if (turns === 0) return { left, top, right, bottom };
     return turnedBack({ left: top, top: -right, right: bottom, bottom: -left }, turns - 1);
 }
 
+/** PDFium gives the angle of the letter's stem, so italics lean by up to 20 degrees. */
+function turnsOf(radians: number): number {
+    const turns = radians / (Math.PI / 2);
+    return Math.abs(turns - Math.round(turns)) < 0.24 ? Math.round(turns) % 4 : turns;
+}
+
 function lettersOf(page: number): Letter[] {
     const text = api.FPDFText_LoadPage(page);
-    const letters = Array.from({ length: api.FPDFText_CountChars(text) }, (_, index) => {
+    const length = Math.min(api.FPDFText_CountChars(text), MOST_LETTERS);
+    const letters = Array.from({ length }, (_, index) => {
         api.FPDFText_GetLooseCharBox(text, index, RECT);
+        const isMapped = api.FPDFText_HasUnicodeMapError(text, index) !== 1;
+        const code =
+            api.FPDFText_IsHyphen(text, index) === 1 ? 0x2d : api.FPDFText_GetUnicode(text, index);
         return {
             ...lastBox(),
-            text: String.fromCodePoint(api.FPDFText_GetUnicode(text, index)),
-            turns: Math.round(api.FPDFText_GetCharAngle(text, index) / (Math.PI / 2)) % 4,
+            text: isMapped && code <= 0x10ffff ? String.fromCodePoint(code) : "\ufffd",
+            turns: turnsOf(api.FPDFText_GetCharAngle(text, index)),
+            isHidden:
+                api.FPDFTextObj_GetTextRenderMode(api.FPDFText_GetTextObject(text, index)) ===
+                INVISIBLE,
         };
     });
     api.FPDFText_ClosePage(text);
@@ -47,18 +67,18 @@ function wordsOf(letters: Letter[], turns: number): Word[] {
     const words: Word[] = [];
     let word: Word | undefined;
     for (const letter of letters) {
-        if (letter.turns !== turns || /\s/.test(letter.text)) {
+        if (letter.turns !== turns || letter.isHidden || !letter.text.trim()) {
             word = undefined;
             continue;
         }
         const box = turnedBack(letter, turns);
-        const reach = (box.bottom - box.top) / 2;
+        const reach = heightOf(box) / 2;
+        // The letters of a ligature share one box.
         if (
             word &&
-            Math.abs(box.left - word.right) < reach &&
-            // A ligature has a smaller box than the letters beside it.
-            box.top < word.bottom &&
-            box.bottom > word.top
+            box.left >= word.left &&
+            box.left - word.right < reach &&
+            Math.abs(box.bottom - word.bottom) < reach
         ) {
             word.text += letter.text;
             word.right = Math.max(word.right, box.right);
@@ -67,32 +87,89 @@ function wordsOf(letters: Letter[], turns: number): Word[] {
     return words;
 }
 
+/** A font with no table of its letters gives signs, or letters that spell nothing. */
+function isGibberish(words: Word[]): boolean {
+    const text = words.map((word) => word.text).join(" ");
+    const count = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
+    const spelt = count(
+        /\b(?=[a-z]*[aeiouy])(?:[A-Za-z][a-z]{2,})\b|\b(?=[A-Z]*[AEIOUY])[A-Z]{3,}\b/g,
+    );
+    const vowels = count(/[aeiou]/gi) / count(/[a-z]/gi);
+    return (
+        count(/[\p{C}\ufffd]/gu) > text.length / 4 ||
+        (words.length >= FEW_WORDS && (spelt < words.length / 20 || vowels < 0.25))
+    );
+}
+
+/** How much of the page is pictures, in square points, and how many strokes are drawn on it. */
+function artOf(objects: number[]): { pictured: number; strokes: number } {
+    const art = { pictured: 0, strokes: 0 };
+    for (const object of objects) {
+        const type = api.FPDFPageObj_GetType(object);
+        let isPicture = type === IMAGE;
+        if (type === PATH) art.strokes += api.FPDFPath_CountSegments(object);
+        if (type === FORM) {
+            const length = api.FPDFFormObj_CountObjects(object);
+            const inner = Array.from({ length }, (_, at) => api.FPDFFormObj_GetObject(object, at));
+            const { pictured, strokes } = artOf(inner);
+            art.strokes += strokes;
+            isPicture = pictured > 0;
+        }
+        if (isPicture && api.FPDFPageObj_GetBounds(object, RECT, RECT + 12, RECT + 8, RECT + 4))
+            art.pictured += widthOf(lastBox()) * heightOf(lastBox());
+    }
+    return art;
+}
+
+/** Whether what the page says is in a picture or a drawing, rather than in these words. */
+function needsOcr(page: number, paper: Box, words: Word[]): boolean {
+    if (isGibberish(words)) return true;
+    if (words.length >= 3 * FEW_WORDS) return false;
+    const length = api.FPDFPage_CountObjects(page);
+    const { pictured, strokes } = artOf(
+        Array.from({ length }, (_, at) => api.FPDFPage_GetObject(page, at)),
+    );
+    const share = pictured / (widthOf(paper) * heightOf(paper));
+    // An id that is pasted onto a page covers a thirteenth of it.
+    return share > 0.6 || (words.length < FEW_WORDS && (share > 0.06 || strokes > MANY_STROKES));
+}
+
 function textOf(page: number): PageText {
     const letters = lettersOf(page);
-    const counts = [0, 0, 0, 0];
-    for (const { text, turns } of letters) if (text.trim()) counts[turns]++;
+    const counts = [0, 1, 2, 3].map(
+        (turns) => letters.filter((each) => each.turns === turns && each.text.trim()).length,
+    );
     const turns = counts.indexOf(Math.max(...counts));
     api.FPDF_GetPageBoundingBox(page, RECT);
     const paper = turnedBack(lastBox(), turns);
-    const scale = 1000 / (paper.right - paper.left);
-    const words = wordsOf(letters, turns).map((word) => ({
-        ...word,
-        left: (word.left - paper.left) * scale,
-        top: (word.top - paper.top) * scale,
-        right: (word.right - paper.left) * scale,
-        bottom: (word.bottom - paper.top) * scale,
-    }));
-    return {
-        source: words.length < 10 ? "skipped" : "text",
-        height: (paper.bottom - paper.top) * scale,
-        words,
-    };
+    const unit = 1000 / widthOf(paper);
+    const height = heightOf(paper) * unit;
+    const words = wordsOf(letters, turns)
+        .map((word) => ({
+            ...word,
+            text: word.text.normalize("NFKC"),
+            left: (word.left - paper.left) * unit,
+            top: (word.top - paper.top) * unit,
+            right: (word.right - paper.left) * unit,
+            bottom: (word.bottom - paper.top) * unit,
+        }))
+        .filter(
+            ({ left, top, right, bottom }) =>
+                right > 0 && left < 1000 && bottom > 0 && top < height,
+        );
+    return needsOcr(page, paper, words)
+        ? { source: "skipped", height, words: [] }
+        : { source: "text", height, words };
 }
 
-/** Each page's own text, with what was typed into its form fields. */
+/**
+ * Each page's own text, with what was typed into its form fields. A page that needs OCR is
+ * `skipped`. A scanner's hidden text is left out, since its mistakes would pass for certain.
+ */
 export function readPdfText(bytes: Uint8Array): PageText[] {
     return withPdf(bytes, (pdf) =>
         Array.from({ length: api.FPDF_GetPageCount(pdf) }, (_, index) => {
+            // Flattening turns the answers into the page's text, once it is loaded again.
             const plain = withPage(pdf, index, (page) =>
                 api.FPDFPage_Flatten(page, AS_DISPLAYED) === FLATTENED ? undefined : textOf(page),
             );
