@@ -5,9 +5,9 @@ export interface PageNumber {
     of: number;
 }
 
-/** OCR reads "Page 1 of 5" as "Page 10f5", "Page 10of5" and "Page l of 5". */
+/** OCR reads "Page 1 of 5" as "Page 10f5", "Page 10of5", "Page 1 0of5" and "Page l of 5". */
 const NUMBERED =
-    /(?<!\b(?:on|see|to|from|at|in) )\b(?:page|pg\.?|p[aá]gina):? ?([\dIl|]{1,3}?) ?(?:[o0][ft]|de|\/) ?(\d{1,3})(?![\d/]|[.,]\d)/gi;
+    /(?<!\b(?:on|see|to|from|at|in) )\b(?:page|pg\.?|p[aá]gina):? ?([\dIl|]{1,3}?)(?: 0(?=o))? ?(?:[o0][ft]|de|\/) ?(\d{1,3})(?![\d/]|[.,]\d)/gi;
 const BARE = /^(\d{1,2}) of (\d{1,2})$/gi;
 /** The share of a page's height that its header or footer takes. */
 const MARGIN = 0.1;

@@ -73,12 +73,13 @@ function wordsOf(letters: Letter[], turns: number): Word[] {
         }
         const box = turnedBack(letter, turns);
         const reach = heightOf(box) / 2;
-        // The letters of a ligature share one box.
+        // The letters of a ligature share one box, which is smaller than those beside it.
         if (
             word &&
             box.left >= word.left &&
             box.left - word.right < reach &&
-            Math.abs(box.bottom - word.bottom) < reach
+            box.top < word.bottom &&
+            box.bottom > word.top
         ) {
             word.text += letter.text;
             word.right = Math.max(word.right, box.right);
@@ -124,14 +125,18 @@ function artOf(objects: number[]): { pictured: number; strokes: number } {
 /** Whether what the page says is in a picture or a drawing, rather than in these words. */
 function needsOcr(page: number, paper: Box, words: Word[]): boolean {
     if (isGibberish(words)) return true;
-    if (words.length >= 3 * FEW_WORDS) return false;
     const length = api.FPDFPage_CountObjects(page);
-    const { pictured, strokes } = artOf(
-        Array.from({ length }, (_, at) => api.FPDFPage_GetObject(page, at)),
-    );
-    const share = pictured / (widthOf(paper) * heightOf(paper));
+    const objects = Array.from({ length }, (_, at) => api.FPDFPage_GetObject(page, at));
+    const area = widthOf(paper) * heightOf(paper);
+    // Some scanners hide their text under the picture.
+    const top = objects.slice(-1).filter((object) => api.FPDFPageObj_GetType(object) === IMAGE);
+    if (artOf(top).pictured > 0.8 * area) return true;
+    if (words.filter(({ text }) => /^[a-z]{2}/.test(text)).length >= FEW_WORDS) return false;
+    const { pictured, strokes } = artOf(objects);
+    // Figures that are printed over a picture of their form have no labels of their own.
+    if (pictured > 0.6 * area) return true;
     // An id that is pasted onto a page covers a thirteenth of it.
-    return share > 0.6 || (words.length < FEW_WORDS && (share > 0.06 || strokes > MANY_STROKES));
+    return words.length < FEW_WORDS && (pictured > 0.06 * area || strokes > MANY_STROKES);
 }
 
 function textOf(page: number): PageText {

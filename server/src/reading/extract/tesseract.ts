@@ -71,21 +71,45 @@ function framed({ data, width, height }: Raster): Buffer {
     return Buffer.concat([Buffer.from(`P5 ${width} ${pixels.length / width} 255\n`), pixels]);
 }
 
+/** Tesseract's edges are often far out, so each word is moved to the gaps in the ink around it. */
+function snapped(words: LineWord[], { data, width, height }: Raster): LineWord[] {
+    const gaps = [{ left: 0, right: 0 }];
+    for (let x = 0; x < width; x++) {
+        let y = 0;
+        while (y < height && data[y * width + x] >= 128) y++;
+        if (y < height) continue;
+        if (gaps.at(-1)!.right < x) gaps.push({ left: x, right: x });
+        gaps.at(-1)!.right++;
+    }
+    let before = gaps[0];
+    return words.map((word, index) => {
+        const next = words[index + 1]?.left ?? width;
+        const misfit = ({ left, right }: typeof before): number =>
+            Math.abs(right - next) - 2 * Math.min(right - left, height / 2);
+        const [after = { left: next, right: next }] = gaps
+            .filter(({ left }) => left > before.right)
+            .sort((one, other) => misfit(one) - misfit(other));
+        const edges = { left: before.right, right: Math.max(after.left, before.right + 1) };
+        before = after;
+        return { ...word, ...edges };
+    });
+}
+
 async function wordsIn(worker: Worker, line: Raster): Promise<LineWord[]> {
     const { blocks } = (await worker.recognize(framed(line), {}, { text: false, blocks: true }))
         .data;
-    return (blocks ?? [])
+    const words = (blocks ?? [])
         .flatMap(({ paragraphs }) => paragraphs)
         .flatMap(({ lines }) => lines)
-        .flatMap(({ words }) => words)
+        .flatMap((each) => each.words)
         .map(({ text, bbox, confidence }) => ({
             text: text.replace(STRAY, ""),
             left: bbox.x0,
             right: bbox.x1,
             // Only a PDF's own text is certain.
             confidence: Math.min(confidence, 99) / 100,
-        }))
-        .filter(({ text }) => text);
+        }));
+    return snapped(words, line).filter(({ text }) => text);
 }
 
 /** The words in pictures of one line each. */
