@@ -33,9 +33,8 @@ function contentOf({ reading, fingerprint }: LoanFile): string | null {
 /** Holds each file of a loan against its condition, the files beside it and the application. */
 export function fileChecker(loan: LoanFiles): (file: LoanFile) => FileCheck {
     const { application, arriving } = loan;
-    const firstNames = application
-        ? applicantsOf(application).map(({ firstName }) => firstName)
-        : [];
+    const people = application ? applicantsOf(application) : [];
+    const firstNames = people.map(({ firstName }) => firstName);
     const conditions = loan.conditions.map((each) => ({
         ...each,
         wants: wantsOf(each, firstNames),
@@ -43,7 +42,7 @@ export function fileChecker(loan: LoanFiles): (file: LoanFile) => FileCheck {
     const conditionOf = ({ conditionId }: LoanFile): WantingCondition | undefined =>
         conditions.find(({ id }) => id === conditionId);
     const uploads = loan.files.filter(({ notice }) => !notice);
-    const whose = remembered((paper: Paper) => whoseOf(paper, application));
+    const whose = remembered((paper: Paper) => whoseOf(paper, application, people));
     const copies = new Map<string, LoanFile[]>();
     const copiesOf = new Map<LoanFile, LoanFile[]>();
     for (const file of uploads) {

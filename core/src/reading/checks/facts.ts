@@ -136,10 +136,11 @@ export function factsOf({ kind, papers }: DocumentReading, application: Applicat
         .filter((each) => each.kind === kind)
         .sort((a, b) => when(b).localeCompare(when(a)));
     if (!paper || kind === "other") return [];
-    const whose = whoseOf(paper, application);
+    const everyone = applicantsOf(application);
+    const whose = whoseOf(paper, application, everyone);
     const { named, possible } = whose;
     const { names, date, year, figure } = paper;
-    const people = [named, possible, applicantsOf(application)].find((some) => some.length > 0)!;
+    const people = [named, possible, everyone].find((some) => some.length > 0)!;
     const facts = [
         names.length > 0 && {
             label: "Name",

@@ -29,8 +29,10 @@ function asSeen(word: string): string {
 }
 
 function isSpelled(word: string, name: string): boolean {
-    const isNear = word[0] === name[0] || word.at(-1) === name.at(-1);
-    return isNear && Math.abs(word.length - name.length) < 3 && isTypo(asSeen(word), asSeen(name));
+    if (Math.abs(word.length - name.length) > 2) return false;
+    // One slip leaves the start or the end as it is.
+    const isNear = word.startsWith(name.slice(0, 2)) || word.endsWith(name.slice(-2));
+    return isNear && isTypo(asSeen(word), asSeen(name));
 }
 
 function isShortFor(word: string, name: string): boolean {
@@ -50,11 +52,9 @@ export function namingOf(
     );
     const givens = [...firsts, ...middles.filter((middle) => middle.length > 1)];
     // A bank prints De La Cruz as DELACRUZ, or runs a whole name together.
-    const whole = folded(person.lastName ?? "").replaceAll(" ", "");
+    const spellings = [...new Set([...lasts, folded(person.lastName ?? "").replaceAll(" ", "")])];
     const isLast = (word: string): boolean =>
-        [...lasts, whole].some(
-            (last) => isSpelled(word, last) || (last.length > 4 && word.includes(last)),
-        );
+        spellings.some((last) => isSpelled(word, last) || (last.length > 4 && word.includes(last)));
     const isFirst = (word: string): boolean =>
         word === firsts.join("") ||
         firsts.some((first) => word.length > 1 && isShortFor(word, first));
@@ -72,10 +72,10 @@ export function namingOf(
     };
     // A paper spells a name of another script in Latin letters.
     if (holders.some(isRelated) || !/[a-z]/.test(firsts.join(""))) return "maybe";
-    const hasFirst = words.some((word) => firsts.some((first) => isSpelled(word, first)));
-    if (hasFirst && hasLast(words)) return names.length === 0 ? "yes" : "maybe";
-    const isLastTaken = holders.some((parts) => parts.some(isLast));
-    return words.some(isLast) && !isLastTaken ? "maybe" : "no";
+    if (!hasLast(words)) return "no";
+    if (words.some((word) => firsts.some((first) => isSpelled(word, first))))
+        return names.length === 0 ? "yes" : "maybe";
+    return holders.some(hasLast) ? "no" : "maybe";
 }
 
 /** The share of a firm's telling words that a paper has. */

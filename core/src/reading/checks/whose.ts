@@ -14,8 +14,12 @@ export interface Whose {
     isGivers: boolean;
 }
 
-export function whoseOf(paper: Paper, application: Application | null): Whose {
-    const namings = (application ? applicantsOf(application) : []).map((person) => {
+export function whoseOf(
+    paper: Paper,
+    application: Application | null,
+    people = application ? applicantsOf(application) : [],
+): Whose {
+    const namings = people.map((person) => {
         const hasBusiness = person.jobs.some(
             ({ kind, employer }) => kind === "self_employed" && shareOn(paper, employer) === 1,
         );
