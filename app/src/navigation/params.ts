@@ -123,6 +123,12 @@ export type PaperlessScreens = {
     Explanation: { loanId: string; conditionId: string };
 };
 
+export type TeamScreens = {
+    Team: undefined;
+    Handover: undefined;
+    LoanTeam: { loanId: string };
+};
+
 export type TermsScreens = {
     Terms: { loanId: string };
     TermsEditor: { loanId: string; documentId?: string };
@@ -156,6 +162,7 @@ export type Screens = AccountScreens &
     PaperlessScreens &
     ScanScreens &
     SigningScreens &
+    TeamScreens &
     TermsScreens &
     ToolsScreens;
 

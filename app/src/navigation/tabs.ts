@@ -1,10 +1,19 @@
 import type { Role } from "@mortgage/core/loan/kinds";
+import { isProcessor } from "@mortgage/core/loan/rights";
+
+/** Whose screens someone gets. A processor has an officer's, but for those that are `licensed`. */
+export type Persona = Role | "processor";
+
+export function personaOf(user: { role: Role; nmls: string | null }): Persona {
+    return isProcessor(user) ? "processor" : user.role;
+}
 
 export const TABS_OF = {
     borrower: ["Loan", "Tools", "Listings", "Messages", "More"],
     agent: ["Clients", "Tools", "Listings", "Messages", "More"],
     officer: ["Pipeline", "Partners", "Messages", "News", "More"],
-} as const satisfies Record<Role, readonly string[]>;
+    processor: ["Pipeline", "Messages", "More"],
+} as const satisfies Record<Persona, readonly string[]>;
 
 export type TabName = (typeof TABS_OF)[Role][number];
 

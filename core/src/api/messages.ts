@@ -13,6 +13,7 @@ const messageSchema = z.object({
     senderId: id,
     senderName: z.string(),
     senderRole: z.enum(ROLES),
+    senderNmls: z.string().nullish().describe("Null for a processor, and for all but staff"),
     body: z.string(),
     attachmentKey: id.nullable(),
     attachment: z

@@ -15,6 +15,14 @@ export function nextChangeOf({ startsOn, endsOn }: TeammateDays, today: Day): Da
     return startsOn && startsOn > today ? startsOn : endsOn && shiftDay(endsOn, 1);
 }
 
+/** Those who have started, and so are listed with no first day. Each is given once. */
+export function presentAmong<Teammate extends TeammateDays & { id: string }>(
+    teammates: Teammate[],
+): Teammate[] {
+    const started = teammates.filter(({ startsOn }) => startsOn === null);
+    return started.filter(({ id }, at) => started.findIndex((other) => other.id === id) === at);
+}
+
 /** "from Jul 1, 2030 through Jul 14, 2030", or nothing if it is for good. */
 export function describeDays({ startsOn, endsOn }: Partial<TeammateDays>): string {
     return [startsOn && `from ${formatDay(startsOn)}`, endsOn && `through ${formatDay(endsOn)}`]

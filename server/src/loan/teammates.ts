@@ -1,7 +1,9 @@
 import type { PlacedTeammate } from "@mortgage/core/api/team";
 import { isLicensed, isTeammate } from "@mortgage/core/loan/rights";
-import { isInForce } from "@mortgage/core/loan/team";
+import { isInForce, presentAmong } from "@mortgage/core/loan/team";
+import type { SelectQueryBuilder } from "kysely";
 import { lenderToday } from "../accounts/lender";
+import type { Db, Tables } from "../platform/database/types";
 import type { Services, Tx } from "../platform/services";
 import { addMember, dropMembers, setMember } from "./members";
 import { holderOf, type LoanRecord } from "./store";
@@ -38,20 +40,28 @@ export async function teammatesIn(services: Services, scope: Scope): Promise<Pla
         }));
 }
 
-export function teammatesOn(services: Services, loan: LoanRecord): Promise<PlacedTeammate[]> {
-    return teammatesIn(services, { loanId: loan.id, officerId: holderOf(loan, "officer") });
+/** The officers on all of whose loans someone is today. Until it starts, a row is due on its first day. */
+export function officersHelpedBy(
+    db: Db,
+    userId: string,
+): SelectQueryBuilder<Tables, "teammates", { officerId: string | null }> {
+    return db
+        .selectFrom("teammates")
+        .select("teammates.officerId")
+        .where("teammates.userId", "=", userId)
+        .where((eb) =>
+            eb("startsOn", "is", null).or("dueOn", "is", null).or("dueOn", ">", eb.ref("startsOn")),
+        );
 }
 
-/** Those who have started, each once. */
-export function present(teammates: PlacedTeammate[]): PlacedTeammate[] {
-    const started = teammates.filter(({ startsOn }) => startsOn === null);
-    return started.filter(({ id }, at) => started.findIndex((other) => other.id === id) === at);
+export function teammatesOn(services: Services, loan: LoanRecord): Promise<PlacedTeammate[]> {
+    return teammatesIn(services, { loanId: loan.id, officerId: holderOf(loan, "officer") });
 }
 
 /** Asks nothing of the database for a loan that has none. */
 export async function presentOn(services: Services, loan: LoanRecord): Promise<PlacedTeammate[]> {
     return loan.members.some(({ part }) => isTeammate(part))
-        ? present(await teammatesOn(services, loan))
+        ? presentAmong(await teammatesOn(services, loan))
         : [];
 }
 
@@ -76,7 +86,7 @@ export async function seatTeammates(
     tx: Tx,
     loan: LoanRecord,
 ): Promise<{ joined: PlacedTeammate[]; left: string[] }> {
-    const wanted = present(await teammatesOn(tx, loan));
+    const wanted = presentAmong(await teammatesOn(tx, loan));
     const joined = wanted.filter(({ id }) => !loan.members.some(({ userId }) => userId === id));
     const left = loan.members
         .filter(({ part, userId }) => isTeammate(part) && !wanted.some(({ id }) => id === userId))

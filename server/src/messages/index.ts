@@ -56,7 +56,12 @@ async function send(
     await tx.db.insertInto("messages").values(row).execute();
     const sender = { senderName: user.name, byBorrower: hasRight(user.id, loan, "own") };
     await recordEvent(tx, loan, "messageSent", sender, { only: mayRead(loan, row) });
-    return presentMessage(tx, { ...row, senderName: user.name, senderRole: user.role });
+    return presentMessage(tx, {
+        ...row,
+        senderName: user.name,
+        senderRole: user.role,
+        senderNmls: user.nmls,
+    });
 }
 
 /** The ids of a user's unread notifications of a thread, once it has no unread message for them. */

@@ -10,7 +10,7 @@ import { notFound } from "../platform/errors";
 import type { MessageRow } from "./tables";
 
 export type MessageContent = Pick<Message, "body" | "attachment">;
-export type SignedRow = MessageRow & Pick<Message, "senderName" | "senderRole">;
+export type SignedRow = MessageRow & Pick<Message, "senderName" | "senderRole" | "senderNmls">;
 
 type Messages = SelectQueryBuilder<Tables, "messages", object>;
 
@@ -37,7 +37,11 @@ export function withSenders(
     return messages
         .innerJoin("users", "users.id", "messages.senderId")
         .selectAll("messages")
-        .select(["users.name as senderName", "users.role as senderRole"]);
+        .select([
+            "users.name as senderName",
+            "users.role as senderRole",
+            "users.nmls as senderNmls",
+        ]);
 }
 
 export async function openMessage(

@@ -1,14 +1,15 @@
 import type { Lead } from "@mortgage/core/api/leads";
 import type { SelectQueryBuilder } from "kysely";
 import type { Api, Ctx } from "../http/call";
+import { officersHelpedBy } from "../loan/teammates";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import type { Tables } from "../platform/database/types";
 
 type Row = Omit<Lead, "unassigned"> & { officerId: string | null };
 
 /**
- * Whoever has a draft that the caller is on. With no draft: the caller's own clients and their
- * partners', and people with no officer yet, unless they are on someone's draft or have applied before.
+ * Whoever has a draft that the caller is on. With no draft: the clients of the caller, of their
+ * partners and of officers whose loans they are on, and people with no officer yet, unless they are on someone's draft or have applied before.
  */
 export function leadsOf({ db, user }: Ctx): SelectQueryBuilder<Tables, "leads" | "users", Row> {
     return db
@@ -34,7 +35,9 @@ export function leadsOf({ db, user }: Ctx): SelectQueryBuilder<Tables, "leads" |
                 .whereRef("place.userId", "=", "leads.userId")
                 .where((each) => each("place.status", "!=", "draft").or("leftAt", "is", null));
             const hasJoined = eb.and([
-                eb("users.newsFrom", "=", user.id).or("users.newsFrom", "is", null),
+                eb("users.newsFrom", "=", user.id)
+                    .or("users.newsFrom", "is", null)
+                    .or("users.newsFrom", "in", officersHelpedBy(db, user.id)),
                 eb.not(eb.exists(onAnotherLoan)),
             ]);
             return eb.or([eb.exists(onTheirDraft), hasJoined]);

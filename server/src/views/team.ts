@@ -1,11 +1,12 @@
 import { accountMay, hasRight } from "@mortgage/core/loan/rights";
+import { presentAmong } from "@mortgage/core/loan/team";
 import { officerFor } from "../accounts/officers";
 import { activeUser, personOn } from "../accounts/users";
 import type { Api } from "../http/call";
 import { openLoan } from "../loan/access";
 import { openLoanOf, openLoansHeldBy } from "../loan/members";
 import { holderOf } from "../loan/store";
-import { present, teammatesIn, teammatesOn } from "../loan/teammates";
+import { teammatesIn, teammatesOn } from "../loan/teammates";
 
 export function teamRoute(api: Api): void {
     api.on("GET /me/team", async (ctx) => {
@@ -17,7 +18,7 @@ export function teamRoute(api: Api): void {
             officer: officer ?? null,
             // While they are on an open loan, a co-borrower's agent is the loan's.
             agent: (await activeUser(db, loan ? holderOf(loan, "agent") : user.agentId)) ?? null,
-            teammates: scope ? present(await teammatesIn(ctx, scope)) : [],
+            teammates: scope ? presentAmong(await teammatesIn(ctx, scope)) : [],
         };
     });
 
@@ -32,7 +33,7 @@ export function teamRoute(api: Api): void {
         const loan = await openLoan(ctx, params.id, "follow");
         const all = await teammatesOn(ctx, loan);
         return {
-            items: hasRight(ctx.user.id, loan, "manage") ? all : present(all),
+            items: hasRight(ctx.user.id, loan, "manage") ? all : presentAmong(all),
             nextCursor: null,
             officer: await personOn(ctx.db, holderOf(loan, "officer")),
         };

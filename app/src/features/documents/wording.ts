@@ -17,7 +17,7 @@ const MARKS: Record<DocumentStatus, Mark> = {
 export const UPLOADERS: Record<Role, string> = {
     borrower: "the borrower",
     agent: "the agent",
-    officer: "the loan officer",
+    officer: "the lender",
 };
 
 /** With `signing`, what the lender sent is marked for each person. */

@@ -21,7 +21,7 @@ export const OFFER_LABELS: Record<Purpose, { price: string; downPayment: string 
 };
 
 export const WHY_LAPSED =
-    "Since the limits were set, the loan changed hands, was amended or had worse figures verified.";
+    "Since the limits were set, the loan changed hands, was amended or had worse figures verified, or whoever set them left it.";
 
 export function standingLine(letter: Letter): string {
     const { standing, expiresOn, voidedAt, requestedByName, createdAt } = letter;

@@ -58,7 +58,7 @@ export function destinationOf({ type, refId, loanId }: Notification, role: Role)
     }
     if (type === "condition") return ["Conditions", { loanId }];
     if (type === "document") return ["Documents", { loanId }];
-    if (type === "team") return ["Thread", { loanId }];
+    if (type === "team") return ["LoanTeam", { loanId }];
     // Of a loan's updates, only an amendment has a record of its own.
     if (type === "milestone" && refId !== loanId) return ["ApplicationCopy", { loanId }];
     return ["LoanHome", { loanId }];

@@ -20,7 +20,8 @@ const WORDS: Record<Role, { title: string; message: string; home: string }> = {
     },
     officer: {
         title: "This loan is no longer with you",
-        message: "It went to another loan officer, or its borrower discarded the draft.",
+        message:
+            "It went to another loan officer, your time on it ended, or its borrower discarded the draft.",
         home: "Go to your pipeline",
     },
 };

@@ -1,5 +1,5 @@
-import type { Role } from "@mortgage/core/loan/kinds";
 import { isFinal } from "@mortgage/core/loan/status";
+import FileCheck from "lucide-react-native/icons/file-check";
 import FilePlus from "lucide-react-native/icons/file-plus";
 import PenLine from "lucide-react-native/icons/pen-line";
 import UserPlus from "lucide-react-native/icons/user-plus";
@@ -9,6 +9,7 @@ import { toastError } from "@/components/toast";
 import { useApiQuery } from "@/data/api/queries";
 import { navigate } from "../navigate";
 import { ChosenTab } from "./TabScene";
+import type { Persona } from "../tabs";
 
 /** Sends a document while a loan is under way, and otherwise opens the application. */
 function AddToLoan(): ReactElement {
@@ -51,9 +52,21 @@ function InviteClient(): ReactElement {
     );
 }
 
+function ReviewFiles(): ReactElement {
+    return (
+        <IconButton
+            kind="solid"
+            icon={FileCheck}
+            label="Review files"
+            onPress={() => navigate("ReviewQueue")}
+        />
+    );
+}
+
 /** The round blue button at the end of each role's tab bar. */
-export const MAIN_ACTIONS: Record<Role, ComponentType> = {
+export const MAIN_ACTIONS: Record<Persona, ComponentType> = {
     borrower: AddToLoan,
     agent: InviteClient,
     officer: InviteClient,
+    processor: ReviewFiles,
 };

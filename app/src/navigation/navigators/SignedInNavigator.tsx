@@ -1,4 +1,3 @@
-import type { Role } from "@mortgage/core/loan/kinds";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { type DocumentTitleOptions, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
@@ -23,6 +22,7 @@ import { navigate, navigationRef } from "../navigate";
 import { stackFor, tabsFor } from "./registry";
 import { TabBar, tabBarRoom } from "./TabBar";
 import { ChosenTab, TabScene } from "./TabScene";
+import type { Persona } from "../tabs";
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
@@ -32,7 +32,7 @@ const NO_HEADER = { headerShown: false };
 const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false };
 const DOCUMENT_TITLE: DocumentTitleOptions = { formatter: (_, route) => pageTitleOf(route) };
 
-function RoleTabs({ role }: { role: Role }): ReactElement {
+function RoleTabs({ role }: { role: Persona }): ReactElement {
     const MainAction = MAIN_ACTIONS[role];
     const room = tabBarRoom(useSafeAreaInsets().bottom);
     return (
@@ -66,7 +66,7 @@ async function resumeWizard(): Promise<void> {
     if (wasOpen && route?.name === "Loan" && !route.path) navigate("Application");
 }
 
-export function SignedInNavigator({ role }: { role: Role }): ReactElement {
+export function SignedInNavigator({ role }: { role: Persona }): ReactElement {
     const palette = usePalette();
     const theme = useMemo(() => navigationThemeOf(palette), [palette]);
     const linking = useMemo(() => linkingFor(role), [role]);

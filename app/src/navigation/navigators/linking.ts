@@ -1,14 +1,14 @@
-import type { Role } from "@mortgage/core/loan/kinds";
 import type { LinkingOptions, ParamListBase } from "@react-navigation/native";
 import { LINK_SOURCE } from "@/device/sharing/links";
 import { type AnyEntry, stackFor, tabsFor } from "./registry";
+import type { Persona } from "../tabs";
 
 function pathsOf(entries: [string, AnyEntry][]): object {
     return Object.fromEntries(entries.map(([name, { path, parse }]) => [name, { path, parse }]));
 }
 
 /** An address that the role has no screen for leads to its home. */
-export function linkingFor(role: Role): LinkingOptions<ParamListBase> {
+export function linkingFor(role: Persona): LinkingOptions<ParamListBase> {
     return {
         prefixes: ["mortgage-lending://", "https://*"],
         ...LINK_SOURCE,

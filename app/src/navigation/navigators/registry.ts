@@ -1,4 +1,3 @@
-import type { Role } from "@mortgage/core/loan/kinds";
 import type { Area, ScreenEntry } from "../routes/screenEntry";
 import { accountArea } from "../routes/account";
 import { applicationArea } from "../routes/application";
@@ -13,10 +12,11 @@ import { messagesArea } from "../routes/messages";
 import { paperlessArea } from "../routes/paperless";
 import { scanArea } from "../routes/scan";
 import { signingArea } from "../routes/signing";
+import { teamArea } from "../routes/team";
 import { termsArea } from "../routes/terms";
 import { toolsArea } from "../routes/tools";
 import type { Screens } from "../params";
-import { isTab, type TabName, TABS_OF } from "../tabs";
+import { isTab, type Persona, type TabName, TABS_OF } from "../tabs";
 
 const AREAS: Area<Screens> = {
     ...loanArea,
@@ -28,6 +28,7 @@ const AREAS: Area<Screens> = {
     ...contractArea,
     ...toolsArea,
     ...paperlessArea,
+    ...teamArea,
     ...termsArea,
     ...messagesArea,
     ...accountArea,
@@ -39,12 +40,15 @@ const AREAS: Area<Screens> = {
 export type AnyEntry = ScreenEntry<object>;
 const ENTRIES = AREAS as Record<string, AnyEntry>;
 
-export function tabsFor(role: Role): [TabName, AnyEntry][] {
+export function tabsFor(role: Persona): [TabName, AnyEntry][] {
     return TABS_OF[role].filter((name) => ENTRIES[name]).map((name) => [name, ENTRIES[name]]);
 }
 
-export function stackFor(role: Role): [string, AnyEntry][] {
-    return Object.entries(ENTRIES).filter(
-        ([name, { roles }]) => !isTab(name) && (roles?.includes(role) ?? true),
-    );
+function mayOpen(role: Persona, { roles, licensed }: AnyEntry): boolean {
+    if (role !== "processor") return roles?.includes(role) ?? true;
+    return !licensed && (roles?.includes("officer") ?? true);
+}
+
+export function stackFor(role: Persona): [string, AnyEntry][] {
+    return Object.entries(ENTRIES).filter(([name, entry]) => !isTab(name) && mayOpen(role, entry));
 }

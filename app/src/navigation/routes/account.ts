@@ -23,6 +23,7 @@ export const accountArea: Area<AccountScreens> = {
     Lender: {
         path: "more/lender",
         roles: ["officer"],
+        licensed: true,
         load: () => import("@/features/account/screens/LenderScreen"),
     },
     Legal: { path: "more/legal", load: () => import("@/features/account/screens/LegalScreen") },

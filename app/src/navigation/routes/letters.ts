@@ -24,6 +24,7 @@ export const lettersArea: Area<LettersScreens> = {
     LetterLimits: {
         path: "loans/:loanId/letter-limits",
         roles: ["officer"],
+        licensed: true,
         load: () => import("@/features/letters/screens/LimitsScreen"),
     },
     Partner: {

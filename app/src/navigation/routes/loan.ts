@@ -42,6 +42,7 @@ export const loanArea: Area<LoanScreens> = {
     DenyLoan: {
         path: "loans/:loanId/deny",
         roles: ["officer"],
+        licensed: true,
         load: () => import("@/features/pipeline/screens/DenyScreen"),
     },
     DenialNotice: {

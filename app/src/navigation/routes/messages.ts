@@ -21,7 +21,12 @@ export const messagesArea: Area<MessagesScreens> = {
         load: () => import("@/features/messages/screens/AttachmentScreen"),
     },
     News: { path: "posts", roles: ["officer"], load: news("News") },
-    NewsEditor: { path: "posts/write", roles: ["officer"], load: news("NewsEditor") },
+    NewsEditor: {
+        path: "posts/write",
+        roles: ["officer"],
+        licensed: true,
+        load: news("NewsEditor"),
+    },
     NewsList: { path: "news", load: news("NewsList") },
     NewsPost: { path: "news/:postId", load: news("NewsPost") },
     Unsent: { path: "unsent", load: () => import("@/features/unsent/screens/UnsentScreen") },

@@ -7,6 +7,8 @@ export interface ScreenEntry<Params> {
     path: string;
     /** Who may open it. Everyone signed in if left out. */
     roles?: readonly Role[];
+    /** Not for a processor. */
+    licensed?: true;
     /** Turns the text of an address into params that are not text. */
     parse?: { [Name in keyof PropsFor<Params>]?: (text: string) => PropsFor<Params>[Name] };
     /** False where drags reach the edge of the glass, so that iOS's swipe must not go back. */

@@ -10,6 +10,7 @@ export const termsArea: Area<TermsScreens> = {
     TermsEditor: {
         path: "loans/:loanId/terms/edit",
         roles: ["officer"],
+        licensed: true,
         load: () => import("@/features/terms/screens/TermsEditorScreen"),
     },
     TermsChanges: {

@@ -37,6 +37,7 @@ export const toolsArea: Area<ToolsScreens> = {
     RateSheet: {
         path: "rate-sheet",
         roles: ["officer"],
+        licensed: true,
         load: () => import("@/features/tools/screens/RateSheetScreen"),
     },
 };

@@ -25,7 +25,7 @@ export const TEAM_EVENTS = {
             to: {
                 borrower: (data) => ({
                     title: `${data.name} is ${data.endsOn ? "covering" : "also working on"} your loan`,
-                    body: `${withDays(data.title, data)}. Write to them in Messages.`,
+                    body: `${withDays(data.title, data)}. They read your messages too.`,
                 }),
                 officer: (data, { borrowerName }) => ({
                     title: withDays("You were put on a loan", data),

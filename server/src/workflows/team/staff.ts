@@ -1,6 +1,7 @@
 import type { Staff } from "@mortgage/core/api/team";
 import { accountMay, isLicensed } from "@mortgage/core/loan/rights";
 import { staffTitle } from "@mortgage/core/loan/team";
+import { announceLeads } from "../../accounts/leads";
 import { loadLender } from "../../accounts/lender";
 import {
     activeStaff,
@@ -51,6 +52,7 @@ async function removeStaff(tx: Tx, leaver: UserRow, named?: UserRow): Promise<Re
         .deleteFrom("teammates")
         .where((eb) => eb("userId", "=", id).or("officerId", "=", id))
         .execute();
+    await announceLeads(tx);
     const held = loans.filter((loan) => holderOf(loan, "officer") === id);
     for (const loan of loans) if (!held.includes(loan)) await followTeam(tx, loan);
     if (heir) await handOver(tx, held, leaver, heir);

@@ -50,6 +50,7 @@ async function changePlace(tx: Tx, place: Place, change: () => Promise<unknown>)
         await change();
         for (const loan of await loansOf(tx, officerId))
             if (holderOf(loan, "officer") === officerId) await followTeam(tx, loan);
+        await tell(tx, [place.userId], "leadsChanged", {});
         return broadcast(tx, EVERYONE, "peopleChanged", {});
     }
     const loan = await loadLoan(tx, loanId!);

@@ -1,4 +1,3 @@
-import type { Role } from "@mortgage/core/loan/kinds";
 import { accountMay } from "@mortgage/core/loan/rights";
 import Archive from "lucide-react-native/icons/archive";
 import BellRing from "lucide-react-native/icons/bell-ring";
@@ -15,6 +14,7 @@ import Share2 from "lucide-react-native/icons/share-2";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Trash from "lucide-react-native/icons/trash";
+import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
@@ -30,6 +30,7 @@ import { useUser } from "@/data/session/session";
 import { CAN_LOCK } from "@/device/lock/biometrics";
 import { navigate } from "@/navigation/navigate";
 import type { Destination } from "@/navigation/params";
+import { type Persona, personaOf } from "@/navigation/tabs";
 import { TabScreen } from "@/features/shell/TabScreen";
 import type { Tone } from "@/theme/tokens";
 import { AccountSwitch, LockSwitch } from "../components/switches";
@@ -52,7 +53,15 @@ const NEWS: Link = {
     to: ["NewsList"],
 };
 
-const ROLE_SECTIONS: Record<Role, { eyebrow: string; title: string; links: Link[] }> = {
+const TEAM: Link = {
+    label: "Team",
+    detail: "Colleagues and cover",
+    icon: Users,
+    tone: "warn",
+    to: ["Team"],
+};
+
+const ROLE_SECTIONS: Record<Persona, { eyebrow: string; title: string; links: Link[] }> = {
     borrower: {
         eyebrow: "Borrower",
         title: "Your loans",
@@ -105,8 +114,10 @@ const ROLE_SECTIONS: Record<Role, { eyebrow: string; title: string; links: Link[
                 icon: Landmark,
                 to: ["Lender"],
             },
+            TEAM,
         ],
     },
+    processor: { eyebrow: "Processor", title: "The lender", links: [TEAM] },
 };
 
 function share(): Promise<void> {
@@ -119,7 +130,7 @@ export default function MoreScreen(): ReactElement {
     const user = useUser();
     const unsent = useUnsentCount();
     const signOut = useSignOut();
-    const { eyebrow, title, links } = ROLE_SECTIONS[user.role];
+    const { eyebrow, title, links } = ROLE_SECTIONS[personaOf(user)];
 
     return (
         <TabScreen eyebrow={eyebrow} title="More">

@@ -182,7 +182,7 @@ function PartReview({ part, application }: PartProps): ReactElement {
             footer={footer()}
         >
             <PageTitle title={title} intro={intro} />
-            {part.note && <Banner tone="warn" title="From your loan officer" message={part.note} />}
+            {part.note && <Banner tone="warn" title="From the lender" message={part.note} />}
             <LapsedSignatures answers={whole} among={["coBorrower"]} isOwn />
             <ApplicationSections sections={[home]} />
             <ApplicationSections

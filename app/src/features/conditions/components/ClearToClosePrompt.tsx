@@ -35,7 +35,7 @@ export function ClearToClosePrompt({ loan }: { loan: Loan }): ReactElement | nul
         },
         { onSuccess: () => toast("Marked clear to close"), onError: toastError },
     );
-    if (!loan.rights.includes("manage") || moves.length === 0) return null;
+    if (!loan.rights.includes("decide") || moves.length === 0) return null;
 
     async function ask(): Promise<void> {
         const approving = moves.includes("approved");

@@ -17,7 +17,7 @@ export function ConditionGone({ loanId, children }: ConditionGoneProps): ReactEl
             <EmptyState
                 icon={ListChecks}
                 title="This is no longer on the list"
-                message="The loan officer removed it. Anything that had not gone yet can be sent for another item."
+                message="The lender removed it. Anything that had not gone yet can be sent for another item."
                 action={{
                     label: "See the conditions",
                     onPress: () => returnTo("Conditions", { loanId }),

@@ -175,7 +175,7 @@ export function DocumentView({ document, reviewer, queue }: DocumentViewProps): 
                     icon={Lock}
                     tone="neutral"
                     title="This file is private"
-                    message="The borrower and the loan officer can open it."
+                    message="The borrower and the lender can open it."
                 />
             ) : (
                 <WithReading

@@ -30,7 +30,7 @@ export function useLetterTerms(loanId: string): {
             limits.data && {
                 loan: loan.data,
                 limits: limits.data,
-                approves: loan.data.rights.includes("manage"),
+                approves: loan.data.rights.includes("decide"),
                 today: dayOf(new Date(), limits.data.timeZone),
             },
         error: loan.error ?? limits.error,

@@ -19,6 +19,7 @@ import { useUser } from "@/data/session/session";
 import { AdditionRow } from "@/features/coBorrower/added/AdditionRow";
 import { consentNeeded } from "@/features/coBorrower/wording";
 import { LinkRow } from "./LinkRow";
+import { TeammatesRow } from "./TeammatesRow";
 
 function WithdrawalRow({ loan, officerName, withdrawalAsked }: LoanHome): ReactElement {
     const params = { id: loan.id };
@@ -89,6 +90,7 @@ export function BorrowerLinks({ home, children }: BorrowerLinksProps): ReactElem
                 detail="Your loan officer"
                 to={["Thread", { loanId }]}
             />
+            {open && home.teammates.length > 0 && <TeammatesRow {...home} />}
             <LinkRow
                 icon={FileText}
                 label="Your application"

@@ -19,8 +19,10 @@ import { BorrowerLinks } from "../components/BorrowerLinks";
 import { LinkRow } from "../components/LinkRow";
 import { LoanCards } from "../components/LoanCards";
 import { Draft } from "../components/StartCards";
+import { TeammatesRow } from "../components/TeammatesRow";
 
-function AgentLinks({ home: { loan, officerName } }: { home: LoanHome }): ReactElement {
+function AgentLinks({ home }: { home: LoanHome }): ReactElement {
+    const { loan, officerName } = home;
     const loanId = loan.id;
     return (
         <>
@@ -31,6 +33,7 @@ function AgentLinks({ home: { loan, officerName } }: { home: LoanHome }): ReactE
                     detail={`With ${borrowerNames(loan)} and ${officerName}`}
                     to={["Thread", { loanId }]}
                 />
+                {!isFinal(loan.status) && home.teammates.length > 0 && <TeammatesRow {...home} />}
                 <LinkRow icon={FolderOpen} label="Documents" to={["Documents", { loanId }]} />
                 <LinkRow
                     icon={Calculator}

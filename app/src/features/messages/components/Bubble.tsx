@@ -22,7 +22,7 @@ import { formatTime } from "@/utils/moments";
 import { JobActions, progressOf } from "@/features/unsent/components/JobActions";
 import { firstName } from "@/utils/names";
 import { whyPrivate } from "../wording";
-import { ROLE_TITLES } from "./ContactCard";
+import { titleOf } from "./ContactCard";
 
 interface Privacy {
     /** The name of an agent who reads the thread, but whom its writer was not shown. */
@@ -126,7 +126,11 @@ export function SentBubble({ message, onHide, ...privacy }: SentBubbleProps): Re
     return (
         <Bubble
             look={mine ? "mine" : "theirs"}
-            heading={mine ? undefined : `${senderName} · ${ROLE_TITLES[senderRole]} · ${time}`}
+            heading={
+                mine
+                    ? undefined
+                    : `${senderName} · ${titleOf({ role: senderRole, nmls: message.senderNmls })} · ${time}`
+            }
             body={message.body}
             fileName={attachment?.name}
             onOpenFile={() => navigate("Attachment", { loanId, messageId: id })}

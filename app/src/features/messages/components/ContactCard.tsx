@@ -1,5 +1,7 @@
-import type { Contact } from "@mortgage/core/api/accounts";
+import type { Contact, Teammate } from "@mortgage/core/api/accounts";
 import type { Role } from "@mortgage/core/loan/kinds";
+import { isProcessor } from "@mortgage/core/loan/rights";
+import { describeDays } from "@mortgage/core/loan/team";
 import { formatPhone, phoneLink } from "@mortgage/core/text/phone";
 import Mail from "lucide-react-native/icons/mail";
 import Phone from "lucide-react-native/icons/phone";
@@ -11,29 +13,37 @@ import { ListCard } from "@/components/ListCard";
 import { Row } from "@/components/Stack";
 import { reach } from "@/device/system/reach";
 
-export const ROLE_TITLES: Record<Role, string> = {
+const ROLE_TITLES: Record<Role, string> = {
     borrower: "Borrower",
     agent: "Agent",
     officer: "Loan officer",
 };
 
+/** A message that was kept on the phone may not say whether its sender has an NMLS id. */
+export function titleOf({ role, nmls = "" }: { role: Role; nmls?: string | null }): string {
+    return isProcessor({ role, nmls }) ? "Processor" : ROLE_TITLES[role];
+}
+
 interface ContactCardProps {
-    contact: Omit<Contact, "id">;
+    contact: Omit<Contact, "id"> & Partial<Pick<Teammate, "endsOn">>;
     title?: string;
 }
 
-export function ContactCard({
-    contact,
-    title = ROLE_TITLES[contact.role],
-}: ContactCardProps): ReactElement {
-    const { name, email, phone, nmls } = contact;
+export function ContactCard({ contact, title = titleOf(contact) }: ContactCardProps): ReactElement {
+    const { name, email, phone, nmls, endsOn } = contact;
     const address = encodeURIComponent(email).replace("%40", "@");
     return (
         <ListCard
             aria-label={`${title} ${name}`}
             leading={<Avatar name={name} />}
             title={name}
-            detail={nmls ? `${title} · NMLS\u00a0${nmls}` : title}
+            detail={[
+                title,
+                nmls && `NMLS\u00a0${nmls}`,
+                endsOn && `Covering ${describeDays({ endsOn })}`,
+            ]
+                .filter(Boolean)
+                .join(" · ")}
             trailing={
                 <Row style={styles.ways}>
                     {phone ? (

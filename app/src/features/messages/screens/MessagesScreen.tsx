@@ -35,7 +35,9 @@ export default function MessagesScreen(): ReactElement {
     const words = WORDS[user.role];
     const team = useApiQuery("GET /me/team", { enabled: !accountMay(user, "lend") }).data;
     const threads = usePagedQuery("GET /threads");
-    const contacts = [team?.officer, team?.agent].filter((contact) => contact != null);
+    const contacts = [team?.officer, ...(team?.teammates ?? []), team?.agent].filter(
+        (contact) => contact != null,
+    );
     return (
         <TabScreen eyebrow={words.eyebrow} title="Messages" scroll={false}>
             <PagedList

@@ -1,5 +1,5 @@
 import type { NewsPost } from "@mortgage/core/api/news";
-import { accountMay } from "@mortgage/core/loan/rights";
+import { isLicensed } from "@mortgage/core/loan/rights";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
@@ -34,7 +34,7 @@ const NOTHING_YET = {
 
 /** For a header. */
 export function WritePostButton(): ReactElement | null {
-    if (!accountMay(useUser(), "lend")) return null;
+    if (!isLicensed(useUser())) return null;
     return (
         <IconButton
             kind="quiet"

@@ -80,7 +80,7 @@ export function InsuranceCard({
             </Txt>
             {mortgageeClause ? (
                 <CopyRow label="Mortgagee clause" text={mortgageeClause} />
-            ) : loan.rights.includes("manage") ? (
+            ) : loan.rights.includes("decide") ? (
                 <Banner
                     tone="warn"
                     message="The mortgagee clause needs the lender's address."

@@ -1,11 +1,14 @@
+import { isLicensed } from "@mortgage/core/loan/rights";
 import Landmark from "lucide-react-native/icons/landmark";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { useApiQuery } from "@/data/api/queries";
+import { useUser } from "@/data/session/session";
 import { navigate } from "@/navigation/navigate";
 
 export function useLenderUnset(): boolean {
-    return useApiQuery("GET /lender").data?.lender === null;
+    const maySet = isLicensed(useUser());
+    return useApiQuery("GET /lender").data?.lender === null && maySet;
 }
 
 export function LenderPrompt(): ReactElement {

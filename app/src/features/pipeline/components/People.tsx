@@ -1,6 +1,7 @@
 import type { LoanOverview } from "@mortgage/core/api/pipeline";
 import { isFinal } from "@mortgage/core/loan/status";
 import UserPlus from "lucide-react-native/icons/user-plus";
+import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
@@ -37,6 +38,16 @@ export function People({
                     <AdditionRow loanId={loan.id} addition={addition} />
                 )}
                 {agent && <ContactCard contact={agent} />}
+                <MenuRow
+                    icon={Users}
+                    label="Loan team"
+                    detail={
+                        loan.rights.includes("assign")
+                            ? "Put colleagues on this loan"
+                            : "You are a teammate on this loan"
+                    }
+                    onPress={() => navigate("LoanTeam", { loanId: loan.id })}
+                />
             </MenuGroup>
         </Section>
     );

@@ -3,7 +3,7 @@ import type { LoanOverview, PipelineLoan } from "@mortgage/core/api/pipeline";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { describeLeastDown } from "@mortgage/core/loan/letters";
 import { blockersOf } from "@mortgage/core/loan/needs";
-import { isFinal, officerMoves } from "@mortgage/core/loan/status";
+import { isClerical, isFinal, type LoanStatus, officerMoves } from "@mortgage/core/loan/status";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import Ban from "lucide-react-native/icons/ban";
 import FilePen from "lucide-react-native/icons/file-pen";
@@ -16,7 +16,7 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Undo2 from "lucide-react-native/icons/undo-2";
-import { type ReactElement, useState } from "react";
+import { lazy, type ReactElement, Suspense, useState } from "react";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { ListCard } from "@/components/ListCard";
@@ -33,15 +33,22 @@ import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { TermsCard } from "@/features/terms/components/TermsCard";
 import { AllDates, DueDates } from "../components/DueDates";
 import { Exports } from "../components/Exports";
-import { HandoverSheet } from "../components/HandoverSheet";
 import { People } from "../components/People";
 import { Prompts } from "../components/Prompts";
 import { Qualifying } from "../components/Qualifying";
 import { type Move, MOVES, type StatusMove, useStatusMove } from "../hooks/useStatusMove";
 
+const HandoverSheet = lazy(async () => ({
+    default: (await import("@/features/team")).HandoverSheet,
+}));
+
 interface MoveProps {
     loan: PipelineLoan;
     move: StatusMove;
+}
+
+function mayMove({ rights, withdrawalAskedAt }: PipelineLoan, move: LoanStatus): boolean {
+    return rights.includes("decide") || isClerical(move, withdrawalAskedAt);
 }
 
 function NextStatus({ loan, move }: MoveProps): ReactElement {
@@ -107,7 +114,7 @@ function Links({ loan, timeline }: LoanOverview): ReactElement {
                     detail={isFinal(loan.status) ? undefined : "Read, amend, reveal the SSN"}
                     to={["ApplicationCopy", { loanId }]}
                 />
-                {!isFinal(loan.status) && (
+                {!isFinal(loan.status) && loan.rights.includes("decide") && (
                     <LinkRow
                         icon={SlidersHorizontal}
                         label="Letter limits"
@@ -136,11 +143,13 @@ function WaysOut({ loan, move }: MoveProps): ReactElement {
     return (
         <Section quiet title="Pass on or end">
             <MenuGroup>
-                <MenuRow
-                    icon={ArrowRightLeft}
-                    label="Hand to another officer"
-                    onPress={() => setHanding(true)}
-                />
+                {loan.rights.includes("assign") && (
+                    <MenuRow
+                        icon={ArrowRightLeft}
+                        label="Hand to another officer"
+                        onPress={() => setHanding(true)}
+                    />
+                )}
                 <MenuRow
                     icon={Undo2}
                     tone="bad"
@@ -154,7 +163,15 @@ function WaysOut({ loan, move }: MoveProps): ReactElement {
                     onPress={() => navigate("DenyLoan", { loanId: loan.id })}
                 />
             </MenuGroup>
-            <HandoverSheet loan={loan} open={handing} onClose={() => setHanding(false)} />
+            {handing && (
+                <Suspense>
+                    <HandoverSheet
+                        loanIds={[loan.id]}
+                        borrowerName={loan.borrowerName}
+                        onClose={() => setHanding(false)}
+                    />
+                </Suspense>
+            )}
         </Section>
     );
 }
@@ -183,7 +200,12 @@ function LoanDetail({
             }
             onRefresh={onRefresh}
             scrollKey={loan.status}
-            footer={open && <NextStatus loan={loan} move={move} />}
+            footer={
+                open &&
+                mayMove(loan, officerMoves(loan.status)[0]) && (
+                    <NextStatus loan={loan} move={move} />
+                )
+            }
         >
             <LoanStanding {...overview} />
             <Prompts loan={loan} move={move} />
@@ -193,7 +215,7 @@ function LoanDetail({
             <Qualifying loan={loan} />
             <People {...overview} />
             <Exports loan={loan} />
-            {open && <WaysOut loan={loan} move={move} />}
+            {open && loan.rights.includes("decide") && <WaysOut loan={loan} move={move} />}
         </StackScreen>
     );
 }

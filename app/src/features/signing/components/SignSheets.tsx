@@ -61,7 +61,7 @@ export function DeclineSheet({ sending, open, onClose }: SheetProps): ReactEleme
                 form={form}
                 name="note"
                 label="What is wrong?"
-                hint="Only your loan officer reads this."
+                hint="Only the lender's staff on your loan read this."
             />
             <FormError form={form} />
             <Button

@@ -1,4 +1,5 @@
 import { describeLock, formatPricing, isSamePricing } from "@mortgage/core/finance/terms/lock";
+import type { Right } from "@mortgage/core/loan/rights";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
 import Lock from "lucide-react-native/icons/lock";
 import LockOpen from "lucide-react-native/icons/lock-open";
@@ -97,7 +98,7 @@ function OfficerActions(props: LockProps): ReactElement {
     );
 }
 
-export function LockCard({ manages, ...props }: LockProps & { manages: boolean }): ReactElement {
+export function LockCard({ rights, ...props }: LockProps & { rights: Right[] }): ReactElement {
     const { lockState, lockEndsOn, lockTooShort } = props.recorded.summary;
     return (
         <Card testID="lock">
@@ -113,7 +114,8 @@ export function LockCard({ manages, ...props }: LockProps & { manages: boolean }
             <Txt variant="detail" tone={lockTooShort ? "warn" : "secondary"}>
                 {explain(props)}
             </Txt>
-            {manages ? <OfficerActions {...props} /> : <BorrowerActions {...props} />}
+            {rights.includes("decide") && <OfficerActions {...props} />}
+            {rights.includes("own") && <BorrowerActions {...props} />}
         </Card>
     );
 }

@@ -46,7 +46,7 @@ export function TermsCard({
     const isOpen = !isFinal(loan.status);
     const manages = loan.rights.includes("manage");
     if (!terms)
-        return manages && isOpen ? (
+        return loan.rights.includes("decide") && isOpen ? (
             <ListCard
                 icon={Percent}
                 title="Record the terms"

@@ -82,7 +82,7 @@ function Recorded(props: LoanWithTerms & { recorded: RecordedTerms }): ReactElem
                 unit="a month"
                 detail={`${formatDollars(figures.loanAmount)} at ${formatPricing(figures)}.${apr}`}
             />
-            {isOpen && <LockCard {...{ loanId: loan.id, reply, recorded, manages }} />}
+            {isOpen && <LockCard {...{ loanId: loan.id, reply, recorded, rights: loan.rights }} />}
             <FigureLines figures={figures} />
             <Links {...props} />
             <Txt center variant="detail" tone="secondary">

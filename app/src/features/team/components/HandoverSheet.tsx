@@ -1,4 +1,5 @@
-import type { Loan } from "@mortgage/core/api/loans";
+import { countOf } from "@mortgage/core/finance/money/format";
+import { isLicensed } from "@mortgage/core/loan/rights";
 import { type ReactElement, useState } from "react";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
@@ -11,37 +12,47 @@ import { useApiQuery } from "@/data/api/queries";
 import { navigate } from "@/navigation/navigate";
 
 interface HandoverSheetProps {
-    loan: Loan;
-    open: boolean;
+    loanIds: string[];
+    /** Names a single loan. */
+    borrowerName?: string;
     onClose: () => void;
 }
 
-export function HandoverSheet({ loan, open, onClose }: HandoverSheetProps): ReactElement {
-    const officers = useApiQuery("GET /officers", { enabled: open });
+export function HandoverSheet({
+    loanIds,
+    borrowerName,
+    onClose,
+}: HandoverSheetProps): ReactElement {
+    const officers = useApiQuery("GET /officers");
     const [officerId, setOfficerId] = useState<string>();
-    const handOver = useApiMutation("POST /loans/:id/handover", {
-        onSuccess() {
+    const handOver = useApiMutation("POST /me/handover", {
+        onSuccess({ handed, skipped }) {
             onClose();
             navigate("Pipeline");
-            toast(`${loan.borrowerName}'s loan was handed over`);
+            const title =
+                borrowerName && handed
+                    ? `${borrowerName}'s loan was handed over`
+                    : `Handed over ${countOf(handed, "loan")}`;
+            const body = `${countOf(skipped, "loan")} had ended or moved meanwhile.`;
+            toast(skipped > 0 ? { title, body, tone: "warn" } : title);
         },
     });
     return (
         <Sheet
-            open={open}
+            open
             onClose={onClose}
             title="Hand to another officer"
-            detail="They take the loan and its messages, and you no longer see it."
+            detail={`They take ${loanIds.length > 1 ? `${loanIds.length} loans and their` : "the loan and its"} messages in your place. Letter limits pause until they confirm them.`}
         >
             <QueryView query={officers}>
                 {({ items }) =>
-                    items.length === 0 ? (
-                        <Banner message="You are the only loan officer. Whoever runs the server can add another." />
+                    !items.some(isLicensed) ? (
+                        <Banner message="You are the only loan officer. Add another under More, Team." />
                     ) : (
                         <>
                             <RadioRows
                                 label="Loan officer"
-                                options={items.map(({ id, name, email }) => ({
+                                options={items.filter(isLicensed).map(({ id, name, email }) => ({
                                     value: id,
                                     label: name,
                                     detail: email,
@@ -58,8 +69,7 @@ export function HandoverSheet({ loan, open, onClose }: HandoverSheetProps): Reac
                                 busy={handOver.pending}
                                 disabled={!officerId || !handOver.online}
                                 onPress={() =>
-                                    officerId &&
-                                    handOver.run({ params: { id: loan.id }, body: { officerId } })
+                                    officerId && handOver.run({ body: { officerId, loanIds } })
                                 }
                             />
                         </>
