@@ -1,13 +1,16 @@
 import { readdirSync } from "node:fs";
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { describe, expect, test } from "vitest";
+import { activeStaff } from "../../src/accounts/officers";
 import { enrol } from "../../src/demo/people";
 import { FIXTURES, openFixture, recordedIn, SOURCES } from "./fixtures";
 import { readEverything } from "./readEverything";
 
 describe.each(readdirSync(FIXTURES))("what was stored in %s opens whole", (name) => {
     test.each(SOURCES)("from its %s", async (source) => {
-        const { app } = await openFixture(name, source);
+        const { app, services } = await openFixture(name, source);
+        const managers = activeStaff(services.db).where("managesStaff", "=", 1);
+        expect(await managers.execute()).toHaveLength(1);
         const answers = await readEverything(app);
         expect(answers).toMatchObject(recordedIn(name).answers);
         const conditions = Object.keys(answers)

@@ -4,7 +4,7 @@ import { LENDER } from "../../../test/access/accounts";
 import { loanWithLimits } from "../../../test/letters";
 import { inboxOf, loanIn } from "../../../test/loans";
 import { say } from "../../../test/messages";
-import { pdfText } from "../../../test/pdf";
+import { readPdf } from "../../../test/pdf";
 import { newTeam, serverForFile } from "../../../test/server";
 import { newColleague, newProcessor, onAllLoans } from "../../../test/team";
 import { submittedLoan } from "../../demo/application";
@@ -46,7 +46,8 @@ test("a cover starts and ends at the lender's midnight with no job, and takes it
     expect(await titlesFor(borrower)).toContain("Robin Vale is covering your loan");
     const signer = async (who: Person) => {
         const { id } = await ask(who);
-        return pdfText((await who.attempt("GET /letters/:id/pdf", { params: { id } })).rawPayload);
+        const { rawPayload } = await who.attempt("GET /letters/:id/pdf", { params: { id } });
+return (await readPdf(rawPayload)).text;
     };
     expect(await signer(agent)).toContain("Casey Morgan");
     await cover.call("PATCH /loans/:id", { params, body: { letterMaxPrice: 450_000 } });
