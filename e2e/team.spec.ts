@@ -31,7 +31,9 @@ test("a processor is added and put on a loan, and the loan is handed over", asyn
 
     const desk = await open(await people.signIn(email), `loans/${loan.id}`);
     await expect(button(desk, /^Loan team/)).toBeVisible();
-    await expect(button(desk, /Approve|Deny|Letter limits|Record the terms|Hand to/)).toHaveCount(0);
+    await expect(button(desk, /Approve|Deny|Letter limits|Record the terms|Hand to/)).toHaveCount(
+        0,
+    );
 
     await button(page, /^Hand loans over/).click();
     await page.getByRole("checkbox", { name: /Ines Duarte/ }).click();

@@ -47,7 +47,7 @@ test("a cover starts and ends at the lender's midnight with no job, and takes it
     const signer = async (who: Person) => {
         const { id } = await ask(who);
         const { rawPayload } = await who.attempt("GET /letters/:id/pdf", { params: { id } });
-return (await readPdf(rawPayload)).text;
+        return (await readPdf(rawPayload)).text;
     };
     expect(await signer(agent)).toContain("Casey Morgan");
     await cover.call("PATCH /loans/:id", { params, body: { letterMaxPrice: 450_000 } });

@@ -1,4 +1,5 @@
 import { PIPELINE_VIEWS, type PipelineView } from "@mortgage/core/loan/needs";
+import { isLicensed } from "@mortgage/core/loan/rights";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
 import Inbox from "lucide-react-native/icons/inbox";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -8,6 +9,7 @@ import { PagedList } from "@/components/PagedList";
 import { SearchField } from "@/components/SearchField";
 import { EmptyState } from "@/components/States";
 import { useApiQuery, usePagedQuery } from "@/data/api/queries";
+import { useUser } from "@/data/session/session";
 import { navigate, setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { DeskLinks } from "@/features/review/DeskLinks";
@@ -38,6 +40,7 @@ function Nothing({
     search: string;
     total?: number;
 }): ReactElement {
+    const hasClients = isLicensed(useUser());
     if (search) {
         return (
             <EmptyState
@@ -52,8 +55,12 @@ function Nothing({
             <EmptyState
                 icon={Inbox}
                 title="No applications yet"
-                message="A loan appears here when its borrower submits."
-                action={{ label: "Invite someone", onPress: () => navigate("Partners") }}
+                message={`A loan appears here when ${hasClients ? "its borrower submits" : "a loan officer puts you on it"}.`}
+                action={
+                    hasClients
+                        ? { label: "Invite someone", onPress: () => navigate("Partners") }
+                        : undefined
+                }
             />
         );
     }
