@@ -2,9 +2,9 @@ import { WHO, type Who } from "./application/steps";
 import type { Role } from "./kinds";
 import type { LoanStatus } from "./status";
 
-/** The colleagues on a loan beside its officer: another loan officer, or a processor. */
-const TEAMMATES = ["teammate", "processor"] as const;
-const STAFF = ["officer", ...TEAMMATES] as const;
+/** The colleagues on a loan beside its officer: a processor, or another loan officer. */
+const TEAMMATES = ["processor", "teammate"] as const;
+const STAFF = [...TEAMMATES, "officer"] as const;
 
 export const PARTS = [...WHO, "agent", ...STAFF] as const;
 export type Part = (typeof PARTS)[number];

@@ -28,23 +28,22 @@ function StaffList({ managesStaff }: { managesStaff: boolean }): ReactElement {
                 return (
                     <Section quiet title="Staff">
                         <MenuGroup>
-                            {[{ ...user, name: `${user.name} (you)`, managesStaff }, ...items].map(
-                                (each) => (
-                                    <PersonRow
-                                        key={each.id}
-                                        name={each.name}
-                                        details={[
-                                            staffTitle(each),
-                                            each.managesStaff && "Manages the staff",
-                                        ]}
-                                        onPress={
-                                            managesStaff && each.id !== user.id
-                                                ? () => setOpen(each.id)
-                                                : undefined
-                                        }
-                                    />
-                                ),
-                            )}
+                            {[{ ...user, managesStaff }, ...items].map((each) => (
+                                <PersonRow
+                                    key={each.id}
+                                    name={each.name}
+                                    details={[
+                                        each.id === user.id && "You",
+                                        staffTitle(each),
+                                        each.managesStaff && "Manages the staff",
+                                    ]}
+                                    onPress={
+                                        managesStaff && each.id !== user.id
+                                            ? () => setOpen(each.id)
+                                            : undefined
+                                    }
+                                />
+                            ))}
                             {managesStaff && (
                                 <MenuRow
                                     icon={UserPlus}
@@ -83,7 +82,7 @@ export default function TeamScreen(): ReactElement {
                                     icon={ArrowRightLeft}
                                     tone="neutral"
                                     label="Hand loans over"
-                                    detail="Give some or all to another officer for good"
+                                    detail="Some or all, for good"
                                     onPress={() => navigate("Handover")}
                                 />
                             </MenuGroup>
