@@ -44,8 +44,8 @@ export function tabsFor(role: Persona): [TabName, AnyEntry][] {
     return TABS_OF[role].filter((name) => ENTRIES[name]).map((name) => [name, ENTRIES[name]]);
 }
 
-function mayOpen(role: Persona, { roles, licensed }: AnyEntry): boolean {
-    if (role !== "processor") return roles?.includes(role) ?? true;
+function mayOpen(persona: Persona, { roles, licensed }: AnyEntry): boolean {
+    if (persona !== "processor") return roles?.includes(persona) ?? true;
     return !licensed && (roles?.includes("officer") ?? true);
 }
 
