@@ -4,11 +4,15 @@ import { OFFICERS, onLoan, type AccessCases, type Statuses, type World } from ".
 import { submitted } from "./loans";
 
 /** On a loan, teammates get what its officer gets, but for these. */
-export const THE_OFFICER_ALONE: RouteKey[] = [
-    "POST /loans/:id/handover",
-    "PUT /loans/:id/teammates/:userId",
-    "DELETE /loans/:id/teammates/:userId",
-];
+export const THE_OFFICER_ALONE: Partial<Record<RouteKey, number>> = {
+    "POST /loans/:id/handover": 403,
+    "PUT /loans/:id/teammates/:userId": 403,
+    "DELETE /loans/:id/teammates/:userId": 403,
+    // Their rows name the officer's own note, verdict and scan.
+    "DELETE /loans/:id/notes/:noteId": 403,
+    "POST /documents/:id/review/undo": 409,
+    "POST /loans/:id/waiver/record": 404,
+};
 
 export const NO_PROCESSOR: RouteKey[] = [
     "GET /me/invite-link",
