@@ -1,5 +1,6 @@
 import { shiftDay } from "@mortgage/core/time/days";
-import { button, confirm, field, fill, tap } from "./support/controls";
+import { estimatePdf } from "../server/test/estimates";
+import { button, confirm, field, fill, pickFiles, tap } from "./support/controls";
 import { checkScreen, expect, test } from "./support/fixtures";
 
 test("the officer records terms, the borrower locks them, and the Closing Disclosure is compared", async ({
@@ -71,4 +72,23 @@ test("the officer records terms, the borrower locks them, and the Closing Disclo
 
     await tap(phone, "Compare with other loans");
     await expect(phone.getByTestId("loan-heads")).toContainText(/^Your loan\$[\d,]+\$2,748\/mo/);
+
+    await tap(phone, "Add a lender's estimate");
+    const rival = Buffer.from(await (await estimatePdf({}, [1, 3])).arrayBuffer());
+    await pickFiles(phone, { "rival.pdf": rival }, "Choose PDF or photos");
+    await expect(phone.getByText("Page 2 wasn't found")).toBeVisible();
+    await field(phone, "Origination charges").fill("2,950");
+    await checkScreen(phone, "Compare");
+    await tap(phone, "Add to the comparison");
+    await expect(phone.getByTestId("loan-heads")).toContainText(/^Your loan.*Juniper Bank/);
+
+    await desk.goto(`/app/loans/${loan.id}/disclosures`);
+    await tap(desk, "Send document");
+    await pickFiles(desk, { "theirs.pdf": rival });
+    await expect(desk.getByRole("alert")).toContainText("and nobody on this loan");
+    await desk.getByRole("radio", { name: "Something else" }).click();
+    await tap(desk, "Send anyway");
+    await confirm(desk, "Send it");
+    await tap(desk, "Take it back");
+    await expect(button(desk, "Take it back")).toBeHidden();
 });

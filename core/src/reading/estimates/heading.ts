@@ -19,6 +19,9 @@ const FEATURES: Record<Exclude<LoanFeature, "notMonthly">, RegExp> = {
 const TICK = String.raw`(?:^|\s)(?:[[(|]?[xX][\])|I]?|[☒☑✓✔✗✘⊠■®])\s?`;
 const LOAN_TYPES = { conventional: "Conven[tc]ional", fha: "FHA", va: "VA", usda: "(?:USDA|RHS)" };
 
+const LETTERHEAD = /\b(bank|mortgage|lending|loans|credit union|financial|funding)\b/i;
+const NO_NAME = /^(mortgage broker|corredor|\d)|estima/i;
+
 export function isTicked(text: string, choice: string): boolean {
     return new RegExp(`${TICK}${choice}\\b`).test(text);
 }
@@ -94,9 +97,12 @@ function issuedOn(top: Line[]): string | null {
 
 /** An estimate names its lender on the third page, and in its letterhead. */
 function lenderOf({ kind, apr }: Form, top: Line[]): string | null {
-    const label = kind === "loan_estimate" ? /^(lender|prestamista)(?!credit)/ : LABELS.lender;
-    const words = wordsAfter(kind === "loan_estimate" ? apr : top, label);
-    return /^(mortgagebroker|corredor)/.test(lettersOf(textOf(words))) ? null : ifLegible(words);
+    const letterhead = top.length > 1 && LETTERHEAD.test(top[0].text) ? upToGap(top[0].words) : [];
+    const places =
+        kind === "loan_estimate"
+            ? [wordsAfter(apr, /^(lender|prestamista)(?!credit)/), letterhead]
+            : [wordsAfter(top, LABELS.lender)];
+    return places.map(ifLegible).find((name) => name && !NO_NAME.test(name)) ?? null;
 }
 
 /** "30 years", "27 yr. 4 mo." or "18 mo.", in months. */

@@ -46,7 +46,7 @@ function TakeBack({
                 title={
                     isLeak ? "Another borrower's disclosure was sent" : "Sent under the wrong name"
                 }
-                message={`${message} ${advice}`}
+                message={leaves && !isReceived ? message : `${message} ${advice}`}
                 action={{
                     label: "Take it back",
                     onPress: () => remove.run({ params: { id } }),

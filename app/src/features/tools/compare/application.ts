@@ -24,7 +24,7 @@ import { dealOf, type Setting, taxRateOf } from "@mortgage/core/loan/qualifying/
 import { asNumber } from "@/components/form";
 import type { Prefill } from "@/features/application/storage/drafts";
 import type { CalculatorDraft } from "../storage/calculatorDrafts";
-import { withSameFees } from "./changeLoans";
+import { onEqualTerms } from "./changeLoans";
 import { type Choice, type CompareValues, owedOn, usualTaxRate } from "./compareForm";
 import { BLANK_VALUES } from "./startingValues";
 
@@ -127,15 +127,12 @@ export function withOwnLoan(
         ...{ ...option, name: "Your loan", recorded: true },
         ...(basis.purpose === "refinance" && { downPayment: undefined, loanAmount: basis.amount }),
     };
-    const others = withSameFees(
-        (values.choices as Choice[]).filter((each) => each.program !== basis.program),
-        option.lenderFees,
-    );
+    const others = (values.choices as Choice[]).filter(({ program }) => program !== basis.program);
     return {
         ...{ ...values, ...home, closingCosts },
         credits: credits || undefined,
         typed: ["insurancePerYear"],
-        choices: [own, ...others].slice(0, MAX_OPTIONS),
+        choices: onEqualTerms([own, ...others]).slice(0, MAX_OPTIONS),
     } as CompareValues & CalculatorDraft;
 }
 

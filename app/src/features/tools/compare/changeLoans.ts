@@ -13,11 +13,15 @@ export function isQuoted({ recorded, printed }: Pick<Choice, "recorded" | "print
     return Boolean(recorded || printed);
 }
 
-/** Beside a lender's own figures, a loan with no fees entered would win by that alone. */
-export function withSameFees(choices: Choice[], lenderFees?: number): Choice[] {
-    return choices.map((each) =>
-        each.name || each.lenderFees !== undefined || !lenderFees ? each : { ...each, lenderFees },
-    );
+/** Beside a lender's own figures, a loan would win or lose by the fees and mortgage insurance that it leaves out. */
+export function onEqualTerms(choices: Choice[]): Choice[] {
+    const quoted = choices.find(isQuoted);
+    return choices.map((each) => {
+        if (!quoted || isQuoted(each) || each.name) return each;
+        const usual = each.program === quoted.program ? quoted.mortgageInsuranceRate : undefined;
+        const { lenderFees = quoted.lenderFees, mortgageInsuranceRate = usual } = each;
+        return { ...each, lenderFees, mortgageInsuranceRate };
+    });
 }
 
 /** The lenders' own columns, and as many of these programs as there is room for. */
@@ -25,7 +29,7 @@ export function suggestedBeside(form: CompareForm, programs: Program[]): Choice[
     const quoted = form.getValues("choices").filter(isQuoted);
     const room = MAX_OPTIONS - (form.getValues("estimates")?.length ?? 0);
     const all = [...quoted, ...programs.map((program) => ({ program }))].slice(0, room);
-    return withSameFees(all, quoted[0]?.lenderFees);
+    return onEqualTerms(all);
 }
 
 /** Raises a loan's down payment to what a rule needs. Past the shared one, it then follows that too. */

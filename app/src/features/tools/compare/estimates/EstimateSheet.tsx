@@ -3,6 +3,7 @@ import type { Estimate } from "@mortgage/core/reading/estimates/schema";
 import FileSearch from "lucide-react-native/icons/file-search";
 import Trash from "lucide-react-native/icons/trash-2";
 import { type ReactElement, useState } from "react";
+import { useWatch } from "react-hook-form";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { FormError, useTypedForm } from "@/components/form";
@@ -75,6 +76,7 @@ export function EstimateSheet({ form: parent, column, onClose }: EstimateSheetPr
     });
     const [estimate, setEstimate] = useState<Estimate>();
     const [isChecking, setChecking] = useState(!isNew);
+    const isRanked = useWatch({ control: form.control, name: "program" }) !== "other";
     const { isChanged } = useChanged(form, true);
 
     // Later pages fill in the blanks, and change nothing that is there.
@@ -119,10 +121,10 @@ export function EstimateSheet({ form: parent, column, onClose }: EstimateSheetPr
                     <PrintedFields form={form} wasRead={Boolean(estimate)} />
                     <SizeFields {...{ form, comparison, isNew }} />
                     <RoomField {...{ form, comparison, isNew }} />
-                    {isNew && (
+                    {isNew && isRanked && (
                         <Txt variant="detail" tone="secondary">
-                            To keep it fair, loans with no lender fees entered are given the same
-                            fees.
+                            To keep it fair, a loan with no lender fees or mortgage insurance
+                            entered is given the same.
                         </Txt>
                     )}
                     <FormError form={form} />
@@ -149,8 +151,9 @@ export function EstimateSheet({ form: parent, column, onClose }: EstimateSheetPr
             ) : (
                 <>
                     <Txt tone="secondary">
-                        Choose another lender&apos;s Loan Estimate: its PDF, or a photo of each of its
-                        three pages. The file is read and then dropped, and no loan officer sees it.
+                        Choose another lender&apos;s Loan Estimate: its PDF, or a photo of each of
+                        its three pages. The file is read and then dropped, and no loan officer sees
+                        it.
                     </Txt>
                     <Button
                         size="large"

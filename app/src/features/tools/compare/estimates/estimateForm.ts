@@ -18,7 +18,7 @@ import { printedOf, programOf, vaUseOf } from "@mortgage/core/reading/estimates/
 import type { Estimate } from "@mortgage/core/reading/estimates/schema";
 import { z } from "zod";
 import type { TypedForm, Unfinished } from "@/components/form";
-import { changeChoices, isQuoted, suggestedBeside, withSameFees } from "../changeLoans";
+import { changeChoices, onEqualTerms, suggestedBeside } from "../changeLoans";
 import { type Choice, type CompareForm, type Comparison, owedOn } from "../compareForm";
 
 const fields = printedTerms.extend({
@@ -157,5 +157,5 @@ export function placeEstimate(
         const suggested = form.check().data?.suggested ?? ["conventional30"];
         changeChoices(form, () => suggestedBeside(form, [...own, ...suggested].slice(0, 1)));
     }
-    changeChoices(form, (all) => withSameFees(all, all.find(isQuoted)?.lenderFees));
+    changeChoices(form, onEqualTerms);
 }
