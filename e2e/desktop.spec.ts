@@ -23,6 +23,12 @@ test("on a desktop an officer works by keyboard and mouse, and Back and reload k
     await page.keyboard.press("Enter");
     await expect(title("Priya Raman")).toBeHidden();
     await row(/Priya Raman/).click();
+    await expect(title("Priya Raman")).toBeVisible();
+
+    await page.goBack();
+    await expect(title("Priya Raman")).toBeHidden();
+    await expect(row(/Priya Raman/)).toBeFocused();
+    await page.goForward();
 
     await tap(page, /^Hand to another/);
     await page.setViewportSize({ width: 600, height: 800 });
@@ -31,11 +37,6 @@ test("on a desktop an officer works by keyboard and mouse, and Back and reload k
     await page.setViewportSize(DESKTOP.viewport);
     await page.keyboard.press("Escape");
     await expect(row(/Priya Raman/)).toHaveAttribute("aria-selected", "true");
-
-    await page.goBack();
-    await expect(title("Priya Raman")).toBeHidden();
-    await expect(row(/Priya Raman/)).toBeFocused();
-    await page.goForward();
 
     await tap(page, /^Milestones/);
     await expect(page).toHaveURL(/milestones$/);
