@@ -11,7 +11,7 @@ const FEATURES: Record<Exclude<LoanFeature, "notMonthly">, RegExp> = {
     stepRate: /steprate|tasaescalonada/,
     interestOnly: /interestonly|interesessolamente/,
     balloon: /balloon|cuotaextraordinaria/,
-    negativeAmortization: /negativeamort|amortizacionnegativa/,
+    negativeAmortization: /negativeamort|amortizaci.nnegativa/,
     stepPayment: /steppayment|pagoescalonado/,
     seasonalPayment: /seasonal|estacional/,
 };
@@ -131,6 +131,7 @@ export function headingOf(form: Form): Heading {
     const top = topOf(form.terms);
     const product = wrapped(top, LABELS.product, (next) => /rate|tasa|payment|ARM/i.test(next));
     const names = form.kind === "loan_estimate" ? LABELS.applicants : LABELS.borrower;
+    const borrowers = wrapped(top, names, (next) => !/\d|\bbox\b/i.test(next));
     return {
         purpose: purposeOf(top),
         loanType: loanTypeOf(top),
@@ -138,7 +139,7 @@ export function headingOf(form: Form): Heading {
         features: featuresOf(form.terms, textOf(product)),
         hasPrepaymentPenalty: answerTo(form.terms, LABELS.penalty),
         lender: lenderOf(form, top),
-        borrowers: ifLegible(wrapped(top, names, (next) => !/\d|\bbox\b/i.test(next))),
+        borrowers: borrowers.length > 1 ? ifLegible(borrowers) : null,
         issuedOn: issuedOn(top),
     };
 }

@@ -1,4 +1,4 @@
-/** The labels of forms H-24 and H-25, and of their Spanish versions H-28, as a line's `letters`. */
+/** The labels of forms H-24 and H-25, and of their Spanish versions H-28, as a line's `letters`. OCR takes ó for é. */
 export const LABELS = {
     loanAmount: /^(loanamount|montodelprestamo)/,
     rate: /^(interestrate|tasadeinteres)/,
@@ -19,7 +19,7 @@ export const LABELS = {
     purpose: /purpose|finalidad/,
     product: /producto?/,
     loanType: /loantype|tipode(prestamo)?/,
-    issued: /dateissued|fechadeemision/,
+    issued: /dateissued|fechadeemisi.n/,
     applicants: /^(applicants?|solicitantes?)(?!ignature)/,
     borrower: /(?<!to|from|del|para)(borrowers?|deudor)/,
     lender: /(?<!your)lender(?!credit)|(?<!del)prestamista/,
@@ -30,7 +30,7 @@ export const LABELS = {
     closingTotal: /^.?(totalclosingcosts|totaldecostosdecierre)/,
     downPayment: /^(downpayment|pagoinicialfondos)/,
     paidBefore: /^(closingcostspaidbefore|costosdecierrepagadosantes)/,
-    payoffs: /^((estimated)?totalpayoffs|liquidacionesypagos|totaldeliquidaciones)/,
+    payoffs: /^((estimated)?totalpayoffs|liquidaci.nesypagos|totaldeliquidaci.nes)/,
     changed: /didthischange|estocambio/,
     margin: /indexmargin|indicemargen/,
     apr: /^(annualpercentagerate|tasaporcentualanual)/,
@@ -42,7 +42,7 @@ export const LABELS = {
 
 /** The headings of the second page. OCR often loses or changes the letter before each. */
 export const SECTIONS = {
-    A: /^.?(originationcharges|gastosportramitacion)/,
+    A: /^.?(originationcharges|gastosportramitaci.n)/,
     B: /^.?(services(youcannot|borrowerdidnot)shop|serviciosque(usted|eldeudor)no)/,
     C: /^.?(services(youcan|borrowerdid)shop|serviciosque(ustedpuede|eldeudorcontrat))/,
     D: /^.?(totalloancosts|costostotalesdelprestamo)/,
@@ -58,14 +58,14 @@ export type Letter = keyof typeof SECTIONS;
 /** What only one of the two forms prints. */
 export const MARKS = {
     loan_estimate: [
-        /^(loanestimate|estimaciondeprestamo)(?!final)/,
-        /savethisloanestimate|guardeestaestimacion/,
+        /^(loanestimate|estimaci.ndeprestamo)(?!final)/,
+        /savethisloanestimate|guardeestaestimaci.n/,
         /servicesyoucan|serviciosqueusted/,
         /^estimated(closingcosts|cashtoclose)/,
         /usethesemeasures|utiliceestasmedidas/,
     ],
     closing_disclosure: [
-        /^(closingdisclosure|declaraciondecierre)./,
+        /^(closingdisclosure|declaraci.ndecierre)./,
         /^closingdisclosure$/,
         /statementoffinalloanterms|disbursementdate|fechadedesembolso/,
         /servicesborrowerdid|serviciosqueeldeudor/,

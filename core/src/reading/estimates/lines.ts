@@ -119,9 +119,9 @@ export function beside(lines: Line[], label: RegExp, isWanted = isMoney, reach =
 
 /** The first words of some, up to the gap before the next column. */
 export function upToGap(words: Word[]): Word[] {
-    const end = words.findIndex(
-        (word, at) => at > 0 && Math.abs(word.left - words[at - 1].right) > 1.5 * heightOf(word),
-    );
+    const isApart = (word: Word, before?: Word): boolean =>
+        !!before && (word.left < before.left || word.left - before.right > 1.5 * heightOf(word));
+    const end = words.findIndex((word, at) => isApart(word, words[at - 1]));
     return end < 0 ? words : words.slice(0, end);
 }
 

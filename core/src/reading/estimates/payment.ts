@@ -60,8 +60,9 @@ export function noteOf(
         ...(isExact ? [] : USUAL_TERMS),
         ...(isLevel ? [] : [0]),
     ];
+    // What the first page of a PDF says is not mended from elsewhere.
     const [seenAmounts, seenRates, seenPayments] = [amounts, rates, payments].map((some) =>
-        some.filter((each) => !!each),
+        some.filter((each) => !!each).slice(0, some[0]?.confidence === 1 ? 1 : undefined),
     );
     const [fit] = seenAmounts
         .flatMap((amount) => seenRates.map((rate) => ({ amount, rate })))
@@ -73,12 +74,7 @@ export function noteOf(
             })),
         )
         .filter(({ off }) => off <= 1)
-        .sort(
-            (one, other) =>
-                +(other.payment === payments[0] && other.payment.confidence === 1) -
-                    +(one.payment === payments[0] && one.payment.confidence === 1) ||
-                one.off - other.off,
-        );
+        .sort((one, other) => one.off - other.off);
 
     const printedYears = term && isClear(term) ? term.months / 12 : null;
     if (fit) {
