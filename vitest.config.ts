@@ -23,6 +23,7 @@ const ON_POSTGRES = [
     "server/src/{http,messages,news,notifications}/*.test.ts",
     "server/src/listings/{listings,upgrade}.test.ts",
     "server/src/documents/deliveries.test.ts",
+    "server/src/reading/queue.test.ts",
 ];
 
 export default defineConfig(({ mode }) => ({

@@ -1,20 +1,111 @@
-import { expect, test } from "vitest";
-import { loanWithCondition } from "../../test/documents";
+import { READING_VERSION } from "@mortgage/core/reading/reading";
+import { MINUTE } from "@mortgage/core/time/days";
+import { expect, onTestFinished, test, vi } from "vitest";
+import { loanWithCondition, pdfOf } from "../../test/documents";
+import { fileOf, markedPhoto } from "../../test/photos";
 import { newTeam, serverForFile } from "../../test/server";
-import { samplePdf } from "../demo/sampleDocuments";
+import { sampleStub } from "../demo/sampleDocuments";
+import { BACKLOG } from "../documents/toRead";
+import { MOST_TRIES, startReading } from "./queue";
 import { readingsOf } from "./store";
 
 const server = await serverForFile();
+const { db, files } = server.services;
 
-test("an upload waits, and is then read", async () => {
+async function newLoan() {
     const team = await newTeam(server);
-    const { loan } = await loanWithCondition(team);
-    const file = await samplePdf({ title: "Letter" });
-    const { id } = await team.borrower.call("POST /documents", { form: { loanId: loan.id, file } });
-    expect((await readingsOf(server.services, loan.id)).get(id)?.state).toBe("waiting");
+    const { loan, upload, params } = await loanWithCondition(team);
+    const stored = async (id: string) => (await readingsOf(server.services, loan.id)).get(id);
+    return { ...team, loan, upload, params, stored };
+}
+
+const [first, second] = [await newLoan(), await newLoan()];
+
+function setRow(
+    id: string,
+    changes: { tries?: number; dueAt?: string; turn?: number; version?: number },
+) {
+    return db.updateTable("readings").set(changes).where("id", "=", id).execute();
+}
+
+function watchReads() {
+    const spy = vi.spyOn(files, "read");
+    onTestFinished(() => spy.mockRestore());
+    return spy;
+}
+
+test("an upload is read once by two readers, sealed, unnoticed by its agent, and goes with its file", async () => {
+    const { borrower, agent, upload, stored, params } = first;
+    const { id } = await upload(await sampleStub("Avery Stone", "2026-03-02"));
+    expect((await stored(id))?.state).toBe("waiting");
+    const agentSees = () =>
+        Promise.all([
+            agent.call("GET /loans/:id", { params }),
+            db.selectFrom("inboxes").selectAll().where("userId", "=", agent.user.id).execute(),
+        ]);
+    const before = await agentSees();
+    const reads = watchReads();
+    await Promise.all([server.readFiles(), server.readFiles()]);
+    expect(reads).toHaveBeenCalledOnce();
+    expect(await stored(id)).toMatchObject({ state: "done", reading: { kind: "pay_stub" } });
+    expect(await agentSees()).toEqual(before);
+    const row = db.selectFrom("readings").selectAll().where("id", "=", id);
+    expect(JSON.stringify(await row.execute())).not.toContain("Avery Stone");
+    await borrower.call("DELETE /documents/:id", { params: { id } });
+    expect(await row.execute()).toEqual([]);
+});
+
+test("a running reader takes a picture as it arrives, and an attachment never", async () => {
+    const { borrower, loan, upload, stored } = first;
+    onTestFinished(startReading(server.services));
+    const form = { loanId: loan.id, attachment: true, file: await pdfOf() };
+    const attachment = await borrower.call("POST /documents", { form });
+    const { id } = await upload(fileOf(await markedPhoto().jpeg().toBuffer(), "house.jpg"));
+    await expect.poll(() => stored(id)).toMatchObject({ reading: { print: "empty" } });
+    expect(
+        await db.selectFrom("readings").select("id").where("id", "=", attachment.id).execute(),
+    ).toEqual([]);
+});
+
+test("a killed reader's file is read once its claim ends, unless it has killed too many", async () => {
+    const { upload, stored } = first;
+    const [innocent, killer] = [await upload(), await upload()];
+    const dueAt = server.services.now(MINUTE / 6);
+    await setRow(innocent.id, { tries: 1, dueAt });
+    await setRow(killer.id, { tries: MOST_TRIES, dueAt });
+    await server.advance(MINUTE);
     await server.readFiles();
-    expect((await readingsOf(server.services, loan.id)).get(id)).toMatchObject({
-        state: "done",
-        reading: { kind: "other" },
+    expect(await stored(innocent.id)).toMatchObject({ state: "done", reading: { kind: "other" } });
+    expect(await stored(killer.id)).toMatchObject({ state: "done", reading: null });
+});
+
+test("an outage of the file store uses up no try, and a file that goes meanwhile leaves nothing", async () => {
+    const { borrower, upload, stored } = first;
+    const { id } = await upload();
+    const row = db.selectFrom("readings").select("tries").where("id", "=", id);
+    const reads = watchReads().mockRejectedValue(
+        Object.assign(new Error(), { code: "ECONNREFUSED" }),
+    );
+    await server.readFiles();
+    expect([await row.execute(), (await stored(id))?.state]).toEqual([[{ tries: 0 }], "waiting"]);
+    reads.mockImplementation(async () => {
+        await borrower.call("DELETE /documents/:id", { params: { id } });
+        return Buffer.from(await (await pdfOf()).arrayBuffer());
     });
+    await server.advance(MINUTE);
+    await server.readFiles();
+    expect(await row.execute()).toEqual([]);
+});
+
+test("loans take turns, and old files come last, also those that an earlier version read", async () => {
+    const old = await first.upload();
+    await setRow(old.id, { turn: BACKLOG, version: READING_VERSION - 1 });
+    const many = [await first.upload(), await first.upload(), await first.upload()];
+    const single = await second.upload();
+    const rows = await db.selectFrom("documents").select(["id", "storageKey"]).execute();
+    const reads = watchReads();
+    await server.readFiles();
+    expect(reads.mock.calls.map(([key]) => rows.find((row) => row.storageKey === key)?.id)).toEqual(
+        [many[0], single, many[1], many[2], old].map(({ id }) => id),
+    );
 });

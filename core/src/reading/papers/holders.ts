@@ -1,3 +1,4 @@
+import { STATES } from "../../loan/application/states";
 import { folded } from "../../text/folding";
 import type { PaperKind } from "../kinds";
 import {
@@ -96,13 +97,13 @@ function labelled(sheet: Sheet, label: RegExp): string[] {
 }
 
 /** The names over an address, but for the sender's, which leads the page or stands out. */
-function addressed(sheet: Sheet): string[] {
+function addressed(sheet: Sheet, tallest = 1.4): string[] {
     return sheet.rows.flatMap((cells, row) =>
         cells.slice(0, 8).flatMap((cell) => {
             const streetAt = cell.words.findIndex(({ text }) => /^\d+$/.test(text));
             const isOneLine = streetAt > 1 && TOWN.test(phraseOf(cell.words.slice(streetAt)).text);
             const names = namedIn(isOneLine ? phraseOf(cell.words.slice(0, streetAt)) : cell);
-            if (names.length === 0 || row === 0 || heightOf(cell) > 1.4 * sheet.size) return [];
+            if (names.length === 0 || row === 0 || heightOf(cell) > tallest * sheet.size) return [];
             const lines = cellsBelow(sheet, row, cell, 7);
             const [street, ...rest] = lines.slice(namedIn(lines[0]).length > 0 ? 1 : 0);
             const isAddress =
@@ -126,7 +127,11 @@ function onId(sheet: Sheet): string[] {
         const [{ after = [], below = [] } = {}] = labelsOn(sheet, label);
         return [after[0], below[0]].find((part) => /^[A-Z' -]{2,40}$/.test(part?.text)) ?? [];
     });
-    return parts.length === 2 ? namedIn(joined(parts)) : addressed(sheet);
+    return parts.length === 2
+        ? namedIn(joined(parts))
+        : addressed(sheet, 2).filter(
+              (name) => !Object.values(STATES).map(folded).includes(folded(name)),
+          );
 }
 
 /** The people whose paper it is, where a label or an address says so. */
