@@ -20,6 +20,7 @@ import { loanWithCondition } from "../documents";
 import { runCommand } from "../process";
 import { setUpApp, startAppSetup } from "../secondStep";
 import { TEST_KEY } from "../server";
+import { readWaiting } from "../../src/reading/queue";
 import { emptyInstallation, inspect, serve, teamOn, testFolder } from "./installation";
 
 /** On PostgreSQL the move goes into and out of both engines. */
@@ -68,6 +69,7 @@ bestOnPostgres(
         const stage = await setStage(await buildServer(services, PRODUCT), services, clock);
         await seedDemo(stage);
         await addOtherRows(stage);
+        await readWaiting(services);
         await setUpApp({ services }, stage.officer);
         await startAppSetup(stage.officer);
         const [there, back] = ["there", "back"].map((name) => path.join(testFolder(), name));

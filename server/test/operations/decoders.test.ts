@@ -12,7 +12,7 @@ const HEIC = fileOf(readFileSync(new URL("../files/turned.heic", import.meta.url
 const SOON = { timeout: 15_000 };
 
 function decodersOf({ pid }: ServerProcess) {
-    return String(spawnSync("pgrep", ["-P", String(pid)]).stdout)
+    return String(spawnSync("pgrep", ["-P", String(pid), "-f", "decoderThread"]).stdout)
         .split("\n")
         .filter(Boolean)
         .map(Number);

@@ -20,6 +20,8 @@ const FEW_WORDS = 40;
 /** Letters that were turned into outlines are drawn with more strokes than this. */
 const MANY_STROKES = 500;
 const MOST_LETTERS = 30_000;
+/** Later pages are not read at all. */
+export const MOST_PAGES = 60;
 
 const { pdfium } = api;
 /** Where PDFium writes a rectangle. */
@@ -102,13 +104,17 @@ function isGibberish(words: Word[]): boolean {
     );
 }
 
-/** How much of the page is pictures, in square points, and how many strokes are drawn on it. */
+function isFilled(path: number): boolean {
+    return api.FPDFPath_GetDrawMode(path, RECT, RECT + 4) && pdfium.HEAP32[RECT / 4] !== 0;
+}
+
+/** How much of the page is pictures, in square points, and how many strokes its filled shapes have. */
 function artOf(objects: number[]): { pictured: number; strokes: number } {
     const art = { pictured: 0, strokes: 0 };
     for (const object of objects) {
         const type = api.FPDFPageObj_GetType(object);
         let isPicture = type === IMAGE;
-        if (type === PATH) art.strokes += api.FPDFPath_CountSegments(object);
+        if (type === PATH && isFilled(object)) art.strokes += api.FPDFPath_CountSegments(object);
         if (type === FORM) {
             const length = api.FPDFFormObj_CountObjects(object);
             const inner = Array.from({ length }, (_, at) => api.FPDFFormObj_GetObject(object, at));
@@ -173,7 +179,8 @@ function textOf(page: number): PageText {
  */
 export function readPdfText(bytes: Uint8Array): PageText[] {
     return withPdf(bytes, (pdf) =>
-        Array.from({ length: api.FPDF_GetPageCount(pdf) }, (_, index) => {
+        Array.from({ length: api.FPDF_GetPageCount(pdf) }, (_, index): PageText => {
+            if (index >= MOST_PAGES) return { source: "skipped", height: 0, words: [] };
             // Flattening turns the answers into the page's text, once it is loaded again.
             const plain = withPage(pdf, index, (page) =>
                 api.FPDFPage_Flatten(page, AS_DISPLAYED) === FLATTENED ? undefined : textOf(page),

@@ -4,7 +4,7 @@ import type { PageText } from "@mortgage/core/reading/page";
 import { readDocument } from "@mortgage/core/reading/readDocument";
 import { answerTasks } from "../../documents/media/tasks";
 import { recognizePage, recognizePhoto } from "./pages";
-import { readPdfText } from "./pdfText";
+import { MOST_PAGES, readPdfText } from "./pdfText";
 
 const MEANINGS = {
     document: readDocument,
@@ -20,7 +20,9 @@ function readPdf(
     scans?: Map<number, PageText>,
 ): { reading?: Meanings[typeof as]; scanned: number[] } {
     const pages = readPdfText(bytes);
-    const scanned = pages.flatMap(({ source }, index) => (source === "skipped" ? [index] : []));
+    const scanned = pages
+        .slice(0, MOST_PAGES)
+        .flatMap(({ source }, index) => (source === "skipped" ? [index] : []));
     if (!scans && scanned.length > 0) return { scanned };
     return {
         reading: MEANINGS[as](pages.map((page, index) => scans?.get(index) ?? page)),

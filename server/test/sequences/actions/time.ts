@@ -54,5 +54,7 @@ export default {
         return walk.server.advance(days * DAY);
     }),
 
+    "read the uploads": action(1, [], (walk) => walk.server.readFiles()),
+
     "run the jobs": action(2, [], (walk) => walk.server.runJobs()),
 } satisfies Actions;
