@@ -50,7 +50,7 @@ const REACT_RULES_OFF = Object.fromEntries(
 export default defineConfig(
     globalIgnores(["**/dist", "**/.expo", "app/android", "app/ios", "data", "test-results"]),
     expo,
-    { files: ["**/*.{ts,tsx,mts}"], rules: tseslint.configs.recommended.at(-1).rules },
+    { files: ["**/*.ts", "**/*.tsx"], rules: tseslint.configs.recommended.at(-1).rules },
     {
         rules: {
             ...REACT_RULES_OFF,
@@ -66,7 +66,7 @@ export default defineConfig(
         },
     },
     {
-        files: ["**/*.{ts,tsx,mts}"],
+        files: ["**/*.ts", "**/*.tsx"],
         ignores: TESTS,
         rules: {
             "@typescript-eslint/explicit-function-return-type": [

@@ -11,7 +11,7 @@ const DIST = path.join(ROOT, "dist");
 const COMMON = ["core/src", "package-lock.json", "scripts/build.js"];
 /** Node loads these several times faster as one file than as their hundreds. */
 const BUNDLED = ["date-fns", "kysely", "pdf-lib", "zod"];
-const APP = ["src", "assets", "public", "App.tsx", "index.ts", "index.html", "vite.config.mts"];
+const APP = ["src", "assets", "public", "App.tsx", "index.ts", "index.html", "vite.config.mjs"];
 
 /**
  * Writes a gzip and a Brotli copy beside each text file, for the server to send as they are.

@@ -1,13 +1,16 @@
 // The web build. Metro bundles the phone apps, but on the web it drops no unused code, and loads
 // at start-up whatever two screens share.
 import path from "node:path";
-import { defineConfig, loadEnv, type Plugin } from "vite";
+import { defineConfig, loadEnv } from "vite";
 
 const BASE = "/app/";
 const settings = loadEnv("production", import.meta.dirname, "EXPO_PUBLIC_");
 
-/** Has the page fetch its font beside its script, and name every file for the offline copy. */
-const pageLinks: Plugin = {
+/**
+ * Has the page fetch its font beside its script, and name every file for the offline copy.
+ * @type {import("vite").Plugin}
+ */
+const pageLinks = {
     name: "page-links",
     transformIndexHtml(_, { bundle = {} }) {
         const files = Object.keys(bundle).map((name) => BASE + name);
