@@ -22,7 +22,7 @@ const COLUMNS = {
 const INDEXES = {
     membersByNeed: `("userId", "needsRank", "canFollow", "loanId") where "needsRank" is not null`,
     membersByClosing: `("userId", "closingRank", "canFollow", "loanId") where "closingRank" is not null`,
-    membersToRerank: `("rerankOn", "userId", "loanId") where "rerankOn" is not null`,
+    membersToRerank: `("userId", "rerankOn", "loanId") where "rerankOn" is not null`,
 };
 
 async function addAddressesAndAgents(db: OldDb, openCipher: () => Promise<Cipher>): Promise<void> {
