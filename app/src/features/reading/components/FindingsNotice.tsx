@@ -35,7 +35,6 @@ export function FindingsNotice({ loanId, conditionId }: FindingsNoticeProps): Re
         <View role="status">
             <Card
                 tone="warn"
-                testID="findings"
                 aria-label={`${title}. ${message}`}
                 style={styles.card}
                 onPress={() => navigate("Review", { loanId, documentId: first.documentId })}

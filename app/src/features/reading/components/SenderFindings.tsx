@@ -68,7 +68,7 @@ export function SenderFindings({
         (fix) => offers[fix] ?? [],
     );
     return (
-        <Card tone="warn" testID="findings">
+        <Card tone="warn">
             <Stack gap="sm" role="status">
                 {findings.map(({ message }) => (
                     <Row key={message} align="flex-start">
