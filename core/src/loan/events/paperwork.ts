@@ -175,7 +175,7 @@ export const PAPERWORK_EVENTS = {
     }),
     answerMovedIn: aboutCondition<File>({
         history: ({ name, title }) => `Moved ${name} to "${title}"`,
-        title: "A file was moved here for review",
+        title: "A file was moved for review",
         toOfficer: true,
     }),
 

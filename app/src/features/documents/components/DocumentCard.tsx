@@ -22,6 +22,7 @@ export function DocumentCard({ document, purpose, signing }: DocumentCardProps):
     const { label, tone } = markOf(document, signing);
     const opens = name !== null;
     const finding = useFlagged(loanId).find(({ documentId }) => documentId === id)?.findings[0];
+    const about = [purpose, finding?.message].filter(Boolean);
     return (
         <ListCard
             testID="document"
@@ -29,9 +30,10 @@ export function DocumentCard({ document, purpose, signing }: DocumentCardProps):
             tone={!opens ? "neutral" : finding ? "warn" : "accent"}
             title={titleOf(document)}
             marks={[{ label: rejectReason ? `${label}: ${rejectReason}` : label, tone }]}
-            detail={
-                finding?.message ?? `${formatPages(pages)} · ${purpose ?? formatMoment(createdAt)}`
-            }
+            detail={[
+                formatPages(pages),
+                ...(about.length > 0 ? about : [formatMoment(createdAt)]),
+            ].join(" · ")}
             excerpt={opens}
             onPress={opens ? () => navigate("Review", { loanId, documentId: id }) : undefined}
         />

@@ -9,6 +9,7 @@ import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { useAnnouncement } from "@/device/accessibility/announce";
 import { useLargeText } from "@/device/accessibility/largeText";
+import { useScreenInFront } from "@/device/system/screenInFront";
 import { navigate } from "@/navigation/navigate";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
@@ -28,7 +29,7 @@ export function FindingsNotice({ loanId, conditionId }: FindingsNoticeProps): Re
     );
     const first = flagged.at(0);
     const message = first?.findings[0].message;
-    useAnnouncement(message);
+    useAnnouncement(useScreenInFront(() => {}) ? message : undefined);
     if (!first) return null;
     const title = `Check ${flagged.length > 1 ? countOf(flagged.length, "file") : "a file"}`;
     return (

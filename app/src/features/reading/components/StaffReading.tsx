@@ -3,17 +3,13 @@ import type { CheckedDocument } from "@mortgage/core/api/reading";
 import { takesFiles } from "@mortgage/core/conditions/rules";
 import { countOf } from "@mortgage/core/finance/money/format";
 import { PAPER_NAMES } from "@mortgage/core/reading/kinds";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
-import ScanText from "lucide-react-native/icons/scan-text";
 import { type ReactElement, useState } from "react";
 import type { Mark } from "@/components/Badge";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { Glyph } from "@/components/Glyph";
-import { ListCard } from "@/components/ListCard";
-import { Row } from "@/components/Stack";
+import { QueryState } from "@/components/QueryView";
+import type { RowDetailProps } from "@/components/RowDetail";
 import { Txt } from "@/components/Txt";
 import { ValueRow } from "@/components/ValueRow";
 import type { LoanConditions } from "@/features/conditions/hooks/useLoanConditions";
@@ -22,6 +18,7 @@ import { useMove } from "../hooks/useMove";
 import { useReading } from "../hooks/useReadings";
 import { Deposits } from "./Deposits";
 import { MoveButton } from "./MoveSheet";
+import { Panel, type PanelProps } from "./Panel";
 
 interface StaffReadingProps extends LoanConditions {
     document: LoanDocument;
@@ -45,6 +42,7 @@ function Details({
     const { loan, conditions } = paperwork;
     const { findings, facts, deposits, suggestedConditionId } = reading;
     const move = useMove();
+    const movable = canManage(loan) && document.status === "uploaded";
     const to = conditions.find(
         (each) =>
             each.id === suggestedConditionId &&
@@ -61,6 +59,19 @@ function Details({
                     message={sentAnyway ? "The borrower saw this and sent it anyway." : undefined}
                 />
             ))}
+            {movable && to && (
+                <Button
+                    kind="outline"
+                    size="small"
+                    label={`Move to ${to.title}`}
+                    busy={move.pending}
+                    disabled={!move.online}
+                    onPress={() => move.run([{ document, to }])}
+                />
+            )}
+            {deposits.length > 0 && (
+                <Deposits {...paperwork} documentId={document.id} deposits={deposits} />
+            )}
             {facts.length > 0 && (
                 <Card>
                     {facts.map(({ label, read, stated, agrees }) => (
@@ -78,24 +89,7 @@ function Details({
                     ))}
                 </Card>
             )}
-            {deposits.length > 0 && (
-                <Deposits {...paperwork} documentId={document.id} deposits={deposits} />
-            )}
-            {canManage(loan) && document.status === "uploaded" && (
-                <Row gap="sm" wrap>
-                    <MoveButton small document={document} />
-                    {to && (
-                        <Button
-                            kind="outline"
-                            size="small"
-                            label={`Move to ${to.title}`}
-                            busy={move.pending}
-                            disabled={!move.online}
-                            onPress={() => move.run([{ document, to }])}
-                        />
-                    )}
-                </Row>
-            )}
+            {movable && <MoveButton small document={document} />}
             {reading.kind && (
                 <Txt variant="caption" tone="secondary">
                     Read by machine. The page itself is what counts.
@@ -105,37 +99,35 @@ function Details({
     );
 }
 
-/** One row of a steady height, which unfolds by itself when there is something to see. */
+function headOf(reading?: CheckedDocument): RowDetailProps & { title: string } {
+    if (reading?.state !== "done" && !reading?.kind)
+        return { title: "Being read", detail: "No need to wait for it" };
+    if (!reading.kind) return { title: "Not read", detail: "Its text could not be made out" };
+    const marks = marksOf(reading);
+    const gist = reading.facts.map(({ read }) => read).join(" · ") || "Nothing stands out";
+    const title = `Read as: ${PAPER_NAMES[reading.kind].title}`;
+    return { title, marks, detail: marks.length > 0 ? undefined : gist };
+}
+
+/** It opens unfolded if there is something to see. What is found later only marks its row. */
 export function StaffReading({
-    roomy,
+    room,
+    lead,
     ...props
-}: StaffReadingProps & { roomy: boolean }): ReactElement {
-    const { data: reading, error, refetch } = useReading(props.document);
-    const [chosen, setChosen] = useState<boolean>();
-    const row = { icon: ScanText, testID: "reading", excerpt: true };
-    if (!reading && error)
-        return (
-            <ListCard {...row} title="No reading to show" detail="Try again" onPress={refetch} />
-        );
-    const marks = reading ? marksOf(reading) : [];
-    const open = chosen ?? (roomy || marks.length > 0);
-    const isRead = reading?.state === "done";
-    const title = reading?.kind ? `Read as: ${PAPER_NAMES[reading.kind].title}` : "Not read";
-    const gist = reading?.facts.map(({ read }) => read).join(" · ");
-    const plain = reading?.kind ? "Nothing stands out" : "Its text could not be made out";
+}: StaffReadingProps & Pick<PanelProps, "room" | "lead">): ReactElement {
+    const query = useReading(props.document);
+    const { data: reading, error } = query;
+    const [first, setFirst] = useState(reading);
+    if (reading && !first) setFirst(reading);
+    const unloaded = { title: "What was read", detail: "It could not be loaded" };
     return (
-        <>
-            <ListCard
-                {...row}
-                tone={marks.length > 0 ? "warn" : "neutral"}
-                title={isRead ? title : "Being read"}
-                marks={marks}
-                detail={!isRead ? "No need to wait for it" : marks.length > 0 ? "" : gist || plain}
-                trailing={<Glyph icon={open ? ChevronUp : ChevronDown} size={16} />}
-                aria-expanded={open}
-                onPress={() => setChosen(!open)}
-            />
-            {open && reading && <Details {...props} reading={reading} />}
-        </>
+        <Panel
+            room={room}
+            lead={lead}
+            head={!reading && error ? unloaded : headOf(reading)}
+            startOpen={first && marksOf(first).length > 0}
+        >
+            {reading ? <Details {...props} reading={reading} /> : <QueryState query={query} />}
+        </Panel>
     );
 }

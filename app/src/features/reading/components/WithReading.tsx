@@ -1,42 +1,31 @@
 import type { LoanDocument } from "@mortgage/core/api/documents";
 import { isFinal } from "@mortgage/core/loan/status";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { useTextScale } from "@/device/accessibility/textSize";
 import {
     type LoanConditions,
     useLoanConditions,
 } from "@/features/conditions/hooks/useLoanConditions";
 import { useIsWide } from "@/features/shell/useIsWide";
 import { layout } from "@/styles/layout";
-import { SPACE } from "@/theme/tokens";
 import { openFindings, useReading } from "../hooks/useReadings";
+import { Panel, PANEL_WIDTH, type Room } from "./Panel";
 import { SenderFindings } from "./SenderFindings";
 import { StaffReading } from "./StaffReading";
 
-const PANEL_WIDTH = 360;
 const LEAST_PAGE_WIDTH = 460;
+/** For a panel and a page together, at normal text size. */
+const LEAST_HEIGHT = 380;
 
-interface PanelProps {
-    beside?: boolean;
-    children: ReactNode;
-}
-
-function Panel({ beside, children }: PanelProps): ReactElement {
-    return (
-        <ScrollView
-            style={beside ? styles.beside : styles.above}
-            contentContainerStyle={[layout.column, styles.content]}
-        >
-            {children}
-        </ScrollView>
-    );
-}
-
-function ForSender(props: LoanConditions & { document: LoanDocument }): ReactElement | null {
+function ForSender({
+    room,
+    ...props
+}: LoanConditions & { document: LoanDocument; room: Room }): ReactElement | null {
     const findings = openFindings(useReading(props.document).data);
     if (findings.length === 0) return null;
     return (
-        <Panel>
+        <Panel room={room} head={room === "cramped" ? { title: "Check this file" } : undefined}>
             <SenderFindings {...props} findings={findings} />
         </Panel>
     );
@@ -54,25 +43,28 @@ export function WithReading({
     children: ReactNode;
 }): ReactElement {
     // A first guess, so that each file of a queue does not open in the other layout.
-    const [beside, setBeside] = useState(useIsWide());
+    const [size, setSize] = useState({ width: useIsWide() ? Infinity : 0, height: Infinity });
+    const isCramped = size.height < LEAST_HEIGHT * useTextScale();
     const paperwork = useLoanConditions(document.loanId).data;
     const known = paperwork?.loan.rights.includes("finances") && !document.notice && paperwork;
     const mayFix = known && document.status === "uploaded" && !isFinal(known.loan.status);
     const forStaff = known && known.loan.rights.includes("manage");
+    const isBeside = forStaff && size.width >= PANEL_WIDTH + LEAST_PAGE_WIDTH;
+    const room = isBeside ? "beside" : isCramped ? "cramped" : "above";
     return (
         <View
-            style={[layout.fill, beside && forStaff && styles.row]}
-            onLayout={({ nativeEvent }) =>
-                setBeside(nativeEvent.layout.width >= PANEL_WIDTH + LEAST_PAGE_WIDTH)
-            }
+            style={[layout.fill, styles.clipped, isBeside && styles.row]}
+            onLayout={({ nativeEvent }: LayoutChangeEvent) => setSize(nativeEvent.layout)}
         >
             {forStaff ? (
-                <Panel beside={beside}>
-                    {beside && purpose}
-                    <StaffReading {...known} document={document} roomy={beside} />
-                </Panel>
+                <StaffReading
+                    {...known}
+                    document={document}
+                    room={room}
+                    lead={isBeside && purpose}
+                />
             ) : (
-                mayFix && <ForSender {...known} document={document} />
+                mayFix && <ForSender {...known} document={document} room={room} />
             )}
             {children}
         </View>
@@ -81,7 +73,5 @@ export function WithReading({
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row-reverse" },
-    above: { flexGrow: 0, maxHeight: "50%" },
-    beside: { flexGrow: 0, width: PANEL_WIDTH },
-    content: { gap: SPACE.sm, paddingBottom: SPACE.sm },
+    clipped: { overflow: "hidden" },
 });

@@ -19,6 +19,7 @@ import { EmptyState } from "@/components/States";
 import { toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
 import { useAction } from "@/data/api/mutations";
+import { useTextScale } from "@/device/accessibility/textSize";
 import { pickFiles } from "@/device/files/filePicker";
 import {
     type LoanConditions,
@@ -37,21 +38,36 @@ import { openFindings, useReadings } from "../hooks/useReadings";
 import { isUnplacedOn, useUnplaced } from "../hooks/useUnplaced";
 
 const TITLE = "Drop them all in";
+const LETTERS_IN_A_LINE = 30;
+const LINE_HEIGHT = 20;
 
 interface Guess {
     document: LoanDocument;
     reading?: CheckedDocument;
     to?: Condition;
+    isCopy: boolean;
 }
 
-function placeWords({ reading, to }: Guess): string {
+function openFile({ id, loanId }: LoanDocument): void {
+    navigate("Review", { loanId, documentId: id });
+}
+
+function placeWords({ reading, to, isCopy }: Guess): string {
+    if (isCopy) return "Open it to remove this copy";
     if (to) return `For: ${to.title}`;
     return reading?.state === "waiting" ? "Reading it…" : "Choose what it is for";
 }
 
-/** Each line keeps its height as the reading arrives. */
-function GuessRow({ guess, onPress }: { guess: Guess; onPress: () => void }): ReactElement {
-    const { document, reading, to } = guess;
+interface GuessRowProps {
+    guess: Guess;
+    /** For the condition's title. */
+    lines: number;
+    onChoose: () => void;
+}
+
+/** It keeps its height as the reading arrives. */
+function GuessRow({ guess, lines, onChoose }: GuessRowProps): ReactElement {
+    const { document, reading, to, isCopy } = guess;
     const kind = reading?.kind && reading.kind !== "other" && PAPER_NAMES[reading.kind].title;
     const finding = openFindings(reading).at(0);
     return (
@@ -61,15 +77,16 @@ function GuessRow({ guess, onPress }: { guess: Guess; onPress: () => void }): Re
             tone={finding ? "warn" : "accent"}
             title={titleOf(document)}
             marks={finding && [{ label: finding.message, tone: "warn" }]}
-            detail={[kind, formatPages(document.pages)].filter(Boolean).join(" · ")}
+            detail={finding ? "" : [kind, formatPages(document.pages)].filter(Boolean).join(" · ")}
             excerpt
-            onPress={onPress}
+            onPress={isCopy ? () => openFile(document) : onChoose}
         >
             <Txt
                 variant="label"
                 tone={to ? "accent" : "secondary"}
-                numberOfLines={1}
+                numberOfLines={lines}
                 testID="excerpt"
+                style={{ minHeight: lines * LINE_HEIGHT * useTextScale() }}
             >
                 {placeWords(guess)}
             </Txt>
@@ -96,9 +113,10 @@ function PlaceFiles({ loan, conditions }: LoanConditions): ReactElement {
             (each) => each.id === reading?.suggestedConditionId && takesFiles(loan, each),
         );
         const isCopy = openFindings(reading).some(({ code }) => code === "duplicate");
-        return { document, reading, to: isCopy ? undefined : to };
+        return { document, reading, isCopy, to: isCopy ? undefined : to };
     });
     const sure = guesses.filter(({ to }) => to);
+    const lines = conditions.some(({ title }) => title.length > LETTERS_IN_A_LINE) ? 2 : 1;
     const hasFiles = guesses.length + queued > 0;
     const close = (): void => setAsked((old) => old && { ...old, open: false });
 
@@ -136,7 +154,7 @@ function PlaceFiles({ loan, conditions }: LoanConditions): ReactElement {
                         {hasFiles && (
                             <Section
                                 title="Where does each one go?"
-                                detail="Tap a file to change it. If you leave, they wait here, and the loan officer can already open those that have arrived."
+                                detail="Tap a file to change it. You can finish later."
                             />
                         )}
                         <RefusedFiles files={refused} />
@@ -145,7 +163,8 @@ function PlaceFiles({ loan, conditions }: LoanConditions): ReactElement {
                 renderItem={(_, index) => (
                     <GuessRow
                         guess={guesses[index]}
-                        onPress={() => setAsked({ ...guesses[index], open: true })}
+                        lines={lines}
+                        onChoose={() => setAsked({ ...guesses[index], open: true })}
                     />
                 )}
                 items={files.items}
@@ -196,9 +215,7 @@ function PlaceFiles({ loan, conditions }: LoanConditions): ReactElement {
                         kind="tinted"
                         icon={Eye}
                         label="Open the file"
-                        onPress={() =>
-                            navigate("Review", { loanId, documentId: asked.document.id })
-                        }
+                        onPress={() => openFile(asked.document)}
                     />
                 </MoveSheet>
             )}
