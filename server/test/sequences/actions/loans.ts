@@ -37,7 +37,8 @@ export default {
         );
         const factor = walk.secrets.plant(
             "a factor of the borrower's score",
-            (user) => seesFinances(user, loan) && [loan.borrower, loan.officer].includes(user),
+            (user) =>
+                seesFinances(user, loan) && (user === loan.borrower || user.role !== "borrower"),
         );
         const borrower = { score: 600, date: "2025-01-02", provider: "Acme", factors: [factor] };
         const bureaus = [{ name: "Acme", address: "1 Elm St", phone: "8005550100" }];
