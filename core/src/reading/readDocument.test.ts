@@ -78,6 +78,11 @@ test.each([
     expect(read(statement({ period })).papers[0].period).toEqual({ from, until });
 });
 
+test("an id's state is not its holder", () => {
+    const id = "Driver's License\nWEST VIRGINIA\n12 Main Street\nCharleston, WV 25301";
+    expect(scan(id).papers).toMatchObject([{ kind: "photo_id", names: [] }]);
+});
+
 test("leaves out what may be misread", () => {
     expect(readDocument([pageOf(stub(), 0.5)]).papers).toMatchObject([
         { names: [], date: null, figure: null },
@@ -108,7 +113,8 @@ Daily balances
 12/11   Branch   12,000.00   53,100.00
 12/12   Deposit returned   2,100.00   51,000.00`,
     ],
-    ["signs", "Dec 11   Branch   + $12,000.00\nDec 12   Deposit for the caterer   - $2,100.00"],
+    ["a section whose amounts come first", "Deposits\n12/11   12,000.00   Branch\nOther deductions\n12/12   2,100.00   Rent"],
+["signs", "Dec 11   Branch   + $12,000.00\nDec 12   Deposit for the caterer   - $2,100.00"],
 ])("tells money in from money out by %s", (_, lines) => {
     expect(read(statement({ lines })).papers[0].deposits).toEqual([
         { date: "2026-12-11", amount: 12000, description: "Branch", page: 1 },

@@ -10,7 +10,7 @@ const DATED = new RegExp(
 );
 const IN = /\b(deposits?|credits?|additions|money in|paid in)\b/i;
 const OUT =
-    /\b(withdrawals?|debits?|subtractions|checks|payments|purchases|fees|money out|paid out)\b/i;
+    /\b(withdrawals?|debits?|subtractions|deductions|checks|payments|purchases|fees|money out|paid out)\b/i;
 const BALANCE = /\bbalances?\b/i;
 const NO_MOVEMENT =
     /\b(total|(beginning|opening|starting|previous|ending|closing|new) balance|balance forward)\b/i;
@@ -101,9 +101,10 @@ export function depositsOn(sheets: Sheet[], firstPage: number, until: Day | null
             } else if (dated) {
                 const figures = amounts.slice(-2);
                 const [amount, balance] = figures;
-                const description = line.text
-                    .slice(dated.length, amount.parts.index)
-                    .replace(DATED, "");
+                // Some banks print the amount first.
+                const before = line.text.slice(dated.length, amount.parts.index).replace(DATED, "");
+                const after = line.text.slice(amount.parts.index + amount.parts[0].length);
+                const description = /[a-z]/i.test(before) ? before : after;
                 const isKept = amount.value >= LEAST_KEPT && amount.confidence >= TRUSTED;
                 last = { line };
                 if (isKept && /[a-z]{2}/i.test(description) && isPaidIn(ledger, line, figures)) {

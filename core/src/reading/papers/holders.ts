@@ -1,4 +1,5 @@
 import { STATES } from "../../loan/application/states";
+import { STATES } from "../../loan/application/states";
 import { folded } from "../../text/folding";
 import type { PaperKind } from "../kinds";
 import {
@@ -14,7 +15,7 @@ import {
 
 const LABELS: Partial<Record<PaperKind, RegExp>> = {
     pay_stub:
-        /^(employee(['’]s)?( full)? name|employee(?=:|$)|name(?=:|$| \()|pay to the order of|paid to)( \(last, first,? mi\))?/gi,
+        /^(employee(['’]s)?( full)? name|(employee|team member|associate)(?=:|$)|(\d\. )?name(?=:|$| \()|pay to the order of|paid to)( \(last, first,? mi\))?/gi,
     w2: /employee['’]?s? (first )?name(,? (and )?address(,? and zip code)?| and initial)?/gi,
     "1099": /(recipient['’]?s name|box 1\. name)/gi,
     tax_return:
@@ -50,12 +51,13 @@ const NOT_A_NAME = new RegExp(
     pay earnings tax taxes wages income total balance amount information code id ssn social security status rate
     policy insured property location mailing customer member checking savings deposit contact your you the for of to
     buyer seller borrower lender form copy license driver drivers class usa initial last first see attn important
-    part schedule void sample return requested control hours fargo schwab vanguard fidelity`
+    part schedule commercial united states void sample return requested control hours fargo schwab vanguard fidelity`
         .split(/\s+/)
         .join("|")}|edward jones|raymond james|morgan stanley|merrill lynch|john hancock)\\b`,
 );
 const NAME =
     /^\p{Lu}[\p{L}\p{M}'’.-]{0,30},?( (\p{Lu}[\p{L}\p{M}'’.-]{0,30},?|de|del|la|van|von|der|da|bin)){1,5}$/u;
+const PLACES = new Set(Object.values(STATES).map(folded));
 const STREET =
     /^(\d{1,6}[a-z]? (\p{L}|\d+(st|nd|rd|th))|p\.? ?o\.? box \d)|\b(street|avenue|road)\b/iu;
 const TOWN = /\b[A-Z]{2},? \d{5}/;
@@ -76,7 +78,10 @@ function peopleIn(text: string): string[] {
         parts.length > 1 && /^\S+( \w\.?)?$/.test(part) ? `${part} ${lastName}` : part,
     );
     const isPerson = (name: string): boolean =>
-        NAME.test(name) && /\p{L}{3}/u.test(name) && !NOT_A_NAME.test(folded(name));
+        NAME.test(name) &&
+        /\p{L}{3}/u.test(name) &&
+        !NOT_A_NAME.test(folded(name)) &&
+        !PLACES.has(folded(name));
     return names.every(isPerson) ? names : [];
 }
 

@@ -1,10 +1,11 @@
 import { folded } from "../../text/folding";
 import { CODED, LOOKS, type Cues, type Look } from "./looks";
-import { isProse, joined, type Sheet } from "./sheet";
+import { cellsBelow, isProse, joined, type Sheet } from "./sheet";
 
 const WEIGHTS = { titles: 3, marks: 2, hints: 1, doubts: -3 };
 const ENOUGH = 6;
 const CERTAIN = 9;
+const MOST_COLUMNS = 12;
 const CARD_WORDS = 220;
 const BARE_CARD_WORDS = 45;
 /** A cue shorter than this must be a whole word. A longer one is found whatever OCR did to its spaces. */
@@ -32,12 +33,19 @@ function finderIn(texts: string[]): (wording: string) => boolean {
 }
 
 /** All but sentences, whose last line may be as short as a label. */
-function labelsIn(rows: Sheet["rows"]): string[] {
+function labelsIn(sheet: Sheet): string[] {
+    const { rows } = sheet;
     return rows.flatMap((cells, row) => {
         const [above] = rows[row - 1] ?? [];
         const goesOn =
             above && isProse(above) && /[a-z,]$/.test(above.text) && /[a-z]\.$/.test(cells[0].text);
-        return cells.slice(goesOn ? 1 : 0).flatMap((cell) => (isProse(cell) ? [] : cell.text));
+        return cells.slice(goesOn ? 1 : 0).flatMap((cell, at) => {
+            // A column's heading often breaks across two lines.
+            const [rest] =
+                cell.words.length < 4 && at < MOST_COLUMNS ? cellsBelow(sheet, row, cell, 1) : [];
+            const isBroken = rest && rest.words.length < 4 && /^[a-z]/.test(rest.text);
+            return isProse(cell) ? [] : isBroken ? `${cell.text} ${rest.text}` : cell.text;
+        });
     });
 }
 
@@ -47,11 +55,12 @@ export interface Likeness {
     isSure: boolean;
 }
 
-export function likenessOf({ rows, isScan }: Sheet): Likeness {
+export function likenessOf(sheet: Sheet): Likeness {
+    const { rows, isScan } = sheet;
     const cells = rows.flat();
     const texts = cells.map(({ text }) => text);
     const words = texts.join(" ").match(/\p{L}{3,}/gu)?.length ?? 0;
-    const labels = labelsIn(rows);
+    const labels = labelsIn(sheet);
     const showsAmounts = isScan || texts.some((text) => /\d\.\d\d|\$ ?\d/.test(text));
     const isCoded = rows.some((row) =>
         /[A-Z]< ?<[A-Z]{2}|\d[MF]\d{7}.{0,20}<</.test(joined(row).text),
@@ -69,8 +78,9 @@ export function likenessOf({ rows, isScan }: Sheet): Likeness {
         const score = found.reduce((sum, { weight }) => sum + weight, 0);
         const hasTitle = found.some(({ weight }) => weight === WEIGHTS.titles);
         if (isBare && hasTitle) return { look, score: Math.max(score, ENOUGH) };
-        // Hints alone, or one mark and hints, are on many papers.
-        const isTelling = hasTitle || found.filter(({ weight }) => weight > 1).length > 1;
+        // A few hints, even with one mark, are on many papers.
+        const marks = found.filter(({ weight }) => weight > 1).length;
+        const isTelling = hasTitle || marks > 1 || (marks > 0 && score > ENOUGH);
         return { look, score: isTelling ? score : Math.min(score, ENOUGH - 1) };
     }).sort((a, b) => b.score - a.score);
     if (best.score < ENOUGH) return { look: null, score: 0, isSure: false };

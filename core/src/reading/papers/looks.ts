@@ -26,14 +26,14 @@ export const LOOKS = {
     pay_stub: {
         kind: "pay_stub",
         hasAmounts: true,
-        doubts: "cost of goods sold|gross profit",
+        doubts: "cost of goods sold|gross profit, omb control|omb approved",
         titles: `earnings statement|statement of earnings|pay stub|pay slip|pay statement|pay advice|
             check stub|payroll statement|earning statement|salary slip|retiree account statement`,
         marks: `net pay|take home|net amt|net check|net earnings, gross pay|gross earnings|total gross|gross wages|current total,
             pay period|period ending|period beginning|period covered|period start|pay begin date|pay end date,
             pay date|check date|pay day|advice date, entitlements, allotments`,
         hints: `ytd|year to date, deductions, earnings, regular|base pay|salary, overtime,
-            medicare|fica|oasdi, federal income tax|federal withholding|federal tax|fed tax|fed withholding,
+            medicare|fica|oasdi, federal income tax|federal withholding|federal tax|fed tax|fed withholding|fed wh|fitw, gross, net, wages,
             hours, employee`,
     },
     w2: {
@@ -76,30 +76,30 @@ export const LOOKS = {
         doubts: "amount due|balance due|total due, dues|patient|tuition|rent due",
         titles: `bank statement|account statement|statement of account|consolidated statement|combined statement|
             member statement|checking statement|savings statement|brokerage statement|investment report|
-            retirement savings statement|quarterly statement`,
+            retirement savings statement|quarterly statement|brokerage account|investment statement|portfolio summary`,
         marks: `beginning balance|opening balance|starting balance|previous balance|balance forward|beginning value|
-            beginning account value|beginning market value|opening value|balance last statement,
+            beginning account value|beginning market value|opening value|opening account balance|beginning account balance|balance last statement,
             ending balance|closing balance|new balance|ending value|ending account value|ending market value|
-            closing value|balance this statement,
+            closing value|closing account balance|ending account balance|balance this statement,
             deposits and|deposits credits|total deposits|other deposits|deposits other|deposits additions,
-            withdrawals|other debits|subtractions, member fdic|ncua|sipc,
-            vested balance|portfolio value|total account value|asset allocation|change in value|holdings,
+            withdrawals|other debits|subtractions|other deductions, member fdic|ncua|sipc,
+            vested balance|portfolio value|total account value|total value of, asset allocation|asset mix|change in value|holdings,
             daily balance|daily ending balance|average balance|average ledger|percentage yield,
             transaction history|transaction detail|account activity`,
         hints: `statement period|statement date|statement ending, checking|share draft, savings|money market|roth ira|401k,
             account summary|summary of accounts|summary of your accounts, account number|member number,
-            credit union, dividends|interest earned|interest paid, overdraft, deposit`,
+            credit union, symbol|ticker|cusip, balance summary, dividends|interest earned|interest paid, overdraft, deposit`,
     },
     mortgage_statement: {
         kind: "mortgage_statement",
         hasAmounts: true,
         doubts: "vehicle|vin|student loan",
         titles: "mortgage statement|mortgage loan statement|mortgage account statement|home loan statement|mortgage billing",
-        marks: `outstanding principal|principal balance|unpaid principal, escrow balance,
+        marks: `outstanding principal|principal balance|unpaid principal, escrow balance|escrow account balance,
             explanation of amount due|explanation of payment, past payment, regular monthly payment,
             escrow taxes|escrow for taxes|escrow payment`,
         hints: `loan number, property address, amount due, prepayment penalty, maturity date,
-            interest rate, unapplied, payment due date`,
+            interest rate, escrow, billing statement|monthly statement, unapplied, payment due date`,
     },
     photo_id: {
         kind: "photo_id",
@@ -133,6 +133,7 @@ export const LOOKS = {
     },
     loan_estimate: {
         kind: "loan_estimate",
+        doubts: "provider list, provider we identified",
         titles: "save this loan estimate|guarde esta estimacion, loan estimate|estimacion de prestamo",
         marks: `estimated closing costs|costos estimados de cierre, estimated cash to close, rate lock,
             services you can shop, services you cannot shop, in 5 years|en 5 anos, other considerations|otras consideraciones`,

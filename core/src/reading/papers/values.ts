@@ -29,7 +29,7 @@ const CENTS = /(?<![\d.,/])(\d{1,3}(?: ?, ?\d{3}){1,2}|\d{1,8})\.(\d\d)(?![\d%/]
 const DOLLARS =
     /(?<![\d.,/])(\d{1,3}(?: ?, ?\d{3}){1,2}|(?<=\$ ?)\d{1,8}|\d{1,8}(?=\.\d\d))(?:\.(\d\d))?(?![\d%/]|[.,]\d)/g;
 const FILLER = new RegExp(
-    `${DATE}|${SHORT_DATE}|\\([^()]{0,40}\\)|\\b(as of|on|of|is|for|from|usd|this period)\\b`,
+    `${DATE}|${SHORT_DATE}|\\([^()]{0,40}\\)|\\b(as of|as at|on|of|is|for|from|usd|this period)\\b`,
     "gi",
 );
 
