@@ -1,5 +1,4 @@
 import { STATES } from "../../loan/application/states";
-import { STATES } from "../../loan/application/states";
 import { folded } from "../../text/folding";
 import type { PaperKind } from "../kinds";
 import {
@@ -132,11 +131,7 @@ function onId(sheet: Sheet): string[] {
         const [{ after = [], below = [] } = {}] = labelsOn(sheet, label);
         return [after[0], below[0]].find((part) => /^[A-Z' -]{2,40}$/.test(part?.text)) ?? [];
     });
-    return parts.length === 2
-        ? namedIn(joined(parts))
-        : addressed(sheet, 2).filter(
-              (name) => !Object.values(STATES).map(folded).includes(folded(name)),
-          );
+    return parts.length === 2 ? namedIn(joined(parts)) : addressed(sheet, 2);
 }
 
 /** The people whose paper it is, where a label or an address says so. */
