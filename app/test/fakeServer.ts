@@ -25,7 +25,7 @@ export function testUser(role: Role = "borrower", id = `${role}-1`) {
         name: "Maya Okafor",
         email: `${id}@example.com`,
         phone: null,
-        nmls: null,
+        nmls: role === "officer" ? "184523" : null,
         officerId: "officer-1",
         agentId: null,
         pushEnabled: true,

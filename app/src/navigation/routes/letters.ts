@@ -50,6 +50,7 @@ export const lettersArea: Area<LettersScreens> = {
     OpenHouse: {
         path: "open-house",
         roles: ["agent", "officer"],
+        licensed: true,
         load: () => import("@/features/partners/screens/OpenHouseScreen"),
     },
 };
