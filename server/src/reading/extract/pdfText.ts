@@ -2,17 +2,19 @@ import type { PageText, Word } from "@mortgage/core/reading/page";
 import { api, withPage, withPdf } from "../../documents/media/pdfium";
 import { heightOf, widthOf, type Box } from "./ink";
 
-interface Letter extends Box {
+/** A word in the page's own points. */
+interface Run extends Box {
     text: string;
-    /** Clockwise quarter turns, or a fraction for a slanting watermark. */
+    /** Clockwise quarter turns. The box is turned back by them. */
     turns: number;
-    isHidden: boolean;
 }
 
 /** From fpdf_flatten.h and fpdf_edit.h. */
 const AS_DISPLAYED = 0;
 const FLATTENED = 1;
 const INVISIBLE = 3;
+/** What PDFium gives for a hyphen at the end of a line. */
+const BREAKING_HYPHEN = 2;
 const [PATH, IMAGE, FORM] = [2, 3, 5];
 
 /** A scanner's stamp or a printer's header and footer have fewer words than this. */
@@ -29,8 +31,9 @@ const RECT = pdfium.wasmExports.malloc(16);
 
 /** The rectangle that PDFium last wrote, with y running down. */
 function lastBox(): Box {
-    const [left, top, right, bottom] = pdfium.HEAPF32.subarray(RECT / 4, RECT / 4 + 4);
-    return { left, top: -top, right, bottom: -bottom };
+    const heap = pdfium.HEAPF32;
+    const at = RECT / 4;
+    return { left: heap[at], top: -heap[at + 1], right: heap[at + 2], bottom: -heap[at + 3] };
 }
 
 function turnedBack({ left, top, right, bottom }: Box, turns: number): Box {
@@ -38,56 +41,49 @@ function turnedBack({ left, top, right, bottom }: Box, turns: number): Box {
     return turnedBack({ left: top, top: -right, right: bottom, bottom: -left }, turns - 1);
 }
 
-/** PDFium gives the angle of the letter's stem, so italics lean by up to 20 degrees. */
-function turnsOf(radians: number): number {
-    const turns = radians / (Math.PI / 2);
-    return Math.abs(turns - Math.round(turns)) < 0.24 ? Math.round(turns) % 4 : turns;
+/** Undefined for text that is hidden or slants like a watermark. Italics lean by up to 20 degrees. */
+function turnsOf(text: number, index: number, object: number): number | undefined {
+    if (api.FPDFTextObj_GetTextRenderMode(object) === INVISIBLE) return undefined;
+    const turns = api.FPDFText_GetCharAngle(text, index) / (Math.PI / 2);
+    return Math.abs(turns - Math.round(turns)) < 0.24 ? Math.round(turns) % 4 : undefined;
 }
 
-function lettersOf(page: number): Letter[] {
+/** The letters of a ligature share one box, which is smaller than those beside it. */
+function continues(run: Box, box: Box): boolean {
+    const isBeside = box.left >= run.left && box.left - run.right < heightOf(box) / 2;
+    return isBeside && box.top < run.bottom && box.bottom > run.top;
+}
+
+/** Calls into PDFium take most of the time, so what a text object's letters share is asked once. */
+function runsOf(page: number): Run[] {
     const text = api.FPDFText_LoadPage(page);
     const length = Math.min(api.FPDFText_CountChars(text), MOST_LETTERS);
-    const letters = Array.from({ length }, (_, index) => {
-        api.FPDFText_GetLooseCharBox(text, index, RECT);
-        const isMapped = api.FPDFText_HasUnicodeMapError(text, index) !== 1;
-        const code =
-            api.FPDFText_IsHyphen(text, index) === 1 ? 0x2d : api.FPDFText_GetUnicode(text, index);
-        return {
-            ...lastBox(),
-            text: isMapped && code <= 0x10ffff ? String.fromCodePoint(code) : "\ufffd",
-            turns: turnsOf(api.FPDFText_GetCharAngle(text, index)),
-            isHidden:
-                api.FPDFTextObj_GetTextRenderMode(api.FPDFText_GetTextObject(text, index)) ===
-                INVISIBLE,
-        };
-    });
-    api.FPDFText_ClosePage(text);
-    return letters;
-}
-
-function wordsOf(letters: Letter[], turns: number): Word[] {
-    const words: Word[] = [];
-    let word: Word | undefined;
-    for (const letter of letters) {
-        if (letter.turns !== turns || letter.isHidden || !letter.text.trim()) {
-            word = undefined;
+    const runs: Run[] = [];
+    let run: Run | undefined;
+    let shared = { object: 0, turns: undefined as number | undefined, isMapped: true };
+    for (let index = 0; index < length; index++) {
+        const code = api.FPDFText_GetUnicode(text, index);
+        const given =
+            code === BREAKING_HYPHEN ? "-" : String.fromCodePoint(Math.min(code, 0x10ffff));
+        const object = given.trim() ? api.FPDFText_GetTextObject(text, index) : 0;
+        if (object && object !== shared.object) {
+            const isMapped = api.FPDFText_HasUnicodeMapError(text, index) !== 1;
+            shared = { object, turns: turnsOf(text, index, object), isMapped };
+        }
+        const { turns, isMapped } = shared;
+        if (!object || turns === undefined) {
+            run = undefined;
             continue;
         }
-        const box = turnedBack(letter, turns);
-        const reach = heightOf(box) / 2;
-        // The letters of a ligature share one box, which is smaller than those beside it.
-        if (
-            word &&
-            box.left >= word.left &&
-            box.left - word.right < reach &&
-            box.top < word.bottom &&
-            box.bottom > word.top
-        ) {
-            word.text += letter.text;
-            word.right = Math.max(word.right, box.right);
-        } else words.push((word = { ...box, text: letter.text, confidence: 1 }));
+        api.FPDFText_GetLooseCharBox(text, index, RECT);
+        const box = turnedBack(lastBox(), turns);
+        if (run?.turns !== turns || !continues(run, box))
+            runs.push((run = Object.assign(box, { text: "", turns })));
+        run.text += isMapped ? given : "\ufffd";
+        run.right = Math.max(run.right, box.right);
     }
-    return words;
+    api.FPDFText_ClosePage(text);
+    return runs;
 }
 
 /** A font with no table of its letters gives signs, or letters that spell nothing. */
@@ -146,18 +142,18 @@ function needsOcr(page: number, paper: Box, words: Word[]): boolean {
 }
 
 function textOf(page: number): PageText {
-    const letters = lettersOf(page);
-    const counts = [0, 1, 2, 3].map(
-        (turns) => letters.filter((each) => each.turns === turns && each.text.trim()).length,
-    );
+    const runs = runsOf(page);
+    const counts = [0, 0, 0, 0];
+    for (const run of runs) counts[run.turns] += run.text.length;
     const turns = counts.indexOf(Math.max(...counts));
     api.FPDF_GetPageBoundingBox(page, RECT);
     const paper = turnedBack(lastBox(), turns);
     const unit = 1000 / widthOf(paper);
     const height = heightOf(paper) * unit;
-    const words = wordsOf(letters, turns)
+    const words = runs
+        .filter((run) => run.turns === turns)
         .map((word) => ({
-            ...word,
+            confidence: 1,
             text: word.text.normalize("NFKC"),
             left: (word.left - paper.left) * unit,
             top: (word.top - paper.top) * unit,
