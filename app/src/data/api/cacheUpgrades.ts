@@ -87,6 +87,7 @@ const FROM_VERSION_1: Record<string, ((old: never, userId: string) => unknown) |
     "GET /loans": each(loan),
     "GET /loans/:id": loan,
     "GET /pipeline": each(pipelineLoan),
+    "GET /pipeline/counts": adding({ closing_this_week: 0 }),
     "GET /clients": each((old: WithLoan, userId) => ({ ...withLoan(old, userId), address: null })),
     "GET /loans/:id/home": standing,
     "GET /loans/:id/overview": (old: { loan: PipelineLoan }, userId) => ({
