@@ -124,7 +124,7 @@ export const WORKED_OUT = {
     ...BILLS,
     points: LABELS.points,
     interest: LABELS.prepaidInterest,
-    upfrontFee: /fundingfee|guaranteefee|mortgageinsurancepremium|upfrontm|ufmip|fhamip|^mip/,
+    upfrontFee: /fundingfee|guaranteefee|mortgageinsurance|upfrontm|ufmip|fhamip|^mip/,
 };
 
 export function chargesFor(section: Section | undefined, label: RegExp): Charge[] {

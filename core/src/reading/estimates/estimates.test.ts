@@ -181,7 +181,7 @@ describe("as a column", () => {
 
     test.each([
         [{}, "conventional30"],
-        [{ years: 15 }, "conventional15"],
+        [{ years: 15, type: "Conventional FHA VA" }, "conventional15"],
         [FHA, "fha"],
         [VA, "va"],
         [{ product: "5/6 mo. Adjustable Rate" }, "arm5_6"],

@@ -95,10 +95,19 @@ function feesOf(sections: Sections): Pick<Estimate, "fees" | "feeSections"> {
 }
 
 /** A box that is drawn and not typed leaves no tick in the text, but the program's fee tells. */
-function loanTypeByFee(charges: Charge[]): Estimate["loanType"] {
-    const letters = charges.map(({ line }) => line.letters).join(" ");
+function loanTypeByFee(
+    required: Section | undefined,
+    insurance: number | null,
+): Estimate["loanType"] {
+    const letters = required?.charges?.map(({ line }) => line.letters).join(" ");
+    if (letters === undefined) return null;
     if (/fundingfee/.test(letters)) return "va";
-    return /guaranteefee/.test(letters) ? "usda" : /fha|ufmip/.test(letters) ? "fha" : null;
+    if (/guarantee/.test(letters)) return "usda";
+    if (/fha|ufmip/.test(letters)) return "fha";
+    // FHA and USDA always charge a fee at closing, and VA has no monthly insurance.
+    return insurance && !/mortgagein|premium|mip|upfront|usda|rural/.test(letters)
+        ? "conventional"
+        : null;
 }
 
 function read(form: Form): Omit<Estimate, "kind" | "missingPages"> {
@@ -118,6 +127,7 @@ function read(form: Form): Omit<Estimate, "kind" | "missingPages"> {
         price && down !== undefined ? less(price.value, down) : null,
     );
     const { cashToClose, isCashBack } = cashOf(form);
+    const mortgageInsurance = mortgageInsuranceOf(form, note.principalAndInterest);
     const upfront = chargesFor(sections.B, WORKED_OUT.upfrontFee);
     const [tax, insurance] = [WORKED_OUT.tax, WORKED_OUT.insurance].map((label) => ({
         prepaid: monthsOf(sections.F, label).months,
@@ -137,7 +147,7 @@ function read(form: Form): Omit<Estimate, "kind" | "missingPages"> {
             points: sections.A?.charges ? totalOf(chargesFor(sections.A, WORKED_OUT.points)) : null,
             lenderCredits,
             upfrontFee: sections.B?.charges ? totalOf(upfront) : null,
-            mortgageInsurance: mortgageInsuranceOf(form, note.principalAndInterest),
+            mortgageInsurance,
             highestPayment: highestPaymentOf(form, features),
             paidInFiveYears: before(form.apr, LABELS.paidInFiveYears),
             principalInFiveYears: before(form.apr, LABELS.principalInFiveYears),
@@ -148,7 +158,7 @@ function read(form: Form): Omit<Estimate, "kind" | "missingPages"> {
         },
         isCashBack,
         ...heading,
-        loanType: heading.loanType ?? loanTypeByFee(upfront),
+        loanType: heading.loanType ?? loanTypeByFee(sections.B, mortgageInsurance),
         ...feesOf(sections),
         isMixed: form.isMixed,
     };

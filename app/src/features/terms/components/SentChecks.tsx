@@ -11,6 +11,7 @@ import { Stack } from "@/components/Stack";
 import { toastError } from "@/components/toast";
 import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
+import { useLargeText } from "@/device/accessibility/largeText";
 import { useRemoval } from "@/features/loan/hooks/useRemoval";
 import { canManage } from "@/features/loan/wording";
 import { goBack, navigate } from "@/navigation/navigate";
@@ -28,12 +29,28 @@ function TakeBack({
         "Taken back",
         () => leaves && goBack(),
     );
+    const isTight = useLargeText() && leaves;
     const dismiss = useApiMutation("POST /documents/:id/missent/dismiss", { onError: toastError });
     async function keep(): Promise<void> {
         if (await confirm({ title: "Leave it on the loan?", message, action: "Leave it" }))
             await dismiss.run({ params: { id } });
     }
     const isLeak = code === "other_borrower";
+    const action = {
+        label: "Take it back",
+        onPress: () => remove.run({ params: { id } }),
+        busy: remove.pending,
+        disabled: !remove.online,
+    };
+    if (isTight)
+        return (
+            <Button
+                {...action}
+                danger
+                size="small"
+                label={`${isLeak ? "Another borrower's" : "Misnamed"}: take it back`}
+            />
+        );
     const advice = !isLeak
         ? "Take it back and send it under its own name, so that the right waiting period runs."
         : isReceived
@@ -46,13 +63,8 @@ function TakeBack({
                 title={
                     isLeak ? "Another borrower's disclosure was sent" : "Sent under the wrong name"
                 }
-                message={leaves && !isReceived ? message : `${message} ${advice}`}
-                action={{
-                    label: "Take it back",
-                    onPress: () => remove.run({ params: { id } }),
-                    busy: remove.pending,
-                    disabled: !remove.online,
-                }}
+                message={`${message} ${advice}`}
+                action={action}
             />
             <Button
                 kind="text"
@@ -74,6 +86,8 @@ export function SentChecks({
     loan: Loan;
     documentId?: string;
 }): ReactElement | null {
+    // Above a document nothing scrolls, so large text leaves little room there.
+    const isTight = useLargeText() && documentId !== undefined;
     const enabled = canManage(loan);
     const { data } = useApiQuery("GET /loans/:id/sent-checks", {
         params: { id: loan.id },
@@ -89,7 +103,7 @@ export function SentChecks({
             {missent.filter(isShown).map((found) => (
                 <TakeBack key={found.documentId} found={found} leaves={Boolean(documentId)} />
             ))}
-            {toConfirm && isShown(toConfirm) && (
+            {toConfirm && !isTight && isShown(toConfirm) && (
                 <ListCard
                     icon={FileCheck}
                     tone="accent"
