@@ -4,6 +4,7 @@ import {
     borrowersOf,
     isDraft,
     isFinished,
+    isStaffOn,
     isUnderway,
     lapseLimits,
     seesFinances,
@@ -92,7 +93,7 @@ export default {
                     (user) =>
                         part === who &&
                         seesFinances(user, loan) &&
-                        [loan[who], loan.officer].includes(user),
+                        (user === loan[who] || isStaffOn(user, loan)),
                 )}`;
             return all;
         });
