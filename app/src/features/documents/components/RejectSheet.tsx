@@ -1,6 +1,6 @@
 import { type LoanDocument, rejectionFields } from "@mortgage/core/api/documents";
 import { REJECT_REASONS } from "@mortgage/core/documents/kinds";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 import type { z } from "zod";
 import { Banner } from "@/components/Banner";
@@ -38,6 +38,9 @@ export function RejectSheet({
             onRejected(judged);
         },
     });
+    // A reason is for the condition that the sheet opened on, so the server refuses it after a move.
+    const [conditionId, setConditionId] = useState(document.conditionId);
+    if (!open && conditionId !== document.conditionId) setConditionId(document.conditionId);
     const state = { busy: reject.pending, disabled: !reject.online };
     const send = (fields: z.infer<typeof rejectionFields>): unknown =>
         reject.run({
@@ -45,7 +48,7 @@ export function RejectSheet({
             body: {
                 ...fields,
                 decision: "reject",
-                conditionId: document.conditionId,
+                conditionId,
                 seenAs: document.status,
             },
         });
