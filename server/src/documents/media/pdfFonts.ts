@@ -1,13 +1,14 @@
 import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
 import type { WrappedPdfiumModule } from "@embedpdf/pdfium";
+import { LAST_RESORT } from "../../platform/pdf/fonts";
+
+const require = createRequire(import.meta.url);
 
 /** Windows' numbers for character sets, which PDFium asks by. */
-const CHARSET = { symbol: 2, japanese: 128, korean: 129, simplified: 134, traditional: 136 };
+const SYMBOL = 2;
+const EAST_ASIAN = [128, 129, 134, 136];
 const PITCH = { fixed: 1, serif: 16 };
-
-function regularOf(fontPackage: string, file: string): string {
-    return new URL(`../fonts/${file}-Regular.otf`, import.meta.resolve(fontPackage)).href;
-}
 
 /** The file that stands in for a font. The Latin ones have the widths of Helvetica, Times and Courier. */
 function standIn(
@@ -17,9 +18,8 @@ function standIn(
     charset: number,
     pitch: number,
 ): string {
-    if (charset === CHARSET.korean) return regularOf("@embedpdf/fonts-kr", "NotoSansKR");
-    if ([CHARSET.japanese, CHARSET.simplified, CHARSET.traditional].includes(charset))
-        return regularOf("@embedpdf/fonts-sc", "NotoSansHans");
+    // It alone has these scripts and the digits between them in one file.
+    if (EAST_ASIAN.includes(charset)) return LAST_RESORT;
     const family =
         pitch & PITCH.fixed || /courier/i.test(name)
             ? "Cousine"
@@ -28,9 +28,19 @@ function standIn(
               : "Arimo";
     const thickness = weight > 600 || /bold/i.test(name) ? "700Bold" : "400Regular";
     const style = italic || /italic|oblique/i.test(name) ? `${thickness}_Italic` : thickness;
-    return import.meta.resolve(
-        `@expo-google-fonts/${family.toLowerCase()}/${style}/${family}_${style}.ttf`,
-    );
+    return `@expo-google-fonts/${family.toLowerCase()}/${style}/${family}_${style}.ttf`;
+}
+
+const unpacked = new Map<string, Buffer>();
+
+/** PDFium cannot read WOFF, and asks for each font twice. */
+function readFont(file: string): Buffer {
+    if (!unpacked.has(file)) {
+        const woff: { toSfnt(bytes: Buffer): Buffer } = require("woff2sfnt-sfnt2woff");
+        const bytes = readFileSync(require.resolve(file));
+        unpacked.set(file, file.endsWith(".woff") ? woff.toSfnt(bytes) : bytes);
+    }
+    return unpacked.get(file)!;
 }
 
 /**
@@ -49,7 +59,7 @@ export function installFonts({ pdfium, FPDF_SetSystemFontInfo }: WrappedPdfiumMo
         pitch: number,
         name: number,
     ): number {
-        if (charset === CHARSET.symbol) return 0;
+        if (charset === SYMBOL) return 0;
         const file = standIn(pdfium.UTF8ToString(name), weight, italic !== 0, charset, pitch);
         return files.indexOf(file) + 1 || files.push(file);
     }
@@ -62,7 +72,7 @@ export function installFonts({ pdfium, FPDF_SetSystemFontInfo }: WrappedPdfiumMo
         room: number,
     ): number {
         if (table !== 0) return 0;
-        const bytes = readFileSync(new URL(files[handle - 1]));
+        const bytes = readFont(files[handle - 1]);
         if (bytes.length <= room) pdfium.HEAPU8.set(bytes, to);
         return bytes.length;
     }

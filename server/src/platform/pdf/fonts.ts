@@ -12,22 +12,28 @@ const MAIN_FILES: Record<Weight, string> = {
     bold: "@expo-google-fonts/manrope/600SemiBold/Manrope_600SemiBold.ttf",
 };
 
-/** For the rarer Latin, Greek and Cyrillic letters. */
+/** For the rarer Latin, Greek and Cyrillic letters, and Hebrew. */
 const SECOND_FILES: Record<Weight, string> = {
-    regular: "@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf",
-    bold: "@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf",
+    regular: "@expo-google-fonts/arimo/400Regular/Arimo_400Regular.ttf",
+    bold: "@expo-google-fonts/arimo/600SemiBold/Arimo_600SemiBold.ttf",
 };
 
-/** Noto families, tried in this order for what those lack. */
+/** Source Han Sans, in one weight. */
+const EAST_ASIAN_FILES = [
+    "@librescore/fonts/SourceHanSansCN.min.woff2",
+    "@librescore/fonts/SourceHanSansKR.min.woff2",
+];
+const EAST_ASIAN = /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{scx=Hangul}]/u;
+
+/** Noto families, tried in this order for what those lack. The last has the rare signs of Japanese names. */
 const FAMILIES = [
-    ...["arabic", "hebrew", "devanagari", "bengali", "tamil", "telugu", "kannada", "sinhala"],
+    ...["arabic", "devanagari", "bengali", "tamil", "telugu", "kannada", "sinhala"],
     ...["gujarati", "gurmukhi", "malayalam", "oriya", "thai", "lao", "khmer"],
-    ...["myanmar", "tibetan"],
-    ...["armenian", "georgian", "ethiopic", "sc", "tc", "jp", "kr"],
+    ...["myanmar", "tibetan", "armenian", "georgian", "ethiopic", "jp"],
 ];
 
-/** Plain to look at, but it has nearly every character that the families lack. */
-const LAST_RESORT = "@fontsource/unifontex/files/unifontex-latin-400-normal.woff";
+/** Plain to look at, but it has nearly every character that the others lack. */
+export const LAST_RESORT = "@fontsource/unifontex/files/unifontex-latin-400-normal.woff";
 
 /** Manrope's ligatures would print 501(c)(3) with a copyright sign. Figures line up in columns. */
 const FEATURES = { liga: false, tnum: true };
@@ -94,8 +100,8 @@ export class Fonts {
 
     private *candidates(letter: string, weight: Weight): Generator<Font> {
         yield this.main(weight);
-        // Noto Sans has Devanagari letters too, but the family shapes them better.
-        if (!/\p{Script=Devanagari}/u.test(letter)) yield this.load(SECOND_FILES[weight]);
+        yield this.load(SECOND_FILES[weight]);
+        if (EAST_ASIAN.test(letter)) for (const file of EAST_ASIAN_FILES) yield this.load(file);
         this.slices ??= FAMILIES.flatMap(slicesOf);
         for (const { file, characters } of this.slices) {
             if (characters.test(letter)) yield this.load(file, WEIGHTS[weight]);
