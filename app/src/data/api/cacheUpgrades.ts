@@ -57,7 +57,11 @@ const thread: Step<Thread> = (old, userId) => {
     return { ...old, rights, coBorrowerName: null, toJoin: null };
 };
 
-const document: Step<LoanDocument> = (old) => ({ ...old, asks: old.notice && "receipt" });
+const document: Step<LoanDocument> = (old) => ({
+    ...old,
+    asks: old.notice && "receipt",
+    reviewer: null,
+});
 
 const milestone: Step<Milestone> = (old) => ({ ...old, isClosing: old.name === "Closing" });
 

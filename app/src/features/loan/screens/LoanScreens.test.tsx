@@ -57,7 +57,14 @@ afterEach(() => act(async () => stopApp()));
 
 test("Loan home draws a dot for each milestone, and its next step opens that condition", async () => {
     const condition = { id: "C1", title: "Pay stub", rejectReason: "Not signed", dueDate: null };
-    const latest = { loan, milestones, condition, officerName: "Dana", validLetters: 0 };
+    const latest = {
+        loan,
+        milestones,
+        condition,
+        officerName: "Dana",
+        teammates: [],
+        validLetters: 0,
+    };
     fakeServer({ "GET /home": () => ({ latest, earlierLoans: 0, news: null }) });
     await show("borrower", <LoanScreen />);
     await press("Upload again");
