@@ -78,7 +78,12 @@ test.each([
     ["purchase", "Pre-approved up to $425,000"],
     ["refinance", "Pre-approved on a home value up to $425,000"],
 ])("Loan home says what a %s is pre-approved for", async (purpose, words) => {
-    const latest = { loan: { ...loan, purpose }, milestones, preApprovedUpTo: 425_000 };
+    const latest = {
+        teammates: [],
+        loan: { ...loan, purpose },
+        milestones,
+        preApprovedUpTo: 425_000,
+    };
     fakeServer({ "GET /home": () => ({ latest, earlierLoans: 0, news: null }) });
     await show("borrower", <LoanScreen />);
     expect(await screen.findByText(words)).toBeOnTheScreen();
@@ -200,7 +205,7 @@ test("unticking a milestone offers Undo, and its sheet sends only the date that 
     const EDIT = "PATCH /loans/:id/milestones/:milestoneId";
     const server = fakeServer({
         "GET /loans/:id/home": () => ({
-            loan: { ...loan, rights: ["manage"] },
+            loan: { ...loan, rights: ["manage", "decide", "assign"] },
             milestones: [{ ...step }],
         }),
         [EDIT]: () => ({ items: [] }),
