@@ -133,7 +133,12 @@ test("after Submit, even a reply from before it is not told as a loan that does 
 test("the officer's prompt approves and clears only after a yes, and an export goes to the share sheet", async () => {
     const server = fakeServer({
         "GET /loans/:id/overview": () => ({
-            loan: { ...loan, needs: ["cleared"], today: "2027-01-06" },
+            loan: {
+                ...loan,
+                rights: ["manage", "decide", "assign"],
+                needs: ["cleared"],
+                today: "2027-01-06",
+            },
             ...{ milestones, validLetters: 0, borrower: testUser(), agent: null, address: null },
             ratios: { ltv: 90, housingRatio: 28, debtRatio: 44 },
         }),
@@ -168,7 +173,13 @@ function showClearToClose(changes: object, checks: object) {
         "GET /loans/:id/closing/checks": () => ({ blockers: [], cautions: [], ...checks }),
         "GET /loans/:id": () => loan,
         "GET /loans/:id/overview": () => ({
-            loan: { ...loan, status: "clear_to_close", needs: [], ...changes },
+            loan: {
+                ...loan,
+                rights: ["manage", "decide", "assign"],
+                status: "clear_to_close",
+                needs: [],
+                ...changes,
+            },
             ...{ milestones, validLetters: 0, borrower: testUser(), agent: null },
             ratios: { ltv: 90, housingRatio: 28, debtRatio: 40 },
         }),
