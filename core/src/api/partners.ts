@@ -68,7 +68,10 @@ export const clientSchema = z.object({
     name: z.string(),
     /** Null until the client has both applied and consented. Which is missing stays private. */
     loan: loanSchema.nullable(),
-    address: z.string().nullable().describe("The home under contract on that loan"),
+    address: z
+        .string()
+        .nullable()
+        .describe("The home of that loan's contract, or else of its last letter"),
 });
 export type Client = z.infer<typeof clientSchema>;
 

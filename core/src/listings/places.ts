@@ -65,6 +65,12 @@ function withParts(place: Place): Place {
     };
 }
 
+/** Every word that an address may be searched by, written out and cut short, apart and run together. */
+export function spellingsOf(address: string): string[] {
+    const typed = folded(address).match(/\S+/g) ?? [];
+    return [...typed, ...withLongForms(partsOf(address).flat().map(short))];
+}
+
 /** So that an unfinished "Moun" finds Mt Vernon. */
 function withLongForms(words: string[]): string[] {
     const long = LONG_FORMS.filter(([, cut]) => words.includes(cut));

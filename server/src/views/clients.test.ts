@@ -36,6 +36,11 @@ test("live loans come first across pages, and a search finds only what the agent
     expect(await found(OFFERED_HOME.street)).toEqual([borrower.user.name]);
     const contract = await officer.call("GET /loans/:id/contract", { params });
     expect(await found(contract.applied!.address!.street)).toEqual([]);
+    const body = { price: 400_000, downPayment: 80_000, address: "9 Quill St, Austin, TX 78745" };
+    const letter = await agent.call("POST /loans/:id/letters", { params, body });
+    expect(await found("9 Quill Street")).toEqual([applied.user.name]);
+    await agent.call("POST /letters/:id/withdraw", { params: letter });
+    expect(await found("quill")).toEqual([]);
     await borrower.call("PUT /loans/:id/consent", { params: { id }, body: { consent: false } });
     expect(await found(OFFERED_HOME.street)).toEqual([]);
 });

@@ -1,13 +1,15 @@
 import { PAGE_SIZE } from "@mortgage/core/api/fields";
+import { spellingsOf } from "@mortgage/core/listings/places";
 import { formatAddress } from "@mortgage/core/loan/application/applicants";
 import { WHO } from "@mortgage/core/loan/application/steps";
 import { isFinal, type LoanStatus } from "@mortgage/core/loan/status";
 import { folded } from "@mortgage/core/text/folding";
 import { homesOf } from "../contracts/store";
 import type { Api, Ctx } from "../http/call";
+import { requestOf } from "../letters/store";
 import { followedBy } from "../loan/access";
 import { loadLoans, presentLoan } from "../loan/store";
-import { mapPage, toPage } from "../platform/database/paging";
+import { batches, mapPage, toPage } from "../platform/database/paging";
 
 interface Listed {
     id: string;
@@ -50,18 +52,50 @@ function loanIdsOf(clients: Listed[]): string[] {
     return clients.flatMap(({ loan }) => loan?.id ?? []);
 }
 
+/** By loan, the home of its contract, or else of its last letter since one fell through. Never the application's. */
+async function knownAddresses(ctx: Ctx, loanIds: string[]): Promise<Map<string, string>> {
+    const homes = await homesOf(ctx, loanIds);
+    const known = new Map([...homes].map(([id, home]) => [id, formatAddress(home)]));
+    for (const some of batches(loanIds.filter((id) => !homes.has(id)))) {
+        const letters = await ctx.db
+            .selectFrom("letters")
+            .selectAll()
+            .where("loanId", "in", some)
+            .where((eb) =>
+                eb("status", "=", "issued").or(eb.and({ status: "requested", voidedAt: null })),
+            )
+            .where(({ not, exists, selectFrom }) =>
+                not(
+                    exists(
+                        selectFrom("contracts")
+                            .select("contracts.id")
+                            .whereRef("contracts.loanId", "=", "letters.loanId")
+                            .whereRef("contracts.id", ">", "letters.id")
+                            .where("contracts.status", "=", "fell_through"),
+                    ),
+                ),
+            )
+            .orderBy("id")
+            .execute();
+        for (const letter of letters) {
+            const { address } = requestOf(ctx, letter);
+            if (address) known.set(letter.loanId, address);
+        }
+    }
+    return known;
+}
+
 export function clientRoutes(api: Api): void {
     api.on("GET /clients", async (ctx, { query: { search, cursor } }) => {
         const words = folded(search).match(/\S+/g) ?? [];
         const rest = (await clientsOf(ctx)).filter(({ place }) => !cursor || place < cursor);
         const candidates = words.length > 0 ? rest : rest.slice(0, PAGE_SIZE + 1);
-        // The application's address is not the agent's to see, or to search by.
-        const homes = await homesOf(ctx, loanIdsOf(candidates));
-        const addressOf = ({ loan }: Listed): string => formatAddress(loan && homes.get(loan.id));
+        const addresses = await knownAddresses(ctx, loanIdsOf(candidates));
+        const addressOf = ({ loan }: Listed): string => (loan && addresses.get(loan.id)) ?? "";
         const found = candidates.filter((client) => {
             const { name, loan } = client;
-            const known = [name, loan?.borrowerName, loan?.coBorrowerName, addressOf(client)];
-            const text = folded(known.join(" "));
+            const known = [name, loan?.borrowerName, loan?.coBorrowerName];
+            const text = [folded(known.join(" ")), ...spellingsOf(addressOf(client))].join(" ");
             return words.every((word) => text.includes(word));
         });
         const page = toPage(found, ({ place }) => place);

@@ -58,7 +58,7 @@ export default function ClientsScreen(): ReactElement {
         <EmptyState
             icon={SearchX}
             title="No client matches"
-            message="Try part of a name, or the street of a home under contract."
+            message="Try part of a name, or the street on a contract or a letter."
         />
     ) : (
         <EmptyState
