@@ -15,15 +15,19 @@ const QUIET: AgendaFacts = {
     ...{ closingDate: null, closingAlert: null, withdrawalAskedAt: null, unansweredAt: null },
 };
 
+const SHOPPING = { submittedAt: ago(200), estimateClockAt: null };
+
 const LOANS: Record<string, Partial<AgendaFacts>> = {
     "an estimate that is a day late": { estimateGiven: 0, estimateClockAt: ago(6) },
     "a decision due today": { submittedAt: ago(30) },
     "a Closing Disclosure due tomorrow": { closingAlert: "disclose", closingDate: "2027-03-15" },
+    "a decision that is months late": { submittedAt: ago(120) },
+    "an estimate that is weeks late": { estimateGiven: 0, estimateClockAt: ago(20) },
     "a lock asked for on Monday": { lockAskedAt: ago(2) },
     "a contract since yesterday": { waitingContract: "contract", since: { contract: ago(1) } },
-    "today's message, on a stale loan": { unansweredAt: ago(0), submittedAt: ago(200) },
+    "today's message, on a stale loan": { unansweredAt: ago(0), ...SHOPPING },
+    "a decision for someone who has shopped for months": SHOPPING,
     "a new estimate": { estimateGiven: 0, estimateClockAt: ago(0) },
-    "a decision that is months late": { submittedAt: ago(120) },
     "a message from last month": { unansweredAt: ago(30) },
     "an overdue condition": { conditionDue: shiftDay(WEDNESDAY, -1) },
     "a new file": { waitingFiles: 1, fileWaitsSince: ago(0) },
@@ -32,7 +36,7 @@ const LOANS: Record<string, Partial<AgendaFacts>> = {
 const on = (day: string, facts: Partial<AgendaFacts>) =>
     agendaOf({ ...QUIET, ...facts }, LENDER, day);
 
-test("what is due soonest comes first, and nothing stale buries it", () => {
+test("what is due soonest comes first, and a missed legal deadline does not sink", () => {
     const ranks = Object.values(LOANS).map((facts) => on(WEDNESDAY, facts).rank);
     expect([...new Set(ranks)].sort()).toEqual(ranks);
     expect(on(WEDNESDAY, LOANS["today's message, on a stale loan"]).due).toEqual([

@@ -30,6 +30,8 @@ interface Task {
     day: Day;
     /** Before this day it is not yet a need. */
     from?: Day;
+    /** Shopping can take months, and a screenful of such loans would hide everyone who waits. */
+    isShopping?: boolean;
 }
 
 function taskOf(need: Need, loan: AgendaFacts, lender: LenderCalendar, today: Day): Task {
@@ -60,7 +62,8 @@ function taskOf(need: Need, loan: AgendaFacts, lender: LenderCalendar, today: Da
             };
         case "decision": {
             const day = deadlinesOf(loan, lender).decisionDue!;
-            return { kind: "legal", day, from: shiftDay(day, -DECISION_WARNING_DAYS) };
+            const from = shiftDay(day, -DECISION_WARNING_DAYS);
+            return { kind: "legal", day, from, isShopping: loan.estimateClockAt === null };
         }
         case "message":
             return answer(loan.unansweredAt!);
@@ -91,12 +94,13 @@ function taskOf(need: Need, loan: AgendaFacts, lender: LenderCalendar, today: Da
     }
 }
 
-/** Legal deadlines up to tomorrow, people who wait, later legal deadlines, and then the rest. */
-function groupOf({ kind, day }: Task, today: Day): number {
+/** Legal deadlines up to tomorrow, those long missed, people who wait, other legal deadlines, and the rest. */
+function groupOf({ kind, day, isShopping }: Task, today: Day): number {
     const left = daysBetween(today, day);
-    if (kind === "work" || left < -STALE_AFTER_DAYS) return 3;
-    if (kind === "answer") return 1;
-    return left <= 1 ? 0 : 2;
+    const isStale = left < -STALE_AFTER_DAYS;
+    if (kind !== "legal") return kind === "answer" && !isStale ? 2 : 4;
+    if (isStale) return isShopping ? 3 : 1;
+    return left <= 1 ? 0 : 3;
 }
 
 /** The days on which a task comes up or moves to another group. */
