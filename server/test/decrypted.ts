@@ -15,10 +15,11 @@ export async function everythingStored({ db, engine, cipher }: Services): Promis
     return lines.join("\n");
 }
 
-/** Those rows in order, without the facts that hold the keyring. */
+/** Those rows in order, without the keyring and the digests that change with it. */
 export async function openedRows(services: Services) {
     return (await everythingStored(services))
         .split("\n")
         .filter((row) => !row.startsWith("facts"))
+        .map((row) => row.replace(/"searchAddress":"[^"]+"/, '"searchAddress":"some"'))
         .sort();
 }

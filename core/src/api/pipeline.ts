@@ -63,7 +63,9 @@ export const pipelineRoutes = {
             view: view.default("all"),
             search: optionalText(100)
                 .default("")
-                .describe("Parts of either borrower's name, the address or the agent's name"),
+                .describe(
+                    "Parts of either borrower's or the agent's name, and beginnings of the address's words",
+                ),
         }),
         response: pageOf(pipelineLoan),
     },

@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { redigestAddresses } from "../loan/address";
 import { MIGRATIONS } from "../migrations";
 import { Cipher, randomKey } from "../platform/cipher";
 import { migrate } from "../platform/database/migrate";
@@ -139,6 +140,7 @@ export async function rotateKey(
             if (await hasSealedColumn(trx, engine, table))
                 damaged += await resealTable(trx, cipher, table);
         }
+        await redigestAddresses(trx, cipher);
         await storeKeyring(trx, keyring, newKey);
         return damaged;
     });

@@ -7,6 +7,7 @@ import { personOn } from "../accounts/users";
 import { afterDelivery, deliveryTo } from "../events/deliver";
 import { flag, type Db, type Tables } from "../platform/database/types";
 import type { Tx } from "../platform/services";
+import { addressDigests, addressOf } from "./address";
 import { agendaAt, needsSinceOf, unansweredOn } from "./agenda";
 import { talliesOf } from "./standing";
 import { borrowersOf, holderOf, updateLoan, type LoanRecord } from "./store";
@@ -25,17 +26,18 @@ export function messagesFor(
 
 function searchNameOf(loan: LoanRecord, agentName?: string): string {
     const names = borrowersOf(loan).map(({ name }) => name);
-    return folded([...names, loan.address, agentName].filter(Boolean).join(" "));
+    return folded([...names, agentName].filter(Boolean).join(" "));
 }
 
 type StaffCopy = (userId: string) => Partial<ListCopy>;
 
 /** What the copies of a loan's staff hold beyond the others'. */
-async function staffCopyOf({ db, now }: Tx, loan: LoanRecord): Promise<StaffCopy> {
+async function staffCopyOf({ db, now, cipher }: Tx, loan: LoanRecord): Promise<StaffCopy> {
     if (loan.status === "draft") return () => ({});
     const agentId = holderOf(loan, "agent");
     const agent = agentId ? await personOn(db, agentId) : undefined;
     const lender = await loadLender(db);
+    const searchAddress = addressDigests(cipher, addressOf(cipher, loan));
     return (userId) => {
         const { rank, changesOn } = agendaAt(now(), loan, lender, userId);
         return {
@@ -45,6 +47,7 @@ async function staffCopyOf({ db, now }: Tx, loan: LoanRecord): Promise<StaffCopy
                 : loan.closingDate && loan.closingDate + loan.id,
             rerankOn: changesOn,
             searchName: searchNameOf(loan, agent?.name),
+            searchAddress,
         };
     };
 }
@@ -68,7 +71,8 @@ async function copyFor(
         canFollow: flag(rights.includes("follow")),
         status: loan.status,
         filesToReview: rights.includes("manage") && !isFinal(loan.status) ? loan.waitingFiles : 0,
-        ...{ needsRank: null, closingRank: null, rerankOn: null, searchName: searchNameOf(loan) },
+        ...{ needsRank: null, closingRank: null, rerankOn: null },
+        ...{ searchName: searchNameOf(loan), searchAddress: "" },
         ...(rights.includes("manage") && staffCopy(userId)),
         // The officer learns of a draft's thread only when someone writes in it.
         threadActivity: latest?.id ?? (rights.includes("follow") ? loan.id : null),

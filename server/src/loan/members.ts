@@ -21,7 +21,8 @@ export async function addMember(
         .insertInto("loanMembers")
         .values({
             ...{ id: newId(), loanId: loan.id, userId, part, shares: 0, joinedAt: tx.now() },
-            ...{ canTalk: 0, canFollow: 0, filesToReview: 0, status: loan.status, searchName: "" },
+            ...{ canTalk: 0, canFollow: 0, filesToReview: 0, status: loan.status },
+            ...{ searchName: "", searchAddress: "" },
         })
         .execute();
     loan.members.push({ userId, part, shares: false });

@@ -126,6 +126,7 @@ export function presentLoan({ user }: { user: { id: string } }, loan: LoanRecord
 const PRIVATE_COLUMNS = [
     "version",
     "lastEventId",
+    "sealed",
     "listedEmailHash",
     "coBorrowerRemovedAt",
     "addedPart",

@@ -25,8 +25,8 @@ export interface LoanRow extends TermsMarks {
     coBorrowerRemovedAt: string | null;
     /** While a co-borrower is being added after Submit. They are no borrower until it is accepted. */
     addedPart: AddedState | null;
-    /** The property, from Submit on. */
-    address: string | null;
+    /** The property's address, from Submit on. */
+    sealed: string | null;
     purpose: Purpose;
     program: Program;
     amountCents: Cents | null;
@@ -90,8 +90,10 @@ export interface ListCopy {
     rerankOn: Day | null;
     /** What the loan adds to their review queue. */
     filesToReview: number;
-    /** The borrowers and the address, and for staff the agent. */
+    /** The borrowers, and for staff the agent. */
     searchName: string;
+    /** For staff: see `addressDigests`. */
+    searchAddress: string;
     /** The last message that they may read, or else the loan's id. Null keeps it out of their threads. */
     threadActivity: string | null;
 }

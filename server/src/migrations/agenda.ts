@@ -2,12 +2,13 @@ import { formatAddress } from "@mortgage/core/loan/application/applicants";
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { folded } from "@mortgage/core/text/folding";
 import { sql } from "kysely";
+import { addressDigests } from "../loan/address";
 import type { Cipher } from "../platform/cipher";
 import { rowsOf, type OldDb } from "./loanRecord/rows";
 
 const COLUMNS = {
     loans: [
-        ...["address", "conditionDue", "fileWaitsSince", "needsSince"],
+        ...["sealed", "conditionDue", "fileWaitsSince", "needsSince"],
         ...[
             "unansweredId",
             "unansweredAt",
@@ -20,6 +21,7 @@ const COLUMNS = {
 };
 
 const INDEXES = {
+    membersByUser: `("userId", "canFollow", "loanId", "searchName", "searchAddress")`,
     membersByNeed: `("userId", "needsRank", "canFollow", "loanId") where "needsRank" is not null`,
     membersByClosing: `("userId", "closingRank", "canFollow", "loanId") where "closingRank" is not null`,
     membersToRerank: `("userId", "rerankOn", "loanId") where "rerankOn" is not null`,
@@ -46,17 +48,14 @@ async function addAddressesAndAgents(db: OldDb, openCipher: () => Promise<Cipher
             .where("part", "=", "agent")
             .where("leftAt", "is", null)
             .executeTakeFirst();
-        const [forAll, forStaff] = [address, agent?.name].map((text) =>
-            text ? ` ${folded(text)}` : "",
-        );
         await db
             .updateTable("loans")
-            .set({ address: address || null })
+            .set({ sealed: address ? cipher.seal(address, id) : null })
             .where("id", "=", id)
             .execute();
-        await sql`update "loanMembers" set "searchName" = "searchName" ||
-            case part when 'officer' then ${forAll + forStaff} else ${forAll} end
-            where "loanId" = ${id}`.execute(db);
+        await sql`update "loanMembers" set "searchAddress" = ${addressDigests(cipher, address)},
+            "searchName" = "searchName" || ${agent ? ` ${folded(agent.name)}` : ""}
+            where "loanId" = ${id} and part = 'officer' and "leftAt" is null`.execute(db);
     }
 }
 
@@ -64,12 +63,17 @@ export async function addAgenda(db: OldDb, openCipher: () => Promise<Cipher>): P
     for (const [table, names] of Object.entries(COLUMNS))
         for (const name of names)
             await db.schema.alterTable(table).addColumn(name, "text").execute();
+    await db.schema
+        .alterTable("loanMembers")
+        .addColumn("searchAddress", "text", (c) => c.notNull().defaultTo(""))
+        .execute();
     // The server ranks each live loan as it starts. Until then, Needs me holds what it held.
     await sql`update "loanMembers" set "rerankOn" = '1970-01-01',
         "needsRank" = case "needsAction" when 1 then '4' || "loanId" end
         where part = 'officer' and "canFollow" = 1
         and status in ('submitted', 'processing', 'approved', 'clear_to_close')`.execute(db);
-    await db.schema.dropIndex("membersByNeed").execute();
+    for (const name of ["membersByNeed", "membersByUser"])
+        await db.schema.dropIndex(name).execute();
     await db.schema.alterTable("loanMembers").dropColumn("needsAction").execute();
     for (const [name, on] of Object.entries(INDEXES))
         await sql.raw(`create index "${name}" on "loanMembers" ${on}`).execute(db);

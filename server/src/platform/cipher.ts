@@ -29,11 +29,13 @@ export function derivedKeyring(dataKey: string): Keyring {
  */
 export class Cipher {
     private readonly digestKey: Buffer;
+    private readonly searchKey: Buffer;
     private readonly newestFirst: Buffer[];
 
     constructor({ digest, values }: Keyring) {
         this.digestKey = Buffer.from(digest, "hex");
         this.newestFirst = values.map((key) => Buffer.from(key, "hex")).reverse();
+        this.searchKey = createHmac("sha256", this.newestFirst[0]).update("search").digest();
     }
 
     /** A keyed hash, for looking up or checking a secret without storing it. */
@@ -41,6 +43,11 @@ export class Cipher {
         return createHmac("sha256", this.digestKey)
             .update(JSON.stringify(parts))
             .digest("base64url");
+    }
+
+    /** A short keyed hash, for searching what is sealed. Words can be guessed, so `key rotate` changes its key. */
+    searchDigest(word: string): string {
+        return createHmac("sha256", this.searchKey).update(word).digest("hex").slice(0, 8);
     }
 
     /** Any JSON value, as text for a column. `key rotate` must know its place: see `SEALINGS`. */

@@ -62,6 +62,14 @@ test("a search finds the address and the agent, as they are now", async () => {
     await officer.call("POST /loans/:id/amendments", { params, body: { step: 1, payload } });
     await agent.call("PATCH /me", { body: { name: "Søren Okafor" } });
     expect(await finds(old, "410 quill st", "vale", "okafor")).toEqual([0, 1, 0, 1]);
+    expect(await finds("410 Qui", "410 Quill Street,", "uill")).toEqual([1, 1, 0]);
+    const { db } = server.services;
+    const loan = await db.selectFrom("loans").selectAll().where("id", "=", params.id).execute();
+    const members = db.selectFrom("loanMembers").selectAll().where("loanId", "=", params.id);
+    expect(JSON.stringify([loan, await members.execute()])).not.toMatch(/410 quill/i);
+    expect(await members.where("searchAddress", "!=", "").execute()).toMatchObject([
+        { userId: officer.user.id },
+    ]);
     await borrower.call("DELETE /me/agent");
     expect(await finds("okafor")).toEqual([0]);
 });

@@ -24,6 +24,7 @@ import { loadApplication, type SubmittedApplication } from "../application/store
 import type { Api, Ctx } from "../http/call";
 import { countValidLetters, preApprovedPrice } from "../letters/limits";
 import { followedBy, openLoan } from "../loan/access";
+import { addressOf } from "../loan/address";
 import { agendaAt } from "../loan/agenda";
 import { holderOf, loadLoans, presentLoan, type LoanRecord } from "../loan/store";
 import { withSenders } from "../messages/store";
@@ -50,7 +51,7 @@ async function presentAll(ctx: Ctx, loans: LoanRecord[]): Promise<PipelineLoan[]
             due,
             needs: NEEDS.filter((need) => due.some((each) => each.need === need)),
             unanswered: message ? preview(ctx, message) : null,
-            address: loan.address,
+            address: addressOf(ctx.cipher, loan),
             incompleteNoticeAt: loan.incompleteNoticeAt,
             estimateMarkedAt: loan.estimateMarkedAt,
             withdrawalAskedAt: loan.withdrawalAskedAt,
@@ -112,7 +113,10 @@ export function pipelineRoutes(api: Api): void {
         let places = loans.select(["loanId", `${key} as key`]);
         if (cursor) places = places.where(key, order === "asc" ? ">" : "<", cursor);
         for (const word of new Set(folded(search).match(/\S+/g))) {
-            places = places.where("searchName", "like", `%${word}%`);
+            const digest = ctx.cipher.searchDigest(word);
+            places = places.where((eb) =>
+                eb("searchName", "like", `%${word}%`).or("searchAddress", "like", `%${digest}%`),
+            );
         }
         const { items, nextCursor } = toPage(
             await places
@@ -165,7 +169,7 @@ export function pipelineRoutes(api: Api): void {
             addition: await additionOn(ctx, loan),
             coBorrower: await coBorrowerContact(ctx, loan, submitted),
             agent: (await activeUser(ctx.db, agent?.userId ?? null)) ?? null,
-            address: loan.address,
+            address: addressOf(ctx.cipher, loan),
             ratios: qualify(application, await loadLenderSetting(ctx, loan.id, application)),
         };
     });

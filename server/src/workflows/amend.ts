@@ -74,7 +74,7 @@ export async function amendApplication(
         consents,
     };
     await writeAmendment(tx, loan.id, amendment);
-    await updateLoan(tx, loan, loanTerms(application));
+    await updateLoan(tx, loan, loanTerms(tx, loan.id, application));
     await followCoBorrower(tx, loan, application, before);
     const leavesHome = buysHome(before) && !buysHome(application);
     const endsContract = leavesHome && (await resumeSearch(tx, loan));

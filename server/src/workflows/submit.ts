@@ -37,14 +37,19 @@ import { Refusal } from "../platform/errors";
 import { followCoBorrower } from "./coBorrower/seat";
 
 /** What the loan's own row says of the application. */
-export function loanTerms(application: Application): Partial<LoanRow> {
+export function loanTerms(
+    { cipher }: UserTx,
+    loanId: string,
+    application: Application,
+): Partial<LoanRow> {
     const { purpose, program } = application.property;
     const { borrower, coBorrower } = application.people;
     const { amount, price, downPayment } = loanFigures(application);
+    const address = formatAddress(application.property.address);
     return {
         borrowerName: shortName(borrower),
         coBorrowerName: coBorrower ? shortName(coBorrower) : null,
-        address: formatAddress(application.property.address) || null,
+        sealed: address ? cipher.seal(address, loanId) : null,
         purpose,
         program,
         amountCents: toCents(amount),
@@ -133,7 +138,8 @@ async function submit(tx: UserTx, loan: LoanRecord, reviewed?: number[]): Promis
         const shares = hasTicked(application, who) && holderOf(loan, "agent") !== null;
         if (userId) await setSharing(tx, loan, userId, shares);
     }
-    await updateLoan(tx, loan, { ...loanTerms(application), status: "submitted", submittedAt });
+    const terms = loanTerms(tx, loan.id, application);
+    await updateLoan(tx, loan, { ...terms, status: "submitted", submittedAt });
     await followCoBorrower(tx, loan, application);
     await startMilestones(tx, loan);
     await startEstimateClock(tx, loan, application);

@@ -5,6 +5,7 @@ import { expect, test, vi } from "vitest";
 import { restoreBackup } from "../../src/backup/read";
 import { rotateKey } from "../../src/backup/rotate";
 import { buildServer } from "../../src/http/server";
+import { addressDigests, addressOf } from "../../src/loan/address";
 import { MIGRATIONS } from "../../src/migrations";
 import { Cipher } from "../../src/platform/cipher";
 import { unlock } from "../../src/platform/dataKey";
@@ -80,6 +81,16 @@ test("two rotations move every row, rewrite no file, and leave the old keys open
         expect(() => oldCipher.open(sealed, place)).toThrow();
     };
     await everythingStored({ ...services, cipher: { open } as never });
+    const searched = await services.db
+        .selectFrom("loanMembers")
+        .innerJoin("loans", "loans.id", "loanId")
+        .select(["loans.id", "sealed", "searchAddress"])
+        .where("part", "=", "officer")
+        .where("sealed", "is not", null)
+        .executeTakeFirstOrThrow();
+    const address = addressOf(services.cipher, searched);
+    expect(searched.searchAddress).toBe(addressDigests(services.cipher, address));
+    expect(searched.searchAddress).not.toBe(addressDigests(oldCipher, address));
     const fileKey = await services.files.save(Buffer.from("after"));
     await expect(new Vault(services.files.store, before.keyring).read(fileKey)).rejects.toThrow();
     expect(await readEverything(await buildServer(services, PRODUCT))).toMatchObject(answers);
