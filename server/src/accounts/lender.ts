@@ -13,8 +13,13 @@ const UNSET: Lender = {
     regulator: "",
 };
 
+/** One change asks for it up to eight times. */
+const readInTransaction = new WeakMap<Db, Promise<Lender | undefined>>();
+
 export function storedLender(db: Db): Promise<Lender | undefined> {
-    return readValue<Lender>(db, "lender");
+    const lender = readInTransaction.get(db) ?? readValue<Lender>(db, "lender");
+    if (db.isTransaction) readInTransaction.set(db, lender);
+    return lender;
 }
 
 export async function loadLender(db: Db): Promise<Lender> {
@@ -27,5 +32,6 @@ export async function lenderToday({ db, now }: Services): Promise<Day> {
 }
 
 export function saveLender(db: Db, lender: Lender): Promise<void> {
+    readInTransaction.delete(db);
     return writeValue(db, "lender", lender);
 }

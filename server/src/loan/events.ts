@@ -12,6 +12,9 @@ type Follower = (tx: Tx, loan: LoanRecord, type: EventType) => Promise<void>;
 /** Steps of the floors above, which follow every event in its transaction. `product.ts` adds them. */
 export const followers = new Set<Follower>();
 
+/** The most frequent events, which touch none of the records that `talliesOf` counts. */
+const LEAVE_TALLIES: EventType[] = ["messageSent", "draftSaved"];
+
 /** The version that the loan's next event will give it. Facts that must be ordered carry it. */
 export function nextVersion(loan: LoanRecord): number {
     return loan.version + 1;
@@ -29,7 +32,12 @@ export async function recordEvent<Type extends EventType>(
     { refId = loan.id, only }: { refId?: string; only?: (userId: string) => boolean } = {},
 ): Promise<void> {
     const version = nextVersion(loan);
-    await refreshCopies(tx, loan, { version, lastEventId: idAfter(loan.lastEventId) });
+    await refreshCopies(
+        tx,
+        loan,
+        { version, lastEventId: idAfter(loan.lastEventId) },
+        { recount: !LEAVE_TALLIES.includes(type) },
+    );
     const readers = membersWith(loan, ruleOf(type).seenBy ?? "follow").filter(
         ({ userId }) => only?.(userId) ?? true,
     );

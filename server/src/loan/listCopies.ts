@@ -87,9 +87,11 @@ export async function refreshCopies(
     tx: Tx,
     loan: LoanRecord,
     changes: Partial<LoanRow>,
+    { recount = true } = {},
 ): Promise<void> {
     const { db } = tx;
-    const kept = { ...changes, ...(await talliesOf(db, loan)), ...(await unansweredOn(db, loan)) };
+    const tallies = recount ? await talliesOf(db, loan) : {};
+    const kept = { ...changes, ...tallies, ...(await unansweredOn(db, loan)) };
     if (kept.unansweredId !== loan.unansweredId)
         for (const { userId } of membersWith(loan, "manage"))
             deliveryTo(tx, userId).makeStale(["loan"], loan.id);

@@ -37,10 +37,12 @@ export async function followTerms(tx: Tx, loan: LoanRecord, type: EventType): Pr
 
     const endsOn = loan.lockEndsOn;
     const locked = endsOn ? stored.locked : undefined;
-    const isDisclosed = (await disclosedOf(tx, loan)).some(
-        ({ counts, version, sentOn }) =>
-            locked && counts && version >= locked.version && sentOn >= locked.on,
-    );
+    const isDisclosed =
+        locked &&
+        (await disclosedOf(tx, loan)).some(
+            ({ counts, version, sentOn }) =>
+                counts && version >= locked.version && sentOn >= locked.on,
+        );
     const hasEnded = endsOn !== null && endsOn < facts.today;
     const kept = {
         changeKnownOn: locked && !isDisclosed ? locked.on : null,
