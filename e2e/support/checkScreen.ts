@@ -8,7 +8,7 @@ const NARROW = { width: 320, height: 640 };
 const USUAL_TEXT = 16;
 
 /** Waits for animations to end, and for the app to lay itself out after a change of size. */
-export async function settle(page: Page): Promise<void> {
+async function settle(page: Page): Promise<void> {
     await page.evaluate(async () => {
         for (let frames = 0; frames < 3; frames++) await new Promise(requestAnimationFrame);
         const ending = document

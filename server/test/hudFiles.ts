@@ -4,7 +4,7 @@ export const TRAVIS = { place: "TX453", name: "TRAVIS", oneUnit: 900_000 };
 export const HARRIS = { place: "TX201", name: "HARRIS", oneUnit: 500_000 };
 
 /** A line in HUD's columns. Each further unit adds $300,000. */
-export function hudRow(program: string, { place, name, oneUnit }: typeof TRAVIS, day: string) {
+function hudRow(program: string, { place, name, oneUnit }: typeof TRAVIS, day: string) {
     const limits = [0, 1, 2, 3].map((more) => String(oneUnit + more * 300_000).padStart(7, "0"));
     const start = `${(place ? "9999900000NON-METRO" : "").padEnd(60)}${program.padEnd(5)}S0250000`;
     return `${start}${limits.join("")}${place.padEnd(31)}${name.padEnd(23)}${day}02500002020 `;

@@ -38,7 +38,7 @@ const sending = z.object({
 });
 export type Sending = z.infer<typeof sending>;
 
-export const INTENT_WAYS = ["app", "phone", "paper"] as const;
+const INTENT_WAYS = ["app", "phone", "paper"] as const;
 
 const signing = z.object({
     today: day,

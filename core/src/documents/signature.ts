@@ -3,8 +3,8 @@ import { optionalText } from "../api/fields";
 
 /** A drawing's own units, whatever the size of the screen or page that shows it. */
 export const PAD = { width: 600, height: 240 } as const;
-export const MAX_STROKES = 100;
-export const MAX_POINTS = 4000;
+const MAX_STROKES = 100;
+const MAX_POINTS = 4000;
 /** A stray touch is no signature. */
 const LEAST_SPAN = 40;
 

@@ -136,7 +136,7 @@ export function withoutHome(application: Application): Application {
 }
 
 /** The application with these terms. What they leave out stays as it is, unless the home is another. */
-export function withContract(application: Application, terms: Partial<ContractTerms>): Application {
+function withContract(application: Application, terms: Partial<ContractTerms>): Application {
     const { address } = terms;
     const isOtherHome = address && !isSameHome(application.property.address, address);
     const base: ApplicationDraft = isOtherHome ? withoutHome(application) : application;

@@ -85,7 +85,7 @@ export async function ownEntries(
 }
 
 /** The posts that a user's officer has published since they became their officer. */
-export function newsFor(db: Db, user: UserRow): SelectQueryBuilder<Tables, "events", object> {
+function newsFor(db: Db, user: UserRow): SelectQueryBuilder<Tables, "events", object> {
     return db
         .selectFrom("events")
         .where("audience", "=", readersOf(user.newsFrom ?? ""))

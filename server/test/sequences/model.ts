@@ -158,7 +158,7 @@ export function filesOf(loan: Loan, condition: Condition): Upload[] {
 export const waits = (file: Upload): boolean => file.status === "uploaded" && !file.notice;
 
 /** Whether the last rejection still has no file from a delivery that was begun after it. */
-export function owesReplacement(loan: Loan, condition: Condition): boolean {
+function owesReplacement(loan: Loan, condition: Condition): boolean {
     const { rejectedAt } = condition;
     return (
         rejectedAt !== undefined &&

@@ -1,6 +1,4 @@
-/** The Tax Foundation's effective rates on owner-occupied homes, from the Census Bureau's survey of this year. */
-export const TAX_RATES_YEAR = 2024;
-
+/** The Tax Foundation's effective rates on owner-occupied homes, from the Census Bureau's survey of 2024. */
 // prettier-ignore
 const TAX_RATES = new Map(Object.entries({
     AL: 0.37, AK: 0.94, AZ: 0.48, AR: 0.56, CA: 0.7, CO: 0.5, CT: 1.54, DE: 0.54, DC: 0.6,

@@ -8,7 +8,7 @@ import { cashBackLines, sumOfLines } from "./figures";
 import type { Cost, Figures, Line } from "./schema";
 import { COST_SECTIONS } from "./sections";
 
-export const APR_TOLERANCE = 0.125;
+const APR_TOLERANCE = 0.125;
 export const REFUND_DAYS = 60;
 
 /** A line is the same one by its id or, if it was removed and typed again, by its name. */

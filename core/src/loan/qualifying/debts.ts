@@ -84,7 +84,7 @@ export function judgeShortDebts(reading: Reading, income: number, outgoings: num
 }
 
 /** What one debt counts for, at a monthly income. */
-export function debtLine(debt: Draft<Debt>, reading: Reading, income: number): Line {
+function debtLine(debt: Draft<Debt>, reading: Reading, income: number): Line {
     const { kind = "installment" } = debt;
     const line = whole(debt.creditor || DEBT_KINDS[kind], figure(debt.payment));
     if (isPaidOff(debt)) return { ...line, counts: 0, why: "Paid off at closing." };

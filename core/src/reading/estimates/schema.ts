@@ -49,8 +49,6 @@ const details = z.object({
     escrowInsuranceMonths: figure,
 });
 
-export type EstimateFigure = keyof z.infer<typeof terms> | keyof z.infer<typeof details>;
-
 const fee = z.object({
     section: z.enum(FEE_SECTIONS),
     name: z.string(),

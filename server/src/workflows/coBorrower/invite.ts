@@ -26,7 +26,7 @@ export async function namedCoBorrower(services: Services, loan: LoanRecord): Pro
     return draftFrom(await readSteps(services, loan.id)).people?.coBorrower;
 }
 
-export async function coBorrowerOf(services: Services, loan: LoanRecord): Promise<CoBorrower> {
+async function coBorrowerOf(services: Services, loan: LoanRecord): Promise<CoBorrower> {
     const named = await namedCoBorrower(services, loan);
     const listed = {
         ...{ name: (named && shortName(named)) || null, email: named?.email || null },

@@ -30,7 +30,7 @@ export function pickOther(walk: Walk, loan: Loan): User {
 }
 
 /** `loan.invited` then holds them. */
-export async function inviteCoBorrower(walk: Walk, loan: Loan, guest: User): Promise<string> {
+async function inviteCoBorrower(walk: Walk, loan: Loan, guest: User): Promise<string> {
     const sender = isDraft(loan) ? loan.borrower : walk.pick([loan.borrower, loan.officer]);
     const body = { name: "Noor Haddad", email: guest.caller.user.email };
     const { code } = await walk.send(sender, INVITE, { loan, body });
