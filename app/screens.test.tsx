@@ -86,6 +86,7 @@ async function gatherParams() {
         listingId: (await listOf("GET /listings"))[0].id,
         messageId: await attachLetter(loanId, letterId),
         code,
+        linkKey: (await request("GET /me/invite-link")).link.split("/").at(-1),
     };
     await signInTo("borrower");
     const scenarios = await listOf("GET /scenarios");
