@@ -34,7 +34,11 @@ test.each([
     ["1099", FORM_1099, { names: ["Dana Whitfield"], year: 2025, figure: 24110 }],
     ["tax_return", papers.TAX_RETURN, { names: ["Dana M Whitfield"], year: 2025, figure: 111764 }],
     ["bank_statement", statement(), { accounts: ["4821"], date: "2026-12-31", figure: 58400.12 }],
-    ["mortgage_statement", MORTGAGE, { names: ["Dana Whitfield", "Sam Whitfield"], figure: 264776.43 }],
+    [
+        "mortgage_statement",
+        MORTGAGE,
+        { names: ["Dana Whitfield", "Sam Whitfield"], figure: 264776.43 },
+    ],
     ["photo_id", papers.license(), { names: ["DANA MARIE WHITFIELD"], date: "2029-04-17" }],
     ["photo_id", PASSPORT, { names: ["DANA WHITFIELD"], date: "2031-03-01" }],
     ["insurance", papers.policy(), { names: ["Dana Whitfield"], date: "2028-02-01", figure: 1842 }],
@@ -52,6 +56,22 @@ test.each([
     expect(read(page).kind).toBe("other");
 });
 
+test.each([
+    [
+        "pay_stub",
+        "Emp 4412   Hrs 40.0\nGROSS   FWT   FICA   MCARE   NET\n1886.50   231.14   116.96   27.35   1511.05",
+    ],
+    ["insurance", "Insurance Binder\nInsured: Dana Whitfield\nCoverage   Deductible"],
+    [
+        "bank_statement",
+        `Posted   Available   Balance\n${"12/04   ATM   60.00   940.00\n".repeat(3)}`,
+    ],
+    ["other", "Profit and Loss\nPayroll wages   1,000.00\nPayroll taxes   76.50"],
+    ["other", "Purchase Agreement\nVehicle   VIN\nPurchase price   $9,000"],
+])("a layout with too few known phrases is a %s, but not for certain", (kind, page) => {
+    expect(read(page)).toMatchObject({ kind, papers: [{ isSure: false }] });
+});
+
 test("a cover letter and attached forms leave a return a return", () => {
     const cover = "Dear Dana,\nYour return is enclosed.\nSincerely,";
     expect(read(cover, papers.TAX_RETURN, papers.TAX_RETURN, papers.w2()).kind).toBe("tax_return");
@@ -60,6 +80,7 @@ test("a cover letter and attached forms leave a return a return", () => {
 test.each([
     ["Page 10f5", [1]],
     ["Page 10of5", [1]],
+    ["Page 1 0of5", [1]],
     ["PAGE l OF 5", [1]],
     ["Page 3/5", [3]],
     ["Continued on page 2 of 5", undefined],
@@ -113,8 +134,11 @@ Daily balances
 12/11   Branch   12,000.00   53,100.00
 12/12   Deposit returned   2,100.00   51,000.00`,
     ],
-    ["a section whose amounts come first", "Deposits\n12/11   12,000.00   Branch\nOther deductions\n12/12   2,100.00   Rent"],
-["signs", "Dec 11   Branch   + $12,000.00\nDec 12   Deposit for the caterer   - $2,100.00"],
+    [
+        "a section whose amounts come first",
+        "Deposits\n12/11   12,000.00   Branch\nOther deductions\n12/12   2,100.00   Rent",
+    ],
+    ["signs", "Dec 11   Branch   + $12,000.00\nDec 12   Deposit for the caterer   - $2,100.00"],
 ])("tells money in from money out by %s", (_, lines) => {
     expect(read(statement({ lines })).papers[0].deposits).toEqual([
         { date: "2026-12-11", amount: 12000, description: "Branch", page: 1 },
@@ -122,6 +146,10 @@ Daily balances
 });
 
 test("a page of one endless line or word is read like any other", () => {
-    const pages = ["Gross Pay 1,1 Page 1 ".repeat(1000), "1,".repeat(100_000), "Aa Bb\n".repeat(1000)];
+    const pages = [
+        "Gross Pay 1,1 Page 1 ".repeat(1000),
+        "1,".repeat(100_000),
+        "Aa Bb\n".repeat(1000),
+    ];
     expect(read(...pages).kind).toBe("other");
 });

@@ -5,7 +5,7 @@ import type { PageText } from "./page";
 import { depositsOn, isTransaction } from "./papers/deposits";
 import { accountsIn, fieldsOn, type Fields } from "./papers/fields";
 import { holdersOn } from "./papers/holders";
-import { likenessOf, type Likeness } from "./papers/likeness";
+import { guessLook, likenessOf, type Likeness } from "./papers/likeness";
 import { describeLook } from "./papers/looks";
 import { numberOn, type PageNumber } from "./papers/numbering";
 import { sheetOf, type Sheet } from "./papers/sheet";
@@ -24,14 +24,21 @@ interface Page extends Likeness {
     fields: Fields;
 }
 
-function pageOf(text: PageText, index: number): Page {
-    const sheet = sheetOf(text);
-    const likeness = likenessOf(sheet);
+function pageOf(sheet: Sheet, likeness: Likeness, index: number): Page {
     const { kind } = describeLook(likeness.look);
     const number = numberOn(sheet);
     // A statement's later pages may show little but their number and its period.
     const fields = fieldsOn(sheet, number && !likeness.look ? "bank_statement" : kind);
     return { ...likeness, sheet, place: index + 1, kind, number, fields };
+}
+
+/** Where no page shows what the file is, its first pages may together. */
+function pagesOf(texts: PageText[]): Page[] {
+    const sheets = texts.map(sheetOf);
+    const likenesses = sheets.map(likenessOf);
+    if (sheets.length > 0 && likenesses.every(({ look }) => !look))
+        likenesses[0].look = guessLook(sheets.slice(0, FIRST_PAGES));
+    return sheets.map((sheet, at) => pageOf(sheet, likenesses[at], at));
 }
 
 function differ<Type>(one: Type | null | undefined, other: Type | null): boolean {
@@ -114,7 +121,7 @@ function printOf(pages: PageText[]): DocumentReading["print"] {
 
 /** What a file is and says, from the words on its pages. */
 export function readDocument(texts: PageText[]): DocumentReading {
-    const pages = texts.map(pageOf);
+    const pages = pagesOf(texts);
     const runs: Page[][] = [];
     for (const [at, page] of pages.entries()) {
         // Many forms leave the number off their first page.

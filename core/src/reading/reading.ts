@@ -5,7 +5,7 @@ import type { Look } from "./papers/looks";
 import type { Period } from "./papers/values";
 
 /** A stored reading of an older version is read again. */
-export const READING_VERSION = 4;
+export const READING_VERSION = 5;
 
 export interface Deposit {
     date: Day | null;

@@ -1,10 +1,15 @@
 import { folded } from "../../text/folding";
+import { isTransaction } from "./deposits";
 import { CODED, LOOKS, type Cues, type Look } from "./looks";
-import { cellsBelow, isProse, joined, type Sheet } from "./sheet";
+import { cellsBelow, heightOf, isProse, joined, type Sheet } from "./sheet";
+import { wordScoresOf } from "./vocabulary";
 
 const WEIGHTS = { titles: 3, marks: 2, hints: 1, doubts: -3 };
 const ENOUGH = 6;
 const CERTAIN = 9;
+const ENOUGH_WORDS = 4;
+const HEADING_ROWS = 2;
+const LEDGER_ROWS = 3;
 const MOST_COLUMNS = 12;
 const CARD_WORDS = 220;
 const BARE_CARD_WORDS = 45;
@@ -55,13 +60,51 @@ export interface Likeness {
     isSure: boolean;
 }
 
+function showsAmounts({ isScan, rows }: Sheet): boolean {
+    return isScan || rows.flat().some(({ text }) => /\d\.\d\d|\$ ?\d/.test(text));
+}
+
+/** What stands first or large, and a tax form's number wherever it is. */
+function headingsOn({ rows, size }: Sheet): string[] {
+    return rows.flatMap((cells, row) =>
+        cells.flatMap((cell) => {
+            const standsOut = row < HEADING_ROWS || heightOf(cell) > 1.15 * size;
+            return (standsOut || /^form \d/i.test(cell.text)) && !isProse(cell) ? cell.text : [];
+        }),
+    );
+}
+
+/** For pages that print too few of any look's phrases, as a layout with wordings of its own does. */
+export function guessLook(sheets: Sheet[]): Look | null {
+    const labels = sheets.flatMap(labelsIn);
+    const scores = wordScoresOf(labels);
+    const [inLabels, inHeadings] = [labels, sheets.flatMap(headingsOn)].map(finderIn);
+    const entries = sheets
+        .flatMap(({ rows }) => rows)
+        .filter((row) => isTransaction(row) && /\d\.\d\d$/.test(row.at(-1)!.text));
+    const [best, ...rest] = WEIGHED.map(({ look, kind, cues, isProse, hasAmounts }) => {
+        const has = (weight: number, isFound: typeof inLabels): boolean =>
+            cues.some((cue) => cue.weight === weight && cue.wordings.some(isFound));
+        const isTitled = has(WEIGHTS.titles, inHeadings);
+        const isLedger = look === "bank_statement" && entries.length >= LEDGER_ROWS;
+        const isRuledOut =
+            has(WEIGHTS.doubts, inLabels) ||
+            (isProse && !isTitled) ||
+            (hasAmounts && !sheets.some(showsAmounts));
+        const score = (scores.get(look) ?? 0) + (isLedger ? WEIGHTS.marks : 0);
+        return { look, kind, isRuledOut, score: isTitled ? 2 * score + WEIGHTS.marks : score };
+    }).sort((a, b) => b.score - a.score);
+    const rival = rest.find(({ kind }) => kind !== best.kind)!;
+    const isClear = best.score >= Math.max(ENOUGH_WORDS, 2 * rival.score);
+    return isClear && !best.isRuledOut ? best.look : null;
+}
+
 export function likenessOf(sheet: Sheet): Likeness {
     const { rows, isScan } = sheet;
     const cells = rows.flat();
     const texts = cells.map(({ text }) => text);
     const words = texts.join(" ").match(/\p{L}{3,}/gu)?.length ?? 0;
     const labels = labelsIn(sheet);
-    const showsAmounts = isScan || texts.some((text) => /\d\.\d\d|\$ ?\d/.test(text));
     const isCoded = rows.some((row) =>
         /[A-Z]< ?<[A-Z]{2}|\d[MF]\d{7}.{0,20}<</.test(joined(row).text),
     );
@@ -69,7 +112,7 @@ export function likenessOf(sheet: Sheet): Likeness {
         finderIn(isCoded ? [...some, CODED] : some),
     );
     const [best, ...rest] = WEIGHED.map(({ look, cues, isProse, isSmall, hasAmounts }) => {
-        if ((isSmall && words > CARD_WORDS) || (hasAmounts && !showsAmounts))
+        if ((isSmall && words > CARD_WORDS) || (hasAmounts && !showsAmounts(sheet)))
             return { look, score: 0 };
         const isBare = isSmall && isScan && words < BARE_CARD_WORDS;
         const found = cues.filter(({ wordings }) =>

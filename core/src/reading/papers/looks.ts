@@ -9,6 +9,8 @@ export interface Cues {
     /** What few other papers print. */
     marks: string;
     hints?: string;
+    /** More of its trade's words, parted by spaces. They count only where no look's phrases are enough. */
+    words?: string;
     /** What speaks against it. */
     doubts?: string;
     /** It has amounts on it, as a page about such papers has not. */
@@ -28,13 +30,15 @@ export const LOOKS = {
         hasAmounts: true,
         doubts: "cost of goods sold|gross profit, omb control|omb approved",
         titles: `earnings statement|statement of earnings|pay stub|pay slip|pay statement|pay advice|
-            check stub|payroll statement|earning statement|salary slip|retiree account statement`,
+            check stub|payroll statement|earning statement|salary slip|wage statement|paycheck|deposit advice|retiree account statement`,
         marks: `net pay|take home|net amt|net check|net earnings, gross pay|gross earnings|total gross|gross wages|current total,
             pay period|period ending|period beginning|period covered|period start|pay begin date|pay end date,
             pay date|check date|pay day|advice date, entitlements, allotments`,
         hints: `ytd|year to date, deductions, earnings, regular|base pay|salary, overtime,
             medicare|fica|oasdi, federal income tax|federal withholding|federal tax|fed tax|fed withholding|fed wh|fitw, gross, net, wages,
             hours, employee`,
+        words: `fit fwt sit swt sdi sui mcare med hrs hourly worked withheld holiday pto vacation sick leave accrued
+            bonus commission stipend shift emp payroll pretax garnishment biweekly voucher 403b dental vision`,
     },
     w2: {
         kind: "w2",
@@ -52,6 +56,7 @@ export const LOOKS = {
             payers name, recipients name, nonemployee compensation, gross distribution, net benefits for, benefits paid in, beneficiarys social security,
             benefits repaid, total ordinary dividends, early withdrawal penalty, proceeds from broker`,
         hints: "federal income tax withheld, for recipient, corrected if checked, payers state",
+        words: "filer debtor payee calendar omb copy",
     },
     tax_return: {
         kind: "tax_return",
@@ -89,17 +94,20 @@ export const LOOKS = {
         hints: `statement period|statement date|statement ending, checking|share draft, savings|money market|roth ira|401k,
             account summary|summary of accounts|summary of your accounts, account number|member number,
             credit union, symbol|ticker|cusip, balance summary, dividends|interest earned|interest paid, overdraft, deposit`,
+        words: `atm ach pos zelle transfer debit posted available routing apy certificate contributions rollover
+            securities equities stocks bonds fund shares unrealized gain participant finra`,
     },
     mortgage_statement: {
         kind: "mortgage_statement",
         hasAmounts: true,
         doubts: "vehicle|vin|student loan",
-        titles: "mortgage statement|mortgage loan statement|mortgage account statement|home loan statement|mortgage billing",
+        titles: "mortgage statement|mortgage loan statement|mortgage account statement|home loan statement|mortgage billing|home equity line|heloc statement",
         marks: `outstanding principal|principal balance|unpaid principal, escrow balance|escrow account balance,
             explanation of amount due|explanation of payment, past payment, regular monthly payment,
             escrow taxes|escrow for taxes|escrow payment`,
         hints: `loan number, property address, amount due, prepayment penalty, maturity date,
             interest rate, escrow, billing statement|monthly statement, unapplied, payment due date`,
+        words: "impound servicer servicing pmi mip suspense curtailment payoff coupon late counselor draw",
     },
     photo_id: {
         kind: "photo_id",
@@ -118,6 +126,7 @@ export const LOOKS = {
         marks: `dwelling, other structures, loss of use|additional living expense, personal liability, named insured,
             policy period|policy term, residence premises|insured location|location of premises`,
         hints: "premium, deductible, policy number|quote number, mortgagee, personal property, medical payments",
+        words: "coverage peril windstorm hail hurricane flood replacement contents endorsement payee isaoa atima insurer ho3 ho5 ho6",
     },
     contract: {
         kind: "contract",
@@ -125,7 +134,9 @@ export const LOOKS = {
         titles: `residential purchase agreement|residential contract|real estate purchase|purchase and sale agreement|
             contract for sale and purchase|agreement of sale|agreement for the sale of real|contract to buy and sell|
             offer to purchase|residential contract of sale|real estate contract|real estate sales contract|
-            home purchase agreement|residential sale`,
+            home purchase agreement|residential sale|purchase agreement|purchase contract|home sales agreement|sale of real estate`,
+        doubts: "vehicle|vin|odometer, commitment for title|title commitment",
+        words: "purchaser convey deed possession inspection homesite lot builder acceptance broker appurtenances",
         marks: `earnest money|initial deposit|due diligence fee, seller agrees to sell|buyer agrees to|seller shall sell|agrees to buy|
             offer from, buyer shall|buyer will, seller shall|seller will, buyers initials|initialed for identification|buyer initials`,
         hints: `purchase price|sales price, closing date|close of escrow|settlement date, legal description|parcel,
@@ -175,6 +186,24 @@ export const LOOKS = {
         titles: "invoice|receipt",
         marks: "subtotal, sales associate, sales tax, bill to|ship to, qty|unit price, cashier|change due, kwh|meter reading, service address",
     },
+    other_loan: {
+        kind: "other",
+        titles: "student loan|auto loan|vehicle loan|car loan|personal loan",
+        marks: "subsidized, repayment plan, deferment|forbearance, vehicle|vin, payments remaining",
+        hints: "amount due, interest rate, unpaid principal|principal balance, accrued interest, payoff",
+    },
+    bill: {
+        kind: "other",
+        titles: "property tax statement|property tax bill|real estate tax bill|owners association|explanation of benefits",
+        marks: "assessed value|taxable value, taxing, millage|levy, dues|assessment, patient",
+        hints: "amount due, parcel, treasurer|tax collector, exemption",
+        words: "electric water sewer gas usage utilities wireless hospital diagnosis tuition",
+    },
+    accounts: {
+        kind: "other",
+        titles: "profit and loss|profit loss|income statement|balance sheet",
+        marks: "gross profit, net income|net profit, operating expenses|total expenses, total liabilities, retained earnings",
+    },
     // Its greeting and its close count twice, to outweigh all that it lists.
     letter: {
         kind: "other",
@@ -193,9 +222,10 @@ export const LOOKS = {
         isProse: true,
         titles: `uniform residential loan application, uniform residential appraisal, form 4506,
             request for transcript of tax|request for taxpayer, settlement statement hud|hud1, application for a us passport,
-            uniform underwriting, employees withholding certificate, promise to pay, bill of sale`,
+            uniform underwriting, employees withholding certificate, promise to pay, bill of sale,
+            request for verification, commitment for title|title commitment`,
         marks: `freddie mac form|fannie mae form, comparable sale, sales comparison approach, appraiser, note holder,
-            ives participant, gross amount due from borrower, va form, odometer`,
+            ives participant, gross amount due from borrower, va form, odometer, continued employment, proposed insured`,
     },
 } as const satisfies Record<string, Cues>;
 
