@@ -238,3 +238,13 @@ test.each([
     const loan = { borrowerName, coBorrowerName: null };
     expect(missentAs("other", read({ borrowers }), loan)?.code).toBe(code);
 });
+
+test("another borrower's form is caught behind the right one", () => {
+    const loan = { borrowerName: "Dana Whitfield", coBorrowerName: "Omar Haddad" };
+    const withSecond = (borrowers: string) =>
+        missentAs("loan_estimate", readEstimate([...pagesOf(), ...pagesOf({ borrowers })]), loan);
+    expect(withSecond("Priya Raman")?.message).toContain(
+        "also holds a disclosure that names Priya Raman",
+    );
+    expect(withSecond("Omar Haddad")).toBeNull();
+});

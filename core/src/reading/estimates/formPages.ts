@@ -11,6 +11,8 @@ export interface Form {
     cash: Line[];
     apr: Line[];
     isMixed: boolean;
+    /** The first pages of all the file's forms. */
+    fronts: Pick<Form, "kind" | "terms">[];
 }
 type Part = "terms" | "costs" | "cash" | "apr";
 
@@ -117,5 +119,6 @@ export function formOf(all: PageText[]): Form | null {
         cash: isEstimate ? costs : cash,
         apr,
         isMixed: own.length < pages.length,
+        fronts: fronts.map((each) => ({ kind: each.kind ?? kind, terms: each.lines })),
     };
 }

@@ -126,12 +126,16 @@ type Heading = Pick<
     | "issuedOn"
 >;
 
+export function borrowersOn({ kind, terms }: Pick<Form, "kind" | "terms">): string | null {
+    const label = kind === "loan_estimate" ? LABELS.applicants : LABELS.borrower;
+    const names = wrapped(topOf(terms), label, (next) => !/\d|\bbox\b/i.test(next));
+    return names.length > 1 ? ifLegible(names) : null;
+}
+
 /** What the first page says in words. */
 export function headingOf(form: Form): Heading {
     const top = topOf(form.terms);
     const product = wrapped(top, LABELS.product, (next) => /rate|tasa|payment|ARM/i.test(next));
-    const names = form.kind === "loan_estimate" ? LABELS.applicants : LABELS.borrower;
-    const borrowers = wrapped(top, names, (next) => !/\d|\bbox\b/i.test(next));
     return {
         purpose: purposeOf(top),
         loanType: loanTypeOf(top),
@@ -139,7 +143,7 @@ export function headingOf(form: Form): Heading {
         features: featuresOf(form.terms, textOf(product)),
         hasPrepaymentPenalty: answerTo(form.terms, LABELS.penalty),
         lender: lenderOf(form, top),
-        borrowers: borrowers.length > 1 ? ifLegible(borrowers) : null,
+        borrowers: borrowersOn(form),
         issuedOn: issuedOn(top),
     };
 }

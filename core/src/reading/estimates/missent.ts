@@ -20,7 +20,7 @@ function namesIn(borrowers: string): string[] {
 }
 
 /** Sharing only a first or a last name is not enough, since the two clients are most easily mixed up then. */
-function namesNobody({ borrowers }: Estimate, loan: Named): boolean {
+function namesNobody(borrowers: string | null, loan: Named): boolean {
     if (!borrowers || /addendum|attached|anexo/i.test(borrowers)) return false;
     const paper = { names: namesIn(borrowers), words: [] };
     return ![loan.borrowerName, loan.coBorrowerName].some(
@@ -32,8 +32,13 @@ function namesNobody({ borrowers }: Estimate, loan: Named): boolean {
 export function missentAs(notice: NoticeKind, estimate: Estimate, loan: Named): Missent | null {
     const { kind, borrowers } = estimate;
     if (!kind || estimate.missingPages.includes(1)) return null;
-    if (namesNobody(estimate, loan)) {
+    if (namesNobody(borrowers, loan)) {
         const message = `This ${NOTICE_NAMES[kind]} names ${borrowers}, and nobody on this loan.`;
+        return { code: "other_borrower", message };
+    }
+    const stranger = estimate.otherBorrowers.find((names) => namesNobody(names, loan));
+    if (stranger) {
+        const message = `This file also holds a disclosure that names ${stranger}, and nobody on this loan.`;
         return { code: "other_borrower", message };
     }
     if (notice === kind || notice === "other") return null;

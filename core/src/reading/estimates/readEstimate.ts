@@ -12,7 +12,7 @@ import {
     WORKED_OUT,
 } from "./costs";
 import { type Form, formOf, PAGE_NUMBERS } from "./formPages";
-import { headingOf } from "./heading";
+import { borrowersOn, headingOf } from "./heading";
 import { LABELS, type Letter } from "./labels";
 import { beside, isMoney, isPercent, type Line, type Sighting, spotsOf } from "./lines";
 import { highestPaymentOf, mortgageInsuranceOf, noteOf } from "./payment";
@@ -158,6 +158,9 @@ function read(form: Form): Omit<Estimate, "kind" | "missingPages"> {
         },
         isCashBack,
         ...heading,
+        otherBorrowers: [
+            ...new Set(form.fronts.flatMap((front) => borrowersOn(front) ?? [])),
+        ].filter((names) => names !== heading.borrowers),
         loanType: heading.loanType ?? loanTypeByFee(sections.B, mortgageInsurance),
         ...feesOf(sections),
         isMixed: form.isMixed,
@@ -168,7 +171,7 @@ function read(form: Form): Omit<Estimate, "kind" | "missingPages"> {
 export function readEstimate(pages: PageText[]): Estimate {
     const form = formOf(pages);
     if (!form) {
-        const nothing = read({ ...NO_PAGES, kind: "loan_estimate", isMixed: false });
+        const nothing = read({ ...NO_PAGES, kind: "loan_estimate", isMixed: false, fronts: [] });
         return { kind: null, ...nothing, missingPages: [] };
     }
     const missingPages = Object.entries(PAGE_NUMBERS[form.kind]).flatMap(([part, page]) =>

@@ -70,6 +70,10 @@ export const estimateSchema = z.object({
     hasPrepaymentPenalty: z.boolean().nullable(),
     lender: z.string().nullable(),
     borrowers: z.string().nullable().describe("Their names, as printed"),
+    otherBorrowers: z
+        .array(z.string())
+        .default([])
+        .describe("Those of the file's further forms, where they differ"),
     issuedOn: z.string().nullable(),
     fees: z.array(fee).describe("The lines of `feeSections`, but for those that are worked out"),
     feeSections: z.array(z.enum(FEE_SECTIONS)).describe("Those whose lines add up to their total"),
