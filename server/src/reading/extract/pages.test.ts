@@ -1,4 +1,6 @@
 import { createHash } from "node:crypto";
+import { buffer } from "node:stream/consumers";
+import { fileURLToPath } from "node:url";
 import type { PageText } from "@mortgage/core/reading/page";
 import { rowsOf } from "@mortgage/core/reading/rows";
 import {
@@ -9,6 +11,7 @@ import {
     TextRenderingMode,
     type PDFPage,
 } from "pdf-lib";
+import PdfKit from "pdfkit";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { markedPhoto } from "../../../test/photos";
@@ -97,17 +100,37 @@ test.each([true, false])(
     },
 );
 
+test("a ligature does not cut its word", async () => {
+    const font = import.meta
+        .resolve("@expo-google-fonts/manrope/400Regular/Manrope_400Regular.ttf");
+    const pdf = new PdfKit().font(fileURLToPath(font)).text("Dana Whitfield, loan officer");
+    pdf.end();
+    expect(readPdfText(await buffer(pdf)).map(rowsIn)).toEqual([["Dana Whitfield, loan officer"]]);
+});
+
+const write = (page: PDFPage, text: string, size = 6) =>
+    page.drawText(text, { x: 5, y: 140, size, lineHeight: 7, maxWidth: 290 });
+const prose =
+    "This statement shows the balance of your account and each deposit that was made. ".repeat(10);
+
+test.each([
+    ["Your Loan Estimate", 14, "text"],
+    ["Scanned with a phone", 6, "skipped"],
+])("a first page that says %j on a picture, at %i points, is %s", async (text, size, source) => {
+    const bytes = await pdfOf(
+        async (page, pdf) => (await drawScan(page, pdf), write(page, text, size)),
+        (page) => write(page, prose),
+    );
+    expect(readPdfText(bytes)[0].source).toBe(source);
+});
+
 test("only pages whose own text can't be trusted are left to OCR", async () => {
-    const prose =
-        "This statement shows the balance of your account and each deposit that was made. ".repeat(
-            10,
-        );
-    const write = (page: PDFPage, text: string) =>
-        page.drawText(text, { x: 5, y: 140, size: 6, lineHeight: 7, maxWidth: 290 });
     const pages = readPdfText(
         await pdfOf(
             (page) => write(page, prose),
             () => {},
+            (page) => write(page, "Food Purchase Corner Market ".repeat(12)),
+            (page) => write(page, "12/04 1,041.20 ".repeat(24)),
             async (page, pdf) => (await drawScan(page, pdf), write(page, prose)),
             drawScan,
             async (page, pdf) => (write(page, prose), await drawScan(page, pdf)),
@@ -127,7 +150,7 @@ test("only pages whose own text can't be trusted are left to OCR", async () => {
         ),
     );
     expect(pages.map(({ source }) => source)).toEqual([
-        ...Array(3).fill("text"),
+        ...Array(5).fill("text"),
         ...Array(5).fill("skipped"),
     ]);
 });

@@ -21,6 +21,8 @@ const [PATH, IMAGE, FORM] = [2, 3, 5];
 const FEW_WORDS = 40;
 /** Letters that were turned into outlines are drawn with more strokes than this. */
 const MANY_STROKES = 500;
+/** In thousandths of the page's width: 24 points on a letter. */
+const TITLE_HEIGHT = 40;
 const MOST_LETTERS = 30_000;
 /** Later pages are not read at all. */
 export const MOST_PAGES = 60;
@@ -86,17 +88,28 @@ function runsOf(page: number): Run[] {
     return runs;
 }
 
+function speltIn(words: Word[]): string[] {
+    const text = words.map((word) => word.text).join(" ");
+    return text.match(/\b(?=[a-z]*[aeiouy])[a-z]{3,}\b/gi)?.filter(isCased) ?? [];
+}
+
+function isCased(word: string): boolean {
+    return /^(.[a-z]+|[A-Z]+)$/.test(word);
+}
+
+function isFigure({ text }: Word): boolean {
+    return /^[-+($]*\d[\d,]*\.\d\d\b|^\d\d?\/\d\d?\b/.test(text);
+}
+
 /** A font with no table of its letters gives signs, or letters that spell nothing. */
 function isGibberish(words: Word[]): boolean {
     const text = words.map((word) => word.text).join(" ");
     const count = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
-    const spelt = count(
-        /\b(?=[a-z]*[aeiouy])(?:[A-Za-z][a-z]{2,})\b|\b(?=[A-Z]*[AEIOUY])[A-Z]{3,}\b/g,
-    );
+    const sound = speltIn(words).length + words.filter(isFigure).length;
     const vowels = count(/[aeiou]/gi) / count(/[a-z]/gi);
     return (
         count(/[\p{C}\ufffd]/gu) > text.length / 4 ||
-        (words.length >= FEW_WORDS && (spelt < words.length / 20 || vowels < 0.25))
+        (words.length >= FEW_WORDS && (sound < words.length / 20 || vowels < 0.25))
     );
 }
 
@@ -124,8 +137,15 @@ function artOf(objects: number[]): { pictured: number; strokes: number } {
     return art;
 }
 
+/** A title on a picture, or some lines under a logo. A scanner's stamp is short and small. */
+function isCover(words: Word[], isFilledByPicture: boolean): boolean {
+    const title = speltIn(words.filter((word) => heightOf(word) >= TITLE_HEIGHT));
+    const hasLines = !isFilledByPicture && speltIn(words).length >= FEW_WORDS / 5;
+    return !words.some(isFigure) && (title.length > 1 || hasLines);
+}
+
 /** Whether what the page says is in a picture or a drawing, rather than in these words. */
-function needsOcr(page: number, paper: Box, words: Word[]): boolean {
+function needsOcr(page: number, paper: Box, words: Word[], mayBeCover: boolean): boolean {
     if (isGibberish(words)) return true;
     const length = api.FPDFPage_CountObjects(page);
     const objects = Array.from({ length }, (_, at) => api.FPDFPage_GetObject(page, at));
@@ -133,15 +153,17 @@ function needsOcr(page: number, paper: Box, words: Word[]): boolean {
     // Some scanners hide their text under the picture.
     const top = objects.slice(-1).filter((object) => api.FPDFPageObj_GetType(object) === IMAGE);
     if (artOf(top).pictured > 0.8 * area) return true;
-    if (words.filter(({ text }) => /^[a-z]{2}/.test(text)).length >= FEW_WORDS) return false;
+    const isProse = words.filter(({ text }) => /^[a-z]{2}/.test(text)).length >= FEW_WORDS;
+    if (isProse || new Set(speltIn(words)).size >= FEW_WORDS) return false;
     const { pictured, strokes } = artOf(objects);
+    if (mayBeCover && isCover(words, pictured > 0.6 * area)) return false;
     // Figures that are printed over a picture of their form have no labels of their own.
     if (pictured > 0.6 * area) return true;
     // An id that is pasted onto a page covers a thirteenth of it.
     return words.length < FEW_WORDS && (pictured > 0.06 * area || strokes > MANY_STROKES);
 }
 
-function textOf(page: number): PageText {
+function textOf(page: number, mayBeCover: boolean): PageText {
     const runs = runsOf(page);
     const counts = [0, 0, 0, 0];
     for (const run of runs) counts[run.turns] += run.text.length;
@@ -164,7 +186,7 @@ function textOf(page: number): PageText {
             ({ left, top, right, bottom }) =>
                 right > 0 && left < 1000 && bottom > 0 && top < height,
         );
-    return needsOcr(page, paper, words)
+    return needsOcr(page, paper, words, mayBeCover)
         ? { source: "skipped", height, words: [] }
         : { source: "text", height, words };
 }
@@ -174,14 +196,18 @@ function textOf(page: number): PageText {
  * `skipped`. A scanner's hidden text is left out, since its mistakes would pass for certain.
  */
 export function readPdfText(bytes: Uint8Array): PageText[] {
-    return withPdf(bytes, (pdf) =>
-        Array.from({ length: api.FPDF_GetPageCount(pdf) }, (_, index): PageText => {
+    return withPdf(bytes, (pdf) => {
+        function read(index: number, mayBeCover = false): PageText {
             if (index >= MOST_PAGES) return { source: "skipped", height: 0, words: [] };
+            const own = (page: number): PageText => textOf(page, mayBeCover);
             // Flattening turns the answers into the page's text, once it is loaded again.
             const plain = withPage(pdf, index, (page) =>
-                api.FPDFPage_Flatten(page, AS_DISPLAYED) === FLATTENED ? undefined : textOf(page),
+                api.FPDFPage_Flatten(page, AS_DISPLAYED) === FLATTENED ? undefined : own(page),
             );
-            return plain ?? withPage(pdf, index, textOf);
-        }),
-    );
+            return plain ?? withPage(pdf, index, own);
+        }
+        const length = api.FPDF_GetPageCount(pdf) - 1;
+        const rest = Array.from({ length }, (_, at) => read(at + 1));
+        return [read(0, rest[0]?.words.length >= FEW_WORDS), ...rest];
+    });
 }
