@@ -14,6 +14,7 @@ import { hasRight, whoOf } from "@mortgage/core/loan/rights";
 import { shiftDay, type Day } from "@mortgage/core/time/days";
 import type { Ctx } from "../http/call";
 import { recordEvent } from "../loan/events";
+import { mayKnowContent } from "../loan/formerCoBorrower";
 import { paperworkOf, type JudgedCondition } from "../loan/standing";
 import { borrowersOf, type LoanRecord } from "../loan/store";
 import { flag } from "../platform/database/types";
@@ -54,16 +55,18 @@ export function checkUncleared({ status }: StoredCondition): void {
 }
 
 async function rejectionOf(
-    { db, cipher }: Services,
+    ctx: Ctx,
+    loan: LoanRecord,
     { rejected }: StoredCondition,
 ): Promise<Rejection | undefined> {
     if (!rejected) return undefined;
-    const row = await db
+    const row = await ctx.db
         .selectFrom("documents")
-        .select("sealed")
+        .selectAll()
         .where("id", "=", rejected.id)
         .executeTakeFirstOrThrow();
-    return cipher.open<{ rejection: Rejection }>(row.sealed, rejected.id).rejection;
+    const { rejection } = ctx.cipher.open<{ rejection: Rejection }>(row.sealed, rejected.id);
+    return mayKnowContent(ctx, loan, row) ? rejection : { ...rejection, note: null };
 }
 
 /** Not the version itself, from which an agent could count what is kept from them. */
@@ -78,7 +81,7 @@ export async function presentCondition(
     condition: StoredCondition,
 ): Promise<Condition> {
     const trusted = hasRight(ctx.user.id, loan, "finances");
-    const rejection = await rejectionOf(ctx, condition);
+    const rejection = await rejectionOf(ctx, loan, condition);
     const isNamed = loan.coBorrowerName && (trusted || !condition.personal);
     const owner = isNamed ? borrowersOf(loan).find(({ who }) => who === condition.who) : undefined;
     return {
@@ -91,7 +94,7 @@ export async function presentCondition(
         who: owner?.who ?? null,
         whoName: owner?.name ?? null,
         rejectReason: rejection?.reason ?? null,
-        rejectNote: (trusted && rejection?.note) || null,
+        rejectNote: rejection?.note || null,
         voluntary: isVoluntary(loan),
         verdict: verdictMark(ctx, condition),
     };

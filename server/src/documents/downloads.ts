@@ -8,6 +8,7 @@ import type { FastifyReply } from "fastify";
 import { ZipFile } from "yazl";
 import { conditionsOf, type StoredCondition } from "../conditions/store";
 import type { Ctx, FileReply } from "../http/call";
+import { isBeforeTheirTime } from "../loan/formerCoBorrower";
 import type { LoanRecord } from "../loan/store";
 import { codeOf, conflict, loggable, notFound, type Refusal } from "../platform/errors";
 import { bytesOf } from "../platform/files/store";
@@ -15,7 +16,7 @@ import type { Services } from "../platform/services";
 import { decode, expectWork } from "./media/decoder";
 import type { PdfPart } from "./media/join";
 import { drawingLane, whileWanted } from "./media/lanes";
-import { isBeforeTheirTime, signaturesOn, signedCopyFor, wordsOf } from "./store";
+import { signaturesOn, signedCopyFor, wordsOf } from "./store";
 import type { DocumentRow } from "./tables";
 
 /** A heavier PDF page is joined as a picture, so that a condition's 20 pages always fit. */

@@ -4,7 +4,8 @@ import { hasRight, type Right } from "@mortgage/core/loan/rights";
 import { isFinal } from "@mortgage/core/loan/status";
 import type { Ctx, UserTx } from "../http/call";
 import { openLoan } from "../loan/access";
-import { holderOf, type LoanRecord } from "../loan/store";
+import { isBeforeTheirTime, mayKnowContent } from "../loan/formerCoBorrower";
+import type { LoanRecord } from "../loan/store";
 import type { Db } from "../platform/database/types";
 import { conflict, forbidden, notFound } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
@@ -56,22 +57,13 @@ export async function updateDocument(
     Object.assign(row, changes);
 }
 
-/** Any file from a former co-borrower's time may hold their SSN, which they never shared with the next. */
-export function isBeforeTheirTime({ user }: Ctx, loan: LoanRecord, row: DocumentRow): boolean {
-    const isSentToAll = row.notice !== null && row.sentTo !== "coBorrower";
-    if (isSentToAll || row.uploaderId === user.id || user.id !== holderOf(loan, "coBorrower"))
-        return false;
-    return row.createdAt <= (loan.coBorrowerRemovedAt ?? "");
-}
-
 export function checkInTheirTime(ctx: Ctx, loan: LoanRecord, row: DocumentRow): void {
     if (isBeforeTheirTime(ctx, loan, row))
         throw forbidden("This file is from before you joined, so it is private.");
 }
 
 function mayOpen(ctx: Ctx, loan: LoanRecord, row: DocumentRow): boolean {
-    if (row.uploaderId === ctx.user.id) return true;
-    return hasRight(ctx.user.id, loan, "finances") && !isBeforeTheirTime(ctx, loan, row);
+    return row.uploaderId === ctx.user.id || mayKnowContent(ctx, loan, row);
 }
 
 export function presentDocument(ctx: Ctx, loan: LoanRecord, row: DocumentRow): LoanDocument {
@@ -80,7 +72,7 @@ export function presentDocument(ctx: Ctx, loan: LoanRecord, row: DocumentRow): L
         ...row,
         name: mayOpen(ctx, loan, row) ? name : null,
         rejectReason: rejection?.reason ?? null,
-        rejectNote: (hasRight(ctx.user.id, loan, "finances") && rejection?.note) || null,
+        rejectNote: (mayKnowContent(ctx, loan, row) && rejection?.note) || null,
     };
 }
 

@@ -1,7 +1,8 @@
-import { checkInTheirTime, findDocument, isBeforeTheirTime } from "../documents/store";
+import { checkInTheirTime, findDocument } from "../documents/store";
 import type { DocumentRow } from "../documents/tables";
 import type { Area } from "../http/call";
 import { openLoan } from "../loan/access";
+import { isBeforeTheirTime } from "../loan/formerCoBorrower";
 import { notFound } from "../platform/errors";
 import { checkDocuments } from "./findings";
 import { fixRoutes } from "./fixes";

@@ -310,6 +310,13 @@ test("a later co-borrower is asked nothing that was the earlier one's, nor to si
     await officer.call("POST /documents", { form: { ...form, sentTo: "coBorrower" } });
     const body = { signature: "Noor Haddad" };
     await noor.call("POST /documents/:id/sign", { params: forBoth, body });
+    const asking = { ...on, body: { title: "Survey" } };
+    const { id: conditionId } = await officer.call("POST /loans/:id/conditions", asking);
+    const hers = {
+        params: await noor.call("POST /documents", { form: { loanId: id, conditionId, file } }),
+    };
+    const verdict = { decision: "reject", reason: "Out of date", note: "From April" } as const;
+    await officer.call("POST /documents/:id/review", { ...hers, body: verdict });
     await officer.call(REMOVE, on);
 
     const omar = await server.person("borrower", { name: "Omar Reyes" });
@@ -320,4 +327,11 @@ test("a later co-borrower is asked nothing that was the earlier one's, nor to si
     const { sendings } = await omar.call("GET /loans/:id/signing", on);
     const asked = sendings.map(({ recipients }) => recipients.map(({ who }) => who));
     expect(asked).toEqual([["borrower"], []]);
+
+    for (const list of ["GET /loans/:id/conditions", "GET /loans/:id/documents"] as const) {
+        expect(JSON.stringify(await borrower.call(list, on))).toContain(verdict.note);
+        expect(JSON.stringify(await omar.call(list, on))).not.toContain(verdict.note);
+    }
+    const refusals = [omar, noor].map((each) => each.attempt("GET /documents/:id/reading", hers));
+    expect(await Promise.all(refusals)).toMatchObject([{ statusCode: 403 }, { statusCode: 404 }]);
 });
