@@ -31,7 +31,7 @@ declare module "../platform/database/types" {
 export const BACKLOG = 1_000_000_000;
 
 /** Tells this process's reader. The others find the file when they next look. */
-export const uploads = new EventEmitter<{ begun: []; queued: [] }>();
+export const uploads = new EventEmitter<{ begun: [name: string]; queued: [] }>();
 
 /** A loan's files get one turn each from the present one on, so that loans alternate. */
 export async function queueReading(tx: Tx, { id, loanId }: DocumentRow): Promise<void> {

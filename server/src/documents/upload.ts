@@ -75,7 +75,7 @@ export const upload: StagedHandler<"POST /documents"> = async (ctx, { request, r
     let stray: string | undefined;
     try {
         const form = await admit(ctx, fields);
-        if (!form.attachment) uploads.emit("begun");
+        if (!form.attachment) uploads.emit("begun", name);
         const kept = await uploadLane(form.loanId, () => keep(ctx.files, spool, form, wanted));
         stray = kept.storageKey;
         wanted.throwIfAborted();

@@ -7,7 +7,7 @@ import type { Area } from "../http/call";
 import { validate } from "../http/input";
 import { type AttemptLimit, countAttempt } from "../platform/attempts";
 import { bytesOf } from "../platform/files/store";
-import { readBytes } from "./read";
+import { readBytes, warmUpFor } from "./read";
 import { sentDisclosureRoutes } from "./sentDisclosures";
 
 export const ESTIMATES_READ: AttemptLimit = {
@@ -27,11 +27,12 @@ export const estimatesArea: Area = {
         api.staged("POST /estimates/read", async (ctx, { request, reply }) => {
             const { id } = ctx.user;
             const wanted = whileWanted(reply);
-            const { spool, fields } = await receive(request, () =>
+            const { spool, name, fields } = await receive(request, () =>
                 countAttempt(ctx, ESTIMATES_READ, id),
             );
             try {
                 const { withPages } = validate(estimateRoutes["POST /estimates/read"].form, fields);
+                warmUpFor(name);
                 const read = await inTurn(id, async () =>
                     readBytes(id, await bytesOf(spool.chunks()), wanted, "estimate"),
                 );

@@ -1,10 +1,12 @@
 import { READING_VERSION } from "@mortgage/core/reading/reading";
 import { MINUTE } from "@mortgage/core/time/days";
+import { PDFDocument } from "pdf-lib";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { loanWithCondition, pdfOf } from "../../test/documents";
 import { fileOf, markedPhoto } from "../../test/photos";
 import { newTeam, serverForFile } from "../../test/server";
 import { sampleStub } from "../demo/sampleDocuments";
+import { ProcessPool } from "../documents/media/processPool";
 import { BACKLOG } from "../documents/toRead";
 import { MOST_TRIES, startReading } from "./queue";
 import { readingsOf } from "./store";
@@ -108,4 +110,31 @@ test("loans take turns, and old files come last, also those that an earlier vers
     expect(reads.mock.calls.map(([key]) => rows.find((row) => row.storageKey === key)?.id)).toEqual(
         [many[0], single, many[1], many[2], old].map(({ id }) => id),
     );
+});
+
+test("a PDF's own text is read while its loan's photos wait for OCR, and a scan is put back", async () => {
+    const { upload, stored } = second;
+    const photo = await markedPhoto().jpeg().toBuffer();
+    const scan = await PDFDocument.create();
+    scan.addPage([60, 80]).drawImage(await scan.embedJpg(photo), { width: 60, height: 80 });
+    await upload(fileOf(photo, "1.jpg"));
+    await upload(fileOf(photo, "2.jpg"));
+    const scanned = await upload(fileOf(Buffer.from(await scan.save()), "scan.pdf"));
+    const text = await upload();
+
+    let resume = (): void => {};
+    const held = new Promise<void>((resolve) => (resume = resolve));
+    const { run } = ProcessPool.prototype;
+    const slowOcr = vi.spyOn(ProcessPool.prototype, "run");
+    onTestFinished(() => slowOcr.mockRestore());
+    slowOcr.mockImplementation(async function (this: ProcessPool<never>, ...task) {
+        if (task[1] === "readPhoto") await held;
+        return run.apply(this, task);
+    });
+    const reading = server.readFiles();
+    await expect.poll(() => stored(text.id)).toMatchObject({ state: "done" });
+    expect((await stored(scanned.id))?.state).toBe("waiting");
+    resume();
+    await reading;
+    expect(await stored(scanned.id)).toMatchObject({ reading: { print: "empty" } });
 });

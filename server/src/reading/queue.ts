@@ -11,7 +11,7 @@ import type { Tables } from "../platform/database/types";
 import { waitIsOver } from "../platform/database/waits";
 import { codeOf, loggable } from "../platform/errors";
 import { transact, type Services } from "../platform/services";
-import { readFile, textReaders } from "./read";
+import { readFile, warmUpFor } from "./read";
 import { warnIfMissent } from "./sentDisclosures";
 
 /** A claim ends this long after its process last renewed it. */
@@ -31,8 +31,15 @@ interface Claim {
     mime: FileKind;
 }
 
-/** The backlog is read one file at a time, and only when nothing else is in hand. */
-async function claimNext(services: Services, inHand: Claim[]): Promise<Claim | undefined> {
+/**
+ * The backlog is read one file at a time, and only when nothing else is in hand. With `scans`, it
+ * takes only a new PDF that is not among them.
+ */
+async function claimNext(
+    services: Services,
+    inHand: Claim[],
+    scans?: string[],
+): Promise<Claim | undefined> {
     const { db, now } = services;
     let due = db
         .selectFrom("readings")
@@ -49,6 +56,11 @@ async function claimNext(services: Services, inHand: Claim[]): Promise<Claim | u
         if (inHand.filter((each) => each.loanId === loanId).length >= AT_ONCE_FOR_A_LOAN)
             due = due.where("readings.loanId", "<>", loanId);
     }
+    if (scans)
+        due = due
+            .where("turn", "<", BACKLOG)
+            .where("mime", "=", "application/pdf")
+            .where("readings.id", "not in", scans);
     for (let next; (next = await due.executeTakeFirst());) {
         const tries = next.tries + 1;
         if (await update(services, next, { tries, dueAt: now(LEASE) })) return { ...next, tries };
@@ -98,7 +110,12 @@ function finish(
     });
 }
 
-async function read(services: Services, claim: Claim, stopped: AbortSignal): Promise<void> {
+async function read(
+    services: Services,
+    claim: Claim,
+    stopped: AbortSignal,
+    beforeOcr: () => void,
+): Promise<void> {
     const { files, cipher, log, now } = services;
     const { id: documentId, loanId, tries } = claim;
     if (tries > MOST_TRIES) {
@@ -119,7 +136,7 @@ async function read(services: Services, claim: Claim, stopped: AbortSignal): Pro
         stopped.throwIfAborted();
         bytes = await files.read(claim.storageKey);
         const hash = Buffer.from(await subtle.digest("SHA-256", bytes)).toString("hex");
-        const reading = await readFile(loanId, bytes, claim.mime, lost.signal);
+        const reading = await readFile(loanId, bytes, claim.mime, lost.signal, { beforeOcr });
         await finish(services, claim, reading, cipher.digest("file", loanId, hash));
     } catch (error) {
         // Neither a shutdown nor an outage of the file store counts against the file.
@@ -139,6 +156,10 @@ async function read(services: Services, claim: Claim, stopped: AbortSignal): Pro
 
 class Reader {
     private readonly inHand = new Map<Claim, Promise<void>>();
+    /** The files that were found to need OCR. */
+    private readonly scans = new Set<string>();
+    /** One more PDF, taken past those that wait for OCR. It is put back if it needs OCR too. */
+    private passing?: { claim: Claim; putBack: AbortController };
     private readonly stopping = new AbortController();
     private looking = Promise.resolve();
     private willLook = false;
@@ -160,25 +181,41 @@ class Reader {
 
     stop(): Promise<void> {
         this.stopping.abort();
+        this.passing?.putBack.abort();
         return this.settled();
     }
 
     private readonly take = async (): Promise<void> => {
         this.willLook = false;
-        const { signal } = this.stopping;
-        while (this.inHand.size < AT_ONCE && !signal.aborted) {
-            const claim = await claimNext(this.services, [...this.inHand.keys()]);
+        const { services, stopping, scans } = this;
+        if (this.inHand.size === 0) scans.clear();
+        while (!stopping.signal.aborted) {
+            const held = [...this.inHand.keys()].filter((claim) => claim !== this.passing?.claim);
+            const next = held.length < AT_ONCE ? await claimNext(services, held) : undefined;
+            const mayPass = !next && !this.passing && held.some(({ id }) => scans.has(id));
+            const claim = mayPass ? await claimNext(services, [], [...scans]) : next;
             if (!claim) return;
-            const work = read(this.services, claim, signal).catch(this.complain);
-            this.inHand.set(
-                claim,
-                work.then(() => {
-                    this.inHand.delete(claim);
-                    this.look();
-                }),
-            );
+            const putBack = mayPass && !stopping.signal.aborted ? new AbortController() : undefined;
+            if (putBack) this.passing = { claim, putBack };
+            this.begin(claim, putBack);
         }
     };
+
+    private begin(claim: Claim, putBack?: AbortController): void {
+        const beforeOcr = (): void => {
+            this.scans.add(claim.id);
+            putBack?.abort();
+            this.look();
+        };
+        const work = read(this.services, claim, (putBack ?? this.stopping).signal, beforeOcr);
+        const release = (): void => {
+            this.inHand.delete(claim);
+            if (putBack) this.passing = undefined;
+            else this.scans.delete(claim.id);
+            this.look();
+        };
+        this.inHand.set(claim, work.catch(this.complain).then(release));
+    }
 
     private readonly complain = (error: unknown): void =>
         this.services.log.error({ fault: loggable(error) }, "the queue of files to read failed");
@@ -194,15 +231,14 @@ export function readWaiting(services: Services): Promise<void> {
 /** Reads uploads as they come, until the returned function is called. */
 export function startReading(services: Services): () => Promise<void> {
     const reader = new Reader(services);
-    const warmUp = (): void => textReaders.warmUp();
     // Once the upload's reply has gone.
     const lookSoon = (): void => void setImmediate(reader.look);
     const timer = setInterval(reader.look, LOOK_EVERY);
-    uploads.on("begun", warmUp).on("queued", lookSoon);
+    uploads.on("begun", warmUpFor).on("queued", lookSoon);
     reader.look();
     return () => {
         clearInterval(timer);
-        uploads.off("begun", warmUp).off("queued", lookSoon);
+        uploads.off("begun", warmUpFor).off("queued", lookSoon);
         return reader.stop();
     };
 }

@@ -11,22 +11,29 @@ import type { Meanings, ReaderTasks } from "./extract/readerThread";
 /** Of one file's scanned pages, only so many are read. */
 const MOST_SCANNED_PAGES = MAX_CONDITION_PAGES;
 
-const READER = { thread: "readerThread", mostIdle: MINUTE, niceness: 5 };
+const READER = { thread: "readerThread", niceness: 5 };
 
 // One process each, so that a PDF's own text never waits for OCR. Loans take turns page by page.
-export const textReaders = new ProcessPool<ReaderTasks>({
+const textReaders = new ProcessPool<ReaderTasks>({
     ...READER,
     mostTime: 20 * SECOND,
     mostMemory: 500 * MEGABYTE,
-    mostKeptMemory: 250 * MEGABYTE,
+    // It stays when idle, since starting one takes longer than reading a file.
+    mostKeptMemory: 160 * MEGABYTE,
 });
 const ocrReaders = new ProcessPool<ReaderTasks>({
     ...READER,
     mostTime: 45 * SECOND,
     mostMemory: 900 * MEGABYTE,
     mostKeptMemory: 650 * MEGABYTE,
+    mostIdle: MINUTE,
 });
 const [textLane, ocrLane] = [lane(1), lane(1)];
+
+/** Starts the process that a file will probably need, while the file is still being checked. */
+export function warmUpFor(name: string): void {
+    (/\.(jpe?g|png|hei[cf])$/i.test(name) ? ocrReaders : textReaders).warmUp();
+}
 
 /** For a file that is past a limit or cannot be opened. Any other failure may pass, and is thrown. */
 function unread(error: unknown): null {
@@ -40,13 +47,17 @@ export async function readFile<As extends keyof Meanings = "document">(
     bytes: Uint8Array,
     mime: FileKind,
     signal: AbortSignal,
-    as = "document" as As,
+    { as = "document" as As, beforeOcr = (): void => {} } = {},
 ): Promise<Meanings[As] | null> {
+    function withOcr<Result>(work: () => Promise<Result>): Promise<Result | null> {
+        beforeOcr();
+        signal.throwIfAborted();
+        return ocrLane(owner, work).catch(unread);
+    }
     if (mime !== "application/pdf")
-        return ocrLane(
-            owner,
+        return withOcr(
             () => ocrReaders.run(signal, "readPhoto", bytes, as) as Promise<Meanings[As]>,
-        ).catch(unread);
+        );
     const readPdf = (
         scans?: Map<number, PageText>,
     ): Promise<ReturnType<ReaderTasks["readPdf"]> | null> =>
@@ -55,9 +66,7 @@ export async function readFile<As extends keyof Meanings = "document">(
     if (!first || first.reading) return (first?.reading as Meanings[As]) ?? null;
     const scans = new Map<number, PageText>();
     for (const index of first.scanned.slice(0, MOST_SCANNED_PAGES)) {
-        const page = await ocrLane(owner, () =>
-            ocrReaders.run(signal, "recognizePage", bytes, index),
-        ).catch(unread);
+        const page = await withOcr(() => ocrReaders.run(signal, "recognizePage", bytes, index));
         if (!page) break;
         scans.set(index, page);
     }
@@ -71,13 +80,12 @@ export async function readBytes<As extends keyof Meanings = "document">(
     signal: AbortSignal,
     as = "document" as As,
 ): Promise<Meanings[As] | null> {
-    textReaders.warmUp();
     const { content, mime } = await uploadLane(owner, () => decode(signal, "prepare", given));
     return readFile(
         owner,
         typeof content === "number" ? given.subarray(content) : content,
         mime,
         signal,
-        as,
+        { as },
     );
 }

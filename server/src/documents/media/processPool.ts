@@ -18,8 +18,8 @@ const SCRIPT = new URL(
 );
 
 interface PoolSettings extends ThreadLimits {
-    /** WebAssembly never gives memory back, so an idle process is ended. */
-    mostIdle: number;
+    /** WebAssembly never gives memory back, so an idle process is ended. Without this it stays. */
+    mostIdle?: number;
     /** How far it gives way to other processes, as for `nice`. */
     niceness?: number;
 }
@@ -53,7 +53,7 @@ function ask(
 
 /** Processes that open files, so that no file can stall or end the server. */
 export class ProcessPool<Tasks extends TaskTable> {
-    private readonly idle = new Map<ChildProcess, NodeJS.Timeout>();
+    private readonly idle = new Map<ChildProcess, NodeJS.Timeout | undefined>();
     private working = 0;
     private expectedUntil = 0;
 
@@ -120,7 +120,8 @@ export class ProcessPool<Tasks extends TaskTable> {
             this.idle.size === 1 && Date.now() < this.expectedUntil
                 ? this.rest(child)
                 : this.end(child);
-        this.idle.set(child, setTimeout(retire, this.settings.mostIdle).unref());
+        const { mostIdle } = this.settings;
+        this.idle.set(child, mostIdle ? setTimeout(retire, mostIdle).unref() : undefined);
     }
 
     private stopIdling(child: ChildProcess): void {

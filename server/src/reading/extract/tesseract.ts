@@ -1,6 +1,5 @@
 import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
-import { clamp } from "@mortgage/core/scan/geometry";
 import type { Worker } from "tesseract.js";
 import type { Word } from "@mortgage/core/reading/page";
 import type { Raster } from "./raster";
@@ -8,8 +7,8 @@ import type { Raster } from "./raster";
 /** Its edges are pixels of its line's picture. */
 export type LineWord = Omit<Word, "top" | "bottom">;
 
-/** One core is left for requests. */
-const MOST_WORKERS = clamp(availableParallelism() - 1, 1, 3);
+/** No core is left free, since this process gives way to requests. */
+const MOST_WORKERS = Math.min(availableParallelism(), 4);
 /** Fewer are read sooner than another worker starts. */
 const LETTERS_FOR_A_WORKER = 250;
 /** What is left of a table's lines, read as part of a word. */
