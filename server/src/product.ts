@@ -36,7 +36,7 @@ import { workflows } from "./workflows";
 import { followAddition } from "./workflows/coBorrower/addedPlace";
 import { followTerms } from "./workflows/followTerms";
 import { followLead } from "./workflows/leads";
-import { settleTeams } from "./workflows/team/teammates";
+import { settleTeams, settleTeamsFor } from "./workflows/team/teammates";
 
 for (const follower of [followTerms, followClosing, endStaleLinks, followLead, followAddition])
     followers.add(follower);
@@ -74,7 +74,7 @@ export const AREAS: Area[] = [
 const guards: Guards = {
     async authenticate(services, request) {
         const user = await signedInUser(services, request);
-        if (user) await settleTeams(services, user.teamsDueOn);
+        if (user) await settleTeamsFor(services, user);
         return user;
     },
     async isOnLoan(ctx, loanId) {

@@ -80,6 +80,10 @@ const sessionByHash = lookup(
             .innerJoin("users", "users.id", "sessions.userId")
             .selectAll("users")
             .select(sql<string | null>`(select min("dueOn") from teammates)`.as("teamsDueOn"))
+            .select(
+                sql<string | null>`(select min(c.id) from "teamChanges" c
+                    where users.id in (c."officerId", c."userId"))`.as("teamChangeId"),
+            )
             .select(["tokenHash", "provedAt", "secondStepAt", "expiresAt"]),
     "tokenHash",
 );

@@ -10,6 +10,8 @@ export type SignedIn = Tables["users"] &
     Pick<Tables["sessions"], "tokenHash" | "provedAt" | "secondStepAt"> & {
         /** The next day on which any teammate starts or ends. It comes with the sign-in to save a query. */
         teamsDueOn: string | null;
+        /** A change that is still giving them loans, or taking some away. */
+        teamChangeId: string | null;
     };
 
 interface Request {

@@ -118,11 +118,26 @@ export interface TeammateRow extends TeammateDays {
     dueOn: Day | null;
 }
 
+/** A change to many of an officer's loans, for as long as some have yet to follow it. */
+export interface TeamChangeRow {
+    id: string;
+    kind: "teammate" | "handover";
+    officerId: string;
+    /** The teammate, or the heir. */
+    userId: string;
+    actorId: string | null;
+    /** Those that are left, as JSON. */
+    loanIds: string;
+    /** How many there were at first. */
+    loanCount: number;
+}
+
 declare module "../platform/database/types" {
     interface Tables {
         loans: LoanRow;
         loanMembers: MemberRow;
         teammates: TeammateRow;
+        teamChanges: TeamChangeRow;
         /** The notice as it was sent. It is never updated. */
         denials: { loanId: string; sealed: string; at: string };
     }

@@ -16,6 +16,16 @@ export async function addTeammates(db: Db): Promise<void> {
     for (const column of ["loanId", "officerId", "userId", "dueOn"])
         await schema.createIndex(`teammatesBy_${column}`).on("teammates").column(column).execute();
     await schema
+        .createTable("teamChanges")
+        .addColumn("id", "text", (c) => c.primaryKey())
+        .addColumn("kind", "text", (c) => c.notNull())
+        .addColumn("officerId", "text", (c) => c.notNull().references("users.id"))
+        .addColumn("userId", "text", (c) => c.notNull().references("users.id"))
+        .addColumn("actorId", "text", (c) => c.references("users.id"))
+        .addColumn("loanIds", "text", (c) => c.notNull())
+        .addColumn("loanCount", "integer", (c) => c.notNull())
+        .execute();
+    await schema
         .alterTable("users")
         .addColumn("managesStaff", "integer", (c) => c.notNull().defaultTo(0))
         .execute();

@@ -44,6 +44,8 @@ export interface Upload {
     /** It came after a rejection, so it may stand in that file's place. */
     mayReplace: boolean;
     notice?: string;
+    /** The first borrower has confirmed that they received it. */
+    isConfirmed?: boolean;
     status: "uploaded" | "accepted" | "rejected";
 }
 

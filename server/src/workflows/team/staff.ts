@@ -1,5 +1,6 @@
 import type { Staff } from "@mortgage/core/api/team";
 import { accountMay, isLicensed } from "@mortgage/core/loan/rights";
+import { isFinal } from "@mortgage/core/loan/status";
 import { staffTitle } from "@mortgage/core/loan/team";
 import { announceLeads } from "../../accounts/leads";
 import { loadLender } from "../../accounts/lender";
@@ -23,9 +24,8 @@ import { flag } from "../../platform/database/types";
 import { CommandError, conflict, forbidden, invalidField, notFound } from "../../platform/errors";
 import { queueMail } from "../../platform/mail";
 import type { Tx } from "../../platform/services";
-import { handOver } from "../handover";
 import { releasePartners } from "../release";
-import { followTeam } from "./teammates";
+import { announceHandover, followTeam, handOver } from "./follow";
 
 export interface Removal {
     name: string;
@@ -55,8 +55,11 @@ async function removeStaff(tx: Tx, leaver: UserRow, named?: UserRow): Promise<Re
     await announceLeads(tx);
     const held = loans.filter((loan) => holderOf(loan, "officer") === id);
     for (const loan of loans) if (!held.includes(loan)) await followTeam(tx, loan);
-    if (heir) await handOver(tx, held, leaver, heir);
-    else if (held.length > 0)
+    if (heir) {
+        const open = held.filter(({ status }) => !isFinal(status)).length;
+        for (const loan of held) await handOver(tx, loan, heir, open > 1);
+        await announceHandover(tx, leaver, heir, open);
+    } else if (held.length > 0)
         throw conflict("no_officer", `${name} has loans. Add another officer to take them.`);
     return { name, heirName: heir?.name, loans: held.length };
 }

@@ -9,7 +9,9 @@ import { newTeam, serverForFile } from "../../../test/server";
 import { newColleague, newProcessor, onAllLoans } from "../../../test/team";
 import { submittedLoan } from "../../demo/application";
 import type { Person } from "../../demo/caller";
+import { placesOf } from "../../loan/members";
 import { transact } from "../../platform/services";
+import { LOANS_AT_ONCE, startTeamChange } from "./changes";
 import { removeOfficer } from "./staff";
 
 const server = await serverForFile();
@@ -162,6 +164,36 @@ test("loans and drafts are handed over together, and their teams follow", async 
     expect(
         await heir.call("POST /me/handover", { body: { officerId: mine.user.id } }).catch(String),
     ).toContain("Choose another loan officer");
+});
+
+test("a change to many loans lets others in between, and goes on after a kill", async () => {
+    const { officer, agent } = await newTeam(server);
+    const [heir, gone] = [await newColleague(server), await newColleague(server)];
+    const ids: string[] = [];
+    while (ids.length <= 2 * LOANS_AT_ONCE)
+        ids.push((await (await clientOf(officer)).call("POST /loans")).id);
+    const countFor = async ({ user }: Person) =>
+        (await placesOf(server.services.db, user.id).select("loanId").execute()).length;
+    const beginHandover = (to: Person, loanIds: string[]) =>
+        transact(server.services, (tx) =>
+            startTeamChange(
+                tx,
+                { kind: "handover", officerId: officer.user.id, userId: to.user.id },
+                loanIds,
+            ),
+        );
+    const processor = await onAllLoans(officer, await newProcessor(server));
+    expect(await countFor(processor)).toBe(ids.length);
+
+    await beginHandover(gone, ids);
+    await agent.call("GET /me");
+    expect(await countFor(gone)).toBe(LOANS_AT_ONCE);
+    await transact(server.services, (tx) => removeOfficer(tx, gone.user.email, officer.user.email));
+    expect((await officer.call("GET /me/handover")).items).toHaveLength(ids.length);
+
+    await beginHandover(heir, ids);
+    expect((await heir.call("GET /me/handover")).items).toHaveLength(ids.length);
+    expect(await countFor(processor)).toBe(0);
 });
 
 test("days that make no sense are refused by their field", async () => {

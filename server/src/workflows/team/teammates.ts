@@ -1,56 +1,38 @@
 import { isDeepStrictEqual } from "node:util";
 import type { Received } from "@mortgage/core/api/routes";
-import { hasRight, isStaffOn } from "@mortgage/core/loan/rights";
-import { isFinal } from "@mortgage/core/loan/status";
-import { nextChangeOf, staffTitle } from "@mortgage/core/loan/team";
+import { isStaffOn } from "@mortgage/core/loan/rights";
+import { nextChangeOf } from "@mortgage/core/loan/team";
 import { dayOf, HOUR, MINUTE, type Day } from "@mortgage/core/time/days";
 import { lenderToday } from "../../accounts/lender";
 import { activeStaff, lockClients } from "../../accounts/officers";
-import { personOn } from "../../accounts/users";
 import { broadcast, EVERYONE, tell } from "../../events/publish";
-import type { Api, UserTx } from "../../http/call";
-import { lapseLimits, loadLimits } from "../../letters/limits";
+import type { Api, SignedIn, UserTx } from "../../http/call";
 import { openLoan, openLoanToChange } from "../../loan/access";
 import { recordEvent } from "../../loan/events";
-import { loansOf } from "../../loan/members";
-import { holderOf, loadLoan, type LoanRecord } from "../../loan/store";
+import { placesOf } from "../../loan/members";
+import { loadLoan } from "../../loan/store";
 import type { TeammateRow } from "../../loan/tables";
-import { presentOn, seatTeammates, teammatesOn } from "../../loan/teammates";
+import { presentOn, teammatesOn } from "../../loan/teammates";
 import { conflict, invalidField, notFound } from "../../platform/errors";
 import { newId } from "../../platform/ids";
 import type { Job } from "../../platform/jobs";
 import { transact, type Services, type Tx } from "../../platform/services";
+import { finishTeamChanges, startTeamChange } from "./changes";
+import { followTeam } from "./follow";
 
 type Place = Pick<TeammateRow, "userId" | "loanId" | "officerId">;
 type Days = Received<"PUT /me/teammates/:userId", "body">;
 
-/** Seats a locked loan's teammates and records it. Limits that a leaver set go with them. */
-export async function followTeam(tx: Tx, loan: LoanRecord): Promise<void> {
-    const { joined, left } = await seatTeammates(tx, loan);
-    const isOpen = !isFinal(loan.status);
-    for (const userId of left) {
-        await recordEvent(tx, loan, "teammateLeft", { name: (await personOn(tx.db, userId)).name });
-        if (isOpen && (await loadLimits(tx, loan)).setById === userId) await lapseLimits(tx, loan);
-    }
-    for (const teammate of joined) {
-        const { id, name, endsOn, onAllLoans } = teammate;
-        const data = { name, endsOn, title: staffTitle(teammate), isNews: isOpen };
-        // One who is put on all loans is told that once.
-        const only = (userId: string): boolean =>
-            userId === id ? !onAllLoans : hasRight(userId, loan, "own");
-        await recordEvent(tx, loan, "teammateJoined", data, { refId: `${id}-${loan.id}`, only });
-    }
-}
-
 /** Locks whatever the place covers, makes the change, and lets each loan follow it. */
 async function changePlace(tx: Tx, place: Place, change: () => Promise<unknown>): Promise<void> {
-    const { loanId, officerId } = place;
+    const { userId, loanId, officerId } = place;
     if (officerId) {
         await lockClients(tx, officerId);
         await change();
-        for (const loan of await loansOf(tx, officerId))
-            if (holderOf(loan, "officer") === officerId) await followTeam(tx, loan);
-        await tell(tx, [place.userId], "leadsChanged", {});
+        const held = placesOf(tx.db, officerId).where("part", "=", "officer");
+        const loanIds = (await held.select("loanId").execute()).map((each) => each.loanId);
+        await startTeamChange(tx, { kind: "teammate", officerId, userId }, loanIds);
+        await tell(tx, [userId], "leadsChanged", {});
         return broadcast(tx, EVERYONE, "peopleChanged", {});
     }
     const loan = await loadLoan(tx, loanId!);
@@ -60,7 +42,7 @@ async function changePlace(tx: Tx, place: Place, change: () => Promise<unknown>)
     await followTeam(tx, loan);
     // Only the staff know of days that have yet to start.
     const isShown = !isDeepStrictEqual(before, await presentOn(tx, loan));
-    const only = (userId: string): boolean => isShown || isStaffOn(userId, loan);
+    const only = (id: string): boolean => isShown || isStaffOn(id, loan);
     await recordEvent(tx, loan, "teammateDaysSet", {}, { only });
 }
 
@@ -105,59 +87,73 @@ async function givePlace(tx: UserTx, place: Place, given: Days): Promise<boolean
     return true;
 }
 
+/** Whoever comes second to the same day finds nothing left to do. */
+async function settlePlace(tx: Tx, place: Place, today: Day): Promise<void> {
+    await (place.officerId ? lockClients(tx, place.officerId) : loadLoan(tx, place.loanId!));
+    const row = await rowOf(tx, place);
+    if (!row?.dueOn || row.dueOn > today) return;
+    const dueOn = nextChangeOf(row, today);
+    if (dueOn && dueOn <= today) return void (await endPlace(tx, place));
+    await changePlace(tx, place, () =>
+        tx.db.updateTable("teammates").set({ dueOn }).where("id", "=", row.id).execute(),
+    );
+}
+
+/** Gives whether any teammate's days started or ended. */
+async function settleDays(services: Services): Promise<boolean> {
+    const today = await lenderToday(services);
+    const due = services.db.selectFrom("teammates").selectAll().where("dueOn", "<=", today);
+    const places = await due.orderBy("id").execute();
+    for (const place of places) await transact(services, (tx) => settlePlace(tx, place, today));
+    return places.length > 0;
+}
+
+export async function settleTeams(services: Services): Promise<void> {
+    await settleDays(services);
+    await finishTeamChanges(services);
+}
+
 /** No time zone's day is further ahead of UTC's. */
 const FURTHEST_AHEAD = 14 * HOUR;
 
 /**
- * Starts and ends what is due. Each request and each job does this first, so that nothing depends
- * on a job being on time. `dueOn` is the earliest such day, where the caller has it at hand.
+ * Each request does this first, so that nothing depends on a job being on time. Of a change that is
+ * under way, only the two whom it concerns wait for the end.
  */
-export async function settleTeams(services: Services, dueOn?: Day | null): Promise<void> {
-    if (dueOn === null || (dueOn && dueOn > dayOf(services.now(FURTHEST_AHEAD), "UTC"))) return;
-    const today = await lenderToday(services);
-    const due = services.db.selectFrom("teammates").selectAll().where("dueOn", "<=", today);
-    for (const place of await due.orderBy("id").execute()) {
-        await transact(services, (tx) =>
-            changePlace(tx, place, async () => {
-                const row = await rowOf(tx, place);
-                if (!row) return;
-                const next = nextChangeOf(row, today);
-                const change =
-                    next && next <= today
-                        ? tx.db.deleteFrom("teammates").where("id", "=", row.id)
-                        : tx.db
-                              .updateTable("teammates")
-                              .set({ dueOn: next })
-                              .where("id", "=", row.id);
-                await change.execute();
-            }),
-        );
-    }
+export async function settleTeamsFor(services: Services, user: SignedIn): Promise<void> {
+    const { teamsDueOn, teamChangeId } = user;
+    const mayBeDue = teamsDueOn && teamsDueOn <= dayOf(services.now(FURTHEST_AHEAD), "UTC");
+    if ((mayBeDue && (await settleDays(services))) || teamChangeId)
+        await finishTeamChanges(services);
 }
 
 export const teammateDays: Job = {
     name: "start and end teammates' days",
     every: MINUTE,
-    run: (services) => settleTeams(services),
+    run: settleTeams,
 };
 
 export function teammateRoutes(api: Api): void {
-    api.on("PUT /me/teammates/:userId", async (tx, { params: { userId }, body }) => {
-        const { id, name } = tx.user;
-        await lockClients(tx, id);
-        if (await givePlace(tx, { userId, officerId: id, loanId: null }, body)) {
-            const { startsOn = null, endsOn = null } = body;
-            await tell(tx, [userId], "putOnAllLoans", { name, startsOn, endsOn }, id);
-        }
-        return { ok: true };
-    });
+    api.staged("PUT /me/teammates/:userId", (ctx, { params: { userId }, body, commit }) =>
+        commit(async (tx) => {
+            const { id, name } = tx.user;
+            await lockClients(tx, id);
+            if (await givePlace(tx, { userId, officerId: id, loanId: null }, body)) {
+                const { startsOn = null, endsOn = null } = body;
+                await tell(tx, [userId], "putOnAllLoans", { name, startsOn, endsOn }, id);
+            }
+            return { ok: true as const };
+        }).finally(() => finishTeamChanges(ctx)),
+    );
 
-    api.on("DELETE /me/teammates/:userId", async (tx, { params: { userId } }) => {
-        const { id, name } = tx.user;
-        if (await endPlace(tx, { userId, officerId: id, loanId: null }))
-            await tell(tx, [userId], "takenOffAllLoans", { name }, id);
-        return { ok: true };
-    });
+    api.staged("DELETE /me/teammates/:userId", (ctx, { params: { userId }, commit }) =>
+        commit(async (tx) => {
+            const { id, name } = tx.user;
+            if (await endPlace(tx, { userId, officerId: id, loanId: null }))
+                await tell(tx, [userId], "takenOffAllLoans", { name }, id);
+            return { ok: true as const };
+        }).finally(() => finishTeamChanges(ctx)),
+    );
 
     api.on("PUT /loans/:id/teammates/:userId", async (tx, { params: { id, userId }, body }) => {
         await openLoanToChange(tx, id, "assign");

@@ -120,6 +120,7 @@ export default {
         await walk.send(remover, REMOVE, { loan });
         unseat(loan);
         if (isDraft(loan)) return;
+        for (const file of loan.files) if (file.isConfirmed) file.status = "accepted";
         loan.formerTime = [...loan.files, ...loan.messages].map(({ id }) => id);
         lapseLimits(loan);
         await learnChecklist(walk, loan);

@@ -169,6 +169,7 @@ export default {
         const [loan, file] = pickFile(walk, ({ notice }) => notice);
         const params = { id: file.id };
         await walk.send(loan.borrower, "POST /documents/:id/acknowledge", { loan, params });
+        file.isConfirmed = true;
         // With two borrowers it waits for both.
         const { status } = await walk.read(loan.borrower, "GET /documents/:id", file.id);
         file.status = loan.seatedAt && status === "uploaded" ? file.status : "accepted";
