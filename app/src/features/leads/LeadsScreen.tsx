@@ -1,6 +1,7 @@
 import type { Lead } from "@mortgage/core/api/leads";
 import { STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
 import { DAYS_BETWEEN_NUDGES, mayNudge } from "@mortgage/core/loan/leads";
+import { isLicensed } from "@mortgage/core/loan/rights";
 import { formatPhone } from "@mortgage/core/text/phone";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import MessageCircle from "lucide-react-native/icons/message-circle";
@@ -16,6 +17,7 @@ import { toast, toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
 import { useApiMutation } from "@/data/api/mutations";
 import { usePagedQuery } from "@/data/api/queries";
+import { useUser } from "@/data/session/session";
 import { ContactCard } from "@/features/messages/components/ContactCard";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { navigate } from "@/navigation/navigate";
@@ -88,6 +90,7 @@ function LeadSheet({ lead, onClose }: { lead: Lead; onClose: () => void }): Reac
 }
 
 export default function LeadsScreen(): ReactElement {
+    const hasClients = isLicensed(useUser());
     const query = usePagedQuery("GET /leads");
     const [chosenId, setChosenId] = useState<string>();
     const chosen = query.items.find(({ id }) => id === chosenId);
@@ -116,7 +119,11 @@ export default function LeadsScreen(): ReactElement {
                         icon={UserRoundSearch}
                         title="No leads"
                         message="People who join or start an application are here until they submit."
-                        action={{ label: "Invite someone", onPress: () => navigate("Partners") }}
+                        action={
+                            hasClients
+                                ? { label: "Invite someone", onPress: () => navigate("Partners") }
+                                : undefined
+                        }
                     />
                 }
             />
