@@ -25,6 +25,7 @@ export function presentAmong<Teammate extends TeammateDays & { id: string }>(
 
 /** "from Jul 1, 2030 through Jul 14, 2030", or nothing if it is for good. */
 export function describeDays({ startsOn, endsOn }: Partial<TeammateDays>): string {
+    if (startsOn && startsOn === endsOn) return `on ${formatDay(startsOn)}`;
     return [startsOn && `from ${formatDay(startsOn)}`, endsOn && `through ${formatDay(endsOn)}`]
         .filter(Boolean)
         .join(" ");

@@ -101,7 +101,7 @@ function Editor({ loanId, closing }: { loanId: string; closing: Closing }): Reac
                     form={form}
                     name="phone"
                     label="Number to call"
-                    hint={`To check wire instructions. ${closing.phone ? "Left blank, it is yours." : "Give one, since your profile has none."}`}
+                    hint={`To check wire instructions. ${closing.phone ? "Left blank, it is the loan officer's." : "Give one, since the loan officer's profile has none."}`}
                 />
             </Section>
         </FormScreen>

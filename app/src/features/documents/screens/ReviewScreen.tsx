@@ -19,7 +19,7 @@ function goneWords(queue: ReviewQueue, loanId?: string): Gone {
     if (!loanId) {
         return {
             title: "This file is no longer here",
-            message: "It was taken back, or its loan went to someone else.",
+            message: "It was taken back, or you are no longer on its loan.",
             action: queue.waiting.length > 0 ? next : { ...next, label: "Go on" },
         };
     }
