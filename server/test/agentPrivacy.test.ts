@@ -168,7 +168,8 @@ async function callEverything(
                 key === "GET /openapi.json"
                     ? ""
                     : `${reply.headers["content-disposition"]} ${content}`;
-            const aboutLoan = Boolean(form) || Object.values(params).some((id) => ids.includes(id));
+            const namesLoan = Boolean(form) && key !== "POST /estimates/read";
+            const aboutLoan = namesLoan || Object.values(params).some((id) => ids.includes(id));
             heard.push({ key, ok: reply.statusCode < 300, aboutLoan, text });
         }
     }
