@@ -47,7 +47,9 @@ export class Cipher {
 
     /** A short keyed hash, for searching what is sealed. Words can be guessed, so `key rotate` changes its key. */
     searchDigest(word: string): string {
-        return createHmac("sha256", this.searchKey).update(word).digest("hex").slice(0, 8);
+        const hash = createHmac("sha256", this.searchKey).update(word).digest();
+        // SQLite's LIKE ignores case, and scans hex at half this speed.
+        return hash.readBigUInt64BE().toString(36).slice(-6);
     }
 
     /** Any JSON value, as text for a column. `key rotate` must know its place: see `SEALINGS`. */
