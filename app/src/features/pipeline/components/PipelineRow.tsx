@@ -17,8 +17,10 @@ import { notesOf, SHORT_PROGRAM_NAMES, standingOf, unansweredLine } from "../wor
 /** Unlike a ListCard's, its second line runs on under the amount: it has more to say. */
 export const PipelineRow = memo(function PipelineRow({
     loan,
+    withAddress,
 }: {
     loan: PipelineLoan;
+    withAddress?: boolean;
 }): ReactElement {
     return (
         <Card onPress={() => navigate("LoanDetail", { loanId: loan.id })}>
@@ -34,6 +36,7 @@ export const PipelineRow = memo(function PipelineRow({
                         </Txt>
                         <Money variant="label">{formatDollars(loan.amount ?? 0)}</Money>
                     </View>
+                    {withAddress && <RowDetail detail={loan.address ?? undefined} />}
                     <RowDetail marks={notesOf(loan)} detail={standingOf(loan)} />
                     <RowDetail excerpt detail={unansweredLine(loan) ?? undefined} />
                 </View>
@@ -44,5 +47,6 @@ export const PipelineRow = memo(function PipelineRow({
 
 const styles = StyleSheet.create({
     top: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.sm },
-    name: { flexGrow: 1, flexShrink: 1 },
+    // A long name wraps beside the amount, which moves down only where the text is large.
+    name: { flexGrow: 1, flexShrink: 1, flexBasis: "40%" },
 });

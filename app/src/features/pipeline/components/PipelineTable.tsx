@@ -38,7 +38,9 @@ const COLUMNS: Column[] = [
         flex: 36,
         lines(loan) {
             const [first = "", ...rest] = notesOf(loan);
-            return [first, loan.due[0]?.need === "message" ? unansweredLine(loan) : rest];
+            const quotes =
+                loan.due[0]?.need === "message" && rest.every(({ tone }) => tone !== "bad");
+            return [first, quotes ? unansweredLine(loan) : rest];
         },
     },
     { name: "Status", flex: 16, lines: (loan) => [statusLabel(loan), openConditionsOf(loan)] },

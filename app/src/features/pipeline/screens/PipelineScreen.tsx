@@ -46,7 +46,7 @@ function Nothing({
             <EmptyState
                 icon={SearchX}
                 title="No loan matches"
-                message="Try part of a borrower's name, the address or the agent's name."
+                message="Try part of a borrower's or the agent's name, or the start of the street's."
             />
         );
     }
@@ -140,7 +140,7 @@ export default function PipelineScreen(props: ScreenProps<"Pipeline">): ReactEle
                             {!search && <DeskLinks />}
                         </>
                     }
-                    renderItem={(loan) => <PipelineRow loan={loan} />}
+                    renderItem={(loan) => <PipelineRow loan={loan} withAddress={search !== ""} />}
                     empty={empty}
                 />
             )}
