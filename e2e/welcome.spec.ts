@@ -50,7 +50,7 @@ test("an agent's lasting link names its sender and links the new account, though
     const path = (await host.getByTestId("invite-link").innerText()).split("/app/")[1];
     await checkScreen(host, "OpenHouse");
     await host.goto(`/app/${path}`);
-    await expect(host.getByText(/This invite is for a borrower/)).toBeVisible();
+    await expect(host.getByText("This is your own invite")).toBeVisible();
     await checkScreen(host, "ScannedInvite");
     const email = freshEmail("noor");
     let page = await open(null, path);

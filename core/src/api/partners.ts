@@ -42,6 +42,7 @@ const inviteOutlook = invitePreview.extend({
     joined: z
         .boolean()
         .describe("This user used it, or scanned the link of their own agent or officer"),
+    isOwn: z.boolean().describe("This user sent it"),
     loanId: id.nullable().describe("The loan that a co-borrower's invite is to"),
     officerChange: z
         .object({ fromName: z.string(), toId: id, toName: z.string() })

@@ -44,7 +44,8 @@ async function outlookOf(ctx: Ctx, invite: SentInvite): Promise<InviteOutlook> {
     const officerChange = offer?.from
         ? { fromName: offer.from.name, toId: offer.to.id, toName: offer.to.name }
         : null;
-    return { ...previewOf(invite), joined, loanId: invite.loanId, officerChange };
+    const isOwn = invite.fromUserId === id;
+    return { ...previewOf(invite), joined, isOwn, loanId: invite.loanId, officerChange };
 }
 
 export function redeemRoutes(api: Api): void {

@@ -10,7 +10,12 @@ afterEach(() => act(async () => stopApp()));
 test("an invite that is cancelled while it is open can no longer be accepted", async () => {
     const from = { fromName: "Ana Ruiz", fromRole: "agent", kind: "client", role: "borrower" };
     fakeServer({
-        "GET /me/invites/:code": () => ({ ...from, joined: false, officerChange: null }),
+        "GET /me/invites/:code": () => ({
+            ...from,
+            joined: false,
+            isOwn: false,
+            officerChange: null,
+        }),
         "POST /invites/:code/redeem"() {
             throw refuse(410, "invite_cancelled");
         },

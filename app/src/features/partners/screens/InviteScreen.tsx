@@ -43,6 +43,17 @@ function Offer({ code, invite }: { code: string; invite: InviteOutlook }): React
     });
     if (accepting.error && DEAD.test(accepting.error.code))
         return <DeadInvite message={accepting.error.message} />;
+    if (invite.isOwn) {
+        const message = "It works. Opening it yourself has used nothing up.";
+        return (
+            <EmptyState
+                icon={Handshake}
+                title="This is your own invite"
+                message={message}
+                action={CONTINUE}
+            />
+        );
+    }
     const heading = { icon: Handshake, title: `${invite.fromName} invited you` };
     if (!isMeantFor(invite, user)) {
         const other = invite.kind === "agent" ? "an agent" : "a borrower";
