@@ -124,7 +124,7 @@ export async function checkInvite(services: Services, invite: InviteRow): Promis
 export function previewOf({
     kind,
     sender,
-}: SentInvite): Omit<InviteOutlook, "joined" | "loanId" | "officerChange"> {
+}: SentInvite): Omit<InviteOutlook, "joined" | "isOwn" | "loanId" | "officerChange"> {
     return { kind, fromName: sender.name, fromRole: sender.role, role: INVITE_RULES[kind].to };
 }
 
