@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import { dayOf, formatDay, shiftDay } from "@mortgage/core/time/days";
 import { clearConditions } from "../server/src/demo/conditions";
 import { giveDisclosures } from "../server/src/demo/disclosures";
 import { button, confirm, fill } from "./support/controls";
@@ -82,7 +83,12 @@ test("a denial takes reasons, and the borrower reads the notice", async ({ peopl
     await button(page, "Deny loan").click();
     await page.getByRole("radio", { name: "Yes" }).click();
     await page.getByRole("checkbox", { name: /^Experian/ }).click();
-    await fill(page, { "Its date": "6/1/2026", "Provided by": "Experian", "Factor 2": "Balances" });
+    const pulledOn = shiftDay(dayOf(new Date().toISOString()), -10);
+    await fill(page, {
+        "Its date": pulledOn.replace(/(\d+)-(\d+)-(\d+)/, "$2/$3/$1"),
+        "Provided by": "Experian",
+        "Factor 2": "Balances",
+    });
     await button(page, "Deny and send notice").click();
     await expect(page.getByText("Give at least one reason")).toBeVisible();
     await page.getByRole("checkbox", { name: "Unable to verify income" }).click();
@@ -95,7 +101,7 @@ test("a denial takes reasons, and the borrower reads the notice", async ({ peopl
     const home = await open(borrower);
     await button(home, "Read the notice").click();
     await expect(home.getByText("1. Unable to verify income")).toBeVisible();
-    await expect(home.getByText(/score: 611, on June 1, 2026/)).toBeVisible();
+    await expect(home.getByText(`score: 611, on ${formatDay(pulledOn, "long")}`)).toBeVisible();
     await expect(home.getByText("1. Balances")).toBeVisible();
     await checkScreen(home, "DenialNotice");
     const download = home.waitForEvent("download");

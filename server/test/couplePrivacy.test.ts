@@ -141,9 +141,9 @@ test("each borrower's private answers reach neither the other, a later co-borrow
         ]),
     ).not.toMatch(/Noor|Haddad/);
 
-    for (const [reader, status] of [
-        [pat, 403],
-        [borrower, 200],
+    for (const [reader, statuses] of [
+        [pat, [403, 404]],
+        [borrower, [200, 200]],
     ] as const) {
         const replies = [
             await reader.attempt("GET /documents/:id/file", { params: hers }),
@@ -151,7 +151,7 @@ test("each borrower's private answers reach neither the other, a later co-borrow
                 params: { id, messageId },
             }),
         ];
-        expect(replies.map(({ statusCode }) => statusCode)).toEqual([status, status]);
+        expect(replies.map(({ statusCode }) => statusCode)).toEqual(statuses);
     }
     const joined = { params: { id, conditionId } };
     await expect(pat.call("GET /loans/:id/conditions/:conditionId/pdf", joined)).rejects.toThrow(

@@ -65,6 +65,10 @@ export const denialRoutes = {
         query,
         response: z.object({
             parts: z.array(z.object({ heading: z.string(), paragraphs: z.array(z.string()) })),
+            scoreByMail: z
+                .boolean()
+                .optional()
+                .describe("The co-borrower's score is only in the copy that the officer mails"),
         }),
     },
     "GET /loans/:id/denial/pdf": {

@@ -5,6 +5,7 @@ import { PROGRAMS, PURPOSES, type Purpose } from "../loan/kinds";
 import { LETTER_STANDINGS, LETTER_STATUSES, MAX_LETTER_DAYS, offerWords } from "../loan/letters";
 import { isAddressLine, isCity, isStreet, isUnit, oneLine } from "../loan/propertyAddress";
 import { folded } from "../text/folding";
+import { LOAN_STATUSES } from "../loan/status";
 import type { RouteTable } from "./contract";
 import { amount, amountOrZero, id, instant, optionalText, pageOf, pageQuery, text } from "./fields";
 
@@ -111,6 +112,7 @@ export const letterSchema = z.object({
     issuedAt: instant.nullable(),
     expiresOn: z.string().nullable(),
     voidedAt: instant.nullable(),
+    endedWith: z.enum(LOAN_STATUSES).optional().describe("The loan's end, if that made it void"),
     /** The officer who issued it, or who set the limits behind an instant letter. */
     approvedByName: z.string().nullable(),
     /** When those limits were set. Null unless the letter was instant. */

@@ -103,7 +103,8 @@ function forFunds({ property, assets }: Application): Wanted[] {
             const label = `the gift of ${formatDollars(amount)}`;
             const gift = { id, name: source, from: giver, exact: [kind], claims: [amount], label };
             const names = giver ? [giver] : [];
-            const letter = want("giftLetter", gift, names);
+            // The letter states the amount, whereas proof of more also proves less.
+            const letter = want("giftLetter", { ...gift, exact: [kind, `${amount}`] }, names);
             return kind === "equity_gift" ? [letter] : [letter, want("giftTransfer", gift, names)];
         }),
         ...assets.properties.flatMap((owned) => {

@@ -44,7 +44,7 @@ export function effectsOf(
     const notes = [
         isOffer && hasContract && "This is another home, so the present contract ends.",
         leaves && "Any disclosures for the last home stop counting. The next needs its own.",
-        leaves && isLocked && "The rate lock stays. If it was for the last home alone, release it.",
+        leaves && isLocked && "The rate lock ends with the last home. Lock again for the next.",
         isNewHome &&
             countyMatters(after) &&
             "The loan limit depends on the county. Check it in the application afterwards.",

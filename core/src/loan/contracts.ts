@@ -61,7 +61,7 @@ export const BLANK_TERMS = {
 } satisfies Partial<ContractTerms>;
 
 /** A financing deadline may have passed when a contract is entered, but not by this much. */
-const MISTYPED_YEAR_DAYS = 180;
+export const MISTYPED_YEAR_DAYS = 180;
 
 export function whyNoContract(loan: { status: LoanStatus; purpose: Purpose }): string | undefined {
     if (loan.status === "draft") return "Submit the application first.";

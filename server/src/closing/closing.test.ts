@@ -76,13 +76,15 @@ test("a date that the clocks cannot meet says so when it is tried, to the agent 
 
 test("closing waits for each borrower's disclosure, and a refinance can then be cancelled", async () => {
     const couple = await loanIn(server, "clear_to_close", { sample: "selfEmployedCouple" });
-    const give = (kind, who?) =>
+    const daysAgo = (days: number) => server.services.now(-days * DAY).slice(0, 10);
+    const give = (kind, who?, sentOn = daysAgo(30)) =>
         couple.officer.call("POST /loans/:id/disclosures", {
             params: couple.params,
-            body: { kind, who, by: "hand", sentOn: "2026-06-01" },
+            body: { kind, who, by: "hand", sentOn },
         });
     const blockers = async () =>
         (await couple.officer.call("GET /loans/:id/closing/checks", couple)).blockers;
+    await expect(give("loan_estimate", undefined, daysAgo(365))).rejects.toThrow(/Check the year/);
     await give("loan_estimate");
     await give("closing_disclosure", "borrower");
     const { coBorrowerName } = await couple.officer.call("GET /loans/:id", couple);

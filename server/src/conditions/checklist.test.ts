@@ -121,6 +121,16 @@ test("a second gift, and a larger one, each need their own papers", async () => 
     expect(await open()).toHaveLength(4);
 });
 
+test("a smaller gift needs a new letter, and keeps its proof of transfer", async () => {
+    const { amend, patch, open } = await allCleared();
+    await amend(4, ({ assets }) => (assets.gifts = [gift]));
+    for (const { title } of await open()) await patch(title, { status: "cleared" });
+    await amend(4, ({ assets }) => (assets.gifts[0].amount = 40000));
+    expect(await open()).toMatchObject([
+        { title: "Gift letter (3)", note: "For the gift of $40,000" },
+    ]);
+});
+
 test("a house that is dropped and found again has its papers, and another does not", async () => {
     const { amend, open } = await allCleared();
     let first: unknown;

@@ -2,6 +2,7 @@ import { DISCLOSURE_KINDS } from "@mortgage/core/loan/clocks/disclosures";
 import { moveDates } from "../loan/clocks";
 import { updateLoan, type LoanRecord } from "../loan/store";
 import type { Tx } from "../platform/services";
+import { releaseLockWithHome } from "../terms/lock";
 import {
     type Arrival,
     contractsOf,
@@ -49,6 +50,7 @@ export async function resumeSearch(tx: Tx, loan: LoanRecord): Promise<boolean> {
     const { current, waiting } = await contractsOf(tx, loan);
     const next = waiting?.kind === "offer" && loan.purpose === "purchase" ? waiting : undefined;
     await leaveHome(tx, loan, next?.arrival);
+    await releaseLockWithHome(tx, loan);
     if (waiting && !next) await deleteContract(tx, waiting);
     await moveDates(tx, loan, { closingDate: null, financingDate: null });
     if (current) await endContract(tx, loan, current, waiting?.kind === "end" ? waiting : null);

@@ -1,4 +1,5 @@
 import { NATIONAL_BUREAUS } from "@mortgage/core/loan/denial";
+import { DAY } from "@mortgage/core/time/days";
 import { expect, test } from "vitest";
 import { loanIn } from "../../test/loans";
 import { readPdf } from "../../test/pdf";
@@ -10,7 +11,7 @@ const server = await serverForFile();
 const unnamed = await serverForFile();
 const denial = { status: "denied" as const, reasons: ["Limited credit experience"] };
 const bureaus = [NATIONAL_BUREAUS[0]];
-const used = { date: "2026-06-01", provider: "Equifax" };
+const used = { date: server.services.now(-2 * DAY).slice(0, 10), provider: "Equifax" };
 
 test("a denial cannot go out without the lender's address and regulator", async () => {
     const { officer, params } = await loanIn(unnamed, "submitted");
@@ -33,14 +34,16 @@ test("one that is silent on credit used no report, and a bad score is refused", 
         expect(Object.keys(fields)).toEqual([`creditReport.scores.${field}`]);
     }
     await officer.call("PATCH /loans/:id", { params, body: denial });
-    const notice = JSON.stringify(await borrower.call("GET /loans/:id/denial", { params }));
-    expect(notice).not.toMatch(/reporting agency|score|outside/);
+    const { parts } = await borrower.call("GET /loans/:id/denial", { params });
+    expect(JSON.stringify(parts)).not.toMatch(/reporting agency|score|outside/);
 });
 
 test("each borrower reads the credit section with only their own score", async () => {
-    const team = await loanIn(server, "submitted", { sample: "selfEmployedCouple" });
-    const { officer, borrower, id, params } = team;
     const coBorrower = await server.person("borrower");
+    const { officer, borrower, id, params } = await loanIn(server, "submitted", {
+        sample: "selfEmployedCouple",
+        coBorrowerEmail: coBorrower.user.email,
+    });
     await seatCoBorrower(borrower, id, coBorrower);
     await nameLender(officer);
     const scores = {
@@ -69,4 +72,27 @@ test("each borrower reads the credit section with only their own score", async (
         const reply = await coBorrower.attempt(route, { params, query: { who: "borrower" } });
         expect(reply.statusCode).toBe(403);
     }
+});
+
+test("an address that the borrower chose to invite gets no score, and the officer is told to mail it", async () => {
+    const team = await loanIn(server, "submitted", { sample: "selfEmployedCouple" });
+    const { officer, borrower, id, params } = team;
+    await nameLender(officer);
+    const deny = (date: string) => {
+        const scores = { coBorrower: { ...used, date, score: 733, factors: ["Zqb"] } };
+        const body = { ...denial, creditReport: { bureaus, scores } };
+        return officer.attempt("PATCH /loans/:id", { params, body });
+    };
+    expect((await deny("2017-01-04")).json().message).toMatch(/Check the year/);
+    await deny(used.date);
+    const secondAddress = await server.person("borrower");
+    await seatCoBorrower(borrower, id, secondAddress);
+
+    const call = { params, query: { who: "coBorrower" } } as const;
+    const theirs = await secondAddress.call("GET /loans/:id/denial", call);
+    const { text } = await readPdf(await secondAddress.call("GET /loans/:id/denial/pdf", call));
+    expect(JSON.stringify(theirs.parts) + text).not.toMatch(/score: 733|Zqb/);
+    const toMail = await officer.call("GET /loans/:id/denial", call);
+    expect(JSON.stringify(toMail.parts)).toContain("Zqb");
+    expect([theirs.scoreByMail, toMail.scoreByMail]).toEqual([true, true]);
 });

@@ -7,10 +7,11 @@ import { denialNotice, NOTICE_TITLE, type NoticePart } from "@mortgage/core/loan
 import { hasRight, whoOf } from "@mortgage/core/loan/rights";
 import { dayOf } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
-import { personOn } from "../accounts/users";
+import { activeUser, personOn } from "../accounts/users";
 import { loadApplication } from "../application/store";
 import type { Api, Area, Ctx } from "../http/call";
 import { openLoan } from "../loan/access";
+import { checkNotTooEarly } from "../loan/clocks";
 import { holderOf, type LoanRecord } from "../loan/store";
 import { conflict, forbidden, invalidField, notFound } from "../platform/errors";
 import { letterhead } from "../platform/pdf/letterhead";
@@ -23,6 +24,10 @@ interface SentNotice {
     parts: NoticePart[];
     /** In its place, for each borrower whose score was used. */
     withScore?: Partial<Record<Who, NoticePart[]>>;
+}
+
+interface Copy extends Pick<SentNotice, "lender" | "parts"> {
+    scoreByMail: boolean;
 }
 
 export async function recordDenial(tx: Tx, loan: LoanRecord, denial: DenialFields): Promise<void> {
@@ -55,6 +60,7 @@ export async function recordDenial(tx: Tx, loan: LoanRecord, denial: DenialField
         if (!name) throw invalidField(field, "This loan has no co-borrower.");
         if (score.date > facts.day)
             throw invalidField(`${field}.date`, "A score's date can't be in the future.");
+        checkNotTooEarly(loan, `${field}.date`, score.date);
         withScore[who] = denialNotice({ ...facts, score: { ...score, name } });
     }
     const notice: SentNotice = { lender, parts: denialNotice(facts), withScore };
@@ -62,8 +68,16 @@ export async function recordDenial(tx: Tx, loan: LoanRecord, denial: DenialField
     await tx.db.insertInto("denials").values({ loanId: loan.id, sealed, at }).execute();
 }
 
+/** The borrower can invite any address, so only the one on the application shows who has joined. */
+async function isListedCoBorrower(ctx: Ctx, loan: LoanRecord): Promise<boolean> {
+    const joined = await activeUser(ctx.db, holderOf(loan, "coBorrower"));
+    if (!joined) return false;
+    const { people } = (await loadApplication(ctx, loan.id)).application;
+    return joined.email === people.coBorrower?.email;
+}
+
 /** A borrower's own copy, or for the officer the one asked for. */
-async function noticeOf(ctx: Ctx, loanId: string, asked?: Who): Promise<SentNotice> {
+async function noticeOf(ctx: Ctx, loanId: string, asked?: Who): Promise<Copy> {
     const loan = await openLoan(ctx, loanId, "finances");
     const own = whoOf(ctx.user.id, loan);
     if (asked && asked !== own && !hasRight(ctx.user.id, loan, "manage"))
@@ -74,8 +88,14 @@ async function noticeOf(ctx: Ctx, loanId: string, asked?: Who): Promise<SentNoti
         .where("loanId", "=", loan.id)
         .executeTakeFirstOrThrow(() => notFound("notice"));
     const { lender, parts, withScore } = ctx.cipher.open<SentNotice>(sealed, `denial/${loan.id}`);
-    const who = hasRight(ctx.user.id, loan, "manage") ? (asked ?? "borrower") : own;
-    return { lender, parts: (who && withScore?.[who]) ?? parts };
+    const manages = hasRight(ctx.user.id, loan, "manage");
+    const who = manages ? (asked ?? "borrower") : own;
+    const scoreByMail =
+        (manages || who === "coBorrower") &&
+        withScore?.coBorrower !== undefined &&
+        !(await isListedCoBorrower(ctx, loan));
+    const isWhole = who && (manages || !scoreByMail);
+    return { lender, parts: (isWhole && withScore?.[who]) || parts, scoreByMail };
 }
 
 function denialRoutes(api: Api): void {

@@ -4,6 +4,7 @@ import { receivedOn } from "@mortgage/core/loan/clocks/disclosures";
 import { lenderToday } from "../accounts/lender";
 import type { Area, UserTx } from "../http/call";
 import { openLoan, openLoanToChange } from "../loan/access";
+import { checkNotTooEarly } from "../loan/clocks";
 import { recordEvent } from "../loan/events";
 import { disclosuresOf, sendingsOf } from "../loan/sendings";
 import { borrowersOf, type LoanRecord } from "../loan/store";
@@ -22,6 +23,7 @@ async function record(
     const today = await lenderToday(tx);
     if (sentOn > today)
         throw invalidField("sentOn", "That day has not come yet. Record it once it is given.");
+    checkNotTooEarly(loan, "sentOn", sentOn);
     const to = borrowersOf(loan).filter((each) => !who || each.who === who);
     if (to.length === 0) throw invalidField("who", "This loan has no co-borrower.");
     const [whom, names] = [to.map((each) => each.who), to.map(({ name }) => name)];

@@ -39,6 +39,15 @@ test.each(["/nowhere", "/loans/%E0%A4%A", `/loans/${"a".repeat(500)}`])(
     },
 );
 
+test.each(["/gift/unknown", "/verify/unknown", "/privacy"])(
+    "%s is the same page with a slash at its end",
+    async (url) => {
+        const { body } = await server.app.inject(url);
+        for (const end of ["/", "/?from=mail"])
+            expect((await server.app.inject(url + end)).body).toBe(body);
+    },
+);
+
 test("a repeated Idempotency-Key returns the first result, also in a race, and is one user's alone", async () => {
     const [one, other] = [await server.person("agent"), await server.person("agent")];
     const invite = (who) =>

@@ -39,6 +39,11 @@ const CONTENT_POLICY = {
     frameAncestors: ["'none'"],
 };
 
+/** Mail and chat apps add a slash to links. Under /app/ it is the web build's own. */
+function withoutTrailingSlash({ url = "/" }: { url?: string }): string {
+    return url.startsWith("/app/") ? url : url.replace(/^(\/[^?]+)\/(?=\?|$)/, "$1");
+}
+
 function cameInPlain(request: FastifyRequest): boolean {
     return (
         request.protocol !== "https" && !isLoopback(clientIp(request)) && request.url !== "/health"
@@ -84,6 +89,7 @@ export async function buildServer(
         trustProxy: TRUST_PROXY && ((_, hop) => hop === 0),
         bodyLimit: MAX_BODY_BYTES,
         requestTimeout: 10 * MINUTE,
+        rewriteUrl: withoutTrailingSlash,
         frameworkErrors: sendFailure,
         return503OnClosing: false,
     });

@@ -393,6 +393,15 @@ describe("the letter", () => {
         expect(qr).toBe(letter.verifyUrl);
     });
 
+    test("one that ends with its loan says so, and one that was revoked does not", async () => {
+        const { ask, agent, officer, params, list } = await start();
+        const [revoked] = [await ask(agent), await ask(agent)];
+        await officer.call("POST /letters/:id/revoke", { params: revoked });
+        server.clock.shift += 2000;
+        await advanceLoan(officer, params.id, "closed");
+        expect((await list()).map(({ endedWith }) => endedWith)).toEqual(["closed", undefined]);
+    });
+
     test("the seller's page follows it, escapes text and never says why it is void", async () => {
         const { ask, agent, officer, params } = await start();
         await officer.call("PATCH /me", { body: { name: '<img src=x onerror="a()">' } });

@@ -93,6 +93,7 @@ export function revisionOfLimits(services: Services, loan: LoanRecord): Promise<
 export async function letterTerms(services: Services, loan: LoanRecord): Promise<LetterTerms> {
     return {
         status: loan.status,
+        finishedAt: loan.finishedAt,
         purpose: loan.purpose,
         limits: await loadRules(services, loan),
         today: await lenderToday(services),

@@ -79,6 +79,7 @@ export function requestOf(services: Services, row: LetterRow): Asked {
 /** What a loan's letters are judged by today. */
 export interface LetterTerms {
     status: LoanStatus;
+    finishedAt: string | null;
     purpose: Purpose;
     limits: LetterRules;
     today: Day;
@@ -87,11 +88,17 @@ export interface LetterTerms {
 export function presentLetter(
     services: Services,
     row: LetterRow,
-    { status, purpose, limits, today }: LetterTerms,
+    { status, finishedAt, purpose, limits, today }: LetterTerms,
 ): Letter {
     const outcome =
         row.status === "requested" &&
         letterOutcome(status, limits, offerOf(row, { purpose }), today);
+    const standing = letterStanding(row, today);
+    // Release 0.1.0 noted the end of a loan a moment after it voided the letters.
+    const endedWithLoan =
+        standing === "void" &&
+        finishedAt &&
+        Date.parse(finishedAt) - Date.parse(row.voidedAt!) < 1000;
     const { content, ...details } = detailsOf(services, row);
     return {
         ...row,
@@ -100,7 +107,8 @@ export function presentLetter(
         purpose: content?.purpose ?? purpose,
         ...(outcome && requestOf(services, row)),
         ...(outcome && { message: outcome.kind === "instant" ? null : outcome.reason }),
-        standing: letterStanding(row, today),
+        standing,
+        endedWith: endedWithLoan ? status : undefined,
         verifyUrl: content?.verifyUrl ?? null,
     };
 }

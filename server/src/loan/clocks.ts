@@ -1,5 +1,8 @@
 import type { Application } from "@mortgage/core/loan/application/schema";
+import { MISTYPED_YEAR_DAYS } from "@mortgage/core/loan/contracts";
 import type { LoanDates } from "@mortgage/core/loan/events/closing";
+import { daysBetween, type Day } from "@mortgage/core/time/days";
+import { invalidField } from "../platform/errors";
 import type { Tx } from "../platform/services";
 import { recordEvent } from "./events";
 import { updateLoan, type LoanRecord } from "./store";
@@ -23,4 +26,10 @@ export async function moveDates(tx: Tx, loan: LoanRecord, dates: LoanDates): Pro
     const moved: LoanDates = Object.fromEntries(changes);
     await updateLoan(tx, loan, moved);
     await recordEvent(tx, loan, "datesMoved", moved);
+}
+
+/** For a day that staff type for something past. One in a mistyped year would end a wait at once. */
+export function checkNotTooEarly(loan: LoanRecord, field: string, day: Day): void {
+    if (daysBetween(day, loan.submittedAt!.slice(0, 10)) > MISTYPED_YEAR_DAYS)
+        throw invalidField(field, "That is months before the application. Check the year.");
 }

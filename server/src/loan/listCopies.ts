@@ -21,7 +21,23 @@ export function messagesFor(
     rights: Right[],
 ): SelectQueryBuilder<Tables, "messages", object> {
     const all = db.selectFrom("messages").where("messages.loanId", "=", loanId);
-    return rights.includes("confide") ? all : all.where("messages.agentId", "=", userId);
+    if (!rights.includes("confide")) return all.where("messages.agentId", "=", userId);
+    if (!rights.includes("own")) return all;
+    // What was written in a former co-borrower's time was not written for the next.
+    const formerTimeEnded = db
+        .selectFrom("loanMembers as place")
+        .innerJoin("loans as placed", "placed.id", "place.loanId")
+        .select("placed.coBorrowerRemovedAt")
+        .where("place.loanId", "=", loanId)
+        .where("place.userId", "=", userId)
+        .where("place.part", "=", "coBorrower")
+        .where("place.leftAt", "is", null);
+    return all.where((eb) =>
+        eb.or([
+            eb("messages.sentAt", ">", eb.fn.coalesce(formerTimeEnded, eb.val(""))),
+            eb("messages.senderId", "=", userId),
+        ]),
+    );
 }
 
 function searchNameOf(loan: LoanRecord, agentName?: string): string {

@@ -4,6 +4,7 @@ import { say, uploadAttachment } from "../../test/messages";
 import { newTeam, serverForFile } from "../../test/server";
 import { submittedLoan } from "../demo/application";
 import type { Person } from "../demo/caller";
+import { seatCoBorrower } from "../demo/couple";
 import { invite } from "../demo/partners";
 
 const server = await serverForFile();
@@ -215,4 +216,29 @@ test.each([
 ])("an empty or overlong message is refused", async (text, message) => {
     const { borrower, id } = await newThread();
     await expect(say(borrower, id, text)).rejects.toThrow(message);
+});
+
+test("a co-borrower reads the thread from before they joined, unless another had their place", async () => {
+    const { borrower } = await newTeam(server);
+    const { id } = await borrower.call("POST /loans");
+    const params = { id };
+    const [first, next] = [await server.person("borrower"), await server.person("borrower")];
+    const write = (body: string) =>
+        borrower.call("POST /loans/:id/messages", { params, body: { body } });
+    const early = await write("About the first one");
+    await seatCoBorrower(borrower, id, first);
+    expect((await first.call("GET /loans/:id/messages", { params })).items).toHaveLength(1);
+    await borrower.call("DELETE /loans/:id/co-borrower", { params });
+    await seatCoBorrower(borrower, id, next);
+
+    const thread = await next.call("GET /loans/:id/thread", { params });
+    expect(thread).toMatchObject({ unread: 0, latest: null });
+    const opened = await next.attempt("GET /loans/:id/messages/:messageId", {
+        params: { id, messageId: early.id },
+    });
+    expect(opened.statusCode).toBe(404);
+    await write("Welcome");
+    const { items } = await next.call("GET /loans/:id/messages", { params });
+    expect(items.map(({ body }) => body)).toEqual(["Welcome"]);
+    expect((await borrower.call("GET /loans/:id/messages", { params })).items).toHaveLength(2);
 });

@@ -6,6 +6,7 @@ import { DAY, dayOf, middayOf } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
 import type { Area, Ctx, UserTx } from "../http/call";
 import { openLoan, openLoanToChange } from "../loan/access";
+import { checkNotTooEarly } from "../loan/clocks";
 import { recordEvent } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
 import { conflict, invalidField, notFound } from "../platform/errors";
@@ -41,6 +42,7 @@ async function edit(tx: UserTx, loan: LoanRecord, id: string, changes: Edit): Pr
     const { step, index } = takeStep(steps, id);
     const { name = step.name } = changes;
     const order = Math.min(changes.order ?? index + 1, steps.length + 1);
+    if (changes.doneOn) checkNotTooEarly(loan, "doneOn", changes.doneOn);
     const doneAt = await doneAtAfter(tx, step, changes);
     const reopened = step.doneAt && !doneAt && { formerDoneAt: step.doneAt, reopenedAt: tx.now() };
     steps.splice(order - 1, 0, { ...step, name, doneAt, ...reopened });

@@ -66,7 +66,7 @@ export async function endLink(
         .execute();
 }
 
-/** A larger gift gets a new condition, which shows what became of the old one's link until it has its own. */
+/** Another amount gets a new condition, which shows what became of the old one's link until it has its own. */
 async function latestLink(
     services: Services,
     { id, loanId }: StoredCondition,

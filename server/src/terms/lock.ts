@@ -66,6 +66,18 @@ export async function changeLock(
     await recordEvent(tx, loan, "lockChanged", change, { refId: `lock-${loan.id}` });
 }
 
+export async function releaseLock(tx: Tx, loan: LoanRecord, reason: string): Promise<void> {
+    await setLockEnd(tx, loan, null);
+    await recordEvent(tx, loan, "lockReleased", { reason });
+}
+
+/** A lock is for one home, so it ends when the loan leaves that home. */
+export async function releaseLockWithHome(tx: Tx, loan: LoanRecord): Promise<void> {
+    if (await isLocked(tx, loan))
+        await releaseLock(tx, loan, "The lock was for a home that is no longer being bought.");
+    else if (loan.lockEndsOn) await setLockEnd(tx, loan, null);
+}
+
 function requestGone(): Refusal {
     return conflict("request_gone", "That request to lock was taken back or answered.");
 }
@@ -146,8 +158,7 @@ export function lockRoutes(api: Api): void {
         const loan = await openLoanToChange(tx, params.id, "decide");
         if (!loan.lockEndsOn) throw conflict("not_locked", "The rate is not locked.");
         await checkRevision(tx, loan, body.baseRevision);
-        await setLockEnd(tx, loan, null);
-        await recordEvent(tx, loan, "lockReleased", { reason: body.reason });
+        await releaseLock(tx, loan, body.reason);
         return { ok: true };
     });
 }

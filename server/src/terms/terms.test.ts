@@ -5,6 +5,7 @@ import { inboxOf, loanIn } from "../../test/loans";
 import { serverForFile } from "../../test/server";
 import type { SampleLoan } from "../demo/application";
 import type { Person } from "../demo/caller";
+import { reportOffer, underContract } from "../demo/contracts";
 import { advanceLoan } from "../demo/loans";
 import { giveConsent } from "../demo/signing";
 import { lockRate, recordTerms } from "../demo/terms";
@@ -256,6 +257,27 @@ test("nothing is compared with the disclosures for a home that the loan has left
     await officer.call("POST /loans/:id/amendments", { params, body: { step: 1, payload } });
     expect((await read()).disclosed).toEqual([]);
 });
+
+test.each(["falls through", "gives way to another"])(
+    "a lock ends when its contract %s, and not on the agent's word alone",
+    async (how) => {
+        const loan = await loanWithTerms({ stillLooking: true });
+        const { officer, borrower, agent, id, params } = loan;
+        const lockState = async () => (await loan.recorded()).summary.lockState;
+        await underContract(loan, id);
+        await lockRate(officer, id);
+        const address = { street: "9 Pecan Ct", city: "Tulsa", state: "OK", zip: "74103" };
+        const body = { reason: "Inspection" };
+        if (how === "falls through")
+            await agent.call("POST /loans/:id/contract/end", { params, body });
+        else await reportOffer(agent, id, { address });
+        expect(await lockState()).toBe("locked");
+        await officer.call("POST /loans/:id/contract/accept", { params });
+        expect(await lockState()).toBe("floating");
+        expect(await titles(borrower, /no longer locked/)).toHaveLength(1);
+        expect(await titles(agent, /lock/)).toEqual([]);
+    },
+);
 
 test("both are reminded before a lock ends, and told when it has", async () => {
     const { officer, borrower, id, recorded, needs } = await loanWithTerms();

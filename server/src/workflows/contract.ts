@@ -24,6 +24,7 @@ import { openLoanToChange } from "../loan/access";
 import { moveDates } from "../loan/clocks";
 import type { LoanRecord } from "../loan/store";
 import { conflict, invalidField } from "../platform/errors";
+import { releaseLockWithHome } from "../terms/lock";
 import { amendApplication } from "./amend";
 
 /** Gives the contract as it then stands, or as it ended. */
@@ -46,7 +47,10 @@ async function accept(tx: UserTx, loan: LoanRecord, shownId?: string): Promise<S
     const { property } = amended;
     if (property.purpose === "purchase" && property.downPayment >= property.price)
         throw invalidField("downPayment", DOWN_TOO_LARGE);
-    if (leavesHome(application, offer)) await leaveHome(tx, loan, offer.arrival);
+    if (leavesHome(application, offer)) {
+        await leaveHome(tx, loan, offer.arrival);
+        await releaseLockWithHome(tx, loan);
+    }
     if (current && isChange) await settle(tx, current, "replaced");
     else if (current) await endContract(tx, loan, current, null);
     const filed = isChange ? current!.documentIds : [];

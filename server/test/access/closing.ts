@@ -1,8 +1,10 @@
+import { DAY } from "@mortgage/core/time/days";
 import { dayOf, shiftDay } from "@mortgage/core/time/days";
 import { onLoan, type AccessCases, type World } from "./cases";
 import { submitted } from "./loans";
 
-const body = { kind: "loan_estimate", by: "hand", sentOn: "2026-06-01" } as const;
+const sentOn = new Date(Date.now() - 30 * DAY).toISOString().slice(0, 10);
+const body = { kind: "loan_estimate", by: "hand", sentOn } as const;
 
 const inAMonth = () => ({ closingDate: shiftDay(dayOf(new Date()), 30) });
 

@@ -111,6 +111,7 @@ export function borrowersOf({ borrower, coBorrower }: Loan): User[] {
 /** Sharing needs both, and the going of one who said no does not start it. */
 export function unseat(loan: Loan): void {
     if (loan.coBorrower && !loan.coShared) loan.shared = false;
+    if (loan.coBorrower) loan.formerTime = [...loan.files, ...loan.messages].map(({ id }) => id);
     Object.assign(loan, { coBorrower: undefined, invited: undefined, isJoint: false });
     loan.adding = undefined;
     if (isDraft(loan)) loan.signed = undefined;
@@ -146,6 +147,7 @@ export function seesFinances(user: User, loan: Loan): boolean {
 }
 
 export function readsMessage(user: User, loan: Loan, message: Message): boolean {
+    if (message.sender !== user && cameLater(user, loan, message.id)) return false;
     return confides(user, loan) || (talks(user, loan) && message.agent === user);
 }
 

@@ -6,7 +6,7 @@ import { dayOf, formatDay } from "@mortgage/core/time/days";
 import type { Mark } from "@/components/Badge";
 import { formatMoment } from "@/utils/moments";
 
-export const STANDINGS: Record<LetterStanding, Mark> = {
+const STANDINGS: Record<LetterStanding, Mark> = {
     requested: { label: "Requested", tone: "warn" },
     withdrawn: { label: "Taken back", tone: "neutral" },
     declined: { label: "Declined", tone: "neutral" },
@@ -14,6 +14,10 @@ export const STANDINGS: Record<LetterStanding, Mark> = {
     expired: { label: "Expired", tone: "neutral" },
     void: { label: "Void", tone: "neutral" },
 };
+
+export function markOf({ standing, endedWith }: Letter): Mark {
+    return endedWith === "closed" ? { label: "Done", tone: "neutral" } : STANDINGS[standing];
+}
 
 export const OFFER_LABELS: Record<Purpose, { price: string; downPayment: string }> = {
     purchase: { price: "Purchase price", downPayment: "Down payment" },
@@ -24,9 +28,11 @@ export const WHY_LAPSED =
     "Since the limits were set, the loan changed hands, was amended or had worse figures verified, or whoever set them left it.";
 
 export function standingLine(letter: Letter): string {
-    const { standing, expiresOn, voidedAt, requestedByName, createdAt } = letter;
+    const { standing, expiresOn, voidedAt, endedWith, requestedByName, createdAt } = letter;
     if (standing === "valid") return `Valid through ${formatDay(expiresOn!)}`;
     if (standing === "expired") return `Was valid through ${formatDay(expiresOn!)}`;
+    if (endedWith === "closed") return "No longer needed: the loan closed";
+    if (endedWith) return `Void: the loan was ${endedWith}`;
     if (standing === "void") return `Void since ${formatDay(dayOf(voidedAt!))}`;
     return `Asked by ${requestedByName} · ${formatMoment(createdAt)}`;
 }

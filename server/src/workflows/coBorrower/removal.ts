@@ -23,7 +23,7 @@ async function cancelInvite(tx: UserTx, loan: LoanRecord): Promise<void> {
 async function takeOffAccount(tx: UserTx, loan: LoanRecord): Promise<void> {
     if (!hasRight(tx.user.id, loan, "manage")) throw forbidden(ASK_THE_OFFICER);
     if (!holderOf(loan, "coBorrower")) return;
-    await unseat(tx, loan);
+    await unseat(tx, loan, { byMistake: true });
     await forgetDisclosures(tx, loan, "inApp");
     await recordEvent(tx, loan, "coBorrowerSignedOff", {});
 }

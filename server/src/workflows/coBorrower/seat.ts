@@ -20,14 +20,22 @@ export async function followOfficer(tx: Tx, loan: LoanRecord): Promise<void> {
         await updateUser(tx, userId, { officerId: holderOf(loan, "officer") });
 }
 
-/** Ends the invite, and takes off the account that joined by it. An event must follow. */
-export async function unseat(tx: Tx, loan: LoanRecord, { discarded = false } = {}): Promise<void> {
+/**
+ * Ends the invite, and takes off the account that joined by it. The thread and files so far close to
+ * whoever comes next, unless the wrong account had joined. An event must follow.
+ */
+export async function unseat(
+    tx: Tx,
+    loan: LoanRecord,
+    { discarded = false, byMistake = false } = {},
+): Promise<void> {
     await dropInvite(tx, loan);
     const leaver = loan.members.find(({ part }) => part === "coBorrower");
     if (!leaver) return;
     // Their "no" outlives them, or their going would start the sharing with nobody asked.
     if (!leaver.shares) await setSharing(tx, loan, holderOf(loan, "borrower"), false);
     await setMember(tx, loan, "coBorrower", null);
+    if (!byMistake) await updateLoan(tx, loan, { coBorrowerRemovedAt: tx.now() });
     if (leaver.userId === tx.actorId) return;
     await tell(tx, [leaver.userId], "takenOffLoan", { discarded }, leaver.userId);
 }

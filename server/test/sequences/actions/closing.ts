@@ -1,4 +1,4 @@
-import { shiftDay } from "@mortgage/core/time/days";
+import { DAY, shiftDay } from "@mortgage/core/time/days";
 import { isUnderway, seesFinances } from "../model";
 import { action, type Actions } from "../walk";
 
@@ -17,7 +17,8 @@ export default {
     "record a disclosure on paper": action(3, "POST /loans/:id/disclosures", async (walk) => {
         const loan = walk.pickLoan(isUnderway);
         const kind = walk.pick(KINDS.filter((one) => !loan.paper.some((has) => has.kind === one)));
-        const body = { kind, by: "hand", sentOn: "2025-06-02" } as const;
+        const sentOn = walk.server.services.now(-30 * DAY).slice(0, 10);
+        const body = { kind, by: "hand", sentOn } as const;
         const given = await walk.send(loan.officer, "POST /loans/:id/disclosures", { loan, body });
         loan.paper.push({ kind, ...given });
     }),

@@ -109,9 +109,9 @@ export default {
     "take off an account that joined": action(0.5, REMOVE, async (walk) => {
         const loan = walk.pickLoan((each) => isUnderway(each) && each.coBorrower);
         await walk.send(loan.officer, REMOVE, { loan, query: { only: "account" } });
-        const { isJoint, adding } = loan;
+        const { isJoint, adding, formerTime } = loan;
         unseat(loan);
-        Object.assign(loan, { isJoint, adding: adding && {} });
+        Object.assign(loan, { isJoint, formerTime, adding: adding && {} });
     }),
 
     "remove a co-borrower": action(1.5, REMOVE, async (walk) => {

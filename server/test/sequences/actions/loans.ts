@@ -1,3 +1,4 @@
+import { DAY } from "@mortgage/core/time/days";
 import { expect } from "vitest";
 import { isUnderway, seesFinances, unseat, waits } from "../model";
 import { action, type Actions } from "../walk";
@@ -40,7 +41,8 @@ export default {
             (user) =>
                 seesFinances(user, loan) && (user === loan.borrower || user.role !== "borrower"),
         );
-        const borrower = { score: 600, date: "2025-01-02", provider: "Acme", factors: [factor] };
+        const date = walk.server.services.now(-30 * DAY).slice(0, 10);
+        const borrower = { score: 600, date, provider: "Acme", factors: [factor] };
         const bureaus = [{ name: "Acme", address: "1 Elm St", phone: "8005550100" }];
         const denial = { reasons: [reason], creditReport: { bureaus, scores: { borrower } } };
         const body = { status, ...(status === "denied" && denial) };

@@ -40,7 +40,7 @@ export function checkFrozen(walk: Walk, screens: Screens): void {
         for (const message of screens.get("GET /loans/:id/messages", loan)?.items ?? [])
             hold(`message ${message.id}`, [message.body, message.attachment, message.sentAt]);
         for (const letter of screens.get("GET /loans/:id/letters", loan)?.items ?? []) {
-            const later = { standing: null, voidedAt: null, renewedAs: null };
+            const later = { standing: null, voidedAt: null, endedWith: null, renewedAs: null };
             if (letter.status !== "requested") hold(`letter ${letter.id}`, { ...letter, ...later });
         }
 

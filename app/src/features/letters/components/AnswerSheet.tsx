@@ -11,7 +11,7 @@ import { toast } from "@/components/toast";
 import { useApiMutation } from "@/data/api/mutations";
 import { useUser } from "@/data/session/session";
 import type { LetterTerms } from "../hooks/useLetters";
-import { about, standingLine, STANDINGS } from "../wording";
+import { about, markOf, standingLine } from "../wording";
 import { IssueButton, WithdrawButton } from "./letterButtons";
 import { OfferFigure } from "./OfferFigure";
 
@@ -72,7 +72,7 @@ export function AnswerSheet({ letter, terms, onClose }: AnswerSheetProps): React
             ) : (
                 <Banner
                     tone={waits ? "warn" : "neutral"}
-                    title={waits ? holder : STANDINGS[letter.standing].label}
+                    title={waits ? holder : markOf(letter).label}
                     message={letter.message ?? undefined}
                 />
             )}

@@ -4,7 +4,7 @@ import { describeDown } from "@mortgage/core/loan/letters";
 import FileBadge from "lucide-react-native/icons/file-badge";
 import type { ReactElement } from "react";
 import { ListCard } from "@/components/ListCard";
-import { about, standingLine, STANDINGS } from "../wording";
+import { about, markOf, standingLine } from "../wording";
 
 interface LetterCardProps {
     letter: Letter;
@@ -15,7 +15,7 @@ interface LetterCardProps {
 
 export function LetterCard({ letter, detail, onPress }: LetterCardProps): ReactElement {
     const { price, downPayment, purpose, address, status, standing } = letter;
-    const { label, tone } = STANDINGS[standing];
+    const { label, tone } = markOf(letter);
     const title = address?.split(",")[0] || describeDown(downPayment, purpose);
     const mark = { label: status === "issued" ? standingLine(letter) : label, tone };
     const spoken = [about("View", letter)["aria-label"], address ?? title, mark.label, detail];

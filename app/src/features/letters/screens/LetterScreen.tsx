@@ -19,7 +19,7 @@ import {
     useTakesOffer,
 } from "@/features/contract/components/OfferAcceptedButton";
 import { IssueButton, RevokeButton, ShareButton } from "../components/letterButtons";
-import { approvalLine, standingLine, STANDINGS } from "../wording";
+import { approvalLine, markOf, standingLine } from "../wording";
 
 interface ViewerProps {
     letter: Letter;
@@ -58,7 +58,7 @@ function actionsOn({ letter, terms }: ViewerProps, takesOffer: boolean): ReactNo
 function Viewer({ letter, terms }: ViewerProps): ReactElement {
     const pdf = useLetterPdf(letter);
     const takesOffer = useTakesOffer(letter.loanId) && !terms?.approves;
-    const { label, tone } = STANDINGS[letter.standing];
+    const { label, tone } = markOf(letter);
     return (
         <StackScreen
             title="Pre-approval letter"

@@ -25,6 +25,7 @@ export default function DenialNoticeScreen({ loanId }: ScreenProps<"DenialNotice
         persist: !decides,
         enabled: !!(loan ?? error),
     });
+    const scoreByMail = query.data?.scoreByMail;
     const save = useSaveFile(`${NOTICE_TITLE}.pdf`, "application/pdf", "GET /loans/:id/denial/pdf");
     return (
         <StackScreen
@@ -50,11 +51,21 @@ export default function DenialNoticeScreen({ loanId }: ScreenProps<"DenialNotice
                     onChange={setWho}
                 />
             )}
-            {decides && loan?.coBorrowerName && !loan.coBorrowerId && (
+            {decides && loan?.coBorrowerName && (!loan.coBorrowerId || scoreByMail) && (
                 <Banner
                     tone="warn"
                     title={`Mail ${loan.coBorrowerName} their copy`}
-                    message="They have not signed in, so the app cannot give it to them."
+                    message={
+                        loan.coBorrowerId
+                            ? "They signed in with another address than the application's, so the app leaves out their credit score."
+                            : "They have not signed in, so the app cannot give it to them."
+                    }
+                />
+            )}
+            {!decides && scoreByMail && (
+                <Banner
+                    tone="neutral"
+                    message="You signed in with another address than the one on the application, so your credit score is left out. Your loan officer mails you the whole notice."
                 />
             )}
             <QueryView query={query}>
