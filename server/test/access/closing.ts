@@ -1,5 +1,4 @@
-import { DAY } from "@mortgage/core/time/days";
-import { dayOf, shiftDay } from "@mortgage/core/time/days";
+import { DAY, dayOf, shiftDay } from "@mortgage/core/time/days";
 import { onLoan, type AccessCases, type World } from "./cases";
 import { submitted } from "./loans";
 
