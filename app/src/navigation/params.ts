@@ -109,7 +109,8 @@ export type MessagesScreens = {
 };
 
 export type ScanScreens = {
-    Scan: { loanId: string; conditionId?: string };
+    /** With `replaces`, its pages take the place of that waiting file. */
+    Scan: { loanId: string; conditionId?: string; replaces?: string };
 };
 
 export type SigningScreens = {

@@ -62,6 +62,11 @@ const uploadForm = z
             .stringbool()
             .optional()
             .describe("Its sender will say later, by a move, which condition it answers"),
+        replaces: id
+            .optional()
+            .describe(
+                "The sender's own waiting file, which is deleted as this one arrives. If it was reviewed, moved or removed meanwhile, this one is only added.",
+            ),
         corners: cornersField.optional(),
         seenVerdict: id
             .optional()

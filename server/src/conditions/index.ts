@@ -1,4 +1,5 @@
 import type { Received } from "@mortgage/core/api/routes";
+import { withdrawFindings } from "../events/retract";
 import type { Area, UserTx } from "../http/call";
 import { openLoan, openLoanToChange } from "../loan/access";
 import { nextVersion, recordEvent } from "../loan/events";
@@ -50,12 +51,17 @@ async function clear(
     loan: LoanRecord,
     condition: StoredCondition,
 ): Promise<StoredCondition> {
-    await tx.db
+    const accepted = await tx.db
         .updateTable("documents")
         .set({ status: "accepted" })
         .where("conditionId", "=", condition.id)
         .where("status", "=", "uploaded")
+        .returning("id")
         .execute();
+    await withdrawFindings(
+        tx,
+        accepted.map(({ id }) => id),
+    );
     await updateCondition(tx, condition, { clearedAt: nextVersion(loan) });
     return recordOnCondition(tx, loan, condition.id, "conditionCleared", {});
 }

@@ -1,10 +1,11 @@
 import type { UploadForm } from "@mortgage/core/api/documents";
 import { recordOnCondition, verdictMark, type StoredCondition } from "../conditions/store";
-import type { Ctx, UserTx } from "../http/call";
+import type { UserTx } from "../http/call";
 import { recordEvent } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
 import { invalidField } from "../platform/errors";
 import { newId } from "../platform/ids";
+import type { Services } from "../platform/services";
 import type { DeliveryRow } from "./tables";
 
 /** The loan's version when a request began. What happened while its file was on the way came later. */
@@ -124,7 +125,7 @@ export async function finishDelivery(tx: UserTx, loan: LoanRecord, id: string): 
  * The deliveries that still have files on the way. A phone can be lost with the rest of one, so a
  * newer file from its sender for the same purpose, or the officer's clearing, ends the wait.
  */
-export function arrivingDeliveries({ db }: Ctx, loan: LoanRecord): Promise<DeliveryRow[]> {
+export function arrivingDeliveries({ db }: Services, loan: LoanRecord): Promise<DeliveryRow[]> {
     return db
         .selectFrom("deliveries")
         .leftJoin("conditions", "conditions.id", "deliveries.conditionId")

@@ -99,3 +99,24 @@ test("files dropped in stay listed until each is placed, within the pages of its
     expect(await otherNow()).toMatchObject({ status: "submitted", pages: 0 });
     expect(await move(long, { conditionId: target.conditionId })).toBe("too_many_pages");
 });
+
+test("a file is replaced only as its successor arrives, which takes its place and its pages", async () => {
+    const { borrower, agent, send, reject, target, params, condition } = await setUp();
+    const listed = async () =>
+        (await borrower.call("GET /loans/:id/documents", { params })).items.map(({ id }) => id);
+    const [first, long, last] = [await send(target), await send(target, 17), await send(target)];
+    const before = await listed();
+    const instead = { ...target, replaces: long.id };
+    await expect(send(instead, 19)).rejects.toThrow(/too_many_pages/);
+    expect(await listed()).toEqual(before);
+
+    const { id } = await send(instead, 16);
+    expect(await listed()).toEqual(before.map((each) => (each === long.id ? id : each)));
+    expect(await condition()).toMatchObject({ status: "submitted", pages: 18, waiting: 3 });
+
+    const form = { ...target, replaces: last.id, file: await pdfOf() };
+    await agent.call("POST /documents", { form });
+    await reject(first);
+    await send({ ...target, replaces: first.id });
+    expect(await listed()).toEqual(expect.arrayContaining([first.id, last.id]));
+});

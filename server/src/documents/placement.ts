@@ -32,6 +32,34 @@ export function checkRoom(
     return longFile;
 }
 
+/** The file that an upload is sent in place of, while it is still its sender's to remove. */
+export function findSuperseded(
+    { db, user }: UserTx,
+    { loanId, conditionId, replaces, notice, attachment }: UploadForm,
+): Promise<DocumentRow | undefined> | undefined {
+    if (!replaces || notice || attachment) return undefined;
+    return db
+        .selectFrom("documents")
+        .selectAll()
+        .where("id", "=", replaces)
+        .where("loanId", "=", loanId)
+        .where("uploaderId", "=", user.id)
+        .where("conditionId", "is not distinct from", conditionId ?? null)
+        .where("status", "=", "uploaded")
+        .where("notice", "is", null)
+        .where("attachment", "=", 0)
+        .executeTakeFirst();
+}
+
+/** A rescanned page keeps its number. Any other name is not its new sender's to read. */
+function inPlaceOf(tx: UserTx, row: DocumentRow, name: string): Pick<Placement, "id" | "name"> {
+    const { name: before } = wordsOf(tx, row);
+    return {
+        id: idJustAfter(row.id),
+        name: [name, before].every(isScannedPageName) ? before : name,
+    };
+}
+
 /** Where an arriving file goes among the others, if its condition has room. */
 export async function placeFile(
     tx: UserTx,
@@ -39,9 +67,14 @@ export async function placeFile(
     condition: StoredCondition | undefined,
     delivery: DeliveryRow,
     { name, ...file }: Pick<DocumentRow, "mime" | "pages"> & { name: string },
+    superseded?: DocumentRow,
 ): Promise<Placement> {
     const place = form.deliveryPlace ?? 1;
-    const longFile = checkRoom(form, condition, delivery, file);
+    const freed = superseded && !superseded.longFile ? superseded.pages : 0;
+    const rest = condition && { ...condition, pages: condition.pages - freed };
+    const longFile = checkRoom(form, rest, delivery, file);
+    if (superseded && delivery.size === 1)
+        return { ...inPlaceOf(tx, superseded, name), longFile, replacesId: superseded.replacesId };
     const replaced = condition && replacedBy(condition, delivery, place);
     if (!replaced)
         return { id: idBeside(delivery.firstId, place), longFile, replacesId: null, name };
@@ -51,8 +84,5 @@ export async function placeFile(
         .selectAll()
         .where("id", "=", replaced.id)
         .executeTakeFirstOrThrow();
-    const { name: before } = wordsOf(tx, row);
-    // A rescanned page keeps its number. Any other name is not its new sender's to read.
-    const renamed = [name, before].every(isScannedPageName) ? before : name;
-    return { id: idJustAfter(row.id), longFile, replacesId: row.id, name: renamed };
+    return { ...inPlaceOf(tx, row, name), longFile, replacesId: row.id };
 }

@@ -6,6 +6,7 @@ import {
     updateCondition,
     type StoredCondition,
 } from "../conditions/store";
+import { withdrawFindings } from "../events/retract";
 import type { UserTx } from "../http/call";
 import { nextVersion, recordEvent } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
@@ -102,6 +103,7 @@ export async function deleteDocument(
 ): Promise<void> {
     await tx.db.deleteFrom("documents").where("id", "=", row.id).execute();
     tx.afterCommit.push(() => tx.files.remove(row.storageKey));
+    await withdrawFindings(tx, [row.id]);
     const { name } = wordsOf(tx, row);
     if (row.conditionId)
         await recordOnCondition(tx, loan, row.conditionId, "answerRemoved", { name });

@@ -8,8 +8,9 @@ import { openLoan, openLoanToChange } from "../loan/access";
 import { flag } from "../platform/database/types";
 import { joinDelivery, recordArrival } from "./deliveries";
 import { uploadLane, whileWanted } from "./media/lanes";
-import { placeFile } from "./placement";
+import { findSuperseded, placeFile } from "./placement";
 import { keep, receive, type Fields, type KeptFile } from "./receive";
+import { deleteDocument } from "./review";
 import { sendToBorrowers } from "./sending";
 import { queueReading, uploads } from "./toRead";
 import { insertDocument, presentDocument } from "./store";
@@ -45,9 +46,10 @@ async function record(
         ? await findCondition(tx, loan, form.conditionId)
         : undefined;
     const delivery = await joinDelivery(tx, loan, form, condition, startedAt);
+    const superseded = await findSuperseded(tx, form);
     const { name, ...stored } = {
         ...file,
-        ...(await placeFile(tx, form, condition, delivery, file)),
+        ...(await placeFile(tx, form, condition, delivery, file, superseded)),
     };
     const row = await insertDocument(tx, loan, name, {
         ...stored,
@@ -62,6 +64,7 @@ async function record(
             restartsWait: flag(form.restartsWait),
         }),
     });
+    if (superseded) await deleteDocument(tx, loan, superseded);
     if (!form.attachment) await queueReading(tx, row);
     if (form.notice) await sendToBorrowers(tx, loan, row);
     else if (!form.attachment) await recordArrival(tx, loan, delivery, row.id);

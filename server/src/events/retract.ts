@@ -1,5 +1,5 @@
 import type { Tx } from "../platform/services";
-import { afterDelivery, MERGE_WITHIN } from "./deliver";
+import { afterDelivery, deliveryTo, MERGE_WITHIN } from "./deliver";
 import type { NotificationRow } from "./tables";
 
 export type NoticeState = Pick<NotificationRow, "id" | "eventId" | "position" | "read" | "mailAt">;
@@ -41,4 +41,19 @@ export async function retract(tx: Tx, eventId: string, replaced: NoticeState[]):
         await db.deleteFrom("events").where("id", "=", eventId).execute();
     });
     return reached.map(({ userId }) => userId);
+}
+
+/** Takes back the word that these files need another look, with its unsent mail. */
+export async function withdrawFindings(tx: Tx, documentIds: string[]): Promise<void> {
+    if (documentIds.length === 0) return;
+    const told = await tx.db
+        .selectFrom("notifications")
+        .select(["userId", "eventId"])
+        .where("refId", "in", documentIds)
+        .where("type", "=", "finding")
+        .execute();
+    for (const { userId, eventId } of told) {
+        deliveryTo(tx, userId).makeStale(["inbox"], null);
+        afterDelivery(tx, () => tx.db.deleteFrom("events").where("id", "=", eventId).execute());
+    }
 }

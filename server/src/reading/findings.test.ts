@@ -74,6 +74,26 @@ test("staff see the large deposits, and a second copy is pointed out", async () 
     });
 });
 
+test("a borrower who has put the phone away is told of a finding, until it is dealt with", async () => {
+    const { borrower, officer, agent, idOf, send, name } = await loanWithList();
+    const told = async (who = borrower) =>
+        (await inboxOf(who)).filter(({ type }) => type === "finding");
+    const under = { conditionId: idOf("payStub") };
+    const old = await send(await stub(name, 100), under);
+    const misplaced = await send(await stub(name, 2), { conditionId: idOf("w2") }, agent);
+    expect(await told()).toMatchObject([
+        { refId: misplaced.params.id, title: "Check a file", read: false },
+        { refId: old.params.id, body: "It seems too old. Open it to send a newer one." },
+    ]);
+    expect([await told(agent), await told(officer)]).toEqual([[], []]);
+
+    const body = { codes: ["wrong_kind" as const] };
+    await borrower.call("POST /documents/:id/send-anyway", { ...misplaced, body });
+    expect(await told()).toMatchObject([{ refId: old.params.id }]);
+    await send(await stub(name, 1), under);
+    expect(await told()).toEqual([]);
+});
+
 test("what is wrong with a notice is told to staff alone", async () => {
     const { borrower, officer, send, name } = await loanWithList();
     const sent = await send(await stub(name, 1), { notice: "loan_estimate" }, officer);

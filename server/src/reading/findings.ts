@@ -18,17 +18,22 @@ import { wordsOf } from "../documents/store";
 import type { DocumentRow } from "../documents/tables";
 import type { Ctx } from "../http/call";
 import type { LoanRecord } from "../loan/store";
+import type { Services } from "../platform/services";
 import { readingsOf, type StoredReading } from "./store";
 
 const UNREAD: StoredReading = { state: "done", fingerprint: null, reading: null };
 
-async function incomeOn(ctx: Ctx, loan: LoanRecord, application: Application): Promise<number> {
+async function incomeOn(
+    ctx: Services,
+    loan: LoanRecord,
+    application: Application,
+): Promise<number> {
     return qualify(application, await loadLenderSetting(ctx, loan.id, application)).incomePerMonth;
 }
 
 /** What was read from some of a loan's documents, held against the loan as it stands. The caller has `finances`. */
 export async function checkDocuments(
-    ctx: Ctx,
+    ctx: Ctx | Services,
     loan: LoanRecord,
     isWanted: (row: DocumentRow) => boolean,
 ): Promise<CheckedDocument[]> {
@@ -59,7 +64,7 @@ export async function checkDocuments(
     });
     const askedUnder = new Map(conditions.map(({ deposit, id }) => [deposit, id]));
     const wanted = files.filter(isWanted);
-    const isStaff = hasRight(ctx.user.id, loan, "manage");
+    const isStaff = "user" in ctx && hasRight(ctx.user.id, loan, "manage");
     const stated = isStaff ? application : null;
     const hasDeposits = wanted.some(({ reading }) =>
         reading?.papers.some(({ deposits }) => deposits.length > 0),

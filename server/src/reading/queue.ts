@@ -13,6 +13,7 @@ import { codeOf, loggable } from "../platform/errors";
 import { transact, type Services } from "../platform/services";
 import { readFile, warmUpFor } from "./read";
 import { warnIfMissent } from "./sentDisclosures";
+import { tellSenders } from "./tellSender";
 
 /** A claim ends this long after its process last renewed it. */
 const LEASE = 12 * SECOND;
@@ -107,6 +108,7 @@ function finish(
         const event = { type: "documentRead", data: {}, refId: id, loanId } as const;
         await publish(tx, event, membersWith(loan, "finances"));
         await warnIfMissent(tx, loan, id, reading);
+        await tellSenders(tx, loan);
     });
 }
 

@@ -237,3 +237,24 @@ it("keeps a comparison's names and county limits, and prints why it wins and wha
     expect(told).toContain("Spread over 30 years, the debts cost");
     expect(told).toContain("The loan is over the limit, which is $900,000 here.");
 });
+
+it("prints lenders' estimates as printed, beside the loans that are worked out", async () => {
+    const user = await server.person("borrower");
+    const loan = { program: "conventional30", downPayment: 40_000 } as const;
+    const printed = { loanAmount: 160_000, rate: 6, principalAndInterest: 959.28, apr: 6.274 };
+    const interestOnly = { ...printed, principalAndInterest: 800, product: "5 Year Interest Only" };
+    const body = {
+        price: 200_000,
+        options: [
+            { ...loan, rate: 6.5 },
+            { ...loan, rate: 6, name: "Juniper", printed: { ...printed, cashToClose: 46_054 } },
+        ],
+        estimates: [{ name: "Ficus", printed: interestOnly }],
+    };
+    const { text } = await readPdf(await user.call("POST /comparisons/pdf", { body }));
+    const told = text.replace(/\s+/g, " ");
+    expect(told).toContain("Ficus: 5 Year Interest Only. This kind of loan can't be worked out");
+    expect(told).toMatch(
+        /As printed .*Juniper Ficus Principal and interest \$1,011\.31 \$959\.28 \$800\.00 .*6\.274% 6\.274% Cash to close — \$46,054 —/,
+    );
+});

@@ -12,6 +12,7 @@ import MapPinHouse from "lucide-react-native/icons/map-pin-house";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Percent from "lucide-react-native/icons/percent";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Users from "lucide-react-native/icons/users";
 import type { Icon } from "@/components/Glyph";
 import { markNotificationsRead } from "@/data/changes/channel";
@@ -23,6 +24,7 @@ export const TOPIC_ICONS: Record<NotificationType, Icon> = {
     milestone: Flag,
     condition: ListChecks,
     document: FileText,
+    finding: TriangleAlert,
     letter: FileBadge,
     contract: House,
     message: MessageCircle,
@@ -47,6 +49,7 @@ export function destinationOf({ type, refId, loanId }: Notification, role: Role)
     if (type === "client") return accountMay({ role }, "refer") ? ["Clients"] : ["Partners"];
     if (!loanId) return type === "partner" ? PARTNER_SCREENS[role] : [TABS_OF[role][0]];
     if (type === "message") return ["Thread", { loanId }];
+    if (type === "finding") return ["Review", { loanId, documentId: refId }];
     if (type === "terms") return ["Terms", { loanId }];
     if (type === "document" && refId === loanId) return ["Disclosures", { loanId }];
     if (type === "letter") return ["Letters", { loanId }];

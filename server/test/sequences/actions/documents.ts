@@ -26,30 +26,30 @@ export function fileNamed(name: string): File {
 async function sendPart(
     walk: Walk,
     loan: Loan,
-    delivery: Delivery,
+    delivery: Delivery & { replaces?: string },
     refusals: string[],
     notice?: "loan_estimate" | "other",
 ): Promise<boolean> {
-    const { id, uploader, condition, size, placesLeft } = delivery;
+    const { id, uploader, condition, size, placesLeft, replaces } = delivery;
     const place = walk.pick(placesLeft);
     const name = walk.secrets.plant(
         "a file's name",
         (user) => seesFinances(user, loan) || (user === uploader && follows(user, loan)),
     );
     const form = {
-        ...{ loanId: loan.id, conditionId: condition?.id, notice, file: fileNamed(name) },
+        ...{ loanId: loan.id, conditionId: condition?.id, notice, replaces, file: fileNamed(name) },
         ...(size > 1 && { deliveryId: id, deliverySize: size, deliveryPlace: place }),
     };
     const stored = await walk.attempt(uploader, "POST /documents", { loan, form }, refusals);
     if (!stored) return false;
     walk.note(`  is ${stored.id}`);
-    const mayReplace = condition?.rejectedAt !== undefined;
+    const mayReplace = replaces !== undefined || condition?.rejectedAt !== undefined;
     loan.files.push({ id: stored.id, delivery, place, mayReplace, notice, status: "uploaded" });
     placesLeft.splice(placesLeft.indexOf(place), 1);
     return true;
 }
 
-function newDelivery(
+export function newDelivery(
     walk: Walk,
     parts: Pick<Delivery, "uploader" | "condition" | "size">,
 ): Delivery {
@@ -157,6 +157,20 @@ export default {
         const params = { id: file.id };
         await walk.send(file.delivery.uploader, "DELETE /documents/:id", { loan, params });
         loan.files = loan.files.filter((each) => each !== file);
+    }),
+
+    "replace a file": action(1.5, "POST /documents", async (walk) => {
+        const [loan, file] = pickFile(
+            walk,
+            (each, on) => waits(each) && follows(each.delivery.uploader, on),
+        );
+        const { uploader, condition } = file.delivery;
+        const delivery = {
+            ...newDelivery(walk, { uploader, condition, size: 1 }),
+            replaces: file.id,
+        };
+        if (await sendPart(walk, loan, delivery, ["too_many_pages", "condition_cleared"]))
+            loan.files = loan.files.filter((each) => each !== file);
     }),
 
     "send a notice": action(1.5, "POST /documents", async (walk) => {

@@ -16,6 +16,7 @@ import messages from "./messages";
 import milestones from "./milestones";
 import paperless from "./paperless";
 import people from "./people";
+import reading from "./reading";
 import signing from "./signing";
 import team from "./team";
 import terms from "./terms";
@@ -38,6 +39,7 @@ export const ACTIONS: Actions = {
     ...terms,
     ...contracts,
     ...desk,
+    ...reading,
     ...paperless,
     ...addedPart,
     ...entry,
@@ -53,13 +55,8 @@ export const LEFT_OUT: Partial<Record<RouteKey, string>> = {
     "POST /me/recovery-codes": "It takes a new code from the app, which comes every 30 seconds.",
     "GET /me/second-step": "The clock alone changes it, and its screen asks again when refused.",
     "PUT /me/password": "Its hashing would take most of the run.",
-    "POST /documents/:id/deposits/:depositId/ask":
-        "It needs a statement that was read, and then adds a condition like any other.",
     "POST /comparisons/pdf": "It stores nothing.",
     "POST /estimates/read": "It stores nothing.",
-    "DELETE /documents/:id/missent":
-        "It needs a file to be read, which would take most of the run.",
-    "POST /documents/:id/missent/dismiss": "It needs a file to be read, as above.",
     "GET /notifications": "It is the poll that every step ends with.",
     "GET /invites/:code": "It is read before sign-in, when nothing polls.",
     "GET /me/invites/:code": "It is read once, just before the code is used.",

@@ -6,20 +6,16 @@ import { useRemoval } from "@/features/loan/hooks/useRemoval";
 import { goBack } from "@/navigation/navigate";
 import { titleOf } from "../wording";
 
-/** For a button that asks, removes the file and leaves its screen. With `sendAnother`, it replaces it. */
+/** For a button that asks, removes the file and leaves its screen. */
 export function useRemoveFile(
     document: LoanDocument,
-    sendAnother?: () => void,
 ): Pick<ButtonProps, "onPress" | "busy" | "disabled"> {
-    const [action, then] = sendAnother
-        ? ["Replace", " You then scan or choose the new one."]
-        : ["Remove", ""];
-    const remove = useRemoval("DELETE /documents/:id", "File removed", sendAnother ?? goBack);
+    const remove = useRemoval("DELETE /documents/:id", "File removed", goBack);
     async function ask(): Promise<void> {
         const sure = await confirm({
-            title: `${action} this file?`,
-            message: `${titleOf(document)} will be deleted from the loan.${then}`,
-            action,
+            title: "Remove this file?",
+            message: `${titleOf(document)} will be deleted from the loan.`,
+            action: "Remove",
             danger: true,
             icon: Trash,
         });

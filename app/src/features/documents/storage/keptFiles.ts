@@ -32,6 +32,8 @@ export interface Destination {
     longFile?: boolean;
     /** Its condition is chosen after it has arrived. */
     unplaced?: boolean;
+    /** A waiting file, which the server deletes as this one arrives. */
+    replaces?: string;
     corners?: Quad;
     /** Of the condition, as it was shown when the file was chosen. */
     seenVerdict?: string;

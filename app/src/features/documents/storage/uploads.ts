@@ -26,7 +26,14 @@ export interface Upload extends Destination {
 
 export type UploadTarget = Pick<
     Destination,
-    "loanId" | "conditionId" | "notice" | "asks" | "sentTo" | "restartsWait" | "unplaced"
+    | "loanId"
+    | "conditionId"
+    | "notice"
+    | "asks"
+    | "sentTo"
+    | "restartsWait"
+    | "unplaced"
+    | "replaces"
 >;
 
 export interface RefusedFile {
@@ -99,9 +106,14 @@ export const uploads: JobQueue<Upload> = defineJob<Upload>("upload", {
     },
 });
 
+function cachedPages(id: string): number {
+    const key = keyOf("GET /documents/:id", { params: { id } });
+    return queryClient.getQueryData<Reply<"GET /documents/:id">>(key)?.pages ?? 0;
+}
+
 /** A queued PDF counts as one page, since only the server counts its pages. */
 function pagesUsed(
-    conditionId: string,
+    { conditionId, replaces }: UploadTarget,
     conditions: Reply<typeof CONDITIONS> | undefined,
     jobs: Job<Upload>[],
 ): number {
@@ -110,13 +122,15 @@ function pagesUsed(
         ({ payload, state }) =>
             payload.conditionId === conditionId && !payload.longFile && state !== "refused",
     );
-    return stored + queued.length;
+    const leaving = new Set([replaces, ...queued.map(({ payload }) => payload.replaces)]);
+    const freed = [...leaving].reduce((sum, id) => sum + (id ? cachedPages(id) : 0), 0);
+    return Math.max(stored - freed, 0) + queued.length;
 }
 
-export function usePagesLeft(loanId: string, conditionId?: string): number {
+export function usePagesLeft(loanId: string, conditionId?: string, replaces?: string): number {
     const { data } = useApiQuery(CONDITIONS, { params: { id: loanId } });
     const jobs = uploads.useJobs();
-    const used = conditionId ? pagesUsed(conditionId, data, jobs) : 0;
+    const used = conditionId ? pagesUsed({ loanId, conditionId, replaces }, data, jobs) : 0;
     return Math.max(0, MAX_CONDITION_PAGES - used);
 }
 
@@ -156,15 +170,12 @@ function asDelivery(files: Upload[]): Upload[] {
 }
 
 /** A PDF is let through, since one that does not fit can still go as a document of the loan. */
-function roomProblem(
-    { loanId, conditionId }: UploadTarget,
-    file: KeptFile,
-    adding: number,
-): string | null {
+function roomProblem(target: UploadTarget, file: KeptFile, adding: number): string | null {
+    const { loanId, conditionId } = target;
     if (adding >= MAX_DELIVERY_FILES) return `Choose up to ${MAX_DELIVERY_FILES} files at a time.`;
     if (!conditionId || file.mime === "application/pdf") return null;
     return pageLimitProblem(
-        pagesUsed(conditionId, cachedConditions(loanId), uploads.list()) + adding,
+        pagesUsed(target, cachedConditions(loanId), uploads.list()) + adding,
         1,
     );
 }

@@ -6,6 +6,7 @@ import { AfterClosing } from "@/features/closing/components/AfterClosing";
 import { ClosingCard } from "@/features/closing/components/ClosingCard";
 import { ComingDates } from "@/features/closing/components/ComingDates";
 import { ContractRow } from "@/features/contract/components/ContractRow";
+import { FilesToFinish } from "@/features/reading/components/FilesToFinish";
 import { TermsCard } from "@/features/terms/components/TermsCard";
 import { LoanStanding } from "./LoanStanding";
 import { NextStepCard } from "./NextStepCard";
@@ -31,6 +32,7 @@ export function LoanCards({ home }: { home: LoanHome }): ReactElement {
     const own = loan.rights.includes("own");
     const closing = closingCardOf(home);
     const closingLeads = nextStepOf(home).action === "close";
+    const hasFilesIn = own && loan.waitingFiles > 0 && !isFinal(loan.status);
     const next =
         loan.status === "closed" && own && timeline ? (
             <AfterClosing loanId={loan.id} timeline={timeline} payment={terms?.payment} />
@@ -41,7 +43,12 @@ export function LoanCards({ home }: { home: LoanHome }): ReactElement {
         <>
             <LoanStanding
                 {...home}
-                lead={closingLeads ? closing : next}
+                lead={
+                    <>
+                        {closingLeads ? closing : next}
+                        {hasFilesIn && <FilesToFinish loanId={loan.id} />}
+                    </>
+                }
                 hasClosingCard={closing !== null}
             />
             {!closingLeads && closing}

@@ -6,15 +6,21 @@ import { useSession } from "@/data/session/session";
 import { navigationRef } from "@/navigation/navigate";
 import { openNotification, TOPIC_ICONS } from "../topics";
 
-function isInOpenThread({ type, loanId }: Notification): boolean {
+/** The screens of a loan that show the news themselves. */
+const SHOWN_ON: Partial<Record<Notification["type"], string[]>> = {
+    message: ["Thread"],
+    finding: ["Conditions", "PlaceFiles"],
+};
+
+function isOnScreen({ type, loanId }: Notification): boolean {
     const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
     const params = route?.params as { loanId?: string } | undefined;
-    return type === "message" && route?.name === "Thread" && params?.loanId === loanId;
+    return params?.loanId === loanId && (SHOWN_ON[type] ?? []).includes(route!.name);
 }
 
 function raise(event: Notification): void {
     const { user } = useSession.getState();
-    if (!user?.pushEnabled || event.read || isInOpenThread(event)) return;
+    if (!user?.pushEnabled || event.read || isOnScreen(event)) return;
     toast({
         title: event.title,
         body: event.body,

@@ -3,7 +3,7 @@ import type { Finding } from "@mortgage/core/api/reading";
 import { takesFiles } from "@mortgage/core/conditions/rules";
 import type { Fix } from "@mortgage/core/reading/kinds";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { Button, type ButtonProps } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Glyph } from "@/components/Glyph";
@@ -15,9 +15,9 @@ import { useUser } from "@/data/session/session";
 import { useAnnouncement } from "@/device/accessibility/announce";
 import type { LoanConditions } from "@/features/conditions/hooks/useLoanConditions";
 import { useRemoveFile } from "@/features/documents/hooks/useRemoveFile";
-import { returnTo } from "@/navigation/navigate";
 import { layout } from "@/styles/layout";
 import { useMove } from "../hooks/useMove";
+import { type SendMore, SendMoreSheet } from "./SendMoreSheet";
 
 interface SenderFindingsProps extends LoanConditions {
     document: LoanDocument;
@@ -33,14 +33,11 @@ export function SenderFindings({
     document,
     findings,
 }: SenderFindingsProps): ReactElement {
-    const { id, loanId, conditionId } = document;
-    const params = { id };
+    const params = { id: document.id };
     const isOwn = document.uploaderId === useUser().id;
-    const sendMore = (): void =>
-        returnTo("Upload", { loanId, conditionId: conditionId ?? undefined });
+    const [sending, setSending] = useState<SendMore>();
     const move = useMove();
     const remove = useRemoveFile(document);
-    const replace = useRemoveFile(document, sendMore);
     const keep = useApiMutation("POST /documents/:id/send-anyway", {
         onSuccess: () => toast("Left as it is for the loan officer"),
         onError: toastError,
@@ -58,10 +55,10 @@ export function SenderFindings({
             busy: move.pending,
             disabled,
         },
-        add_pages: { label: "Add pages", onPress: sendMore },
+        add_pages: { label: "Add pages", onPress: () => setSending("add_pages") },
         replace: isOwn
-            ? { label: "Replace it", ...replace }
-            : { label: "Send another", onPress: sendMore },
+            ? { label: "Replace it", onPress: () => setSending("replace") }
+            : { label: "Send another", onPress: () => setSending("another") },
         remove: isOwn ? { label: "Remove this copy", ...remove } : undefined,
     };
     const offered = [...new Set(findings.flatMap(({ fixes }) => fixes))].flatMap(
@@ -99,6 +96,13 @@ export function SenderFindings({
                     }
                 />
             </Row>
+            {sending && (
+                <SendMoreSheet
+                    document={document}
+                    why={sending}
+                    onClose={() => setSending(undefined)}
+                />
+            )}
         </Card>
     );
 }

@@ -4,6 +4,7 @@ import { accountMay } from "@mortgage/core/loan/rights";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
+import { uploads } from "@/features/documents/storage/uploads";
 
 /** What was read from a loan's waiting files. It is never asked for an agent, nor kept on the phone. */
 export function useReadings(loanId: string): CheckedDocument[] | undefined {
@@ -26,7 +27,11 @@ export function openFindings(reading: CheckedDocument | undefined): Finding[] {
 /** The waiting files that have something to tell this reader. Staff see what was sent anyway too. */
 export function useFlagged(loanId: string): CheckedDocument[] {
     const seesAll = accountMay(useUser(), "lend");
+    const replacing = uploads.useJobs().filter(({ state }) => state !== "refused");
     return (useReadings(loanId) ?? [])
+        .filter(
+            ({ documentId }) => !replacing.some(({ payload }) => payload.replaces === documentId),
+        )
         .map((reading) => (seesAll ? reading : { ...reading, findings: openFindings(reading) }))
         .filter(({ findings }) => findings.length > 0);
 }

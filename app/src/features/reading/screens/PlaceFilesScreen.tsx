@@ -16,18 +16,15 @@ import { ListCard } from "@/components/ListCard";
 import { PagedList } from "@/components/PagedList";
 import { Section } from "@/components/Section";
 import { EmptyState } from "@/components/States";
-import { toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
-import { useAction } from "@/data/api/mutations";
 import { useTextScale } from "@/device/accessibility/textSize";
-import { pickFiles } from "@/device/files/filePicker";
 import {
     type LoanConditions,
     useLoanConditions,
 } from "@/features/conditions/hooks/useLoanConditions";
 import { QueuedFiles } from "@/features/documents/components/QueuedFiles";
 import { RefusedFiles } from "@/features/documents/components/UploadBar";
-import { queueUpload, type RefusedFile } from "@/features/documents/storage/uploads";
+import { useChooseFiles } from "@/features/documents/hooks/useChooseFiles";
 import { iconOf, titleOf } from "@/features/documents/wording";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { navigate, returnTo } from "@/navigation/navigate";
@@ -98,15 +95,11 @@ function PlaceFiles({ loan, conditions }: LoanConditions): ReactElement {
     const { id: loanId } = loan;
     const { files, queued } = useUnplaced(loanId);
     const readings = useReadings(loanId);
-    const [refused, setRefused] = useState<RefusedFile[]>([]);
     // The sheet keeps the guess that it opened with, so that a late one moves nothing in it.
     const [asked, setAsked] = useState<Guess & { open: boolean }>();
     const [hasPlaced, setHasPlaced] = useState(false);
     const move = useMove(() => setHasPlaced(true));
-    const choose = useAction(
-        async () => queueUpload({ loanId, unplaced: true }, await pickFiles()),
-        { onSuccess: setRefused, onError: toastError },
-    );
+    const { choose, refused } = useChooseFiles({ loanId, unplaced: true });
     const guesses = files.items.map((document): Guess => {
         const reading = readings?.find(({ documentId }) => documentId === document.id);
         const to = conditions.find(

@@ -1,17 +1,17 @@
 import Camera from "lucide-react-native/icons/camera";
 import Flashlight from "lucide-react-native/icons/flashlight";
 import FlashlightOff from "lucide-react-native/icons/flashlight-off";
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { LoadingState } from "@/components/States";
 import { Txt } from "@/components/Txt";
 import { keepPage, type ScanTarget } from "../storage/scannedPages";
-import { type Shutter, useCameraAccess, Viewfinder } from "@/device/camera/camera";
+import { Viewfinder } from "@/device/camera/camera";
 import { HAS_TORCH, usePhotoShape } from "@/device/camera/cameraPlatform";
-import { studyPhoto } from "@/device/camera/pagePhoto";
 import { StackScreen } from "@/features/shell/StackScreen";
+import { useCamera } from "../hooks/useCamera";
 import { NoCamera } from "./NoCamera";
 import { Stage } from "./Stage";
 
@@ -31,43 +31,21 @@ export function CameraStep({
     onTaken,
     ...header
 }: CameraStepProps): ReactElement {
-    const [access, askAgain] = useCameraAccess();
-    const [state, setState] = useState<"starting" | "ready" | "taking" | "failed">("starting");
+    const { obstacle, retry, missed, viewfinder, shutterButton } = useCamera(async (photo) =>
+        onTaken(await keepPage(target, photo, retaking)),
+    );
     const [torch, setTorch] = useState(false);
-    const [missed, setMissed] = useState(false);
     const shape = usePhotoShape();
-    const shutter = useRef<Shutter>(null);
 
-    async function take(): Promise<void> {
-        setState("taking");
-        try {
-            onTaken(
-                await keepPage(
-                    target,
-                    await studyPhoto(await shutter.current!.takePhoto()),
-                    retaking,
-                ),
-            );
-        } catch {
-            setMissed(true);
-            setState("ready");
-        }
-    }
-
-    function retry(): void {
-        setState("starting");
-        askAgain();
-    }
-
-    if (access !== "granted" || state === "failed") {
+    if (obstacle) {
         return (
             <StackScreen {...header}>
-                {access === "asking" ? (
+                {obstacle === "asking" ? (
                     <LoadingState label="Waiting for the camera" />
                 ) : (
                     <NoCamera
                         target={target}
-                        denied={access === "denied"}
+                        denied={obstacle === "denied"}
                         onRetry={retry}
                         onQueued={header.onBack}
                     />
@@ -87,16 +65,7 @@ export function CameraStep({
                     />
                 )
             }
-            footer={
-                <Button
-                    size="large"
-                    label="Take photo"
-                    icon={Camera}
-                    busy={state === "taking"}
-                    disabled={state === "starting"}
-                    onPress={take}
-                />
-            }
+            footer={<Button size="large" label="Take photo" icon={Camera} {...shutterButton} />}
         >
             {missed && (
                 <Banner
@@ -104,16 +73,7 @@ export function CameraStep({
                     message="That photo couldn't be kept. Check that the phone has free space, then take it again."
                 />
             )}
-            <Stage shape={shape}>
-                {() => (
-                    <Viewfinder
-                        ref={shutter}
-                        torch={torch}
-                        onReady={() => setState("ready")}
-                        onFailure={() => setState("failed")}
-                    />
-                )}
-            </Stage>
+            <Stage shape={shape}>{() => <Viewfinder {...viewfinder} torch={torch} />}</Stage>
             <Txt center tone="secondary">
                 Lay the page flat in good light, with all four corners in view.
             </Txt>

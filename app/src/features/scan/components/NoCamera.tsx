@@ -5,12 +5,9 @@ import { type ReactElement, useState } from "react";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/States";
-import { toastError } from "@/components/toast";
-import { queueUpload, type RefusedFile } from "@/features/documents/storage/uploads";
-import { useAction } from "@/data/api/mutations";
+import { useChooseFiles } from "@/features/documents/hooks/useChooseFiles";
 import type { ScanTarget } from "../storage/scannedPages";
 import { openCameraSettings } from "@/device/camera/cameraPlatform";
-import { pickFiles } from "@/device/files/filePicker";
 import { RefusedFiles } from "@/features/documents/components/UploadBar";
 
 interface NoCameraProps {
@@ -23,16 +20,7 @@ interface NoCameraProps {
 
 export function NoCamera({ target, denied, onRetry, onQueued }: NoCameraProps): ReactElement {
     const [steps, setSteps] = useState<string | null>(null);
-    const [refused, setRefused] = useState<RefusedFile[]>([]);
-    const choose = useAction(
-        async () => {
-            const files = await pickFiles();
-            const problems = await queueUpload(target, files);
-            setRefused(problems);
-            if (files.length > 0 && problems.length === 0) onQueued();
-        },
-        { onError: toastError },
-    );
+    const { choose, refused } = useChooseFiles(target, onQueued);
 
     return (
         <>

@@ -49,11 +49,15 @@ function confirmFlawed(pages: ScannedPage[]): Promise<boolean> | true {
     });
 }
 
-export default function ScanScreen({ loanId, conditionId }: ScreenProps<"Scan">): ReactElement {
-    const target = { loanId, conditionId };
+export default function ScanScreen(params: ScreenProps<"Scan">): ReactElement {
+    const { loanId, conditionId } = params;
+    const place = { loanId, conditionId };
     const navigation = useNavigation();
-    const pages = useScannedPages(target);
-    const pagesLeft = usePagesLeft(loanId, conditionId);
+    const pages = useScannedPages(place);
+    // A scan that is taken up again still replaces what it was begun for.
+    const replaces = params.replaces ?? pages.find((each) => each.replaces)?.replaces;
+    const target = { ...place, replaces };
+    const pagesLeft = usePagesLeft(loanId, conditionId, replaces);
     const { title: subtitle, obstacle, others } = useScanPurpose(target);
     const [choosing, setChoosing] = useState(false);
     const [chosenId, setChosenId] = useState<string>();
@@ -85,7 +89,7 @@ export default function ScanScreen({ loanId, conditionId }: ScreenProps<"Scan">)
         setChoosing(false);
         setProblem(null);
         void movePages(target, other);
-        setScreenParams({ conditionId: other });
+        setScreenParams({ conditionId: other, replaces: undefined });
     }
 
     async function discard(): Promise<void> {
@@ -98,7 +102,7 @@ export default function ScanScreen({ loanId, conditionId }: ScreenProps<"Scan">)
         const refusal = await sendPages(target, MAX_CONDITION_PAGES - pagesLeft + 1).catch(
             (error) => toApiError(error).message,
         );
-        if (!refusal) return returnTo("Upload", target);
+        if (!refusal) return returnTo("Upload", place);
         setProblem(refusal);
         setSending(null);
     }
@@ -125,7 +129,7 @@ export default function ScanScreen({ loanId, conditionId }: ScreenProps<"Scan">)
                     icon={Files}
                     title="No room for another page"
                     message={`${FULL} Remove a file that is still in review, or ask the loan officer to add another item.`}
-                    action={{ label: "See the files", onPress: () => returnTo("Upload", target) }}
+                    action={{ label: "See the files", onPress: () => returnTo("Upload", place) }}
                 />
             </StackScreen>
         );

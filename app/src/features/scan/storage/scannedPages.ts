@@ -10,6 +10,8 @@ import { createStoredState } from "@/data/storage/storedState";
 export interface ScanTarget {
     loanId: string;
     conditionId?: string;
+    /** The waiting file whose place the pages take. */
+    replaces?: string;
 }
 
 /** A page that is scanned and not yet queued. Its pictures lie encrypted in the app's own storage. */
@@ -106,7 +108,7 @@ export function movePages(from: ScanTarget, conditionId: string | undefined): Pr
     const isMoved = isFor(from);
     return scans.update((pages) => [
         ...pages.filter((page) => !isMoved(page)),
-        ...pages.filter(isMoved).map((page) => ({ ...page, conditionId })),
+        ...pages.filter(isMoved).map((page) => ({ ...page, conditionId, replaces: undefined })),
     ]);
 }
 

@@ -1,5 +1,6 @@
 import { NOTICE_NAMES } from "@mortgage/core/documents/kinds";
 import type { Estimate } from "@mortgage/core/reading/estimates/schema";
+import Camera from "lucide-react-native/icons/camera";
 import FileSearch from "lucide-react-native/icons/file-search";
 import Trash from "lucide-react-native/icons/trash-2";
 import { type ReactElement, useState } from "react";
@@ -9,9 +10,11 @@ import { Button } from "@/components/Button";
 import { FormError, useTypedForm } from "@/components/form";
 import { Sheet } from "@/components/Sheet";
 import { Txt } from "@/components/Txt";
+import type { GivenFile } from "@/device/files/filePicker";
 import { useChanged } from "../../hooks/useChanged";
 import { isQuoted } from "../changeLoans";
 import type { CompareForm } from "../compareForm";
+import { EstimateCamera } from "./EstimateCamera";
 import { PrintedFields, RoomField, SizeFields } from "./EstimateFields";
 import {
     estimateForm,
@@ -23,7 +26,13 @@ import {
 } from "./estimateForm";
 import { type EstimateFiles, useEstimateFiles } from "./useEstimateFiles";
 
-function Notices({ estimate, files }: { estimate?: Estimate; files: EstimateFiles }): ReactElement {
+interface NoticesProps {
+    estimate?: Estimate;
+    files: EstimateFiles;
+    onAddPages: () => void;
+}
+
+function Notices({ estimate, files, onAddPages }: NoticesProps): ReactElement {
     const { choose, progress, problems } = files;
     const missing = estimate?.missingPages ?? [];
     const message = [...problems, choose.error?.message].filter(Boolean).join("\n");
@@ -46,7 +55,7 @@ function Notices({ estimate, files }: { estimate?: Estimate; files: EstimateFile
                     }
                     action={{
                         label: progress ?? "Add pages",
-                        onPress: () => choose.run(),
+                        onPress: onAddPages,
                         busy: choose.pending,
                         disabled: !choose.online,
                     }}
@@ -92,6 +101,15 @@ export function EstimateSheet({ form: parent, column, onClose }: EstimateSheetPr
         setChecking(true);
     });
     const { choose, progress } = files;
+    /** While the camera is open. */
+    const [photos, setPhotos] = useState<GivenFile[]>();
+    const [usedCamera, setUsedCamera] = useState(false);
+
+    function readPhotos(): void {
+        setUsedCamera(true);
+        setPhotos(undefined);
+        void choose.run(photos);
+    }
 
     function remove(): void {
         replaceColumn(parent, column!);
@@ -112,11 +130,27 @@ export function EstimateSheet({ form: parent, column, onClose }: EstimateSheetPr
                       : "Add a lender's estimate"
             }
             detail={read ?? undefined}
-            dirty={isChanged}
+            dirty={isChanged || Boolean(photos?.length)}
             onClose={onClose}
         >
-            <Notices estimate={estimate} files={files} />
-            {isChecking ? (
+            {!photos && (
+                <Notices
+                    estimate={estimate}
+                    files={files}
+                    onAddPages={() => (usedCamera ? setPhotos([]) : choose.run())}
+                />
+            )}
+            {photos ? (
+                <EstimateCamera
+                    photos={photos}
+                    onChange={setPhotos}
+                    onRead={readPhotos}
+                    onLeave={() => {
+                        setUsedCamera(false);
+                        setPhotos(undefined);
+                    }}
+                />
+            ) : isChecking ? (
                 <>
                     <PrintedFields form={form} wasRead={Boolean(estimate)} />
                     <SizeFields {...{ form, comparison, isNew }} />
@@ -168,11 +202,20 @@ export function EstimateSheet({ form: parent, column, onClose }: EstimateSheetPr
                     {progress ? (
                         <Txt center role="status" tone="secondary">{`${progress}…`}</Txt>
                     ) : (
-                        <Button
-                            kind="text"
-                            label="Type the figures instead"
-                            onPress={() => setChecking(true)}
-                        />
+                        <>
+                            <Button
+                                kind="tinted"
+                                icon={Camera}
+                                label="Photograph its pages"
+                                disabled={!choose.online}
+                                onPress={() => setPhotos([])}
+                            />
+                            <Button
+                                kind="text"
+                                label="Type the figures instead"
+                                onPress={() => setChecking(true)}
+                            />
+                        </>
                     )}
                 </>
             )}

@@ -4,15 +4,16 @@ import type { PageText } from "@mortgage/core/reading/page";
 import { useEffect, useRef, useState } from "react";
 import { toApiError } from "@/data/api/errors";
 import { type Action, useAction } from "@/data/api/mutations";
-import { pickFiles } from "@/device/files/filePicker";
+import { type GivenFile, pickFiles } from "@/device/files/filePicker";
 import { releasePicked } from "@/device/files/files";
 import { openFile, readEstimateIn } from "@/features/documents/storage/keptFiles";
 
 /** A Closing Disclosure has five pages, and now and then a sixth. */
-const MOST_FILES = 6;
+export const MOST_FILES = 6;
 
 export interface EstimateFiles {
-    choose: Action<void, void>;
+    /** With no files, it opens the picker. */
+    choose: Action<GivenFile[] | void, void>;
     /** While files are read: "Reading photo 2 of 3". */
     progress?: string;
     /** Why some of those last chosen gave nothing. */
@@ -27,9 +28,9 @@ export function useEstimateFiles(onRead: (estimate: Estimate) => void): Estimate
     const [problems, setProblems] = useState<string[]>([]);
     useEffect(() => () => reading.current?.abort(), []);
 
-    const choose = useAction(async () => {
+    const choose = useAction(async (given: GivenFile[] | void) => {
         const { signal } = (reading.current = new AbortController());
-        const files = await pickFiles();
+        const files = given ?? (await pickFiles());
         if (files.length === 0) return;
         const found =
             files.length > MOST_FILES ? [`Only the first ${MOST_FILES} files were read.`] : [];
