@@ -110,7 +110,7 @@ export type MessagesScreens = {
 
 export type ScanScreens = {
     /** With `replaces`, its pages take the place of that waiting file. */
-    Scan: { loanId: string; conditionId?: string; replaces?: string };
+    Scan: { loanId: string; conditionId?: string; replaces?: string; replacedPages?: number };
 };
 
 export type SigningScreens = {

@@ -1,6 +1,7 @@
 import type { Received } from "@mortgage/core/api/routes";
 import { replacedBy } from "@mortgage/core/conditions/standing";
 import { checkUncleared, findCondition, recordOnCondition } from "../conditions/store";
+import { withdrawFindings } from "../events/retract";
 import type { UserTx } from "../http/call";
 import { recordEvent } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
@@ -57,6 +58,8 @@ export async function move(
     const form = { ...how, loanId: loan.id, conditionId: condition?.id };
     const delivery = await joinDelivery(tx, loan, form, condition, tx.now());
     const { name } = wordsOf(tx, row);
+    // Confirming where a file goes mends nothing.
+    if (!row.unplaced) await withdrawFindings(tx, [row.id]);
     await updateDocument(tx, row, {
         conditionId,
         unplaced: 0,

@@ -77,6 +77,7 @@ export async function review(
         throw conflict("already_reviewed", await whatBecameOf(tx, row));
     if (verdict.decision === "accept" && row.status === "accepted") return;
     const condition = row.conditionId ? await findCondition(tx, loan, row.conditionId) : undefined;
+    await withdrawFindings(tx, [row.id]);
     await keepVerdict(tx, loan, row, condition, () =>
         verdict.decision === "accept"
             ? accept(tx, loan, row, condition)

@@ -2,7 +2,6 @@ import type { LoanDocument } from "@mortgage/core/api/documents";
 import { MAX_LOAN_FILES } from "@mortgage/core/documents/limits";
 import { hasRight, type Right } from "@mortgage/core/loan/rights";
 import { isFinal } from "@mortgage/core/loan/status";
-import { withdrawFindings } from "../events/retract";
 import type { Ctx, UserTx } from "../http/call";
 import { openLoan } from "../loan/access";
 import { isBeforeTheirTime, mayKnowContent } from "../loan/formerCoBorrower";
@@ -56,8 +55,6 @@ export async function updateDocument(
 ): Promise<void> {
     await tx.db.updateTable("documents").set(changes).where("id", "=", row.id).execute();
     Object.assign(row, changes);
-    // Whoever reviews it, moves it or sends it anyway has looked at it.
-    await withdrawFindings(tx, [row.id]);
 }
 
 export function checkInTheirTime(ctx: Ctx, loan: LoanRecord, row: DocumentRow): void {

@@ -79,7 +79,8 @@ test("a borrower who has put the phone away is told of a finding, until it is de
     const told = async (who = borrower) =>
         (await inboxOf(who)).filter(({ type }) => type === "finding");
     const under = { conditionId: idOf("payStub") };
-    const old = await send(await stub(name, 100), under);
+    const old = await send(await stub(name, 100), { unplaced: "true" });
+    await borrower.call("POST /documents/:id/move", { ...old, body: under });
     const misplaced = await send(await stub(name, 2), { conditionId: idOf("w2") }, agent);
     expect(await told()).toMatchObject([
         { refId: misplaced.params.id, title: "Check a file", read: false },

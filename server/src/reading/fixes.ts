@@ -2,6 +2,7 @@ import { depositKey, depositRequest } from "@mortgage/core/conditions/explanatio
 import { askFor, findCondition, presentCondition } from "../conditions/store";
 import { checkAwaitsReview } from "../documents/move";
 import { checkMayOpen, findDocument, updateDocument, wordsOf } from "../documents/store";
+import { withdrawFindings } from "../events/retract";
 import type { Api } from "../http/call";
 import { openLoanToChange } from "../loan/access";
 import { recordEvent } from "../loan/events";
@@ -18,6 +19,7 @@ export function fixRoutes(api: Api): void {
         if (sentAnyway.length === words.sentAnyway?.length) return { ok: true };
         checkAwaitsReview(row);
         await updateDocument(tx, row, { sealed: tx.cipher.seal({ ...words, sentAnyway }, row.id) });
+        await withdrawFindings(tx, [row.id]);
         await recordEvent(tx, loan, "sentAnyway", {});
         return { ok: true };
     });

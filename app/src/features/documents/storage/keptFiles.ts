@@ -20,7 +20,14 @@ export interface KeptFile {
     sizeBytes: number;
 }
 
-export interface Destination {
+export interface Replaced {
+    /** A waiting file, which the server deletes as the new one arrives. */
+    replaces?: string;
+    /** Its pages, which are then free. */
+    replacedPages?: number;
+}
+
+export interface Destination extends Replaced {
     loanId: string;
     conditionId?: string;
     notice?: NoticeKind;
@@ -32,8 +39,6 @@ export interface Destination {
     longFile?: boolean;
     /** Its condition is chosen after it has arrived. */
     unplaced?: boolean;
-    /** A waiting file, which the server deletes as this one arrives. */
-    replaces?: string;
     corners?: Quad;
     /** Of the condition, as it was shown when the file was chosen. */
     seenVerdict?: string;
@@ -128,6 +133,7 @@ export async function sendKeptFile(
         .catch(failWith("phone_full"));
     const form = {
         ...destination,
+        replacedPages: undefined,
         attachment: attachment ? "true" : undefined,
         longFile: longFile ? "true" : undefined,
         restartsWait: restartsWait ? "true" : undefined,

@@ -16,7 +16,14 @@ import { defineJob, type JobQueue } from "@/data/outbox/jobs";
 import { type Job, retryJobAs } from "@/data/outbox/outbox";
 import { useApiQuery } from "@/data/api/queries";
 import { currentScope } from "@/data/session/session";
-import { dropKeptFile, keepFile, sendKeptFile, type Destination, type KeptFile } from "./keptFiles";
+import {
+    dropKeptFile,
+    keepFile,
+    sendKeptFile,
+    type Destination,
+    type KeptFile,
+    type Replaced,
+} from "./keptFiles";
 
 const CONDITIONS = "GET /loans/:id/conditions";
 
@@ -34,6 +41,7 @@ export type UploadTarget = Pick<
     | "restartsWait"
     | "unplaced"
     | "replaces"
+    | "replacedPages"
 >;
 
 export interface RefusedFile {
@@ -106,31 +114,31 @@ export const uploads: JobQueue<Upload> = defineJob<Upload>("upload", {
     },
 });
 
-function cachedPages(id: string): number {
-    const key = keyOf("GET /documents/:id", { params: { id } });
-    return queryClient.getQueryData<Reply<"GET /documents/:id">>(key)?.pages ?? 0;
-}
-
 /** A queued PDF counts as one page, since only the server counts its pages. */
 function pagesUsed(
-    { conditionId, replaces }: UploadTarget,
+    target: UploadTarget,
     conditions: Reply<typeof CONDITIONS> | undefined,
     jobs: Job<Upload>[],
 ): number {
+    const { conditionId } = target;
     const stored = conditions?.items.find(({ id }) => id === conditionId)?.pages ?? 0;
     const queued = jobs.filter(
         ({ payload, state }) =>
             payload.conditionId === conditionId && !payload.longFile && state !== "refused",
     );
-    const leaving = new Set([replaces, ...queued.map(({ payload }) => payload.replaces)]);
-    const freed = [...leaving].reduce((sum, id) => sum + (id ? cachedPages(id) : 0), 0);
-    return Math.max(stored - freed, 0) + queued.length;
+    const leaving = new Map(
+        [target, ...queued.map(({ payload }) => payload)].flatMap(
+            ({ replaces, replacedPages = 0 }) => (replaces ? [[replaces, replacedPages]] : []),
+        ),
+    );
+    const kept = [...leaving.values()].reduce((left, pages) => left - pages, stored);
+    return Math.max(kept, 0) + queued.length;
 }
 
-export function usePagesLeft(loanId: string, conditionId?: string, replaces?: string): number {
+export function usePagesLeft(loanId: string, conditionId?: string, replaced?: Replaced): number {
     const { data } = useApiQuery(CONDITIONS, { params: { id: loanId } });
     const jobs = uploads.useJobs();
-    const used = conditionId ? pagesUsed({ loanId, conditionId, replaces }, data, jobs) : 0;
+    const used = conditionId ? pagesUsed({ ...replaced, loanId, conditionId }, data, jobs) : 0;
     return Math.max(0, MAX_CONDITION_PAGES - used);
 }
 

@@ -25,10 +25,10 @@ interface SendMoreSheetProps {
 
 /** The new files go where this one is. */
 export function SendMoreSheet({ document, why, onClose }: SendMoreSheetProps): ReactElement {
-    const { id, loanId } = document;
+    const { id, loanId, pages } = document;
     const unplaced = useUnplaced(loanId).files.items.some((each) => each.id === id);
     const place = { loanId, conditionId: document.conditionId ?? undefined };
-    const target = { ...place, replaces: why === "replace" ? id : undefined };
+    const target = why === "replace" ? { ...place, replaces: id, replacedPages: pages } : place;
     const { choose, refused } = useChooseFiles({ ...target, unplaced }, () => {
         onClose();
         if (unplaced) returnTo("PlaceFiles", { loanId });

@@ -29,6 +29,7 @@ import { iconOf, titleOf } from "@/features/documents/wording";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { navigate, returnTo } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
+import { FindingsNotice } from "../components/FindingsNotice";
 import { MoveSheet } from "../components/MoveSheet";
 import { useMove } from "../hooks/useMove";
 import { openFindings, useReadings } from "../hooks/useReadings";
@@ -118,26 +119,29 @@ function PlaceFiles({ loan, conditions }: LoanConditions): ReactElement {
             title={TITLE}
             scroll={false}
             footer={
-                <Columns>
-                    <Button
-                        kind={hasFiles || hasPlaced ? "tinted" : "primary"}
-                        label={hasFiles || hasPlaced ? "Add more" : "Choose files"}
-                        busy={choose.pending}
-                        onPress={() => choose.run()}
-                    />
-                    {hasFiles && (
+                <>
+                    {!hasFiles && <FindingsNotice loanId={loanId} />}
+                    <Columns>
                         <Button
-                            label={
-                                sure.length > 0
-                                    ? `Confirm ${countOf(sure.length, "file")}`
-                                    : "Confirm"
-                            }
-                            busy={move.pending}
-                            disabled={sure.length === 0 || !move.online}
-                            onPress={() => move.run(sure)}
+                            kind={hasFiles || hasPlaced ? "tinted" : "primary"}
+                            label={hasFiles || hasPlaced ? "Add more" : "Choose files"}
+                            busy={choose.pending}
+                            onPress={() => choose.run()}
                         />
-                    )}
-                </Columns>
+                        {hasFiles && (
+                            <Button
+                                label={
+                                    sure.length > 0
+                                        ? `Confirm ${countOf(sure.length, "file")}`
+                                        : "Confirm"
+                                }
+                                busy={move.pending}
+                                disabled={sure.length === 0 || !move.online}
+                                onPress={() => move.run(sure)}
+                            />
+                        )}
+                    </Columns>
+                </>
             }
         >
             <PagedList

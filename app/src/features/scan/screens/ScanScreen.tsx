@@ -55,9 +55,9 @@ export default function ScanScreen(params: ScreenProps<"Scan">): ReactElement {
     const navigation = useNavigation();
     const pages = useScannedPages(place);
     // A scan that is taken up again still replaces what it was begun for.
-    const replaces = params.replaces ?? pages.find((each) => each.replaces)?.replaces;
-    const target = { ...place, replaces };
-    const pagesLeft = usePagesLeft(loanId, conditionId, replaces);
+    const { replaces, replacedPages = 0 } = [params, ...pages].find((each) => each.replaces) ?? {};
+    const target = { ...place, replaces, replacedPages: Number(replacedPages) };
+    const pagesLeft = usePagesLeft(loanId, conditionId, target);
     const { title: subtitle, obstacle, others } = useScanPurpose(target);
     const [choosing, setChoosing] = useState(false);
     const [chosenId, setChosenId] = useState<string>();

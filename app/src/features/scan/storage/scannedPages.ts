@@ -6,12 +6,11 @@ import type { StudiedPhoto } from "@/device/camera/pagePhoto";
 import { currentUserId } from "@/data/session/session";
 import { decryptBytes, encryptBytes } from "@/data/storage/storage";
 import { createStoredState } from "@/data/storage/storedState";
+import type { Replaced } from "@/features/documents/storage/keptFiles";
 
-export interface ScanTarget {
+export interface ScanTarget extends Replaced {
     loanId: string;
     conditionId?: string;
-    /** The waiting file whose place the pages take. */
-    replaces?: string;
 }
 
 /** A page that is scanned and not yet queued. Its pictures lie encrypted in the app's own storage. */
