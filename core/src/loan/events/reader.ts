@@ -37,7 +37,7 @@ export const READER_EVENTS = {
                               body: "It names nobody on this loan. Take it back now.",
                           }
                         : {
-                              title: "A disclosure was sent under the wrong name",
+                              title: "A disclosure was sent as the wrong form",
                               body: "Take it back, and send it again.",
                           },
             },

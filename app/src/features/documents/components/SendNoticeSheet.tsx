@@ -97,6 +97,12 @@ function NoticeForm({ loan, onClose }: SendNoticeProps): ReactElement {
                 onPress={() => choose.run()}
             />
             {error && <Banner tone="bad" message={error.message} />}
+            {estimate?.kind === null && choices.notice !== "other" && (
+                <Banner
+                    tone="warn"
+                    message={`No ${NOTICE_NAMES[choices.notice]} could be made out in this file. Check that it is the right one.`}
+                />
+            )}
             {missent?.code === "other_borrower" && (
                 <Banner tone="bad" title="This is another borrower's" message={missent.message} />
             )}

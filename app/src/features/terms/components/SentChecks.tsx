@@ -48,11 +48,11 @@ function TakeBack({
                 {...action}
                 danger
                 size="small"
-                label={`${isLeak ? "Another borrower's" : "Misnamed"}: take it back`}
+                label={`${isLeak ? "Another borrower's" : "Wrong form"}: take it back`}
             />
         );
     const advice = !isLeak
-        ? "Take it back and send it under its own name, so that the right waiting period runs."
+        ? "Take it back and send it as what it is, so that the right waiting period runs."
         : isReceived
           ? "It has been opened already, so also tell whoever handles privacy."
           : "It can be opened until you take it back.";
@@ -61,7 +61,7 @@ function TakeBack({
             <Banner
                 tone={isLeak ? "bad" : "warn"}
                 title={
-                    isLeak ? "Another borrower's disclosure was sent" : "Sent under the wrong name"
+                    isLeak ? "Another borrower's disclosure was sent" : "Sent as the wrong form"
                 }
                 message={`${message} ${advice}`}
                 action={action}
