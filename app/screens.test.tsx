@@ -107,10 +107,10 @@ async function gatherParams() {
     });
 }
 
-/** The newcomer has no loan, and so sees other states. The demo's borrower was never denied. */
+/** The newcomer has no loan, and so sees other states. The demo's borrower was never denied, and their own officer's link leads home. */
 function opens(account: string, name: string) {
     if (account === "new") return ["Loan", "Application", "Messages"].includes(name);
-    return !(account === "borrower" && name === "DenialNotice");
+    return !(account === "borrower" && ["DenialNotice", "ScannedInvite"].includes(name));
 }
 
 /** What only a phone refuses: the test renderer and the browser take both without a word. */

@@ -7,7 +7,7 @@ const ROUTE = "POST /notes";
 function load(handler) {
     const server = fakeServer({ [ROUTE]: handler });
     const released = [];
-    const notes = require("./jobs").defineJob("note", {
+    const notes = require("./jobs").defineJob("memo", {
         send: (body, attempt) => require("../api/client").request(ROUTE, { body, ...attempt }),
         describe: ({ text }) => ({ title: text }),
         release: ({ text }, outcome) => released.push(`${text} ${outcome}`),
