@@ -84,7 +84,7 @@ export default function LettersScreen({
                         empty={
                             <EmptyState
                                 icon={FileBadge}
-                                title="No letters yet"
+                                title={open ? "No letters yet" : "No letters"}
                                 message="A pre-approval letter goes with an offer, and tells the seller that the lender stands behind it."
                             />
                         }
