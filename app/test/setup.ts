@@ -47,6 +47,9 @@ jest.mock("axios", () => {
     return axios;
 });
 
+// The app is idle only when a test says so, by calling what this was given.
+Object.assign(globalThis, { requestIdleCallback: jest.fn(), cancelIdleCallback: jest.fn() });
+
 beforeEach(resetPhone);
 // A sign-in that a failed test left would poll for ever, and Jest would never exit.
 afterAll(() => require("@/data/session/session").closeScope());

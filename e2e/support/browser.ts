@@ -45,6 +45,8 @@ export function lightLaunchOptions(): LaunchOptions {
             "--process-per-site",
             // Else Chromium compiles every script of the offline copy, whole, as it stores it.
             "--v8-cache-options=none",
+            // And each script as it loads, which the build asks for.
+            "--disable-blink-features=JavaScriptCompileHintsMagicRuntime",
             "--js-flags=--max-opt=1 --single-threaded-gc --min-semi-space-size=32 --no-flush-bytecode",
         ],
     };
@@ -83,6 +85,27 @@ export function holdOfflineCopy(): void {
     const register = serviceWorker.register.bind(serviceWorker);
     const wanted = new Promise((resolve) => addEventListener("offline-copy-wanted", resolve));
     serviceWorker.register = (...asked) => wanted.then(() => register(...asked));
+}
+
+/**
+ * Runs in the page. What the app does when idle would come at any point of a test, or never, so it
+ * is held until `becomeIdle` lets it through.
+ */
+export function holdIdleWork(): void {
+    const request = requestIdleCallback;
+    const wanted = new Promise((resolve) => addEventListener("idle-wanted", resolve));
+    const cancelled = new Set<number>();
+    let count = 0;
+    window.cancelIdleCallback = (id) => void cancelled.add(id);
+    window.requestIdleCallback = (callback) => {
+        const id = ++count;
+        void wanted.then(() => request((deadline) => cancelled.has(id) || callback(deadline)));
+        return id;
+    };
+}
+
+export async function becomeIdle(page: Page): Promise<void> {
+    await page.evaluate(() => dispatchEvent(new Event("idle-wanted")));
 }
 
 let storageCode: string | undefined;

@@ -1,5 +1,5 @@
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from "@playwright/test";
-import { holdOfflineCopy, PHONE } from "./browser";
+import { holdIdleWork, holdOfflineCopy, PHONE } from "./browser";
 
 export interface Phone {
     context: BrowserContext;
@@ -12,6 +12,7 @@ export interface Phone {
 export async function newPhone(browser: Browser, options: BrowserContextOptions): Promise<Phone> {
     const context = await browser.newContext({ ...PHONE, ...options });
     await context.addInitScript(holdOfflineCopy);
+    await context.addInitScript(holdIdleWork);
     const anchor = await context.newPage();
     await anchor.goto("/health");
     const problems: string[] = [];

@@ -20,6 +20,7 @@ type ButtonKind = keyof typeof MODES;
 export interface ButtonProps {
     label: string;
     onPress: () => unknown;
+    onPressIn?: () => void;
     kind?: ButtonKind;
     size?: "small" | "regular" | "large";
     /** Red, for what cannot be undone. */
@@ -50,6 +51,7 @@ function colorsOf(theme: Theme, kind: ButtonKind, danger?: boolean): [string, st
 const PaperPill = memo(function PaperPill({
     label,
     onPress,
+    onPressIn,
     kind = "primary",
     size = "regular",
     danger,
@@ -95,6 +97,7 @@ const PaperPill = memo(function PaperPill({
             disabled={disabled}
             // A busy button stays enabled, so that it keeps the focus.
             onPress={() => busy || onPress()}
+            onPressIn={onPressIn}
             // Paper's own label is cut off after one line, so ours, which wraps, is in the icon's slot.
             icon={face}
             labelStyle={styles.unused}
@@ -107,11 +110,12 @@ const PaperPill = memo(function PaperPill({
 });
 
 /** Paper's button is slow to draw, so a new `onPress` alone does not draw it again. */
-export function Button({ onPress, ...rest }: ButtonProps): ReactElement {
-    const latest = useRef(onPress);
-    useLayoutEffect(() => void (latest.current = onPress));
-    const press = useCallback(() => latest.current(), []);
-    return <PaperPill {...rest} onPress={press} />;
+export function Button({ onPress, onPressIn, ...rest }: ButtonProps): ReactElement {
+    const latest = useRef({ onPress, onPressIn });
+    useLayoutEffect(() => void (latest.current = { onPress, onPressIn }));
+    const press = useCallback(() => latest.current.onPress(), []);
+    const pressIn = useCallback(() => latest.current.onPressIn?.(), []);
+    return <PaperPill {...rest} onPress={press} onPressIn={onPressIn && pressIn} />;
 }
 
 /** What Paper leaves before a compact button's icon. */

@@ -11,6 +11,7 @@ export interface CardProps {
     tone?: Tone;
     /** Makes the whole card a button, so it must then hold no other control. */
     onPress?: () => unknown;
+    onPressIn?: () => void;
     "aria-label"?: string;
     "aria-expanded"?: boolean;
     style?: StyleProp<ViewStyle>;
@@ -22,7 +23,14 @@ export interface CardProps {
 const RING_INSIDE = { outlineOffset: -2 };
 
 /** A flat card. Inside a MenuGroup or a PagedList it is one row of their card. */
-export function Card({ tone, onPress, style, children, ...rest }: CardProps): ReactElement {
+export function Card({
+    tone,
+    onPress,
+    onPressIn,
+    style,
+    children,
+    ...rest
+}: CardProps): ReactElement {
     const styles = useStyles();
     const { tones } = usePalette();
     const isRow = useContext(InGroup);
@@ -41,6 +49,7 @@ export function Card({ tone, onPress, style, children, ...rest }: CardProps): Re
             role="button"
             {...rest}
             onPress={() => onPress()}
+            onPressIn={onPressIn}
             style={({ pressed }) => [look, pressed && layout.pressed]}
         >
             {content}

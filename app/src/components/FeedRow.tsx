@@ -7,7 +7,7 @@ import { Card, type CardProps } from "./Card";
 import { Row } from "./Stack";
 import { Txt, type TxtProps } from "./Txt";
 
-interface FeedRowProps extends Pick<CardProps, "onPress" | "aria-label"> {
+interface FeedRowProps extends Pick<CardProps, "onPress" | "onPressIn" | "aria-label"> {
     leading: ReactNode;
     title: string;
     /** At the end of the title's line: a time, an amount. */

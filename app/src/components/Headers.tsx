@@ -16,7 +16,7 @@ export interface TabHeaderProps {
     eyebrow?: string;
     title: string;
     unread: number;
-    onBell: () => void;
+    bell: { onPress: () => void; onPressIn?: () => void };
     /** Beside the bell: an IconButton of kind "quiet". */
     action?: ReactNode;
     wide?: boolean;
@@ -26,7 +26,7 @@ export function TabHeader({
     eyebrow,
     title,
     unread,
-    onBell,
+    bell,
     action,
     wide,
 }: TabHeaderProps): ReactElement {
@@ -48,7 +48,7 @@ export function TabHeader({
                 kind="quiet"
                 count={unread}
                 label={unread > 0 ? `Notifications, ${unread} unread` : "Notifications"}
-                onPress={onBell}
+                {...bell}
             />
         </Row>
     );

@@ -15,6 +15,7 @@ interface IconButtonProps {
     /** What a screen reader says. */
     label: string;
     onPress: () => unknown;
+    onPressIn?: () => void;
     kind?: "plain" | "quiet" | "solid";
     tone?: Tone;
     size?: number;
@@ -27,6 +28,7 @@ export function IconButton({
     icon,
     label,
     onPress,
+    onPressIn,
     kind = "plain",
     tone,
     size = TOUCH_TARGET,
@@ -44,6 +46,7 @@ export function IconButton({
             aria-label={label}
             disabled={disabled}
             onPress={() => onPress()}
+            onPressIn={onPressIn}
             style={({ pressed }) => [
                 styles.plain,
                 styles[kind],

@@ -12,7 +12,9 @@ import { Row } from "./Stack";
 import { Txt } from "./Txt";
 
 interface ListCardProps
-    extends RowDetailProps, Pick<CardProps, "onPress" | "aria-label" | "aria-expanded" | "testID"> {
+    extends
+        RowDetailProps,
+        Pick<CardProps, "onPress" | "onPressIn" | "aria-label" | "aria-expanded" | "testID"> {
     title: string;
     icon?: Icon;
     tone?: Tone;

@@ -33,6 +33,7 @@ interface MenuRowProps {
     /** In place of the chevron. */
     trailing?: ReactNode;
     onPress: () => unknown;
+    onPressIn?: () => void;
 }
 
 export function MenuRow({
@@ -42,11 +43,13 @@ export function MenuRow({
     tone,
     trailing,
     onPress,
+    onPressIn,
 }: MenuRowProps): ReactElement {
     return (
         <Pressable
             role="button"
             onPress={() => onPress()}
+            onPressIn={onPressIn}
             style={({ pressed }) => [styles.row, pressed && layout.pressed]}
         >
             {icon && <IconCircle icon={icon} tone={tone} />}

@@ -7,7 +7,7 @@ import { type Icon, IconCircle } from "./Glyph";
 import { Money } from "./Money";
 import { Txt } from "./Txt";
 
-interface StatTileProps extends Pick<CardProps, "onPress" | "aria-label" | "testID"> {
+interface StatTileProps extends Pick<CardProps, "onPress" | "onPressIn" | "aria-label" | "testID"> {
     icon: Icon;
     label: string;
     value: string;

@@ -11,7 +11,7 @@ test("at 200% a phone may double the text of headers, banners, fields and charts
     Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 2 } });
     render(
         <AppTheme choice="light">
-            <TabHeader title="Your loan" eyebrow="Hello" unread={3} onBell={() => {}} />
+            <TabHeader title="Your loan" eyebrow="Hello" unread={3} bell={{ onPress() {} }} />
             <StackHeader title="Conditions" subtitle="Priya Raman" onBack={() => {}} />
             <OfflineBanner />
             <SearchField label="Search" value="" onChange={() => {}} />

@@ -1,7 +1,10 @@
 import type { Page } from "@mortgage/core/api/fields";
 import type { RouteKey } from "@mortgage/core/api/routes";
+import type { QueryRoute } from "@mortgage/core/api/staleRoutes";
 import {
+    type FetchQueryOptions,
     type InfiniteData,
+    infiniteQueryOptions,
     keepPreviousData,
     useInfiniteQuery,
     type UseInfiniteQueryResult,
@@ -11,6 +14,7 @@ import {
 import { useMemo } from "react";
 import { type KeyParts, keyOf, pagedKeyOf, queryClient } from "./cache";
 import { type Input, type Reply, send, type Trailing } from "./client";
+import { heldReply } from "./heldReplies";
 import { keepUnchangedRows } from "./unchangedRows";
 
 interface QueryChoices {
@@ -40,16 +44,54 @@ function sharedOptions({ enabled, staleTime, keepPrevious, persist }: QueryChoic
     };
 }
 
+function replyOptions<Key extends RouteKey>(
+    route: Key,
+    parts: KeyParts,
+): FetchQueryOptions<Reply<Key>> {
+    return {
+        queryKey: keyOf(route, parts),
+        queryFn: ({ signal }) => send(route, { ...parts, signal }) as Promise<Reply<Key>>,
+    };
+}
+
+function pagesOptions<Key extends RouteKey>(route: Key, parts: KeyParts) {
+    return infiniteQueryOptions({
+        queryKey: pagedKeyOf(route, parts),
+        structuralSharing: keepUnchangedRows,
+        queryFn: ({ signal, pageParam: cursor }) => {
+            const query = { ...parts.query, cursor: cursor ?? undefined };
+            return send(route, { ...parts, query, signal }) as Promise<PageOf<Key>>;
+        },
+        initialPageParam: null as string | null,
+        getNextPageParam: (page) => page.nextCursor,
+    });
+}
+
+/** A reply that was fetched for a screen that did not open is dropped, before it can grow old. */
+const UNUSED = { gcTime: 5_000 };
+
+/** Starts what `useApiQuery` is about to ask for. */
+export function prefetchQuery(route: QueryRoute, parts: KeyParts = {}): void {
+    void queryClient.prefetchQuery({ ...replyOptions(route, parts), ...UNUSED });
+}
+
+/** Starts what `usePagedQuery` is about to ask for. */
+export function prefetchPages(route: QueryRoute, parts: KeyParts = {}): void {
+    void queryClient.prefetchInfiniteQuery({ ...pagesOptions(route, parts), ...UNUSED });
+}
+
 /** The cached reply first, then a fresh one. Offline, `data` and `error` can both be set. */
 export function useApiQuery<Key extends RouteKey>(
     route: Key,
     ...[given]: Trailing<Input<Key> & QueryChoices>
 ): UseQueryResult<Reply<Key>> {
     const options = (given ?? {}) as KeyParts & QueryChoices;
+    // A screen that wants nothing but a fresh reply, such as an editor, says so with `staleTime`.
+    const drawsHeld = options.enabled !== false && options.staleTime !== 0;
     return useQuery({
+        ...(drawsHeld && { placeholderData: () => heldReply(route, options.params?.id) as never }),
         ...sharedOptions(options),
-        queryKey: keyOf(route, options),
-        queryFn: ({ signal }) => send(route, { ...options, signal }) as Promise<Reply<Key>>,
+        ...replyOptions(route, options),
     });
 }
 
@@ -62,16 +104,9 @@ export function usePagedQuery<Key extends RouteKey>(
     const queryKey = pagedKeyOf(route, options);
     const result = useInfiniteQuery({
         ...sharedOptions(options),
-        queryKey,
+        ...pagesOptions(route, options),
         // A reload that brings nothing new draws nothing, so `isFetching` is not kept up to date.
         notifyOnChangeProps: ["data", "error", "isPlaceholderData", "isFetchingNextPage"],
-        structuralSharing: keepUnchangedRows,
-        queryFn: ({ signal, pageParam: cursor }) => {
-            const query = { ...options.query, cursor: cursor ?? undefined };
-            return send(route, { ...options, query, signal }) as Promise<PageOf<Key>>;
-        },
-        initialPageParam: null as string | null,
-        getNextPageParam: (page) => page.nextCursor,
     });
     const pages = result.data?.pages;
     const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);

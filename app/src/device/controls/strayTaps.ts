@@ -1,4 +1,5 @@
-import { useLayoutEffect } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useLayoutEffect } from "react";
 
 const DOUBLE_TAP_MS = 500;
 /** How far a thumb wanders between the two taps, in points. */
@@ -37,9 +38,10 @@ export function notePageChange(): void {
 
 /** For whatever takes the place of what is under a finger, as it comes, changes and goes. */
 export function usePageChange(page: unknown): void {
+    const navigation = useContext(NavigationContext);
     useLayoutEffect(() => {
-        if (!page) return undefined;
+        if (!page || navigation?.isFocused() === false) return undefined;
         notePageChange();
         return notePageChange;
-    }, [page]);
+    }, [navigation, page]);
 }

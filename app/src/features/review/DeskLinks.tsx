@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { Row } from "@/components/Stack";
 import { usePagedQuery } from "@/data/api/queries";
+import { linkTo } from "@/navigation/linkTo";
 import { navigate } from "@/navigation/navigate";
 
 /** The pipeline's ways to the review queue, whose first page it holds ready, and to the leads. */
@@ -17,7 +18,7 @@ export function DeskLinks(): ReactElement {
                 size="small"
                 icon={UserRoundSearch}
                 label="Leads"
-                onPress={() => navigate("Leads")}
+                {...linkTo("Leads")}
             />
             {files > 0 && (
                 <Button

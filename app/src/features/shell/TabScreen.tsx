@@ -3,16 +3,14 @@ import { TabHeader, type TabHeaderProps } from "@/components/Headers";
 import { Screen, type ScreenBodyProps } from "@/components/Screen";
 import { useUnreadCount } from "@/data/changes/channel";
 import { useUser } from "@/data/session/session";
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import { firstName } from "@/utils/names";
 import { StatusBanners } from "./StatusBanners";
 
-type HeaderProps = Omit<TabHeaderProps, "unread" | "onBell">;
+type HeaderProps = Omit<TabHeaderProps, "unread" | "bell">;
 
 function LiveHeader(props: HeaderProps): ReactElement {
-    return (
-        <TabHeader {...props} unread={useUnreadCount()} onBell={() => navigate("Notifications")} />
-    );
+    return <TabHeader {...props} unread={useUnreadCount()} bell={linkTo("Notifications")} />;
 }
 
 /** The eyebrow of each role's first tab. */

@@ -1,5 +1,11 @@
-import { type ComponentType, createElement, type ReactElement, useEffect, useState } from "react";
-import { Platform } from "react-native";
+import {
+    type ComponentType,
+    createElement,
+    memo,
+    type ReactElement,
+    useEffect,
+    useState,
+} from "react";
 import { CrashGuard } from "@/components/CrashGuard";
 import { Screen } from "@/components/Screen";
 import { ErrorState, LoadingState } from "@/components/States";
@@ -7,35 +13,16 @@ import type { AnyEntry } from "./registry";
 
 type Source = Pick<AnyEntry, "load">;
 
-const IDLE_MS = 1000;
-const BETWEEN_MS = 30;
-
 const loaded = new Map<Source, ComponentType<object>>();
 
 async function load(source: Source): Promise<void> {
     loaded.set(source, (await source.load()).default);
 }
 
-/** Has the screen ready before it is needed. If that fails, opening it tries again. */
-export function preload(source: Source): Promise<void> {
-    return load(source).catch(() => {});
-}
-
-/** Fetches screens one by one once the first has settled. A phone has them all in its bundle. */
-export function prefetch(sources: Source[]): () => void {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    let waiting = Platform.OS === "web" ? sources : [];
-    function next(): void {
-        const [first, ...rest] = waiting;
-        const go = (): void => void (timer = setTimeout(next, BETWEEN_MS));
-        waiting = rest;
-        if (first) void preload(first).then(go);
-    }
-    if (waiting.length > 0) timer = setTimeout(next, IDLE_MS);
-    return () => {
-        waiting = [];
-        clearTimeout(timer);
-    };
+/** Has the screen ready before it is needed, and says whether it is. If not, opening it tries again. */
+export async function preload(source: Source): Promise<boolean> {
+    await load(source).catch(() => {});
+    return loaded.has(source);
 }
 
 interface LazyScreenProps {
@@ -44,7 +31,10 @@ interface LazyScreenProps {
 }
 
 /** Not `React.lazy`, which holds its fallback for 300 ms and never tries a failed load again. */
-export function LazyScreen({ source, params }: LazyScreenProps): ReactElement {
+export const LazyScreen = memo(function LazyScreen({
+    source,
+    params,
+}: LazyScreenProps): ReactElement {
     const [screen, setScreen] = useState(() => loaded.get(source));
     const [failed, setFailed] = useState(false);
 
@@ -72,4 +62,4 @@ export function LazyScreen({ source, params }: LazyScreenProps): ReactElement {
             )}
         </Screen>
     );
-}
+});

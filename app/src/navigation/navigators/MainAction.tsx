@@ -3,19 +3,17 @@ import FileCheck from "lucide-react-native/icons/file-check";
 import FilePlus from "lucide-react-native/icons/file-plus";
 import PenLine from "lucide-react-native/icons/pen-line";
 import UserPlus from "lucide-react-native/icons/user-plus";
-import { type ComponentType, type ReactElement, useContext, useState } from "react";
+import { type ComponentType, type ReactElement, useState } from "react";
 import { IconButton } from "@/components/IconButton";
 import { toastError } from "@/components/toast";
 import { useApiQuery } from "@/data/api/queries";
+import { linkTo } from "../linkTo";
 import { navigate } from "../navigate";
-import { ChosenTab } from "./TabScene";
 import type { Persona } from "../tabs";
 
 /** Sends a document while a loan is under way, and otherwise opens the application. */
 function AddToLoan(): ReactElement {
-    // The Loan tab fetches it while it is open. Elsewhere it is fetched only once it has gone stale.
-    const enabled = useContext(ChosenTab) !== "Loan";
-    const { data } = useApiQuery("GET /home", { enabled, staleTime: Infinity });
+    const { data } = useApiQuery("GET /home", { staleTime: Infinity });
     const loan = data?.latest?.loan;
     const underWay = loan && loan.status !== "draft" && !isFinal(loan.status);
     return underWay ? (
@@ -23,7 +21,7 @@ function AddToLoan(): ReactElement {
             kind="solid"
             icon={FilePlus}
             label="New document"
-            onPress={() => navigate("Upload", { loanId: loan.id })}
+            {...linkTo("Upload", { loanId: loan.id })}
         />
     ) : (
         <IconButton

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { type DocumentTitleOptions, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ReactElement, useEffect, useMemo, useRef } from "react";
+import { createElement, type ReactElement, useMemo, useRef, useState } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TabBarRoom } from "@/components/bottomRoom";
 import { dropScreenQuestion } from "@/components/confirm";
@@ -15,13 +15,14 @@ import { LoanGate } from "@/features/shell/LoanGate";
 import { navigationThemeOf } from "@/theme/derived";
 import { usePalette } from "@/theme/ThemeScope";
 import { BesideList } from "./BesideList";
-import { LazyScreen, prefetch } from "./LazyScreen";
+import { LazyScreen } from "./LazyScreen";
 import { linkingFor } from "./linking";
 import { MAIN_ACTIONS } from "./MainAction";
 import { navigate, navigationRef } from "../navigate";
 import { stackFor, tabsFor } from "./registry";
 import { TabBar, tabBarRoom } from "./TabBar";
 import { ChosenTab, TabScene } from "./TabScene";
+import { useTabsAhead } from "./useTabsAhead";
 import type { Persona } from "../tabs";
 
 const Tabs = createBottomTabNavigator();
@@ -33,21 +34,25 @@ const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false };
 const DOCUMENT_TITLE: DocumentTitleOptions = { formatter: (_, route) => pageTitleOf(route) };
 
 function RoleTabs({ role }: { role: Persona }): ReactElement {
-    const MainAction = MAIN_ACTIONS[role];
+    const action = useMemo(() => createElement(MAIN_ACTIONS[role]), [role]);
     const room = tabBarRoom(useSafeAreaInsets().bottom);
+    const ahead = useTabsAhead(role);
+    // A phone freezes a tab once it has been left. Until then it draws its data as that arrives.
+    const [visited] = useState(() => new Set<string>());
     return (
         <Tabs.Navigator
             backBehavior="history"
-            screenOptions={NO_HEADER}
+            screenOptions={({ route }) => ({ ...NO_HEADER, freezeOnBlur: visited.has(route.name) })}
+            screenListeners={({ route }) => ({ focus: () => visited.add(route.name) })}
             layout={({ state, children }) => (
                 <ChosenTab value={state.routes[state.index].name}>
                     <TabBarRoom value={room}>{children}</TabBarRoom>
                 </ChosenTab>
             )}
-            tabBar={(props) => <TabBar {...props} action={<MainAction />} />}
+            tabBar={(props) => <TabBar {...props} action={action} />}
         >
-            {tabsFor(role).map(([name, entry]) => (
-                <Tabs.Screen key={name} name={name}>
+            {tabsFor(role).map(([name, entry], index) => (
+                <Tabs.Screen key={name} name={name} options={{ lazy: index >= ahead }}>
                     {({ route }) => (
                         <TabScene name={name}>
                             <LazyScreen source={entry} params={route.params} />
@@ -71,11 +76,6 @@ export function SignedInNavigator({ role }: { role: Persona }): ReactElement {
     const theme = useMemo(() => navigationThemeOf(palette), [palette]);
     const linking = useMemo(() => linkingFor(role), [role]);
     const screenKey = useRef<string>(undefined);
-
-    useEffect(
-        () => prefetch([...tabsFor(role), ...stackFor(role)].map(([, entry]) => entry)),
-        [role],
-    );
 
     function onReady(): void {
         screenKey.current = navigationRef.getCurrentRoute()?.key;

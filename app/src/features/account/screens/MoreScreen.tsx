@@ -28,6 +28,7 @@ import { shareApp } from "@/features/partners/shareApp";
 import { openPrivacyNotice } from "@/features/welcome/privacyNotice";
 import { useUser } from "@/data/session/session";
 import { CAN_LOCK } from "@/device/lock/biometrics";
+import { linkTo } from "@/navigation/linkTo";
 import { navigate } from "@/navigation/navigate";
 import type { Destination } from "@/navigation/params";
 import { type Persona, personaOf } from "@/navigation/tabs";
@@ -155,7 +156,7 @@ export default function MoreScreen(): ReactElement {
             <Section quiet title={title}>
                 <MenuGroup>
                     {links.map(({ to, ...row }) => (
-                        <MenuRow key={row.label} {...row} onPress={() => navigate(...to)} />
+                        <MenuRow key={row.label} {...row} {...linkTo(...to)} />
                     ))}
                 </MenuGroup>
             </Section>

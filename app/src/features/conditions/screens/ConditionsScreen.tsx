@@ -26,6 +26,7 @@ import { type LoanConditions, useLoanConditions } from "../hooks/useLoanConditio
 import { useUser } from "@/data/session/session";
 import { canManage, whoseLoan } from "@/features/loan/wording";
 import { DropBar } from "@/features/reading/components/DropBar";
+import { linkTo } from "@/navigation/linkTo";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { StackScreen } from "@/features/shell/StackScreen";
@@ -126,7 +127,7 @@ export default function ConditionsScreen({ loanId }: ScreenProps<"Conditions">):
                     kind="quiet"
                     icon={FolderOpen}
                     label="All documents"
-                    onPress={() => navigate("Documents", { loanId })}
+                    {...linkTo("Documents", { loanId })}
                 />
             }
             footer={manages ? <OfficerBar {...data} /> : sends && <DropBar loanId={loanId} />}

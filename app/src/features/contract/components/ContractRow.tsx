@@ -4,6 +4,7 @@ import { isFinal } from "@mortgage/core/loan/status";
 import House from "lucide-react-native/icons/house";
 import type { ReactElement } from "react";
 import { ListCard } from "@/components/ListCard";
+import { linkTo } from "@/navigation/linkTo";
 import { navigate } from "@/navigation/navigate";
 import { isLive, standingOf } from "../wording";
 
@@ -18,7 +19,7 @@ export function ContractRow({ loan, contract }: LoanHome): ReactElement | null {
                 tone={contract.status === "declined" ? "warn" : "accent"}
                 title={contract.street}
                 detail={isFinal(loan.status) ? "The purchase contract" : standingOf(contract)}
-                onPress={() => navigate("Contract", { loanId })}
+                {...linkTo("Contract", { loanId })}
             />
         );
     }

@@ -22,6 +22,7 @@ import { Txt } from "@/components/Txt";
 import { searchFor, useCriteria, useListings } from "../hooks/useListings";
 import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
+import { linkTo } from "@/navigation/linkTo";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { formatMoment } from "@/utils/moments";
@@ -47,7 +48,7 @@ function SearchSummary({ criteria }: { criteria: Criteria }): ReactElement {
                     size="small"
                     icon={Bookmark}
                     label="Saved"
-                    onPress={() => navigate("SavedSearches")}
+                    {...linkTo("SavedSearches")}
                 />
             ) : (
                 <Button
@@ -129,7 +130,7 @@ export default function ListingsScreen({ searchId }: ScreenProps<"Listings">): R
                     kind="quiet"
                     icon={Bookmark}
                     label="Saved searches"
-                    onPress={() => navigate("SavedSearches")}
+                    {...linkTo("SavedSearches")}
                 />
             }
             pinned={<SearchBar criteria={criteria} />}

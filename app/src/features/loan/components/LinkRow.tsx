@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import type { Icon } from "@/components/Glyph";
 import { MenuRow } from "@/components/MenuGroup";
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import type { Destination } from "@/navigation/params";
 
 interface LinkRowProps {
@@ -12,5 +12,5 @@ interface LinkRowProps {
 }
 
 export function LinkRow({ to, ...row }: LinkRowProps): ReactElement {
-    return <MenuRow {...row} onPress={() => navigate(...to)} />;
+    return <MenuRow {...row} {...linkTo(...to)} />;
 }

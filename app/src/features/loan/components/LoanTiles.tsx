@@ -7,7 +7,7 @@ import FileClock from "lucide-react-native/icons/file-clock";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import type { ReactElement } from "react";
 import { StatTile, StatTiles } from "@/components/StatTile";
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import type { Tone } from "@/theme/tokens";
 import { canManage } from "../wording";
 
@@ -38,13 +38,13 @@ export function LoanTiles({ loan, validLetters }: LoanTilesProps): ReactElement 
                 tone={tone}
                 label="Conditions"
                 value={conditions}
-                onPress={() => navigate("Conditions", { loanId })}
+                {...linkTo("Conditions", { loanId })}
             />
             <StatTile
                 icon={FileBadge}
                 label="Letters"
                 value={letters}
-                onPress={() => navigate("Letters", { loanId })}
+                {...linkTo("Letters", { loanId })}
             />
             {!isFinal(loan.status) && (
                 <StatTile
@@ -52,7 +52,7 @@ export function LoanTiles({ loan, validLetters }: LoanTilesProps): ReactElement 
                     tone={toReview ? "warn" : "neutral"}
                     label="In review"
                     value={loan.waitingFiles > 0 ? countOf(loan.waitingFiles, "file") : "None"}
-                    onPress={() => navigate(toReview ? "Review" : "Documents", { loanId })}
+                    {...linkTo(toReview ? "Review" : "Documents", { loanId })}
                 />
             )}
         </StatTiles>

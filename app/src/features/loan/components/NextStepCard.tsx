@@ -12,7 +12,7 @@ import { Card } from "@/components/Card";
 import { type Icon, IconCircle } from "@/components/Glyph";
 import { Row, Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import type { Destination } from "@/navigation/params";
 import { layout } from "@/styles/layout";
 import type { Tone } from "@/theme/tokens";
@@ -87,7 +87,7 @@ export function NextStepCard({ home, own }: NextStepCardProps): ReactElement {
                     kind={isMine ? "primary" : "tinted"}
                     size="small"
                     label={button[0]}
-                    onPress={() => navigate(...button[1])}
+                    {...linkTo(...button[1])}
                 />
             )}
         </Card>

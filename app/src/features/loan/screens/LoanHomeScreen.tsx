@@ -10,9 +10,9 @@ import { MenuGroup } from "@/components/MenuGroup";
 import { Txt } from "@/components/Txt";
 import { useApiQuery } from "@/data/api/queries";
 
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import type { ScreenProps } from "@/navigation/params";
-import { useJointDraft } from "@/features/application/hooks/useJointDraft";
+import { JointDraft } from "@/features/application/components/JointDraft";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { borrowerNames } from "@/features/coBorrower/wording";
 import { BorrowerLinks } from "../components/BorrowerLinks";
@@ -54,11 +54,8 @@ function AgentLinks({ home }: { home: LoanHome }): ReactElement {
 function Actions({ loanId }: { loanId: string }): ReactElement {
     return (
         <Columns>
-            <Button kind="tinted" label="Upload" onPress={() => navigate("Upload", { loanId })} />
-            <Button
-                label="Request letter"
-                onPress={() => navigate("Letters", { loanId, request: true })}
-            />
+            <Button kind="tinted" label="Upload" {...linkTo("Upload", { loanId })} />
+            <Button label="Request letter" {...linkTo("Letters", { loanId, request: true })} />
         </Columns>
     );
 }
@@ -67,25 +64,27 @@ function Actions({ loanId }: { loanId: string }): ReactElement {
 export default function LoanHomeScreen({ loanId }: ScreenProps<"LoanHome">): ReactElement {
     const query = useApiQuery("GET /loans/:id/home", { params: { id: loanId } });
     const own = query.data?.loan.rights.includes("own") ?? false;
-    useJointDraft(own ? query.data?.loan : undefined);
     return (
-        <QueryScreen title="Loan" query={query}>
-            {(home) =>
-                home.loan.status === "draft" ? (
-                    <StackScreen title="Your loan">
-                        <Draft loanId={loanId} progress={null} />
-                    </StackScreen>
-                ) : (
-                    <StackScreen
-                        title={own ? "Your loan" : borrowerNames(home.loan)}
-                        onRefresh={query.refetch}
-                        footer={!isFinal(home.loan.status) && <Actions loanId={loanId} />}
-                    >
-                        <LoanCards home={home} />
-                        {own ? <BorrowerLinks home={home} /> : <AgentLinks home={home} />}
-                    </StackScreen>
-                )
-            }
-        </QueryScreen>
+        <>
+            <JointDraft loan={own ? query.data?.loan : undefined} />
+            <QueryScreen title="Loan" query={query}>
+                {(home) =>
+                    home.loan.status === "draft" ? (
+                        <StackScreen title="Your loan">
+                            <Draft loanId={loanId} progress={null} />
+                        </StackScreen>
+                    ) : (
+                        <StackScreen
+                            title={own ? "Your loan" : borrowerNames(home.loan)}
+                            onRefresh={query.refetch}
+                            footer={!isFinal(home.loan.status) && <Actions loanId={loanId} />}
+                        >
+                            <LoanCards home={home} />
+                            {own ? <BorrowerLinks home={home} /> : <AgentLinks home={home} />}
+                        </StackScreen>
+                    )
+                }
+            </QueryScreen>
+        </>
     );
 }

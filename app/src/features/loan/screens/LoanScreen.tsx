@@ -7,9 +7,10 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { ListCard } from "@/components/ListCard";
 import { type Loadable, QueryState } from "@/components/QueryView";
-import { useJointDraft } from "@/features/application/hooks/useJointDraft";
+import { JointDraft } from "@/features/application/components/JointDraft";
 import { type DraftProgress, useDraftProgress } from "@/features/application/storage/drafts";
 import { useApiQuery } from "@/data/api/queries";
+import { linkTo } from "@/navigation/linkTo";
 import { navigate } from "@/navigation/navigate";
 import { LatestNews } from "@/features/news/components/LatestNews";
 import { TabScreen, useGreeting } from "@/features/shell/TabScreen";
@@ -83,11 +84,11 @@ export default function LoanScreen(): ReactElement {
     const query = useApiQuery("GET /home");
     const progress = useDraftProgress();
     const { latest, earlierLoans = 0, invitations = [], news } = query.data ?? {};
-    useJointDraft(latest?.loan);
     const shown = shownLoan(latest, progress);
     const past = earlierLoans + (latest && !shown && isFinal(latest.loan.status) ? 1 : 0);
     return (
         <TabScreen eyebrow={useGreeting()} title="Your loan" onRefresh={query.refetch}>
+            <JointDraft loan={latest?.loan} />
             <Invitations invitations={invitations} leads={!latest && !progress} />
             {shown ? (
                 <Submitted home={shown} />
@@ -101,7 +102,7 @@ export default function LoanScreen(): ReactElement {
                     tone="neutral"
                     title="Past loans"
                     detail={countOf(past, "earlier loan")}
-                    onPress={() => navigate("PastLoans")}
+                    {...linkTo("PastLoans")}
                 />
             )}
         </TabScreen>

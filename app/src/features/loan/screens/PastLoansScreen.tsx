@@ -9,7 +9,7 @@ import { ListCard } from "@/components/ListCard";
 import { PagedList } from "@/components/PagedList";
 import { EmptyState } from "@/components/States";
 import { usePagedQuery } from "@/data/api/queries";
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import { StackScreen } from "@/features/shell/StackScreen";
 
 export default function PastLoansScreen(): ReactElement {
@@ -31,7 +31,7 @@ export default function PastLoansScreen(): ReactElement {
                         ]
                             .filter(Boolean)
                             .join(" ")}
-                        onPress={() => navigate("LoanHome", { loanId: loan.id })}
+                        {...linkTo("LoanHome", { loanId: loan.id })}
                     />
                 )}
                 empty={

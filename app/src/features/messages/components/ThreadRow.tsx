@@ -9,7 +9,7 @@ import { FeedRow } from "@/components/FeedRow";
 import { IconCircle } from "@/components/Glyph";
 import { Txt } from "@/components/Txt";
 import { useUser } from "@/data/session/session";
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import { formatTimeOrDay } from "@/utils/moments";
 import { firstName } from "@/utils/names";
 import { formatUnread } from "@/utils/unread";
@@ -40,7 +40,7 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
             detail={latest ? `${sender}: ${latest.preview}` : "No messages yet. Tap to write one."}
             lines={1}
             mark={unread > 0 && <Badge label={`${formatUnread(unread)} unread`} />}
-            onPress={() => navigate("Thread", { loanId })}
+            {...linkTo("Thread", { loanId })}
         />
     );
 }

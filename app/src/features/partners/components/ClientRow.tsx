@@ -7,7 +7,7 @@ import type { ReactElement } from "react";
 import { Avatar } from "@/components/Avatar";
 import { FeedRow } from "@/components/FeedRow";
 import { Money } from "@/components/Money";
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import { borrowerNames } from "@/features/coBorrower/wording";
 
 function standingOf(loan: NonNullable<Client["loan"]>): string {
@@ -38,7 +38,7 @@ export function ClientRow({ name, loan, address }: Client): ReactElement {
             aside={<Money variant="label">{formatWholeDollars(loan.amount ?? 0)}</Money>}
             detail={linesOf(loan, address)}
             tone={closingHold(loan) ? "warn" : undefined}
-            onPress={() => navigate("LoanHome", { loanId: loan.id })}
+            {...linkTo("LoanHome", { loanId: loan.id })}
         />
     );
 }

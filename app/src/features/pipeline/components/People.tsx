@@ -7,7 +7,7 @@ import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
 import { AdditionRow } from "@/features/coBorrower/added/AdditionRow";
 import { ContactCard } from "@/features/messages/components/ContactCard";
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import { firstName } from "@/utils/names";
 
 export function People({
@@ -31,7 +31,7 @@ export function People({
                                 ? "See their account, or remove them"
                                 : "Invite or remove them"
                         }
-                        onPress={() => navigate("CoBorrower", { loanId: loan.id })}
+                        {...linkTo("CoBorrower", { loanId: loan.id })}
                     />
                 )}
                 {!coBorrower && !isFinal(loan.status) && (
@@ -46,7 +46,7 @@ export function People({
                             ? "Put colleagues on this loan"
                             : "You are a teammate on this loan"
                     }
-                    onPress={() => navigate("LoanTeam", { loanId: loan.id })}
+                    {...linkTo("LoanTeam", { loanId: loan.id })}
                 />
             </MenuGroup>
         </Section>

@@ -8,7 +8,7 @@ import { Money } from "@/components/Money";
 import { RowDetail } from "@/components/RowDetail";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
 import { borrowerNames } from "@/features/coBorrower/wording";
@@ -23,7 +23,7 @@ export const PipelineRow = memo(function PipelineRow({
     withAddress?: boolean;
 }): ReactElement {
     return (
-        <Card onPress={() => navigate("LoanDetail", { loanId: loan.id })}>
+        <Card {...linkTo("LoanDetail", { loanId: loan.id })}>
             <Row>
                 <Avatar name={loan.borrowerName} />
                 <View style={layout.grow}>

@@ -25,6 +25,7 @@ import { Section } from "@/components/Section";
 import { Txt } from "@/components/Txt";
 import { useApiQuery, usePagedQuery } from "@/data/api/queries";
 import { borrowerNames } from "@/features/coBorrower/wording";
+import { linkTo } from "@/navigation/linkTo";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { LinkRow } from "@/features/loan/components/LinkRow";
@@ -195,7 +196,7 @@ function LoanDetail({
                     kind="quiet"
                     icon={MessageCircle}
                     label="Messages"
-                    onPress={() => navigate("Thread", { loanId: loan.id })}
+                    {...linkTo("Thread", { loanId: loan.id })}
                 />
             }
             onRefresh={onRefresh}

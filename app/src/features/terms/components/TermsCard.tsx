@@ -17,6 +17,7 @@ import { ListCard } from "@/components/ListCard";
 import { Row } from "@/components/Stack";
 import { Stat } from "@/components/Story";
 import { Txt } from "@/components/Txt";
+import { linkTo } from "@/navigation/linkTo";
 import { navigate } from "@/navigation/navigate";
 import { layout } from "@/styles/layout";
 import { cashWords, LOCK_TONES } from "../wording";
@@ -60,7 +61,7 @@ export function TermsCard({
                 icon={Percent}
                 title="The loan's terms"
                 detail={`${formatPercent(terms.rate)} rate`}
-                onPress={() => navigate("Terms", { loanId })}
+                {...linkTo("Terms", { loanId })}
             />
         );
     const { lockState, lockEndsOn, lockTooShort, isAmended } = terms;
@@ -69,7 +70,7 @@ export function TermsCard({
         isAmended && "The application changed, so the rate and fees may too.",
     ].filter(Boolean);
     return (
-        <Card testID="terms" onPress={() => navigate("Terms", { loanId })}>
+        <Card testID="terms" {...linkTo("Terms", { loanId })}>
             {!manages && !loan.estimateSentAt && <EstimateWarning />}
             <Row>
                 <Row wrap gap="sm" style={layout.grow}>

@@ -19,8 +19,9 @@ function forgetEarlierReplies(id: string): void {
 /**
  * Keeps this phone's copy of a draft with two borrowers current while the wizard is closed: to show
  * the other's progress, to work on offline, and to drop what becomes private when they sign in.
+ * It is no hook, since it follows the focus and would draw its whole screen again on each visit.
  */
-export function useJointDraft(latest: Loan | undefined): void {
+export function JointDraft({ loan: latest }: { loan: Loan | undefined }): null {
     const latestId = latest?.id;
     const hasJoined = Boolean(latest?.coBorrowerId);
     useEffect(() => {
@@ -43,4 +44,5 @@ export function useJointDraft(latest: Loan | undefined): void {
         follow();
         return onStale("GET /loans/:id/application", id, follow);
     }, [id, isFollowing, latestId]);
+    return null;
 }
