@@ -7,6 +7,8 @@ export const MAX_MESSAGE_LENGTH = 4000;
 export const MOST_UNREAD = 100;
 /** The longest that a poll for notifications is held. */
 export const POLL_SECONDS = 30;
+/** Of a saved scenario that has never been edited. */
+export const FIRST_REVISION = "0";
 
 /** How long a sign-in code works, in milliseconds. */
 export const CODE_LIFE = 10 * MINUTE;

@@ -4,6 +4,7 @@ import { compareInputs } from "../finance/compare/compareInputs";
 import { PROGRAMS } from "../loan/kinds";
 import type { RouteTable } from "./contract";
 import { amount, amountOrZero, done, id, instant, pageOf, pageQuery, text } from "./fields";
+import { FIRST_REVISION } from "./limits";
 
 export const rateSheetBody = z.object({
     rates: z.record(z.enum(PROGRAMS), rate),
@@ -55,8 +56,6 @@ const scenarioEdit = z.discriminatedUnion(
     KINDS,
 );
 export type ScenarioEdit = z.infer<typeof scenarioEdit>;
-
-export const FIRST_REVISION = "0";
 
 /** `revision` changes with the figures, and not with the name. */
 const saved = { id, ownerId: id, createdAt: instant, revision: id.default(FIRST_REVISION) };

@@ -9,8 +9,6 @@ import { homeSubject, isSameSubject } from "./application/subjects";
 import { formatDollars } from "../finance/money/cents";
 import { formatPhone } from "../text/phone";
 import { type Day, formatDay, shiftDay } from "../time/days";
-import type { Purpose } from "./kinds";
-import { isFinal, type LoanStatus } from "./status";
 
 /** A contract that stands is `accepted`. It is `replaced` once a change to it is accepted. */
 export const CONTRACT_STATUSES = [
@@ -62,12 +60,6 @@ export const BLANK_TERMS = {
 
 /** A financing deadline may have passed when a contract is entered, but not by this much. */
 export const MISTYPED_YEAR_DAYS = 180;
-
-export function whyNoContract(loan: { status: LoanStatus; purpose: Purpose }): string | undefined {
-    if (loan.status === "draft") return "Submit the application first.";
-    if (loan.purpose !== "purchase") return "A refinance has no purchase contract.";
-    return isFinal(loan.status) ? "This loan is finished." : undefined;
-}
 
 export function termInWords(terms: ContractTerms, name: keyof ContractTerms): string | null {
     const value = terms[name];

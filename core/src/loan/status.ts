@@ -1,3 +1,5 @@
+import type { Purpose } from "./kinds";
+
 export const STATUS_ORDER = [
     "draft",
     "submitted",
@@ -49,4 +51,10 @@ export function isClerical(move: LoanStatus, withdrawalAskedAt: string | null): 
     return move === "withdrawn"
         ? withdrawalAskedAt !== null
         : move === "processing" || move === "closed";
+}
+
+export function whyNoContract(loan: { status: LoanStatus; purpose: Purpose }): string | undefined {
+    if (loan.status === "draft") return "Submit the application first.";
+    if (loan.purpose !== "purchase") return "A refinance has no purchase contract.";
+    return isFinal(loan.status) ? "This loan is finished." : undefined;
 }

@@ -6,7 +6,7 @@ import { hasRight } from "@mortgage/core/loan/rights";
 import { dayOf, type Day } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
 import { personOn } from "../accounts/users";
-import { contractsOf } from "../contracts/store";
+import { type Contracts, contractsOf } from "../contracts/store";
 import type { Ctx, UserTx } from "../http/call";
 import { moveDates } from "../loan/clocks";
 import { lastVersionOf, recordEvent } from "../loan/events";
@@ -54,10 +54,14 @@ function revisionOf(ctx: Services, loan: LoanRecord): Promise<number> {
     return lastVersionOf(ctx, loan, ["datesMoved", "closingArranged", "closingDetailed"]);
 }
 
-export async function presentClosing(ctx: Ctx, loan: LoanRecord): Promise<Closing> {
+export async function presentClosing(
+    ctx: Ctx,
+    loan: LoanRecord,
+    contracts?: Contracts,
+): Promise<Closing> {
     const appointment = await appointmentOf(ctx, loan);
     const { time, place, bring, phone } = appointment;
-    const titleCompany = (await contractsOf(ctx, loan)).current?.titleCompany;
+    const titleCompany = (contracts ?? (await contractsOf(ctx, loan))).current?.titleCompany;
     const shared = { closingDate: loan.closingDate, time, place, titleCompany };
     if (!hasRight(ctx.user.id, loan, "finances")) return closingSchema.parse(shared);
     const officer = await personOn(ctx.db, holderOf(loan, "officer"));

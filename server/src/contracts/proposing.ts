@@ -7,8 +7,8 @@ import {
     isSameHome,
     pickTerms,
     TERMS,
-    whyNoContract,
 } from "@mortgage/core/loan/contracts";
+import { whyNoContract } from "@mortgage/core/loan/status";
 import { lenderToday } from "../accounts/lender";
 import { loadApplication } from "../application/store";
 import type { UserTx } from "../http/call";

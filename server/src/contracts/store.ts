@@ -81,12 +81,11 @@ export async function homesOf(
 }
 
 /** What waits, or else what stands, or else the last one. */
-export async function summaryOfContracts(
-    services: Services,
-    loan: LoanRecord,
-): Promise<ContractSummary | null> {
-    if (loan.purpose !== "purchase") return null;
-    const { waiting, current, earlier } = await contractsOf(services, loan);
+export function summaryOfContracts({
+    waiting,
+    current,
+    earlier,
+}: Contracts): ContractSummary | null {
     const shown = waiting ?? current ?? earlier.at(0);
     return shown ? { kind: shown.kind, status: shown.status, street: shown.address.street } : null;
 }

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import type { Page } from "@mortgage/core/api/fields";
-import { FIRST_REVISION, type Scenario, type ScenarioEdit } from "@mortgage/core/api/scenarios";
+import type { Scenario, ScenarioEdit } from "@mortgage/core/api/scenarios";
+import { FIRST_REVISION } from "@mortgage/core/api/limits";
 import { calculate } from "@mortgage/core/finance/calculators/scenario";
 import { lockUser } from "../accounts/users";
 import { tell } from "../events/publish";

@@ -4,7 +4,7 @@ import { isFinal } from "@mortgage/core/loan/status";
 import { personOn } from "../accounts/users";
 import { additionOn } from "../application/addedPart";
 import { nextCondition } from "../conditions/store";
-import { summaryOfContracts } from "../contracts/store";
+import { contractsOf, summaryOfContracts } from "../contracts/store";
 import type { Api, Ctx } from "../http/call";
 import { countValidLetters, preApprovedPrice } from "../letters/limits";
 import { followedBy, openLoan } from "../loan/access";
@@ -25,6 +25,7 @@ async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
         countValidLetters(ctx, loan.id),
         preApprovedPrice(ctx, loan),
     ]);
+    const contracts = loan.purpose === "purchase" ? await contractsOf(ctx, loan) : undefined;
     return {
         loan: presentLoan(ctx, loan),
         milestones,
@@ -32,8 +33,8 @@ async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
         teammates: await presentOn(ctx, loan),
         condition,
         ...signing,
-        ...(await outlookOf(ctx, loan)),
-        contract: await summaryOfContracts(ctx, loan),
+        ...(await outlookOf(ctx, loan, contracts)),
+        contract: contracts ? summaryOfContracts(contracts) : null,
         addition: await additionOn(ctx, loan),
         validLetters: letters,
         preApprovedUpTo,

@@ -10,6 +10,7 @@ import { isFinal } from "@mortgage/core/loan/status";
 import { dayOf, type Day } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
 import { presentClosing } from "../closing/appointment";
+import type { Contracts } from "../contracts/store";
 import { presentTimeline } from "../closing/timeline";
 import type { Api, Ctx } from "../http/call";
 import { openLoan } from "../loan/access";
@@ -64,10 +65,11 @@ async function summaryOf(
 export async function outlookOf(
     ctx: Ctx,
     loan: LoanRecord,
+    contracts?: Contracts,
 ): Promise<Pick<LoanHome, "timeline" | "closing" | "terms">> {
     if (!loan.submittedAt) return { timeline: null, closing: null, terms: null };
     const timeline = await presentTimeline(ctx, loan);
-    const closing = timeline.closingDate ? await presentClosing(ctx, loan) : null;
+    const closing = timeline.closingDate ? await presentClosing(ctx, loan, contracts) : null;
     return { timeline, closing, terms: await summaryOf(ctx, loan, timeline) };
 }
 

@@ -1,11 +1,7 @@
 import { DOWN_TOO_LARGE } from "@mortgage/core/api/fields";
 import { formatAddress } from "@mortgage/core/loan/application/applicants";
-import {
-    afterProposal,
-    leavesHome,
-    whyNoContract,
-    withoutHome,
-} from "@mortgage/core/loan/contracts";
+import { afterProposal, leavesHome, withoutHome } from "@mortgage/core/loan/contracts";
+import { whyNoContract } from "@mortgage/core/loan/status";
 import { hasRight } from "@mortgage/core/loan/rights";
 import { loadApplication } from "../application/store";
 import { fileContract } from "../contracts/filing";

@@ -6,7 +6,7 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import type { ReactElement } from "react";
 import { ListCard } from "@/components/ListCard";
 import { navigate } from "@/navigation/navigate";
-import { ClashOnLoan } from "./ClashNote";
+import { ClashOnLoan } from "./ClashBanner";
 
 const SHOWN = 3;
 

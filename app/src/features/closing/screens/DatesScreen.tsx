@@ -18,7 +18,7 @@ import { whoseLoan } from "@/features/loan/wording";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { useSaveFile } from "@/features/shell/useSaveFile";
 import type { ScreenProps } from "@/navigation/params";
-import { ClashOnLoan } from "../components/ClashNote";
+import { ClashOnLoan } from "../components/ClashBanner";
 import { fromToday } from "../wording";
 
 const TITLE = "Dates";

@@ -1,6 +1,5 @@
 import type { LoanHome } from "@mortgage/core/api/home";
-import { whyNoContract } from "@mortgage/core/loan/contracts";
-import { isFinal } from "@mortgage/core/loan/status";
+import { isFinal, whyNoContract } from "@mortgage/core/loan/status";
 import House from "lucide-react-native/icons/house";
 import type { ReactElement } from "react";
 import { ListCard } from "@/components/ListCard";

@@ -1,5 +1,5 @@
 import type { Letter } from "@mortgage/core/api/letters";
-import { whyNoContract } from "@mortgage/core/loan/contracts";
+import { whyNoContract } from "@mortgage/core/loan/status";
 import House from "lucide-react-native/icons/house";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";

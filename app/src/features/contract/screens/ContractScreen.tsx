@@ -1,6 +1,6 @@
 import type { Contract } from "@mortgage/core/api/contracts";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
-import { whyNoContract } from "@mortgage/core/loan/contracts";
+import { whyNoContract } from "@mortgage/core/loan/status";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CircleX from "lucide-react-native/icons/circle-x";

@@ -19,7 +19,7 @@ import { toastError } from "@/components/toast";
 import { ValueRow } from "@/components/ValueRow";
 import { useApiMutation } from "@/data/api/mutations";
 import { usePageChange } from "@/device/controls/strayTaps";
-import { ClashBanner } from "@/features/closing/components/ClashNote";
+import { ClashBanner } from "@/features/closing/components/ClashBanner";
 import { LinkRow } from "@/features/loan/components/LinkRow";
 import { navigate } from "@/navigation/navigate";
 import { dueNote } from "../wording";

@@ -1,10 +1,6 @@
 import type { Page } from "@mortgage/core/api/fields";
-import {
-    FIRST_REVISION,
-    type Scenario,
-    type ScenarioBody,
-    type ScenarioEdit,
-} from "@mortgage/core/api/scenarios";
+import type { Scenario, ScenarioBody, ScenarioEdit } from "@mortgage/core/api/scenarios";
+import { FIRST_REVISION } from "@mortgage/core/api/limits";
 import type { InfiniteData } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { toast } from "@/components/toast";
