@@ -45,8 +45,6 @@ export function lightLaunchOptions(): LaunchOptions {
             "--process-per-site",
             // Else Chromium compiles every script of the offline copy, whole, as it stores it.
             "--v8-cache-options=none",
-            // And each script as it loads, which the build asks for.
-            "--disable-blink-features=JavaScriptCompileHintsMagicRuntime",
             "--js-flags=--max-opt=1 --single-threaded-gc --min-semi-space-size=32 --no-flush-bytecode",
         ],
     };
