@@ -33,6 +33,16 @@ const INVITE = {
     link: "https://lender.example.com/app/invite/K7M2P9QX",
     lastDay: "2027-02-09",
 };
+const THREAD = {
+    ...{ loanId: "loan-1", borrowerName: "Maya Okafor", status: "processing", unread: 1 },
+    ...{ readers: [], rights: [] },
+    latest: {
+        senderId: "dana",
+        senderName: "Dana",
+        preview: "Nearly there",
+        sentAt: "2027-01-09T17:00:00Z",
+    },
+};
 
 const stack = () => navigationRef.getRootState().routes.map(({ name }) => name);
 const button = (name: string) => screen.findByRole("button", { name });
@@ -76,6 +86,27 @@ test("signed out, it shows Welcome, and a link waits for the sign-in though a sh
     fireEvent.press(screen.getByRole("button", { name: "Sign in" }));
     expect(await screen.findByText("Equal Housing Opportunity")).toBeOnTheScreen();
     expect(phone.keychain.has("session")).toBe(true);
+});
+
+test("when idle the other tabs are drawn, unseen and unheard, and a touch fetches without reading", async () => {
+    const server = await launch("borrower", {
+        "GET /threads": () => ({ items: [THREAD], nextCursor: null }),
+        "GET /loans/:id/thread": () => THREAD,
+        "GET /loans/:id/messages": () => ({ items: [], nextCursor: null }),
+    });
+    const idle = jest.mocked(requestIdleCallback).mock.calls;
+    await waitFor(() => {
+        for (const [callback] of idle.splice(0)) callback({} as IdleDeadline);
+        expect(screen.getByText("Sign out", { includeHiddenElements: true })).toBeTruthy();
+    });
+    expect(screen.queryByText("Sign out")).toBeNull();
+    expect(navigationRef.getCurrentRoute()?.name).toBe("Loan");
+
+    fireEvent.press(screen.getByRole("tab", { name: "Messages" }));
+    fireEvent(screen.getByText(/Nearly there/), "pressIn");
+    const asked = () => server.calls.map(({ route }) => route);
+    await waitFor(() => expect(asked()).toContain("GET /loans/:id/messages"));
+    expect(asked().filter((route) => !route.startsWith("GET "))).toEqual([]);
 });
 
 test("killed on the code page it starts there, for as long as the code lasts", async () => {

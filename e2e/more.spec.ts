@@ -1,3 +1,4 @@
+import { becomeIdle } from "./support/browser";
 import { button, field } from "./support/controls";
 import { checkScreen, expect, goOffline, storedText, test } from "./support/fixtures";
 
@@ -114,13 +115,18 @@ test("an account is deleted once its loan is finished, and is told what stays", 
     await expect(borrower.call("GET /me")).rejects.toThrow(/401/);
 });
 
-test("a tab that was left is out of the keyboard's reach, and Back returns the focus in the chosen one", async ({
+test("a tab that was left or is drawn ahead is out of the keyboard's reach, and Back returns the focus in the chosen one", async ({
     open,
     people,
 }) => {
     const page = await open(await people.borrower());
     const start = page.getByRole("button", { name: /^Start/, includeHidden: true });
     await start.focus();
+    await becomeIdle(page);
+    const signOut = page.getByRole("button", { name: "Sign out", includeHidden: true });
+    await signOut.focus();
+    await expect(start).toBeFocused();
+    await expect(page.getByRole("main")).toHaveCount(1);
     await page.getByRole("tab", { name: "More" }).click();
     await start.focus();
     await expect(start).not.toBeFocused();

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useContext } from "react";
 import { Pressable, type StyleProp, View, type ViewStyle } from "react-native";
+import { touchDown } from "@/device/controls/touchDown";
 import { hairlineCard, layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
@@ -49,7 +50,7 @@ export function Card({
             role="button"
             {...rest}
             onPress={() => onPress()}
-            onPressIn={onPressIn}
+            {...touchDown(onPressIn)}
             style={({ pressed }) => [look, pressed && layout.pressed]}
         >
             {content}

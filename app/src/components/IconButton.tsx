@@ -1,6 +1,7 @@
 import { type ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { useTextScale } from "@/device/accessibility/textSize";
+import { touchDown } from "@/device/controls/touchDown";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { usePalette } from "@/theme/ThemeScope";
@@ -46,7 +47,7 @@ export function IconButton({
             aria-label={label}
             disabled={disabled}
             onPress={() => onPress()}
-            onPressIn={onPressIn}
+            {...touchDown(onPressIn)}
             style={({ pressed }) => [
                 styles.plain,
                 styles[kind],

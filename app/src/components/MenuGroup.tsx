@@ -1,6 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Children, type ReactElement, type ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
+import { touchDown } from "@/device/controls/touchDown";
 import { layout } from "@/styles/layout";
 import { SPACE, type Tone, TOUCH_TARGET } from "@/theme/tokens";
 import { Glyph, type Icon, IconCircle } from "./Glyph";
@@ -49,7 +50,7 @@ export function MenuRow({
         <Pressable
             role="button"
             onPress={() => onPress()}
-            onPressIn={onPressIn}
+            {...touchDown(onPressIn)}
             style={({ pressed }) => [styles.row, pressed && layout.pressed]}
         >
             {icon && <IconCircle icon={icon} tone={tone} />}

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useContext } from "react";
+import { memo, type ReactElement, type ReactNode, type Ref, useContext } from "react";
 import { FlatList, type FlatListProps, StyleSheet, View } from "react-native";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
@@ -37,6 +37,19 @@ interface PagedListProps<Item> extends Omit<
     isHeading?: (item: Item) => boolean;
 }
 
+interface ItemViewProps<Item> {
+    item: Item;
+    index: number;
+    render: PagedListProps<Item>["renderItem"];
+}
+
+function drawItem<Item>({ item, index, render }: ItemViewProps<Item>): ReactElement | null {
+    return render(item, index);
+}
+
+/** The list draws its cells again whenever it measures or scrolls, which their content is spared. */
+const ItemView = memo(drawItem) as typeof drawItem;
+
 /** A virtualised list of grouped rows with all its states, for a screen with `scroll={false}`. Rows are keyed by `id`. */
 export function PagedList<Item>({
     query,
@@ -60,7 +73,7 @@ export function PagedList<Item>({
     }
 
     function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
-        const content = renderItem(item, index);
+        const content = <ItemView item={item} index={index} render={renderItem} />;
         if (cards) return <View style={index > 0 && styles.card}>{content}</View>;
         if (!isRow(index))
             return <View style={[styles.heading, index > 0 && styles.card]}>{content}</View>;

@@ -39,10 +39,11 @@ const HOLDERS: { [Key in RouteKey]?: (id: string) => Reply<Key> | undefined } = 
     "GET /news/:id": (id) => withId(held("GET /news"), id),
 };
 
-/** The reply as the screen before already holds it, to draw while it is fetched. */
-export function heldReply<Key extends RouteKey>(
-    route: Key,
-    id: string | undefined,
-): Reply<Key> | undefined {
-    return id ? HOLDERS[route]?.(id) : undefined;
+const asItIs = <Data>(data: Data): Data => data;
+
+/** Has a query give the reply that the screen before already holds, while it fetches its own. */
+export function heldOptions(route: RouteKey, id: string | undefined): object {
+    const find = HOLDERS[route];
+    // Only with a `select` is a reply that equals the held one kept from drawing the screen again.
+    return find && id ? { placeholderData: () => find(id), select: asItIs } : {};
 }

@@ -14,7 +14,7 @@ import {
 import { useMemo } from "react";
 import { type KeyParts, keyOf, pagedKeyOf, queryClient } from "./cache";
 import { type Input, type Reply, send, type Trailing } from "./client";
-import { heldReply } from "./heldReplies";
+import { heldOptions } from "./heldReplies";
 import { keepUnchangedRows } from "./unchangedRows";
 
 interface QueryChoices {
@@ -89,7 +89,7 @@ export function useApiQuery<Key extends RouteKey>(
     // A screen that wants nothing but a fresh reply, such as an editor, says so with `staleTime`.
     const drawsHeld = options.enabled !== false && options.staleTime !== 0;
     return useQuery({
-        ...(drawsHeld && { placeholderData: () => heldReply(route, options.params?.id) as never }),
+        ...(drawsHeld && heldOptions(route, options.params?.id)),
         ...sharedOptions(options),
         ...replyOptions(route, options),
     });

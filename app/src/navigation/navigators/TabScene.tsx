@@ -5,9 +5,9 @@ import { layout } from "@/styles/layout";
 /** The name of the tab that is chosen, also while a screen covers it. */
 export const ChosenTab = createContext("");
 
-/** Out of the Tab key's reach. With `display: none` it would be measured and laid out anew on return. */
+/** Out of the Tab key's reach, yet laid out, so that showing it takes only a paint. */
 const HIDDEN = Platform.select({
-    web: { contentVisibility: "hidden", visibility: "hidden" } as object,
+    web: { visibility: "hidden" } as object,
 });
 
 export function TabScene({ name, children }: { name: string; children: ReactNode }): ReactElement {

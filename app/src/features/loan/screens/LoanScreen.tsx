@@ -4,6 +4,7 @@ import { isFinal } from "@mortgage/core/loan/status";
 import Archive from "lucide-react-native/icons/archive";
 import FileBadge from "lucide-react-native/icons/file-badge";
 import type { ReactElement } from "react";
+import { BelowTheFold } from "@/components/BelowTheFold";
 import { Button } from "@/components/Button";
 import { ListCard } from "@/components/ListCard";
 import { type Loadable, QueryState } from "@/components/QueryView";
@@ -32,15 +33,17 @@ function Submitted({ home }: { home: LoanHome }): ReactElement {
         <>
             <LoanCards home={home} />
             {isFinal(status) && <StartButton label="Start a new application" />}
-            <BorrowerLinks home={home}>
-                {isShopping && (
-                    <LinkRow
-                        icon={FileBadge}
-                        label="Request letter"
-                        to={["Letters", { loanId, request: true }]}
-                    />
-                )}
-            </BorrowerLinks>
+            <BelowTheFold>
+                <BorrowerLinks home={home}>
+                    {isShopping && (
+                        <LinkRow
+                            icon={FileBadge}
+                            label="Request letter"
+                            to={["Letters", { loanId, request: true }]}
+                        />
+                    )}
+                </BorrowerLinks>
+            </BelowTheFold>
         </>
     );
 }
@@ -95,7 +98,7 @@ export default function LoanScreen(): ReactElement {
             ) : (
                 <NotSubmitted query={query} progress={progress} />
             )}
-            {news && <LatestNews post={news} />}
+            <BelowTheFold>{news && <LatestNews post={news} />}</BelowTheFold>
             {past > 0 && (
                 <ListCard
                     icon={Archive}

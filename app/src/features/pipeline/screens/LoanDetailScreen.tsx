@@ -17,6 +17,7 @@ import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { lazy, type ReactElement, Suspense, useState } from "react";
+import { BelowTheFold } from "@/components/BelowTheFold";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { ListCard } from "@/components/ListCard";
@@ -212,11 +213,13 @@ function LoanDetail({
             <Prompts loan={loan} move={move} />
             {open && <DueDates {...overview} />}
             <TermsCard {...overview} />
-            <Links {...overview} />
-            <Qualifying loan={loan} />
-            <People {...overview} />
-            <Exports loan={loan} />
-            {open && loan.rights.includes("decide") && <WaysOut loan={loan} move={move} />}
+            <BelowTheFold>
+                <Links {...overview} />
+                <Qualifying loan={loan} />
+                <People {...overview} />
+                <Exports loan={loan} />
+                {open && loan.rights.includes("decide") && <WaysOut loan={loan} move={move} />}
+            </BelowTheFold>
         </StackScreen>
     );
 }
