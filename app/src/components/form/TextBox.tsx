@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref } from "react";
+import { createContext, memo, type ReactElement, type ReactNode, type Ref, use } from "react";
 import { Platform, StyleSheet, type TextInput, type TextInputProps, View } from "react-native";
 import { TextInput as PaperInput } from "react-native-paper";
 import { SheetAwareInput } from "@/device/controls/SheetFrame";
@@ -27,6 +27,62 @@ export interface TextBoxProps extends Omit<
 
 const INSET = 14;
 
+/** These pass by Paper's outline, which is slow to draw and the same after each key. */
+const InputProps = createContext<TextInputProps>({});
+
+/** Paper measures the input only for its label, and has to know of the focus. */
+function Input({ onLayout: _, ...paper }: TextInputProps): ReactElement {
+    const own = use(InputProps);
+    return (
+        <SheetAwareInput
+            {...paper}
+            value={undefined}
+            {...own}
+            onFocus={(event) => {
+                paper.onFocus?.(event);
+                own.onFocus?.(event);
+            }}
+            onBlur={(event) => {
+                paper.onBlur?.(event);
+                own.onBlur?.(event);
+            }}
+        />
+    );
+}
+
+interface OutlineProps extends Pick<
+    TextBoxProps,
+    "invalid" | "big" | "multiline" | "editable" | "ref"
+> {
+    height: number | undefined;
+    scale: number;
+}
+
+const Outline = memo(function Outline({
+    invalid,
+    big,
+    height,
+    scale,
+    ...rest
+}: OutlineProps): ReactElement {
+    const { colors, tones } = usePalette();
+    const { ink } = tones[invalid ? "bad" : "accent"];
+    return (
+        <PaperInput
+            {...rest}
+            value=""
+            mode="outlined"
+            error={invalid}
+            aria-invalid={invalid}
+            maxFontSizeMultiplier={scale}
+            selectionColor={Platform.OS === "android" ? `${ink}80` : ink}
+            style={{ height, backgroundColor: big ? "transparent" : colors.surfaceVariant }}
+            outlineStyle={big && styles.underline}
+            render={(input) => <Input {...(input as TextInputProps)} />}
+        />
+    );
+});
+
 /** Paper's input without its floating label: FieldFrame puts ours above. */
 export function TextBox({
     invalid,
@@ -36,12 +92,10 @@ export function TextBox({
     accessory,
     accessoryWidth = 44,
     big,
-    placeholder,
     ref,
     ...rest
 }: TextBoxProps): ReactElement {
-    const { colors, tones } = usePalette();
-    const { ink } = tones[invalid ? "bad" : "accent"];
+    const { colors } = usePalette();
     const fontSize = big ? 40 : 16;
     const scale = Math.min(Math.max(useTextScale(), 1), mostGrowthOf(fontSize));
     const fontFamily = big ? FONT.light : FONT.regular;
@@ -71,26 +125,15 @@ export function TextBox({
     ];
     return (
         <View style={styles.holder}>
-            <PaperInput
-                {...rest}
-                ref={ref}
-                mode="outlined"
-                error={invalid}
-                aria-invalid={invalid}
-                maxFontSizeMultiplier={scale}
-                selectionColor={Platform.OS === "android" ? `${ink}80` : ink}
-                style={{ height, backgroundColor: big ? "transparent" : colors.surfaceVariant }}
-                outlineStyle={big && styles.underline}
-                // Paper measures the input and delays the placeholder, both only for its label.
-                render={({ onLayout: _, ...input }) => (
-                    <SheetAwareInput
-                        {...(input as TextInputProps)}
-                        placeholder={placeholder}
-                        placeholderTextColor={colors.onSurfaceVariant}
-                        style={textStyle}
-                    />
-                )}
-            />
+            <InputProps
+                value={{ ...rest, placeholderTextColor: colors.onSurfaceVariant, style: textStyle }}
+            >
+                <Outline
+                    {...{ ref, invalid, big, height, scale }}
+                    multiline={rest.multiline}
+                    editable={rest.editable}
+                />
+            </InputProps>
             {icon && (
                 <View style={[styles.unit, styles.icon]}>
                     <Glyph icon={icon} size={18} />
