@@ -120,7 +120,7 @@ test("a tab that was left or is drawn ahead is out of the keyboard's reach, and 
     people,
 }) => {
     const page = await open(await people.borrower());
-    const start = page.getByRole("button", { name: /^Start/, includeHidden: true });
+    const start = page.getByRole("button", { name: /^Start/, includeHidden: true }).first();
     await start.focus();
     await becomeIdle(page);
     const signOut = page.getByRole("button", { name: "Sign out", includeHidden: true });
