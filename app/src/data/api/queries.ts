@@ -2,11 +2,13 @@ import type { Page } from "@mortgage/core/api/fields";
 import type { RouteKey } from "@mortgage/core/api/routes";
 import type { QueryRoute } from "@mortgage/core/api/staleRoutes";
 import {
+    type DefaultError,
     type FetchQueryOptions,
     type InfiniteData,
-    infiniteQueryOptions,
     keepPreviousData,
+    type QueryKey,
     useInfiniteQuery,
+    type UseInfiniteQueryOptions,
     type UseInfiniteQueryResult,
     useQuery,
     type UseQueryResult,
@@ -54,17 +56,28 @@ function replyOptions<Key extends RouteKey>(
     };
 }
 
-function pagesOptions<Key extends RouteKey>(route: Key, parts: KeyParts) {
-    return infiniteQueryOptions({
+type PagesOptions<Some> = UseInfiniteQueryOptions<
+    Some,
+    DefaultError,
+    InfiniteData<Some>,
+    QueryKey,
+    string | null
+>;
+
+function pagesOptions<Key extends RouteKey>(
+    route: Key,
+    parts: KeyParts,
+): PagesOptions<PageOf<Key>> {
+    return {
         queryKey: pagedKeyOf(route, parts),
         structuralSharing: keepUnchangedRows,
         queryFn: ({ signal, pageParam: cursor }) => {
             const query = { ...parts.query, cursor: cursor ?? undefined };
             return send(route, { ...parts, query, signal }) as Promise<PageOf<Key>>;
         },
-        initialPageParam: null as string | null,
+        initialPageParam: null,
         getNextPageParam: (page) => page.nextCursor,
-    });
+    };
 }
 
 /** A reply that was fetched for a screen that did not open is dropped, before it can grow old. */
