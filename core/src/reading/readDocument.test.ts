@@ -72,6 +72,13 @@ test.each([
     expect(read(page)).toMatchObject({ kind, papers: [{ isSure: false }] });
 });
 
+test("a few phrases are certain when the other words bear them out", () => {
+    const phrases =
+        "Pay Date   12/31/2026\nNet Pay   760.68\nGross   880.00\nMedicare   12.76\nHours   40";
+    expect(read(`${phrases}\nFWT   SWT   PTO   Holiday`).papers).toMatchObject([{ isSure: true }]);
+    expect(read(phrases).papers).toMatchObject([{ kind: "pay_stub", isSure: false }]);
+});
+
 test("a cover letter and attached forms leave a return a return", () => {
     const cover = "Dear Dana,\nYour return is enclosed.\nSincerely,";
     expect(read(cover, papers.TAX_RETURN, papers.TAX_RETURN, papers.w2()).kind).toBe("tax_return");

@@ -128,5 +128,10 @@ export function likenessOf(sheet: Sheet): Likeness {
     }).sort((a, b) => b.score - a.score);
     if (best.score < ENOUGH) return { look: null, score: 0, isSure: false };
     const rival = rest.find(({ look }) => LOOKS[look].kind !== LOOKS[best.look].kind)!;
-    return { ...best, isSure: best.score >= CERTAIN && best.score >= 1.5 * rival.score };
+    // With fewer phrases, the page's other words must bear it out.
+    const isBorneOut = (): boolean => best.score > ENOUGH && guessLook([sheet]) === best.look;
+    return {
+        ...best,
+        isSure: best.score >= 1.5 * rival.score && (best.score >= CERTAIN || isBorneOut()),
+    };
 }
