@@ -1,27 +1,19 @@
-import { File, Paths } from "expo-file-system";
+import { routes } from "@mortgage/core/api/routes";
+import { File } from "expo-file-system";
 import { fakeServer, stopApp } from "./test/fakeServer";
-import { phone, setConnected } from "./test/phone";
-import saved from "./test/storedFormats.json";
+import { setConnected } from "./test/phone";
+import first from "./test/formats/0.1.0.json";
+import { heldOnPhone, RECORDED, restorePhone, sendQueue } from "./test/formats/phoneState";
 import "@/features/backgroundWork";
 import { startData } from "@/data/session/signIn";
 import { drafts } from "@/features/application/storage/drafts";
-import { pagedKeyOf, queryClient } from "@/data/api/cache";
+import { pagedKeyOf, queryClient, readKey } from "@/data/api/cache";
 import { flushLane } from "@/data/outbox/jobs";
 import { describeJob, useOutbox } from "@/data/outbox/outbox";
 import { readPicture, scannedPages } from "@/features/scan/storage/scannedPages";
 import { composers } from "@/features/messages/storage/composer";
 import { useSession } from "@/data/session/session";
 import { loadStored } from "@/data/storage/storage";
-
-function restorePhone() {
-    for (const [key, value] of Object.entries(saved.keychain)) phone.keychain.set(key, value);
-    for (const [key, value] of Object.entries(saved.disk)) phone.disk.set(key, value);
-    for (const [path, content] of Object.entries(saved.files)) {
-        const file = new File(Paths.document, path);
-        file.create({ intermediates: true });
-        file.write(new Uint8Array(Buffer.from(content, "base64")));
-    }
-}
 
 afterEach(stopApp);
 
@@ -43,7 +35,7 @@ test("a phone as version 1 left it opens whole, and all its queued work is sent"
         "POST /loans/:id/messages": () => ({ id: "M1", loanId: "L1" }),
         "PUT /scenarios/:id": ({ body }) => body,
     });
-    restorePhone();
+    await restorePhone(first);
     setConnected(false);
     await startData();
 
@@ -84,3 +76,24 @@ test("a phone as version 1 left it opens whole, and all its queued work is sent"
     });
     expect(server.callsTo("POST /documents")[0].token).toBe("token-borrower-1");
 });
+
+test.each(RECORDED)(
+    "a phone as $name left it holds the same, and sends the same",
+    async (saved) => {
+        await restorePhone(saved);
+        setConnected(false);
+        await startData();
+
+        expect(await heldOnPhone()).toMatchObject(saved.held);
+        const cached = queryClient
+            .getQueryCache()
+            .findAll({ predicate: ({ state }) => !!state.data });
+        expect(cached).toHaveLength(saved.cachedReplies);
+        // A reply that has gained a field needs a step in `cacheUpgrades`.
+        for (const { queryKey, state } of cached)
+            expect(state.data).toMatchObject(
+                routes[readKey(queryKey).route].response.parse(state.data),
+            );
+        expect(await sendQueue()).toMatchObject(saved.sent);
+    },
+);

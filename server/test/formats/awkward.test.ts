@@ -5,7 +5,7 @@ import { everythingStored } from "../decrypted";
 import { pdfOf } from "../documents";
 import { differences } from "./differences";
 import { openFixture, recordedIn, SOURCES } from "./fixtures";
-import { readAs } from "./readEverything";
+import { readAs } from "./answers";
 
 const FIXTURE = "0.1.0/awkward";
 const { tokens, ids, kept, cursor, answers } = recordedIn(FIXTURE);

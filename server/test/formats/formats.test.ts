@@ -3,16 +3,18 @@ import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { describe, expect, test } from "vitest";
 import { activeStaff } from "../../src/accounts/officers";
 import { enrol } from "../../src/demo/people";
+import { everythingStored } from "../decrypted";
 import { FIXTURES, openFixture, recordedIn, SOURCES } from "./fixtures";
-import { readEverything } from "./readEverything";
+import { readAgain } from "./answers";
 
 describe.each(readdirSync(FIXTURES))("what was stored in %s opens whole", (name) => {
     test.each(SOURCES)("from its %s", async (source) => {
         const { app, services } = await openFixture(name, source);
         const managers = activeStaff(services.db).where("managesStaff", "=", 1);
         expect(await managers.execute()).toHaveLength(1);
-        const answers = await readEverything(app);
+        const answers = await readAgain(app, recordedIn(name));
         expect(answers).toMatchObject(recordedIn(name).answers);
+        expect(await everythingStored(services)).toContain("Homeowner's insurance");
         const conditions = Object.keys(answers)
             .filter((key) => /^officer.*conditions$/.test(key))
             .flatMap((key) => answers[key].items);

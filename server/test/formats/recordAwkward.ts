@@ -5,7 +5,7 @@ import path from "node:path";
 import { brotliCompressSync } from "node:zlib";
 import { LENDER } from "../access/accounts";
 import { scratchFolder } from "../process";
-import { readAs } from "./readEverything";
+import { readAs } from "./answers";
 
 const MODULES = [
     ...["areas", "migrations", "backup/write", "http/server", "loans/handover", "loans/demo"],

@@ -1,5 +1,5 @@
 import { routes } from "@mortgage/core/api/routes";
-import stored from "../../../test/storedFormatsCache.json";
+import stored from "../../../test/formats/0.1.0-cache.json";
 import { decodeStored } from "../storage/storage";
 import { readKey } from "./cache";
 import { cacheUpgrades } from "./cacheUpgrades";

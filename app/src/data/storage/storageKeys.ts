@@ -31,6 +31,7 @@ export const JOB_VERSIONS: Record<string, number | undefined> = {
     draft: 1,
     addedPart: 1,
     upload: 1,
+    finishDelivery: 1,
     message: 2,
     scenario: 1,
     note: 1,
