@@ -118,7 +118,9 @@ export function unseat(loan: Loan): void {
 }
 
 export const cameLater = (user: User, loan: Loan, id: string): boolean =>
-    user === loan.coBorrower && Boolean(loan.formerTime?.includes(id));
+    user === loan.coBorrower &&
+    Boolean(loan.formerTime?.includes(id)) &&
+    !loan.files.some((file) => file.id === id && file.notice);
 
 export const isShared = (loan: Loan): boolean =>
     loan.shared && (!loan.coBorrower || loan.coShared === true);

@@ -190,10 +190,10 @@ export default {
     }),
 
     "open a file as each person": action(1, [], async (walk) => {
-        const [loan, { id, delivery, notice }] = pickFile(walk, () => true);
+        const [loan, { id, delivery }] = pickFile(walk, () => true);
         for (const user of walk.present()) {
             const reply = await user.caller.attempt("GET /documents/:id/file", { params: { id } });
-            const isClosed = !notice && cameLater(user, loan, id);
+            const isClosed = cameLater(user, loan, id);
             const mayOpen = (seesFinances(user, loan) && !isClosed) || user === delivery.uploader;
             expect(reply.statusCode, user.label).toBe(
                 follows(user, loan) ? (mayOpen ? 200 : 403) : 404,
