@@ -26,7 +26,7 @@ const { TEST_DATABASE_URL, POSTGRES_BIN, SEAWEEDFS, ...withoutServices } = proce
 const cores = availableParallelism();
 // A larger young generation saves the compilers a fifth of their time.
 const NODE_OPTIONS = "--max-semi-space-size=64";
-const workers = `-- --maxWorkers ${Math.max(1, cores >> 2)}`;
+const workers = `-- --maxWorkers ${Math.max(1, cores >> 1)}`;
 
 /** The longest first, so that the short ones fill the cores at the end. */
 const CHECKS = [

@@ -61,7 +61,7 @@ async function ownerOf(services: Services, key: string): Promise<string> {
 
 export const forgetUnusedScans: Job = {
     name: "forget invites that were scanned and never used",
-    every: DAY,
+    every: HOUR,
     async run({ db, now }) {
         await db
             .deleteFrom("invites")

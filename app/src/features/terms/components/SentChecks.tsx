@@ -60,9 +60,7 @@ function TakeBack({
         <Stack gap="xs">
             <Banner
                 tone={isLeak ? "bad" : "warn"}
-                title={
-                    isLeak ? "Another borrower's disclosure was sent" : "Sent as the wrong form"
-                }
+                title={isLeak ? "Another borrower's disclosure was sent" : "Sent as the wrong form"}
                 message={`${message} ${advice}`}
                 action={action}
             />
