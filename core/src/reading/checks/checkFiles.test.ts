@@ -164,6 +164,14 @@ test.each([
     expect(codes(title, read(stub({ paid: "04/29/2026" })))).toEqual(ofOldStub);
 });
 
+test.each(["Priya Raman", "Sam Ortiz"])(
+    "a recent stub of %s does not excuse an old one",
+    (name) => {
+        const old = read(stub({ paid: "04/29/2026" }));
+        expect(codes(STUB, old, read(stub({ name })))).toEqual(["out_of_date", "other_name"]);
+    },
+);
+
 test("a title that names someone else takes their paper", () => {
     const theirs = read(stub({ name: "Priya Raman" }));
     expect(codes("Priya's pay stub", theirs)).toEqual([]);

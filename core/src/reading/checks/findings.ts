@@ -47,6 +47,10 @@ function hasItsStart({ numbered }: Paper): boolean {
     return numbered?.pages.includes(1) ?? true;
 }
 
+function namesItsHolder(paper: Paper): boolean {
+    return paper.isSure && paper.names.length > 0 && hasItsStart(paper);
+}
+
 /** The papers that it is judged by: not a cover letter, nor the W-2s that come with a return. */
 function answering({ reading, wants }: Case): Paper[] {
     const kinds = wants?.takes ?? [reading.kind];
@@ -87,9 +91,7 @@ const PERSONAL: PaperKind[] = ["pay_stub", "w2", "1099", "photo_id"];
 const otherName: Check = (given) => {
     const { reading, wants, owner, whose, knowsEveryone } = given;
     if (!knowsEveryone || (wants && wants.whose !== "borrower")) return undefined;
-    const paper = answering(given).find(
-        (each) => each.isSure && each.names.length > 0 && hasItsStart(each),
-    );
+    const paper = answering(given).find(namesItsHolder);
     if (!paper) return undefined;
     const all = reading.papers.map(whose);
     if (all.every(({ possible, isGivers }) => possible.length === 0 && (wants || !isGivers))) {
@@ -137,6 +139,12 @@ const blurred: Check = ({ reading, wants, others }) => {
     return { message, fixes: ["replace"], isOpen: true };
 };
 
+function isSomeoneElses(paper: Paper, { wants, owner, whose, knowsEveryone }: Case): boolean {
+    if (!knowsEveryone || wants?.whose !== "borrower" || !namesItsHolder(paper)) return false;
+    const isPartners = PERSONAL.includes(paper.kind) && otherBorrower(whose(paper), owner);
+    return whose(paper).possible.length === 0 || Boolean(isPartners);
+}
+
 /** An older one may come with the latest, as two months of statements do. */
 const outOfDate: Check = (given) => {
     const { file, wants, others } = given;
@@ -147,7 +155,8 @@ const outOfDate: Check = (given) => {
     const mayBeNewer = (other: Paper): boolean =>
         other.kind === paper.kind &&
         mayShareAccount(paper, other) &&
-        (other.date ? !isOld(other, file.sentOn) : other.isSure && hasItsStart(other));
+        (other.date ? !isOld(other, file.sentOn) : other.isSure && hasItsStart(other)) &&
+        (!isSomeoneElses(other, given) || isSomeoneElses(paper, given));
     if (!given.reading.isWhole || papersOf([file, ...others]).some(mayBeNewer)) return undefined;
     return { message: describeOld(paper, file.sentOn), fixes: ["replace"], isOpen: true };
 };
