@@ -89,7 +89,10 @@ export function statusLabel(loan: Tallies): string {
 /** What a loan's row keeps of its terms. */
 export interface TermsMarks {
     lockAskedAt: string | null;
-    /** These three follow from the rest of the loan. The last is a lock that no disclosure has followed. */
+    /**
+     * These three follow from the rest of the loan. The first is an amendment, or a disclosure's figures,
+     * that the terms have not caught up with. The last is a lock that no disclosure has followed.
+     */
     termsAmended: 0 | 1;
     lockAlert: "tooShort" | "ended" | null;
     changeKnownOn: Day | null;

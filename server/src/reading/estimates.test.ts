@@ -67,14 +67,19 @@ async function loanToDisclose() {
             return { id };
         },
         checks: () => officer.call("GET /loans/:id/sent-checks", { params }),
+        isNeeded: async () =>
+            (await officer.call("GET /loans/:id/overview", { params })).loan.needs.includes(
+                "terms",
+            ),
         terms: () => officer.call("GET /loans/:id/terms", { params }),
     };
 }
 
 test("a sent disclosure's terms wait for the officer, and once confirmed are kept with it", async () => {
-    const { officer, params, id: loanId, send, checks, terms } = await loanToDisclose();
+    const { officer, params, id: loanId, send, checks, terms, isNeeded } = await loanToDisclose();
     const { id } = await send("loan_estimate");
     expect((await terms()).recorded).toBeNull();
+    expect(await isNeeded()).toBe(true);
     const filled = (await checks()).toConfirm!;
     expect(filled).toMatchObject({
         documentId: id,
@@ -87,10 +92,13 @@ test("a sent disclosure's terms wait for the officer, and once confirmed are kep
     });
     expect(await checks()).toEqual({ missent: [], toConfirm: null });
 
+    expect(await isNeeded()).toBe(false);
+
     const final = await send("closing_disclosure", {
         kind: "closing_disclosure",
         underwriting: 1400,
     });
+    expect(await isNeeded()).toBe(true);
     const second = (await checks()).toConfirm!;
     expect(second.changes).toEqual([
         "A. Origination charges: $1,150 to $1,400",
@@ -107,10 +115,11 @@ test("a sent disclosure's terms wait for the officer, and once confirmed are kep
     await send("closing_disclosure", { kind: "closing_disclosure", rate: 7 });
     await recordTerms(officer, loanId, { rate: 6 });
     expect((await checks()).toConfirm).toBeNull();
+    expect(await isNeeded()).toBe(false);
 });
 
 test("another borrower's disclosure warns the officer alone, and can be taken back even once received", async () => {
-    const { borrower, agent, officer, params, send, checks } = await loanToDisclose();
+    const { borrower, agent, officer, params, send, checks, isNeeded } = await loanToDisclose();
     const warnings = async (person: Person) =>
         (await inboxOf(person)).filter(({ title }) => title.startsWith("Another borrower's"));
     const { id } = await send("loan_estimate", { borrowers: "Quentin Zabriskie" });
@@ -130,9 +139,16 @@ test("another borrower's disclosure warns the officer alone, and can be taken ba
 
     const swapped = await send("loan_estimate", { kind: "closing_disclosure" });
     expect((await checks()).missent).toMatchObject([{ code: "other_kind" }]);
+    expect(await isNeeded()).toBe(false);
     await officer.call("POST /documents/:id/missent/dismiss", { params: swapped });
+    expect(await isNeeded()).toBe(true);
     expect((await checks()).missent).toEqual([]);
     expect(
         (await officer.attempt("DELETE /documents/:id/missent", { params: swapped })).statusCode,
     ).toBe(409);
+
+    const later = await send("loan_estimate", { borrowers: "Quentin Zabriskie" });
+    expect(await isNeeded()).toBe(false);
+    await officer.call("DELETE /documents/:id/missent", { params: later });
+    expect(await isNeeded()).toBe(true);
 });

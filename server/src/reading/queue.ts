@@ -12,7 +12,7 @@ import { waitIsOver } from "../platform/database/waits";
 import { codeOf, loggable } from "../platform/errors";
 import { transact, type Services } from "../platform/services";
 import { readFile, warmUpFor } from "./read";
-import { warnIfMissent } from "./sentDisclosures";
+import { askToConfirm, warnIfMissent } from "./sentDisclosures";
 import { tellSenders } from "./tellSender";
 
 /** A claim ends this long after its process last renewed it. */
@@ -108,6 +108,7 @@ function finish(
         const event = { type: "documentRead", data: {}, refId: id, loanId } as const;
         await publish(tx, event, membersWith(loan, "finances"));
         await warnIfMissent(tx, loan, id, reading);
+        if (reading?.estimate) await askToConfirm(tx, loan);
         await tellSenders(tx, loan);
     });
 }

@@ -9,9 +9,11 @@ import type { DocumentReading } from "@mortgage/core/reading/reading";
 import { deleteDocument } from "../documents/review";
 import { receiversOf } from "../documents/sending";
 import { findDocument } from "../documents/store";
+import { deliveryTo } from "../events/deliver";
 import { dataOf, publish, reword } from "../events/publish";
 import type { Api, Ctx, UserTx } from "../http/call";
 import { openLoan, openLoanToChange } from "../loan/access";
+import { refreshCopies } from "../loan/listCopies";
 import type { LoanRecord } from "../loan/store";
 import { conflict } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
@@ -83,16 +85,17 @@ async function missentOn(ctx: Services, loan: LoanRecord): Promise<SentChecks["m
     return missent;
 }
 
-async function checksOf(ctx: Ctx, loan: LoanRecord): Promise<SentChecks> {
-    if (isFinal(loan.status)) return { missent: [], toConfirm: null };
-    const missent = await missentOn(ctx, loan);
-    const last = hasRight(ctx.user.id, loan, "decide")
-        ? await unconfirmedDisclosure(ctx, loan)
-        : undefined;
+/** The last disclosure's figures, while they wait for the officer. */
+export async function termsToConfirm(
+    ctx: Services,
+    loan: LoanRecord,
+): Promise<SentChecks["toConfirm"]> {
+    const last = isFinal(loan.status) ? undefined : await unconfirmedDisclosure(ctx, loan);
     const estimate =
         last && (await readingsOf(ctx, loan.id)).get(last.sendingId)?.reading?.estimate;
-    if (!estimate?.kind || missent.some(({ documentId }) => documentId === last!.sendingId))
-        return { missent, toConfirm: null };
+    if (!estimate?.kind) return null;
+    const missent = await missentOn(ctx, loan);
+    if (missent.some(({ documentId }) => documentId === last!.sendingId)) return null;
     const stored = await readTerms(ctx, loan);
     const { basis, application, setting } = await loadBasis(ctx, loan, null);
     const filled = termsFrom(estimate, stored?.terms ?? startingTerms(application, setting), basis);
@@ -103,7 +106,22 @@ async function checksOf(ctx: Ctx, loan: LoanRecord): Promise<SentChecks> {
         kind: estimate.kind,
         printed: estimate.terms,
     };
-    return { missent, toConfirm: hasNews ? toConfirm : null };
+    return hasNews ? toConfirm : null;
+}
+
+/** Puts figures that have come to wait in Needs me. `followTerms` takes them out. */
+export async function askToConfirm(tx: Tx, loan: LoanRecord): Promise<void> {
+    if (loan.termsAmended || !(await termsToConfirm(tx, loan))) return;
+    await refreshCopies(tx, loan, { termsAmended: 1 }, { recount: false });
+    for (const { userId } of membersWith(loan, "manage"))
+        deliveryTo(tx, userId).makeStale(["loan"], loan.id);
+}
+
+async function checksOf(ctx: Ctx, loan: LoanRecord): Promise<SentChecks> {
+    return {
+        missent: isFinal(loan.status) ? [] : await missentOn(ctx, loan),
+        toConfirm: hasRight(ctx.user.id, loan, "decide") ? await termsToConfirm(ctx, loan) : null,
+    };
 }
 
 async function findMissent(tx: UserTx, id: string): ReturnType<typeof findDocument> {
@@ -120,6 +138,7 @@ export function sentDisclosureRoutes(api: Api): void {
     api.on("POST /documents/:id/missent/dismiss", async (tx, { params: { id } }) => {
         const { loan } = await findMissent(tx, id);
         await reword(tx, "disclosureMissent", id, { isDismissed: true });
+        await askToConfirm(tx, loan);
         const event = { type: "documentRead", data: {}, refId: id, loanId: loan.id } as const;
         await publish(tx, event, membersWith(loan, "manage"));
         return { ok: true };

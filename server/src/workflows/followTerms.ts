@@ -8,6 +8,7 @@ import { recordEvent } from "../loan/events";
 import { updateLoan, type LoanRecord } from "../loan/store";
 import { flag } from "../platform/database/types";
 import type { Tx } from "../platform/services";
+import { termsToConfirm } from "../reading/sentDisclosures";
 import { disclosedOf, freezeDisclosed } from "../terms/disclosed";
 import { figuresOn, loadBasis, readTerms, writeTerms } from "../terms/store";
 
@@ -15,13 +16,29 @@ function isSame(one: unknown, other: unknown): boolean {
     return JSON.stringify(one) === JSON.stringify(other);
 }
 
+/** Reading a disclosure raises the need. Later only taking one back can, by uncovering an earlier one. */
+async function awaitsConfirming(tx: Tx, loan: LoanRecord, type: EventType): Promise<boolean> {
+    const mayWait =
+        loan.termsAmended === 1 || type === "noticeRemoved" || type === "signatureCancelled";
+    return mayWait && (await termsToConfirm(tx, loan)) !== null;
+}
+
+async function followWithoutTerms(tx: Tx, loan: LoanRecord, type: EventType): Promise<void> {
+    const termsAmended = flag(await awaitsConfirming(tx, loan, type));
+    if (termsAmended === loan.termsAmended) return;
+    await updateLoan(tx, loan, { termsAmended });
+    await recordEvent(tx, loan, "termsFollowed", {});
+}
+
 /**
  * After any change to a loan with terms: freezes their figures for a disclosure that has gone out or
  * a loan that has ended, and keeps what Needs me, the timeline and qualifying read of them.
  */
 export async function followTerms(tx: Tx, loan: LoanRecord, type: EventType): Promise<void> {
-    const stored = ruleOf(type).stale.includes("loan") && (await readTerms(tx, loan));
-    if (!stored || stored.final) return;
+    if (!ruleOf(type).stale.includes("loan")) return;
+    const stored = await readTerms(tx, loan);
+    if (!stored) return followWithoutTerms(tx, loan, type);
+    if (stored.final) return;
     const facts = await timelineFactsOf(tx, loan);
     const { fundingDate, lockTooShort } = timelineOf(facts);
     const { basis } = await loadBasis(tx, loan, fundingDate);
@@ -47,7 +64,10 @@ export async function followTerms(tx: Tx, loan: LoanRecord, type: EventType): Pr
     const kept = {
         changeKnownOn: locked && !isDisclosed ? locked.on : null,
         lockAlert: hasEnded ? "ended" : lockTooShort ? "tooShort" : null,
-        termsAmended: flag(amendedSince(stored.pricedFor, basis).length),
+        termsAmended: flag(
+            amendedSince(stored.pricedFor, basis).length ||
+                (await awaitsConfirming(tx, loan, type)),
+        ),
     } as const;
     if (Object.entries(kept).every(([name, value]) => loan[name as keyof typeof kept] === value))
         return;

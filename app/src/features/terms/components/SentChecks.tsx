@@ -76,6 +76,24 @@ function TakeBack({
     );
 }
 
+export function ConfirmTerms({
+    loanId,
+    offer: { kind, documentId },
+}: {
+    loanId: string;
+    offer: NonNullable<Checks["toConfirm"]>;
+}): ReactElement {
+    return (
+        <ListCard
+            icon={FileCheck}
+            tone="accent"
+            title="Confirm the terms"
+            detail={`Filled in from the ${NOTICE_NAMES[kind]}`}
+            onPress={() => navigate("TermsEditor", { loanId, documentId })}
+        />
+    );
+}
+
 /** For staff: what the reading of a loan's sent disclosures, or of one of them, asks of them. */
 export function SentChecks({
     loan,
@@ -102,18 +120,7 @@ export function SentChecks({
                 <TakeBack key={found.documentId} found={found} leaves={Boolean(documentId)} />
             ))}
             {toConfirm && !isTight && isShown(toConfirm) && (
-                <ListCard
-                    icon={FileCheck}
-                    tone="accent"
-                    title="Confirm the terms"
-                    detail={`Filled in from the ${NOTICE_NAMES[toConfirm.kind]}`}
-                    onPress={() =>
-                        navigate("TermsEditor", {
-                            loanId: loan.id,
-                            documentId: toConfirm.documentId,
-                        })
-                    }
-                />
+                <ConfirmTerms loanId={loan.id} offer={toConfirm} />
             )}
         </>
     );

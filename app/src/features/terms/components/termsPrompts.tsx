@@ -2,9 +2,28 @@ import Lock from "lucide-react-native/icons/lock";
 import Percent from "lucide-react-native/icons/percent";
 import type { ReactElement } from "react";
 import { ListCard } from "@/components/ListCard";
+import { useApiQuery } from "@/data/api/queries";
 import { navigate } from "@/navigation/navigate";
+import { ConfirmTerms } from "./SentChecks";
 
 type TermsNeed = "lockRequest" | "lockEnded" | "lockTooShort" | "terms" | "revisedEstimate";
+
+function CheckTerms({ loanId }: { loanId: string }): ReactElement {
+    const { data } = useApiQuery("GET /loans/:id/sent-checks", {
+        params: { id: loanId },
+        persist: false,
+    });
+    if (data?.toConfirm) return <ConfirmTerms loanId={loanId} offer={data.toConfirm} />;
+    return (
+        <ListCard
+            icon={Percent}
+            tone="warn"
+            title="Check the terms"
+            detail={data && "The application changed after they were set"}
+            onPress={() => navigate(data ? "TermsEditor" : "Terms", { loanId })}
+        />
+    );
+}
 
 /** What a loan's terms can want of its officer. */
 export function termsPrompts(loanId: string): Record<TermsNeed, ReactElement> {
@@ -23,15 +42,7 @@ export function termsPrompts(loanId: string): Record<TermsNeed, ReactElement> {
                 detail="It ends before the loan can close"
             />
         ),
-        terms: (
-            <ListCard
-                icon={Percent}
-                tone="warn"
-                title="Check the terms"
-                detail="The application changed after they were set"
-                onPress={() => navigate("TermsEditor", { loanId })}
-            />
-        ),
+        terms: <CheckTerms loanId={loanId} />,
         revisedEstimate: (
             <ListCard
                 {...lock}
