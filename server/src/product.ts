@@ -27,6 +27,7 @@ import { partnersArea } from "./partners";
 import { readingArea } from "./reading";
 import { estimatesArea } from "./reading/estimates";
 import { findingsArea } from "./reading/routes";
+import { followFindings } from "./reading/tellSender";
 import type { Job } from "./platform/jobs";
 import { scenariosArea } from "./scenarios";
 import { signingArea } from "./signing";
@@ -38,7 +39,14 @@ import { followTerms } from "./workflows/followTerms";
 import { followLead } from "./workflows/leads";
 import { settleTeams, settleTeamsFor } from "./workflows/team/teammates";
 
-for (const follower of [followTerms, followClosing, endStaleLinks, followLead, followAddition])
+for (const follower of [
+    followTerms,
+    followClosing,
+    endStaleLinks,
+    followLead,
+    followAddition,
+    followFindings,
+])
     followers.add(follower);
 
 export const AREAS: Area[] = [

@@ -64,8 +64,8 @@ async function record(
             restartsWait: flag(form.restartsWait),
         }),
     });
-    if (superseded) await deleteDocument(tx, loan, superseded);
     if (!form.attachment) await queueReading(tx, row);
+    if (superseded) await deleteDocument(tx, loan, superseded);
     if (form.notice) await sendToBorrowers(tx, loan, row);
     else if (!form.attachment) await recordArrival(tx, loan, delivery, row.id);
     return presentDocument(tx, loan, row);

@@ -53,9 +53,9 @@ export function deliveryTo(tx: Tx, userId: string): Delivery {
 }
 
 /** Runs a step once the transaction holds its inboxes. Only such a step may change their notifications. */
-export function afterDelivery(tx: Tx, step: () => Promise<unknown>): void {
+export function afterDelivery(tx: Tx, step: () => Promise<unknown>, name = newId()): void {
     deliveriesOf(tx);
-    tx.beforeCommit.set(newId(), step);
+    tx.beforeCommit.set(name, step);
 }
 
 export async function markChanged({ db }: Tx, changes: ChangeRow[]): Promise<void> {

@@ -54,6 +54,15 @@ export async function withdrawFindings(tx: Tx, documentIds: string[]): Promise<v
         .execute();
     for (const { userId, eventId } of told) {
         deliveryTo(tx, userId).makeStale(["inbox"], null);
-        afterDelivery(tx, () => tx.db.deleteFrom("events").where("id", "=", eventId).execute());
+        afterDelivery(
+            tx,
+            () => tx.db.deleteFrom("events").where("id", "=", eventId).execute(),
+            `withdraw ${eventId}`,
+        );
     }
+}
+
+/** A finding that this transaction took back keeps its row until the commit. */
+export function isWithdrawn(tx: Tx, eventId: string): boolean {
+    return tx.beforeCommit.has(`withdraw ${eventId}`);
 }

@@ -95,6 +95,21 @@ test("a borrower who has put the phone away is told of a finding, until it is de
     expect(await told()).toEqual([]);
 });
 
+test("a finding that a move or a removal brings is told at once", async () => {
+    const { borrower, officer, idOf, send, name } = await loanWithList();
+    const told = async () => (await inboxOf(borrower)).filter(({ type }) => type === "finding");
+    const under = { conditionId: idOf("payStub") };
+    const tooOld = [{ body: "It seems too old. Open it to send a newer one.", read: false }];
+    const old = await send(await stub(name, 100), { conditionId: idOf("w2") });
+    await officer.call("POST /documents/:id/move", { ...old, body: under });
+    expect(await told()).toMatchObject(tooOld);
+
+    const recent = await send(await stub(name, 1), under);
+    expect(await told()).toEqual([]);
+    await borrower.call("DELETE /documents/:id", recent);
+    expect(await told()).toMatchObject([{ refId: old.params.id }]);
+});
+
 test("what is wrong with a notice is told to staff alone", async () => {
     const { borrower, officer, send, name } = await loanWithList();
     const sent = await send(await stub(name, 1), { notice: "loan_estimate" }, officer);

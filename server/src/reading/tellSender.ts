@@ -1,8 +1,9 @@
+import type { EventType } from "@mortgage/core/loan/events/table";
 import { hasRight, membersWith } from "@mortgage/core/loan/rights";
 import { isFinal } from "@mortgage/core/loan/status";
 import { DAY } from "@mortgage/core/time/days";
 import { publish } from "../events/publish";
-import { withdrawFindings } from "../events/retract";
+import { isWithdrawn, withdrawFindings } from "../events/retract";
 import type { LoanRecord } from "../loan/store";
 import type { Tx } from "../platform/services";
 import { checkDocuments } from "./findings";
@@ -24,14 +25,14 @@ export async function tellSenders(tx: Tx, loan: LoanRecord): Promise<void> {
     if (checked.length === 0) return;
     const told = await tx.db
         .selectFrom("events")
-        .select("refId")
+        .select(["id", "refId"])
         .where("refId", "in", [...senders.keys()])
         .where("type", "=", "documentFlagged")
         .execute();
     const borrowers = membersWith(loan, "own");
     for (const { documentId, state, findings } of checked) {
         const code = findings.find(({ sentAnyway }) => !sentAnyway)?.code;
-        const isTold = told.some(({ refId }) => refId === documentId);
+        const isTold = told.some(({ id, refId }) => refId === documentId && !isWithdrawn(tx, id));
         if (isTold && !code && state === "done") await withdrawFindings(tx, [documentId]);
         if (isTold || !code) continue;
         const sender = borrowers.filter(({ userId }) => userId === senders.get(documentId));
@@ -41,4 +42,18 @@ export async function tellSenders(tx: Tx, loan: LoanRecord): Promise<void> {
             sender.length > 0 ? sender : borrowers,
         );
     }
+}
+
+/** These change what a file is held against, and no reading follows them. */
+const CHANGE_FINDINGS: EventType[] = [
+    "answerMovedIn",
+    "documentMovedIn",
+    "answerRemoved",
+    "documentRemoved",
+    "answerCutShort",
+    "amended",
+];
+
+export async function followFindings(tx: Tx, loan: LoanRecord, type: EventType): Promise<void> {
+    if (CHANGE_FINDINGS.includes(type)) await tellSenders(tx, loan);
 }
