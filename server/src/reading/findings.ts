@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import type { CheckedDocument } from "@mortgage/core/api/reading";
 import { depositKey } from "@mortgage/core/conditions/explanation";
 import type { Application } from "@mortgage/core/loan/application/schema";
@@ -21,6 +22,8 @@ import type { LoanRecord } from "../loan/store";
 import type { Services } from "../platform/services";
 import { readingsOf, type StoredReading } from "./store";
 
+/** Other requests get their turn after so many. */
+const FILES_A_TURN = 20;
 const UNREAD: StoredReading = { state: "done", fingerprint: null, reading: null };
 
 async function incomeOn(
@@ -71,7 +74,7 @@ export async function checkDocuments(
     );
     const income = stated && hasDeposits ? await incomeOn(ctx, loan, stated) : 0;
 
-    return wanted.map((file) => {
+    function present(file: (typeof files)[number]): CheckedDocument {
         const { id, conditionId, reading, notice } = file;
         const { state, findings, suggestedConditionId } = check(file);
         const { sentAnyway = [] } = wordsOf(ctx, file);
@@ -97,5 +100,11 @@ export async function checkDocuments(
             })),
             rejectReason: isStaff && !notice ? rejectReasonOf(findings) : null,
         };
-    });
+    }
+
+    const checked: CheckedDocument[] = [];
+    for (const file of wanted) {
+        if (checked.push(present(file)) % FILES_A_TURN === 0) await nextTurn();
+    }
+    return checked;
 }
