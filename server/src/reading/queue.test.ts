@@ -1,3 +1,4 @@
+import { MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
 import { READING_VERSION } from "@mortgage/core/reading/reading";
 import { MINUTE } from "@mortgage/core/time/days";
 import { PDFDocument } from "pdf-lib";
@@ -6,6 +7,7 @@ import { loanWithCondition, pdfOf } from "../../test/documents";
 import { fileOf, markedPhoto } from "../../test/photos";
 import { newTeam, serverForFile } from "../../test/server";
 import { sampleStub } from "../demo/sampleDocuments";
+import { uploadLane } from "../documents/media/lanes";
 import { ProcessPool } from "../documents/media/processPool";
 import { BACKLOG } from "../documents/toRead";
 import { MOST_TRIES, startReading } from "./queue";
@@ -110,6 +112,25 @@ test("loans take turns, and old files come last, also those that an earlier vers
     expect(reads.mock.calls.map(([key]) => rows.find((row) => row.storageKey === key)?.id)).toEqual(
         [many[0], single, many[1], many[2], old].map(({ id }) => id),
     );
+});
+
+test("a large file lets its loan's waiting uploads go first", async () => {
+    const [large, small] = [await first.upload(), await first.upload()];
+    await db
+        .updateTable("documents")
+        .set({ sizeBytes: MAX_FILE_BYTES })
+        .where("id", "=", large.id)
+        .execute();
+    let resume = (): void => {};
+    const held = new Promise<void>((resolve) => (resume = resolve));
+    onTestFinished(resume);
+    void uploadLane(first.loan.id, () => held);
+    const reading = server.readFiles();
+    await expect.poll(() => first.stored(small.id)).toMatchObject({ state: "done" });
+    expect((await first.stored(large.id))?.state).toBe("waiting");
+    resume();
+    await reading;
+    expect((await first.stored(large.id))?.state).toBe("done");
 });
 
 test("a PDF's own text is read while its loan's photos wait for OCR, and a scan is put back", async () => {

@@ -1,9 +1,11 @@
 import { subtle } from "node:crypto";
 import { membersWith } from "@mortgage/core/loan/rights";
 import type { FileKind } from "@mortgage/core/documents/fileKind";
+import { MEGABYTE } from "@mortgage/core/documents/limits";
 import { READING_VERSION, type DocumentReading } from "@mortgage/core/reading/reading";
 import { SECOND } from "@mortgage/core/time/days";
 import type { Updateable } from "kysely";
+import { uploadLane } from "../documents/media/lanes";
 import { BACKLOG, uploads } from "../documents/toRead";
 import { publish } from "../events/publish";
 import { loadLoan } from "../loan/store";
@@ -22,6 +24,8 @@ const LOOK_EVERY = 2 * SECOND;
 export const MOST_TRIES = 4;
 /** Files in hand, each whole in memory. */
 const [AT_ONCE, AT_ONCE_FOR_A_LOAN] = [4, 2];
+/** A larger one lets its loan's waiting uploads go first, so that their memory and its do not add up. */
+const LARGE_FILE = 5 * MEGABYTE;
 
 /** A file that this process has taken. It is still its own while the row has these `tries`. */
 interface Claim {
@@ -30,6 +34,7 @@ interface Claim {
     tries: number;
     storageKey: string;
     mime: FileKind;
+    sizeBytes: number;
 }
 
 /**
@@ -45,7 +50,7 @@ async function claimNext(
     let due = db
         .selectFrom("readings")
         .innerJoin("documents", "documents.id", "readings.id")
-        .select(["readings.id", "readings.loanId", "tries", "storageKey", "mime"])
+        .select(["readings.id", "readings.loanId", "tries", "storageKey", "mime", "sizeBytes"])
         .where("version", "<", READING_VERSION)
         .where(waitIsOver(services, "dueAt", LEASE))
         .orderBy("version")
@@ -136,6 +141,7 @@ async function read(
     }, LEASE / 4);
     let bytes: Buffer | undefined;
     try {
+        if (claim.sizeBytes > LARGE_FILE) await uploadLane(loanId, async () => {});
         stopped.throwIfAborted();
         bytes = await files.read(claim.storageKey);
         const hash = Buffer.from(await subtle.digest("SHA-256", bytes)).toString("hex");
