@@ -22,6 +22,7 @@ import { ContactCard } from "@/features/messages/components/ContactCard";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { navigate } from "@/navigation/navigate";
 import { formatRecentDay } from "@/utils/moments";
+import { unbroken } from "@/utils/unbroken";
 
 function standingOf({ step }: Lead): string {
     return step ? `Step ${step} of ${STEPS.length}: ${STEP_NAMES[step]}` : "Not started";
@@ -29,15 +30,14 @@ function standingOf({ step }: Lead): string {
 
 function backgroundOf({ joinedAt, referredBy, unassigned, nudgedAt }: Lead): string {
     const on = (instant: string): string =>
-        formatRecentDay(instant).replace(/^\D+$/, (word) => word.toLowerCase());
+        unbroken(formatRecentDay(instant)).replace(/^\D+$/, (word) => word.toLowerCase());
     return [
-        `Joined ${on(joinedAt)}`,
+        `Joined ${on(joinedAt)}${nudgedAt ? ` · Nudged ${on(nudgedAt)}` : ""}`,
         referredBy && `Referred by ${referredBy}`,
         unassigned && "No officer yet",
-        nudgedAt && `Nudged ${on(nudgedAt)}`,
     ]
         .filter(Boolean)
-        .join(" · ");
+        .join("\n");
 }
 
 function LeadSheet({ lead, onClose }: { lead: Lead; onClose: () => void }): ReactElement {

@@ -6,6 +6,7 @@ import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
 import { type Day, daysBetween, formatDay } from "@mortgage/core/time/days";
 import type { Mark } from "@/components/Badge";
 import { firstName } from "@/utils/names";
+import { unbroken } from "@/utils/unbroken";
 
 const SOON = 3;
 
@@ -28,7 +29,7 @@ const VIEW_NAMES: Record<PipelineView, string> = {
 export function viewLabel(view: PipelineView, count?: number): string {
     const name = VIEW_NAMES[view];
     if (count === undefined) return name;
-    return `${name} ${count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}`;
+    return `${name} (${count > MOST_COUNTED ? `${MOST_COUNTED}+` : count})`;
 }
 
 /** `due today`, `due in 3 days` or `2 days late`. */
@@ -39,12 +40,13 @@ export function dueNote(due: Day, today: Day): Mark {
     return { label, tone: days <= SOON ? "warn" : "neutral" };
 }
 
-type Note = (loan: PipelineLoan, day: Day) => Mark;
+/** `brief` leaves out the due day, for a need that is not the most pressing. */
+type Note = (loan: PipelineLoan, day: Day) => Mark & { brief?: string };
 
 function deadline(what: string): Note {
     return ({ today }, day) => {
         const { label, tone } = dueNote(day, today);
-        return { label: `${what} ${label}`, tone };
+        return { label: `${what} ${label}`, brief: what.split(",")[0], tone };
     };
 }
 
@@ -54,7 +56,7 @@ function task(what: string, tone: Mark["tone"] = "warn"): Note {
 }
 
 function on(what: string, tone: Mark["tone"]): Note {
-    return (_, day) => ({ label: `${what} ${formatDay(day)}`, tone });
+    return (_, day) => ({ label: `${what} ${unbroken(formatDay(day))}`, tone });
 }
 
 const NEED_NOTES: Record<Need, Note> = {
@@ -89,24 +91,35 @@ export function openConditionsOf({ status, openConditions }: PipelineLoan): stri
     return waits ? countOf(openConditions, "open condition").replace(" ", "\u00a0") : null;
 }
 
-/** `Processing · 4 open conditions · Closes Jan 15, 2027`. */
+/** `Processing · 4 open conditions`, or with a date `Approved · Closes Jan 15, 2027`. */
 export function standingOf(loan: PipelineLoan): string {
     const { status, closingDate } = loan;
     const hold = closingHold(loan);
-    return [
-        ...(hold ? [hold] : [STATUS_NAMES[status], openConditionsOf(loan)]),
-        closingDate && !isFinal(status) && `Closes ${formatDay(closingDate)}`,
-    ]
+    const closing = closingDate && !isFinal(status) && `Closes ${unbroken(formatDay(closingDate))}`;
+    return [hold ?? STATUS_NAMES[status], closing || (!hold && openConditionsOf(loan))]
         .filter(Boolean)
         .join(" · ");
 }
 
-/** What a loan wants of its staff and by when, the most pressing first. */
-export function notesOf(loan: PipelineLoan): Mark[] {
-    return loan.due.map(({ need, day }) => NEED_NOTES[need](loan, day));
+interface NeedLines {
+    /** The most pressing need, then any other that is red. */
+    pressing: Mark[];
+    /** The message to answer, if that comes first, or else the other needs. */
+    more?: string;
+    /** How many needs neither of them names. */
+    unnamed: number;
 }
 
-/** `Rosa: The seller wants to close Friday`. */
-export function unansweredLine({ unanswered }: PipelineLoan): string | null {
-    return unanswered && `${firstName(unanswered.senderName)}: ${unanswered.preview}`;
+/** What a loan wants of its staff and by when. */
+export function needLinesOf(loan: PipelineLoan): NeedLines {
+    const { due, unanswered } = loan;
+    const notes = due.map(({ need, day }) => NEED_NOTES[need](loan, day));
+    const pressing = notes.filter(({ tone }, index) => index === 0 || tone === "bad");
+    const others = notes.filter((note) => !pressing.includes(note));
+    if (unanswered && due[0]?.need === "message") {
+        const more = `${firstName(unanswered.senderName)}: ${unanswered.preview}`;
+        return { pressing, more, unnamed: others.length };
+    }
+    const names = others.map(({ brief, label }) => brief ?? label).join(" · ");
+    return { pressing, more: names ? `Also: ${names}` : undefined, unnamed: 0 };
 }

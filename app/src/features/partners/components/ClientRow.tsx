@@ -9,12 +9,15 @@ import { FeedRow } from "@/components/FeedRow";
 import { Money } from "@/components/Money";
 import { linkTo } from "@/navigation/linkTo";
 import { borrowerNames } from "@/features/coBorrower/wording";
+import { unbroken } from "@/utils/unbroken";
 
 function standingOf(loan: NonNullable<Client["loan"]>): string {
     const { status, currentMilestone, openConditions, requestedLetters } = loan;
     if (isFinal(status)) return STATUS_NAMES[status];
     const stage = currentMilestone ?? STATUS_NAMES[status];
-    const progress = closingHold(loan) ?? `${stage} · ${countOf(openConditions, "open condition")}`;
+    const open =
+        openConditions > 0 ? countOf(openConditions, "open condition") : "No open conditions";
+    const progress = closingHold(loan) ?? `${stage} · ${open}`;
     return requestedLetters > 0
         ? `${progress} · ${countOf(requestedLetters, "letter")} waiting`
         : progress;
@@ -22,8 +25,10 @@ function standingOf(loan: NonNullable<Client["loan"]>): string {
 
 function linesOf(loan: NonNullable<Client["loan"]>, address: string | null): string {
     const closing =
-        loan.closingDate && !isFinal(loan.status) && `Closes ${formatDay(loan.closingDate)}`;
-    return [address, closing, standingOf(loan)].filter(Boolean).join("\n");
+        loan.closingDate &&
+        !isFinal(loan.status) &&
+        `Closes ${unbroken(formatDay(loan.closingDate))}`;
+    return [address, standingOf(loan), closing].filter(Boolean).join("\n");
 }
 
 export function ClientRow({ name, loan, address }: Client): ReactElement {

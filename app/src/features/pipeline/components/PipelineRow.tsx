@@ -11,34 +11,41 @@ import { Txt } from "@/components/Txt";
 import { linkTo } from "@/navigation/linkTo";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
+import { unbroken } from "@/utils/unbroken";
 import { borrowerNames } from "@/features/coBorrower/wording";
-import { notesOf, SHORT_PROGRAM_NAMES, standingOf, unansweredLine } from "../wording";
+import { needLinesOf, standingOf } from "../wording";
 
-/** Unlike a ListCard's, its second line runs on under the amount: it has more to say. */
+/** Who, the most pressing need, and one quiet line. */
 export const PipelineRow = memo(function PipelineRow({
     loan,
     withAddress,
+    needsFirst,
 }: {
     loan: PipelineLoan;
     withAddress?: boolean;
+    /** The quiet line says what else the loan needs, if anything, in place of where it stands. */
+    needsFirst?: boolean;
 }): ReactElement {
+    const { pressing, more, unnamed } = needLinesOf(loan);
+    const saysMore = needsFirst && more !== undefined;
+    const left = saysMore ? unnamed : loan.due.length - pressing.length;
     return (
         <Card {...linkTo("LoanDetail", { loanId: loan.id })}>
             <Row>
                 <Avatar name={loan.borrowerName} />
-                <View style={layout.grow}>
+                <View style={[layout.grow, styles.lines]}>
                     <View style={styles.top}>
                         <Txt variant="label" style={styles.name}>
                             {borrowerNames(loan)}
                         </Txt>
-                        <Txt variant="caption" tone="secondary">
-                            {SHORT_PROGRAM_NAMES[loan.program]}
-                        </Txt>
                         <Money variant="label">{formatDollars(loan.amount ?? 0)}</Money>
                     </View>
                     {withAddress && <RowDetail detail={loan.address ?? undefined} />}
-                    <RowDetail marks={notesOf(loan)} detail={standingOf(loan)} />
-                    <RowDetail excerpt detail={unansweredLine(loan) ?? undefined} />
+                    <RowDetail
+                        marks={pressing}
+                        detail={left > 0 ? unbroken(`${left} more`) : undefined}
+                    />
+                    <RowDetail excerpt={saysMore} detail={saysMore ? more : standingOf(loan)} />
                 </View>
             </Row>
         </Card>
@@ -46,6 +53,7 @@ export const PipelineRow = memo(function PipelineRow({
 });
 
 const styles = StyleSheet.create({
+    lines: { gap: 2 },
     top: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.sm },
     // A long name wraps beside the amount, which moves down only where the text is large.
     name: { flexGrow: 1, flexShrink: 1, flexBasis: "40%" },

@@ -16,7 +16,7 @@ import { borrowerNames } from "@/features/coBorrower/wording";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { SPACE, TOUCH_TARGET } from "@/theme/tokens";
-import { notesOf, openConditionsOf, SHORT_PROGRAM_NAMES, unansweredLine } from "../wording";
+import { needLinesOf, openConditionsOf, SHORT_PROGRAM_NAMES } from "../wording";
 
 const ROWS_IN_VIEW = 20;
 
@@ -37,10 +37,9 @@ const COLUMNS: Column[] = [
         name: "Needs",
         flex: 36,
         lines(loan) {
-            const [first = "", ...rest] = notesOf(loan);
-            const quotes =
-                loan.due[0]?.need === "message" && rest.every(({ tone }) => tone !== "bad");
-            return [first, quotes ? unansweredLine(loan) : rest];
+            const { pressing, more } = needLinesOf(loan);
+            const [first = "", ...red] = pressing;
+            return [first, red.length > 0 ? red : more];
         },
     },
     { name: "Status", flex: 16, lines: (loan) => [statusLabel(loan), openConditionsOf(loan)] },

@@ -140,7 +140,13 @@ export default function PipelineScreen(props: ScreenProps<"Pipeline">): ReactEle
                             {!search && <DeskLinks />}
                         </>
                     }
-                    renderItem={(loan) => <PipelineRow loan={loan} withAddress={search !== ""} />}
+                    renderItem={(loan) => (
+                        <PipelineRow
+                            loan={loan}
+                            withAddress={search !== ""}
+                            needsFirst={list === "needs_me"}
+                        />
+                    )}
                     empty={empty}
                 />
             )}

@@ -92,7 +92,7 @@ function Settings({
                 <EmptyState
                     icon={ShieldCheck}
                     title="Add a second step"
-                    message="Signing in will also take a code from an authenticator app, so that your mailbox alone opens no borrower's records."
+                    message="You will also sign in with a code from an authenticator app. Then someone who gets into your e-mail still can't open borrowers' records."
                     action={{
                         label: "Set it up",
                         busy: starting.pending,

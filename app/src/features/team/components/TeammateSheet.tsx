@@ -84,7 +84,7 @@ export function TeammateSheet({
                 form={form}
                 name="endsOn"
                 label="Last day"
-                hint="Blank is for good. Days follow the lender's time zone."
+                hint="Blank has no end. Days follow the lender's time zone."
             />
             <FormError form={form} />
             <Button

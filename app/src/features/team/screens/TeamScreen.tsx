@@ -74,7 +74,7 @@ export default function TeamScreen(): ReactElement {
                         <Section
                             quiet
                             title="On all your loans"
-                            detail="Later loans too. For time away, give a first and a last day."
+                            detail="A teammate added here also joins your future loans. To cover time away, give a first and a last day."
                         >
                             <Teammates teammates={items} />
                             <MenuGroup>

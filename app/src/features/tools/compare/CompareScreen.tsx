@@ -100,6 +100,9 @@ function CompareCalculator({
         if (linkedPrice) setScreenParams({ price: undefined, linked: "yes" });
     }, [linkedPrice]);
 
+    const fromApplication = start.draftKey === "compare" && !start.reopened && (
+        <StartFromApplication hasLoans={hasLoans} />
+    );
     return (
         <LiveComparison form={form}>
             <CalculatorFrame
@@ -131,19 +134,22 @@ function CompareCalculator({
                     </Stack>
                 )}
                 <HomeFields key={round} form={form} sheet={start.sheet} hasLoans={hasLoans} />
-                {start.draftKey === "compare" && !start.reopened && (
-                    <StartFromApplication hasLoans={hasLoans} />
-                )}
                 {hasLoans ? (
-                    <LiveDetails form={form} onChange={edit} onAddEstimate={addEstimate} />
+                    <>
+                        {fromApplication}
+                        <LiveDetails form={form} onChange={edit} onAddEstimate={addEstimate} />
+                    </>
                 ) : (
-                    <Button
-                        kind="text"
-                        size="small"
-                        icon={FileSearch}
-                        label="Add a lender's estimate"
-                        onPress={() => setEstimate({})}
-                    />
+                    <Stack gap="xs">
+                        {fromApplication}
+                        <Button
+                            kind="text"
+                            size="small"
+                            icon={FileSearch}
+                            label="Add a lender's estimate"
+                            onPress={() => setEstimate({})}
+                        />
+                    </Stack>
                 )}
                 {estimate && <EstimateSheet {...estimate} form={form} onClose={closeEstimate} />}
                 {editing && <LoanSheet {...editing} form={form} onClose={() => setEditing(null)} />}

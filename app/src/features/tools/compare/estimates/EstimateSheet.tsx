@@ -186,8 +186,7 @@ export function EstimateSheet({ form: parent, column, onClose }: EstimateSheetPr
                 <>
                     <Txt tone="secondary">
                         Choose another lender&apos;s Loan Estimate: its PDF, or a photo of each of
-                        its three pages. The file is read and then dropped, and no loan officer sees
-                        it.
+                        its three pages. The file is not kept, and no loan officer sees it.
                     </Txt>
                     <Button
                         size="large"
