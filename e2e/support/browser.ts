@@ -102,6 +102,32 @@ export function holdIdleWork(): void {
     };
 }
 
+/** Runs in the page. A busy button ignores a press, so a click waits for it, as a person does. */
+export function waitForBusyButtons(): void {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync(
+        `[aria-busy="true"] [role="button"], [aria-busy="true"] [role="button"] * { pointer-events: none !important }`,
+    );
+    document.adoptedStyleSheets = [sheet];
+}
+
+/** Runs in the page. Half of its requests leave late, a few by up to `most` milliseconds. */
+export function delayRequests(most: number): void {
+    const { send, abort } = XMLHttpRequest.prototype;
+    const waiting = new WeakMap<XMLHttpRequest, number>();
+    XMLHttpRequest.prototype.send = function (body) {
+        if (Math.random() < 0.5) return send.call(this, body);
+        waiting.set(
+            this,
+            window.setTimeout(() => send.call(this, body), most * Math.random() ** 4),
+        );
+    };
+    XMLHttpRequest.prototype.abort = function () {
+        clearTimeout(waiting.get(this));
+        abort.call(this);
+    };
+}
+
 export async function becomeIdle(page: Page): Promise<void> {
     await page.evaluate(() => dispatchEvent(new Event("idle-wanted")));
 }

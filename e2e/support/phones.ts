@@ -1,5 +1,5 @@
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from "@playwright/test";
-import { holdIdleWork, holdOfflineCopy, PHONE } from "./browser";
+import { delayRequests, holdIdleWork, holdOfflineCopy, PHONE, waitForBusyButtons } from "./browser";
 
 export interface Phone {
     context: BrowserContext;
@@ -13,6 +13,9 @@ export async function newPhone(browser: Browser, options: BrowserContextOptions)
     const context = await browser.newContext({ ...PHONE, ...options });
     await context.addInitScript(holdOfflineCopy);
     await context.addInitScript(holdIdleWork);
+    await context.addInitScript(waitForBusyButtons);
+    if (process.env.JITTER_MS)
+        await context.addInitScript(delayRequests, Number(process.env.JITTER_MS));
     const anchor = await context.newPage();
     await anchor.goto("/health");
     const problems: string[] = [];
