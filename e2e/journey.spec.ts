@@ -61,6 +61,8 @@ async function download(page: Page, opener: string | RegExp): Promise<Buffer> {
 async function signUp(page: Page, server: TestServer, who: { name: string; email: string }) {
     await proveAddress(page, server, who.email);
     await field(page, "Full name").fill(who.name);
+    // The invite's preview settles the role.
+    await expect(page.getByRole("radio", { name: /^Borrower/, checked: false })).toHaveCount(0);
     const reply = page.waitForResponse((each) => each.url().endsWith("/auth/verify") && each.ok());
     await tap(page, "Create account");
     return (await reply).json() as Promise<Pick<Person, "token" | "user">>;

@@ -168,6 +168,7 @@ test("from an officer's invite to the page that a seller reaches by the QR code"
     await expect(client.getByText("Luis Ortega invited you")).toBeVisible();
     await proveAddress(client, server, email);
     await client.getByLabel("Full name").fill("Nguyễn 张伟");
+    await expect(client.getByRole("radio", { name: /^Borrower/ })).toBeChecked();
     await button(client, "Create account").click();
     await expect(button(client, "Start application")).toBeVisible();
 

@@ -58,7 +58,7 @@ export function ProfileStep({ email, code, linkedCode, onBack }: ProfileStepProp
     const isCoBorrower = invite?.kind === "coBorrower";
     useEffect(() => {
         if (invitedAs && (isCoBorrower || !form.getValues("role")))
-            form.setValue("role", invitedAs);
+            form.setValue("role", invitedAs, { shouldValidate: true });
     }, [form, invitedAs, isCoBorrower]);
     const create = useAction(
         async (profile: z.output<typeof schema>, idempotencyKey) => {
