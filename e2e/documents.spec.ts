@@ -1,3 +1,4 @@
+import { holdRequests } from "./support/browser";
 import { once } from "node:events";
 import { readFileSync } from "node:fs";
 import { createServer, request } from "node:http";
@@ -313,9 +314,12 @@ test("the officer sees that more of a delivery is coming, and goes on when a fil
 
     const second = await send(2);
     await opened(2);
+    // The queue's list reloads late, so it still holds the file that has gone.
+    const release = await holdRequests(desk, /^\/review-queue/);
     await send(3);
     await borrower.call("DELETE /documents/:id", { params: { id: second.id } });
     await expect(shown(desk, "This file was removed")).toBeVisible();
     await button(desk, "Review the next file").click();
+    release();
     await opened(3);
 });

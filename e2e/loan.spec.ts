@@ -1,5 +1,5 @@
 import { draftLoan } from "../server/src/demo/application";
-import { decryptedText, expectStored } from "./support/browser";
+import { decryptedText, expectStored, holdRequests } from "./support/browser";
 import { button, confirm } from "./support/controls";
 import { checkScreen, expect, goOffline, restartApp, test } from "./support/fixtures";
 
@@ -62,12 +62,7 @@ test("Loan home loads from one route, names the next step, and shows offline", a
 }) => {
     const borrower = await demo("borrower");
     let page = await open(borrower, "more");
-    let release = () => {};
-    const released = new Promise<void>((resolve) => (release = resolve));
-    await page.route(
-        ({ pathname }) => /^\/(loans|news)/.test(pathname),
-        (route) => released.then(() => route.continue()),
-    );
+    const release = await holdRequests(page, /^\/(loans|news)/);
     await page.getByRole("tab", { name: "Loan" }).click();
     await expect(page.getByTestId("next-step")).toContainText("Your turn");
     await expect(page.getByTestId("loan-hero")).toContainText("$342,000");

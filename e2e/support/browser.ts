@@ -219,3 +219,14 @@ export function storedText(page: Page): Promise<string> {
         return found.join("\n");
     });
 }
+
+/** Keeps the page's requests to these paths waiting until the returned function is called. */
+export async function holdRequests(page: Page, path: RegExp): Promise<() => void> {
+    let release = () => {};
+    const released = new Promise<void>((resolve) => (release = resolve));
+    await page.route(
+        ({ pathname }) => path.test(pathname),
+        (route) => released.then(() => route.continue()),
+    );
+    return release;
+}

@@ -23,6 +23,7 @@ export interface ReviewQueue {
     lastJudged?: LoanDocument;
     /** Takes the file as the verdict left it. */
     decided: (judged: LoanDocument) => void;
+    /** With no file, it leaves the open one, which has gone. */
     skip: (document?: LoanDocument) => void;
     backToSkipped: () => void;
     undo: Action<LoanDocument, void>;
@@ -48,7 +49,7 @@ export function useReviewQueue({ loanId, documentId, enabled }: Scope): ReviewQu
         persist: false,
     });
     const [judged, setJudged] = useState<LoanDocument[]>([]);
-    /** Judged here, and perhaps still in the list until that has reloaded. */
+    /** Judged here or found gone, and perhaps still in the list until that has reloaded. */
     const [settling, setSettling] = useState<LoanDocument[]>([]);
     const [skipped, setSkipped] = useState<LoanDocument[]>([]);
     const listed = query.items.filter(({ id }) => !settling.some((file) => file.id === id));
@@ -103,6 +104,8 @@ export function useReviewQueue({ loanId, documentId, enabled }: Scope): ReviewQu
         },
         skip(file) {
             if (file?.status === "uploaded") setSkipped((files) => [...files, file]);
+            const gone = file ? undefined : waiting.find(({ id }) => id === documentId);
+            if (gone) setSettling((files) => [...files, gone]);
             open(
                 nextFile(
                     waiting.filter(({ id }) => id !== documentId),
