@@ -104,6 +104,7 @@ test("signing out offline ends the sign-in on the server once it can be reached"
     await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
     await expect(page.getByLabel("E-mail address", { exact: true })).toBeVisible();
     expect(await status()).toBe(200);
+    await page.route("**/auth/revoke", (route) => route.abort(), { times: 1 });
     await goOnline(page);
     await expect.poll(status).toBe(401);
 });
