@@ -1,5 +1,5 @@
-import type { AddressAnywhere } from "@mortgage/core/loan/application/addresses";
-import { COUNTRIES } from "@mortgage/core/loan/application/countries";
+import type { AddressAnywhere } from "@mortgage/core/loan/application/places/addresses";
+import { COUNTRIES } from "@mortgage/core/loan/application/places/countries";
 import type { OwnedProperty } from "@mortgage/core/loan/application/schema";
 import { type Step, type Who } from "@mortgage/core/loan/application/steps";
 import { expect, type Locator, type Page } from "@playwright/test";

@@ -1,7 +1,7 @@
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
 import * as names from "@mortgage/core/loan/application/choices";
 import { monthAsTyped } from "@mortgage/core/loan/application/months";
-import { questionsOf } from "@mortgage/core/loan/application/questions";
+import { questionsOf } from "@mortgage/core/loan/application/questions/asked";
 import type { Application, Job, Person, Statement } from "@mortgage/core/loan/application/schema";
 import { type Step, STEPS } from "@mortgage/core/loan/application/steps";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";

@@ -36,7 +36,7 @@ import { views } from "./views";
 import { workflows } from "./workflows";
 import { followAddition } from "./workflows/coBorrower/addedPlace";
 import { followTerms } from "./workflows/followTerms";
-import { followLead } from "./workflows/leads";
+import { followLead } from "./workflows/people/leads";
 import { settleTeams, settleTeamsFor } from "./workflows/team/teammates";
 
 for (const follower of [

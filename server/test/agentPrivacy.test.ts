@@ -1,4 +1,4 @@
-import type { RouteSpec } from "@mortgage/core/api/contract";
+import type { RouteSpec } from "@mortgage/core/api/routeSpec";
 import { routes, type RouteKey } from "@mortgage/core/api/routes";
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { STEP_KEYS, STEPS } from "@mortgage/core/loan/application/steps";

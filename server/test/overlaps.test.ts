@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { holdOfficer } from "../src/accounts/officers";
 import { lockUser } from "../src/accounts/users";
 import { removeOfficer } from "../src/workflows/team/staff";
-import { changeAgent } from "../src/workflows/sharing";
+import { changeAgent } from "../src/workflows/people/sharing";
 import { transact, type Tx } from "../src/platform/services";
 import { loanIn } from "./loans";
 import { newTeam, serverForFile } from "./server";

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { ROLES } from "../loan/kinds";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import {
     day,
     done,

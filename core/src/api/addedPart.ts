@@ -1,10 +1,10 @@
 import { z } from "zod";
-import { ADDED_STATES } from "../loan/application/addedPart";
-import { AMENDMENT_NOTE_LENGTH } from "../loan/application/amendment";
-import { SIGNATURE_STATES } from "../loan/application/progress";
+import { ADDED_STATES } from "../loan/application/joint/addedPart";
+import { AMENDMENT_NOTE_LENGTH } from "../loan/application/amending/amendment";
+import { SIGNATURE_STATES } from "../loan/application/joint/progress";
 import { STEPS } from "../loan/application/steps";
 import { ANSWERS_VERSION } from "../loan/application/upgrades";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { done, id, text } from "./fields";
 
 const revision = z.int().min(0);

@@ -1,12 +1,12 @@
 import { z } from "zod";
-import { AMENDMENT_NOTE_LENGTH } from "../loan/application/amendment";
+import { AMENDMENT_NOTE_LENGTH } from "../loan/application/amending/amendment";
 import { CONSENT_NAMES } from "../loan/application/consents";
-import { oneOf } from "../loan/application/parts";
-import { SIGNATURE_STATES } from "../loan/application/progress";
+import { oneOf } from "../loan/application/questions/kinds";
+import { SIGNATURE_STATES } from "../loan/application/joint/progress";
 import { applicationSchema } from "../loan/application/schema";
 import { STEP_KEYS, STEP_NAMES, STEPS, WHO } from "../loan/application/steps";
 import { ANSWERS_VERSION } from "../loan/application/upgrades";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { done, id, instant, optionalText } from "./fields";
 import { copyQuery, loanSchema } from "./loans";
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { DISCLOSURE_KINDS } from "../loan/clocks/disclosures";
 import { looksLikeWireInstructions } from "../loan/closing";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { day, optionalText, phone } from "./fields";
 
 const date = day.nullable().default(null);

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { day, done, email, id, text } from "./fields";
 
 export const inviteeFields = z.object({ name: text(60, "Enter their name"), email });

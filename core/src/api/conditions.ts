@@ -2,7 +2,7 @@ import { z } from "zod";
 import { CONDITION_STATUSES } from "../conditions/rules";
 import { TEMPLATE_NAMES } from "../conditions/templates";
 import { WHO } from "../loan/application/steps";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { day, done, id, instant, optionalText, pageOf, text } from "./fields";
 
 export const conditionSchema = z.object({

@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { address } from "../loan/application/addresses";
+import { address } from "../loan/application/places/addresses";
 import { CONTRACT_STATUSES, PROPOSAL_KINDS, TERMS } from "../loan/contracts";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { amount, amountOrZero, day, id, instant, phone, text } from "./fields";
 
 export const MAX_CONTRACT_FILES = 20;

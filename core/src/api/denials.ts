@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { WHO } from "../loan/application/steps";
 import { MAX_DENIAL_REASONS, MAX_SCORE_FACTORS, USUAL_SCORE_RANGE } from "../loan/denial";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { day, phone, text } from "./fields";
 
 export const denialReason = text(200, "Give the reason");

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { WHO } from "../loan/application/steps";
 import { DISCLOSURE_KINDS } from "../loan/clocks/disclosures";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { day, done, id, pageOf } from "./fields";
 
 const kind = z.enum(DISCLOSURE_KINDS, "Choose the Loan Estimate or the Closing Disclosure");

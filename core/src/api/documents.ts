@@ -4,7 +4,7 @@ import { MAX_DELIVERY_FILES } from "../documents/limits";
 import { WHO } from "../loan/application/steps";
 import { ROLES } from "../loan/kinds";
 import { cornersField } from "../scan/cornersField";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { done, id, instant, optionalText, pageOf, pageQuery, text } from "./fields";
 
 export const documentSchema = z.object({

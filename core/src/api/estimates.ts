@@ -2,7 +2,7 @@ import { z } from "zod";
 import { termsSchema } from "../finance/terms/schema";
 import { DISCLOSURE_KINDS } from "../loan/clocks/disclosures";
 import { estimateSchema } from "../reading/estimates/schema";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { done, id } from "./fields";
 
 const edge = z.number();

@@ -5,7 +5,7 @@ import { closingSchema, timelineSchema } from "./closing";
 import { SIGNING_STEPS } from "../documents/sent";
 import { invitationSchema } from "./coBorrower";
 import { conditionSchema } from "./conditions";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { contractSummary } from "./contracts";
 import { day, id } from "./fields";
 import { loanSchema } from "./loans";

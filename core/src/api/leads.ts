@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { STEPS } from "../loan/application/steps";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { id, instant, pageOf, pageQuery } from "./fields";
 
 /** All that staff may know before Submit. Nothing in it comes from a draft's answers. */

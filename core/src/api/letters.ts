@@ -1,12 +1,12 @@
 import { z } from "zod";
-import { address } from "../loan/application/addresses";
+import { address } from "../loan/application/places/addresses";
 import { formatAddress } from "../loan/application/applicants";
 import { PROGRAMS, PURPOSES, type Purpose } from "../loan/kinds";
 import { LETTER_STANDINGS, LETTER_STATUSES, MAX_LETTER_DAYS, offerWords } from "../loan/letters";
 import { isAddressLine, isCity, isStreet, isUnit, oneLine } from "../loan/propertyAddress";
 import { folded } from "../text/folding";
 import { LOAN_STATUSES } from "../loan/status";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { amount, amountOrZero, id, instant, optionalText, pageOf, pageQuery, text } from "./fields";
 
 /** The part of `PATCH /loans/:id` that concerns letters. Giving any of the first four renews the limits. */

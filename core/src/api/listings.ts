@@ -7,7 +7,7 @@ import {
     type Criteria,
 } from "../listings/search";
 import { readAmount } from "../text/amounts";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { amountOrZero, done, id, instant, optionalText, pageOf, pageQuery } from "./fields";
 
 export const listingSchema = z.object({

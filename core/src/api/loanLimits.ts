@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { LIMIT_KINDS } from "../finance/programs/loanLimits";
-import { stateCode } from "../loan/application/states";
-import type { RouteTable } from "./contract";
+import { stateCode } from "../loan/application/places/states";
+import type { RouteTable } from "./routeSpec";
 import { pageOf } from "./fields";
 
 const NO_STATE = "Give the state's two letters";

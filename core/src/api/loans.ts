@@ -3,7 +3,7 @@ import { WHO } from "../loan/application/steps";
 import { PROGRAMS, PURPOSES } from "../loan/kinds";
 import { RIGHTS } from "../loan/rights";
 import { LOAN_STATUSES } from "../loan/status";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { denialFields } from "./denials";
 import { day, done, id, instant, pageOf, pageQuery } from "./fields";
 import { letterLimitFields } from "./letters";

@@ -4,7 +4,7 @@ import { RIGHTS } from "../loan/rights";
 import { LOAN_STATUSES } from "../loan/status";
 import { MAX_MESSAGE_LENGTH } from "./limits";
 import { contactSchema } from "./accounts";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { done, id, instant, optionalText, pageOf, pageQuery } from "./fields";
 
 const messageSchema = z.object({

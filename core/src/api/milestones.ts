@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { MAX_MILESTONES, MILESTONE_STATUSES } from "../loan/milestones";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { day, id, instant, pageOf, text } from "./fields";
 
 export const milestoneSchema = z.object({

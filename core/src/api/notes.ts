@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { done, id, instant, pageOf, pageQuery, text } from "./fields";
 import { MAX_MESSAGE_LENGTH } from "./limits";
 

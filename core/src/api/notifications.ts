@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { NOTIFICATION_TYPES, TOPICS } from "../loan/events/topics";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { done, id, instant, pageOf } from "./fields";
 
 export const notificationSchema = z.object({

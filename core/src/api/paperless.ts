@@ -4,7 +4,7 @@ import { GIFT_LINK_STATES } from "../conditions/giftLetter";
 import { signatureSchema } from "../documents/signature";
 import { GIFT_KINDS, GIFT_SOURCES } from "../loan/application/choices";
 import { phoneAbroad, tidyPhone } from "../text/phone";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { documentSchema } from "./documents";
 import { day, done, email, id, instant, optionalText, personName, phone, text } from "./fields";
 

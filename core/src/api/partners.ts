@@ -3,7 +3,7 @@ import { INVITE_CODE_LENGTH, INVITE_KINDS, readInviteCode } from "../loan/invite
 import { ROLES } from "../loan/kinds";
 import { contactSchema, userSchema } from "./accounts";
 import { joiningFields } from "./coBorrower";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { day, done, id, instant, optionalText, pageOf, pageQuery } from "./fields";
 import { loanSchema } from "./loans";
 import { qrCodeSchema } from "./qrCode";

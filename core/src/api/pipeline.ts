@@ -3,7 +3,7 @@ import { MOST_COUNTED, NEEDS, PIPELINE_VIEWS } from "../loan/needs";
 import { contactSchema } from "./accounts";
 import { closingSchema, timelineSchema } from "./closing";
 import { additionSummary } from "./addedPart";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { day, done, id, instant, optionalText, pageOf, pageQuery } from "./fields";
 import { loanSchema } from "./loans";
 import { milestoneSchema } from "./milestones";

@@ -3,7 +3,7 @@ import { ownCostsSchema } from "../finance/terms/schema";
 import { STEPS } from "../loan/application/steps";
 import { PROGRAMS } from "../loan/kinds";
 import { FINDING_CODES, VERDICTS } from "../loan/qualifying/findings";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { amount, amountOrZero } from "./fields";
 
 const dollars = z.number();

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { FINDING_CODES, FIXES, PAPER_KINDS } from "../reading/kinds";
 import { conditionSchema } from "./conditions";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { day, done, id } from "./fields";
 
 const finding = z.object({

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { MOST_COUNTED } from "../loan/needs";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { documentSchema } from "./documents";
 import { id, pageOf } from "./fields";
 

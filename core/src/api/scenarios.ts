@@ -2,7 +2,7 @@ import { z } from "zod";
 import { affordInputs, paymentInputs, rate, refinanceInputs } from "../finance/calculators/inputs";
 import { compareInputs } from "../finance/compare/compareInputs";
 import { PROGRAMS } from "../loan/kinds";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { amount, amountOrZero, done, id, instant, pageOf, pageQuery, text } from "./fields";
 import { FIRST_REVISION } from "./limits";
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { sessionSchema } from "./accounts";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { done, text } from "./fields";
 import { qrCodeSchema } from "./qrCode";
 

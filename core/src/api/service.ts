@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { done } from "./fields";
 
 export const serviceRoutes = {

@@ -4,7 +4,7 @@ import { ASKS, NOTICE_KINDS } from "../documents/kinds";
 import { SIGNING_STEPS } from "../documents/sent";
 import { signatureSchema } from "../documents/signature";
 import { WHO } from "../loan/application/steps";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { day, done, id, instant, text } from "./fields";
 
 const person = { who: z.enum(WHO), name: z.string() };

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { LOAN_STATUSES } from "../loan/status";
 import { contactSchema, teammateSchema } from "./accounts";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { day, done, email, id, nmlsId, pageOf, personName, phone } from "./fields";
 
 export const teammateDays = z

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { LOCK_STATES } from "../finance/terms/lock";
 import { basisSchema, figuresSchema, noteRate, points, termsSchema } from "../finance/terms/schema";
 import { DISCLOSURE_KINDS } from "../loan/clocks/disclosures";
-import type { RouteTable } from "./contract";
+import type { RouteTable } from "./routeSpec";
 import { day, done, id, instant, optionalText, text } from "./fields";
 
 const revision = z.int().min(0);

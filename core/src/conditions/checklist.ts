@@ -10,7 +10,7 @@ import {
     jobSubject,
     personSubject,
     type Subject,
-} from "../loan/application/subjects";
+} from "../loan/application/amending/subjects";
 import { rentOf } from "../loan/qualifying/rents";
 import { TEMPLATES, type Template, type TemplateName } from "./templates";
 

@@ -1,7 +1,7 @@
 import { documentsToAsk, pairWanted } from "../conditions/checklist";
 import { formatAddress } from "./application/applicants";
-import { countyMatters } from "./application/area";
-import { amendedChanges, type Change } from "./application/changes";
+import { countyMatters } from "./application/places/area";
+import { amendedChanges, type Change } from "./application/amending/changes";
 import type { Application } from "./application/schema";
 import { afterProposal, isSameHome, leavesHome, type Proposal } from "./contracts";
 

@@ -1,11 +1,11 @@
 import { DOWN_TOO_LARGE } from "../api/fields";
-import type { Address } from "./application/addresses";
-import { finishDraft } from "./application/applicable";
+import type { Address } from "./application/places/addresses";
+import { finishDraft } from "./application/questions/applicable";
 import { formatAddress } from "./application/applicants";
-import { withArea } from "./application/area";
+import { withArea } from "./application/places/area";
 import type { Application } from "./application/schema";
 import type { ApplicationDraft } from "./application/steps";
-import { homeSubject, isSameSubject } from "./application/subjects";
+import { homeSubject, isSameSubject } from "./application/amending/subjects";
 import { formatDollars } from "../finance/money/cents";
 import { formatPhone } from "../text/phone";
 import { type Day, formatDay, shiftDay } from "../time/days";

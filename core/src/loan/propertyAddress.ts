@@ -1,4 +1,4 @@
-import { STATES } from "./application/states";
+import { STATES } from "./application/places/states";
 
 // A letter prints its property in the lender's name, and the asker types it. So each part is held to
 // the form of an address, which leaves no room for a sentence or an amount.

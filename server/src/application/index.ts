@@ -12,7 +12,7 @@ import { qualifyingRoutes } from "./qualifying";
 import { reuseLastAnswers } from "./reuse";
 import { openDraft, saveStep, stepNumber } from "./steps";
 import { loadApplication } from "./store";
-import { nudge, tellOfTurn } from "./turns";
+import { nudge, tellOfTurn } from "./otherBorrower";
 
 async function readerOf(ctx: Ctx, loanId: string): Promise<Who | null> {
     return readingAs(ctx, await openLoan(ctx, loanId, "own"));

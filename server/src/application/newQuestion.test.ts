@@ -1,4 +1,4 @@
-import { yesNo } from "@mortgage/core/loan/application/parts";
+import { yesNo } from "@mortgage/core/loan/application/questions/kinds";
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { applicationSchema } from "@mortgage/core/loan/application/schema";
 import { expect, onTestFinished, test } from "vitest";

@@ -1,5 +1,5 @@
-import { OWN_STEPS } from "@mortgage/core/loan/application/ownParts";
-import { type PartProgress, progressOf } from "@mortgage/core/loan/application/progress";
+import { OWN_STEPS } from "@mortgage/core/loan/application/joint/ownParts";
+import { type PartProgress, progressOf } from "@mortgage/core/loan/application/joint/progress";
 import { draftFrom, WHO, type Who } from "@mortgage/core/loan/application/steps";
 import { whoOf } from "@mortgage/core/loan/rights";
 import type { Day } from "@mortgage/core/time/days";

@@ -4,9 +4,9 @@ import type {
     SavedApplication,
     SavedStep,
 } from "@mortgage/core/api/application";
-import { reopenedIn } from "@mortgage/core/loan/application/applicable";
+import { reopenedIn } from "@mortgage/core/loan/application/questions/applicable";
 import { fullName } from "@mortgage/core/loan/application/applicants";
-import type { Change } from "@mortgage/core/loan/application/changes";
+import type { Change } from "@mortgage/core/loan/application/amending/changes";
 import { describeApplication } from "@mortgage/core/loan/application/describe";
 import {
     isFor,
@@ -15,7 +15,7 @@ import {
     partToFill,
     seenBy,
     stepSeenBy,
-} from "@mortgage/core/loan/application/ownParts";
+} from "@mortgage/core/loan/application/joint/ownParts";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { hasLapsed } from "@mortgage/core/loan/application/signatures";
 import { isMaskedSsn } from "@mortgage/core/loan/application/ssn";

@@ -1,6 +1,6 @@
-import { applicable } from "@mortgage/core/loan/application/applicable";
+import { applicable } from "@mortgage/core/loan/application/questions/applicable";
 import { placeOf } from "@mortgage/core/loan/application/figures";
-import { seenBy } from "@mortgage/core/loan/application/ownParts";
+import { seenBy } from "@mortgage/core/loan/application/joint/ownParts";
 import {
     applicantKeys,
     type ApplicationDraft,

@@ -1,4 +1,4 @@
-import { OWN_STEPS, ownAnswers, seenBy } from "@mortgage/core/loan/application/ownParts";
+import { OWN_STEPS, ownAnswers, seenBy } from "@mortgage/core/loan/application/joint/ownParts";
 import { draftFrom, STEP_KEYS, STEPS } from "@mortgage/core/loan/application/steps";
 import { whoOf } from "@mortgage/core/loan/rights";
 import { valueAt } from "@mortgage/core/text/typed";

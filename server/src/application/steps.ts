@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import type { Received } from "@mortgage/core/api/routes";
-import { applicable, withoutDependent } from "@mortgage/core/loan/application/applicable";
+import { applicable, withoutDependent } from "@mortgage/core/loan/application/questions/applicable";
 import { withCardIds } from "@mortgage/core/loan/application/cardIds";
-import { draftSchemas } from "@mortgage/core/loan/application/draftSchema";
-import { OWN_STEPS, partToFill } from "@mortgage/core/loan/application/ownParts";
+import { draftSchemas } from "@mortgage/core/loan/application/questions/draftSchema";
+import { OWN_STEPS, partToFill } from "@mortgage/core/loan/application/joint/ownParts";
 import { type Edit, judgeSave } from "@mortgage/core/loan/application/revisions";
 import { applicationSchema } from "@mortgage/core/loan/application/schema";
 import { tieSignature } from "@mortgage/core/loan/application/signatures";

@@ -1,6 +1,6 @@
 import type { Amendment, ConsentRecord, SavedStep } from "@mortgage/core/api/application";
-import { finishDraft } from "@mortgage/core/loan/application/applicable";
-import { tidyDraft } from "@mortgage/core/loan/application/questions";
+import { finishDraft } from "@mortgage/core/loan/application/questions/applicable";
+import { tidyDraft } from "@mortgage/core/loan/application/questions/asked";
 import type { Edit } from "@mortgage/core/loan/application/revisions";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import {

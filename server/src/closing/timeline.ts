@@ -7,7 +7,7 @@ import { loadApplication } from "../application/store";
 import type { Ctx } from "../http/call";
 import { borrowersOf, type LoanRecord } from "../loan/store";
 import type { Services } from "../platform/services";
-import { clockFactsOf } from "../signing/facts";
+import { clockFactsOf } from "../signing/records";
 
 async function canRescind(ctx: Services, loan: LoanRecord): Promise<boolean> {
     if (loan.purpose !== "refinance" || !loan.submittedAt) return false;

@@ -77,7 +77,11 @@ export async function fileContract(
 }
 
 /** What stays of an ended contract's papers does not answer a later one, even for the same home. */
-export async function releaseConditions(tx: Tx, loan: LoanRecord, was: Application): Promise<void> {
+export async function unlistContractPapers(
+    tx: Tx,
+    loan: LoanRecord,
+    was: Application,
+): Promise<void> {
     const needs = needsFor(tx, loan, was, ["contract", "earnestMoney"]);
     if (needs.length === 0) return;
     await tx.db

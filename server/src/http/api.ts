@@ -1,4 +1,4 @@
-import type { RouteSpec } from "@mortgage/core/api/contract";
+import type { RouteSpec } from "@mortgage/core/api/routeSpec";
 import { routes, type RouteKey } from "@mortgage/core/api/routes";
 import { isProcessor } from "@mortgage/core/loan/rights";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";

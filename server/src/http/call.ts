@@ -1,5 +1,5 @@
 import type { Readable } from "node:stream";
-import type { PathParams } from "@mortgage/core/api/contract";
+import type { PathParams } from "@mortgage/core/api/routeSpec";
 import type { Received, RouteKey, Routes, Sent } from "@mortgage/core/api/routes";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import type { Tables } from "../platform/database/types";

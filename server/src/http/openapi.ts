@@ -1,4 +1,4 @@
-import type { RouteSpec } from "@mortgage/core/api/contract";
+import type { RouteSpec } from "@mortgage/core/api/routeSpec";
 import { errorBody } from "@mortgage/core/api/fields";
 import { routes } from "@mortgage/core/api/routes";
 import Fastify, { type FastifySchema } from "fastify";

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { ServerOptions } from "node:https";
 import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
-import type { RouteSpec } from "@mortgage/core/api/contract";
+import type { RouteSpec } from "@mortgage/core/api/routeSpec";
 import { routes, type RouteKey } from "@mortgage/core/api/routes";
 import { MINUTE } from "@mortgage/core/time/days";
 import Fastify, {

@@ -1,6 +1,6 @@
 import type { LetterLimitChanges, LoanLetterLimits } from "@mortgage/core/api/letters";
 import { toCents, toDollars } from "@mortgage/core/finance/money/cents";
-import { finishDraft } from "@mortgage/core/loan/application/applicable";
+import { finishDraft } from "@mortgage/core/loan/application/questions/applicable";
 import { draftFrom } from "@mortgage/core/loan/application/steps";
 import {
     brokenLimit,

@@ -1,5 +1,5 @@
 import type { Cents } from "@mortgage/core/finance/money/cents";
-import type { AddedState } from "@mortgage/core/loan/application/addedPart";
+import type { AddedState } from "@mortgage/core/loan/application/joint/addedPart";
 import type { ClosingAlert } from "@mortgage/core/loan/clocks/closingAlert";
 import type { ProposalKind } from "@mortgage/core/loan/contracts";
 import type { Program, Purpose } from "@mortgage/core/loan/kinds";

@@ -59,7 +59,10 @@ export function teammatesOn(services: Services, loan: LoanRecord): Promise<Place
 }
 
 /** Asks nothing of the database for a loan that has none. */
-export async function presentOn(services: Services, loan: LoanRecord): Promise<PlacedTeammate[]> {
+export async function presentTeammatesOn(
+    services: Services,
+    loan: LoanRecord,
+): Promise<PlacedTeammate[]> {
     return loan.members.some(({ part }) => isTeammate(part))
         ? presentAmong(await teammatesOn(services, loan))
         : [];

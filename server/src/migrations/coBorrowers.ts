@@ -1,5 +1,5 @@
 import { documentsToAsk } from "@mortgage/core/conditions/checklist";
-import { finishDraft } from "@mortgage/core/loan/application/applicable";
+import { finishDraft } from "@mortgage/core/loan/application/questions/applicable";
 import { draftFrom } from "@mortgage/core/loan/application/steps";
 import type { Cipher } from "../platform/cipher";
 import { rowsOf, type OldDb } from "./loanRecord/rows";

@@ -1,5 +1,5 @@
 import { placeWords, plainName } from "@mortgage/core/listings/places";
-import { STATES } from "@mortgage/core/loan/application/states";
+import { STATES } from "@mortgage/core/loan/application/places/states";
 import { folded } from "@mortgage/core/text/folding";
 import { sql } from "kysely";
 import { addressKey } from "../listings/import/readHome";

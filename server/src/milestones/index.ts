@@ -10,12 +10,21 @@ import { checkNotTooEarly } from "../loan/clocks";
 import { recordEvent } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
 import { conflict, invalidField, notFound } from "../platform/errors";
-import { milestonesOf, newStep, saveSteps, stepsOf, type Step } from "./store";
+import {
+    milestonesOf,
+    newMilestone,
+    saveMilestones,
+    storedMilestones,
+    type StoredMilestone,
+} from "./store";
 
 type Edit = Received<"PATCH /loans/:id/milestones/:milestoneId", "body">;
 
 /** Takes the milestone out of the list. */
-function takeStep(steps: Step[], id: string): { step: Step; index: number } {
+function takeMilestone(
+    steps: StoredMilestone[],
+    id: string,
+): { step: StoredMilestone; index: number } {
     const index = steps.findIndex((step) => step.id === id);
     if (index < 0) throw notFound("milestone");
     return { step: steps.splice(index, 1)[0], index };
@@ -26,7 +35,11 @@ async function listOf({ db }: Ctx, loan: LoanRecord): Promise<Page<Milestone>> {
 }
 
 /** Completing it again within a day of reopening it is an undo, so its date comes back. */
-async function doneAtAfter(tx: UserTx, step: Step, { done, doneOn }: Edit): Promise<string | null> {
+async function doneAtAfter(
+    tx: UserTx,
+    step: StoredMilestone,
+    { done, doneOn }: Edit,
+): Promise<string | null> {
     if (done === false || (!done && !doneOn && !step.doneAt)) return null;
     const known =
         step.doneAt ?? ((step.reopenedAt ?? "") > tx.now(-DAY) ? step.formerDoneAt : null);
@@ -38,15 +51,15 @@ async function doneAtAfter(tx: UserTx, step: Step, { done, doneOn }: Edit): Prom
 }
 
 async function edit(tx: UserTx, loan: LoanRecord, id: string, changes: Edit): Promise<void> {
-    const steps = await stepsOf(tx.db, loan.id);
-    const { step, index } = takeStep(steps, id);
+    const steps = await storedMilestones(tx.db, loan.id);
+    const { step, index } = takeMilestone(steps, id);
     const { name = step.name } = changes;
     const order = Math.min(changes.order ?? index + 1, steps.length + 1);
     if (changes.doneOn) checkNotTooEarly(loan, "doneOn", changes.doneOn);
     const doneAt = await doneAtAfter(tx, step, changes);
     const reopened = step.doneAt && !doneAt && { formerDoneAt: step.doneAt, reopenedAt: tx.now() };
     steps.splice(order - 1, 0, { ...step, name, doneAt, ...reopened });
-    await saveSteps(tx, loan, steps);
+    await saveMilestones(tx, loan, steps);
 
     if (name !== step.name)
         await recordEvent(tx, loan, "milestoneRenamed", { from: step.name, name });
@@ -68,7 +81,7 @@ export const milestonesArea: Area = {
 
         api.on("POST /loans/:id/milestones", async (tx, { params, body: { name, order } }) => {
             const loan = await openLoanToChange(tx, params.id, "manage");
-            const steps = await stepsOf(tx.db, loan.id);
+            const steps = await storedMilestones(tx.db, loan.id);
             if (steps.length >= MAX_MILESTONES) {
                 throw conflict(
                     "too_many_milestones",
@@ -78,9 +91,9 @@ export const milestonesArea: Area = {
             steps.splice(
                 (order ?? steps.length) - 1,
                 0,
-                newStep(loan, { name, doneBy: "officer" }),
+                newMilestone(loan, { name, doneBy: "officer" }),
             );
-            await saveSteps(tx, loan, steps);
+            await saveMilestones(tx, loan, steps);
             await recordEvent(tx, loan, "milestoneAdded", { name });
             return listOf(tx, loan);
         });
@@ -93,11 +106,11 @@ export const milestonesArea: Area = {
 
         api.on("DELETE /loans/:id/milestones/:milestoneId", async (tx, { params }) => {
             const loan = await openLoanToChange(tx, params.id, "manage");
-            const steps = await stepsOf(tx.db, loan.id);
-            const { step } = takeStep(steps, params.milestoneId);
+            const steps = await storedMilestones(tx.db, loan.id);
+            const { step } = takeMilestone(steps, params.milestoneId);
             if (steps.length === 0)
                 throw conflict("last_milestone", "A loan keeps at least one milestone.");
-            await saveSteps(tx, loan, steps);
+            await saveMilestones(tx, loan, steps);
             await recordEvent(tx, loan, "milestoneRemoved", { name: step.name });
             return listOf(tx, loan);
         });

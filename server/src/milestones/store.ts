@@ -7,9 +7,9 @@ import { newId } from "../platform/ids";
 import type { Tx } from "../platform/services";
 import type { MilestoneRow } from "./tables";
 
-export type Step = Omit<MilestoneRow, "position">;
+export type StoredMilestone = Omit<MilestoneRow, "position">;
 
-export function stepsOf(db: Db, loanId: string): Promise<Step[]> {
+export function storedMilestones(db: Db, loanId: string): Promise<StoredMilestone[]> {
     return db
         .selectFrom("milestones")
         .selectAll()
@@ -19,10 +19,13 @@ export function stepsOf(db: Db, loanId: string): Promise<Step[]> {
 }
 
 export async function milestonesOf(db: Db, loan: LoanRecord): Promise<Milestone[]> {
-    return withProgress(await stepsOf(db, loan.id), loan.status);
+    return withProgress(await storedMilestones(db, loan.id), loan.status);
 }
 
-export function newStep(loan: LoanRecord, step: Pick<Step, "name" | "doneBy">): Step {
+export function newMilestone(
+    loan: LoanRecord,
+    step: Pick<StoredMilestone, "name" | "doneBy">,
+): StoredMilestone {
     return {
         id: newId(),
         loanId: loan.id,
@@ -34,7 +37,11 @@ export function newStep(loan: LoanRecord, step: Pick<Step, "name" | "doneBy">): 
 }
 
 /** Replaces the loan's list with this one, in this order. An event must follow. */
-export async function saveSteps(tx: Tx, loan: LoanRecord, steps: Step[]): Promise<void> {
+export async function saveMilestones(
+    tx: Tx,
+    loan: LoanRecord,
+    steps: StoredMilestone[],
+): Promise<void> {
     await tx.db.deleteFrom("milestones").where("loanId", "=", loan.id).execute();
     await tx.db
         .insertInto("milestones")
@@ -42,21 +49,21 @@ export async function saveSteps(tx: Tx, loan: LoanRecord, steps: Step[]): Promis
         .execute();
 }
 
-async function saveReached(tx: Tx, loan: LoanRecord, steps: Step[]): Promise<void> {
+async function saveReached(tx: Tx, loan: LoanRecord, steps: StoredMilestone[]): Promise<void> {
     for (const step of steps) {
         if (step.doneBy !== "officer" && hasReached(loan.status, step.doneBy))
             step.doneAt ??= tx.now();
     }
-    await saveSteps(tx, loan, steps);
+    await saveMilestones(tx, loan, steps);
 }
 
 /** Gives a loan the default list. Call it once its status is `submitted`. */
 export function startMilestones(tx: Tx, loan: LoanRecord): Promise<void> {
-    const steps = DEFAULT_MILESTONES.map((step) => newStep(loan, step));
+    const steps = DEFAULT_MILESTONES.map((step) => newMilestone(loan, step));
     return saveReached(tx, loan, steps);
 }
 
 /** Completes the milestones that the loan's status has reached. */
 export async function followStatus(tx: Tx, loan: LoanRecord): Promise<void> {
-    await saveReached(tx, loan, await stepsOf(tx.db, loan.id));
+    await saveReached(tx, loan, await storedMilestones(tx.db, loan.id));
 }

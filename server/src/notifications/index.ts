@@ -18,7 +18,7 @@ import {
     type Cursor,
     type Entry,
 } from "./inbox";
-import { holdForNews, readNews } from "./poll";
+import { holdForUpdates, readUpdates } from "./poll";
 
 const END = 10 ** 15 - 1;
 
@@ -83,8 +83,8 @@ export const notificationsArea: Area = {
         api.on("GET /notifications", async (ctx, { query, request, reply }) => {
             const since = query.since ?? query.cursor;
             const wait = Math.min(query.wait ?? 0, POLL_SECONDS) * SECOND;
-            if (wait === 0) return readNews(ctx, since);
-            await holdForNews(
+            if (wait === 0) return readUpdates(ctx, since);
+            await holdForUpdates(
                 ctx,
                 since ?? { own: 0, shared: 0 },
                 { ms: wait, anyChange: Boolean(query.changes) },
@@ -92,7 +92,7 @@ export const notificationsArea: Area = {
             );
             const user = await signedInUser(ctx, request);
             if (!user) throw signedOut();
-            return readNews({ ...ctx, user }, since);
+            return readUpdates({ ...ctx, user }, since);
         });
 
         api.on("GET /notifications/inbox", (ctx, { query }) => inboxPage(ctx, query.cursor));

@@ -55,15 +55,15 @@ async function staleSince(ctx: Ctx, since: Cursor): Promise<Staleness[]> {
         : rows.map((row) => ({ ...row, loanId: row.loanId || null }));
 }
 
-async function hasNews(ctx: Ctx, since: Cursor, anyChange: boolean): Promise<boolean> {
+async function hasUpdates(ctx: Ctx, since: Cursor, anyChange: boolean): Promise<boolean> {
     const { own, shared } = await latest(ctx);
     if (own === since.own && shared === since.shared) return false;
-    const { items, stale } = await readNews(ctx, since);
+    const { items, stale } = await readUpdates(ctx, since);
     return items.length > 0 || stale.some(({ topic }) => anyChange || topic === "everything");
 }
 
 /** Returns once the user has news after `since`, the time is up or the caller has gone. */
-export async function holdForNews(
+export async function holdForUpdates(
     ctx: Ctx,
     since: Cursor,
     { ms, anyChange }: { ms: number; anyChange: boolean },
@@ -84,7 +84,7 @@ export async function holdForNews(
         while (!over && !ctx.signals.closed) {
             // Set before the look, so that news which comes during it still wakes us.
             const woken = new Promise<void>((resolve) => (wake = resolve));
-            if (await hasNews(ctx, since, anyChange)) return;
+            if (await hasUpdates(ctx, since, anyChange)) return;
             await woken;
         }
     } finally {
@@ -106,7 +106,7 @@ async function countUnread({ db, user }: Ctx): Promise<number> {
     return unread;
 }
 
-export async function readNews(
+export async function readUpdates(
     ctx: Ctx,
     given: Cursor | undefined,
 ): Promise<Received<"GET /notifications", "response">> {

@@ -40,7 +40,7 @@ import type { GiftLinkRow } from "./tables";
 const TITLE = TEMPLATES.giftLetter.title;
 const GUESSES: AttemptLimit = { name: "gift tokens", most: 20, window: HOUR };
 
-interface Visit {
+interface GiverRequest {
     params: { token: string };
     request: FastifyRequest;
     reply: FastifyReply;
@@ -56,7 +56,7 @@ function findLink(services: Services, pasted: string): Promise<GiftLinkRow | und
         .executeTakeFirst();
 }
 
-function page({ reply }: Visit, status: number, content: string): FileReply {
+function page({ reply }: GiverRequest, status: number, content: string): FileReply {
     void reply.status(status);
     return { content, type: "text/html; charset=utf-8" };
 }
@@ -64,23 +64,26 @@ function page({ reply }: Visit, status: number, content: string): FileReply {
 /** Finds the link, counting an unknown one as a guess. Whatever goes wrong, the answer is a page. */
 async function withLink(
     services: Services,
-    visit: Visit,
+    call: GiverRequest,
     answer: (link: GiftLinkRow) => Promise<FileReply>,
 ): Promise<FileReply> {
-    const who = clientAddress(visit.request);
+    const who = clientAddress(call.request);
     try {
         await countAttempt(services, GUESSES, who);
-        const link = await findLink(services, visit.params.token);
-        if (!link) return page(visit, 404, deadLinkPage("unknown"));
+        const link = await findLink(services, call.params.token);
+        if (!link) return page(call, 404, deadLinkPage("unknown"));
         await refundAttempt(services, GUESSES, who);
         return await answer(link);
     } catch (error) {
-        const { status, message } = refusalFor(visit, error);
-        return page(visit, status, noticePage("That didn't work", message));
+        const { status, message } = refusalFor(call, error);
+        return page(call, status, noticePage("That didn't work", message));
     }
 }
 
-function refusalFor({ request }: Visit, error: unknown): { status: number; message: string } {
+function refusalFor(
+    { request }: GiverRequest,
+    error: unknown,
+): { status: number; message: string } {
     const refusal = asRefusal(error as Error);
     if (refusal.status >= 500) request.log.error({ fault: loggable(error) }, "request failed");
     return refusal;
@@ -95,21 +98,21 @@ function copyKeyOf({ now }: Services, { storageKey, endedAt }: GiftLinkRow): str
     return endedAt && endedAt > now(-GIFT_COPY_DAYS * DAY) ? storageKey : null;
 }
 
-function copyUrl({ publicUrl }: Services, { params }: Visit): string {
+function copyUrl({ publicUrl }: Services, { params }: GiverRequest): string {
     return `${publicUrl()}/gift/${params.token}/pdf`;
 }
 
 /** Undefined while the link is open. */
 async function endedPage(
     services: Services,
-    visit: Visit,
+    call: GiverRequest,
     link: GiftLinkRow,
 ): Promise<FileReply | undefined> {
     const state = stateOf(link, await lenderToday(services));
     if (state === "open") return undefined;
     const hasCopy = copyKeyOf(services, link);
-    const content = hasCopy ? signedPage(copyUrl(services, visit), false) : deadLinkPage(state);
-    return page(visit, 410, content);
+    const content = hasCopy ? signedPage(copyUrl(services, call), false) : deadLinkPage(state);
+    return page(call, 410, content);
 }
 
 async function formPage(services: Services, link: GiftLinkRow, filled?: Filled): Promise<string> {
@@ -120,14 +123,14 @@ async function formPage(services: Services, link: GiftLinkRow, filled?: Filled):
 /** The loan's lock lets one of two submits through. The other gets the page of an ended link. */
 function storeSigned(
     services: Services,
-    visit: Visit,
+    call: GiverRequest,
     link: GiftLinkRow,
     signed: SignedPdf & { title: string },
 ): Promise<FileReply> {
     return services.files.saveFor([signed.bytes, signed.bytes], ([storageKey, copyKey], keep) =>
         transact(services, async (tx) => {
             const loan = (await loadLoan(tx, link.loanId))!;
-            const ended = await endedPage(tx, visit, (await findLink(tx, visit.params.token))!);
+            const ended = await endedPage(tx, call, (await findLink(tx, call.params.token))!);
             if (ended) return ended;
             // The giver has no account, so the file is kept as the borrower's.
             const user = await personOn(tx.db, holderOf(loan, "borrower"));
@@ -144,14 +147,14 @@ function storeSigned(
                 giver,
             });
             keep();
-            return page(visit, 200, signedPage(copyUrl(tx, visit), true));
+            return page(call, 200, signedPage(copyUrl(tx, call), true));
         }),
     );
 }
 
 async function sign(
     services: Services,
-    visit: Visit,
+    call: GiverRequest,
     link: GiftLinkRow,
     typed: ByField,
 ): Promise<FileReply> {
@@ -162,7 +165,7 @@ async function sign(
     const read = schema.safeParse({ relation: "", address: "", signature: "", ...typed });
     if (!read.success) {
         const problems = fieldProblems(read.error.issues);
-        return page(visit, 400, await formPage(services, link, { typed, problems }));
+        return page(call, 400, await formPage(services, link, { typed, problems }));
     }
     const { relation, address, phone, institution, signature } = read.data;
     const added = Object.entries({
@@ -180,41 +183,37 @@ async function sign(
                 text: giftParagraphs(letter).join("\n\n"),
             },
             { name, email, signature, at: services.now(), signedInBy: "link" },
-            whileWanted(visit.reply),
+            whileWanted(call.reply),
         );
-        return await storeSigned(services, visit, link, signed);
+        return await storeSigned(services, call, link, signed);
     } catch (error) {
-        const { status } = refusalFor(visit, error);
+        const { status } = refusalFor(call, error);
         const failure = "It could not be saved just now. Try again in a moment.";
-        return page(
-            visit,
-            status,
-            await formPage(services, link, { typed, problems: {}, failure }),
-        );
+        return page(call, status, await formPage(services, link, { typed, problems: {}, failure }));
     }
 }
 
 export function giverRoutes(api: Api): void {
-    api.on("GET /gift/:token", (services, visit) =>
-        withLink(services, visit, async (link) => {
-            const ended = await endedPage(services, visit, link);
+    api.on("GET /gift/:token", (services, call) =>
+        withLink(services, call, async (link) => {
+            const ended = await endedPage(services, call, link);
             return ended ?? { content: await formPage(services, link) };
         }),
     );
 
-    api.staged("POST /gift/:token", (services, visit) =>
-        withLink(services, visit, async (link) => {
-            const ended = await endedPage(services, visit, link);
-            return ended ?? sign(services, visit, link, visit.body);
+    api.staged("POST /gift/:token", (services, call) =>
+        withLink(services, call, async (link) => {
+            const ended = await endedPage(services, call, link);
+            return ended ?? sign(services, call, link, call.body);
         }),
     );
 
-    api.on("GET /gift/:token/pdf", (services, visit) =>
-        withLink(services, visit, async (link) => {
+    api.on("GET /gift/:token/pdf", (services, call) =>
+        withLink(services, call, async (link) => {
             const key = copyKeyOf(services, link);
             if (key) return { content: await services.files.read(key), name: signedName(TITLE) };
-            const ended = await endedPage(services, visit, link);
-            return ended ?? page(visit, 404, noticePage("No copy yet", "Sign the letter first."));
+            const ended = await endedPage(services, call, link);
+            return ended ?? page(call, 404, noticePage("No copy yet", "Sign the letter first."));
         }),
     );
 }

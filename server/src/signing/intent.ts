@@ -6,7 +6,7 @@ import { borrowersOf, type LoanRecord } from "../loan/store";
 import { conflict, invalidField } from "../platform/errors";
 import { newId } from "../platform/ids";
 import { asBorrower } from "./consent";
-import { signingFactsOf } from "./facts";
+import { signingRecordsOf } from "./records";
 import type { IntentRow } from "./tables";
 
 async function storeIntent(
@@ -25,7 +25,7 @@ export function intentRoutes(api: Api): void {
     api.on("POST /loans/:id/intent", async (tx, { params }) => {
         const loan = await openLoanToChange(tx, params.id, "own");
         const { who, name } = asBorrower(tx, loan);
-        const { counted, today, intent } = await signingFactsOf(tx, loan);
+        const { counted, today, intent } = await signingRecordsOf(tx, loan);
         if (!hasReceivedEstimate(counted, who, today))
             throw conflict(
                 "estimate_not_received",
@@ -37,7 +37,7 @@ export function intentRoutes(api: Api): void {
 
     api.on("POST /loans/:id/intent/record", async (tx, { params, body: { who, by, givenOn } }) => {
         const loan = await openLoanToChange(tx, params.id, "manage");
-        const { counted, today, intent } = await signingFactsOf(tx, loan);
+        const { counted, today, intent } = await signingRecordsOf(tx, loan);
         const name = borrowersOf(loan).find((each) => each.who === who)?.name;
         if (!name) throw invalidField("who", "This loan has no co-borrower.");
         if (intent)

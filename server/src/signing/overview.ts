@@ -19,9 +19,9 @@ import type { Ctx } from "../http/call";
 import type { StoredDisclosure, StoredSending } from "../loan/sendings";
 import { borrowersOf, type Borrower, type LoanRecord } from "../loan/store";
 import type { Tables } from "../platform/database/types";
-import { currentWaiver, isCancelled, signingFactsOf, type SigningFacts } from "./facts";
+import { currentWaiver, isCancelled, signingRecordsOf, type SigningRecords } from "./records";
 
-interface View extends SigningFacts {
+interface View extends SigningRecords {
     ctx: Ctx;
     loan: LoanRecord;
     isOpen: boolean;
@@ -108,11 +108,11 @@ function sentOnPaper(
 }
 
 export async function presentSigning(ctx: Ctx, loan: LoanRecord): Promise<Signing> {
-    const facts = await signingFactsOf(ctx, loan);
-    const { sent, given, counted, today, timeZone } = facts;
+    const records = await signingRecordsOf(ctx, loan);
+    const { sent, given, counted, today, timeZone } = records;
     const ids = sent.map(({ id }) => id);
     const view: View = {
-        ...{ ...facts, ctx, loan, isOpen: loan.submittedAt !== null && !isFinal(loan.status) },
+        ...{ ...records, ctx, loan, isOpen: loan.submittedAt !== null && !isFinal(loan.status) },
         consents: await consentsOn(ctx.db, loan.id),
         receipts:
             ids.length > 0
@@ -146,8 +146,8 @@ export async function presentSigning(ctx: Ctx, loan: LoanRecord): Promise<Signin
         sendings: sendings.sort((a, b) =>
             a.sentOn + a.sendingId < b.sentOn + b.sendingId ? -1 : 1,
         ),
-        intent: facts.intent ?? null,
-        waiver: currentWaiver(facts) ?? null,
+        intent: records.intent ?? null,
+        waiver: currentWaiver(records) ?? null,
         waiverObstacle: waiverObstacle(counted, borrowersOf(loan), today),
     };
 }

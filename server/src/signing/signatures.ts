@@ -11,7 +11,7 @@ import type { LoanRecord } from "../loan/store";
 import { codeOf, conflict, notFound } from "../platform/errors";
 import { bytesOf } from "../platform/files/store";
 import { idAfter } from "../platform/ids";
-import { isCancelled, signingFactsOf } from "./facts";
+import { isCancelled, signingRecordsOf } from "./records";
 import { signedPdf, signerOf, type Signer } from "./signedPdf";
 
 /** The other borrower signed while this copy was being made, so it lacks their signature. */
@@ -26,10 +26,10 @@ export async function checkConsent(ctx: Ctx, loan: LoanRecord): Promise<void> {
 async function openRequest(ctx: Ctx, loan: LoanRecord, row: DocumentRow): Promise<SignatureRow[]> {
     if (row.asks !== "signature")
         throw conflict("not_for_signing", "This document needs no signature.");
-    const facts = await signingFactsOf(ctx, loan);
-    if (isCancelled(facts, row))
+    const records = await signingRecordsOf(ctx, loan);
+    if (isCancelled(records, row))
         throw conflict("request_cancelled", "This document no longer needs your signature.");
-    return facts.signatures.filter(
+    return records.signatures.filter(
         ({ documentId, storageKey }) => documentId === row.id && storageKey,
     );
 }

@@ -12,27 +12,27 @@ import { idAfter } from "../platform/ids";
 import { INK } from "../platform/pdf/page";
 import { renderPdf } from "../platform/pdf/render";
 import { asBorrower } from "./consent";
-import { currentWaiver, signingFactsOf, type SigningFacts } from "./facts";
+import { currentWaiver, signingRecordsOf, type SigningRecords } from "./records";
 import { checkConsent, storeSignature } from "./signatures";
 import { signedPdf, signerOf } from "./signedPdf";
 
 const TITLE = "Emergency waiver";
 
-async function factsForNewWaiver(ctx: Ctx, loan: LoanRecord): Promise<SigningFacts> {
-    const facts = await signingFactsOf(ctx, loan);
-    if (currentWaiver(facts)?.state === "counts")
+async function recordsForNewWaiver(ctx: Ctx, loan: LoanRecord): Promise<SigningRecords> {
+    const records = await signingRecordsOf(ctx, loan);
+    if (currentWaiver(records)?.state === "counts")
         throw conflict("has_waiver", "A waiver is already on this loan.");
-    return facts;
+    return records;
 }
 
 /** Someone who has not answered the other's waiver has not seen it, and must not write over it. */
 async function checkMayWrite(ctx: Ctx, loan: LoanRecord): Promise<Day> {
-    const facts = await factsForNewWaiver(ctx, loan);
-    const obstacle = waiverObstacle(facts.counted, borrowersOf(loan), facts.today);
+    const records = await recordsForNewWaiver(ctx, loan);
+    const obstacle = waiverObstacle(records.counted, borrowersOf(loan), records.today);
     if (obstacle) throw conflict("not_received", obstacle);
     await checkConsent(ctx, loan);
-    const last = currentWaiver(facts);
-    const answered = facts.signatures.some(
+    const last = currentWaiver(records);
+    const answered = records.signatures.some(
         ({ documentId, userId }) => documentId === last?.documentId && userId === ctx.user.id,
     );
     if (last?.state === "waiting" && !answered)
@@ -40,7 +40,7 @@ async function checkMayWrite(ctx: Ctx, loan: LoanRecord): Promise<Day> {
             "waiver_waiting",
             "The other borrower has written a waiver. Sign or decline that one first.",
         );
-    return facts.today;
+    return records.today;
 }
 
 /** It takes the place of any earlier one. An event must follow. */
@@ -135,7 +135,7 @@ export function waiverRoutes(api: Api): void {
         "POST /loans/:id/waiver/record",
         async (tx, { params, body: { documentId, signedOn } }) => {
             const loan = await openLoanToChange(tx, params.id, "manage");
-            const { counted, today } = await factsForNewWaiver(tx, loan);
+            const { counted, today } = await recordsForNewWaiver(tx, loan);
             const { id } = await claimScan(tx, loan, documentId);
             if (signedOn > today) throw invalidField("signedOn", "That day has not come yet.");
             const obstacle = waiverObstacle(counted, borrowersOf(loan), signedOn);

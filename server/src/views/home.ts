@@ -9,7 +9,7 @@ import type { Api, Ctx } from "../http/call";
 import { countValidLetters, preApprovedPrice } from "../letters/limits";
 import { followedBy, openLoan } from "../loan/access";
 import { holderOf, loadLoan, presentLoan, type LoanRecord } from "../loan/store";
-import { presentOn } from "../loan/teammates";
+import { presentTeammatesOn } from "../loan/teammates";
 import { milestonesOf } from "../milestones/store";
 import { latestPost } from "../news";
 import { invitationsOf } from "../partners/coBorrowerInvites";
@@ -30,7 +30,7 @@ async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
         loan: presentLoan(ctx, loan),
         milestones,
         officerName: officer.name,
-        teammates: await presentOn(ctx, loan),
+        teammates: await presentTeammatesOn(ctx, loan),
         condition,
         ...signing,
         ...(await outlookOf(ctx, loan, contracts)),

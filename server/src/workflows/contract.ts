@@ -21,7 +21,7 @@ import { moveDates } from "../loan/clocks";
 import type { LoanRecord } from "../loan/store";
 import { conflict, invalidField } from "../platform/errors";
 import { releaseLockWithHome } from "../terms/lock";
-import { amendApplication } from "./amend";
+import { amendApplication } from "./application/amend";
 
 /** Gives the contract as it then stands, or as it ended. */
 async function accept(tx: UserTx, loan: LoanRecord, shownId?: string): Promise<StoredContract> {

@@ -1,5 +1,5 @@
 import type { Area } from "../http/call";
-import { amendRoute } from "./amend";
+import { amendRoute } from "./application/amend";
 import { addedPartRoutes } from "./coBorrower/addedPart";
 import { invitingRoutes } from "./coBorrower/invite";
 import { joiningRoutes } from "./coBorrower/join";
@@ -7,18 +7,18 @@ import { removalRoute } from "./coBorrower/removal";
 import { contractChangeRoutes } from "./contract";
 import { deletionRoutes } from "./deletion";
 import { handoverRoutes } from "./handover";
-import { redeemRoutes } from "./invites";
-import { nudgeRoute } from "./leads";
-import { leavingRoutes } from "./leaving";
+import { redeemRoutes } from "./people/invites";
+import { nudgeRoute } from "./people/leads";
+import { leavingRoutes } from "./application/leaving";
 import { loanRoutes } from "./loans";
-import { profileChangeRoute } from "./profile";
-import { sharingRoutes } from "./sharing";
-import { signInRoutes } from "./signIn";
-import { submitRoute } from "./submit";
+import { profileChangeRoute } from "./people/profile";
+import { sharingRoutes } from "./people/sharing";
+import { signInRoutes } from "./people/signIn";
+import { submitRoute } from "./application/submit";
 import { undoVerdictRoute } from "./undoVerdict";
 import { staffRoutes } from "./team/staff";
 import { teammateDays, teammateRoutes } from "./team/teammates";
-import { verifyRoutes } from "./verify";
+import { verifyRoutes } from "./application/verify";
 
 /** Changes that span areas. */
 export const workflows: Area = {

@@ -9,7 +9,7 @@ import { paperworkOf } from "../loan/standing";
 import { loadLoan, presentLoan, updateLoan } from "../loan/store";
 import { conflict } from "../platform/errors";
 import { moveLoan } from "./moves";
-import { startDraft } from "./start";
+import { startDraft } from "./application/start";
 
 async function markEstimate(tx: UserTx, loanId: string, sent: boolean): Promise<Loan> {
     const loan = await openLoanToChange(tx, loanId, "manage");

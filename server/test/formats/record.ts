@@ -2,7 +2,7 @@
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { brotliCompressSync } from "node:zlib";
-import type { RouteSpec } from "@mortgage/core/api/contract";
+import type { RouteSpec } from "@mortgage/core/api/routeSpec";
 import { routes, type RouteKey } from "@mortgage/core/api/routes";
 import { tableNames } from "../../src/backup/snapshot";
 import { writeBackup } from "../../src/backup/write";

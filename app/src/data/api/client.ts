@@ -1,4 +1,4 @@
-import type { PathParams } from "@mortgage/core/api/contract";
+import type { PathParams } from "@mortgage/core/api/routeSpec";
 import type { ErrorBody } from "@mortgage/core/api/fields";
 import type { Received, RouteKey, Routes, Sent } from "@mortgage/core/api/routes";
 import axios from "axios";

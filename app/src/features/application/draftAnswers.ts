@@ -1,14 +1,14 @@
-import { applicable, withSkipped } from "@mortgage/core/loan/application/applicable";
+import { applicable, withSkipped } from "@mortgage/core/loan/application/questions/applicable";
 import {
     INVITE_PATHS,
     otherThan,
     OWN_STEPS,
     partToFill,
     withPart,
-} from "@mortgage/core/loan/application/ownParts";
+} from "@mortgage/core/loan/application/joint/ownParts";
 import { type Problems, stepProblems } from "@mortgage/core/loan/application/problems";
-import { isQuestionOfStep6, problemsFor } from "@mortgage/core/loan/application/progress";
-import { stepPayload } from "@mortgage/core/loan/application/questions";
+import { isQuestionOfStep6, problemsFor } from "@mortgage/core/loan/application/joint/progress";
+import { stepPayload } from "@mortgage/core/loan/application/questions/asked";
 import { hasLapsed, marksOf, tieSignature } from "@mortgage/core/loan/application/signatures";
 import {
     applicantKeys,

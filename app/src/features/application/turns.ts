@@ -1,5 +1,5 @@
-import { otherThan, OWN_STEPS, partToFill } from "@mortgage/core/loan/application/ownParts";
-import { type PartProgress, progressOf } from "@mortgage/core/loan/application/progress";
+import { otherThan, OWN_STEPS, partToFill } from "@mortgage/core/loan/application/joint/ownParts";
+import { type PartProgress, progressOf } from "@mortgage/core/loan/application/joint/progress";
 import { STEPS, type Who } from "@mortgage/core/loan/application/steps";
 import { dayOf } from "@mortgage/core/time/days";
 import { isDone } from "./draftAnswers";

@@ -1,7 +1,7 @@
 import { CREDIT_RANGES } from "../../loan/application/choices";
 import { placeOf } from "../../loan/application/figures";
 import { figure } from "../../loan/application/income";
-import { STATES } from "../../loan/application/states";
+import { STATES } from "../../loan/application/places/states";
 import { applicantKeys, type ApplicationDraft } from "../../loan/application/steps";
 import type { Deal } from "../../loan/qualifying/deal";
 import { dealOf, qualify, type Setting } from "../../loan/qualifying/qualify";

@@ -7,7 +7,7 @@ import {
     PROPERTY_TYPES,
     type PropertyType,
 } from "../../loan/application/choices";
-import { STATES } from "../../loan/application/states";
+import { STATES } from "../../loan/application/places/states";
 import { PROGRAMS, PURPOSES } from "../../loan/kinds";
 import { toCents } from "../money/cents";
 import { MAX_RATE, TERMS, VA_USES } from "../programs/programs";

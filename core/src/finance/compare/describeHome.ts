@@ -1,5 +1,5 @@
 import { OCCUPANCIES, PROPERTY_TYPES } from "../../loan/application/choices";
-import { STATES } from "../../loan/application/states";
+import { STATES } from "../../loan/application/places/states";
 import type { Home } from "../programs/quote";
 
 /** What was said of a home's kind, use and place, for a list. */

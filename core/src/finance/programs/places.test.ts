@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { STATES } from "../../loan/application/states";
+import { STATES } from "../../loan/application/places/states";
 import { LOAN_LIMITS, outdatedLimitsNotice } from "./loanLimits";
 import { typicalTaxRate } from "./propertyTax";
 

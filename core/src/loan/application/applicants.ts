@@ -1,5 +1,5 @@
-import { type AddressAnywhere, isAbroad } from "./addresses";
-import { COUNTRIES } from "./countries";
+import { type AddressAnywhere, isAbroad } from "./places/addresses";
+import { COUNTRIES } from "./places/countries";
 import { monthNumber } from "./months";
 import type { Application, Earnings, Person, Residence, Statement } from "./schema";
 import { WHO, type ApplicationDraft, type Draft, type Who } from "./steps";

@@ -1,10 +1,10 @@
 import { describe, expect, test } from "vitest";
 import { EXAMPLE_RATE_SHEET } from "../../finance/programs/rateSheet";
-import { finishDraft } from "./applicable";
+import { finishDraft } from "./questions/applicable";
 import { applicantsOf } from "./applicants";
-import { findChanges } from "./changes";
+import { findChanges } from "./amending/changes";
 import { describeApplication } from "./describe";
-import { draftSchemas } from "./draftSchema";
+import { draftSchemas } from "./questions/draftSchema";
 import { findGaps, monthsMissing } from "./gaps";
 import { jobIncome } from "./income";
 import { readMonth } from "./months";

@@ -12,7 +12,7 @@ import {
     stepPayload,
     tidyStep,
     worded,
-} from "./questions";
+} from "./questions/asked";
 import { maskSsn } from "./ssn";
 import { type ApplicationDraft, type Step, STEP_KEYS, STEP_NAMES, STEPS } from "./steps";
 

@@ -3,7 +3,7 @@ import type { Day } from "../../time/days";
 import { livesInRefinancedHome } from "./applicants";
 import { lacksIncome } from "./figures";
 import { isMonth, monthNumber } from "./months";
-import { isFor } from "./ownParts";
+import { isFor } from "./joint/ownParts";
 import { applicantKeys, type ApplicationDraft, type Step, type Who } from "./steps";
 
 const HISTORY_MONTHS = 24;

@@ -1,11 +1,11 @@
 import { folded } from "../../text/folding";
 import { DOWN_TOO_LARGE } from "../../api/fields";
 import type { Day } from "../../time/days";
-import { applicable, reopenedIn } from "./applicable";
+import { applicable, reopenedIn } from "./questions/applicable";
 import { shortName } from "./applicants";
 import { figure } from "./income";
 import { isMonth } from "./months";
-import { questionsWithCards, stepPayload, worded } from "./questions";
+import { questionsWithCards, stepPayload, worded } from "./questions/asked";
 import { applicationSchema } from "./schema";
 import { hasLapsed } from "./signatures";
 import { isSameSsn } from "./ssn";

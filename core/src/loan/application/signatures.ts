@@ -1,6 +1,6 @@
-import { applicable } from "./applicable";
-import { withoutOthersPrivate } from "./ownParts";
-import { tidyStep } from "./questions";
+import { applicable } from "./questions/applicable";
+import { withoutOthersPrivate } from "./joint/ownParts";
+import { tidyStep } from "./questions/asked";
 import { maskSsn } from "./ssn";
 import { type ApplicationDraft, type Step, STEP_KEYS, STEPS, type Who } from "./steps";
 

@@ -2,7 +2,7 @@ import { ADDED_PART_EVENTS } from "./addedPart";
 import { CLOSING_EVENTS } from "./closing";
 import { CO_BORROWER_EVENTS } from "./coBorrower";
 import { CONTRACT_EVENTS } from "./contracts";
-import { DESK_EVENTS } from "./desk";
+import { STAFF_EVENTS } from "./staff";
 import { GENERAL_EVENTS } from "./general";
 import { JOINT_DRAFT_EVENTS } from "./jointDraft";
 import { LETTER_EVENTS } from "./letters";
@@ -10,7 +10,7 @@ import { PAPERLESS_EVENTS } from "./paperless";
 import { PAPERWORK_EVENTS } from "./paperwork";
 import { PEOPLE_EVENTS } from "./people";
 import { PROGRESS_EVENTS } from "./progress";
-import { READER_EVENTS } from "./reader";
+import { FINDING_EVENTS } from "./findings";
 import type { EventRule } from "./rule";
 import { SIGNING_EVENTS } from "./signing";
 import { TEAM_EVENTS } from "./team";
@@ -26,8 +26,8 @@ const EVENTS = {
     ...PAPERWORK_EVENTS,
     ...SIGNING_EVENTS,
     ...PAPERLESS_EVENTS,
-    ...READER_EVENTS,
-    ...DESK_EVENTS,
+    ...FINDING_EVENTS,
+    ...STAFF_EVENTS,
     ...LETTER_EVENTS,
     ...CONTRACT_EVENTS,
     ...CLOSING_EVENTS,

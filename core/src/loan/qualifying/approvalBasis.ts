@@ -2,7 +2,12 @@ import { applicantsOf } from "../application/applicants";
 import { findGaps } from "../application/gaps";
 import { isCurrentJob } from "../application/income";
 import type { Application } from "../application/schema";
-import { isSameSubject, jobSubject, personSubject, type Subject } from "../application/subjects";
+import {
+    isSameSubject,
+    jobSubject,
+    personSubject,
+    type Subject,
+} from "../application/amending/subjects";
 import { brokenLimit, leastDownAt, type OfferLimits } from "../letters";
 import { fundsAtHand } from "./funds";
 import { ratioTiers } from "./judge";

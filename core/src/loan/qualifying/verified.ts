@@ -4,7 +4,7 @@ import { CREDIT_RANGES } from "../application/choices";
 import type { Row } from "../application/describe";
 import type { Application } from "../application/schema";
 import { applicantKeys, type Who } from "../application/steps";
-import { homeSubject, isSameSubject, personSubject } from "../application/subjects";
+import { homeSubject, isSameSubject, personSubject } from "../application/amending/subjects";
 import { middleScore } from "./credit";
 import { type Qualification, qualify, type Setting, type Verified } from "./qualify";
 import type { Line } from "./worksheet";

@@ -1,4 +1,4 @@
-import { STATES } from "../../loan/application/states";
+import { STATES } from "../../loan/application/places/states";
 import { folded } from "../../text/folding";
 import type { PaperKind } from "../kinds";
 import {

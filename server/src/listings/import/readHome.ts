@@ -8,7 +8,7 @@ import {
     type Place,
 } from "@mortgage/core/listings/places";
 import { MOST_BEDS, type HomeType, type ListingStatus } from "@mortgage/core/listings/search";
-import { stateCode, STATES } from "@mortgage/core/loan/application/states";
+import { stateCode, STATES } from "@mortgage/core/loan/application/places/states";
 import { readAmount } from "@mortgage/core/text/amounts";
 import type { Home } from "../tables";
 import { bare, type Fields } from "./columns";

@@ -14,7 +14,7 @@ import { writeOut } from "../../application/writtenCopy";
 import { letterhead } from "../../platform/pdf/letterhead";
 import { INK, type Page } from "../../platform/pdf/page";
 import { renderPdf } from "../../platform/pdf/render";
-import type { Deal } from "./deal";
+import type { ExportedLoan } from "./exportedLoan";
 
 const SMALL = 9;
 
@@ -32,7 +32,7 @@ function subheading(page: Page, text: string): void {
     page.text(text, { bold: true });
 }
 
-function drawWorksheet(page: Page, { application }: Deal, setting: Setting): void {
+function drawWorksheet(page: Page, { application }: ExportedLoan, setting: Setting): void {
     const standing = standingOf(application, setting);
     page.heading("Qualifying worksheet, at today's rates");
     const verdict = `${PROGRAM_NAMES[standing.program]}: ${VERDICT_NAMES[standing.verdict]}`;
@@ -60,7 +60,7 @@ function drawWorksheet(page: Page, { application }: Deal, setting: Setting): voi
     }
 }
 
-function drawConsents(page: Page, consents: Deal["consents"]): void {
+function drawConsents(page: Page, consents: ExportedLoan["consents"]): void {
     for (const { kind, name, version, text, givenAt } of consents) {
         subheading(page, CONSENT_NAMES[kind]);
         page.text(text, { size: SMALL });
@@ -71,7 +71,7 @@ function drawConsents(page: Page, consents: Deal["consents"]): void {
     }
 }
 
-function drawRecord(page: Page, { consents, amendments, lender }: Deal): void {
+function drawRecord(page: Page, { consents, amendments, lender }: ExportedLoan): void {
     page.heading("Consents, as signed");
     drawConsents(page, consents);
     if (amendments.length > 0) page.heading("Amendments since signing");
@@ -89,33 +89,33 @@ function drawRecord(page: Page, { consents, amendments, lender }: Deal): void {
     }
 }
 
-export function applicationPdf(deal: Deal): Promise<Buffer> {
-    const { lender, officer, borrowerName } = deal;
+export function applicationPdf(loan: ExportedLoan): Promise<Buffer> {
+    const { lender, officer, borrowerName } = loan;
     const title = `Loan application of ${borrowerName}`;
-    const footer = `Confidential. Loan ${loanNumberOf(deal.loanId)}`;
+    const footer = `Confidential. Loan ${loanNumberOf(loan.loanId)}`;
     const day = (at: string): string => formatDay(dayOf(at, lender.timeZone), "long");
     return renderPdf({ title, author: lender.name, footer }, (page) => {
         letterhead(page, lender);
         page.text(title, { size: 16, bold: true });
         page.text(`Loan officer ${officer.name}, NMLS ${officer.nmls}.`);
-        page.text(`Submitted ${day(deal.submittedAt)}. Exported ${day(deal.exportedAt)}.`, {
+        page.text(`Submitted ${day(loan.submittedAt)}. Exported ${day(loan.exportedAt)}.`, {
             color: INK.quiet,
         });
-        const amended = deal.amendments.length > 0 && writeOut(deal.application, deal.setting);
+        const amended = loan.amendments.length > 0 && writeOut(loan.application, loan.setting);
         page.heading("Summary, as signed");
-        drawRows(page, deal.copy.summary);
+        drawRows(page, loan.copy.summary);
         if (amended) {
             page.heading("Summary, as amended and at today's rates");
             drawRows(page, amended.summary);
         }
-        for (const section of (amended || deal.copy).sections) {
+        for (const section of (amended || loan.copy).sections) {
             page.heading(`${section.step}. ${section.title}`);
             for (const group of section.groups) {
                 subheading(page, group.title);
                 drawRows(page, group.rows);
             }
         }
-        drawRecord(page, deal);
-        if (deal.verified) drawWorksheet(page, deal, { ...deal.setting, verified: deal.verified });
+        drawRecord(page, loan);
+        if (loan.verified) drawWorksheet(page, loan, { ...loan.setting, verified: loan.verified });
     });
 }

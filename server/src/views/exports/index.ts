@@ -3,13 +3,16 @@ import { openLoan } from "../../loan/access";
 import { recordEvent } from "../../loan/events";
 import { transact } from "../../platform/services";
 import { applicationPdf } from "./applicationPdf";
-import { asSigned, loadDeal, type Deal } from "./deal";
+import { asSigned, loadExportedLoan, type ExportedLoan } from "./exportedLoan";
 import { mismoXml } from "./mismo/message";
 
 const FORMATS = {
     pdf: { name: "PDF", write: applicationPdf },
     xml: { name: "MISMO XML", write: mismoXml },
-} satisfies Record<string, { name: string; write: (deal: Deal) => Promise<Buffer | string> }>;
+} satisfies Record<
+    string,
+    { name: string; write: (exported: ExportedLoan) => Promise<Buffer | string> }
+>;
 
 /** An export holds the SSNs, so none leaves before the history says so. */
 async function exportLoan(
@@ -20,8 +23,8 @@ async function exportLoan(
 ): Promise<FileReply> {
     const { name, write } = FORMATS[ending];
     const loan = await openLoan(ctx, loanId, "manage");
-    const deal = await loadDeal(ctx, loan);
-    const content = await write(version === "signed" ? asSigned(deal) : deal);
+    const exported = await loadExportedLoan(ctx, loan);
+    const content = await write(version === "signed" ? asSigned(exported) : exported);
     await transact(
         ctx,
         async (tx) =>

@@ -9,13 +9,13 @@ import {
     addedProgress,
     withAddedPart,
     withSignatureTied,
-} from "@mortgage/core/loan/application/addedPart";
-import { finishDraft } from "@mortgage/core/loan/application/applicable";
+} from "@mortgage/core/loan/application/joint/addedPart";
+import { finishDraft } from "@mortgage/core/loan/application/questions/applicable";
 import { fullName } from "@mortgage/core/loan/application/applicants";
 import { withCardIds } from "@mortgage/core/loan/application/cardIds";
 import { CONSENT_TEXTS } from "@mortgage/core/loan/application/consents";
-import { seenBy } from "@mortgage/core/loan/application/ownParts";
-import { leftInWords } from "@mortgage/core/loan/application/progress";
+import { seenBy } from "@mortgage/core/loan/application/joint/ownParts";
+import { leftInWords } from "@mortgage/core/loan/application/joint/progress";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { isSameSsn } from "@mortgage/core/loan/application/ssn";
 import { type ApplicationDraft, STEP_KEYS, type Who } from "@mortgage/core/loan/application/steps";
@@ -37,8 +37,8 @@ import { openLoan } from "../../loan/access";
 import { lastVersionOf, recordEvent } from "../../loan/events";
 import { updateLoan, type LoanRecord } from "../../loan/store";
 import { conflict, forbidden, Refusal } from "../../platform/errors";
-import { amendApplication } from "../amend";
-import { consentsOf } from "../submit";
+import { amendApplication } from "../application/amend";
+import { consentsOf } from "../application/submit";
 import { dropHeldPart } from "./addedPlace";
 
 interface Addition {

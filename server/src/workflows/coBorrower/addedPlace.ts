@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
-import { withAddedPart } from "@mortgage/core/loan/application/addedPart";
+import { withAddedPart } from "@mortgage/core/loan/application/joint/addedPart";
 import { hasLapsed } from "@mortgage/core/loan/application/signatures";
 import type { EventType } from "@mortgage/core/loan/events/table";
 import { hasRight } from "@mortgage/core/loan/rights";

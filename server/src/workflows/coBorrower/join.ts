@@ -23,7 +23,7 @@ import type { InviteRow } from "../../partners/tables";
 import { countAttempt, refundAttempt, type AttemptLimit } from "../../platform/attempts";
 import { conflict, invalidField, Refusal } from "../../platform/errors";
 import type { Services, Tx } from "../../platform/services";
-import { giveUpDraft } from "../leaving";
+import { giveUpDraft } from "../application/leaving";
 import { namedCoBorrower } from "./invite";
 import { followOfficer } from "./seat";
 

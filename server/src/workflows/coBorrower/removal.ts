@@ -7,7 +7,7 @@ import { recordEvent } from "../../loan/events";
 import { holderOf, isBeingAdded, type LoanRecord } from "../../loan/store";
 import { dropInvite } from "../../loan/invite";
 import { conflict, forbidden } from "../../platform/errors";
-import { amendApplication } from "../amend";
+import { amendApplication } from "../application/amend";
 import { endAddition } from "./addedPlace";
 import { namedCoBorrower } from "./invite";
 import { forgetDisclosures, removeFromDraft, unseat } from "./seat";

@@ -10,8 +10,8 @@ import { isBeingAdded } from "../../loan/store";
 import { conflict } from "../../platform/errors";
 import type { Mail } from "../../platform/mail";
 import { endAddition } from "../coBorrower/addedPlace";
-import { giveUpDraft } from "../leaving";
-import { releasePartners } from "../release";
+import { giveUpDraft } from "../application/leaving";
+import { releasePartners } from "../people/releasePartners";
 import { outlookFor, submittedLoanCount } from "./outlook";
 
 /** Their own notifications, and the one that told whoever invited them their name. */

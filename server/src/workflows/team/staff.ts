@@ -24,7 +24,7 @@ import { flag } from "../../platform/database/types";
 import { CommandError, conflict, forbidden, invalidField, notFound } from "../../platform/errors";
 import { queueMail } from "../../platform/mail";
 import type { Tx } from "../../platform/services";
-import { releasePartners } from "../release";
+import { releasePartners } from "../people/releasePartners";
 import { announceHandover, followTeam, handOver } from "./follow";
 
 export interface Removal {

@@ -12,7 +12,7 @@ import { recordEvent } from "../../loan/events";
 import { placesOf } from "../../loan/members";
 import { loadLoan } from "../../loan/store";
 import type { TeammateRow } from "../../loan/tables";
-import { presentOn, teammatesOn } from "../../loan/teammates";
+import { presentTeammatesOn, teammatesOn } from "../../loan/teammates";
 import { conflict, invalidField, notFound } from "../../platform/errors";
 import { newId } from "../../platform/ids";
 import type { Job } from "../../platform/jobs";
@@ -37,11 +37,11 @@ async function changePlace(tx: Tx, place: Place, change: () => Promise<unknown>)
     }
     const loan = await loadLoan(tx, loanId!);
     if (!loan) return;
-    const before = await presentOn(tx, loan);
+    const before = await presentTeammatesOn(tx, loan);
     await change();
     await followTeam(tx, loan);
     // Only the staff know of days that have yet to start.
-    const isShown = !isDeepStrictEqual(before, await presentOn(tx, loan));
+    const isShown = !isDeepStrictEqual(before, await presentTeammatesOn(tx, loan));
     const only = (id: string): boolean => isShown || isStaffOn(id, loan);
     await recordEvent(tx, loan, "teammateDaysSet", {}, { only });
 }

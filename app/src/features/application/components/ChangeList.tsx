@@ -1,4 +1,4 @@
-import type { Change } from "@mortgage/core/loan/application/changes";
+import type { Change } from "@mortgage/core/loan/application/amending/changes";
 import type { ReactElement } from "react";
 import { Stack } from "@/components/Stack";
 import { Txt } from "@/components/Txt";

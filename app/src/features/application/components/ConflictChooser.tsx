@@ -1,6 +1,6 @@
 import type { SavedStep } from "@mortgage/core/api/application";
-import { findChanges } from "@mortgage/core/loan/application/changes";
-import { OWN_STEPS } from "@mortgage/core/loan/application/ownParts";
+import { findChanges } from "@mortgage/core/loan/application/amending/changes";
+import { OWN_STEPS } from "@mortgage/core/loan/application/joint/ownParts";
 import { draftFrom, STEP_NAMES } from "@mortgage/core/loan/application/steps";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";

@@ -1,5 +1,5 @@
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
-import { applicable } from "@mortgage/core/loan/application/applicable";
+import { applicable } from "@mortgage/core/loan/application/questions/applicable";
 import type { Row } from "@mortgage/core/loan/application/describe";
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { qualify } from "@mortgage/core/loan/qualifying/qualify";

@@ -1,5 +1,5 @@
-import { PART_NAMES } from "@mortgage/core/loan/application/progress";
-import { OWN_STEPS } from "@mortgage/core/loan/application/ownParts";
+import { PART_NAMES } from "@mortgage/core/loan/application/joint/progress";
+import { OWN_STEPS } from "@mortgage/core/loan/application/joint/ownParts";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";

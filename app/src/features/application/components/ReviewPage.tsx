@@ -1,4 +1,4 @@
-import { applicable } from "@mortgage/core/loan/application/applicable";
+import { applicable } from "@mortgage/core/loan/application/questions/applicable";
 import { hasLapsed } from "@mortgage/core/loan/application/signatures";
 import { describeApplication, groupBy } from "@mortgage/core/loan/application/describe";
 import { type Answer, answerFor, answerToChange } from "@mortgage/core/loan/qualifying/prompts";

@@ -1,8 +1,8 @@
-import { MOST_TYPED } from "@mortgage/core/loan/application/draftSchema";
+import { MOST_TYPED } from "@mortgage/core/loan/application/questions/draftSchema";
 import { monthAsTyped, readMonth } from "@mortgage/core/loan/application/months";
-import type { TypedKind } from "@mortgage/core/loan/application/parts";
+import type { TypedKind } from "@mortgage/core/loan/application/questions/kinds";
 import { isMaskedSsn } from "@mortgage/core/loan/application/ssn";
-import { stateCode } from "@mortgage/core/loan/application/states";
+import { stateCode } from "@mortgage/core/loan/application/places/states";
 import Trash from "lucide-react-native/icons/trash";
 import { memo, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";

@@ -1,4 +1,4 @@
-import { withArea } from "@mortgage/core/loan/application/area";
+import { withArea } from "@mortgage/core/loan/application/places/area";
 import type { Problems } from "@mortgage/core/loan/application/problems";
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { useEffect, useEffectEvent, useRef, useState } from "react";

@@ -1,6 +1,6 @@
-import { applicable } from "@mortgage/core/loan/application/applicable";
-import { OWN_STEPS, partToFill } from "@mortgage/core/loan/application/ownParts";
-import type { PartProgress } from "@mortgage/core/loan/application/progress";
+import { applicable } from "@mortgage/core/loan/application/questions/applicable";
+import { OWN_STEPS, partToFill } from "@mortgage/core/loan/application/joint/ownParts";
+import type { PartProgress } from "@mortgage/core/loan/application/joint/progress";
 import {
     type ApplicationDraft,
     draftFrom,

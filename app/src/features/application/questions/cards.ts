@@ -1,8 +1,8 @@
 import { debtPayment } from "@mortgage/core/loan/qualifying/debts";
-import { isAbroad } from "@mortgage/core/loan/application/addresses";
+import { isAbroad } from "@mortgage/core/loan/application/places/addresses";
 import { latestFirst, livesInRefinancedHome } from "@mortgage/core/loan/application/applicants";
 import * as names from "@mortgage/core/loan/application/choices";
-import { COUNTRIES } from "@mortgage/core/loan/application/countries";
+import { COUNTRIES } from "@mortgage/core/loan/application/places/countries";
 import { isCurrentJob, jobIncome } from "@mortgage/core/loan/application/income";
 import { formatMonth } from "@mortgage/core/loan/application/months";
 import type * as cards from "@mortgage/core/loan/application/schema";

@@ -1,7 +1,11 @@
 import { formatAddress, fullName } from "@mortgage/core/loan/application/applicants";
-import { countyMatters } from "@mortgage/core/loan/application/area";
+import { countyMatters } from "@mortgage/core/loan/application/places/area";
 import { placeOf } from "@mortgage/core/loan/application/figures";
-import { type Asked, questionsOnCard, worded } from "@mortgage/core/loan/application/questions";
+import {
+    type Asked,
+    questionsOnCard,
+    worded,
+} from "@mortgage/core/loan/application/questions/asked";
 import { type Program, PROGRAMS } from "@mortgage/core/loan/kinds";
 import KeyRound from "lucide-react-native/icons/key-round";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";

@@ -1,6 +1,6 @@
 import { livesInRefinancedHome } from "@mortgage/core/loan/application/applicants";
 import { CONSENT_VERSION } from "@mortgage/core/loan/application/consents";
-import { otherThan } from "@mortgage/core/loan/application/ownParts";
+import { otherThan } from "@mortgage/core/loan/application/joint/ownParts";
 import { applicantKeys, type Who } from "@mortgage/core/loan/application/steps";
 import { splitName } from "@mortgage/core/text/names";
 import { ownsCurrentHome, unlistedHome } from "./cards";

@@ -1,6 +1,6 @@
 import { groupBy } from "@mortgage/core/loan/application/describe";
-import { INVITE_PATHS, isFor } from "@mortgage/core/loan/application/ownParts";
-import { type Asked, questionsOf } from "@mortgage/core/loan/application/questions";
+import { INVITE_PATHS, isFor } from "@mortgage/core/loan/application/joint/ownParts";
+import { type Asked, questionsOf } from "@mortgage/core/loan/application/questions/asked";
 import type { Step } from "@mortgage/core/loan/application/steps";
 import { controlsFor } from "./controls";
 import { pageWords } from "./pageWords";

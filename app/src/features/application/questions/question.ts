@@ -1,4 +1,4 @@
-import type { TypedKind } from "@mortgage/core/loan/application/parts";
+import type { TypedKind } from "@mortgage/core/loan/application/questions/kinds";
 import type { ApplicationDraft, Who } from "@mortgage/core/loan/application/steps";
 import type { Program } from "@mortgage/core/loan/kinds";
 import type { LucideIcon } from "lucide-react-native";

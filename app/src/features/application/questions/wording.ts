@@ -1,7 +1,7 @@
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { figure } from "@mortgage/core/loan/application/income";
-import { partToFill } from "@mortgage/core/loan/application/ownParts";
+import { partToFill } from "@mortgage/core/loan/application/joint/ownParts";
 import type { Who } from "@mortgage/core/loan/application/steps";
 import type { Setting } from "./question";
 

@@ -2,10 +2,10 @@ import type { SavedApplication } from "@mortgage/core/api/application";
 import {
     AMENDMENT_NOTE_LENGTH,
     amendmentProblems,
-} from "@mortgage/core/loan/application/amendment";
-import { finishDraft } from "@mortgage/core/loan/application/applicable";
-import { amendedChanges } from "@mortgage/core/loan/application/changes";
-import { stepPayload } from "@mortgage/core/loan/application/questions";
+} from "@mortgage/core/loan/application/amending/amendment";
+import { finishDraft } from "@mortgage/core/loan/application/questions/applicable";
+import { amendedChanges } from "@mortgage/core/loan/application/amending/changes";
+import { stepPayload } from "@mortgage/core/loan/application/questions/asked";
 import { draftFrom, type Step, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
 import { ANSWERS_VERSION } from "@mortgage/core/loan/application/upgrades";
 import { dayOf } from "@mortgage/core/time/days";

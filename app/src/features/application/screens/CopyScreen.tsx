@@ -1,6 +1,6 @@
 import type { ConsentRecord, SavedApplication } from "@mortgage/core/api/application";
 import type { Loan } from "@mortgage/core/api/loans";
-import { applicable } from "@mortgage/core/loan/application/applicable";
+import { applicable } from "@mortgage/core/loan/application/questions/applicable";
 import { CONSENT_NAMES } from "@mortgage/core/loan/application/consents";
 import { describeApplication } from "@mortgage/core/loan/application/describe";
 import { applicantKeys, draftFrom } from "@mortgage/core/loan/application/steps";

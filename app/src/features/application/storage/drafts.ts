@@ -1,8 +1,8 @@
 import type { SavedStep } from "@mortgage/core/api/application";
 import type { VaUse } from "@mortgage/core/finance/programs/programs";
 import type { Occupancy, PropertyType } from "@mortgage/core/loan/application/choices";
-import { otherThan, withPart } from "@mortgage/core/loan/application/ownParts";
-import type { PartProgress } from "@mortgage/core/loan/application/progress";
+import { otherThan, withPart } from "@mortgage/core/loan/application/joint/ownParts";
+import type { PartProgress } from "@mortgage/core/loan/application/joint/progress";
 import type { Edit } from "@mortgage/core/loan/application/revisions";
 import {
     type ApplicationDraft,

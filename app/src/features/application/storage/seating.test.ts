@@ -1,5 +1,5 @@
 import type { SavedApplication } from "@mortgage/core/api/application";
-import { stepSeenBy } from "@mortgage/core/loan/application/ownParts";
+import { stepSeenBy } from "@mortgage/core/loan/application/joint/ownParts";
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { STEP_KEYS, STEPS, type Who } from "@mortgage/core/loan/application/steps";
 import { answersOf, NO_DRAFT, withEdit, withReceipt } from "./drafts";

@@ -4,7 +4,7 @@ import {
     ownAnswers,
     withoutOthersPrivate,
     withPart,
-} from "@mortgage/core/loan/application/ownParts";
+} from "@mortgage/core/loan/application/joint/ownParts";
 import type { SavedApplication, SavedStep } from "@mortgage/core/api/application";
 import { isMaskedSsn } from "@mortgage/core/loan/application/ssn";
 import { STEP_KEYS, type StepPayload, type Who } from "@mortgage/core/loan/application/steps";

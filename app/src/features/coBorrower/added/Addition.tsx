@@ -1,6 +1,6 @@
 import type { AddedPart } from "@mortgage/core/api/addedPart";
 import type { Loan } from "@mortgage/core/api/loans";
-import { leftInWords } from "@mortgage/core/loan/application/progress";
+import { leftInWords } from "@mortgage/core/loan/application/joint/progress";
 import { isFinal } from "@mortgage/core/loan/status";
 import LogOut from "lucide-react-native/icons/log-out";
 import type { ReactElement, ReactNode } from "react";

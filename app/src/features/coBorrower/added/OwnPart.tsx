@@ -5,8 +5,8 @@ import {
     addedProgress,
     asAskedOfAdded,
     withAddedPart,
-} from "@mortgage/core/loan/application/addedPart";
-import { applicable } from "@mortgage/core/loan/application/applicable";
+} from "@mortgage/core/loan/application/joint/addedPart";
+import { applicable } from "@mortgage/core/loan/application/questions/applicable";
 import { describeApplication } from "@mortgage/core/loan/application/describe";
 import {
     type ApplicationDraft,

@@ -1,6 +1,6 @@
 import { type AddedPart, sendingBack } from "@mortgage/core/api/addedPart";
-import { withAddedPart } from "@mortgage/core/loan/application/addedPart";
-import { applicable } from "@mortgage/core/loan/application/applicable";
+import { withAddedPart } from "@mortgage/core/loan/application/joint/addedPart";
+import { applicable } from "@mortgage/core/loan/application/questions/applicable";
 import { describeApplication, type Section } from "@mortgage/core/loan/application/describe";
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import UserMinus from "lucide-react-native/icons/user-minus";

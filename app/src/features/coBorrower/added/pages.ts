@@ -5,7 +5,7 @@ import {
     asAskedOfAdded,
     withAddedPart,
     withSignatureTied,
-} from "@mortgage/core/loan/application/addedPart";
+} from "@mortgage/core/loan/application/joint/addedPart";
 import { hasLapsed } from "@mortgage/core/loan/application/signatures";
 import { type ApplicationDraft, type Step, STEP_KEYS } from "@mortgage/core/loan/application/steps";
 import { dayOf } from "@mortgage/core/time/days";

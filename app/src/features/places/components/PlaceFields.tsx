@@ -1,4 +1,4 @@
-import { HOME_STATES } from "@mortgage/core/loan/application/states";
+import { HOME_STATES } from "@mortgage/core/loan/application/places/states";
 import type { ReactElement } from "react";
 import { type FieldPath, type FieldValues, useWatch } from "react-hook-form";
 import { type FieldProps, SelectField } from "@/components/form";

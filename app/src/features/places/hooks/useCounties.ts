@@ -1,6 +1,6 @@
 import type { County } from "@mortgage/core/api/loanLimits";
 import type { CountyLimits } from "@mortgage/core/finance/programs/loanLimits";
-import { stateCode, STATES } from "@mortgage/core/loan/application/states";
+import { stateCode, STATES } from "@mortgage/core/loan/application/places/states";
 import { useApiQuery } from "@/data/api/queries";
 
 const NONE: County[] = [];

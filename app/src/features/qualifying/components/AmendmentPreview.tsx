@@ -1,5 +1,5 @@
 import { formatDollars } from "@mortgage/core/finance/money/cents";
-import { finishDraft } from "@mortgage/core/loan/application/applicable";
+import { finishDraft } from "@mortgage/core/loan/application/questions/applicable";
 import type { ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { VERDICT_NAMES } from "@mortgage/core/loan/qualifying/findings";
 import { type Qualification, qualify } from "@mortgage/core/loan/qualifying/qualify";

@@ -1,4 +1,4 @@
-import { finishDraft } from "@mortgage/core/loan/application/applicable";
+import { finishDraft } from "@mortgage/core/loan/application/questions/applicable";
 import { placeOf } from "@mortgage/core/loan/application/figures";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { type ApplicationDraft, draftFrom } from "@mortgage/core/loan/application/steps";

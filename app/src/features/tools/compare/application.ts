@@ -14,7 +14,7 @@ import { cashOutOf } from "@mortgage/core/finance/programs/rules";
 import { asCompared, comparedCosts } from "@mortgage/core/finance/terms/figures";
 import { loanFigures, placeOf } from "@mortgage/core/loan/application/figures";
 import { figure } from "@mortgage/core/loan/application/income";
-import { STATES } from "@mortgage/core/loan/application/states";
+import { STATES } from "@mortgage/core/loan/application/places/states";
 import { applicantKeys, type ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { type Program, PROGRAMS } from "@mortgage/core/loan/kinds";
 import { debtPayment } from "@mortgage/core/loan/qualifying/debts";

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { text } from "../../../api/fields";
-import { addressAnywhere } from "../addresses";
+import { addressAnywhere } from "../places/addresses";
 import * as names from "../choices";
 import {
     type Answers,
@@ -15,7 +15,7 @@ import {
     tick,
     words,
     yesNo,
-} from "../parts";
+} from "../questions/kinds";
 import { earnsRent, isPurchase, mortgage } from "./property";
 
 const lastFour = z.string().regex(/^\d{4}$/, "Enter the last 4 digits");

@@ -18,7 +18,7 @@ import {
     tick,
     words,
     yesNo,
-} from "../parts";
+} from "../questions/kinds";
 import { isJoint } from "./people";
 
 const jobKind: Question = {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { day, email, optionalText, text } from "../../../api/fields";
-import { addressAnywhere } from "../addresses";
+import { addressAnywhere } from "../places/addresses";
 import * as names from "../choices";
 import {
     ask,
@@ -17,7 +17,7 @@ import {
     tick,
     words,
     yesNo,
-} from "../parts";
+} from "../questions/kinds";
 import { isPurchase } from "./property";
 
 export const isJoint = ({ all }: Context): boolean => Boolean(all.people?.coBorrower);

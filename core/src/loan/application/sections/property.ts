@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { optionalText, text } from "../../../api/fields";
 import { PROGRAM_NAMES } from "../../kinds";
-import { address, addressFields } from "../addresses";
+import { address, addressFields } from "../places/addresses";
 import * as names from "../choices";
 import {
     ask,
@@ -14,8 +14,8 @@ import {
     type Question,
     tick,
     words,
-} from "../parts";
-import { HOME_STATES } from "../states";
+} from "../questions/kinds";
+import { HOME_STATES } from "../places/states";
 
 export const isPurchase = ({ all }: Context): boolean => all.property?.purpose !== "refinance";
 

@@ -14,7 +14,7 @@ import {
     tick,
     words,
     yesNo,
-} from "../parts";
+} from "../questions/kinds";
 import { isJoint } from "./people";
 import { isPurchase } from "./property";
 

@@ -1,4 +1,4 @@
-import { titleOf } from "@mortgage/core/loan/application/changes";
+import { titleOf } from "@mortgage/core/loan/application/amending/changes";
 import { answersIn } from "@mortgage/core/loan/application/describe";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { STEPS } from "@mortgage/core/loan/application/steps";

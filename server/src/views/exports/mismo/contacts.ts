@@ -1,4 +1,4 @@
-import { type AddressAnywhere, isAbroad } from "@mortgage/core/loan/application/addresses";
+import { type AddressAnywhere, isAbroad } from "@mortgage/core/loan/application/places/addresses";
 import { phoneParts } from "@mortgage/core/text/phone";
 import type { Tree } from "./tree";
 

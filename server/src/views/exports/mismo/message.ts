@@ -1,7 +1,7 @@
 import { applicantsOf } from "@mortgage/core/loan/application/applicants";
 import type { Who } from "@mortgage/core/loan/application/steps";
 import { type Day, dayOf } from "@mortgage/core/time/days";
-import type { Deal } from "../deal";
+import type { ExportedLoan } from "../exportedLoan";
 import { borrowerParty } from "./borrower";
 import { contactPoints } from "./contacts";
 import { financeTrees } from "./finances";
@@ -18,7 +18,7 @@ function licensedAs(role: string, nmls: string | null): Tree {
     };
 }
 
-function originators({ lender, officer }: Deal): Tree[] {
+function originators({ lender, officer }: ExportedLoan): Tree[] {
     return [
         {
             LEGAL_ENTITY: { LEGAL_ENTITY_DETAIL: { FullName: lender.name } },
@@ -36,16 +36,16 @@ function originators({ lender, officer }: Deal): Tree[] {
 }
 
 /** A co-borrower who was added after Submit signed on a day of their own. */
-function signedBy({ amendments, submittedAt, lender }: Deal, who: Who): Day {
+function signedBy({ amendments, submittedAt, lender }: ExportedLoan, who: Who): Day {
     const later = amendments
         .flatMap(({ consents }) => consents)
         .findLast((consent) => consent.who === who && consent.kind === "signature");
     return dayOf(later?.givenAt ?? submittedAt, lender.timeZone);
 }
 
-function dealTree(deal: Deal): Tree {
-    const { application } = deal;
-    const signedOn = dayOf(deal.submittedAt, deal.lender.timeZone);
+function dealTree(loan: ExportedLoan): Tree {
+    const { application } = loan;
+    const signedOn = dayOf(loan.submittedAt, loan.lender.timeZone);
     const links = new Links();
     const borrowers = applicantsOf(application).map((applicant) => ({
         applicant,
@@ -54,7 +54,7 @@ function dealTree(deal: Deal): Tree {
     const labels = borrowers.map(({ label }) => label["@xlink:label"]);
     const { ASSET, EXPENSE, LIABILITY } = financeTrees(links, application, labels);
     const parties = borrowers.map(({ applicant, label }) =>
-        borrowerParty(links, applicant, label, signedBy(deal, applicant.who)),
+        borrowerParty(links, applicant, label, signedBy(loan, applicant.who)),
     );
     return {
         ASSETS: { ASSET },
@@ -63,23 +63,23 @@ function dealTree(deal: Deal): Tree {
         LIABILITIES: { LIABILITY },
         LOANS: {
             LOAN: [
-                loanTree(deal.loanId, application, deal.setting, signedOn),
+                loanTree(loan.loanId, application, loan.setting, signedOn),
                 secondLoanTree(application.property),
             ],
         },
-        PARTIES: { PARTY: [...parties, ...originators(deal)] },
+        PARTIES: { PARTY: [...parties, ...originators(loan)] },
         RELATIONSHIPS: { RELATIONSHIP: links.relationships },
     };
 }
 
 /** The application as a MISMO 3.4 message, laid out as the ULAD mapping of Form 1003 has it. */
-export function mismoXml(deal: Deal): Promise<string> {
+export function mismoXml(loan: ExportedLoan): Promise<string> {
     return toXml("MESSAGE", {
         "@xmlns": "http://www.mismo.org/residential/2009/schemas",
         "@xmlns:ULAD": "http://www.datamodelextension.org/Schema/ULAD",
         "@xmlns:xlink": "http://www.w3.org/1999/xlink",
         "@MISMOReferenceModelIdentifier": "3.4.032420160128",
-        ABOUT_VERSIONS: { ABOUT_VERSION: { CreatedDatetime: `${deal.exportedAt.slice(0, 19)}Z` } },
-        DEAL_SETS: { DEAL_SET: { DEALS: { DEAL: dealTree(deal) } } },
+        ABOUT_VERSIONS: { ABOUT_VERSION: { CreatedDatetime: `${loan.exportedAt.slice(0, 19)}Z` } },
+        DEAL_SETS: { DEAL_SET: { DEALS: { DEAL: dealTree(loan) } } },
     });
 }
