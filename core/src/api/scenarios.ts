@@ -62,7 +62,7 @@ const saved = { id, ownerId: id, createdAt: instant, revision: id.default(FIRST_
 const figure = z.number();
 const monthly = { principalAndInterest: figure, mortgageInsurance: figure, total: figure };
 
-/** A result names its main figures here. docs/calculators.md lists the rest. */
+/** A result names its main figures here. docs/calculators.md names the types that have the rest. */
 const scenarioSchema = z.discriminatedUnion("kind", [
     payment.extend({ ...saved, result: z.looseObject({ ...monthly, totalInterest: figure }) }),
     refi.extend({

@@ -22,7 +22,7 @@ export interface Ratios {
 
 /**
  * Every figure that a program's payment is worked out from. Amounts are dollars and the rest percentages.
- * docs/calculators.md names the source of each.
+ * docs/programs.md names the source of each.
  */
 export const FIGURES = {
     asOf: "January 2027",
