@@ -40,12 +40,8 @@ export function cashOutOf({ purpose, currentLoan }: Home, loan: number): number 
 function dealFor(home: Home, choice: Choice): Deal {
     const { downPayment = 0 } = choice;
     const loan = less(home.price, downPayment);
-    return {
-        ...home,
-        ...choice,
-        downPayment,
-        takesCashOut: isCashOut(cashOutOf(home, loan), loan),
-    };
+    const cashBack = cashOutOf(home, loan);
+    return { ...home, ...choice, downPayment, cashBack, takesCashOut: isCashOut(cashBack, loan) };
 }
 
 /** Where even the present balance is over the cap for cash out, taking none may allow more. */

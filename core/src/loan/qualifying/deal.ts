@@ -13,6 +13,9 @@ export interface DealTerms extends Place {
     type?: PropertyType;
     /** Whether a refinance is a cash-out one: see `isCashOut`. */
     takesCashOut?: boolean;
+    /** What a refinance borrows beyond the loan that it replaces. */
+    cashBack?: number;
+    tiedToSeller?: boolean;
     firstTimeBuyer?: boolean;
     /** One of the borrowers will live elsewhere. */
     nonOccupant?: boolean;
@@ -52,6 +55,7 @@ function conventionalCaps(deal: DealTerms, highBalance: boolean): keyof typeof H
     const units = unitsOf(deal.type);
     if (deal.occupancy === "second_home") return "secondHome";
     if (deal.occupancy === "investment") return units > 1 ? "rentalOfUnits" : "rental";
+    if (deal.type === "manufactured") return "manufactured";
     if (units === 1) return "mainHome";
     if (!highBalance) return "mainHomeOfUnits";
     return units === 2 ? "highBalanceTwoUnits" : "highBalanceMoreUnits";
@@ -76,8 +80,7 @@ export function highestLtv(program: Program, deal: DealTerms = {}, loan = 0): nu
     const highBalance = loan > conformingFloor(deal);
     const caps = conventionalCaps(deal, highBalance);
     const isFirstHome = caps === "mainHome" && column === 0 && deal.firstTimeBuyer;
-    const barred =
-        highBalance || deal.nonOccupant || deal.type === "manufactured" || program === "arm5_6";
+    const barred = highBalance || deal.nonOccupant || program === "arm5_6";
     return isFirstHome && !barred ? FIRST_TIME_LTV : HIGHEST_LTV[caps][column];
 }
 

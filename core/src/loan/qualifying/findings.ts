@@ -33,6 +33,9 @@ const POINTS = {
     loan_limit: { topic: "the loan limit", path: "property.price", amounts: true },
     occupancy: { topic: "how the home will be used", path: "property.program" },
     cash_out: { topic: "the cash to take out", path: "property.program" },
+    kind_of_home: { topic: "the kind of home", path: "property.program" },
+    relationship: { topic: "who is buying, and from whom", path: "property.program" },
+    spouse_debts: { topic: "your spouse's debts", path: "debts.debts" },
     usda_eligibility: {
         topic: "whether USDA covers this home and household",
         path: "property.program",

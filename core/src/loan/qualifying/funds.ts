@@ -9,7 +9,7 @@ import { isPaidOff } from "./debts";
 import { type Finding, finding } from "./findings";
 import { FUNDS, SCORES } from "./guidelines";
 import { isLivedIn, keptProperties, omitsOwnHome, rentOf } from "./rents";
-import { counted, type Line, whole } from "./worksheet";
+import { adjusted, counted, type Line, whole } from "./worksheet";
 
 export interface Purchase {
     draft: ApplicationDraft;
@@ -60,14 +60,21 @@ function saleLines({ assets }: ApplicationDraft): Line[] {
     });
 }
 
+function accountLines({ assets }: ApplicationDraft): Line[] {
+    return (assets?.accounts ?? []).map(({ kind = "checking", institution, balance }) => {
+        const label = [institution, ACCOUNT_KINDS[kind]].filter(Boolean).join(", ");
+        const line = whole(label, figure(balance));
+        if (kind !== "retirement") return line;
+        const why = `${FUNDS.retirementShare}% counts, to allow for tax and penalties.`;
+        return adjusted(line, shareOf(line.stated, FUNDS.retirementShare), why);
+    });
+}
+
 export function fundsAtHand(draft: ApplicationDraft): Line[] {
-    const { accounts = [], earnestMoney } = draft.assets ?? {};
     const isPurchase = draft.property?.purpose !== "refinance";
-    const paid = isPurchase ? figure(earnestMoney) : 0;
+    const paid = isPurchase ? figure(draft.assets?.earnestMoney) : 0;
     return [
-        ...accounts.map(({ kind = "checking", institution, balance }) =>
-            whole([institution, ACCOUNT_KINDS[kind]].filter(Boolean).join(", "), figure(balance)),
-        ),
+        ...accountLines(draft),
         ...(isPurchase ? giftLines(draft) : []),
         ...(paid > 0 ? [whole("Earnest money paid", paid)] : []),
         ...saleLines(draft),

@@ -53,6 +53,7 @@ export const HIGHEST_LTV = {
     secondHome: [90, 90, 75],
     rental: [85, 75, 75],
     rentalOfUnits: [75, 75, 70],
+    manufactured: [95, 95, 65],
     fha: [96.5, 97.75, 80],
     fhaLowScore: [90, 90, 80],
     vaOrUsda: [100, 100, 100],
@@ -68,6 +69,11 @@ export const LEAST_LOAN = 25_000;
 
 /** Cash back above the greater of these makes a refinance a cash-out. */
 export const CASH_BACK = { percentOfLoan: 1, dollars: 2000 };
+
+/** Percent of the value that FHA lends unless an exception holds, and dollars back from a plain refinance. */
+export const FHA_CAPS = { tiedToSeller: 85, nonOccupant: 75, cashBack: 500 };
+
+export const COMMUNITY_PROPERTY_STATES = "AZ CA ID LA NM NV TX WA WI".split(" ");
 
 export const SCORES = {
     fhaLeast: 500,
@@ -101,6 +107,8 @@ export const DEBTS = {
 export const FUNDS = {
     /** Percent of an asking price that a sale is taken to bring, before liens. */
     saleShare: 90,
+    /** Percent of a retirement account that is taken to be left after tax and penalties. */
+    retirementShare: 60,
     /** Percent of the price that must be the buyer's own, for a second home or 2-4 units above 80%. */
     ownShare: 5,
     /** Percent of other mortgages, by the most financed properties that it is for. */
@@ -166,6 +174,8 @@ export const RESIDUAL = {
     activeDutyPercent: 95,
     /** Percent of the need that makes up for a high debt ratio. */
     strongPercent: 120,
+    /** Percent of taxed income that is allowed for a state's income tax, and the states with none. */
+    stateTax: { percent: 6, none: "AK FL NH NV SD TN TX WA WY".split(" ") },
     upkeepPerSquareFoot: 0.14,
     typicalSquareFeet: 1500,
 };

@@ -7,6 +7,7 @@ import type { Program } from "../kinds";
 import { type Deal, eligibleLtv, highestLtv, minimumDown, valueOf } from "./deal";
 import { type Finding, finding } from "./findings";
 import { ASSISTED_LTV, RATIO_TIERS, type RatioTiers, SCORES } from "./guidelines";
+import { judgeUnaskedOfDeal } from "./unasked";
 
 /** Percent of the income that counts: for the house payment, and for that and all debts. */
 export interface Burden {
@@ -175,6 +176,7 @@ export function judge(deal: Deal, burden?: Burden | null): Finding[] {
         judgeScore(deal),
         judgeUsda(deal),
         judgeStreamline(deal),
+        ...judgeUnaskedOfDeal(deal),
         ...(burden ? [judgeRatio(deal, burden, "housing"), judgeRatio(deal, burden, "total")] : []),
     ].filter((found) => found !== false);
 }

@@ -27,8 +27,9 @@ import { fundsAtHand, fundsNeeded, judgeFunds } from "./funds";
 import { incomeOf } from "./income";
 import { judge } from "./judge";
 import { newHomeRent, realEstateOf } from "./rents";
-import { isStrong, judgeResidual, type Residual, residualOf } from "./residual";
+import { isStrong, judgeResidual, otherTaxes, type Residual, residualOf } from "./residual";
 import { judgeUnanswered, openQuestions } from "./unanswered";
+import { judgeUnaskedOfPeople } from "./unasked";
 import { counted, type Line, ownHomeOf, type Reading, willLiveThere } from "./worksheet";
 
 /** What the lender has confirmed. Each stands in for what the application states. Dollars. */
@@ -97,6 +98,8 @@ export function dealOf(
 ): Deal {
     const { purpose, occupancy, type, vaUse, cashOut, secondLoan } = draft.property ?? {};
     const { price, amount } = loanFigures(draft);
+    const cashBack = purpose === "refinance" ? figure(cashOut) : 0;
+    const everyone = applicantKeys(draft);
     return {
         program,
         purpose,
@@ -104,10 +107,14 @@ export function dealOf(
         type,
         price,
         downPayment: less(price, amount),
-        takesCashOut: purpose === "refinance" && isCashOut(figure(cashOut), amount),
+        cashBack,
+        takesCashOut: isCashOut(cashBack, amount),
+        tiedToSeller:
+            purpose !== "refinance" &&
+            everyone.some((who) => draft.statements?.[who]?.declarations?.tiedToSeller),
         secondLoan: figure(secondLoan?.amount),
         firstTimeBuyer: isFirstTimeBuyer(draft),
-        nonOccupant: applicantKeys(draft).some((who) => !willLiveThere(draft, who)),
+        nonOccupant: everyone.some((who) => !willLiveThere(draft, who)),
         creditScore: loanScore(draft, verified?.scores),
         vaUse: vaUse ?? (isExempt(draft) ? "exempt" : undefined),
         appraisal: verified?.appraisal,
@@ -188,13 +195,16 @@ function workOut(reading: Reading, deal: Deal, setting: Setting): Qualification 
     const findings = [
         ...(hasLoan ? judge(deal, burden) : []),
         ...(hasNoIncome ? [finding("no_income", "does_not_fit", "No income counts yet.")] : []),
-        ...(residual ? judgeResidual(residual, burden?.total) : []),
+        ...(residual
+            ? judgeResidual(residual, burden?.total, otherTaxes(draft, received, deal.state))
+            : []),
         ...(burden && verified.debtsPerMonth === undefined
             ? judgeShortDebts(reading, incomePerMonth, outgoings)
             : []),
         ...(hasLoan && draft.assets ? judgeFunds(purchase, needs, funds) : []),
         ...judgeSeasoning(reading, deal),
         ...judgePeople(reading),
+        ...judgeUnaskedOfPeople(draft, deal),
         ...(verified.incomePerMonth === undefined ? [...earned.findings, ...estate.findings] : []),
         ...rent.findings,
         ...judgeUnanswered(draft, hasLoan),

@@ -1,7 +1,7 @@
 import { formatDollars } from "../../finance/money/cents";
 import { shareOf } from "../../finance/money/rounding";
-import { figure, monthly, total } from "../application/income";
-import { applicantKeys } from "../application/steps";
+import { figure, isCurrentJob, monthly, total } from "../application/income";
+import { applicantKeys, type ApplicationDraft } from "../application/steps";
 import { type Finding, finding } from "./findings";
 import { FEDERAL_TAX, RATIO_TIERS, RESIDUAL } from "./guidelines";
 import type { Income } from "./income";
@@ -61,6 +61,21 @@ export function residualOf(
     };
 }
 
+/** About the most that a state's income tax and self-employment tax, which `left` omits, take a month. */
+export function otherTaxes(
+    draft: ApplicationDraft,
+    { cash, untaxed, fromWork }: Pick<Income, "cash" | "untaxed" | "fromWork">,
+    state = "",
+): number {
+    const jobs = applicantKeys(draft).flatMap((who) => draft.income?.[who]?.jobs ?? []);
+    const ownsBusiness = jobs.some((job) => job.kind === "self_employed" && isCurrentJob(job));
+    const { percent, none } = RESIDUAL.stateTax;
+    return total([
+        none.includes(state) ? 0 : shareOf(Math.max(cash - untaxed, 0), percent),
+        ownsBusiness ? shareOf(Math.max(fromWork, 0), FEDERAL_TAX.payrollPercent) : 0,
+    ]);
+}
+
 export function isStrong({ left, needed }: Residual): boolean {
     return left >= shareOf(needed, RESIDUAL.strongPercent);
 }
@@ -69,10 +84,15 @@ export function isStrong({ left, needed }: Residual): boolean {
 export function judgeResidual(
     { left, needed, household }: Residual,
     debtRatio = Infinity,
+    taxesLeftOut = 0,
 ): Finding[] {
-    if (left >= needed) return [];
+    if (left - taxesLeftOut >= needed) return [];
     const has = left > 0 ? `about ${formatDollars(Math.floor(left))}` : "nothing";
     const message = `VA wants ${formatDollars(needed)} of residual income a month for a household of ${household}. After taxes, debts and the home, ${has} is left.`;
+    if (left >= needed) {
+        const doubt = "State or self-employment tax could take it below that.";
+        return [finding("residual_income", "review", `${message} ${doubt}`)];
+    }
     const isExcusable = left > 0 && Math.round(debtRatio) <= RATIO_TIERS.va.usual.total;
     return [finding("residual_income", isExcusable ? "review" : "does_not_fit", message)];
 }

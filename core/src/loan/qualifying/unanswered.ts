@@ -125,6 +125,16 @@ const OPEN_QUESTIONS: OpenQuestion[] = [
         answer: ticked("untaxed", "social_security", "disability"),
     },
     {
+        name: "how much of the retirement savings can be drawn",
+        bearsOn: ["funds_short", "own_funds"],
+        answer: (open) =>
+            (open.draft.assets?.accounts ?? []).reduce((all, { kind }, at) => {
+                if (kind !== "retirement") return all;
+                const path = ["assets", "accounts", String(at), "kind"];
+                return { ...all, draft: withValueAt(all.draft, path, "savings") };
+            }, open),
+    },
+    {
         name: "what the sale will bring",
         bearsOn: ["funds_short", "own_funds"],
         answer: (open) =>
