@@ -4,16 +4,18 @@ import { type Markup, markup, wholePage } from "../http/publicPage";
 import { loadLender } from "./lender";
 
 const KEPT =
-    "An application that you submitted stays with its documents, letters and messages. Federal " +
-    "law has the lender keep it for at least 25 months, and longer for a loan that closed. An " +
-    "agent's name stays on what they added to a client's loan.";
+    "An application that you submitted stays with its contact details and other answers, its " +
+    "letters and messages, and its documents and what was read from them. Federal law has the " +
+    "lender keep it for at least 25 months, and longer for a loan that closed. An agent's name " +
+    "stays on what they added to a client's loan.";
 
 const PRIVACY = {
     "What we collect":
         "Your name, e-mail address and phone number. What you enter in an application, such as " +
         "your Social Security number, date of birth, addresses, work, income, assets, debts and " +
         "any demographic details that you choose to give. The documents, messages, scenarios " +
-        "and searches that you send or save.",
+        "and searches that you send or save, and what our server reads from those documents. A " +
+        "random number that the app makes, which shows whether two borrowers signed on one device.",
     "What it is for":
         "To sign you in, work on your loan, issue letters and notices, tell you what has " +
         "changed, and keep the records that the law requires. The app has no advertising, " +

@@ -47,7 +47,7 @@ test("an open loan stops it, and a finished one stays with the lender", async ()
     await officer.call("PATCH /loans/:id", { params, body: { status: "withdrawn" } });
     expect(await borrower.call("GET /me/deletion")).toMatchObject({
         obstacle: null,
-        kept: expect.stringContaining("25 months"),
+        kept: expect.stringMatching(/documents and what was read from them.*25 months/),
     });
     await borrower.call("DELETE /me");
 

@@ -35,9 +35,10 @@ function recordsOf(loans: number): string {
     if (loans === 0) return "Nothing. You have not submitted an application.";
     const which = loans === 1 ? "The application" : `The ${loans} applications`;
     return (
-        `${which} that you submitted, with the details, documents, letters and messages in the ` +
-        "file. Federal law has the lender keep these for at least 25 months, and longer for a " +
-        "loan that closed. You will no longer be able to open them, so save what you need first."
+        `${which} that you submitted, with the contact details and other answers, the letters, ` +
+        "the messages, the documents and what was read from them. Federal law has the lender " +
+        "keep these for at least 25 months, and longer for a loan that closed. You will no " +
+        "longer be able to open them, so save what you need first."
     );
 }
 
