@@ -2,10 +2,12 @@ import { z } from "zod";
 import { ADDED_STATES } from "../loan/application/joint/addedPart";
 import { AMENDMENT_NOTE_LENGTH } from "../loan/application/amending/amendment";
 import { SIGNATURE_STATES } from "../loan/application/joint/progress";
+import { GIVEN_FROM } from "../loan/application/consents";
+import { oneOf } from "../loan/application/questions/kinds";
 import { STEPS } from "../loan/application/steps";
 import { ANSWERS_VERSION } from "../loan/application/upgrades";
 import type { RouteTable } from "./routeSpec";
-import { done, id, text } from "./fields";
+import { deviceId, done, id, text } from "./fields";
 
 const revision = z.int().min(0);
 const answers = z.record(z.string(), z.record(z.string(), z.unknown()));
@@ -26,6 +28,7 @@ const addedPart = additionSummary.extend({
     jointConsent: z.string().describe("The words that the first borrower agrees to"),
     note: z.string().nullable().describe("Why it was sent back. Not for the first borrower"),
     obstacle: z.string().nullable().describe("For the officer: why a sent part can't be accepted"),
+    givenFrom: oneOf(GIVEN_FROM).optional().describe("For the officer, of a sent part's signature"),
     shown: z
         .object({ answers, application: answers, revision, loanRevision: revision })
         .nullable()
@@ -61,6 +64,7 @@ export const addedPartRoutes = {
                 .default(ANSWERS_VERSION),
             partId: id.optional().describe("As shown. For a part that has ended, 409"),
             baseRevision: revision.optional().describe("A newer one answers 409"),
+            deviceId,
         }),
         response: z.object({ answers, revision }),
     },
@@ -71,7 +75,10 @@ export const addedPartRoutes = {
     },
     "POST /loans/:id/added-part/agree": {
         summary: "First borrower: agree to apply jointly with the added co-borrower",
-        body: z.object({ partId: id.optional().describe("As shown. For another person, 409") }),
+        body: z.object({
+            partId: id.optional().describe("As shown. For another person, 409"),
+            deviceId,
+        }),
         response: done,
     },
     "POST /loans/:id/added-part/accept": {

@@ -1,13 +1,13 @@
 import { z } from "zod";
 import { AMENDMENT_NOTE_LENGTH } from "../loan/application/amending/amendment";
-import { CONSENT_NAMES } from "../loan/application/consents";
+import { CONSENT_NAMES, GIVEN_FROM } from "../loan/application/consents";
 import { oneOf } from "../loan/application/questions/kinds";
 import { SIGNATURE_STATES } from "../loan/application/joint/progress";
 import { applicationSchema } from "../loan/application/schema";
 import { STEP_KEYS, STEP_NAMES, STEPS, WHO } from "../loan/application/steps";
 import { ANSWERS_VERSION } from "../loan/application/upgrades";
 import type { RouteTable } from "./routeSpec";
-import { done, id, instant, optionalText } from "./fields";
+import { deviceId, done, id, instant, optionalText } from "./fields";
 import { copyQuery, loanSchema } from "./loans";
 
 const step = z.literal(STEPS, "A step is a number from 1 to 6");
@@ -57,6 +57,7 @@ const consentRecord = z.object({
     version: z.string(),
     text: z.string(),
     givenAt: instant,
+    givenFrom: oneOf(GIVEN_FROM).optional().describe("Of a co-borrower. Absent, it proves nothing"),
 });
 export type ConsentRecord = z.infer<typeof consentRecord>;
 
@@ -124,6 +125,7 @@ export const applicationRoutes = {
                 .describe(
                     "Numbers a device's run of edits, so that a lost reply makes no conflict",
                 ),
+            deviceId,
         }),
         response: savedStep,
     },

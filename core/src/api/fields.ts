@@ -85,3 +85,8 @@ export function pageOf<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
     return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
+export const deviceId = id
+    .optional()
+    .describe(
+        "Random, and kept by a device. It shows the officer that two borrowers signed on one",
+    );

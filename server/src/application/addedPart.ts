@@ -7,6 +7,7 @@ import type { Ctx } from "../http/call";
 import type { Invitee } from "../loan/invite";
 import { holderOf, isBeingAdded, type LoanRecord } from "../loan/store";
 import type { Services, Tx } from "../platform/services";
+import type { Signer } from "./signers";
 
 declare module "../platform/database/types" {
     interface Tables {
@@ -21,8 +22,10 @@ export interface HeldPart {
     answers: ApplicationDraft;
     revision: number;
     signedAt?: string;
+    signer?: Signer;
     /** The first borrower's. */
     jointConsent?: ConsentRecord;
+    jointSigner?: Signer;
     /** The officer's, until it is sent again. */
     note?: string;
 }

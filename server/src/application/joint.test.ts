@@ -79,6 +79,27 @@ async function joined(way: "together" | "invited") {
     return draft;
 }
 
+test.each([
+    ["the borrower's sign-in, before the other joined", null, "borrowers_sign_in"],
+    ["their own sign-in on the borrower's phone", "phone", "borrowers_device"],
+    ["their own sign-in and device", "tablet", undefined],
+])("the officer learns of a co-borrower who signed in %s", async (_, deviceId, from) => {
+    const { avery, noor, officer, params, join } = await jointDraft(
+        deviceId ? "invited" : "together",
+    );
+    await join();
+    if (deviceId) {
+        await noor.fill(2, 3);
+        const borrower = { ...couple.statements.borrower, signature: "Avery Stone" };
+        await avery.put(6, { payload: { ...couple.statements, borrower }, deviceId: "phone" });
+        await noor.put(6, { deviceId });
+    }
+    expect((await noor.submit()).statusCode).toBe(200);
+    const { consents } = await officer.call("GET /loans/:id/application", { params });
+    const marks = new Set(consents.map(({ who, givenFrom }) => `${who} ${givenFrom}`));
+    expect([...marks]).toEqual(["borrower undefined", `coBorrower ${from}`]);
+});
+
 describe("own parts", () => {
     test("an invited co-borrower's part is theirs to finish, and each has their own progress", async () => {
         const { avery, noor, join } = await jointDraft("invited");

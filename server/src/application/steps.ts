@@ -29,7 +29,8 @@ import { conflict, notFound, type Refusal } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
 import { unmask } from "./masking";
 import { partOf, withPartState } from "./parts";
-import { blankStep, readSteps, writeStep, type StoredStep } from "./store";
+import { signerOf } from "./signers";
+import { blankStep, type PartState, readSteps, writeStep, type StoredStep } from "./store";
 
 type Save = Received<"PUT /loans/:id/application/:step", "body">;
 
@@ -142,13 +143,19 @@ function isComplete(
     return schema.safeParse(inEffect(payload)[key]).success;
 }
 
-/** Notes when each signature was given. News for its signer starts afresh with it. */
-function withSigningTimes(tx: Tx, next: StoredStep, stored: StoredStep): StoredStep {
+/** Notes when and where each of these signatures was given. News for its signer starts afresh with it. */
+function withSignings(
+    next: StoredStep,
+    stored: StoredStep,
+    writers: readonly Who[],
+    given: Pick<PartState, "signedAt" | "signer">,
+): StoredStep {
     const signing = (payload: StepPayload, who: Who): string =>
         ["signature", "signedFor"].map((name) => valueAt(payload, [who, name])).join();
-    return WHO.filter((who) => valueAt(next.payload, [who, "signature"]))
+    return writers
+        .filter((who) => valueAt(next.payload, [who, "signature"]))
         .filter((who) => signing(next.payload, who) !== signing(stored.payload, who))
-        .reduce((all, who) => withPartState(all, who, { signedAt: tx.now(), told: [] }), next);
+        .reduce((all, who) => withPartState(all, who, { ...given, told: [] }), next);
 }
 
 /** `part` is the sender's, once both borrowers have signed in. */
@@ -187,7 +194,9 @@ export async function saveStep(
         stored,
     );
     const next = { ...parted, ...(!yours && state), payload };
-    return writeStep(tx, step === 6 ? withSigningTimes(tx, next, stored) : next);
+    if (step !== 6) return writeStep(tx, next);
+    const given = { signedAt: tx.now(), signer: signerOf(tx, loanId, save.deviceId) };
+    return writeStep(tx, withSignings(next, stored, writers, given));
 }
 
 function tickPath(who: Who): string[] {

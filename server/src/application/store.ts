@@ -16,6 +16,7 @@ import type { Verified } from "@mortgage/core/loan/qualifying/qualify";
 import { flag } from "../platform/database/types";
 import { notFound } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
+import type { Signer } from "./signers";
 import type { WrittenCopy } from "./writtenCopy";
 
 export interface PartState {
@@ -23,8 +24,9 @@ export interface PartState {
     /** The step's, when this part last changed. */
     revision: number;
     edit?: Edit;
-    /** In step 6: when they signed, and the news that they have had since. */
+    /** In step 6: when and where they signed, and the news that they have had since. */
     signedAt?: string;
+    signer?: Signer;
     told?: string[];
 }
 

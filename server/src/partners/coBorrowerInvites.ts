@@ -1,8 +1,10 @@
 import type { Invitation } from "@mortgage/core/api/coBorrower";
 import { formatInviteCode } from "@mortgage/core/loan/invites";
+import { isSameMailbox } from "@mortgage/core/text/mailbox";
 import { DAY, formatDay } from "@mortgage/core/time/days";
 import { lenderToday, loadLender } from "../accounts/lender";
 import type { UserRow } from "../accounts/tables";
+import { personOn } from "../accounts/users";
 import { dropInvite, inviteOf, tellAddress, type Invitee } from "../loan/invite";
 import { placesOf } from "../loan/members";
 import { holderOf, type LoanRecord } from "../loan/store";
@@ -105,4 +107,13 @@ export async function invitationsOf(services: Services, user: UserRow): Promise<
         .execute();
     const uninvited = listed.filter(({ id }) => !found.some(({ loanId }) => loanId === id));
     return [...found, ...uninvited.map(({ id }) => ({ loanId: id, fromName: null }))];
+}
+
+/** Whether mail to this address reaches the first borrower, who could then sign in as the second. */
+export async function isBorrowersMailbox(
+    { db }: Services,
+    loan: LoanRecord,
+    email: string,
+): Promise<boolean> {
+    return isSameMailbox(email, (await personOn(db, holderOf(loan, "borrower"))).email);
 }

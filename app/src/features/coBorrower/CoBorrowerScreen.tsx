@@ -15,6 +15,7 @@ import { goBack } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { Addition } from "./added/Addition";
 import { InviteCard } from "./InviteCard";
+import { SharedSigning } from "./SharedSigning";
 
 function OfficerActions({ loan, person }: { loan: Loan; person: CoBorrower }): ReactElement {
     const params = { id: loan.id };
@@ -85,6 +86,7 @@ function Standing({ loan, person }: { loan: Loan; person: CoBorrower }): ReactEl
                     ? "Both borrowers see the application, its documents and its messages. Each signs for themselves."
                     : `${person.name} has not signed in, so gets disclosures on paper. They can sign in with the application's e-mail address and their date of birth, or by an invite.`}
             </Txt>
+            {manages && <SharedSigning loanId={loan.id} name={person.name} />}
             <InviteCard loanId={loan.id} />
             {manages && (joined || !isFinal(loan.status)) && (
                 <OfficerActions loan={loan} person={person} />

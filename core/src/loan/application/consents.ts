@@ -11,6 +11,13 @@ export const CONSENT_NAMES = {
 } as const;
 export type ConsentKind = keyof typeof CONSENT_NAMES;
 
+/** Where a co-borrower's signature came from, if the first borrower could have typed it there. */
+export const GIVEN_FROM = {
+    borrowers_sign_in: "the first borrower's sign-in",
+    borrowers_device: "the device that the first borrower signed on",
+} as const;
+export type GivenFrom = keyof typeof GIVEN_FROM;
+
 /** People have signed these words. To change one, add a version and leave the old in place. */
 export const CONSENT_TEXTS: Record<ConsentVersion, Record<ConsentKind, string>> = {
     "2027-01": {

@@ -1,5 +1,5 @@
 import { loanNumberOf } from "@mortgage/core/loan/loanNumber";
-import { CONSENT_NAMES } from "@mortgage/core/loan/application/consents";
+import { CONSENT_NAMES, GIVEN_FROM } from "@mortgage/core/loan/application/consents";
 import { STEP_NAMES } from "@mortgage/core/loan/application/steps";
 import type { Row } from "@mortgage/core/loan/application/describe";
 import { PROGRAM_NAMES } from "@mortgage/core/loan/kinds";
@@ -61,10 +61,11 @@ function drawWorksheet(page: Page, { application }: ExportedLoan, setting: Setti
 }
 
 function drawConsents(page: Page, consents: ExportedLoan["consents"]): void {
-    for (const { kind, name, version, text, givenAt } of consents) {
+    for (const { kind, name, version, text, givenAt, givenFrom } of consents) {
         subheading(page, CONSENT_NAMES[kind]);
         page.text(text, { size: SMALL });
-        page.text(`Signed “${name}” at ${givenAt}, text version ${version}`, {
+        const from = givenFrom ? ` from ${GIVEN_FROM[givenFrom]}` : "";
+        page.text(`Signed “${name}” at ${givenAt}${from}, text version ${version}`, {
             size: SMALL,
             color: INK.quiet,
         });

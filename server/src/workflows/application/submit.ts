@@ -1,7 +1,7 @@
 import type { ConsentRecord } from "@mortgage/core/api/application";
 import { toCents } from "@mortgage/core/finance/money/cents";
 import { applicantsOf, formatAddress, shortName } from "@mortgage/core/loan/application/applicants";
-import { CONSENT_TEXTS, type ConsentKind } from "@mortgage/core/loan/application/consents";
+import { CONSENT_TEXTS, type ConsentKind, type GivenFrom } from "@mortgage/core/loan/application/consents";
 import { otherThan, partToFill, seenBy } from "@mortgage/core/loan/application/joint/ownParts";
 import { leftInWords, problemsFor } from "@mortgage/core/loan/application/joint/progress";
 import { isSameSsn } from "@mortgage/core/loan/application/ssn";
@@ -20,6 +20,7 @@ import { loanFigures } from "@mortgage/core/loan/application/figures";
 import type { Day } from "@mortgage/core/time/days";
 import { lenderToday } from "../../accounts/lender";
 import { isCompleteFor, ownPartOf, partOf, progressIn } from "../../application/parts";
+import { givenFrom } from "../../application/signers";
 import { stepChanged } from "../../application/steps";
 import { loadSetting } from "../../application/qualifying";
 import { readSteps, writeStep, writeSubmission, type StoredStep } from "../../application/store";
@@ -90,14 +91,17 @@ function finishedApplication(steps: StoredStep[], day: Day, yours: Who | null): 
 export function consentsOf(
     application: Application,
     timeOf: (who: Who) => string,
+    coBorrowersFrom: GivenFrom | undefined,
 ): ConsentRecord[] {
     const version = application.statements.consentVersion;
     return applicantsOf(application).flatMap((applicant) => {
         const { who, signature: name } = applicant;
         const given = { ...applicant, shareWithAgent: hasTicked(application, who) };
+        const signed = { who, name, version, givenAt: timeOf(who) };
+        const from = who === "coBorrower" && coBorrowersFrom && { givenFrom: coBorrowersFrom };
         return (Object.entries(CONSENT_TEXTS[version]) as [ConsentKind, string][])
             .filter(([kind]) => given[kind])
-            .map(([kind, text]) => ({ kind, who, name, version, text, givenAt: timeOf(who) }));
+            .map(([kind, text]) => ({ kind, text, ...signed, ...from }));
     });
 }
 
@@ -113,7 +117,8 @@ async function submit(tx: UserTx, loan: LoanRecord, reviewed?: number[]): Promis
     const application = finishedApplication(steps, await lenderToday(tx), yours);
     const submittedAt = tx.now();
     const signedAt = (who: Who): string => (yours && partOf(steps[5], who).signedAt) ?? submittedAt;
-    const consents = consentsOf(application, signedAt);
+    const [first, second] = WHO.map((who) => partOf(steps[5], who).signer);
+    const consents = consentsOf(application, signedAt, givenFrom(loan, second, first));
     const setting = await loadSetting(tx, application);
     const copy = writeOut(application, setting);
     const summaries = Object.fromEntries(

@@ -335,3 +335,15 @@ test("a later co-borrower is asked nothing that was the earlier one's, nor to si
     const refusals = [omar, noor].map((each) => each.attempt("GET /documents/:id/reading", hers));
     expect(await Promise.all(refusals)).toMatchObject([{ statusCode: 403 }, { statusCode: 404 }]);
 });
+
+test("the officer learns that a part was signed on the device that the borrower agreed on", async () => {
+    const { officer, borrower, noor, id, on } = await joined();
+    await noor.call(SAVE, { ...on, body: { answers: samplePart(noor.user), deviceId: "phone" } });
+    await noor.call(SEND, on);
+    expect((await partOf(officer, id)).givenFrom).toBeUndefined();
+    await borrower.call(AGREE, { ...on, body: { deviceId: "phone" } });
+    expect((await partOf(officer, id)).givenFrom).toBe("borrowers_device");
+    await officer.call(ACCEPT, on);
+    const { amendments } = await officer.call("GET /loans/:id/application", on);
+    expect(amendments[0].consents.at(-1)?.givenFrom).toBe("borrowers_device");
+});

@@ -13,7 +13,7 @@ import {
 import { finishDraft } from "@mortgage/core/loan/application/questions/applicable";
 import { fullName } from "@mortgage/core/loan/application/applicants";
 import { withCardIds } from "@mortgage/core/loan/application/cardIds";
-import { CONSENT_TEXTS } from "@mortgage/core/loan/application/consents";
+import { CONSENT_TEXTS, type GivenFrom } from "@mortgage/core/loan/application/consents";
 import { seenBy } from "@mortgage/core/loan/application/joint/ownParts";
 import { leftInWords } from "@mortgage/core/loan/application/joint/progress";
 import type { Application } from "@mortgage/core/loan/application/schema";
@@ -29,8 +29,10 @@ import {
     writeHeldPart,
 } from "../../application/addedPart";
 import { unmask, withMasks } from "../../application/masking";
+import { partOf } from "../../application/parts";
+import { givenFrom, signerOf } from "../../application/signers";
 import { readPayload, stepChanged } from "../../application/steps";
-import { blankStep, loadApplication } from "../../application/store";
+import { blankStep, loadApplication, readSteps } from "../../application/store";
 import type { Api, Ctx, UserTx } from "../../http/call";
 import { issueCovered } from "../../letters/issuing";
 import { openLoan } from "../../loan/access";
@@ -78,6 +80,15 @@ function obstacleTo({ loan, held, application }: Addition): string | null {
     return held.jointConsent ? null : `${loan.borrowerName} has yet to agree to apply jointly.`;
 }
 
+async function signatureFrom(
+    ctx: Ctx,
+    loan: LoanRecord,
+    held: HeldPart,
+): Promise<GivenFrom | undefined> {
+    const { signer } = partOf((await readSteps(ctx, loan.id))[5], "borrower");
+    return held.signer && givenFrom(loan, held.signer, signer, held.jointSigner);
+}
+
 async function presentPart(ctx: Ctx, loan: LoanRecord): Promise<AddedPart | null> {
     // First, so that a change in between makes the officer's decision a conflict.
     const loanRevision = await loanRevisionOf(ctx, loan);
@@ -97,6 +108,7 @@ async function presentPart(ctx: Ctx, loan: LoanRecord): Promise<AddedPart | null
         jointConsent: CONSENT_TEXTS[application.statements.consentVersion].jointApplication,
         note: (reader !== "borrower" && held.note) || null,
         obstacle: isSent && !reader ? obstacleTo({ loan, held, application }) : null,
+        givenFrom: isSent && !reader ? await signatureFrom(ctx, loan, held) : undefined,
         shown: isSent || reader === "coBorrower" ? shown : null,
     };
 }
@@ -126,8 +138,8 @@ async function savePart(tx: UserTx, addition: Addition, save: Save): Promise<Hel
     if (isDeepStrictEqual(answers, held.answers)) return held;
     if ((save.baseRevision ?? held.revision) !== held.revision) throw stepChanged();
     const signsAnew = signingIn(answers) !== signingIn(held.answers);
-    const signedAt = signsAnew ? tx.now() : held.signedAt;
-    const saved = { ...held, answers, signedAt, revision: held.revision + 1 };
+    const given = signsAnew && { signedAt: tx.now(), signer: signerOf(tx, loan.id, save.deviceId) };
+    const saved = { ...held, answers, ...given, revision: held.revision + 1 };
     await writeHeldPart(tx, loan, saved);
     const reopens = loan.addedPart === "sent" || (loan.addedPart === "lapsed" && signsAnew);
     if (reopens) await updateLoan(tx, loan, { addedPart: "open" });
@@ -150,7 +162,11 @@ async function sendPart(tx: UserTx, addition: Addition, reviewed?: number): Prom
     await recordEvent(tx, loan, "addedPartSent", {});
 }
 
-async function agree(tx: UserTx, { loan, held, application }: Addition): Promise<void> {
+async function agree(
+    tx: UserTx,
+    { loan, held, application }: Addition,
+    deviceId?: string,
+): Promise<void> {
     if (held.jointConsent) return;
     const version = application.statements.consentVersion;
     const jointConsent = {
@@ -158,7 +174,11 @@ async function agree(tx: UserTx, { loan, held, application }: Addition): Promise
         name: fullName(application.people.borrower),
         text: CONSENT_TEXTS[version].jointApplication,
     };
-    await writeHeldPart(tx, loan, { ...held, jointConsent });
+    await writeHeldPart(tx, loan, {
+        ...held,
+        jointConsent,
+        jointSigner: signerOf(tx, loan.id, deviceId),
+    });
     await recordEvent(tx, loan, "jointlyAgreed", {});
 }
 
@@ -178,7 +198,8 @@ async function accept(tx: UserTx, addition: Addition): Promise<void> {
     if (obstacle) throw conflict("part_not_ready", obstacle);
     const joint = withValueAt(application, ["statements", "borrower", "jointApplication"], true);
     const whole = withCardIds(withAddedPart(joint, held.answers), undefined, () => randomUUID());
-    const signed = consentsOf(finishDraft(whole), () => held.signedAt!);
+    const from = await signatureFrom(tx, loan, held);
+    const signed = consentsOf(finishDraft(whole), () => held.signedAt!, from);
     const consents = [held.jointConsent!, ...signed.filter(({ who }) => who === "coBorrower")];
     await dropHeldPart(tx, loan);
     const amendment = await amendApplication(tx, loan, whole, { step: 2, consents });
@@ -204,7 +225,7 @@ export function addedPartRoutes(api: Api): void {
         const addition = await openAddition(tx, params.id, "borrower");
         if (body.partId && body.partId !== addition.held.id)
             throw conflict("changed", "The invite has just changed. Check who it is for.");
-        await agree(tx, addition);
+        await agree(tx, addition, body.deviceId);
         return { ok: true };
     });
 

@@ -398,3 +398,14 @@ describe("coming off", () => {
         );
     });
 });
+
+test("an alias of the borrower's mailbox can be neither invited nor joined from", async () => {
+    const { borrower } = await newTeam(server);
+    const email = borrower.user.email.replace("@", "+noor@");
+    const alias = await server.person("borrower", { email });
+    const sample = "selfEmployedCouple";
+    const { id } = await submittedLoan(borrower, { sample, coBorrowerEmail: email });
+    await expect(invite(borrower, id, email)).rejects.toThrow(/reaches the first borrower/);
+    expect((await join(alias, id, BIRTH_DATE)).json().code).toBe("invite_other_address");
+    expect(await sees(alias, id)).toBe(false);
+});

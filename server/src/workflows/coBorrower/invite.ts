@@ -3,7 +3,7 @@ import { shortName } from "@mortgage/core/loan/application/applicants";
 import { draftFrom, type ApplicationDraft } from "@mortgage/core/loan/application/steps";
 import { splitName } from "@mortgage/core/text/names";
 import { isDeepStrictEqual } from "node:util";
-import { activeUser, personOn } from "../../accounts/users";
+import { activeUser } from "../../accounts/users";
 import { readHeldPart } from "../../application/addedPart";
 import { withPartState } from "../../application/parts";
 import { blankStep, readSteps, writeStep } from "../../application/store";
@@ -12,7 +12,12 @@ import { openLoan } from "../../loan/access";
 import { recordEvent } from "../../loan/events";
 import { holderOf, type LoanRecord } from "../../loan/store";
 import { inviteeOf, inviteOf, type Invitee } from "../../loan/invite";
-import { countInvite, mailInvite, stillWorks } from "../../partners/coBorrowerInvites";
+import {
+    countInvite,
+    isBorrowersMailbox,
+    mailInvite,
+    stillWorks,
+} from "../../partners/coBorrowerInvites";
 import { presentInvite } from "../../partners/invites";
 import { conflict, invalidField } from "../../platform/errors";
 import type { Services, Tx } from "../../platform/services";
@@ -72,10 +77,10 @@ async function listOnDraft(tx: Tx, draft: LoanRecord, { name, email }: Invitee):
 async function invite(tx: UserTx, loan: LoanRecord, invitee: Invitee): Promise<void> {
     if (holderOf(loan, "coBorrower"))
         throw conflict("co_borrower_joined", "The co-borrower has joined already.");
-    if (invitee.email === (await personOn(tx.db, holderOf(loan, "borrower"))).email) {
+    if (await isBorrowersMailbox(tx, loan, invitee.email)) {
         throw invalidField(
             "email",
-            "That is the first borrower's address. The co-borrower needs their own to sign in.",
+            "That address reaches the first borrower. The co-borrower needs their own to sign in.",
         );
     }
     await countInvite(tx, loan);

@@ -15,6 +15,7 @@ import {
     hashOfAddress,
     invitationsOf,
     inviteFor,
+    isBorrowersMailbox,
     replaceInvite,
     stillWorks,
 } from "../../partners/coBorrowerInvites";
@@ -31,6 +32,8 @@ const BIRTH_DATE_GUESSES: AttemptLimit = { name: "birth dates", most: 5, window:
 
 const NOT_A_BORROWER =
     "This address has an agent's or the lender's account, which can't borrow. Ask for an invite to a personal address.";
+const BORROWERS_MAILBOX =
+    "This address reaches the first borrower. Ask for an invite to one that only you can read.";
 const HAS_A_LOAN =
     "You can be on one open loan at a time. Join once yours has closed, or ask your loan officer to withdraw it.";
 
@@ -98,6 +101,8 @@ async function clearTheWay(
     { discardDraft }: Joining,
 ): Promise<void> {
     if (!accountMay(user, "apply")) throw conflict("invite_wrong_kind", NOT_A_BORROWER);
+    if (await isBorrowersMailbox(tx, loan, user.email))
+        throw conflict("invite_other_address", BORROWERS_MAILBOX);
     const place = await inTheWay(tx, user, loan);
     const own = place && (await loadLoan(tx, place.loanId));
     if (!own) return;

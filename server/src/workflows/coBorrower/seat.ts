@@ -1,6 +1,6 @@
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { isFinal } from "@mortgage/core/loan/status";
-import { personOn, updateUser } from "../../accounts/users";
+import { updateUser } from "../../accounts/users";
 import { withPartState } from "../../application/parts";
 import { readSteps, writeStep } from "../../application/store";
 import { releaseConditions } from "../../conditions/checklist";
@@ -10,7 +10,12 @@ import { recordEvent } from "../../loan/events";
 import { setMember, setSharing } from "../../loan/members";
 import { holderOf, updateLoan, type LoanRecord } from "../../loan/store";
 import { dropInvite, tellAddress } from "../../loan/invite";
-import { hashOfAddress, inviteFor, mailListed } from "../../partners/coBorrowerInvites";
+import {
+    hashOfAddress,
+    inviteFor,
+    isBorrowersMailbox,
+    mailListed,
+} from "../../partners/coBorrowerInvites";
 import type { Tx } from "../../platform/services";
 
 /** An open loan's officer is its co-borrower's too, for their card and their news. */
@@ -51,6 +56,7 @@ export async function removeFromDraft(tx: Tx, draft: LoanRecord): Promise<void> 
             complete: false,
             revision: saved.revision + 1,
             signedAt: undefined,
+            signer: undefined,
             told: [],
         };
         await writeStep(tx, {
@@ -117,7 +123,7 @@ export async function followCoBorrower(
         const { email } = named;
         await updateLoan(tx, loan, { listedEmailHash: hashOfAddress(tx, email) });
         // Two who share an address need another for the second sign-in, which the borrower gives.
-        const isOwn = email === (await personOn(tx.db, holderOf(loan, "borrower"))).email;
+        const isOwn = await isBorrowersMailbox(tx, loan, email);
         if (await inviteFor(tx, loan.id, email)) return;
         if (!isOwn || (was && (await inviteFor(tx, loan.id, was.email))))
             await dropInvite(tx, loan);

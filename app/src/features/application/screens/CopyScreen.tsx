@@ -1,7 +1,7 @@
 import type { ConsentRecord, SavedApplication } from "@mortgage/core/api/application";
 import type { Loan } from "@mortgage/core/api/loans";
 import { applicable } from "@mortgage/core/loan/application/questions/applicable";
-import { CONSENT_NAMES } from "@mortgage/core/loan/application/consents";
+import { CONSENT_NAMES, GIVEN_FROM } from "@mortgage/core/loan/application/consents";
 import { describeApplication } from "@mortgage/core/loan/application/describe";
 import { applicantKeys, draftFrom } from "@mortgage/core/loan/application/steps";
 import { isFinal } from "@mortgage/core/loan/status";
@@ -34,12 +34,13 @@ function Consents({ consents }: { consents: ConsentRecord[] }): ReactElement {
     return (
         <Section title="What was agreed to">
             <MenuGroup>
-                {consents.map(({ kind, who, name, text, version, givenAt }) => (
+                {consents.map(({ kind, who, name, text, version, givenAt, givenFrom }) => (
                     <Card key={who + kind + givenAt}>
                         <Txt variant="label">{CONSENT_NAMES[kind]}</Txt>
                         <Txt variant="detail">{text}</Txt>
                         <Txt variant="caption" tone="secondary">
-                            {name}, {formatDayAndTime(givenAt)}. Wording of {version}.
+                            {name}, {formatDayAndTime(givenAt)}
+                            {givenFrom && `, from ${GIVEN_FROM[givenFrom]}`}. Wording of {version}.
                         </Txt>
                     </Card>
                 ))}

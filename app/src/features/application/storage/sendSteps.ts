@@ -4,6 +4,7 @@ import { toast } from "@/components/toast";
 import { setCached } from "@/data/api/cache";
 import { request } from "@/data/api/client";
 import { toApiError } from "@/data/api/errors";
+import { deviceId } from "@/data/storage/deviceId";
 import { answersOf, type DraftStep, withConflict, withReceipt } from "./drafts";
 import { ensureLoan, type Hold, isError, takeIn } from "./hold";
 
@@ -12,10 +13,11 @@ async function sendStep(hold: Hold, id: string, entry: DraftStep): Promise<boole
     const { step, payload, version, complete, revision, unsent } = entry;
     const { yours } = hold.read();
     let saved: SavedStep;
+    const signing = step === 6 && { deviceId: await deviceId() };
     try {
         saved = await request("PUT /loans/:id/application/:step", {
             params: { id, step: String(step) },
-            body: { payload, version, complete, baseRevision: revision, edit: unsent },
+            body: { payload, version, complete, baseRevision: revision, edit: unsent, ...signing },
             signal: hold.signal,
         });
     } catch (error) {

@@ -13,6 +13,7 @@ import { toast, toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
 import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
+import { deviceId } from "@/data/storage/deviceId";
 import { goHome, navigate } from "@/navigation/navigate";
 import { InviteCard } from "../InviteCard";
 import { standingInWords } from "./wording";
@@ -48,6 +49,10 @@ function Progress({ loan, part }: PartProps): ReactElement {
 
 function JointConsent({ loan, part }: PartProps): ReactElement {
     const agreeing = useApiMutation("POST /loans/:id/added-part/agree", { onError: toastError });
+    async function agree(): Promise<void> {
+        const body = { partId: part.id, deviceId: await deviceId() };
+        await agreeing.run({ params: { id: loan.id }, body });
+    }
     const isOwn = loan.rights.includes("own") && !part.isYours;
     const who = isOwn ? "You have" : `${loan.borrowerName} has`;
     return (
@@ -59,9 +64,7 @@ function JointConsent({ loan, part }: PartProps): ReactElement {
                     label={`Agree to apply with ${part.name}`}
                     busy={agreeing.pending}
                     disabled={!agreeing.online}
-                    onPress={() =>
-                        agreeing.run({ params: { id: loan.id }, body: { partId: part.id } })
-                    }
+                    onPress={agree}
                 />
             ) : (
                 <Txt variant="detail" tone={part.agreed ? "good" : "secondary"}>

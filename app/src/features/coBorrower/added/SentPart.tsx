@@ -20,6 +20,7 @@ import { PageTitle } from "@/features/application/form/PageTitle";
 import { AmendmentPreview } from "@/features/qualifying/components/AmendmentPreview";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { goBack, navigate } from "@/navigation/navigate";
+import { SharedSigningBanner } from "../SharedSigning";
 import type { Shown } from "./storage";
 
 interface SentPartProps {
@@ -136,6 +137,7 @@ export function SentPart(props: SentPartProps): ReactElement {
                         : "It joins your application once your loan officer accepts it."
                 }
             />
+            {part.givenFrom && <SharedSigningBanner name={part.name} from={part.givenFrom} />}
             {manages && <AmendmentPreview brief loanId={loanId} answers={whole} />}
             <ApplicationSections sections={sectionsAdded(shown.application, whole)} />
             {manages && (

@@ -10,6 +10,7 @@ import { defineJob, flushLane } from "@/data/outbox/jobs";
 import { discardJob } from "@/data/outbox/outbox";
 import { addUserPart, currentScope } from "@/data/session/session";
 import { createStoredState } from "@/data/storage/storedState";
+import { deviceId } from "@/data/storage/deviceId";
 import { mergeAnswers, same } from "@/features/application/mergeAnswers";
 import type { Place } from "@/features/application/storage/drafts";
 
@@ -73,6 +74,7 @@ export function takeIn(loanId: string, id: string, shown: Shown): Promise<boolea
 
 async function sendAnswers(): Promise<void> {
     const scope = currentScope();
+    const device = await deviceId();
     const kept = await keptPart.read();
     if (!kept || !hasUnsent(kept)) return;
     const { id: partId, answers, version, revision: baseRevision } = kept;
@@ -80,7 +82,7 @@ async function sendAnswers(): Promise<void> {
     const keep = (change: (now: KeptPart) => Partial<KeptPart>): Promise<boolean> =>
         scope === currentScope() ? changeKept(change) : Promise.reject(cancelledError());
     try {
-        const body = { answers, version, baseRevision, partId };
+        const body = { answers, version, baseRevision, partId, deviceId: device };
         const saved = await request("PUT /loans/:id/added-part", { params, body });
         // The server's copy takes the SSN's place with its mask, under whatever was typed since.
         await keep((now) => ({

@@ -25,6 +25,7 @@ import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
 import { Txt } from "@/components/Txt";
 import { useApiQuery, usePagedQuery } from "@/data/api/queries";
+import { SharedSigning } from "@/features/coBorrower/SharedSigning";
 import { borrowerNames } from "@/features/coBorrower/wording";
 import { linkTo } from "@/navigation/linkTo";
 import { navigate } from "@/navigation/navigate";
@@ -211,6 +212,9 @@ function LoanDetail({
         >
             <LoanStanding {...overview} />
             <Prompts loan={loan} move={move} />
+            {loan.status === "submitted" && loan.coBorrowerName && (
+                <SharedSigning loanId={loan.id} name={loan.coBorrowerName} />
+            )}
             {open && <DueDates {...overview} />}
             <TermsCard {...overview} />
             <BelowTheFold>
