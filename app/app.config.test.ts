@@ -128,6 +128,12 @@ test("Android drops an old link before anything reads it", () => {
     );
 });
 
+test("on Android a PDF that is closed while it is drawn ends only the thread that draws it", () => {
+    expect(read("android/app/src/main/java/com/example/homeloans/MainApplication.kt")).toMatch(
+        /super\.onCreate\(\)[^]*setDefaultUncaughtExceptionHandler[^]*"PDF renderer"[^]*loadReactNative\(/,
+    );
+});
+
 test("the stores get the build number, the team and the answer on encryption", () => {
     const info = read("ios/Lakeside/Info.plist");
     expect(info).toMatch(/CFBundleVersion<\/key>\s*<string>57</);

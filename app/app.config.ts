@@ -147,6 +147,7 @@ const config: ExpoConfig = {
         ["./plugins/loopbackOnly", LOOPBACK],
         "./plugins/releaseSigning",
         "./plugins/freshIntents",
+        "./plugins/quietPdfClose",
         "expo-secure-store",
         [
             "expo-splash-screen",

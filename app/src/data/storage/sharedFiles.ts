@@ -2,5 +2,7 @@ import { forgetPlainCopies } from "@/device/files/plainCopies";
 import { onLoanLost } from "../changes/lostLoans";
 import { addUserPart } from "../session/session";
 
-addUserPart({ open: forgetPlainCopies, wipe: forgetPlainCopies });
+// A kill leaves them behind, and the next run may have nobody signed in.
+forgetPlainCopies();
+addUserPart({ open: forgetPlainCopies, close: forgetPlainCopies });
 onLoanLost(forgetPlainCopies);

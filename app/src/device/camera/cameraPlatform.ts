@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
-import { Dimensions, Linking, useWindowDimensions, type View } from "react-native";
+import { Dimensions, Linking, Platform, useWindowDimensions, type View } from "react-native";
 
 export const HAS_TORCH = true;
 
@@ -10,7 +10,9 @@ export const HAS_TORCH = true;
 export function usePhotoShape(): number {
     useWindowDimensions();
     const { width, height } = Dimensions.get("screen");
-    return width > height ? 4 / 3 : 3 / 4;
+    if (width > height) return 4 / 3;
+    // An iPad can be upside down, which the camera takes for sideways. A square is cut alike either way.
+    return Platform.OS === "ios" && Platform.isPad ? 1 : 3 / 4;
 }
 
 /** Resolves to the steps that the user must take instead, where the settings can't be opened. */

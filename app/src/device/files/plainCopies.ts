@@ -18,7 +18,7 @@ export function forgetPlainCopies(): void {
     for (const name of [OURS, UPLOAD_BODIES]) removeFolder(new Directory(Paths.cache, name));
 }
 
-/** The place for an unencrypted file, for code that needs a path. It lasts until sign-out or the next run at most. */
+/** The place for an unencrypted file, for code that needs a path. It lasts until the sign-in ends or the next run at most. */
 export function newPlainCopy(diskName: string): File {
     const own = new Directory(Paths.cache, OURS, randomUUID());
     own.create({ intermediates: true });

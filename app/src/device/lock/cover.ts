@@ -5,3 +5,6 @@ export const useCover = create<{ covered: boolean; locked: boolean }>(() => ({
     covered: false,
     locked: false,
 }));
+
+/** An iOS share sheet is open. It stays above the app's views, and no dialog can open over it. */
+export const useShareSheet = create<{ open: boolean }>(() => ({ open: false }));

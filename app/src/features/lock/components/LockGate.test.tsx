@@ -1,10 +1,19 @@
 import { MINUTE } from "@mortgage/core/time/days";
-import { act, fireEvent, render, renderHook, screen, waitFor } from "@testing-library/react-native";
+import {
+    act,
+    fireEvent,
+    render,
+    renderHook,
+    screen,
+    waitFor,
+    within,
+} from "@testing-library/react-native";
 import { authenticateAsync, getEnrolledLevelAsync } from "expo-local-authentication";
 import * as capture from "expo-screen-capture";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { AccessibilityInfo, AppState, Platform, TextInput } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
 import { confirm, ConfirmHost } from "@/components/confirm";
 import { useAnnouncement } from "@/device/accessibility/announce";
 import { shareFile } from "@/device/sharing/sharing";
@@ -177,13 +186,24 @@ test("what comes late is neither asked nor spoken over the lock", async () => {
 test("iOS's share sheet, which stays above the lock, has nothing left to send", async () => {
     await coldStart(true);
     owner(false);
-    jest.mocked(shareAsync).mockReturnValueOnce(new Promise(() => {}));
-    void shareFile({ name: "Letter.pdf", mime: "application/pdf", bytes: Uint8Array.of(1) });
+    let closeSheet = () => {};
+    jest.mocked(shareAsync).mockReturnValueOnce(new Promise((done) => (closeSheet = done)));
+    const letter = { name: "Letter.pdf", mime: "application/pdf", bytes: Uint8Array.of(1) };
+    await act(async () => void shareFile(letter));
     const file = new File(jest.mocked(shareAsync).mock.lastCall![0]);
     await leaveFor(MINUTE);
     expect(file.exists).toBe(true);
     await leaveFor(5 * MINUTE);
     expect(file.exists).toBe(Platform.OS === "android");
+    const overlays = () => screen.UNSAFE_queryAllByType(FullWindowOverlay);
+    expect(overlays().map((each) => within(each).getByText("Unlock"))).toHaveLength(
+        Platform.OS === "ios" ? 1 : 0,
+    );
+
+    await act(async () => closeSheet());
+    expect(overlays()).toHaveLength(0);
+    await act(() => jest.advanceTimersByTimeAsync(10 * MINUTE));
+    expect(file.exists).toBe(false);
 });
 
 test("setting the clock back does not get round it", async () => {

@@ -1,9 +1,10 @@
-import { type ReactElement, type ReactNode, useEffect, useLayoutEffect } from "react";
+import { Fragment, type ReactElement, type ReactNode, useEffect, useLayoutEffect } from "react";
 import { View } from "react-native";
 import { useLockEnabled } from "@/data/storage/preferences";
 import { useSession } from "@/data/session/session";
 import { CAN_LOCK, hideFromSwitcher } from "@/device/lock/biometrics";
-import { useCover } from "@/device/lock/cover";
+import { useCover, useShareSheet } from "@/device/lock/cover";
+import { OverSystemSheets } from "@/device/lock/OverSystemSheets";
 import { layout } from "@/styles/layout";
 import { LockScreen } from "../screens/LockScreen";
 import { unlock, useLock, watchAbsences } from "../lockState";
@@ -15,6 +16,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
     const locked = useLock((lock) => lock.locked);
     const covered = useLock((lock) => guarding && (lock.locked || lock.away));
     const open = status === "signedOut" || (status === "signedIn" && !guarding);
+    const Layer = useShareSheet((sheet) => sheet.open) ? OverSystemSheets : Fragment;
 
     useLayoutEffect(
         () => useCover.setState({ covered, locked: covered && locked }),
@@ -40,7 +42,11 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
             <View aria-hidden={covered} collapsable={false} style={layout.fill}>
                 {children}
             </View>
-            {covered && <LockScreen locked={locked} />}
+            {covered && (
+                <Layer>
+                    <LockScreen locked={locked} />
+                </Layer>
+            )}
         </View>
     );
 }

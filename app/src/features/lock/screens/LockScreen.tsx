@@ -8,6 +8,7 @@ import { answerQuestion } from "@/components/confirm";
 import { Txt } from "@/components/Txt";
 import { useBackKey } from "@/device/system/backKey";
 import { askOwner, type Unlocking } from "@/device/lock/biometrics";
+import { useShareSheet } from "@/device/lock/cover";
 import { ThemeScope } from "@/theme/ThemeScope";
 import { CARD_GRADIENTS, ON_GRADIENT, SPACE, WHITE } from "@/theme/tokens";
 import { APP_NAME } from "@/utils/appName";
@@ -24,6 +25,7 @@ function Unlocker(): ReactElement {
     const away = useLock((lock) => lock.away);
     const [outcome, setOutcome] = useState<Unlocking | null>(null);
     const signOut = useSignOut();
+    const canAsk = useShareSheet(({ open }) => !open);
     const asked = useRef(false);
 
     useEffect(() => {
@@ -53,7 +55,7 @@ function Unlocker(): ReactElement {
                 style={styles.button}
                 onPress={() => tryUnlock().then(setOutcome)}
             />
-            <Button kind="text" label="Sign out" onPress={() => signOut()} />
+            {canAsk && <Button kind="text" label="Sign out" onPress={() => signOut()} />}
         </>
     );
 }

@@ -5,30 +5,18 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { decode } from "jpeg-js";
-import { useEffect as mockUseEffect, useImperativeHandle as mockUseHandle } from "react";
 import { AppState, Linking, Text } from "react-native";
 import { ConfirmHost } from "@/components/confirm";
 import { queryClient } from "@/data/api/cache";
 import { navigate, navigationRef } from "@/navigation/navigate";
 import { fakeServer, signInAs, stopApp } from "../../../../test/fakeServer";
+import { camera } from "../../../../test/nativeCamera";
 import { type Bitmap, images, paint, pixel } from "../../../../test/nativeImages";
 import ScanScreen from "./ScanScreen";
 
-const mockCamera = { granted: true, takePictureAsync: jest.fn() };
-
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-image-manipulator", () => require("../../../../test/nativeImages"));
-jest.mock("expo-camera", () => ({
-    Camera: {
-        requestCameraPermissionsAsync: async () => ({ granted: mockCamera.granted }),
-        getCameraPermissionsAsync: async () => ({ granted: mockCamera.granted }),
-    },
-    CameraView({ ref, onCameraReady }: any) {
-        mockUseHandle(ref, () => mockCamera);
-        mockUseEffect(() => void onCameraReady(), []);
-        return null;
-    },
-}));
+jest.mock("expo-camera", () => require("../../../../test/nativeCamera"));
 
 const TARGET = { loanId: "loan-1", conditionId: "condition-1" };
 const Stack = createNativeStackNavigator();
@@ -105,8 +93,8 @@ const isClosed = () => waitFor(() => expect(navigationRef.getCurrentRoute()?.nam
 
 beforeEach(() => {
     for (const file of [...filesIn(Paths.document), ...filesIn(Paths.cache)]) file.delete();
-    mockCamera.granted = true;
-    mockCamera.takePictureAsync.mockReset().mockImplementation(async () => photo());
+    camera.granted = true;
+    camera.takePictureAsync.mockReset().mockImplementation(async () => photo());
 });
 afterEach(() => act(async () => stopApp()));
 
@@ -116,7 +104,7 @@ test("a photo whose pixels are already upright goes up cropped and is not turned
     await press("Upload 1 page");
     await waitFor(() => expect(sent).toHaveLength(1));
 
-    expect(mockCamera.takePictureAsync).toHaveBeenCalledWith(
+    expect(camera.takePictureAsync).toHaveBeenCalledWith(
         expect.objectContaining({ pictureRef: true, exif: false }),
     );
     const [{ image, corners, name }] = sent;
@@ -129,7 +117,7 @@ test("a photo whose pixels are already upright goes up cropped and is not turned
     expect(name).toBe("Scanned page 1.jpg");
     expect(images.steepestShrink).toBeLessThanOrEqual(2);
     expect(images.unreleased.size).toBe(0);
-    expect((await mockCamera.takePictureAsync.mock.results[0].value).release).toHaveBeenCalled();
+    expect((await camera.takePictureAsync.mock.results[0].value).release).toHaveBeenCalled();
     await isClosed();
     await waitFor(() => expect([...filesIn(Paths.document), ...filesIn(Paths.cache)]).toEqual([]));
 });
@@ -155,7 +143,7 @@ test("a waiting page is on the phone only encrypted, and is thrown away only aft
 });
 
 test("a dark page is pointed out, a failed retake keeps it, and a good one replaces it", async () => {
-    mockCamera.takePictureAsync
+    camera.takePictureAsync
         .mockResolvedValueOnce(photo(0.2))
         .mockRejectedValueOnce(new Error("Camera closed"));
     await openScan(19);
@@ -173,7 +161,7 @@ test("a dark page is pointed out, a failed retake keeps it, and a good one repla
 });
 
 describe("Acceptance check 12: with the camera denied", () => {
-    beforeEach(() => void (mockCamera.granted = false));
+    beforeEach(() => void (camera.granted = false));
 
     test("Settings opens, and the camera starts on coming back with it allowed", async () => {
         const listeners: ((state: any) => void)[] = [];
@@ -184,7 +172,7 @@ describe("Acceptance check 12: with the camera denied", () => {
         await openScan();
         await press("Open Settings");
         expect(Linking.openSettings).toHaveBeenCalled();
-        mockCamera.granted = true;
+        camera.granted = true;
         await act(async () => listeners.forEach((listener) => listener("active")));
         expect(await cameraStarts()).toBeOnTheScreen();
     });

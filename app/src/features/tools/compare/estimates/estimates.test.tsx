@@ -4,18 +4,22 @@ import {
     sampleForm,
     samplePage,
 } from "@mortgage/core/reading/estimates/samples";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { ActionSheetIOS, Platform } from "react-native";
 import { fakeServer, signInAs, stopApp } from "../../../../../test/fakeServer";
+import { camera } from "../../../../../test/nativeCamera";
+import { paint } from "../../../../../test/nativeImages";
 import { press, showScreen, type } from "../../../../../test/showScreen";
 import { keepCalculatorDraft } from "../../storage/calculatorDrafts";
 import CompareScreen from "../CompareScreen";
 
 jest.mock("@/navigation/navigate");
 jest.mock("@/components/toast");
+jest.mock("expo-camera", () => require("../../../../../test/nativeCamera"));
+jest.mock("expo-image-manipulator", () => require("../../../../../test/nativeImages"));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-image-picker", () => ({
     launchImageLibraryAsync: jest.fn(),
@@ -102,4 +106,44 @@ test("three photos become a column in place of a fourth loan, leave no file, and
     showScreen(<CompareScreen scenarioId={saved[0].id} />);
     await press(/^Juniper Bank \$.*Change$/);
     await screen.findByDisplayValue("2,245.93");
+});
+
+test("pages are photographed, one is taken again, and they are read as one form with no file left", async () => {
+    const pages = sampleForm().map((rows) => samplePage(rows, 0.85));
+    const sent: string[] = [];
+    fakeServer({
+        "GET /rate-sheet": () => EXAMPLE_RATE_SHEET,
+        "GET /loans": () => page(),
+        "GET /scenarios": () => page(),
+        "POST /estimates/read": ({ body }) => ({
+            pages: [pages[sent.push(body.getAll("file")[0].name) - 1]],
+        }),
+    });
+    await signInAs();
+    showScreen(<CompareScreen />);
+    await press("Add a lender's estimate");
+    await press("Photograph its pages");
+    fireEvent(await screen.findByTestId("stage"), "layout", {
+        nativeEvent: { layout: { width: 350, height: 400 } },
+    });
+    async function photograph(then: RegExp) {
+        const bitmap = paint(45, 60, () => [30, 30, 30, 255]);
+        camera.takePictureAsync.mockResolvedValueOnce({ bitmap, release: jest.fn() });
+        await press("Take photo");
+        await screen.findByText(then);
+    }
+    camera.takePictureAsync.mockRejectedValueOnce(new Error("The camera is busy"));
+    await press("Take photo");
+    await screen.findByText(/^That photo didn't work/);
+    await photograph(/^1 page taken/);
+    await photograph(/^2 pages taken/);
+    await press("Take it again");
+    await screen.findByText(/^1 page taken/);
+    await photograph(/^2 pages taken/);
+    await press("Read 2 pages");
+
+    await screen.findByText(/^Page 3 wasn't found/);
+    screen.getByDisplayValue("6.375");
+    expect(new Set(sent).size).toBe(2);
+    expect([...filesUnder(Paths.cache), ...filesUnder(Paths.document)]).toEqual([]);
 });

@@ -1,0 +1,1 @@
+export { Fragment as OverSystemSheets } from "react";
