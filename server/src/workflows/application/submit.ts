@@ -1,7 +1,11 @@
 import type { ConsentRecord } from "@mortgage/core/api/application";
 import { toCents } from "@mortgage/core/finance/money/cents";
 import { applicantsOf, formatAddress, shortName } from "@mortgage/core/loan/application/applicants";
-import { CONSENT_TEXTS, type ConsentKind, type GivenFrom } from "@mortgage/core/loan/application/consents";
+import {
+    CONSENT_TEXTS,
+    type ConsentKind,
+    type GivenFrom,
+} from "@mortgage/core/loan/application/consents";
 import { otherThan, partToFill, seenBy } from "@mortgage/core/loan/application/joint/ownParts";
 import { leftInWords, problemsFor } from "@mortgage/core/loan/application/joint/progress";
 import { isSameSsn } from "@mortgage/core/loan/application/ssn";
