@@ -1,4 +1,4 @@
-import { type Ref, useEffect, useImperativeHandle } from "react";
+import { type Ref, useEffect, useImperativeHandle, useState } from "react";
 
 /** Stands in for expo-camera. */
 export const camera = { granted: true, takePictureAsync: jest.fn() };
@@ -16,6 +16,7 @@ export function CameraView({
     onCameraReady: () => unknown;
 }): null {
     useImperativeHandle(ref, () => camera);
-    useEffect(() => void onCameraReady(), []);
+    const [ready] = useState(() => onCameraReady);
+    useEffect(() => void ready(), [ready]);
     return null;
 }
