@@ -26,7 +26,7 @@ const SEALINGS: Record<string, Sealing> = {
     replies: { by: ["key"], placeOf: ({ key }) => key },
     closings: { by: ["loanId"], placeOf: ({ loanId }) => `closing/${loanId}` },
     denials: { by: ["loanId"], placeOf: ({ loanId }) => `denial/${loanId}` },
-    scenarios: { by: ["id"], placeOf: ({ ownerId, id }) => `scenario/${ownerId}/${id}` },
+    scenarios: { by: ["ownerId", "id"], placeOf: ({ ownerId, id }) => `scenario/${ownerId}/${id}` },
     submissions: { by: ["loanId"], placeOf: ({ loanId }) => `application/${loanId}/signed` },
     verifiedFigures: { by: ["loanId"], placeOf: ({ loanId }) => `application/${loanId}/verified` },
     applicationSteps: {

@@ -55,8 +55,19 @@ async function oldInstallation() {
     return env;
 }
 
+/** A phone makes a scenario's id, so it is unique for its owner only. */
+async function saveScenariosOfOneId({ db, cipher, now }: Services) {
+    const owners = await db.selectFrom("users").select("id").limit(2).execute();
+    for (const { id: ownerId } of owners) {
+        const sealed = cipher.seal({ name: ownerId }, `scenario/${ownerId}/first`);
+        const row = { ownerId, id: "first", position: ownerId, sealed, createdAt: now() };
+        await db.insertInto("scenarios").values(row).execute();
+    }
+}
+
 test("two rotations move every row, rewrite no file, and leave the old keys opening nothing new", async () => {
     const old = await oldInstallation();
+
     const before = await look(old, async (services) => ({
         rows: await openedRows(services),
         fileKey: await services.files.save(Buffer.from("before")),
@@ -98,8 +109,19 @@ test("two rotations move every row, rewrite no file, and leave the old keys open
     );
 });
 
+test("scenarios of two owners that share an id both outlast a rotation", async () => {
+    const env = await oldInstallation();
+    await look(env, saveScenariosOfOneId);
+    const before = await look(env, openedRows);
+    const settings = readSettings(env);
+    const storage = openStorage(settings);
+    await rotateKey(settings, storage, NEW_DATA_KEY).finally(() => storage.db.destroy());
+    expect(await look({ ...env, DATA_KEY: NEW_DATA_KEY }, openedRows)).toEqual(before);
+});
+
 test("a rotation that stops at its last write changes nothing, and a damaged row does not stop one", async () => {
     const env = await oldInstallation();
+
     const before = await look(env, everythingStored);
     const settings = readSettings(env);
     const storage = openStorage(settings);
