@@ -413,6 +413,24 @@ describe("an emergency waiver", () => {
         ]);
     });
 
+    test("on paper is never a file that was sent in a message", async () => {
+        const { officer, id, params, paper, timeline } = await setUp();
+        await paper("loan_estimate");
+        await paper("closing_disclosure");
+        const { id: documentId } = await officer.call("POST /documents", {
+            form: { loanId: id, attachment: "true", file: PDF },
+        });
+        await officer.call("POST /loans/:id/messages", {
+            params,
+            body: { body: "Here", attachmentKey: documentId },
+        });
+        const body = { documentId, signedOn: (await timeline()).today };
+        const refused = await officer.attempt("POST /loans/:id/waiver/record", { params, body });
+        expect(refused.json().fields).toEqual({
+            documentId: "Choose the scan of the signed waiver.",
+        });
+    });
+
     test("on paper is recorded with its scan, and ends when a borrower is added", async () => {
         const { officer, agent, id, params, paper, timeline, signing, setCoBorrower } =
             await setUp();

@@ -118,7 +118,7 @@ async function claimScan(tx: UserTx, loan: LoanRecord, id: string): Promise<Docu
         .selectFrom("messages")
         .select("id")
         .where("loanId", "=", loan.id)
-        .where("attachmentKey", "=", row.storageKey)
+        .where("attachmentKey", "=", row.id)
         .executeTakeFirst();
     if (row.loanId !== loan.id || !row.attachment || inMessage)
         throw invalidField("documentId", "Choose the scan of the signed waiver.");
