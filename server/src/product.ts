@@ -49,7 +49,7 @@ for (const follower of [
 ])
     followers.add(follower);
 
-export const AREAS: Area[] = [
+const AREAS: Area[] = [
     serviceArea,
     accountsArea,
     notificationsArea,

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import type { Db, Engine } from "../platform/database/types";
-import { AREAS } from "../product";
+import { PRODUCT } from "../product";
 
 /** Reads the database as of one moment, without holding up those who write. */
 export function inSnapshot<Result>(
@@ -35,7 +35,7 @@ export async function tableNames(db: Db, engine: Engine): Promise<string[]> {
 /** The keys of the stored files that rows name. */
 export async function fileKeys(db: Db): Promise<string[]> {
     const keys = new Set<string>();
-    for (const [table, column] of AREAS.flatMap((area) => area.fileColumns ?? [])) {
+    for (const [table, column] of PRODUCT.areas.flatMap((area) => area.fileColumns ?? [])) {
         const { rows } = await sql<{
             key: string | null;
         }>`select ${sql.id(column)} as key from ${sql.id(table)}`.execute(db);

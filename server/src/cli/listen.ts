@@ -11,7 +11,7 @@ import { outboxFolder } from "../platform/mail";
 import { closeServices, listeningUrl } from "../platform/open";
 import type { Services } from "../platform/services";
 import type { Settings } from "../platform/settings";
-import { AREAS, PRODUCT } from "../product";
+import { PRODUCT } from "../product";
 import path from "node:path";
 
 const SHUTDOWN_GRACE = 30 * SECOND;
@@ -51,9 +51,9 @@ export async function listen(app: FastifyInstance, services: Services): Promise<
     else signals.watchSqlite(services.db);
     const stopJobs = startJobs(
         services,
-        AREAS.flatMap((area) => area.jobs ?? []),
+        PRODUCT.areas.flatMap((area) => area.jobs ?? []),
     );
-    const stopAreas = AREAS.map((area) => area.start?.(services));
+    const stopAreas = PRODUCT.areas.map((area) => area.start?.(services));
 
     async function stop(): Promise<void> {
         setTimeout(() => process.exit(1), SHUTDOWN_GRACE).unref();
