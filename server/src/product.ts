@@ -3,7 +3,6 @@ import { accountsArea } from "./accounts";
 import { signedInUser } from "./accounts/sessions";
 import { applicationArea } from "./application";
 import { closingArea } from "./closing";
-import { followClosing } from "./closing/alerts";
 import { conditionsArea } from "./conditions";
 import { contractsArea } from "./contracts";
 import { denialsArea } from "./denials";
@@ -35,13 +34,12 @@ import { termsArea } from "./terms";
 import { views } from "./views";
 import { workflows } from "./workflows";
 import { followAddition } from "./workflows/coBorrower/addedPlace";
-import { followTerms } from "./workflows/followTerms";
+import { followTermsAndClosing } from "./workflows/followTerms";
 import { followLead } from "./workflows/people/leads";
 import { settleTeams, settleTeamsFor } from "./workflows/team/teammates";
 
 for (const follower of [
-    followTerms,
-    followClosing,
+    followTermsAndClosing,
     endStaleLinks,
     followLead,
     followAddition,

@@ -11,7 +11,7 @@ const WRONG_TRIES = 5;
 const WRONG = "That code is wrong or has expired. Check it, or ask for a new one.";
 const TRIED_OUT = "After five wrong tries that code no longer works. Ask for a new one.";
 
-function wrongCode(message = WRONG): Refusal {
+export function wrongCode(message = WRONG): Refusal {
     return new Refusal(400, "wrong_code", message, { code: message });
 }
 

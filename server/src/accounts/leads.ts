@@ -1,22 +1,11 @@
-import { tell } from "../events/publish";
 import { accountMay } from "@mortgage/core/loan/rights";
 import type { Tx } from "../platform/services";
+import { tellAllStaff } from "./allStaff";
 import type { UserRow } from "./tables";
 
-/** Any of the staff may be shown a lead, and they are few. */
-export async function announceLeads(tx: Tx): Promise<void> {
-    const staff = await tx.db
-        .selectFrom("users")
-        .select("id")
-        .where("role", "=", "officer")
-        .where("removedAt", "is", null)
-        .execute();
-    await tell(
-        tx,
-        staff.map(({ id }) => id),
-        "leadsChanged",
-        {},
-    );
+/** Any of the staff may be shown a lead. */
+export function announceLeads(tx: Tx): Promise<void> {
+    return tellAllStaff(tx, "leadsChanged");
 }
 
 export async function addLead({ db }: Tx, user: Pick<UserRow, "id" | "role">): Promise<void> {

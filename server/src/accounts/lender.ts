@@ -1,5 +1,5 @@
 import type { Lender } from "@mortgage/core/api/accounts";
-import { type Day, dayOf, DEFAULT_TIME_ZONE } from "@mortgage/core/time/days";
+import { type Day, dayOf, DEFAULT_TIME_ZONE, lastDayAtHour } from "@mortgage/core/time/days";
 import type { Db } from "../platform/database/types";
 import { readValue, writeValue } from "../platform/storedValues";
 import type { Services } from "../platform/services";
@@ -12,6 +12,8 @@ const UNSET: Lender = {
     timeZone: DEFAULT_TIME_ZONE,
     regulator: "",
 };
+
+const MORNING_HOUR = 8;
 
 /** One change asks for it up to eight times. */
 const readInTransaction = new WeakMap<Db, Promise<Lender | undefined>>();
@@ -34,4 +36,9 @@ export async function lenderToday({ db, now }: Services): Promise<Day> {
 export function saveLender(db: Db, lender: Lender): Promise<void> {
     readInTransaction.delete(db);
     return writeValue(db, "lender", lender);
+}
+
+/** The last day whose morning has come at the lender's. Reminders wait for that. */
+export async function lenderMorning({ db, now }: Services): Promise<Day> {
+    return lastDayAtHour(now(), (await loadLender(db)).timeZone, MORNING_HOUR);
 }

@@ -11,7 +11,7 @@ import { keptStepSeenBy, presentApplication, presentStep } from "./present";
 import { qualifyingRoutes } from "./qualifying";
 import { reuseLastAnswers } from "./reuse";
 import { openDraft, saveStep, stepNumber } from "./steps";
-import { loadApplication } from "./store";
+import { currentApplication } from "./store";
 import { nudge, tellOfTurn } from "./otherBorrower";
 
 async function readerOf(ctx: Ctx, loanId: string): Promise<Who | null> {
@@ -70,9 +70,7 @@ export const applicationArea: Area = {
                 ctx,
                 async (tx) => {
                     const loan = await openLoan({ ...ctx, ...tx }, params.id, "manage");
-                    const person = (await loadApplication(tx, loan.id)).application.people[
-                        body.who
-                    ];
+                    const person = (await currentApplication(tx, loan)).people[body.who];
                     if (!person) throw notFound("co-borrower");
                     await recordEvent(tx, loan, "ssnViewed", { name: fullName(person) });
                     return { ssn: person.ssn };

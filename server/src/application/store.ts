@@ -13,6 +13,7 @@ import {
 } from "@mortgage/core/loan/application/steps";
 import { ANSWERS_VERSION, upgraded } from "@mortgage/core/loan/application/upgrades";
 import type { Verified } from "@mortgage/core/loan/qualifying/qualify";
+import type { LoanRecord } from "../loan/store";
 import { flag } from "../platform/database/types";
 import { notFound } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
@@ -175,7 +176,13 @@ export interface SubmittedApplication extends Submission {
     amendments: Amendment[];
 }
 
-/** A submitted application with its real SSNs. The caller has checked the right to it. */
+/** A submitted application as amended, with its real SSNs. The caller has checked the right to it. */
+export async function currentApplication(ctx: Services, loan: LoanRecord): Promise<Application> {
+    if (!loan.submittedAt) throw notFound("submitted application");
+    return finishDraft(draftFrom(await readSteps(ctx, loan.id)));
+}
+
+/** The same, with what was signed and each amendment since. */
 export async function loadApplication(
     ctx: Services,
     loanId: string,

@@ -1,15 +1,15 @@
-import type { SendingRecipient } from "@mortgage/core/api/signing";
+import type { SendingRecipient, Signing } from "@mortgage/core/api/signing";
 import { areDifferent } from "@mortgage/core/finance/terms/disclosed";
-import { timelineOf } from "@mortgage/core/loan/clocks/timeline";
+import { type TimelineFacts, timelineOf } from "@mortgage/core/loan/clocks/timeline";
 import { waitsOf } from "@mortgage/core/loan/clocks/waits";
 import { blockersOf } from "@mortgage/core/loan/needs";
 import { formatDay, type Day } from "@mortgage/core/time/days";
 import { arrivingDeliveries } from "../documents/deliveries";
-import type { Ctx } from "../http/call";
+import type { Ctx, Reply } from "../http/call";
 import { borrowersOf, type LoanRecord } from "../loan/store";
 import { milestonesOf } from "../milestones/store";
-import type { Services } from "../platform/services";
 import { presentSigning } from "../signing/overview";
+import { signingRecordsOf } from "../signing/records";
 import { disclosedOf } from "../terms/disclosed";
 import { loadFigures } from "../terms/store";
 import { timelineFactsOf, timelineIfClosed } from "./timeline";
@@ -20,9 +20,8 @@ export function paperworkBlockers(loan: LoanRecord): string[] {
 }
 
 /** Conditions, waiting files and the waiting periods are all that block a closing. */
-export async function closingBlockers(ctx: Services, loan: LoanRecord): Promise<string[]> {
-    const waits = waitsOf(await timelineFactsOf(ctx, loan), borrowersOf(loan));
-    return [...paperworkBlockers(loan), ...waits];
+export function closingBlockers(loan: LoanRecord, facts: TimelineFacts): string[] {
+    return [...paperworkBlockers(loan), ...waitsOf(facts, borrowersOf(loan))];
 }
 
 function dayCaution(planned: Day | null, signedOn: Day, today: Day): string | false {
@@ -34,8 +33,7 @@ function dayCaution(planned: Day | null, signedOn: Day, today: Day): string | fa
 }
 
 /** Each document that a borrower has yet to sign, confirm or be given. */
-async function unanswered(ctx: Ctx, loan: LoanRecord): Promise<string[]> {
-    const { sendings } = await presentSigning(ctx, loan);
+function unanswered({ sendings }: Signing): string[] {
     return sendings.flatMap(({ title, asks, cancelled, recipients }) => {
         const lacking = (verb: string, lacks: (each: SendingRecipient) => unknown): string[] => {
             const names = recipients.filter(lacks).map(({ name }) => name);
@@ -69,8 +67,12 @@ async function termsCaution(
 }
 
 /** What else is missing, and will stay so once the loan is closed. */
-export async function closingCautions(ctx: Ctx, loan: LoanRecord): Promise<string[]> {
-    const facts = await timelineFactsOf(ctx, loan);
+async function closingCautions(
+    ctx: Ctx,
+    loan: LoanRecord,
+    facts: TimelineFacts,
+    signing: Signing,
+): Promise<string[]> {
     const { today, lockEndsOn } = facts;
     const { closingDate, rescissionEnds, fundingDate } = timelineIfClosed(ctx, facts);
     const milestones = await milestonesOf(ctx.db, loan);
@@ -85,7 +87,7 @@ export async function closingCautions(ctx: Ctx, loan: LoanRecord): Promise<strin
             lockEndsOn < fundingDate! &&
             `The rate lock runs only to ${formatDay(lockEndsOn)}.`,
         await termsCaution(ctx, loan, timelineOf(facts).fundingDate),
-        ...(await unanswered(ctx, loan)),
+        ...unanswered(signing),
         !facts.hasIntent && "No intent to proceed is on record.",
         loan.waitingContract && "A change to the contract still waits for you.",
         loan.addedPart &&
@@ -93,4 +95,17 @@ export async function closingCautions(ctx: Ctx, loan: LoanRecord): Promise<strin
         ...undone.map(({ name }) => `“${name}” is not done.`),
         arriving.length > 0 && "More files are on their way, and will be refused.",
     ].filter((line) => typeof line === "string");
+}
+
+export async function closingChecks(
+    ctx: Ctx,
+    loan: LoanRecord,
+): Promise<Reply<"GET /loans/:id/closing/checks">> {
+    const records = await signingRecordsOf(ctx, loan);
+    const facts = await timelineFactsOf(ctx, loan, records);
+    const signing = await presentSigning(ctx, loan, records);
+    return {
+        blockers: closingBlockers(loan, facts),
+        cautions: await closingCautions(ctx, loan, facts, signing),
+    };
 }

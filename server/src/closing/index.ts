@@ -3,14 +3,16 @@ import { openLoan, openLoanToChange } from "../loan/access";
 import { closingAlerts } from "./alerts";
 import { arrangeClosing, presentClosing } from "./appointment";
 import { calendarFile } from "./calendar";
-import { closingBlockers, closingCautions } from "./checks";
+import { closingChecks } from "./checks";
 import { presentTimeline } from "./timeline";
 
 export const closingArea: Area = {
     jobs: [closingAlerts],
     routes(api) {
         api.on("GET /loans/:id/timeline", async (ctx, { params, query }) =>
-            presentTimeline(ctx, await openLoan(ctx, params.id, "follow"), query.closingDate),
+            presentTimeline(ctx, await openLoan(ctx, params.id, "follow"), {
+                tried: query.closingDate,
+            }),
         );
 
         api.on("GET /loans/:id/timeline/calendar", async (ctx, { params }) =>
@@ -27,12 +29,8 @@ export const closingArea: Area = {
             return presentClosing(tx, loan);
         });
 
-        api.on("GET /loans/:id/closing/checks", async (ctx, { params }) => {
-            const loan = await openLoan(ctx, params.id, "manage");
-            return {
-                blockers: await closingBlockers(ctx, loan),
-                cautions: await closingCautions(ctx, loan),
-            };
-        });
+        api.on("GET /loans/:id/closing/checks", async (ctx, { params }) =>
+            closingChecks(ctx, await openLoan(ctx, params.id, "manage")),
+        );
     },
 };

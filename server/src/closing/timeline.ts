@@ -1,27 +1,33 @@
 import { timelineSchema, type LoanTimeline } from "@mortgage/core/api/closing";
 import { timelineOf, type Timeline, type TimelineFacts } from "@mortgage/core/loan/clocks/timeline";
 import { hasRight } from "@mortgage/core/loan/rights";
-import { dayOf, type Day } from "@mortgage/core/time/days";
-import { loadLender } from "../accounts/lender";
-import { loadApplication } from "../application/store";
+import type { Day } from "@mortgage/core/time/days";
+import { currentApplication } from "../application/store";
 import type { Ctx } from "../http/call";
 import { borrowersOf, type LoanRecord } from "../loan/store";
 import type { Services } from "../platform/services";
-import { clockFactsOf } from "../signing/records";
+import { currentWaiver, type SigningRecords, signingRecordsOf } from "../signing/records";
 
 async function canRescind(ctx: Services, loan: LoanRecord): Promise<boolean> {
     if (loan.purpose !== "refinance" || !loan.submittedAt) return false;
-    return (await loadApplication(ctx, loan.id)).application.property.occupancy === "primary";
+    return (await currentApplication(ctx, loan)).property.occupancy === "primary";
 }
 
-export async function timelineFactsOf(ctx: Services, loan: LoanRecord): Promise<TimelineFacts> {
-    const lender = await loadLender(ctx.db);
+/** `records` spares reading those again, where the caller has them. */
+export async function timelineFactsOf(
+    ctx: Services,
+    loan: LoanRecord,
+    records?: SigningRecords,
+): Promise<TimelineFacts> {
+    const signing = records ?? (await signingRecordsOf(ctx, loan));
     return {
         ...loan,
-        lender,
-        today: dayOf(ctx.now(), lender.timeZone),
+        lender: signing.lender,
+        today: signing.today,
         borrowers: borrowersOf(loan).map(({ who }) => who),
-        ...(await clockFactsOf(ctx, loan)),
+        disclosures: signing.counted,
+        hasIntent: Boolean(signing.intent),
+        waivedOn: currentWaiver(signing)?.waivedOn,
         canRescind: await canRescind(ctx, loan),
     };
 }
@@ -35,9 +41,13 @@ export function timelineIfClosed(ctx: Services, facts: TimelineFacts): Timeline 
 export async function presentTimeline(
     ctx: Ctx,
     loan: LoanRecord,
-    tried?: Day,
+    { tried, records }: { tried?: Day; records?: SigningRecords } = {},
 ): Promise<LoanTimeline> {
-    const facts = await timelineFactsOf(ctx, { ...loan, closingDate: tried ?? loan.closingDate });
+    const facts = await timelineFactsOf(
+        ctx,
+        { ...loan, closingDate: tried ?? loan.closingDate },
+        records,
+    );
     const all = { ...timelineOf(facts), today: facts.today };
     if (hasRight(ctx.user.id, loan, "finances")) return all;
     const { today, closingDate, financingDate, clash } = all;

@@ -3,9 +3,9 @@ import { withdrawFindings } from "../events/retract";
 import type { Area, UserTx } from "../http/call";
 import { openLoan, openLoanToChange } from "../loan/access";
 import { nextVersion, recordEvent } from "../loan/events";
-import type { LoanRecord } from "../loan/store";
+import { type LoanRecord, namedBorrower } from "../loan/store";
 import { flag } from "../platform/database/types";
-import { conflict, invalidField } from "../platform/errors";
+import { conflict } from "../platform/errors";
 import { reminders } from "./reminders";
 import {
     askFor,
@@ -20,11 +20,6 @@ import {
 } from "./store";
 
 type Edit = Received<"PATCH /loans/:id/conditions/:conditionId", "body">;
-
-function checkWho(loan: LoanRecord, { who }: Edit): void {
-    if (who === "coBorrower" && !loan.coBorrowerName)
-        throw invalidField("who", "This loan has no co-borrower.");
-}
 
 async function reword(
     tx: UserTx,
@@ -91,13 +86,13 @@ export const conditionsArea: Area = {
 
         api.on("POST /loans/:id/conditions", async (tx, { params, body }) => {
             const loan = await openLoanToChange(tx, params.id, "manage");
-            checkWho(loan, body);
+            if (body.who) namedBorrower(loan, body.who);
             return presentCondition(tx, loan, await askFor(tx, loan, body));
         });
 
         api.on("PATCH /loans/:id/conditions/:conditionId", async (tx, { params, body }) => {
             const loan = await openLoanToChange(tx, params.id, "manage");
-            checkWho(loan, body);
+            if (body.who) namedBorrower(loan, body.who);
             const condition = await reword(
                 tx,
                 loan,

@@ -1,13 +1,11 @@
 import { waitsForBorrower } from "@mortgage/core/conditions/rules";
 import { isFinal } from "@mortgage/core/loan/status";
-import { lastDayAtHour, MINUTE } from "@mortgage/core/time/days";
-import { loadLender } from "../accounts/lender";
+import { MINUTE } from "@mortgage/core/time/days";
+import { lenderMorning } from "../accounts/lender";
 import { loadLoan } from "../loan/store";
 import type { Job } from "../platform/jobs";
 import { transact, type Tx } from "../platform/services";
 import { findCondition, recordOnCondition } from "./store";
-
-const MORNING_HOUR = 8;
 
 async function remind(tx: Tx, loanId: string, id: string, today: string): Promise<void> {
     const loan = await loadLoan(tx, loanId);
@@ -29,8 +27,7 @@ export const reminders: Job = {
     name: "condition reminders",
     every: 10 * MINUTE,
     async run(services) {
-        const { timeZone } = await loadLender(services.db);
-        const today = lastDayAtHour(services.now(), timeZone, MORNING_HOUR);
+        const today = await lenderMorning(services);
         const due = await services.db
             .selectFrom("conditions")
             .select(["id", "loanId"])

@@ -2,7 +2,7 @@ import type { LoanContracts } from "@mortgage/core/api/contracts";
 import { mayWithdraw } from "@mortgage/core/loan/letters";
 import { hasRight, rightsOf } from "@mortgage/core/loan/rights";
 import { lenderToday } from "../accounts/lender";
-import { loadApplication } from "../application/store";
+import { currentApplication } from "../application/store";
 import type { Area, Ctx } from "../http/call";
 import { openLoan, openLoanToChange } from "../loan/access";
 import type { LoanRecord } from "../loan/store";
@@ -11,7 +11,7 @@ import { contractsOf, recordOnContract, revisionOf, settle, waitingOne } from ".
 
 async function homeApplied(ctx: Ctx, loan: LoanRecord): Promise<LoanContracts["applied"]> {
     if (!loan.submittedAt || !hasRight(ctx.user.id, loan, "finances")) return null;
-    const { property, assets } = (await loadApplication(ctx, loan.id)).application;
+    const { property, assets } = await currentApplication(ctx, loan);
     if (!property.address) return null;
     const { earnestMoney, sellerCredit = null } = assets;
     return { address: property.address, earnestMoney: earnestMoney || null, sellerCredit };

@@ -10,8 +10,9 @@ import {
 } from "@mortgage/core/loan/contracts";
 import { whyNoContract } from "@mortgage/core/loan/status";
 import { lenderToday } from "../accounts/lender";
-import { loadApplication } from "../application/store";
+import { currentApplication } from "../application/store";
 import type { UserTx } from "../http/call";
+import { refuseProblems } from "../http/input";
 import { updateLoan, type LoanRecord } from "../loan/store";
 import { conflict, invalidField, Refusal } from "../platform/errors";
 import { idAfter } from "../platform/ids";
@@ -49,9 +50,7 @@ export async function checkTerms(
     terms: ContractTerms,
     standing: ContractTerms | null,
 ): Promise<void> {
-    const problems = contractProblems(terms, await lenderToday(tx), standing);
-    const [problem] = Object.values(problems);
-    if (problem) throw new Refusal(400, "invalid", problem, problems);
+    refuseProblems(contractProblems(terms, await lenderToday(tx), standing));
 }
 
 /** It takes the place of whatever was waiting. */
@@ -87,7 +86,7 @@ async function startClock(
     if (!loan.estimateClockAt) return updateLoan(tx, loan, { estimateClockAt: arrival.at });
     const wasForAnother =
         loan.estimateGiven && !waiting && last && !isSameHome(last.address, address);
-    if (wasForAnother && !(await loadApplication(tx, loan.id)).application.property.address)
+    if (wasForAnother && !(await currentApplication(tx, loan)).property.address)
         await leaveHome(tx, loan, arrival);
 }
 

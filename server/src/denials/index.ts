@@ -8,7 +8,7 @@ import { hasRight, whoOf } from "@mortgage/core/loan/rights";
 import { dayOf } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
 import { activeUser, personOn } from "../accounts/users";
-import { loadApplication } from "../application/store";
+import { currentApplication } from "../application/store";
 import type { Api, Area, Ctx } from "../http/call";
 import { openLoan } from "../loan/access";
 import { checkNotTooEarly } from "../loan/clocks";
@@ -39,7 +39,7 @@ export async function recordDenial(tx: Tx, loan: LoanRecord, denial: DenialField
         throw conflict("lender_unset", message);
     }
     const at = tx.now();
-    const applicants = applicantsOf((await loadApplication(tx, loan.id)).application);
+    const applicants = applicantsOf(await currentApplication(tx, loan));
     const facts = {
         day: dayOf(at, lender.timeZone),
         applicants: applicants.map(({ name }) => name),
@@ -72,7 +72,7 @@ export async function recordDenial(tx: Tx, loan: LoanRecord, denial: DenialField
 async function isListedCoBorrower(ctx: Ctx, loan: LoanRecord): Promise<boolean> {
     const joined = await activeUser(ctx.db, holderOf(loan, "coBorrower"));
     if (!joined) return false;
-    const { people } = (await loadApplication(ctx, loan.id)).application;
+    const { people } = await currentApplication(ctx, loan);
     return joined.email === people.coBorrower?.email;
 }
 

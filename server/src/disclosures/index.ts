@@ -7,7 +7,7 @@ import { openLoan, openLoanToChange } from "../loan/access";
 import { checkNotTooEarly } from "../loan/clocks";
 import { recordEvent } from "../loan/events";
 import { disclosuresOf, sendingsOf } from "../loan/sendings";
-import { borrowersOf, type LoanRecord } from "../loan/store";
+import { borrowersOf, type LoanRecord, namedBorrower } from "../loan/store";
 import { invalidField, notFound } from "../platform/errors";
 import { newId } from "../platform/ids";
 import { deliverOwed, giveDisclosure } from "./store";
@@ -24,8 +24,7 @@ async function record(
     if (sentOn > today)
         throw invalidField("sentOn", "That day has not come yet. Record it once it is given.");
     checkNotTooEarly(loan, "sentOn", sentOn);
-    const to = borrowersOf(loan).filter((each) => !who || each.who === who);
-    if (to.length === 0) throw invalidField("who", "This loan has no co-borrower.");
+    const to = who ? [namedBorrower(loan, who)] : borrowersOf(loan);
     const [whom, names] = [to.map((each) => each.who), to.map(({ name }) => name)];
     const sendings = await sendingsOf(tx.db, loan.id);
     // The paper copy of one that went through the app is part of that sending.

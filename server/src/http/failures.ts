@@ -14,7 +14,7 @@ const UNREACHABLE =
 const CONNECTION_LOST =
     /Connection terminated|timeout exceeded when trying to connect|not queryable|Query read timeout/;
 
-export function asRefusal(error: Error & { statusCode?: number }): Refusal {
+function asRefusal(error: Error & { statusCode?: number }): Refusal {
     if (error instanceof Refusal) return error;
     const { statusCode = 500 } = error;
     if (statusCode >= 400 && statusCode < 500) {
@@ -45,8 +45,14 @@ export function asRefusal(error: Error & { statusCode?: number }): Refusal {
     );
 }
 
+/** What the caller is told. A fault of the server's own is logged. */
+export function refusalFor(request: FastifyRequest, error: unknown): Refusal {
+    const refusal = asRefusal(error as Error);
+    if (refusal.status >= 500) request.log.error({ fault: loggable(error) }, "request failed");
+    return refusal;
+}
+
 export function sendFailure(error: Error, request: FastifyRequest, reply: FastifyReply): void {
-    const { status, code, message, fields, ticket } = asRefusal(error);
-    if (status >= 500) request.log.error({ fault: loggable(error) }, "request failed");
+    const { status, code, message, fields, ticket } = refusalFor(request, error);
     void reply.status(status).type("application/json").send({ code, message, fields, ticket });
 }

@@ -45,3 +45,9 @@ export function validate<Schema extends z.ZodType>(
 export function withoutBlanks(query: unknown): object {
     return Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== ""));
 }
+
+/** Refuses with the first of a rule's messages, if it gave any. */
+export function refuseProblems(problems: Record<string, string>): void {
+    const [first] = Object.values(problems);
+    if (first) throw new Refusal(400, "invalid", first, problems);
+}

@@ -40,6 +40,13 @@ export function markup(fixed: TemplateStringsArray, ...parts: Part[]): Markup {
     return new Markup(String.raw({ raw: fixed }, ...parts.map(render)));
 }
 
+export function factList(facts: { label: string; value: string }[]): Markup {
+    const rows = facts.map(
+        ({ label, value }) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`,
+    );
+    return markup`<dl>${rows}</dl>`;
+}
+
 /** A page for someone with no app and no sign-in. It needs no script. */
 export function wholePage(title: string, body: Markup): string {
     return markup`<!doctype html><html lang="en"><meta charset="utf-8">

@@ -10,7 +10,7 @@ import { dayOf, MINUTE, shiftDay } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
 import type { UserRow } from "../accounts/tables";
 import { personOn } from "../accounts/users";
-import { loadApplication } from "../application/store";
+import { currentApplication } from "../application/store";
 import { recordEvent } from "../loan/events";
 import { loadLoan, type LoanRecord } from "../loan/store";
 import { AFTER_NEW_LOAN_LIMITS } from "../loanLimits/changed";
@@ -74,7 +74,7 @@ async function decide(
     if (outcome.kind === "officer" && !approver) return outcome.reason;
 
     const instant = outcome.kind === "instant" && !approver;
-    const { application } = await loadApplication(services, loan.id);
+    const application = await currentApplication(services, loan);
     // Whoever approved it, by hand or by their limits, signs it.
     const { id, name, email, phone, nmls } = await personOn(
         services.db,

@@ -1,7 +1,5 @@
 import type { LetterLimitChanges, LoanLetterLimits } from "@mortgage/core/api/letters";
 import { toCents, toDollars } from "@mortgage/core/finance/money/cents";
-import { finishDraft } from "@mortgage/core/loan/application/questions/applicable";
-import { draftFrom } from "@mortgage/core/loan/application/steps";
 import {
     brokenLimit,
     DEFAULT_LETTER_DAYS,
@@ -19,7 +17,7 @@ import { shiftDay, type Day } from "@mortgage/core/time/days";
 import { type SelectQueryBuilder, sql } from "kysely";
 import { lenderToday } from "../accounts/lender";
 import { loadLenderSetting } from "../application/qualifying";
-import { readSteps } from "../application/store";
+import { currentApplication } from "../application/store";
 import type { UserTx } from "../http/call";
 import { checkDecides } from "../loan/access";
 import { lastVersionOf, recordEvent } from "../loan/events";
@@ -72,7 +70,7 @@ export async function loadLimits({ db }: Services, loan: LoanRecord): Promise<Re
 }
 
 async function loadDeal(services: Services, loan: LoanRecord): Promise<Deal> {
-    const application = finishDraft(draftFrom(await readSteps(services, loan.id)));
+    const application = await currentApplication(services, loan);
     return dealOf(application, await loadLenderSetting(services, loan.id, application));
 }
 

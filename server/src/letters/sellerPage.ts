@@ -4,7 +4,7 @@ import { formatDay } from "@mortgage/core/time/days";
 import { lenderToday } from "../accounts/lender";
 import { personOn } from "../accounts/users";
 import type { Api } from "../http/call";
-import { type Markup, markup, wholePage } from "../http/publicPage";
+import { factList, markup, type Markup, wholePage } from "../http/publicPage";
 import { holderOf, loadLoan } from "../loan/store";
 import { figuresOf, NOT_A_COMMITMENT, officerTitle, termsOf, type LetterContent } from "./content";
 import { detailsOf, tokenHash } from "./store";
@@ -48,7 +48,7 @@ function letterPage(
         { label: "Signed by", value: letter.officer.name },
         ...figuresOf(letter),
         ...termsOf(letter),
-    ].map(({ label, value }) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`);
+    ];
     const small = [
         lender.address,
         lender.nmls && `NMLS ID ${lender.nmls}`,
@@ -57,7 +57,7 @@ function letterPage(
     return wholePage(
         title,
         markup`<div><p class="quiet">Mortgage pre-approval from</p><h2>${lender.name}</h2></div>
-<header class="${standing}"><h1>${title}</h1><p>${advice}</p></header><dl>${facts}</dl>
+<header class="${standing}"><h1>${title}</h1><p>${advice}</p></header>${factList(facts)}
 ${contactCard(officer)}<p class="quiet">${NOT_A_COMMITMENT}</p>
 <p class="quiet">${small.filter(Boolean).join(" · ")}</p>`,
     );

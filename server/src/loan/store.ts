@@ -11,7 +11,8 @@ import {
 import type { SelectQueryBuilder } from "kysely";
 import { lookup } from "../platform/database/lookup";
 import type { Db, Tables } from "../platform/database/types";
-import { locksRows, type Services, type Tx } from "../platform/services";
+import { invalidField } from "../platform/errors";
+import { locksRows, type Services, transact, type Tx } from "../platform/services";
 import type { LoanRow, MemberRow } from "./tables";
 
 /** A loan's row, with the members who are on it now. */
@@ -53,6 +54,20 @@ export async function loadLoan(services: Services, id: string): Promise<LoanReco
     }
     const rows = await rowsOfLoan(services, id);
     return rows[0] && toRecord(rows[0], rows);
+}
+
+/** For a job: each loan that is still there, locked, in a transaction of its own. */
+export async function changeEachLoan(
+    services: Services,
+    ids: string[],
+    change: (tx: Tx, loan: LoanRecord) => Promise<void>,
+): Promise<void> {
+    for (const id of new Set(ids)) {
+        await transact(services, async (tx) => {
+            const loan = await loadLoan(tx, id);
+            if (loan) await change(tx, loan);
+        });
+    }
 }
 
 /** A page of loans, in the order of their ids. */
@@ -98,6 +113,13 @@ export function borrowersOf(loan: LoanRecord): Borrower[] {
         const name = names[who];
         return name === null ? [] : { who, name, userId: holderOf(loan, who) };
     });
+}
+
+/** The borrower whom a request's field names. */
+export function namedBorrower(loan: LoanRecord, who: Who, field = "who"): Borrower {
+    const borrower = borrowersOf(loan).find((each) => each.who === who);
+    if (!borrower) throw invalidField(field, "This loan has no co-borrower.");
+    return borrower;
 }
 
 function dollars(cents: Cents | null): number | null {

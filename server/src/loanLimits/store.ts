@@ -6,6 +6,7 @@ import {
     LIMIT_NAMES,
     LOAN_LIMITS,
 } from "@mortgage/core/finance/programs/loanLimits";
+import { batches } from "../platform/database/paging";
 import { loanLimitsChanged } from "./changed";
 import { broadcast, EVERYONE } from "../events/publish";
 import type { Db } from "../platform/database/types";
@@ -15,8 +16,6 @@ import { lockValue } from "../platform/storedValues";
 import { countyName, isDissolved } from "./countyNames";
 import type { HudFile } from "./readHudFile";
 import type { CountyLimitRow } from "./tables";
-
-const ROWS_AT_ONCE = 500;
 
 /** The floor is applied on reading, so that a release with a higher one raises what is stored. */
 function limitsOf(rows: CountyLimitRow[]): CountyLimits {
@@ -96,10 +95,7 @@ export async function storeLimits(tx: Tx, { kind, year, counties }: HudFile): Pr
         const centsByUnits = JSON.stringify(limits.map(toCents));
         return { state, county, kind, year, name, centsByUnits };
     });
-    for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
-        const some = rows.slice(start, start + ROWS_AT_ONCE);
-        await tx.db.insertInto("countyLimits").values(some).execute();
-    }
+    for (const some of batches(rows)) await tx.db.insertInto("countyLimits").values(some).execute();
     await loanLimitsChanged(tx);
     await broadcast(tx, EVERYONE, "loanLimitsLoaded", {});
     return { kind, year, counties: rows.length };

@@ -12,7 +12,7 @@ import { ruleOf, type EventType } from "@mortgage/core/loan/events/table";
 import { isFinal } from "@mortgage/core/loan/status";
 import { DAY, formatDay, shiftDay, type Day } from "@mortgage/core/time/days";
 import { lenderToday, loadLender } from "../accounts/lender";
-import { loadApplication } from "../application/store";
+import { currentApplication } from "../application/store";
 import {
     checkUncleared,
     conditionsOf,
@@ -124,7 +124,7 @@ export async function endStaleLinks(tx: Tx, loan: LoanRecord, type: EventType): 
         .where("endedAs", "is", null)
         .execute();
     if (links.length === 0) return;
-    const { application } = await loadApplication(tx, loan.id);
+    const application = await currentApplication(tx, loan);
     const conditions = await conditionsOf(tx, loan.id);
     const today = await lenderToday(tx);
     const stranded: string[] = [];
@@ -164,7 +164,7 @@ export function giftLinkRoutes(api: Api): void {
         const loan = await openLoanToChange(tx, params.id, "finances");
         const condition = await findCondition(tx, loan, params.conditionId);
         checkUncleared(condition);
-        const { application } = await loadApplication(tx, loan.id);
+        const application = await currentApplication(tx, loan);
         const { giftId, email = null } = body;
         const gifts = await giftsUnder(tx, condition, application);
         const gift = gifts.find((each) => each.giftId === giftId);

@@ -18,10 +18,9 @@ import { findCondition, recordOnCondition } from "../conditions/store";
 import { whileWanted } from "../documents/media/lanes";
 import type { Api, FileReply, UserTx } from "../http/call";
 import { clientAddress } from "../http/clientAddress";
-import { asRefusal } from "../http/failures";
+import { refusalFor } from "../http/failures";
 import { holderOf, loadLoan } from "../loan/store";
 import { countAttempt, refundAttempt, type AttemptLimit } from "../platform/attempts";
-import { loggable } from "../platform/errors";
 import { transact, type Services } from "../platform/services";
 import type { SignedPdf } from "../signing/signedPdf";
 import { addSignedLetter } from "./answers";
@@ -75,18 +74,9 @@ async function withLink(
         await refundAttempt(services, GUESSES, who);
         return await answer(link);
     } catch (error) {
-        const { status, message } = refusalFor(call, error);
+        const { status, message } = refusalFor(call.request, error);
         return page(call, status, noticePage("That didn't work", message));
     }
-}
-
-function refusalFor(
-    { request }: GiverRequest,
-    error: unknown,
-): { status: number; message: string } {
-    const refusal = asRefusal(error as Error);
-    if (refusal.status >= 500) request.log.error({ fault: loggable(error) }, "request failed");
-    return refusal;
 }
 
 function letterOf(services: Services, link: GiftLinkRow): GiftLetter {
@@ -187,7 +177,7 @@ async function sign(
         );
         return await storeSigned(services, call, link, signed);
     } catch (error) {
-        const { status } = refusalFor(call, error);
+        const { status } = refusalFor(call.request, error);
         const failure = "It could not be saved just now. Try again in a moment.";
         return page(call, status, await formPage(services, link, { typed, problems: {}, failure }));
     }

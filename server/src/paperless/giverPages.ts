@@ -8,7 +8,7 @@ import {
     type GiftLinkState,
 } from "@mortgage/core/conditions/giftLetter";
 import { SIGNING_STATEMENT } from "@mortgage/core/documents/signature";
-import { Markup, markup, wholePage } from "../http/publicPage";
+import { factList, markup, Markup, wholePage } from "../http/publicPage";
 
 export type ByField = Partial<Record<GiverField, string>>;
 
@@ -94,9 +94,7 @@ export function letterPage(
     const alert = failure
         ? [markup`<header role="alert"><h2>Not signed yet</h2><p>${failure}</p></header>`]
         : [];
-    const facts = giftFacts(letter).map(
-        ({ label, value }) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`,
-    );
+
     const details = [
         field(
             "address",
@@ -121,7 +119,7 @@ export function letterPage(
         failure ? "Not signed yet: gift letter" : "Gift letter",
         markup`<div><p class="quiet">${lender}</p><h1>Sign a gift letter</h1>
 <p>It tells the lender that your gift is not a loan. If anything in it is wrong, don't sign: tell the person who sent the link.</p></div>
-${alert}<dl>${facts}</dl>
+${alert}${factList(giftFacts(letter))}
 <section><h2>The letter</h2>${giftParagraphs(letter).map((words) => markup`<p>${words}</p>`)}</section>
 <form method="post"><section><h2>About you</h2>
 <p class="quiet">These go in the letter, which the lender and the borrowers read. No account number is needed.</p>${details}</section>

@@ -2,7 +2,7 @@ import type { Paperless } from "@mortgage/core/api/paperless";
 import { loanNumberOf } from "@mortgage/core/loan/loanNumber";
 import { hasRight } from "@mortgage/core/loan/rights";
 import { loadLender } from "../accounts/lender";
-import { loadApplication } from "../application/store";
+import { currentApplication } from "../application/store";
 import { conditionsOf } from "../conditions/store";
 import type { Area, Ctx } from "../http/call";
 import { openLoan } from "../loan/access";
@@ -17,7 +17,7 @@ type Letters = Pick<Paperless, "explanations" | "gifts">;
 async function lettersOn(ctx: Ctx, loan: LoanRecord): Promise<Letters> {
     if (!loan.submittedAt || !hasRight(ctx.user.id, loan, "finances")) return {};
     const letters: Required<Letters> = { explanations: [], gifts: [] };
-    const { application } = await loadApplication(ctx, loan.id);
+    const application = await currentApplication(ctx, loan);
     for (const condition of await conditionsOf(ctx, loan.id)) {
         letters.gifts.push(...(await giftsUnder(ctx, condition, application)));
         if (condition.template === "explanation")

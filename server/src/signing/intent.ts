@@ -2,7 +2,7 @@ import { hasReceivedEstimate } from "@mortgage/core/documents/sent";
 import type { Api, UserTx } from "../http/call";
 import { openLoanToChange } from "../loan/access";
 import { recordEvent } from "../loan/events";
-import { borrowersOf, type LoanRecord } from "../loan/store";
+import { type LoanRecord, namedBorrower } from "../loan/store";
 import { conflict, invalidField } from "../platform/errors";
 import { newId } from "../platform/ids";
 import { asBorrower } from "./consent";
@@ -38,8 +38,7 @@ export function intentRoutes(api: Api): void {
     api.on("POST /loans/:id/intent/record", async (tx, { params, body: { who, by, givenOn } }) => {
         const loan = await openLoanToChange(tx, params.id, "manage");
         const { counted, today, intent } = await signingRecordsOf(tx, loan);
-        const name = borrowersOf(loan).find((each) => each.who === who)?.name;
-        if (!name) throw invalidField("who", "This loan has no co-borrower.");
+        const { name } = namedBorrower(loan, who);
         if (intent)
             throw conflict("has_intent", `${intent.name} has already given intent to proceed.`);
         if (givenOn > today) throw invalidField("givenOn", "That day has not come yet.");

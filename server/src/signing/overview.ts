@@ -19,7 +19,7 @@ import type { Ctx } from "../http/call";
 import type { StoredDisclosure, StoredSending } from "../loan/sendings";
 import { borrowersOf, type Borrower, type LoanRecord } from "../loan/store";
 import type { Tables } from "../platform/database/types";
-import { currentWaiver, isCancelled, signingRecordsOf, type SigningRecords } from "./records";
+import { currentWaiver, isCancelled, type SigningRecords } from "./records";
 
 interface View extends SigningRecords {
     ctx: Ctx;
@@ -107,9 +107,12 @@ function sentOnPaper(
     };
 }
 
-export async function presentSigning(ctx: Ctx, loan: LoanRecord): Promise<Signing> {
-    const records = await signingRecordsOf(ctx, loan);
-    const { sent, given, counted, today, timeZone } = records;
+export async function presentSigning(
+    ctx: Ctx,
+    loan: LoanRecord,
+    records: SigningRecords,
+): Promise<Signing> {
+    const { sent, given, counted, today, lender } = records;
     const ids = sent.map(({ id }) => id);
     const view: View = {
         ...{ ...records, ctx, loan, isOpen: loan.submittedAt !== null && !isFinal(loan.status) },
@@ -135,7 +138,7 @@ export async function presentSigning(ctx: Ctx, loan: LoanRecord): Promise<Signin
     return {
         today,
         isOpen: view.isOpen,
-        appliedOn: loan.submittedAt && dayOf(loan.submittedAt, timeZone),
+        appliedOn: loan.submittedAt && dayOf(loan.submittedAt, lender.timeZone),
         you: whoOf(ctx.user.id, loan) ?? null,
         borrowers: borrowersOf(loan).map(({ who, name, userId }) => ({
             ...{ who, name, signedIn: userId !== null },
@@ -156,10 +159,11 @@ export async function presentSigning(ctx: Ctx, loan: LoanRecord): Promise<Signin
 export async function signingOnHome(
     ctx: Ctx,
     loan: LoanRecord,
+    records: SigningRecords | undefined,
 ): Promise<Pick<LoanHome, "disclosure" | "signingStep">> {
-    if (!loan.submittedAt || !hasRight(ctx.user.id, loan, "finances"))
+    if (!records || !hasRight(ctx.user.id, loan, "finances"))
         return { disclosure: null, signingStep: null };
-    const { isOpen, you, borrowers, sendings, intent } = await presentSigning(ctx, loan);
+    const { isOpen, you, borrowers, sendings, intent } = await presentSigning(ctx, loan, records);
     const isOwn = ({ who }: { who: string }): boolean => you === null || who === you;
     for (const { sendingId: id, title: name, recipients } of sendings) {
         const signingStep = recipients.find((each) => isOwn(each) && each.step)?.step;

@@ -6,7 +6,7 @@ import {
     type Copy,
     type Sendings,
 } from "@mortgage/core/documents/sent";
-import type { TimelineFacts } from "@mortgage/core/loan/clocks/timeline";
+import type { LenderCalendar } from "@mortgage/core/loan/clocks/deadlines";
 import { dayOf, latest, type Day } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
 import { signaturesOn } from "../documents/store";
@@ -20,7 +20,7 @@ type Waiver = NonNullable<Signing["waiver"]>;
 
 export interface SigningRecords extends Sendings<StoredSending, StoredDisclosure> {
     today: Day;
-    timeZone: string;
+    lender: LenderCalendar;
     /** The copies that the clocks go by. */
     counted: Copy[];
     signatures: SignatureRow[];
@@ -46,7 +46,7 @@ function withMark(given: Copy[], loan: LoanRecord, timeZone: string): Copy[] {
 function judgeWaiver(
     { id, signedOn }: WaiverRow,
     loan: LoanRecord,
-    { sent, counted, signatures, timeZone }: Omit<SigningRecords, "waivers">,
+    { sent, counted, signatures, lender }: Omit<SigningRecords, "waivers">,
 ): Waiver {
     const document = sent.find((each) => each.id === id);
     const borrowers = borrowersOf(loan);
@@ -54,7 +54,7 @@ function judgeWaiver(
         const own = signatures.find(
             (each) => each.documentId === id && each.userId === userId && each.storageKey,
         );
-        return signedOn ?? (own ? dayOf(own.at, timeZone) : null);
+        return signedOn ?? (own ? dayOf(own.at, lender.timeZone) : null);
     });
     if (
         !document ||
@@ -70,14 +70,14 @@ export async function signingRecordsOf(
     { db, now }: Services,
     loan: LoanRecord,
 ): Promise<SigningRecords> {
-    const { timeZone } = await loadLender(db);
+    const lender = await loadLender(db);
     const sendings = await sendingsOf(db, loan.id);
     const takesSignatures = sendings.sent.some(({ asks }) => asks !== "receipt");
     const records = {
         ...sendings,
-        timeZone,
-        today: dayOf(now(), timeZone),
-        counted: withMark(withoutOutdated(sendings), loan, timeZone),
+        lender,
+        today: dayOf(now(), lender.timeZone),
+        counted: withMark(withoutOutdated(sendings), loan, lender.timeZone),
         signatures: takesSignatures ? await signaturesOn(db, loan.id) : [],
         intent: await db
             .selectFrom("intents")
@@ -110,16 +110,4 @@ export function isCancelled(
         sent.some((each) => each.id === id && isReplaced(each, sent)) ||
         waivers.some(({ documentId, state }) => documentId === id && state === "lapsed")
     );
-}
-
-export async function clockFactsOf(
-    services: Services,
-    loan: LoanRecord,
-): Promise<Pick<TimelineFacts, "disclosures" | "hasIntent" | "waivedOn">> {
-    const records = await signingRecordsOf(services, loan);
-    return {
-        disclosures: records.counted,
-        hasIntent: Boolean(records.intent),
-        waivedOn: currentWaiver(records)?.waivedOn,
-    };
 }

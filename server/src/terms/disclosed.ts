@@ -1,9 +1,8 @@
 import type { Disclosed } from "@mortgage/core/api/terms";
 import type { Figures } from "@mortgage/core/finance/terms/schema";
-import { DISCLOSURE_KINDS, type DisclosureKind } from "@mortgage/core/loan/clocks/disclosures";
 import { dayOf, type Day } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
-import { disclosuresOf } from "../loan/sendings";
+import { sendingsOf } from "../loan/sendings";
 import type { LoanRecord } from "../loan/store";
 import type { Tables } from "../platform/database/types";
 import { newId } from "../platform/ids";
@@ -14,25 +13,25 @@ import { figuresOfDay, readTerms, revisionOf, type StoredTerms } from "./store";
 type Sending = Omit<Disclosed, "figures"> & { counts: boolean; termsOn?: Day | null };
 export type FrozenSending = Sending & Disclosed & { version: number };
 
-async function sendingsOf({ db }: Services, loan: LoanRecord): Promise<Sending[]> {
-    const { timeZone } = await loadLender(db);
-    const documents = await db
-        .selectFrom("documents")
-        .select(["id", "notice", "createdAt"])
-        .where("loanId", "=", loan.id)
-        .where("notice", "in", DISCLOSURE_KINDS)
-        .where("voidedAt", "is", null)
-        .execute();
-    const sending = (sendingId: string, kind: DisclosureKind, at: string): Sending => ({
-        ...{ sendingId, kind, counts: sendingId === loan.id },
-        sentOn: dayOf(at, timeZone),
-    });
-    const all = [
-        ...(loan.estimateMarkedAt
-            ? [sending(loan.id, "loan_estimate", loan.estimateMarkedAt)]
+async function disclosureSendings({ db }: Services, loan: LoanRecord): Promise<Sending[]> {
+    const { sent, given } = await sendingsOf(db, loan.id);
+    const markedAt = loan.estimateMarkedAt;
+    const markedOn = markedAt && dayOf(markedAt, (await loadLender(db)).timeZone);
+    const all: Sending[] = [
+        ...(markedOn
+            ? [
+                  {
+                      sendingId: loan.id,
+                      kind: "loan_estimate",
+                      sentOn: markedOn,
+                      counts: true,
+                  } as const,
+              ]
             : []),
-        ...(await disclosuresOf(db, loan.id)).map((copy) => ({ ...copy, counts: true })),
-        ...documents.map((each) => sending(each.id, each.notice as DisclosureKind, each.createdAt)),
+        ...given.map((copy) => ({ ...copy, counts: true })),
+        ...sent.flatMap(({ id, notice: kind, sentOn, voidedAt }) =>
+            kind === "other" || voidedAt ? [] : { sendingId: id, kind, sentOn, counts: false },
+        ),
     ];
     return all.filter(
         ({ sendingId }, index) => all.findIndex((one) => one.sendingId === sendingId) === index,
@@ -46,7 +45,7 @@ function frozenRows({ db }: Services, loan: LoanRecord): Promise<Tables["disclos
 /** Each Loan Estimate and Closing Disclosure with its figures, oldest first. */
 export async function disclosedOf(ctx: Services, loan: LoanRecord): Promise<FrozenSending[]> {
     const rows = await frozenRows(ctx, loan);
-    return (await sendingsOf(ctx, loan))
+    return (await disclosureSendings(ctx, loan))
         .map((sending) => {
             const row = rows.find(({ sendingId }) => sendingId === sending.sendingId);
             const figures = row ? ctx.cipher.open<Figures | null>(row.sealed, row.id) : null;
@@ -87,7 +86,7 @@ export async function freezeDisclosed(
     stored: StoredTerms | null,
 ): Promise<void> {
     const rows = await frozenRows(tx, loan);
-    const sent = await sendingsOf(tx, loan);
+    const sent = await disclosureSendings(tx, loan);
     const notIn = (some: { sendingId: string }[]) => (one: { sendingId: string }) =>
         !some.some(({ sendingId }) => sendingId === one.sendingId);
     for (const { id } of rows.filter(notIn(sent)))

@@ -66,7 +66,7 @@ export async function changeLock(
     await recordEvent(tx, loan, "lockChanged", change, { refId: `lock-${loan.id}` });
 }
 
-export async function releaseLock(tx: Tx, loan: LoanRecord, reason: string): Promise<void> {
+async function releaseLock(tx: Tx, loan: LoanRecord, reason: string): Promise<void> {
     await setLockEnd(tx, loan, null);
     await recordEvent(tx, loan, "lockReleased", { reason });
 }

@@ -1,15 +1,13 @@
 import { isFinal } from "@mortgage/core/loan/status";
-import { lastDayAtHour, MINUTE, shiftDay, type Day } from "@mortgage/core/time/days";
+import { type Day, MINUTE, shiftDay } from "@mortgage/core/time/days";
 import type { SelectQueryBuilder } from "kysely";
-import { loadLender } from "../accounts/lender";
+import { lenderMorning } from "../accounts/lender";
 import { recordEvent } from "../loan/events";
 import { loadLoan } from "../loan/store";
 import type { Tables } from "../platform/database/types";
 import type { Job } from "../platform/jobs";
 import { transact, type Services, type Tx } from "../platform/services";
 import { remindOn } from "./lock";
-
-const MORNING_HOUR = 8;
 
 function dueBy(
     { db }: Services,
@@ -34,8 +32,7 @@ export const lockReminders: Job = {
     name: "lock reminders",
     every: 10 * MINUTE,
     async run(services) {
-        const { timeZone } = await loadLender(services.db);
-        const today = lastDayAtHour(services.now(), timeZone, MORNING_HOUR);
+        const today = await lenderMorning(services);
         for (const { id } of await dueBy(services, today).execute())
             await transact(services, (tx) => remind(tx, id, today));
     },

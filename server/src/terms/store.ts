@@ -6,7 +6,7 @@ import type { Application } from "@mortgage/core/loan/application/schema";
 import { dealOf, type Setting } from "@mortgage/core/loan/qualifying/qualify";
 import type { Day } from "@mortgage/core/time/days";
 import { loadLenderSetting } from "../application/qualifying";
-import { loadApplication } from "../application/store";
+import { currentApplication } from "../application/store";
 import { lastVersionOf } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
 import { conflict } from "../platform/errors";
@@ -66,7 +66,7 @@ export async function loadBasis(
     loan: LoanRecord,
     fundingDate: Day | null,
 ): Promise<{ basis: Basis; application: Application; setting: Setting }> {
-    const { application } = await loadApplication(ctx, loan.id);
+    const application = await currentApplication(ctx, loan);
     const setting = await loadLenderSetting(ctx, loan.id, application);
     const basis = basisOf(application, dealOf(application, setting), fundingDate);
     return { basis, application, setting };

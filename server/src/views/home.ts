@@ -14,14 +14,16 @@ import { milestonesOf } from "../milestones/store";
 import { latestPost } from "../news";
 import { invitationsOf } from "../partners/coBorrowerInvites";
 import { signingOnHome } from "../signing/overview";
+import { signingRecordsOf } from "../signing/records";
 import { outlookOf } from "./terms";
 
 async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
+    const records = loan.submittedAt ? await signingRecordsOf(ctx, loan) : undefined;
     const [milestones, officer, condition, signing, letters, preApprovedUpTo] = await Promise.all([
         milestonesOf(ctx.db, loan),
         personOn(ctx.db, holderOf(loan, "officer")),
         nextCondition(ctx, loan),
-        signingOnHome(ctx, loan),
+        signingOnHome(ctx, loan, records),
         countValidLetters(ctx, loan.id),
         preApprovedPrice(ctx, loan),
     ]);
@@ -33,7 +35,7 @@ async function homeOf(ctx: Ctx, loan: LoanRecord): Promise<LoanHome> {
         teammates: await presentTeammatesOn(ctx, loan),
         condition,
         ...signing,
-        ...(await outlookOf(ctx, loan, contracts)),
+        ...(await outlookOf(ctx, loan, { contracts, records })),
         contract: contracts ? summaryOfContracts(contracts) : null,
         addition: await additionOn(ctx, loan),
         validLetters: letters,

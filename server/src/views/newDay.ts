@@ -1,10 +1,10 @@
 import { dayOf, MINUTE, type Day } from "@mortgage/core/time/days";
 import type { SelectQueryBuilder } from "kysely";
+import { tellAllStaff } from "../accounts/allStaff";
 import { loadLender } from "../accounts/lender";
-import { tell } from "../events/publish";
 import type { Ctx } from "../http/call";
 import { refreshCopies } from "../loan/listCopies";
-import { loadLoan } from "../loan/store";
+import { changeEachLoan } from "../loan/store";
 import type { Db, Tables } from "../platform/database/types";
 import type { Job } from "../platform/jobs";
 import { transact, type Services } from "../platform/services";
@@ -19,13 +19,9 @@ function placesDue(db: Db, by: Day): Places {
     return db.selectFrom("loanMembers").select("loanId").where("rerankOn", "<=", by);
 }
 
-async function rerank(services: Services, places: { loanId: string }[]): Promise<void> {
-    for (const loanId of new Set(places.map((place) => place.loanId))) {
-        await transact(services, async (tx) => {
-            const loan = await loadLoan(tx, loanId);
-            if (loan) await refreshCopies(tx, loan, {});
-        });
-    }
+function rerank(services: Services, places: { loanId: string }[]): Promise<void> {
+    const ids = places.map(({ loanId }) => loanId);
+    return changeEachLoan(services, ids, (tx, loan) => refreshCopies(tx, loan, {}));
 }
 
 /** So that a list is right also before the job has had its turn. */
@@ -52,14 +48,7 @@ export const newDay: Job = {
         await rerank(services, await (isSameCalendar ? placesDue(db, now.today) : all).execute());
         await transact(services, async (tx) => {
             await writeValue(tx.db, RANKED_FOR, now);
-            const staff = await tx.db
-                .selectFrom("users")
-                .select("id")
-                .where("role", "=", "officer")
-                .where("removedAt", "is", null)
-                .execute();
-            const ids = staff.map(({ id }) => id);
-            await tell(tx, ids, "dayTurned", {});
+            await tellAllStaff(tx, "dayTurned");
         });
     },
 };

@@ -15,6 +15,7 @@ import { presentTimeline } from "../closing/timeline";
 import type { Api, Ctx } from "../http/call";
 import { openLoan } from "../loan/access";
 import type { LoanRecord } from "../loan/store";
+import type { SigningRecords } from "../signing/records";
 import { disclosedOf } from "../terms/disclosed";
 import { figuresOfDay, figuresOn, loadBasis, readTerms, revisionOf } from "../terms/store";
 
@@ -65,10 +66,10 @@ async function summaryOf(
 export async function outlookOf(
     ctx: Ctx,
     loan: LoanRecord,
-    contracts?: Contracts,
+    { contracts, records }: { contracts?: Contracts; records?: SigningRecords } = {},
 ): Promise<Pick<LoanHome, "timeline" | "closing" | "terms">> {
     if (!loan.submittedAt) return { timeline: null, closing: null, terms: null };
-    const timeline = await presentTimeline(ctx, loan);
+    const timeline = await presentTimeline(ctx, loan, { records });
     const closing = timeline.closingDate ? await presentClosing(ctx, loan, contracts) : null;
     return { timeline, closing, terms: await summaryOf(ctx, loan, timeline) };
 }

@@ -3,7 +3,7 @@ import { formatAddress } from "@mortgage/core/loan/application/applicants";
 import { afterProposal, leavesHome, withoutHome } from "@mortgage/core/loan/contracts";
 import { whyNoContract } from "@mortgage/core/loan/status";
 import { hasRight } from "@mortgage/core/loan/rights";
-import { loadApplication } from "../application/store";
+import { currentApplication } from "../application/store";
 import { fileContract } from "../contracts/filing";
 import { endContract, leaveHome } from "../contracts/leaving";
 import { checkTerms, proposeContract, proposeEnd } from "../contracts/proposing";
@@ -29,7 +29,7 @@ async function accept(tx: UserTx, loan: LoanRecord, shownId?: string): Promise<S
     if (reason) throw conflict("no_contract", reason);
     const contracts = await contractsOf(tx, loan);
     const [offer, { current }] = [waitingOne(contracts, shownId), contracts];
-    const { application } = await loadApplication(tx, loan.id);
+    const application = await currentApplication(tx, loan);
     const home = formatAddress(offer.address);
     if (offer.kind === "end") {
         const note = `The contract for ${home} fell through.`;

@@ -1,8 +1,9 @@
 import { amendedSince } from "@mortgage/core/finance/terms/basis";
 import { ownCostsOf } from "@mortgage/core/finance/terms/figures";
-import { timelineOf } from "@mortgage/core/loan/clocks/timeline";
+import { type TimelineFacts, timelineOf } from "@mortgage/core/loan/clocks/timeline";
 import { ruleOf, type EventType } from "@mortgage/core/loan/events/table";
 import { isFinal } from "@mortgage/core/loan/status";
+import { followClosing } from "../closing/alerts";
 import { timelineFactsOf } from "../closing/timeline";
 import { recordEvent } from "../loan/events";
 import { updateLoan, type LoanRecord } from "../loan/store";
@@ -34,12 +35,16 @@ async function followWithoutTerms(tx: Tx, loan: LoanRecord, type: EventType): Pr
  * After any change to a loan with terms: freezes their figures for a disclosure that has gone out or
  * a loan that has ended, and keeps what Needs me, the timeline and qualifying read of them.
  */
-export async function followTerms(tx: Tx, loan: LoanRecord, type: EventType): Promise<void> {
-    if (!ruleOf(type).stale.includes("loan")) return;
+async function followTerms(
+    tx: Tx,
+    loan: LoanRecord,
+    type: EventType,
+    readFacts: () => Promise<TimelineFacts>,
+): Promise<void> {
     const stored = await readTerms(tx, loan);
     if (!stored) return followWithoutTerms(tx, loan, type);
     if (stored.final) return;
-    const facts = await timelineFactsOf(tx, loan);
+    const facts = await readFacts();
     const { fundingDate, lockTooShort } = timelineOf(facts);
     const { basis } = await loadBasis(tx, loan, fundingDate);
     const figures = figuresOn(stored, basis);
@@ -75,4 +80,17 @@ export async function followTerms(tx: Tx, loan: LoanRecord, type: EventType): Pr
     await updateLoan(tx, loan, kept);
     if (!isNewlyShort) return recordEvent(tx, loan, "termsFollowed", {});
     await recordEvent(tx, loan, "lockTooShort", { endsOn: endsOn! }, { refId: `alert-${loan.id}` });
+}
+
+/** Both rest on the timeline, which is read at most once. Neither changes what the other reads of it. */
+export async function followTermsAndClosing(
+    tx: Tx,
+    loan: LoanRecord,
+    type: EventType,
+): Promise<void> {
+    if (!ruleOf(type).stale.includes("loan")) return;
+    let facts: Promise<TimelineFacts> | undefined;
+    const readFacts = (): Promise<TimelineFacts> => (facts ??= timelineFactsOf(tx, loan));
+    await followTerms(tx, loan, type, readFacts);
+    await followClosing(tx, loan, readFacts);
 }

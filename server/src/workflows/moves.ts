@@ -29,10 +29,7 @@ function checkOrder(loan: LoanRecord, status: LoanStatus): void {
     );
 }
 
-async function checkBlockers(tx: UserTx, loan: LoanRecord, status: LoanStatus): Promise<void> {
-    if (status !== "clear_to_close" && status !== "closed") return;
-    const blockers =
-        status === "closed" ? await closingBlockers(tx, loan) : paperworkBlockers(loan);
+function checkUnblocked(loan: LoanRecord, blockers: string[]): void {
     if (blockers.length === 0) return;
     const waiting = loan.waitingFiles > 0 ? "files_waiting" : "waiting_period";
     throw conflict(
@@ -49,11 +46,12 @@ export async function moveLoan(
 ): Promise<void> {
     if (!isClerical(status, loan.withdrawalAskedAt)) checkDecides(tx, loan);
     checkOrder(loan, status);
-    await checkBlockers(tx, loan, status);
+    if (status === "clear_to_close") checkUnblocked(loan, paperworkBlockers(loan));
+    const closing = status === "closed" && (await timelineFactsOf(tx, loan));
+    if (closing) checkUnblocked(loan, closingBlockers(loan, closing));
     if (status === "denied") await recordDenial(tx, loan, denial);
     if (isFinal(status)) await endAddition(tx, loan);
-    const { closingDate } =
-        status === "closed" ? timelineIfClosed(tx, await timelineFactsOf(tx, loan)) : loan;
+    const { closingDate } = closing ? timelineIfClosed(tx, closing) : loan;
     const finishedAt = isFinal(status) ? tx.now() : null;
     await updateLoan(tx, loan, { status, finishedAt, closingDate });
     await followStatus(tx, loan);

@@ -4,9 +4,9 @@ import { Secret, TOTP } from "otpauth";
 import { tell } from "../../events/publish";
 import { countAttempt, refundAttempt, type AttemptLimit } from "../../platform/attempts";
 import type { Db, Tables } from "../../platform/database/types";
-import { Refusal } from "../../platform/errors";
 import { newCode } from "../../platform/ids";
 import type { Services, Tx } from "../../platform/services";
+import { wrongCode } from "../codes";
 import { lockUser } from "../users";
 
 const RECOVERY_CODES = 10;
@@ -28,10 +28,6 @@ const WRONG =
     "That code is wrong. Check that it is this account's, and that your phone sets its time automatically.";
 const USED = "That code has been used. Wait for the app to show the next one.";
 const WRONG_RECOVERY = "That recovery code is wrong or has been used.";
-
-function wrongCode(message: string): Refusal {
-    return new Refusal(400, "wrong_code", message, { code: message });
-}
 
 export function authenticatorOf(db: Db, id: string): Promise<Tables["authenticators"] | undefined> {
     return db.selectFrom("authenticators").selectAll().where("id", "=", id).executeTakeFirst();

@@ -24,6 +24,7 @@ import { requestDocuments } from "../../conditions/checklist";
 import { unlistContractPapers } from "../../contracts/filing";
 import { resumeSearch } from "../../contracts/leaving";
 import type { Api, UserTx } from "../../http/call";
+import { refuseProblems } from "../../http/input";
 import { issueCovered } from "../../letters/issuing";
 import { lapseLimits, loadRules } from "../../letters/limits";
 import { openLoanToChange } from "../../loan/access";
@@ -112,9 +113,7 @@ async function correctStep(
     const before = finishDraft(draftFrom(steps));
     const sent = readPayload(step, correction, stored);
     const draft = withAmendedStep(before, step, step === 2 ? unmask(sent, stored.payload) : sent);
-    const problems = amendmentProblems(before, step, draft, await lenderToday(tx));
-    const [problem] = Object.values(problems);
-    if (problem) throw new Refusal(400, "invalid", problem, problems);
+    refuseProblems(amendmentProblems(before, step, draft, await lenderToday(tx)));
     const amendment = await amendApplication(tx, loan, draft, { note, step });
     if (!amendment) throw new Refusal(400, "unchanged", "Nothing has been changed.");
     return amendment;

@@ -1,13 +1,13 @@
 import { isDeepStrictEqual } from "node:util";
 import { verifyingUndoesApproval } from "@mortgage/core/loan/qualifying/atLimits";
 import { loadLenderSetting, readOwnCosts } from "../../application/qualifying";
-import { loadApplication, readVerified, writeVerified } from "../../application/store";
+import { currentApplication, readVerified, writeVerified } from "../../application/store";
 import type { Api } from "../../http/call";
 import { lapseLimits, loadLimits } from "../../letters/limits";
 import { openLoan, openLoanToChange } from "../../loan/access";
 import { lastVersionOf, recordEvent } from "../../loan/events";
-import type { LoanRecord } from "../../loan/store";
-import { conflict, invalidField } from "../../platform/errors";
+import { type LoanRecord, namedBorrower } from "../../loan/store";
+import { conflict } from "../../platform/errors";
 import type { Services } from "../../platform/services";
 
 function revisionOf(services: Services, loan: LoanRecord): Promise<number> {
@@ -31,9 +31,9 @@ export function verifyRoutes(api: Api): void {
                 "changed",
                 "The figures or the application have changed since you opened them.",
             );
-        const { application } = await loadApplication(tx, loan.id);
-        if (verified.scores?.coBorrower?.length && !application.people.coBorrower)
-            throw invalidField("verified.scores.coBorrower", "This loan has no co-borrower.");
+        const application = await currentApplication(tx, loan);
+        if (verified.scores?.coBorrower?.length)
+            namedBorrower(loan, "coBorrower", "verified.scores.coBorrower");
         const { verified: before, ...setting } = await loadLenderSetting(tx, loan.id, application);
         if (!isDeepStrictEqual(before, verified)) {
             await writeVerified(tx, loan.id, verified);
