@@ -93,7 +93,7 @@ export function isSameRequest(one: LetterRequest, other: LetterRequest): boolean
 
 export const letterDecline = z.object({ message: text(500, "Say why, or what would work") });
 
-export const letterSchema = z.object({
+const letterSchema = z.object({
     id,
     loanId: id,
     price: z.number(),
@@ -123,7 +123,7 @@ export const letterSchema = z.object({
 });
 export type Letter = z.infer<typeof letterSchema>;
 
-export const letterLimitsSchema = z.object({
+const letterLimitsSchema = z.object({
     maxPrice: z.number().nullable(),
     minDown: z.number().nullable(),
     minDownPercent: z.number().nullable(),

@@ -10,7 +10,7 @@ import { readAmount } from "../text/amounts";
 import type { RouteTable } from "./routeSpec";
 import { amountOrZero, done, id, instant, optionalText, pageOf, pageQuery } from "./fields";
 
-export const listingSchema = z.object({
+const listingSchema = z.object({
     id,
     address: z.string(),
     city: z.string(),
@@ -58,7 +58,7 @@ export const savedSearchInput = z
     })
     .refine(inOrder, OUT_OF_ORDER);
 
-export const savedSearchSchema = z.object({
+const savedSearchSchema = z.object({
     id,
     ownerId: id,
     location: z.string(),

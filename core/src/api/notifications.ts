@@ -3,7 +3,7 @@ import { NOTIFICATION_TYPES, TOPICS } from "../loan/events/topics";
 import type { RouteTable } from "./routeSpec";
 import { done, id, instant, pageOf } from "./fields";
 
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
     id,
     userId: id,
     type: z.enum(NOTIFICATION_TYPES),

@@ -15,7 +15,7 @@ export const inviteCode = z
 
 export const inviteeName = optionalText(120).nullish();
 
-export const inviteSchema = z.object({
+const inviteSchema = z.object({
     code: z.string(),
     kind: z.enum(INVITE_KINDS),
     fromUserId: id,
@@ -53,7 +53,7 @@ export type InviteOutlook = z.infer<typeof inviteOutlook>;
 
 const PARTNERSHIP_STATUSES = ["pending", "active", "ended"] as const;
 
-export const partnershipSchema = z.object({
+const partnershipSchema = z.object({
     id,
     agentId: id,
     officerId: id,
@@ -64,7 +64,7 @@ export const partnershipSchema = z.object({
 });
 export type Partnership = z.infer<typeof partnershipSchema>;
 
-export const clientSchema = z.object({
+const clientSchema = z.object({
     id,
     name: z.string(),
     /** Null until the client has both applied and consented. Which is missing stays private. */

@@ -31,7 +31,7 @@ const largeDeposit = z.object({
 });
 export type LargeDeposit = z.infer<typeof largeDeposit>;
 
-export const readingSchema = z.object({
+const readingSchema = z.object({
     documentId: id,
     conditionId: id.nullable().describe("The condition that the file answers now"),
     state: z.enum(["waiting", "done"]),

@@ -9,7 +9,7 @@ export const GIFT_LINK_DAYS = 14;
 export const GIFT_COPY_DAYS = 7;
 
 /** `outdated`: the letter's words are no longer true. `unneeded`: its condition or its loan is done. */
-export const GIFT_LINK_ENDS = ["signed", "cancelled", "replaced", "outdated", "unneeded"] as const;
+const GIFT_LINK_ENDS = ["signed", "cancelled", "replaced", "outdated", "unneeded"] as const;
 export const GIFT_LINK_STATES = ["open", "expired", ...GIFT_LINK_ENDS] as const;
 export type GiftLinkEnd = (typeof GIFT_LINK_ENDS)[number];
 export type GiftLinkState = (typeof GIFT_LINK_STATES)[number];

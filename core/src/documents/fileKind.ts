@@ -1,7 +1,7 @@
 import { latin1 } from "../text/bytes";
 import { MAX_FILE_BYTES, type FileProblem } from "./limits";
 
-export const EXTENSIONS = {
+const EXTENSIONS = {
     "application/pdf": "pdf",
     "image/jpeg": "jpg",
     "image/png": "png",

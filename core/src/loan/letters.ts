@@ -1,6 +1,6 @@
-import { formatDollars, toCents, toDollars } from "../finance/money/cents";
+import { formatDollars, less, toCents, toDollars } from "../finance/money/cents";
 import { formatPercent } from "../text/amounts";
-import { formatDay, shiftDay, type Day } from "../time/days";
+import { type Day, earliest, formatDay, shiftDay } from "../time/days";
 import type { Purpose } from "./kinds";
 import type { Right } from "./rights";
 import { isFinal, STATUS_NAMES, type LoanStatus } from "./status";
@@ -148,7 +148,7 @@ export function letterOutcome(
         brokenLimit(offer, limits) ??
         brokenBand(offer, limits.bands);
     if (reason) return { kind: "officer", reason };
-    const [expiresOn] = [shiftDay(today, limits.days), limits.expiresOn!].sort();
+    const expiresOn = earliest([shiftDay(today, limits.days), limits.expiresOn])!;
     return { kind: "instant", expiresOn };
 }
 
@@ -198,7 +198,7 @@ export function describeOffer({ price, downPayment, purpose }: Offer): string {
 
 /** Before any program fee that is financed. */
 export function loanAmountOf({ price, downPayment }: Offer): number {
-    return toDollars(toCents(price) - toCents(downPayment));
+    return less(price, downPayment);
 }
 
 export function letterFileName({ price }: Pick<Offer, "price">): string {

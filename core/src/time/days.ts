@@ -44,6 +44,10 @@ export function shiftDay(day: Day, days: number): Day {
     return new Date(Date.parse(day) + days * DAY).toISOString().slice(0, 10);
 }
 
+export function firstOfNextMonth(day: Day): Day {
+    return `${shiftDay(`${day.slice(0, 7)}-01`, 31).slice(0, 7)}-01`;
+}
+
 export function daysBetween(from: Day, to: Day): number {
     return (Date.parse(to) - Date.parse(from)) / DAY;
 }

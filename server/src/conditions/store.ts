@@ -15,7 +15,7 @@ import { shiftDay, type Day } from "@mortgage/core/time/days";
 import type { Ctx } from "../http/call";
 import { recordEvent } from "../loan/events";
 import { mayKnowContent } from "../loan/formerCoBorrower";
-import { paperworkOf, type JudgedCondition } from "../loan/standing";
+import { paperworkOf, type JudgedCondition } from "../loan/paperwork";
 import { borrowersOf, type LoanRecord } from "../loan/store";
 import { flag } from "../platform/database/types";
 import { conflict, Refusal } from "../platform/errors";

@@ -1,4 +1,5 @@
 import { fieldProblems, plainWording } from "@mortgage/core/api/problems";
+import { capitalized } from "@mortgage/core/text/sentences";
 import type { z } from "zod";
 import { Refusal } from "../platform/errors";
 
@@ -20,7 +21,7 @@ function labelOf(path: PropertyKey[]): string | undefined {
     const words = path
         .findLast((key) => typeof key === "string")
         ?.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
-    return words && words[0].toUpperCase() + words.slice(1);
+    return words && capitalized(words);
 }
 
 /** The value as the schema reads it, or a 400 that names each field at fault. */

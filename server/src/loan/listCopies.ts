@@ -9,9 +9,9 @@ import { flag, type Db, type Tables } from "../platform/database/types";
 import type { Tx } from "../platform/services";
 import { addressDigests, addressOf } from "./address";
 import { agendaAt, needsSinceOf, unansweredOn } from "./agenda";
-import { talliesOf } from "./standing";
 import { borrowersOf, holderOf, updateLoan, type LoanRecord } from "./store";
 import type { ListCopy, LoanRow } from "./tables";
+import { talliesOf } from "./tallies";
 
 /** The messages of a loan that a member with these rights may read. */
 export function messagesFor(

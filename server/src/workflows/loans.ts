@@ -5,7 +5,7 @@ import { issueCovered } from "../letters/issuing";
 import { setLetterLimits } from "../letters/limits";
 import { openLoanToChange } from "../loan/access";
 import { recordEvent } from "../loan/events";
-import { paperworkOf } from "../loan/standing";
+import { paperworkOf } from "../loan/paperwork";
 import { loadLoan, presentLoan, updateLoan } from "../loan/store";
 import { conflict } from "../platform/errors";
 import { moveLoan } from "./moves";

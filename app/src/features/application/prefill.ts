@@ -1,8 +1,8 @@
 import { describeHome } from "@mortgage/core/finance/compare/describeHome";
-import { formatDollars } from "@mortgage/core/finance/money/cents";
+import { formatDollars, total } from "@mortgage/core/finance/money/cents";
 import { isTree, withCardIds } from "@mortgage/core/loan/application/cardIds";
 import { findChanges } from "@mortgage/core/loan/application/amending/changes";
-import { figure, total } from "@mortgage/core/loan/application/income";
+import { figure } from "@mortgage/core/loan/application/income";
 import {
     applicantKeys,
     type ApplicationDraft,

@@ -1,9 +1,9 @@
 import type { Contact } from "@mortgage/core/api/accounts";
 import { describeDays, staffTitle, type TeammateDays } from "@mortgage/core/loan/team";
+import { capitalized } from "@mortgage/core/text/sentences";
 
 export function daysLine(days: TeammateDays): string {
-    const words = describeDays(days) || "for good";
-    return words[0].toUpperCase() + words.slice(1);
+    return capitalized(describeDays(days) || "for good");
 }
 
 /** For a choice among colleagues, two of whom may share a name. */

@@ -4,7 +4,7 @@ import { type Finding, type Verdict, worstFirst, worstOf } from "../../loan/qual
 import { type Burden, judge } from "../../loan/qualifying/judge";
 import { isStrong, judgeResidual, type Residual, residualOf } from "../../loan/qualifying/residual";
 import type { AffordInputs } from "../calculators/inputs";
-import { less } from "../money/cents";
+import { less, total } from "../money/cents";
 import { estimateLoan, type LoanEstimate } from "../programs/estimate";
 import { ratioOf } from "../programs/programs";
 import type { RateSheet } from "../programs/rateSheet";
@@ -61,7 +61,7 @@ export function fitOf(deal: Deal, inputs: AffordInputs, sheet: RateSheet): Fit {
         },
         { ...sheet, taxRate: inputs.taxRate ?? 0 },
     );
-    const outgoings = less(estimate.qualifyingPayment, -debtsPerMonth);
+    const outgoings = total([estimate.qualifyingPayment, debtsPerMonth]);
     const residual =
         program === "va"
             ? residualOf(

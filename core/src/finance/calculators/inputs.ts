@@ -9,7 +9,7 @@ import {
 } from "../../loan/application/choices";
 import { STATES } from "../../loan/application/places/states";
 import { PROGRAMS, PURPOSES } from "../../loan/kinds";
-import { toCents } from "../money/cents";
+import { toCents, toDollars, total } from "../money/cents";
 import { MAX_RATE, TERMS, VA_USES } from "../programs/programs";
 import { twelfthOf } from "../money/rounding";
 
@@ -98,11 +98,11 @@ export const debtItems = z.object({ car: extra, student: extra, cards: extra, ot
 export type DebtItems = z.infer<typeof debtItems>;
 
 export function sumDebts(items: DebtItems): number {
-    return Object.values(items).reduce((sum, item) => sum + toCents(item ?? 0), 0) / 100;
+    return total(Object.values(items));
 }
 
 export function monthlyFromYearly(dollars: number): number {
-    return twelfthOf(toCents(dollars)) / 100;
+    return toDollars(twelfthOf(toCents(dollars)));
 }
 
 export const affordFields = z.object({

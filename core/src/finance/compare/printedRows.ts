@@ -1,6 +1,6 @@
 import { formatPercent } from "../../text/amounts";
 import type { CompareInputs, CompareOption, Printed } from "../calculators/inputs";
-import { formatDollars, toCents, toDollars } from "../money/cents";
+import { formatDollars, total } from "../money/cents";
 import { formatToTheCent } from "../money/format";
 import type { Quote } from "../programs/quote";
 import type { Section } from "./compareRows";
@@ -18,7 +18,7 @@ function asPrinted(option: CompareOption, quote: Quote): Printed {
     return {
         ...{ loanAmount, rate, principalAndInterest, mortgageInsurance, apr },
         highestPayment: worst > principalAndInterest ? worst : undefined,
-        originationCharges: toDollars(toCents(quote.pointsCost) + toCents(option.lenderFees ?? 0)),
+        originationCharges: total([quote.pointsCost, option.lenderFees]),
         lenderCredits: option.lenderCredits ?? 0,
     };
 }

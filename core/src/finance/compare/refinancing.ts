@@ -1,3 +1,4 @@
+import { sentence } from "../../text/sentences";
 import type { Payoff } from "../calculators/inputs";
 import { type Cents, toCents, toDollars } from "../money/cents";
 import { countOf, formatWholeDollars } from "../money/format";
@@ -6,7 +7,7 @@ import type { Home, Quote } from "../programs/quote";
 import { cashOutOf } from "../programs/rules";
 import { annualPercentageRate } from "../schedules/apr";
 import type { ComparedLoan, CompareResult, Refinancing } from "./comparison";
-import { allowedOf, lowest, sentence, titleOf } from "./tradeOff";
+import { allowedOf, lowest, titleOf } from "./tradeOff";
 
 export const TODAY_LEAVES_OUT =
     "Tax and home insurance stay as they are, and any mortgage insurance paid now is left out. The monthly change needs your present payment, and the lifetime cost needs the rate of everything that is paid off.";

@@ -1,7 +1,8 @@
+import { sentence } from "../../text/sentences";
 import { countOf, formatWholeDollars } from "../money/format";
 import type { CostParts } from "../programs/quote";
 import type { ComparedLoan, CompareResult } from "./comparison";
-import { allowedOf, lowest, sentence, titleOf } from "./tradeOff";
+import { allowedOf, lowest, titleOf } from "./tradeOff";
 
 export const COST_PARTS = [
     { part: "interest", label: "Interest", words: "interest" },

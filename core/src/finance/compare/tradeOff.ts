@@ -1,3 +1,4 @@
+import { sentence } from "../../text/sentences";
 import type { ComparedLoan, CompareResult } from "./comparison";
 import { countOf, formatMonths, formatWholeDollars } from "../money/format";
 import { FIGURES } from "../programs/programs";
@@ -7,14 +8,6 @@ type Figure = "total" | "horizonCost" | "cashToClose";
 export function titleOf({ name, isNamed }: ComparedLoan): string {
     if (isNamed) return `“${name}”`;
     return `the ${name} loan`.replace(/ ([A-D]) loan$/, " loan $1").replace("ARM loan", "ARM");
-}
-
-export function capitalized(text: string): string {
-    return `${text[0].toUpperCase()}${text.slice(1)}`;
-}
-
-export function sentence(text: string): string {
-    return `${capitalized(text)}.`;
 }
 
 /** Only these can win. */

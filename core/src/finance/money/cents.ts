@@ -38,3 +38,10 @@ export function formatCents(cents: Cents, showCents: "auto" | "always" = "auto")
 export function less(dollars: number, others: number): number {
     return toDollars(toCents(dollars) - toCents(others));
 }
+
+/** A sum of dollars, free of float noise. What is not a number counts as nothing. */
+export function total(amounts: readonly unknown[]): number {
+    let cents: Cents = 0;
+    for (const value of amounts) if (typeof value === "number") cents += toCents(value);
+    return toDollars(cents);
+}

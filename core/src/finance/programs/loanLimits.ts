@@ -1,5 +1,6 @@
 import type { Program } from "../../loan/kinds";
 import type { Day } from "../../time/days";
+import { withCommas } from "../money/cents";
 import { familyOf } from "./programs";
 
 export const LIMIT_KINDS = ["conforming", "fha"] as const;
@@ -76,5 +77,5 @@ export function outdatedLimitsNotice(today: Day): string | null {
 
 /** "3,234 counties for 2027" */
 export function describeLimitFile({ year, counties }: { year: number; counties: number }): string {
-    return `${counties.toLocaleString("en-US")} ${counties === 1 ? "county" : "counties"} for ${year}`;
+    return `${withCommas(counties)} ${counties === 1 ? "county" : "counties"} for ${year}`;
 }

@@ -1,8 +1,15 @@
-import { total } from "../../loan/application/income";
 import { formatPercent } from "../../text/amounts";
-import { daysBetween, formatDay, shiftDay, type Day } from "../../time/days";
+import { type Day, daysBetween, firstOfNextMonth, formatDay } from "../../time/days";
 import type { CompareOption } from "../calculators/inputs";
-import { type Cents, formatCents, formatDollars, less, toCents, toDollars } from "../money/cents";
+import {
+    type Cents,
+    formatCents,
+    formatDollars,
+    less,
+    toCents,
+    toDollars,
+    total,
+} from "../money/cents";
 import { countOf } from "../money/format";
 import { scale, toRateUnits, twelfthOf, WHOLE } from "../money/rounding";
 import { PAYMENT_PARTS } from "../programs/housing";
@@ -42,8 +49,7 @@ export function prepaidInterest(
 ): { perDay: Cents; days: number } {
     const perDay = scale(loan, toRateUnits(rate), 360 * WHOLE);
     if (!fundingDate) return { perDay, days: USUAL_PREPAID_DAYS };
-    const nextMonth = `${shiftDay(`${fundingDate.slice(0, 7)}-01`, 31).slice(0, 7)}-01`;
-    return { perDay, days: daysBetween(fundingDate, nextMonth) };
+    return { perDay, days: daysBetween(fundingDate, firstOfNextMonth(fundingDate)) };
 }
 
 export function needsPmi({ program, amount, price }: Basis): boolean {

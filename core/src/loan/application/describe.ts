@@ -1,5 +1,6 @@
 import { formatDollars } from "../../finance/money/cents";
 import { formatPhone } from "../../text/phone";
+import { capitalized } from "../../text/sentences";
 import { formatSsn } from "../../text/ssn";
 import { formatDay } from "../../time/days";
 import { formatAddress, fullName } from "./applicants";
@@ -64,7 +65,7 @@ function inWords(asked: Asked): string {
 
 /** Two of one first name go by their parts. */
 function headingOf({ all: { people = {} }, who, heading = "" }: Asked): string {
-    if (!who) return heading.replace(/^./, (first) => first.toUpperCase());
+    if (!who) return capitalized(heading);
     const differ = people.borrower?.firstName !== people.coBorrower?.firstName;
     const part = who === "borrower" ? "Borrower" : "Co-borrower";
     return `${(differ && people[who]?.firstName) || part}'s ${heading}`;

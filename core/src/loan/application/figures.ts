@@ -1,4 +1,5 @@
-import { figure, isCurrentJob, total } from "./income";
+import { less, total } from "../../finance/money/cents";
+import { figure, isCurrentJob } from "./income";
 import { applicantKeys, type ApplicationDraft } from "./steps";
 
 /** Dollars. In a refinance `price` is the home's value and `downPayment` the equity left in it. */
@@ -14,8 +15,8 @@ export function loanFigures({ property = {} }: ApplicationDraft): LoanFigures {
     const amount =
         property.purpose === "refinance"
             ? total([figure(property.currentLoan?.balance), figure(property.cashOut)])
-            : Math.max(total([price, -figure(property.downPayment)]), 0);
-    return { price, amount, downPayment: Math.max(total([price, -amount]), 0) };
+            : Math.max(less(price, figure(property.downPayment)), 0);
+    return { price, amount, downPayment: Math.max(less(price, amount), 0) };
 }
 
 /** Whether any income is listed, even one that nets to a loss. A rental being financed has its rent. */

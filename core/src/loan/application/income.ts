@@ -1,4 +1,4 @@
-import { MAX_AMOUNT, toCents, toDollars, type Cents } from "../../finance/money/cents";
+import { MAX_AMOUNT, toCents, toDollars, total } from "../../finance/money/cents";
 import { twelfthOf } from "../../finance/money/rounding";
 import type { PayPeriod } from "./choices";
 import type { Job } from "./schema";
@@ -16,12 +16,6 @@ const PERIODS_A_YEAR: Record<PayPeriod, number> = {
 /** A draft's figure, or 0 while it is blank, half typed or out of range. */
 export function figure(value: unknown): number {
     return typeof value === "number" && value > 0 && value <= MAX_AMOUNT ? value : 0;
-}
-
-export function total(amounts: readonly unknown[]): number {
-    let cents: Cents = 0;
-    for (const value of amounts) if (typeof value === "number") cents += toCents(value);
-    return toDollars(cents);
 }
 
 export function monthly(perYear: number): number {

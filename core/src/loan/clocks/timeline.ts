@@ -1,4 +1,4 @@
-import { dayOf, earliest, latest, shiftDay, type Day } from "../../time/days";
+import { type Day, dayOf, earliest, firstOfNextMonth, latest } from "../../time/days";
 import type { Who } from "../application/steps";
 import { isFinal } from "../status";
 import { daysAfter, isSetDay, lastStart, openOn, USUAL_OPEN_DAYS } from "./businessDays";
@@ -134,7 +134,7 @@ function clashOf(facts: TimelineFacts, closingDate: Day): Clash | null {
 
 /** The first of the month that follows a whole month. */
 function firstPaymentAfter(funded: Day): Day {
-    return `${shiftDay(`${funded.slice(0, 7)}-01`, 62).slice(0, 7)}-01`;
+    return firstOfNextMonth(firstOfNextMonth(funded));
 }
 
 /** Every date of a loan, from its facts. */

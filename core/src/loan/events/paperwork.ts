@@ -1,4 +1,4 @@
-import { describeDue, type ConditionStatus } from "../../conditions/rules";
+import { type ConditionStatus, describeDue, waitsForBorrower } from "../../conditions/rules";
 import { NOTICE_NAMES, type NoticeKind } from "../../documents/kinds";
 import { countOf } from "../../finance/money/format";
 import type { Day } from "../../time/days";
@@ -102,7 +102,7 @@ const EDITED: Words<ConditionData> = {
     history: ({ title }) => `Edited the condition "${title}"`,
     title: "A request was updated",
     detail: due,
-    when: ({ status }) => status === "open" || status === "rejected",
+    when: ({ status }) => waitsForBorrower(status),
 };
 const ACCEPTED = {
     history: ({ name }: File) => `Accepted ${name}`,

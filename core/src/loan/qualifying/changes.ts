@@ -1,6 +1,6 @@
-import { formatDollars, less, MAX_AMOUNT } from "../../finance/money/cents";
+import { formatDollars, less, MAX_AMOUNT, total } from "../../finance/money/cents";
 import { highestPassing } from "../../finance/money/search";
-import { figure, total } from "../application/income";
+import { figure } from "../application/income";
 import type { ApplicationDraft, Step } from "../application/steps";
 import { minimumDown } from "./deal";
 import { canBePaidOff } from "./debts";

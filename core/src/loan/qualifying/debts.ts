@@ -1,8 +1,8 @@
-import { formatDollars } from "../../finance/money/cents";
+import { formatDollars, total } from "../../finance/money/cents";
 import { shareOf } from "../../finance/money/rounding";
 import { formatPercent } from "../../text/amounts";
 import { DEBT_KINDS } from "../application/choices";
-import { figure, total } from "../application/income";
+import { figure } from "../application/income";
 import type { Debt } from "../application/schema";
 import { applicantKeys, type Draft } from "../application/steps";
 import { type Finding, finding } from "./findings";

@@ -1,8 +1,8 @@
-import { formatDollars, less } from "../../finance/money/cents";
+import { formatDollars, less, total } from "../../finance/money/cents";
 import { shareOf } from "../../finance/money/rounding";
 import { familyOf } from "../../finance/programs/programs";
 import { ACCOUNT_KINDS, GIFT_KINDS, unitsOf } from "../application/choices";
-import { figure, total } from "../application/income";
+import { figure } from "../application/income";
 import type { ApplicationDraft } from "../application/steps";
 import { type Deal, eligibleLtv, valueOf } from "./deal";
 import { isPaidOff } from "./debts";

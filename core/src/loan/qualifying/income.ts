@@ -1,6 +1,7 @@
+import { total } from "../../finance/money/cents";
 import { shareOf } from "../../finance/money/rounding";
 import { INCOME_KINDS } from "../application/choices";
-import { figure, isCurrentJob, jobIncome, monthly, total } from "../application/income";
+import { figure, isCurrentJob, jobIncome, monthly } from "../application/income";
 import type { Job, OtherIncome } from "../application/schema";
 import { applicantKeys, type Draft } from "../application/steps";
 import { type Finding, finding } from "./findings";

@@ -1,4 +1,4 @@
-import { less } from "../../finance/money/cents";
+import { less, total } from "../../finance/money/cents";
 import { shareOf } from "../../finance/money/rounding";
 import { estimateLoan, type LoanEstimate } from "../../finance/programs/estimate";
 import type { CountyLimits } from "../../finance/programs/loanLimits";
@@ -8,7 +8,7 @@ import type { RateSheet } from "../../finance/programs/rateSheet";
 import type { OwnCosts } from "../../finance/terms/schema";
 import type { Day } from "../../time/days";
 import { type LoanFigures, loanFigures, placeOf } from "../application/figures";
-import { figure, total } from "../application/income";
+import { figure } from "../application/income";
 import { applicantKeys, type ApplicationDraft } from "../application/steps";
 import type { Program } from "../kinds";
 import { judgePeople, judgeSeasoning, loanScore, type Scores } from "./credit";

@@ -1,7 +1,7 @@
-import { formatDollars } from "../../finance/money/cents";
+import { formatDollars, total } from "../../finance/money/cents";
 import { shareOf } from "../../finance/money/rounding";
 import { unitsOf } from "../application/choices";
-import { figure, total } from "../application/income";
+import { figure } from "../application/income";
 import type { OwnedProperty } from "../application/schema";
 import { earnsRent } from "../application/sections/property";
 import { applicantKeys, type ApplicationDraft, type Draft } from "../application/steps";

@@ -1,6 +1,6 @@
-import { formatDollars } from "../../finance/money/cents";
+import { formatDollars, total } from "../../finance/money/cents";
 import { shareOf } from "../../finance/money/rounding";
-import { figure, isCurrentJob, monthly, total } from "../application/income";
+import { figure, isCurrentJob, monthly } from "../application/income";
 import { applicantKeys, type ApplicationDraft } from "../application/steps";
 import { type Finding, finding } from "./findings";
 import { FEDERAL_TAX, RATIO_TIERS, RESIDUAL } from "./guidelines";

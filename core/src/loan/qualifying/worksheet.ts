@@ -1,7 +1,7 @@
+import { total } from "../../finance/money/cents";
 import type { Family } from "../../finance/programs/programs";
 import type { Day } from "../../time/days";
 import { latestFirst } from "../application/applicants";
-import { total } from "../application/income";
 import { isMonth, monthNumber } from "../application/months";
 import type { Residence } from "../application/schema";
 import type { ApplicationDraft, Draft, Who } from "../application/steps";

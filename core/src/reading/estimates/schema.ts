@@ -6,7 +6,7 @@ import { PURPOSES } from "../../loan/kinds";
 export const LOAN_TYPES = ["conventional", "fha", "va", "usda"] as const;
 
 /** What sets a loan apart from one with a fixed rate and a level payment. */
-export const LOAN_FEATURES = [
+const LOAN_FEATURES = [
     "adjustable",
     "stepRate",
     "interestOnly",

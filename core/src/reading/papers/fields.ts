@@ -36,7 +36,7 @@ const GROSS =
 const NET =
     /(?<!(ytd|to date) )\b(net (pay|amt|amount|check|earnings)|take home( pay)?)\b(?! ytd)/gi;
 /** Pay comes within this many days of its period's end. */
-export const PAY_LAG_DAYS = 21;
+const PAY_LAG_DAYS = 21;
 
 /** No period has more hours. */
 const MOST_HOURS = 250;

@@ -1,7 +1,7 @@
 import type { TermsReply } from "@mortgage/core/api/terms";
+import { total } from "@mortgage/core/finance/money/cents";
 import { formatToTheCent } from "@mortgage/core/finance/money/format";
 import { checksOf, REFUND_DAYS } from "@mortgage/core/finance/terms/disclosed";
-import { total } from "@mortgage/core/loan/application/income";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 

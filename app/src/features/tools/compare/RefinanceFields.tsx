@@ -1,6 +1,7 @@
 import { MAX_PAYOFFS } from "@mortgage/core/finance/calculators/inputs";
+import { total } from "@mortgage/core/finance/money/cents";
 import { formatWholeDollars } from "@mortgage/core/finance/money/format";
-import { figure, total } from "@mortgage/core/loan/application/income";
+import { figure } from "@mortgage/core/loan/application/income";
 import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash-2";
 import type { ReactElement, ReactNode } from "react";

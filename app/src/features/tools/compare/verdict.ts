@@ -1,8 +1,9 @@
 import type { ComparedLoan, CompareResult } from "@mortgage/core/finance/compare/comparison";
 import { leadOf, whyItSaves } from "@mortgage/core/finance/compare/saving";
-import { capitalized, titleOf } from "@mortgage/core/finance/compare/tradeOff";
+import { titleOf } from "@mortgage/core/finance/compare/tradeOff";
 import { countOf, formatWholeDollars } from "@mortgage/core/finance/money/format";
 import type { Tone } from "@/theme/tokens";
+import { capitalized } from "@mortgage/core/text/sentences";
 import { NO_FIGURE } from "../calculators";
 
 export interface Verdict {

@@ -3,7 +3,7 @@ import type { Day } from "../../../time/days";
 import { applicable } from "../questions/applicable";
 import { ownerOf, seenBy } from "./ownParts";
 import { type Problems, stepProblems } from "../problems";
-import type { PartProgress } from "./progress";
+import { isQuestionOfStep6, type PartProgress } from "./progress";
 import { hasLapsed, marksOf } from "../signatures";
 import { type ApplicationDraft, type Step, STEP_KEYS } from "../steps";
 
@@ -115,7 +115,7 @@ export function addedProgress(
 ): PartProgress {
     const faults = Object.keys(addedProblems(application, part, today));
     const isSigning = (path: string): boolean =>
-        path.startsWith("statements.") && !/\.(declarations|demographics)\b/.test(path);
+        path.startsWith("statements.") && !isQuestionOfStep6(path);
     const isToDo = (step: Step): boolean =>
         !part[STEP_KEYS[step]] ||
         faults.some((path) => path.startsWith(`${STEP_KEYS[step]}.`) && !isSigning(path));

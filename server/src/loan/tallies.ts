@@ -1,59 +1,12 @@
-import { conditionStanding, type ConditionStanding } from "@mortgage/core/conditions/standing";
 import { waitsForBorrower } from "@mortgage/core/conditions/rules";
 import { copiesOwed } from "@mortgage/core/documents/sent";
 import { WHO } from "@mortgage/core/loan/application/steps";
 import { withProgress } from "@mortgage/core/loan/milestones";
 import { DEFAULT_TIME_ZONE, earliest, middayOf } from "@mortgage/core/time/days";
-import { flag, type Db, type Tables } from "../platform/database/types";
+import { type Db, flag } from "../platform/database/types";
 import { sendingsOf } from "./sendings";
+import { paperworkOf } from "./paperwork";
 import type { LoanRow } from "./tables";
-
-const FILE_COLUMNS = [
-    "id",
-    "conditionId",
-    "notice",
-    "status",
-    "pages",
-    "longFile",
-    "replacesId",
-    "begunAt",
-    "rejectedAt",
-    "createdAt",
-] as const;
-
-type FileState = Pick<Tables["documents"], (typeof FILE_COLUMNS)[number]>;
-export type JudgedCondition = Tables["conditions"] & ConditionStanding<FileState>;
-
-/** A loan's documents, and its conditions as those leave them. `conditionId` narrows both to one. */
-export async function paperworkOf(
-    db: Db,
-    loanId: string,
-    conditionId?: string,
-): Promise<{ conditions: JudgedCondition[]; files: FileState[] }> {
-    const rows = await db
-        .selectFrom("conditions")
-        .selectAll()
-        .where("loanId", "=", loanId)
-        .$if(conditionId !== undefined, (query) => query.where("id", "=", conditionId!))
-        .execute();
-    const files = await db
-        .selectFrom("documents")
-        .select(FILE_COLUMNS)
-        .where("loanId", "=", loanId)
-        .$if(conditionId !== undefined, (query) => query.where("conditionId", "=", conditionId!))
-        .where("attachment", "=", 0)
-        .orderBy("id")
-        .execute();
-    const answers = new Map<string | null, FileState[]>(rows.map(({ id }) => [id, []]));
-    for (const file of files) answers.get(file.conditionId)?.push(file);
-    return {
-        files,
-        conditions: rows.map((row) => ({
-            ...row,
-            ...conditionStanding(row, answers.get(row.id)!),
-        })),
-    };
-}
 
 /** What a loan's row repeats of the records under it, so that lists need no joins. */
 export async function talliesOf(db: Db, loan: LoanRow): Promise<Partial<LoanRow>> {
