@@ -38,6 +38,12 @@ export function activeStaff(db: Db): SelectQueryBuilder<Tables, "users", UserRow
         .where("removedAt", "is", null);
 }
 
+export function removalsUnderWay(
+    db: Db,
+): SelectQueryBuilder<Tables, "teamChanges", Tables["teamChanges"]> {
+    return db.selectFrom("teamChanges").selectAll().where("kind", "=", "removal").orderBy("id");
+}
+
 /** If nobody manages the staff, this loan officer now does. */
 export async function keepStaffManaged(tx: Tx, officer: UserRow | undefined): Promise<void> {
     const managed = await activeStaff(tx.db).where("managesStaff", "=", 1).executeTakeFirst();
@@ -60,6 +66,8 @@ export async function addOfficer(
         const message = `That address already belongs to ${HOLDER_NAMES[known.role]}.`;
         throw new Refusal(409, "email_taken", message, { email: message });
     }
+    if (known && (await removalsUnderWay(tx.db).where("officerId", "=", known.id).execute())[0])
+        throw conflict("being_removed", "Their loans are still being handed over. Try again soon.");
     const added = await (known
         ? updateUser(tx, known.id, { ...details, removedAt: null })
         : createUser(tx, { ...details, role: "officer" }));

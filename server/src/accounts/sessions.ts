@@ -84,6 +84,10 @@ const sessionByHash = lookup(
                 sql<string | null>`(select min(c.id) from "teamChanges" c
                     where users.id in (c."officerId", c."userId"))`.as("teamChangeId"),
             )
+            .select(
+                sql<string | null>`(select min(id) from "teamChanges"
+                    where kind = 'removal')`.as("removalId"),
+            )
             .select(["tokenHash", "provedAt", "secondStepAt", "expiresAt"]),
     "tokenHash",
 );

@@ -6,6 +6,7 @@ import { z } from "zod";
 import { storedLender } from "../accounts/lender";
 import { addOfficer } from "../accounts/officers";
 import { validate } from "../http/input";
+import { finishTeamChanges } from "../workflows/team/changes";
 import { removeOfficer } from "../workflows/team/staff";
 import { transact } from "../platform/services";
 import { withServices } from "./services";
@@ -13,6 +14,8 @@ import { withServices } from "./services";
 export async function officerAdd(options: unknown): Promise<void> {
     const details = validate(newStaff, options);
     await withServices(async (services) => {
+        // Someone whose removal was interrupted can come back only after it.
+        await finishTeamChanges(services, { givesWay: true });
         const added = await transact(services, (tx) => addOfficer(tx, details));
         console.log(
             `${details.name} is now a ${staffTitle(added).toLowerCase()}, and signs in with a code sent to ${details.email}.`,
@@ -32,6 +35,7 @@ export async function officerRemove(options: unknown): Promise<void> {
             removeOfficer(tx, details.email, details.to),
         );
         console.log(`${name} is no longer on the staff, and is signed out everywhere.`);
+        await finishTeamChanges(services, { givesWay: true });
         if (loans > 0) console.log(`${heirName} has taken over ${countOf(loans, "loan")}.`);
     });
 }

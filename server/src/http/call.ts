@@ -12,6 +12,8 @@ export type SignedIn = Tables["users"] &
         teamsDueOn: string | null;
         /** A change that is still giving them loans, or taking some away. */
         teamChangeId: string | null;
+        /** Any removal from the staff that has yet to reach all of its loans. */
+        removalId: string | null;
     };
 
 interface Request {

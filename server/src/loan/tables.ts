@@ -121,12 +121,12 @@ export interface TeammateRow extends TeammateDays {
 /** A change to many of an officer's loans, for as long as some have yet to follow it. */
 export interface TeamChangeRow {
     id: string;
-    kind: "teammate" | "handover";
+    kind: "teammate" | "handover" | "removal";
     officerId: string;
-    /** The teammate, or the heir. */
+    /** The teammate, or the heir. After a removal that left no heir, the leaver. */
     userId: string;
     actorId: string | null;
-    /** Those that are left, as JSON. */
+    /** Those that are left, as JSON. A removal lists none, since it takes all. */
     loanIds: string;
     /** How many there were at first. */
     loanCount: number;

@@ -1,6 +1,6 @@
 import type { Staff } from "@mortgage/core/api/team";
 import { accountMay, isLicensed } from "@mortgage/core/loan/rights";
-import { isFinal } from "@mortgage/core/loan/status";
+import { OPEN_STATUSES } from "@mortgage/core/loan/status";
 import { staffTitle } from "@mortgage/core/loan/team";
 import { announceLeads } from "../../accounts/leads";
 import { loadLender } from "../../accounts/lender";
@@ -11,21 +11,22 @@ import {
     leastBusyOfficer,
     lockClients,
     lockStaff,
+    removalsUnderWay,
 } from "../../accounts/officers";
 import { forgetAuthenticator } from "../../accounts/secondStep/authenticator";
 import { endSessions } from "../../accounts/sessions";
 import type { UserRow } from "../../accounts/tables";
-import { lockUser, updateUser, userByEmail } from "../../accounts/users";
+import { lockUser, personOn, updateUser, userByEmail } from "../../accounts/users";
 import { broadcast, EVERYONE } from "../../events/publish";
 import type { Api, UserTx } from "../../http/call";
-import { loansOf } from "../../loan/members";
-import { holderOf } from "../../loan/store";
+import { placesOf } from "../../loan/members";
 import { flag } from "../../platform/database/types";
 import { CommandError, conflict, forbidden, invalidField, notFound } from "../../platform/errors";
 import { queueMail } from "../../platform/mail";
 import type { Tx } from "../../platform/services";
 import { releasePartners } from "../people/releasePartners";
-import { announceHandover, followTeam, handOver } from "./follow";
+import { finishTeamChanges, startTeamChange } from "./changes";
+import { announceHandover } from "./follow";
 
 export interface Removal {
     name: string;
@@ -33,7 +34,18 @@ export interface Removal {
     loans: number;
 }
 
-/** Finished loans go to the heir too, so that somebody can still read them. */
+async function countHeldBy({ db }: Tx, id: string): Promise<{ all: number; open: number }> {
+    const { all, open } = await placesOf(db, id)
+        .where("part", "=", "officer")
+        .select(({ fn }) => [
+            fn.countAll().as("all"),
+            fn.countAll().filterWhere("status", "in", OPEN_STATUSES).as("open"),
+        ])
+        .executeTakeFirstOrThrow();
+    return { all: Number(all), open: Number(open) };
+}
+
+/** Their sign-ins end with this transaction. Call `finishTeamChanges` after it, for their loans. */
 async function removeStaff(tx: Tx, leaver: UserRow, named?: UserRow): Promise<Removal> {
     const { id, name } = await lockUser(tx, leaver.id);
     if (named && (named.id === id || !isLicensed(named)))
@@ -45,23 +57,33 @@ async function removeStaff(tx: Tx, leaver: UserRow, named?: UserRow): Promise<Re
     const heir = named ?? (await leastBusyOfficer(tx.db));
     if (heir) await lockUser(tx, heir.id);
     await keepStaffManaged(tx, heir);
-    for (const borrower of await lockClients(tx, id))
-        await updateUser(tx, borrower.id, { officerId: heir?.id ?? null });
-    const loans = await loansOf(tx, id);
+    await lockClients(tx, id);
+    const held = await countHeldBy(tx, id);
+    const isHeir = await removalsUnderWay(tx.db).where("userId", "=", id).executeTakeFirst();
+    if (!heir && (held.all > 0 || isHeir))
+        throw conflict("no_officer", `${name} has loans. Add another officer to take them.`);
     await tx.db
         .deleteFrom("teammates")
         .where((eb) => eb("userId", "=", id).or("officerId", "=", id))
         .execute();
     await announceLeads(tx);
-    const held = loans.filter((loan) => holderOf(loan, "officer") === id);
-    for (const loan of loans) if (!held.includes(loan)) await followTeam(tx, loan);
-    if (heir) {
-        const open = held.filter(({ status }) => !isFinal(status)).length;
-        for (const loan of held) await handOver(tx, loan, heir, open > 1);
-        await announceHandover(tx, leaver, heir, open);
-    } else if (held.length > 0)
-        throw conflict("no_officer", `${name} has loans. Add another officer to take them.`);
-    return { name, heirName: heir?.name, loans: held.length };
+    const userId = heir?.id ?? id;
+    // What they had yet to inherit goes to their own heir.
+    const inherited = tx.db.updateTable("teamChanges").where("kind", "=", "removal");
+    await inherited.set({ userId }).where("userId", "=", id).execute();
+    await startTeamChange(tx, { kind: "removal", officerId: id, userId }, [], held.open);
+    if (heir) await announceHandover(tx, leaver, heir, held.open);
+    return { name, heirName: heir?.name, loans: held.all };
+}
+
+/** What is left of a removal that was interrupted. */
+async function removalOf(tx: Tx, email: string): Promise<Removal | undefined> {
+    const leaver = await userByEmail(tx.db, email);
+    if (!leaver) return undefined;
+    const row = await removalsUnderWay(tx.db).where("officerId", "=", leaver.id).executeTakeFirst();
+    if (!row) return undefined;
+    const heirName = (await personOn(tx.db, row.userId)).name;
+    return { name: leaver.name, heirName, loans: (await countHeldBy(tx, leaver.id)).all };
 }
 
 export async function staffByEmail({ db }: Tx, email: string): Promise<UserRow> {
@@ -73,6 +95,8 @@ export async function staffByEmail({ db }: Tx, email: string): Promise<UserRow> 
 
 export async function removeOfficer(tx: Tx, email: string, heirEmail?: string): Promise<Removal> {
     await lockStaff(tx);
+    const underWay = await removalOf(tx, email);
+    if (underWay) return underWay;
     const leaver = await staffByEmail(tx, email);
     return removeStaff(tx, leaver, heirEmail ? await staffByEmail(tx, heirEmail) : undefined);
 }
@@ -129,11 +153,13 @@ export function staffRoutes(api: Api): void {
         );
     });
 
-    api.on("DELETE /officers/:id", async (tx, { params, query: { to } }) => {
-        const leaver = await openColleague(tx, params.id);
-        const heir = to ? await staffById(tx, to) : undefined;
-        if (to && !heir) throw invalidField("to", "That officer is no longer on the staff.");
-        await removeStaff(tx, leaver, heir);
-        return { ok: true };
-    });
+    api.staged("DELETE /officers/:id", (ctx, { params, query: { to }, commit }) =>
+        commit(async (tx) => {
+            const leaver = await openColleague(tx, params.id);
+            const heir = to ? await staffById(tx, to) : undefined;
+            if (to && !heir) throw invalidField("to", "That officer is no longer on the staff.");
+            await removeStaff(tx, leaver, heir);
+            return { ok: true as const };
+        }).finally(() => finishTeamChanges(ctx)),
+    );
 }

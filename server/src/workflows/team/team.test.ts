@@ -196,6 +196,38 @@ test("a change to many loans lets others in between, and goes on after a kill", 
     expect(await countFor(processor)).toBe(0);
 });
 
+test("a removal signs out at once, goes on after a kill, and shows nobody a loan of the leaver's", async () => {
+    const { officer, agent } = await newTeam(server);
+    const [heir, next] = [await newColleague(server), await newColleague(server)];
+    const clients: Person[] = [];
+    while (clients.length < 3 * LOANS_AT_ONCE) clients.push(await clientOf(officer));
+    for (const client of clients) await client.call("POST /loans");
+    const placesFor = ({ user }: Person) =>
+        placesOf(server.services.db, user.id).select("loanId").execute();
+    const beginRemoval = (leaver: Person, to: Person) =>
+        transact(server.services, (tx) => removeOfficer(tx, leaver.user.email, to.user.email));
+
+    expect(await beginRemoval(officer, heir)).toMatchObject({ loans: clients.length });
+    expect((await officer.attempt("GET /me")).statusCode).toBe(401);
+    await agent.call("GET /me");
+    const left = await placesFor(officer);
+    expect(left).toHaveLength(2 * LOANS_AT_ONCE);
+    expect(await beginRemoval(officer, heir)).toMatchObject({ loans: left.length });
+    const body = { name: "Casey Morgan", email: officer.user.email, processor: true };
+    expect((await founder.attempt("POST /officers", { body })).json().code).toBe("being_removed");
+
+    const places = (await Promise.all(clients.map(placesFor))).flat();
+    const waiting = clients[places.findIndex(({ loanId }) => loanId === left[0].loanId)];
+    expect((await waiting.call("GET /loans")).items).toMatchObject([{ officerId: heir.user.id }]);
+    expect(await placesFor(officer)).toHaveLength(left.length - 1);
+
+    await beginRemoval(heir, next);
+    expect((await next.call("GET /me/handover")).items).toHaveLength(clients.length);
+    for (const client of clients)
+        expect((await client.call("GET /me")).officerId).toBe(next.user.id);
+    await founder.call("POST /officers", { body });
+});
+
 test("days that make no sense are refused by their field", async () => {
     const { officer } = await newTeam(server);
     const params = { userId: founder.user.id };

@@ -17,7 +17,7 @@ import { conflict, invalidField, notFound } from "../../platform/errors";
 import { newId } from "../../platform/ids";
 import type { Job } from "../../platform/jobs";
 import { transact, type Services, type Tx } from "../../platform/services";
-import { finishTeamChanges, startTeamChange } from "./changes";
+import { finishRemovalsFor, finishTeamChanges, startTeamChange } from "./changes";
 import { followTeam } from "./follow";
 
 type Place = Pick<TeammateRow, "userId" | "loanId" | "officerId">;
@@ -121,10 +121,11 @@ const FURTHEST_AHEAD = 14 * HOUR;
  * under way, only the two whom it concerns wait for the end.
  */
 export async function settleTeamsFor(services: Services, user: SignedIn): Promise<void> {
-    const { teamsDueOn, teamChangeId } = user;
+    const { teamsDueOn, teamChangeId, removalId } = user;
     const mayBeDue = teamsDueOn && teamsDueOn <= dayOf(services.now(FURTHEST_AHEAD), "UTC");
     if ((mayBeDue && (await settleDays(services))) || teamChangeId)
         await finishTeamChanges(services);
+    else if (removalId) await finishRemovalsFor(services, user.id);
 }
 
 export const teammateDays: Job = {
