@@ -44,6 +44,7 @@ if (only !== "web") {
                 decoderProcess: "server/src/documents/media/decoderProcess.ts",
                 decoderThread: "server/src/documents/media/decoderThread.ts",
                 readerThread: "server/src/reading/extract/readerThread.ts",
+                ocrThread: "server/src/reading/extract/ocrThread.ts",
             },
             outdir: "dist",
             bundle: true,

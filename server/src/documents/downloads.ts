@@ -11,7 +11,8 @@ import type { Ctx, FileReply } from "../http/call";
 import { isBeforeTheirTime } from "../loan/formerCoBorrower";
 import type { LoanRecord } from "../loan/store";
 import { codeOf, conflict, loggable, notFound, type Refusal } from "../platform/errors";
-import { bytesOf } from "../platform/files/store";
+import { Spool } from "../platform/files/spool";
+import { chunksIn, type Content } from "../platform/files/store";
 import type { Services } from "../platform/services";
 import { decode, expectWork } from "./media/decoder";
 import type { PdfPart } from "./media/join";
@@ -82,11 +83,12 @@ export async function pageReply(
     if (!Number.isInteger(page) || page < 1 || page > row.pages) throw notFound("page");
     if (row.asks === "signature" && !row.acknowledgedAt) expectWork(TIME_TO_SIGN);
     const wanted = whileWanted(reply);
-    return drawingLane(`${ctx.user.id} views ${row.loanId}`, async () => {
-        wanted.throwIfAborted();
-        const bytes = await bytesOf(await openDocument(ctx, row));
-        return { content: await decode(wanted, "pictureOf", bytes, row.mime, page) };
-    });
+    async function* file(): AsyncGenerator<Uint8Array> {
+        yield* await openDocument(ctx, row);
+    }
+    return drawingLane(`${ctx.user.id} views ${row.loanId}`, async () => ({
+        content: await decode(wanted, "pictureOf", file(), row.mime, page),
+    }));
 }
 
 function noFiles(): Refusal {
@@ -116,19 +118,23 @@ async function* partsOf(
     services: Services,
     rows: DocumentRow[],
     wanted: AbortSignal,
-): AsyncGenerator<PdfPart> {
+): AsyncGenerator<[PdfPart["kind"], Content & { length: number }]> {
     for (const row of rows) {
-        const file = await openIfKept(services, row);
-        if (!file) continue;
-        const bytes = await bytesOf(file);
-        const light =
-            row.mime === "application/pdf" && bytes.length <= row.pages * MOST_COPIED_PAGE_BYTES;
-        if (light && (await decode(wanted, "canCopyPages", bytes, row.pages))) {
-            yield { kind: "pdf", bytes };
-            continue;
+        const stored = await openIfKept(services, row);
+        if (!stored) continue;
+        const file = await Spool.of(stored);
+        try {
+            const light =
+                row.mime === "application/pdf" && file.length <= row.pages * MOST_COPIED_PAGE_BYTES;
+            if (light && (await decode(wanted, "canCopyPages", file, row.pages))) {
+                yield ["pdf", file];
+                continue;
+            }
+            for (let page = 1; page <= row.pages; page++)
+                yield ["jpeg", await decode(wanted, "pictureOf", file, row.mime, page)];
+        } finally {
+            await file.close();
         }
-        for (let page = 1; page <= row.pages; page++)
-            yield { kind: "jpeg", bytes: await decode(wanted, "pictureOf", bytes, row.mime, page) };
     }
 }
 
@@ -147,17 +153,22 @@ export async function conditionPdf(
 ): Promise<FileReply> {
     const wanted = whileWanted(reply);
     const rows = await keptDocuments(ctx, loan, condition.id);
-    return drawingLane(`joins of ${condition.loanId}`, async () => {
-        const parts: PdfPart[] = [];
+    const parts: PdfPart[] = [];
+    async function* chunksOfParts(): AsyncGenerator<Uint8Array> {
         let size = 0;
-        for await (const part of partsOf(ctx, rows, wanted)) {
-            size += part.bytes.length;
+        for await (const [kind, content] of partsOf(ctx, rows, wanted)) {
+            size += content.length;
             if (size > MOST_JOINED_BYTES) throw tooLargeToJoin();
-            parts.push(part);
+            parts.push({ kind, size: content.length });
+            yield* chunksIn(content);
         }
         if (parts.length === 0) throw noFiles();
+    }
+    return drawingLane(`joins of ${condition.loanId}`, async () => {
+        const all = await Spool.of(chunksOfParts());
+        const joined = decode(wanted, "joinPdf", all, parts, condition.title);
         return {
-            content: await decode(wanted, "joinPdf", parts, condition.title),
+            content: await joined.finally(() => all.close()),
             name: `${safeName(condition.title, "Condition")}.pdf`,
         };
     });

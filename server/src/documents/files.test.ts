@@ -7,6 +7,7 @@ import { fullPdf, loanWithCondition, lockedPdf, pdfOf, unzip } from "../../test/
 import { fileOf, markedPhoto, noisyPhoto, redCorner } from "../../test/photos";
 import { newTeam, serverForFile } from "../../test/server";
 import { bytesOf } from "../platform/files/store";
+import { decode } from "./media/decoder";
 
 const server = await serverForFile();
 const team = await newTeam(server);
@@ -190,6 +191,18 @@ test("a page that would take gigabytes to draw is given up on, and the next file
     });
     expect(reply.json().code).toBe("file_too_complex");
     expect((await loose(fileOf(PDF, "next.pdf"))).pages).toBe(2);
+});
+
+test("a file that fails on its way to a decoder fails as itself, and leaves nothing for the next", async () => {
+    const wanted = new AbortController().signal;
+    async function* halves(fault?: Error) {
+        yield PDF.subarray(0, 100);
+        if (fault) throw fault;
+        yield PDF.subarray(100);
+    }
+    const fault = new Error("The store went away");
+    await expect(decode(wanted, "prepare", halves(fault))).rejects.toBe(fault);
+    expect(await decode(wanted, "prepare", halves())).toMatchObject({ mime: "application/pdf" });
 });
 
 test("the server's own memory does not count against a file", async () => {

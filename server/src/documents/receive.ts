@@ -6,7 +6,6 @@ import type { FastifyRequest } from "fastify";
 import { invalidField, Refusal } from "../platform/errors";
 import { paced } from "../platform/files/paced";
 import { Spool } from "../platform/files/spool";
-import { bytesOf } from "../platform/files/store";
 import type { Vault } from "../platform/files/vault";
 import { decode } from "./media/decoder";
 import { refuseFile } from "./media/refusal";
@@ -89,9 +88,8 @@ export async function keep(
     { corners, asks }: Pick<UploadForm, "corners" | "asks">,
     wanted: AbortSignal,
 ): Promise<KeptFile> {
-    const given = await bytesOf(spool.chunks());
-    const { content, mime, pages } = await decode(wanted, "prepare", given, corners);
-    const bytes = typeof content === "number" ? given.subarray(content) : content;
+    const { content, mime, pages } = await decode(wanted, "prepare", spool, corners);
+    const bytes = typeof content === "number" ? spool.from(content) : content;
     if (asks === "signature") await decode(wanted, "checkSignable", bytes, pages);
     return { storageKey: await files.save(bytes), mime, pages, sizeBytes: bytes.length };
 }

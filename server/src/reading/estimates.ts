@@ -6,7 +6,6 @@ import { receive } from "../documents/receive";
 import type { Area } from "../http/call";
 import { validate } from "../http/input";
 import { type AttemptLimit, countAttempt } from "../platform/attempts";
-import { bytesOf } from "../platform/files/store";
 import { readBytes, warmUpFor } from "./read";
 import { sentDisclosureRoutes } from "./sentDisclosures";
 
@@ -17,7 +16,7 @@ export const ESTIMATES_READ: AttemptLimit = {
     refusal: "Too many files were read.",
 };
 
-/** A file is whole in memory only in its turn. */
+/** A photo is whole in memory during its turn. */
 const inTurn = lane(4);
 
 export const estimatesArea: Area = {
@@ -33,9 +32,7 @@ export const estimatesArea: Area = {
             try {
                 const { withPages } = validate(estimateRoutes["POST /estimates/read"].form, fields);
                 warmUpFor(name);
-                const read = await inTurn(id, async () =>
-                    readBytes(id, await bytesOf(spool.chunks()), wanted, "estimate"),
-                );
+                const read = await inTurn(id, () => readBytes(id, spool, wanted, "estimate"));
                 if (!read) throw refuseFile("file_damaged");
                 return withPages ? read : { ...read, pages: undefined };
             } finally {

@@ -33,7 +33,7 @@ function setRow(
 }
 
 function watchReads() {
-    const spy = vi.spyOn(files, "read");
+    const spy = vi.spyOn(files, "open");
     onTestFinished(() => spy.mockRestore());
     return spy;
 }

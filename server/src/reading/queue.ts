@@ -1,4 +1,4 @@
-import { subtle } from "node:crypto";
+import { createHash } from "node:crypto";
 import { membersWith } from "@mortgage/core/loan/rights";
 import type { FileKind } from "@mortgage/core/documents/fileKind";
 import { MEGABYTE } from "@mortgage/core/documents/limits";
@@ -12,6 +12,7 @@ import { loadLoan } from "../loan/store";
 import type { Tables } from "../platform/database/types";
 import { waitIsOver } from "../platform/database/waits";
 import { codeOf, loggable } from "../platform/errors";
+import { Spool } from "../platform/files/spool";
 import { transact, type Services } from "../platform/services";
 import { readFile, warmUpFor } from "./read";
 import { askToConfirm, warnIfMissent } from "./sentDisclosures";
@@ -22,7 +23,7 @@ const LEASE = 12 * SECOND;
 const LOOK_EVERY = 2 * SECOND;
 /** A file that was begun so often and never finished is what ends the reader. */
 export const MOST_TRIES = 4;
-/** Files in hand, each whole in memory. */
+/** Files in hand. */
 const [AT_ONCE, AT_ONCE_FOR_A_LOAN] = [4, 2];
 /** A larger one lets its loan's waiting uploads go first, so that their memory and its do not add up. */
 const LARGE_FILE = 5 * MEGABYTE;
@@ -139,17 +140,18 @@ async function read(
             () => {},
         );
     }, LEASE / 4);
-    let bytes: Buffer | undefined;
+    let file: Spool | undefined;
     try {
         if (claim.sizeBytes > LARGE_FILE) await uploadLane(loanId, async () => {});
         stopped.throwIfAborted();
-        bytes = await files.read(claim.storageKey);
-        const hash = Buffer.from(await subtle.digest("SHA-256", bytes)).toString("hex");
-        const reading = await readFile(loanId, bytes, claim.mime, lost.signal, { beforeOcr });
-        await finish(services, claim, reading, cipher.digest("file", loanId, hash));
+        file = await Spool.of(await files.open(claim.storageKey));
+        const hash = createHash("sha256");
+        for await (const chunk of file) hash.update(chunk);
+        const reading = await readFile(loanId, file, claim.mime, lost.signal, { beforeOcr });
+        await finish(services, claim, reading, cipher.digest("file", loanId, hash.digest("hex")));
     } catch (error) {
         // Neither a shutdown nor an outage of the file store counts against the file.
-        const isOutage = !bytes && ![undefined, "ENOENT"].includes(codeOf(error));
+        const isOutage = !file && ![undefined, "ENOENT"].includes(codeOf(error));
         const changes = stopped.aborted
             ? { tries: tries - 1, dueAt: "" }
             : isOutage
@@ -160,6 +162,7 @@ async function read(
     } finally {
         clearInterval(renewal);
         stopped.removeEventListener("abort", abort);
+        await file?.close();
     }
 }
 

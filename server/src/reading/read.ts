@@ -6,23 +6,29 @@ import { decode } from "../documents/media/decoder";
 import { lane, uploadLane } from "../documents/media/lanes";
 import { ProcessPool } from "../documents/media/processPool";
 import { Refusal } from "../platform/errors";
-import type { Meanings, ReaderTasks } from "./extract/readerThread";
+import type { Spool } from "../platform/files/spool";
+import type { Content } from "../platform/files/store";
+import type { Meanings } from "./extract/meanings";
+import type { OcrTasks } from "./extract/ocrThread";
+import type { ReaderTasks } from "./extract/readerThread";
 
 /** Of one file's scanned pages, only so many are read. */
 const MOST_SCANNED_PAGES = MAX_CONDITION_PAGES;
 
-const READER = { thread: "readerThread", niceness: 5 };
+const NICENESS = 5;
 
 // One process each, so that a PDF's own text never waits for OCR. Loans take turns page by page.
 const textReaders = new ProcessPool<ReaderTasks>({
-    ...READER,
+    thread: "readerThread",
+    niceness: NICENESS,
     mostTime: 20 * SECOND,
     mostMemory: 500 * MEGABYTE,
     // It stays when idle, since starting one takes longer than reading a file.
     mostKeptMemory: 160 * MEGABYTE,
 });
-const ocrReaders = new ProcessPool<ReaderTasks>({
-    ...READER,
+const ocrReaders = new ProcessPool<OcrTasks>({
+    thread: "ocrThread",
+    niceness: NICENESS,
     mostTime: 45 * SECOND,
     mostMemory: 900 * MEGABYTE,
     mostKeptMemory: 650 * MEGABYTE,
@@ -44,7 +50,7 @@ function unread(error: unknown): null {
 /** Reads a file as it is kept. Null if it cannot be read. The work of each `owner` takes turns with the others'. */
 export async function readFile<As extends keyof Meanings = "document">(
     owner: string,
-    bytes: Uint8Array,
+    bytes: Content,
     mime: FileKind,
     signal: AbortSignal,
     { as = "document" as As, beforeOcr = (): void => {} } = {},
@@ -76,14 +82,14 @@ export async function readFile<As extends keyof Meanings = "document">(
 /** Reads any file that could be uploaded, refuses any other as an upload would, and stores nothing. */
 export async function readBytes<As extends keyof Meanings = "document">(
     owner: string,
-    given: Uint8Array,
+    given: Spool,
     signal: AbortSignal,
     as = "document" as As,
 ): Promise<Meanings[As] | null> {
     const { content, mime } = await uploadLane(owner, () => decode(signal, "prepare", given));
     return readFile(
         owner,
-        typeof content === "number" ? given.subarray(content) : content,
+        typeof content === "number" ? given.from(content) : content,
         mime,
         signal,
         { as },

@@ -1,7 +1,7 @@
 import { hash } from "node:crypto";
 import { PAD, pathOf, SIGNING_STATEMENT, type Signature } from "@mortgage/core/documents/signature";
 import { loadLender } from "../accounts/lender";
-import { decode } from "../documents/media/decoder";
+import { decode, warmUp } from "../documents/media/decoder";
 import type { Ctx } from "../http/call";
 import { letterhead } from "../platform/pdf/letterhead";
 import { INK, type Page } from "../platform/pdf/page";
@@ -68,6 +68,7 @@ export async function signedPdf(
     signers: Signer[],
     wanted: AbortSignal,
 ): Promise<SignedPdf> {
+    warmUp();
     const lender = await loadLender(db);
     const record = await renderPdf({ title: original.title, author: lender.name }, (page) => {
         letterhead(page, lender, 0.8);

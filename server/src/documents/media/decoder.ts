@@ -12,4 +12,5 @@ const decoders = new ProcessPool<Tasks>({
 });
 
 export const decode = decoders.run.bind(decoders);
+export const warmUp = decoders.warmUp.bind(decoders);
 export const expectWork = decoders.expectWork.bind(decoders);

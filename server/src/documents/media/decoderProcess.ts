@@ -15,6 +15,12 @@ export interface ThreadLimits {
 
 const limits: ThreadLimits = JSON.parse(process.argv[2]);
 
+/** A task's name and inputs, but for the first: the file, which is the last `size` bytes of the input. */
+export interface Order {
+    task: unknown[];
+    size: number;
+}
+
 /** A spent process must not be used again. */
 export type Report = Answer & { spent: boolean };
 
@@ -45,7 +51,8 @@ thread.on("message", report).on("error", (error) => {
     const line = { level: 50, time: Date.now(), fault: loggable(error), msg: "a decoder failed" };
     process.stderr.write(`${JSON.stringify(line)}\n`, die);
 });
-process.on("disconnect", die).on("message", (task) => {
+
+function begin([name, ...others]: unknown[], file: Uint8Array<ArrayBuffer>): void {
     const before = process.cpuUsage();
     watch = setInterval(() => {
         const { user, system } = process.cpuUsage(before);
@@ -55,8 +62,31 @@ process.on("disconnect", die).on("message", (task) => {
         )
             report({ problem: "file_too_complex" }, true);
     }, 25);
-    thread.postMessage(task);
+    thread.postMessage([name, file, ...others], [file.buffer]);
     setImmediate(() => globalThis.gc?.());
+}
+
+/** The order and the end of its file come by two ways, and either may be first. */
+let order: Order | undefined;
+const chunks: Buffer[] = [];
+let arrived = 0;
+
+function beginIfWhole(): void {
+    if (arrived !== order?.size) return;
+    const file = new Uint8Array(arrived);
+    for (const chunk of chunks.splice(0).reverse()) file.set(chunk, (arrived -= chunk.length));
+    begin(order.task, file);
+    order = undefined;
+}
+
+process.stdin.on("data", (chunk: Buffer) => {
+    chunks.push(chunk);
+    arrived += chunk.length;
+    beginIfWhole();
+});
+process.on("disconnect", die).on("message", (message: Order) => {
+    order = message;
+    beginIfWhole();
 });
 // A terminal or a service manager signals every process, and the server still finishes its requests.
 for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => {});

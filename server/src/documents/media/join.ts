@@ -2,7 +2,7 @@ import type { PDFObject } from "pdf-lib";
 
 export interface PdfPart {
     kind: "pdf" | "jpeg";
-    bytes: Uint8Array;
+    size: number;
 }
 
 /** A picture is as wide as a letter page, and as long as it needs. */
@@ -52,19 +52,26 @@ export async function canCopyPages(bytes: Uint8Array, pages: number): Promise<bo
     }
 }
 
-export async function joinPdf(parts: PdfPart[], title: string): Promise<Uint8Array> {
+/** `all` is the parts, one after another. */
+export async function joinPdf(
+    all: Uint8Array,
+    parts: PdfPart[],
+    title: string,
+): Promise<Uint8Array> {
     const { PDFDocument } = await import("pdf-lib");
     const joined = await PDFDocument.create();
     joined.setTitle(title);
-    for (const { kind, bytes } of parts) {
+    let end = 0;
+    for (const { kind, size } of parts) {
+        const bytes = all.subarray(end, (end += size));
         if (kind === "pdf") {
             const pdf = await PDFDocument.load(bytes);
             const pages = await joined.copyPages(pdf, pdf.getPageIndices());
             for (const page of pages) joined.addPage(page);
         } else {
             const image = await joined.embedJpg(new Uint8Array(bytes));
-            const size = image.scaleToFit(PAGE_WIDTH, LONGEST_SIDE);
-            joined.addPage([size.width, size.height]).drawImage(image, size);
+            const fitted = image.scaleToFit(PAGE_WIDTH, LONGEST_SIDE);
+            joined.addPage([fitted.width, fitted.height]).drawImage(image, fitted);
         }
     }
     return joined.save();

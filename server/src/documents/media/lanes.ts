@@ -16,7 +16,7 @@ export function lane(width: number): Lane {
     };
 }
 
-/** A file is whole in memory only in its turn. Uploads never wait for a drawing, nor the reverse. */
+/** They bound the number of decoders. Uploads never wait for a drawing, nor the reverse. */
 export const uploadLane = lane(2);
 export const drawingLane = lane(3);
 

@@ -1,18 +1,13 @@
 /// <reference types="emscripten" />
 import { init } from "@embedpdf/pdfium";
-import type { Size } from "@mortgage/core/scan/geometry";
-import sharp, { type Sharp } from "sharp";
 import { installFonts } from "./pdfFonts";
 import { refuseFile } from "./refusal";
 
 /** From fpdfview.h and fpdf_formfill.h. */
 const ERRORS_OF_A_LOCK = [4, 5];
-const WITH_ANNOTATIONS = 0x01;
-const RED_FIRST = 0x10;
 const NO_FORM = 0;
 const DYNAMIC_XFA = 2;
 const WITHOUT_LOCK = 3;
-const WHITE = 0xffffffff;
 
 export const api = await init({});
 const { pdfium } = api;
@@ -82,26 +77,6 @@ export function withPage<Result>(
     api.PDFiumExt_ExitFormFillEnvironment(form);
     api.PDFiumExt_CloseFormFillInfo(formInfo);
     return result;
-}
-
-/** A page at the size that `fit` gives for its size in points. */
-export function drawPage(bytes: Uint8Array, index: number, fit: (points: Size) => Size): Sharp {
-    function draw(page: number, form: number): Sharp {
-        const { width, height } = fit({
-            width: api.FPDF_GetPageWidthF(page),
-            height: api.FPDF_GetPageHeightF(page),
-        });
-        const bitmap = api.FPDFBitmap_Create(width, height, 0);
-        const whole = [0, 0, width, height] as const;
-        api.FPDFBitmap_FillRect(bitmap, ...whole, WHITE);
-        api.FPDF_RenderPageBitmap(bitmap, page, ...whole, 0, RED_FIRST | WITH_ANNOTATIONS);
-        api.FPDF_FFLDraw(form, bitmap, page, ...whole, 0, RED_FIRST);
-        const at = api.FPDFBitmap_GetBuffer(bitmap);
-        const pixels = pdfium.HEAPU8.slice(at, at + width * height * 4);
-        api.FPDFBitmap_Destroy(bitmap);
-        return sharp(pixels, { raw: { width, height, channels: 4 } }).removeAlpha();
-    }
-    return withPdf(bytes, (pdf) => withPage(pdf, index, draw));
 }
 
 /** Its answers can no longer be changed, and no reader draws it from XFA, which has only the old pages. */

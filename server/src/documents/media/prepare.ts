@@ -1,42 +1,15 @@
 import { checkFile, pdfStart, type FileKind } from "@mortgage/core/documents/fileKind";
-import {
-    MAX_FILE_PAGES,
-    MAX_MEGAPIXELS,
-    MAX_PHOTO_SIDE,
-    MAX_WHOLE_MEGAPIXELS,
-} from "@mortgage/core/documents/limits";
-import type { Quad, Size } from "@mortgage/core/scan/geometry";
-import sharp, { type Sharp } from "sharp";
+import { MAX_FILE_PAGES } from "@mortgage/core/documents/limits";
+import type { Quad } from "@mortgage/core/scan/geometry";
 import { countPages } from "./pdfium";
 import { refuseFile } from "./refusal";
-import { straighten } from "./straighten";
-
-/** Over 400 dots an inch for a letter page. A larger photo is shrunk to this. */
-const KEPT_PIXELS = 16e6;
+import { loaded } from "./tasks";
 
 export interface Prepared {
     /** What to keep, or for a PDF, which is kept as it came, where in the upload that begins. */
     content: Uint8Array | number;
     mime: FileKind;
     pages: number;
-}
-
-/** The library's own types leave out the sizes and `dispose`. */
-type HeicImages = (Size & { decode(): Promise<{ data: Uint8ClampedArray }> })[] & {
-    dispose(): void;
-};
-
-/** The decoder turns the photo upright itself, so its EXIF orientation must not be applied. */
-async function decodeHeic(bytes: Uint8Array): Promise<Sharp> {
-    const { default: heic } = await import("heic-decode");
-    const images = (await heic.all({ buffer: bytes })) as unknown as HeicImages;
-    try {
-        const [{ width, height, decode }] = images;
-        if (width * height > MAX_WHOLE_MEGAPIXELS * 1e6) throw refuseFile("file_too_many_pixels");
-        return sharp((await decode()).data, { raw: { width, height, channels: 4 } });
-    } finally {
-        images.dispose();
-    }
 }
 
 async function preparePdf(whole: Uint8Array): Promise<Prepared> {
@@ -47,44 +20,18 @@ async function preparePdf(whole: Uint8Array): Promise<Prepared> {
     return { content: start, mime: "application/pdf", pages };
 }
 
-/** Encoding it afresh is what drops the location and every other trace of the camera. */
-async function preparePhoto(given: Uint8Array, kind: FileKind, corners?: Quad): Promise<Prepared> {
-    // Some Samsung phones write JPEGs that draw a warning, and are whole.
-    const photo =
-        kind === "image/heic"
-            ? await decodeHeic(given)
-            : sharp(given, { failOn: "truncated", limitInputPixels: false });
-    const { autoOrient, isProgressive } = await photo.metadata();
-    const { width, height } = autoOrient;
-    const most = (isProgressive ? MAX_WHOLE_MEGAPIXELS : MAX_MEGAPIXELS) * 1e6;
-    if (width * height > most || Math.max(width, height) > MAX_PHOTO_SIDE) {
-        throw refuseFile("file_too_many_pixels");
-    }
-    if (corners) return { content: await straighten(photo, corners), mime: "image/jpeg", pages: 1 };
-    photo.autoOrient().flatten({ background: "white" });
-    const shrink = Math.sqrt(KEPT_PIXELS / (width * height));
-    if (shrink < 1) photo.resize({ width: Math.ceil(width * shrink) });
-    if (kind === "image/png")
-        return { content: await photo.png().toBuffer(), mime: kind, pages: 1 };
-    const content = await photo.jpeg({ quality: 88, optimiseCoding: false }).toBuffer();
-    return { content, mime: "image/jpeg", pages: 1 };
-}
-
 /** An upload as it is kept. */
 export async function prepare(given: Uint8Array, corners?: Quad): Promise<Prepared> {
     const check = checkFile(given);
     if (check.problem) throw refuseFile(check.problem);
-    return check.kind === "application/pdf"
-        ? preparePdf(given)
-        : preparePhoto(given, check.kind, corners);
+    if (check.kind === "application/pdf") return preparePdf(given);
+    const { preparePhoto } = await loaded(import("./photo"));
+    return { ...(await preparePhoto(given, check.kind, corners)), pages: 1 };
 }
 
 /** A photo as a small JPEG, after the checks that an upload gets. */
 export async function shrinkPhoto(given: Uint8Array, longestSide: number): Promise<Uint8Array> {
     const { content } = await prepare(given);
     if (typeof content === "number") throw refuseFile("file_wrong_kind");
-    return sharp(content)
-        .resize(longestSide, longestSide, { fit: "inside", withoutEnlargement: true })
-        .jpeg({ quality: 80 })
-        .toBuffer();
+    return (await loaded(import("./photo"))).smallJpeg(content, longestSide);
 }

@@ -1,8 +1,11 @@
 import { fork, type ChildProcess } from "node:child_process";
+import { once } from "node:events";
+import type { Socket } from "node:net";
 import { setPriority } from "node:os";
 import { MINUTE, SECOND } from "@mortgage/core/time/days";
 import { Refusal } from "../../platform/errors";
-import type { Report, ThreadLimits } from "./decoderProcess";
+import { chunksIn, type Content } from "../../platform/files/store";
+import type { Order, Report, ThreadLimits } from "./decoderProcess";
 import { refuseFile } from "./refusal";
 import type { TaskTable } from "./tasks";
 
@@ -24,31 +27,47 @@ interface PoolSettings extends ThreadLimits {
     niceness?: number;
 }
 
-/** Undefined if the process ended first. */
-function ask(
+type OtherInputs<Task> = Task extends (file: Uint8Array, ...others: infer Others) => unknown
+    ? Others
+    : never;
+
+/** The file goes a chunk at a time, so that the server need never hold it whole. */
+async function send(child: ChildProcess, file: Content, task: unknown[]): Promise<void> {
+    let size = 0;
+    for await (const chunk of chunksIn(file)) {
+        const hasEnded = await new Promise((resolve) => child.stdin!.write(chunk, resolve));
+        if (hasEnded) return;
+        size += chunk.length;
+    }
+    if (child.connected) child.send({ task, size } satisfies Order);
+}
+
+/** Undefined if the process ended first. It fails only as reading the file does. */
+async function ask(
     child: ChildProcess,
+    file: Content,
     task: unknown[],
     signal: AbortSignal,
 ): Promise<Report | undefined> {
-    return new Promise((resolve) => {
-        let timer = setTimeout(settle, MOST_SILENCE);
-        function abandon(): void {
-            clearTimeout(timer);
-            timer = setTimeout(settle, GRACE);
-        }
-        function fail(): void {
-            settle();
-        }
-        function settle(report?: Report): void {
-            clearTimeout(timer);
-            signal.removeEventListener("abort", abandon);
-            child.off("message", settle).off("exit", fail).off("error", fail);
-            resolve(report);
-        }
-        signal.addEventListener("abort", abandon);
-        child.on("message", settle).on("exit", fail).on("error", fail);
-        if (child.connected) child.send(task);
-    });
+    const listening = new AbortController();
+    let timer: NodeJS.Timeout | undefined;
+    try {
+        return await new Promise((resolve, reject) => {
+            function giveUpAfter(wait: number): void {
+                clearTimeout(timer);
+                timer = setTimeout(resolve, wait, undefined);
+            }
+            const fail = (): void => resolve(undefined);
+            giveUpAfter(MOST_SILENCE);
+            signal.addEventListener("abort", () => giveUpAfter(GRACE), listening);
+            once(child, "message", listening).then(([report]) => resolve(report), fail);
+            once(child, "exit", listening).then(fail, fail);
+            if (child.connected) send(child, file, task).catch(reject);
+        });
+    } finally {
+        clearTimeout(timer);
+        listening.abort();
+    }
 }
 
 /** Processes that open files, so that no file can stall or end the server. */
@@ -63,16 +82,23 @@ export class ProcessPool<Tasks extends TaskTable> {
     async run<Name extends keyof Tasks>(
         signal: AbortSignal,
         name: Name,
-        ...inputs: Parameters<Tasks[Name]>
+        file: Content,
+        ...others: OtherInputs<Tasks[Name]>
     ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
         signal.throwIfAborted();
         // The one that worked last, so that the others stay idle and go.
         const child = [...this.idle.keys()].at(-1) ?? this.start();
         this.stopIdling(child);
         this.working++;
-        const report = await ask(child, [name, ...inputs], signal).finally(() => this.working--);
-        if (!report || report.spent) this.end(child);
-        else this.rest(child);
+        let report: Report | undefined;
+        try {
+            report = await ask(child, file, [name, ...others], signal);
+        } finally {
+            this.working--;
+            if (!report || report.spent) this.end(child);
+            else this.rest(child);
+            if (report?.spent && Date.now() < this.expectedUntil) this.warmUp();
+        }
         signal.throwIfAborted();
         if (!report) {
             throw new Refusal(
@@ -102,10 +128,12 @@ export class ProcessPool<Tasks extends TaskTable> {
             serialization: "advanced",
             // It gets none of the server's secrets. The last setting has glibc give freed bitmaps back.
             env: { LD_LIBRARY_PATH: process.env.LD_LIBRARY_PATH, MALLOC_MMAP_THRESHOLD_: "131072" },
-            stdio: ["ignore", "ignore", "inherit", "ipc"],
+            stdio: ["pipe", "ignore", "inherit", "ipc"],
         });
         child.unref();
         child.channel?.unref();
+        // A write fails only when the process has ended, which is noticed as that.
+        (child.stdin as Socket | undefined)?.unref().on("error", () => {});
         try {
             // At once, since on Linux only threads that start later inherit it.
             if (child.pid && this.settings.niceness) setPriority(child.pid, this.settings.niceness);

@@ -1,20 +1,24 @@
 import { parentPort } from "node:worker_threads";
 import type { FileProblem } from "@mortgage/core/documents/limits";
-import sharp from "sharp";
 import { Refusal } from "../../platform/errors";
 
-export type TaskTable = Record<string, (...inputs: never[]) => unknown>;
+export type TaskTable = Record<string, (file: Uint8Array, ...others: never[]) => unknown>;
 export type Answer = { value: unknown; problem?: undefined } | { problem: FileProblem };
+
+class NotLoaded extends Error {}
+
+/** For an import on first use. If it fails the thread ends, since the file is not at fault. */
+export function loaded<Module>(importing: Promise<Module>): Promise<Module> {
+    return importing.catch((cause) => Promise.reject(new NotLoaded("", { cause })));
+}
 
 /** Makes this thread serve a `ProcessPool`. */
 export function answerTasks(tasks: TaskTable): void {
-    // Its cache would hold borrowers' pages in memory for no gain.
-    sharp.cache(false);
-
-    async function answer([name, ...inputs]: [string, ...never[]]): Promise<Answer> {
+    async function answer([name, ...inputs]: [string, Uint8Array, ...never[]]): Promise<Answer> {
         try {
             return { value: await tasks[name](...inputs) };
         } catch (error) {
+            if (error instanceof NotLoaded) throw error.cause;
             return {
                 problem: error instanceof Refusal ? (error.code as FileProblem) : "file_damaged",
             };

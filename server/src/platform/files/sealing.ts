@@ -2,6 +2,7 @@ import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from "node:cr
 import { HEAD_BYTES, TAG_BYTES, WHOLE_FORMAT, type Keyring } from "../cipher";
 import { paced } from "./paced";
 import { Spool } from "./spool";
+import type { Chunks } from "./store";
 
 /*
  * A file is a head (the format, the number of its key in the keyring, a salt) and then chunks, each
@@ -24,23 +25,12 @@ function nonceFor(index: number, length: number): Buffer {
     return nonce;
 }
 
-export function* sealFile(keyring: Keyring, bytes: Uint8Array, place: string): Generator<Buffer> {
-    const head = randomBytes(CHUNKED_HEAD_BYTES).fill(CHUNKED_FORMAT, 0, 1);
-    head.writeUInt16BE(keyring.files.length - 1, 1);
-    const key = keyFor(keyring, head, place);
-    yield head;
-    for (let index = 0; index * CHUNK_BYTES <= bytes.length; index++) {
-        const chunk = bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);
-        const cipher = createCipheriv("aes-256-gcm", key, nonceFor(index, chunk.length));
-        yield Buffer.concat([cipher.update(chunk), cipher.final(), cipher.getAuthTag()]);
-    }
-}
-
 /** Gives the next so many bytes, or fewer at the end. */
 type Take = (length: number) => Promise<Buffer>;
 
-function takerOf(source: AsyncIterable<Uint8Array>): Take {
-    const chunks = source[Symbol.asyncIterator]();
+function takerOf(source: Chunks): Take {
+    const chunks =
+        Symbol.asyncIterator in source ? source[Symbol.asyncIterator]() : source[Symbol.iterator]();
     let rest: Uint8Array = new Uint8Array();
     return async (length) => {
         const parts: Uint8Array[] = [];
@@ -57,6 +47,23 @@ function takerOf(source: AsyncIterable<Uint8Array>): Take {
         }
         return Buffer.concat(parts);
     };
+}
+
+export async function* sealFile(
+    keyring: Keyring,
+    plain: Chunks,
+    place: string,
+): AsyncGenerator<Buffer> {
+    const head = randomBytes(CHUNKED_HEAD_BYTES).fill(CHUNKED_FORMAT, 0, 1);
+    head.writeUInt16BE(keyring.files.length - 1, 1);
+    const [key, take] = [keyFor(keyring, head, place), takerOf(plain)];
+    yield head;
+    for (let index = 0, length = CHUNK_BYTES; length === CHUNK_BYTES; index++) {
+        const chunk = await take(CHUNK_BYTES);
+        length = chunk.length;
+        const cipher = createCipheriv("aes-256-gcm", key, nonceFor(index, length));
+        yield Buffer.concat([cipher.update(chunk), cipher.final(), cipher.getAuthTag()]);
+    }
 }
 
 async function* openChunks(take: Take, key: Buffer): AsyncGenerator<Buffer> {
@@ -102,7 +109,7 @@ export async function* openFile(
     }
     const spool = await Spool.of(unprovedWhole(take, Buffer.from(keyring.values[0], "hex"), place));
     try {
-        yield* paced(spool.chunks());
+        yield* paced(spool);
     } finally {
         await spool.close();
     }

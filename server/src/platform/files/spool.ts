@@ -2,12 +2,13 @@ import { createCipheriv, randomBytes, type Cipher } from "node:crypto";
 import { open, unlink, type FileHandle } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
+import { MEGABYTE } from "@mortgage/core/documents/limits";
 import { newId } from "../ids";
 import type { Chunks } from "./store";
 
 /** For all of this process's spools together. */
-const MOST_IN_MEMORY = 2 * MAX_FILE_BYTES;
+const MOST_IN_MEMORY = 8 * MEGABYTE;
+const READ_BYTES = 256 * 1024;
 let inMemory = 0;
 
 /** It has no name once it is open, so it goes with the process however that ends. */
@@ -18,11 +19,20 @@ async function namelessFile(): Promise<FileHandle> {
     return file;
 }
 
+async function* after(start: number, chunks: Chunks): AsyncGenerator<Uint8Array> {
+    let passed = 0;
+    for await (const chunk of chunks) {
+        if (passed + chunk.length > start) yield chunk.subarray(Math.max(0, start - passed));
+        passed += chunk.length;
+    }
+}
+
 /**
  * Bytes that wait until they are all there: in memory while there is room, and beyond that in a
- * temporary file, under a key that is kept nowhere. Close it after use.
+ * temporary file, under a key that is kept nowhere. It can be read many times. Close it after use.
  */
-export class Spool {
+export class Spool implements AsyncIterable<Uint8Array> {
+    length = 0;
     private readonly held: Uint8Array[] = [];
     private readonly key = randomBytes(32);
     private overflow?: { file: FileHandle; scramble: Cipher };
@@ -38,12 +48,24 @@ export class Spool {
         }
     }
 
-    async *chunks(): AsyncGenerator<Uint8Array> {
+    async *[Symbol.asyncIterator](): AsyncGenerator<Uint8Array> {
         yield* this.held;
         if (!this.overflow) return;
-        const unscramble = this.keyStream();
-        for await (const chunk of this.overflow.file.createReadStream({ start: 0 }))
-            yield unscramble.update(chunk);
+        const [unscramble, scrambled] = [this.keyStream(), Buffer.alloc(READ_BYTES)];
+        for (let position = 0; ;) {
+            const { bytesRead } = await this.overflow.file.read(scrambled, { position });
+            if (bytesRead === 0) return;
+            position += bytesRead;
+            yield unscramble.update(scrambled.subarray(0, bytesRead));
+        }
+    }
+
+    /** What follows its first so many bytes. */
+    from(start: number): AsyncIterable<Uint8Array> & { length: number } {
+        return {
+            length: this.length - start,
+            [Symbol.asyncIterator]: () => after(start, this),
+        };
     }
 
     async close(): Promise<void> {
@@ -52,6 +74,7 @@ export class Spool {
     }
 
     private async add(chunk: Uint8Array): Promise<void> {
+        this.length += chunk.length;
         if (!this.overflow && inMemory + chunk.length <= MOST_IN_MEMORY) {
             inMemory += chunk.length;
             this.held.push(chunk);

@@ -5,6 +5,13 @@ import { newId } from "../ids";
 
 export type Chunks = Iterable<Uint8Array> | AsyncIterable<Uint8Array>;
 
+/** A file that is whole in memory, or comes in chunks. */
+export type Content = Uint8Array | AsyncIterable<Uint8Array>;
+
+export function chunksIn(content: Content): Chunks {
+    return content instanceof Uint8Array ? [content] : content;
+}
+
 /** Node's own `buffer` goes by way of a Blob, which copies everything twice more. */
 export async function bytesOf(chunks: Chunks): Promise<Buffer<ArrayBuffer>> {
     const all: Uint8Array[] = [];

@@ -3,7 +3,7 @@ import type { Keyring } from "../cipher";
 import { newId } from "../ids";
 import { paced } from "./paced";
 import { openFile, sealFile } from "./sealing";
-import { bytesOf, type Store } from "./store";
+import { bytesOf, chunksIn, type Content, type Store } from "./store";
 
 /**
  * Encrypted files. A file is written once, before the row that names it commits, and is removed
@@ -16,9 +16,9 @@ export class Vault {
     ) {}
 
     /** Returns the new file's key. */
-    async save(bytes: Uint8Array): Promise<string> {
+    async save(content: Content): Promise<string> {
         const key = newId();
-        await this.store.put(key, paced(sealFile(this.keyring, bytes, key)));
+        await this.store.put(key, paced(sealFile(this.keyring, chunksIn(content), key)));
         return key;
     }
 

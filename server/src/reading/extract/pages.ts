@@ -1,8 +1,7 @@
 import type { FileKind } from "@mortgage/core/documents/fileKind";
 import type { PageText } from "@mortgage/core/reading/page";
 import sharp from "sharp";
-import { drawPage } from "../../documents/media/pdfium";
-import { previewSize } from "../../documents/media/picture";
+import { drawPage } from "../../documents/media/picture";
 import { recognize } from "./ocr";
 import { readPdfText } from "./pdfText";
 
@@ -11,7 +10,7 @@ export function recognizePhoto(bytes: Uint8Array): Promise<PageText> {
 }
 
 export function recognizePage(bytes: Uint8Array, index: number): Promise<PageText> {
-    return recognize(drawPage(bytes, index, previewSize));
+    return recognize(drawPage(bytes, index));
 }
 
 /** Every page of a kept file, in this process and with no limits: for tests and benchmarks. */
