@@ -8,7 +8,7 @@ export async function everythingStored({ db, engine, cipher }: Services): Promis
     const lines: string[] = [];
     for (const table of await tableNames(db, engine)) {
         for (const row of (await sql<any>`select * from ${sql.id(table)}`.execute(db)).rows) {
-            const sealed = row.sealed && cipher.open(row.sealed, sealingOf(table).placeOf(row));
+            const sealed = row.sealed && cipher.open(row.sealed, sealingOf(table).sealedFor(row));
             lines.push(`${table} ${JSON.stringify({ ...row, sealed })}`);
         }
     }

@@ -12,14 +12,12 @@ import {
     personName,
     phone,
     text,
+    typedCode,
 } from "./fields";
 
 export const MIN_PASSWORD_LENGTH = 10;
 
-export const signInCode = z
-    .string("Enter the code")
-    .overwrite((value) => value.replace(/[\s-]/g, ""))
-    .regex(/^\d{6}$/, "Enter the six digits from the e-mail");
+export const signInCode = typedCode().regex(/^\d{6}$/, "Enter the six digits from the e-mail");
 
 export const newPassword = z
     .string("Enter a password")

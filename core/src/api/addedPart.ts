@@ -7,9 +7,8 @@ import { oneOf } from "../loan/application/questions/kinds";
 import { STEPS } from "../loan/application/steps";
 import { ANSWERS_VERSION } from "../loan/application/upgrades";
 import type { RouteTable } from "./routeSpec";
-import { deviceId, done, id, text } from "./fields";
+import { deviceId, done, id, revision, text } from "./fields";
 
-const revision = z.int().min(0);
 const answers = z.record(z.string(), z.record(z.string(), z.unknown()));
 
 export const additionSummary = z.object({

@@ -7,11 +7,10 @@ import { applicationSchema } from "../loan/application/schema";
 import { STEP_KEYS, STEP_NAMES, STEPS, WHO } from "../loan/application/steps";
 import { ANSWERS_VERSION } from "../loan/application/upgrades";
 import type { RouteTable } from "./routeSpec";
-import { deviceId, done, id, instant, optionalText } from "./fields";
+import { deviceId, done, id, instant, optionalText, revision } from "./fields";
 import { copyQuery, loanSchema } from "./loans";
 
 const step = z.literal(STEPS, "A step is a number from 1 to 6");
-const revision = z.int().min(0);
 const version = z
     .int()
     .min(1)

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { DISCLOSURE_KINDS } from "../loan/clocks/disclosures";
 import { looksLikeWireInstructions } from "../loan/closing";
 import type { RouteTable } from "./routeSpec";
-import { day, optionalText, phone } from "./fields";
+import { day, optionalText, phone, revision } from "./fields";
 
 const date = day.nullable().default(null);
 
@@ -68,7 +68,7 @@ export const closingFields = z
             .describe("When the cash to close must arrive. By default, the closing date"),
         fundsDueTime: time.nullish(),
         phone: phone.nullish().describe("To check wire instructions. By default, the officer's"),
-        baseRevision: z.int().min(0).optional().describe("A newer one answers 409"),
+        baseRevision: revision.optional().describe("A newer one answers 409"),
     })
     .refine(({ time, place }) => !time || place, { path: ["place"], error: "Say where it is" })
     .refine(({ closingDate, fundsDueOn }) => !fundsDueOn || fundsDueOn <= closingDate, {

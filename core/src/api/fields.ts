@@ -36,6 +36,18 @@ export function text(most: number, whenEmpty = "Fill this in"): z.ZodString {
 }
 
 export const id = z.string("Give an id").regex(/^[\w-]{1,64}$/, "That is not an id");
+export const revision = z.int().min(0);
+
+/** A code as people type or paste it: with spaces, dashes, wide digits or unseen marks. */
+export function typedCode(whenMissing = "Enter the code"): z.ZodString {
+    return z.string(whenMissing).overwrite((typed) =>
+        typed
+            .normalize("NFKC")
+            .replace(/[\s\p{Cf}\p{Pd}]/gu, "")
+            .toUpperCase(),
+    );
+}
+
 export const instant = z.string().meta({ format: "date-time" });
 export const day = z.iso
     .date("Enter a real date")

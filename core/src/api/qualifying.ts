@@ -4,7 +4,7 @@ import { STEPS } from "../loan/application/steps";
 import { PROGRAMS } from "../loan/kinds";
 import { FINDING_CODES, VERDICTS } from "../loan/qualifying/findings";
 import type { RouteTable } from "./routeSpec";
-import { amount, amountOrZero } from "./fields";
+import { amount, amountOrZero, revision } from "./fields";
 
 const dollars = z.number();
 const percent = z.number().nullable();
@@ -49,8 +49,6 @@ export const verifiedSchema = z.object({
     funds: amountOrZero.optional(),
     appraisal: amount.optional(),
 });
-
-const revision = z.int().min(0);
 
 export const qualifyingRoutes = {
     "GET /loans/:id/qualification": {

@@ -1,31 +1,24 @@
 import { z } from "zod";
 import { sessionSchema } from "./accounts";
 import type { RouteTable } from "./routeSpec";
-import { done, text } from "./fields";
+import { done, text, typedCode } from "./fields";
 import { qrCodeSchema } from "./qrCode";
 
 export const RECOVERY_CODE_LENGTH = 12;
 
 const SIX_DIGITS = /^\d{6}$/;
 
-const typedCode = z.string("Enter the code").overwrite((typed) =>
-    typed
-        .normalize("NFKC")
-        .replace(/[\s\p{Cf}\p{Pd}]/gu, "")
-        .toUpperCase(),
-);
-
-export const authenticatorCode = typedCode.regex(
+export const authenticatorCode = typedCode().regex(
     SIX_DIGITS,
     "Enter the six digits from your authenticator app",
 );
 
-export const recoveryCode = typedCode.length(
+export const recoveryCode = typedCode().length(
     RECOVERY_CODE_LENGTH,
     `A recovery code has ${RECOVERY_CODE_LENGTH} letters and digits`,
 );
 
-const eitherCode = typedCode.refine(
+const eitherCode = typedCode().refine(
     (code) => SIX_DIGITS.test(code) || code.length === RECOVERY_CODE_LENGTH,
     "Enter the six digits from your authenticator app, or a recovery code",
 );

@@ -5,7 +5,7 @@ import { SIGNING_STEPS } from "../documents/sent";
 import { signatureSchema } from "../documents/signature";
 import { WHO } from "../loan/application/steps";
 import type { RouteTable } from "./routeSpec";
-import { day, done, id, instant, text } from "./fields";
+import { day, done, id, instant, text, typedCode } from "./fields";
 
 const person = { who: z.enum(WHO), name: z.string() };
 
@@ -69,13 +69,10 @@ const signing = z.object({
 export type Signing = z.infer<typeof signing>;
 
 export const consentFields = z.object({
-    code: z
-        .string("Enter the code from the PDF")
-        .overwrite((typed) => typed.normalize("NFKC").replace(/[\s-]/g, ""))
-        .regex(
-            new RegExp(`^\\d{${CONSENT_CODE_DIGITS}}$`),
-            `Enter the ${CONSENT_CODE_DIGITS} digits from the PDF`,
-        ),
+    code: typedCode("Enter the code from the PDF").regex(
+        new RegExp(`^\\d{${CONSENT_CODE_DIGITS}}$`),
+        `Enter the ${CONSENT_CODE_DIGITS} digits from the PDF`,
+    ),
 });
 
 export const signFields = z.object({ signature: signatureSchema });

@@ -3,9 +3,8 @@ import { LOCK_STATES } from "../finance/terms/lock";
 import { basisSchema, figuresSchema, noteRate, points, termsSchema } from "../finance/terms/schema";
 import { DISCLOSURE_KINDS } from "../loan/clocks/disclosures";
 import type { RouteTable } from "./routeSpec";
-import { day, done, id, instant, optionalText, text } from "./fields";
+import { day, done, id, instant, optionalText, revision, text } from "./fields";
 
-const revision = z.int().min(0);
 const baseRevision = revision
     .optional()
     .describe("As shown. If the terms, the lock or the application have changed since, 409.");

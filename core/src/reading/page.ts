@@ -17,3 +17,7 @@ export interface PageText {
     height: number;
     words: Word[];
 }
+
+export function heightOf({ top, bottom }: Pick<Word, "top" | "bottom">): number {
+    return bottom - top;
+}

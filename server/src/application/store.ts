@@ -52,7 +52,7 @@ export interface Submission {
     submittedAt: string;
 }
 
-function placeOf(loanId: string, part: Step | "signed" | "verified"): string {
+function sealedFor(loanId: string, part: Step | "signed" | "verified"): string {
     return `application/${loanId}/${part}`;
 }
 
@@ -66,7 +66,7 @@ export async function readSteps({ db, cipher }: Services, loanId: string): Promi
     return rows.map(({ sealed, complete, editSeries, editNumber, parts, ...row }) =>
         upgraded({
             ...row,
-            payload: cipher.open<StepPayload>(sealed, placeOf(loanId, row.step)),
+            payload: cipher.open<StepPayload>(sealed, sealedFor(loanId, row.step)),
             complete: complete === 1,
             edit: editSeries ? { series: editSeries, number: editNumber ?? 0 } : undefined,
             parts: parts ? JSON.parse(parts) : undefined,
@@ -82,7 +82,7 @@ export async function writeStep(
     const row = {
         ...rest,
         version: ANSWERS_VERSION,
-        sealed: tx.cipher.seal(payload, placeOf(step.loanId, step.step)),
+        sealed: tx.cipher.seal(payload, sealedFor(step.loanId, step.step)),
         complete: flag(complete),
         editSeries: edit?.series ?? null,
         editNumber: edit?.number ?? null,
@@ -107,7 +107,7 @@ export async function readSubmission(
         .where("loanId", "=", loanId)
         .executeTakeFirst();
     if (!row) return undefined;
-    const place = placeOf(loanId, "signed");
+    const place = sealedFor(loanId, "signed");
     const { version, ...stored } = cipher.open<Submission & { version: number }>(row.sealed, place);
     const steps = STEPS.map((step) => ({
         step,
@@ -124,7 +124,7 @@ export async function writeSubmission(
 ): Promise<void> {
     const sealed = tx.cipher.seal(
         { ...submission, version: ANSWERS_VERSION },
-        placeOf(loanId, "signed"),
+        sealedFor(loanId, "signed"),
     );
     await tx.db.insertInto("submissions").values({ loanId, sealed }).execute();
 }
@@ -158,11 +158,11 @@ export async function readVerified({ db, cipher }: Services, loanId: string): Pr
         .select("sealed")
         .where("loanId", "=", loanId)
         .executeTakeFirst();
-    return row ? cipher.open(row.sealed, placeOf(loanId, "verified")) : {};
+    return row ? cipher.open(row.sealed, sealedFor(loanId, "verified")) : {};
 }
 
 export async function writeVerified(tx: Tx, loanId: string, verified: Verified): Promise<void> {
-    const sealed = tx.cipher.seal(verified, placeOf(loanId, "verified"));
+    const sealed = tx.cipher.seal(verified, sealedFor(loanId, "verified"));
     await tx.db
         .insertInto("verifiedFigures")
         .values({ loanId, sealed })

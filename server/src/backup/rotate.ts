@@ -18,20 +18,26 @@ const ROWS_AT_ONCE = 500;
 /** The columns that tell a table's rows apart, and the place that a row is sealed for. */
 interface Sealing {
     by: string[];
-    placeOf(row: Row): string;
+    sealedFor(row: Row): string;
 }
 
-const BY_ID: Sealing = { by: ["id"], placeOf: ({ id }) => id };
+const BY_ID: Sealing = { by: ["id"], sealedFor: ({ id }) => id };
 const SEALINGS: Record<string, Sealing> = {
-    replies: { by: ["key"], placeOf: ({ key }) => key },
-    closings: { by: ["loanId"], placeOf: ({ loanId }) => `closing/${loanId}` },
-    denials: { by: ["loanId"], placeOf: ({ loanId }) => `denial/${loanId}` },
-    scenarios: { by: ["ownerId", "id"], placeOf: ({ ownerId, id }) => `scenario/${ownerId}/${id}` },
-    submissions: { by: ["loanId"], placeOf: ({ loanId }) => `application/${loanId}/signed` },
-    verifiedFigures: { by: ["loanId"], placeOf: ({ loanId }) => `application/${loanId}/verified` },
+    replies: { by: ["key"], sealedFor: ({ key }) => key },
+    closings: { by: ["loanId"], sealedFor: ({ loanId }) => `closing/${loanId}` },
+    denials: { by: ["loanId"], sealedFor: ({ loanId }) => `denial/${loanId}` },
+    scenarios: {
+        by: ["ownerId", "id"],
+        sealedFor: ({ ownerId, id }) => `scenario/${ownerId}/${id}`,
+    },
+    submissions: { by: ["loanId"], sealedFor: ({ loanId }) => `application/${loanId}/signed` },
+    verifiedFigures: {
+        by: ["loanId"],
+        sealedFor: ({ loanId }) => `application/${loanId}/verified`,
+    },
     applicationSteps: {
         by: ["loanId", "step"],
-        placeOf: ({ loanId, step }) => `application/${loanId}/${step}`,
+        sealedFor: ({ loanId, step }) => `application/${loanId}/${step}`,
     },
 };
 
@@ -49,7 +55,7 @@ async function hasSealedColumn(db: Db, engine: Engine, table: string): Promise<b
 
 /** Returns how many rows did not open. Those stay as they are, and so does the key that sealed them. */
 async function resealTable(trx: Db, cipher: Cipher, table: string): Promise<number> {
-    const { by, placeOf } = sealingOf(table);
+    const { by, sealedFor } = sealingOf(table);
     const columns = sql.join(by.map((name) => sql.id(name)));
     const keyOf = (row: Row): unknown => sql.join(by.map((name) => row[name]));
     let damaged = 0;
@@ -60,7 +66,7 @@ async function resealTable(trx: Db, cipher: Cipher, table: string): Promise<numb
         for (const row of rows) {
             let sealed: string;
             try {
-                sealed = cipher.seal(cipher.open(row.sealed, placeOf(row)), placeOf(row));
+                sealed = cipher.seal(cipher.open(row.sealed, sealedFor(row)), sealedFor(row));
             } catch {
                 damaged++;
                 continue;

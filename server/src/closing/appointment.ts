@@ -30,7 +30,7 @@ interface Appointment extends Details {
 const NO_TIMES = { time: null, fundsDueOn: null, fundsDueTime: null };
 const NONE: Appointment = { ...NO_TIMES, place: null, bring: null, phone: null, day: null };
 
-function placeOf(loanId: string): string {
+function sealedFor(loanId: string): string {
     return `closing/${loanId}`;
 }
 
@@ -45,7 +45,7 @@ export async function appointmentOf(
         .where("loanId", "=", loan.id)
         .executeTakeFirst();
     if (!row || !loan.closingDate) return NONE;
-    const stored = cipher.open<Appointment>(row.sealed, placeOf(loan.id));
+    const stored = cipher.open<Appointment>(row.sealed, sealedFor(loan.id));
 
     return stored.day === loan.closingDate ? stored : { ...stored, ...NO_TIMES };
 }
@@ -101,7 +101,7 @@ export async function arrangeClosing(
     }
 
     const appointment: Appointment = { ...details, day: closingDate };
-    const sealed = tx.cipher.seal(appointment, placeOf(loan.id));
+    const sealed = tx.cipher.seal(appointment, sealedFor(loan.id));
     await tx.db
         .insertInto("closings")
         .values({ loanId: loan.id, sealed })

@@ -7,7 +7,13 @@ import type { Area, Ctx } from "../http/call";
 import { openLoan, openLoanToChange } from "../loan/access";
 import type { LoanRecord } from "../loan/store";
 import { forbidden } from "../platform/errors";
-import { contractsOf, recordOnContract, revisionOf, settle, waitingOne } from "./store";
+import {
+    contractsOf,
+    recordOnContract,
+    contractRevisionOf,
+    settleContract,
+    waitingOne,
+} from "./store";
 
 async function homeApplied(ctx: Ctx, loan: LoanRecord): Promise<LoanContracts["applied"]> {
     if (!loan.submittedAt || !hasRight(ctx.user.id, loan, "finances")) return null;
@@ -24,7 +30,7 @@ export const contractsArea: Area = {
             const contracts = await contractsOf(ctx, loan);
             return {
                 ...contracts,
-                revision: revisionOf(contracts),
+                revision: contractRevisionOf(contracts),
                 today: await lenderToday(ctx),
                 applied: await homeApplied(ctx, loan),
             };
@@ -33,7 +39,7 @@ export const contractsArea: Area = {
         api.on("POST /loans/:id/contract/decline", async (tx, { params, body }) => {
             const loan = await openLoanToChange(tx, params.id, "manage");
             const waiting = waitingOne(await contractsOf(tx, loan), body.offerId);
-            const declined = await settle(tx, waiting, "declined", body.reason);
+            const declined = await settleContract(tx, waiting, "declined", body.reason);
             await recordOnContract(tx, loan, "contractDeclined", declined);
             return declined;
         });
@@ -44,7 +50,7 @@ export const contractsArea: Area = {
             const sender = { requestedById: waiting.proposedById };
             if (!mayWithdraw(tx.user.id, rightsOf(tx.user.id, loan), sender))
                 throw forbidden("Only whoever sent it, or a borrower, can take it back.");
-            const taken = await settle(tx, waiting, "taken_back", null);
+            const taken = await settleContract(tx, waiting, "taken_back", null);
             await recordOnContract(tx, loan, "contractTakenBack", taken);
             return taken;
         });

@@ -8,7 +8,7 @@ import {
     contractsOf,
     deleteContract,
     recordOnContract,
-    settle,
+    settleContract,
     type StoredContract,
 } from "./store";
 
@@ -63,6 +63,6 @@ export async function endContract(
     contract: StoredContract,
     report: StoredContract | null,
 ): Promise<void> {
-    const ended = await settle(tx, contract, "fell_through", report?.reason);
+    const ended = await settleContract(tx, contract, "fell_through", report?.reason);
     await recordOnContract(tx, loan, "contractAccepted", { ...ended, kind: "end" });
 }

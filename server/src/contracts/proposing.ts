@@ -22,7 +22,7 @@ import {
     type Contracts,
     contractsOf,
     deleteContract,
-    revisionOf,
+    contractRevisionOf,
     saveContract,
     type StoredContract,
 } from "./store";
@@ -37,7 +37,7 @@ async function openContracts(tx: UserTx, loan: LoanRecord, shown?: string): Prom
     if (reason) throw conflict("no_contract", reason);
     const contracts = await contractsOf(tx, loan);
     const isOwn = contracts.waiting?.proposedById === tx.user.id;
-    if (shown !== undefined && shown !== revisionOf(contracts) && !isOwn)
+    if (shown !== undefined && shown !== contractRevisionOf(contracts) && !isOwn)
         throw conflict(
             "changed",
             "Someone has just changed the contract. Check it, then send again.",

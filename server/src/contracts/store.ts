@@ -91,7 +91,7 @@ export function summaryOfContracts({
 }
 
 /** The same until something that a form starts from changes. */
-export function revisionOf({ current, waiting }: Contracts): string {
+export function contractRevisionOf({ current, waiting }: Contracts): string {
     return [current?.id, current?.closingDate, current?.financingDate, waiting?.id].join();
 }
 
@@ -114,7 +114,7 @@ export async function saveContract(tx: Tx, contract: StoredContract): Promise<St
     return contract;
 }
 
-export function settle(
+export function settleContract(
     tx: Tx,
     contract: StoredContract,
     status: Contract["status"],

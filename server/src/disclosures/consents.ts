@@ -13,6 +13,10 @@ export async function consentsOn(db: Db, loanId: string): Promise<Map<string | n
     return new Map(rows.map((row) => [row.userId, row]));
 }
 
-export async function consents(db: Db, loanId: string, userId: string | null): Promise<boolean> {
+export async function hasConsented(
+    db: Db,
+    loanId: string,
+    userId: string | null,
+): Promise<boolean> {
     return consentStateOf((await consentsOn(db, loanId)).get(userId)) === "given";
 }

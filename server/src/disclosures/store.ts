@@ -10,7 +10,7 @@ import { flag } from "../platform/database/types";
 import { conflict } from "../platform/errors";
 import { idAfter } from "../platform/ids";
 import type { Tx } from "../platform/services";
-import { consents, consentsOn } from "./consents";
+import { hasConsented, consentsOn } from "./consents";
 import type { DisclosureRow } from "./tables";
 
 type Sending = Omit<GivenDisclosure, "who" | "receiptOn"> &
@@ -87,7 +87,7 @@ export async function markReceived(
     documentId: string,
     { who, userId }: Borrower,
 ): Promise<void> {
-    const column = (await consents(tx.db, loan.id, userId)) ? "sendingId" : "documentId";
+    const column = (await hasConsented(tx.db, loan.id, userId)) ? "sendingId" : "documentId";
     await tx.db
         .updateTable("disclosures")
         .set({ receiptOn: await lenderToday(tx) })

@@ -3,7 +3,7 @@ import { isFor } from "@mortgage/core/documents/sent";
 import type { EventData, EventType } from "@mortgage/core/loan/events/table";
 import { whoOf } from "@mortgage/core/loan/rights";
 import { lenderToday } from "../accounts/lender";
-import { consents } from "../disclosures/consents";
+import { hasConsented } from "../disclosures/consents";
 import { checkNotTooLate, giveDisclosure, markReceived } from "../disclosures/store";
 import type { UserTx } from "../http/call";
 import { recordEvent } from "../loan/events";
@@ -58,7 +58,7 @@ async function giveToConsenting(
     const onPaper: Borrower[] = [];
     for (const recipient of recipientsOf(loan, row)) {
         const { who, userId } = recipient;
-        if (await consents(tx.db, loan.id, userId)) {
+        if (await hasConsented(tx.db, loan.id, userId)) {
             const restartsWait = row.restartsWait === 1;
             await giveDisclosure(tx, loan, [who], {
                 sendingId: id,

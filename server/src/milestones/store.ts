@@ -64,6 +64,6 @@ export function startMilestones(tx: Tx, loan: LoanRecord): Promise<void> {
 }
 
 /** Completes the milestones that the loan's status has reached. */
-export async function followStatus(tx: Tx, loan: LoanRecord): Promise<void> {
+export async function completeReachedMilestones(tx: Tx, loan: LoanRecord): Promise<void> {
     await saveReached(tx, loan, await storedMilestones(tx.db, loan.id));
 }

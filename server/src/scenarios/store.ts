@@ -12,12 +12,12 @@ import { newId } from "../platform/ids";
 import { loadRateSheet } from "./rateSheet";
 import type { ScenarioRow } from "./tables";
 
-function placeOf(ownerId: string, id: string): string {
+function sealedFor(ownerId: string, id: string): string {
     return `scenario/${ownerId}/${id}`;
 }
 
 function present({ cipher }: Ctx, { ownerId, id, sealed, createdAt }: ScenarioRow): Scenario {
-    return { ...cipher.open<Scenario>(sealed, placeOf(ownerId, id)), id, ownerId, createdAt };
+    return { ...cipher.open<Scenario>(sealed, sealedFor(ownerId, id)), id, ownerId, createdAt };
 }
 
 async function findScenario(ctx: Ctx, id: string): Promise<Scenario | undefined> {
@@ -33,7 +33,7 @@ async function findScenario(ctx: Ctx, id: string): Promise<Scenario | undefined>
 /** A scenario that exists already keeps its date and its place in the list. */
 async function store(tx: UserTx, id: string, contents: object): Promise<Scenario> {
     const ownerId = tx.user.id;
-    const sealed = tx.cipher.seal(contents, placeOf(ownerId, id));
+    const sealed = tx.cipher.seal(contents, sealedFor(ownerId, id));
     const row = await tx.db
         .insertInto("scenarios")
         .values({ ownerId, id, position: newId(), sealed, createdAt: tx.now() })

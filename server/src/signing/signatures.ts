@@ -1,4 +1,4 @@
-import { consents } from "../disclosures/consents";
+import { hasConsented } from "../disclosures/consents";
 import { signedReply } from "../documents/downloads";
 import { uploadLane, whileWanted } from "../documents/media/lanes";
 import { asRecipient, recipientsOf, recordFor, storeReceipt, titleOf } from "../documents/sending";
@@ -18,7 +18,7 @@ import { signedPdf, signerOf, type Signer } from "./signedPdf";
 class Overtaken extends Error {}
 
 export async function checkConsent(ctx: Ctx, loan: LoanRecord): Promise<void> {
-    if (!(await consents(ctx.db, loan.id, ctx.user.id)))
+    if (!(await hasConsented(ctx.db, loan.id, ctx.user.id)))
         throw conflict("consent_needed", "To sign in the app, first agree to electronic delivery.");
 }
 

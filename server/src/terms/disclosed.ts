@@ -7,7 +7,7 @@ import type { LoanRecord } from "../loan/store";
 import type { Tables } from "../platform/database/types";
 import { newId } from "../platform/ids";
 import type { Services, Tx } from "../platform/services";
-import { figuresOfDay, readTerms, revisionOf, type StoredTerms } from "./store";
+import { figuresOfDay, readTerms, termsRevisionOf, type StoredTerms } from "./store";
 
 /** `counts` is false for one that was sent in the app to people who must have it on paper. */
 type Sending = Omit<Disclosed, "figures"> & { counts: boolean; termsOn?: Day | null };
@@ -62,7 +62,7 @@ export async function unconfirmedDisclosure(
     const last = (await disclosedOf(ctx, loan)).at(-1);
     const stored = await readTerms(ctx, loan);
     if (!last || !stored) return last;
-    const isNewest = last.figures && last.version >= (await revisionOf(ctx, loan));
+    const isNewest = last.figures && last.version >= (await termsRevisionOf(ctx, loan));
     return isNewest && stored.confirmedFrom !== last.sendingId ? last : undefined;
 }
 

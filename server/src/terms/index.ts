@@ -11,7 +11,7 @@ import { invalidField } from "../platform/errors";
 import { freezeDisclosed, thawDisclosed, unconfirmedDisclosure } from "./disclosed";
 import { changeLock, isLocked, lockRoutes, setLockEnd } from "./lock";
 import { lockReminders } from "./reminders";
-import { checkRevision, loadBasis, readTerms, revisionOf, writeTerms } from "./store";
+import { checkRevision, loadBasis, readTerms, termsRevisionOf, writeTerms } from "./store";
 
 type Change = Received<"PUT /loans/:id/terms", "body">;
 
@@ -59,7 +59,7 @@ export const termsArea: Area = {
         api.on("PUT /loans/:id/terms", async (tx, { params, body }) => {
             const loan = await openLoanToChange(tx, params.id, "decide");
             await setTerms(tx, loan, body);
-            return { revision: await revisionOf(tx, loan) };
+            return { revision: await termsRevisionOf(tx, loan) };
         });
         lockRoutes(api);
     },

@@ -49,7 +49,7 @@ export async function writeTerms(tx: Tx, { id }: LoanRecord, stored: StoredTerms
         .execute();
 }
 
-export function revisionOf(ctx: Services, loan: LoanRecord): Promise<number> {
+export function termsRevisionOf(ctx: Services, loan: LoanRecord): Promise<number> {
     return lastVersionOf(ctx, loan, [
         ...(["termsSet", "amended", "rateLocked"] as const),
         ...(["lockExtended", "lockChanged", "lockReleased"] as const),
@@ -57,7 +57,7 @@ export function revisionOf(ctx: Services, loan: LoanRecord): Promise<number> {
 }
 
 export async function checkRevision(tx: Tx, loan: LoanRecord, base?: number): Promise<void> {
-    if (base !== undefined && base !== (await revisionOf(tx, loan)))
+    if (base !== undefined && base !== (await termsRevisionOf(tx, loan)))
         throw conflict("changed", "The terms or the application changed after you opened them.");
 }
 

@@ -17,7 +17,7 @@ import { openLoan } from "../loan/access";
 import type { LoanRecord } from "../loan/store";
 import type { SigningRecords } from "../signing/records";
 import { disclosedOf } from "../terms/disclosed";
-import { figuresOfDay, figuresOn, loadBasis, readTerms, revisionOf } from "../terms/store";
+import { figuresOfDay, figuresOn, loadBasis, readTerms, termsRevisionOf } from "../terms/store";
 
 /** The timeline's `today`, which stops on the day that the loan ends. */
 async function todayFor(ctx: Ctx, loan: LoanRecord, { today }: LoanTimeline): Promise<Day> {
@@ -78,7 +78,7 @@ export function termsRoute(api: Api): void {
     api.on("GET /loans/:id/terms", async (ctx, { params, query }) => {
         const loan = await openLoan(ctx, params.id, "finances");
         // First, so that a change in between makes the next save a conflict.
-        const revision = await revisionOf(ctx, loan);
+        const revision = await termsRevisionOf(ctx, loan);
         const timeline = await presentTimeline(ctx, loan);
         const { basis, application, setting } = await loadBasis(ctx, loan, timeline.fundingDate);
         const mayRecord = hasRight(ctx.user.id, loan, "decide") && !isFinal(loan.status);

@@ -10,7 +10,7 @@ import { checkTerms, proposeContract, proposeEnd } from "../contracts/proposing"
 import {
     contractsOf,
     recordOnContract,
-    settle,
+    settleContract,
     type StoredContract,
     waitingOne,
 } from "../contracts/store";
@@ -47,11 +47,11 @@ async function accept(tx: UserTx, loan: LoanRecord, shownId?: string): Promise<S
         await leaveHome(tx, loan, offer.arrival);
         await releaseLockWithHome(tx, loan);
     }
-    if (current && isChange) await settle(tx, current, "replaced");
+    if (current && isChange) await settleContract(tx, current, "replaced");
     else if (current) await endContract(tx, loan, current, null);
     const filed = isChange ? current!.documentIds : [];
     const documentIds = [...new Set([...filed, ...offer.documentIds])];
-    const accepted = await settle(tx, { ...offer, documentIds }, "accepted");
+    const accepted = await settleContract(tx, { ...offer, documentIds }, "accepted");
     await amendApplication(tx, loan, amended, { note: `From the contract for ${home}.` });
     await fileContract(tx, loan, amended, offer.documentIds);
     const { closingDate, financingDate } = offer;

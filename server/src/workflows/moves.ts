@@ -15,7 +15,7 @@ import { voidLetters } from "../letters/voiding";
 import { checkDecides } from "../loan/access";
 import { recordEvent } from "../loan/events";
 import { updateLoan, type LoanRecord } from "../loan/store";
-import { followStatus } from "../milestones/store";
+import { completeReachedMilestones } from "../milestones/store";
 import { conflict } from "../platform/errors";
 import { endAddition } from "./coBorrower/addedPlace";
 
@@ -54,7 +54,7 @@ export async function moveLoan(
     const { closingDate } = closing ? timelineIfClosed(tx, closing) : loan;
     const finishedAt = isFinal(status) ? tx.now() : null;
     await updateLoan(tx, loan, { status, finishedAt, closingDate });
-    await followStatus(tx, loan);
+    await completeReachedMilestones(tx, loan);
     await voidLetters(tx, loan);
     await recordEvent(tx, loan, "moved", { status });
 }

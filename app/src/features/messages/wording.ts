@@ -3,20 +3,17 @@ import type { Thread } from "@mortgage/core/api/messages";
 import { accountMay } from "@mortgage/core/loan/rights";
 import { firstName } from "@/utils/names";
 import { borrowerNames } from "@/features/coBorrower/wording";
+import { listInWords } from "@mortgage/core/text/sentences";
 
 export function othersIn(thread: Thread | undefined, user: User): Contact[] {
     return thread?.readers.filter(({ id }) => id !== user.id).reverse() ?? [];
-}
-
-function inWords(names: string[]): string {
-    return [names.slice(0, -1).join(", "), names.at(-1)].filter(Boolean).join(" and ");
 }
 
 /** A borrower's thread is named for whom it reaches, and anyone else's for its borrower. */
 export function threadTitle(thread: Thread, user: User): string {
     if (!accountMay(user, "apply")) return borrowerNames(thread);
     const names = othersIn(thread, user).map(({ name }) => name);
-    return inWords(names.length > 1 ? names.map(firstName) : names) || "Your loan";
+    return listInWords(names.length > 1 ? names.map(firstName) : names) || "Your loan";
 }
 
 export function agentAmong(readers: Contact[]): Contact | undefined {
@@ -27,7 +24,7 @@ export function agentAmong(readers: Contact[]): Contact | undefined {
 export function whoReads(readers: Contact[], toJoin: string | null): string {
     const names = readers.map(({ name }) => firstName(name));
     if (names.length === 0) return "Nobody else is on this loan";
-    const now = `${inWords(names)} will see this`;
+    const now = `${listInWords(names)} will see this`;
     if (toJoin) return `${now}, and ${firstName(toJoin)} on joining`;
     return names.length > 1 ? now : `Only ${now}`;
 }

@@ -1,4 +1,4 @@
-import { sentence } from "../../text/sentences";
+import { listInWords, sentence } from "../../text/sentences";
 import { countOf, formatWholeDollars } from "../money/format";
 import type { CostParts } from "../programs/quote";
 import type { ComparedLoan, CompareResult } from "./comparison";
@@ -40,11 +40,11 @@ export function whyItSaves({ cheapest, rival = cheapest, saving }: Lead): string
     // The largest takes up the rounding, so that the parts add up to the saving as it is shown.
     parts[0].saved = saving - parts[1].saved - parts[2].saved;
     const list = (sign: number, than: string): string =>
-        parts
-            .filter(({ saved }) => saved * sign > 0)
-            .map(({ saved, words }) => `${formatWholeDollars(saved * sign)} ${than} ${words}`)
-            .join(" and ")
-            .replace(/ and (?=.* and )/, ", ");
+        listInWords(
+            parts
+                .filter(({ saved }) => saved * sign > 0)
+                .map(({ saved, words }) => `${formatWholeDollars(saved * sign)} ${than} ${words}`),
+        );
     const dearer = list(-1, "more");
     return `with ${list(1, "less")}${dearer && ` despite ${dearer}`}`;
 }

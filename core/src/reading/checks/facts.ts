@@ -1,5 +1,6 @@
 import type { Fact } from "../../api/reading";
 import { formatDollars } from "../../finance/money/cents";
+import { formatWholeDollars } from "../../finance/money/format";
 import { applicantsOf } from "../../loan/application/applicants";
 import { isCurrentJob, jobIncome } from "../../loan/application/income";
 import type { Application } from "../../loan/application/schema";
@@ -16,10 +17,6 @@ const NEAR = 0.1;
 
 function alone(label: string, read: string): Fact {
     return { label, read, stated: null, agrees: null };
-}
-
-function whole(dollars: number): string {
-    return formatDollars(Math.round(dollars));
 }
 
 /** The only one, or the one that the paper matches best. */
@@ -48,14 +45,15 @@ function jobFact(label: string, isYearly: boolean): FigureFact {
         const perMonth = pays ? (figure * pays) / 12 : null;
         const isConverted = perMonth !== null && !isYearly && pays !== 12;
         const read =
-            formatDollars(figure) + (isConverted ? `, about ${whole(perMonth)} a month` : "");
+            formatDollars(figure) +
+            (isConverted ? `, about ${formatWholeDollars(perMonth)} a month` : "");
         if (!job) return alone(label, read);
         const { base, total } = jobIncome(job);
         const isEnough = perMonth !== null && perMonth >= base * (1 - NEAR);
         return {
             label,
             read,
-            stated: `${isYearly ? `${whole(total * 12)} a year` : `${whole(total)} a month`} at ${job.employer}`,
+            stated: `${isYearly ? `${formatWholeDollars(total * 12)} a year` : `${formatWholeDollars(total)} a month`} at ${job.employer}`,
             // An earlier year's wages may be lower for many good reasons.
             agrees: isEnough || (perMonth === null || isYearly ? null : false),
         };

@@ -1,3 +1,4 @@
+import { listInWords } from "../../text/sentences";
 import { formatDay } from "../../time/days";
 import type { PaperKind } from "../kinds";
 import type { Paper } from "../reading";
@@ -97,7 +98,7 @@ function formatRuns(pages: number[]): string {
     const texts = runs.flatMap((run) =>
         run.length > 2 ? `${run[0]} to ${run.at(-1)}` : run.map(String),
     );
-    return [texts.slice(0, -1).join(", "), texts.at(-1)].filter(Boolean).join(" and ");
+    return listInWords(texts);
 }
 
 /** In letters. */

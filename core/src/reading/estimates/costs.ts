@@ -1,6 +1,7 @@
 import type { CostSection } from "../../finance/terms/sections";
+import { heightOf } from "../page";
 import { LABELS, type Letter, SECTIONS } from "./labels";
-import { heightOf, isMoney, type Line, type Sighting, textOf } from "./lines";
+import { isMoney, type Line, type Sighting, textOf } from "./lines";
 import { sumOf } from "./witnesses";
 
 /** What the borrower pays for one thing. */

@@ -1,7 +1,7 @@
 import { DISCLOSURE_KINDS, type DisclosureKind } from "../../loan/clocks/disclosures";
-import type { PageText } from "../page";
+import { heightOf, type PageText } from "../page";
 import { LABELS, MARKS, SECTIONS } from "./labels";
-import { beside, heightOf, isPercent, type Line, linesOf, spotsOf } from "./lines";
+import { beside, isPercent, type Line, linesOf, spotsOf } from "./lines";
 
 /** The lines of each part of a form. A part whose page is missing has none. */
 export interface Form {

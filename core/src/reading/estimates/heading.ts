@@ -1,8 +1,9 @@
 import type { Purpose } from "../../loan/kinds";
-import type { Word } from "../page";
+import { readDay } from "../../text/dates";
+import { heightOf, type Word } from "../page";
 import type { Form } from "./formPages";
 import { LABELS } from "./labels";
-import { heightOf, lettersOf, type Line, spotsOf, textOf, upToGap, wordsAfter } from "./lines";
+import { lettersOf, type Line, spotsOf, textOf, upToGap, wordsAfter } from "./lines";
 import type { Estimate, LoanFeature } from "./schema";
 import { isClear } from "./witnesses";
 
@@ -89,10 +90,9 @@ function purposeOf(top: Line[]): Purpose | null {
 
 function issuedOn(top: Line[]): string | null {
     const word = wordsAfter(top, LABELS.issued).at(0);
-    const [, month, day, year] = /^(\d\d?)\/(\d\d?)\/(20\d\d)$/.exec(word?.text ?? "") ?? [];
-    if (!word || !year || !isClear(word)) return null;
-    const iso = `${year}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`;
-    return Date.parse(iso) && new Date(iso).toISOString().startsWith(iso) ? iso : null;
+    if (!word || !isClear(word) || !/^\d\d?\/\d\d?\/20\d\d$/.test(word.text)) return null;
+    const reading = readDay(word.text);
+    return "value" in reading ? reading.value : null;
 }
 
 /** An estimate names its lender on the third page, and in its letterhead. */

@@ -1,5 +1,5 @@
 import { folded } from "../../text/folding";
-import type { PageText, Word } from "../page";
+import { heightOf, type PageText, type Word } from "../page";
 import { rowsOf } from "../rows";
 
 /** A figure as it stands at one place. */
@@ -58,10 +58,6 @@ function figuresOf(words: Word[], text: string): Sighting[] {
 
 export function lettersOf(text: string): string {
     return folded(text).replace(/[^a-z]/g, "");
-}
-
-export function heightOf({ top, bottom }: Pick<Word, "top" | "bottom">): number {
-    return bottom - top;
 }
 
 export function middleOf({ top, bottom }: Pick<Word, "top" | "bottom">): number {

@@ -1,4 +1,4 @@
-import { toCents, toDollars } from "../../finance/money/cents";
+import { total } from "../../finance/money/cents";
 import type { Sighting } from "./lines";
 
 /** Below this, OCR now and then gives a wrong digit. */
@@ -14,8 +14,7 @@ export function isClear({ confidence }: Pick<Sighting, "confidence">): boolean {
 
 /** Null unless every part is known. */
 export function sumOf(parts: Maybe<number>[]): number | null {
-    if (parts.some((part) => typeof part !== "number")) return null;
-    return toDollars(parts.reduce<number>((sum, part) => sum + toCents(part!), 0));
+    return parts.every((part) => typeof part === "number") ? total(parts) : null;
 }
 
 /** The value that was seen twice, or seen once and also worked out from other figures. */

@@ -1,7 +1,8 @@
 import { toCents } from "../../finance/money/cents";
 import type { Day } from "../../time/days";
+import { heightOf } from "../page";
 import type { Deposit } from "../reading";
-import { heightOf, isProse, joined, type Phrase, type Sheet } from "./sheet";
+import { isProse, joined, type Phrase, type Sheet } from "./sheet";
 import { amountsIn, dayBefore, dayFrom, SHORT_DATE, TRUSTED, type Value } from "./values";
 
 const DATED = new RegExp(

@@ -1,7 +1,8 @@
 import { daysBetween, latest, type Day } from "../../time/days";
 import type { PaperKind } from "../kinds";
+import { heightOf } from "../page";
 import type { Paper } from "../reading";
-import { heightOf, isProse, joined, matchesIn, type Sheet } from "./sheet";
+import { isProse, joined, matchesIn, type Sheet } from "./sheet";
 import {
     amountsIn,
     datesIn,

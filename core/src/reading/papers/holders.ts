@@ -1,14 +1,14 @@
 import { STATES } from "../../loan/application/places/states";
 import { folded } from "../../text/folding";
 import type { PaperKind } from "../kinds";
+import { heightOf } from "../page";
 import {
     cellsBelow,
-    heightOf,
     joined,
     labelsOn,
     matchesIn,
-    phraseOf,
     type Phrase,
+    phraseOf,
     type Sheet,
 } from "./sheet";
 

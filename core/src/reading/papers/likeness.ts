@@ -1,7 +1,8 @@
 import { folded } from "../../text/folding";
+import { heightOf } from "../page";
 import { isTransaction } from "./deposits";
 import { CODED, LOOKS, type Cues, type Look } from "./looks";
-import { cellsBelow, heightOf, isProse, joined, type Sheet } from "./sheet";
+import { cellsBelow, isProse, joined, type Sheet } from "./sheet";
 import { wordScoresOf } from "./vocabulary";
 
 const WEIGHTS = { titles: 3, marks: 2, hints: 1, doubts: -3 };

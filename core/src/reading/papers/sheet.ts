@@ -1,4 +1,4 @@
-import type { PageText, Word } from "../page";
+import { heightOf, type PageText, type Word } from "../page";
 import { rowsOf } from "../rows";
 
 /** Words in a line, and the box around them. */
@@ -21,10 +21,6 @@ const LONGEST_CELL = 40;
 const MOST_LABELS = 12;
 const WORDS_AFTER_LABEL = 14;
 const ROWS_BELOW = 5;
-
-export function heightOf({ top, bottom }: Word): number {
-    return bottom - top;
-}
 
 export function phraseOf(words: Word[]): Phrase {
     const all = (side: Exclude<keyof Word, "text">): number[] => words.map((word) => word[side]);

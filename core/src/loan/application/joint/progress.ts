@@ -1,3 +1,4 @@
+import { listInWords } from "../../../text/sentences";
 import type { Day } from "../../../time/days";
 import { isFor, OWN_STEPS, ownerOf, seenBy } from "./ownParts";
 import { type Problems, stepProblems } from "../problems";
@@ -51,5 +52,5 @@ export function progressOf(
 export function leftInWords({ toDo, signature }: PartProgress): string {
     const names = toDo.map((step) => PART_NAMES[step].toLowerCase());
     if (signature !== "signed") names.push("signature");
-    return [names.slice(0, -1).join(", "), names.at(-1)].filter(Boolean).join(" and ");
+    return listInWords(names);
 }
