@@ -21,3 +21,7 @@ export interface PageText {
 export function heightOf({ top, bottom }: Pick<Word, "top" | "bottom">): number {
     return bottom - top;
 }
+
+export function middleOf({ top, bottom }: Pick<Word, "top" | "bottom">): number {
+    return (top + bottom) / 2;
+}

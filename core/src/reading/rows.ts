@@ -1,4 +1,4 @@
-import type { PageText, Word } from "./page";
+import { heightOf, middleOf, type PageText, type Word } from "./page";
 
 /** Words that stand side by side, from left to right. */
 export interface Row {
@@ -6,16 +6,12 @@ export interface Row {
     words: Word[];
 }
 
-function middle({ top, bottom }: Word): number {
-    return (top + bottom) / 2;
-}
-
 /** A page's rows from top to bottom, across all its columns. */
 export function rowsOf({ words }: PageText): Row[] {
     const rows: Word[][] = [];
-    for (const word of [...words].sort((one, other) => middle(one) - middle(other))) {
+    for (const word of [...words].sort((one, other) => middleOf(one) - middleOf(other))) {
         const row = rows.at(-1);
-        if (row && middle(word) - middle(row[0]) < (row[0].bottom - row[0].top) / 2) row.push(word);
+        if (row && middleOf(word) - middleOf(row[0]) < heightOf(row[0]) / 2) row.push(word);
         else rows.push([word]);
     }
     return rows.map((row) => {

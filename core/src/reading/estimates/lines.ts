@@ -1,5 +1,5 @@
 import { folded } from "../../text/folding";
-import { heightOf, type PageText, type Word } from "../page";
+import { heightOf, middleOf, type PageText, type Word } from "../page";
 import { rowsOf } from "../rows";
 
 /** A figure as it stands at one place. */
@@ -58,10 +58,6 @@ function figuresOf(words: Word[], text: string): Sighting[] {
 
 export function lettersOf(text: string): string {
     return folded(text).replace(/[^a-z]/g, "");
-}
-
-export function middleOf({ top, bottom }: Pick<Word, "top" | "bottom">): number {
-    return (top + bottom) / 2;
 }
 
 /** The lines of a page, or of the words whose centres lie between two edges. */
