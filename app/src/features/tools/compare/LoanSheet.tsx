@@ -1,185 +1,35 @@
-import { amount } from "@mortgage/core/api/fields";
-import { compareLoans } from "@mortgage/core/finance/compare/compare";
-import { formatToTheCent } from "@mortgage/core/finance/money/format";
-import {
-    type CompareOption,
-    compareOption,
-    MAX_OPTIONS,
-    refuse,
-} from "@mortgage/core/finance/calculators/inputs";
-import { compareInputs } from "@mortgage/core/finance/compare/compareInputs";
-import { typicalPmiRate } from "@mortgage/core/finance/programs/insurance";
-import {
-    familyOf,
-    PROGRAM_SHORT_NAMES,
-    VA_USE_NAMES,
-    VA_USES,
-} from "@mortgage/core/finance/programs/programs";
-import { type Home, optionTerms } from "@mortgage/core/finance/programs/quote";
-import { type RateSheet, rateSource } from "@mortgage/core/finance/programs/rateSheet";
+import { MAX_OPTIONS } from "@mortgage/core/finance/calculators/inputs";
 import { less } from "@mortgage/core/finance/money/cents";
-import { type Program, PROGRAMS } from "@mortgage/core/loan/kinds";
+import { PROGRAM_SHORT_NAMES } from "@mortgage/core/finance/programs/programs";
+import { rateSource } from "@mortgage/core/finance/programs/rateSheet";
+import { PROGRAMS } from "@mortgage/core/loan/kinds";
 import { formatPercent } from "@mortgage/core/text/amounts";
 import Copy from "lucide-react-native/icons/copy";
 import Trash from "lucide-react-native/icons/trash-2";
 import { type ReactElement, useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { z } from "zod";
-import { Fold } from "@/components/Fold";
-import { MenuGroup } from "@/components/MenuGroup";
 import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
 import { Columns } from "@/components/Columns";
 import {
-    CheckField,
     ChipsField,
     DownPaymentField,
     FormError,
     MoneyField,
     PercentField,
     TextField,
-    type TypedForm,
     useCheckedValues,
     useTypedForm,
 } from "@/components/form";
 import { Sheet } from "@/components/Sheet";
 import { Txt } from "@/components/Txt";
-import { ValueRow } from "@/components/ValueRow";
-import { NO_FIGURE } from "../calculators";
-import { PmiField } from "../components/fields";
 import { useChanged } from "../hooks/useChanged";
 import { useFilledIn } from "../hooks/useFilledIn";
-import {
-    type Choice,
-    choiceOf,
-    type CompareForm,
-    type Comparison,
-    LOAN_TOO_LARGE,
-    optionOf,
-} from "./compareForm";
 import { changeChoices } from "./changeLoans";
-import { useFaultsInside } from "../hooks/useFaultsInside";
+import { type Choice, choiceOf, type CompareForm, type Comparison, optionOf } from "./compareForm";
+import { LoanSummary, PointsAndFees } from "./LoanFields";
+import { loanSchema, PROGRAM_OPTIONS } from "./loanForm";
 
-const loanFields = compareOption
-    .omit({ recorded: true, printed: true })
-    .extend({ price: amount, loanAmount: amount.optional() });
-type LoanValues = z.input<typeof loanFields>;
-type LoanForm = TypedForm<LoanValues, CompareOption>;
-
-export const PROGRAM_OPTIONS = PROGRAMS.map((value) => ({
-    value,
-    label: PROGRAM_SHORT_NAMES[value],
-}));
-export const VA_OPTIONS = VA_USES.map((value) => ({ value, label: VA_USE_NAMES[value] }));
 const FROM_SHEET = ["rate", "armIndex", "armMargin"] as const;
-
-/** The fields that only some loans have. What is left in one that is not shown counts for nothing. */
-function ownFields(
-    program: Program,
-    { purpose }: Home,
-): Partial<Record<keyof LoanValues, boolean>> {
-    const isRefinance = purpose === "refinance";
-    return {
-        downPayment: !isRefinance,
-        loanAmount: isRefinance,
-        mortgageInsuranceRate: familyOf(program) === "conventional",
-        vaUse: program === "va",
-        vaStreamline: program === "va" && isRefinance,
-        armIndex: program === "arm5_6",
-        armMargin: program === "arm5_6",
-    };
-}
-
-function loanSchema(home: Home, sheet: RateSheet): z.ZodType<CompareOption, LoanValues> {
-    function shown(values: LoanValues): object {
-        const own: Record<string, boolean> = ownFields(values.program, home);
-        return Object.fromEntries(Object.entries(values).filter(([name]) => own[name] ?? true));
-    }
-    const isRefinance = home.purpose === "refinance";
-    const fields = isRefinance ? loanFields.extend({ loanAmount: amount }) : loanFields;
-    return z.preprocess(shown, fields).transform((values, context) => {
-        const option = compareOption.safeParse(optionOf(values, home, 0, sheet)).data;
-        if (!option) refuse(context, ["loanAmount"], LOAN_TOO_LARGE);
-        const issue =
-            option && compareInputs.safeParse({ ...home, options: [option] }).error?.issues[0];
-        if (issue) refuse(context, issue.path.slice(2), issue.message);
-        return option ?? z.NEVER;
-    });
-}
-
-function Summary({ form, home }: { form: LoanForm; home: Home }): ReactElement {
-    const option = useCheckedValues(form);
-    const loan = option && compareLoans({ ...home, options: [option] }).options[0];
-    return (
-        <Card tone={loan?.problems.length ? "warn" : "accent"} testID="loan-summary">
-            <ValueRow
-                strong
-                label="Monthly payment"
-                value={loan ? formatToTheCent(loan.total) : NO_FIGURE}
-                note={
-                    loan
-                        ? `${formatToTheCent(loan.loanAmount)} loan, ${loan.apr.toFixed(3)}% APR`
-                        : "Check the figures below"
-                }
-            />
-            {loan?.problems.map(({ message, fix }) => (
-                <Txt key={message} variant="detail" tone="warn">{`${message} ${fix}.`}</Txt>
-            ))}
-        </Card>
-    );
-}
-
-function ProgramFields({ form, home }: { form: LoanForm; home: Home }): ReactElement {
-    const own = ownFields(useWatch({ control: form.control, name: "program" }), home);
-    const option = useCheckedValues(form);
-    return (
-        <>
-            {own.mortgageInsuranceRate && (
-                <PmiField form={form} usual={option && typicalPmiRate(optionTerms(home, option))} />
-            )}
-            {own.vaUse && (
-                <ChipsField form={form} name="vaUse" label="VA funding fee" options={VA_OPTIONS} />
-            )}
-            {own.vaStreamline && (
-                <CheckField
-                    form={form}
-                    name="vaStreamline"
-                    label="Streamline"
-                    hint="Replaces a VA loan, with no cash out"
-                />
-            )}
-            {own.armIndex && (
-                <Columns>
-                    <PercentField form={form} name="armIndex" label="Index" hint="30-day SOFR" />
-                    <PercentField form={form} name="armMargin" label="Margin" />
-                </Columns>
-            )}
-        </>
-    );
-}
-
-function PointsAndFees({ form, home }: { form: LoanForm; home: Home }): ReactElement {
-    const held = useFaultsInside(form, [
-        "points",
-        "lenderFees",
-        "lenderCredits",
-        "mortgageInsuranceRate",
-        "armIndex",
-        "armMargin",
-    ]);
-    return (
-        <MenuGroup>
-            <Fold {...held} title="Points and fees" detail="And this program's own settings">
-                <Columns>
-                    <PercentField form={form} name="points" label="Points" hint="Of the loan" />
-                    <MoneyField form={form} name="lenderFees" label="Lender fees" />
-                    <MoneyField form={form} name="lenderCredits" label="Lender credits" />
-                </Columns>
-                <ProgramFields form={form} home={home} />
-            </Fold>
-        </MenuGroup>
-    );
-}
 
 interface LoanSheetProps {
     form: CompareForm;
@@ -268,7 +118,7 @@ export function LoanSheet({
                 options={PROGRAM_OPTIONS}
                 onChange={() => typed.delete("rate")}
             />
-            <Summary form={form} home={home} />
+            <LoanSummary form={form} home={home} />
             <PercentField
                 form={form}
                 name="rate"

@@ -21,7 +21,7 @@ import { MenuGroup } from "@/components/MenuGroup";
 import { useFaultsInside } from "../../hooks/useFaultsInside";
 import type { Comparison } from "../compareForm";
 import { PURPOSES } from "../HomeFields";
-import { PROGRAM_OPTIONS, VA_OPTIONS } from "../LoanSheet";
+import { PROGRAM_OPTIONS, VA_OPTIONS } from "../loanForm";
 import { baseOf, type EstimateForm, type EstimateValues } from "./estimateForm";
 
 const KINDS = [...PROGRAM_OPTIONS, { value: "other", label: "Another kind" }] as const;
