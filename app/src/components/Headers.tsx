@@ -59,6 +59,8 @@ const LONGEST_TITLE = 20;
 export interface StackHeaderProps {
     title: string;
     subtitle?: string;
+    /** Cuts the title after two lines, where the screen gives all of it elsewhere. */
+    excerpt?: boolean;
     onBack: () => void;
     /** At the right: an IconButton or a small text Button. */
     action?: ReactNode;
@@ -68,6 +70,7 @@ export interface StackHeaderProps {
 export function StackHeader({
     title,
     subtitle,
+    excerpt,
     onBack,
     action,
     wide,
@@ -83,7 +86,12 @@ export function StackHeader({
         <Row style={[layout.column, wide && layout.wide, styles.stack]}>
             <IconButton icon={ArrowLeft} kind="quiet" label="Go back" onPress={onBack} />
             <View style={layout.grow}>
-                <Txt {...TAKES_FOCUS} variant={variant} level={1}>
+                <Txt
+                    {...TAKES_FOCUS}
+                    variant={variant}
+                    level={1}
+                    {...(excerpt && { numberOfLines: 2, testID: "excerpt" })}
+                >
                     {title}
                 </Txt>
                 {subtitle ? (

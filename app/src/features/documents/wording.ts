@@ -43,3 +43,10 @@ export function titleOf({ name, notice, uploaderRole }: LoanDocument): string {
     if (notice && (notice !== "other" || !name)) return NOTICE_NAMES[notice];
     return name ?? `File from ${UPLOADERS[uploaderRole]}`;
 }
+
+/** A scan, or a form that was signed here, is named after what it is for. */
+export function repeatsTitle(fileName: string, title: string): boolean {
+    const letters = (text: string): string => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
+    const stem = letters(fileName.replace(/\.\w+$/, ""));
+    return stem !== "" && letters(title).startsWith(stem);
+}

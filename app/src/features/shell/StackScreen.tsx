@@ -18,6 +18,7 @@ interface StackScreenProps extends Omit<StackHeaderProps, "onBack">, ScreenBodyP
 export function StackScreen({
     title,
     subtitle,
+    excerpt,
     action,
     onBack = goBack,
     gone,
@@ -32,6 +33,7 @@ export function StackScreen({
                     <StackHeader
                         title={title}
                         subtitle={subtitle}
+                        excerpt={excerpt}
                         action={action}
                         onBack={onBack}
                         wide={body.wide}

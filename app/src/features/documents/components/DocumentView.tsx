@@ -29,7 +29,8 @@ import { standingsOf } from "@/features/signing/wording";
 import { SentChecks } from "@/features/terms/components/SentChecks";
 import { ChangesButton } from "@/features/terms/components/WithDisclosures";
 import { useArriving } from "../hooks/useArriving";
-import { markOf, titleOf, UPLOADERS } from "../wording";
+import { markOf, repeatsTitle, titleOf, UPLOADERS } from "../wording";
+import { AboutFile } from "./AboutFile";
 import { ConditionSummary } from "./ConditionSummary";
 import { PageViewer } from "./PageViewer";
 import { RemoveButton } from "./RemoveButton";
@@ -93,13 +94,26 @@ export function DocumentView({ document, reviewer, queue }: DocumentViewProps): 
     const leadsOn =
         queue && (judges || queue.total > 0 || queue.lastJudged || (open && isOwnVerdict));
     const arriving = useArriving(loanId, conditionId);
+    const title = purpose ?? titleOf(document);
+    const subtitle = [whoseLoan(loan), purpose && name && !repeatsTitle(name, purpose) && name]
+        .filter(Boolean)
+        .join(" · ");
+    const history = [
+        historyOf(document, user.id),
+        sending && standingsOf(sending, signing!.you),
+        verdict,
+        hasEnded &&
+            `The loan is ${STATUS_NAMES[loan.status].toLowerCase()}, so it needs no review.`,
+        judges && arriving,
+    ]
+        .filter(Boolean)
+        .join("\n");
 
     return (
         <StackScreen
-            title={purpose ?? titleOf(document)}
-            subtitle={
-                save.progress ?? [whoseLoan(loan), purpose && name].filter(Boolean).join(" · ")
-            }
+            title={title}
+            subtitle={save.progress ?? (large ? undefined : subtitle)}
+            excerpt={large}
             scroll={false}
             wide={isWide && queue !== undefined}
             action={
@@ -116,20 +130,17 @@ export function DocumentView({ document, reviewer, queue }: DocumentViewProps): 
             pinned={
                 <>
                     {notice && loan && <SentChecks loan={loan} documentId={id} />}
-                    <Row gap="sm" wrap>
-                        <Txt
-                            variant="detail"
-                            tone="secondary"
-                            style={[styles.history, large && styles.wholeLine]}
-                            numberOfLines={4}
-                        >
-                            {historyOf(document, user.id)}
-                            {sending && `\n${standingsOf(sending, signing!.you)}`}
-                            {verdict && `\n${verdict}`}
-                            {hasEnded &&
-                                `\nThe loan is ${STATUS_NAMES[loan.status].toLowerCase()}, so it needs no review.`}
-                            {judges && arriving && `\n${arriving}`}
-                        </Txt>
+                    <Row gap="sm" wrap spread>
+                        {!large && (
+                            <Txt
+                                variant="detail"
+                                tone="secondary"
+                                style={styles.history}
+                                numberOfLines={4}
+                            >
+                                {history}
+                            </Txt>
+                        )}
                         <Badge
                             {...mark}
                             label={
@@ -138,6 +149,7 @@ export function DocumentView({ document, reviewer, queue }: DocumentViewProps): 
                                     : mark.label
                             }
                         />
+                        {large && <AboutFile title={title} lines={[subtitle, history]} />}
                         {sending?.kind === "closing_disclosure" && (
                             <ChangesButton loanId={loanId} sendingId={id} />
                         )}
@@ -200,6 +212,5 @@ export function DocumentView({ document, reviewer, queue }: DocumentViewProps): 
 }
 
 const styles = StyleSheet.create({
-    wholeLine: { flexBasis: "100%" },
-    history: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+    history: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

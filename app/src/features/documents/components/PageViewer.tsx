@@ -5,11 +5,12 @@ import RotateCw from "lucide-react-native/icons/rotate-cw";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { QueryView } from "@/components/QueryView";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
+import { useTextScale } from "@/device/accessibility/textSize";
 import { useShortcuts } from "@/device/controls/shortcuts";
 import { type PagedFile, usePagePicture } from "../hooks/usePagePicture";
 import { layout } from "@/styles/layout";
@@ -18,6 +19,7 @@ import { ZoomFrame } from "./ZoomFrame";
 
 const MOST_ZOOM = 5;
 const ZOOM_STEP = 1.75;
+const LEAST_WIDTH_FOR_WORD = 360;
 
 interface PageViewerProps extends PagedFile {
     name: string;
@@ -33,7 +35,8 @@ export function PageViewer({ name, onShown, ...file }: PageViewerProps): ReactEl
     const [quarterTurns, setQuarterTurns] = useState(0);
     const picture = usePagePicture(file, page);
     const zoomTo = (wanted: number): void => setZoom(clamp(wanted, 1, MOST_ZOOM));
-    const place = `Page ${page} of ${file.pages}`;
+    const hasRoom = useWindowDimensions().width / useTextScale() >= LEAST_WIDTH_FOR_WORD;
+    const place = `${hasRoom ? "Page " : ""}${page} of ${file.pages}`;
 
     function turnTo(number: number): void {
         setPage(number);

@@ -63,7 +63,7 @@ export function VerdictBar(props: VerdictBarProps): ReactElement {
     useShortcuts({ r: online && (() => setRejecting(true)) });
     return (
         <>
-            <Columns>
+            <Columns least={85}>
                 <Button
                     kind="tinted"
                     danger

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { encode } from "jpeg-js";
+import { Dimensions } from "react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { queryClient } from "@/data/api/cache";
 import { fakeServer, refuse, signInAs, stopApp, testUser } from "../../../../test/fakeServer";
@@ -138,6 +139,36 @@ test("receipt can be confirmed only once every page was drawn", async () => {
     expect(confirmation).toBeDisabled();
     fireEvent(second, "load");
     expect(confirmation).toBeEnabled();
+});
+
+test("a file's name is not said twice, and in large text what heads it waits in a sheet", async () => {
+    serveLoan({ "GET /documents/:id/pages/:page": () => new Uint8Array(jpegOf(1)).buffer });
+    await signInAs();
+    const scan = {
+        ...{
+            id: "d",
+            loanId: "l",
+            conditionId: "c0",
+            name: "Pay_stub.pdf",
+            pages: 1,
+            notice: null,
+        },
+        ...{ status: "accepted", uploaderRole: "officer", createdAt: "2027-01-06T15:00:00.000Z" },
+    };
+    const window = Dimensions.get("window");
+    const scaleText = (fontScale: number) =>
+        act(() => Dimensions.set({ window: { ...window, fontScale } }));
+    scaleText(1);
+    showScreen(<DocumentView document={scan as never} />);
+    await screen.findByText("Pay stub");
+    expect(screen.queryByText(/Pay_stub/)).toBeNull();
+    expect(screen.getByText(/^From /)).toBeTruthy();
+
+    scaleText(2);
+    expect(screen.queryByText(/^From /)).toBeNull();
+    await press("Details");
+    await screen.findByText(/^From /);
+    scaleText(window.fontScale);
 });
 
 test("the viewer turns pages, which stay in memory, and zooms on a pinch", async () => {

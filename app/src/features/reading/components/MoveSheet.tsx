@@ -56,10 +56,10 @@ export function MoveButton({
     return (
         <>
             <Button
-                kind="outline"
+                kind={small ? "text" : "outline"}
                 size={small ? "small" : "regular"}
                 icon={FolderInput}
-                label="Move"
+                label={small ? "Move to another item" : "Move"}
                 aria-label="Move to another item"
                 busy={move.pending}
                 disabled={!move.online}

@@ -105,7 +105,8 @@ function headOf(reading?: CheckedDocument): RowDetailProps & { title: string } {
     if (!reading.kind) return { title: "Not read", detail: "Its text could not be made out" };
     const marks = marksOf(reading);
     const gist = reading.facts.map(({ read }) => read).join(" · ") || "Nothing stands out";
-    const title = `Read as: ${PAPER_NAMES[reading.kind].title}`;
+    const isBlurred = reading.findings.some(({ code }) => code === "blurred");
+    const title = isBlurred ? "Hard to read" : `Read as: ${PAPER_NAMES[reading.kind].title}`;
     return { title, marks, detail: marks.length > 0 ? undefined : gist };
 }
 

@@ -10,13 +10,18 @@ import {
 import { useIsWide } from "@/features/shell/useIsWide";
 import { layout } from "@/styles/layout";
 import { openFindings, useReading } from "../hooks/useReadings";
-import { Panel, PANEL_WIDTH, type Room } from "./Panel";
+import { Panel, PANEL_WIDTH, type PanelProps, type Room } from "./Panel";
 import { SenderFindings } from "./SenderFindings";
 import { StaffReading } from "./StaffReading";
 
 const LEAST_PAGE_WIDTH = 460;
 /** For a panel and a page together, at normal text size. */
 const LEAST_HEIGHT = 380;
+
+const CHECK_IT: PanelProps["head"] = {
+    title: "Check this file",
+    marks: [{ label: "Check this file", tone: "warn" }],
+};
 
 function ForSender({
     room,
@@ -25,7 +30,7 @@ function ForSender({
     const findings = openFindings(useReading(props.document).data);
     if (findings.length === 0) return null;
     return (
-        <Panel room={room} head={room === "cramped" ? { title: "Check this file" } : undefined}>
+        <Panel room={room} head={room === "cramped" ? CHECK_IT : undefined}>
             <SenderFindings {...props} findings={findings} />
         </Panel>
     );
