@@ -31,7 +31,7 @@ test("the officer arranges the closing, everyone follows their dates, and the wa
     await fill(desk, { "Number to call": "217 555 0100" });
     await tap(desk, "Save");
 
-    await expect(phone.getByTestId("closing")).toContainText(/at 2:30 PM.*Acme Title.*photo id/s);
+    await expect(phone.getByTestId("closing")).toContainText(/at 2:30 PM.*Acme Title.*photo ID/s);
     await expect(button(phone, "Call (217) 555-0100")).toBeVisible();
     await expect(phone.getByTestId("next-step")).toHaveCount(0);
     await checkScreen(phone, "Loan-closing");

@@ -83,7 +83,7 @@ test("filters narrow the list, and the last results stay with their time when th
 
     await goOffline(page);
     await page.getByRole("searchbox").fill("Elsewhere");
-    const notice = /yarrow, oh · Up to \$400,000 · 3\+ beds. Found: Today, \d+:\d\d/;
+    const notice = /yarrow, oh · Up to \$400,000 · 3\+ beds. Updated: Today, \d+:\d\d/;
     await expect(page.getByText(notice)).toBeVisible();
     await checkScreen(page, "Listings-offline");
     await expectStored(page, borrower, "2 Fir Ln");

@@ -65,7 +65,7 @@ const PaperPill = memo(function PaperPill({
     const theme = usePalette();
     const [ground, ink] = colorsOf(theme, kind, danger);
     const color = disabled ? theme.colors.outline : ink;
-    const borderColor = kind === "outline" ? theme.colors.outlineVariant : "transparent";
+    const borderColor = kind === "outline" ? theme.colors.pillEdge : "transparent";
     const face = (): ReactElement => (
         <View style={[styles.face, styles[size], kind === "text" && styles.tight]}>
             {busy ? (

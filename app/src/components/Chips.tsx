@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, type Ref, useCallback, useEffect, useRef } from "react";
 import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
 import { Chip as PaperChip } from "react-native-paper";
 import { layout } from "@/styles/layout";
@@ -31,6 +31,7 @@ interface ChipProps {
     chosen: boolean;
     onPress: () => void;
     role?: "radio" | "checkbox";
+    ref?: Ref<View>;
 }
 
 /** A generous guess at a letter's width, and what a screen and the chip take at the sides. */
@@ -65,10 +66,11 @@ const ChipFace = memo(function ChipFace({
 });
 
 /** Paper's chip cannot say that it is checked, so it is the face of a control that can. */
-export function Chip({ label, chosen, onPress, role = "checkbox" }: ChipProps): ReactElement {
+export function Chip({ label, chosen, onPress, role = "checkbox", ref }: ChipProps): ReactElement {
     const styles = useStyles();
     return (
         <Pressable
+            ref={ref}
             role={role}
             aria-label={label}
             aria-checked={chosen}
@@ -94,13 +96,34 @@ export function Chips<Value>({
     scroll: wanted,
 }: ChipsProps<Value>): ReactElement {
     // A mouse cannot scroll sideways, and a wide window has room to wrap.
-    const scroll = useWindowDimensions().width <= COLUMN_WIDTH && wanted;
+    const { width } = useWindowDimensions();
+    const scroll = width <= COLUMN_WIDTH && wanted;
     const styles = useStyles();
+    const scroller = useRef<ScrollView>(null);
+    const line = useRef<View>(null);
+    const chosen = useRef<View>(null);
+    const place = options.findIndex((option) => option.value === value);
+    const reveal = useCallback(() => {
+        if (!scroller.current || !line.current) return;
+        chosen.current?.measureLayout(line.current, (left, _top, chipWidth) =>
+            scroller.current?.scrollTo({
+                x: Math.max(0, left - (width - chipWidth) / 2),
+                animated: false,
+            }),
+        );
+    }, [width]);
+    useEffect(reveal, [reveal, place]);
     const group = (
-        <View role="radiogroup" aria-label={label} style={[styles.group, scroll && styles.line]}>
+        <View
+            ref={line}
+            role="radiogroup"
+            aria-label={label}
+            style={[styles.group, scroll && styles.line]}
+        >
             {options.map((option) => (
                 <Chip
                     key={String(option.value)}
+                    ref={option.value === value ? chosen : undefined}
                     role="radio"
                     label={option.label}
                     chosen={option.value === value}
@@ -112,6 +135,8 @@ export function Chips<Value>({
     if (!scroll) return group;
     return (
         <ScrollView
+            ref={scroller}
+            onContentSizeChange={reveal}
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
@@ -138,7 +163,7 @@ const useStyles = themedStyles(({ colors }) => ({
         paddingVertical: 2,
         borderRadius: RADIUS.sheet,
         borderWidth: 1,
-        borderColor: colors.outlineVariant,
+        borderColor: colors.pillEdge,
         backgroundColor: colors.surface,
     },
     wrapping: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },

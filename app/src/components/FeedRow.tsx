@@ -32,7 +32,7 @@ export function FeedRow({
     ...card
 }: FeedRowProps): ReactElement {
     const scale = useTextScale();
-    const words = [styles.words, { flexBasis: 80 * scale }];
+    const words = [styles.words, { flexBasis: 80 * scale ** 1.5 }];
     return (
         <Card {...card}>
             <Row>

@@ -26,7 +26,8 @@ export function RowDetail({ marks = [], detail, excerpt }: RowDetailProps): Reac
                     <Txt variant="caption" tone={tone} style={styles.mark}>
                         {label}
                     </Txt>
-                    {(index < marks.length - 1 || Boolean(detail)) && " · "}
+                    {(index < marks.length - 1 || Boolean(detail)) &&
+                        (label.endsWith(".") ? " " : " · ")}
                 </Fragment>
             ))}
             {detail}

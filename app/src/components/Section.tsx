@@ -43,5 +43,5 @@ export function Section({ title, detail, quiet, action, children }: SectionProps
 
 const styles = StyleSheet.create({
     section: { marginTop: SPACE.sm },
-    action: { marginVertical: -10, marginRight: -SPACE.md },
+    action: { marginVertical: -10, marginHorizontal: -SPACE.md },
 });

@@ -16,7 +16,7 @@ interface StatTileProps extends Pick<CardProps, "onPress" | "onPressIn" | "aria-
 
 /** Two or three StatTiles side by side. */
 export function StatTiles({ children }: { children: ReactNode }): ReactElement {
-    return <Columns least={104}>{children}</Columns>;
+    return <Columns least={85}>{children}</Columns>;
 }
 
 export function StatTile({ icon, label, value, tone, ...card }: StatTileProps): ReactElement {
@@ -33,4 +33,6 @@ export function StatTile({ icon, label, value, tone, ...card }: StatTileProps): 
     );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, padding: SPACE.md, gap: SPACE.sm } });
+const styles = StyleSheet.create({
+    tile: { flexGrow: 1, padding: SPACE.md, paddingRight: SPACE.xs, gap: SPACE.sm },
+});

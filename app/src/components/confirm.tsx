@@ -29,8 +29,6 @@ export interface Question {
 }
 
 const WIDEST = 380;
-/** A longer answer gets a line of its own. */
-const LONGEST_BESIDE = 13;
 
 const useAsked = create<{ asked: (Question & { answer: (yes: boolean) => void }) | null }>(() => ({
     asked: null,
@@ -100,7 +98,7 @@ export function ConfirmHost(): ReactElement | null {
                         ) : null}
                     </Stack>
                     {/* Cancel is first, so that the focus starts on the harmless answer. */}
-                    <Columns least={asked.action.length > LONGEST_BESIDE ? WIDEST : 130}>
+                    <Columns>
                         <Button
                             kind="tinted"
                             label={asked.cancel ?? "Cancel"}

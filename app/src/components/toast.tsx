@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { useAnnouncement } from "@/device/accessibility/announce";
@@ -9,7 +9,7 @@ import { haptic } from "@/device/feel/haptics";
 import { layout } from "@/styles/layout";
 import { themedStyles } from "@/styles/themedStyles";
 import { ThemeScope, usePalette } from "@/theme/ThemeScope";
-import { inverseOf, RADIUS, SPACE, type Tone } from "@/theme/tokens";
+import { inverseOf, RADIUS, SPACE, type Tone, TOUCH_TARGET } from "@/theme/tokens";
 import { TONE_ICONS } from "./Banner";
 import { type Icon, IconCircle } from "./Glyph";
 import { Txt } from "./Txt";
@@ -40,14 +40,17 @@ export function hideToast(): void {
     Toast.hide();
 }
 
+const LEAST_WIDTH_FOR_ICON = 350;
+
 function ToastCard({ title, body, tone = "good", icon, onPress }: ToastContent): ReactElement {
     const styles = useStyles();
     const inverse = inverseOf(usePalette());
     const scale = useTextScale();
+    const hasRoom = useWindowDimensions().width / scale >= LEAST_WIDTH_FOR_ICON;
     useAnnouncement(body ? `${title}. ${body}` : title);
     const content = (
         <ThemeScope value={inverse}>
-            <IconCircle icon={icon ?? TONE_ICONS[tone]} tone={tone} size={32} solid />
+            {hasRoom && <IconCircle icon={icon ?? TONE_ICONS[tone]} tone={tone} size={32} solid />}
             <View style={styles.words}>
                 <Txt variant="label">{title}</Txt>
                 {body ? (
@@ -101,7 +104,7 @@ const useStyles = themedStyles(({ colors }) => ({
         gap: SPACE.md,
         maxWidth: 440,
         // Leaves the back button and the bell within reach.
-        marginHorizontal: 60,
+        marginHorizontal: SPACE.gutter + TOUCH_TARGET + SPACE.xs,
         paddingVertical: 10,
         paddingLeft: SPACE.md,
         paddingRight: SPACE.lg,

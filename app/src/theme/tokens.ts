@@ -45,6 +45,8 @@ export interface SurfaceColors {
     outline: string;
     /** A card's hairline. */
     outlineVariant: string;
+    /** The edge of a chip or an outlined button, which has to show on a card too. */
+    pillEdge: string;
     /** The line between a card's rows. */
     separator: string;
     /** The tab bar, a toast, a chosen chip. */
@@ -76,6 +78,7 @@ export const LIGHT: Theme = {
         onSurfaceVariant: "#656158",
         outline: "#8A857A",
         outlineVariant: "#E7E2D8",
+        pillEdge: "#E7E2D8",
         separator: "#F0ECE3",
         inverseSurface: "#26231D",
         inverseOnSurface: "#F4F1EA",
@@ -102,6 +105,7 @@ export const DARK: Theme = {
         onSurfaceVariant: "#A6A095",
         outline: "#8A857A",
         outlineVariant: "#2B2820",
+        pillEdge: "#454137",
         separator: "#26231D",
         inverseSurface: "#F2EFE8",
         inverseOnSurface: "#26231D",
@@ -135,6 +139,7 @@ export const ON_GRADIENT: Theme = {
         surfaceVariant: FAINT_WHITE,
         outline: FAINT_WHITE,
         outlineVariant: FAINT_WHITE,
+        pillEdge: FAINT_WHITE,
         separator: FAINT_WHITE,
     },
     tones: { ...DARK.tones, accent: WHITE_ON_SHADE, neutral: WHITE_ON_SHADE },

@@ -2,7 +2,7 @@ import { formatTimeOfDay } from "../text/times";
 import { formatDay, shiftDay, type Day } from "../time/days";
 
 export const USUAL_THINGS_TO_BRING =
-    "A photo id for each borrower, your Closing Disclosure, and proof of homeowner's insurance.";
+    "A photo ID for each borrower, your Closing Disclosure, and proof of homeowner's insurance.";
 
 export const WIRE_WARNING =
     "Thieves send wire instructions that look real. We never send or change them by app, e-mail or text. Before you send money, call to check them.";

@@ -121,7 +121,8 @@ export function TextBox({
         // Not in the style sheet, where on the web it would lose to the page's focus ring.
         { color: colors.onSurface, outlineWidth: 0 },
         { paddingLeft: left + roomFor(prefix), paddingRight: right + roomFor(suffix) },
-        rest.multiline && styles.tall,
+        Boolean(prefix ?? suffix) && styles.figures,
+        rest.multiline && [styles.tall, { minHeight: 104 * scale }],
     ];
     return (
         <View style={styles.holder}>
@@ -151,7 +152,9 @@ const styles = StyleSheet.create({
     underline: { borderWidth: 0, borderBottomWidth: 2, borderRadius: 0 },
     // Relative, or on the web the outline's fill would be drawn over it.
     input: { position: "relative", width: "100%", paddingTop: 0, paddingBottom: 0 },
-    tall: { minHeight: 104, paddingTop: INSET, paddingBottom: INSET, textAlignVertical: "top" },
+    // Manrope kerns "1.1" until it reads as 11.
+    figures: { fontVariant: ["tabular-nums"] },
+    tall: { paddingTop: INSET, paddingBottom: INSET, textAlignVertical: "top" },
     unit: { position: "absolute", pointerEvents: "none" },
     icon: { left: INSET },
     accessory: { position: "absolute", right: 3 },

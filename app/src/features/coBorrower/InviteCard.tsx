@@ -7,13 +7,14 @@ import TicketX from "lucide-react-native/icons/ticket-x";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Avatar } from "@/components/Avatar";
-import { Badge, type Mark } from "@/components/Badge";
+import type { Mark } from "@/components/Badge";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Columns } from "@/components/Columns";
 import { confirm } from "@/components/confirm";
 import { QueryView } from "@/components/QueryView";
+import { RowDetail } from "@/components/RowDetail";
 import { Row } from "@/components/Stack";
 import { toast, toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
@@ -35,11 +36,8 @@ function Person({ name, email, mark }: CoBorrower & { mark: Mark }): ReactElemen
             <Avatar name={name ?? ""} />
             <View style={layout.grow}>
                 <Txt variant="label">{name}</Txt>
-                <Txt variant="detail" tone="secondary">
-                    {email}
-                </Txt>
+                <RowDetail marks={[mark]} detail={email ?? undefined} />
             </View>
-            <Badge {...mark} />
         </Row>
     );
 }

@@ -140,6 +140,7 @@ export default function MoreScreen(): ReactElement {
                     leading={<Avatar name={user.name} size={52} />}
                     title={user.name}
                     detail={user.email}
+                    excerpt
                     aria-label={`Profile, ${user.name}`}
                     onPress={() => navigate("Profile")}
                 />
@@ -195,6 +196,12 @@ export default function MoreScreen(): ReactElement {
                         />
                     )}
                     <MenuRow icon={LogOut} tone="neutral" label="Sign out" onPress={signOut} />
+                    <MenuRow
+                        icon={Trash}
+                        tone="bad"
+                        label="Delete account"
+                        onPress={() => navigate("DeleteAccount")}
+                    />
                 </MenuGroup>
             </Section>
             <Section quiet title="About">
@@ -210,12 +217,6 @@ export default function MoreScreen(): ReactElement {
                         tone="neutral"
                         label="Legal"
                         onPress={() => navigate("Legal")}
-                    />
-                    <MenuRow
-                        icon={Trash}
-                        tone="bad"
-                        label="Delete account"
-                        onPress={() => navigate("DeleteAccount")}
                     />
                 </MenuGroup>
             </Section>

@@ -122,7 +122,10 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
             <SeatNotice />
             <OtherBorrower draft={draft} />
             <SharingCleared />
-            <SummaryCard title="Summary" rows={standing ? summary.slice(0, 1) : summary} />
+            <SummaryCard
+                title="Summary"
+                rows={standing ? summary.filter(({ note }, place) => place === 0 || note) : summary}
+            />
             {gaps.map((gap) => (
                 <Banner
                     key={gap.message}
@@ -137,6 +140,7 @@ export function ReviewPage({ pagesFor }: { pagesFor: PagesFor }): ReactElement {
             {standing && (
                 <Section title="Where you stand">
                     <StandingView
+                        folded
                         standing={standing}
                         detail={
                             standing.verdict === "fits"

@@ -63,7 +63,7 @@ export function CardSheet({
             onClose={onCancel}
         >
             <QuestionList form={form} questions={questions} />
-            <Columns least={130}>
+            <Columns>
                 <Button size="large" kind="tinted" label="Cancel" onPress={cancel} />
                 <Button size="large" label={`Save ${list.label}`} onPress={form.submit(save)} />
             </Columns>

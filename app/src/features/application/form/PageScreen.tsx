@@ -108,7 +108,7 @@ export function PageScreen(props: PageScreenProps): ReactElement {
             action={<ReviewButton onPress={props.onReview} />}
             pinned={props.pinned}
             footer={
-                <Columns least={100}>
+                <Columns>
                     {onBack && <Button kind="tinted" label="Back" onPress={onBack} />}
                     <Button
                         label={(isEmpty && page.skipLabel) || "Continue"}

@@ -37,7 +37,7 @@ export function QuestionList({
                 if (isPaired(all[index - 1])) return null;
                 if (!isPaired(question)) return field(question);
                 return (
-                    <Columns key={fieldName(question)}>
+                    <Columns least={145} key={fieldName(question)}>
                         {field(question)}
                         {field(all[index + 1])}
                     </Columns>

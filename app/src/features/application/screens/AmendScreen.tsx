@@ -125,7 +125,7 @@ function AmendmentForm({ loanId, step, saved, reload }: AmendmentFormProps): Rea
             title={STEP_NAMES[step]}
             subtitle="Amending"
             footer={
-                <Columns least={100}>
+                <Columns>
                     <Button kind="tinted" label="Back" onPress={() => turnTo(pages.length - 1)} />
                     {isSaved ? (
                         <Button

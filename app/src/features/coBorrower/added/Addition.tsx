@@ -117,9 +117,8 @@ export function Addition({ loan, children }: { loan: Loan; children: ReactNode }
         return (
             <>
                 <Txt tone="secondary">
-                    From joining, both borrowers see the application, its documents and its
-                    messages. The application changes only once the new part is signed and the loan
-                    officer accepts it.
+                    Once joined, both borrowers see the application, documents and messages. The new
+                    part counts when it is signed and the loan officer accepts it.
                 </Txt>
                 {!part?.isYours && <InviteCard loanId={loan.id} />}
                 {part?.joined && <Progress loan={loan} part={part} />}

@@ -39,7 +39,7 @@ test("a search that hangs shows no other town's homes, and offline the last ones
     });
     await signInAs();
     showScreen(<ListingsScreen />);
-    await screen.findByText(/^Found: Today, /);
+    await screen.findByText(/^Updated: Today, /);
     await act(async () => searchFor({ location: "Akron" }));
     await screen.findByRole("button", { name: "Save search" });
     expect(screen.queryByText(/12 Oak St/)).toBeNull();
@@ -47,7 +47,7 @@ test("a search that hangs shows no other town's homes, and offline the last ones
     await act(async () => searchFor({}));
     await screen.findByText(/12 Oak St/);
     await act(async () => setConnected(false));
-    await screen.findByText(/^Anywhere. Found: Today, /);
+    await screen.findByText(/^Anywhere. Updated: Today, /);
 });
 
 test("an agent sees a home's payment, asks for a client's letter, and learns when it is sold", async () => {

@@ -111,12 +111,12 @@ export default function ListingsScreen({ searchId }: ScreenProps<"Listings">): R
                     tone="warn"
                     icon={Clock}
                     title="Showing your last results"
-                    message={`${describeSearch(found.criteria)}. Found: ${formatMoment(found.at)}.`}
+                    message={`${describeSearch(found.criteria)}. Updated: ${formatMoment(found.at)}.`}
                     action={{ label: "Try again", onPress: () => query.refetch() }}
                 />
             )}
             {found && !found.isOld && (
-                <Txt variant="caption" tone="secondary">{`Found: ${formatMoment(found.at)}`}</Txt>
+                <Txt variant="caption" tone="secondary">{`Updated: ${formatMoment(found.at)}`}</Txt>
             )}
         </>
     );

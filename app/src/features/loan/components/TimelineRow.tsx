@@ -49,8 +49,10 @@ export function TimelineRow({
                 </View>
                 {!last && <View style={[styles.line, status === "done" && styles.done]} />}
             </View>
-            <View style={styles.middle}>
-                <View accessible style={[styles.words, { flexBasis }, !last && styles.spaced]}>
+            <View
+                style={[styles.middle, !last && (children ? styles.underControls : styles.spaced)]}
+            >
+                <View accessible style={[styles.words, { flexBasis }]}>
                     <Txt variant="label">{title}</Txt>
                     <Txt variant="caption" tone="secondary">
                         {detail}
@@ -63,7 +65,7 @@ export function TimelineRow({
 }
 
 const useStyles = themedStyles(({ colors, tones }) => ({
-    middle: { ...layout.grow, flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end" },
+    middle: { ...layout.grow, flexDirection: "row", flexWrap: "wrap" },
     words: { flexGrow: 1, flexShrink: 1 },
     rail: { alignItems: "center" },
     dot: {
@@ -75,8 +77,9 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     },
     done: { backgroundColor: tones.good.solid },
     current: { backgroundColor: tones.accent.solid },
-    pending: { borderWidth: 2, borderColor: colors.outlineVariant },
+    pending: { borderWidth: 2, borderColor: colors.pillEdge },
     currentNumber: { color: WHITE },
-    line: { flexGrow: 1, width: 2, backgroundColor: colors.outlineVariant },
+    line: { flexGrow: 1, width: 2, backgroundColor: colors.pillEdge },
+    underControls: { paddingBottom: SPACE.md },
     spaced: { paddingBottom: SPACE.gutter },
 }));

@@ -156,6 +156,7 @@ test("the officer's prompt approves and clears only after a yes, and an export g
         await act(async () => answerQuestion(yes));
     }
     await waitFor(() => expect(moves()).toEqual(["approved", "clear_to_close"]));
+    await press(/^The figures behind it/);
     expect(await screen.findByText(/^Total debt ratio/)).toBeOnTheScreen();
 
     await press(/Export as MISMO/);

@@ -12,6 +12,7 @@ import { IconButton } from "@/components/IconButton";
 import { ListCard } from "@/components/ListCard";
 import { Row } from "@/components/Stack";
 import { reach } from "@/device/system/reach";
+import { SPACE } from "@/theme/tokens";
 
 const ROLE_TITLES: Record<Role, string> = {
     borrower: "Borrower",
@@ -71,5 +72,5 @@ export function ContactCard({ contact, title = titleOf(contact) }: ContactCardPr
 }
 
 const styles = StyleSheet.create({
-    ways: { gap: 0, marginVertical: -4, marginRight: -8 },
+    ways: { gap: 0, marginVertical: -4, marginHorizontal: -SPACE.md },
 });

@@ -41,6 +41,7 @@ function Attachment({
             }
             action={
                 <IconButton
+                    kind="quiet"
                     icon={Share}
                     label="Save or share"
                     disabled={share.pending || !share.online}

@@ -15,8 +15,15 @@ import { isMeantFor, wordingOf } from "../inviteWording";
 
 const schema = z.object({ code: inviteCode });
 
+interface CodeFormProps {
+    action: string;
+    hint: string;
+    /** There is someone to replace, so it is not the screen's main action. */
+    quiet: boolean;
+}
+
 /** Takes an invite code. It asks first if the code would replace a borrower's agent or officer. */
-export function CodeForm({ action, hint }: { action: string; hint: string }): ReactElement {
+export function CodeForm({ action, hint, quiet }: CodeFormProps): ReactElement {
     const user = useUser();
     const agreed = useRef(new Map<string, Acceptance>());
     const form = useTypedForm(schema, { code: "" });
@@ -66,7 +73,13 @@ export function CodeForm({ action, hint }: { action: string; hint: string }): Re
                 autoComplete="off"
                 onDone={submit}
             />
-            <Button label={action} busy={using.pending} disabled={!using.online} onPress={submit} />
+            <Button
+                kind={quiet ? "tinted" : "primary"}
+                label={action}
+                busy={using.pending}
+                disabled={!using.online}
+                onPress={submit}
+            />
         </>
     );
 }

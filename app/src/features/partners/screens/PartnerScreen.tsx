@@ -33,7 +33,11 @@ export default function PartnerScreen(): ReactElement {
                                 : "Clients whom you invite then apply with that officer."
                         }
                     >
-                        <CodeForm action="Send request" hint="Ask the loan officer for one." />
+                        <CodeForm
+                            quiet={Boolean(partnered)}
+                            action="Send request"
+                            hint="Ask the loan officer for one."
+                        />
                     </Section>
                     {opened && (
                         <PartnershipSheet

@@ -147,6 +147,7 @@ export default function SharingScreen(): ReactElement {
                             detail="A new agent sees nothing until you agree to share your loan."
                         >
                             <CodeForm
+                                quiet={Boolean(agent)}
                                 action="Use code"
                                 hint="Ask your real-estate agent for one."
                             />

@@ -82,7 +82,7 @@ function Estimate({ loan }: { loan: PipelineLoan }): ReactElement {
     return (
         <>
             <DueRow what="Loan Estimate" due={estimateDue} today={today} />
-            <Columns least={120}>
+            <Columns>
                 <Button
                     kind="outline"
                     size="small"

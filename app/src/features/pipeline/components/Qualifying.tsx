@@ -30,6 +30,7 @@ export function Qualifying({ loan }: { loan: PipelineLoan }): ReactElement {
                     <QueryView query={query}>
                         {(standing) => (
                             <StandingView
+                                folded
                                 standing={standing}
                                 detail="At today's rates. A verified figure stands in for the stated one."
                             />

@@ -210,8 +210,7 @@ function LoanDetail({
                 )
             }
         >
-            <LoanStanding {...overview} />
-            <Prompts loan={loan} move={move} />
+            <LoanStanding {...overview} lead={<Prompts loan={loan} move={move} />} />
             {loan.status === "submitted" && loan.coBorrowerName && (
                 <SharedSigning loanId={loan.id} name={loan.coBorrowerName} />
             )}

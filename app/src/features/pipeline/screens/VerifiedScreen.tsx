@@ -97,7 +97,7 @@ function Outcome({
         <Section quiet title="With these figures">
             <VerdictCard
                 standing={standing}
-                detail="Worse figures that leave the loan or its letter limits short of a fit pause instant letters."
+                detail="Instant letters pause if worse figures mean that the loan, or its letter limits, no longer fit."
             />
             <Findings findings={standing.findings} />
             <Measures standing={standing} />

@@ -57,11 +57,20 @@ export function AmendmentPreview({
     const before = qualify(file.application, file.setting);
     const after = qualify(amended, { ...setting, verified });
     const was = figuresOf(before);
+    const changed = Object.entries(figuresOf(after)).filter(
+        ([label, value]) => value !== was[label],
+    );
+    const same =
+        changed.length > 0 ? "The same as before." : "The same as before, and no figure changes.";
     return (
         <Section quiet title="After this amendment">
             <VerdictCard
                 standing={after}
-                detail={`Before it: ${VERDICT_NAMES[before.verdict].toLowerCase()}.`}
+                detail={
+                    before.verdict === after.verdict
+                        ? same
+                        : `Before: ${VERDICT_NAMES[before.verdict].toLowerCase()}.`
+                }
             />
             {dropped.length > 0 && (
                 <Banner
@@ -71,17 +80,19 @@ export function AmendmentPreview({
                 />
             )}
             <Findings findings={after.findings} />
-            <Card aria-label="After this amendment">
-                {Object.entries(figuresOf(after)).map(([label, value]) => (
-                    <ValueRow
-                        key={label}
-                        label={label}
-                        value={value}
-                        strong={value !== was[label]}
-                        note={was[label] && value !== was[label] ? `Was ${was[label]}` : undefined}
-                    />
-                ))}
-            </Card>
+            {changed.length > 0 && (
+                <Card aria-label="After this amendment">
+                    {changed.map(([label, value]) => (
+                        <ValueRow
+                            key={label}
+                            label={label}
+                            value={value}
+                            strong
+                            note={was[label] && `Was ${was[label]}`}
+                        />
+                    ))}
+                </Card>
+            )}
             {!brief && <Worksheet standing={after} />}
         </Section>
     );

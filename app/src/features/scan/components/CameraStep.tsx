@@ -59,6 +59,7 @@ export function CameraStep({
             action={
                 HAS_TORCH && (
                     <IconButton
+                        kind="quiet"
                         icon={torch ? FlashlightOff : Flashlight}
                         label={torch ? "Turn the light off" : "Turn the light on"}
                         onPress={() => setTorch(!torch)}

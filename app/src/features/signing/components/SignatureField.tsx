@@ -69,7 +69,9 @@ export function SignatureField<Values extends FieldValues>({
 
     return (
         <Stack gap="sm">
-            <Chips label="How to sign" options={WAYS} value={way} onChange={switchTo} />
+            <FieldFrame label="How to sign">
+                <Chips label="How to sign" options={WAYS} value={way} onChange={switchTo} />
+            </FieldFrame>
             {way === "draw" ? (
                 <DrawnSignature form={form} name={name} />
             ) : (

@@ -28,6 +28,13 @@ function StaffList({ managesStaff }: { managesStaff: boolean }): ReactElement {
                 return (
                     <Section quiet title="Staff">
                         <MenuGroup>
+                            {managesStaff && (
+                                <MenuRow
+                                    icon={UserPlus}
+                                    label="Add to the staff"
+                                    onPress={() => setOpen("new")}
+                                />
+                            )}
                             {[{ ...user, managesStaff }, ...items].map((each) => (
                                 <PersonRow
                                     key={each.id}
@@ -44,13 +51,6 @@ function StaffList({ managesStaff }: { managesStaff: boolean }): ReactElement {
                                     }
                                 />
                             ))}
-                            {managesStaff && (
-                                <MenuRow
-                                    icon={UserPlus}
-                                    label="Add to the staff"
-                                    onPress={() => setOpen("new")}
-                                />
-                            )}
                         </MenuGroup>
                         {managesStaff && open === "new" && <NewStaffSheet onClose={close} />}
                         {managesStaff && chosen && (

@@ -77,7 +77,7 @@ function OfficerActions(props: LockProps): ReactElement {
     const close = (): void => setSheet(undefined);
     return (
         <>
-            <Columns least={110}>
+            <Columns>
                 {other && (
                     <Button
                         kind="outline"
