@@ -86,3 +86,18 @@ test("another device's answers are merged in, and must be reviewed before sendin
     await storage().takeIn("L1", "P2", { answers: {}, revision: 0 });
     expect(kept().answers).toEqual({});
 });
+
+test("a part goes with the same device id after a sign-out and a restart", async () => {
+    async function idSent() {
+        const { callsTo } = await opened();
+        storage().keepAnswers(person({ firstName: "Noor" }));
+        await settle();
+        return callsTo("PUT /loans/:id/added-part")[0].body.deviceId;
+    }
+    const first = await idSent();
+    const leaving = require("@/data/session/signIn").signOut();
+    await settle();
+    await leaving;
+    killApp();
+    expect([first, await idSent()]).toEqual([expect.any(String), first]);
+});
