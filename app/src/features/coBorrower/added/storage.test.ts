@@ -94,6 +94,8 @@ test("a part goes with the same device id after a sign-out and a restart", async
         await settle();
         return callsTo("PUT /loans/:id/added-part")[0].body.deviceId;
     }
+    // Else the vault still holds the key of a phone that was reset.
+    killApp();
     const first = await idSent();
     const leaving = require("@/data/session/signIn").signOut();
     await settle();
