@@ -41,8 +41,9 @@ beforeAll(() => {
     }
     symlinkSync(MODULES, path.join(folder, "node_modules"), "junction");
     const [cli, template] = ["bin/cli", "template.tgz"].map((each) => `${MODULES}/expo/${each}`);
-    const { status, stderr } = run(cli, "prebuild", "--no-install", "--template", template);
-    if (status !== 0) throw new Error(stderr);
+    const ran = run(cli, "prebuild", "--no-install", "--template", template);
+    const ending = ran.error ?? ran.signal ?? ran.status;
+    if (ending !== 0) throw new Error(`Prebuild ended with ${ending}\n${ran.stdout}${ran.stderr}`);
 });
 
 afterAll(() => rmSync(folder, { recursive: true }));

@@ -22,6 +22,7 @@ function project(platform, testMatch) {
         ...preset,
         rootDir: path.dirname(require.resolve("./package.json")),
         testMatch,
+        testEnvironment: "<rootDir>/test/environment.js",
         resolver: "<rootDir>/test/resolver.js",
         moduleNameMapper: { ...preset.moduleNameMapper, "^@/(.*)$": "<rootDir>/src/$1" },
         transform: { ...preset.transform, "\\.[jt]sx?$": transformer, "\\.mjs$": transformer },
