@@ -12,9 +12,9 @@ const COMPILERS = {
     "win32 x64": "win64-bin",
 };
 
-run("expo export --platform ios --platform android --no-bytecode --no-minify --output-dir dist", {
-    cwd: "app",
-});
+// Each further worker would load Babel and warm it up again.
+const OPTIONS = "--no-bytecode --no-minify --max-workers 1 --output-dir dist";
+run(`expo export --platform ios --platform android ${OPTIONS}`, { cwd: "app" });
 
 const compiler = COMPILERS[`${process.platform} ${process.arch}`];
 if (compiler) {
