@@ -75,6 +75,11 @@ function acceptPageForms(app: FastifyInstance): void {
     );
 }
 
+/** In place of Fastify's JSON Schema compilers, which take an eighth of the server's start to load. */
+function unused(): never {
+    throw new Error("A route's schemas are zod's, and go in core's route table.");
+}
+
 export async function buildServer(
     services: Services,
     { areas, guards }: { areas: Area[]; guards: Guards },
@@ -92,6 +97,7 @@ export async function buildServer(
         rewriteUrl: withoutTrailingSlash,
         frameworkErrors: sendFailure,
         return503OnClosing: false,
+        schemaController: { compilersFactory: { buildValidator: unused, buildSerializer: unused } },
     });
     acceptJsonOnly(app);
     acceptPageForms(app);
