@@ -63,8 +63,9 @@ async function check(script) {
 }
 
 console.log("Running lint, types, the phone bundles and the tests. This takes some minutes.");
-// One more than there are cores, since each spends part of its time waiting.
-const limit = pLimit(cores + 1);
+// More than there are cores, since each spends part of its time waiting. On two cores all four
+// suites thus start at once, and none is left to run alone at the end.
+const limit = pLimit(cores + 2);
 const results = await Promise.all(CHECKS.map((script) => limit(check, script)));
 const failed = results.filter(({ passed }) => !passed);
 if (failed.length > 0) {
