@@ -24,7 +24,7 @@ const DEPENDS_ON: Record<QueryRoute, Topic[]> = {
     "GET /me/second-step": ["people"],
     "GET /me/invite-link": ["invites"],
     "GET /me/team": ["people", "loan"],
-    "GET /me/deletion": ["loan"],
+    "GET /me/deletion": ["loan", "thread"],
     "GET /officers": ["people"],
     "GET /me/teammates": ["people"],
     "GET /me/handover": ["loan"],

@@ -52,6 +52,19 @@ export function contactIn(reply: unknown): Tables["replies"]["contactId"] {
     return Object.values(reply).map(contactIn).find(Boolean) ?? null;
 }
 
+/** The address in a reply that names no account. Of a couple's it is the co-borrower's, since a draft goes with its borrower. */
+function addressIn(reply: unknown): string | undefined {
+    if (typeof reply !== "object" || reply === null) return undefined;
+    if ("email" in reply && typeof reply.email === "string") return reply.email;
+    const { coBorrower, ...rest } = reply as Record<string, unknown>;
+    return [coBorrower, ...Object.values(rest)].map(addressIn).find(Boolean);
+}
+
+/** What `forgetReplies` knows an address by. */
+export function contactKey({ cipher }: Services, email: string): string {
+    return cipher.digest("contact", email.trim().toLowerCase());
+}
+
 /** False if the key is taken. A repeat waits here until the first request has committed. */
 export async function claimKey(tx: Tx, key: string): Promise<boolean> {
     const first = await tx.db
@@ -64,9 +77,11 @@ export async function claimKey(tx: Tx, key: string): Promise<boolean> {
 }
 
 export async function keepReply(tx: Tx, key: string, { reply, loanId }: KeptReply): Promise<void> {
+    const address = addressIn(reply);
+    const contactId = contactIn(reply) ?? (address ? contactKey(tx, address) : null);
     await tx.db
         .updateTable("replies")
-        .set({ sealed: tx.cipher.seal(reply, key), loanId, contactId: contactIn(reply) })
+        .set({ sealed: tx.cipher.seal(reply, key), loanId, contactId })
         .where("key", "=", key)
         .execute();
 }

@@ -1,7 +1,8 @@
 import { routes, type RouteKey } from "@mortgage/core/api/routes";
 import { expect, test } from "vitest";
-import { draftLoan } from "../../src/demo/application";
-import { Caller } from "../../src/demo/caller";
+import { draftLoan, submittedLoan } from "../../src/demo/application";
+import { Caller, type Person } from "../../src/demo/caller";
+import { seatCoBorrower } from "../../src/demo/couple";
 import { queueMail } from "../../src/platform/mail";
 import { transact } from "../../src/platform/services";
 import { removeOfficer } from "../../src/workflows/team/staff";
@@ -51,16 +52,21 @@ async function rowsWith(pattern: RegExp): Promise<string[]> {
     return (await everythingStored(server.services)).split("\n").filter((row) => pattern.test(row));
 }
 
-/** Someone who signs up, and whose every write is kept for a repeat. */
+let requests = 0;
+const keyed = {
+    inject: (request: any) =>
+        server.app.inject({
+            ...request,
+            headers: { ...request.headers, "idempotency-key": String(++requests) },
+        }),
+};
+
+/** The same person, whose every write is kept for a repeat. */
+function keeping({ token, user }: Pick<Person, "token" | "user">): Person {
+    return Object.assign(new Caller(keyed, token), { user });
+}
+
 async function signUp(role: "borrower" | "agent", email: string, inviteCode: string) {
-    let requests = 0;
-    const keyed = {
-        inject: (request: any) =>
-            server.app.inject({
-                ...request,
-                headers: { ...request.headers, "idempotency-key": String(++requests) },
-            }),
-    };
     await new Caller(keyed).call("POST /auth/code", { body: { email } });
     const body = {
         email,
@@ -69,8 +75,7 @@ async function signUp(role: "borrower" | "agent", email: string, inviteCode: str
         inviteCode,
         code: lastCode(server.dataDir, email),
     };
-    const { token, user } = await new Caller(keyed).call("POST /auth/verify", { body });
-    const person = Object.assign(new Caller(keyed, token), { user });
+    const person = keeping(await new Caller(keyed).call("POST /auth/verify", { body }));
     await person.call("PATCH /me", { body: { phone: "6145550166" } });
     await person.call("POST /saved-searches", { body: { location: "Zedville" } });
     // As if the relay were down.
@@ -103,6 +108,35 @@ test("a deleted borrower's name, address, phone and messages are nowhere in the 
     await borrower.call("DELETE /me");
     expect(await traces()).toEqual([]);
 });
+
+test.each(["stays on the draft", "has left it", "was amended off the loan"])(
+    "a deleted co-borrower who %s is in no kept reply, and was told what stays",
+    async (way) => {
+        const { borrower, officer } = await newTeam(server);
+        const email = `${way.replaceAll(" ", ".")}@example.com`;
+        const noor = await server.person("borrower", { name: "Noor Haddad", email });
+        const isSubmitted = way === "was amended off the loan";
+        const start = isSubmitted ? submittedLoan : draftLoan;
+        const inviter = keeping(borrower);
+        const { id } = await start(inviter, {
+            sample: "selfEmployedCouple",
+            coBorrowerEmail: email,
+        });
+        const params = { id };
+        await seatCoBorrower(inviter, id, noor);
+        if (way === "has left it") await say(noor, id, "I am out");
+        if (way !== "stays on the draft")
+            await (isSubmitted ? officer : noor).call("DELETE /loans/:id/co-borrower", { params });
+
+        expect((await noor.call("GET /me/deletion")).kept).toMatch(
+            way === "stays on the draft" ? /^Nothing/ : /^Your name, and what you added/,
+        );
+        const traces = () => rowsWith(new RegExp(`^${isSubmitted ? "replies" : ""}.*${email}`));
+        expect((await traces()).length).toBeGreaterThan(1);
+        await noor.call("DELETE /me");
+        expect(await traces()).toEqual([]);
+    },
+);
 
 test("a deleted agent's address and phone are nowhere in the database", async () => {
     const { officer } = await newTeam(server);

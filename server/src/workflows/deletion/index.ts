@@ -4,7 +4,7 @@ import { lockUser, updateUser } from "../../accounts/users";
 import { afterDelivery } from "../../events/deliver";
 import { forget, tell } from "../../events/publish";
 import type { Api, UserTx } from "../../http/call";
-import { forgetReplies } from "../../http/replays";
+import { contactKey, forgetReplies } from "../../http/replays";
 import { openLoanOf } from "../../loan/members";
 import { isBeingAdded } from "../../loan/store";
 import { conflict } from "../../platform/errors";
@@ -12,7 +12,7 @@ import type { Mail } from "../../platform/mail";
 import { endAddition } from "../coBorrower/addedPlace";
 import { giveUpDraft } from "../application/leaving";
 import { releasePartners } from "../people/releasePartners";
-import { outlookFor, submittedLoanCount } from "./outlook";
+import { addedToOthersLoan, outlookFor, submittedLoanCount } from "./outlook";
 
 /** Their own notifications, and the one that told whoever invited them their name. */
 async function forgetNotices(tx: UserTx): Promise<void> {
@@ -43,6 +43,7 @@ async function deleteAccount(tx: UserTx): Promise<void> {
     const loan = accountMay(user, "apply") ? await openLoanOf(tx, user.id) : undefined;
     const { obstacle } = await outlookFor(tx, user);
     if (obstacle) throw conflict("loan_open", obstacle);
+    const leavesTraces = await addedToOthersLoan(db, user.id);
 
     if (loan?.status === "draft") await giveUpDraft(tx, loan, user.id);
     if (loan && isBeingAdded(user.id, loan)) await endAddition(tx, loan);
@@ -51,10 +52,12 @@ async function deleteAccount(tx: UserTx): Promise<void> {
     await db.deleteFrom("scenarios").where("ownerId", "=", user.id).execute();
     await db.deleteFrom("savedSearches").where("ownerId", "=", user.id).execute();
     await forgetReplies(tx, user.id);
+    await forgetReplies(tx, contactKey(tx, user.email));
     await forgetNotices(tx);
     await forgetMail(tx);
 
-    const onRecord = accountMay(user, "refer") || (await submittedLoanCount(db, user.id)) > 0;
+    const onRecord =
+        accountMay(user, "refer") || leavesTraces || (await submittedLoanCount(db, user.id)) > 0;
     await updateUser(tx, user.id, {
         name: onRecord ? user.name : "Deleted account",
         // Frees the address for a new account. No sign-in takes an address with no dot after the @.

@@ -30,9 +30,29 @@ export async function submittedLoanCount(db: Db, borrowerId: string): Promise<nu
     return loans.length;
 }
 
+/** Whether they were taken off a submitted loan as its co-borrower, or wrote in another's thread. */
+export async function addedToOthersLoan(db: Db, userId: string): Promise<boolean> {
+    const written = db.selectFrom("messages").select("loanId").where("senderId", "=", userId);
+    const place = await db
+        .selectFrom("loanMembers")
+        .select("id")
+        .where("userId", "=", userId)
+        .where("part", "=", "coBorrower")
+        .where((eb) =>
+            eb.or([
+                eb("leftAt", "is not", null).and("status", "!=", "draft"),
+                eb.exists(written.where("loanId", "=", eb.ref("loanMembers.loanId"))),
+            ]),
+        )
+        .executeTakeFirst();
+    return place !== undefined;
+}
+
+const ON_OTHERS_LOANS =
+    "Your name, and what you added to another's loan as its co-borrower: messages, documents, and your part of an application that the lender has on file.";
+
 /** Regulation B, 12 CFR 1002.12(b), has a lender keep an application for 25 months. */
 function recordsOf(loans: number): string {
-    if (loans === 0) return "Nothing. You have not submitted an application.";
     const which = loans === 1 ? "The application" : `The ${loans} applications`;
     return (
         `${which} that you submitted, with the contact details and other answers, the letters, ` +
@@ -50,12 +70,17 @@ export async function outlookFor(services: Services, user: UserRow): Promise<Del
     const draft = isCoBorrower
         ? `your own answers on ${open.borrowerName}'s ${isAdded ? "loan" : "draft"}, which keeps its messages`
         : `any draft application with its messages${open && holderOf(open, "coBorrower") ? ", which your co-borrower then loses too" : ""}`;
+    const loans = (await submittedLoanCount(services.db, user.id)) - Number(isAdded);
+    const kept = [
+        loans > 0 && recordsOf(loans),
+        (await addedToOthersLoan(services.db, user.id)) && ON_OTHERS_LOANS,
+    ];
     return {
         obstacle:
             open && open.status !== "draft" && !isAdded
                 ? `Ask your loan officer to ${isCoBorrower ? "take you off the" : "withdraw your"} loan, or wait until it closes. Then you can delete your account.`
                 : null,
         removed: `${REMOVED}, and ${draft}.`,
-        kept: recordsOf((await submittedLoanCount(services.db, user.id)) - Number(isAdded)),
+        kept: kept.filter(Boolean).join(" ") || "Nothing. You have not submitted an application.",
     };
 }
