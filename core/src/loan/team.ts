@@ -10,9 +10,10 @@ export function isInForce({ startsOn, endsOn }: TeammateDays, today: Day): boole
     return (startsOn ?? today) <= today && today <= (endsOn ?? today);
 }
 
-/** The next day on which their access starts or is gone. */
+/** The next day on which their access starts or is gone. Null once it is gone, or stays for good. */
 export function nextChangeOf({ startsOn, endsOn }: TeammateDays, today: Day): Day | null {
-    return startsOn && startsOn > today ? startsOn : endsOn && shiftDay(endsOn, 1);
+    if (startsOn && startsOn > today) return startsOn;
+    return endsOn && endsOn >= today ? shiftDay(endsOn, 1) : null;
 }
 
 /** Those who have started, and so are listed with no first day. Each is given once. */

@@ -114,7 +114,7 @@ export interface TeammateRow extends TeammateDays {
     userId: string;
     loanId: string | null;
     officerId: string | null;
-    /** The day on which those places must next change. */
+    /** The day on which those places must next change. An ended one stays with none, in case the clock was wrong. */
     dueOn: Day | null;
 }
 

@@ -40,7 +40,7 @@ export async function teammatesIn(services: Services, scope: Scope): Promise<Pla
         }));
 }
 
-/** The officers on all of whose loans someone is today. Until it starts, a row is due on its first day. */
+/** The officers on all of whose loans someone is today. Until it starts, a row is due on its first day, and once it has ended on none. */
 export function officersHelpedBy(
     db: Db,
     userId: string,
@@ -50,7 +50,10 @@ export function officersHelpedBy(
         .select("teammates.officerId")
         .where("teammates.userId", "=", userId)
         .where((eb) =>
-            eb("startsOn", "is", null).or("dueOn", "is", null).or("dueOn", ">", eb.ref("startsOn")),
+            eb.or([
+                eb("dueOn", "is", null).and("endsOn", "is", null),
+                eb("dueOn", ">", eb.fn.coalesce("startsOn", eb.val(""))),
+            ]),
         );
 }
 

@@ -30,7 +30,7 @@ export async function rerankOwn(ctx: Ctx, today: Day): Promise<void> {
     await rerank(ctx, await own.limit(MOST_IN_A_REQUEST).execute());
 }
 
-/** Needs me follows the lender's midnight, and a change of its time zone or open days. */
+/** Needs me follows the lender's midnight, a clock that is set back, and a change of its time zone or open days. */
 export const newDay: Job = {
     name: "new day",
     every: MINUTE,
@@ -45,7 +45,8 @@ export const newDay: Job = {
         const isSameCalendar = !last || last.calendar === now.calendar;
         if (isSameCalendar && last?.today === now.today) return;
         const all = db.selectFrom("loans").select("id as loanId").where("finishedAt", "is", null);
-        await rerank(services, await (isSameCalendar ? placesDue(db, now.today) : all).execute());
+        const isOnward = !last || (isSameCalendar && last.today < now.today);
+        await rerank(services, await (isOnward ? placesDue(db, now.today) : all).execute());
         await transact(services, async (tx) => {
             await writeValue(tx.db, RANKED_FOR, now);
             await tellAllStaff(tx, "dayTurned");

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from "@mortgage/core/time/days";
+import { DAY, HOUR, shiftDay } from "@mortgage/core/time/days";
 import { expect, test } from "vitest";
 import { LENDER } from "../../../test/access/accounts";
 import { loanWithLimits } from "../../../test/letters";
@@ -70,6 +70,28 @@ test("a cover starts and ends at the lender's midnight with no job, and takes it
     expect(await leadsOf()).not.toContain(lead.user.id);
     expect((await officer.call("GET /me/teammates")).items).toEqual([]);
     expect((await ask(agent)).status).toBe("requested");
+});
+
+test("covers that a clock a day ahead started or ended are put back once it is corrected", async () => {
+    const { officer, id, params } = await loanIn(server, "submitted");
+    const lead = await clientOf(officer);
+    const { today } = await officer.call("GET /loans/:id/timeline", { params });
+    const covers = [
+        await onAllLoans(officer, await newColleague(server), { endsOn: today }),
+        await onAllLoans(officer, await newColleague(server), { startsOn: shiftDay(today, 1) }),
+    ];
+    async function seenAfter(leap: number) {
+        await server.advance(leap);
+        await server.runJobs();
+        const seenBy = async (cover: Person) => [
+            await statusFor(cover, id),
+            (await cover.call("GET /leads")).items.some((each) => each.id === lead.user.id),
+        ];
+        return [await seenBy(covers[0]), await seenBy(covers[1])].flat();
+    }
+    expect(await seenAfter(DAY)).toEqual([404, false, 200, true]);
+    expect(await seenAfter(-DAY)).toEqual([200, true, 404, false]);
+    expect(await seenAfter(DAY)).toEqual([404, false, 200, true]);
 });
 
 test("no job mails a teammate whose days have ended", async () => {

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import type { Received } from "@mortgage/core/api/routes";
 import { isStaffOn } from "@mortgage/core/loan/rights";
 import { nextChangeOf } from "@mortgage/core/loan/team";
-import { dayOf, HOUR, MINUTE, type Day } from "@mortgage/core/time/days";
+import { dayOf, HOUR, MINUTE } from "@mortgage/core/time/days";
 import { lenderToday } from "../../accounts/lender";
 import { activeStaff, lockClients } from "../../accounts/officers";
 import { broadcast, EVERYONE, tell } from "../../events/publish";
@@ -58,7 +58,7 @@ function rowOf({ db }: Tx, { userId, loanId, officerId }: Place): Promise<Teamma
 /** Gives whether there was one to end. */
 async function endPlace(tx: Tx, place: Place): Promise<boolean> {
     const row = await rowOf(tx, place);
-    if (!row) return false;
+    if (!row || (row.endsOn && !row.dueOn)) return false;
     await changePlace(tx, place, () =>
         tx.db.deleteFrom("teammates").where("id", "=", row.id).execute(),
     );
@@ -88,28 +88,39 @@ async function givePlace(tx: UserTx, place: Place, given: Days): Promise<boolean
 }
 
 /** Whoever comes second to the same day finds nothing left to do. */
-async function settlePlace(tx: Tx, place: Place, today: Day): Promise<void> {
+async function settlePlace(tx: Tx, place: Place): Promise<void> {
     await (place.officerId ? lockClients(tx, place.officerId) : loadLoan(tx, place.loanId!));
     const row = await rowOf(tx, place);
-    if (!row?.dueOn || row.dueOn > today) return;
-    const dueOn = nextChangeOf(row, today);
-    if (dueOn && dueOn <= today) return void (await endPlace(tx, place));
+    if (!row) return;
+    const dueOn = nextChangeOf(row, await lenderToday(tx));
+    if (dueOn === row.dueOn) return;
     await changePlace(tx, place, () =>
         tx.db.updateTable("teammates").set({ dueOn }).where("id", "=", row.id).execute(),
     );
 }
 
-/** Gives whether any teammate's days started or ended. */
-async function settleDays(services: Services): Promise<boolean> {
+/**
+ * Gives whether any teammate's days started or ended. Looking beyond those that are due also finds
+ * the ones that a clock which ran ahead started or ended too soon.
+ */
+async function settleDays(services: Services, which: "due" | "all"): Promise<boolean> {
     const today = await lenderToday(services);
-    const due = services.db.selectFrom("teammates").selectAll().where("dueOn", "<=", today);
-    const places = await due.orderBy("id").execute();
-    for (const place of places) await transact(services, (tx) => settlePlace(tx, place, today));
+    const rows = await services.db
+        .selectFrom("teammates")
+        .selectAll()
+        .where((eb) => {
+            const due = eb("dueOn", "<=", today);
+            return which === "due" ? due : due.or("startsOn", ">", today).or("endsOn", ">=", today);
+        })
+        .orderBy("id")
+        .execute();
+    const places = rows.filter((row) => row.dueOn !== nextChangeOf(row, today));
+    for (const place of places) await transact(services, (tx) => settlePlace(tx, place));
     return places.length > 0;
 }
 
 export async function settleTeams(services: Services): Promise<void> {
-    await settleDays(services);
+    await settleDays(services, "all");
     await finishTeamChanges(services);
 }
 
@@ -123,7 +134,7 @@ const FURTHEST_AHEAD = 14 * HOUR;
 export async function settleTeamsFor(services: Services, user: SignedIn): Promise<void> {
     const { teamsDueOn, teamChangeId, removalId } = user;
     const mayBeDue = teamsDueOn && teamsDueOn <= dayOf(services.now(FURTHEST_AHEAD), "UTC");
-    if ((mayBeDue && (await settleDays(services))) || teamChangeId)
+    if ((mayBeDue && (await settleDays(services, "due"))) || teamChangeId)
         await finishTeamChanges(services);
     else if (removalId) await finishRemovalsFor(services, user.id);
 }
