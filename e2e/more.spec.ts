@@ -87,9 +87,18 @@ test("the officer edits the lender's details, which a borrower cannot open", asy
     await expect(field(page, "Lender's name")).toHaveValue("Prairie Home Lending");
     await checkScreen(page, "Lender");
     await field(page, "Lender's address").fill("410 Elm Street, Springfield, IL 62701");
+    const { lender, revision: baseRevision } = await officer.call("GET /lender");
+    const colleagues = { body: { ...lender!, nmls: "7654321", baseRevision } };
+    await officer.call("PUT /lender", colleagues);
+    await expect(officer.call("PUT /lender", colleagues)).rejects.toThrow("have changed since");
+    await expect(page.getByText("The NMLS id is now 7654321.")).toBeVisible();
     await button(page, "Save").click();
     await expect(page.getByTestId("toast")).toHaveText("Lender details saved");
-    expect((await officer.call("GET /lender")).lender?.address).toMatch(/^410 Elm/);
+    expect((await officer.call("GET /lender")).lender).toMatchObject({
+        address: expect.stringMatching(/^410 Elm/),
+        nmls: "7654321",
+    });
+    await officer.call("PUT /lender", { body: lender! });
 
     const other = await open(await people.borrower(), "more/lender");
     await expect(other.getByRole("tab", { name: "Loan", selected: true })).toBeVisible();

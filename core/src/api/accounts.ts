@@ -178,7 +178,7 @@ export const accountRoutes = {
     "GET /lender": {
         summary: "The lender's details, null until they are set",
         access: "public",
-        response: z.object({ lender: lenderSchema.nullable() }),
+        response: z.object({ lender: lenderSchema.nullable(), revision: z.int().optional() }),
     },
     "GET /privacy": {
         summary: "The privacy notice, or a redirect to the lender's own",
@@ -191,10 +191,11 @@ export const accountRoutes = {
         produces: "text/html; charset=utf-8",
     },
     "PUT /lender": {
-        summary: "Change the lender's details",
+        summary:
+            "Change the lender's details. With `baseRevision`: 409 if they have changed since.",
         access: ["officer"],
         licensed: true,
-        body: lenderSchema,
+        body: lenderSchema.extend({ baseRevision: z.int().optional() }),
         response: lenderSchema,
     },
 } as const satisfies RouteTable;

@@ -156,7 +156,7 @@ test("the set-up link makes the first officer and the lender, once", async () =>
     expect((await setUp("guess@example.com", "wrong")).statusCode).toBe(403);
     const replies = await Promise.all([setUp("one@example.com"), setUp("two@example.com")]);
     expect(replies.map((reply) => reply.statusCode).sort()).toEqual([200, 403]);
-    expect(await fresh.nobody.call("GET /lender")).toEqual({ lender: LENDER });
+    expect(await fresh.nobody.call("GET /lender")).toEqual({ lender: LENDER, revision: 0 });
     expect(await setupLink(fresh.services)).toBeUndefined();
     await fresh.close();
 });

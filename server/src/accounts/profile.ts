@@ -1,11 +1,14 @@
 import { broadcast, EVERYONE } from "../events/publish";
 import type { Api } from "../http/call";
-import { invalidField, Refusal } from "../platform/errors";
+import { conflict, invalidField, Refusal } from "../platform/errors";
 import { checkCode, spendCode } from "./codes";
+import { lockValue, readValue, writeValue } from "../platform/storedValues";
 import { saveLender, storedLender } from "./lender";
 import { hashPassword, passwordFits } from "./passwords";
 import { endSessions, isRecent } from "./sessions";
 import { presentUser, updateUser } from "./users";
+
+const LENDER_REVISION = "lenderRevision";
 
 export function profileRoutes(api: Api): void {
     api.on("GET /me", async ({ user }) => presentUser(user));
@@ -36,9 +39,17 @@ export function profileRoutes(api: Api): void {
         },
     );
 
-    api.on("GET /lender", async ({ db }) => ({ lender: (await storedLender(db)) ?? null }));
+    api.on("GET /lender", async ({ db }) => ({
+        // Read first, so that details are never older than their revision says.
+        revision: (await readValue<number>(db, LENDER_REVISION)) ?? 0,
+        lender: (await storedLender(db)) ?? null,
+    }));
 
-    api.on("PUT /lender", async (tx, { body }) => {
+    api.on("PUT /lender", async (tx, { body: { baseRevision, ...body } }) => {
+        const revision = await lockValue(tx.db, LENDER_REVISION, 0);
+        if (baseRevision !== undefined && baseRevision !== revision)
+            throw conflict("changed", "The lender's details have changed since you opened them.");
+        await writeValue(tx.db, LENDER_REVISION, revision + 1);
         const lender = {
             ...body,
             openDays: body.openDays ?? (await storedLender(tx.db))?.openDays,

@@ -12,6 +12,10 @@ interface OthersChanges<Saved> {
     ) => Promise<Reply>;
 }
 
+function isSame(one: unknown, other: unknown): boolean {
+    return JSON.stringify(one) === JSON.stringify(other);
+}
+
 /**
  * For a form of something that others edit too. Fields that the user has left alone follow what is
  * saved, and typing stays. A field that both changed is written over only by a second Save.
@@ -40,11 +44,12 @@ export function useOthersChanges<
         let isNew = false;
         for (const [name, sentenceFor] of Object.entries(describe)) {
             const [was, now, typed] = [shown, next, form.getValues()].map((all) => get(all, name));
-            if (now === was || now === typed) continue;
+            if (isSame(now, was) || isSame(now, typed)) continue;
             isNew = true;
             const sentence = sentenceFor(now as never);
             setChanges((earlier) => ({ ...earlier, [name]: sentence }));
-            const isUntouched = typed === was || typed === get(form.formState.defaultValues, name);
+            const isUntouched =
+                isSame(typed, was) || isSame(typed, get(form.formState.defaultValues, name));
             if (isUntouched) form.resetField(name, { defaultValue: now });
             else clashes[name] = `${sentence} Save again to replace it with yours.`;
         }

@@ -1,13 +1,15 @@
 import { type Lender, lenderSchema } from "@mortgage/core/api/accounts";
 import { USUAL_OPEN_DAYS } from "@mortgage/core/loan/clocks/businessDays";
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 import { z } from "zod";
+import { Banner } from "@/components/Banner";
 import { useTypedForm } from "@/components/form";
 import { setCached } from "@/data/api/cache";
-import { request } from "@/data/api/client";
+import { type Reply, request } from "@/data/api/client";
 import { useApiQuery } from "@/data/api/queries";
 import { FormScreen } from "@/features/shell/FormScreen";
 import { QueryScreen } from "@/features/shell/StackScreen";
+import { useOthersChanges } from "@/features/shell/useOthersChanges";
 import { blankLender, LenderFields } from "@/features/welcome/components/LenderFields";
 
 import { OpenDaysFields } from "../components/OpenDaysFields";
@@ -15,16 +17,47 @@ import { OpenDaysFields } from "../components/OpenDaysFields";
 const TITLE = "Lender details";
 const schema = z.object({ lender: lenderSchema });
 
-async function save({ lender: body }: { lender: Lender }): Promise<void> {
-    setCached("GET /lender", {}, { lender: await request("PUT /lender", { body }) });
+type Saved = { lender: Lender; revision: number };
+
+const CHANGES = {
+    "lender.name": (name: string) => `The name is now ${name}.`,
+    "lender.address": (address: string) => `The address is now ${address}.`,
+    "lender.nmls": (nmls: string) => `The NMLS id is now ${nmls}.`,
+    "lender.timeZone": (zone: string) => `The time zone is now ${zone}.`,
+    "lender.regulator": (regulator: string) => `The regulator is now ${regulator}.`,
+    "lender.openDays.weekdays": () => "The open days have changed.",
+    "lender.openDays.onHolidays": (isOpen: boolean) =>
+        `It is now ${isOpen ? "open" : "closed"} on federal holidays.`,
+};
+
+function savedIn({ lender, revision = 0 }: Reply<"GET /lender">): Saved {
+    const given = lender ?? blankLender();
+    return { lender: { ...given, openDays: given.openDays ?? USUAL_OPEN_DAYS }, revision };
 }
 
-function LenderForm({ lender }: { lender: Lender | null }): ReactElement {
-    const form = useTypedForm(schema, {
-        lender: { ...(lender ?? blankLender()), openDays: lender?.openDays ?? USUAL_OPEN_DAYS },
-    });
+function LenderForm({ reply }: { reply: Reply<"GET /lender"> }): ReactElement {
+    const saved = useMemo(() => savedIn(reply), [reply]);
+    const form = useTypedForm(schema, { lender: saved.lender });
+    const others = useOthersChanges(form, saved, CHANGES);
+    const changes = Object.values(others.changes);
+
+    async function save(typed: { lender: Lender }): Promise<void> {
+        const lender = await others.save(
+            (baseRevision) => request("PUT /lender", { body: { ...typed.lender, baseRevision } }),
+            () => request("GET /lender").then(savedIn),
+        );
+        setCached("GET /lender", {}, { lender });
+    }
+
     return (
         <FormScreen title={TITLE} form={form} save={save} done="Lender details saved">
+            {changes.length > 0 && (
+                <Banner
+                    tone="warn"
+                    title="The details were changed while you had them open"
+                    message={`${changes.join(" ")} What you typed is kept.`}
+                />
+            )}
             <LenderFields form={form} />
             <OpenDaysFields form={form} />
         </FormScreen>
@@ -37,7 +70,7 @@ export default function LenderScreen(): ReactElement {
     const fresh = query.isFetchedAfterMount ? query.data : undefined;
     return (
         <QueryScreen title={TITLE} query={{ ...query, data: fresh }}>
-            {({ lender }) => <LenderForm lender={lender} />}
+            {(reply) => <LenderForm reply={reply} />}
         </QueryScreen>
     );
 }
