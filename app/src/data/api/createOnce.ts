@@ -3,8 +3,8 @@ import { unlessGone } from "./errors";
 
 interface Steps<Given, Made> {
     create: (given: Given, idempotencyKey: string) => Promise<Made>;
-    /** Brings what an earlier try made in line with what is given now. */
-    correct: (made: Made, given: Given) => Promise<Made>;
+    /** Brings what an earlier try made in line with what is given now, or removes it and gives nothing. */
+    correct: (made: Made, given: Given) => Promise<Made | undefined>;
 }
 
 /**

@@ -5,7 +5,7 @@ import { NOTICE_NAMES } from "@mortgage/core/documents/kinds";
 import { WHO } from "@mortgage/core/loan/application/steps";
 import { DISCLOSURE_KINDS } from "@mortgage/core/loan/clocks/disclosures";
 import { formatDay } from "@mortgage/core/time/days";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
 import { Button } from "@/components/Button";
@@ -14,8 +14,10 @@ import { ChipsField, DateField, FormError, SwitchField, useTypedForm } from "@/c
 import { Sheet } from "@/components/Sheet";
 import { toast } from "@/components/toast";
 import { Txt } from "@/components/Txt";
-import { useApiMutation } from "@/data/api/mutations";
+import { useAction } from "@/data/api/mutations";
+import { catchUp } from "@/data/changes/channel";
 import { BeforeSending, useChangedSince } from "@/features/terms/components/WithDisclosures";
+import { paperRecorder } from "../recordPaper";
 import { borrowerOptions, hasSent, RESTART_WORDS } from "../wording";
 
 interface PaperProps {
@@ -61,9 +63,11 @@ function PaperForm({ loanId, signing, onClose }: PaperProps): ReactElement {
     const mayRestart = kind === "closing_disclosure" && hasSent(signing, kind) && !original;
     const earlierDay = sentOn < today ? sentOn : undefined;
     const asksWhichTerms = useChangedSince(loanId, earlierDay) && !original;
-    const record = useApiMutation("POST /loans/:id/disclosures", {
+    const [recordOnce] = useState(() => paperRecorder(loanId));
+    const record = useAction(recordOnce, {
         onError: form.showError,
         onSuccess() {
+            void catchUp();
             onClose();
             toast("Recorded");
         },
@@ -84,7 +88,7 @@ function PaperForm({ loanId, signing, onClose }: PaperProps): ReactElement {
             who: who === "both" ? undefined : who,
             restartsWait: mayRestart && restartsWait,
         };
-        if (sure) await record.run({ params: { id: loanId }, body });
+        if (sure) await record.run(body);
     }
 
     return (
