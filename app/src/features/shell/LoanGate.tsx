@@ -9,8 +9,9 @@ import { StackScreen } from "./StackScreen";
 /** The server tells someone who is not on a loan nothing of it, not even which of these it was. */
 const WORDS: Record<Role, { title: string; message: string; home: string }> = {
     borrower: {
-        title: "This application is gone",
-        message: "The draft was discarded, or the link is for another account.",
+        title: "You aren't on this application",
+        message:
+            "The draft was discarded, you were taken off it, or the link is for another account.",
         home: "Go to your loan",
     },
     agent: {
