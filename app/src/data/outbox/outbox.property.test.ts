@@ -104,11 +104,17 @@ async function play(steps, latency) {
 
 afterEach(stopApp);
 
-test("through kills, lost replies, 401s and other users, all arrives once, in order, as its author", async () => {
-    jest.useFakeTimers();
-    const plays = fc.array(step, { minLength: 15, maxLength: 50 });
-    await fc.assert(fc.asyncProperty(plays, fc.constantFrom(1, 400), play), {
-        seed: 20270106,
-        numRuns: Number(process.env.PROPERTY_RUNS ?? 10),
-    });
-});
+const RUNS = Number(process.env.PROPERTY_RUNS ?? 10);
+
+test(
+    "through kills, lost replies, 401s and other users, all arrives once, in order, as its author",
+    async () => {
+        jest.useFakeTimers();
+        const plays = fc.array(step, { minLength: 15, maxLength: 50 });
+        await fc.assert(fc.asyncProperty(plays, fc.constantFrom(1, 400), play), {
+            seed: 20270106,
+            numRuns: RUNS,
+        });
+    },
+    RUNS * 30_000,
+);

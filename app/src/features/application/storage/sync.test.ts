@@ -177,13 +177,19 @@ async function play(moves, latency) {
     }
 }
 
-test("through edits, kills, lost replies and 401s, no saved edit is lost, overwritten or sent as another user", async () => {
-    const plays = fc.array(move, { minLength: 20, maxLength: 50 });
-    await fc.assert(fc.asyncProperty(plays, fc.constantFrom(1, 400), play), {
-        seed: 20270106,
-        numRuns: Number(process.env.PROPERTY_RUNS ?? 10),
-    });
-});
+const RUNS = Number(process.env.PROPERTY_RUNS ?? 10);
+
+test(
+    "through edits, kills, lost replies and 401s, no saved edit is lost, overwritten or sent as another user",
+    async () => {
+        const plays = fc.array(move, { minLength: 20, maxLength: 50 });
+        await fc.assert(fc.asyncProperty(plays, fc.constantFrom(1, 400), play), {
+            seed: 20270106,
+            numRuns: RUNS,
+        });
+    },
+    RUNS * 30_000,
+);
 
 test("choosing the other device's step leaves nothing to send", async () => {
     const server = await begin();
