@@ -12,6 +12,7 @@ import { Phone } from "./checks/phone";
 import { checkMail, checkPrivacy } from "./checks/privacy";
 import { checkStanding } from "./checks/standing";
 import { seatTeam, type User } from "./model";
+import type { Opening } from "./openings";
 import { readScreens } from "./screens";
 import { NothingToPick, Walk } from "./walk";
 
@@ -20,7 +21,8 @@ const CHECKS = [checkPrivacy, checkStanding, checkLists, checkFrozen, checkDesk]
 const START = Date.parse("2030-03-04T07:00:00Z");
 
 export interface Plan {
-    /** Steps that are checked only now and then, to reach a late state quickly. */
+    opening: Opening;
+    /** Steps that are checked only now and then, to gather a long history quickly. */
     blindSteps: number;
     steps: number;
     /** Read every person's screens after each step, and not only those near the change. */
@@ -42,12 +44,15 @@ async function gatherPeople(walk: Walk): Promise<void> {
 }
 
 /** Takes one action by weight. One that has not been checked yet counts for more. */
-async function takeStep(walk: Walk, taken: Set<string>): Promise<string> {
+async function takeStep(
+    walk: Walk,
+    taken: Set<string>,
+    names = Object.keys(ACTIONS),
+): Promise<string> {
     const weightOf = (name: string): number => ACTIONS[name].weight * (taken.has(name) ? 1 : 2);
-    const names = Object.keys(ACTIONS);
     const total = names.reduce((sum, name) => sum + weightOf(name), 0);
     walk.step++;
-    for (;;) {
+    for (let tries = 0; tries < 1000; tries++) {
         let left = walk.random() * total;
         const name = names.find((each) => (left -= weightOf(each)) < 0)!;
         const heading = `${String(walk.step).padStart(4)}. ${name}`;
@@ -66,6 +71,14 @@ async function takeStep(walk: Walk, taken: Set<string>): Promise<string> {
             if (!(error instanceof NothingToPick)) throw error;
             walk.log.splice(walk.log.lastIndexOf(heading), 1);
         }
+    }
+    throw new Error(`Nobody can ${names.join(" or ")}`);
+}
+
+async function open(walk: Walk, opening: Opening): Promise<void> {
+    for (const [name, until] of opening) {
+        if (!until) await takeStep(walk, new Set(), [name]);
+        else while (!until(walk.loans[0])) await takeStep(walk, new Set(), [name]);
     }
 }
 
@@ -97,12 +110,14 @@ export async function runSequence(seed: number, plan: Plan): Promise<Set<string>
     const taken = new Set<string>();
     try {
         await gatherPeople(walk);
-        while (walk.step < plan.blindSteps) {
+        await open(walk, plan.opening);
+        const lastBlind = walk.step + plan.blindSteps;
+        while (walk.step < lastBlind) {
             await takeStep(walk, taken);
             if (walk.step % 20 === 0) await checkAll(walk, new Map(), false);
         }
         await checkAll(walk, phones, true);
-        while (walk.step < plan.blindSteps + plan.steps) {
+        while (walk.step < lastBlind + plan.steps) {
             const { shift } = walk.server.clock;
             taken.add(await takeStep(walk, taken));
             if (walk.server.clock.shift - shift > 60 * MINUTE)
@@ -122,7 +137,7 @@ export async function runSequence(seed: number, plan: Plan): Promise<Set<string>
 }
 
 /** Takes steps several at a time, which the model cannot follow, and gives the server's failures. */
-export async function runCrowd(seed: number, rounds: number): Promise<string[]> {
+export async function runCrowd(seed: number, opening: Opening, rounds: number): Promise<string[]> {
     const walk = new Walk(await startServer(), seed);
     const failures: string[] = [];
     const noteFailure = (error: Error): void => {
@@ -130,6 +145,7 @@ export async function runCrowd(seed: number, rounds: number): Promise<string[]> 
     };
     try {
         await gatherPeople(walk);
+        await open(walk, opening);
         while (walk.step < 40) await takeStep(walk, new Set());
         for (let round = 0; round < rounds && failures.length === 0; round++) {
             // Each step has its own `action`, and shares the rest.

@@ -2,6 +2,7 @@ import { routes } from "@mortgage/core/api/routes";
 import { expect, test } from "vitest";
 import { ON_POSTGRES } from "../database";
 import { ACTIONS, LEFT_OUT } from "./actions";
+import { OPENINGS } from "./openings";
 import { runCrowd, runSequence } from "./run";
 import { SCREEN_ROUTES } from "./screens";
 
@@ -24,12 +25,13 @@ test.each(seeds)(
     "the record holds after each step of sequence %i",
     { timeout: 1_200_000 },
     async (seed) => {
-        const blindSteps = [10, 60, 150][seed % 3];
+        const blindSteps = [150, 30, 10, 0][seed % 4];
         const steps = SEQUENCE_SEEDS ? 120 : 35;
         await runSequence(seed, {
+            opening: OPENINGS[seed % 4],
             blindSteps,
             steps,
-            watchEveryone: Boolean(SEQUENCE_SEEDS) && seed % 4 === 0,
+            watchEveryone: Boolean(SEQUENCE_SEEDS) && seed % 5 === 0,
         });
     },
 );
@@ -37,5 +39,5 @@ test.each(seeds)(
 test.runIf(ON_POSTGRES && SEQUENCE_SEEDS).each(seeds)(
     "steps that overlap neither deadlock nor fail in sequence %i",
     { timeout: 1_200_000 },
-    async (seed) => expect(await runCrowd(seed, 60)).toEqual([]),
+    async (seed) => expect(await runCrowd(seed, OPENINGS[seed % 4], 60)).toEqual([]),
 );

@@ -97,6 +97,11 @@ export class Walk {
         return stays ? this.focus! : this.pickRecent(all);
     }
 
+    /** The officer or a teammate, for work that a processor may do too. */
+    pickStaff(loan: Loan): User {
+        return this.pick([loan.officer, ...(loan.team ?? [])]);
+    }
+
     userWithId(id: string): User {
         return this.users.find((user) => user.id === id)!;
     }

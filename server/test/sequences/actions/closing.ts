@@ -11,7 +11,7 @@ export default {
         const bring = walk.secrets.plant("what to bring", (user) => seesFinances(user, loan));
         const closingDate = shiftDay(today, walk.pick([2, 20]));
         const body = { closingDate, time: walk.pick(["10:00", null]), place: "Elm Street", bring };
-        await walk.send(loan.officer, "PUT /loans/:id/closing", { loan, body });
+        await walk.send(walk.pickStaff(loan), "PUT /loans/:id/closing", { loan, body });
     }),
 
     "record a disclosure on paper": action(3, "POST /loans/:id/disclosures", async (walk) => {
@@ -19,7 +19,10 @@ export default {
         const kind = walk.pick(KINDS.filter((one) => !loan.paper.some((has) => has.kind === one)));
         const sentOn = walk.server.services.now(-30 * DAY).slice(0, 10);
         const body = { kind, by: "hand", sentOn } as const;
-        const given = await walk.send(loan.officer, "POST /loans/:id/disclosures", { loan, body });
+        const given = await walk.send(walk.pickStaff(loan), "POST /loans/:id/disclosures", {
+            loan,
+            body,
+        });
         loan.paper.push({ kind, ...given });
     }),
 
@@ -29,7 +32,7 @@ export default {
         async (walk) => {
             const loan = walk.pickLoan((each) => isUnderway(each) && each.paper.length > 0);
             const { sendingId } = loan.paper.pop()!;
-            await walk.send(loan.officer, "DELETE /loans/:id/disclosures/:sendingId", {
+            await walk.send(walk.pickStaff(loan), "DELETE /loans/:id/disclosures/:sendingId", {
                 loan,
                 params: { sendingId },
             });

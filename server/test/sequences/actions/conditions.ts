@@ -28,7 +28,7 @@ const dayIn = (walk: Walk, days: number): string =>
 
 async function clear(walk: Walk, loan: Loan, condition: Condition): Promise<void> {
     const params = { conditionId: condition.id };
-    await walk.send(loan.officer, EDIT, { loan, params, body: { status: "cleared" } });
+    await walk.send(walk.pickStaff(loan), EDIT, { loan, params, body: { status: "cleared" } });
     for (const file of filesOf(loan, condition).filter(waits)) file.status = "accepted";
     Object.assign(condition, { rejectedAt: undefined, lastDecision: "cleared" });
 }
@@ -43,7 +43,10 @@ export default {
             personal: condition.personal,
             dueDate: walk.pick([null, dayIn(walk, 1), dayIn(walk, 3)]),
         };
-        const { id } = await walk.send(loan.officer, "POST /loans/:id/conditions", { loan, body });
+        const { id } = await walk.send(walk.pickStaff(loan), "POST /loans/:id/conditions", {
+            loan,
+            body,
+        });
         loan.conditions.push(Object.assign(condition, { id }));
     }),
 
@@ -58,7 +61,11 @@ export default {
             () => ({ dueDate: dayIn(walk, 2) }),
             () => ({ note: noteToBorrower(walk, loan) }),
         ])();
-        await walk.send(loan.officer, EDIT, { loan, params: { conditionId: condition.id }, body });
+        await walk.send(walk.pickStaff(loan), EDIT, {
+            loan,
+            params: { conditionId: condition.id },
+            body,
+        });
         walk.isPrivate = "note" in body || ("title" in body && condition.personal);
     }),
 
@@ -78,7 +85,7 @@ export default {
             loan.conditions.filter((each) => !filesOf(loan, each).some(waits)),
         );
         const params = { conditionId: condition.id };
-        await walk.send(loan.officer, EDIT, { loan, params, body: { status: "open" } });
+        await walk.send(walk.pickStaff(loan), EDIT, { loan, params, body: { status: "open" } });
         Object.assign(condition, { rejectedAt: undefined, lastDecision: undefined });
     }),
 
@@ -87,7 +94,10 @@ export default {
         const condition = walk.pickRecent(
             loan.conditions.filter((each) => filesOf(loan, each).length === 0),
         );
-        await walk.send(loan.officer, REMOVE, { loan, params: { conditionId: condition.id } });
+        await walk.send(walk.pickStaff(loan), REMOVE, {
+            loan,
+            params: { conditionId: condition.id },
+        });
         loan.conditions = loan.conditions.filter((each) => each !== condition);
     }),
 } satisfies Actions;

@@ -60,14 +60,17 @@ export default {
 
     "accept a contract": action(4, "POST /loans/:id/contract/accept", async (walk) => {
         const { loan } = await pickContracts(walk, ({ waiting }) => waiting);
-        await walk.send(loan.officer, "POST /loans/:id/contract/accept", { loan, body: {} });
+        await walk.send(walk.pickStaff(loan), "POST /loans/:id/contract/accept", {
+            loan,
+            body: {},
+        });
         await learnOutcome(walk, loan);
     }),
 
     "decline a contract": action(0.7, "POST /loans/:id/contract/decline", async (walk) => {
         const { loan } = await pickContracts(walk, ({ waiting }) => waiting);
         const body = { reason: words(walk, loan) };
-        await walk.send(loan.officer, "POST /loans/:id/contract/decline", { loan, body });
+        await walk.send(walk.pickStaff(loan), "POST /loans/:id/contract/decline", { loan, body });
     }),
 
     "take an offer back": action(0.7, "POST /loans/:id/contract/withdraw", async (walk) => {

@@ -99,7 +99,11 @@ export default {
     "accept a file": action(6, REVIEW, async (walk) => {
         const [loan, file] = pickFile(walk, waits);
         const params = { id: file.id };
-        await walk.send(loan.officer, REVIEW, { loan, params, body: { decision: "accept" } });
+        await walk.send(walk.pickStaff(loan), REVIEW, {
+            loan,
+            params,
+            body: { decision: "accept" },
+        });
         file.status = "accepted";
         if (file.delivery.condition) file.delivery.condition.lastDecision = "accepted";
     }),
@@ -112,7 +116,7 @@ export default {
         const reason = walk.secrets.plant("a reject reason", (user) => follows(user, loan));
         const note = walk.secrets.plant("a reject note", (user) => seesFinances(user, loan));
         const body = { decision: "reject", reason, note } as const;
-        await walk.send(loan.officer, REVIEW, { loan, params: { id: file.id }, body });
+        await walk.send(walk.pickStaff(loan), REVIEW, { loan, params: { id: file.id }, body });
         file.status = "rejected";
         const { condition } = file.delivery;
         if (condition) Object.assign(condition, { rejectedAt: walk.step, lastDecision: undefined });
@@ -122,7 +126,7 @@ export default {
         const [loan, file] = pickFile(walk, waits);
         const { uploader, condition: from } = file.delivery;
         const condition = walk.chance(0.8) ? walk.pickRecent(loan.conditions) : undefined;
-        const mover = walk.pick([loan.borrower, loan.officer]);
+        const mover = walk.pick([loan.borrower, walk.pickStaff(loan)]);
         const body = { conditionId: condition?.id ?? null, from: from?.id ?? null };
         const mayBeCleared = condition && statusesOf(loan, condition).includes("cleared");
         const refusals = ["too_many_pages", "signed_here"];

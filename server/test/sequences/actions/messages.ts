@@ -53,7 +53,9 @@ export default {
         const message = walk.pickRecent(
             loan.messages.filter(({ sender }) => sender.role !== "agent"),
         );
-        const user = walk.pick(membersOf(loan, confides));
+        const user = walk.pick(
+            membersOf(loan, confides).filter((each) => readsMessage(each, loan, message)),
+        );
         await walk.send(user, HIDE, { loan, params: { messageId: message.id } });
         walk.isPrivate = !message.agent || !talks(message.agent, loan);
         message.agent = undefined;

@@ -17,7 +17,7 @@ export default {
     "add a milestone": action(1, "POST /loans/:id/milestones", async (walk) => {
         const loan = walk.pickLoan(isUnderway);
         const body = { name: nameOn(walk, loan), order: walk.pick([undefined, 1, 3]) };
-        await walk.send(loan.officer, "POST /loans/:id/milestones", { loan, body });
+        await walk.send(walk.pickStaff(loan), "POST /loans/:id/milestones", { loan, body });
     }),
 
     "edit a milestone": action(2, EDIT, async (walk) => {
@@ -30,11 +30,14 @@ export default {
             { order: 2 },
             { name: nameOn(walk, loan) },
         ]);
-        await walk.send(loan.officer, EDIT, { loan, params, body });
+        await walk.send(walk.pickStaff(loan), EDIT, { loan, params, body });
     }),
 
     "remove a milestone": action(0.5, REMOVE, async (walk) => {
         const loan = walk.pickLoan(isUnderway);
-        await walk.send(loan.officer, REMOVE, { loan, params: await pickMilestone(walk, loan) });
+        await walk.send(walk.pickStaff(loan), REMOVE, {
+            loan,
+            params: await pickMilestone(walk, loan),
+        });
     }),
 } satisfies Actions;
