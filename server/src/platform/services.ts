@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { sql } from "kysely";
 import type { Logger } from "pino";
 import type { Cipher } from "./cipher";
@@ -62,6 +63,8 @@ export async function transact<Result>(
             services.log.error({ fault: loggable(error) }, "a step after commit failed");
         }
     }
+    // SQLite answers without a turn of the event loop, so a job's run of these would keep every request out.
+    if (actorId === null) await setImmediate();
     return result;
 }
 

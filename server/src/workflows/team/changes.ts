@@ -13,7 +13,8 @@ import { transact, type Services, type Tx } from "../../platform/services";
 import { followTeam, handOver } from "./follow";
 import { isNothing, leftBy, passOn } from "./leaver";
 
-export const LOANS_AT_ONCE = 8;
+/** Another request may wait for three turns, and the first ones run code that is not yet compiled. */
+export const LOANS_AT_ONCE = 4;
 
 type TeamChange = Pick<TeamChangeRow, "officerId" | "userId" | "kind">;
 

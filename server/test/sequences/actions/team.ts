@@ -4,6 +4,7 @@ import { Caller } from "../../../src/demo/caller";
 import { startSession } from "../../../src/accounts/sessions";
 import { personOn } from "../../../src/accounts/users";
 import { transact } from "../../../src/platform/services";
+import { finishTeamChanges } from "../../../src/workflows/team/changes";
 import { removeOfficer } from "../../../src/workflows/team/staff";
 import { giveToOfficer, isDraft, isFinished, isUnderway, type User } from "../model";
 import { action, type Actions, type Walk } from "../walk";
@@ -106,6 +107,7 @@ export default {
         const heir = colleagueOf(walk, officer, "officer");
         walk.note(`${officer.label} leaves their loans to ${heir.label}`);
         await transact(walk.server.services, (tx) => removeOfficer(tx, officer.caller.user.email));
+        await finishTeamChanges(walk.server.services);
         leave(walk, officer, heir);
     }),
 
