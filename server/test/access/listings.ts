@@ -1,6 +1,7 @@
 import { drawing } from "../../src/listings/drawings";
 import { readListings } from "../../src/listings/import/readListings";
 import { storeHomes } from "../../src/listings/import/storeHomes";
+import { photoOf } from "../../src/listings/photos";
 import { ANYBODY, SIGNED_IN, type AccessCases, type World } from "./cases";
 
 const OWNER_ONLY = { borrower: 200, agent: 404, officer: 404, stranger: 404 };
@@ -23,7 +24,15 @@ async function listedHome({ server, borrower }: World) {
 export default {
     "GET /listings": SIGNED_IN,
     "GET /listings/:id": { ...SIGNED_IN, prepare: listedHome },
-    "GET /listing-photos/:id/:photoId": { ...ANYBODY, prepare: listedHome },
+    "GET /listing-photos/:id/:photoId": {
+        ...ANYBODY,
+        // Kept beforehand, for a benchmark's server, which is another process and fetches none.
+        async prepare(world) {
+            const { params } = await listedHome(world);
+            await photoOf(world.server.services, params.id, params.photoId);
+            return { params };
+        },
+    },
     "GET /listing-drawings/:number": { ...ANYBODY, prepare: () => ({ params: { number: "0" } }) },
     "GET /saved-searches": SIGNED_IN,
     "POST /saved-searches": { ...SIGNED_IN, prepare: () => ({ body: { location: "Kent" } }) },
