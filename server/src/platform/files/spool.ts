@@ -8,7 +8,7 @@ import type { Chunks } from "./store";
 
 /** For all of this process's spools together. */
 const MOST_IN_MEMORY = 8 * MEGABYTE;
-const READ_BYTES = 256 * 1024;
+const READ_BYTES = 64 * 1024;
 let inMemory = 0;
 
 /** It has no name once it is open, so it goes with the process however that ends. */
