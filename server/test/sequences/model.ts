@@ -120,7 +120,7 @@ export function unseat(loan: Loan): void {
 export const cameLater = (user: User, loan: Loan, id: string): boolean =>
     user === loan.coBorrower &&
     Boolean(loan.formerTime?.includes(id)) &&
-    !loan.files.some((file) => file.id === id && file.notice);
+    !loan.files.some((file) => file.id === id && (file.notice || file.delivery.uploader === user));
 
 export const isShared = (loan: Loan): boolean =>
     loan.shared && (!loan.coBorrower || loan.coShared === true);

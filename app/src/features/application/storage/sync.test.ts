@@ -167,7 +167,9 @@ async function play(moves, latency) {
             const held = () => server.loans[id]?.steps[step]?.payload.text;
             if (unseen[id][step]) expect(held()).toBe(unseen[id][step]);
             if (!typed[id][step]) continue;
-            if (draft().steps[step].theirs) {
+            // If the other device has saved again since, its newer answers are shown first.
+            for (let asked = 0; asked < 2 && draft().steps[step].theirs; asked++) {
+                if (asked > 0) expect(draft().steps[step].theirs.payload.text).toBe(held());
                 expect(contested[id][step]).toBe(true);
                 await sync().chooseVersion(step, "mine");
                 await wait(20 * latency + 2000);
