@@ -1,12 +1,11 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { type DocumentTitleOptions, NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { createElement, type ReactElement, useMemo, useRef, useState } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TabBarRoom } from "@/components/bottomRoom";
 import { dropScreenQuestion } from "@/components/confirm";
 import { inWizard } from "@/data/storage/preferences";
 import { restoreFocus } from "@/device/accessibility/screenFocus";
+import { Stack, Tabs } from "@/device/controls/navigators";
 import { notePageChange } from "@/device/controls/strayTaps";
 import { leaveLinkedScreen } from "@/device/sharing/links";
 import { pageTitleOf } from "@/device/system/pageTitle";
@@ -21,12 +20,8 @@ import { MAIN_ACTIONS } from "./MainAction";
 import { navigate, navigationRef } from "../navigate";
 import { stackFor, tabsFor } from "./registry";
 import { TabBar, tabBarRoom } from "./TabBar";
-import { ChosenTab, TabScene } from "./TabScene";
 import { useTabsAhead } from "./useTabsAhead";
 import type { Persona } from "../tabs";
-
-const Tabs = createBottomTabNavigator();
-const Stack = createNativeStackNavigator();
 
 const NO_HEADER = { headerShown: false };
 /** From iOS 26 a swipe anywhere goes back, which would take the drags of sliders and charts. */
@@ -44,20 +39,12 @@ function RoleTabs({ role }: { role: Persona }): ReactElement {
             backBehavior="history"
             screenOptions={({ route }) => ({ ...NO_HEADER, freezeOnBlur: visited.has(route.name) })}
             screenListeners={({ route }) => ({ focus: () => visited.add(route.name) })}
-            layout={({ state, children }) => (
-                <ChosenTab value={state.routes[state.index].name}>
-                    <TabBarRoom value={room}>{children}</TabBarRoom>
-                </ChosenTab>
-            )}
+            layout={({ children }) => <TabBarRoom value={room}>{children}</TabBarRoom>}
             tabBar={(props) => <TabBar {...props} action={action} />}
         >
             {tabsFor(role).map(([name, entry], index) => (
                 <Tabs.Screen key={name} name={name} options={{ lazy: index >= ahead }}>
-                    {({ route }) => (
-                        <TabScene name={name}>
-                            <LazyScreen source={entry} params={route.params} />
-                        </TabScene>
-                    )}
+                    {({ route }) => <LazyScreen source={entry} params={route.params} />}
                 </Tabs.Screen>
             ))}
         </Tabs.Navigator>

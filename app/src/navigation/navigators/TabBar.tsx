@@ -8,8 +8,9 @@ import Menu from "lucide-react-native/icons/menu";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Users from "lucide-react-native/icons/users";
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { Animated, Platform, Pressable, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Glyph, type Icon } from "@/components/Glyph";
 import { Txt } from "@/components/Txt";
 import { useLargeText } from "@/device/accessibility/largeText";
@@ -50,16 +51,55 @@ export function tabBarRoom(homeBar: number): number {
     return HEIGHT + liftOver(homeBar);
 }
 
-interface TabBarProps extends BottomTabBarProps {
-    /** The round button at its right end. */
-    action: ReactNode;
+interface TabProps extends Pick<BottomTabBarProps, "navigation"> {
+    routeKey: string;
+    name: string;
+    chosen: boolean;
 }
 
-export function TabBar({ state, navigation, insets, action }: TabBarProps): ReactElement {
+const Tab = memo(function Tab({ routeKey, name, chosen, navigation }: TabProps): ReactElement {
     const styles = useStyles();
     const { colors } = inverseOf(usePalette());
     // The name would not fit its tab then, and the screen's title gives it.
     const large = useLargeText();
+    function open(): void {
+        navigation.emit({ type: "tabPress", target: routeKey, canPreventDefault: true });
+        navigation.navigate(name);
+    }
+    return (
+        <Pressable
+            role="tab"
+            aria-label={name}
+            aria-selected={chosen}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={name}
+            onPress={open}
+            {...pressOnSpace(open)}
+            style={({ pressed }) => [styles.tab, pressed && layout.pressed]}
+        >
+            <Glyph
+                icon={ICONS[name as TabName]}
+                size={21}
+                color={chosen ? colors.onSurface : colors.onSurfaceVariant}
+            />
+            {chosen && !large && (
+                <Txt center variant="caption" style={styles.name}>
+                    {name}
+                </Txt>
+            )}
+        </Pressable>
+    );
+});
+
+interface TabBarProps extends Pick<BottomTabBarProps, "state" | "navigation"> {
+    /** The round button at its right end. */
+    action: ReactNode;
+}
+
+export function TabBar({ state, navigation, action }: TabBarProps): ReactElement {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+
     const room = useWindowDimensions().width;
     const width = Math.min(room - 2 * (room < NARROW ? SPACE.md : SPACE.gutter), WIDEST);
     const tabWidth = (width - TOUCH_TARGET - 2 * PADDING) / state.routes.length;
@@ -68,46 +108,14 @@ export function TabBar({ state, navigation, insets, action }: TabBarProps): Reac
         <View role="navigation" style={[styles.holder, { bottom: liftOver(insets.bottom) }]}>
             <View style={[styles.bar, { width }]}>
                 <View role="tablist" style={styles.tabs}>
-                    {state.routes.map(({ key, name }, index) => {
-                        const chosen = index === state.index;
-                        function open(): void {
-                            navigation.emit({
-                                type: "tabPress",
-                                target: key,
-                                canPreventDefault: true,
-                            });
-                            navigation.navigate(name);
-                        }
-                        return (
-                            <Pressable
-                                key={key}
-                                role="tab"
-                                aria-label={name}
-                                aria-selected={chosen}
-                                accessibilityShowsLargeContentViewer
-                                accessibilityLargeContentTitle={name}
-                                onPress={open}
-                                {...pressOnSpace(open)}
-                                style={({ pressed }) => [styles.tab, pressed && layout.pressed]}
-                            >
-                                <Glyph
-                                    icon={ICONS[name as TabName]}
-                                    size={21}
-                                    color={chosen ? colors.onSurface : colors.onSurfaceVariant}
-                                />
-                                {chosen && !large && (
-                                    <Txt
-                                        center
-                                        variant="caption"
-
-                                        style={styles.name}
-                                    >
-                                        {name}
-                                    </Txt>
-                                )}
-                            </Pressable>
-                        );
-                    })}
+                    {state.routes.map(({ key, name }, index) => (
+                        <Tab
+                            key={key}
+                            {...{ name, navigation }}
+                            routeKey={key}
+                            chosen={index === state.index}
+                        />
+                    ))}
                 </View>
                 {action}
                 <Animated.View style={[styles.dot, { transform: [{ translateX: dotLeft }] }]} />
@@ -133,7 +141,7 @@ const useStyles = themedStyles((theme) => ({
         backgroundColor: theme.colors.inverseSurface,
         boxShadow: "0 2px 8px rgba(21, 19, 15, 0.2)",
     },
-    tabs: { flex: 1, flexDirection: "row", alignSelf: "stretch" },
+    tabs: { flex: 1, flexDirection: "row", alignSelf: "stretch", userSelect: "none" },
     tab: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: RADIUS.large },
     // Wider than its tab, whose neighbours show no name.
     name: {
