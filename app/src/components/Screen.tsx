@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useContext, useEffect, useState } from "react";
-import { View } from "react-native";
+import { type ReactElement, type ReactNode, useContext, useEffect, useRef, useState } from "react";
+import { Platform, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardDock, KeyboardFit, KeyboardScroll } from "@/device/controls/keyboard";
 import { usePageChange } from "@/device/controls/strayTaps";
@@ -55,8 +55,11 @@ export function Screen({
     const underBar = footer ? 0 : tabBar;
 
     usePageChange(`page ${scrollKey}`);
+    const scrolledFor = useRef(scrollKey);
     useEffect(() => {
-        if (scrollKey !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
+        if (scrollKey !== scrolledFor.current)
+            scroller.current?.scrollTo({ y: 0, animated: false });
+        scrolledFor.current = scrollKey;
     }, [scroller, scrollKey]);
 
     const top = (
@@ -68,12 +71,13 @@ export function Screen({
             </View>
         </View>
     );
+    // Only a phone's keyboard needs to know the height.
+    const measureDock = Platform.select<ViewProps["onLayout"]>({
+        native: (event) => setDockHeight(event.nativeEvent.layout.height),
+    });
     const dock = footer ? (
         <View style={[styles.dock, { paddingBottom: bottom }]}>
-            <View
-                style={[layout.column, styles.dockContent]}
-                onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)}
-            >
+            <View style={[layout.column, styles.dockContent]} onLayout={measureDock}>
                 {footer}
             </View>
         </View>

@@ -1,5 +1,5 @@
 import type { Reading } from "@mortgage/core/text/reading";
-import { type ReactElement, useId, useRef, useState } from "react";
+import { memo, type ReactElement, useId, useRef, useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import type { TextInput } from "react-native";
 import { FieldFrame } from "./FieldFrame";
@@ -31,8 +31,7 @@ function valueOf(text: string, notation: Notation | undefined): unknown {
     return "value" in reading ? reading.value : text;
 }
 
-/** Shows the text as it is typed, and tidies it only once the field is left. */
-export function TypedField<Values extends FieldValues>({
+function Field<Values extends FieldValues>({
     form,
     name,
     label,
@@ -90,3 +89,9 @@ export function TypedField<Values extends FieldValues>({
         </FieldFrame>
     );
 }
+
+/**
+ * Shows the text as it is typed, and tidies it only once the field is left. It is memoised because
+ * react-hook-form draws a form's owner again as soon as it is mounted.
+ */
+export const TypedField = memo(Field) as typeof Field;

@@ -134,15 +134,16 @@ export function useTypedForm<Schema extends z.ZodType<unknown, FieldValues>>(
 }
 
 /**
- * The checked values as they are typed, or `undefined` while a field is at fault. Call it in the
- * component that shows the result, which is drawn again just after the keystroke is painted.
+ * What `read` makes of a form as it is typed. Call it in the component that shows the result, which
+ * is drawn again just after the keystroke is painted. `read` must be the same function each time.
  */
-export function useCheckedValues<Values extends FieldValues, Output>(
+export function useAfterTyping<Values extends FieldValues, Output, Result>(
     form: TypedForm<Values, Output>,
-): Output | undefined {
-    const [values, setValues] = useState(() => form.check().data);
+    read: (form: TypedForm<Values, Output>) => Result,
+): Result {
+    const [result, setResult] = useState(() => read(form));
     useLayoutEffect(() => {
-        const update = (): void => setValues(form.check().data);
+        const update = (): void => setResult(read(form));
         let cancel: (() => void) | undefined;
         const stop = form.subscribe({
             formState: { values: true },
@@ -156,8 +157,19 @@ export function useCheckedValues<Values extends FieldValues, Output>(
             stop();
             cancel?.();
         };
-    }, [form]);
-    return values;
+    }, [form, read]);
+    return result;
+}
+
+function checkedValues<Output>(form: { check: () => Checked<Output> }): Output | undefined {
+    return form.check().data;
+}
+
+/** The checked values as they are typed, or `undefined` while a field is at fault. */
+export function useCheckedValues<Values extends FieldValues, Output>(
+    form: TypedForm<Values, Output>,
+): Output | undefined {
+    return useAfterTyping(form, checkedValues<Output>);
 }
 
 /** A watched field's number, or `undefined` while it is blank or unreadable. */

@@ -9,7 +9,7 @@ import { leastDownAt, letterOutcome, type Offer, offerWords } from "@mortgage/co
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { type ReactElement, useMemo, useState } from "react";
-import { useFormState, useWatch } from "react-hook-form";
+import { useFormState } from "react-hook-form";
 import type { z } from "zod";
 import { Button } from "@/components/Button";
 import {
@@ -17,6 +17,7 @@ import {
     FormError,
     MoneyField,
     type TypedForm,
+    useAfterTyping,
     useTypedForm,
 } from "@/components/form";
 import { Insight } from "@/components/Insight";
@@ -47,10 +48,14 @@ interface AskButtonProps {
 const OFFER = letterOffer();
 
 /** The figures as they are typed, also while the address is unfinished. */
-function useOffer({ control }: RequestForm, { loan }: LetterTerms): Offer | undefined {
-    const [price, downPayment] = useWatch({ control, name: ["price", "downPayment"] });
-    const { data } = OFFER.safeParse({ price, downPayment });
-    return data && { ...data, purpose: loan.purpose };
+function readOffer(form: RequestForm): Omit<Offer, "purpose"> | undefined {
+    const [price, downPayment] = form.getValues(["price", "downPayment"]);
+    return OFFER.safeParse({ price, downPayment }).data;
+}
+
+function useOffer(form: RequestForm, { loan }: LetterTerms): Offer | undefined {
+    const figures = useAfterTyping(form, readOffer);
+    return figures && { ...figures, purpose: loan.purpose };
 }
 
 /** This and the button are the only parts that are drawn again on each keystroke. */
