@@ -4,6 +4,7 @@ import path from "node:path";
 import { defineConfig, loadEnv } from "vite";
 
 const BASE = "/app/";
+const ABSENT = path.join(import.meta.dirname, "src/device/system/absentPackage.ts");
 const settings = loadEnv("production", import.meta.dirname, "EXPO_PUBLIC_");
 
 /**
@@ -62,7 +63,9 @@ export default defineConfig({
             { find: /^@\//, replacement: path.join(import.meta.dirname, "src/") },
             { find: /^react-native$/, replacement: "react-native-web" },
             // Markdown's pictures are off, and this package of theirs would `require` all of React Native.
-            { find: "react-native-fit-image", replacement: "react-native-web/dist/exports/Image" },
+            { find: "react-native-fit-image", replacement: ABSENT },
+            // Paper tries to load an icon font. An error at start-up has Chromium parse the script twice.
+            { find: "@react-native-vector-icons/material-design-icons", replacement: ABSENT },
             // Lucide's icons for the web draw faster there than those made with react-native-svg.
             { find: /^lucide-react-native\//, replacement: "lucide-react/" },
         ],

@@ -29,7 +29,7 @@ interface BannerProps {
     /** A `bad` banner is announced when it appears. */
     tone?: Tone;
     icon?: Icon;
-    action?: Pick<ButtonProps, "label" | "onPress" | "busy" | "disabled">;
+    action?: Pick<ButtonProps, "label" | "onPress" | "onPressIn" | "busy" | "disabled">;
 }
 
 export function Banner({

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { useTextScale } from "@/device/accessibility/textSize";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
-import { Button } from "./Button";
+import { Button, type ButtonProps } from "./Button";
 import { Row, Stack } from "./Stack";
 import { Txt } from "./Txt";
 
@@ -12,7 +12,7 @@ interface SectionProps {
     detail?: string;
     /** A small uppercase title, as in settings. */
     quiet?: boolean;
-    action?: { label: string; onPress: () => unknown; "aria-label"?: string };
+    action?: Pick<ButtonProps, "label" | "onPress" | "onPressIn" | "aria-label">;
     children?: ReactNode;
 }
 

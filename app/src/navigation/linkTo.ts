@@ -12,6 +12,8 @@ interface Reads {
 
 /** What each screen waits for before it can draw. Nothing that counts as a receipt belongs here. */
 const READS: { [Name in ScreenName]?: Reads } = {
+    Loan: { replies: ["GET /home"] },
+    Clients: { pages: ["GET /clients"] },
     LoanHome: { replies: ["GET /loans/:id/home"] },
     LoanDetail: { replies: ["GET /loans/:id/overview"], pages: ["GET /loans/:id/notes"] },
     LoanHistory: { pages: ["GET /loans/:id/history"] },
@@ -22,6 +24,10 @@ const READS: { [Name in ScreenName]?: Reads } = {
     Thread: { replies: ["GET /loans/:id/thread"], pages: ["GET /loans/:id/messages"] },
     Terms: { replies: ["GET /loans/:id/terms"] },
     Contract: { replies: ["GET /loans/:id/contract"] },
+    ContractForm: { replies: ["GET /loans/:id/contract"] },
+    Notes: { pages: ["GET /loans/:id/notes"] },
+    LetterLimits: { replies: ["GET /loans/:id/letter-limits", "GET /loans/:id/application"] },
+    VerifiedFigures: { replies: ["GET /loans/:id/application"] },
     Disclosures: { replies: ["GET /loans/:id/signing"] },
     ApplicationCopy: { replies: ["GET /loans/:id/application"] },
     CoBorrower: { replies: ["GET /loans/:id/co-borrower"] },
@@ -33,10 +39,12 @@ const READS: { [Name in ScreenName]?: Reads } = {
     Notifications: { pages: ["GET /notifications/inbox"] },
     NewsList: { pages: ["GET /news"] },
     Leads: { pages: ["GET /leads"] },
+    Team: { replies: ["GET /me/teammates", "GET /officers"] },
+    Handover: { replies: ["GET /me/handover"] },
     SavedSearches: { replies: ["GET /saved-searches"] },
 };
 
-function prefetch(...[name, given]: Destination): void {
+export function prefetch(...[name, given]: Destination): void {
     const { replies = [], pages = [], query } = READS[name] ?? {};
     const parts = { query, params: given && "loanId" in given ? { id: given.loanId! } : {} };
     if (!isOnline()) return;

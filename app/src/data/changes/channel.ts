@@ -2,6 +2,7 @@ import { POLL_SECONDS } from "@mortgage/core/api/limits";
 import type { Notification } from "@mortgage/core/api/notifications";
 import type { Staleness } from "@mortgage/core/loan/events/topics";
 import { create } from "zustand";
+import { pause } from "@/utils/pause";
 import { keyOf, queryClient, setCached } from "../api/cache";
 import { type Reply, request, type Transport } from "../api/client";
 import { backoff, useConnection } from "../api/connection";
@@ -33,6 +34,11 @@ let reloading: Promise<unknown> = Promise.resolve();
 
 function lastPoll(): Poll | undefined {
     return useLastPoll.getState().last ?? queryClient.getQueryData(keyOf(POLL));
+}
+
+/** False if nothing of the server's is stored, as after a first sign-in. */
+export function hasCursor(): boolean {
+    return lastPoll() !== undefined;
 }
 
 export function useUnreadCount(): number {
@@ -100,14 +106,6 @@ function untilInterrupted(scope: UserScope, held: boolean): AbortController {
         scope.ended.removeEventListener("abort", abort);
     });
     return controller;
-}
-
-function pause(signal: AbortSignal, ms?: number): Promise<void> {
-    return new Promise((resolve) => {
-        if (signal.aborted) return resolve();
-        const timer = ms === undefined ? undefined : setTimeout(resolve, ms);
-        signal.addEventListener("abort", () => resolve(clearTimeout(timer)));
-    });
 }
 
 async function poll(scope: UserScope): Promise<void> {

@@ -7,9 +7,10 @@ import { readSecret, removeSecret, writeSecret } from "@/device/keys/vault";
 import { forgetOpenedLink } from "@/device/sharing/links";
 import { keyOf, queryClient } from "../api/cache";
 import "../api/cacheOnDisk";
-import { catchUp, notificationChannel } from "../changes/channel";
+import { catchUp, hasCursor, notificationChannel } from "../changes/channel";
 import { recheckNetwork, request } from "../api/client";
 import { onResume, useConnection } from "../api/connection";
+import { pause } from "@/utils/pause";
 import "../outbox/outbox";
 import { forgetAwaitedCode } from "./awaitedCode";
 import { putPlaceAway, returnToPlace } from "./place";
@@ -25,6 +26,8 @@ import {
 import { decodeStored, encodeStored, SAVE_FAILED, wipeStored } from "../storage/storage";
 
 const SIGN_OUT_PATIENCE_MS = 3000;
+/** With no cursor there are no stored replies to show, but there may be drafts. */
+const CURSOR_PATIENCE_MS = 500;
 
 let watching = false;
 let leaving: Promise<unknown> = Promise.resolve();
@@ -65,6 +68,8 @@ async function enter({ token, user }: Session, { online = false } = {}): Promise
         const scope = await openScope({ userId: user.id, token, expire });
         // With a cursor from before the first queries, none of them has to be asked twice.
         if (online) await catchUp();
+        else if (!hasCursor())
+            await Promise.race([catchUp(), pause(scope.ended, CURSOR_PATIENCE_MS)]);
         if (scope.ended.aborted) return;
         followProfile(scope);
     } catch (error) {
@@ -92,7 +97,7 @@ function stepAside(): void {
     useSession.setState({ status: "elsewhere", user: null, expired: false });
 }
 
-/** Opens what the phone holds, with no wait for the network. Call it again after `unreadable`. */
+/** Opens what the phone holds, without depending on the network. Call it again after `unreadable`. */
 export async function startData({ takeOver = false } = {}): Promise<void> {
     // Android can rebuild the app's views and keep its memory. Opening again would drop the lock.
     if (currentScope()) return;

@@ -20,6 +20,7 @@ import { usePagedQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
 import { ContactCard } from "@/features/messages/components/ContactCard";
 import { StackScreen } from "@/features/shell/StackScreen";
+import { linkTo } from "@/navigation/linkTo";
 import { navigate } from "@/navigation/navigate";
 import { formatRecentDay } from "@/utils/moments";
 import { unbroken } from "@/utils/unbroken";
@@ -74,7 +75,7 @@ function LeadSheet({ lead, onClose }: { lead: Lead; onClose: () => void }): Reac
                     size="large"
                     icon={MessageCircle}
                     label="Write a message"
-                    onPress={() => navigate("Thread", { loanId })}
+                    {...linkTo("Thread", { loanId })}
                 />
             )}
             <Button

@@ -14,7 +14,8 @@ import { ListCard } from "@/components/ListCard";
 import { MenuGroup } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
 import { useApiQuery } from "@/data/api/queries";
-import { goHome, navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
+import { goHome } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 
@@ -29,7 +30,7 @@ function NextSteps({ loan }: { loan: Loan }): ReactElement {
                     icon={ScanLine}
                     title="Send your documents"
                     detail="Optional for now, but it speeds things up. Your list is ready."
-                    onPress={() => navigate("Conditions", { loanId })}
+                    {...linkTo("Conditions", { loanId })}
                 />
                 <ListCard
                     icon={Receipt}
@@ -69,7 +70,7 @@ export default function ReceiptScreen({ loanId }: ScreenProps<"Receipt">): React
                         kind="tinted"
                         icon={FileText}
                         label="See your copy"
-                        onPress={() => navigate("ApplicationCopy", { loanId })}
+                        {...linkTo("ApplicationCopy", { loanId })}
                     />
                 </StackScreen>
             )}

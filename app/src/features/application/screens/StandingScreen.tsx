@@ -6,7 +6,7 @@ import { Button } from "@/components/Button";
 import { useApiQuery } from "@/data/api/queries";
 import { StandingView } from "@/features/qualifying/components/StandingView";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import type { ScreenProps } from "@/navigation/params";
 import { compareFromApplication } from "../compareFromApplication";
 
@@ -36,7 +36,7 @@ export default function StandingScreen({ loanId }: ScreenProps<"Standing">): Rea
                     <Button
                         kind="tinted"
                         label="Ask your loan officer"
-                        onPress={() => navigate("Thread", { loanId })}
+                        {...linkTo("Thread", { loanId })}
                     />
                 </StackScreen>
             )}

@@ -3,7 +3,7 @@ import UserPlus from "lucide-react-native/icons/user-plus";
 import type { ReactElement } from "react";
 import { MenuRow } from "@/components/MenuGroup";
 import { useApiQuery } from "@/data/api/queries";
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import { standingInWords } from "./wording";
 
 interface AdditionRowProps {
@@ -27,7 +27,7 @@ export function AdditionRow({ loanId, addition }: AdditionRowProps): ReactElemen
             icon={UserPlus}
             label={label}
             detail={detail}
-            onPress={() => navigate("CoBorrower", { loanId })}
+            {...linkTo("CoBorrower", { loanId })}
         />
     );
 }

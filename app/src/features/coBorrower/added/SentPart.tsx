@@ -19,7 +19,8 @@ import { ApplicationSections } from "@/features/application/components/Applicati
 import { PageTitle } from "@/features/application/form/PageTitle";
 import { AmendmentPreview } from "@/features/qualifying/components/AmendmentPreview";
 import { StackScreen } from "@/features/shell/StackScreen";
-import { goBack, navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
+import { goBack } from "@/navigation/navigate";
 import { SharedSigningBanner } from "../SharedSigning";
 import type { Shown } from "./storage";
 
@@ -147,7 +148,7 @@ export function SentPart(props: SentPartProps): ReactElement {
                         tone="neutral"
                         label="Their place on the loan"
                         detail="Remove them instead"
-                        onPress={() => navigate("CoBorrower", { loanId })}
+                        {...linkTo("CoBorrower", { loanId })}
                     />
                 </MenuGroup>
             )}

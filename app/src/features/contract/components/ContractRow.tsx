@@ -4,7 +4,6 @@ import House from "lucide-react-native/icons/house";
 import type { ReactElement } from "react";
 import { ListCard } from "@/components/ListCard";
 import { linkTo } from "@/navigation/linkTo";
-import { navigate } from "@/navigation/navigate";
 import { isLive, standingOf } from "../wording";
 
 /** On Loan home: the contract, or the way to report one. */
@@ -29,7 +28,7 @@ export function ContractRow({ loan, contract }: LoanHome): ReactElement | null {
             icon={House}
             title="Offer accepted?"
             detail={fell ? `${contract.street} fell through` : "Send the contract and its dates"}
-            onPress={() => navigate(contract ? "Contract" : "ContractForm", { loanId })}
+            {...linkTo(contract ? "Contract" : "ContractForm", { loanId })}
         />
     );
 }

@@ -3,7 +3,7 @@ import { whyNoContract } from "@mortgage/core/loan/status";
 import House from "lucide-react-native/icons/house";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import { useContracts } from "../hooks/useContracts";
 
 export function useTakesOffer(loanId: string): boolean {
@@ -18,7 +18,7 @@ export function OfferAcceptedButton({ letter }: { letter: Letter }): ReactElemen
             kind="tinted"
             icon={House}
             label="Offer accepted"
-            onPress={() => navigate("ContractForm", { loanId, letterId })}
+            {...linkTo("ContractForm", { loanId, letterId })}
         />
     );
 }

@@ -15,7 +15,7 @@ import { catchUp } from "@/data/changes/channel";
 import { useUser } from "@/data/session/session";
 import { usePageChange } from "@/device/controls/strayTaps";
 import { ClashNote } from "@/features/closing/components/ClashNote";
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import { formatDayAndTime } from "@/utils/moments";
 import type { LoanWithContracts } from "../hooks/useContracts";
 import { PROPOSAL_NAMES } from "../wording";
@@ -48,7 +48,7 @@ export function Waiting({ loan, waiting, current }: WaitingProps): ReactElement 
     const { kind, proposedByName, createdAt, reason, changed, closingDate } = waiting;
     const decides = loan.rights.includes("manage");
     const loanId = loan.id;
-    const edit = { label: "Correct it", onPress: () => navigate("ContractForm", { loanId }) };
+    const edit = { label: "Correct it", ...linkTo("ContractForm", { loanId }) };
     return (
         <>
             {!decides && (

@@ -17,7 +17,7 @@ import { Txt } from "@/components/Txt";
 import { LinkRow } from "@/features/loan/components/LinkRow";
 import { whoseLoan } from "@/features/loan/wording";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import type { ScreenProps } from "@/navigation/params";
 import { SentFiles } from "../components/ContractFiles";
 import { ReasonSheet } from "../components/ReasonSheet";
@@ -120,7 +120,7 @@ function Contracts(contracts: LoanWithContracts & { onRefresh: () => unknown }):
         <Button
             icon={House}
             label={sentBack ? "Correct and send again" : "Offer accepted"}
-            onPress={() => navigate("ContractForm", { loanId: loan.id })}
+            {...linkTo("ContractForm", { loanId: loan.id })}
         />
     );
     return (

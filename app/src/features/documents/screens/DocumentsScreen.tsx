@@ -15,7 +15,7 @@ import { useLoanConditions } from "@/features/conditions/hooks/useLoanConditions
 import { usePagedQuery } from "@/data/api/queries";
 import { canManage, whoseLoan } from "@/features/loan/wording";
 import { SentChecks } from "@/features/terms/components/SentChecks";
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import type { ScreenProps } from "@/navigation/params";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { useSaveFile } from "@/features/shell/useSaveFile";
@@ -60,10 +60,7 @@ function DocumentsBar({ loan }: { loan: Loan }): ReactElement {
                     <Button label="Send document" onPress={() => setSending(true)} />
                 )}
                 {open && !canManage(loan) && (
-                    <Button
-                        label="Upload"
-                        onPress={() => navigate("Upload", { loanId: loan.id })}
-                    />
+                    <Button label="Upload" {...linkTo("Upload", { loanId: loan.id })} />
                 )}
             </Columns>
             <SendNoticeSheet loan={loan} open={sending} onClose={() => setSending(false)} />

@@ -81,7 +81,7 @@ function NoHomes({ narrowed }: { narrowed: boolean }): ReactElement {
             action={{
                 kind: "tinted",
                 label: "Set up a search",
-                onPress: () => navigate("SavedSearches"),
+                ...linkTo("SavedSearches"),
             }}
         />
     );

@@ -3,6 +3,7 @@ import Newspaper from "lucide-react-native/icons/newspaper";
 import type { ReactElement } from "react";
 import { ListCard } from "@/components/ListCard";
 import { Section } from "@/components/Section";
+import { linkTo } from "@/navigation/linkTo";
 import { navigate } from "@/navigation/navigate";
 import { byline } from "../byline";
 
@@ -14,7 +15,7 @@ export function LatestNews({ post }: { post: Omit<NewsPost, "body"> }): ReactEle
             action={{
                 label: "See all",
                 "aria-label": "See all news",
-                onPress: () => navigate("NewsList"),
+                ...linkTo("NewsList"),
             }}
         >
             <ListCard

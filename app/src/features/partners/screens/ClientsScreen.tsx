@@ -8,7 +8,7 @@ import { PagedList } from "@/components/PagedList";
 import { SearchField } from "@/components/SearchField";
 import { EmptyState } from "@/components/States";
 import { usePagedQuery } from "@/data/api/queries";
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import { InviteSheet, type Inviting } from "../components/InviteSheet";
 import { OpenInvites } from "../components/OpenInvites";
 import { TabScreen, useGreeting } from "@/features/shell/TabScreen";
@@ -35,7 +35,7 @@ function PartnerPrompt(): ReactElement | null {
             icon={Handshake}
             title="Partner with a loan officer"
             message="Clients whom you invite then apply with someone you know."
-            action={{ label: "Enter their code", onPress: () => navigate("Partner") }}
+            action={{ label: "Enter their code", ...linkTo("Partner") }}
         />
     );
 }

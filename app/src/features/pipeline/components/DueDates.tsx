@@ -21,6 +21,7 @@ import { useApiMutation } from "@/data/api/mutations";
 import { usePageChange } from "@/device/controls/strayTaps";
 import { ClashBanner } from "@/features/closing/components/ClashBanner";
 import { LinkRow } from "@/features/loan/components/LinkRow";
+import { linkTo } from "@/navigation/linkTo";
 import { navigate } from "@/navigation/navigate";
 import { dueNote } from "../wording";
 
@@ -95,7 +96,7 @@ function Estimate({ loan }: { loan: PipelineLoan }): ReactElement {
                     kind="tinted"
                     size="small"
                     label="Send it"
-                    onPress={() => navigate("Disclosures", { loanId: id })}
+                    {...linkTo("Disclosures", { loanId: id })}
                 />
             </Columns>
         </>

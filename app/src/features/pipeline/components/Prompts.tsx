@@ -23,6 +23,7 @@ import { Txt } from "@/components/Txt";
 import { useApiMutation } from "@/data/api/mutations";
 import { usePageChange } from "@/device/controls/strayTaps";
 import { termsPrompts } from "@/features/terms/components/termsPrompts";
+import { linkTo } from "@/navigation/linkTo";
 import { navigate } from "@/navigation/navigate";
 import { MOVES, type StatusMove } from "../hooks/useStatusMove";
 
@@ -86,7 +87,7 @@ function MessagePrompt({ loan }: Pick<PromptsProps, "loan">): ReactElement | nul
                     kind="tinted"
                     size="small"
                     label="Reply"
-                    onPress={() => navigate("Thread", { loanId: id })}
+                    {...linkTo("Thread", { loanId: id })}
                 />
             </Row>
         </Card>
@@ -104,7 +105,7 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
                 tone="bad"
                 title="The closing date is at risk"
                 detail="See what the waiting periods allow"
-                onPress={() => navigate("ArrangeClosing", { loanId })}
+                {...linkTo("ArrangeClosing", { loanId })}
             />
         ),
         closingDisclosure: (
@@ -113,7 +114,7 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
                 tone="warn"
                 title="Give the Closing Disclosure"
                 detail="The closing date depends on it"
-                onPress={() => navigate("Disclosures", { loanId })}
+                {...linkTo("Disclosures", { loanId })}
             />
         ),
         closingPassed: (
@@ -122,7 +123,7 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
                 tone="warn"
                 title="The closing date has passed"
                 detail="Close the loan, or move the date"
-                onPress={() => navigate("ArrangeClosing", { loanId })}
+                {...linkTo("ArrangeClosing", { loanId })}
             />
         ),
         contract: (
@@ -131,7 +132,7 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
                 tone="warn"
                 title="Review the contract"
                 detail="See what would change, and accept it"
-                onPress={() => navigate("Contract", { loanId })}
+                {...linkTo("Contract", { loanId })}
             />
         ),
         addedPart: (
@@ -147,7 +148,7 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
                 icon={FileBadge}
                 tone="warn"
                 title={`Answer ${countOf(loan.requestedLetters, "letter request")}`}
-                onPress={() => navigate("Letters", { loanId })}
+                {...linkTo("Letters", { loanId })}
             />
         ),
         limits: (
@@ -156,14 +157,14 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
                 tone="warn"
                 title="Confirm the letter limits"
                 detail="Instant letters are paused until you do"
-                onPress={() => navigate("LetterLimits", { loanId })}
+                {...linkTo("LetterLimits", { loanId })}
             />
         ),
         application: (
             <ListCard
                 icon={FileText}
                 title="Read the new application"
-                onPress={() => navigate("ApplicationCopy", { loanId })}
+                {...linkTo("ApplicationCopy", { loanId })}
             />
         ),
         documents: (
@@ -181,7 +182,7 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
                 tone="warn"
                 title="Give a disclosure on paper"
                 detail="A borrower has no electronic consent"
-                onPress={() => navigate("Disclosures", { loanId })}
+                {...linkTo("Disclosures", { loanId })}
             />
         ),
         message: loan.unanswered && <MessagePrompt loan={loan} />,
@@ -191,7 +192,7 @@ export function Prompts({ loan, move }: PromptsProps): ReactElement | null {
                 tone="bad"
                 title="A condition is overdue"
                 detail="Ask for it, or give it a new date"
-                onPress={() => navigate("Conditions", { loanId })}
+                {...linkTo("Conditions", { loanId })}
             />
         ),
         estimate: null,

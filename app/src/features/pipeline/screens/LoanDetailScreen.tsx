@@ -109,7 +109,7 @@ function Links({ loan, timeline }: LoanOverview): ReactElement {
                     detail={
                         note ? `${note.authorName}: ${note.body}` : "No borrower or agent sees them"
                     }
-                    onPress={() => navigate("Notes", { loanId })}
+                    {...linkTo("Notes", { loanId })}
                 />
                 <LinkRow
                     icon={FileText}

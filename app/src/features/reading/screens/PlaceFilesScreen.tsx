@@ -27,6 +27,7 @@ import { RefusedFiles } from "@/features/documents/components/UploadBar";
 import { useChooseFiles } from "@/features/documents/hooks/useChooseFiles";
 import { iconOf, titleOf } from "@/features/documents/wording";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+import { linkTo } from "@/navigation/linkTo";
 import { navigate, returnTo } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { FindingsNotice } from "../components/FindingsNotice";
@@ -233,7 +234,7 @@ export default function PlaceFilesScreen({ loanId }: ScreenProps<"PlaceFiles">):
                             message="It takes no more files, and keeps those that it has."
                             action={{
                                 label: "See the documents",
-                                onPress: () => navigate("Documents", { loanId }),
+                                ...linkTo("Documents", { loanId }),
                             }}
                         />
                     </StackScreen>

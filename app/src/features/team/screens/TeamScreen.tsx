@@ -9,7 +9,7 @@ import { Section } from "@/components/Section";
 import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
-import { navigate } from "@/navigation/navigate";
+import { linkTo } from "@/navigation/linkTo";
 import { NewStaffSheet } from "../components/NewStaffSheet";
 import { PersonRow } from "../components/PersonRow";
 import { StaffSheet } from "../components/StaffSheet";
@@ -83,7 +83,7 @@ export default function TeamScreen(): ReactElement {
                                     tone="neutral"
                                     label="Hand loans over"
                                     detail="Some or all, for good"
-                                    onPress={() => navigate("Handover")}
+                                    {...linkTo("Handover")}
                                 />
                             </MenuGroup>
                         </Section>

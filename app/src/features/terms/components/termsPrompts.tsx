@@ -3,6 +3,7 @@ import Percent from "lucide-react-native/icons/percent";
 import type { ReactElement } from "react";
 import { ListCard } from "@/components/ListCard";
 import { useApiQuery } from "@/data/api/queries";
+import { linkTo } from "@/navigation/linkTo";
 import { navigate } from "@/navigation/navigate";
 import { ConfirmTerms } from "./SentChecks";
 
@@ -30,7 +31,7 @@ export function termsPrompts(loanId: string): Record<TermsNeed, ReactElement> {
     const lock = {
         icon: Lock,
         tone: "warn",
-        onPress: () => navigate("Terms", { loanId }),
+        ...linkTo("Terms", { loanId }),
     } as const;
     return {
         lockRequest: <ListCard {...lock} title="Answer the request to lock" />,
@@ -48,7 +49,7 @@ export function termsPrompts(loanId: string): Record<TermsNeed, ReactElement> {
                 {...lock}
                 title="Disclose the locked rate"
                 detail="Send a revised Loan Estimate, or the Closing Disclosure"
-                onPress={() => navigate("Disclosures", { loanId })}
+                {...linkTo("Disclosures", { loanId })}
             />
         ),
     };
