@@ -9,6 +9,7 @@ import { queryClient } from "@/data/api/cache";
 import { confirm } from "@/components/confirm";
 import { goBack, navigate, navigationRef } from "@/navigation/navigate";
 import { inWizard, lockSetting } from "@/data/storage/preferences";
+import { removeStored } from "@/data/storage/storage";
 import { useSession } from "@/data/session/session";
 import { forgetOpenedLink } from "@/device/sharing/links";
 import { TABS_OF } from "@/navigation/tabs";
@@ -247,10 +248,26 @@ test("a sheet hides its screen from a screen reader, and it and a question close
     expect(screen.queryByText("Make invite code")).toBeNull();
 });
 
+test("a start with no stored replies asks for Loan home once, and opens on a line that hangs", async () => {
+    const home = { "GET /home": () => ({ latest: null, invitations: [] }) };
+    const server = await launch("borrower", home);
+    await button("Start application");
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    expect(server.callsTo("GET /home")).toHaveLength(1);
+
+    screen.unmount();
+    stopApp();
+    await removeStored(testUser("borrower").id, "cache");
+    fakeServer({ ...home, "GET /notifications": () => new Promise(() => {}) });
+    useSession.setState(useSession.getInitialState());
+    render(<App />);
+    expect(await button("Start application")).toBeOnTheScreen();
+});
+
 test("a pull reloads the screen, and so does coming back from the background", async () => {
     let reply = Promise.resolve();
     const server = await launch("borrower", {
-        "GET /home": () => reply.then(() => ({ latest: null })),
+        "GET /home": () => reply.then(() => ({ latest: null, invitations: [] })),
     });
     const loads = () => server.callsTo("GET /home").length;
     const control = () => screen.UNSAFE_getByType(RefreshControl);

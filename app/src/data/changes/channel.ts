@@ -2,7 +2,6 @@ import { POLL_SECONDS } from "@mortgage/core/api/limits";
 import type { Notification } from "@mortgage/core/api/notifications";
 import type { Staleness } from "@mortgage/core/loan/events/topics";
 import { create } from "zustand";
-import { pause } from "@/utils/pause";
 import { keyOf, queryClient, setCached } from "../api/cache";
 import { type Reply, request, type Transport } from "../api/client";
 import { backoff, useConnection } from "../api/connection";
@@ -106,6 +105,14 @@ function untilInterrupted(scope: UserScope, held: boolean): AbortController {
         scope.ended.removeEventListener("abort", abort);
     });
     return controller;
+}
+
+function pause(signal: AbortSignal, ms?: number): Promise<void> {
+    return new Promise((resolve) => {
+        if (signal.aborted) return resolve();
+        const timer = ms === undefined ? undefined : setTimeout(resolve, ms);
+        signal.addEventListener("abort", () => resolve(clearTimeout(timer)));
+    });
 }
 
 async function poll(scope: UserScope): Promise<void> {

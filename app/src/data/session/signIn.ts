@@ -10,7 +10,6 @@ import "../api/cacheOnDisk";
 import { catchUp, hasCursor, notificationChannel } from "../changes/channel";
 import { recheckNetwork, request } from "../api/client";
 import { onResume, useConnection } from "../api/connection";
-import { pause } from "@/utils/pause";
 import "../outbox/outbox";
 import { forgetAwaitedCode } from "./awaitedCode";
 import { putPlaceAway, returnToPlace } from "./place";
@@ -26,8 +25,7 @@ import {
 import { decodeStored, encodeStored, SAVE_FAILED, wipeStored } from "../storage/storage";
 
 const SIGN_OUT_PATIENCE_MS = 3000;
-/** With no cursor there are no stored replies to show, but there may be drafts. */
-const CURSOR_PATIENCE_MS = 500;
+const START_PATIENCE_MS = 500;
 
 let watching = false;
 let leaving: Promise<unknown> = Promise.resolve();
@@ -57,6 +55,11 @@ function followProfile({ ended }: UserScope): void {
     );
 }
 
+/** For a start with no stored replies. There may be drafts, so a slow line must not hold it up. */
+function catchUpIfQuick(): Promise<unknown> {
+    return Promise.race([catchUp(), new Promise((late) => setTimeout(late, START_PATIENCE_MS))]);
+}
+
 async function enter({ token, user }: Session, { online = false } = {}): Promise<void> {
     const expire = (): void => {
         // If this fails, the dead token meets another 401 at the next start.
@@ -68,8 +71,7 @@ async function enter({ token, user }: Session, { online = false } = {}): Promise
         const scope = await openScope({ userId: user.id, token, expire });
         // With a cursor from before the first queries, none of them has to be asked twice.
         if (online) await catchUp();
-        else if (!hasCursor())
-            await Promise.race([catchUp(), pause(scope.ended, CURSOR_PATIENCE_MS)]);
+        else if (!hasCursor()) await catchUpIfQuick();
         if (scope.ended.aborted) return;
         followProfile(scope);
     } catch (error) {

@@ -21,6 +21,7 @@ function SignedIn({ role }: { role: Persona }): ReactNode {
     // The first tab's reply travels while the navigator is drawn.
     useEffect(() => {
         prefetch(TABS_OF[role][0]);
+        // oxlint-disable-next-line react/set-state-in-effect -- the request leaves between the two draws
         setAsked(true);
     }, [role]);
     return asked && <SignedInNavigator role={role} />;
