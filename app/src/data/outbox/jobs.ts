@@ -1,17 +1,8 @@
 import { useShallow } from "zustand/react/shallow";
 import { ApiError, cancelledError, offlineError } from "../api/errors";
 import { useConnection } from "../api/connection";
-import {
-    discardJob,
-    enqueue,
-    isTransfer,
-    type Job,
-    type JobKind,
-    type Placement,
-    registerKind,
-    retryPaused,
-    useOutbox,
-} from "./outbox";
+import { isTransfer, type Job, type JobKind, type Placement } from "./kinds";
+import { discardJob, enqueue, registerKind, retryPaused, useOutbox } from "./outbox";
 import { currentScope } from "../session/session";
 
 export interface JobQueue<Payload> {

@@ -8,7 +8,7 @@ import { ProgressBar } from "@/components/ProgressBar";
 import { Txt } from "@/components/Txt";
 import { type Upload, uploads } from "../storage/uploads";
 import { useOnline } from "@/data/api/connection";
-import type { Job } from "@/data/outbox/outbox";
+import type { Job } from "@/data/outbox/kinds";
 import { UploadActions } from "./UploadActions";
 
 /** All of the bytes may have gone, but only the server's reply makes a file sent. */

@@ -13,7 +13,8 @@ import { catchUp } from "@/data/changes/channel";
 import { type Reply, request } from "@/data/api/client";
 import { ApiError, cancelledError, toApiError } from "@/data/api/errors";
 import { defineJob, type JobQueue } from "@/data/outbox/jobs";
-import { type Job, retryJobAs } from "@/data/outbox/outbox";
+import type { Job } from "@/data/outbox/kinds";
+import { retryJobAs } from "@/data/outbox/outbox";
 import { useApiQuery } from "@/data/api/queries";
 import { currentScope } from "@/data/session/session";
 import {

@@ -11,7 +11,7 @@ import { Txt } from "@/components/Txt";
 import { returnToComposer } from "../storage/composer";
 import type { OutgoingMessage } from "../storage/messageQueue";
 import { useOnline } from "@/data/api/connection";
-import type { Job } from "@/data/outbox/outbox";
+import type { Job } from "@/data/outbox/kinds";
 import { useUser } from "@/data/session/session";
 import { navigate } from "@/navigation/navigate";
 import { hairlineCard, layout } from "@/styles/layout";

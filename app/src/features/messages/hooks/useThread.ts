@@ -6,7 +6,7 @@ import { pagedKeyOf, queryClient } from "@/data/api/cache";
 import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
 import { useConnection, useOnline } from "@/data/api/connection";
-import type { Job } from "@/data/outbox/outbox";
+import type { Job } from "@/data/outbox/kinds";
 import { type PagedQuery, useApiQuery, usePagedQuery } from "@/data/api/queries";
 import { changeHistory, messageQueue, type OutgoingMessage } from "../storage/messageQueue";
 

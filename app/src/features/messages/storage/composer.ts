@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
-import { discardJob, type Job } from "@/data/outbox/outbox";
+import type { Job } from "@/data/outbox/kinds";
+import { discardJob } from "@/data/outbox/outbox";
 import { createStoredState } from "@/data/storage/storedState";
 import { messageQueue, type OutgoingMessage } from "./messageQueue";
 

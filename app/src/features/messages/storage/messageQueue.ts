@@ -7,7 +7,7 @@ import { request } from "@/data/api/client";
 import { ApiError } from "@/data/api/errors";
 import { dropKeptFile, type KeptFile, sendKeptFile } from "@/features/documents/storage/keptFiles";
 import { defineJob } from "@/data/outbox/jobs";
-import type { Attempt } from "@/data/outbox/outbox";
+import type { Attempt } from "@/data/outbox/kinds";
 
 export interface OutgoingMessage {
     clientId: string;

@@ -9,7 +9,8 @@ import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
 import { ApiError, unlessGone } from "@/data/api/errors";
 import { defineJob } from "@/data/outbox/jobs";
-import { type Attempt, discardJob, type Job } from "@/data/outbox/outbox";
+import type { Attempt, Job } from "@/data/outbox/kinds";
+import { discardJob } from "@/data/outbox/outbox";
 import { type PagedQuery, usePagedQuery } from "@/data/api/queries";
 
 /** Leaves room in a name for the words that mark a copy, though each letter be a surrogate pair. */

@@ -2,7 +2,8 @@ import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { Row } from "@/components/Stack";
-import { type Job, otherWayFor, retryJob } from "@/data/outbox/outbox";
+import type { Job } from "@/data/outbox/kinds";
+import { otherWayFor, retryJob } from "@/data/outbox/outbox";
 import { useCancelJob } from "../hooks/useCancelJob";
 import { useMayRetry } from "../hooks/useMayRetry";
 

@@ -5,7 +5,7 @@ import { Banner } from "@/components/Banner";
 import { ListCard } from "@/components/ListCard";
 import { Sheet } from "@/components/Sheet";
 import { useOnline } from "@/data/api/connection";
-import { describeJob, type Job } from "@/data/outbox/outbox";
+import { describeJob, type Job } from "@/data/outbox/kinds";
 import { UploadActions } from "@/features/documents/components/UploadActions";
 import { uploads } from "@/features/documents/storage/uploads";
 import { JobActions, progressOf } from "./JobActions";

@@ -3,7 +3,7 @@ import { toast, toastError } from "@/components/toast";
 import { type Action, useAction } from "@/data/api/mutations";
 import { catchUp } from "@/data/changes/channel";
 import { cancelJob } from "@/data/outbox/jobs";
-import { describeJob, type Job } from "@/data/outbox/outbox";
+import { describeJob, type Job } from "@/data/outbox/kinds";
 
 const TOO_LATE = {
     sent: ["Too late to cancel", "had already been sent."],

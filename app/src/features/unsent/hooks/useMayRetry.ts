@@ -1,6 +1,6 @@
 import { useConnection } from "@/data/api/connection";
 import { useApiQuery } from "@/data/api/queries";
-import { type Job, mayRetry } from "@/data/outbox/outbox";
+import { type Job, mayRetry } from "@/data/outbox/kinds";
 
 /** Whether another try could work. One for a loan that the user lost must wait for it to come back. */
 export function useMayRetry(job: Job): boolean {
