@@ -2,15 +2,13 @@ import type { SavedApplication } from "@mortgage/core/api/application";
 import type { Loan } from "@mortgage/core/api/loans";
 import { type Step, STEP_NAMES, STEPS } from "@mortgage/core/loan/application/steps";
 import { isFinal } from "@mortgage/core/loan/status";
-import debounce from "debounce";
 import { randomUUID } from "expo-crypto";
 import { setCached } from "@/data/api/cache";
 import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
 import { ApiError } from "@/data/api/errors";
-import { defineJob, flushLane } from "@/data/outbox/jobs";
-import { discardJob, useOutbox } from "@/data/outbox/outbox";
-import { addUserPart, currentScope } from "@/data/session/session";
+import { defineSyncJob, type SyncState } from "@/data/outbox/syncJob";
+import { addUserPart } from "@/data/session/session";
 import { same } from "../mergeAnswers";
 import {
     answersOf,
@@ -29,19 +27,13 @@ import { ensureLoan, holdDraft, isError, releaseHolds, takeIn } from "./hold";
 import { asDiscarded, withServerCopy } from "./seating";
 import { sendSteps } from "./sendSteps";
 
-const LANE = "draft";
-const TYPING_PAUSE_MS = 600;
-
-// The outbox opens beside the draft. If it is not open yet, the next edit or start queues it.
-const syncSoon = debounce(() => void queueSync().catch(() => {}), TYPING_PAUSE_MS);
-
-function letGo(): void {
-    syncSoon.clear();
-    releaseHolds();
-}
-
-/** The job carries nothing. It sends whatever the draft holds when its turn comes. */
-export const draftJobs = defineJob<null>("draft", {
+export const draftJobs = defineSyncJob("draft", {
+    typingPauseMs: 600,
+    hasUnsent() {
+        const { value: draft } = drafts.useStore.getState();
+        return hasUnsent(draft) || draft.inviteKey !== undefined;
+    },
+    dropUnsent,
     async send() {
         const hold = await holdDraft();
         try {
@@ -66,62 +58,48 @@ export const draftJobs = defineJob<null>("draft", {
         });
     },
     describe: () => ({ title: "Your application", detail: "Answers saved on this phone" }),
-    release: (_, outcome) => outcome === "discarded" && dropUnsent(),
 });
 
-/** The job only stands for the edits, so they go with it. Otherwise each start would queue them again. */
 async function dropUnsent(): Promise<void> {
     const hold = await holdDraft();
     const { overtaken, discarded, loanId: id } = hold.read();
     if (overtaken || discarded || !id) return forgetDraft();
     await hold.update(withoutUnsent);
-    await queueSync();
+    await draftJobs.queue();
     // If this fails, the wizard fetches them as it opens.
     takeIn(hold, id).catch(() => {});
 }
 
-async function queueSync(): Promise<void> {
-    syncSoon.clear();
-    if (!currentScope()) return;
-    const refused = draftJobs.list().filter(({ state }) => state === "refused");
-    const discarding = refused.map(({ id }) => discardJob(id, "replaced"));
-    const { value: draft } = drafts.useStore.getState();
-    if (hasUnsent(draft) || draft.inviteKey) {
-        await draftJobs.enqueue(null, { lane: LANE, mergeKey: LANE });
-    }
-    await Promise.all(discarding);
-}
-
 /** Resolves to whether the edit is on the phone's disk. It reaches the server in the background. */
 export function saveStep(edit: Pick<DraftStep, "step" | "payload" | "complete">): Promise<boolean> {
-    syncSoon();
+    draftJobs.queueSoon();
     return drafts.update((draft) => withEdit(draft, edit));
 }
 
 /** The invite goes after the steps, to the co-borrower that the draft then lists. */
 export function inviteCoBorrower(): void {
-    syncSoon();
+    draftJobs.queueSoon();
     void drafts.update((draft) => ({ ...draft, inviteKey: randomUUID() }));
 }
 
 export async function chooseVersion(step: Step, keep: "mine" | "theirs"): Promise<void> {
     const hold = await holdDraft();
     await hold.update((draft) => withChoice(draft, step, keep));
-    await queueSync();
+    await draftJobs.queue();
 }
 
 /** After the draft was discarded elsewhere: this phone's answers become a new one. */
 export async function keepAsNewDraft(): Promise<void> {
     const hold = await holdDraft();
     await hold.update((draft) => (draft.discarded ? asNewLoan(draft) : draft));
-    await queueSync();
+    await draftJobs.queue();
 }
 
 /** Removes the draft from this phone, with its unsent edits. */
 export async function forgetDraft(): Promise<void> {
-    letGo();
+    releaseHolds();
     await Promise.all([
-        ...draftJobs.list().map(({ id }) => discardJob(id, "replaced")),
+        draftJobs.withdraw(),
         drafts.update(({ prefill, generation }) => ({
             ...NO_DRAFT,
             prefill,
@@ -196,8 +174,7 @@ function looksTheSame(before: StoredDraft, after: StoredDraft): boolean {
 /** Sends the pending steps, then submits exactly the revisions that this phone shows. */
 export async function submitDraft(): Promise<Loan> {
     const hold = await holdDraft();
-    await queueSync();
-    await flushLane(LANE);
+    await draftJobs.flush();
     const id = await ensureLoan(hold);
     const reviewed = hold.read();
     const revisions = revisionsOf(reviewed);
@@ -219,15 +196,8 @@ export async function submitDraft(): Promise<Loan> {
     }
 }
 
-export type SyncState = "saved" | "syncing" | "refused";
-
 export function useSyncState(): SyncState {
-    const unsent = drafts.useStore(({ value }) => hasUnsent(value));
-    const refused = useOutbox(({ jobs }) =>
-        jobs.some(({ lane, state }) => lane === LANE && state === "refused"),
-    );
-    return !unsent ? "saved" : refused ? "refused" : "syncing";
+    return draftJobs.useSyncState(drafts.useStore(({ value }) => hasUnsent(value)));
 }
 
-// A kill can fall between saving an edit and queueing it.
-addUserPart({ open: () => syncSoon(), close: letGo });
+addUserPart({ close: releaseHolds });

@@ -45,7 +45,7 @@ import {
     sendPart,
     type Shown,
     takeIn,
-    useIsRefused,
+    usePartSyncState,
 } from "./storage";
 
 interface PartProps {
@@ -58,10 +58,7 @@ function goTo(place: Place): void {
 }
 
 function Progress({ steps }: { steps: number }): ReactElement {
-    const unsent = keptPart.useStore(({ value }) => hasUnsent(value));
-    const refused = useIsRefused();
-    const state = !unsent ? "saved" : refused ? "refused" : "syncing";
-    return <SavedProgress fraction={steps / ADDED_STEPS.length} state={state} />;
+    return <SavedProgress fraction={steps / ADDED_STEPS.length} state={usePartSyncState()} />;
 }
 
 function PartPage({

@@ -103,3 +103,16 @@ test("a part goes with the same device id after a sign-out and a restart", async
     killApp();
     expect([first, await idSent()]).toEqual([expect.any(String), first]);
 });
+
+test("a refusal goes with the edit that it was for", async () => {
+    const { handlers } = await opened();
+    fakeServer({ ...handlers, "PUT /loans/:id/added-part": () => Promise.reject(refuse(400)) });
+    const queued = () => require("@/data/outbox/outbox").useOutbox.getState().jobs;
+    storage().keepAnswers(person({ firstName: "Sam" }));
+    await settle();
+    expect(queued()).toMatchObject([{ state: "refused" }]);
+
+    storage().keepAnswers({});
+    await settle();
+    expect(queued()).toEqual([]);
+});

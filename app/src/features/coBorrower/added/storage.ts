@@ -1,21 +1,16 @@
 import type { AddedPart } from "@mortgage/core/api/addedPart";
 import { type ApplicationDraft, upgradedAnswers } from "@mortgage/core/loan/application/steps";
 import { ANSWERS_VERSION } from "@mortgage/core/loan/application/upgrades";
-import debounce from "debounce";
 import { request } from "@/data/api/client";
 import { ApiError, cancelledError, toApiError } from "@/data/api/errors";
 import { catchUp } from "@/data/changes/channel";
 import { onLoanLost } from "@/data/changes/lostLoans";
-import { defineJob, flushLane } from "@/data/outbox/jobs";
-import { discardJob } from "@/data/outbox/outbox";
-import { addUserPart, currentScope } from "@/data/session/session";
+import { defineSyncJob, type SyncState } from "@/data/outbox/syncJob";
+import { currentScope } from "@/data/session/session";
 import { createStoredState } from "@/data/storage/storedState";
 import { deviceId } from "@/data/storage/deviceId";
 import { mergeAnswers, same } from "@/features/application/mergeAnswers";
 import type { Place } from "@/features/application/storage/drafts";
-
-const LANE = "addedPart";
-const SYNC_AFTER_MS = 1000;
 
 export const FIRST: Place = { step: 2, page: "coBorrower-name" };
 
@@ -100,39 +95,30 @@ async function sendAnswers(): Promise<void> {
     }
 }
 
-const jobs = defineJob<null>(LANE, {
+const partJobs = defineSyncJob("addedPart", {
+    typingPauseMs: 1000,
+    hasUnsent: () => hasUnsent(keptPart.useStore.getState().value),
+    dropUnsent: keptPart.reset,
     send: sendAnswers,
     describe: () => ({
         title: "Your part of the application",
         detail: "Answers saved on this phone",
     }),
-    release: (_, outcome) => outcome === "discarded" && keptPart.reset(),
 });
-
-async function queueSync(): Promise<void> {
-    syncSoon.clear();
-    if (!currentScope() || !hasUnsent(keptPart.useStore.getState().value)) return;
-    const refused = jobs.list().filter(({ state }) => state === "refused");
-    await Promise.all(refused.map(({ id }) => discardJob(id, "replaced")));
-    await jobs.enqueue(null, { lane: LANE, mergeKey: LANE });
-}
-
-const syncSoon = debounce(() => void queueSync().catch(() => {}), SYNC_AFTER_MS);
 
 export function keepAnswers(answers: ApplicationDraft): void {
     void changeKept(() => ({ answers }));
-    syncSoon();
+    partJobs.queueSoon();
 }
 
-export function useIsRefused(): boolean {
-    return jobs.useJobs().some(({ state }) => state === "refused");
+export function usePartSyncState(): SyncState {
+    return partJobs.useSyncState(keptPart.useStore(({ value }) => hasUnsent(value)));
 }
 
 /** Sends the part as it was reviewed. */
 export async function sendPart(): Promise<void> {
     const reviewed = (await keptPart.read())!;
-    await queueSync();
-    await flushLane(LANE);
+    await partJobs.flush();
     const { loanId: id, revision, arrivals } = (await keptPart.read()) ?? reviewed;
     if (arrivals !== reviewed.arrivals) {
         const message = "Your part changed on another device. Check it again.";
@@ -146,6 +132,3 @@ export async function sendPart(): Promise<void> {
 }
 
 onLoanLost((loanId) => void keptPart.update((kept) => (kept?.loanId === loanId ? null : kept)));
-
-// A kill can fall between saving an edit and queueing it.
-addUserPart({ open: () => syncSoon(), close: () => syncSoon.clear() });
