@@ -2,6 +2,7 @@ import type { Loan } from "@mortgage/core/api/loans";
 import type { TermsReply } from "@mortgage/core/api/terms";
 import type { Loadable } from "@/components/QueryView";
 import { useApiQuery } from "@/data/api/queries";
+import { together } from "@/data/api/together";
 
 export interface LoanWithTerms {
     loan: Loan;
@@ -10,8 +11,9 @@ export interface LoanWithTerms {
 
 export function useTerms(loanId: string): Loadable<LoanWithTerms> {
     const params = { id: loanId };
-    const loan = useApiQuery("GET /loans/:id", { params });
-    const terms = useApiQuery("GET /loans/:id/terms", { params });
-    const data = loan.data && terms.data && { loan: loan.data, reply: terms.data };
-    return { ...(terms.data && !loan.data ? loan : terms), data };
+    return together(
+        useApiQuery("GET /loans/:id", { params }),
+        useApiQuery("GET /loans/:id/terms", { params }),
+        (loan, reply) => ({ loan, reply }),
+    );
 }

@@ -12,9 +12,9 @@ import { hasItsFigures, promptsOf } from "@mortgage/core/loan/qualifying/prompts
 import { findGaps, type Gap } from "@mortgage/core/loan/application/gaps";
 import { type Standing, standingOf } from "@mortgage/core/loan/qualifying/standing";
 import { useMemo } from "react";
-import { useApiQuery } from "@/data/api/queries";
 import { drafts } from "../storage/drafts";
 import { useSetting } from "./useSetting";
+import { useDraftLoan } from "./useDraftLoan";
 
 /** The steps that are complete for both borrowers. */
 export function completeSteps(
@@ -27,9 +27,7 @@ export function completeSteps(
 
 /** This phone can still hold the draft of a loan that went in, and that is told no verdict. */
 function useIsSubmitted(): boolean {
-    const id = drafts.useStore(({ value }) => value.loanId);
-    const query = useApiQuery("GET /loans/:id", { params: { id: id ?? "" }, enabled: id !== null });
-    return Boolean(query.data?.submittedAt);
+    return Boolean(useDraftLoan()?.submittedAt);
 }
 
 /** Null until all but the declarations are done: a verdict on less would mislead either way. */

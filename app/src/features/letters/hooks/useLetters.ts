@@ -3,8 +3,9 @@ import type { Loan } from "@mortgage/core/api/loans";
 import { letterFileName, letterStanding } from "@mortgage/core/loan/letters";
 import { type Day, dayOf } from "@mortgage/core/time/days";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { Loadable } from "@/components/QueryView";
+import { together } from "@/data/api/together";
 import { shareFile } from "@/device/sharing/sharing";
-import type { ApiError } from "@/data/api/errors";
 import { useApiQuery } from "@/data/api/queries";
 import { letterBytes } from "../storage/letterCopies";
 
@@ -17,25 +18,18 @@ export interface LetterTerms {
 }
 
 /** What the rules for a loan's letters need, as one query. */
-export function useLetterTerms(loanId: string): {
-    data: LetterTerms | undefined;
-    error: ApiError | null;
-    refetch: () => unknown;
-} {
+export function useLetterTerms(loanId: string): Loadable<LetterTerms> {
     const params = { id: loanId };
-    const loan = useApiQuery("GET /loans/:id", { params });
-    const limits = useApiQuery("GET /loans/:id/letter-limits", { params });
-    return {
-        data: loan.data &&
-            limits.data && {
-                loan: loan.data,
-                limits: limits.data,
-                approves: loan.data.rights.includes("decide"),
-                today: dayOf(new Date(), limits.data.timeZone),
-            },
-        error: loan.error ?? limits.error,
-        refetch: () => Promise.all([loan.refetch(), limits.refetch()]),
-    };
+    return together(
+        useApiQuery("GET /loans/:id", { params }),
+        useApiQuery("GET /loans/:id/letter-limits", { params }),
+        (loan, limits) => ({
+            loan,
+            limits,
+            approves: loan.rights.includes("decide"),
+            today: dayOf(new Date(), limits.timeZone),
+        }),
+    );
 }
 
 /** A letter that was valid when it was cached may have expired since. */

@@ -11,7 +11,8 @@ import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { Section } from "@/components/Section";
 import { ValueRow } from "@/components/ValueRow";
-import { useCountyLimitsOf, useLoanFile } from "../hooks/useLoanFile";
+import { useSetting } from "@/features/application/hooks/useSetting";
+import { useLoanFile } from "../hooks/useLoanFile";
 import { Findings } from "./Findings";
 import { VerdictCard } from "./VerdictCard";
 import { Worksheet } from "./Worksheet";
@@ -49,7 +50,7 @@ export function AmendmentPreview({
     brief,
 }: AmendmentPreviewProps): ReactElement | null {
     const { data: file, error } = useLoanFile(loanId);
-    const countyLimits = useCountyLimitsOf(answers);
+    const { countyLimits } = useSetting(answers);
     if (!file) return error && <Banner tone="neutral" title="No preview" message={error.message} />;
     const amended = finishDraft(answers);
     const setting = { ...file.setting, countyLimits };

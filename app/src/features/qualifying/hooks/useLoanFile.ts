@@ -1,13 +1,11 @@
 import { finishDraft } from "@mortgage/core/loan/application/questions/applicable";
-import { placeOf } from "@mortgage/core/loan/application/figures";
 import type { Application } from "@mortgage/core/loan/application/schema";
-import { type ApplicationDraft, draftFrom } from "@mortgage/core/loan/application/steps";
+import { draftFrom } from "@mortgage/core/loan/application/steps";
 import type { Setting, Verified } from "@mortgage/core/loan/qualifying/qualify";
-import { dayOf } from "@mortgage/core/time/days";
 import { useMemo } from "react";
-import type { ApiError } from "@/data/api/errors";
+import type { Loadable } from "@/components/QueryView";
 import { useApiQuery } from "@/data/api/queries";
-import { useCountyLimits } from "@/features/places/hooks/useCounties";
+import { useSetting } from "@/features/application/hooks/useSetting";
 
 /** A submitted application with all that the lender knows of it. */
 export interface LoanFile {
@@ -17,17 +15,8 @@ export interface LoanFile {
     revision: number;
 }
 
-export function useCountyLimitsOf(draft: ApplicationDraft = {}): Setting["countyLimits"] {
-    const { state, county } = placeOf(draft);
-    return useCountyLimits(state, county);
-}
-
 /** For the officer. It holds credit scores, so it is never kept on the phone. */
-export function useLoanFile(loanId: string): {
-    data: LoanFile | undefined;
-    error: ApiError | null;
-    refetch: () => unknown;
-} {
+export function useLoanFile(loanId: string): Loadable<LoanFile> {
     const params = { id: loanId };
     const saved = useApiQuery("GET /loans/:id/application", { params });
     const figures = useApiQuery("GET /loans/:id/verified", { params, persist: false });
@@ -35,8 +24,7 @@ export function useLoanFile(loanId: string): {
     const queries = [saved, figures, rates];
     const [steps, recorded, sheet] = [saved.data?.items, figures.data, rates.data];
     const application = useMemo(() => steps && finishDraft(draftFrom(steps)), [steps]);
-    const countyLimits = useCountyLimitsOf(application);
-    const today = dayOf(new Date());
+    const { today, countyLimits } = useSetting(application);
     const data = useMemo(() => {
         if (!application || !recorded || !sheet) return undefined;
         const { revision, ...known } = recorded;

@@ -4,7 +4,7 @@ import { FIRST_REVISION } from "@mortgage/core/api/limits";
 import type { InfiniteData } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { toast } from "@/components/toast";
-import { keyOf, queryClient } from "@/data/api/cache";
+import { pagedKeyOf, queryClient } from "@/data/api/cache";
 import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
 import { ApiError, unlessGone } from "@/data/api/errors";
@@ -47,7 +47,7 @@ function withChange<Item extends { id: string }>(items: Item[], id: string, next
 /** Edits the cached list, which may not be loaded again before the phone is next offline. */
 function remember(id: string, saved?: Scenario): void {
     queryClient.setQueryData<InfiniteData<Page<Scenario>>>(
-        [...keyOf("GET /scenarios"), "pages"],
+        pagedKeyOf("GET /scenarios"),
         (list = { pages: [{ items: [], nextCursor: null }], pageParams: [null] }) => {
             const holder =
                 list.pages.find(({ items }) => items.some((item) => item.id === id)) ??
