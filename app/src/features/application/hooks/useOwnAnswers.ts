@@ -4,7 +4,7 @@ import { useMemo } from "react";
 import type { Loadable } from "@/components/QueryView";
 import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
-import { answersOf, drafts } from "../storage/drafts";
+import { answersOf, drafts, stepsOf } from "../storage/drafts";
 
 interface OwnAnswers {
     /** Undefined while they load, and empty for someone who has no application. */
@@ -23,8 +23,11 @@ export function useOwnAnswers(): OwnAnswers {
     const loans = useApiQuery("GET /loans", { enabled: isBorrower });
     const latest = loans.data?.items[0];
     const isLoading = drafts.useStore(({ status }) => status === "loading");
+    const wentIn = (loanId: string | null): boolean =>
+        loans.data?.items.some(({ id, submittedAt }) => id === loanId && submittedAt) ?? false;
+    // One that another device submitted stays on this phone until the wizard opens, and misses every amendment.
     const local = drafts.useStore(({ value }) =>
-        value.steps[1] && !value.overtaken ? value : undefined,
+        stepsOf(value).length > 0 && !value.overtaken && !wentIn(value.loanId) ? value : undefined,
     );
     const saved = useApiQuery("GET /loans/:id/application", {
         params: { id: latest?.id ?? "" },
@@ -37,8 +40,7 @@ export function useOwnAnswers(): OwnAnswers {
     );
     if (!isBorrower) return { answers: NONE };
     if (isLoading) return {};
-    const isLatest = latest !== undefined && (!local || local.loanId === latest.id);
-    if (answers) return { answers, isSubmitted: isLatest && latest.status !== "draft" };
+    if (answers) return { answers, isSubmitted: !local && latest?.status !== "draft" };
     if (!loans.data) return { awaited: loans };
     return latest ? { awaited: saved } : { answers: NONE };
 }
