@@ -110,8 +110,8 @@ test.each([
         { rescissionEnds: "2018-06-05", fundingDate: "2018-06-06", firstPayment: "2018-08-01" },
     ],
     [
-        "comment 23(a)(3)-1, with a late notice",
-        { ...closed("2018-06-01"), rescissionNoticeOn: "2018-06-04" },
+        "comment 23(a)(3)-1, with late disclosures",
+        { ...closed("2018-06-01"), disclosures: [disclosure("2018-06-04")] },
         { rescissionEnds: "2018-06-07" },
     ],
     [

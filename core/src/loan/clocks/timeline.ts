@@ -32,8 +32,6 @@ export interface TimelineFacts extends Clocks {
     financingDate: Day | null;
     /** A refinance of a main home can be cancelled after it is signed. */
     canRescind: boolean;
-    /** When the notice of that right was given, if that was after the signing. */
-    rescissionNoticeOn?: Day | null;
     /** A borrower has said that they intend to proceed. */
     hasIntent?: boolean;
     lockEndsOn?: Day | null;
@@ -156,10 +154,7 @@ export function timelineOf(facts: TimelineFacts): Timeline {
     const closingDate = signedOn ?? planned;
     const rescissionEnds =
         facts.canRescind && closingDate
-            ? after(
-                  latest([closingDate, allReceived, facts.rescissionNoticeOn]),
-                  RESCISSION_SET_DAYS,
-              )
+            ? after(latest([closingDate, allReceived]), RESCISSION_SET_DAYS)
             : null;
     const fundingDate = rescissionEnds ? daysAfter(rescissionEnds, 1, isOpen) : closingDate;
     const receiveBy = before(planned, WAITS.closingDisclosure);
