@@ -1,7 +1,7 @@
 import { act, renderHook } from "@testing-library/react-native";
 import { fakeServer, refuse, signInAs, stopApp } from "../../../test/fakeServer";
 import { download, request, serverAddress } from "./client";
-import { useApiMutation } from "./mutations";
+import { useAction, useApiMutation } from "./mutations";
 import { isOnline, useConnection } from "./connection";
 
 const ADDRESS = process.env.EXPO_PUBLIC_API_URL;
@@ -88,4 +88,15 @@ test("a double tap makes one request, and only a retry after a lost reply reuses
 
     const keys = server.callsTo("POST /loans").map((call) => call.idempotencyKey);
     expect(keys.map((key) => keys.indexOf(key))).toEqual([0, 0, 2, 3]);
+});
+
+test("an action does not go through the bytes of a file that it is given", async () => {
+    const looked = jest.fn();
+    const bytes = Object.defineProperty(new Uint8Array(8), "mark", {
+        enumerable: true,
+        get: looked,
+    });
+    const { result } = renderHook(() => useAction(async (_: object) => "read"));
+    await act(async () => expect(await result.current.run([{ bytes }])).toBe("read"));
+    expect(looked).not.toHaveBeenCalled();
 });

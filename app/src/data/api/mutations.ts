@@ -20,6 +20,11 @@ export interface ActionEffects<Given, Result> {
     onError?: (error: ApiError, input: Given) => void;
 }
 
+/** As JSON, a photo's bytes would take seconds to write, and ten times its size in memory. */
+function withoutBytes(_: string, value: unknown): unknown {
+    return value instanceof Uint8Array ? value.length : value;
+}
+
 /**
  * Something that needs a connection and is never queued. Running it again with the same input
  * after a lost reply reuses its idempotency key, so the server does it once.
@@ -35,7 +40,7 @@ export function useAction<Given = void, Result = void>(
 
     async function run(input: Given): Promise<Result | undefined> {
         if (running.current) return undefined;
-        const text = JSON.stringify([input]);
+        const text = JSON.stringify([input], withoutBytes);
         const key = unanswered.current.get(text) ?? randomUUID();
         running.current = true;
         unanswered.current.delete(text);
