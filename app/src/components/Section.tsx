@@ -20,7 +20,7 @@ export function Section({ title, detail, quiet, action, children }: SectionProps
     return (
         <Stack gap={quiet ? "sm" : "md"} style={styles.section}>
             <Row wrap>
-                <Stack gap="xs" style={[layout.grow, { flexBasis: 100 * useTextScale() }]}>
+                <Stack gap="xs" style={[layout.grow, { flexBasis: 112 * useTextScale() }]}>
                     <Txt
                         level={2}
                         variant={quiet ? "eyebrow" : "section"}

@@ -8,6 +8,7 @@ import { Money } from "@/components/Money";
 import { RowDetail } from "@/components/RowDetail";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
+import { useLargeText } from "@/device/accessibility/largeText";
 import { linkTo } from "@/navigation/linkTo";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/theme/tokens";
@@ -26,6 +27,7 @@ export const PipelineRow = memo(function PipelineRow({
     /** The quiet line says what else the loan needs, if anything, in place of where it stands. */
     needsFirst?: boolean;
 }): ReactElement {
+    const isLarge = useLargeText();
     const { pressing, more, unnamed } = needLinesOf(loan);
     const saysMore = needsFirst && more !== undefined;
     const left = saysMore ? unnamed : loan.due.length - pressing.length;
@@ -35,7 +37,7 @@ export const PipelineRow = memo(function PipelineRow({
                 <Avatar name={loan.borrowerName} />
                 <View style={[layout.grow, styles.lines]}>
                     <View style={styles.top}>
-                        <Txt variant="label" style={styles.name}>
+                        <Txt variant="label" style={[styles.name, isLarge && styles.wholeLine]}>
                             {borrowerNames(loan)}
                         </Txt>
                         <Money variant="label">{formatDollars(loan.amount ?? 0)}</Money>
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
     lines: { gap: 2 },
     top: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.sm },
     // A long name wraps beside the amount, which moves down only where the text is large.
+    wholeLine: { flexBasis: "100%" },
     name: { flexGrow: 1, flexShrink: 1, flexBasis: "40%" },
 });
