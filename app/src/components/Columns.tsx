@@ -11,7 +11,7 @@ interface ColumnsProps {
 }
 
 /** A guess at a letter's width, and what a button's sides and its icon take. */
-const [LETTER_WIDTH, SIDES, ICON] = [8.4, 34, 26];
+const [LETTER, SMALL_LETTER, SIDES, ICON] = [8.4, 7.8, 34, 26];
 /** No card or dialog has less room, so a `minWidth` up to this never overflows. */
 const NARROWEST_ROOM = 200;
 
@@ -19,8 +19,9 @@ const NARROWEST_ROOM = 200;
 function widthOf(child: ReactNode, least: number, scale: number): ViewStyle {
     if (!isValidElement<ButtonProps>(child) || child.type !== Button)
         return { flexBasis: least * scale };
-    const { label, icon } = child.props;
-    const needed = (label.length + 0.5) * LETTER_WIDTH * scale + SIDES + (icon ? ICON : 0);
+    const { label, icon, size } = child.props;
+    const letter = (size === "small" ? SMALL_LETTER : LETTER) * scale;
+    const needed = (label.length + 0.5) * letter + SIDES + (icon ? ICON : 0);
     return needed > NARROWEST_ROOM ? { flexBasis: needed } : { flexBasis: 0, minWidth: needed };
 }
 

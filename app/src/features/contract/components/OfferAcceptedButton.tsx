@@ -1,6 +1,5 @@
 import type { Letter } from "@mortgage/core/api/letters";
 import { whyNoContract } from "@mortgage/core/loan/status";
-import House from "lucide-react-native/icons/house";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { linkTo } from "@/navigation/linkTo";
@@ -16,7 +15,6 @@ export function OfferAcceptedButton({ letter }: { letter: Letter }): ReactElemen
     return (
         <Button
             kind="tinted"
-            icon={House}
             label="Offer accepted"
             {...linkTo("ContractForm", { loanId, letterId })}
         />
