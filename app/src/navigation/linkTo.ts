@@ -12,8 +12,6 @@ interface Reads {
 
 /** What each screen waits for before it can draw. Nothing that counts as a receipt belongs here. */
 const READS: { [Name in ScreenName]?: Reads } = {
-    Loan: { replies: ["GET /home"] },
-    Clients: { pages: ["GET /clients"] },
     LoanHome: { replies: ["GET /loans/:id/home"] },
     LoanDetail: { replies: ["GET /loans/:id/overview"], pages: ["GET /loans/:id/notes"] },
     LoanHistory: { pages: ["GET /loans/:id/history"] },
@@ -44,7 +42,7 @@ const READS: { [Name in ScreenName]?: Reads } = {
     SavedSearches: { replies: ["GET /saved-searches"] },
 };
 
-export function prefetch(...[name, given]: Destination): void {
+function prefetch(...[name, given]: Destination): void {
     const { replies = [], pages = [], query } = READS[name] ?? {};
     const parts = { query, params: given && "loanId" in given ? { id: given.loanId! } : {} };
     if (!isOnline()) return;

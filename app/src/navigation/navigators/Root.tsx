@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { type ReactElement, useEffect } from "react";
 import { answerQuestion } from "@/components/confirm";
 import { useSecondStep } from "@/data/session/awaitedCode";
 import { useSession } from "@/data/session/session";
@@ -6,25 +6,17 @@ import { useIncomingShares } from "@/features/documents/hooks/useIncomingShares"
 import { useEventToasts } from "@/features/notifications/hooks/useEventToasts";
 import { LazyScreen } from "./LazyScreen";
 import { SignedInNavigator } from "./SignedInNavigator";
-import { prefetch } from "../linkTo";
-import { type Persona, personaOf, TABS_OF } from "../tabs";
+import { type Persona, personaOf } from "../tabs";
 
 const SIGNED_OUT = { load: () => import("@/features/welcome/screens/SignedOutScreen") };
 const SECOND_STEP = {
     load: async () => ({ default: (await import("@/features/secondStep")).SecondStep }),
 };
 
-function SignedIn({ role }: { role: Persona }): ReactNode {
+function SignedIn({ role }: { role: Persona }): ReactElement {
     useEventToasts();
     useEffect(() => useSession.subscribe(({ user }) => user || answerQuestion(false)), []);
-    const [asked, setAsked] = useState(false);
-    // The first tab's reply travels while the navigator is drawn.
-    useEffect(() => {
-        prefetch(TABS_OF[role][0]);
-        // oxlint-disable-next-line react/set-state-in-effect -- the request leaves between the two draws
-        setAsked(true);
-    }, [role]);
-    return asked && <SignedInNavigator role={role} />;
+    return <SignedInNavigator role={role} />;
 }
 
 export function Root(): ReactElement | null {

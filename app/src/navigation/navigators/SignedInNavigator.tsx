@@ -1,5 +1,12 @@
 import { type DocumentTitleOptions, NavigationContainer } from "@react-navigation/native";
-import { createElement, type ReactElement, useMemo, useRef, useState } from "react";
+import {
+    createElement,
+    type ReactElement,
+    useDeferredValue,
+    useMemo,
+    useRef,
+    useState,
+} from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TabBarRoom } from "@/components/bottomRoom";
 import { dropScreenQuestion } from "@/components/confirm";
@@ -62,6 +69,7 @@ export function SignedInNavigator({ role }: { role: Persona }): ReactElement {
     const palette = usePalette();
     const theme = useMemo(() => navigationThemeOf(palette), [palette]);
     const linking = useMemo(() => linkingFor(role), [role]);
+    const painted = useDeferredValue(true, false);
     const screenKey = useRef<string>(undefined);
 
     function onReady(): void {
@@ -106,7 +114,7 @@ export function SignedInNavigator({ role }: { role: Persona }): ReactElement {
                     </Stack.Screen>
                 ))}
             </Stack.Navigator>
-            <KeptForOffline />
+            {painted && <KeptForOffline />}
         </NavigationContainer>
     );
 }
