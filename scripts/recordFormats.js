@@ -7,4 +7,4 @@ const { version } = JSON.parse(readFileSync(path.join(ROOT, "package.json"), "ut
 
 run(`tsx server/test/formats/record.ts ${version}`);
 run("jest --rootDir app --config app/test/formats/jest.config.js", { env: { RELEASE: version } });
-run(`oxfmt app/test/formats/${version}.json`);
+run(`prettier --write app/test/formats/${version}.json`);

@@ -142,8 +142,7 @@ export type ToolsScreens = {
     Payment: Reopens | undefined;
     Refinance: Reopens | undefined;
     Affordability:
-        | (Reopens & { clientId?: string; clientName?: string; price?: number })
-        | undefined;
+        (Reopens & { clientId?: string; clientName?: string; price?: number }) | undefined;
     /** With `price`, or `linked` for figures that another screen has left, the last comparison is kept. */
     Compare: (Reopens & { price?: number; linked?: "yes" } & FromApplication) | undefined;
     /** `loan` is a comparison of one, as JSON. */

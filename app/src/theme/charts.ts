@@ -1,12 +1,7 @@
 import { usePalette } from "./ThemeScope";
 
 type PaymentPart =
-    | "principalAndInterest"
-    | "principal"
-    | "mortgageInsurance"
-    | "tax"
-    | "insurance"
-    | "hoa";
+    "principalAndInterest" | "principal" | "mortgageInsurance" | "tax" | "insurance" | "hoa";
 
 /** The colours of a house payment's parts. */
 export function usePartColors(): Record<PaymentPart, string> {

@@ -6,10 +6,12 @@ const TYPED_AS: Record<string, string> = {
 
 /** Text without case, accents or punctuation, so that "obrien" finds O’Brien and "lucja" Łucja. */
 export function folded(text: string): string {
-    return text
-        .normalize("NFKD")
-        .toLowerCase()
-        // Unicode counts the ʻokina and its like as letters.
-        .replace(/[^\p{L}\p{N}\s]|[\u02b9-\u02bf]/gu, "")
-        .replace(/[^ -~]/g, (letter) => TYPED_AS[letter] ?? letter);
+    return (
+        text
+            .normalize("NFKD")
+            .toLowerCase()
+            // Unicode counts the ʻokina and its like as letters.
+            .replace(/[^\p{L}\p{N}\s]|[\u02b9-\u02bf]/gu, "")
+            .replace(/[^ -~]/g, (letter) => TYPED_AS[letter] ?? letter)
+    );
 }

@@ -2,8 +2,7 @@ import type { z } from "zod";
 
 /** The checked values, or the first message for each field at fault, by its dotted path. */
 export type Checked<Output> =
-    | { data: Output; problems?: undefined }
-    | { data?: undefined; problems: Record<string, string> };
+    { data: Output; problems?: undefined } | { data?: undefined; problems: Record<string, string> };
 
 export function valueAt(values: unknown, path: readonly PropertyKey[]): unknown {
     return path.reduce((inner, key) => (inner as Record<PropertyKey, unknown>)?.[key], values);

@@ -117,19 +117,21 @@ export async function claimAttachment(
     loan: LoanRecord,
     id: string,
 ): Promise<DocumentRow | undefined> {
-    return tx.db
-        .updateTable("documents")
-        .set({ attachment: 1 })
-        .where("id", "=", id)
-        .where("loanId", "=", loan.id)
-        .where("uploaderId", "=", tx.user.id)
-        .where("conditionId", "is", null)
-        .where("notice", "is", null)
-        .where("status", "=", "uploaded")
-        // It would leave the loan's documents, which a finished loan keeps.
-        .$if(isFinal(loan.status), (query) => query.where("attachment", "=", 1))
-        .returningAll()
-        .executeTakeFirst();
+    return (
+        tx.db
+            .updateTable("documents")
+            .set({ attachment: 1 })
+            .where("id", "=", id)
+            .where("loanId", "=", loan.id)
+            .where("uploaderId", "=", tx.user.id)
+            .where("conditionId", "is", null)
+            .where("notice", "is", null)
+            .where("status", "=", "uploaded")
+            // It would leave the loan's documents, which a finished loan keeps.
+            .$if(isFinal(loan.status), (query) => query.where("attachment", "=", 1))
+            .returningAll()
+            .executeTakeFirst()
+    );
 }
 
 /** Deletes every document of a loan. The files go once that has committed. */
