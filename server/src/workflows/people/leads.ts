@@ -24,6 +24,9 @@ async function stepOf({ db }: Tx, draft: LoanRecord): Promise<Step> {
     return STEPS.find((step) => !done.some((each) => each.step === step)) ?? STEPS.at(-1)!;
 }
 
+/** A lead is listed only while they are on nobody else's loan. */
+const MOVES_CO_BORROWER: EventType[] = ["coBorrowerJoined", "coBorrowerLeft", "coBorrowerRemoved"];
+
 /** Staff are woken when a draft reaches another step, and never by the typing within one. */
 export async function followLead(tx: Tx, loan: LoanRecord, type: EventType): Promise<void> {
     const { db } = tx;
@@ -31,6 +34,7 @@ export async function followLead(tx: Tx, loan: LoanRecord, type: EventType): Pro
         const applicants = loan.members.map(({ userId }) => userId);
         await db.deleteFrom("leads").where("userId", "in", applicants).execute();
     }
+    if (MOVES_CO_BORROWER.includes(type)) await announceLeads(tx);
     const borrower = loan.members.find(({ part }) => part === "borrower");
     if (loan.status !== "draft" || !borrower) return;
     const place = { loanId: loan.id, step: await stepOf(tx, loan) };
