@@ -4,8 +4,6 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
-config.transformerPath = require.resolve("./metro.transformer");
-
 config.resolver.resolveRequest = (context, name, platform) => {
     // zod's English messages are imported by their own path. The other languages are 250 kB.
     const zodLocales =
