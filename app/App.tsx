@@ -24,7 +24,7 @@ export default function App(): ReactElement | null {
     useEffect(() => {
         void loadThemeChoice();
         void startData();
-
+        // Its code is here already. This spares it a first frame as a spinner.
         void preload(loanArea.Loan!);
     }, []);
 

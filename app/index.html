@@ -10,7 +10,7 @@
         <meta name="theme-color" content="#f7f4ef" media="(prefers-color-scheme: light)" />
         <meta name="theme-color" content="#15130f" media="(prefers-color-scheme: dark)" />
 
-        <link rel="icon" href="/favicon.png" />
+        <link rel="icon" href="/assets/favicon.png" />
         <style>
             html,
             body,

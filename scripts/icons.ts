@@ -34,4 +34,4 @@ await draw({ share: 0.62, corner: 0 }).removeAlpha().toFile(path.join(assets, "i
 await draw({ share: 0.46 }).toFile(path.join(assets, "mark.png"));
 await draw({ share: 0.74, corner: 22 })
     .resize(96)
-    .toFile(path.join(assets, "../public/favicon.png"));
+    .toFile(path.join(assets, "favicon.png"));
