@@ -12,7 +12,7 @@ import { isBeforeTheirTime } from "../loan/formerCoBorrower";
 import type { LoanRecord } from "../loan/store";
 import { codeOf, conflict, loggable, notFound, type Refusal } from "../platform/errors";
 import { Spool } from "../platform/files/spool";
-import { chunksIn, type Content } from "../platform/files/store";
+import { bytesOf, chunksIn, type Content } from "../platform/files/store";
 import type { Services } from "../platform/services";
 import { decode, expectWork } from "./media/decoder";
 import type { PdfPart } from "./media/join";
@@ -32,22 +32,28 @@ async function openIfKept(
     { db, files, log }: Services,
     row: DocumentRow,
 ): Promise<Readable | undefined> {
+    const complain = (error: unknown): void =>
+        log.error(
+            { documentId: row.id, fault: loggable(error) },
+            "a stored file could not be read",
+        );
     try {
         // Once a reply has begun, a failure can only cut it off, and nothing else would log it.
-        return (await files.open(row.storageKey)).on("error", (error) =>
-            log.error(
-                { documentId: row.id, fault: loggable(error) },
-                "a stored file could not be read",
-            ),
-        );
+        return (await files.open(row.storageKey)).on("error", complain);
     } catch (error) {
         const stillThere = db.selectFrom("documents").select("id").where("id", "=", row.id);
-        if (codeOf(error) !== "ENOENT" || (await stillThere.executeTakeFirst())) throw error;
+        if (codeOf(error) === "ENOENT" && !(await stillThere.executeTakeFirst())) return undefined;
+        complain(error);
+        throw error;
     }
 }
 
 async function openDocument(services: Services, row: DocumentRow): Promise<Readable> {
     return (await openIfKept(services, row)) ?? Promise.reject(notFound("document"));
+}
+
+export async function readDocument(services: Services, row: DocumentRow): Promise<Buffer> {
+    return bytesOf(await openDocument(services, row));
 }
 
 /** The file itself. The caller has checked who may have it. */

@@ -6,6 +6,7 @@ import { expect, onTestFinished, test, vi } from "vitest";
 import { fullPdf, loanWithCondition, lockedPdf, pdfOf, unzip } from "../../test/documents";
 import { fileOf, markedPhoto, noisyPhoto, redCorner } from "../../test/photos";
 import { newTeam, serverForFile } from "../../test/server";
+import { removeDiscardedFiles } from "../platform/files/discard";
 import { bytesOf } from "../platform/files/store";
 import { decode } from "./media/decoder";
 
@@ -254,9 +255,30 @@ test("a file that is removed while a zip or a joined PDF is under way is left ou
     await store.remove(storageKey);
     const silenced = vi.spyOn(console, "error").mockImplementation(() => {});
     onTestFinished(() => silenced.mockRestore());
+    const logged = vi.spyOn(server.services.log, "error").mockImplementation(() => {});
+    onTestFinished(() => logged.mockRestore());
     expect((await officer.attempt("GET /loans/:id/documents/zip", { params })).statusCode).toBe(
         500,
     );
+    expect(logged.mock.calls[0][0]).toMatchObject({ documentId: third.id });
+});
+
+test("a file that is deleted while the store is away goes once it is back", async () => {
+    const sender = await server.person("borrower", { officerId: officer.user.id });
+    const { upload } = await loanWithCondition({ borrower: sender, officer });
+    const [deleted, kept] = [await upload(), await upload()];
+    const removes = vi.spyOn(store, "remove").mockRejectedValueOnce(new Error("Away"));
+    const silenced = vi.spyOn(server.services.log, "error").mockImplementation(() => {});
+    onTestFinished(() => [removes, silenced].forEach((spy) => spy.mockRestore()));
+    await sender.call("DELETE /documents/:id", { params: deleted });
+    const [[key]] = removes.mock.calls;
+
+    await removeDiscardedFiles.run(server.services);
+    await expect(store.get(key)).rejects.toMatchObject({ code: "ENOENT" });
+    await sender.call("GET /documents/:id/file", { params: kept });
+    removes.mockClear();
+    await removeDiscardedFiles.run(server.services);
+    expect(removes).not.toHaveBeenCalled();
 });
 
 test("long files that are too much for one PDF are refused with the way to get them", async () => {

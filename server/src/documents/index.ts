@@ -5,6 +5,7 @@ import { findCondition } from "../conditions/store";
 import type { Area, Ctx } from "../http/call";
 import { openLoan, openLoanToChange } from "../loan/access";
 import { mapPage, toPage } from "../platform/database/paging";
+import { removeDiscardedFiles } from "../platform/files/discard";
 import { arrivingDeliveries, finishDelivery } from "./deliveries";
 import { conditionPdf, fileReply, loanZip, pageReply } from "./downloads";
 import { move } from "./move";
@@ -23,6 +24,7 @@ async function documentToOpen(ctx: Ctx, id: string): Promise<DocumentRow> {
 
 export const documentsArea: Area = {
     fileColumns: [["documents", "storageKey"]],
+    jobs: [removeDiscardedFiles],
     routes(api) {
         api.staged("POST /documents", upload);
 

@@ -11,6 +11,7 @@ import type { UserTx } from "../http/call";
 import { nextVersion, recordEvent } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
 import { conflict, forbidden } from "../platform/errors";
+import { discardFile } from "../platform/files/discard";
 import { arrivingDeliveries } from "./deliveries";
 import { receiversOf, recordTakenBack } from "./sending";
 import { updateDocument, wordsOf } from "./store";
@@ -103,7 +104,7 @@ export async function deleteDocument(
     row: DocumentRow,
 ): Promise<void> {
     await tx.db.deleteFrom("documents").where("id", "=", row.id).execute();
-    tx.afterCommit.push(() => tx.files.remove(row.storageKey));
+    await discardFile(tx, row.storageKey);
     await withdrawFindings(tx, [row.id]);
     const { name } = wordsOf(tx, row);
     if (row.conditionId)

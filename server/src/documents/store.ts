@@ -8,6 +8,7 @@ import { isBeforeTheirTime, mayKnowContent } from "../loan/formerCoBorrower";
 import type { LoanRecord } from "../loan/store";
 import type { Db } from "../platform/database/types";
 import { conflict, forbidden, notFound } from "../platform/errors";
+import { discardFile } from "../platform/files/discard";
 import type { Services, Tx } from "../platform/services";
 import type { DocumentRow, DocumentWords, SignatureRow } from "./tables";
 
@@ -141,7 +142,7 @@ export async function removeLoanFiles(tx: Tx, loanId: string): Promise<void> {
         .where("loanId", "=", loanId)
         .returning("storageKey")
         .execute();
-    for (const { storageKey } of rows) tx.afterCommit.push(() => tx.files.remove(storageKey));
+    for (const { storageKey } of rows) await discardFile(tx, storageKey);
 }
 
 export function signaturesOn(db: Db, loanId: string): Promise<SignatureRow[]> {

@@ -1,6 +1,7 @@
 import { isWithheld } from "@mortgage/core/conditions/rules";
 import { hasRight, rightsOf } from "@mortgage/core/loan/rights";
 import { findCondition, recordOnCondition } from "../conditions/store";
+import { readDocument } from "../documents/downloads";
 import { uploadLane } from "../documents/media/lanes";
 import { presentDocument, wordsOf } from "../documents/store";
 import type { StagedHandler } from "../http/call";
@@ -26,7 +27,7 @@ export const fileFromMessage: StagedHandler<"POST /loans/:id/messages/:messageId
     const { name } = wordsOf(ctx, original);
 
     return uploadLane(seen.id, async () =>
-        ctx.files.saveFor([await ctx.files.read(original.storageKey)], ([storageKey], keep) =>
+        ctx.files.saveFor([await readDocument(ctx, original)], ([storageKey], keep) =>
             commit(async (tx) => {
                 const loan = await openLoanToChange(tx, params.id, "follow");
                 const condition = await findCondition(tx, loan, conditionId);

@@ -40,3 +40,12 @@ export async function claimValue(db: Db, name: string, value: unknown): Promise<
         .executeTakeFirst();
     return row !== undefined;
 }
+
+export async function namesStartingWith(db: Db, start: string): Promise<string[]> {
+    const named = db.selectFrom("facts").select("name").where("name", "like", `${start}%`);
+    return (await named.execute()).map(({ name }) => name);
+}
+
+export async function forgetValue(db: Db, name: string): Promise<void> {
+    await db.deleteFrom("facts").where("name", "=", name).execute();
+}

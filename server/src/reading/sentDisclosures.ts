@@ -16,6 +16,7 @@ import { openLoan, openLoanToChange } from "../loan/access";
 import { refreshCopies } from "../loan/listCopies";
 import type { LoanRecord } from "../loan/store";
 import { conflict } from "../platform/errors";
+import { discardFile } from "../platform/files/discard";
 import type { Services, Tx } from "../platform/services";
 import { unconfirmedDisclosure } from "../terms/disclosed";
 import { loadBasis, readTerms } from "../terms/store";
@@ -151,8 +152,7 @@ export function sentDisclosureRoutes(api: Api): void {
             .select("storageKey")
             .where("documentId", "=", row.id)
             .execute();
-        for (const { storageKey } of signed)
-            if (storageKey) tx.afterCommit.push(() => tx.files.remove(storageKey));
+        for (const { storageKey } of signed) if (storageKey) await discardFile(tx, storageKey);
         await deleteDocument(tx, loan, row);
         return { ok: true };
     });

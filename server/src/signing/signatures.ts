@@ -1,5 +1,5 @@
 import { hasConsented } from "../disclosures/consents";
-import { signedReply } from "../documents/downloads";
+import { readDocument, signedReply } from "../documents/downloads";
 import { uploadLane, whileWanted } from "../documents/media/lanes";
 import { asRecipient, recipientsOf, recordFor, storeReceipt, titleOf } from "../documents/sending";
 import { findDocument, updateDocument } from "../documents/store";
@@ -8,8 +8,7 @@ import type { Api, Ctx, StagedHandler, UserTx } from "../http/call";
 import { openLoan, openLoanToChange } from "../loan/access";
 import { recordEvent } from "../loan/events";
 import type { LoanRecord } from "../loan/store";
-import { codeOf, conflict, notFound } from "../platform/errors";
-import { bytesOf } from "../platform/files/store";
+import { conflict } from "../platform/errors";
 import { idAfter } from "../platform/ids";
 import { isCancelled, signingRecordsOf } from "./records";
 import { signedPdf, signerOf, type Signer } from "./signedPdf";
@@ -97,10 +96,7 @@ const sign: StagedHandler<"POST /documents/:id/sign"> = async (
             ...earlier.map(({ sealed, id }) => ctx.cipher.open<Signer>(sealed, id)),
             signer,
         ];
-        const file = await ctx.files.open(row.storageKey).catch((error) => {
-            throw codeOf(error) === "ENOENT" ? notFound("document") : error;
-        });
-        const original = { title: titleOf(ctx, row), bytes: await bytesOf(file) };
+        const original = { title: titleOf(ctx, row), bytes: await readDocument(ctx, row) };
         const { bytes } = await signedPdf(ctx, original, signers, wanted);
         try {
             return await ctx.files.saveFor([bytes], ([storageKey], keep) =>
