@@ -49,16 +49,19 @@ async function changeSomeLoans(
     const { db } = tx;
     if (kind !== "teammate") await lockStaff(tx);
     await lockClients(tx, officerId);
+    // What a leaver had begun comes first, so that loans go to whom they were handed.
     const row = await db
         .selectFrom("teamChanges")
         .selectAll()
-        .where("id", "=", id)
+        .where("officerId", "=", officerId)
+        .where("id", kind === "removal" ? "<=" : "=", id)
+        .orderBy("id")
         .executeTakeFirst();
     if (!row) return;
-    const isLeft = await (kind === "removal"
+    const isLeft = await (row.kind === "removal"
         ? changeLeaversLoans(tx, row, forUserId)
         : changeListedLoans(tx, row));
-    if (!isLeft) await db.deleteFrom("teamChanges").where("id", "=", id).execute();
+    if (!isLeft) await db.deleteFrom("teamChanges").where("id", "=", row.id).execute();
 }
 
 /** Changes the first loans. Call `finishTeamChanges` once the transaction has committed. */

@@ -88,8 +88,10 @@ async function removalOf(tx: Tx, email: string): Promise<Removal | undefined> {
 
 export async function staffByEmail({ db }: Tx, email: string): Promise<UserRow> {
     const user = await userByEmail(db, email);
-    if (!user || !accountMay(user, "lend") || user.removedAt)
+    if (!user || !accountMay(user, "lend"))
         throw new CommandError(`No loan officer or processor has the address ${email}.`);
+    if (user.removedAt)
+        throw new CommandError(`${user.name} has already been removed from the staff.`);
     return user;
 }
 

@@ -216,6 +216,15 @@ test("a change to many loans lets others in between, and goes on after a kill", 
     await beginHandover(heir, ids);
     expect((await heir.call("GET /me/handover")).items).toHaveLength(ids.length);
     expect(await countFor(processor)).toBe(0);
+
+    const [chosen, other] = [await newColleague(server), await newColleague(server)];
+    const change = { kind: "handover", officerId: heir.user.id, userId: chosen.user.id } as const;
+    await transact(server.services, (tx) => startTeamChange(tx, change, ids));
+    const remove = () =>
+        transact(server.services, (tx) => removeOfficer(tx, heir.user.email, other.user.email));
+    await remove();
+    expect((await chosen.call("GET /me/handover")).items).toHaveLength(ids.length);
+    await expect(remove()).rejects.toThrow("has already been removed");
 });
 
 test("a removal signs out at once, goes on after a kill, and shows nobody a loan of the leaver's", async () => {
