@@ -12,7 +12,7 @@ import type { LoanFile } from "@mortgage/core/reading/checks/loanFiles";
 import { dayOf } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
 import { loadLenderSetting } from "../application/qualifying";
-import { loadApplication } from "../application/store";
+import { currentApplication } from "../application/store";
 import { conditionsOf } from "../conditions/store";
 import { arrivingDeliveries } from "../documents/deliveries";
 import { wordsOf } from "../documents/store";
@@ -55,8 +55,7 @@ export async function checkDocuments(
         ...(readings.get(row.id) ?? UNREAD),
         sentOn: dayOf(row.createdAt, timeZone),
     }));
-    const application =
-        loan.status === "draft" ? null : (await loadApplication(ctx, loan.id)).application;
+    const application = loan.status === "draft" ? null : await currentApplication(ctx, loan);
     const conditions = await conditionsOf(ctx, loan.id);
     const check = fileChecker({
         application,

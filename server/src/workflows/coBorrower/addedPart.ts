@@ -32,7 +32,7 @@ import { unmask, withMasks } from "../../application/masking";
 import { partOf } from "../../application/parts";
 import { givenFrom, signerOf } from "../../application/signers";
 import { readPayload, stepChanged } from "../../application/steps";
-import { blankStep, loadApplication, readSteps } from "../../application/store";
+import { blankStep, currentApplication, readSteps } from "../../application/store";
 import type { Api, Ctx, UserTx } from "../../http/call";
 import { issueCovered } from "../../letters/issuing";
 import { openLoan } from "../../loan/access";
@@ -57,7 +57,7 @@ async function openAddition(tx: UserTx, loanId: string, as?: Who): Promise<Addit
     if (whoOf(tx.user.id, loan) !== as) throw forbidden("That is for the other borrower to do.");
     const held = await readHeldPart(tx, loan);
     if (!held) throw conflict("no_added_part", "No co-borrower's part is waiting any more.");
-    return { loan, held, application: (await loadApplication(tx, loanId)).application };
+    return { loan, held, application: await currentApplication(tx, loan) };
 }
 
 function shownTo(reader: Who | null, draft: ApplicationDraft): Shown {
@@ -94,7 +94,7 @@ async function presentPart(ctx: Ctx, loan: LoanRecord): Promise<AddedPart | null
     const loanRevision = await loanRevisionOf(ctx, loan);
     const held = await readHeldPart(ctx, loan);
     if (!held) return null;
-    const { application } = await loadApplication(ctx, loan.id);
+    const application = await currentApplication(ctx, loan);
     const reader = whoOf(ctx.user.id, loan) ?? null;
     const isSent = loan.addedPart === "sent";
     const shown = {

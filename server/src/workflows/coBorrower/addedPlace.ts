@@ -4,7 +4,7 @@ import { hasLapsed } from "@mortgage/core/loan/application/signatures";
 import type { EventType } from "@mortgage/core/loan/events/table";
 import { hasRight } from "@mortgage/core/loan/rights";
 import { readHeldPart, writeHeldPart } from "../../application/addedPart";
-import { loadApplication } from "../../application/store";
+import { currentApplication } from "../../application/store";
 import type { UserTx } from "../../http/call";
 import { openLoanToChange } from "../../loan/access";
 import { recordEvent } from "../../loan/events";
@@ -55,8 +55,7 @@ export async function followAddition(tx: Tx, loan: LoanRecord, type: EventType):
         await holdPlace(tx, loan, held.invitee);
         return recordEvent(tx, loan, "addedPartReopened", {});
     }
-    const { application } = await loadApplication(tx, loan.id);
-    const whole = withAddedPart(application, held.answers);
+    const whole = withAddedPart(await currentApplication(tx, loan), held.answers);
     if (loan.addedPart === "lapsed" || !hasLapsed(whole, "coBorrower")) return;
     await updateLoan(tx, loan, { addedPart: "lapsed" });
     await recordEvent(tx, loan, "addedPartLapsed", {});

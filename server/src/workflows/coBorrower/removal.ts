@@ -1,5 +1,5 @@
 import { hasRight } from "@mortgage/core/loan/rights";
-import { loadApplication } from "../../application/store";
+import { currentApplication } from "../../application/store";
 import type { Api, UserTx } from "../../http/call";
 import { issueCovered } from "../../letters/issuing";
 import { openLoan, openLoanToChange } from "../../loan/access";
@@ -30,7 +30,7 @@ async function takeOffAccount(tx: UserTx, loan: LoanRecord): Promise<void> {
 
 async function amendWithout(tx: UserTx, loanId: string): Promise<void> {
     const loan = await openLoanToChange(tx, loanId, "manage");
-    const { application } = await loadApplication(tx, loanId);
+    const application = await currentApplication(tx, loan);
     const people = { ...application.people, coBorrower: null };
     await amendApplication(tx, loan, { ...application, people }, { step: 2 });
 }
