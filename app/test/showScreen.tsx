@@ -2,9 +2,11 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
-import type { ReactElement } from "react";
+import type { ComponentType, ReactElement } from "react";
+import { ConfirmHost } from "@/components/confirm";
 import { queryClient } from "@/data/api/cache";
 import { AppTheme } from "@/components/AppTheme";
+import { navigationRef } from "@/navigation/navigate";
 
 configure({ asyncUtilTimeout: 10_000 });
 
@@ -25,8 +27,28 @@ export function showScreen(content: ReactElement) {
     );
 }
 
+/** Draws the first of these screens in a stack that the app's own `navigate` and `goBack` move. */
+export function showStack(screens: Record<string, ComponentType<any>>) {
+    render(
+        <QueryClientProvider client={queryClient}>
+            <AppTheme choice="light">
+                <NavigationContainer ref={navigationRef}>
+                    <Stack.Navigator screenOptions={{ headerShown: false }}>
+                        {Object.entries(screens).map(([name, Content]) => (
+                            <Stack.Screen key={name} name={name}>
+                                {({ route }) => <Content {...route.params} />}
+                            </Stack.Screen>
+                        ))}
+                    </Stack.Navigator>
+                </NavigationContainer>
+                <ConfirmHost />
+            </AppTheme>
+        </QueryClientProvider>,
+    );
+}
+
 /** Does something, and lets all that follows without a delay happen. */
-async function settle(action: () => unknown) {
+export async function settle(action: () => unknown) {
     await act(async () => {
         void action();
         await jest.advanceTimersByTimeAsync(0);
@@ -43,7 +65,7 @@ export async function press(name: string | RegExp, role = "button") {
     await settle(() => fireEvent.press(control));
 }
 
-export async function type(label: string, text: string) {
+export async function type(label: string | RegExp, text: string) {
     const field = await screen.findByLabelText(label);
     await settle(() => fireEvent.changeText(field, text));
 }

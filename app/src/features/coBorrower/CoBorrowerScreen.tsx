@@ -11,6 +11,7 @@ import { Txt } from "@/components/Txt";
 import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { goBack } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { Addition } from "./added/Addition";
@@ -19,11 +20,12 @@ import { SharedSigning } from "./SharedSigning";
 
 function OfficerActions({ loan, person }: { loan: Loan; person: CoBorrower }): ReactElement {
     const params = { id: loan.id };
+    const whenInFront = useWhenInFront();
     const removing = useApiMutation("DELETE /loans/:id/co-borrower", {
         onError: toastError,
         onSuccess(_, { query }) {
             toast(query?.only ? "Account taken off" : "Co-borrower removed");
-            if (!query?.only) goBack();
+            if (!query?.only) whenInFront(goBack);
         },
     });
     async function takeOff(): Promise<void> {

@@ -22,6 +22,7 @@ import { catchUp } from "@/data/changes/channel";
 import { useDraftProgress } from "@/features/application/storage/drafts";
 import { forgetDraft } from "@/features/application/storage/sync";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { goHome } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { invitationTitle } from "./Invitations";
@@ -36,11 +37,12 @@ const GONE = {
 };
 
 function Decline({ loanId, fromName }: InvitationOutlook): ReactElement {
+    const whenInFront = useWhenInFront();
     const declining = useApiMutation("DELETE /me/invitations/:loanId", {
         onError: toastError,
         onSuccess() {
             toast("Declined");
-            goHome();
+            whenInFront(goHome);
         },
     });
     async function decline(): Promise<void> {
@@ -81,6 +83,7 @@ function Join({ outlook }: { outlook: InvitationOutlook }): ReactElement {
     // One that is only on this phone would otherwise be sent into the shared draft.
     const hasDraft = (useDraftProgress() !== null || outlook.hasDraft) && !finished;
     const form = useTypedForm(fromName ? invited : listed, { shareWithAgent: false });
+    const whenInFront = useWhenInFront();
     const joining = useAction(
         async (body: Joining, idempotencyKey) => {
             const input = { params: { loanId }, body, idempotencyKey };
@@ -88,7 +91,7 @@ function Join({ outlook }: { outlook: InvitationOutlook }): ReactElement {
             if (body.discardDraft) await forgetDraft();
             await catchUp();
         },
-        { onError: form.showError, onSuccess: goHome },
+        { onError: form.showError, onSuccess: () => whenInFront(goHome) },
     );
     const submit = form.submit(async (answers) => {
         if (hasDraft && !(await confirmDiscard())) return;

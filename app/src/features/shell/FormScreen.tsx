@@ -6,6 +6,7 @@ import { toast } from "@/components/toast";
 import { useAction } from "@/data/api/mutations";
 import { goBack } from "@/navigation/navigate";
 import { StackScreen, useLeaveGuard } from "./StackScreen";
+import { useWhenInFront } from "./useWhenInFront";
 
 interface FormScreenProps<Values extends FieldValues, Output> {
     title: string;
@@ -30,12 +31,13 @@ export function FormScreen<Values extends FieldValues, Output>({
     children,
 }: FormScreenProps<Values, Output>): ReactElement {
     const saved = useRef(false);
+    const whenInFront = useWhenInFront();
     const saving = useAction(save, {
         onError: form.showError,
         onSuccess() {
             saved.current = true;
             toast(done);
-            goBack();
+            whenInFront(goBack);
         },
     });
     useLeaveGuard(useFormState({ control: form.control }).isDirty, () => saved.current);

@@ -1,15 +1,13 @@
 import { type ReactElement, useState } from "react";
 import { Banner } from "@/components/Banner";
-import { useApiQuery } from "@/data/api/queries";
 import { currentPart, goTo } from "../draftAnswers";
 import { drafts } from "../storage/drafts";
+import { useDraftLoan } from "../hooks/useDraftLoan";
 
 /** Says so if a change of agent clears the sharing tick while the borrower is looking. */
 export function SharingCleared(): ReactElement | null {
-    const id = drafts.useStore(({ value }) => value.loanId);
     const isTicked = drafts.useStore(({ value }) => value.steps[6]?.payload.shareWithAgent);
-    const loan = useApiQuery("GET /loans/:id", { params: { id: id ?? "" }, enabled: id !== null });
-    const agentId = loan.data?.agentId;
+    const agentId = useDraftLoan()?.agentId;
     const [agreedTo, setAgreedTo] = useState<string>();
     if (isTicked && agentId && !agreedTo) setAgreedTo(agentId);
     if (isTicked || !agreedTo || agentId === undefined || agentId === agreedTo) return null;

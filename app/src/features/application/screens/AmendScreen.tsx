@@ -20,6 +20,7 @@ import { ErrorState } from "@/components/States";
 import { toast } from "@/components/toast";
 import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { returnTo } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { QueryScreen, StackScreen, useLeaveGuard } from "@/features/shell/StackScreen";
@@ -70,11 +71,12 @@ function AmendmentForm({ loanId, step, saved, reload }: AmendmentFormProps): Rea
         setIndex(page);
     }
 
+    const whenInFront = useWhenInFront();
     const amend = useApiMutation("POST /loans/:id/amendments", {
         onSuccess() {
             store.setState({ sent: true });
             toast("Amended. The borrower has been told.");
-            returnTo("ApplicationCopy", { loanId });
+            whenInFront(() => returnTo("ApplicationCopy", { loanId }));
         },
         onError: reload,
     });

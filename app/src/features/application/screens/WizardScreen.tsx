@@ -1,5 +1,6 @@
 import { STEPS } from "@mortgage/core/loan/application/steps";
 import { isFinal } from "@mortgage/core/loan/status";
+import { useIsFocused, useNavigationState, useRoute } from "@react-navigation/native";
 import CloudDownload from "lucide-react-native/icons/cloud-download";
 import Clock from "lucide-react-native/icons/clock";
 import FileCheck from "lucide-react-native/icons/file-check";
@@ -10,7 +11,6 @@ import { EmptyState, ErrorState, LoadingState } from "@/components/States";
 import { drafts, hasUnsent, stepsOf } from "../storage/drafts";
 import { forgetDraft } from "../storage/sync";
 import { inWizard } from "@/data/storage/preferences";
-import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
 import { READ_FAILED } from "@/data/storage/storage";
 import { haptic } from "@/device/feel/haptics";
@@ -25,6 +25,7 @@ import { useIsInvited } from "../hooks/useIsInvited";
 import { useOpenDraft } from "../hooks/useOpenDraft";
 import { usePages } from "../hooks/usePages";
 import { WizardPage } from "../components/WizardPage";
+import { useDraftLoan } from "../hooks/useDraftLoan";
 
 function Framed({ children }: { children: ReactNode }): ReactElement {
     return <StackScreen title="Application">{children}</StackScreen>;
@@ -54,7 +55,6 @@ function Unreadable(): ReactElement {
 
 function Wizard({ step }: ScreenProps<"Application">): ReactElement {
     const { opened, refusal } = useOpenDraft();
-    const loanId = drafts.useStore(({ value }) => value.loanId);
     const place = drafts.useStore(({ value }) => value.place);
     const generation = drafts.useStore(({ value }) => value.generation);
     const overtaken = drafts.useStore(({ value }) => value.overtaken);
@@ -63,10 +63,7 @@ function Wizard({ step }: ScreenProps<"Application">): ReactElement {
     const theirs = drafts.useStore(
         ({ value }) => stepsOf(value).find((entry) => entry.theirs)?.theirs,
     );
-    const loan = useApiQuery("GET /loans/:id", {
-        params: { id: loanId ?? "" },
-        enabled: loanId !== null,
-    }).data;
+    const loan = useDraftLoan();
     const pagesFor = usePages({
         account: useUser(),
         hasAgent: loan && loan.agentId !== null,
@@ -88,12 +85,13 @@ function Wizard({ step }: ScreenProps<"Application">): ReactElement {
 
     const submitting = drafts.useStore(({ value }) => value.submitting && !hasUnsent(value));
     const submittedId = submitting && loan?.submittedAt && !isFinal(loan.status) && loan.id;
+    const isFocused = useIsFocused();
     useEffect(() => {
-        if (!submittedId) return;
+        if (!submittedId || !isFocused) return;
         haptic("success");
         replaceScreen("Receipt", { loanId: submittedId });
         void forgetDraft();
-    }, [submittedId]);
+    }, [submittedId, isFocused]);
 
     if (overtaken) return <Overtaken />;
     if (discarded) return <Discarded />;
@@ -138,14 +136,23 @@ function Wizard({ step }: ScreenProps<"Application">): ReactElement {
     );
 }
 
+/** A comparison that is opened from the wizard can open it again. The form beneath would miss what is typed there. */
+function useIsUppermost(): boolean {
+    const { key, name } = useRoute();
+    return useNavigationState(
+        ({ routes }) => routes.findLast((route) => route.name === name)?.key === key,
+    );
+}
+
 export default function WizardScreen({ step }: ScreenProps<"Application">): ReactElement {
     const status = drafts.useStore((state) => state.status);
+    const isUppermost = useIsUppermost();
     useEffect(() => {
         void inWizard.update(() => true);
         return () => void inWizard.update(() => false);
     }, []);
     if (status === "unreadable") return <Unreadable />;
-    return status === "ready" ? (
+    return status === "ready" && isUppermost ? (
         <Wizard step={step} />
     ) : (
         <Framed>

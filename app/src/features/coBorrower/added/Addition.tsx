@@ -14,6 +14,7 @@ import { Txt } from "@/components/Txt";
 import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { deviceId } from "@/data/storage/deviceId";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { goHome, navigate } from "@/navigation/navigate";
 import { InviteCard } from "../InviteCard";
 import { standingInWords } from "./wording";
@@ -76,11 +77,12 @@ function JointConsent({ loan, part }: PartProps): ReactElement {
 }
 
 function Leave({ loan }: { loan: Loan }): ReactElement {
+    const whenInFront = useWhenInFront();
     const leaving = useApiMutation("DELETE /loans/:id/co-borrower", {
         onError: toastError,
         onSuccess() {
             toast("You have left the loan");
-            goHome();
+            whenInFront(goHome);
         },
     });
     async function leave(): Promise<void> {

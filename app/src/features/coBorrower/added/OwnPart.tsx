@@ -35,6 +35,7 @@ import { PageTitle } from "@/features/application/form/PageTitle";
 import { pageAsking, pageNow } from "@/features/application/questions/pages";
 import type { Place } from "@/features/application/storage/drafts";
 import { StackScreen } from "@/features/shell/StackScreen";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { goHome } from "@/navigation/navigate";
 import { addedAnswers, REVIEW, SIGNING, useAddedPages } from "./pages";
 import {
@@ -126,11 +127,12 @@ function PartReview({ part, application }: PartProps): ReactElement {
     const { toDo, signature } = addedProgress(application, answers, today);
     const whole = withAddedPart(application, answers);
     const [home, ...sections] = describeApplication(applicable(whole));
+    const whenInFront = useWhenInFront();
     const send = useAction(sendPart, {
         onSuccess() {
             haptic("success");
             toast("Sent to your loan officer");
-            goHome();
+            whenInFront(goHome);
         },
     });
 

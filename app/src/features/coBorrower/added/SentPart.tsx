@@ -19,6 +19,7 @@ import { ApplicationSections } from "@/features/application/components/Applicati
 import { PageTitle } from "@/features/application/form/PageTitle";
 import { AmendmentPreview } from "@/features/qualifying/components/AmendmentPreview";
 import { StackScreen } from "@/features/shell/StackScreen";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { linkTo } from "@/navigation/linkTo";
 import { goBack } from "@/navigation/navigate";
 import { SharedSigningBanner } from "../SharedSigning";
@@ -50,12 +51,13 @@ function ReturnSheet({
 }: SentPartProps & { onClose: () => void }): ReactElement {
     const form = useTypedForm(sendingBack, { note: "" });
     const { isDirty } = useFormState({ control: form.control });
+    const whenInFront = useWhenInFront();
     const returning = useApiMutation("POST /loans/:id/added-part/return", {
         onError: form.showError,
         onSuccess() {
             toast(`Sent back to ${part.name}`);
             onClose();
-            goBack();
+            whenInFront(goBack);
         },
     });
     const { loanRevision } = shown;
@@ -88,10 +90,11 @@ function Decision(props: SentPartProps): ReactElement {
     const { loanRevision } = shown;
     const [seen, setSeen] = useState(loanRevision);
     const [isReturning, setIsReturning] = useState(false);
+    const whenInFront = useWhenInFront();
     const accepting = useApiMutation("POST /loans/:id/added-part/accept", {
         onSuccess() {
             toast(`${part.name} is on the application`);
-            goBack();
+            whenInFront(goBack);
         },
     });
     const problem = part.obstacle ?? accepting.error?.message;

@@ -6,9 +6,8 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { confirm } from "@/components/confirm";
 import { toast, toastError } from "@/components/toast";
-import { catchUp } from "@/data/changes/channel";
-import { request } from "@/data/api/client";
 import { useAction } from "@/data/api/mutations";
+import { moveLoan } from "@/features/loan/moveLoan";
 
 /** The moves that are left before clear to close, once every condition is cleared. */
 function movesLeft(loan: Loan): LoanStatus[] {
@@ -20,21 +19,10 @@ function movesLeft(loan: Loan): LoanStatus[] {
 
 export function ClearToClosePrompt({ loan }: { loan: Loan }): ReactElement | null {
     const moves = movesLeft(loan);
-    const mark = useAction(
-        async () => {
-            try {
-                for (const status of moves) {
-                    await request("PATCH /loans/:id", {
-                        params: { id: loan.id },
-                        body: { status },
-                    });
-                }
-            } finally {
-                await catchUp();
-            }
-        },
-        { onSuccess: () => toast("Marked clear to close"), onError: toastError },
-    );
+    const mark = useAction(() => moveLoan(loan.id, moves), {
+        onSuccess: () => toast("Marked clear to close"),
+        onError: toastError,
+    });
     if (!loan.rights.includes("decide") || moves.length === 0) return null;
 
     async function ask(): Promise<void> {

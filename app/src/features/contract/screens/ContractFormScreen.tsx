@@ -8,6 +8,7 @@ import { useAction } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
 import { QueryScreen, StackScreen, useLeaveGuard } from "@/features/shell/StackScreen";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { returnTo } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { ContractForm, type Submitted } from "../components/ContractForm";
@@ -36,6 +37,7 @@ function Editor({ contracts, letter }: EditorProps): ReactElement {
     const user = useUser();
     const sent = useRef(false);
     const accept = loan.rights.includes("manage");
+    const whenInFront = useWhenInFront();
     const sending = useAction(
         ({ terms }: Submitted, key) => {
             const documentIds = waiting?.documentIds;
@@ -46,7 +48,7 @@ function Editor({ contracts, letter }: EditorProps): ReactElement {
             onSuccess() {
                 sent.current = true;
                 toast(accept ? "The contract is saved" : "Sent to the loan officer");
-                returnTo("Contract", { loanId });
+                whenInFront(() => returnTo("Contract", { loanId }));
             },
         },
     );

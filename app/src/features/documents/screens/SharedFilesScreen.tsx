@@ -20,6 +20,7 @@ import { PurposeRows } from "@/features/conditions/components/PurposeRows";
 import { useLoanConditions } from "@/features/conditions/hooks/useLoanConditions";
 import { whoseLoan } from "@/features/loan/wording";
 import { StackScreen } from "@/features/shell/StackScreen";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { goBack, replaceScreen } from "@/navigation/navigate";
 import { LoanChoice } from "../components/LoanChoice";
 import { RefusedFiles } from "../components/UploadBar";
@@ -101,11 +102,14 @@ export default function SharedFilesScreen(): ReactElement {
     const [loanId, setLoanId] = useState<string>();
     const applies = accountMay(useUser(), "apply");
     const navigation = useNavigation();
+    const whenInFront = useWhenInFront();
     const send = useAction(sendSharedFiles, {
         onSuccess: (_, target) =>
-            target.conditionId
-                ? replaceScreen("Upload", target)
-                : replaceScreen("Documents", { loanId: target.loanId }),
+            whenInFront(() =>
+                target.conditionId
+                    ? replaceScreen("Upload", target)
+                    : replaceScreen("Documents", { loanId: target.loanId }),
+            ),
         onError: toastError,
     });
     usePageChange(loanId);

@@ -7,6 +7,7 @@ import { Badge } from "@/components/Badge";
 import { QueryView } from "@/components/QueryView";
 import { Row } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { asOf, type LetterTerms, useLetterPdf, useLetterTerms } from "../hooks/useLetters";
 import { useApiQuery } from "@/data/api/queries";
 
@@ -27,8 +28,12 @@ interface ViewerProps {
     terms?: LetterTerms;
 }
 
-function actionsOn({ letter, terms }: ViewerProps, takesOffer: boolean): ReactNode {
-    const { standing, renewedAs, loanId } = letter;
+function actionsOn(
+    { letter, terms }: ViewerProps,
+    takesOffer: boolean,
+    onRenewed: () => void,
+): ReactNode {
+    const { standing, renewedAs } = letter;
     const offerAccepted = takesOffer && <OfferAcceptedButton letter={letter} />;
     if (standing === "valid") {
         return (
@@ -45,11 +50,7 @@ function actionsOn({ letter, terms }: ViewerProps, takesOffer: boolean): ReactNo
         renewable && (
             <Columns>
                 {offerAccepted}
-                <IssueButton
-                    letter={letter}
-                    approves={terms.approves}
-                    onDone={() => returnTo("Letters", { loanId })}
-                />
+                <IssueButton letter={letter} approves={terms.approves} onDone={onRenewed} />
             </Columns>
         )
     );
@@ -57,7 +58,10 @@ function actionsOn({ letter, terms }: ViewerProps, takesOffer: boolean): ReactNo
 
 function Viewer({ letter, terms }: ViewerProps): ReactElement {
     const pdf = useLetterPdf(letter);
+    const whenInFront = useWhenInFront();
     const takesOffer = useTakesOffer(letter.loanId) && !terms?.approves;
+    const showLetters = (): void =>
+        whenInFront(() => returnTo("Letters", { loanId: letter.loanId }));
     const { label, tone } = markOf(letter);
     return (
         <StackScreen
@@ -77,7 +81,7 @@ function Viewer({ letter, terms }: ViewerProps): ReactElement {
                     ) : null}
                 </>
             }
-            footer={actionsOn({ letter, terms }, takesOffer)}
+            footer={actionsOn({ letter, terms }, takesOffer, showLetters)}
         >
             <QueryView query={pdf}>
                 {(bytes) => <PdfView bytes={bytes} label="The letter" />}

@@ -19,6 +19,7 @@ import { Row } from "@/components/Stack";
 import { EmptyState } from "@/components/States";
 import { toast, toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { searchFor, useCriteria, useListings } from "../hooks/useListings";
 import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
@@ -95,12 +96,13 @@ export default function ListingsScreen({ searchId }: ScreenProps<"Listings">): R
     const criteria = useCriteria();
     const { query, found } = useListings();
     const saved = useApiQuery("GET /saved-searches", { enabled: !!searchId });
+    const whenInFront = useWhenInFront();
     const opened = saved.data?.items.find(({ id }) => id === searchId);
     useEffect(() => {
         if (!opened) return;
         searchFor(opened);
-        navigate("Listings", { searchId: undefined });
-    }, [opened]);
+        whenInFront(() => navigate("Listings", { searchId: undefined }));
+    }, [opened, whenInFront]);
 
     const narrowed = Object.keys(criteria).length > 0;
     const header = (

@@ -4,7 +4,7 @@ import { type Input, type LooseInput, send } from "@/data/api/client";
 import { toApiError } from "@/data/api/errors";
 import { type Action, useAction } from "@/data/api/mutations";
 import { catchUp } from "@/data/changes/channel";
-import { navigationRef } from "@/navigation/navigate";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 
 /**
  * Removes what a screen shows, and leaves that screen. A lost reply is asked for once more, since
@@ -15,9 +15,9 @@ export function useRemoval<Key extends Extract<RouteKey, `DELETE ${string}`>>(
     done: string,
     leave: () => void,
 ): Action<Input<Key>, void> {
+    const whenInFront = useWhenInFront();
     return useAction(
         async (input: Input<Key>, idempotencyKey) => {
-            const screen = navigationRef.getCurrentRoute()?.key;
             const remove = (): Promise<unknown> =>
                 send(route, { ...(input as LooseInput), idempotencyKey });
             await remove().catch((error) => {
@@ -26,7 +26,7 @@ export function useRemoval<Key extends Extract<RouteKey, `DELETE ${string}`>>(
             });
             void catchUp();
             toast(done);
-            if (navigationRef.getCurrentRoute()?.key === screen) leave();
+            whenInFront(leave);
         },
         { onError: toastError },
     );

@@ -5,7 +5,7 @@ import { accountMay } from "@mortgage/core/loan/rights";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import SendHorizontal from "lucide-react-native/icons/send-horizontal";
 import X from "lucide-react-native/icons/x";
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { Platform, TextInput } from "react-native";
 import { Chip } from "@/components/Chips";
 import { IconButton } from "@/components/IconButton";
@@ -13,7 +13,7 @@ import { Row, Stack } from "@/components/Stack";
 import { toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
 import { dropKeptFile, keepFile } from "@/features/documents/storage/keptFiles";
-import { keepInComposer, sendMessage, type Unsent } from "../storage/composer";
+import { keepInComposer, sendMessage, type Unsent, useComposer } from "../storage/composer";
 import { useUser } from "@/data/session/session";
 import { pickFiles } from "@/device/files/filePicker";
 import { useScaledText } from "@/device/accessibility/textSize";
@@ -27,7 +27,6 @@ import { agentAmong, othersIn, whoReads } from "../wording";
 
 interface ComposerProps {
     loanId: string;
-    initial: Unsent;
     /** Until it is known, what is sent goes to no agent. */
     thread?: Thread;
 }
@@ -35,13 +34,12 @@ interface ComposerProps {
 /** A phone's field grows with its text by itself. */
 const GROWING = Platform.select({ web: { fieldSizing: "content" } }) as object | undefined;
 
-export function Composer({ loanId, initial, thread }: ComposerProps): ReactElement {
+export function Composer({ loanId, thread }: ComposerProps): ReactElement {
     const styles = useStyles();
     const inputStyle = useScaledText([styles.input, GROWING], 2);
     const { colors } = usePalette();
     const user = useUser();
-    const [unsent, setUnsent] = useState(initial);
-    useEffect(() => keepInComposer(loanId, unsent), [loanId, unsent]);
+    const unsent = useComposer(loanId);
 
     const { file, hiddenFromAgent } = unsent;
     const body = unsent.body.trim();
@@ -58,7 +56,7 @@ export function Composer({ loanId, initial, thread }: ComposerProps): ReactEleme
         : "No agent will see this";
 
     function change(changes: Partial<Unsent>): void {
-        setUnsent((old) => ({ ...old, begunWith: begunWith ?? everyone, ...changes }));
+        keepInComposer(loanId, { begunWith: begunWith ?? everyone, ...changes });
     }
 
     async function attach(): Promise<void> {

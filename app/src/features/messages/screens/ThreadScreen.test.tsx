@@ -1,6 +1,7 @@
 import { act, fireEvent, render, renderHook, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { queryClient } from "@/data/api/cache";
+import { keyOf, queryClient } from "@/data/api/cache";
+import { request } from "@/data/api/client";
 import { keepFile } from "@/features/documents/storage/keptFiles";
 import { useUnsentWarning } from "@/features/unsent/hooks/useUnsentWarning";
 import { fakeServer, refuse, signInAs, stopApp, testUser } from "../../../../test/fakeServer";
@@ -116,7 +117,7 @@ test("the text of a refused attachment goes without it, or back to the composer,
     expect(screen.queryByText("w2.pdf")).toBeNull();
 });
 
-test("signing out warns of a typed message, and not of a mere setting", async () => {
+test("signing out warns of a typed message, and not of a mere setting or a lost loan's", async () => {
     fakeServer();
     await signInAs(testUser("borrower", "borrower-2"));
     const { result } = renderHook(useUnsentWarning);
@@ -126,6 +127,14 @@ test("signing out warns of a typed message, and not of a mere setting", async ()
     await waitFor(() =>
         expect(result.current).toMatch(/^1 message that you began has not been sent/),
     );
+
+    await act(() =>
+        queryClient.prefetchQuery({
+            queryKey: keyOf("GET /loans/:id", { params: { id: "L1" } }),
+            queryFn: () => request("GET /loans/:id", { params: { id: "L1" } }),
+        }),
+    );
+    await waitFor(() => expect(result.current).toBeUndefined());
 });
 
 test("one tap calls or e-mails, and an address cannot add to the e-mail", () => {

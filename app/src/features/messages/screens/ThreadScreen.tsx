@@ -10,7 +10,7 @@ import { MenuGroup } from "@/components/MenuGroup";
 import { QueryState } from "@/components/QueryView";
 import { Sheet } from "@/components/Sheet";
 import { toastError } from "@/components/toast";
-import { useComposerResets, useLeftInComposer } from "../storage/composer";
+import { composers } from "../storage/composer";
 import { useThread } from "../hooks/useThread";
 import { useApiMutation } from "@/data/api/mutations";
 import { useUser } from "@/data/session/session";
@@ -25,8 +25,7 @@ export default function ThreadScreen({ loanId }: ScreenProps<"Thread">): ReactEl
     const user = useUser();
     const query = useThread(loanId);
     const thread = query.data;
-    const resets = useComposerResets();
-    const left = useLeftInComposer(loanId);
+    const isLoading = composers.useStore(({ status }) => status === "loading");
     const [mode, setMode] = useState<"talking" | "people" | "hiding">("talking");
     const hide = useApiMutation("POST /loans/:id/messages/:messageId/hide", {
         onError: toastError,
@@ -74,16 +73,7 @@ export default function ThreadScreen({ loanId }: ScreenProps<"Thread">): ReactEl
                     />
                 )
             }
-            footer={
-                left && (
-                    <Composer
-                        key={`${loanId}/${resets}`}
-                        loanId={loanId}
-                        initial={left}
-                        thread={thread}
-                    />
-                )
-            }
+            footer={!isLoading && <Composer loanId={loanId} thread={thread} />}
         >
             <MessageList
                 loanId={loanId}

@@ -1,8 +1,9 @@
 import { randomUUID } from "expo-crypto";
-import { create } from "zustand";
+import { onLoanLost } from "@/data/changes/lostLoans";
 import type { Job } from "@/data/outbox/kinds";
 import { discardJob } from "@/data/outbox/outbox";
 import { createStoredState } from "@/data/storage/storedState";
+import { dropKeptFile } from "@/features/documents/storage/keptFiles";
 import { messageQueue, type OutgoingMessage } from "./messageQueue";
 
 export interface Unsent extends Pick<OutgoingMessage, "body" | "hiddenFromAgent" | "file"> {
@@ -26,22 +27,20 @@ export const composers = createStoredState<Record<string, Unsent>>(
     },
 );
 
-/** What was left in a thread's composer. Undefined while it loads. Typing draws nothing again. */
-export function useLeftInComposer(loanId: string): Unsent | undefined {
-    const loading = composers.useStore(({ status }) => status === "loading");
-    return loading ? undefined : (composers.useStore.getState().value[loanId] ?? BLANK);
+export function useComposer(loanId: string): Unsent {
+    return composers.useStore(({ value }) => value[loanId] ?? BLANK);
 }
 
-export function keepInComposer(loanId: string, unsent: Unsent): void {
-    void composers.update(({ [loanId]: _replaced, ...others }) =>
-        unsent.body || unsent.file || unsent.hiddenFromAgent
+export function keepInComposer(loanId: string, changes: Partial<Unsent>): void {
+    // A record that can't be read would refuse every key from now on.
+    if (composers.useStore.getState().status === "unreadable") void composers.reset();
+    void composers.update(({ [loanId]: old = BLANK, ...others }) => {
+        const unsent = { ...old, ...changes };
+        return unsent.body || unsent.file || unsent.hiddenFromAgent
             ? { ...others, [loanId]: unsent }
-            : others,
-    );
+            : others;
+    });
 }
-
-/** Rises when a composer's text is set from outside it, so that it starts afresh from that. */
-export const useComposerResets = create<number>(() => 0);
 
 /** Puts a refused message's text back before whatever was typed since, for no more readers than either had. */
 export async function returnToComposer({ id, payload }: Job<OutgoingMessage>): Promise<void> {
@@ -56,7 +55,6 @@ export async function returnToComposer({ id, payload }: Job<OutgoingMessage>): P
             begunWith: readers.filter((reader) => typed.begunWith?.includes(reader) ?? true),
         },
     }));
-    useComposerResets.setState((resets) => resets + 1);
     await Promise.all([saved, discardJob(id)]);
 }
 
@@ -71,3 +69,11 @@ export function sendMessage(message: Omit<OutgoingMessage, "clientId">): Promise
     const lane = `thread/${message.loanId}`;
     return messageQueue.enqueue({ ...message, clientId: randomUUID() }, { lane });
 }
+
+onLoanLost((loanId) => {
+    const left = composers.useStore.getState().value[loanId];
+    if (!left) return;
+    keepInComposer(loanId, { ...BLANK, file: undefined });
+    // Signing out deletes it if this fails.
+    if (left.file) dropKeptFile(left.file).catch(() => {});
+});

@@ -22,6 +22,7 @@ import { unlessGone } from "@/data/api/errors";
 import { useAction } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { QueryScreen, StackScreen, useLeaveGuard } from "@/features/shell/StackScreen";
@@ -49,6 +50,7 @@ function Editor({ post: opened, isGone }: EditorProps): ReactElement {
     const others = useOthersChanges(form, post, CHANGES);
     const changes = Object.values(others.changes);
     const preview = useDeferredValue(useWatch({ control: form.control }));
+    const whenInFront = useWhenInFront();
     const finished = useRef(false);
     useLeaveGuard(form.formState.isDirty, () => finished.current);
     const [publish] = useState(postPublisher);
@@ -57,7 +59,7 @@ function Editor({ post: opened, isGone }: EditorProps): ReactElement {
         finished.current = true;
         void catchUp();
         toast(words);
-        navigate("News");
+        whenInFront(() => navigate("News"));
     }
 
     function edit({ id, title, body }: NewsPost, words: PostWords): Promise<NewsPost> {

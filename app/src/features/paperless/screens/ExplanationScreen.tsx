@@ -20,6 +20,7 @@ import { useApiQuery } from "@/data/api/queries";
 import { ConditionGone } from "@/features/conditions/components/ConditionGone";
 import { useLoanConditions } from "@/features/conditions/hooks/useLoanConditions";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { SignatureField } from "@/features/signing/components/SignatureField";
 import { returnTo } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
@@ -76,12 +77,13 @@ function Letter({ loan, condition, explanation }: LetterProps): ReactElement {
             }),
         [form, conditionId, loanId],
     );
+    const whenInFront = useWhenInFront();
     const signing = useApiMutation("POST /loans/:id/conditions/:conditionId/explanation", {
         onError: form.showError,
         async onSuccess() {
             await keepLetter(conditionId, undefined);
             toast("Signed and sent for review");
-            returnTo("Upload", { loanId, conditionId });
+            whenInFront(() => returnTo("Upload", { loanId, conditionId }));
         },
     });
     const sign = form.submit((letter) =>

@@ -8,6 +8,7 @@ import { confirm } from "@/components/confirm";
 import { TextField, useTypedForm } from "@/components/form";
 import { request } from "@/data/api/client";
 import { useAction } from "@/data/api/mutations";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { type Acceptance, acceptInvite, askAboutOfficer } from "../acceptInvite";
 import { useUser } from "@/data/session/session";
 import { navigate } from "@/navigation/navigate";
@@ -25,6 +26,7 @@ interface CodeFormProps {
 /** Takes an invite code. It asks first if the code would replace a borrower's agent or officer. */
 export function CodeForm({ action, hint, quiet }: CodeFormProps): ReactElement {
     const user = useUser();
+    const whenInFront = useWhenInFront();
     const agreed = useRef(new Map<string, Acceptance>());
     const form = useTypedForm(schema, { code: "" });
     const refuse = ({ message }: { message: string }): void =>
@@ -35,7 +37,8 @@ export function CodeForm({ action, hint, quiet }: CodeFormProps): ReactElement {
         const invite = await request("GET /me/invites/:code", { params: { code } });
         // The server refuses it in its own words.
         if (invite.joined) return { code, invite };
-        if (invite.loanId) return navigate("Join", { loanId: invite.loanId });
+        const { loanId } = invite;
+        if (loanId) return whenInFront(() => navigate("Join", { loanId }));
         if (invite.kind === "app") {
             return refuse({ message: "That code only shares the app. It links you to nobody." });
         }

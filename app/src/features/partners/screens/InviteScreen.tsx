@@ -7,6 +7,7 @@ import { QueryState } from "@/components/QueryView";
 import { EmptyState } from "@/components/States";
 import { toastError } from "@/components/toast";
 import { useAction } from "@/data/api/mutations";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { acceptInvite, askAboutOfficer } from "../acceptInvite";
 import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
@@ -37,9 +38,10 @@ function Offer({ code, invite }: { code: string; invite: InviteOutlook }): React
     const user = useUser();
     const [hadAgent] = useState(user.agentId !== null);
     const { effect, action } = wordingOf(invite, hadAgent);
+    const whenInFront = useWhenInFront();
     const accepting = useAction(acceptInvite, {
         onError: (error) => DEAD.test(error.code) || toastError(error),
-        onSuccess: goHome,
+        onSuccess: () => whenInFront(goHome),
     });
     if (accepting.error && DEAD.test(accepting.error.code))
         return <DeadInvite message={accepting.error.message} />;
@@ -84,10 +86,11 @@ export default function InviteScreen({ code }: ScreenProps<"Invite">): ReactElem
     // As it was first found. After a lost reply it is used, and the next tap must still go through.
     const [invite, setInvite] = useState(data);
     if (data && !invite) setInvite(data);
+    const whenInFront = useWhenInFront();
     const joined = invite?.joined;
     useEffect(() => {
-        if (joined) goHome();
-    }, [joined]);
+        if (joined) whenInFront(goHome);
+    }, [joined, whenInFront]);
     if (invite?.loanId && !joined) return <JoinScreen loanId={invite.loanId} />;
     return (
         <StackScreen title="Invite">

@@ -1,15 +1,17 @@
 import type { LoanOverview } from "@mortgage/core/api/pipeline";
 import type { LoanStatus } from "@mortgage/core/loan/status";
+import { useFocusEffect } from "@react-navigation/native";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Play from "lucide-react-native/icons/play";
 import Undo2 from "lucide-react-native/icons/undo-2";
+import { useCallback, useRef } from "react";
 import { confirm, type Question } from "@/components/confirm";
 import { toastError } from "@/components/toast";
-import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
 import { useAction } from "@/data/api/mutations";
+import { moveLoan } from "@/features/loan/moveLoan";
 
 /** A denial is not among them: it takes reasons, on its own screen. */
 export type Move = Exclude<LoanStatus, "draft" | "submitted" | "denied">;
@@ -73,31 +75,26 @@ async function closingQuestion(id: string): Promise<Question> {
 }
 
 export function useStatusMove({ loan }: LoanOverview): StatusMove {
-    const moving = useAction(
-        async (way: Move[]) => {
-            try {
-                for (const status of way)
-                    await request("PATCH /loans/:id", {
-                        params: { id: loan.id },
-                        body: { status },
-                    });
-            } finally {
-                await catchUp();
-            }
-        },
-        { onError: toastError },
+    const moving = useAction((way: Move[]) => moveLoan(loan.id, way), { onError: toastError });
+    const checking = useAction(closingQuestion);
+    // The checks take a while, and the question names no loan.
+    const isShown = useRef(false);
+    useFocusEffect(
+        useCallback(() => {
+            isShown.current = true;
+            return () => void (isShown.current = false);
+        }, []),
     );
+
     async function to(move: Move): Promise<void> {
         const approvesToo = move === "clear_to_close" && loan.status === "processing";
         const title = approvesToo
             ? "Approve this loan and mark it clear to close?"
             : MOVES[move].title;
-        if (
-            await confirm(
-                move === "closed" ? await closingQuestion(loan.id) : { ...MOVES[move], title },
-            )
-        )
+        const question =
+            move === "closed" ? await checking.run(loan.id) : { ...MOVES[move], title };
+        if (question && isShown.current && (await confirm(question)))
             await moving.run(approvesToo ? ["approved", move] : [move]);
     }
-    return { to, pending: moving.pending, online: moving.online };
+    return { to, pending: checking.pending || moving.pending, online: moving.online };
 }

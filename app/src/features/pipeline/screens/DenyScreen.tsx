@@ -13,6 +13,7 @@ import { CheckField, FormError, TextField, useTypedForm } from "@/components/for
 import { Txt } from "@/components/Txt";
 import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { replaceScreen } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { SPACE } from "@/theme/tokens";
@@ -30,6 +31,7 @@ function Denial({ loan, scores }: { loan: Loan; scores: (number | undefined)[] }
     const form = useTypedForm(denialSchema, startingDenial(scores));
     const isLenderUnset = useLenderUnset();
     const saved = useRef(false);
+    const whenInFront = useWhenInFront();
     const deny = useApiMutation("PATCH /loans/:id", {
         onError({ message, fields = {} }) {
             const named = Object.entries(fields).map(([path, problem]) => [
@@ -40,7 +42,7 @@ function Denial({ loan, scores }: { loan: Loan; scores: (number | undefined)[] }
         },
         onSuccess() {
             saved.current = true;
-            replaceScreen("DenialNotice", { loanId });
+            whenInFront(() => replaceScreen("DenialNotice", { loanId }));
         },
     });
     useLeaveGuard(useFormState({ control: form.control }).isDirty, () => saved.current);

@@ -6,6 +6,7 @@ import { Columns } from "@/components/Columns";
 import { Sheet } from "@/components/Sheet";
 import { RefusedFiles } from "@/features/documents/components/UploadBar";
 import { useChooseFiles } from "@/features/documents/hooks/useChooseFiles";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { replaceScreen, returnTo } from "@/navigation/navigate";
 import { useUnplaced } from "../hooks/useUnplaced";
 
@@ -29,10 +30,12 @@ export function SendMoreSheet({ document, why, onClose }: SendMoreSheetProps): R
     const unplaced = useUnplaced(loanId).files.items.some((each) => each.id === id);
     const place = { loanId, conditionId: document.conditionId ?? undefined };
     const target = why === "replace" ? { ...place, replaces: id, replacedPages: pages } : place;
+    const whenInFront = useWhenInFront();
     const { choose, refused } = useChooseFiles({ ...target, unplaced }, () => {
         onClose();
-        if (unplaced) returnTo("PlaceFiles", { loanId });
-        else returnTo("Upload", place);
+        whenInFront(() =>
+            unplaced ? returnTo("PlaceFiles", { loanId }) : returnTo("Upload", place),
+        );
     });
     function scan(): void {
         onClose();

@@ -16,6 +16,7 @@ import { Txt } from "@/components/Txt";
 import { usePagesLeft } from "@/features/documents/storage/uploads";
 import { toApiError } from "@/data/api/errors";
 import { PurposeRows } from "@/features/conditions/components/PurposeRows";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { discardScan } from "../discardScan";
 import { useScanPurpose } from "../hooks/useScanPurpose";
 import {
@@ -53,6 +54,7 @@ export default function ScanScreen(params: ScreenProps<"Scan">): ReactElement {
     const { loanId, conditionId } = params;
     const place = { loanId, conditionId };
     const navigation = useNavigation();
+    const whenInFront = useWhenInFront();
     const pages = useScannedPages(place);
     // A scan that is taken up again still replaces what it was begun for.
     const { replaces, replacedPages = 0 } = [params, ...pages].find((each) => each.replaces) ?? {};
@@ -102,7 +104,7 @@ export default function ScanScreen(params: ScreenProps<"Scan">): ReactElement {
         const refusal = await sendPages(target, MAX_CONDITION_PAGES - pagesLeft + 1).catch(
             (error) => toApiError(error).message,
         );
-        if (!refusal) return returnTo("Upload", place);
+        if (!refusal) return whenInFront(() => returnTo("Upload", place));
         setProblem(refusal);
         setSending(null);
     }

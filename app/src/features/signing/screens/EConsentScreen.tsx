@@ -22,6 +22,7 @@ import { useAction, useApiMutation } from "@/data/api/mutations";
 import { PdfView } from "@/device/files/PdfView";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { useSaveFile } from "@/features/shell/useSaveFile";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { goBack, replaceScreen } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
 import { useSigning } from "../hooks/useSigning";
@@ -52,12 +53,14 @@ function CodeStep({
     onBack,
 }: Props & { pdf: Uint8Array; onBack: () => void }): ReactElement {
     const form = useTypedForm(consentFields, { code: "" });
+    const whenInFront = useWhenInFront();
     const agree = useApiMutation("POST /loans/:id/e-consent", {
         onError: form.showError,
         onSuccess() {
             toast("You now get documents in the app");
-            if (documentId) replaceScreen("Review", { loanId, documentId });
-            else goBack();
+            whenInFront(() =>
+                documentId ? replaceScreen("Review", { loanId, documentId }) : goBack(),
+            );
         },
     });
     const submit = form.submit(({ code }) =>

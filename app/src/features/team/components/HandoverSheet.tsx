@@ -9,6 +9,7 @@ import { toast } from "@/components/toast";
 import { RadioRows } from "@/components/ToggleRows";
 import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { navigate } from "@/navigation/navigate";
 
 interface HandoverSheetProps {
@@ -25,10 +26,11 @@ export function HandoverSheet({
 }: HandoverSheetProps): ReactElement {
     const officers = useApiQuery("GET /officers");
     const [officerId, setOfficerId] = useState<string>();
+    const whenInFront = useWhenInFront();
     const handOver = useApiMutation("POST /me/handover", {
         onSuccess({ handed, skipped }) {
             onClose();
-            navigate("Pipeline");
+            whenInFront(() => navigate("Pipeline"));
             const title =
                 borrowerName && handed
                     ? `${borrowerName}'s loan was handed over`

@@ -11,6 +11,7 @@ import { useApiQuery } from "@/data/api/queries";
 import { useOwnAnswers } from "@/features/application/hooks/useOwnAnswers";
 import { useCountyLimits } from "@/features/places/hooks/useCounties";
 import { StackScreen } from "@/features/shell/StackScreen";
+import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { navigate, setScreenParams } from "@/navigation/navigate";
 import { CALCULATORS } from "../calculators";
 import { useRateSheet } from "../hooks/useRateSheet";
@@ -48,15 +49,16 @@ function useApplicationValues(programs?: Program[]): {
 /** Leaves the application's figures as the linked comparison, and then opens that in its own place. */
 export function FromApplication({ programs }: { programs?: Program[] }): ReactElement {
     const { values, awaited, isRefreshing } = useApplicationValues(programs);
+    const whenInFront = useWhenInFront();
     const hasBegun = useRef(false);
     useEffect(() => {
         if (values === undefined || isRefreshing || hasBegun.current) return;
         hasBegun.current = true;
-        if (!values) return setScreenParams(STARTED);
+        if (!values) return whenInFront(() => setScreenParams(STARTED));
         void keepCalculatorDraft(LINKED_COMPARISON, values).then(() =>
-            setScreenParams({ ...STARTED, linked: "yes" }),
+            whenInFront(() => setScreenParams({ ...STARTED, linked: "yes" })),
         );
-    }, [values, isRefreshing]);
+    }, [values, isRefreshing, whenInFront]);
     return (
         <StackScreen title={CALCULATORS.compare.title}>
             {awaited ? <QueryState query={awaited} /> : <LoadingState />}
