@@ -8,6 +8,7 @@ import { confirm } from "@/components/confirm";
 import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { toast, toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
+import { together } from "@/data/api/loadable";
 import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
@@ -105,18 +106,17 @@ function Standing({ loan, person }: { loan: Loan; person: CoBorrower }): ReactEl
 
 export default function CoBorrowerScreen({ loanId }: ScreenProps<"CoBorrower">): ReactElement {
     const params = { id: loanId };
-    const loan = useApiQuery("GET /loans/:id", { params });
-    const person = useApiQuery("GET /loans/:id/co-borrower", { params });
+    const query = together(
+        useApiQuery("GET /loans/:id", { params }),
+        useApiQuery("GET /loans/:id/co-borrower", { params }),
+        (loan, person) => ({ loan, person }),
+    );
     return (
-        <QueryScreen title="Co-borrower" query={loan}>
-            {(shown) => (
-                <QueryScreen title="Co-borrower" query={person}>
-                    {(named) => (
-                        <StackScreen title="Co-borrower">
-                            <Standing loan={shown} person={named} />
-                        </StackScreen>
-                    )}
-                </QueryScreen>
+        <QueryScreen title="Co-borrower" query={query}>
+            {(both) => (
+                <StackScreen title="Co-borrower">
+                    <Standing {...both} />
+                </StackScreen>
             )}
         </QueryScreen>
     );

@@ -2,7 +2,7 @@ import type { Loan } from "@mortgage/core/api/loans";
 import type { TermsReply } from "@mortgage/core/api/terms";
 import type { Loadable } from "@/components/QueryView";
 import { useApiQuery } from "@/data/api/queries";
-import { together } from "@/data/api/together";
+import { together } from "@/data/api/loadable";
 
 export interface LoanWithTerms {
     loan: Loan;

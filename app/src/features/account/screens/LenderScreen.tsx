@@ -6,6 +6,7 @@ import { Banner } from "@/components/Banner";
 import { useTypedForm } from "@/components/form";
 import { setCached } from "@/data/api/cache";
 import { type Reply, request } from "@/data/api/client";
+import { onceFresh } from "@/data/api/loadable";
 import { useApiQuery } from "@/data/api/queries";
 import { FormScreen } from "@/features/shell/FormScreen";
 import { QueryScreen } from "@/features/shell/StackScreen";
@@ -65,11 +66,9 @@ function LenderForm({ reply }: { reply: Reply<"GET /lender"> }): ReactElement {
 }
 
 export default function LenderScreen(): ReactElement {
-    // The form starts from what it is first given, which must not be a stale copy.
     const query = useApiQuery("GET /lender", { staleTime: 0 });
-    const fresh = query.isFetchedAfterMount ? query.data : undefined;
     return (
-        <QueryScreen title={TITLE} query={{ ...query, data: fresh }}>
+        <QueryScreen title={TITLE} query={onceFresh(query)}>
             {(reply) => <LenderForm reply={reply} />}
         </QueryScreen>
     );

@@ -2,7 +2,7 @@ import type { Condition } from "@mortgage/core/api/conditions";
 import type { Loan } from "@mortgage/core/api/loans";
 import type { Loadable } from "@/components/QueryView";
 import { useApiQuery } from "@/data/api/queries";
-import { together } from "@/data/api/together";
+import { together } from "@/data/api/loadable";
 
 export interface LoanConditions {
     loan: Loan;

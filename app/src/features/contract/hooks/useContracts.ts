@@ -2,7 +2,7 @@ import type { LoanContracts } from "@mortgage/core/api/contracts";
 import type { Loan } from "@mortgage/core/api/loans";
 import type { Loadable } from "@/components/QueryView";
 import { useApiQuery } from "@/data/api/queries";
-import { together } from "@/data/api/together";
+import { together } from "@/data/api/loadable";
 
 export type LoanWithContracts = LoanContracts & { loan: Loan };
 

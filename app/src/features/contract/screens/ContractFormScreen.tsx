@@ -4,6 +4,7 @@ import House from "lucide-react-native/icons/house";
 import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
 import { EmptyState } from "@/components/States";
 import { toast } from "@/components/toast";
+import { hasSettled } from "@/data/api/loadable";
 import { useAction } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
@@ -53,10 +54,8 @@ function Editor({ contracts, letter }: EditorProps): ReactElement {
         },
     );
     useLeaveGuard(isDirty, () => sent.current);
-    useEffect(() => {
-        void keepTyping(loanId, { letterId });
-        return () => void forgetTyping(loanId);
-    }, [loanId, letterId]);
+    useEffect(() => void keepTyping(loanId, { letterId }), [loanId, letterId]);
+    useEffect(() => () => void forgetTyping(loanId), [loanId]);
     const start = useMemo(() => startingTerms(contracts, letter), [contracts, letter]);
     const isOvertaken = revision !== opened.revision && isDirty && !sending.pending;
     const news = waiting?.proposedById === user.id ? ARRIVED : OVERTAKEN;
@@ -81,7 +80,7 @@ export default function ContractFormScreen({
     const [id, setId] = useState(letterId);
     if (!id && keptLetterId) setId(keptLetterId);
     const letter = useApiQuery("GET /letters/:id", { params: { id: id! }, loanId, enabled: !!id });
-    const isReady = !isLoading && (!id || letter.data || letter.error);
+    const isReady = !isLoading && (!id || hasSettled(letter));
     return (
         <QueryScreen title={TITLE} query={{ ...query, data: isReady ? query.data : undefined }}>
             {(contracts) => {

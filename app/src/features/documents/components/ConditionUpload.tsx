@@ -10,6 +10,7 @@ import { ListCard } from "@/components/ListCard";
 import { PagedList } from "@/components/PagedList";
 import { Section } from "@/components/Section";
 import { Stack } from "@/components/Stack";
+import { evenOffline } from "@/data/api/loadable";
 import type { LoanConditions } from "@/features/conditions/hooks/useLoanConditions";
 import { type RefusedFile, usePagesLeft } from "../storage/uploads";
 import { usePagedQuery } from "@/data/api/queries";
@@ -107,10 +108,7 @@ export function ConditionUpload({
             footer={bar}
         >
             <PagedList
-                // With the list out of reach, what is wanted and what is queued still show.
-                query={
-                    documents.error?.code === "offline" ? { ...documents, data: null } : documents
-                }
+                query={evenOffline(documents)}
                 items={documents.items}
                 header={
                     <>

@@ -4,6 +4,7 @@ import { isFinal } from "@mortgage/core/loan/status";
 import { type ReactElement, useState } from "react";
 import { PagedList } from "@/components/PagedList";
 import { Section } from "@/components/Section";
+import { evenOffline } from "@/data/api/loadable";
 import {
     type LoanConditions,
     useLoanConditions,
@@ -49,9 +50,7 @@ function OtherUpload({ loan }: { loan: Loan }): ReactElement {
             }
         >
             <PagedList
-                query={
-                    documents.error?.code === "offline" ? { ...documents, data: null } : documents
-                }
+                query={evenOffline(documents)}
                 header={
                     <>
                         <Section title="Other documents" detail={detail} />

@@ -4,7 +4,7 @@ import { letterFileName, letterStanding } from "@mortgage/core/loan/letters";
 import { type Day, dayOf } from "@mortgage/core/time/days";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { Loadable } from "@/components/QueryView";
-import { together } from "@/data/api/together";
+import { together } from "@/data/api/loadable";
 import { shareFile } from "@/device/sharing/sharing";
 import { useApiQuery } from "@/data/api/queries";
 import { letterBytes } from "../storage/letterCopies";

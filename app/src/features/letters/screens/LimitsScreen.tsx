@@ -22,6 +22,7 @@ import {
     useTypedForm,
 } from "@/components/form";
 import { Txt } from "@/components/Txt";
+import { together } from "@/data/api/loadable";
 import { catchUp } from "@/data/changes/channel";
 import { setCached } from "@/data/api/cache";
 import { ApiError } from "@/data/api/errors";
@@ -228,12 +229,10 @@ function LimitsForm({ loan, limits, today, file }: LetterTerms & { file: LoanFil
 }
 
 export default function LimitsScreen({ loanId }: ScreenProps<"LetterLimits">): ReactElement {
-    const [terms, file] = [useLetterTerms(loanId), useLoanFile(loanId)];
-    const query = {
-        data: terms.data && file.data && { ...terms.data, file: file.data },
-        error: terms.error ?? file.error,
-        refetch: () => Promise.all([terms.refetch(), file.refetch()]),
-    };
+    const query = together(useLetterTerms(loanId), useLoanFile(loanId), (terms, file) => ({
+        ...terms,
+        file,
+    }));
     return (
         <QueryScreen title="Letter limits" query={query}>
             {(all) => <LimitsForm {...all} />}

@@ -16,6 +16,7 @@ import { FormError, TextField, useTypedForm } from "@/components/form";
 import { IconButton } from "@/components/IconButton";
 import { Section } from "@/components/Section";
 import { toast, toastError } from "@/components/toast";
+import { onceFresh } from "@/data/api/loadable";
 import { catchUp } from "@/data/changes/channel";
 import { request } from "@/data/api/client";
 import { unlessGone } from "@/data/api/errors";
@@ -180,8 +181,7 @@ function Editor({ post: opened, isGone }: EditorProps): ReactElement {
 
 function EditorOfPost({ id }: { id: string }): ReactElement {
     const post = useApiQuery("GET /news/:id", { params: { id }, staleTime: 0 });
-    // The form must not start from a cached text that has been edited since.
-    const fresh = post.isFetchedAfterMount ? post.data : undefined;
+    const fresh = onceFresh(post).data;
     const [data, setData] = useState(fresh);
     if (fresh && fresh !== data) setData(fresh);
     return (

@@ -15,6 +15,7 @@ import { EmptyState } from "@/components/States";
 import { toast } from "@/components/toast";
 import { Txt } from "@/components/Txt";
 import { useOnline } from "@/data/api/connection";
+import { hasSettled } from "@/data/api/loadable";
 import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { ConditionGone } from "@/features/conditions/components/ConditionGone";
@@ -141,7 +142,7 @@ export default function ExplanationScreen({
     const paperless = useApiQuery("GET /loans/:id/paperless", { params: { id: loanId } });
     const isLoading = begunLetters.useStore(({ status }) => status === "loading");
     const online = useOnline();
-    const isReady = !isLoading && (paperless.data || paperless.error || !online);
+    const isReady = !isLoading && (hasSettled(paperless) || !online);
     const explanation = paperless.data?.explanations?.find(
         (each) => each.conditionId === conditionId,
     );

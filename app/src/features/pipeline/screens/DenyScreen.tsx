@@ -11,6 +11,7 @@ import { Card } from "@/components/Card";
 import { confirm } from "@/components/confirm";
 import { CheckField, FormError, TextField, useTypedForm } from "@/components/form";
 import { Txt } from "@/components/Txt";
+import { hasSettled } from "@/data/api/loadable";
 import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { useWhenInFront } from "@/features/shell/useWhenInFront";
@@ -100,7 +101,7 @@ export default function DenyScreen({ loanId }: ScreenProps<"DenyLoan">): ReactEl
         const own = figures.data?.verified.scores?.[who];
         return own?.length ? middleScore(own) : undefined;
     });
-    const isReady = figures.data ?? figures.error;
+    const isReady = hasSettled(figures);
     return (
         <QueryScreen title={TITLE} query={{ ...loan, data: isReady ? loan.data : undefined }}>
             {(shown) => <Denial loan={shown} scores={scores} />}

@@ -17,6 +17,7 @@ import { PagedList } from "@/components/PagedList";
 import { Section } from "@/components/Section";
 import { EmptyState } from "@/components/States";
 import { Txt } from "@/components/Txt";
+import { evenOffline } from "@/data/api/loadable";
 import { useTextScale } from "@/device/accessibility/textSize";
 import {
     type LoanConditions,
@@ -146,7 +147,7 @@ function PlaceFiles({ loan, conditions }: LoanConditions): ReactElement {
             }
         >
             <PagedList
-                query={files.error?.code === "offline" ? { ...files, data: null } : files}
+                query={evenOffline(files)}
                 header={
                     <>
                         {hasFiles && (

@@ -15,6 +15,7 @@ import { Section } from "@/components/Section";
 import { setCached } from "@/data/api/cache";
 import { request } from "@/data/api/client";
 import { cancelledError } from "@/data/api/errors";
+import { onceFresh } from "@/data/api/loadable";
 import { useApiQuery } from "@/data/api/queries";
 import { LimitFiles } from "@/features/places/components/LimitFiles";
 import { FormScreen } from "@/features/shell/FormScreen";
@@ -125,10 +126,8 @@ function RateSheetForm({ sheet }: { sheet: PublishedRateSheet }): ReactElement {
 
 export default function RateSheetScreen(): ReactElement {
     const query = useApiQuery("GET /rate-sheet", { staleTime: 0 });
-    // Starting from a copy that is about to be replaced would show an old change as a new one.
-    const data = query.isFetching && !query.isFetchedAfterMount ? undefined : query.data;
     return (
-        <QueryScreen title={TITLE} query={{ data, error: query.error, refetch: query.refetch }}>
+        <QueryScreen title={TITLE} query={onceFresh(query)}>
             {(sheet) => <RateSheetForm sheet={sheet} />}
         </QueryScreen>
     );
