@@ -25,7 +25,7 @@ import { withAnswer } from "./form/answers";
 import type { AnswerStore } from "./form/useQuestionForm";
 import type { Follow } from "./form/useArrivals";
 import { withSsnMarks } from "./ssnMarks";
-import { pageAsking } from "./questions/pages";
+import { firstPageAsking } from "./questions/pages";
 import type { PagesFor } from "./hooks/usePages";
 
 export const REVIEW: Place = { step: 6, page: "review" };
@@ -175,8 +175,7 @@ export function placeToResume(step: Step, pagesFor: PagesFor): Place {
         ({ id }) => !isSigningPage(id) || !signsAfterReview(),
     );
     const faults = currentDraft().steps[step] ? faultsIn(step, answers) : [];
-    const faulty = faults.map((path) => pageAsking(pages, path));
-    return { step, page: (pages.find((page) => faulty.includes(page)) ?? pages[0]).id };
+    return { step, page: firstPageAsking(pages, faults).id };
 }
 
 export function goTo(place: Place): void {

@@ -5,6 +5,7 @@ import { closingHold, MOST_COUNTED, type Need, type PipelineView } from "@mortga
 import { isFinal, STATUS_NAMES } from "@mortgage/core/loan/status";
 import { type Day, daysBetween, formatDay } from "@mortgage/core/time/days";
 import type { Mark } from "@/components/Badge";
+import { fromToday } from "@/features/closing/wording";
 import { firstName } from "@/utils/names";
 import { unbroken } from "@/utils/unbroken";
 
@@ -36,7 +37,7 @@ export function viewLabel(view: PipelineView, count?: number): string {
 export function dueNote(due: Day, today: Day): Mark {
     const days = daysBetween(today, due);
     if (days < 0) return { label: `${countOf(-days, "day")} late`, tone: "bad" };
-    const label = `due ${["today", "tomorrow"][days] ?? `in ${days} days`}`;
+    const label = `due ${fromToday(due, today)}`;
     return { label, tone: days <= SOON ? "warn" : "neutral" };
 }
 

@@ -2,13 +2,13 @@ import { type Lender, lenderSchema } from "@mortgage/core/api/accounts";
 import { USUAL_OPEN_DAYS } from "@mortgage/core/loan/clocks/businessDays";
 import { type ReactElement, useMemo } from "react";
 import { z } from "zod";
-import { Banner } from "@/components/Banner";
 import { useTypedForm } from "@/components/form";
 import { setCached } from "@/data/api/cache";
 import { type Reply, request } from "@/data/api/client";
 import { onceFresh } from "@/data/api/loadable";
 import { useApiQuery } from "@/data/api/queries";
 import { FormScreen } from "@/features/shell/FormScreen";
+import { OthersChangesBanner } from "@/features/shell/OthersChangesBanner";
 import { QueryScreen } from "@/features/shell/StackScreen";
 import { useOthersChanges } from "@/features/shell/useOthersChanges";
 import { blankLender, LenderFields } from "@/features/welcome/components/LenderFields";
@@ -40,7 +40,6 @@ function LenderForm({ reply }: { reply: Reply<"GET /lender"> }): ReactElement {
     const saved = useMemo(() => savedIn(reply), [reply]);
     const form = useTypedForm(schema, { lender: saved.lender });
     const others = useOthersChanges(form, saved, CHANGES);
-    const changes = Object.values(others.changes);
 
     async function save(typed: { lender: Lender }): Promise<void> {
         const lender = await others.save(
@@ -52,13 +51,10 @@ function LenderForm({ reply }: { reply: Reply<"GET /lender"> }): ReactElement {
 
     return (
         <FormScreen title={TITLE} form={form} save={save} done="Lender details saved">
-            {changes.length > 0 && (
-                <Banner
-                    tone="warn"
-                    title="The details were changed while you had them open"
-                    message={`${changes.join(" ")} What you typed is kept.`}
-                />
-            )}
+            <OthersChangesBanner
+                title="The details were changed while you had them open"
+                changes={others.changes}
+            />
             <LenderFields form={form} />
             <OpenDaysFields form={form} />
         </FormScreen>

@@ -71,6 +71,12 @@ export function pageAsking(pages: Page[], path: string): Page | undefined {
     );
 }
 
+/** The first page that asks for one of these answers, or else the first of all. */
+export function firstPageAsking(pages: Page[], paths: string[]): Page {
+    const asking = paths.map((path) => pageAsking(pages, path));
+    return pages.find((page) => asking.includes(page)) ?? pages[0];
+}
+
 /** An open page as it now stands. It stays on screen even if an answer on it has just ruled it out. */
 export function pageNow(pages: Page[], open: Page): Page {
     return pages.find(({ id }) => id === open.id) ?? open;

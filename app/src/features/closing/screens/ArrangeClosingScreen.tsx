@@ -3,13 +3,13 @@ import { formatTimeOfDay } from "@mortgage/core/text/times";
 import { formatDay } from "@mortgage/core/time/days";
 import { type ReactElement, useMemo } from "react";
 import { useWatch } from "react-hook-form";
-import { Banner } from "@/components/Banner";
 import { DateField, PhoneField, TextField, TimeField, useTypedForm } from "@/components/form";
 import { Section } from "@/components/Section";
 import { request } from "@/data/api/client";
 import { useApiQuery } from "@/data/api/queries";
 import { catchUp } from "@/data/changes/channel";
 import { FormScreen } from "@/features/shell/FormScreen";
+import { OthersChangesBanner } from "@/features/shell/OthersChangesBanner";
 import { QueryScreen } from "@/features/shell/StackScreen";
 import { useOthersChanges } from "@/features/shell/useOthersChanges";
 import type { ScreenProps } from "@/navigation/params";
@@ -45,7 +45,6 @@ function Editor({ loanId, closing }: { loanId: string; closing: Closing }): Reac
     const saved = useMemo(() => asTyped(closing), [closing]);
     const form = useTypedForm(closingFields, saved);
     const others = useOthersChanges(form, saved, CHANGES);
-    const changes = Object.values(others.changes).join(" ");
     const closingDate = useWatch({ control: form.control, name: "closingDate" });
     return (
         <FormScreen
@@ -64,7 +63,7 @@ function Editor({ loanId, closing }: { loanId: string; closing: Closing }): Reac
                 await catchUp();
             }}
         >
-            {changes ? <Banner tone="warn" title="Changed meanwhile" message={changes} /> : null}
+            <OthersChangesBanner title="Changed meanwhile" changes={others.changes} />
             <DateField calendar form={form} name="closingDate" label="Closing date" />
             <ClashNote loanId={loanId} closingDate={closingDate} />
             <TimeField

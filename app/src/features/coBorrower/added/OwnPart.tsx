@@ -30,14 +30,15 @@ import { ApplicationSections } from "@/features/application/components/Applicati
 import { LapsedSignatures } from "@/features/application/components/LapsedSignatures";
 import { SubmitButton } from "@/features/application/components/SubmitButton";
 import { SavedProgress } from "@/features/application/components/WizardProgress";
+import { REVIEW } from "@/features/application/draftAnswers";
 import { PageScreen } from "@/features/application/form/PageScreen";
 import { PageTitle } from "@/features/application/form/PageTitle";
-import { pageAsking, pageNow } from "@/features/application/questions/pages";
+import { firstPageAsking, pageNow } from "@/features/application/questions/pages";
 import type { Place } from "@/features/application/storage/drafts";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { goHome } from "@/navigation/navigate";
-import { addedAnswers, REVIEW, SIGNING, useAddedPages } from "./pages";
+import { addedAnswers, SIGNING, useAddedPages } from "./pages";
 import {
     changeKept,
     FIRST,
@@ -143,8 +144,7 @@ function PartReview({ part, application }: PartProps): ReactElement {
         const problems = answers[STEP_KEYS[step]]
             ? addedProblems(application, answers, today, [step])
             : {};
-        const faulty = Object.keys(problems).map((path) => pageAsking(pages, path));
-        goTo({ step, page: (pages.find((page) => faulty.includes(page)) ?? pages[0]).id });
+        goTo({ step, page: firstPageAsking(pages, Object.keys(problems)).id });
     }
 
     function footer(): ReactElement {

@@ -19,7 +19,6 @@ import { withSsnMarks } from "@/features/application/ssnMarks";
 import { keepAnswers, keptPart } from "./storage";
 
 export const SIGNING = { step: 6, page: "coBorrower-sign" } as const;
-export const REVIEW = { step: 6, page: "review" } as const;
 
 const LIST_TITLES: Record<string, string> = {
     accounts: "Any accounts of your own?",

@@ -4,7 +4,7 @@ import { safeName } from "@mortgage/core/documents/fileKind";
 import { formatSize, MAX_CONDITION_PAGES, MAX_FILE_BYTES } from "@mortgage/core/documents/limits";
 import { isFinal } from "@mortgage/core/loan/status";
 import Download from "lucide-react-native/icons/download";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { ListCard } from "@/components/ListCard";
 import { PagedList } from "@/components/PagedList";
@@ -12,7 +12,7 @@ import { Section } from "@/components/Section";
 import { Stack } from "@/components/Stack";
 import { evenOffline } from "@/data/api/loadable";
 import type { LoanConditions } from "@/features/conditions/hooks/useLoanConditions";
-import { type RefusedFile, usePagesLeft } from "../storage/uploads";
+import { usePagesLeft } from "../storage/uploads";
 import { usePagedQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
 import { canManage, whoseLoan } from "@/features/loan/wording";
@@ -28,6 +28,7 @@ import { ConditionSummary } from "./ConditionSummary";
 import { DocumentCard } from "./DocumentCard";
 import { QueuedFiles } from "./QueuedFiles";
 import { NotQueued, UploadBar } from "./UploadBar";
+import { useChooseFiles } from "../hooks/useChooseFiles";
 
 function AsOnePdf({ condition }: { condition: Condition }): ReactElement {
     const params = { id: condition.loanId, conditionId: condition.id };
@@ -64,7 +65,7 @@ export function ConditionUpload({
     const judges = loan.rights.includes("manage");
     const { id: conditionId, loanId, status, waiting } = condition;
     const { id: userId } = useUser();
-    const [refused, setRefused] = useState<RefusedFile[]>([]);
+    const { choose, refused } = useChooseFiles({ loanId, conditionId });
     const documents = usePagedQuery("GET /loans/:id/documents", {
         params: { id: loanId },
         query: { conditionId },
@@ -94,7 +95,7 @@ export function ConditionUpload({
                         target={{ loanId, conditionId }}
                         full={left === 0}
                         quiet={isSignedInApp(condition)}
-                        onRefused={setRefused}
+                        choose={choose}
                     />
                 </>
             )

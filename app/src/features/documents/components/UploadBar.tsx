@@ -4,12 +4,10 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
-import { toastError } from "@/components/toast";
-import { queueUpload, type RefusedFile, type UploadTarget } from "../storage/uploads";
-import { useAction } from "@/data/api/mutations";
+import type { RefusedFile, UploadTarget } from "../storage/uploads";
 import { useScannedPages } from "@/features/scan/storage/scannedPages";
-import { pickFiles } from "@/device/files/filePicker";
 import { navigate } from "@/navigation/navigate";
+import type { FileChoice } from "../hooks/useChooseFiles";
 
 interface UploadBarProps {
     target: UploadTarget;
@@ -17,14 +15,10 @@ interface UploadBarProps {
     full?: boolean;
     /** The screen leads with another way. */
     quiet?: boolean;
-    onRefused: (files: RefusedFile[]) => void;
+    choose: FileChoice["choose"];
 }
 
-export function UploadBar({ target, full, quiet, onRefused }: UploadBarProps): ReactElement {
-    const choose = useAction(async () => queueUpload(target, await pickFiles()), {
-        onSuccess: onRefused,
-        onError: toastError,
-    });
+export function UploadBar({ target, full, quiet, choose }: UploadBarProps): ReactElement {
     return (
         <Columns>
             <Button

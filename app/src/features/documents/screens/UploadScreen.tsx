@@ -9,7 +9,7 @@ import {
     type LoanConditions,
     useLoanConditions,
 } from "@/features/conditions/hooks/useLoanConditions";
-import type { RefusedFile, UploadTarget } from "../storage/uploads";
+import type { UploadTarget } from "../storage/uploads";
 import { useOnline } from "@/data/api/connection";
 import { usePagedQuery } from "@/data/api/queries";
 import { whoseLoan } from "@/features/loan/wording";
@@ -23,14 +23,15 @@ import { ConditionUpload } from "../components/ConditionUpload";
 import { DocumentCard } from "../components/DocumentCard";
 import { QueuedFiles } from "../components/QueuedFiles";
 import { NotQueued, UploadBar } from "../components/UploadBar";
+import { useChooseFiles } from "../hooks/useChooseFiles";
 
 function OtherUpload({ loan }: { loan: Loan }): ReactElement {
-    const [refused, setRefused] = useState<RefusedFile[]>([]);
+    const target = { loanId: loan.id };
+    const { choose, refused } = useChooseFiles(target);
     const documents = usePagedQuery("GET /loans/:id/documents", {
         params: { id: loan.id },
         query: { only: "other" },
     });
-    const target = { loanId: loan.id };
     const finished = isFinal(loan.status);
     const detail = finished
         ? "This loan is finished, so it takes no more files."
@@ -44,7 +45,7 @@ function OtherUpload({ loan }: { loan: Loan }): ReactElement {
                 !finished && (
                     <>
                         <FindingsNotice loanId={loan.id} conditionId={null} />
-                        <UploadBar target={target} onRefused={setRefused} />
+                        <UploadBar target={target} choose={choose} />
                     </>
                 )
             }
@@ -94,9 +95,9 @@ function OpenUpload({ loan, conditions }: LoanConditions): ReactElement {
 
 /** The list was never loaded on this phone, but a file can still be queued. */
 function OfflineUpload(target: UploadTarget): ReactElement {
-    const [refused, setRefused] = useState<RefusedFile[]>([]);
+    const { choose, refused } = useChooseFiles(target);
     return (
-        <StackScreen title="Upload" footer={<UploadBar target={target} onRefused={setRefused} />}>
+        <StackScreen title="Upload" footer={<UploadBar target={target} choose={choose} />}>
             <Section
                 title="Add it now"
                 detail="Scan or choose the file. It is sent when you are back online."

@@ -27,6 +27,7 @@ import { catchUp } from "@/data/changes/channel";
 import { setCached } from "@/data/api/cache";
 import { ApiError } from "@/data/api/errors";
 import { request } from "@/data/api/client";
+import { OthersChangesBanner } from "@/features/shell/OthersChangesBanner";
 import { type LetterTerms, useLetterTerms } from "../hooks/useLetters";
 import type { ScreenProps } from "@/navigation/params";
 import { formatMoment } from "@/utils/moments";
@@ -95,7 +96,6 @@ function LimitsForm({ loan, limits, today, file }: LetterTerms & { file: LoanFil
         useMemo(() => asSaved(limits), [limits]),
         useMemo(() => changesFor(purpose), [purpose]),
     );
-    const changes = Object.values(others.changes).join(" ");
     const [maxPrice = null, minDown = null, minDownPercent = null, days] = useWatch({
         control: form.control,
         name: ["letterMaxPrice", "letterMinDown", "letterMinDownPercent", "letterDays"],
@@ -146,13 +146,10 @@ function LimitsForm({ loan, limits, today, file }: LetterTerms & { file: LoanFil
             action={limits.lapsed ? "Confirm limits" : "Save"}
             done="Limits saved"
         >
-            {changes ? (
-                <Banner
-                    tone="warn"
-                    title="The limits were changed elsewhere"
-                    message={`${changes} What you typed is kept.`}
-                />
-            ) : null}
+            <OthersChangesBanner
+                title="The limits were changed elsewhere"
+                changes={others.changes}
+            />
             {limits.lapsed && (
                 <Banner
                     tone="warn"

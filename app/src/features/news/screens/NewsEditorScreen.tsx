@@ -23,6 +23,7 @@ import { unlessGone } from "@/data/api/errors";
 import { useAction } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
+import { OthersChangesBanner } from "@/features/shell/OthersChangesBanner";
 import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
@@ -49,7 +50,6 @@ function Editor({ post: opened, isGone }: EditorProps): ReactElement {
     const post = isGone ? undefined : opened;
     const form = useTypedForm(newsForm, { title: opened?.title ?? "", body: opened?.body ?? "" });
     const others = useOthersChanges(form, post, CHANGES);
-    const changes = Object.values(others.changes);
     const preview = useDeferredValue(useWatch({ control: form.control }));
     const whenInFront = useWhenInFront();
     const finished = useRef(false);
@@ -144,11 +144,10 @@ function Editor({ post: opened, isGone }: EditorProps): ReactElement {
                     message="Your words are still here, and can be published as a new post."
                 />
             )}
-            {post && changes.length > 0 && (
-                <Banner
-                    tone="warn"
+            {post && (
+                <OthersChangesBanner
                     title="This post was changed while you had it open"
-                    message={`${changes.join(" ")} What you typed is kept.`}
+                    changes={others.changes}
                 />
             )}
             <TextField form={form} name="title" label="Title" />

@@ -1,6 +1,6 @@
 import { creditScore, verifiedSchema } from "@mortgage/core/api/qualifying";
 import { formatDollars } from "@mortgage/core/finance/money/cents";
-import { applicantKeys, type Who } from "@mortgage/core/loan/application/steps";
+import { applicantKeys, type Who, WHO } from "@mortgage/core/loan/application/steps";
 import { qualify, type Verified } from "@mortgage/core/loan/qualifying/qualify";
 import {
     scoresLabel,
@@ -13,7 +13,6 @@ import {
 import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 import { z } from "zod";
-import { Banner } from "@/components/Banner";
 import { Columns } from "@/components/Columns";
 import {
     IntegerField,
@@ -32,12 +31,12 @@ import { Measures } from "@/features/qualifying/components/Measures";
 import { VerdictCard } from "@/features/qualifying/components/VerdictCard";
 import { type LoanFile, useLoanFile } from "@/features/qualifying/hooks/useLoanFile";
 import { FormScreen } from "@/features/shell/FormScreen";
+import { OthersChangesBanner } from "@/features/shell/OthersChangesBanner";
 import { QueryScreen } from "@/features/shell/StackScreen";
 import { useOthersChanges } from "@/features/shell/useOthersChanges";
 import type { ScreenProps } from "@/navigation/params";
 
 const PLACES = ["First", "Second", "Third"] as const;
-const EVERYONE: Who[] = ["borrower", "coBorrower"];
 
 const ownScores = z.record(z.enum(PLACES), creditScore.optional());
 const schema = verifiedSchema
@@ -58,7 +57,7 @@ const CHANGES = Object.fromEntries([
         (now: number | null) =>
             `${VERIFIED_NAMES[name]} is now ${now === null ? "blank" : formatDollars(now)}.`,
     ]),
-    ...EVERYONE.flatMap((who) =>
+    ...WHO.flatMap((who) =>
         PLACES.map((place) => [
             `${who}.${place}`,
             (now: number | null) => `A score is now ${now ?? "blank"}.`,
@@ -73,7 +72,7 @@ function asSaved(verified: Verified, revision: number): { revision: number } {
         );
     return {
         ...Object.fromEntries(VERIFIED_AMOUNTS.map((name) => [name, verified[name] ?? null])),
-        ...Object.fromEntries(EVERYONE.map((who) => [who, scoresOf(who)])),
+        ...Object.fromEntries(WHO.map((who) => [who, scoresOf(who)])),
         revision,
     };
 }
@@ -110,7 +109,6 @@ function VerifiedForm({ loanId, file }: { loanId: string; file: LoanFile }): Rea
     const saved = useMemo(() => asSaved(setting.verified, revision), [setting.verified, revision]);
     const form = useTypedForm(schema, saved as object);
     const others = useOthersChanges(form, saved, CHANGES);
-    const changes = Object.values(others.changes).join(" ");
     const stated = statedAmounts(application, setting);
 
     async function save(values: Values): Promise<void> {
@@ -130,13 +128,10 @@ function VerifiedForm({ loanId, file }: { loanId: string; file: LoanFile }): Rea
 
     return (
         <FormScreen title="Verified figures" form={form} save={save} done="Verified figures saved">
-            {changes ? (
-                <Banner
-                    tone="warn"
-                    title="The figures were changed elsewhere"
-                    message={`${changes} What you typed is kept.`}
-                />
-            ) : null}
+            <OthersChangesBanner
+                title="The figures were changed elsewhere"
+                changes={others.changes}
+            />
             <Txt tone="secondary">
                 Each stands in for what the application states, and any can be left blank. Only you
                 see the scores. The borrower sees the amounts, and the agent nothing.

@@ -17,6 +17,7 @@ import { EmptyState } from "@/components/States";
 import { Story } from "@/components/Story";
 import { Txt } from "@/components/Txt";
 import { LinkRow } from "@/features/loan/components/LinkRow";
+import { whoseLoan } from "@/features/loan/wording";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
@@ -102,7 +103,7 @@ export default function TermsScreen({ loanId }: ScreenProps<"Terms">): ReactElem
             {({ loan, reply }) => (
                 <StackScreen
                     title={loan.rights.includes("own") ? "Your loan's terms" : "Terms"}
-                    subtitle={loan.rights.includes("own") ? undefined : loan.borrowerName}
+                    subtitle={whoseLoan(loan)}
                     onRefresh={query.refetch}
                     footer={
                         reply.starting && (

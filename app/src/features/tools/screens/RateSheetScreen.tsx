@@ -19,6 +19,7 @@ import { onceFresh } from "@/data/api/loadable";
 import { useApiQuery } from "@/data/api/queries";
 import { LimitFiles } from "@/features/places/components/LimitFiles";
 import { FormScreen } from "@/features/shell/FormScreen";
+import { OthersChangesBanner } from "@/features/shell/OthersChangesBanner";
 import { QueryScreen } from "@/features/shell/StackScreen";
 import { useOthersChanges } from "@/features/shell/useOthersChanges";
 import { PriceShareFields } from "../components/fields";
@@ -48,7 +49,6 @@ function confirmUnusual(doubts: string[]): Promise<boolean> {
 function RateSheetForm({ sheet }: { sheet: PublishedRateSheet }): ReactElement {
     const form = useTypedForm(rateSheetBody, sheet);
     const others = useOthersChanges(form, sheet, CHANGES);
-    const changes = Object.values(others.changes);
 
     async function publish(figures: z.output<typeof rateSheetBody>): Promise<void> {
         const doubts = unusualFigures(figures, sheet);
@@ -62,13 +62,10 @@ function RateSheetForm({ sheet }: { sheet: PublishedRateSheet }): ReactElement {
 
     return (
         <FormScreen title={TITLE} form={form} done="Rates published" save={publish}>
-            {changes.length > 0 && (
-                <Banner
-                    tone="warn"
-                    title="The sheet was changed while you had it open"
-                    message={`${changes.join(" ")} What you typed is kept.`}
-                />
-            )}
+            <OthersChangesBanner
+                title="The sheet was changed while you had it open"
+                changes={others.changes}
+            />
             {!sheet.updatedAt && (
                 <Banner
                     tone="warn"
