@@ -13,7 +13,7 @@ import { Row } from "@/components/Stack";
 import { toast, toastError } from "@/components/toast";
 import { Txt } from "@/components/Txt";
 import { useApiMutation } from "@/data/api/mutations";
-import { InviteCard } from "@/features/coBorrower/InviteCard";
+import { InviteCard } from "@/features/coBorrower/components/InviteCard";
 import { layout } from "@/styles/layout";
 import { useIsInvited } from "../hooks/useIsInvited";
 import { answersOf, drafts, type StoredDraft } from "../storage/drafts";

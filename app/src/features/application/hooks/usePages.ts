@@ -5,11 +5,11 @@ import { qualify } from "@mortgage/core/loan/qualifying/qualify";
 
 import { useSetting } from "./useSetting";
 import { pagesOf } from "../questions/pages";
-import type { Page, Setting } from "../questions/question";
+import type { Page, PageSetting } from "../questions/question";
 
 export type PagesFor = (step: Step, answers: ApplicationDraft) => Page[];
 
-export function usePages(setting: Omit<Setting, "answers" | "paymentFor">): PagesFor {
+export function usePages(setting: Omit<PageSetting, "answers" | "paymentFor">): PagesFor {
     const qualifying = useSetting();
     return (step, answers) =>
         pagesOf(step, {

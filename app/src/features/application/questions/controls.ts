@@ -10,7 +10,7 @@ import { type Program, PROGRAMS } from "@mortgage/core/loan/kinds";
 import KeyRound from "lucide-react-native/icons/key-round";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { CARD_LOOKS } from "./cards";
-import type { Question, Setting } from "./question";
+import type { Question, PageSetting } from "./question";
 import { joined, partIn } from "./wording";
 
 const PROGRAM_NOTES: Record<Program, string> = {
@@ -24,7 +24,7 @@ const PROGRAM_NOTES: Record<Program, string> = {
 
 const SEPARATELY = "people.coBorrower.separately";
 
-type Touch = (setting: Setting, asked: Asked) => Partial<Question>;
+type Touch = (setting: PageSetting, asked: Asked) => Partial<Question>;
 
 const signatureHint: Touch = ({ answers }, { who = "borrower" }) => ({
     hint: `Type ${fullName(answers.people?.[who])}`,
@@ -80,7 +80,7 @@ const TOUCHES: Record<string, Touch | undefined> = {
 };
 
 function isAboutUser(
-    { answers: { property }, amending, yours = "borrower" }: Setting,
+    { answers: { property }, amending, yours = "borrower" }: PageSetting,
     path: string,
 ): boolean {
     const livesInIt = property?.purpose === "refinance" && property.occupancy === "primary";
@@ -90,7 +90,7 @@ function isAboutUser(
     );
 }
 
-function controlFor(asked: Asked, setting: Setting): Question {
+function controlFor(asked: Asked, setting: PageSetting): Question {
     const { question, path, hidden, check, value } = asked;
     const { kind = "text", label, labels, options = {} } = question;
     const base = { path, hidden, label, hint: worded(question.hint, asked) || undefined };
@@ -141,7 +141,7 @@ function controlFor(asked: Asked, setting: Setting): Question {
 
 function countyControls(
     { path, value, question: { label } }: Asked,
-    { answers }: Setting,
+    { answers }: PageSetting,
 ): Question[] {
     const namePath = `${path}Name`;
     const hidden = value === undefined && !countyMatters(answers);
@@ -152,7 +152,7 @@ function countyControls(
 }
 
 /** The controls that ask one of core's questions. */
-export function controlsFor(asked: Asked, setting: Setting): Question[] {
+export function controlsFor(asked: Asked, setting: PageSetting): Question[] {
     const { path, hidden, value, question } = asked;
     if (worded(question.implied, asked)) return [];
     if (path === "property.area.county") return countyControls(asked, setting);

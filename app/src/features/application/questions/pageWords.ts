@@ -4,12 +4,12 @@ import { otherThan } from "@mortgage/core/loan/application/joint/ownParts";
 import { applicantKeys, type Who } from "@mortgage/core/loan/application/steps";
 import { splitName } from "@mortgage/core/text/names";
 import { ownsCurrentHome, unlistedHome } from "./cards";
-import type { Page, Setting } from "./question";
+import type { Page, PageSetting } from "./question";
 import { partIn, type Voice, voiceFor } from "./wording";
 
 type Words = Omit<Page, "id" | "questions">;
 
-interface About extends Setting, Voice {
+interface About extends PageSetting, Voice {
     who: Who;
     refinance: boolean;
     /** The other borrower's name, where each fills in their own part. */
@@ -156,7 +156,7 @@ const WORDS: Record<string, (about: About) => Words> = {
     }),
 };
 
-export function pageWords(page: string, setting: Setting, who: Who = "borrower"): Words {
+export function pageWords(page: string, setting: PageSetting, who: Who = "borrower"): Words {
     const { answers } = setting;
     const part = partIn(setting);
     const name = !part && applicantKeys(answers).length > 1 && answers.people?.[who]?.firstName;

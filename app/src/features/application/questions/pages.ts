@@ -4,13 +4,13 @@ import { type Asked, questionsOf } from "@mortgage/core/loan/application/questio
 import type { Step } from "@mortgage/core/loan/application/steps";
 import { controlsFor } from "./controls";
 import { pageWords } from "./pageWords";
-import type { Page, Question, Setting } from "./question";
+import type { Page, Question, PageSetting } from "./question";
 import { partIn } from "./wording";
 
 const BORROWERS_ONLY = ["together", "demographics", "sign"];
 
 /** The questions that are for this user, each with the id of its page. */
-function placed(step: Step, setting: Setting): (Asked & { pageId: string })[] {
+function placed(step: Step, setting: PageSetting): (Asked & { pageId: string })[] {
     const part = partIn(setting);
     const isInviting = part !== null && !setting.yours && !setting.isInvited;
     return questionsOf(step, setting.answers).flatMap((asked) => {
@@ -25,7 +25,7 @@ function placed(step: Step, setting: Setting): (Asked & { pageId: string })[] {
 }
 
 /** The pages that apply, given the answers so far. */
-export function pagesOf(step: Step, setting: Setting): Page[] {
+export function pagesOf(step: Step, setting: PageSetting): Page[] {
     const pages = groupBy(placed(step, setting), ({ pageId }) => pageId);
     return [...pages].flatMap(([id, asked]) => {
         const [{ page = "", who }] = asked;

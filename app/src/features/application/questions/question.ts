@@ -114,7 +114,7 @@ export interface Page {
 }
 
 /** What the pages may draw on besides the answers. */
-export interface Setting {
+export interface PageSetting {
     answers: ApplicationDraft;
     account?: { name: string; email: string; phone?: string | null };
     /** An officer's correction, which leaves consents and signatures alone. */

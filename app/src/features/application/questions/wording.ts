@@ -3,7 +3,7 @@ import { formatDollars } from "@mortgage/core/finance/money/cents";
 import { figure } from "@mortgage/core/loan/application/income";
 import { partToFill } from "@mortgage/core/loan/application/joint/ownParts";
 import type { Who } from "@mortgage/core/loan/application/steps";
-import type { Setting } from "./question";
+import type { PageSetting } from "./question";
 
 /** How questions speak of one borrower: "you" to the user, by name otherwise. */
 export interface Voice {
@@ -15,11 +15,11 @@ export interface Voice {
 }
 
 /** The one part that is asked for, or null where all are. */
-export function partIn({ answers, yours, amending }: Setting): Who | null {
+export function partIn({ answers, yours, amending }: PageSetting): Who | null {
     return amending ? null : partToFill(answers, yours);
 }
 
-export function voiceFor({ answers, amending, yours = "borrower" }: Setting, who: Who): Voice {
+export function voiceFor({ answers, amending, yours = "borrower" }: PageSetting, who: Who): Voice {
     if (who === yours && !amending) {
         return { isUser: true, you: "you", your: "your", Your: "Your", doYou: "do you" };
     }

@@ -16,7 +16,7 @@ import { useApiQuery } from "@/data/api/queries";
 import { deviceId } from "@/data/storage/deviceId";
 import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { goHome, navigate } from "@/navigation/navigate";
-import { InviteCard } from "../InviteCard";
+import { InviteCard } from "../components/InviteCard";
 import { standingInWords } from "./wording";
 
 interface PartProps {

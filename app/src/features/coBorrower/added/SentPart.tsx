@@ -22,7 +22,7 @@ import { StackScreen } from "@/features/shell/StackScreen";
 import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { linkTo } from "@/navigation/linkTo";
 import { goBack } from "@/navigation/navigate";
-import { SharedSigningBanner } from "../SharedSigning";
+import { SharedSigningBanner } from "../components/SharedSigning";
 import type { Shown } from "./storage";
 
 interface SentPartProps {

@@ -9,7 +9,7 @@ import { confirm } from "@/components/confirm";
 import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { toast, toastError } from "@/components/toast";
 import { useApiMutation } from "@/data/api/mutations";
-import { useRemoval } from "@/features/loan/hooks/useRemoval";
+import { useRemoval } from "@/features/shell/useRemoval";
 import { navigate, returnTo } from "@/navigation/navigate";
 
 interface ConditionActionsProps {

@@ -22,7 +22,7 @@ import { PROPOSAL_NAMES } from "../wording";
 import { SentFiles } from "./ContractFiles";
 import { Effects } from "./Effects";
 import { ReasonSheet } from "./ReasonSheet";
-import { TermsCard } from "./TermsCard";
+import { ContractTermsCard } from "./ContractTermsCard";
 
 type WaitingProps = LoanWithContracts & { waiting: Contract };
 
@@ -65,7 +65,10 @@ export function Waiting({ loan, waiting, current }: WaitingProps): ReactElement 
                 {reason ? (
                     <Banner tone="warn" message={reason} />
                 ) : (
-                    <TermsCard contract={waiting} was={kind === "change" ? current : null} />
+                    <ContractTermsCard
+                        contract={waiting}
+                        was={kind === "change" ? current : null}
+                    />
                 )}
                 <SentFiles loanId={loanId} ids={waiting.documentIds} />
                 {changed.includes("closingDate") && (

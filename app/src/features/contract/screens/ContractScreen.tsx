@@ -14,14 +14,14 @@ import { MenuGroup, MenuRow } from "@/components/MenuGroup";
 import { Section } from "@/components/Section";
 import { EmptyState } from "@/components/States";
 import { Txt } from "@/components/Txt";
-import { LinkRow } from "@/features/loan/components/LinkRow";
+import { LinkRow } from "@/features/shell/LinkRow";
 import { whoseLoan } from "@/features/loan/wording";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { linkTo } from "@/navigation/linkTo";
 import type { ScreenProps } from "@/navigation/params";
 import { SentFiles } from "../components/ContractFiles";
 import { ReasonSheet } from "../components/ReasonSheet";
-import { TermsCard } from "../components/TermsCard";
+import { ContractTermsCard } from "../components/ContractTermsCard";
 import { useWaitingActions, Waiting } from "../components/Waiting";
 import { type LoanWithContracts, useContracts } from "../hooks/useContracts";
 import { standingOf } from "../wording";
@@ -74,7 +74,7 @@ function Current({ current }: { current: Contract }): ReactElement {
     const { loanId, letterId, documentIds } = current;
     return (
         <Section title={standingOf(current)}>
-            <TermsCard contract={current} />
+            <ContractTermsCard contract={current} />
             <SentFiles loanId={loanId} ids={documentIds} />
             {letterId && (
                 <MenuGroup>
@@ -100,7 +100,7 @@ function Earlier({ earlier }: Pick<LoanWithContracts, "earlier">): ReactElement 
                         detail={`${standingOf(each)} · ${formatDay(dayOf(each.decidedAt!))}`}
                     >
                         {each.reason ? <Txt>{each.reason}</Txt> : null}
-                        <TermsCard contract={each} />
+                        <ContractTermsCard contract={each} />
                     </Fold>
                 ))}
             </MenuGroup>

@@ -2,7 +2,7 @@ import type { LoanDocument } from "@mortgage/core/api/documents";
 import Trash from "lucide-react-native/icons/trash-2";
 import type { ButtonProps } from "@/components/Button";
 import { confirm } from "@/components/confirm";
-import { useRemoval } from "@/features/loan/hooks/useRemoval";
+import { useRemoval } from "@/features/shell/useRemoval";
 import { goBack } from "@/navigation/navigate";
 import { titleOf } from "../wording";
 

@@ -18,7 +18,7 @@ import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
 import { AdditionRow } from "@/features/coBorrower/added/AdditionRow";
 import { consentNeeded } from "@/features/coBorrower/wording";
-import { LinkRow } from "./LinkRow";
+import { LinkRow } from "@/features/shell/LinkRow";
 import { TeammatesRow } from "./TeammatesRow";
 
 function WithdrawalRow({ loan, officerName, withdrawalAsked }: LoanHome): ReactElement {

@@ -10,7 +10,7 @@ import { ChipsField, DateField, FormError, TextField, useTypedForm } from "@/com
 import { Sheet } from "@/components/Sheet";
 import { useAction, useApiMutation } from "@/data/api/mutations";
 import { catchUp } from "@/data/changes/channel";
-import { useRemoval } from "../hooks/useRemoval";
+import { useRemoval } from "@/features/shell/useRemoval";
 import { milestoneAdder } from "../addMilestone";
 
 const schema = milestoneForm.extend({ doneOn: day.nullish() });

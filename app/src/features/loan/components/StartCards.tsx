@@ -16,7 +16,7 @@ import type { DraftProgress } from "@/features/application/storage/drafts";
 import { discardDraft } from "../discardDraft";
 import { useAction, useApiMutation } from "@/data/api/mutations";
 import { navigate } from "@/navigation/navigate";
-import { LinkRow } from "./LinkRow";
+import { LinkRow } from "@/features/shell/LinkRow";
 import { TimelineRow } from "./TimelineRow";
 import { useStepsDone } from "../hooks/useStepsDone";
 import { useVisibleDraft } from "../hooks/useVisibleDraft";

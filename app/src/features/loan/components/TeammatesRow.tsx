@@ -2,7 +2,7 @@ import type { LoanHome } from "@mortgage/core/api/home";
 import { describeDays, staffTitle } from "@mortgage/core/loan/team";
 import UserCheck from "lucide-react-native/icons/user-check";
 import type { ReactElement } from "react";
-import { LinkRow } from "./LinkRow";
+import { LinkRow } from "@/features/shell/LinkRow";
 
 /** For a borrower or an agent, on a loan that has teammates. */
 export function TeammatesRow({ loan, teammates }: LoanHome): ReactElement {

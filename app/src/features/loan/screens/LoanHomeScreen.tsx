@@ -16,7 +16,7 @@ import { JointDraft } from "@/features/application/components/JointDraft";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { borrowerNames } from "@/features/coBorrower/wording";
 import { BorrowerLinks } from "../components/BorrowerLinks";
-import { LinkRow } from "../components/LinkRow";
+import { LinkRow } from "@/features/shell/LinkRow";
 import { LoanCards } from "../components/LoanCards";
 import { Draft } from "../components/StartCards";
 import { TeammatesRow } from "../components/TeammatesRow";

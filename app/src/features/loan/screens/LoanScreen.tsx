@@ -15,11 +15,11 @@ import { linkTo } from "@/navigation/linkTo";
 import { navigate } from "@/navigation/navigate";
 import { LatestNews } from "@/features/news/components/LatestNews";
 import { TabScreen, useGreeting } from "@/features/shell/TabScreen";
-import { Invitations } from "@/features/coBorrower/Invitations";
+import { Invitations } from "@/features/coBorrower/components/Invitations";
 import { BorrowerLinks } from "../components/BorrowerLinks";
 import { LoanCards } from "../components/LoanCards";
 import { Draft, NoLoan } from "../components/StartCards";
-import { LinkRow } from "../components/LinkRow";
+import { LinkRow } from "@/features/shell/LinkRow";
 
 function StartButton({ label }: { label: string }): ReactElement {
     return <Button kind="tinted" label={label} onPress={() => navigate("Application")} />;

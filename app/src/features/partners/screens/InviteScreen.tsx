@@ -13,10 +13,10 @@ import { useApiQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
 import { goHome } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
-import JoinScreen from "@/features/coBorrower/JoinScreen";
+import JoinScreen from "@/features/coBorrower/screens/JoinScreen";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { isMeantFor, wordingOf } from "../inviteWording";
-import { useScannedInvite } from "../useScannedInvite";
+import { useScannedInvite } from "../hooks/useScannedInvite";
 
 const CONTINUE = { label: "Continue", onPress: goHome };
 

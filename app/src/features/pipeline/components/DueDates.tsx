@@ -20,7 +20,7 @@ import { ValueRow } from "@/components/ValueRow";
 import { useApiMutation } from "@/data/api/mutations";
 import { usePageChange } from "@/device/controls/strayTaps";
 import { ClashBanner } from "@/features/closing/components/ClashBanner";
-import { LinkRow } from "@/features/loan/components/LinkRow";
+import { LinkRow } from "@/features/shell/LinkRow";
 import { linkTo } from "@/navigation/linkTo";
 import { navigate } from "@/navigation/navigate";
 import { dueNote } from "../wording";

@@ -8,7 +8,7 @@ import { QueryView } from "@/components/QueryView";
 import { Section } from "@/components/Section";
 import { ValueRow } from "@/components/ValueRow";
 import { useApiQuery } from "@/data/api/queries";
-import { LinkRow } from "@/features/loan/components/LinkRow";
+import { LinkRow } from "@/features/shell/LinkRow";
 import { StandingView } from "@/features/qualifying/components/StandingView";
 import { useLoanFile } from "@/features/qualifying/hooks/useLoanFile";
 

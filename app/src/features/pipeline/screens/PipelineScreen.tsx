@@ -12,7 +12,7 @@ import { useApiQuery, usePagedQuery } from "@/data/api/queries";
 import { useUser } from "@/data/session/session";
 import { navigate, setScreenParams } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
-import { DeskLinks } from "@/features/review/DeskLinks";
+import { DeskLinks } from "@/features/review/components/DeskLinks";
 import { TabScreen, useGreeting } from "@/features/shell/TabScreen";
 import { useIsWide } from "@/features/shell/useIsWide";
 import { SPACE } from "@/theme/tokens";

@@ -13,7 +13,7 @@ import { EmptyState } from "@/components/States";
 import { useApiQuery } from "@/data/api/queries";
 import { QueuedFiles } from "@/features/documents/components/QueuedFiles";
 import { SendNoticeSheet } from "@/features/documents/components/SendNoticeSheet";
-import { LinkRow } from "@/features/loan/components/LinkRow";
+import { LinkRow } from "@/features/shell/LinkRow";
 import { canManage, whoseLoan } from "@/features/loan/wording";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { SentChecks } from "@/features/terms/components/SentChecks";

@@ -12,7 +12,7 @@ import { toastError } from "@/components/toast";
 import { useApiMutation } from "@/data/api/mutations";
 import { useApiQuery } from "@/data/api/queries";
 import { useLargeText } from "@/device/accessibility/largeText";
-import { useRemoval } from "@/features/loan/hooks/useRemoval";
+import { useRemoval } from "@/features/shell/useRemoval";
 import { canManage } from "@/features/loan/wording";
 import { goBack, navigate } from "@/navigation/navigate";
 

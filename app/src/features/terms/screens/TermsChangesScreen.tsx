@@ -12,7 +12,7 @@ import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import type { ScreenProps } from "@/navigation/params";
 import { DisclosureChecks } from "../components/DisclosureChecks";
 import { describeChange, SideBySide } from "../components/SideBySide";
-import { type LoanWithTerms, useTerms } from "../useTerms";
+import { type LoanWithTerms, useTerms } from "../hooks/useTerms";
 
 const COLUMN_NAMES = { loan_estimate: "Estimate", closing_disclosure: "Disclosure" };
 

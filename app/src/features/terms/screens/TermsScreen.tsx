@@ -16,7 +16,7 @@ import { MenuGroup } from "@/components/MenuGroup";
 import { EmptyState } from "@/components/States";
 import { Story } from "@/components/Story";
 import { Txt } from "@/components/Txt";
-import { LinkRow } from "@/features/loan/components/LinkRow";
+import { LinkRow } from "@/features/shell/LinkRow";
 import { whoseLoan } from "@/features/loan/wording";
 import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { navigate } from "@/navigation/navigate";
@@ -26,7 +26,7 @@ import { FigureLines } from "../components/FigureLines";
 import { LockCard } from "../components/LockCard";
 import { SentChecks } from "../components/SentChecks";
 import { EstimateWarning } from "../components/TermsCard";
-import { type LoanWithTerms, useTerms } from "../useTerms";
+import { type LoanWithTerms, useTerms } from "../hooks/useTerms";
 
 function Links({ loan, reply: { disclosed } }: LoanWithTerms): ReactElement | null {
     const loanId = loan.id;

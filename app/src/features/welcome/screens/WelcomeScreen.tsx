@@ -8,7 +8,7 @@ import {
 } from "@/data/session/awaitedCode";
 import { useSession } from "@/data/session/session";
 import { setOpenedLink, useOpenedLink } from "@/device/sharing/links";
-import { useScannedInvite } from "@/features/partners/useScannedInvite";
+import { useScannedInvite } from "@/features/partners/hooks/useScannedInvite";
 import { CodeStep } from "../components/CodeStep";
 import { EmailStep } from "../components/EmailStep";
 import { ProfileStep } from "../components/ProfileStep";

@@ -10,7 +10,7 @@ import { useArriving } from "@/features/documents/hooks/useArriving";
 import { StackScreen } from "@/features/shell/StackScreen";
 import { returnTo } from "@/navigation/navigate";
 import { UndoButton } from "./UndoButton";
-import type { ReviewQueue } from "./useReviewQueue";
+import type { ReviewQueue } from "../hooks/useReviewQueue";
 
 const NEXT_OPENS = "The next one opens here when it arrives.";
 

@@ -3,7 +3,7 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { useShortcuts } from "@/device/controls/shortcuts";
-import type { ReviewQueue } from "./useReviewQueue";
+import type { ReviewQueue } from "../hooks/useReviewQueue";
 
 interface UndoButtonProps {
     queue: ReviewQueue;

@@ -15,9 +15,9 @@ import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { goBack } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
-import { Addition } from "./added/Addition";
-import { InviteCard } from "./InviteCard";
-import { SharedSigning } from "./SharedSigning";
+import { Addition } from "../added/Addition";
+import { InviteCard } from "../components/InviteCard";
+import { SharedSigning } from "../components/SharedSigning";
 
 function OfficerActions({ loan, person }: { loan: Loan; person: CoBorrower }): ReactElement {
     const params = { id: loan.id };

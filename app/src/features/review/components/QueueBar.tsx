@@ -10,7 +10,7 @@ import { VerdictBar, type VerdictBarProps } from "@/features/documents/component
 import { useIsWide } from "@/features/shell/useIsWide";
 import { SPACE } from "@/theme/tokens";
 import { UndoButton } from "./UndoButton";
-import type { ReviewQueue } from "./useReviewQueue";
+import type { ReviewQueue } from "../hooks/useReviewQueue";
 
 const KEYS = ["A: accept", "R: reject", "S: skip", "U: undo", "← →: pages"].join("\u2003");
 

@@ -146,7 +146,7 @@ function Settings({
     );
 }
 
-export default function SettingsScreen(): ReactElement {
+export default function SecondStepSettingsScreen(): ReactElement {
     const query = useApiQuery("GET /me/second-step", { persist: false });
     return (
         <QueryScreen title={TITLE} query={query}>

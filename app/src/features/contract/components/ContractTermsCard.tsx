@@ -6,13 +6,13 @@ import { Divider } from "@/components/Stack";
 import { Txt } from "@/components/Txt";
 import { ValueRow } from "@/components/ValueRow";
 
-interface TermsCardProps {
+interface ContractTermsCardProps {
     contract: Contract;
     /** With it, only the terms that differ from these are shown. */
     was?: Contract | null;
 }
 
-export function TermsCard({ contract, was }: TermsCardProps): ReactElement {
+export function ContractTermsCard({ contract, was }: ContractTermsCardProps): ReactElement {
     const names = was
         ? contract.changed
         : TERMS.filter((name) => name !== "address" && contract[name] !== null);

@@ -4,7 +4,7 @@ import { type Input, type LooseInput, send } from "@/data/api/client";
 import { toApiError } from "@/data/api/errors";
 import { type Action, useAction } from "@/data/api/mutations";
 import { catchUp } from "@/data/changes/channel";
-import { useWhenInFront } from "@/features/shell/useWhenInFront";
+import { useWhenInFront } from "./useWhenInFront";
 
 /**
  * Removes what a screen shows, and leaves that screen. A lost reply is asked for once more, since

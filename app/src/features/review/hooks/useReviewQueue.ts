@@ -6,7 +6,7 @@ import { request } from "@/data/api/client";
 import { type Action, useAction } from "@/data/api/mutations";
 import { type PagedQuery, usePagedQuery } from "@/data/api/queries";
 import { catchUp } from "@/data/changes/channel";
-import { nextFile } from "./order";
+import { nextFile } from "../order";
 
 /** With fewer than this left, the queue's next page is fetched. */
 const RUNNING_LOW = 3;

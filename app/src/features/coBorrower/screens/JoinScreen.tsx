@@ -25,7 +25,7 @@ import { QueryScreen, StackScreen } from "@/features/shell/StackScreen";
 import { useWhenInFront } from "@/features/shell/useWhenInFront";
 import { goHome } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/params";
-import { invitationTitle } from "./Invitations";
+import { invitationTitle } from "../components/Invitations";
 
 const invited = z.object({ shareWithAgent: z.boolean(), birthDate: day.optional() });
 const listed = invited.extend({ birthDate: day }) as unknown as typeof invited;
