@@ -1,4 +1,4 @@
-// Modules that declare a job or a user part. They load at start-up, so keep them small.
+// Modules that declare a job or a user part, or clear up after a lost loan. They load at start-up, so keep them small.
 
 import "@/features/application/storage/sync";
 import "@/features/application/storage/amending";
@@ -12,3 +12,5 @@ import "@/features/paperless/storage/explanations";
 import "@/data/storage/sharedFiles";
 import "@/features/messages/storage/composer";
 import "@/features/notes/storage";
+import "@/features/contract/storage/typing";
+import "@/features/signing/storage/unsigned";
