@@ -44,12 +44,14 @@ export interface Shutter {
 
 interface ViewfinderProps {
     ref: Ref<Shutter>;
+    /** False lets the camera go, and its light with it. */
+    on: boolean;
     torch: boolean;
     onReady: () => void;
     onFailure: () => void;
 }
 
-export function Viewfinder({ ref, torch, onReady, onFailure }: ViewfinderProps): ReactElement {
+export function Viewfinder({ ref, on, torch, onReady, onFailure }: ViewfinderProps): ReactElement {
     const frame = useRef<View>(null);
     const camera = useRef<CameraView>(null);
     useImperativeHandle(ref, () => ({
@@ -71,14 +73,16 @@ export function Viewfinder({ ref, torch, onReady, onFailure }: ViewfinderProps):
             aria-label="What the camera sees"
             style={StyleSheet.absoluteFill}
         >
-            <CameraView
-                ref={camera}
-                facing="back"
-                enableTorch={torch}
-                style={StyleSheet.absoluteFill}
-                onCameraReady={() => askForFullSize(frame.current).then(onReady, onReady)}
-                onMountError={onFailure}
-            />
+            {on && (
+                <CameraView
+                    ref={camera}
+                    facing="back"
+                    enableTorch={torch}
+                    style={StyleSheet.absoluteFill}
+                    onCameraReady={() => askForFullSize(frame.current).then(onReady, onReady)}
+                    onMountError={onFailure}
+                />
+            )}
         </View>
     );
 }

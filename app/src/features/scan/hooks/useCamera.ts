@@ -2,6 +2,7 @@ import { type ComponentProps, useRef, useState } from "react";
 import type { ButtonProps } from "@/components/Button";
 import { type Shutter, useCameraAccess, type Viewfinder } from "@/device/camera/camera";
 import { type StudiedPhoto, studyPhoto } from "@/device/camera/pagePhoto";
+import { useScreenInFront } from "@/device/system/screenInFront";
 
 interface Camera {
     /** Why there is no picture. */
@@ -18,6 +19,8 @@ export function useCamera(onPhoto: (photo: StudiedPhoto) => Promise<unknown>): C
     const [state, setState] = useState<"starting" | "ready" | "taking" | "failed">("starting");
     const [missed, setMissed] = useState(false);
     const shutter = useRef<Shutter>(null);
+    const inFront = useScreenInFront();
+    if (!inFront && state === "ready") setState("starting");
 
     async function take(): Promise<void> {
         setState("taking");
@@ -39,6 +42,7 @@ export function useCamera(onPhoto: (photo: StudiedPhoto) => Promise<unknown>): C
         missed,
         viewfinder: {
             ref: shutter,
+            on: inFront || state === "taking",
             onReady: () => setState("ready"),
             onFailure: () => setState("failed"),
         },

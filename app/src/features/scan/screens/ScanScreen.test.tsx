@@ -10,7 +10,7 @@ import { ConfirmHost } from "@/components/confirm";
 import { queryClient } from "@/data/api/cache";
 import { navigate, navigationRef } from "@/navigation/navigate";
 import { fakeServer, signInAs, stopApp } from "../../../../test/fakeServer";
-import { camera } from "../../../../test/nativeCamera";
+import { camera, CameraView } from "../../../../test/nativeCamera";
 import { type Bitmap, images, paint, pixel } from "../../../../test/nativeImages";
 import ScanScreen from "./ScanScreen";
 
@@ -80,6 +80,7 @@ async function openScan(pagesUsed = 0) {
                 <Stack.Navigator screenOptions={{ headerShown: false }}>
                     <Stack.Screen name="Upload">{() => <Text>The condition</Text>}</Stack.Screen>
                     <Stack.Screen name="Scan">{() => <ScanScreen {...TARGET} />}</Stack.Screen>
+                    <Stack.Screen name="Notifications">{() => null}</Stack.Screen>
                 </Stack.Navigator>
             </NavigationContainer>
             <ConfirmHost />
@@ -120,6 +121,16 @@ test("a photo whose pixels are already upright goes up cropped and is not turned
     expect((await camera.takePictureAsync.mock.results[0].value).release).toHaveBeenCalled();
     await isClosed();
     await waitFor(() => expect([...filesIn(Paths.document), ...filesIn(Paths.cache)]).toEqual([]));
+});
+
+test("the camera is off while another screen covers it", async () => {
+    await openScan();
+    await cameraStarts();
+    await act(async () => navigate("Notifications"));
+    expect(screen.UNSAFE_queryByType(CameraView)).toBeNull();
+    await act(async () => navigationRef.goBack());
+    await press("Take photo");
+    expect(await button("Upload 1 page")).toBeOnTheScreen();
 });
 
 test("a waiting page is on the phone only encrypted, and is thrown away only after a question", async () => {
