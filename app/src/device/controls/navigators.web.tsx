@@ -10,6 +10,9 @@ import { memo, type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { layout } from "@/styles/layout";
 
+/** Not before Safari 18 and Firefox 125. */
+const CAN_SKIP_CONTENT = CSS.supports("content-visibility", "hidden");
+
 interface SceneProps {
     onTop: boolean;
     descriptor: { options: { lazy?: boolean }; render: () => ReactNode };
@@ -19,7 +22,7 @@ const Scene = memo(function Scene({ onTop, descriptor }: SceneProps): ReactNode 
     const [wasOnTop, setWasOnTop] = useState(onTop);
     if (onTop && !wasOnTop) setWasOnTop(true);
     if (!wasOnTop && descriptor.options.lazy) return null;
-    const hidden = wasOnTop ? styles.left : styles.ahead;
+    const hidden = wasOnTop && CAN_SKIP_CONTENT ? styles.left : styles.ahead;
     return (
         <View aria-hidden={!onTop} style={[styles.scene, !onTop && hidden]}>
             {descriptor.render()}
