@@ -12,11 +12,11 @@ import { authenticateAsync, getEnrolledLevelAsync } from "expo-local-authenticat
 import * as capture from "expo-screen-capture";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { AccessibilityInfo, AppState, Platform, TextInput } from "react-native";
+import { AccessibilityInfo, AppState, Platform, Share, TextInput } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 import { confirm, ConfirmHost } from "@/components/confirm";
 import { useAnnouncement } from "@/device/accessibility/announce";
-import { shareFile } from "@/device/sharing/sharing";
+import { shareFile, shareText } from "@/device/sharing/sharing";
 import { startData } from "@/data/session/signIn";
 import { lockSetting } from "@/data/storage/preferences";
 import { useSession } from "@/data/session/session";
@@ -204,6 +204,16 @@ test("iOS's share sheet, which stays above the lock, has nothing left to send", 
     expect(overlays()).toHaveLength(0);
     await act(() => jest.advanceTimersByTimeAsync(10 * MINUTE));
     expect(file.exists).toBe(false);
+});
+
+test("a share sheet whose closing is never reported does not take Sign out off the lock", async () => {
+    await coldStart(true);
+    owner(false);
+    jest.spyOn(Share, "share").mockReturnValueOnce(new Promise(() => {}));
+    await act(async () => void shareText("Join me"));
+    fireEvent(content()!, "touchStart");
+    await leaveFor(5 * MINUTE);
+    expect(screen.getByRole("button", { name: "Sign out" })).toBeOnTheScreen();
 });
 
 test("setting the clock back does not get round it", async () => {

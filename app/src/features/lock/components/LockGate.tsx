@@ -9,6 +9,11 @@ import { layout } from "@/styles/layout";
 import { LockScreen } from "../screens/LockScreen";
 import { unlock, useLock, watchAbsences } from "../lockState";
 
+/** React Native never reports a share sheet that was left by cancelling its action, such as Print. */
+function noteSheetGone(): void {
+    useShareSheet.setState({ open: false });
+}
+
 /** Covers the app while it is locked or away. The app stays mounted, so unlocking keeps its place. */
 export function LockGate({ children }: { children: ReactNode }): ReactElement {
     const status = useSession((session) => session.status);
@@ -39,7 +44,12 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
 
     return (
         <View style={layout.fill}>
-            <View aria-hidden={covered} collapsable={false} style={layout.fill}>
+            <View
+                aria-hidden={covered}
+                collapsable={false}
+                style={layout.fill}
+                onTouchStart={noteSheetGone}
+            >
                 {children}
             </View>
             {covered && (
