@@ -204,7 +204,7 @@ function workOut(reading: Reading, deal: Deal, setting: Setting): Qualification 
         ...(hasLoan && draft.assets ? judgeFunds(purchase, needs, funds) : []),
         ...judgeSeasoning(reading, deal),
         ...judgePeople(reading),
-        ...judgeUnaskedOfPeople(draft, deal),
+        ...judgeUnaskedOfPeople(draft, deal, verified.debtsPerMonth !== undefined),
         ...(verified.incomePerMonth === undefined ? [...earned.findings, ...estate.findings] : []),
         ...rent.findings,
         ...judgeUnanswered(draft, hasLoan),

@@ -59,9 +59,15 @@ test("a retirement account counts at 60%, and what only the rest would settle is
 });
 
 test("a government loan counts an absent spouse's debts in a community property state", () => {
-    const married = (state: string, program: string) =>
-        found(stand({ "people.borrower.maritalStatus": "married", ...inState(state) }, program))
-            .spouse_debts;
+    const married = (state: string, program: string, setting = {}) =>
+        found(
+            stand(
+                { "people.borrower.maritalStatus": "married", ...inState(state) },
+                program,
+                setting,
+            ),
+        ).spouse_debts;
+    expect(married("TX", "fha", { verified: { debtsPerMonth: 400 } })).toBeUndefined();
     expect([married("TX", "fha"), married("OH", "fha"), married("TX", "conventional30")]).toEqual([
         "review",
         undefined,

@@ -52,7 +52,11 @@ export function judgeUnaskedOfDeal(deal: Deal): Finding[] {
     );
 }
 
-export function judgeUnaskedOfPeople(draft: ApplicationDraft, deal: Deal): Finding[] {
+export function judgeUnaskedOfPeople(
+    draft: ApplicationDraft,
+    deal: Deal,
+    areDebtsVerified: boolean,
+): Finding[] {
     if (familyOf(deal.program) === "conventional") return [];
     const people = applicantKeys(draft).map((who) => draft.people?.[who]);
     const married = people.filter((each) => (each?.maritalStatus ?? "unmarried") !== "unmarried");
@@ -61,7 +65,9 @@ export function judgeUnaskedOfPeople(draft: ApplicationDraft, deal: Deal): Findi
     const served = people.filter((each) => each?.military !== "none");
     return closerLooks(
         [
-            married.length === 1 && COMMUNITY_PROPERTY_STATES.includes(deal.state ?? ""),
+            !areDebtsVerified &&
+                married.length === 1 &&
+                COMMUNITY_PROPERTY_STATES.includes(deal.state ?? ""),
             "spouse_debts",
             "In a community property state, this program also counts the debts of a spouse who is not on the loan.",
         ],
