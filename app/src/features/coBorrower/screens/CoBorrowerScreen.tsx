@@ -82,6 +82,7 @@ function Standing({ loan, person }: { loan: Loan; person: CoBorrower }): ReactEl
     if (!person.name) return <Txt tone="secondary">This loan has no co-borrower.</Txt>;
     const joined = person.state === "joined";
     const manages = loan.rights.includes("manage");
+    const isUndecided = loan.status === "submitted" || loan.status === "processing";
     return (
         <>
             <Txt tone="secondary">
@@ -89,7 +90,7 @@ function Standing({ loan, person }: { loan: Loan; person: CoBorrower }): ReactEl
                     ? "Both borrowers see the application, its documents and its messages. Each signs for themselves."
                     : `${person.name} has not signed in, so gets disclosures on paper. They can sign in with the application's e-mail address and their date of birth, or by an invite.`}
             </Txt>
-            {manages && <SharedSigning loanId={loan.id} name={person.name} />}
+            {manages && isUndecided && <SharedSigning loanId={loan.id} name={person.name} />}
             <InviteCard loanId={loan.id} />
             {manages && (joined || !isFinal(loan.status)) && (
                 <OfficerActions loan={loan} person={person} />
