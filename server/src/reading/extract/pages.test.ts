@@ -17,7 +17,7 @@ import { markedPhoto } from "../../../test/photos";
 import { pictureOf } from "../../documents/media/picture";
 import { findInk } from "./ink";
 import { layoutOf } from "./layout";
-import { readPages } from "./pages";
+import { recognizePhoto } from "./pages";
 import { readPdfText } from "./pdfText";
 import { rasterOf } from "./raster";
 
@@ -163,7 +163,7 @@ test.each([
     ["half in shadow", () => sharp(photo).composite([{ input: SHADOW }])],
     ["light on dark", () => sharp(photo).negate()],
 ])("a photo is read when %s", async (_, take) => {
-    const [page] = await readPages(await take().jpeg().toBuffer(), "image/jpeg");
+    const page = await recognizePhoto(await take().jpeg().toBuffer());
     expect([page.source, rowsIn(page)]).toEqual(["ocr", EXPECTED]);
 });
 
