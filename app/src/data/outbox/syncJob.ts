@@ -51,7 +51,8 @@ export function defineSyncJob(
 
     return {
         list: jobs.list,
-        queueSoon,
+        // `debounce` throws if one caller gives it a `this` and the next does not.
+        queueSoon: () => queueSoon(),
         queue,
         flush: () => queue().then(() => flushLane(name)),
         withdraw() {
