@@ -38,6 +38,10 @@ export function activeStaff(db: Db): SelectQueryBuilder<Tables, "users", UserRow
         .where("removedAt", "is", null);
 }
 
+function licensedStaff(db: Db): SelectQueryBuilder<Tables, "users", UserRow> {
+    return activeStaff(db).where("nmls", "is not", null);
+}
+
 export function removalsUnderWay(
     db: Db,
 ): SelectQueryBuilder<Tables, "teamChanges", Tables["teamChanges"]> {
@@ -59,7 +63,7 @@ export async function addOfficer(
     const { name, email, phone, nmls = null } = given;
     const details = { name, email, phone, nmls };
     await lockStaff(tx);
-    if (!nmls && !(await leastBusyOfficer(tx.db)))
+    if (!nmls && !(await licensedStaff(tx.db).limit(1).executeTakeFirst()))
         throw conflict("no_officer", "Add a loan officer before the first processor.");
     const known = await userByEmail(tx.db, email);
     if (known && !(accountMay(known, "lend") && known.removedAt)) {
@@ -77,8 +81,7 @@ export async function addOfficer(
 }
 
 export function leastBusyOfficer(db: Db): Promise<UserRow | undefined> {
-    return activeStaff(db)
-        .where("nmls", "is not", null)
+    return licensedStaff(db)
         .orderBy((eb) =>
             eb
                 .selectFrom("loanMembers")
