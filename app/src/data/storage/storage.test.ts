@@ -88,6 +88,32 @@ test("storage that cannot be read is not taken for empty, nor written over", asy
     expect(await app.notes.read()).toBe("kept");
 });
 
+test("new typing replaces a record only if that stays unreadable", async () => {
+    const typing = () => require("./storedState").createTypingState("notes", "");
+    load();
+    const written = typing();
+    await signInAs();
+    await written.update(() => "kept");
+    const whole = phone.disk.get("borrower-1/notes");
+    async function startDamaged() {
+        killApp();
+        phone.disk.set("borrower-1/notes", whole.slice(0, -4));
+        const [app, state] = [load(), typing()];
+        await app.startData();
+        return state;
+    }
+
+    const passing = await startDamaged();
+    expect(await passing.update(() => "")).toBe(false);
+    phone.disk.set("borrower-1/notes", whole);
+    await passing.update((old) => `${old} and more`);
+    expect(await passing.read()).toBe("kept and more");
+
+    const lasting = await startDamaged();
+    expect(await lasting.update((old) => `${old}new`)).toBe(true);
+    expect(await lasting.read()).toBe("new");
+});
+
 test("an older format goes through each upgrade in turn, and a newer one is refused", () => {
     const { decodeStored } = load();
     const upgrades = { [-1]: (old) => `${old}b`, 0: (old) => `${old}c` };

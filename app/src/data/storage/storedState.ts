@@ -78,3 +78,23 @@ export function createStoredState<Value>(
         reset: () => write(currentScope(), initial),
     };
 }
+
+/** The same for what is being typed, which must go on. New typing replaces a record that stays unreadable. */
+export function createTypingState<Value>(
+    key: StoredKey,
+    initial: Value,
+    upgrades?: Upgrades,
+): StoredState<Value> {
+    const state = createStoredState(key, initial, upgrades);
+    const isUnreadable = (): boolean => state.useStore.getState().status === "unreadable";
+    async function update(change: (value: Value) => Value): Promise<boolean> {
+        const scope = currentScope();
+        if (isUnreadable()) await state.reload();
+        if (scope?.ended.aborted) return false;
+        const addsSomething = (): boolean =>
+            JSON.stringify(change(initial)) !== JSON.stringify(initial);
+        if (isUnreadable() && addsSomething()) void state.reset();
+        return state.update(change);
+    }
+    return { ...state, update };
+}

@@ -2,10 +2,10 @@ import { request } from "@/data/api/client";
 import { catchUp } from "@/data/changes/channel";
 import { onLoanLost } from "@/data/changes/lostLoans";
 import { defineJob } from "@/data/outbox/jobs";
-import { createStoredState } from "@/data/storage/storedState";
+import { createTypingState } from "@/data/storage/storedState";
 
 /** What is typed and not added yet, by its loan. */
-export const begunNotes = createStoredState<Record<string, string | undefined>>("notes", {});
+export const begunNotes = createTypingState<Record<string, string | undefined>>("notes", {});
 
 export function keepNote(loanId: string, text: string): Promise<boolean> {
     return begunNotes.update((all) => ({ ...all, [loanId]: text.trim() ? text : undefined }));

@@ -1,6 +1,6 @@
 import type { ApplicationDraft, Step } from "@mortgage/core/loan/application/steps";
 import { onLoanLost } from "@/data/changes/lostLoans";
-import { createStoredState } from "@/data/storage/storedState";
+import { createTypingState } from "@/data/storage/storedState";
 
 /** One step's answers as they were when the typing began, and as they are typed. */
 export interface KeptAmendment {
@@ -15,7 +15,7 @@ export interface KeptAmendment {
 }
 
 /** Amendments that are being typed. One outlasts its screen only if the app is killed. */
-export const amending = createStoredState<KeptAmendment[]>("amending", []);
+export const amending = createTypingState<KeptAmendment[]>("amending", []);
 
 function without(all: KeptAmendment[], loanId: string, step?: Step): KeptAmendment[] {
     return all.filter((each) => each.loanId !== loanId || (step && each.step !== step));

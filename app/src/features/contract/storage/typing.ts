@@ -1,7 +1,7 @@
 import type { ContractFields } from "@mortgage/core/api/contracts";
 import type { Unfinished } from "@/components/form";
 import { onLoanLost } from "@/data/changes/lostLoans";
-import { createStoredState } from "@/data/storage/storedState";
+import { createTypingState } from "@/data/storage/storedState";
 import { dropKeptFile, type KeptFile } from "@/features/documents/storage/keptFiles";
 
 /** With `documentId` once it has been uploaded. */
@@ -17,7 +17,7 @@ export interface ContractTyping {
 const NOTHING: ContractTyping = { typed: {}, files: [] };
 
 /** By loan. Typing outlasts its screen only if the app is killed. */
-export const contractTyping = createStoredState<Record<string, ContractTyping | undefined>>(
+export const contractTyping = createTypingState<Record<string, ContractTyping | undefined>>(
     "contracts",
     {},
 );

@@ -4,13 +4,13 @@ import { useEffect } from "react";
 import { pagedKeyOf, queryClient, readKey } from "@/data/api/cache";
 import { useOnline } from "@/data/api/connection";
 import { type PagedQuery, usePagedQuery } from "@/data/api/queries";
-import { createStoredState } from "@/data/storage/storedState";
+import { createTypingState } from "@/data/storage/storedState";
 
 type Narrowing = { [Name in keyof Criteria]: NonNullable<Criteria[Name]> };
 type Results = PagedQuery<"GET /listings">;
 
 /** What is being looked for, and the last search that the server answered. */
-const searches = createStoredState<{ wanted: Narrowing; answered: Narrowing }>("listings", {
+const searches = createTypingState<{ wanted: Narrowing; answered: Narrowing }>("listings", {
     wanted: {},
     answered: {},
 });
@@ -32,8 +32,6 @@ export function useCriteria(): Criteria {
 }
 
 export function searchFor(criteria: Criteria): void {
-    // Nothing of worth is lost with the last search, and searching must go on.
-    if (searches.useStore.getState().status === "unreadable") void searches.reset();
     void searches.update((value) => ({ ...value, wanted: narrowing(criteria) }));
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { onLoanLost } from "@/data/changes/lostLoans";
 import type { Job } from "@/data/outbox/kinds";
 import { discardJob } from "@/data/outbox/outbox";
-import { createStoredState } from "@/data/storage/storedState";
+import { createTypingState } from "@/data/storage/storedState";
 import { dropKeptFile } from "@/features/documents/storage/keptFiles";
 import { messageQueue, type OutgoingMessage } from "./messageQueue";
 
@@ -13,7 +13,7 @@ export interface Unsent extends Pick<OutgoingMessage, "body" | "hiddenFromAgent"
 
 const BLANK: Unsent = { body: "", hiddenFromAgent: false };
 
-export const composers = createStoredState<Record<string, Unsent>>(
+export const composers = createTypingState<Record<string, Unsent>>(
     "composer",
     {},
     {
@@ -32,8 +32,6 @@ export function useComposer(loanId: string): Unsent {
 }
 
 export function keepInComposer(loanId: string, changes: Partial<Unsent>): void {
-    // A record that can't be read would refuse every key from now on.
-    if (composers.useStore.getState().status === "unreadable") void composers.reset();
     void composers.update(({ [loanId]: old = BLANK, ...others }) => {
         const unsent = { ...old, ...changes };
         return unsent.body || unsent.file || unsent.hiddenFromAgent

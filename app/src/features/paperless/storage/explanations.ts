@@ -1,11 +1,11 @@
 import type { ExplanationFields } from "@mortgage/core/api/paperless";
 import { onLoanLost } from "@/data/changes/lostLoans";
-import { createStoredState } from "@/data/storage/storedState";
+import { createTypingState } from "@/data/storage/storedState";
 
 export type BegunLetter = ExplanationFields & { loanId: string };
 
 /** Letters of explanation that are not sent yet, by their condition. */
-export const begunLetters = createStoredState<Record<string, BegunLetter | undefined>>(
+export const begunLetters = createTypingState<Record<string, BegunLetter | undefined>>(
     "explanations",
     {},
 );

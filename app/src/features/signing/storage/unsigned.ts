@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { onLoanLost } from "@/data/changes/lostLoans";
-import { createStoredState } from "@/data/storage/storedState";
+import { createTypingState } from "@/data/storage/storedState";
 
 /** What is being signed: a document's id, or a name for something that has none yet. */
 export interface Subject {
@@ -9,7 +9,7 @@ export interface Subject {
     key: string;
 }
 
-const unsigned = createStoredState<(Subject & { values: FieldValues })[]>("unsigned", []);
+const unsigned = createTypingState<(Subject & { values: FieldValues })[]>("unsigned", []);
 
 function isAbout({ loanId, key }: Subject): (kept: Subject) => boolean {
     return (kept) => kept.loanId === loanId && kept.key === key;

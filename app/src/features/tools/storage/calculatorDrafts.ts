@@ -1,5 +1,5 @@
 import type { ScenarioKind } from "@mortgage/core/finance/calculators/scenario";
-import { createStoredState } from "@/data/storage/storedState";
+import { createTypingState } from "@/data/storage/storedState";
 
 /** A form's values. `typed` names the fields that no longer follow the rate sheet, where that is known. */
 export type CalculatorDraft = object & { typed?: string[] };
@@ -11,7 +11,7 @@ export type DraftKey = ScenarioKind | `${ScenarioKind}/${string}`;
 export const LINKED_COMPARISON = "compare/linked";
 
 /** What was last in each calculator, finished or not. */
-export const calculatorDrafts = createStoredState<Partial<Record<DraftKey, CalculatorDraft>>>(
+export const calculatorDrafts = createTypingState<Partial<Record<DraftKey, CalculatorDraft>>>(
     "tools",
     {},
 );
