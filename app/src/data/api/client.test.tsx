@@ -2,6 +2,7 @@ import { act, renderHook } from "@testing-library/react-native";
 import { fakeServer, refuse, signInAs, stopApp } from "../../../test/fakeServer";
 import { download, request, serverAddress } from "./client";
 import { useAction, useApiMutation } from "./mutations";
+import { useSeen } from "./useSeen";
 import { isOnline, useConnection } from "./connection";
 
 const ADDRESS = process.env.EXPO_PUBLIC_API_URL;
@@ -88,6 +89,25 @@ test("a double tap makes one request, and only a retry after a lost reply reuses
 
     const keys = server.callsTo("POST /loans").map((call) => call.idempotencyKey);
     expect(keys.map((key) => keys.indexOf(key))).toEqual([0, 0, 2, 3]);
+});
+
+test("an action on rows takes another row while one is under way, and drops a repeat", async () => {
+    const perform = jest.fn(async (row: string) => row);
+    const { result } = renderHook(() => useAction(perform, { manyAtOnce: true }));
+    await act(() => Promise.all(["a", "a", "b"].map((row) => result.current.run(row))));
+    expect(perform.mock.calls.map(([row]) => row)).toEqual(["a", "b"]);
+    expect(result.current.pending).toBe(false);
+});
+
+test("a form keeps the revision that it opened with, until a conflict has told of the change", async () => {
+    fakeServer({});
+    await signInAs();
+    const { result, rerender } = renderHook(useSeen, { initialProps: { revision: 1 } });
+    rerender({ revision: 2 });
+    await act(async () => result.current[1]({ status: 422 } as never));
+    expect(result.current[0]).toEqual({ revision: 1 });
+    await act(async () => result.current[1]({ status: 409 } as never));
+    expect(result.current[0]).toEqual({ revision: 2 });
 });
 
 test("an action does not go through the bytes of a file that it is given", async () => {

@@ -16,6 +16,8 @@ export interface Action<Given, Result> {
 }
 
 export interface ActionEffects<Given, Result> {
+    /** For an action on a list's rows: only a repeat of an input that is under way is dropped. */
+    manyAtOnce?: boolean;
     onSuccess?: (result: Result, input: Given) => unknown;
     onError?: (error: ApiError, input: Given) => void;
 }
@@ -34,30 +36,33 @@ export function useAction<Given = void, Result = void>(
     effects: ActionEffects<Given, Result> = {},
 ): Action<Given, Result> {
     const [state, setState] = useState({ pending: false, error: null as ApiError | null });
-    const running = useRef(false);
+    const running = useRef(new Set<string>());
     const unanswered = useRef(new Map<string, string>());
     const online = useOnline();
 
     async function run(input: Given): Promise<Result | undefined> {
-        if (running.current) return undefined;
         const text = JSON.stringify([input], withoutBytes);
+        if (effects.manyAtOnce ? running.current.has(text) : running.current.size > 0)
+            return undefined;
         const key = unanswered.current.get(text) ?? randomUUID();
-        running.current = true;
+        running.current.add(text);
         unanswered.current.delete(text);
         setState({ pending: true, error: null });
+        function end(error: ApiError | null): void {
+            running.current.delete(text);
+            setState({ pending: running.current.size > 0, error });
+        }
         try {
             const result = await perform(input, key);
             await effects.onSuccess?.(result, input);
-            setState({ pending: false, error: null });
+            end(null);
             return result;
         } catch (caught) {
             const error = toApiError(caught);
             if (error.temporary) unanswered.current.set(text, key);
-            setState({ pending: false, error });
+            end(error);
             if (error.code !== "cancelled") effects.onError?.(error, input);
             return undefined;
-        } finally {
-            running.current = false;
         }
     }
 

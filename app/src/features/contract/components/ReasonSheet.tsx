@@ -6,6 +6,7 @@ import { FormError, TextField, useTypedForm } from "@/components/form";
 import { Sheet } from "@/components/Sheet";
 import { toast } from "@/components/toast";
 import { useApiMutation } from "@/data/api/mutations";
+import { useSeen } from "@/data/api/useSeen";
 
 interface ReasonSheetProps {
     route: "POST /loans/:id/contract/decline" | "POST /loans/:id/contract/end";
@@ -20,8 +21,12 @@ export function ReasonSheet(props: ReasonSheetProps): ReactElement {
     const { route, loanId, shown, words, onClose } = props;
     const form = useTypedForm(contractReason, { reason: "" });
     const { isDirty } = useFormState({ control: form.control });
+    const [seen, seeAgain] = useSeen(shown);
     const sending = useApiMutation(route, {
-        onError: form.showError,
+        onError(error) {
+            form.showError(error);
+            seeAgain(error);
+        },
         onSuccess() {
             toast(words.done);
             onClose();
@@ -45,7 +50,7 @@ export function ReasonSheet(props: ReasonSheetProps): ReactElement {
                 busy={sending.pending}
                 disabled={!sending.online}
                 onPress={form.submit((body) =>
-                    sending.run({ params: { id: loanId }, body: { ...body, ...shown } }),
+                    sending.run({ params: { id: loanId }, body: { ...body, ...seen } }),
                 )}
             />
         </Sheet>

@@ -28,6 +28,7 @@ export default function ThreadScreen({ loanId }: ScreenProps<"Thread">): ReactEl
     const isLoading = composers.useStore(({ status }) => status === "loading");
     const [mode, setMode] = useState<"talking" | "people" | "hiding">("talking");
     const hide = useApiMutation("POST /loans/:id/messages/:messageId/hide", {
+        manyAtOnce: true,
         onError: toastError,
     });
     const others = othersIn(thread, user);

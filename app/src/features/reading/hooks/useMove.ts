@@ -65,6 +65,6 @@ export function useMove(onMoved?: () => void): Action<Move[], void> {
                 onMoved?.();
             }
         },
-        { onError: toastError },
+        { manyAtOnce: true, onError: toastError },
     );
 }

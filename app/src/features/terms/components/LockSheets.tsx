@@ -6,7 +6,7 @@ import {
 } from "@mortgage/core/api/terms";
 import { formatPricing, isSamePricing } from "@mortgage/core/finance/terms/lock";
 import { formatDay, shiftDay } from "@mortgage/core/time/days";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { Button } from "@/components/Button";
 import { Chips } from "@/components/Chips";
@@ -22,7 +22,7 @@ import {
 import { Sheet } from "@/components/Sheet";
 import { toast } from "@/components/toast";
 import { useApiMutation } from "@/data/api/mutations";
-import { catchUp } from "@/data/changes/channel";
+import { useSeen } from "@/data/api/useSeen";
 
 export interface LockProps {
     loanId: string;
@@ -38,8 +38,7 @@ const EXTRA_DAYS = [7, 15, 30];
 export function LockSheet({ loanId, reply, recorded, onClose }: SheetProps): ReactElement {
     const { terms, request, summary } = recorded;
     const heldTo = summary.lockState === "locked" ? summary.lockEndsOn : null;
-    const present = { baseRevision: reply.revision, askedAt: request?.askedAt };
-    const [seen, setSeen] = useState(present);
+    const [seen, seeAgain] = useSeen({ baseRevision: reply.revision, askedAt: request?.askedAt });
     const form = useTypedForm(lockSchema, {
         ...{ rate: terms.rate, points: terms.points },
         ...{ endsOn: heldTo ?? "", lockChangeReason: "" },
@@ -55,8 +54,7 @@ export function LockSheet({ loanId, reply, recorded, onClose }: SheetProps): Rea
     const lock = useApiMutation("PUT /loans/:id/lock", {
         onError(error) {
             form.showError(error);
-            setSeen(present);
-            void catchUp();
+            seeAgain(error);
         },
         onSuccess() {
             toast(heldTo ? "Lock saved" : "Rate locked");
@@ -138,9 +136,12 @@ export function ReasonSheet({
     const { route, title, action, done } = REFUSALS[kind];
     const form = useTypedForm(reasonSchema, { reason: "" });
     const { isDirty } = useFormState({ control: form.control });
-    const seen = { baseRevision: reply.revision };
+    const [seen, seeAgain] = useSeen({ baseRevision: reply.revision });
     const refuse = useApiMutation(route, {
-        onError: form.showError,
+        onError(error) {
+            form.showError(error);
+            seeAgain(error);
+        },
         onSuccess() {
             toast(done);
             onClose();
