@@ -11,6 +11,7 @@ import { checkLists } from "./checks/lists";
 import { Phone } from "./checks/phone";
 import { checkMail, checkPrivacy } from "./checks/privacy";
 import { checkStanding } from "./checks/standing";
+import { closeALoan } from "./ending";
 import { seatTeam, type User } from "./model";
 import type { Opening } from "./openings";
 import { readScreens } from "./screens";
@@ -25,6 +26,8 @@ export interface Plan {
     /** Steps that are checked only now and then, to gather a long history quickly. */
     blindSteps: number;
     steps: number;
+    /** Then one loan is taken to its closing, and this many steps keep to it. */
+    stepsAfterClosing: number;
     /** Read every person's screens after each step, and not only those near the change. */
     watchEveryone: boolean;
 }
@@ -117,13 +120,16 @@ export async function runSequence(seed: number, plan: Plan): Promise<Set<string>
             if (walk.step % 20 === 0) await checkAll(walk, new Map(), false);
         }
         await checkAll(walk, phones, true);
-        while (walk.step < lastBlind + plan.steps) {
+        const checkedStep = async (names?: string[]): Promise<void> => {
             const { shift } = walk.server.clock;
-            taken.add(await takeStep(walk, taken));
+            taken.add(await takeStep(walk, taken, names));
             if (walk.server.clock.shift - shift > 60 * MINUTE)
                 for (const phone of phones.values()) phone.forgetAll();
             await checkAll(walk, phones, plan.watchEveryone);
-        }
+        };
+        while (walk.step < lastBlind + plan.steps) await checkedStep();
+        if (plan.stepsAfterClosing > 0) await closeALoan(walk, checkedStep);
+        for (let left = plan.stepsAfterClosing; left > 0; left--) await checkedStep();
         await checkAll(Object.assign(walk, { isRepeat: true }), phones, true);
         checkMail(walk);
         return taken;
