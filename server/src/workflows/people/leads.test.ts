@@ -5,6 +5,7 @@ import { inboxOf } from "../../../test/loans";
 import { newTeam, serverForFile } from "../../../test/server";
 import { submittedLoan } from "../../demo/application";
 import type { Person } from "../../demo/caller";
+import { seatCoBorrower } from "../../demo/couple";
 
 const server = await serverForFile();
 
@@ -40,6 +41,27 @@ test("a lead shows how to reach them, their agent and their step, until they sub
     expect(await leadsOf(officer)).toMatchObject([{ step: 1 }]);
     await borrower.call("DELETE /me");
     expect(await leadsOf(officer)).toEqual([]);
+});
+
+test("an open list drops a lead who joins another's loan, and gets them back when they leave", async () => {
+    const { officer, borrower } = await newTeam(server);
+    const noor = await server.person("borrower", { name: "Noor Haddad" });
+    const { id } = await borrower.call("POST /loans", { body: {} });
+    const colleague = await server.person("officer");
+    const after = async (change: () => Promise<unknown>) => {
+        const { nextCursor: since } = await colleague.call("GET /notifications");
+        await change();
+        const { stale } = await colleague.call("GET /notifications", { query: { since } });
+        const isListed = (await leadsOf(officer)).some((lead) => lead.id === noor.user.id);
+        return { isListed, isRefreshed: stale.length > 0 };
+    };
+    expect(await after(() => seatCoBorrower(borrower, id, noor))).toEqual({
+        isListed: false,
+        isRefreshed: true,
+    });
+    const leave = () => noor.call("DELETE /loans/:id/co-borrower", { params: { id } });
+    expect(await after(leave)).toEqual({ isListed: true, isRefreshed: true });
+    await Promise.all([noor.call("DELETE /me"), borrower.call("DELETE /me")]);
 });
 
 test("a nudge reaches them once by mail and in the app, whoever sends the next", async () => {
