@@ -3,7 +3,7 @@ import { routes, type RouteKey } from "@mortgage/core/api/routes";
 import { isProcessor } from "@mortgage/core/loan/rights";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 
-import { forbidden, notFound, Refusal, signedOut } from "../platform/errors";
+import { conflict, forbidden, notFound, Refusal, signedOut } from "../platform/errors";
 import { transact, type Services, type Tx } from "../platform/services";
 import type { Api, Ctx, FileReply, Guards, SignedIn } from "./call";
 import { clientAddress } from "./clientAddress";
@@ -74,8 +74,11 @@ export function createApi(app: FastifyInstance, services: Services, guards: Guar
     /** A kept reply skips the handler's own check, and access can end. */
     async function replayed(ctx: Ctx, replay: string): Promise<unknown> {
         const kept = await keptReply(ctx, replay);
-        if (kept) await refuseStranger(ctx, kept.loanId);
-        return kept?.reply;
+        if (!kept) return undefined;
+        await refuseStranger(ctx, kept.loanId);
+        if (kept.reply !== undefined) return kept.reply;
+        // A 404 would tell someone who is still on the loan that they have lost it.
+        throw kept.loanId ? conflict("already_done", "That was already done.") : notFound("record");
     }
 
     /** Does the work and keeps its reply in one transaction. A repeat waits for it, and gets that reply. */

@@ -1,13 +1,15 @@
 import { DAY } from "@mortgage/core/time/days";
 import type { FastifyRequest } from "fastify";
+import type { SelectQueryBuilder } from "kysely";
 import type { Tables } from "../platform/database/types";
-import { notFound, Refusal } from "../platform/errors";
+import { Refusal } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
 
 /** How long a reply is kept for a repeat. A phone can hold queued work offline for weeks. */
 export const REPLY_LIFE = 90 * DAY;
 
 export interface KeptReply {
+    /** Undefined once it has been forgotten. */
     reply: unknown;
     /** The loan that its caller must still be on to get it again. */
     loanId: string | null;
@@ -41,8 +43,8 @@ export async function keptReply(
         .select(["sealed", "loanId"])
         .where("key", "=", key)
         .executeTakeFirst();
-    if (row?.sealed === "") throw notFound("record");
-    return row && { reply: cipher.open(row.sealed, key), loanId: row.loanId };
+    if (!row) return undefined;
+    return { reply: row.sealed ? cipher.open(row.sealed, key) : undefined, loanId: row.loanId };
 }
 
 /** Whose contact details a reply holds, so that it can go when their account does. */
@@ -86,13 +88,11 @@ export async function keepReply(tx: Tx, key: string, { reply, loanId }: KeptRepl
         .execute();
 }
 
-/** Empties what was kept for a user, or names them or a loan. The keys stay, so that no repeat acts again. */
-export async function forgetReplies({ db }: Tx, id: string): Promise<void> {
-    await db
-        .updateTable("replies")
-        .set({ sealed: "" })
-        .where((eb) =>
-            eb.or([eb("userId", "=", id), eb("contactId", "=", id), eb("loanId", "=", id)]),
-        )
-        .execute();
+/** Empties the replies that match. The keys stay, so that no repeat acts again. */
+export async function forgetReplies(
+    { db }: Tx,
+    by: "userId" | "contactId" | "loanId",
+    ids: string[] | SelectQueryBuilder<Tables, "loanMembers", { loanId: string }>,
+): Promise<void> {
+    await db.updateTable("replies").set({ sealed: "" }).where(by, "in", ids).execute();
 }

@@ -1,4 +1,5 @@
 import { routes, type RouteKey } from "@mortgage/core/api/routes";
+import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import { expect, test } from "vitest";
 import { draftLoan, submittedLoan } from "../../src/demo/application";
 import { Caller, type Person } from "../../src/demo/caller";
@@ -137,6 +138,28 @@ test.each(["stays on the draft", "has left it", "was amended off the loan"])(
         expect(await traces()).toEqual([]);
     },
 );
+
+test("a deleted co-borrower's income is in no reply that was kept for the first borrower", async () => {
+    const { borrower } = await newTeam(server);
+    const noor = await server.person("borrower", { name: "Noor Haddad" });
+    const options = { sample: "selfEmployedCouple", coBorrowerEmail: noor.user.email } as const;
+    const { id } = await draftLoan(borrower, options);
+    const payload = sampleApplication(options.sample, options).income;
+    payload.coBorrower!.jobs[0].employer = "Quillon Dental";
+    const save = () =>
+        borrower.attempt("PUT /loans/:id/application/:step", {
+            params: { id, step: "3" },
+            body: { payload, complete: true },
+            headers: { "idempotency-key": "income" },
+        });
+    await save();
+    await seatCoBorrower(borrower, id, noor);
+    expect(await rowsWith(/^replies.*Quillon Dental/)).toHaveLength(1);
+
+    await noor.call("DELETE /me");
+    expect(await rowsWith(/Quillon Dental/)).toEqual([]);
+    expect((await save()).json().code).toBe("already_done");
+});
 
 test("a deleted agent's address and phone are nowhere in the database", async () => {
     const { officer } = await newTeam(server);

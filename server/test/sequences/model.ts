@@ -9,6 +9,8 @@ export interface User {
     caller: Person;
     id: string;
     gone: boolean;
+    /** The step at which they deleted their account. */
+    deletedAt?: number;
     agent?: User;
     /** Those on all of an officer's loans. */
     places?: Places;

@@ -30,6 +30,7 @@ export interface SentRequest {
     loan?: Loan;
     reply: string;
     day: number;
+    step: number;
 }
 
 type Input<Key extends RouteKey> = CallInput<Key> & { loan?: Loan };
@@ -52,6 +53,8 @@ export class Walk {
     actor?: User;
     /** The loan that the last step was about. Steps tend to stay with it. */
     focus?: Loan;
+    /** While set, no other loan is picked. */
+    pinned?: Loan;
     /** Set by a step that no agent may learn of. */
     isPrivate = false;
     /** Set by a step that must change nothing. */
@@ -92,7 +95,8 @@ export class Walk {
     }
 
     pickLoan(fits: (loan: Loan) => unknown): Loan {
-        const all = this.loans.filter((loan) => membersOf(loan).length > 0 && fits(loan));
+        const loans = this.pinned ? [this.pinned] : this.loans;
+        const all = loans.filter((loan) => membersOf(loan).length > 0 && fits(loan));
         const stays = this.focus && all.includes(this.focus) && this.chance(0.9);
         return stays ? this.focus! : this.pickRecent(all);
     }
@@ -157,7 +161,15 @@ export class Walk {
             expect(refusals, reply.body).toContain(reply.json().code);
             return undefined;
         }
-        this.sent.push({ user, route, input, loan, reply: reply.body, day: this.day });
+        this.sent.push({
+            user,
+            route,
+            input,
+            loan,
+            reply: reply.body,
+            day: this.day,
+            step: this.step,
+        });
         return reply.json();
     }
 }

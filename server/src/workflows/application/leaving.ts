@@ -23,7 +23,7 @@ async function discardDraft(tx: Tx, loan: LoanRecord): Promise<void> {
     await dropMembers(tx, loan, () => true);
     await recordEvent(tx, loan, "draftDiscarded", {});
     await removeLoanFiles(tx, loan.id);
-    await forgetReplies(tx, loan.id);
+    await forgetReplies(tx, "loanId", [loan.id]);
     afterDelivery(tx, () => tx.db.deleteFrom("loans").where("id", "=", loan.id).execute());
 }
 

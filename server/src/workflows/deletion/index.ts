@@ -1,5 +1,6 @@
 import { accountMay } from "@mortgage/core/loan/rights";
 import { endSessions } from "../../accounts/sessions";
+import type { UserRow } from "../../accounts/tables";
 import { lockUser, updateUser } from "../../accounts/users";
 import { afterDelivery } from "../../events/deliver";
 import { forget, tell } from "../../events/publish";
@@ -28,6 +29,14 @@ async function forgetNotices(tx: UserTx): Promise<void> {
     });
 }
 
+/** Anyone's reply about a loan that they were ever on may hold their answers, files or words. */
+async function forgetKeptReplies(tx: UserTx, { id, email }: UserRow): Promise<void> {
+    const everOn = tx.db.selectFrom("loanMembers").select("loanId").where("userId", "=", id);
+    await forgetReplies(tx, "loanId", everOn);
+    await forgetReplies(tx, "userId", [id]);
+    await forgetReplies(tx, "contactId", [id, contactKey(tx, email)]);
+}
+
 /** Mail waits in the queue while the relay is down. */
 async function forgetMail({ db, cipher, user }: UserTx): Promise<void> {
     for (const { id, sealed } of await db.selectFrom("mail").selectAll().execute()) {
@@ -51,8 +60,7 @@ async function deleteAccount(tx: UserTx): Promise<void> {
     await endSessions(tx, user.id);
     await db.deleteFrom("scenarios").where("ownerId", "=", user.id).execute();
     await db.deleteFrom("savedSearches").where("ownerId", "=", user.id).execute();
-    await forgetReplies(tx, user.id);
-    await forgetReplies(tx, contactKey(tx, user.email));
+    await forgetKeptReplies(tx, user);
     await forgetNotices(tx);
     await forgetMail(tx);
 

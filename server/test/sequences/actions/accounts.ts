@@ -76,7 +76,7 @@ export default {
         const added = own.find((loan) => loan.adding && loan.coBorrower === user);
         const refusals = !added && own.some(isUnderway) ? ["loan_open"] : [];
         if (!(await walk.attempt(user, "DELETE /me", {}, refusals))) return;
-        user.gone = true;
+        Object.assign(user, { gone: true, deletedAt: walk.step });
         if (added) unseat(added);
         for (const draft of own.filter(isDraft)) {
             if (draft.borrower === user) draft.status = "discarded";
