@@ -3,12 +3,14 @@ import { sampleApplication } from "@mortgage/core/loan/application/samples";
 import type { Application } from "@mortgage/core/loan/application/schema";
 import { STEP_KEYS, STEPS, type Step } from "@mortgage/core/loan/application/steps";
 import { withValueAt } from "@mortgage/core/text/typed";
+import { DAY } from "@mortgage/core/time/days";
 import { expect, test } from "vitest";
 import { samplePart, sendAddedPart } from "../src/demo/addedCoBorrower";
 import type { Person } from "../src/demo/caller";
 import { seatCoBorrower } from "../src/demo/couple";
 import { giveConsent } from "../src/demo/signing";
 import { pdfOf } from "./documents";
+import { say } from "./messages";
 import { readPdf } from "./pdf";
 import { newTeam, serverForFile } from "./server";
 
@@ -120,7 +122,12 @@ test("each borrower's private answers reach neither the other, a later co-borrow
         body: { body: "Mine", attachmentKey: attached.id },
     });
 
+    // A clock that is put back moves no line.
+    server.clock.shift -= DAY;
     await officer.call("DELETE /loans/:id/co-borrower", { params });
+    server.clock.shift -= DAY;
+    const later = await say(officer, id, "For whoever comes next");
+    await expectKept(borrower, id, [PLANTED.coBorrower], document.id);
     const pat = await server.person("borrower", { name: "Pat Lund" });
     await seatCoBorrower(officer, id, pat);
     const part = withValueAt(samplePart(pat.user), ["people", "coBorrower", "ssn"], "401223377");
@@ -153,6 +160,8 @@ test("each borrower's private answers reach neither the other, a later co-borrow
         ];
         expect(replies.map(({ statusCode }) => statusCode)).toEqual(statuses);
     }
+    const thread = await pat.call("GET /loans/:id/messages", { params });
+    expect(thread.items.map((message) => message.id)).toEqual([later.id]);
     const joined = { params: { id, conditionId } };
     await expect(pat.call("GET /loans/:id/conditions/:conditionId/pdf", joined)).rejects.toThrow(
         /no_files/,

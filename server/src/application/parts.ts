@@ -16,12 +16,13 @@ export function ownPartOf(userId: string, loan: LoanRecord): Who | null {
 export async function readingAs({ db, user }: Ctx, loan: LoanRecord): Promise<Who | null> {
     const who = whoOf(user.id, loan) ?? null;
     if (!who || !loan.submittedAt || holderOf(loan, "coBorrower")) return ownPartOf(user.id, loan);
+    // A place that was left keeps the status that the loan then had.
     const former = await db
         .selectFrom("loanMembers")
         .select("id")
         .where("loanId", "=", loan.id)
         .where("part", "=", "coBorrower")
-        .where("leftAt", ">=", loan.submittedAt)
+        .where("status", "!=", "draft")
         .executeTakeFirst();
     return former ? who : null;
 }

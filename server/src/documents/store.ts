@@ -43,6 +43,7 @@ export async function insertDocument(
         ...{ asks: null, sentTo: null, restartsWait: 0, acknowledgedAt: null },
         ...{ cancelledAt: null, voidedAt: null, unplaced: 0 },
         sealed: tx.cipher.seal({ name, rejection: null } satisfies DocumentWords, given.id),
+        loanVersion: loan.version,
         ...given,
     };
     await tx.db.insertInto("documents").values(row).execute();

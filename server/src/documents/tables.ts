@@ -44,6 +44,8 @@ export interface DocumentRow {
     attachment: Flag;
     /** When the last borrower who had signed in gave their receipt. */
     acknowledgedAt: string | null;
+    /** The loan's version when it arrived. Unlike `begunAt`, a move leaves it be. */
+    loanVersion: number;
     createdAt: string;
 }
 

@@ -27,14 +27,14 @@ export function messagesFor(
     const formerTimeEnded = db
         .selectFrom("loanMembers as place")
         .innerJoin("loans as placed", "placed.id", "place.loanId")
-        .select("placed.coBorrowerRemovedAt")
+        .select("placed.formerTimeEnd")
         .where("place.loanId", "=", loanId)
         .where("place.userId", "=", userId)
         .where("place.part", "=", "coBorrower")
         .where("place.leftAt", "is", null);
     return all.where((eb) =>
         eb.or([
-            eb("messages.sentAt", ">", eb.fn.coalesce(formerTimeEnded, eb.val(""))),
+            eb("messages.loanVersion", ">=", eb.fn.coalesce(formerTimeEnded, eb.lit(0))),
             eb("messages.senderId", "=", userId),
         ]),
     );

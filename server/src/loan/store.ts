@@ -150,7 +150,7 @@ const PRIVATE_COLUMNS = [
     "lastEventId",
     "sealed",
     "listedEmailHash",
-    "coBorrowerRemovedAt",
+    "formerTimeEnd",
     "addedPart",
     "withdrawalAskedAt",
     "estimateClockAt",

@@ -21,8 +21,8 @@ export interface LoanRow extends TermsMarks {
     coBorrowerName: string | null;
     /** A digest of their listed address, for as long as the loan is offered to whoever signs in with it. */
     listedEmailHash: string | null;
-    /** When an amendment last took a co-borrower off. */
-    coBorrowerRemovedAt: string | null;
+    /** The version at which a co-borrower last went, or 0. */
+    formerTimeEnd: number;
     /** While a co-borrower is being added after Submit. They are no borrower until it is accepted. */
     addedPart: AddedState | null;
     /** The property's address, from Submit on. */

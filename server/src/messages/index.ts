@@ -51,6 +51,7 @@ async function send(
         sealed: tx.cipher.seal({ body, attachment } satisfies MessageContent, id),
         attachmentKey,
         clientId,
+        loanVersion: loan.version,
         sentAt: tx.now(),
     };
     await tx.db.insertInto("messages").values(row).execute();

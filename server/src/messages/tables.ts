@@ -11,6 +11,8 @@ export interface MessageRow {
     sealed: string;
     attachmentKey: string | null;
     clientId: string | null;
+    /** The loan's version when it was sent. */
+    loanVersion: number;
     sentAt: string;
 }
 

@@ -28,6 +28,7 @@ import { rebuildLoanRecord } from "./loanRecord";
 import { addOwnParts } from "./ownParts";
 import { addLoanTerms } from "./loanTerms";
 import { addPaperless } from "./paperless";
+import { orderFormerTime } from "./formerTime";
 import { addPostRevisions } from "./postRevisions";
 import { createReadings } from "./readings";
 import { freezeScenarioSheets } from "./scenarioSheets";
@@ -78,4 +79,5 @@ export const MIGRATIONS: Migrations = {
     "039-desk": addDesk,
     "040-teammates": addTeammates,
     "041-second-step-and-links": addSecondStepAndLinks,
+    "042-former-time": orderFormerTime,
 };

@@ -31,6 +31,7 @@ export async function startDraft(tx: UserTx): Promise<LoanRecord> {
                 termsAmended: 0,
                 estimateGiven: 0,
                 paperOwed: 0,
+                formerTimeEnd: 0,
             },
             ...{ openConditions: 0, submittedConditions: 0, clearedConditions: 0 },
             ...{ waitingFiles: 0, requestedLetters: 0, createdAt: tx.now(), updatedAt: tx.now() },

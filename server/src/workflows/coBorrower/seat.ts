@@ -6,7 +6,7 @@ import { readSteps, writeStep } from "../../application/store";
 import { releaseConditions } from "../../conditions/checklist";
 import { cancelCoBorrowerRequests } from "../../documents/sending";
 import { tell } from "../../events/publish";
-import { recordEvent } from "../../loan/events";
+import { nextVersion, recordEvent } from "../../loan/events";
 import { setMember, setSharing } from "../../loan/members";
 import { holderOf, updateLoan, type LoanRecord } from "../../loan/store";
 import { dropInvite, tellAddress } from "../../loan/invite";
@@ -40,7 +40,7 @@ export async function unseat(
     // Their "no" outlives them, or their going would start the sharing with nobody asked.
     if (!leaver.shares) await setSharing(tx, loan, holderOf(loan, "borrower"), false);
     await setMember(tx, loan, "coBorrower", null);
-    if (!byMistake) await updateLoan(tx, loan, { coBorrowerRemovedAt: tx.now() });
+    if (!byMistake) await updateLoan(tx, loan, { formerTimeEnd: nextVersion(loan) });
     if (leaver.userId === tx.actorId) return;
     await tell(tx, [leaver.userId], "takenOffLoan", { discarded }, leaver.userId);
 }
@@ -114,7 +114,7 @@ export async function followCoBorrower(
         await unseat(tx, loan);
         await updateLoan(tx, loan, { listedEmailHash: null });
         if (!was) return;
-        await updateLoan(tx, loan, { coBorrowerRemovedAt: tx.now() });
+        await updateLoan(tx, loan, { formerTimeEnd: nextVersion(loan) });
         await forgetDisclosures(tx, loan, "all");
         await cancelCoBorrowerRequests(tx, loan);
         await settleReceipts(tx, loan);
