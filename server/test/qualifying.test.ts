@@ -130,6 +130,12 @@ test.each<[Verified, boolean]>([
     expect(await (await setUp()).verify(verified)).toMatchObject({ limitsLapsed });
 });
 
+test("first scores in the best band do not pause limits that were set beyond a fit", async () => {
+    const { verify } = await setUp(undefined, { letterMaxPrice: 800_000 });
+    expect(await verify({ scores: { borrower: [801] } })).toMatchObject({ limitsLapsed: false });
+    expect(await verify({ scores: { borrower: [700] } })).toMatchObject({ limitsLapsed: true });
+});
+
 test("verified figures reach the officer's worksheet and PDF, and a score reaches nobody else", async () => {
     const { verify, officer, borrower, agent, params } = await setUp();
     const standing = (who: typeof officer) => who.call("GET /loans/:id/qualification", { params });

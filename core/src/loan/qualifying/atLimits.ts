@@ -1,8 +1,12 @@
+import { FIGURES } from "../../finance/programs/programs";
 import type { Application } from "../application/schema";
 import { downAtPercent, leastDownAt, type OfferLimits } from "../letters";
 import { atOffer, highestPrice, STEP } from "./changes";
 import { letterBands, unmetPercent } from "./letterBands";
 import { dealOf, type Qualification, qualify, type Setting, type Verified } from "./qualify";
+
+/** No rule or price is better above it, and an unknown score passes every rule. */
+const [BEST_SCORE] = FIGURES.pmi.scores;
 
 /** A letter is for any home, and an appraisal and a loan's terms are of one. */
 function forAnyHome({ property }: Application, setting: Setting): Setting {
@@ -56,7 +60,7 @@ export function verifyingUndoesApproval(
     const earlier = { ...setting, verified: before };
     const [was, now] = [earlier, setting].map((each) => ({
         ...qualify(application, each),
-        score: dealOf(application, each).creditScore ?? Number.MAX_VALUE,
+        score: Math.min(dealOf(application, each).creditScore ?? BEST_SCORE, BEST_SCORE),
     }));
     const isWorse =
         now.incomePerMonth < was.incomePerMonth ||
