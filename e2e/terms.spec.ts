@@ -44,7 +44,7 @@ test("the officer records terms, the borrower locks them, and the Closing Disclo
     await expect(phone.getByTestId("cost-lines")).toContainText("Pest inspection$120.00");
     await checkScreen(phone, "Terms");
     await tap(desk, "Extend");
-    await desk.getByRole("radio", { name: "15 more days" }).click();
+    await desk.getByRole("radio", { name: "+15 days" }).click();
     await tap(desk, "Save the lock");
     await expect(phone.getByTestId("lock")).toContainText("The rate and points hold");
 

@@ -1,11 +1,12 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
+import { useLargeText } from "@/device/accessibility/largeText";
 import { TextBox } from "./form/TextBox";
 import { IconButton } from "./IconButton";
 
 interface SearchFieldProps {
-    /** The placeholder, and what a screen reader calls it. */
+    /** What a screen reader calls it, and the placeholder unless large text would cut it off. */
     label: string;
     value: string;
     onChange: (text: string) => void;
@@ -13,6 +14,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, value, onChange, onSubmit }: SearchFieldProps): ReactElement {
+    const isLarge = useLargeText();
     const clear = (
         <IconButton icon={X} tone="neutral" label="Clear search" onPress={() => onChange("")} />
     );
@@ -20,7 +22,7 @@ export function SearchField({ label, value, onChange, onSubmit }: SearchFieldPro
         <TextBox
             role="searchbox"
             aria-label={label}
-            placeholder={label}
+            placeholder={isLarge ? "Search" : label}
             icon={Search}
             accessory={value !== "" && clear}
             value={value}

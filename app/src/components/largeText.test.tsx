@@ -14,7 +14,7 @@ test("at 200% a phone may double the text of headers, banners, fields and charts
             <TabHeader title="Your loan" eyebrow="Hello" unread={3} bell={{ onPress() {} }} />
             <StackHeader title="Conditions" subtitle="Priya Raman" onBack={() => {}} />
             <OfflineBanner />
-            <SearchField label="Search" value="" onChange={() => {}} />
+            <SearchField label="Borrower, address or agent" value="" onChange={() => {}} />
             <Ring parts={[]} total="$2,345.67" label="a month" />
             <Dial fraction={0.4} figure="40%" label="of income" />
         </AppTheme>,
@@ -25,6 +25,7 @@ test("at 200% a phone may double the text of headers, banners, fields and charts
         const most = props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? 2);
         return most < 2 && Math.round(fontSize * most) < 44;
     });
+    expect(screen.getByPlaceholderText("Search")).toBeTruthy();
     expect(texts.length).toBeGreaterThan(10);
     expect(stunted.map(({ props }) => props.children)).toEqual([]);
 });

@@ -61,11 +61,11 @@ export const TEMPLATES = {
     ),
     contract: aboutProperty(
         "Purchase contract",
-        "Signed by you and the seller, with any addenda. It confirms the price and the closing date.",
+        "Signed by the buyer and the seller, with any addenda. It confirms the price and the closing date.",
     ),
     earnestMoney: aboutProperty(
         "Proof of earnest money",
-        "The escrow receipt or the cleared check. The deposit counts toward your down payment.",
+        "The escrow receipt or the cleared check. The deposit counts toward the down payment.",
     ),
     insurance: aboutProperty(
         "Homeowner's insurance",
@@ -77,7 +77,7 @@ export const TEMPLATES = {
     ),
     taxBill: aboutProperty(
         "Property tax bill",
-        "The latest one. It sets the tax part of your new payment.",
+        "The latest one. It sets the tax part of the new payment.",
     ),
     vaCertificate: aboutBorrower(
         "VA Certificate of Eligibility",

@@ -130,12 +130,12 @@ const blurred: Check = ({ reading, wants, others }) => {
     if (!isPrinted || reading.print === "clear") return undefined;
     if (reading.print === "blurred")
         return {
-            message: "This is too blurred to read. Take it again in good light.",
+            message: "This is too blurred to read. A new photo in good light is needed.",
             fixes: ["replace"],
         };
     if (others.some((other) => other.reading?.print === "clear")) return undefined;
     const message =
-        "No print can be made out. If this is blurred or dark, take it again in good light.";
+        "No print can be made out. If this is blurred or dark, a new photo in good light is needed.";
     return { message, fixes: ["replace"], isOpen: true };
 };
 

@@ -35,9 +35,11 @@ function actionsOn(
 ): ReactNode {
     const { standing, renewedAs } = letter;
     const offerAccepted = takesOffer && <OfferAcceptedButton letter={letter} />;
+    // Room for “Offer accepted” on one line.
+    const least = takesOffer ? 160 : undefined;
     if (standing === "valid") {
         return (
-            <Columns>
+            <Columns least={least}>
                 {terms?.approves && <RevokeButton letter={letter} />}
                 {offerAccepted}
                 <ShareButton letter={letter} />
@@ -48,7 +50,7 @@ function actionsOn(
         standing === "expired" && !renewedAs && terms && !whyNoLetters(terms.loan.status);
     return (
         renewable && (
-            <Columns>
+            <Columns least={least}>
                 {offerAccepted}
                 <IssueButton letter={letter} approves={terms.approves} onDone={onRenewed} />
             </Columns>

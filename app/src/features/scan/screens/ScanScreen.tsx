@@ -2,7 +2,7 @@ import { MAX_CONDITION_PAGES } from "@mortgage/core/documents/limits";
 import { countOf } from "@mortgage/core/finance/money/format";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import ScanEye from "lucide-react-native/icons/scan-eye";
-import Trash from "lucide-react-native/icons/trash-2";
+import X from "lucide-react-native/icons/x";
 import Files from "lucide-react-native/icons/files";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useEffect, useState } from "react";
@@ -200,7 +200,7 @@ export default function ScanScreen(params: ScreenProps<"Scan">): ReactElement {
             action={
                 <IconButton
                     kind="quiet"
-                    icon={Trash}
+                    icon={X}
                     label="Discard this scan"
                     disabled={!!sending}
                     onPress={discard}

@@ -63,7 +63,7 @@ export function LockSheet({ loanId, reply, recorded, onClose }: SheetProps): Rea
     });
     const lengths = (heldTo ? EXTRA_DAYS : LOCK_DAYS).map((days) => ({
         value: shiftDay(heldTo ?? reply.today, days),
-        label: `${days} ${heldTo ? "more " : ""}days`,
+        label: `${heldTo ? "+" : ""}${days} days`,
     }));
     const { fundingDate } = reply.basis;
     return (
