@@ -4,12 +4,12 @@ import type { Walk } from "./walk";
 
 const MOST_STEPS = 80;
 
-/** Taken in turn. Someone who came later may lack the disclosures, or a newer one restart the wait. */
+/** Taken in turn. Someone who came later may lack the disclosure, or a newer one restart the wait. */
 const MOVES = [
     "move a loan on",
     "clear every condition",
     "move a loan on",
-    "give the disclosures again and wait",
+    "give a new Closing Disclosure and wait",
 ];
 
 function preparations(loan: Loan): string[] | undefined {

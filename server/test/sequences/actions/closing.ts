@@ -27,19 +27,14 @@ export default {
     }),
 
     // Only a walk to the closing takes it, by name.
-    "give the disclosures again and wait": action(
+    "give a new Closing Disclosure and wait": action(
         Number.EPSILON,
         "POST /loans/:id/disclosures",
         async (walk) => {
             const loan = walk.pickLoan((each) => isUnderway(each) && each.paper.length === 2);
             const { today } = await walk.read(loan.officer, "GET /loans/:id/timeline", loan.id);
-            for (const kind of KINDS) {
-                const body = { kind, by: "hand", sentOn: today } as const;
-                await walk.send(walk.pickStaff(loan), "POST /loans/:id/disclosures", {
-                    loan,
-                    body,
-                });
-            }
+            const body = { kind: "closing_disclosure", by: "hand", sentOn: today } as const;
+            await walk.send(walk.pickStaff(loan), "POST /loans/:id/disclosures", { loan, body });
             walk.day += 15;
             await walk.server.advance(15 * DAY);
         },
