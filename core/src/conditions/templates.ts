@@ -136,6 +136,20 @@ export const TEMPLATES = {
 export type TemplateName = keyof typeof TEMPLATES;
 export const TEMPLATE_NAMES = Object.keys(TEMPLATES) as [TemplateName, ...TemplateName[]];
 
+/** As release 0.1.0 stored them. */
+const FORMER_DETAILS: Partial<Record<TemplateName, string>> = {
+    contract:
+        "Signed by you and the seller, with any addenda. It confirms the price and the closing date.",
+    earnestMoney:
+        "The escrow receipt or the cleared check. The deposit counts toward your down payment.",
+    taxBill: "The latest one. It sets the tax part of your new payment.",
+};
+
+/** Whether a condition's detail is its template's, and so holds nothing that an officer typed. */
+export function isTemplateDetail(name: TemplateName, detail: string | undefined): boolean {
+    return [TEMPLATES[name].detail, FORMER_DETAILS[name]].some((each) => each && each === detail);
+}
+
 /** What an agent may know of a condition's kind. A new title does not make a personal kind public. */
 export function sharedTemplate(condition: {
     template: TemplateName | null;

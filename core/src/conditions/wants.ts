@@ -1,7 +1,7 @@
 import type { Who } from "../loan/application/steps";
 import { PAPER_NAMES, type PaperKind } from "../reading/kinds";
 import { folded } from "../text/folding";
-import { TEMPLATES, type TemplateName } from "./templates";
+import { isTemplateDetail, TEMPLATES, type TemplateName } from "./templates";
 
 /** What a condition asks for, as far as a file can be held against it. */
 export interface Wants {
@@ -187,7 +187,7 @@ export function wantsOf(
     const words = plain(rest);
     // After a generated title's colon stand names, in which "May" is no month.
     const isNames = made !== null && rest.startsWith(": ");
-    const more = [made && detail === TEMPLATES[made].detail ? "" : detail, note ?? ""].join(" ");
+    const more = [made && isTemplateDetail(made, detail) ? "" : detail, note ?? ""].join(" ");
     const typed = isNames ? more : `${rest} ${more}`;
     const owners = [...typed.matchAll(/(\p{L}{2,30})['’]s\b/gu)].map(([, name]) => folded(name));
     const isAnothers =

@@ -1,4 +1,4 @@
-import { TEMPLATE_NAMES, TEMPLATES } from "@mortgage/core/conditions/templates";
+import { isTemplateDetail, TEMPLATE_NAMES, TEMPLATES } from "@mortgage/core/conditions/templates";
 import type { Cipher } from "../platform/cipher";
 import { rowsOf, type OldDb, type OldRow } from "./loanRecord/rows";
 
@@ -16,7 +16,7 @@ async function nameTemplates(db: OldDb, openCipher: () => Promise<Cipher>): Prom
             .executeTakeFirst();
         const heading = words.title.replace(/(: .*| \(\d+\))$/, "").toLowerCase();
         const template =
-            TEMPLATE_NAMES.find((name) => TEMPLATES[name].detail === words.detail) ??
+            TEMPLATE_NAMES.find((name) => isTemplateDetail(name, words.detail)) ??
             TEMPLATE_NAMES.find((name) =>
                 ["", "borrower", "coBorrower"].some(
                     (who) => listed && listed.need === cipher.digest(loanId, `${name}/${who}`),
