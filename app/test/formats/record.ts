@@ -5,6 +5,7 @@ import { brotliDecompressSync } from "node:zlib";
 import { ANSWERS_VERSION } from "@mortgage/core/loan/application/upgrades";
 import { waitFor } from "@testing-library/react-native";
 import { keyOf, queryClient } from "@/data/api/cache";
+import { deviceId } from "@/data/storage/deviceId";
 import { discardJob, useOutbox } from "@/data/outbox/outbox";
 import { keepAwaitedCode } from "@/data/session/awaitedCode";
 import { revokeLater } from "@/data/session/revocations";
@@ -135,6 +136,7 @@ test(`records a phone as ${name}`, async () => {
         queryClient.setQueryData(keyOf(route, { params }), reply);
     await leaveTyping(id);
     await leaveSettings(id);
+    await deviceId();
     await queueWork();
     await pause(5000);
 
