@@ -32,6 +32,4 @@ const draw = (options: Framing): Sharp => sharp(Buffer.from(picture(options)));
 // The App Store refuses an icon with transparency. Android crops the mark to its middle two thirds.
 await draw({ share: 0.62, corner: 0 }).removeAlpha().toFile(path.join(assets, "icon.png"));
 await draw({ share: 0.46 }).toFile(path.join(assets, "mark.png"));
-await draw({ share: 0.74, corner: 22 })
-    .resize(96)
-    .toFile(path.join(assets, "favicon.png"));
+await draw({ share: 0.74, corner: 22 }).resize(96).toFile(path.join(assets, "favicon.png"));

@@ -26,15 +26,15 @@ const { TEST_DATABASE_URL, POSTGRES_BIN, SEAWEEDFS, ...withoutServices } = proce
 const cores = availableParallelism();
 // A larger young generation saves the compilers a fifth of their time.
 const NODE_OPTIONS = "--max-semi-space-size=64";
-const workers = `-- --maxWorkers ${Math.max(1, cores >> 1)}`;
+const half = Math.max(1, cores >> 1);
 
 /** The longest first, so that the short ones fill the cores at the end. */
 const CHECKS = [
     "test:e2e",
-    `test:app ${workers}`,
-    // It spends most of its time waiting for the database.
+    `test:app -- --maxWorkers ${half}`,
+    // These two spend much of their time waiting for the database or a process.
     ...(TEST_DATABASE_URL ? ["test:postgres -- --maxWorkers 2"] : []),
-    `test:unit ${workers}${TEST_DATABASE_URL ? " --mode beside-postgres" : ""}`,
+    `test:unit -- --maxWorkers ${Math.max(2, half)}${TEST_DATABASE_URL ? " --mode beside-postgres" : ""}`,
     "test:bundles",
     "lint",
     "types",
@@ -63,9 +63,9 @@ async function check(script) {
 }
 
 console.log("Running lint, types, the phone bundles and the tests. This takes some minutes.");
-// More than there are cores, since each spends part of its time waiting. On two cores all four
-// suites thus start at once, and none is left to run alone at the end.
-const limit = pLimit(cores + 2);
+// More than there are cores, since each spends part of its time waiting. The five long ones always
+// start at once, so that none is left to run alone at the end.
+const limit = pLimit(Math.max(5, cores + 1));
 const results = await Promise.all(CHECKS.map((script) => limit(check, script)));
 const failed = results.filter(({ passed }) => !passed);
 if (failed.length > 0) {

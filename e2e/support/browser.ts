@@ -32,8 +32,8 @@ export function launchOptions(cameraFile?: string): LaunchOptions {
 }
 
 /**
- * For a test, at much less CPU: Chromium's shell where it is installed, and
- * no optimising compiler, which a page that lives for seconds does not repay.
+ * For a test, at much less CPU: Chromium's shell where it is installed, and no optimising or
+ * eager compiling, which a page that lives for seconds does not repay.
  */
 export function lightLaunchOptions(): LaunchOptions {
     return {
@@ -45,7 +45,7 @@ export function lightLaunchOptions(): LaunchOptions {
             "--process-per-site",
             // Else Chromium compiles every script of the offline copy, whole, as it stores it.
             "--v8-cache-options=none",
-            "--js-flags=--max-opt=1 --single-threaded-gc --min-semi-space-size=32 --no-flush-bytecode",
+            "--js-flags=--max-opt=1 --max-lazy --single-threaded-gc --min-semi-space-size=32 --no-flush-bytecode",
         ],
     };
 }
