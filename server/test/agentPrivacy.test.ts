@@ -188,40 +188,32 @@ function leaks(heard: { key: string; text: string }[], pattern = SECRETS) {
 
 const isRead = (key: RouteKey) => key.startsWith("GET");
 
-test(
-    "an agent learns no secret by any route or mail, and nothing once consent is withdrawn",
-    { timeout: 120_000 },
-    async () => {
-        const team = await newTeam(server);
-        const { agent, borrower, officer } = team;
-        const { params, ids } = await loanFullOfSecrets(team);
-        await server.advance(HOUR);
-        await server.runJobs();
-        const mail = server.mailTo(agent.user.email).map((text) => ({ key: "mail", text }));
-        expect(mail).not.toEqual([]);
+test("an agent learns no secret by any route or mail, and nothing once consent is withdrawn", async () => {
+    const team = await newTeam(server);
+    const { agent, borrower, officer } = team;
+    const { params, ids } = await loanFullOfSecrets(team);
+    await server.advance(HOUR);
+    await server.runJobs();
+    const mail = server.mailTo(agent.user.email).map((text) => ({ key: "mail", text }));
+    expect(mail).not.toEqual([]);
 
-        // The same search does find the secrets where they belong.
-        const officerReads = leaks(
-            await callEverything(officer, ids, (key) =>
-                /^GET .*(application|conditions)$/.test(key),
-            ),
-        );
-        expect(officerReads.join()).toMatch(/Zqxjvw.*73,?19\d.*gift.*child.support/is);
+    // The same search does find the secrets where they belong.
+    const officerReads = leaks(
+        await callEverything(officer, ids, (key) => /^GET .*(application|conditions)$/.test(key)),
+    );
+    expect(officerReads.join()).toMatch(/Zqxjvw.*73,?19\d.*gift.*child.support/is);
 
-        const heard = await callEverything(agent, ids);
-        expect(heard.filter(({ ok, aboutLoan }) => ok && aboutLoan).length).toBeGreaterThan(15);
-        expect(leaks([...heard, ...mail])).toEqual([]);
+    const heard = await callEverything(agent, ids);
+    expect(heard.filter(({ ok, aboutLoan }) => ok && aboutLoan).length).toBeGreaterThan(15);
+    expect(leaks([...heard, ...mail])).toEqual([]);
 
-        await nameLender(officer);
-        const reasons = ["Zqxjvw gift could not be sourced"];
-        await officer.call("PATCH /loans/:id", { params, body: { status: "denied", reasons } });
-        expect(leaks(await callEverything(agent, ids, isRead))).toEqual([]);
+    await nameLender(officer);
+    const reasons = ["Zqxjvw gift could not be sourced"];
+    await officer.call("PATCH /loans/:id", { params, body: { status: "denied", reasons } });
+    expect(leaks(await callEverything(agent, ids, isRead))).toEqual([]);
 
-        await borrower.call("PUT /loans/:id/consent", { params, body: { consent: false } });
-        const after = await callEverything(agent, ids);
-        expect(after.filter(({ ok, aboutLoan }) => ok && aboutLoan).map(({ key }) => key)).toEqual(
-            [],
-        );
-        expect(leaks(after, new RegExp(`${ids.join("|")}|${SECRETS.source}`, "gi"))).toEqual([]);
-    },
-);
+    await borrower.call("PUT /loans/:id/consent", { params, body: { consent: false } });
+    const after = await callEverything(agent, ids);
+    expect(after.filter(({ ok, aboutLoan }) => ok && aboutLoan).map(({ key }) => key)).toEqual([]);
+    expect(leaks(after, new RegExp(`${ids.join("|")}|${SECRETS.source}`, "gi"))).toEqual([]);
+});

@@ -2,7 +2,7 @@ import { hash } from "node:crypto";
 import type { UploadForm } from "@mortgage/core/api/documents";
 import { onlyWaitsRemain } from "@mortgage/core/loan/clocks/waits";
 import { nextStepOf } from "@mortgage/core/loan/nextStep";
-import { DAY, dayOf, MINUTE, shiftDay } from "@mortgage/core/time/days";
+import { DAY, dayOf, DEFAULT_TIME_ZONE, MINUTE, shiftDay } from "@mortgage/core/time/days";
 import { describe, expect, test } from "vitest";
 import { lockedPdf, pdfOf, unzip } from "../../test/documents";
 import { inboxOf, loanIn } from "../../test/loans";
@@ -156,7 +156,7 @@ describe("electronic consent", () => {
         await borrower.call("POST /documents/:id/acknowledge", sent);
         const { confirmedAt } = (await borrower.call("GET /loans/:id/signing", { params }))
             .sendings[0].recipients[0];
-        const receivedOn = dayOf(confirmedAt!, (await officer.call("GET /lender")).timeZone);
+        const receivedOn = dayOf(confirmedAt!, DEFAULT_TIME_ZONE);
         expect(await given()).toMatchObject([{ by: "mail", receivedOn }]);
         await server.advance(2 * DAY);
         await officer.call("DELETE /loans/:id/disclosures/:sendingId", {
