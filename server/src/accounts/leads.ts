@@ -1,11 +1,11 @@
 import { accountMay } from "@mortgage/core/loan/rights";
+import { ALL_STAFF, broadcast } from "../events/publish";
 import type { Tx } from "../platform/services";
-import { tellAllStaff } from "./allStaff";
 import type { UserRow } from "./tables";
 
 /** Any of the staff may be shown a lead. */
 export function announceLeads(tx: Tx): Promise<void> {
-    return tellAllStaff(tx, "leadsChanged");
+    return broadcast(tx, ALL_STAFF, "leadsChanged", {});
 }
 
 export async function addLead({ db }: Tx, user: Pick<UserRow, "id" | "role">): Promise<void> {

@@ -7,6 +7,7 @@ import type { EventRow } from "./tables";
 
 /** The audience of a change that concerns every user. */
 export const EVERYONE = "everyone";
+export const ALL_STAFF = "staff";
 
 export function readersOf(officerId: string): string {
     return `readers/${officerId}`;
@@ -111,7 +112,8 @@ async function deliverToAudience(tx: Tx, audience: string, event: NewEvent): Pro
         .executeTakeFirstOrThrow();
     const { stale, notifies } = ruleOf(event.type);
     if (notifies) await store(tx, { ...event, position, audience });
-    const all = audience === EVERYONE ? [audience] : [...new Set([audience, WITHOUT_OFFICER])];
+    const isForReaders = audience.startsWith(WITHOUT_OFFICER);
+    const all = isForReaders ? [...new Set([audience, WITHOUT_OFFICER])] : [audience];
     await markChanged(
         tx,
         all.flatMap((each) =>

@@ -4,7 +4,7 @@ import type { Received } from "@mortgage/core/api/routes";
 import type { Staleness } from "@mortgage/core/loan/events/topics";
 import { accountMay } from "@mortgage/core/loan/rights";
 import type { FastifyReply } from "fastify";
-import { EVERYONE, readersOf, WITHOUT_OFFICER } from "../events/publish";
+import { ALL_STAFF, EVERYONE, readersOf, WITHOUT_OFFICER } from "../events/publish";
 import type { Ctx } from "../http/call";
 import { lookup } from "../platform/database/lookup";
 import {
@@ -36,8 +36,9 @@ async function latest(ctx: Ctx): Promise<Cursor & { accessVersion: number }> {
 }
 
 function audiencesOf({ user }: Ctx): string[] {
-    if (!user.newsFrom && !accountMay(user, "lend")) return [EVERYONE, WITHOUT_OFFICER];
-    return [EVERYONE, readersOf(user.newsFrom ?? user.id)];
+    return accountMay(user, "lend")
+        ? [EVERYONE, ALL_STAFF, readersOf(user.newsFrom ?? user.id)]
+        : [EVERYONE, user.newsFrom ? readersOf(user.newsFrom) : WITHOUT_OFFICER];
 }
 
 async function staleSince(ctx: Ctx, since: Cursor): Promise<Staleness[]> {

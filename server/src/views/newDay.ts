@@ -1,7 +1,7 @@
 import { dayOf, MINUTE, type Day } from "@mortgage/core/time/days";
 import type { SelectQueryBuilder } from "kysely";
-import { tellAllStaff } from "../accounts/allStaff";
 import { loadLender } from "../accounts/lender";
+import { ALL_STAFF, broadcast } from "../events/publish";
 import type { Ctx } from "../http/call";
 import { refreshCopies } from "../loan/listCopies";
 import { changeEachLoan } from "../loan/store";
@@ -49,7 +49,7 @@ export const newDay: Job = {
         await rerank(services, await (isOnward ? placesDue(db, now.today) : all).execute());
         await transact(services, async (tx) => {
             await writeValue(tx.db, RANKED_FOR, now);
-            await tellAllStaff(tx, "dayTurned");
+            await broadcast(tx, ALL_STAFF, "dayTurned", {});
         });
     },
 };
