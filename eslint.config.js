@@ -86,7 +86,7 @@ export default defineConfig(
         rules: {
             "no-restricted-imports": [
                 "error",
-                { patterns: ["node:*", "react", "react-*", "expo*"] },
+                { patterns: ["node:*", "react", "react-*", "expo*", "zod/*"] },
             ],
             "no-restricted-syntax": [
                 "error",
@@ -119,6 +119,15 @@ export default defineConfig(
                     name,
                     message: "Phones lack it.",
                 })),
+            ],
+        },
+    },
+    {
+        files: ["app/**"],
+        rules: {
+            "no-restricted-imports": [
+                "error",
+                { patterns: [{ group: ["zod/*"], message: "Metro would bundle a second zod." }] },
             ],
         },
     },

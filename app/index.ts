@@ -1,5 +1,5 @@
 import { registerRootComponent } from "expo";
-import { config } from "zod/v4/core";
+import { config } from "zod";
 import App from "./App";
 import { loadFonts } from "./src/device/fonts/loadFonts";
 
