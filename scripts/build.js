@@ -10,7 +10,10 @@ const only = process.argv[2];
 const DIST = path.join(ROOT, "dist");
 const COMMON = ["core/src", "package-lock.json", "scripts/build.js"];
 /** Node loads these several times faster as one file than as their hundreds. */
-const BUNDLED = ["date-fns", "kysely", "pdf-lib", "zod"];
+const BUNDLED =
+    /^(@fastify\/(multipart|rate-limit|static)|date-fns|fastify|html-to-text|kysely|pdf-lib|pg|zod)$/;
+/** The CommonJS ones among them load Node's own modules with it. */
+const REQUIRE = `const require = process.getBuiltinModule("module").createRequire(import.meta.url);`;
 const APP = ["src", "assets", "public", "App.tsx", "index.ts", "index.html", "vite.config.mjs"];
 
 /**
@@ -53,7 +56,8 @@ if (only !== "web") {
             format: "esm",
             splitting: true,
             mainFields: ["module", "main"],
-            external: Object.keys(dependencies).filter((name) => !BUNDLED.includes(name)),
+            external: Object.keys(dependencies).filter((name) => !BUNDLED.test(name)),
+            banner: { js: REQUIRE },
         });
     });
 }
