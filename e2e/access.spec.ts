@@ -1,6 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
-import { colourFaults } from "./support/axe";
+import { AXE_ON_DEMAND, colourFaults } from "./support/axe";
 import { doubleText } from "./support/checkScreen";
 import { findClipping } from "./support/clipping";
 import { field, tap } from "./support/controls";
@@ -43,6 +43,7 @@ test("the clipping check sees each kind of fault", async ({ page }) => {
 test("the contrast check judges a text that has passed again on other paint", async ({ page }) => {
     const fine = `<p style="color: #555">Fine</p>`;
     await page.setContent(fine);
+    await page.addScriptTag({ content: AXE_ON_DEMAND });
     expect(await colourFaults(page)).toEqual([]);
     await page.setContent(`${fine}
         <div style="background: #777"><p style="color: #555">On grey</p></div>

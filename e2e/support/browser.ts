@@ -45,7 +45,11 @@ export function lightLaunchOptions(): LaunchOptions {
             "--process-per-site",
             // Else Chromium compiles every script of the offline copy, whole, as it stores it.
             "--v8-cache-options=none",
-            "--js-flags=--max-opt=1 --max-lazy --single-threaded-gc --min-semi-space-size=32 --no-flush-bytecode",
+            // Fewer processes pass fewer messages.
+            "--in-process-gpu",
+            "--enable-features=NetworkServiceInProcess2",
+            // A script that is streamed is compiled again, though the process has its code.
+            "--js-flags=--no-script-streaming --max-opt=1 --max-lazy --single-threaded-gc --min-semi-space-size=32 --no-flush-bytecode",
         ],
     };
 }

@@ -9,7 +9,7 @@ import {
 import type { Person } from "./api";
 import { cameraLaunchOptions, storeSession } from "./browser";
 import { type DemoAccount, type People, peopleOf, signInToDemo } from "./people";
-import { appPagesOf, newPhone, type Phone, wipe } from "./phones";
+import { appPagesOf, newPhone, openTab, type Phone, wipe } from "./phones";
 import { startServer, type TestServer } from "./server";
 
 export { expect };
@@ -75,9 +75,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
             if (isUsual) reusable.add(phone);
             phone.context.setDefaultTimeout(testInfo.project.use.actionTimeout!);
             if (who) await storeSession(phone.anchor, who);
-            const page = await phone.context.newPage();
-            await page.goto(`/app/${path}`);
-            return page;
+            return openTab(phone, `/app/${path}`);
         });
 
         const failed = testInfo.status !== testInfo.expectedStatus;
