@@ -1,9 +1,8 @@
 import { defaultExclude, defineConfig } from "vitest/config";
 
-/** Slow, and sharper where writers overlap. `npm test` leaves them to PostgreSQL when it has one. */
+/** Slow, and sharper where writers overlap or types are strict. `npm test` leaves them to PostgreSQL when it has one. */
 const BEST_ON_POSTGRES = [
-    "server/test/access/*.test.ts",
-    "server/test/operations/{deadConnection,races}.test.ts",
+    "server/test/operations/{deadConnection,fuzz,races}.test.ts",
     "server/src/views/pipeline.test.ts",
     "server/src/views/clients.test.ts",
     "server/src/accounts/secondStep/*.test.ts",
@@ -13,11 +12,12 @@ const BEST_ON_POSTGRES = [
 
 /**
  * What else depends on the engine: locks, migrations, backups and the queries that page, search or
- * count. The fuzzer takes every route to SQLite, as the access table does to PostgreSQL.
+ * count. The fuzzer takes every route to PostgreSQL, as the access table does to SQLite.
  */
 const ON_POSTGRES = [
     ...BEST_ON_POSTGRES,
-    "server/test/{formats,sequences}/*.test.ts",
+    "server/test/formats/*.test.ts",
+    "server/test/sequences/lockOrder.test.ts",
     "server/test/overlaps.test.ts",
     "server/test/operations/{backup,key,outages,s3}.test.ts",
     "server/src/{http,messages,news,notifications}/*.test.ts",

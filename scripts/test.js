@@ -26,15 +26,15 @@ const { TEST_DATABASE_URL, POSTGRES_BIN, SEAWEEDFS, ...withoutServices } = proce
 const cores = availableParallelism();
 // A larger young generation saves the compilers a fifth of their time.
 const NODE_OPTIONS = "--max-semi-space-size=64";
-const half = Math.max(1, cores >> 1);
+// Few, since each worker loads and warms up the code again.
+const workers = `--maxWorkers ${Math.max(1, cores >> 1)}`;
 
 /** The longest first, so that the short ones fill the cores at the end. */
 const CHECKS = [
     "test:e2e",
-    `test:app -- --maxWorkers ${half}`,
-    // These two spend much of their time waiting for the database or a process.
-    ...(TEST_DATABASE_URL ? ["test:postgres -- --maxWorkers 2"] : []),
-    `test:unit -- --maxWorkers ${Math.max(2, half)}${TEST_DATABASE_URL ? " --mode beside-postgres" : ""}`,
+    `test:unit -- ${workers}${TEST_DATABASE_URL ? " --mode beside-postgres" : ""}`,
+    ...(TEST_DATABASE_URL ? [`test:postgres -- ${workers}`] : []),
+    `test:app -- ${workers}`,
     "test:bundles",
     "lint",
     "types",
@@ -63,9 +63,8 @@ async function check(script) {
 }
 
 console.log("Running lint, types, the phone bundles and the tests. This takes some minutes.");
-// More than there are cores, since each spends part of its time waiting. The five long ones always
-// start at once, so that none is left to run alone at the end.
-const limit = pLimit(Math.max(5, cores + 1));
+// More than there are cores, since each spends part of its time waiting.
+const limit = pLimit(cores + 1);
 const results = await Promise.all(CHECKS.map((script) => limit(check, script)));
 const failed = results.filter(({ passed }) => !passed);
 if (failed.length > 0) {

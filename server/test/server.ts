@@ -1,5 +1,7 @@
-import { rmSync } from "node:fs";
+import { readFileSync, rmSync } from "node:fs";
+import path from "node:path";
 import type { Role } from "@mortgage/core/loan/kinds";
+import { sql } from "kysely";
 import { afterAll } from "vitest";
 import type { NewUser } from "../src/accounts/users";
 import { PRODUCT } from "../src/product";
@@ -7,10 +9,18 @@ import { Caller } from "../src/demo/caller";
 import { enrol } from "../src/demo/people";
 import { buildServer } from "../src/http/server";
 import { MIGRATIONS } from "../src/migrations";
+import { openSqlite } from "../src/platform/database/sqlite";
 import { Refusal } from "../src/platform/errors";
+import { memoryStore } from "../src/platform/files/memoryStore";
 import { runDueJobs } from "../src/platform/jobs";
-import { closeServices, memoryStorage, openServices, openStorage } from "../src/platform/open";
-import { readSettings } from "../src/platform/settings";
+import {
+    closeServices,
+    memoryStorage,
+    openServices,
+    openStorage,
+    type Storage,
+} from "../src/platform/open";
+import { readSettings, type Settings } from "../src/platform/settings";
 import { readWaiting } from "../src/reading/queue";
 import { scratchDatabase } from "./database";
 import { mailTo } from "./outbox";
@@ -19,6 +29,19 @@ import { scratchFolder } from "./process";
 export const TEST_KEY = "a key for tests and for nothing else";
 
 const NAMES = { borrower: "Avery Stone", agent: "Blake Rivera", officer: "Casey Morgan" };
+
+let firstDatabase: Promise<Buffer> | undefined;
+
+/** The migrations take longer than many a test, so they run once and their result is copied. */
+async function migratedStorage(settings: Settings): Promise<Storage> {
+    firstDatabase ??= openServices(settings, memoryStorage(), MIGRATIONS).then(async (services) => {
+        const file = path.join(settings.DATA_DIR, "migrated");
+        await sql`vacuum into ${file}`.execute(services.db);
+        await closeServices(services);
+        return readFileSync(file);
+    });
+    return { db: openSqlite(await firstDatabase), engine: "sqlite", store: memoryStore() };
+}
 
 /** The real server inside the test's process, on an empty database. */
 export async function startServer(env: Record<string, string> = {}) {
@@ -36,7 +59,7 @@ export async function startServer(env: Record<string, string> = {}) {
     const clock = { shift: 0 };
     const services = await openServices(
         settings,
-        database.url ? openStorage(settings) : memoryStorage(),
+        database.url ? openStorage(settings) : await migratedStorage(settings),
         MIGRATIONS,
         clock,
     );

@@ -40,6 +40,7 @@ test(
                 properties: Object.fromEntries(queried.map(({ name, schema }) => [name, schema])),
             };
             let caller, valid;
+            let wasAccepted = false;
             for (let sent = 0; sent < each; sent++) {
                 if (sent % REQUESTS_A_TEAM === 0) {
                     const team = await newTeam(server);
@@ -67,6 +68,7 @@ test(
                 };
                 const reply = await caller.attempt(key, input);
                 counts[reply.statusCode < 400 ? "accepted" : "refused"]++;
+                wasAccepted ||= reply.statusCode < 400;
                 const isJson = reply.headers["content-type"]?.includes("json");
                 if (
                     reply.statusCode >= 500 ||
@@ -74,6 +76,11 @@ test(
                 ) {
                     faults.set(key, JSON.stringify(input).slice(0, 600));
                 }
+            }
+            // So that every route's queries run on this engine.
+            if (!wasAccepted && allowed.length > 0) {
+                const { statusCode, body } = await caller.attempt(key, valid);
+                if (statusCode >= 400) faults.set(key, `The valid request got ${body}`);
             }
         }
         console.log(counts);

@@ -8,9 +8,7 @@ import { SCREEN_ROUTES } from "./screens";
 
 // The long run: SEQUENCE_SEEDS=1-50 npx vitest run sequences. One seed, such as 17, repeats its failure.
 const { SEQUENCE_SEEDS } = process.env;
-const [first, last = first] = (SEQUENCE_SEEDS ?? (ON_POSTGRES ? "3" : "1-2"))
-    .split("-")
-    .map(Number);
+const [first, last = first] = (SEQUENCE_SEEDS ?? "1-3").split("-").map(Number);
 const seeds = Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
 test("every write has an action and every reply a screen, or a reason for having none", () => {

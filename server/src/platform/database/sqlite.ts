@@ -4,7 +4,8 @@ import type { Db } from "./types";
 
 const CACHED_STATEMENTS = 500;
 
-export function openSqlite(file: string): Db {
+/** Given a file's bytes in place of its path, it opens a copy in memory. */
+export function openSqlite(file: string | Buffer): Db {
     const sqlite = new Sqlite(file, { timeout: 10_000 });
     sqlite.pragma("journal_mode = WAL");
     sqlite.pragma("synchronous = FULL");
