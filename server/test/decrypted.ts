@@ -1,6 +1,6 @@
 import { sql } from "kysely";
-import { sealingOf } from "../src/backup/rotate";
 import { tableNames } from "../src/backup/snapshot";
+import { placeIn } from "../src/platform/sealedRows";
 import type { Services } from "../src/platform/services";
 
 /** Every row of every table as text, with what is sealed opened. A value that does not open throws. */
@@ -8,7 +8,7 @@ export async function everythingStored({ db, engine, cipher }: Services): Promis
     const lines: string[] = [];
     for (const table of await tableNames(db, engine)) {
         for (const row of (await sql<any>`select * from ${sql.id(table)}`.execute(db)).rows) {
-            const sealed = row.sealed && cipher.open(row.sealed, sealingOf(table).sealedFor(row));
+            const sealed = row.sealed && cipher.open(row.sealed, placeIn(table, row));
             lines.push(`${table} ${JSON.stringify({ ...row, sealed })}`);
         }
     }

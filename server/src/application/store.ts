@@ -16,6 +16,7 @@ import type { Verified } from "@mortgage/core/loan/qualifying/qualify";
 import type { LoanRecord } from "../loan/store";
 import { flag } from "../platform/database/types";
 import { notFound } from "../platform/errors";
+import { placeIn } from "../platform/sealedRows";
 import type { Services, Tx } from "../platform/services";
 import type { Signer } from "./signers";
 import type { WrittenCopy } from "./writtenCopy";
@@ -52,10 +53,6 @@ export interface Submission {
     submittedAt: string;
 }
 
-function sealedFor(loanId: string, part: Step | "signed" | "verified"): string {
-    return `application/${loanId}/${part}`;
-}
-
 export async function readSteps({ db, cipher }: Services, loanId: string): Promise<StoredStep[]> {
     const rows = await db
         .selectFrom("applicationSteps")
@@ -66,7 +63,7 @@ export async function readSteps({ db, cipher }: Services, loanId: string): Promi
     return rows.map(({ sealed, complete, editSeries, editNumber, parts, ...row }) =>
         upgraded({
             ...row,
-            payload: cipher.open<StepPayload>(sealed, sealedFor(loanId, row.step)),
+            payload: cipher.open<StepPayload>(sealed, placeIn("applicationSteps", row)),
             complete: complete === 1,
             edit: editSeries ? { series: editSeries, number: editNumber ?? 0 } : undefined,
             parts: parts ? JSON.parse(parts) : undefined,
@@ -82,7 +79,7 @@ export async function writeStep(
     const row = {
         ...rest,
         version: ANSWERS_VERSION,
-        sealed: tx.cipher.seal(payload, sealedFor(step.loanId, step.step)),
+        sealed: tx.cipher.seal(payload, placeIn("applicationSteps", step)),
         complete: flag(complete),
         editSeries: edit?.series ?? null,
         editNumber: edit?.number ?? null,
@@ -107,7 +104,7 @@ export async function readSubmission(
         .where("loanId", "=", loanId)
         .executeTakeFirst();
     if (!row) return undefined;
-    const place = sealedFor(loanId, "signed");
+    const place = placeIn("submissions", { loanId });
     const { version, ...stored } = cipher.open<Submission & { version: number }>(row.sealed, place);
     const steps = STEPS.map((step) => ({
         step,
@@ -124,7 +121,7 @@ export async function writeSubmission(
 ): Promise<void> {
     const sealed = tx.cipher.seal(
         { ...submission, version: ANSWERS_VERSION },
-        sealedFor(loanId, "signed"),
+        placeIn("submissions", { loanId }),
     );
     await tx.db.insertInto("submissions").values({ loanId, sealed }).execute();
 }
@@ -158,11 +155,11 @@ export async function readVerified({ db, cipher }: Services, loanId: string): Pr
         .select("sealed")
         .where("loanId", "=", loanId)
         .executeTakeFirst();
-    return row ? cipher.open(row.sealed, sealedFor(loanId, "verified")) : {};
+    return row ? cipher.open(row.sealed, placeIn("verifiedFigures", { loanId })) : {};
 }
 
 export async function writeVerified(tx: Tx, loanId: string, verified: Verified): Promise<void> {
-    const sealed = tx.cipher.seal(verified, sealedFor(loanId, "verified"));
+    const sealed = tx.cipher.seal(verified, placeIn("verifiedFigures", { loanId }));
     await tx.db
         .insertInto("verifiedFigures")
         .values({ loanId, sealed })

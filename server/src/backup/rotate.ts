@@ -7,6 +7,7 @@ import type { Db, Engine } from "../platform/database/types";
 import { KEY_CHECK, keyCheckOf, storeKeyring, unlock } from "../platform/dataKey";
 import { codeOf, CommandError } from "../platform/errors";
 import type { Storage } from "../platform/open";
+import { keyColumnsOf, placeIn } from "../platform/sealedRows";
 import type { Settings } from "../platform/settings";
 import { readValue } from "../platform/storedValues";
 import { tableNames } from "./snapshot";
@@ -14,36 +15,6 @@ import { tableNames } from "./snapshot";
 type Row = Record<string, string>;
 
 const ROWS_AT_ONCE = 500;
-
-/** The columns that tell a table's rows apart, and the place that a row is sealed for. */
-interface Sealing {
-    by: string[];
-    sealedFor(row: Row): string;
-}
-
-const BY_ID: Sealing = { by: ["id"], sealedFor: ({ id }) => id };
-const SEALINGS: Record<string, Sealing> = {
-    replies: { by: ["key"], sealedFor: ({ key }) => key },
-    closings: { by: ["loanId"], sealedFor: ({ loanId }) => `closing/${loanId}` },
-    denials: { by: ["loanId"], sealedFor: ({ loanId }) => `denial/${loanId}` },
-    scenarios: {
-        by: ["ownerId", "id"],
-        sealedFor: ({ ownerId, id }) => `scenario/${ownerId}/${id}`,
-    },
-    submissions: { by: ["loanId"], sealedFor: ({ loanId }) => `application/${loanId}/signed` },
-    verifiedFigures: {
-        by: ["loanId"],
-        sealedFor: ({ loanId }) => `application/${loanId}/verified`,
-    },
-    applicationSteps: {
-        by: ["loanId", "step"],
-        sealedFor: ({ loanId, step }) => `application/${loanId}/${step}`,
-    },
-};
-
-export function sealingOf(table: string): Sealing {
-    return SEALINGS[table] ?? BY_ID;
-}
 
 async function hasSealedColumn(db: Db, engine: Engine, table: string): Promise<boolean> {
     const query =
@@ -55,7 +26,7 @@ async function hasSealedColumn(db: Db, engine: Engine, table: string): Promise<b
 
 /** Returns how many rows did not open. Those stay as they are, and so does the key that sealed them. */
 async function resealTable(trx: Db, cipher: Cipher, table: string): Promise<number> {
-    const { by, sealedFor } = sealingOf(table);
+    const by = keyColumnsOf(table);
     const columns = sql.join(by.map((name) => sql.id(name)));
     const keyOf = (row: Row): unknown => sql.join(by.map((name) => row[name]));
     let damaged = 0;
@@ -64,9 +35,10 @@ async function resealTable(trx: Db, cipher: Cipher, table: string): Promise<numb
             select * from ${sql.id(table)} where sealed <> '' ${rest}
             order by ${columns} limit ${ROWS_AT_ONCE}`.execute(trx);
         for (const row of rows) {
+            const place = placeIn(table, row);
             let sealed: string;
             try {
-                sealed = cipher.seal(cipher.open(row.sealed, sealedFor(row)), sealedFor(row));
+                sealed = cipher.seal(cipher.open(row.sealed, place), place);
             } catch {
                 damaged++;
                 continue;

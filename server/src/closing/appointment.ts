@@ -12,6 +12,7 @@ import { moveDates } from "../loan/clocks";
 import { lastVersionOf, recordEvent } from "../loan/events";
 import { holderOf, type LoanRecord } from "../loan/store";
 import { conflict, invalidField } from "../platform/errors";
+import { placeIn } from "../platform/sealedRows";
 import type { Services } from "../platform/services";
 
 declare module "../platform/database/types" {
@@ -30,10 +31,6 @@ interface Appointment extends Details {
 const NO_TIMES = { time: null, fundsDueOn: null, fundsDueTime: null };
 const NONE: Appointment = { ...NO_TIMES, place: null, bring: null, phone: null, day: null };
 
-function sealedFor(loanId: string): string {
-    return `closing/${loanId}`;
-}
-
 /** When the closing date moves, the times that were set for the old one no longer hold. */
 export async function appointmentOf(
     { db, cipher }: Services,
@@ -45,7 +42,7 @@ export async function appointmentOf(
         .where("loanId", "=", loan.id)
         .executeTakeFirst();
     if (!row || !loan.closingDate) return NONE;
-    const stored = cipher.open<Appointment>(row.sealed, sealedFor(loan.id));
+    const stored = cipher.open<Appointment>(row.sealed, placeIn("closings", { loanId: loan.id }));
 
     return stored.day === loan.closingDate ? stored : { ...stored, ...NO_TIMES };
 }
@@ -101,7 +98,7 @@ export async function arrangeClosing(
     }
 
     const appointment: Appointment = { ...details, day: closingDate };
-    const sealed = tx.cipher.seal(appointment, sealedFor(loan.id));
+    const sealed = tx.cipher.seal(appointment, placeIn("closings", { loanId: loan.id }));
     await tx.db
         .insertInto("closings")
         .values({ loanId: loan.id, sealed })

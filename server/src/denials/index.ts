@@ -16,6 +16,7 @@ import { holderOf, type LoanRecord } from "../loan/store";
 import { conflict, forbidden, invalidField, notFound } from "../platform/errors";
 import { letterhead } from "../platform/pdf/letterhead";
 import { renderPdf } from "../platform/pdf/render";
+import { placeIn } from "../platform/sealedRows";
 import type { Tx } from "../platform/services";
 
 /** The notice with its letterhead, as it was sent. */
@@ -64,7 +65,7 @@ export async function recordDenial(tx: Tx, loan: LoanRecord, denial: DenialField
         withScore[who] = denialNotice({ ...facts, score: { ...score, name } });
     }
     const notice: SentNotice = { lender, parts: denialNotice(facts), withScore };
-    const sealed = tx.cipher.seal(notice, `denial/${loan.id}`);
+    const sealed = tx.cipher.seal(notice, placeIn("denials", { loanId: loan.id }));
     await tx.db.insertInto("denials").values({ loanId: loan.id, sealed, at }).execute();
 }
 
@@ -87,7 +88,10 @@ async function noticeOf(ctx: Ctx, loanId: string, asked?: Who): Promise<Copy> {
         .select("sealed")
         .where("loanId", "=", loan.id)
         .executeTakeFirstOrThrow(() => notFound("notice"));
-    const { lender, parts, withScore } = ctx.cipher.open<SentNotice>(sealed, `denial/${loan.id}`);
+    const { lender, parts, withScore } = ctx.cipher.open<SentNotice>(
+        sealed,
+        placeIn("denials", { loanId: loan.id }),
+    );
     const manages = hasRight(ctx.user.id, loan, "manage");
     const who = manages ? (asked ?? "borrower") : own;
     const scoreByMail =

@@ -52,7 +52,7 @@ export class Cipher {
         return hash.readBigUInt64BE().toString(36).slice(-6);
     }
 
-    /** Any JSON value, as text for a column. `key rotate` must know its place: see `SEALINGS`. */
+    /** Any JSON value, as text for a column. `key rotate` must know its place: see `placeIn`. */
     seal(value: unknown, place: string): string {
         const head = randomBytes(HEAD_BYTES).fill(WHOLE_FORMAT, 0, 1);
         const cipher = createCipheriv("aes-256-gcm", this.newestFirst[0], head.subarray(1));

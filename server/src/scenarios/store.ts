@@ -9,15 +9,17 @@ import type { Ctx, UserTx } from "../http/call";
 import { mapPage, newestFirst } from "../platform/database/paging";
 import { conflict, invalidField, notFound } from "../platform/errors";
 import { newId } from "../platform/ids";
+import { placeIn } from "../platform/sealedRows";
 import { loadRateSheet } from "./rateSheet";
 import type { ScenarioRow } from "./tables";
 
-function sealedFor(ownerId: string, id: string): string {
-    return `scenario/${ownerId}/${id}`;
-}
-
 function present({ cipher }: Ctx, { ownerId, id, sealed, createdAt }: ScenarioRow): Scenario {
-    return { ...cipher.open<Scenario>(sealed, sealedFor(ownerId, id)), id, ownerId, createdAt };
+    return {
+        ...cipher.open<Scenario>(sealed, placeIn("scenarios", { ownerId, id })),
+        id,
+        ownerId,
+        createdAt,
+    };
 }
 
 async function findScenario(ctx: Ctx, id: string): Promise<Scenario | undefined> {
@@ -33,7 +35,7 @@ async function findScenario(ctx: Ctx, id: string): Promise<Scenario | undefined>
 /** A scenario that exists already keeps its date and its place in the list. */
 async function store(tx: UserTx, id: string, contents: object): Promise<Scenario> {
     const ownerId = tx.user.id;
-    const sealed = tx.cipher.seal(contents, sealedFor(ownerId, id));
+    const sealed = tx.cipher.seal(contents, placeIn("scenarios", { ownerId, id }));
     const row = await tx.db
         .insertInto("scenarios")
         .values({ ownerId, id, position: newId(), sealed, createdAt: tx.now() })
