@@ -4,6 +4,7 @@ import { draftFrom, WHO, type Who } from "@mortgage/core/loan/application/steps"
 import { whoOf } from "@mortgage/core/loan/rights";
 import type { Day } from "@mortgage/core/time/days";
 import type { Ctx } from "../http/call";
+import { leftAfterSubmit } from "../loan/members";
 import { holderOf, type LoanRecord } from "../loan/store";
 import type { PartState, StoredStep } from "./store";
 
@@ -16,14 +17,7 @@ export function ownPartOf(userId: string, loan: LoanRecord): Who | null {
 export async function readingAs({ db, user }: Ctx, loan: LoanRecord): Promise<Who | null> {
     const who = whoOf(user.id, loan) ?? null;
     if (!who || !loan.submittedAt || holderOf(loan, "coBorrower")) return ownPartOf(user.id, loan);
-    // A place that was left keeps the status that the loan then had.
-    const former = await db
-        .selectFrom("loanMembers")
-        .select("id")
-        .where("loanId", "=", loan.id)
-        .where("part", "=", "coBorrower")
-        .where("status", "!=", "draft")
-        .executeTakeFirst();
+    const former = await leftAfterSubmit(db).where("loanId", "=", loan.id).executeTakeFirst();
     return former ? who : null;
 }
 

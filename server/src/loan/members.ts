@@ -85,6 +85,16 @@ export function placesOf(
     return db.selectFrom("loanMembers").where("userId", "=", userId).where("leftAt", "is", null);
 }
 
+/** The places that co-borrowers left after Submit. One that is left keeps the loan's status of that time. */
+export function leftAfterSubmit(db: Db): SelectQueryBuilder<Tables, "loanMembers", { id: string }> {
+    return db
+        .selectFrom("loanMembers")
+        .select("id")
+        .where("part", "=", "coBorrower")
+        .where("leftAt", "is not", null)
+        .where("status", "!=", "draft");
+}
+
 /** Locks a loan's borrowers, as must be done before the loan, and gives the first borrower. */
 export async function lockBorrowers(tx: Tx, loanId: string): Promise<UserRow | undefined> {
     const places = await tx.db

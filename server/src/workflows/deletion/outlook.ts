@@ -1,7 +1,7 @@
 import type { DeletionOutlook } from "@mortgage/core/api/deletion";
 import { accountMay, whoOf } from "@mortgage/core/loan/rights";
 import type { UserRow } from "../../accounts/tables";
-import { openLoanOf, placesOf } from "../../loan/members";
+import { leftAfterSubmit, openLoanOf, placesOf } from "../../loan/members";
 import { holderOf, isBeingAdded } from "../../loan/store";
 import type { Db } from "../../platform/database/types";
 import type { Services } from "../../platform/services";
@@ -33,17 +33,15 @@ export async function submittedLoanCount(db: Db, borrowerId: string): Promise<nu
 /** Whether they were taken off a submitted loan as its co-borrower, or wrote in another's thread. */
 export async function addedToOthersLoan(db: Db, userId: string): Promise<boolean> {
     const written = db.selectFrom("messages").select("loanId").where("senderId", "=", userId);
-    const place = await db
+    const wroteThere = db
         .selectFrom("loanMembers")
         .select("id")
         .where("userId", "=", userId)
         .where("part", "=", "coBorrower")
-        .where((eb) =>
-            eb.or([
-                eb("leftAt", "is not", null).and("status", "!=", "draft"),
-                eb.exists(written.where("loanId", "=", eb.ref("loanMembers.loanId"))),
-            ]),
-        )
+        .where("loanId", "in", written);
+    const place = await leftAfterSubmit(db)
+        .where("userId", "=", userId)
+        .union(wroteThere)
         .executeTakeFirst();
     return place !== undefined;
 }
