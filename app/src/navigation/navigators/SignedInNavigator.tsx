@@ -1,13 +1,7 @@
 import { type DocumentTitleOptions, NavigationContainer } from "@react-navigation/native";
-import {
-    createElement,
-    type ReactElement,
-    useDeferredValue,
-    useMemo,
-    useRef,
-    useState,
-} from "react";
+import { createElement, type ReactElement, useMemo, useRef, useState } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { TabBarRoom } from "@/components/bottomRoom";
 import { dropScreenQuestion } from "@/components/confirm";
 import { inWizard } from "@/data/storage/preferences";
@@ -69,7 +63,6 @@ export function SignedInNavigator({ role }: { role: Persona }): ReactElement {
     const palette = usePalette();
     const theme = useMemo(() => navigationThemeOf(palette), [palette]);
     const linking = useMemo(() => linkingFor(role), [role]);
-    const painted = useDeferredValue(true, false);
     const screenKey = useRef<string>(undefined);
 
     function onReady(): void {
@@ -114,7 +107,9 @@ export function SignedInNavigator({ role }: { role: Persona }): ReactElement {
                     </Stack.Screen>
                 ))}
             </Stack.Navigator>
-            {painted && <KeptForOffline />}
+            <AfterFirstPaint>
+                <KeptForOffline />
+            </AfterFirstPaint>
         </NavigationContainer>
     );
 }

@@ -8,7 +8,7 @@ import { isFinal } from "@mortgage/core/loan/status";
 import { dayOf, formatDay } from "@mortgage/core/time/days";
 import FileDown from "lucide-react-native/icons/file-down";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
-import { BelowTheFold } from "@/components/BelowTheFold";
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { Card } from "@/components/Card";
 import { Chips } from "@/components/Chips";
 import { MenuGroup, MenuRow } from "@/components/MenuGroup";
@@ -103,14 +103,14 @@ function Answers({ loanId, saved, isCurrent, loan }: AnswersProps): ReactElement
             ) : (
                 <SummaryCard title="Summary, at today's rates" rows={today} />
             )}
-            <BelowTheFold>
+            <AfterFirstPaint>
                 <ApplicationSections
                     sections={signed?.sections ?? describeApplication(answers)}
                     action={manages && isCurrent && isOpen ? amend : undefined}
                     noticeFor={(step) => step === 2 && manages && isCurrent && reveals}
                 />
                 {saved.consents.length > 0 && <Consents consents={[...saved.consents, ...later]} />}
-            </BelowTheFold>
+            </AfterFirstPaint>
         </>
     );
 }

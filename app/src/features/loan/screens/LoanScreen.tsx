@@ -4,7 +4,7 @@ import { isFinal } from "@mortgage/core/loan/status";
 import Archive from "lucide-react-native/icons/archive";
 import FileBadge from "lucide-react-native/icons/file-badge";
 import type { ReactElement } from "react";
-import { BelowTheFold } from "@/components/BelowTheFold";
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { Button } from "@/components/Button";
 import { ListCard } from "@/components/ListCard";
 import { type Loadable, QueryState } from "@/components/QueryView";
@@ -33,7 +33,7 @@ function Submitted({ home }: { home: LoanHome }): ReactElement {
         <>
             <LoanCards home={home} />
             {isFinal(status) && <StartButton label="Start a new application" />}
-            <BelowTheFold>
+            <AfterFirstPaint>
                 <BorrowerLinks home={home}>
                     {isShopping && (
                         <LinkRow
@@ -43,7 +43,7 @@ function Submitted({ home }: { home: LoanHome }): ReactElement {
                         />
                     )}
                 </BorrowerLinks>
-            </BelowTheFold>
+            </AfterFirstPaint>
         </>
     );
 }
@@ -98,7 +98,7 @@ export default function LoanScreen(): ReactElement {
             ) : (
                 <NotSubmitted query={query} progress={progress} />
             )}
-            <BelowTheFold>{news && <LatestNews post={news} />}</BelowTheFold>
+            <AfterFirstPaint>{news && <LatestNews post={news} />}</AfterFirstPaint>
             {past > 0 && (
                 <ListCard
                     icon={Archive}

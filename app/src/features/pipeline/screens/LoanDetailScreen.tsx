@@ -17,7 +17,7 @@ import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { lazy, type ReactElement, Suspense, useState } from "react";
-import { BelowTheFold } from "@/components/BelowTheFold";
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { ListCard } from "@/components/ListCard";
@@ -216,13 +216,13 @@ function LoanDetail({
             )}
             {open && <DueDates {...overview} />}
             <TermsCard {...overview} />
-            <BelowTheFold>
+            <AfterFirstPaint>
                 <Links {...overview} />
                 <Qualifying loan={loan} />
                 <People {...overview} />
                 <Exports loan={loan} />
                 {open && loan.rights.includes("decide") && <WaysOut loan={loan} move={move} />}
-            </BelowTheFold>
+            </AfterFirstPaint>
         </StackScreen>
     );
 }
