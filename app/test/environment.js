@@ -1,4 +1,8 @@
+const { setMaxListeners } = require("node:events");
 const ReactNativeEnvironment = require(require("jest-expo/jest-preset").testEnvironment);
+
+// Every request under way listens for the sign-in to end, and Node takes more than ten for a leak.
+setMaxListeners(100);
 
 /**
  * Ends a test at an uncaught error. When a render throws inside `findBy` or `waitFor`, their
