@@ -29,6 +29,7 @@ import { addOwnParts } from "./ownParts";
 import { addLoanTerms } from "./loanTerms";
 import { addPaperless } from "./paperless";
 import { orderFormerTime } from "./formerTime";
+import { orderGiftLinkEnds } from "./giftLinkEnds";
 import { addPostRevisions } from "./postRevisions";
 import { createReadings } from "./readings";
 import { freezeScenarioSheets } from "./scenarioSheets";
@@ -80,4 +81,5 @@ export const MIGRATIONS: Migrations = {
     "040-teammates": addTeammates,
     "041-second-step-and-links": addSecondStepAndLinks,
     "042-former-time": orderFormerTime,
+    "043-gift-link-ends": orderGiftLinkEnds,
 };

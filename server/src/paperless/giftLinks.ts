@@ -56,11 +56,11 @@ export async function endLink(
     tx: Tx,
     id: string,
     endedAs: GiftLinkEnd,
-    signed?: Pick<GiftLinkRow, "documentId" | "storageKey">,
+    details?: Partial<Pick<GiftLinkRow, "documentId" | "storageKey" | "unneededSince">>,
 ): Promise<void> {
     await tx.db
         .updateTable("giftLinks")
-        .set({ endedAs, endedAt: tx.now(), ...signed })
+        .set({ endedAs, endedAt: tx.now(), ...details })
         .where("id", "=", id)
         .where("endedAs", "is", null)
         .execute();
@@ -136,7 +136,7 @@ export async function endStaleLinks(tx: Tx, loan: LoanRecord, type: EventType): 
             await endLink(tx, link.id, "outdated");
             if (stateOf(link, today) === "open") stranded.push(giver);
         } else if (isFinal(loan.status) || !gift || !condition || condition.status === "cleared")
-            await endLink(tx, link.id, "unneeded");
+            await endLink(tx, link.id, "unneeded", { unneededSince: loan.version });
     }
     if (stranded.length > 0) await recordEvent(tx, loan, "giftLinksOutdated", { givers: stranded });
 }

@@ -24,6 +24,8 @@ export interface GiftLinkRow {
     lastDay: Day;
     endedAs: GiftLinkEnd | null;
     endedAt: string | null;
+    /** The loan's version at the change that ended it as `unneeded`. */
+    unneededSince: number | null;
     /** Once signed: the letter under the condition, and the giver's own copy. */
     documentId: string | null;
     storageKey: string | null;

@@ -1,4 +1,4 @@
-import { MINUTE } from "@mortgage/core/time/days";
+import { DAY, MINUTE } from "@mortgage/core/time/days";
 import { expect, test } from "vitest";
 import { loanWithCondition, pdfOf } from "../../test/documents";
 import { inboxOf, loanIn } from "../../test/loans";
@@ -129,6 +129,22 @@ test("a giver's link that ended as its condition cleared works again", async () 
     expect(await visit()).toBe(410);
     await officer.call("POST /documents/:id/review/undo", { params, body: {} });
     expect(await visit()).toBe(200);
+
+    // One that ended before the verdict stays dead, though the clock then ran ahead.
+    await server.advance(DAY);
+    await officer.call("POST /documents/:id/review", { params, body: { decision: "accept" } });
+    await server.advance(-DAY);
+    await officer.call("PATCH /loans/:id/conditions/:conditionId", {
+        params: { id, conditionId },
+        body: { status: "open" },
+    });
+    const second = { id: (await borrower.call("POST /documents", { form })).id };
+    await officer.call("POST /documents/:id/review", {
+        params: second,
+        body: { decision: "accept" },
+    });
+    await officer.call("POST /documents/:id/review/undo", { params: second, body: {} });
+    expect(await visit()).toBe(410);
 });
 
 test("the queue pages across loans, and leaves out a loan that has ended", async () => {

@@ -74,11 +74,10 @@ async function undo(tx: UserTx, loan: LoanRecord, row: DocumentRow, from?: strin
         // A giver's link ended as the condition cleared. The next event ends it again if it must.
         await db
             .updateTable("giftLinks")
-            .set({ endedAs: null, endedAt: null })
+            .set({ endedAs: null, endedAt: null, unneededSince: null })
             .where("loanId", "=", loan.id)
             .where("conditionId", "=", conditionId)
-            .where("endedAs", "=", "unneeded")
-            .where("endedAt", ">=", verdict.at)
+            .where("unneededSince", ">=", verdict.version)
             .execute();
     }
     const reached = await retract(tx, verdict.id, replaced.notices);

@@ -1,0 +1,5 @@
+import type { Db } from "../platform/database/types";
+
+export async function orderGiftLinkEnds({ schema }: Db): Promise<void> {
+    await schema.alterTable("giftLinks").addColumn("unneededSince", "integer").execute();
+}
