@@ -55,7 +55,7 @@ export async function addAnswer(
     tx: UserTx,
     loan: LoanRecord,
     condition: StoredCondition,
-    file: KeptFile & { name: string },
+    file: KeptFile & { name: string; loanVersion?: number },
     how: How,
 ): Promise<DocumentRow> {
     checkUncleared(condition);

@@ -23,7 +23,8 @@ export const fileFromMessage: StagedHandler<"POST /loans/:id/messages/:messageId
     if (message.senderId !== ctx.user.id && !hasRight(ctx.user.id, seen, "confide"))
         throw forbidden("You can file only what you sent.");
     const original = await attachedTo(ctx, { loan: seen, row: message });
-    const { mime, pages, sizeBytes } = original;
+    // A copy of a file from a former co-borrower's time is of that time too.
+    const { mime, pages, sizeBytes, loanVersion } = original;
     const { name } = wordsOf(ctx, original);
 
     return uploadLane(seen.id, async () =>
@@ -45,7 +46,7 @@ export const fileFromMessage: StagedHandler<"POST /loans/:id/messages/:messageId
                     .executeTakeFirst();
                 if (filed) return presentDocument(tx, loan, filed);
 
-                const file = { name, mime, pages, sizeBytes, storageKey };
+                const file = { name, mime, pages, sizeBytes, storageKey, loanVersion };
                 const row = await addAnswer(tx, loan, condition, file, how);
                 await tx.db
                     .insertInto("filings")

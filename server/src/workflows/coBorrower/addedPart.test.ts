@@ -299,6 +299,31 @@ test.each(["signed the original", "was added too"])(
     },
 );
 
+test("a file from the earlier co-borrower's messages stays closed to a later one once it is filed", async () => {
+    const { noor, officer, id, on } = await sent();
+    const file = new File([await pdfOf()], "Noor's tax return.pdf");
+    const form = { loanId: id, attachment: "true", file } as const;
+    const attachmentKey = (await noor.call("POST /documents", { form })).id;
+    const message = await noor.call("POST /loans/:id/messages", {
+        ...on,
+        body: { body: "Here it is", attachmentKey },
+    });
+    await officer.call(REMOVE, on);
+    const omar = await server.person("borrower", { name: "Omar Reyes" });
+    await seatCoBorrower(officer, id, omar);
+
+    const [condition] = (await officer.call("GET /loans/:id/conditions", on)).items;
+    const copy = await officer.call("POST /loans/:id/messages/:messageId/file", {
+        params: { id, messageId: message.id },
+        body: { conditionId: condition.id },
+    });
+    expect(copy.name).toBe(file.name);
+    const { items } = await omar.call("GET /loans/:id/documents", on);
+    expect(items).toMatchObject([{ id: copy.id, name: null }]);
+    const opened = await omar.attempt("GET /documents/:id/file", { params: copy });
+    expect(opened.statusCode).toBe(403);
+});
+
 test("a later co-borrower is asked nothing that was the earlier one's, nor to sign beside them", async () => {
     const { borrower, officer, noor, id, on } = await sent();
     await officer.call(ACCEPT, on);

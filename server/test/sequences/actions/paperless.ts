@@ -141,5 +141,6 @@ export default {
             ["condition_cleared", "too_many_pages"],
         );
         addAnswer(walk, loan, user, condition, stored?.id);
+        if (stored && loan.formerTime?.includes(messageId)) loan.formerTime.push(stored.id);
     }),
 } satisfies Actions;
