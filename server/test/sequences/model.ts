@@ -77,6 +77,10 @@ export interface Loan {
     seatedAt?: number;
     /** The ids of its files and messages when a co-borrower was last amended off. */
     formerTime?: string[];
+    /** A co-borrower's account has left since Submit, so only the officer invites the next. */
+    placeWasLeft?: boolean;
+    /** The added part that is on the application. It goes with the place to another account. */
+    acceptedPart?: object;
     coShared?: boolean;
     invited?: User;
     /** While a co-borrower is being added after Submit. */
@@ -114,8 +118,9 @@ export function borrowersOf({ borrower, coBorrower }: Loan): User[] {
 export function unseat(loan: Loan): void {
     if (loan.coBorrower && !loan.coShared) loan.shared = false;
     if (loan.coBorrower) loan.formerTime = [...loan.files, ...loan.messages].map(({ id }) => id);
+    if (loan.coBorrower && !isDraft(loan)) loan.placeWasLeft = true;
     Object.assign(loan, { coBorrower: undefined, invited: undefined, isJoint: false });
-    loan.adding = undefined;
+    loan.adding = loan.acceptedPart = undefined;
     if (isDraft(loan)) loan.signed = undefined;
 }
 

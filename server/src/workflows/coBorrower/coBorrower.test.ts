@@ -382,6 +382,15 @@ describe("coming off", () => {
         await amend(corrected);
     });
 
+    test("the first borrower cannot give a place that was left to another mailbox", async () => {
+        const { borrower, officer, id, params } = await joined();
+        await officer.call(REMOVE, { params, query: { only: "account" } });
+        const { email } = (await server.person("borrower")).user;
+        await expect(invite(borrower, id, email)).rejects.toThrow(/only your loan officer/);
+        const { code } = await invite(officer, id, email);
+        expect(await invite(borrower, id, email)).toMatchObject({ code });
+    });
+
     test("an account that joined by mistake is taken off for good, and the right one invited", async () => {
         const { borrower, officer, noor: wrong, id, params } = await joined();
         await giveDisclosures(officer, id);

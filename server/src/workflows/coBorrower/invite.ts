@@ -1,6 +1,7 @@
 import type { CoBorrower } from "@mortgage/core/api/coBorrower";
 import { shortName } from "@mortgage/core/loan/application/applicants";
 import { draftFrom, type ApplicationDraft } from "@mortgage/core/loan/application/steps";
+import { hasRight } from "@mortgage/core/loan/rights";
 import { splitName } from "@mortgage/core/text/names";
 import { isDeepStrictEqual } from "node:util";
 import { activeUser } from "../../accounts/users";
@@ -10,10 +11,12 @@ import { blankStep, readSteps, writeStep } from "../../application/store";
 import type { Api, UserTx } from "../../http/call";
 import { openLoan } from "../../loan/access";
 import { recordEvent } from "../../loan/events";
+import { leftAfterSubmit } from "../../loan/members";
 import { holderOf, type LoanRecord } from "../../loan/store";
 import { inviteeOf, inviteOf, type Invitee } from "../../loan/invite";
 import {
     countInvite,
+    inviteFor,
     isBorrowersMailbox,
     mailInvite,
     stillWorks,
@@ -74,6 +77,17 @@ async function listOnDraft(tx: Tx, draft: LoanRecord, { name, email }: Invitee):
     });
 }
 
+/** Whoever joins reads the co-borrower's private answers, which the first borrower may not. */
+async function checkMayChoose(tx: UserTx, loan: LoanRecord, email: string): Promise<void> {
+    if (!loan.coBorrowerName || hasRight(tx.user.id, loan, "manage")) return;
+    const wasLeft = await leftAfterSubmit(tx.db).where("loanId", "=", loan.id).executeTakeFirst();
+    if (!wasLeft || (await inviteFor(tx, loan.id, email))) return;
+    throw invalidField(
+        "email",
+        "Another account has been this loan's co-borrower, so only your loan officer can invite the next.",
+    );
+}
+
 async function invite(tx: UserTx, loan: LoanRecord, invitee: Invitee): Promise<void> {
     if (holderOf(loan, "coBorrower"))
         throw conflict("co_borrower_joined", "The co-borrower has joined already.");
@@ -83,6 +97,7 @@ async function invite(tx: UserTx, loan: LoanRecord, invitee: Invitee): Promise<v
             "That address reaches the first borrower. The co-borrower needs their own to sign in.",
         );
     }
+    await checkMayChoose(tx, loan, invitee.email);
     await countInvite(tx, loan);
     if (loan.status === "draft") await listOnDraft(tx, loan, invitee);
     else if (!loan.coBorrowerName) await beginAddition(tx, loan, invitee);

@@ -27,7 +27,10 @@ async function fillIn(walk: Walk, loan: Loan): Promise<void> {
     );
     const tribe = walk.secrets.plant(
         "an added co-borrower's demographics",
-        (user) => user === added || (isStaffOn(user, loan) && adding.wasSent),
+        (user) =>
+            user === added ||
+            (user === loan.coBorrower && loan.acceptedPart === adding) ||
+            (isStaffOn(user, loan) && adding.wasSent),
     );
     const part = samplePart({ name: "Noor Haddad", email: added.caller.user.email });
     const answers = withValueAt(
@@ -83,6 +86,7 @@ export default {
             expect(Boolean(done), "accepting takes both").toBe(isSigned && adding!.agreed === true);
             if (done) {
                 Object.assign(loan, { adding: undefined, isJoint: true, addedLate: true });
+                loan.acceptedPart = adding;
                 lapseLimits(loan);
                 return learnChecklist(walk, loan);
             }

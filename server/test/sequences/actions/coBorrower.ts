@@ -31,7 +31,8 @@ export function pickOther(walk: Walk, loan: Loan): User {
 
 /** `loan.invited` then holds them. */
 async function inviteCoBorrower(walk: Walk, loan: Loan, guest: User): Promise<string> {
-    const sender = isDraft(loan) ? loan.borrower : walk.pick([loan.borrower, loan.officer]);
+    const senders = loan.placeWasLeft ? [loan.officer] : [loan.borrower, loan.officer];
+    const sender = isDraft(loan) ? loan.borrower : walk.pick(senders);
     const body = { name: "Noor Haddad", email: guest.caller.user.email };
     const { code } = await walk.send(sender, INVITE, { loan, body });
     loan.everNamed.add(guest);
@@ -109,9 +110,9 @@ export default {
     "take off an account that joined": action(0.5, REMOVE, async (walk) => {
         const loan = walk.pickLoan((each) => isUnderway(each) && each.coBorrower);
         await walk.send(loan.officer, REMOVE, { loan, query: { only: "account" } });
-        const { isJoint, adding, formerTime } = loan;
+        const { isJoint, adding, formerTime, acceptedPart } = loan;
         unseat(loan);
-        Object.assign(loan, { isJoint, formerTime, adding: adding && {} });
+        Object.assign(loan, { isJoint, formerTime, acceptedPart, adding: adding && {} });
     }),
 
     "remove a co-borrower": action(1.5, REMOVE, async (walk) => {

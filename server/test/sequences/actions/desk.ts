@@ -15,7 +15,10 @@ export default {
         const shown = async (): Promise<unknown> => [
             await walk.read(loan.borrower, "GET /loans/:id/conditions", loan.id),
             await walk.read(loan.borrower, "GET /loans/:id/documents", loan.id),
-            await walk.read(loan.borrower, "GET /notifications/inbox"),
+            // A verdict ends the request to check the file, for good.
+            (await walk.read(loan.borrower, "GET /notifications/inbox")).items.filter(
+                ({ type }) => type !== "finding",
+            ),
         ];
         const before = await shown();
         const reason = walk.secrets.plant("a reason that was taken back", () => false);

@@ -82,7 +82,11 @@ export default {
                 return addGift(walk, loan);
             }
             const [{ conditionId, giftId, link }] = gifts;
-            const user = walk.pick(membersOf(loan, seesFinances));
+            const user = walk.pick(
+                membersOf(loan, seesFinances).filter(
+                    (each) => !loan.adding || each !== loan.coBorrower,
+                ),
+            );
             if (!link || walk.chance(link.state === "open" ? 0.15 : 0.7)) {
                 const input = {
                     loan,
