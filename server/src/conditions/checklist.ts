@@ -38,7 +38,8 @@ export async function releaseConditions(tx: Tx, loan: LoanRecord, who: Who): Pro
             .where("loanId", "=", loan.id)
             .where("conditionId", "=", condition.id)
             .execute();
-        if (isAnswered(condition)) await updateCondition(tx, condition, { who: null });
+        if (isAnswered(condition))
+            await updateCondition(tx, condition, { who: null, quotes: loan.version });
         else await tx.db.deleteFrom("conditions").where("id", "=", condition.id).execute();
     }
 }

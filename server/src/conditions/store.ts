@@ -14,7 +14,7 @@ import { hasRight, whoOf } from "@mortgage/core/loan/rights";
 import { shiftDay, type Day } from "@mortgage/core/time/days";
 import type { Ctx } from "../http/call";
 import { recordEvent } from "../loan/events";
-import { mayKnowContent } from "../loan/formerCoBorrower";
+import { mayKnowContent, type NeutralWords } from "../loan/formerCoBorrower";
 import { paperworkOf, type JudgedCondition } from "../loan/paperwork";
 import { borrowersOf, type LoanRecord } from "../loan/store";
 import { flag } from "../platform/database/types";
@@ -27,11 +27,38 @@ import type { ConditionRow, ConditionWords, Rejection } from "./tables";
 export type StoredCondition = JudgedCondition & ConditionWords;
 
 function unseal({ cipher }: Services, row: JudgedCondition): StoredCondition {
-    const { title, detail, note, template, deposit } = cipher.open<ConditionWords>(
+    const { title, detail, note, template, deposit, quotes } = cipher.open<ConditionWords>(
         row.sealed,
         row.id,
     );
-    return { ...row, title, detail, note, template, deposit };
+    return { ...row, title, detail, note, template, deposit, quotes };
+}
+
+function isKeptFromCoBorrower(
+    loan: LoanRecord,
+    { who, quotes = Infinity }: StoredCondition,
+): boolean {
+    return who !== "coBorrower" && quotes < loan.formerTimeEnd;
+}
+
+/** A later co-borrower reads a condition that quotes the former's time as an agent does. */
+export function inTheirTime(
+    { user }: Ctx,
+    loan: LoanRecord,
+    condition: StoredCondition,
+): StoredCondition {
+    const isKept = whoOf(user.id, loan) === "coBorrower" && isKeptFromCoBorrower(loan, condition);
+    return isKept ? withSharedWords(condition) : condition;
+}
+
+function withSharedWords(condition: StoredCondition): StoredCondition {
+    return {
+        ...condition,
+        title: sharedTitle(condition),
+        detail: condition.personal ? "" : condition.detail,
+        note: null,
+        template: sharedTemplate(condition),
+    };
 }
 
 export async function conditionsOf(services: Services, loanId: string): Promise<StoredCondition[]> {
@@ -85,11 +112,7 @@ export async function presentCondition(
     const isNamed = loan.coBorrowerName && (trusted || !condition.personal);
     const owner = isNamed ? borrowersOf(loan).find(({ who }) => who === condition.who) : undefined;
     return {
-        ...condition,
-        title: trusted ? condition.title : sharedTitle(condition),
-        detail: trusted || !condition.personal ? condition.detail : "",
-        note: trusted ? condition.note : null,
-        template: trusted ? condition.template : sharedTemplate(condition),
+        ...(trusted ? inTheirTime(ctx, loan, condition) : withSharedWords(condition)),
         personal: condition.personal === 1,
         who: owner?.who ?? null,
         whoName: owner?.name ?? null,
@@ -118,7 +141,7 @@ export function dueOn(dueDate: Day | null): Pick<ConditionRow, "dueDate" | "remi
 export async function addCondition(
     tx: Tx,
     loan: LoanRecord,
-    fields: ConditionFields & Pick<ConditionWords, "deposit">,
+    fields: ConditionFields & Pick<ConditionWords, "deposit" | "quotes">,
 ): Promise<string> {
     const id = newId();
     const words: ConditionWords = {
@@ -127,6 +150,7 @@ export async function addCondition(
         note: fields.note || null,
         template: fields.template ?? null,
         deposit: fields.deposit,
+        quotes: fields.quotes,
     };
     await tx.db
         .insertInto("conditions")
@@ -156,9 +180,10 @@ export async function updateCondition(
         note = condition.note,
         template = condition.template,
         deposit = condition.deposit,
+        quotes = condition.quotes,
         ...columns
     } = changes;
-    const sealed = tx.cipher.seal({ title, detail, note, template, deposit }, condition.id);
+    const sealed = tx.cipher.seal({ title, detail, note, template, deposit, quotes }, condition.id);
     await tx.db
         .updateTable("conditions")
         .set({ ...columns, sealed })
@@ -198,7 +223,11 @@ export async function askFor(
 
 export function describeCondition(
     loan: LoanRecord,
-    { title, status, dueDate }: StoredCondition,
-): ConditionData {
-    return { title, status, dueDate, voluntary: isVoluntary(loan) };
+    condition: StoredCondition,
+): ConditionData & NeutralWords {
+    const { title, status, dueDate } = condition;
+    const neutral = isKeptFromCoBorrower(loan, condition) && {
+        neutralTitle: sharedTitle(condition),
+    };
+    return { title, status, dueDate, voluntary: isVoluntary(loan), ...neutral };
 }

@@ -27,6 +27,8 @@ export interface ConditionWords {
     template: TemplateName | null;
     /** Names the deposit that it asks about. */
     deposit?: string;
+    /** Where its words come from a file or a former co-borrower's answers: the loan's version then. */
+    quotes?: number;
 }
 
 export interface Rejection {

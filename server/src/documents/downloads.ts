@@ -6,7 +6,7 @@ import { MEGABYTE } from "@mortgage/core/documents/limits";
 import { MINUTE } from "@mortgage/core/time/days";
 import type { FastifyReply } from "fastify";
 import { ZipFile } from "yazl";
-import { conditionsOf, type StoredCondition } from "../conditions/store";
+import { conditionsOf, inTheirTime, type StoredCondition } from "../conditions/store";
 import type { Ctx, FileReply } from "../http/call";
 import { isBeforeTheirTime } from "../loan/formerCoBorrower";
 import type { LoanRecord } from "../loan/store";
@@ -187,7 +187,8 @@ export async function conditionPdf(
 export async function loanZip(ctx: Ctx, loan: LoanRecord): Promise<FileReply> {
     const rows = await keptDocuments(ctx, loan);
     const signatures = await signaturesOn(ctx.db, loan.id);
-    const titles = new Map((await conditionsOf(ctx, loan.id)).map(({ id, title }) => [id, title]));
+    const conditions = await conditionsOf(ctx, loan.id);
+    const titles = new Map(conditions.map((each) => [each.id, inTheirTime(ctx, loan, each).title]));
     const zip = new ZipFile();
     const content = zip.outputStream as Readable;
     const closed = new AbortController();

@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from "@mortgage/core/api/fields";
 import { hasRight } from "@mortgage/core/loan/rights";
 import { isFinal } from "@mortgage/core/loan/status";
-import { findCondition } from "../conditions/store";
+import { findCondition, inTheirTime } from "../conditions/store";
 import type { Area, Ctx } from "../http/call";
 import { openLoan, openLoanToChange } from "../loan/access";
 import { mapPage, toPage } from "../platform/database/paging";
@@ -111,12 +111,8 @@ export const documentsArea: Area = {
 
         api.on("GET /loans/:id/conditions/:conditionId/pdf", async (ctx, { params, reply }) => {
             const loan = await openLoan(ctx, params.id, "finances");
-            return conditionPdf(
-                ctx,
-                loan,
-                await findCondition(ctx, loan, params.conditionId),
-                reply,
-            );
+            const condition = await findCondition(ctx, loan, params.conditionId);
+            return conditionPdf(ctx, loan, inTheirTime(ctx, loan, condition), reply);
         });
 
         api.on("GET /loans/:id/documents/zip", async (ctx, { params }) =>

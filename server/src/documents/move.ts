@@ -8,7 +8,7 @@ import type { LoanRecord } from "../loan/store";
 import { conflict } from "../platform/errors";
 import { joinDelivery } from "./deliveries";
 import { checkRoom } from "./placement";
-import { checkMayOpen, checkStillUnder, updateDocument, wordsOf } from "./store";
+import { checkMayOpen, checkStillUnder, namedIn, updateDocument } from "./store";
 import type { DocumentRow, DocumentWords } from "./tables";
 
 type Move = Received<"POST /documents/:id/move", "body">;
@@ -57,7 +57,7 @@ export async function move(
     if (condition) checkUncleared(condition);
     const form = { ...how, loanId: loan.id, conditionId: condition?.id };
     const delivery = await joinDelivery(tx, loan, form, condition, tx.now());
-    const { name } = wordsOf(tx, row);
+    const named = namedIn(tx, loan, row);
     // Confirming where a file goes mends nothing.
     if (!row.unplaced) await withdrawFindings(tx, [row.id]);
     await updateDocument(tx, row, {
@@ -67,9 +67,12 @@ export async function move(
         longFile: checkRoom(form, condition, delivery, row),
         replacesId: (condition && replacedBy(condition, delivery, 1)?.id) ?? null,
         // What was sent anyway for one item is asked again for another.
-        sealed: tx.cipher.seal({ name, rejection: null } satisfies DocumentWords, row.id),
+        sealed: tx.cipher.seal(
+            { name: named.name, rejection: null } satisfies DocumentWords,
+            row.id,
+        ),
     });
     if (left) await recordOnCondition(tx, loan, left, "answerMovedAway", {});
-    if (conditionId) await recordOnCondition(tx, loan, conditionId, "answerMovedIn", { name });
-    else await recordEvent(tx, loan, "documentMovedIn", { name }, { refId: row.id });
+    if (conditionId) await recordOnCondition(tx, loan, conditionId, "answerMovedIn", named);
+    else await recordEvent(tx, loan, "documentMovedIn", named, { refId: row.id });
 }

@@ -14,7 +14,7 @@ import { conflict, forbidden } from "../platform/errors";
 import { discardFile } from "../platform/files/discard";
 import { arrivingDeliveries } from "./deliveries";
 import { receiversOf, recordTakenBack } from "./sending";
-import { updateDocument, wordsOf } from "./store";
+import { namedIn, updateDocument, wordsOf } from "./store";
 import type { DocumentRow } from "./tables";
 import { keepVerdict, lastVerdictOn } from "./verdicts";
 
@@ -27,9 +27,9 @@ async function accept(
     row: DocumentRow,
     condition?: StoredCondition,
 ): Promise<void> {
-    const { name } = wordsOf(tx, row);
+    const named = namedIn(tx, loan, row);
     await updateDocument(tx, row, { status: "accepted" });
-    if (!condition) return recordEvent(tx, loan, "documentAccepted", { name }, { refId: row.id });
+    if (!condition) return recordEvent(tx, loan, "documentAccepted", named, { refId: row.id });
     if (
         condition.status === "submitted" &&
         condition.waiting === 1 &&
@@ -38,7 +38,7 @@ async function accept(
         )
     )
         await updateCondition(tx, condition, { clearedAt: nextVersion(loan) });
-    await recordOnCondition(tx, loan, condition.id, "answerAccepted", { name });
+    await recordOnCondition(tx, loan, condition.id, "answerAccepted", named);
 }
 
 async function reject(
@@ -48,12 +48,11 @@ async function reject(
     reason: string,
     note: string | null,
 ): Promise<void> {
-    const { name, ...words } = wordsOf(tx, row);
-    const sealed = tx.cipher.seal({ ...words, name, rejection: { reason, note } }, row.id);
+    const told = { ...namedIn(tx, loan, row), reason };
+    const sealed = tx.cipher.seal({ ...wordsOf(tx, row), rejection: { reason, note } }, row.id);
     await updateDocument(tx, row, { status: "rejected", rejectedAt: nextVersion(loan), sealed });
-    if (row.conditionId)
-        await recordOnCondition(tx, loan, row.conditionId, "answerRejected", { name, reason });
-    else await recordEvent(tx, loan, "documentRejected", { name, reason }, { refId: row.id });
+    if (row.conditionId) await recordOnCondition(tx, loan, row.conditionId, "answerRejected", told);
+    else await recordEvent(tx, loan, "documentRejected", told, { refId: row.id });
 }
 
 async function whatBecameOf({ db, user }: UserTx, { id, status }: DocumentRow): Promise<string> {
@@ -106,9 +105,8 @@ export async function deleteDocument(
     await tx.db.deleteFrom("documents").where("id", "=", row.id).execute();
     await discardFile(tx, row.storageKey);
     await withdrawFindings(tx, [row.id]);
-    const { name } = wordsOf(tx, row);
-    if (row.conditionId)
-        await recordOnCondition(tx, loan, row.conditionId, "answerRemoved", { name });
+    const named = namedIn(tx, loan, row);
+    if (row.conditionId) await recordOnCondition(tx, loan, row.conditionId, "answerRemoved", named);
     else if (row.notice) await recordTakenBack(tx, loan, row);
-    else await recordEvent(tx, loan, "documentRemoved", { name }, { refId: row.id });
+    else await recordEvent(tx, loan, "documentRemoved", named, { refId: row.id });
 }

@@ -1,4 +1,4 @@
-import { sentTitle } from "@mortgage/core/documents/kinds";
+import { NOTICE_NAMES, sentTitle } from "@mortgage/core/documents/kinds";
 import { isFor } from "@mortgage/core/documents/sent";
 import type { EventData, EventType } from "@mortgage/core/loan/events/table";
 import { whoOf } from "@mortgage/core/loan/rights";
@@ -7,6 +7,7 @@ import { hasConsented } from "../disclosures/consents";
 import { checkNotTooLate, giveDisclosure, markReceived } from "../disclosures/store";
 import type { UserTx } from "../http/call";
 import { recordEvent } from "../loan/events";
+import { isKeptFromCoBorrower, type NeutralWords } from "../loan/formerCoBorrower";
 import { borrowersOf, holderOf, type Borrower, type LoanRecord } from "../loan/store";
 import { conflict, forbidden, invalidField } from "../platform/errors";
 import type { Services, Tx } from "../platform/services";
@@ -17,6 +18,16 @@ type Sent = Pick<DocumentRow, "id" | "sealed" | "notice" | "sentTo">;
 
 export function titleOf(services: Services, row: Sent): string {
     return sentTitle(row.notice!, wordsOf(services, row).name);
+}
+
+/** For an event that gives its title. */
+export function titledIn(
+    services: Services,
+    loan: LoanRecord,
+    row: DocumentRow,
+): { title: string } & NeutralWords {
+    const neutral = isKeptFromCoBorrower(loan, row) && { neutralTitle: NOTICE_NAMES[row.notice!] };
+    return { title: titleOf(services, row), ...neutral };
 }
 
 export function recipientsOf(loan: LoanRecord, row: Sent): Borrower[] {
@@ -140,7 +151,7 @@ export function recordTakenBack(tx: UserTx, loan: LoanRecord, row: DocumentRow):
     const to = recipientsOf(loan, row);
     return row.asks === "receipt"
         ? recordFor(tx, loan, to, row.id, "noticeRemoved", { notice: row.notice! })
-        : recordFor(tx, loan, to, row.id, "signatureCancelled", { title: titleOf(tx, row) });
+        : recordFor(tx, loan, to, row.id, "signatureCancelled", titledIn(tx, loan, row));
 }
 
 /**

@@ -4,7 +4,13 @@ import { hasRight, type Right } from "@mortgage/core/loan/rights";
 import { isFinal } from "@mortgage/core/loan/status";
 import type { Ctx, UserTx } from "../http/call";
 import { openLoan } from "../loan/access";
-import { isBeforeTheirTime, mayKnowContent } from "../loan/formerCoBorrower";
+import {
+    EARLIER_FILE,
+    isBeforeTheirTime,
+    isKeptFromCoBorrower,
+    mayKnowContent,
+    type NeutralWords,
+} from "../loan/formerCoBorrower";
 import type { LoanRecord } from "../loan/store";
 import type { Db } from "../platform/database/types";
 import { conflict, forbidden, notFound } from "../platform/errors";
@@ -17,6 +23,16 @@ export function wordsOf(
     row: Pick<DocumentRow, "id" | "sealed">,
 ): DocumentWords {
     return cipher.open<DocumentWords>(row.sealed, row.id);
+}
+
+/** For an event that names the file. */
+export function namedIn(
+    services: Services,
+    loan: LoanRecord,
+    row: DocumentRow,
+): { name: string } & NeutralWords {
+    const { name } = wordsOf(services, row);
+    return { name, ...(isKeptFromCoBorrower(loan, row) && { neutralName: EARLIER_FILE }) };
 }
 
 type NewDocument = Pick<DocumentRow, "id" | "storageKey" | "mime" | "sizeBytes" | "pages"> &

@@ -6,6 +6,7 @@ import { sql, type SelectQueryBuilder } from "kysely";
 import type { UserRow } from "../accounts/tables";
 import { dataOf, readersOf } from "../events/publish";
 import type { EventRow, NotificationRow } from "../events/tables";
+import { asToldToCoBorrower } from "../loan/formerCoBorrower";
 import type { Db, Tables } from "../platform/database/types";
 import type { Services } from "../platform/services";
 
@@ -37,8 +38,9 @@ function worded(services: Services, row: Stored): Entry {
     const condition = conditionWords
         ? { ...services.cipher.open<{ title: string }>(conditionWords, refId), personal }
         : undefined;
+    const data = dataOf(services, { id: eventId, sealed });
     const { title, body = "" } = noticeFor(ruleOf(eventType).notifies!.to, row.part ?? "named")!(
-        dataOf(services, { id: eventId, sealed }),
+        row.part === "coBorrower" ? asToldToCoBorrower(data) : data,
         {
             borrowerName: row.borrowerName ?? "",
             isOwn: row.actorId === row.userId,

@@ -8,6 +8,7 @@ import { loanNumberOf } from "@mortgage/core/loan/loanNumber";
 import {
     checkUncleared,
     findCondition,
+    inTheirTime,
     recordOnCondition,
     type StoredCondition,
 } from "../conditions/store";
@@ -82,7 +83,7 @@ async function conditionToExplain(
     loan: LoanRecord,
     id: string,
 ): Promise<StoredCondition> {
-    const condition = await findCondition(ctx, loan, id);
+    const condition = inTheirTime(ctx, loan, await findCondition(ctx, loan, id));
     if (condition.template !== "explanation")
         throw conflict("wrong_kind", "This item is not a letter of explanation.");
     checkUncleared(condition);

@@ -3,7 +3,7 @@ import { loanNumberOf } from "@mortgage/core/loan/loanNumber";
 import { hasRight } from "@mortgage/core/loan/rights";
 import { loadLender } from "../accounts/lender";
 import { currentApplication } from "../application/store";
-import { conditionsOf } from "../conditions/store";
+import { conditionsOf, inTheirTime } from "../conditions/store";
 import type { Area, Ctx } from "../http/call";
 import { openLoan } from "../loan/access";
 import type { LoanRecord } from "../loan/store";
@@ -18,7 +18,8 @@ async function lettersOn(ctx: Ctx, loan: LoanRecord): Promise<Letters> {
     if (!loan.submittedAt || !hasRight(ctx.user.id, loan, "finances")) return {};
     const letters: Required<Letters> = { explanations: [], gifts: [] };
     const application = await currentApplication(ctx, loan);
-    for (const condition of await conditionsOf(ctx, loan.id)) {
+    for (const stored of await conditionsOf(ctx, loan.id)) {
+        const condition = inTheirTime(ctx, loan, stored);
         letters.gifts.push(...(await giftsUnder(ctx, condition, application)));
         if (condition.template === "explanation")
             letters.explanations.push(await presentExplanation(ctx, loan, condition, application));

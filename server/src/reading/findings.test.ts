@@ -4,6 +4,7 @@ import { expect, test } from "vitest";
 import { loanWithCondition } from "../../test/documents";
 import { inboxOf } from "../../test/loans";
 import { newTeam, serverForFile } from "../../test/server";
+import { seatCoBorrower } from "../demo/couple";
 import { sampleStatement, sampleStub } from "../demo/sampleDocuments";
 
 const server = await serverForFile();
@@ -165,4 +166,14 @@ test("a deposit is asked about once, on any copy, and the agent learns nothing o
         body: { conditionId: null },
     });
     expect(moved.json().code).toBe("signed_here");
+
+    await seatCoBorrower(officer, params.id, await server.person("borrower"));
+    await officer.call("DELETE /loans/:id/co-borrower", { params });
+    const later = await server.person("borrower");
+    await seatCoBorrower(officer, params.id, later);
+    const shown = await later.call("GET /loans/:id/conditions", { params });
+    expect(shown.items.find((each) => each.id === id)).toMatchObject({
+        title: "Supporting document",
+        detail: "",
+    });
 });

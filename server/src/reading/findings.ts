@@ -13,7 +13,7 @@ import { dayOf } from "@mortgage/core/time/days";
 import { loadLender } from "../accounts/lender";
 import { loadLenderSetting } from "../application/qualifying";
 import { currentApplication } from "../application/store";
-import { conditionsOf } from "../conditions/store";
+import { conditionsOf, inTheirTime } from "../conditions/store";
 import { arrivingDeliveries } from "../documents/deliveries";
 import { wordsOf } from "../documents/store";
 import type { DocumentRow } from "../documents/tables";
@@ -56,7 +56,9 @@ export async function checkDocuments(
         sentOn: dayOf(row.createdAt, timeZone),
     }));
     const application = loan.status === "draft" ? null : await currentApplication(ctx, loan);
-    const conditions = await conditionsOf(ctx, loan.id);
+    const conditions = (await conditionsOf(ctx, loan.id)).map((each) =>
+        "user" in ctx ? inTheirTime(ctx, loan, each) : each,
+    );
     const check = fileChecker({
         application,
         isJoining: Boolean(loan.addedPart),

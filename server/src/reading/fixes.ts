@@ -37,6 +37,7 @@ export function fixRoutes(api: Api): void {
             template: "explanation",
             who: statement?.who,
             deposit: depositKey(deposit, deposits),
+            quotes: row.loanVersion,
         });
         return presentCondition(tx, loan, asked);
     });

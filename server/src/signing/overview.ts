@@ -16,6 +16,7 @@ import { consentsOn } from "../disclosures/consents";
 import { recipientsOf, titleOf } from "../documents/sending";
 import { signedCopyFor } from "../documents/store";
 import type { Ctx } from "../http/call";
+import { isBeforeTheirTime } from "../loan/formerCoBorrower";
 import type { StoredDisclosure, StoredSending } from "../loan/sendings";
 import { borrowersOf, type Borrower, type LoanRecord } from "../loan/store";
 import type { Tables } from "../platform/database/types";
@@ -78,7 +79,10 @@ function sentInApp(view: View, document: StoredSending): Sending {
     );
     return {
         ...document,
-        ...{ sendingId: id, documentId: id, kind: document.notice, title: titleOf(ctx, document) },
+        ...{ sendingId: id, documentId: id, kind: document.notice },
+        title: isBeforeTheirTime(ctx, loan, document)
+            ? NOTICE_NAMES[document.notice]
+            : titleOf(ctx, document),
         cancelled: isCancelled(view, document),
         removable: !view.receipts.some(({ documentId }) => documentId === id),
         hasSignedCopy: signedCopyFor(ctx, loan, view.signatures, id) !== undefined,

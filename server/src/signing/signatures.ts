@@ -1,7 +1,14 @@
 import { hasConsented } from "../disclosures/consents";
 import { readDocument, signedReply } from "../documents/downloads";
 import { uploadLane, whileWanted } from "../documents/media/lanes";
-import { asRecipient, recipientsOf, recordFor, storeReceipt, titleOf } from "../documents/sending";
+import {
+    asRecipient,
+    recipientsOf,
+    recordFor,
+    storeReceipt,
+    titledIn,
+    titleOf,
+} from "../documents/sending";
 import { findDocument, updateDocument } from "../documents/store";
 import type { DocumentRow, SignatureRow } from "../documents/tables";
 import type { Api, Ctx, StagedHandler, UserTx } from "../http/call";
@@ -35,6 +42,13 @@ async function openRequest(ctx: Ctx, loan: LoanRecord, row: DocumentRow): Promis
 
 function hasSigned(userId: string | null, signatures: SignatureRow[]): boolean {
     return signatures.some((each) => each.userId === userId);
+}
+
+/** While a request is the co-borrower's too, an account that was taken off that place is left out. */
+function carriedOver(loan: LoanRecord, row: DocumentRow, earlier: SignatureRow[]): SignatureRow[] {
+    const recipients = recipientsOf(loan, row);
+    if (!recipients.some(({ who }) => who === "coBorrower")) return earlier;
+    return earlier.filter((each) => recipients.some(({ userId }) => userId === each.userId));
 }
 
 async function storeAnswer(
@@ -74,7 +88,7 @@ export async function storeSignature(
         tx,
         loan,
         "documentSigned",
-        { name: signer.name, title: titleOf(tx, row) },
+        { name: signer.name, ...titledIn(tx, loan, row) },
         { refId: row.id },
     );
 }
@@ -93,7 +107,9 @@ const sign: StagedHandler<"POST /documents/:id/sign"> = async (
         await checkConsent(ctx, loan);
         const signer = signerOf(ctx, name, body.signature);
         const signers = [
-            ...earlier.map(({ sealed, id }) => ctx.cipher.open<Signer>(sealed, id)),
+            ...carriedOver(loan, row, earlier).map(({ sealed, id }) =>
+                ctx.cipher.open<Signer>(sealed, id),
+            ),
             signer,
         ];
         const original = { title: titleOf(ctx, row), bytes: await readDocument(ctx, row) };
@@ -137,7 +153,7 @@ export function signatureRoutes(api: Api): void {
             tx,
             loan,
             "signatureDeclined",
-            { name, note, title: titleOf(tx, row) },
+            { name, note, ...titledIn(tx, loan, row) },
             { refId: row.id },
         );
         return { ok: true };
@@ -153,9 +169,7 @@ export function signatureRoutes(api: Api): void {
         if (unsigned.length === 0)
             throw conflict("already_signed", "Everyone has signed this, so it stays on record.");
         await updateDocument(tx, row, { cancelledAt: tx.now() });
-        await recordFor(tx, loan, unsigned, row.id, "signatureCancelled", {
-            title: titleOf(tx, row),
-        });
+        await recordFor(tx, loan, unsigned, row.id, "signatureCancelled", titledIn(tx, loan, row));
         return { ok: true };
     });
 

@@ -281,6 +281,20 @@ describe("a sent document", () => {
         ).toBe("request_cancelled");
     });
 
+    test("gives the next account nothing of the signing by one that was taken off", async () => {
+        const loan = await setUp({ couple: true, consenting: true });
+        const sent = await loan.send({ notice: "other", asks: "signature" });
+        for (const each of [loan.borrower, loan.sam])
+            await each.call("POST /documents/:id/sign", { ...sent, ...signed() });
+        const next = await server.person("borrower");
+        await loan.setCoBorrower("Sam Lee", next.user.id);
+        await giveConsent(next, loan.id);
+        await next.call("POST /documents/:id/sign", { ...sent, ...signed() });
+        const { text } = await readPdf(await next.call("GET /documents/:id/signed", sent));
+        const isNamed = ({ user }: Person) => text.includes(user.email);
+        expect([loan.borrower, loan.sam, next].map(isNamed)).toEqual([true, false, true]);
+    });
+
     test("asks nothing once a later disclosure of its kind has gone to the same people", async () => {
         const { officer, borrower, params, send } = await setUp({ couple: true, consenting: true });
         const asked = async () =>

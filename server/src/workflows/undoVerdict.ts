@@ -1,6 +1,12 @@
 import { undoObstacle, type SinceVerdict } from "@mortgage/core/conditions/undo";
 import { describeCondition, findCondition, updateCondition } from "../conditions/store";
-import { findDocument, presentDocument, updateDocument, wordsOf } from "../documents/store";
+import {
+    findDocument,
+    namedIn,
+    presentDocument,
+    updateDocument,
+    wordsOf,
+} from "../documents/store";
 import type { DocumentRow, Replaced } from "../documents/tables";
 import { lastVerdictOn } from "../documents/verdicts";
 import { retract } from "../events/retract";
@@ -81,7 +87,7 @@ async function undo(tx: UserTx, loan: LoanRecord, row: DocumentRow, from?: strin
             .execute();
     }
     const reached = await retract(tx, verdict.id, replaced.notices);
-    await recordEvent(tx, loan, "verdictUndone", { name: words.name, wasRejected });
+    await recordEvent(tx, loan, "verdictUndone", { ...namedIn(tx, loan, row), wasRejected });
     if (reached.length > 0) await correct(tx, loan, row, wasRejected, reached);
 }
 

@@ -360,6 +360,56 @@ test("a later co-borrower is asked nothing that was the earlier one's, nor to si
     expect(await Promise.all(refusals)).toMatchObject([{ statusCode: 403 }, { statusCode: 404 }]);
 });
 
+test("a later co-borrower reads neither the earlier one's file names nor what was asked of them", async () => {
+    const { borrower, officer, noor, id, on } = await sent();
+    await officer.call(ACCEPT, on);
+    const pdf = await pdfOf();
+    const file = new File([pdf], "Secret.pdf");
+    const words = { title: "Secret", detail: "Secret", note: "Secret", personal: true };
+    const { id: conditionId } = await officer.call("POST /loans/:id/conditions", {
+        ...on,
+        body: { ...words, who: "coBorrower", template: "explanation" },
+    });
+    const upload = () => noor.call("POST /documents", { form: { loanId: id, conditionId, file } });
+    const [first, second] = [await upload(), await upload()];
+    const accept = (params: { id: string }) =>
+        officer.call("POST /documents/:id/review", { params, body: { decision: "accept" } });
+    await accept(first);
+    const form = { loanId: id, notice: "other", asks: "signature", file } as const;
+    const sentTo = (who: "borrower" | "coBorrower") =>
+        officer.call("POST /documents", { form: { ...form, sentTo: who } });
+    const sendings = [await sentTo("borrower"), await sentTo("coBorrower")];
+    await officer.call(REMOVE, on);
+
+    const omar = await server.person("borrower", { name: "Omar Reyes" });
+    await seatCoBorrower(officer, id, omar);
+    await omar.call("POST /documents", { form: { loanId: id, conditionId, file: pdf } });
+    await accept(second);
+    await officer.call("POST /documents/:id/review/undo", { params: second, body: {} });
+    await officer.call("POST /documents/:id/cancel", { params: sendings[0] });
+    await officer.call("PATCH /loans/:id/conditions/:conditionId", {
+        params: { id, conditionId },
+        body: { status: "cleared" },
+    });
+
+    for (const params of sendings)
+        expect((await omar.attempt("GET /documents/:id/file", { params })).statusCode).toBe(403);
+    for (const list of [
+        "conditions",
+        "documents",
+        "documents/zip",
+        "history",
+        "signing",
+    ] as const) {
+        const readBy = async (reader: Person) =>
+            (await reader.attempt(`GET /loans/:id/${list}`, on)).body;
+        expect(await readBy(borrower), list).toContain("Secret");
+        expect(await readBy(omar), list).not.toContain("Secret");
+    }
+    const told = (await inboxOf(omar)).filter(({ refId }) => refId === conditionId);
+    expect(new Set(told.map(({ body }) => body))).toEqual(new Set(["Supporting document"]));
+});
+
 test("the officer learns that a part was signed on the device that the borrower agreed on", async () => {
     const { officer, borrower, noor, id, on } = await joined();
     await noor.call(SAVE, { ...on, body: { answers: samplePart(noor.user), deviceId: "phone" } });

@@ -36,7 +36,7 @@ export function checkFrozen(walk: Walk, screens: Screens): void {
             screens.get("GET /loans/:id/denial", loan),
         );
         for (const { id, summary, at } of screens.get("GET /loans/:id/history", loan)?.items ?? [])
-            hold(`history ${id}`, [summary, at]);
+            hold(`history ${id}, ${screens.user === loan.coBorrower}`, [summary, at]);
         for (const message of screens.get("GET /loans/:id/messages", loan)?.items ?? [])
             hold(`message ${message.id}`, [message.body, message.attachment, message.sentAt]);
         for (const letter of screens.get("GET /loans/:id/letters", loan)?.items ?? []) {
