@@ -391,6 +391,24 @@ describe("coming off", () => {
         expect(await invite(borrower, id, email)).toMatchObject({ code });
     });
 
+    test.each([
+        ["nothing", 200],
+        ["a file", 403],
+        ["a message", 403],
+    ])("once an account that sent %s is taken off, earlier files give %i", async (what, status) => {
+        const { borrower, officer, noor: wrong, id, params } = await joined();
+        const form = { loanId: id, file: await pdfOf() };
+        const file = await (what === "a file" ? wrong : borrower).call("POST /documents", { form });
+        if (what === "a message")
+            await wrong.call("POST /loans/:id/messages", { params, body: { body: "My SSN is" } });
+        await officer.call(REMOVE, { params, query: { only: "account" } });
+        const right = await server.person("borrower");
+        await seatCoBorrower(officer, id, right);
+        const opened = await right.attempt("GET /documents/:id/file", { params: file });
+        expect(opened.statusCode).toBe(status);
+        expect((await right.call("GET /loans/:id/messages", { params })).items).toEqual([]);
+    });
+
     test("an account that joined by mistake is taken off for good, and the right one invited", async () => {
         const { borrower, officer, noor: wrong, id, params } = await joined();
         await giveDisclosures(officer, id);

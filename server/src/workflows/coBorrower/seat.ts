@@ -25,9 +25,24 @@ export async function followOfficer(tx: Tx, loan: LoanRecord): Promise<void> {
         await updateUser(tx, userId, { officerId: holderOf(loan, "officer") });
 }
 
+async function hasSentAnything({ db }: Tx, loan: LoanRecord, userId: string): Promise<boolean> {
+    const files = db
+        .selectFrom("documents")
+        .select("id")
+        .where("loanId", "=", loan.id)
+        .where("notice", "is", null)
+        .where("uploaderId", "=", userId);
+    const messages = db
+        .selectFrom("messages")
+        .select("id")
+        .where("loanId", "=", loan.id)
+        .where("senderId", "=", userId);
+    return Boolean(await files.unionAll(messages).limit(1).executeTakeFirst());
+}
+
 /**
  * Ends the invite, and takes off the account that joined by it. The thread and files so far close to
- * whoever comes next, unless the wrong account had joined. An event must follow.
+ * whoever comes next, unless the wrong account had joined and sent nothing. An event must follow.
  */
 export async function unseat(
     tx: Tx,
@@ -40,7 +55,8 @@ export async function unseat(
     // Their "no" outlives them, or their going would start the sharing with nobody asked.
     if (!leaver.shares) await setSharing(tx, loan, holderOf(loan, "borrower"), false);
     await setMember(tx, loan, "coBorrower", null);
-    if (!byMistake) await updateLoan(tx, loan, { formerTimeEnd: nextVersion(loan) });
+    if (!byMistake || (await hasSentAnything(tx, loan, leaver.userId)))
+        await updateLoan(tx, loan, { formerTimeEnd: nextVersion(loan) });
     if (leaver.userId === tx.actorId) return;
     await tell(tx, [leaver.userId], "takenOffLoan", { discarded }, leaver.userId);
 }

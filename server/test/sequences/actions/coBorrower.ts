@@ -110,9 +110,13 @@ export default {
     "take off an account that joined": action(0.5, REMOVE, async (walk) => {
         const loan = walk.pickLoan((each) => isUnderway(each) && each.coBorrower);
         await walk.send(loan.officer, REMOVE, { loan, query: { only: "account" } });
-        const { isJoint, adding, formerTime, acceptedPart } = loan;
+        const { isJoint, adding, formerTime, acceptedPart, coBorrower } = loan;
+        const hasSent =
+            loan.files.some(({ delivery }) => delivery.uploader === coBorrower) ||
+            loan.messages.some(({ sender }) => sender === coBorrower);
         unseat(loan);
-        Object.assign(loan, { isJoint, formerTime, acceptedPart, adding: adding && {} });
+        Object.assign(loan, { isJoint, acceptedPart, adding: adding && {} });
+        if (!hasSent) loan.formerTime = formerTime;
     }),
 
     "remove a co-borrower": action(1.5, REMOVE, async (walk) => {
