@@ -11,6 +11,14 @@ const coBorrowerSchema = z.object({
     code: z.string().nullable().describe("While they are invited, as are `link` and `lastDay`"),
     link: z.string().nullable(),
     lastDay: day.nullable(),
+    byBirthDate: z
+        .boolean()
+        .default(false)
+        .describe("The application's address can join with the birth date, and no invite"),
+    staffChooses: z
+        .boolean()
+        .default(false)
+        .describe("The caller may send a working invite again, but start no other"),
 });
 export type CoBorrower = z.infer<typeof coBorrowerSchema>;
 

@@ -62,7 +62,7 @@ export const CO_BORROWER_EVENTS = {
             to: {
                 borrower: () => ({
                     title: "The co-borrower's account was taken off",
-                    body: "The application is unchanged. Invite them at the right address.",
+                    body: "The application is unchanged. Give your loan officer the right address to invite.",
                 }),
             },
         },

@@ -387,6 +387,11 @@ describe("coming off", () => {
         await officer.call(REMOVE, { params, query: { only: "account" } });
         const { email } = (await server.person("borrower")).user;
         await expect(invite(borrower, id, email)).rejects.toThrow(/only your loan officer/);
+        for (const reader of [borrower, officer])
+            expect(await stateOf(reader, id)).toMatchObject({
+                byBirthDate: false,
+                staffChooses: reader === borrower,
+            });
         const { code } = await invite(officer, id, email);
         expect(await invite(borrower, id, email)).toMatchObject({ code });
     });
@@ -433,6 +438,7 @@ test("an alias of the borrower's mailbox can be neither invited nor joined from"
     const sample = "selfEmployedCouple";
     const { id } = await submittedLoan(borrower, { sample, coBorrowerEmail: email });
     await expect(invite(borrower, id, email)).rejects.toThrow(/reaches the first borrower/);
+    expect((await stateOf(borrower, id)).byBirthDate).toBe(false);
     expect((await join(alias, id, BIRTH_DATE)).json().code).toBe("invite_other_address");
     expect(await sees(alias, id)).toBe(false);
 });

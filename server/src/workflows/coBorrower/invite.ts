@@ -8,7 +8,7 @@ import { activeUser } from "../../accounts/users";
 import { readHeldPart } from "../../application/addedPart";
 import { withPartState } from "../../application/parts";
 import { blankStep, readSteps, writeStep } from "../../application/store";
-import type { Api, UserTx } from "../../http/call";
+import type { Api, Ctx, UserTx } from "../../http/call";
 import { openLoan } from "../../loan/access";
 import { recordEvent } from "../../loan/events";
 import { leftAfterSubmit } from "../../loan/members";
@@ -34,11 +34,21 @@ export async function namedCoBorrower(services: Services, loan: LoanRecord): Pro
     return draftFrom(await readSteps(services, loan.id)).people?.coBorrower;
 }
 
-async function coBorrowerOf(services: Services, loan: LoanRecord): Promise<CoBorrower> {
+/** Whoever joins reads the co-borrower's private answers, which the first borrower may not. */
+async function staffChooses({ db, user }: Ctx | UserTx, loan: LoanRecord): Promise<boolean> {
+    if (!loan.coBorrowerName || hasRight(user.id, loan, "manage")) return false;
+    return Boolean(await leftAfterSubmit(db).where("loanId", "=", loan.id).executeTakeFirst());
+}
+
+async function coBorrowerOf(services: Ctx | UserTx, loan: LoanRecord): Promise<CoBorrower> {
     const named = await namedCoBorrower(services, loan);
     const listed = {
         ...{ name: (named && shortName(named)) || null, email: named?.email || null },
         ...{ code: null, link: null, lastDay: null },
+        byBirthDate:
+            loan.listedEmailHash !== null &&
+            !(await isBorrowersMailbox(services, loan, named?.email ?? "")),
+        staffChooses: await staffChooses(services, loan),
     };
     const userId = holderOf(loan, "coBorrower");
     if (userId) {
@@ -77,11 +87,8 @@ async function listOnDraft(tx: Tx, draft: LoanRecord, { name, email }: Invitee):
     });
 }
 
-/** Whoever joins reads the co-borrower's private answers, which the first borrower may not. */
 async function checkMayChoose(tx: UserTx, loan: LoanRecord, email: string): Promise<void> {
-    if (!loan.coBorrowerName || hasRight(tx.user.id, loan, "manage")) return;
-    const wasLeft = await leftAfterSubmit(tx.db).where("loanId", "=", loan.id).executeTakeFirst();
-    if (!wasLeft || (await inviteFor(tx, loan.id, email))) return;
+    if (!(await staffChooses(tx, loan)) || (await inviteFor(tx, loan.id, email))) return;
     throw invalidField(
         "email",
         "Another account has been this loan's co-borrower, so only your loan officer can invite the next.",

@@ -30,6 +30,9 @@ const WHY_AGAIN: Partial<Record<CoBorrower["state"], string>> = {
     declined: "The invite was declined. Check the address before you send another.",
 };
 
+const STAFF_CHOOSES =
+    "Another account has been this loan's co-borrower, so only your loan officer can invite the next. Give them the right address.";
+
 function Person({ name, email, mark }: CoBorrower & { mark: Mark }): ReactElement {
     return (
         <Row>
@@ -67,7 +70,7 @@ function Sent({ loanId, invited, onCorrect }: SentProps): ReactElement {
     async function cancel(): Promise<void> {
         const sure = await confirm({
             title: "Cancel this invite?",
-            message: "Its code and link stop working. The application stays as it is.",
+            message: `Its code and link stop working. ${invited.staffChooses ? "Only your loan officer can send another." : "The application stays as it is."}`,
             action: "Cancel invite",
             cancel: "Keep it",
             danger: true,
@@ -98,7 +101,9 @@ function Sent({ loanId, invited, onCorrect }: SentProps): ReactElement {
                 />
             </Columns>
             <Columns>
-                <Button kind="text" size="small" label="Correct address" onPress={onCorrect} />
+                {!invited.staffChooses && (
+                    <Button kind="text" size="small" label="Correct address" onPress={onCorrect} />
+                )}
                 <Button
                     danger
                     kind="text"
@@ -119,11 +124,12 @@ export function InviteCard({ loanId }: { loanId: string }): ReactElement {
     const [correcting, setCorrecting] = useState(false);
 
     function contentFor(person: CoBorrower): ReactElement {
-        const { state } = person;
+        const { state, staffChooses } = person;
         if (state === "joined")
             return <Person {...person} mark={{ label: "Joined", tone: "good" }} />;
-        if (state === "invited" && !correcting)
+        if (state === "invited" && (staffChooses || !correcting))
             return <Sent loanId={loanId} invited={person} onCorrect={() => setCorrecting(true)} />;
+        if (staffChooses) return <Txt>{STAFF_CHOOSES}</Txt>;
         const done = (): void => setCorrecting(false);
         return (
             <>

@@ -83,12 +83,15 @@ function Standing({ loan, person }: { loan: Loan; person: CoBorrower }): ReactEl
     const joined = person.state === "joined";
     const manages = loan.rights.includes("manage");
     const isUndecided = loan.status === "submitted" || loan.status === "processing";
+    const waysIn = person.byBirthDate
+        ? "with the application's e-mail address and their date of birth, or by an invite"
+        : "by an invite";
     return (
         <>
             <Txt tone="secondary">
                 {joined
                     ? "Both borrowers see the application, its documents and its messages. Each signs for themselves."
-                    : `${person.name} has not signed in, so gets disclosures on paper. They can sign in with the application's e-mail address and their date of birth, or by an invite.`}
+                    : `${person.name} has not signed in, so gets disclosures on paper. They can sign in ${waysIn}.`}
             </Txt>
             {manages && isUndecided && <SharedSigning loanId={loan.id} name={person.name} />}
             <InviteCard loanId={loan.id} />
