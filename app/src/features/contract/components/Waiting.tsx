@@ -82,7 +82,7 @@ export function Waiting({ loan, waiting, current }: WaitingProps): ReactElement 
 
 function Decision({ loan, waiting }: WaitingProps): ReactElement {
     const [action, done] = ACCEPTING[waiting.kind];
-    const [declinedId, setDeclinedId] = useState<string>();
+    const [declining, setDeclining] = useState(false);
     const accepting = useApiMutation("POST /loans/:id/contract/accept", {
         onSuccess: () => toast(done),
         onError: showRefusal,
@@ -94,7 +94,7 @@ function Decision({ loan, waiting }: WaitingProps): ReactElement {
                     kind="tinted"
                     label="Send back"
                     disabled={!accepting.online}
-                    onPress={() => setDeclinedId(waiting.id)}
+                    onPress={() => setDeclining(true)}
                 />
                 <Button
                     label={action}
@@ -105,13 +105,13 @@ function Decision({ loan, waiting }: WaitingProps): ReactElement {
                     }
                 />
             </Columns>
-            {declinedId && (
+            {declining && (
                 <ReasonSheet
                     route="POST /loans/:id/contract/decline"
                     loanId={loan.id}
-                    shown={{ offerId: declinedId }}
+                    shown={{ offerId: waiting.id }}
                     words={DECLINING}
-                    onClose={() => setDeclinedId(undefined)}
+                    onClose={() => setDeclining(false)}
                 />
             )}
         </>

@@ -40,23 +40,26 @@ const REPORTING = {
     done: "Sent to the loan officer",
 };
 
-function Changes({ loan, revision }: LoanWithContracts): ReactElement {
+/** The sheet keeps its reason when someone else's change comes in meanwhile. */
+function Changes({ loan, revision, waiting }: LoanWithContracts): ReactElement {
     const [ending, setEnding] = useState(false);
     return (
         <>
-            <MenuGroup>
-                <LinkRow
-                    icon={CalendarClock}
-                    label="Change dates or terms"
-                    to={["ContractForm", { loanId: loan.id }]}
-                />
-                <MenuRow
-                    icon={CircleX}
-                    tone="neutral"
-                    label="It fell through"
-                    onPress={() => setEnding(true)}
-                />
-            </MenuGroup>
+            {!waiting && (
+                <MenuGroup>
+                    <LinkRow
+                        icon={CalendarClock}
+                        label="Change dates or terms"
+                        to={["ContractForm", { loanId: loan.id }]}
+                    />
+                    <MenuRow
+                        icon={CircleX}
+                        tone="neutral"
+                        label="It fell through"
+                        onPress={() => setEnding(true)}
+                    />
+                </MenuGroup>
+            )}
             {ending && (
                 <ReasonSheet
                     route="POST /loans/:id/contract/end"
@@ -136,7 +139,7 @@ function Contracts(contracts: LoanWithContracts & { onRefresh: () => unknown }):
             )}
             {waiting && <Waiting {...contracts} waiting={waiting} />}
             {current && <Current current={current} />}
-            {current && !reason && !waiting && <Changes {...contracts} />}
+            {current && !reason && <Changes {...contracts} />}
             {!current && !waiting && !sentBack && (
                 <EmptyState
                     icon={House}
