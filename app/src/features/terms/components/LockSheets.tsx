@@ -6,8 +6,9 @@ import {
 } from "@mortgage/core/api/terms";
 import { formatPricing, isSamePricing } from "@mortgage/core/finance/terms/lock";
 import { formatDay, shiftDay } from "@mortgage/core/time/days";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
+import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Chips } from "@/components/Chips";
 import { Columns } from "@/components/Columns";
@@ -39,6 +40,7 @@ export function LockSheet({ loanId, reply, recorded, onClose }: SheetProps): Rea
     const { terms, request, summary } = recorded;
     const heldTo = summary.lockState === "locked" ? summary.lockEndsOn : null;
     const [seen, seeAgain] = useSeen({ baseRevision: reply.revision, askedAt: request?.askedAt });
+    const [openedWith] = useState(terms);
     const form = useTypedForm(lockSchema, {
         ...{ rate: terms.rate, points: terms.points },
         ...{ endsOn: heldTo ?? "", lockChangeReason: "" },
@@ -74,6 +76,9 @@ export function LockSheet({ loanId, reply, recorded, onClose }: SheetProps): Rea
             title={heldTo ? "Extend or change the lock" : "Lock the rate"}
             detail={request ? `${request.name} asked for ${formatPricing(request)}.` : undefined}
         >
+            {!isSamePricing(terms, openedWith) && (
+                <Banner tone="warn" message={`The terms now say ${formatPricing(terms)}.`} />
+            )}
             <Columns least={110}>
                 <PercentField form={form} name="rate" label="Rate" />
                 <DecimalField form={form} name="points" label="Points" />
