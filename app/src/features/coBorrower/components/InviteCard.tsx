@@ -118,8 +118,14 @@ function Sent({ loanId, invited, onCorrect }: SentProps): ReactElement {
     );
 }
 
+interface InviteCardProps {
+    loanId: string;
+    /** The address starts blank. */
+    askAddress?: boolean;
+}
+
 /** Invites a loan's co-borrower, and shows how that stands. */
-export function InviteCard({ loanId }: { loanId: string }): ReactElement {
+export function InviteCard({ loanId, askAddress }: InviteCardProps): ReactElement {
     const query = useApiQuery("GET /loans/:id/co-borrower", { params: { id: loanId } });
     const [correcting, setCorrecting] = useState(false);
 
@@ -136,7 +142,7 @@ export function InviteCard({ loanId }: { loanId: string }): ReactElement {
                 {WHY_AGAIN[state] && <Banner tone="warn" message={WHY_AGAIN[state]} />}
                 <InviteForm
                     loanId={loanId}
-                    invitee={person}
+                    invitee={askAddress ? { ...person, email: null } : person}
                     onSent={() => query.refetch().then(done)}
                 />
                 {state === "invited" && (

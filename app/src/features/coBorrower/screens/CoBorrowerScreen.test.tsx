@@ -41,6 +41,15 @@ test("once an account has left the place, the borrower is offered only what stil
     expect(screen.queryByRole("button", { name: "Correct address" })).toBeNull();
 });
 
+test("the address that was taken off is not filled in for the next invite", async () => {
+    const change = await show("officer");
+    await screen.findByDisplayValue("noor@example.com");
+    await change("person", { state: "joined", byBirthDate: false });
+    await screen.findByRole("button", { name: /^The wrong person joined/ });
+    await change("person", { state: "none" });
+    expect(await screen.findByLabelText("Their e-mail")).toHaveDisplayValue("");
+});
+
 test("the warning about a shared signature ends once the loan is decided", async () => {
     const change = await show("officer");
     await screen.findByText(/before you pull credit/);

@@ -34,7 +34,7 @@ function OfficerActions({ loan, person }: { loan: Loan; person: CoBorrower }): R
             title: "Take this account off the loan?",
             message: !loan.coBorrowerName
                 ? `${person.email} loses the loan at once, and its answers are deleted. You can then invite ${person.name} again.`
-                : `${person.email} loses the loan at once, and what it received in the app no longer counts. ${person.name} stays on the application, and can be invited again.`,
+                : `${person.email} loses the loan at once, and what it received in the app no longer counts. ${person.name} stays on the application, and only staff can invite them again. If the account sent anything, the messages and files so far stay closed to the next.`,
             action: "Take it off",
             danger: true,
             icon: UserX,
@@ -83,6 +83,8 @@ function Standing({ loan, person }: { loan: Loan; person: CoBorrower }): ReactEl
     const joined = person.state === "joined";
     const manages = loan.rights.includes("manage");
     const isUndecided = loan.status === "submitted" || loan.status === "processing";
+    // The application's address may be the very one that was taken off.
+    const askAddress = loan.status !== "draft" && person.state === "none" && !person.byBirthDate;
     const waysIn = person.byBirthDate
         ? "with the application's e-mail address and their date of birth, or by an invite"
         : "by an invite";
@@ -94,7 +96,7 @@ function Standing({ loan, person }: { loan: Loan; person: CoBorrower }): ReactEl
                     : `${person.name} has not signed in, so gets disclosures on paper. They can sign in ${waysIn}.`}
             </Txt>
             {manages && isUndecided && <SharedSigning loanId={loan.id} name={person.name} />}
-            <InviteCard loanId={loan.id} />
+            <InviteCard loanId={loan.id} askAddress={askAddress} />
             {manages && (joined || !isFinal(loan.status)) && (
                 <OfficerActions loan={loan} person={person} />
             )}
