@@ -83,7 +83,11 @@ export function createApi(app: FastifyInstance, services: Services, guards: Guar
 
     /** Does the work and keeps its reply in one transaction. A repeat waits for it, and gets that reply. */
     async function once(tx: Tx & Ctx, replay: string, work: Work): Promise<unknown> {
-        if (!(await claimKey(tx, replay))) return replayed(tx, replay);
+        while (!(await claimKey(tx, replay))) {
+            // An old reply can be forgotten between the two looks, which frees its key.
+            const kept = await replayed(tx, replay);
+            if (kept !== undefined) return kept;
+        }
         const reply = await work(tx);
         // Whoever gives a loan up by this very request still gets its bare answer again.
         const { loanId } = tx.opened;

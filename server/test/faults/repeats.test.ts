@@ -1,5 +1,6 @@
 import { routes, type RouteKey } from "@mortgage/core/api/routes";
 import { sampleApplication } from "@mortgage/core/loan/application/samples";
+import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { draftLoan, submittedLoan } from "../../src/demo/application";
 import { Caller, type Person } from "../../src/demo/caller";
@@ -8,6 +9,7 @@ import { queueMail } from "../../src/platform/mail";
 import { transact } from "../../src/platform/services";
 import { removeOfficer } from "../../src/workflows/team/staff";
 import { ACCESS_TABLE } from "../access/table";
+import { ON_POSTGRES } from "../database";
 import { everythingStored } from "../decrypted";
 import { say } from "../messages";
 import { lastCode } from "../outbox";
@@ -177,3 +179,20 @@ test("a deleted agent's address and phone are nowhere in the database", async ()
     await agent.call("DELETE /me");
     expect(await traces()).toEqual([]);
 });
+
+test.skipIf(ON_POSTGRES)(
+    "a repeat that comes just as its old reply is forgotten gets an answer",
+    async () => {
+        const borrower = await server.person("borrower");
+        const input = { body: { name: "Avery Hale" }, headers };
+        await borrower.call("PATCH /me", input);
+        const { db } = server.services;
+        await sql`
+        create trigger forgetting before insert on replies
+        when exists (select 1 from replies where key = new.key)
+        begin delete from replies where key = new.key; select raise(ignore); end`.execute(db);
+        const reply = await borrower.attempt("PATCH /me", input);
+        await sql`drop trigger forgetting`.execute(db);
+        expect(reply.json()).toMatchObject(input.body);
+    },
+);
