@@ -148,7 +148,8 @@ export default {
         const step = ({ price: 1, program: 1, pay: 3, employer: 3, debt: 5 } as const)[change];
         const { payload, revision: baseRevision } = await savedStep(walk, loan, step);
         if (change === "pay" && !payload.borrower.jobs[0].pay) throw new NothingToPick();
-        if (change === "price") payload.price += 1000;
+        // A price that qualifies worse would lapse the limits too.
+        if (change === "price") payload.price += payload.purpose === "purchase" ? -1000 : 1000;
         if (change === "program")
             payload.program = payload.program === "fha" ? "conventional30" : "fha";
         if (change === "pay") {

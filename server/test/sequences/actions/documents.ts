@@ -156,7 +156,8 @@ export default {
     "remove a file": action(3, "DELETE /documents/:id", async (walk) => {
         const [loan, file] = pickFile(
             walk,
-            ({ status, delivery }, on) => status === "uploaded" && follows(delivery.uploader, on),
+            ({ status, isConfirmed, delivery }, on) =>
+                status === "uploaded" && !isConfirmed && follows(delivery.uploader, on),
         );
         const params = { id: file.id };
         await walk.send(file.delivery.uploader, "DELETE /documents/:id", { loan, params });
