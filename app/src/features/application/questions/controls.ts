@@ -54,7 +54,7 @@ const TOUCHES: Record<string, Touch | undefined> = {
         partIn(setting) === "borrower"
             ? {
                   label: "Their e-mail",
-                  hint: "Whoever has this address can then read the application, its documents and all its messages.",
+                  hint: "Whoever has this address can then read the application, its documents and its messages.",
               }
             : {},
     "people.coBorrower.livesWithBorrower": ({ answers, yours }) => {

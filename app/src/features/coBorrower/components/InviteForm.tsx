@@ -31,7 +31,7 @@ export function InviteForm({ loanId, invitee, onSent }: InviteFormProps): ReactE
                 form={form}
                 name="email"
                 label="Their e-mail"
-                hint="Whoever has this address can then read the application, its documents and all its messages."
+                hint="Whoever has this address can then read the application, its documents and its messages."
                 inputMode="email"
                 autoCapitalize="none"
                 autoCorrect={false}

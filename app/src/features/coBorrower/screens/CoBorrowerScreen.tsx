@@ -34,7 +34,7 @@ function OfficerActions({ loan, person }: { loan: Loan; person: CoBorrower }): R
             title: "Take this account off the loan?",
             message: !loan.coBorrowerName
                 ? `${person.email} loses the loan at once, and its answers are deleted. You can then invite ${person.name} again.`
-                : `${person.email} loses the loan at once, and what it received in the app no longer counts. ${person.name} stays on the application, and only staff can invite them again. If the account sent anything, the messages and files so far stay closed to the next.`,
+                : `${person.email} loses the loan at once, and what it received in the app no longer counts. The next account that staff invite reads ${person.name}'s private answers. If this one sent anything, the messages and files so far stay closed to it.`,
             action: "Take it off",
             danger: true,
             icon: UserX,

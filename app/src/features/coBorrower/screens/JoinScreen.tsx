@@ -128,7 +128,7 @@ function Join({ outlook }: { outlook: InvitationOutlook }): ReactElement {
                 <ListCard
                     icon={Users}
                     title="You both see"
-                    detail="The application, its documents and all its messages"
+                    detail="The application, its documents and its messages"
                 />
                 <ListCard
                     icon={Lock}
