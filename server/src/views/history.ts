@@ -27,10 +27,19 @@ export function historyRoutes(api: Api): void {
             .selectFrom("events")
             .select("position")
             .where("id", "=", cursor ?? "");
+        const everOnIt = ctx.db
+            .selectFrom("loanMembers")
+            .select("userId")
+            .where("loanId", "=", loan.id);
         const rows = await ctx.db
             .selectFrom("events")
-            .leftJoin("users", "users.id", "events.actorId")
-            .select(["events.id", "type", "sealed", "at", "users.name as actorName"])
+            // A stranger who declines a misdirected invite stays nameless.
+            .leftJoin("users", (join) =>
+                join
+                    .onRef("users.id", "=", "events.actorId")
+                    .on((eb) => eb("users.role", "=", "officer").or("users.id", "in", everOnIt)),
+            )
+            .select(["events.id", "type", "sealed", "at", "actorId", "users.name"])
             .where("loanId", "=", loan.id)
             .where("type", "in", HISTORY_TYPES)
             .$if(start > 0, (query) => query.where("position", ">=", start))
@@ -43,7 +52,8 @@ export function historyRoutes(api: Api): void {
             (row) => {
                 const data = dataOf(ctx, row);
                 const told = isCoBorrower ? asToldToCoBorrower(data) : data;
-                return { ...row, summary: ruleOf(row.type).history!(told) };
+                const actorName = row.actorId && (row.name ?? "Someone outside the loan");
+                return { ...row, actorName, summary: ruleOf(row.type).history!(told) };
             },
         );
     });

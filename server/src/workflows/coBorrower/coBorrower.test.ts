@@ -121,6 +121,15 @@ describe("the invite", () => {
         await agent.call("DELETE /me/invitations/:loanId", { params: { loanId: id } });
         expect((await stateOf(borrower, id)).state).toBe("declined");
         expect(await titlesOf(borrower)).toContain("Your co-borrower declined the invite");
+
+        const stranger = await server.person("borrower", { name: "Pat Lund" });
+        await invite(borrower, id, stranger.user.email);
+        await stranger.call("DELETE /me/invitations/:loanId", { params: { loanId: id } });
+        const { items } = await borrower.call("GET /loans/:id/history", { params });
+        expect(items.slice(0, 2)).toMatchObject([
+            { actorName: "Someone outside the loan" },
+            { actorName: borrower.user.name },
+        ]);
     });
 
     test("goes only on purpose: Submit and an amendment mail the address no name and no way in", async () => {
