@@ -56,6 +56,8 @@ export interface Message {
     sender: User;
     /** The agent whom its writer was shown, until it is hidden. */
     agent?: User;
+    /** Each has a copy of its file, as their own upload. */
+    filedBy?: User[];
 }
 
 export interface Loan {

@@ -29,12 +29,17 @@ export default {
             sender,
             agent: isShown && !hiddenFromAgent ? agent : undefined,
         };
-        const words = (): string =>
-            walk.secrets.plant(`a message on ${loan.label}`, (user) =>
-                readsMessage(user, loan, message),
+        const words = (isFileName = false): string =>
+            walk.secrets.plant(
+                `a message on ${loan.label}`,
+                (user) =>
+                    readsMessage(user, loan, message) ||
+                    (isFileName &&
+                        confides(user, loan) &&
+                        Boolean(message.filedBy?.includes(user))),
             );
 
-        const form = { loanId: loan.id, attachment: "true", file: fileNamed(words()) };
+        const form = { loanId: loan.id, attachment: "true", file: fileNamed(words(true)) };
         const file =
             walk.chance(0.2) && (await walk.send(sender, "POST /documents", { loan, form }));
         const body = {

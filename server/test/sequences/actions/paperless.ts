@@ -145,6 +145,9 @@ export default {
             ["condition_cleared", "too_many_pages"],
         );
         addAnswer(walk, loan, user, condition, stored?.id);
-        if (stored && loan.formerTime?.includes(messageId)) loan.formerTime.push(stored.id);
+        if (!stored) return;
+        if (loan.formerTime?.includes(messageId)) loan.formerTime.push(stored.id);
+        const message = loan.messages.find(({ id }) => id === messageId)!;
+        if (stored.uploaderId === user.id) (message.filedBy ??= []).push(user);
     }),
 } satisfies Actions;
