@@ -11,7 +11,11 @@ async function repeat(walk: Walk, sent: SentRequest): Promise<void> {
     const { user, route, input, loan, reply } = sent;
     const again = await user.caller.attempt(route, input);
     walk.note(`${user.label} again: ${route} ${loan?.label ?? ""} → ${again.statusCode}`);
-    const lostLoan = loan && !talks(user, loan) && !GIVES_UP.includes(route);
+    const isLeaving =
+        route === "DELETE /loans/:id/co-borrower" &&
+        user.role === "borrower" &&
+        user !== loan?.borrower;
+    const lostLoan = loan && !talks(user, loan) && !GIVES_UP.includes(route) && !isLeaving;
     const deleted = walk.users.filter(({ deletedAt = -1 }) => deletedAt >= sent.step);
     const namesDeleted = deleted.some(({ caller }) => reply.includes(caller.user.email));
     const wasOnIt = deleted.some((each) => loan?.everyone.has(each));
