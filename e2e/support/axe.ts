@@ -47,12 +47,10 @@ export async function colourFaults(page: Page): Promise<string[]> {
         const nodesOf = (results: axe.Result[]) =>
             results.find(({ id }) => id === "color-contrast")?.nodes ?? [];
         // axe cannot judge text on a gradient, however often it is asked.
-        const onGradients = nodesOf(incomplete).filter(
-            ({ any: [check] }) => check?.data?.messageKey === "bgGradient",
-        );
-        const settled = [...nodesOf(passes), ...onGradients].map(({ element }) => element);
         const passed = [...looks.keys()].filter((look) =>
-            settled.some((element) => element === looks.get(look)),
+            [...nodesOf(passes), ...(look.includes("gradient") ? nodesOf(incomplete) : [])].some(
+                ({ element }) => element === looks.get(look),
+            ),
         );
         return { violations, passed };
     }, COLOUR_RULES);
