@@ -63,8 +63,8 @@ async function check(script) {
 }
 
 console.log("Running lint, types, the phone bundles and the tests. This takes some minutes.");
-// More at once would cost each of them more time than it saves.
-const limit = pLimit(Math.max(2, cores));
+// More than there are cores, since each spends part of its time waiting.
+const limit = pLimit(cores + 1);
 const results = await Promise.all(CHECKS.map((script) => limit(check, script)));
 const failed = results.filter(({ passed }) => !passed);
 if (failed.length > 0) {
