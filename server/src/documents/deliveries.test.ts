@@ -8,6 +8,10 @@ import { fileOf, markedPhoto } from "../../test/photos";
 import { newTeam, serverForFile } from "../../test/server";
 import type { Person } from "../demo/caller";
 import { giveConsent } from "../demo/signing";
+import { publish } from "../events/publish";
+import { loadLoan } from "../loan/store";
+import { transact } from "../platform/services";
+import { joinDelivery } from "./deliveries";
 
 const server = await serverForFile();
 
@@ -321,4 +325,20 @@ test("a rescanned page takes the place and number of the rejected one, and a who
     await review(whole[1], "Too dark");
     const last = await send([6]);
     expect(await kept()).toEqual([...singly, newFour, whole[0], ...last].map(({ id }) => id));
+});
+
+test("news that leaves the loan as it was does not date an upload on its way back to the start", async () => {
+    const team = await newTeam(server);
+    const { target } = await loanWithCondition(team);
+    const { loanId } = target;
+    await server.advance(2);
+    const startedAt = server.services.now(-1);
+    await transact(server.services, async (tx) => {
+        const data = { name: "Stub.pdf" };
+        await publish(tx, { type: "documentRemoved", data, refId: loanId, loanId }, []);
+        const loan = (await loadLoan(tx, loanId))!;
+        const sender = { ...tx, user: team.borrower.user } as never;
+        const { begunAt } = await joinDelivery(sender, loan, target, undefined, startedAt);
+        expect(begunAt).toBe(loan.version);
+    });
 });

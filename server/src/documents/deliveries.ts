@@ -14,6 +14,8 @@ async function versionAt(tx: UserTx, loan: LoanRecord, startedAt: string): Promi
         .selectFrom("events")
         .select((eb) => eb.fn.min<number | null>("position").as("first"))
         .where("loanId", "=", loan.id)
+        // An event that leaves the loan as it was, such as a finding's, has no place in its order.
+        .where("position", ">", 0)
         .where("at", ">", startedAt)
         .where("at", "<=", tx.now())
         .executeTakeFirstOrThrow();
